@@ -1,0 +1,133 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+/** Each folder of src/lib, and the others that it may import beside the common ones. */
+const COMMON = ['time', 'live', 'geometry', 'model', 'text', 'files', 'transport'];
+const LIB_LAYERS = {
+  ...Object.fromEntries(COMMON.map((folder) => [folder, []])),
+  ros: [],
+  map: [],
+  link: ['ros', 'map'],
+  robot: ['link', 'ros', 'map'],
+  db: ['map/grid.ts', 'mission'],
+  savedMaps: ['db', 'map'],
+  profiles: ['db'],
+  capture: ['robot', 'db'],
+  mission: ['robot', 'db', 'map', 'capture'],
+  report: ['db', 'mission', 'capture'],
+  // The stand-in shares no protocol logic with the code that it tests.
+  sim: ['map/grid.ts'],
+};
+
+const forbid = (target, ...folders) => ({ target, from: folders.map((name) => `src/${name}`) });
+
+const IMPORT_DIRECTIONS = [
+  ...Object.entries(LIB_LAYERS).map(([folder, allowed]) => ({
+    target: `src/lib/${folder}`,
+    from: 'src/lib',
+    except: [...new Set([folder, ...COMMON, ...allowed])],
+  })),
+  forbid('src/lib', 'app', 'components', 'store', 'theme', 'platform'),
+  forbid('src/platform', 'app', 'components', 'store', 'theme'),
+  forbid('src/theme', 'app', 'components', 'store'),
+  forbid('src/store', 'app', 'components'),
+  forbid('src/components', 'app', 'lib/link', 'lib/ros', 'lib/sim'),
+  forbid('src/app', 'lib/link', 'lib/ros', 'lib/sim', 'lib/db'),
+];
+
+const NOT_ON_A_PHONE = [
+  'window',
+  'document',
+  'navigator',
+  'localStorage',
+  'indexedDB',
+  'crypto',
+  'Buffer',
+];
+const DEVICE_STORAGE = [
+  'expo-sqlite',
+  'expo-file-system',
+  '@react-native-async-storage/*',
+  'idb-keyval',
+];
+const restrictImports = (...group) => ({
+  'no-restricted-imports': [
+    'error',
+    {
+      patterns: [{ group: ['node:*', ...group] }],
+      paths: [
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import each icon from lucide-react-native/icons.',
+        },
+      ],
+    },
+  ],
+});
+
+export default defineConfig(
+  globalIgnores(['dist', '.expo', 'android', 'ios', 'test-results']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+        },
+      ],
+      // The type checker does these, and faster.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+    settings: { 'import/internal-regex': '^@(test|assets)?/' },
+  },
+  {
+    files: ['{src,cli,bench,scripts}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_DIRECTIONS }],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_ON_A_PHONE],
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXOpeningElement > JSXIdentifier[name=/^[a-z]/]',
+          message: 'A phone has no DOM elements.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: [...TESTS, 'src/platform/**'],
+    rules: restrictImports(...DEVICE_STORAGE),
+  },
+  {
+    files: ['src/lib/**'],
+    ignores: TESTS,
+    rules: restrictImports(...DEVICE_STORAGE, 'react', 'react-*', 'expo', 'expo-*'),
+  },
+);

@@ -1,0 +1,72 @@
+import type { Database, SqlReader, SqlWriter } from './database';
+import { listMissions, putMission } from './missions';
+import type { Bookmark } from '../model/bookmark';
+import type { Mission, MissionStep, StepOf } from '../model/mission';
+
+type BookmarkRow = Omit<Bookmark, 'pose'> & { pose: string };
+
+export async function listBookmarks(sql: SqlReader, profileId: string): Promise<Bookmark[]> {
+  const rows = await sql.all<BookmarkRow>(
+    `SELECT id, profile_id AS profileId, label, icon, pose, created_at AS createdAt
+     FROM bookmarks WHERE profile_id = ? ORDER BY created_at, rowid`,
+    [profileId],
+  );
+  return rows.map((row) => ({ ...row, pose: JSON.parse(row.pose) as Bookmark['pose'] }));
+}
+
+export function putBookmark(sql: SqlWriter, bookmark: Bookmark): Promise<void> {
+  const { id, profileId, label, icon, pose, createdAt } = bookmark;
+  return sql.run(
+    `INSERT INTO bookmarks (id, profile_id, label, icon, pose, created_at) VALUES (?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET
+       label = excluded.label, icon = excluded.icon, pose = excluded.pose`,
+    [id, profileId, label, icon, JSON.stringify(pose), createdAt],
+  );
+}
+
+function goesTo(step: MissionStep, bookmark: Bookmark): step is StepOf<'waypoint'> {
+  return step.type === 'waypoint' && step.bookmarkId === bookmark.id;
+}
+
+export async function missionsUsingBookmark(
+  sql: SqlReader,
+  bookmark: Bookmark,
+): Promise<Mission[]> {
+  const missions = await listMissions(sql, bookmark.profileId);
+  return missions.filter(({ steps }) => steps.some((step) => goesTo(step, bookmark)));
+}
+
+async function rewriteWaypoints(
+  sql: SqlWriter,
+  bookmark: Bookmark,
+  rewrite: (step: StepOf<'waypoint'>) => MissionStep,
+): Promise<void> {
+  for (const mission of await missionsUsingBookmark(sql, bookmark)) {
+    const steps = mission.steps.map((step) => (goesTo(step, bookmark) ? rewrite(step) : step));
+    await putMission(sql, { ...mission, steps });
+  }
+}
+
+/** Its waypoints move with it, and those that bore its label take the new one. */
+export function saveBookmark(db: Database, bookmark: Bookmark): Promise<void> {
+  return db.write(['bookmarks', 'missions'], async (sql) => {
+    const [before] = await sql.all<{ label: string }>('SELECT label FROM bookmarks WHERE id = ?', [
+      bookmark.id,
+    ]);
+    await putBookmark(sql, bookmark);
+    if (!before) return;
+    await rewriteWaypoints(sql, bookmark, (step) => ({
+      ...step,
+      pose: bookmark.pose,
+      label: step.label === before.label ? bookmark.label : step.label,
+    }));
+  });
+}
+
+/** Its waypoints become fixed poses. */
+export function deleteBookmark(db: Database, bookmark: Bookmark): Promise<void> {
+  return db.write(['bookmarks', 'missions'], async (sql) => {
+    await rewriteWaypoints(sql, bookmark, (step) => ({ ...step, bookmarkId: null }));
+    await sql.run('DELETE FROM bookmarks WHERE id = ?', [bookmark.id]);
+  });
+}

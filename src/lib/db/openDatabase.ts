@@ -1,0 +1,39 @@
+import { CONNECTION_PRAGMAS, createDatabase, inTransaction } from './database';
+import type { Database, SqlDriver } from './database';
+import { MIGRATIONS } from './migrations/migrations';
+
+/** The stored data cannot be used, and has been left as it was. */
+export class UnreadableDataError extends Error {}
+
+async function storedVersion(driver: SqlDriver): Promise<number> {
+  try {
+    const [check] = await driver.all<{ quick_check: string }>('PRAGMA quick_check(1)');
+    if (check?.quick_check !== 'ok') throw new Error(check?.quick_check);
+    const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version');
+    return row?.user_version ?? 0;
+  } catch (cause) {
+    throw new UnreadableDataError(
+      'The database on this device is damaged. It has been left untouched.',
+      { cause },
+    );
+  }
+}
+
+/** Brings the schema up to date, each version in a transaction of its own. */
+export async function openDatabase(
+  driver: SqlDriver,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<Database> {
+  const version = await storedVersion(driver);
+  if (version > migrations.length) {
+    throw new UnreadableDataError(
+      'The data on this device was saved by a newer version of the app. It has been left untouched. Update the app to open it.',
+    );
+  }
+  await driver.exec(CONNECTION_PRAGMAS);
+  for (const [index, script] of migrations.entries()) {
+    if (index < version) continue;
+    await inTransaction(driver, () => driver.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+  }
+  return createDatabase(driver);
+}

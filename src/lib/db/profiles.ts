@@ -1,0 +1,49 @@
+import { RECORD_KINDS } from './database';
+import type { Database, SqlReader, SqlWriter } from './database';
+import type { ProfileSettings, RobotProfile } from '../model/profile';
+
+interface ProfileRow {
+  id: string;
+  settings: string;
+  is_demo: number;
+  last_used_at: number | null;
+}
+
+function fromRow(row: ProfileRow): RobotProfile {
+  const settings = JSON.parse(row.settings) as ProfileSettings;
+  return { ...settings, id: row.id, isDemo: row.is_demo === 1, lastUsedAt: row.last_used_at };
+}
+
+/** In the order they were added, so that a row never moves under a finger. */
+export async function listProfiles(sql: SqlReader): Promise<RobotProfile[]> {
+  return (await sql.all<ProfileRow>('SELECT * FROM profiles ORDER BY rowid')).map(fromRow);
+}
+
+export async function findProfile(sql: SqlReader, id: string): Promise<RobotProfile | null> {
+  const [row] = await sql.all<ProfileRow>('SELECT * FROM profiles WHERE id = ?', [id]);
+  return row ? fromRow(row) : null;
+}
+
+export function putProfile(sql: SqlWriter, profile: RobotProfile): Promise<void> {
+  const { id, isDemo, lastUsedAt, ...settings } = profile;
+  return sql.run(
+    `INSERT INTO profiles (id, settings, is_demo, last_used_at) VALUES (?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET settings = excluded.settings`,
+    [id, JSON.stringify(settings), Number(isDemo), lastUsedAt],
+  );
+}
+
+export function saveProfile(db: Database, profile: RobotProfile): Promise<void> {
+  return db.write(['profiles'], (sql) => putProfile(sql, profile));
+}
+
+export function markProfileUsed(db: Database, id: string, at: number): Promise<void> {
+  return db.write(['profiles'], (sql) =>
+    sql.run('UPDATE profiles SET last_used_at = ? WHERE id = ?', [at, id]),
+  );
+}
+
+/** Every record of the profile goes with it. */
+export function deleteProfileRecords(db: Database, id: string): Promise<void> {
+  return db.write(RECORD_KINDS, (sql) => sql.run('DELETE FROM profiles WHERE id = ?', [id]));
+}

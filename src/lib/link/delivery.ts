@@ -1,0 +1,31 @@
+import type { Subscription } from './robotLink';
+import type { Cancel, Clock } from '../time/clock';
+
+export interface ChannelHandlers {
+  /** Runs after each dial. The bridge remembers nothing from the socket before. */
+  onOpen(): void;
+  /** One whole rosbridge frame, its fragments joined, not yet parsed. */
+  onText(text: string): void;
+  onClose(): void;
+}
+
+/** A side socket. It is dialled while the link is up, and redials by itself. */
+export interface Channel {
+  /** False where the socket is not open. Nothing is queued. */
+  send(frame: { op: string } & Record<string, unknown>): boolean;
+  /** Abandons this socket, with whatever is queued on it, and dials a new one. */
+  redial(): void;
+  close(): void;
+}
+
+export interface DeliveryContext {
+  clock: Clock;
+  openChannel(handlers: ChannelHandlers): Channel;
+  /** This install's own topic. Its name is fixed, since expiring publishers can deafen a bridge. */
+  echoTopic: string;
+  emitMessage(message: unknown): void;
+  emitFault(words: string): void;
+}
+
+/** Carries one subscription that needs a socket of its own. */
+export type Delivery = (subscription: Subscription, context: DeliveryContext) => Cancel;

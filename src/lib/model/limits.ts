@@ -1,0 +1,12 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+/** Past any of these the app refuses, with a message that names the limit. */
+export const LIMITS = {
+  gridCells: 25_000_000,
+  frameBytes: 8 * MB,
+  missionSteps: 2_000,
+  payloadBytes: 64 * KB,
+  payloadDepth: 32,
+  importBytes: 10 * MB,
+} as const;

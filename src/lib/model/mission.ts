@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import {
+  idField,
+  labelField,
+  numberField,
+  optionalRosNameField,
+  poseSchema,
+  rosNameField,
+  rosTypeField,
+} from './fields';
+import { LIMITS } from './limits';
+import { payloadField } from './payload';
+
+const stepBase = {
+  /** A waypoint is known across runs by this id. */
+  id: idField,
+  /** Empty means that the step is named after what it does. */
+  label: z.string().trim().max(120, 'Use 120 characters at most'),
+  timeoutSec: numberField({ min: 1, max: 3600, unit: 's' }),
+  retries: numberField({ min: 0, max: 10, isWhole: true }),
+  onFailure: z.enum(['stop', 'skip']),
+};
+
+const commandBase = { ...stepBase, target: rosNameField, payload: payloadField };
+
+export const stepSchema = z.discriminatedUnion('type', [
+  z.object({
+    ...stepBase,
+    type: z.literal('waypoint'),
+    /** While set, `pose` follows that bookmark. */
+    bookmarkId: idField.nullable(),
+    pose: poseSchema,
+    onFailure: z.enum(['stop', 'skip', 'skipWithSteps']),
+  }),
+  z.object({ ...commandBase, type: z.literal('service'), msgType: rosTypeField('srv') }),
+  z.object({ ...commandBase, type: z.literal('publish'), msgType: rosTypeField('msg') }),
+  z.object({ ...commandBase, type: z.literal('action'), msgType: rosTypeField('action') }),
+  z.object({
+    ...stepBase,
+    type: z.literal('wait'),
+    durationSec: numberField({ min: 0.1, max: 3600, unit: 's' }),
+  }),
+  z.object({
+    ...stepBase,
+    type: z.literal('capture'),
+    /** The image topic. Empty means the profile's. */
+    target: optionalRosNameField,
+    settleSec: numberField({ min: 0, max: 60, unit: 's' }),
+  }),
+]);
+
+export type MissionStep = z.output<typeof stepSchema>;
+export type StepType = MissionStep['type'];
+export type StepOf<Type extends StepType> = Extract<MissionStep, { type: Type }>;
+
+export const STEP_DEFAULTS = {
+  waypointTimeoutSec: 300,
+  timeoutSec: 30,
+  retries: 0,
+  onFailure: 'stop',
+  settleSec: 1,
+} as const;
+
+export const missionContentSchema = z.object({
+  name: labelField('a name'),
+  loop: z.boolean(),
+  carryOnAfterLinkLoss: z.boolean(),
+  steps: z
+    .array(stepSchema)
+    .min(1, 'Add at least one step')
+    .max(LIMITS.missionSteps, 'A mission can have 2,000 steps at most'),
+});
+
+export type MissionContent = z.output<typeof missionContentSchema>;
+
+export interface Mission extends MissionContent {
+  id: string;
+  profileId: string;
+  updatedAt: number;
+}

@@ -1,0 +1,32 @@
+import type { Live } from '../../live/live';
+import type { Cancel } from '../../time/clock';
+
+export interface CameraFrame {
+  topic: string;
+  /** By its signature, whatever the message says. */
+  format: 'jpeg' | 'png';
+  /** The camera's own bytes, as the bridge sent them. */
+  base64: string;
+  /** On the robot's clock. Null where the stamp is zero. */
+  stampMs: number | null;
+}
+
+export interface CameraView {
+  frame: CameraFrame | null;
+  framesPerSec: number;
+  /** Why there is no picture, or why this one is old. */
+  notice: string | null;
+}
+
+export type FreshFrame =
+  | { kind: 'frame'; frame: CameraFrame; isVerifiedFresh: boolean }
+  | { kind: 'none'; message: string };
+
+/** Topics are given as in the profile; its namespace is applied. */
+export interface Camera {
+  view: Live<CameraView>;
+  /** Fills `view` from this topic until cancelled. The latest watcher picks the topic. */
+  watch(topic: string): Cancel;
+  /** The first frame made after this call. It waits until the signal aborts. */
+  takeFresh(topic: string, signal: AbortSignal): Promise<FreshFrame>;
+}

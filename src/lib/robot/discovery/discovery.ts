@@ -1,0 +1,25 @@
+import type { Live } from '../../live/live';
+
+/** What the robot offers, by full name. Null means that it cannot be asked, never "has none". */
+export interface Catalog {
+  /** Name to type. */
+  topics: ReadonlyMap<string, string> | null;
+  services: readonly string[] | null;
+  actions: readonly string[] | null;
+}
+
+export type MappingMode = 'mapping' | 'localization';
+
+/** Each question is answered within about a second, with null where the robot cannot say. */
+export interface Discovery {
+  /** Read on each connect. */
+  catalog: Live<Catalog>;
+  refresh(): Promise<Catalog>;
+  /** These two apply the profile's namespace. */
+  topicType(topic: string): Promise<string | null>;
+  serviceType(service: string): Promise<string | null>;
+  isNavigationActive(): Promise<boolean | null>;
+  mappingMode: Live<MappingMode | null>;
+  /** Calls the robot's own mode service, where it has one. */
+  requestMappingMode(mode: MappingMode): Promise<'switched' | 'noService' | 'failed'>;
+}

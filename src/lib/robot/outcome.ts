@@ -1,0 +1,15 @@
+/** How a command ended, as far as there is evidence. `message` is in plain words. */
+export type Outcome =
+  | { kind: 'succeeded'; message: string; reply?: unknown }
+  | { kind: 'failed'; code: FailureCode; message: string; reply?: unknown }
+  /** Seen to have ended because it was canceled, or canceled before it was sent. */
+  | { kind: 'canceled' }
+  /** Another goal took its place. */
+  | { kind: 'replaced'; by: 'us' | 'anotherClient' }
+  /** It never left the phone, so sending it again repeats nothing. */
+  | { kind: 'notSent'; message: string }
+  /** It left the phone, and nothing shows how it ended. */
+  | { kind: 'unknown'; message: string };
+
+export type FailureCode =
+  'rejected' | 'aborted' | 'refused' | 'timeout' | 'wrongType' | 'noImage' | 'storage';

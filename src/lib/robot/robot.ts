@@ -1,0 +1,37 @@
+import type { RobotLink } from '../link/robotLink';
+import type { Live } from '../live/live';
+import type { RobotProfile } from '../model/profile';
+import type { Clock } from '../time/clock';
+import type { Camera } from './camera/camera';
+import type { Connection } from './connection';
+import type { Discovery } from './discovery/discovery';
+import type { Localization } from './localization/localization';
+import type { MapFeed } from './map/mapFeed';
+import type { Motion } from './motion/motion';
+import type { Sensors } from './sensors/sensors';
+
+/** One robot in the app's terms. It starts connecting when it is created. */
+export interface Robot {
+  profile: RobotProfile;
+  connection: Connection;
+  motion: Motion;
+  localization: Localization;
+  sensors: Sensors;
+  discovery: Discovery;
+  map: MapFeed;
+  camera: Camera;
+  isInForeground: Live<boolean>;
+  /** Leaving the foreground zeroes the stick, and returning retries the link. */
+  setInForeground(isInForeground: boolean): void;
+  /** Stops what this app started, then closes every socket and timer. */
+  close(): Promise<void>;
+}
+
+/** What each part of a robot is built from. */
+export interface PartContext {
+  profile: RobotProfile;
+  link: RobotLink;
+  clock: Clock;
+  /** Aborts when the robot closes. Each part then ends its timers and subscriptions. */
+  closed: AbortSignal;
+}

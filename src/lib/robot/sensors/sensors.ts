@@ -1,0 +1,18 @@
+import type { Point } from '../../geometry/pose';
+import type { Live } from '../../live/live';
+
+export interface Battery {
+  /** From 0 to 100. */
+  percent: number | null;
+  volts: number | null;
+  isCharging: boolean;
+}
+
+/** Points are in the map frame. All of these empty when their data stops or the link is lost. */
+export interface Sensors {
+  /** Changes 10 times a second at most. */
+  laser: Live<readonly Point[]>;
+  /** Emptied when the goal ends, which Nav2 does not do. */
+  plan: Live<readonly Point[]>;
+  battery: Live<Battery | null>;
+}

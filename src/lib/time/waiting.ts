@@ -1,0 +1,38 @@
+import type { Cancel, Clock } from './clock';
+
+/**
+ * Resolves with the first value that `listen` reports, or with null at the deadline or on abort.
+ * Whatever `listen` started is always ended.
+ */
+export function firstValue<T>(
+  clock: Clock,
+  limits: { timeoutMs?: number; signal?: AbortSignal },
+  listen: (report: (value: T) => void) => Cancel,
+): Promise<T | null> {
+  const { timeoutMs, signal } = limits;
+  if (signal?.aborted) return Promise.resolve(null);
+  return new Promise((resolve) => {
+    const cleanUps: Cancel[] = [];
+    let isSettled = false;
+    const settle = (value: T | null): void => {
+      isSettled = true;
+      for (const cleanUp of cleanUps.splice(0)) cleanUp();
+      resolve(value);
+    };
+    const giveUp = (): void => settle(null);
+    if (timeoutMs !== undefined) cleanUps.push(clock.after(timeoutMs, giveUp));
+    signal?.addEventListener('abort', giveUp);
+    cleanUps.push(() => signal?.removeEventListener('abort', giveUp));
+    const stopListening = listen(settle);
+    if (isSettled) stopListening();
+    else cleanUps.push(stopListening);
+  });
+}
+
+/** Resolves true once the time has passed, or false as soon as the signal aborts. */
+export async function sleep(clock: Clock, delayMs: number, signal?: AbortSignal): Promise<boolean> {
+  const woke = await firstValue<true>(clock, { signal }, (report) =>
+    clock.after(delayMs, () => report(true)),
+  );
+  return woke ?? false;
+}

@@ -1,0 +1,13 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const folder = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+export default defineConfig({
+  resolve: { alias: { '@': folder('src'), '@test': folder('test') } },
+  test: {
+    include: ['{src,cli,test}/**/*.test.ts'],
+    exclude: ['test/native/**'],
+    testTimeout: 120_000,
+  },
+});
