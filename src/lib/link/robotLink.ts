@@ -5,8 +5,23 @@ import type { Cancel } from '../time/clock';
 
 export type LinkStatus = 'disconnected' | 'connecting' | 'connected' | 'error';
 
+/** `deaf`: sockets open, and a bridge that used to answer does not. */
+export type LinkFault = 'unreachable' | 'lost' | 'deaf';
+
+export interface LinkHealth {
+  /** Why it is not connected. */
+  fault: LinkFault | null;
+  /** Null until the heartbeat has been answered. */
+  roundTripMs: number | null;
+  /** Connected, with no heartbeat overdue. Nothing may be driven otherwise. */
+  isResponsive: boolean;
+  /** From the first velocity or `halt` until a zero is known to have reached the bridge. */
+  owesZeros: boolean;
+}
+
 export type LinkEvents = {
   status: [status: LinkStatus];
+  health: [health: LinkHealth];
   [message: `message:${string}`]: [message: unknown];
   /** Something arrived on the topic and could not be used. */
   [fault: `fault:${string}`]: [words: string];
@@ -32,6 +47,8 @@ export interface ServiceCall {
   type?: string;
   args: Payload;
   timeoutSec: number;
+  /** For cancels, which may take the socket that is kept open for Stop. */
+  isUrgent?: boolean;
 }
 
 export type ServiceReply =
@@ -42,9 +59,45 @@ export type ServiceReply =
   /** It left the phone and may have run. */
   | { kind: 'unanswered'; cause: 'timeout' | 'linkLost' | 'aborted' };
 
+export interface ActionGoal {
+  action: string;
+  type: string;
+  args: Payload;
+}
+
+export type GoalEnd =
+  | { kind: 'succeeded' | 'canceled' | 'aborted'; values: unknown }
+  | { kind: 'refused'; message: string }
+  | { kind: 'notSent' }
+  /** Its socket closed. The goal runs on, and its result will never come. */
+  | { kind: 'socketLost' };
+
+/** None runs before `sendGoal` returns. */
+export interface GoalHandlers {
+  onFeedback(values: unknown): void;
+  onEnd(end: GoalEnd): void;
+}
+
+export interface SentGoal {
+  /** False while it waits for a socket. */
+  readonly hasLeft: boolean;
+  /** Sends `cancel_action_goal`, which Humble does not read. One that has not left never will. */
+  cancel(): void;
+  /** Stops listening, and frees the socket. */
+  forget(): void;
+}
+
+export interface DriveTopic {
+  topic: string;
+  /** Null until it is known. Nothing is advertised meanwhile, because a wrong type sticks. */
+  type: string | null;
+  zero: Payload;
+}
+
 /** One robot's rosbridge, over as many sockets as that takes. Names are given in full. */
 export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> {
   readonly status: LinkStatus;
+  readonly health: LinkHealth;
   /** Holds across reconnects. Messages arrive as `message:<topic>` events. */
   subscribe(subscription: Subscription): Cancel;
   /** For anything but velocity. False where nothing could be sent; it is never queued. */
@@ -55,4 +108,17 @@ export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> 
    * messages are newer than this call. False where that cannot be shown.
    */
   drainTelemetry(signal?: AbortSignal): Promise<boolean>;
+  /** The goal keeps its socket through an outage, since its result may still come. */
+  sendGoal(goal: ActionGoal, handlers: GoalHandlers): SentGoal;
+  setDriveTopic(driveTopic: DriveTopic): void;
+  /** Publishes one velocity. False unless the link is responsive; it is never queued. */
+  drive(message: Payload): boolean;
+  /** Publishes zero three times, now or first thing when the link is back. */
+  halt(): void;
+  /** Dials now unless connected. */
+  retry(): void;
+  /** Keeps dialling past Error until the returned function is called. */
+  keepTrying(): Cancel;
+  /** Waits briefly for what was just sent to arrive, then closes every socket. */
+  close(): Promise<void>;
 }
