@@ -1,0 +1,112 @@
+/*
+ * rosbridge queues every frame for a slow reader, so a plain subscription falls behind for good.
+ * The pacer asks for one frame at a time, and lets the camera stream only while an echo on the
+ * same socket shows that nothing is queuing.
+ */
+import type { EchoProbe } from './echoProbe';
+import type { Cancel, Clock } from '../time/clock';
+
+/** A subscription throttled this hard gives one frame. With no frame, it is renewed as often. */
+const PULL_THROTTLE_MS = 5000;
+/** A latched frame answers a pull at once, which must not become a busy loop. */
+const LEAST_PULL_MS = 40;
+const QUICK_PULL_MS = 300;
+const QUICK_PULLS_TO_STREAM = { first: 3, most: 200 };
+const ECHO_LAG_MS = 300;
+const ECHO_GAP_MS = 200;
+const ECHO_RESEND_MS = 1000;
+/** Where nothing echoes, only a spell of silence shows that the socket is empty. */
+const SILENCE_CHECK_GAP_MS = 2000;
+const SILENCE_PER_PULL = 1.5;
+const LONGEST_SILENCE_MS = 2500;
+
+export interface PacedSocket {
+  subscribe(throttleMs: number): void;
+  unsubscribe(): void;
+  /** Gives up the socket with its queue. */
+  abandon(): void;
+}
+
+export interface Pacer {
+  onFrame(): void;
+  end(): void;
+}
+
+export function startPacer(socket: PacedSocket, echo: EchoProbe, clock: Clock): Pacer {
+  let onFrame = (): void => undefined;
+  let cancelTimer: Cancel = () => undefined;
+  let pulledAtMs = 0;
+  let quickPulls = 0;
+  let quickPullsToStream = QUICK_PULLS_TO_STREAM.first;
+  let trustedUntilMs = 0;
+
+  const setTimer = (delayMs: number, action: () => void): void => {
+    cancelTimer();
+    cancelTimer = clock.after(delayMs, action);
+  };
+
+  function pull(): void {
+    pulledAtMs = clock.uptimeMs();
+    socket.subscribe(PULL_THROTTLE_MS);
+    onFrame = endPull;
+    setTimer(PULL_THROTTLE_MS, endPull);
+  }
+
+  function endPull(): void {
+    const tookMs = clock.uptimeMs() - pulledAtMs;
+    quickPulls = tookMs < QUICK_PULL_MS ? quickPulls + 1 : 0;
+    socket.unsubscribe();
+    onFrame = () => undefined;
+    if (echo.hasAnswered) awaitEcho();
+    else if (clock.uptimeMs() < trustedUntilMs) carryOn();
+    else awaitSilence(Math.max(tookMs, LEAST_PULL_MS) * SILENCE_PER_PULL);
+  }
+
+  function carryOn(): void {
+    onFrame = () => undefined;
+    if (echo.hasAnswered && quickPulls >= quickPullsToStream) return stream();
+    setTimer(pulledAtMs + LEAST_PULL_MS - clock.uptimeMs(), pull);
+  }
+
+  function awaitEcho(): void {
+    cancelTimer();
+    cancelTimer = clock.every(ECHO_RESEND_MS, echo.resend);
+    echo.send(carryOn);
+  }
+
+  /** A bridge that ignores the throttle has queued more frames. It is checked after every pull. */
+  function awaitSilence(silenceMs: number): void {
+    const startedAtMs = clock.uptimeMs();
+    const wait = (trustMs: number): void =>
+      setTimer(Math.min(silenceMs, LONGEST_SILENCE_MS), () => {
+        trustedUntilMs = clock.uptimeMs() + trustMs;
+        carryOn();
+      });
+    onFrame = () => {
+      if (clock.uptimeMs() - startedAtMs > LONGEST_SILENCE_MS) socket.abandon();
+      else wait(0);
+    };
+    wait(SILENCE_CHECK_GAP_MS);
+  }
+
+  function stream(): void {
+    socket.subscribe(0);
+    const probe = (): void => {
+      setTimer(ECHO_LAG_MS, fallBack);
+      echo.send(() => setTimer(ECHO_GAP_MS, probe));
+    };
+    probe();
+  }
+
+  /** Each failed try at streaming costs a stale moment, so the next one comes later. */
+  function fallBack(): void {
+    quickPulls = 0;
+    quickPullsToStream = Math.min(quickPullsToStream * 3, QUICK_PULLS_TO_STREAM.most);
+    socket.unsubscribe();
+    awaitEcho();
+  }
+
+  echo.send(() => undefined);
+  pull();
+  return { onFrame: () => onFrame(), end: () => cancelTimer() };
+}

@@ -1,0 +1,78 @@
+import type { Camera, FreshFrame } from './camera';
+import { takeFreshFrame } from './freshFrame';
+import { createLiveView } from './liveView';
+import { createPictureSource, type PictureSource } from './pictureSource';
+import { inNamespace } from '../../model/profile';
+import type { Cancel } from '../../time/clock';
+import { withDeadline } from '../../time/deadline';
+import { firstValue } from '../../time/waiting';
+import type { Discovery } from '../discovery/discovery';
+import type { Localization } from '../localization/localization';
+import type { PartContext } from '../robot';
+
+/** Holds one subscription at a time: captures take turns, and the live view gives way to them. */
+export function createCamera(
+  context: PartContext,
+  { discovery, localization }: { discovery: Discovery; localization: Localization },
+): Camera {
+  const { profile, clock, closed } = context;
+  const source = createPictureSource(context, discovery);
+  const live = createLiveView(clock);
+  const watchers = new Set<{ topic: string }>();
+  let viewing: { topic: string; end: Cancel } | null = null;
+  let captureCount = 0;
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  const watchedTopic = (): string | null =>
+    closed.aborted ? null : ([...watchers].at(-1)?.topic ?? null);
+
+  function updateView(): void {
+    live.turnTo(watchedTopic());
+    live.setPaused(captureCount > 0);
+    const topic = captureCount > 0 ? null : watchedTopic();
+    if (topic === (viewing?.topic ?? null)) return;
+    viewing?.end();
+    viewing = topic === null ? null : { topic, end: source({ topic }, live.show) };
+  }
+
+  const sourceSharedWithView: PictureSource = (request, listener) =>
+    source(request, (picture) => {
+      if (request.topic === watchedTopic()) live.show(picture);
+      listener(picture);
+    });
+
+  async function takeInTurn(topic: string, signal: AbortSignal): Promise<FreshFrame> {
+    const parts = { source: sourceSharedWithView, localization, clock };
+    const turn = lastTurn.then(() => takeFreshFrame(parts, topic, signal));
+    const isOurTurn = firstValue<true>(clock, { signal }, (report) => {
+      void lastTurn.then(() => report(true));
+      return () => undefined;
+    });
+    lastTurn = turn;
+    return (await isOurTurn) ? turn : { kind: 'none', message: `No image on ${topic}` };
+  }
+
+  closed.addEventListener('abort', updateView);
+  return {
+    view: live.view,
+    watch(topic) {
+      const watcher = { topic: inNamespace(profile, topic) };
+      watchers.add(watcher);
+      updateView();
+      return () => {
+        watchers.delete(watcher);
+        updateView();
+      };
+    },
+    async takeFresh(topic, signal) {
+      captureCount += 1;
+      updateView();
+      const fresh = await withDeadline(clock, { signals: [signal, closed] }, (either) =>
+        takeInTurn(inNamespace(profile, topic), either),
+      );
+      captureCount -= 1;
+      updateView();
+      return fresh;
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import type { CameraFrame, CameraView } from './camera';
+import { isSameExposure, type Picture } from './pictures';
+import { createLive, type Live } from '../../live/live';
+import type { Cancel, Clock } from '../../time/clock';
+
+const NO_IMAGE_AFTER_MS = 5000;
+const OLD_AFTER_MS = 2000;
+const RATE_WINDOW_MS = 3000;
+const REFRESH_MS = 500;
+
+const NO_VIEW: CameraView = { frame: null, framesPerSec: 0, notice: null };
+
+/** What the screen shows of one topic: its newest frame, how fast they come, and how old it is. */
+export interface LiveView {
+  view: Live<CameraView>;
+  /** Starts afresh on another topic. Null ends the view. */
+  turnTo(topic: string | null): void;
+  show(picture: Picture): void;
+  /** While paused no frames are expected, so their absence is not a fault. */
+  setPaused(isPaused: boolean): void;
+}
+
+interface Watch {
+  topic: string;
+  frame: CameraFrame | null;
+  problem: string | null;
+  expectedSinceMs: number;
+  arrivalsMs: number[];
+}
+
+export function createLiveView(clock: Clock): LiveView {
+  const view = createLive(NO_VIEW);
+  let watch: Watch | null = null;
+  let isPaused = false;
+  let stopRefreshing: Cancel = () => undefined;
+
+  function noticeOf({ topic, frame, problem, expectedSinceMs, arrivalsMs }: Watch): string | null {
+    const nowMs = clock.uptimeMs();
+    const ageMs = nowMs - (arrivalsMs.at(-1) ?? expectedSinceMs);
+    if (problem !== null && (!frame || ageMs >= OLD_AFTER_MS)) return problem;
+    if (isPaused) return ageMs >= OLD_AFTER_MS ? 'Paused while a photo is taken' : null;
+    if (Math.min(ageMs, nowMs - expectedSinceMs) >= NO_IMAGE_AFTER_MS)
+      return `No image on ${topic}`;
+    return frame && ageMs >= OLD_AFTER_MS ? `Picture is ${Math.floor(ageMs / 1000)} s old` : null;
+  }
+
+  function framesPerSecOf({ arrivalsMs }: Watch): number {
+    const nowMs = clock.uptimeMs();
+    const [firstMs, ...later] = arrivalsMs.filter((atMs) => nowMs - atMs <= RATE_WINDOW_MS);
+    const spanMs = (later.at(-1) ?? 0) - (firstMs ?? 0);
+    return spanMs > 0 ? Math.round((later.length * 10_000) / spanMs) / 10 : 0;
+  }
+
+  function refresh(): void {
+    if (!watch) return view.set(NO_VIEW);
+    const shown = view.getState();
+    const [framesPerSec, notice] = [framesPerSecOf(watch), noticeOf(watch)];
+    const isSame =
+      shown.frame === watch.frame && shown.framesPerSec === framesPerSec && shown.notice === notice;
+    if (!isSame) view.set({ frame: watch.frame, framesPerSec, notice });
+  }
+
+  return {
+    view,
+    turnTo(topic) {
+      if (topic === (watch?.topic ?? null)) return;
+      stopRefreshing();
+      watch = null;
+      if (topic !== null) {
+        const expectedSinceMs = clock.uptimeMs();
+        watch = { topic, frame: null, problem: null, expectedSinceMs, arrivalsMs: [] };
+        stopRefreshing = clock.every(REFRESH_MS, refresh);
+      }
+      refresh();
+    },
+    show(picture) {
+      if (!watch) return;
+      if (picture.kind !== 'frame') watch.problem = picture.message;
+      else if (!isSameExposure(picture.frame, watch.frame)) {
+        const nowMs = clock.uptimeMs();
+        const recentMs = watch.arrivalsMs.filter((atMs) => nowMs - atMs <= RATE_WINDOW_MS);
+        watch = { ...watch, frame: picture.frame, problem: null, arrivalsMs: [...recentMs, nowMs] };
+      }
+      refresh();
+    },
+    setPaused(paused) {
+      if (watch && isPaused && !paused) watch.expectedSinceMs = clock.uptimeMs();
+      isPaused = paused;
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { type Picture, readPicture, topicRefusal } from './pictures';
+import { COMPRESSED_IMAGE_TYPE } from '../../ros/image';
+import type { Cancel } from '../../time/clock';
+import type { Discovery } from '../discovery/discovery';
+import type { PartContext } from '../robot';
+
+export interface PictureRequest {
+  /** In full. */
+  topic: string;
+  /** One steady subscription at this pace. Without it, frames come as fast as the link allows. */
+  throttleMs?: number;
+}
+
+/** Starts a fresh subscription. The listener never runs before it returns. */
+export type PictureSource = (
+  request: PictureRequest,
+  listener: (picture: Picture) => void,
+) => Cancel;
+
+/** A topic's type is asked first, since one raw frame would take the link for seconds. */
+export function createPictureSource({ link }: PartContext, discovery: Discovery): PictureSource {
+  const provenTopics = new Set<string>();
+
+  return ({ topic, throttleMs }, listener) => {
+    let unsubscribe: Cancel | null = null;
+    let isEnded = false;
+
+    const onMessage = (message: unknown): void => {
+      const picture = readPicture(topic, message, discovery.catalog.getState());
+      if (picture.kind === 'frame') provenTopics.add(topic);
+      if (picture.kind === 'refused') release();
+      listener(picture);
+    };
+    const onFault = (message: string): void => listener({ kind: 'damaged', message });
+
+    function release(): void {
+      unsubscribe?.();
+      unsubscribe = null;
+      link.off(`message:${topic}`, onMessage);
+      link.off(`fault:${topic}`, onFault);
+    }
+
+    async function subscribeOnceConnected(): Promise<void> {
+      if (link.status !== 'connected') return;
+      const type = await (provenTopics.has(topic) ? null : discovery.topicType(topic));
+      if (isEnded || unsubscribe) return;
+      const refusal = topicRefusal(topic, type, discovery.catalog.getState());
+      if (refusal !== null) return listener({ kind: 'refused', message: refusal });
+      link.on(`message:${topic}`, onMessage);
+      link.on(`fault:${topic}`, onFault);
+      const delivery = 'pictures';
+      unsubscribe = link.subscribe({ topic, type: COMPRESSED_IMAGE_TYPE, delivery, throttleMs });
+    }
+
+    const onStatus = (): void => void subscribeOnceConnected();
+    link.on('status', onStatus);
+    onStatus();
+    return () => {
+      isEnded = true;
+      link.off('status', onStatus);
+      release();
+    };
+  };
+}

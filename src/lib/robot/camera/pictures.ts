@@ -1,0 +1,75 @@
+import type { CameraFrame } from './camera';
+import { LIMITS } from '../../model/limits';
+import { stampToMs } from '../../ros/geometry';
+import { COMPRESSED_IMAGE_TYPE, imageSchema, RAW_IMAGE_TYPE } from '../../ros/image';
+import { formatBytes } from '../../text/format';
+import type { Catalog } from '../discovery/discovery';
+
+export type Picture =
+  | { kind: 'frame'; frame: CameraFrame }
+  /** The next message may be fine. */
+  | { kind: 'damaged'; message: string }
+  /** Nothing on this topic will be. */
+  | { kind: 'refused'; message: string };
+
+/** The base64 of FF D8 FF, and of PNG's first seven bytes. */
+const SIGNATURES = [
+  { format: 'jpeg', prefix: '/9j/' },
+  { format: 'png', prefix: 'iVBORw0KG' },
+] as const;
+
+const DEPTH = 'compressedDepth';
+
+export function pictureTopics({ topics }: Catalog): string[] {
+  return [...(topics ?? [])]
+    .filter(([name, type]) => type === COMPRESSED_IMAGE_TYPE && !name.endsWith(`/${DEPTH}`))
+    .map(([name]) => name);
+}
+
+function rawImageWords(topic: string, catalog: Catalog): string {
+  const compressed = `${topic}/compressed`;
+  const isMissing = catalog.topics !== null && !catalog.topics.has(compressed);
+  const advice = isMissing ? ', which appears once compressed_image_transport is installed' : '';
+  return `${topic} carries raw images, too large to send to a phone. Use ${compressed}${advice}.`;
+}
+
+function depthWords(topic: string, catalog: Catalog): string {
+  const colourTopic = pictureTopics(catalog).find((name) => !/depth/i.test(name));
+  return `${topic} carries depth, not pictures. Use ${colourTopic ?? 'the colour camera’s /compressed topic'}.`;
+}
+
+/** Why the topic is not to be subscribed, from its name and type. Null where it may be. */
+export function topicRefusal(topic: string, type: string | null, catalog: Catalog): string | null {
+  if (topic.endsWith(`/${DEPTH}`)) return depthWords(topic, catalog);
+  if (type === RAW_IMAGE_TYPE) return rawImageWords(topic, catalog);
+  if (!type || type === COMPRESSED_IMAGE_TYPE) return null;
+  return `${topic} carries ${type}, not pictures. Use ${pictureTopics(catalog)[0] ?? 'a CompressedImage topic'}.`;
+}
+
+function decodedByteCount(base64: string): number {
+  const padding = base64.endsWith('==') ? 2 : base64.endsWith('=') ? 1 : 0;
+  return Math.floor((base64.length * 3) / 4) - padding;
+}
+
+export function readPicture(topic: string, message: unknown, catalog: Catalog): Picture {
+  const image = imageSchema.safeParse(message).data;
+  if (!image) return { kind: 'damaged', message: `A message on ${topic} is not a picture.` };
+  if (image.encoding) return { kind: 'refused', message: rawImageWords(topic, catalog) };
+  if (image.format.includes(DEPTH)) return { kind: 'refused', message: depthWords(topic, catalog) };
+  if (decodedByteCount(image.data) > LIMITS.frameBytes) {
+    const words = `A frame on ${topic} is over the limit of ${formatBytes(LIMITS.frameBytes)}. Lower the camera’s resolution or quality.`;
+    return { kind: 'refused', message: words };
+  }
+  const format = SIGNATURES.find(({ prefix }) => image.data.startsWith(prefix))?.format;
+  if (!format) {
+    const claim = image.format === '' ? '' : ` (it says “${image.format.slice(0, 60)}”)`;
+    return { kind: 'damaged', message: `A frame on ${topic} is neither JPEG nor PNG${claim}.` };
+  }
+  const stampMs = stampToMs(image.header.stamp);
+  return { kind: 'frame', frame: { topic, format, base64: image.data, stampMs } };
+}
+
+/** A latched frame is delivered to each new subscription, with the stamp that it had. */
+export function isSameExposure(one: CameraFrame, other: CameraFrame | null): boolean {
+  return one.stampMs !== null && one.stampMs === other?.stampMs && one.base64 === other.base64;
+}
