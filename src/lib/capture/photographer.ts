@@ -1,4 +1,6 @@
+import type { Pose2D } from '../geometry/pose';
 import type { CapturedImage, PhotoFiling } from '../model/photo';
+import type { CameraFrame } from '../robot/camera/camera';
 
 export type CapturePhase = 'settling' | 'waitingForFrame' | 'saving';
 
@@ -8,6 +10,7 @@ export interface CaptureRequest {
   topic: string;
   /** How long the pose must have stopped changing. At 0 nothing is waited for. */
   settleSec: number;
+  /** On top of the settle time. */
   timeoutSec: number;
   signal?: AbortSignal;
   onPhase?(phase: CapturePhase): void;
@@ -18,7 +21,16 @@ export type CaptureResult =
   | { kind: 'failed'; code: 'noImage' | 'timeout' | 'storage'; message: string }
   | { kind: 'canceled' };
 
+/** A frame in hand, and where the robot stood. */
+export interface Shot {
+  frame: CameraFrame;
+  isVerifiedFresh: boolean;
+  filing: PhotoFiling;
+  pose: Pose2D | null;
+}
+
 /** Takes a fresh frame and keeps it: the file first, then its record. It never rejects. */
 export interface Photographer {
   capture(request: CaptureRequest): Promise<CaptureResult>;
+  keep(shot: Shot): Promise<CaptureResult>;
 }

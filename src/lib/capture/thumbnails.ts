@@ -1,0 +1,45 @@
+import { thumbnailPath } from './photoPaths';
+import { listPhotosWithoutThumbnail, saveThumbnailPath } from '../db/photos';
+import type { Storage } from '../db/storage';
+import type { CapturedImage } from '../model/photo';
+
+const LONGER_SIDE_PX = 400;
+const BATCH_SIZE = 20;
+
+/** Gives a stored picture as a JPEG of this size. */
+export type MakeThumbnail = (
+  filePath: string,
+  size: { width: number; height: number },
+) => Promise<Uint8Array>;
+
+/**
+ * Returns a function that starts making the profile's missing thumbnails, one at a time and behind
+ * the captures. A photo whose thumbnail fails is shown from its original, and tried again later.
+ */
+export function createThumbnailer(
+  { db, files }: Storage,
+  profileId: string,
+  makeThumbnail: MakeThumbnail,
+): () => void {
+  const failedIds = new Set<string>();
+  let lastPass = Promise.resolve();
+
+  async function addThumbnail(photo: CapturedImage): Promise<void> {
+    const scale = Math.min(1, LONGER_SIDE_PX / Math.max(photo.width, photo.height));
+    const scaled = (px: number): number => Math.max(1, Math.round(px * scale));
+    const size = { width: scaled(photo.width), height: scaled(photo.height) };
+    const path = thumbnailPath(photo);
+    await files.write(path, await makeThumbnail(photo.filePath, size));
+    if (!(await saveThumbnailPath(db, photo.id, path))) await files.remove(path);
+  }
+
+  async function addMissing(): Promise<void> {
+    for (const photo of await listPhotosWithoutThumbnail(db, profileId, BATCH_SIZE)) {
+      if (!failedIds.has(photo.id)) await addThumbnail(photo).catch(() => failedIds.add(photo.id));
+    }
+  }
+
+  return () => {
+    lastPass = lastPass.then(addMissing).catch(() => undefined);
+  };
+}

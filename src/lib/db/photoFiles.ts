@@ -1,0 +1,33 @@
+/* What the database knows of photos' files, for keeping the two in step. */
+import type { Database, SqlReader } from './database';
+import type { CapturedImage } from '../model/photo';
+
+export type PhotoFile = Pick<CapturedImage, 'id' | 'profileId' | 'filePath'>;
+
+const FILE_COLUMNS = 'id, profile_id AS profileId, file_path AS filePath';
+const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
+
+export function listPhotoFiles(sql: SqlReader, profileId: string): Promise<PhotoFile[]> {
+  return sql.all(`SELECT ${FILE_COLUMNS} FROM photos WHERE profile_id = ?`, [profileId]);
+}
+
+/** Their files are then listed as discarded. */
+export function deletePhotoRecords(db: Database, ids: readonly string[]): Promise<void> {
+  return db.write(['photos'], (sql) =>
+    sql.run(`DELETE FROM photos WHERE ${AMONG_IDS}`, [JSON.stringify(ids)]),
+  );
+}
+
+export function listDiscardedPhotos(sql: SqlReader): Promise<PhotoFile[]> {
+  return sql.all(`SELECT ${FILE_COLUMNS} FROM discarded_photos`);
+}
+
+export function forgetDiscardedPhotos(db: Database, ids: readonly string[]): Promise<void> {
+  return db.write([], (sql) =>
+    sql.run(`DELETE FROM discarded_photos WHERE ${AMONG_IDS}`, [JSON.stringify(ids)]),
+  );
+}
+
+export async function isRunRecorded(sql: SqlReader, runId: string): Promise<boolean> {
+  return (await sql.all('SELECT 1 FROM runs WHERE id = ?', [runId])).length > 0;
+}
