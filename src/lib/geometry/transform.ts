@@ -1,4 +1,4 @@
-import type { Pose2D } from './pose';
+import type { Point, Pose2D } from './pose';
 
 export interface Quaternion {
   x: number;
@@ -57,4 +57,45 @@ export function transformOfPose({ x, y, theta }: Pose2D): Transform {
 
 export function poseOfTransform({ x, y, rotation }: Transform, frame: string): Pose2D {
   return { x, y, theta: yawOf(rotation), frame };
+}
+
+/** Part of the way from one to the other. Exact enough for the small turn between two samples. */
+export function blend(from: Transform, to: Transform, share: number): Transform {
+  const mix = (start: number, end: number): number => start + (end - start) * share;
+  const { x, y, z, w } = from.rotation;
+  const turn = to.rotation;
+  // A quaternion and its negative are the same rotation: go by the nearer one.
+  const sign = x * turn.x + y * turn.y + z * turn.z + w * turn.w < 0 ? -1 : 1;
+  const rotation = unitQuaternion({
+    x: mix(x, sign * turn.x),
+    y: mix(y, sign * turn.y),
+    z: mix(z, sign * turn.z),
+    w: mix(w, sign * turn.w),
+  });
+  return {
+    x: mix(from.x, to.x),
+    y: mix(from.y, to.y),
+    z: mix(from.z, to.z),
+    rotation: rotation ?? to.rotation,
+  };
+}
+
+/** Null where it is no rotation at all: zero, or not numbers. */
+export function unitQuaternion({ x, y, z, w }: Quaternion): Quaternion | null {
+  const length = Math.sqrt(x * x + y * y + z * z + w * w);
+  if (!(length > 1e-6 && length < Infinity)) return null;
+  return { x: x / length, y: y / length, z: z / length, w: w / length };
+}
+
+/** Takes a point in the frame's own x-y plane to where it lies on the floor below. */
+export function floorProjection(frame: Transform): (x: number, y: number) => Point {
+  const { x, y, z, w } = frame.rotation;
+  const xFromX = 1 - 2 * (y * y + z * z);
+  const xFromY = 2 * (x * y - w * z);
+  const yFromX = 2 * (x * y + w * z);
+  const yFromY = 1 - 2 * (x * x + z * z);
+  return (ownX, ownY) => ({
+    x: frame.x + xFromX * ownX + xFromY * ownY,
+    y: frame.y + yFromX * ownX + yFromY * ownY,
+  });
 }

@@ -2,7 +2,7 @@ import type { Live } from '../../live/live';
 
 /** What the robot offers, by full name. Null means that it cannot be asked, never "has none". */
 export interface Catalog {
-  /** Name to type. */
+  /** Name to type. It also lists topics that only this app subscribes to or advertises. */
   topics: ReadonlyMap<string, string> | null;
   services: readonly string[] | null;
   actions: readonly string[] | null;
@@ -15,9 +15,10 @@ export interface Discovery {
   /** Read on each connect. */
   catalog: Live<Catalog>;
   refresh(): Promise<Catalog>;
-  /** These two apply the profile's namespace. */
+  /** These three apply the profile's namespace. */
   topicType(topic: string): Promise<string | null>;
   serviceType(service: string): Promise<string | null>;
+  hasListener(topic: string): Promise<boolean | null>;
   isNavigationActive(): Promise<boolean | null>;
   mappingMode: Live<MappingMode | null>;
   /** Calls the robot's own mode service, where it has one. */

@@ -19,6 +19,11 @@ export interface Localization {
   uncertainty: Live<Uncertainty | null>;
   /** A time on the robot's clock, in ms, no earlier than this call. Null where it is not known. */
   readRobotClock(signal?: AbortSignal): Promise<number | null>;
+  /**
+   * The newest stamp heard from the robot's odometry, laser or pose. Its clock has passed this, so
+   * whatever bears an earlier stamp is old, also where `readRobotClock` cannot prove what is new.
+   */
+  latestStampMs(): number | null;
   /** `confirmed` once a pose near this one has come back. */
   setInitialPose(pose: Pose2D): Promise<'confirmed' | 'sent' | 'notSent'>;
 }

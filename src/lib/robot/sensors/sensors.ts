@@ -12,6 +12,8 @@ export interface Battery {
 export interface Sensors {
   /** Changes 10 times a second at most. */
   laser: Live<readonly Point[]>;
+  /** Scans are arriving, whether or not they can be placed on the map. */
+  isLaserHeard: Live<boolean>;
   /** Emptied when the goal ends, which Nav2 does not do. */
   plan: Live<readonly Point[]>;
   battery: Live<Battery | null>;

@@ -1,0 +1,115 @@
+import { type Fix, type Localization, poseOf, type Uncertainty } from './localization';
+import { type Evidence, type Finding, findPose, isOnMap, uncertaintyOf } from './poseSources';
+import { followPoseTopic } from './poseTopic';
+import { followFrames, type RobotFrames } from './robotFrames';
+import { createRobotTime, type RobotTime } from './robotTime';
+import { offsetBetween, type Pose2D, type PoseOffset } from '../../geometry/pose';
+import { createLive } from '../../live/live';
+import { inNamespace } from '../../model/profile';
+import { initialPoseMessage, POSE_WITH_COVARIANCE_TYPE } from '../../ros/poseMessages';
+import { firstValue } from '../../time/waiting';
+import type { Discovery } from '../discovery/discovery';
+import { whileConnected } from '../listening';
+import type { PartContext } from '../robot';
+
+const UPDATE_PERIOD_MS = 100;
+/** Odometry trembles by less than this on a parked robot. */
+const STANDING_STILL: PoseOffset = { distanceM: 0.002, turnRad: 0.002 };
+const NEAR_INITIAL_POSE: PoseOffset = { distanceM: 0.5, turnRad: 0.5 };
+const CONFIRM_WITHIN_MS = 3000;
+const NOT_CONNECTED = 'Not connected';
+
+/** With what it takes to put other sensors' data on the map. */
+export interface FramedLocalization extends Localization {
+  frames: RobotFrames;
+  time: RobotTime;
+}
+
+function isWithin(limit: PoseOffset, from: Pose2D, to: Pose2D): boolean {
+  const { distanceM, turnRad } = offsetBetween(from, to);
+  return distanceM < limit.distanceM && turnRad < limit.turnRad;
+}
+
+/** The same object where nothing has changed, so that nothing is redrawn. */
+function nextFix(fix: Fix, finding: Finding): Fix {
+  if ('reason' in finding) {
+    if (fix.kind === 'localized') return { kind: 'notLocalized', ...finding, lastPose: fix.pose };
+    return fix.reason === finding.reason ? fix : { ...fix, ...finding };
+  }
+  const isSame =
+    fix.kind === 'localized' &&
+    fix.source === finding.source &&
+    isWithin(STANDING_STILL, fix.pose, finding.pose);
+  return isSame ? fix : { kind: 'localized', ...finding };
+}
+
+export function createLocalization(
+  context: PartContext,
+  { discovery }: { discovery: Pick<Discovery, 'topicType'> },
+): FramedLocalization {
+  const { profile, link, clock, closed } = context;
+  const fix = createLive<Fix>({ kind: 'notLocalized', reason: NOT_CONNECTED, lastPose: null });
+  const uncertainty = createLive<Uncertainty | null>(null);
+  const reported = createLive<Evidence['reported']>(null);
+  const time = createRobotTime(context);
+  const frames = followFrames(context, time);
+  let reportedUncertainty: Uncertainty | null = null;
+
+  function show(finding: Finding): void {
+    fix.set(nextFix(fix.getState(), finding));
+    uncertainty.set('pose' in finding ? reportedUncertainty : null);
+  }
+
+  function update(): void {
+    const robotOnMap = frames.robotOnMap();
+    // TF is newer than the topic's last message, which must not come back when TF stops.
+    if (robotOnMap?.kind === 'found') reported.set(null);
+    const robotTravel = reported.getState() && frames.robotTravel();
+    show(findPose(profile, { robotOnMap, robotTravel, reported: reported.getState() }));
+  }
+
+  whileConnected(context, () => {
+    const stopUpdating = clock.every(UPDATE_PERIOD_MS, update);
+    update();
+    return () => {
+      stopUpdating();
+      reported.set(null);
+      reportedUncertainty = null;
+      show({ reason: NOT_CONNECTED });
+    };
+  });
+
+  followPoseTopic(context, {
+    discovery,
+    isNeeded: () => fix.getState().kind === 'notLocalized',
+    onReport(report) {
+      time.note('pose', report.stampMs);
+      reportedUncertainty = isOnMap(profile, report.pose) ? uncertaintyOf(report) : null;
+      reported.set({ pose: report.pose, robotTravel: frames.robotTravel() });
+    },
+  });
+
+  async function setInitialPose(given: Pose2D): Promise<'confirmed' | 'sent' | 'notSent'> {
+    const topic = inNamespace(profile, profile.initialPoseTopic);
+    const message = initialPoseMessage({ ...given, frame: profile.mapFrame });
+    const before = fix.getState();
+    if (!(await link.publish(topic, POSE_WITH_COVARIANCE_TYPE, message))) return 'notSent';
+    const limits = { timeoutMs: CONFIRM_WITHIN_MS, signal: closed };
+    const answer = await firstValue<'confirmed'>(clock, limits, (report) => {
+      const consider = (pose: Pose2D | null | undefined): void => {
+        if (!pose || !isOnMap(profile, pose)) return;
+        if (isWithin(NEAR_INITIAL_POSE, given, pose)) report('confirmed');
+      };
+      if (fix.getState() !== before) consider(poseOf(fix.getState()));
+      const cancels = [
+        fix.subscribe((next) => consider(poseOf(next))),
+        reported.subscribe((next) => consider(next?.pose)),
+      ];
+      return () => cancels.forEach((cancel) => cancel());
+    });
+    return answer ?? 'sent';
+  }
+
+  const { read: readRobotClock, latestStampMs } = time;
+  return { fix, uncertainty, readRobotClock, latestStampMs, setInitialPose, frames, time };
+}

@@ -1,0 +1,61 @@
+import type { Uncertainty } from './localization';
+import type { Lookup } from '../../geometry/frameTree';
+import { distanceM, type Pose2D } from '../../geometry/pose';
+import { poseOfTransform, type Transform } from '../../geometry/transform';
+import { inNamespace, type RobotProfile } from '../../model/profile';
+import type { PoseReport } from '../../ros/poseMessages';
+
+/** AMCL reports every 0.25 m and slam_toolbox every 0.5 m, so past this the topic has stopped. */
+const MAX_UNREPORTED_TRAVEL_M = 2;
+
+export interface Evidence {
+  robotOnMap: Lookup | null;
+  robotTravel: Transform | null;
+  /** The pose topic's last message, with the odometry at its arrival. It does not age by itself. */
+  reported: { pose: Pose2D; robotTravel: Transform | null } | null;
+}
+
+export type Finding = { pose: Pose2D; source: 'tf' | 'poseTopic' } | { reason: string };
+
+function tfFault(profile: RobotProfile, lookup: Lookup | null): string {
+  if (!lookup || lookup.kind === 'found') return `Nothing on ${inNamespace(profile, '/tf')}`;
+  const link = `transform from ${lookup.parent} to ${lookup.child}`;
+  return lookup.kind === 'stale' ? `The ${link} has stopped` : `No ${link}`;
+}
+
+/** A message that names no frame is taken to be in the map's, as the profile says it is. */
+export function isOnMap(profile: RobotProfile, { frame }: Pose2D): boolean {
+  return frame === profile.mapFrame || frame === '';
+}
+
+export function findPose(profile: RobotProfile, evidence: Evidence): Finding {
+  const { robotOnMap, robotTravel, reported } = evidence;
+  const { mapFrame } = profile;
+  if (robotOnMap?.kind === 'found') {
+    return { pose: poseOfTransform(robotOnMap.transform, mapFrame), source: 'tf' };
+  }
+  const topic = inNamespace(profile, profile.poseTopic);
+  const lacking = (words: string): Finding => ({
+    reason: `${tfFault(profile, robotOnMap)}, and ${words}`,
+  });
+  if (!reported) return lacking(`no pose on ${topic}`);
+  if (!isOnMap(profile, reported.pose)) {
+    return lacking(`${topic} is in the ${reported.pose.frame} frame, not ${mapFrame}`);
+  }
+  const movedM =
+    robotTravel && reported.robotTravel ? distanceM(reported.robotTravel, robotTravel) : 0;
+  if (movedM > MAX_UNREPORTED_TRAVEL_M) return lacking(`${topic} has not followed the robot`);
+  return { pose: { ...reported.pose, frame: mapFrame }, source: 'poseTopic' };
+}
+
+export function uncertaintyOf({ covariance }: PoseReport): Uncertainty | null {
+  if (!covariance) return null;
+  const { xx, xy, yy } = covariance;
+  const mean = (xx + yy) / 2;
+  const spread = Math.hypot((xx - yy) / 2, xy);
+  return {
+    majorM: Math.sqrt(Math.max(0, mean + spread)),
+    minorM: Math.sqrt(Math.max(0, mean - spread)),
+    angleRad: Math.atan2(2 * xy, xx - yy) / 2,
+  };
+}

@@ -1,0 +1,62 @@
+import type { RobotTime } from './robotTime';
+import { FrameTree, type Lookup } from '../../geometry/frameTree';
+import type { Transform } from '../../geometry/transform';
+import { inNamespace } from '../../model/profile';
+import { readFrameLinks, TF_TYPE } from '../../ros/tf';
+import { listenTo, whileConnected } from '../listening';
+import type { PartContext } from '../robot';
+
+const BASE_FRAMES = ['base_footprint', 'base_link'];
+const ODOMETRY_FRAME = 'odom';
+
+export interface RobotFrames {
+  /** The robot in the map frame, or the link that keeps it from there. Null without any TF. */
+  robotOnMap(): Lookup | null;
+  /** The robot by its odometry, which needs no localization. */
+  robotTravel(): Transform | null;
+  onMap(frame: string, stampMs: number | null): Transform | null;
+  onRobot(frame: string): Transform | null;
+}
+
+const transformIn = (lookup: Lookup): Transform | null =>
+  lookup.kind === 'found' ? lookup.transform : null;
+
+/** Neither topic is throttled: several nodes publish on each, and a throttle starves the slowest. */
+export function followFrames(context: PartContext, time: RobotTime): RobotFrames {
+  const { profile, clock } = context;
+  const { mapFrame } = profile;
+  const tree = new FrameTree(() => clock.uptimeMs());
+  const prefixes = profile.namespace ? ['', `${profile.namespace.slice(1)}/`] : [''];
+  const baseFrames = prefixes.flatMap((prefix) => BASE_FRAMES.map((frame) => prefix + frame));
+  const isKnown = (frame: string): boolean => tree.rootOf(frame) !== frame;
+
+  const topic = inNamespace(profile, '/tf');
+  listenTo(context, { topic, type: TF_TYPE, delivery: 'stream' }, (message) => {
+    for (const link of readFrameLinks(message)) {
+      tree.add(link, 'moving');
+      if (baseFrames.includes(link.child)) time.note('odometry', link.stampMs);
+    }
+  });
+  listenTo(context, { topic: `${topic}_static`, type: TF_TYPE, delivery: 'latched' }, (message) => {
+    for (const link of readFrameLinks(message)) tree.add(link, 'fixed');
+  });
+  // Fixed links are kept, since a second subscription may bring only some of them.
+  whileConnected(context, () => () => tree.forgetMoving());
+
+  return {
+    robotOnMap() {
+      const lookups = baseFrames.filter(isKnown).map((base) => tree.lookup(mapFrame, base));
+      const best = lookups.find(({ kind }) => kind === 'found') ?? lookups[0];
+      if (best && best.kind !== 'missing') return best;
+      if (tree.lookup(mapFrame, ODOMETRY_FRAME).kind === 'missing') return best ?? null;
+      return { kind: 'missing', parent: ODOMETRY_FRAME, child: best?.child ?? 'base_link' };
+    },
+    robotTravel() {
+      const base = baseFrames.find(isKnown);
+      return base === undefined ? null : transformIn(tree.lookup(tree.rootOf(base), base));
+    },
+    onMap: (frame, stampMs) => transformIn(tree.lookup(mapFrame, frame, stampMs)),
+    onRobot: (frame) =>
+      baseFrames.map((base) => transformIn(tree.lookup(base, frame))).find(Boolean) ?? null,
+  };
+}

@@ -1,0 +1,30 @@
+import { createLive, type Live } from '../../live/live';
+import type { Cancel } from '../../time/clock';
+import { whileConnected } from '../listening';
+import type { PartContext } from '../robot';
+
+export interface Expiring<T> {
+  value: Live<T>;
+  /** Without a lifetime it lasts until it is cleared. */
+  set(value: T, lifetimeMs?: number): void;
+  clear(): void;
+}
+
+/** A reading that goes back to `empty` when it grows old or the link is lost. */
+export function createExpiring<T>(context: PartContext, empty: T): Expiring<T> {
+  const value = createLive(empty);
+  let cancelExpiry: Cancel | null = null;
+
+  function set(next: T, lifetimeMs?: number): void {
+    cancelExpiry?.();
+    cancelExpiry = lifetimeMs === undefined ? null : context.clock.after(lifetimeMs, clear);
+    value.set(next);
+  }
+
+  function clear(): void {
+    set(empty);
+  }
+
+  whileConnected(context, () => clear);
+  return { value, set, clear };
+}
