@@ -6,11 +6,8 @@ import type { CapturedImage } from '../model/photo';
 const LONGER_SIDE_PX = 400;
 const BATCH_SIZE = 20;
 
-/** Gives a stored picture as a JPEG of this size. */
-export type MakeThumbnail = (
-  filePath: string,
-  size: { width: number; height: number },
-) => Promise<Uint8Array>;
+/** Gives a stored picture as a JPEG that is no larger than this. */
+export type MakeThumbnail = (filePath: string, longerSidePx: number) => Promise<Uint8Array>;
 
 /**
  * Returns a function that starts making the profile's missing thumbnails, one at a time and behind
@@ -25,11 +22,8 @@ export function createThumbnailer(
   let lastPass = Promise.resolve();
 
   async function addThumbnail(photo: CapturedImage): Promise<void> {
-    const scale = Math.min(1, LONGER_SIDE_PX / Math.max(photo.width, photo.height));
-    const scaled = (px: number): number => Math.max(1, Math.round(px * scale));
-    const size = { width: scaled(photo.width), height: scaled(photo.height) };
     const path = thumbnailPath(photo);
-    await files.write(path, await makeThumbnail(photo.filePath, size));
+    await files.write(path, await makeThumbnail(photo.filePath, LONGER_SIDE_PX));
     if (!(await saveThumbnailPath(db, photo.id, path))) await files.remove(path);
   }
 

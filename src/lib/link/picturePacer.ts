@@ -13,7 +13,7 @@ const LEAST_PULL_MS = 40;
 const QUICK_PULL_MS = 300;
 const QUICK_PULLS_TO_STREAM = { first: 3, most: 200 };
 const ECHO_LAG_MS = 300;
-const ECHO_GAP_MS = 200;
+const ECHO_GAP_MS = 100;
 const ECHO_RESEND_MS = 1000;
 /** Where nothing echoes, only a spell of silence shows that the socket is empty. */
 const SILENCE_CHECK_GAP_MS = 2000;

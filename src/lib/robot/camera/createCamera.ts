@@ -17,7 +17,7 @@ export function createCamera(
 ): Camera {
   const { profile, clock, closed } = context;
   const source = createPictureSource(context, discovery);
-  const live = createLiveView(clock);
+  const live = createLiveView(clock, localization.latestStampMs);
   const watchers = new Set<{ topic: string }>();
   let viewing: { topic: string; end: Cancel } | null = null;
   let captureCount = 0;

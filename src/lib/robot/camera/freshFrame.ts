@@ -1,118 +1,101 @@
-/* Which frame is sure to have been made after a capture began. docs/capture.md has the rules. */
+/* Which frame was made after a capture began. docs/capture.md has the rules. */
 import type { CameraFrame, FreshFrame } from './camera';
+import { type FrameSearch, startFrameSearch } from './frameSearch';
 import type { PictureSource } from './pictureSource';
-import { isSameExposure } from './pictures';
-import { formatDuration } from '../../text/format';
+import { isSameExposure, lagBehind } from './pictures';
 import type { Clock } from '../../time/clock';
-import { firstValue } from '../../time/waiting';
 import type { Localization } from '../localization/localization';
 
-/** Past these, a stamp is on another clock than the robot's, and not merely late or skewed. */
-const MOST_LAG_MS = 60_000;
+/** A stamp further ahead of the robot's clock than this is on another clock. */
 const MOST_LEAD_MS = 1000;
 /** The bridge drops a latched publisher's older frames under this throttle. */
-const STEADY_THROTTLE_MS = 500;
+const THROTTLE_MS = 500;
 /** The same, for a bridge that ignores the throttle. It allows for uneven arrival. */
 const LEAST_SECOND_FRAME_GAP_MS = 250;
 const SECOND_FRAME_WAIT_MS = 2000;
 const REDELIVERY_WAIT_MS = 1000;
 
-export interface FreshFrameParts {
-  source: PictureSource;
-  localization: Pick<Localization, 'readRobotClock'>;
-  clock: Clock;
+type MaybeFrame = Promise<CameraFrame | null>;
+
+/** The first frame stamped after `sinceMs`, or the first whose stamp cannot be compared with it. */
+function firstNotBefore(search: FrameSearch, clock: Clock, sinceMs: number): MaybeFrame {
+  const startedAtMs = clock.uptimeMs();
+  let previous: CameraFrame | null = null;
+  return search.listen({}, (frame, choose) => {
+    const lagMs = lagBehind(sinceMs, frame);
+    if (lagMs === null) return choose(frame);
+    if (previous === null || isSameExposure(frame, previous)) search.noteStopped();
+    else search.noteLate(lagMs + clock.uptimeMs() - startedAtMs);
+    previous = frame;
+  });
+}
+
+/** The second frame of a fresh subscription. With `patienceMs`, the first where no other follows. */
+async function secondFrame(
+  search: FrameSearch,
+  clock: Clock,
+  patienceMs?: number,
+): Promise<{ frame: CameraFrame; firstTookMs: number; isLone: boolean } | null> {
+  const startedAtMs = clock.uptimeMs();
+  let first: CameraFrame | undefined;
+  let firstTookMs = 0;
+  let cancelPatience = (): void => undefined;
+  const frame = await search.listen({ throttleMs: THROTTLE_MS }, (next, choose) => {
+    const tookMs = clock.uptimeMs() - startedAtMs;
+    if (!first) {
+      [first, firstTookMs] = [next, tookMs];
+      if (patienceMs !== undefined) cancelPatience = clock.after(patienceMs, () => choose(next));
+    } else if (!isSameExposure(next, first) && tookMs - firstTookMs >= LEAST_SECOND_FRAME_GAP_MS) {
+      choose(next);
+    }
+  });
+  cancelPatience();
+  return frame && { frame, firstTookMs, isLone: frame === first };
+}
+
+/** For a camera that may have stopped: only a frame that follows another shows that it has not. */
+async function frameOfRunningCamera(search: FrameSearch, clock: Clock): MaybeFrame {
+  search.noteStopped();
+  return (await secondFrame(search, clock))?.frame ?? null;
+}
+
+/** A lone frame that comes again, with the same stamp, to a new subscription is a latched one. */
+async function likelyFreshFrame(search: FrameSearch, clock: Clock): MaybeFrame {
+  const found = await secondFrame(search, clock, SECOND_FRAME_WAIT_MS);
+  if (!found?.isLone || found.frame.stampMs === null) return found?.frame ?? null;
+  const limits = { throttleMs: THROTTLE_MS, timeoutMs: found.firstTookMs + REDELIVERY_WAIT_MS };
+  const next = await search.listen(limits, (frame, choose) => choose(frame));
+  if (!next) return found.frame;
+  return isSameExposure(next, found.frame) ? frameOfRunningCamera(search, clock) : next;
 }
 
 export async function takeFreshFrame(
-  { source, localization, clock }: FreshFrameParts,
+  parts: { source: PictureSource; localization: Localization; clock: Clock },
   topic: string,
   signal: AbortSignal,
 ): Promise<FreshFrame> {
-  let whyNone = `No image on ${topic}`;
-  let isRefused = false;
-  const noteStopped = (): void =>
-    void (whyNone = `No new image on ${topic}: the camera only repeats an old frame`);
-
-  /** One fresh subscription, until `choose` reports. Null on abort, or where the topic is refused. */
-  async function listen<T>(
-    throttleMs: number | undefined,
-    choose: (frame: CameraFrame, report: (value: T) => void) => void,
-    timeoutMs?: number,
-  ): Promise<T | null> {
-    if (isRefused) return null;
-    return firstValue<T | null>(clock, { signal, timeoutMs }, (report) =>
-      source({ topic, throttleMs }, (picture) => {
-        if (picture.kind === 'frame') return choose(picture.frame, report);
-        whyNone = picture.message;
-        isRefused = picture.kind === 'refused';
-        if (isRefused) report(null);
-      }),
-    );
-  }
-
-  /** The first frame stamped after `sinceMs`, or the first whose stamp cannot be compared. */
-  function firstStampedAfter(sinceMs: number): Promise<CameraFrame | null> {
-    let previous: CameraFrame | null = null;
-    return listen<CameraFrame>(undefined, (frame, report) => {
-      const lagMs = sinceMs - (frame.stampMs ?? Infinity);
-      if (lagMs < 0 || lagMs > MOST_LAG_MS) return report(frame);
-      if (previous === null || isSameExposure(frame, previous)) noteStopped();
-      else whyNone = `No fresh image on ${topic}: its frames are ${formatDuration(lagMs)} old`;
-      previous = frame;
-    });
-  }
-
-  /** A simulated clock can outrun the phone's, so a stamp that seems early is checked again. */
-  async function isOnRobotClock(stampMs: number, latestMs: number): Promise<boolean> {
-    if (stampMs <= latestMs + MOST_LEAD_MS) return true;
-    return stampMs <= ((await localization.readRobotClock(signal)) ?? latestMs) + MOST_LEAD_MS;
-  }
-
-  function nextOtherThan(old: CameraFrame): Promise<CameraFrame | null> {
-    noteStopped();
-    return secondFrame(old);
-  }
-
-  /** With `old` it waits for as long as it takes. Without, a lone first frame is checked and taken. */
-  async function secondFrame(old: CameraFrame | null): Promise<CameraFrame | null> {
-    const startedAtMs = clock.uptimeMs();
-    const seen: { first?: { frame: CameraFrame; atMs: number }; stopWaiting?(): void } = {};
-    const chosen = await listen<CameraFrame>(STEADY_THROTTLE_MS, (frame, report) => {
-      if (!seen.first) {
-        seen.first = { frame, atMs: clock.uptimeMs() };
-        if (!old) seen.stopWaiting = clock.after(SECOND_FRAME_WAIT_MS, () => report(frame));
-      } else if (isSameExposure(frame, seen.first.frame) || isSameExposure(frame, old)) {
-        noteStopped();
-      } else if (clock.uptimeMs() - seen.first.atMs >= LEAST_SECOND_FRAME_GAP_MS) {
-        report(frame);
-      }
-    });
-    seen.stopWaiting?.();
-    if (!chosen || chosen !== seen.first?.frame || chosen.stampMs === null) return chosen;
-    return unlessLatched(chosen, REDELIVERY_WAIT_MS + seen.first.atMs - startedAtMs);
-  }
-
-  /** A frame that comes again to a new subscription is the last one of a camera that has stopped. */
-  async function unlessLatched(lone: CameraFrame, waitMs: number): Promise<CameraFrame | null> {
-    const next = await listen<CameraFrame>(STEADY_THROTTLE_MS, (f, report) => report(f), waitMs);
-    return next && isSameExposure(next, lone) ? nextOtherThan(lone) : (next ?? lone);
-  }
-
-  const result = (frame: CameraFrame | null, isVerifiedFresh = false): FreshFrame =>
-    frame && !signal.aborted
-      ? { kind: 'frame', frame, isVerifiedFresh }
-      : { kind: 'none', message: whyNone };
-
+  const { source, localization, clock } = parts;
+  const search = startFrameSearch(source, clock, topic, signal);
   const startedAtMs = clock.uptimeMs();
   const sinceMs = await localization.readRobotClock(signal);
-  if (sinceMs === null) return result(await secondFrame(null));
-  const frame = await firstStampedAfter(sinceMs);
-  if (!frame) return result(null);
-  if (frame.stampMs === null) return result(await secondFrame(null));
-  const latestMs = sinceMs + clock.uptimeMs() - startedAtMs;
-  if (frame.stampMs > sinceMs && (await isOnRobotClock(frame.stampMs, latestMs))) {
-    return result(frame, true);
+
+  if (sinceMs === null) {
+    // A time that the robot's clock has passed proves nothing fresh, but rules out what is older.
+    const passedMs = localization.latestStampMs();
+    if (passedMs !== null) await firstNotBefore(search, clock, passedMs);
+    return search.end(await likelyFreshFrame(search, clock), false);
   }
-  // Either the camera keeps its own clock or it stopped long ago. Only a newer frame tells which.
-  return result(await nextOtherThan(frame));
+
+  const frame = await firstNotBefore(search, clock, sinceMs);
+  if (!frame || frame.stampMs === null) {
+    return search.end(await likelyFreshFrame(search, clock), false);
+  }
+  // A simulated clock can outrun the phone's, so a stamp that seems too new is checked again.
+  const reckonedMs = sinceMs + clock.uptimeMs() - startedAtMs;
+  const seemsTooNew = frame.stampMs > reckonedMs + MOST_LEAD_MS;
+  const robotMs = (seemsTooNew ? await localization.readRobotClock(signal) : null) ?? reckonedMs;
+  if (frame.stampMs > sinceMs && frame.stampMs <= robotMs + MOST_LEAD_MS) {
+    return search.end(frame, true);
+  }
+  return search.end(await frameOfRunningCamera(search, clock), false);
 }

@@ -1,5 +1,5 @@
 import type { CameraFrame, CameraView } from './camera';
-import { isSameExposure, type Picture } from './pictures';
+import { isSameExposure, lagBehind, type Picture } from './pictures';
 import { createLive, type Live } from '../../live/live';
 import type { Cancel, Clock } from '../../time/clock';
 
@@ -26,20 +26,24 @@ interface Watch {
   problem: string | null;
   expectedSinceMs: number;
   arrivalsMs: number[];
+  /** How old the frame already was when it came, as far as its stamp shows. */
+  lagMs: number;
 }
 
-export function createLiveView(clock: Clock): LiveView {
+export function createLiveView(clock: Clock, latestStampMs: () => number | null): LiveView {
   const view = createLive(NO_VIEW);
   let watch: Watch | null = null;
   let isPaused = false;
   let stopRefreshing: Cancel = () => undefined;
 
-  function noticeOf({ topic, frame, problem, expectedSinceMs, arrivalsMs }: Watch): string | null {
+  function noticeOf(watched: Watch): string | null {
+    const { topic, frame, problem, expectedSinceMs, arrivalsMs, lagMs } = watched;
     const nowMs = clock.uptimeMs();
-    const ageMs = nowMs - (arrivalsMs.at(-1) ?? expectedSinceMs);
+    const silentMs = nowMs - (arrivalsMs.at(-1) ?? expectedSinceMs);
+    const ageMs = silentMs + lagMs;
     if (problem !== null && (!frame || ageMs >= OLD_AFTER_MS)) return problem;
     if (isPaused) return ageMs >= OLD_AFTER_MS ? 'Paused while a photo is taken' : null;
-    if (Math.min(ageMs, nowMs - expectedSinceMs) >= NO_IMAGE_AFTER_MS)
+    if (Math.min(silentMs, nowMs - expectedSinceMs) >= NO_IMAGE_AFTER_MS)
       return `No image on ${topic}`;
     return frame && ageMs >= OLD_AFTER_MS ? `Picture is ${Math.floor(ageMs / 1000)} s old` : null;
   }
@@ -68,7 +72,7 @@ export function createLiveView(clock: Clock): LiveView {
       watch = null;
       if (topic !== null) {
         const expectedSinceMs = clock.uptimeMs();
-        watch = { topic, frame: null, problem: null, expectedSinceMs, arrivalsMs: [] };
+        watch = { topic, frame: null, problem: null, expectedSinceMs, arrivalsMs: [], lagMs: 0 };
         stopRefreshing = clock.every(REFRESH_MS, refresh);
       }
       refresh();
@@ -79,7 +83,9 @@ export function createLiveView(clock: Clock): LiveView {
       else if (!isSameExposure(picture.frame, watch.frame)) {
         const nowMs = clock.uptimeMs();
         const recentMs = watch.arrivalsMs.filter((atMs) => nowMs - atMs <= RATE_WINDOW_MS);
-        watch = { ...watch, frame: picture.frame, problem: null, arrivalsMs: [...recentMs, nowMs] };
+        const lagMs = lagBehind(latestStampMs(), picture.frame) ?? 0;
+        const arrivalsMs = [...recentMs, nowMs];
+        watch = { ...watch, frame: picture.frame, problem: null, arrivalsMs, lagMs };
       }
       refresh();
     },

@@ -2,7 +2,6 @@ import type { CameraFrame } from './camera';
 import { LIMITS } from '../../model/limits';
 import { stampToMs } from '../../ros/geometry';
 import { COMPRESSED_IMAGE_TYPE, imageSchema, RAW_IMAGE_TYPE } from '../../ros/image';
-import { formatBytes } from '../../text/format';
 import type { Catalog } from '../discovery/discovery';
 
 export type Picture =
@@ -57,7 +56,7 @@ export function readPicture(topic: string, message: unknown, catalog: Catalog): 
   if (image.encoding) return { kind: 'refused', message: rawImageWords(topic, catalog) };
   if (image.format.includes(DEPTH)) return { kind: 'refused', message: depthWords(topic, catalog) };
   if (decodedByteCount(image.data) > LIMITS.frameBytes) {
-    const words = `A frame on ${topic} is over the limit of ${formatBytes(LIMITS.frameBytes)}. Lower the camera’s resolution or quality.`;
+    const words = `A frame on ${topic} is over the limit of ${LIMITS.frameBytes / 2 ** 20} MB. Lower the camera’s resolution or quality.`;
     return { kind: 'refused', message: words };
   }
   const format = SIGNATURES.find(({ prefix }) => image.data.startsWith(prefix))?.format;
@@ -67,6 +66,15 @@ export function readPicture(topic: string, message: unknown, catalog: Catalog): 
   }
   const stampMs = stampToMs(image.header.stamp);
   return { kind: 'frame', frame: { topic, format, base64: image.data, stampMs } };
+}
+
+/** Past this, a stamp is on another clock than the robot's, and not merely late. */
+const MOST_LAG_MS = 60_000;
+
+/** How long before this time on the robot's clock the frame was made. Null where it was not, or may not have been. */
+export function lagBehind(robotMs: number | null, { stampMs }: CameraFrame): number | null {
+  if (robotMs === null || stampMs === null) return null;
+  return stampMs <= robotMs && robotMs - stampMs <= MOST_LAG_MS ? robotMs - stampMs : null;
 }
 
 /** A latched frame is delivered to each new subscription, with the stamp that it had. */

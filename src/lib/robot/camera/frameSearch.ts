@@ -1,0 +1,50 @@
+import type { CameraFrame, FreshFrame } from './camera';
+import type { PictureSource } from './pictureSource';
+import { formatDuration } from '../../text/format';
+import type { Clock } from '../../time/clock';
+import { firstValue } from '../../time/waiting';
+
+/** One capture's subscriptions, and what to tell the operator if none brings a frame. */
+export interface FrameSearch {
+  /** A fresh subscription, until a frame is chosen. Null once aborted, or the topic is refused. */
+  listen(
+    limits: { throttleMs?: number; timeoutMs?: number },
+    onFrame: (frame: CameraFrame, choose: (frame: CameraFrame) => void) => void,
+  ): Promise<CameraFrame | null>;
+  noteStopped(): void;
+  noteLate(ageMs: number): void;
+  end(frame: CameraFrame | null, isVerifiedFresh: boolean): FreshFrame;
+}
+
+export function startFrameSearch(
+  source: PictureSource,
+  clock: Clock,
+  topic: string,
+  signal: AbortSignal,
+): FrameSearch {
+  let message = `No image on ${topic}`;
+  let isRefused = false;
+  return {
+    async listen({ throttleMs, timeoutMs }, onFrame) {
+      if (isRefused) return null;
+      return firstValue<CameraFrame | null>(clock, { signal, timeoutMs }, (report) =>
+        source({ topic, throttleMs }, (picture) => {
+          if (picture.kind === 'frame') return onFrame(picture.frame, report);
+          message = picture.message;
+          isRefused = picture.kind === 'refused';
+          if (isRefused) report(null);
+        }),
+      );
+    },
+    noteStopped() {
+      message = `No image on ${topic}: the camera only repeats an old frame`;
+    },
+    noteLate(ageMs) {
+      message = `No image on ${topic} in time: its frames are ${formatDuration(ageMs)} late`;
+    },
+    end: (frame, isVerifiedFresh) =>
+      frame && !signal.aborted
+        ? { kind: 'frame', frame, isVerifiedFresh }
+        : { kind: 'none', message },
+  };
+}

@@ -1,0 +1,61 @@
+import { createLive } from '@/lib/live/live';
+import type { RobotProfile } from '@/lib/model/profile';
+import { createCamera } from '@/lib/robot/camera/createCamera';
+import type { Catalog, Discovery } from '@/lib/robot/discovery/discovery';
+import type { Fix, Localization } from '@/lib/robot/localization/localization';
+import { withDeadline } from '@/lib/time/deadline';
+
+import { aPose, aProfile } from './builders';
+import { CameraBridge } from './cameraBridge';
+import { ManualClock } from './manualClock';
+
+export const TOPIC = aProfile().imageTopic;
+
+interface RigOptions {
+  clock?: ManualClock;
+  profile?: RobotProfile;
+  periodMs?: number;
+  /** Name to type. Left out, the robot cannot be asked. */
+  topics?: Record<string, string>;
+}
+
+/** The real camera over a `CameraBridge`, on a robot whose pose and clock the test sets. */
+export function cameraRig(options: RigOptions = {}) {
+  const { clock = new ManualClock(), profile = aProfile(), periodMs, topics } = options;
+  const bridge = new CameraBridge(clock, periodMs);
+  const closing = new AbortController();
+  const fix = createLive<Fix>({ kind: 'localized', pose: aPose(), source: 'tf' });
+  const robotClock = {
+    read: (): number | null => clock.uptimeMs(),
+    latest: (): number | null => robotClock.read(),
+  };
+  const localization = {
+    fix,
+    readRobotClock: async () => robotClock.read(),
+    latestStampMs: () => robotClock.latest(),
+  } as Localization;
+  const catalog = createLive<Catalog>({
+    topics: topics ? new Map(Object.entries(topics)) : null,
+    services: null,
+    actions: null,
+  });
+  const discovery = { catalog, topicType: async (name) => topics?.[name] ?? null } as Discovery;
+  const context = { profile, link: bridge, clock, closed: closing.signal };
+  const camera = createCamera(context, { discovery, localization });
+  return {
+    clock,
+    bridge,
+    camera,
+    robotClock,
+    fix,
+    robot: { profile, camera, localization },
+    standAt: (pose = aPose()) => fix.set({ kind: 'localized', pose, source: 'tf' }),
+    takeFresh: (topic = TOPIC, timeoutMs = 20_000) =>
+      clock.advanceThrough(
+        withDeadline(clock, { timeoutMs, signals: [] }, (signal) =>
+          camera.takeFresh(topic, signal),
+        ),
+      ),
+    close: () => closing.abort(),
+  };
+}
