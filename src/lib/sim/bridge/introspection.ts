@@ -1,0 +1,106 @@
+/* The services that tell a client about the robot (rosapi) and about the bridge itself. */
+import { z } from 'zod';
+
+import type { SimContext } from '../context';
+import type { BridgeTraits } from './kinds';
+import type { TopicHub } from './topicHub';
+import { type Service, service } from '../graph/graph';
+import { fields, nothing, text } from '../graph/schemas';
+
+
+interface Introspected {
+  context: SimContext;
+  traits: BridgeTraits;
+  topics: TopicHub;
+  isBlocking: boolean;
+  maxMessageBytes: number;
+}
+
+const ROBOT_NODE = '/stand_in';
+const BRIDGE_NODE = '/rosbridge_websocket';
+
+const isHidden = (name: string): boolean => name.includes('/_action/');
+
+function parameterValue(value: boolean | number): object {
+  const isFlag = typeof value === 'boolean';
+  return {
+    type: isFlag ? 1 : 2,
+    bool_value: value === true,
+    integer_value: isFlag ? 0 : value,
+    double_value: 0,
+    string_value: '',
+    byte_array_value: [],
+    bool_array_value: [],
+    integer_array_value: [],
+    double_array_value: [],
+    string_array_value: [],
+  };
+}
+
+function parameterService(bridge: Introspected): Service {
+  const request = fields({ names: z.array(z.string()).default([]) });
+  return service('rcl_interfaces/srv/GetParameters', request, ({ names }, respond) => {
+    const parameters = new Map<string, boolean | number>([
+      ['send_action_goals_in_new_thread', !bridge.isBlocking],
+      ['call_services_in_new_thread', !bridge.isBlocking],
+      ['max_message_size', bridge.maxMessageBytes],
+    ]);
+    // One unknown name empties the whole answer.
+    const known = names.every((name) => parameters.has(name)) ? names : [];
+    respond({ values: known.map((name) => parameterValue(parameters.get(name)!)) });
+  });
+}
+
+export function introspectionServices(bridge: Introspected): Map<string, Service> {
+  const { graph, settings, stamp } = bridge.context;
+  const services = new Map([[`${BRIDGE_NODE}/get_parameters`, parameterService(bridge)]]);
+  if (!settings.rosapi) return services;
+
+  const add = <Args>(
+    name: string,
+    request: z.ZodType<Args>,
+    answer: (args: Args) => object,
+  ): void => {
+    const type = name.replace(/(?:^|_)(\w)/g, (_, letter: string) => letter.toUpperCase());
+    const handler = service(`rosapi_msgs/srv/${type}`, request, (args, respond) =>
+      respond(answer(args)),
+    );
+    services.set(`/rosapi/${name}`, handler);
+  };
+  const topicTypes = (): Map<string, string> =>
+    new Map([...bridge.topics.types()].filter(([name]) => !isHidden(name)).sort());
+  const allServices = (): Map<string, Service> =>
+    new Map([...graph.services.list(), ...services].filter(([name]) => !isHidden(name)));
+  const nodesOn = (name: string, robotReads: boolean, isOnBridge: boolean): string[] => {
+    const topic = graph.topics.find(name);
+    const isOnRobot = topic?.exists && (topic.spec.receive !== undefined) === robotReads;
+    return [...(isOnRobot ? [ROBOT_NODE] : []), ...(isOnBridge ? [BRIDGE_NODE] : [])];
+  };
+  const byTopic = fields({ topic: text });
+
+  add('topics', nothing, () => {
+    const types = topicTypes();
+    return { topics: [...types.keys()], types: [...types.values()] };
+  });
+  add('topic_type', byTopic, ({ topic }) => ({ type: topicTypes().get(topic) ?? '' }));
+  add('topics_for_type', fields({ type: text }), ({ type }) => ({
+    topics: [...topicTypes()].filter((entry) => entry[1] === type).map(([name]) => name),
+  }));
+  add('publishers', byTopic, ({ topic }) => ({
+    publishers: nodesOn(topic, false, bridge.topics.isAdvertised(topic)),
+  }));
+  add('subscribers', byTopic, ({ topic }) => ({
+    subscribers: nodesOn(topic, true, bridge.topics.isSubscribed(topic)),
+  }));
+  add('services', nothing, () => ({ services: [...allServices().keys()].sort() }));
+  add('service_type', fields({ service: text }), ({ service: name }) => ({
+    type: allServices().get(name)?.type ?? '',
+  }));
+  add('action_servers', nothing, () => ({
+    action_servers: graph.actions.list().map(([name]) => name),
+  }));
+  add('nodes', nothing, () => ({ nodes: [ROBOT_NODE, BRIDGE_NODE, '/rosapi'] }));
+  add('get_time', nothing, () => ({ time: stamp() }));
+  add('get_ros_version', nothing, () => ({ version: 2, distro: bridge.traits.distro }));
+  return services;
+}

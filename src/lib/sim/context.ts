@@ -1,0 +1,37 @@
+import type { Fault } from './faults';
+import type { Clock } from '../time/clock';
+import { Graph } from './graph/graph';
+import { type Stamp, stampOf } from './graph/messages';
+import { Recorder } from './log';
+import type { Settings } from './settings';
+import { Timers } from './timers';
+
+/** What every part of one stand-in shares. */
+export interface SimContext {
+  timers: Timers;
+  settings: Settings;
+  faults: Set<Fault>;
+  recorder: Recorder;
+  graph: Graph;
+  /** The robot's own time at this uptime, or now. */
+  stamp(atMs?: number): Stamp;
+}
+
+const SIM_TIME_START_MS = 21_000;
+
+export function createContext(clock: Clock, settings: Settings): SimContext {
+  const timers = new Timers(clock);
+  const faults = new Set<Fault>();
+  const [startedMs, startedAt] = [timers.nowMs, clock.now()];
+  return {
+    timers,
+    settings,
+    faults,
+    recorder: new Recorder(timers),
+    graph: new Graph(() => (faults.has('namespaced') ? '/robot1' : settings.namespace)),
+    stamp(atMs = timers.nowMs) {
+      const zeroMs = faults.has('sim-time') ? SIM_TIME_START_MS : startedAt + settings.clockSkewMs;
+      return stampOf(zeroMs + atMs - startedMs);
+    },
+  };
+}

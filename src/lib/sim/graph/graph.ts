@@ -1,0 +1,83 @@
+import type { z } from 'zod';
+
+import { read } from './schemas';
+import { Topic, type TopicSpec } from './topic';
+
+export interface Service {
+  type: string;
+  /** Served by the minimal bridge too. */
+  isBasic?: boolean;
+  /** Returns what is wrong with a request that it cannot take. */
+  call(args: unknown, respond: (values: object) => void): string | undefined;
+}
+
+export function service<Args>(
+  type: string,
+  request: z.ZodType<Args>,
+  handle: (args: Args, respond: (values: object) => void) => void,
+): Service {
+  return {
+    type,
+    call(args, respond) {
+      const reading = read(request, `${type}_Request`, args);
+      if (reading.error === undefined) handle(reading.value, respond);
+      return reading.error;
+    },
+  };
+}
+
+export interface GoalClient {
+  onFeedback?(values: object): void;
+  onResult(status: number, values: object): void;
+  /** `isSilent` asks that the client not be told. */
+  onRejected(isSilent: boolean): void;
+}
+
+export interface Action {
+  type: string;
+  /** Returns a way to cancel the goal, or what is wrong with it. */
+  send(args: unknown, client: GoalClient): (() => void) | string;
+}
+
+export function absolute(name: string): string {
+  return name.startsWith('/') ? name : `/${name}`;
+}
+
+/** Things of one kind, added by their plain names and found under the robot's namespace. */
+class Names<Entry> {
+  private readonly entries = new Map<string, Entry>();
+
+  constructor(private readonly namespace: () => string) {}
+
+  add(name: string, entry: Entry): Entry {
+    this.entries.set(name, entry);
+    return entry;
+  }
+
+  find(name: string): Entry | undefined {
+    const prefix = this.namespace();
+    const path = absolute(name);
+    return path.startsWith(`${prefix}/`) ? this.entries.get(path.slice(prefix.length)) : undefined;
+  }
+
+  list(): [name: string, entry: Entry][] {
+    return [...this.entries].map(([name, entry]) => [this.namespace() + name, entry]);
+  }
+}
+
+/** The robot's topics, services and actions: what a bridge finds on its ROS network. */
+export class Graph {
+  readonly topics: Names<Topic>;
+  readonly services: Names<Service>;
+  readonly actions: Names<Action>;
+
+  constructor(namespace: () => string) {
+    this.topics = new Names(namespace);
+    this.services = new Names(namespace);
+    this.actions = new Names(namespace);
+  }
+
+  addTopic(name: string, spec: TopicSpec): Topic {
+    return this.topics.add(name, new Topic(spec));
+  }
+}

@@ -1,0 +1,122 @@
+import type { Cancel } from '../../time/clock';
+import type { Dial, SocketHandlers } from '../../transport/socket';
+import type { Settings } from '../settings';
+import type { Timers } from '../timers';
+import { type Lane, Medium } from './medium';
+
+/** A client, as the bridge sees it. */
+export interface Peer {
+  send(text: string): void;
+  /** Frames that have not left yet. */
+  backlog(): number;
+}
+
+export interface Listener {
+  receive(text: string): void;
+  end(): void;
+}
+
+interface Connection {
+  holds: number;
+  drop(): void;
+}
+
+/** Everything between a client and the bridge: delay, bandwidth, stalls and drops. */
+export class Network {
+  isRefusing = false;
+  private holds = 0;
+  private readonly medium: Medium;
+  private readonly connections = new Set<Connection>();
+
+  constructor(
+    private readonly timers: Timers,
+    settings: Settings,
+    private readonly accept: (peer: Peer) => Listener,
+  ) {
+    this.medium = new Medium(timers, settings);
+  }
+
+  get socketCount(): number {
+    return this.connections.size;
+  }
+
+  readonly dial: Dial = (_url, handlers) => {
+    const { medium } = this;
+    const isHeld = (): boolean => this.holds + connection.holds > 0;
+    const up: Lane = { waiting: [], isHeld };
+    const down: Lane = { waiting: [], isHeld };
+    let client: SocketHandlers | null = handlers;
+    let bridge: Listener | null = null;
+    let isOpen = false;
+
+    const end = (): void => {
+      this.connections.delete(connection);
+      isOpen = false;
+      up.waiting = [];
+      down.waiting = [];
+      medium.update();
+      bridge?.end();
+      bridge = null;
+    };
+    const toClient = (bytes: number, tell: (to: SocketHandlers) => void): void =>
+      medium.send(down, bytes, () => client && this.connections.has(connection) && tell(client));
+    const connection: Connection = {
+      holds: 0,
+      drop: () => {
+        end();
+        this.timers.after(0, () => client?.onClose());
+      },
+    };
+
+    this.connections.add(connection);
+    medium.send(up, 0, () => {
+      if (!this.connections.has(connection)) return;
+      if (this.isRefusing) return connection.drop();
+      toClient(0, (to) => {
+        isOpen = true;
+        to.onOpen();
+      });
+      bridge = this.accept({
+        send: (text) => toClient(text.length, (to) => to.onText(text)),
+        backlog: () => down.waiting.length,
+      });
+    });
+
+    return {
+      send(text) {
+        if (isOpen) medium.send(up, text.length, () => bridge?.receive(text));
+      },
+      close() {
+        if (client === null) return;
+        client = null;
+        // What an open socket has written still arrives, ahead of its close.
+        if (isOpen) medium.send(up, 0, end);
+        else end();
+        isOpen = false;
+      },
+    };
+  };
+
+  dropAll(): void {
+    for (const connection of [...this.connections]) connection.drop();
+  }
+
+  /** Nothing passes, dials included, and nothing closes, until the hold is released. */
+  holdAll(): Cancel {
+    return this.hold((change) => (this.holds += change));
+  }
+
+  holdOpenSockets(): Cancel {
+    const held = [...this.connections];
+    return this.hold((change) => held.forEach((connection) => (connection.holds += change)));
+  }
+
+  private hold(count: (change: number) => void): Cancel {
+    const apply = (change: number): void => {
+      count(change);
+      this.medium.update();
+    };
+    apply(1);
+    return () => apply(-1);
+  }
+}

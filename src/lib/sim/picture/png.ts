@@ -1,0 +1,88 @@
+import { strToU8, zlibSync } from 'fflate';
+
+const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+const COLOR_TYPE = { rgb: 2, palette: 3 };
+
+/** The signature and the IHDR chunk. */
+export const PNG_HEAD_BYTES = 33;
+
+const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
+  let crc = byte;
+  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
+  return crc;
+});
+
+export function joinBytes(...parts: Uint8Array[]): Uint8Array {
+  const joined = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    joined.set(part, offset);
+    offset += part.length;
+  }
+  return joined;
+}
+
+const word = (value: number): Uint8Array =>
+  Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
+
+export function pngChunk(name: string, data: Uint8Array): Uint8Array {
+  const body = joinBytes(strToU8(name), data);
+  let crc = -1;
+  for (let at = 0; at < body.length; at++) crc = CRC_TABLE[(crc ^ body[at]!) & 255]! ^ (crc >>> 8);
+  return joinBytes(word(data.length), body, word(~crc));
+}
+
+function png(
+  width: number,
+  height: number,
+  colorType: number,
+  ...chunks: Uint8Array[]
+): Uint8Array {
+  const head = joinBytes(word(width), word(height), Uint8Array.of(8, colorType, 0, 0, 0));
+  return joinBytes(SIGNATURE, pngChunk('IHDR', head), ...chunks, pngChunk('IEND', Uint8Array.of()));
+}
+
+/**
+ * Compresses once, and then makes a PNG from any palette. Each of `rows` is a zero (no filter)
+ * followed by a palette index for each pixel.
+ */
+export function palettePng(width: number, rows: Uint8Array): (palette: Uint8Array) => Uint8Array {
+  const pixels = pngChunk('IDAT', zlibSync(rows, { level: 1 }));
+  const height = rows.length / (width + 1);
+  return (palette) => png(width, height, COLOR_TYPE.palette, pngChunk('PLTE', palette), pixels);
+}
+
+function paeth(left: number, up: number, upLeft: number): number {
+  const toLeft = Math.abs(up - upLeft);
+  const toUp = Math.abs(left - upLeft);
+  const toUpLeft = Math.abs(left + up - 2 * upLeft);
+  if (toLeft <= toUp && toLeft <= toUpLeft) return left;
+  return toUp <= toUpLeft ? up : upLeft;
+}
+
+/** Tries Up, Sub and Paeth on each row and keeps the smallest sum, so that clients meet all three. */
+export function rgbPng(width: number, height: number, pixels: Uint8Array): Uint8Array {
+  const stride = width * 3;
+  const rows = new Int8Array((stride + 1) * height);
+  const tries = [2, 1, 4].map((filter) => new Int8Array(stride + 1).fill(filter, 0, 1));
+  const [byUp, bySub, byPaeth] = tries as [Int8Array, Int8Array, Int8Array];
+  let above: Uint8Array = new Uint8Array(stride);
+  for (let y = 0; y < height; y++) {
+    const row = pixels.subarray(y * stride, (y + 1) * stride);
+    let [upSum, subSum, paethSum] = [0, 0, 0];
+    for (let x = 0; x < stride; x++) {
+      const left = x < 3 ? 0 : row[x - 3]!;
+      byUp[x + 1] = row[x]! - above[x]!;
+      bySub[x + 1] = row[x]! - left;
+      byPaeth[x + 1] = row[x]! - paeth(left, above[x]!, x < 3 ? 0 : above[x - 3]!);
+      upSum += Math.abs(byUp[x + 1]!);
+      subSum += Math.abs(bySub[x + 1]!);
+      paethSum += Math.abs(byPaeth[x + 1]!);
+    }
+    const sums = [upSum, subSum, paethSum];
+    rows.set(tries[sums.indexOf(Math.min(...sums))]!, y * (stride + 1));
+    above = row;
+  }
+  const compressed = zlibSync(new Uint8Array(rows.buffer));
+  return png(width, height, COLOR_TYPE.rgb, pngChunk('IDAT', compressed));
+}

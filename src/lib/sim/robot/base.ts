@@ -1,0 +1,120 @@
+import { type Pose2D, wrapAngle } from '../../geometry/pose';
+import type { SimContext } from '../context';
+import type { Terrain } from '../world/terrain';
+import { mapPose } from '../world/world';
+
+export interface Velocity {
+  linear: number;
+  angular: number;
+}
+
+export interface Move extends Velocity {
+  durationMs: number;
+}
+
+interface Stretch extends Velocity {
+  startMs: number;
+  from: Pose2D;
+}
+
+const STILL: Velocity = { linear: 0, angular: 0 };
+/** A late camera shows where the robot was, so the past is kept for this long. */
+const MEMORY_MS = 30_000;
+const PROBE_M = 0.04;
+
+function advanced({ x, y, theta }: Pose2D, { linear, angular }: Velocity, ms: number): Pose2D {
+  const turn = (angular * ms) / 1000;
+  const chordShare = Math.abs(turn) < 1e-9 ? 1 : Math.sin(turn / 2) / (turn / 2);
+  const chordM = ((linear * ms) / 1000) * chordShare;
+  const heading = theta + turn / 2;
+  return mapPose(
+    x + chordM * Math.cos(heading),
+    y + chordM * Math.sin(heading),
+    turn === 0 ? theta : wrapAngle(theta + turn),
+  );
+}
+
+/**
+ * A differential drive. Its motion is a timeline of constant velocities, worked out ahead up to
+ * the next collision, so the pose at any moment is a formula and needs no timer.
+ */
+export class Base {
+  private timeline: Stretch[];
+  /** Who is steering, other than /cmd_vel. Nav2 writes so often that it drowns out a joystick. */
+  private pilot: object | null = null;
+
+  constructor(
+    private readonly context: SimContext,
+    private readonly terrain: Terrain,
+    start: Pose2D,
+  ) {
+    this.timeline = [{ ...STILL, startMs: context.timers.nowMs, from: start }];
+  }
+
+  get velocity(): Velocity {
+    const { linear, angular } = this.stretchAt(this.context.timers.nowMs);
+    return { linear, angular };
+  }
+
+  poseAt(atMs = this.context.timers.nowMs): Pose2D {
+    const stretch = this.stretchAt(atMs);
+    return advanced(stretch.from, stretch, Math.max(0, atMs - stretch.startMs));
+  }
+
+  /** Holds the velocity until the next one, the command timeout, or a wall. */
+  command(velocity: Velocity): void {
+    if (this.pilot) return;
+    const durationMs = Math.min(this.context.settings.commandTimeoutMs, this.freeRunMs(velocity));
+    this.replaceFuture([{ ...velocity, durationMs }]);
+  }
+
+  /** Makes moves that are known to be clear, and returns how long they take. */
+  steer(pilot: object, moves: Move[]): number {
+    this.pilot = pilot;
+    this.replaceFuture(moves);
+    return moves.reduce((total, move) => total + move.durationMs, 0);
+  }
+
+  release(pilot: object): void {
+    if (this.pilot !== pilot) return;
+    this.pilot = null;
+    this.replaceFuture([]);
+  }
+
+  place(pose: Pose2D): void {
+    this.replaceFuture([], pose);
+  }
+
+  private stretchAt(atMs: number): Stretch {
+    let index = this.timeline.length - 1;
+    while (index > 0 && this.timeline[index]!.startMs > atMs) index--;
+    return this.timeline[index]!;
+  }
+
+  private replaceFuture(moves: Move[], pose = this.poseAt()): void {
+    const { nowMs } = this.context.timers;
+    const oldestMs = this.stretchAt(nowMs - MEMORY_MS).startMs;
+    this.timeline = this.timeline.filter(({ startMs }) => startMs >= oldestMs && startMs < nowMs);
+    let [startMs, from] = [nowMs, pose];
+    for (const { durationMs, ...velocity } of [...moves, { ...STILL, durationMs: Infinity }]) {
+      this.timeline.push({ ...velocity, startMs, from });
+      if (durationMs === Infinity) return;
+      startMs += durationMs;
+      from = advanced(from, velocity, durationMs);
+    }
+  }
+
+  /** A robot that touches something can still move away from it. */
+  private freeRunMs(velocity: Velocity): number {
+    if (Math.abs(velocity.linear) < 1e-6) return Infinity;
+    const from = this.poseAt();
+    const leastM = Math.min(this.context.settings.radiusM, this.terrain.clearanceM(from));
+    const circleMs = (2000 * Math.PI) / Math.abs(velocity.angular);
+    const stepMs = (1000 * PROBE_M) / Math.abs(velocity.linear);
+    for (let freeMs = 0; freeMs < circleMs; freeMs += stepMs) {
+      const next = advanced(from, velocity, freeMs + stepMs);
+      if (!this.terrain.isOnMap(next) || this.terrain.clearanceM(next) < leastM) return freeMs;
+    }
+    return Infinity;
+  }
+}

@@ -1,0 +1,64 @@
+import { fromByteArray } from 'base64-js';
+
+import type { SimContext } from '../context';
+import type { Base } from './base';
+import { header, stampOf } from '../graph/messages';
+import { type Sample, sampleOf } from '../graph/topic';
+import { formatOf, withFrameNote } from '../picture/frameNote';
+import { joinBytes } from '../picture/png';
+import { createViewer } from '../picture/viewer';
+import type { Terrain } from '../world/terrain';
+
+
+const LAGGY_MS = 3000;
+const DEPTH_PREFIX_BYTES = 12;
+const RAW_IMAGE = {
+  height: 2,
+  width: 2,
+  encoding: 'rgb8',
+  is_bigendian: 0,
+  step: 6,
+  data: fromByteArray(new Uint8Array(12)),
+};
+
+export function serveCamera(context: SimContext, terrain: Terrain, base: Base): void {
+  const { graph, timers, settings, faults, recorder, stamp } = context;
+  const view = createViewer(terrain, settings.cameraWidth);
+  let lastMadeMs = timers.nowMs - LAGGY_MS;
+  let lastPose = base.poseAt();
+  let lastBytes: Uint8Array | null = null;
+
+  /** `isRepeat` sends the last picture again. */
+  const frame = (madeAtMs: number, isRepeat: boolean): Sample => {
+    const pose = isRepeat ? lastPose : base.poseAt(madeAtMs);
+    const head = header(faults.has('zero-stamps') ? stampOf(0) : stamp(madeAtMs), 'camera_link');
+    [lastMadeMs, lastPose] = [madeAtMs, pose];
+    return sampleOf(() => {
+      if (faults.has('raw-image')) return { header: head, ...RAW_IMAGE };
+      const bytes =
+        (isRepeat ? lastBytes : null) ??
+        withFrameNote((settings.picture ?? view)(pose), { madeAtMs, pose });
+      lastBytes = bytes;
+      recorder.add('frames', { madeAtMs, pose, bytes });
+      if (faults.has('depth-image')) {
+        const data = fromByteArray(joinBytes(new Uint8Array(DEPTH_PREFIX_BYTES), bytes));
+        return { header: head, format: '16UC1; compressedDepth png', data };
+      }
+      const format = `rgb8; ${formatOf(bytes)} compressed bgr8`;
+      return { header: head, format, data: fromByteArray(bytes) };
+    });
+  };
+
+  graph.addTopic('/camera/image_raw/compressed', {
+    type: () => `sensor_msgs/msg/${faults.has('raw-image') ? 'Image' : 'CompressedImage'}`,
+    isBasic: true,
+    exists: () => !faults.has('no-camera'),
+    latched: () => (faults.has('stopped-camera') ? [frame(lastMadeMs, true)] : null),
+    stream: (publish) =>
+      timers.atRate(settings.rates.cameraHz, () => {
+        if (faults.has('stopped-camera')) return;
+        const lagMs = faults.has('laggy-camera') ? LAGGY_MS : settings.cameraLagMs;
+        publish(frame(timers.nowMs - lagMs, faults.has('frozen-camera')));
+      }),
+  });
+}

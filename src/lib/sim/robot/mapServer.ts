@@ -1,0 +1,59 @@
+import type { Grid } from '../../map/grid';
+import type { SimContext } from '../context';
+import type { Base } from './base';
+import { Survey } from './survey';
+import { header, poseMessage } from '../graph/messages';
+import { once, type Sample } from '../graph/topic';
+import type { Terrain } from '../world/terrain';
+
+
+export interface MapServer {
+  /** `isFirst` is for a publisher that has just started, and that old subscriptions miss. */
+  republish(isFirst?: boolean): void;
+}
+
+function gridSample({ stamp }: SimContext, grid: Grid): Sample {
+  const { width, height, resolution, origin, cells } = grid;
+  const head = JSON.stringify({
+    header: header(stamp(), 'map'),
+    info: {
+      map_load_time: stamp(),
+      resolution: Math.fround(resolution),
+      width,
+      height,
+      origin: poseMessage(origin),
+    },
+  });
+  return once(() => `${head.slice(0, -1)},"data":[${cells.join(',')}]}`);
+}
+
+/** /map: the whole map once, or under SLAM what has been seen so far, again and again. */
+export function serveMap(context: SimContext, terrain: Terrain, base: Base): MapServer {
+  const { graph, timers, settings, faults } = context;
+  const isSlam = settings.mode === 'slam';
+  let survey: Survey | null = null;
+  let latest: Sample | null = null;
+
+  const draw = (): Sample => {
+    if (!isSlam) return gridSample(context, terrain.world.grid);
+    survey ??= new Survey(terrain, timers.nowMs);
+    return gridSample(context, survey.extend(base, timers.nowMs));
+  };
+
+  const topic = graph.addTopic('/map', {
+    type: 'nav_msgs/msg/OccupancyGrid',
+    isBasic: true,
+    exists: () => !faults.has('no-map') && !faults.has('late-map'),
+    latched: () => [(latest ??= draw())],
+    stream: isSlam
+      ? (publish) => timers.atRate(settings.rates.mapHz, () => publish((latest = draw())))
+      : undefined,
+  });
+
+  return {
+    republish(isFirst = false) {
+      survey = null;
+      topic.publish((latest = draw()), isFirst);
+    },
+  };
+}

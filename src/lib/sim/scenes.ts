@@ -1,0 +1,70 @@
+import type { Point, Pose2D } from '../geometry/pose';
+import type { Bridge } from './bridge/bridge';
+import type { SimContext } from './context';
+import type { Scene } from './faults';
+import type { Network } from './network/network';
+import type { MapServer } from './robot/mapServer';
+import type { Navigation } from './robot/navigation';
+
+interface Stage {
+  network: Network;
+  bridge: Bridge;
+  navigation: Navigation;
+  mapServer: MapServer;
+  start: Pose2D;
+  block(spot: Point): void;
+}
+
+interface Cues {
+  onConnection(): void;
+  onTopicSent(name: string): void;
+}
+
+/** Plays the faults that wait for the client to do something. */
+export function directScenes(context: SimContext, stage: Stage): Cues {
+  const { faults, timers, recorder } = context;
+  const { network, bridge, navigation } = stage;
+  const cued = new Set<Scene>();
+
+  const cue = (scene: Scene, delayMs: number, play: () => void): void => {
+    if (!faults.has(scene) || cued.has(scene)) return;
+    cued.add(scene);
+    timers.after(delayMs, () => {
+      cued.delete(scene);
+      if (faults.delete(scene)) play();
+    });
+  };
+
+  recorder.on('velocities', ({ linear, angular }) => {
+    if (linear === 0 && angular === 0) return;
+    cue('radio-hole', 1000, () => timers.after(10_000, network.holdAll()));
+    cue('late-motion', 1000, () => timers.after(8000, network.holdOpenSockets()));
+    cue('drop-while-driving', 1000, () => network.dropAll());
+  });
+
+  recorder.on('goals', ({ pose }) => {
+    if (!pose) return;
+    cue('blocked-goal', 0, () => stage.block(pose));
+    cue('drop-mid-leg', 2000, () => network.dropAll());
+    cue('rival-goal', 2000, () => navigation.sendGoal(stage.start));
+    cue('frozen-server', 1000, () => {
+      navigation.freeze();
+      timers.after(10_000, navigation.thaw);
+    });
+    cue('outage', 1000, () => {
+      network.isRefusing = true;
+      network.dropAll();
+      timers.after(10_000, () => (network.isRefusing = false));
+    });
+  });
+
+  return {
+    onConnection() {
+      cue('late-map', 5000, () => stage.mapServer.republish(true));
+      cue('deaf', 5000, () => (bridge.isDeaf = true));
+    },
+    onTopicSent(name) {
+      if (faults.has('slow-map') && /(^|\/)map$/.test(name)) timers.after(1000, network.holdAll());
+    },
+  };
+}

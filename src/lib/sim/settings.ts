@@ -1,0 +1,86 @@
+import type { Pose2D } from '../geometry/pose';
+
+/** Messages a second. A topic costs nothing while nobody subscribes. */
+export interface Rates {
+  tfHz: number;
+  poseHz: number;
+  scanHz: number;
+  cameraHz: number;
+  feedbackHz: number;
+  batteryHz: number;
+  /** How often SLAM sends its map again. */
+  mapHz: number;
+}
+
+export interface Settings {
+  mode: 'localization' | 'slam';
+  rosapi: boolean;
+  /** Such as `/robot1`, or empty. */
+  namespace: string;
+  /** One way. */
+  latencyMs: number;
+  /** Shared by all sockets. */
+  bandwidthMbit: number;
+  maxMessageBytes: number;
+  /** Nav2's cruising speed. */
+  speedMps: number;
+  turnRadps: number;
+  /** Each leg takes longer or shorter by up to this share. */
+  legVariation: number;
+  seed: number;
+  radiusM: number;
+  /** How long a velocity holds without a new one. */
+  commandTimeoutMs: number;
+  /** How long a finished goal stays on the status topic. */
+  goalMemoryMs: number;
+  /** How far the robot's clock is ahead of the one passed in. */
+  clockSkewMs: number;
+  scanBeams: number;
+  cameraLagMs: number;
+  /** The width of drawn pictures, which are 16:9. */
+  cameraWidth: number;
+  /** The JPEG or PNG seen from a pose, in place of a drawn one. */
+  picture: ((pose: Pose2D) => Uint8Array) | null;
+  rates: Rates;
+}
+
+export type SettingChanges = Partial<Omit<Settings, 'rates'>> & { rates?: Partial<Rates> };
+
+const DEFAULTS: Settings = {
+  mode: 'localization',
+  rosapi: true,
+  namespace: '',
+  latencyMs: 0,
+  bandwidthMbit: Infinity,
+  maxMessageBytes: 10_000_000,
+  speedMps: 0.5,
+  turnRadps: 1.5,
+  legVariation: 0,
+  seed: 1,
+  radiusM: 0.22,
+  commandTimeoutMs: Infinity,
+  goalMemoryMs: 900_000,
+  clockSkewMs: 0,
+  scanBeams: 360,
+  cameraLagMs: 0,
+  cameraWidth: 640,
+  picture: null,
+  rates: {
+    tfHz: 20,
+    poseHz: 10,
+    scanHz: 5,
+    cameraHz: 10,
+    feedbackHz: 10,
+    batteryHz: 1,
+    mapHz: 0.2,
+  },
+};
+
+export function withDefaults(changes: SettingChanges): Settings {
+  const given = Object.entries(changes).filter(([, value]) => value !== undefined);
+  return {
+    ...DEFAULTS,
+    ...Object.fromEntries(given),
+    rates: { ...DEFAULTS.rates, ...changes.rates },
+  };
+}

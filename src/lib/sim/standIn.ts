@@ -1,0 +1,141 @@
+import type { Point, Pose2D } from '../geometry/pose';
+import type { Cancel, Clock } from '../time/clock';
+import type { Dial } from '../transport/socket';
+import { Bridge } from './bridge/bridge';
+import { type BridgeKind, BRIDGES, type BridgeTraits } from './bridge/kinds';
+import { Session } from './bridge/session';
+import { createContext } from './context';
+import type { Fault } from './faults';
+import type { Log } from './log';
+import { Network } from './network/network';
+import { Base, type Velocity } from './robot/base';
+import { serveCamera } from './robot/camera';
+import { serveBattery, serveChatter, serveServices } from './robot/extras';
+import { serveLaser } from './robot/laser';
+import { servePose, serveTransforms } from './robot/localization';
+import { serveMap } from './robot/mapServer';
+import { type Navigation, serveNavigation } from './robot/navigation';
+import { serveTeleop } from './robot/teleop';
+import { directScenes } from './scenes';
+import { type SettingChanges, type Settings, withDefaults } from './settings';
+import { findStart } from './world/places';
+import { Terrain } from './world/terrain';
+import type { World } from './world/world';
+
+export interface StandInOptions extends SettingChanges {
+  clock: Clock;
+  world: World;
+  bridge?: BridgeKind | BridgeTraits;
+  faults?: Fault[];
+}
+
+export interface StandIn extends Pick<Navigation, 'liveGoals' | 'sendGoal' | 'freeze' | 'thaw'> {
+  /** Reaches this robot, whatever the URL. */
+  dial: Dial;
+  log: Log;
+  /** Latency, bandwidth, speeds, lag and pictures can be changed while it runs. */
+  settings: Settings;
+  /** Where the robot really is, or was at an uptime within the last 30 s. */
+  pose(atMs?: number): Pose2D;
+  /** How the wheels really turn. */
+  velocity(): Velocity;
+  socketCount(): number;
+  setFault(fault: Fault, isOn?: boolean): void;
+  dropSockets(): void;
+  refuseDials(isRefusing?: boolean): void;
+  /** No traffic passes and nothing closes. Held bytes arrive after `resume`. */
+  stall(): void;
+  /** The same for the sockets that are open now, while new ones work. */
+  stallOpenSockets(): void;
+  resume(): void;
+  setDeaf(isDeaf?: boolean): void;
+  /** Puts a cart there, and returns a way to take it off. The usual size leaves no route to it. */
+  block(spot: Point, radiusM?: number): Cancel;
+  teleport(pose: Pose2D): void;
+  replaceWorld(world: World): void;
+  /** Leaves no timer, and tells no client. */
+  close(): void;
+}
+
+const CART_RADIUS_M = 0.65;
+
+/** A Nav2 robot behind a rosbridge, behind a network. */
+export function createStandIn(options: StandInOptions): StandIn {
+  const { clock, world, bridge: kind = 'jazzy', faults = [], ...changes } = options;
+  const traits = typeof kind === 'string' ? BRIDGES[kind] : kind;
+  const context = createContext(clock, withDefaults(changes));
+  const terrain = new Terrain(world);
+  const start = world.start ?? findStart(world);
+  const base = new Base(context, terrain, start);
+  const navigation = serveNavigation(context, { terrain, base, distro: traits.distro });
+  const mapServer = serveMap(context, terrain, base);
+
+  const teleport = (pose: Pose2D): void => {
+    base.place(pose);
+    navigation.replan();
+  };
+  const changeTerrain = (change: () => void): void => {
+    change();
+    base.command(base.velocity);
+    navigation.replan();
+  };
+  const block = ({ x, y }: Point, radiusM = CART_RADIUS_M): Cancel => {
+    const cart = { x, y, radiusM };
+    changeTerrain(() => (terrain.carts = [...terrain.carts, cart]));
+    return () => void (terrain.carts = terrain.carts.filter((other) => other !== cart));
+  };
+  const setFault = (fault: Fault, isOn = true): void => {
+    const wasOn = context.faults.delete(fault);
+    if (isOn) context.faults.add(fault);
+    if (isOn && fault === 'ignore-goals') navigation.rememberEarlierGoal();
+    if (wasOn && !isOn && (fault === 'no-map' || fault === 'late-map')) mapServer.republish(true);
+  };
+
+  serveTeleop(context, base);
+  serveTransforms(context, base);
+  servePose(context, { base, place: teleport, isOnlySource: traits.isMinimal });
+  serveLaser(context, terrain, base);
+  serveCamera(context, terrain, base);
+  serveBattery(context);
+  serveChatter(context);
+  serveServices(context, mapServer.republish);
+  for (const fault of faults) setFault(fault);
+
+  const bridge: Bridge = new Bridge(context, traits, (name) => cues.onTopicSent(name));
+  const network: Network = new Network(context.timers, context.settings, (peer) => {
+    cues.onConnection();
+    return new Session(bridge, peer);
+  });
+  const cues = directScenes(context, { network, bridge, navigation, mapServer, start, block });
+  const stalls: Cancel[] = [];
+
+  return {
+    dial: network.dial,
+    log: context.recorder.log,
+    settings: context.settings,
+    pose: (atMs) => base.poseAt(atMs),
+    velocity: () => base.velocity,
+    socketCount: () => network.socketCount,
+    liveGoals: navigation.liveGoals,
+    sendGoal: navigation.sendGoal,
+    freeze: navigation.freeze,
+    thaw: navigation.thaw,
+    setFault,
+    dropSockets: () => network.dropAll(),
+    refuseDials: (isRefusing = true) => void (network.isRefusing = isRefusing),
+    stall: () => void stalls.push(network.holdAll()),
+    stallOpenSockets: () => void stalls.push(network.holdOpenSockets()),
+    resume: () => stalls.splice(0).forEach((release) => release()),
+    setDeaf: (isDeaf = true) => void (bridge.isDeaf = isDeaf),
+    block,
+    teleport,
+    replaceWorld(next) {
+      changeTerrain(() => (terrain.world = next));
+      mapServer.republish();
+    },
+    close() {
+      context.timers.close();
+      network.dropAll();
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import type { Cancel, Clock } from '../time/clock';
+
+/** A clock whose timers can all be ended at once. */
+export class Timers {
+  private readonly pending = new Set<Cancel>();
+  private isClosed = false;
+
+  constructor(private readonly clock: Clock) {}
+
+  get nowMs(): number {
+    return this.clock.uptimeMs();
+  }
+
+  after(delayMs: number, action: () => void): Cancel {
+    const cancel = this.track(() =>
+      this.clock.after(delayMs, () => {
+        cancel();
+        action();
+      }),
+    );
+    return cancel;
+  }
+
+  /** Ticks on a beat of its own, as a sensor does, whenever it was asked. */
+  atRate(hz: number, action: () => void): Cancel {
+    const periodMs = 1000 / hz;
+    let cancel = this.after(periodMs - (this.nowMs % periodMs), () => {
+      cancel = this.track(() => this.clock.every(periodMs, action));
+      action();
+    });
+    return () => cancel();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const cancel of this.pending) cancel();
+  }
+
+  private track(start: () => Cancel): Cancel {
+    if (this.isClosed) return () => {};
+    const stop = start();
+    const cancel = (): void => {
+      this.pending.delete(cancel);
+      stop();
+    };
+    this.pending.add(cancel);
+    return cancel;
+  }
+}

@@ -1,0 +1,26 @@
+import { createStandIn, type StandInOptions } from '@/lib/sim/standIn';
+import { drawFloor, mapPose, type World } from '@/lib/sim/world/world';
+import type { Clock } from '@/lib/time/clock';
+
+export { readFrameNote } from '@/lib/sim/picture/frameNote';
+
+/** The one obstacle of the room: x from 2 to 3, y from 1.5 to 2.5. */
+export const PILLAR = { x: 2, y: 1.5, widthM: 1, depthM: 1 };
+
+/** Free from x -4 to 6 and y -3 to 4, but for the pillar. The robot starts at 0, 0, facing +x. */
+export const ROOM: World = {
+  grid: drawFloor({ x: -4, y: -3, widthM: 10, depthM: 7 }, [PILLAR], 0.1),
+  start: mapPose(0, 0),
+};
+
+/** A stand-in in the room, with 2 ms of latency and sensors that cost little on a manual clock. */
+export const testStandIn = (clock: Clock, options: Partial<StandInOptions> = {}) =>
+  createStandIn({
+    clock,
+    world: ROOM,
+    latencyMs: 2,
+    scanBeams: 36,
+    cameraWidth: 32,
+    ...options,
+    rates: { tfHz: 10, scanHz: 2, cameraHz: 5, feedbackHz: 5, ...options.rates },
+  });
