@@ -1,0 +1,56 @@
+import type { MissionStep, StepOf } from '../../model/mission';
+import { groupSteps } from '../../model/stepGroups';
+import type { RunPlan } from '../plan';
+import type { LapResults, Run, StepResult } from '../state';
+
+export interface StepInLap {
+  /** Into the mission's steps. */
+  index: number;
+  step: MissionStep;
+  result: StepResult;
+}
+
+/** `notTried` covers a waypoint that the run ended before, or was aborted on the way to. */
+export type WaypointVerdict = 'reached' | 'missed' | 'active' | 'notTried';
+
+/** A waypoint and its steps, in one lap. */
+export interface Visit {
+  lap: number;
+  /** Null for the steps before the first waypoint. */
+  waypoint: StepOf<'waypoint'> | null;
+  /** The waypoint's number in the mission, or 0. */
+  number: number;
+  /** The waypoint's own result. Null where the run left that step out, or there is none. */
+  result: StepResult | null;
+  verdict: WaypointVerdict;
+  /** Those that the lap takes in, the waypoint first. */
+  steps: StepInLap[];
+}
+
+function verdictOf(result: StepResult | null): WaypointVerdict {
+  if (!result || result.state === 'pending' || result.isCutShort) return 'notTried';
+  if (result.state === 'active') return 'active';
+  return result.state === 'succeeded' ? 'reached' : 'missed';
+}
+
+export function visitsOfLap({ mission }: RunPlan, results: LapResults, lap: number): Visit[] {
+  return groupSteps(mission.steps).flatMap(({ waypoint, waypointNumber, start, end }) => {
+    const steps = mission.steps.slice(start, end).flatMap((step, offset) => {
+      const result = results[start + offset];
+      return result ? [{ index: start + offset, step, result }] : [];
+    });
+    if (steps.length === 0) return [];
+    const result = (waypoint && results[start]) ?? null;
+    return [{ lap, waypoint, number: waypointNumber, result, verdict: verdictOf(result), steps }];
+  });
+}
+
+/** The waypoints that the run set out for and did not reach when it last came to them. */
+export function unreachedWaypointIds({ plan, state }: Run): string[] {
+  return plan.mission.steps.flatMap((step, index) => {
+    const latest = state.results[index] ?? null;
+    if (step.type !== 'waypoint' || !latest) return [];
+    const result = verdictOf(latest) === 'notTried' ? state.previousLap?.[index] : null;
+    return verdictOf(result ?? latest) === 'reached' ? [] : [step.id];
+  });
+}

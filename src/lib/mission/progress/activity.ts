@@ -1,0 +1,64 @@
+import type { CapturePhase } from '../../capture/photographer';
+import { clamp } from '../../geometry/pose';
+import { formatDuration } from '../../text/format';
+
+export interface LegActivity {
+  /** `goalSent` is all that can be said of a robot that reports neither feedback nor a pose. */
+  phase: 'goalSent' | 'planning' | 'driving' | 'recovering' | 'stalled' | 'unheard';
+  /** From 0 to just under 1. It never falls. */
+  fraction: number;
+  distanceM: number | null;
+  /** Measured over this leg, once it has gone far enough to tell. */
+  speedMps: number | null;
+  recoveries: number;
+  stalledMs: number;
+}
+
+/** What the active step is doing right now. It is shown, and never stored. */
+export type StepActivity =
+  | LegActivity
+  | { phase: 'counting'; endsAt: number; durationMs: number }
+  | { phase: CapturePhase | 'sending' | 'waitingForReply' };
+
+export function isLeg(activity: StepActivity | null): activity is LegActivity {
+  return activity !== null && 'fraction' in activity;
+}
+
+/** Null where a step has no measure of how far along it is. */
+export function fractionOf(activity: StepActivity | null, now: number): number | null {
+  if (isLeg(activity)) return activity.fraction;
+  if (activity?.phase !== 'counting') return null;
+  return clamp(1 - (activity.endsAt - now) / activity.durationMs, 0, 1);
+}
+
+function ordinal(count: number): string {
+  const isTeen = Math.floor(count / 10) % 10 === 1;
+  return `${count}${(!isTeen && ['th', 'st', 'nd', 'rd'][count % 10]) || 'th'}`;
+}
+
+const PHASE_WORDS = {
+  goalSent: 'Goal sent',
+  planning: 'Planning',
+  driving: 'Driving',
+  unheard: 'No word from the robot',
+  settling: 'Settling',
+  waitingForFrame: 'Waiting for a frame',
+  saving: 'Saving',
+  sending: 'Sending',
+  waitingForReply: 'Waiting for a reply',
+};
+
+export function phaseWords(activity: StepActivity, now: number): string {
+  switch (activity.phase) {
+    case 'counting': {
+      const leftMs = clamp(activity.endsAt - now, 1, activity.durationMs);
+      return `${formatDuration(Math.ceil(leftMs / 1000) * 1000)} left`;
+    }
+    case 'recovering':
+      return `Recovering (${ordinal(activity.recoveries)} time)`;
+    case 'stalled':
+      return `No progress for ${formatDuration(activity.stalledMs)}`;
+    default:
+      return PHASE_WORDS[activity.phase];
+  }
+}

@@ -1,0 +1,43 @@
+/* The operator's verdicts on the present step and on the run. */
+import { closeStep, proceed, skipToNextWaypoint } from './cursor';
+import { changeResult, type Draft, endRun } from './draft';
+import { cancelAttempt } from './holds';
+import type { DoubtChoice } from '../events';
+import { stepAt } from '../plan';
+
+/**
+ * A waypoint's steps are meant for that place, so they go with it unless its own rule is to skip
+ * it alone. A paused run stays paused.
+ */
+export function skip(draft: Draft): void {
+  const { plan, state } = draft;
+  const step = stepAt(plan, state.index);
+  cancelAttempt(draft, 'Skipped by the operator');
+  const message = `Skipped by the operator${state.isInDoubt ? '. It may have run' : ''}`;
+  closeStep(draft, { state: 'skipped', message });
+  if (step.type === 'waypoint' && step.onFailure !== 'skip') skipToNextWaypoint(draft);
+  proceed(draft);
+}
+
+export function settleDoubt(draft: Draft, choice: DoubtChoice): void {
+  const { state } = draft;
+  if (choice === 'markDone') {
+    closeStep(draft, { state: 'succeeded', message: 'Marked done by the operator' });
+    return;
+  }
+  const attemptNumber = (state.results[state.index]?.attemptNumber ?? 1) + 1;
+  changeResult(draft, state.index, { attemptNumber, message: '' });
+  state.isInDoubt = false;
+  draft.effects.push({ type: 'cancel' });
+}
+
+export function abort(draft: Draft, by: 'abort' | 'stop'): void {
+  const { state, at } = draft;
+  const words = by === 'stop' ? 'Stop was pressed' : 'Aborted by the operator';
+  cancelAttempt(draft, words);
+  if (state.results[state.index]?.state === 'active') {
+    const message = `${words}${state.isInDoubt ? '. It may have run' : ''}`;
+    changeResult(draft, state.index, { state: 'skipped', endedAt: at, message, isCutShort: true });
+  }
+  endRun(draft, 'aborted', words);
+}

@@ -1,0 +1,156 @@
+import { activate, type ActiveRun, type RunnerParts } from './activeRun';
+import { readUnfinishedRun } from './restore';
+import type { LiveRun, Runner, StartResult } from './runner';
+import { extendTrail, type Trail } from './trail';
+import { readEarlierTimes } from '../../db/runLogs';
+import type { Pose2D } from '../../geometry/pose';
+import { createLive } from '../../live/live';
+import { missionContentSchema } from '../../model/mission';
+import type { PhotoWaypoint } from '../../model/photo';
+import { poseOf } from '../../robot/localization/localization';
+import { errorWords } from '../../text/format';
+import type { Cancel } from '../../time/clock';
+import type { RunFact } from '../events';
+import { type RunRequest, stepsInScope } from '../plan';
+import type { StepActivity } from '../progress/activity';
+import { waypointLeft } from '../rules/place';
+import { initialState, isUnfinished, type Run } from '../state';
+
+const refusal = (message: string): StartResult => ({ kind: 'refused', message });
+
+export function createRunner(parts: RunnerParts): Runner {
+  const { robot, storage } = parts;
+  const run = createLive<LiveRun | null>(null);
+  const activity = createLive<StepActivity | null>(null);
+  const trail = createLive<Trail>([]);
+  let active: ActiveRun | null = null;
+  let stopKeepingLink: Cancel | null = null;
+  let lastPose: Pose2D | null = null;
+  let isClosed = false;
+  /** Counts Stops, so that one pressed while a run is being read or prepared is not lost. */
+  let stopCount = 0;
+
+  const dispatch = (fact: RunFact): void => active?.dispatch(fact);
+  const currentPose = (): Pose2D | null => poseOf(robot.localization.fix.getState());
+  const isConnected = (): boolean => robot.connection.status.getState() === 'connected';
+  const isBusy = (): boolean => isUnfinished(run.getState()?.state.status ?? 'succeeded');
+
+  function keepLinkWhile(isNeeded: boolean): void {
+    if (isNeeded) stopKeepingLink ??= robot.connection.keepTrying();
+    else {
+      stopKeepingLink?.();
+      stopKeepingLink = null;
+    }
+  }
+
+  function show(next: LiveRun): void {
+    const shown = run.getState();
+    if (shown?.plan !== next.plan || shown.state.lap !== next.state.lap) trail.set([]);
+    run.set(next);
+    keepLinkWhile(isBusy() && !isClosed);
+    if (!isBusy()) activity.set(null);
+  }
+
+  function reportLink(): void {
+    dispatch(isConnected() ? { type: 'linkRestored' } : { type: 'linkLost', pose: lastPose });
+  }
+
+  function reportScreen(): void {
+    dispatch({ type: robot.isInForeground.getState() ? 'returnedToScreen' : 'leftScreen' });
+  }
+
+  async function prepare(next: Run): Promise<LiveRun> {
+    const earlierTimes = await readEarlierTimes(storage.db, next.plan);
+    await active?.close();
+    return { ...next, earlierTimes, times: earlierTimes };
+  }
+
+  function begin(next: LiveRun, eventCount: number, first: RunFact): void {
+    active = activate({ ...parts, activity, onChange: show }, next, eventCount);
+    dispatch(first);
+    reportLink();
+    reportScreen();
+  }
+
+  async function restore(): Promise<void> {
+    const found = await readUnfinishedRun(storage.db, robot.profile.id);
+    const next = found && (await prepare(found.run));
+    if (!found || !next || isClosed) return;
+    begin(next, found.eventCount, { type: 'restarted' });
+    if (stopCount > 0) dispatch({ type: 'aborted', by: 'stop' });
+  }
+
+  async function start(request: RunRequest, stopCountAtRequest: number): Promise<StartResult> {
+    if (isBusy()) return refusal('Another run is in progress. Finish or abort it first.');
+    if (!stepsInScope(request).includes(true)) return refusal('There is no step to run.');
+    const mission = missionContentSchema.safeParse(request.mission);
+    if (!mission.success)
+      return refusal(`This mission cannot run: ${mission.error.issues[0]?.message}`);
+    const plan = {
+      ...request,
+      mission: mission.data,
+      id: storage.newId(),
+      profileId: robot.profile.id,
+      startedAt: storage.clock.now(),
+    };
+    const next = await prepare({ plan, state: initialState(plan) });
+    if (isClosed || !isConnected()) return refusal('Connect to the robot first.');
+    if (stopCount > stopCountAtRequest) return refusal('Stop was pressed.');
+    begin(next, 0, { type: 'started', pose: currentPose() });
+    return { kind: 'started', runId: plan.id };
+  }
+
+  function findWaypointLeft(): PhotoWaypoint | null {
+    const current = run.getState();
+    const goal = robot.motion.goal.getState();
+    const isDrivingElsewhere =
+      goal?.owner === 'operator' && (goal.state === 'sending' || goal.state === 'navigating');
+    return current && waypointLeft(current, { pose: currentPose(), isDrivingElsewhere });
+  }
+
+  const subscriptions = [
+    robot.connection.status.subscribe(reportLink),
+    robot.isInForeground.subscribe(reportScreen),
+    robot.motion.onTakeover((takeover) => {
+      if (takeover !== 'stop') return dispatch({ type: 'paused', reason: takeover });
+      stopCount += 1;
+      dispatch({ type: 'aborted', by: 'stop' });
+    }),
+    robot.localization.fix.subscribe((fix) => {
+      if (fix.kind !== 'localized') return;
+      lastPose = fix.pose;
+      if (isBusy()) trail.set(extendTrail(trail.getState(), fix.pose));
+    }),
+  ];
+
+  /** Starts take turns, behind the restore. A log that cannot be read must not block new runs. */
+  let lastTurn: Promise<unknown> = restore().catch(() => undefined);
+
+  return {
+    run,
+    activity,
+    trail,
+    start(request) {
+      const stopCountAtRequest = stopCount;
+      const turn = lastTurn
+        .then(() => start(request, stopCountAtRequest))
+        .catch((error: unknown) => refusal(`The run could not start: ${errorWords(error)}`));
+      lastTurn = turn;
+      return turn;
+    },
+    pause: () => dispatch({ type: 'paused', reason: 'operator' }),
+    waypointLeft: findWaypointLeft,
+    resume: (choice = 'stay') =>
+      dispatch({ type: 'resumed', offWaypoint: findWaypointLeft() ? choice : null }),
+    skip: () => dispatch({ type: 'skipped' }),
+    settleDoubt: (choice) => dispatch({ type: 'doubtSettled', choice }),
+    setCarryOn: (isOn) => dispatch({ type: 'carryOnSet', isOn }),
+    abort: () => dispatch({ type: 'aborted', by: 'abort' }),
+    async close() {
+      isClosed = true;
+      for (const unsubscribe of subscriptions) unsubscribe();
+      keepLinkWhile(false);
+      await Promise.all([active?.close(), lastTurn]);
+    },
+  };
+}

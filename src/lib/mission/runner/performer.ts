@@ -1,0 +1,150 @@
+import type { Photographer } from '../../capture/photographer';
+import type { LiveSource } from '../../live/live';
+import { poseOf } from '../../robot/localization/localization';
+import type { Robot } from '../../robot/robot';
+import type { Cancel, Clock } from '../../time/clock';
+import { sleep } from '../../time/waiting';
+import type { AttemptOutcome, RunFact } from '../events';
+import { stepAt } from '../plan';
+import { isLeg, type StepActivity } from '../progress/activity';
+import { SHORTEST_LAP_MS } from '../rules/cursor';
+import type { RunEffect } from '../rules/draft';
+import { filingFor } from '../rules/place';
+import type { Attempt, Run } from '../state';
+import { kindOf } from '../steps/kinds';
+import type { StepContext } from '../steps/stepKind';
+
+/** A row of instant steps goes out at 50 a second at most, and leaves room for Stop between. */
+const SHORTEST_STEP_MS = 20;
+
+/** The next step waits for the picture of a failure, so a robot without a camera loses this long. */
+const FAILURE_FRAME_TIMEOUT_SEC = 2;
+
+interface PerformerParts {
+  robot: Robot;
+  photographer: Photographer;
+  clock: Clock;
+  activity: LiveSource<StepActivity | null>;
+  currentRun(): Run;
+  dispatch(fact: RunFact): void;
+}
+
+/** Carries out one run's effects on the robot, and reports back what came of them. */
+export interface Performer {
+  /** `stored` resolves with null once the event behind the effect is safe on disk. */
+  carryOut(effect: RunEffect, stored: Promise<string | null>): void;
+  close(): Promise<unknown>;
+}
+
+export function createPerformer(parts: PerformerParts): Performer {
+  const { robot, photographer, clock, activity, currentRun, dispatch } = parts;
+  const closed = new AbortController();
+  let latest = new AbortController();
+  let cancelTimeout: Cancel | undefined;
+  let failureFrame: Promise<unknown> = Promise.resolve();
+  let lastSentMs = -Infinity;
+  let shownStep = '';
+
+  const currentPose = (): ReturnType<typeof poseOf> => poseOf(robot.localization.fix.getState());
+
+  /** A leg that is sent again takes its bar up from where it stood. */
+  function contextFor(attempt: Attempt, signal: AbortSignal): StepContext {
+    const { plan, state } = currentRun();
+    const shown = activity.getState();
+    const stepKey = `${state.lap}/${attempt.index}`;
+    const floor = stepKey === shownStep && isLeg(shown) ? shown.fraction : 0;
+    shownStep = stepKey;
+    const photoKind = state.place === 'atWaypoint' ? 'step' : 'notAtWaypoint';
+    return {
+      robot,
+      photographer,
+      clock,
+      attempt,
+      signal,
+      filing: () => filingFor(plan, state.lap, attempt.index, photoKind),
+      report(next) {
+        if (signal.aborted) return;
+        activity.set(
+          isLeg(next) ? { ...next, fraction: floor + (1 - floor) * next.fraction } : next,
+        );
+      },
+      onGoalIdentified: (goalId) =>
+        dispatch({ type: 'goalIdentified', serial: attempt.serial, goalId }),
+    };
+  }
+
+  async function send(context: StepContext, stored: Promise<unknown>): Promise<AttemptOutcome> {
+    const { attempt, signal } = context;
+    const fault = await stored;
+    await failureFrame;
+    const delayMs = Math.max(
+      Math.min(attempt.startedAt - clock.now(), SHORTEST_LAP_MS),
+      lastSentMs + SHORTEST_STEP_MS - clock.uptimeMs(),
+    );
+    if (delayMs > 0) await sleep(clock, delayMs, signal);
+    const { plan, state } = currentRun();
+    if (fault !== null || signal.aborted || state.status !== 'running') {
+      return { kind: 'notSent', message: 'Not started yet' };
+    }
+    lastSentMs = clock.uptimeMs();
+    const step = stepAt(plan, attempt.index);
+    return kindOf(step).perform(step, context);
+  }
+
+  async function follow(
+    attempt: Attempt,
+    work: (context: StepContext) => Promise<AttemptOutcome> | undefined,
+  ): Promise<void> {
+    latest = new AbortController();
+    const { signal } = latest;
+    const previousStep = shownStep;
+    const context = contextFor(attempt, signal);
+    if (shownStep !== previousStep) activity.set(null);
+    const outcome = await work(context);
+    if (!outcome || signal.aborted) return;
+    cancelTimeout?.();
+    dispatch({ type: 'attemptEnded', serial: attempt.serial, outcome, pose: currentPose() });
+  }
+
+  function cancel(): void {
+    cancelTimeout?.();
+    latest.abort();
+  }
+
+  return {
+    carryOut(effect, stored) {
+      const { plan } = currentRun();
+      switch (effect.type) {
+        case 'cancel':
+          return cancel();
+        case 'perform':
+          return void follow(effect.attempt, (context) => send(context, stored));
+        case 'rejoin': {
+          const step = stepAt(plan, effect.attempt.index);
+          return void follow(effect.attempt, (context) => kindOf(step).rejoin?.(step, context));
+        }
+        case 'timeOutAfter':
+          cancelTimeout?.();
+          cancelTimeout = clock.after(effect.delayMs, () =>
+            dispatch({ type: 'timedOut', serial: effect.serial, pose: currentPose() }),
+          );
+          return;
+        case 'photographFailure':
+          failureFrame = stored.then(() =>
+            photographer.capture({
+              filing: filingFor(plan, effect.lap, effect.index, 'failure'),
+              topic: '',
+              settleSec: 0,
+              timeoutSec: FAILURE_FRAME_TIMEOUT_SEC,
+              signal: closed.signal,
+            }),
+          );
+      }
+    },
+    close() {
+      cancel();
+      closed.abort();
+      return failureFrame;
+    },
+  };
+}

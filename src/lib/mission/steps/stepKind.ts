@@ -1,0 +1,62 @@
+import type { Photographer } from '../../capture/photographer';
+import type { MissionStep } from '../../model/mission';
+import type { PhotoFiling } from '../../model/photo';
+import type { Outcome } from '../../robot/outcome';
+import type { Robot } from '../../robot/robot';
+import type { Clock } from '../../time/clock';
+import type { AttemptOutcome } from '../events';
+import type { StepActivity } from '../progress/activity';
+import type { Attempt } from '../state';
+
+/** `takeover` is the stick or a goal sent by hand. `outage` is link loss or leaving the screen. */
+export type Interruption = 'pause' | 'takeover' | 'outage';
+
+export interface StepContext {
+  robot: Robot;
+  photographer: Photographer;
+  clock: Clock;
+  attempt: Attempt;
+  /** Aborts when the run has no more use for this attempt. */
+  signal: AbortSignal;
+  /** Where a photo taken by this step belongs. */
+  filing(): PhotoFiling;
+  report(activity: StepActivity): void;
+  onGoalIdentified(goalId: string): void;
+}
+
+/** One kind of step: how the rules treat it, and how it is carried out. */
+export interface StepKind<Step extends MissionStep = MissionStep> {
+  /** It is left to finish through any other interruption. */
+  isEndedBy: readonly Interruption[];
+  /** Doing it twice does no harm, so it is sent again without a question. */
+  isRepeatable: boolean;
+  /** Its timeout stands still while the run is paused. Other kinds time themselves. */
+  isTimedByRun: boolean;
+  canMoveRobot: boolean;
+  /** How long it takes, where no earlier run says. A waypoint's travel comes on top. */
+  guessMs(step: Step): number;
+  perform(step: Step, context: StepContext): Promise<AttemptOutcome>;
+  /** Picks up an attempt from before a restart, and sends nothing. */
+  rejoin?(step: Step, context: StepContext): Promise<AttemptOutcome>;
+}
+
+/** A service can answer with a whole map, which no log should hold. */
+const REPLY_CHARACTERS_KEPT = 4000;
+
+function replyText(reply: unknown): string | undefined {
+  if (reply === undefined) return undefined;
+  const text = JSON.stringify(reply);
+  return text.length > REPLY_CHARACTERS_KEPT ? `${text.slice(0, REPLY_CHARACTERS_KEPT)}…` : text;
+}
+
+export function toAttemptOutcome(outcome: Outcome): AttemptOutcome {
+  switch (outcome.kind) {
+    case 'succeeded':
+    case 'failed':
+      return { ...outcome, reply: replyText(outcome.reply) };
+    case 'replaced':
+      return { kind: 'replaced' };
+    default:
+      return outcome;
+  }
+}
