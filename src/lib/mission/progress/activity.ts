@@ -1,6 +1,7 @@
 import type { CapturePhase } from '../../capture/photographer';
 import { clamp } from '../../geometry/pose';
 import { formatDuration } from '../../text/format';
+import type { Run } from '../state';
 
 export interface LegActivity {
   /** `goalSent` is all that can be said of a robot that reports neither feedback nor a pose. */
@@ -22,6 +23,13 @@ export type StepActivity =
 
 export function isLeg(activity: StepActivity | null): activity is LegActivity {
   return activity !== null && 'fraction' in activity;
+}
+
+/** The activity, where it is the present step's own and not that of an earlier step or a return. */
+export function activityOfStep({ plan, state }: Run, activity: StepActivity | null): StepActivity | null {
+  const isWaypoint = plan.mission.steps[state.index]?.type === 'waypoint';
+  const isActive = state.results[state.index]?.state === 'active';
+  return isActive && isLeg(activity) === isWaypoint ? activity : null;
 }
 
 /** Null where a step has no measure of how far along it is. */

@@ -1,16 +1,12 @@
 /* Whether the robot is where a waypoint's steps expect it. */
+import { isOffPose } from '../../capture/photoMarks';
 import { offsetBetween, type Pose2D } from '../../geometry/pose';
 import type { PhotoFiling, PhotoKind, PhotoWaypoint } from '../../model/photo';
 import { type RunPlan, stepAt, waypointOf } from '../plan';
 import type { Run } from '../state';
 
-/** A little over Nav2's stock goal tolerance of 0.25 m and 0.25 rad. */
-const SAME_PLACE = { distanceM: 0.35, turnRad: 0.4 };
-
 export function isAtPose(pose: Pose2D | null, target: Pose2D | null): boolean {
-  if (!pose || !target) return false;
-  const { distanceM, turnRad } = offsetBetween(target, pose);
-  return distanceM <= SAME_PLACE.distanceM && turnRad <= SAME_PLACE.turnRad;
+  return pose !== null && target !== null && !isOffPose(offsetBetween(target, pose));
 }
 
 /** The waypoint that the robot has been driven off while some of its steps remain. */

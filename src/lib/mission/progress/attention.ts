@@ -1,0 +1,31 @@
+import { hasGaps } from '../history/heading';
+import type { PauseReason, Run } from '../state';
+
+/** `done` is a run with nothing missed. `trouble` is any other end, or a run that needs help. */
+export type Attention = 'done' | 'trouble';
+
+/** The operator has caused these, or has only just opened the app. */
+const ALREADY_NOTICED: readonly PauseReason[] = [
+  'operator',
+  'stick',
+  'goal',
+  'robotClosed',
+  'restarted',
+  'leftScreen',
+];
+
+function needsOperator({ state }: Run): boolean {
+  const { pause, carriesOn, isInDoubt } = state;
+  if (!pause || ALREADY_NOTICED.includes(pause.reason)) return false;
+  return isInDoubt || !(pause.reason === 'linkLost' && carriesOn);
+}
+
+/** Whether this change is worth a sound and a buzz. */
+export function attentionFor(before: Run | null, after: Run | null): Attention | null {
+  if (!after) return null;
+  const earlier = before?.plan === after.plan ? before : null;
+  if (needsOperator(after)) return earlier && needsOperator(earlier) ? null : 'trouble';
+  if (earlier?.state.status === after.state.status) return null;
+  if (after.state.status === 'succeeded') return hasGaps(after.state.totals) ? 'trouble' : 'done';
+  return after.state.status === 'failed' ? 'trouble' : null;
+}

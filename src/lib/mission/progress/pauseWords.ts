@@ -1,0 +1,53 @@
+import { stepTitle } from '../../model/stepTitle';
+import { stepAt } from '../plan';
+import type { PauseReason, Run } from '../state';
+
+export const PAUSE_TITLES: Record<PauseReason, string> = {
+  operator: 'Paused by you',
+  stick: 'You took the stick',
+  goal: 'You sent another goal',
+  storage: 'The run could not be saved',
+  robotClosed: 'You left this robot',
+  linkLost: 'Link lost',
+  leftScreen: 'The app left the screen',
+  restarted: 'The app was closed during this run',
+  notSent: 'The step could not be sent',
+  outcomeUnknown: 'Outcome unknown',
+  goalCanceled: 'The goal was canceled',
+  goalReplaced: 'Another goal took over',
+  goalsRejected: 'Nav2 keeps refusing goals',
+  returnFailed: 'Could not return to the waypoint',
+};
+
+const HINTS: Partial<Record<PauseReason, string>> = {
+  storage: 'Free some space on this device, then resume.',
+  goalReplaced: 'Someone else may be commanding this robot.',
+  goalsRejected: 'Check that Nav2 is active, then resume.',
+};
+
+function hintFor({ plan, state }: Run, reason: PauseReason, detail: string): string {
+  const busyWith = state.attempt && stepAt(plan, state.attempt.index);
+  if (!state.isLinkUp) {
+    const mayMove = busyWith?.type === 'waypoint' || state.isInDoubt;
+    const next = reason === 'linkLost' && state.carriesOn && !state.isInDoubt;
+    const waiting = next ? 'The run goes on when the link is back.' : 'Waiting for the link.';
+    return `${mayMove ? 'The robot may still be moving. ' : ''}${waiting}`;
+  }
+  if (state.isInDoubt) return 'It may or may not have run. It is sent again only if you retry.';
+  if (busyWith?.type === 'waypoint') return 'The robot may still be driving to this waypoint.';
+  if (busyWith) return 'This step finishes, and the next one waits for Resume.';
+  if (state.index >= state.results.length && reason !== 'goalsRejected') return 'Resume to go on.';
+  return HINTS[reason] ?? (detail || `Resume goes on with ${stepTitle(stepAt(plan, state.index))}.`);
+}
+
+/** Why a run waits, and what the operator can do about it. Null where it is not paused. */
+export function pauseWords(run: Run): { title: string; hint: string } | null {
+  const { pause, isInDoubt, isLinkUp, index } = run.state;
+  if (!pause) return null;
+  const hint = hintFor(run, pause.reason, pause.detail);
+  const cause =
+    pause.reason === 'linkLost' && isLinkUp ? 'The link is back' : PAUSE_TITLES[pause.reason];
+  const isCauseEnough = !isInDoubt || pause.reason === 'restarted' || !isLinkUp;
+  const title = isCauseEnough ? cause : `Did ${stepTitle(stepAt(run.plan, index))} run?`;
+  return { title, hint };
+}

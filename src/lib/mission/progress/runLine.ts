@@ -1,0 +1,61 @@
+import { isLeg, type StepActivity } from './activity';
+import { stepTitle } from '../../model/stepTitle';
+import { formatDistance, formatDuration, formatTimeOfDay } from '../../text/format';
+import { isLooping, stepAt, waypointOf } from '../plan';
+import type { Run } from '../state';
+
+/** "Waypoint 17 of 40 · Pump 3 · 6 m to go · ends about 02:48", in parts. Any but the first may be empty. */
+export interface RunLine {
+  position: string;
+  name: string;
+  distance: string;
+  finish: string;
+}
+
+export function placeInRun({ plan, state }: Run): Pick<RunLine, 'position' | 'name'> {
+  const { steps } = plan.mission;
+  if (state.index >= steps.length) return { position: 'All steps done', name: '' };
+  const waypoint = waypointOf(plan, state.index);
+  const inScope = steps.filter((_, index) => state.results[index]);
+  const waypoints = inScope.filter(({ type }) => type === 'waypoint');
+  if (!waypoint || waypoints.length === 0) {
+    const step = stepAt(plan, state.index);
+    const position = `Step ${inScope.indexOf(step) + 1} of ${inScope.length}`;
+    return { position, name: stepTitle(step) };
+  }
+  if (plan.scope.kind === 'waypoints') {
+    const turn = waypoints.findIndex(({ id }) => id === waypoint.id) + 1;
+    const position = `Waypoint ${waypoint.number} (${turn} of ${waypoints.length})`;
+    return { position, name: waypoint.label };
+  }
+  const count = steps.filter(({ type }) => type === 'waypoint').length;
+  return { position: `Waypoint ${waypoint.number} of ${count}`, name: waypoint.label };
+}
+
+/** A paused run has no finish time, since nobody knows when it will go on. */
+function finishWords({ plan, state }: Run, leftMs: number, now: number): string {
+  if (state.status === 'running') {
+    return `${isLooping(plan) ? 'lap ends' : 'ends'} about ${formatTimeOfDay(now + leftMs)}`;
+  }
+  if (leftMs === 0) return '';
+  const minutes = Math.round(leftMs / 60_000);
+  if (minutes === 0) return 'under 1 min left';
+  return `about ${minutes < 60 ? `${minutes} min` : formatDuration(minutes * 60_000)} left`;
+}
+
+export function outlookWords(
+  run: Run,
+  activity: StepActivity | null,
+  leftMs: number,
+  now: number,
+): Pick<RunLine, 'distance' | 'finish'> {
+  const distanceM = run.state.attempt && isLeg(activity) ? activity.distanceM : null;
+  return {
+    distance: distanceM === null ? '' : `${formatDistance(Math.round(distanceM * 10) / 10)} to go`,
+    finish: finishWords(run, leftMs, now),
+  };
+}
+
+export function lineWords({ position, name, distance, finish }: RunLine): string {
+  return [position, name, distance, finish].filter(Boolean).join(' · ');
+}
