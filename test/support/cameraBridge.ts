@@ -46,7 +46,9 @@ export class CameraBridge extends FakeRobotLink {
   echoes = true;
   throttles = true;
   framesSent = 0;
+  readonly stop: () => void;
   private peers = new Set<Peer>();
+  private sockets = new WeakMap<Peer, { isOpen: boolean }>();
   private history: object[] = [];
 
   constructor(
@@ -54,7 +56,7 @@ export class CameraBridge extends FakeRobotLink {
     periodMs = 100,
   ) {
     super(time);
-    time.every(periodMs, () => this.expose());
+    this.stop = time.every(periodMs, () => this.expose());
   }
 
   override subscribe(subscription: Subscription) {
@@ -124,8 +126,6 @@ export class CameraBridge extends FakeRobotLink {
       }
     } else if (frame.op === 'unsubscribe') peer.pictures = null;
   }
-
-  private sockets = new WeakMap<Peer, { isOpen: boolean }>();
 
   /** Runs later, unless the peer's socket has been closed or replaced by then. */
   private onSocket(peer: Peer, delayMs: number, action: () => void) {

@@ -2,6 +2,15 @@ import type { Pose2D } from '../geometry/pose';
 import type { CapturedImage, PhotoFiling } from '../model/photo';
 import type { CameraFrame } from '../robot/camera/camera';
 
+export const MANUAL_FILING: PhotoFiling = {
+  kind: 'manual',
+  missionId: null,
+  runId: null,
+  lap: null,
+  stepId: null,
+  waypoint: null,
+};
+
 export type CapturePhase = 'settling' | 'waitingForFrame' | 'saving';
 
 export interface CaptureRequest {

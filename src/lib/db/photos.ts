@@ -80,12 +80,13 @@ export function listPhotosWithoutThumbnail(
   return selectPhotos(sql, clauses, [profileId, limit]);
 }
 
-/** A photo that is already recorded is left as it is. Its mission may be gone, but not its run. */
+/** A photo that is already recorded is left as it is. */
 export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
   const { waypoint, pose, offset } = photo;
   const values = {
     id: photo.id,
     profile_id: photo.profileId,
+    mission_id: photo.missionId,
     run_id: photo.runId,
     kind: photo.kind,
     lap: photo.lap,
@@ -108,10 +109,9 @@ export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
   };
   const columns = Object.keys(values);
   return sql.run(
-    `INSERT INTO photos (${columns.join()}, mission_id)
-     VALUES (${columns.map(() => '?').join()}, (SELECT id FROM missions WHERE id = ?))
+    `INSERT INTO photos (${columns.join()}) VALUES (${columns.map(() => '?').join()})
      ON CONFLICT (id) DO NOTHING`,
-    [...Object.values(values), photo.missionId],
+    Object.values(values),
   );
 }
 

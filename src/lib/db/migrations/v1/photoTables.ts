@@ -1,5 +1,6 @@
 /*
  * `place` is JSON: the pose, the offset and the waypoint's taught pose. `flags` is a JSON list.
+ * `mission_id` has no foreign key, since photos outlive their mission.
  * However a photo's record goes, by itself or with its run, the trigger notes its file, so that a
  * deletion cut short is finished at the next start. A profile takes its whole folder with it.
  */
@@ -7,7 +8,7 @@ export const PHOTO_TABLES = `
   CREATE TABLE photos (
     id TEXT PRIMARY KEY,
     profile_id TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,
-    mission_id TEXT REFERENCES missions ON DELETE SET NULL,
+    mission_id TEXT,
     run_id TEXT REFERENCES runs ON DELETE CASCADE,
     kind TEXT NOT NULL,
     lap INTEGER,
@@ -31,7 +32,6 @@ export const PHOTO_TABLES = `
   CREATE INDEX photos_by_profile ON photos (profile_id, taken_at);
   CREATE INDEX photos_by_run ON photos (run_id, taken_at);
   CREATE INDEX photos_by_waypoint ON photos (profile_id, waypoint_id, taken_at);
-  CREATE INDEX photos_by_mission ON photos (mission_id);
   CREATE INDEX photos_without_thumbnail ON photos (profile_id, taken_at)
     WHERE thumbnail_path IS NULL;
 

@@ -1,0 +1,135 @@
+/* Building a mission by driving: each waypoint is where the robot stands, with what it sees there. */
+import { MANUAL_FILING, type Photographer } from './photographer';
+import { findMission, putMission } from '../db/missions';
+import type { Storage } from '../db/storage';
+import type { Pose2D } from '../geometry/pose';
+import {
+  type Mission,
+  missionContentSchema,
+  type MissionStep,
+  STEP_DEFAULTS,
+  type StepOf,
+} from '../model/mission';
+import type { PhotoWaypoint } from '../model/photo';
+import { inNamespace } from '../model/profile';
+import { groupSteps } from '../model/stepGroups';
+import type { FreshFrame } from '../robot/camera/camera';
+import { poseOf } from '../robot/localization/localization';
+import type { Robot } from '../robot/robot';
+import { withDeadline } from '../time/deadline';
+
+const FRAME_TIMEOUT_MS = 8000;
+
+export interface Lesson {
+  /** A mission that does not exist is created with its first waypoint. */
+  mission: { id: string; name: string };
+  /** The waypoint to teach again. Null adds new ones. */
+  waypoint: { id: string; label: string } | null;
+}
+
+/** Taken at the tap, since the robot can be driven on while the name is typed. */
+export interface Spot {
+  pose: Pose2D;
+  /** The topic in view. */
+  topic: string;
+  picture: Promise<FreshFrame>;
+}
+
+export interface Taught {
+  waypoint: PhotoWaypoint;
+  /** Settles once its reference photo is kept, or with why it has none. */
+  photoProblem: Promise<string | null>;
+}
+
+interface TeachingParts {
+  robot: Pick<Robot, 'profile' | 'camera' | 'localization'>;
+  storage: Storage;
+  photographer: Photographer;
+}
+
+/** The frame in view serves unless it is old. Null where the robot is not localized. */
+export function markSpot({ robot, storage }: TeachingParts, topic: string): Spot | null {
+  const { camera, localization } = robot;
+  const pose = poseOf(localization.fix.getState());
+  if (!pose) return null;
+  const { frame, notice } = camera.view.getState();
+  const isCurrent = notice === null && frame?.topic === inNamespace(robot.profile, topic);
+  const picture: Spot['picture'] = isCurrent
+    ? Promise.resolve({ kind: 'frame', frame, isVerifiedFresh: true })
+    : withDeadline(storage.clock, { timeoutMs: FRAME_TIMEOUT_MS, signals: [] }, (signal) =>
+        camera.takeFresh(topic, signal),
+      );
+  return { pose, topic, picture };
+}
+
+/** Neither an unreachable waypoint nor a missing picture ends the round: both are listed as misses. */
+function newSteps(parts: TeachingParts, id: string, label: string, spot: Spot): MissionStep[] {
+  const { storage } = parts;
+  const { profile } = parts.robot;
+  const { waypointTimeoutSec, timeoutSec, retries, settleSec } = STEP_DEFAULTS;
+  const isUsualTopic =
+    inNamespace(profile, spot.topic) === inNamespace(profile, profile.imageTopic);
+  const waypoint: StepOf<'waypoint'> = {
+    id,
+    type: 'waypoint',
+    label,
+    bookmarkId: null,
+    pose: spot.pose,
+    timeoutSec: waypointTimeoutSec,
+    retries,
+    onFailure: 'skipWithSteps',
+  };
+  const capture: StepOf<'capture'> = {
+    id: storage.newId(),
+    type: 'capture',
+    label: '',
+    target: isUsualTopic ? '' : spot.topic,
+    settleSec,
+    timeoutSec,
+    retries,
+    onFailure: 'skip',
+  };
+  return [waypoint, capture];
+}
+
+function emptyMission(profileId: string, { id, name }: Lesson['mission']): Mission {
+  return { id, profileId, name, loop: false, carryOnAfterLinkLoss: false, updatedAt: 0, steps: [] };
+}
+
+/** A waypoint taught again keeps its id, and so its history. Rejects in words, changing nothing. */
+export async function teachWaypoint(
+  parts: TeachingParts,
+  lesson: Lesson,
+  label: string,
+  spot: Spot,
+): Promise<Taught> {
+  const { robot, storage, photographer } = parts;
+  const { pose } = spot;
+  const id = lesson.waypoint?.id ?? storage.newId();
+
+  const number = await storage.db.write(['missions'], async (sql) => {
+    const mission =
+      (await findMission(sql, lesson.mission.id)) ?? emptyMission(robot.profile.id, lesson.mission);
+    const steps = lesson.waypoint
+      ? mission.steps.map((step) =>
+          step.id === id ? { ...step, label, pose, bookmarkId: null } : step,
+        )
+      : [...mission.steps, ...newSteps(parts, id, label, spot)];
+    const group = groupSteps(steps).find(({ waypoint }) => waypoint?.id === id);
+    if (!group) throw new Error(`This waypoint is no longer in “${mission.name}”`);
+    const content = missionContentSchema.safeParse({ ...mission, steps });
+    if (!content.success) throw new Error(content.error.issues[0]?.message);
+    await putMission(sql, { ...mission, ...content.data, updatedAt: storage.clock.now() });
+    return group.waypointNumber;
+  });
+
+  const waypoint = { id, number, label, taughtPose: pose };
+  const missionId = lesson.mission.id;
+  const filing = { ...MANUAL_FILING, kind: 'reference', missionId, waypoint } as const;
+  const photoProblem = spot.picture.then(async (fresh) => {
+    const kept =
+      fresh.kind === 'frame' ? await photographer.keep({ ...fresh, pose, filing }) : fresh;
+    return 'message' in kept ? kept.message : null;
+  });
+  return { waypoint, photoProblem };
+}

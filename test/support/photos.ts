@@ -1,0 +1,62 @@
+import { photoPath } from '@/lib/capture/photoPaths';
+import { MANUAL_FILING } from '@/lib/capture/photographer';
+import type { Database } from '@/lib/db/database';
+import type { Storage } from '@/lib/db/storage';
+import type { CapturedImage } from '@/lib/model/photo';
+
+export function aPhoto(changes: Partial<CapturedImage> = {}): CapturedImage {
+  const { id = 'photo', profileId = 'profile', format = 'jpeg' } = changes;
+  return {
+    ...MANUAL_FILING,
+    id,
+    profileId,
+    format,
+    filePath: photoPath({ id, profileId }, format),
+    thumbnailPath: null,
+    byteCount: 1000,
+    width: 16,
+    height: 8,
+    topic: '/camera/image_raw/compressed',
+    pose: null,
+    offset: null,
+    flags: [],
+    verdict: null,
+    note: '',
+    takenAt: 0,
+    ...changes,
+  };
+}
+
+/** A bare run for photos to belong to. */
+export const recordRun = (db: Database, id: string) =>
+  db.write(['runs'], (sql) =>
+    sql.run(
+      `INSERT INTO runs (id, profile_id, mission_name, scope, status, started_at, lap, current_step,
+         waypoint_count, waypoints_reached, waypoints_missed, steps_not_done)
+       VALUES (?, 'profile', 'Patrol', 'whole', 'succeeded', 0, 1, 0, 0, 0, 0, 0)`,
+      [id],
+    ),
+  );
+
+/** The same storage, to an app that dies after this many writes: no later one returns. */
+export function killedAfter(storage: Storage, writeCount: number) {
+  const { db, files } = storage;
+  const life = { writesLeft: writeCount, isDead: false };
+  const unlessDead = <T>(write: () => Promise<T>) => {
+    life.isDead ||= life.writesLeft-- <= 0;
+    return life.isDead ? new Promise<T>(() => {}) : write();
+  };
+  const mortal: Storage = {
+    ...storage,
+    db: { ...db, write: (changes, work) => unlessDead(() => db.write(changes, work)) },
+    files: {
+      write: (path, bytes) => unlessDead(() => files.write(path, bytes)),
+      remove: (path) => unlessDead(() => files.remove(path)),
+      removeFolder: (folder) => unlessDead(() => files.removeFolder(folder)),
+      read: (path) => files.read(path),
+      list: (folder) => files.list(folder),
+      freeBytes: () => files.freeBytes(),
+    },
+  };
+  return { ...mortal, life };
+}
