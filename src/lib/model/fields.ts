@@ -6,8 +6,14 @@ export const idField = z.string().min(1).max(64);
 /** Milliseconds since 1970. */
 export const timeField = z.number().int().nonnegative();
 
+export const MAX_LABEL_LENGTH = 120;
+
 export function labelField(what: string): z.ZodString {
-  return z.string().trim().min(1, `Enter ${what}`).max(120, 'Use 120 characters at most');
+  return z
+    .string()
+    .trim()
+    .min(1, `Enter ${what}`)
+    .max(MAX_LABEL_LENGTH, `Use ${MAX_LABEL_LENGTH} characters at most`);
 }
 
 interface NumberRange {

@@ -1,0 +1,69 @@
+import { type ProfileSettings, STOCK_NAV2_SETTINGS } from './profile';
+
+type PresetSettings = Pick<
+  ProfileSettings,
+  'scanTopic' | 'imageTopic' | 'batteryTopic' | 'footprintRadius' | 'maxLinear' | 'maxAngular'
+>;
+
+export interface RobotPreset {
+  id: string;
+  name: string;
+  /** Every preset starts at the stock speeds, which are below each robot's own top speed. */
+  settings: PresetSettings;
+  /** What the maker allows, and what is left for the user to set. */
+  note: string;
+}
+
+const { scanTopic, imageTopic, batteryTopic, footprintRadius, maxLinear, maxAngular } =
+  STOCK_NAV2_SETTINGS;
+const STOCK = { scanTopic, imageTopic, batteryTopic, footprintRadius, maxLinear, maxAngular };
+
+const CLEARPATH = {
+  ...STOCK,
+  scanTopic: '/sensors/lidar2d_0/scan',
+  imageTopic: '/sensors/camera_0/color/compressed',
+  batteryTopic: '/platform/bms/state',
+};
+
+export const ROBOT_PRESETS: readonly RobotPreset[] = [
+  {
+    id: 'nav2',
+    name: 'Stock Nav2',
+    settings: STOCK,
+    note: 'Nav2’s own names, as in its simulation.',
+  },
+  {
+    id: 'burger',
+    name: 'TurtleBot 3 Burger',
+    settings: { ...STOCK, footprintRadius: 0.1 },
+    note: 'Top speed 0.22 m/s and 2.84 rad/s. It has no command timeout.',
+  },
+  {
+    id: 'waffle',
+    name: 'TurtleBot 3 Waffle',
+    settings: STOCK,
+    note: 'Top speed 0.26 m/s and 1.82 rad/s. It has no command timeout.',
+  },
+  {
+    id: 'turtlebot4',
+    name: 'TurtleBot 4',
+    settings: {
+      ...STOCK,
+      imageTopic: '/oakd/rgb/preview/image_raw/compressed',
+      footprintRadius: 0.175,
+    },
+    note: 'Top speed 0.306 m/s and 1.9 rad/s.',
+  },
+  {
+    id: 'jackal',
+    name: 'Clearpath Jackal',
+    settings: { ...CLEARPATH, footprintRadius: 0.33 },
+    note: 'Top speed 2 m/s and 4 rad/s. Set its namespace, such as /j100_0001.',
+  },
+  {
+    id: 'husky',
+    name: 'Clearpath Husky A200',
+    settings: { ...CLEARPATH, footprintRadius: 0.71 },
+    note: 'Top speed 1 m/s and 1 rad/s. Set its namespace, such as /a200_0001.',
+  },
+];

@@ -1,0 +1,126 @@
+/* A profile with its bookmarks and missions as one JSON file. */
+import { strToU8 } from 'fflate';
+import { z } from 'zod';
+
+import { type BookmarkContent, bookmarkContentSchema } from '../model/bookmark';
+import { idField } from '../model/fields';
+import { LIMITS } from '../model/limits';
+import { type MissionContent, missionContentSchema } from '../model/mission';
+import { isRecord } from '../model/payload';
+import { type ProfileSettings, profileSettingsSchema } from '../model/profile';
+import { errorWords } from '../text/format';
+
+const FORMAT = 'robot-navigation-control profile';
+const VERSION = 1;
+const LIMIT_WORDS = `${LIMITS.importBytes / 1024 ** 2} MB`;
+
+export interface Backup {
+  isDemo: boolean;
+  profile: ProfileSettings;
+  /** These ids only tie waypoints to bookmarks. Stored records get new ones. */
+  bookmarks: (BookmarkContent & { id: string })[];
+  missions: MissionContent[];
+}
+
+const uncheckedList = z.custom<unknown[]>(Array.isArray, 'This must be a list');
+
+const outlineSchema = z.object({
+  version: z.literal(VERSION),
+  isDemo: z.boolean().default(false),
+  profile: profileSettingsSchema,
+  bookmarks: uncheckedList,
+  missions: uncheckedList,
+});
+
+const bookmarkSchema = bookmarkContentSchema.extend({ id: idField });
+
+/** `steps.2.pose.x` reads as "step 3, pose.x". */
+function placeWords(path: readonly PropertyKey[]): string[] {
+  const [field, index, ...rest] = path;
+  if (field === 'steps' && typeof index === 'number') {
+    return [`step ${index + 1}`, ...placeWords(rest)];
+  }
+  return path.length > 0 ? [path.join('.')] : [];
+}
+
+function checked<T>(schema: z.ZodType<T>, value: unknown, place: readonly string[]): T {
+  const result = schema.safeParse(value, { reportInput: true });
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const cause = issue?.input === undefined ? 'This is missing' : issue.message;
+  throw new Error(`${[...place, ...placeWords(issue?.path ?? [])].join(', ')}: ${cause}.`);
+}
+
+function entryWords(kind: string, index: number, name: unknown): string[] {
+  const title = typeof name === 'string' && name.trim() ? ` “${name.slice(0, 40)}”` : '';
+  return [`${kind} ${index + 1}${title}`];
+}
+
+function readBookmarks(entries: readonly unknown[]): Backup['bookmarks'] {
+  const ids = new Set<string>();
+  return entries.map((entry, index) => {
+    const place = entryWords('Bookmark', index, isRecord(entry) && entry.label);
+    const bookmark = checked(bookmarkSchema, entry, place);
+    if (ids.has(bookmark.id)) {
+      throw new Error(`${place.join()}, id: An earlier bookmark has this id. Give each its own.`);
+    }
+    ids.add(bookmark.id);
+    return bookmark;
+  });
+}
+
+function readMission(entry: unknown, index: number): MissionContent {
+  const { name, steps }: Record<string, unknown> = isRecord(entry) ? entry : {};
+  // One step past the limit is enough to refuse it, however many follow.
+  const bounded = Array.isArray(steps)
+    ? { ...(entry as object), steps: steps.slice(0, LIMITS.missionSteps + 1) }
+    : entry;
+  return checked(missionContentSchema, bounded, entryWords('Mission', index, name));
+}
+
+function readJson(bytes: Uint8Array): unknown {
+  let text: string;
+  try {
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Error('This file is not UTF-8 text. If it was edited, save it again as UTF-8.');
+  }
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new Error(`This file is not valid JSON. ${errorWords(error)}`);
+  }
+}
+
+export function refuseOversizedBackup(byteCount: number): void {
+  if (byteCount > LIMITS.importBytes) throw new Error(`A backup can be ${LIMIT_WORDS} at most.`);
+}
+
+/** Checks the whole file, and throws at its first fault with words that name the place and cause. */
+export function readBackup(bytes: Uint8Array): Backup {
+  refuseOversizedBackup(bytes.length);
+  const json = readJson(bytes);
+  if (!isRecord(json) || json.format !== FORMAT) {
+    throw new Error('This file is not a robot backup. Choose one made with Export.');
+  }
+  if (typeof json.version === 'number' && json.version > VERSION) {
+    throw new Error(
+      'This backup was made by a newer version of the app. Update the app to open it.',
+    );
+  }
+  const { isDemo, profile, bookmarks, missions } = checked(outlineSchema, json, []);
+  return {
+    isDemo,
+    profile,
+    bookmarks: readBookmarks(bookmarks),
+    missions: missions.map(readMission),
+  };
+}
+
+/** Throws where the file would be too large to import. */
+export function writeBackup(backup: Backup): Uint8Array {
+  const text = JSON.stringify({ format: FORMAT, version: VERSION, ...backup }, null, 2);
+  const bytes = strToU8(`${text}\n`);
+  refuseOversizedBackup(bytes.length);
+  return bytes;
+}

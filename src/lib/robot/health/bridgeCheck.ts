@@ -1,0 +1,74 @@
+import type { HealthFacts, Verdict } from './health';
+import { bridgeUrl } from '../../model/address';
+
+const LAUNCH_BRIDGE = 'ros2 launch rosbridge_server rosbridge_websocket_launch.xml';
+const DEFAULT_PORT = 9090;
+
+function whileDown({ profile, status, linkFault }: HealthFacts): Verdict {
+  const url = bridgeUrl(profile);
+  const command = LAUNCH_BRIDGE + (profile.port === DEFAULT_PORT ? '' : ` port:=${profile.port}`);
+  switch (linkFault) {
+    case 'deaf':
+      return {
+        state: 'fault',
+        finding: `${url} takes connections but has stopped answering.`,
+        advice: 'Restart rosbridge on the robot.',
+        command,
+      };
+    case 'lost':
+      return {
+        state: 'fault',
+        finding: `The link to ${url} was lost.`,
+        advice:
+          'Move closer to the Wi-Fi, and check that the robot is on and rosbridge is running.',
+      };
+    case 'unreachable':
+      return {
+        state: 'fault',
+        finding: `Nothing answers at ${url}.`,
+        advice: [
+          'Join the robot’s Wi-Fi.',
+          'On an iPhone or iPad, allow this app in Settings > Privacy & Security > Local Network.',
+          ...(profile.secure
+            ? ['Turn Secure off unless the bridge has a trusted certificate.']
+            : []),
+          'On the robot, start rosbridge:',
+        ].join(' '),
+        command,
+      };
+    case null:
+      return {
+        state: 'unknown',
+        finding: status === 'connecting' ? `Connecting to ${url}.` : `Not connected to ${url}.`,
+      };
+  }
+}
+
+export function checkBridge(facts: HealthFacts): Verdict {
+  const { profile, status, roundTripMs, catalog } = facts;
+  if (status !== 'connected') return whileDown(facts);
+  const place = profile.isDemo ? 'The demo robot, inside this app' : bridgeUrl(profile);
+  return {
+    state: 'fine',
+    finding: roundTripMs === null ? place : `${place} · ${Math.round(roundTripMs)} ms`,
+    ...(catalog.topics === null && {
+      advice: 'rosapi does not answer, so the robot’s topics cannot be listed.',
+    }),
+  };
+}
+
+/** ros2_control's base controllers and the Create 3 stop by themselves half a second after a command. */
+const STOPS_BY_ITSELF =
+  /\/(diff_?drive\w*_controller|platform_velocity_controller|motion_control)\//;
+const TURTLEBOT_3 = /\/turtlebot3_(node|diff_drive)\//;
+const TIMEOUT_RISK =
+  'If the Wi-Fi drops while you drive, it keeps its last speed until the link returns. Give it a velocity timeout, and keep its own stop within reach.';
+
+export function timeoutWarning({ profile, catalog }: HealthFacts): string | null {
+  const runs = (node: RegExp): boolean =>
+    catalog.services?.some((name) => node.test(name)) ?? false;
+  if (profile.isDemo) return null;
+  // TurtleBot 3 has a node named diff_drive_controller too, which only computes odometry.
+  if (runs(TURTLEBOT_3)) return `A stock TurtleBot 3 has no command timeout. ${TIMEOUT_RISK}`;
+  return runs(STOPS_BY_ITSELF) ? null : `This robot may lack a command timeout. ${TIMEOUT_RISK}`;
+}

@@ -1,0 +1,56 @@
+import type { GridInfo } from '../../map/grid';
+import type { ProfileSettings, RobotProfile } from '../../model/profile';
+import type { CameraView } from '../camera/camera';
+import type { Connection, ConnectionStatus } from '../connection';
+import type { Catalog, MappingMode } from '../discovery/discovery';
+import type { Fix } from '../localization/localization';
+import type { Battery } from '../sensors/sensors';
+
+/** All that the connection check goes by. Null means that it is not known. */
+export interface HealthFacts {
+  profile: RobotProfile;
+  status: ConnectionStatus;
+  linkFault: ReturnType<Connection['fault']['getState']>;
+  roundTripMs: number | null;
+  catalog: Catalog;
+  mappingMode: MappingMode | null;
+  grid: GridInfo | null;
+  mapFault: string | null;
+  fix: Fix;
+  isLaserHeard: boolean;
+  camera: CameraView;
+  battery: Battery | null;
+  isNavigationActive: boolean | null;
+  isVelocityHeard: boolean | null;
+}
+
+/** A change to the profile that one tap saves. */
+export interface ProfileFix {
+  label: string;
+  changes: Partial<ProfileSettings>;
+}
+
+export interface Verdict {
+  state: 'fine' | 'unknown' | 'fault';
+  finding: string;
+  advice?: string;
+  /** To run on the robot. */
+  command?: string;
+  fixes?: ProfileFix[];
+}
+
+export type HealthItem =
+  'bridge' | 'map' | 'localization' | 'laser' | 'camera' | 'navigation' | 'velocity' | 'battery';
+
+export interface HealthLine extends Verdict {
+  item: HealthItem;
+  title: string;
+}
+
+export interface HealthReport {
+  lines: HealthLine[];
+  /** Where nothing is heard under the profile's namespace, and the robot's names are under another. */
+  namespaceFixes: ProfileFix[];
+  /** Null where the robot is seen to have a controller that stops by itself. */
+  timeoutWarning: string | null;
+}

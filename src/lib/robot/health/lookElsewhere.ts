@@ -1,0 +1,52 @@
+import type { HealthFacts, ProfileFix, Verdict } from './health';
+import { inNamespace } from '../../model/profile';
+import { bareName, namesFor, type NameSetting, namespacesIn, offersFor } from '../discovery/offers';
+
+const MAX_FIXES = 3;
+
+function otherNamespaces({ catalog, profile }: HealthFacts): string[] {
+  return namespacesIn(catalog, profile).filter((namespace) => namespace !== profile.namespace);
+}
+
+/** None while this namespace shows life: the others are then other robots. */
+function likelyNamespaces(facts: HealthFacts): string[] {
+  const isAlive = facts.fix.kind === 'localized' || facts.isLaserHeard;
+  return isAlive ? [] : otherNamespaces(facts).slice(0, MAX_FIXES);
+}
+
+export function namespaceFixes(facts: HealthFacts): ProfileFix[] {
+  return likelyNamespaces(facts).map((namespace) => ({
+    label: namespace === '' ? 'Use no namespace' : `Use namespace ${namespace}`,
+    changes: { namespace },
+  }));
+}
+
+/** The verdict on a name that brings nothing, with what the robot has in its place. */
+export function lookElsewhere(facts: HealthFacts, setting: NameSetting, lack: Verdict): Verdict {
+  const { catalog, profile } = facts;
+  const bare = bareName(profile, setting);
+  const instead = (names: readonly string[], fixes: ProfileFix[] = []): Verdict => ({
+    state: 'fault',
+    finding: lack.finding,
+    advice: `The robot has ${names.join(', ')}.`,
+    fixes,
+  });
+
+  const all = namesFor(setting, catalog);
+  const namesakes = likelyNamespaces(facts)
+    .map((namespace) => namespace + bare)
+    .filter((name) => all.includes(name));
+  if (namesakes.length > 0) return instead(namesakes);
+
+  const others = otherNamespaces(facts).filter((other) => other.length > profile.namespace.length);
+  const isAnotherRobots = (name: string): boolean =>
+    others.some((namespace) => inNamespace(profile, name).startsWith(`${namespace}/`));
+  const offers = offersFor(setting, catalog, profile.namespace)
+    .filter((name) => name !== bare && !isAnotherRobots(name))
+    .slice(0, MAX_FIXES);
+  if (offers.length === 0) return lack;
+  return instead(
+    offers.map((name) => inNamespace(profile, name)),
+    offers.map((name) => ({ label: `Use ${name}`, changes: { [setting]: name } })),
+  );
+}

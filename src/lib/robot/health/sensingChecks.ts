@@ -1,0 +1,88 @@
+import type { HealthFacts, Verdict } from './health';
+import { lookElsewhere } from './lookElsewhere';
+import { inNamespace } from '../../model/profile';
+import { topicRefusal } from '../camera/pictures';
+
+const LAUNCH_LOCALIZATION = 'ros2 launch nav2_bringup localization_launch.py map:=MAP.yaml';
+
+/** Silence is a fault only where the robot could be asked what else it has. */
+const silence = ({ catalog }: HealthFacts): Verdict['state'] =>
+  catalog.topics ? 'fault' : 'unknown';
+
+export function checkMap(facts: HealthFacts): Verdict {
+  const { profile, grid, mapFault } = facts;
+  const topic = inNamespace(profile, profile.mapTopic);
+  if (mapFault) return { state: 'fault', finding: mapFault };
+  if (grid) return { state: 'fine', finding: `${topic} · ${grid.width} × ${grid.height} cells` };
+  return lookElsewhere(facts, 'mapTopic', {
+    state: silence(facts),
+    finding: `No map received on ${topic}.`,
+    advice: 'A large map takes a few seconds. If none comes, start SLAM, or serve a saved map:',
+    command: LAUNCH_LOCALIZATION,
+  });
+}
+
+export function checkLocalization(facts: HealthFacts): Verdict {
+  const { profile, fix, mappingMode, isLaserHeard } = facts;
+  if (fix.kind === 'localized') {
+    const source = fix.source === 'tf' ? 'TF' : inNamespace(profile, profile.poseTopic);
+    return { state: 'fine', finding: `From ${source}, in the ${profile.mapFrame} frame` };
+  }
+  const lack = { state: 'fault', finding: `Not localized. ${fix.reason}.` } as const;
+  if (mappingMode === 'localization') {
+    return { ...lack, advice: 'Open Mapping, choose Localization and set the initial pose.' };
+  }
+  if (mappingMode === 'mapping') {
+    const need = isLaserHeard ? 'odometry' : 'the laser';
+    return { ...lack, advice: `SLAM is running. Check that it gets ${need}.` };
+  }
+  return lookElsewhere(facts, 'poseTopic', {
+    ...lack,
+    advice: 'Start SLAM, or start localization and then set the initial pose in Mapping:',
+    command: LAUNCH_LOCALIZATION,
+  });
+}
+
+export function checkLaser(facts: HealthFacts): Verdict {
+  const topic = inNamespace(facts.profile, facts.profile.scanTopic);
+  if (facts.isLaserHeard) return { state: 'fine', finding: topic };
+  return lookElsewhere(facts, 'scanTopic', {
+    state: silence(facts),
+    finding: `No scan received on ${topic}.`,
+    advice: 'Start the lidar’s driver.',
+  });
+}
+
+/** The camera is subscribed only while it is shown, so this mostly goes by the list of topics. */
+export function checkCamera(facts: HealthFacts): Verdict {
+  const { profile, catalog, camera } = facts;
+  const topic = inNamespace(profile, profile.imageTopic);
+  const type = catalog.topics?.get(topic) ?? null;
+  const fault = (finding: string, advice?: string): Verdict =>
+    lookElsewhere(facts, 'imageTopic', { state: 'fault', finding, advice });
+  if (camera.frame?.topic === topic && !camera.notice) return { state: 'fine', finding: topic };
+  const refusal = topicRefusal(topic, type, catalog);
+  if (refusal) return fault(refusal);
+  if (camera.notice?.includes(topic)) return fault(camera.notice);
+  if (!catalog.topics) return { state: 'unknown', finding: `Open Camera to try ${topic}.` };
+  if (type !== null) return { state: 'fine', finding: `${topic} is offered` };
+  return fault(
+    `The robot has no ${topic}.`,
+    'Start the camera’s driver, with compressed_image_transport installed.',
+  );
+}
+
+export function checkBattery(facts: HealthFacts): Verdict {
+  const { profile, battery } = facts;
+  if (battery) {
+    const readings = [
+      battery.percent !== null && `${battery.percent}%`,
+      battery.volts !== null && `${battery.volts.toFixed(1)} V`,
+      battery.isCharging && 'charging',
+    ];
+    return { state: 'fine', finding: readings.filter(Boolean).join(' · ') };
+  }
+  // Many robots report none, and nothing needs it.
+  const finding = `No reading on ${inNamespace(profile, profile.batteryTopic)}.`;
+  return lookElsewhere(facts, 'batteryTopic', { state: 'unknown', finding });
+}

@@ -1,0 +1,65 @@
+import { checkHealth } from './checkHealth';
+import type { HealthFacts, HealthReport } from './health';
+import type { Cancel, Clock } from '../../time/clock';
+import { sleep } from '../../time/waiting';
+import type { Robot } from '../robot';
+
+const REPORT_PERIOD_MS = 500;
+const ASK_PERIOD_MS = 3000;
+
+type Answers = Pick<HealthFacts, 'isNavigationActive' | 'isVelocityHeard'>;
+
+const UNANSWERED: Answers = { isNavigationActive: null, isVelocityHeard: null };
+
+/** The check as it stands, without asking the robot anything. */
+export function readHealth(robot: Robot, answers: Answers = UNANSWERED): HealthReport {
+  const { profile, connection, discovery, map, localization, sensors, camera } = robot;
+  return checkHealth({
+    ...answers,
+    profile,
+    status: connection.status.getState(),
+    linkFault: connection.fault.getState(),
+    roundTripMs: connection.roundTripMs.getState(),
+    catalog: discovery.catalog.getState(),
+    mappingMode: discovery.mappingMode.getState(),
+    grid: map.grid.getState(),
+    mapFault: map.fault.getState(),
+    fix: localization.fix.getState(),
+    isLaserHeard: sensors.isLaserHeard.getState(),
+    camera: camera.view.getState(),
+    battery: sensors.battery.getState(),
+  });
+}
+
+/** Keeps asking and reporting until cancelled, so that a line turns fine as its fault is mended. */
+export function watchHealth(
+  robot: Robot,
+  clock: Clock,
+  onReport: (report: HealthReport) => void,
+): Cancel {
+  const { discovery, profile } = robot;
+  const watching = new AbortController();
+  let answers = UNANSWERED;
+  const report = (): void => {
+    if (!watching.signal.aborted) onReport(readHealth(robot, answers));
+  };
+
+  async function keepAsking(): Promise<void> {
+    do {
+      await discovery.refresh();
+      answers = {
+        isVelocityHeard: await discovery.hasListener(profile.cmdVelTopic),
+        isNavigationActive: await discovery.isNavigationActive(),
+      };
+      report();
+    } while (await sleep(clock, ASK_PERIOD_MS, watching.signal));
+  }
+
+  const stopReporting = clock.every(REPORT_PERIOD_MS, report);
+  report();
+  void keepAsking();
+  return () => {
+    watching.abort();
+    stopReporting();
+  };
+}
