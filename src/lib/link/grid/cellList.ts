@@ -1,0 +1,99 @@
+/* Reads a JSON list of millions of cells in pieces, and only the pieces that have changed. */
+import { GridError } from './gridFaults';
+import type { Sliced } from '../../time/slices';
+
+const PIECE_CHARACTERS = 16 * 1024;
+/** Whatever is not a number and still converts to one: a string, null, true or false. */
+const NOT_A_NUMBER = ['"', 'u', 'f'];
+
+/** Whole cells, with the comma that follows them. */
+interface Piece {
+  text: string;
+  endCell: number;
+}
+
+export interface CellList {
+  cells: Int8Array;
+  pieces: Piece[];
+}
+
+const badCells = (): GridError => new GridError("The map's cells are not numbers from -1 to 100.");
+
+function parseCells(piece: string): number[] {
+  if (NOT_A_NUMBER.some((mark) => piece.includes(mark))) throw badCells();
+  let values: number[];
+  try {
+    values = JSON.parse(`[${piece.endsWith(',') ? piece.slice(0, -1) : piece}]`) as number[];
+  } catch {
+    throw badCells();
+  }
+  const fitsAByte = Math.min.apply(null, values) >= -128 && Math.max.apply(null, values) <= 127;
+  if (!fitsAByte || values.length === 0) throw badCells();
+  return values;
+}
+
+/** Just past the comma that lies `count` commas on from `from`, or back from it. */
+function skipCommas(list: string, from: number, count: number): number {
+  let at = from;
+  for (let left = count; left < 0; left++) at = list.lastIndexOf(',', at - 2) + 1;
+  for (let left = count; left > 0; left--) at = list.indexOf(',', at) + 1 || list.length;
+  return at;
+}
+
+/** A changed piece is cut at the same cell as before, so that those after it can still match. */
+function readPiece(
+  list: string,
+  start: number,
+  earlier: { length: number; cellCount: number } | undefined,
+): { text: string; values: number[] } {
+  const end = skipCommas(list, start + (earlier?.length ?? PIECE_CHARACTERS) - 1, 1);
+  const values = parseCells(list.slice(start, end));
+  const missing = earlier ? earlier.cellCount - values.length : 0;
+  const alignedEnd = skipCommas(list, end, missing);
+  const text = list.slice(start, alignedEnd);
+  if (alignedEnd > end)
+    return { text, values: values.concat(parseCells(list.slice(end, alignedEnd))) };
+  values.length += Math.min(0, missing);
+  return { text, values };
+}
+
+/** `list` is the text between the brackets. An unchanged list gives the same cells again. */
+export function* readCellList(
+  list: string,
+  size: { width: number; height: number },
+  previous: CellList | null,
+): Sliced<CellList> {
+  const cellCount = size.width * size.height;
+  const earlier = previous?.cells.length === cellCount ? previous : null;
+  const cells = earlier?.cells.slice() ?? new Int8Array(cellCount);
+  const pieces: Piece[] = [];
+  const wrongLength = (held: number | string): GridError =>
+    new GridError(`The map says it is ${size.width} × ${size.height} cells, but holds ${held}.`);
+  let hasChanged = false;
+  let cell = 0;
+  for (let at = 0; at < list.length;) {
+    const before = earlier?.pieces[pieces.length];
+    const text = list.slice(at, at + (before?.text.length ?? 0));
+    const isWhole = text.endsWith(',') || at + text.length === list.length;
+    if (before && isWhole && text === before.text) {
+      // The new slice is kept, since the old one would hold the whole of the old message.
+      pieces.push({ text, endCell: before.endCell });
+    } else {
+      yield;
+      const piece = readPiece(
+        list,
+        at,
+        before && { length: before.text.length, cellCount: before.endCell - cell },
+      );
+      if (cell + piece.values.length > cellCount) throw wrongLength('more');
+      cells.set(piece.values, cell);
+      pieces.push({ text: piece.text, endCell: cell + piece.values.length });
+      hasChanged = true;
+    }
+    const last = pieces[pieces.length - 1]!;
+    at += last.text.length;
+    cell = last.endCell;
+  }
+  if (cell !== cellCount) throw wrongLength(cell);
+  return { cells: earlier && !hasChanged ? earlier.cells : cells, pieces };
+}

@@ -1,0 +1,121 @@
+/*
+ * Asks for the map on one socket until it comes. A bridge refuses in silence, so the heartbeat,
+ * heard on this socket too, tells the silences apart: a beat that arrives as a PNG shows that the
+ * encoding works, and any beat shows that no map is still on its way.
+ */
+import { firstValue, sleep } from '../../time/waiting';
+import type { Channel, DeliveryContext } from '../delivery';
+import type { Subscription } from '../robotLink';
+
+export type Encoding = 'png' | 'none';
+
+export interface GridRequest {
+  topic: string;
+  encoding: Encoding;
+}
+
+const BEAT_TYPE = 'std_msgs/msg/Int32';
+const PNG_TRIAL_MS = 800;
+const BEAT_TRIAL_MS = 500;
+const RETRY_GAPS_MS = [2000, 3000, 4000];
+const LAST_RETRY_GAP_MS = 6000;
+
+export class GridSearch {
+  private readonly ended = new AbortController();
+  /** The encoding of each name that is subscribed now. */
+  private readonly subscribed = new Map<string, Encoding>();
+  private beatEncoding: Encoding | null = null;
+  private onBeat: (() => void) | null = null;
+  private blindRequestCount = 0;
+  private isPngDistrusted = false;
+
+  constructor(
+    private readonly channel: Channel,
+    private readonly subscription: Subscription,
+    private readonly context: Pick<DeliveryContext, 'clock' | 'echoTopic'>,
+    private readonly isReadingMap: () => boolean,
+  ) {}
+
+  /** Starts with PNG, unless a request is already known to work. */
+  start(known: GridRequest | null): void {
+    if (!known) return void this.search();
+    this.request(known);
+    this.end();
+  }
+
+  hearBeat(encoding: Encoding): void {
+    if (this.beatEncoding !== 'png') this.beatEncoding = encoding;
+    this.onBeat?.();
+  }
+
+  distrustPng(): void {
+    this.isPngDistrusted = true;
+  }
+
+  /** Keeps the request that was answered. True where needless copies may be queued behind it. */
+  settleOn({ topic, encoding }: GridRequest): boolean {
+    if (this.ended.signal.aborted) return false;
+    this.end();
+    const hasAskedForJson = this.subscribed.get(this.subscription.topic) === 'none';
+    const isKnownName = this.subscribed.has(topic);
+    for (const name of [...this.subscribed.keys()]) {
+      if (name !== topic && (isKnownName || name !== this.subscription.topic)) this.drop(name);
+    }
+    return this.blindRequestCount > 1 || (encoding === 'png' && hasAskedForJson);
+  }
+
+  end(): void {
+    this.ended.abort();
+  }
+
+  private async search(): Promise<void> {
+    const { clock, echoTopic } = this.context;
+    const { signal } = this.ended;
+    const { topic } = this.subscription;
+    this.subscribe(echoTopic, 'png', { type: BEAT_TYPE });
+    this.request({ topic, encoding: 'png' });
+    if (!(await sleep(clock, PNG_TRIAL_MS, signal))) return;
+    if (!this.beatEncoding) {
+      this.subscribe(echoTopic, 'none', { type: BEAT_TYPE });
+      await this.nextBeat(BEAT_TRIAL_MS);
+    }
+    if (this.beatEncoding !== 'png') await this.retry(topic);
+    // A bridge picks its QoS at the first subscribe, and all its clients share that subscription.
+    // Subscribing afresh finds a late publisher, and so does the name without its slash.
+    for (let round = 0; ; round++) {
+      if (!(await sleep(clock, RETRY_GAPS_MS[round] ?? LAST_RETRY_GAP_MS, signal))) return;
+      await this.retry(round % 2 === 0 ? topic : topic.slice(1));
+    }
+  }
+
+  private async retry(topic: string): Promise<void> {
+    if (this.beatEncoding) await this.nextBeat();
+    if (this.ended.signal.aborted || this.isReadingMap()) return;
+    if (!this.beatEncoding) this.blindRequestCount++;
+    this.drop(this.subscription.topic.slice(1));
+    const isPngTrusted = this.beatEncoding === 'png' && !this.isPngDistrusted;
+    this.request({ topic, encoding: isPngTrusted ? 'png' : 'none' });
+  }
+
+  private async nextBeat(timeoutMs?: number): Promise<void> {
+    await firstValue(this.context.clock, { timeoutMs, signal: this.ended.signal }, (report) => {
+      this.onBeat = () => report(true);
+      return () => (this.onBeat = null);
+    });
+  }
+
+  private request({ topic, encoding }: GridRequest): void {
+    const { type, throttleMs = 0 } = this.subscription;
+    this.subscribe(topic, encoding, { type, throttle_rate: throttleMs, queue_length: 1 });
+  }
+
+  private subscribe(topic: string, encoding: Encoding, fields: Record<string, unknown>): void {
+    this.drop(topic);
+    this.subscribed.set(topic, encoding);
+    this.channel.send({ op: 'subscribe', topic, compression: encoding, ...fields });
+  }
+
+  private drop(topic: string): void {
+    if (this.subscribed.delete(topic)) this.channel.send({ op: 'unsubscribe', topic });
+  }
+}

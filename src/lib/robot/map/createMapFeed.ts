@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import type { MapFeed } from './mapFeed';
+import { createLive } from '../../live/live';
+import { isSameGrid } from '../../map/cells';
+import type { Grid } from '../../map/grid';
+import { inNamespace } from '../../model/profile';
+import { headerSchema, poseFromRos, rosPoseSchema } from '../../ros/geometry';
+import type { Cancel } from '../../time/clock';
+import { listenTo } from '../listening';
+import type { PartContext } from '../robot';
+
+const REDRAW_GAP_MS = 500;
+
+const occupancyGridSchema = z
+  .object({
+    header: headerSchema,
+    info: z.object({
+      resolution: z.number().min(1e-4).max(1e3),
+      width: z.number().int().positive(),
+      height: z.number().int().positive(),
+      origin: rosPoseSchema.prefault({ position: {} }),
+    }),
+    data: z.instanceof(Int8Array),
+  })
+  .refine(({ info, data }) => data.length === info.width * info.height);
+
+function readGrid(message: unknown, mapFrame: string): Grid | null {
+  const parsed = occupancyGridSchema.safeParse(message).data;
+  if (!parsed) return null;
+  const { width, height, resolution, origin } = parsed.info;
+  return {
+    width,
+    height,
+    // ROS holds it as a 32-bit float, so 0.05 arrives as 0.05000000074505806.
+    resolution: Number(resolution.toPrecision(7)),
+    origin: poseFromRos(origin, parsed.header.frame_id || mapFrame),
+    cells: parsed.data,
+  };
+}
+
+export function createMapFeed(context: PartContext): MapFeed {
+  const { profile, link, clock, closed } = context;
+  const topic = inNamespace(profile, profile.mapTopic);
+  const grid = createLive<Grid | null>(null);
+  const fault = createLive<string | null>(null);
+  let newest: Grid | null = null;
+  let cancelGap: Cancel | null = null;
+
+  const showNewest = (): void => {
+    cancelGap = null;
+    const shown = grid.getState();
+    const next = newest;
+    newest = null;
+    if (!next || (shown && isSameGrid(shown, next))) return;
+    cancelGap = clock.after(REDRAW_GAP_MS, showNewest);
+    grid.set(next);
+  };
+
+  const onMessage = (message: unknown): void => {
+    const arrived = readGrid(message, profile.mapFrame);
+    fault.set(arrived ? null : "The map's size, resolution or origin is not valid.");
+    newest = arrived ?? newest;
+    if (!cancelGap) showNewest();
+  };
+
+  const type = 'nav_msgs/msg/OccupancyGrid';
+  listenTo(context, { topic, type, delivery: 'grid', throttleMs: REDRAW_GAP_MS }, onMessage);
+  link.on(`fault:${topic}`, fault.set);
+  closed.addEventListener('abort', () => {
+    cancelGap?.();
+    link.off(`fault:${topic}`, fault.set);
+  });
+  return { grid, fault };
+}

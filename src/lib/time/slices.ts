@@ -1,0 +1,31 @@
+import type { Clock } from './clock';
+import { sleep } from './waiting';
+
+/** Long work, which yields wherever it may be paused. */
+export type Sliced<T> = Generator<void, T, void>;
+
+/** Short beside the 100 ms between velocity commands, and long beside a timer's own cost. */
+const SLICE_MS = 25;
+
+/** Does the work, letting timers and touches run between slices. Null once the signal aborts. */
+export async function runSliced<T>(
+  clock: Clock,
+  work: Sliced<T>,
+  signal?: AbortSignal,
+): Promise<T | null> {
+  let sliceStartMs = clock.uptimeMs();
+  while (!signal?.aborted) {
+    const step = work.next();
+    if (step.done) return step.value;
+    if (clock.uptimeMs() - sliceStartMs < SLICE_MS) continue;
+    await sleep(clock, 0, signal);
+    sliceStartMs = clock.uptimeMs();
+  }
+  return null;
+}
+
+export function runWhole<T>(work: Sliced<T>): T {
+  let step = work.next();
+  while (!step.done) step = work.next();
+  return step.value;
+}
