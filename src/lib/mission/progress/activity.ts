@@ -26,7 +26,10 @@ export function isLeg(activity: StepActivity | null): activity is LegActivity {
 }
 
 /** The activity, where it is the present step's own and not that of an earlier step or a return. */
-export function activityOfStep({ plan, state }: Run, activity: StepActivity | null): StepActivity | null {
+export function activityOfStep(
+  { plan, state }: Run,
+  activity: StepActivity | null,
+): StepActivity | null {
   const isWaypoint = plan.mission.steps[state.index]?.type === 'waypoint';
   const isActive = state.results[state.index]?.state === 'active';
   return isActive && isLeg(activity) === isWaypoint ? activity : null;

@@ -31,7 +31,11 @@ export interface Outlook {
 
 const NO_WORK: Work = { knownMs: 0, untimedM: 0 };
 
-function workOf(steps: readonly (MissionStep | null)[], times: StepTimes, start: Point | null): Work[] {
+function workOf(
+  steps: readonly (MissionStep | null)[],
+  times: StepTimes,
+  start: Point | null,
+): Work[] {
   let from = start;
   return steps.map((step) => {
     if (!step) return NO_WORK;
@@ -51,7 +55,8 @@ function total(works: readonly Work[]): Work {
   };
 }
 
-const timeOf = (work: Work, paceMsPerM: number): number => work.knownMs + work.untimedM * paceMsPerM;
+const timeOf = (work: Work, paceMsPerM: number): number =>
+  work.knownMs + work.untimedM * paceMsPerM;
 const paceAt = (speedMps: number): number => (DETOUR * 1000) / speedMps;
 
 function measuredPace({ plan, times }: LiveRun): number | null {

@@ -37,7 +37,9 @@ function hintFor({ plan, state }: Run, reason: PauseReason, detail: string): str
   if (busyWith?.type === 'waypoint') return 'The robot may still be driving to this waypoint.';
   if (busyWith) return 'This step finishes, and the next one waits for Resume.';
   if (state.index >= state.results.length && reason !== 'goalsRejected') return 'Resume to go on.';
-  return HINTS[reason] ?? (detail || `Resume goes on with ${stepTitle(stepAt(plan, state.index))}.`);
+  return (
+    HINTS[reason] ?? (detail || `Resume goes on with ${stepTitle(stepAt(plan, state.index))}.`)
+  );
 }
 
 /** Why a run waits, and what the operator can do about it. Null where it is not paused. */

@@ -1,0 +1,212 @@
+import { describe, expect, test } from 'vitest';
+
+import { aMission, aPose, aStep } from '@test/support/builders';
+import { NO_ROUTE, SUCCEEDED, UNKNOWN } from '@test/support/scriptedRobot';
+import { ScriptedRun } from '@test/support/scriptedRun';
+
+import { pauseWords } from '../progress/pauseWords';
+
+const waypoint = (label: string, x: number, changes = {}) =>
+  aStep('waypoint', { label, pose: aPose(x, 0), ...changes });
+
+describe('Pause', () => {
+  test('cancels travel, and paused time does not count toward the timeout', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1, { timeoutSec: 10 })]);
+    await scene.clock.advance(6000);
+    scene.runner.pause();
+    expect(scene.script.last.signal?.aborted).toBe(true);
+    await scene.clock.advance(60_000);
+    await scene.act((runner) => runner.resume());
+    expect(scene.script.names).toEqual(['navigate A', 'navigate A']);
+    await scene.clock.advance(3900);
+    expect(scene.state.status).toBe('running');
+    await scene.clock.advance(100);
+    expect(scene.state.status).toBe('failed');
+  });
+
+  test('lets any other step finish, and holds the next', async () => {
+    const scene = await ScriptedRun.started([aStep('service'), aStep('publish')]);
+    await scene.act((runner) => runner.pause());
+    await scene.answer(SUCCEEDED);
+    expect([scene.state.status, scene.stepStates]).toEqual(['paused', ['succeeded', 'pending']]);
+  });
+
+  test('pressed while a step is being stored, keeps that step from being sent', async () => {
+    const scene = await ScriptedRun.started([aStep('service'), aStep('publish')]);
+    scene.beforeWrite = () => scene.runner.pause();
+    await scene.answer(SUCCEEDED);
+    expect([scene.script.asks.length, scene.state.isInDoubt]).toEqual([1, false]);
+  });
+
+  test('a leg’s bar goes on from where it stood', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 2)]);
+    scene.script.moveTo(aPose(1, 0));
+    await scene.clock.advance(500);
+    await scene.act((runner) => runner.pause());
+    await scene.act((runner) => runner.resume());
+    expect(scene.runner.activity.getState()).toMatchObject({ fraction: 0.5 });
+  });
+});
+
+describe('a robot driven off its waypoint', () => {
+  async function drivenOff() {
+    const scene = await ScriptedRun.started([waypoint('A', 1), aStep('capture')]);
+    await scene.answer(SUCCEEDED);
+    scene.script.takeOver('stick');
+    expect(scene.script.last.signal?.aborted).toBe(true);
+    expect(scene.runner.waypointLeft()).toBeNull();
+    scene.script.moveTo(aPose(3, 0));
+    expect(scene.runner.waypointLeft()?.label).toBe('A');
+    scene.script.asks = [];
+    return scene;
+  }
+
+  test('can return there first', async () => {
+    const scene = await drivenOff();
+    await scene.act((runner) => runner.resume('return'));
+    await scene.answer(SUCCEEDED);
+    expect(scene.script.names).toEqual(['navigate A', 'capture step']);
+    expect(scene.state.totals.waypointsReached).toBe(1);
+  });
+
+  test('takes no photo under that waypoint’s name from elsewhere', async () => {
+    const scene = await drivenOff();
+    await scene.act((runner) => runner.resume());
+    expect(scene.script.names).toEqual(['capture notAtWaypoint']);
+  });
+
+  test('waits for the operator where it cannot get back', async () => {
+    const scene = await drivenOff();
+    await scene.act((runner) => runner.resume('return'));
+    await scene.answer(NO_ROUTE);
+    expect(pauseWords(scene.run)).toEqual({
+      title: 'Could not return to the waypoint',
+      hint: 'No route',
+    });
+  });
+});
+
+describe('link loss', () => {
+  test('pauses the run, leaves the goal alone and shows how it ended', async () => {
+    const scene = await ScriptedRun.started([
+      waypoint('A', 1, { timeoutSec: 5 }),
+      waypoint('B', 2),
+    ]);
+    await scene.setLink(false);
+    await scene.clock.advance(10_000);
+    expect(pauseWords(scene.run)?.hint).toMatch(/may still be moving/);
+    await scene.setLink(true);
+    await scene.answer(SUCCEEDED);
+    expect([scene.state.status, scene.stepStates]).toEqual(['paused', ['succeeded', 'pending']]);
+    await scene.act((runner) => runner.setCarryOn(true));
+    expect(scene.script.last.name).toBe('B');
+  });
+
+  test('with carry on, a waypoint without evidence is sent again', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1)], { carryOnAfterLinkLoss: true });
+    await scene.setLink(false);
+    await scene.setLink(true);
+    await scene.answer(UNKNOWN);
+    expect(scene.script.names).toEqual(['navigate A', 'navigate A']);
+  });
+
+  test.each([
+    ['Pause', (scene: ScriptedRun) => scene.runner.pause()],
+    ['the stick', (scene: ScriptedRun) => scene.script.takeOver('stick')],
+    [
+      'leaving the screen',
+      (scene: ScriptedRun) => [false, true].map(scene.script.isInForeground.set),
+    ],
+  ])('carry on does not outlast %s', async (_, interfere) => {
+    const scene = await ScriptedRun.started([waypoint('A', 1)], { carryOnAfterLinkLoss: true });
+    await scene.setLink(false);
+    interfere(scene);
+    await scene.setLink(true);
+    expect(scene.state.status).toBe('paused');
+  });
+
+  async function inDoubt() {
+    const steps = [aStep('service', { retries: 3 }), aStep('publish')];
+    const scene = await ScriptedRun.started(steps, { carryOnAfterLinkLoss: true });
+    await scene.setLink(false);
+    await scene.answer(UNKNOWN);
+    await scene.setLink(true);
+    await scene.act((runner) => runner.resume());
+    expect([scene.state.status, scene.script.asks.length]).toEqual(['paused', 1]);
+    return scene;
+  }
+
+  test.each([
+    ['retry', 'service', 'active'],
+    ['markDone', 'publish', 'succeeded'],
+    ['skip', 'publish', 'skipped'],
+  ] as const)('a command in doubt waits for a choice: %s', async (choice, nextAsk, stepState) => {
+    const scene = await inDoubt();
+    await scene.act((runner) => (choice === 'skip' ? runner.skip() : runner.settleDoubt(choice)));
+    await scene.act((runner) => runner.resume());
+    expect([scene.script.asks[1]?.kind, scene.stepStates[0]]).toEqual([nextAsk, stepState]);
+  });
+});
+
+describe('storage', () => {
+  test('a failed write pauses the run before the step is sent, and nothing is lost', async () => {
+    const scene = await ScriptedRun.started([aStep('service'), aStep('publish')]);
+    scene.isDiskFull = true;
+    await scene.answer(SUCCEEDED);
+    await scene.act((runner) => runner.resume());
+    expect([scene.state.pause?.reason, scene.script.asks.length]).toEqual(['storage', 1]);
+    scene.isDiskFull = false;
+    await scene.act((runner) => runner.resume());
+    await scene.answer(SUCCEEDED);
+    expect((await scene.history()).state).toEqual({ ...scene.state, status: 'succeeded' });
+  });
+
+  test('Abort cancels at once on a full disk, and is stored when there is room', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1)]);
+    scene.isDiskFull = true;
+    scene.runner.abort();
+    expect(scene.script.last.signal?.aborted).toBe(true);
+    await scene.tick();
+    scene.isDiskFull = false;
+    await scene.clock.advance(5000);
+    expect((await scene.history()).state.status).toBe('aborted');
+  });
+});
+
+describe('after a kill', () => {
+  test('the run is back, paused, and picks up its goal without sending it', async () => {
+    const scene = await ScriptedRun.started([aStep('publish'), waypoint('A', 1)]);
+    await scene.answer(SUCCEEDED);
+    await scene.act(() => scene.script.last.goal?.onIdentified?.('goal-7'));
+    await scene.restart(600_000);
+    expect(pauseWords(scene.run)?.title).toBe('The app was closed during this run');
+    expect(scene.stepStates).toEqual(['succeeded', 'active']);
+    expect(scene.script.asks).toMatchObject([{ kind: 'rejoin', goalId: 'goal-7' }]);
+    expect((await scene.start(aMission([aStep('wait')]))).kind).toBe('refused');
+    await scene.act((runner) => runner.resume());
+    await scene.clock.advance(1000);
+    expect(scene.state.status).toBe('running');
+  });
+
+  test('a command that was under way is in doubt', async () => {
+    const scene = await ScriptedRun.started([aStep('action')]);
+    await scene.restart();
+    expect([scene.state.isInDoubt, scene.script.asks]).toEqual([true, []]);
+  });
+
+  test('a Wait counts the time that the app was closed', async () => {
+    const scene = await ScriptedRun.started([aStep('wait', { durationSec: 60 }), aStep('publish')]);
+    await scene.restart(50_000);
+    await scene.clock.advance(10_000);
+    expect(scene.stepStates).toEqual(['succeeded', 'pending']);
+  });
+
+  test('closing the robot cancels travel, and leaves the run to be resumed', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1)]);
+    await scene.runner.close();
+    expect([scene.script.last.signal?.aborted, scene.clock.pendingTimers]).toEqual([true, 0]);
+    await scene.restart();
+    await scene.act((runner) => runner.resume());
+    expect(scene.script.names).toEqual(['navigate A']);
+  });
+});

@@ -1,0 +1,221 @@
+import { describe, expect, test } from 'vitest';
+
+import { aMission, aPose, aStep } from '@test/support/builders';
+import { NO_ROUTE, SUCCEEDED } from '@test/support/scriptedRobot';
+import { ScriptedRun } from '@test/support/scriptedRun';
+
+import { findLastRun } from '../../db/runs';
+import { headingOf, tallyWords } from '../history/heading';
+import { unreachedWaypointIds } from '../history/visits';
+
+const waypoint = (label: string, x: number, changes = {}) =>
+  aStep('waypoint', { label, pose: aPose(x, 0), ...changes });
+
+describe('going through the steps', () => {
+  test('each step is active, then succeeded, and the next leaves without a wait', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1), aStep('wait'), aStep('capture')]);
+    expect(scene.stepStates).toEqual(['active', 'pending', 'pending']);
+    await scene.answer(SUCCEEDED);
+    expect(scene.stepStates).toEqual(['succeeded', 'active', 'pending']);
+    await scene.clock.advance(1980);
+    expect(scene.script.names).toEqual(['navigate A', 'capture step']);
+    expect(scene.script.last.capture?.filing).toMatchObject({ lap: 1, waypoint: { label: 'A' } });
+    await scene.answer(SUCCEEDED);
+    expect(scene.state.status).toBe('succeeded');
+    expect((await scene.history()).state).toEqual(scene.state);
+    expect([scene.clock.pendingTimers, scene.script.linkKeepers]).toEqual([0, 0]);
+  });
+
+  test('a failure set to stop fails the run, and keeps what the robot saw', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1), aStep('service')]);
+    await scene.answer(NO_ROUTE);
+    expect(scene.state).toMatchObject({ status: 'failed', endMessage: 'A: No route' });
+    expect(scene.stepStates).toEqual(['failed', 'pending']);
+    expect(scene.script.names).toEqual(['navigate A', 'capture failure']);
+    expect(tallyWords(headingOf(scene.run))).toBe('0 of 1 waypoint reached, 1 missed');
+  });
+
+  test('a photo after a missed waypoint is not filed as that waypoint’s', async () => {
+    const scene = await ScriptedRun.started([
+      waypoint('A', 1, { onFailure: 'skip' }),
+      aStep('capture'),
+    ]);
+    await scene.answer(NO_ROUTE);
+    expect(scene.script.last.capture?.timeoutSec).toBe(2);
+    await scene.answer(NO_ROUTE);
+    expect(scene.script.names).toEqual(['navigate A', 'capture failure', 'capture notAtWaypoint']);
+  });
+
+  test('a waypoint can be skipped with its steps', async () => {
+    const steps = [
+      waypoint('A', 1, { onFailure: 'skipWithSteps' }),
+      aStep('service'),
+      waypoint('B', 2),
+    ];
+    const scene = await ScriptedRun.started(steps);
+    await scene.answer(NO_ROUTE);
+    await scene.answer(SUCCEEDED);
+    expect(scene.stepStates).toEqual(['skipped', 'skipped', 'active']);
+    expect(scene.script.last.name).toBe('B');
+  });
+
+  test('a retry count sends a step that many more times, a second apart', async () => {
+    const scene = await ScriptedRun.started([aStep('service', { retries: 2, onFailure: 'skip' })]);
+    scene.script.onAsk = (ask) => ask.answer(NO_ROUTE);
+    await scene.answer(NO_ROUTE);
+    expect(scene.script.asks).toHaveLength(1);
+    await scene.clock.advance(5000);
+    expect(scene.script.asks).toHaveLength(3);
+    expect(scene.state.results[0]).toMatchObject({ state: 'skipped', attemptNumber: 3 });
+    expect(scene.state.status).toBe('succeeded');
+  });
+
+  test('a timeout cancels its goal', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1, { timeoutSec: 10 })]);
+    await scene.clock.advance(10_000);
+    expect(scene.script.asks[0]?.signal?.aborted).toBe(true);
+    expect(scene.state.endMessage).toBe('A: Timed out after 10 s');
+  });
+
+  test('Skip on a waypoint cancels it and leaves out the steps meant for that place', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1), aStep('service'), waypoint('B', 2)]);
+    await scene.act((runner) => runner.skip());
+    expect(scene.script.asks[0]?.signal?.aborted).toBe(true);
+    expect(scene.script.names).toEqual(['navigate A', 'navigate B']);
+  });
+
+  test('a long reply is cut before it is stored', async () => {
+    const scene = await ScriptedRun.started([aStep('service')]);
+    await scene.answer({ kind: 'succeeded', message: '', reply: { map: 'x'.repeat(1e6) } });
+    expect(scene.state.results[0]?.reply).toHaveLength(4001);
+  });
+});
+
+describe('starting', () => {
+  const round = () =>
+    ['A', 'B', 'C'].flatMap((label, x) => [
+      waypoint(label, x + 1, { onFailure: 'skipWithSteps' }),
+      aStep('capture'),
+    ]);
+
+  test('one run at a time, however quickly the second is asked for', async () => {
+    const scene = await ScriptedRun.create();
+    const request = {
+      missionId: null,
+      mission: aMission(round()),
+      scope: { kind: 'whole' },
+    } as const;
+    const results = await Promise.all([scene.runner.start(request), scene.runner.start(request)]);
+    expect(results.map(({ kind }) => kind)).toEqual(['started', 'refused']);
+  });
+
+  test('nothing starts offline, or after a Stop pressed while it was being prepared', async () => {
+    const scene = await ScriptedRun.create();
+    const starting = scene.start(aMission(round()));
+    scene.script.takeOver('stop');
+    expect(await starting).toEqual({ kind: 'refused', message: 'Stop was pressed.' });
+    await scene.setLink(false);
+    expect((await scene.start(aMission(round()))).kind).toBe('refused');
+    expect(scene.script.asks).toEqual([]);
+  });
+
+  test('later edits to the mission do not reach the run', async () => {
+    const steps = [waypoint('A', 1), waypoint('B', 2)];
+    const scene = await ScriptedRun.started(steps);
+    steps[1]!.pose.x = 99;
+    await scene.answer(SUCCEEDED);
+    expect(scene.script.last.goal?.pose.x).toBe(2);
+  });
+
+  test('the missed waypoints are run again under their own numbers', async () => {
+    const mission = aMission(round());
+    const scene = await ScriptedRun.create();
+    scene.script.onAsk = (ask) => ask.answer(ask.name === 'B' ? NO_ROUTE : SUCCEEDED);
+    await scene.start(mission);
+    await scene.clock.advance(1000);
+    expect(tallyWords(headingOf(scene.run))).toBe('2 of 3 waypoints reached, 1 missed');
+
+    scene.script.asks = [];
+    scene.script.onAsk = (ask) => ask.answer(SUCCEEDED);
+    await scene.start(mission, { kind: 'waypoints', waypointIds: unreachedWaypointIds(scene.run) });
+    await scene.clock.advance(1000);
+    expect(scene.script.names).toEqual(['navigate B', 'capture step']);
+    expect(scene.script.last.capture?.filing.waypoint?.number).toBe(2);
+    expect(tallyWords(headingOf(scene.run))).toBe('1 of 1 waypoint reached');
+  });
+
+  test('a loop started part-way does its second lap in full', async () => {
+    const steps = round();
+    const scope = { kind: 'fromStep', stepId: steps[3]!.id } as const;
+    const scene = await ScriptedRun.started(steps, { loop: true }, scope);
+    for (let step = 0; step < 3; step++) await scene.answer(SUCCEEDED);
+    await scene.clock.advance(1000);
+    expect(scene.script.names).toEqual([
+      'capture notAtWaypoint',
+      'navigate C',
+      'capture step',
+      'navigate A',
+    ]);
+  });
+
+  test('a test of one step does not loop, and is not the mission’s last result', async () => {
+    const steps = [waypoint('A', 1), aStep('service')];
+    const scope = { kind: 'oneStep', stepId: steps[1]!.id } as const;
+    const scene = await ScriptedRun.started(steps, { loop: true }, scope);
+    await scene.answer(SUCCEEDED);
+    expect([scene.state.status, scene.script.names]).toEqual([
+      'succeeded',
+      ['service /trigger_ok'],
+    ]);
+    expect(await findLastRun(scene.storage.db, 'mission')).toBeNull();
+  });
+});
+
+describe('loops', () => {
+  test('1,000 laps leave the run no larger than 10 do', async () => {
+    const scene = await ScriptedRun.started(
+      [waypoint('A', 1), aStep('capture'), waypoint('B', 2)],
+      { loop: true },
+    );
+    scene.script.onAsk = (ask) => scene.clock.after(400, () => ask.answer(SUCCEEDED));
+    await scene.answer(SUCCEEDED);
+    const sizeAtLap = async (lap: number) => {
+      await scene.clock.advanceUntil(() => scene.state.lap === lap, 2e6);
+      const { state, times } = scene.run;
+      return JSON.stringify([state, [...times], scene.runner.trail.getState()]).length;
+    };
+    const early = await sizeAtLap(10);
+    expect(await sizeAtLap(1000)).toBeLessThan(early * 1.02);
+    expect(scene.clock.pendingTimers).toBeLessThanOrEqual(3);
+
+    await scene.restart();
+    expect(scene.state).toMatchObject({ lap: 1000, totals: { waypointsReached: 1998 } });
+    expect((await scene.history()).laps).toHaveLength(1000);
+  });
+
+  test.each([
+    [1, 11],
+    [500, 501],
+  ])(
+    'a loop of %i instant steps sends at most %i in 10 s, and Stop ends it',
+    async (count, most) => {
+      const scene = await ScriptedRun.create();
+      scene.script.onAsk = (ask) => ask.answer(SUCCEEDED);
+      const steps = Array.from({ length: count }, () => aStep('publish'));
+      await scene.start(aMission(steps, { loop: true }));
+      await scene.clock.advance(9980);
+      scene.script.takeOver('stop');
+      expect(scene.state.status).toBe('aborted');
+      await scene.clock.advance(5000);
+      expect(scene.script.asks).toHaveLength(most);
+    },
+  );
+
+  test('a loop whose goals are all refused waits for the operator', async () => {
+    const scene = await ScriptedRun.create();
+    scene.script.onAsk = (ask) => ask.answer({ kind: 'failed', code: 'rejected', message: 'No' });
+    await scene.start(aMission([waypoint('A', 1, { onFailure: 'skip' })], { loop: true }));
+    await scene.clock.advance(60_000);
+    expect(scene.state).toMatchObject({ lap: 5, pause: { reason: 'goalsRejected' } });
+  });
+});

@@ -1,0 +1,221 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { readRunHistory } from '@/lib/db/runLogs';
+import { pauseWords } from '@/lib/mission/progress/pauseWords';
+import { isUnfinished, type RunState } from '@/lib/mission/state';
+import type { MissionStep, StepType } from '@/lib/model/mission';
+import type { Outcome } from '@/lib/robot/outcome';
+import { aMission, aPose, aStep } from '@test/support/builders';
+import { type Ask, NO_ROUTE, SUCCEEDED, UNKNOWN } from '@test/support/scriptedRobot';
+import { ScriptedRun } from '@test/support/scriptedRun';
+
+const COMMANDS = ['service', 'publish', 'action'];
+
+const aRandomMission = fc
+  .record({
+    loop: fc.integer({ min: 0, max: 4 }).map((roll) => roll === 0),
+    carryOnAfterLinkLoss: fc.boolean(),
+    steps: fc.array(
+      fc.record({
+        type: fc.constantFrom<StepType>(
+          'waypoint',
+          'waypoint',
+          'service',
+          'publish',
+          'action',
+          'wait',
+          'capture',
+        ),
+        retries: fc.constantFrom(0, 0, 1, 2),
+        onFailure: fc.constantFrom('stop', 'skip', 'skip', 'skipWithSteps'),
+      }),
+      { minLength: 1, maxLength: 8 },
+    ),
+  })
+  .map(({ steps, ...changes }) => {
+    const toStep = ({ type, retries, onFailure }: (typeof steps)[number], index: number) => ({
+      ...aStep(type),
+      id: `s${index}`,
+      label: `/s${index}`,
+      target: `/s${index}`,
+      pose: aPose(index * 2, 0),
+      timeoutSec: 4,
+      retries,
+      onFailure: onFailure === 'skipWithSteps' && type !== 'waypoint' ? 'skip' : onFailure,
+    });
+    return aMission(steps.map(toStep) as MissionStep[], changes);
+  });
+
+const REPLIES: Outcome[] = [
+  ...Array<Outcome>(7).fill(SUCCEEDED),
+  NO_ROUTE,
+  NO_ROUTE,
+  UNKNOWN,
+  { kind: 'notSent', message: 'Not connected' },
+  { kind: 'canceled' },
+  { kind: 'replaced', by: 'anotherClient' },
+];
+
+const aMishap = fc.constantFrom(
+  ...([
+    'pause',
+    'resume',
+    'resume',
+    'resume',
+    'resumeAndReturn',
+    'skip',
+    'retry',
+    'markDone',
+  ] as const),
+  ...(['drop', 'reconnect', 'reconnect', 'leave', 'stick', 'fillDisk', 'freeDisk'] as const),
+  ...(['kill', 'killBeforeWrite', 'killAfterWrite', 'killOnSend', 'wait', 'wait', 'wait'] as const),
+);
+
+const aScene = fc.record({
+  mission: aRandomMission,
+  replies: fc.array(fc.tuple(fc.constantFrom(...REPLIES), fc.constantFrom(0, 300, 1500, 6000)), {
+    minLength: 5,
+  }),
+  mishaps: fc.array(fc.tuple(aMishap, fc.constantFrom(0, 10, 400, 2000)), {
+    maxLength: 25,
+    size: 'max',
+  }),
+  ending: fc.constantFrom('leaveIt', 'leaveIt', 'abort', 'stop'),
+});
+
+type Scene = typeof aScene extends fc.Arbitrary<infer Value> ? Value : never;
+
+/** Plays one scene, and keeps its own account of what the robot was asked and what it answered. */
+async function play({ mission, replies, mishaps, ending }: Scene) {
+  const scene = await ScriptedRun.create();
+  const asks: (Ask & { key: string })[] = [];
+  const allowedRepeats = new Map<string, number>();
+  const markedDone = new Set<string>();
+  const faults: string[] = [];
+  let trap: string | null = null;
+  let isDead = false;
+
+  const keyOf = ({ lap, index }: RunState) => `${lap}/${index}`;
+  const attemptKey = () => {
+    const { state } = scene.runner.run.getState() ?? {};
+    return state && `${state.lap}/${state.attempt?.index}`;
+  };
+  const die = () => {
+    [trap, isDead] = [null, true];
+    scene.kill();
+  };
+
+  function noteAsk(ask: Ask) {
+    const { state } = scene.runner.run.getState() ?? {};
+    const key = ask.name === 'failure' ? '' : (attemptKey() ?? '');
+    if (key && ask.kind !== 'rejoin' && state?.status !== 'running')
+      faults.push(`${key} sent while held`);
+    const isBusy = (other: Ask) => other.name !== 'failure' && !other.outcome && other !== ask;
+    if (scene.script.asks.some(isBusy)) faults.push(`${key} sent beside another step`);
+    const noted = Object.assign(ask, { key });
+    asks.push(noted);
+    // A restored run is shown just after it has asked for its goal.
+    if (ask.kind === 'rejoin') queueMicrotask(() => (noted.key = attemptKey() ?? noted.key));
+    if (trap === 'killOnSend') return die();
+    const [outcome, delayMs] = replies[asks.length % replies.length]!;
+    const answer = () => !isDead && ask.answer(outcome);
+    scene.clock.after(ask.name === 'failure' ? 0 : delayMs, answer);
+  }
+
+  function watch() {
+    scene.script.onAsk = noteAsk;
+    scene.beforeWrite = () => {
+      if (trap === 'killBeforeWrite') die();
+      if (trap === 'killAfterWrite') queueMicrotask(die);
+    };
+  }
+
+  async function reviveIfDead() {
+    if (!isDead) return;
+    for (const ask of scene.script.asks) ask.outcome ??= UNKNOWN;
+    await scene.clock.advance(100);
+    isDead = false;
+    scene.open();
+    watch();
+    await scene.tick();
+  }
+
+  function befall(mishap: Scene['mishaps'][number][0]) {
+    const { runner, script } = scene;
+    const state = runner.run.getState()?.state;
+    if (state?.isInDoubt && mishap === 'markDone') markedDone.add(keyOf(state));
+    if (state?.isInDoubt && mishap === 'retry') {
+      allowedRepeats.set(keyOf(state), (allowedRepeats.get(keyOf(state)) ?? 0) + 1);
+    }
+    if (mishap === 'pause' || mishap === 'resume' || mishap === 'skip') runner[mishap]();
+    else if (mishap === 'resumeAndReturn') runner.resume('return');
+    else if (mishap === 'retry' || mishap === 'markDone') runner.settleDoubt(mishap);
+    else if (mishap === 'drop') script.status.set('connecting');
+    else if (mishap === 'reconnect') script.status.set('connected');
+    else if (mishap === 'leave') [false, true].forEach(script.isInForeground.set);
+    else if (mishap === 'fillDisk' || mishap === 'freeDisk')
+      scene.isDiskFull = mishap === 'fillDisk';
+    else if (mishap === 'stick') {
+      script.takeOver('stick');
+      script.moveTo(aPose(-5, -5));
+    } else if (mishap === 'kill') die();
+    else if (mishap !== 'wait') trap = mishap;
+  }
+
+  watch();
+  await scene.start(mission);
+  const runId = scene.run.plan.id;
+  for (const [mishap, afterMs] of mishaps) {
+    befall(mishap);
+    await scene.clock.advance(afterMs);
+    await reviveIfDead();
+  }
+  [trap, scene.isDiskFull] = [null, false];
+  if (ending === 'stop') scene.script.takeOver('stop');
+  else if (ending === 'abort') scene.runner.abort();
+  await scene.clock.advance(mission.loop ? 8000 : 200_000);
+  if (mission.loop) await scene.act((runner) => runner.pause());
+  await scene.clock.advance(8000);
+  return { scene, runId, asks, allowedRepeats, markedDone, faults };
+}
+
+test('2,000 random missions with faults, pauses, drops and kills lose nothing and repeat nothing', async () => {
+  const seen = new Set<string>();
+  const property = fc.asyncProperty(aScene, async (given) => {
+    const { scene, runId, asks, allowedRepeats, markedDone, faults } = await play(given);
+    const history = (await readRunHistory(scene.storage.db, runId))!;
+    const { state } = history;
+    scene.storage.sqlite.close();
+    seen.add(state.pause?.reason ?? state.status);
+
+    expect(faults).toEqual([]);
+    expect(state).toEqual(scene.runner.run.getState()?.state ?? state);
+    expect(state.status).not.toBe('running');
+    expect([state.attempt, scene.clock.pendingTimers]).toEqual([null, 0]);
+    if (isUnfinished(state.status)) expect(pauseWords(history)?.title).toBeTruthy();
+
+    history.laps.forEach((results, lap) =>
+      results.forEach((result, index) => {
+        const key = `${lap + 1}/${index}`;
+        const step = given.mission.steps[index]!;
+        const sent = asks.filter((ask) => ask.key === key && ask.outcome?.kind !== 'notSent');
+        if (COMMANDS.includes(step.type)) {
+          const failures = sent.filter(({ outcome }) => outcome?.kind === 'failed').length;
+          const asked = 1 + Math.min(failures, step.retries) + (allowedRepeats.get(key) ?? 0);
+          expect(sent.length, `${key} was sent again unasked`).toBeLessThanOrEqual(asked);
+        }
+        if (result?.state === 'succeeded' && step.type !== 'wait' && !markedDone.has(key)) {
+          expect(
+            sent.map(({ outcome }) => outcome?.kind),
+            key,
+          ).toContain('succeeded');
+        }
+      }),
+    );
+  });
+  await fc.assert(property, { numRuns: 2000, seed: 4 });
+  expect([...seen]).toEqual(
+    expect.arrayContaining(['succeeded', 'failed', 'aborted', 'restarted', 'storage', 'linkLost']),
+  );
+});

@@ -1,0 +1,114 @@
+import type { CaptureRequest, CaptureResult, Photographer } from '@/lib/capture/photographer';
+import type { Pose2D } from '@/lib/geometry/pose';
+import { createLive } from '@/lib/live/live';
+import type { CapturedImage } from '@/lib/model/photo';
+import type { ConnectionStatus } from '@/lib/robot/connection';
+import type { Fix } from '@/lib/robot/localization/localization';
+import type { Command, GoalRequest, NavGoal, Takeover } from '@/lib/robot/motion/motion';
+import type { Outcome } from '@/lib/robot/outcome';
+import type { Robot } from '@/lib/robot/robot';
+
+import { aPose, aProfile } from './builders';
+
+export const SUCCEEDED: Outcome = { kind: 'succeeded', message: '' };
+export const NO_ROUTE: Outcome = { kind: 'failed', code: 'aborted', message: 'No route' };
+export const UNKNOWN: Outcome = { kind: 'unknown', message: 'The link was lost' };
+
+export interface Ask {
+  kind: 'navigate' | 'rejoin' | 'service' | 'publish' | 'action' | 'capture';
+  /** A goal's label, a command's target or a photo's kind. */
+  name: string;
+  signal?: AbortSignal;
+  goal?: GoalRequest;
+  goalId?: string | null;
+  capture?: CaptureRequest;
+  outcome?: Outcome;
+  answer(outcome: Outcome): void;
+}
+
+/** The parts of a robot that a runner uses. It does nothing until a test answers what was asked. */
+export class ScriptedRobot {
+  asks: Ask[] = [];
+  onAsk: (ask: Ask) => void = () => {};
+  linkKeepers = 0;
+  readonly status = createLive<ConnectionStatus>('connected');
+  readonly isInForeground = createLive(true);
+  readonly goal = createLive<NavGoal | null>(null);
+  readonly fix = createLive<Fix>({ kind: 'localized', pose: aPose(), source: 'tf' });
+  private takeoverListeners = new Set<(takeover: Takeover) => void>();
+
+  get last() {
+    return this.asks.at(-1)!;
+  }
+
+  get names() {
+    return this.asks.map(({ kind, name }) => `${kind} ${name}`);
+  }
+
+  moveTo(pose: Pose2D) {
+    this.fix.set({ kind: 'localized', pose, source: 'tf' });
+  }
+
+  takeOver(takeover: Takeover) {
+    for (const listener of this.takeoverListeners) listener(takeover);
+  }
+
+  readonly photographer: Photographer = {
+    capture: async (capture): Promise<CaptureResult> => {
+      const { filing, signal } = capture;
+      const outcome = await this.ask({ kind: 'capture', name: filing.kind, signal, capture });
+      if (outcome.kind === 'canceled') return outcome;
+      if (outcome.kind !== 'succeeded')
+        return { kind: 'failed', code: 'noImage', message: 'No image' };
+      return { kind: 'saved', photo: { ...filing, id: 'photo' } as CapturedImage };
+    },
+  };
+
+  readonly robot = {
+    profile: aProfile(),
+    isInForeground: this.isInForeground,
+    localization: { fix: this.fix },
+    connection: {
+      status: this.status,
+      keepTrying: () => {
+        this.linkKeepers += 1;
+        return () => (this.linkKeepers -= 1);
+      },
+    },
+    motion: {
+      goal: this.goal,
+      navigate: (goal: GoalRequest) =>
+        this.ask({ kind: 'navigate', name: goal.label, signal: goal.signal, goal }),
+      rejoinGoal: (goalId: string | null, goal: GoalRequest) =>
+        this.ask({ kind: 'rejoin', name: goal.label, signal: goal.signal, goal, goalId }),
+      callService: (command: Command) => this.command('service', command),
+      publish: (command: Command) => this.command('publish', command),
+      sendAction: (command: Command) => this.command('action', command),
+      onTakeover: (listener: (takeover: Takeover) => void) => {
+        this.takeoverListeners.add(listener);
+        return () => this.takeoverListeners.delete(listener);
+      },
+    },
+  } as unknown as Robot;
+
+  private command(kind: Ask['kind'], { target, signal }: Command) {
+    return this.ask({ kind, name: target, signal });
+  }
+
+  private ask(question: Omit<Ask, 'answer'>) {
+    return new Promise<Outcome>((resolve) => {
+      const ask: Ask = {
+        ...question,
+        answer: (outcome) => {
+          if (ask.outcome) return;
+          ask.outcome = outcome;
+          if (outcome.kind === 'succeeded' && ask.goal) this.moveTo(ask.goal.pose);
+          resolve(outcome);
+        },
+      };
+      question.signal?.addEventListener('abort', () => ask.answer({ kind: 'canceled' }));
+      this.asks.push(ask);
+      this.onAsk(ask);
+    });
+  }
+}
