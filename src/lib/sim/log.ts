@@ -3,7 +3,6 @@ import { EventEmitter } from 'eventemitter3';
 import type { Timers } from './timers';
 import type { Pose2D } from '../geometry/pose';
 
-
 interface Entries {
   velocities: { linear: number; angular: number };
   /** Rejected goals too. `pose` is set for navigation goals. */

@@ -7,7 +7,6 @@ import type { TopicHub } from './topicHub';
 import { type Service, service } from '../graph/graph';
 import { fields, nothing, text } from '../graph/schemas';
 
-
 interface Introspected {
   context: SimContext;
   traits: BridgeTraits;

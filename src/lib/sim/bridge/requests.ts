@@ -4,7 +4,6 @@ import type { Call, SendGoal } from './operations';
 import type { Cancel } from '../../time/clock';
 import { shortType } from '../graph/schemas';
 
-
 /** Sends frames to the client. `finish` frees a blocked socket, with or without a last frame. */
 export interface Answering {
   send(frame: object): void;

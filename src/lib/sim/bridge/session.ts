@@ -1,4 +1,3 @@
-
 import type { Bridge } from './bridge';
 import { escapeSlashes, inFragments } from './encoding';
 import { type Operation, parseOperation, type SendGoal, type Subscribe } from './operations';

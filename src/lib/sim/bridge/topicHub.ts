@@ -6,7 +6,6 @@ import { absolute } from '../graph/graph';
 import { shortType } from '../graph/schemas';
 import { type Sample, sampleOf, type Topic } from '../graph/topic';
 
-
 type Member = (sample: Sample) => void;
 
 /** The one ROS subscription that all clients of a name share. Its QoS is chosen once. */
@@ -90,12 +89,13 @@ export class TopicHub {
   }
 
   advertise(client: object, name: string, type: string): string | undefined {
+    const knownType = this.publisherOf(name)?.type ?? this.typeOf(name) ?? longType(type);
+    if (!isSameType(knownType, type)) return `${name} is ${knownType}, not ${type}`;
     const publisher = this.publisherOf(name) ?? {
-      type: longType(type),
+      type: knownType,
       clients: new Set(),
       lastLeftMs: 0,
     };
-    if (!isSameType(publisher.type, type)) return `${name} is ${publisher.type}, not ${type}`;
     publisher.clients.add(client);
     this.publishers.set(absolute(name), publisher);
     return undefined;

@@ -4,7 +4,6 @@ import { strFromU8, strToU8 } from 'fflate';
 import { joinBytes, PNG_HEAD_BYTES, pngChunk } from './png';
 import type { Pose2D } from '../../geometry/pose';
 
-
 export interface FrameNote {
   /** By the uptime of the stand-in's clock. */
   madeAtMs: number;

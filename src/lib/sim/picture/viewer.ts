@@ -1,22 +1,33 @@
-import { palettePng } from './png';
 import type { Pose2D } from '../../geometry/pose';
+import type { SimContext } from '../context';
+import { seededRandom } from '../random';
+import { dialPainter } from './dial';
+import { noisyPalette } from './palette';
+import { palettePng } from './png';
+import { Renderer } from './render';
 import type { Terrain } from '../world/terrain';
 
+/** Needles wander, so that one gauge reads differently from run to run. */
+const WANDER = { share: 0.08, periodSec: 410 };
 
-const GREYS = Uint8Array.from({ length: 768 }, (_, index) => index / 3);
+/** Makes the PNG that a camera at a pose would see. A robot that stands still costs no redrawing. */
+export function createViewer(context: SimContext, terrain: Terrain): (pose: Pose2D) => Uint8Array {
+  const { cameraWidth: width, seed } = context.settings;
+  const renderer = new Renderer(terrain, width);
+  const random = seededRandom(seed);
+  let drawn: { of: unknown[]; paint(palette: Uint8Array): Uint8Array } | null = null;
 
-/** Makes the PNG that a camera at a pose would see. */
-export function createViewer(terrain: Terrain, width: number): (pose: Pose2D) => Uint8Array {
-  const height = Math.round((width * 9) / 16);
   return (pose) => {
-    const rows = new Uint8Array((width + 1) * height);
-    for (let x = 0; x < width; x++) {
-      const rangeM = terrain.castRay(pose, pose.theta + 0.6 - (1.2 * x) / width, 20)?.rangeM ?? 20;
-      for (let y = 0; y < height; y++) {
-        const isWall = Math.abs(y - height / 2) < height / rangeM;
-        rows[y * (width + 1) + x + 1] = isWall ? 230 - rangeM * 8 : 60;
-      }
+    const scene = [pose.x, pose.y, pose.theta, terrain.world, terrain.carts];
+    if (!drawn?.of.every((part, index) => part === scene[index])) {
+      const phase = (2 * Math.PI * context.stamp().sec) / WANDER.periodSec;
+      const gauges = (terrain.world.gauges ?? []).map(({ x, y, number, reading }) => ({
+        x,
+        y,
+        paintAt: dialPainter(number, reading + WANDER.share * Math.sin(phase + number)),
+      }));
+      drawn = { of: scene, paint: palettePng(width, renderer.render(pose, gauges)) };
     }
-    return palettePng(width, rows)(GREYS);
+    return drawn.paint(noisyPalette(random));
   };
 }

@@ -9,7 +9,6 @@ import { joinBytes } from '../picture/png';
 import { createViewer } from '../picture/viewer';
 import type { Terrain } from '../world/terrain';
 
-
 const LAGGY_MS = 3000;
 const DEPTH_PREFIX_BYTES = 12;
 const RAW_IMAGE = {
@@ -23,7 +22,7 @@ const RAW_IMAGE = {
 
 export function serveCamera(context: SimContext, terrain: Terrain, base: Base): void {
   const { graph, timers, settings, faults, recorder, stamp } = context;
-  const view = createViewer(terrain, settings.cameraWidth);
+  const view = createViewer(context, terrain);
   let lastMadeMs = timers.nowMs - LAGGY_MS;
   let lastPose = base.poseAt();
   let lastBytes: Uint8Array | null = null;

@@ -6,7 +6,6 @@ import { header, type Quaternion, turnedBy } from '../graph/messages';
 import { sampleOf } from '../graph/topic';
 import type { Terrain } from '../world/terrain';
 
-
 export const LASER_FRAME = 'base_scan';
 export const LASER_REACH_M = 12;
 

@@ -7,7 +7,6 @@ import { flatPose, poseWithCovariance, read } from '../graph/schemas';
 import { once, type Sample, sampleOf } from '../graph/topic';
 import { mapPose } from '../world/world';
 
-
 const POSE_TYPE = 'geometry_msgs/msg/PoseWithCovarianceStamped';
 /** Far from identity, so that a client which takes odom for map is plainly wrong. */
 const ODOM_IN_MAP = mapPose(1.3, -0.7, 0.4);

@@ -6,7 +6,6 @@ import { header, poseMessage } from '../graph/messages';
 import { once, type Sample } from '../graph/topic';
 import type { Terrain } from '../world/terrain';
 
-
 export interface MapServer {
   /** `isFirst` is for a publisher that has just started, and that old subscriptions miss. */
   republish(isFirst?: boolean): void;

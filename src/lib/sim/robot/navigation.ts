@@ -12,7 +12,6 @@ import { fields, flag, flatPose, number, poseStamped, text, time } from '../grap
 import { seededRandom } from '../random';
 import type { Terrain } from '../world/terrain';
 
-
 export interface Navigation {
   liveGoals(): { action: string; pose: Pose2D | null }[];
   /** Sends a goal as another client would. */

@@ -3,7 +3,6 @@ import type { Move } from './base';
 import { distanceM, type Point, type Pose2D, wrapAngle } from '../../geometry/pose';
 import { mapPose } from '../world/world';
 
-
 const bearing = (from: Point, to: Point): number => Math.atan2(to.y - from.y, to.x - from.x);
 
 function legsOf(corners: Point[]): [from: Point, to: Point][] {

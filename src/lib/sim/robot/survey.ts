@@ -3,7 +3,6 @@ import type { Point } from '../../geometry/pose';
 import type { Grid } from '../../map/grid';
 import type { Terrain } from '../world/terrain';
 
-
 const REACH_M = 5;
 const RAYS = 720;
 const SWEEP_EVERY_MS = 1000;

@@ -2,7 +2,6 @@ import type { SimContext } from '../context';
 import type { Base } from './base';
 import { read, twist, twistStamped } from '../graph/schemas';
 
-
 const stampedTwist = twistStamped.transform((message) => message.twist);
 
 export function serveTeleop({ graph, faults, recorder }: SimContext, base: Base): void {

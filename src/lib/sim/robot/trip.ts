@@ -9,7 +9,6 @@ import { sampleOf, type Topic } from '../graph/topic';
 import { planRoute } from '../world/planner';
 import type { Terrain } from '../world/terrain';
 
-
 export interface TripParts {
   context: SimContext;
   terrain: Terrain;

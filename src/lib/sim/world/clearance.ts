@@ -2,7 +2,6 @@ import { OCCUPIED_FROM } from './world';
 import type { Point } from '../../geometry/pose';
 import type { Grid } from '../../map/grid';
 
-
 /** Planning on cells of about this size is quick, and still finds doors. */
 const CELL_M = 0.1;
 

@@ -1,4 +1,3 @@
-
 import type { ClearanceMap } from './clearance';
 import type { Terrain } from './terrain';
 import { distanceM, type Point } from '../../geometry/pose';

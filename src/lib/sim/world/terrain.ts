@@ -1,4 +1,3 @@
-
 import { ClearanceMap } from './clearance';
 import { OCCUPIED_FROM, type World } from './world';
 import { distanceM, type Point } from '../../geometry/pose';

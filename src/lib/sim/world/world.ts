@@ -7,7 +7,7 @@ export interface Box extends Point {
 }
 
 export interface Fixture extends Box {
-  look: 'rack' | 'crate' | 'machine';
+  look: 'rack' | 'crate' | 'pump' | 'compressor' | 'boiler';
 }
 
 /** A numbered dial, centred on a point of a wall. */

@@ -1,0 +1,89 @@
+import { Command, Help, Option } from 'commander';
+
+import { loadFrames } from './loadFrames';
+import { loadMap } from './loadMap';
+import { hostOption, numberIn, portOption, urlOf } from './options';
+import { serveStandIn } from './serveStandIn';
+import { type BridgeKind, BRIDGES } from '../src/lib/sim/bridge/kinds';
+import { type Fault, FAULTS } from '../src/lib/sim/faults';
+import { createWarehouse } from '../src/lib/sim/world/warehouse';
+
+interface SimOptions {
+  map?: string;
+  frames?: string;
+  port: number;
+  host: string;
+  bridge: BridgeKind;
+  fault?: Fault[];
+  bandwidth?: number;
+  latency?: number;
+  speed?: number;
+  slam?: boolean;
+  unknownBlocked?: boolean;
+  rosapi: boolean;
+}
+
+const FAULT_LIST = Object.entries(FAULTS).map(([name, scene]) => `  ${name.padEnd(20)}${scene}`);
+
+async function runSim(options: SimOptions): Promise<void> {
+  const { map, frames, host, bridge, fault: faults = [] } = options;
+  const world = map === undefined ? createWarehouse() : { grid: loadMap(map) };
+  const { port, standIn } = await serveStandIn({
+    world: { ...world, isUnknownBlocked: options.unknownBlocked },
+    picture: frames === undefined ? null : loadFrames(frames),
+    port: options.port,
+    host,
+    bridge,
+    faults,
+    bandwidthMbit: options.bandwidth,
+    latencyMs: options.latency,
+    speedMps: options.speed,
+    mode: options.slam ? 'slam' : 'localization',
+    rosapi: options.rosapi,
+  });
+  const { width, height, resolution } = world.grid;
+  const { x, y } = standIn.pose();
+  console.log(`Stand-in robot at ${urlOf('ws', host, port)} (${bridge} bridge)`);
+  console.log(`Map: ${width} x ${height} cells of ${resolution} m`);
+  console.log(`Start: x ${x.toFixed(2)}, y ${y.toFixed(2)}`);
+  for (const fault of faults) console.log(`Fault: ${FAULTS[fault]}`);
+}
+
+export function simCommand(): Command {
+  const faultOption = new Option('--fault <name...>', 'faults to switch on, from the list below');
+  return new Command('sim')
+    .description('Serve a stand-in Nav2 robot over rosbridge.')
+    .option('--map <file.yaml>', "a Nav2 map, PGM or PNG (default: the demo's warehouse)")
+    .option('--frames <folder>', 'JPEG or PNG files for the camera to show, chosen by place')
+    .addOption(portOption(9090))
+    .addOption(hostOption())
+    .addOption(
+      new Option('--bridge <kind>', 'the rosbridge to imitate')
+        .choices(Object.keys(BRIDGES))
+        .default('jazzy'),
+    )
+    .addOption(faultOption.choices(Object.keys(FAULTS)))
+    .option(
+      '--bandwidth <Mbit/s>',
+      'a cap shared by all sockets',
+      numberIn({ min: 0.01, max: 1e4 }),
+    )
+    .option('--latency <ms>', 'the delay each way', numberIn({ min: 0, max: 60_000 }))
+    .option(
+      '--speed <m/s>',
+      'the speed of navigation (default: 0.5)',
+      numberIn({ min: 0.01, max: 20 }),
+    )
+    .option('--slam', 'build the map while driving')
+    .option('--unknown-blocked', 'treat unknown cells as walls')
+    .option('--no-rosapi', 'leave out rosapi')
+    .configureHelp({
+      optionDescription(option) {
+        // The faults have a list of their own, which says what each does.
+        if (option === faultOption) return option.description;
+        return Help.prototype.optionDescription.call(this, option);
+      },
+    })
+    .addHelpText('after', `\nFaults:\n${FAULT_LIST.join('\n')}`)
+    .action(runSim);
+}
