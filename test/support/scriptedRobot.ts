@@ -67,6 +67,7 @@ export class ScriptedRobot {
   readonly robot = {
     profile: aProfile(),
     isInForeground: this.isInForeground,
+    map: { grid: createLive(null) },
     localization: { fix: this.fix },
     connection: {
       status: this.status,

@@ -1,3 +1,4 @@
+import type { MapFingerprint } from '../map/fingerprint';
 import type { MissionContent, MissionStep } from '../model/mission';
 import type { PhotoWaypoint } from '../model/photo';
 import { groupSteps } from '../model/stepGroups';
@@ -21,6 +22,8 @@ export interface RunPlan {
   mission: MissionContent;
   scope: RunScope;
   startedAt: number;
+  /** The robot's map at the start, so that the next run can tell whether it is still the same. */
+  map: MapFingerprint | null;
 }
 
 export type RunRequest = Pick<RunPlan, 'missionId' | 'mission' | 'scope'>;

@@ -5,6 +5,7 @@ import { extendTrail, type Trail } from './trail';
 import { readEarlierTimes } from '../../db/runLogs';
 import type { Pose2D } from '../../geometry/pose';
 import { createLive } from '../../live/live';
+import { fingerprintOf } from '../../map/fingerprint';
 import { missionContentSchema } from '../../model/mission';
 import type { PhotoWaypoint } from '../../model/photo';
 import { poseOf } from '../../robot/localization/localization';
@@ -86,12 +87,14 @@ export function createRunner(parts: RunnerParts): Runner {
     const mission = missionContentSchema.safeParse(request.mission);
     if (!mission.success)
       return refusal(`This mission cannot run: ${mission.error.issues[0]?.message}`);
+    const grid = robot.map.grid.getState();
     const plan = {
       ...request,
       mission: mission.data,
       id: storage.newId(),
       profileId: robot.profile.id,
       startedAt: storage.clock.now(),
+      map: grid && fingerprintOf(grid),
     };
     const next = await prepare({ plan, state: initialState(plan) });
     if (isClosed || !isConnected()) return refusal('Connect to the robot first.');

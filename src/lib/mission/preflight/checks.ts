@@ -1,0 +1,137 @@
+/* What is worth saying before a run. Whatever the robot cannot be asked is passed over in silence. */
+import { cellAt } from '../../map/cells';
+import { isSameMap, type MapFingerprint } from '../../map/fingerprint';
+import type { Grid } from '../../map/grid';
+import type { MissionStep, StepOf, StepType } from '../../model/mission';
+import { inNamespace, type RobotProfile } from '../../model/profile';
+import { stepTitle } from '../../model/stepTitle';
+import { topicRefusal } from '../../robot/camera/pictures';
+import type { Catalog } from '../../robot/discovery/discovery';
+import type { Fix } from '../../robot/localization/localization';
+import type { Battery } from '../../robot/sensors/sensors';
+import { formatBytes } from '../../text/format';
+
+/** Null means that it is not known. */
+export interface PreflightFacts {
+  /** Those that the run will come to. */
+  steps: readonly MissionStep[];
+  profile: RobotProfile;
+  isFirstRun: boolean;
+  fix: Fix;
+  isNavigationActive: boolean | null;
+  catalog: Catalog;
+  grid: Grid | null;
+  lastRunMap: MapFingerprint | null;
+  battery: Battery | null;
+  freeBytes: number | null;
+}
+
+export interface PreflightNotice {
+  /** A warning can be overridden, and a note only needs reading. */
+  kind: 'warning' | 'note';
+  title: string;
+  hint: string;
+}
+
+type Finding = Omit<PreflightNotice, 'kind'> | false | null;
+
+const LOW_BATTERY_PERCENT = 20;
+const SPARE_BYTES = 50 * 2 ** 20;
+const BYTES_PER_PHOTO = 2 ** 20;
+const NAMES_LISTED = 3;
+
+function stepsOf<Type extends StepType>({ steps }: PreflightFacts, type: Type): StepOf<Type>[] {
+  return steps.filter((step): step is StepOf<Type> => step.type === type);
+}
+
+function listed(names: readonly string[]): string {
+  const distinct = [...new Set(names)];
+  const more = distinct.length - NAMES_LISTED;
+  return distinct.slice(0, NAMES_LISTED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+function navigationFindings(facts: PreflightFacts): Finding[] {
+  const { fix, isNavigationActive, grid, lastRunMap } = facts;
+  const waypoints = stepsOf(facts, 'waypoint');
+  if (waypoints.length === 0) return [];
+  const lying = (where: ReturnType<typeof cellAt>): string =>
+    listed(waypoints.filter(({ pose }) => grid && cellAt(grid, pose) === where).map(stepTitle));
+  const [inWall, offMap] = [lying('occupied'), lying('outside')];
+  return [
+    fix.kind !== 'localized' && {
+      title: 'Not localized',
+      hint: 'The robot has not said where it is. If it does not know, set its initial pose in Mapping.',
+    },
+    isNavigationActive === false && {
+      title: 'Nav2 is not active',
+      hint: 'It will reject every goal. Set the initial pose, or restart Nav2.',
+    },
+    grid !== null &&
+      lastRunMap !== null &&
+      !isSameMap(lastRunMap, grid) && {
+        title: 'This is not the map of the last run',
+        hint: 'The waypoints may now point at other places.',
+      },
+    inWall !== '' && {
+      title: `In a wall: ${inWall}`,
+      hint: 'Nav2 will fail there, or stop up to a metre away.',
+    },
+    offMap !== '' && { title: `Off the map: ${offMap}`, hint: 'Nav2 cannot plan a route there.' },
+  ];
+}
+
+function nameFindings(facts: PreflightFacts): Finding[] {
+  const { profile, catalog } = facts;
+  const missing = (what: string, names: string[], offered: readonly string[] | null): Finding => {
+    const inFull = names.map((name) => inNamespace(profile, name));
+    const absent = listed(inFull.filter((name) => offered !== null && !offered.includes(name)));
+    const hint = 'The steps that need it will fail.';
+    return absent !== '' && { title: `The robot has no ${what} ${absent}`, hint };
+  };
+  const targets = (type: 'service' | 'action'): string[] =>
+    stepsOf(facts, type).map(({ target }) => target);
+  const navigation = stepsOf(facts, 'waypoint').length > 0 ? [profile.navActionName] : [];
+  const cameras = [
+    ...new Set(stepsOf(facts, 'capture').map(({ target }) => target || profile.imageTopic)),
+  ];
+  return [
+    missing('service', targets('service'), catalog.services),
+    missing('action', [...navigation, ...targets('action')], catalog.actions),
+    missing('camera on', cameras, catalog.topics && [...catalog.topics.keys()]),
+    ...cameras.map((name) => {
+      const topic = inNamespace(profile, name);
+      const hint = topicRefusal(topic, catalog.topics?.get(topic) ?? null, catalog);
+      return hint !== null && { title: `No photo can be taken from ${topic}`, hint };
+    }),
+  ];
+}
+
+function supplyFindings(facts: PreflightFacts): Finding[] {
+  const { battery, freeBytes } = facts;
+  const percent = battery?.percent ?? Infinity;
+  const neededBytes = SPARE_BYTES + stepsOf(facts, 'capture').length * BYTES_PER_PHOTO;
+  return [
+    percent <= LOW_BATTERY_PERCENT && {
+      title: `The robot’s battery is at ${Math.round(percent)}%`,
+      hint: 'It may not last the run.',
+    },
+    freeBytes !== null &&
+      freeBytes < neededBytes && {
+        title: `Only ${formatBytes(freeBytes)} is free on this device`,
+        hint: 'Photos and the run’s record may not fit. Delete old runs in the Gallery.',
+      },
+  ];
+}
+
+const FIRST_RUN_NOTE: PreflightNotice = {
+  kind: 'note',
+  title: 'This device runs the mission',
+  hint: 'Keep the app open and in Wi-Fi range. If it leaves the screen or loses the link, the robot finishes its leg and the run pauses.',
+};
+
+export function preflightNotices(facts: PreflightFacts): PreflightNotice[] {
+  const warnings = [navigationFindings, nameFindings, supplyFindings]
+    .flatMap((check) => check(facts))
+    .flatMap((finding): PreflightNotice[] => (finding ? [{ kind: 'warning', ...finding }] : []));
+  return facts.isFirstRun ? [...warnings, FIRST_RUN_NOTE] : warnings;
+}

@@ -1,0 +1,46 @@
+import { type PreflightNotice, preflightNotices } from './checks';
+import { findRunPlan } from '../../db/runLogs';
+import { findLastRun, listRuns } from '../../db/runs';
+import type { Storage } from '../../db/storage';
+import type { MapFingerprint } from '../../map/fingerprint';
+import type { Robot } from '../../robot/robot';
+import { isLooping, type RunRequest, stepsInScope } from '../plan';
+
+async function lastRunMap(
+  { db }: Storage,
+  missionId: string | null,
+): Promise<MapFingerprint | null> {
+  const lastRun = missionId === null ? null : await findLastRun(db, missionId);
+  return (lastRun && (await findRunPlan(db, lastRun.id)))?.map ?? null;
+}
+
+/** Takes about a second at most. With nothing to say, the run can start without a question. */
+export async function runPreflight(
+  robot: Robot,
+  storage: Storage,
+  request: RunRequest,
+): Promise<PreflightNotice[]> {
+  const { profile, discovery } = robot;
+  const inScope = stepsInScope(request);
+  const steps = request.mission.steps.filter((_, index) => isLooping(request) || inScope[index]);
+  const navigates = steps.some(({ type }) => type === 'waypoint');
+  const [catalog, isNavigationActive, freeBytes, earlierRuns, map] = await Promise.all([
+    discovery.refresh(),
+    navigates ? discovery.isNavigationActive() : null,
+    storage.files.freeBytes(),
+    listRuns(storage.db, { profileId: profile.id }, 1),
+    lastRunMap(storage, request.missionId),
+  ]);
+  return preflightNotices({
+    steps,
+    profile,
+    catalog,
+    isNavigationActive,
+    freeBytes,
+    isFirstRun: earlierRuns.length === 0,
+    lastRunMap: map,
+    fix: robot.localization.fix.getState(),
+    grid: robot.map.grid.getState(),
+    battery: robot.sensors.battery.getState(),
+  });
+}
