@@ -3,6 +3,7 @@ import { haveSameBytes } from './words';
 import type { Point } from '../geometry/pose';
 
 export const UNKNOWN_CELL = -1;
+export const OCCUPIED_CELL = 100;
 /** Nav2's own thresholds for saving a map. What lies between them counts as unknown. */
 const MOST_FREE = 25;
 export const LEAST_OCCUPIED = 65;
@@ -10,8 +11,8 @@ export const LEAST_OCCUPIED = 65;
 export type CellKind = 'free' | 'occupied' | 'unknown';
 
 export function kindOfCell(value: number): CellKind {
-  if (value >= LEAST_OCCUPIED) return 'occupied';
-  return value >= 0 && value <= MOST_FREE ? 'free' : 'unknown';
+  if (value >= 0 && value <= MOST_FREE) return 'free';
+  return value >= LEAST_OCCUPIED && value <= OCCUPIED_CELL ? 'occupied' : 'unknown';
 }
 
 export function cellAt(grid: Grid, point: Point): CellKind | 'outside' {

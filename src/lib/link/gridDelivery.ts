@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import type { Delivery } from './delivery';
+import type { CellList } from './grid/cellList';
+import { GridError } from './grid/gridFaults';
+import { hasCellList, readGridFrame } from './grid/gridFrame';
+import { type Encoding, type GridRequest, GridSearch } from './grid/gridSearch';
+import { textOfPng } from './grid/pngText';
+import { runSliced, runWhole, type Sliced } from '../time/slices';
+
+/** A heartbeat is shorter than this in either encoding. */
+const LONGEST_BEAT = 600;
+/** Copies of anything shorter are not worth a new socket. */
+const LEAST_HEAVY_TEXT = 20_000;
+
+const topicFrameSchema = z.object({ topic: z.string() });
+const pngFrameSchema = z.object({ op: z.literal('png'), data: z.string() });
+
+function* unwrap(text: string): Sliced<{ json: string; encoding: Encoding }> {
+  const png = hasCellList(text) ? null : pngFrameSchema.safeParse(JSON.parse(text)).data;
+  return png
+    ? { json: yield* textOfPng(png.data), encoding: 'png' }
+    : { json: text, encoding: 'none' };
+}
+
+/** Null for whatever has to be read as a map, which includes all that cannot be read. */
+function readSmallTalk(
+  text: string,
+  mapTopic: string,
+): { topic: string | null; encoding: Encoding } | null {
+  if (text.length > LONGEST_BEAT) return null;
+  try {
+    const { json, encoding } = runWhole(unwrap(text));
+    const topic = topicFrameSchema.safeParse(JSON.parse(json)).data?.topic ?? null;
+    const isMap = topic === mapTopic || `/${topic}` === mapTopic || hasCellList(json);
+    return isMap ? null : { topic, encoding };
+  } catch {
+    return { topic: null, encoding: 'none' };
+  }
+}
+
+/** Occupancy grids, on a socket of their own. They are read in slices, and only the newest waits. */
+export const deliverGrid: Delivery = (subscription, context) => {
+  const ended = new AbortController();
+  let search: GridSearch | null = null;
+  let requestAfterRedial: GridRequest | null = null;
+  let waiting: string | null = null;
+  let isReading = false;
+  let cellList: CellList | null = null;
+
+  const settle = (request: GridRequest, text: string): void => {
+    if (!search?.settleOn(request) || text.length < LEAST_HEAVY_TEXT) return;
+    requestAfterRedial = request;
+    channel.redial();
+  };
+
+  function* read(text: string): Sliced<void> {
+    try {
+      const { json, encoding } = yield* unwrap(text);
+      const frame = yield* readGridFrame(json, cellList);
+      cellList = frame.cellList;
+      settle({ topic: frame.topic, encoding }, text);
+      context.emitMessage(frame.message);
+    } catch (error) {
+      const isRefused = error instanceof GridError;
+      // Asking again would bring the same map, but a damaged frame may come whole next time.
+      if (isRefused) search?.settleOn({ topic: subscription.topic, encoding: 'none' });
+      else search?.distrustPng();
+      context.emitFault(isRefused ? error.message : 'The map message arrived damaged.');
+    }
+  }
+
+  const readWaiting = async (): Promise<void> => {
+    isReading = true;
+    while (waiting !== null && !ended.signal.aborted) {
+      const text = waiting;
+      waiting = null;
+      await runSliced(context.clock, read(text), ended.signal);
+    }
+    isReading = false;
+  };
+
+  const channel = context.openChannel({
+    onOpen() {
+      search = new GridSearch(channel, subscription, context, () => isReading);
+      search.start(requestAfterRedial);
+      requestAfterRedial = null;
+    },
+    onText(text) {
+      const smallTalk = readSmallTalk(text, subscription.topic);
+      if (smallTalk?.topic === context.echoTopic) search?.hearBeat(smallTalk.encoding);
+      if (smallTalk) return;
+      waiting = text;
+      if (!isReading) void readWaiting();
+    },
+    onClose() {
+      search?.end();
+      search = null;
+    },
+  });
+
+  return () => {
+    ended.abort();
+    search?.end();
+    channel.close();
+  };
+};
