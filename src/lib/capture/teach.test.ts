@@ -1,0 +1,104 @@
+import { expect, it } from 'vitest';
+
+import { findMission, saveMission } from '@/lib/db/missions';
+import { findReferencePhoto } from '@/lib/db/photos';
+import { aMission, aPose, aStep } from '@test/support/builders';
+import { madeAtOf } from '@test/support/cameraBridge';
+import { TOPIC } from '@test/support/cameraRig';
+import { photoRig } from '@test/support/photoRig';
+
+import { type Lesson, markSpot, teachWaypoint } from './teach';
+
+const round: Lesson = { mission: { id: 'mission', name: 'Night round' }, waypoint: null };
+
+async function teachingRig(topic = TOPIC) {
+  const rig = await photoRig();
+  rig.camera.watch(topic);
+  await rig.clock.advance(1050);
+  async function teach(label: string, lesson = round, spot = markSpot(rig, topic)!) {
+    const { waypoint, photoProblem } = await teachWaypoint(rig, lesson, label, spot);
+    return { waypoint, photoProblem: await rig.clock.advanceThrough(photoProblem) };
+  }
+  const mission = async () => (await findMission(rig.storage.db, 'mission'))!;
+  const reference = async (id: string) =>
+    (await findReferencePhoto(rig.storage.db, 'profile', id))!;
+  const madeAt = async (id: string) =>
+    madeAtOf(await rig.storage.files.read((await reference(id)).filePath));
+  return { ...rig, teach, mission, reference, madeAt };
+}
+
+it('creates the mission, and appends a waypoint and a capture for each name', async () => {
+  const { teach, standAt, mission, reference } = await teachingRig();
+  await teach('Pompe n°3 / 泵');
+  standAt(aPose(2, 1, 0.5));
+  const { waypoint, photoProblem } = await teach('=1+1');
+  expect(await mission()).toMatchObject({
+    name: 'Night round',
+    steps: [
+      { type: 'waypoint', label: 'Pompe n°3 / 泵', onFailure: 'skipWithSteps' },
+      { type: 'capture', target: '', settleSec: 1, onFailure: 'skip' },
+      { id: waypoint.id, label: '=1+1', pose: aPose(2, 1, 0.5) },
+      { type: 'capture' },
+    ],
+  });
+  expect([waypoint.number, photoProblem]).toEqual([2, null]);
+  expect(await reference(waypoint.id)).toMatchObject({ missionId: 'mission', waypoint });
+});
+
+it('keeps the pose and frame of the tap, and the topic in view', async () => {
+  const rig = await teachingRig('/rear');
+  const spot = markSpot(rig, '/rear')!;
+  rig.standAt(aPose(9, 9));
+  await rig.clock.advance(5000);
+  const { waypoint } = await rig.teach('Valve', round, spot);
+  expect((await rig.mission()).steps).toMatchObject([{ pose: aPose() }, { target: '/rear' }]);
+  expect(await rig.madeAt(waypoint.id)).toBe(1000);
+});
+
+it('waits for a fresh reference where the picture in view is old', async () => {
+  const { bridge, clock, teach, madeAt } = await teachingRig();
+  bridge.lagMs = 3000;
+  await clock.advance(5000);
+  const tappedAtMs = clock.uptimeMs();
+  expect(await madeAt((await teach('Gauge')).waypoint.id)).toBeGreaterThan(tappedAtMs);
+});
+
+it('teaches the waypoint without a camera, and says what it lacks', async () => {
+  const { bridge, clock, teach, mission, photos } = await teachingRig();
+  bridge.isRunning = false;
+  await clock.advance(6000);
+  expect((await teach('Gauge')).photoProblem).toBe(`No image on ${TOPIC}`);
+  expect([(await mission()).steps.length, await photos()]).toEqual([2, []]);
+});
+
+it('has no spot to teach where the robot is not localized', async () => {
+  const rig = await teachingRig();
+  rig.fix.set({ kind: 'notLocalized', reason: '', lastPose: aPose() });
+  expect(markSpot(rig, TOPIC)).toBeNull();
+});
+
+it('re-teaching moves a waypoint off its bookmark, and keeps its id, steps and photos', async () => {
+  const { storage, teach, standAt, clock, mission, reference, photos } = await teachingRig();
+  const pump = aStep('waypoint', { label: 'Pump', bookmarkId: 'pump', retries: 2 });
+  const steps = [aStep('waypoint'), pump, aStep('wait')];
+  await saveMission(storage.db, aMission(steps));
+  const again = { ...round, waypoint: pump };
+  await teach('Pump', again);
+  standAt(aPose(5, 5));
+  await clock.advance(1000);
+  expect((await teach('Pump 3', again)).waypoint).toMatchObject({ id: pump.id, number: 2 });
+  const moved = { ...pump, label: 'Pump 3', pose: aPose(5, 5), bookmarkId: null };
+  expect((await mission()).steps).toEqual([steps[0], moved, steps[2]]);
+  expect((await reference(pump.id)).pose).toEqual(aPose(5, 5));
+  expect(await photos()).toHaveLength(2);
+});
+
+it('refuses a waypoint that has been deleted, and one past 2,000 steps', async () => {
+  const { storage, teach, mission, photos } = await teachingRig();
+  await saveMission(storage.db, aMission(Array.from({ length: 1998 }, () => aStep('wait'))));
+  const gone = { ...round, waypoint: { id: 'gone', label: 'Gone' } };
+  await expect(teach('Gone', gone)).rejects.toThrow('no longer in “Patrol”');
+  await teach('Last');
+  await expect(teach('One too many')).rejects.toThrow('2,000 steps at most');
+  expect([(await mission()).steps.length, (await photos()).length]).toEqual([2000, 1]);
+});
