@@ -11,14 +11,14 @@ const HOST_NAME = /^[a-z0-9_]([a-z0-9_-]*[a-z0-9])?(\.[a-z0-9_]([a-z0-9_-]*[a-z0
 
 function isHost(host: string): boolean {
   if (host.includes(':')) return z.ipv6().safeParse(host).success;
-  // URL parsers read 192.168.1 or 010.0.0.1 as some other machine's address.
-  if (/^[\d.]+$/.test(host)) return z.ipv4().safeParse(host).success;
+  // URL parsers read 192.168.1, 010.0.0.1 or 0x7f.1 as some other machine's address.
+  if (/(^|\.)(\d+|0x[\da-f]*)\.?$/.test(host)) return z.ipv4().safeParse(host).success;
   return host.length <= 253 && HOST_NAME.test(host);
 }
 
 /** Reads a host as people type or paste it. A port or scheme in it is returned too. */
 export function parseTypedHost(typed: string): (Partial<Address> & { host: string }) | null {
-  const text = typed.trim().toLowerCase();
+  const text = typed.normalize('NFKC').trim().toLowerCase();
   if (isHost(text)) return { host: text };
   const [, scheme, bracketed, plain, port] = TYPED_ADDRESS.exec(text) ?? [];
   const host = bracketed ?? plain;

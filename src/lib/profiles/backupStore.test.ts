@@ -1,0 +1,108 @@
+import { expect, test } from 'vitest';
+
+import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { testStorage } from '@test/support/storage';
+
+import { addProfileFrom, duplicateProfile, exportProfile, importProfile } from './backupStore';
+import { listBookmarks, saveBookmark } from '../db/bookmarks';
+import { listMissions, saveMission } from '../db/missions';
+import { listProfiles } from '../db/profiles';
+import { LIMITS } from '../model/limits';
+
+const DOCK = aBookmark();
+const TO_DOCK = aStep('waypoint', { bookmarkId: DOCK.id, pose: DOCK.pose });
+const PATROL = aMission([TO_DOCK, aStep('service'), aStep('capture')], { loop: true });
+const EMPTY_BACKUP = { isDemo: false, profile: aProfile(), bookmarks: [], missions: [] };
+
+type TestStorage = Awaited<ReturnType<typeof testStorage>>;
+
+async function filledStorage() {
+  const storage = await testStorage();
+  await saveBookmark(storage.db, DOCK);
+  await saveMission(storage.db, PATROL);
+  return storage;
+}
+
+async function exportThenImport(storage: TestStorage) {
+  const pieces: Uint8Array[] = [];
+  const file = await exportProfile(storage.db, aProfile());
+  await file.writeTo(async (piece) => void pieces.push(piece));
+  const bytes = Buffer.concat(pieces);
+  return importProfile(storage, { byteCount: bytes.length, read: async () => bytes });
+}
+
+test.each([
+  ['export then import', exportThenImport],
+  ['duplicate', (storage: TestStorage) => duplicateProfile(storage, aProfile())],
+])('%s makes a whole copy under new ids, and leaves the original', async (_name, makeCopy) => {
+  const storage = await filledStorage();
+  const { db } = storage;
+  const { id } = await makeCopy(storage);
+  const [dock] = await listBookmarks(db, id);
+  const [patrol] = await listMissions(db, id);
+  const newId = expect.stringMatching(/^id-/);
+
+  expect(await listProfiles(db)).toEqual([aProfile(), aProfile({ id, name: 'Lab bot copy' })]);
+  expect(dock).toMatchObject({ id: newId, label: 'Dock', icon: 'charger', pose: DOCK.pose });
+  expect(patrol).toMatchObject({ id: newId, name: 'Patrol', loop: true });
+  expect(patrol?.steps).toEqual([
+    { ...TO_DOCK, id: newId, bookmarkId: dock?.id },
+    ...PATROL.steps.slice(1).map((step) => ({ ...step, id: newId })),
+  ]);
+  expect([await listBookmarks(db, 'profile'), await listMissions(db, 'profile')]).toEqual([
+    [DOCK],
+    [PATROL],
+  ]);
+});
+
+test('repeated step ids are told apart, and a waypoint follows its bookmark or keeps its pose', async () => {
+  const storage = await filledStorage();
+  const steps = [
+    { ...TO_DOCK, pose: aPose(9, 9) },
+    { ...TO_DOCK, bookmarkId: 'gone', pose: aPose(3, 3) },
+  ];
+  const { id } = await addProfileFrom(storage, {
+    ...EMPTY_BACKUP,
+    bookmarks: [DOCK],
+    missions: [aMission(steps)],
+  });
+  const [stored] = await listMissions(storage.db, id);
+  expect(stored?.steps).toMatchObject([
+    { pose: DOCK.pose },
+    { bookmarkId: null, pose: aPose(3, 3) },
+  ]);
+  expect(new Set(stored?.steps.map((step) => step.id)).size).toBe(2);
+});
+
+test('a write that fails halfway leaves nothing', async () => {
+  const storage = await filledStorage();
+  storage.sqlite.run(
+    "CREATE TRIGGER full BEFORE INSERT ON missions BEGIN SELECT RAISE(ABORT, 'disk is full'); END",
+  );
+  await expect(exportThenImport(storage)).rejects.toThrow('disk is full');
+  expect(await listProfiles(storage.db)).toHaveLength(1);
+  expect(await storage.db.all('SELECT id FROM bookmarks')).toHaveLength(1);
+});
+
+test('copies get names of their own, within the length that the editor takes', async () => {
+  const storage = await testStorage();
+  const add = async (name: string) =>
+    (await addProfileFrom(storage, { ...EMPTY_BACKUP, profile: aProfile({ name }) })).name;
+  expect([await add('New'), await add('New'), await add('New')]).toEqual([
+    'New',
+    'New copy',
+    'New copy 2',
+  ]);
+  await add('🤖'.repeat(60));
+  expect(await add('🤖'.repeat(60))).toBe(`${'🤖'.repeat(57)} copy`);
+});
+
+test('a file over the limit is refused without being read', async () => {
+  const file = { byteCount: LIMITS.importBytes + 1, read: () => Promise.reject(new Error('read')) };
+  await expect(importProfile(await testStorage(), file)).rejects.toThrow('10 MB at most');
+});
+
+test('the file is named after the robot, safely', async () => {
+  const { db } = await testStorage();
+  expect((await exportProfile(db, aProfile({ name: '../x' }))).name).toBe('_x.robot.json');
+});
