@@ -1,5 +1,5 @@
-import type { LinkStatus } from '../link/robotLink';
-import type { Live } from '../live/live';
+import type { LinkFault, LinkStatus, RobotLink } from '../link/robotLink';
+import { createLive, type Live } from '../live/live';
 import type { Cancel } from '../time/clock';
 
 export type ConnectionStatus = LinkStatus;
@@ -7,11 +7,29 @@ export type ConnectionStatus = LinkStatus;
 export interface Connection {
   status: Live<ConnectionStatus>;
   /** Why it is not connected. `deaf`: sockets open, and a bridge that used to answer does not. */
-  fault: Live<'unreachable' | 'lost' | 'deaf' | null>;
+  fault: Live<LinkFault | null>;
   /** Null until the heartbeat has been answered. */
   roundTripMs: Live<number | null>;
   /** Dials now unless connected: for the Retry button and for a network change. */
   retry(): void;
   /** Keeps dialling past Error until the returned function is called. */
   keepTrying(): Cancel;
+}
+
+export function createConnection(link: RobotLink): Connection {
+  const status = createLive(link.status);
+  const fault = createLive(link.health.fault);
+  const roundTripMs = createLive(link.health.roundTripMs);
+  link.on('health', (health) => {
+    fault.set(health.fault);
+    roundTripMs.set(health.roundTripMs);
+    status.set(link.status);
+  });
+  return {
+    status,
+    fault,
+    roundTripMs,
+    retry: () => link.retry(),
+    keepTrying: () => link.keepTrying(),
+  };
 }

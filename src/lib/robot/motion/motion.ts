@@ -1,13 +1,11 @@
 import type { Pose2D } from '../../geometry/pose';
 import type { Live } from '../../live/live';
 import type { Payload } from '../../model/payload';
+import type { Velocity } from '../../ros/velocity';
 import type { Cancel } from '../../time/clock';
 import type { Outcome } from '../outcome';
 
-export interface Velocity {
-  linear: number;
-  angular: number;
-}
+export type { Velocity };
 
 /** One touch of the stick. It is dead after release, Stop, link loss or leaving the foreground. */
 export interface StickGrip {
@@ -38,7 +36,7 @@ export type GoalState =
 export interface NavGoal {
   /** `found` is a goal seen running that this app did not send, or cannot match. */
   owner: 'operator' | 'mission' | 'found';
-  /** Null for a found goal. */
+  /** Null for a found goal, and for one sent by an action step. */
   pose: Pose2D | null;
   label: string;
   state: GoalState;

@@ -1,0 +1,178 @@
+import { EventEmitter } from 'eventemitter3';
+
+import type { ChannelHandlers, Delivery } from './delivery';
+import { DriveLine } from './driveLine';
+import { EchoTopic } from './echo';
+import { RequestSockets } from './requestSockets';
+import { callService, type RequestContext, sendGoal } from './requests';
+import type {
+  ActionGoal,
+  DriveTopic,
+  GoalHandlers,
+  LinkEvents,
+  LinkHealth,
+  LinkStatus,
+  RobotLink,
+  SentGoal,
+  ServiceCall,
+  ServiceReply,
+  Subscription,
+} from './robotLink';
+import { shield } from './shield';
+import { SideSocket } from './sideSocket';
+import { Telemetry } from './telemetry';
+import type { Bridge } from './wire';
+import type { Payload } from '../model/payload';
+import type { Cancel, Clock } from '../time/clock';
+import { firstValue } from '../time/waiting';
+import type { Dial } from '../transport/socket';
+
+const DRAIN_DEADLINE_MS = 10_000;
+const PARTING_MS = 500;
+const PARTING_LOOK_MS = 10;
+
+export interface LinkOptions {
+  url: string;
+  dial: Dial;
+  clock: Clock;
+  installId: string;
+  deliveries: Record<'grid' | 'pictures', Delivery>;
+}
+
+/** The `RobotLink` to a real rosbridge. It starts dialling when it is made. */
+export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
+  status: LinkStatus = 'connecting';
+  private readonly bridge: Bridge;
+  private readonly line: DriveLine;
+  private readonly telemetry: Telemetry;
+  private readonly requests: RequestContext;
+  private readonly sideSockets = new Set<SideSocket>();
+  private readonly deliveries = new Set<Cancel>();
+
+  constructor(private readonly options: LinkOptions) {
+    super();
+    const { url, dial, clock, installId } = options;
+    const echoTopic = new EchoTopic(installId, clock);
+    const idPrefix = `${installId}:${clock.now().toString(36)}`;
+    let idCount = 0;
+    this.bridge = { url, dial, clock, echoTopic, nextId: () => `${idPrefix}:${++idCount}` };
+    this.telemetry = new Telemetry(this.bridge, (handlers) => this.openSideSocket(handlers), {
+      emitMessage: (topic, message) => this.announce(`message:${topic}`, message),
+      emitFault: (topic, words) => this.announce(`fault:${topic}`, words),
+    });
+    this.requests = {
+      bridge: this.bridge,
+      sockets: new RequestSockets(this.bridge),
+      onLinkLoss: (listener) => {
+        this.on('status', listener);
+        return () => this.off('status', listener);
+      },
+    };
+    this.line = new DriveLine(this.bridge, () => this.followLine());
+  }
+
+  get health(): LinkHealth {
+    return this.line.health;
+  }
+
+  subscribe(subscription: Subscription): Cancel {
+    const { topic, delivery } = subscription;
+    if (this.status === 'disconnected') return () => undefined;
+    if (delivery === 'stream' || delivery === 'latched') {
+      return this.telemetry.subscribe(subscription);
+    }
+    const endDelivery = this.options.deliveries[delivery](subscription, {
+      clock: this.bridge.clock,
+      echoTopic: this.bridge.echoTopic.name,
+      openChannel: (handlers) => this.openSideSocket(handlers),
+      emitMessage: (message) => this.announce(`message:${topic}`, message),
+      emitFault: (words) => this.announce(`fault:${topic}`, words),
+    });
+    const end = (): void => void (this.deliveries.delete(end) && endDelivery());
+    this.deliveries.add(end);
+    return end;
+  }
+
+  async publish(topic: string, type: string, message: Payload): Promise<boolean> {
+    return this.status === 'connected' && this.telemetry.publish(topic, type, message);
+  }
+
+  async callService(call: ServiceCall, signal?: AbortSignal): Promise<ServiceReply> {
+    if (this.status !== 'connected' || signal?.aborted) return { kind: 'notSent' };
+    return callService(this.requests, call, signal);
+  }
+
+  async drainTelemetry(signal?: AbortSignal): Promise<boolean> {
+    if (this.status !== 'connected' || !this.bridge.echoTopic.hasAnswered) return false;
+    return this.telemetry.roundTrip({ timeoutMs: DRAIN_DEADLINE_MS, signal });
+  }
+
+  sendGoal(goal: ActionGoal, handlers: GoalHandlers): SentGoal {
+    if (this.status === 'connected') return sendGoal(this.requests, goal, handlers);
+    void Promise.resolve({ kind: 'notSent' } as const).then(handlers.onEnd);
+    return { hasLeft: false, cancel: () => undefined, forget: () => undefined };
+  }
+
+  setDriveTopic(driveTopic: DriveTopic): void {
+    this.line.setDriveTopic(driveTopic);
+  }
+
+  drive(message: Payload): boolean {
+    return this.line.drive(message);
+  }
+
+  halt(): void {
+    this.line.halt();
+  }
+
+  retry(): void {
+    this.line.retry();
+  }
+
+  keepTrying(): Cancel {
+    return this.line.keepTrying();
+  }
+
+  /** A bridge drops what it has not yet read when a socket closes, hence the waits. */
+  async close(): Promise<void> {
+    const { line, telemetry, bridge } = this;
+    const limits = { timeoutMs: PARTING_MS };
+    await Promise.all([
+      telemetry.hasLoosePublish && telemetry.roundTrip(limits),
+      line.hasZerosUnderWay &&
+        firstValue<true>(bridge.clock, limits, (report) =>
+          bridge.clock.every(PARTING_LOOK_MS, () => line.hasZerosUnderWay || report(true)),
+        ),
+    ]);
+    line.close();
+    for (const end of [...this.deliveries]) end();
+    for (const socket of [...this.sideSockets]) socket.close();
+    this.requests.sockets.close();
+  }
+
+  private openSideSocket(handlers: ChannelHandlers): SideSocket {
+    const socket = new SideSocket(this.bridge, handlers, () => this.sideSockets.delete(socket));
+    this.sideSockets.add(socket);
+    socket.setLinkUp(this.status === 'connected');
+    return socket;
+  }
+
+  private followLine(): void {
+    const { status } = this.line;
+    if (status !== this.status) {
+      const isUp = status === 'connected';
+      this.status = status;
+      this.requests.sockets.setLinkUp(isUp);
+      for (const socket of [...this.sideSockets]) socket.setLinkUp(isUp);
+      if (!isUp) this.telemetry.reset();
+      this.announce('status', status);
+    }
+    this.announce('health', this.health);
+  }
+
+  private announce<Name extends keyof LinkEvents>(name: Name, ...args: LinkEvents[Name]): void {
+    for (const listener of this.listeners(name)) {
+      shield(() => (listener as (...given: unknown[]) => void)(...args));
+    }
+  }
+}

@@ -1,0 +1,75 @@
+import { isRecord } from '../model/payload';
+import type { IncomingFrame, OutgoingFrame } from '../ros/frames';
+import type { Clock } from '../time/clock';
+
+const BEAT_TYPE = 'std_msgs/msg/Int32';
+const BEAT_RANGE = 1_000_000_000;
+const MOST_REMEMBERED = 64;
+
+/** The topic through which this install hears itself. Its name never changes. */
+export class EchoTopic {
+  readonly name: string;
+  /** A bridge need not echo at all, so silence means something only after a first answer. */
+  hasAnswered = false;
+  private lastBeat: number;
+
+  constructor(installId: string, clock: Clock) {
+    this.name = `/robot_nav_control/echo_${installId.replace(/[^A-Za-z0-9]/g, '').slice(0, 32)}`;
+    // The bridge replays the last second, so a new start must not reuse an earlier one's beats.
+    this.lastBeat = Math.abs(Math.round(clock.now())) % BEAT_RANGE;
+  }
+
+  nextBeat(): number {
+    return ++this.lastBeat;
+  }
+}
+
+export interface EchoAnswer {
+  beat: number;
+  roundTripMs: number;
+}
+
+/** Round trips on one open socket. An answer proves that all sent before its beat was read. */
+export class Echo {
+  private readonly sentAtMs = new Map<number, number>();
+  private isStarted = false;
+
+  constructor(
+    private readonly topic: EchoTopic,
+    private readonly clock: Clock,
+    private readonly send: (frame: OutgoingFrame) => void,
+  ) {}
+
+  /** How long the oldest beat has waited. An answer settles the beats before it too. */
+  get overdueMs(): number {
+    const [oldestMs] = this.sentAtMs.values();
+    return oldestMs === undefined ? 0 : this.clock.uptimeMs() - oldestMs;
+  }
+
+  ping(): number {
+    const topic = this.topic.name;
+    if (!this.isStarted) {
+      this.isStarted = true;
+      this.send({ op: 'advertise', topic, type: BEAT_TYPE });
+      this.send({ op: 'subscribe', topic, type: BEAT_TYPE });
+    }
+    const beat = this.topic.nextBeat();
+    const [oldest] = this.sentAtMs.keys();
+    if (oldest !== undefined && this.sentAtMs.size >= MOST_REMEMBERED) this.sentAtMs.delete(oldest);
+    this.sentAtMs.set(beat, this.clock.uptimeMs());
+    this.send({ op: 'publish', topic, msg: { data: beat } });
+    return beat;
+  }
+
+  /** Null unless the frame answers a beat of this socket. */
+  hear(frame: IncomingFrame | null): EchoAnswer | null {
+    if (frame?.op !== 'publish' || frame.topic !== this.topic.name) return null;
+    const beat = isRecord(frame.msg) ? frame.msg.data : null;
+    if (typeof beat !== 'number') return null;
+    const sentAtMs = this.sentAtMs.get(beat);
+    if (sentAtMs === undefined) return null;
+    for (const earlier of this.sentAtMs.keys()) if (earlier <= beat) this.sentAtMs.delete(earlier);
+    this.topic.hasAnswered = true;
+    return { beat, roundTripMs: this.clock.uptimeMs() - sentAtMs };
+  }
+}

@@ -1,0 +1,146 @@
+import { EventEmitter } from 'eventemitter3';
+
+import type { ChannelHandlers } from './delivery';
+import { Echo } from './echo';
+import type { Subscription } from './robotLink';
+import type { SideSocket } from './sideSocket';
+import { TopicFeed } from './topicFeed';
+import type { Bridge } from './wire';
+import type { Payload } from '../model/payload';
+import { type OutgoingFrame, parseFrame } from '../ros/frames';
+import type { Cancel } from '../time/clock';
+import { firstValue } from '../time/waiting';
+
+const OPEN_WAIT_MS = 1000;
+const PING_REPEAT_MS = 500;
+const WATCH_MS = 2000;
+/** This many looks in a row without a frame, on a bridge that echoes, mean a dead socket. */
+const SILENT_LOOKS = 5;
+const TOPIC_IN_TEXT = /"topic"\s*:\s*"([\w\\/]+)"/;
+
+interface TelemetryOutlet {
+  emitMessage(topic: string, message: unknown): void;
+  emitFault(topic: string, words: string): void;
+}
+
+const withSlash = (name: string): string => (name.startsWith('/') ? name : `/${name}`);
+
+/** The long-lived socket for small subscriptions, and for publishes, which nothing blocks here. */
+export class Telemetry {
+  /** Something was published, and no round trip has followed it yet. */
+  hasLoosePublish = false;
+  private readonly feeds = new Set<TopicFeed>();
+  private readonly events = new EventEmitter<{ open: []; close: []; answer: [beat: number] }>();
+  private readonly socket: SideSocket;
+  private echo: Echo | null = null;
+  private silentLooks = 0;
+  private cancelWatch: Cancel | undefined;
+
+  constructor(
+    private readonly bridge: Bridge,
+    openSocket: (handlers: ChannelHandlers) => SideSocket,
+    private readonly outlet: TelemetryOutlet,
+  ) {
+    this.socket = openSocket({
+      onOpen: () => this.start(),
+      onText: (text) => this.hear(text),
+      onClose: () => this.reset(),
+    });
+  }
+
+  private readonly send = (frame: OutgoingFrame): boolean => this.socket.send(frame);
+
+  subscribe(subscription: Subscription): Cancel {
+    const wish = { ...subscription };
+    const feed =
+      this.feedsOf(wish.topic).find(({ first }) => first.type === wish.type) ??
+      new TopicFeed(wish, this.bridge.clock, this.send);
+    this.feeds.add(feed);
+    feed.wishes.add(wish);
+    feed.request();
+    return () => {
+      if (!feed.wishes.delete(wish) || feed.wishes.size > 0) return;
+      this.feeds.delete(feed);
+      feed.end();
+    };
+  }
+
+  async publish(topic: string, type: string, message: Payload): Promise<boolean> {
+    if (!this.echo) await this.opening();
+    const isSent = this.socket.wire?.publish(topic, type, message) ?? false;
+    this.hasLoosePublish ||= isSent;
+    return isSent;
+  }
+
+  /** True once a beat sent now has come back, behind all that was queued either way. */
+  async roundTrip(limits: { timeoutMs: number; signal?: AbortSignal }): Promise<boolean> {
+    if (!this.echo) await this.opening(limits.signal);
+    const { echo, events, bridge } = this;
+    if (!echo) return false;
+    const isAnswered = await firstValue<boolean>(bridge.clock, limits, (report) => {
+      const firstBeat = echo.ping();
+      const stopRepeating = bridge.clock.every(PING_REPEAT_MS, () => echo.ping());
+      const onAnswer = (beat: number): void => void (beat >= firstBeat && report(true));
+      const onClose = (): void => report(false);
+      events.on('answer', onAnswer).on('close', onClose);
+      return () => {
+        stopRepeating();
+        events.off('answer', onAnswer).off('close', onClose);
+      };
+    });
+    return isAnswered ?? false;
+  }
+
+  private feedsOf(topic: string): TopicFeed[] {
+    return [...this.feeds].filter(({ first }) => first.topic === topic);
+  }
+
+  private opening(signal?: AbortSignal): Promise<unknown> {
+    return firstValue<void>(this.bridge.clock, { timeoutMs: OPEN_WAIT_MS, signal }, (report) => {
+      this.events.on('open', report).on('close', report);
+      return () => this.events.off('open', report).off('close', report);
+    });
+  }
+
+  private start(): void {
+    const { echoTopic, clock } = this.bridge;
+    const echo = new Echo(echoTopic, clock, this.send);
+    this.echo = echo;
+    this.silentLooks = 0;
+    for (const feed of this.feeds) feed.request();
+    this.cancelWatch = clock.every(WATCH_MS, () => {
+      if (!echoTopic.hasAnswered) return;
+      if (++this.silentLooks > SILENT_LOOKS) this.socket.redial();
+      else if (this.silentLooks > 1) echo.ping();
+    });
+    this.events.emit('open');
+  }
+
+  /** Also ends whatever waits for a socket that has not opened yet. */
+  reset(): void {
+    this.echo = null;
+    this.hasLoosePublish = false;
+    this.cancelWatch?.();
+    for (const feed of this.feeds) feed.reset();
+    this.events.emit('close');
+  }
+
+  private hear(text: string): void {
+    this.silentLooks = 0;
+    const frame = parseFrame(text);
+    if (frame === null) return this.reportUnreadable(text);
+    const answer = this.echo?.hear(frame);
+    if (answer) this.events.emit('answer', answer.beat);
+    if (frame.op !== 'publish') return;
+    const topic = withSlash(frame.topic);
+    const takers = this.feedsOf(topic).filter((feed) => feed.accepts(frame.topic));
+    if (takers.length > 0) this.outlet.emitMessage(topic, frame.msg);
+  }
+
+  private reportUnreadable(text: string): void {
+    const name = TOPIC_IN_TEXT.exec(text.slice(0, 400))?.[1];
+    const topic = withSlash(name?.replace(/\\/g, '') ?? '');
+    if (this.feedsOf(topic).length === 0) return;
+    this.outlet.emitFault(topic, `A message on ${topic} was not valid JSON, and was skipped`);
+  }
+}

@@ -1,0 +1,167 @@
+import { awaitAction, callService, CANCELED, publish, SENT, wrongType } from './commands';
+import { NOT_CONNECTED } from './goalVerdict';
+import { HandDriving } from './handDriving';
+import type { Command, GoalRequest, Motion, Takeover } from './motion';
+import { Navigation } from './navigation';
+import { OwnGoals } from './ownGoals';
+import { Stopping } from './stopping';
+import { type TypeFinder, VelocityOutput } from './velocityOutput';
+import { waitUntil } from './waitUntil';
+import { shield } from '../../link/shield';
+import { createLive, type Live } from '../../live/live';
+import { inNamespace } from '../../model/profile';
+import { NAVIGATE_TYPE, navigationGoal } from '../../ros/navigation';
+import { readVelocity, velocityKindOf } from '../../ros/velocity';
+import type { Outcome } from '../outcome';
+import type { PartContext } from '../robot';
+
+const TYPE_WAIT_MS = 1500;
+const PARTING_MS = 1500;
+const STICK_HELD: Outcome = { kind: 'notSent', message: 'The joystick is being held' };
+
+export interface OwnedMotion extends Motion {
+  /** Stops what this app started, and waits briefly to see it end. Nothing starts afterwards. */
+  windDown(): Promise<void>;
+}
+
+export function createMotion(
+  context: PartContext,
+  { discovery, isInForeground }: { discovery: TypeFinder; isInForeground: Live<boolean> },
+): OwnedMotion {
+  const { profile, link, closed } = context;
+  const listeners = new Set<(takeover: Takeover) => void>();
+  const mayDrive = createLive(isInForeground.getState());
+  const output = new VelocityOutput(context, discovery);
+  const own = new OwnGoals(context);
+  const navigation = new Navigation(context, own);
+  const hand = new HandDriving(context, output, mayDrive, () => {
+    own.cancel();
+    stopping.yieldToStick();
+    announce('stick');
+  });
+  const stopping = new Stopping(context, { hand, own, navigation });
+  const mayStillBeMoving = createLive(false);
+  let wasConnected = false;
+  let isWindingDown = false;
+  let takeoverCount = 0;
+
+  function announce(takeover: Takeover): void {
+    takeoverCount++;
+    for (const listener of [...listeners]) shield(() => listener(takeover));
+  }
+
+  function followLink(): void {
+    const isConnected = link.status === 'connected';
+    const { owesZeros } = link.health;
+    if (isConnected && !owesZeros) mayStillBeMoving.set(false);
+    if (wasConnected && !isConnected && !isWindingDown) {
+      const hasGoal = navigation.isUnderWay || own.running.length > 0;
+      if (owesZeros || hasGoal) mayStillBeMoving.set(true);
+    }
+    wasConnected = isConnected;
+  }
+
+  /** Why nothing that moves the robot may start now, if so. */
+  function refusal(signal?: AbortSignal): Outcome | null {
+    if (signal?.aborted) return CANCELED;
+    if (link.status !== 'connected' || isWindingDown || closed.aborted) return NOT_CONNECTED;
+    return hand.isStickPushed ? STICK_HELD : null;
+  }
+
+  async function navigate(request: GoalRequest): Promise<Outcome> {
+    const { pose, signal, owner } = request;
+    const refused = refusal(signal);
+    if (refused) return refused;
+    if (![pose.x, pose.y, pose.theta].every(Number.isFinite)) {
+      return { kind: 'failed', code: 'rejected', message: 'The goal is not a valid position' };
+    }
+    hand.endPulse();
+    const { action } = own.navigator.board;
+    const goal = own.launch({ action, type: NAVIGATE_TYPE, args: navigationGoal(pose), signal });
+    navigation.show(goal, request);
+    if (owner === 'operator') announce('goal');
+    return goal.outcome;
+  }
+
+  async function rejoinGoal(goalId: string | null, request: GoalRequest): Promise<Outcome> {
+    if (isWindingDown || closed.aborted) return { kind: 'unknown', message: 'Not connected' };
+    const goal = own.rejoin(goalId, request.signal);
+    if (goalId !== null) navigation.show(goal, request);
+    return goal.outcome;
+  }
+
+  async function sendAction(command: Command): Promise<Outcome> {
+    const { target, type, payload: args, signal } = command;
+    const refused = refusal(signal);
+    if (refused) return refused;
+    hand.endPulse();
+    const action = inNamespace(profile, target);
+    const goal = own.launch({ action, type, args, signal });
+    if (goal.server === own.navigator) {
+      navigation.show(goal, { owner: 'mission', pose: null, label: action });
+    }
+    return awaitAction(context, goal, command);
+  }
+
+  async function publishVelocity(command: Command, isOvertaken: () => boolean): Promise<Outcome> {
+    const velocity = readVelocity(command.payload);
+    if (velocityKindOf(command.type) === null) {
+      return wrongType(output.topic, 'Twist or TwistStamped', command);
+    }
+    if (velocity === null) {
+      const message = `A message on ${output.topic} may set only linear.x and angular.z, as numbers`;
+      return { kind: 'failed', code: 'refused', message };
+    }
+    if (!refusal(command.signal)) await waitUntil(context, output.isReady.getState, TYPE_WAIT_MS);
+    const refused = isOvertaken() ? CANCELED : refusal(command.signal);
+    if (refused) return refused;
+    own.cancel();
+    return hand.pulse(velocity) ? SENT : NOT_CONNECTED;
+  }
+
+  link.on('health', followLink);
+  const stopWatchingApp = isInForeground.subscribe((is) => mayDrive.set(is && !isWindingDown));
+  closed.addEventListener('abort', () => {
+    link.off('health', followLink);
+    stopWatchingApp();
+  });
+  followLink();
+
+  return {
+    velocity: output.velocity,
+    mayStillBeMoving,
+    goal: navigation.goal,
+    stopState: stopping.state,
+    grabStick: () => hand.grab(),
+    navigate,
+    rejoinGoal,
+    sendAction,
+    cancelGoal: () => navigation.cancel(),
+    dismissGoal: () => navigation.dismiss(),
+    callService: (command) => callService(context, command),
+    publish(command) {
+      const countBefore = takeoverCount;
+      const isOvertaken = (): boolean => takeoverCount !== countBefore;
+      return inNamespace(profile, command.target) === output.topic
+        ? publishVelocity(command, isOvertaken)
+        : publish(context, discovery, command, isOvertaken);
+    },
+    stop() {
+      if (closed.aborted) return;
+      stopping.press();
+      announce('stop');
+    },
+    onTakeover(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    async windDown() {
+      isWindingDown = true;
+      mayDrive.set(false);
+      own.cancelAfresh();
+      const isQuiet = (): boolean =>
+        own.running.length === 0 && stopping.state.getState() !== 'stopping';
+      await waitUntil(context, () => link.status !== 'connected' || isQuiet(), PARTING_MS);
+    },
+  };
+}

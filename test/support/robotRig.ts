@@ -1,0 +1,129 @@
+import type { RobotProfile } from '@/lib/model/profile';
+import { createRobot } from '@/lib/robot/createRobot';
+import type { GoalRequest } from '@/lib/robot/motion/motion';
+import type { Outcome } from '@/lib/robot/outcome';
+import type { BridgeKind } from '@/lib/sim/bridge/kinds';
+import type { StandInOptions } from '@/lib/sim/standIn';
+import type { Clock } from '@/lib/time/clock';
+import type { Dial, SocketHandlers } from '@/lib/transport/socket';
+
+import { aPose, aProfile } from './builders';
+import { ManualClock } from './manualClock';
+import { testStandIn } from './standIn';
+
+export const FULL_BRIDGES = ['jazzy', 'humble', 'jazzy-old', 'humble-old'] satisfies BridgeKind[];
+export const ALL_BRIDGES = [...FULL_BRIDGES, 'minimal'] satisfies BridgeKind[];
+
+export interface RigOptions extends Partial<Omit<StandInOptions, 'clock'>> {
+  clock?: ManualClock;
+  profile?: Partial<RobotProfile>;
+  /** Keeps every frame that the app sends in `sent`. Leave it off for long runs. */
+  isRecording?: boolean;
+}
+
+export interface SentFrame {
+  atMs: number;
+  socket: number;
+  frame: { op: string; topic?: string; service?: string; [field: string]: any };
+}
+
+/** The app's view of a clock, which counts the timers that the app has open. */
+function countingClock(clock: Clock, timers: Set<object>): Clock {
+  const open = (start: (done: () => void) => () => void) => {
+    const timer = {};
+    const done = () => void timers.delete(timer);
+    const cancel = start(done);
+    timers.add(timer);
+    return () => (done(), cancel());
+  };
+  return {
+    now: clock.now,
+    uptimeMs: clock.uptimeMs,
+    after: (delayMs, action) => open((done) => clock.after(delayMs, () => (done(), action()))),
+    every: (periodMs, action) => open(() => clock.every(periodMs, action)),
+  };
+}
+
+/** A real Robot, over the real link, on the in-memory stand-in and a manual clock. */
+export function robotRig(options: RigOptions = {}) {
+  const { clock = new ManualClock(), profile: changes, isRecording, ...standInOptions } = options;
+  const standIn = testStandIn(clock, standInOptions);
+  const profile = aProfile(changes);
+  const sent: SentFrame[] = [];
+  const dialledAtMs: number[] = [];
+  const sockets = new Map<number, SocketHandlers>();
+  const timers = new Set<object>();
+
+  const dial: Dial = (url, handlers) => {
+    const index = dialledAtMs.push(clock.uptimeMs()) - 1;
+    const onClose = () => (sockets.delete(index), handlers.onClose());
+    const socket = standIn.dial(url, { ...handlers, onClose });
+    sockets.set(index, handlers);
+    return {
+      send(text) {
+        if (isRecording)
+          sent.push({ atMs: clock.uptimeMs(), socket: index, frame: JSON.parse(text) });
+        socket.send(text);
+      },
+      close: () => (sockets.delete(index), socket.close()),
+    };
+  };
+  const newRobot = () =>
+    createRobot({ profile, dial, clock: countingClock(clock, timers), installId: 'test-install' });
+
+  const rig = {
+    clock,
+    standIn,
+    profile,
+    robot: newRobot(),
+    /** Another Robot on the same stand-in, as after a restart of the app. */
+    newRobot,
+    sent,
+    dialledAtMs,
+    /** The app's sockets that are open or dialling, by the order of their dials. */
+    sockets,
+    openTimerCount: () => timers.size,
+    status: () => rig.robot.connection.status.getState(),
+    untilConnected: () => clock.advanceUntil(() => rig.status() === 'connected'),
+    close: () => clock.advanceThrough(rig.robot.close()),
+  };
+  return rig;
+}
+
+export type RobotRig = ReturnType<typeof robotRig>;
+
+/** The same, connected, with the velocity type and the goal list settled. */
+export async function connectedRig(options: RigOptions = {}) {
+  const rig = robotRig(options);
+  await rig.untilConnected();
+  await rig.clock.advance(1200);
+  return rig;
+}
+
+/** Reports every 100 ms, as the joystick does under a resting finger. */
+export function holdStick({ robot, clock }: RobotRig, forward = 1, turn = 0) {
+  const grip = robot.motion.grabStick();
+  grip.report(forward, turn);
+  const stopReporting = clock.every(100, () => grip.report(forward, turn));
+  return { grip, stopReporting, release: () => (stopReporting(), grip.release()) };
+}
+
+/** Sends a goal, and lets a test look at how it stands. */
+export function startGoal({ robot }: RobotRig, x: number, changes: Partial<GoalRequest> = {}) {
+  const controller = new AbortController();
+  const goal = {
+    id: null as string | null,
+    outcome: null as Outcome | null,
+    abort: () => controller.abort(),
+    ended: robot.motion.navigate({
+      owner: 'mission',
+      pose: aPose(x, 0),
+      label: `x ${x}`,
+      signal: controller.signal,
+      onIdentified: (id) => (goal.id = id),
+      ...changes,
+    }),
+  };
+  void goal.ended.then((outcome) => (goal.outcome = outcome));
+  return goal;
+}
