@@ -1,0 +1,67 @@
+/* How a step's result and a timeline's entries read. */
+import type { TimelineEntry } from './timeline';
+import { isOffPose } from '../../capture/photoMarks';
+import type { PoseOffset } from '../../geometry/pose';
+import type { MissionStep } from '../../model/mission';
+import { stepTitle } from '../../model/stepTitle';
+import { formatDistance, toDegrees } from '../../text/format';
+import { type RunPlan, stepAt } from '../plan';
+import { PAUSE_TITLES } from '../progress/pauseWords';
+import type { StepResult, StepState } from '../state';
+
+export const STEP_STATE_WORDS: Record<StepState, string> = {
+  pending: 'Pending',
+  active: 'Active',
+  succeeded: 'Succeeded',
+  failed: 'Failed',
+  skipped: 'Skipped',
+};
+
+/** Nav2 reports success as much as a metre from a blocked goal. */
+export function endedOffTarget({ state, offset }: StepResult): boolean {
+  return state === 'succeeded' && offset !== null && isOffPose(offset);
+}
+
+function offsetWords(offset: PoseOffset): string {
+  const isTurned = isOffPose({ ...offset, distanceM: 0 });
+  const turn = isTurned ? `, turned ${toDegrees(offset.turnRad)}°` : '';
+  return `${formatDistance(offset.distanceM)} from target${turn}`;
+}
+
+export function attemptWords(step: MissionStep, { attemptNumber }: StepResult): string {
+  if (attemptNumber === 1) return '';
+  return `attempt ${attemptNumber} of ${Math.max(attemptNumber, step.retries + 1)}`;
+}
+
+/** "No route · 6 m from target · attempt 2 of 2". */
+export function resultWords(step: MissionStep, result: StepResult): string {
+  const { message, offset } = result;
+  return [message, offset && offsetWords(offset), attemptWords(step, result)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function timelineTitle(plan: RunPlan, entry: TimelineEntry): string {
+  switch (entry.kind) {
+    case 'attempt': {
+      const title = stepTitle(stepAt(plan, entry.index));
+      if (entry.isReturn) return `Back to ${title}`;
+      return entry.attemptNumber > 1 ? `${title}, attempt ${entry.attemptNumber}` : title;
+    }
+    case 'lap':
+      return `Lap ${entry.lap}`;
+    case 'pause':
+      return entry.reason === 'operator' ? PAUSE_TITLES.operator : 'Paused';
+    case 'outage':
+      return 'No link';
+    case 'offScreen':
+      return 'App off the screen';
+    case 'appClosed':
+      return 'App closed';
+  }
+}
+
+export function timelineDetail(entry: TimelineEntry): string {
+  if (entry.kind === 'attempt') return entry.message;
+  return entry.kind === 'pause' && entry.reason !== 'operator' ? PAUSE_TITLES[entry.reason] : '';
+}
