@@ -18,6 +18,7 @@ export interface SimContext {
 }
 
 const SIM_TIME_START_MS = 21_000;
+const NAV2_NAMES = /^\/(navigate_to_pose|lifecycle_manager_navigation)\b/;
 
 export function createContext(clock: Clock, settings: Settings): SimContext {
   const timers = new Timers(clock);
@@ -28,7 +29,10 @@ export function createContext(clock: Clock, settings: Settings): SimContext {
     settings,
     faults,
     recorder: new Recorder(timers),
-    graph: new Graph(() => (faults.has('namespaced') ? '/robot1' : settings.namespace)),
+    graph: new Graph({
+      namespace: () => (faults.has('namespaced') ? '/robot1' : settings.namespace),
+      isLaunched: (name) => !faults.has('no-nav2') || !NAV2_NAMES.test(name),
+    }),
     stamp(atMs = timers.nowMs) {
       const zeroMs = faults.has('sim-time') ? SIM_TIME_START_MS : startedAt + settings.clockSkewMs;
       return stampOf(zeroMs + atMs - startedMs);

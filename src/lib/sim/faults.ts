@@ -20,6 +20,7 @@ const CONDITIONS = {
   'stopped-camera': 'The camera has stopped, and new subscribers get its last frame',
   'frozen-camera': 'The camera repeats one picture under fresh stamps',
   'sim-time': "The robot's clock starts at 21 s",
+  'no-nav2': 'There is no navigation action server',
   'abort-goals': 'Goals abort with code 208',
   'reject-goals': 'Nav2 is inactive and rejects goals',
   'ignore-goals': 'Goals are rejected without a reply',

@@ -76,7 +76,7 @@ export class TopicHub {
     const feed = this.feeds.get(name) ?? this.openFeed(request, longType(type), latched !== null);
     feed.members.add(member);
     // A later subscriber gets one latched message, however many publishers there are.
-    if (feed.isDurable) (isFirst ? latched : latched?.slice(-1))?.forEach(member);
+    if (feed.isDurable) (isFirst ? latched : latched?.slice(0, 1))?.forEach(member);
     return undefined;
   }
 

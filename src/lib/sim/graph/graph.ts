@@ -43,11 +43,17 @@ export function absolute(name: string): string {
   return name.startsWith('/') ? name : `/${name}`;
 }
 
+interface Layout {
+  namespace(): string;
+  /** By plain name. */
+  isLaunched(name: string): boolean;
+}
+
 /** Things of one kind, added by their plain names and found under the robot's namespace. */
 class Names<Entry> {
   private readonly entries = new Map<string, Entry>();
 
-  constructor(private readonly namespace: () => string) {}
+  constructor(private readonly layout: Layout) {}
 
   add(name: string, entry: Entry): Entry {
     this.entries.set(name, entry);
@@ -55,13 +61,16 @@ class Names<Entry> {
   }
 
   find(name: string): Entry | undefined {
-    const prefix = this.namespace();
-    const path = absolute(name);
-    return path.startsWith(`${prefix}/`) ? this.entries.get(path.slice(prefix.length)) : undefined;
+    const prefix = this.layout.namespace();
+    const plainName = absolute(name).slice(prefix.length);
+    const isThere = absolute(name) === prefix + plainName && this.layout.isLaunched(plainName);
+    return isThere ? this.entries.get(plainName) : undefined;
   }
 
   list(): [name: string, entry: Entry][] {
-    return [...this.entries].map(([name, entry]) => [this.namespace() + name, entry]);
+    return [...this.entries]
+      .filter(([name]) => this.layout.isLaunched(name))
+      .map(([name, entry]) => [this.layout.namespace() + name, entry]);
   }
 }
 
@@ -71,10 +80,10 @@ export class Graph {
   readonly services: Names<Service>;
   readonly actions: Names<Action>;
 
-  constructor(namespace: () => string) {
-    this.topics = new Names(namespace);
-    this.services = new Names(namespace);
-    this.actions = new Names(namespace);
+  constructor(layout: Layout) {
+    this.topics = new Names(layout);
+    this.services = new Names(layout);
+    this.actions = new Names(layout);
   }
 
   addTopic(name: string, spec: TopicSpec): Topic {

@@ -12,7 +12,7 @@ export function fields<Shape extends z.ZodRawShape>(
 export const number = z.number().default(0);
 export const text = z.string().default('');
 export const flag = z.boolean().default(false);
-export const time = fields({ sec: number, nanosec: number });
+export const time = fields({ sec: z.int().default(0), nanosec: z.int().default(0) });
 export const nothing = fields({});
 
 const vector = fields({ x: number, y: number, z: number });

@@ -1,22 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { bridgeClient } from '@test/support/bridgeClient';
 import { aPose } from '@test/support/builders';
-import { ManualClock } from '@test/support/manualClock';
-import { PILLAR, testStandIn } from '@test/support/standIn';
+import { PILLAR } from '@test/support/standIn';
+import { standInScene } from '@test/support/standInScene';
 
 import { distanceM } from '../../geometry/pose';
 import type { StandInOptions } from '../standIn';
 
-async function connect(options: Partial<StandInOptions> = {}) {
-  const clock = new ManualClock();
-  const standIn = testStandIn(clock, options);
-  return { clock, standIn, client: await bridgeClient(clock, standIn) };
-}
-
 describe('driving', () => {
   it('holds its last velocity until a wall, and can back away', async () => {
-    const { clock, standIn, client } = await connect();
+    const { clock, standIn, client } = await standInScene();
     client.drive(0.5);
     await clock.advance(2002);
     expect(standIn.pose().x).toBeCloseTo(1);
@@ -28,7 +21,7 @@ describe('driving', () => {
   });
 
   it('drives an arc', async () => {
-    const { clock, standIn, client } = await connect();
+    const { clock, standIn, client } = await standInScene();
     client.drive(0.5, -0.5);
     await clock.advance(2 + 1000 * Math.PI);
     expect(standIn.pose().x).toBeCloseTo(1);
@@ -37,7 +30,7 @@ describe('driving', () => {
   });
 
   it('stops by itself where it has a command timeout', async () => {
-    const { clock, standIn, client } = await connect({ commandTimeoutMs: 500 });
+    const { clock, standIn, client } = await standInScene({ commandTimeoutMs: 500 });
     client.drive(0.4);
     await clock.advance(5000);
     expect(standIn.pose().x).toBeCloseTo(0.2);
@@ -46,7 +39,7 @@ describe('driving', () => {
 
 describe('navigating', () => {
   it('goes round the pillar and ends on the goal', async () => {
-    const { clock, standIn, client } = await connect();
+    const { clock, standIn, client } = await standInScene();
     client.subscribe('/plan');
     const result = await client.awaitReply(client.navigate(4, 3, 1));
     expect(result).toMatchObject({ status: 4, values: { error_code: 0 } });
@@ -64,7 +57,7 @@ describe('navigating', () => {
   });
 
   it('is not stopped by zeros alone', async () => {
-    const { clock, client } = await connect();
+    const { clock, client } = await standInScene();
     const id = client.navigate(3, 0);
     await clock.advance(1000);
     client.drive(0);
@@ -72,7 +65,7 @@ describe('navigating', () => {
   });
 
   it('recovers twice before it gives up on a blocked goal', async () => {
-    const { standIn, client } = await connect({ faults: ['blocked-goal'] });
+    const { standIn, client } = await standInScene({ faults: ['blocked-goal'] });
     const result = await client.awaitReply(client.navigate(4, -1));
     expect(result).toMatchObject({ result: true, status: 6, values: { error_code: 208 } });
     expect(client.frames().at(-2).values.number_of_recoveries).toBe(2);
@@ -80,7 +73,7 @@ describe('navigating', () => {
   });
 
   it('goes round a cart that turns up on the way', async () => {
-    const { clock, standIn, client } = await connect();
+    const { clock, standIn, client } = await standInScene();
     const id = client.navigate(5, 0);
     await clock.advance(1000);
     standIn.block({ x: 3, y: 0 }, 0.3);
@@ -91,19 +84,19 @@ describe('navigating', () => {
   });
 
   it('aborts a goal off the map at once', async () => {
-    const { client } = await connect();
+    const { client } = await standInScene();
     expect((await client.awaitReply(client.navigate(40, 0), 500)).values.error_code).toBe(204);
   });
 
   it('succeeds beside a goal that is just inside an obstacle', async () => {
-    const { standIn, client } = await connect();
+    const { standIn, client } = await standInScene();
     expect((await client.awaitReply(client.navigate(2.1, 2))).status).toBe(4);
     expect(distanceM(standIn.pose(), { x: 2.1, y: 2 })).toBeGreaterThan(0.25);
   });
 
   it('varies leg times by seed, within the share asked for', async () => {
     const legMs = async (options: Partial<StandInOptions>) => {
-      const { clock, client } = await connect(options);
+      const { clock, client } = await standInScene(options);
       await client.awaitReply(client.navigate(5, 0));
       return clock.uptimeMs();
     };
@@ -116,7 +109,7 @@ describe('navigating', () => {
   });
 
   it("is aborted by another client's goal, which is listed first", async () => {
-    const { clock, standIn, client } = await connect();
+    const { clock, standIn, client } = await standInScene();
     client.subscribe('/navigate_to_pose/_action/status');
     const id = client.navigate(5, 0);
     await clock.advance(1000);
@@ -128,7 +121,7 @@ describe('navigating', () => {
   });
 
   it('takes a cancel only once it has thawed', async () => {
-    const { clock, standIn, client } = await connect();
+    const { clock, standIn, client } = await standInScene();
     const id = client.navigate(5, 0);
     await clock.advance(1000);
     standIn.freeze();
@@ -141,7 +134,7 @@ describe('navigating', () => {
   });
 
   it('spins, undocks and docks', async () => {
-    const { standIn, client } = await connect();
+    const { standIn, client } = await standInScene();
     const run = (action: string, type: string, args = {}) => {
       client.send({ op: 'send_action_goal', id: action, action, action_type: type, args });
       return client.awaitReply(action);
@@ -155,7 +148,7 @@ describe('navigating', () => {
   });
 
   it('leaves no timer once closed', async () => {
-    const { clock, standIn, client } = await connect();
+    const { clock, standIn, client } = await standInScene();
     for (const topic of ['/tf', '/scan', '/map', '/camera/image_raw/compressed']) {
       client.subscribe(topic);
     }

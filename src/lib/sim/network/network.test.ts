@@ -1,0 +1,97 @@
+import { expect, it } from 'vitest';
+
+import { standInScene } from '@test/support/standInScene';
+
+const CAMERA = '/camera/image_raw/compressed';
+/** 125 KB in base64, which is one megabit. */
+const MEGABIT_JPEG = new Uint8Array(93_400).fill(0xff, 0, 1);
+const picture = () => MEGABIT_JPEG;
+
+it('takes its latency each way', async () => {
+  const { clock, client } = await standInScene({ latencyMs: 25 });
+  expect(clock.uptimeMs()).toBe(50);
+  await client.call('/trigger_ok');
+  expect(clock.uptimeMs()).toBe(100);
+});
+
+it('queues a reply behind pictures on their socket, and not on another', async () => {
+  const options = { bandwidthMbit: 5, picture, rates: { cameraHz: 10 } };
+  const { clock, client, connect } = await standInScene(options);
+  const other = await connect();
+  client.subscribe(CAMERA);
+  await clock.advance(10_000);
+  expect(client.texts.length).toBe(49);
+
+  const askedMs = clock.uptimeMs();
+  await other.call('/trigger_ok');
+  expect(clock.uptimeMs() - askedMs).toBeLessThan(10);
+  await client.call('/trigger_ok');
+  expect((clock.uptimeMs() - askedMs) / 1000).toBeCloseTo(10, 0);
+});
+
+it('shares its bandwidth between sockets', async () => {
+  const { clock, client, connect } = await standInScene({ bandwidthMbit: 4, picture });
+  const other = await connect();
+  for (const each of [client, other]) each.subscribe(CAMERA);
+  await clock.advance(10_400);
+  expect([client.texts.length, other.texts.length]).toEqual([20, 20]);
+});
+
+it('holds both directions in a stall, closes nothing, and delivers afterwards', async () => {
+  const { clock, standIn, client } = await standInScene();
+  client.subscribe('/scan');
+  await clock.advance(100);
+  standIn.stall();
+  client.drive(0.2);
+  await clock.advance(5000);
+  expect([standIn.log.velocities, client.texts, client.state.isClosed]).toEqual([[], [], false]);
+  standIn.resume();
+  await clock.advance(10);
+  expect([standIn.log.velocities.length, client.texts.length]).toEqual([1, 10]);
+});
+
+it("L14: delivers a stalled socket's motion after a newer socket's zero", async () => {
+  const { clock, standIn, client, connect } = await standInScene();
+  standIn.stallOpenSockets();
+  client.drive(0.2);
+  client.socket.close();
+  (await connect()).drive(0);
+  await clock.advance(100);
+  expect(standIn.socketCount()).toBe(2);
+  standIn.resume();
+  await clock.advance(100);
+  expect(standIn.log.velocities.map(({ linear }) => linear)).toEqual([0, 0.2]);
+  expect(standIn.socketCount()).toBe(1);
+});
+
+it('loses what a dropped socket held, and publishes no zero', async () => {
+  const { clock, standIn, client } = await standInScene();
+  client.drive(0.2);
+  await clock.advance(100);
+  client.drive(0);
+  standIn.dropSockets();
+  await clock.advance(100);
+  expect([client.state.isClosed, standIn.velocity().linear]).toEqual([true, 0.2]);
+  expect([standIn.socketCount(), clock.pendingTimers]).toEqual([0, 0]);
+});
+
+it('drops new frames, replies too, once 1,000 are waiting', async () => {
+  const { clock, standIn, client } = await standInScene();
+  client.subscribe('/tf');
+  client.send({ op: 'call_service', id: 'slow', service: '/slow_12s', timeout: 30 });
+  standIn.settings.rates.tfHz = 100;
+  await clock.advance(3);
+  standIn.stall();
+  await clock.advance(20_000);
+  standIn.resume();
+  await clock.advance(3);
+  expect([client.texts.length, client.reply('slow')]).toEqual([1000, undefined]);
+});
+
+it('calls no handler of a dial that was closed at once', async () => {
+  const { clock, standIn } = await standInScene();
+  const fail = () => expect.unreachable();
+  standIn.dial('', { onOpen: fail, onText: fail, onClose: fail }).close();
+  await clock.advance(100);
+  expect(standIn.socketCount()).toBe(1);
+});

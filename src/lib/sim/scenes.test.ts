@@ -1,0 +1,93 @@
+import { expect, it } from 'vitest';
+
+import { standInScene } from '@test/support/standInScene';
+
+const STATUS = '/navigate_to_pose/_action/status';
+
+it('L1: a radio hole leaves the robot driving, and passes once', async () => {
+  const { clock, standIn, client } = await standInScene({ faults: ['radio-hole'] });
+  client.drive(0.2);
+  await clock.advance(2000);
+  client.drive(0);
+  await clock.advance(8000);
+  expect([standIn.velocity().linear, client.state.isClosed]).toEqual([0.2, false]);
+  await clock.advance(2000);
+  expect(standIn.velocity().linear).toBe(0);
+  client.drive(0.2);
+  await clock.advance(2000);
+  expect((await client.call('/trigger_ok')).result).toBe(true);
+  expect(clock.uptimeMs()).toBeLessThan(15_000);
+});
+
+it('L3: a goal outlives its socket, and its id means nothing on the next', async () => {
+  const { clock, standIn, client, connect } = await standInScene({ faults: ['drop-mid-leg'] });
+  const id = client.navigate(5, 0);
+  await clock.advanceUntil(() => client.state.isClosed);
+  (await connect()).send({ op: 'cancel_action_goal', id, action: '/navigate_to_pose' });
+  await clock.advance(1000);
+  expect(standIn.liveGoals()).toHaveLength(1);
+});
+
+it('L6: a slow map holds up the other sockets for a second', async () => {
+  const { clock, client, connect } = await standInScene({ faults: ['slow-map'] });
+  const other = await connect();
+  client.subscribe('/map');
+  await clock.advance(10);
+  await other.call('/trigger_ok');
+  expect(clock.uptimeMs() / 1000).toBeCloseTo(1, 1);
+});
+
+it('L11: a namespace hides the plain names', async () => {
+  const { client } = await standInScene({ faults: ['namespaced'] });
+  const { topics } = (await client.call('/rosapi/topics')).values;
+  expect(topics).toContain('/robot1/map');
+  expect(topics.filter((name: string) => !name.startsWith('/robot1/'))).toEqual([]);
+  expect((await client.call('/trigger_ok')).result).toBe(false);
+  expect((await client.call('/robot1/trigger_ok')).result).toBe(true);
+});
+
+it('L16: a deaf bridge opens sockets and passes velocity, but answers nothing', async () => {
+  const { clock, standIn, connect } = await standInScene({ faults: ['deaf'] });
+  await clock.advance(5000);
+  const client = await connect();
+  client.subscribe('/tf');
+  client.send({ op: 'call_service', service: '/trigger_ok' });
+  client.drive(0.2);
+  await clock.advance(1000);
+  expect([client.state.isOpen, client.texts, standIn.velocity().linear]).toEqual([true, [], 0.2]);
+});
+
+it('M2: an ignored goal gets no reply, and the status topic lists nothing new', async () => {
+  const { clock, client } = await standInScene({ faults: ['ignore-goals'] });
+  client.subscribe(STATUS);
+  client.navigate(2, 0);
+  await clock.advance(10_000);
+  expect(client.frames()).toMatchObject([{ msg: { status_list: [{ status: 4 }] } }]);
+});
+
+it('M4: a goal succeeds during an outage, and is listed afterwards', async () => {
+  const { clock, client, connect } = await standInScene({ faults: ['outage'] });
+  client.navigate(2, 0);
+  await clock.advance(5000);
+  expect((await connect()).state.isClosed).toBe(true);
+  await clock.advance(7000);
+  const later = await connect();
+  later.subscribe(STATUS);
+  await clock.advance(10);
+  expect(later.messages(STATUS)).toMatchObject([{ status_list: [{ status: 4 }] }]);
+});
+
+it('M5: jumpy feedback comes at 100 Hz', async () => {
+  const { clock, client } = await standInScene({ faults: ['jumpy-feedback'] });
+  client.navigate(5, 0);
+  await clock.advance(1010);
+  const distances = client.frames().map(({ values }) => +values.distance_remaining.toFixed(1));
+  expect(distances.slice(0, 5)).toEqual([0, 0.1, 12.4, 11.9, 15]);
+  expect(distances).toHaveLength(100);
+});
+
+it('M10: a goal succeeds 0.8 m short', async () => {
+  const { standIn, client } = await standInScene({ faults: ['stop-short'] });
+  expect((await client.awaitReply(client.navigate(3, 0))).status).toBe(4);
+  expect(standIn.pose().x).toBeCloseTo(2.2);
+});
