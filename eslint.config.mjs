@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { parser } from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
@@ -97,7 +97,7 @@ export default defineConfig(
   {
     files: ['{src,cli,bench,scripts}/**/*.{ts,tsx}'],
     ignores: TESTS,
-    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    languageOptions: { parser, parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',
@@ -130,4 +130,11 @@ export default defineConfig(
     ignores: TESTS,
     rules: restrictImports(...DEVICE_STORAGE, 'react', 'react-*', 'expo', 'expo-*'),
   },
+  {
+    files: ['test/native/**'],
+    languageOptions: { globals: { jest: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  // Playwright reads a fixture's needs from its first parameter, which must be a pattern.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 );

@@ -43,7 +43,18 @@ export function markProfileUsed(db: Database, id: string, at: number): Promise<v
   );
 }
 
-/** Every record of the profile goes with it. */
+/** Every record of the profile goes with it. Its id is kept until its files are gone too. */
 export function deleteProfileRecords(db: Database, id: string): Promise<void> {
-  return db.write(RECORD_KINDS, (sql) => sql.run('DELETE FROM profiles WHERE id = ?', [id]));
+  return db.write(RECORD_KINDS, async (sql) => {
+    await sql.run('DELETE FROM profiles WHERE id = ?', [id]);
+    await sql.run('INSERT OR IGNORE INTO deleted_profiles (id) VALUES (?)', [id]);
+  });
+}
+
+export async function listDeletedProfiles(sql: SqlReader): Promise<string[]> {
+  return (await sql.all<{ id: string }>('SELECT id FROM deleted_profiles')).map(({ id }) => id);
+}
+
+export function forgetDeletedProfile(db: Database, id: string): Promise<void> {
+  return db.write([], (sql) => sql.run('DELETE FROM deleted_profiles WHERE id = ?', [id]));
 }

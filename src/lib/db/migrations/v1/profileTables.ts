@@ -6,6 +6,8 @@ export const PROFILE_TABLES = `
     last_used_at INTEGER
   );
 
+  CREATE TABLE deleted_profiles (id TEXT PRIMARY KEY);
+
   CREATE TABLE bookmarks (
     id TEXT PRIMARY KEY,
     profile_id TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,

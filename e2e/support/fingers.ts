@@ -1,0 +1,62 @@
+import type { CDPSession, Locator, Page } from '@playwright/test';
+
+import type { Point } from '@/lib/geometry/pose';
+
+export async function centreOf(locator: Locator): Promise<Point> {
+  await locator.waitFor();
+  const box = (await locator.boundingBox())!;
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Real touch events, for any number of fingers. */
+export class Fingers {
+  private touching = new Map<number, Point>();
+
+  private constructor(private cdp: CDPSession) {}
+
+  static async on(page: Page) {
+    return new Fingers(await page.context().newCDPSession(page));
+  }
+
+  async down(at: Point, id = 0) {
+    this.touching.set(id, at);
+    await this.send('touchStart', [...this.touching]);
+  }
+
+  async moveTo(to: Point, id = 0, steps = 6) {
+    const from = this.touching.get(id)!;
+    for (let step = 1; step <= steps; step++) {
+      const share = step / steps;
+      this.touching.set(id, {
+        x: from.x + (to.x - from.x) * share,
+        y: from.y + (to.y - from.y) * share,
+      });
+      await this.send('touchMove', [...this.touching]);
+    }
+  }
+
+  async up(id = 0) {
+    const at = this.touching.get(id)!;
+    this.touching.delete(id);
+    await this.send('touchEnd', [[id, at]]);
+  }
+
+  async cancel() {
+    this.touching.clear();
+    await this.send('touchCancel', []);
+  }
+
+  async drag(from: Point, to: Point, steps?: number) {
+    await this.down(from);
+    await this.moveTo(to, 0, steps);
+    await this.up();
+  }
+
+  private send(
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    fingers: [number, Point][],
+  ) {
+    const touchPoints = fingers.map(([id, at]) => ({ id, ...at }));
+    return this.cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+}

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumLaunchOptions } from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    viewport: { width: 844, height: 390 },
+    hasTouch: true,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumLaunchOptions,
+  },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useOptionalSession } from '@/store/session';
+import { radius, size, space, themedStyles } from '@/theme';
+
+import { openSection, type Section, SECTIONS } from '../shell/navigation';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { ToolButton } from '../ui/ToolButton';
+import { Touchable } from '../ui/Touchable';
+
+const TILE_ROWS: Section[][] = [
+  ['camera', 'mapping', 'bookmarks'],
+  ['missions', 'gallery'],
+];
+const TILE_HEIGHT = 72;
+
+/** The way into each section of the robot in use. They work offline too. */
+export function HomeTiles(): ReactNode {
+  const styles = useStyles();
+  const session = useOptionalSession();
+  return (
+    <View style={styles.tiles}>
+      <Text variant="label" tone="second">
+        {session ? 'IN USE' : 'NO ROBOT IN USE'}
+      </Text>
+      <Text variant="title" numberOfLines={1}>
+        {session?.profile.name ?? 'Tap a robot to connect'}
+      </Text>
+      {TILE_ROWS.map((sections, row) => (
+        <View key={row} style={styles.row}>
+          {sections.map((section) => (
+            <ToolButton
+              key={section}
+              label={SECTIONS[section].label}
+              icon={SECTIONS[section].icon}
+              tone="primary"
+              disabled={!session}
+              onPress={() => openSection(section)}
+              style={styles.tile}
+            />
+          ))}
+        </View>
+      ))}
+      <Touchable disabled={!session} onPress={() => openSection('control')} style={styles.control}>
+        <Icon glyph={SECTIONS.control.icon} tone="primary" size={size.chip} />
+        <Text variant="title">Control</Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tiles: { width: '42%', maxWidth: size.dialog, justifyContent: 'flex-end', gap: space.sm },
+  row: { flexDirection: 'row', gap: space.sm, height: TILE_HEIGHT, flexShrink: 1 },
+  tile: { flex: 1, backgroundColor: colors.card },
+  control: {
+    height: TILE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    borderRadius: radius.card,
+    borderWidth: size.border,
+    borderColor: colors.activeIcon,
+    backgroundColor: colors.selectedFill,
+  },
+}));

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { type FieldErrors, useForm, useFormState } from 'react-hook-form';
+
+import { findProfile } from '@/lib/db/profiles';
+import {
+  type ProfileSettings,
+  profileSettingsSchema,
+  type RobotProfile,
+  STOCK_NAV2_SETTINGS,
+} from '@/lib/model/profile';
+import { storeProfile } from '@/store/profiles';
+import { useOptionalSession } from '@/store/session';
+import { storage, useStored } from '@/store/stored';
+import { attempt } from '@/store/toasts';
+
+import { mayInterruptRobot } from './openRobot';
+import { PROFILE_TABS, type ProfileValues } from './profileTabs';
+import { Screen } from '../shell/Screen';
+import { goBack } from '../shell/navigation';
+import { Button } from '../ui/Button';
+import { Loaded } from '../ui/Loaded';
+import { Segments } from '../ui/Segments';
+import { Card } from '../ui/Surfaces';
+import { FormScroll } from '../ui/form/FormLayout';
+import { useUnsavedGuard } from '../ui/form/useUnsavedGuard';
+
+type Tab = (typeof PROFILE_TABS)[number];
+
+function hasError(tab: Tab, errors: FieldErrors<ProfileValues>): boolean {
+  return tab.names.some((name) => errors[name] !== undefined);
+}
+
+function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
+  const [id] = useState(() => stored?.id ?? storage().newId());
+  const [tabName, setTabName] = useState<Tab['value']>('connection');
+  const isInUse = useOptionalSession()?.profile.id === id;
+  const { control, handleSubmit } = useForm<ProfileValues, unknown, ProfileSettings>({
+    resolver: zodResolver(profileSettingsSchema),
+    defaultValues: stored ?? STOCK_NAV2_SETTINGS,
+  });
+  const { errors, isDirty, isSubmitting } = useFormState({ control });
+  const leave = useUnsavedGuard(isDirty);
+
+  const save = handleSubmit(
+    async (settings) => {
+      if (isInUse && !(await mayInterruptRobot('Save and reconnect'))) return;
+      const profile = { id, isDemo: false, lastUsedAt: null, ...stored, ...settings };
+      if (await attempt('save', () => storeProfile(profile))) leave(() => goBack('profiles'));
+    },
+    (faults) => setTabName(PROFILE_TABS.find((tab) => hasError(tab, faults))?.value ?? tabName),
+  );
+
+  const { Fields } = PROFILE_TABS.find(({ value }) => value === tabName) ?? PROFILE_TABS[0];
+  return (
+    <Screen
+      title={stored ? 'Edit robot' : 'Add robot'}
+      parent="profiles"
+      actions={
+        <Button
+          label="Save"
+          icon={Check}
+          variant="primary"
+          testID="save"
+          disabled={isSubmitting}
+          onPress={save}
+        />
+      }
+    >
+      <Segments
+        segments={PROFILE_TABS.map((tab) => ({ ...tab, hasError: hasError(tab, errors) }))}
+        selected={tabName}
+        onSelect={setTabName}
+      />
+      <Card>
+        <FormScroll key={tabName}>
+          <Fields control={control} />
+        </FormScroll>
+      </Card>
+    </Screen>
+  );
+}
+
+export function ProfileEditor({ id }: { id: string | undefined }): ReactNode {
+  const query = useStored([], ['profile', id], async (db) => (id ? findProfile(db, id) : null));
+  return <Loaded query={query}>{(stored) => <ProfileForm stored={stored} />}</Loaded>;
+}

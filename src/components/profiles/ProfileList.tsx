@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Bot from 'lucide-react-native/icons/bot';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { RobotProfile } from '@/lib/model/profile';
+import { addDemo } from '@/store/profiles';
+import { attempt } from '@/store/toasts';
+import { space } from '@/theme';
+
+import { ProfileRow } from './ProfileRow';
+import { openRobot } from './openRobot';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Row } from '../ui/Surfaces';
+
+export function ProfileList({ profiles }: { profiles: readonly RobotProfile[] }): ReactNode {
+  const demo = profiles.find((profile) => profile.isDemo);
+  const tryDemo = (): Promise<boolean> =>
+    attempt('start the demo', async () => openRobot(demo ?? (await addDemo())));
+  const buttons = (
+    <>
+      <Button
+        label="Add robot"
+        icon={Plus}
+        variant="primary"
+        testID="add-profile"
+        onPress={() => router.push('/profile')}
+      />
+      <Button label="Try the demo" icon={Play} testID="try-demo" onPress={tryDemo} />
+    </>
+  );
+  if (profiles.length === 0) {
+    return (
+      <EmptyState
+        icon={Bot}
+        title="Add your first robot"
+        hint="You need only its name and the address of its rosbridge. No robot at hand? The demo runs on this device."
+      >
+        {buttons}
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <ScrollView>
+        {profiles.map((profile) => (
+          <ProfileRow key={profile.id} profile={profile} />
+        ))}
+      </ScrollView>
+      <Row style={styles.buttons}>{buttons}</Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { padding: space.sm, flexWrap: 'wrap' } });

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import type { RobotProfile } from '@/lib/model/profile';
+import { formatAgo } from '@/lib/text/format';
+import { removeProfile } from '@/store/profiles';
+import { useOptionalSession, useRobotValue } from '@/store/session';
+import { attempt } from '@/store/toasts';
+import { useNow } from '@/store/useNow';
+
+import { openRobot } from './openRobot';
+import { StatusDot } from '../shell/StatusDot';
+import { ListRow } from '../ui/ListRow';
+import { Tag } from '../ui/Tag';
+import { type MenuItem, RowMenu } from '../ui/overlays/Menu';
+import { confirm } from '../ui/overlays/confirm';
+
+const MINUTE_MS = 60_000;
+
+function LiveDot(): ReactNode {
+  return <StatusDot status={useRobotValue((robot) => robot.connection.status)} />;
+}
+
+async function askToDelete(profile: RobotProfile): Promise<void> {
+  const isConfirmed = await confirm({
+    title: `Delete ${profile.name}?`,
+    message:
+      'Its maps, bookmarks, missions, runs and photos are deleted with it. This cannot be undone.',
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  });
+  if (isConfirmed) await attempt('delete the robot', () => removeProfile(profile));
+}
+
+export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
+  const now = useNow(MINUTE_MS);
+  const isInUse = useOptionalSession()?.profile.id === profile.id;
+  const { id, name, host, isDemo, lastUsedAt } = profile;
+  const lastUsed = lastUsedAt === null ? 'never used' : formatAgo(lastUsedAt, now);
+  const actions: MenuItem[] = [
+    {
+      label: 'Edit',
+      icon: Pencil,
+      testID: 'action-edit',
+      onPress: () => router.push({ pathname: '/profile', params: { id } }),
+    },
+    {
+      label: 'Delete',
+      icon: Trash,
+      testID: 'action-delete',
+      isDestructive: true,
+      onPress: () => askToDelete(profile),
+    },
+  ];
+  return (
+    <ListRow
+      testID="profile-row"
+      title={name}
+      detail={`${isDemo ? 'on this device' : host} · ${lastUsed}`}
+      leading={isInUse ? <LiveDot /> : <StatusDot status="disconnected" />}
+      isSelected={isInUse}
+      onPress={() => attempt('open the robot', () => openRobot(profile))}
+    >
+      {isDemo && <Tag label="Demo" />}
+      <RowMenu subject={name} items={actions} />
+    </ListRow>
+  );
+}

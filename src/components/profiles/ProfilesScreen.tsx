@@ -1,0 +1,45 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactNode } from 'react';
+
+import { usePreferences } from '@/store/preferences';
+import { useProfiles } from '@/store/profiles';
+
+import { HomeTiles } from './HomeTiles';
+import { ProfileList } from './ProfileList';
+import { Screen } from '../shell/Screen';
+import { Button } from '../ui/Button';
+import { Loaded } from '../ui/Loaded';
+import { Card, Columns } from '../ui/Surfaces';
+
+function SchemeButton(): ReactNode {
+  const isDark = usePreferences((preferences) => preferences.scheme === 'dark');
+  return (
+    <Button
+      label={isDark ? 'Use the light theme' : 'Use the dark theme'}
+      icon={isDark ? Sun : Moon}
+      hidesLabel="always"
+      variant="floating"
+      testID="scheme"
+      onPress={() => usePreferences.setState({ scheme: isDark ? 'light' : 'dark' })}
+    />
+  );
+}
+
+export function ProfilesScreen(): ReactNode {
+  const query = useProfiles();
+  return (
+    <Screen title="Robots" actions={<SchemeButton />}>
+      <Loaded query={query}>
+        {(profiles) => (
+          <Columns>
+            <Card>
+              <ProfileList profiles={profiles} />
+            </Card>
+            {profiles.length > 0 && <HomeTiles />}
+          </Columns>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

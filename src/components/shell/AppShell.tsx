@@ -1,0 +1,57 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { usePreferences } from '@/store/preferences';
+import { useIsConnected, useOptionalSession } from '@/store/session';
+import { queryClient } from '@/store/stored';
+import { SchemeContext, themedStyles } from '@/theme';
+
+import { OverlayHost } from './OverlayHost';
+import { StartUpGate } from './StartUpGate';
+import { StopButton } from './StopButton';
+import { ToastHost } from './ToastHost';
+import { CrashBoundary } from './Trouble';
+
+function KeepAwake(): ReactNode {
+  // Plain http has no wake lock to release.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** A locked screen would put Stop out of reach. */
+function AwakeWhileConnected(): ReactNode {
+  return useIsConnected() && <KeepAwake />;
+}
+
+function Layers({ children }: { children: ReactNode }): ReactNode {
+  const session = useOptionalSession();
+  return (
+    <GestureHandlerRootView style={useStyles().page}>
+      <StatusBar hidden />
+      <StartUpGate>
+        <CrashBoundary>
+          <OverlayHost>{children}</OverlayHost>
+        </CrashBoundary>
+        <ToastHost />
+        <StopButton />
+        {session && <AwakeWhileConnected />}
+      </StartUpGate>
+    </GestureHandlerRootView>
+  );
+}
+
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  const scheme = usePreferences((preferences) => preferences.scheme);
+  return (
+    <SchemeContext value={scheme}>
+      <QueryClientProvider client={queryClient}>
+        <Layers>{children}</Layers>
+      </QueryClientProvider>
+    </SchemeContext>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({ page: { flex: 1, backgroundColor: colors.page } }));

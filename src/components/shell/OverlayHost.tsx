@@ -1,0 +1,47 @@
+import { usePathname } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+
+import { dismissOverlay, useOverlay } from '@/store/overlays';
+import { useOptionalSession } from '@/store/session';
+
+/** Draws the open dialog or menu over the screens, and hides them from screen readers meanwhile. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const overlay = useOverlay((state) => state.overlay);
+  const pathname = usePathname();
+  const profileId = useOptionalSession()?.profile.id;
+  const isOpen = overlay !== null;
+
+  useEffect(() => dismissOverlay, [pathname, profileId]);
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismissOverlay();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  return (
+    <>
+      <View
+        style={styles.screens}
+        accessibilityElementsHidden={isOpen}
+        importantForAccessibility={isOpen ? 'no-hide-descendants' : 'auto'}
+      >
+        {children}
+      </View>
+      {overlay && (
+        <View
+          key={overlay.key}
+          style={StyleSheet.absoluteFill}
+          onAccessibilityEscape={dismissOverlay}
+        >
+          {overlay.content}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

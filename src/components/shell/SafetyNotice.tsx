@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import type { StopState } from '@/lib/robot/motion/motion';
+import { useRobotValue } from '@/store/session';
+
+import { Notice } from '../ui/Notice';
+
+const MAY_BE_MOVING = 'Link lost. The robot may still be moving';
+
+const STOP_NOTICES: Record<
+  StopState,
+  { text: string; tone: 'second' | 'warning' | 'danger' } | null
+> = {
+  idle: null,
+  stopping: { text: 'Stopping', tone: 'warning' },
+  unconfirmed: { text: 'Stop sent, not confirmed', tone: 'danger' },
+  owed: { text: 'No link. Stop will be sent when it returns', tone: 'danger' },
+  stopped: { text: 'Stop sent', tone: 'second' },
+};
+
+/** What is known, and no more, about a Stop or a lost link. */
+export function SafetyNotice(): ReactNode {
+  const stopNotice = STOP_NOTICES[useRobotValue((robot) => robot.motion.stopState)];
+  const mayStillBeMoving = useRobotValue((robot) => robot.motion.mayStillBeMoving);
+  return (
+    <>
+      {mayStillBeMoving && <Notice testID="link-notice" tone="danger" text={MAY_BE_MOVING} />}
+      {stopNotice && <Notice testID="stop-notice" {...stopNotice} />}
+    </>
+  );
+}

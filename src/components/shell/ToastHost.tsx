@@ -1,0 +1,73 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { systemClock } from '@/lib/time/clock';
+import { useToast } from '@/store/toasts';
+import { radius, SchemeContext, size, space, themedStyles, useColors } from '@/theme';
+
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const SHOWN_MS = 3200;
+const FAULT_SHOWN_MS = 8000;
+
+/** Touches pass through a toast, but for its link. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const shownMs = toast.tone === 'danger' ? FAULT_SHOWN_MS : SHOWN_MS;
+    return systemClock.after(shownMs, () => useToast.setState({ toast: null }));
+  }, [toast]);
+  if (!toast) return null;
+  const { text, tone = 'success', link } = toast;
+  return (
+    <View style={[styles.place, { bottom: insets.bottom + size.bar + space.xs }]}>
+      <SchemeContext value="dark">
+        <View style={[styles.toast, { borderColor: colors[tone] }]}>
+          <Text variant="strong" tone={tone} role="status" testID="toast" style={styles.text}>
+            {text}
+          </Text>
+          {link && (
+            <Touchable role="link" testID="toast-link" onPress={link.onPress} style={styles.link}>
+              <Text variant="strong" tone="primary">
+                {link.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      </SchemeContext>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: {
+    position: 'absolute',
+    left: size.joystick + space.lg,
+    right: size.joystick + space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.button,
+    borderWidth: size.border,
+    backgroundColor: colors.toast,
+    pointerEvents: 'box-none',
+  },
+  text: {
+    flexShrink: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    pointerEvents: 'none',
+  },
+  link: { minHeight: size.target, justifyContent: 'center', paddingRight: space.lg },
+}));

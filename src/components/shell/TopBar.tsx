@@ -1,0 +1,85 @@
+import { usePathname } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOptionalSession } from '@/store/session';
+import { size, space } from '@/theme';
+
+import { LinkBadge } from './LinkBadge';
+import { MainMenu } from './MainMenu';
+import { goBack, openSection, type Section, SECTIONS } from './navigation';
+import { Button } from '../ui/Button';
+import { Pod } from '../ui/Surfaces';
+import { Text } from '../ui/Text';
+
+export interface TopBarProps {
+  title?: string;
+  /** For a screen inside a section: a Back button stands where the Control button would. */
+  parent?: Section;
+  /** Buttons or tabs, before the badge. */
+  actions?: ReactNode;
+}
+
+function WayBack({ parent }: Pick<TopBarProps, 'parent'>): ReactNode {
+  const pathname = usePathname();
+  const session = useOptionalSession();
+  const look = { hidesLabel: 'always', variant: 'bare' } as const;
+  if (parent) {
+    return (
+      <Button
+        {...look}
+        label="Back"
+        icon={ChevronLeft}
+        testID="back"
+        onPress={() => goBack(parent)}
+      />
+    );
+  }
+  const { label, icon, path } = SECTIONS.control;
+  if (!session || pathname === path || pathname === SECTIONS.profiles.path) return null;
+  return (
+    <Button
+      {...look}
+      label={label}
+      icon={icon}
+      testID="to-control"
+      onPress={() => openSection('control')}
+    />
+  );
+}
+
+export function TopBar({ title, parent, actions }: TopBarProps): ReactNode {
+  return (
+    <View style={styles.bar}>
+      <Pod style={styles.lead}>
+        <MainMenu />
+        <WayBack parent={parent} />
+        {title !== undefined && (
+          <Text variant="section" role="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+        )}
+      </Pod>
+      <View style={styles.gap} />
+      {actions}
+      <LinkBadge />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    height: size.bar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.sm,
+    // Stop is drawn over this end.
+    paddingRight: size.stopWidth + space.lg,
+    pointerEvents: 'box-none',
+  },
+  lead: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingLeft: space.xs, paddingRight: space.lg },
+  gap: { flex: 1, marginLeft: -space.sm, pointerEvents: 'none' },
+});

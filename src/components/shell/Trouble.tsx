@@ -1,0 +1,51 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ComponentProps, Component, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { errorWords } from '@/lib/text/format';
+import { dismissOverlay } from '@/store/overlays';
+import { size } from '@/theme';
+
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+/** Stands in for the whole app, and leaves the top clear for Stop. */
+export function Trouble(props: Omit<ComponentProps<typeof EmptyState>, 'icon'>): ReactNode {
+  return (
+    <SafeAreaView testID="trouble" style={styles.page}>
+      <EmptyState icon={TriangleAlert} {...props} />
+    </SafeAreaView>
+  );
+}
+
+/** A screen that throws takes neither the link, the run nor Stop with it. */
+export class CrashBoundary extends Component<{ children: ReactNode }, { fault: string | null }> {
+  override state = { fault: null };
+
+  static getDerivedStateFromError(error: unknown): { fault: string } {
+    return { fault: errorWords(error) };
+  }
+
+  override componentDidCatch(): void {
+    dismissOverlay();
+  }
+
+  override render(): ReactNode {
+    if (this.state.fault === null) return this.props.children;
+    return (
+      <Trouble
+        title="This screen ran into a fault"
+        hint={`A goal or mission carries on, and Stop still works. ${this.state.fault}`}
+      >
+        <Button
+          label="Try again"
+          variant="primary"
+          onPress={() => this.setState({ fault: null })}
+        />
+      </Trouble>
+    );
+  }
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, paddingTop: size.bar } });

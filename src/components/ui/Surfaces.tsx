@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { radius, size, space, themedStyles } from '@/theme';
+
+/** Fills its share of a screen. Lists run to its edges; forms bring their own padding. */
+export function Card({ style, ...rest }: ViewProps): ReactNode {
+  return <View style={[useStyles().card, style]} {...rest} />;
+}
+
+/** A row of controls or text that floats over the map or sits in the bar. */
+export function Pod({ style, ...rest }: ViewProps): ReactNode {
+  return <View style={[useStyles().pod, style]} {...rest} />;
+}
+
+/** Children side by side and centred, 8 apart. */
+export function Row({ style, ...rest }: ViewProps): ReactNode {
+  return <View style={[useStyles().row, style]} {...rest} />;
+}
+
+/** Cards side by side, filling the screen. */
+export function Columns({ style, ...rest }: ViewProps): ReactNode {
+  return <View style={[useStyles().columns, style]} {...rest} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: size.border,
+    borderRadius: radius.card,
+  },
+  pod: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.floating,
+    // An outline takes no room, so a pod of 44 holds buttons of 44.
+    outlineColor: colors.border,
+    outlineWidth: size.border,
+    outlineStyle: 'solid',
+    outlineOffset: -size.border,
+    borderRadius: radius.button,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  columns: { flex: 1, flexDirection: 'row', gap: space.sm },
+}));

@@ -1,0 +1,81 @@
+import { type ReactNode, type RefObject, useLayoutEffect, useState } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewInstance,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { clamp } from '@/lib/geometry/pose';
+import { dismissOverlay } from '@/store/overlays';
+import { radius, size, space, themedStyles } from '@/theme';
+
+interface Props {
+  /** The button that it unfolds from. */
+  anchor: RefObject<ViewInstance | null>;
+  width?: number;
+  children: ReactNode;
+}
+
+/** Show it with `showOverlay`. It stays on screen and below the bar, and a tap outside closes it. */
+export function Popover({ anchor, width = size.popover, children }: Props): ReactNode {
+  const styles = useStyles();
+  const screen = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [corner, setCorner] = useState<{ x: number; y: number } | null>(null);
+  const [height, setHeight] = useState(0);
+  useLayoutEffect(() => {
+    anchor.current?.measureInWindow((x, y, anchorWidth, anchorHeight) => {
+      const opensLeftwards = x > screen.width / 2;
+      setCorner({
+        x: opensLeftwards ? x + anchorWidth - width : x,
+        y: y + anchorHeight + space.xs,
+      });
+    });
+  }, [anchor, screen.width, width]);
+
+  const minTop = insets.top + size.bar - space.xs;
+  const bottom = screen.height - insets.bottom - space.xs;
+  const place = {
+    width,
+    maxHeight: bottom - minTop,
+    left: clamp(
+      corner?.x ?? 0,
+      insets.left + space.sm,
+      screen.width - insets.right - space.sm - width,
+    ),
+    top: Math.max(minTop, Math.min(corner?.y ?? 0, bottom - height)),
+    opacity: corner && height > 0 ? 1 : 0,
+  };
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Close"
+        style={StyleSheet.absoluteFill}
+        onPress={dismissOverlay}
+      />
+      <View
+        style={[styles.popover, place]}
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      >
+        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  popover: {
+    position: 'absolute',
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: size.border,
+    borderRadius: radius.card,
+  },
+  content: { padding: space.xs },
+}));

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { labelField } from '@/lib/model/fields';
+import { errorWords } from '@/lib/text/format';
+import { showOverlay } from '@/store/overlays';
+
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { Dialog } from './Dialog';
+import { TextField } from '../form/TextField';
+
+interface NameRequest {
+  title: string;
+  hint?: string;
+  initial?: string;
+  /** Where this fails the dialog stays open, with the reason and the typed name. */
+  save(name: string): Promise<unknown>;
+}
+
+const nameSchema = z.object({ name: labelField('a name') });
+
+function NameDialog(props: NameRequest & { close(isSaved: boolean): void }): ReactNode {
+  const { title, hint, initial = '', save, close } = props;
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(nameSchema),
+    defaultValues: { name: initial },
+  });
+  const submit = handleSubmit(({ name }) =>
+    save(name).then(
+      () => close(true),
+      (error: unknown) => setError('name', { message: `Could not save. ${errorWords(error)}` }),
+    ),
+  );
+  return (
+    <Dialog
+      title={title}
+      actions={
+        <>
+          <Button label="Cancel" testID="dialog-cancel" onPress={() => close(false)} />
+          <Button
+            label="Save"
+            variant="primary"
+            testID="save"
+            disabled={formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <TextField control={control} name="name" label="Name" autoFocus onSubmitEditing={submit} />
+      {hint !== undefined && (
+        <Text variant="secondary" tone="second">
+          {hint}
+        </Text>
+      )}
+    </Dialog>
+  );
+}
+
+/** Asks for a name and saves under it. Resolves with whether it was saved. */
+export async function askName(request: NameRequest): Promise<boolean> {
+  return (
+    (await showOverlay<boolean>((close) => <NameDialog {...request} close={close} />)) === true
+  );
+}

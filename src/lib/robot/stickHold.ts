@@ -1,0 +1,45 @@
+import type { Cancel, Clock } from '../time/clock';
+import type { Motion, StickGrip } from './motion/motion';
+
+const DEAD_ZONE = 0.22;
+const REPORT_PERIOD_MS = 100;
+
+/** Turns a finger or a key into reports to the owner of motion. */
+export interface StickHold {
+  begin(): void;
+  /** In screen directions, where 1 is the stick's full travel. Ignored unless held. */
+  move(right: number, down: number): void;
+  end(): void;
+}
+
+export function createStickHold(
+  motion: Pick<Motion, 'grabStick'>,
+  clock: Clock,
+  speedShare: () => number,
+): StickHold {
+  let held: { grip: StickGrip; stopRepeating: Cancel; forward: number; turn: number } | null = null;
+  const report = (): void =>
+    held?.grip.report(held.forward * speedShare(), held.turn * speedShare());
+  const end = (): void => {
+    held?.stopRepeating();
+    held?.grip.release();
+    held = null;
+  };
+  return {
+    begin() {
+      end();
+      // A resting thumb makes no events.
+      const stopRepeating = clock.every(REPORT_PERIOD_MS, report);
+      held = { grip: motion.grabStick(), stopRepeating, forward: 0, turn: 0 };
+    },
+    move(right, down) {
+      if (!held) return;
+      const reach = Math.hypot(right, down);
+      const strength = (Math.min(reach, 1) - DEAD_ZONE) / (1 - DEAD_ZONE);
+      held.forward = strength > 0 ? 0 - (down / reach) * strength : 0;
+      held.turn = strength > 0 ? 0 - (right / reach) * strength : 0;
+      report();
+    },
+    end,
+  };
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { newId } from '@/platform/ids';
+import { keyValues } from '@/platform/keyValues';
+import type { Scheme } from '@/theme';
+
+interface Preferences {
+  scheme: Scheme;
+  lastProfileId: string | null;
+  isDrivingSlowly: boolean;
+  /** Names this install's heartbeat topic. */
+  installId: string;
+}
+
+export const usePreferences = create<Preferences>()(
+  persist(
+    (): Preferences => ({
+      scheme: 'light',
+      lastProfileId: null,
+      isDrivingSlowly: false,
+      installId: newId(),
+    }),
+    { name: 'preferences', storage: createJSONStorage(() => keyValues), skipHydration: true },
+  ),
+);

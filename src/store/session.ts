@@ -1,0 +1,92 @@
+/* The one place where a robot, a runner and storage are wired together. */
+import { create, useStore } from 'zustand';
+
+import { createPhotographer } from '@/lib/capture/createPhotographer';
+import type { Photographer } from '@/lib/capture/photographer';
+import type { Live } from '@/lib/live/live';
+import { createRunner } from '@/lib/mission/runner/createRunner';
+import type { Runner } from '@/lib/mission/runner/runner';
+import type { RobotProfile } from '@/lib/model/profile';
+import { createRobot } from '@/lib/robot/createRobot';
+import type { Robot } from '@/lib/robot/robot';
+import { createDemoRobot } from '@/lib/sim/demo';
+import { webSocketDial } from '@/lib/transport/webSocketDial';
+import { makeThumbnail } from '@/platform/thumbnails';
+
+import { usePreferences } from './preferences';
+import { storage } from './stored';
+
+/** The robot in use, connected or not, and what works with it. */
+export interface Session {
+  profile: RobotProfile;
+  robot: Robot;
+  photographer: Photographer;
+  runner: Runner;
+  /** True while a goal or a run of this app's has not ended. */
+  isBusy(): boolean;
+  close(): Promise<void>;
+}
+
+export const sessionStore = create<{ session: Session | null }>(() => ({ session: null }));
+
+const LIVE_GOAL_STATES = ['sending', 'navigating', 'canceling'];
+
+function createSession(profile: RobotProfile): Session {
+  const { clock } = storage();
+  const demo = profile.isDemo ? createDemoRobot(clock) : null;
+  const dial = demo?.dial ?? webSocketDial(WebSocket);
+  const { installId } = usePreferences.getState();
+  const robot = createRobot({ profile, dial, clock, installId });
+  const photographer = createPhotographer({ robot, storage: storage(), makeThumbnail });
+  const runner = createRunner({ robot, storage: storage(), photographer });
+  async function close(): Promise<void> {
+    await runner.close();
+    await robot.close();
+    demo?.close();
+  }
+  function isBusy(): boolean {
+    const goal = robot.motion.goal.getState();
+    const hasOwnGoal =
+      goal !== null && goal.owner !== 'found' && LIVE_GOAL_STATES.includes(goal.state);
+    return hasOwnGoal || runner.run.getState()?.state.status === 'running';
+  }
+  return { profile, robot, photographer, runner, isBusy, close };
+}
+
+let lastSwitch: Promise<unknown> = Promise.resolve();
+
+/** Leaves the robot in use, stopping what this app started on it, and connects to this one. */
+export function switchSession(profile: RobotProfile | null): Promise<void> {
+  const switched = lastSwitch.then(async () => {
+    await sessionStore.getState().session?.close();
+    sessionStore.setState({ session: profile && createSession(profile) });
+    usePreferences.setState({ lastProfileId: profile?.id ?? null });
+  });
+  lastSwitch = switched.catch(() => undefined);
+  return switched;
+}
+
+export function useOptionalSession(): Session | null {
+  return sessionStore((state) => state.session);
+}
+
+/** For components under `NeedsRobot`. */
+export function useSession(): Session {
+  const session = useOptionalSession();
+  if (!session) throw new Error('No robot has been chosen');
+  return session;
+}
+
+/** Follows one of the robot's values: `useRobotValue((robot) => robot.motion.goal)`. */
+export function useRobotValue<Value>(pick: (robot: Robot) => Live<Value>): Value {
+  return useStore(pick(useSession().robot));
+}
+
+export function useIsConnected(): boolean {
+  return useStore(useSession().robot.connection.status, (status) => status === 'connected');
+}
+
+/** True while the robot's pose is known. It does not re-render as the robot moves. */
+export function useIsLocalized(): boolean {
+  return useStore(useSession().robot.localization.fix, (fix) => fix.kind === 'localized');
+}

@@ -1,0 +1,48 @@
+import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Database, RecordKind } from '@/lib/db/database';
+import { openDatabase } from '@/lib/db/openDatabase';
+import type { Storage } from '@/lib/db/storage';
+import { systemClock } from '@/lib/time/clock';
+import { files } from '@/platform/files';
+import { newId } from '@/platform/ids';
+import { openSqlDriver } from '@/platform/sqlite';
+
+/** Nothing is cached past its screen, so an editor never starts from an old copy. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+  },
+});
+
+let opened: Storage | null = null;
+
+/** Screens render only after this has resolved. */
+export async function openStorage(): Promise<Storage> {
+  const db = await openDatabase(await openSqlDriver());
+  db.onChange((changes) => {
+    void queryClient.invalidateQueries({
+      predicate: ({ queryKey: [kinds] }) =>
+        changes.some((kind) => (kinds as RecordKind[]).includes(kind)),
+    });
+  });
+  opened = { db, files, clock: systemClock, newId };
+  return opened;
+}
+
+export function storage(): Storage {
+  if (!opened) throw new Error('Storage is not open yet');
+  return opened;
+}
+
+/**
+ * Reads records, and again whenever one of those kinds changes. `key` names the query and holds
+ * all that it depends on. Any other query whose key starts with its kinds is refreshed as well.
+ */
+export function useStored<Data>(
+  kinds: readonly RecordKind[],
+  key: readonly unknown[],
+  read: (db: Database) => Promise<Data>,
+): UseQueryResult<Data> {
+  return useQuery({ queryKey: [kinds, ...key], queryFn: () => read(storage().db) });
+}

@@ -1,0 +1,25 @@
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { chip: 8, button: 12, card: 16, full: 999 } as const;
+
+export const size = {
+  border: 1,
+  /** The least that a thumb can hit. */
+  target: 44,
+  chip: 32,
+  row: 52,
+  bar: 56,
+  stopWidth: 104,
+  toolWidth: 92,
+  toolHeight: 50,
+  joystick: 128,
+  tabletJoystick: 158,
+  dialog: 380,
+  wideDialog: 560,
+  popover: 230,
+  iconSmall: 16,
+  icon: 20,
+  iconLarge: 24,
+} as const;
+
+export const DISABLED_OPACITY = 0.45;
