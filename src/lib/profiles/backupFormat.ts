@@ -25,7 +25,7 @@ export interface Backup {
 const uncheckedList = z.custom<unknown[]>(Array.isArray, 'This must be a list');
 
 const outlineSchema = z.object({
-  version: z.literal(VERSION),
+  version: z.literal(VERSION, `This must be the number ${VERSION}`),
   isDemo: z.boolean().default(false),
   profile: profileSettingsSchema,
   bookmarks: uncheckedList,
@@ -70,12 +70,8 @@ function readBookmarks(entries: readonly unknown[]): Backup['bookmarks'] {
 }
 
 function readMission(entry: unknown, index: number): MissionContent {
-  const { name, steps }: Record<string, unknown> = isRecord(entry) ? entry : {};
-  // One step past the limit is enough to refuse it, however many follow.
-  const bounded = Array.isArray(steps)
-    ? { ...(entry as object), steps: steps.slice(0, LIMITS.missionSteps + 1) }
-    : entry;
-  return checked(missionContentSchema, bounded, entryWords('Mission', index, name));
+  const place = entryWords('Mission', index, isRecord(entry) && entry.name);
+  return checked(missionContentSchema, entry, place);
 }
 
 function readJson(bytes: Uint8Array): unknown {
