@@ -8,6 +8,8 @@ export type Sliced<T> = Generator<void, T, void>;
 const SLICE_MS = 25;
 
 /** Does the work, letting timers and touches run between slices. Null once the signal aborts. */
+export function runSliced<T>(clock: Clock, work: Sliced<T>): Promise<T>;
+export function runSliced<T>(clock: Clock, work: Sliced<T>, signal: AbortSignal): Promise<T | null>;
 export async function runSliced<T>(
   clock: Clock,
   work: Sliced<T>,

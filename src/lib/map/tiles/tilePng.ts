@@ -1,0 +1,107 @@
+/* Cells as a palette PNG, in which each cell's own byte is its index into the palette. */
+import { fromByteArray } from 'base64-js';
+import { strToU8 } from 'fflate';
+
+import { createRunDeflater } from './runDeflater';
+import { OCCUPIED_CELL } from '../cells';
+import { crc32 } from '../crc32';
+import type { Grid } from '../grid';
+import { endOfRun, joinBytes, wordsOf } from '../words';
+
+/** Counted in cells from the picture's top left corner, so rows run the other way to the grid's. */
+export interface TileBox {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+/** 8 bits, palette, deflate, adaptive filters, not interlaced. */
+const PALETTE_FORMAT = [8, 3, 0, 0, 0];
+const FILTER_NONE = 0;
+const FILTER_UP = 2;
+const WHITE = 255;
+
+function chunk(type: string, data: Uint8Array): Uint8Array {
+  const bytes = new Uint8Array(data.length + 12);
+  const view = new DataView(bytes.buffer);
+  view.setUint32(0, data.length);
+  bytes.set(strToU8(type, true), 4);
+  bytes.set(data, 8);
+  view.setUint32(data.length + 8, crc32(bytes.subarray(4, -4)));
+  return bytes;
+}
+
+const END_CHUNK = chunk('IEND', new Uint8Array());
+const paletteChunks = new Map<number, Uint8Array>();
+
+/** Free is white, occupied is black and what lies between is linear. The rest is unknown. */
+function paletteChunk(unknownGrey: number): Uint8Array {
+  const greyOf = (cell: number): number =>
+    cell <= OCCUPIED_CELL ? Math.round(WHITE - (WHITE * cell) / OCCUPIED_CELL) : unknownGrey;
+  const palette =
+    paletteChunks.get(unknownGrey) ??
+    chunk(
+      'PLTE',
+      new Uint8Array(256 * 3).map((_, at) => greyOf(Math.floor(at / 3))),
+    );
+  paletteChunks.set(unknownGrey, palette);
+  return palette;
+}
+
+function headerChunk(width: number, height: number): Uint8Array {
+  const header = new Uint8Array(13);
+  const view = new DataView(header.buffer);
+  view.setUint32(0, width);
+  view.setUint32(4, height);
+  header.set(PALETTE_FORMAT, 8);
+  return chunk('IHDR', header);
+}
+
+/** The box's cells, top row first. */
+export function cutPixels({ cells, width, height }: Grid, box: TileBox): Uint8Array {
+  const pixels = new Uint8Array(box.width * box.height);
+  for (let row = 0; row < box.height; row++) {
+    const start = cells.byteOffset + (height - 1 - box.top - row) * width + box.left;
+    pixels.set(new Uint8Array(cells.buffer, start, box.width), row * box.width);
+  }
+  return pixels;
+}
+
+function deflateRows(pixels: Uint8Array, width: number, scale: number): Uint8Array {
+  const { addRun, finish } = createRunDeflater(
+    (pixels.length / width) * scale * (width * scale + 1),
+  );
+  const words = wordsOf(pixels);
+  for (let rowEnd = width, at = 0; at < pixels.length; rowEnd += width) {
+    addRun(FILTER_NONE, 1);
+    while (at < rowEnd) {
+      const byte = pixels[at]!;
+      const end = endOfRun(pixels, words, byte, at + 1, rowEnd);
+      addRun(byte, (end - at) * scale);
+      at = end;
+    }
+    for (let repeat = 1; repeat < scale; repeat++) {
+      addRun(FILTER_UP, 1);
+      addRun(0, width * scale);
+    }
+  }
+  return finish();
+}
+
+/** A data URI. `scale` is the whole number of pixels along each side of a cell. */
+export function tilePng(
+  pixels: Uint8Array,
+  { width, height }: Pick<TileBox, 'width' | 'height'>,
+  look: { unknownGrey: number; scale: number },
+): string {
+  const parts = [
+    SIGNATURE,
+    headerChunk(width * look.scale, height * look.scale),
+    paletteChunk(look.unknownGrey),
+    chunk('IDAT', deflateRows(pixels, width, look.scale)),
+    END_CHUNK,
+  ];
+  return `data:image/png;base64,${fromByteArray(joinBytes(parts))}`;
+}

@@ -1,0 +1,53 @@
+import { cutPixels, type TileBox, tilePng } from './tilePng';
+import type { Sliced } from '../../time/slices';
+import type { Grid, GridInfo } from '../grid';
+import { haveSameBytes } from '../words';
+
+const TILE_CELLS = 256;
+
+export interface Tile extends TileBox {
+  uri: string;
+  pixels: Uint8Array;
+}
+
+export interface TileSet {
+  grid: Grid;
+  unknownGrey: number;
+  tiles: Tile[];
+}
+
+/** Each box reaches one cell under its neighbours to the right and below, or seams would show. */
+export function tileBox(grid: GridInfo, left: number, top: number, sideCells: number): TileBox {
+  return {
+    left,
+    top,
+    width: Math.min(sideCells + 1, grid.width - left),
+    height: Math.min(sideCells + 1, grid.height - top),
+  };
+}
+
+function isUnchanged(tile: Tile, box: TileBox, pixels: Uint8Array): boolean {
+  const isSameBox = tile.left === box.left && tile.top === box.top && tile.width === box.width;
+  return isSameBox && haveSameBytes(tile.pixels, pixels);
+}
+
+/** The grid as pictures. A tile whose cells have not changed is the very same object as before. */
+export function* tileGrid(
+  grid: Grid,
+  unknownGrey: number,
+  previous: TileSet | null,
+): Sliced<TileSet> {
+  const earlier = previous?.unknownGrey === unknownGrey ? previous.tiles : [];
+  const tiles: Tile[] = [];
+  for (let top = 0; top < grid.height; top += TILE_CELLS) {
+    for (let left = 0; left < grid.width; left += TILE_CELLS) {
+      const box = tileBox(grid, left, top, TILE_CELLS);
+      const pixels = cutPixels(grid, box);
+      const before = earlier[tiles.length];
+      if (before && isUnchanged(before, box, pixels)) tiles.push(before);
+      else tiles.push({ ...box, pixels, uri: tilePng(pixels, box, { unknownGrey, scale: 1 }) });
+      yield;
+    }
+  }
+  return { grid, unknownGrey, tiles };
+}

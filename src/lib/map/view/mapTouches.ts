@@ -1,0 +1,93 @@
+/* What fingers on the map mean: one pans, or places a pose while a tool is armed; two pinch. */
+import type { MapView } from './mapView';
+import { distanceM as distance, type Point } from '../../geometry/pose';
+import { toWorld } from '../../geometry/viewport';
+import { createLive, type Live } from '../../live/live';
+
+/** A touch that strays less than this is a press: it neither pans nor gives a heading. */
+const PRESS_SLOP = 10;
+
+/** In the map frame. `heading` is null until the finger has been dragged. */
+export interface PoseDraft {
+  at: Point;
+  heading: number | null;
+  /** Where the finger is now. */
+  to: Point;
+}
+
+export interface TouchListener {
+  isArmed(): boolean;
+  onPose(draft: PoseDraft): void;
+  onPress(screen: Point): void;
+}
+
+export interface MapTouches {
+  draft: Live<PoseDraft | null>;
+  down(id: number, screen: Point): void;
+  /** All the fingers that moved together, so that a pinch sees them at one moment. */
+  move(fingers: readonly (Point & { id: number })[]): void;
+  up(id: number): void;
+  /** The system took the touches away: nothing is placed. */
+  cancel(): void;
+}
+
+type Gesture = { kind: 'press' | 'pose'; start: Point } | { kind: 'move' } | null;
+
+function grip(fingers: Map<number, Point>): { middle: Point; spread: number } {
+  const [first = { x: 0, y: 0 }, second = first] = fingers.values();
+  const middle = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+  return { middle, spread: Math.max(PRESS_SLOP, distance(first, second)) };
+}
+
+export function createMapTouches(view: MapView, listener: TouchListener): MapTouches {
+  const draft = createLive<PoseDraft | null>(null);
+  const fingers = new Map<number, Point>();
+  let gesture: Gesture = null;
+
+  const begin = (next: Gesture): void => {
+    gesture = next;
+    draft.set(null);
+    view.setHeld(next?.kind === 'pose');
+  };
+
+  const aim = (start: Point, finger: Point): void => {
+    const viewport = view.viewport.getState();
+    if (!viewport) return;
+    const at = draft.getState()?.at ?? toWorld(viewport, start);
+    const to = toWorld(viewport, finger);
+    const isDragged = distance(start, finger) >= PRESS_SLOP;
+    draft.set({ at, to, heading: isDragged ? Math.atan2(to.y - at.y, to.x - at.x) : null });
+  };
+
+  return {
+    draft,
+    down(id, screen) {
+      fingers.set(id, screen);
+      if (fingers.size > 1) return begin({ kind: 'move' });
+      begin({ kind: listener.isArmed() ? 'pose' : 'press', start: screen });
+      if (gesture?.kind === 'pose') aim(screen, screen);
+    },
+    move(moved) {
+      const before = grip(fingers);
+      for (const { id, x, y } of moved) if (fingers.has(id)) fingers.set(id, { x, y });
+      const { middle, spread } = grip(fingers);
+      if (gesture?.kind === 'pose') aim(gesture.start, middle);
+      else if (gesture?.kind === 'move') view.move(before.middle, middle, spread / before.spread);
+      else if (gesture && distance(gesture.start, middle) >= PRESS_SLOP) {
+        view.move(gesture.start, middle, 1);
+        begin({ kind: 'move' });
+      }
+    },
+    up(id) {
+      if (!fingers.delete(id) || fingers.size > 0) return;
+      const [ended, placed] = [gesture, draft.getState()];
+      begin(null);
+      if (placed && listener.isArmed()) listener.onPose(placed);
+      else if (ended?.kind === 'press') listener.onPress(ended.start);
+    },
+    cancel() {
+      fingers.clear();
+      begin(null);
+    },
+  };
+}

@@ -1,0 +1,84 @@
+/* Each profile keeps the last map that it received, to draw before the next one and offline. */
+import { packGrid, unpackGrid } from './mapFile';
+import { findProfile } from '../db/profiles';
+import type { Storage } from '../db/storage';
+import { profileFolder } from '../files/fileStore';
+import { createLive, type Live } from '../live/live';
+import { isSameGrid } from '../map/cells';
+import type { Grid } from '../map/grid';
+import type { Cancel } from '../time/clock';
+import { runSliced } from '../time/slices';
+
+/** A new map is drawn before it is stored, and one that grows under SLAM is stored now and then. */
+const FIRST_WRITE_DELAY_MS = 300;
+const WRITE_GAP_MS = 20_000;
+
+export interface ShownMap {
+  grid: Grid | null;
+  /** Whether `grid` has come from the robot on this connection, and not from storage. */
+  isLive: boolean;
+  /** True until storage has been looked at. */
+  isLoading: boolean;
+}
+
+export interface LastSeenMap {
+  shown: Live<ShownMap>;
+  /** Shows and stores the grids of a robot until cancelled. Its last one then stays, as not live. */
+  follow(live: Live<Grid | null>): Cancel;
+}
+
+const lastSeenPath = (profileId: string): string => `${profileFolder(profileId)}/last-seen.grid`;
+
+export function openLastSeenMap(storage: Storage, profileId: string): LastSeenMap {
+  const { db, files, clock } = storage;
+  const shown = createLive<ShownMap>({ grid: null, isLive: false, isLoading: true });
+  let stored: Grid | null = null;
+
+  // This is only a copy of what the robot holds, so a file that cannot be read counts as none.
+  let turn = files
+    .read(lastSeenPath(profileId))
+    .then((file) => runSliced(clock, unpackGrid(file)))
+    .catch(() => null)
+    .then((grid) => {
+      stored = grid;
+      if (shown.getState().isLoading) shown.set({ grid, isLive: false, isLoading: false });
+    });
+
+  const writeShown = async (): Promise<void> => {
+    const { grid } = shown.getState();
+    if (!grid || (stored && isSameGrid(stored, grid))) return;
+    await files.write(lastSeenPath(profileId), await runSliced(clock, packGrid(grid)));
+    stored = grid;
+    if (!(await findProfile(db, profileId))) await files.removeFolder(profileFolder(profileId));
+  };
+  const write = (): void => {
+    turn = turn.then(writeShown).catch(() => undefined);
+  };
+
+  const follow = (live: Live<Grid | null>): Cancel => {
+    let cancelWrite: Cancel | null = null;
+    let nextWriteAtMs = 0;
+    const show = (grid: Grid | null): void => {
+      if (!grid) return;
+      shown.set({ grid, isLive: true, isLoading: false });
+      cancelWrite ??= clock.after(
+        Math.max(FIRST_WRITE_DELAY_MS, nextWriteAtMs - clock.uptimeMs()),
+        () => {
+          cancelWrite = null;
+          nextWriteAtMs = clock.uptimeMs() + WRITE_GAP_MS;
+          write();
+        },
+      );
+    };
+    const unsubscribe = live.subscribe(show);
+    show(live.getState());
+    return () => {
+      unsubscribe();
+      cancelWrite?.();
+      if (cancelWrite) write();
+      shown.set({ ...shown.getState(), isLive: false });
+    };
+  };
+
+  return { shown, follow };
+}

@@ -1,0 +1,62 @@
+import { packGrid, unpackGrid } from './mapFile';
+import { deleteMapRecord, insertMap, listMaps, type SavedMap } from '../db/maps';
+import type { Storage } from '../db/storage';
+import { profileFolder } from '../files/fileStore';
+import type { Grid } from '../map/grid';
+import { runSliced } from '../time/slices';
+
+const mapsFolder = (profileId: string): string => `${profileFolder(profileId)}/maps`;
+
+export async function saveMap(
+  storage: Storage,
+  profileId: string,
+  name: string,
+  grid: Grid,
+): Promise<SavedMap> {
+  const { db, files, clock } = storage;
+  const { width, height, resolution, origin } = grid;
+  const id = storage.newId();
+  const cellsFile = `${mapsFolder(profileId)}/${id}.grid`;
+  const map = {
+    id,
+    profileId,
+    name,
+    width,
+    height,
+    resolution,
+    origin,
+    cellsFile,
+    createdAt: clock.now(),
+  };
+  const bytes = await runSliced(clock, packGrid(grid));
+  // The record commits only once its file is whole. A kill in between leaves a stray file at worst.
+  await db.write(['maps'], async (sql) => {
+    await insertMap(sql, map);
+    await files.write(cellsFile, bytes);
+  });
+  return map;
+}
+
+export async function readSavedGrid({ files, clock }: Storage, map: SavedMap): Promise<Grid> {
+  const file = await files.read(map.cellsFile).catch((cause: unknown) => {
+    throw new Error("This map's file could not be read.", { cause });
+  });
+  return runSliced(clock, unpackGrid(file));
+}
+
+export async function deleteSavedMap({ db, files }: Storage, map: SavedMap): Promise<void> {
+  await deleteMapRecord(db, map.id);
+  await files.remove(map.cellsFile);
+}
+
+/** Removes the files that an interrupted save or delete left without a record. */
+export async function removeStrayMapFiles(
+  { db, files }: Storage,
+  profileId: string,
+): Promise<void> {
+  const folder = mapsFolder(profileId);
+  // Files are listed first, so that the records read next cover any save that was under way.
+  const paths = (await files.list(folder)).map((name) => `${folder}/${name}`);
+  const kept = new Set((await listMaps(db, profileId)).map(({ cellsFile }) => cellsFile));
+  for (const path of paths) if (!kept.has(path)) await files.remove(path);
+}
