@@ -9,5 +9,6 @@ export default defineConfig({
     include: ['{src,cli,test}/**/*.test.ts'],
     exclude: ['test/native/**'],
     testTimeout: 120_000,
+    setupFiles: ['test/support/setup.ts'],
   },
 });

@@ -14,6 +14,8 @@ export const size = {
   toolHeight: 50,
   joystick: 128,
   tabletJoystick: 158,
+  pip: 160,
+  tabletPip: 280,
   dialog: 380,
   wideDialog: 560,
   popover: 230,
