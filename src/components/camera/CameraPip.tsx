@@ -1,0 +1,109 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Point } from '@/lib/geometry/pose';
+import { useCameraChoices } from '@/store/camera';
+import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
+
+import { LivePicture } from './LivePicture';
+import { clearOfControls, PIP_WIDTH } from './pipPlace';
+import { openSection } from '../shell/navigation';
+import { Touchable } from '../ui/Touchable';
+
+/** Under the first line of notices. */
+const FIRST_CORNER = { x: space.sm, y: size.bar + size.target + space.xs };
+
+interface Props {
+  /** Hangs under the picture, and moves with it. */
+  children?: ReactNode;
+}
+
+function FloatingPicture({ children }: Props): ReactNode {
+  const styles = useStyles();
+  const screen = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const { isShort } = useBreakpoints();
+  const width = isShort ? PIP_WIDTH.phone : PIP_WIDTH.tablet;
+  const stick = (isShort ? size.joystick : size.tabletJoystick) + space.lg;
+  const [height, setHeight] = useState(0);
+  const area = {
+    width: screen.width - insets.left - insets.right,
+    height: screen.height - insets.top - insets.bottom,
+  };
+  const place = (wanted: Point): Point =>
+    clearOfControls(wanted, { width, height }, area, {
+      top: size.bar,
+      left: space.sm,
+      right: size.toolWidth + space.lg,
+      bottom: size.target + space.lg,
+      stick: { width: stick + size.toolHeight + space.sm, height: stick },
+    });
+  const corner = place(useCameraChoices(({ pipCorner }) => pipCorner) ?? FIRST_CORNER);
+
+  const dragged = useSharedValue<Point | null>(null);
+  const grip = useSharedValue({ x: 0, y: 0 });
+  const hasMoved = useSharedValue(false);
+  const pan = usePanGesture({
+    runOnJS: true,
+    onBegin({ absoluteX, absoluteY }) {
+      grip.set({ x: absoluteX - corner.x, y: absoluteY - corner.y });
+      hasMoved.set(false);
+    },
+    onUpdate({ absoluteX, absoluteY }) {
+      hasMoved.set(true);
+      dragged.set(place({ x: absoluteX - grip.get().x, y: absoluteY - grip.get().y }));
+    },
+    onDeactivate() {
+      useCameraChoices.setState({ pipCorner: dragged.get() ?? corner });
+    },
+  });
+  const position = useAnimatedStyle(() => {
+    const { x, y } = dragged.get() ?? corner;
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+  // From here on the stored corner is in force, and follows the size of the screen.
+  useEffect(() => dragged.set(null), [dragged, corner.x, corner.y]);
+
+  return (
+    <Animated.View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.pip, { width, left: insets.left, top: insets.top }, position]}
+    >
+      <GestureDetector gesture={pan}>
+        <View collapsable={false}>
+          <Touchable
+            testID="camera-pip"
+            aria-label="Camera view. Opens the camera"
+            // In a browser the end of a drag is a click too.
+            onPress={() => hasMoved.get() || openSection('camera')}
+            style={styles.picture}
+          >
+            <LivePicture isSmall />
+          </Touchable>
+        </View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** The small camera view, while it is switched on. Its parent is the whole screen. */
+export function CameraPip({ children }: Props): ReactNode {
+  const isShown = useCameraChoices(({ isPipShown }) => isPipShown);
+  return useIsFocused() && isShown && <FloatingPicture>{children}</FloatingPicture>;
+}
+
+const useStyles = themedStyles((colors) => ({
+  pip: { position: 'absolute', gap: space.xxs },
+  picture: {
+    aspectRatio: 16 / 9,
+    overflow: 'hidden',
+    borderRadius: radius.button,
+    borderWidth: size.border,
+    borderColor: colors.border,
+  },
+}));

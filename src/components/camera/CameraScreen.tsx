@@ -1,0 +1,82 @@
+import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useCameraChoices } from '@/store/camera';
+import { useSession } from '@/store/session';
+import { size, space } from '@/theme';
+
+import { CaptureTool } from './CaptureTool';
+import { LivePicture } from './LivePicture';
+import { TopicSwitcher } from './TopicSwitcher';
+import { PIP_WIDTH } from './pipPlace';
+import { DrivePad } from '../control/DrivePad';
+import { ReferencePhoto } from '../photos/ReferencePhoto';
+import { CanvasScreen } from '../shell/CanvasScreen';
+import { openSection } from '../shell/navigation';
+import { Pod } from '../ui/Surfaces';
+import { Text } from '../ui/Text';
+import { ToolButton } from '../ui/ToolButton';
+import { AddWaypointButton } from './teaching/AddWaypointButton';
+import { LessonChip } from './teaching/LessonChip';
+
+function FrameRate(): ReactNode {
+  const reading = useStore(useSession().robot.camera.view, ({ framesPerSec }) =>
+    framesPerSec.toFixed(framesPerSec > 0 && framesPerSec < 5 ? 1 : 0),
+  );
+  return (
+    <Pod style={styles.rate}>
+      <Text variant="mono" testID="frame-rate">
+        {reading} fps
+      </Text>
+    </Pod>
+  );
+}
+
+/** To line the robot up by, while a waypoint is taught again. */
+function EarlierView(): ReactNode {
+  const waypointId = useCameraChoices(({ lesson }) => lesson?.waypoint?.id);
+  return (
+    waypointId !== undefined && <ReferencePhoto waypointId={waypointId} style={styles.earlier} />
+  );
+}
+
+function shrinkToControl(): void {
+  useCameraChoices.setState({ isPipShown: true });
+  openSection('control');
+}
+
+export function CameraScreen(): ReactNode {
+  return (
+    <CanvasScreen
+      canvas={<LivePicture />}
+      actions={<TopicSwitcher />}
+      notices={
+        <>
+          <LessonChip />
+          <EarlierView />
+        </>
+      }
+      tools={
+        <>
+          <CaptureTool />
+          <AddWaypointButton isTool />
+          <ToolButton
+            label="PiP"
+            icon={PictureInPicture}
+            testID="tool-pip"
+            onPress={shrinkToControl}
+          />
+          <FrameRate />
+        </>
+      }
+      footer={<DrivePad />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  rate: { minHeight: size.chip, justifyContent: 'center', paddingHorizontal: space.xs },
+  earlier: { width: PIP_WIDTH.phone, alignSelf: 'flex-start' },
+});

@@ -1,0 +1,42 @@
+import Camera from 'lucide-react-native/icons/camera';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { MANUAL_FILING } from '@/lib/capture/photographer';
+import { useCameraTopic } from '@/store/camera';
+import { useIsConnected, useSession } from '@/store/session';
+import { showToast } from '@/store/toasts';
+
+import { openSection } from '../shell/navigation';
+import { ToolButton } from '../ui/ToolButton';
+
+const TIMEOUT_SEC = 10;
+
+export function CaptureTool(): ReactNode {
+  const { robot, photographer } = useSession();
+  const topic = useCameraTopic();
+  const isConnected = useIsConnected();
+  const hasFrame = useStore(robot.camera.view, ({ frame }) => frame !== null);
+  const [isBusy, setBusy] = useState(false);
+
+  async function capture(): Promise<void> {
+    setBusy(true);
+    const request = { filing: MANUAL_FILING, topic, settleSec: 0, timeoutSec: TIMEOUT_SEC };
+    const result = await photographer.capture(request);
+    setBusy(false);
+    if (result.kind === 'failed') showToast({ text: result.message, tone: 'danger' });
+    if (result.kind !== 'saved') return;
+    const link = { label: 'Gallery', onPress: () => openSection('gallery') };
+    showToast({ text: 'Photo saved', tone: 'success', link });
+  }
+
+  return (
+    <ToolButton
+      label={isBusy ? 'Capturing…' : 'Capture'}
+      icon={Camera}
+      testID="capture"
+      disabled={isBusy || !isConnected || !hasFrame}
+      onPress={capture}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { Image } from 'expo-image';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { photoMarks } from '@/lib/capture/photoMarks';
+import type { CapturedImage } from '@/lib/model/photo';
+import { formatDateTime } from '@/lib/text/format';
+import { useFileUri } from '@/store/useFileUri';
+import { radius, SchemeContext, size, space, themedStyles } from '@/theme';
+
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  photo: CapturedImage;
+  /** Too small for words: one sign stands for its warnings, which are still read out. */
+  isCompact?: boolean;
+  onPress?(): unknown;
+  /** Give it a width or a height. It is 16:9. */
+  style?: StyleProp<ViewStyle>;
+  /** Goes on the picture. */
+  testID?: string;
+}
+
+function Picture({ photo, testID }: Pick<Props, 'photo' | 'testID'>): ReactNode {
+  // A new photo has no thumbnail for a moment. Changing over when it comes would flicker.
+  const [path] = useState(photo.thumbnailPath ?? photo.filePath);
+  const uri = useFileUri(path);
+  if (uri === null) return null;
+  return (
+    <Image
+      testID={testID}
+      source={{ uri }}
+      alt=""
+      cachePolicy="none"
+      contentFit="cover"
+      loading="eager"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function Marks({ photo, isCompact }: Pick<Props, 'photo' | 'isCompact'>): ReactNode {
+  const styles = useStyles();
+  const marks = photoMarks(photo);
+  const shown = isCompact ? marks.filter(({ isWarning }) => isWarning).slice(0, 1) : marks;
+  return shown.map(({ words, isWarning }) => (
+    <View key={words} style={styles.mark}>
+      {isWarning && <Icon glyph={TriangleAlert} tone="warning" size={size.iconSmall} />}
+      {!isCompact && (
+        <Text variant="label" tone={isWarning ? 'warning' : 'plain'} style={styles.words}>
+          {words}
+        </Text>
+      )}
+    </View>
+  ));
+}
+
+/** A photo in a list, never without the marks that say how far it can be trusted. */
+export function PhotoThumbnail({ photo, isCompact, onPress, style, testID }: Props): ReactNode {
+  const styles = useStyles();
+  const Frame = onPress ? Touchable : View;
+  const label = [
+    photo.waypoint ? `Photo of ${photo.waypoint.label}` : 'Photo',
+    formatDateTime(photo.takenAt),
+    ...photoMarks(photo).map(({ words }) => words),
+  ].join(', ');
+  return (
+    <Frame
+      accessible
+      aria-label={label}
+      style={[styles.frame, style]}
+      {...(onPress ? { onPress } : { role: 'img' })}
+    >
+      <Picture key={photo.id} photo={photo} testID={testID} />
+      <SchemeContext value="dark">
+        <Marks photo={photo} isCompact={isCompact} />
+      </SchemeContext>
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    aspectRatio: 16 / 9,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: space.xxs,
+    padding: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.chip,
+    backgroundColor: colors.picture,
+  },
+  mark: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    borderRadius: space.xs,
+    backgroundColor: colors.overPicture,
+    pointerEvents: 'none',
+  },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+
+import type { Lesson } from '@/lib/capture/teach';
+import type { Point } from '@/lib/geometry/pose';
+
+import { sessionStore, useSession } from './session';
+
+interface CameraChoices {
+  isPipShown: boolean;
+  /** Where it was last dropped, within the safe area. */
+  pipCorner: Point | null;
+  /** Null is the profile's. */
+  topic: string | null;
+  /** The mission that "Add waypoint here" adds to. */
+  lesson: Lesson | null;
+}
+
+export const useCameraChoices = create<CameraChoices>(() => ({
+  isPipShown: false,
+  pipCorner: null,
+  topic: null,
+  lesson: null,
+}));
+
+sessionStore.subscribe(() => useCameraChoices.setState({ topic: null, lesson: null }));
+
+export function togglePip(): void {
+  useCameraChoices.setState(({ isPipShown }) => ({ isPipShown: !isPipShown }));
+}
+
+export function useCameraTopic(): string {
+  const { profile } = useSession();
+  return useCameraChoices(({ topic }) => topic) ?? profile.imageTopic;
+}
