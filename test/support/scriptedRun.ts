@@ -1,55 +1,18 @@
-import type { Database } from '@/lib/db/database';
+import type { Database as SqlJsDatabase } from 'sql.js';
+
+import { openDatabase } from '@/lib/db/openDatabase';
 import { readRunHistory } from '@/lib/db/runLogs';
+import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
 import type { RunScope } from '@/lib/mission/plan';
 import { createRunner } from '@/lib/mission/runner/createRunner';
 import type { Runner } from '@/lib/mission/runner/runner';
 import type { Mission, MissionStep } from '@/lib/model/mission';
 import type { Outcome } from '@/lib/robot/outcome';
-import type { Clock } from '@/lib/time/clock';
 
 import { aMission } from './builders';
-import { ManualClock } from './manualClock';
+import { mortal, type TestStorage } from './mortal';
 import { ScriptedRobot } from './scriptedRobot';
 import { testStorage } from './storage';
-
-type TestStorage = Awaited<ReturnType<typeof testStorage>>;
-
-/** What one process of the app sees of the clock and the database. After `kill`, nothing. */
-export function mortal(storage: TestStorage, beforeWrite: () => void = () => {}) {
-  let isDead = false;
-  const timers = new Set<() => void>();
-  const never = new Promise<never>(() => {});
-  const track = (start: () => () => void) => {
-    if (isDead) return () => {};
-    const stop = start();
-    const cancel = () => (timers.delete(cancel), stop());
-    timers.add(cancel);
-    return cancel;
-  };
-  const clock: Clock = {
-    now: storage.clock.now,
-    uptimeMs: storage.clock.uptimeMs,
-    after(delayMs, action) {
-      const cancel = track(() => storage.clock.after(delayMs, () => (cancel(), action())));
-      return cancel;
-    },
-    every: (periodMs, action) => track(() => storage.clock.every(periodMs, action)),
-  };
-  const db: Database = {
-    ...storage.db,
-    async write(changes, work) {
-      if (!isDead) beforeWrite();
-      if (isDead) return never;
-      const result = await storage.db.write(changes, work);
-      return isDead ? never : result;
-    },
-  };
-  const kill = () => {
-    isDead = true;
-    for (const cancel of [...timers]) cancel();
-  };
-  return { storage: { ...storage, clock, db }, kill };
-}
 
 /** A runner on real SQLite and a scripted robot, which can be killed and opened again. */
 export class ScriptedRun {
@@ -63,8 +26,12 @@ export class ScriptedRun {
     this.open();
   }
 
-  static async create() {
-    return new ScriptedRun(await testStorage(new ManualClock()));
+  /** On a fresh database, or on one that earlier runs have left. */
+  static async create(sqlite?: SqlJsDatabase) {
+    const storage = await testStorage();
+    if (!sqlite) return new ScriptedRun(storage);
+    const db = await openDatabase(sqlJsDriver(sqlite));
+    return new ScriptedRun({ ...storage, sqlite, db, newId: () => `later-${storage.newId()}` });
   }
 
   static async started(steps: MissionStep[], changes: Partial<Mission> = {}, scope?: RunScope) {

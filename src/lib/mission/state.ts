@@ -101,6 +101,8 @@ export interface RunState {
   carriesOn: boolean;
   isLinkUp: boolean;
   isOnScreen: boolean;
+  /** When the link or the screen last came back. */
+  watchedSince: number;
   /** The latest places where the link was lost. */
   outagePoints: readonly Point[];
 }
@@ -153,6 +155,7 @@ export function initialState(plan: RunPlan): RunState {
     carriesOn: plan.mission.carryOnAfterLinkLoss,
     isLinkUp: true,
     isOnScreen: true,
+    watchedSince: plan.startedAt,
     outagePoints: [],
   };
 }

@@ -35,8 +35,12 @@ export function attemptWords(step: MissionStep, { attemptNumber }: StepResult): 
 
 /** "No route · 6 m from target · attempt 2 of 2". */
 export function resultWords(step: MissionStep, result: StepResult): string {
-  const { message, offset } = result;
-  return [message, offset && offsetWords(offset), attemptWords(step, result)]
+  const { state, message, offset } = result;
+  return [
+    message !== STEP_STATE_WORDS[state] && message,
+    offset && offsetWords(offset),
+    attemptWords(step, result),
+  ]
     .filter(Boolean)
     .join(' · ');
 }

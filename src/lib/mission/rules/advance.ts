@@ -88,11 +88,13 @@ function apply(draft: Draft, event: RunEvent): void {
       return loseLink(draft, event.pose);
     case 'linkRestored':
       state.isLinkUp = true;
+      state.watchedSince = event.at;
       return carryOnIfAllowed(draft);
     case 'leftScreen':
       return leaveScreen(draft);
     case 'returnedToScreen':
       state.isOnScreen = true;
+      state.watchedSince = event.at;
       return;
     case 'restarted':
       return restart(draft);

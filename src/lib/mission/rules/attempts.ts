@@ -10,6 +10,9 @@ import { kindOf } from '../steps/kinds';
 
 const RETRY_DELAY_MS = 1000;
 
+/** An end reported this soon after an outage may have come at any time during it. */
+const CAUGHT_UP_AFTER_MS = 3000;
+
 type OutcomeOf<Kind> = Extract<AttemptOutcome, { kind: Kind }>;
 
 function retire(
@@ -20,7 +23,9 @@ function retire(
 ): void {
   const { state, at } = draft;
   const { durationMs = 0, attemptNumber = 1 } = state.results[attempt.index] ?? {};
-  const isWhole = durationMs === 0 && !attempt.isReturn && !attempt.sawOutage;
+  const isCaughtUp =
+    state.isLinkUp && state.isOnScreen && at - state.watchedSince > CAUGHT_UP_AFTER_MS;
+  const isWhole = durationMs === 0 && !attempt.isReturn && (!attempt.sawOutage || isCaughtUp);
   state.attempt = null;
   state.lastAttempt = {
     ...attempt,
