@@ -76,7 +76,7 @@ export function createStandIn(options: StandInOptions): StandIn {
   };
   const changeTerrain = (change: () => void): void => {
     change();
-    base.command(base.velocity);
+    base.command(base.velocityAt());
     navigation.replan();
   };
   const block = ({ x, y }: Point, radiusM = CART_RADIUS_M): Cancel => {
@@ -114,7 +114,7 @@ export function createStandIn(options: StandInOptions): StandIn {
     log: context.recorder.log,
     settings: context.settings,
     pose: (atMs) => base.poseAt(atMs),
-    velocity: () => base.velocity,
+    velocity: () => base.velocityAt(),
     socketCount: () => network.socketCount,
     liveGoals: navigation.liveGoals,
     sendGoal: navigation.sendGoal,

@@ -32,7 +32,7 @@ function metresToLeave(box: Box, from: Point, dx: number, dy: number): number {
 }
 
 export class Renderer {
-  readonly height: number;
+  private readonly height: number;
   private readonly rows: Uint8Array;
   private readonly focal: number;
   /** For each row of pixels, how far ahead its floor or ceiling is, and how dim. */
@@ -41,7 +41,7 @@ export class Renderer {
 
   constructor(
     private readonly terrain: Terrain,
-    private readonly width: number,
+    readonly width: number,
   ) {
     this.height = 2 * Math.round((width * 9) / 32);
     this.rows = new Uint8Array((width + 1) * this.height);

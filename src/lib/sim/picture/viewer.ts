@@ -10,23 +10,47 @@ import type { Terrain } from '../world/terrain';
 /** Needles wander, so that one gauge reads differently from run to run. */
 const WANDER = { share: 0.08, periodSec: 410 };
 
-/** Makes the PNG that a camera at a pose would see. A robot that stands still costs no redrawing. */
-export function createViewer(context: SimContext, terrain: Terrain): (pose: Pose2D) => Uint8Array {
-  const { cameraWidth: width, seed } = context.settings;
-  const renderer = new Renderer(terrain, width);
-  const random = seededRandom(seed);
+/** Without a JIT a full picture takes longer than this, and would hold up the app's own thread. */
+const AFFORDABLE_MS = 30;
+const WARM_UP_PICTURES = 4;
+
+/**
+ * Makes the PNG that a camera at a pose would see. A robot that stands still costs no redrawing,
+ * and on a slow device one that moves gets pictures of half the width.
+ */
+export function createViewer(
+  { settings, timers, stamp }: SimContext,
+  terrain: Terrain,
+): (pose: Pose2D, isMoving: boolean) => Uint8Array {
+  const full = new Renderer(terrain, settings.cameraWidth);
+  const half = new Renderer(terrain, Math.ceil(settings.cameraWidth / 2));
+  const random = seededRandom(settings.seed);
+  let quickestMs = Infinity;
+  let trialsLeft = WARM_UP_PICTURES;
   let drawn: { of: unknown[]; paint(palette: Uint8Array): Uint8Array } | null = null;
 
-  return (pose) => {
-    const scene = [pose.x, pose.y, pose.theta, terrain.world, terrain.carts];
+  const draw = (renderer: Renderer, pose: Pose2D): ((palette: Uint8Array) => Uint8Array) => {
+    const startedMs = timers.nowMs;
+    const phase = (2 * Math.PI * stamp().sec) / WANDER.periodSec;
+    const gauges = (terrain.world.gauges ?? []).map(({ x, y, number, reading }) => ({
+      x,
+      y,
+      paintAt: dialPainter(number, reading + WANDER.share * Math.sin(phase + number)),
+    }));
+    const paint = palettePng(renderer.width, renderer.render(pose, gauges));
+    if (renderer === full) {
+      quickestMs = Math.min(quickestMs, timers.nowMs - startedMs);
+      trialsLeft--;
+    }
+    return paint;
+  };
+
+  return (pose, isMoving) => {
+    const isSlow = trialsLeft <= 0 && quickestMs > AFFORDABLE_MS;
+    const renderer = isMoving && isSlow ? half : full;
+    const scene = [pose.x, pose.y, pose.theta, terrain.world, terrain.carts, renderer];
     if (!drawn?.of.every((part, index) => part === scene[index])) {
-      const phase = (2 * Math.PI * context.stamp().sec) / WANDER.periodSec;
-      const gauges = (terrain.world.gauges ?? []).map(({ x, y, number, reading }) => ({
-        x,
-        y,
-        paintAt: dialPainter(number, reading + WANDER.share * Math.sin(phase + number)),
-      }));
-      drawn = { of: scene, paint: palettePng(width, renderer.render(pose, gauges)) };
+      drawn = { of: scene, paint: draw(renderer, pose) };
     }
     return drawn.paint(noisyPalette(random));
   };

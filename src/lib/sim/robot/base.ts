@@ -51,8 +51,8 @@ export class Base {
     this.timeline = [{ ...STILL, startMs: context.timers.nowMs, from: start }];
   }
 
-  get velocity(): Velocity {
-    const { linear, angular } = this.stretchAt(this.context.timers.nowMs);
+  velocityAt(atMs = this.context.timers.nowMs): Velocity {
+    const { linear, angular } = this.stretchAt(atMs);
     return { linear, angular };
   }
 

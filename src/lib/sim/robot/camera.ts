@@ -31,12 +31,14 @@ export function serveCamera(context: SimContext, terrain: Terrain, base: Base): 
   const frame = (madeAtMs: number, isRepeat: boolean): Sample => {
     const pose = isRepeat ? lastPose : base.poseAt(madeAtMs);
     const head = header(faults.has('zero-stamps') ? stampOf(0) : stamp(madeAtMs), 'camera_link');
+    const { linear, angular } = base.velocityAt(madeAtMs);
+    const isMoving = linear !== 0 || angular !== 0;
     [lastMadeMs, lastPose] = [madeAtMs, pose];
     return sampleOf(() => {
       if (faults.has('raw-image')) return { header: head, ...RAW_IMAGE };
       const bytes =
         (isRepeat ? lastBytes : null) ??
-        withFrameNote((settings.picture ?? view)(pose), { madeAtMs, pose });
+        withFrameNote(settings.picture?.(pose) ?? view(pose, isMoving), { madeAtMs, pose });
       lastBytes = bytes;
       recorder.add('frames', { madeAtMs, pose, bytes });
       if (faults.has('depth-image')) {

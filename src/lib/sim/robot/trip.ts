@@ -83,7 +83,7 @@ export class Trip implements Execution {
     const leftM = context.faults.has('jumpy-feedback')
       ? JUMPY_DISTANCES_M[this.feedbackCount++ % JUMPY_DISTANCES_M.length]!
       : this.leftM();
-    const { linear } = base.velocity;
+    const { linear } = base.velocityAt();
     return {
       current_pose: stampedPose(context.stamp(), base.poseAt()),
       navigation_time: stampOf(context.timers.nowMs - this.startedMs),
