@@ -24,7 +24,13 @@ export interface RigOptions extends Partial<Omit<StandInOptions, 'clock'>> {
 export interface SentFrame {
   atMs: number;
   socket: number;
-  frame: { op: string; topic?: string; service?: string; [field: string]: any };
+  frame: {
+    op: string;
+    topic?: string;
+    service?: string;
+    msg?: { linear?: { x: number }; angular?: { z: number }; [field: string]: unknown };
+    [field: string]: unknown;
+  };
 }
 
 /** The app's view of a clock, which counts the timers that the app has open. */
@@ -44,32 +50,48 @@ function countingClock(clock: Clock, timers: Set<object>): Clock {
   };
 }
 
+/** A dial and a clock for the app, which keep count of the sockets and timers that it has open. */
+export function watchApp(
+  clock: Clock,
+  dialRobot: Dial,
+  onFrame?: (frame: SentFrame['frame'], socket: number) => void,
+) {
+  const dialledAtMs: number[] = [];
+  const sockets = new Map<number, SocketHandlers & { hangUp(): void }>();
+  const timers = new Set<object>();
+  const dial: Dial = (url, handlers) => {
+    const index = dialledAtMs.push(clock.uptimeMs()) - 1;
+    const onClose = () => (sockets.delete(index), handlers.onClose());
+    const socket = dialRobot(url, { ...handlers, onClose });
+    sockets.set(index, { ...handlers, onClose, hangUp: socket.close });
+    return {
+      send(text) {
+        onFrame?.(JSON.parse(text), index);
+        socket.send(text);
+      },
+      close: () => (sockets.delete(index), socket.close()),
+    };
+  };
+  const cut = (index = -1) => {
+    const socket = sockets.get(index);
+    socket?.hangUp();
+    socket?.onClose();
+  };
+  return { dial, clock: countingClock(clock, timers), dialledAtMs, sockets, timers, cut };
+}
+
 /** A real Robot, over the real link, on the in-memory stand-in and a manual clock. */
 export function robotRig(options: RigOptions = {}) {
   const { clock = new ManualClock(), profile: changes, isRecording, ...standInOptions } = options;
   const standIn = testStandIn(clock, standInOptions);
   const profile = aProfile(changes);
   const sent: SentFrame[] = [];
-  const dialledAtMs: number[] = [];
-  const sockets = new Map<number, SocketHandlers>();
-  const timers = new Set<object>();
-
-  const dial: Dial = (url, handlers) => {
-    const index = dialledAtMs.push(clock.uptimeMs()) - 1;
-    const onClose = () => (sockets.delete(index), handlers.onClose());
-    const socket = standIn.dial(url, { ...handlers, onClose });
-    sockets.set(index, handlers);
-    return {
-      send(text) {
-        if (isRecording)
-          sent.push({ atMs: clock.uptimeMs(), socket: index, frame: JSON.parse(text) });
-        socket.send(text);
-      },
-      close: () => (sockets.delete(index), socket.close()),
-    };
-  };
+  const record = (frame: SentFrame['frame'], socket: number) =>
+    sent.push({ atMs: clock.uptimeMs(), socket, frame });
+  const app = watchApp(clock, standIn.dial, isRecording ? record : undefined);
+  const { dial, dialledAtMs, sockets, timers } = app;
   const newRobot = () =>
-    createRobot({ profile, dial, clock: countingClock(clock, timers), installId: 'test-install' });
+    createRobot({ profile, dial, clock: app.clock, installId: 'test-install' });
 
   const rig = {
     clock,
@@ -82,6 +104,8 @@ export function robotRig(options: RigOptions = {}) {
     dialledAtMs,
     /** The app's sockets that are open or dialling, by the order of their dials. */
     sockets,
+    /** Drops one socket and leaves the others. */
+    cut: app.cut,
     openTimerCount: () => timers.size,
     status: () => rig.robot.connection.status.getState(),
     untilConnected: () => clock.advanceUntil(() => rig.status() === 'connected'),

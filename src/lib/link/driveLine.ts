@@ -15,6 +15,8 @@ export class DriveLine {
   private fault: LinkFault | null = null;
   private roundTripMs: number | null = null;
   private owesZeros = false;
+  /** Without an echo, zeros that counted as delivered may have died with their socket. */
+  private doubtsZeros = false;
   private driveTopic: DriveTopic | null = null;
   private socket: DriveSocket | null = null;
   private connectedAtMs = 0;
@@ -40,6 +42,7 @@ export class DriveLine {
 
   /** Whether waiting a moment could still deliver the zeros that are owed. */
   get hasZerosUnderWay(): boolean {
+    if (this.socket?.hasZerosToSend) return true;
     return this.owesZeros && (this.socket?.isOpen === true || this.couriers.isBusy);
   }
 
@@ -106,7 +109,8 @@ export class DriveLine {
   private greet(socket: DriveSocket): void {
     if (this.driveTopic) {
       socket.advertise(this.driveTopic);
-      if (this.owesZeros) socket.halt(this.driveTopic, 'spaced');
+      if (this.owesZeros || this.doubtsZeros) this.halt();
+      this.doubtsZeros = false;
     }
     // A bridge that has ever answered must answer again: a deaf one still opens sockets.
     if (!this.bridge.echoTopic.hasAnswered) this.noteConnected();
@@ -125,6 +129,7 @@ export class DriveLine {
     const hadWorked = wasConnected && (this.roundTripMs !== null || upMs >= SHORTEST_CONNECTION_MS);
     const { driveTopic } = this;
     this.socket = null;
+    this.doubtsZeros ||= socket.hasLooseMotion;
     if (driveTopic && socket.isOpen && socket.hasLooseMotion) {
       this.couriers.follow(socket, driveTopic);
     } else socket.close();

@@ -27,13 +27,14 @@ export interface DriveSocketHandlers {
 /** One socket for velocity and the heartbeat. Nothing slow or large goes on it. */
 export class DriveSocket {
   isOverdue = false;
-  /** Motion was written here, and no zero is known to have followed it. */
+  /** Motion was written here, and no round trip has proved that a zero followed it. */
   hasLooseMotion = false;
   private readonly wire: Wire;
   private readonly echo: Echo;
   private silenceMs = 0;
   private lastTickMs = 0;
   private beatBehindZeros: number | null = null;
+  private unsentZeros = 0;
   private zeroTimers: Cancel[] = [];
   private cancelBeats: Cancel | undefined;
 
@@ -56,6 +57,10 @@ export class DriveSocket {
     return this.wire.isOpen;
   }
 
+  get hasZerosToSend(): boolean {
+    return this.unsentZeros > 0;
+  }
+
   advertise({ topic, type }: DriveTopic): void {
     if (type !== null) this.wire.advertise(topic, type);
   }
@@ -70,8 +75,12 @@ export class DriveSocket {
   halt({ topic, type, zero }: DriveTopic, pace: 'spaced' | 'atOnce'): void {
     if (!this.isOpen) return;
     const { clock, echoTopic } = this.bridge;
-    const sendZero = (): void => void this.wire.publish(topic, type, zero);
+    const sendZero = (): void => {
+      this.unsentZeros--;
+      this.wire.publish(topic, type, zero);
+    };
     this.dropZeros();
+    this.unsentZeros = ZERO_COUNT;
     for (let index = 0; index < ZERO_COUNT; index++) {
       if (index === 0 || pace === 'atOnce') sendZero();
       else this.zeroTimers.push(clock.after(index * ZERO_GAP_MS, sendZero));
@@ -116,6 +125,7 @@ export class DriveSocket {
     this.updateOverdue();
     this.handlers.onAnswer?.(answer.roundTripMs);
     if (this.beatBehindZeros !== null && answer.beat >= this.beatBehindZeros) {
+      this.hasLooseMotion = false;
       this.noteZerosArrived();
     }
   }
@@ -129,12 +139,12 @@ export class DriveSocket {
 
   private noteZerosArrived(): void {
     this.beatBehindZeros = null;
-    this.hasLooseMotion = false;
     this.handlers.onZerosArrived();
   }
 
   private dropZeros(): void {
     this.beatBehindZeros = null;
+    this.unsentZeros = 0;
     for (const cancel of this.zeroTimers.splice(0)) cancel();
   }
 }

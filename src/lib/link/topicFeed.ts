@@ -3,6 +3,8 @@ import type { OutgoingFrame } from '../ros/frames';
 import type { Cancel, Clock } from '../time/clock';
 
 const FIRST_FALLBACK_MS = 400;
+/** Time for every publisher's latched message to come. */
+const GATHERING_MS = 3000;
 const LONGEST_RETRY_MS = 30_000;
 const LATCHED_QOS = {
   durability: 'transient_local',
@@ -22,7 +24,8 @@ const MANY_PUBLISHERS_TYPE = 'tf2_msgs/msg/TFMessage';
  */
 export class TopicFeed {
   readonly wishes = new Set<Subscription>();
-  private heardName: string | null = null;
+  /** The names under which messages have come, in the order first heard. */
+  private readonly heardNames = new Set<string>();
   private hasFallback = false;
   private cancelFallback: Cancel | undefined;
 
@@ -40,19 +43,19 @@ export class TopicFeed {
     if (![...this.wishes].some(({ delivery }) => delivery === 'latched')) return;
     if (this.hasManyPublishers || this.hasFallback) this.subscribeAs(this.bareName, LATCHED_QOS);
     this.hasFallback ||= this.hasManyPublishers;
-    this.fallBackAfter(FIRST_FALLBACK_MS);
+    this.fallBackAfter(this.hasManyPublishers ? GATHERING_MS : FIRST_FALLBACK_MS);
   }
 
   /** Whether to pass on a message. Two names would deliver each twice, and out of order. */
   accepts(name: string): boolean {
-    this.heardName ??= name;
-    return name === this.heardName || this.hasManyPublishers;
+    const [firstName] = this.heardNames.add(name);
+    return name === firstName || this.hasManyPublishers;
   }
 
   /** The socket is gone, and the bridge has forgotten this topic. */
   reset(): void {
     this.cancelFallback?.();
-    this.heardName = null;
+    this.heardNames.clear();
     this.hasFallback = false;
   }
 
@@ -73,11 +76,18 @@ export class TopicFeed {
   /** Old releases ignore `qos`, and find a late publisher only through a new subscription. */
   private fallBackAfter(delayMs: number): void {
     this.cancelFallback = this.clock.after(delayMs, () => {
-      if (this.heardName !== null) return;
+      if (this.heardNames.size > 0) return this.freeBareName();
       if (this.hasFallback) this.unsubscribeAs(this.bareName);
       this.hasFallback = this.subscribeAs(this.bareName, LATCHED_QOS);
       this.fallBackAfter(Math.min(delayMs * 5, LONGEST_RETRY_MS));
     });
+  }
+
+  /** Held on to, it would give the next phone, or this one after a dead socket, one message only. */
+  private freeBareName(): void {
+    if (!this.hasManyPublishers || !this.heardNames.has(this.first.topic)) return;
+    this.unsubscribeAs(this.bareName);
+    this.hasFallback = false;
   }
 
   private subscribeAs(name: string, qos?: typeof LATCHED_QOS): boolean {

@@ -31,12 +31,12 @@ export function cancelRequest(goalId: string | null): Payload {
   return { goal_info: { goal_id: { uuid: goalId ?? EVERY_GOAL }, stamp: { sec: 0, nanosec: 0 } } };
 }
 
+/** 3, "terminated", proves no end: a goal that is still canceling gets it too. */
 const UNKNOWN_GOAL = 2;
-const GOAL_TERMINATED = 3;
 
 export const cancelReplySchema = z
   .object({ return_code: z.number(), goals_canceling: z.array(z.unknown()) })
   .transform(({ return_code, goals_canceling }) => ({
-    isGoalGone: return_code === UNKNOWN_GOAL || return_code === GOAL_TERMINATED,
+    isGoalGone: return_code === UNKNOWN_GOAL,
     foundNothing: return_code === 0 && goals_canceling.length === 0,
   }));

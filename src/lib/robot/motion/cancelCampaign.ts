@@ -6,7 +6,8 @@ import type { PartContext } from '../robot';
 const FIRST_REPEAT_MS = 250;
 const REPEAT_MS = 1000;
 /** Where nothing shows whether the goal still runs, repeating for ever would prove nothing. */
-const MOST_BLIND_ROUNDS = 4;
+const BLIND_MS = 5000;
+const MOST_OWN_CANCELS = 4;
 
 export interface CancelAim {
   /** The listed goals that are, or may be, ours. */
@@ -39,6 +40,7 @@ export class CancelCampaign {
 
   restart(): void {
     this.rounds = 0;
+    this.onlineSinceMs = null;
     this.lastRoundAtMs = -Infinity;
   }
 
@@ -57,10 +59,10 @@ export class CancelCampaign {
     const aim = `${goalIds.join()} ${maySweep}`;
     const isDue = nowMs - this.lastRoundAtMs >= (this.rounds > 1 ? REPEAT_MS : FIRST_REPEAT_MS);
     const isBlind = goalIds.length === 0 && !isReporting;
-    if (aim === this.lastAim && (!isDue || (isBlind && this.rounds >= MOST_BLIND_ROUNDS))) return;
+    if (aim === this.lastAim && (!isDue || (isBlind && this.onlineMs > BLIND_MS))) return;
     this.lastAim = aim;
     this.lastRoundAtMs = nowMs;
-    if (this.rounds++ < MOST_BLIND_ROUNDS) this.sent?.cancel();
+    if (this.rounds++ < MOST_OWN_CANCELS) this.sent?.cancel();
     for (const goalId of goalIds) this.canceller.cancel(goalId);
     if (goalIds.length === 0 && maySweep) this.canceller.cancel(null);
   }

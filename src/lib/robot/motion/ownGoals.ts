@@ -108,7 +108,7 @@ export class OwnGoals extends EventEmitter<{ change: []; sending: [] }> {
     if (!link.health.isResponsive) return goal.finish(NOT_CONNECTED);
     if (isCancelInTheWay()) return goal.finish({ kind: 'notSent', message: STILL_CANCELING });
     this.emit('sending');
-    for (const earlier of this.running) earlier.setAside();
+    for (const earlier of this.running) earlier.giveWayTo(goal);
     if (goal.phase === 'waiting') goal.send(type, args);
   }
 }

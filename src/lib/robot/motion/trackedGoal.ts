@@ -119,9 +119,11 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
     this.cancel();
   }
 
-  /** A newer goal is being sent, so nothing may be aimed at this one unless it shows itself. */
-  setAside(): void {
-    if (this.mayBeRunning) this.apply({ outcome: { kind: 'canceled' }, fate: 'stray' });
+  /** Cancels aimed at this goal could hit the newer one, so they end unless it shows itself. */
+  giveWayTo(newer: TrackedGoal): void {
+    const hasNeverShown = this.phase === 'underWay' && !this.witness?.hasShownItself;
+    if (newer.server !== this.server && !hasNeverShown) return;
+    this.apply({ outcome: { kind: 'canceled' }, fate: 'stray' });
   }
 
   finish(outcome: Outcome): void {
