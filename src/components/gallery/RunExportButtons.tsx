@@ -1,0 +1,40 @@
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileText from 'lucide-react-native/icons/file-text';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+
+import { runArchive } from '@/lib/report/archive';
+import { runPage } from '@/lib/report/page';
+import { shareFile } from '@/platform/sharing';
+import { storage } from '@/store/stored';
+
+import { useBusy } from './useBusy';
+import { Button, type ButtonProps } from '../ui/Button';
+
+const EXPORTS = [
+  { label: 'Report', icon: FileText, testID: 'export-report', make: runPage },
+  { label: 'Archive', icon: FileArchive, testID: 'export-archive', make: runArchive },
+];
+
+interface Props extends Pick<ButtonProps, 'variant' | 'hidesLabel' | 'style'> {
+  runId: string;
+}
+
+/** Two buttons, for the caller's own row. */
+export function RunExportButtons({ runId, ...look }: Props): ReactNode {
+  const [busyWith, perform] = useBusy();
+  return EXPORTS.map(({ label, icon, testID, make }) => {
+    const what = `make the ${label.toLowerCase()}`;
+    return (
+      <Button
+        key={label}
+        {...look}
+        label={busyWith === what ? 'Preparing…' : label}
+        icon={busyWith === what ? Hourglass : icon}
+        testID={testID}
+        disabled={busyWith !== null}
+        onPress={() => perform(what, async () => shareFile(await make(storage(), runId)))}
+      />
+    );
+  });
+}

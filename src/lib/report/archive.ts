@@ -1,0 +1,111 @@
+/* Photos on their way out: the originals in a ZIP with a CSV, or one by itself. */
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
+
+import { fileStamp, isStray, photoFileName } from './photoWords';
+import { piecesOf } from './pieces';
+import { readRunReport, reportFileName } from './runReport';
+import { type TableRow, writeTable } from './table';
+import { PHOTO_FORMATS } from '../capture/photoPaths';
+import type { Storage } from '../db/storage';
+import { type OutgoingFile, wholeFile } from '../files/outgoingFile';
+import { clamp } from '../geometry/pose';
+import type { CapturedImage } from '../model/photo';
+import { formatBytes } from '../text/format';
+
+/** What every ZIP reader takes, with room for the CSV and the headers. */
+const MOST_PHOTOS = 65_000;
+const MOST_BYTES = 3.9 * 1024 ** 3;
+const ZIP_DATES = [Date.UTC(1980, 0, 2), Date.UTC(2099, 0, 1)] as const;
+
+function refuseOversize(photos: readonly CapturedImage[]): void {
+  const byteCount = photos.reduce((sum, photo) => sum + photo.byteCount, 0);
+  if (photos.length <= MOST_PHOTOS && byteCount <= MOST_BYTES) return;
+  throw new Error(
+    `An archive holds 65,000 photos and 3.9 GB at most, and this is ${photos.length} and ` +
+      `${formatBytes(byteCount)}. Select fewer in the Gallery, and share those.`,
+  );
+}
+
+/** Gives each photo a path of its own, also where the file system ignores case and accents' form. */
+function createNamer(hasLapFolders: boolean): (photo: CapturedImage) => string {
+  const copyCounts = new Map<string, number>();
+  return (photo) => {
+    const lapFolder = hasLapFolders ? `Lap ${photo.lap}/` : '';
+    const folder = isStray(photo) ? 'Taken elsewhere/' : lapFolder;
+    const key = (folder + photoFileName(photo)).normalize().toLowerCase();
+    const copy = (copyCounts.get(key) ?? 0) + 1;
+    copyCounts.set(key, copy);
+    return folder + photoFileName(photo, copy);
+  };
+}
+
+function archive(
+  { files, clock }: Storage,
+  name: string,
+  rows: readonly TableRow[],
+  hasLapFolders: boolean,
+): OutgoingFile {
+  const photos = rows.flatMap(({ photo }) => photo ?? []);
+  refuseOversize(photos);
+  return {
+    name,
+    mimeType: 'application/zip',
+    async writeTo(append) {
+      const made: Uint8Array[] = [];
+      const zip = new Zip((error, bytes) => {
+        if (error) throw error;
+        made.push(bytes);
+      });
+      const flush = async (): Promise<void> => {
+        for (const bytes of made.splice(0)) await append(bytes);
+      };
+      const add = async (path: string, bytes: Uint8Array, madeAt: number): Promise<void> => {
+        // Stored as they are: pictures are compressed already.
+        const entry = new ZipPassThrough(path);
+        entry.mtime = clamp(madeAt, ...ZIP_DATES);
+        zip.add(entry);
+        for (const piece of piecesOf(bytes)) {
+          entry.push(piece);
+          await flush();
+        }
+        entry.push(new Uint8Array(), true);
+      };
+
+      const pathOf = createNamer(hasLapFolders);
+      const paths = new Map<string, string>();
+      for (const photo of photos) {
+        const bytes = await files.read(photo.filePath).catch(() => null);
+        if (!bytes) continue;
+        const path = pathOf(photo);
+        paths.set(photo.id, path);
+        await add(path, bytes, photo.takenAt);
+      }
+      await add('photos.csv', strToU8(writeTable(rows, paths)), clock.now());
+      zip.end();
+      await flush();
+    },
+  };
+}
+
+export async function runArchive(storage: Storage, runId: string): Promise<OutgoingFile> {
+  const report = await readRunReport(storage.db, runId);
+  const rows = report.entries.flatMap((entry): TableRow[] => [
+    ...(entry.photos.length === 0 ? [{ entry }] : []),
+    ...[...entry.photos, ...entry.strays].map((photo) => ({ entry, photo })),
+  ]);
+  return archive(storage, reportFileName(report, 'zip'), rows, report.heading.lap > 1);
+}
+
+/** One photo goes as itself, and several as an archive. */
+export async function photosFile(
+  storage: Storage,
+  photos: readonly CapturedImage[],
+): Promise<OutgoingFile> {
+  const [first] = photos;
+  if (!first || photos.length > 1) {
+    const rows = photos.map((photo) => ({ photo }));
+    return archive(storage, `Photos ${fileStamp(storage.clock.now())}.zip`, rows, false);
+  }
+  const bytes = await storage.files.read(first.filePath);
+  return wholeFile(photoFileName(first), PHOTO_FORMATS[first.format].mimeType, bytes);
+}
