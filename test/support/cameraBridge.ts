@@ -1,13 +1,13 @@
 import { encode } from 'jpeg-js';
 
 import type { Channel, ChannelHandlers } from '@/lib/link/delivery';
+import { EchoTopic } from '@/lib/link/echo';
 import { FakeRobotLink } from '@/lib/link/fakeRobotLink';
 import { deliverPictures } from '@/lib/link/pictureDelivery';
 import type { Subscription } from '@/lib/link/robotLink';
 
 import type { ManualClock } from './manualClock';
 
-const ECHO_TOPIC = '/echo';
 const ONE_WAY_MS = 5;
 
 export const GREY_JPEG = encode({ width: 16, height: 8, data: Buffer.alloc(512, 128) }).data;
@@ -47,6 +47,7 @@ export class CameraBridge extends FakeRobotLink {
   throttles = true;
   framesSent = 0;
   readonly stop: () => void;
+  private echoTopic: EchoTopic;
   private peers = new Set<Peer>();
   private sockets = new WeakMap<Peer, { isOpen: boolean }>();
   private history: object[] = [];
@@ -56,6 +57,7 @@ export class CameraBridge extends FakeRobotLink {
     periodMs = 100,
   ) {
     super(time);
+    this.echoTopic = new EchoTopic('test', time);
     this.stop = time.every(periodMs, () => this.expose());
   }
 
@@ -63,7 +65,8 @@ export class CameraBridge extends FakeRobotLink {
     const forget = super.subscribe(subscription);
     const end = deliverPictures(subscription, {
       clock: this.time,
-      echoTopic: ECHO_TOPIC,
+      echoTopic: this.echoTopic.name,
+      beats: this.echoTopic,
       openChannel: (handlers) => this.openChannel(handlers),
       emitMessage: (message) => this.emitMessage(subscription.topic, message),
       emitFault: (words) => this.emit(`fault:${subscription.topic}`, words),
@@ -117,7 +120,7 @@ export class CameraBridge extends FakeRobotLink {
 
   private handle(peer: Peer, frame: Record<string, unknown>) {
     const topic = String(frame.topic);
-    if (topic === ECHO_TOPIC) {
+    if (topic === this.echoTopic.name) {
       if (frame.op === 'publish' && this.echoes) this.write(peer, topic, frame.msg, 60);
     } else if (frame.op === 'subscribe') {
       peer.pictures = { topic, throttleMs: Number(frame.throttle_rate), sentAtMs: -Infinity };

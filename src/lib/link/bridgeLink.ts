@@ -84,6 +84,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     const endDelivery = this.options.deliveries[delivery](subscription, {
       clock: this.bridge.clock,
       echoTopic: this.bridge.echoTopic.name,
+      beats: this.bridge.echoTopic,
       openChannel: (handlers) => this.openSideSocket(handlers),
       emitMessage: (message) => this.announce(`message:${topic}`, message),
       emitFault: (words) => this.announce(`fault:${topic}`, words),

@@ -1,3 +1,4 @@
+import type { EchoTopic } from './echo';
 import type { Subscription } from './robotLink';
 import type { Cancel, Clock } from '../time/clock';
 
@@ -23,6 +24,8 @@ export interface DeliveryContext {
   openChannel(handlers: ChannelHandlers): Channel;
   /** This install's own topic. Its name is fixed, since expiring publishers can deafen a bridge. */
   echoTopic: string;
+  /** The same topic, for an `Echo`. */
+  beats: EchoTopic;
   emitMessage(message: unknown): void;
   emitFault(words: string): void;
 }

@@ -3,7 +3,6 @@
  * The pacer asks for one frame at a time, and lets the camera stream only while an echo on the
  * same socket shows that nothing is queuing.
  */
-import type { EchoProbe } from './echoProbe';
 import type { Cancel, Clock } from '../time/clock';
 
 /** A subscription throttled this hard gives one frame. With no frame, it is renewed as often. */
@@ -23,17 +22,23 @@ const LONGEST_SILENCE_MS = 2500;
 export interface PacedSocket {
   subscribe(throttleMs: number): void;
   unsubscribe(): void;
+  /** False on a bridge that is silent about the echo topic. */
+  canEcho(): boolean;
+  /** Its answer comes behind all that is queued on this socket. Beats count up. */
+  ping(): number;
   /** Gives up the socket with its queue. */
   abandon(): void;
 }
 
 export interface Pacer {
   onFrame(): void;
+  onEcho(beat: number): void;
   end(): void;
 }
 
-export function startPacer(socket: PacedSocket, echo: EchoProbe, clock: Clock): Pacer {
+export function startPacer(socket: PacedSocket, clock: Clock): Pacer {
   let onFrame = (): void => undefined;
+  let awaited: { beat: number; action(): void } | null = null;
   let cancelTimer: Cancel = () => undefined;
   let pulledAtMs = 0;
   let quickPulls = 0;
@@ -44,6 +49,8 @@ export function startPacer(socket: PacedSocket, echo: EchoProbe, clock: Clock): 
     cancelTimer();
     cancelTimer = clock.after(delayMs, action);
   };
+
+  const afterEcho = (action: () => void): void => void (awaited = { beat: socket.ping(), action });
 
   function pull(): void {
     pulledAtMs = clock.uptimeMs();
@@ -57,21 +64,21 @@ export function startPacer(socket: PacedSocket, echo: EchoProbe, clock: Clock): 
     quickPulls = tookMs < QUICK_PULL_MS ? quickPulls + 1 : 0;
     socket.unsubscribe();
     onFrame = () => undefined;
-    if (echo.hasAnswered) awaitEcho();
+    if (socket.canEcho()) awaitEcho();
     else if (clock.uptimeMs() < trustedUntilMs) carryOn();
     else awaitSilence(Math.max(tookMs, LEAST_PULL_MS) * SILENCE_PER_PULL);
   }
 
   function carryOn(): void {
     onFrame = () => undefined;
-    if (echo.hasAnswered && quickPulls >= quickPullsToStream) return stream();
+    if (socket.canEcho() && quickPulls >= quickPullsToStream) return stream();
     setTimer(pulledAtMs + LEAST_PULL_MS - clock.uptimeMs(), pull);
   }
 
   function awaitEcho(): void {
     cancelTimer();
-    cancelTimer = clock.every(ECHO_RESEND_MS, echo.resend);
-    echo.send(carryOn);
+    cancelTimer = clock.every(ECHO_RESEND_MS, socket.ping);
+    afterEcho(carryOn);
   }
 
   /** A bridge that ignores the throttle has queued more frames. It is checked after every pull. */
@@ -93,7 +100,7 @@ export function startPacer(socket: PacedSocket, echo: EchoProbe, clock: Clock): 
     socket.subscribe(0);
     const probe = (): void => {
       setTimer(ECHO_LAG_MS, fallBack);
-      echo.send(() => setTimer(ECHO_GAP_MS, probe));
+      afterEcho(() => setTimer(ECHO_GAP_MS, probe));
     };
     probe();
   }
@@ -106,7 +113,16 @@ export function startPacer(socket: PacedSocket, echo: EchoProbe, clock: Clock): 
     awaitEcho();
   }
 
-  echo.send(() => undefined);
+  socket.ping();
   pull();
-  return { onFrame: () => onFrame(), end: () => cancelTimer() };
+  return {
+    onFrame: () => onFrame(),
+    onEcho(beat) {
+      if (!awaited || beat < awaited.beat) return;
+      const { action } = awaited;
+      awaited = null;
+      action();
+    },
+    end: () => cancelTimer(),
+  };
 }
