@@ -15,8 +15,11 @@ import { useOptionalSession } from '@/store/session';
 import { storage, useStored } from '@/store/stored';
 import { attempt } from '@/store/toasts';
 
+import { ConnectionTab } from './ConnectionTab';
+import { LimitsTab } from './LimitsTab';
+import { TOPIC_FIELDS, TopicsTab } from './TopicsTab';
 import { mayInterruptRobot } from './openRobot';
-import { PROFILE_TABS, type ProfileValues } from './profileTabs';
+import type { ProfileValues } from './profileForm';
 import { Screen } from '../shell/Screen';
 import { goBack } from '../shell/navigation';
 import { Button } from '../ui/Button';
@@ -25,6 +28,22 @@ import { Segments } from '../ui/Segments';
 import { Card } from '../ui/Surfaces';
 import { FormScroll } from '../ui/form/FormLayout';
 import { useUnsavedGuard } from '../ui/form/useUnsavedGuard';
+
+const PROFILE_TABS = [
+  {
+    value: 'connection',
+    label: 'Connection',
+    Fields: ConnectionTab,
+    names: ['name', 'host', 'port', 'namespace'],
+  },
+  { value: 'topics', label: 'Topics', Fields: TopicsTab, names: TOPIC_FIELDS },
+  {
+    value: 'limits',
+    label: 'Limits',
+    Fields: LimitsTab,
+    names: ['maxLinear', 'maxAngular', 'footprintRadius'],
+  },
+] as const;
 
 type Tab = (typeof PROFILE_TABS)[number];
 
@@ -36,15 +55,17 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
   const [id] = useState(() => stored?.id ?? storage().newId());
   const [tabName, setTabName] = useState<Tab['value']>('connection');
   const isInUse = useOptionalSession()?.profile.id === id;
-  const { control, handleSubmit } = useForm<ProfileValues, unknown, ProfileSettings>({
+  const form = useForm<ProfileValues, unknown, ProfileSettings>({
     resolver: zodResolver(profileSettingsSchema),
     defaultValues: stored ?? STOCK_NAV2_SETTINGS,
   });
-  const { errors, isDirty, isSubmitting } = useFormState({ control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const leave = useUnsavedGuard(isDirty);
 
-  const save = handleSubmit(
+  const save = form.handleSubmit(
     async (settings) => {
+      // Saving reconnects the robot in use, which is not worth doing for nothing.
+      if (stored && !isDirty) return leave(() => goBack('profiles'));
       if (isInUse && !(await mayInterruptRobot('Save and reconnect'))) return;
       const profile = { id, isDemo: false, lastUsedAt: null, ...stored, ...settings };
       if (await attempt('save', () => storeProfile(profile))) leave(() => goBack('profiles'));
@@ -75,7 +96,7 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
       />
       <Card>
         <FormScroll key={tabName}>
-          <Fields control={control} />
+          <Fields form={form} profileId={id} />
         </FormScroll>
       </Card>
     </Screen>

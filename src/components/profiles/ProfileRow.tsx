@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
@@ -10,6 +12,7 @@ import { useOptionalSession, useRobotValue } from '@/store/session';
 import { attempt } from '@/store/toasts';
 import { useNow } from '@/store/useNow';
 
+import { duplicateRobot, exportRobot } from './backupActions';
 import { openRobot } from './openRobot';
 import { StatusDot } from '../shell/StatusDot';
 import { ListRow } from '../ui/ListRow';
@@ -46,6 +49,13 @@ export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
       testID: 'action-edit',
       onPress: () => router.push({ pathname: '/profile', params: { id } }),
     },
+    {
+      label: 'Duplicate',
+      icon: Copy,
+      testID: 'action-duplicate',
+      onPress: () => duplicateRobot(profile),
+    },
+    { label: 'Export', icon: Share, testID: 'action-export', onPress: () => exportRobot(profile) },
     {
       label: 'Delete',
       icon: Trash,

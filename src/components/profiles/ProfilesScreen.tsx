@@ -1,3 +1,4 @@
+import Import from 'lucide-react-native/icons/import';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { useProfiles } from '@/store/profiles';
 
 import { HomeTiles } from './HomeTiles';
 import { ProfileList } from './ProfileList';
+import { importRobot } from './backupActions';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
@@ -29,7 +31,22 @@ function SchemeButton(): ReactNode {
 export function ProfilesScreen(): ReactNode {
   const query = useProfiles();
   return (
-    <Screen title="Robots" actions={<SchemeButton />}>
+    <Screen
+      title="Robots"
+      actions={
+        <>
+          <Button
+            label="Import"
+            icon={Import}
+            variant="floating"
+            hidesLabel="whenNarrow"
+            testID="import-profile"
+            onPress={importRobot}
+          />
+          <SchemeButton />
+        </>
+      }
+    >
       <Loaded query={query}>
         {(profiles) => (
           <Columns>

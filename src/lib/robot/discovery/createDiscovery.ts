@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
-import type { Catalog, Discovery, MappingMode } from './discovery';
+import { type Catalog, type Discovery, type MappingMode, UNKNOWN_CATALOG } from './discovery';
 import { briefly, createQuestions } from './questions';
 import { ACTIONS, anyoneListensTo, SERVICES, TOPICS, typeOfService, typeOfTopic } from './rosapi';
 import { createLive } from '../../live/live';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import { whileConnected } from '../listening';
 import type { PartContext } from '../robot';
-
-const UNASKED: Catalog = { topics: null, services: null, actions: null };
 
 const MODE_SERVICE = '/slam_toolbox/set_localization_mode';
 const MODE_TIMEOUT_SEC = 8;
@@ -31,7 +29,7 @@ function modeOf(profile: RobotProfile, services: readonly string[] | null): Mapp
 export function createDiscovery(context: PartContext): Discovery {
   const { profile, link, closed } = context;
   const { ask, askBriefly } = createQuestions(context);
-  const catalog = createLive(UNASKED);
+  const catalog = createLive(UNKNOWN_CATALOG);
   const mappingMode = createLive<MappingMode | null>(null);
   const inFull = (name: string): string => inNamespace(profile, name);
 
@@ -56,7 +54,7 @@ export function createDiscovery(context: PartContext): Discovery {
 
   whileConnected(context, () => {
     void readCatalog();
-    return () => show(UNASKED);
+    return () => show(UNKNOWN_CATALOG);
   });
 
   return {

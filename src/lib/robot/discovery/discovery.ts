@@ -8,6 +8,8 @@ export interface Catalog {
   actions: readonly string[] | null;
 }
 
+export const UNKNOWN_CATALOG: Catalog = { topics: null, services: null, actions: null };
+
 export type MappingMode = 'mapping' | 'localization';
 
 /** Each question is answered within about a second, with null where the robot cannot say. */

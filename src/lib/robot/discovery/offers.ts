@@ -35,7 +35,7 @@ const FINDERS = {
 
 export type NameSetting = keyof typeof FINDERS;
 
-export const NAME_SETTINGS = Object.keys(FINDERS) as NameSetting[];
+const NAME_SETTINGS = Object.keys(FINDERS) as NameSetting[];
 
 /** Full names, in any namespace. */
 export function namesFor(setting: NameSetting, catalog: Catalog): string[] {

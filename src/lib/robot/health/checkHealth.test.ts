@@ -32,6 +32,7 @@ const HEALTHY: HealthFacts = {
   mapFault: null,
   fix: { kind: 'localized', pose: aPose(), source: 'tf' },
   isLaserHeard: true,
+  unplacedLaserFrame: null,
   camera: { frame: null, framesPerSec: 0, notice: null },
   battery: { percent: 80, volts: 12, isCharging: false },
   isNavigationActive: true,

@@ -18,6 +18,7 @@ export interface HealthFacts {
   mapFault: string | null;
   fix: Fix;
   isLaserHeard: boolean;
+  unplacedLaserFrame: string | null;
   camera: CameraView;
   battery: Battery | null;
   isNavigationActive: boolean | null;

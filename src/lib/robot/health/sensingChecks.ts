@@ -45,7 +45,12 @@ export function checkLocalization(facts: HealthFacts): Verdict {
 
 export function checkLaser(facts: HealthFacts): Verdict {
   const topic = inNamespace(facts.profile, facts.profile.scanTopic);
-  if (facts.isLaserHeard) return { state: 'fine', finding: topic };
+  if (facts.isLaserHeard) {
+    const frame = facts.unplacedLaserFrame;
+    if (frame === null) return { state: 'fine', finding: topic };
+    const advice = `TF does not place “${frame}”, so the scan is drawn from the robot’s centre and may miss the walls.`;
+    return { state: 'fine', finding: topic, advice };
+  }
   return lookElsewhere(facts, 'scanTopic', {
     state: silence(facts),
     finding: `No scan received on ${topic}.`,

@@ -11,8 +11,7 @@ type Answers = Pick<HealthFacts, 'isNavigationActive' | 'isVelocityHeard'>;
 
 const UNANSWERED: Answers = { isNavigationActive: null, isVelocityHeard: null };
 
-/** The check as it stands, without asking the robot anything. */
-export function readHealth(robot: Robot, answers: Answers = UNANSWERED): HealthReport {
+function readHealth(robot: Robot, answers: Answers): HealthReport {
   const { profile, connection, discovery, map, localization, sensors, camera } = robot;
   return checkHealth({
     ...answers,
@@ -26,6 +25,7 @@ export function readHealth(robot: Robot, answers: Answers = UNANSWERED): HealthR
     mapFault: map.fault.getState(),
     fix: localization.fix.getState(),
     isLaserHeard: sensors.isLaserHeard.getState(),
+    unplacedLaserFrame: sensors.unplacedLaserFrame.getState(),
     camera: camera.view.getState(),
     battery: sensors.battery.getState(),
   });

@@ -1,9 +1,9 @@
 import { type Fix, type Localization, poseOf, type Uncertainty } from './localization';
-import { type Evidence, type Finding, findPose, isOnMap, uncertaintyOf } from './poseSources';
+import { type Finding, findPose, isOnMap, uncertaintyOf } from './poseSources';
 import { followPoseTopic } from './poseTopic';
 import { followFrames, type RobotFrames } from './robotFrames';
 import { createRobotTime, type RobotTime } from './robotTime';
-import { offsetBetween, type Pose2D, type PoseOffset } from '../../geometry/pose';
+import { distanceM, offsetBetween, type Pose2D, type PoseOffset } from '../../geometry/pose';
 import { createLive } from '../../live/live';
 import { inNamespace } from '../../model/profile';
 import { initialPoseMessage, POSE_WITH_COVARIANCE_TYPE } from '../../ros/poseMessages';
@@ -26,8 +26,8 @@ export interface FramedLocalization extends Localization {
 }
 
 function isWithin(limit: PoseOffset, from: Pose2D, to: Pose2D): boolean {
-  const { distanceM, turnRad } = offsetBetween(from, to);
-  return distanceM < limit.distanceM && turnRad < limit.turnRad;
+  const offset = offsetBetween(from, to);
+  return offset.distanceM < limit.distanceM && offset.turnRad < limit.turnRad;
 }
 
 /** The same object where nothing has changed, so that nothing is redrawn. */
@@ -50,10 +50,19 @@ export function createLocalization(
   const { profile, link, clock, closed } = context;
   const fix = createLive<Fix>({ kind: 'notLocalized', reason: NOT_CONNECTED, lastPose: null });
   const uncertainty = createLive<Uncertainty | null>(null);
-  const reported = createLive<Evidence['reported']>(null);
+  const reported = createLive<Pose2D | null>(null);
   const time = createRobotTime(context);
   const frames = followFrames(context, time);
   let reportedUncertainty: Uncertainty | null = null;
+  let travelAtReport: Pose2D | null = null;
+
+  function movedSinceReportM(): number {
+    const travel = frames.robotTravel();
+    if (!travel) return 0;
+    // A latched pose often arrives ahead of the first odometry.
+    if (travelAtReport?.frame !== travel.frame) travelAtReport = travel;
+    return distanceM(travelAtReport, travel);
+  }
 
   function show(finding: Finding): void {
     fix.set(nextFix(fix.getState(), finding));
@@ -64,8 +73,8 @@ export function createLocalization(
     const robotOnMap = frames.robotOnMap();
     // TF is newer than the topic's last message, which must not come back when TF stops.
     if (robotOnMap?.kind === 'found') reported.set(null);
-    const robotTravel = reported.getState() && frames.robotTravel();
-    show(findPose(profile, { robotOnMap, robotTravel, reported: reported.getState() }));
+    const movedM = reported.getState() ? movedSinceReportM() : 0;
+    show(findPose(profile, { robotOnMap, movedM, reported: reported.getState() }));
   }
 
   whileConnected(context, () => {
@@ -85,7 +94,8 @@ export function createLocalization(
     onReport(report) {
       time.note('pose', report.stampMs);
       reportedUncertainty = isOnMap(profile, report.pose) ? uncertaintyOf(report) : null;
-      reported.set({ pose: report.pose, robotTravel: frames.robotTravel() });
+      travelAtReport = frames.robotTravel();
+      reported.set(report.pose);
     },
   });
 
@@ -96,14 +106,14 @@ export function createLocalization(
     if (!(await link.publish(topic, POSE_WITH_COVARIANCE_TYPE, message))) return 'notSent';
     const limits = { timeoutMs: CONFIRM_WITHIN_MS, signal: closed };
     const answer = await firstValue<'confirmed'>(clock, limits, (report) => {
-      const consider = (pose: Pose2D | null | undefined): void => {
+      const consider = (pose: Pose2D | null): void => {
         if (!pose || !isOnMap(profile, pose)) return;
         if (isWithin(NEAR_INITIAL_POSE, given, pose)) report('confirmed');
       };
       if (fix.getState() !== before) consider(poseOf(fix.getState()));
       const cancels = [
         fix.subscribe((next) => consider(poseOf(next))),
-        reported.subscribe((next) => consider(next?.pose)),
+        reported.subscribe(consider),
       ];
       return () => cancels.forEach((cancel) => cancel());
     });

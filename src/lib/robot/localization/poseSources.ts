@@ -1,7 +1,7 @@
 import type { Uncertainty } from './localization';
 import type { Lookup } from '../../geometry/frameTree';
-import { distanceM, type Pose2D } from '../../geometry/pose';
-import { poseOfTransform, type Transform } from '../../geometry/transform';
+import type { Pose2D } from '../../geometry/pose';
+import { poseOfTransform } from '../../geometry/transform';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import type { PoseReport } from '../../ros/poseMessages';
 
@@ -10,9 +10,10 @@ const MAX_UNREPORTED_TRAVEL_M = 2;
 
 export interface Evidence {
   robotOnMap: Lookup | null;
-  robotTravel: Transform | null;
-  /** The pose topic's last message, with the odometry at its arrival. It does not age by itself. */
-  reported: { pose: Pose2D; robotTravel: Transform | null } | null;
+  /** The pose topic's last message. It does not age, since a parked robot sends no other. */
+  reported: Pose2D | null;
+  /** How far odometry has moved since that message. */
+  movedM: number;
 }
 
 export type Finding = { pose: Pose2D; source: 'tf' | 'poseTopic' } | { reason: string };
@@ -29,7 +30,7 @@ export function isOnMap(profile: RobotProfile, { frame }: Pose2D): boolean {
 }
 
 export function findPose(profile: RobotProfile, evidence: Evidence): Finding {
-  const { robotOnMap, robotTravel, reported } = evidence;
+  const { robotOnMap, reported, movedM } = evidence;
   const { mapFrame } = profile;
   if (robotOnMap?.kind === 'found') {
     return { pose: poseOfTransform(robotOnMap.transform, mapFrame), source: 'tf' };
@@ -39,13 +40,11 @@ export function findPose(profile: RobotProfile, evidence: Evidence): Finding {
     reason: `${tfFault(profile, robotOnMap)}, and ${words}`,
   });
   if (!reported) return lacking(`no pose on ${topic}`);
-  if (!isOnMap(profile, reported.pose)) {
-    return lacking(`${topic} is in the ${reported.pose.frame} frame, not ${mapFrame}`);
+  if (!isOnMap(profile, reported)) {
+    return lacking(`${topic} is in the ${reported.frame} frame, not ${mapFrame}`);
   }
-  const movedM =
-    robotTravel && reported.robotTravel ? distanceM(reported.robotTravel, robotTravel) : 0;
   if (movedM > MAX_UNREPORTED_TRAVEL_M) return lacking(`${topic} has not followed the robot`);
-  return { pose: { ...reported.pose, frame: mapFrame }, source: 'poseTopic' };
+  return { pose: { ...reported, frame: mapFrame }, source: 'poseTopic' };
 }
 
 export function uncertaintyOf({ covariance }: PoseReport): Uncertainty | null {

@@ -1,6 +1,7 @@
 import type { RobotTime } from './robotTime';
 import { FrameTree, type Lookup } from '../../geometry/frameTree';
-import type { Transform } from '../../geometry/transform';
+import type { Pose2D } from '../../geometry/pose';
+import { poseOfTransform, type Transform } from '../../geometry/transform';
 import { inNamespace } from '../../model/profile';
 import { readFrameLinks, TF_TYPE } from '../../ros/tf';
 import { listenTo, whileConnected } from '../listening';
@@ -12,8 +13,8 @@ const ODOMETRY_FRAME = 'odom';
 export interface RobotFrames {
   /** The robot in the map frame, or the link that keeps it from there. Null without any TF. */
   robotOnMap(): Lookup | null;
-  /** The robot by its odometry, which needs no localization. */
-  robotTravel(): Transform | null;
+  /** The robot by its odometry: in the topmost frame that it is joined to. */
+  robotTravel(): Pose2D | null;
   onMap(frame: string, stampMs: number | null): Transform | null;
   onRobot(frame: string): Transform | null;
 }
@@ -53,7 +54,10 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
     },
     robotTravel() {
       const base = baseFrames.find(isKnown);
-      return base === undefined ? null : transformIn(tree.lookup(tree.rootOf(base), base));
+      if (base === undefined) return null;
+      const root = tree.rootOf(base);
+      const transform = transformIn(tree.lookup(root, base));
+      return transform && poseOfTransform(transform, root);
     },
     onMap: (frame, stampMs) => transformIn(tree.lookup(mapFrame, frame, stampMs)),
     onRobot: (frame) =>

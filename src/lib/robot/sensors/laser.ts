@@ -17,10 +17,11 @@ const NO_POINTS: readonly Point[] = [];
 export function followLaser(
   context: PartContext,
   { fix, frames, time }: FramedLocalization,
-): Pick<Sensors, 'laser' | 'isLaserHeard'> {
+): Pick<Sensors, 'laser' | 'isLaserHeard' | 'unplacedLaserFrame'> {
   const { profile, clock } = context;
   const laser = createLive(NO_POINTS);
   const isLaserHeard = createLive(false);
+  const unplacedLaserFrame = createLive<string | null>(null);
   let latest: { scan: Scan; heardAtMs: number } | null = null;
   let drawn: Scan | null = null;
 
@@ -33,9 +34,10 @@ export function followLaser(
     drawn = scan;
     if (!pose || !scan) return laser.set(NO_POINTS);
     const { frame_id: frame, stamp } = scan.header;
-    const mount =
-      frames.onMap(frame, stampToMs(stamp)) ??
-      compose(transformOfPose(pose), frames.onRobot(frame) ?? IDENTITY);
+    const onMap = frames.onMap(frame, stampToMs(stamp));
+    const onRobot = onMap ? null : frames.onRobot(frame);
+    unplacedLaserFrame.set(onMap || onRobot ? null : frame);
+    const mount = onMap ?? compose(transformOfPose(pose), onRobot ?? IDENTITY);
     laser.set(scanPoints(scan, floorProjection(mount)));
   }
 
@@ -57,5 +59,5 @@ export function followLaser(
     };
   });
 
-  return { laser, isLaserHeard };
+  return { laser, isLaserHeard, unplacedLaserFrame };
 }

@@ -14,6 +14,8 @@ export interface Sensors {
   laser: Live<readonly Point[]>;
   /** Scans are arriving, whether or not they can be placed on the map. */
   isLaserHeard: Live<boolean>;
+  /** The scan's frame where TF does not place it, so that it is drawn from the robot's centre. */
+  unplacedLaserFrame: Live<string | null>;
   /** Emptied when the goal ends, which Nav2 does not do. */
   plan: Live<readonly Point[]>;
   battery: Live<Battery | null>;

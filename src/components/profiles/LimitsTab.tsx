@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import type { TabProps } from './profileForm';
+import { ChoiceField } from '../ui/form/ChoiceField';
+import { FieldRow } from '../ui/form/FormLayout';
+import { TextField } from '../ui/form/TextField';
+
+const VELOCITY_TYPES = [
+  { value: 'auto', label: 'Detect' },
+  { value: 'twist', label: 'Twist' },
+  { value: 'twistStamped', label: 'TwistStamped' },
+];
+
+export function LimitsTab({ form: { control } }: TabProps): ReactNode {
+  return (
+    <>
+      <FieldRow>
+        <TextField
+          control={control}
+          name="maxLinear"
+          label="Top speed (m/s)"
+          kind="decimal"
+          hint="At full stick. Goals go at Nav2’s own speed."
+        />
+        <TextField
+          control={control}
+          name="maxAngular"
+          label="Top turn rate (rad/s)"
+          kind="decimal"
+        />
+      </FieldRow>
+      <FieldRow>
+        <TextField
+          control={control}
+          name="footprintRadius"
+          label="Footprint radius (m)"
+          kind="decimal"
+        />
+        <ChoiceField
+          control={control}
+          name="velocityType"
+          label="Velocity message"
+          choices={VELOCITY_TYPES}
+          hint="Without rosapi, Detect sends Twist."
+        />
+      </FieldRow>
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import type { UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import type { ProfileSettings, profileSettingsSchema } from '@/lib/model/profile';
+
+export type ProfileValues = z.input<typeof profileSettingsSchema>;
+
+export interface TabProps {
+  form: UseFormReturn<ProfileValues, unknown, ProfileSettings>;
+  profileId: string;
+}
