@@ -1,0 +1,26 @@
+/** Packages that ship only as ES modules, which Jest has to compile. */
+const ES_MODULES = ['uuid', 'image-dimensions', 'fflate'];
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/native/support/phone.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/loadSqlite.ts'],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = { testTimeout: 180_000, projects: ['ios', 'android'].map(project) };

@@ -1,0 +1,45 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+/** Lets this much time pass on the fake clock. */
+export const pass = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Passes time until the check stops throwing, and returns what it returns. */
+export async function until<T>(check: () => T, limitMs = 10_000): Promise<T> {
+  for (let passedMs = 0; ; passedMs += 250) {
+    try {
+      return check();
+    } catch (error) {
+      if (passedMs >= limitMs) throw error;
+    }
+    await pass(250);
+  }
+}
+
+export const find = (testId: string, limitMs?: number) =>
+  until(() => screen.getAllByTestId(testId)[0]!, limitMs);
+
+export async function press(testId: string) {
+  await fireEvent.press(await find(testId));
+  await pass(100);
+}
+
+export async function type(field: string, text: string) {
+  await fireEvent.changeText(await find(`field-${field}`), text);
+}
+
+/** The whole app. Its data lasts for the test file. */
+export async function openApp(initialUrl = '/') {
+  const app = await renderRouter('src/app', { initialUrl });
+  await find('stop');
+  return app;
+}
+
+/** The app on Control, connected to the demo robot. */
+export async function openDemo() {
+  const app = await openApp();
+  await press('try-demo');
+  await find('joystick');
+  await until(() => expect(screen.getByTestId('link-badge')).toHaveTextContent('Connected'));
+  return app;
+}

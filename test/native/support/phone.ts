@@ -1,0 +1,17 @@
+/* Stand-ins for the native modules that jest-expo does not supply, and a phone's lack of globals. */
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-sqlite', () => require('./expoSqlite'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-media-library', () => ({
+  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  Asset: { create: jest.fn() },
+}));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+
+Reflect.deleteProperty(Array.prototype, 'toSorted');
+Object.defineProperty(globalThis, 'crypto', { value: undefined, configurable: true });
