@@ -1,0 +1,26 @@
+// Builds what the published package holds: the browser console, and the command in one file.
+import { execSync } from 'node:child_process';
+import { realpathSync } from 'node:fs';
+
+const { npm_command, npm_config_global, npm_config_local_prefix = '.' } = process.env;
+
+// For a git URL npm runs `prepare` alone, so the build has to be here. It also runs it on every
+// install in a checkout, which needs none.
+const isCheckoutInstall =
+  realpathSync(npm_config_local_prefix) === realpathSync('.') &&
+  npm_config_global !== 'true' &&
+  !['pack', 'publish', 'run', 'run-script'].includes(npm_command);
+
+if (!isCheckoutInstall) {
+  // `npm pack` prints the archive's name on stdout, and scripts read it there.
+  execSync('npm run export:web', { stdio: ['ignore', process.stderr, process.stderr] });
+  const { build } = await import('esbuild');
+  await build({
+    entryPoints: ['cli/main.ts'],
+    outfile: 'dist/cli.js',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    banner: { js: '#!/usr/bin/env node' },
+  });
+}
