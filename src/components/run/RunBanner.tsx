@@ -1,0 +1,59 @@
+import { useLocalSearchParams, usePathname } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import { pauseWords } from '@/lib/mission/progress/pauseWords';
+import type { LiveRun } from '@/lib/mission/runner/runner';
+import { useRunProgress, useUnfinishedRun } from '@/store/run';
+import { radius, size, space, themedStyles } from '@/theme';
+
+import { LineText } from './LineText';
+import { RunStatusTag } from './RunStatusTag';
+import { openRun } from './openRun';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+function Banner({ run }: { run: LiveRun }): ReactNode {
+  const styles = useStyles();
+  const { line } = useRunProgress(run);
+  const pause = pauseWords(run);
+  return (
+    <Touchable
+      testID="run-banner"
+      onPress={() => openRun(run.plan.id)}
+      style={[styles.banner, pause && styles.paused]}
+    >
+      <RunStatusTag status={run.state.status} totals={run.state.totals} />
+      <LineText
+        line={pause ? { ...line, name: pause.title, distance: '', finish: '' } : line}
+        variant="strong"
+      />
+      <Icon glyph={ChevronRight} tone="second" />
+    </Touchable>
+  );
+}
+
+/** Carries an unfinished run's line to every screen but its own, and leads back there. */
+export function RunBanner(): ReactNode {
+  const run = useUnfinishedRun();
+  const pathname = usePathname();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  if (!run || (pathname === '/run' && id === run.plan.id)) return null;
+  return <Banner run={run} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  banner: {
+    maxWidth: '100%',
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.button,
+    borderWidth: size.border,
+    borderColor: colors.activeIcon,
+    backgroundColor: colors.floating,
+  },
+  paused: { borderColor: colors.warning },
+}));

@@ -1,0 +1,25 @@
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import type { Attention } from '@/lib/mission/progress/attention';
+import doneSound from '@assets/sounds/done.wav';
+import troubleSound from '@assets/sounds/trouble.wav';
+
+const ALERTS = {
+  done: { sound: doneSound, buzz: NotificationFeedbackType.Success },
+  trouble: { sound: troubleSound, buzz: NotificationFeedbackType.Error },
+};
+
+const players: Partial<Record<Attention, AudioPlayer>> = {};
+
+async function play(attention: Attention): Promise<void> {
+  await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+  const player = (players[attention] ??= createAudioPlayer(ALERTS[attention].sound));
+  await player.seekTo(0);
+  player.play();
+}
+
+/** A sound and a buzz. The screen says the same, so a device that can do neither loses nothing. */
+export async function alertOperator(attention: Attention): Promise<void> {
+  await Promise.allSettled([play(attention), notificationAsync(ALERTS[attention].buzz)]);
+}

@@ -1,0 +1,34 @@
+import { useStore } from 'zustand';
+
+import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
+import { outlookWords, placeInRun, type RunLine } from '@/lib/mission/progress/runLine';
+import type { LiveRun } from '@/lib/mission/runner/runner';
+import { isUnfinished } from '@/lib/mission/state';
+
+import { useSession } from './session';
+import { useNow } from './useNow';
+
+/** The run that is going or paused. */
+export function useUnfinishedRun(): LiveRun | null {
+  return useStore(useSession().runner.run, (run) =>
+    run && isUnfinished(run.state.status) ? run : null,
+  );
+}
+
+/** The same, for a component that should not render at each step. */
+export function useUnfinishedRunId(): string | null {
+  return useStore(useSession().runner.run, (run) =>
+    run && isUnfinished(run.state.status) ? run.plan.id : null,
+  );
+}
+
+/** Renders its component about three times a second, so keep that small. */
+export function useRunProgress(run: LiveRun): { line: RunLine; fraction: number } {
+  const { runner, profile } = useSession();
+  const activity = useStore(runner.activity);
+  const now = useNow(1000);
+  const outlook = outlookOf(run, profile.maxLinear);
+  const place = placeInRun(run);
+  const { fraction, leftMs } = forecast(run, outlook, activity, now);
+  return { line: { ...place, ...outlookWords(run, activity, leftMs, now) }, fraction };
+}
