@@ -1,0 +1,67 @@
+import { expect, test } from './support/test';
+
+test('L11: the check names what is missing under /robot1, and one tap saves the match', async ({
+  app,
+  page,
+  startRobot,
+}) => {
+  const { port, standIn } = await startRobot({ faults: ['namespaced'] });
+  await app.connect(port);
+  await app.tap('link-badge');
+  await expect(app.get('check-map')).toContainText(
+    'No map received on /map.The robot has /robot1/map.',
+  );
+  await expect(app.get('check-namespace')).toHaveText('Use namespace /robot1');
+  await app.tap('check-namespace');
+  await expect(app.get('check-state-fine')).toHaveCount(8);
+
+  await page.reload();
+  await app.expectLink('Connected');
+  await app.pushStick(1);
+  await expect.poll(() => standIn.velocity().linear).toBeCloseTo(0.2);
+  await app.fingers.up();
+});
+
+test('L16: a deaf bridge is not Connected, and the check says to restart rosbridge', async ({
+  app,
+  startRobot,
+}) => {
+  const { port, standIn } = await startRobot({});
+  await app.connect(port);
+  await app.tap('link-badge');
+  await expect(app.get('check-bridge')).toContainText(/\d ms/);
+  standIn.setDeaf();
+  await expect(app.get('check-bridge')).toContainText('Restart rosbridge');
+  await expect(app.get('link-badge')).not.toHaveText('Connected');
+  standIn.setDeaf(false);
+  await app.tap('link-retry');
+  await expect(app.get('check-state-fine')).toHaveCount(8);
+});
+
+test('on the minimal bridge nothing is called missing, and the timeout warning shows', async ({
+  app,
+  startRobot,
+}) => {
+  await app.connect((await startRobot({ bridge: 'minimal' })).port);
+  await app.tap('link-badge');
+  await expect(app.get('check-state-fine')).toHaveCount(4);
+  await expect(app.get('check-state-unknown')).toHaveCount(4);
+  await expect(app.get('check-timeout')).toContainText('may lack a command timeout');
+});
+
+test('with no bridge the check names the command and the phone’s setting', async ({
+  app,
+  startRobot,
+}) => {
+  const { port, standIn } = await startRobot({});
+  standIn.refuseDials();
+  await app.addProfile({ port });
+  await app.tap('profile-row');
+  await expect(app.get('joystick')).toBeVisible();
+  await app.expectLink('Error');
+  await app.tap('link-badge');
+  await expect(app.get('check-bridge')).toContainText(/Local Network.*rosbridge_websocket_launch/);
+  standIn.refuseDials(false);
+  await app.tap('link-retry');
+  await app.expectLink('Connected');
+});
