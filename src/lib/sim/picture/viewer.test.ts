@@ -10,7 +10,6 @@ import { withDefaults } from '../settings';
 import { createViewer } from './viewer';
 import { Terrain } from '../world/terrain';
 
-
 /** `drawingMs` is how long the clock says that each picture took. */
 function viewer(drawingMs: number) {
   const clock = new ManualClock();
