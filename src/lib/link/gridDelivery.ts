@@ -6,7 +6,7 @@ import { GridError } from './grid/gridFaults';
 import { hasCellList, readGridFrame } from './grid/gridFrame';
 import { type Encoding, type GridRequest, GridSearch } from './grid/gridSearch';
 import { textOfPng } from './grid/pngText';
-import { runSliced, runWhole, type Sliced } from '../time/slices';
+import { newestOnly, runSliced, runWhole, type Sliced } from '../time/slices';
 
 /** A heartbeat is shorter than this in either encoding. */
 const LONGEST_BEAT = 600;
@@ -44,8 +44,6 @@ export const deliverGrid: Delivery = (subscription, context) => {
   const ended = new AbortController();
   let search: GridSearch | null = null;
   let requestAfterRedial: GridRequest | null = null;
-  let waiting: string | null = null;
-  let isReading = false;
   let cellList: CellList | null = null;
 
   const settle = (request: GridRequest, text: string): void => {
@@ -70,28 +68,18 @@ export const deliverGrid: Delivery = (subscription, context) => {
     }
   }
 
-  const readWaiting = async (): Promise<void> => {
-    isReading = true;
-    while (waiting !== null && !ended.signal.aborted) {
-      const text = waiting;
-      waiting = null;
-      await runSliced(context.clock, read(text), ended.signal);
-    }
-    isReading = false;
-  };
+  const reader = newestOnly((text: string) => runSliced(context.clock, read(text), ended.signal));
 
   const channel = context.openChannel({
     onOpen() {
-      search = new GridSearch(channel, subscription, context, () => isReading);
+      search = new GridSearch(channel, subscription, context, () => reader.isBusy);
       search.start(requestAfterRedial);
       requestAfterRedial = null;
     },
     onText(text) {
       const smallTalk = readSmallTalk(text, subscription.topic);
       if (smallTalk?.topic === context.echoTopic) search?.hearBeat(smallTalk.encoding);
-      if (smallTalk) return;
-      waiting = text;
-      if (!isReading) void readWaiting();
+      if (!smallTalk) reader.offer(text);
     },
     onClose() {
       search?.end();

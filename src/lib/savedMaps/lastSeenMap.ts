@@ -23,16 +23,22 @@ export interface ShownMap {
 
 export interface LastSeenMap {
   shown: Live<ShownMap>;
-  /** Shows and stores the grids of a robot until cancelled. Its last one then stays, as not live. */
-  follow(live: Live<Grid | null>): Cancel;
+  /** Stores a map that was still waiting for its turn. */
+  close(): void;
 }
 
 const lastSeenPath = (profileId: string): string => `${profileFolder(profileId)}/last-seen.grid`;
 
-export function openLastSeenMap(storage: Storage, profileId: string): LastSeenMap {
+export function openLastSeenMap(
+  storage: Storage,
+  profileId: string,
+  live: Live<Grid | null>,
+): LastSeenMap {
   const { db, files, clock } = storage;
   const shown = createLive<ShownMap>({ grid: null, isLive: false, isLoading: true });
   let stored: Grid | null = null;
+  let cancelWrite: Cancel | null = null;
+  let nextWriteAtMs = 0;
 
   // This is only a copy of what the robot holds, so a file that cannot be read counts as none.
   let turn = files
@@ -49,36 +55,31 @@ export function openLastSeenMap(storage: Storage, profileId: string): LastSeenMa
     if (!grid || (stored && isSameGrid(stored, grid))) return;
     await files.write(lastSeenPath(profileId), await runSliced(clock, packGrid(grid)));
     stored = grid;
+    // The profile may have been deleted meanwhile, and its folder with it.
     if (!(await findProfile(db, profileId))) await files.removeFolder(profileFolder(profileId));
   };
   const write = (): void => {
+    cancelWrite = null;
+    nextWriteAtMs = clock.uptimeMs() + WRITE_GAP_MS;
     turn = turn.then(writeShown).catch(() => undefined);
   };
 
-  const follow = (live: Live<Grid | null>): Cancel => {
-    let cancelWrite: Cancel | null = null;
-    let nextWriteAtMs = 0;
-    const show = (grid: Grid | null): void => {
-      if (!grid) return;
-      shown.set({ grid, isLive: true, isLoading: false });
-      cancelWrite ??= clock.after(
-        Math.max(FIRST_WRITE_DELAY_MS, nextWriteAtMs - clock.uptimeMs()),
-        () => {
-          cancelWrite = null;
-          nextWriteAtMs = clock.uptimeMs() + WRITE_GAP_MS;
-          write();
-        },
-      );
-    };
-    const unsubscribe = live.subscribe(show);
-    show(live.getState());
-    return () => {
-      unsubscribe();
-      cancelWrite?.();
-      if (cancelWrite) write();
-      shown.set({ ...shown.getState(), isLive: false });
-    };
+  const show = (grid: Grid | null): void => {
+    if (!grid) return;
+    shown.set({ grid, isLive: true, isLoading: false });
+    const delayMs = Math.max(FIRST_WRITE_DELAY_MS, nextWriteAtMs - clock.uptimeMs());
+    cancelWrite ??= clock.after(delayMs, write);
   };
+  const unsubscribe = live.subscribe(show);
+  show(live.getState());
 
-  return { shown, follow };
+  return {
+    shown,
+    close() {
+      unsubscribe();
+      if (!cancelWrite) return;
+      cancelWrite();
+      write();
+    },
+  };
 }

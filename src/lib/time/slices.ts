@@ -31,3 +31,29 @@ export function runWhole<T>(work: Sliced<T>): T {
   while (!step.done) step = work.next();
   return step.value;
 }
+
+export interface NewestOnly<Job> {
+  readonly isBusy: boolean;
+  offer(job: Job): void;
+}
+
+/** Works on one job at a time, to its end. Of those offered meanwhile, only the newest waits. */
+export function newestOnly<Job>(work: (job: Job) => Promise<unknown>): NewestOnly<Job> {
+  const waiting: Job[] = [];
+  const worker = {
+    isBusy: false,
+    offer(job: Job): void {
+      waiting[0] = job;
+      if (!worker.isBusy) void drain();
+    },
+  };
+  const drain = async (): Promise<void> => {
+    worker.isBusy = true;
+    try {
+      while (waiting.length > 0) await work(waiting.pop()!);
+    } finally {
+      worker.isBusy = false;
+    }
+  };
+  return worker;
+}

@@ -6,6 +6,7 @@ import { createLive, type Live } from '../../live/live';
 
 /** A touch that strays less than this is a press: it neither pans nor gives a heading. */
 const PRESS_SLOP = 10;
+const FINGERTIP_REACH = 22;
 
 /** In the map frame. `heading` is null until the finger has been dragged. */
 export interface PoseDraft {
@@ -16,13 +17,14 @@ export interface PoseDraft {
 }
 
 export interface TouchListener {
-  isArmed(): boolean;
-  onPose(draft: PoseDraft): void;
-  onPress(screen: Point): void;
+  onPose?(draft: PoseDraft): void;
+  /** A tap while unarmed, in the map frame. `reachM` is a fingertip's reach at the present zoom. */
+  onPress?(at: Point, reachM: number): void;
 }
 
 export interface MapTouches {
   draft: Live<PoseDraft | null>;
+  listen(listener: TouchListener): void;
   down(id: number, screen: Point): void;
   /** All the fingers that moved together, so that a pinch sees them at one moment. */
   move(fingers: readonly (Point & { id: number })[]): void;
@@ -39,10 +41,11 @@ function grip(fingers: Map<number, Point>): { middle: Point; spread: number } {
   return { middle, spread: Math.max(PRESS_SLOP, distance(first, second)) };
 }
 
-export function createMapTouches(view: MapView, listener: TouchListener): MapTouches {
+export function createMapTouches(view: MapView): MapTouches {
   const draft = createLive<PoseDraft | null>(null);
   const fingers = new Map<number, Point>();
   let gesture: Gesture = null;
+  let listener: TouchListener = {};
 
   const begin = (next: Gesture): void => {
     gesture = next;
@@ -61,10 +64,14 @@ export function createMapTouches(view: MapView, listener: TouchListener): MapTou
 
   return {
     draft,
+    listen(next) {
+      listener = next;
+      if (gesture?.kind === 'pose' && !next.onPose) begin(null);
+    },
     down(id, screen) {
       fingers.set(id, screen);
       if (fingers.size > 1) return begin({ kind: 'move' });
-      begin({ kind: listener.isArmed() ? 'pose' : 'press', start: screen });
+      begin({ kind: listener.onPose ? 'pose' : 'press', start: screen });
       if (gesture?.kind === 'pose') aim(screen, screen);
     },
     move(moved) {
@@ -82,8 +89,11 @@ export function createMapTouches(view: MapView, listener: TouchListener): MapTou
       if (!fingers.delete(id) || fingers.size > 0) return;
       const [ended, placed] = [gesture, draft.getState()];
       begin(null);
-      if (placed && listener.isArmed()) listener.onPose(placed);
-      else if (ended?.kind === 'press') listener.onPress(ended.start);
+      const viewport = view.viewport.getState();
+      if (placed) listener.onPose?.(placed);
+      else if (ended?.kind === 'press' && viewport) {
+        listener.onPress?.(toWorld(viewport, ended.start), FINGERTIP_REACH / viewport.pointsPerM);
+      }
     },
     cancel() {
       fingers.clear();

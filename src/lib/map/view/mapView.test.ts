@@ -86,9 +86,9 @@ describe('touches', () => {
     const { view, now } = openView();
     const poses: PoseDraft[] = [];
     const presses: Point[] = [];
-    const touches = createMapTouches(view, {
-      isArmed: () => isArmed,
-      onPose: (pose) => poses.push(pose),
+    const touches = createMapTouches(view);
+    touches.listen({
+      onPose: isArmed ? (pose) => poses.push(pose) : undefined,
       onPress: (point) => presses.push(point),
     });
     return { view, now, opened: now(), touches, poses, presses };
@@ -148,6 +148,6 @@ describe('touches', () => {
     const { now, opened, touches, presses } = touchRig(false);
     touches.down(3, { x: 300, y: 200 });
     touches.up(3);
-    expect([presses, now()]).toEqual([[{ x: 300, y: 200 }], opened]);
+    expect([presses, now()]).toEqual([[toWorld(opened, { x: 300, y: 200 })], opened]);
   });
 });

@@ -31,6 +31,8 @@ export interface Scene {
 export interface MapView {
   /** Null until the canvas has a size. */
   viewport: Live<Viewport | null>;
+  /** The first viewport, for good. */
+  opening: Live<Viewport | null>;
   mode: Live<ViewMode>;
   update(changes: Partial<Scene>): void;
   /** In screen points. See `drag`. */
@@ -75,6 +77,7 @@ function hasNewSubject(before: Scene, now: Scene): boolean {
 
 export function createMapView(): MapView {
   const viewport = createLive<Viewport | null>(null);
+  const opening = createLive<Viewport | null>(null);
   const mode = createLive<ViewMode>('opening');
   let scene: Scene = { size: null, insets: NO_INSETS, grid: null, fitPoints: [], robot: null };
   let hasSeenRobot = false;
@@ -104,6 +107,7 @@ export function createMapView(): MapView {
     viewport.set(
       keepUpWithRobot(reopens ? openingView(size, scene) : isResized ? { ...view, ...size } : view),
     );
+    if (!view) opening.set(viewport.getState());
     hasSeenRobot ||= scene.robot !== null;
   };
 
@@ -121,6 +125,7 @@ export function createMapView(): MapView {
 
   return {
     viewport,
+    opening,
     mode,
     update,
     move: (from, to, factor) => change('free', (view) => drag(view, from, to, factor)),

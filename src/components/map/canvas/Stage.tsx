@@ -1,0 +1,107 @@
+/*
+ * Tiles are laid out once, for the viewport that the canvas opened on, and one animated transform
+ * carries them to the present one. Overlays are redrawn a few times a second, and ride the same
+ * transform in between. So a pan renders nothing at its own rate.
+ */
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { transformBetween, type Viewport } from '@/lib/geometry/viewport';
+import type { Grid } from '@/lib/map/grid';
+import { needsRedraw, OVERSCAN, withOverscan } from '@/lib/map/view/drawing';
+import type { MapView } from '@/lib/map/view/mapView';
+import { type Cancel, systemClock } from '@/lib/time/clock';
+
+import { CloseUp, Tiles, useTileSet } from './Tiles';
+
+const REDRAW_GAP_MS = 100;
+
+const OverlayViewport = createContext<Viewport | null>(null);
+
+/** For the layers of a `MapCanvas`: the viewport of the sheet that they draw on. */
+export function useOverlayViewport(): Viewport {
+  const viewport = useContext(OverlayViewport);
+  if (!viewport) throw new Error('A map layer belongs inside a MapCanvas');
+  return viewport;
+}
+
+function useDrawnViewport(view: MapView, opening: Viewport): Viewport {
+  const [drawn, setDrawn] = useState(opening);
+  useLayoutEffect(() => {
+    let cancelGap: Cancel | null = null;
+    let last = opening;
+    const redraw = (): void => {
+      const now = view.viewport.getState();
+      cancelGap = null;
+      if (!now || !needsRedraw(last, now)) return;
+      last = now;
+      setDrawn(now);
+      cancelGap = systemClock.after(REDRAW_GAP_MS, redraw);
+    };
+    redraw();
+    const unsubscribe = view.viewport.subscribe(() => cancelGap ?? redraw());
+    return () => {
+      unsubscribe();
+      cancelGap?.();
+    };
+  }, [view, opening]);
+  return drawn;
+}
+
+function transformStyle(from: Viewport, to: Viewport): ViewStyle {
+  const { translateX, translateY, scale } = transformBetween(from, to);
+  return { transform: [{ translateX }, { translateY }, { scale }] };
+}
+
+interface Props {
+  view: MapView;
+  opening: Viewport;
+  grid: Grid | null;
+  children: ReactNode;
+}
+
+export function Stage({ view, opening, grid, children }: Props): ReactNode {
+  const tileSet = useTileSet(grid);
+  const drawn = useDrawnViewport(view, opening);
+  const sheet = useMemo(() => withOverscan(drawn), [drawn]);
+  const { width, height } = drawn;
+  const layout = useMemo(() => ({ ...opening, width, height }), [opening, width, height]);
+  const placement = useSharedValue(transformBetween(opening, opening));
+  useLayoutEffect(() => {
+    const place = (now: Viewport | null): void =>
+      placement.set(transformBetween(opening, now ?? opening));
+    place(view.viewport.getState());
+    return view.viewport.subscribe(place);
+  }, [view, opening, placement]);
+  const placed = useAnimatedStyle(() => {
+    const { translateX, translateY, scale } = placement.get();
+    return { transform: [{ translateX }, { translateY }, { scale }] };
+  });
+
+  return (
+    <Animated.View style={[styles.stage, placed]}>
+      {tileSet && (
+        <>
+          <Tiles tileSet={tileSet} layout={layout} />
+          <CloseUp tileSet={tileSet} layout={layout} viewport={sheet} />
+        </>
+      )}
+      <View style={[styles.sheet, transformStyle(drawn, opening)]}>
+        <OverlayViewport value={sheet}>{children}</OverlayViewport>
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  sheet: { position: 'absolute', inset: -OVERSCAN },
+});

@@ -1,0 +1,112 @@
+import { Image } from 'expo-image';
+import { memo, type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { toScreen, type Viewport } from '@/lib/geometry/viewport';
+import { pointOfCell } from '@/lib/map/cells';
+import type { Grid, GridInfo } from '@/lib/map/grid';
+import { closeUpPatches, type Patch } from '@/lib/map/tiles/closeUp';
+import { cutPixels, type TileBox, tilePng } from '@/lib/map/tiles/tilePng';
+import type { TileSet } from '@/lib/map/tiles/tileSet';
+import { createTiler } from '@/lib/map/tiles/tiler';
+import { systemClock } from '@/lib/time/clock';
+import { useUnknownGrey } from '@/theme/map';
+
+const CLOSE_UP_DELAY_MS = 130;
+
+export function useTileSet(grid: Grid | null): TileSet | null {
+  const [tiler] = useState(() => createTiler(systemClock));
+  const unknownGrey = useUnknownGrey().level;
+  useLayoutEffect(() => {
+    if (grid) tiler.order({ grid, unknownGrey });
+  }, [tiler, grid, unknownGrey]);
+  const tileSet = useStore(tiler.tileSet);
+  return grid && tileSet;
+}
+
+interface Placement {
+  width: number;
+  height: number;
+  translateX: number;
+  translateY: number;
+  scale: number;
+}
+
+/** By a transform, since layout rounds to whole pixels and zooming in would enlarge the error. */
+function place(grid: GridInfo, box: TileBox, pixelsPerCell: number, layout: Viewport): Placement {
+  const row = grid.height - box.top - box.height / 2;
+  const middle = toScreen(layout, pointOfCell(grid, box.left + box.width / 2, row));
+  const [width, height] = [box.width * pixelsPerCell, box.height * pixelsPerCell];
+  const scale = (grid.resolution * layout.pointsPerM) / pixelsPerCell;
+  return {
+    width,
+    height,
+    translateX: middle.x - width / 2,
+    translateY: middle.y - height / 2,
+    scale,
+  };
+}
+
+const Picture = memo(function Picture(
+  props: Placement & { uri: string; testID: string },
+): ReactNode {
+  const { uri, testID, width, height, translateX, translateY, scale } = props;
+  return (
+    <Image
+      testID={testID}
+      source={{ uri }}
+      alt=""
+      contentFit="fill"
+      cachePolicy="none"
+      allowDownscaling={false}
+      transition={0}
+      loading="eager"
+      style={{
+        position: 'absolute',
+        width,
+        height,
+        transform: [{ translateX }, { translateY }, { scale }],
+      }}
+    />
+  );
+});
+
+interface Props {
+  tileSet: TileSet;
+  /** The viewport that the pictures are laid out for. */
+  layout: Viewport;
+}
+
+export const Tiles = memo(function Tiles({ tileSet: { grid, tiles }, layout }: Props): ReactNode {
+  return tiles.map((tile) => (
+    <Picture
+      key={`${tile.left},${tile.top}`}
+      testID="map-tile"
+      uri={tile.uri}
+      {...place(grid, tile, 1, layout)}
+    />
+  ));
+});
+
+const CloseUpPatch = memo(function CloseUpPatch(props: Props & Patch): ReactNode {
+  const { tileSet, layout, left, top, width, height, scale } = props;
+  const uri = useMemo(() => {
+    const box = { left, top, width, height };
+    return tilePng(cutPixels(tileSet.grid, box), box, { unknownGrey: tileSet.unknownGrey, scale });
+  }, [tileSet, left, top, width, height, scale]);
+  return <Picture testID="map-close-up" uri={uri} {...place(tileSet.grid, props, scale, layout)} />;
+});
+
+/** Sharp patches over the tiles, made once the view has come to rest. */
+export function CloseUp({ tileSet, layout, viewport }: Props & { viewport: Viewport }): ReactNode {
+  const [rested, setRested] = useState(viewport);
+  useEffect(() => systemClock.after(CLOSE_UP_DELAY_MS, () => setRested(viewport)), [viewport]);
+  return closeUpPatches(tileSet.grid, rested).map((patch) => (
+    <CloseUpPatch
+      key={`${patch.scale},${patch.left},${patch.top}`}
+      tileSet={tileSet}
+      layout={layout}
+      {...patch}
+    />
+  ));
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Insets } from '@/lib/geometry/viewport';
+import { size, space } from '@/theme';
+
+const TOOLS_CLEARANCE = size.toolWidth + space.lg;
+/** The bar, five tools and the view buttons under them. */
+const HEIGHT_FOR_A_FULL_COLUMN = size.bar + 5 * (size.toolHeight + 6) + size.target + space.sm;
+
+interface CanvasFrame {
+  /** What the screen's controls cover. */
+  insets: Insets;
+  /** Where the view buttons go. */
+  corner: { right: number; bottom: number };
+}
+
+const IN_A_CARD: CanvasFrame = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  corner: { right: space.xs, bottom: space.xs },
+};
+
+export function useCanvasFrame(isFullScreen: boolean): CanvasFrame {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const fitsUnderTools = useWindowDimensions().height - top - bottom >= HEIGHT_FOR_A_FULL_COLUMN;
+  return useMemo(() => {
+    if (!isFullScreen) return IN_A_CARD;
+    return {
+      insets: {
+        top: top + size.bar,
+        right: right + TOOLS_CLEARANCE,
+        bottom,
+        left: left + size.joystick + space.sm,
+      },
+      corner: {
+        right: right + (fitsUnderTools ? space.sm : TOOLS_CLEARANCE),
+        bottom: bottom + space.sm,
+      },
+    };
+  }, [isFullScreen, top, right, bottom, left, fitsUnderTools]);
+}

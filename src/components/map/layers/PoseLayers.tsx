@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { Circle, G, Path } from 'react-native-svg';
+import { useStore } from 'zustand';
+
+import { distanceM, type Point } from '@/lib/geometry/pose';
+import { toScreen } from '@/lib/geometry/viewport';
+import type { Live } from '@/lib/live/live';
+import type { PoseDraft } from '@/lib/map/view/mapTouches';
+import { useColors } from '@/theme';
+import { MAP_INK, mapSize } from '@/theme/map';
+
+import { Sheet } from './Sheet';
+import { useOverlayViewport } from '../canvas/Stage';
+
+interface PlacedProps {
+  at: Point;
+  turnRad: number;
+  children: ReactNode;
+}
+
+/** Its children are drawn in screen points about `at`, with +x along the heading. */
+export function Placed({ at, turnRad, children }: PlacedProps): ReactNode {
+  const { x, y } = toScreen(useOverlayViewport(), at);
+  const [cos, sin] = [Math.cos(turnRad), Math.sin(turnRad)];
+  return <G transform={[cos, -sin, sin, cos, x, y]}>{children}</G>;
+}
+
+/** A ring, with an arrow out of it unless `length` is null. */
+function Target({ color, length }: { color: string; length: number | null }): ReactNode {
+  const { goalRing, arrowHead: head, line, outline } = mapSize;
+  const arrow =
+    length && `M${goalRing} 0H${length}m${-head} ${-head * 0.7}L${length} 0l${-head} ${head * 0.7}`;
+  return [MAP_INK.dark, color].map((stroke, isTop) => (
+    <G
+      key={stroke}
+      fill="none"
+      stroke={stroke}
+      strokeWidth={isTop ? line : line + outline}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      <Circle r={goalRing} />
+      {typeof arrow === 'string' && <Path d={arrow} />}
+    </G>
+  ));
+}
+
+interface PoseProps {
+  pose: (Point & { theta: number }) | null;
+  /** A `draft` is yellow: it has been placed, and not yet sent or saved. */
+  kind: 'goal' | 'draft';
+}
+
+export function PoseLayer({ pose, kind }: PoseProps): ReactNode {
+  const colors = useColors();
+  if (!pose) return null;
+  return (
+    <Sheet testID={`map-${kind}`}>
+      <Placed at={pose} turnRad={pose.theta}>
+        <Target
+          color={kind === 'goal' ? colors.mapGoal : colors.mapHeading}
+          length={mapSize.goalArrow}
+        />
+      </Placed>
+    </Sheet>
+  );
+}
+
+/** The pose under a finger, with its arrow reaching to that finger. */
+export function DraftLayer(props: { draft: Live<PoseDraft | null> }): ReactNode {
+  const draft = useStore(props.draft);
+  const { pointsPerM } = useOverlayViewport();
+  const colors = useColors();
+  if (!draft) return null;
+  const length = Math.max(mapSize.goalArrow, distanceM(draft.at, draft.to) * pointsPerM);
+  return (
+    <Sheet testID="map-drag">
+      <Placed at={draft.at} turnRad={draft.heading ?? 0}>
+        <Target color={colors.mapHeading} length={draft.heading === null ? null : length} />
+      </Placed>
+    </Sheet>
+  );
+}

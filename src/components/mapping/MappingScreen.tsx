@@ -1,0 +1,109 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Save from 'lucide-react-native/icons/save';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { Pose2D } from '@/lib/geometry/pose';
+import { saveMap } from '@/lib/savedMaps/savedMaps';
+import { useIsMapLive } from '@/store/map';
+import { useIsConnected, useSession } from '@/store/session';
+import { storage } from '@/store/stored';
+import { showToast } from '@/store/toasts';
+
+import { InitialPoseChip } from './InitialPoseChip';
+import { ModeNotice, ModeSwitch, useMappingMode } from './MappingMode';
+import { SavedMapsPanel } from './SavedMapsPanel';
+import { DrivePad } from '../control/DrivePad';
+import { MapNotices } from '../map/MapNotices';
+import { RobotMap } from '../map/RobotMap';
+import { PoseLayer } from '../map/layers/PoseLayers';
+import { LaserLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
+import { CanvasScreen } from '../shell/CanvasScreen';
+import { ToolButton } from '../ui/ToolButton';
+import { askName } from '../ui/overlays/askName';
+
+function SaveMapButton(): ReactNode {
+  const { profile, robot } = useSession();
+  const hasGrid = useStore(robot.map.grid, (grid) => grid !== null);
+  const save = async (name: string): Promise<void> => {
+    const grid = robot.map.grid.getState();
+    if (!grid) throw new Error('No map has been received.');
+    await saveMap(storage(), profile.id, name, grid);
+    showToast({ text: `Saved “${name}” on this device`, tone: 'success' });
+  };
+  const hint =
+    'It is saved on this device, not on the robot. Open it under Maps to export it for Nav2.';
+  return (
+    <ToolButton
+      label="Save map"
+      icon={Save}
+      testID="save-map"
+      disabled={!hasGrid}
+      onPress={() => askName({ title: 'Save map', hint, save })}
+    />
+  );
+}
+
+export function MappingScreen(): ReactNode {
+  const { mode, isSwitching, choose } = useMappingMode();
+  const isMapLive = useIsMapLive();
+  const canPlace = useIsConnected() && isMapLive;
+  const [isListOpen, setIsListOpen] = useState(false);
+  /** Null while the tool is off. */
+  const [placing, setPlacing] = useState<{ pose: Pose2D | null } | null>(null);
+  if (placing && (!canPlace || mode !== 'localization')) setPlacing(null);
+  const togglePoseTool = (): void => {
+    setIsListOpen(false);
+    setPlacing(placing ? null : { pose: null });
+  };
+
+  return (
+    <CanvasScreen
+      actions={<ModeSwitch mode={mode} onChoose={choose} />}
+      canvas={
+        <RobotMap isFullScreen onPose={placing ? (pose) => setPlacing({ pose }) : undefined}>
+          <PlanLayer />
+          <LaserLayer />
+          <RobotLayer />
+          <PoseLayer pose={placing?.pose ?? null} kind="draft" />
+        </RobotMap>
+      }
+      notices={
+        placing ? (
+          <InitialPoseChip pose={placing.pose} onDone={() => setPlacing(null)} />
+        ) : (
+          <>
+            {!isSwitching && <ModeNotice mode={mode} />}
+            <MapNotices />
+          </>
+        )
+      }
+      tools={
+        <>
+          <SaveMapButton />
+          <ToolButton
+            label="Maps"
+            icon={FolderOpen}
+            testID="saved-maps"
+            isOn={isListOpen}
+            onPress={() => setIsListOpen(!isListOpen)}
+          />
+          {mode === 'localization' && (
+            <ToolButton
+              label="Set pose"
+              icon={Crosshair}
+              testID="tool-initial-pose"
+              isOn={placing !== null}
+              disabled={!canPlace}
+              onPress={togglePoseTool}
+            />
+          )}
+        </>
+      }
+      footer={<DrivePad />}
+    >
+      {isListOpen && <SavedMapsPanel onClose={() => setIsListOpen(false)} />}
+    </CanvasScreen>
+  );
+}

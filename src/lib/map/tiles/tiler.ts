@@ -1,0 +1,30 @@
+import { tileGrid, type TileSet } from './tileSet';
+import { createLive, type Live } from '../../live/live';
+import type { Clock } from '../../time/clock';
+import { newestOnly, runSliced } from '../../time/slices';
+import type { Grid } from '../grid';
+
+type Order = Pick<TileSet, 'grid' | 'unknownGrey'>;
+
+export interface Tiler {
+  /** The last set that was finished. It stays while the next is made. */
+  tileSet: Live<TileSet | null>;
+  order(order: Order): void;
+}
+
+/** So that the next screen to show a grid draws it at once. */
+const finished = new WeakMap<Grid, TileSet>();
+
+export function createTiler(clock: Clock): Tiler {
+  const tileSet = createLive<TileSet | null>(null);
+  const worker = newestOnly(async ({ grid, unknownGrey }: Order) => {
+    const known = finished.get(grid);
+    const made =
+      known?.unknownGrey === unknownGrey
+        ? known
+        : await runSliced(clock, tileGrid(grid, unknownGrey, tileSet.getState()));
+    finished.set(grid, made);
+    tileSet.set(made);
+  });
+  return { tileSet, order: worker.offer };
+}

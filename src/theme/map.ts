@@ -1,0 +1,40 @@
+/* How the map is drawn. Free cells are white and walls black in both schemes. */
+import { useContext } from 'react';
+
+import { SchemeContext } from './theme';
+
+const UNKNOWN_GREYS = { light: 205, dark: 92 } as const;
+
+/** The level of unknown cells, and the same as a colour for what lies beyond the grid. */
+export function useUnknownGrey(): { level: number; color: string } {
+  const level = UNKNOWN_GREYS[useContext(SchemeContext)];
+  return { level, color: `rgb(${level},${level},${level})` };
+}
+
+/** Each stands out on white, grey and black, and carries white lettering. */
+export const MAP_TONES = {
+  primary: '#155DFC',
+  success: '#008236',
+  warning: '#CA3500',
+  danger: '#C10007',
+  second: '#52525B',
+} as const;
+
+export type MapTone = keyof typeof MAP_TONES;
+
+export const MAP_INK = { light: '#FFFFFF', dark: '#09090B' } as const;
+
+export const mapSize = {
+  pin: 26,
+  pinLabel: 120,
+  dot: 7,
+  laserDot: 3,
+  line: 3,
+  outline: 1.5,
+  robotArrow: 11,
+  goalRing: 9,
+  goalArrow: 32,
+  arrowHead: 9,
+} as const;
+
+export const mapOpacity = { area: 0.22, stale: 0.4 } as const;
