@@ -1,7 +1,7 @@
 import type { Pose2D } from '../geometry/pose';
 
 /** Messages a second. A topic costs nothing while nobody subscribes. */
-export interface Rates {
+interface Rates {
   tfHz: number;
   poseHz: number;
   scanHz: number;

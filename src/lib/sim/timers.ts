@@ -1,5 +1,8 @@
 import type { Cancel, Clock } from '../time/clock';
 
+/** A real timer that is set for longer than this fires at once. */
+const LONGEST_DELAY_MS = 2 ** 31 - 1;
+
 /** A clock whose timers can all be ended at once. */
 export class Timers {
   private readonly pending = new Set<Cancel>();
@@ -13,7 +16,7 @@ export class Timers {
 
   after(delayMs: number, action: () => void): Cancel {
     const cancel = this.track(() =>
-      this.clock.after(delayMs, () => {
+      this.clock.after(Math.min(delayMs, LONGEST_DELAY_MS), () => {
         cancel();
         action();
       }),

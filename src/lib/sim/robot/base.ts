@@ -1,4 +1,4 @@
-import { type Pose2D, wrapAngle } from '../../geometry/pose';
+import { clamp, type Pose2D, wrapAngle } from '../../geometry/pose';
 import type { SimContext } from '../context';
 import type { Terrain } from '../world/terrain';
 import { mapPose } from '../world/world';
@@ -21,6 +21,7 @@ const STILL: Velocity = { linear: 0, angular: 0 };
 /** A late camera shows where the robot was, so the past is kept for this long. */
 const MEMORY_MS = 30_000;
 const PROBE_M = 0.04;
+const FASTEST: Velocity = { linear: 20, angular: 20 };
 
 function advanced({ x, y, theta }: Pose2D, { linear, angular }: Velocity, ms: number): Pose2D {
   const turn = (angular * ms) / 1000;
@@ -62,10 +63,18 @@ export class Base {
   }
 
   /** Holds the velocity until the next one, the command timeout, or a wall. */
-  command(velocity: Velocity): void {
+  command({ linear, angular }: Velocity): void {
     if (this.pilot) return;
-    const durationMs = Math.min(this.context.settings.commandTimeoutMs, this.freeRunMs(velocity));
-    this.replaceFuture([{ ...velocity, durationMs }]);
+    const move = {
+      linear: clamp(linear, -FASTEST.linear, FASTEST.linear),
+      angular: clamp(angular, -FASTEST.angular, FASTEST.angular),
+      durationMs: this.context.settings.commandTimeoutMs,
+    };
+    this.replaceFuture([this.untilCollision(move)]);
+  }
+
+  untilCollision(move: Move): Move {
+    return { ...move, durationMs: Math.min(move.durationMs, this.freeRunMs(move)) };
   }
 
   /** Makes moves that are known to be clear, and returns how long they take. */

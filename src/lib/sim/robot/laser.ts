@@ -7,7 +7,7 @@ import { sampleOf } from '../graph/topic';
 import type { Terrain } from '../world/terrain';
 
 export const LASER_FRAME = 'base_scan';
-export const LASER_REACH_M = 12;
+const LASER_REACH_M = 12;
 
 const BAD_SCAN = { range_min: 0.12, range_max: 3.5, ranges: [1.2, null, 0, 99] };
 

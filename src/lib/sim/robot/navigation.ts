@@ -75,7 +75,9 @@ export function serveNavigation(
         base.release(execution);
       },
     };
-    const cancel = timers.after(base.steer(execution, [move]), () => finish(0));
+    const cancel = timers.after(base.steer(execution, [base.untilCollision(move)]), () =>
+      finish(0),
+    );
     return execution;
   };
   const result = (errorCode: number): object =>

@@ -12,7 +12,7 @@ function legsOf(corners: Point[]): [from: Point, to: Point][] {
     .filter(([from, to]) => distanceM(from, to) > 1e-6);
 }
 
-export function lengthM(corners: Point[]): number {
+function lengthM(corners: Point[]): number {
   return legsOf(corners).reduce((total, [from, to]) => total + distanceM(from, to), 0);
 }
 

@@ -11,7 +11,7 @@ export interface Fixture extends Box {
 }
 
 /** A numbered dial, centred on a point of a wall. */
-export interface Gauge extends Point {
+interface Gauge extends Point {
   number: number;
   /** From 0 to 1. */
   reading: number;
