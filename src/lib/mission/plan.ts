@@ -77,3 +77,18 @@ export function waypointOf({ mission }: RunRequest, index: number): PhotoWaypoin
     taughtPose: waypoint.pose,
   };
 }
+
+/**
+ * Runs the mission as it is saved now, since a missed waypoint may have been mended. The run's own
+ * copy serves for a test of unsaved edits, and where the mission or those steps are gone.
+ */
+export function requestAgain(
+  plan: RunPlan,
+  saved: MissionContent | null,
+  scope: RunScope,
+): RunRequest {
+  const asItWas = { missionId: plan.missionId, mission: plan.mission, scope };
+  if (!saved || scope.kind === 'oneStep') return asItWas;
+  const asItIs = { ...asItWas, mission: saved };
+  return stepsInScope(asItIs).includes(true) ? asItIs : asItWas;
+}

@@ -4,7 +4,7 @@ import { isOffPose } from '../../capture/photoMarks';
 import type { PoseOffset } from '../../geometry/pose';
 import type { MissionStep } from '../../model/mission';
 import { stepTitle } from '../../model/stepTitle';
-import { formatDistance, toDegrees } from '../../text/format';
+import { formatDistance, formatDuration, toDegrees } from '../../text/format';
 import { type RunPlan, stepAt } from '../plan';
 import { PAUSE_TITLES } from '../progress/pauseWords';
 import type { StepResult, StepState } from '../state';
@@ -45,6 +45,11 @@ export function resultWords(step: MissionStep, result: StepResult): string {
     .join(' · ');
 }
 
+/** Follows a step's own time. An instant step has no time worth comparing. */
+export function usualWords(usualMs: number | null): string {
+  return usualMs !== null && usualMs >= 1000 ? ` · usual ${formatDuration(usualMs)}` : '';
+}
+
 export function timelineTitle(plan: RunPlan, entry: TimelineEntry): string {
   switch (entry.kind) {
     case 'attempt': {
@@ -66,6 +71,6 @@ export function timelineTitle(plan: RunPlan, entry: TimelineEntry): string {
 }
 
 export function timelineDetail(entry: TimelineEntry): string {
-  if (entry.kind === 'attempt') return entry.message;
+  if (entry.kind === 'attempt') return entry.ending === 'succeeded' ? '' : entry.message;
   return entry.kind === 'pause' && entry.reason !== 'operator' ? PAUSE_TITLES[entry.reason] : '';
 }

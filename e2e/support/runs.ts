@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+import initSqlJs from 'sql.js';
+
+import { putMission } from '@/lib/db/missions';
+import { listProfiles } from '@/lib/db/profiles';
+import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
+import type { Mission } from '@/lib/model/mission';
+
+import type { Operator } from './operator';
+
+/** Reads the browser's database file, or replaces it. */
+function storedFile({ page }: Operator, replacement?: string) {
+  return page.evaluate(async (base64) => {
+    const done = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('robot-navigation-control-records'));
+    const files = database.transaction('files', 'readwrite').objectStore('files');
+    if (base64)
+      await done(
+        files.put(
+          Uint8Array.from(atob(base64), (text) => text.charCodeAt(0)),
+          'records.db',
+        ),
+      );
+    const bytes: Uint8Array = await done(files.get('records.db'));
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  }, replacement);
+}
+
+/** Gives the first robot a mission too long to type in. Ends on Missions, connected. */
+export async function plantMission(app: Operator, mission: Mission) {
+  const SQL = await initSqlJs();
+  const sqlite = new SQL.Database(Buffer.from(await storedFile(app), 'base64'));
+  const sql = sqlJsDriver(sqlite);
+  const [profile] = await listProfiles(sql);
+  await putMission(sql, { ...mission, profileId: profile!.id });
+  await storedFile(app, Buffer.from(sqlite.export()).toString('base64'));
+  await app.page.goto('/missions');
+  await app.expectLink('Connected');
+}
+
+/** From Missions to the run screen, through the preflight if it has something to say. */
+export async function startRun(app: Operator, row = app.get('mission-row').first()) {
+  await row.getByTestId('mission-run').tap();
+  await app.get('run-start').or(app.get('run-state')).waitFor();
+  if (await app.get('run-start').isVisible()) await app.tap('run-start');
+  await app.get('run-state').waitFor();
+}
+
+export const expectRun = (app: Operator, word: string, timeout?: number) =>
+  expect(app.get('run-state')).toHaveText(word, { timeout });
+
+export const expectStep = (app: Operator, index: number, state: string) =>
+  expect(app.get('run-step').nth(index).getByTestId(`step-state-${state}`)).toBeAttached();

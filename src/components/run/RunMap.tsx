@@ -1,0 +1,69 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import type { Point } from '@/lib/geometry/pose';
+import { endedOffTarget } from '@/lib/mission/history/stepWords';
+import { type Visit, visitsOfLap, type WaypointVerdict } from '@/lib/mission/history/visits';
+import type { RunPlan } from '@/lib/mission/plan';
+import type { LapResults } from '@/lib/mission/state';
+import { useSession } from '@/store/session';
+import type { MapTone } from '@/theme/map';
+
+import { RobotMap } from '../map/RobotMap';
+import { type Pin, PinLayer } from '../map/layers/PinLayer';
+import { PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
+import { LineLayer } from '../map/layers/Sheet';
+
+interface Props {
+  plan: RunPlan;
+  results: LapResults;
+  outagePoints: readonly Point[];
+  isLive?: boolean;
+}
+
+const TONES: Record<WaypointVerdict, MapTone> = {
+  reached: 'success',
+  missed: 'danger',
+  active: 'primary',
+  notTried: 'second',
+};
+
+/** Trouble is labelled as well as coloured, and is never crowded out by other pins. */
+function pinOf({ waypoint, number, verdict, result }: Visit): Pin[] {
+  if (!waypoint) return [];
+  const pin = { id: waypoint.id, at: waypoint.pose, number, tone: TONES[verdict] };
+  if (verdict === 'missed') return [{ ...pin, label: 'Missed', isHighlighted: true }];
+  if (result && endedOffTarget(result)) return [{ ...pin, tone: 'warning', label: 'Off target' }];
+  return [{ ...pin, isHighlighted: verdict === 'active' }];
+}
+
+function routeOf({ mission }: RunPlan): Point[] {
+  return mission.steps.flatMap((step) => (step.type === 'waypoint' ? [step.pose] : []));
+}
+
+function TrailLayer({ runId }: { runId: string }): ReactNode {
+  const { runner } = useSession();
+  const trail = useStore(runner.trail);
+  const isOfThisRun = useStore(runner.run, (run) => run?.plan.id === runId);
+  return isOfThisRun && <LineLayer lines={trail} tone="success" isDashed testID="run-trail" />;
+}
+
+/** The waypoints by outcome, where the robot has driven, and where the link was lost. */
+export function RunMap({ plan, results, outagePoints, isLive = false }: Props): ReactNode {
+  const route = routeOf(plan);
+  const outages = outagePoints.map((at, index): Pin => ({
+    id: `outage-${index}`,
+    at,
+    icon: WifiOff,
+    tone: 'warning',
+  }));
+  return (
+    <RobotMap fitPoints={route} ignoresRobot={!isLive} hidesButtons>
+      <TrailLayer runId={plan.id} />
+      {isLive && <PlanLayer />}
+      <PinLayer pins={[...visitsOfLap(plan, results, 1).flatMap(pinOf), ...outages]} />
+      {isLive && <RobotLayer />}
+    </RobotMap>
+  );
+}

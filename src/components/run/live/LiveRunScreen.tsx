@@ -1,0 +1,81 @@
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+
+import { stepAt } from '@/lib/mission/plan';
+import type { LiveRun } from '@/lib/mission/runner/runner';
+import { togglePip } from '@/store/camera';
+import { useSession } from '@/store/session';
+
+import { PausePanel } from './PausePanel';
+import { RunControls } from './RunControls';
+import { RunHeadline } from './RunHeadline';
+import { CameraPip } from '../../camera/CameraPip';
+import { Screen } from '../../shell/Screen';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Surfaces';
+import { RunLayout } from '../RunLayout';
+import { RunMap } from '../RunMap';
+import { RunStatusTag } from '../RunStatusTag';
+import { StepList } from '../steps/StepList';
+import { showStep } from '../steps/showStep';
+
+export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
+  const { runner } = useSession();
+  const { plan, state, earlierTimes } = run;
+  const openStep = (index: number): void => {
+    const result = runner.run.getState()?.state.results[index];
+    if (result) showStep({ step: stepAt(plan, index), result });
+  };
+  return (
+    <>
+      <Screen
+        title={plan.mission.name}
+        parent="missions"
+        actions={
+          <>
+            <RunStatusTag status={state.status} totals={state.totals} testID="run-state" />
+            <Button
+              label="Camera view"
+              icon={Video}
+              hidesLabel="always"
+              variant="floating"
+              testID="run-camera"
+              onPress={togglePip}
+            />
+          </>
+        }
+      >
+        <RunLayout
+          headline={<RunHeadline run={run} />}
+          left={
+            <Card>
+              <StepList
+                plan={plan}
+                lap={state.lap}
+                results={state.results}
+                earlierTimes={earlierTimes}
+                focusIndex={state.index}
+                onOpen={openStep}
+              />
+            </Card>
+          }
+          right={
+            <>
+              <Card>
+                <RunMap
+                  plan={plan}
+                  results={state.results}
+                  outagePoints={state.outagePoints}
+                  isLive
+                />
+              </Card>
+              <PausePanel run={run} />
+              <RunControls state={state} />
+            </>
+          }
+        />
+      </Screen>
+      <CameraPip />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { pauseWords } from '@/lib/mission/progress/pauseWords';
+import type { Run } from '@/lib/mission/state';
+import { useSession } from '@/store/session';
+import { radius, size, space, themedStyles } from '@/theme';
+
+import { resumeRun } from './resumeRun';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Surfaces';
+import { Text } from '../../ui/Text';
+import { Toggle } from '../../ui/form/Toggle';
+
+function DoubtChoices({ isLinkUp }: { isLinkUp: boolean }): ReactNode {
+  const styles = useStyles();
+  const { runner } = useSession();
+  const choose = (settle: () => void) => (): void => {
+    settle();
+    if (isLinkUp) void resumeRun(runner);
+  };
+  return (
+    <Row style={styles.choices}>
+      <Button
+        label="Retry"
+        testID="run-retry"
+        disabled={!isLinkUp}
+        style={styles.choice}
+        onPress={choose(() => runner.settleDoubt('retry'))}
+      />
+      <Button
+        label="Mark done"
+        testID="run-mark-done"
+        style={styles.choice}
+        onPress={choose(() => runner.settleDoubt('markDone'))}
+      />
+      <Button label="Skip" testID="run-skip" style={styles.choice} onPress={choose(runner.skip)} />
+    </Row>
+  );
+}
+
+/** Why the run waits, and the choices that go with that reason. */
+export function PausePanel({ run }: { run: Run }): ReactNode {
+  const styles = useStyles();
+  const { runner } = useSession();
+  const words = pauseWords(run);
+  if (!words) return null;
+  const { pause, isInDoubt, isLinkUp, carriesOn } = run.state;
+  return (
+    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+      <View role="alert" testID="run-pause-reason">
+        <Text variant="strong" tone="warning" numberOfLines={2}>
+          {words.title}
+        </Text>
+        <Text variant="secondary" tone="second">
+          {words.hint}
+        </Text>
+      </View>
+      {isInDoubt && <DoubtChoices isLinkUp={isLinkUp} />}
+      {!isInDoubt && pause?.reason === 'linkLost' && (
+        <Toggle
+          label="Carry on after link loss"
+          testID="run-carry-on"
+          isOn={carriesOn}
+          onChange={runner.setCarryOn}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panel: {
+    flexGrow: 0,
+    borderRadius: radius.card,
+    borderWidth: size.border,
+    borderColor: colors.warning,
+    backgroundColor: colors.card,
+  },
+  content: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  choices: { gap: space.xs, marginTop: space.sm },
+  choice: { flexGrow: 1 },
+}));

@@ -1,0 +1,62 @@
+/* The parts of the active step's row that change from moment to moment. */
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { attemptWords } from '@/lib/mission/history/stepWords';
+import type { StepInLap } from '@/lib/mission/history/visits';
+import { activityOfStep, fractionOf, phaseWords } from '@/lib/mission/progress/activity';
+import { formatElapsed } from '@/lib/text/format';
+import { useUnfinishedRun } from '@/store/run';
+import { useSession } from '@/store/session';
+import { useNow } from '@/store/useNow';
+
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Text } from '../../ui/Text';
+
+const TICK_MS = 250;
+const WORRYING_PHASES = ['recovering', 'stalled', 'unheard'];
+
+export function ActiveStepDetail({ step, result }: Pick<StepInLap, 'step' | 'result'>): ReactNode {
+  const run = useUnfinishedRun();
+  const liveActivity = useStore(useSession().runner.activity);
+  const now = useNow(TICK_MS);
+  if (!run) return null;
+  const { attempt, status } = run.state;
+  const activity = activityOfStep(run, liveActivity);
+  const fraction = fractionOf(activity, now);
+  const shown = attempt && (attempt.isReturn ? liveActivity : activity);
+  const phase = shown ? phaseWords(shown, now) : attempt ? 'Starting' : result.message;
+  const words = [
+    attempt?.isReturn && 'Returning to the waypoint',
+    phase,
+    attemptWords(step, result),
+  ];
+  const isWorrying = !attempt || WORRYING_PHASES.includes(shown?.phase ?? '');
+  return (
+    <>
+      <Text
+        variant="secondary"
+        tone={isWorrying ? 'warning' : 'primary'}
+        isTabular
+        numberOfLines={1}
+        testID="step-phase"
+      >
+        {words.filter(Boolean).join(' · ')}
+      </Text>
+      {fraction !== null && (
+        <ProgressBar
+          fraction={fraction}
+          label="This step"
+          tone={status === 'paused' ? 'warning' : 'primary'}
+        />
+      )}
+    </>
+  );
+}
+
+export function ActiveStepTime({ result }: Pick<StepInLap, 'result'>): ReactNode {
+  const attempt = useUnfinishedRun()?.state.attempt;
+  const now = useNow(TICK_MS);
+  const runningMs = attempt && !attempt.isReturn ? Math.max(0, now - attempt.startedAt) : 0;
+  return formatElapsed(result.durationMs + runningMs);
+}

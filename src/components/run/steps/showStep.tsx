@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { resultWords, STEP_STATE_WORDS } from '@/lib/mission/history/stepWords';
+import type { StepResult } from '@/lib/mission/state';
+import type { MissionStep } from '@/lib/model/mission';
+import { STEP_TYPE_NAMES, stepTitle } from '@/lib/model/stepTitle';
+import { formatDateTime, formatDuration } from '@/lib/text/format';
+import { showOverlay } from '@/store/overlays';
+import { useIsConnected } from '@/store/session';
+import { radius, space, themedStyles } from '@/theme';
+
+import { lookOf } from './stepLooks';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Surfaces';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { Dialog } from '../../ui/overlays/Dialog';
+
+interface Props {
+  step: MissionStep;
+  result: StepResult;
+  /** Offered once the run is over. */
+  onRunFromHere?(): void;
+}
+
+function StepDialog({ step, result, onRunFromHere, close }: Props & { close(): void }): ReactNode {
+  const styles = useStyles();
+  const isConnected = useIsConnected();
+  const { state, startedAt, durationMs, reply, photoId } = result;
+  const { glyph, tone } = lookOf(result);
+  const words = resultWords(step, result);
+  const facts = [
+    STEP_TYPE_NAMES[step.type],
+    startedAt !== null && formatDateTime(startedAt),
+    durationMs > 0 && formatDuration(durationMs),
+  ];
+  const closeAnd = (action: () => void) => (): void => {
+    close();
+    action();
+  };
+  return (
+    <Dialog
+      title={stepTitle(step)}
+      isWide
+      actions={
+        <>
+          {photoId !== null && (
+            <Button
+              label="Open photo"
+              onPress={closeAnd(() => router.push({ pathname: '/photo', params: { id: photoId } }))}
+            />
+          )}
+          {onRunFromHere && (
+            <Button
+              label={isConnected ? 'Run from here' : 'Connect to run from here'}
+              testID="run-from-here"
+              disabled={!isConnected}
+              onPress={closeAnd(onRunFromHere)}
+            />
+          )}
+          <Button label="Close" variant="primary" testID="dialog-confirm" onPress={close} />
+        </>
+      }
+    >
+      <Row>
+        <Tag label={STEP_STATE_WORDS[state]} icon={glyph} tone={tone} />
+        <Text variant="secondary" tone="second" style={styles.facts}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+      {words !== '' && <Text selectable>{words}</Text>}
+      {reply !== null && (
+        <View style={styles.reply}>
+          <Text variant="label" tone="second">
+            The robot’s reply
+          </Text>
+          <Text variant="mono" selectable testID="step-reply">
+            {reply}
+          </Text>
+        </View>
+      )}
+    </Dialog>
+  );
+}
+
+/** A step's whole story, with the robot's own reply. */
+export function showStep(props: Props): void {
+  void showOverlay((close) => <StepDialog {...props} close={close} />);
+}
+
+const useStyles = themedStyles((colors) => ({
+  facts: { flex: 1 },
+  reply: {
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radius.chip,
+    backgroundColor: colors.well,
+  },
+}));

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { listLastRunPhotos } from '@/lib/db/runPhotos';
+import type { CapturedImage } from '@/lib/model/photo';
+import { formatTimeOfDay } from '@/lib/text/format';
+import { useStored } from '@/store/stored';
+import { space } from '@/theme';
+
+import { PhotoThumbnail } from '../../photos/PhotoThumbnail';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loaded } from '../../ui/Loaded';
+import { Text } from '../../ui/Text';
+
+const PHOTOS_SHOWN = 120;
+const COLUMNS = 2;
+const FIRST_ROWS = 25;
+
+function Tile({ photo }: { photo: CapturedImage }): ReactNode {
+  const { id, kind, waypoint, takenAt } = photo;
+  return (
+    <View style={styles.tile}>
+      <PhotoThumbnail
+        photo={photo}
+        testID={kind === 'failure' ? 'failure-image' : 'summary-image'}
+        onPress={() => router.push({ pathname: '/photo', params: { id } })}
+      />
+      <Text variant="label" tone="second" numberOfLines={1}>
+        {waypoint ? `${waypoint.number}. ${waypoint.label}` : formatTimeOfDay(takenAt)}
+      </Text>
+    </View>
+  );
+}
+
+export function SummaryPhotos({ runId }: { runId: string }): ReactNode {
+  const query = useStored(['photos'], ['lastRunPhotos', runId], (db) =>
+    listLastRunPhotos(db, runId, PHOTOS_SHOWN),
+  );
+  const openGallery = (): void => router.push({ pathname: '/gallery', params: { runId } });
+  return (
+    <Loaded query={query}>
+      {(photos) =>
+        photos.length === 0 ? (
+          <EmptyState icon={Images} title="No photos from this run" />
+        ) : (
+          <FlatList
+            data={photos}
+            numColumns={COLUMNS}
+            initialNumToRender={FIRST_ROWS}
+            keyExtractor={({ id }) => id}
+            contentContainerStyle={styles.grid}
+            renderItem={({ item }) => <Tile photo={item} />}
+            ListFooterComponent={
+              <Button
+                label={
+                  photos.length < PHOTOS_SHOWN
+                    ? 'Open in the gallery'
+                    : 'Earlier ones are in the gallery'
+                }
+                icon={Images}
+                variant="bare"
+                testID="open-gallery"
+                onPress={openGallery}
+              />
+            }
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { padding: space.xs },
+  tile: { width: `${100 / COLUMNS}%`, gap: space.xxs, padding: space.xs },
+});

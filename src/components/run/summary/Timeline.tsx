@@ -1,0 +1,78 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import PowerOff from 'lucide-react-native/icons/power-off';
+import Repeat from 'lucide-react-native/icons/repeat';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { RunHistory } from '@/lib/mission/history/history';
+import { timelineDetail, timelineTitle } from '@/lib/mission/history/stepWords';
+import type { TimelineEntry } from '@/lib/mission/history/timeline';
+import type { RunPlan } from '@/lib/mission/plan';
+import { formatDuration, formatElapsed } from '@/lib/text/format';
+import { size, space } from '@/theme';
+
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Surfaces';
+import { Text } from '../../ui/Text';
+import { type Look, STEP_LOOKS } from '../steps/stepLooks';
+
+const LOOKS: Record<string, Look> = {
+  succeeded: STEP_LOOKS.succeeded,
+  failed: STEP_LOOKS.failed,
+  interrupted: STEP_LOOKS.skipped,
+  lap: { glyph: Repeat, tone: 'primary' },
+  pause: { glyph: CirclePause, tone: 'warning' },
+  outage: { glyph: WifiOff, tone: 'danger' },
+  offScreen: { glyph: EyeOff, tone: 'warning' },
+  appClosed: { glyph: PowerOff, tone: 'warning' },
+};
+
+function Entry({ plan, entry }: { plan: RunPlan; entry: TimelineEntry }): ReactNode {
+  const look = LOOKS[entry.kind === 'attempt' ? entry.ending : entry.kind] ?? STEP_LOOKS.pending;
+  const detail = timelineDetail(entry);
+  const endedAt = entry.kind === 'lap' ? null : entry.endedAt;
+  return (
+    <Row testID="timeline-entry" style={styles.entry}>
+      <Text variant="secondary" tone="faint" isTabular>
+        {formatElapsed(entry.startedAt - plan.startedAt)}
+      </Text>
+      <Icon {...look} size={size.iconSmall} />
+      <View style={styles.words}>
+        <Text variant={entry.kind === 'attempt' ? 'body' : 'strong'} numberOfLines={1}>
+          {timelineTitle(plan, entry)}
+        </Text>
+        {detail !== '' && (
+          <Text variant="secondary" tone="second" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {endedAt !== null && (
+        <Text variant="secondary" tone="second" isTabular>
+          {formatDuration(endedAt - entry.startedAt)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function Timeline({ history: { plan, timeline } }: { history: RunHistory }): ReactNode {
+  return (
+    <FlatList
+      aria-label="Timeline"
+      tabIndex={0}
+      data={timeline}
+      initialNumToRender={30}
+      contentContainerStyle={styles.list}
+      renderItem={({ item }) => <Entry plan={plan} entry={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: space.xs },
+  entry: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  words: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import { findMission } from '@/lib/db/missions';
+import { requestAgain, type RunPlan, type RunScope } from '@/lib/mission/plan';
+import { storage } from '@/store/stored';
+import { attempt } from '@/store/toasts';
+
+import { useStartRun } from '../useStartRun';
+
+/** Starts a new run of this run's mission. */
+export function useRunAgain(plan: RunPlan): (scope: RunScope) => void {
+  const startRun = useStartRun();
+  return (scope) =>
+    void attempt('start the run', async () => {
+      const saved =
+        plan.missionId === null ? null : await findMission(storage().db, plan.missionId);
+      startRun(requestAgain(plan, saved, scope));
+    });
+}
