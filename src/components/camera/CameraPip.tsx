@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Point } from '@/lib/geometry/pose';
 import { useCameraChoices } from '@/store/camera';
@@ -24,7 +24,7 @@ interface Props {
 
 function FloatingPicture({ children }: Props): ReactNode {
   const styles = useStyles();
-  const screen = useSafeAreaFrame();
+  const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { isShort } = useBreakpoints();
   const width = isShort ? PIP_WIDTH.phone : PIP_WIDTH.tablet;
