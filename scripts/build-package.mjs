@@ -2,14 +2,12 @@
 import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
-const { npm_command, npm_config_global, npm_config_local_prefix = '.' } = process.env;
-
 // For a git URL npm runs `prepare` alone, so the build has to be here. It also runs it on every
 // install in a checkout, which needs none.
 const isCheckoutInstall =
-  realpathSync(npm_config_local_prefix) === realpathSync('.') &&
-  npm_config_global !== 'true' &&
-  !['pack', 'publish', 'run', 'run-script'].includes(npm_command);
+  realpathSync(process.env.npm_config_local_prefix ?? '.') === realpathSync('.') &&
+  process.env.npm_config_global !== 'true' &&
+  !['pack', 'publish', 'run', 'run-script'].includes(process.env.npm_command);
 
 if (!isCheckoutInstall) {
   // `npm pack` prints the archive's name on stdout, and scripts read it there.
