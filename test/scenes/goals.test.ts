@@ -226,6 +226,22 @@ test('progress goes on after the goal has lost its socket', async () => {
   expect(chip(rig)!.distanceRemainingM).toBeCloseTo(5 - rig.standIn.pose().x, 0);
 });
 
+test('a goal that nothing confirms stays Sending on a bridge that would have told', async () => {
+  const rig = await connectedRig({ bridge: 'jazzy-old', faults: ['reject-goals'] });
+  const goal = startGoal(rig, 1);
+  await rig.clock.advance(10_000);
+  expect([chip(rig)?.state, goal.outcome]).toEqual(['sending', null]);
+  rig.robot.motion.cancelGoal();
+  expect((await rig.clock.advanceThrough(goal.ended, 2000)).kind).toBe('unknown');
+});
+
+test.each([{ ...aPose(1), frame: 'old_map' }, aPose(NaN)])('%j is no goal', async (pose) => {
+  const rig = await connectedRig();
+  expect(await startGoal(rig, 1, { pose }).ended).toMatchObject({ kind: 'notSent' });
+  await rig.clock.advance(100);
+  expect(rig.standIn.log.goals).toEqual([]);
+});
+
 test('a goal asked for offline is never sent', async () => {
   const rig = await connectedRig();
   rig.standIn.dropSockets();

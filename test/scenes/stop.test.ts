@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { aPose } from '@test/support/builders';
 import {
@@ -161,13 +161,27 @@ test('L3: where the bridge offers no way to a dropped goal, Stop is never confir
   expect(stopState(rig)).toBe('unconfirmed');
 });
 
+test('L16: Stop on a deaf bridge still sends its zeros and its cancel, and stays owed', async () => {
+  const rig = await connectedRig({ bridge: 'humble', isRecording: true });
+  rig.standIn.setDeaf();
+  await rig.clock.advance(3000);
+  rig.robot.motion.stop();
+  await rig.clock.advance(30_000);
+  expect(rig.sent.filter(({ frame }) => frame.service?.endsWith('cancel_goal'))).toHaveLength(1);
+  expect(rig.standIn.log.velocities[0]).toMatchObject(STILL);
+  expect(stopState(rig)).toBe('owed');
+});
+
 test('a listener that throws does not keep Stop from the next one', async () => {
   const rig = await connectedRig();
   const heard: string[] = [];
+  const report = vi.spyOn(console, 'error').mockImplementation(() => undefined);
   rig.robot.motion.onTakeover(() => {
     throw new Error('Expected by the test');
   });
   rig.robot.motion.onTakeover((takeover) => heard.push(takeover));
   rig.robot.motion.stop();
   expect(heard).toEqual(['stop']);
+  expect(report).toHaveBeenCalledOnce();
+  report.mockRestore();
 });

@@ -99,7 +99,11 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   }
 
   async callService(call: ServiceCall, signal?: AbortSignal): Promise<ServiceReply> {
-    if (this.status !== 'connected' || signal?.aborted) return { kind: 'notSent' };
+    // A deaf bridge may still pass a cancel on, though it brings no reply.
+    const isWorthTrying = call.isUrgent && this.health.fault === 'deaf';
+    if ((this.status !== 'connected' && !isWorthTrying) || signal?.aborted) {
+      return { kind: 'notSent' };
+    }
     return callService(this.requests, call, signal);
   }
 
@@ -139,7 +143,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     const { line, telemetry, bridge } = this;
     const limits = { timeoutMs: PARTING_MS };
     await Promise.all([
-      telemetry.hasLoosePublish && telemetry.roundTrip(limits),
+      telemetry.hasPublished && telemetry.roundTrip(limits),
       line.hasZerosUnderWay &&
         firstValue<true>(bridge.clock, limits, (report) =>
           bridge.clock.every(PARTING_LOOK_MS, () => line.hasZerosUnderWay || report(true)),

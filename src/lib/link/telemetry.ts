@@ -27,8 +27,8 @@ const withSlash = (name: string): string => (name.startsWith('/') ? name : `/${n
 
 /** The long-lived socket for small subscriptions, and for publishes, which nothing blocks here. */
 export class Telemetry {
-  /** Something was published, and no round trip has followed it yet. */
-  hasLoosePublish = false;
+  /** Whether closing this socket at once could lose a publish. */
+  hasPublished = false;
   private readonly feeds = new Set<TopicFeed>();
   private readonly events = new EventEmitter<{ open: []; close: []; answer: [beat: number] }>();
   private readonly socket: SideSocket;
@@ -68,7 +68,7 @@ export class Telemetry {
   async publish(topic: string, type: string, message: Payload): Promise<boolean> {
     if (!this.echo) await this.opening();
     const isSent = this.socket.wire?.publish(topic, type, message) ?? false;
-    this.hasLoosePublish ||= isSent;
+    this.hasPublished ||= isSent;
     return isSent;
   }
 
@@ -119,7 +119,7 @@ export class Telemetry {
   /** Also ends whatever waits for a socket that has not opened yet. */
   reset(): void {
     this.echo = null;
-    this.hasLoosePublish = false;
+    this.hasPublished = false;
     this.cancelWatch?.();
     for (const feed of this.feeds) feed.reset();
     this.events.emit('close');

@@ -44,7 +44,6 @@ export class Canceller {
 
   private async call(goalId: string | null): Promise<void> {
     const { link, clock } = this.context;
-    if (link.status !== 'connected') return;
     const call = { sentAtMs: clock.uptimeMs(), controller: new AbortController() };
     this.openCalls.set(goalId, call);
     const request = {

@@ -73,7 +73,11 @@ export function createMotion(
     const refused = refusal(signal);
     if (refused) return refused;
     if (![pose.x, pose.y, pose.theta].every(Number.isFinite)) {
-      return { kind: 'failed', code: 'rejected', message: 'The goal is not a valid position' };
+      return { kind: 'notSent', message: 'The goal is not a valid position' };
+    }
+    if (pose.frame !== profile.mapFrame) {
+      const message = `This place is in the frame "${pose.frame}", but the robot's map frame is "${profile.mapFrame}"`;
+      return { kind: 'notSent', message };
     }
     hand.endPulse();
     const { action } = own.navigator.board;

@@ -35,6 +35,11 @@ export class GoalWitness {
     return this.end === null && ageMs < FRESH_FEEDBACK_MS;
   }
 
+  /** Its result has come, or the list shows it ended. */
+  get hasSeenEnd(): boolean {
+    return (this.end !== null && 'values' in this.end) || this.identity.listing.kind === 'ended';
+  }
+
   get hasShownItself(): boolean {
     return this.feedbackAtMs !== null || this.identity.id !== null;
   }

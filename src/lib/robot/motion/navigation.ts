@@ -9,7 +9,7 @@ import { navigationFeedbackSchema } from '../../ros/navigation';
 import type { Outcome } from '../outcome';
 import type { PartContext } from '../robot';
 
-/** A bridge that reports nothing about goals has refused by now, if it is going to. */
+/** On a bridge that answers nothing but results, a goal that is not refused counts as running. */
 const TAKEN_AS_ACCEPTED_MS = 250;
 
 export type GoalFacts = Pick<NavGoal, 'owner' | 'pose' | 'label'> &
@@ -141,8 +141,9 @@ export class Navigation {
       return 'canceling';
     }
     if (!witness) return 'sending';
-    const ageMs = this.context.clock.uptimeMs() - witness.startedAtMs;
-    const isPresumed = server.board.heardAtMs === -Infinity && ageMs >= TAKEN_AS_ACCEPTED_MS;
+    const { link, clock } = this.context;
+    const isTaciturn = server.board.heardAtMs === -Infinity && link.health.roundTripMs === null;
+    const isPresumed = isTaciturn && clock.uptimeMs() - witness.startedAtMs >= TAKEN_AS_ACCEPTED_MS;
     return witness.hasShownItself || isPresumed ? 'navigating' : 'sending';
   }
 }

@@ -19,6 +19,7 @@ interface Attempt {
   owesLastZeros: boolean;
   /** Goals that other clients send after this are theirs to keep. */
   isNavigationOver: boolean;
+  hasTriedDeafBridge: boolean;
   cleanUps: Cancel[];
 }
 
@@ -56,6 +57,7 @@ export class Stopping {
       sweptAtMs: nowMs,
       owesLastZeros: false,
       isNavigationOver: false,
+      hasTriedDeafBridge: link.health.fault === 'deaf',
       cleanUps: [link.keepTrying(), clock.every(REVIEW_MS, () => this.review())],
     };
     this.review();
@@ -75,12 +77,17 @@ export class Stopping {
     if (!attempt) return;
     if (link.status !== 'connected') {
       attempt.sentAtMs = null;
+      if (link.health.fault === 'deaf' && !attempt.hasTriedDeafBridge) {
+        attempt.hasTriedDeafBridge = true;
+        own.navigator.canceller.cancelAllAfresh();
+      }
       return this.state.set('owed');
     }
     const nowMs = clock.uptimeMs();
     if (attempt.sentAtMs === null) {
       attempt.sentAtMs = nowMs;
-      if (!attempt.isNavigationOver) this.sweep(attempt);
+      attempt.sweptAtMs = nowMs;
+      if (!attempt.isNavigationOver) own.navigator.canceller.cancelAllAfresh();
     }
     const isLate = nowMs - attempt.sentAtMs >= CONFIRM_DEADLINE_MS;
     const { board } = own.navigator;

@@ -158,7 +158,8 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
     if (verdict) this.apply(verdict);
     else if (this.phase === 'lost') this.reviewLost(witness);
     if (!this.mayBeRunning) return;
-    this.campaign?.press(this.aim(witness));
+    // A cancel that meets the goal's end makes Jazzy's bridge use an action client that is gone.
+    if (!witness.hasSeenEnd) this.campaign?.press(this.aim(witness));
     if (this.campaign && this.campaign.onlineMs >= CANCEL_PATIENCE_MS && !this.latestOutcome) {
       this.settle({ kind: 'unknown', message: CANCEL_UNCONFIRMED });
     }
@@ -194,7 +195,7 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
     } else {
       const id = witness?.identity.id;
       if (id && fate === 'over') board.noteEnded(id);
-      else if (witness?.end && 'values' in witness.end) void board.catchUp();
+      else if (witness?.hasSeenEnd) void board.catchUp();
       this.finish(outcome);
     }
   }
@@ -204,9 +205,7 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
     // While our goal reports, it is the one that runs. With no list, nothing speaks for another's.
     const isOursAlone = isReporting || (board.isSettled && identity.listing.kind === 'unheard');
     const hasHadItsChance = end !== null || (this.campaign?.onlineMs ?? 0) >= SWEEP_AFTER_MS;
-    const isEnded = identity.listing.kind === 'ended' || (end !== null && 'values' in end);
-    const maySweep = isOursAlone && hasHadItsChance && !isEnded;
-    return { goalIds: this.liveIds, maySweep, isReporting };
+    return { goalIds: this.liveIds, maySweep: isOursAlone && hasHadItsChance, isReporting };
   }
 
   private settle(outcome: Outcome): void {
