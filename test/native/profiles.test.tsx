@@ -1,6 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 
-import { find, openApp, press, type } from './support/app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { find, openApp, openDemo, press, type, until } from './support/app';
 
 test('a robot is added through the form, once its port is in range', async () => {
   await openApp();
@@ -15,4 +20,26 @@ test('a robot is added through the form, once its port is in range', async () =>
   await press('save');
   expect(await find('profile-row')).toHaveTextContent(/Lab bot/);
   expect(screen.queryByTestId('save')).toBeNull();
+});
+
+test('a picked backup is imported, and its export reaches the share sheet', async () => {
+  const picked = new File(Paths.cache, 'picked.json');
+  picked.create();
+  await picked.write(readFileSync('test/fixtures/backup-v1.robot.json', 'utf8'));
+  const assets = [{ uri: picked.uri, name: picked.name, lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+
+  await openApp();
+  await press('import-profile');
+  await fireEvent.press(await until(() => screen.getByLabelText('Actions for Pompe n°3 / 泵')));
+  await press('action-export');
+  await until(() => expect(shareAsync).toHaveBeenCalled());
+  const [sharedUri] = jest.mocked(shareAsync).mock.calls[0]!;
+  expect(JSON.parse(await new File(sharedUri).text()).missions[0].steps).toHaveLength(6);
+});
+
+test('the badge opens the connection check, and all is fine on the demo', async () => {
+  await openDemo();
+  await press('link-badge');
+  await until(() => expect(screen.getAllByTestId('check-state-fine')).toHaveLength(8));
 });

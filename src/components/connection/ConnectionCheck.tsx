@@ -15,6 +15,9 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 
+const TIMEOUT_RISK =
+  'Without a command timeout, a robot that loses Wi-Fi while you drive keeps its last speed. Give it one, and keep its own stop within reach.';
+
 /** The panel behind the badge. */
 export function ConnectionCheck(): ReactNode {
   const { profile, robot } = useSession();
@@ -26,9 +29,16 @@ export function ConnectionCheck(): ReactNode {
   return (
     <View testID="connection-check">
       <Row style={styles.heading}>
-        <Text variant="section" role="heading" numberOfLines={1} style={styles.name}>
-          {profile.name}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="section" role="heading" numberOfLines={1}>
+            {profile.name}
+          </Text>
+          {timeoutWarning !== null && (
+            <Text variant="secondary" tone="warning" testID="check-timeout">
+              {timeoutWarning}
+            </Text>
+          )}
+        </View>
         {!isEditing && (
           <Button
             label="Edit"
@@ -49,17 +59,17 @@ export function ConnectionCheck(): ReactNode {
         )}
       </Row>
       {namespaceFixes.length > 0 && (
-        <View style={styles.block}>
-          <Text>The robot’s topics are under another namespace.</Text>
+        <Row style={styles.offer}>
+          <Text>Its topics are under another namespace.</Text>
           <FixButtons fixes={namespaceFixes} testID="check-namespace" />
-        </View>
+        </Row>
       )}
       {lines.map((line) => (
         <CheckLine key={line.item} line={line} />
       ))}
       {timeoutWarning !== null && (
         <View style={styles.block}>
-          <Notice text={timeoutWarning} tone="warning" testID="check-timeout" />
+          <Notice text={TIMEOUT_RISK} tone="warning" />
         </View>
       )}
     </View>
@@ -69,5 +79,11 @@ export function ConnectionCheck(): ReactNode {
 const styles = StyleSheet.create({
   heading: { paddingLeft: space.sm, paddingBottom: space.xs },
   name: { flex: 1 },
-  block: { padding: space.sm, gap: space.sm },
+  offer: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingLeft: space.sm,
+    paddingBottom: space.xs,
+  },
+  block: { padding: space.sm },
 });

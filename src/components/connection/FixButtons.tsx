@@ -37,4 +37,7 @@ export function FixButtons(props: { fixes: readonly ProfileFix[]; testID: string
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' }, button: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  buttons: { flexWrap: 'wrap', maxWidth: '100%' },
+  button: { flexShrink: 1 },
+});

@@ -12,7 +12,7 @@ import { FieldRow } from '../ui/form/FormLayout';
 import { TextField } from '../ui/form/TextField';
 import { ToggleField } from '../ui/form/Toggle';
 
-export function ConnectionTab({ form, profileId }: TabProps): ReactNode {
+export function ConnectionTab({ form, profileId, isDemo }: TabProps): ReactNode {
   const { control } = form;
   const typed = parseTypedHost(useWatch({ control, name: 'host' }));
   const namespaces = namespacesIn(useCatalog(profileId), STOCK_NAV2_SETTINGS).filter(Boolean);
@@ -26,6 +26,8 @@ export function ConnectionTab({ form, profileId }: TabProps): ReactNode {
           label="Host"
           kind="code"
           placeholder="192.168.1.20"
+          editable={!isDemo}
+          hint={isDemo ? 'The demo runs on this device.' : undefined}
         />
       </FieldRow>
       <FieldRow>

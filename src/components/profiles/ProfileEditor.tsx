@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type FieldErrors, useForm, useFormState } from 'react-hook-form';
 
 import { findProfile } from '@/lib/db/profiles';
@@ -47,16 +47,19 @@ const PROFILE_TABS = [
 
 type Tab = (typeof PROFILE_TABS)[number];
 
-function hasError(tab: Tab, errors: FieldErrors<ProfileValues>): boolean {
-  return tab.names.some((name) => errors[name] !== undefined);
+type FieldName = Tab['names'][number];
+
+function faultyField(tab: Tab, errors: FieldErrors<ProfileValues>): FieldName | undefined {
+  return tab.names.find((name) => errors[name] !== undefined);
 }
 
 function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
   const [id] = useState(() => stored?.id ?? storage().newId());
-  const [tabName, setTabName] = useState<Tab['value']>('connection');
+  const [shown, setShown] = useState<{ tab: Tab; focus?: FieldName }>({ tab: PROFILE_TABS[0] });
   const isInUse = useOptionalSession()?.profile.id === id;
   const form = useForm<ProfileValues, unknown, ProfileSettings>({
     resolver: zodResolver(profileSettingsSchema),
+    shouldFocusError: false,
     defaultValues: stored ?? STOCK_NAV2_SETTINGS,
   });
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
@@ -70,10 +73,18 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
       const profile = { id, isDemo: false, lastUsedAt: null, ...stored, ...settings };
       if (await attempt('save', () => storeProfile(profile))) leave(() => goBack('profiles'));
     },
-    (faults) => setTabName(PROFILE_TABS.find((tab) => hasError(tab, faults))?.value ?? tabName),
+    (faults) => {
+      const tab = PROFILE_TABS.find((candidate) => faultyField(candidate, faults));
+      if (tab) setShown({ tab, focus: faultyField(tab, faults) });
+    },
   );
 
-  const { Fields } = PROFILE_TABS.find(({ value }) => value === tabName) ?? PROFILE_TABS[0];
+  // A field on another tab can take the focus, and so scroll into view, only once it is drawn.
+  useEffect(() => {
+    if (shown.focus) form.setFocus(shown.focus);
+  }, [form, shown]);
+
+  const { Fields, value: tabName } = shown.tab;
   return (
     <Screen
       title={stored ? 'Edit robot' : 'Add robot'}
@@ -90,13 +101,15 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
       }
     >
       <Segments
-        segments={PROFILE_TABS.map((tab) => ({ ...tab, hasError: hasError(tab, errors) }))}
+        segments={PROFILE_TABS.map((tab) => ({ ...tab, hasError: !!faultyField(tab, errors) }))}
         selected={tabName}
-        onSelect={setTabName}
+        onSelect={(name) =>
+          setShown({ tab: PROFILE_TABS.find(({ value }) => value === name) ?? shown.tab })
+        }
       />
       <Card>
         <FormScroll key={tabName}>
-          <Fields form={form} profileId={id} />
+          <Fields form={form} profileId={id} isDemo={stored?.isDemo ?? false} />
         </FormScroll>
       </Card>
     </Screen>

@@ -8,4 +8,5 @@ export type ProfileValues = z.input<typeof profileSettingsSchema>;
 export interface TabProps {
   form: UseFormReturn<ProfileValues, unknown, ProfileSettings>;
   profileId: string;
+  isDemo: boolean;
 }

@@ -36,13 +36,13 @@ export const ROBOT_PRESETS: readonly RobotPreset[] = [
     id: 'burger',
     name: 'TurtleBot 3 Burger',
     settings: { ...STOCK, footprintRadius: 0.1 },
-    note: 'Top speed 0.22 m/s and 2.84 rad/s. It has no command timeout.',
+    note: 'Up to 0.22 m/s. No command timeout.',
   },
   {
     id: 'waffle',
     name: 'TurtleBot 3 Waffle',
     settings: STOCK,
-    note: 'Top speed 0.26 m/s and 1.82 rad/s. It has no command timeout.',
+    note: 'Up to 0.26 m/s. No command timeout.',
   },
   {
     id: 'turtlebot4',
@@ -52,18 +52,18 @@ export const ROBOT_PRESETS: readonly RobotPreset[] = [
       imageTopic: '/oakd/rgb/preview/image_raw/compressed',
       footprintRadius: 0.175,
     },
-    note: 'Top speed 0.306 m/s and 1.9 rad/s.',
+    note: 'Up to 0.306 m/s.',
   },
   {
     id: 'jackal',
     name: 'Clearpath Jackal',
     settings: { ...CLEARPATH, footprintRadius: 0.33 },
-    note: 'Top speed 2 m/s and 4 rad/s. Set its namespace, such as /j100_0001.',
+    note: 'Up to 2 m/s. Needs its namespace.',
   },
   {
     id: 'husky',
     name: 'Clearpath Husky A200',
     settings: { ...CLEARPATH, footprintRadius: 0.71 },
-    note: 'Top speed 1 m/s and 1 rad/s. Set its namespace, such as /a200_0001.',
+    note: 'Up to 1 m/s. Needs its namespace.',
   },
 ];

@@ -3,12 +3,8 @@ import type { Catalog } from './discovery';
 import { inNamespace, type ProfileSettings } from '../../model/profile';
 import { POSE_TYPES, POSE_WITH_COVARIANCE_TYPE } from '../../ros/poseMessages';
 import { BATTERY_TYPE, PATH_TYPE, SCAN_TYPE } from '../../ros/sensorMessages';
+import { VELOCITY_TYPES } from '../../ros/velocity';
 import { pictureTopics } from '../camera/pictures';
-
-export const VELOCITY_TYPES = {
-  twist: 'geometry_msgs/msg/Twist',
-  twistStamped: 'geometry_msgs/msg/TwistStamped',
-};
 
 const ofType =
   (types: readonly string[], isApt: (name: string) => boolean = () => true) =>

@@ -61,14 +61,12 @@ export function checkBridge(facts: HealthFacts): Verdict {
 const STOPS_BY_ITSELF =
   /\/(diff_?drive\w*_controller|platform_velocity_controller|motion_control)\//;
 const TURTLEBOT_3 = /\/turtlebot3_(node|diff_drive)\//;
-const TIMEOUT_RISK =
-  'If the Wi-Fi drops while you drive, it keeps its last speed until the link returns. Give it a velocity timeout, and keep its own stop within reach.';
 
 export function timeoutWarning({ profile, catalog }: HealthFacts): string | null {
   const runs = (node: RegExp): boolean =>
     catalog.services?.some((name) => node.test(name)) ?? false;
   if (profile.isDemo) return null;
   // TurtleBot 3 has a node named diff_drive_controller too, which only computes odometry.
-  if (runs(TURTLEBOT_3)) return `A stock TurtleBot 3 has no command timeout. ${TIMEOUT_RISK}`;
-  return runs(STOPS_BY_ITSELF) ? null : `This robot may lack a command timeout. ${TIMEOUT_RISK}`;
+  if (runs(TURTLEBOT_3)) return 'A stock TurtleBot 3 has no command timeout';
+  return runs(STOPS_BY_ITSELF) ? null : 'This robot may lack a command timeout';
 }

@@ -1,7 +1,7 @@
 import type { HealthFacts, Verdict } from './health';
 import { lookElsewhere } from './lookElsewhere';
 import { inNamespace } from '../../model/profile';
-import { VELOCITY_TYPES } from '../discovery/offers';
+import { VELOCITY_TYPES } from '../../ros/velocity';
 
 const shortType = (type: string): string => type.slice(type.lastIndexOf('/') + 1);
 
@@ -39,7 +39,7 @@ export function checkVelocity(facts: HealthFacts): Verdict {
   if (isVelocityHeard === false || (catalog.topics && type === undefined)) {
     return fault(`Nothing listens on ${topic}.`, 'Start the robot’s base driver.');
   }
-  if (type && !Object.values(VELOCITY_TYPES).includes(type)) {
+  if (type && !Object.values<string>(VELOCITY_TYPES).includes(type)) {
     return fault(`${topic} carries ${type}.`, 'Choose a Twist or TwistStamped topic.');
   }
   if (type && profile.velocityType !== 'auto' && type !== VELOCITY_TYPES[profile.velocityType]) {

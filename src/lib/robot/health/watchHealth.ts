@@ -1,7 +1,7 @@
 import { checkHealth } from './checkHealth';
 import type { HealthFacts, HealthReport } from './health';
 import type { Cancel, Clock } from '../../time/clock';
-import { sleep } from '../../time/waiting';
+import { firstValue } from '../../time/waiting';
 import type { Robot } from '../robot';
 
 const REPORT_PERIOD_MS = 500;
@@ -37,7 +37,7 @@ export function watchHealth(
   clock: Clock,
   onReport: (report: HealthReport) => void,
 ): Cancel {
-  const { discovery, profile } = robot;
+  const { connection, discovery, profile } = robot;
   const watching = new AbortController();
   let answers = UNANSWERED;
   const report = (): void => {
@@ -45,14 +45,21 @@ export function watchHealth(
   };
 
   async function keepAsking(): Promise<void> {
-    do {
-      await discovery.refresh();
-      answers = {
-        isVelocityHeard: await discovery.hasListener(profile.cmdVelTopic),
-        isNavigationActive: await discovery.isNavigationActive(),
-      };
+    const { signal } = watching;
+    while (!signal.aborted) {
+      if (connection.status.getState() !== 'connected') answers = UNANSWERED;
+      else await ask();
       report();
-    } while (await sleep(clock, ASK_PERIOD_MS, watching.signal));
+      await firstValue(clock, { timeoutMs: ASK_PERIOD_MS, signal }, connection.status.subscribe);
+    }
+  }
+
+  async function ask(): Promise<void> {
+    await discovery.refresh();
+    answers = {
+      isVelocityHeard: await discovery.hasListener(profile.cmdVelTopic),
+      isNavigationActive: await discovery.isNavigationActive(),
+    };
   }
 
   const stopReporting = clock.every(REPORT_PERIOD_MS, report);
