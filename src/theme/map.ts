@@ -32,9 +32,8 @@ export const mapSize = {
   line: 3,
   outline: 1.5,
   robotArrow: 11,
-  goalRing: 9,
-  goalArrow: 32,
-  arrowHead: 9,
+  goalDot: 8,
+  goalArrow: 30,
 } as const;
 
 export const mapOpacity = { area: 0.22, stale: 0.4 } as const;

@@ -56,6 +56,8 @@ export function* packGrid({ width, height, resolution, origin, cells }: Grid): S
   for (let at = 0; at < cells.length;) {
     const { pairs, end } = pairsFrom(cells, words, at);
     deflater.push(pairs, end === cells.length);
+    // Left to itself it would save up its work, and do it all in one long slice.
+    if (end < cells.length) deflater.flush();
     at = end;
     yield;
   }

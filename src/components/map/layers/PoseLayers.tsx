@@ -7,7 +7,7 @@ import { toScreen } from '@/lib/geometry/viewport';
 import type { Live } from '@/lib/live/live';
 import type { PoseDraft } from '@/lib/map/view/mapTouches';
 import { useColors } from '@/theme';
-import { MAP_INK, mapSize } from '@/theme/map';
+import { MAP_INK, mapOpacity, mapSize } from '@/theme/map';
 
 import { Sheet } from './Sheet';
 import { useOverlayViewport } from '../canvas/Stage';
@@ -25,24 +25,18 @@ export function Placed({ at, turnRad, children }: PlacedProps): ReactNode {
   return <G transform={[cos, -sin, sin, cos, x, y]}>{children}</G>;
 }
 
-/** A ring, with an arrow out of it unless `length` is null. */
+/** A tapering pointer out of a dot. Without a `length` it is the dot alone. */
 function Target({ color, length }: { color: string; length: number | null }): ReactNode {
-  const { goalRing, arrowHead: head, line, outline } = mapSize;
-  const arrow =
-    length && `M${goalRing} 0H${length}m${-head} ${-head * 0.7}L${length} 0l${-head} ${head * 0.7}`;
-  return [MAP_INK.dark, color].map((stroke, isTop) => (
-    <G
-      key={stroke}
-      fill="none"
-      stroke={stroke}
-      strokeWidth={isTop ? line : line + outline}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
-      <Circle r={goalRing} />
-      {typeof arrow === 'string' && <Path d={arrow} />}
-    </G>
-  ));
+  const { goalDot, outline } = mapSize;
+  const edged = { fill: color, stroke: MAP_INK.dark, strokeWidth: outline };
+  return (
+    <>
+      <Circle r={goalDot * 2} fill={color} fillOpacity={mapOpacity.area} />
+      {length !== null && <Path {...edged} d={`M0 ${-goalDot}L${length} 0L0 ${goalDot}Z`} strokeLinejoin="round" />}
+      <Circle {...edged} r={goalDot} />
+      <Circle r={goalDot / 3} fill={MAP_INK.dark} />
+    </>
+  );
 }
 
 interface PoseProps {

@@ -34,7 +34,7 @@ export function closeUpPatches(grid: GridInfo, viewport: Viewport): Patch[] {
   const patches: Patch[] = [];
   for (let top = Math.floor(first.top / side) * side; top < end.top; top += side) {
     for (let left = Math.floor(first.left / side) * side; left < end.left; left += side) {
-      patches.push({ ...tileBox(grid, left, top, side), scale });
+      patches.push({ ...tileBox(grid, left, top, { side, overlap: 1 }), scale });
     }
   }
   return patches;

@@ -3,7 +3,8 @@ import type { Sliced } from '../../time/slices';
 import type { Grid, GridInfo } from '../grid';
 import { haveSameBytes } from '../words';
 
-const TILE_CELLS = 256;
+/** The overlap is at least a pixel wide when a large map fits the screen. */
+const TILE = { side: 256, overlap: 8 };
 
 export interface Tile extends TileBox {
   uri: string;
@@ -16,13 +17,13 @@ export interface TileSet {
   tiles: Tile[];
 }
 
-/** Each box reaches one cell under its neighbours to the right and below, or seams would show. */
-export function tileBox(grid: GridInfo, left: number, top: number, sideCells: number): TileBox {
+/** Each box reaches under its neighbours to the right and below, or seams would show. */
+export function tileBox(grid: GridInfo, left: number, top: number, { side, overlap }: typeof TILE): TileBox {
   return {
     left,
     top,
-    width: Math.min(sideCells + 1, grid.width - left),
-    height: Math.min(sideCells + 1, grid.height - top),
+    width: Math.min(side + overlap, grid.width - left),
+    height: Math.min(side + overlap, grid.height - top),
   };
 }
 
@@ -39,9 +40,9 @@ export function* tileGrid(
 ): Sliced<TileSet> {
   const earlier = previous?.unknownGrey === unknownGrey ? previous.tiles : [];
   const tiles: Tile[] = [];
-  for (let top = 0; top < grid.height; top += TILE_CELLS) {
-    for (let left = 0; left < grid.width; left += TILE_CELLS) {
-      const box = tileBox(grid, left, top, TILE_CELLS);
+  for (let top = 0; top < grid.height; top += TILE.side) {
+    for (let left = 0; left < grid.width; left += TILE.side) {
+      const box = tileBox(grid, left, top, TILE);
       const pixels = cutPixels(grid, box);
       const before = earlier[tiles.length];
       if (before && isUnchanged(before, box, pixels)) tiles.push(before);

@@ -1,0 +1,116 @@
+import { describe, expect, test } from 'vitest';
+
+import { aGrid } from '@test/support/grids';
+import { testStorage } from '@test/support/storage';
+
+import { openLastSeenMap } from './lastSeenMap';
+import { deleteSavedMap, readSavedGrid, removeStrayMapFiles, saveMap } from './savedMaps';
+import { listMaps, renameMap } from '../db/maps';
+import { createLive } from '../live/live';
+import type { Grid } from '../map/grid';
+import { deleteProfile } from '../profiles/deleteProfile';
+
+const filledWith = (value: number) => aGrid(20, 10, () => value);
+
+describe('saved maps', () => {
+  test('are listed newest first, renamed, and deleted with their files', async () => {
+    const storage = await testStorage();
+    const lab = await saveMap(storage, 'profile', 'Lab', filledWith(0));
+    const hall = await saveMap(storage, 'profile', 'Hall', filledWith(100));
+    await renameMap(storage.db, lab.id, "Lab'; --");
+    expect(await listMaps(storage.db, 'profile')).toEqual([hall, { ...lab, name: "Lab'; --" }]);
+    await deleteSavedMap(storage, lab);
+    expect([...storage.files.contents.keys()]).toEqual([hall.cellsFile]);
+    expect(await readSavedGrid(storage, hall)).toEqual(filledWith(100));
+    await expect(readSavedGrid(storage, lab)).rejects.toThrow('could not be read');
+  });
+
+  test('a full disk, or a profile that is gone, leaves neither record nor file', async () => {
+    const storage = await testStorage();
+    await expect(saveMap(storage, 'gone', 'Lab', filledWith(0))).rejects.toThrow();
+    storage.files.isFull = true;
+    await expect(saveMap(storage, 'profile', 'Lab', filledWith(0))).rejects.toThrow('No space');
+    expect([await listMaps(storage.db, 'profile'), storage.files.contents.size]).toEqual([[], 0]);
+  });
+
+  test('a stray file is removed, and that of a save under way is not', async () => {
+    const storage = await testStorage();
+    await storage.files.write('profiles/profile/maps/stray.grid', Uint8Array.of(1));
+    const write = storage.files.write.bind(storage.files);
+    let tidied: Promise<void> | undefined;
+    storage.files.write = async (path, bytes) => {
+      await write(path, bytes);
+      tidied = removeStrayMapFiles(storage, 'profile');
+    };
+    const map = await saveMap(storage, 'profile', 'Lab', filledWith(0));
+    await tidied;
+    expect([...storage.files.contents.keys()]).toEqual([map.cellsFile]);
+  });
+});
+
+describe('the last map seen', () => {
+  type TestStorage = Awaited<ReturnType<typeof testStorage>>;
+  async function connect(storage: TestStorage) {
+    const live = createLive<Grid | null>(null);
+    const { shown, close } = openLastSeenMap(storage, 'profile', live);
+    await storage.clock.advance(0);
+    return { live, close, shown: shown.getState };
+  }
+
+  test('is shown on a later connection, as not live, until the robot sends one', async () => {
+    const storage = await testStorage();
+    const first = await connect(storage);
+    expect(first.shown()).toEqual({ grid: null, isLive: false, isLoading: false });
+    first.live.set(filledWith(1));
+    await storage.clock.advance(500);
+    const later = await connect(storage);
+    expect(later.shown()).toMatchObject({ grid: filledWith(1), isLive: false });
+    later.live.set(filledWith(2));
+    expect(later.shown()).toMatchObject({ grid: filledWith(2), isLive: true });
+  });
+
+  test('never replaces a live map that came first', async () => {
+    const storage = await testStorage();
+    (await connect(storage)).live.set(filledWith(1));
+    await storage.clock.advance(500);
+    const { shown } = openLastSeenMap(storage, 'profile', createLive<Grid | null>(filledWith(2)));
+    await storage.clock.advance(0);
+    expect(shown.getState()).toMatchObject({ grid: filledWith(2), isLive: true });
+  });
+
+  test('under SLAM is written every 20 s, and once more on leaving', async () => {
+    const storage = await testStorage();
+    const { live, close } = await connect(storage);
+    const written = new Set<unknown>();
+    for (let second = 1; second <= 50; second++) {
+      live.set(filledWith(second));
+      await storage.clock.advance(1000);
+      written.add([...storage.files.contents.values()][0]);
+    }
+    close();
+    await storage.clock.advance(0);
+    expect([written.size, storage.clock.pendingTimers]).toEqual([3, 0]);
+    expect((await connect(storage)).shown().grid).toEqual(filledWith(50));
+  });
+
+  test('leaves no file when its profile is deleted during a write', async () => {
+    const storage = await testStorage();
+    const { live, close } = await connect(storage);
+    live.set(filledWith(1));
+    await deleteProfile(storage, 'profile');
+    close();
+    await storage.clock.advance(0);
+    expect(storage.files.contents.size).toBe(0);
+  });
+
+  test('a damaged file or a full disk does not keep the live map from showing', async () => {
+    const storage = await testStorage();
+    await storage.files.write('profiles/profile/last-seen.grid', Uint8Array.of(1, 2));
+    storage.files.isFull = true;
+    const { live, shown } = await connect(storage);
+    expect(shown()).toEqual({ grid: null, isLive: false, isLoading: false });
+    live.set(filledWith(1));
+    await storage.clock.advance(500);
+    expect(shown().isLive).toBe(true);
+  });
+});

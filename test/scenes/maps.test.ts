@@ -1,0 +1,103 @@
+import { describe, expect, test } from 'vitest';
+
+import { isSameGrid } from '@/lib/map/cells';
+import { BRIDGES } from '@/lib/sim/bridge/kinds';
+import { aGrid, haveSameCells } from '@test/support/grids';
+import { ALL_BRIDGES, connectedRig, FULL_BRIDGES, holdStick, type RobotRig, robotRig } from '@test/support/robotRig';
+import { ROOM } from '@test/support/standIn';
+
+const gridOf = (rig: RobotRig) => rig.robot.map.grid.getState();
+const mapRequests = ({ sent }: RobotRig) =>
+  sent.filter(({ frame }) => frame.op === 'subscribe' && /^\/?map$/.test(frame.topic ?? ''));
+
+/** 2.5 MB as JSON. */
+const HALL = { ...ROOM, grid: aGrid(1100, 1100, (x, y) => (x % 90 === 89 && y % 7 > 2 ? 100 : 0), { origin: ROOM.grid.origin }) };
+
+test.each([
+  ...ALL_BRIDGES.map((name) => [name, BRIDGES[name]] as const),
+  ['minimal with png', { ...BRIDGES.minimal, png: 'png' }] as const,
+  ['minimal and deaf to png', { ...BRIDGES.minimal, png: 'nothing' }] as const,
+])('%s: the map shows within 1.5 s, and is not asked for again', async (_, bridge) => {
+  const rig = robotRig({ bridge, isRecording: true });
+  await rig.clock.advanceUntil(() => gridOf(rig), bridge.png === 'nothing' ? 1500 : 100);
+  expect(isSameGrid(gridOf(rig)!, ROOM.grid)).toBe(true);
+  await rig.clock.advance(20_000);
+  expect(mapRequests(rig).map(({ frame }) => frame.compression)).toEqual(
+    bridge.png === 'nothing' ? ['png', 'none'] : ['png'],
+  );
+  await rig.close();
+  expect([rig.openTimerCount(), rig.sockets.size]).toEqual([0, 0]);
+});
+
+describe('L7: a map whose publisher starts late', () => {
+  test.each(ALL_BRIDGES)('appears unasked on %s', async (bridge) => {
+    const rig = await connectedRig({ bridge, faults: ['no-map'], isRecording: true });
+    await rig.clock.advance(40_000);
+    expect([gridOf(rig), rig.robot.map.fault.getState()]).toEqual([null, null]);
+    rig.standIn.setFault('no-map', false);
+    await rig.clock.advanceUntil(() => gridOf(rig), 7000);
+    if (BRIDGES[bridge].png === 'png') {
+      expect(mapRequests(rig).every(({ frame }) => frame.compression === 'png')).toBe(true);
+    }
+  });
+
+  test('appears although another client holds the early subscription', async () => {
+    const rig = robotRig({ faults: ['no-map'] });
+    const subscribe = { op: 'subscribe', topic: '/map', type: 'nav_msgs/msg/OccupancyGrid' };
+    const holder = rig.standIn.dial('', {
+      onOpen: () => holder.send(JSON.stringify(subscribe)),
+      onText() {},
+      onClose() {},
+    });
+    await rig.clock.advance(15_000);
+    rig.standIn.setFault('no-map', false);
+    await rig.clock.advanceUntil(() => gridOf(rig), 20_000);
+    rig.standIn.replaceWorld(HALL);
+    await rig.clock.advanceUntil(() => gridOf(rig)?.width === HALL.grid.width, 2000);
+  });
+});
+
+describe('a big map on a slow link', () => {
+  test.each(FULL_BRIDGES)('is not asked for again while it is on its way, on %s', async (bridge) => {
+    const isPng = BRIDGES[bridge].png === 'png';
+    const rig = robotRig({ bridge, world: HALL, bandwidthMbit: isPng ? 0.3 : 1, isRecording: true });
+    await rig.clock.advanceUntil(() => gridOf(rig), 30_000);
+    await rig.clock.advance(10_000);
+    expect(mapRequests(rig)).toHaveLength(isPng ? 1 : 2);
+  });
+
+  test('on a bridge with no echo, the copies queued behind the first are dropped', async () => {
+    const rig = robotRig({ bridge: 'minimal', world: HALL, bandwidthMbit: 1, isRecording: true });
+    await rig.clock.advanceUntil(() => gridOf(rig), 25_000);
+    const firstSocket = mapRequests(rig)[0]!.socket;
+    await rig.clock.advance(60_000);
+    expect(rig.sockets.has(firstSocket)).toBe(false);
+    expect(mapRequests(rig).filter(({ socket }) => socket !== firstSocket)).toHaveLength(1);
+  });
+});
+
+test.each(ALL_BRIDGES)('L6: a map in fragments stalls %s for 1 s, and driving goes on', async (bridge) => {
+  const rig = await connectedRig({ bridge, faults: ['slow-map'], isRecording: true });
+  await rig.clock.advanceUntil(() => gridOf(rig));
+  await rig.clock.advance(2000);
+  const statuses: string[] = [];
+  rig.robot.connection.status.subscribe((status) => statuses.push(status));
+  holdStick(rig, 0, 1);
+  rig.standIn.replaceWorld(HALL);
+  await rig.clock.advance(4000);
+  expect(haveSameCells(gridOf(rig)!.cells, HALL.grid.cells)).toBe(true);
+  expect(rig.sent.filter(({ frame }) => frame.msg?.angular?.z).length).toBeGreaterThanOrEqual(39);
+  expect(statuses).toEqual([]);
+});
+
+test('after a reconnect the same map is not drawn again, and another one is', async () => {
+  const rig = await connectedRig();
+  const first = gridOf(rig);
+  rig.standIn.dropSockets();
+  await rig.clock.advance(5000);
+  expect(gridOf(rig)).toBe(first);
+  rig.standIn.dropSockets();
+  rig.standIn.replaceWorld(HALL);
+  await rig.clock.advance(5000);
+  expect(gridOf(rig)?.width).toBe(HALL.grid.width);
+});

@@ -1,0 +1,62 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { unzipSync } from 'fflate';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { listMaps } from '@/lib/db/maps';
+import type { Grid } from '@/lib/map/grid';
+import { nav2Export } from '@/lib/savedMaps/nav2Export';
+import { readSavedGrid, saveMap } from '@/lib/savedMaps/savedMaps';
+import { aPose } from '@test/support/builders';
+import { aGrid, haveSameCells } from '@test/support/grids';
+import { ManualClock } from '@test/support/manualClock';
+import { robotRig } from '@test/support/robotRig';
+import { sampleMapNames, sampleMapYaml } from '@test/support/samples';
+import { ROOM } from '@test/support/standIn';
+import { testStorage } from '@test/support/storage';
+
+import { loadMap } from '../../cli/loadMap';
+
+/** Unpacks the export into a folder, and loads it by Nav2's rule. */
+async function exportAndLoad(name: string, grid: Grid) {
+  const pieces: Uint8Array[] = [];
+  await nav2Export(name, grid, new ManualClock()).writeTo(async (bytes) => void pieces.push(bytes));
+  const entries = unzipSync(Buffer.concat(pieces));
+  const names = Object.keys(entries);
+  const folder = mkdtempSync(join(tmpdir(), 'map-export-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  expect(names.join()).not.toMatch(/[/\\]/);
+  for (const file of names) writeFileSync(join(folder, file), entries[file]!);
+  return { names, loaded: loadMap(join(folder, names.find((file) => file.endsWith('.yaml'))!)) };
+}
+
+test.each(['room', ...sampleMapNames()])('%s goes from the robot to Nav2 with the same cells', async (name) => {
+  const grid = name === 'room' ? ROOM.grid : loadMap(sampleMapYaml(name));
+  const rig = robotRig({ world: { grid, start: aPose() } });
+  await rig.clock.advanceUntil(() => rig.robot.map.grid.getState());
+  const storage = await testStorage(rig.clock);
+  await saveMap(storage, 'profile', name, rig.robot.map.grid.getState()!);
+  const [saved] = await listMaps(storage.db, 'profile');
+  const { loaded } = await exportAndLoad(name, await readSavedGrid(storage, saved!));
+  expect(haveSameCells(loaded.cells, grid.cells)).toBe(true);
+  expect({ ...loaded, cells: null }).toEqual({ ...grid, cells: null });
+});
+
+test("cells between free and occupied are exported by the map saver's thresholds", async () => {
+  const cells = Int8Array.of(0, 25, 26, 64, 65, 100, -1, 101);
+  const { loaded } = await exportAndLoad('Lab', aGrid(4, 2, undefined, { cells }));
+  expect([...loaded.cells]).toEqual([0, 0, -1, -1, 100, 100, -1, -1]);
+});
+
+test.each([
+  ['Pompe n°3 / 泵', 'Pompe_n_3_泵'],
+  ['../x', '_x'],
+  ['a: #b "$(c)"', 'a_b_c_'],
+  ['-rf', 'rf'],
+  ['...', '_'],
+])('a map named %s is exported as %s', async (name, baseName) => {
+  const { names } = await exportAndLoad(name, aGrid(2, 2));
+  expect(names).toEqual([`${baseName}.yaml`, `${baseName}.pgm`]);
+});
