@@ -6,7 +6,7 @@ import { type Quaternion, quaternionOfYaw, yawOf } from '../geometry/transform';
 
 const zeroByDefault = z.number().default(0);
 
-export const stampSchema = z.object({ sec: zeroByDefault, nanosec: zeroByDefault });
+const stampSchema = z.object({ sec: zeroByDefault, nanosec: zeroByDefault });
 
 export type Stamp = z.output<typeof stampSchema>;
 
@@ -36,7 +36,7 @@ export function zeroStampHeader(frame: string): Header {
 
 const vectorShape = { x: zeroByDefault, y: zeroByDefault, z: zeroByDefault };
 
-export const quaternionSchema = z.object({ ...vectorShape, w: z.number().default(1) });
+const quaternionSchema = z.object({ ...vectorShape, w: z.number().default(1) });
 
 export const rosPoseSchema = z.object({
   position: z.object(vectorShape),

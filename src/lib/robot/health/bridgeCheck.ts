@@ -57,16 +57,20 @@ export function checkBridge(facts: HealthFacts): Verdict {
   };
 }
 
-/** ros2_control's base controllers and the Create 3 stop by themselves half a second after a command. */
-const STOPS_BY_ITSELF =
-  /\/(diff_?drive\w*_controller|platform_velocity_controller|motion_control)\//;
+/**
+ * Services that together mark a base that stops half a second after its last command: ros2_control's,
+ * and the Create 3's. One name is too little, as many home-made nodes are `diff_drive_controller`.
+ */
+const STOPS_BY_ITSELF = [
+  [/\/controller_manager\//, /\/(diff_?drive\w*|platform_velocity)_controller\//],
+  [/\/robot_power$/, /\/motion_control\//],
+];
 const TURTLEBOT_3 = /\/turtlebot3_(node|diff_drive)\//;
 
 export function timeoutWarning({ profile, catalog }: HealthFacts): string | null {
-  const runs = (node: RegExp): boolean =>
-    catalog.services?.some((name) => node.test(name)) ?? false;
-  if (profile.isDemo) return null;
-  // TurtleBot 3 has a node named diff_drive_controller too, which only computes odometry.
-  if (runs(TURTLEBOT_3)) return 'A stock TurtleBot 3 has no command timeout';
-  return runs(STOPS_BY_ITSELF) ? null : 'This robot may lack a command timeout';
+  const has = (mark: RegExp): boolean => catalog.services?.some((name) => mark.test(name)) ?? false;
+  if (profile.isDemo || STOPS_BY_ITSELF.some((marks) => marks.every(has))) return null;
+  return has(TURTLEBOT_3)
+    ? 'A stock TurtleBot 3 has no command timeout'
+    : 'This robot may lack a command timeout';
 }

@@ -157,7 +157,11 @@ test.each([
     ['/diff_drive_controller/get_parameters', '/turtlebot3_node/get_parameters'],
     /^A stock TurtleBot 3/,
   ],
-  [['/j100_0001/platform_velocity_controller/get_parameters'], /^null$/],
+  [['/diff_drive_controller/get_parameters'], /^This robot may lack/],
+  [
+    ['/j1/controller_manager/list_controllers', '/j1/platform_velocity_controller/get_parameters'],
+    /^null$/,
+  ],
 ])('services %j set the command timeout warning', (services, words) => {
   expect(String(check({ catalog: catalogOf(STOCK_TOPICS, services) }).timeoutWarning)).toMatch(
     words,

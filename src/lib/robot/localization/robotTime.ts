@@ -12,7 +12,7 @@ import type { PartContext } from '../robot';
 const STAMP_AGE_MS = { odometry: 100, laser: 400, pose: 400 } as const;
 const WAIT_FOR_STAMP_MS = 1000;
 
-export type StampSource = keyof typeof STAMP_AGE_MS;
+type StampSource = keyof typeof STAMP_AGE_MS;
 
 export interface RobotTime {
   note(source: StampSource, stampMs: number | null): void;
