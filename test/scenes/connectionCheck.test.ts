@@ -42,6 +42,7 @@ test.each<[Fault, string]>([
   ['no-camera', 'camera'],
   ['raw-image', 'camera'],
   ['reject-goals', 'navigation'],
+  ['no-nav2', 'navigation'],
 ])('the fault %s shows on the %s line alone', async (fault, item) => {
   expect(itemsThatAre('fault', await check({ faults: [fault] }))).toEqual([item]);
 });

@@ -4,6 +4,7 @@ import { floorProjection } from '../../geometry/transform';
 import type { Live } from '../../live/live';
 import { inNamespace } from '../../model/profile';
 import { PATH_TYPE, pathPoints, pathSchema } from '../../ros/sensorMessages';
+import { isUnderWay } from '../isUnderWay';
 import { listenTo } from '../listening';
 import type { RobotFrames } from '../localization/robotFrames';
 import type { NavGoal } from '../motion/motion';
@@ -14,10 +15,6 @@ const THROTTLE_MS = 500;
 const LATE_PLAN_MS = 1500;
 /** For the plan of a goal that this app cannot see, and whose end it will not hear of. */
 const STRAY_PLAN_LIFETIME_MS = 10_000;
-
-function isUnderWay(goal: NavGoal | null): boolean {
-  return goal?.state === 'sending' || goal?.state === 'navigating' || goal?.state === 'canceling';
-}
 
 export function followPlan(
   context: PartContext,
