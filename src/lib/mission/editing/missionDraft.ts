@@ -1,0 +1,97 @@
+import { checkStep, type FieldFault, type StepDraft } from './stepDraft';
+import type { Bookmark } from '../../model/bookmark';
+import { type MissionContent, missionContentSchema, type MissionStep } from '../../model/mission';
+
+export interface MissionDraft extends Omit<MissionContent, 'steps'> {
+  steps: readonly StepDraft[];
+}
+
+export interface MissionFault extends FieldFault {
+  /** Null for a field of the mission itself. */
+  stepId: string | null;
+}
+
+export const EMPTY_MISSION: MissionContent = {
+  name: '',
+  loop: false,
+  carryOnAfterLinkLoss: false,
+  steps: [],
+};
+
+export function nameFault(name: string): string | undefined {
+  return missionContentSchema.shape.name.safeParse(name).error?.issues[0]?.message;
+}
+
+/** A faulty step comes first, since the name's own error is always in view. */
+export function findFault(draft: MissionDraft): MissionFault | null {
+  for (const step of draft.steps) {
+    const { fault } = checkStep(step);
+    if (fault) return { ...fault, stepId: step.id };
+  }
+  const issue = missionContentSchema.safeParse(draft).error?.issues[0];
+  return issue ? { stepId: null, field: String(issue.path[0]), message: issue.message } : null;
+}
+
+const isEqual = (one: unknown, other: unknown): boolean =>
+  one === other || JSON.stringify(one) === JSON.stringify(other);
+
+function meansTheSame(step: StepDraft, stored: MissionStep | undefined): boolean {
+  return step === stored || (!!stored && isEqual(checkStep(step), checkStep(stored)));
+}
+
+export function hasChanges(draft: MissionDraft, base: MissionContent): boolean {
+  return (
+    draft.name.trim() !== base.name ||
+    draft.loop !== base.loop ||
+    draft.carryOnAfterLinkLoss !== base.carryOnAfterLinkLoss ||
+    draft.steps.length !== base.steps.length ||
+    draft.steps.some((step, index) => !meansTheSame(step, base.steps[index]))
+  );
+}
+
+function withChanges<Record extends object>(own: Record, before: Record, now: Record): Record {
+  if (own === before) return now;
+  const changed = Object.entries(now).filter(
+    ([field, value]) => !isEqual(value, before[field as keyof Record]),
+  );
+  return changed.length > 0 ? { ...own, ...Object.fromEntries(changed) } : own;
+}
+
+/**
+ * Teaching, or a moved bookmark, can change the stored mission while it is being edited.
+ * This carries what changed from `base` to `stored` into the draft, and keeps the user's own edits.
+ */
+export function mergeStored(
+  draft: MissionDraft,
+  base: MissionContent,
+  stored: MissionContent,
+): MissionDraft {
+  const before = new Map(base.steps.map((step) => [step.id, step]));
+  const now = new Map(stored.steps.map((step) => [step.id, step]));
+  const ownIds = new Set(draft.steps.map(({ id }) => id));
+  const kept = draft.steps.map((step) => {
+    const [old, fresh] = [before.get(step.id), now.get(step.id)];
+    return old && fresh ? withChanges<StepDraft>(step, old, fresh) : step;
+  });
+  const added = stored.steps.filter(({ id }) => !before.has(id) && !ownIds.has(id));
+  const settings = withChanges<MissionDraft>(
+    draft,
+    { ...base, steps: [] },
+    { ...stored, steps: [] },
+  );
+  const { name, loop, carryOnAfterLinkLoss } = settings;
+  return { name, loop, carryOnAfterLinkLoss, steps: [...kept, ...added] };
+}
+
+/** A waypoint lies where its bookmark is now, and becomes a fixed pose where that is gone. */
+export function followBookmarks(
+  steps: readonly MissionStep[],
+  bookmarks: readonly Bookmark[],
+): MissionStep[] {
+  const poses = new Map(bookmarks.map(({ id, pose }) => [id, pose]));
+  return steps.map((step) => {
+    if (step.type !== 'waypoint' || step.bookmarkId === null) return step;
+    const pose = poses.get(step.bookmarkId);
+    return pose ? { ...step, pose } : { ...step, bookmarkId: null };
+  });
+}

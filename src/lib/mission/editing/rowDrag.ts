@@ -1,0 +1,149 @@
+/* Dragging a row in a scrolling list whose rows are all one height. Lengths are in points. */
+import type { Span } from './stepList';
+import { clamp } from '../../geometry/pose';
+import { createLive, type Live } from '../../live/live';
+import type { Cancel, Clock } from '../../time/clock';
+
+export interface Lifted {
+  from: number;
+  /** Where it would land. */
+  to: number;
+  /** From the top of the whole list. */
+  top: number;
+}
+
+export interface DragList {
+  rowHeight: number;
+  rowCount(): number;
+  onDrop(from: number, to: number): void;
+}
+
+export interface RowDrag {
+  lifted: Live<Lifted | null>;
+  /** The part of the list that is on screen. */
+  view: Live<{ offset: number; height: number }>;
+  /** Gives it the means to scroll the list. What it returns also ends a drag. */
+  attach(scrollList: (offset: number) => void): Cancel;
+  setView(changes: { offset?: number; height?: number }): void;
+  /** Scrolls no further than it takes to show that row. */
+  reveal(index: number): void;
+  lift(index: number, fingerY: number): void;
+  move(fingerY: number): void;
+  drop(): void;
+  cancel(): void;
+}
+
+const TICK_MS = 16;
+/** A row that has moved less than this has not been dragged towards an edge. */
+const SLOP = 8;
+const ROWS_PER_SEC = 7;
+/** Held at an edge, the list gains this much of its first speed each second, up to the top speed. */
+const GAIN_PER_SEC = 2;
+const TOP_SPEED_FACTOR = 12;
+
+/** Where a row is drawn: the lifted one under the finger, and the others making room for it. */
+export function rowTop(index: number, lifted: Lifted | null, rowHeight: number): number {
+  if (!lifted) return index * rowHeight;
+  const { from, to, top } = lifted;
+  if (index === from) return top;
+  const shift = index > from && index <= to ? -1 : index < from && index >= to ? 1 : 0;
+  return (index + shift) * rowHeight;
+}
+
+const SPARE_ROWS = 10;
+
+/** The rows in view, some on each side, and the lifted one wherever it came from; in order. */
+export function rowsToDraw(count: number, inView: Span, liftedIndex: number | null): number[] {
+  const start = clamp(inView.start - SPARE_ROWS, 0, count);
+  const end = clamp(inView.end + SPARE_ROWS, 0, count);
+  const near = Array.from({ length: end - start }, (_, place) => start + place);
+  if (liftedIndex === null || liftedIndex >= count || near.includes(liftedIndex)) return near;
+  return liftedIndex < start ? [liftedIndex, ...near] : [...near, liftedIndex];
+}
+
+export function createRowDrag(clock: Clock, list: DragList): RowDrag {
+  const { rowHeight } = list;
+  const lifted = createLive<Lifted | null>(null);
+  const view = createLive({ offset: 0, height: 0 });
+  let grip = { startY: 0, travel: 0, startTopInView: 0 };
+  let heldAtEdgeSec = 0;
+  let stopTicking: Cancel | undefined;
+  let scrollList: ((offset: number) => void) | undefined;
+
+  function scrollTo(wanted: number): void {
+    const { offset: before, height } = view.getState();
+    const offset = clamp(wanted, 0, Math.max(0, list.rowCount() * rowHeight - height));
+    if (offset === before) return;
+    view.set({ offset, height });
+    scrollList?.(offset);
+  }
+
+  function follow(): void {
+    const before = lifted.getState();
+    if (!before) return;
+    const { offset, height } = view.getState();
+    const topInView = clamp(grip.startTopInView + grip.travel, -SLOP, height - rowHeight + SLOP);
+    const top = clamp(offset + topInView, 0, (list.rowCount() - 1) * rowHeight);
+    if (top !== before.top) lifted.set({ ...before, top, to: Math.round(top / rowHeight) });
+  }
+
+  /** From -1 to 1: how far the row has been pushed into the top or the bottom edge. */
+  function edgePush(): number {
+    const edge = rowHeight / 2;
+    const top = grip.startTopInView + grip.travel;
+    const pastBottom = top + rowHeight + edge - view.getState().height;
+    if (grip.travel > SLOP) return clamp(pastBottom / rowHeight, 0, 1);
+    return grip.travel < -SLOP ? clamp((top - edge) / rowHeight, -1, 0) : 0;
+  }
+
+  function tick(lastMs: number): void {
+    const nowMs = clock.uptimeMs();
+    const elapsedSec = Math.min(0.1, (nowMs - lastMs) / 1000);
+    const push = edgePush();
+    heldAtEdgeSec = Math.abs(push) === 1 ? heldAtEdgeSec + elapsedSec : 0;
+    const factor = Math.min(TOP_SPEED_FACTOR, 1 + heldAtEdgeSec * GAIN_PER_SEC);
+    scrollTo(view.getState().offset + push * factor * ROWS_PER_SEC * rowHeight * elapsedSec);
+    follow();
+    stopTicking = clock.after(TICK_MS, () => tick(nowMs));
+  }
+
+  function cancel(): void {
+    stopTicking?.();
+    lifted.set(null);
+  }
+
+  return {
+    lifted,
+    view,
+    cancel,
+    attach(scroll) {
+      scrollList = scroll;
+      return cancel;
+    },
+    setView(changes) {
+      // During a drag the list's reports trail behind where it has been told to go.
+      if (!lifted.getState()) view.set({ ...view.getState(), ...changes });
+    },
+    reveal(index) {
+      const { offset, height } = view.getState();
+      const top = index * rowHeight;
+      if (height > 0) scrollTo(clamp(offset, top + rowHeight - height, top));
+    },
+    lift(index, fingerY) {
+      cancel();
+      const top = index * rowHeight;
+      grip = { startY: fingerY, travel: 0, startTopInView: top - view.getState().offset };
+      lifted.set({ from: index, to: index, top });
+      tick(clock.uptimeMs());
+    },
+    move(fingerY) {
+      grip.travel = fingerY - grip.startY;
+      follow();
+    },
+    drop() {
+      const landing = lifted.getState();
+      cancel();
+      if (landing && landing.to !== landing.from) list.onDrop(landing.from, landing.to);
+    },
+  };
+}

@@ -1,0 +1,72 @@
+/* A step as it is being typed, which may not be a valid step yet. */
+import type { z } from 'zod';
+
+import type { Pose2D } from '../../geometry/pose';
+import type { Bookmark } from '../../model/bookmark';
+import { type MissionStep, STEP_DEFAULTS, stepSchema, type StepType } from '../../model/mission';
+
+type Typed = z.input<typeof stepSchema>;
+
+export type WaypointDraft = Omit<Extract<Typed, { type: 'waypoint' }>, 'pose'> & {
+  pose: Pose2D | null;
+};
+
+export type StepDraft = WaypointDraft | Exclude<Typed, { type: 'waypoint' }>;
+
+export interface FieldFault {
+  field: string;
+  message: string;
+}
+
+export type StepCheck = { step: MissionStep; fault: null } | { step: null; fault: FieldFault };
+
+export const NO_PLACE = 'Choose where this waypoint is';
+
+const USUAL_WAIT_SEC = 5;
+
+export function newStep(type: StepType, id: string): StepDraft {
+  const { waypointTimeoutSec, timeoutSec, retries, onFailure, settleSec } = STEP_DEFAULTS;
+  const base = { id, label: '', timeoutSec, retries, onFailure };
+  switch (type) {
+    case 'waypoint':
+      return { ...base, type, timeoutSec: waypointTimeoutSec, bookmarkId: null, pose: null };
+    case 'wait':
+      return { ...base, type, durationSec: USUAL_WAIT_SEC };
+    case 'capture':
+      return { ...base, type, target: '', settleSec };
+    default:
+      return { ...base, type, target: '', msgType: '', payload: '' };
+  }
+}
+
+function parse(draft: StepDraft): StepCheck {
+  if (draft.type === 'waypoint' && !draft.pose) {
+    return { step: null, fault: { field: 'pose', message: NO_PLACE } };
+  }
+  const parsed = stepSchema.safeParse(draft);
+  if (parsed.success) return { step: parsed.data, fault: null };
+  const { path, message } = parsed.error.issues[0]!;
+  return { step: null, fault: { field: String(path[0]), message } };
+}
+
+const checks = new WeakMap<StepDraft, StepCheck>();
+
+/** Drafts are replaced and never changed, so each is checked once. */
+export function checkStep(draft: StepDraft): StepCheck {
+  const check = checks.get(draft) ?? parse(draft);
+  checks.set(draft, check);
+  return check;
+}
+
+/** A label that the user typed stays. One that came from a bookmark goes with that bookmark. */
+export function placeWaypoint(
+  waypoint: WaypointDraft,
+  place: Bookmark | Pose2D,
+  bookmarks: readonly Bookmark[],
+): WaypointDraft {
+  const left = bookmarks.find(({ id }) => id === waypoint.bookmarkId);
+  const ownLabel = waypoint.label === left?.label ? '' : waypoint.label;
+  if (!('pose' in place)) return { ...waypoint, label: ownLabel, bookmarkId: null, pose: place };
+  const label = ownLabel.trim() === '' ? place.label : ownLabel;
+  return { ...waypoint, label, bookmarkId: place.id, pose: place.pose };
+}

@@ -1,0 +1,70 @@
+/* Changes to the order of a mission's flat list of steps. None changes the list it is given. */
+import type { StepDraft } from './stepDraft';
+
+type Steps = readonly StepDraft[];
+
+export type Direction = 'up' | 'down';
+
+/** Indexes into the steps; `end` is exclusive. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+function nextWaypointIndex(steps: Steps, after: number): number {
+  let index = after + 1;
+  while (index < steps.length && steps[index]?.type !== 'waypoint') index++;
+  return index;
+}
+
+/** A waypoint with its steps, or any other step alone. */
+export function blockAt(steps: Steps, index: number): Span {
+  const isWaypoint = steps[index]?.type === 'waypoint';
+  return { start: index, end: isWaypoint ? nextWaypointIndex(steps, index) : index + 1 };
+}
+
+export function insertAt(steps: Steps, index: number, added: Steps): Steps {
+  return [...steps.slice(0, index), ...added, ...steps.slice(index)];
+}
+
+export function without(steps: Steps, { start, end }: Span): Steps {
+  return [...steps.slice(0, start), ...steps.slice(end)];
+}
+
+/** A waypoint goes past the steps of the one before it, so that it takes none of them over. */
+export function insertAfter(steps: Steps, index: number, added: Steps): Steps {
+  const isWaypoint = added[0]?.type === 'waypoint';
+  return insertAt(steps, isWaypoint ? nextWaypointIndex(steps, index) : index + 1, added);
+}
+
+/** `to` is where the span starts afterwards. */
+export function moveSpan(steps: Steps, span: Span, to: number): Steps {
+  return insertAt(without(steps, span), to, steps.slice(span.start, span.end));
+}
+
+/** Where a block starts once it has passed its neighbour, or null where it has none that way. */
+export function shiftedStart(steps: Steps, index: number, direction: Direction): number | null {
+  const isWaypoint = steps[index]?.type === 'waypoint';
+  if (direction === 'up') {
+    let before = index - 1;
+    while (isWaypoint && before >= 0 && steps[before]?.type !== 'waypoint') before--;
+    return before >= 0 ? before : null;
+  }
+  const { end } = blockAt(steps, index);
+  if (end >= steps.length) return null;
+  return index + (isWaypoint ? blockAt(steps, end).end - end : 1);
+}
+
+/** Runs know a waypoint by its id, so a copy starts with no history. */
+export function copiesOf<Step extends StepDraft>(
+  steps: readonly Step[],
+  newId: () => string,
+): Step[] {
+  return steps.map((step) => ({ ...step, id: newId() }));
+}
+
+/** For each step, the number of the waypoint that it is or belongs to; 0 before the first. */
+export function waypointNumbers(steps: Steps): number[] {
+  let count = 0;
+  return steps.map(({ type }) => (type === 'waypoint' ? ++count : count));
+}
