@@ -1,0 +1,109 @@
+import { addBookmark, addStep, buildMission, draftMission, missionRow } from './support/missions';
+import { BRIDGES, expect, test } from './support/test';
+
+const SERVICE = { type: 'service', target: '/trigger_ok', msgType: 'std_srvs/Trigger' } as const;
+
+for (const bridge of BRIDGES) {
+  test(`check 10: a payload that is not JSON blocks the save (${bridge})`, async ({
+    app,
+    startRobot,
+  }) => {
+    await app.connect((await startRobot({ bridge })).port);
+    await draftMission(app, 'Lift', [
+      { ...SERVICE, payload: '{data: true}' },
+      { type: 'wait', durationSec: 2 },
+    ]);
+    await app.tap('save');
+    await expect(app.get('error-payload')).toContainText('quotes around each name');
+    await expect(app.get('error-payload')).toBeInViewport({ ratio: 1 });
+    await expect(app.get('field-payload')).toHaveValue('{data: true}');
+
+    await app.fill({ payload: '{"data": true}' });
+    await expect(app.get('error-payload')).toBeHidden();
+    await app.tap('save');
+    await expect(missionRow(app, 'Lift')).toContainText('2 steps');
+  });
+}
+
+test('every kind of step is kept as it was entered', async ({ app, startRobot }) => {
+  await app.connect((await startRobot({})).port);
+  await addBookmark(app, 'Pompe n°3 / 泵', { x: 1.5, y: -1 });
+  await buildMission(
+    app,
+    '<b>x</b>',
+    [
+      { type: 'waypoint', bookmark: 'Pompe n°3 / 泵', retries: 2, onFailure: 'skipWithSteps' },
+      { type: 'wait', durationSec: '0,5' },
+      { type: 'capture' },
+      { ...SERVICE, timeoutSec: 12, onFailure: 'skip' },
+      { type: 'publish', label: 'Hello', target: 'chatter', msgType: 'std_msgs/String' },
+      { type: 'action', target: '/spin', msgType: 'nav2_msgs/action/Spin' },
+    ],
+    ['loop', 'carryOnAfterLinkLoss'],
+  );
+  await app.page.reload();
+  await expect(missionRow(app, '<b>x</b>')).toContainText('6 steps · loops');
+  await app.rowAction(missionRow(app, '<b>x</b>'), 'edit');
+  await expect(app.get('step-row')).toHaveText([
+    /^1Pompe n°3 \/ 泵.*3 tries.*skip with its steps/,
+    'Wait 0.5 s',
+    'Capture image',
+    /\/trigger_ok.*skip/,
+    'Hello/chatter',
+    /\/spin/,
+  ]);
+  await expect(app.get('field-carryOnAfterLinkLoss')).toBeChecked();
+  await app.get('step-row').nth(3).tap();
+  await expect(app.get('field-msgType')).toHaveValue('std_srvs/srv/Trigger');
+  await expect(app.get('field-timeoutSec')).toHaveValue('12');
+  await expect(app.get('field-payload')).toHaveValue('{}');
+});
+
+test('a blocked save shows each thing that is missing or out of range', async ({
+  app,
+  startRobot,
+}) => {
+  await app.connect((await startRobot({})).port);
+  await draftMission(app, '', []);
+  await app.tap('save');
+  await expect(app.get('error-name')).toHaveText('Enter a name');
+  await expect(app.get('error-steps')).toBeInViewport();
+
+  await app.fill({ name: 'Round' });
+  await app.tap('add-step');
+  await app.tap('add-step-waypoint');
+  await addStep(app, { type: 'wait', durationSec: 3601 });
+  await addStep(app, { ...SERVICE, timeoutSec: 0 });
+  await app.tap('save');
+  await expect(app.get('error-pose')).toBeInViewport();
+  await app.tap('pick-robot-pose');
+  await app.tap('save');
+  await expect(app.get('error-durationSec')).toHaveText('Enter a number from 0.1 to 3600 s');
+  await app.fill({ durationSec: 3600 });
+  await app.tap('save');
+  await expect(app.get('error-timeoutSec')).toBeInViewport({ ratio: 1 });
+  await app.fill({ timeoutSec: 1 });
+  await app.tap('save');
+  await expect(missionRow(app, 'Round')).toContainText('3 steps');
+});
+
+test('unsaved changes are not lost without a question', async ({ app, startRobot }) => {
+  await app.connect((await startRobot({})).port);
+  await buildMission(app, 'Round', [{ type: 'wait', durationSec: 2 }]);
+  await app.rowAction(missionRow(app, 'Round'), 'edit');
+  await app.get('step-row').tap();
+  await app.tap('back');
+
+  await app.rowAction(missionRow(app, 'Round'), 'edit');
+  await app.get('step-row').tap();
+  await app.fill({ durationSec: 9 });
+  await app.tap('back');
+  await app.tap('dialog-cancel');
+  await app.open('bookmarks');
+  await app.tap('dialog-cancel');
+  await expect(app.get('field-durationSec')).toHaveValue('9');
+  await app.tap('back');
+  await app.tap('dialog-confirm');
+  await app.rowAction(missionRow(app, 'Round'), 'edit');
+  await expect(app.get('step-row')).toHaveText('Wait 2 s');
+});

@@ -1,0 +1,129 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Bot from 'lucide-react-native/icons/bot';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useState } from 'react';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { saveBookmark } from '@/lib/db/bookmarks';
+import type { Pose2D } from '@/lib/geometry/pose';
+import type { Bookmark } from '@/lib/model/bookmark';
+import { useSession } from '@/store/session';
+import { storage } from '@/store/stored';
+import { attempt } from '@/store/toasts';
+
+import { BookmarkMap } from './BookmarkMap';
+import { IconPicker } from './IconPicker';
+import {
+  bookmarkFormSchema,
+  figuresOf,
+  figuresSchema,
+  valuesOf,
+  withFigures,
+} from './bookmarkForm';
+import { takeRobotPose } from './robotPose';
+import { Screen } from '../shell/Screen';
+import { Button } from '../ui/Button';
+import { Card, Columns, Row } from '../ui/Surfaces';
+import { FieldRow, FormScroll } from '../ui/form/FormLayout';
+import { TextField } from '../ui/form/TextField';
+import { confirmDiscard, useUnsavedGuard } from '../ui/form/useUnsavedGuard';
+
+interface Props {
+  bookmark: Bookmark;
+  isNew: boolean;
+  onClose(): void;
+}
+
+export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
+  const { robot } = useSession();
+  const [placed, setPlaced] = useState(bookmark.pose);
+  const [isPicking, setIsPicking] = useState(false);
+  const { control, handleSubmit, getValues, reset } = useForm({
+    resolver: zodResolver(bookmarkFormSchema),
+    defaultValues: valuesOf(bookmark),
+  });
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const { field: icon } = useController({ control, name: 'icon' });
+  const typed = useWatch({ control });
+  const hasChanges = isDirty || placed !== bookmark.pose;
+  useUnsavedGuard(hasChanges);
+
+  const place = (pose: Pose2D | null): void => {
+    if (!pose) return;
+    setPlaced(pose);
+    setIsPicking(false);
+    reset({ ...getValues(), ...figuresOf(pose) }, { keepDefaultValues: true });
+  };
+  const save = handleSubmit(async (values) => {
+    const pose = withFigures(placed, values);
+    const saved = { ...bookmark, label: values.label, icon: values.icon, pose };
+    if (await attempt('save', () => saveBookmark(storage().db, saved))) onClose();
+  });
+  const cancel = async (): Promise<void> => {
+    if (!hasChanges || (await confirmDiscard())) onClose();
+  };
+  const shownPose = withFigures(placed, figuresSchema.safeParse(typed).data ?? figuresOf(placed));
+
+  return (
+    <Screen
+      title={isNew ? 'New bookmark' : 'Edit bookmark'}
+      actions={
+        <>
+          <Button label="Cancel" testID="cancel" onPress={cancel} />
+          <Button
+            label="Save"
+            icon={Check}
+            variant="primary"
+            testID="save"
+            disabled={isSubmitting}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <Columns>
+        <Card>
+          <FormScroll>
+            <TextField
+              control={control}
+              name="label"
+              label="Label"
+              autoFocus={isNew}
+              onSubmitEditing={save}
+            />
+            <IconPicker value={icon.value} onChange={icon.onChange} />
+            <FieldRow>
+              <TextField control={control} name="x" label="x (m)" kind="signed" />
+              <TextField control={control} name="y" label="y (m)" kind="signed" />
+              <TextField control={control} name="heading" label="Heading (°)" kind="signed" />
+            </FieldRow>
+            <Row>
+              <Button
+                label="On map"
+                icon={MapPin}
+                testID="pick-on-map"
+                style={styles.source}
+                onPress={() => setIsPicking(true)}
+              />
+              <Button
+                label="At robot"
+                icon={Bot}
+                testID="pick-robot-pose"
+                style={styles.source}
+                onPress={() => place(takeRobotPose(robot))}
+              />
+            </Row>
+          </FormScroll>
+        </Card>
+        <BookmarkMap
+          edited={{ ...bookmark, label: typed.label ?? '', icon: icon.value, pose: shownPose }}
+          picking={isPicking ? { onPose: place, onEnd: () => setIsPicking(false) } : null}
+        />
+      </Columns>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ source: { flex: 1 } });

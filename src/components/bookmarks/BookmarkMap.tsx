@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import type { Bookmark } from '@/lib/model/bookmark';
+import { useSession } from '@/store/session';
+
+import { type Picking, PlacesMap } from './PlacesMap';
+import { bookmarkPins } from './bookmarkPins';
+import { useBookmarks } from './useBookmarks';
+import { Card } from '../ui/Surfaces';
+
+interface Props {
+  /** Drawn as its form has it now, in place of the stored one. */
+  edited?: Bookmark;
+  picking: Pick<Picking, 'onPose' | 'onEnd'> | null;
+  onChoose?(bookmark: Bookmark): void;
+}
+
+export function BookmarkMap({ edited, picking, onChoose }: Props): ReactNode {
+  const { mapFrame } = useSession().profile;
+  const others = (useBookmarks().data ?? []).filter(({ id }) => id !== edited?.id);
+  const pins = bookmarkPins(edited ? [edited, ...others] : others, mapFrame).map((pin) =>
+    edited
+      ? {
+          ...pin,
+          ...(pin.id === edited.id ? { isHighlighted: true } : { tone: 'second' as const }),
+        }
+      : pin,
+  );
+  return (
+    <Card>
+      <PlacesMap
+        pins={pins}
+        picking={picking && { ...picking, subject: 'the bookmark', endLabel: 'Cancel' }}
+        onPin={(id) => onChoose?.(others.find((bookmark) => bookmark.id === id)!)}
+      />
+    </Card>
+  );
+}

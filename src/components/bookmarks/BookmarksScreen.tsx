@@ -1,0 +1,119 @@
+import Bot from 'lucide-react-native/icons/bot';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import type { Pose2D } from '@/lib/geometry/pose';
+import type { Bookmark } from '@/lib/model/bookmark';
+import { useIsConnected, useIsLocalized, useSession } from '@/store/session';
+import { space } from '@/theme';
+
+import { BookmarkEditor } from './BookmarkEditor';
+import { BookmarkMap } from './BookmarkMap';
+import { BookmarkRow } from './BookmarkRow';
+import { newBookmark } from './newBookmark';
+import { takeRobotPose } from './robotPose';
+import { useBookmarks } from './useBookmarks';
+import { Screen } from '../shell/Screen';
+import { SECTIONS } from '../shell/navigation';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Loaded } from '../ui/Loaded';
+import { Card, Columns } from '../ui/Surfaces';
+import { Text } from '../ui/Text';
+
+interface Editing {
+  bookmark: Bookmark;
+  isNew: boolean;
+}
+
+/** Why Here, or Go as well, cannot be used. */
+function useHindrance(): string | null {
+  const isConnected = useIsConnected();
+  const isLocalized = useIsLocalized();
+  if (!isConnected) return 'Not connected. Here and Go need the robot.';
+  return isLocalized ? null : 'Not localized. Here needs the robot’s pose.';
+}
+
+function BookmarkList({ onEdit }: { onEdit(editing: Editing): void }): ReactNode {
+  const { robot, profile } = useSession();
+  const hindrance = useHindrance();
+  const [isPicking, setIsPicking] = useState(false);
+  const edit = (bookmark: Bookmark): void => onEdit({ bookmark, isNew: false });
+  const add = (pose: Pose2D | null): void => {
+    if (pose) onEdit({ bookmark: newBookmark(profile.id, pose), isNew: true });
+  };
+  return (
+    <Screen
+      title="Bookmarks"
+      actions={
+        <>
+          <Button
+            label="Here"
+            aria-label="Bookmark the robot’s pose"
+            icon={Bot}
+            variant="primary"
+            testID="bookmark-here"
+            disabled={hindrance !== null}
+            onPress={() => add(takeRobotPose(robot))}
+          />
+          <Button
+            label="On map"
+            icon={MapPin}
+            hidesLabel="whenNarrow"
+            testID="bookmark-on-map"
+            onPress={() => setIsPicking(true)}
+          />
+        </>
+      }
+    >
+      <Columns>
+        <Card>
+          <Loaded query={useBookmarks()}>
+            {(bookmarks) =>
+              bookmarks.length > 0 ? (
+                <FlatList
+                  data={bookmarks}
+                  renderItem={({ item }) => (
+                    <BookmarkRow bookmark={item} onEdit={() => edit(item)} />
+                  )}
+                />
+              ) : (
+                <EmptyState
+                  icon={SECTIONS.bookmarks.icon}
+                  title="No bookmarks yet"
+                  hint="Keep where the robot stands with Here, or choose a place with On map."
+                />
+              )
+            }
+          </Loaded>
+          {hindrance !== null && (
+            <Text
+              variant="secondary"
+              tone="second"
+              testID="offline-reason"
+              style={styles.hindrance}
+            >
+              {hindrance}
+            </Text>
+          )}
+        </Card>
+        <BookmarkMap
+          onChoose={edit}
+          picking={isPicking ? { onPose: add, onEnd: () => setIsPicking(false) } : null}
+        />
+      </Columns>
+    </Screen>
+  );
+}
+
+/** The editor takes the list's place. */
+export function BookmarksScreen(): ReactNode {
+  const [editing, setEditing] = useState<Editing | null>(null);
+  if (!editing) return <BookmarkList onEdit={setEditing} />;
+  return <BookmarkEditor {...editing} onClose={() => setEditing(null)} />;
+}
+
+const styles = StyleSheet.create({
+  hindrance: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

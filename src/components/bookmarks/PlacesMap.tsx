@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { distanceM, type Point, type Pose2D } from '@/lib/geometry/pose';
+import { size, space, themedStyles } from '@/theme';
+
+import { RobotMap } from '../map/RobotMap';
+import { type Pin, PinLayer } from '../map/layers/PinLayer';
+import { RobotLayer } from '../map/layers/RobotLayers';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Surfaces';
+import { Text } from '../ui/Text';
+
+export interface Picking {
+  /** What the next press places: "waypoint 3". */
+  subject: string;
+  endLabel: 'Cancel' | 'Done';
+  onPose(pose: Pose2D): void;
+  onEnd(): void;
+}
+
+interface Props {
+  pins: readonly Pin[];
+  picking: Picking | null;
+  onPin?(id: string): void;
+  fitPoints?: readonly Point[];
+  /** Layers under the pins. */
+  children?: ReactNode;
+}
+
+/** The robot's map with pins that can be tapped, and on which a pose can be picked. */
+export function PlacesMap({ pins, picking, onPin, fitPoints, children }: Props): ReactNode {
+  const styles = useStyles();
+  const choosePin = (at: Point, reachM: number): void => {
+    const [nearest] = pins
+      .map((pin) => ({ id: pin.id, awayM: distanceM(pin.at, at) }))
+      .sort((one, other) => one.awayM - other.awayM);
+    if (nearest && nearest.awayM <= reachM) onPin?.(nearest.id);
+  };
+  return (
+    <View style={styles.fill}>
+      <RobotMap fitPoints={fitPoints} onPose={picking?.onPose} onPress={choosePin}>
+        {children}
+        <RobotLayer />
+        <PinLayer pins={pins} />
+      </RobotMap>
+      {picking && (
+        <Row style={styles.bar}>
+          <Text variant="secondary" role="status" style={styles.fill}>
+            Press to place {picking.subject}, and drag to aim. Two fingers move the map.
+          </Text>
+          <Button
+            label={picking.endLabel}
+            variant="floating"
+            testID="pick-end"
+            onPress={picking.onEnd}
+          />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  bar: {
+    minHeight: size.row,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    backgroundColor: colors.selectedFill,
+  },
+}));

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
+
+import { saveBookmark } from '@/lib/db/bookmarks';
+import { type Bookmark, bookmarkContentSchema } from '@/lib/model/bookmark';
+import type { Robot } from '@/lib/robot/robot';
+import { errorWords, formatPose } from '@/lib/text/format';
+import { showOverlay } from '@/store/overlays';
+import { storage } from '@/store/stored';
+import { showToast } from '@/store/toasts';
+
+import { IconPicker } from './IconPicker';
+import { newBookmark } from './newBookmark';
+import { takeRobotPose } from './robotPose';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/form/TextField';
+import { Dialog } from '../ui/overlays/Dialog';
+
+const schema = bookmarkContentSchema.omit({ pose: true });
+
+function BookmarkDialog({ bookmark, close }: { bookmark: Bookmark; close(): void }): ReactNode {
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { label: bookmark.label, icon: bookmark.icon },
+  });
+  const { isSubmitting } = useFormState({ control });
+  const { field: icon } = useController({ control, name: 'icon' });
+  const save = handleSubmit((content) =>
+    saveBookmark(storage().db, { ...bookmark, ...content }).then(
+      () => {
+        close();
+        showToast({ text: `Bookmarked ${content.label}`, tone: 'success' });
+      },
+      (error: unknown) => setError('label', { message: `Could not save. ${errorWords(error)}` }),
+    ),
+  );
+  return (
+    <Dialog
+      title={`Bookmark at ${formatPose(bookmark.pose)}`}
+      isWide
+      actions={
+        <>
+          <Button label="Cancel" testID="dialog-cancel" onPress={close} />
+          <Button
+            label="Save"
+            variant="primary"
+            testID="save"
+            disabled={isSubmitting}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <TextField control={control} name="label" label="Label" autoFocus onSubmitEditing={save} />
+      <IconPicker value={icon.value} onChange={icon.onChange} />
+    </Dialog>
+  );
+}
+
+/** The pose is taken at the tap, since the robot can move on while the label is typed. */
+export async function bookmarkHere(robot: Robot): Promise<void> {
+  const pose = takeRobotPose(robot);
+  if (!pose) return;
+  const bookmark = newBookmark(robot.profile.id, pose);
+  await showOverlay((close) => <BookmarkDialog bookmark={bookmark} close={close} />);
+}

@@ -1,0 +1,12 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { listBookmarks } from '@/lib/db/bookmarks';
+import type { Bookmark } from '@/lib/model/bookmark';
+import { useSession } from '@/store/session';
+import { useStored } from '@/store/stored';
+
+/** Those of the robot in use, oldest first. */
+export function useBookmarks(): UseQueryResult<Bookmark[]> {
+  const { id } = useSession().profile;
+  return useStored(['bookmarks'], ['bookmarks', id], (db) => listBookmarks(db, id));
+}

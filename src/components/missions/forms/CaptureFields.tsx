@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { offersFor } from '@/lib/robot/discovery/offers';
+import { useRobotValue, useSession } from '@/store/session';
+
+import { FieldGroup, type StepFieldsProps } from './FieldGroup';
+import { FailureFields, LabelField } from './commonFields';
+import { TextField } from '../../ui/form/TextField';
+
+export function CaptureFields({ control }: StepFieldsProps): ReactNode {
+  const { imageTopic, namespace } = useSession().profile;
+  const catalog = useRobotValue((robot) => robot.discovery.catalog);
+  return (
+    <>
+      <LabelField control={control} />
+      <FieldGroup control={control} names={['target']}>
+        <TextField
+          control={control}
+          name="target"
+          label="Image topic"
+          kind="code"
+          placeholder={imageTopic}
+          hint="Leave it empty for the robot’s usual camera."
+          suggestions={offersFor('imageTopic', catalog, namespace)}
+        />
+      </FieldGroup>
+      <FieldGroup control={control} names={['settleSec']}>
+        <TextField
+          control={control}
+          name="settleSec"
+          label="Settle time (s)"
+          kind="decimal"
+          hint="How long the robot must stand still before the photo is taken."
+        />
+      </FieldGroup>
+      <FailureFields control={control} />
+    </>
+  );
+}

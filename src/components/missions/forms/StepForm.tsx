@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useEffect, useState } from 'react';
+import { FormProvider, type Resolver, useForm } from 'react-hook-form';
+
+import { openStep } from '@/lib/mission/editing/editor';
+import type { StepDraft } from '@/lib/mission/editing/stepDraft';
+import { stepSchema, type StepType } from '@/lib/model/mission';
+
+import { CaptureFields } from './CaptureFields';
+import { CommandFields } from './CommandFields';
+import { FieldGroups, type StepFieldsProps } from './FieldGroup';
+import { StepFormBar } from './StepFormBar';
+import { WaitFields } from './WaitFields';
+import { WaypointFields } from './WaypointFields';
+import { useEditor, useEditorState } from '../editor/editorContext';
+
+interface Props {
+  onPickOnMap(): void;
+}
+
+/** A draft differs from the schema's input only in a waypoint's missing pose, which it refuses. */
+const resolver = zodResolver(stepSchema) as unknown as Resolver<StepDraft>;
+
+function Fields({
+  type,
+  control,
+  onPickOnMap,
+}: Props & StepFieldsProps & { type: StepType }): ReactNode {
+  switch (type) {
+    case 'waypoint':
+      return <WaypointFields control={control} onPickOnMap={onPickOnMap} />;
+    case 'wait':
+      return <WaitFields control={control} />;
+    case 'capture':
+      return <CaptureFields control={control} />;
+    default:
+      return <CommandFields control={control} type={type} />;
+  }
+}
+
+/** The open step's form. Each key goes straight into the draft, so closing it loses nothing. */
+export function StepForm({ onPickOnMap }: Props): ReactNode {
+  const editor = useEditor();
+  const [step] = useState(() => openStep(editor.state.getState())!);
+  const form = useForm<StepDraft>({ resolver, defaultValues: step, shouldFocusError: false });
+  const { control, subscribe, handleSubmit } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => editor.type({ ...values }),
+      }),
+    [editor, subscribe],
+  );
+
+  // Submitting shows the errors, and from then on each clears as it is mended.
+  const fault = useEditorState((state) => (state.fault?.stepId === step.id ? state.fault : null));
+  useEffect(() => {
+    if (fault) void handleSubmit(() => undefined)();
+  }, [fault, handleSubmit]);
+
+  return (
+    <FormProvider {...form}>
+      <StepFormBar type={step.type} />
+      <FieldGroups>
+        <Fields type={step.type} control={control} onPickOnMap={onPickOnMap} />
+      </FieldGroups>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+
+import { waypointNumbers } from '@/lib/mission/editing/stepList';
+import type { StepType } from '@/lib/model/mission';
+import { STEP_TYPE_NAMES } from '@/lib/model/stepTitle';
+import { useIsConnected } from '@/store/session';
+import { size, space, themedStyles } from '@/theme';
+
+import { useStartRun } from '../../run/useStartRun';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Surfaces';
+import { Text } from '../../ui/Text';
+import { useEditor, useEditorState } from '../editor/editorContext';
+import { STEP_GLYPHS } from '../stepIcons';
+
+/** Runs the open step alone, as it is typed now. Nothing is saved. */
+function TestButton(): ReactNode {
+  const editor = useEditor();
+  const startRun = useStartRun();
+  const isConnected = useIsConnected();
+  const test = (): void => {
+    const request = editor.testRequest();
+    if (request) startRun(request);
+  };
+  return (
+    <Button
+      label={isConnected ? 'Test' : 'Offline'}
+      aria-label={isConnected ? 'Test this step' : 'Test this step: not connected'}
+      icon={Play}
+      variant="floating"
+      testID="step-test"
+      disabled={!isConnected}
+      onPress={test}
+    />
+  );
+}
+
+export function StepFormBar({ type }: { type: StepType }): ReactNode {
+  const styles = useStyles();
+  const editor = useEditor();
+  const number = useEditorState(
+    ({ draft: { steps }, openId }) =>
+      waypointNumbers(steps)[steps.findIndex(({ id }) => id === openId)],
+  );
+  return (
+    <Row style={styles.bar}>
+      <Icon glyph={STEP_GLYPHS[type]} tone="primary" />
+      <Text variant="section" role="heading" numberOfLines={1} style={styles.title}>
+        {type === 'waypoint' ? `Waypoint ${number}` : STEP_TYPE_NAMES[type]}
+      </Text>
+      <TestButton />
+      <Button
+        label="Done"
+        testID="step-done"
+        onPress={() => editor.checkOpenStep() && editor.open(null)}
+      />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    padding: space.sm,
+    paddingLeft: space.md,
+    borderBottomWidth: size.border,
+    borderBottomColor: colors.divider,
+  },
+  title: { flex: 1 },
+}));

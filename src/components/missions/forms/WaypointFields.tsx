@@ -1,0 +1,50 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { openStep } from '@/lib/mission/editing/editor';
+import { size } from '@/theme';
+
+import { FieldGroup, type StepFieldsProps } from './FieldGroup';
+import { WaypointPlace } from './WaypointPlace';
+import { FailureFields, LabelField } from './commonFields';
+import { ReferencePhoto } from '../../photos/ReferencePhoto';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Surfaces';
+import { useEditor, useEditorState } from '../editor/editorContext';
+import { teach } from '../editor/teach';
+
+interface Props extends StepFieldsProps {
+  onPickOnMap(): void;
+}
+
+export function WaypointFields({ control, onPickOnMap }: Props): ReactNode {
+  const editor = useEditor();
+  const waypoint = useEditorState(openStep);
+  const { errors } = useFormState({ control });
+  if (waypoint?.type !== 'waypoint') return null;
+  return (
+    <>
+      <FieldGroup control={control} names={['pose']}>
+        <WaypointPlace waypoint={waypoint} isFaulty={'pose' in errors} onPickOnMap={onPickOnMap} />
+      </FieldGroup>
+      <LabelField control={control} />
+      <FailureFields control={control} />
+      {waypoint.pose && (
+        <Row>
+          <ReferencePhoto waypointId={waypoint.id} style={styles.photo} />
+          <Button
+            label="Save and re-teach"
+            icon={Footprints}
+            testID="reteach"
+            style={styles.teach}
+            onPress={() => teach(editor, waypoint.id)}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: size.joystick }, teach: { flex: 1 } });

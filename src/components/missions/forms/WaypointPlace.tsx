@@ -1,0 +1,102 @@
+import BookmarkGlyph from 'lucide-react-native/icons/bookmark';
+import Bot from 'lucide-react-native/icons/bot';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Pose2D } from '@/lib/geometry/pose';
+import { NO_PLACE, placeWaypoint, type WaypointDraft } from '@/lib/mission/editing/stepDraft';
+import type { Bookmark } from '@/lib/model/bookmark';
+import { formatPose } from '@/lib/text/format';
+import { useSession } from '@/store/session';
+import { space } from '@/theme';
+
+import { BOOKMARK_GLYPHS } from '../../bookmarks/bookmarkIcons';
+import { takeRobotPose } from '../../bookmarks/robotPose';
+import { useBookmarks } from '../../bookmarks/useBookmarks';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Surfaces';
+import { Field } from '../../ui/form/FormLayout';
+import { MenuButton } from '../../ui/overlays/Menu';
+import { useEditor } from '../editor/editorContext';
+
+interface Props {
+  waypoint: WaypointDraft;
+  isFaulty: boolean;
+  onPickOnMap(): void;
+}
+
+function placeWords({ pose }: WaypointDraft, bookmark: Bookmark | undefined): string {
+  if (!pose) return 'Place';
+  return bookmark ? `Place: bookmark ${bookmark.label}` : `Place: ${formatPose(pose)}`;
+}
+
+/** Until the waypoint has a place, each bookmark is one tap away. After that they fold into a menu. */
+export function WaypointPlace({ waypoint, isFaulty, onPickOnMap }: Props): ReactNode {
+  const editor = useEditor();
+  const { robot, profile } = useSession();
+  const bookmarks = useBookmarks().data ?? [];
+  const { pose, bookmarkId } = waypoint;
+  const place = (at: Bookmark | Pose2D | null): void => {
+    if (at) editor.replace(placeWaypoint(waypoint, at, bookmarks));
+  };
+  const options = bookmarks.map((bookmark) => ({
+    label: bookmark.label,
+    icon: BOOKMARK_GLYPHS[bookmark.icon],
+    testID: 'bookmark-option',
+    isSelected: bookmark.id === bookmarkId,
+    onPress: () => place(bookmark),
+  }));
+  const isInOtherFrame = pose !== null && pose.frame !== profile.mapFrame;
+  const frameFault = `It lies in the frame “${pose?.frame}”, not “${profile.mapFrame}”. Place it again.`;
+
+  return (
+    <Field
+      name="pose"
+      label={placeWords(
+        waypoint,
+        bookmarks.find(({ id }) => id === bookmarkId),
+      )}
+      error={isFaulty ? NO_PLACE : isInOtherFrame ? frameFault : undefined}
+    >
+      <Row style={styles.wrapping}>
+        <Button
+          label="On map"
+          icon={MapPin}
+          testID="pick-on-map"
+          style={styles.source}
+          onPress={onPickOnMap}
+        />
+        <Button
+          label="At robot"
+          icon={Bot}
+          testID="pick-robot-pose"
+          style={styles.source}
+          onPress={() => place(takeRobotPose(robot))}
+        />
+        {pose && options.length > 0 && (
+          <MenuButton
+            label="Bookmark"
+            icon={BookmarkGlyph}
+            testID="pick-bookmark"
+            style={styles.source}
+            items={options}
+          />
+        )}
+      </Row>
+      {!pose && options.length > 0 && (
+        <Row style={styles.wrapping}>
+          {options.map(({ isSelected, ...option }, index) => (
+            <Button key={index} variant="floating" style={styles.option} {...option} />
+          ))}
+        </Row>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapping: { flexWrap: 'wrap', gap: space.xs },
+  source: { flexGrow: 1 },
+  option: { maxWidth: '100%' },
+});

@@ -1,0 +1,59 @@
+import Grip from 'lucide-react-native/icons/grip-vertical';
+import type { ReactNode } from 'react';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+
+import type { RowDrag } from '@/lib/mission/editing/rowDrag';
+import { size } from '@/theme';
+
+import { Icon } from '../../ui/Icon';
+import { useEditor } from '../editor/editorContext';
+
+interface Props {
+  index: number;
+  title: string;
+  drag: RowDrag;
+}
+
+const MOVES = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
+
+/** Moves its step alone, even where that is a waypoint. */
+export function StepHandle({ index, title, drag }: Props): ReactNode {
+  const editor = useEditor();
+  const pan = usePanGesture({
+    runOnJS: true,
+    minDistance: 0,
+    maxPointers: 1,
+    onBegin: ({ absoluteY }) => drag.lift(index, absoluteY),
+    onActivate: ({ absoluteY }) => drag.move(absoluteY),
+    onUpdate: ({ absoluteY }) => drag.move(absoluteY),
+    onFinalize: ({ canceled }) => (canceled ? drag.cancel() : drag.drop()),
+  });
+  const step = ({ nativeEvent }: AccessibilityActionEvent): void => {
+    const to = index + (nativeEvent.actionName === 'moveUp' ? -1 : 1);
+    editor.move({ start: index, end: index + 1 }, Math.max(0, to));
+  };
+  return (
+    <GestureDetector gesture={pan}>
+      <View
+        testID="step-handle"
+        accessible
+        role="application"
+        aria-label={`Step ${index + 1}, ${title}: drag to reorder`}
+        accessibilityActions={MOVES}
+        onAccessibilityAction={step}
+        collapsable={false}
+        style={styles.handle}
+      >
+        <Icon glyph={Grip} tone="faint" size={size.iconSmall} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: { width: size.target, height: '100%', alignItems: 'center', justifyContent: 'center' },
+});

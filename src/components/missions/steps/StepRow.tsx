@@ -1,0 +1,100 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo, type ReactNode, useRef } from 'react';
+import { View, type ViewInstance } from 'react-native';
+import { useStore } from 'zustand';
+
+import { type RowDrag, rowTop } from '@/lib/mission/editing/rowDrag';
+import { checkStep, type StepDraft } from '@/lib/mission/editing/stepDraft';
+import { draftTitle, stepDetail } from '@/lib/mission/editing/stepWords';
+import { radius, size, space, themedStyles } from '@/theme';
+
+import { StepHandle } from './StepHandle';
+import { StepMark } from './StepMark';
+import { stepMenu } from './stepMenu';
+import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { showMenu } from '../../ui/overlays/Menu';
+import { useEditor, useEditorState } from '../editor/editorContext';
+
+interface Props {
+  step: StepDraft;
+  index: number;
+  waypointNumber: number;
+  endsGroup: boolean;
+  height: number;
+  drag: RowDrag;
+}
+
+function StepWords({ step, isOpen }: { step: StepDraft; isOpen: boolean }): ReactNode {
+  const check = checkStep(step);
+  const detail = check.step ? stepDetail(check.step) : 'Not finished';
+  return (
+    <View style={useStyles().words}>
+      <Text variant={step.type === 'waypoint' ? 'strong' : 'body'} numberOfLines={1}>
+        {draftTitle(step)}
+      </Text>
+      {detail !== '' && (
+        <Text variant="mono" tone={check.fault && !isOpen ? 'danger' : 'second'} numberOfLines={1}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Typing in one step re-renders that row alone. */
+export const StepRow = memo(function StepRow(props: Props): ReactNode {
+  const { step, index, waypointNumber, endsGroup, height, drag } = props;
+  const styles = useStyles();
+  const editor = useEditor();
+  const menu = useRef<ViewInstance>(null);
+  const isOpen = useEditorState(({ openId }) => openId === step.id);
+  const top = useStore(drag.lifted, (lifted) => rowTop(index, lifted, height));
+  const isLifted = useStore(drag.lifted, (lifted) => lifted?.from === index);
+  const title = draftTitle(step);
+  return (
+    <View
+      testID="step-row"
+      style={[
+        styles.row,
+        endsGroup && styles.lastOfGroup,
+        isOpen && styles.open,
+        isLifted && styles.lifted,
+        { top, height },
+      ]}
+    >
+      <StepHandle index={index} title={title} drag={drag} />
+      <Touchable style={styles.main} aria-expanded={isOpen} onPress={() => editor.open(step.id)}>
+        <StepMark type={step.type} waypointNumber={waypointNumber} endsGroup={endsGroup} />
+        <StepWords step={step} isOpen={isOpen} />
+      </Touchable>
+      <Button
+        ref={menu}
+        label={`Actions for ${title}`}
+        icon={EllipsisVertical}
+        hidesLabel="always"
+        variant="bare"
+        testID="row-menu"
+        onPress={() => showMenu(menu, stepMenu(editor, index), size.popover + size.target)}
+      />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', alignItems: 'center' },
+  lastOfGroup: { borderBottomWidth: size.border, borderBottomColor: colors.divider },
+  open: { backgroundColor: colors.selectedFill },
+  lifted: {
+    zIndex: 1,
+    backgroundColor: colors.selectedFill,
+    borderRadius: radius.chip,
+    outlineWidth: size.border,
+    outlineOffset: -size.border,
+    outlineStyle: 'solid',
+    outlineColor: colors.activeIcon,
+  },
+  main: { flex: 1, height: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,65 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+
+import type { Editor } from '@/lib/mission/editing/editor';
+import {
+  blockAt,
+  copiesOf,
+  type Direction,
+  shiftedStart,
+  type Span,
+} from '@/lib/mission/editing/stepList';
+import { draftTitle } from '@/lib/mission/editing/stepWords';
+import { storage } from '@/store/stored';
+import { showToast } from '@/store/toasts';
+
+import type { MenuItem } from '../../ui/overlays/Menu';
+import { addSteps } from '../editor/editorContext';
+
+/** A waypoint's menu acts on it with its steps. */
+export function stepMenu(editor: Editor, index: number): MenuItem[] {
+  const { steps } = editor.state.getState().draft;
+  const step = steps[index]!;
+  const block = blockAt(steps, index);
+  const ownCount = block.end - block.start - 1;
+  const withOwn = ['', ' with its step'][ownCount] ?? ` with its ${ownCount} steps`;
+
+  const move = (direction: Direction): MenuItem => {
+    const to = shiftedStart(steps, index, direction);
+    return {
+      label: `Move ${direction}${withOwn}`,
+      icon: direction === 'up' ? ArrowUp : ArrowDown,
+      testID: `action-move-${direction}`,
+      disabled: to === null,
+      onPress: () => to !== null && editor.move(block, to),
+    };
+  };
+  const remove = (span: Span, suffix: string, testID: string): MenuItem => ({
+    label: `Delete${suffix}`,
+    icon: Trash,
+    testID,
+    isDestructive: true,
+    onPress() {
+      const link = { label: 'Undo', onPress: editor.remove(span) };
+      showToast({ text: `Deleted ${draftTitle(step)}${span === block ? withOwn : ''}`, link });
+    },
+  });
+  const duplicate = (): boolean =>
+    addSteps(editor, copiesOf(steps.slice(block.start, block.end), storage().newId), index);
+
+  return [
+    { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: () => editor.open(step.id) },
+    move('up'),
+    move('down'),
+    { label: `Duplicate${withOwn}`, icon: Copy, testID: 'action-duplicate', onPress: duplicate },
+    ...(ownCount > 0 ? [remove(block, withOwn, 'action-delete-with-steps')] : []),
+    remove(
+      { start: index, end: index + 1 },
+      ownCount > 0 ? ' the waypoint alone' : '',
+      'action-delete',
+    ),
+  ];
+}
