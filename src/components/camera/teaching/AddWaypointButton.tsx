@@ -5,6 +5,7 @@ import { useCameraChoices, useCameraTopic } from '@/store/camera';
 import { useIsConnected, useSession } from '@/store/session';
 
 import { addWaypointHere } from './addWaypointHere';
+import { useEndLesson } from './startTeaching';
 import { Button } from '../../ui/Button';
 import { ToolButton } from '../../ui/ToolButton';
 
@@ -13,12 +14,13 @@ export function AddWaypointButton({ isTool = false }: { isTool?: boolean }): Rea
   const session = useSession();
   const topic = useCameraTopic();
   const isReteaching = useCameraChoices(({ lesson }) => !!lesson?.waypoint);
+  const endLesson = useEndLesson();
   const shared = {
     label: isReteaching ? 'Re-teach' : 'Add waypoint',
     icon: MapPinPlus,
     testID: 'add-waypoint-here',
     disabled: !useIsConnected(),
-    onPress: () => addWaypointHere(session, topic),
+    onPress: () => addWaypointHere(session, topic, endLesson),
   };
   return isTool ? <ToolButton {...shared} /> : <Button {...shared} variant="floating" />;
 }

@@ -10,6 +10,7 @@ import { useStored } from '@/store/stored';
 import { showToast } from '@/store/toasts';
 import { size, space } from '@/theme';
 
+import { useEndLesson } from './startTeaching';
 import { Button } from '../../ui/Button';
 import { Pod } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
@@ -20,9 +21,11 @@ function Chip({ lesson: { mission, waypoint } }: { lesson: Lesson }): ReactNode 
     return steps.filter(({ type }) => type === 'waypoint').length;
   });
 
+  const endLesson = useEndLesson();
+
   function finish(): void {
-    useCameraChoices.setState({ lesson: null });
-    if (waypoint || count === 0) return;
+    const hasGoneBack = endLesson();
+    if (hasGoneBack || waypoint || count === 0) return;
     const onPress = (): void => router.push({ pathname: '/mission', params: { id: mission.id } });
     const text = `“${mission.name}” has ${countOf(count, 'waypoint')}`;
     showToast({ text, tone: 'success', link: { label: 'Open', onPress } });

@@ -16,7 +16,11 @@ async function announce({ waypoint, photoProblem }: Taught, verb: string): Promi
 }
 
 /** Marks the spot at once, then asks for the mission, the first time, and for the name. */
-export async function addWaypointHere(session: Session, topic: string): Promise<void> {
+export async function addWaypointHere(
+  session: Session,
+  topic: string,
+  endLesson: () => unknown,
+): Promise<void> {
   const parts = { ...session, storage: storage() };
   const spot = markSpot(parts, topic);
   if (!spot) {
@@ -26,7 +30,7 @@ export async function addWaypointHere(session: Session, topic: string): Promise<
   const lesson = useCameraChoices.getState().lesson ?? (await chooseMission(session.profile.id));
   if (!lesson) return;
   useCameraChoices.setState({ lesson });
-  await askName({
+  const isSaved = await askName({
     title: lesson.waypoint
       ? 'Move this waypoint here'
       : `Add waypoint here, to “${lesson.mission.name}”`,
@@ -34,8 +38,8 @@ export async function addWaypointHere(session: Session, topic: string): Promise<
     initial: lesson.waypoint?.label,
     async save(label) {
       const taught = await teachWaypoint(parts, lesson, label, spot);
-      if (lesson.waypoint) useCameraChoices.setState({ lesson: null });
       void announce(taught, lesson.waypoint ? 'moved' : 'added');
     },
   });
+  if (isSaved && lesson.waypoint) endLesson();
 }
