@@ -18,7 +18,7 @@ const shownMap = createLive(NO_MAP);
 let leaveSession: Cancel | undefined;
 
 function enterSession({ profile, robot }: Session): Cancel {
-  const lastSeen = openLastSeenMap(storage(), profile.id, robot.map.grid);
+  const lastSeen = openLastSeenMap(storage(), profile.id, robot.map);
   shownMap.set(lastSeen.shown.getState());
   const unsubscribe = lastSeen.shown.subscribe(shownMap.set);
   void attempt('tidy the saved maps', () => removeStrayMapFiles(storage(), profile.id));

@@ -32,7 +32,7 @@ export function MapNotices({ isBrief = false }: { isBrief?: boolean }): ReactNod
   const isWaiting = isConnected && !isBrief && fault === null;
   return (
     <>
-      {!(isLive && isConnected) && (
+      {!isLive && (
         <Notice
           testID="map-stored"
           text={isWaiting ? `Last map seen. ${noMapWords} yet` : 'Last map seen'}

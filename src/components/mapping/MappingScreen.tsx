@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import type { Pose2D } from '@/lib/geometry/pose';
 import { saveMap } from '@/lib/savedMaps/savedMaps';
 import { useIsMapLive } from '@/store/map';
-import { useIsConnected, useSession } from '@/store/session';
+import { useSession } from '@/store/session';
 import { storage } from '@/store/stored';
 import { showToast } from '@/store/toasts';
 
@@ -47,8 +47,7 @@ function SaveMapButton(): ReactNode {
 
 export function MappingScreen(): ReactNode {
   const { mode, isSwitching, choose } = useMappingMode();
-  const isMapLive = useIsMapLive();
-  const canPlace = useIsConnected() && isMapLive;
+  const canPlace = useIsMapLive();
   const [isListOpen, setIsListOpen] = useState(false);
   /** Null while the tool is off. */
   const [placing, setPlacing] = useState<{ pose: Pose2D | null } | null>(null);

@@ -15,7 +15,7 @@ const WRITE_GAP_MS = 20_000;
 
 export interface ShownMap {
   grid: Grid | null;
-  /** Whether `grid` has come from the robot on this connection, and not from storage. */
+  /** Whether `grid` has come from the robot since the link last came up. */
   isLive: boolean;
   /** True until storage has been looked at. */
   isLoading: boolean;
@@ -32,7 +32,7 @@ const lastSeenPath = (profileId: string): string => `${profileFolder(profileId)}
 export function openLastSeenMap(
   storage: Storage,
   profileId: string,
-  live: Live<Grid | null>,
+  feed: { grid: Live<Grid | null>; isConfirmed: Live<boolean> },
 ): LastSeenMap {
   const { db, files, clock } = storage;
   const shown = createLive<ShownMap>({ grid: null, isLive: false, isLoading: true });
@@ -64,19 +64,20 @@ export function openLastSeenMap(
     turn = turn.then(writeShown).catch(() => undefined);
   };
 
-  const show = (grid: Grid | null): void => {
+  const show = (): void => {
+    const grid = feed.grid.getState();
     if (!grid) return;
-    shown.set({ grid, isLive: true, isLoading: false });
+    shown.set({ grid, isLive: feed.isConfirmed.getState(), isLoading: false });
     const delayMs = Math.max(FIRST_WRITE_DELAY_MS, nextWriteAtMs - clock.uptimeMs());
     cancelWrite ??= clock.after(delayMs, write);
   };
-  const unsubscribe = live.subscribe(show);
-  show(live.getState());
+  const unsubscribes = [feed.grid.subscribe(show), feed.isConfirmed.subscribe(show)];
+  show();
 
   return {
     shown,
     close() {
-      unsubscribe();
+      for (const unsubscribe of unsubscribes) unsubscribe();
       if (!cancelWrite) return;
       cancelWrite();
       write();

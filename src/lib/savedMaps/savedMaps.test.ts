@@ -6,7 +6,7 @@ import { testStorage } from '@test/support/storage';
 import { openLastSeenMap } from './lastSeenMap';
 import { deleteSavedMap, readSavedGrid, removeStrayMapFiles, saveMap } from './savedMaps';
 import { listMaps, renameMap } from '../db/maps';
-import { createLive } from '../live/live';
+import { createLive, type Live } from '../live/live';
 import type { Grid } from '../map/grid';
 import { deleteProfile } from '../profiles/deleteProfile';
 
@@ -49,10 +49,11 @@ describe('saved maps', () => {
 });
 
 describe('the last map seen', () => {
+  const feedOf = (grid: Live<Grid | null>) => ({ grid, isConfirmed: createLive(true) });
   type TestStorage = Awaited<ReturnType<typeof testStorage>>;
   async function connect(storage: TestStorage) {
     const live = createLive<Grid | null>(null);
-    const { shown, close } = openLastSeenMap(storage, 'profile', live);
+    const { shown, close } = openLastSeenMap(storage, 'profile', feedOf(live));
     await storage.clock.advance(0);
     return { live, close, shown: shown.getState };
   }
@@ -73,7 +74,11 @@ describe('the last map seen', () => {
     const storage = await testStorage();
     (await connect(storage)).live.set(filledWith(1));
     await storage.clock.advance(500);
-    const { shown } = openLastSeenMap(storage, 'profile', createLive<Grid | null>(filledWith(2)));
+    const { shown } = openLastSeenMap(
+      storage,
+      'profile',
+      feedOf(createLive<Grid | null>(filledWith(2))),
+    );
     await storage.clock.advance(0);
     expect(shown.getState()).toMatchObject({ grid: filledWith(2), isLive: true });
   });

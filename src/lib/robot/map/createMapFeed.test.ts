@@ -50,6 +50,17 @@ test('a bad message keeps the last grid and says why, until a good one comes', (
   expect([feed.fault.getState(), shown]).toEqual([null, [0]]);
 });
 
+test('after a lost link the grid stays, unconfirmed until the robot sends it again', async () => {
+  const { link, feed, shown, publish, clock } = feedRig();
+  publish(aGrid(2, 2));
+  link.setStatus('connecting');
+  link.setStatus('connected');
+  await clock.advance(1000);
+  expect(feed.isConfirmed.getState()).toBe(false);
+  publish(aGrid(2, 2));
+  expect([feed.isConfirmed.getState(), shown]).toEqual([true, [0]]);
+});
+
 test('closing leaves no subscription or timer', () => {
   const { clock, link, closer, publish } = feedRig();
   publish(aGrid(2, 2));

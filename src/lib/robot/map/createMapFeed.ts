@@ -7,7 +7,7 @@ import type { Grid } from '../../map/grid';
 import { inNamespace } from '../../model/profile';
 import { headerSchema, poseFromRos, rosPoseSchema } from '../../ros/geometry';
 import type { Cancel } from '../../time/clock';
-import { listenTo } from '../listening';
+import { listenTo, whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 
 const REDRAW_GAP_MS = 500;
@@ -44,6 +44,7 @@ export function createMapFeed(context: PartContext): MapFeed {
   const topic = inNamespace(profile, profile.mapTopic);
   const grid = createLive<Grid | null>(null);
   const fault = createLive<string | null>(null);
+  const isConfirmed = createLive(false);
   let newest: Grid | null = null;
   let cancelGap: Cancel | null = null;
 
@@ -52,9 +53,12 @@ export function createMapFeed(context: PartContext): MapFeed {
     const shown = grid.getState();
     const next = newest;
     newest = null;
-    if (!next || (shown && isSameGrid(shown, next))) return;
-    cancelGap = clock.after(REDRAW_GAP_MS, showNewest);
-    grid.set(next);
+    if (!next) return;
+    if (!shown || !isSameGrid(shown, next)) {
+      cancelGap = clock.after(REDRAW_GAP_MS, showNewest);
+      grid.set(next);
+    }
+    isConfirmed.set(true);
   };
 
   const onMessage = (message: unknown): void => {
@@ -67,9 +71,13 @@ export function createMapFeed(context: PartContext): MapFeed {
   const type = 'nav_msgs/msg/OccupancyGrid';
   listenTo(context, { topic, type, delivery: 'grid', throttleMs: REDRAW_GAP_MS }, onMessage);
   link.on(`fault:${topic}`, fault.set);
+  whileConnected(context, () => () => {
+    newest = null;
+    isConfirmed.set(false);
+  });
   closed.addEventListener('abort', () => {
     cancelGap?.();
     link.off(`fault:${topic}`, fault.set);
   });
-  return { grid, fault };
+  return { grid, isConfirmed, fault };
 }

@@ -4,6 +4,8 @@ import type { Grid } from '../../map/grid';
 export interface MapFeed {
   /** The latest grid from the robot. Changes twice a second at most, and not for a repeat. */
   grid: Live<Grid | null>;
+  /** Whether the robot has sent `grid` since the link last came up. It may have restarted. */
+  isConfirmed: Live<boolean>;
   /** Why the latest message could not be used. */
   fault: Live<string | null>;
 }
