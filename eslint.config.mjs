@@ -135,6 +135,11 @@ export default defineConfig(
     languageOptions: { globals: { jest: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // These rules are about what Metro inlines, and Metro never sees these files.
+  {
+    files: ['{scripts,cli,bench,e2e,test}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
   // Playwright reads a fixture's needs from its first parameter, which must be a pattern.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 );

@@ -8,6 +8,7 @@ import { createRunner } from '@/lib/mission/runner/createRunner';
 import type { Runner } from '@/lib/mission/runner/runner';
 import type { RobotProfile } from '@/lib/model/profile';
 import { createRobot } from '@/lib/robot/createRobot';
+import { isUnderWay } from '@/lib/robot/isUnderWay';
 import type { Robot } from '@/lib/robot/robot';
 import { createDemoRobot } from '@/lib/sim/demo';
 import { webSocketDial } from '@/lib/transport/webSocketDial';
@@ -29,8 +30,6 @@ export interface Session {
 
 export const sessionStore = create<{ session: Session | null }>(() => ({ session: null }));
 
-const LIVE_GOAL_STATES = ['sending', 'navigating', 'canceling'];
-
 function createSession(profile: RobotProfile): Session {
   const { clock } = storage();
   const demo = profile.isDemo ? createDemoRobot(clock) : null;
@@ -46,9 +45,11 @@ function createSession(profile: RobotProfile): Session {
   }
   function isBusy(): boolean {
     const goal = robot.motion.goal.getState();
-    const hasOwnGoal =
-      goal !== null && goal.owner !== 'found' && LIVE_GOAL_STATES.includes(goal.state);
-    return hasOwnGoal || runner.run.getState()?.state.status === 'running';
+    const hasOwnGoal = goal !== null && goal.owner !== 'found' && isUnderWay(goal);
+    const run = runner.run.getState()?.state;
+    return (
+      hasOwnGoal || run?.status === 'running' || (run?.status === 'paused' && run.attempt !== null)
+    );
   }
   return { profile, robot, photographer, runner, isBusy, close };
 }

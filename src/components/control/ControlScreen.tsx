@@ -1,11 +1,90 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { useSession } from '@/store/session';
+import { distanceM, type Point } from '@/lib/geometry/pose';
+import { useIsMapLive } from '@/store/map';
+import { useIsConnected, useSession } from '@/store/session';
 
+import { ControlTools } from './ControlTools';
 import { DrivePad } from './DrivePad';
+import { GoalChip } from './GoalChip';
+import { type DraftGoal, GoalQuestion } from './GoalQuestion';
+import { BatteryReading, LocalizationNotice } from './RobotStatus';
+import { bookmarkPins } from '../bookmarks/bookmarkPins';
+import { useBookmarks } from '../bookmarks/useBookmarks';
+import { CameraPip } from '../camera/CameraPip';
+import { AddWaypointButton } from '../camera/teaching/AddWaypointButton';
+import { LessonChip } from '../camera/teaching/LessonChip';
+import { MapNotices } from '../map/MapNotices';
+import { RobotMap } from '../map/RobotMap';
+import { PinLayer } from '../map/layers/PinLayer';
+import { PoseLayer } from '../map/layers/PoseLayers';
+import { GoalLayer, LaserLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
 import { CanvasScreen } from '../shell/CanvasScreen';
+import { Notice } from '../ui/Notice';
 
 export function ControlScreen(): ReactNode {
   const { profile } = useSession();
-  return <CanvasScreen title={profile.name} canvas={null} footer={<DrivePad />} />;
+  const isConnected = useIsConnected();
+  const isMapLive = useIsMapLive();
+  const bookmarks = useBookmarks().data ?? [];
+  const [goalTool, setGoalTool] = useState<'off' | 'armed' | DraftGoal>('off');
+  const canPlaceGoal = isConnected && isMapLive;
+  if (goalTool !== 'off' && !canPlaceGoal) setGoalTool('off');
+  const draft = typeof goalTool === 'object' ? goalTool : null;
+
+  const offerBookmark = (at: Point, reachM: number): void => {
+    const [nearest] = bookmarks
+      .filter(({ pose }) => pose.frame === profile.mapFrame && distanceM(pose, at) <= reachM)
+      .sort((a, b) => distanceM(a.pose, at) - distanceM(b.pose, at));
+    if (nearest) setGoalTool(nearest);
+  };
+
+  return (
+    <CanvasScreen
+      title={profile.name}
+      actions={<BatteryReading />}
+      canvas={
+        <RobotMap
+          isFullScreen
+          onPose={goalTool === 'armed' ? (pose) => setGoalTool({ pose, label: '' }) : undefined}
+          onPress={offerBookmark}
+        >
+          <PlanLayer />
+          <LaserLayer />
+          <PinLayer pins={bookmarkPins(bookmarks, profile.mapFrame)} />
+          <GoalLayer />
+          <RobotLayer />
+          <PoseLayer pose={draft?.pose ?? null} kind="draft" />
+        </RobotMap>
+      }
+      notices={
+        <>
+          {goalTool === 'armed' && (
+            <Notice text="Press where the robot should go, and drag the way it should face" />
+          )}
+          {draft && <GoalQuestion draft={draft} onDone={() => setGoalTool('off')} />}
+          {goalTool === 'off' && (
+            <>
+              <GoalChip />
+              <LessonChip />
+              <LocalizationNotice />
+              <MapNotices />
+            </>
+          )}
+        </>
+      }
+      tools={
+        <ControlTools
+          canPlaceGoal={canPlaceGoal}
+          isPlacingGoal={goalTool === 'armed'}
+          onGoalTool={() => setGoalTool(goalTool === 'armed' ? 'off' : 'armed')}
+        />
+      }
+      footer={<DrivePad />}
+    >
+      <CameraPip>
+        <AddWaypointButton />
+      </CameraPip>
+    </CanvasScreen>
+  );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { usePreferences } from '@/store/preferences';
+import { useUnfinishedRunId } from '@/store/run';
 import { useIsConnected, useOptionalSession } from '@/store/session';
 import { queryClient } from '@/store/stored';
 import { SchemeContext, themedStyles } from '@/theme';
@@ -14,6 +15,7 @@ import { StartUpGate } from './StartUpGate';
 import { StopButton } from './StopButton';
 import { ToastHost } from './ToastHost';
 import { CrashBoundary } from './Trouble';
+import { RunAlerts } from '../run/RunAlerts';
 
 function KeepAwake(): ReactNode {
   // Plain http has no wake lock to release.
@@ -21,9 +23,11 @@ function KeepAwake(): ReactNode {
   return null;
 }
 
-/** A locked screen would put Stop out of reach. */
-function AwakeWhileConnected(): ReactNode {
-  return useIsConnected() && <KeepAwake />;
+/** A locked screen would put Stop out of reach, and end a run's wait for the link. */
+function AwakeWhileInUse(): ReactNode {
+  const isConnected = useIsConnected();
+  const hasRun = useUnfinishedRunId() !== null;
+  return (isConnected || hasRun) && <KeepAwake />;
 }
 
 function Layers({ children }: { children: ReactNode }): ReactNode {
@@ -37,7 +41,8 @@ function Layers({ children }: { children: ReactNode }): ReactNode {
         </CrashBoundary>
         <ToastHost />
         <StopButton />
-        {session && <AwakeWhileConnected />}
+        {session && <AwakeWhileInUse />}
+        {session && <RunAlerts />}
       </StartUpGate>
     </GestureHandlerRootView>
   );

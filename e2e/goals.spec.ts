@@ -1,0 +1,109 @@
+import { distanceM } from '@/lib/geometry/pose';
+import { ROOM } from '@test/support/standIn';
+
+import { centreOf } from './support/fingers';
+import type { Operator } from './support/operator';
+import { BRIDGES, expect, test } from './support/test';
+
+/** Presses this far from the robot on screen, and drags by `aim`. */
+async function placeGoal(app: Operator, offset: { x: number; y: number }, aim = { x: 40, y: 0 }) {
+  await app.tap('tool-goal');
+  const robot = await centreOf(app.get('map-robot-arrow'));
+  const at = { x: robot.x + offset.x, y: robot.y + offset.y };
+  await app.fingers.drag(at, { x: at.x + aim.x, y: at.y + aim.y });
+}
+
+async function sendSlowGoal(app: Operator) {
+  await placeGoal(app, { x: 120, y: 0 });
+  await app.tap('goal-send');
+  await expect(app.get('goal-status')).toHaveText('Navigating');
+}
+
+for (const bridge of BRIDGES) {
+  test(`check 6 on ${bridge}: a press-drag goal has its heading, and reaches Succeeded`, async ({
+    app,
+    startRobot,
+  }) => {
+    const { port, standIn } = await startRobot({ bridge, world: ROOM, speedMps: 1 });
+    await app.connect(port);
+    await placeGoal(app, { x: 60, y: 0 }, { x: -40, y: -40 });
+    await expect(app.get('goal-send')).toBeVisible();
+    expect(standIn.log.goals).toEqual([]);
+
+    await app.tap('goal-send');
+    await expect(app.get('goal-status')).toHaveText('Navigating');
+    await expect(app.get('goal-status')).toHaveText('Succeeded');
+    const [goal, ...others] = standIn.log.goals;
+    expect(others).toEqual([]);
+    expect(goal!.pose!.theta).toBeCloseTo(0.75 * Math.PI, 1);
+    expect(goal!.pose!.x).toBeGreaterThan(0.5);
+    expect(Math.abs(goal!.pose!.y)).toBeLessThan(0.1);
+    expect(distanceM(standIn.pose(), goal!.pose!)).toBeLessThan(0.3);
+  });
+}
+
+for (const bridge of [...BRIDGES, 'humble'] as const) {
+  for (const button of ['goal-cancel', 'stop']) {
+    test(`${button} ends a goal on ${bridge}`, async ({ app, startRobot }) => {
+      const { port, standIn } = await startRobot({ bridge, world: ROOM, speedMps: 0.05 });
+      await app.connect(port);
+      await sendSlowGoal(app);
+      await app.tap(button);
+      await expect(app.get('goal-status')).toHaveText('Canceled');
+      expect(standIn.liveGoals()).toEqual([]);
+    });
+  }
+}
+
+test('a goal outside the known map asks again, and Stop works over that dialog', async ({
+  app,
+  startRobot,
+}) => {
+  const { port, standIn } = await startRobot({ world: ROOM, speedMps: 0.05 });
+  await app.connect(port);
+  await sendSlowGoal(app);
+  await placeGoal(app, { x: 330, y: 0 }, { x: -30, y: 0 });
+  await app.tap('goal-send');
+  await expect(app.page.getByRole('dialog')).toContainText('outside the known map');
+  await app.tap('stop');
+  await expect.poll(() => standIn.liveGoals()).toEqual([]);
+  expect(standIn.log.goals).toHaveLength(1);
+  await app.tap('dialog-confirm');
+  await expect(app.get('goal-status')).toHaveText('Aborted');
+});
+
+test('L15: Stop reads "not confirmed" until a frozen server thaws', async ({ app, startRobot }) => {
+  const { port, standIn } = await startRobot({ world: ROOM, speedMps: 0.05 });
+  await app.connect(port);
+  await sendSlowGoal(app);
+  standIn.freeze();
+  await app.tap('stop');
+  await expect(app.get('stop-notice')).toHaveText('Stop sent, not confirmed');
+  standIn.thaw();
+  await expect(app.get('goal-status')).toHaveText('Canceled');
+  await expect(app.get('stop-notice')).toBeHidden();
+});
+
+test('after a reload the running goal is found, and can be canceled', async ({
+  app,
+  page,
+  startRobot,
+}) => {
+  const { port, standIn } = await startRobot({ world: ROOM, speedMps: 0.05 });
+  await app.connect(port);
+  await sendSlowGoal(app);
+  await page.reload();
+  await expect(app.get('goal-status')).toHaveText('Navigating');
+  await app.tap('goal-cancel');
+  await expect(app.get('goal-status')).toHaveText('Canceled');
+  expect(standIn.liveGoals()).toEqual([]);
+});
+
+test('the stick cancels a goal and drives', async ({ app, startRobot }) => {
+  const { port, standIn } = await startRobot({ world: ROOM, speedMps: 0.05 });
+  await app.connect(port);
+  await sendSlowGoal(app);
+  await app.pushStick(-1);
+  await expect(app.get('goal-status')).toHaveText('Canceled');
+  await expect.poll(() => standIn.velocity().linear).toBe(-0.2);
+});

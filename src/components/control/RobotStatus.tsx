@@ -1,0 +1,46 @@
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useIsConnected, useRobotValue, useSession } from '@/store/session';
+import { space } from '@/theme';
+
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Pod } from '../ui/Surfaces';
+import { Text } from '../ui/Text';
+
+/** Shown only while the robot reports one. */
+export function BatteryReading(): ReactNode {
+  const battery = useRobotValue((robot) => robot.sensors.battery);
+  const { percent = null, volts = null, isCharging = false } = battery ?? {};
+  const reading =
+    percent !== null ? `${Math.round(percent)}%` : volts !== null && `${volts.toFixed(1)} V`;
+  if (!reading) return null;
+  return (
+    <Pod
+      accessible
+      role="img"
+      aria-label={`Battery ${reading}${isCharging ? ', charging' : ''}`}
+      style={styles.battery}
+    >
+      <Icon glyph={isCharging ? BatteryCharging : BatteryMedium} tone="second" />
+      <Text variant="label" isTabular testID="battery">
+        {reading}
+      </Text>
+    </Pod>
+  );
+}
+
+export function LocalizationNotice(): ReactNode {
+  const isConnected = useIsConnected();
+  const reason = useStore(useSession().robot.localization.fix, (fix) =>
+    fix.kind === 'notLocalized' ? fix.reason : null,
+  );
+  if (!isConnected || reason === null) return null;
+  return <Notice testID="not-localized" tone="warning" text={`Not localized. ${reason}`} />;
+}
+
+const styles = StyleSheet.create({ battery: { gap: space.xs, paddingHorizontal: space.md } });
