@@ -161,6 +161,16 @@ test('L3: where the bridge offers no way to a dropped goal, Stop is never confir
   expect(stopState(rig)).toBe('unconfirmed');
 });
 
+test('a dropped goal is not forgotten for a new one that the robot refuses', async () => {
+  const rig = await connectedRig({ bridge: 'minimal', faults: ['drop-mid-leg'] });
+  await rig.clock.advanceThrough(startGoal(rig, 5).ended);
+  rig.standIn.setFault('reject-goals');
+  await rig.clock.advanceThrough(startGoal(rig, 1).ended);
+  rig.robot.motion.stop();
+  await rig.clock.advance(3000);
+  expect([rig.standIn.liveGoals().length, stopState(rig)]).toEqual([1, 'unconfirmed']);
+});
+
 test('L16: Stop on a deaf bridge still sends its zeros and its cancel, and stays owed', async () => {
   const rig = await connectedRig({ bridge: 'humble', isRecording: true });
   rig.standIn.setDeaf();

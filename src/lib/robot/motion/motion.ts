@@ -5,8 +5,6 @@ import type { Velocity } from '../../ros/velocity';
 import type { Cancel } from '../../time/clock';
 import type { Outcome } from '../outcome';
 
-export type { Velocity };
-
 /** One touch of the stick. It is dead after release, Stop, link loss or leaving the foreground. */
 export interface StickGrip {
   /**
