@@ -89,10 +89,10 @@ function archive(
 
 export async function runArchive(storage: Storage, runId: string): Promise<OutgoingFile> {
   const report = await readRunReport(storage.db, runId);
-  const rows = report.entries.flatMap((entry): TableRow[] => [
-    ...(entry.photos.length === 0 ? [{ entry }] : []),
-    ...[...entry.photos, ...entry.strays].map((photo) => ({ entry, photo })),
-  ]);
+  const rows = report.entries.flatMap((entry): TableRow[] => {
+    const photos = [...entry.photos, ...entry.strays];
+    return photos.length > 0 ? photos.map((photo) => ({ entry, photo })) : [{ entry }];
+  });
   return archive(storage, reportFileName(report, 'zip'), rows, report.heading.lap > 1);
 }
 

@@ -24,6 +24,11 @@ export function photoTitle({ waypoint, kind }: CapturedImage): string {
   return waypoint?.label ?? (kind === 'manual' ? 'Manual capture' : 'Capture');
 }
 
+/** "7. Pump 3". */
+export function numberedTitle(photo: CapturedImage): string {
+  return `${photo.waypoint ? `${photo.waypoint.number}. ` : ''}${photoTitle(photo)}`;
+}
+
 /** Its marks, after the reviewer's flag. */
 export function reviewedMarks(photo: CapturedImage): PhotoMark[] {
   const flag = { words: VERDICT_WORDS.flagged, isWarning: true };

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { PhotoScreen } from '@/components/gallery/viewer/PhotoScreen';
+import { NeedsRobot } from '@/components/shell/NeedsRobot';
+
+export default function PhotoRoute(): ReactNode {
+  const { id = '', along } = useLocalSearchParams<{ id?: string; along?: 'waypoint' }>();
+  return (
+    <NeedsRobot>
+      <PhotoScreen id={id} isAlongWaypoint={along === 'waypoint'} />
+    </NeedsRobot>
+  );
+}

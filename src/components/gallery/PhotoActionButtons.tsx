@@ -1,0 +1,35 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+
+import { countOf } from '@/lib/text/format';
+
+import { PHOTO_ACTIONS } from './photoActions';
+import { useBusy } from './useBusy';
+import { Button, type ButtonProps } from '../ui/Button';
+
+interface Props extends Pick<ButtonProps, 'variant' | 'hidesLabel'> {
+  ids: readonly string[];
+  onDeleted(): void;
+}
+
+export function PhotoActionButtons({ ids, onDeleted, variant, hidesLabel }: Props): ReactNode {
+  const [busyWith, perform] = useBusy();
+  return PHOTO_ACTIONS.map((action) => {
+    const what = `${action.label.toLowerCase()} ${countOf(ids.length, 'photo')}`;
+    const act = async (): Promise<void> => {
+      if ((await action.perform(ids)) && action.name === 'delete') onDeleted();
+    };
+    return (
+      <Button
+        key={action.name}
+        label={action.label}
+        icon={busyWith === what ? Hourglass : action.icon}
+        variant={variant ?? (action.name === 'delete' ? 'danger' : 'secondary')}
+        hidesLabel={hidesLabel}
+        testID={`photos-${action.name}`}
+        disabled={ids.length === 0 || busyWith !== null}
+        onPress={() => perform(what, act)}
+      />
+    );
+  });
+}

@@ -1,0 +1,82 @@
+import dayjs from 'dayjs';
+import { type ReactNode, useState } from 'react';
+
+import {
+  findOldRuns,
+  type OldRuns,
+  type PhotoUsage,
+  readPhotoUsage,
+} from '@/lib/db/galleryCleanUp';
+import { countOf, formatBytes } from '@/lib/text/format';
+import { showOverlay } from '@/store/overlays';
+import { useSession } from '@/store/session';
+import { storage, useStored } from '@/store/stored';
+import { attempt } from '@/store/toasts';
+
+import { deleteRuns } from './photoActions';
+import { Button } from '../ui/Button';
+import { Segments } from '../ui/Segments';
+import { Text } from '../ui/Text';
+import { Field } from '../ui/form/FormLayout';
+import { Dialog } from '../ui/overlays/Dialog';
+
+const AGES = [
+  { value: '7', label: '7 days' },
+  { value: '30', label: '30 days' },
+  { value: '90', label: '90 days' },
+  { value: '365', label: '1 year' },
+] as const;
+const AGE_FIELD = { name: 'ageDays', label: 'Delete runs older than' };
+
+function usageWords({ photoCount, byteCount, flaggedCount }: PhotoUsage): string {
+  const flagged = flaggedCount > 0 ? `, ${flaggedCount} flagged` : '';
+  return `${countOf(photoCount, 'photo')} (${formatBytes(byteCount)}${flagged})`;
+}
+
+function oldRunWords(old: OldRuns): string {
+  if (old.runIds.length === 0) return 'No finished run is that old.';
+  return `${countOf(old.runIds.length, 'run')} with ${usageWords(old)}. Manual captures and reference photos stay.`;
+}
+
+function StorageDialog({ close }: { close(): void }): ReactNode {
+  const { id, name } = useSession().profile;
+  const [ageDays, setAgeDays] = useState<(typeof AGES)[number]['value']>('30');
+  const used = useStored(['photos'], ['usage', id], async (db) => {
+    const freeBytes = await storage().files.freeBytes();
+    const free = freeBytes === null ? '' : ` ${formatBytes(freeBytes)} is free on this device.`;
+    return `${name} has ${usageWords(await readPhotoUsage(db, id))}.${free}`;
+  });
+  const old = useStored(['photos', 'runs'], ['oldRuns', id, ageDays], (db) =>
+    findOldRuns(db, id, dayjs(storage().clock.now()).subtract(Number(ageDays), 'day').valueOf()),
+  );
+  const runs = old.data?.runIds.length ? old.data : null;
+  const actions = (
+    <>
+      <Button label="Close" testID="dialog-cancel" onPress={close} />
+      <Button
+        label={runs ? `Delete ${countOf(runs.runIds.length, 'run')}…` : 'Delete runs…'}
+        variant="danger"
+        testID="delete-old-runs"
+        disabled={!runs}
+        onPress={() =>
+          runs && attempt('delete the runs', () => deleteRuns(runs.runIds, usageWords(runs)))
+        }
+      />
+    </>
+  );
+  return (
+    <Dialog title="Storage" actions={actions} isWide>
+      <Text testID="storage-used">{used.data ?? used.error?.message ?? 'Counting…'}</Text>
+      <Field {...AGE_FIELD}>
+        <Segments segments={AGES} selected={ageDays} onSelect={setAgeDays} field={AGE_FIELD} />
+      </Field>
+      <Text variant="secondary" tone="second" testID="old-runs">
+        {old.data ? oldRunWords(old.data) : (old.error?.message ?? 'Counting…')}
+      </Text>
+    </Dialog>
+  );
+}
+
+export function showStorageDialog(): Promise<void> {
+  return showOverlay((close) => <StorageDialog close={() => close()} />);
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { listAlbumPhotos, type ProfileAlbum } from '@/lib/db/galleryPhotos';
+import type { CapturedImage } from '@/lib/model/photo';
+import { usePaged } from '@/store/usePaged';
+import { size, space, themedStyles } from '@/theme';
+
+import { AlbumHeading } from './AlbumHeading';
+import { PhotoGrid } from './PhotoGrid';
+import { SelectionBar } from './SelectionBar';
+import { SECTIONS } from '../../shell/navigation';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loaded } from '../../ui/Loaded';
+import { Row } from '../../ui/Surfaces';
+
+export function AlbumPane({ album }: { album: ProfileAlbum }): ReactNode {
+  const styles = useStyles();
+  const { query, showMore } = usePaged(['photos'], ['album', album], (db, limit) =>
+    listAlbumPhotos(db, album, limit),
+  );
+  /** Null while not selecting. */
+  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
+
+  const toggle = ({ id }: CapturedImage): void =>
+    setSelection((before) => {
+      const after = new Set(before);
+      if (!after.delete(id)) after.add(id);
+      return after;
+    });
+  const open = ({ id }: CapturedImage): void =>
+    router.push({
+      pathname: '/photo',
+      params: album.kind === 'waypoint' ? { id, along: 'waypoint' } : { id },
+    });
+
+  return (
+    <Loaded query={query}>
+      {(photos) => (
+        <>
+          <Row style={styles.head}>
+            {selection ? (
+              <SelectionBar album={album} selection={selection} onChange={setSelection} />
+            ) : (
+              <AlbumHeading
+                album={album}
+                first={photos[0]}
+                onSelect={() => setSelection(new Set())}
+              />
+            )}
+          </Row>
+          {photos.length === 0 ? (
+            <EmptyState
+              icon={SECTIONS.gallery.icon}
+              title="No photos here"
+              hint="Choose a run or a waypoint from the list."
+            />
+          ) : (
+            <PhotoGrid
+              photos={photos}
+              isByWaypoint={album.kind === 'waypoint'}
+              selection={selection}
+              onPress={selection ? toggle : open}
+              onLongPress={toggle}
+              onEndReached={showMore}
+            />
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  head: {
+    gap: space.xs,
+    padding: space.sm,
+    paddingLeft: space.md,
+    borderBottomWidth: size.border,
+    borderBottomColor: colors.divider,
+  },
+}));

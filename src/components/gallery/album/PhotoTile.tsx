@@ -1,0 +1,106 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { CapturedImage } from '@/lib/model/photo';
+import { numberedTitle, reviewedMarks, VERDICT_WORDS } from '@/lib/report/photoWords';
+import { formatDateTime, formatTimeOfDay } from '@/lib/text/format';
+import { radius, size, space, themedStyles, useColors } from '@/theme';
+import { gallerySize } from '@/theme/gallery';
+
+import { PhotoThumbnail } from '../../photos/PhotoThumbnail';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Surfaces';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+export interface PhotoTileProps {
+  photo: CapturedImage;
+  /** Among one waypoint's photos, the date tells them apart. */
+  isByWaypoint: boolean;
+  /** Undefined while not selecting. */
+  isChecked?: boolean;
+  onPress(photo: CapturedImage): void;
+  onLongPress(photo: CapturedImage): void;
+}
+
+function captionOf(photo: CapturedImage, isByWaypoint: boolean): { title: string; when: string } {
+  const { takenAt, lap, kind } = photo;
+  const lapWords = lap !== null && lap > 1 ? `Lap ${lap}` : '';
+  if (isByWaypoint || kind === 'manual') return { title: formatDateTime(takenAt), when: lapWords };
+  const when = [lapWords, formatTimeOfDay(takenAt)].filter(Boolean).join(' · ');
+  return { title: numberedTitle(photo), when };
+}
+
+export function PhotoTile(props: PhotoTileProps): ReactNode {
+  const { photo, isByWaypoint, isChecked, onPress, onLongPress } = props;
+  const { verdict, note } = photo;
+  const styles = useStyles();
+  const colors = useColors();
+  const { title, when } = captionOf(photo, isByWaypoint);
+  const marks = reviewedMarks(photo).map(({ words }) => words);
+  const label = [title, when, ...marks, verdict === 'ok' && VERDICT_WORDS.ok, note];
+  return (
+    <Touchable
+      testID="gallery-photo"
+      aria-label={label.filter(Boolean).join(', ')}
+      {...(isChecked !== undefined && { role: 'checkbox', 'aria-checked': isChecked })}
+      onPress={() => onPress(photo)}
+      onLongPress={() => onLongPress(photo)}
+      style={[styles.tile, isChecked && styles.checkedTile]}
+    >
+      <PhotoThumbnail photo={photo} testID="gallery-image" />
+      <View style={styles.caption}>
+        <Text variant="label" numberOfLines={1}>
+          {title}
+        </Text>
+        <Row style={styles.review}>
+          {verdict === 'ok' && <Icon glyph={CircleCheck} tone="success" size={size.iconSmall} />}
+          {verdict === 'flagged' && <Icon glyph={Flag} tone="danger" size={size.iconSmall} />}
+          <Text variant="secondary" numberOfLines={1} style={styles.note}>
+            {note}
+          </Text>
+          <Text variant="secondary" tone="second" isTabular>
+            {when}
+          </Text>
+        </Row>
+      </View>
+      {isChecked !== undefined && (
+        <View style={[styles.check, isChecked && styles.checked]}>
+          {isChecked && <Icon glyph={Check} color={colors.onPrimary} size={size.iconSmall} />}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    padding: space.xs,
+    borderRadius: radius.button,
+    borderWidth: size.border,
+    borderColor: colors.divider,
+    backgroundColor: colors.well,
+  },
+  checkedTile: { borderColor: colors.activeIcon, backgroundColor: colors.selectedFill },
+  caption: { paddingHorizontal: space.xs, paddingTop: space.xs },
+  review: { gap: space.xs },
+  note: { flex: 1 },
+  check: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    width: gallerySize.check,
+    height: gallerySize.check,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: space.xxs,
+    borderColor: colors.onPicture,
+    backgroundColor: colors.overPicture,
+  },
+  checked: { backgroundColor: colors.primary },
+}));

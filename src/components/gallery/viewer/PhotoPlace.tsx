@@ -1,0 +1,44 @@
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CapturedImage } from '@/lib/model/photo';
+import { useShownMap } from '@/store/map';
+import { radius } from '@/theme';
+import { gallerySize } from '@/theme/gallery';
+
+import { MapCanvas } from '../../map/MapCanvas';
+import { type Pin, PinLayer } from '../../map/layers/PinLayer';
+
+/** Where the robot stood and faced. Its waypoint is shown too, where that is somewhere else. */
+export function PhotoPlace({ photo }: { photo: CapturedImage }): ReactNode {
+  const { grid } = useShownMap();
+  const { pose, waypoint, flags } = photo;
+  if (!grid || !pose) return null;
+  const pins: Pin[] = [{ id: 'photo', at: pose, icon: Camera }];
+  if (waypoint && flags.includes('offPose')) {
+    pins.push({
+      id: 'waypoint',
+      at: waypoint.taughtPose,
+      number: waypoint.number,
+      tone: 'warning',
+    });
+  }
+  return (
+    <View testID="photo-place" style={styles.place}>
+      <MapCanvas grid={grid} fitPoints={pins.map(({ at }) => at)} hidesButtons>
+        <PinLayer pins={pins} />
+      </MapCanvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    height: gallerySize.placeMap,
+    overflow: 'hidden',
+    borderRadius: radius.chip,
+    // A drag here scrolls the details.
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactNode, useState } from 'react';
+
+import { numberedTitle } from '@/lib/report/photoWords';
+
+import { PhotoDetails } from './PhotoDetails';
+import { PhotoStage } from './PhotoStage';
+import { useViewing } from './useViewing';
+import { Screen } from '../../shell/Screen';
+import { goBack } from '../../shell/navigation';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loaded } from '../../ui/Loaded';
+import { Card, Columns, Pod } from '../../ui/Surfaces';
+import { PhotoActionButtons } from '../PhotoActionButtons';
+import { SideCard } from '../SideCard';
+
+interface Props {
+  id: string;
+  /** Swiping then goes through that waypoint's photos, and not through the run's. */
+  isAlongWaypoint: boolean;
+}
+
+const show = (id: string): void => router.setParams({ id });
+
+function Gone(): ReactNode {
+  return (
+    <Card>
+      <EmptyState icon={ImageOff} title="This photo has been deleted">
+        <Button label="Go back" variant="primary" onPress={() => goBack('gallery')} />
+      </EmptyState>
+    </Card>
+  );
+}
+
+export function PhotoScreen({ id, isAlongWaypoint }: Props): ReactNode {
+  const query = useViewing(id, isAlongWaypoint);
+  const [showsDetails, setShowsDetails] = useState(true);
+  const shown = query.data;
+
+  const leaveDeleted = (): void => {
+    const neighbourId = shown?.place.nextId ?? shown?.place.previousId;
+    if (neighbourId) show(neighbourId);
+    else goBack('gallery');
+  };
+  const actions = shown && (
+    <Pod>
+      <PhotoActionButtons
+        ids={[shown.photo.id]}
+        variant="bare"
+        hidesLabel="always"
+        onDeleted={leaveDeleted}
+      />
+    </Pod>
+  );
+  return (
+    <Screen title={shown ? numberedTitle(shown.photo) : 'Photo'} parent="gallery" actions={actions}>
+      <Loaded query={query}>
+        {(viewing) =>
+          viewing ? (
+            <Columns>
+              <PhotoStage
+                viewing={viewing}
+                onShow={show}
+                showsDetails={showsDetails}
+                onShowDetails={setShowsDetails}
+              />
+              {showsDetails && (
+                <SideCard>
+                  <PhotoDetails viewing={viewing} isAlongWaypoint={isAlongWaypoint} />
+                </SideCard>
+              )}
+            </Columns>
+          ) : (
+            <Gone />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import {
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import {
+  FITTED,
+  type PictureFrame,
+  type PictureZoom,
+  scalePicture,
+  shiftPicture,
+} from '@/lib/geometry/pictureZoom';
+
+const SWIPE_POINTS = 60;
+const TAP_SLOP_POINTS = 12;
+const DOUBLE_TAP_SCALE = 3;
+
+interface Options {
+  /** One pane's. Panes side by side share the zoom, so that the same detail shows in each. */
+  frame: PictureFrame;
+  /** The zoom is kept while this stays the same. */
+  subjectId: string;
+  onSwipe(direction: 'previous' | 'next'): void;
+}
+
+interface PictureGestures {
+  gesture: ReturnType<typeof useSimultaneousGestures>;
+  zoom: SharedValue<PictureZoom>;
+  zoomBy(factor: number): void;
+}
+
+/** A drag moves a zoomed picture, and turns the page on a fitted one. */
+export function usePictureGestures({ frame, subjectId, onSwipe }: Options): PictureGestures {
+  const zoom = useSharedValue(FITTED);
+  const isSwipe = useSharedValue(false);
+  useEffect(() => zoom.set(FITTED), [zoom, subjectId]);
+
+  const { width, height } = frame.pane;
+  const zoomAt = (factor: number, x: number, y: number): void => {
+    const focus = { x: (x % width) - width / 2, y: y - height / 2 };
+    if (width > 0) zoom.set(scalePicture(zoom.get(), factor, focus, frame));
+  };
+
+  const pinch = usePinchGesture({
+    runOnJS: true,
+    onUpdate({ scaleChange, focalX, focalY }) {
+      isSwipe.set(false);
+      zoomAt(scaleChange, focalX, focalY);
+    },
+  });
+  const pan = usePanGesture({
+    testID: 'photo-pan',
+    runOnJS: true,
+    averageTouches: true,
+    onBegin: () => isSwipe.set(zoom.get().scale === 1),
+    onUpdate({ changeX, changeY, translationX, numberOfPointers }) {
+      if (numberOfPointers > 1) isSwipe.set(false);
+      if (isSwipe.get()) zoom.set({ ...FITTED, x: translationX });
+      else zoom.set(shiftPicture(zoom.get(), { x: changeX, y: changeY }, frame));
+    },
+    onDeactivate({ translationX, canceled }) {
+      if (!isSwipe.get()) return;
+      zoom.set(FITTED);
+      if (canceled || Math.abs(translationX) < SWIPE_POINTS) return;
+      onSwipe(translationX < 0 ? 'next' : 'previous');
+    },
+  });
+  const doubleTap = useTapGesture({
+    runOnJS: true,
+    numberOfTaps: 2,
+    maxDistance: TAP_SLOP_POINTS,
+    onActivate: ({ x, y }) => zoomAt(zoom.get().scale > 1 ? 0 : DOUBLE_TAP_SCALE, x, y),
+  });
+
+  return {
+    gesture: useSimultaneousGestures(pinch, pan, doubleTap),
+    zoom,
+    zoomBy: (factor) => zoomAt(factor, width / 2, height / 2),
+  };
+}

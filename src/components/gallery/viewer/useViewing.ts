@@ -1,0 +1,52 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { SqlReader } from '@/lib/db/database';
+import { findEarlierPhoto, findPlaceInAlbum, type PlaceInAlbum } from '@/lib/db/galleryPhotos';
+import { findPhoto, findReferencePhoto } from '@/lib/db/photos';
+import { findRunHeading } from '@/lib/db/runs';
+import { type Album, homeAlbumOf } from '@/lib/model/album';
+import type { CapturedImage } from '@/lib/model/photo';
+import { useSession } from '@/store/session';
+import { storage } from '@/store/stored';
+
+export interface Viewing {
+  photo: CapturedImage;
+  place: PlaceInAlbum;
+  missionName: string | undefined;
+  /** What it can be compared with. */
+  others: Record<'previous' | 'reference', CapturedImage | null>;
+}
+
+async function readViewing(
+  sql: SqlReader,
+  photo: CapturedImage,
+  isAlongWaypoint: boolean,
+): Promise<Viewing> {
+  const { id, profileId, runId, waypoint } = photo;
+  const album: Album =
+    waypoint && isAlongWaypoint ? { kind: 'waypoint', id: waypoint.id } : homeAlbumOf(photo);
+  const reference = waypoint && (await findReferencePhoto(sql, profileId, waypoint.id));
+  return {
+    photo,
+    place: await findPlaceInAlbum(sql, { ...album, profileId }, id),
+    missionName: runId === null ? undefined : (await findRunHeading(sql, runId))?.missionName,
+    others: {
+      previous: await findEarlierPhoto(sql, photo),
+      reference: reference?.id === id ? null : reference,
+    },
+  };
+}
+
+/** Null where this robot has no such photo. The last one stays on show while the next is read. */
+export function useViewing(id: string, isAlongWaypoint: boolean): UseQueryResult<Viewing | null> {
+  const profileId = useSession().profile.id;
+  return useQuery({
+    queryKey: [['photos'], 'viewing', profileId, id, isAlongWaypoint],
+    async queryFn() {
+      const { db } = storage();
+      const photo = await findPhoto(db, id);
+      return photo?.profileId === profileId ? readViewing(db, photo, isAlongWaypoint) : null;
+    },
+    placeholderData: keepPreviousData,
+  });
+}

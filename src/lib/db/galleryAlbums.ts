@@ -1,0 +1,93 @@
+/* The Gallery's lists of albums. */
+import type { SqlReader } from './database';
+import { AT_WAYPOINT, countAlbumPhotos, listAlbumPhotos, listPhotosById } from './galleryPhotos';
+import type { Album } from '../model/album';
+import type { CapturedImage } from '../model/photo';
+import { countOf, formatDateTime } from '../text/format';
+
+export interface AlbumListing {
+  album: Album;
+  title: string;
+  detail: string;
+  cover: CapturedImage | undefined;
+}
+
+export const LOOSE_ALBUM_TITLES = { manual: 'Manual captures', references: 'Reference photos' };
+
+async function looseAlbum(
+  sql: SqlReader,
+  profileId: string,
+  kind: keyof typeof LOOSE_ALBUM_TITLES,
+): Promise<AlbumListing[]> {
+  const [cover] = await listAlbumPhotos(sql, { kind, profileId }, 1);
+  if (!cover) return [];
+  const detail = countOf(await countAlbumPhotos(sql, { kind, profileId }), 'photo');
+  return [{ album: { kind }, title: LOOSE_ALBUM_TITLES[kind], detail, cover }];
+}
+
+async function coversById(
+  sql: SqlReader,
+  rows: readonly { coverId: string }[],
+): Promise<Map<string, CapturedImage>> {
+  const ids = rows.map(({ coverId }) => coverId);
+  return new Map((await listPhotosById(sql, ids)).map((photo) => [photo.id, photo]));
+}
+
+/** The photos that belong to no run, then the newest `limit` runs that have any. */
+export async function listRunAlbums(
+  sql: SqlReader,
+  profileId: string,
+  limit: number,
+): Promise<AlbumListing[]> {
+  const runs = await sql.all<{ id: string; title: string; startedAt: number; coverId: string }>(
+    `SELECT id, mission_name AS title, started_at AS startedAt,
+       (SELECT id FROM photos WHERE run_id = runs.id ORDER BY taken_at LIMIT 1) AS coverId
+     FROM runs WHERE profile_id = ? AND coverId IS NOT NULL
+     ORDER BY started_at DESC, rowid DESC LIMIT ?`,
+    [profileId, limit],
+  );
+  const covers = await coversById(sql, runs);
+  return [
+    ...(await looseAlbum(sql, profileId, 'manual')),
+    ...(await looseAlbum(sql, profileId, 'references')),
+    ...runs.map(({ id, title, startedAt, coverId }): AlbumListing => {
+      const detail = formatDateTime(startedAt);
+      return { album: { kind: 'run', id }, title, detail, cover: covers.get(coverId) };
+    }),
+  ];
+}
+
+/** By mission and number, each under the name on its latest photo. */
+export async function listWaypointAlbums(
+  sql: SqlReader,
+  profileId: string,
+  limit: number,
+): Promise<AlbumListing[]> {
+  type Row = { id: string; number: number; label: string; mission: string; coverId: string };
+  // It hops along the index from one waypoint to the next, where GROUP BY would read every photo.
+  const waypoints = await sql.all<Row>(
+    `WITH RECURSIVE known (id) AS (
+       SELECT ''
+       UNION ALL
+       SELECT (SELECT min(waypoint_id) FROM photos WHERE profile_id = ? AND waypoint_id > known.id)
+       FROM known WHERE id IS NOT NULL
+     )
+     SELECT known.id, waypoint_number AS number, waypoint_label AS label, latest.id AS coverId,
+       coalesce(missions.name, runs.mission_name, '') AS mission
+     FROM known CROSS JOIN photos AS latest ON latest.rowid = (
+       SELECT rowid FROM photos WHERE profile_id = ? AND waypoint_id = known.id AND ${AT_WAYPOINT}
+       ORDER BY taken_at DESC LIMIT 1
+     )
+     LEFT JOIN missions ON missions.id = latest.mission_id
+     LEFT JOIN runs ON runs.id = latest.run_id
+     ORDER BY mission COLLATE NOCASE, latest.mission_id, number, known.id LIMIT ?`,
+    [profileId, profileId, limit],
+  );
+  const covers = await coversById(sql, waypoints);
+  return waypoints.map(({ id, number, label, mission, coverId }) => ({
+    album: { kind: 'waypoint', id },
+    title: label,
+    detail: [number, mission].filter(Boolean).join(' · '),
+    cover: covers.get(coverId),
+  }));
+}

@@ -1,0 +1,20 @@
+import { useStore } from 'zustand';
+
+import { createReviewKeeper, type ReviewDraft } from '@/lib/capture/reviewKeeper';
+import { savePhotoReview } from '@/lib/db/photos';
+import type { CapturedImage } from '@/lib/model/photo';
+import { errorWords } from '@/lib/text/format';
+
+import { storage } from './stored';
+import { showToast } from './toasts';
+
+const keeper = createReviewKeeper(
+  (photoId, review) => savePhotoReview(storage().db, photoId, review),
+  (error) => showToast({ text: `Could not save the review. ${errorWords(error)}`, tone: 'danger' }),
+);
+
+export const changeReview = keeper.change;
+
+export function useReview({ id, verdict, note }: CapturedImage): ReviewDraft {
+  return useStore(keeper.drafts, (drafts) => drafts[id]) ?? { verdict, note, isUnsaved: false };
+}

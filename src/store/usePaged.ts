@@ -1,0 +1,24 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { Database, RecordKind } from '@/lib/db/database';
+
+import { storage } from './stored';
+
+const FIRST_PAGE = 60;
+
+/** `useStored` for a long list. `showMore` doubles what is read, so all the reads sum to twice the list. */
+export function usePaged<Item>(
+  kinds: readonly RecordKind[],
+  key: readonly unknown[],
+  read: (db: Database, limit: number) => Promise<Item[]>,
+): { query: UseQueryResult<Item[]>; showMore(): void } {
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const query = useQuery({
+    queryKey: [kinds, ...key, limit],
+    queryFn: () => read(storage().db, limit),
+    placeholderData: keepPreviousData,
+  });
+  const isFull = !query.isPlaceholderData && (query.data?.length ?? 0) >= limit;
+  return { query, showMore: () => isFull && setLimit(limit * 2) };
+}
