@@ -17,7 +17,7 @@ export const MAP_TONES = {
   success: '#008236',
   warning: '#CA3500',
   danger: '#C10007',
-  second: '#52525B',
+  second: '#3F3F46',
 } as const;
 
 export type MapTone = keyof typeof MAP_TONES;
@@ -25,13 +25,14 @@ export type MapTone = keyof typeof MAP_TONES;
 export const MAP_INK = { light: '#FFFFFF', dark: '#09090B' } as const;
 
 export const mapSize = {
-  pin: 26,
+  pin: 24,
   pinLabel: 120,
   dot: 7,
   laserDot: 3,
   line: 3,
   outline: 1.5,
-  robotArrow: 11,
+  robotDisc: 14,
+  robotHalo: 23,
   goalDot: 8,
   goalArrow: 30,
 } as const;

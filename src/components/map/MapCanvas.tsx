@@ -39,7 +39,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
   const [view] = useState(createMapView);
   const [touches] = useState(() => createMapTouches(view));
   const opening = useStore(view.opening);
-  const { insets, corner } = useCanvasFrame(isFullScreen);
+  const { insets, corner } = useCanvasFrame(isFullScreen, !hidesButtons);
   const backgroundColor = useUnknownGrey().color;
 
   useLayoutEffect(() => touches.listen({ onPose, onPress }), [touches, onPose, onPress]);

@@ -1,12 +1,15 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { Pose2D } from '@/lib/geometry/pose';
+import { isUnderWay } from '@/lib/robot/isUnderWay';
 import { formatPose } from '@/lib/text/format';
 import { useSession } from '@/store/session';
 import { showToast, type Toast } from '@/store/toasts';
 
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
 
 const ANSWERS = {
@@ -16,11 +19,9 @@ const ANSWERS = {
 } satisfies Record<string, Toast>;
 
 /** Moving the pose under a goal or a run would send the robot somewhere else. */
-function useIsUnderWay(): boolean {
+function useIsBusy(): boolean {
   const { robot, runner } = useSession();
-  const hasGoal = useStore(robot.motion.goal, (goal) =>
-    ['sending', 'navigating', 'canceling'].includes(goal?.state ?? ''),
-  );
+  const hasGoal = useStore(robot.motion.goal, isUnderWay);
   const isRunning = useStore(runner.run, (run) => run?.state.status === 'running');
   return hasGoal || isRunning;
 }
@@ -33,8 +34,8 @@ export function InitialPoseChip({
   onDone(): void;
 }): ReactNode {
   const { localization } = useSession().robot;
-  const isUnderWay = useIsUnderWay();
-  if (isUnderWay) {
+  const isBusy = useIsBusy();
+  if (isBusy) {
     return <Notice tone="warning" text="The robot is under way. Stop it before setting its pose" />;
   }
   if (!pose) return <Notice text="Press where the robot stands, and drag the way it faces" />;
@@ -43,9 +44,9 @@ export function InitialPoseChip({
     showToast(ANSWERS[await localization.setInitialPose(pose)]);
   };
   return (
-    <Notice text={`The robot is at ${formatPose(pose)}`}>
-      <Button label="Cancel" testID="goal-discard" onPress={onDone} />
+    <Chip icon={Crosshair} title="Is it here?" detail={formatPose(pose)}>
+      <Button label="Cancel" variant="bare" testID="goal-discard" onPress={onDone} />
       <Button label="Set pose" variant="primary" testID="goal-send" onPress={send} />
-    </Notice>
+    </Chip>
   );
 }

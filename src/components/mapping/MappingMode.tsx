@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import type { MappingMode } from '@/lib/robot/discovery/discovery';
 import { useRobotValue, useSession } from '@/store/session';
@@ -29,6 +29,7 @@ export function useMappingMode(): ModeChoice {
   const robotMode = useRobotValue((robot) => robot.discovery.mappingMode);
   const [chosen, setChosen] = useState<MappingMode | null>(null);
   const [pendingCount, setPendingCount] = useState(0);
+  useEffect(() => void discovery.refresh(), [discovery]);
   const askRobot = async (mode: MappingMode): Promise<void> => {
     setPendingCount((count) => count + 1);
     const answer = await discovery.requestMappingMode(mode);

@@ -87,7 +87,7 @@ export function Stage({ view, opening, grid, children }: Props): ReactNode {
   });
 
   return (
-    <Animated.View style={[styles.stage, placed]}>
+    <Animated.View aria-hidden style={[styles.stage, placed]}>
       {tileSet && (
         <>
           <Tiles tileSet={tileSet} layout={layout} />

@@ -4,7 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import type { MapTouches } from '@/lib/map/view/mapTouches';
 import type { MapView } from '@/lib/map/view/mapView';
-import { watchWheelZoom } from '@/platform/wheel';
+import { claimDrags, watchWheelZoom } from '@/platform/pointer';
 
 interface Props {
   view: MapView;
@@ -34,6 +34,7 @@ export function TouchSurface({ view, touches, label, children }: Props): ReactNo
     if (!surface.current) return;
     return watchWheelZoom(surface.current, (at, factor) => view.move(at, at, factor));
   }, [view]);
+  useEffect(() => (surface.current ? claimDrags(surface.current) : undefined), []);
 
   return (
     <GestureDetector gesture={gesture}>

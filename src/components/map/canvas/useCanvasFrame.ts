@@ -21,11 +21,16 @@ const IN_A_CARD: CanvasFrame = {
   corner: { right: space.xs, bottom: space.xs },
 };
 
-export function useCanvasFrame(isFullScreen: boolean): CanvasFrame {
+const OVER_BUTTONS: CanvasFrame = {
+  ...IN_A_CARD,
+  insets: { ...IN_A_CARD.insets, bottom: size.target },
+};
+
+export function useCanvasFrame(isFullScreen: boolean, hasButtons: boolean): CanvasFrame {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const fitsUnderTools = useWindowDimensions().height - top - bottom >= HEIGHT_FOR_A_FULL_COLUMN;
   return useMemo(() => {
-    if (!isFullScreen) return IN_A_CARD;
+    if (!isFullScreen) return hasButtons ? OVER_BUTTONS : IN_A_CARD;
     return {
       insets: {
         top: top + size.bar,
@@ -38,5 +43,5 @@ export function useCanvasFrame(isFullScreen: boolean): CanvasFrame {
         bottom: bottom + space.sm,
       },
     };
-  }, [isFullScreen, top, right, bottom, left, fitsUnderTools]);
+  }, [isFullScreen, hasButtons, top, right, bottom, left, fitsUnderTools]);
 }

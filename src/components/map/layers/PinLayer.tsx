@@ -19,12 +19,14 @@ export interface Pin {
   icon?: Glyph;
   number?: number;
   label?: string;
+  /** Neutral unless given, so that the robot stands out. */
   tone?: MapTone;
   /** Drawn larger, on top, and always with its label. */
   isHighlighted?: boolean;
 }
 
 const ROOM = { pin: mapSize.pin, labelWidth: mapSize.pinLabel * 0.7 };
+const toneOf = ({ tone = 'second' }: Pick<Pin, 'tone'>): MapTone => tone;
 const TONES = Object.keys(MAP_TONES) as MapTone[];
 
 /** A drop's square corner starts out at the bottom right. */
@@ -33,9 +35,9 @@ const turnedTo = (theta: number): ViewStyle => ({
 });
 
 const Marker = memo(function Marker(props: Omit<Pin, 'id' | 'at'> & { theta?: number }): ReactNode {
-  const { icon, number, label, tone = 'primary', isHighlighted, theta } = props;
+  const { icon, number, label, tone, isHighlighted, theta } = props;
   const styles = useStyles();
-  const backgroundColor = MAP_TONES[tone];
+  const backgroundColor = MAP_TONES[toneOf({ tone })];
   return (
     <>
       <View testID="map-pin" style={[styles.body, isHighlighted && styles.highlighted]}>
@@ -76,7 +78,7 @@ export function PinLayer({ pins }: { pins: readonly Pin[] }): ReactNode {
           {TONES.map((tone) => (
             <Dots
               key={tone}
-              points={crowded.filter((pin) => (pin.tone ?? 'primary') === tone).map(({ at }) => at)}
+              points={crowded.filter((pin) => toneOf(pin) === tone).map(({ at }) => at)}
               color={MAP_TONES[tone]}
               size={mapSize.dot}
             />

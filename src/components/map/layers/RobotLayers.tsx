@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import type { GoalState } from '@/lib/robot/motion/motion';
+import { isUnderWay } from '@/lib/robot/isUnderWay';
 import { useRobotValue, useSession } from '@/store/session';
 import { useColors } from '@/theme';
 import { MAP_INK, MAP_TONES, mapOpacity, mapSize } from '@/theme/map';
@@ -12,14 +12,10 @@ import { Placed, PoseLayer } from './PoseLayers';
 import { Dots, LineLayer, Sheet } from './Sheet';
 import { useOverlayViewport } from '../canvas/Stage';
 
-const GOAL_UNDER_WAY: readonly GoalState[] = ['sending', 'navigating', 'canceling', 'unknown'];
+const { robotDisc, robotHalo } = mapSize;
+const ARROW = 'M9.5 0L-6 -7L-3 0L-6 7Z';
 
-function arrowPath(reach: number): string {
-  const back = -reach * 0.75;
-  return `M${reach} 0L${back} ${back}L${back / 2} 0L${back} ${-back}Z`;
-}
-
-/** Arrow, footprint and uncertainty. Where the robot was last known, it is hollow and faint. */
+/** Arrow, footprint and uncertainty. Where the robot was last known, it is grey and faint. */
 export function RobotLayer(): ReactNode {
   const { footprintRadius } = useSession().profile;
   const fix = useRobotValue((robot) => robot.localization.fix);
@@ -51,15 +47,16 @@ export function RobotLayer(): ReactNode {
       )}
       <Placed at={pose} turnRad={pose.theta}>
         <G opacity={isLocalized ? 1 : mapOpacity.stale}>
+          <Circle {...area} r={robotHalo} stroke="none" />
           <Circle {...area} r={radius} />
-          <Path
+          <Circle
             testID="map-robot-arrow"
-            d={arrowPath(Math.max(mapSize.robotArrow, radius * 0.6))}
-            fill={isLocalized ? MAP_TONES.primary : MAP_INK.light}
-            stroke={isLocalized ? MAP_INK.light : MAP_INK.dark}
-            strokeWidth={mapSize.outline}
-            strokeLinejoin="round"
+            r={robotDisc}
+            fill={isLocalized ? MAP_TONES.primary : MAP_TONES.second}
+            stroke={MAP_INK.light}
+            strokeWidth={mapSize.line}
           />
+          <Path d={ARROW} fill={MAP_INK.light} />
         </G>
       </Placed>
     </Sheet>
@@ -84,7 +81,7 @@ export function PlanLayer(): ReactNode {
 
 export function GoalLayer(): ReactNode {
   const pose = useStore(useSession().robot.motion.goal, (goal) =>
-    goal && GOAL_UNDER_WAY.includes(goal.state) ? goal.pose : null,
+    goal && (isUnderWay(goal) || goal.state === 'unknown') ? goal.pose : null,
   );
   return <PoseLayer pose={pose} kind="goal" />;
 }

@@ -2,7 +2,7 @@ import type { ViewInstance } from 'react-native';
 
 import type { Cancel } from '@/lib/time/clock';
 
-import type { WheelZoomHandler } from './wheel';
+import type { WheelZoomHandler } from './pointer';
 
 const PIXELS_TO_DOUBLE = 300;
 const PIXELS_PER_LINE = 33;
@@ -20,4 +20,12 @@ export function watchWheelZoom(view: ViewInstance, onZoom: WheelZoomHandler): Ca
   };
   element.addEventListener('wheel', onWheel, { passive: false });
   return () => element.removeEventListener('wheel', onWheel);
+}
+
+/** Chromium takes a quick drag for a fling, whatever `touch-action` says, and eats the next tap. */
+export function claimDrags(view: ViewInstance): Cancel {
+  const element = view as unknown as HTMLElement;
+  const claim = (event: TouchEvent): void => event.preventDefault();
+  element.addEventListener('touchmove', claim, { passive: false });
+  return () => element.removeEventListener('touchmove', claim);
 }

@@ -9,3 +9,8 @@ export type WheelZoomHandler = (at: Point, factor: number) => void;
 export function watchWheelZoom(_view: ViewInstance, _onZoom: WheelZoomHandler): Cancel {
   return () => undefined;
 }
+
+/** Only a browser reads a drag as a fling of its own. */
+export function claimDrags(_view: ViewInstance): Cancel {
+  return () => undefined;
+}
