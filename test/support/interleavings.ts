@@ -166,6 +166,7 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
   if (isMendedBeforeStop) {
     release();
     moves.mend(0);
+    await clock.advance(10);
     link.retry();
     await clock.advanceUntil(() => link.health.isResponsive && !link.health.owesZeros, 20_000);
     await clock.advance(100);

@@ -5,6 +5,7 @@
  */
 import { firstValue, sleep } from '../../time/waiting';
 import type { Channel, DeliveryContext } from '../delivery';
+import { BEAT_TYPE } from '../echo';
 import type { Subscription } from '../robotLink';
 
 export type Encoding = 'png' | 'none';
@@ -14,7 +15,6 @@ export interface GridRequest {
   encoding: Encoding;
 }
 
-const BEAT_TYPE = 'std_msgs/msg/Int32';
 const PNG_TRIAL_MS = 800;
 const BEAT_TRIAL_MS = 500;
 const RETRY_GAPS_MS = [2000, 3000, 4000];

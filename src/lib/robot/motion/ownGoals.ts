@@ -24,8 +24,6 @@ export interface GoalOrder {
 export class OwnGoals extends EventEmitter<{ change: []; sending: [] }> {
   readonly navigator: ActionServer;
   private readonly servers = new Map<string, ActionServer>();
-  /** Goals sent in place of one whose end was never seen. */
-  private readonly heirs = new WeakSet<TrackedGoal>();
   private readonly goals = new Set<TrackedGoal>();
 
   constructor(private readonly context: PartContext) {
@@ -82,21 +80,10 @@ export class OwnGoals extends EventEmitter<{ change: []; sending: [] }> {
     const goal = new TrackedGoal(this.context, server);
     this.goals.add(goal);
     goal.on('change', () => {
-      if (goal.phase === 'over') this.retire(goal);
+      if (goal.phase === 'over') this.goals.delete(goal);
       this.emit('change');
     });
     return goal;
-  }
-
-  /** A goal that never ran has not preempted the one before it, which only a list could show. */
-  private retire(goal: TrackedGoal): void {
-    this.goals.delete(goal);
-    const hasNeverRun = !goal.hasLeft || goal.witness?.end?.kind === 'refused';
-    if (!this.heirs.delete(goal) || !hasNeverRun) return;
-    if (goal.server.board.list !== null || this.context.closed.aborted) return;
-    const earlier = this.track(goal.server);
-    earlier.adopt(null);
-    earlier.cancel();
   }
 
   /** Nav2's cancel takes a just-sent goal down with it, so each cancel is seen through first. */
@@ -121,7 +108,6 @@ export class OwnGoals extends EventEmitter<{ change: []; sending: [] }> {
     if (!link.health.isResponsive) return goal.finish(NOT_CONNECTED);
     if (isCancelInTheWay()) return goal.finish({ kind: 'notSent', message: STILL_CANCELING });
     this.emit('sending');
-    if (this.running.some(({ server }) => server === goal.server)) this.heirs.add(goal);
     for (const earlier of this.running) earlier.giveWayTo(goal);
     if (goal.phase === 'waiting') goal.send(type, args);
   }

@@ -19,6 +19,8 @@ const CANCEL_PATIENCE_MS = 5000;
 const STRAY_LIFE_MS = 60_000;
 const CANCEL_UNCONFIRMED = 'The robot has not confirmed the cancel, and may still be moving';
 
+const GAVE_WAY: Verdict = { outcome: { kind: 'canceled' }, fate: 'stray' };
+
 export interface ActionServer {
   board: GoalBoard;
   canceller: Canceller;
@@ -36,6 +38,7 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
   private sent: SentGoal | null = null;
   private campaign: CancelCampaign | null = null;
   private suspectIds: string[] = [];
+  private successor: TrackedGoal | null = null;
   private isSuperseded = false;
   private resolve: (outcome: Outcome) => void = () => undefined;
   private readonly cleanUps: Cancel[] = [];
@@ -119,11 +122,16 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
     this.cancel();
   }
 
-  /** Cancels aimed at this goal could hit the newer one, so they end unless it shows itself. */
+  /**
+   * Cancels aimed at this goal could hit the newer one, so they rest meanwhile. It counts as
+   * running until the newer one is seen to have preempted it.
+   */
   giveWayTo(newer: TrackedGoal): void {
-    const hasNeverShown = this.phase === 'underWay' && !this.witness?.hasShownItself;
-    if (newer.server !== this.server && !hasNeverShown) return;
-    this.apply({ outcome: { kind: 'canceled' }, fate: 'stray' });
+    if (newer.server === this.server) {
+      this.successor = newer;
+      this.witness?.identity.stopGuessing();
+      this.settle(GAVE_WAY.outcome);
+    } else if (this.phase === 'underWay' && !this.witness?.hasShownItself) this.apply(GAVE_WAY);
   }
 
   finish(outcome: Outcome): void {
@@ -154,12 +162,16 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
     const { witness } = this;
     if (!witness || this.phase === 'over') return;
     if (this.phase === 'stray') return this.reviewStray(witness);
-    const verdict = judge(witness.gather(this.server.canceller.foundIdleAtMs));
+    const { successor } = this;
+    const isPreempted = successor?.witness?.hasShownItself || successor?.witness?.hasSeenEnd;
+    const evidence = witness.gather(this.server.canceller.foundIdleAtMs);
+    const verdict = isPreempted && !witness.isReporting ? GAVE_WAY : judge(evidence);
     if (verdict) this.apply(verdict);
     else if (this.phase === 'lost') this.reviewLost(witness);
     if (!this.mayBeRunning) return;
+    const isResting = successor && successor.phase !== 'over' && !successor.isCanceling;
     // A cancel that meets the goal's end makes Jazzy's bridge use an action client that is gone.
-    if (!witness.hasSeenEnd) this.campaign?.press(this.aim(witness));
+    if (!witness.hasSeenEnd && !isResting) this.campaign?.press(this.aim(witness));
     if (this.campaign && this.campaign.onlineMs >= CANCEL_PATIENCE_MS && !this.latestOutcome) {
       this.settle({ kind: 'unknown', message: CANCEL_UNCONFIRMED });
     }
