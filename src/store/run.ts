@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
@@ -27,8 +28,9 @@ export function useRunProgress(run: LiveRun): { line: RunLine; fraction: number 
   const { runner, profile } = useSession();
   const activity = useStore(runner.activity);
   const now = useNow(1000);
-  const outlook = outlookOf(run, profile.maxLinear);
-  const place = placeInRun(run);
+  // Both go through every step, so they are kept between ticks.
+  const outlook = useMemo(() => outlookOf(run, profile.maxLinear), [run, profile.maxLinear]);
+  const place = useMemo(() => placeInRun(run), [run]);
   const { fraction, leftMs } = forecast(run, outlook, activity, now);
   return { line: { ...place, ...outlookWords(run, activity, leftMs, now) }, fraction };
 }

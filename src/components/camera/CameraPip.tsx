@@ -20,9 +20,11 @@ const FIRST_CORNER = { x: space.sm, y: size.bar + size.target + space.xs };
 interface Props {
   /** Hangs under the picture, and moves with it. */
   children?: ReactNode;
+  /** Where it opens, until it has been dragged. */
+  firstCorner?: Point;
 }
 
-function FloatingPicture({ children }: Props): ReactNode {
+function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): ReactNode {
   const styles = useStyles();
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -42,7 +44,7 @@ function FloatingPicture({ children }: Props): ReactNode {
       bottom: size.target + space.lg,
       stick: { width: stick + size.toolHeight + space.sm, height: stick },
     });
-  const corner = place(useCameraChoices(({ pipCorner }) => pipCorner) ?? FIRST_CORNER);
+  const corner = place(useCameraChoices(({ pipCorner }) => pipCorner) ?? firstCorner);
 
   const dragged = useSharedValue<Point | null>(null);
   const grip = useSharedValue({ x: 0, y: 0 });
@@ -92,9 +94,9 @@ function FloatingPicture({ children }: Props): ReactNode {
 }
 
 /** The small camera view, while it is switched on. Its parent is the whole screen. */
-export function CameraPip({ children }: Props): ReactNode {
+export function CameraPip(props: Props): ReactNode {
   const isShown = useCameraChoices(({ isPipShown }) => isPipShown);
-  return useIsFocused() && isShown && <FloatingPicture>{children}</FloatingPicture>;
+  return useIsFocused() && isShown && <FloatingPicture {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

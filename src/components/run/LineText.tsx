@@ -43,7 +43,13 @@ export function LineText({ line, variant, figuresVariant = variant, testID }: Pr
 }
 
 const styles = StyleSheet.create({
-  line: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', overflow: 'hidden' },
+  line: {
+    flexShrink: 1,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    overflow: 'hidden',
+  },
   whole: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

@@ -1,23 +1,24 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import History from 'lucide-react-native/icons/history';
-import { type ReactNode, useState } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { listRuns } from '@/lib/db/runs';
 import { type RunHeading, SCOPE_WORDS, tallyWords } from '@/lib/mission/history/heading';
 import { formatDateTime, formatDuration } from '@/lib/text/format';
 import { useSession } from '@/store/session';
-import { storage } from '@/store/stored';
+import { attempt } from '@/store/toasts';
+import { usePaged } from '@/store/usePaged';
 
 import { RunStatusTag } from './RunStatusTag';
 import { openRun } from './openRun';
+import { deleteRuns } from '../gallery/photoActions';
 import { Screen } from '../shell/Screen';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Card } from '../ui/Surfaces';
-
-const PAGE = 50;
+import { RowMenu } from '../ui/overlays/Menu';
 
 function RunRow({ run, showsName }: { run: RunHeading; showsName: boolean }): ReactNode {
   const title = [
@@ -30,6 +31,14 @@ function RunRow({ run, showsName }: { run: RunHeading; showsName: boolean }): Re
     run.lap > 1 && `${run.lap} laps`,
     run.endedAt !== null && formatDuration(run.endedAt - run.startedAt),
   ];
+  const deletion = {
+    label: 'Delete',
+    icon: Trash,
+    testID: 'action-delete',
+    isDestructive: true,
+    disabled: run.endedAt === null,
+    onPress: () => attempt('delete the run', () => deleteRuns([run.id], 'its photos')),
+  };
   return (
     <ListRow
       testID="run-row"
@@ -38,6 +47,7 @@ function RunRow({ run, showsName }: { run: RunHeading; showsName: boolean }): Re
       onPress={() => openRun(run.id)}
     >
       <RunStatusTag status={run.status} totals={run} />
+      <RowMenu subject={`the run of ${formatDateTime(run.startedAt)}`} items={[deletion]} />
     </ListRow>
   );
 }
@@ -45,13 +55,10 @@ function RunRow({ run, showsName }: { run: RunHeading; showsName: boolean }): Re
 /** One mission's runs, or without a mission all of this robot's. */
 export function RunsScreen({ missionId }: { missionId?: string }): ReactNode {
   const profileId = useSession().profile.id;
-  const [limit, setLimit] = useState(PAGE);
   const of = missionId === undefined ? { profileId } : { missionId };
-  const query = useQuery({
-    queryKey: [['runs'], 'runList', of, limit],
-    queryFn: () => listRuns(storage().db, of, limit),
-    placeholderData: keepPreviousData,
-  });
+  const { query, showMore } = usePaged(['runs'], ['runList', of], (db, limit) =>
+    listRuns(db, of, limit),
+  );
   const missionName = missionId === undefined ? undefined : query.data?.[0]?.missionName;
   return (
     <Screen title={missionName ? `Runs of ${missionName}` : 'Past runs'} parent="missions">
@@ -68,7 +75,7 @@ export function RunsScreen({ missionId }: { missionId?: string }): ReactNode {
               <FlatList
                 data={runs}
                 keyExtractor={({ id }) => id}
-                onEndReached={() => runs.length === limit && setLimit(limit + PAGE)}
+                onEndReached={showMore}
                 renderItem={({ item }) => <RunRow run={item} showsName={missionId === undefined} />}
               />
             )

@@ -5,6 +5,7 @@ import { stepAt } from '@/lib/mission/plan';
 import type { LiveRun } from '@/lib/mission/runner/runner';
 import { togglePip } from '@/store/camera';
 import { useSession } from '@/store/session';
+import { size, useBreakpoints } from '@/theme';
 
 import { PausePanel } from './PausePanel';
 import { RunControls } from './RunControls';
@@ -19,9 +20,15 @@ import { RunStatusTag } from '../RunStatusTag';
 import { StepList } from '../steps/StepList';
 import { showStep } from '../steps/showStep';
 
+/** As low as it may go, clear of the line, the active step and every control. */
+const OVER_LATER_STEPS = { x: size.joystick + size.pip / 2, y: Infinity };
+
 export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
   const { runner } = useSession();
   const { plan, state, earlierTimes } = run;
+  const { isShort } = useBreakpoints();
+  // A phone has no room for the map beside a pause that offers choices.
+  const showsMap = !isShort || !(state.isInDoubt || state.pause?.reason === 'linkLost');
   const openStep = (index: number): void => {
     const result = runner.run.getState()?.state.results[index];
     if (result) showStep({ step: stepAt(plan, index), result });
@@ -61,21 +68,23 @@ export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
           }
           right={
             <>
-              <Card>
-                <RunMap
-                  plan={plan}
-                  results={state.results}
-                  outagePoints={state.outagePoints}
-                  isLive
-                />
-              </Card>
-              <PausePanel run={run} />
+              {showsMap && (
+                <Card>
+                  <RunMap
+                    plan={plan}
+                    results={state.results}
+                    outagePoints={state.outagePoints}
+                    isLive
+                  />
+                </Card>
+              )}
+              <PausePanel run={run} fillsColumn={!showsMap} />
               <RunControls state={state} />
             </>
           }
         />
       </Screen>
-      <CameraPip />
+      <CameraPip firstCorner={OVER_LATER_STEPS} />
     </>
   );
 }

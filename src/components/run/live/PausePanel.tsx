@@ -40,19 +40,22 @@ function DoubtChoices({ isLinkUp }: { isLinkUp: boolean }): ReactNode {
 }
 
 /** Why the run waits, and the choices that go with that reason. */
-export function PausePanel({ run }: { run: Run }): ReactNode {
+export function PausePanel({ run, fillsColumn }: { run: Run; fillsColumn: boolean }): ReactNode {
   const styles = useStyles();
   const { runner } = useSession();
   const words = pauseWords(run);
   if (!words) return null;
   const { pause, isInDoubt, isLinkUp, carriesOn } = run.state;
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+    <ScrollView
+      style={[styles.panel, fillsColumn && styles.filling]}
+      contentContainerStyle={styles.content}
+    >
       <View role="alert" testID="run-pause-reason">
-        <Text variant="strong" tone="warning" numberOfLines={2}>
+        <Text variant={fillsColumn ? 'section' : 'strong'} tone="warning" numberOfLines={2}>
           {words.title}
         </Text>
-        <Text variant="secondary" tone="second">
+        <Text variant={fillsColumn ? 'body' : 'secondary'} tone="second">
           {words.hint}
         </Text>
       </View>
@@ -60,6 +63,7 @@ export function PausePanel({ run }: { run: Run }): ReactNode {
       {!isInDoubt && pause?.reason === 'linkLost' && (
         <Toggle
           label="Carry on after link loss"
+          hint="For this run"
           testID="run-carry-on"
           isOn={carriesOn}
           onChange={runner.setCarryOn}
@@ -77,7 +81,14 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.warning,
     backgroundColor: colors.card,
   },
-  content: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  choices: { gap: space.xs, marginTop: space.sm },
+  filling: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  choices: { gap: space.xs },
   choice: { flexGrow: 1 },
 }));

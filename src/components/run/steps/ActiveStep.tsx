@@ -1,5 +1,6 @@
 /* The parts of the active step's row that change from moment to moment. */
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { attemptWords } from '@/lib/mission/history/stepWords';
@@ -9,6 +10,7 @@ import { formatElapsed } from '@/lib/text/format';
 import { useUnfinishedRun } from '@/store/run';
 import { useSession } from '@/store/session';
 import { useNow } from '@/store/useNow';
+import { radius, space, themedStyles } from '@/theme';
 
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
@@ -17,6 +19,7 @@ const TICK_MS = 250;
 const WORRYING_PHASES = ['recovering', 'stalled', 'unheard'];
 
 export function ActiveStepDetail({ step, result }: Pick<StepInLap, 'step' | 'result'>): ReactNode {
+  const styles = useStyles();
   const run = useUnfinishedRun();
   const liveActivity = useStore(useSession().runner.activity);
   const now = useNow(TICK_MS);
@@ -38,17 +41,19 @@ export function ActiveStepDetail({ step, result }: Pick<StepInLap, 'step' | 'res
         variant="secondary"
         tone={isWorrying ? 'warning' : 'primary'}
         isTabular
-        numberOfLines={1}
+        numberOfLines={fraction === null ? 2 : 1}
         testID="step-phase"
       >
         {words.filter(Boolean).join(' · ')}
       </Text>
       {fraction !== null && (
-        <ProgressBar
-          fraction={fraction}
-          label="This step"
-          tone={status === 'paused' ? 'warning' : 'primary'}
-        />
+        <View style={styles.bar}>
+          <ProgressBar
+            fraction={fraction}
+            label="This step"
+            tone={status === 'paused' ? 'warning' : 'primary'}
+          />
+        </View>
       )}
     </>
   );
@@ -60,3 +65,13 @@ export function ActiveStepTime({ result }: Pick<StepInLap, 'result'>): ReactNode
   const runningMs = attempt && !attempt.isReturn ? Math.max(0, now - attempt.startedAt) : 0;
   return formatElapsed(result.durationMs + runningMs);
 }
+
+const useStyles = themedStyles((colors) => ({
+  // A rim, since the bar's own track is lost on the active row's fill.
+  bar: {
+    marginTop: space.xxs,
+    padding: space.xxs,
+    borderRadius: radius.full,
+    backgroundColor: colors.card,
+  },
+}));

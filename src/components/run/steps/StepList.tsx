@@ -42,7 +42,7 @@ export function StepList({
     title: (TEXT_STYLES.strong.lineHeight ?? 0) * scale,
     detailLine: (TEXT_STYLES.secondary.lineHeight ?? 0) * scale,
     padding: space.sm,
-    bar: space.md,
+    bar: space.lg,
   });
   const photos = useStored(['photos'], ['lapPhotos', plan.id, lap], (db) =>
     listLapPhotos(db, plan.id, lap),

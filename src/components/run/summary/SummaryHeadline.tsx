@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { headingOf, SCOPE_WORDS, tallyWords } from '@/lib/mission/history/heading';
+import type { RunHistory } from '@/lib/mission/history/history';
+import { visitsOfLap } from '@/lib/mission/history/visits';
 import type { Run } from '@/lib/mission/state';
+import { stepTitle } from '@/lib/model/stepTitle';
+import { firstFew } from '@/lib/text/firstFew';
 import { countOf, formatDateTime, formatDuration } from '@/lib/text/format';
 import { useBreakpoints } from '@/theme';
 
@@ -19,11 +23,18 @@ function stepTally({ state }: Run): string {
 }
 
 /** What was reached and missed comes first, and the verdict after it. */
-export function SummaryHeadline({ run }: { run: Run }): ReactNode {
+export function SummaryHeadline({ run }: { run: RunHistory }): ReactNode {
   const { isNarrow } = useBreakpoints();
-  const { plan, state } = run;
+  const { plan, state, laps } = run;
   const heading = headingOf(run);
   const tally = [heading.waypointCount === 0 && stepTally(run), tallyWords(heading)];
+  const missed = firstFew(
+    laps
+      .flatMap((results, index) => visitsOfLap(plan, results, index + 1))
+      .flatMap(({ waypoint, verdict }) =>
+        waypoint && verdict === 'missed' ? stepTitle(waypoint) : [],
+      ),
+  );
   const facts = [
     plan.mission.name,
     SCOPE_WORDS[plan.scope.kind],
@@ -43,6 +54,13 @@ export function SummaryHeadline({ run }: { run: Run }): ReactNode {
           {tally.filter(Boolean).join(', ')}
         </Text>
         <Text variant="secondary" tone="second" numberOfLines={1}>
+          {missed !== '' && (
+            <Text
+              variant="secondary"
+              tone="warning"
+              testID="run-missed"
+            >{`Missed: ${missed} · `}</Text>
+          )}
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </View>

@@ -22,10 +22,13 @@ export function endedOffTarget({ state, offset }: StepResult): boolean {
   return state === 'succeeded' && offset !== null && isOffPose(offset);
 }
 
-function offsetWords(offset: PoseOffset): string {
-  const isTurned = isOffPose({ ...offset, distanceM: 0 });
-  const turn = isTurned ? `, turned ${toDegrees(offset.turnRad)}°` : '';
-  return `${formatDistance(offset.distanceM)} from target${turn}`;
+const ON_TARGET_M = 0.05;
+
+/** The heading is worth a word only where the robot stands in the right place. */
+function offsetWords({ distanceM, turnRad }: PoseOffset): string {
+  const place = distanceM < ON_TARGET_M ? 'On target' : `${formatDistance(distanceM)} from target`;
+  const isOnlyTurned = !isOffPose({ distanceM, turnRad: 0 }) && isOffPose({ distanceM, turnRad });
+  return isOnlyTurned ? `${place}, turned ${toDegrees(turnRad)}°` : place;
 }
 
 export function attemptWords(step: MissionStep, { attemptNumber }: StepResult): string {

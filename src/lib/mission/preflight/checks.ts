@@ -9,6 +9,7 @@ import { topicRefusal } from '../../robot/camera/pictures';
 import type { Catalog } from '../../robot/discovery/discovery';
 import type { Fix } from '../../robot/localization/localization';
 import type { Battery } from '../../robot/sensors/sensors';
+import { firstFew } from '../../text/firstFew';
 import { formatBytes } from '../../text/format';
 
 /** Null means that it is not known. */
@@ -38,16 +39,9 @@ type Finding = Omit<PreflightNotice, 'kind'> | false | null;
 const LOW_BATTERY_PERCENT = 20;
 const SPARE_BYTES = 50 * 2 ** 20;
 const BYTES_PER_PHOTO = 2 ** 20;
-const NAMES_LISTED = 3;
 
 function stepsOf<Type extends StepType>({ steps }: PreflightFacts, type: Type): StepOf<Type>[] {
   return steps.filter((step): step is StepOf<Type> => step.type === type);
-}
-
-function listed(names: readonly string[]): string {
-  const distinct = [...new Set(names)];
-  const more = distinct.length - NAMES_LISTED;
-  return distinct.slice(0, NAMES_LISTED).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
 function navigationFindings(facts: PreflightFacts): Finding[] {
@@ -55,7 +49,7 @@ function navigationFindings(facts: PreflightFacts): Finding[] {
   const waypoints = stepsOf(facts, 'waypoint');
   if (waypoints.length === 0) return [];
   const lying = (where: ReturnType<typeof cellAt>): string =>
-    listed(waypoints.filter(({ pose }) => grid && cellAt(grid, pose) === where).map(stepTitle));
+    firstFew(waypoints.filter(({ pose }) => grid && cellAt(grid, pose) === where).map(stepTitle));
   const [inWall, offMap] = [lying('occupied'), lying('outside')];
   return [
     fix.kind !== 'localized' && {
@@ -84,7 +78,7 @@ function nameFindings(facts: PreflightFacts): Finding[] {
   const { profile, catalog } = facts;
   const missing = (what: string, names: string[], offered: readonly string[] | null): Finding => {
     const inFull = names.map((name) => inNamespace(profile, name));
-    const absent = listed(inFull.filter((name) => offered !== null && !offered.includes(name)));
+    const absent = firstFew(inFull.filter((name) => offered !== null && !offered.includes(name)));
     const hint = 'The steps that need it will fail.';
     return absent !== '' && { title: `The robot has no ${what} ${absent}`, hint };
   };

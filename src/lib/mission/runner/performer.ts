@@ -84,7 +84,7 @@ export function createPerformer(parts: PerformerParts): Performer {
     if (delayMs > 0) await sleep(clock, delayMs, signal);
     const { plan, state } = currentRun();
     if (fault !== null || signal.aborted || state.status !== 'running') {
-      return { kind: 'notSent', message: 'Not started yet' };
+      return { kind: 'notSent', message: 'Held before it was sent' };
     }
     lastSentMs = clock.uptimeMs();
     const step = stepAt(plan, attempt.index);
