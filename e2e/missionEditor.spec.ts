@@ -45,10 +45,10 @@ test('every kind of step is kept as it was entered', async ({ app, startRobot })
   await expect(missionRow(app, '<b>x</b>')).toContainText('6 steps · loops');
   await app.rowAction(missionRow(app, '<b>x</b>'), 'edit');
   await expect(app.get('step-row')).toHaveText([
-    /^1Pompe n°3 \/ 泵.*3 tries.*skip with its steps/,
+    /^1Pompe n°3 \/ 泵.*3 tries, then skip with its steps/,
     'Wait 0.5 s',
     'Capture image',
-    /\/trigger_ok.*skip/,
+    /\/trigger_okIf it fails, skip/,
     'Hello/chatter',
     /\/spin/,
   ]);
@@ -106,4 +106,45 @@ test('unsaved changes are not lost without a question', async ({ app, startRobot
   await app.tap('dialog-confirm');
   await app.rowAction(missionRow(app, 'Round'), 'edit');
   await expect(app.get('step-row')).toHaveText('Wait 2 s');
+});
+
+test('a service picked from the robot brings its type, and can be tested unsaved', async ({
+  app,
+  startRobot,
+}) => {
+  const { port, standIn } = await startRobot({});
+  await app.connect(port);
+  await draftMission(app, 'Lift', [{ type: 'service', target: 'trigger' }]);
+  await app.tap('suggest-target');
+  await app.get('suggestion').getByText('/trigger_ok').tap();
+  await expect(app.get('field-msgType')).toHaveValue('std_srvs/srv/Trigger');
+
+  await app.tap('step-test');
+  await expect(app.get('run-start').or(app.get('run-state'))).toBeVisible();
+  if (await app.get('run-start').isVisible()) await app.tap('run-start');
+  await expect(app.get('run-state')).toHaveText(/succeeded/i);
+  expect(standIn.log.calls.filter(({ service }) => service === '/trigger_ok')).toHaveLength(1);
+  await app.tap('back');
+  await expect(app.get('field-name')).toHaveValue('Lift');
+  await expect(app.get('field-target')).toHaveValue('/trigger_ok');
+});
+
+test('waypoints taught from the editor join what was typed there', async ({ app, startRobot }) => {
+  await app.connect((await startRobot({})).port);
+  await draftMission(app, 'Gauges', []);
+  await app.tap('field-loop');
+  await app.tap('teach');
+  await expect(app.get('camera-frame')).toBeVisible();
+  await app.tap('add-waypoint-here');
+  await app.fill({ name: 'Pump 3' });
+  await app.tap('save');
+  await expect(app.get('lesson')).toContainText('1 waypoint');
+  await app.tap('lesson-done');
+
+  await expect(app.get('step-row')).toHaveText([/Pump 3/, /Capture image/]);
+  await app.get('step-row').first().tap();
+  await expect(app.get('reference-photo')).toBeVisible();
+  await addStep(app, { type: 'wait', durationSec: 1 });
+  await app.tap('save');
+  await expect(missionRow(app, 'Gauges')).toContainText('3 steps · loops');
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Bookmark } from '@/lib/model/bookmark';
 import { useSession } from '@/store/session';
@@ -27,7 +28,7 @@ export function BookmarkMap({ edited, picking, onChoose }: Props): ReactNode {
       : pin,
   );
   return (
-    <Card>
+    <Card style={styles.card}>
       <PlacesMap
         pins={pins}
         picking={picking && { ...picking, subject: 'the bookmark', endLabel: 'Cancel' }}
@@ -36,3 +37,5 @@ export function BookmarkMap({ edited, picking, onChoose }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flex: 0.85 } });

@@ -16,7 +16,7 @@ export function MissionHeader(): ReactNode {
   const editor = useEditor();
   const name = useEditorState(({ draft }) => draft.name);
   const loop = useEditorState(({ draft }) => draft.loop);
-  const wasBlocked = useEditorState(({ fault }) => fault !== null);
+  const wasBlocked = useEditorState(({ hasTriedSaving }) => hasTriedSaving);
   const error = wasBlocked ? nameFault(name) : undefined;
   return (
     <View style={styles.header}>

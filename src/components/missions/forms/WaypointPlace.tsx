@@ -78,6 +78,7 @@ export function WaypointPlace({ waypoint, isFaulty, onPickOnMap }: Props): React
           <MenuButton
             label="Bookmark"
             icon={BookmarkGlyph}
+            hidesLabel="whenNarrow"
             testID="pick-bookmark"
             style={styles.source}
             items={options}

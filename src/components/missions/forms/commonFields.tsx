@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { MissionStep } from '@/lib/model/mission';
+import { openStep } from '@/lib/mission/editing/editor';
+import type { MissionStep, StepType } from '@/lib/model/mission';
+import { STEP_TYPE_NAMES } from '@/lib/model/stepTitle';
 
 import { FieldGroup, type StepFieldsProps } from './FieldGroup';
+import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { FieldRow } from '../../ui/form/FormLayout';
 import { TextField } from '../../ui/form/TextField';
+import { confirm } from '../../ui/overlays/confirm';
+import { useEditor, useEditorState } from '../editor/editorContext';
 
 export function LabelField({ control }: StepFieldsProps): ReactNode {
   return (
@@ -30,6 +35,29 @@ const WAYPOINT_HINTS: Record<OnFailure, string> = {
   skipWithSteps: 'The run goes on at the next waypoint.',
 };
 
+/** Saves setting the same rules forty times. */
+function ShareRulesButton({ type }: { type: StepType }): ReactNode {
+  const editor = useEditor();
+  const count = useEditorState(
+    ({ draft }) => draft.steps.filter((step) => step.type === type).length,
+  );
+  if (count < 2) return null;
+  const all = `all ${count} ${type === 'waypoint' ? 'waypoints' : `${STEP_TYPE_NAMES[type]} steps`}`;
+  const share = async (): Promise<void> => {
+    const source = openStep(editor.state.getState());
+    if (!source || !editor.checkOpenStep()) return;
+    const isConfirmed = await confirm({
+      title: `Apply to ${all}?`,
+      message: 'Each gets this timeout, these retries and this choice for a failure.',
+      confirmLabel: 'Apply',
+    });
+    if (isConfirmed) editor.shareRules(source);
+  };
+  return (
+    <Button label={`Apply to ${all}`} variant="floating" testID="share-rules" onPress={share} />
+  );
+}
+
 export function FailureFields({ control }: StepFieldsProps): ReactNode {
   const [type, onFailure] = useWatch({ control, name: ['type', 'onFailure'] });
   const isWaypoint = type === 'waypoint';
@@ -48,6 +76,7 @@ export function FailureFields({ control }: StepFieldsProps): ReactNode {
         choices={isWaypoint ? WAYPOINT_CHOICES : CHOICES}
         hint={isWaypoint ? WAYPOINT_HINTS[onFailure] : undefined}
       />
+      <ShareRulesButton type={type} />
     </>
   );
 }

@@ -6,11 +6,13 @@ import { useStore } from 'zustand';
 import { type RowDrag, rowTop } from '@/lib/mission/editing/rowDrag';
 import { checkStep, type StepDraft } from '@/lib/mission/editing/stepDraft';
 import { draftTitle, stepDetail } from '@/lib/mission/editing/stepWords';
+import { useSession } from '@/store/session';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { StepHandle } from './StepHandle';
 import { StepMark } from './StepMark';
 import { stepMenu } from './stepMenu';
+import { useStartRun } from '../../run/useStartRun';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -35,7 +37,11 @@ function StepWords({ step, isOpen }: { step: StepDraft; isOpen: boolean }): Reac
         {draftTitle(step)}
       </Text>
       {detail !== '' && (
-        <Text variant="mono" tone={check.fault && !isOpen ? 'danger' : 'second'} numberOfLines={1}>
+        <Text
+          variant="secondary"
+          tone={check.fault && !isOpen ? 'danger' : 'second'}
+          numberOfLines={1}
+        >
           {detail}
         </Text>
       )}
@@ -53,6 +59,17 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
   const top = useStore(drag.lifted, (lifted) => rowTop(index, lifted, height));
   const isLifted = useStore(drag.lifted, (lifted) => lifted?.from === index);
   const title = draftTitle(step);
+  const { robot } = useSession();
+  const startRun = useStartRun();
+  const open = (): void => {
+    editor.open(step.id);
+    editor.checkOpenStep();
+  };
+  const showActions = (): void => {
+    const isConnected = robot.connection.status.getState() === 'connected';
+    const items = stepMenu(editor, index, { open, startRun: isConnected ? startRun : null });
+    showMenu(menu, items, size.popover + size.target);
+  };
   return (
     <View
       testID="step-row"
@@ -65,7 +82,7 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
       ]}
     >
       <StepHandle index={index} title={title} drag={drag} />
-      <Touchable style={styles.main} aria-expanded={isOpen} onPress={() => editor.open(step.id)}>
+      <Touchable style={styles.main} aria-expanded={isOpen} onPress={open}>
         <StepMark type={step.type} waypointNumber={waypointNumber} endsGroup={endsGroup} />
         <StepWords step={step} isOpen={isOpen} />
       </Touchable>
@@ -76,7 +93,7 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
         hidesLabel="always"
         variant="bare"
         testID="row-menu"
-        onPress={() => showMenu(menu, stepMenu(editor, index), size.popover + size.target)}
+        onPress={showActions}
       />
     </View>
   );

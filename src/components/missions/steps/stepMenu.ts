@@ -2,9 +2,11 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { Editor } from '@/lib/mission/editing/editor';
+import { EMPTY_MISSION, hasChanges } from '@/lib/mission/editing/missionDraft';
 import {
   blockAt,
   copiesOf,
@@ -13,14 +15,45 @@ import {
   type Span,
 } from '@/lib/mission/editing/stepList';
 import { draftTitle } from '@/lib/mission/editing/stepWords';
+import type { RunRequest } from '@/lib/mission/plan';
 import { storage } from '@/store/stored';
-import { showToast } from '@/store/toasts';
+import { attempt, showToast } from '@/store/toasts';
 
 import type { MenuItem } from '../../ui/overlays/Menu';
 import { addSteps } from '../editor/editorContext';
 
+interface RowActions {
+  open(): void;
+  /** Null while the robot is not connected. */
+  startRun: ((request: RunRequest) => void) | null;
+}
+
+/** The run goes into the mission's history, so it is of the mission as saved. */
+function runFrom(editor: Editor, stepId: string, startRun: RowActions['startRun']): MenuItem {
+  const { draft, stored } = editor.state.getState();
+  const needsSaving = hasChanges(draft, stored ?? EMPTY_MISSION);
+  const run = async (): Promise<void> => {
+    if (needsSaving && !(await editor.save())) return;
+    const mission = editor.state.getState().stored;
+    if (mission)
+      startRun?.({ missionId: editor.key.id, mission, scope: { kind: 'fromStep', stepId } });
+  };
+  const label = needsSaving ? 'Save and run from here' : 'Run from here';
+  return {
+    label: startRun ? label : 'Run from here (offline)',
+    icon: Play,
+    testID: 'action-run-from-here',
+    disabled: !startRun,
+    onPress: () => attempt('save', run),
+  };
+}
+
 /** A waypoint's menu acts on it with its steps. */
-export function stepMenu(editor: Editor, index: number): MenuItem[] {
+export function stepMenu(
+  editor: Editor,
+  index: number,
+  { open, startRun }: RowActions,
+): MenuItem[] {
   const { steps } = editor.state.getState().draft;
   const step = steps[index]!;
   const block = blockAt(steps, index);
@@ -51,7 +84,8 @@ export function stepMenu(editor: Editor, index: number): MenuItem[] {
     addSteps(editor, copiesOf(steps.slice(block.start, block.end), storage().newId), index);
 
   return [
-    { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: () => editor.open(step.id) },
+    { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: open },
+    runFrom(editor, step.id, startRun),
     move('up'),
     move('down'),
     { label: `Duplicate${withOwn}`, icon: Copy, testID: 'action-duplicate', onPress: duplicate },

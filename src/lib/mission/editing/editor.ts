@@ -28,6 +28,8 @@ export interface EditorState {
   revision: number;
   /** What last blocked a save or a test. It is a new object each time. */
   fault: MissionFault | null;
+  /** From then on a missing name, or having no steps, shows as an error. */
+  hasTriedSaving: boolean;
 }
 
 export interface Editor {
@@ -43,6 +45,8 @@ export interface Editor {
   move(span: Span, to: number): void;
   /** Returns what puts them back. */
   remove(span: Span): () => void;
+  /** Gives this step's timeout, retries and failure rule to every step of its kind. */
+  shareRules(source: StepDraft): void;
   /** Takes in the mission as it is stored now. */
   absorb(stored: MissionContent): void;
   /** These give false or null where something is faulty, and show what. */
@@ -64,6 +68,7 @@ export function createEditor(
     spotlight: null,
     revision: 0,
     fault: null,
+    hasTriedSaving: false,
   });
   const now = state.getState;
   const update = (changes: Partial<EditorState>): void => state.set({ ...now(), ...changes });
@@ -89,7 +94,13 @@ export function createEditor(
       draft: mergeStored(before.draft, before.stored ?? EMPTY_MISSION, stored),
     };
     const isOpenStepSame = JSON.stringify(openStep(before)) === JSON.stringify(openStep(after));
-    state.set({ ...after, revision: before.revision + (isOpenStepSame ? 0 : 1) });
+    const hasGrown = after.draft.steps.length > before.draft.steps.length;
+    state.set({
+      ...after,
+      openId: openStep(after)?.id ?? null,
+      ...spotlightOn(hasGrown ? after.draft.steps.at(-1)?.id : null),
+      revision: before.revision + (isOpenStepSame ? 0 : 1),
+    });
   }
 
   function checkOpenStep(): boolean {
@@ -131,9 +142,15 @@ export function createEditor(
         if (!isBack) setSteps(insertAt(steps, span.start, removed), spotlightOn(removed[0]?.id));
       };
     },
+    shareRules({ type, timeoutSec, retries, onFailure }) {
+      const { steps } = now().draft;
+      const rules = { timeoutSec, retries, onFailure };
+      const changed = (step: StepDraft): StepDraft => ({ ...step, ...rules }) as StepDraft;
+      setSteps(steps.map((step) => (step.type === type ? changed(step) : step)));
+    },
     checkName() {
-      const message = nameFault(now().draft.name);
-      return passes(message === undefined ? null : { stepId: null, field: 'name', message });
+      update({ hasTriedSaving: true });
+      return nameFault(now().draft.name) === undefined;
     },
     testRequest() {
       const { draft, stored, openId } = now();
@@ -148,6 +165,7 @@ export function createEditor(
     },
     async save() {
       const { draft, stored } = now();
+      update({ hasTriedSaving: true });
       if (!passes(findFault(draft))) return false;
       absorb(await saveDraft(storage, key, draft, stored ?? EMPTY_MISSION));
       return true;

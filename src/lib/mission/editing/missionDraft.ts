@@ -24,12 +24,13 @@ export function nameFault(name: string): string | undefined {
 
 /** A faulty step comes first, since the name's own error is always in view. */
 export function findFault(draft: MissionDraft): MissionFault | null {
+  const issue = missionContentSchema.safeParse(draft).error?.issues[0];
+  if (!issue) return null;
   for (const step of draft.steps) {
     const { fault } = checkStep(step);
     if (fault) return { ...fault, stepId: step.id };
   }
-  const issue = missionContentSchema.safeParse(draft).error?.issues[0];
-  return issue ? { stepId: null, field: String(issue.path[0]), message: issue.message } : null;
+  return { stepId: null, field: String(issue.path[0]), message: issue.message };
 }
 
 const isEqual = (one: unknown, other: unknown): boolean =>
@@ -66,12 +67,13 @@ export function mergeStored(
   base: MissionContent,
   stored: MissionContent,
 ): MissionDraft {
+  if (!hasChanges(draft, base)) return stored;
   const before = new Map(base.steps.map((step) => [step.id, step]));
   const now = new Map(stored.steps.map((step) => [step.id, step]));
   const ownIds = new Set(draft.steps.map(({ id }) => id));
   const kept = draft.steps.map((step) => {
     const [old, fresh] = [before.get(step.id), now.get(step.id)];
-    return old && fresh ? withChanges<StepDraft>(step, old, fresh) : step;
+    return old && fresh ? withChanges<StepDraft>(step, old, fresh) : (fresh ?? step);
   });
   const added = stored.steps.filter(({ id }) => !before.has(id) && !ownIds.has(id));
   const settings = withChanges<MissionDraft>(

@@ -21,7 +21,7 @@ export function saveDraft(
     const content = missionContentSchema.safeParse(merged).data;
     if (!content) throw new Error(findFault(merged)?.message);
     const steps = followBookmarks(content.steps, await listBookmarks(sql, key.profileId));
-    const mission = { ...key, ...content, steps, updatedAt: clock.now() };
+    const mission = { ...content, ...key, steps, updatedAt: clock.now() };
     await putMission(sql, mission);
     return mission;
   });

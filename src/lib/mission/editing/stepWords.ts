@@ -1,22 +1,31 @@
 /* How a step reads in the editor's list. */
 import { checkStep, type StepDraft } from './stepDraft';
-import { type MissionStep, STEP_DEFAULTS } from '../../model/mission';
+import type { MissionStep } from '../../model/mission';
 import { STEP_TYPE_NAMES, stepTitle } from '../../model/stepTitle';
-import { formatPose } from '../../text/format';
+import { formatPose, toDegrees } from '../../text/format';
 
 export function draftTitle(draft: StepDraft): string {
   const { step } = checkStep(draft);
   return step ? stepTitle(step) : draft.label.trim() || STEP_TYPE_NAMES[draft.type];
 }
 
-const FAILURE_WORDS = { stop: '', skip: 'or skip', skipWithSteps: 'or skip with its steps' };
+const SKIP_WORDS = { skip: 'skip', skipWithSteps: 'skip with its steps' };
+
+/** Empty for the usual rule: one try, and a failure ends the run. */
+function ruleWords({ type, retries, onFailure }: MissionStep): string {
+  if (type === 'wait') return '';
+  const tries = retries > 0 ? `${retries + 1} tries` : '';
+  if (onFailure === 'stop') return tries;
+  const when = tries ? `${tries}, then` : type === 'waypoint' ? 'If missed,' : 'If it fails,';
+  return `${when} ${SKIP_WORDS[onFailure]}`;
+}
 
 /** What the title does not say already. */
 function subjectOf(step: MissionStep): string {
   const isLabelled = step.label !== '';
   switch (step.type) {
     case 'waypoint':
-      return formatPose(step.pose);
+      return isLabelled ? formatPose(step.pose) : `Facing ${toDegrees(step.pose.theta)}°`;
     case 'wait':
       return isLabelled ? `Wait ${step.durationSec} s` : '';
     case 'capture':
@@ -26,9 +35,7 @@ function subjectOf(step: MissionStep): string {
   }
 }
 
-/** Failure rules are named only where they differ from the usual. */
+/** The rule comes first, since the map shows the rest and a narrow row cuts the end off. */
 export function stepDetail(step: MissionStep): string {
-  const tries = step.retries === STEP_DEFAULTS.retries ? '' : `${step.retries + 1} tries`;
-  const rules = step.type === 'wait' ? [] : [tries, FAILURE_WORDS[step.onFailure]];
-  return [subjectOf(step), ...rules].filter(Boolean).join(' · ');
+  return [ruleWords(step), subjectOf(step)].filter(Boolean).join(' · ');
 }
