@@ -3,7 +3,14 @@ import { describe, expect, test } from 'vitest';
 import { isSameGrid } from '@/lib/map/cells';
 import { BRIDGES } from '@/lib/sim/bridge/kinds';
 import { aGrid, haveSameCells } from '@test/support/grids';
-import { ALL_BRIDGES, connectedRig, FULL_BRIDGES, holdStick, type RobotRig, robotRig } from '@test/support/robotRig';
+import {
+  ALL_BRIDGES,
+  connectedRig,
+  FULL_BRIDGES,
+  holdStick,
+  type RobotRig,
+  robotRig,
+} from '@test/support/robotRig';
 import { ROOM } from '@test/support/standIn';
 
 const gridOf = (rig: RobotRig) => rig.robot.map.grid.getState();
@@ -11,7 +18,12 @@ const mapRequests = ({ sent }: RobotRig) =>
   sent.filter(({ frame }) => frame.op === 'subscribe' && /^\/?map$/.test(frame.topic ?? ''));
 
 /** 2.5 MB as JSON. */
-const HALL = { ...ROOM, grid: aGrid(1100, 1100, (x, y) => (x % 90 === 89 && y % 7 > 2 ? 100 : 0), { origin: ROOM.grid.origin }) };
+const HALL = {
+  ...ROOM,
+  grid: aGrid(1100, 1100, (x, y) => (x % 90 === 89 && y % 7 > 2 ? 100 : 0), {
+    origin: ROOM.grid.origin,
+  }),
+};
 
 test.each([
   ...ALL_BRIDGES.map((name) => [name, BRIDGES[name]] as const),
@@ -58,13 +70,21 @@ describe('L7: a map whose publisher starts late', () => {
 });
 
 describe('a big map on a slow link', () => {
-  test.each(FULL_BRIDGES)('is not asked for again while it is on its way, on %s', async (bridge) => {
-    const isPng = BRIDGES[bridge].png === 'png';
-    const rig = robotRig({ bridge, world: HALL, bandwidthMbit: isPng ? 0.3 : 1, isRecording: true });
-    await rig.clock.advanceUntil(() => gridOf(rig), 30_000);
-    await rig.clock.advance(10_000);
-    expect(mapRequests(rig)).toHaveLength(isPng ? 1 : 2);
-  });
+  test.each(FULL_BRIDGES)(
+    'is not asked for again while it is on its way, on %s',
+    async (bridge) => {
+      const isPng = BRIDGES[bridge].png === 'png';
+      const rig = robotRig({
+        bridge,
+        world: HALL,
+        bandwidthMbit: isPng ? 0.3 : 1,
+        isRecording: true,
+      });
+      await rig.clock.advanceUntil(() => gridOf(rig), 30_000);
+      await rig.clock.advance(10_000);
+      expect(mapRequests(rig)).toHaveLength(isPng ? 1 : 2);
+    },
+  );
 
   test('on a bridge with no echo, the copies queued behind the first are dropped', async () => {
     const rig = robotRig({ bridge: 'minimal', world: HALL, bandwidthMbit: 1, isRecording: true });
@@ -76,19 +96,22 @@ describe('a big map on a slow link', () => {
   });
 });
 
-test.each(ALL_BRIDGES)('L6: a map in fragments stalls %s for 1 s, and driving goes on', async (bridge) => {
-  const rig = await connectedRig({ bridge, faults: ['slow-map'], isRecording: true });
-  await rig.clock.advanceUntil(() => gridOf(rig));
-  await rig.clock.advance(2000);
-  const statuses: string[] = [];
-  rig.robot.connection.status.subscribe((status) => statuses.push(status));
-  holdStick(rig, 0, 1);
-  rig.standIn.replaceWorld(HALL);
-  await rig.clock.advance(4000);
-  expect(haveSameCells(gridOf(rig)!.cells, HALL.grid.cells)).toBe(true);
-  expect(rig.sent.filter(({ frame }) => frame.msg?.angular?.z).length).toBeGreaterThanOrEqual(39);
-  expect(statuses).toEqual([]);
-});
+test.each(ALL_BRIDGES)(
+  'L6: a map in fragments stalls %s for 1 s, and driving goes on',
+  async (bridge) => {
+    const rig = await connectedRig({ bridge, faults: ['slow-map'], isRecording: true });
+    await rig.clock.advanceUntil(() => gridOf(rig));
+    await rig.clock.advance(2000);
+    const statuses: string[] = [];
+    rig.robot.connection.status.subscribe((status) => statuses.push(status));
+    holdStick(rig, 0, 1);
+    rig.standIn.replaceWorld(HALL);
+    await rig.clock.advance(4000);
+    expect(haveSameCells(gridOf(rig)!.cells, HALL.grid.cells)).toBe(true);
+    expect(rig.sent.filter(({ frame }) => frame.msg?.angular?.z).length).toBeGreaterThanOrEqual(39);
+    expect(statuses).toEqual([]);
+  },
+);
 
 test('after a reconnect the same map is not drawn again, and another one is', async () => {
   const rig = await connectedRig();

@@ -29,20 +29,31 @@ async function exportAndLoad(name: string, grid: Grid) {
   onTestFinished(() => rmSync(folder, { recursive: true }));
   expect(names.join()).not.toMatch(/[/\\]/);
   for (const file of names) writeFileSync(join(folder, file), entries[file]!);
-  return { names, loaded: loadMap(join(folder, names.find((file) => file.endsWith('.yaml'))!)) };
+  return {
+    names,
+    loaded: loadMap(
+      join(
+        folder,
+        names.find((file) => file.endsWith('.yaml'))!,
+      ),
+    ),
+  };
 }
 
-test.each(['room', ...sampleMapNames()])('%s goes from the robot to Nav2 with the same cells', async (name) => {
-  const grid = name === 'room' ? ROOM.grid : loadMap(sampleMapYaml(name));
-  const rig = robotRig({ world: { grid, start: aPose() } });
-  await rig.clock.advanceUntil(() => rig.robot.map.grid.getState());
-  const storage = await testStorage(rig.clock);
-  await saveMap(storage, 'profile', name, rig.robot.map.grid.getState()!);
-  const [saved] = await listMaps(storage.db, 'profile');
-  const { loaded } = await exportAndLoad(name, await readSavedGrid(storage, saved!));
-  expect(haveSameCells(loaded.cells, grid.cells)).toBe(true);
-  expect({ ...loaded, cells: null }).toEqual({ ...grid, cells: null });
-});
+test.each(['room', ...sampleMapNames()])(
+  '%s goes from the robot to Nav2 with the same cells',
+  async (name) => {
+    const grid = name === 'room' ? ROOM.grid : loadMap(sampleMapYaml(name));
+    const rig = robotRig({ world: { grid, start: aPose() } });
+    await rig.clock.advanceUntil(() => rig.robot.map.grid.getState());
+    const storage = await testStorage(rig.clock);
+    await saveMap(storage, 'profile', name, rig.robot.map.grid.getState()!);
+    const [saved] = await listMaps(storage.db, 'profile');
+    const { loaded } = await exportAndLoad(name, await readSavedGrid(storage, saved!));
+    expect(haveSameCells(loaded.cells, grid.cells)).toBe(true);
+    expect({ ...loaded, cells: null }).toEqual({ ...grid, cells: null });
+  },
+);
 
 test("cells between free and occupied are exported by the map saver's thresholds", async () => {
   const cells = Int8Array.of(0, 25, 26, 64, 65, 100, -1, 101);

@@ -1,0 +1,75 @@
+import { expect, test } from 'vitest';
+
+import { createPhotographer } from '@/lib/capture/createPhotographer';
+import { createRunner } from '@/lib/mission/runner/createRunner';
+import { seededRandom } from '@/lib/sim/random';
+import { GREY_JPEG } from '@test/support/cameraBridge';
+import { liveHeapBytes } from '@test/support/heap';
+import { endlessPatrol, grownRoom } from '@test/support/patrol';
+import { connectedRig } from '@test/support/robotRig';
+import { testStorage } from '@test/support/storage';
+
+const MINUTE_MS = 60_000;
+const HOURS = 8;
+
+test('eight hours of a looping mission with the camera, a growing map and outages stay flat', async () => {
+  const rig = await connectedRig({
+    scanBeams: 36,
+    cameraWidth: 32,
+    rates: { tfHz: 2, poseHz: 0.5, scanHz: 0.5, cameraHz: 1, feedbackHz: 1, batteryHz: 0.1 },
+  });
+  const { clock, robot, standIn } = rig;
+  const storage = await testStorage(clock);
+  let fileCount = 0;
+  // What a phone keeps on disk must not count as the app's memory.
+  storage.files.write = async () => void fileCount++;
+  const photographer = createPhotographer({ robot, storage, makeThumbnail: async () => GREY_JPEG });
+  const runner = createRunner({ robot, storage, photographer });
+  const stopWatching = robot.camera.watch(robot.profile.imageTopic);
+  const mapSizes = new Set<number>();
+  robot.map.grid.subscribe((grid) => mapSizes.add(grid!.cells.length));
+
+  const mission = endlessPatrol();
+  await runner.start({ missionId: mission.id, mission, scope: { kind: 'whole' } });
+  const state = () => runner.run.getState()!.state;
+
+  const random = seededRandom(8);
+  async function outage() {
+    const isSilent = random() < 0.5;
+    if (isSilent) standIn.stall();
+    else (standIn.refuseDials(), standIn.dropSockets());
+    await clock.advance(random() * MINUTE_MS);
+    if (isSilent) standIn.resume();
+    else standIn.refuseDials(false);
+  }
+
+  const hours = [];
+  for (let hour = 1; hour <= HOURS; hour++) {
+    const peak = { sockets: 0, timers: 0 };
+    while (clock.uptimeMs() < hour * 60 * MINUTE_MS) {
+      if (random() < 0.2) await outage();
+      standIn.replaceWorld(grownRoom(Math.floor(clock.uptimeMs() / (5 * MINUTE_MS))));
+      await clock.advance(MINUTE_MS);
+      peak.sockets = Math.max(peak.sockets, rig.sockets.size);
+      peak.timers = Math.max(peak.timers, clock.pendingTimers);
+    }
+    for (const entries of Object.values(standIn.log)) entries.length = 0;
+    hours.push({ ...peak, lap: state().lap, status: state().status, heapBytes: liveHeapBytes() });
+  }
+
+  expect(mapSizes.size).toBeGreaterThan(90);
+  expect(fileCount).toBeGreaterThan(1000);
+  const [, second] = hours;
+  hours.forEach((hour, index) => {
+    expect(hour.status).toBe('running');
+    expect(hour.lap).toBeGreaterThan((hours[index - 1]?.lap ?? 0) + 20);
+    expect(hour.sockets).toBeLessThanOrEqual(10);
+    expect(hour.timers).toBeLessThanOrEqual(40);
+  });
+  expect(hours.at(-1)!.heapBytes - second!.heapBytes).toBeLessThan(1_500_000);
+
+  stopWatching();
+  await clock.advanceThrough(runner.close());
+  await rig.close();
+  expect([rig.sockets.size, rig.openTimerCount()]).toEqual([0, 0]);
+}, 600_000);
