@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/geometry/pose';
 
-import { liftGently, loadedPicture, storedFiles } from './support/camera';
+import { loadedPicture, storedFiles } from './support/camera';
 import { centreOf } from './support/fingers';
 import { BRIDGES, expect, test } from './support/test';
 
@@ -24,7 +24,7 @@ for (const bridge of BRIDGES) {
       await app.pushStick(1);
       await expect.poll(() => standIn.velocity().linear).toBeCloseTo(0.2);
       await expect(picture).not.toHaveAttribute('src', before!);
-      await liftGently(app);
+      await app.fingers.up();
 
       await app.tap('capture');
       await expect(app.get('toast')).toHaveText('Photo saved');
@@ -63,11 +63,7 @@ for (const bridge of BRIDGES) {
       const pip = app.get('camera-pip');
       await loadedPicture(pip);
 
-      async function dragTo(point: Point) {
-        await app.fingers.down(await centreOf(pip));
-        await app.fingers.moveTo(point);
-        await liftGently(app);
-      }
+      const dragTo = async (point: Point) => app.fingers.drag(await centreOf(pip), point);
       await dragTo({ x: 420, y: 180 });
       await expect.poll(async () => Math.round((await centreOf(pip)).x)).toBe(420);
       for (const control of ['joystick', 'tool-camera', 'stop']) {

@@ -1,7 +1,8 @@
 import { distanceM } from '@/lib/geometry/pose';
 import { readFrameNote } from '@/lib/sim/picture/frameNote';
 
-import { liftGently, loadedPicture, storedFiles, typeName } from './support/camera';
+import { loadedPicture, storedFiles, typeName } from './support/camera';
+import { missionRow } from './support/missions';
 import { BRIDGES, expect, test } from './support/test';
 
 for (const bridge of BRIDGES) {
@@ -23,13 +24,13 @@ for (const bridge of BRIDGES) {
     await app.tap('tool-pip');
     await app.pushStick(1);
     await expect.poll(() => distanceM(first, standIn.pose())).toBeGreaterThan(1);
-    await liftGently(app);
+    await app.fingers.up();
     await expect.poll(() => standIn.velocity().linear).toBe(0);
     const stoppedAt = standIn.log.frames.length;
     await expect.poll(() => standIn.log.frames.length).toBeGreaterThan(stoppedAt + 2);
     await app.tap('add-waypoint-here');
     await typeName(app, /Night round/, '<b>x</b>');
-    await expect(app.get('lesson')).toContainText('2 waypoints');
+    await expect(page.getByText('Night round · 2 waypoints')).toBeVisible();
 
     await expect.poll(async () => (await storedFiles(page, 'photos')).length).toBe(2);
     const seenFrom = (await storedFiles(page, 'photos')).map((bytes) => readFrameNote(bytes)!.pose);
@@ -42,6 +43,42 @@ for (const bridge of BRIDGES) {
     await expect(app.get('teach-mission')).toHaveText('Night round4 steps');
   });
 }
+
+test('a waypoint is taught again from the editor, and the run goes to the new spot', async ({
+  app,
+  page,
+  startRobot,
+}) => {
+  const { port, standIn } = await startRobot();
+  await app.connect(port);
+  await app.open('missions');
+  await app.tap('new-mission');
+  await app.fill({ name: 'Night round' });
+  await app.tap('teach');
+  await loadedPicture(app.get('camera-frame'));
+  await app.tap('add-waypoint-here');
+  await typeName(app, /Night round/, 'Pump');
+  await app.tap('lesson-done');
+  await expect(app.get('step-row')).toHaveCount(2);
+
+  const spot = { ...standIn.pose(), x: standIn.pose().x + 1 };
+  standIn.teleport(spot);
+  await app.get('step-row').first().tap();
+  await app.tap('reteach');
+  await loadedPicture(app.get('camera-frame'));
+  await loadedPicture(app.get('reference-photo'));
+  await app.tap('add-waypoint-here');
+  await typeName(app, /Move this waypoint/, 'Pump 3');
+  await expect(app.get('step-row').first()).toContainText('Pump 3');
+  await expect(app.get('step-row')).toHaveCount(2);
+
+  await app.open('missions');
+  await missionRow(app, 'Night round').getByTestId('mission-run').tap();
+  await app.tap('run-start');
+  await loadedPicture(app.get('summary-image'));
+  expect(distanceM(standIn.log.goals[0]!.pose!, spot)).toBeLessThan(0.01);
+  expect(await storedFiles(page, 'photos')).toHaveLength(3);
+});
 
 test('without a pose nothing is taught, and the reason is given', async ({ app, startRobot }) => {
   await app.connect((await startRobot({ faults: ['unlocalized'] })).port);

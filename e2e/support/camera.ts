@@ -25,12 +25,6 @@ export async function storedFiles(page: Page, folder: string) {
   return files.map((bytes: Uint8Array) => Buffer.from(bytes));
 }
 
-/** Chromium drops the tap that follows a flick, so the finger rests before it lifts. */
-export async function liftGently(app: Operator) {
-  await app.page.waitForTimeout(200);
-  await app.fingers.up();
-}
-
 /** Answers the open name dialog, as with the keyboard's Done key. */
 export async function typeName(app: Operator, title: RegExp, name: string) {
   const field = app.page.getByRole('dialog', { name: title }).getByTestId('field-name');

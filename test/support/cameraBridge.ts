@@ -13,7 +13,7 @@ const ONE_WAY_MS = 5;
 export const GREY_JPEG = encode({ width: 16, height: 8, data: Buffer.alloc(512, 128) }).data;
 
 /** A real JPEG that says, after its end, when it was made. */
-export const jpegMadeAt = (madeAtMs: number) =>
+const jpegMadeAt = (madeAtMs: number) =>
   Buffer.concat([GREY_JPEG, Buffer.from(madeAtMs.toFixed(0).padStart(12, '0'))]);
 
 export const madeAtOf = (picture: string | Uint8Array) =>

@@ -12,9 +12,10 @@ import { inNamespace } from '@/lib/model/profile';
 import { pictureTopics } from '@/lib/robot/camera/pictures';
 import { useCameraChoices, useCameraTopic } from '@/store/camera';
 import { showOverlay } from '@/store/overlays';
-import { useRobotValue, useSession } from '@/store/session';
+import { useSession } from '@/store/session';
 import { size } from '@/theme';
 
+import { useCatalog } from '../profiles/useCatalog';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/form/TextField';
 import { Dialog } from '../ui/overlays/Dialog';
@@ -56,7 +57,7 @@ function TopicDialog({ topic, close }: { topic: string; close(): void }): ReactN
 /** Changes what is in view, and leaves the profile as it is. */
 export function TopicSwitcher(): ReactNode {
   const { profile } = useSession();
-  const catalog = useRobotValue((robot) => robot.discovery.catalog);
+  const catalog = useCatalog(profile.id);
   const current = inNamespace(profile, useCameraTopic());
   const ownTopics = pictureTopics(catalog).filter((name) => inNamespace(profile, name) === name);
   const topics = new Set([inNamespace(profile, profile.imageTopic), ...ownTopics, current]);

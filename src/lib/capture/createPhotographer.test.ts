@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import fc from 'fast-check';
 import { decode } from 'jpeg-js';
 import { PNG } from 'pngjs';
 import { describe, expect, it } from 'vitest';
@@ -146,6 +147,21 @@ describe('a failure', () => {
     expect(await capture()).toMatchObject({ message: expect.stringContaining('damaged') });
     expect(await capture()).toMatchObject({ kind: 'saved' });
     expect(clock.uptimeMs()).toBeLessThan(11_000);
+  });
+
+  it('is never thrown, whatever has become of a picture’s header', async () => {
+    const { photographer } = await photoRig();
+    const damage = fc.array(fc.tuple(fc.integer({ min: 3, max: 200 }), fc.nat(255)));
+    const property = fc.asyncProperty(damage, fc.nat(400), async (changes, length) => {
+      const bytes = Buffer.from(GREY_JPEG);
+      for (const [index, value] of changes) bytes[index] = value;
+      const base64 = bytes.toString('base64').slice(0, length);
+      const frame = { topic: TOPIC, format: 'jpeg', base64, stampMs: null } as const;
+      const shot = { frame, isVerifiedFresh: true, filing: MANUAL_FILING, pose: null };
+      const result = await photographer.keep(shot);
+      expect(result.kind === 'failed' ? result.code : result.kind).toMatch(/^(saved|noImage)$/);
+    });
+    await fc.assert(property, { seed: 1, numRuns: 300 });
   });
 
   it('says that the disk is full, and leaves nothing', async () => {
