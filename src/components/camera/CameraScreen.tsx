@@ -1,11 +1,10 @@
 import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useCameraChoices } from '@/store/camera';
 import { useSession } from '@/store/session';
-import { size, space } from '@/theme';
+import { size, space, themedStyles } from '@/theme';
 
 import { CaptureTool } from './CaptureTool';
 import { LivePicture } from './LivePicture';
@@ -22,6 +21,7 @@ import { AddWaypointButton } from './teaching/AddWaypointButton';
 import { LessonChip } from './teaching/LessonChip';
 
 function FrameRate(): ReactNode {
+  const styles = useStyles();
   const reading = useStore(useSession().robot.camera.view, ({ framesPerSec }) =>
     framesPerSec.toFixed(framesPerSec > 0 && framesPerSec < 5 ? 1 : 0),
   );
@@ -36,6 +36,7 @@ function FrameRate(): ReactNode {
 
 /** To line the robot up by, while a waypoint is taught again. */
 function EarlierView(): ReactNode {
+  const styles = useStyles();
   const waypointId = useCameraChoices(({ lesson }) => lesson?.waypoint?.id);
   return (
     waypointId !== undefined && <ReferencePhoto waypointId={waypointId} style={styles.earlier} />
@@ -76,7 +77,12 @@ export function CameraScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   rate: { minHeight: size.chip, justifyContent: 'center', paddingHorizontal: space.xs },
-  earlier: { width: PIP_WIDTH.phone, alignSelf: 'flex-start' },
-});
+  earlier: {
+    width: PIP_WIDTH.phone,
+    alignSelf: 'flex-start',
+    borderWidth: space.xxs,
+    borderColor: colors.onPicture,
+  },
+}));

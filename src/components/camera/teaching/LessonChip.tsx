@@ -3,22 +3,17 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 
 import type { Lesson } from '@/lib/capture/teach';
-import { findMission } from '@/lib/db/missions';
 import { countOf } from '@/lib/text/format';
 import { useCameraChoices } from '@/store/camera';
-import { useStored } from '@/store/stored';
 import { showToast } from '@/store/toasts';
 
 import { useEndLesson } from './startTeaching';
+import { useTaughtWaypoints } from './useTaughtWaypoints';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 
 function OpenLesson({ lesson: { mission, waypoint } }: { lesson: Lesson }): ReactNode {
-  const { data: count = 0 } = useStored(['missions'], ['waypointCount', mission.id], async (db) => {
-    const steps = (await findMission(db, mission.id))?.steps ?? [];
-    return steps.filter(({ type }) => type === 'waypoint').length;
-  });
-
+  const count = useTaughtWaypoints(mission.id).length;
   const endLesson = useEndLesson();
 
   function finish(): void {
