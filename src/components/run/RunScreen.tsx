@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { SqlReader } from '@/lib/db/database';
@@ -61,5 +61,11 @@ export function RunScreen({ id }: { id: string }): ReactNode {
   const live = useStore(useSession().runner.run, (run) =>
     run?.plan.id === id && isUnfinished(run.state.status) ? run : null,
   );
-  return live ? <LiveRunScreen key={id} run={live} /> : <EndedRunScreen key={id} id={id} />;
+  // Drawing a step's end must not hold up the next step, which is being stored and sent meanwhile.
+  const drawn = useDeferredValue(live);
+  return live ? (
+    <LiveRunScreen key={id} run={drawn?.plan === live.plan ? drawn : live} />
+  ) : (
+    <EndedRunScreen key={id} id={id} />
+  );
 }

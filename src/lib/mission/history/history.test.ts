@@ -5,7 +5,7 @@ import { NO_ROUTE, SUCCEEDED } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 
 import { headingOf, tallyWords } from './heading';
-import { resultWords, timelineTitle } from './stepWords';
+import { endedOffTarget, resultWords, timelineTitle } from './stepWords';
 import { unreachedWaypointIds } from './visits';
 import { deleteMission, saveMission } from '../../db/missions';
 import { listRuns } from '../../db/runs';
@@ -80,9 +80,13 @@ test('a deleted mission keeps its runs, which can still be run again', async () 
 });
 
 test.each([
-  [0.01, 0.1, 'On target'],
-  [0.2, 1.57, '0.2 m from target, turned 90°'],
+  [0.01, 0.5, 'On target'],
+  [0.2, 1.57, '0.2 m from target'],
   [6, 1.57, '6 m from target'],
 ])('an offset of %f m and %f rad reads "%s"', (distanceM, turnRad, words) => {
-  expect(resultWords(waypoint('A'), { ...PENDING, offset: { distanceM, turnRad } })).toBe(words);
+  const result = { ...PENDING, state: 'succeeded', offset: { distanceM, turnRad } } as const;
+  expect([resultWords(waypoint('A'), result), endedOffTarget(result)]).toEqual([
+    words,
+    distanceM > 1,
+  ]);
 });

@@ -4,7 +4,7 @@ import { isOffPose } from '../../capture/photoMarks';
 import type { PoseOffset } from '../../geometry/pose';
 import type { MissionStep } from '../../model/mission';
 import { stepTitle } from '../../model/stepTitle';
-import { formatDistance, formatDuration, toDegrees } from '../../text/format';
+import { formatDistance, formatDuration } from '../../text/format';
 import { type RunPlan, stepAt } from '../plan';
 import { PAUSE_TITLES } from '../progress/pauseWords';
 import type { StepResult, StepState } from '../state';
@@ -17,18 +17,18 @@ export const STEP_STATE_WORDS: Record<StepState, string> = {
   skipped: 'Skipped',
 };
 
-/** Nav2 reports success as much as a metre from a blocked goal. */
+/**
+ * Nav2 reports success as much as a metre from a blocked goal. The heading is left to the photos:
+ * a goal ends with a turn on the spot, and the pose at hand then is a moment old.
+ */
 export function endedOffTarget({ state, offset }: StepResult): boolean {
-  return state === 'succeeded' && offset !== null && isOffPose(offset);
+  return state === 'succeeded' && offset !== null && isOffPose({ ...offset, turnRad: 0 });
 }
 
 const ON_TARGET_M = 0.05;
 
-/** The heading is worth a word only where the robot stands in the right place. */
-function offsetWords({ distanceM, turnRad }: PoseOffset): string {
-  const place = distanceM < ON_TARGET_M ? 'On target' : `${formatDistance(distanceM)} from target`;
-  const isOnlyTurned = !isOffPose({ distanceM, turnRad: 0 }) && isOffPose({ distanceM, turnRad });
-  return isOnlyTurned ? `${place}, turned ${toDegrees(turnRad)}°` : place;
+function offsetWords({ distanceM }: PoseOffset): string {
+  return distanceM < ON_TARGET_M ? 'On target' : `${formatDistance(distanceM)} from target`;
 }
 
 export function attemptWords(step: MissionStep, { attemptNumber }: StepResult): string {

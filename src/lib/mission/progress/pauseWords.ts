@@ -25,16 +25,22 @@ const HINTS: Partial<Record<PauseReason, string>> = {
   goalsRejected: 'Check that Nav2 is active, then resume.',
 };
 
+const MAY_BE_DRIVING = 'The robot may be driving on to this waypoint.';
+
 function hintFor({ plan, state }: Run, reason: PauseReason, detail: string): string {
   const busyWith = state.attempt && stepAt(plan, state.attempt.index);
   if (!state.isLinkUp) {
-    const mayMove = busyWith?.type === 'waypoint' || state.isInDoubt;
-    const next = reason === 'linkLost' && state.carriesOn && !state.isInDoubt;
-    const waiting = next ? 'The run goes on when the link is back.' : 'Waiting for the link.';
-    return `${mayMove ? 'The robot may still be moving. ' : ''}${waiting}`;
+    const goesOn = reason === 'linkLost' && state.carriesOn && !state.isInDoubt;
+    return [
+      busyWith?.type === 'waypoint' && MAY_BE_DRIVING,
+      state.isInDoubt && 'This step may have run, or may still be running.',
+      goesOn ? 'The run goes on when the link is back.' : 'Waiting for the link.',
+    ]
+      .filter(Boolean)
+      .join(' ');
   }
   if (state.isInDoubt) return 'It may or may not have run. It is sent again only if you retry.';
-  if (busyWith?.type === 'waypoint') return 'The robot may still be driving to this waypoint.';
+  if (busyWith?.type === 'waypoint') return MAY_BE_DRIVING;
   if (busyWith) return 'This step finishes, and the next one waits for Resume.';
   if (state.index >= state.results.length && reason !== 'goalsRejected') return 'Resume to go on.';
   return (

@@ -94,7 +94,7 @@ describe('link loss', () => {
     ]);
     await scene.setLink(false);
     await scene.clock.advance(10_000);
-    expect(pauseWords(scene.run)?.hint).toMatch(/may still be moving/);
+    expect(pauseWords(scene.run)?.hint).toMatch(/may be driving on/);
     await scene.setLink(true);
     await scene.answer(SUCCEEDED);
     expect([scene.state.status, scene.stepStates]).toEqual(['paused', ['succeeded', 'pending']]);
