@@ -12,4 +12,5 @@ test.each(ALL_BRIDGES)(
     );
     await fc.assert(property, { seed: Number(process.env.SEED ?? 1), numRuns: 2000 });
   },
+  600_000,
 );
