@@ -35,12 +35,15 @@ test('eight hours of a looping mission with the camera, a growing map and outage
 
   const random = seededRandom(8);
   async function outage() {
-    const isSilent = random() < 0.5;
-    if (isSilent) standIn.stall();
-    else (standIn.refuseDials(), standIn.dropSockets());
+    if (random() < 0.5) {
+      standIn.stall();
+    } else {
+      standIn.refuseDials();
+      standIn.dropSockets();
+    }
     await clock.advance(random() * MINUTE_MS);
-    if (isSilent) standIn.resume();
-    else standIn.refuseDials(false);
+    standIn.refuseDials(false);
+    standIn.resume();
   }
 
   const hours = [];
