@@ -72,10 +72,12 @@ export function MappingScreen(): ReactNode {
         placing ? (
           <InitialPoseChip pose={placing.pose} onDone={() => setPlacing(null)} />
         ) : (
-          <>
-            {!isSwitching && <ModeNotice mode={mode} />}
-            <MapNotices />
-          </>
+          !isListOpen && (
+            <>
+              {!isSwitching && <ModeNotice mode={mode} />}
+              <MapNotices />
+            </>
+          )
         )
       }
       tools={

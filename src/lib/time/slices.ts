@@ -5,7 +5,7 @@ import { sleep } from './waiting';
 export type Sliced<T> = Generator<void, T, void>;
 
 /** Short beside the 100 ms between velocity commands, and long beside a timer's own cost. */
-const SLICE_MS = 25;
+const SLICE_MS = 16;
 
 /** Does the work, letting timers and touches run between slices. Null once the signal aborts. */
 export function runSliced<T>(clock: Clock, work: Sliced<T>): Promise<T>;

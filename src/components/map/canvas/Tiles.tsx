@@ -1,5 +1,13 @@
 import { Image } from 'expo-image';
-import { memo, type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import {
+  memo,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useStore } from 'zustand';
 
 import { toScreen, type Viewport } from '@/lib/geometry/viewport';
@@ -20,7 +28,8 @@ export function useTileSet(grid: Grid | null): TileSet | null {
   useLayoutEffect(() => {
     if (grid) tiler.order({ grid, unknownGrey });
   }, [tiler, grid, unknownGrey]);
-  const tileSet = useStore(tiler.tileSet);
+  // Deferred, React renders a large map's tiles in slices of its own.
+  const tileSet = useDeferredValue(useStore(tiler.tileSet));
   return grid && tileSet;
 }
 
