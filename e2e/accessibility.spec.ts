@@ -21,10 +21,17 @@ async function checkerFindings(page: Page) {
 
 const smallTargets = (page: Page) =>
   page.evaluate((least) => {
-    const controls = 'button, input, textarea, [role=switch], [role=tab], [role=radio], [role=link], [role=checkbox]';
+    const controls =
+      'button, input, textarea, [role=switch], [role=tab], [role=radio], [role=link], [role=checkbox]';
     return [...document.querySelectorAll<HTMLElement>(controls)]
-      .filter(({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < least)
-      .map((control) => `${control.offsetWidth}×${control.offsetHeight}: ${control.ariaLabel ?? control.textContent}`);
+      .filter(
+        ({ offsetWidth, offsetHeight }) =>
+          offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < least,
+      )
+      .map(
+        (control) =>
+          `${control.offsetWidth}×${control.offsetHeight}: ${control.ariaLabel ?? control.textContent}`,
+      );
   }, LEAST_TARGET);
 
 for (const [scheme, viewport] of [
@@ -33,13 +40,19 @@ for (const [scheme, viewport] of [
 ] as const) {
   test.describe(`${scheme} at ${viewport.width}×${viewport.height}`, () => {
     test.use({ viewport });
-    test('every screen passes WCAG AA, with targets of 44 and Stop on top', async ({ app, page }) => {
+    test('every screen passes WCAG AA, with targets of 44 and Stop on top', async ({
+      app,
+      page,
+    }) => {
       test.setTimeout(300_000);
       await tourEveryScreen(app, scheme, async (name) => {
         expect.soft(await checkerFindings(page), name).toEqual([]);
         expect.soft(await smallTargets(page), name).toEqual([]);
         const topRight = await page.evaluate(() =>
-          document.elementFromPoint(innerWidth - 50, 28)?.closest('button')?.getAttribute('data-testid'),
+          document
+            .elementFromPoint(innerWidth - 50, 28)
+            ?.closest('button')
+            ?.getAttribute('data-testid'),
         );
         expect.soft(topRight, name).toBe('stop');
       });

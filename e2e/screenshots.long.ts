@@ -21,7 +21,8 @@ for (const scheme of ['light', 'dark'] as const) {
         await tourEveryScreen(app, scheme, async (name) => {
           const path = `test-results/screens/${look}/${name}.png`;
           await page.screenshot({ path });
-          if (isForReadme && IN_THE_README.includes(name)) await copyFile(path, `docs/images/${name}.png`);
+          if (isForReadme && IN_THE_README.includes(name))
+            await copyFile(path, `docs/images/${name}.png`);
         });
       });
     });

@@ -1,10 +1,6 @@
-import { setTimeout } from 'node:timers/promises';
-
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
 import type { Point } from '@/lib/geometry/pose';
-
-const REST_MS = 200;
 
 export async function centreOf(locator: Locator): Promise<Point> {
   await locator.waitFor();
@@ -39,9 +35,7 @@ export class Fingers {
     }
   }
 
-  /** Rests first: after a flick, Chromium swallows the next tap. */
   async up(id = 0) {
-    await setTimeout(REST_MS);
     const at = this.touching.get(id)!;
     this.touching.delete(id);
     await this.send('touchEnd', [[id, at]]);

@@ -4,7 +4,11 @@ import type { Operator } from './operator';
 import { expectRun, expectStep } from './runs';
 
 /** Walks the demo through every screen and the main overlays, and stops at each by name. */
-export async function tourEveryScreen(app: Operator, scheme: 'light' | 'dark', stopAt: (name: string) => Promise<unknown>) {
+export async function tourEveryScreen(
+  app: Operator,
+  scheme: 'light' | 'dark',
+  stopAt: (name: string) => Promise<unknown>,
+) {
   const { page } = app;
   const see = async (name: string, testId: string) => {
     await expect(app.get(testId).first()).toBeVisible();

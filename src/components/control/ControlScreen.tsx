@@ -16,6 +16,7 @@ import { AddWaypointButton } from '../camera/teaching/AddWaypointButton';
 import { LessonChip } from '../camera/teaching/LessonChip';
 import { MapNotices } from '../map/MapNotices';
 import { RobotMap } from '../map/RobotMap';
+import { TaughtPins } from '../camera/teaching/TaughtPins';
 import { PinLayer } from '../map/layers/PinLayer';
 import { PoseLayer } from '../map/layers/PoseLayers';
 import { GoalLayer, LaserLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
@@ -52,6 +53,7 @@ export function ControlScreen(): ReactNode {
           <PlanLayer />
           <LaserLayer />
           <PinLayer pins={bookmarkPins(bookmarks, profile.mapFrame)} />
+          <TaughtPins />
           <GoalLayer />
           <RobotLayer />
           <PoseLayer pose={draft?.pose ?? null} kind="draft" />

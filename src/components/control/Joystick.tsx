@@ -7,6 +7,7 @@ import { DISABLED_OPACITY, size, useBreakpoints } from '@/theme';
 
 import { Dish, Knob, PushArc } from './JoystickArt';
 import { useStickHold } from './useStickHold';
+import { useDragSurface } from '../ui/useDragSurface';
 
 const TRAVEL_SHARE = 0.29;
 const RECENTRE = { duration: 90 };
@@ -16,6 +17,7 @@ export function Joystick({ isEnabled }: { isEnabled: boolean }): ReactNode {
   const diameter = useBreakpoints().isShort ? size.joystick : size.tabletJoystick;
   const travel = diameter * TRAVEL_SHARE;
   const hold = useStickHold(isEnabled);
+  const surface = useDragSurface();
   const touchedAt = useSharedValue({ x: 0, y: 0 });
   const right = useSharedValue(0);
   const down = useSharedValue(0);
@@ -58,6 +60,7 @@ export function Joystick({ isEnabled }: { isEnabled: boolean }): ReactNode {
   return (
     <GestureDetector gesture={pan}>
       <View
+        ref={surface}
         testID="joystick"
         accessible
         role="application"
