@@ -46,7 +46,7 @@ export const aStep = <Type extends StepType>(type: Type, changes: Partial<StepOf
     onFailure: 'stop',
     ...OWN_FIELDS[type],
     ...changes,
-  }) as StepOf<Type>;
+  }) as MissionStep as StepOf<Type>;
 
 export const aMission = (steps: MissionStep[], changes: Partial<Mission> = {}): Mission => ({
   id: 'mission',

@@ -41,6 +41,8 @@ export interface Settings {
   cameraWidth: number;
   /** The JPEG or PNG seen from a pose, in place of a drawn one. */
   picture: ((pose: Pose2D) => Uint8Array) | null;
+  /** Turns a JSON frame into CBOR. Without it, a subscription that asks for `cbor` gets JSON. */
+  encodeCbor: ((frame: string) => Uint8Array) | null;
   rates: Rates;
 }
 
@@ -65,6 +67,7 @@ const DEFAULTS: Settings = {
   cameraLagMs: 0,
   cameraWidth: 640,
   picture: null,
+  encodeCbor: null,
   rates: {
     tfHz: 20,
     poseHz: 10,

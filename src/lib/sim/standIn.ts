@@ -1,6 +1,5 @@
 import type { Point, Pose2D } from '../geometry/pose';
 import type { Cancel, Clock } from '../time/clock';
-import type { Dial } from '../transport/socket';
 import { Bridge } from './bridge/bridge';
 import { type BridgeKind, BRIDGES, type BridgeTraits } from './bridge/kinds';
 import { Session } from './bridge/session';
@@ -31,7 +30,7 @@ export interface StandInOptions extends SettingChanges {
 
 export interface StandIn extends Pick<Navigation, 'liveGoals' | 'sendGoal' | 'freeze' | 'thaw'> {
   /** Reaches this robot, whatever the URL. */
-  dial: Dial;
+  dial: Network['dial'];
   log: Log;
   /** Latency, bandwidth, speeds, lag and pictures can be changed while it runs. */
   settings: Settings;

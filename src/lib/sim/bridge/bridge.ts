@@ -5,6 +5,7 @@ import type { BridgeTraits } from './kinds';
 import { TopicHub } from './topicHub';
 import { absolute, type Service } from '../graph/graph';
 import type { Sample } from '../graph/topic';
+import type { Frame } from '../network/network';
 
 /** The limit of a bridge that was started without its launch file. */
 const BARE_NODE_MESSAGE_BYTES = 1_000_000;
@@ -43,12 +44,14 @@ export class Bridge {
     return this.ownServices.get(absolute(name)) ?? this.context.graph.services.find(name);
   }
 
-  publishFrame(name: string, sample: Sample, wantsPng: boolean): string | null {
-    const encoding = wantsPng ? this.traits.png : 'json';
+  publishFrame(name: string, sample: Sample, compressions: string[]): Frame | null {
+    const { encodeCbor } = this.context.settings;
+    const encoding = compressions.includes('png') ? this.traits.png : 'json';
     if (encoding === 'nothing') return null;
     this.beforeSending(name);
     const json = (): string =>
       escapeSlashes(`{"op":"publish","topic":${JSON.stringify(name)},"msg":${sample()}}`);
+    if (encodeCbor && compressions.includes('cbor')) return encodeCbor(json());
     if (encoding === 'json') return json();
     const known = this.pngFrames.get(sample);
     const text = known?.name === name ? known.text : pngFrame(json());

@@ -5,7 +5,7 @@ import { type Answering, callService, sendGoal } from './requests';
 import { Subscription } from './subscription';
 import type { Cancel } from '../../time/clock';
 import type { Sample } from '../graph/topic';
-import type { Listener, Peer } from '../network/network';
+import type { Frame, Listener, Peer } from '../network/network';
 
 const MOST_UNREAD_FRAMES = 1000;
 
@@ -94,8 +94,8 @@ export class Session implements Listener {
     const { topic: name, id } = request;
     const subscription =
       this.subscriptions.get(name) ??
-      new Subscription(this.bridge.context.timers, (sample: Sample, wantsPng) =>
-        this.write(() => this.bridge.publishFrame(name, sample, wantsPng)),
+      new Subscription(this.bridge.context.timers, (sample: Sample, compressions) =>
+        this.write(() => this.bridge.publishFrame(name, sample, compressions)),
       );
     this.subscriptions.set(name, subscription);
     subscription.requests.set(id, request);
@@ -114,10 +114,12 @@ export class Session implements Listener {
     this.bridge.topics.leave(name, subscription.offer);
   }
 
-  private write(makeText: () => string | null, id?: SendGoal['id']): void {
+  private write(makeFrame: () => Frame | null, id?: SendGoal['id']): void {
     const { bridge, peer } = this;
     if (this.hasEnded || bridge.isDeaf || peer.backlog() >= bridge.traits.mostWaitingFrames) return;
-    const text = makeText();
-    if (text !== null) inFragments(text, bridge.maxMessageBytes, id).forEach(peer.send);
+    const frame = makeFrame();
+    if (typeof frame === 'string')
+      inFragments(frame, bridge.maxMessageBytes, id).forEach(peer.send);
+    else if (frame && frame.length <= bridge.maxMessageBytes) peer.send(frame);
   }
 }

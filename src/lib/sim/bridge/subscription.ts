@@ -12,7 +12,7 @@ export class Subscription {
 
   constructor(
     private readonly timers: Timers,
-    private readonly send: (sample: Sample, wantsPng: boolean) => void,
+    private readonly send: (sample: Sample, compressions: string[]) => void,
   ) {}
 
   /** `throttle_rate` is a least gap. Without a queue, what comes sooner is dropped. */
@@ -38,8 +38,8 @@ export class Subscription {
 
   private emit(sample: Sample): void {
     this.sentMs = this.timers.nowMs;
-    const wantsPng = [...this.requests.values()].some(({ compression }) => compression === 'png');
-    this.send(sample, wantsPng);
+    const compressions = [...this.requests.values()].map(({ compression }) => compression);
+    this.send(sample, compressions);
   }
 
   private waitMs(): number {

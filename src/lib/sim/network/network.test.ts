@@ -95,3 +95,19 @@ it('calls no handler of a dial that was closed at once', async () => {
   await clock.advance(100);
   expect(standIn.socketCount()).toBe(1);
 });
+
+it('sends CBOR as binary frames, under the same cap', async () => {
+  const encodeCbor = () => new Uint8Array(125_000);
+  const { clock, standIn } = await standInScene({ bandwidthMbit: 1, latencyMs: 0, encodeCbor });
+  const frames: (string | Uint8Array)[] = [];
+  const socket = standIn.dial('', {
+    onOpen: () => socket.send('{"op":"subscribe","topic":"/map","compression":"cbor"}'),
+    onText: (text) => frames.push(text),
+    onBytes: (bytes) => frames.push(bytes),
+    onClose: () => undefined,
+  });
+  await clock.advance(990);
+  expect(frames).toEqual([]);
+  await clock.advance(20);
+  expect(frames).toEqual([encodeCbor()]);
+});

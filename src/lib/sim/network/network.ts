@@ -1,12 +1,17 @@
 import type { Cancel } from '../../time/clock';
-import type { Dial, SocketHandlers } from '../../transport/socket';
+import type { Socket, SocketHandlers } from '../../transport/socket';
 import type { Settings } from '../settings';
 import type { Timers } from '../timers';
 import { type Lane, Medium } from './medium';
 
+export type Frame = string | Uint8Array;
+
+/** The app reads text alone, so binary frames reach only a client that asks for them. */
+type ClientHandlers = SocketHandlers & { onBytes?(bytes: Uint8Array): void };
+
 /** A client, as the bridge sees it. */
 export interface Peer {
-  send(text: string): void;
+  send(frame: Frame): void;
   /** Frames that have not left yet. */
   backlog(): number;
 }
@@ -40,12 +45,12 @@ export class Network {
     return this.connections.size;
   }
 
-  readonly dial: Dial = (_url, handlers) => {
+  readonly dial = (_url: string, handlers: ClientHandlers): Socket => {
     const { medium } = this;
     const isHeld = (): boolean => this.holds + connection.holds > 0;
     const up: Lane = { waiting: [], isHeld };
     const down: Lane = { waiting: [], isHeld };
-    let client: SocketHandlers | null = handlers;
+    let client: ClientHandlers | null = handlers;
     let bridge: Listener | null = null;
     let isOpen = false;
 
@@ -58,7 +63,7 @@ export class Network {
       bridge?.end();
       bridge = null;
     };
-    const toClient = (bytes: number, tell: (to: SocketHandlers) => void): void =>
+    const toClient = (bytes: number, tell: (to: ClientHandlers) => void): void =>
       medium.send(down, bytes, () => client && this.connections.has(connection) && tell(client));
     const connection: Connection = {
       holds: 0,
@@ -77,7 +82,10 @@ export class Network {
         to.onOpen();
       });
       bridge = this.accept({
-        send: (text) => toClient(text.length, (to) => to.onText(text)),
+        send: (frame) =>
+          toClient(frame.length, (to) =>
+            typeof frame === 'string' ? to.onText(frame) : to.onBytes?.(frame),
+          ),
         backlog: () => down.waiting.length,
       });
     });
