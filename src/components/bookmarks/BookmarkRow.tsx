@@ -11,7 +11,7 @@ import { storage } from '@/store/stored';
 import { attempt } from '@/store/toasts';
 
 import { BOOKMARK_GLYPHS } from './bookmarkIcons';
-import { goToBookmark } from './goToBookmark';
+import { sendGoal } from '../control/sendGoal';
 import { openSection } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -44,6 +44,10 @@ export function BookmarkRow({
   const { robot, profile } = useSession();
   const isConnected = useIsConnected();
   const { label, icon, pose } = bookmark;
+  const go = (): void => {
+    sendGoal(robot, pose, label);
+    openSection('control');
+  };
   const actions: MenuItem[] = [
     { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: onEdit },
     {
@@ -68,7 +72,7 @@ export function BookmarkRow({
         icon={Navigation}
         testID="bookmark-go"
         disabled={!isConnected}
-        onPress={() => goToBookmark(robot, bookmark) && openSection('control')}
+        onPress={go}
       />
       <RowMenu subject={label} items={actions} />
     </ListRow>

@@ -13,5 +13,9 @@ test('a pose whose figures were not retyped is kept exactly', () => {
 
 test('typed figures are metres and degrees', () => {
   const typed = figuresSchema.parse({ x: '1.23', y: '−2,5', heading: '270' });
-  expect(withFigures(pose, typed)).toEqual({ ...pose, y: -2.5, theta: expect.closeTo(-Math.PI / 2) });
+  expect(withFigures(pose, typed)).toEqual({
+    ...pose,
+    y: -2.5,
+    theta: expect.closeTo(-Math.PI / 2),
+  });
 });

@@ -8,7 +8,8 @@ import { findMission, saveMission } from './missions';
 import { saveProfile } from './profiles';
 
 const dock = aBookmark();
-const atDock = (label: string) => aStep('waypoint', { label, bookmarkId: dock.id, pose: dock.pose });
+const atDock = (label: string) =>
+  aStep('waypoint', { label, bookmarkId: dock.id, pose: dock.pose });
 
 async function withMissions() {
   const { db } = await testStorage();

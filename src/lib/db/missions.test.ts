@@ -10,7 +10,11 @@ test('a mission is read back whole, and keeps its place in the list when saved a
   const { db } = await testStorage();
   await saveMission(db, aMission([aStep('wait')]));
   await saveMission(db, aMission([aStep('wait')], { id: 'later', name: 'Later' }));
-  const edited = aMission([aStep('waypoint'), aStep('publish')], { loop: true, carryOnAfterLinkLoss: true, updatedAt: 9 });
+  const edited = aMission([aStep('waypoint'), aStep('publish')], {
+    loop: true,
+    carryOnAfterLinkLoss: true,
+    updatedAt: 9,
+  });
   await saveMission(db, edited);
   expect(await findMission(db, edited.id)).toEqual(edited);
   expect(await listMissionHeadings(db, 'profile')).toEqual([
@@ -26,5 +30,7 @@ test('deleting a mission keeps its runs', async () => {
   await db.write(['runs'], (sql) => sql.run("UPDATE runs SET mission_id = 'mission'"));
   await deleteMission(db, 'mission');
   expect(await findMission(db, 'mission')).toBeNull();
-  expect(await db.all('SELECT id, mission_id FROM runs')).toEqual([{ id: 'run', mission_id: 'mission' }]);
+  expect(await db.all('SELECT id, mission_id FROM runs')).toEqual([
+    { id: 'run', mission_id: 'mission' },
+  ]);
 });

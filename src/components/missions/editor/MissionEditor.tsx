@@ -15,6 +15,7 @@ import { AddStepButton } from './AddStepButton';
 import { MissionHeader } from './MissionHeader';
 import { Workspace } from './Workspace';
 import { EditorContext } from './editorContext';
+import { withdrawUndo } from './undoOffer';
 import { Screen } from '../../shell/Screen';
 import { goBack, SECTIONS } from '../../shell/navigation';
 import { Button } from '../../ui/Button';
@@ -34,6 +35,7 @@ function EditorScreen({ id, stored }: { id: string; stored: Mission | null }): R
   useEffect(() => {
     if (stored) editor.absorb(stored);
   }, [editor, stored]);
+  useEffect(() => withdrawUndo, []);
 
   const save = async (): Promise<void> => {
     setIsSaving(true);

@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useState } from 'react';
 import { FormProvider, type Resolver, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { openStep } from '@/lib/mission/editing/editor';
 import type { StepDraft } from '@/lib/mission/editing/stepDraft';
 import { stepSchema, type StepType } from '@/lib/model/mission';
+import { size } from '@/theme';
 
 import { CaptureFields } from './CaptureFields';
 import { CommandFields } from './CommandFields';
@@ -20,6 +22,9 @@ interface Props {
 
 /** A draft differs from the schema's input only in a waypoint's missing pose, which it refuses. */
 const resolver = zodResolver(stepSchema) as unknown as Resolver<StepDraft>;
+
+/** A phone's keyboard leaves less than this, and all of that is needed for the field in use. */
+const LEAST_HEIGHT_WITH_BAR = 4 * size.target;
 
 function Fields({
   type,
@@ -43,6 +48,7 @@ export function StepForm({ onPickOnMap }: Props): ReactNode {
   const editor = useEditor();
   const [step] = useState(() => openStep(editor.state.getState())!);
   const form = useForm<StepDraft>({ resolver, defaultValues: step, shouldFocusError: false });
+  const [isCramped, setIsCramped] = useState(false);
   const { control, subscribe, handleSubmit } = form;
   useEffect(
     () =>
@@ -61,10 +67,19 @@ export function StepForm({ onPickOnMap }: Props): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <StepFormBar type={step.type} />
-      <FieldGroups>
-        <Fields type={step.type} control={control} onPickOnMap={onPickOnMap} />
-      </FieldGroups>
+      <View
+        style={styles.form}
+        onLayout={({ nativeEvent }) =>
+          setIsCramped(nativeEvent.layout.height < LEAST_HEIGHT_WITH_BAR)
+        }
+      >
+        {!isCramped && <StepFormBar type={step.type} />}
+        <FieldGroups>
+          <Fields type={step.type} control={control} onPickOnMap={onPickOnMap} />
+        </FieldGroups>
+      </View>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({ form: { flex: 1 } });

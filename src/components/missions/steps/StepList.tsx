@@ -1,6 +1,6 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import { ScrollView, type ScrollViewInstance } from 'react-native';
+import { Platform, ScrollView, type ScrollViewInstance } from 'react-native';
 import { useStore } from 'zustand';
 
 import { createRowDrag, type RowDrag, rowsToDraw } from '@/lib/mission/editing/rowDrag';
@@ -13,8 +13,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { useEditor, useEditorState } from '../editor/editorContext';
 
-/** Up to here every row is drawn, which is quickest to scroll and lets a browser search the page. */
-const MOST_ROWS_DRAWN_WHOLE = 130;
+/** A browser draws every row of an ordinary mission, so that the page can be searched. */
+const MOST_ROWS_DRAWN_WHOLE = Platform.OS === 'web' ? 130 : 0;
 const ROWS_PER_PAGE = 5;
 
 function Rows({ drag, rowHeight }: { drag: RowDrag; rowHeight: number }): ReactNode {

@@ -17,10 +17,11 @@ import {
 import { draftTitle } from '@/lib/mission/editing/stepWords';
 import type { RunRequest } from '@/lib/mission/plan';
 import { storage } from '@/store/stored';
-import { attempt, showToast } from '@/store/toasts';
+import { attempt } from '@/store/toasts';
 
 import type { MenuItem } from '../../ui/overlays/Menu';
 import { addSteps } from '../editor/editorContext';
+import { offerUndo } from '../editor/undoOffer';
 
 interface RowActions {
   open(): void;
@@ -76,8 +77,7 @@ export function stepMenu(
     testID,
     isDestructive: true,
     onPress() {
-      const link = { label: 'Undo', onPress: editor.remove(span) };
-      showToast({ text: `Deleted ${draftTitle(step)}${span === block ? withOwn : ''}`, link });
+      offerUndo(`Deleted ${draftTitle(step)}${span === block ? withOwn : ''}`, editor.remove(span));
     },
   });
   const duplicate = (): boolean =>

@@ -87,7 +87,10 @@ describe('a mission that changes in storage while it is edited', () => {
     await saveMission(storage.db, aMission([retaught, wait, call, taught]));
     if (seen === 'seen') editor.absorb(await read());
     await editor.save();
-    expect(await read()).toMatchObject({ name: 'Night', steps: [call, { ...retaught, retries: 2 }, taught] });
+    expect(await read()).toMatchObject({
+      name: 'Night',
+      steps: [call, { ...retaught, retries: 2 }, taught],
+    });
     expect(isChanged()).toBe(false);
   });
 
@@ -124,7 +127,10 @@ test('failure rules are shared among steps of one kind', async () => {
   const other = aStep('waypoint');
   const { editor, now } = await editing([pump, call, other]);
   editor.shareRules({ ...pump, retries: 1, onFailure: 'skipWithSteps' });
-  expect(now().draft.steps.slice(1)).toEqual([call, { ...other, retries: 1, onFailure: 'skipWithSteps' }]);
+  expect(now().draft.steps.slice(1)).toEqual([
+    call,
+    { ...other, retries: 1, onFailure: 'skipWithSteps' },
+  ]);
 });
 
 test('one step can be tested while the mission is unnamed and another step is unfinished', async () => {
@@ -147,6 +153,9 @@ test('a duplicate shares no id with its original', async () => {
   expect(copy).toMatchObject({
     id: 'id-1',
     name: 'Patrol copy',
-    steps: [{ ...pump, id: 'id-2' }, { ...wait, id: 'id-3' }],
+    steps: [
+      { ...pump, id: 'id-2' },
+      { ...wait, id: 'id-3' },
+    ],
   });
 });

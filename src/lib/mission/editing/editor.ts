@@ -56,6 +56,10 @@ export interface Editor {
   save(): Promise<boolean>;
 }
 
+function requireRoomFor(stepCount: number): void {
+  if (stepCount > LIMITS.missionSteps) throw new Error('A mission can have 2,000 steps at most');
+}
+
 export function createEditor(
   storage: Storage,
   key: MissionKey,
@@ -124,9 +128,7 @@ export function createEditor(
     },
     add(added, afterIndex) {
       const { draft, openId } = now();
-      if (draft.steps.length + added.length > LIMITS.missionSteps) {
-        throw new Error('A mission can have 2,000 steps at most');
-      }
+      requireRoomFor(draft.steps.length + added.length);
       const index = afterIndex ?? draft.steps.findIndex(({ id }) => id === openId);
       const steps = insertAfter(draft.steps, index < 0 ? draft.steps.length - 1 : index, added);
       setSteps(steps, spotlightOn(added.at(-1)?.id));
@@ -165,6 +167,7 @@ export function createEditor(
     },
     async save() {
       const { draft, stored } = now();
+      requireRoomFor(draft.steps.length);
       update({ hasTriedSaving: true });
       if (!passes(findFault(draft))) return false;
       absorb(await saveDraft(storage, key, draft, stored ?? EMPTY_MISSION));

@@ -23,7 +23,9 @@ test('a row lands on the nearest place, and the others make room', () => {
   const { drag, drops } = aList(4);
   drag.lift(0, 125);
   drag.move(125 + 90);
-  expect([0, 1, 2, 3].map((index) => rowTop(index, drag.lifted.getState(), 50))).toEqual([90, 0, 50, 150]);
+  expect([0, 1, 2, 3].map((index) => rowTop(index, drag.lifted.getState(), 50))).toEqual([
+    90, 0, 50, 150,
+  ]);
   drag.drop();
   expect(drops).toEqual([[0, 2]]);
 });

@@ -13,15 +13,22 @@ test('a new step lacks only what no default can give', () => {
 });
 
 test('a new waypoint allows 300 s, and a failure ends the run', () => {
-  expect(newStep('waypoint', 'id')).toMatchObject({ timeoutSec: 300, retries: 0, onFailure: 'stop' });
+  expect(newStep('waypoint', 'id')).toMatchObject({
+    timeoutSec: 300,
+    retries: 0,
+    onFailure: 'stop',
+  });
 });
 
-test.each(['dock', 'undock', 'spin', 'clearCostmaps'] as const)('the %s template is ready to run', (template) => {
-  let count = 0;
-  const steps = templateSteps(template, () => `id-${++count}`);
-  expect(steps.map((step) => checkStep(step).step)).toEqual(steps);
-  expect(new Set(steps.map(({ id }) => id)).size).toBe(template === 'clearCostmaps' ? 2 : 1);
-});
+test.each(['dock', 'undock', 'spin', 'clearCostmaps'] as const)(
+  'the %s template is ready to run',
+  (template) => {
+    let count = 0;
+    const steps = templateSteps(template, () => `id-${++count}`);
+    expect(steps.map((step) => checkStep(step).step)).toEqual(steps);
+    expect(new Set(steps.map(({ id }) => id)).size).toBe(template === 'clearCostmaps' ? 2 : 1);
+  },
+);
 
 test('a waypoint is named after its bookmark, unless the user has named it', () => {
   const [dock, pump] = [aBookmark(), aBookmark({ id: 'pump', label: 'Pump', pose: aPose(5, 5) })];

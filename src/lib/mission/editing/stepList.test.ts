@@ -4,7 +4,14 @@ import { expect, test } from 'vitest';
 import { aStep } from '@test/support/builders';
 
 import type { StepDraft } from './stepDraft';
-import { blockAt, type Direction, insertAfter, moveSpan, shiftedStart, waypointNumbers } from './stepList';
+import {
+  blockAt,
+  type Direction,
+  insertAfter,
+  moveSpan,
+  shiftedStart,
+  waypointNumbers,
+} from './stepList';
 
 /** Capitals are waypoints. */
 const stepsOf = (letters: string) =>
@@ -33,7 +40,9 @@ test.each([
 test('a moved waypoint leaves every step with the waypoint that it had, and moves back', () => {
   const owners = (steps: readonly StepDraft[]) => {
     let owner = '';
-    return Object.fromEntries(steps.map(({ id, type }) => [id, (owner = type === 'waypoint' ? id : owner)]));
+    return Object.fromEntries(
+      steps.map(({ id, type }) => [id, (owner = type === 'waypoint' ? id : owner)]),
+    );
   };
   const lists = fc.shuffledSubarray([...'ABCDEabcdefgh'], { minLength: 1 });
   const property = fc.property(lists, fc.nat(), (letters, pick) => {

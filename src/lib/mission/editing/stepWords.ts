@@ -35,7 +35,9 @@ function subjectOf(step: MissionStep): string {
   }
 }
 
-/** The rule comes first, since the map shows the rest and a narrow row cuts the end off. */
+/** A row has no room for a waypoint's rule and its pose, which the map shows anyway. */
 export function stepDetail(step: MissionStep): string {
-  return [ruleWords(step), subjectOf(step)].filter(Boolean).join(' · ');
+  const rule = ruleWords(step);
+  if (step.type === 'waypoint') return rule || subjectOf(step);
+  return [rule, subjectOf(step)].filter(Boolean).join(' · ');
 }

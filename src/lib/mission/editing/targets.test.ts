@@ -5,7 +5,15 @@ import { targetsFor, typeOfTarget } from './targets';
 const catalog = {
   topics: null,
   actions: ['/spin'],
-  services: ['/lift/up', '/door', '/lift/down', '/rosapi/topics', '/amcl/get_parameters', '/spin/_action/cancel_goal', '/robot1/door'],
+  services: [
+    '/lift/up',
+    '/door',
+    '/lift/down',
+    '/rosapi/topics',
+    '/amcl/get_parameters',
+    '/spin/_action/cancel_goal',
+    '/robot1/door',
+  ],
 };
 
 test('what every node has is left out, and typing narrows the rest', () => {
