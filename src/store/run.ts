@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import type { StepActivity } from '@/lib/mission/progress/activity';
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
 import { outlookWords, placeInRun, type RunLine } from '@/lib/mission/progress/runLine';
 import type { LiveRun } from '@/lib/mission/runner/runner';
@@ -11,22 +12,26 @@ import { useNow } from './useNow';
 
 /** The run that is going or paused. */
 export function useUnfinishedRun(): LiveRun | null {
-  return useStore(useSession().runner.run, (run) =>
+  return useStore(useSession().runner.shown, ({ run }) =>
     run && isUnfinished(run.state.status) ? run : null,
   );
 }
 
 /** The same, for a component that should not render at each step. */
 export function useUnfinishedRunId(): string | null {
-  return useStore(useSession().runner.run, (run) =>
+  return useStore(useSession().runner.shown, ({ run }) =>
     run && isUnfinished(run.state.status) ? run.plan.id : null,
   );
 }
 
+export function useStepActivity(): StepActivity | null {
+  return useStore(useSession().runner.shown, ({ activity }) => activity);
+}
+
 /** Renders its component about three times a second, so keep that small. */
 export function useRunProgress(run: LiveRun): { line: RunLine; fraction: number } {
-  const { runner, profile } = useSession();
-  const activity = useStore(runner.activity);
+  const { profile } = useSession();
+  const activity = useStepActivity();
   const now = useNow(1000);
   // Both go through every step, so they are kept between ticks.
   const outlook = useMemo(() => outlookOf(run, profile.maxLinear), [run, profile.maxLinear]);

@@ -161,6 +161,29 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
     expect(rig.standIn.log.cancels).toEqual([]);
   });
 
+  test('Abort in the middle of a long outage halts the robot once it can be reached', async () => {
+    const rig = await missionRig({ bridge, speedMps: 0.05 });
+    await rig.start([waypoint(5)]);
+    await rig.clock.advance(2000);
+    rig.clock.after(3000, rig.runner.abort);
+    await rig.outage(40_000);
+    await rig.clock.advance(4000);
+    expect([rig.state().status, rig.standIn.liveGoals().length]).toEqual(['aborted', 0]);
+    expect(rig.standIn.pose().x).toBeLessThan(4);
+  });
+
+  test('Abort cancels an action that an outage left in doubt', async () => {
+    const rig = await missionRig({ bridge });
+    await rig.start([aStep('action', { payload: '{"target_yaw":100}', timeoutSec: 300 })]);
+    await rig.clock.advance(1000);
+    await rig.outage(2000);
+    expect(rig.state().isInDoubt).toBe(true);
+    expect(rig.standIn.velocity().angular).not.toBe(0);
+    rig.runner.abort();
+    await rig.clock.advance(4000);
+    expect(rig.standIn.velocity().angular).toBe(0);
+  });
+
   test.each(['outage', 'restart'] as const)(
     'L3: Abort after an %s mid-leg halts the robot',
     async (mishap) => {

@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { SqlReader } from '@/lib/db/database';
@@ -7,6 +7,7 @@ import { readEarlierTimes, readRunHistory } from '@/lib/db/runLogs';
 import type { RunHistory } from '@/lib/mission/history/history';
 import type { StepTimes } from '@/lib/mission/progress/stepTimes';
 import { isUnfinished } from '@/lib/mission/state';
+import { useUnfinishedRun } from '@/store/run';
 import { useSession } from '@/store/session';
 import { useStored } from '@/store/stored';
 
@@ -58,13 +59,9 @@ function EndedRunScreen({ id }: { id: string }): ReactNode {
 
 /** A run as it goes, and its summary once it has ended. */
 export function RunScreen({ id }: { id: string }): ReactNode {
-  const live = useStore(useSession().runner.run, (run) =>
-    run?.plan.id === id && isUnfinished(run.state.status) ? run : null,
-  );
-  // Drawing a step's end must not hold up the next step, which is being stored and sent meanwhile.
-  const drawn = useDeferredValue(live);
-  return live ? (
-    <LiveRunScreen key={id} run={drawn?.plan === live.plan ? drawn : live} />
+  const live = useUnfinishedRun();
+  return live?.plan.id === id ? (
+    <LiveRunScreen key={id} run={live} />
   ) : (
     <EndedRunScreen key={id} id={id} />
   );

@@ -1,14 +1,12 @@
 /* The parts of the active step's row that change from moment to moment. */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { attemptWords } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import { activityOfStep, fractionOf, phaseWords } from '@/lib/mission/progress/activity';
 import { formatElapsed } from '@/lib/text/format';
-import { useUnfinishedRun } from '@/store/run';
-import { useSession } from '@/store/session';
+import { useStepActivity, useUnfinishedRun } from '@/store/run';
 import { useNow } from '@/store/useNow';
 import { radius, space, themedStyles } from '@/theme';
 
@@ -21,7 +19,7 @@ const WORRYING_PHASES = ['recovering', 'stalled', 'unheard'];
 export function ActiveStepDetail({ step, result }: Pick<StepInLap, 'step' | 'result'>): ReactNode {
   const styles = useStyles();
   const run = useUnfinishedRun();
-  const liveActivity = useStore(useSession().runner.activity);
+  const liveActivity = useStepActivity();
   const now = useNow(TICK_MS);
   if (!run) return null;
   const { attempt, status } = run.state;

@@ -39,7 +39,7 @@ export function createTimeline(): Timeline {
     const fromNow = { startedAt: at, endedAt: null };
     if (type === 'linkLost') open({ kind: 'outage', ...fromNow });
     if (type === 'leftScreen') open({ kind: 'offScreen', ...fromNow });
-    if (type === 'restarted') {
+    if (type === 'restarted' && after.pause?.reason === 'restarted') {
       entries.push({ kind: 'appClosed', startedAt: before.lastEventAt, endedAt: at });
     }
     if (after.pause && !before.pause) {

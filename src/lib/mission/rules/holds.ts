@@ -91,7 +91,7 @@ export function restart(draft: Draft): void {
   const { plan, state } = draft;
   state.isLinkUp = false;
   state.isOnScreen = true;
-  pauseFor(draft, 'restarted');
+  if (state.pause?.reason !== 'robotClosed') pauseFor(draft, 'restarted');
   if (!state.attempt) return;
   if (kindOf(stepAt(plan, state.attempt.index)).rejoin) {
     state.attempt = { ...state.attempt, sawOutage: true };

@@ -1,6 +1,7 @@
 import { activate, type ActiveRun, type RunnerParts } from './activeRun';
 import { readUnfinishedRun } from './restore';
 import type { LiveRun, Runner, StartResult } from './runner';
+import { followForScreens } from './shownRun';
 import { extendTrail, type Trail } from './trail';
 import { readEarlierTimes } from '../../db/runLogs';
 import type { Pose2D } from '../../geometry/pose';
@@ -132,6 +133,7 @@ export function createRunner(parts: RunnerParts): Runner {
   return {
     run,
     activity,
+    shown: followForScreens(run, activity, storage.clock),
     trail,
     start(request) {
       const stopCountAtRequest = stopCount;

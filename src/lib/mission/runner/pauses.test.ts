@@ -206,6 +206,7 @@ describe('after a kill', () => {
     await scene.runner.close();
     expect([scene.script.last.signal?.aborted, scene.clock.pendingTimers]).toEqual([true, 0]);
     await scene.restart();
+    expect(scene.state.pause?.reason).toBe('robotClosed');
     await scene.act((runner) => runner.resume());
     expect(scene.script.names).toEqual(['navigate A']);
   });

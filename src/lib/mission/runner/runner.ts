@@ -14,6 +14,11 @@ export interface LiveRun extends Run {
   times: StepTimes;
 }
 
+export interface ShownRun {
+  run: LiveRun | null;
+  activity: StepActivity | null;
+}
+
 export type StartResult = { kind: 'started'; runId: string } | { kind: 'refused'; message: string };
 
 /** Runs one robot's missions, one at a time. When created, it picks up an unfinished run, paused. */
@@ -21,6 +26,8 @@ export interface Runner {
   /** The latest run, kept after it ends. */
   run: Live<LiveRun | null>;
   activity: Live<StepActivity | null>;
+  /** Those two as of one moment, for drawing. It can be a few frames behind. */
+  shown: Live<ShownRun>;
   /** Where the robot has been seen to drive in this lap: a line for each unbroken stretch. */
   trail: Live<readonly (readonly Point[])[]>;
   start(request: RunRequest): Promise<StartResult>;

@@ -84,6 +84,18 @@ describe('going through the steps', () => {
     expect(scene.script.names).toEqual(['navigate A', 'navigate B']);
   });
 
+  test('screens hear of a step’s end after the next is sent, and of a halt at once', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1), waypoint('B', 2)]);
+    await scene.clock.advance(100);
+    const shown = () => scene.runner.shown.getState().run?.state;
+    await scene.answer(SUCCEEDED);
+    expect([scene.script.last.name, shown()?.index]).toEqual(['B', 0]);
+    await scene.clock.advance(40);
+    expect(shown()?.index).toBe(1);
+    scene.runner.pause();
+    expect(shown()?.status).toBe('paused');
+  });
+
   test('a long reply is cut before it is stored', async () => {
     const scene = await ScriptedRun.started([aStep('service')]);
     await scene.answer({ kind: 'succeeded', message: '', reply: { map: 'x'.repeat(1e6) } });
@@ -185,8 +197,9 @@ describe('loops', () => {
       return JSON.stringify([state, [...times], scene.runner.trail.getState()]).length;
     };
     const early = await sizeAtLap(10);
+    const earlyTimers = scene.clock.pendingTimers;
     expect(await sizeAtLap(1000)).toBeLessThan(early * 1.02);
-    expect(scene.clock.pendingTimers).toBeLessThanOrEqual(3);
+    expect(scene.clock.pendingTimers).toBe(earlyTimers);
 
     await scene.restart();
     expect(scene.state).toMatchObject({ lap: 1000, totals: { waypointsReached: 1998 } });
