@@ -15,7 +15,7 @@ const STOP_NOTICES: Record<
   stopping: { text: 'Stopping', tone: 'warning' },
   unconfirmed: { text: 'Stop sent, not confirmed', tone: 'danger' },
   owed: { text: 'No link. Stop will be sent when it returns', tone: 'danger' },
-  stopped: { text: 'Zero speed sent, and no goal is known to be running', tone: 'second' },
+  stopped: { text: 'Stopped: zero speed sent, and no goal is known to be running', tone: 'second' },
 };
 
 /** What is known, and no more, about a Stop or a lost link. */
