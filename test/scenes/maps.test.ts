@@ -124,3 +124,26 @@ test('after a reconnect the same map is not drawn again, and another one is', as
   await rig.clock.advance(5000);
   expect(gridOf(rig)?.width).toBe(HALL.grid.width);
 });
+
+describe('a map that is sent again every 2 s, as JSON of 300 KB', () => {
+  const version = (value: number) => ({
+    ...ROOM,
+    grid: aGrid(380, 380, (x, y) => (x + y === 0 ? value : 0), { origin: ROOM.grid.origin }),
+  });
+  async function mapFor(bandwidthMbit: number) {
+    const rig = await connectedRig({ bridge: 'humble-old', bandwidthMbit, isRecording: true });
+    for (let value = 1; value <= 60; value++) {
+      rig.standIn.replaceWorld(version(value));
+      await rig.clock.advance(2000);
+    }
+    return { versionsBehind: 60 - gridOf(rig)!.cells[0]!, requestCount: mapRequests(rig).length };
+  }
+
+  test('does not fall ever further behind on a link that carries half of that', async () => {
+    expect((await mapFor(0.7)).versionsBehind).toBeLessThanOrEqual(6);
+  });
+
+  test('stays on its socket where the link keeps up', async () => {
+    expect(await mapFor(5)).toEqual({ versionsBehind: 0, requestCount: 2 });
+  });
+});

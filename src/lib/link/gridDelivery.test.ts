@@ -5,6 +5,7 @@ import { aGrid, gridFrameText, packAsPng, pngFrameText } from '@test/support/gri
 import { ManualClock } from '@test/support/manualClock';
 
 import type { ChannelHandlers } from './delivery';
+import { EchoTopic } from './echo';
 import { deliverGrid } from './gridDelivery';
 
 const BEAT = '{"op":"publish","topic":"/echo","msg":{"data":1}}';
@@ -23,6 +24,7 @@ function deliveryRig(msPerStep = 0) {
     {
       clock: { ...clock, uptimeMs: () => (workMs += msPerStep) },
       echoTopic: '/echo',
+      beats: new EchoTopic('install', clock),
       openChannel(handlers) {
         socket = handlers;
         return { send: (frame) => sent.push(frame) > 0, redial() {}, close() {} };
@@ -33,7 +35,9 @@ function deliveryRig(msPerStep = 0) {
   );
   socket.onOpen();
   const requests = () =>
-    sent.filter(({ op, topic }) => op === 'subscribe' && topic !== '/echo').map(({ compression }) => compression);
+    sent
+      .filter(({ op, topic }) => op === 'subscribe' && topic !== '/echo')
+      .map(({ compression }) => compression);
   return { clock, socket, firstCells, faults, end, requests };
 }
 
@@ -60,7 +64,11 @@ test('a refused map is named once, is not asked for again, and a good one still 
   socket.onText(gridFrameText({ ...aGrid(3, 3), width: 4 }));
   await clock.advance(30_000);
   socket.onText(filledWith(7));
-  expect([faults, requests(), firstCells]).toEqual([['The map says it is 4 × 3 cells, but holds 9.'], ['png'], [7]]);
+  expect([faults, requests(), firstCells]).toEqual([
+    ['The map says it is 4 × 3 cells, but holds 9.'],
+    ['png'],
+    [7],
+  ]);
 });
 
 test('a PNG that cannot be read is asked for again as JSON', async () => {
@@ -72,7 +80,10 @@ test('a PNG that cannot be read is asked for again as JSON', async () => {
 });
 
 test('mutated PNGs and random text never crash it or keep the next map from coming', async () => {
-  const png = Buffer.from(packAsPng(gridFrameText(aGrid(60, 60, (x, y) => (x * y) % 101))), 'base64');
+  const png = Buffer.from(
+    packAsPng(gridFrameText(aGrid(60, 60, (x, y) => (x * y) % 101))),
+    'base64',
+  );
   const anyBrokenPng = fc
     .array(fc.tuple(fc.oneof(fc.nat(60), fc.nat(png.length - 1)), fc.nat(255)), { minLength: 1 })
     .map((changes) => {
@@ -81,7 +92,10 @@ test('mutated PNGs and random text never crash it or keep the next map from comi
       return JSON.stringify({ op: 'png', data: bytes.toString('base64') });
     });
   const { clock, socket, firstCells } = deliveryRig();
-  for (const text of fc.sample(fc.oneof(anyBrokenPng, fc.json(), fc.string()), { seed: 9, numRuns: 900 })) {
+  for (const text of fc.sample(fc.oneof(anyBrokenPng, fc.json(), fc.string()), {
+    seed: 9,
+    numRuns: 900,
+  })) {
     socket.onText(text);
     await clock.advance(0);
   }

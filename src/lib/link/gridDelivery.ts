@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Delivery } from './delivery';
+import { type BacklogWatch, watchBacklog } from './grid/backlog';
 import type { CellList } from './grid/cellList';
 import { GridError } from './grid/gridFaults';
 import { hasCellList, readGridFrame } from './grid/gridFrame';
@@ -43,11 +44,15 @@ function readSmallTalk(
 export const deliverGrid: Delivery = (subscription, context) => {
   const ended = new AbortController();
   let search: GridSearch | null = null;
+  let backlog: BacklogWatch | null = null;
   let requestAfterRedial: GridRequest | null = null;
   let cellList: CellList | null = null;
 
   const settle = (request: GridRequest, text: string): void => {
-    if (!search?.settleOn(request) || text.length < LEAST_HEAVY_TEXT) return;
+    const hasCopiesQueued = search?.settleOn(request);
+    if (text.length < LEAST_HEAVY_TEXT) return;
+    if (!hasCopiesQueued && !backlog?.isFallingBehind()) return;
+    // A new socket leaves the queue behind, and is sent the newest map alone.
     requestAfterRedial = request;
     channel.redial();
   };
@@ -73,17 +78,20 @@ export const deliverGrid: Delivery = (subscription, context) => {
   const channel = context.openChannel({
     onOpen() {
       search = new GridSearch(channel, subscription, context, () => reader.isBusy);
+      backlog = watchBacklog(channel, context);
       search.start(requestAfterRedial);
       requestAfterRedial = null;
     },
     onText(text) {
       const smallTalk = readSmallTalk(text, subscription.topic);
       if (smallTalk?.topic === context.echoTopic) search?.hearBeat(smallTalk.encoding);
-      if (!smallTalk) reader.offer(text);
+      if (smallTalk) backlog?.hear(text);
+      else reader.offer(text);
     },
     onClose() {
       search?.end();
       search = null;
+      backlog = null;
     },
   });
 

@@ -45,7 +45,7 @@ export function TouchSurface({ view, touches, label, children }: Props): ReactNo
         role="application"
         aria-label={label}
         collapsable={false}
-        style={StyleSheet.absoluteFill}
+        style={styles.surface}
         onLayout={({ nativeEvent: { layout } }) => {
           const { width, height } = layout;
           if (width > 0 && height > 0) view.update({ size: { width, height } });
@@ -56,3 +56,5 @@ export function TouchSurface({ view, touches, label, children }: Props): ReactNo
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ surface: { flex: 1 } });
