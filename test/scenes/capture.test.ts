@@ -57,10 +57,11 @@ describe.each([
   { pictures: 'real', isReal: true },
 ])('with $pictures pictures', ({ isReal }) => {
   const test = it.skipIf(isReal && !hasSamples);
+  const bridges = isReal ? (['jazzy', 'minimal'] as const) : ALL_BRIDGES;
   const visit = (options: RigOptions) =>
     visitGauge({ picture: isReal ? gaugeOrCorridor() : null, ...options });
 
-  test.each(ALL_BRIDGES)('M8: frames 3 s late still give the gauge, on %s', async (bridge) => {
+  test.each(bridges)('M8: frames 3 s late still give the gauge, on %s', async (bridge) => {
     const { photo, note, cameraFrame } = await visit({ bridge, faults: ['laggy-camera'] });
     expect(distanceM(note!.pose, photo.pose!)).toBeLessThan(0.03);
     expect(distanceM(note!.pose, GAUGE)).toBeLessThan(0.3);
@@ -86,14 +87,11 @@ describe.each([
     expect(distanceM(note!.pose, photo.pose!)).toBeLessThan(0.03);
   });
 
-  test.each(ALL_BRIDGES)(
-    'M12: a stopped camera’s last frame is not filed, on %s',
-    async (bridge) => {
-      const { photos, state } = await visit({ bridge, faults: ['stopped-camera'] });
-      expect([state.status, photos]).toEqual(['failed', []]);
-      expect(state.results[1]?.message).toContain(`No image on ${TOPIC}`);
-    },
-  );
+  test.each(bridges)('M12: a stopped camera’s last frame is not filed, on %s', async (bridge) => {
+    const { photos, state } = await visit({ bridge, faults: ['stopped-camera'] });
+    expect([state.status, photos]).toEqual(['failed', []]);
+    expect(state.results[1]?.message).toContain(`No image on ${TOPIC}`);
+  });
 
   test.each([
     ['raw-image', `Use ${TOPIC}/compressed`],

@@ -13,6 +13,7 @@ import { LivePicture } from './LivePicture';
 import { clearOfControls, PIP_WIDTH } from './pipPlace';
 import { openSection } from '../shell/navigation';
 import { Touchable } from '../ui/Touchable';
+import { useDragSurface } from '../ui/useDragSurface';
 
 /** Under the first line of notices. */
 const FIRST_CORNER = { x: space.sm, y: size.bar + size.target + space.xs };
@@ -28,6 +29,7 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
   const styles = useStyles();
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const surface = useDragSurface();
   const { isShort } = useBreakpoints();
   const width = isShort ? PIP_WIDTH.phone : PIP_WIDTH.tablet;
   const stick = (isShort ? size.joystick : size.tabletJoystick) + space.lg;
@@ -76,7 +78,7 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
       style={[styles.pip, { width, left: insets.left, top: insets.top }, position]}
     >
       <GestureDetector gesture={pan}>
-        <View collapsable={false}>
+        <View ref={surface} collapsable={false}>
           <Touchable
             testID="camera-pip"
             aria-label="Camera view. Opens the camera"

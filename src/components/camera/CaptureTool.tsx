@@ -36,7 +36,7 @@ export function CaptureTool(): ReactNode {
       icon={Camera}
       testID="capture"
       disabled={isBusy || !isConnected || !hasFrame}
-      onPress={capture}
+      onPress={() => void capture()}
     />
   );
 }

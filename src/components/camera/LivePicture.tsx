@@ -24,7 +24,7 @@ function Frames({ camera }: { camera: Camera }): ReactNode {
     <Image
       testID="camera-frame"
       source={{ uri }}
-      alt="The robot’s camera"
+      accessibilityLabel="The robot’s camera"
       cachePolicy="none"
       contentFit="contain"
       loading="eager"

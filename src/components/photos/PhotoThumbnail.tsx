@@ -33,7 +33,7 @@ function Picture({ photo, testID }: Pick<Props, 'photo' | 'testID'>): ReactNode 
     <Image
       testID={testID}
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
       cachePolicy="none"
       contentFit="cover"
       loading="eager"

@@ -20,7 +20,7 @@ export function AddWaypointButton({ isTool = false }: { isTool?: boolean }): Rea
     icon: MapPinPlus,
     testID: 'add-waypoint-here',
     disabled: !useIsConnected(),
-    onPress: () => addWaypointHere(session, topic, endLesson),
+    onPress: () => void addWaypointHere(session, topic, endLesson),
   };
   return isTool ? <ToolButton {...shared} /> : <Button {...shared} variant="floating" />;
 }

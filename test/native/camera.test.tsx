@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { find, openDemo, pass, press, type, until } from './support/app';
+
+const expectToast = (text: string) =>
+  until(() => expect(screen.getByTestId('toast')).toHaveTextContent(text));
+
+const shownSource = () => JSON.stringify(screen.getByTestId('camera-frame').props.source);
+
+test('the camera shows frames, captures, teaches a waypoint and shrinks onto Control', async () => {
+  await openDemo();
+  await press('menu');
+  await press('menu-camera');
+  await find('camera-frame');
+  const first = shownSource();
+  expect(first).toMatch(/"data:image\/(png|jpeg);base64,/);
+  await pass(500);
+  expect(shownSource()).toBe(first);
+  await fireEvent(screen.getByTestId('camera-frame'), 'error', { nativeEvent: { error: '' } });
+  expect(shownSource()).not.toBe(first);
+
+  await press('capture');
+  await expectToast('Photo saved');
+
+  await press('add-waypoint-here');
+  await press('teach-new-mission');
+  await type('name', 'Night round');
+  await press('save');
+  await type('name', 'Pump 3');
+  await press('save');
+  await expectToast('Waypoint 1 added: Pump 3');
+
+  await press('tool-pip');
+  await find('camera-pip');
+  await until(() => screen.getByText('Night round · 1 waypoint'));
+});
