@@ -1,39 +1,36 @@
 /* expo-sqlite cannot open on plain http, which is how a robot's network serves this page. */
-import { createStore, get, set } from 'idb-keyval';
+import { createStore, entries, promisifyRequest, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
-import { CONNECTION_PRAGMAS, type SqlDriver } from '@/lib/db/database';
-import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
+import type { SqlDriver } from '@/lib/db/database';
+import { type JournalStore, openJournaledDriver } from '@/lib/db/journaledDriver';
 
 const FILE_KEY = 'records.db';
 
-export async function openSqlDriver(): Promise<SqlDriver> {
+/** The journal's entries lie beside the file, under rising numbers. */
+function indexedDbStore(): JournalStore {
   const store = createStore('robot-navigation-control-records', 'files');
-  const [SQL, stored] = await Promise.all([
-    initSqlJs({ locateFile: () => wasmUrl }),
-    get<Uint8Array>(FILE_KEY, store),
-  ]);
-  let saved = stored;
-  let database = new SQL.Database(saved?.slice());
+  let lastKey = 0;
   return {
-    exec: (script) => sqlJsDriver(database).exec(script),
-    run: (sql, params) => sqlJsDriver(database).run(sql, params),
-    all: (sql, params) => sqlJsDriver(database).all(sql, params),
-    async persist() {
-      try {
-        const file = database.export();
-        await set(FILE_KEY, file, store);
-        saved = file;
-      } catch (error) {
-        // A commit that was not saved must not stay readable.
-        database.close();
-        database = new SQL.Database(saved?.slice());
-        throw error;
-      } finally {
-        // An export reopens the connection.
-        database.exec(CONNECTION_PRAGMAS);
-      }
+    async read() {
+      const stored = new Map(await entries<string | number, Uint8Array>(store));
+      const file = stored.get(FILE_KEY);
+      stored.delete(FILE_KEY);
+      lastKey = Number([...stored.keys()].at(-1) ?? 0);
+      return { file, journal: [...stored.values()] };
     },
+    append: (entry) => set(++lastKey, entry, store),
+    replaceFile: (file) =>
+      store('readwrite', (all) => {
+        // The file comes first: were this call to throw, what came before it would still commit.
+        all.put(file, FILE_KEY);
+        all.delete(IDBKeyRange.bound(0, Infinity));
+        return promisifyRequest<void>(all.transaction);
+      }),
   };
+}
+
+export function openSqlDriver(): Promise<SqlDriver> {
+  return openJournaledDriver(initSqlJs({ locateFile: () => wasmUrl }), indexedDbStore());
 }

@@ -8,6 +8,7 @@ import { usePreferences } from './preferences';
 import { sessionStore, switchSession } from './session';
 import { openStorage } from './stored';
 import { attempt } from './toasts';
+import { tidyWhileAtRest } from './upkeep';
 
 /** Opens the stored data, tidies what a kill left behind, and reconnects to the last robot. */
 export async function startUp(): Promise<void> {
@@ -20,6 +21,7 @@ export async function startUp(): Promise<void> {
   const { lastProfileId } = usePreferences.getState();
   await switchSession(lastProfileId === null ? null : await findProfile(storage.db, lastProfileId));
 
+  tidyWhileAtRest(storage);
   watchNetwork(() => sessionStore.getState().session?.robot.connection.retry());
   watchForeground((isInForeground) =>
     sessionStore.getState().session?.robot.setInForeground(isInForeground),

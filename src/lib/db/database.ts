@@ -13,11 +13,15 @@ export interface SqlWriter extends SqlReader {
 }
 
 /** What a SQLite library has to supply. */
-export interface SqlDriver extends SqlWriter {
+export interface SqlConnection extends SqlWriter {
   /** Several statements, without parameters. */
   exec(script: string): Promise<void>;
-  /** Runs after each commit, for a driver whose commit is not yet on disk. */
-  persist?(): Promise<void>;
+}
+
+/** These two are for a driver whose commit is not yet on disk. */
+export interface SqlDriver extends SqlConnection {
+  transact?<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T>;
+  tidy?(): Promise<void>;
 }
 
 /** The groups of records that a screen can watch. */
@@ -35,24 +39,28 @@ export interface Database extends SqlReader {
   /** One transaction, durable when it resolves. Inside it, use `sql` and not the database. */
   write<T>(changes: readonly RecordKind[], work: (sql: SqlWriter) => Promise<T>): Promise<T>;
   onChange(listener: (changes: readonly RecordKind[]) => void): Cancel;
+  /** Does any upkeep that is due. It can hold the thread, so call it while the robot is at rest. */
+  tidy(): Promise<void>;
 }
 
 /** Deleted records are overwritten, so that nothing of a deleted robot stays in the file. */
 export const CONNECTION_PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
 
-export async function inTransaction<T>(driver: SqlDriver, work: () => Promise<T>): Promise<T> {
+export async function inTransaction<T>(
+  driver: SqlDriver,
+  work: (sql: SqlConnection) => Promise<T>,
+): Promise<T> {
+  if (driver.transact) return driver.transact(work);
   await driver.exec('BEGIN IMMEDIATE');
-  let result: T;
   try {
-    result = await work();
+    const result = await work(driver);
     await driver.exec('COMMIT');
+    return result;
   } catch (error) {
     // SQLite has already rolled back after some errors, such as a full disk.
     await driver.exec('ROLLBACK').catch(() => undefined);
     throw error;
   }
-  await driver.persist?.();
-  return result;
 }
 
 /** All share one connection, so they take turns: no read sees half a transaction. */
@@ -67,7 +75,7 @@ export function createDatabase(driver: SqlDriver): Database {
   return {
     all: (sql, params) => inTurn(() => driver.all(sql, params)),
     async write(changes, work) {
-      const result = await inTurn(() => inTransaction(driver, () => work(driver)));
+      const result = await inTurn(() => inTransaction(driver, work));
       events.emit('change', changes);
       return result;
     },
@@ -75,5 +83,6 @@ export function createDatabase(driver: SqlDriver): Database {
       events.on('change', listener);
       return () => events.off('change', listener);
     },
+    tidy: () => inTurn(async () => driver.tidy?.()),
   };
 }

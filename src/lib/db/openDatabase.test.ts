@@ -31,7 +31,7 @@ describe('data that cannot be used is refused and left untouched', () => {
   async function expectRefused(file: Uint8Array, words: RegExp) {
     const { all } = sqlJsDriver(new SQL.Database(file));
     const write = vi.fn();
-    const opening = openDatabase({ all, exec: write, run: write, persist: write });
+    const opening = openDatabase({ all, exec: write, run: write, transact: write });
     await expect(opening).rejects.toBeInstanceOf(UnreadableDataError);
     await expect(opening).rejects.toThrow(words);
     expect(write).not.toHaveBeenCalled();

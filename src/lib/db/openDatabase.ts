@@ -5,6 +5,11 @@ import { MIGRATIONS } from './migrations/migrations';
 /** The stored data cannot be used, and has been left as it was. */
 export class UnreadableDataError extends Error {}
 
+export function damagedDataError(cause: unknown): UnreadableDataError {
+  const message = 'The database on this device is damaged. It has been left untouched.';
+  return new UnreadableDataError(message, { cause });
+}
+
 async function storedVersion(driver: SqlDriver): Promise<number> {
   try {
     const [check] = await driver.all<{ quick_check: string }>('PRAGMA quick_check(1)');
@@ -12,10 +17,7 @@ async function storedVersion(driver: SqlDriver): Promise<number> {
     const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version');
     return row?.user_version ?? 0;
   } catch (cause) {
-    throw new UnreadableDataError(
-      'The database on this device is damaged. It has been left untouched.',
-      { cause },
-    );
+    throw damagedDataError(cause);
   }
 }
 
@@ -33,7 +35,7 @@ export async function openDatabase(
   await driver.exec(CONNECTION_PRAGMAS);
   for (const [index, script] of migrations.entries()) {
     if (index < version) continue;
-    await inTransaction(driver, () => driver.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+    await inTransaction(driver, (sql) => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
   }
   return createDatabase(driver);
 }
