@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { find, openDemo, press, until } from './support/app';
+
+const expectText = (testId: string, text: string | RegExp) =>
+  until(() => expect(screen.getByTestId(testId)).toHaveTextContent(text));
+
+test('a run is paused, followed from Control, skipped on, aborted and summed up', async () => {
+  await openDemo();
+  await press('menu');
+  await press('menu-missions');
+  await press('mission-run');
+  await press('run-start');
+  await expectText('run-line', /Waypoint 1 of 3 · Pump · .* to go · ends about/);
+
+  await press('run-pause');
+  await expectText('run-pause-reason', /Paused by you/);
+  await press('menu');
+  await press('menu-control');
+  await press('run-banner');
+  await press('run-skip');
+  await expectText('run-state', 'Paused');
+  await press('run-resume');
+  await expectText('run-line', /Waypoint 2 of 3/);
+
+  await press('run-abort');
+  await expectText('run-tally', '0 of 3 waypoints reached, 1 missed, 2 not done');
+  await press('tab-timeline');
+  await find('timeline-entry');
+  await expectText('run-missed-again', 'Re-run 3 missed');
+});
