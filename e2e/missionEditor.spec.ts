@@ -1,7 +1,14 @@
 import { addBookmark, addStep, buildMission, draftMission, missionRow } from './support/missions';
+import type { Operator } from './support/operator';
 import { BRIDGES, expect, test } from './support/test';
 
 const SERVICE = { type: 'service', target: '/trigger_ok', msgType: 'std_srvs/Trigger' } as const;
+
+async function expectRunToSucceed(app: Operator) {
+  await expect(app.get('run-start').or(app.get('run-state'))).toBeVisible();
+  if (await app.get('run-start').isVisible()) await app.tap('run-start');
+  await expect(app.get('run-state')).toHaveText(/succeeded/i, { timeout: 30_000 });
+}
 
 for (const bridge of BRIDGES) {
   test(`check 10: a payload that is not JSON blocks the save (${bridge})`, async ({
@@ -120,9 +127,7 @@ test('a service picked from the robot brings its type, and can be tested unsaved
   await expect(app.get('field-msgType')).toHaveValue('std_srvs/srv/Trigger');
 
   await app.tap('step-test');
-  await expect(app.get('run-start').or(app.get('run-state'))).toBeVisible();
-  if (await app.get('run-start').isVisible()) await app.tap('run-start');
-  await expect(app.get('run-state')).toHaveText(/succeeded/i);
+  await expectRunToSucceed(app);
   expect(standIn.log.calls.filter(({ service }) => service === '/trigger_ok')).toHaveLength(1);
   await app.tap('back');
   await expect(app.get('field-name')).toHaveValue('Lift');
@@ -147,4 +152,27 @@ test('waypoints taught from the editor join what was typed there', async ({ app,
   await addStep(app, { type: 'wait', durationSec: 1 });
   await app.tap('save');
   await expect(missionRow(app, 'Gauges')).toContainText('3 steps · loops');
+});
+
+test('the templates run as they come, from the step that is chosen', async ({
+  app,
+  startRobot,
+}) => {
+  const { port, standIn } = await startRobot({});
+  await app.connect(port);
+  await draftMission(app, 'Chores', [SERVICE]);
+  for (const template of ['undock', 'clearCostmaps', 'spin', 'dock']) {
+    await app.tap('add-step');
+    await app.tap(`template-${template}`);
+  }
+  await app.rowAction(app.get('step-row').nth(1), 'run-from-here');
+  await expectRunToSucceed(app);
+  expect(standIn.log.goals.map(({ action }) => action)).toEqual([
+    '/undock_robot',
+    '/spin',
+    '/dock_robot',
+  ]);
+  const services = standIn.log.calls.map(({ service }) => service);
+  expect(services.filter((service) => service.includes('clear_entirely'))).toHaveLength(2);
+  expect(services).not.toContain(SERVICE.target);
 });

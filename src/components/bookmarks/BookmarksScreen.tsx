@@ -50,7 +50,7 @@ function BookmarkList({ onEdit }: { onEdit(editing: Editing): void }): ReactNode
         <>
           <Button
             label="Here"
-            aria-label="Bookmark the robot’s pose"
+            aria-label="Bookmark here, at the robot’s pose"
             icon={Bot}
             variant="primary"
             testID="bookmark-here"

@@ -27,7 +27,7 @@ function TestButton(): ReactNode {
   return (
     <Button
       label={isConnected ? 'Test' : 'Offline'}
-      aria-label={isConnected ? 'Test this step' : 'Test this step: not connected'}
+      aria-label={isConnected ? 'Test this step' : 'Offline: this step cannot be tested'}
       icon={Play}
       variant="floating"
       testID="step-test"

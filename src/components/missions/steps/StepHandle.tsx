@@ -1,13 +1,13 @@
 import Grip from 'lucide-react-native/icons/grip-vertical';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View, type ViewInstance } from 'react-native';
+import type { ReactNode } from 'react';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import type { RowDrag } from '@/lib/mission/editing/rowDrag';
-import { claimDrags } from '@/platform/pointer';
 import { size } from '@/theme';
 
 import { Icon } from '../../ui/Icon';
+import { useDragSurface } from '../../ui/useDragSurface';
 import { useEditor } from '../editor/editorContext';
 
 interface Props {
@@ -24,8 +24,7 @@ const MOVES = [
 /** Moves its step alone, even where that is a waypoint. */
 export function StepHandle({ index, title, drag }: Props): ReactNode {
   const editor = useEditor();
-  const handle = useRef<ViewInstance>(null);
-  useEffect(() => (handle.current ? claimDrags(handle.current) : undefined), []);
+  const handle = useDragSurface();
   const pan = usePanGesture({
     runOnJS: true,
     minDistance: 0,
