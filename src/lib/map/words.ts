@@ -13,9 +13,14 @@ export function haveSameBytes(left: Bytes, right: Bytes): boolean {
   if (left.length !== right.length) return false;
   const leftWords = wordsOf(left);
   const rightWords = wordsOf(right);
-  const wordCount = leftWords.length;
-  for (let word = 0; word < wordCount; word++) {
-    if (leftWords[word] !== rightWords[word]) return false;
+  const wordCount = leftWords.length & ~3;
+  for (let word = 0; word < wordCount; word += 4) {
+    const isSame =
+      leftWords[word] === rightWords[word] &&
+      leftWords[word + 1] === rightWords[word + 1] &&
+      leftWords[word + 2] === rightWords[word + 2] &&
+      leftWords[word + 3] === rightWords[word + 3];
+    if (!isSame) return false;
   }
   for (let index = wordCount * 4; index < left.length; index++) {
     if (left[index] !== right[index]) return false;
@@ -36,6 +41,16 @@ export function endOfRun(
   const pattern = Math.imul(value & 0xff, 0x01010101);
   const lastWord = end >> 2;
   let word = index >> 2;
+  const lastFour = lastWord - 3;
+  while (
+    word < lastFour &&
+    words[word] === pattern &&
+    words[word + 1] === pattern &&
+    words[word + 2] === pattern &&
+    words[word + 3] === pattern
+  ) {
+    word += 4;
+  }
   while (word < lastWord && words[word] === pattern) word++;
   if (word << 2 > index) index = word << 2;
   while (index < end && bytes[index] === value) index++;

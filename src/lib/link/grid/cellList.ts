@@ -1,10 +1,9 @@
 /* Reads a JSON list of millions of cells in pieces, and only the pieces that have changed. */
+import { parseCells } from './cellValues';
 import { GridError } from './gridFaults';
 import type { Sliced } from '../../time/slices';
 
 const PIECE_CHARACTERS = 16 * 1024;
-/** Whatever is not a number and still converts to one: a string, null, true or false. */
-const NOT_A_NUMBER = ['"', 'u', 'f'];
 
 /** Whole cells, with the comma that follows them. */
 interface Piece {
@@ -15,21 +14,6 @@ interface Piece {
 export interface CellList {
   cells: Int8Array;
   pieces: Piece[];
-}
-
-const badCells = (): GridError => new GridError("The map's cells are not numbers from -1 to 100.");
-
-function parseCells(piece: string): number[] {
-  if (NOT_A_NUMBER.some((mark) => piece.includes(mark))) throw badCells();
-  let values: number[];
-  try {
-    values = JSON.parse(`[${piece.endsWith(',') ? piece.slice(0, -1) : piece}]`) as number[];
-  } catch {
-    throw badCells();
-  }
-  const fitsAByte = Math.min.apply(null, values) >= -128 && Math.max.apply(null, values) <= 127;
-  if (!fitsAByte || values.length === 0) throw badCells();
-  return values;
 }
 
 /** Just past the comma that lies `count` commas on from `from`, or back from it. */
@@ -45,16 +29,14 @@ function readPiece(
   list: string,
   start: number,
   earlier: { length: number; cellCount: number } | undefined,
-): { text: string; values: number[] } {
+): { text: string; values: Int8Array } {
   const end = skipCommas(list, start + (earlier?.length ?? PIECE_CHARACTERS) - 1, 1);
   const values = parseCells(list.slice(start, end));
   const missing = earlier ? earlier.cellCount - values.length : 0;
   const alignedEnd = skipCommas(list, end, missing);
   const text = list.slice(start, alignedEnd);
-  if (alignedEnd > end)
-    return { text, values: values.concat(parseCells(list.slice(end, alignedEnd))) };
-  values.length += Math.min(0, missing);
-  return { text, values };
+  if (alignedEnd > end) return { text, values: parseCells(text) };
+  return { text, values: values.subarray(0, values.length + Math.min(0, missing)) };
 }
 
 /** `list` is the text between the brackets. An unchanged list gives the same cells again. */

@@ -38,54 +38,39 @@ function copyCode(length: number): Code {
   return { bits: bits | (extra << count), count: count + extraCount + DISTANCE_ONE_BITS };
 }
 
-const SYMBOLS = Array.from({ length: END_OF_BLOCK + 1 }, (_, symbol) => symbolCode(symbol));
-const COPIES = Array.from({ length: LONGEST_COPY - SHORTEST_COPY + 1 }, (_, beyond) =>
-  copyCode(beyond + SHORTEST_COPY),
-);
+/** Each code's bits, above its length in the low five. */
+const tableOf = (length: number, codeAt: (index: number) => Code): Int32Array =>
+  Int32Array.from({ length }, (_, index) => (codeAt(index).bits << 5) | codeAt(index).count);
 
-export interface RunDeflater {
-  addRun(byte: number, length: number): void;
-  finish(): Uint8Array;
-}
+const LITERALS = tableOf(END_OF_BLOCK, symbolCode);
+const COPIES = tableOf(LONGEST_COPY + 1, (length) => copyCode(Math.max(length, SHORTEST_COPY)));
 
-/** `mostBytes` is the length of all the runs together. */
-export function createRunDeflater(mostBytes: number): RunDeflater {
-  const output = new Uint8Array(Math.ceil((mostBytes * 9) / 8) + 16);
+/** A run is its length times 256, plus its byte. One loop with no calls, since phones have no JIT. */
+export function deflateRuns(runs: readonly number[], byteCount: number): Uint8Array {
+  const output = new Uint8Array(Math.ceil((byteCount * 9) / 8) + 16);
+  let { bits, count } = START;
   let written = 0;
-  let heldBits = 0;
-  let heldCount = 0;
   let adlerLow = 1;
   let adlerHigh = 0;
-
-  const put = (code: Code): void => {
-    let bits = heldBits | (code.bits << heldCount);
-    let count = heldCount + code.count;
-    for (; count >= 8; count -= 8, bits >>= 8) output[written++] = bits;
-    heldBits = bits;
-    heldCount = count;
-  };
-
-  put(START);
-  return {
-    addRun(byte, length) {
-      adlerHigh =
-        (adlerHigh + length * adlerLow + (byte * length * (length + 1)) / 2) % ADLER_MODULUS;
-      adlerLow = (adlerLow + byte * length) % ADLER_MODULUS;
-      const literal = SYMBOLS[byte]!;
-      put(literal);
-      let left = length - 1;
-      while (left >= SHORTEST_COPY) {
-        const copied = left < LONGEST_COPY ? left : LONGEST_COPY;
-        put(COPIES[copied - SHORTEST_COPY]!);
-        left -= copied;
-      }
-      for (; left > 0; left--) put(literal);
-    },
-    finish() {
-      put(SYMBOLS[END_OF_BLOCK]!);
-      put({ bits: 0, count: (8 - heldCount) % 8 });
-      output.set([adlerHigh >> 8, adlerHigh, adlerLow >> 8, adlerLow], written);
-      return output.subarray(0, written + 4);
-    },
-  };
+  for (let index = 0, runCount = runs.length; index < runCount; index++) {
+    const run = runs[index]!;
+    const byte = run & 0xff;
+    let left = run >> 8;
+    const sum = byte * left;
+    adlerHigh = (adlerHigh + left * adlerLow + (sum * (left + 1)) / 2) % ADLER_MODULUS;
+    adlerLow = (adlerLow + sum) % ADLER_MODULUS;
+    for (let step = 1; left > 0;) {
+      const code = step === 1 ? LITERALS[byte]! : COPIES[step]!;
+      for (; count >= 8; count -= 8, bits >>= 8) output[written++] = bits;
+      bits |= (code >> 5) << count;
+      count += code & 31;
+      left -= step;
+      step = left < SHORTEST_COPY ? 1 : left < LONGEST_COPY ? left : LONGEST_COPY;
+    }
+  }
+  // The end of the block is all zero bits, as is the padding after it.
+  count += symbolCode(END_OF_BLOCK).count;
+  for (; count > 0; count -= 8, bits >>= 8) output[written++] = bits;
+  output.set([adlerHigh >> 8, adlerHigh, adlerLow >> 8, adlerLow], written);
+  return output.subarray(0, written + 4);
 }

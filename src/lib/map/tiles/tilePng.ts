@@ -1,8 +1,7 @@
 /* Cells as a palette PNG, in which each cell's own byte is its index into the palette. */
-import { fromByteArray } from 'base64-js';
-import { strToU8 } from 'fflate';
+import { strFromU8, strToU8 } from 'fflate';
 
-import { createRunDeflater } from './runDeflater';
+import { deflateRuns } from './runDeflater';
 import { OCCUPIED_CELL } from '../cells';
 import { crc32 } from '../crc32';
 import type { Grid } from '../grid';
@@ -21,6 +20,8 @@ const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const PALETTE_FORMAT = [8, 3, 0, 0, 0];
 const FILTER_NONE = 0;
 const FILTER_UP = 2;
+const ONE_BYTE = 1 << 8;
+const SHORT_RUN = 7;
 const WHITE = 255;
 
 function chunk(type: string, data: Uint8Array): Uint8Array {
@@ -70,24 +71,27 @@ export function cutPixels({ cells, width, height }: Grid, box: TileBox): Uint8Ar
 }
 
 function deflateRows(pixels: Uint8Array, width: number, scale: number): Uint8Array {
-  const { addRun, finish } = createRunDeflater(
-    (pixels.length / width) * scale * (width * scale + 1),
-  );
   const words = wordsOf(pixels);
+  const runs: number[] = [];
+  const cellLength = scale << 8;
+  let runCount = 0;
   for (let rowEnd = width, at = 0; at < pixels.length; rowEnd += width) {
-    addRun(FILTER_NONE, 1);
+    runs[runCount++] = ONE_BYTE | FILTER_NONE;
     while (at < rowEnd) {
-      const byte = pixels[at]!;
-      const end = endOfRun(pixels, words, byte, at + 1, rowEnd);
-      addRun(byte, (end - at) * scale);
-      at = end;
+      const start = at;
+      const byte = pixels[at++]!;
+      // Most runs on a noisy map end within a few cells, which costs less than a call.
+      const nearEnd = at + SHORT_RUN < rowEnd ? at + SHORT_RUN : rowEnd;
+      while (at < nearEnd && pixels[at] === byte) at++;
+      if (at === nearEnd) at = endOfRun(pixels, words, byte, at, rowEnd);
+      runs[runCount++] = ((at - start) * cellLength) | byte;
     }
     for (let repeat = 1; repeat < scale; repeat++) {
-      addRun(FILTER_UP, 1);
-      addRun(0, width * scale);
+      runs[runCount++] = ONE_BYTE | FILTER_UP;
+      runs[runCount++] = width * cellLength;
     }
   }
-  return finish();
+  return deflateRuns(runs, (pixels.length / width) * scale * (width * scale + 1));
 }
 
 /** A data URI. `scale` is the whole number of pixels along each side of a cell. */
@@ -103,5 +107,6 @@ export function tilePng(
     chunk('IDAT', deflateRows(pixels, width, look.scale)),
     END_CHUNK,
   ];
-  return `data:image/png;base64,${fromByteArray(joinBytes(parts))}`;
+  // Without a JIT, the engine's own base64 is ten times quicker than a library's.
+  return `data:image/png;base64,${btoa(strFromU8(joinBytes(parts), true))}`;
 }

@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import { aGrid, anyGrid } from '@test/support/grids';
 
 import { closeUpPatches } from './closeUp';
-import { createRunDeflater } from './runDeflater';
+import { deflateRuns } from './runDeflater';
 import { cutPixels, type TileBox, tilePng } from './tilePng';
 import { tileGrid } from './tileSet';
 import { toWorld } from '../../geometry/viewport';
@@ -34,9 +34,8 @@ test('runs of every length inflate, checksum included, with zlib', () => {
     Buffer.alloc(index + 1, (index * 7) % 256),
   );
   const expected = Buffer.concat(runs);
-  const deflater = createRunDeflater(expected.length);
-  for (const run of runs) deflater.addRun(run[0]!, run.length);
-  expect(inflateSync(deflater.finish()).equals(expected)).toBe(true);
+  const packed = runs.map((run) => run.length * 256 + run[0]!);
+  expect(inflateSync(deflateRuns(packed, expected.length)).equals(expected)).toBe(true);
 });
 
 test('pngjs sees each cell in its place and grey, and the tiles cover the grid', () => {
