@@ -130,7 +130,7 @@ export function createStandIn(options: StandInOptions): StandIn {
     teleport,
     replaceWorld(next) {
       changeTerrain(() => (terrain.world = next));
-      mapServer.republish();
+      mapServer.followWorld();
     },
     close() {
       context.timers.close();

@@ -5,10 +5,13 @@ import { Survey } from './survey';
 import { header, poseMessage } from '../graph/messages';
 import { once, type Sample } from '../graph/topic';
 import type { Terrain } from '../world/terrain';
+import type { World } from '../world/world';
 
 export interface MapServer {
   /** `isFirst` is for a publisher that has just started, and that old subscriptions miss. */
   republish(isFirst?: boolean): void;
+  /** A world that has been shown before sends the message that it sent then, already encoded. */
+  followWorld(): void;
 }
 
 function gridSample({ stamp }: SimContext, grid: Grid): Sample {
@@ -32,9 +35,15 @@ export function serveMap(context: SimContext, terrain: Terrain, base: Base): Map
   const isSlam = settings.mode === 'slam';
   let survey: Survey | null = null;
   let latest: Sample | null = null;
+  const wholeMaps = new WeakMap<World, Sample>();
 
   const draw = (): Sample => {
-    if (!isSlam) return gridSample(context, terrain.world.grid);
+    if (!isSlam) {
+      const { world } = terrain;
+      const sample = wholeMaps.get(world) ?? gridSample(context, world.grid);
+      wholeMaps.set(world, sample);
+      return sample;
+    }
     survey ??= new Survey(terrain, timers.nowMs);
     return gridSample(context, survey.extend(base, timers.nowMs));
   };
@@ -49,10 +58,16 @@ export function serveMap(context: SimContext, terrain: Terrain, base: Base): Map
       : undefined,
   });
 
+  const announce = (isFirst = false): void => {
+    survey = null;
+    topic.publish((latest = draw()), isFirst);
+  };
+
   return {
-    republish(isFirst = false) {
-      survey = null;
-      topic.publish((latest = draw()), isFirst);
+    republish(isFirst) {
+      wholeMaps.delete(terrain.world);
+      announce(isFirst);
     },
+    followWorld: announce,
   };
 }
