@@ -40,5 +40,3 @@ export type RunFact =
   | { type: 'aborted'; by: 'abort' | 'stop' };
 
 export type RunEvent = RunFact & { at: number };
-
-export type EventOf<Type extends RunEvent['type']> = Extract<RunEvent, { type: Type }>;

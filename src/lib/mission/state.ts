@@ -58,6 +58,8 @@ export interface EndedAttempt extends Attempt {
   message: string;
   /** It did the whole step in one go, so its time says how long that step takes. */
   isTypical: boolean;
+  /** It was sent, and nothing shows that it has ended. */
+  isUnaccountedFor?: true;
 }
 
 /** One entry for each step of the mission: null for a step that this lap leaves out. */

@@ -14,7 +14,7 @@ export interface StepTime {
 /** By step id, the latest first. */
 export type StepTimes = ReadonlyMap<string, readonly StepTime[]>;
 
-export const TIMES_KEPT_PER_STEP = 7;
+const TIMES_KEPT_PER_STEP = 7;
 const SAME_END_M = 1;
 
 /** The time of the attempt that has just ended, where it says how long that step takes. */

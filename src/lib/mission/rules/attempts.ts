@@ -154,6 +154,7 @@ export function endAttempt(
       return pauseFor(draft, 'goalReplaced');
     case 'unknown':
       interrupt(draft, attempt, outcome.message);
+      state.lastAttempt &&= { ...state.lastAttempt, isUnaccountedFor: true };
       return repeatOrHold(draft, attempt, 'outcomeUnknown', outcome.message);
     case 'notSent':
       interrupt(draft, attempt, outcome.message);

@@ -32,11 +32,15 @@ export function settleDoubt(draft: Draft, choice: DoubtChoice): void {
 }
 
 export function abort(draft: Draft, by: 'abort' | 'stop'): void {
-  const { state, at } = draft;
+  const { plan, state, at } = draft;
   const words = by === 'stop' ? 'Stop was pressed' : 'Aborted by the operator';
+  const isGoalOutOfSight =
+    plan.mission.steps[state.index]?.type === 'waypoint' &&
+    (state.attempt ? !state.isLinkUp : state.lastAttempt?.isUnaccountedFor);
   cancelAttempt(draft, words);
   if (state.results[state.index]?.state === 'active') {
-    const message = `${words}${state.isInDoubt ? '. It may have run' : ''}`;
+    const caveat = isGoalOutOfSight ? '. The robot may have driven on' : '';
+    const message = words + (state.isInDoubt ? '. It may have run' : caveat);
     changeResult(draft, state.index, { state: 'skipped', endedAt: at, message, isCutShort: true });
   }
   endRun(draft, 'aborted', words);

@@ -9,6 +9,7 @@ import { createLive } from '../../live/live';
 import { fingerprintOf } from '../../map/fingerprint';
 import { missionContentSchema } from '../../model/mission';
 import type { PhotoWaypoint } from '../../model/photo';
+import { isUnderWay } from '../../robot/isUnderWay';
 import { poseOf } from '../../robot/localization/localization';
 import { errorWords } from '../../text/format';
 import type { Cancel } from '../../time/clock';
@@ -107,8 +108,7 @@ export function createRunner(parts: RunnerParts): Runner {
   function findWaypointLeft(): PhotoWaypoint | null {
     const current = run.getState();
     const goal = robot.motion.goal.getState();
-    const isDrivingElsewhere =
-      goal?.owner === 'operator' && (goal.state === 'sending' || goal.state === 'navigating');
+    const isDrivingElsewhere = goal?.owner === 'operator' && isUnderWay(goal);
     return current && waypointLeft(current, { pose: currentPose(), isDrivingElsewhere });
   }
 

@@ -125,6 +125,16 @@ describe('link loss', () => {
     expect(scene.state.status).toBe('paused');
   });
 
+  test('Abort does not claim to have halted a goal that is out of sight', async () => {
+    const scene = await ScriptedRun.started([waypoint('A', 1)]);
+    await scene.setLink(false);
+    await scene.setLink(true);
+    await scene.answer(UNKNOWN);
+    await scene.act((runner) => runner.abort());
+    expect(scene.script.last.signal?.aborted).toBe(true);
+    expect(scene.state.results[0]?.message).toMatch(/may have driven on/);
+  });
+
   async function inDoubt() {
     const steps = [aStep('service', { retries: 3 }), aStep('publish')];
     const scene = await ScriptedRun.started(steps, { carryOnAfterLinkLoss: true });
