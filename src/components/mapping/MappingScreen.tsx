@@ -40,7 +40,7 @@ function SaveMapButton(): ReactNode {
       icon={Save}
       testID="save-map"
       disabled={!hasGrid}
-      onPress={() => askName({ title: 'Save map', hint, save })}
+      onPress={() => void askName({ title: 'Save map', hint, save })}
     />
   );
 }

@@ -64,7 +64,7 @@ const Picture = memo(function Picture(
     <Image
       testID={testID}
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
       contentFit="fill"
       cachePolicy="none"
       allowDownscaling={false}

@@ -1,10 +1,12 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View, type ViewInstance } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import type { MapTouches } from '@/lib/map/view/mapTouches';
 import type { MapView } from '@/lib/map/view/mapView';
-import { claimDrags, watchWheelZoom } from '@/platform/pointer';
+import { watchWheelZoom } from '@/platform/pointer';
+
+import { useDragSurface } from '../../ui/useDragSurface';
 
 interface Props {
   view: MapView;
@@ -15,7 +17,7 @@ interface Props {
 
 /** It reads the fingers themselves, since a recognised pan or pinch loses the start of its travel. */
 export function TouchSurface({ view, touches, label, children }: Props): ReactNode {
-  const surface = useRef<ViewInstance>(null);
+  const surface = useDragSurface();
   const gesture = usePanGesture({
     testID: 'map',
     runOnJS: true,
@@ -33,8 +35,7 @@ export function TouchSurface({ view, touches, label, children }: Props): ReactNo
   useEffect(() => {
     if (!surface.current) return;
     return watchWheelZoom(surface.current, (at, factor) => view.move(at, at, factor));
-  }, [view]);
-  useEffect(() => (surface.current ? claimDrags(surface.current) : undefined), []);
+  }, [surface, view]);
 
   return (
     <GestureDetector gesture={gesture}>
