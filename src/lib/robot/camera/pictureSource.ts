@@ -31,13 +31,11 @@ export function createPictureSource({ link }: PartContext, discovery: Discovery)
       if (picture.kind === 'refused') release();
       listener(picture);
     };
-    const onFault = (message: string): void => listener({ kind: 'damaged', message });
 
     function release(): void {
       unsubscribe?.();
       unsubscribe = null;
       link.off(`message:${topic}`, onMessage);
-      link.off(`fault:${topic}`, onFault);
     }
 
     async function subscribeOnceConnected(): Promise<void> {
@@ -47,7 +45,6 @@ export function createPictureSource({ link }: PartContext, discovery: Discovery)
       const refusal = topicRefusal(topic, type, discovery.catalog.getState());
       if (refusal !== null) return listener({ kind: 'refused', message: refusal });
       link.on(`message:${topic}`, onMessage);
-      link.on(`fault:${topic}`, onFault);
       const delivery = 'pictures';
       unsubscribe = link.subscribe({ topic, type: COMPRESSED_IMAGE_TYPE, delivery, throttleMs });
     }
