@@ -2,7 +2,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '@/lib/files/fileStore';
 
+import { fillFile } from './fillFile';
 import { newId } from './ids';
+
+/** No folder has one. */
+const HAS_EXTENSION = /\.\w+$/;
 
 export const files: FileStore = {
   async write(path, bytes) {
@@ -10,8 +14,7 @@ export const files: FileStore = {
     const draft = new File(Paths.cache, `draft-${newId()}`);
     const target = new File(Paths.document, path);
     try {
-      draft.create();
-      await draft.write(bytes);
+      await fillFile(draft, (append) => append(bytes));
       target.parentDirectory.create({ intermediates: true, idempotent: true });
       await draft.move(target, { overwrite: true });
     } catch (error) {
@@ -23,7 +26,9 @@ export const files: FileStore = {
   async list(folder) {
     const directory = new Directory(Paths.document, folder);
     if (!directory.exists) return [];
-    return directory.list().flatMap((entry) => (entry instanceof File ? [entry.name] : []));
+    // `list()` would make a native object and parse several URLs for each of thousands of photos.
+    const names = directory.info().files ?? [];
+    return names.filter((name) => HAS_EXTENSION.test(name) || new File(directory, name).exists);
   },
   async remove(path) {
     const file = new File(Paths.document, path);

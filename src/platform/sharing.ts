@@ -3,14 +3,15 @@ import { shareAsync } from 'expo-sharing';
 
 import type { OutgoingFile } from '@/lib/files/outgoingFile';
 
+import { fillFile } from './fillFile';
+
 const outbox = (): Directory => new Directory(Paths.cache, 'outbox');
 
 /** Opens the share sheet. */
 export async function shareFile({ name, mimeType, writeTo }: OutgoingFile): Promise<void> {
-  outbox().create({ idempotent: true });
-  const file = new File(outbox(), name);
-  file.create({ overwrite: true });
-  await writeTo((bytes) => file.write(bytes, { append: true }));
+  // Joined by the library, a name keeps its square brackets, and Android refuses the URI.
+  const file = new File(`${outbox().uri}/${encodeURIComponent(name)}`);
+  await fillFile(file, writeTo);
   await shareAsync(file.uri, { mimeType });
 }
 

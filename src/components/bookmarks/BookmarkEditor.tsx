@@ -26,7 +26,8 @@ import { takeRobotPose } from './robotPose';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Card, Columns, Row } from '../ui/Surfaces';
-import { FieldRow, FormScroll } from '../ui/form/FormLayout';
+import { FieldRow } from '../ui/form/FormLayout';
+import { FormScroll } from '../ui/form/FormScroll';
 import { TextField } from '../ui/form/TextField';
 import { confirmDiscard, useUnsavedGuard } from '../ui/form/useUnsavedGuard';
 

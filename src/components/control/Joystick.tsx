@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -18,13 +18,14 @@ export function Joystick({ isEnabled }: { isEnabled: boolean }): ReactNode {
   const travel = diameter * TRAVEL_SHARE;
   const hold = useStickHold(isEnabled);
   const surface = useDragSurface();
-  const touchedAt = useSharedValue({ x: 0, y: 0 });
+  // Not a shared value, which on a phone would still hold the last touch when the first move came.
+  const touchedAt = useRef({ x: 0, y: 0 });
   const right = useSharedValue(0);
   const down = useSharedValue(0);
 
   const follow = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void => {
-    const x = (absoluteX - touchedAt.get().x) / travel;
-    const y = (absoluteY - touchedAt.get().y) / travel;
+    const x = (absoluteX - touchedAt.current.x) / travel;
+    const y = (absoluteY - touchedAt.current.y) / travel;
     hold.move(x, y);
     const overshoot = Math.max(1, Math.hypot(x, y));
     right.set(x / overshoot);
@@ -37,7 +38,7 @@ export function Joystick({ isEnabled }: { isEnabled: boolean }): ReactNode {
     minDistance: 0,
     maxPointers: 1,
     onBegin({ absoluteX, absoluteY }) {
-      touchedAt.set({ x: absoluteX, y: absoluteY });
+      touchedAt.current = { x: absoluteX, y: absoluteY };
       hold.begin();
     },
     onActivate: follow,

@@ -26,7 +26,7 @@ import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Segments } from '../ui/Segments';
 import { Card } from '../ui/Surfaces';
-import { FormScroll } from '../ui/form/FormLayout';
+import { FormScroll } from '../ui/form/FormScroll';
 import { useUnsavedGuard } from '../ui/form/useUnsavedGuard';
 
 const PROFILE_TABS = [

@@ -25,7 +25,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <View
-        style={styles.screens}
+        // Else it is flattened away between overlays, and every screen is natively remounted.
+        collapsable={false}
+        style={[styles.screens, isOpen && styles.covered]}
         accessibilityElementsHidden={isOpen}
         importantForAccessibility={isOpen ? 'no-hide-descendants' : 'auto'}
       >
@@ -44,4 +46,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ screens: { flex: 1 } });
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  // On Android a gesture passes through a clear view, such as the one that closes a menu.
+  covered: { pointerEvents: 'none' },
+});

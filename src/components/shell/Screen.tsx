@@ -1,12 +1,14 @@
 import { useIsFocused } from 'expo-router';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { Keyboard, View } from 'react-native';
 
-import { space, themedStyles } from '@/theme';
+import { size, space, themedStyles } from '@/theme';
 
 import { Banners } from './Banners';
 import { TopBar, type TopBarProps } from './TopBar';
+import { Button } from '../ui/Button';
+import { useRoom } from '../ui/useRoom';
 
 interface Props extends TopBarProps {
   /** Keeps the content, and so its scroll position, while another screen covers this one. */
@@ -15,24 +17,41 @@ interface Props extends TopBarProps {
   children: ReactNode;
 }
 
-/** A bar over cards. A covered screen draws nothing, so it costs nothing. */
+/**
+ * A bar over cards. A covered screen draws nothing, so it costs nothing. Over a phone's keyboard
+ * the bar gives its height to the cards, which move aside for Stop.
+ */
 export function Screen({ staysMounted, children, ...bar }: Props): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const { insets, isCramped } = useRoom();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView style={styles.page}>
-        {isFocused && <TopBar {...bar} />}
-        <View style={styles.body}>
+    <View style={styles.page}>
+      <View style={[styles.room, insets]}>
+        {isFocused && !isCramped && <TopBar {...bar} />}
+        <View style={[styles.body, isCramped && styles.besideStop]}>
           {isFocused && <Banners />}
           {(isFocused || staysMounted) && children}
         </View>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+        {isFocused && isCramped && (
+          <Button
+            label="Hide"
+            aria-label="Hide the keyboard"
+            icon={KeyboardOff}
+            testID="hide-keyboard"
+            onPress={() => Keyboard.dismiss()}
+            style={styles.underStop}
+          />
+        )}
+      </View>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  room: { position: 'absolute' },
   body: { flex: 1, gap: space.sm, padding: space.sm, paddingTop: 0 },
+  besideStop: { paddingTop: space.sm, paddingRight: size.stopWidth + space.lg },
+  underStop: { position: 'absolute', right: space.sm, bottom: space.sm, width: size.stopWidth },
 }));

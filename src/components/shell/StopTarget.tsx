@@ -13,7 +13,7 @@ export function stopRobot(): void {
  * stick. The button inside calls `stopRobot` too, for keyboards and screen readers.
  */
 export function StopTarget({ children }: { children: ReactNode }): ReactNode {
-  const touch = useTapGesture({ runOnJS: true, onBegin: stopRobot });
+  const touch = useTapGesture({ testID: 'stop', runOnJS: true, onBegin: stopRobot });
   return (
     <GestureDetector gesture={touch}>
       <View collapsable={false}>{children}</View>

@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { systemClock } from '@/lib/time/clock';
 import { useToast } from '@/store/toasts';
@@ -8,6 +7,7 @@ import { radius, SchemeContext, size, space, themedStyles, useColors } from '@/t
 
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useRoom } from '../ui/useRoom';
 
 const SHOWN_MS = 3200;
 const FAULT_SHOWN_MS = 8000;
@@ -16,7 +16,7 @@ const FAULT_SHOWN_MS = 8000;
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const { insets } = useRoom();
   const toast = useToast((state) => state.toast);
   useEffect(() => {
     if (!toast) return;
@@ -27,7 +27,7 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const { text, tone = 'success', link } = toast;
   return (
-    <View style={[styles.place, { bottom: insets.bottom + size.bar + space.xs }]}>
+    <View style={[styles.place, insets]}>
       <SchemeContext value="dark">
         <View style={[styles.toast, { borderColor: colors[tone] }]}>
           <Text variant="strong" tone={tone} role="status" testID="toast" style={styles.text}>
@@ -49,8 +49,9 @@ export function ToastHost(): ReactNode {
 const useStyles = themedStyles((colors) => ({
   place: {
     position: 'absolute',
-    left: size.joystick + space.lg,
-    right: size.joystick + space.lg,
+    paddingHorizontal: size.joystick + space.lg,
+    paddingBottom: size.bar + space.xs,
+    justifyContent: 'flex-end',
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -26,7 +26,7 @@ export function Touchable({ style, disabled, onPress, ...rest }: TouchableProps)
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={() => void onPress?.()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

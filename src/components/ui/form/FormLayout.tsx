@@ -1,17 +1,9 @@
 import { Children, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
 import { Text } from '../Text';
-
-export function FormScroll({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
-      {children}
-    </ScrollView>
-  );
-}
 
 /** Fields side by side, in equal widths. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
@@ -53,7 +45,6 @@ export function Field({ name, label, hint, error, children }: FieldProps): React
 }
 
 const styles = StyleSheet.create({
-  form: { padding: space.md, gap: space.md },
   row: { flexDirection: 'row', gap: space.md },
   cell: { flex: 1 },
   field: { gap: space.xs },

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { Text } from '../Text';
+import { FormScroll } from '../form/FormScroll';
+import { useRoom } from '../useRoom';
 
 interface Props {
   title: string;
@@ -17,27 +18,32 @@ interface Props {
 /** Show it with `showOverlay`. It is a plain view, since a native modal would cover Stop. */
 export function Dialog({ title, children, actions, isWide }: Props): ReactNode {
   const styles = useStyles();
+  const { insets, isCramped } = useRoom();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <SafeAreaView style={styles.area}>
-        <View role="dialog" aria-label={title} style={[styles.dialog, isWide && styles.wide]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <View style={[styles.area, insets]}>
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.dialog, (isWide || isCramped) && styles.wide, isCramped && styles.strip]}
+        >
+          <FormScroll style={styles.body}>
             <Text variant="section" role="heading">
               {title}
             </Text>
             {children}
-          </ScrollView>
-          <View style={styles.actions}>{actions}</View>
+          </FormScroll>
+          <View style={[styles.actions, isCramped && styles.actionsBeside]}>{actions}</View>
         </View>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </View>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
   area: {
-    flex: 1,
+    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: space.sm,
@@ -53,6 +59,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
   },
   wide: { maxWidth: size.wideDialog },
+  strip: { flexDirection: 'row' },
   body: { padding: space.lg, paddingBottom: space.xs, gap: space.sm },
   actions: {
     flexDirection: 'row',
@@ -61,4 +68,5 @@ const useStyles = themedStyles((colors) => ({
     gap: space.sm,
     padding: space.md,
   },
+  actionsBeside: { flexDirection: 'column', flexWrap: 'nowrap', paddingLeft: 0 },
 }));

@@ -1,5 +1,6 @@
 import { type ReactNode, type RefObject, useLayoutEffect, useState } from 'react';
 import {
+  Keyboard,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -28,6 +29,7 @@ export function Popover({ anchor, width = size.popover, children }: Props): Reac
   const [corner, setCorner] = useState<{ x: number; y: number } | null>(null);
   const [height, setHeight] = useState(0);
   useLayoutEffect(() => {
+    Keyboard.dismiss();
     anchor.current?.measureInWindow((x, y, anchorWidth, anchorHeight) => {
       const opensLeftwards = x > screen.width / 2;
       setCorner({
