@@ -12,7 +12,7 @@ function project(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/native/support/phone.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/native/support/loadSqlite.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/eachFile.ts'],
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

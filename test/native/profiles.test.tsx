@@ -25,16 +25,20 @@ test('a robot is added through the form, once its port is in range', async () =>
 test('a picked backup is imported, and its export reaches the share sheet', async () => {
   const picked = new File(Paths.cache, 'picked.json');
   picked.create();
-  await picked.write(readFileSync('test/fixtures/backup-v1.robot.json', 'utf8'));
+  const backup = readFileSync('test/fixtures/backup-v1.robot.json', 'utf8');
+  await picked.write(backup.replace('n°3 / 泵', '[#3] 50% 泵'));
   const assets = [{ uri: picked.uri, name: picked.name, lastModified: 0 }];
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
 
   await openApp();
   await press('import-profile');
-  await fireEvent.press(await until(() => screen.getByLabelText('Actions for Pompe n°3 / 泵')));
+  await fireEvent.press(await until(() => screen.getByLabelText('Actions for Pompe [#3] 50% 泵')));
   await press('action-export');
   await until(() => expect(shareAsync).toHaveBeenCalled());
   const [sharedUri] = jest.mocked(shareAsync).mock.calls[0]!;
+  // Android's URI parser takes nothing but these.
+  expect(sharedUri).toMatch(/^file:[\w/.%-]+$/);
+  expect(decodeURIComponent(sharedUri)).toContain('/cache/outbox/Pompe [#3] 50% 泵');
   expect(JSON.parse(await new File(sharedUri).text()).missions[0].steps).toHaveLength(6);
 });
 

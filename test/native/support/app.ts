@@ -1,8 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { layOut } from './device';
+
 /** Lets this much time pass on the fake clock. */
-export const pass = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+export async function pass(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await layOut();
+}
 
 /** Passes time until the check stops throwing, and returns what it returns. */
 export async function until<T>(check: () => T, limitMs = 10_000): Promise<T> {

@@ -5,6 +5,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// expo-router's test library puts this in Reanimated's place.
+jest.mock('react-native-reanimated/mock', () => require('./reanimated'));
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  useSafeAreaFrame: () => require('./display').DISPLAY.frame,
+  useSafeAreaInsets: () => require('./display').DISPLAY.insets,
+}));
 jest.mock('expo-sqlite', () => require('./expoSqlite'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
@@ -25,3 +33,6 @@ jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').random
 
 Reflect.deleteProperty(Array.prototype, 'toSorted');
 Object.defineProperty(globalThis, 'crypto', { value: undefined, configurable: true });
+
+// Only Node takes a dozen listeners on one signal for a leak.
+require('node:events').setMaxListeners(0);

@@ -1,0 +1,132 @@
+import { act, screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+
+import { openRobot } from '@/components/profiles/openRobot';
+import type { StandIn } from '@/lib/sim/standIn';
+import { systemClock } from '@/lib/time/clock';
+import { storeProfile } from '@/store/profiles';
+import { switchSession } from '@/store/session';
+import { aProfile } from '@test/support/builders';
+import { testStandIn } from '@test/support/standIn';
+
+import { find, openApp, pass, press, type, until } from './support/app';
+import { hideKeyboard, pressBack, setAppState, showKeyboard } from './support/device';
+import { routeSocketsTo } from './support/sockets';
+
+const STICK = { absoluteX: 120, absoluteY: 300 };
+const PUSHED = { ...STICK, absoluteY: 240 };
+
+let robot: StandIn;
+
+async function openControl() {
+  const app = await openApp();
+  robot = testStandIn(systemClock);
+  routeSocketsTo(robot.dial);
+  const profile = aProfile({ host: '127.0.0.1' });
+  await act(() => storeProfile(profile));
+  await act(() => openRobot(profile));
+  await until(() => expect(screen.getByTestId('link-badge')).toHaveTextContent('Connected'));
+  await pass(2000);
+  return app;
+}
+
+// The next test's clock starts afresh, without this one's timers.
+afterEach(() => act(() => Promise.all([switchSession(null), jest.advanceTimersByTimeAsync(3000)])));
+
+/** Both events come before the UI thread has had a turn, as they do when JavaScript is busy. */
+async function touchStick(movedTo: typeof STICK) {
+  await find('joystick');
+  const finger = createGestureController('joystick');
+  await act(() => {
+    finger.begin(STICK);
+    finger.activate(movedTo);
+  });
+  await pass(1000);
+  return finger;
+}
+
+async function expectStill() {
+  await pass(100);
+  expect(robot.velocity()).toMatchObject({ linear: 0, angular: 0 });
+}
+
+test('the map is drawn, with the robot and its laser', async () => {
+  await openControl();
+  for (const part of ['map-tile', 'map-robot', 'map-laser']) {
+    await until(() => screen.getAllByTestId(part, { includeHiddenElements: true }));
+  }
+});
+
+test('a thumb that only rests on the stick moves nothing', async () => {
+  await openControl();
+  const finger = await touchStick({ ...STICK, absoluteX: 121 });
+  await expectStill();
+  await act(() => finger.end());
+});
+
+test.each(['end', 'cancel'] as const)('the stick drives until its touch’s %s', async (ending) => {
+  await openControl();
+  const finger = await touchStick(PUSHED);
+  expect(robot.velocity()).toMatchObject({ linear: 0.2, angular: 0 });
+  await act(() => finger[ending]());
+  await expectStill();
+});
+
+test('Stop acts as a second finger comes down, with the stick still held', async () => {
+  await openControl();
+  const finger = await touchStick(PUSHED);
+  expect(robot.velocity().linear).toBe(0.2);
+  await act(() => createGestureController('stop').begin());
+  await act(() => finger.update(PUSHED));
+  await expectStill();
+});
+
+test('leaving the screen stops the robot, and returning does not start it', async () => {
+  await openControl();
+  const finger = await touchStick(PUSHED);
+  expect(robot.velocity().linear).toBe(0.2);
+  await setAppState(Platform.OS === 'ios' ? 'inactive' : 'background');
+  await expectStill();
+  await setAppState('active');
+  await act(() => finger.update(PUSHED));
+  await expectStill();
+});
+
+test('Stop and the stick are clear of the notch and the home bar', async () => {
+  await openControl();
+  const placeOf = async (testId: string, edge: 'left' | 'right' | 'bottom') => {
+    let distance = 0;
+    for (let view = await find(testId); view.parent; view = view.parent) {
+      distance += Number(StyleSheet.flatten(view.props.style)?.[edge] ?? 0);
+    }
+    return distance;
+  };
+  expect(await placeOf('stop', 'right')).toBe(47 + 8);
+  expect(await placeOf('joystick', 'left')).toBe(47 + 8);
+  expect(await placeOf('joystick', 'bottom')).toBe(21 + 8);
+});
+
+test('over the keyboard a form takes the bar’s place, and Stop stays', async () => {
+  await openApp('/profile');
+  await type('name', 'Half typed');
+  await showKeyboard(180);
+  expect(screen.queryByTestId('menu')).toBeNull();
+  expect(screen.getByTestId('stop')).toBeOnTheScreen();
+  expect(screen.getByTestId('hide-keyboard')).toBeOnTheScreen();
+  await hideKeyboard();
+  expect(screen.getByTestId('menu')).toBeOnTheScreen();
+  expect(screen.getByTestId('field-name')).toHaveDisplayValue('Half typed');
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes a dialog, and leaves the screen under it open', async () => {
+    const app = await openControl();
+    await press('bookmark-here');
+    await find('field-label');
+    await pressBack();
+    await pass(100);
+    expect(screen.queryByTestId('field-label')).toBeNull();
+    expect(app.getPathname()).toBe('/control');
+  });
+}
