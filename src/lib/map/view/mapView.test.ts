@@ -39,6 +39,18 @@ describe('the view', () => {
     expect(toScreen(now(), { x: 20, y: 12 }).x).toBeLessThan(815);
   });
 
+  test('without a map, opens on the robot wherever it turns up, and is nudged by its driving', () => {
+    const view = createMapView();
+    const now = () => view.viewport.getState()!;
+    view.update({ size: { width: 800, height: 400 } });
+    view.update({ robot: { x: 70, y: 90 } });
+    const opened = now();
+    expect(opened.centre).toEqual(near({ x: 70, y: 90 }));
+    for (let y = 90; y <= 100; y += 0.125) view.update({ robot: { x: 70, y } });
+    expect(toScreen(now(), { x: 70, y: 100 })).toEqual(near({ x: 400, y: 16 }));
+    expect(now().pointsPerM).toBe(opened.pointsPerM);
+  });
+
   test('stays put while the robot drives within it and the map grows', () => {
     const { view, now } = openView();
     const opened = now();

@@ -80,19 +80,21 @@ export function createMapView(): MapView {
   const opening = createLive<Viewport | null>(null);
   const mode = createLive<ViewMode>('opening');
   let scene: Scene = { size: null, insets: NO_INSETS, grid: null, fitPoints: [], robot: null };
-  let hasSeenRobot = false;
   let isHeld = false;
 
   const keepUpWithRobot = (view: Viewport): Viewport => {
     const { robot, insets, size } = scene;
     if (!robot || !size || isHeld || mode.getState() === 'free') return view;
-    const isFollowing = mode.getState() === 'following';
     const shownAt = toScreen(view, robot);
+    const isFollowing = mode.getState() === 'following';
     const wanted = isFollowing
       ? clearMiddle(view, insets)
       : nearestClear(view, widen(insets, ROBOT_MARGIN), shownAt);
-    if (distanceM(shownAt, wanted) < 0.01) return view;
-    return placeAt(isFollowing || hasSeenRobot ? view : openingView(size, scene), robot, wanted);
+    const offBy = distanceM(shownAt, wanted);
+    if (offBy < 0.01) return view;
+    // A robot that drives to the edge nudges the view. One that turns up beyond it is opened on.
+    const hasTurnedUp = !isFollowing && offBy > 2 * ROBOT_MARGIN;
+    return hasTurnedUp ? openingView(size, scene) : placeAt(view, robot, wanted);
   };
 
   const update = (changes: Partial<Scene>): void => {
@@ -108,7 +110,6 @@ export function createMapView(): MapView {
       keepUpWithRobot(reopens ? openingView(size, scene) : isResized ? { ...view, ...size } : view),
     );
     if (!view) opening.set(viewport.getState());
-    hasSeenRobot ||= scene.robot !== null;
   };
 
   const change = (nextMode: ViewMode, next: (view: Viewport) => Viewport): void => {
