@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Bot from 'lucide-react-native/icons/bot';
-import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
@@ -28,6 +27,7 @@ import { Button } from '../ui/Button';
 import { Card, Columns, Row } from '../ui/Surfaces';
 import { FieldRow } from '../ui/form/FormLayout';
 import { FormScroll } from '../ui/form/FormScroll';
+import { SaveButton } from '../ui/form/SaveButton';
 import { TextField } from '../ui/form/TextField';
 import { confirmDiscard, useUnsavedGuard } from '../ui/form/useUnsavedGuard';
 
@@ -73,14 +73,7 @@ export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
       actions={
         <>
           <Button label="Cancel" testID="cancel" onPress={cancel} />
-          <Button
-            label="Save"
-            icon={Check}
-            variant="primary"
-            testID="save"
-            disabled={isSubmitting}
-            onPress={save}
-          />
+          <SaveButton disabled={isSubmitting} onPress={save} />
         </>
       }
     >

@@ -7,6 +7,7 @@ import { useSession } from '@/store/session';
 import { type Picking, PlacesMap } from './PlacesMap';
 import { bookmarkPins } from './bookmarkPins';
 import { useBookmarks } from './useBookmarks';
+import type { Pin } from '../map/layers/PinLayer';
 import { Card } from '../ui/Surfaces';
 
 interface Props {
@@ -19,13 +20,8 @@ interface Props {
 export function BookmarkMap({ edited, picking, onChoose }: Props): ReactNode {
   const { mapFrame } = useSession().profile;
   const others = (useBookmarks().data ?? []).filter(({ id }) => id !== edited?.id);
-  const pins = bookmarkPins(edited ? [edited, ...others] : others, mapFrame).map((pin) =>
-    edited
-      ? {
-          ...pin,
-          ...(pin.id === edited.id ? { isHighlighted: true } : { tone: 'second' as const }),
-        }
-      : pin,
+  const pins = bookmarkPins(edited ? [edited, ...others] : others, mapFrame).map((pin): Pin =>
+    pin.id === edited?.id ? { ...pin, tone: 'primary', isHighlighted: true } : pin,
   );
   return (
     <Card style={styles.card}>

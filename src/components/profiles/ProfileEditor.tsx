@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type FieldErrors, useForm, useFormState } from 'react-hook-form';
 
@@ -22,11 +21,11 @@ import { mayInterruptRobot } from './openRobot';
 import type { ProfileValues } from './profileForm';
 import { Screen } from '../shell/Screen';
 import { goBack } from '../shell/navigation';
-import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Segments } from '../ui/Segments';
 import { Card } from '../ui/Surfaces';
 import { FormScroll } from '../ui/form/FormScroll';
+import { SaveButton } from '../ui/form/SaveButton';
 import { useUnsavedGuard } from '../ui/form/useUnsavedGuard';
 
 const PROFILE_TABS = [
@@ -89,16 +88,7 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
     <Screen
       title={stored ? 'Edit robot' : 'Add robot'}
       parent="profiles"
-      actions={
-        <Button
-          label="Save"
-          icon={Check}
-          variant="primary"
-          testID="save"
-          disabled={isSubmitting}
-          onPress={save}
-        />
-      }
+      actions={<SaveButton disabled={isSubmitting} onPress={save} />}
     >
       <Segments
         segments={PROFILE_TABS.map((tab) => ({ ...tab, hasError: !!faultyField(tab, errors) }))}

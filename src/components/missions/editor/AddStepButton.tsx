@@ -74,7 +74,15 @@ export function AddStepButton(): ReactNode {
     ));
     if (steps && addSteps(editor, steps)) editor.open(steps.at(-1)?.id ?? null);
   };
-  return <Button ref={anchor} label="Add step" icon={Plus} testID="add-step" onPress={ask} />;
+  return (
+    <Button
+      ref={anchor}
+      label="Add step"
+      icon={Plus}
+      testID="add-step"
+      onPress={() => void ask()}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

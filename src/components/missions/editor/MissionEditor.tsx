@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,10 +17,10 @@ import { EditorContext } from './editorContext';
 import { withdrawUndo } from './undoOffer';
 import { Screen } from '../../shell/Screen';
 import { goBack, SECTIONS } from '../../shell/navigation';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
 import { Card, Columns } from '../../ui/Surfaces';
+import { SaveButton } from '../../ui/form/SaveButton';
 import { useUnsavedGuard } from '../../ui/form/useUnsavedGuard';
 import { StepList } from '../steps/StepList';
 
@@ -53,14 +52,7 @@ function EditorScreen({ id, stored }: { id: string; stored: Mission | null }): R
         actions={
           <>
             <AddStepButton />
-            <Button
-              label="Save"
-              icon={Check}
-              variant="primary"
-              testID="save"
-              disabled={isSaving}
-              onPress={save}
-            />
+            <SaveButton disabled={isSaving} onPress={save} />
           </>
         }
       >
