@@ -1,12 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { type AlbumListing, listRunAlbums, listWaypointAlbums } from '@/lib/db/galleryAlbums';
 import { type Album, albumKey } from '@/lib/model/album';
 import { useSession } from '@/store/session';
 import { usePaged } from '@/store/usePaged';
-import { space } from '@/theme';
+import { space, useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
@@ -36,7 +36,8 @@ function Rows({ tab, selected, onSelect }: Props & { tab: Tab }): ReactNode {
     READERS[tab](db, profileId, limit),
   );
   const selectedKey = albumKey(selected);
-  const first = query.data?.[0]?.album;
+  const coverStyle = useBreakpoints().isNarrow ? styles.narrowCover : styles.cover;
+  const first = (query.data?.find(({ album }) => 'id' in album) ?? query.data?.[0])?.album;
   const isListed = query.data?.some(({ album }) => albumKey(album) === selectedKey) ?? false;
   const wasListed = useRef(false);
   useEffect(() => {
@@ -45,12 +46,12 @@ function Rows({ tab, selected, onSelect }: Props & { tab: Tab }): ReactNode {
     wasListed.current = isListed;
   }, [first, isListed, onSelect, selected, tab]);
 
-  const row = ({ album, title, detail, cover }: AlbumListing): ReactNode => (
+  const row = ({ album, title, detail, cover }: AlbumListing): ReactElement => (
     <ListRow
       title={title}
       detail={detail}
       testID="album-row"
-      leading={cover && <PhotoThumbnail photo={cover} isCompact style={styles.cover} />}
+      leading={cover && <PhotoThumbnail photo={cover} isCompact style={coverStyle} />}
       isSelected={albumKey(album) === selectedKey}
       onPress={() => onSelect(album)}
     />
@@ -68,7 +69,7 @@ function Rows({ tab, selected, onSelect }: Props & { tab: Tab }): ReactNode {
           <FlatList
             data={listings}
             keyExtractor={({ album }) => albumKey(album)}
-            renderItem={({ item }) => <>{row(item)}</>}
+            renderItem={({ item }) => row(item)}
             onEndReached={showMore}
             windowSize={5}
           />
@@ -93,4 +94,5 @@ export function AlbumList(props: Props): ReactNode {
 const styles = StyleSheet.create({
   tabs: { padding: space.sm },
   cover: { width: gallerySize.cover },
+  narrowCover: { width: gallerySize.narrowCover },
 });

@@ -15,6 +15,8 @@ import { formatBytes } from '../text/format';
 /** What every ZIP reader takes, with room for the CSV and the headers. */
 const MOST_PHOTOS = 65_000;
 const MOST_BYTES = 3.9 * 1024 ** 3;
+/** `unzip` garbles the UTF-8 name of an entry that says it was made on DOS, as is the default. */
+const UNIX_FILE = { os: 3, attrs: 0o100644 * 2 ** 16 };
 const ZIP_DATES = [Date.UTC(1980, 0, 2), Date.UTC(2099, 0, 1)] as const;
 
 function refuseOversize(photos: readonly CapturedImage[]): void {
@@ -63,6 +65,7 @@ function archive(
         // Stored as they are: pictures are compressed already.
         const entry = new ZipPassThrough(path);
         entry.mtime = clamp(madeAt, ...ZIP_DATES);
+        Object.assign(entry, UNIX_FILE);
         zip.add(entry);
         for (const piece of piecesOf(bytes)) {
           entry.push(piece);

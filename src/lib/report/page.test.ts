@@ -38,6 +38,7 @@ describe('the report page', () => {
       const card = page.document.getElementById(`lap-1-${number}`)!;
       expect(page.pictures(card).map(endingOf)).toEqual(number === 17 ? [] : [`step 1 ${number}`]);
     }
+    expect(page.texts('#lap-1-3 figcaption')[0]).toMatch(/:\d\d · offset 0.08 m Flagged 9 bar$/);
     const elsewhere = page.pictures(page.document.getElementById('elsewhere')!);
     expect(elsewhere.map(endingOf).sort()).toEqual(['failure 1 17', 'notAtWaypoint 1 17']);
   });
@@ -47,7 +48,7 @@ describe('the report page', () => {
     const changes = () => ({ offset, flags: ['offPose' as const] });
     const page = await pageOf(await finishedRound({ labels: ['Pump'], changes }));
     expect(page.texts('#attention p')).toEqual(['0.8 m off pose']);
-    expect(page.texts('figcaption')[0]).toContain('0.8 m from its pose');
+    expect(page.texts('article .tag')).toEqual(['Check', '0.8 m off pose']);
   });
 
   it('lists what a failed run never came to', async () => {

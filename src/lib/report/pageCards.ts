@@ -3,13 +3,13 @@ import dayjs from 'dayjs';
 
 import { markup, type Markup } from './markup';
 import { reviewedMarks, VERDICT_WORDS } from './photoWords';
-import { OUTCOME_WORDS, type ReportEntry } from './runReport';
+import { findingsOf, OUTCOME_WORDS, type ReportEntry } from './runReport';
 import type { CapturedImage } from '../model/photo';
 import { formatDistance } from '../text/format';
 
-export type TagTone = 'good' | 'doubt' | 'bad' | 'plain';
+type TagTone = 'good' | 'doubt' | 'bad' | 'plain';
 
-export const OUTCOME_TONES: Record<ReportEntry['outcome'], TagTone> = {
+const OUTCOME_TONES: Record<ReportEntry['outcome'], TagTone> = {
   reached: 'good',
   missed: 'bad',
   notTried: 'plain',
@@ -22,8 +22,15 @@ const tag = (words: string, tone: TagTone): Markup =>
 
 export const anchorOf = ({ lap, number }: ReportEntry): string => `lap-${lap}-${number ?? 0}`;
 
-export function outcomeTag({ outcome }: ReportEntry): Markup {
-  return tag(OUTCOME_WORDS[outcome], OUTCOME_TONES[outcome]);
+/** Having been reached does not make a waypoint's photo right. */
+export function toneOf(entry: ReportEntry): TagTone {
+  const isInDoubt = entry.outcome === 'reached' && findingsOf(entry).length > 0;
+  return isInDoubt ? 'doubt' : OUTCOME_TONES[entry.outcome];
+}
+
+export function outcomeTag(entry: ReportEntry): Markup {
+  const tone = toneOf(entry);
+  return tag(tone === 'doubt' ? 'Check' : OUTCOME_WORDS[entry.outcome], tone);
 }
 
 export function entryName({ number, title, lap }: ReportEntry, showsLap: boolean): Markup {
@@ -34,10 +41,11 @@ export function entryName({ number, title, lap }: ReportEntry, showsLap: boolean
 const timeOf = (at: number): Markup => markup`<time>${dayjs(at).format('D MMM, HH:mm:ss')}</time> `;
 
 function figure(photo: CapturedImage): Markup {
-  const { takenAt, offset, verdict, note } = photo;
+  const { takenAt, flags, verdict, note } = photo;
+  const offset = flags.includes('offPose') ? null : photo.offset;
   return markup`<figure>${[{ photo }]}<figcaption>
     ${timeOf(takenAt)}
-    ${offset && markup`<span class="quiet">· ${formatDistance(offset.distanceM)} from its pose</span>`}
+    ${offset && markup`<span class="quiet">· offset ${formatDistance(offset.distanceM)}</span>`}
     ${verdict === 'ok' && tag(VERDICT_WORDS.ok, 'good')}
     ${reviewedMarks(photo).map(({ words, isWarning }) => tag(words, isWarning ? 'doubt' : 'plain'))}
     ${note !== '' && markup`<p class="note" dir="auto">${note}</p>`}

@@ -1,13 +1,6 @@
 /* The report page from top to bottom: the tally, what needs attention, then the photos. */
 import { markup, type Markup } from './markup';
-import {
-  anchorOf,
-  entryName,
-  OUTCOME_TONES,
-  outcomeTag,
-  strayCards,
-  waypointCard,
-} from './pageCards';
+import { anchorOf, entryName, outcomeTag, strayCards, toneOf, waypointCard } from './pageCards';
 import { PAGE_STYLE } from './pageStyle';
 import { findingsOf, type ReportEntry, type RunReport } from './runReport';
 import { RUN_STATUS_WORDS, SCOPE_WORDS, tallyWords } from '../mission/history/heading';
@@ -34,8 +27,7 @@ function masthead({ heading, robotName, endMessage, entries }: RunReport): Marku
 function strip(entries: readonly ReportEntry[]): Markup {
   const squares = entries.map((entry) => {
     if (entry.number === null) return [];
-    const isInDoubt = entry.outcome === 'reached' && findingsOf(entry).length > 0;
-    const tone = isInDoubt ? 'doubt' : OUTCOME_TONES[entry.outcome];
+    const tone = toneOf(entry);
     const sign = { good: '', doubt: ' !', bad: ' ×', plain: '' }[tone];
     return markup`<a class="${tone}" href="#${anchorOf(entry)}" title="${entry.title}">${entry.number}${sign}</a>`;
   });

@@ -31,8 +31,8 @@ export const PAGE_STYLE = `
     padding: 8px 12px; }
   figcaption { font-size: 13px; }
   .number { color: #52525b; font-variant-numeric: tabular-nums; }
-  img { display: block; width: 100%; aspect-ratio: 16 / 10; object-fit: contain; background: #18181b; }
-  .absent { display: grid; place-items: center; aspect-ratio: 16 / 10; padding: 12px;
+  img { display: block; width: 100%; aspect-ratio: 16 / 9; object-fit: contain; background: #18181b; }
+  .absent { display: grid; place-items: center; aspect-ratio: 16 / 9; padding: 12px;
     background: #f4f4f5; color: #52525b; font-weight: 600; text-align: center; }
   .note { width: 100%; font-size: 15px; font-weight: 600; white-space: pre-wrap; }
   .problem { padding: 8px 12px; color: #9f2d00; font-size: 13px; }

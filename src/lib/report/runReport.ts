@@ -50,7 +50,8 @@ function stepProblem(
 ): string | null {
   const words = resultWords(step, result);
   if (step.type === 'waypoint') {
-    if (endedOffTarget(result)) return `Stopped ${words}`;
+    const isToldByPhoto = photos.some(({ flags }) => flags.includes('offPose'));
+    if (endedOffTarget(result) && !isToldByPhoto) return `Ended ${words}`;
     return visit.verdict === 'missed' ? words || STEP_STATE_WORDS[result.state] : null;
   }
   const isSkippedWithWaypoint = visit.verdict === 'missed' && result.startedAt === null;

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,17 +9,18 @@ import { MenuButton, type MenuItem } from '../../ui/overlays/Menu';
 export type Comparison = keyof Viewing['others'] | null;
 
 const WORDS = {
-  previous: { short: 'Previous', offered: 'With the previous run', lacking: 'No earlier photo' },
-  reference: { short: 'Reference', offered: 'With the reference', lacking: 'No reference' },
+  previous: { short: 'vs previous', offered: 'With the previous run', lacking: 'No earlier photo' },
+  reference: { short: 'vs reference', offered: 'With the reference', lacking: 'No reference' },
 };
 
 interface Props {
+  waypointId: string;
   others: Viewing['others'];
   chosen: Comparison;
   onChoose(comparison: Comparison): void;
 }
 
-export function CompareButton({ others, chosen, onChoose }: Props): ReactNode {
+export function CompareButton({ waypointId, others, chosen, onChoose }: Props): ReactNode {
   const choices = (['previous', 'reference'] as const).map((choice): MenuItem => ({
     label: others[choice] ? WORDS[choice].offered : WORDS[choice].lacking,
     testID: `compare-${choice}`,
@@ -27,13 +29,18 @@ export function CompareButton({ others, chosen, onChoose }: Props): ReactNode {
     onPress: () => onChoose(choice),
   }));
   const alone = { label: 'By itself', testID: 'compare-off', onPress: () => onChoose(null) };
+  const history = {
+    label: 'All of this waypoint',
+    testID: 'compare-all',
+    onPress: () => router.push({ pathname: '/gallery', params: { waypointId } }),
+  };
   return (
     <MenuButton
       label={chosen ? WORDS[chosen][others[chosen] ? 'short' : 'lacking'] : 'Compare'}
       icon={Columns2}
       variant="bare"
       testID="photo-compare"
-      items={chosen ? [...choices, alone] : choices}
+      items={[...choices, ...(chosen ? [alone] : []), history]}
       style={styles.button}
     />
   );

@@ -1,10 +1,7 @@
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
-import History from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { isStray } from '@/lib/report/photoWords';
 import { formatBytes, formatDistance, formatPose, toDegrees } from '@/lib/text/format';
 import { space } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
@@ -12,7 +9,6 @@ import { gallerySize } from '@/theme/gallery';
 import { PhotoPlace } from './PhotoPlace';
 import { ReviewFields } from './ReviewFields';
 import type { Viewing } from './useViewing';
-import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 
 function factsOf({ photo, missionName }: Viewing): Record<string, string | null | undefined> {
@@ -27,12 +23,7 @@ function factsOf({ photo, missionName }: Viewing): Record<string, string | null 
   };
 }
 
-interface Props {
-  viewing: Viewing;
-  isAlongWaypoint: boolean;
-}
-
-export function PhotoDetails({ viewing, isAlongWaypoint }: Props): ReactNode {
+export function PhotoDetails({ viewing }: { viewing: Viewing }): ReactNode {
   const { photo } = viewing;
   const facts = Object.entries(factsOf(viewing)).filter(([, value]) => value);
   return (
@@ -51,16 +42,6 @@ export function PhotoDetails({ viewing, isAlongWaypoint }: Props): ReactNode {
         ))}
       </View>
       <PhotoPlace photo={photo} />
-      {photo.waypoint && !isStray(photo) && !isAlongWaypoint && (
-        <Button
-          label="Across runs"
-          icon={History}
-          testID="photo-history"
-          onPress={() =>
-            router.push({ pathname: '/gallery', params: { waypointId: photo.waypoint?.id } })
-          }
-        />
-      )}
     </ScrollView>
   );
 }
@@ -68,7 +49,7 @@ export function PhotoDetails({ viewing, isAlongWaypoint }: Props): ReactNode {
 const styles = StyleSheet.create({
   details: { padding: space.md, gap: space.sm },
   facts: { gap: space.xxs },
-  fact: { flexDirection: 'row' },
-  name: { width: gallerySize.factName },
-  value: { flex: 1 },
+  fact: { flexDirection: 'row', flexWrap: 'wrap' },
+  name: { minWidth: gallerySize.factName, flexShrink: 0 },
+  value: { flexShrink: 1, minWidth: 0 },
 });

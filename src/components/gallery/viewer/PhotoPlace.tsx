@@ -10,6 +10,9 @@ import { gallerySize } from '@/theme/gallery';
 import { MapCanvas } from '../../map/MapCanvas';
 import { type Pin, PinLayer } from '../../map/layers/PinLayer';
 
+/** Enough of the surroundings to know the place by. */
+const SURROUNDINGS_M = 3;
+
 /** Where the robot stood and faced. Its waypoint is shown too, where that is somewhere else. */
 export function PhotoPlace({ photo }: { photo: CapturedImage }): ReactNode {
   const { grid } = useShownMap();
@@ -24,9 +27,13 @@ export function PhotoPlace({ photo }: { photo: CapturedImage }): ReactNode {
       tone: 'warning',
     });
   }
+  const corners = [-SURROUNDINGS_M, SURROUNDINGS_M].map((by) => ({
+    x: pose.x + by,
+    y: pose.y + by,
+  }));
   return (
     <View testID="photo-place" style={styles.place}>
-      <MapCanvas grid={grid} fitPoints={pins.map(({ at }) => at)} hidesButtons>
+      <MapCanvas grid={grid} fitPoints={[...corners, ...pins.map(({ at }) => at)]} hidesButtons>
         <PinLayer pins={pins} />
       </MapCanvas>
     </View>

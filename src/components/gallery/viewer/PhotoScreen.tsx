@@ -68,7 +68,7 @@ export function PhotoScreen({ id, isAlongWaypoint }: Props): ReactNode {
               />
               {showsDetails && (
                 <SideCard>
-                  <PhotoDetails viewing={viewing} isAlongWaypoint={isAlongWaypoint} />
+                  <PhotoDetails viewing={viewing} />
                 </SideCard>
               )}
             </Columns>

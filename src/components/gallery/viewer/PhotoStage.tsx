@@ -71,7 +71,12 @@ export function PhotoStage({ viewing, onShow, showsDetails, onShowDetails }: Pro
         {tool('next', 'Next photo', ChevronRight, steps.next)}
         <View style={styles.middle}>
           {photo.waypoint && (
-            <CompareButton others={others} chosen={comparison} onChoose={setComparison} />
+            <CompareButton
+              waypointId={photo.waypoint.id}
+              others={others}
+              chosen={comparison}
+              onChoose={setComparison}
+            />
           )}
         </View>
         {tool('zoom-out', 'Zoom out', ZoomOut, () => zoomBy(1 / ZOOM_STEP))}
