@@ -28,7 +28,7 @@ export function PhotoActionButtons({ ids, onDeleted, variant, hidesLabel }: Prop
         hidesLabel={hidesLabel}
         testID={`photos-${action.name}`}
         disabled={ids.length === 0 || busyWith !== null}
-        onPress={() => perform(what, act)}
+        onPress={() => void perform(what, act)}
       />
     );
   });
