@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Point } from '@/lib/geometry/pose';
@@ -14,6 +14,7 @@ import { clearOfControls, PIP_WIDTH } from './pipPlace';
 import { openSection } from '../shell/navigation';
 import { Touchable } from '../ui/Touchable';
 import { useDragSurface } from '../ui/useDragSurface';
+import { useGestureValue } from '../ui/useGestureValue';
 
 /** Under the first line of notices. */
 const FIRST_CORNER = { x: space.sm, y: size.bar + size.target + space.xs };
@@ -48,25 +49,26 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
     });
   const corner = place(useCameraChoices(({ pipCorner }) => pipCorner) ?? firstCorner);
 
-  const dragged = useSharedValue<Point | null>(null);
-  const grip = useSharedValue({ x: 0, y: 0 });
-  const hasMoved = useSharedValue(false);
+  const dragged = useGestureValue<Point | null>(null);
+  const { drawn } = dragged;
+  const grip = useRef({ x: 0, y: 0 });
+  const hasMoved = useRef(false);
   const pan = usePanGesture({
     runOnJS: true,
     onBegin({ absoluteX, absoluteY }) {
-      grip.set({ x: absoluteX - corner.x, y: absoluteY - corner.y });
-      hasMoved.set(false);
+      grip.current = { x: absoluteX - corner.x, y: absoluteY - corner.y };
+      hasMoved.current = false;
     },
     onUpdate({ absoluteX, absoluteY }) {
-      hasMoved.set(true);
-      dragged.set(place({ x: absoluteX - grip.get().x, y: absoluteY - grip.get().y }));
+      hasMoved.current = true;
+      dragged.set(place({ x: absoluteX - grip.current.x, y: absoluteY - grip.current.y }));
     },
     onDeactivate() {
       useCameraChoices.setState({ pipCorner: dragged.get() ?? corner });
     },
   });
   const position = useAnimatedStyle(() => {
-    const { x, y } = dragged.get() ?? corner;
+    const { x, y } = drawn.get() ?? corner;
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   // From here on the stored corner is in force, and follows the size of the screen.
@@ -83,7 +85,7 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
             testID="camera-pip"
             aria-label="Camera view. Opens the camera"
             // In a browser the end of a drag is a click too.
-            onPress={() => hasMoved.get() || openSection('camera')}
+            onPress={() => hasMoved.current || openSection('camera')}
             style={styles.picture}
           >
             <LivePicture isSmall />
