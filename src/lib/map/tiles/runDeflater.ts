@@ -56,16 +56,19 @@ export function deflateRuns(runs: readonly number[], byteCount: number): Uint8Ar
     const run = runs[index]!;
     const byte = run & 0xff;
     let left = run >> 8;
-    const sum = byte * left;
-    adlerHigh = (adlerHigh + left * adlerLow + (sum * (left + 1)) / 2) % ADLER_MODULUS;
-    adlerLow = (adlerLow + sum) % ADLER_MODULUS;
-    for (let step = 1; left > 0;) {
-      const code = step === 1 ? LITERALS[byte]! : COPIES[step]!;
+    const lowBefore = adlerLow;
+    adlerLow += byte * left;
+    adlerHigh = (adlerHigh + (left * (lowBefore + byte + adlerLow)) / 2) % ADLER_MODULUS;
+    adlerLow %= ADLER_MODULUS;
+    let code = LITERALS[byte]!;
+    for (left--; ;) {
       for (; count >= 8; count -= 8, bits >>= 8) output[written++] = bits;
       bits |= (code >> 5) << count;
       count += code & 31;
+      if (left === 0) break;
+      const step = left < SHORTEST_COPY ? 1 : left < LONGEST_COPY ? left : LONGEST_COPY;
+      code = step === 1 ? LITERALS[byte]! : COPIES[step]!;
       left -= step;
-      step = left < SHORTEST_COPY ? 1 : left < LONGEST_COPY ? left : LONGEST_COPY;
     }
   }
   // The end of the block is all zero bits, as is the padding after it.

@@ -18,7 +18,12 @@ export interface TileSet {
 }
 
 /** Each box reaches under its neighbours to the right and below, or seams would show. */
-export function tileBox(grid: GridInfo, left: number, top: number, { side, overlap }: typeof TILE): TileBox {
+export function tileBox(
+  grid: GridInfo,
+  left: number,
+  top: number,
+  { side, overlap }: typeof TILE,
+): TileBox {
   return {
     left,
     top,

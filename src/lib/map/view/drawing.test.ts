@@ -6,11 +6,19 @@ const VIEW = { width: 800, height: 400, centre: { x: 0, y: 0 }, pointsPerM: 10 }
 const ROOM = { pin: 26, labelWidth: 80 };
 
 test('dots off the screen are left out', () => {
-  expect(dotsPath(VIEW, [{ x: 1, y: 1 }, { x: 41, y: 0 }])).toBe('M410 190h.1');
+  expect(
+    dotsPath(VIEW, [
+      { x: 1, y: 1 },
+      { x: 41, y: 0 },
+    ]),
+  ).toBe('M410 190h.1');
 });
 
 test('a dense line keeps its ends and is thinned to what can be seen', () => {
-  const path = linePath(VIEW, Array.from({ length: 1001 }, (_, mm) => ({ x: mm / 1000, y: 0 })));
+  const path = linePath(
+    VIEW,
+    Array.from({ length: 1001 }, (_, mm) => ({ x: mm / 1000, y: 0 })),
+  );
   expect(path).toBe('M400 200L402 200L404 200L406 200L408 200L410 200');
 });
 
@@ -30,7 +38,16 @@ test('400 pins all show, few of them in full, with the highlighted one on top', 
 });
 
 test('a label gives way to a pin under it, and to the label beside it', () => {
-  const places = [{ x: 0, y: 0 }, { x: 0, y: -3 }, { x: 20, y: 0 }, { x: 24, y: 0 }];
-  const { full } = layOutPins(VIEW, places.map((at) => ({ at })), ROOM);
+  const places = [
+    { x: 0, y: 0 },
+    { x: 0, y: -3 },
+    { x: 20, y: 0 },
+    { x: 24, y: 0 },
+  ];
+  const { full } = layOutPins(
+    VIEW,
+    places.map((at) => ({ at })),
+    ROOM,
+  );
   expect(full.reverse().map((pin) => pin.hasLabelRoom)).toEqual([false, true, true, false]);
 });
