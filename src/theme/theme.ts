@@ -6,8 +6,10 @@ import {
   type ViewStyle,
   useWindowDimensions,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Colors, type Scheme, SCHEMES } from './colors';
+import { MAX_FONT_SCALE } from './type';
 
 export const SchemeContext = createContext<Scheme>('light');
 
@@ -28,8 +30,13 @@ export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle
   };
 }
 
-/** `isNarrow` is a small phone, where small buttons lose their labels. `isShort` is any phone. */
+/**
+ * `isNarrow` is a small phone, or one that its notch or large text leaves as little room, where
+ * small buttons lose their labels. `isShort` is any phone.
+ */
 export function useBreakpoints(): { isNarrow: boolean; isShort: boolean } {
-  const { width, height } = useWindowDimensions();
-  return { isNarrow: width < 720, isShort: height < 500 };
+  const { width, height, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const widthForWords = (width - left - right) / Math.min(fontScale, MAX_FONT_SCALE);
+  return { isNarrow: widthForWords < 720, isShort: height < 500 };
 }

@@ -41,7 +41,8 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
   };
   const place = (wanted: Point): Point =>
     clearOfControls(wanted, { width, height }, area, {
-      top: size.bar,
+      // The first notice may say that the robot is still moving.
+      top: size.bar + size.chip,
       left: space.sm,
       right: size.toolWidth + space.lg,
       bottom: size.target + space.lg,

@@ -58,7 +58,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: size.border,
     borderTopColor: colors.divider,
   },
-  title: { width: TITLE_WIDTH, paddingTop: space.xxs },
+  title: { minWidth: TITLE_WIDTH, paddingTop: space.xxs },
   words: { flex: 1, gap: space.xs, paddingVertical: space.xxs },
   command: {
     paddingHorizontal: space.sm,

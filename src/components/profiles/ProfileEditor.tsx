@@ -27,6 +27,7 @@ import { Card } from '../ui/Surfaces';
 import { FormScroll } from '../ui/form/FormScroll';
 import { SaveButton } from '../ui/form/SaveButton';
 import { useUnsavedGuard } from '../ui/form/useUnsavedGuard';
+import { useRoom } from '../ui/useRoom';
 
 const PROFILE_TABS = [
   {
@@ -63,6 +64,7 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
   });
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const leave = useUnsavedGuard(isDirty);
+  const { isCramped } = useRoom();
 
   const save = form.handleSubmit(
     async (settings) => {
@@ -90,13 +92,15 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
       parent="profiles"
       actions={<SaveButton disabled={isSubmitting} onPress={save} />}
     >
-      <Segments
-        segments={PROFILE_TABS.map((tab) => ({ ...tab, hasError: !!faultyField(tab, errors) }))}
-        selected={tabName}
-        onSelect={(name) =>
-          setShown({ tab: PROFILE_TABS.find(({ value }) => value === name) ?? shown.tab })
-        }
-      />
+      {!isCramped && (
+        <Segments
+          segments={PROFILE_TABS.map((tab) => ({ ...tab, hasError: !!faultyField(tab, errors) }))}
+          selected={tabName}
+          onSelect={(name) =>
+            setShown({ tab: PROFILE_TABS.find(({ value }) => value === name) ?? shown.tab })
+          }
+        />
+      )}
       <Card>
         <FormScroll key={tabName}>
           <Fields form={form} profileId={id} isDemo={stored?.isDemo ?? false} />

@@ -14,20 +14,24 @@ interface Props {
   testID?: string;
 }
 
+/** Any larger, and the figures alone would fill a phone's width. */
+const FITTING = { maxFontSizeMultiplier: 1.2 };
+
 /** Where the line is too long, the name gives way and the figures stay. */
 export function LineText({ line, variant, figuresVariant = variant, testID }: Props): ReactNode {
   const parts = (['name', 'distance', 'finish'] as const).filter((part) => line[part] !== '');
   return (
     <View accessible role="group" aria-label={lineWords(line)} testID={testID} style={styles.line}>
-      <Text variant={variant} numberOfLines={1} style={styles.whole}>
+      <Text {...FITTING} variant={variant} numberOfLines={1} style={styles.whole}>
         {line.position}
       </Text>
       {parts.map((part) => (
         <Fragment key={part}>
-          <Text variant={figuresVariant} tone="faint" style={styles.whole}>
+          <Text {...FITTING} variant={figuresVariant} tone="faint" style={styles.whole}>
             {' · '}
           </Text>
           <Text
+            {...FITTING}
             variant={part === 'name' ? variant : figuresVariant}
             tone={part === 'name' ? 'plain' : 'second'}
             isTabular={part !== 'name'}

@@ -13,7 +13,8 @@ function isHost(host: string): boolean {
   if (host.includes(':')) return z.ipv6().safeParse(host).success;
   // URL parsers read 192.168.1, 010.0.0.1 or 0x7f.1 as some other machine's address.
   if (/(^|\.)(\d+|0x[\da-f]*)\.?$/.test(host)) return z.ipv4().safeParse(host).success;
-  return host.length <= 253 && HOST_NAME.test(host);
+  // Android throws, out of JavaScript's reach, for a label that is longer than DNS allows.
+  return host.length <= 253 && !/[^.]{64}/.test(host) && HOST_NAME.test(host);
 }
 
 /** Reads a host as people type or paste it. A port or scheme in it is returned too. */

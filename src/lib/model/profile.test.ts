@@ -35,6 +35,7 @@ test.each([
   'robot/path',
   'robot:70000',
   'ftp://robot',
+  `${'a'.repeat(64)}.local`,
 ])('Host: %j is refused', (host) => {
   expect(faultyFields({ host })).toEqual(['host']);
 });
