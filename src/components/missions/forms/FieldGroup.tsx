@@ -1,41 +1,14 @@
-import { createContext, type ReactNode, useContext, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
-import {
-  ScrollView,
-  type ScrollViewInstance,
-  StyleSheet,
-  View,
-  type ViewInstance,
-} from 'react-native';
+import { View, type ViewInstance } from 'react-native';
 
 import type { StepDraft } from '@/lib/mission/editing/stepDraft';
-import { space } from '@/theme';
 
+import { useReveal } from '../../ui/form/FormScroll';
 import { useEditorState } from '../editor/editorContext';
 
 export interface StepFieldsProps {
   control: Control<StepDraft>;
-}
-
-const RevealContext = createContext<(group: ViewInstance) => void>(() => undefined);
-
-/** A form that scrolls to the `FieldGroup` whose field has blocked a save. */
-export function FieldGroups({ children }: { children: ReactNode }): ReactNode {
-  const scroller = useRef<ScrollViewInstance>(null);
-  const content = useRef<ViewInstance>(null);
-  const reveal = (group: ViewInstance): void => {
-    if (!content.current) return;
-    group.measureLayout(content.current, (_, y) =>
-      scroller.current?.scrollTo({ y: y - space.sm, animated: false }),
-    );
-  };
-  return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-      <View ref={content} collapsable={false} style={styles.form}>
-        <RevealContext value={reveal}>{children}</RevealContext>
-      </View>
-    </ScrollView>
-  );
 }
 
 interface Props extends StepFieldsProps {
@@ -43,9 +16,10 @@ interface Props extends StepFieldsProps {
   children: ReactNode;
 }
 
+/** Scrolls into view when one of its fields has blocked a save. */
 export function FieldGroup({ control, names, children }: Props): ReactNode {
   const group = useRef<ViewInstance>(null);
-  const reveal = useContext(RevealContext);
+  const reveal = useReveal();
   const { errors } = useFormState({ control });
   const fault = useEditorState((state) =>
     state.fault?.stepId === state.openId ? state.fault : null,
@@ -60,5 +34,3 @@ export function FieldGroup({ control, names, children }: Props): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ form: { padding: space.md, gap: space.md } });

@@ -10,10 +10,11 @@ import { size } from '@/theme';
 
 import { CaptureFields } from './CaptureFields';
 import { CommandFields } from './CommandFields';
-import { FieldGroups, type StepFieldsProps } from './FieldGroup';
+import type { StepFieldsProps } from './FieldGroup';
 import { StepFormBar } from './StepFormBar';
 import { WaitFields } from './WaitFields';
 import { WaypointFields } from './WaypointFields';
+import { FormScroll } from '../../ui/form/FormScroll';
 import { useEditor, useEditorState } from '../editor/editorContext';
 
 interface Props {
@@ -74,9 +75,9 @@ export function StepForm({ onPickOnMap }: Props): ReactNode {
         }
       >
         {!isCramped && <StepFormBar type={step.type} />}
-        <FieldGroups>
+        <FormScroll>
           <Fields type={step.type} control={control} onPickOnMap={onPickOnMap} />
-        </FieldGroups>
+        </FormScroll>
       </View>
     </FormProvider>
   );
