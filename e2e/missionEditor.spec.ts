@@ -143,7 +143,7 @@ test('waypoints taught from the editor join what was typed there', async ({ app,
   await app.tap('add-waypoint-here');
   await app.fill({ name: 'Pump 3' });
   await app.tap('save');
-  await expect(app.get('lesson')).toContainText('1 waypoint');
+  await expect(app.page.getByText('1 waypoint')).toBeVisible();
   await app.tap('lesson-done');
 
   await expect(app.get('step-row')).toHaveText([/Pump 3/, /Capture image/]);
