@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatBytes, formatDistance, formatPose, toDegrees } from '@/lib/text/format';
 import { space } from '@/theme';
@@ -10,6 +10,7 @@ import { PhotoPlace } from './PhotoPlace';
 import { ReviewFields } from './ReviewFields';
 import type { Viewing } from './useViewing';
 import { Text } from '../../ui/Text';
+import { FormScroll } from '../../ui/form/FormScroll';
 
 function factsOf({ photo, missionName }: Viewing): Record<string, string | null | undefined> {
   const { takenAt, lap, pose, offset, width, height, format, byteCount, topic } = photo;
@@ -27,7 +28,7 @@ export function PhotoDetails({ viewing }: { viewing: Viewing }): ReactNode {
   const { photo } = viewing;
   const facts = Object.entries(factsOf(viewing)).filter(([, value]) => value);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.details}>
+    <FormScroll style={styles.details}>
       <ReviewFields photo={photo} />
       <View testID="photo-facts" style={styles.facts}>
         {facts.map(([name, value]) => (
@@ -42,7 +43,7 @@ export function PhotoDetails({ viewing }: { viewing: Viewing }): ReactNode {
         ))}
       </View>
       <PhotoPlace photo={photo} />
-    </ScrollView>
+    </FormScroll>
   );
 }
 

@@ -18,6 +18,7 @@ import { Button } from '../../ui/Button';
 import type { Glyph } from '../../ui/Icon';
 import { Card, Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
+import { useDragSurface } from '../../ui/useDragSurface';
 
 const ZOOM_STEP = 2;
 
@@ -39,6 +40,7 @@ export function PhotoStage({ viewing, onShow, showsDetails, onShowDetails }: Pro
   const { photo, place, others } = viewing;
   const [comparison, setComparison] = useState<Comparison>(null);
   const [area, setArea] = useState({ width: 0, height: 0 });
+  const surface = useDragSurface();
   const other = comparison && others[comparison];
   const stepTo = (id: string | null): (() => void) | null =>
     id === null ? null : () => onShow(id);
@@ -54,6 +56,7 @@ export function PhotoStage({ viewing, onShow, showsDetails, onShowDetails }: Pro
     <Card>
       <GestureDetector gesture={gesture}>
         <View
+          ref={surface}
           testID="photo-stage"
           collapsable={false}
           style={styles.panes}

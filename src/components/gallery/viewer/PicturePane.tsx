@@ -45,7 +45,7 @@ export function PicturePane({ photo, zoom, isCompared, testID }: Props): ReactNo
             key={uri}
             testID={testID}
             source={{ uri }}
-            alt={`${photoTitle(photo)}, ${when}`}
+            accessibilityLabel={`${photoTitle(photo)}, ${when}`}
             contentFit="contain"
             cachePolicy="none"
             // It is laid out small and then scaled up, so it needs all its pixels.

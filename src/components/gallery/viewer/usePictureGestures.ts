@@ -5,7 +5,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 
 import {
   FITTED,
@@ -14,6 +14,8 @@ import {
   scalePicture,
   shiftPicture,
 } from '@/lib/geometry/pictureZoom';
+
+import { useGestureValue } from '../../ui/useGestureValue';
 
 const SWIPE_POINTS = 60;
 const TAP_SLOP_POINTS = 12;
@@ -35,8 +37,8 @@ interface PictureGestures {
 
 /** A drag moves a zoomed picture, and turns the page on a fitted one. */
 export function usePictureGestures({ frame, subjectId, onSwipe }: Options): PictureGestures {
-  const zoom = useSharedValue(FITTED);
-  const isSwipe = useSharedValue(false);
+  const zoom = useGestureValue(FITTED);
+  const isSwipe = useGestureValue(false);
   useEffect(() => zoom.set(FITTED), [zoom, subjectId]);
 
   const { width, height } = frame.pane;
@@ -78,7 +80,7 @@ export function usePictureGestures({ frame, subjectId, onSwipe }: Options): Pict
 
   return {
     gesture: useSimultaneousGestures(pinch, pan, doubleTap),
-    zoom,
+    zoom: zoom.drawn,
     zoomBy: (factor) => zoomAt(factor, width / 2, height / 2),
   };
 }
