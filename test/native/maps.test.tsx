@@ -3,11 +3,6 @@ import { router } from 'expo-router';
 
 import { find, openDemo, pass, press, type, until } from './support/app';
 
-const layOutMap = async () =>
-  fireEvent(await find('map'), 'layout', {
-    nativeEvent: { layout: { x: 0, y: 0, width: 844, height: 390 } },
-  });
-
 /** The drawing is hidden from screen readers. */
 const findDrawn = (testId: string) =>
   until(() => screen.getAllByTestId(testId, { includeHiddenElements: true }));
@@ -16,7 +11,6 @@ test('the demo map is drawn with its layers, saved, and opened', async () => {
   await openDemo();
   await act(() => router.navigate('/mapping'));
   await find('save-map');
-  await layOutMap();
   await findDrawn('map-tile');
   await findDrawn('map-robot');
   await findDrawn('map-laser');
@@ -31,6 +25,5 @@ test('the demo map is drawn with its layers, saved, and opened', async () => {
   await fireEvent.press(await until(() => screen.getByText('Lab')));
   await pass(500);
   await find('map-facts');
-  await layOutMap();
   await findDrawn('map-tile');
 });
