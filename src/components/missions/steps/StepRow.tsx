@@ -73,6 +73,8 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
   return (
     <View
       testID="step-row"
+      // Else lifting it gives its handle a new native parent, which cancels the drag.
+      collapsable={false}
       style={[
         styles.row,
         endsGroup && styles.lastOfGroup,
