@@ -7,6 +7,8 @@ import type { Cancel, Clock } from '../time/clock';
 
 /** A subscription throttled this hard gives one frame. With no frame, it is renewed as often. */
 const PULL_THROTTLE_MS = 5000;
+/** A pull that brought only the last frame again is followed by one that lets a second through. */
+const PATIENT_THROTTLE_MS = 100;
 /** A latched frame answers a pull at once, which must not become a busy loop. */
 const LEAST_PULL_MS = 40;
 const QUICK_PULL_MS = 300;
@@ -32,12 +34,16 @@ export interface PacedSocket {
 
 export interface Pacer {
   onFrame(): void;
+  /** The last frame again, as the first of a subscription. */
+  onRedelivery(): void;
   onEcho(beat: number): void;
   end(): void;
 }
 
 export function startPacer(socket: PacedSocket, clock: Clock): Pacer {
   let onFrame = (): void => undefined;
+  let onRedelivery = (): void => onFrame();
+  let wasRedelivered = false;
   let awaited: { beat: number; action(): void } | null = null;
   let cancelTimer: Cancel = () => undefined;
   let pulledAtMs = 0;
@@ -54,8 +60,14 @@ export function startPacer(socket: PacedSocket, clock: Clock): Pacer {
 
   function pull(): void {
     pulledAtMs = clock.uptimeMs();
-    socket.subscribe(PULL_THROTTLE_MS);
+    const isPatient = wasRedelivered;
+    wasRedelivered = false;
+    socket.subscribe(isPatient ? PATIENT_THROTTLE_MS : PULL_THROTTLE_MS);
     onFrame = endPull;
+    onRedelivery = () => {
+      wasRedelivered = true;
+      if (!isPatient) endPull();
+    };
     setTimer(PULL_THROTTLE_MS, endPull);
   }
 
@@ -64,6 +76,7 @@ export function startPacer(socket: PacedSocket, clock: Clock): Pacer {
     quickPulls = tookMs < QUICK_PULL_MS ? quickPulls + 1 : 0;
     socket.unsubscribe();
     onFrame = () => undefined;
+    onRedelivery = () => onFrame();
     if (socket.canEcho()) awaitEcho();
     else if (clock.uptimeMs() < trustedUntilMs) carryOn();
     else awaitSilence(Math.max(tookMs, LEAST_PULL_MS) * SILENCE_PER_PULL);
@@ -117,6 +130,7 @@ export function startPacer(socket: PacedSocket, clock: Clock): Pacer {
   pull();
   return {
     onFrame: () => onFrame(),
+    onRedelivery: () => onRedelivery(),
     onEcho(beat) {
       if (!awaited || beat < awaited.beat) return;
       const { action } = awaited;

@@ -39,6 +39,36 @@ describe('the live view', () => {
     expect(view().notice).toBeNull();
   });
 
+  describe.each([0, 1000])(
+    'of one picture stamped %i, with no echo and no robot clock',
+    (stampMs) => {
+      async function repeatingRig(latchDepth: number) {
+        const rig = cameraRig({ periodMs: 500 });
+        const fixed = { stampOf: () => stampMs, pictureOf: () => GREY_JPEG };
+        Object.assign(rig.bridge, { ...fixed, latchDepth, echoes: false });
+        rig.robotClock.read = () => null;
+        rig.camera.watch(TOPIC);
+        await rig.clock.advance(8000);
+        return rig;
+      }
+
+      it.each([0, 1])('is live, at no more than its rate (latch depth %i)', async (latchDepth) => {
+        const { notice, framesPerSec } = (await repeatingRig(latchDepth)).camera.view.getState();
+        expect(notice).toBeNull();
+        expect(framesPerSec).toBeGreaterThanOrEqual(1);
+        expect(framesPerSec).toBeLessThanOrEqual(2);
+      });
+
+      it('has no image once only the latched frame comes, and leaves the link idle', async () => {
+        const { bridge, clock, camera } = await repeatingRig(1);
+        Object.assign(bridge, { isRunning: false, framesSent: 0 });
+        await clock.advance(10_000);
+        expect(camera.view.getState().notice).toBe(`No image on ${TOPIC}`);
+        expect(bridge.framesSent).toBeLessThanOrEqual(3);
+      });
+    },
+  );
+
   it('says that the picture is old when frames keep coming, but late', async () => {
     const { bridge, clock, view } = await watchedRig();
     bridge.lagMs = 3000;

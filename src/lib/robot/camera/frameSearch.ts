@@ -1,8 +1,10 @@
 import type { CameraFrame, FreshFrame } from './camera';
 import type { PictureSource } from './pictureSource';
+import { isFrozen } from './pictures';
 import { formatDuration } from '../../text/format';
 import type { Clock } from '../../time/clock';
 import { firstValue } from '../../time/waiting';
+import type { Localization } from '../localization/localization';
 
 /** One capture's subscriptions, and what to tell the operator if none brings a frame. */
 export interface FrameSearch {
@@ -11,17 +13,18 @@ export interface FrameSearch {
     limits: { throttleMs?: number; timeoutMs?: number },
     onFrame: (frame: CameraFrame, choose: (frame: CameraFrame) => void) => void,
   ): Promise<CameraFrame | null>;
+  isFrozen(frame: CameraFrame, earlier: CameraFrame): boolean;
   noteStopped(): void;
   noteLate(ageMs: number): void;
   end(frame: CameraFrame | null, isVerifiedFresh: boolean): FreshFrame;
 }
 
 export function startFrameSearch(
-  source: PictureSource,
-  clock: Clock,
+  parts: { source: PictureSource; localization: Localization; clock: Clock },
   topic: string,
   signal: AbortSignal,
 ): FrameSearch {
+  const { source, localization, clock } = parts;
   let message = `No image on ${topic}`;
   let isRefused = false;
   return {
@@ -36,6 +39,7 @@ export function startFrameSearch(
         }),
       );
     },
+    isFrozen: (frame, earlier) => isFrozen(localization.latestStampMs(), frame, earlier),
     noteStopped() {
       message = `No image on ${topic}: the camera only repeats an old frame`;
     },

@@ -106,6 +106,34 @@ it('takes an unchanging unstamped picture, since a still scene looks like that',
   expect(await rig.takeFresh(TOPIC, 1000)).toMatchObject({ kind: 'frame' });
 });
 
+describe('a camera that repeats one picture with one stamp', () => {
+  const repeating = (periodMs: number, robotMs: number | null) =>
+    runningRig(({ bridge, robotClock }) => {
+      Object.assign(bridge, { stampOf: () => 1000, pictureOf: () => GREY_JPEG, latchDepth: 1 });
+      robotClock.read = () => robotMs;
+    }, periodMs);
+
+  it.each([66, 1000])('is taken unverified where no clock runs (every %i ms)', async (periodMs) => {
+    const rig = await repeating(periodMs, null);
+    const fresh = await rig.takeFresh(TOPIC, 2000);
+    expect(fresh).toMatchObject({ kind: 'frame', isVerifiedFresh: false });
+  });
+
+  it.each([5000, YEAR_MS])(
+    'is frozen where the robot’s clock has run on to %i',
+    async (robotMs) => {
+      expect(await (await repeating(66, robotMs)).takeFresh()).toMatchObject({ kind: 'none' });
+    },
+  );
+
+  it('is not mistaken for a latched frame that returns with each new socket', async () => {
+    const rig = await repeating(66, null);
+    rig.bridge.isRunning = false;
+    rig.clock.every(900, () => rig.bridge.drop(100));
+    expect(await rig.takeFresh()).toMatchObject({ kind: 'none' });
+  });
+});
+
 describe('M12: the latched last frame of a stopped camera', () => {
   const { 'zero stamps': _, ...otherClocks } = UNUSABLE_STAMPS;
   const cases = Object.entries({ 'the robot’s clock': () => {}, ...otherClocks }).flatMap(

@@ -45,7 +45,7 @@ async function secondFrame(
     if (!first) {
       [first, firstTookMs] = [next, tookMs];
       if (patienceMs !== undefined) cancelPatience = clock.after(patienceMs, () => choose(next));
-    } else if (!isSameExposure(next, first) && tookMs - firstTookMs >= LEAST_SECOND_FRAME_GAP_MS) {
+    } else if (!search.isFrozen(next, first) && tookMs - firstTookMs >= LEAST_SECOND_FRAME_GAP_MS) {
       choose(next);
     }
   });
@@ -74,8 +74,8 @@ export async function takeFreshFrame(
   topic: string,
   signal: AbortSignal,
 ): Promise<FreshFrame> {
-  const { source, localization, clock } = parts;
-  const search = startFrameSearch(source, clock, topic, signal);
+  const { localization, clock } = parts;
+  const search = startFrameSearch(parts, topic, signal);
   const startedAtMs = clock.uptimeMs();
   const sinceMs = await localization.readRobotClock(signal);
 

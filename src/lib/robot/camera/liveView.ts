@@ -1,5 +1,5 @@
 import type { CameraFrame, CameraView } from './camera';
-import { isSameExposure, lagBehind, type Picture } from './pictures';
+import { isFrozen, isSameExposure, lagBehind, type Picture } from './pictures';
 import { createLive, type Live } from '../../live/live';
 import type { Cancel, Clock } from '../../time/clock';
 
@@ -55,6 +55,11 @@ export function createLiveView(clock: Clock, latestStampMs: () => number | null)
     return spanMs > 0 ? Math.round((later.length * 10_000) / spanMs) / 10 : 0;
   }
 
+  function isNews(picture: Picture & { kind: 'frame' }, shown: CameraFrame | null): boolean {
+    const { frame, isFirst } = picture;
+    return !(isFirst ? isSameExposure(frame, shown) : isFrozen(latestStampMs(), frame, shown));
+  }
+
   function refresh(): void {
     if (!watch) return view.set(NO_VIEW);
     const shown = view.getState();
@@ -80,7 +85,7 @@ export function createLiveView(clock: Clock, latestStampMs: () => number | null)
     show(picture) {
       if (!watch) return;
       if (picture.kind !== 'frame') watch.problem = picture.message;
-      else if (!isSameExposure(picture.frame, watch.frame)) {
+      else if (isNews(picture, watch.frame)) {
         const nowMs = clock.uptimeMs();
         const recentMs = watch.arrivalsMs.filter((atMs) => nowMs - atMs <= RATE_WINDOW_MS);
         const lagMs = lagBehind(latestStampMs(), picture.frame) ?? 0;

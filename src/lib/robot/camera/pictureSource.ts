@@ -24,12 +24,14 @@ export function createPictureSource({ link }: PartContext, discovery: Discovery)
   return ({ topic, throttleMs }, listener) => {
     let unsubscribe: Cancel | null = null;
     let isEnded = false;
+    let isFirst = true;
 
     const onMessage = (message: unknown): void => {
       const picture = readPicture(topic, message, discovery.catalog.getState());
       if (picture.kind === 'frame') provenTopics.add(topic);
       if (picture.kind === 'refused') release();
-      listener(picture);
+      listener(picture.kind === 'frame' ? { ...picture, isFirst } : picture);
+      isFirst = false;
     };
 
     function release(): void {

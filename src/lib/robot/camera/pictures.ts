@@ -5,7 +5,8 @@ import { COMPRESSED_IMAGE_TYPE, imageSchema, RAW_IMAGE_TYPE } from '../../ros/im
 import type { Catalog } from '../discovery/discovery';
 
 export type Picture =
-  | { kind: 'frame'; frame: CameraFrame }
+  /** The first frame of a subscription may be a latched one, of any age. */
+  | { kind: 'frame'; frame: CameraFrame; isFirst?: boolean }
   /** The next message may be fine. */
   | { kind: 'damaged'; message: string }
   /** Nothing on this topic will be. */
@@ -80,4 +81,16 @@ export function lagBehind(robotMs: number | null, { stampMs }: CameraFrame): num
 /** A latched frame is delivered to each new subscription, with the stamp that it had. */
 export function isSameExposure(one: CameraFrame, other: CameraFrame | null): boolean {
   return one.stampMs !== null && one.stampMs === other?.stampMs && one.base64 === other.base64;
+}
+
+/**
+ * Whether a frame that was published again shows a camera that has stopped. Where no stamp of the
+ * robot's moves, a fixed one says no more than a zero would.
+ */
+export function isFrozen(
+  robotMs: number | null,
+  frame: CameraFrame,
+  earlier: CameraFrame | null,
+): boolean {
+  return robotMs !== null && isSameExposure(frame, earlier);
 }
