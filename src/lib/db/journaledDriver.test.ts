@@ -104,6 +104,15 @@ describe('a deletion leaves no trace', () => {
   });
 });
 
+test('a file that is mostly deleted records shrinks, and keeps the rest in order', async () => {
+  const { store, db } = await storeOfSize(2);
+  for (const id of ['c', 'gone', 'a', 'b']) await saveProfile(db, aProfile({ id, name: id }));
+  await deleteProfileRecords(db, 'gone');
+  await db.write([], (sql) => sql.run('DELETE FROM ballast'));
+  expect(store.file!.length).toBeLessThan(MB / 4);
+  expect(await names(await open(store))).toEqual(['c', 'a', 'b']);
+});
+
 describe('data that cannot be used is refused and left untouched', () => {
   type Harm = (store: MemoryStore) => unknown;
   test.each<[string, Harm, RegExp]>([

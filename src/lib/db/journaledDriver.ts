@@ -46,9 +46,10 @@ function recording(connection: SqlConnection, statements: Statement[]): SqlConne
   };
 }
 
-function fileBytes(database: SqlJsDatabase): number {
-  const query = 'SELECT page_count * page_size FROM pragma_page_count, pragma_page_size';
-  return Number(database.exec(query)[0]?.values[0]?.[0]);
+function bytesIn(database: SqlJsDatabase, pages: 'page_count' | 'freelist_count'): number {
+  const pragma = (name: string): number =>
+    Number(database.exec(`PRAGMA ${name}`)[0]?.values[0]?.[0]);
+  return pragma(pages) * pragma('page_size');
 }
 
 /** Opening stores nothing, so data that turns out damaged or newer stays as it was. */
@@ -68,6 +69,9 @@ export async function openJournaledDriver(
 
   async function fold(): Promise<void> {
     backlog = { byteCount: 0, hasDeletion: false };
+    // Else every later start would read the room that deleted records left.
+    if (bytesIn(database, 'freelist_count') > bytesIn(database, 'page_count') / 2)
+      database.exec('VACUUM');
     await store.replaceFile(database.export());
   }
 
@@ -96,7 +100,7 @@ export async function openJournaledDriver(
         return outcome;
       });
       const deletes = statements.some(isDeletion);
-      if (fileBytes(database) <= (deletes ? ERASABLE_FILE_BYTES : SMALL_FILE_BYTES)) {
+      if (bytesIn(database, 'page_count') <= (deletes ? ERASABLE_FILE_BYTES : SMALL_FILE_BYTES)) {
         // Where this fails, the journal still has the commit.
         const folded = fold().catch(() => undefined);
         if (deletes) await folded;
