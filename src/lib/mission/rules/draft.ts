@@ -19,10 +19,11 @@ export interface Draft {
   effects: RunEffect[];
 }
 
+/** A plain copy is many times quicker than `map`, and a summary does this for every stored event. */
 export function changeResult({ state }: Draft, index: number, changes: Partial<StepResult>): void {
-  state.results = state.results.map((result, at) =>
-    at === index && result ? { ...result, ...changes } : result,
-  );
+  const results = state.results.slice();
+  if (results[index]) results[index] = { ...results[index], ...changes };
+  state.results = results;
 }
 
 export function pauseFor({ state, at }: Draft, reason: PauseReason, detail = ''): void {
