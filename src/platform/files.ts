@@ -30,9 +30,11 @@ export const files: FileStore = {
     const names = directory.info().files ?? [];
     return names.filter((name) => HAS_EXTENSION.test(name) || new File(directory, name).exists);
   },
-  async remove(path) {
-    const file = new File(Paths.document, path);
-    if (file.exists) file.delete();
+  async remove(...paths) {
+    for (const path of paths) {
+      const file = new File(Paths.document, path);
+      if (file.exists) file.delete();
+    }
   },
   async removeFolder(folder) {
     const directory = new Directory(Paths.document, folder);

@@ -1,4 +1,4 @@
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
 
 import type { FileStore } from '@/lib/files/fileStore';
 
@@ -21,7 +21,7 @@ export const files: FileStore = {
     const names = paths.map((path) => String(path).slice(folder.length + 1));
     return names.filter((name) => !name.includes('/'));
   },
-  remove: (path) => del(path, store),
+  remove: (...paths) => delMany(paths, store),
   removeFolder: (folder) =>
     store('readwrite', (all) => {
       all.delete(under(folder));

@@ -20,8 +20,8 @@ export class MemoryFiles implements FileStore {
     return names.filter((name) => !name.includes('/'));
   }
 
-  async remove(path: string) {
-    this.contents.delete(path);
+  async remove(...paths: string[]) {
+    for (const path of paths) this.contents.delete(path);
   }
 
   async removeFolder(folder: string) {

@@ -51,7 +51,7 @@ export function killedAfter(storage: Storage, writeCount: number) {
     db: { ...db, write: (changes, work) => unlessDead(() => db.write(changes, work)) },
     files: {
       write: (path, bytes) => unlessDead(() => files.write(path, bytes)),
-      remove: (path) => unlessDead(() => files.remove(path)),
+      remove: (...paths) => unlessDead(() => files.remove(...paths)),
       removeFolder: (folder) => unlessDead(() => files.removeFolder(folder)),
       read: (path) => files.read(path),
       list: (folder) => files.list(folder),

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { deleteMission, saveMission } from '@/lib/db/missions';
 import { listRunPhotos, selectPhotos } from '@/lib/db/photos';
@@ -84,6 +84,21 @@ it('a photo outlives its mission, and goes with its run', async () => {
   expect(await listRunPhotos(storage.db, 'run')).toEqual([photo]);
   await storage.deleteRun();
   await removeDiscardedPhotoFiles(storage);
+  expect(await storage.contents()).toEqual(NOTHING);
+});
+
+it('many photos go in a few removals, with timers running between them', async () => {
+  const storage = await storageWithRun();
+  for (let count = 0; count < 120; count++) {
+    await storePhoto(storage, aPhoto({ id: `gauge-${count}`, runId: 'run' }), GREY_JPEG);
+  }
+  await storage.deleteRun();
+  const remove = vi.spyOn(storage.files, 'remove');
+  const removing = removeDiscardedPhotoFiles(storage);
+  await settle();
+  expect(remove).toHaveBeenCalledTimes(1);
+  await storage.clock.advanceThrough(removing);
+  expect(remove).toHaveBeenCalledTimes(3);
   expect(await storage.contents()).toEqual(NOTHING);
 });
 

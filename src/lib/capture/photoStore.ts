@@ -17,6 +17,9 @@ import { findPhoto, putPhoto } from '../db/photos';
 import { listProfiles } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import type { CapturedImage } from '../model/photo';
+import { sleep } from '../time/waiting';
+
+const PHOTOS_PER_REMOVAL = 50;
 
 /** Where it rejects, nothing of the photo is left. */
 export async function storePhoto(
@@ -39,12 +42,14 @@ export async function storePhoto(
 }
 
 /** Removes the files of every photo whose record is gone. Call it after deleting runs. */
-export async function removeDiscardedPhotoFiles({ db, files }: Storage): Promise<void> {
+export async function removeDiscardedPhotoFiles({ db, files, clock }: Storage): Promise<void> {
   const discarded = await listDiscardedPhotos(db);
   if (discarded.length === 0) return;
-  for (const photo of discarded) {
-    const paths = [pendingPath(photo), photo.filePath, thumbnailPath(photo)];
-    await Promise.all(paths.map((path) => files.remove(path)));
+  for (let start = 0; start < discarded.length; start += PHOTOS_PER_REMOVAL) {
+    // A phone deletes on the thread that answers Stop.
+    if (start > 0) await sleep(clock, 0);
+    const batch = discarded.slice(start, start + PHOTOS_PER_REMOVAL);
+    await files.remove(...batch.flatMap((photo) => [photo.filePath, thumbnailPath(photo)]));
   }
   await forgetDiscardedPhotos(
     db,

@@ -7,7 +7,7 @@ export interface FileStore {
   /** The names of the files directly in a folder. A missing folder has none. */
   list(folder: string): Promise<string[]>;
   /** These two accept what is already gone. */
-  remove(path: string): Promise<void>;
+  remove(...paths: string[]): Promise<void>;
   removeFolder(folder: string): Promise<void>;
   /** Null where the platform cannot say. */
   freeBytes(): Promise<number | null>;
