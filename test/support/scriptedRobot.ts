@@ -62,6 +62,7 @@ export class ScriptedRobot {
         return { kind: 'failed', code: 'noImage', message: 'No image' };
       return { kind: 'saved', photo: { ...filing, id: 'photo' } as CapturedImage };
     },
+    keep: () => Promise.reject(new Error('A runner keeps no frame of its own')),
   };
 
   readonly robot = {
