@@ -9,6 +9,7 @@ import type { Runner } from '@/lib/mission/runner/runner';
 import type { RobotProfile } from '@/lib/model/profile';
 import { createRobot } from '@/lib/robot/createRobot';
 import { isUnderWay } from '@/lib/robot/isUnderWay';
+import type { Debts } from '@/lib/robot/motion/motion';
 import type { Robot } from '@/lib/robot/robot';
 import { createDemoRobot } from '@/lib/sim/demo';
 import { webSocketDial } from '@/lib/transport/webSocketDial';
@@ -25,23 +26,26 @@ export interface Session {
   runner: Runner;
   /** True while a goal or a run of this app's has not ended. */
   isBusy(): boolean;
-  close(): Promise<void>;
+  /** True where leaving the robot now could leave it moving. */
+  mayBeLeftMoving(): boolean;
+  close(): Promise<Debts>;
 }
 
 export const sessionStore = create<{ session: Session | null }>(() => ({ session: null }));
 
-function createSession(profile: RobotProfile): Session {
+function createSession(profile: RobotProfile, debts?: Debts): Session {
   const { clock } = storage();
   const demo = profile.isDemo ? createDemoRobot(clock) : null;
   const dial = demo?.dial ?? webSocketDial(WebSocket);
   const { installId } = usePreferences.getState();
-  const robot = createRobot({ profile, dial, clock, installId });
+  const robot = createRobot({ profile, dial, clock, installId, debts });
   const photographer = createPhotographer({ robot, storage: storage(), makeThumbnail });
   const runner = createRunner({ robot, storage: storage(), photographer });
-  async function close(): Promise<void> {
-    await runner.close();
-    await robot.close();
+  async function close(): Promise<Debts> {
+    // Side by side, so that stopping the robot does not wait for storage.
+    const [, owed] = await Promise.all([runner.close(), robot.close()]);
     demo?.close();
+    return owed;
   }
   function isBusy(): boolean {
     const goal = robot.motion.goal.getState();
@@ -51,16 +55,26 @@ function createSession(profile: RobotProfile): Session {
       hasOwnGoal || run?.status === 'running' || (run?.status === 'paused' && run.attempt !== null)
     );
   }
-  return { profile, robot, photographer, runner, isBusy, close };
+  function mayBeLeftMoving(): boolean {
+    const { stopState, mayStillBeMoving, isCancelUnconfirmed } = robot.motion;
+    const isStopInDoubt = ['owed', 'unconfirmed'].includes(stopState.getState());
+    return isStopInDoubt || mayStillBeMoving.getState() || isCancelUnconfirmed.getState();
+  }
+  return { profile, robot, photographer, runner, isBusy, mayBeLeftMoving, close };
 }
 
 let lastSwitch: Promise<unknown> = Promise.resolve();
 
-/** Leaves the robot in use, stopping what this app started on it, and connects to this one. */
+/**
+ * Leaves the robot in use, stopping what this app started on it, and connects to this one. Saving
+ * a profile is not leaving its robot, so whatever is owed to it is handed on.
+ */
 export function switchSession(profile: RobotProfile | null): Promise<void> {
   const switched = lastSwitch.then(async () => {
-    await sessionStore.getState().session?.close();
-    sessionStore.setState({ session: profile && createSession(profile) });
+    const { session } = sessionStore.getState();
+    const owed = await session?.close();
+    const debts = session?.profile.id === profile?.id ? owed : undefined;
+    sessionStore.setState({ session: profile && createSession(profile, debts) });
     usePreferences.setState({ lastProfileId: profile?.id ?? null });
   });
   lastSwitch = switched.catch(() => undefined);

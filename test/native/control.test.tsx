@@ -7,7 +7,7 @@ import type { StandIn } from '@/lib/sim/standIn';
 import { systemClock } from '@/lib/time/clock';
 import { storeProfile } from '@/store/profiles';
 import { switchSession } from '@/store/session';
-import { aProfile } from '@test/support/builders';
+import { aPose, aProfile } from '@test/support/builders';
 import { testStandIn } from '@test/support/standIn';
 
 import { find, openApp, pass, press, type, until } from './support/app';
@@ -91,6 +91,37 @@ test('leaving the screen stops the robot, and returning does not start it', asyn
   await setAppState('active');
   await act(() => finger.update(PUSHED));
   await expectStill();
+});
+
+async function oweStop() {
+  await openControl();
+  robot.sendGoal(aPose(5, 0));
+  robot.refuseDials();
+  robot.dropSockets();
+  await pass(500);
+  await press('stop');
+}
+
+test('a Stop that is owed outlasts saving the profile', async () => {
+  await oweStop();
+  await act(() =>
+    Promise.all([
+      storeProfile(aProfile({ host: '127.0.0.1', maxLinear: 0.1 })),
+      jest.advanceTimersByTimeAsync(1000),
+    ]),
+  );
+  expect(await find('stop-notice')).toHaveTextContent(/will be sent/);
+  robot.refuseDials(false);
+  await pass(4000);
+  expect([robot.liveGoals(), robot.log.goalEnds.at(-1)?.status]).toEqual([[], 5]);
+});
+
+test('switching robots with a Stop owed asks first', async () => {
+  await oweStop();
+  await act(() => void openRobot(aProfile({ id: 'another' })));
+  await until(() => expect(screen.getByText(/gives up trying/)).toBeOnTheScreen());
+  await press('dialog-cancel');
+  expect(await find('stop-notice')).toHaveTextContent(/will be sent/);
 });
 
 test('Stop and the stick are clear of the notch and the home bar', async () => {

@@ -165,6 +165,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     expect(await rig.clock.advanceThrough(goal.ended)).toEqual({
       kind: 'unknown',
       message: expect.stringContaining('failed or was replaced'),
+      sawOtherGoal: true,
     });
   });
 

@@ -1,6 +1,6 @@
 import type { RobotProfile } from '@/lib/model/profile';
 import { createRobot } from '@/lib/robot/createRobot';
-import type { GoalRequest } from '@/lib/robot/motion/motion';
+import type { Debts, GoalRequest } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
 import type { BridgeKind } from '@/lib/sim/bridge/kinds';
 import type { StandInOptions } from '@/lib/sim/standIn';
@@ -55,6 +55,7 @@ export function watchApp(
   clock: Clock,
   dialRobot: Dial,
   onFrame?: (frame: SentFrame['frame'], socket: number) => void,
+  onReceived?: (text: string) => void,
 ) {
   const dialledAtMs: number[] = [];
   const sockets = new Map<number, SocketHandlers & { hangUp(): void }>();
@@ -62,7 +63,8 @@ export function watchApp(
   const dial: Dial = (url, handlers) => {
     const index = dialledAtMs.push(clock.uptimeMs()) - 1;
     const onClose = () => (sockets.delete(index), handlers.onClose());
-    const socket = dialRobot(url, { ...handlers, onClose });
+    const onText = (text: string) => (onReceived?.(text), handlers.onText(text));
+    const socket = dialRobot(url, { ...handlers, onText, onClose });
     sockets.set(index, { ...handlers, onClose, hangUp: socket.close });
     return {
       send(text) {
@@ -88,10 +90,13 @@ export function robotRig(options: RigOptions = {}) {
   const sent: SentFrame[] = [];
   const record = (frame: SentFrame['frame'], socket: number) =>
     sent.push({ atMs: clock.uptimeMs(), socket, frame });
-  const app = watchApp(clock, standIn.dial, isRecording ? record : undefined);
+  let fragmentCount = 0;
+  const app = watchApp(clock, standIn.dial, isRecording ? record : undefined, (text) => {
+    if (text.slice(0, 40).includes('"fragment"')) fragmentCount++;
+  });
   const { dial, dialledAtMs, sockets, timers } = app;
-  const newRobot = () =>
-    createRobot({ profile, dial, clock: app.clock, installId: 'test-install' });
+  const newRobot = (debts?: Debts) =>
+    createRobot({ profile, dial, clock: app.clock, installId: 'test-install', debts });
 
   const rig = {
     clock,
@@ -106,6 +111,7 @@ export function robotRig(options: RigOptions = {}) {
     sockets,
     /** Drops one socket and leaves the others. */
     cut: app.cut,
+    fragmentCount: () => fragmentCount,
     openTimerCount: () => timers.size,
     status: () => rig.robot.connection.status.getState(),
     untilConnected: () => clock.advanceUntil(() => rig.status() === 'connected'),

@@ -13,7 +13,7 @@ import { attempt } from '@/store/toasts';
 import { useNow } from '@/store/useNow';
 
 import { duplicateRobot, exportRobot } from './backupActions';
-import { openRobot } from './openRobot';
+import { leavingWarning, openRobot } from './openRobot';
 import { StatusDot } from '../shell/StatusDot';
 import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
@@ -29,8 +29,12 @@ function LiveDot(): ReactNode {
 async function askToDelete(profile: RobotProfile): Promise<void> {
   const isConfirmed = await confirm({
     title: `Delete ${profile.name}?`,
-    message:
+    message: [
+      leavingWarning(profile),
       'Its maps, bookmarks, missions, runs and photos are deleted with it. This cannot be undone.',
+    ]
+      .filter(Boolean)
+      .join(' '),
     confirmLabel: 'Delete',
     isDestructive: true,
   });

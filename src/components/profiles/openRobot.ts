@@ -17,9 +17,25 @@ export async function mayInterruptRobot(confirmLabel: string): Promise<boolean> 
   });
 }
 
+/** Null unless this is the robot in use, and the app would be giving up on stopping it. */
+export function leavingWarning({ id }: RobotProfile): string | null {
+  const { session } = sessionStore.getState();
+  if (session?.profile.id !== id || !session.mayBeLeftMoving()) return null;
+  return 'It has not been seen to stop, and the app gives up trying once you leave it.';
+}
+
+function mayLeaveRobot(): Promise<boolean> {
+  const left = sessionStore.getState().session?.profile;
+  const message = left && leavingWarning(left);
+  const confirmLabel = 'Switch robot';
+  if (!left || !message) return mayInterruptRobot(confirmLabel);
+  const title = `${left.name} may still be moving`;
+  return confirm({ title, message, confirmLabel, isDestructive: true });
+}
+
 export async function openRobot(profile: RobotProfile): Promise<void> {
   const isAnother = sessionStore.getState().session?.profile.id !== profile.id;
-  if (isAnother && !(await mayInterruptRobot('Switch robot'))) return;
+  if (isAnother && !(await mayLeaveRobot())) return;
   await connectTo(profile);
   openSection('control');
 }

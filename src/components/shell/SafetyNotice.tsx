@@ -6,6 +6,7 @@ import { useRobotValue } from '@/store/session';
 import { Notice } from '../ui/Notice';
 
 const MAY_BE_MOVING = 'Link lost. The robot may still be moving';
+const CANCEL_UNCONFIRMED = 'Cancel sent, not confirmed. The robot may still be moving';
 
 const STOP_NOTICES: Record<
   StopState,
@@ -22,10 +23,14 @@ const STOP_NOTICES: Record<
 export function SafetyNotice(): ReactNode {
   const stopNotice = STOP_NOTICES[useRobotValue((robot) => robot.motion.stopState)];
   const mayStillBeMoving = useRobotValue((robot) => robot.motion.mayStillBeMoving);
+  const isCancelUnconfirmed = useRobotValue((robot) => robot.motion.isCancelUnconfirmed);
   return (
     <>
       {mayStillBeMoving && <Notice testID="link-notice" tone="danger" text={MAY_BE_MOVING} />}
       {stopNotice && <Notice testID="stop-notice" {...stopNotice} />}
+      {isCancelUnconfirmed && !stopNotice && (
+        <Notice testID="cancel-notice" tone="danger" text={CANCEL_UNCONFIRMED} />
+      )}
     </>
   );
 }

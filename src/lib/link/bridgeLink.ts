@@ -94,8 +94,13 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     return end;
   }
 
-  async publish(topic: string, type: string, message: Payload): Promise<boolean> {
-    return this.status === 'connected' && this.telemetry.publish(topic, type, message);
+  async publish(
+    topic: string,
+    type: string,
+    message: Payload,
+    signal?: AbortSignal,
+  ): Promise<boolean> {
+    return this.status === 'connected' && this.telemetry.publish(topic, type, message, signal);
   }
 
   async callService(call: ServiceCall, signal?: AbortSignal): Promise<ServiceReply> {

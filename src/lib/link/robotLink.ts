@@ -101,7 +101,7 @@ export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> 
   /** Holds across reconnects. Messages arrive as `message:<topic>` events. */
   subscribe(subscription: Subscription): Cancel;
   /** For anything but velocity. False where nothing could be sent; it is never queued. */
-  publish(topic: string, type: string, message: Payload): Promise<boolean>;
+  publish(topic: string, type: string, message: Payload, signal?: AbortSignal): Promise<boolean>;
   callService(call: ServiceCall, signal?: AbortSignal): Promise<ServiceReply>;
   /**
    * True once all that the bridge had queued on the telemetry socket has arrived, so that later

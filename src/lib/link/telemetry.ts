@@ -65,8 +65,14 @@ export class Telemetry {
     };
   }
 
-  async publish(topic: string, type: string, message: Payload): Promise<boolean> {
-    if (!this.echo) await this.opening();
+  async publish(
+    topic: string,
+    type: string,
+    message: Payload,
+    signal?: AbortSignal,
+  ): Promise<boolean> {
+    if (!this.echo) await this.opening(signal);
+    if (signal?.aborted) return false;
     const isSent = this.socket.wire?.publish(topic, type, message) ?? false;
     this.hasPublished ||= isSent;
     return isSent;

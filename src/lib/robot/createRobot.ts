@@ -4,6 +4,7 @@ import { createDiscovery } from './discovery/createDiscovery';
 import { createLocalization } from './localization/createLocalization';
 import { createMapFeed } from './map/createMapFeed';
 import { createMotion } from './motion/createMotion';
+import type { Debts } from './motion/motion';
 import type { PartContext, Robot } from './robot';
 import { createSensors } from './sensors/createSensors';
 import { BridgeLink } from '../link/bridgeLink';
@@ -21,25 +22,28 @@ export interface RobotOptions {
   clock: Clock;
   /** The same for every start of this install. */
   installId: string;
+  /** From the connection to the same robot that this one replaces. */
+  debts?: Debts;
 }
 
-export function createRobot({ profile, dial, clock, installId }: RobotOptions): Robot {
+export function createRobot({ profile, dial, clock, installId, debts }: RobotOptions): Robot {
   const deliveries = { grid: deliverGrid, pictures: deliverPictures };
   const link = new BridgeLink({ url: bridgeUrl(profile), dial, clock, installId, deliveries });
   const closer = new AbortController();
   const context: PartContext = { profile, link, clock, closed: closer.signal };
   const isInForeground = createLive(true);
-  let closing: Promise<void> | undefined;
+  let closing: Promise<Debts> | undefined;
 
   const connection = createConnection(link);
   const discovery = createDiscovery(context);
-  const motion = createMotion(context, { discovery, isInForeground });
+  const motion = createMotion(context, { discovery, isInForeground, debts });
   const localization = createLocalization(context, { discovery });
 
-  async function close(): Promise<void> {
-    await motion.windDown();
+  async function close(): Promise<Debts> {
+    const owed = await motion.windDown();
     closer.abort();
     await link.close();
+    return { ...owed, hasZeros: link.health.owesZeros };
   }
 
   return {

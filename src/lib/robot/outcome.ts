@@ -8,8 +8,8 @@ export type Outcome =
   | { kind: 'replaced'; by: 'us' | 'anotherClient' }
   /** It never left the phone, so sending it again repeats nothing. */
   | { kind: 'notSent'; message: string }
-  /** It left the phone, and nothing shows how it ended. */
-  | { kind: 'unknown'; message: string };
+  /** It left the phone, and nothing shows how it ended. Another client may have been at work. */
+  | { kind: 'unknown'; message: string; sawOtherGoal?: true };
 
 export type FailureCode =
   'rejected' | 'aborted' | 'refused' | 'timeout' | 'wrongType' | 'noImage' | 'storage';

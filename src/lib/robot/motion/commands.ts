@@ -54,7 +54,8 @@ export async function publish(
   if (command.signal?.aborted || isOvertaken()) return CANCELED;
   if (actual !== null && actual !== command.type) return wrongType(topic, actual, command);
   if (!link.health.isResponsive) return NOT_CONNECTED;
-  return (await link.publish(topic, command.type, command.payload)) ? SENT : NOT_CONNECTED;
+  if (await link.publish(topic, command.type, command.payload, command.signal)) return SENT;
+  return command.signal?.aborted ? CANCELED : NOT_CONNECTED;
 }
 
 /** The goal is followed beyond this outcome, so that Stop can still reach it. */

@@ -1,7 +1,8 @@
 import { awaitAction, callService, CANCELED, publish, SENT, wrongType } from './commands';
+import { watchDoubts } from './doubts';
 import { NOT_CONNECTED } from './goalVerdict';
 import { HandDriving } from './handDriving';
-import type { Command, GoalRequest, Motion, Takeover } from './motion';
+import type { Command, Debts, GoalRequest, Motion, Takeover } from './motion';
 import { Navigation } from './navigation';
 import { OwnGoals } from './ownGoals';
 import { Stopping } from './stopping';
@@ -18,15 +19,22 @@ import type { PartContext } from '../robot';
 const TYPE_WAIT_MS = 1500;
 const PARTING_MS = 1500;
 const STICK_HELD: Outcome = { kind: 'notSent', message: 'The joystick is being held' };
+const OFF_SCREEN: Outcome = { kind: 'notSent', message: 'The app left the screen first' };
 
 export interface OwnedMotion extends Motion {
   /** Stops what this app started, and waits briefly to see it end. Nothing starts afterwards. */
-  windDown(): Promise<void>;
+  windDown(): Promise<Omit<Debts, 'hasZeros'>>;
+}
+
+interface MotionParts {
+  discovery: TypeFinder;
+  isInForeground: Live<boolean>;
+  debts?: Debts;
 }
 
 export function createMotion(
   context: PartContext,
-  { discovery, isInForeground }: { discovery: TypeFinder; isInForeground: Live<boolean> },
+  { discovery, isInForeground, debts }: MotionParts,
 ): OwnedMotion {
   const { profile, link, closed } = context;
   const listeners = new Set<(takeover: Takeover) => void>();
@@ -40,31 +48,29 @@ export function createMotion(
     announce('stick');
   });
   const stopping = new Stopping(context, { hand, own, navigation });
-  const mayStillBeMoving = createLive(false);
-  let wasConnected = false;
+  const wasLeftMoving = debts !== undefined && (debts.hasZeros || debts.cancels.length > 0);
+  const doubts = watchDoubts(context, { own, navigation }, wasLeftMoving);
   let isWindingDown = false;
-  let takeoverCount = 0;
+  let interruptionCount = 0;
 
   function announce(takeover: Takeover): void {
-    takeoverCount++;
+    interruptionCount++;
     for (const listener of [...listeners]) shield(() => listener(takeover));
   }
 
-  function followLink(): void {
-    const isConnected = link.status === 'connected';
-    const { owesZeros } = link.health;
-    if (isConnected && !owesZeros) mayStillBeMoving.set(false);
-    if (wasConnected && !isConnected && !isWindingDown) {
-      const hasGoal = navigation.isUnderWay || own.running.length > 0;
-      if (owesZeros || hasGoal) mayStillBeMoving.set(true);
-    }
-    wasConnected = isConnected;
+  /** A phone holds timers back while the app is away, and would send these on its return. */
+  function followScreen(isOnScreen: boolean): void {
+    mayDrive.set(isOnScreen && !isWindingDown);
+    if (isOnScreen) return;
+    interruptionCount++;
+    own.withdrawUnsent(OFF_SCREEN);
   }
 
   /** Why nothing that moves the robot may start now, if so. */
   function refusal(signal?: AbortSignal): Outcome | null {
     if (signal?.aborted) return CANCELED;
     if (link.status !== 'connected' || isWindingDown || closed.aborted) return NOT_CONNECTED;
+    if (!isInForeground.getState()) return OFF_SCREEN;
     return hand.isStickPushed ? STICK_HELD : null;
   }
 
@@ -89,7 +95,7 @@ export function createMotion(
 
   async function rejoinGoal(goalId: string | null, request: GoalRequest): Promise<Outcome> {
     if (isWindingDown || closed.aborted) return { kind: 'unknown', message: 'Not connected' };
-    const goal = own.rejoin(goalId, request.signal);
+    const goal = own.rejoin(own.navigator.board, goalId, request.signal);
     if (goalId !== null) navigation.show(goal, request);
     return goal.outcome;
   }
@@ -120,32 +126,34 @@ export function createMotion(
     const refused = isOvertaken() ? CANCELED : refusal(command.signal);
     if (refused) return refused;
     own.cancel();
+    stopping.withdrawConfirmation();
     return hand.pulse(velocity) ? SENT : NOT_CONNECTED;
   }
 
-  link.on('health', followLink);
-  const stopWatchingApp = isInForeground.subscribe((is) => mayDrive.set(is && !isWindingDown));
-  closed.addEventListener('abort', () => {
-    link.off('health', followLink);
-    stopWatchingApp();
-  });
-  followLink();
+  closed.addEventListener('abort', isInForeground.subscribe(followScreen));
+  for (const owed of debts?.cancels ?? []) own.rejoin(owed, owed.goalId).cancel();
+  if (debts?.hasStop) stopping.press();
+  else if (debts?.hasZeros) hand.halt();
 
   return {
     velocity: output.velocity,
-    mayStillBeMoving,
+    ...doubts,
     goal: navigation.goal,
     stopState: stopping.state,
     grabStick: () => hand.grab(),
     navigate,
     rejoinGoal,
     sendAction,
+    reclaimAction({ target, type, signal }) {
+      if (isWindingDown || closed.aborted) return;
+      own.rejoin({ action: inNamespace(profile, target), type }, null, signal);
+    },
     cancelGoal: () => navigation.cancel(),
     dismissGoal: () => navigation.dismiss(),
     callService: (command) => callService(context, command),
     publish(command) {
-      const countBefore = takeoverCount;
-      const isOvertaken = (): boolean => takeoverCount !== countBefore;
+      const countBefore = interruptionCount;
+      const isOvertaken = (): boolean => interruptionCount !== countBefore;
       return inNamespace(profile, command.target) === output.topic
         ? publishVelocity(command, isOvertaken)
         : publish(context, discovery, command, isOvertaken);
@@ -166,6 +174,7 @@ export function createMotion(
       const isQuiet = (): boolean =>
         own.running.length === 0 && stopping.state.getState() !== 'stopping';
       await waitUntil(context, () => link.status !== 'connected' || isQuiet(), PARTING_MS);
+      return { hasStop: stopping.isPending, cancels: own.identified };
     },
   };
 }

@@ -70,7 +70,8 @@ function judgeAbort(evidence: Evidence, reply: unknown): Verdict | null {
     if (!isEnded && isListExpected && steadyMs < OTHER_SOCKET_MS) return null;
     if (isEnded ? listing.hasSuccessor : newGoalCount > 1) {
       if (evidence.isRobotBusy || (isEnded ? listing.wasWatched : !hasOutage)) return REPLACED;
-      return unknown('The goal failed or was replaced while the link was down', 'over');
+      const message = 'The goal failed or was replaced while the link was down';
+      return over({ kind: 'unknown', message, sawOtherGoal: true });
     }
   }
   const message = cause ?? 'The robot gave up on the goal without saying why';

@@ -15,8 +15,8 @@ export class GoalWitness {
   /** The latest, from the goal's socket or from the feedback topic. */
   feedback: unknown;
   readonly startedAtMs: number;
+  hasOutage = false;
   private feedbackAtMs: number | null = null;
-  private hasOutage = false;
   private steadySinceMs: number;
   private hasCaughtUp = false;
   private stopWatchingFeedback: Cancel | null = null;

@@ -67,6 +67,13 @@ export interface Command {
 /** `owed`: pressed offline, and sent when the link returns. `stopped` shows briefly. */
 export type StopState = 'idle' | 'stopping' | 'unconfirmed' | 'owed' | 'stopped';
 
+/** What could not be delivered before a robot was closed. */
+export interface Debts {
+  hasStop: boolean;
+  hasZeros: boolean;
+  cancels: readonly { action: string; type: string; goalId: string }[];
+}
+
 /** What the operator did that takes the robot away from a run. */
 export type Takeover = 'stop' | 'stick' | 'goal';
 
@@ -76,6 +83,8 @@ export interface Motion {
   velocity: Live<Velocity>;
   /** True from losing the link while moving until it is back and the zeros are out. */
   mayStillBeMoving: Live<boolean>;
+  /** True while a goal of ours runs on, or may, 2 s after its cancel was sent. */
+  isCancelUnconfirmed: Live<boolean>;
   /** The latest goal, kept after it ends. */
   goal: Live<NavGoal | null>;
   stopState: Live<StopState>;
@@ -93,6 +102,8 @@ export interface Motion {
   callService(command: Command): Promise<Outcome>;
   publish(command: Command): Promise<Outcome>;
   sendAction(command: Command): Promise<Outcome>;
+  /** Takes charge of an action sent before the app restarted, so that it can be canceled. */
+  reclaimAction(command: Pick<Command, 'target' | 'type' | 'signal'>): void;
   stop(): void;
   /** Runs at once: after the zeros and cancels have gone out, and before any outcome settles. */
   onTakeover(listener: (takeover: Takeover) => void): Cancel;

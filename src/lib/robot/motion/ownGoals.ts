@@ -3,11 +3,13 @@ import { EventEmitter } from 'eventemitter3';
 import { Canceller } from './canceller';
 import { GoalBoard } from './goalBoard';
 import { NOT_CONNECTED } from './goalVerdict';
+import type { Debts } from './motion';
 import { type ActionServer, TrackedGoal } from './trackedGoal';
 import { waitUntil } from './waitUntil';
 import type { Payload } from '../../model/payload';
 import { inNamespace } from '../../model/profile';
 import { NAVIGATE_TYPE } from '../../ros/navigation';
+import type { Outcome } from '../outcome';
 import type { PartContext } from '../robot';
 
 const CLEARING_MS = 3000;
@@ -42,6 +44,18 @@ export class OwnGoals extends EventEmitter<{ change: []; sending: [] }> {
     return [...this.goals].filter((goal) => goal.mayBeRunning);
   }
 
+  /** The running goals whose ids are known, by which any connection can cancel them. */
+  get identified(): Debts['cancels'] {
+    return this.running.flatMap(({ server: { board }, witness }) => {
+      const goalId = witness?.identity.firmId;
+      return goalId ? { action: board.action, type: board.type, goalId } : [];
+    });
+  }
+
+  get hasGoalHeldUp(): boolean {
+    return [...this.goals].some((goal) => goal.isHeldUp);
+  }
+
   /** Cancels our earlier goals, and sends this one once they have ended. */
   launch({ action, type, args, signal }: GoalOrder): TrackedGoal {
     const earlier = [...this.goals];
@@ -52,8 +66,12 @@ export class OwnGoals extends EventEmitter<{ change: []; sending: [] }> {
     return goal;
   }
 
-  rejoin(goalId: string | null, signal?: AbortSignal): TrackedGoal {
-    const goal = this.track(this.navigator);
+  rejoin(
+    { action, type }: Pick<GoalOrder, 'action' | 'type'>,
+    goalId: string | null,
+    signal?: AbortSignal,
+  ): TrackedGoal {
+    const goal = this.track(this.serverOf(action, type));
     goal.adopt(goalId);
     goal.cancelWith(signal);
     return goal;
@@ -65,6 +83,10 @@ export class OwnGoals extends EventEmitter<{ change: []; sending: [] }> {
 
   cancelAfresh(): void {
     for (const goal of [...this.goals]) goal.cancelAfresh();
+  }
+
+  withdrawUnsent(outcome: Outcome): void {
+    for (const goal of [...this.goals]) if (goal.isUnsent) goal.finish(outcome);
   }
 
   private serverOf(action: string, type: string): ActionServer {

@@ -43,6 +43,10 @@ export class Stopping {
     });
   }
 
+  get isPending(): boolean {
+    return this.attempt !== null;
+  }
+
   press(): void {
     const { link, clock } = this.context;
     const { hand, own, navigation } = this.parts;
@@ -70,11 +74,19 @@ export class Stopping {
     if (!isAwaitingEnd && navigator.board.liveIds.length === 0) this.end('idle');
   }
 
+  /** "Stopped" stays on screen for a moment, in which it can cease to be true. */
+  withdrawConfirmation(): void {
+    if (this.state.getState() === 'stopped') this.end('idle');
+  }
+
   private review(): void {
     const { attempt } = this;
     const { link, clock } = this.context;
     const { hand, own } = this.parts;
-    if (!attempt) return;
+    if (!attempt) {
+      if (own.navigator.board.liveIds.length > 0) this.withdrawConfirmation();
+      return;
+    }
     if (link.status !== 'connected') {
       attempt.sentAtMs = null;
       if (link.health.fault === 'deaf' && !attempt.hasTriedDeafBridge) {
@@ -97,7 +109,7 @@ export class Stopping {
       attempt.isNavigationOver = true;
     }
 
-    if (isListed || own.running.length > 0) attempt.owesLastZeros = true;
+    if (isListed || own.running.length > 0 || own.hasGoalHeldUp) attempt.owesLastZeros = true;
     else if (board.isSettled) {
       if (hand.isStickPushed) return this.end('idle');
       if (attempt.owesLastZeros) {

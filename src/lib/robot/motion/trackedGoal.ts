@@ -15,6 +15,7 @@ import type { PartContext } from '../robot';
 const REVIEW_MS = 250;
 /** A goal's own cancel gets this long before the service is aimed at every goal. */
 const SWEEP_AFTER_MS = 250;
+const CANCEL_DUE_MS = 2000;
 const CANCEL_PATIENCE_MS = 5000;
 const STRAY_LIFE_MS = 60_000;
 const CANCEL_UNCONFIRMED = 'The robot has not confirmed the cancel, and may still be moving';
@@ -63,6 +64,24 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
     return this.sent?.hasLeft ?? false;
   }
 
+  get isUnsent(): boolean {
+    return this.phase === 'waiting' || (this.sent !== null && !this.hasLeft);
+  }
+
+  /** It has not shown, and its socket, which went through an outage, may deliver it yet. */
+  get isHeldUp(): boolean {
+    return this.phase === 'stray' && this.witness?.hasOutage === true;
+  }
+
+  get isCancelOverdue(): boolean {
+    return !this.isResting && (this.campaign?.onlineMs ?? 0) >= CANCEL_DUE_MS;
+  }
+
+  private get isResting(): boolean {
+    const { successor } = this;
+    return successor !== null && successor.phase !== 'over' && !successor.isCanceling;
+  }
+
   /** The goals that the robot lists as live and that are, or may be, this one. */
   get liveIds(): string[] {
     const id = this.witness?.identity.id;
@@ -105,9 +124,7 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
 
   cancel(): void {
     if (this.phase === 'over') return;
-    if (this.phase === 'waiting' || (this.sent && !this.hasLeft)) {
-      return this.finish({ kind: 'canceled' });
-    }
+    if (this.isUnsent) return this.finish({ kind: 'canceled' });
     this.campaign ??= new CancelCampaign(this.context, this.server.canceller, this.sent);
     this.review();
   }
@@ -169,9 +186,8 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
     if (verdict) this.apply(verdict);
     else if (this.phase === 'lost') this.reviewLost(witness);
     if (!this.mayBeRunning) return;
-    const isResting = successor && successor.phase !== 'over' && !successor.isCanceling;
     // A cancel that meets the goal's end makes Jazzy's bridge use an action client that is gone.
-    if (!witness.hasSeenEnd && !isResting) this.campaign?.press(this.aim(witness));
+    if (!witness.hasSeenEnd && !this.isResting) this.campaign?.press(this.aim(witness));
     if (this.campaign && this.campaign.onlineMs >= CANCEL_PATIENCE_MS && !this.latestOutcome) {
       this.settle({ kind: 'unknown', message: CANCEL_UNCONFIRMED });
     }
