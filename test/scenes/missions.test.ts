@@ -184,6 +184,23 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
     expect(rig.standIn.velocity().angular).toBe(0);
   });
 
+  test.each(['Stop', 'Abort', 'the stick'])(
+    '%s ends an action that was running when the app was killed',
+    async (means) => {
+      const rig = await missionRig({ bridge });
+      await rig.start([aStep('action', { payload: '{"target_yaw":100}', timeoutSec: 300 })]);
+      await rig.clock.advance(1000);
+      await rig.restart(2000);
+      await rig.clock.advance(3000);
+      expect([rig.state().isInDoubt, rig.standIn.liveGoals().length]).toEqual([true, 1]);
+      if (means === 'Stop') rig.robot.motion.stop();
+      else if (means === 'Abort') rig.runner.abort();
+      else rig.robot.motion.grabStick().report(1, 0);
+      await rig.clock.advance(1000);
+      expect([rig.standIn.log.goals.length, rig.standIn.liveGoals()]).toEqual([1, []]);
+    },
+  );
+
   test.each(['outage', 'restart'] as const)(
     'L3: Abort after an %s mid-leg halts the robot',
     async (mishap) => {

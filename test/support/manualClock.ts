@@ -27,6 +27,11 @@ export class ManualClock implements Clock {
     return this.timers.size;
   }
 
+  /** Sets the wall time forward or back, as a phone does when it syncs. */
+  jump(byMs: number) {
+    this.startedAt += byMs;
+  }
+
   /** Runs the timers that fall due, in order, letting promises settle after each. */
   async advance(durationMs: number) {
     const endMs = this.elapsedMs + durationMs;

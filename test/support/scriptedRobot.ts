@@ -86,6 +86,7 @@ export class ScriptedRobot {
       callService: (command: Command) => this.command('service', command),
       publish: (command: Command) => this.command('publish', command),
       sendAction: (command: Command) => this.command('action', command),
+      reclaimAction: () => {},
       onTakeover: (listener: (takeover: Takeover) => void) => {
         this.takeoverListeners.add(listener);
         return () => this.takeoverListeners.delete(listener);

@@ -1,6 +1,7 @@
 import type { RunRequest } from '@/lib/mission/plan';
 import type { PreflightNotice } from '@/lib/mission/preflight/checks';
 import { runPreflight } from '@/lib/mission/preflight/preflight';
+import { onCallOff } from '@/lib/mission/runner/callOff';
 import { isUnfinished } from '@/lib/mission/state';
 import { showOverlay } from '@/store/overlays';
 import { type Session, useSession } from '@/store/session';
@@ -12,23 +13,36 @@ import { openRun } from './openRun';
 
 let isStarting = false;
 
-/** Null where the operator pressed Stop or took the robot over while it was being asked. */
-async function check({ robot }: Session, request: RunRequest): Promise<PreflightNotice[] | null> {
+/** Reading a mission takes a moment too, so it is handed over as work to do. Null where it is gone. */
+type ReadRequest = () => Promise<RunRequest | null>;
+
+/** Null where Stop, a takeover or leaving the screen came while it was read or checked. */
+async function check(
+  { robot }: Session,
+  read: ReadRequest,
+): Promise<{ request: RunRequest; notices: PreflightNotice[] } | null> {
   let isCalledOff = false;
-  const stopListening = robot.motion.onTakeover(() => (isCalledOff = true));
-  const notices = await runPreflight(robot, storage(), request).finally(stopListening);
-  return isCalledOff ? null : notices;
+  const stopListening = onCallOff(robot, () => (isCalledOff = true));
+  try {
+    const request = await read();
+    if (!request) return null;
+    const notices = await runPreflight(robot, storage(), request);
+    return isCalledOff ? null : { request, notices };
+  } finally {
+    stopListening();
+  }
 }
 
-async function startRun(session: Session, request: RunRequest): Promise<void> {
+async function startRun(session: Session, read: ReadRequest): Promise<void> {
   const current = session.runner.run.getState();
   if (current && isUnfinished(current.state.status)) {
     const text = `${current.plan.mission.name} is not finished. One run goes at a time.`;
     const link = { label: 'Show', onPress: () => openRun(current.plan.id) };
     return showToast({ text, tone: 'warning', link });
   }
-  const notices = await check(session, request);
-  if (!notices) return;
+  const checked = await check(session, read);
+  if (!checked) return;
+  const { request, notices } = checked;
   const isWanted =
     notices.length === 0 ||
     (await showOverlay<boolean>((close) => (
@@ -41,14 +55,14 @@ async function startRun(session: Session, request: RunRequest): Promise<void> {
 }
 
 /** Starts a run behind its preflight, and opens the run screen. */
-export function useStartRun(): (request: RunRequest) => void {
+export function useStartRun(): (read: ReadRequest) => void {
   const session = useSession();
-  return (request) => startOnce(session, request);
+  return (read) => startOnce(session, read);
 }
 
 /** The preflight can take a second, in which a second tap must not queue a second run. */
-function startOnce(session: Session, request: RunRequest): void {
+function startOnce(session: Session, read: ReadRequest): void {
   if (isStarting) return;
   isStarting = true;
-  void attempt('start the run', () => startRun(session, request)).then(() => (isStarting = false));
+  void attempt('start the run', () => startRun(session, read)).then(() => (isStarting = false));
 }

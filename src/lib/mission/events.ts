@@ -10,7 +10,7 @@ export type AttemptOutcome =
   | { kind: 'canceled' }
   | { kind: 'replaced' }
   | { kind: 'notSent'; message: string }
-  | { kind: 'unknown'; message: string };
+  | { kind: 'unknown'; message: string; sawOtherGoal?: true };
 
 /** Why a pause was asked for. `stick` and `goal` mean that the operator took the robot over. */
 export type PauseRequest = 'operator' | 'stick' | 'goal' | 'storage' | 'robotClosed';

@@ -22,7 +22,7 @@ function TestButton(): ReactNode {
   const isConnected = useIsConnected();
   const test = (): void => {
     const request = editor.testRequest();
-    if (request) startRun(request);
+    if (request) startRun(async () => request);
   };
   return (
     <Button

@@ -39,10 +39,11 @@ export function MissionRow({ mission }: { mission: MissionHeading }): ReactNode 
   const { id, name, loop, stepCount } = mission;
   const isConnected = useIsConnected();
   const startRun = useStartRun();
-  const run = async (): Promise<void> => {
-    const stored = await findMission(storage().db, id);
-    if (stored) startRun({ missionId: id, mission: stored, scope: { kind: 'whole' } });
-  };
+  const run = (): void =>
+    startRun(async () => {
+      const stored = await findMission(storage().db, id);
+      return stored && { missionId: id, mission: stored, scope: { kind: 'whole' } };
+    });
   const edit = (): void => router.push({ pathname: '/mission', params: { id } });
   const actions: MenuItem[] = [
     { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: edit },
@@ -87,7 +88,7 @@ export function MissionRow({ mission }: { mission: MissionHeading }): ReactNode 
         icon={Play}
         testID="mission-run"
         disabled={!isConnected}
-        onPress={() => attempt('start the run', run)}
+        onPress={run}
       />
       <RowMenu subject={name} items={actions} />
     </ListRow>

@@ -26,7 +26,7 @@ import { offerUndo } from '../editor/undoOffer';
 interface RowActions {
   open(): void;
   /** Null while the robot is not connected. */
-  startRun: ((request: RunRequest) => void) | null;
+  startRun: ((read: () => Promise<RunRequest>) => void) | null;
 }
 
 /** The run goes into the mission's history, so it is of the mission as saved. */
@@ -37,7 +37,11 @@ function runFrom(editor: Editor, stepId: string, startRun: RowActions['startRun'
     if (needsSaving && !(await editor.save())) return;
     const mission = editor.state.getState().stored;
     if (mission)
-      startRun?.({ missionId: editor.key.id, mission, scope: { kind: 'fromStep', stepId } });
+      startRun?.(async () => ({
+        missionId: editor.key.id,
+        mission,
+        scope: { kind: 'fromStep', stepId },
+      }));
   };
   const label = needsSaving ? 'Save and run from here' : 'Run from here';
   return {

@@ -1,7 +1,6 @@
 import { findMission } from '@/lib/db/missions';
 import { requestAgain, type RunPlan, type RunScope } from '@/lib/mission/plan';
 import { storage } from '@/store/stored';
-import { attempt } from '@/store/toasts';
 
 import { useStartRun } from '../useStartRun';
 
@@ -9,9 +8,9 @@ import { useStartRun } from '../useStartRun';
 export function useRunAgain(plan: RunPlan): (scope: RunScope) => void {
   const startRun = useStartRun();
   return (scope) =>
-    void attempt('start the run', async () => {
+    startRun(async () => {
       const saved =
         plan.missionId === null ? null : await findMission(storage().db, plan.missionId);
-      startRun(requestAgain(plan, saved, scope));
+      return requestAgain(plan, saved, scope);
     });
 }

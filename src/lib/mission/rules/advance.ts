@@ -111,7 +111,10 @@ export function advance(plan: RunPlan, before: RunState, event: RunEvent): Trans
   const draft: Draft = { plan, at: event.at, state: { ...before }, effects: [] };
   if (before.status === 'running' && before.attempt && event.type !== 'restarted') {
     const since = Math.max(before.lastEventAt, before.attempt.startedAt);
-    draft.state.spentMs += Math.max(0, event.at - since);
+    const spentMs = before.spentMs + Math.max(0, event.at - since);
+    // The timeout would have come first, so more than that means that the clock was set forward.
+    const isPossible = spentMs <= stepAt(plan, before.attempt.index).timeoutSec * 1000;
+    if (isPossible) draft.state.spentMs = spentMs;
   }
   apply(draft, event);
   draft.state.lastEventAt = event.at;

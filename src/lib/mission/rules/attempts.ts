@@ -128,13 +128,23 @@ function noteWhereRobotIs(draft: Draft, attempt: Attempt, pose: Pose2D | null): 
   if (kindOf(step).canMoveRobot && !state.wasTakenOver) state.restPose = pose;
 }
 
+/** When a suspended app wakes, its timers fire before it has read the reply that is waiting. */
+function weigh({ plan }: Draft, attempt: Attempt, outcome: AttemptOutcome): AttemptOutcome {
+  const isTimeout = outcome.kind === 'failed' && outcome.code === 'timeout';
+  if (!isTimeout || !attempt.sawOutage || kindOf(stepAt(plan, attempt.index)).isRepeatable) {
+    return outcome;
+  }
+  return { kind: 'unknown', message: 'Its time ran out while the app was away. It may have run' };
+}
+
 export function endAttempt(
   draft: Draft,
   attempt: Attempt,
-  outcome: AttemptOutcome,
+  reported: AttemptOutcome,
   pose: Pose2D | null,
 ): void {
   const { plan, state } = draft;
+  const outcome = weigh(draft, attempt, reported);
   const isWaypoint = stepAt(plan, attempt.index).type === 'waypoint';
   if (outcome.kind === 'succeeded' || outcome.kind === 'failed') {
     noteWhereRobotIs(draft, attempt, pose);
@@ -155,6 +165,7 @@ export function endAttempt(
     case 'unknown':
       interrupt(draft, attempt, outcome.message);
       state.lastAttempt &&= { ...state.lastAttempt, isUnaccountedFor: true };
+      if (outcome.sawOtherGoal) return pauseFor(draft, 'goalReplaced');
       return repeatOrHold(draft, attempt, 'outcomeUnknown', outcome.message);
     case 'notSent':
       interrupt(draft, attempt, outcome.message);

@@ -1,9 +1,16 @@
 /* The operator's verdicts on the present step and on the run. */
 import { closeStep, proceed, skipToNextWaypoint } from './cursor';
-import { changeResult, type Draft, endRun } from './draft';
+import { changeResult, type Draft, endRun, pauseFor } from './draft';
 import { cancelAttempt } from './holds';
 import type { DoubtChoice } from '../events';
 import { stepAt } from '../plan';
+
+/** With the link back, only the doubt kept this run from carrying on, so a later outage must not. */
+function holdForResume(draft: Draft): void {
+  const { isInDoubt, isLinkUp, carriesOn, pause } = draft.state;
+  if (isInDoubt && isLinkUp && carriesOn && pause?.reason === 'linkLost')
+    pauseFor(draft, 'operator');
+}
 
 /**
  * A waypoint's steps are meant for that place, so they go with it unless its own rule is to skip
@@ -12,6 +19,7 @@ import { stepAt } from '../plan';
 export function skip(draft: Draft): void {
   const { plan, state } = draft;
   const step = stepAt(plan, state.index);
+  holdForResume(draft);
   cancelAttempt(draft, 'Skipped by the operator');
   const message = `Skipped by the operator${state.isInDoubt ? '. It may have run' : ''}`;
   closeStep(draft, { state: 'skipped', message });
@@ -21,6 +29,7 @@ export function skip(draft: Draft): void {
 
 export function settleDoubt(draft: Draft, choice: DoubtChoice): void {
   const { state } = draft;
+  holdForResume(draft);
   if (choice === 'markDone') {
     closeStep(draft, { state: 'succeeded', message: 'Marked done by the operator' });
     return;

@@ -1,5 +1,6 @@
 /* Moving through the steps: what starts next, and what closing a step does. */
 import { changeResult, type Draft, endRun, pauseFor } from './draft';
+import { clamp } from '../../geometry/pose';
 import { isLooping, stepAt, waypointIndexOf } from '../plan';
 import { type Attempt, PENDING, type StepResult } from '../state';
 import { kindOf } from '../steps/kinds';
@@ -14,7 +15,7 @@ export function armTimeout({ plan, state, at, effects }: Draft): void {
   if (!state.attempt) return;
   const step = stepAt(plan, state.attempt.index);
   if (!kindOf(step).isTimedByRun) return;
-  const untilStartMs = Math.max(0, state.attempt.startedAt - at);
+  const untilStartMs = clamp(state.attempt.startedAt - at, 0, SHORTEST_LAP_MS);
   const delayMs = untilStartMs + step.timeoutSec * 1000 - state.spentMs;
   effects.push({ type: 'timeOutAfter', serial: state.attempt.serial, delayMs });
 }

@@ -2,11 +2,13 @@ import type { RunPlan } from '../plan';
 import type { Attempt, PauseReason, RunState, RunStatus, StepResult } from '../state';
 
 export type RunEffect =
-  /** Ends whatever the latest attempt has going on the robot. It never waits for storage. */
+  /** Ends whatever the run has going on the robot. It never waits for storage. */
   | { type: 'cancel' }
   | { type: 'perform'; attempt: Attempt }
   /** Picks up an attempt from before a restart, and sends nothing. */
   | { type: 'rejoin'; attempt: Attempt }
+  /** Takes charge of a command that a restart left in doubt, so that it can be canceled. */
+  | { type: 'reclaim'; index: number }
   /** Replaces any earlier timeout. */
   | { type: 'timeOutAfter'; serial: number; delayMs: number }
   | { type: 'photographFailure'; index: number; lap: number };

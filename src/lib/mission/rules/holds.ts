@@ -70,7 +70,7 @@ export function carryOnIfAllowed(draft: Draft): void {
 function isHeldByLinkAlone({ state: { pause }, at }: Draft): boolean {
   if (!pause || pause.reason === 'linkLost') return true;
   const mayBeTheLink = pause.reason === 'notSent' || pause.reason === 'outcomeUnknown';
-  return mayBeTheLink && at - pause.at < LOSS_NOTICED_WITHIN_MS;
+  return mayBeTheLink && Math.abs(at - pause.at) < LOSS_NOTICED_WITHIN_MS;
 }
 
 export function loseLink(draft: Draft, pose: Pose2D | null): void {
@@ -92,15 +92,15 @@ export function restart(draft: Draft): void {
   state.isLinkUp = false;
   state.isOnScreen = true;
   if (state.pause?.reason !== 'robotClosed') pauseFor(draft, 'restarted');
-  if (!state.attempt) return;
-  if (kindOf(stepAt(plan, state.attempt.index)).rejoin) {
+  if (state.attempt && kindOf(stepAt(plan, state.attempt.index)).rejoin) {
     state.attempt = { ...state.attempt, sawOutage: true };
     draft.effects.push({ type: 'rejoin', attempt: state.attempt });
-  } else {
+  } else if (state.attempt) {
     interrupt(
       { ...draft, at: state.lastEventAt },
       state.attempt,
       'The app closed during this step',
     );
   }
+  if (state.isInDoubt) draft.effects.push({ type: 'reclaim', index: state.index });
 }

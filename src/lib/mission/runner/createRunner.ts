@@ -1,4 +1,5 @@
 import { activate, type ActiveRun, type RunnerParts } from './activeRun';
+import { type CallOff, onCallOff } from './callOff';
 import { readUnfinishedRun } from './restore';
 import type { LiveRun, Runner, StartResult } from './runner';
 import { followForScreens } from './shownRun';
@@ -11,6 +12,7 @@ import { missionContentSchema } from '../../model/mission';
 import type { PhotoWaypoint } from '../../model/photo';
 import { isUnderWay } from '../../robot/isUnderWay';
 import { poseOf } from '../../robot/localization/localization';
+import type { Takeover } from '../../robot/motion/motion';
 import { errorWords } from '../../text/format';
 import type { Cancel } from '../../time/clock';
 import type { RunFact } from '../events';
@@ -18,6 +20,16 @@ import { type RunRequest, stepsInScope } from '../plan';
 import type { StepActivity } from '../progress/activity';
 import { waypointLeft } from '../rules/place';
 import { initialState, isUnfinished, type Run } from '../state';
+
+const CALL_OFF_WORDS: Record<CallOff, string> = {
+  stop: 'Stop was pressed.',
+  stick: 'You took the stick before the run began.',
+  goal: 'You sent a goal before the run began.',
+  leftScreen: 'The app left the screen before the run began.',
+};
+
+const takeoverFact = (takeover: Takeover): RunFact =>
+  takeover === 'stop' ? { type: 'aborted', by: 'stop' } : { type: 'paused', reason: takeover };
 
 const refusal = (message: string): StartResult => ({ kind: 'refused', message });
 
@@ -30,8 +42,8 @@ export function createRunner(parts: RunnerParts): Runner {
   let stopKeepingLink: Cancel | null = null;
   let lastPose: Pose2D | null = null;
   let isClosed = false;
-  /** Counts Stops, so that one pressed while a run is being read or prepared is not lost. */
-  let stopCount = 0;
+  /** So that one which comes while an unfinished run is being read back is not lost. */
+  const takeovers = new Set<Takeover>();
 
   const dispatch = (fact: RunFact): void => active?.dispatch(fact);
   const currentPose = (): Pose2D | null => poseOf(robot.localization.fix.getState());
@@ -80,10 +92,10 @@ export function createRunner(parts: RunnerParts): Runner {
     const next = found && (await prepare(found.run));
     if (!found || !next || isClosed) return;
     begin(next, found.eventCount, { type: 'restarted' });
-    if (stopCount > 0) dispatch({ type: 'aborted', by: 'stop' });
+    for (const takeover of takeovers) dispatch(takeoverFact(takeover));
   }
 
-  async function start(request: RunRequest, stopCountAtRequest: number): Promise<StartResult> {
+  async function start(request: RunRequest, callOffs: readonly CallOff[]): Promise<StartResult> {
     if (isBusy()) return refusal('Another run is in progress. Finish or abort it first.');
     if (!stepsInScope(request).includes(true)) return refusal('There is no step to run.');
     const mission = missionContentSchema.safeParse(request.mission);
@@ -100,7 +112,7 @@ export function createRunner(parts: RunnerParts): Runner {
     };
     const next = await prepare({ plan, state: initialState(plan) });
     if (isClosed || !isConnected()) return refusal('Connect to the robot first.');
-    if (stopCount > stopCountAtRequest) return refusal('Stop was pressed.');
+    if (callOffs[0]) return refusal(CALL_OFF_WORDS[callOffs[0]]);
     begin(next, 0, { type: 'started', pose: currentPose() });
     return { kind: 'started', runId: plan.id };
   }
@@ -116,9 +128,8 @@ export function createRunner(parts: RunnerParts): Runner {
     robot.connection.status.subscribe(reportLink),
     robot.isInForeground.subscribe(reportScreen),
     robot.motion.onTakeover((takeover) => {
-      if (takeover !== 'stop') return dispatch({ type: 'paused', reason: takeover });
-      stopCount += 1;
-      dispatch({ type: 'aborted', by: 'stop' });
+      takeovers.add(takeover);
+      dispatch(takeoverFact(takeover));
     }),
     robot.localization.fix.subscribe((fix) => {
       if (fix.kind !== 'localized') return;
@@ -136,9 +147,11 @@ export function createRunner(parts: RunnerParts): Runner {
     shown: followForScreens(run, activity, storage.clock),
     trail,
     start(request) {
-      const stopCountAtRequest = stopCount;
+      const callOffs: CallOff[] = [];
+      const stopListening = onCallOff(robot, (cause) => callOffs.push(cause));
       const turn = lastTurn
-        .then(() => start(request, stopCountAtRequest))
+        .then(() => start(request, callOffs))
+        .finally(stopListening)
         .catch((error: unknown) => refusal(`The run could not start: ${errorWords(error)}`));
       lastTurn = turn;
       return turn;

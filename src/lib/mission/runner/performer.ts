@@ -40,6 +40,8 @@ export function createPerformer(parts: PerformerParts): Performer {
   const { robot, photographer, clock, activity, currentRun, dispatch } = parts;
   const closed = new AbortController();
   let latest = new AbortController();
+  /** Commands of unknown outcome, which may be running still when the run has moved on. */
+  const unaccountedFor: AbortController[] = [];
   let cancelTimeout: Cancel | undefined;
   let failureFrame: Promise<unknown> = Promise.resolve();
   let lastSentMs = -Infinity;
@@ -95,20 +97,22 @@ export function createPerformer(parts: PerformerParts): Performer {
     attempt: Attempt,
     work: (context: StepContext) => Promise<AttemptOutcome> | undefined,
   ): Promise<void> {
-    latest = new AbortController();
-    const { signal } = latest;
+    const controller = (latest = new AbortController());
+    const { signal } = controller;
     const previousStep = shownStep;
     const context = contextFor(attempt, signal);
     if (shownStep !== previousStep) activity.set(null);
     const outcome = await work(context);
     if (!outcome || signal.aborted) return;
     cancelTimeout?.();
+    const { isRepeatable } = kindOf(stepAt(currentRun().plan, attempt.index));
+    if (outcome.kind === 'unknown' && !isRepeatable) unaccountedFor.push(controller);
     dispatch({ type: 'attemptEnded', serial: attempt.serial, outcome, pose: currentPose() });
   }
 
   function cancel(): void {
     cancelTimeout?.();
-    latest.abort();
+    for (const controller of [latest, ...unaccountedFor.splice(0)]) controller.abort();
   }
 
   return {
@@ -122,6 +126,12 @@ export function createPerformer(parts: PerformerParts): Performer {
         case 'rejoin': {
           const step = stepAt(plan, effect.attempt.index);
           return void follow(effect.attempt, (context) => kindOf(step).rejoin?.(step, context));
+        }
+        case 'reclaim': {
+          const step = stepAt(plan, effect.index);
+          const controller = new AbortController();
+          unaccountedFor.push(controller);
+          return kindOf(step).reclaim?.(step, { robot, signal: controller.signal });
         }
         case 'timeOutAfter':
           cancelTimeout?.();

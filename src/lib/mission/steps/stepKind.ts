@@ -38,6 +38,8 @@ export interface StepKind<Step extends MissionStep = MissionStep> {
   perform(step: Step, context: StepContext): Promise<AttemptOutcome>;
   /** Picks up an attempt from before a restart, and sends nothing. */
   rejoin?(step: Step, context: StepContext): Promise<AttemptOutcome>;
+  /** Makes what a restart may have left running end with the signal, and sends nothing. */
+  reclaim?(step: Step, context: Pick<StepContext, 'robot' | 'signal'>): void;
 }
 
 /** A service can answer with a whole map, which no log should hold. */
