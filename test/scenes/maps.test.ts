@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { isSameGrid } from '@/lib/map/cells';
 import { BRIDGES } from '@/lib/sim/bridge/kinds';
+import type { Fault } from '@/lib/sim/faults';
 import { aGrid, haveSameCells } from '@test/support/grids';
 import {
   ALL_BRIDGES,
@@ -11,7 +12,10 @@ import {
   type RobotRig,
   robotRig,
 } from '@test/support/robotRig';
+import { hasSamples, sampleMapYaml } from '@test/support/samples';
 import { ROOM } from '@test/support/standIn';
+
+import { loadMap } from '../../cli/loadMap';
 
 const gridOf = (rig: RobotRig) => rig.robot.map.grid.getState();
 const mapRequests = ({ sent }: RobotRig) =>
@@ -110,6 +114,31 @@ test.each(ALL_BRIDGES)(
     expect(haveSameCells(gridOf(rig)!.cells, HALL.grid.cells)).toBe(true);
     expect(rig.sent.filter(({ frame }) => frame.msg?.angular?.z).length).toBeGreaterThanOrEqual(39);
     expect(statuses).toEqual([]);
+  },
+);
+
+test.skipIf(!hasSamples).each(['humble-old', 'jazzy-old'] as const)(
+  'L6: cmu_nsh_floor3 comes in fragments from %s while driving, which keeps its 10 Hz',
+  async (bridge) => {
+    const grid = loadMap(sampleMapYaml('cmu_nsh_floor3'));
+    const faults: Fault[] = ['no-map', 'slow-map'];
+    const rig = await connectedRig({ bridge, world: { grid }, faults, isRecording: true });
+    const statuses: string[] = [];
+    rig.robot.connection.status.subscribe((status) => statuses.push(status));
+    await rig.clock.advance(15_000);
+    holdStick(rig, 0, 1);
+    rig.standIn.setFault('no-map', false);
+    await rig.clock.advanceUntil(() => gridOf(rig));
+    await rig.clock.advance(2000);
+    const sent = rig.sent.filter(
+      ({ frame }) => frame.op === 'publish' && frame.topic === '/cmd_vel',
+    );
+    const gapsMs = sent.slice(1).map(({ atMs }, index) => Math.round(atMs - sent[index]!.atMs));
+    expect(haveSameCells(gridOf(rig)!.cells, grid.cells)).toBe(true);
+    expect(rig.fragmentCount()).toBeGreaterThan(5);
+    expect(new Set(gapsMs)).toEqual(new Set([100]));
+    expect(new Set(sent.map(({ frame }) => frame.msg?.angular?.z))).toEqual(new Set([0.8]));
+    expect([statuses, rig.standIn.velocity().angular]).toEqual([[], 0.8]);
   },
 );
 

@@ -1,0 +1,70 @@
+import type { StandIn } from '@/lib/sim/standIn';
+
+import type { ManualClock } from './manualClock';
+import type { watchApp } from './robotRig';
+
+/** A bridge can refuse a goal without a word, so the app waits this long for a sign, not for ever. */
+const PATIENCE_MS = 3000;
+/** The stand-in's server takes a goal, and acts on a cancel, within this. */
+const SERVER_MS = 20;
+
+interface Scene {
+  clock: ManualClock;
+  standIn: StandIn;
+  isMinimal: boolean;
+  sockets: () => ReturnType<typeof watchApp>['sockets'];
+}
+
+/**
+ * Holds the app to one goal at a time, and to saying "Stopped" only when none runs. It excuses
+ * what no app could prevent, and nothing else:
+ * - a goal that a stall or a freeze has held up without a sign, when the next one is wanted;
+ * - a goal on the minimal bridge whose socket is gone, which nothing can reach;
+ * - a held-up goal that was let go so lately that no news of it can have reached the phone.
+ */
+export function goalLedger({ clock, standIn, isMinimal, sockets }: Scene, faults: string[]) {
+  const unanswered = new Map<unknown, { socket: number; sentAtMs: number }>();
+  let isImpaired = false;
+  let releasedAtMs = -Infinity;
+  let excusedGoals = 0;
+
+  const isOutOfReach = ({ socket }: { socket: number }) => isMinimal && !sockets().has(socket);
+  const isNewsInFlight = () =>
+    clock.uptimeMs() - releasedAtMs <= 2 * standIn.settings.latencyMs + SERVER_MS;
+  const isRobotBusy = () => standIn.liveGoals().length > 0;
+
+  return {
+    noteSent(id: unknown, socket: number) {
+      const nowMs = clock.uptimeMs();
+      const earlier = [...unanswered.values()];
+      const isSilent =
+        (isImpaired || isNewsInFlight()) &&
+        earlier.some((goal) => sockets().has(goal.socket) && nowMs - goal.sentAtMs >= PATIENCE_MS);
+      const isBlind = earlier.some(isOutOfReach) || (isMinimal && isSilent);
+      if (isRobotBusy() && !isBlind && !(isSilent && isNewsInFlight())) {
+        faults.push('a goal beside a live one');
+      }
+      if (isSilent || isBlind) excusedGoals++;
+      unanswered.set(id, { socket, sentAtMs: nowMs });
+    },
+    noteReceived(text: string) {
+      if (text.includes('"action_result"')) unanswered.delete(JSON.parse(text).id);
+    },
+    noteImpaired: () => void (isImpaired = true),
+    noteMended() {
+      if (isImpaired && unanswered.size > 0) releasedAtMs = clock.uptimeMs();
+      isImpaired = false;
+    },
+    noteStopped() {
+      if (isRobotBusy() && !isNewsInFlight()) faults.push('"Stopped" with a live goal');
+    },
+    holdsUpGoalOn: (socket: number | undefined) =>
+      isImpaired && [...unanswered.values()].some((goal) => goal.socket === socket),
+    hasGoalOutOfReach: () => [...unanswered.values()].some(isOutOfReach),
+    /** A server aborts a goal that is still live when the next one comes. */
+    checkOverlaps() {
+      const overlaps = standIn.log.goalEnds.filter(({ status }) => status === 6).length;
+      if (overlaps > excusedGoals) faults.push('two live goals');
+    },
+  };
+}
