@@ -59,6 +59,18 @@ test('ending it in the middle of a map leaves no timer and delivers nothing', as
   expect([firstCells, clock.pendingTimers]).toEqual([[], 0]);
 });
 
+test('another topic on its socket is no fault, and does not displace a waiting map', async () => {
+  const { clock, socket, firstCells, faults } = deliveryRig(10);
+  const longFrameOn = (topic: string) =>
+    `{"op": "publish", "topic": "${topic}", "msg": {"data": "${'A'.repeat(5000)}"}}`;
+  for (const text of [filledWith(1), filledWith(2), longFrameOn('/camera')]) socket.onText(text);
+  await clock.advance(1);
+  expect([firstCells, faults]).toEqual([[1, 2], []]);
+  socket.onText(longFrameOn('\\/map'));
+  await clock.advance(1);
+  expect(faults).toEqual(['The map message holds no list of cells.']);
+});
+
 test('a refused map is named once, is not asked for again, and a good one still comes', async () => {
   const { clock, socket, faults, firstCells, requests } = deliveryRig();
   socket.onText(gridFrameText({ ...aGrid(3, 3), width: 4 }));

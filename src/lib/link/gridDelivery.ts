@@ -14,6 +14,9 @@ const LONGEST_BEAT = 600;
 /** Copies of anything shorter are not worth a new socket. */
 const LEAST_HEAVY_TEXT = 20_000;
 
+/** Bridges name the topic ahead of the message. A slash may be written `\/`. */
+const LEADING_TOPIC = /^[^[]{0,200}?"topic"\s*:\s*"([^"]*)"/;
+
 const topicFrameSchema = z.object({ topic: z.string() });
 const pngFrameSchema = z.object({ op: z.literal('png'), data: z.string() });
 
@@ -24,16 +27,23 @@ function* unwrap(text: string): Sliced<{ json: string; encoding: Encoding }> {
     : { json: text, encoding: 'none' };
 }
 
+function isSameTopic(name: string | null, mapTopic: string): boolean {
+  return name === mapTopic || `/${name}` === mapTopic;
+}
+
 /** Null for whatever has to be read as a map, which includes all that cannot be read. */
 function readSmallTalk(
   text: string,
   mapTopic: string,
 ): { topic: string | null; encoding: Encoding } | null {
-  if (text.length > LONGEST_BEAT) return null;
+  if (text.length > LONGEST_BEAT) {
+    const topic = LEADING_TOPIC.exec(text)?.[1]?.replaceAll('\\/', '/') ?? mapTopic;
+    return isSameTopic(topic, mapTopic) || hasCellList(text) ? null : { topic, encoding: 'none' };
+  }
   try {
     const { json, encoding } = runWhole(unwrap(text));
     const topic = topicFrameSchema.safeParse(JSON.parse(json)).data?.topic ?? null;
-    const isMap = topic === mapTopic || `/${topic}` === mapTopic || hasCellList(json);
+    const isMap = isSameTopic(topic, mapTopic) || hasCellList(json);
     return isMap ? null : { topic, encoding };
   } catch {
     return { topic: null, encoding: 'none' };
