@@ -90,3 +90,9 @@ test.each([
     distanceM > 1,
   ]);
 });
+
+test('a waypoint that failed where it stood is not called on target', () => {
+  const offset = { distanceM: 0, turnRad: 0 };
+  const result = { ...PENDING, state: 'failed', message: 'No route', offset } as const;
+  expect(resultWords(waypoint('A'), result)).toBe('No route');
+});

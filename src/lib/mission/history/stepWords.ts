@@ -27,8 +27,10 @@ export function endedOffTarget({ state, offset }: StepResult): boolean {
 
 const ON_TARGET_M = 0.05;
 
-function offsetWords({ distanceM }: PoseOffset): string {
-  return distanceM < ON_TARGET_M ? 'On target' : `${formatDistance(distanceM)} from target`;
+/** "On target" beside a failure would read as a success. */
+function offsetWords({ distanceM }: PoseOffset, isReached: boolean): string {
+  if (distanceM >= ON_TARGET_M) return `${formatDistance(distanceM)} from target`;
+  return isReached ? 'On target' : '';
 }
 
 export function attemptWords(step: MissionStep, { attemptNumber }: StepResult): string {
@@ -41,7 +43,7 @@ export function resultWords(step: MissionStep, result: StepResult): string {
   const { state, message, offset } = result;
   return [
     message !== STEP_STATE_WORDS[state] && message,
-    offset && offsetWords(offset),
+    offset && offsetWords(offset, state === 'succeeded'),
     attemptWords(step, result),
   ]
     .filter(Boolean)
