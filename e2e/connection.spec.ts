@@ -49,6 +49,18 @@ test('on the minimal bridge nothing is called missing, and the timeout warning s
   await expect(app.get('check-timeout')).toContainText('may lack a command timeout');
 });
 
+test('Error has Retry beside it, with no tap', async ({ app, startRobot }) => {
+  const { port, standIn } = await startRobot({});
+  await app.connect(port);
+  await expect(app.get('badge-retry')).toHaveCount(0);
+  standIn.refuseDials();
+  standIn.dropSockets();
+  await app.expectLink('Error');
+  standIn.refuseDials(false);
+  await app.tap('badge-retry');
+  await app.expectLink('Connected');
+});
+
 test('with no bridge the check names the command and the phone’s setting', async ({
   app,
   startRobot,

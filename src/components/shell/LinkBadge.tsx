@@ -1,13 +1,15 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import type { ConnectionStatus } from '@/lib/robot/connection';
 import { showOverlay } from '@/store/overlays';
-import { useOptionalSession, useRobotValue } from '@/store/session';
+import { useOptionalSession, useRobotValue, useSession } from '@/store/session';
 import { radius, size, space } from '@/theme';
 
 import { STATUS_WORDS, StatusDot } from './StatusDot';
 import { ConnectionCheck } from '../connection/ConnectionCheck';
+import { Button } from '../ui/Button';
 import { Pod } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -46,12 +48,31 @@ function RobotBadge(): ReactNode {
   );
 }
 
+function RetryButton(): ReactNode {
+  const { connection } = useSession().robot;
+  if (useRobotValue((robot) => robot.connection.status) !== 'error') return null;
+  return (
+    <Button
+      label="Retry"
+      aria-label="Retry the connection"
+      icon={RefreshCw}
+      variant="bare"
+      hidesLabel="whenNarrow"
+      testID="badge-retry"
+      onPress={() => connection.retry()}
+    />
+  );
+}
+
 export function LinkBadge(): ReactNode {
   const session = useOptionalSession();
   return (
     <Pod>
       {session ? (
-        <RobotBadge />
+        <>
+          <RobotBadge />
+          <RetryButton />
+        </>
       ) : (
         <View testID="link-badge" style={styles.badge}>
           <StatusWord status="disconnected" />
