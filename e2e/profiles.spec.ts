@@ -30,30 +30,44 @@ async function exportFile(app: Operator, rowIndex: number) {
 const withoutIds = (text: string) =>
   JSON.parse(text, (key, value) => (key === 'id' || key === 'bookmarkId' ? typeof value : value));
 
-test('check 1: a fresh install is empty, and lists a profile once it is added', async ({
-  app,
-  page,
-}) => {
-  await expect(page.getByText('Add your first robot')).toBeVisible();
-  await app.addProfile({ name: '<b>Pompe n°3 / 泵</b>', host: ' WS://127.0.0.1:9191/ ' });
-  await page.reload();
-  await expect(app.get('profile-row')).toContainText('<b>Pompe n°3 / 泵</b>');
-  await app.rowAction(app.get('profile-row'), 'edit');
-  await expect(app.get('field-host')).toHaveValue('127.0.0.1');
-  await expect(app.get('field-port')).toHaveValue('9191');
-});
+for (const bridge of BRIDGES) {
+  test(`check 1 on ${bridge}: a fresh install is empty, and lists a profile once it is added`, async ({
+    app,
+    page,
+    startRobot,
+  }) => {
+    const { port } = await startRobot({ bridge });
+    await expect(page.getByText('Add your first robot')).toBeVisible();
+    await app.addProfile({ name: '<b>Pompe n°3 / 泵</b>', host: ` WS://127.0.0.1:${port}/ ` });
+    await page.reload();
+    await expect(app.get('profile-row')).toContainText('<b>Pompe n°3 / 泵</b>');
+    await app.rowAction(app.get('profile-row'), 'edit');
+    await expect(app.get('field-host')).toHaveValue('127.0.0.1');
+    await expect(app.get('field-port')).toHaveValue(String(port));
+    await app.tap('save');
+    await app.tap('profile-row');
+    await app.expectLink('Connected');
+  });
 
-test('check 2: port 70000 blocks the save and is shown, from any tab', async ({ app }) => {
-  await app.tap('add-profile');
-  await app.fill({ name: 'Lab bot', host: '127.0.0.1', port: 70_000, maxLinear: '0,5' });
-  await app.tap('save');
-  await expect(app.get('error-port')).toHaveText(/1 to 65535/);
-  await app.fill({ port: 9090 });
-  await app.tap('save');
-  await app.rowAction(app.get('profile-row'), 'edit');
-  await app.tap('tab-limits');
-  await expect(app.get('field-maxLinear')).toHaveValue('0.5');
-});
+  test(`check 2 on ${bridge}: port 70000 blocks the save and is shown, from any tab`, async ({
+    app,
+    startRobot,
+  }) => {
+    const { port } = await startRobot({ bridge });
+    await app.tap('add-profile');
+    await app.fill({ name: 'Lab bot', host: '127.0.0.1', port: 70_000, maxLinear: '0,5' });
+    await app.tap('save');
+    await expect(app.get('error-port')).toHaveText(/1 to 65535/);
+    await app.fill({ port });
+    await app.tap('save');
+    await app.tap('profile-row');
+    await app.expectLink('Connected');
+    await app.open('profiles');
+    await app.rowAction(app.get('profile-row'), 'edit');
+    await app.tap('tab-limits');
+    await expect(app.get('field-maxLinear')).toHaveValue('0.5');
+  });
+}
 
 test('a faulty field at the foot of another tab is brought into view', async ({ app }) => {
   await app.tap('add-profile');
