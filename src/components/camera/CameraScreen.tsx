@@ -1,5 +1,6 @@
 import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useCameraChoices } from '@/store/camera';
@@ -39,7 +40,11 @@ function EarlierView(): ReactNode {
   const styles = useStyles();
   const waypointId = useCameraChoices(({ lesson }) => lesson?.waypoint?.id);
   return (
-    waypointId !== undefined && <ReferencePhoto waypointId={waypointId} style={styles.earlier} />
+    waypointId !== undefined && (
+      <View style={styles.earlierRow}>
+        <ReferencePhoto waypointId={waypointId} style={styles.earlier} />
+      </View>
+    )
   );
 }
 
@@ -79,9 +84,9 @@ export function CameraScreen(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   rate: { minHeight: size.chip, justifyContent: 'center', paddingHorizontal: space.xs },
+  earlierRow: { width: '100%', pointerEvents: 'box-none' },
   earlier: {
     width: PIP_WIDTH.phone,
-    alignSelf: 'flex-start',
     borderWidth: space.xxs,
     borderColor: colors.onPicture,
   },

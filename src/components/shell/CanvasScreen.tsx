@@ -55,7 +55,11 @@ const TOOLS_CLEARANCE = size.toolWidth + space.lg;
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   controls: { position: 'absolute', pointerEvents: 'box-none' },
+  // Side by side where they fit, so that they leave the middle of the canvas clear.
   notices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
     alignItems: 'center',
     gap: space.xs,
     marginLeft: space.sm,
