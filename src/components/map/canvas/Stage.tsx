@@ -101,7 +101,10 @@ export function Stage({ view, opening, grid, children }: Props): ReactNode {
   );
 }
 
+/** A browser then moves what it has painted, instead of painting the tiles for every frame. */
+const OWN_LAYER = { backfaceVisibility: 'hidden' } as const;
+
 const styles = StyleSheet.create({
-  stage: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  sheet: { position: 'absolute', inset: -OVERSCAN },
+  stage: { ...OWN_LAYER, position: 'absolute', inset: 0, pointerEvents: 'none' },
+  sheet: { ...OWN_LAYER, position: 'absolute', inset: -OVERSCAN },
 });

@@ -1,13 +1,4 @@
-import { Image } from 'expo-image';
-import {
-  memo,
-  type ReactNode,
-  useDeferredValue,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { memo, type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { toScreen, type Viewport } from '@/lib/geometry/viewport';
@@ -20,6 +11,8 @@ import { createTiler } from '@/lib/map/tiles/tiler';
 import { systemClock } from '@/lib/time/clock';
 import { useUnknownGrey } from '@/theme/map';
 
+import { TileImage } from './TileImage';
+
 const CLOSE_UP_DELAY_MS = 130;
 
 export function useTileSet(grid: Grid | null): TileSet | null {
@@ -28,8 +21,8 @@ export function useTileSet(grid: Grid | null): TileSet | null {
   useLayoutEffect(() => {
     if (grid) tiler.order({ grid, unknownGrey });
   }, [tiler, grid, unknownGrey]);
-  // Deferred, React renders a large map's tiles in slices of its own.
-  const tileSet = useDeferredValue(useStore(tiler.tileSet));
+  // Not deferred: each pose and scan would restart that render, for up to 5 s on a slow phone.
+  const tileSet = useStore(tiler.tileSet);
   return grid && tileSet;
 }
 
@@ -61,15 +54,9 @@ const Picture = memo(function Picture(
 ): ReactNode {
   const { uri, testID, width, height, translateX, translateY, scale } = props;
   return (
-    <Image
+    <TileImage
       testID={testID}
-      source={{ uri }}
-      accessibilityLabel=""
-      contentFit="fill"
-      cachePolicy="none"
-      allowDownscaling={false}
-      transition={0}
-      loading="eager"
+      uri={uri}
       style={{
         position: 'absolute',
         width,

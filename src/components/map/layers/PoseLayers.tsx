@@ -32,7 +32,9 @@ function Target({ color, length }: { color: string; length: number | null }): Re
   return (
     <>
       <Circle r={goalDot * 2} fill={color} fillOpacity={mapOpacity.area} />
-      {length !== null && <Path {...edged} d={`M0 ${-goalDot}L${length} 0L0 ${goalDot}Z`} strokeLinejoin="round" />}
+      {length !== null && (
+        <Path {...edged} d={`M0 ${-goalDot}L${length} 0L0 ${goalDot}Z`} strokeLinejoin="round" />
+      )}
       <Circle {...edged} r={goalDot} />
       <Circle r={goalDot / 3} fill={MAP_INK.dark} />
     </>

@@ -2,6 +2,7 @@ import { tileGrid, type TileSet } from './tileSet';
 import { createLive, type Live } from '../../live/live';
 import type { Clock } from '../../time/clock';
 import { newestOnly, runSliced } from '../../time/slices';
+import { sleep } from '../../time/waiting';
 import type { Grid } from '../grid';
 
 type Order = Pick<TileSet, 'grid' | 'unknownGrey'>;
@@ -19,10 +20,10 @@ export function createTiler(clock: Clock): Tiler {
   const tileSet = createLive<TileSet | null>(null);
   const worker = newestOnly(async ({ grid, unknownGrey }: Order) => {
     const known = finished.get(grid);
-    const made =
-      known?.unknownGrey === unknownGrey
-        ? known
-        : await runSliced(clock, tileGrid(grid, unknownGrey, tileSet.getState()));
+    if (known?.unknownGrey === unknownGrey) return tileSet.set(known);
+    // An order comes at the end of a slice of reading and a render, so timers get a turn first.
+    await sleep(clock, 0);
+    const made = await runSliced(clock, tileGrid(grid, unknownGrey, tileSet.getState()));
     finished.set(grid, made);
     tileSet.set(made);
   });
