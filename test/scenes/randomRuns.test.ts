@@ -95,6 +95,10 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
   const faults: string[] = [];
   let trap: string | null = null;
   let isDead = false;
+  let isResuming = false;
+  /** Since the last Resume, something other than the link has held the run. */
+  let needsResume = false;
+  let shown: RunState | undefined;
 
   const keyOf = ({ lap, index }: RunState) => `${lap}/${index}`;
   const attemptKey = () => {
@@ -102,7 +106,7 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
     return state && `${state.lap}/${state.attempt?.index}`;
   };
   const die = () => {
-    [trap, isDead] = [null, true];
+    [trap, isDead, needsResume] = [null, true, true];
     scene.kill();
   };
 
@@ -125,6 +129,12 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
 
   function watch() {
     scene.script.onAsk = noteAsk;
+    scene.runner.shown.subscribe(({ run }) => (shown = run?.state));
+    scene.runner.run.subscribe((run, before) => {
+      if (run?.state.status !== 'running' || before?.state.status !== 'paused') return;
+      if (isResuming) needsResume = false;
+      else if (needsResume || !mission.carryOnAfterLinkLoss) faults.push('went on unasked');
+    });
     scene.beforeWrite = () => {
       if (trap === 'killBeforeWrite') die();
       if (trap === 'killAfterWrite') queueMicrotask(die);
@@ -148,6 +158,8 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
     if (state?.isInDoubt && mishap === 'retry') {
       allowedRepeats.set(keyOf(state), (allowedRepeats.get(keyOf(state)) ?? 0) + 1);
     }
+    isResuming = mishap === 'resume' || mishap === 'resumeAndReturn';
+    needsResume ||= mishap === 'pause' || mishap === 'leave' || mishap === 'stick';
     if (mishap === 'pause' || mishap === 'resume' || mishap === 'skip') runner[mishap]();
     else if (mishap === 'resumeAndReturn') runner.resume('return');
     else if (mishap === 'retry' || mishap === 'markDone') runner.settleDoubt(mishap);
@@ -161,6 +173,7 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
       script.moveTo(aPose(-5, -5));
     } else if (mishap === 'kill') die();
     else if (mishap !== 'wait') trap = mishap;
+    isResuming = false;
   }
 
   watch();
@@ -172,25 +185,31 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
     await reviveIfDead();
   }
   [trap, scene.isDiskFull] = [null, false];
-  if (ending === 'stop') scene.script.takeOver('stop');
-  else if (ending === 'abort') scene.runner.abort();
+  const isGoing = isUnfinished(scene.runner.run.getState()?.state.status ?? 'succeeded');
+  if (isGoing && ending !== 'leaveIt') {
+    if (ending === 'stop') scene.script.takeOver('stop');
+    else scene.runner.abort();
+    if (scene.state.status !== 'aborted') faults.push(`outlived its ${ending}`);
+    const isLeftGoing = ({ name, outcome }: Ask) => name !== 'failure' && !outcome;
+    if (scene.script.asks.some(isLeftGoing)) faults.push(`a step outlived the ${ending}`);
+  }
   await scene.clock.advance(mission.loop ? 8000 : 200_000);
   if (mission.loop) await scene.act((runner) => runner.pause());
   await scene.clock.advance(8000);
-  return { scene, runId, asks, allowedRepeats, markedDone, faults };
+  return { scene, runId, asks, allowedRepeats, markedDone, faults, shown };
 }
 
 test('2,000 random missions with faults, pauses, drops and kills lose nothing and repeat nothing', async () => {
   const seen = new Set<string>();
   const property = fc.asyncProperty(aScene, async (given) => {
-    const { scene, runId, asks, allowedRepeats, markedDone, faults } = await play(given);
+    const { scene, runId, asks, allowedRepeats, markedDone, faults, shown } = await play(given);
     const history = (await readRunHistory(scene.storage.db, runId))!;
     const { state } = history;
     scene.storage.sqlite.close();
     seen.add(state.pause?.reason ?? state.status);
 
     expect(faults).toEqual([]);
-    expect(state).toEqual(scene.runner.run.getState()?.state ?? state);
+    expect(state).toEqual(shown);
     expect(state.status).not.toBe('running');
     expect([state.attempt, scene.clock.pendingTimers]).toEqual([null, 0]);
     if (isUnfinished(state.status)) expect(pauseWords(history)?.title).toBeTruthy();
@@ -204,6 +223,11 @@ test('2,000 random missions with faults, pauses, drops and kills lose nothing an
           const failures = sent.filter(({ outcome }) => outcome?.kind === 'failed').length;
           const asked = 1 + Math.min(failures, step.retries) + (allowedRepeats.get(key) ?? 0);
           expect(sent.length, `${key} was sent again unasked`).toBeLessThanOrEqual(asked);
+        }
+        if (result?.state === 'succeeded' && step.type === 'wait') {
+          expect(result.endedAt! - result.startedAt!).toBeGreaterThanOrEqual(
+            step.durationSec * 1000,
+          );
         }
         if (result?.state === 'succeeded' && step.type !== 'wait' && !markedDone.has(key)) {
           expect(
