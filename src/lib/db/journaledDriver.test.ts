@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { aBookmark, aProfile } from '@test/support/builders';
+import { aPhoto } from '@test/support/photos';
 import { SQL } from '@test/support/storage';
 
 import { putBookmark } from './bookmarks';
@@ -9,6 +10,7 @@ import type { Database } from './database';
 import { type JournalStore, openJournaledDriver } from './journaledDriver';
 import { MIGRATIONS } from './migrations/migrations';
 import { openDatabase, UnreadableDataError } from './openDatabase';
+import { findPhoto, putPhoto, saveThumbnailPath } from './photos';
 import { deleteProfileRecords, listProfiles, putProfile, saveProfile } from './profiles';
 
 const MB = 1024 * 1024;
@@ -51,6 +53,14 @@ async function storeOfSize(megabytes: number) {
 }
 
 const names = async (db: Database) => (await listProfiles(db)).map(({ name }) => name);
+
+test('a write that returns rows outlives a restart too', async () => {
+  const { store, db } = await storeOfSize(2);
+  await saveProfile(db, aProfile());
+  await db.write(['photos'], (sql) => putPhoto(sql, aPhoto()));
+  await saveThumbnailPath(db, 'photo', 'small.jpg');
+  expect((await findPhoto(await open(store), 'photo'))?.thumbnailPath).toBe('small.jpg');
+});
 
 test('a small database is in its file as soon as a write resolves', async () => {
   const { store, db } = await storeOfSize(0);

@@ -1,7 +1,7 @@
 /*
  * SQLite in memory, kept in a store that can only replace a file as a whole. A transaction is
  * saved as its statements, which costs the same however large the file is. Opening replays them,
- * so a write must go through `run` or `exec`, and must not read SQLite's clock or random numbers.
+ * so a write must not read SQLite's clock or random numbers.
  */
 import { strFromU8, strToU8 } from 'fflate';
 import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
@@ -34,7 +34,11 @@ const isDeletion = ([sql]: Statement): boolean => /\bDELETE\s+FROM\b/i.test(sql)
 
 function recording(connection: SqlConnection, statements: Statement[]): SqlConnection {
   return {
-    all: connection.all,
+    async all<Row>(sql: string, params: readonly SqlValue[] = []) {
+      const rows = await connection.all<Row>(sql, params);
+      if (/\bRETURNING\b/i.test(sql)) statements.push([sql, [...params]]);
+      return rows;
+    },
     async exec(script) {
       await connection.exec(script);
       statements.push([script]);
