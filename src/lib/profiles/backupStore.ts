@@ -7,7 +7,7 @@ import type { Storage } from '../db/storage';
 import type { IncomingFile } from '../files/incomingFile';
 import { type OutgoingFile, safeFileName, wholeFile } from '../files/outgoingFile';
 import type { Bookmark } from '../model/bookmark';
-import { MAX_LABEL_LENGTH } from '../model/fields';
+import { freeName } from '../model/freeName';
 import type { MissionStep } from '../model/mission';
 import type { RobotProfile } from '../model/profile';
 
@@ -26,18 +26,6 @@ async function gatherBackup(sql: SqlReader, profile: RobotProfile): Promise<Back
       steps,
     })),
   };
-}
-
-/** "Lab bot", else "Lab bot copy", "Lab bot copy 2" and so on. */
-function freeName(wanted: string, profiles: readonly RobotProfile[]): string {
-  const taken = new Set(profiles.map(({ name }) => name));
-  let name = wanted;
-  for (let count = 1; taken.has(name); count++) {
-    const ending = count === 1 ? ' copy' : ` copy ${count}`;
-    const start = wanted.slice(0, MAX_LABEL_LENGTH - ending.length).replace(/\p{Cs}$/u, '');
-    name = start + ending;
-  }
-  return name;
 }
 
 /** A waypoint whose bookmark is not in the backup keeps its pose, as when a bookmark is deleted. */

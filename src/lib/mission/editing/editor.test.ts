@@ -159,3 +159,13 @@ test('a duplicate shares no id with its original', async () => {
     ],
   });
 });
+
+test('each copy of a mission has a name of its own, cut between characters', async () => {
+  const storage = await testStorage();
+  const start = 'a'.repeat(114);
+  await saveMission(storage.db, aMission([aStep('wait')], { name: `${start}🔧🔧` }));
+  await duplicateMission(storage, 'mission');
+  await duplicateMission(storage, 'mission');
+  const [, ...copies] = await listMissions(storage.db, 'profile');
+  expect(copies.map(({ name }) => name)).toEqual([`${start} copy`, `${start.slice(1)} copy 2`]);
+});

@@ -1,9 +1,9 @@
 import { findFault, followBookmarks, mergeStored, type MissionDraft } from './missionDraft';
 import { copiesOf } from './stepList';
 import { listBookmarks } from '../../db/bookmarks';
-import { findMission, putMission } from '../../db/missions';
+import { findMission, listMissionHeadings, putMission } from '../../db/missions';
 import type { Storage } from '../../db/storage';
-import { MAX_LABEL_LENGTH } from '../../model/fields';
+import { freeName } from '../../model/freeName';
 import { type Mission, type MissionContent, missionContentSchema } from '../../model/mission';
 
 export type MissionKey = Pick<Mission, 'id' | 'profileId'>;
@@ -27,8 +27,6 @@ export function saveDraft(
   });
 }
 
-const COPY_SUFFIX = ' copy';
-
 export function duplicateMission({ db, clock, newId }: Storage, id: string): Promise<void> {
   return db.write(['missions'], async (sql) => {
     const mission = await findMission(sql, id);
@@ -36,7 +34,7 @@ export function duplicateMission({ db, clock, newId }: Storage, id: string): Pro
     await putMission(sql, {
       ...mission,
       id: newId(),
-      name: mission.name.slice(0, MAX_LABEL_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX,
+      name: freeName(mission.name, await listMissionHeadings(sql, mission.profileId)),
       steps: copiesOf(mission.steps, newId),
       updatedAt: clock.now(),
     });
