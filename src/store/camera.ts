@@ -24,6 +24,12 @@ export const useCameraChoices = create<CameraChoices>(() => ({
 
 sessionStore.subscribe(() => useCameraChoices.setState({ topic: null, lesson: null }));
 
+/** The next waypoint would otherwise bring a deleted mission back. */
+export function forgetLessonOf(missionId: string): void {
+  const { lesson } = useCameraChoices.getState();
+  if (lesson?.mission.id === missionId) useCameraChoices.setState({ lesson: null });
+}
+
 export function togglePip(): void {
   useCameraChoices.setState(({ isPipShown }) => ({ isPipShown: !isPipShown }));
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { find, openDemo, pass, press, type, until } from './support/app';
 
@@ -27,10 +27,21 @@ test('the camera shows frames, captures, teaches a waypoint and shrinks onto Con
   await type('name', 'Night round');
   await press('save');
   await type('name', 'Pump 3');
-  await press('save');
+  const { onSubmitEditing } = screen.getByTestId('field-name').props;
+  await act(() => void [onSubmitEditing(), onSubmitEditing()]);
   await expectToast('Waypoint 1 added: Pump 3');
 
   await press('tool-pip');
   await find('camera-pip');
   await until(() => screen.getByText('Night round · 1 waypoint'));
+
+  await press('menu');
+  await press('menu-missions');
+  await fireEvent.press(await until(() => screen.getAllByTestId('row-menu')[1]!));
+  await press('action-delete');
+  await press('dialog-confirm');
+  await press('menu');
+  await press('menu-camera');
+  await find('add-waypoint-here');
+  expect(screen.queryByTestId('lesson')).toBeNull();
 });

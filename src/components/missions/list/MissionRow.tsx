@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { deleteMission, findMission, type MissionHeading } from '@/lib/db/missions';
 import { duplicateMission } from '@/lib/mission/editing/missionStore';
 import { countOf } from '@/lib/text/format';
+import { forgetLessonOf } from '@/store/camera';
 import { useIsConnected } from '@/store/session';
 import { storage } from '@/store/stored';
 import { attempt } from '@/store/toasts';
@@ -32,7 +33,9 @@ async function askToDelete({ id, name }: MissionHeading): Promise<void> {
     confirmLabel: 'Delete',
     isDestructive: true,
   });
-  if (isConfirmed) await attempt('delete the mission', () => deleteMission(storage().db, id));
+  if (!isConfirmed) return;
+  forgetLessonOf(id);
+  await attempt('delete the mission', () => deleteMission(storage().db, id));
 }
 
 export function MissionRow({ mission }: { mission: MissionHeading }): ReactNode {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -28,12 +28,20 @@ function NameDialog(props: NameRequest & { close(isSaved: boolean): void }): Rea
     resolver: zodResolver(nameSchema),
     defaultValues: { name: initial },
   });
-  const submit = handleSubmit(({ name }) =>
-    save(name).then(
-      () => close(true),
-      (error: unknown) => setError('name', { message: `Could not save. ${errorWords(error)}` }),
-    ),
-  );
+  const isSaving = useRef(false);
+  /** The keyboard's Done key is not disabled with the button, and each save makes a new record. */
+  async function saveOnce({ name }: { name: string }): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    try {
+      await save(name);
+      close(true);
+    } catch (error) {
+      isSaving.current = false;
+      setError('name', { message: `Could not save. ${errorWords(error)}` });
+    }
+  }
+  const submit = (): Promise<void> => handleSubmit(saveOnce)();
   return (
     <Dialog
       title={title}
