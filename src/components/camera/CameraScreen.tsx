@@ -38,11 +38,11 @@ function FrameRate(): ReactNode {
 /** To line the robot up by, while a waypoint is taught again. */
 function EarlierView(): ReactNode {
   const styles = useStyles();
-  const waypointId = useCameraChoices(({ lesson }) => lesson?.waypoint?.id);
+  const waypoint = useCameraChoices(({ lesson }) => lesson?.waypoint);
   return (
-    waypointId !== undefined && (
+    waypoint && (
       <View style={styles.earlierRow}>
-        <ReferencePhoto waypointId={waypointId} style={styles.earlier} />
+        <ReferencePhoto waypoint={waypoint} style={styles.earlier} />
       </View>
     )
   );

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { photoMarks } from '@/lib/capture/photoMarks';
+import { type PhotoMark, photoMarks, type PhotoSubject } from '@/lib/capture/photoMarks';
 import type { CapturedImage } from '@/lib/model/photo';
 import { formatDateTime } from '@/lib/text/format';
 import { useFileUri } from '@/store/useFileUri';
@@ -15,6 +15,7 @@ import { Touchable } from '../ui/Touchable';
 
 interface Props {
   photo: CapturedImage;
+  shownAs?: PhotoSubject | null;
   /** Too small for words: one sign stands for its warnings, which are still read out. */
   isCompact?: boolean;
   onPress?(): unknown;
@@ -42,9 +43,8 @@ function Picture({ photo, testID }: Pick<Props, 'photo' | 'testID'>): ReactNode 
   );
 }
 
-function Marks({ photo, isCompact }: Pick<Props, 'photo' | 'isCompact'>): ReactNode {
+function Marks({ marks, isCompact }: { marks: PhotoMark[]; isCompact?: boolean }): ReactNode {
   const styles = useStyles();
-  const marks = photoMarks(photo);
   const shown = isCompact ? marks.filter(({ isWarning }) => isWarning).slice(0, 1) : marks;
   return shown.map(({ words, isWarning }) => (
     <View key={words} style={styles.mark}>
@@ -59,13 +59,15 @@ function Marks({ photo, isCompact }: Pick<Props, 'photo' | 'isCompact'>): ReactN
 }
 
 /** A photo in a list, never without the marks that say how far it can be trusted. */
-export function PhotoThumbnail({ photo, isCompact, onPress, style, testID }: Props): ReactNode {
+export function PhotoThumbnail(props: Props): ReactNode {
+  const { photo, shownAs, isCompact, onPress, style, testID } = props;
+  const marks = photoMarks(photo, shownAs);
   const styles = useStyles();
   const Frame = onPress ? Touchable : View;
   const label = [
     photo.waypoint ? `Photo of ${photo.waypoint.label}` : 'Photo',
     formatDateTime(photo.takenAt),
-    ...photoMarks(photo).map(({ words }) => words),
+    ...marks.map(({ words }) => words),
   ].join(', ');
   return (
     <Frame
@@ -76,7 +78,7 @@ export function PhotoThumbnail({ photo, isCompact, onPress, style, testID }: Pro
     >
       <Picture key={photo.id} photo={photo} testID={testID} />
       <SchemeContext value="dark">
-        <Marks photo={photo} isCompact={isCompact} />
+        <Marks marks={marks} isCompact={isCompact} />
       </SchemeContext>
     </Frame>
   );

@@ -1,5 +1,5 @@
-import type { PoseOffset } from '../geometry/pose';
-import type { CapturedImage, PhotoKind } from '../model/photo';
+import { offsetBetween, type PoseOffset } from '../geometry/pose';
+import type { CapturedImage, PhotoKind, PhotoWaypoint } from '../model/photo';
 import { formatDistance, toDegrees } from '../text/format';
 
 /** A little over Nav2's stock goal tolerance of 0.25 m and 0.25 rad. */
@@ -26,10 +26,25 @@ function offPoseWords(offset: PoseOffset): string {
   return `${isFar ? formatDistance(offset.distanceM) : `${toDegrees(offset.turnRad)}°`} off pose`;
 }
 
+/** What a photo is shown under or beside: its waypoint as it is now, or as another photo knew it. */
+export type PhotoSubject = Pick<PhotoWaypoint, 'label' | 'taughtPose'>;
+
+/** A waypoint keeps its photos when it is moved, also where it is made into quite another one. */
+function movedMark(own: PhotoSubject, shownAs: PhotoSubject): PhotoMark | null {
+  if (!isOffPose(offsetBetween(own.taughtPose, shownAs.taughtPose))) return null;
+  return own.label === shownAs.label
+    ? { words: 'From another spot', isWarning: false }
+    : { words: `Another place: ${own.label}`, isWarning: true };
+}
+
 /** A photo's kind and flags in words, the gravest first. */
-export function photoMarks(photo: Pick<CapturedImage, 'kind' | 'flags' | 'offset'>): PhotoMark[] {
-  const { kind, flags, offset } = photo;
+export function photoMarks(
+  photo: Pick<CapturedImage, 'kind' | 'flags' | 'offset' | 'waypoint'>,
+  shownAs?: PhotoSubject | null,
+): PhotoMark[] {
+  const { kind, flags, offset, waypoint } = photo;
   return [
+    waypoint && shownAs && movedMark(waypoint, shownAs),
     KIND_MARKS[kind],
     flags.includes('offPose') && offset && { words: offPoseWords(offset), isWarning: true },
     flags.includes('sameAsPrevious') && { words: 'Same as previous', isWarning: true },

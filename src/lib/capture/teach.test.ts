@@ -63,6 +63,35 @@ it('waits for a fresh reference where the picture in view is old', async () => {
   expect(await madeAt((await teach('Gauge')).waypoint.id)).toBeGreaterThan(tappedAtMs);
 });
 
+it('never takes a frame from before the robot stopped as the reference', async () => {
+  const { bridge, clock, teach, madeAt } = await teachingRig();
+  bridge.lagMs = 1500;
+  await clock.advance(5000);
+  const tappedAtMs = clock.uptimeMs();
+  expect(await madeAt((await teach('Gauge')).waypoint.id)).toBeGreaterThan(tappedAtMs);
+});
+
+it('marks a reference whose age cannot be told', async () => {
+  const { robotClock, teach, reference } = await teachingRig();
+  robotClock.read = () => null;
+  const { flags } = await reference((await teach('Gauge')).waypoint.id);
+  expect(flags).toEqual(['freshnessUnverified']);
+});
+
+it('marks a reference that came only after the robot had been driven on', async () => {
+  const rig = await teachingRig();
+  rig.bridge.isRunning = false;
+  await rig.clock.advance(6000);
+  const spot = markSpot(rig, TOPIC)!;
+  rig.standAt(aPose(3, 0));
+  rig.clock.after(3000, () => (rig.bridge.isRunning = true));
+  const { waypoint } = await rig.teach('Gauge', round, spot);
+  expect(await rig.reference(waypoint.id)).toMatchObject({
+    waypoint: { taughtPose: aPose() },
+    flags: ['offPose'],
+  });
+});
+
 it('teaches the waypoint without a camera, and says what it lacks', async () => {
   const { bridge, clock, teach, mission, photos } = await teachingRig();
   bridge.isRunning = false;
@@ -96,7 +125,7 @@ it('re-teaching moves a waypoint off its bookmark, and keeps its id, steps and p
 it('refuses a waypoint that has been deleted, and one past 2,000 steps', async () => {
   const { storage, teach, mission, photos } = await teachingRig();
   await saveMission(storage.db, aMission(Array.from({ length: 1998 }, () => aStep('wait'))));
-  const gone = { ...round, waypoint: { id: 'gone', label: 'Gone' } };
+  const gone = { ...round, waypoint: aStep('waypoint') };
   await expect(teach('Gone', gone)).rejects.toThrow('no longer in “Patrol”');
   await teach('Last');
   await expect(teach('One too many')).rejects.toThrow('2,000 steps at most');

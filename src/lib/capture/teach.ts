@@ -19,12 +19,14 @@ import type { Robot } from '../robot/robot';
 import { withDeadline } from '../time/deadline';
 
 const FRAME_TIMEOUT_MS = 8000;
+/** A frame that is older may be from before the robot stopped. */
+const MOST_FRAME_AGE_MS = 300;
 
 export interface Lesson {
   /** A mission that does not exist is created with its first waypoint. */
   mission: { id: string; name: string };
   /** The waypoint to teach again. Null adds new ones. */
-  waypoint: { id: string; label: string } | null;
+  waypoint: StepOf<'waypoint'> | null;
 }
 
 /** Taken at the tap, since the robot can be driven on while the name is typed. */
@@ -32,7 +34,8 @@ export interface Spot {
   pose: Pose2D;
   /** The topic in view. */
   topic: string;
-  picture: Promise<FreshFrame>;
+  /** With where the robot stood when it came. */
+  picture: Promise<FreshFrame & { pose: Pose2D }>;
 }
 
 export interface Taught {
@@ -53,12 +56,20 @@ export function markSpot({ robot, storage }: TeachingParts, topic: string): Spot
   const pose = poseOf(localization.fix.getState());
   if (!pose) return null;
   const { frame, notice } = camera.view.getState();
-  const isCurrent = notice === null && frame?.topic === inNamespace(robot.profile, topic);
-  const picture: Spot['picture'] = isCurrent
-    ? Promise.resolve({ kind: 'frame', frame, isVerifiedFresh: true })
-    : withDeadline(storage.clock, { timeoutMs: FRAME_TIMEOUT_MS, signals: [] }, (signal) =>
-        camera.takeFresh(topic, signal),
-      );
+  const robotMs = localization.latestStampMs();
+  const ageMs = robotMs === null || !frame?.stampMs ? null : Math.abs(robotMs - frame.stampMs);
+  const isInView = notice === null && frame?.topic === inNamespace(robot.profile, topic);
+  const picture: Spot['picture'] =
+    isInView && (ageMs ?? 0) <= MOST_FRAME_AGE_MS
+      ? Promise.resolve({ kind: 'frame', frame, isVerifiedFresh: ageMs !== null, pose })
+      : withDeadline(
+          storage.clock,
+          { timeoutMs: FRAME_TIMEOUT_MS, signals: [] },
+          async (signal) => ({
+            ...(await camera.takeFresh(topic, signal)),
+            pose: poseOf(localization.fix.getState()) ?? pose,
+          }),
+        );
   return { pose, topic, picture };
 }
 
@@ -127,8 +138,7 @@ export async function teachWaypoint(
   const missionId = lesson.mission.id;
   const filing = { ...MANUAL_FILING, kind: 'reference', missionId, waypoint } as const;
   const photoProblem = spot.picture.then(async (fresh) => {
-    const kept =
-      fresh.kind === 'frame' ? await photographer.keep({ ...fresh, pose, filing }) : fresh;
+    const kept = fresh.kind === 'frame' ? await photographer.keep({ ...fresh, filing }) : fresh;
     return 'message' in kept ? kept.message : null;
   });
   return { waypoint, photoProblem };

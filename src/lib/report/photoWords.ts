@@ -1,7 +1,7 @@
 /* How a photo is named, on screen, in a report and as a file. */
 import dayjs from 'dayjs';
 
-import { type PhotoMark, photoMarks } from '../capture/photoMarks';
+import { type PhotoMark, photoMarks, type PhotoSubject } from '../capture/photoMarks';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
 import { safeFileName } from '../files/outgoingFile';
 import type { CapturedImage, PhotoKind } from '../model/photo';
@@ -30,9 +30,9 @@ export function numberedTitle(photo: CapturedImage): string {
 }
 
 /** Its marks, after the reviewer's flag. */
-export function reviewedMarks(photo: CapturedImage): PhotoMark[] {
+export function reviewedMarks(photo: CapturedImage, shownAs?: PhotoSubject | null): PhotoMark[] {
   const flag = { words: VERDICT_WORDS.flagged, isWarning: true };
-  return photo.verdict === 'flagged' ? [flag, ...photoMarks(photo)] : photoMarks(photo);
+  return [...(photo.verdict === 'flagged' ? [flag] : []), ...photoMarks(photo, shownAs)];
 }
 
 export function fileStamp(at: number): string {
@@ -42,7 +42,8 @@ export function fileStamp(at: number): string {
 /** "07 Pump 3 2027-01-06 02.14.09.jpg". `copy` tells apart photos that would share a name. */
 export function photoFileName(photo: CapturedImage, copy = 1): string {
   const number = photo.waypoint ? `${String(photo.waypoint.number).padStart(2, '0')} ` : '';
-  const name = `${number}${safeFileName(photoTitle(photo))}${NAME_SUFFIXES[photo.kind] ?? ''}`;
+  const suffix = NAME_SUFFIXES[photo.kind] ?? (photo.flags.includes('offPose') ? ' OFF POSE' : '');
+  const name = `${number}${safeFileName(photoTitle(photo))}${suffix}`;
   const ending = `${copy > 1 ? ` (${copy})` : ''}.${PHOTO_FORMATS[photo.format].extension}`;
   return `${name} ${fileStamp(photo.takenAt)}${ending}`;
 }

@@ -58,7 +58,7 @@ export function AlbumPane({ album }: { album: ProfileAlbum }): ReactNode {
           ) : (
             <PhotoGrid
               photos={photos}
-              isByWaypoint={album.kind === 'waypoint'}
+              shownAs={album.kind === 'waypoint' ? (photos[0]?.waypoint ?? null) : null}
               selection={selection}
               onPress={selection ? toggle : open}
               onLongPress={toggle}

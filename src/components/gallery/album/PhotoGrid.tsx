@@ -7,7 +7,7 @@ import { gallerySize } from '@/theme/gallery';
 
 import { PhotoTile, type PhotoTileProps } from './PhotoTile';
 
-interface Props extends Pick<PhotoTileProps, 'isByWaypoint' | 'onPress' | 'onLongPress'> {
+interface Props extends Pick<PhotoTileProps, 'shownAs' | 'onPress' | 'onLongPress'> {
   photos: readonly CapturedImage[];
   selection: ReadonlySet<string> | null;
   onEndReached(): void;

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { PhotoSubject } from '@/lib/capture/photoMarks';
 import type { CapturedImage } from '@/lib/model/photo';
 import { numberedTitle, reviewedMarks, VERDICT_WORDS } from '@/lib/report/photoWords';
 import { formatDateTime, formatTimeOfDay } from '@/lib/text/format';
@@ -18,8 +19,8 @@ import { Touchable } from '../../ui/Touchable';
 
 export interface PhotoTileProps {
   photo: CapturedImage;
-  /** Among one waypoint's photos, the date tells them apart. */
-  isByWaypoint: boolean;
+  /** In a waypoint's album, that waypoint. There the date tells the photos apart. */
+  shownAs: PhotoSubject | null;
   /** Undefined while not selecting. */
   isChecked?: boolean;
   onPress(photo: CapturedImage): void;
@@ -35,12 +36,12 @@ function captionOf(photo: CapturedImage, isByWaypoint: boolean): { title: string
 }
 
 export function PhotoTile(props: PhotoTileProps): ReactNode {
-  const { photo, isByWaypoint, isChecked, onPress, onLongPress } = props;
+  const { photo, shownAs, isChecked, onPress, onLongPress } = props;
   const { verdict, note } = photo;
   const styles = useStyles();
   const colors = useColors();
-  const { title, when } = captionOf(photo, isByWaypoint);
-  const marks = reviewedMarks(photo).map(({ words }) => words);
+  const { title, when } = captionOf(photo, shownAs !== null);
+  const marks = reviewedMarks(photo, shownAs).map(({ words }) => words);
   const label = [title, when, ...marks, verdict === 'ok' && VERDICT_WORDS.ok, note];
   return (
     <Touchable
@@ -51,7 +52,7 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
       onLongPress={() => onLongPress(photo)}
       style={[styles.tile, isChecked && styles.checkedTile]}
     >
-      <PhotoThumbnail photo={photo} testID="gallery-image" />
+      <PhotoThumbnail photo={photo} shownAs={shownAs} testID="gallery-image" />
       <View style={styles.caption}>
         <Text variant="label" numberOfLines={1}>
           {title}

@@ -62,7 +62,15 @@ export function PhotoStage({ viewing, onShow, showsDetails, onShowDetails }: Pro
           style={styles.panes}
           onLayout={({ nativeEvent: { layout } }) => setArea(layout)}
         >
-          {other && <PicturePane photo={other} zoom={zoom} isCompared testID="photo-other" />}
+          {other && (
+            <PicturePane
+              photo={other}
+              shownAs={photo.waypoint}
+              zoom={zoom}
+              isCompared
+              testID="photo-other"
+            />
+          )}
           <PicturePane photo={photo} zoom={zoom} isCompared={!!other} testID="photo-picture" />
         </View>
       </GestureDetector>

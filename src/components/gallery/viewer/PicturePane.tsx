@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { photoMarks } from '@/lib/capture/photoMarks';
+import { photoMarks, type PhotoSubject } from '@/lib/capture/photoMarks';
 import type { PictureZoom } from '@/lib/geometry/pictureZoom';
 import type { CapturedImage } from '@/lib/model/photo';
 import { photoTitle } from '@/lib/report/photoWords';
@@ -17,13 +17,14 @@ import { Tag } from '../../ui/Tag';
 
 interface Props {
   photo: CapturedImage;
+  shownAs?: PhotoSubject | null;
   zoom: SharedValue<PictureZoom>;
   /** Beside another, it shows its date and its reading. */
   isCompared: boolean;
   testID: string;
 }
 
-export function PicturePane({ photo, zoom, isCompared, testID }: Props): ReactNode {
+export function PicturePane({ photo, shownAs, zoom, isCompared, testID }: Props): ReactNode {
   const styles = useStyles();
   const uri = useFileUri(photo.filePath);
   const { note } = useReview(photo);
@@ -35,7 +36,7 @@ export function PicturePane({ photo, zoom, isCompared, testID }: Props): ReactNo
   const when = formatDateTime(photo.takenAt);
   const marks = [
     ...(uri === failedUri ? [{ words: 'The picture cannot be read', isWarning: true }] : []),
-    ...photoMarks(photo),
+    ...photoMarks(photo, shownAs),
   ];
   return (
     <View style={styles.pane}>

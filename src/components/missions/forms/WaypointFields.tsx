@@ -33,7 +33,7 @@ export function WaypointFields({ control, onPickOnMap }: Props): ReactNode {
       <FailureFields control={control} />
       {waypoint.pose && (
         <Row>
-          <ReferencePhoto waypointId={waypoint.id} style={styles.photo} />
+          <ReferencePhoto waypoint={waypoint} style={styles.photo} />
           <Button
             label="Save and re-teach"
             icon={Footprints}
