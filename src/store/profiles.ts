@@ -9,6 +9,7 @@ import { demoContent } from '@/lib/sim/demo';
 
 import { sessionStore, switchSession } from './session';
 import { storage, useStored } from './stored';
+import { attempt } from './toasts';
 
 export function useProfiles(): UseQueryResult<RobotProfile[]> {
   return useStored(['profiles'], ['profiles'], listProfiles);
@@ -22,7 +23,8 @@ export async function connectTo(profile: RobotProfile): Promise<void> {
   if (isInUse(profile)) sessionStore.getState().session?.robot.connection.retry();
   else await switchSession(profile);
   const { db, clock } = storage();
-  await markProfileUsed(db, profile.id, clock.now());
+  // On a full disk the robot must still open.
+  await attempt('note the time of use', () => markProfileUsed(db, profile.id, clock.now()));
 }
 
 /** The robot in use reconnects with its new settings. */

@@ -1,4 +1,4 @@
-import { reconcilePhotos } from '@/lib/capture/photoStore';
+import { reconcilePhotos } from '@/lib/capture/reconcile';
 import { findProfile } from '@/lib/db/profiles';
 import { removeOrphanedProfileFiles } from '@/lib/profiles/deleteProfile';
 import { watchForeground, watchNetwork } from '@/platform/lifecycle';

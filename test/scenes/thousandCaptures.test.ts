@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { createPhotographer } from '@/lib/capture/createPhotographer';
-import { reconcilePhotos } from '@/lib/capture/photoStore';
 import type { CaptureResult } from '@/lib/capture/photographer';
+import { reconcilePhotos } from '@/lib/capture/reconcile';
 import { listRunPhotos } from '@/lib/db/photos';
 import { aPose } from '@test/support/builders';
 import { GREY_JPEG, madeAtOf } from '@test/support/cameraBridge';

@@ -13,7 +13,7 @@ import { useSession } from '@/store/session';
 import { storage, useStored } from '@/store/stored';
 import { attempt } from '@/store/toasts';
 
-import { deleteRuns } from './photoActions';
+import { askToDeleteRuns } from './photoActions';
 import { Button } from '../ui/Button';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
@@ -59,7 +59,7 @@ function StorageDialog({ close }: { close(): void }): ReactNode {
         testID="delete-old-runs"
         disabled={!runs}
         onPress={() =>
-          runs && attempt('delete the runs', () => deleteRuns(runs.runIds, usageWords(runs)))
+          runs && attempt('delete the runs', () => askToDeleteRuns(runs.runIds, usageWords(runs)))
         }
       />
     </>

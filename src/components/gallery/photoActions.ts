@@ -4,8 +4,7 @@ import ImageDown from 'lucide-react-native/icons/image-down';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { deletePhotos, removeDiscardedPhotoFiles } from '@/lib/capture/photoStore';
-import { deleteEndedRuns } from '@/lib/db/galleryCleanUp';
+import { deletePhotos, deleteRuns } from '@/lib/capture/photoStore';
 import { listPhotosById } from '@/lib/db/galleryPhotos';
 import { photosFile } from '@/lib/report/archive';
 import { countOf, errorWords } from '@/lib/text/format';
@@ -72,8 +71,8 @@ export const PHOTO_ACTIONS: readonly PhotoAction[] = [
   { name: 'delete', label: 'Delete', icon: Trash, perform: remove },
 ];
 
-/** Asks first. `contents` says what goes with them. */
-export async function deleteRuns(runIds: readonly string[], contents: string): Promise<void> {
+/** `contents` says what goes with them. */
+export async function askToDeleteRuns(runIds: readonly string[], contents: string): Promise<void> {
   const runs = countOf(runIds.length, 'run');
   const isConfirmed = await confirm({
     title: `Delete ${runs}?`,
@@ -82,7 +81,6 @@ export async function deleteRuns(runIds: readonly string[], contents: string): P
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  await deleteEndedRuns(storage().db, runIds);
-  await removeDiscardedPhotoFiles(storage());
+  await deleteRuns(storage(), runIds);
   showToast({ text: `Deleted ${runs}` });
 }

@@ -12,7 +12,7 @@ import { usePaged } from '@/store/usePaged';
 
 import { RunStatusTag } from './RunStatusTag';
 import { openRun } from './openRun';
-import { deleteRuns } from '../gallery/photoActions';
+import { askToDeleteRuns } from '../gallery/photoActions';
 import { Screen } from '../shell/Screen';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
@@ -37,7 +37,7 @@ function RunRow({ run, showsName }: { run: RunHeading; showsName: boolean }): Re
     testID: 'action-delete',
     isDestructive: true,
     disabled: run.endedAt === null,
-    onPress: () => attempt('delete the run', () => deleteRuns([run.id], 'its photos')),
+    onPress: () => attempt('delete the run', () => askToDeleteRuns([run.id], 'its photos')),
   };
   return (
     <ListRow

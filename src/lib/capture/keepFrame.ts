@@ -5,6 +5,7 @@ import { isOffPose } from './photoMarks';
 import { photoPath } from './photoPaths';
 import { storePhoto } from './photoStore';
 import type { CaptureResult, Shot } from './photographer';
+import { isFullDiskError } from '../db/fullDisk';
 import { findLatestPhoto } from '../db/photos';
 import type { Storage } from '../db/storage';
 import { offsetBetween } from '../geometry/pose';
@@ -31,8 +32,7 @@ async function storageFailure(
   byteCount: number,
 ): Promise<CaptureResult> {
   const freeBytes = (await files.freeBytes().catch(() => null)) ?? Infinity;
-  const isFull =
-    freeBytes < byteCount + WORKING_ROOM_BYTES || /no space|quota|is full/i.test(errorWords(error));
+  const isFull = freeBytes < byteCount + WORKING_ROOM_BYTES || isFullDiskError(error);
   const cause = isFull
     ? 'this device’s storage is full. Delete old runs in the Gallery, or free some space.'
     : errorWords(error);

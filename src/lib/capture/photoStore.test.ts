@@ -9,7 +9,8 @@ import { settle } from '@test/support/manualClock';
 import { aPhoto, killedAfter, recordRun } from '@test/support/photos';
 import { testStorage } from '@test/support/storage';
 
-import { deletePhotos, reconcilePhotos, removeDiscardedPhotoFiles, storePhoto } from './photoStore';
+import { deletePhotos, removeDiscardedPhotoFiles, storePhoto } from './photoStore';
+import { reconcilePhotos } from './reconcile';
 
 const photo = aPhoto({ id: 'gauge', runId: 'run', missionId: 'mission' });
 

@@ -3,18 +3,20 @@
  * first put beside it as a pending file, and a deleted one is noted in the database until its
  * files are gone. Either way the next start finishes the job.
  */
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 
-import { pendingFolder, pendingPath, photoFolder, thumbnailPath } from './photoPaths';
+import { pendingPath, thumbnailPath } from './photoPaths';
+import { deleteEvenIfFull } from '../db/fullDisk';
+import { deleteEndedRuns } from '../db/galleryCleanUp';
+import { listPhotosById } from '../db/galleryPhotos';
 import {
   deletePhotoRecords,
   forgetDiscardedPhotos,
-  isRunRecorded,
   listDiscardedPhotos,
-  listPhotoFiles,
+  listEndedRunFiles,
+  type PhotoFile,
 } from '../db/photoFiles';
 import { findPhoto, putPhoto } from '../db/photos';
-import { listProfiles } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import type { CapturedImage } from '../model/photo';
 import { sleep } from '../time/waiting';
@@ -41,7 +43,7 @@ export async function storePhoto(
   await files.remove(pendingPath(photo)).catch(() => undefined);
 }
 
-/** Removes the files of every photo whose record is gone. Call it after deleting runs. */
+/** Removes the files of every photo whose record is gone. */
 export async function removeDiscardedPhotoFiles({ db, files, clock }: Storage): Promise<void> {
   const discarded = await listDiscardedPhotos(db);
   if (discarded.length === 0) return;
@@ -57,36 +59,32 @@ export async function removeDiscardedPhotoFiles({ db, files, clock }: Storage): 
   );
 }
 
-export async function deletePhotos(storage: Storage, ids: readonly string[]): Promise<void> {
-  await deletePhotoRecords(storage.db, ids);
+async function discard(
+  storage: Storage,
+  deleteRecords: () => Promise<void>,
+  listFiles: () => Promise<PhotoFile[]>,
+): Promise<void> {
+  await deleteEvenIfFull(deleteRecords, async () => {
+    for (const { filePath } of await listFiles()) await storage.files.remove(filePath);
+  });
   await removeDiscardedPhotoFiles(storage);
 }
 
-async function reconcileProfile(storage: Storage, profileId: string): Promise<void> {
-  const { db, files } = storage;
-  const recorded = await listPhotoFiles(db, profileId);
-  const folder = photoFolder(profileId);
-  const present = new Set((await files.list(folder)).map((name) => `${folder}/${name}`));
-
-  for (const name of await files.list(pendingFolder(profileId))) {
-    const path = `${pendingFolder(profileId)}/${name}`;
-    if (name.endsWith('.json')) {
-      const photo = JSON.parse(strFromU8(await files.read(path))) as CapturedImage;
-      const runId =
-        photo.runId !== null && (await isRunRecorded(db, photo.runId)) ? photo.runId : null;
-      if (present.has(photo.filePath)) {
-        await db.write(['photos'], (sql) => putPhoto(sql, { ...photo, runId }));
-      }
-    }
-    await files.remove(path);
-  }
-
-  const lostIds = recorded.filter(({ filePath }) => !present.has(filePath)).map(({ id }) => id);
-  if (lostIds.length > 0) await deletePhotos(storage, lostIds);
+export function deletePhotos(storage: Storage, ids: readonly string[]): Promise<void> {
+  const { db } = storage;
+  return discard(
+    storage,
+    () => deletePhotoRecords(db, ids),
+    () => listPhotosById(db, ids),
+  );
 }
 
-/** Run at start, before a photo is taken. It removes no picture that the user did not delete. */
-export async function reconcilePhotos(storage: Storage): Promise<void> {
-  await removeDiscardedPhotoFiles(storage);
-  for (const { id } of await listProfiles(storage.db)) await reconcileProfile(storage, id);
+/** With their photos. A run that has not ended is left alone. */
+export function deleteRuns(storage: Storage, runIds: readonly string[]): Promise<void> {
+  const { db } = storage;
+  return discard(
+    storage,
+    () => deleteEndedRuns(db, runIds),
+    () => listEndedRunFiles(db, runIds),
+  );
 }

@@ -1,3 +1,4 @@
+import { deleteEvenIfFull } from '../db/fullDisk';
 import { deleteProfileRecords, forgetDeletedProfile, listDeletedProfiles } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import { profileFolder } from '../files/fileStore';
@@ -10,8 +11,10 @@ export async function removeOrphanedProfileFiles({ db, files }: Storage): Promis
   }
 }
 
-/** Records go first, so that none is ever left without its file. */
 export async function deleteProfile(storage: Storage, id: string): Promise<void> {
-  await deleteProfileRecords(storage.db, id);
+  await deleteEvenIfFull(
+    () => deleteProfileRecords(storage.db, id),
+    () => storage.files.removeFolder(profileFolder(id)),
+  );
   await removeOrphanedProfileFiles(storage);
 }

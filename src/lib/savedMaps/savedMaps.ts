@@ -1,4 +1,5 @@
 import { packGrid, unpackGrid } from './mapFile';
+import { deleteEvenIfFull } from '../db/fullDisk';
 import { deleteMapRecord, insertMap, listMaps, type SavedMap } from '../db/maps';
 import type { Storage } from '../db/storage';
 import { profileFolder } from '../files/fileStore';
@@ -45,8 +46,9 @@ export async function readSavedGrid({ files, clock }: Storage, map: SavedMap): P
 }
 
 export async function deleteSavedMap({ db, files }: Storage, map: SavedMap): Promise<void> {
-  await deleteMapRecord(db, map.id);
-  await files.remove(map.cellsFile);
+  const removeFile = (): Promise<void> => files.remove(map.cellsFile);
+  await deleteEvenIfFull(() => deleteMapRecord(db, map.id), removeFile);
+  await removeFile();
 }
 
 /** Removes the files that an interrupted save or delete left without a record. */

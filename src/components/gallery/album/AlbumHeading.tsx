@@ -19,7 +19,7 @@ import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { MenuButton } from '../../ui/overlays/Menu';
 import { RunExportButtons } from '../RunExportButtons';
-import { deleteRuns } from '../photoActions';
+import { askToDeleteRuns } from '../photoActions';
 
 interface Props {
   album: ProfileAlbum;
@@ -41,7 +41,7 @@ function RunMenu({ run, photos }: { run: RunHeading; photos: string }): ReactNod
       testID: 'action-delete',
       isDestructive: true,
       disabled: run.endedAt === null,
-      onPress: () => attempt('delete the run', () => deleteRuns([run.id], photos)),
+      onPress: () => attempt('delete the run', () => askToDeleteRuns([run.id], photos)),
     },
   ];
   return (
