@@ -38,7 +38,7 @@ function deliveryRig(msPerStep = 0) {
     sent
       .filter(({ op, topic }) => op === 'subscribe' && topic !== '/echo')
       .map(({ compression }) => compression);
-  return { clock, socket, firstCells, faults, end, requests };
+  return { clock, socket, firstCells, faults, end, requests, sent };
 }
 
 test('timers run while a map is read, and only the newest waiting one is read next', async () => {
@@ -70,6 +70,18 @@ test('another topic on its socket is no fault, and does not displace a waiting m
   await clock.advance(1);
   expect(faults).toEqual(['The map message holds no list of cells.']);
 });
+
+test.each(['/map', 'map'])(
+  'a late map on %s stays subscribed where the slash makes no difference',
+  async (topic) => {
+    const { clock, socket, sent } = deliveryRig();
+    const mapOps = () => sent.filter((frame) => /^\/?map$/.test(String(frame.topic)));
+    while (mapOps().at(-1)?.topic !== 'map') await clock.advance(500);
+    socket.onText(JSON.stringify({ ...JSON.parse(gridFrameText(aGrid(3, 3))), topic }));
+    await clock.advance(30_000);
+    expect(mapOps().at(-1)).toMatchObject({ op: 'subscribe', topic });
+  },
+);
 
 test('a refused map is named once, is not asked for again, and a good one still comes', async () => {
   const { clock, socket, faults, firstCells, requests } = deliveryRig();

@@ -58,9 +58,12 @@ export class GridSearch {
     this.end();
     const hasAskedForJson = this.subscribed.get(this.subscription.topic) === 'none';
     const isKnownName = this.subscribed.has(topic);
+    const hasBothNames = this.subscribed.has(this.subscription.topic.slice(1));
     for (const name of [...this.subscribed.keys()]) {
       if (name !== topic && (isKnownName || name !== this.subscription.topic)) this.drop(name);
     }
+    // A bridge that takes both names for one topic has just ended that topic's subscription.
+    if (hasBothNames && isKnownName) this.request({ topic, encoding });
     return this.blindRequestCount > 1 || (encoding === 'png' && hasAskedForJson);
   }
 
