@@ -1,7 +1,8 @@
 import type { Point } from '@/lib/geometry/pose';
 
-import { loadedPicture, storedFiles } from './support/camera';
+import { loadedPicture } from './support/camera';
 import { centreOf } from './support/fingers';
+import { storedFiles } from './support/storedData';
 import { BRIDGES, expect, test } from './support/test';
 
 const TOPIC = '/camera/image_raw/compressed';

@@ -6,10 +6,11 @@ import { aMission, aPose, aStep } from '@test/support/builders';
 import { readArchive, readPage } from '@test/support/exports';
 import { ROOM } from '@test/support/standIn';
 
-import { loadedPicture, storedFiles } from './support/camera';
+import { loadedPicture } from './support/camera';
 import { centreOf } from './support/fingers';
 import type { Operator } from './support/operator';
 import { expectRun, plantMission, startRun } from './support/runs';
+import { storedFiles } from './support/storedData';
 import { BRIDGES, expect, test } from './support/test';
 
 const PUMP = { label: 'Pompe n°3 / 泵', pose: aPose(1, 0) };

@@ -104,7 +104,7 @@ for (const bridge of BRIDGES) {
     expect(files.length).toBeGreaterThanOrEqual(3);
     for (const name of ['robot', 'map', 'dock', 'round']) {
       expect(
-        before.some(({ text }) => text.includes(`Doomed ${name}`)),
+        before.some(({ bytes }) => bytes.includes(`Doomed ${name}`)),
         name,
       ).toBe(true);
     }
@@ -117,8 +117,8 @@ for (const bridge of BRIDGES) {
     const traces = async () =>
       (await storedEntries(page))
         .filter(
-          ({ key, text }) =>
-            key.includes(profileId) || text.includes(profileId) || text.includes('Doomed'),
+          ({ key, bytes }) =>
+            key.includes(profileId) || bytes.includes(profileId) || bytes.includes('Doomed'),
         )
         .map(({ key }) => key);
     await expect.poll(traces).toEqual([]);

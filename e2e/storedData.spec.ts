@@ -1,22 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { readDatabaseFile, replaceDatabaseFile } from './support/storedData';
 import { expect, test } from './support/test';
-
-/** Reads the SQLite file out of IndexedDB, after putting these bytes over it from this offset. */
-function storedFile(page: Page, patch?: { at: number; bytes: number[] }) {
-  return page.evaluate(async (change) => {
-    const done = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('robot-navigation-control-records'));
-    const files = database.transaction('files', 'readwrite').objectStore('files');
-    const file: Uint8Array = await done(files.get('records.db'));
-    if (change) {
-      file.set(change.bytes, change.at);
-      await done(files.put(file, 'records.db'));
-    }
-    return file.join();
-  }, patch);
-}
 
 const USER_VERSION_OFFSET = 60;
 
@@ -27,10 +10,12 @@ for (const [what, patch, words] of [
   test(`data ${what} gets a clear message and is left untouched`, async ({ app, page }) => {
     await app.addProfile({});
     await page.waitForTimeout(1500);
-    const before = await storedFile(page, { at: patch.at, bytes: [...patch.bytes] });
+    const before = await readDatabaseFile(page);
+    before.set(patch.bytes, patch.at);
+    await replaceDatabaseFile(page, before);
     await page.reload();
     await expect(app.get('trouble')).toContainText(words);
-    expect((await storedFile(page)) === before).toBe(true);
+    expect((await readDatabaseFile(page)).equals(before)).toBe(true);
   });
 }
 

@@ -1,8 +1,9 @@
 import { distanceM } from '@/lib/geometry/pose';
 import { readFrameNote } from '@/lib/sim/picture/frameNote';
 
-import { loadedPicture, storedFiles, typeName } from './support/camera';
+import { loadedPicture, typeName } from './support/camera';
 import { missionRow } from './support/missions';
+import { storedFiles } from './support/storedData';
 import { BRIDGES, expect, test } from './support/test';
 
 for (const bridge of BRIDGES) {

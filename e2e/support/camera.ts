@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import type { Operator } from './operator';
 
@@ -9,20 +9,6 @@ export async function loadedPicture(holder: Locator) {
     .poll(() => image.evaluate((img: HTMLImageElement) => img.naturalWidth))
     .toBeGreaterThan(0);
   return image;
-}
-
-/** The bytes of the files that the app keeps in a profile's folder of this name. */
-export async function storedFiles(page: Page, folder: string) {
-  const files = await page.evaluate(async (name) => {
-    const done = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const db = await done(indexedDB.open('robot-navigation-control-files'));
-    const store = db.transaction('files').objectStore('files');
-    const [paths, contents] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
-    db.close();
-    return contents.filter((_, index) => String(paths[index]).includes(`/${name}/`));
-  }, folder);
-  return files.map((bytes: Uint8Array) => Buffer.from(bytes));
 }
 
 /** Answers the open name dialog, as with the keyboard's Done key. */

@@ -7,34 +7,16 @@ import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
 import type { Mission } from '@/lib/model/mission';
 
 import type { Operator } from './operator';
-
-/** Reads the browser's database file, or replaces it. */
-function storedFile({ page }: Operator, replacement?: string) {
-  return page.evaluate(async (base64) => {
-    const done = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('robot-navigation-control-records'));
-    const files = database.transaction('files', 'readwrite').objectStore('files');
-    if (base64)
-      await done(
-        files.put(
-          Uint8Array.from(atob(base64), (text) => text.charCodeAt(0)),
-          'records.db',
-        ),
-      );
-    const bytes: Uint8Array = await done(files.get('records.db'));
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-  }, replacement);
-}
+import { readDatabaseFile, replaceDatabaseFile } from './storedData';
 
 /** Gives the first robot a mission too long to type in. Ends on Missions, connected. */
 export async function plantMission(app: Operator, mission: Mission) {
   const SQL = await initSqlJs();
-  const sqlite = new SQL.Database(Buffer.from(await storedFile(app), 'base64'));
+  const sqlite = new SQL.Database(await readDatabaseFile(app.page));
   const sql = sqlJsDriver(sqlite);
   const [profile] = await listProfiles(sql);
   await putMission(sql, { ...mission, profileId: profile!.id });
-  await storedFile(app, Buffer.from(sqlite.export()).toString('base64'));
+  await replaceDatabaseFile(app.page, sqlite.export());
   await app.page.goto('/missions');
   await app.expectLink('Connected');
 }

@@ -1,29 +1,57 @@
+/* What the app keeps in the browser's IndexedDB. Bytes cross to and from the page as base64. */
 import type { Page } from '@playwright/test';
 
-/** Every entry of every IndexedDB database, with its bytes as Latin-1 text. */
-export function storedEntries(page: Page) {
-  return page.evaluate(async () => {
+const RECORDS = { name: 'robot-navigation-control-records', store: 'files', key: 'records.db' };
+
+/** The entries of every database whose key has this in it. */
+export async function storedEntries(page: Page, keyPart = '') {
+  const entries = await page.evaluate(async (part) => {
     const resultOf = <T>(request: IDBRequest<T>) =>
       new Promise<T>((resolve, reject) => {
         request.onsuccess = () => resolve(request.result);
         request.onerror = () => reject(request.error);
       });
-    const entries: { key: string; text: string }[] = [];
+    const found: { key: string; base64: string }[] = [];
     for (const { name } of await indexedDB.databases()) {
       const database = await resultOf(indexedDB.open(name!));
       for (const storeName of database.objectStoreNames) {
         const store = database.transaction(storeName).objectStore(storeName);
         const [keys, values] = await Promise.all([
           resultOf(store.getAllKeys()),
-          resultOf(store.getAll()),
+          resultOf<Uint8Array[]>(store.getAll()),
         ]);
-        const decoder = new TextDecoder('latin1');
-        keys.forEach((key, at) =>
-          entries.push({ key: String(key), text: decoder.decode(values[at]) }),
-        );
+        keys.map(String).forEach((key, at) => {
+          if (!key.includes(part)) return;
+          const text = Array.from(values[at]!, (byte) => String.fromCharCode(byte)).join('');
+          found.push({ key, base64: btoa(text) });
+        });
       }
       database.close();
     }
-    return entries;
-  });
+    return found;
+  }, keyPart);
+  return entries.map(({ key, base64 }) => ({ key, bytes: Buffer.from(base64, 'base64') }));
+}
+
+/** The files in a profile's folder of this name. */
+export const storedFiles = async (page: Page, folder: string) =>
+  (await storedEntries(page, `/${folder}/`)).map(({ bytes }) => bytes);
+
+export const readDatabaseFile = async (page: Page) =>
+  (await storedEntries(page, RECORDS.key))[0]!.bytes;
+
+export function replaceDatabaseFile(page: Page, bytes: Uint8Array) {
+  return page.evaluate(
+    ({ name, store, key, base64 }) =>
+      new Promise<void>((resolve) => {
+        const opening = indexedDB.open(name);
+        opening.onsuccess = () => {
+          const transaction = opening.result.transaction(store, 'readwrite');
+          const file = Uint8Array.from(atob(base64), (text) => text.charCodeAt(0));
+          transaction.objectStore(store).put(file, key);
+          transaction.oncomplete = () => resolve();
+        };
+      }),
+    { ...RECORDS, base64: Buffer.from(bytes).toString('base64') },
+  );
 }
