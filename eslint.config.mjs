@@ -5,7 +5,7 @@ import { parser } from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 /** Each folder of src/lib, and the others that it may import beside the common ones. */
-const COMMON = ['time', 'live', 'geometry', 'model', 'text', 'files', 'transport'];
+const COMMON = ['time', 'live', 'geometry', 'model', 'text', 'bytes', 'files', 'transport'];
 const LIB_LAYERS = {
   ...Object.fromEntries(COMMON.map((folder) => [folder, []])),
   ros: [],

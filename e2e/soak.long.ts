@@ -1,5 +1,6 @@
 /* Twenty real minutes, so it is not part of `npm run e2e`. Run it with `npm run soak`. */
 import { seededRandom } from '@/lib/sim/random';
+import { median } from '@test/support/median';
 import { endlessPatrol, grownRoom } from '@test/support/patrol';
 import { ROOM } from '@test/support/standIn';
 
@@ -27,8 +28,6 @@ function countTimers() {
     },
   });
 }
-
-const median = (values: number[]) => [...values].sort((a, b) => a - b)[values.length >> 1]!;
 
 test('a looping mission with the camera, a growing map and outages stays flat', async ({
   app,

@@ -12,6 +12,7 @@ import { isUnderWay } from '@/lib/robot/isUnderWay';
 import type { Debts } from '@/lib/robot/motion/motion';
 import type { Robot } from '@/lib/robot/robot';
 import { createDemoRobot } from '@/lib/sim/demo';
+import { createTurns } from '@/lib/time/turns';
 import { webSocketDial } from '@/lib/transport/webSocketDial';
 import { makeThumbnail } from '@/platform/thumbnails';
 
@@ -63,22 +64,20 @@ function createSession(profile: RobotProfile, debts?: Debts): Session {
   return { profile, robot, photographer, runner, isBusy, mayBeLeftMoving, close };
 }
 
-let lastSwitch: Promise<unknown> = Promise.resolve();
+const inTurn = createTurns();
 
 /**
  * Leaves the robot in use, stopping what this app started on it, and connects to this one. Saving
  * a profile is not leaving its robot, so whatever is owed to it is handed on.
  */
 export function switchSession(profile: RobotProfile | null): Promise<void> {
-  const switched = lastSwitch.then(async () => {
+  return inTurn(async () => {
     const { session } = sessionStore.getState();
     const owed = await session?.close();
     const debts = session?.profile.id === profile?.id ? owed : undefined;
     sessionStore.setState({ session: profile && createSession(profile, debts) });
     usePreferences.setState({ lastProfileId: profile?.id ?? null });
   });
-  lastSwitch = switched.catch(() => undefined);
-  return switched;
 }
 
 export function useOptionalSession(): Session | null {

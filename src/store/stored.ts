@@ -1,4 +1,9 @@
-import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  QueryClient,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Database, RecordKind } from '@/lib/db/database';
 import { openDatabase } from '@/lib/db/openDatabase';
@@ -37,12 +42,17 @@ export function storage(): Storage {
 
 /**
  * Reads records, and again whenever one of those kinds changes. `key` names the query and holds
- * all that it depends on. Any other query whose key starts with its kinds is refreshed as well.
+ * all that it depends on. With `keepsLast`, the last key's data stays while the next is read.
  */
 export function useStored<Data>(
   kinds: readonly RecordKind[],
   key: readonly unknown[],
   read: (db: Database) => Promise<Data>,
+  { keepsLast = false } = {},
 ): UseQueryResult<Data> {
-  return useQuery({ queryKey: [kinds, ...key], queryFn: () => read(storage().db) });
+  return useQuery({
+    queryKey: [kinds, ...key],
+    queryFn: () => read(storage().db),
+    placeholderData: keepsLast ? keepPreviousData : undefined,
+  });
 }

@@ -1,9 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Database, RecordKind } from '@/lib/db/database';
 
-import { storage } from './stored';
+import { useStored } from './stored';
 
 const FIRST_PAGE = 60;
 
@@ -14,11 +14,7 @@ export function usePaged<Item>(
   read: (db: Database, limit: number) => Promise<Item[]>,
 ): { query: UseQueryResult<Item[]>; showMore(): void } {
   const [limit, setLimit] = useState(FIRST_PAGE);
-  const query = useQuery({
-    queryKey: [kinds, ...key, limit],
-    queryFn: () => read(storage().db, limit),
-    placeholderData: keepPreviousData,
-  });
+  const query = useStored(kinds, [...key, limit], (db) => read(db, limit), { keepsLast: true });
   const isFull = !query.isPlaceholderData && (query.data?.length ?? 0) >= limit;
   return { query, showMore: () => isFull && setLimit(limit * 2) };
 }

@@ -7,6 +7,7 @@ import { seededRandom } from '@/lib/sim/random';
 import { findRound, findStart } from '@/lib/sim/world/places';
 import type { World } from '@/lib/sim/world/world';
 import { aMission, aStep } from '@test/support/builders';
+import { median } from '@test/support/median';
 import { missionRig } from '@test/support/missionRig';
 import { hasSamples, sampleMapYaml } from '@test/support/samples';
 import { SUCCEEDED } from '@test/support/scriptedRobot';
@@ -16,8 +17,6 @@ import { SQL } from '@test/support/storage';
 import { loadMap } from '../../cli/loadMap';
 
 const HOUR_MS = 3_600_000;
-const median = (values: number[]) => [...values].sort((a, b) => a - b)[values.length / 2]!;
-
 describe.skipIf(!hasSamples)('a round of 40 waypoints on willow_garage', () => {
   let rig: Awaited<ReturnType<typeof missionRig>>;
   let steps: MissionStep[];

@@ -48,6 +48,10 @@ export const aStep = <Type extends StepType>(type: Type, changes: Partial<StepOf
     ...changes,
   }) as MissionStep as StepOf<Type>;
 
+/** On the x axis. */
+export const aWaypoint = (label: string, x: number, changes: Partial<StepOf<'waypoint'>> = {}) =>
+  aStep('waypoint', { label, pose: aPose(x, 0), ...changes });
+
 export const aMission = (steps: MissionStep[], changes: Partial<Mission> = {}): Mission => ({
   id: 'mission',
   profileId: 'profile',

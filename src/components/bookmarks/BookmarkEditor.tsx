@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Bot from 'lucide-react-native/icons/bot';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -8,12 +6,12 @@ import { StyleSheet } from 'react-native';
 import { saveBookmark } from '@/lib/db/bookmarks';
 import type { Pose2D } from '@/lib/geometry/pose';
 import type { Bookmark } from '@/lib/model/bookmark';
-import { useSession } from '@/store/session';
 import { storage } from '@/store/stored';
 import { attempt } from '@/store/toasts';
 
 import { BookmarkMap } from './BookmarkMap';
 import { IconPicker } from './IconPicker';
+import { PlaceButtons } from './PlaceButtons';
 import {
   bookmarkFormSchema,
   figuresOf,
@@ -21,7 +19,6 @@ import {
   valuesOf,
   withFigures,
 } from './bookmarkForm';
-import { takeRobotPose } from './robotPose';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Card, Columns, Row } from '../ui/Surfaces';
@@ -38,7 +35,6 @@ interface Props {
 }
 
 export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
-  const { robot } = useSession();
   const [placed, setPlaced] = useState(bookmark.pose);
   const [isPicking, setIsPicking] = useState(false);
   const { control, handleSubmit, getValues, reset } = useForm({
@@ -51,8 +47,7 @@ export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
   const hasChanges = isDirty || placed !== bookmark.pose;
   useUnsavedGuard(hasChanges);
 
-  const place = (pose: Pose2D | null): void => {
-    if (!pose) return;
+  const place = (pose: Pose2D): void => {
     setPlaced(pose);
     setIsPicking(false);
     reset({ ...getValues(), ...figuresOf(pose) }, { keepDefaultValues: true });
@@ -94,19 +89,10 @@ export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
               <TextField control={control} name="heading" label="Heading (°)" kind="signed" />
             </FieldRow>
             <Row>
-              <Button
-                label="On map"
-                icon={MapPin}
-                testID="pick-on-map"
+              <PlaceButtons
+                onPickOnMap={() => setIsPicking(true)}
+                onPose={place}
                 style={styles.source}
-                onPress={() => setIsPicking(true)}
-              />
-              <Button
-                label="At robot"
-                icon={Bot}
-                testID="pick-robot-pose"
-                style={styles.source}
-                onPress={() => place(takeRobotPose(robot))}
               />
             </Row>
           </FormScroll>

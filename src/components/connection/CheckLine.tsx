@@ -17,8 +17,6 @@ const STATES = {
   fault: { label: 'Fault', icon: TriangleAlert, tone: 'danger' },
 } as const;
 
-const TITLE_WIDTH = 100;
-
 export function CheckLine({ line }: { line: HealthLine }): ReactNode {
   const styles = useStyles();
   const { item, title, state, finding, advice, command, fixes = [] } = line;
@@ -58,7 +56,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: size.border,
     borderTopColor: colors.divider,
   },
-  title: { minWidth: TITLE_WIDTH, paddingTop: space.xxs },
+  title: { minWidth: size.checkTitle, paddingTop: space.xxs },
   words: { flex: 1, gap: space.xs, paddingVertical: space.xxs },
   command: {
     paddingHorizontal: space.sm,

@@ -14,7 +14,6 @@ const TILE_ROWS: Section[][] = [
   ['camera', 'mapping', 'bookmarks'],
   ['missions', 'gallery'],
 ];
-const TILE_HEIGHT = 72;
 
 /** The way into each section of the robot in use. They work offline too. */
 export function HomeTiles(): ReactNode {
@@ -53,10 +52,10 @@ export function HomeTiles(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   tiles: { width: '42%', maxWidth: size.dialog, justifyContent: 'flex-end', gap: space.sm },
-  row: { flexDirection: 'row', gap: space.sm, height: TILE_HEIGHT, flexShrink: 1 },
+  row: { flexDirection: 'row', gap: space.sm, height: size.homeTile, flexShrink: 1 },
   tile: { flex: 1, backgroundColor: colors.card },
   control: {
-    height: TILE_HEIGHT,
+    height: size.homeTile,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -18,8 +18,6 @@ const STATUS_COLORS: Record<ConnectionStatus, keyof Colors> = {
   error: 'danger',
 };
 
-const DOT_SIZE = 9;
-
 export function StatusDot({ status }: { status: ConnectionStatus }): ReactNode {
   const fill = { backgroundColor: useColors()[STATUS_COLORS[status]] };
   return (
@@ -33,5 +31,5 @@ export function StatusDot({ status }: { status: ConnectionStatus }): ReactNode {
 const styles = StyleSheet.create({
   light: { width: size.icon, height: size.icon, alignItems: 'center', justifyContent: 'center' },
   halo: { borderRadius: radius.full, opacity: 0.25 },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.full },
+  dot: { width: size.statusDot, height: size.statusDot, borderRadius: radius.full },
 });

@@ -5,6 +5,7 @@ import { isOffPose } from './photoMarks';
 import { photoPath } from './photoPaths';
 import { storePhoto } from './photoStore';
 import type { CaptureResult, Shot } from './photographer';
+import { haveSameBytes } from '../bytes/words';
 import { isFullDiskError } from '../db/fullDisk';
 import { findLatestPhoto } from '../db/photos';
 import type { Storage } from '../db/storage';
@@ -23,7 +24,7 @@ async function isSameAsPrevious(
   const previous = await findLatestPhoto(db, key.profileId, key.topic);
   if (previous?.byteCount !== bytes.length) return false;
   const before = await files.read(previous.filePath).catch(() => null);
-  return before?.every((byte, index) => byte === bytes[index]) ?? false;
+  return before !== null && haveSameBytes(before, bytes);
 }
 
 async function storageFailure(

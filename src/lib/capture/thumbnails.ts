@@ -2,6 +2,7 @@ import { thumbnailPath } from './photoPaths';
 import { listPhotosWithoutThumbnail, saveThumbnailPath } from '../db/photos';
 import type { Storage } from '../db/storage';
 import type { CapturedImage } from '../model/photo';
+import { createTurns } from '../time/turns';
 
 const LONGER_SIDE_PX = 400;
 const BATCH_SIZE = 20;
@@ -19,7 +20,7 @@ export function createThumbnailer(
   makeThumbnail: MakeThumbnail,
 ): () => void {
   const failedIds = new Set<string>();
-  let lastPass = Promise.resolve();
+  const inTurn = createTurns();
 
   async function addThumbnail(photo: CapturedImage): Promise<void> {
     const path = thumbnailPath(photo);
@@ -33,7 +34,5 @@ export function createThumbnailer(
     }
   }
 
-  return () => {
-    lastPass = lastPass.then(addMissing).catch(() => undefined);
-  };
+  return () => void inTurn(addMissing).catch(() => undefined);
 }

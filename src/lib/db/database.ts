@@ -1,6 +1,7 @@
 import { EventEmitter } from 'eventemitter3';
 
 import type { Cancel } from '../time/clock';
+import { createTurns } from '../time/turns';
 
 export type SqlValue = string | number | null;
 
@@ -11,6 +12,9 @@ export interface SqlReader {
 export interface SqlWriter extends SqlReader {
   run(sql: string, params?: readonly SqlValue[]): Promise<void>;
 }
+
+/** `id ${IN_LIST}` takes a whole list as one JSON parameter, since SQLite limits their number. */
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 /** What a SQLite library has to supply. */
 export interface SqlConnection extends SqlWriter {
@@ -66,12 +70,7 @@ export async function inTransaction<T>(
 /** All share one connection, so they take turns: no read sees half a transaction. */
 export function createDatabase(driver: SqlDriver): Database {
   const events = new EventEmitter<{ change: [readonly RecordKind[]] }>();
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  const inTurn = <T>(work: () => Promise<T>): Promise<T> => {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  };
+  const inTurn = createTurns();
   return {
     all: (sql, params) => inTurn(() => driver.all(sql, params)),
     async write(changes, work) {

@@ -1,5 +1,5 @@
 /* What photos take up, and making room by deleting old runs. */
-import type { Database, SqlReader } from './database';
+import { type Database, IN_LIST, type SqlReader } from './database';
 
 export interface PhotoUsage {
   photoCount: number;
@@ -9,7 +9,6 @@ export interface PhotoUsage {
 
 const USAGE = `SELECT count(*) AS photoCount, total(byte_count) AS byteCount,
   count(*) FILTER (WHERE verdict = 'flagged') AS flaggedCount FROM photos`;
-const LISTED = 'IN (SELECT value FROM json_each(?))';
 const NO_USAGE: PhotoUsage = { photoCount: 0, byteCount: 0, flaggedCount: 0 };
 
 export async function readPhotoUsage(sql: SqlReader, profileId: string): Promise<PhotoUsage> {
@@ -30,7 +29,7 @@ export async function findOldRuns(
   const runIds = (await sql.all<{ id: string }>(query, [profileId, endedBefore])).map(
     ({ id }) => id,
   );
-  const [usage] = await sql.all<PhotoUsage>(`${USAGE} WHERE run_id ${LISTED}`, [
+  const [usage] = await sql.all<PhotoUsage>(`${USAGE} WHERE run_id ${IN_LIST}`, [
     JSON.stringify(runIds),
   ]);
   return { runIds, ...(usage ?? NO_USAGE) };
@@ -39,7 +38,7 @@ export async function findOldRuns(
 /** Their photos' records go with them, and the files are then listed as discarded. */
 export function deleteEndedRuns(db: Database, runIds: readonly string[]): Promise<void> {
   return db.write(['runs', 'photos'], (sql) =>
-    sql.run(`DELETE FROM runs WHERE id ${LISTED} AND ended_at IS NOT NULL`, [
+    sql.run(`DELETE FROM runs WHERE id ${IN_LIST} AND ended_at IS NOT NULL`, [
       JSON.stringify(runIds),
     ]),
   );

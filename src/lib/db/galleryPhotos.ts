@@ -1,5 +1,5 @@
 /* The photos of one album. Each query walks an index, so its time does not grow with the others. */
-import type { SqlReader, SqlValue } from './database';
+import { IN_LIST, type SqlReader, type SqlValue } from './database';
 import { selectPhotos } from './photos';
 import type { Album } from '../model/album';
 import type { CapturedImage } from '../model/photo';
@@ -60,7 +60,7 @@ export function countAlbumPhotos(sql: SqlReader, album: ProfileAlbum): Promise<n
 
 /** In the order they were taken. */
 export function listPhotosById(sql: SqlReader, ids: readonly string[]): Promise<CapturedImage[]> {
-  const clauses = `WHERE id IN (SELECT value FROM json_each(?)) ${OLDEST_FIRST.order}`;
+  const clauses = `WHERE id ${IN_LIST} ${OLDEST_FIRST.order}`;
   return selectPhotos(sql, clauses, [JSON.stringify(ids)]);
 }
 

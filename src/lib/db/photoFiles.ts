@@ -1,11 +1,10 @@
 /* What the database knows of photos' files, for keeping the two in step. */
-import type { Database, SqlReader } from './database';
+import { type Database, IN_LIST, type SqlReader } from './database';
 import type { CapturedImage } from '../model/photo';
 
 export type PhotoFile = Pick<CapturedImage, 'id' | 'profileId' | 'filePath'>;
 
 const FILE_COLUMNS = 'id, profile_id AS profileId, file_path AS filePath';
-const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
 
 export function listUnreviewedPhotoFiles(sql: SqlReader, profileId: string): Promise<PhotoFile[]> {
   const condition = `profile_id = ? AND verdict IS NULL AND note = ''`;
@@ -13,7 +12,7 @@ export function listUnreviewedPhotoFiles(sql: SqlReader, profileId: string): Pro
 }
 
 export function listEndedRunFiles(sql: SqlReader, runIds: readonly string[]): Promise<PhotoFile[]> {
-  const runs = `SELECT id FROM runs WHERE ${AMONG_IDS} AND ended_at IS NOT NULL`;
+  const runs = `SELECT id FROM runs WHERE id ${IN_LIST} AND ended_at IS NOT NULL`;
   const query = `SELECT ${FILE_COLUMNS} FROM photos WHERE run_id IN (${runs})`;
   return sql.all(query, [JSON.stringify(runIds)]);
 }
@@ -21,7 +20,7 @@ export function listEndedRunFiles(sql: SqlReader, runIds: readonly string[]): Pr
 /** Their files are then listed as discarded. */
 export function deletePhotoRecords(db: Database, ids: readonly string[]): Promise<void> {
   return db.write(['photos'], (sql) =>
-    sql.run(`DELETE FROM photos WHERE ${AMONG_IDS}`, [JSON.stringify(ids)]),
+    sql.run(`DELETE FROM photos WHERE id ${IN_LIST}`, [JSON.stringify(ids)]),
   );
 }
 
@@ -31,7 +30,7 @@ export function listDiscardedPhotos(sql: SqlReader): Promise<PhotoFile[]> {
 
 export function forgetDiscardedPhotos(db: Database, ids: readonly string[]): Promise<void> {
   return db.write([], (sql) =>
-    sql.run(`DELETE FROM discarded_photos WHERE ${AMONG_IDS}`, [JSON.stringify(ids)]),
+    sql.run(`DELETE FROM discarded_photos WHERE id ${IN_LIST}`, [JSON.stringify(ids)]),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Grid, GridInfo } from './grid';
-import { haveSameBytes } from './words';
+import { haveSameBytes } from '../bytes/words';
 import type { Point } from '../geometry/pose';
 
 export const UNKNOWN_CELL = -1;

@@ -1,6 +1,6 @@
 import { pointOfCell, UNKNOWN_CELL } from './cells';
 import type { Grid } from './grid';
-import { endOfRun, wordsOf } from './words';
+import { endOfRun, wordsOf } from '../bytes/words';
 import type { Point } from '../geometry/pose';
 
 /** A box of cells. The ends are exclusive. */

@@ -3,9 +3,6 @@ import { z } from 'zod';
 
 export const idField = z.string().min(1).max(64);
 
-/** Milliseconds since 1970. */
-export const timeField = z.number().int().nonnegative();
-
 export const MAX_LABEL_LENGTH = 120;
 
 export function labelField(what: string): z.ZodString {

@@ -62,6 +62,8 @@ export const STEP_DEFAULTS = {
   settleSec: 1,
 } as const;
 
+export const TOO_MANY_STEPS = 'A mission can have 2,000 steps at most';
+
 export const missionContentSchema = z.object({
   name: labelField('a name'),
   loop: z.boolean(),
@@ -69,7 +71,7 @@ export const missionContentSchema = z.object({
   steps: z
     .array(stepSchema)
     .min(1, 'Add at least one step')
-    .max(LIMITS.missionSteps, 'A mission can have 2,000 steps at most'),
+    .max(LIMITS.missionSteps, TOO_MANY_STEPS),
 });
 
 export type MissionContent = z.output<typeof missionContentSchema>;

@@ -5,9 +5,9 @@
 import { strFromU8, strToU8, Unzlib, Zlib } from 'fflate';
 import { z } from 'zod';
 
-import { crc32 } from '../map/crc32';
+import { crc32 } from '../bytes/crc32';
+import { endOfRun, joinBytes, wordsOf } from '../bytes/words';
 import type { Grid } from '../map/grid';
-import { endOfRun, joinBytes, wordsOf } from '../map/words';
 import { LIMITS } from '../model/limits';
 import type { Sliced } from '../time/slices';
 

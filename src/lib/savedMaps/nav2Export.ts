@@ -1,10 +1,10 @@
 /* A map as the PGM and YAML that Nav2's map server loads, together in one ZIP. */
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
+import { endOfRun, joinBytes, wordsOf } from '../bytes/words';
 import { type OutgoingFile, safeFileName } from '../files/outgoingFile';
 import { type CellKind, kindOfCell } from '../map/cells';
 import type { Grid } from '../map/grid';
-import { endOfRun, joinBytes, wordsOf } from '../map/words';
 import type { Clock } from '../time/clock';
 import { runSliced, type Sliced } from '../time/slices';
 

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { SqlReader } from '@/lib/db/database';
 import { findEarlierPhoto, findPlaceInAlbum, type PlaceInAlbum } from '@/lib/db/galleryPhotos';
@@ -7,7 +7,7 @@ import { findRunHeading } from '@/lib/db/runs';
 import { type Album, homeAlbumOf } from '@/lib/model/album';
 import type { CapturedImage } from '@/lib/model/photo';
 import { useSession } from '@/store/session';
-import { storage } from '@/store/stored';
+import { useStored } from '@/store/stored';
 
 export interface Viewing {
   photo: CapturedImage;
@@ -40,13 +40,11 @@ async function readViewing(
 /** Null where this robot has no such photo. The last one stays on show while the next is read. */
 export function useViewing(id: string, isAlongWaypoint: boolean): UseQueryResult<Viewing | null> {
   const profileId = useSession().profile.id;
-  return useQuery({
-    queryKey: [['photos'], 'viewing', profileId, id, isAlongWaypoint],
-    async queryFn() {
-      const { db } = storage();
-      const photo = await findPhoto(db, id);
-      return photo?.profileId === profileId ? readViewing(db, photo, isAlongWaypoint) : null;
-    },
-    placeholderData: keepPreviousData,
+  const read = async (sql: SqlReader): Promise<Viewing | null> => {
+    const photo = await findPhoto(sql, id);
+    return photo?.profileId === profileId ? readViewing(sql, photo, isAlongWaypoint) : null;
+  };
+  return useStored(['photos'], ['viewing', profileId, id, isAlongWaypoint], read, {
+    keepsLast: true,
   });
 }

@@ -1,6 +1,4 @@
 import BookmarkGlyph from 'lucide-react-native/icons/bookmark';
-import Bot from 'lucide-react-native/icons/bot';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,8 +9,8 @@ import { formatPose } from '@/lib/text/format';
 import { useSession } from '@/store/session';
 import { space } from '@/theme';
 
+import { PlaceButtons } from '../../bookmarks/PlaceButtons';
 import { BOOKMARK_GLYPHS } from '../../bookmarks/bookmarkIcons';
-import { takeRobotPose } from '../../bookmarks/robotPose';
 import { useBookmarks } from '../../bookmarks/useBookmarks';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
@@ -34,12 +32,11 @@ function placeWords({ pose }: WaypointDraft, bookmark: Bookmark | undefined): st
 /** Until the waypoint has a place, each bookmark is one tap away. After that they fold into a menu. */
 export function WaypointPlace({ waypoint, isFaulty, onPickOnMap }: Props): ReactNode {
   const editor = useEditor();
-  const { robot, profile } = useSession();
+  const { profile } = useSession();
   const bookmarks = useBookmarks().data ?? [];
   const { pose, bookmarkId } = waypoint;
-  const place = (at: Bookmark | Pose2D | null): void => {
-    if (at) editor.replace(placeWaypoint(waypoint, at, bookmarks));
-  };
+  const place = (at: Bookmark | Pose2D): void =>
+    editor.replace(placeWaypoint(waypoint, at, bookmarks));
   const options = bookmarks.map((bookmark) => ({
     label: bookmark.label,
     icon: BOOKMARK_GLYPHS[bookmark.icon],
@@ -60,20 +57,7 @@ export function WaypointPlace({ waypoint, isFaulty, onPickOnMap }: Props): React
       error={isFaulty ? NO_PLACE : isInOtherFrame ? frameFault : undefined}
     >
       <Row style={styles.wrapping}>
-        <Button
-          label="On map"
-          icon={MapPin}
-          testID="pick-on-map"
-          style={styles.source}
-          onPress={onPickOnMap}
-        />
-        <Button
-          label="At robot"
-          icon={Bot}
-          testID="pick-robot-pose"
-          style={styles.source}
-          onPress={() => place(takeRobotPose(robot))}
-        />
+        <PlaceButtons onPickOnMap={onPickOnMap} onPose={place} style={styles.source} />
         {pose && options.length > 0 && (
           <MenuButton
             label="Bookmark"

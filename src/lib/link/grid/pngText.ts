@@ -4,7 +4,7 @@ import { strFromU8, Unzlib } from 'fflate';
 
 import { refuseOversizedStart, refuseOversizedText } from './gridFaults';
 import { PIXEL_BYTES, type Rows, unfilterRow } from './unfilter';
-import { wordsOf } from '../../map/words';
+import { wordsOf } from '../../bytes/words';
 import type { Sliced } from '../../time/slices';
 
 const SIGNATURE_BYTES = 8;

@@ -2,10 +2,10 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { deflateRuns } from './runDeflater';
+import { crc32 } from '../../bytes/crc32';
+import { endOfRun, joinBytes, wordsOf } from '../../bytes/words';
 import { OCCUPIED_CELL } from '../cells';
-import { crc32 } from '../crc32';
 import type { Grid } from '../grid';
-import { endOfRun, joinBytes, wordsOf } from '../words';
 
 /** Counted in cells from the picture's top left corner, so rows run the other way to the grid's. */
 export interface TileBox {

@@ -1,7 +1,7 @@
 import { cutPixels, type TileBox, tilePng } from './tilePng';
+import { haveSameBytes } from '../../bytes/words';
 import type { Sliced } from '../../time/slices';
 import type { Grid, GridInfo } from '../grid';
-import { haveSameBytes } from '../words';
 
 /** The overlap is at least a pixel wide when a large map fits the screen. */
 const TILE = { side: 256, overlap: 8 };

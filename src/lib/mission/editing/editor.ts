@@ -13,7 +13,7 @@ import { insertAfter, insertAt, moveSpan, type Span, without } from './stepList'
 import type { Storage } from '../../db/storage';
 import { createLive, type Live } from '../../live/live';
 import { LIMITS } from '../../model/limits';
-import type { MissionContent } from '../../model/mission';
+import { type MissionContent, TOO_MANY_STEPS } from '../../model/mission';
 import type { RunRequest } from '../plan';
 
 export interface EditorState {
@@ -57,7 +57,7 @@ export interface Editor {
 }
 
 function requireRoomFor(stepCount: number): void {
-  if (stepCount > LIMITS.missionSteps) throw new Error('A mission can have 2,000 steps at most');
+  if (stepCount > LIMITS.missionSteps) throw new Error(TOO_MANY_STEPS);
 }
 
 export function createEditor(

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database';
 import { appendToRun } from '../../db/runLogs';
 import { errorWords } from '../../text/format';
+import { createTurns } from '../../time/turns';
 import type { RunEvent } from '../events';
 import type { StepTime } from '../progress/stepTimes';
 import type { Run } from '../state';
@@ -15,7 +16,7 @@ export interface Journal {
 export function createJournal(db: Database, storedCount: number): Journal {
   const backlog: { run: Run; event: RunEvent; time: StepTime | null }[] = [];
   let position = storedCount;
-  let lastFlush: Promise<string | null> = Promise.resolve(null);
+  const inTurn = createTurns();
 
   async function writeBacklog(): Promise<string | null> {
     const run = backlog.at(-1)?.run;
@@ -34,6 +35,6 @@ export function createJournal(db: Database, storedCount: number): Journal {
 
   return {
     add: (run, event, time) => void backlog.push({ run, event, time }),
-    flush: () => (lastFlush = lastFlush.then(writeBacklog)),
+    flush: () => inTurn(writeBacklog),
   };
 }

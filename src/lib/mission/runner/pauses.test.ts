@@ -1,17 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
-import { aMission, aPose, aStep } from '@test/support/builders';
+import { aMission, aPose, aStep, aWaypoint } from '@test/support/builders';
 import { NO_ROUTE, SUCCEEDED, UNKNOWN } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 
 import { pauseWords } from '../progress/pauseWords';
 
-const waypoint = (label: string, x: number, changes = {}) =>
-  aStep('waypoint', { label, pose: aPose(x, 0), ...changes });
-
 describe('Pause', () => {
   test('cancels travel, and paused time does not count toward the timeout', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1, { timeoutSec: 10 })]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 1, { timeoutSec: 10 })]);
     await scene.clock.advance(6000);
     scene.runner.pause();
     expect(scene.script.last.signal?.aborted).toBe(true);
@@ -39,7 +36,7 @@ describe('Pause', () => {
   });
 
   test('a leg’s bar goes on from where it stood', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 2)]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 2)]);
     scene.script.moveTo(aPose(1, 0));
     await scene.clock.advance(500);
     await scene.act((runner) => runner.pause());
@@ -50,7 +47,7 @@ describe('Pause', () => {
 
 describe('a robot driven off its waypoint', () => {
   async function drivenOff() {
-    const scene = await ScriptedRun.started([waypoint('A', 1), aStep('capture')]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 1), aStep('capture')]);
     await scene.answer(SUCCEEDED);
     scene.script.takeOver('stick');
     expect(scene.script.last.signal?.aborted).toBe(true);
@@ -89,8 +86,8 @@ describe('a robot driven off its waypoint', () => {
 describe('link loss', () => {
   test('pauses the run, leaves the goal alone and shows how it ended', async () => {
     const scene = await ScriptedRun.started([
-      waypoint('A', 1, { timeoutSec: 5 }),
-      waypoint('B', 2),
+      aWaypoint('A', 1, { timeoutSec: 5 }),
+      aWaypoint('B', 2),
     ]);
     await scene.setLink(false);
     await scene.clock.advance(10_000);
@@ -103,7 +100,7 @@ describe('link loss', () => {
   });
 
   test('with carry on, a waypoint without evidence is sent again', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1)], { carryOnAfterLinkLoss: true });
+    const scene = await ScriptedRun.started([aWaypoint('A', 1)], { carryOnAfterLinkLoss: true });
     await scene.setLink(false);
     await scene.setLink(true);
     await scene.answer(UNKNOWN);
@@ -118,7 +115,7 @@ describe('link loss', () => {
       (scene: ScriptedRun) => [false, true].map(scene.script.isInForeground.set),
     ],
   ])('carry on does not outlast %s', async (_, interfere) => {
-    const scene = await ScriptedRun.started([waypoint('A', 1)], { carryOnAfterLinkLoss: true });
+    const scene = await ScriptedRun.started([aWaypoint('A', 1)], { carryOnAfterLinkLoss: true });
     await scene.setLink(false);
     interfere(scene);
     await scene.setLink(true);
@@ -126,7 +123,7 @@ describe('link loss', () => {
   });
 
   test('Abort does not claim to have halted a goal that is out of sight', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1)]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 1)]);
     await scene.setLink(false);
     await scene.setLink(true);
     await scene.answer(UNKNOWN);
@@ -172,7 +169,7 @@ describe('storage', () => {
   });
 
   test('Abort cancels at once on a full disk, and is stored when there is room', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1)]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 1)]);
     scene.isDiskFull = true;
     scene.runner.abort();
     expect(scene.script.last.signal?.aborted).toBe(true);
@@ -185,7 +182,7 @@ describe('storage', () => {
 
 describe('after a kill', () => {
   test('the run is back, paused, and picks up its goal without sending it', async () => {
-    const scene = await ScriptedRun.started([aStep('publish'), waypoint('A', 1)]);
+    const scene = await ScriptedRun.started([aStep('publish'), aWaypoint('A', 1)]);
     await scene.answer(SUCCEEDED);
     await scene.act(() => scene.script.last.goal?.onIdentified?.('goal-7'));
     await scene.restart(600_000);
@@ -212,7 +209,7 @@ describe('after a kill', () => {
   });
 
   test('closing the robot cancels travel, and leaves the run to be resumed', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1)]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 1)]);
     await scene.runner.close();
     expect([scene.script.last.signal?.aborted, scene.clock.pendingTimers]).toEqual([true, 0]);
     await scene.restart();

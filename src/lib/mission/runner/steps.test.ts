@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { aMission, aPose, aStep } from '@test/support/builders';
+import { aMission, aStep, aWaypoint } from '@test/support/builders';
 import { NO_ROUTE, SUCCEEDED } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 
@@ -8,12 +8,9 @@ import { findLastRun } from '../../db/runs';
 import { headingOf, tallyWords } from '../history/heading';
 import { unreachedWaypointIds } from '../history/visits';
 
-const waypoint = (label: string, x: number, changes = {}) =>
-  aStep('waypoint', { label, pose: aPose(x, 0), ...changes });
-
 describe('going through the steps', () => {
   test('each step is active, then succeeded, and the next leaves without a wait', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1), aStep('wait'), aStep('capture')]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 1), aStep('wait'), aStep('capture')]);
     expect(scene.stepStates).toEqual(['active', 'pending', 'pending']);
     await scene.answer(SUCCEEDED);
     expect(scene.stepStates).toEqual(['succeeded', 'active', 'pending']);
@@ -27,7 +24,7 @@ describe('going through the steps', () => {
   });
 
   test('a failure set to stop fails the run, and keeps what the robot saw', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1), aStep('service')]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 1), aStep('service')]);
     await scene.answer(NO_ROUTE);
     expect(scene.state).toMatchObject({ status: 'failed', endMessage: 'A: No route' });
     expect(scene.stepStates).toEqual(['failed', 'pending']);
@@ -37,7 +34,7 @@ describe('going through the steps', () => {
 
   test('a photo after a missed waypoint is not filed as that waypoint’s', async () => {
     const scene = await ScriptedRun.started([
-      waypoint('A', 1, { onFailure: 'skip' }),
+      aWaypoint('A', 1, { onFailure: 'skip' }),
       aStep('capture'),
     ]);
     await scene.answer(NO_ROUTE);
@@ -48,9 +45,9 @@ describe('going through the steps', () => {
 
   test('a waypoint can be skipped with its steps', async () => {
     const steps = [
-      waypoint('A', 1, { onFailure: 'skipWithSteps' }),
+      aWaypoint('A', 1, { onFailure: 'skipWithSteps' }),
       aStep('service'),
-      waypoint('B', 2),
+      aWaypoint('B', 2),
     ];
     const scene = await ScriptedRun.started(steps);
     await scene.answer(NO_ROUTE);
@@ -71,21 +68,25 @@ describe('going through the steps', () => {
   });
 
   test('a timeout cancels its goal', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1, { timeoutSec: 10 })]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 1, { timeoutSec: 10 })]);
     await scene.clock.advance(10_000);
     expect(scene.script.asks[0]?.signal?.aborted).toBe(true);
     expect(scene.state.endMessage).toBe('A: Timed out after 10 s');
   });
 
   test('Skip on a waypoint cancels it and leaves out the steps meant for that place', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1), aStep('service'), waypoint('B', 2)]);
+    const scene = await ScriptedRun.started([
+      aWaypoint('A', 1),
+      aStep('service'),
+      aWaypoint('B', 2),
+    ]);
     await scene.act((runner) => runner.skip());
     expect(scene.script.asks[0]?.signal?.aborted).toBe(true);
     expect(scene.script.names).toEqual(['navigate A', 'navigate B']);
   });
 
   test('screens hear of a step’s end after the next is sent, and of a halt at once', async () => {
-    const scene = await ScriptedRun.started([waypoint('A', 1), waypoint('B', 2)]);
+    const scene = await ScriptedRun.started([aWaypoint('A', 1), aWaypoint('B', 2)]);
     await scene.clock.advance(100);
     const shown = () => scene.runner.shown.getState().run?.state;
     await scene.answer(SUCCEEDED);
@@ -106,7 +107,7 @@ describe('going through the steps', () => {
 describe('starting', () => {
   const round = () =>
     ['A', 'B', 'C'].flatMap((label, x) => [
-      waypoint(label, x + 1, { onFailure: 'skipWithSteps' }),
+      aWaypoint(label, x + 1, { onFailure: 'skipWithSteps' }),
       aStep('capture'),
     ]);
 
@@ -132,7 +133,7 @@ describe('starting', () => {
   });
 
   test('later edits to the mission do not reach the run', async () => {
-    const steps = [waypoint('A', 1), waypoint('B', 2)];
+    const steps = [aWaypoint('A', 1), aWaypoint('B', 2)];
     const scene = await ScriptedRun.started(steps);
     steps[1]!.pose.x = 99;
     await scene.answer(SUCCEEDED);
@@ -171,7 +172,7 @@ describe('starting', () => {
   });
 
   test('a test of one step does not loop, and is not the mission’s last result', async () => {
-    const steps = [waypoint('A', 1), aStep('service')];
+    const steps = [aWaypoint('A', 1), aStep('service')];
     const scope = { kind: 'oneStep', stepId: steps[1]!.id } as const;
     const scene = await ScriptedRun.started(steps, { loop: true }, scope);
     await scene.answer(SUCCEEDED);
@@ -186,7 +187,7 @@ describe('starting', () => {
 describe('loops', () => {
   test('1,000 laps leave the run no larger than 10 do', async () => {
     const scene = await ScriptedRun.started(
-      [waypoint('A', 1), aStep('capture'), waypoint('B', 2)],
+      [aWaypoint('A', 1), aStep('capture'), aWaypoint('B', 2)],
       { loop: true },
     );
     scene.script.onAsk = (ask) => scene.clock.after(400, () => ask.answer(SUCCEEDED));
@@ -227,7 +228,7 @@ describe('loops', () => {
   test('a loop whose goals are all refused waits for the operator', async () => {
     const scene = await ScriptedRun.create();
     scene.script.onAsk = (ask) => ask.answer({ kind: 'failed', code: 'rejected', message: 'No' });
-    await scene.start(aMission([waypoint('A', 1, { onFailure: 'skip' })], { loop: true }));
+    await scene.start(aMission([aWaypoint('A', 1, { onFailure: 'skip' })], { loop: true }));
     await scene.clock.advance(60_000);
     expect(scene.state).toMatchObject({ lap: 5, pause: { reason: 'goalsRejected' } });
   });

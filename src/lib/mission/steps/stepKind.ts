@@ -45,7 +45,7 @@ export interface StepKind<Step extends MissionStep = MissionStep> {
 /** A service can answer with a whole map, which no log should hold. */
 const REPLY_CHARACTERS_KEPT = 4000;
 
-function replyText(reply: unknown): string | undefined {
+function replyJson(reply: unknown): string | undefined {
   if (reply === undefined) return undefined;
   const text = JSON.stringify(reply);
   return text.length > REPLY_CHARACTERS_KEPT ? `${text.slice(0, REPLY_CHARACTERS_KEPT)}…` : text;
@@ -55,7 +55,7 @@ export function toAttemptOutcome(outcome: Outcome): AttemptOutcome {
   switch (outcome.kind) {
     case 'succeeded':
     case 'failed':
-      return { ...outcome, reply: replyText(outcome.reply) };
+      return { ...outcome, reply: replyJson(outcome.reply) };
     case 'replaced':
       return { kind: 'replaced' };
     default:

@@ -1,7 +1,8 @@
 /* Every frame carries a comment that says when and where it was made. */
 import { strFromU8, strToU8 } from 'fflate';
 
-import { joinBytes, PNG_HEAD_BYTES, pngChunk } from './png';
+import { PNG_HEAD_BYTES, pngChunk } from './png';
+import { joinBytes } from '../../bytes/words';
 import type { Pose2D } from '../../geometry/pose';
 
 export interface FrameNote {
@@ -21,13 +22,13 @@ export function formatOf(picture: Uint8Array): 'jpeg' | 'png' {
 export function withFrameNote(picture: Uint8Array, note: FrameNote): Uint8Array {
   const text = `<stand-in>${JSON.stringify(note)}</stand-in>`;
   const insert = (at: number, bytes: Uint8Array): Uint8Array =>
-    joinBytes(picture.subarray(0, at), bytes, picture.subarray(at));
+    joinBytes([picture.subarray(0, at), bytes, picture.subarray(at)]);
   if (formatOf(picture) === 'png') {
     return insert(PNG_HEAD_BYTES, pngChunk('tEXt', strToU8(`Comment\0${text}`)));
   }
   const length = text.length + 2;
   const marker = Uint8Array.of(...JPEG_COMMENT, length >> 8, length);
-  return insert(4 + picture[4]! * 256 + picture[5]!, joinBytes(marker, strToU8(text)));
+  return insert(4 + picture[4]! * 256 + picture[5]!, joinBytes([marker, strToU8(text)]));
 }
 
 export function readFrameNote(frame: Uint8Array): FrameNote | null {

@@ -1,35 +1,20 @@
 import { strToU8, zlibSync } from 'fflate';
 
+import { crc32 } from '../../bytes/crc32';
+import { joinBytes } from '../../bytes/words';
+
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const COLOR_TYPE = { rgb: 2, palette: 3 };
 
 /** The signature and the IHDR chunk. */
 export const PNG_HEAD_BYTES = 33;
 
-const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
-  return crc;
-});
-
-export function joinBytes(...parts: Uint8Array[]): Uint8Array {
-  const joined = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    joined.set(part, offset);
-    offset += part.length;
-  }
-  return joined;
-}
-
 const word = (value: number): Uint8Array =>
   Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
 
 export function pngChunk(name: string, data: Uint8Array): Uint8Array {
-  const body = joinBytes(strToU8(name), data);
-  let crc = -1;
-  for (let at = 0; at < body.length; at++) crc = CRC_TABLE[(crc ^ body[at]!) & 255]! ^ (crc >>> 8);
-  return joinBytes(word(data.length), body, word(~crc));
+  const body = joinBytes([strToU8(name), data]);
+  return joinBytes([word(data.length), body, word(crc32(body))]);
 }
 
 function png(
@@ -38,8 +23,13 @@ function png(
   colorType: number,
   ...chunks: Uint8Array[]
 ): Uint8Array {
-  const head = joinBytes(word(width), word(height), Uint8Array.of(8, colorType, 0, 0, 0));
-  return joinBytes(SIGNATURE, pngChunk('IHDR', head), ...chunks, pngChunk('IEND', Uint8Array.of()));
+  const head = joinBytes([word(width), word(height), Uint8Array.of(8, colorType, 0, 0, 0)]);
+  return joinBytes([
+    SIGNATURE,
+    pngChunk('IHDR', head),
+    ...chunks,
+    pngChunk('IEND', Uint8Array.of()),
+  ]);
 }
 
 /**

@@ -2,10 +2,10 @@ import { fromByteArray } from 'base64-js';
 
 import type { SimContext } from '../context';
 import type { Base } from './base';
+import { joinBytes } from '../../bytes/words';
 import { header, stampOf } from '../graph/messages';
 import { type Sample, sampleOf } from '../graph/topic';
 import { formatOf, withFrameNote } from '../picture/frameNote';
-import { joinBytes } from '../picture/png';
 import { createViewer } from '../picture/viewer';
 import type { Terrain } from '../world/terrain';
 
@@ -42,7 +42,7 @@ export function serveCamera(context: SimContext, terrain: Terrain, base: Base): 
       lastBytes = bytes;
       recorder.add('frames', { madeAtMs, pose, bytes });
       if (faults.has('depth-image')) {
-        const data = fromByteArray(joinBytes(new Uint8Array(DEPTH_PREFIX_BYTES), bytes));
+        const data = fromByteArray(joinBytes([new Uint8Array(DEPTH_PREFIX_BYTES), bytes]));
         return { header: head, format: '16UC1; compressedDepth png', data };
       }
       const format = `rgb8; ${formatOf(bytes)} compressed bgr8`;

@@ -1,0 +1,44 @@
+import Bot from 'lucide-react-native/icons/bot';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Pose2D } from '@/lib/geometry/pose';
+import { useSession } from '@/store/session';
+
+import { takeRobotPose } from './robotPose';
+import { Button } from '../ui/Button';
+
+interface Props {
+  onPickOnMap(): void;
+  onPose(pose: Pose2D): void;
+  /** For each button. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** The two ways to give a bookmark or a waypoint its pose. */
+export function PlaceButtons({ onPickOnMap, onPose, style }: Props): ReactNode {
+  const { robot } = useSession();
+  const placeAtRobot = (): void => {
+    const pose = takeRobotPose(robot);
+    if (pose) onPose(pose);
+  };
+  return (
+    <>
+      <Button
+        label="On map"
+        icon={MapPin}
+        testID="pick-on-map"
+        style={style}
+        onPress={onPickOnMap}
+      />
+      <Button
+        label="At robot"
+        icon={Bot}
+        testID="pick-robot-pose"
+        style={style}
+        onPress={placeAtRobot}
+      />
+    </>
+  );
+}

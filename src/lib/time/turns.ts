@@ -1,0 +1,11 @@
+export type InTurn = <T>(work: () => Promise<T>) => Promise<T>;
+
+/** Each piece of work starts once the one before it has ended, however that went. */
+export function createTurns(): InTurn {
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  };
+}
