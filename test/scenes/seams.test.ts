@@ -146,6 +146,20 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     expect([rig.standIn.log.goals.length, rig.standIn.liveGoals()]).toEqual([1, []]);
   });
 
+  test.each(['goal', 'action'])(
+    'no %s follows a first goal that a frozen server holds',
+    async (kind) => {
+      const rig = await connectedRig({ bridge });
+      rig.standIn.freeze();
+      startGoal(rig, 5);
+      await rig.clock.advance(1000);
+      const next = kind === 'goal' ? startGoal(rig, 1).ended : rig.robot.motion.sendAction(SPIN);
+      await rig.clock.advance(4000);
+      expect(rig.standIn.log.goals).toHaveLength(1);
+      expect((await next).kind).toBe('notSent');
+    },
+  );
+
   test('"Stopped" is taken back as soon as a goal is seen running', async () => {
     const rig = await connectedRig({ bridge });
     rig.robot.motion.stop();
@@ -155,4 +169,19 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     await rig.clock.advance(100);
     expect(stopState(rig)).toBe('idle');
   });
+});
+
+test('on the minimal bridge, a goal whose cancel is stalled is not forgotten for an action', async () => {
+  const rig = await connectedRig({ bridge: 'minimal', speedMps: 0.05 });
+  startGoal(rig, 5);
+  await rig.clock.advance(1000);
+  rig.standIn.stallOpenSockets();
+  void rig.robot.motion.sendAction(SPIN);
+  await rig.clock.advance(4000);
+  rig.robot.motion.stop();
+  await rig.clock.advance(3000);
+  expect([rig.standIn.liveGoals().length, stopState(rig)]).toEqual([1, 'unconfirmed']);
+  rig.standIn.resume();
+  await rig.clock.advanceUntil(() => stopState(rig) === 'stopped', 2000);
+  expect(rig.standIn.liveGoals()).toEqual([]);
 });

@@ -25,6 +25,7 @@ interface Scene {
 export function goalLedger({ clock, standIn, isMinimal, sockets }: Scene, faults: string[]) {
   const unanswered = new Map<unknown, { socket: number; sentAtMs: number }>();
   let isImpaired = false;
+  let wasFrozen = false;
   let releasedAtMs = -Infinity;
   let excusedGoals = 0;
 
@@ -37,9 +38,9 @@ export function goalLedger({ clock, standIn, isMinimal, sockets }: Scene, faults
     noteSent(id: unknown, socket: number) {
       const nowMs = clock.uptimeMs();
       const earlier = [...unanswered.values()];
-      const isSilent =
-        (isImpaired || isNewsInFlight()) &&
-        earlier.some((goal) => sockets().has(goal.socket) && nowMs - goal.sentAtMs >= PATIENCE_MS);
+      const isHeldUp = ({ socket, sentAtMs }: (typeof earlier)[number]) =>
+        sockets().has(socket) ? nowMs - sentAtMs >= PATIENCE_MS : wasFrozen;
+      const isSilent = (isImpaired || isNewsInFlight()) && earlier.some(isHeldUp);
       const isBlind = earlier.some(isOutOfReach) || (isMinimal && isSilent);
       if (isRobotBusy() && !isBlind && !(isSilent && isNewsInFlight())) {
         faults.push('a goal beside a live one');
@@ -51,6 +52,7 @@ export function goalLedger({ clock, standIn, isMinimal, sockets }: Scene, faults
       if (text.includes('"action_result"')) unanswered.delete(JSON.parse(text).id);
     },
     noteImpaired: () => void (isImpaired = true),
+    noteFrozen: () => void (wasFrozen = true),
     noteMended() {
       if (isImpaired && unanswered.size > 0) releasedAtMs = clock.uptimeMs();
       isImpaired = false;

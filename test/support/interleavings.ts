@@ -154,7 +154,7 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
     refuse: () => standIn.refuseDials(),
     stall: impair(standIn.stall),
     stallOpen: impair(standIn.stallOpenSockets),
-    freeze: impair(standIn.freeze),
+    freeze: impair(() => (ledger.noteFrozen(), standIn.freeze())),
     mend() {
       ledger.noteMended();
       standIn.refuseDials(false);

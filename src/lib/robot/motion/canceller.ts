@@ -30,6 +30,11 @@ export class Canceller {
     return isServerSilent || this.context.clock.uptimeMs() - call.sentAtMs < OVERTAKING_MS;
   }
 
+  /** A bridge that echoes would answer a cancel too, unless the server behind it is frozen. */
+  get isHeldByServer(): boolean {
+    return this.openCalls.size > 0 && this.context.link.health.roundTripMs !== null;
+  }
+
   /** Null cancels every goal. A call that is still open is not repeated. */
   cancel(goalId: string | null): void {
     if (!this.openCalls.has(goalId)) void this.call(goalId);

@@ -115,7 +115,9 @@ export class OwnGoals extends EventEmitter<{ change: []; sending: [] }> {
     const isCancelInTheWay = (): boolean =>
       canceller.isSweeping ||
       board.hasCancelingGoal ||
-      this.running.some((earlier) => earlier.liveIds.length > 0);
+      this.running.some(
+        ({ liveIds, server }) => liveIds.length > 0 || server.canceller.isHeldByServer,
+      );
     const isClear = (): boolean =>
       (board.isSettled || goal.server !== this.navigator) &&
       !board.isCatchingUp &&

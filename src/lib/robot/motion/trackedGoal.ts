@@ -148,7 +148,9 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
       this.successor = newer;
       this.witness?.identity.stopGuessing();
       this.settle(GAVE_WAY.outcome);
-    } else if (this.phase === 'underWay' && !this.witness?.hasShownItself) this.apply(GAVE_WAY);
+    } else if (this.phase === 'underWay' && !this.witness?.hasShownItself) {
+      this.apply({ ...GAVE_WAY, fate: 'lost' });
+    }
   }
 
   finish(outcome: Outcome): void {
