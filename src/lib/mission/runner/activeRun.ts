@@ -27,6 +27,8 @@ interface ActiveRunParts extends RunnerParts {
 /** One run in progress: each fact goes through the rules, into the log and on to the robot. */
 export interface ActiveRun {
   dispatch(fact: RunFact): void;
+  /** Resolves with null once all of its events are stored, or else with the reason. */
+  store(): Promise<string | null>;
   close(): Promise<void>;
 }
 
@@ -78,6 +80,7 @@ export function activate(parts: ActiveRunParts, initial: LiveRun, storedCount: n
 
   return {
     dispatch,
+    store,
     async close() {
       dispatch({ type: 'paused', reason: 'robotClosed' });
       isClosed = true;

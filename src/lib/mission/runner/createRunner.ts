@@ -101,6 +101,9 @@ export function createRunner(parts: RunnerParts): Runner {
     const mission = missionContentSchema.safeParse(request.mission);
     if (!mission.success)
       return refusal(`This mission cannot run: ${mission.error.issues[0]?.message}`);
+    // Closed with its end unsaved, the last run would come back as paused at the next start.
+    const fault = await active?.store();
+    if (fault) return refusal(`The last run could not be saved yet: ${fault}`);
     const grid = robot.map.grid.getState();
     const plan = {
       ...request,

@@ -178,6 +178,22 @@ describe('storage', () => {
     await scene.clock.advance(5000);
     expect((await scene.history()).state.status).toBe('aborted');
   });
+
+  test('no run starts until the end of the last one is stored', async () => {
+    const scene = await ScriptedRun.started([aWaypoint('A', 1)]);
+    const next = aMission([aStep('wait')]);
+    scene.isDiskFull = true;
+    await scene.act((runner) => runner.abort());
+    expect(await scene.start(next)).toEqual({
+      kind: 'refused',
+      message: 'The last run could not be saved yet: database or disk is full',
+    });
+    scene.isDiskFull = false;
+    expect((await scene.start(next)).kind).toBe('started');
+    await scene.clock.advance(3000);
+    await scene.restart();
+    expect(scene.runner.run.getState()).toBeNull();
+  });
 });
 
 describe('after a kill', () => {
