@@ -14,12 +14,15 @@ test('a run is paused, followed from Control, skipped on, aborted and summed up'
   await expectText('run-line', /Waypoint 1 of 3 · Pump · .* to go · ends about/);
 
   await press('run-pause');
+  // The second half of a double tap lands on Resume.
+  await press('run-resume');
   await expectText('run-pause-reason', /Paused by you/);
   await press('menu');
   await press('menu-control');
   await press('run-banner');
   await press('run-skip');
   await expectText('run-state', 'Paused');
+  await until(() => expect(screen.getByTestId('run-resume')).toBeEnabled());
   await press('run-resume');
   await expectText('run-line', /Waypoint 2 of 3/);
 

@@ -1,16 +1,14 @@
 import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { canResume } from '@/lib/mission/rules/holds';
 import type { RunState } from '@/lib/mission/state';
 import { useSession } from '@/store/session';
 import { useBreakpoints } from '@/theme';
 
-import { resumeRun } from './resumeRun';
+import { ResumeButton } from './ResumeButton';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
 
@@ -22,7 +20,6 @@ export function RunControls({ state }: { state: RunState }): ReactNode {
     <Row>
       {state.status === 'running' ? (
         <Button
-          key="pause"
           label="Pause"
           icon={Pause}
           variant="primary"
@@ -31,16 +28,7 @@ export function RunControls({ state }: { state: RunState }): ReactNode {
           onPress={runner.pause}
         />
       ) : (
-        <Button
-          key="resume"
-          label="Resume"
-          icon={Play}
-          variant="primary"
-          testID="run-resume"
-          disabled={!canResume(state)}
-          style={styles.main}
-          onPress={() => resumeRun(runner)}
-        />
+        <ResumeButton state={state} style={styles.main} />
       )}
       {!state.isInDoubt && (
         <Button
