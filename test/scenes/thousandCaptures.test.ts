@@ -8,7 +8,8 @@ import { listRunPhotos } from '@/lib/db/photos';
 import { aPose } from '@test/support/builders';
 import { GREY_JPEG, madeAtOf } from '@test/support/cameraBridge';
 import { cameraRig, TOPIC } from '@test/support/cameraRig';
-import { killedAfter, recordRun } from '@test/support/photos';
+import { killedAfter } from '@test/support/mortal';
+import { recordRun } from '@test/support/photos';
 import { testStorage } from '@test/support/storage';
 
 const SETTLE_MS = 1000;

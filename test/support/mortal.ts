@@ -1,4 +1,5 @@
 import type { Database } from '@/lib/db/database';
+import type { Storage } from '@/lib/db/storage';
 import type { Clock } from '@/lib/time/clock';
 
 import type { testStorage } from './storage';
@@ -40,4 +41,27 @@ export function mortal(storage: TestStorage, beforeWrite: () => void = () => {})
     for (const cancel of [...timers]) cancel();
   };
   return { storage: { ...storage, clock, db }, kill };
+}
+
+/** The same storage, to an app that dies after this many writes: no later one returns. */
+export function killedAfter(storage: Storage, writeCount: number) {
+  const { db, files } = storage;
+  const life = { writesLeft: writeCount, isDead: false };
+  const unlessDead = <T>(write: () => Promise<T>) => {
+    life.isDead ||= life.writesLeft-- <= 0;
+    return life.isDead ? new Promise<T>(() => {}) : write();
+  };
+  const dying: Storage = {
+    ...storage,
+    db: { ...db, write: (changes, work) => unlessDead(() => db.write(changes, work)) },
+    files: {
+      write: (path, bytes) => unlessDead(() => files.write(path, bytes)),
+      remove: (...paths) => unlessDead(() => files.remove(...paths)),
+      removeFolder: (folder) => unlessDead(() => files.removeFolder(folder)),
+      read: (path) => files.read(path),
+      list: (folder) => files.list(folder),
+      freeBytes: () => files.freeBytes(),
+    },
+  };
+  return { ...dying, life };
 }

@@ -1,7 +1,6 @@
 import { photoPath } from '@/lib/capture/photoPaths';
 import { MANUAL_FILING } from '@/lib/capture/photographer';
 import type { Database } from '@/lib/db/database';
-import type { Storage } from '@/lib/db/storage';
 import type { CapturedImage } from '@/lib/model/photo';
 
 export function aPhoto(changes: Partial<CapturedImage> = {}): CapturedImage {
@@ -37,26 +36,3 @@ export const recordRun = (db: Database, id: string) =>
       [id],
     ),
   );
-
-/** The same storage, to an app that dies after this many writes: no later one returns. */
-export function killedAfter(storage: Storage, writeCount: number) {
-  const { db, files } = storage;
-  const life = { writesLeft: writeCount, isDead: false };
-  const unlessDead = <T>(write: () => Promise<T>) => {
-    life.isDead ||= life.writesLeft-- <= 0;
-    return life.isDead ? new Promise<T>(() => {}) : write();
-  };
-  const mortal: Storage = {
-    ...storage,
-    db: { ...db, write: (changes, work) => unlessDead(() => db.write(changes, work)) },
-    files: {
-      write: (path, bytes) => unlessDead(() => files.write(path, bytes)),
-      remove: (...paths) => unlessDead(() => files.remove(...paths)),
-      removeFolder: (folder) => unlessDead(() => files.removeFolder(folder)),
-      read: (path) => files.read(path),
-      list: (folder) => files.list(folder),
-      freeBytes: () => files.freeBytes(),
-    },
-  };
-  return { ...mortal, life };
-}

@@ -1,8 +1,11 @@
 import initSqlJs from 'sql.js';
 
+import type { Database } from '@/lib/db/database';
+import { putMission } from '@/lib/db/missions';
 import { openDatabase } from '@/lib/db/openDatabase';
 import { saveProfile } from '@/lib/db/profiles';
 import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
+import type { Mission } from '@/lib/model/mission';
 
 import { aProfile } from './builders';
 import { ManualClock } from './manualClock';
@@ -18,3 +21,6 @@ export async function testStorage(clock = new ManualClock()) {
   let idCount = 0;
   return { db, sqlite, files: new MemoryFiles(), clock, newId: () => `id-${++idCount}` };
 }
+
+export const saveMission = (db: Database, mission: Mission) =>
+  db.write(['missions'], (sql) => putMission(sql, mission));

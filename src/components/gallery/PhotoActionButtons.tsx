@@ -2,9 +2,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 
 import { countOf } from '@/lib/text/format';
+import { useBusy } from '@/store/useBusy';
 
 import { PHOTO_ACTIONS } from './photoActions';
-import { useBusy } from './useBusy';
 import { Button, type ButtonProps } from '../ui/Button';
 
 interface Props extends Pick<ButtonProps, 'variant' | 'hidesLabel'> {

@@ -7,8 +7,8 @@ import { runArchive } from '@/lib/report/archive';
 import { runPage } from '@/lib/report/page';
 import { shareFile } from '@/platform/sharing';
 import { storage } from '@/store/stored';
+import { useBusy } from '@/store/useBusy';
 
-import { useBusy } from './useBusy';
 import { Button, type ButtonProps } from '../ui/Button';
 
 const EXPORTS = [

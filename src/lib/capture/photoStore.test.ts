@@ -1,13 +1,14 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { deleteMission, saveMission } from '@/lib/db/missions';
+import { deleteMission } from '@/lib/db/missions';
 import { listRunPhotos, selectPhotos } from '@/lib/db/photos';
 import { deleteProfileRecords } from '@/lib/db/profiles';
 import { aMission, aStep } from '@test/support/builders';
 import { GREY_JPEG } from '@test/support/cameraBridge';
 import { settle } from '@test/support/manualClock';
-import { aPhoto, killedAfter, recordRun } from '@test/support/photos';
-import { testStorage } from '@test/support/storage';
+import { killedAfter } from '@test/support/mortal';
+import { aPhoto, recordRun } from '@test/support/photos';
+import { testStorage, saveMission } from '@test/support/storage';
 
 import { deletePhotos, removeDiscardedPhotoFiles, storePhoto } from './photoStore';
 import { reconcilePhotos } from './reconcile';

@@ -3,7 +3,8 @@ import { expect, it, vi } from 'vitest';
 import { selectPhotos } from '@/lib/db/photos';
 import { GREY_JPEG } from '@test/support/cameraBridge';
 import { settle } from '@test/support/manualClock';
-import { aPhoto, killedAfter } from '@test/support/photos';
+import { killedAfter } from '@test/support/mortal';
+import { aPhoto } from '@test/support/photos';
 import { testStorage } from '@test/support/storage';
 
 import { pendingPath } from './photoPaths';

@@ -1,11 +1,12 @@
 import { expect, it } from 'vitest';
 
-import { findMission, saveMission } from '@/lib/db/missions';
+import { findMission } from '@/lib/db/missions';
 import { findReferencePhoto } from '@/lib/db/photos';
 import { aMission, aPose, aStep } from '@test/support/builders';
 import { madeAtOf } from '@test/support/cameraBridge';
 import { TOPIC } from '@test/support/cameraRig';
 import { photoRig } from '@test/support/photoRig';
+import { saveMission } from '@test/support/storage';
 
 import { type Lesson, markSpot, teachWaypoint } from './teach';
 

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
-import { testStorage } from '@test/support/storage';
+import { testStorage, saveMission } from '@test/support/storage';
 
 import { deleteBookmark, listBookmarks, missionsUsingBookmark, saveBookmark } from './bookmarks';
-import { findMission, saveMission } from './missions';
+import { findMission } from './missions';
 import { saveProfile } from './profiles';
 
 const dock = aBookmark();

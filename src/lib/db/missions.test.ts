@@ -2,9 +2,9 @@ import { expect, test } from 'vitest';
 
 import { aMission, aStep } from '@test/support/builders';
 import { recordRun } from '@test/support/photos';
-import { testStorage } from '@test/support/storage';
+import { testStorage, saveMission } from '@test/support/storage';
 
-import { deleteMission, findMission, listMissionHeadings, saveMission } from './missions';
+import { deleteMission, findMission, listMissionHeadings } from './missions';
 
 test('a mission is read back whole, and keeps its place in the list when saved again', async () => {
   const { db } = await testStorage();

@@ -74,10 +74,6 @@ export function putMission(sql: SqlWriter, mission: Mission): Promise<void> {
   );
 }
 
-export function saveMission(db: Database, mission: Mission): Promise<void> {
-  return db.write(['missions'], (sql) => putMission(sql, mission));
-}
-
 /** Its runs and photos are kept. */
 export function deleteMission(db: Database, id: string): Promise<void> {
   return db.write(['missions', 'runs'], (sql) =>

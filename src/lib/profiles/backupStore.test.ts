@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
-import { testStorage } from '@test/support/storage';
+import { testStorage, saveMission } from '@test/support/storage';
 
 import { addProfileFrom, duplicateProfile, exportProfile, importProfile } from './backupStore';
 import { listBookmarks, saveBookmark } from '../db/bookmarks';
-import { listMissions, saveMission } from '../db/missions';
+import { listMissions } from '../db/missions';
 import { listProfiles } from '../db/profiles';
 import { LIMITS } from '../model/limits';
 

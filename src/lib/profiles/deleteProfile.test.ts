@@ -1,11 +1,10 @@
 import { expect, test, vi } from 'vitest';
 
 import { aBookmark, aMission, aProfile, aStep } from '@test/support/builders';
-import { testStorage } from '@test/support/storage';
+import { testStorage, saveMission } from '@test/support/storage';
 
 import { deleteProfile, removeOrphanedProfileFiles } from './deleteProfile';
 import { saveBookmark } from '../db/bookmarks';
-import { saveMission } from '../db/missions';
 import { saveProfile } from '../db/profiles';
 
 async function twoRobots() {

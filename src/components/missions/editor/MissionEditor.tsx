@@ -8,7 +8,7 @@ import { EMPTY_MISSION, hasChanges } from '@/lib/mission/editing/missionDraft';
 import type { Mission } from '@/lib/model/mission';
 import { useSession } from '@/store/session';
 import { storage, useStored } from '@/store/stored';
-import { attempt } from '@/store/toasts';
+import { useBusy } from '@/store/useBusy';
 
 import { AddStepButton } from './AddStepButton';
 import { MissionHeader } from './MissionHeader';
@@ -27,7 +27,7 @@ import { StepList } from '../steps/StepList';
 function EditorScreen({ id, stored }: { id: string; stored: Mission | null }): ReactNode {
   const profileId = useSession().profile.id;
   const [editor] = useState(() => createEditor(storage(), { id, profileId }, stored));
-  const [isSaving, setIsSaving] = useState(false);
+  const [busyWith, perform] = useBusy();
   const leave = useUnsavedGuard(
     useStore(editor.state, (state) => hasChanges(state.draft, state.stored ?? EMPTY_MISSION)),
   );
@@ -36,13 +36,10 @@ function EditorScreen({ id, stored }: { id: string; stored: Mission | null }): R
   }, [editor, stored]);
   useEffect(() => withdrawUndo, []);
 
-  const save = async (): Promise<void> => {
-    setIsSaving(true);
-    await attempt('save', async () => {
+  const save = (): Promise<boolean> =>
+    perform('save', async () => {
       if (await editor.save()) leave(() => goBack('missions'));
     });
-    setIsSaving(false);
-  };
 
   return (
     <EditorContext value={editor}>
@@ -52,7 +49,7 @@ function EditorScreen({ id, stored }: { id: string; stored: Mission | null }): R
         actions={
           <>
             <AddStepButton />
-            <SaveButton disabled={isSaving} onPress={save} />
+            <SaveButton disabled={busyWith !== null} onPress={save} />
           </>
         }
       >

@@ -1,14 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
 import { aBookmark, aMission, aPose, aStep } from '@test/support/builders';
-import { testStorage } from '@test/support/storage';
+import { testStorage, saveMission } from '@test/support/storage';
 
 import { createEditor, openStep } from './editor';
 import { hasChanges } from './missionDraft';
 import { duplicateMission } from './missionStore';
 import { newStep, type StepDraft } from './stepDraft';
 import { deleteBookmark, saveBookmark } from '../../db/bookmarks';
-import { findMission, listMissions, saveMission } from '../../db/missions';
+import { findMission, listMissions } from '../../db/missions';
 import type { MissionStep } from '../../model/mission';
 
 async function editing(steps: MissionStep[] | null) {

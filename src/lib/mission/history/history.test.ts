@@ -3,11 +3,12 @@ import { expect, test } from 'vitest';
 import { aMission, aPose, aStep } from '@test/support/builders';
 import { NO_ROUTE, SUCCEEDED } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
+import { saveMission } from '@test/support/storage';
 
 import { headingOf, tallyWords } from './heading';
 import { endedOffTarget, resultWords, timelineTitle } from './stepWords';
 import { unreachedWaypointIds } from './visits';
-import { deleteMission, saveMission } from '../../db/missions';
+import { deleteMission } from '../../db/missions';
 import { listRuns } from '../../db/runs';
 import { requestAgain } from '../plan';
 import { PENDING } from '../state';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { attempt } from '@/store/toasts';
+import { attempt } from './toasts';
 
 type Perform = (what: string, work: () => Promise<unknown>) => Promise<boolean>;
 
