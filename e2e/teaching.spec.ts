@@ -23,6 +23,7 @@ for (const bridge of BRIDGES) {
     await expect(app.get('toast')).toHaveText('Waypoint 1 added: Pompe n°3 / 泵');
 
     await app.tap('tool-pip');
+    await app.get('camera-pip').waitFor();
     await app.pushStick(1);
     await expect.poll(() => distanceM(first, standIn.pose())).toBeGreaterThan(1);
     await app.fingers.up();
