@@ -12,7 +12,8 @@ import { runWhole } from '../time/slices';
 
 const FIXTURE = readFileSync('test/fixtures/maps/version1.grid');
 const unpack = (file: Uint8Array) => runWhole(unpackGrid(file));
-const edited = (from: string, to: string) => Buffer.from(FIXTURE.toString('latin1').replace(from, to), 'latin1');
+const edited = (from: string, to: string) =>
+  Buffer.from(FIXTURE.toString('latin1').replace(from, to), 'latin1');
 
 test('a file of version 1 opens, and must for good', () => {
   const cellAt = (x: number, y: number) => (y < 10 ? -1 : x === 0 ? 100 : y === 20 ? x : 0);
@@ -35,7 +36,9 @@ test('a file that is cut short, changed or oversized is called damaged', () => {
   const cellsStart = FIXTURE.indexOf('\n') + 1;
   const broken = [
     ...Array.from(FIXTURE, (_, length) => FIXTURE.subarray(0, length)),
-    ...Array.from(FIXTURE.subarray(cellsStart), (byte, at) => Buffer.from(FIXTURE).fill(byte ^ 4, cellsStart + at, cellsStart + at + 1)),
+    ...Array.from(FIXTURE.subarray(cellsStart), (byte, at) =>
+      Buffer.from(FIXTURE).fill(byte ^ 4, cellsStart + at, cellsStart + at + 1),
+    ),
     edited('"width":40', '"width":41'),
     edited('"width":40', '"width":39'),
     edited('"width":40', '"width":4000000'),
