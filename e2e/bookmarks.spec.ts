@@ -2,6 +2,7 @@ import { ROOM } from '@test/support/standIn';
 
 import { centreOf } from './support/fingers';
 import { addBookmark, buildMission, missionRow } from './support/missions';
+import { untilLastMapStored } from './support/storedData';
 import { BRIDGES, expect, test } from './support/test';
 
 for (const bridge of BRIDGES) {
@@ -78,10 +79,9 @@ test('offline, places are picked on the last map seen, and nothing can be sent',
   standIn.refuseDials(true);
   standIn.dropSockets();
   await expect(app.get('map-stored')).toBeVisible();
-  await expect(async () => {
-    await app.page.reload();
-    await expect(app.get('map-tile').first()).toBeVisible({ timeout: 5000 });
-  }).toPass();
+  await untilLastMapStored(app.page);
+  await app.page.reload();
+  await expect(app.get('map-tile').first()).toBeVisible();
   await expect(app.get('map-stored')).toHaveText('Last map seen');
   await expect(app.get('bookmark-here')).toBeDisabled();
 

@@ -10,6 +10,7 @@ import { hasSamples, sampleMapYaml } from '@test/support/samples';
 import { centreOf } from './support/fingers';
 import { greysAt, mapOnScreen } from './support/mapPixels';
 import type { Operator } from './support/operator';
+import { untilLastMapStored } from './support/storedData';
 import { BRIDGES, expect, test } from './support/test';
 import { loadMap } from '../cli/loadMap';
 
@@ -116,6 +117,7 @@ test('L7: a late map appears, and is shown as the last one seen until the next',
   await saveMapAs(app, 'Lab');
 
   standIn.setFault('no-map');
+  await untilLastMapStored(page);
   await page.reload();
   await app.expectLink('Connected');
   await app.tap('tab-localization');

@@ -1,5 +1,5 @@
 /* What the app keeps in the browser's IndexedDB. Bytes cross to and from the page as base64. */
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 const RECORDS = { name: 'robot-navigation-control-records', store: 'files', key: 'records.db' };
 
@@ -36,6 +36,10 @@ export async function storedEntries(page: Page, keyPart = '') {
 /** The files in a profile's folder of this name. */
 export const storedFiles = async (page: Page, folder: string) =>
   (await storedEntries(page, `/${folder}/`)).map(({ bytes }) => bytes);
+
+/** A map is drawn before it is stored, so a reload has to wait for this. */
+export const untilLastMapStored = (page: Page) =>
+  expect.poll(() => storedEntries(page, 'last-seen')).toHaveLength(1);
 
 export const readDatabaseFile = async (page: Page) =>
   (await storedEntries(page, RECORDS.key))[0]!.bytes;

@@ -15,7 +15,7 @@ import { DrivePad } from '../control/DrivePad';
 import { ReferencePhoto } from '../photos/ReferencePhoto';
 import { CanvasScreen } from '../shell/CanvasScreen';
 import { openSection } from '../shell/navigation';
-import { Pod } from '../ui/Surfaces';
+import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { ToolButton } from '../ui/ToolButton';
 import { AddWaypointButton } from './teaching/AddWaypointButton';
@@ -27,11 +27,11 @@ function FrameRate(): ReactNode {
     framesPerSec.toFixed(framesPerSec > 0 && framesPerSec < 5 ? 1 : 0),
   );
   return (
-    <Pod style={styles.rate}>
+    <Island style={styles.rate}>
       <Text variant="mono" testID="frame-rate">
         {reading} fps
       </Text>
-    </Pod>
+    </Island>
   );
 }
 

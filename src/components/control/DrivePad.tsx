@@ -10,7 +10,7 @@ import { size, space } from '@/theme';
 
 import { Joystick } from './Joystick';
 import { useStickHold } from './useStickHold';
-import { Pod } from '../ui/Surfaces';
+import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { ToolButton } from '../ui/ToolButton';
 
@@ -27,11 +27,11 @@ function CommandedSpeed(): ReactNode {
   const { linear, angular } = useRobotValue((robot) => robot.motion.velocity);
   if (linear === 0 && angular === 0) return null;
   return (
-    <Pod style={styles.reading}>
+    <Island style={styles.reading}>
       <Text variant="mono" testID="speed">
         {linear.toFixed(2)} m/s · {angular.toFixed(2)} rad/s
       </Text>
-    </Pod>
+    </Island>
   );
 }
 
@@ -56,11 +56,11 @@ export function DrivePad(): ReactNode {
       {isConnected ? (
         <CommandedSpeed />
       ) : (
-        <Pod style={styles.reading}>
+        <Island style={styles.reading}>
           <Text variant="secondary" tone="second">
             Connect to drive
           </Text>
-        </Pod>
+        </Island>
       )}
     </>
   );

@@ -9,7 +9,7 @@ import { space } from '@/theme';
 
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-import { Pod } from '../ui/Surfaces';
+import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 
 /** Shown only while the robot reports one. */
@@ -20,7 +20,7 @@ export function BatteryReading(): ReactNode {
     percent !== null ? `${Math.round(percent)}%` : volts !== null && `${volts.toFixed(1)} V`;
   if (!reading) return null;
   return (
-    <Pod
+    <Island
       accessible
       role="img"
       aria-label={`Battery ${reading}${isCharging ? ', charging' : ''}`}
@@ -30,7 +30,7 @@ export function BatteryReading(): ReactNode {
       <Text variant="label" isTabular testID="battery">
         {reading}
       </Text>
-    </Pod>
+    </Island>
   );
 }
 

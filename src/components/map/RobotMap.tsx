@@ -10,7 +10,7 @@ import { size, space } from '@/theme';
 
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
 import { MapNotices, useNoMapWords } from './MapNotices';
-import { Pod } from '../ui/Surfaces';
+import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 
 interface Props extends Omit<MapCanvasProps, 'grid' | 'fix' | 'onPose'> {
@@ -26,7 +26,7 @@ function NoMap(): ReactNode {
     ? 'Start SLAM or a map server on the robot.'
     : 'Connect to see its map.';
   return (
-    <Pod style={styles.noMap}>
+    <Island style={styles.noMap}>
       <Text variant="strong" testID="map-empty" style={styles.centred}>
         {useNoMapWords()}
       </Text>
@@ -38,7 +38,7 @@ function NoMap(): ReactNode {
       >
         {fault ?? hint}
       </Text>
-    </Pod>
+    </Island>
   );
 }
 

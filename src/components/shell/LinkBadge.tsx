@@ -10,7 +10,7 @@ import { radius, size, space } from '@/theme';
 import { STATUS_WORDS, StatusDot } from './StatusDot';
 import { ConnectionCheck } from '../connection/ConnectionCheck';
 import { Button } from '../ui/Button';
-import { Pod } from '../ui/Surfaces';
+import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Popover } from '../ui/overlays/Popover';
@@ -67,7 +67,7 @@ function RetryButton(): ReactNode {
 export function LinkBadge(): ReactNode {
   const session = useOptionalSession();
   return (
-    <Pod>
+    <Island>
       {session ? (
         <>
           <RobotBadge />
@@ -78,7 +78,7 @@ export function LinkBadge(): ReactNode {
           <StatusWord status="disconnected" />
         </View>
       )}
-    </Pod>
+    </Island>
   );
 }
 

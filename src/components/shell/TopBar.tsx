@@ -10,7 +10,7 @@ import { LinkBadge } from './LinkBadge';
 import { MainMenu } from './MainMenu';
 import { goBack, openSection, type Section, SECTIONS } from './navigation';
 import { Button } from '../ui/Button';
-import { Pod } from '../ui/Surfaces';
+import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 
 export interface TopBarProps {
@@ -52,7 +52,7 @@ function WayBack({ parent }: Pick<TopBarProps, 'parent'>): ReactNode {
 export function TopBar({ title, parent, actions }: TopBarProps): ReactNode {
   return (
     <View style={styles.bar}>
-      <Pod style={styles.lead}>
+      <Island style={styles.lead}>
         <MainMenu />
         <WayBack parent={parent} />
         {title !== undefined && (
@@ -60,7 +60,7 @@ export function TopBar({ title, parent, actions }: TopBarProps): ReactNode {
             {title}
           </Text>
         )}
-      </Pod>
+      </Island>
       <View style={styles.gap} />
       {actions}
       <LinkBadge />

@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: Glyph;
-  /** `floating` is for use over the map or a picture, and `bare` for inside a row or a pod. */
+  /** `floating` is for use over the map or a picture, and `bare` for inside a row or an island. */
   variant?: 'primary' | 'secondary' | 'danger' | 'floating' | 'bare';
   /** When the icon stands alone. The label is still read out. */
   hidesLabel?: 'always' | 'whenNarrow';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { space, type Tone } from '@/theme';
 
 import { type Glyph, Icon } from './Icon';
-import { Pod } from './Surfaces';
+import { Island } from './Surfaces';
 import { Text } from './Text';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 /** A state or a question that floats over the map, with its buttons. */
 export function Chip({ icon, tone, title, detail, children, testID }: Props): ReactNode {
   return (
-    <Pod style={styles.chip}>
+    <Island style={styles.chip}>
       <Icon glyph={icon} tone={tone} />
       <Text variant="strong" tone={tone} testID={testID} aria-live="polite">
         {title}
@@ -31,7 +31,7 @@ export function Chip({ icon, tone, title, detail, children, testID }: Props): Re
         </Text>
       )}
       {children}
-    </Pod>
+    </Island>
   );
 }
 

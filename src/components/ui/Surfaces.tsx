@@ -9,8 +9,8 @@ export function Card({ style, ...rest }: ViewProps): ReactNode {
 }
 
 /** A row of controls or text that floats over the map or sits in the bar. */
-export function Pod({ style, ...rest }: ViewProps): ReactNode {
-  return <View style={[useStyles().pod, style]} {...rest} />;
+export function Island({ style, ...rest }: ViewProps): ReactNode {
+  return <View style={[useStyles().island, style]} {...rest} />;
 }
 
 /** Children side by side and centred, 8 apart. */
@@ -32,12 +32,12 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: size.border,
     borderRadius: radius.card,
   },
-  pod: {
+  island: {
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colors.floating,
-    // An outline takes no room, so a pod of 44 holds buttons of 44.
+    // An outline takes no room, so an island of 44 holds buttons of 44.
     outlineColor: colors.border,
     outlineWidth: size.border,
     outlineStyle: 'solid',

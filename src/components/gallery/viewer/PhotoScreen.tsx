@@ -12,7 +12,7 @@ import { goBack } from '../../shell/navigation';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
-import { Card, Columns, Pod } from '../../ui/Surfaces';
+import { Card, Columns, Island } from '../../ui/Surfaces';
 import { PhotoActionButtons } from '../PhotoActionButtons';
 import { SideCard } from '../SideCard';
 
@@ -45,14 +45,14 @@ export function PhotoScreen({ id, isAlongWaypoint }: Props): ReactNode {
     else goBack('gallery');
   };
   const actions = shown && (
-    <Pod>
+    <Island>
       <PhotoActionButtons
         ids={[shown.photo.id]}
         variant="bare"
         hidesLabel="always"
         onDeleted={leaveDeleted}
       />
-    </Pod>
+    </Island>
   );
   return (
     <Screen title={shown ? numberedTitle(shown.photo) : 'Photo'} parent="gallery" actions={actions}>

@@ -8,7 +8,7 @@ import type { MapView } from '@/lib/map/view/mapView';
 import { themedStyles } from '@/theme';
 
 import { Button } from '../../ui/Button';
-import { Pod } from '../../ui/Surfaces';
+import { Island } from '../../ui/Surfaces';
 
 const ZOOM_STEP = 1.6;
 const LOOK = { variant: 'bare', hidesLabel: 'always' } as const;
@@ -22,7 +22,7 @@ export function ViewButtons({ view, corner }: Props): ReactNode {
   const styles = useStyles();
   const isFollowing = useStore(view.mode, (mode) => mode === 'following');
   return (
-    <Pod style={[styles.pod, corner]}>
+    <Island style={[styles.island, corner]}>
       <Button
         {...LOOK}
         label="Zoom out"
@@ -45,11 +45,11 @@ export function ViewButtons({ view, corner }: Props): ReactNode {
         onPress={view.recenter}
         style={isFollowing && styles.following}
       />
-    </Pod>
+    </Island>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  pod: { position: 'absolute' },
+  island: { position: 'absolute' },
   following: { backgroundColor: colors.selectedFill, borderColor: colors.activeIcon },
 }));

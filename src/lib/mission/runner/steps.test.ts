@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { aMission, aStep, aWaypoint } from '@test/support/builders';
+import { liveHeapBytes } from '@test/support/heap';
 import { NO_ROUTE, SUCCEEDED } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 
@@ -199,7 +200,14 @@ describe('loops', () => {
     };
     const early = await sizeAtLap(10);
     const earlyTimers = scene.clock.pendingTimers;
+    const heapWithoutTheScript = () => {
+      scene.script.asks = [];
+      return liveHeapBytes();
+    };
+    await sizeAtLap(200);
+    const warmHeapBytes = heapWithoutTheScript();
     expect(await sizeAtLap(1000)).toBeLessThan(early * 1.02);
+    expect(heapWithoutTheScript() - warmHeapBytes).toBeLessThan(1_000_000);
     expect(scene.clock.pendingTimers).toBe(earlyTimers);
 
     await scene.restart();
