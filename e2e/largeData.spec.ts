@@ -41,6 +41,6 @@ test('with much stored, a run is journaled, survives a reload, and is folded in 
   await app.rowAction(app.get('profile-row').filter({ hasText: 'Doomed' }), 'delete');
   await app.tap('dialog-confirm');
   await expect(app.get('profile-row')).toHaveCount(1);
-  const traces = (await storedEntries(page)).filter(({ text }) => text.includes('Doomed'));
+  const traces = (await storedEntries(page)).filter(({ bytes }) => bytes.includes('Doomed'));
   expect(traces.map(({ key }) => key)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { errorWords } from '@/lib/text/format';
+import { systemClock } from '@/lib/time/clock';
 
 export interface Toast {
   text: string;
@@ -10,8 +11,19 @@ export interface Toast {
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
+const JUST_SHOWN_MS = 300;
+let shownAtMs = 0;
+
 export function showToast(toast: Toast): void {
+  shownAtMs = systemClock.uptimeMs();
   useToast.setState({ toast });
+}
+
+/** Good news stays with its screen, unless it came with the move to the next one. */
+export function dropOldGoodNews(): void {
+  const isGoodNews = (useToast.getState().toast?.tone ?? 'success') === 'success';
+  if (isGoodNews && systemClock.uptimeMs() - shownAtMs > JUST_SHOWN_MS)
+    useToast.setState({ toast: null });
 }
 
 /** Runs what the user asked for, and says so where it fails: `attempt('save', …)`. Never rejects. */

@@ -1,8 +1,9 @@
+import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { systemClock } from '@/lib/time/clock';
-import { useToast } from '@/store/toasts';
+import { dropOldGoodNews, useToast } from '@/store/toasts';
 import { radius, SchemeContext, size, space, themedStyles, useColors } from '@/theme';
 
 import { Text } from '../ui/Text';
@@ -24,6 +25,8 @@ export function ToastHost(): ReactNode {
     const shownMs = toast.tone === 'danger' ? FAULT_SHOWN_MS : SHOWN_MS;
     return systemClock.after(shownMs, () => useToast.setState({ toast: null }));
   }, [toast]);
+  const pathname = usePathname();
+  useEffect(() => dropOldGoodNews(), [pathname]);
   if (!toast) return null;
   const { text, tone = 'success', link } = toast;
   return (
