@@ -104,7 +104,7 @@ for (const bridge of BRIDGES) {
         await app.get('field-note').fill('Leaking');
         await app.tap('back');
         await expect(tiles).toHaveText([/4\.2 bar/, /Leaking/]);
-        await page.reload();
+        await app.reloadOn('/gallery');
         await albums.last().tap();
         await expect(tiles.first()).toHaveAccessibleName(/OK, 4\.2 bar/);
         await expect(tiles.last()).toHaveAccessibleName(/Flagged.*Leaking/);

@@ -48,7 +48,7 @@ test('every kind of step is kept as it was entered', async ({ app, startRobot })
     ],
     ['loop', 'carryOnAfterLinkLoss'],
   );
-  await app.page.reload();
+  await app.reloadOn('/missions');
   await expect(missionRow(app, '<b>x</b>')).toContainText('6 steps · loops');
   await app.rowAction(missionRow(app, '<b>x</b>'), 'edit');
   await expect(app.get('step-row')).toHaveText([

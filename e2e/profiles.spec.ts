@@ -39,7 +39,7 @@ for (const bridge of BRIDGES) {
     const { port } = await startRobot({ bridge });
     await expect(page.getByText('Add your first robot')).toBeVisible();
     await app.addProfile({ name: '<b>Pompe n°3 / 泵</b>', host: ` WS://127.0.0.1:${port}/ ` });
-    await page.reload();
+    await app.reloadOn('/');
     await expect(app.get('profile-row')).toContainText('<b>Pompe n°3 / 泵</b>');
     await app.rowAction(app.get('profile-row'), 'edit');
     await expect(app.get('field-host')).toHaveValue('127.0.0.1');

@@ -24,7 +24,7 @@ for (const bridge of BRIDGES) {
     await app.tap('save');
     await expect(missionRow(app, 'Order')).toBeVisible();
 
-    await app.page.reload();
+    await app.reloadOn('/missions');
     await app.rowAction(missionRow(app, 'Order'), 'edit');
     await expectRows(app, 'Wait 3', 'Wait 2', 'Wait 1');
   });

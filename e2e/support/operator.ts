@@ -53,6 +53,12 @@ export class Operator {
     await this.expectLink('Connected');
   }
 
+  /** After going back, the address follows the screen a moment later. */
+  async reloadOn(pathname: string) {
+    await this.page.waitForURL((url) => url.pathname === pathname);
+    await this.page.reload();
+  }
+
   expectLink = (word: string) => expect(this.get('link-badge')).toHaveText(word);
 
   /** Leaves finger 0 on the stick. 1 is past its full travel. */
