@@ -5,7 +5,7 @@ import { parser } from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 /** Each folder of src/lib, and the others that it may import beside the common ones. */
-const COMMON = ['time', 'live', 'geometry', 'model', 'text', 'bytes', 'files', 'transport'];
+const COMMON = ['base', 'model'];
 const LIB_LAYERS = {
   ...Object.fromEntries(COMMON.map((folder) => [folder, []])),
   ros: [],
@@ -14,11 +14,12 @@ const LIB_LAYERS = {
   robot: ['link', 'ros', 'map'],
   db: ['map/grid.ts', 'mission'],
   savedMaps: ['db', 'map'],
-  profiles: ['db'],
+  backup: ['db'],
   capture: ['robot', 'db'],
   mission: ['robot', 'db', 'map', 'capture'],
   report: ['db', 'mission', 'capture'],
-  // The stand-in shares no protocol logic with the code that it tests.
+  session: ['robot', 'db', 'map', 'savedMaps', 'capture', 'mission', 'report', 'backup'],
+  // The simulator shares no protocol logic with the code that it tests.
   sim: ['map/grid.ts'],
 };
 

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readInput } from './readInput';
-import type { Pose2D } from '../src/lib/geometry/pose';
+import type { Pose2D } from '../src/lib/base/geometry/pose';
 
 const PLACE_M = 2;
 const SIGNATURES = ['ffd8ff', '89504e'];

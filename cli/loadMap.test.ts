@@ -5,12 +5,12 @@ import { join } from 'node:path';
 import { PNG } from 'pngjs';
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { distanceM } from '@/lib/geometry/pose';
+import { distanceM } from '@/lib/base/geometry/pose';
 import { findRound } from '@/lib/sim/world/places';
 import { bridgeClient } from '@test/support/bridgeClient';
 import { ManualClock } from '@test/support/manualClock';
 import { hasSamples, sampleMapYaml } from '@test/support/samples';
-import { testStandIn } from '@test/support/standIn';
+import { testSimulator } from '@test/support/simulator';
 
 import { loadMap } from './loadMap';
 
@@ -110,11 +110,11 @@ describe.skipIf(!hasSamples)('real maps', () => {
 
     const world = { grid, isUnknownBlocked: name === 'willow_garage' };
     const clock = new ManualClock();
-    const standIn = testStandIn(clock, { world, speedMps: 20, turnRadps: 50 });
-    const client = await bridgeClient(clock, standIn);
+    const simulator = testSimulator(clock, { world, speedMps: 20, turnRadps: 50 });
+    const client = await bridgeClient(clock, simulator);
     for (const pose of findRound(world, 6)) {
       expect((await client.awaitReply(client.navigate(pose.x, pose.y))).status).toBe(4);
-      expect(distanceM(standIn.pose(), pose)).toBeLessThanOrEqual(0.25);
+      expect(distanceM(simulator.pose(), pose)).toBeLessThanOrEqual(0.25);
     }
   });
 });

@@ -3,7 +3,7 @@ import { Command, Help, Option } from 'commander';
 import { loadFrames } from './loadFrames';
 import { loadMap } from './loadMap';
 import { hostOption, numberIn, portOption, urlOf } from './options';
-import { serveStandIn } from './serveStandIn';
+import { serveSimulator } from './serveSimulator';
 import { type BridgeKind, BRIDGES } from '../src/lib/sim/bridge/kinds';
 import { type Fault, FAULTS } from '../src/lib/sim/faults';
 import { createWarehouse } from '../src/lib/sim/world/warehouse';
@@ -28,7 +28,7 @@ const FAULT_LIST = Object.entries(FAULTS).map(([name, scene]) => `  ${name.padEn
 async function runSim(options: SimOptions): Promise<void> {
   const { map, frames, host, bridge, fault: faults = [] } = options;
   const world = map === undefined ? createWarehouse() : { grid: loadMap(map) };
-  const { port, standIn } = await serveStandIn({
+  const { port, simulator } = await serveSimulator({
     world: { ...world, isUnknownBlocked: options.unknownBlocked },
     picture: frames === undefined ? null : loadFrames(frames),
     port: options.port,
@@ -42,8 +42,8 @@ async function runSim(options: SimOptions): Promise<void> {
     rosapi: options.rosapi,
   });
   const { width, height, resolution } = world.grid;
-  const { x, y } = standIn.pose();
-  console.log(`Stand-in robot at ${urlOf('ws', host, port)} (${bridge} bridge)`);
+  const { x, y } = simulator.pose();
+  console.log(`Simulator robot at ${urlOf('ws', host, port)} (${bridge} bridge)`);
   console.log(`Map: ${width} x ${height} cells of ${resolution} m`);
   console.log(`Start: x ${x.toFixed(2)}, y ${y.toFixed(2)}`);
   for (const fault of faults) console.log(`Fault: ${FAULTS[fault]}`);
@@ -52,7 +52,7 @@ async function runSim(options: SimOptions): Promise<void> {
 export function simCommand(): Command {
   const faultOption = new Option('--fault <name...>', 'faults to switch on, from the list below');
   return new Command('sim')
-    .description('Serve a stand-in Nav2 robot over rosbridge.')
+    .description('Serve a simulator Nav2 robot over rosbridge.')
     .option('--map <file.yaml>', "a Nav2 map, PGM or PNG (default: the demo's warehouse)")
     .option('--frames <folder>', 'JPEG or PNG files for the camera to show, chosen by place')
     .addOption(portOption(9090))

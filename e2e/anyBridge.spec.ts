@@ -2,7 +2,7 @@
  * Judged by the screen alone, so that it can aim at a bridge that is already running:
  * `BRIDGE_PORT=9090 npm run e2e`. It moves that robot, which needs 2 m of free floor along +x.
  */
-import { ROOM } from '@test/support/standIn';
+import { ROOM } from '@test/support/simulator';
 
 import { centreOf } from './support/fingers';
 import { addBookmark, buildMission } from './support/missions';

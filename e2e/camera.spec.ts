@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/geometry/pose';
+import type { Point } from '@/lib/base/geometry/pose';
 
 import { loadedPicture } from './support/camera';
 import { centreOf } from './support/fingers';
@@ -14,23 +14,23 @@ for (const bridge of BRIDGES) {
       page,
       startRobot,
     }) => {
-      const { port, standIn } = await startRobot({ bridge });
+      const { port, simulator } = await startRobot({ bridge });
       await app.connect(port);
-      expect(standIn.log.frames).toEqual([]);
+      expect(simulator.log.frames).toEqual([]);
       await app.open('camera');
       const picture = await loadedPicture(app.get('camera-frame'));
       await expect(app.get('frame-rate')).toHaveText(/^([1-9]|10)(\.\d)? fps$/);
 
       const before = await picture.getAttribute('src');
       await app.pushStick(1);
-      await expect.poll(() => standIn.velocity().linear).toBeCloseTo(0.2);
+      await expect.poll(() => simulator.velocity().linear).toBeCloseTo(0.2);
       await expect(picture).not.toHaveAttribute('src', before!);
       await app.fingers.up();
 
       await app.tap('capture');
       await expect(app.get('toast')).toHaveText('Photo saved');
       const [saved] = await storedFiles(page, 'photos');
-      expect(standIn.log.frames.some(({ bytes }) => saved!.equals(bytes))).toBe(true);
+      expect(simulator.log.frames.some(({ bytes }) => saved!.equals(bytes))).toBe(true);
       await expect.poll(async () => (await storedFiles(page, 'thumbnails')).length).toBe(1);
     });
 
@@ -57,7 +57,7 @@ for (const bridge of BRIDGES) {
       page,
       startRobot,
     }) => {
-      const { port, standIn } = await startRobot({ bridge });
+      const { port, simulator } = await startRobot({ bridge });
       await app.connect(port);
       await app.open('camera');
       await app.tap('tool-pip');
@@ -72,16 +72,16 @@ for (const bridge of BRIDGES) {
         await app.get(control).tap({ trial: true });
       }
       await expect(page).toHaveURL(/control/);
-      expect(standIn.log.velocities).toEqual([]);
+      expect(simulator.log.velocities).toEqual([]);
 
       await pip.tap();
       await expect(app.get('capture')).toBeVisible();
       await app.tap('to-control');
       await expect(pip).toBeVisible();
-      const socketCount = standIn.socketCount();
+      const socketCount = simulator.socketCount();
       await app.tap('tool-camera');
       await expect(pip).toBeHidden();
-      await expect.poll(() => standIn.socketCount()).toBeLessThan(socketCount);
+      await expect.poll(() => simulator.socketCount()).toBeLessThan(socketCount);
     });
   });
 }
@@ -90,11 +90,11 @@ test('a picture that stops is dimmed and dated, then reported missing', async ({
   app,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot();
+  const { port, simulator } = await startRobot();
   await app.connect(port);
   await app.open('camera');
   await loadedPicture(app.get('camera-frame'));
-  standIn.setFault('stopped-camera');
+  simulator.setFault('stopped-camera');
   await expect(app.get('camera-notice')).toHaveText(/^Picture is \d s old$/);
   await expect(app.get('camera-notice')).toHaveText(`No image on ${TOPIC}`);
 });
@@ -103,10 +103,10 @@ test('L13: a raw image topic is not subscribed, and the right one is named', asy
   app,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({ faults: ['raw-image'] });
+  const { port, simulator } = await startRobot({ faults: ['raw-image'] });
   await app.connect(port);
   await app.open('camera');
   await expect(app.get('camera-notice')).toContainText(`Use ${TOPIC}/compressed`);
   await expect(app.get('camera-frame')).toBeHidden();
-  expect(standIn.log.frames).toEqual([]);
+  expect(simulator.log.frames).toEqual([]);
 });

@@ -5,7 +5,7 @@ test('L11: the check names what is missing under /robot1, and one tap saves the 
   page,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({ faults: ['namespaced'] });
+  const { port, simulator } = await startRobot({ faults: ['namespaced'] });
   await app.connect(port);
   await app.tap('link-badge');
   await expect(app.get('check-map')).toContainText(
@@ -18,22 +18,22 @@ test('L11: the check names what is missing under /robot1, and one tap saves the 
   await page.reload();
   await app.expectLink('Connected');
   await app.pushStick(1);
-  await expect.poll(() => standIn.velocity().linear).toBeCloseTo(0.2);
+  await expect.poll(() => simulator.velocity().linear).toBeCloseTo(0.2);
   await app.fingers.up();
 });
 
-test('L16: a deaf bridge is not Connected, and the check says to restart rosbridge', async ({
+test('L16: an unresponsive bridge is not Connected, and the check says to restart rosbridge', async ({
   app,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({});
+  const { port, simulator } = await startRobot({});
   await app.connect(port);
   await app.tap('link-badge');
   await expect(app.get('check-bridge')).toContainText(/\d ms/);
-  standIn.setDeaf();
+  simulator.setUnresponsive();
   await expect(app.get('check-bridge')).toContainText('Restart rosbridge');
   await expect(app.get('link-badge')).not.toHaveText('Connected');
-  standIn.setDeaf(false);
+  simulator.setUnresponsive(false);
   await app.tap('link-retry');
   await expect(app.get('check-state-fine')).toHaveCount(8);
 });
@@ -50,13 +50,13 @@ test('on the minimal bridge nothing is called missing, and the timeout warning s
 });
 
 test('Error has Retry beside it, with no tap', async ({ app, startRobot }) => {
-  const { port, standIn } = await startRobot({});
+  const { port, simulator } = await startRobot({});
   await app.connect(port);
   await expect(app.get('badge-retry')).toHaveCount(0);
-  standIn.refuseDials();
-  standIn.dropSockets();
+  simulator.refuseDials();
+  simulator.dropSockets();
   await app.expectLink('Error');
-  standIn.refuseDials(false);
+  simulator.refuseDials(false);
   await app.tap('badge-retry');
   await app.expectLink('Connected');
 });
@@ -65,15 +65,15 @@ test('with no bridge the check names the command and the phone’s setting', asy
   app,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({});
-  standIn.refuseDials();
+  const { port, simulator } = await startRobot({});
+  simulator.refuseDials();
   await app.addProfile({ port });
   await app.tap('profile-row');
   await expect(app.get('joystick')).toBeVisible();
   await app.expectLink('Error');
   await app.tap('link-badge');
   await expect(app.get('check-bridge')).toContainText(/Local Network.*rosbridge_websocket_launch/);
-  standIn.refuseDials(false);
+  simulator.refuseDials(false);
   await app.tap('link-retry');
   await app.expectLink('Connected');
 });

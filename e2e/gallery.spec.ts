@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { distanceM } from '@/lib/geometry/pose';
+import { distanceM } from '@/lib/base/geometry/pose';
 import { readFrameNote } from '@/lib/sim/picture/frameNote';
 import { aMission, aPose, aStep } from '@test/support/builders';
 import { readArchive, readPage } from '@test/support/exports';
-import { ROOM } from '@test/support/standIn';
+import { ROOM } from '@test/support/simulator';
 
 import { loadedPicture } from './support/camera';
 import { centreOf } from './support/fingers';
@@ -52,12 +52,12 @@ for (const bridge of BRIDGES) {
       app,
       startRobot,
     }) => {
-      const { port, standIn } = await startRobot(robot);
-      standIn.block(VALVE.pose, 1);
+      const { port, simulator } = await startRobot(robot);
+      simulator.block(VALVE.pose, 1);
       await runRounds(app, port, [PUMP, VALVE, TANK], 1);
       const isTakenAt = (picture: Buffer, { pose }: typeof PUMP) =>
         distanceM(readFrameNote(picture)!.pose, pose) < 0.3 &&
-        standIn.log.frames.some(({ bytes }) => picture.equals(bytes));
+        simulator.log.frames.some(({ bytes }) => picture.equals(bytes));
 
       const report = await download(app, 'export-report');
       expect(report.name).toMatch(/^Patrol .*\.html$/);

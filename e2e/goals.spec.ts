@@ -1,5 +1,5 @@
-import { distanceM } from '@/lib/geometry/pose';
-import { ROOM } from '@test/support/standIn';
+import { distanceM } from '@/lib/base/geometry/pose';
+import { ROOM } from '@test/support/simulator';
 
 import { centreOf } from './support/fingers';
 import type { Operator } from './support/operator';
@@ -24,33 +24,33 @@ for (const bridge of BRIDGES) {
     app,
     startRobot,
   }) => {
-    const { port, standIn } = await startRobot({ bridge, world: ROOM, speedMps: 1 });
+    const { port, simulator } = await startRobot({ bridge, world: ROOM, speedMps: 1 });
     await app.connect(port);
     await placeGoal(app, { x: 60, y: 0 }, { x: -40, y: -40 });
     await expect(app.get('goal-send')).toBeVisible();
-    expect(standIn.log.goals).toEqual([]);
+    expect(simulator.log.goals).toEqual([]);
 
     await app.tap('goal-send');
     await expect(app.get('goal-status')).toHaveText('Navigating');
     await expect(app.get('goal-status')).toHaveText('Succeeded');
-    const [goal, ...others] = standIn.log.goals;
+    const [goal, ...others] = simulator.log.goals;
     expect(others).toEqual([]);
     expect(goal!.pose!.theta).toBeCloseTo(0.75 * Math.PI, 1);
     expect(goal!.pose!.x).toBeGreaterThan(0.5);
     expect(Math.abs(goal!.pose!.y)).toBeLessThan(0.1);
-    expect(distanceM(standIn.pose(), goal!.pose!)).toBeLessThan(0.3);
+    expect(distanceM(simulator.pose(), goal!.pose!)).toBeLessThan(0.3);
   });
 }
 
 for (const bridge of [...BRIDGES, 'humble'] as const) {
   for (const button of ['goal-cancel', 'stop']) {
     test(`${button} ends a goal on ${bridge}`, async ({ app, startRobot }) => {
-      const { port, standIn } = await startRobot({ bridge, world: ROOM, speedMps: 0.05 });
+      const { port, simulator } = await startRobot({ bridge, world: ROOM, speedMps: 0.05 });
       await app.connect(port);
       await sendSlowGoal(app);
       await app.tap(button);
       await expect(app.get('goal-status')).toHaveText('Canceled');
-      expect(standIn.liveGoals()).toEqual([]);
+      expect(simulator.liveGoals()).toEqual([]);
     });
   }
 }
@@ -59,27 +59,27 @@ test('a goal outside the known map asks again, and Stop works over that dialog',
   app,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({ world: ROOM, speedMps: 0.05 });
+  const { port, simulator } = await startRobot({ world: ROOM, speedMps: 0.05 });
   await app.connect(port);
   await sendSlowGoal(app);
   await placeGoal(app, { x: 330, y: 0 }, { x: -30, y: 0 });
   await app.tap('goal-send');
   await expect(app.page.getByRole('dialog')).toContainText('outside the known map');
   await app.tap('stop');
-  await expect.poll(() => standIn.liveGoals()).toEqual([]);
-  expect(standIn.log.goals).toHaveLength(1);
+  await expect.poll(() => simulator.liveGoals()).toEqual([]);
+  expect(simulator.log.goals).toHaveLength(1);
   await app.tap('dialog-confirm');
   await expect(app.get('goal-status')).toHaveText('Aborted');
 });
 
 test('L15: Stop reads "not confirmed" until a frozen server thaws', async ({ app, startRobot }) => {
-  const { port, standIn } = await startRobot({ world: ROOM, speedMps: 0.05 });
+  const { port, simulator } = await startRobot({ world: ROOM, speedMps: 0.05 });
   await app.connect(port);
   await sendSlowGoal(app);
-  standIn.freeze();
+  simulator.freeze();
   await app.tap('stop');
   await expect(app.get('stop-notice')).toHaveText('Stop sent, not confirmed');
-  standIn.thaw();
+  simulator.thaw();
   await expect(app.get('goal-status')).toHaveText('Canceled');
   await expect(app.get('stop-notice')).toBeHidden();
 });
@@ -89,21 +89,21 @@ test('after a reload the running goal is found, and can be canceled', async ({
   page,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({ world: ROOM, speedMps: 0.05 });
+  const { port, simulator } = await startRobot({ world: ROOM, speedMps: 0.05 });
   await app.connect(port);
   await sendSlowGoal(app);
   await page.reload();
   await expect(app.get('goal-status')).toHaveText('Navigating');
   await app.tap('goal-cancel');
   await expect(app.get('goal-status')).toHaveText('Canceled');
-  expect(standIn.liveGoals()).toEqual([]);
+  expect(simulator.liveGoals()).toEqual([]);
 });
 
 test('the stick cancels a goal and drives', async ({ app, startRobot }) => {
-  const { port, standIn } = await startRobot({ world: ROOM, speedMps: 0.05 });
+  const { port, simulator } = await startRobot({ world: ROOM, speedMps: 0.05 });
   await app.connect(port);
   await sendSlowGoal(app);
   await app.pushStick(-1);
   await expect(app.get('goal-status')).toHaveText('Canceled');
-  await expect.poll(() => standIn.velocity().linear).toBe(-0.2);
+  await expect.poll(() => simulator.velocity().linear).toBe(-0.2);
 });

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { unzipSync } from 'fflate';
 
-import { distanceM } from '@/lib/geometry/pose';
+import { distanceM } from '@/lib/base/geometry/pose';
 import { aPose } from '@test/support/builders';
 import { aGrid } from '@test/support/grids';
 import { hasSamples, sampleMapYaml } from '@test/support/samples';
@@ -58,7 +58,7 @@ for (const bridge of BRIDGES) {
     page,
     startRobot,
   }) => {
-    const { port, standIn } = await startRobot({ bridge, world: LAB, faults: ['unlocalized'] });
+    const { port, simulator } = await startRobot({ bridge, world: LAB, faults: ['unlocalized'] });
     await app.connect(port);
     await app.open('mapping');
     await app.tap('tab-localization');
@@ -66,11 +66,11 @@ for (const bridge of BRIDGES) {
     const { screenOf } = await mapOnScreen(page, GRID);
     await app.fingers.drag(screenOf({ x: 2, y: 1.5 }), screenOf({ x: 1, y: 2.5 }));
     await expect(app.get('goal-send')).toBeVisible();
-    expect(standIn.log.initialPoses).toEqual([]);
+    expect(simulator.log.initialPoses).toEqual([]);
     await app.tap('goal-send');
     await expect(page.getByText('The robot took the pose')).toBeVisible();
     const near = (value: number) => expect.closeTo(value, 1);
-    expect(standIn.log.initialPoses).toMatchObject([
+    expect(simulator.log.initialPoses).toMatchObject([
       { pose: { x: near(2), y: near(1.5), theta: near((3 * Math.PI) / 4), frame: 'map' } },
     ]);
     await expect
@@ -106,17 +106,17 @@ test('L7: a late map appears, and is shown as the last one seen until the next',
   page,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({ world: LAB, faults: ['no-map'] });
+  const { port, simulator } = await startRobot({ world: LAB, faults: ['no-map'] });
   await app.connect(port);
   await app.open('mapping');
   await app.tap('tab-localization');
   await expect(page.getByText('No map received on /map')).toBeVisible();
   await expect(app.get('save-map')).toBeDisabled();
-  standIn.setFault('no-map', false);
+  simulator.setFault('no-map', false);
   await expectLabOnScreen(app);
   await saveMapAs(app, 'Lab');
 
-  standIn.setFault('no-map');
+  simulator.setFault('no-map');
   await untilLastMapStored(page);
   await page.reload();
   await app.expectLink('Connected');
@@ -125,7 +125,7 @@ test('L7: a late map appears, and is shown as the last one seen until the next',
   await expectLabOnScreen(app);
   await expect(app.get('tool-initial-pose')).toBeDisabled();
   await expect(app.get('save-map')).toBeDisabled();
-  standIn.setFault('no-map', false);
+  simulator.setFault('no-map', false);
   await expect(app.get('tool-initial-pose')).toBeEnabled();
   await expect(app.get('map-stored')).toBeHidden();
 });
@@ -135,7 +135,7 @@ test('the map pans and pinches under the fingers while another holds the stick',
   page,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({ world: LAB });
+  const { port, simulator } = await startRobot({ world: LAB });
   await app.connect(port);
   const opened = await mapOnScreen(page, GRID);
   const spot = { x: 1.5, y: 2.5 };
@@ -152,7 +152,7 @@ test('the map pans and pinches under the fingers while another holds the stick',
   const now = () => mapOnScreen(page, GRID);
   await expect.poll(async () => (await now()).pointsPerM / opened.pointsPerM).toBeCloseTo(2, 1);
   expect(distanceM((await now()).screenOf(spot), to)).toBeLessThan(2);
-  await expect.poll(() => standIn.velocity().angular).toBeLessThan(0);
+  await expect.poll(() => simulator.velocity().angular).toBeLessThan(0);
   await app.fingers.up();
 
   await page.mouse.move(to.x, to.y);
@@ -161,7 +161,7 @@ test('the map pans and pinches under the fingers while another holds the stick',
 });
 
 test('Recenter follows the robot until the map is panned', async ({ app, page, startRobot }) => {
-  const { port, standIn } = await startRobot({ world: LAB });
+  const { port, simulator } = await startRobot({ world: LAB });
   await app.connect(port);
   await app.get('map-robot').waitFor();
   await app.tap('recenter');
@@ -171,12 +171,12 @@ test('Recenter follows the robot until the map is panned', async ({ app, page, s
   await expect.poll(() => offMiddle(LAB.start)).toBeLessThan(5);
   const middle = await arrow();
 
-  standIn.teleport(aPose(1, 1));
+  simulator.teleport(aPose(1, 1));
   await expect.poll(() => offMiddle({ x: 1, y: 1 })).toBeLessThan(5);
   await expect.poll(async () => distanceM(await arrow(), middle)).toBeLessThan(2);
 
   await app.fingers.drag({ x: 300, y: 200 }, { x: 280, y: 200 });
-  standIn.teleport(aPose(3, 1));
+  simulator.teleport(aPose(3, 1));
   await expect.poll(() => offMiddle({ x: 3, y: 1 })).toBeLessThan(5);
   expect((await arrow()).x - middle.x).toBeGreaterThan(80);
 });
@@ -197,19 +197,19 @@ test('L6: a big map arrives in fragments while driving', async ({ app, page, sta
   const grid = hasSamples
     ? loadMap(sampleMapYaml('cmu_nsh_floor3'))
     : aGrid(2046, 1360, (x, y) => (x % 90 === 0 ? 100 : y > 900 ? -1 : 0));
-  const { port, standIn } = await startRobot({
+  const { port, simulator } = await startRobot({
     bridge: 'humble-old',
     world: { grid },
     faults: ['no-map', 'slow-map'],
   });
   await app.connect(port);
   await app.pushStick(0, 1);
-  await expect.poll(() => standIn.velocity().angular).toBeLessThan(0);
-  const before = standIn.log.velocities.length;
-  standIn.setFault('no-map', false);
+  await expect.poll(() => simulator.velocity().angular).toBeLessThan(0);
+  const before = simulator.log.velocities.length;
+  simulator.setFault('no-map', false);
   await expect(page.getByTestId('map-tile')).toHaveCount(48, { timeout: 40_000 });
   await app.expectLink('Connected');
-  const sentMeanwhile = standIn.log.velocities.slice(before);
+  const sentMeanwhile = simulator.log.velocities.slice(before);
   expect(sentMeanwhile.length).toBeGreaterThan(10);
   expect(sentMeanwhile.filter(({ angular }) => angular === 0)).toEqual([]);
 });

@@ -119,7 +119,7 @@ test('a service picked from the robot brings its type, and can be tested unsaved
   app,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({});
+  const { port, simulator } = await startRobot({});
   await app.connect(port);
   await draftMission(app, 'Lift', [{ type: 'service', target: 'trigger' }]);
   await app.tap('suggest-target');
@@ -128,7 +128,7 @@ test('a service picked from the robot brings its type, and can be tested unsaved
 
   await app.tap('step-test');
   await expectRunToSucceed(app);
-  expect(standIn.log.calls.filter(({ service }) => service === '/trigger_ok')).toHaveLength(1);
+  expect(simulator.log.calls.filter(({ service }) => service === '/trigger_ok')).toHaveLength(1);
   await app.tap('back');
   await expect(app.get('field-name')).toHaveValue('Lift');
   await expect(app.get('field-target')).toHaveValue('/trigger_ok');
@@ -144,7 +144,7 @@ test('waypoints taught from the editor join what was typed there', async ({ app,
   await app.fill({ name: 'Pump 3' });
   await app.tap('save');
   await expect(app.page.getByText('1 waypoint')).toBeVisible();
-  await app.tap('lesson-done');
+  await app.tap('teachSession-done');
 
   await expect(app.get('step-row')).toHaveText([/Pump 3/, /Capture image/]);
   await app.get('step-row').first().tap();
@@ -158,7 +158,7 @@ test('the templates run as they come, from the step that is chosen', async ({
   app,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot({});
+  const { port, simulator } = await startRobot({});
   await app.connect(port);
   await draftMission(app, 'Chores', [SERVICE]);
   for (const template of ['undock', 'clearCostmaps', 'spin', 'dock']) {
@@ -167,12 +167,12 @@ test('the templates run as they come, from the step that is chosen', async ({
   }
   await app.rowAction(app.get('step-row').nth(1), 'run-from-here');
   await expectRunToSucceed(app);
-  expect(standIn.log.goals.map(({ action }) => action)).toEqual([
+  expect(simulator.log.goals.map(({ action }) => action)).toEqual([
     '/undock_robot',
     '/spin',
     '/dock_robot',
   ]);
-  const services = standIn.log.calls.map(({ service }) => service);
+  const services = simulator.log.calls.map(({ service }) => service);
   expect(services.filter((service) => service.includes('clear_entirely'))).toHaveLength(2);
   expect(services).not.toContain(SERVICE.target);
 });

@@ -193,11 +193,11 @@ test('switching robots leaves the first, and a restart returns to the last', asy
   await app.connect(first.port, { name: 'First' });
   await app.open('profiles');
   await app.connect(second.port, { name: 'Second' });
-  await expect.poll(() => first.standIn.socketCount()).toBe(0);
+  await expect.poll(() => first.simulator.socketCount()).toBe(0);
   await page.goto('/');
   await app.expectLink('Connected');
   await expect(app.get('profile-row').last()).toContainText('seconds ago');
-  expect([first.standIn.socketCount() > 0, second.standIn.socketCount() > 0]).toEqual([
+  expect([first.simulator.socketCount() > 0, second.simulator.socketCount() > 0]).toEqual([
     false,
     true,
   ]);

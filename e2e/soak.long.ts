@@ -2,7 +2,7 @@
 import { seededRandom } from '@/lib/sim/random';
 import { median } from '@test/support/median';
 import { endlessPatrol, grownRoom } from '@test/support/patrol';
-import { ROOM } from '@test/support/standIn';
+import { ROOM } from '@test/support/simulator';
 
 import { expectRun, plantMission, startRun } from './support/runs';
 import { expect, test } from './support/test';
@@ -36,7 +36,7 @@ test('a looping mission with the camera, a growing map and outages stays flat', 
 }) => {
   test.setTimeout((MINUTES + 5) * 60_000);
   await page.addInitScript(countTimers);
-  const { port, standIn } = await startRobot({ world: ROOM, speedMps: 1 });
+  const { port, simulator } = await startRobot({ world: ROOM, speedMps: 1 });
   await app.connect(port);
   await plantMission(app, endlessPatrol());
   await app.open('control');
@@ -48,13 +48,13 @@ test('a looping mission with the camera, a growing map and outages stays flat', 
   const random = seededRandom(20);
   const samples = [];
   for (let minute = 1; minute <= MINUTES; minute++) {
-    standIn.replaceWorld(grownRoom(minute));
+    simulator.replaceWorld(grownRoom(minute));
     const outageMs = random() < 0.5 ? random() * 20_000 : 0;
     if (outageMs > 0) {
-      standIn.refuseDials();
-      standIn.dropSockets();
+      simulator.refuseDials();
+      simulator.dropSockets();
       await page.waitForTimeout(outageMs);
-      standIn.refuseDials(false);
+      simulator.refuseDials(false);
     }
     await page.waitForTimeout(60_000 - outageMs);
     await expectRun(app, 'Running');
@@ -67,8 +67,8 @@ test('a looping mission with the camera, a growing map and outages stays flat', 
       nodes,
       listeners: jsEventListeners,
       timers: await page.evaluate<number>('openTimers.size'),
-      sockets: standIn.socketCount(),
-      goals: standIn.log.goals.length,
+      sockets: simulator.socketCount(),
+      goals: simulator.log.goals.length,
     });
   }
 

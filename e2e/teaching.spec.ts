@@ -1,4 +1,4 @@
-import { distanceM } from '@/lib/geometry/pose';
+import { distanceM } from '@/lib/base/geometry/pose';
 import { readFrameNote } from '@/lib/sim/picture/frameNote';
 
 import { loadedPicture, typeName } from './support/camera';
@@ -12,11 +12,11 @@ for (const bridge of BRIDGES) {
     page,
     startRobot,
   }) => {
-    const { port, standIn } = await startRobot({ bridge });
+    const { port, simulator } = await startRobot({ bridge });
     await app.connect(port, { maxLinear: 0.5 });
     await app.open('camera');
     await loadedPicture(app.get('camera-frame'));
-    const first = standIn.pose();
+    const first = simulator.pose();
     await app.tap('add-waypoint-here');
     await typeName(app, /new mission/, 'Night round');
     await typeName(app, /Night round/, 'Pompe n°3 / 泵');
@@ -25,22 +25,22 @@ for (const bridge of BRIDGES) {
     await app.tap('tool-pip');
     await app.get('camera-pip').waitFor();
     await app.pushStick(1);
-    await expect.poll(() => distanceM(first, standIn.pose())).toBeGreaterThan(1);
+    await expect.poll(() => distanceM(first, simulator.pose())).toBeGreaterThan(1);
     await app.fingers.up();
-    await expect.poll(() => standIn.velocity().linear).toBe(0);
-    const stoppedAt = standIn.log.frames.length;
-    await expect.poll(() => standIn.log.frames.length).toBeGreaterThan(stoppedAt + 2);
+    await expect.poll(() => simulator.velocity().linear).toBe(0);
+    const stoppedAt = simulator.log.frames.length;
+    await expect.poll(() => simulator.log.frames.length).toBeGreaterThan(stoppedAt + 2);
     await app.tap('add-waypoint-here');
     await typeName(app, /Night round/, '<b>x</b>');
     await expect(page.getByText('Night round · 2 waypoints')).toBeVisible();
 
     await expect.poll(async () => (await storedFiles(page, 'photos')).length).toBe(2);
     const seenFrom = (await storedFiles(page, 'photos')).map((bytes) => readFrameNote(bytes)!.pose);
-    for (const spot of [first, standIn.pose()]) {
+    for (const spot of [first, simulator.pose()]) {
       expect(Math.min(...seenFrom.map((pose) => distanceM(pose, spot)))).toBeLessThan(0.05);
     }
 
-    await app.tap('lesson-done');
+    await app.tap('teachSession-done');
     await app.tap('add-waypoint-here');
     await expect(app.get('teach-mission')).toHaveText('Night round4 steps');
   });
@@ -51,7 +51,7 @@ test('a waypoint is taught again from the editor, and the run goes to the new sp
   page,
   startRobot,
 }) => {
-  const { port, standIn } = await startRobot();
+  const { port, simulator } = await startRobot();
   await app.connect(port);
   await app.open('missions');
   await app.tap('new-mission');
@@ -60,11 +60,11 @@ test('a waypoint is taught again from the editor, and the run goes to the new sp
   await loadedPicture(app.get('camera-frame'));
   await app.tap('add-waypoint-here');
   await typeName(app, /Night round/, 'Pump');
-  await app.tap('lesson-done');
+  await app.tap('teachSession-done');
   await expect(app.get('step-row')).toHaveCount(2);
 
-  const spot = { ...standIn.pose(), x: standIn.pose().x + 1 };
-  standIn.teleport(spot);
+  const spot = { ...simulator.pose(), x: simulator.pose().x + 1 };
+  simulator.teleport(spot);
   await app.get('step-row').first().tap();
   await app.tap('reteach');
   await loadedPicture(app.get('camera-frame'));
@@ -78,7 +78,7 @@ test('a waypoint is taught again from the editor, and the run goes to the new sp
   await missionRow(app, 'Night round').getByTestId('mission-run').tap();
   await app.tap('run-start');
   await loadedPicture(app.get('summary-image'));
-  expect(distanceM(standIn.log.goals[0]!.pose!, spot)).toBeLessThan(0.01);
+  expect(distanceM(simulator.log.goals[0]!.pose!, spot)).toBeLessThan(0.01);
   expect(await storedFiles(page, 'photos')).toHaveLength(3);
 });
 

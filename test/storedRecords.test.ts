@@ -10,7 +10,7 @@ import { listRunPhotos } from '@/lib/db/photos';
 import { listProfiles } from '@/lib/db/profiles';
 import { readRunHistory } from '@/lib/db/runLogs';
 import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
-import { headingOf, tallyWords } from '@/lib/mission/history/heading';
+import { summaryOf, tallyWords } from '@/lib/mission/history/summary';
 import { readUnfinishedRun } from '@/lib/mission/runner/restore';
 import { missionContentSchema } from '@/lib/model/mission';
 import { profileSettingsSchema } from '@/lib/model/profile';
@@ -49,7 +49,7 @@ describe('a database of version 1', async () => {
   test('replays its finished run as it was shown', async () => {
     const history = (await readRunHistory(db, finished!.id))!;
     expect(history.state.status).toBe('succeeded');
-    expect(tallyWords(headingOf(history))).toBe(
+    expect(tallyWords(summaryOf(history))).toBe(
       '1 of 2 waypoints reached, 1 missed, 1 step failed or skipped',
     );
     expect(history.state.results.map((result) => result?.state).join(' ')).toBe(

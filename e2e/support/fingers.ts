@@ -1,6 +1,6 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
-import type { Point } from '@/lib/geometry/pose';
+import type { Point } from '@/lib/base/geometry/pose';
 
 export async function centreOf(locator: Locator): Promise<Point> {
   await locator.waitFor();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import type { Point } from '@/lib/geometry/pose';
+import type { Point } from '@/lib/base/geometry/pose';
 import type { GridInfo } from '@/lib/map/grid';
 
 /** Where the map frame lies on screen, read from the tiles themselves. */

@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { Fingers } from './fingers';
 import { Operator } from './operator';
 import { serveConsole } from '../../cli/serveConsole';
-import { type ServedStandIn, serveStandIn } from '../../cli/serveStandIn';
+import { type ServedSimulator, serveSimulator } from '../../cli/serveSimulator';
 
 export { expect };
 
@@ -13,8 +13,8 @@ export const BRIDGES = ['jazzy', 'minimal'] as const;
 interface Fixtures {
   /** The app, freshly installed and open on Profiles. */
   app: Operator;
-  /** Starts a stand-in robot on a loopback port, for this test alone. */
-  startRobot: typeof serveStandIn;
+  /** Starts a simulated robot on a loopback port, for this test alone. */
+  startRobot: typeof serveSimulator;
 }
 
 export const test = base.extend<Fixtures, { consoleUrl: string }>({
@@ -29,9 +29,9 @@ export const test = base.extend<Fixtures, { consoleUrl: string }>({
   baseURL: ({ consoleUrl }, provide) => provide(consoleUrl),
 
   async startRobot({}, provide) {
-    const started: ServedStandIn[] = [];
+    const started: ServedSimulator[] = [];
     await provide(async (options) => {
-      started.push(await serveStandIn(options));
+      started.push(await serveSimulator(options));
       return started.at(-1)!;
     });
     await Promise.all(started.map((robot) => robot.close()));

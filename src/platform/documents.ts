@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import type { IncomingFile } from '@/lib/files/incomingFile';
+import type { IncomingFile } from '@/lib/base/files';
 
 /** Null where the user picks none. Any type is offered: mail and chat apps often lose a file's own. */
 export async function pickDocument(): Promise<IncomingFile | null> {

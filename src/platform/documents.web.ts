@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { IncomingFile } from '@/lib/files/incomingFile';
+import type { IncomingFile } from '@/lib/base/files';
 
 export async function pickDocument(): Promise<IncomingFile | null> {
   const { assets } = await getDocumentAsync({ type: ['application/json', '.json'], base64: false });

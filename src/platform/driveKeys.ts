@@ -1,4 +1,4 @@
-import type { Cancel } from '@/lib/time/clock';
+import type { Unsubscribe } from '@/lib/base/time/clock';
 
 export interface DriveKeyHandlers {
   /** The first key of a press has gone down. */
@@ -9,10 +9,10 @@ export interface DriveKeyHandlers {
 }
 
 /** Keys drive in the browser only. */
-export function watchDriveKeys(_handlers: DriveKeyHandlers): Cancel {
+export function watchDriveKeys(_handlers: DriveKeyHandlers): Unsubscribe {
   return () => undefined;
 }
 
-export function watchStopKey(_onStop: () => void): Cancel {
+export function watchStopKey(_onStop: () => void): Unsubscribe {
   return () => undefined;
 }

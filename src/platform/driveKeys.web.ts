@@ -1,4 +1,4 @@
-import type { Cancel } from '@/lib/time/clock';
+import type { Unsubscribe } from '@/lib/base/time/clock';
 
 import type { DriveKeyHandlers } from './driveKeys';
 
@@ -14,7 +14,7 @@ function isTyping({ target }: KeyboardEvent): boolean {
   return target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
 }
 
-export function watchDriveKeys({ onPress, onDirection, onRelease }: DriveKeyHandlers): Cancel {
+export function watchDriveKeys({ onPress, onDirection, onRelease }: DriveKeyHandlers): Unsubscribe {
   const held = new Set<string>();
   const amount = (codes: string[]): number => Number(codes.some((code) => held.has(code)));
   const report = (): void =>
@@ -53,7 +53,7 @@ export function watchDriveKeys({ onPress, onDirection, onRelease }: DriveKeyHand
 }
 
 /** Space is Stop outside text fields, and never presses the focused button, which may be Go. */
-export function watchStopKey(onStop: () => void): Cancel {
+export function watchStopKey(onStop: () => void): Unsubscribe {
   const onKey = (event: KeyboardEvent): void => {
     if (event.code !== 'Space' || isTyping(event)) return;
     event.preventDefault();

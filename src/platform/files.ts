@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStore } from '@/lib/files/fileStore';
+import type { FileStore } from '@/lib/base/files';
 
 import { fillFile } from './fillFile';
 import { newId } from './ids';

@@ -1,6 +1,6 @@
 import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
 
-import type { FileStore } from '@/lib/files/fileStore';
+import type { FileStore } from '@/lib/base/files';
 
 const store = createStore('robot-navigation-control-files', 'files');
 

@@ -1,6 +1,6 @@
 import type { File } from 'expo-file-system';
 
-import type { OutgoingFile } from '@/lib/files/outgoingFile';
+import type { OutgoingFile } from '@/lib/base/files';
 
 /**
  * Writes through a handle, which rejects on a full disk. `File.write` does not: on Android it can

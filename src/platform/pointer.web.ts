@@ -1,6 +1,6 @@
 import type { ViewInstance } from 'react-native';
 
-import type { Cancel } from '@/lib/time/clock';
+import type { Unsubscribe } from '@/lib/base/time/clock';
 
 import type { WheelZoomHandler } from './pointer';
 
@@ -9,7 +9,7 @@ const PIXELS_PER_LINE = 33;
 /** A trackpad's pinch arrives as a wheel with Ctrl held, in much smaller steps. */
 const PINCH_GAIN = 5;
 
-export function watchWheelZoom(view: ViewInstance, onZoom: WheelZoomHandler): Cancel {
+export function watchWheelZoom(view: ViewInstance, onZoom: WheelZoomHandler): Unsubscribe {
   const element = view as unknown as HTMLElement;
   const onWheel = (event: WheelEvent): void => {
     event.preventDefault();
@@ -23,7 +23,7 @@ export function watchWheelZoom(view: ViewInstance, onZoom: WheelZoomHandler): Ca
 }
 
 /** Chromium takes a quick drag for a fling, whatever `touch-action` says, and eats the next tap. */
-export function claimDrags(view: ViewInstance): Cancel {
+export function claimDrags(view: ViewInstance): Unsubscribe {
   const element = view as unknown as HTMLElement;
   const claim = (event: TouchEvent): void => event.preventDefault();
   element.addEventListener('touchmove', claim, { passive: false });

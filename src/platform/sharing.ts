@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { OutgoingFile } from '@/lib/files/outgoingFile';
+import type { OutgoingFile } from '@/lib/base/files';
 
 import { fillFile } from './fillFile';
 

@@ -1,4 +1,4 @@
-import type { OutgoingFile } from '@/lib/files/outgoingFile';
+import type { OutgoingFile } from '@/lib/base/files';
 
 const DOWNLOAD_START_MS = 60_000;
 /** Each Blob costs a call to another process, so small pieces are gathered first. */

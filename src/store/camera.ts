@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import type { Lesson } from '@/lib/capture/teach';
-import type { Point } from '@/lib/geometry/pose';
+import type { Point } from '@/lib/base/geometry/pose';
+import type { TeachSession } from '@/lib/capture/teach';
 
 import { sessionStore, useSession } from './session';
 
@@ -12,22 +12,22 @@ interface CameraChoices {
   /** Null is the profile's. */
   topic: string | null;
   /** The mission that "Add waypoint here" adds to. */
-  lesson: Lesson | null;
+  teachSession: TeachSession | null;
 }
 
 export const useCameraChoices = create<CameraChoices>(() => ({
   isPipShown: false,
   pipCorner: null,
   topic: null,
-  lesson: null,
+  teachSession: null,
 }));
 
-sessionStore.subscribe(() => useCameraChoices.setState({ topic: null, lesson: null }));
+sessionStore.subscribe(() => useCameraChoices.setState({ topic: null, teachSession: null }));
 
 /** The next waypoint would otherwise bring a deleted mission back. */
-export function forgetLessonOf(missionId: string): void {
-  const { lesson } = useCameraChoices.getState();
-  if (lesson?.mission.id === missionId) useCameraChoices.setState({ lesson: null });
+export function forgetTeachSessionOf(missionId: string): void {
+  const { teachSession } = useCameraChoices.getState();
+  if (teachSession?.mission.id === missionId) useCameraChoices.setState({ teachSession: null });
 }
 
 export function togglePip(): void {

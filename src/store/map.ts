@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { createLive } from '@/lib/base/live';
+import type { Unsubscribe } from '@/lib/base/time/clock';
 import { findMap, listMaps, type SavedMap } from '@/lib/db/maps';
-import { createLive } from '@/lib/live/live';
 import type { Grid } from '@/lib/map/grid';
 import { openLastSeenMap, type ShownMap } from '@/lib/savedMaps/lastSeenMap';
 import { readSavedGrid, removeStrayMapFiles } from '@/lib/savedMaps/savedMaps';
-import type { Cancel } from '@/lib/time/clock';
 
 import { type Session, sessionStore, useSession } from './session';
 import { storage, useStored } from './stored';
@@ -15,9 +15,9 @@ import { attempt } from './toasts';
 const NO_MAP: ShownMap = { grid: null, isLive: false, isLoading: false };
 
 const shownMap = createLive(NO_MAP);
-let leaveSession: Cancel | undefined;
+let leaveSession: Unsubscribe | undefined;
 
-function enterSession({ profile, robot }: Session): Cancel {
+function enterSession({ profile, robot }: Session): Unsubscribe {
   const lastSeen = openLastSeenMap(storage(), profile.id, robot.map);
   shownMap.set(lastSeen.shown.getState());
   const unsubscribe = lastSeen.shown.subscribe(shownMap.set);

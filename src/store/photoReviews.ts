@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
+import { errorWords } from '@/lib/base/text';
 import { createReviewKeeper, type ReviewDraft } from '@/lib/capture/reviewKeeper';
 import { savePhotoReview } from '@/lib/db/photos';
 import type { CapturedImage } from '@/lib/model/photo';
-import { errorWords } from '@/lib/text/format';
 
 import { storage } from './stored';
 import { showToast } from './toasts';

@@ -4,7 +4,7 @@ import { putBookmark } from '@/lib/db/bookmarks';
 import { putMission } from '@/lib/db/missions';
 import { listProfiles, markProfileUsed, putProfile, saveProfile } from '@/lib/db/profiles';
 import type { RobotProfile } from '@/lib/model/profile';
-import { deleteProfile } from '@/lib/profiles/deleteProfile';
+import { deleteProfile } from '@/lib/session/deleteProfile';
 import { demoContent } from '@/lib/sim/demo';
 
 import { sessionStore, switchSession } from './session';

@@ -1,9 +1,11 @@
 /* The one place where a robot, a runner and storage are wired together. */
 import { create, useStore } from 'zustand';
 
+import type { Live } from '@/lib/base/live';
+import { createSerialQueue } from '@/lib/base/time/serialQueue';
+import { webSocketDial } from '@/lib/base/webSocketDial';
 import { createPhotographer } from '@/lib/capture/createPhotographer';
 import type { Photographer } from '@/lib/capture/photographer';
-import type { Live } from '@/lib/live/live';
 import { createRunner } from '@/lib/mission/runner/createRunner';
 import type { Runner } from '@/lib/mission/runner/runner';
 import type { RobotProfile } from '@/lib/model/profile';
@@ -12,8 +14,6 @@ import { isUnderWay } from '@/lib/robot/isUnderWay';
 import type { Debts } from '@/lib/robot/motion/motion';
 import type { Robot } from '@/lib/robot/robot';
 import { createDemoRobot } from '@/lib/sim/demo';
-import { createTurns } from '@/lib/time/turns';
-import { webSocketDial } from '@/lib/transport/webSocketDial';
 import { makeThumbnail } from '@/platform/thumbnails';
 
 import { usePreferences } from './preferences';
@@ -64,14 +64,14 @@ function createSession(profile: RobotProfile, debts?: Debts): Session {
   return { profile, robot, photographer, runner, isBusy, mayBeLeftMoving, close };
 }
 
-const inTurn = createTurns();
+const enqueue = createSerialQueue();
 
 /**
  * Leaves the robot in use, stopping what this app started on it, and connects to this one. Saving
  * a profile is not leaving its robot, so whatever is owed to it is handed on.
  */
 export function switchSession(profile: RobotProfile | null): Promise<void> {
-  return inTurn(async () => {
+  return enqueue(async () => {
     const { session } = sessionStore.getState();
     const owed = await session?.close();
     const debts = session?.profile.id === profile?.id ? owed : undefined;
@@ -102,5 +102,8 @@ export function useIsConnected(): boolean {
 
 /** True while the robot's pose is known. It does not re-render as the robot moves. */
 export function useIsLocalized(): boolean {
-  return useStore(useSession().robot.localization.fix, (fix) => fix.kind === 'localized');
+  return useStore(
+    useSession().robot.localization.estimate,
+    (estimate) => estimate.kind === 'localized',
+  );
 }

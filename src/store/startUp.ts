@@ -1,6 +1,6 @@
 import { reconcilePhotos } from '@/lib/capture/reconcile';
 import { findProfile } from '@/lib/db/profiles';
-import { removeOrphanedProfileFiles } from '@/lib/profiles/deleteProfile';
+import { removeOrphanedProfileFiles } from '@/lib/session/deleteProfile';
 import { watchForeground, watchNetwork } from '@/platform/lifecycle';
 import { forgetSharedFiles } from '@/platform/sharing';
 

@@ -5,10 +5,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { systemClock } from '@/lib/base/time/clock';
 import type { Database, RecordKind } from '@/lib/db/database';
 import { openDatabase } from '@/lib/db/openDatabase';
 import type { Storage } from '@/lib/db/storage';
-import { systemClock } from '@/lib/time/clock';
 import { files } from '@/platform/files';
 import { newId } from '@/platform/ids';
 import { openSqlDriver } from '@/platform/sqlite';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import { errorWords } from '@/lib/text/format';
-import { systemClock } from '@/lib/time/clock';
+import { errorWords } from '@/lib/base/text';
+import { systemClock } from '@/lib/base/time/clock';
 
 export interface Toast {
   text: string;

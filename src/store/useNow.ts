@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { systemClock } from '@/lib/time/clock';
+import { systemClock } from '@/lib/base/time/clock';
 
 /** The time, refreshed at this period. Keep it in a small component. */
 export function useNow(periodMs: number): number {

@@ -43,5 +43,5 @@ test('the camera shows frames, captures, teaches a waypoint and shrinks onto Con
   await press('menu');
   await press('menu-camera');
   await find('add-waypoint-here');
-  expect(screen.queryByTestId('lesson')).toBeNull();
+  expect(screen.queryByTestId('teachSession')).toBeNull();
 });

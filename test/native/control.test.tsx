@@ -3,12 +3,12 @@ import { Platform, StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { openRobot } from '@/components/profiles/openRobot';
-import type { StandIn } from '@/lib/sim/standIn';
-import { systemClock } from '@/lib/time/clock';
+import { systemClock } from '@/lib/base/time/clock';
+import type { Simulator } from '@/lib/sim/simulator';
 import { storeProfile } from '@/store/profiles';
 import { switchSession } from '@/store/session';
 import { aPose, aProfile } from '@test/support/builders';
-import { testStandIn } from '@test/support/standIn';
+import { testSimulator } from '@test/support/simulator';
 
 import { find, openApp, pass, press, type, until } from './support/app';
 import { hideKeyboard, pressBack, setAppState, showKeyboard } from './support/device';
@@ -17,11 +17,11 @@ import { routeSocketsTo } from './support/sockets';
 const STICK = { absoluteX: 120, absoluteY: 300 };
 const PUSHED = { ...STICK, absoluteY: 240 };
 
-let robot: StandIn;
+let robot: Simulator;
 
 async function openControl() {
   const app = await openApp();
-  robot = testStandIn(systemClock);
+  robot = testSimulator(systemClock);
   routeSocketsTo(robot.dial);
   const profile = aProfile({ host: '127.0.0.1' });
   await act(() => storeProfile(profile));

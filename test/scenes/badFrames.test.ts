@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
+import type { Dial } from '@/lib/base/socket';
 import { createRobot } from '@/lib/robot/createRobot';
 import { type Random, seededRandom } from '@/lib/sim/random';
-import type { Dial } from '@/lib/transport/socket';
 import { aPose, aProfile } from '@test/support/builders';
 import { ManualClock } from '@test/support/manualClock';
 import { watchApp } from '@test/support/robotRig';
-import { testStandIn } from '@test/support/standIn';
+import { testSimulator } from '@test/support/simulator';
 
 const ODD_VALUES = [null, -1, 0, 0.5, 1e308, 2 ** 32, '', '__proto__', true, [], [null], {}];
 const RANDOM_JSON = fc.sample(fc.json(), { seed: 1, numRuns: 200 });
@@ -52,10 +52,10 @@ test.each(['jazzy', 'jazzy-old', 'minimal'] as const)(
     for (let seed = 1; seed <= 40; seed++) {
       const random = seededRandom(seed);
       const clock = new ManualClock();
-      const standIn = testStandIn(clock, { bridge, mode: seed % 2 ? 'slam' : 'localization' });
+      const simulator = testSimulator(clock, { bridge, mode: seed % 2 ? 'slam' : 'localization' });
       let isMutating = true;
       const dial: Dial = (url, handlers) =>
-        standIn.dial(url, {
+        simulator.dial(url, {
           ...handlers,
           onText(text) {
             while (isMutating && random() < 0.6) handlers.onText(mutated(random, text));
@@ -72,15 +72,15 @@ test.each(['jazzy', 'jazzy-old', 'minimal'] as const)(
 
       await clock.advance(1500);
       await go(1);
-      standIn.dropSockets();
+      simulator.dropSockets();
       await clock.advance(3000);
       isMutating = false;
-      standIn.dropSockets();
+      simulator.dropSockets();
       await clock.advance(3000);
       expect((await go(0)).kind).toBe('succeeded');
-      expect(robot.localization.fix.getState().kind).toBe('localized');
-      expect(standIn.log.velocities).toEqual([]);
-      expect(standIn.log.goals).toHaveLength(2);
+      expect(robot.localization.estimate.getState().kind).toBe('localized');
+      expect(simulator.log.velocities).toEqual([]);
+      expect(simulator.log.goals).toHaveLength(2);
 
       stopWatching();
       await clock.advanceThrough(robot.close());

@@ -1,20 +1,20 @@
-/* The field's camera faults, through the real runner, robot and link, on the stand-in. */
+/* The field's camera faults, through the real runner, robot and link, on the simulator. */
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { describe, expect, it } from 'vitest';
 
+import { distanceM, type Pose2D } from '@/lib/base/geometry/pose';
 import { createPhotographer } from '@/lib/capture/createPhotographer';
 import { photoMarks } from '@/lib/capture/photoMarks';
 import { selectPhotos } from '@/lib/db/photos';
-import { distanceM, type Pose2D } from '@/lib/geometry/pose';
 import { createRunner } from '@/lib/mission/runner/createRunner';
 import { aMission, aPose, aStep } from '@test/support/builders';
 import { GREY_JPEG } from '@test/support/cameraBridge';
 import { TOPIC } from '@test/support/cameraRig';
 import { ALL_BRIDGES, connectedRig, type RigOptions } from '@test/support/robotRig';
 import { hasSamples, sampleFramesFolder } from '@test/support/samples';
-import { readFrameNote } from '@test/support/standIn';
+import { readFrameNote } from '@test/support/simulator';
 import { testStorage } from '@test/support/storage';
 
 const GAUGE = aPose(3, 0);
@@ -28,7 +28,7 @@ function gaugeOrCorridor() {
 
 async function visitGauge(options: RigOptions) {
   const rig = await connectedRig(options);
-  const { clock, robot, standIn } = rig;
+  const { clock, robot, simulator } = rig;
   const storage = await testStorage(clock);
   const photographer = createPhotographer({ robot, storage, makeThumbnail: async () => GREY_JPEG });
   const runner = createRunner({ robot, storage, photographer });
@@ -41,7 +41,7 @@ async function visitGauge(options: RigOptions) {
   const photos = await selectPhotos(storage.db, '', []);
   const [photo] = photos;
   const bytes = photo && (await storage.files.read(photo.filePath));
-  const cameraFrame = standIn.log.frames.find((f) => bytes && Buffer.from(f.bytes).equals(bytes));
+  const cameraFrame = simulator.log.frames.find((f) => bytes && Buffer.from(f.bytes).equals(bytes));
   return {
     ...rig,
     state: state()!,
@@ -97,9 +97,9 @@ describe.each([
     ['raw-image', `Use ${TOPIC}/compressed`],
     ['depth-image', 'carries depth'],
   ] as const)('L13: %s fails the step at once, in words', async (fault, words) => {
-    const { photos, state, standIn, clock } = await visit({ faults: [fault] });
+    const { photos, state, simulator, clock } = await visit({ faults: [fault] });
     expect(state.results[1]?.message).toContain(words);
-    expect([photos, standIn.log.frames.length]).toEqual([[], fault === 'raw-image' ? 0 : 1]);
+    expect([photos, simulator.log.frames.length]).toEqual([[], fault === 'raw-image' ? 0 : 1]);
     expect(clock.uptimeMs()).toBeLessThan(15_000);
   });
 });

@@ -33,7 +33,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const reply = rig.robot.motion.callService(trigger('/slow_12s'));
     holdStick(rig);
     await rig.clock.advance(950);
-    expect(rig.standIn.log.velocities).toHaveLength(10);
+    expect(rig.simulator.log.velocities).toHaveLength(10);
     expect((await rig.clock.advanceThrough(reply)).kind).toBe('succeeded');
   });
 
@@ -46,35 +46,35 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
   });
 
   test('a call or an action cut off by the link is unknown, and is not sent again', async () => {
-    const { clock, robot, standIn } = await connectedRig({ bridge });
+    const { clock, robot, simulator } = await connectedRig({ bridge });
     const late = new AbortController();
     const outcomes = Promise.all([
       robot.motion.callService(trigger('/slow_7s')),
       robot.motion.sendAction({ ...spin(30), signal: late.signal }),
     ]);
     await clock.advance(1000);
-    standIn.dropSockets();
+    simulator.dropSockets();
     expect(await clock.advanceThrough(outcomes, 100)).toMatchObject([
       { kind: 'unknown' },
       { kind: 'unknown' },
     ]);
     await clock.advance(5000);
-    expect([standIn.log.calls.length, standIn.log.goals.length]).toEqual([1, 1]);
-    expect(standIn.velocity().angular).not.toBe(0);
+    expect([simulator.log.calls.length, simulator.log.goals.length]).toEqual([1, 1]);
+    expect(simulator.velocity().angular).not.toBe(0);
     // The minimal bridge has no way to reach a goal whose socket is gone.
     if (bridge === 'minimal') return;
     late.abort();
     await clock.advance(1000);
-    expect(standIn.velocity().angular).toBe(0);
+    expect(simulator.velocity().angular).toBe(0);
   });
 
   test('an action succeeds, and one that times out is canceled', async () => {
-    const { clock, robot, standIn } = await connectedRig({ bridge });
+    const { clock, robot, simulator } = await connectedRig({ bridge });
     expect((await clock.advanceThrough(robot.motion.sendAction(spin(1)))).kind).toBe('succeeded');
     const slow = robot.motion.sendAction(spin(30, 2));
     expect(await clock.advanceThrough(slow)).toMatchObject({ code: 'timeout' });
     await clock.advance(1000);
-    expect(standIn.log.goalEnds.map(({ status }) => status)).toEqual([4, 5]);
+    expect(simulator.log.goalEnds.map(({ status }) => status)).toEqual([4, 5]);
   });
 
   test('an action aimed at navigation replaces our goal', async () => {
@@ -85,7 +85,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const step = command('/navigate_to_pose', 'nav2_msgs/action/NavigateToPose', payload);
     await rig.clock.advanceThrough(rig.robot.motion.sendAction(step));
     expect(first.outcome).toEqual({ kind: 'replaced', by: 'us' });
-    expect(rig.standIn.log.goalEnds.map(({ status }) => status)).toEqual([5, 4]);
+    expect(rig.simulator.log.goalEnds.map(({ status }) => status)).toEqual([5, 4]);
   });
 
   test('a publish is "Sent", and arrives though the robot is left at once', async () => {
@@ -93,16 +93,16 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const outcome = await rig.clock.advanceThrough(rig.robot.motion.publish(hello));
     expect(outcome).toEqual({ kind: 'succeeded', message: 'Sent' });
     await rig.close();
-    expect(rig.standIn.log.publishes).toMatchObject([{ msg: { data: 'hello' } }]);
+    expect(rig.simulator.log.publishes).toMatchObject([{ msg: { data: 'hello' } }]);
   });
 
   test('a publish to the velocity topic is clamped, and zeroed after 500 ms', async () => {
-    const { clock, robot, standIn } = await connectedRig({ bridge });
+    const { clock, robot, simulator } = await connectedRig({ bridge });
     await robot.motion.publish(twist({ linear: { x: 9, y: 0 }, angular: { z: -9 } }));
     await clock.advance(490);
-    expect(standIn.velocity()).toEqual({ linear: 0.2, angular: -0.8 });
+    expect(simulator.velocity()).toEqual({ linear: 0.2, angular: -0.8 });
     await clock.advance(20);
-    expect(standIn.velocity()).toEqual({ linear: 0, angular: 0 });
+    expect(simulator.velocity()).toEqual({ linear: 0, angular: 0 });
   });
 });
 
@@ -123,20 +123,20 @@ test('a publish fails beforehand where the topic has another type', async () => 
 test.each([{ linear: { y: 1 } }, { linear: { x: '1' } }, { linaer: { x: 1 } }])(
   'a velocity of %j is refused, and not sent in part',
   async (payload) => {
-    const { clock, robot, standIn } = await connectedRig();
+    const { clock, robot, simulator } = await connectedRig();
     expect((await robot.motion.publish(twist(payload))).kind).toBe('failed');
     await clock.advance(100);
-    expect(standIn.log.velocities).toEqual([]);
+    expect(simulator.log.velocities).toEqual([]);
   },
 );
 
 test('a velocity step that Stop overtakes is not sent', async () => {
-  const { clock, robot, standIn } = await connectedRig();
+  const { clock, robot, simulator } = await connectedRig();
   const step = robot.motion.publish(twist({ linear: { x: 0.1 } }));
   robot.motion.stop();
   expect(await step).toEqual({ kind: 'canceled' });
   await clock.advance(200);
-  expect(standIn.log.velocities.map(({ linear }) => linear)).toEqual([0, 0, 0]);
+  expect(simulator.log.velocities.map(({ linear }) => linear)).toEqual([0, 0, 0]);
 });
 
 test('a namespace covers services and actions', async () => {

@@ -14,8 +14,8 @@ const gapsInSeconds = (timesMs: number[]) =>
 
 async function droppedRig() {
   const rig = await connectedRig();
-  rig.standIn.refuseDials();
-  rig.standIn.dropSockets();
+  rig.simulator.refuseDials();
+  rig.simulator.dropSockets();
   rig.dialledAtMs.splice(0, Infinity, rig.clock.uptimeMs());
   return rig;
 }
@@ -28,7 +28,7 @@ test('a lost link is dialled after 1, 2 and 4 s, and then waits in Error for Ret
   await rig.clock.advance(60_000);
   expect(gapsInSeconds(rig.dialledAtMs)).toEqual([1, 2, 4]);
   expect([rig.status(), connection.fault.getState()]).toEqual(['error', 'unreachable']);
-  rig.standIn.refuseDials(false);
+  rig.simulator.refuseDials(false);
   connection.retry();
   expect(rig.status()).toBe('connecting');
   await rig.clock.advance(50);
@@ -49,7 +49,7 @@ test('returning to the foreground retries', async () => {
   const rig = await droppedRig();
   rig.robot.setInForeground(false);
   await rig.clock.advance(20_000);
-  rig.standIn.refuseDials(false);
+  rig.simulator.refuseDials(false);
   rig.robot.setInForeground(true);
   await rig.clock.advance(50);
   expect(rig.status()).toBe('connected');
@@ -57,7 +57,7 @@ test('returning to the foreground retries', async () => {
 
 test('a dial that hangs counts as a failure', async () => {
   const rig = robotRig();
-  rig.standIn.stall();
+  rig.simulator.stall();
   await rig.clock.advance(19_000);
   expect(rig.status()).toBe('error');
   expect([rig.sockets.size, rig.openTimerCount()]).toEqual([0, 0]);
@@ -84,14 +84,14 @@ test('a side socket that drops redials by itself, and the badge does not move', 
 });
 
 describe.each(FULL_BRIDGES)('on %s', (bridge) => {
-  test('L16: a bridge that has gone deaf never reads as Connected', async () => {
+  test('L16: a bridge that has gone unresponsive never reads as Connected', async () => {
     const rig = await connectedRig({ bridge });
     const changes: string[] = [];
     rig.robot.connection.status.subscribe((status) => changes.push(status));
-    rig.standIn.setDeaf();
+    rig.simulator.setUnresponsive();
     await rig.clock.advance(30_000);
     expect(changes).toEqual(['connecting', 'error']);
-    expect(rig.robot.connection.fault.getState()).toBe('deaf');
+    expect(rig.robot.connection.fault.getState()).toBe('unresponsive');
   });
 
   test('the bridge has no cause to drop anything that the app sends', async () => {
@@ -100,7 +100,7 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     await rig.clock.advance(500);
     rig.robot.motion.stop();
     await rig.clock.advance(5000);
-    expect(rig.standIn.log.ignored).toEqual([]);
+    expect(rig.simulator.log.ignored).toEqual([]);
   });
 });
 
@@ -112,7 +112,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const changes: string[] = [];
     rig.robot.connection.status.subscribe((status) => changes.push(status));
     holdStick(rig);
-    rig.standIn.replaceWorld({ grid, start: mapPose(0, 0) });
+    rig.simulator.replaceWorld({ grid, start: mapPose(0, 0) });
     await rig.clock.advance(4950);
     expect(rig.robot.map.grid.getState()?.width).toBe(grid.width);
     expect(changes).toEqual([]);
@@ -129,7 +129,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const rig = await connectedRig({ bridge });
     const counts = new Set<number>();
     for (let round = 0; round < 5; round++) {
-      rig.standIn.dropSockets();
+      rig.simulator.dropSockets();
       await rig.clock.advance(20_000);
       expect(rig.robot.sensors.laser.getState()).not.toHaveLength(0);
       counts.add(rig.sockets.size);
@@ -144,7 +144,7 @@ test('L12: a frame with a bare NaN costs that frame, not the link', async () => 
   const rig = await connectedRig({ bridge: 'minimal', faults: ['nan-covariance'] });
   const dialCount = rig.dialledAtMs.length;
   await rig.clock.advance(3000);
-  expect(rig.robot.localization.fix.getState().kind).toBe('localized');
+  expect(rig.robot.localization.estimate.getState().kind).toBe('localized');
   expect(rig.dialledAtMs).toHaveLength(dialCount);
 });
 

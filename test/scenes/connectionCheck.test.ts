@@ -73,8 +73,8 @@ test('mistyped names are each offered the robot’s own', async () => {
   ]);
 });
 
-test('L16: a bridge gone deaf is to be restarted', async () => {
+test('L16: a bridge gone unresponsive is to be restarted', async () => {
   const rig = await connectedRig();
-  rig.standIn.setDeaf();
+  rig.simulator.setUnresponsive();
   expect((await reportOf(rig, 15_000)).lines[0]?.advice).toContain('Restart rosbridge');
 });

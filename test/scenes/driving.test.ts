@@ -10,8 +10,8 @@ import {
 } from '@test/support/robotRig';
 
 const STILL = { linear: 0, angular: 0 };
-const speeds = ({ standIn }: RobotRig, sinceMs = 0) =>
-  standIn.log.velocities.filter(({ atMs }) => atMs >= sinceMs).map(({ linear }) => linear);
+const speeds = ({ simulator }: RobotRig, sinceMs = 0) =>
+  simulator.log.velocities.filter(({ atMs }) => atMs >= sinceMs).map(({ linear }) => linear);
 
 describe.each(ALL_BRIDGES)('on %s', (bridge) => {
   test('check 3: full stick gives the limit at 10 Hz, and release gives three zeros', async () => {
@@ -28,7 +28,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const stick = holdStick(rig, 0, 0);
     await rig.clock.advance(1000);
     stick.release();
-    rig.standIn.dropSockets();
+    rig.simulator.dropSockets();
     await rig.clock.advance(5000);
     await rig.close();
     expect(speeds(rig)).toEqual([]);
@@ -38,7 +38,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const rig = await connectedRig({ bridge });
     holdStick(rig);
     await rig.clock.advance(550);
-    rig.standIn.dropSockets();
+    rig.simulator.dropSockets();
     await rig.clock.advance(400);
     expect(speeds(rig).slice(-4)).toEqual([0.2, 0, 0, 0]);
     expect(rig.status()).toBe('connecting');
@@ -49,7 +49,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const rig = await connectedRig({ bridge });
     const stick = holdStick(rig);
     await rig.clock.advance(500);
-    rig.standIn.dropSockets();
+    rig.simulator.dropSockets();
     await rig.clock.advance(100);
     const droppedAtMs = rig.clock.uptimeMs();
     const touchedOffline = holdStick(rig);
@@ -60,21 +60,21 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     stick.release();
     touchedOffline.release();
     await rig.clock.advance(200);
-    expect(rig.standIn.velocity().linear).toBe(0.2);
+    expect(rig.simulator.velocity().linear).toBe(0.2);
   });
 
   test('zeros are owed through Error, and go first when the robot is back', async () => {
     const rig = await connectedRig({ bridge });
     holdStick(rig);
     await rig.clock.advance(500);
-    rig.standIn.refuseDials();
-    rig.standIn.dropSockets();
+    rig.simulator.refuseDials();
+    rig.simulator.dropSockets();
     await rig.clock.advance(30_000);
     expect(rig.status()).toBe('error');
     expect(rig.robot.motion.mayStillBeMoving.getState()).toBe(true);
-    rig.standIn.refuseDials(false);
+    rig.simulator.refuseDials(false);
     await rig.clock.advance(11_000);
-    expect(rig.standIn.velocity()).toEqual(STILL);
+    expect(rig.simulator.velocity()).toEqual(STILL);
     expect(rig.robot.motion.mayStillBeMoving.getState()).toBe(false);
   });
 
@@ -92,10 +92,10 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
 describe.each(FULL_BRIDGES)('with the heartbeat of %s', (bridge) => {
   test('L1: a radio hole is noticed within 3 s, and zero is the first command on return', async () => {
     const rig = await connectedRig({ bridge, isRecording: true });
-    const { clock, standIn, robot } = rig;
+    const { clock, simulator, robot } = rig;
     holdStick(rig);
     await clock.advance(1010);
-    standIn.stall();
+    simulator.stall();
     await clock.advance(1500);
     expect(robot.motion.velocity.getState()).toEqual(STILL);
     const endedAtMs = clock.uptimeMs();
@@ -105,14 +105,14 @@ describe.each(FULL_BRIDGES)('with the heartbeat of %s', (bridge) => {
     expect(robot.motion.stopState.getState()).toBe('idle');
 
     await clock.advance(7000);
-    standIn.resume();
+    simulator.resume();
     await rig.untilConnected();
     await clock.advance(1000);
     const later = rig.sent.filter(
       ({ atMs, frame }) => atMs > endedAtMs && frame.topic === '/cmd_vel',
     );
     expect(new Set(later.map(({ frame }) => frame.msg?.linear.x ?? 0))).toEqual(new Set([0]));
-    expect(standIn.velocity()).toEqual(STILL);
+    expect(simulator.velocity()).toEqual(STILL);
     expect(robot.motion.mayStillBeMoving.getState()).toBe(false);
   });
 
@@ -131,7 +131,7 @@ describe.each(FULL_BRIDGES)('with the heartbeat of %s', (bridge) => {
     const rig = await connectedRig({ bridge, faults: ['stamped-velocity'], isRecording: true });
     holdStick(rig, 1, -1);
     await rig.clock.advance(300);
-    expect(rig.standIn.velocity()).toEqual({ linear: 0.2, angular: -0.8 });
+    expect(rig.simulator.velocity()).toEqual({ linear: 0.2, angular: -0.8 });
     const frames = rig.sent.map(({ frame }) => frame).filter(({ topic }) => topic === '/cmd_vel');
     expect(frames[0]).toMatchObject({ op: 'advertise', type: 'geometry_msgs/msg/TwistStamped' });
     expect(frames[1]!.msg.header.stamp).toEqual({ sec: 0, nanosec: 0 });
@@ -142,13 +142,13 @@ describe.each(FULL_BRIDGES)('with the heartbeat of %s', (bridge) => {
     holdStick(rig, 0.1);
     for (let round = 0; round < 10; round++) {
       await rig.clock.advance(530);
-      rig.standIn.stall();
+      rig.simulator.stall();
       await rig.clock.advance(1000);
-      rig.standIn.resume();
+      rig.simulator.resume();
     }
     await rig.clock.advance(100);
     expect(speeds(rig)).not.toContain(0);
-    expect(rig.standIn.velocity().linear).toBeCloseTo(0.02);
+    expect(rig.simulator.velocity().linear).toBeCloseTo(0.02);
   });
 });
 
@@ -157,7 +157,7 @@ test("the profile's velocity type serves a robot that cannot be asked", async ()
   const rig = await connectedRig({ rosapi: false, faults: ['stamped-velocity'], profile });
   holdStick(rig);
   await rig.clock.advance(200);
-  expect(rig.standIn.velocity().linear).toBe(0.2);
+  expect(rig.simulator.velocity().linear).toBe(0.2);
 });
 
 test('a stick pushed before the type is known drives once it is', async () => {
@@ -165,36 +165,36 @@ test('a stick pushed before the type is known drives once it is', async () => {
   await rig.untilConnected();
   holdStick(rig);
   await rig.clock.advance(1200);
-  expect(rig.standIn.velocity().linear).toBe(0.2);
+  expect(rig.simulator.velocity().linear).toBe(0.2);
 });
 
 test('without an echo, zeros that a stalled socket swallowed are sent again on return', async () => {
   const rig = await connectedRig({ bridge: 'minimal' });
   const stick = holdStick(rig);
   await rig.clock.advance(300);
-  rig.standIn.stall();
+  rig.simulator.stall();
   stick.release();
   await rig.clock.advance(60_000);
-  rig.standIn.dropSockets();
-  rig.standIn.resume();
+  rig.simulator.dropSockets();
+  rig.simulator.resume();
   await rig.clock.advance(1500);
-  expect(rig.standIn.velocity()).toEqual(STILL);
+  expect(rig.simulator.velocity()).toEqual(STILL);
 });
 
 test('a namespace covers velocity', async () => {
   const rig = await connectedRig({ faults: ['namespaced'], profile: { namespace: '/robot1' } });
   holdStick(rig);
   await rig.clock.advance(200);
-  expect(rig.standIn.velocity().linear).toBe(0.2);
+  expect(rig.simulator.velocity().linear).toBe(0.2);
 });
 
 test('500 ms without a report zeroes the robot', async () => {
   const rig = await connectedRig();
   holdStick(rig).stopReporting();
   await rig.clock.advance(490);
-  expect(rig.standIn.velocity().linear).toBe(0.2);
+  expect(rig.simulator.velocity().linear).toBe(0.2);
   await rig.clock.advance(20);
-  expect(rig.standIn.velocity()).toEqual(STILL);
+  expect(rig.simulator.velocity()).toEqual(STILL);
 });
 
 test('leaving the foreground zeroes at once, and the old touch stays dead on return', async () => {
@@ -203,10 +203,10 @@ test('leaving the foreground zeroes at once, and the old touch stays dead on ret
   await rig.clock.advance(350);
   rig.robot.setInForeground(false);
   await rig.clock.advance(5);
-  expect(rig.standIn.velocity()).toEqual(STILL);
+  expect(rig.simulator.velocity()).toEqual(STILL);
   rig.robot.setInForeground(true);
   await rig.clock.advance(1000);
-  expect(rig.standIn.velocity()).toEqual(STILL);
+  expect(rig.simulator.velocity()).toEqual(STILL);
 });
 
 test.each([
@@ -217,5 +217,5 @@ test.each([
   const rig = await connectedRig();
   holdStick(rig, forward, turn);
   await rig.clock.advance(200);
-  expect(rig.standIn.velocity()).toEqual(velocity);
+  expect(rig.simulator.velocity()).toEqual(velocity);
 });

@@ -29,7 +29,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const goal = startGoal(rig, 1, { pose: aPose(1, 0.5, 2) });
     expect(await rig.clock.advanceThrough(goal.ended)).toMatchObject({ kind: 'succeeded' });
     await rig.clock.advance(3000);
-    expect(rig.standIn.log.goals[0]!.pose!.theta).toBeCloseTo(2);
+    expect(rig.simulator.log.goals[0]!.pose!.theta).toBeCloseTo(2);
     expect(seen).toEqual(['x 1 sending', 'x 1 navigating', 'x 1 succeeded']);
   });
 
@@ -51,7 +51,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     await rig.clock.advanceThrough(second.ended);
     expect(first.outcome).toEqual({ kind: 'replaced', by: 'us' });
     expect(seen).toEqual(['x 5 canceling', 'x -1 sending', 'x -1 navigating', 'x -1 succeeded']);
-    expect(rig.standIn.log.goalEnds.map(({ status }) => status)).toEqual([5, 4]);
+    expect(rig.simulator.log.goalEnds.map(({ status }) => status)).toEqual([5, 4]);
   });
 
   test.each([0, 3, 1000])('a cancel %i ms behind its goal ends it', async (delayMs) => {
@@ -60,7 +60,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     await rig.clock.advance(delayMs);
     rig.robot.motion.cancelGoal();
     expect(await rig.clock.advanceThrough(goal.ended, 1500)).toEqual({ kind: 'canceled' });
-    expect(rig.standIn.liveGoals()).toHaveLength(0);
+    expect(rig.simulator.liveGoals()).toHaveLength(0);
   });
 
   test('M4: a goal that ends during an outage neither hangs nor passes without evidence', async () => {
@@ -95,7 +95,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     startGoal(rig, 5);
     await rig.clock.advance(1000);
     await rig.close();
-    expect(rig.standIn.liveGoals()).toHaveLength(0);
+    expect(rig.simulator.liveGoals()).toHaveLength(0);
     expect([rig.sockets.size, rig.openTimerCount()]).toEqual([0, 0]);
   });
 });
@@ -105,23 +105,23 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     const rig = await connectedRig({ bridge, faults: ['drop-mid-leg'] });
     const goal = startGoal(rig, 5);
     await rig.clock.advance(5500);
-    expect(rig.standIn.liveGoals()).toHaveLength(1);
+    expect(rig.simulator.liveGoals()).toHaveLength(1);
     expect(chip(rig)?.state).toBe('navigating');
     goal.abort();
     await rig.clock.advance(1000);
-    expect(rig.standIn.liveGoals()).toHaveLength(0);
-    expect(rig.standIn.velocity().linear).toBe(0);
+    expect(rig.simulator.liveGoals()).toHaveLength(0);
+    expect(rig.simulator.velocity().linear).toBe(0);
   });
 
   test.each(['reject-goals', 'ignore-goals'] as const)('M2: %s fails in words', async (fault) => {
     const rig = await connectedRig({ bridge });
     await rig.clock.advanceThrough(startGoal(rig, 0.5).ended);
-    rig.standIn.setFault(fault);
+    rig.simulator.setFault(fault);
     expect(await rig.clock.advanceThrough(startGoal(rig, 2).ended, 5000)).toMatchObject({
       code: 'rejected',
       message: expect.stringMatching(/rejected|did not accept/),
     });
-    rig.standIn.setFault(fault, false);
+    rig.simulator.setFault(fault, false);
     expect((await rig.clock.advanceThrough(startGoal(rig, 2).ended)).kind).toBe('succeeded');
   });
 
@@ -135,12 +135,12 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     expect(chip(rig)).toMatchObject({ owner: 'found', state: 'navigating' });
     holdStick(rig).release();
     await rig.close();
-    expect(rig.standIn.log.cancels).toEqual([]);
+    expect(rig.simulator.log.cancels).toEqual([]);
   });
 
   test('a goal found running can be canceled', async () => {
     const rig = await connectedRig({ bridge });
-    rig.standIn.sendGoal(aPose(5, 0));
+    rig.simulator.sendGoal(aPose(5, 0));
     await rig.clock.advance(500);
     rig.robot.motion.cancelGoal();
     await rig.clock.advance(1000);
@@ -152,7 +152,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     rig.robot.connection.keepTrying();
     const goal = startGoal(rig, 1);
     await rig.clock.advance(7000);
-    rig.standIn.sendGoal(aPose(1.2, 0));
+    rig.simulator.sendGoal(aPose(1.2, 0));
     expect((await rig.clock.advanceThrough(goal.ended)).kind).toBe('unknown');
   });
 
@@ -161,7 +161,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     rig.robot.connection.keepTrying();
     const goal = startGoal(rig, 5);
     await rig.clock.advance(2000);
-    rig.standIn.sendGoal(aPose(1.5, 0));
+    rig.simulator.sendGoal(aPose(1.5, 0));
     expect(await rig.clock.advanceThrough(goal.ended)).toEqual({
       kind: 'unknown',
       message: expect.stringContaining('failed or was replaced'),
@@ -182,19 +182,19 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     await rig.clock.advance(2000);
     expect(motion.goal.getState()).toMatchObject({ label: 'Pump', state: 'navigating' });
     expect((await rig.clock.advanceThrough(rejoined)).kind).toBe('succeeded');
-    expect(rig.standIn.log.goals).toHaveLength(1);
+    expect(rig.simulator.log.goals).toHaveLength(1);
   });
 
   test('a goal held up on a stalled socket is canceled when it starts late', async () => {
     const rig = await connectedRig({ bridge });
     await rig.clock.advanceThrough(startGoal(rig, 0.5).ended);
-    rig.standIn.stallOpenSockets();
+    rig.simulator.stallOpenSockets();
     const goal = startGoal(rig, 5);
     expect((await rig.clock.advanceThrough(goal.ended)).kind).toBe('unknown');
-    rig.standIn.resume();
+    rig.simulator.resume();
     await rig.clock.advance(1000);
-    expect(rig.standIn.log.goals).toHaveLength(2);
-    expect(rig.standIn.liveGoals()).toHaveLength(0);
+    expect(rig.simulator.log.goals).toHaveLength(2);
+    expect(rig.simulator.liveGoals()).toHaveLength(0);
   });
 });
 
@@ -202,12 +202,12 @@ test('in a race with another client, our goal is told by its feedback', async ()
   const rig = await connectedRig();
   await rig.clock.advanceThrough(startGoal(rig, 0.5).ended);
   const goal = startGoal(rig, 4);
-  rig.standIn.sendGoal(aPose(-2, 0));
+  rig.simulator.sendGoal(aPose(-2, 0));
   await rig.clock.advance(2000);
   expect(goal.id).not.toBeNull();
-  rig.standIn.dropSockets();
+  rig.simulator.dropSockets();
   expect((await rig.clock.advanceThrough(goal.ended)).kind).toBe('succeeded');
-  expect(rig.standIn.pose().x).toBeCloseTo(4, 0);
+  expect(rig.simulator.pose().x).toBeCloseTo(4, 0);
 });
 
 test('feedback at 100 Hz is passed on 5 times a second at most, and 0 m means no plan', async () => {
@@ -224,7 +224,7 @@ test('progress goes on after the goal has lost its socket', async () => {
   const rig = await connectedRig({ faults: ['drop-mid-leg'] });
   startGoal(rig, 5);
   await rig.clock.advance(7000);
-  expect(chip(rig)!.distanceRemainingM).toBeCloseTo(5 - rig.standIn.pose().x, 0);
+  expect(chip(rig)!.distanceRemainingM).toBeCloseTo(5 - rig.simulator.pose().x, 0);
 });
 
 test('a goal that nothing confirms stays Sending on a bridge that would have told', async () => {
@@ -240,14 +240,14 @@ test.each([{ ...aPose(1), frame: 'old_map' }, aPose(NaN)])('%j is no goal', asyn
   const rig = await connectedRig();
   expect(await startGoal(rig, 1, { pose }).ended).toMatchObject({ kind: 'notSent' });
   await rig.clock.advance(100);
-  expect(rig.standIn.log.goals).toEqual([]);
+  expect(rig.simulator.log.goals).toEqual([]);
 });
 
 test('a goal asked for offline is never sent', async () => {
   const rig = await connectedRig();
-  rig.standIn.dropSockets();
+  rig.simulator.dropSockets();
   await rig.clock.advance(10);
   expect(await startGoal(rig, 1).ended).toMatchObject({ kind: 'notSent' });
   await rig.clock.advance(5000);
-  expect(rig.standIn.log.goals).toEqual([]);
+  expect(rig.simulator.log.goals).toEqual([]);
 });

@@ -12,7 +12,7 @@ test.each(ALL_BRIDGES)(
     const rig = await missionRig({ bridge, latencyMs: LATENCY_MS });
     await rig.start([1, 0, 1, 0, 1].map((x) => aStep('waypoint', { pose: aPose(x, 0) })));
     await rig.untilHeld();
-    const { goals, goalEnds } = rig.standIn.log;
+    const { goals, goalEnds } = rig.simulator.log;
     const waitsMs = goals
       .slice(1)
       .map(({ atMs }, leg) => atMs - goalEnds[leg]!.atMs - 2 * LATENCY_MS);

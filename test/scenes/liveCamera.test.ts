@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { GREY_JPEG } from '@test/support/cameraBridge';
 import { TOPIC } from '@test/support/cameraRig';
 import { connectedRig, type RigOptions } from '@test/support/robotRig';
-import { readFrameNote } from '@test/support/standIn';
+import { readFrameNote } from '@test/support/simulator';
 
 const HEAVY_FRAME = Buffer.concat([GREY_JPEG], 190_000);
 

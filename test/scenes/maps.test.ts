@@ -13,7 +13,7 @@ import {
   robotRig,
 } from '@test/support/robotRig';
 import { hasSamples, sampleMapYaml } from '@test/support/samples';
-import { ROOM } from '@test/support/standIn';
+import { ROOM } from '@test/support/simulator';
 
 import { loadMap } from '../../cli/loadMap';
 
@@ -32,7 +32,7 @@ const HALL = {
 test.each([
   ...ALL_BRIDGES.map((name) => [name, BRIDGES[name]] as const),
   ['minimal with png', { ...BRIDGES.minimal, png: 'png' }] as const,
-  ['minimal and deaf to png', { ...BRIDGES.minimal, png: 'nothing' }] as const,
+  ['minimal and unresponsive to png', { ...BRIDGES.minimal, png: 'nothing' }] as const,
 ])('%s: the map shows within 1.5 s, and is not asked for again', async (_, bridge) => {
   const rig = robotRig({ bridge, isRecording: true });
   await rig.clock.advanceUntil(() => gridOf(rig), bridge.png === 'nothing' ? 1500 : 100);
@@ -50,7 +50,7 @@ describe('L7: a map whose publisher starts late', () => {
     const rig = await connectedRig({ bridge, faults: ['no-map'], isRecording: true });
     await rig.clock.advance(40_000);
     expect([gridOf(rig), rig.robot.map.fault.getState()]).toEqual([null, null]);
-    rig.standIn.setFault('no-map', false);
+    rig.simulator.setFault('no-map', false);
     await rig.clock.advanceUntil(() => gridOf(rig), 7000);
     if (BRIDGES[bridge].png === 'png') {
       expect(mapRequests(rig).every(({ frame }) => frame.compression === 'png')).toBe(true);
@@ -60,15 +60,15 @@ describe('L7: a map whose publisher starts late', () => {
   test('appears although another client holds the early subscription', async () => {
     const rig = robotRig({ faults: ['no-map'] });
     const subscribe = { op: 'subscribe', topic: '/map', type: 'nav_msgs/msg/OccupancyGrid' };
-    const holder = rig.standIn.dial('', {
+    const holder = rig.simulator.dial('', {
       onOpen: () => holder.send(JSON.stringify(subscribe)),
       onText() {},
       onClose() {},
     });
     await rig.clock.advance(15_000);
-    rig.standIn.setFault('no-map', false);
+    rig.simulator.setFault('no-map', false);
     await rig.clock.advanceUntil(() => gridOf(rig), 20_000);
-    rig.standIn.replaceWorld(HALL);
+    rig.simulator.replaceWorld(HALL);
     await rig.clock.advanceUntil(() => gridOf(rig)?.width === HALL.grid.width, 2000);
   });
 });
@@ -109,7 +109,7 @@ test.each(ALL_BRIDGES)(
     const statuses: string[] = [];
     rig.robot.connection.status.subscribe((status) => statuses.push(status));
     holdStick(rig, 0, 1);
-    rig.standIn.replaceWorld(HALL);
+    rig.simulator.replaceWorld(HALL);
     await rig.clock.advance(4000);
     expect(haveSameCells(gridOf(rig)!.cells, HALL.grid.cells)).toBe(true);
     expect(rig.sent.filter(({ frame }) => frame.msg?.angular?.z).length).toBeGreaterThanOrEqual(39);
@@ -127,7 +127,7 @@ test.skipIf(!hasSamples).each(['humble-old', 'jazzy-old'] as const)(
     rig.robot.connection.status.subscribe((status) => statuses.push(status));
     await rig.clock.advance(15_000);
     holdStick(rig, 0, 1);
-    rig.standIn.setFault('no-map', false);
+    rig.simulator.setFault('no-map', false);
     await rig.clock.advanceUntil(() => gridOf(rig));
     await rig.clock.advance(2000);
     const sent = rig.sent.filter(
@@ -138,18 +138,18 @@ test.skipIf(!hasSamples).each(['humble-old', 'jazzy-old'] as const)(
     expect(rig.fragmentCount()).toBeGreaterThan(5);
     expect(new Set(gapsMs)).toEqual(new Set([100]));
     expect(new Set(sent.map(({ frame }) => frame.msg?.angular?.z))).toEqual(new Set([0.8]));
-    expect([statuses, rig.standIn.velocity().angular]).toEqual([[], 0.8]);
+    expect([statuses, rig.simulator.velocity().angular]).toEqual([[], 0.8]);
   },
 );
 
 test('after a reconnect the same map is not drawn again, and another one is', async () => {
   const rig = await connectedRig();
   const first = gridOf(rig);
-  rig.standIn.dropSockets();
+  rig.simulator.dropSockets();
   await rig.clock.advance(5000);
   expect(gridOf(rig)).toBe(first);
-  rig.standIn.dropSockets();
-  rig.standIn.replaceWorld(HALL);
+  rig.simulator.dropSockets();
+  rig.simulator.replaceWorld(HALL);
   await rig.clock.advance(5000);
   expect(gridOf(rig)?.width).toBe(HALL.grid.width);
 });
@@ -162,7 +162,7 @@ describe('a map that is sent again every 2 s, as JSON of 300 KB', () => {
   async function mapFor(bandwidthMbit: number) {
     const rig = await connectedRig({ bridge: 'humble-old', bandwidthMbit, isRecording: true });
     for (let value = 1; value <= 60; value++) {
-      rig.standIn.replaceWorld(version(value));
+      rig.simulator.replaceWorld(version(value));
       await rig.clock.advance(2000);
     }
     return { versionsBehind: 60 - gridOf(rig)!.cells[0]!, requestCount: mapRequests(rig).length };

@@ -30,7 +30,7 @@ describe.each(ALL_BRIDGES)('on the %s bridge', (bridge) => {
       'succeeded',
       'succeeded',
     ]);
-    expect([rig.standIn.log.calls.length, rig.standIn.log.publishes.length]).toEqual([1, 1]);
+    expect([rig.simulator.log.calls.length, rig.simulator.log.publishes.length]).toEqual([1, 1]);
   });
 
   test('Pause halts the robot, and Resume takes it the rest of the way', async () => {
@@ -39,7 +39,7 @@ describe.each(ALL_BRIDGES)('on the %s bridge', (bridge) => {
     await rig.clock.advance(3000);
     rig.runner.pause();
     await rig.clock.advance(1000);
-    expect(rig.standIn.liveGoals()).toHaveLength(0);
+    expect(rig.simulator.liveGoals()).toHaveLength(0);
     rig.runner.resume();
     await rig.untilHeld();
     expect(rig.tally()).toBe('1 of 1 waypoint reached');
@@ -54,7 +54,7 @@ describe.each(ALL_BRIDGES)('on the %s bridge', (bridge) => {
       rig.runner[how]();
       rig.runner.resume();
       await rig.untilHeld();
-      expect([rig.state().status, rig.standIn.pose().x]).toEqual([
+      expect([rig.state().status, rig.simulator.pose().x]).toEqual([
         'succeeded',
         expect.closeTo(-1, 0),
       ]);
@@ -67,8 +67,8 @@ describe.each(ALL_BRIDGES)('on the %s bridge', (bridge) => {
     await rig.clock.advance(2000);
     rig.robot.motion.stop();
     await rig.clock.advance(3000);
-    expect([rig.state().status, rig.standIn.velocity().linear]).toEqual(['aborted', 0]);
-    expect(rig.standIn.log.publishes).toEqual([]);
+    expect([rig.state().status, rig.simulator.velocity().linear]).toEqual(['aborted', 0]);
+    expect(rig.simulator.log.publishes).toEqual([]);
   });
 
   test('M1: a result of true with status 6 fails the waypoint', async () => {
@@ -92,7 +92,7 @@ describe.each(ALL_BRIDGES)('on the %s bridge', (bridge) => {
     expect(rig.runner.waypointLeft()).toBeNull();
     rig.runner.resume();
     await rig.untilHeld();
-    expect([rig.state().status, rig.standIn.log.goals.length]).toEqual([
+    expect([rig.state().status, rig.simulator.log.goals.length]).toEqual([
       'succeeded',
       hasEvidence ? 1 : 2,
     ]);
@@ -114,13 +114,13 @@ describe.each(ALL_BRIDGES)('on the %s bridge', (bridge) => {
     await rig.clock.advance(1000);
     await rig.outage(3000);
     await rig.clock.advance(60_000);
-    expect([rig.state().isInDoubt, rig.standIn.log.calls.length]).toEqual([true, 1]);
+    expect([rig.state().isInDoubt, rig.simulator.log.calls.length]).toEqual([true, 1]);
   });
 
   test('after a kill mid-leg the run is back, paused, and Resume finishes it', async () => {
     const rig = await missionRig({ bridge });
     await rig.start([aStep('capture'), waypoint(5), aStep('capture')]);
-    await rig.clock.advanceUntil(() => rig.standIn.pose().x > 1);
+    await rig.clock.advanceUntil(() => rig.simulator.pose().x > 1);
     await rig.restart(1000);
     expect([rig.state().pause?.reason, rig.state().index]).toEqual(['restarted', 1]);
     rig.runner.resume();
@@ -144,7 +144,7 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
       // Old bridges refuse in silence, which shows only once the server has listed some goal.
       await rig.start([waypoint(1)]);
       await rig.untilHeld();
-      rig.standIn.setFault(fault);
+      rig.simulator.setFault(fault);
       await rig.start([waypoint(2)]);
       await rig.untilHeld(8000);
       expect(rig.state().endMessage).toMatch(/rejected the goal|did not accept the goal/);
@@ -158,7 +158,7 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
     expect(rig.state().pause?.reason).toBe('goalReplaced');
     rig.runner.abort();
     await rig.clock.advance(20_000);
-    expect(rig.standIn.log.cancels).toEqual([]);
+    expect(rig.simulator.log.cancels).toEqual([]);
   });
 
   test('Abort in the middle of a long outage halts the robot once it can be reached', async () => {
@@ -168,8 +168,8 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
     rig.clock.after(3000, rig.runner.abort);
     await rig.outage(40_000);
     await rig.clock.advance(4000);
-    expect([rig.state().status, rig.standIn.liveGoals().length]).toEqual(['aborted', 0]);
-    expect(rig.standIn.pose().x).toBeLessThan(4);
+    expect([rig.state().status, rig.simulator.liveGoals().length]).toEqual(['aborted', 0]);
+    expect(rig.simulator.pose().x).toBeLessThan(4);
   });
 
   test('Abort cancels an action that an outage left in doubt', async () => {
@@ -178,10 +178,10 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
     await rig.clock.advance(1000);
     await rig.outage(2000);
     expect(rig.state().isInDoubt).toBe(true);
-    expect(rig.standIn.velocity().angular).not.toBe(0);
+    expect(rig.simulator.velocity().angular).not.toBe(0);
     rig.runner.abort();
     await rig.clock.advance(4000);
-    expect(rig.standIn.velocity().angular).toBe(0);
+    expect(rig.simulator.velocity().angular).toBe(0);
   });
 
   test.each(['Stop', 'Abort', 'the stick'])(
@@ -192,12 +192,12 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
       await rig.clock.advance(1000);
       await rig.restart(2000);
       await rig.clock.advance(3000);
-      expect([rig.state().isInDoubt, rig.standIn.liveGoals().length]).toEqual([true, 1]);
+      expect([rig.state().isInDoubt, rig.simulator.liveGoals().length]).toEqual([true, 1]);
       if (means === 'Stop') rig.robot.motion.stop();
       else if (means === 'Abort') rig.runner.abort();
       else rig.robot.motion.grabStick().report(1, 0);
       await rig.clock.advance(1000);
-      expect([rig.standIn.log.goals.length, rig.standIn.liveGoals()]).toEqual([1, []]);
+      expect([rig.simulator.log.goals.length, rig.simulator.liveGoals()]).toEqual([1, []]);
     },
   );
 
@@ -210,7 +210,7 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
       await rig[mishap](2000);
       rig.runner.abort();
       await rig.clock.advance(4000);
-      expect([rig.standIn.liveGoals().length, rig.standIn.velocity().linear]).toEqual([0, 0]);
+      expect([rig.simulator.liveGoals().length, rig.simulator.velocity().linear]).toEqual([0, 0]);
     },
   );
 });
@@ -237,7 +237,7 @@ test('M7: ten minutes off the screen during a Wait are on the timeline, and noth
   await rig.clock.advance(600_000);
   rig.robot.setInForeground(true);
   await rig.clock.advance(5000);
-  expect([rig.state().pause?.reason, rig.standIn.log.calls]).toEqual(['leftScreen', []]);
+  expect([rig.state().pause?.reason, rig.simulator.log.calls]).toEqual(['leftScreen', []]);
   const gap = (await rig.history()).timeline.find(({ kind }) => kind === 'offScreen');
   expect(gap).toMatchObject({ endedAt: gap!.startedAt + 600_000 });
 });
@@ -257,7 +257,7 @@ test('a missed waypoint costs a robot without a camera 2 s at most', async () =>
   const rig = await missionRig({ faults: ['no-camera', 'blocked-goal'] });
   await rig.start([waypoint(3, { onFailure: 'skip' }), waypoint(-1)]);
   await rig.untilHeld(120_000);
-  const { goals, goalEnds } = rig.standIn.log;
+  const { goals, goalEnds } = rig.simulator.log;
   expect(goals[1]!.atMs - goalEnds[0]!.atMs).toBeLessThan(2100);
   expect(rig.tally()).toBe('1 of 2 waypoints reached, 1 missed');
 });
@@ -266,6 +266,6 @@ test('the next goal leaves without waiting for any timer', async () => {
   const rig = await missionRig({ latencyMs: 0 });
   await rig.start([waypoint(1), waypoint(2), waypoint(3)]);
   await rig.untilHeld();
-  const { goals, goalEnds } = rig.standIn.log;
+  const { goals, goalEnds } = rig.simulator.log;
   expect([1, 2].map((leg) => goals[leg]!.atMs - goalEnds[leg - 1]!.atMs)).toEqual([0, 0]);
 });

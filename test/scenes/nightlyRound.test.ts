@@ -35,7 +35,7 @@ describe.skipIf(!hasSamples)('a round of 40 waypoints on willow_garage', () => {
       await rig.clock.advanceUntil(() => rig.state().index === (number - 1) * 2, HOUR_MS);
       await rig.clock.advance(1500);
     };
-    const removeCart = rig.standIn.block(round[16]!);
+    const removeCart = rig.simulator.block(round[16]!);
 
     await rig.start(steps, { carryOnAfterLinkLoss: true });
     await untilDrivingTo(8);
@@ -63,7 +63,7 @@ describe.skipIf(!hasSamples)('a round of 40 waypoints on willow_garage', () => {
     ]);
     const gaps = timeline.map(({ kind }) => kind).filter((kind) => /outage|appClosed/.test(kind));
     expect(gaps).toEqual(['outage', 'appClosed', 'outage']);
-    expect(rig.standIn.log.goals).toHaveLength(40);
+    expect(rig.simulator.log.goals).toHaveLength(40);
 
     const photos = await rig.photos();
     expect(photos.map(({ kind, waypoint }) => `${waypoint?.number} ${kind}`)).toEqual(
@@ -78,7 +78,7 @@ describe.skipIf(!hasSamples)('a round of 40 waypoints on willow_garage', () => {
     const afterFirstRun = rig.storage.sqlite.export();
 
     // One undisturbed run gives each step's true time. The seeds then replay those, varied.
-    rig.standIn.teleport(world.start!);
+    rig.simulator.teleport(world.start!);
     await rig.clock.advance(2000);
     await rig.start(steps);
     await rig.untilHeld(HOUR_MS);

@@ -8,20 +8,20 @@ import { createServer } from 'node:tls';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket as NodeWebSocket } from 'ws';
 
+import { systemClock } from '@/lib/base/time/clock';
+import { webSocketDial } from '@/lib/base/webSocketDial';
 import type { RobotProfile } from '@/lib/model/profile';
 import { createRobot } from '@/lib/robot/createRobot';
-import type { StandInOptions } from '@/lib/sim/standIn';
-import { systemClock } from '@/lib/time/clock';
-import { webSocketDial } from '@/lib/transport/webSocketDial';
+import type { SimulatorOptions } from '@/lib/sim/simulator';
 import { aPose, aProfile } from '@test/support/builders';
-import { ROOM } from '@test/support/standIn';
+import { ROOM } from '@test/support/simulator';
 
-import { serveStandIn } from '../../cli/serveStandIn';
+import { serveSimulator } from '../../cli/serveSimulator';
 
 const until = (condition: () => unknown) => vi.waitUntil(condition, { timeout: 30_000 });
 
-async function served(options: Partial<StandInOptions> = {}) {
-  const server = await serveStandIn({ world: ROOM, scanBeams: 36, ...options });
+async function served(options: Partial<SimulatorOptions> = {}) {
+  const server = await serveSimulator({ world: ROOM, scanBeams: 36, ...options });
   onTestFinished(server.close);
   return server;
 }
@@ -46,24 +46,24 @@ function robotAt(changes: Partial<RobotProfile>, ca?: Buffer) {
 test.each(['jazzy', 'humble', 'minimal'] as const)(
   'check 4 and L2 hold over real sockets on %s',
   async (bridge) => {
-    const { port, standIn } = await served({ bridge });
+    const { port, simulator } = await served({ bridge });
     const { connection, motion, map, close } = robotAt({ port });
     await until(() => map.grid.getState());
 
     const grip = motion.grabStick();
-    await until(() => (grip.report(1, 0), standIn.velocity().linear === 0.2));
-    standIn.dropSockets();
+    await until(() => (grip.report(1, 0), simulator.velocity().linear === 0.2));
+    simulator.dropSockets();
     await until(() => connection.status.getState() === 'connecting');
-    await until(() => standIn.velocity().linear === 0);
+    await until(() => simulator.velocity().linear === 0);
     await until(() => connection.status.getState() === 'connected');
 
     const outcome = motion.navigate({ owner: 'operator', pose: aPose(5, 0), label: '' });
-    await until(() => standIn.liveGoals().length === 1);
+    await until(() => simulator.liveGoals().length === 1);
     motion.stop();
     expect(await outcome).toEqual({ kind: 'canceled' });
     await close();
-    await until(() => standIn.socketCount() === 0);
-    expect(standIn.velocity()).toEqual({ linear: 0, angular: 0 });
+    await until(() => simulator.socketCount() === 0);
+    expect(simulator.velocity()).toEqual({ linear: 0, angular: 0 });
   },
 );
 

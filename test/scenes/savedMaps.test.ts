@@ -14,7 +14,7 @@ import { aGrid, haveSameCells } from '@test/support/grids';
 import { ManualClock } from '@test/support/manualClock';
 import { robotRig } from '@test/support/robotRig';
 import { sampleMapNames, sampleMapYaml } from '@test/support/samples';
-import { ROOM } from '@test/support/standIn';
+import { ROOM } from '@test/support/simulator';
 import { testStorage } from '@test/support/storage';
 
 import { loadMap } from '../../cli/loadMap';

@@ -20,16 +20,16 @@ const SPIN = {
 };
 const stopState = ({ robot }: RobotRig) => robot.motion.stopState.getState();
 
-async function goOffline({ standIn, clock }: RobotRig) {
-  standIn.refuseDials();
-  standIn.dropSockets();
+async function goOffline({ simulator, clock }: RobotRig) {
+  simulator.refuseDials();
+  simulator.dropSockets();
   await clock.advance(500);
 }
 
 /** As saving its profile does. */
 async function reopen(rig: RobotRig) {
   rig.robot = rig.newRobot(await rig.close());
-  rig.standIn.refuseDials(false);
+  rig.simulator.refuseDials(false);
 }
 
 describe.each(ALL_BRIDGES)('on %s', (bridge) => {
@@ -40,10 +40,10 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
       await rig.clock.advance(2000);
       if (kind === 'goal') startGoal(rig, 5);
       else void rig.robot.motion.sendAction(SPIN);
-      await rig.clock.advanceUntil(() => rig.standIn.liveGoals().length > 0);
+      await rig.clock.advanceUntil(() => rig.simulator.liveGoals().length > 0);
       rig.clock.every(80, rig.robot.motion.stop);
       await rig.clock.advance(1500);
-      expect(rig.standIn.liveGoals()).toEqual([]);
+      expect(rig.simulator.liveGoals()).toEqual([]);
     },
   );
 
@@ -54,7 +54,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const next = startGoal(rig, -3);
     rig.robot.setInForeground(false);
     await rig.clock.advance(5000);
-    expect([next.outcome?.kind, rig.standIn.log.goals.length]).toEqual(['notSent', 1]);
+    expect([next.outcome?.kind, rig.simulator.log.goals.length]).toEqual(['notSent', 1]);
   });
 
   test('a publish that is waiting for its socket is not sent once it is called off', async () => {
@@ -67,7 +67,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     await rig.clock.advance(100);
     step.abort();
     await rig.clock.advance(2000);
-    expect(rig.standIn.log.publishes).toEqual([]);
+    expect(rig.simulator.log.publishes).toEqual([]);
   });
 
   test('a cancel that the robot does not confirm is told, until it does', async () => {
@@ -75,15 +75,15 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const isTold = rig.robot.motion.isCancelUnconfirmed.getState;
     const goal = startGoal(rig, 5);
     await rig.clock.advance(1000);
-    rig.standIn.freeze();
+    rig.simulator.freeze();
     goal.abort();
     await rig.clock.advance(1500);
     expect(isTold()).toBe(false);
     await rig.clock.advance(1000);
     expect(isTold()).toBe(true);
-    rig.standIn.thaw();
+    rig.simulator.thaw();
     await rig.clock.advance(1000);
-    expect([isTold(), rig.standIn.liveGoals()]).toEqual([false, []]);
+    expect([isTold(), rig.simulator.liveGoals()]).toEqual([false, []]);
   });
 
   test('zeros owed when the profile is saved still reach the robot', async () => {
@@ -94,7 +94,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     await reopen(rig);
     expect(rig.robot.motion.mayStillBeMoving.getState()).toBe(true);
     await rig.clock.advance(4000);
-    expect(rig.standIn.velocity()).toEqual(STILL);
+    expect(rig.simulator.velocity()).toEqual(STILL);
     expect(rig.robot.motion.mayStillBeMoving.getState()).toBe(false);
   });
 
@@ -102,20 +102,20 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     const rig = await connectedRig({ bridge });
     await reopen(rig);
     await rig.clock.advance(4000);
-    expect([rig.standIn.log.velocities, rig.standIn.log.cancels]).toEqual([[], []]);
+    expect([rig.simulator.log.velocities, rig.simulator.log.cancels]).toEqual([[], []]);
   });
 });
 
 describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
   test("a Stop owed when the profile is saved still ends another client's goal", async () => {
     const rig = await connectedRig({ bridge, speedMps: 0.05 });
-    rig.standIn.sendGoal(aPose(5, 0));
+    rig.simulator.sendGoal(aPose(5, 0));
     await goOffline(rig);
     rig.robot.motion.stop();
     await reopen(rig);
     expect(stopState(rig)).toBe('owed');
     await rig.clock.advanceUntil(() => stopState(rig) === 'stopped', 5000);
-    expect(rig.standIn.liveGoals()).toEqual([]);
+    expect(rig.simulator.liveGoals()).toEqual([]);
   });
 
   test.each(['goal', 'action'])(
@@ -128,34 +128,34 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
       await goOffline(rig);
       await reopen(rig);
       await rig.clock.advance(4000);
-      expect(rig.standIn.liveGoals()).toEqual([]);
+      expect(rig.simulator.liveGoals()).toEqual([]);
     },
   );
 
   test('Stop is not confirmed while a stalled socket may still deliver a goal', async () => {
     const rig = await connectedRig({ bridge, faults: ['ignore-goals'] });
-    rig.standIn.setFault('ignore-goals', false);
-    rig.standIn.stallOpenSockets();
+    rig.simulator.setFault('ignore-goals', false);
+    rig.simulator.stallOpenSockets();
     const goal = startGoal(rig, 5);
     expect((await rig.clock.advanceThrough(goal.ended)).kind).toBe('unknown');
     rig.robot.motion.stop();
     await rig.clock.advance(3000);
     expect(stopState(rig)).toBe('unconfirmed');
-    rig.standIn.resume();
+    rig.simulator.resume();
     await rig.clock.advanceUntil(() => stopState(rig) === 'stopped', 3000);
-    expect([rig.standIn.log.goals.length, rig.standIn.liveGoals()]).toEqual([1, []]);
+    expect([rig.simulator.log.goals.length, rig.simulator.liveGoals()]).toEqual([1, []]);
   });
 
   test.each(['goal', 'action'])(
     'no %s follows a first goal that a frozen server holds',
     async (kind) => {
       const rig = await connectedRig({ bridge });
-      rig.standIn.freeze();
+      rig.simulator.freeze();
       startGoal(rig, 5);
       await rig.clock.advance(1000);
       const next = kind === 'goal' ? startGoal(rig, 1).ended : rig.robot.motion.sendAction(SPIN);
       await rig.clock.advance(4000);
-      expect(rig.standIn.log.goals).toHaveLength(1);
+      expect(rig.simulator.log.goals).toHaveLength(1);
       expect((await next).kind).toBe('notSent');
     },
   );
@@ -165,7 +165,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     rig.robot.motion.stop();
     await rig.clock.advanceUntil(() => stopState(rig) === 'stopped');
     await rig.clock.advance(100);
-    rig.standIn.sendGoal(aPose(5, 0));
+    rig.simulator.sendGoal(aPose(5, 0));
     await rig.clock.advance(100);
     expect(stopState(rig)).toBe('idle');
   });
@@ -175,13 +175,13 @@ test('on the minimal bridge, a goal whose cancel is stalled is not forgotten for
   const rig = await connectedRig({ bridge: 'minimal', speedMps: 0.05 });
   startGoal(rig, 5);
   await rig.clock.advance(1000);
-  rig.standIn.stallOpenSockets();
+  rig.simulator.stallOpenSockets();
   void rig.robot.motion.sendAction(SPIN);
   await rig.clock.advance(4000);
   rig.robot.motion.stop();
   await rig.clock.advance(3000);
-  expect([rig.standIn.liveGoals().length, stopState(rig)]).toEqual([1, 'unconfirmed']);
-  rig.standIn.resume();
+  expect([rig.simulator.liveGoals().length, stopState(rig)]).toEqual([1, 'unconfirmed']);
+  rig.simulator.resume();
   await rig.clock.advanceUntil(() => stopState(rig) === 'stopped', 2000);
-  expect(rig.standIn.liveGoals()).toEqual([]);
+  expect(rig.simulator.liveGoals()).toEqual([]);
 });

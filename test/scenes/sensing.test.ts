@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { distanceM, offsetBetween, type Point } from '@/lib/geometry/pose';
+import { distanceM, offsetBetween, type Point } from '@/lib/base/geometry/pose';
 import type { Grid } from '@/lib/map/grid';
 import { poseOf } from '@/lib/robot/localization/localization';
 import type { Fault } from '@/lib/sim/faults';
@@ -14,12 +14,12 @@ import {
   startGoal,
 } from '@test/support/robotRig';
 import { hasSamples, sampleMapYaml } from '@test/support/samples';
-import { ROOM } from '@test/support/standIn';
+import { ROOM } from '@test/support/simulator';
 
 import { loadMap } from '../../cli/loadMap';
 
-const fixOf = ({ robot }: RobotRig) => robot.localization.fix.getState();
-const errorM = (rig: RobotRig) => distanceM(poseOf(fixOf(rig))!, rig.standIn.pose());
+const fixOf = ({ robot }: RobotRig) => robot.localization.estimate.getState();
+const errorM = (rig: RobotRig) => distanceM(poseOf(fixOf(rig))!, rig.simulator.pose());
 
 function shareOnWalls({ cells, width, origin, resolution }: Grid, points: readonly Point[]) {
   const isOnWall = ({ x, y }: Point) => {
@@ -86,7 +86,7 @@ test('the mount is found though another client took the latched transforms first
   const rig = robotRig({ faults: ['laser-turned'] });
   await rig.close();
   const subscribe = { op: 'subscribe', topic: '/tf_static', type: 'tf2_msgs/msg/TFMessage' };
-  const other = rig.standIn.dial('', {
+  const other = rig.simulator.dial('', {
     onOpen: () => other.send(JSON.stringify(subscribe)),
     onText() {},
     onClose() {},
@@ -126,13 +126,13 @@ test.each(['jazzy', 'minimal'] as const)(
   'on %s no pose is claimed during an outage',
   async (bridge) => {
     const rig = await connectedRig({ bridge, faults: ['no-map-transform'] });
-    rig.standIn.refuseDials();
-    rig.standIn.dropSockets();
+    rig.simulator.refuseDials();
+    rig.simulator.dropSockets();
     await rig.clock.advance(500);
     expect(fixOf(rig)).toMatchObject({ kind: 'notLocalized', lastPose: { frame: 'map' } });
-    rig.standIn.teleport(aPose(-2, 1));
+    rig.simulator.teleport(aPose(-2, 1));
     await rig.clock.advance(200);
-    rig.standIn.refuseDials(false);
+    rig.simulator.refuseDials(false);
     await rig.clock.advanceUntil(() => fixOf(rig).kind === 'localized');
     expect(errorM(rig)).toBeLessThan(0.01);
   },

@@ -18,7 +18,7 @@ test('eight hours of a looping mission with the camera, a growing map and outage
     cameraWidth: 32,
     rates: { tfHz: 2, poseHz: 0.5, scanHz: 0.5, cameraHz: 1, feedbackHz: 1, batteryHz: 0.1 },
   });
-  const { clock, robot, standIn } = rig;
+  const { clock, robot, simulator } = rig;
   const storage = await testStorage(clock);
   let fileCount = 0;
   // What a phone keeps on disk must not count as the app's memory.
@@ -36,14 +36,14 @@ test('eight hours of a looping mission with the camera, a growing map and outage
   const random = seededRandom(8);
   async function outage() {
     if (random() < 0.5) {
-      standIn.stall();
+      simulator.stall();
     } else {
-      standIn.refuseDials();
-      standIn.dropSockets();
+      simulator.refuseDials();
+      simulator.dropSockets();
     }
     await clock.advance(random() * MINUTE_MS);
-    standIn.refuseDials(false);
-    standIn.resume();
+    simulator.refuseDials(false);
+    simulator.resume();
   }
 
   const hours = [];
@@ -51,12 +51,12 @@ test('eight hours of a looping mission with the camera, a growing map and outage
     const peak = { sockets: 0, timers: 0 };
     while (clock.uptimeMs() < hour * 60 * MINUTE_MS) {
       if (random() < 0.2) await outage();
-      standIn.replaceWorld(grownRoom(Math.floor(clock.uptimeMs() / (5 * MINUTE_MS))));
+      simulator.replaceWorld(grownRoom(Math.floor(clock.uptimeMs() / (5 * MINUTE_MS))));
       await clock.advance(MINUTE_MS);
       peak.sockets = Math.max(peak.sockets, rig.sockets.size);
       peak.timers = Math.max(peak.timers, clock.pendingTimers);
     }
-    for (const entries of Object.values(standIn.log)) entries.length = 0;
+    for (const entries of Object.values(simulator.log)) entries.length = 0;
     hours.push({ ...peak, lap: state().lap, status: state().status, heapBytes: liveHeapBytes() });
   }
 

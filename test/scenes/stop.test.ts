@@ -25,12 +25,12 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     rig.robot.motion.stop();
     expect(stopState(rig)).toBe('stopping');
     await rig.clock.advance(3);
-    expect(rig.standIn.log.velocities).toMatchObject([STILL]);
+    expect(rig.simulator.log.velocities).toMatchObject([STILL]);
     await untilStopped(rig, 1000);
-    expect(rig.standIn.liveGoals()).toHaveLength(0);
+    expect(rig.simulator.liveGoals()).toHaveLength(0);
     await rig.clock.advance(3000);
     expect(goal.outcome).toEqual({ kind: 'canceled' });
-    expect(rig.standIn.velocity()).toEqual(STILL);
+    expect(rig.simulator.velocity()).toEqual(STILL);
     expect(stopState(rig)).toBe('idle');
   });
 
@@ -41,7 +41,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     rig.robot.motion.stop();
     await untilStopped(rig, 500);
     await rig.clock.advance(1000);
-    expect(rig.standIn.velocity()).toEqual(STILL);
+    expect(rig.simulator.velocity()).toEqual(STILL);
   });
 
   test('Stop cancels an action that a step started', async () => {
@@ -51,7 +51,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     rig.robot.motion.stop();
     await untilStopped(rig, 1500);
     expect(await spin).toEqual({ kind: 'canceled' });
-    expect(rig.standIn.velocity()).toEqual(STILL);
+    expect(rig.simulator.velocity()).toEqual(STILL);
   });
 
   test('a goal right after Stop is not taken down by it', async () => {
@@ -64,20 +64,20 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
 
   test('L15: with the server frozen, zeros go at once and the cancel lands on the thaw', async () => {
     const rig = await connectedRig({ bridge });
-    const { clock, standIn, robot } = rig;
+    const { clock, simulator, robot } = rig;
     startGoal(rig, 5);
     await clock.advance(1000);
-    standIn.freeze();
+    simulator.freeze();
     robot.motion.stop();
     await clock.advance(3);
-    expect(standIn.log.velocities).toMatchObject([STILL]);
+    expect(simulator.log.velocities).toMatchObject([STILL]);
     await clock.advance(2100);
     expect(stopState(rig)).toBe('unconfirmed');
     await clock.advance(7000);
     expect([rig.status(), stopState(rig)]).toEqual(['connected', 'unconfirmed']);
-    standIn.thaw();
+    simulator.thaw();
     await untilStopped(rig, 1000);
-    expect(standIn.liveGoals()).toHaveLength(0);
+    expect(simulator.liveGoals()).toHaveLength(0);
   });
 });
 
@@ -86,36 +86,36 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     const rig = await connectedRig({ bridge, speedMps: 0.05 });
     startGoal(rig, 5);
     await rig.clock.advance(1000);
-    rig.standIn.refuseDials();
-    rig.standIn.dropSockets();
+    rig.simulator.refuseDials();
+    rig.simulator.dropSockets();
     await rig.clock.advance(20_000);
     rig.robot.motion.stop();
     await rig.clock.advance(20_000);
     expect([rig.status(), stopState(rig)]).toEqual(['error', 'owed']);
-    rig.standIn.refuseDials(false);
+    rig.simulator.refuseDials(false);
     await rig.untilConnected();
     await rig.clock.advance(2200);
-    expect(rig.standIn.liveGoals()).toHaveLength(0);
+    expect(rig.simulator.liveGoals()).toHaveLength(0);
     expect(stopState(rig)).toBe('stopped');
   });
 
   test("Stop cancels another client's goal, and spares one sent afterwards", async () => {
     const rig = await connectedRig({ bridge });
-    rig.standIn.sendGoal(aPose(5, 0));
+    rig.simulator.sendGoal(aPose(5, 0));
     await rig.clock.advance(500);
     rig.robot.motion.stop();
     await untilStopped(rig, 1000);
-    expect(rig.standIn.liveGoals()).toHaveLength(0);
-    rig.standIn.sendGoal(aPose(5, 0));
+    expect(rig.simulator.liveGoals()).toHaveLength(0);
+    rig.simulator.sendGoal(aPose(5, 0));
     await rig.clock.advance(3000);
-    expect(rig.standIn.liveGoals()).toHaveLength(1);
+    expect(rig.simulator.liveGoals()).toHaveLength(1);
   });
 
   test('no new goal is sent while a frozen server holds the cancel', async () => {
     const rig = await connectedRig({ bridge });
     startGoal(rig, 5);
     await rig.clock.advance(1000);
-    rig.standIn.freeze();
+    rig.simulator.freeze();
     rig.robot.motion.stop();
     expect(await rig.clock.advanceThrough(startGoal(rig, 1).ended)).toMatchObject({
       kind: 'notSent',
@@ -128,7 +128,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     const rig = await connectedRig({ bridge });
     const seen = new Set<string>();
     rig.robot.motion.stopState.subscribe((state) => seen.add(state));
-    rig.standIn.stall();
+    rig.simulator.stall();
     rig.robot.motion.stop();
     await rig.clock.advance(20_000);
     expect([...seen]).toEqual(['stopping', 'unconfirmed', 'owed']);
@@ -138,10 +138,10 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     const rig = robotRig({ bridge, faults: ['stamped-velocity'] });
     rig.robot.motion.stop();
     await untilStopped(rig, 2000);
-    expect(rig.standIn.log.velocities[0]).toMatchObject(STILL);
+    expect(rig.simulator.log.velocities[0]).toMatchObject(STILL);
     holdStick(rig);
     await rig.clock.advance(200);
-    expect(rig.standIn.velocity().linear).toBe(0.2);
+    expect(rig.simulator.velocity().linear).toBe(0.2);
   });
 });
 
@@ -164,21 +164,21 @@ test('L3: where the bridge offers no way to a dropped goal, Stop is never confir
 test('a dropped goal is not forgotten for a new one that the robot refuses', async () => {
   const rig = await connectedRig({ bridge: 'minimal', faults: ['drop-mid-leg'] });
   await rig.clock.advanceThrough(startGoal(rig, 5).ended);
-  rig.standIn.setFault('reject-goals');
+  rig.simulator.setFault('reject-goals');
   await rig.clock.advanceThrough(startGoal(rig, 1).ended);
   rig.robot.motion.stop();
   await rig.clock.advance(3000);
-  expect([rig.standIn.liveGoals().length, stopState(rig)]).toEqual([1, 'unconfirmed']);
+  expect([rig.simulator.liveGoals().length, stopState(rig)]).toEqual([1, 'unconfirmed']);
 });
 
-test('L16: Stop on a deaf bridge still sends its zeros and its cancel, and stays owed', async () => {
+test('L16: Stop on an unresponsive bridge still sends its zeros and its cancel, and stays owed', async () => {
   const rig = await connectedRig({ bridge: 'humble', isRecording: true });
-  rig.standIn.setDeaf();
+  rig.simulator.setUnresponsive();
   await rig.clock.advance(3000);
   rig.robot.motion.stop();
   await rig.clock.advance(30_000);
   expect(rig.sent.filter(({ frame }) => frame.service?.endsWith('cancel_goal'))).toHaveLength(1);
-  expect(rig.standIn.log.velocities[0]).toMatchObject(STILL);
+  expect(rig.simulator.log.velocities[0]).toMatchObject(STILL);
   expect(stopState(rig)).toBe('owed');
 });
 

@@ -1,5 +1,5 @@
 import { poseMessage } from '@/lib/sim/graph/messages';
-import type { StandIn } from '@/lib/sim/standIn';
+import type { Simulator } from '@/lib/sim/simulator';
 import { mapPose } from '@/lib/sim/world/world';
 
 import type { ManualClock } from './manualClock';
@@ -7,11 +7,11 @@ import type { ManualClock } from './manualClock';
 // eslint-disable-next-line @typescript-eslint/no-explicit-any
 type Frame = any;
 
-/** A bare rosbridge client, for testing the stand-in without the app's link. */
-export async function bridgeClient(clock: ManualClock, standIn: Pick<StandIn, 'dial'>) {
+/** A bare rosbridge client, for testing the simulator without the app's link. */
+export async function bridgeClient(clock: ManualClock, simulator: Pick<Simulator, 'dial'>) {
   const texts: string[] = [];
   const state = { isOpen: false, isClosed: false };
-  const socket = standIn.dial('ws://127.0.0.1:9090', {
+  const socket = simulator.dial('ws://127.0.0.1:9090', {
     onOpen: () => (state.isOpen = true),
     onText: (text) => texts.push(text),
     onClose: () => (state.isClosed = true),

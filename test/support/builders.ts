@@ -1,4 +1,4 @@
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { Bookmark } from '@/lib/model/bookmark';
 import type { Mission, MissionStep, StepOf, StepType } from '@/lib/model/mission';
 import { type RobotProfile, STOCK_NAV2_SETTINGS } from '@/lib/model/profile';

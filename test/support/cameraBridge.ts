@@ -31,7 +31,7 @@ interface Peer {
 
 /**
  * A camera behind a bridge that queues for a slow reader, reached by the real `deliverPictures`.
- * It reaches what the stand-in does not: any clock, any lag, and bridges that break the rules.
+ * It reaches what the simulator does not: any clock, any lag, and bridges that break the rules.
  */
 export class CameraBridge extends FakeRobotLink {
   isRunning = true;

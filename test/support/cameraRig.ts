@@ -1,9 +1,9 @@
-import { createLive } from '@/lib/live/live';
+import { createLive } from '@/lib/base/live';
+import { withDeadline } from '@/lib/base/time/waiting';
 import type { RobotProfile } from '@/lib/model/profile';
 import { createCamera } from '@/lib/robot/camera/createCamera';
 import type { Catalog, Discovery } from '@/lib/robot/discovery/discovery';
-import type { Fix, Localization } from '@/lib/robot/localization/localization';
-import { withDeadline } from '@/lib/time/deadline';
+import type { PoseEstimate, Localization } from '@/lib/robot/localization/localization';
 
 import { aPose, aProfile } from './builders';
 import { CameraBridge } from './cameraBridge';
@@ -24,13 +24,13 @@ export function cameraRig(options: RigOptions = {}) {
   const { clock = new ManualClock(), profile = aProfile(), periodMs, topics } = options;
   const bridge = new CameraBridge(clock, periodMs);
   const closing = new AbortController();
-  const fix = createLive<Fix>({ kind: 'localized', pose: aPose(), source: 'tf' });
+  const estimate = createLive<PoseEstimate>({ kind: 'localized', pose: aPose(), source: 'tf' });
   const robotClock = {
     read: (): number | null => clock.uptimeMs(),
     latest: (): number | null => robotClock.read(),
   };
   const localization = {
-    fix,
+    estimate,
     readRobotClock: async () => robotClock.read(),
     latestStampMs: () => robotClock.latest(),
   } as Localization;
@@ -47,9 +47,9 @@ export function cameraRig(options: RigOptions = {}) {
     bridge,
     camera,
     robotClock,
-    fix,
+    estimate,
     robot: { profile, camera, localization },
-    standAt: (pose = aPose()) => fix.set({ kind: 'localized', pose, source: 'tf' }),
+    standAt: (pose = aPose()) => estimate.set({ kind: 'localized', pose, source: 'tf' }),
     takeFresh: (topic = TOPIC, timeoutMs = 20_000) =>
       clock.advanceThrough(
         withDeadline(clock, { timeoutMs, signals: [] }, (signal) =>

@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 
 import { JSDOM } from 'jsdom';
 
-import type { OutgoingFile } from '@/lib/files/outgoingFile';
+import type { OutgoingFile } from '@/lib/base/files';
 
 export async function bytesOf(file: OutgoingFile) {
   const pieces: Buffer[] = [];

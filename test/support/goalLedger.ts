@@ -1,16 +1,16 @@
-import type { StandIn } from '@/lib/sim/standIn';
+import type { Simulator } from '@/lib/sim/simulator';
 
 import type { ManualClock } from './manualClock';
 import type { watchApp } from './robotRig';
 
 /** A bridge can refuse a goal without a word, so the app waits this long for a sign, not for ever. */
 const PATIENCE_MS = 3000;
-/** The stand-in's server takes a goal, and acts on a cancel, within this. */
+/** The simulator's server takes a goal, and acts on a cancel, within this. */
 const SERVER_MS = 20;
 
 interface Scene {
   clock: ManualClock;
-  standIn: StandIn;
+  simulator: Simulator;
   isMinimal: boolean;
   sockets: () => ReturnType<typeof watchApp>['sockets'];
 }
@@ -22,7 +22,7 @@ interface Scene {
  * - a goal on the minimal bridge whose socket is gone, which nothing can reach;
  * - a held-up goal that was let go so lately that no news of it can have reached the phone.
  */
-export function goalLedger({ clock, standIn, isMinimal, sockets }: Scene, faults: string[]) {
+export function goalLedger({ clock, simulator, isMinimal, sockets }: Scene, faults: string[]) {
   const unanswered = new Map<unknown, { socket: number; sentAtMs: number }>();
   let isImpaired = false;
   let wasFrozen = false;
@@ -31,8 +31,8 @@ export function goalLedger({ clock, standIn, isMinimal, sockets }: Scene, faults
 
   const isOutOfReach = ({ socket }: { socket: number }) => isMinimal && !sockets().has(socket);
   const isNewsInFlight = () =>
-    clock.uptimeMs() - releasedAtMs <= 2 * standIn.settings.latencyMs + SERVER_MS;
-  const isRobotBusy = () => standIn.liveGoals().length > 0;
+    clock.uptimeMs() - releasedAtMs <= 2 * simulator.settings.latencyMs + SERVER_MS;
+  const isRobotBusy = () => simulator.liveGoals().length > 0;
 
   return {
     noteSent(id: unknown, socket: number) {
@@ -65,7 +65,7 @@ export function goalLedger({ clock, standIn, isMinimal, sockets }: Scene, faults
     hasGoalOutOfReach: () => [...unanswered.values()].some(isOutOfReach),
     /** A server aborts a goal that is still live when the next one comes. */
     checkOverlaps() {
-      const overlaps = standIn.log.goalEnds.filter(({ status }) => status === 6).length;
+      const overlaps = simulator.log.goalEnds.filter(({ status }) => status === 6).length;
       if (overlaps > excusedGoals) faults.push('two live goals');
     },
   };

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect } from 'vitest';
 
+import { createLive } from '@/lib/base/live';
 import { BridgeLink } from '@/lib/link/bridgeLink';
-import { createLive } from '@/lib/live/live';
 import { createMotion } from '@/lib/robot/motion/createMotion';
 import type { StickGrip } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
@@ -13,7 +13,7 @@ import { aPose, aProfile } from './builders';
 import { goalLedger } from './goalLedger';
 import { ManualClock } from './manualClock';
 import { type SentFrame, watchApp } from './robotRig';
-import { testStandIn } from './standIn';
+import { testSimulator } from './simulator';
 
 const HALL = {
   grid: drawFloor({ x: -8, y: -2, widthM: 16, depthM: 4 }, [], 1),
@@ -58,10 +58,15 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
   const clock = new ManualClock();
   const profile = aProfile();
   const { latencyMs, hasEarlierGoal, isMendedBeforeStop, steps } = scenario;
-  const standIn = testStandIn(clock, { bridge, latencyMs, world: HALL, rates: { feedbackHz: 2 } });
+  const simulator = testSimulator(clock, {
+    bridge,
+    latencyMs,
+    world: HALL,
+    rates: { feedbackHz: 2 },
+  });
   if (hasEarlierGoal) {
-    standIn.setFault('ignore-goals');
-    standIn.setFault('ignore-goals', false);
+    simulator.setFault('ignore-goals');
+    simulator.setFault('ignore-goals', false);
   }
 
   const faults: string[] = [];
@@ -70,7 +75,7 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
   let mayDrive = false;
   let mayStartGoal = false;
   const isMinimal = bridge === 'minimal';
-  const ledger = goalLedger({ clock, standIn, isMinimal, sockets: () => app.sockets }, faults);
+  const ledger = goalLedger({ clock, simulator, isMinimal, sockets: () => app.sockets }, faults);
   const onFrame = ({ op, id, topic, msg }: SentFrame['frame'], socket: number) => {
     if (op === 'send_action_goal' && !mayStartGoal) faults.push('a goal after Stop');
     if (op === 'send_action_goal') ledger.noteSent(id, socket);
@@ -85,7 +90,7 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
   };
   const app: ReturnType<typeof watchApp> = watchApp(
     clock,
-    standIn.dial,
+    simulator.dial,
     onFrame,
     ledger.noteReceived,
   );
@@ -133,7 +138,7 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
     release,
     forget: () => touch?.stopReporting(),
     goal: (amount) => navigate(amount > 0 ? 6 : -6),
-    nearGoal: () => navigate(standIn.pose().x + 0.1),
+    nearGoal: () => navigate(simulator.pose().x + 0.1),
     spin() {
       const spin = { target: '/spin', type: 'nav2_msgs/action/Spin', payload: { target_yaw: 99 } };
       start((signal) => motion.sendAction({ ...spin, timeoutSec: 60, signal }));
@@ -144,22 +149,22 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
       mayDrive = mayStartGoal = false;
       motion.stop();
     },
-    drop: standIn.dropSockets,
+    drop: simulator.dropSockets,
     dropOne(amount) {
       const open = [...app.sockets.keys()];
       const socket = open[Math.abs(Math.round((amount || 0.7) * 10)) % open.length];
       // No app can recall a goal that a dead socket delivers late.
       if (!ledger.holdsUpGoalOn(socket)) app.cut(socket);
     },
-    refuse: () => standIn.refuseDials(),
-    stall: impair(standIn.stall),
-    stallOpen: impair(standIn.stallOpenSockets),
-    freeze: impair(() => (ledger.noteFrozen(), standIn.freeze())),
+    refuse: () => simulator.refuseDials(),
+    stall: impair(simulator.stall),
+    stallOpen: impair(simulator.stallOpenSockets),
+    freeze: impair(() => (ledger.noteFrozen(), simulator.freeze())),
     mend() {
       ledger.noteMended();
-      standIn.refuseDials(false);
-      standIn.resume();
-      standIn.thaw();
+      simulator.refuseDials(false);
+      simulator.resume();
+      simulator.thaw();
     },
     background() {
       mayDrive = false;
@@ -180,7 +185,7 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
     link.retry();
     await clock.advanceUntil(() => link.health.isResponsive && !link.health.owesZeros, 20_000);
     await clock.advance(100);
-    expect(standIn.log.velocities.at(-1) ?? STILL).toMatchObject(STILL);
+    expect(simulator.log.velocities.at(-1) ?? STILL).toMatchObject(STILL);
   }
   moves.stop(0);
   moves.mend(0);
@@ -193,8 +198,8 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
   await clock.advanceUntil(() => isDecided() || isGivenUp(), 20_000);
   if (isDecided()) {
     await clock.advance(wasImpaired ? 1500 : 200);
-    expect(standIn.liveGoals()).toEqual([]);
-    expect(standIn.velocity()).toEqual(STILL);
+    expect(simulator.liveGoals()).toEqual([]);
+    expect(simulator.velocity()).toEqual(STILL);
   }
 
   release();
@@ -208,6 +213,6 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
     timers: 0,
   });
   const successes = (await Promise.all(outcomes)).filter(({ kind }) => kind === 'succeeded');
-  const arrivals = standIn.log.goalEnds.filter(({ status }) => status === 4);
+  const arrivals = simulator.log.goalEnds.filter(({ status }) => status === 4);
   expect(successes.length).toBeLessThanOrEqual(arrivals.length);
 }

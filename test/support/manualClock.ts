@@ -1,4 +1,4 @@
-import type { Clock } from '@/lib/time/clock';
+import type { Clock } from '@/lib/base/time/clock';
 
 interface Timer {
   dueMs: number;

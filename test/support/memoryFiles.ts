@@ -1,4 +1,4 @@
-import type { FileStore } from '@/lib/files/fileStore';
+import type { FileStore } from '@/lib/base/files';
 
 export class MemoryFiles implements FileStore {
   contents = new Map<string, Uint8Array>();

@@ -1,31 +1,31 @@
+import type { Dial } from '@/lib/base/socket';
 import { createPhotographer } from '@/lib/capture/createPhotographer';
 import { listRunPhotos } from '@/lib/db/photos';
 import { readRunHistory } from '@/lib/db/runLogs';
-import { headingOf, tallyWords } from '@/lib/mission/history/heading';
+import { summaryOf, tallyWords } from '@/lib/mission/history/summary';
 import { createRunner } from '@/lib/mission/runner/createRunner';
 import type { Mission, MissionStep } from '@/lib/model/mission';
 import { createRobot } from '@/lib/robot/createRobot';
-import type { Dial } from '@/lib/transport/socket';
 
 import { aMission, aProfile } from './builders';
 import { GREY_JPEG } from './cameraBridge';
 import { ManualClock } from './manualClock';
 import { mortal } from './mortal';
 import type { RigOptions } from './robotRig';
-import { testStandIn } from './standIn';
+import { testSimulator } from './simulator';
 import { testStorage } from './storage';
 
-/** The whole app below its screens, connected to the stand-in. It can be killed and opened again. */
+/** The whole app below its screens, connected to the simulator. It can be killed and opened again. */
 export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> = {}) {
   const clock = new ManualClock();
-  const standIn = testStandIn(clock, options);
+  const simulator = testSimulator(clock, options);
   const stored = await testStorage(clock);
 
   function open() {
     const { storage, kill } = mortal(stored);
     let isDead = false;
     const dial: Dial = (url, handlers) =>
-      standIn.dial(url, { ...handlers, onClose: () => isDead || handlers.onClose() });
+      simulator.dial(url, { ...handlers, onClose: () => isDead || handlers.onClose() });
     const robot = createRobot({
       profile: aProfile(),
       dial,
@@ -38,19 +38,19 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
       makeThumbnail: async () => GREY_JPEG,
     });
     const runner = createRunner({ robot, storage, photographer });
-    return { robot, runner, kill: () => ((isDead = true), kill(), standIn.dropSockets()) };
+    return { robot, runner, kill: () => ((isDead = true), kill(), simulator.dropSockets()) };
   }
 
   const isConnected = () => rig.robot.connection.status.getState() === 'connected';
   const rig = {
     clock,
-    standIn,
+    simulator,
     storage: stored,
     ...open(),
     run: () => rig.runner.run.getState()!,
     state: () => rig.run().state,
     stepStates: () => rig.state().results.map((result) => result?.state),
-    tally: () => tallyWords(headingOf(rig.run())),
+    tally: () => tallyWords(summaryOf(rig.run())),
     photos: () => listRunPhotos(stored.db, rig.run().plan.id),
     history: async () => (await readRunHistory(stored.db, rig.run().plan.id))!,
     untilConnected: () => clock.advanceUntil(isConnected),
@@ -61,10 +61,10 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
       await rig.runner.start({ missionId: mission.id, mission, scope: { kind: 'whole' } });
     },
     async outage(durationMs: number) {
-      standIn.refuseDials();
-      standIn.dropSockets();
+      simulator.refuseDials();
+      simulator.dropSockets();
       await clock.advance(durationMs);
-      standIn.refuseDials(false);
+      simulator.refuseDials(false);
       await rig.untilConnected();
     },
     async restart(closedMs: number) {

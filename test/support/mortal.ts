@@ -1,6 +1,6 @@
+import type { Clock } from '@/lib/base/time/clock';
 import type { Database } from '@/lib/db/database';
 import type { Storage } from '@/lib/db/storage';
-import type { Clock } from '@/lib/time/clock';
 
 import type { testStorage } from './storage';
 

@@ -1,7 +1,7 @@
 import type { World } from '@/lib/sim/world/world';
 
 import { aMission, aPose, aStep } from './builders';
-import { ROOM } from './standIn';
+import { ROOM } from './simulator';
 
 const CORNERS = [aPose(5, -2), aPose(5, 3.2), aPose(-3, 3), aPose(-3, -2)];
 

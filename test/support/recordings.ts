@@ -1,14 +1,14 @@
-/* Recordings of real rosbridge releases, and a way to play their client's side at the stand-in. */
+/* Recordings of real rosbridge releases, and a way to play their client's side at the simulator. */
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { BridgeKind } from '@/lib/sim/bridge/kinds';
-import type { StandInOptions } from '@/lib/sim/standIn';
+import type { SimulatorOptions } from '@/lib/sim/simulator';
 import { drawFloor, mapPose } from '@/lib/sim/world/world';
 
 import { bridgeClient } from './bridgeClient';
 import { ManualClock } from './manualClock';
-import { testStandIn } from './standIn';
+import { testSimulator } from './simulator';
 
 export interface Line {
   t: number;
@@ -43,9 +43,14 @@ export const receivedIn = (lines: Line[]) =>
  * Sends what the recorded client sent, with the same pauses, and gives what came back on each side.
  * The recorded robot read its orders from `behavior_tree`: abort, reject, or the seconds to take.
  */
-export async function replay(lines: Line[], options: Partial<StandInOptions>) {
+export async function replay(lines: Line[], options: Partial<SimulatorOptions>) {
   const clock = new ManualClock();
-  const standIn = testStandIn(clock, { world: HALL, latencyMs: 0, turnRadps: 1000, ...options });
+  const simulator = testSimulator(clock, {
+    world: HALL,
+    latencyMs: 0,
+    turnRadps: 1000,
+    ...options,
+  });
   const clients = new Map<string, Awaited<ReturnType<typeof bridgeClient>>>();
   const received = () =>
     [...clients].flatMap(([socket, client]) =>
@@ -63,23 +68,23 @@ export async function replay(lines: Line[], options: Partial<StandInOptions>) {
     }
     if (dir === 'ws' && frame === 'closed') clients.get(c)?.socket.close();
     if (dir !== 'send') continue;
-    if (!clients.has(c)) clients.set(c, await bridgeClient(clock, standIn));
+    if (!clients.has(c)) clients.set(c, await bridgeClient(clock, simulator));
     const { op, args } = JSON.parse(frame);
     if (op === 'send_action_goal' && args.pose) {
       const order: string = args.behavior_tree;
-      standIn.setFault('abort-goals', order === 'abort');
-      standIn.setFault('reject-goals', order === 'reject');
+      simulator.setFault('abort-goals', order === 'abort');
+      simulator.setFault('reject-goals', order === 'reject');
       const seconds = /^\d+$/.test(order) ? Number(order) : USUAL_GOAL_SEC;
-      if (standIn.liveGoals().length === 0) standIn.teleport(HALL.start);
-      const distanceM = Math.abs(args.pose.pose.position.x - standIn.pose().x);
-      standIn.settings.speedMps = distanceM / Math.max(0.01, seconds - PLANNING_SEC);
+      if (simulator.liveGoals().length === 0) simulator.teleport(HALL.start);
+      const distanceM = Math.abs(args.pose.pose.position.x - simulator.pose().x);
+      simulator.settings.speedMps = distanceM / Math.max(0.01, seconds - PLANNING_SEC);
     }
     const client = clients.get(c)!;
     const newestGoal = client.messages(STATUS_TOPIC).at(-1)?.status_list.at(-1).goal_info.goal_id;
     client.socket.send(frame.replace(/\{"uuid":".*?"\}/, JSON.stringify(newestGoal)));
   }
   await clock.advance(500);
-  return { standIn, ours: received(), theirs: receivedIn(lines) };
+  return { simulator, ours: received(), theirs: receivedIn(lines) };
 }
 
 /** A value's keys and types, without its contents. A list is shaped like its first item. */

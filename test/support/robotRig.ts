@@ -1,20 +1,20 @@
+import type { Dial, SocketHandlers } from '@/lib/base/socket';
+import type { Clock } from '@/lib/base/time/clock';
 import type { RobotProfile } from '@/lib/model/profile';
 import { createRobot } from '@/lib/robot/createRobot';
 import type { Debts, GoalRequest } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
 import type { BridgeKind } from '@/lib/sim/bridge/kinds';
-import type { StandInOptions } from '@/lib/sim/standIn';
-import type { Clock } from '@/lib/time/clock';
-import type { Dial, SocketHandlers } from '@/lib/transport/socket';
+import type { SimulatorOptions } from '@/lib/sim/simulator';
 
 import { aPose, aProfile } from './builders';
 import { ManualClock } from './manualClock';
-import { testStandIn } from './standIn';
+import { testSimulator } from './simulator';
 
 export const FULL_BRIDGES = ['jazzy', 'humble', 'jazzy-old', 'humble-old'] satisfies BridgeKind[];
 export const ALL_BRIDGES = [...FULL_BRIDGES, 'minimal'] satisfies BridgeKind[];
 
-export interface RigOptions extends Partial<Omit<StandInOptions, 'clock'>> {
+export interface RigOptions extends Partial<Omit<SimulatorOptions, 'clock'>> {
   clock?: ManualClock;
   profile?: Partial<RobotProfile>;
   /** Keeps every frame that the app sends in `sent`. Leave it off for long runs. */
@@ -82,16 +82,16 @@ export function watchApp(
   return { dial, clock: countingClock(clock, timers), dialledAtMs, sockets, timers, cut };
 }
 
-/** A real Robot, over the real link, on the in-memory stand-in and a manual clock. */
+/** A real Robot, over the real link, on the in-memory simulator and a manual clock. */
 export function robotRig(options: RigOptions = {}) {
-  const { clock = new ManualClock(), profile: changes, isRecording, ...standInOptions } = options;
-  const standIn = testStandIn(clock, standInOptions);
+  const { clock = new ManualClock(), profile: changes, isRecording, ...simulatorOptions } = options;
+  const simulator = testSimulator(clock, simulatorOptions);
   const profile = aProfile(changes);
   const sent: SentFrame[] = [];
   const record = (frame: SentFrame['frame'], socket: number) =>
     sent.push({ atMs: clock.uptimeMs(), socket, frame });
   let fragmentCount = 0;
-  const app = watchApp(clock, standIn.dial, isRecording ? record : undefined, (text) => {
+  const app = watchApp(clock, simulator.dial, isRecording ? record : undefined, (text) => {
     if (text.slice(0, 40).includes('"fragment"')) fragmentCount++;
   });
   const { dial, dialledAtMs, sockets, timers } = app;
@@ -100,10 +100,10 @@ export function robotRig(options: RigOptions = {}) {
 
   const rig = {
     clock,
-    standIn,
+    simulator,
     profile,
     robot: newRobot(),
-    /** Another Robot on the same stand-in, as after a restart of the app. */
+    /** Another Robot on the same simulator, as after a restart of the app. */
     newRobot,
     sent,
     dialledAtMs,

@@ -1,9 +1,9 @@
+import type { Pose2D } from '@/lib/base/geometry/pose';
+import { createLive } from '@/lib/base/live';
 import type { CaptureRequest, CaptureResult, Photographer } from '@/lib/capture/photographer';
-import type { Pose2D } from '@/lib/geometry/pose';
-import { createLive } from '@/lib/live/live';
 import type { CapturedImage } from '@/lib/model/photo';
 import type { ConnectionStatus } from '@/lib/robot/connection';
-import type { Fix } from '@/lib/robot/localization/localization';
+import type { PoseEstimate } from '@/lib/robot/localization/localization';
 import type { Command, GoalRequest, NavGoal, Takeover } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
 import type { Robot } from '@/lib/robot/robot';
@@ -34,7 +34,7 @@ export class ScriptedRobot {
   readonly status = createLive<ConnectionStatus>('connected');
   readonly isInForeground = createLive(true);
   readonly goal = createLive<NavGoal | null>(null);
-  readonly fix = createLive<Fix>({ kind: 'localized', pose: aPose(), source: 'tf' });
+  readonly estimate = createLive<PoseEstimate>({ kind: 'localized', pose: aPose(), source: 'tf' });
   private takeoverListeners = new Set<(takeover: Takeover) => void>();
 
   get last() {
@@ -46,7 +46,7 @@ export class ScriptedRobot {
   }
 
   moveTo(pose: Pose2D) {
-    this.fix.set({ kind: 'localized', pose, source: 'tf' });
+    this.estimate.set({ kind: 'localized', pose, source: 'tf' });
   }
 
   takeOver(takeover: Takeover) {
@@ -69,7 +69,7 @@ export class ScriptedRobot {
     profile: aProfile(),
     isInForeground: this.isInForeground,
     map: { grid: createLive(null) },
-    localization: { fix: this.fix },
+    localization: { estimate: this.estimate },
     connection: {
       status: this.status,
       keepTrying: () => {

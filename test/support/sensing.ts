@@ -1,5 +1,5 @@
+import { createLive } from '@/lib/base/live';
 import { FakeRobotLink } from '@/lib/link/fakeRobotLink';
-import { createLive } from '@/lib/live/live';
 import type { RobotProfile } from '@/lib/model/profile';
 import { createDiscovery } from '@/lib/robot/discovery/createDiscovery';
 import { createLocalization } from '@/lib/robot/localization/createLocalization';
@@ -61,7 +61,7 @@ export function sensingRig(
     discovery,
     localization,
     sensors: createSensors(context, { localization, goal }),
-    fix: localization.fix.getState,
+    estimate: localization.estimate.getState,
     close: () => closing.abort(),
     sendTf: (...transforms: unknown[]) => link.emitMessage('/tf', { transforms }),
     sendFixedTf: (...transforms: unknown[]) => link.emitMessage('/tf_static', { transforms }),

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import { saveBookmark } from '@/lib/db/bookmarks';
-import type { Pose2D } from '@/lib/geometry/pose';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { storage } from '@/store/stored';
 import { attempt } from '@/store/toasts';

@@ -3,9 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { countOf, formatPose } from '@/lib/base/text';
 import { deleteBookmark, missionsUsingBookmark } from '@/lib/db/bookmarks';
 import type { Bookmark } from '@/lib/model/bookmark';
-import { countOf, formatPose } from '@/lib/text/format';
 import { useIsConnected, useSession } from '@/store/session';
 import { storage } from '@/store/stored';
 import { attempt } from '@/store/toasts';

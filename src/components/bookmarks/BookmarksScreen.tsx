@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { useIsConnected, useIsLocalized, useSession } from '@/store/session';
 import { space } from '@/theme';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { distanceM, type Point, type Pose2D } from '@/lib/geometry/pose';
+import { distanceM, type Point, type Pose2D } from '@/lib/base/geometry/pose';
 import { size, space, themedStyles } from '@/theme';
 
 import { RobotMap } from '../map/RobotMap';

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
+import { errorWords, formatPose } from '@/lib/base/text';
 import { saveBookmark } from '@/lib/db/bookmarks';
 import { type Bookmark, bookmarkContentSchema } from '@/lib/model/bookmark';
 import type { Robot } from '@/lib/robot/robot';
-import { errorWords, formatPose } from '@/lib/text/format';
 import { showOverlay } from '@/store/overlays';
 import { storage } from '@/store/stored';
 import { showToast } from '@/store/toasts';

@@ -1,4 +1,4 @@
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { storage } from '@/store/stored';
 

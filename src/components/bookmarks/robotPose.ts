@@ -1,13 +1,14 @@
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { Robot } from '@/lib/robot/robot';
 import { showToast } from '@/store/toasts';
 
 /** Where the robot is at this moment. Where that is not known, it says why and gives null. */
 export function takeRobotPose({ connection, localization }: Robot): Pose2D | null {
-  const fix = localization.fix.getState();
+  const estimate = localization.estimate.getState();
   const isConnected = connection.status.getState() === 'connected';
-  if (isConnected && fix.kind === 'localized') return fix.pose;
-  const reason = isConnected && fix.kind === 'notLocalized' ? fix.reason : 'It is not connected.';
+  if (isConnected && estimate.kind === 'localized') return estimate.pose;
+  const reason =
+    isConnected && estimate.kind === 'notLocalized' ? estimate.reason : 'It is not connected.';
   showToast({ text: `The robot’s pose is not known. ${reason}`, tone: 'warning' });
   return null;
 }

@@ -19,7 +19,7 @@ import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { ToolButton } from '../ui/ToolButton';
 import { AddWaypointButton } from './teaching/AddWaypointButton';
-import { LessonChip } from './teaching/LessonChip';
+import { TeachSessionChip } from './teaching/TeachSessionChip';
 
 function FrameRate(): ReactNode {
   const styles = useStyles();
@@ -38,7 +38,7 @@ function FrameRate(): ReactNode {
 /** To line the robot up by, while a waypoint is taught again. */
 function EarlierView(): ReactNode {
   const styles = useStyles();
-  const waypoint = useCameraChoices(({ lesson }) => lesson?.waypoint);
+  const waypoint = useCameraChoices(({ teachSession }) => teachSession?.waypoint);
   return (
     waypoint && (
       <View style={styles.earlierRow}>
@@ -60,7 +60,7 @@ export function CameraScreen(): ReactNode {
       actions={<TopicSwitcher />}
       notices={
         <>
-          <LessonChip />
+          <TeachSessionChip />
           <EarlierView />
         </>
       }

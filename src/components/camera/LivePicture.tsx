@@ -4,9 +4,9 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { systemClock } from '@/lib/base/time/clock';
 import type { Camera } from '@/lib/robot/camera/camera';
 import { createFrameGate } from '@/lib/robot/camera/frameGate';
-import { systemClock } from '@/lib/time/clock';
 import { useCameraTopic } from '@/store/camera';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 import { DISABLED_OPACITY, radius, SchemeContext, size, space, themedStyles } from '@/theme';

@@ -1,4 +1,4 @@
-import { clamp, type Point } from '@/lib/geometry/pose';
+import { clamp, type Point } from '@/lib/base/geometry/pose';
 
 export const PIP_WIDTH = { phone: 160, tablet: 280 } as const;
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { distanceM, type Point } from '@/lib/geometry/pose';
+import { distanceM, type Point } from '@/lib/base/geometry/pose';
 import { useIsMapLive } from '@/store/map';
 import { useIsConnected, useSession } from '@/store/session';
 
@@ -13,8 +13,8 @@ import { bookmarkPins } from '../bookmarks/bookmarkPins';
 import { useBookmarks } from '../bookmarks/useBookmarks';
 import { CameraPip } from '../camera/CameraPip';
 import { AddWaypointButton } from '../camera/teaching/AddWaypointButton';
-import { LessonChip } from '../camera/teaching/LessonChip';
 import { TaughtPins } from '../camera/teaching/TaughtPins';
+import { TeachSessionChip } from '../camera/teaching/TeachSessionChip';
 import { MapNotices } from '../map/MapNotices';
 import { RobotMap } from '../map/RobotMap';
 import { PinLayer } from '../map/layers/PinLayer';
@@ -68,7 +68,7 @@ export function ControlScreen(): ReactNode {
           {goalTool === 'off' && (
             <>
               <GoalChip />
-              <LessonChip />
+              <TeachSessionChip />
               <LocalizationNotice />
               <MapNotices />
             </>

@@ -5,9 +5,9 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
+import { formatDistance } from '@/lib/base/text';
 import { isUnderWay } from '@/lib/robot/isUnderWay';
 import type { GoalState, NavGoal } from '@/lib/robot/motion/motion';
-import { formatDistance } from '@/lib/text/format';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 import type { Tone } from '@/theme';
 

@@ -2,9 +2,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
+import { formatPose } from '@/lib/base/text';
 import { cellAt } from '@/lib/map/cells';
-import { formatPose } from '@/lib/text/format';
 import { useSession } from '@/store/session';
 
 import { sendGoal } from './sendGoal';

@@ -36,8 +36,8 @@ export function BatteryReading(): ReactNode {
 
 export function LocalizationNotice(): ReactNode {
   const isConnected = useIsConnected();
-  const reason = useStore(useSession().robot.localization.fix, (fix) =>
-    fix.kind === 'notLocalized' ? fix.reason : null,
+  const reason = useStore(useSession().robot.localization.estimate, (estimate) =>
+    estimate.kind === 'notLocalized' ? estimate.reason : null,
   );
   if (!isConnected || reason === null) return null;
   return <Notice testID="not-localized" tone="warning" text={`Not localized. ${reason}`} />;

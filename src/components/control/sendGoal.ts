@@ -1,4 +1,4 @@
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { Robot } from '@/lib/robot/robot';
 import { showToast } from '@/store/toasts';
 

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
+import { systemClock } from '@/lib/base/time/clock';
 import { createStickHold, type StickHold } from '@/lib/robot/stickHold';
-import { systemClock } from '@/lib/time/clock';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
 

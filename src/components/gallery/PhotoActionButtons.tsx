@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 
-import { countOf } from '@/lib/text/format';
+import { countOf } from '@/lib/base/text';
 import { useBusy } from '@/store/useBusy';
 
 import { PHOTO_ACTIONS } from './photoActions';

@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 
+import { countOf, formatBytes } from '@/lib/base/text';
 import {
   findOldRuns,
   type OldRuns,
   type PhotoUsage,
   readPhotoUsage,
 } from '@/lib/db/galleryCleanUp';
-import { countOf, formatBytes } from '@/lib/text/format';
 import { showOverlay } from '@/store/overlays';
 import { useSession } from '@/store/session';
 import { storage, useStored } from '@/store/stored';

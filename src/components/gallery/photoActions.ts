@@ -4,10 +4,10 @@ import ImageDown from 'lucide-react-native/icons/image-down';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 
+import { countOf, errorWords } from '@/lib/base/text';
 import { deletePhotos, deleteRuns } from '@/lib/capture/photoStore';
 import { listPhotosById } from '@/lib/db/galleryPhotos';
 import { photosFile } from '@/lib/report/archive';
-import { countOf, errorWords } from '@/lib/text/format';
 import { type PhotoLibrary, photoLibrary } from '@/platform/photoLibrary';
 import { shareFile } from '@/platform/sharing';
 import { storage } from '@/store/stored';

@@ -2,12 +2,12 @@ import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Point } from '@/lib/geometry/pose';
-import type { Live } from '@/lib/live/live';
+import type { Point } from '@/lib/base/geometry/pose';
+import type { Live } from '@/lib/base/live';
 import type { Grid } from '@/lib/map/grid';
 import { createMapTouches, type TouchListener } from '@/lib/map/view/mapTouches';
 import { createMapView } from '@/lib/map/view/mapView';
-import { type Fix, poseOf } from '@/lib/robot/localization/localization';
+import { type PoseEstimate, poseOf } from '@/lib/robot/localization/localization';
 import { useUnknownGrey } from '@/theme/map';
 
 import { Stage } from './canvas/Stage';
@@ -24,7 +24,7 @@ export interface MapCanvasProps extends TouchListener {
   /** It opens on these instead of the known area, and again when they change, until it is moved. */
   fitPoints?: readonly Point[];
   /** The robot to keep in view, and for Recenter to follow. */
-  fix?: Live<Fix>;
+  estimate?: Live<PoseEstimate>;
   /** As a `CanvasScreen`'s canvas, it keeps clear of the bar, the tools and the stick. */
   isFullScreen?: boolean;
   hidesButtons?: boolean;
@@ -34,7 +34,7 @@ export interface MapCanvasProps extends TouchListener {
 
 /** A grid that can be panned and zoomed. It fills its parent. */
 export function MapCanvas(props: MapCanvasProps): ReactNode {
-  const { grid, fitPoints = NO_POINTS, fix, onPose, onPress, children } = props;
+  const { grid, fitPoints = NO_POINTS, estimate, onPose, onPress, children } = props;
   const { isFullScreen = false, hidesButtons = false } = props;
   const [view] = useState(createMapView);
   const [touches] = useState(() => createMapTouches(view));
@@ -45,10 +45,10 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
   useLayoutEffect(() => touches.listen({ onPose, onPress }), [touches, onPose, onPress]);
   useLayoutEffect(() => view.update({ grid, fitPoints, insets }), [view, grid, fitPoints, insets]);
   useLayoutEffect(() => {
-    const track = (now?: Fix): void => view.update({ robot: now ? poseOf(now) : null });
-    track(fix?.getState());
-    return fix?.subscribe(track);
-  }, [view, fix]);
+    const track = (now?: PoseEstimate): void => view.update({ robot: now ? poseOf(now) : null });
+    track(estimate?.getState());
+    return estimate?.subscribe(track);
+  }, [view, estimate]);
 
   return (
     <View style={[styles.canvas, { backgroundColor }]}>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { toDegrees } from '@/lib/base/text';
 import type { GridInfo } from '@/lib/map/grid';
 import { inNamespace } from '@/lib/model/profile';
-import { toDegrees } from '@/lib/text/format';
 import { useShownMap } from '@/store/map';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 

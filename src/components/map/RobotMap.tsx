@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { PoseDraft } from '@/lib/map/view/mapTouches';
 import { poseOf } from '@/lib/robot/localization/localization';
 import { useShownMap } from '@/store/map';
@@ -13,7 +13,7 @@ import { MapNotices, useNoMapWords } from './MapNotices';
 import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 
-interface Props extends Omit<MapCanvasProps, 'grid' | 'fix' | 'onPose'> {
+interface Props extends Omit<MapCanvasProps, 'grid' | 'estimate' | 'onPose'> {
   /** Arms the map. A press without a drag faces away from the robot, as it would on arriving. */
   onPose?(pose: Pose2D): void;
   /** For a view of something past, which neither opens on the robot nor follows it. */
@@ -46,9 +46,9 @@ function NoMap(): ReactNode {
 export function RobotMap({ onPose, ignoresRobot, ...canvas }: Props): ReactNode {
   const { profile, robot } = useSession();
   const { grid, isLoading } = useShownMap();
-  const { fix } = robot.localization;
+  const { estimate } = robot.localization;
   const place = ({ at, heading }: PoseDraft): void => {
-    const from = poseOf(fix.getState()) ?? at;
+    const from = poseOf(estimate.getState()) ?? at;
     const theta = heading ?? Math.atan2(at.y - from.y, at.x - from.x);
     onPose?.({ ...at, theta, frame: profile.mapFrame });
   };
@@ -57,7 +57,7 @@ export function RobotMap({ onPose, ignoresRobot, ...canvas }: Props): ReactNode 
       <MapCanvas
         {...canvas}
         grid={grid}
-        fix={ignoresRobot ? undefined : fix}
+        estimate={ignoresRobot ? undefined : estimate}
         onPose={onPose && place}
       />
       {!grid && !isLoading && (

@@ -2,9 +2,9 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
+import { formatPose } from '@/lib/base/text';
 import { isUnderWay } from '@/lib/robot/isUnderWay';
-import { formatPose } from '@/lib/text/format';
 import { useSession } from '@/store/session';
 import { showToast, type Toast } from '@/store/toasts';
 

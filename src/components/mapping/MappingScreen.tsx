@@ -4,7 +4,7 @@ import Save from 'lucide-react-native/icons/save';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import { saveMap } from '@/lib/savedMaps/savedMaps';
 import { useIsMapLive } from '@/store/map';
 import { useSession } from '@/store/session';

@@ -4,8 +4,8 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { formatDistance } from '@/lib/base/text';
 import type { SavedMap } from '@/lib/db/maps';
-import { formatDistance } from '@/lib/text/format';
 import { useSavedGrid, useSavedMap } from '@/store/map';
 
 import { askToDeleteMap, askToRenameMap, describeMap, exportMap } from './savedMapActions';

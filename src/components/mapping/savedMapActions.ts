@@ -1,7 +1,7 @@
+import { formatDateTime } from '@/lib/base/text';
 import { renameMap, type SavedMap } from '@/lib/db/maps';
 import { nav2Export } from '@/lib/savedMaps/nav2Export';
 import { deleteSavedMap, readSavedGrid } from '@/lib/savedMaps/savedMaps';
-import { formatDateTime } from '@/lib/text/format';
 import { shareFile } from '@/platform/sharing';
 import { storage } from '@/store/stored';
 import { attempt } from '@/store/toasts';

@@ -3,9 +3,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { formatDateTime } from '@/lib/base/text';
 import { type PhotoMark, photoMarks, type PhotoSubject } from '@/lib/capture/photoMarks';
 import type { CapturedImage } from '@/lib/model/photo';
-import { formatDateTime } from '@/lib/text/format';
 import { useFileUri } from '@/store/useFileUri';
 import { radius, SchemeContext, size, space, themedStyles } from '@/theme';
 

@@ -5,8 +5,8 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { formatAgo } from '@/lib/base/text';
 import type { RobotProfile } from '@/lib/model/profile';
-import { formatAgo } from '@/lib/text/format';
 import { removeProfile } from '@/store/profiles';
 import { useOptionalSession, useRobotValue } from '@/store/session';
 import { attempt } from '@/store/toasts';

@@ -1,6 +1,6 @@
+import { duplicateProfile, exportProfile, importProfile } from '@/lib/backup/backupStore';
+import { errorWords } from '@/lib/base/text';
 import type { RobotProfile } from '@/lib/model/profile';
-import { duplicateProfile, exportProfile, importProfile } from '@/lib/profiles/backupStore';
-import { errorWords } from '@/lib/text/format';
 import { pickDocument } from '@/platform/documents';
 import { shareFile } from '@/platform/sharing';
 import { storage } from '@/store/stored';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { createLive } from '@/lib/live/live';
+import { createLive } from '@/lib/base/live';
 import { type Catalog, UNKNOWN_CATALOG } from '@/lib/robot/discovery/discovery';
 import { useOptionalSession } from '@/store/session';
 

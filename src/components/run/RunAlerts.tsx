@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import { headingOf, RUN_STATUS_WORDS, tallyWords } from '@/lib/mission/history/heading';
+import { summaryOf, RUN_STATUS_WORDS, tallyWords } from '@/lib/mission/history/summary';
 import { attentionFor } from '@/lib/mission/progress/attention';
 import { alertOperator } from '@/platform/alerts';
 import { useSession } from '@/store/session';
@@ -22,7 +22,7 @@ export function RunAlerts(): null {
         if (isOnRunScreen || run.state.endedAt === null) return;
         const words = [
           run.plan.mission.name,
-          tallyWords(headingOf(run)),
+          tallyWords(summaryOf(run)),
           RUN_STATUS_WORDS[run.state.status],
         ];
         showToast({

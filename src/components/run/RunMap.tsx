@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import type { Point } from '@/lib/geometry/pose';
+import type { Point } from '@/lib/base/geometry/pose';
 import { endedOffTarget } from '@/lib/mission/history/stepWords';
 import { type Visit, visitsOfLap, type WaypointVerdict } from '@/lib/mission/history/visits';
 import type { RunPlan } from '@/lib/mission/plan';

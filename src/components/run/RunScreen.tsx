@@ -12,7 +12,7 @@ import { useSession } from '@/store/session';
 import { useStored } from '@/store/stored';
 
 import { LiveRunScreen } from './live/LiveRunScreen';
-import { RunSummary } from './summary/RunSummary';
+import { SummaryScreen } from './summary/SummaryScreen';
 import { Screen } from '../shell/Screen';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded, Spinner } from '../ui/Loaded';
@@ -30,11 +30,11 @@ function EndedRunScreen({ id }: { id: string }): ReactNode {
   const latest = useStore(runner.run, (run) => (run?.plan.id === id ? run : null));
   const query = useStored(['runs'], ['pastRun', id], (db) => readPastRun(db, id));
   const stored = query.data?.history.plan.profileId === profile.id ? query.data : null;
-  if (stored && !isUnfinished(stored.history.state.status)) return <RunSummary {...stored} />;
+  if (stored && !isUnfinished(stored.history.state.status)) return <SummaryScreen {...stored} />;
   // Its end may not be stored yet, and on a full disk it may never be.
   if (latest && query.data !== null) {
     const history = { timeline: [], ...stored?.history, ...latest, laps: [] };
-    return <RunSummary history={history} earlierTimes={latest.earlierTimes} />;
+    return <SummaryScreen history={history} earlierTimes={latest.earlierTimes} />;
   }
   return (
     <Screen title="Run" parent="missions">

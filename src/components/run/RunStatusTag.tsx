@@ -6,7 +6,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { hasGaps, RUN_STATUS_WORDS } from '@/lib/mission/history/heading';
+import { hasGaps, RUN_STATUS_WORDS } from '@/lib/mission/history/summary';
 import type { RunStatus, RunTotals } from '@/lib/mission/state';
 import type { Tone } from '@/theme';
 

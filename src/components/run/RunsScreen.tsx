@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
+import { formatDateTime, formatDuration } from '@/lib/base/text';
 import { listRuns } from '@/lib/db/runs';
-import { type RunHeading, SCOPE_WORDS, tallyWords } from '@/lib/mission/history/heading';
-import { formatDateTime, formatDuration } from '@/lib/text/format';
+import { type RunSummary, SCOPE_WORDS, tallyWords } from '@/lib/mission/history/summary';
 import { useSession } from '@/store/session';
 import { attempt } from '@/store/toasts';
 import { usePaged } from '@/store/usePaged';
@@ -20,7 +20,7 @@ import { Loaded } from '../ui/Loaded';
 import { Card } from '../ui/Surfaces';
 import { RowMenu } from '../ui/overlays/Menu';
 
-function RunRow({ run, showsName }: { run: RunHeading; showsName: boolean }): ReactNode {
+function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean }): ReactNode {
   const title = [
     showsName && run.missionName,
     formatDateTime(run.startedAt),

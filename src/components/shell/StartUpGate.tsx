@@ -3,8 +3,8 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { create } from 'zustand';
 
-import { errorWords } from '@/lib/text/format';
-import { systemClock } from '@/lib/time/clock';
+import { errorWords } from '@/lib/base/text';
+import { systemClock } from '@/lib/base/time/clock';
 import { becomeSoleInstance } from '@/platform/soleInstance';
 import { startUp } from '@/store/startUp';
 import { FONT_FILES } from '@/theme';

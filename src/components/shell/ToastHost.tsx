@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { systemClock } from '@/lib/time/clock';
+import { systemClock } from '@/lib/base/time/clock';
 import { dropOldGoodNews, useToast } from '@/store/toasts';
 import { radius, SchemeContext, size, space, themedStyles, useColors } from '@/theme';
 

@@ -3,7 +3,7 @@ import { type ComponentProps, Component, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { errorWords } from '@/lib/text/format';
+import { errorWords } from '@/lib/base/text';
 import { dismissOverlay } from '@/store/overlays';
 import { size } from '@/theme';
 

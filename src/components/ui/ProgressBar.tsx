@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { clamp } from '@/lib/geometry/pose';
+import { clamp } from '@/lib/base/geometry/pose';
 import { radius, space, themedStyles, useColors } from '@/theme';
 
 interface Props {

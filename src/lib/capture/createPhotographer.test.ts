@@ -39,8 +39,8 @@ describe('settling', () => {
   });
 
   it('is a plain wait with no pose, also one longer than the timeout', async () => {
-    const { clock, fix, savedPhoto } = await photoRig();
-    fix.set({ kind: 'notLocalized', reason: '', lastPose: aPose() });
+    const { clock, estimate, savedPhoto } = await photoRig();
+    estimate.set({ kind: 'notLocalized', reason: '', lastPose: aPose() });
     const photo = await savedPhoto({ filing: atPump, settleSec: 20, timeoutSec: 5 });
     expect(photo).toMatchObject({ pose: null, offset: null, flags: [] });
     expect(clock.uptimeMs()).toBeCloseTo(20_100, -3);

@@ -2,10 +2,10 @@ import { keepFrame } from './keepFrame';
 import type { CaptureRequest, CaptureResult, Photographer, Shot } from './photographer';
 import { untilStill } from './settling';
 import { createThumbnailer, type MakeThumbnail } from './thumbnails';
+import { withDeadline } from '../base/time/waiting';
 import type { Storage } from '../db/storage';
 import { poseOf } from '../robot/localization/localization';
 import type { Robot } from '../robot/robot';
-import { withDeadline } from '../time/deadline';
 
 interface PhotographerParts {
   robot: Pick<Robot, 'profile' | 'camera' | 'localization'>;
@@ -28,7 +28,7 @@ export function createPhotographer(parts: PhotographerParts): Photographer {
     const { filing, topic, settleSec, onPhase } = request;
     if (settleSec > 0) {
       onPhase?.('settling');
-      if (!(await untilStill(storage.clock, localization.fix, settleSec * 1000, signal))) {
+      if (!(await untilStill(storage.clock, localization.estimate, settleSec * 1000, signal))) {
         const message = 'The robot did not stand still, so no photo was taken';
         return { kind: 'failed', code: 'timeout', message };
       }
@@ -41,7 +41,11 @@ export function createPhotographer(parts: PhotographerParts): Photographer {
         return damaged ?? { kind: 'failed', code: 'noImage', message: fresh.message };
       }
       onPhase?.('saving');
-      const result = await keep({ ...fresh, filing, pose: poseOf(localization.fix.getState()) });
+      const result = await keep({
+        ...fresh,
+        filing,
+        pose: poseOf(localization.estimate.getState()),
+      });
       if (result.kind !== 'failed' || result.code !== 'noImage') return result;
       damaged = result;
     }

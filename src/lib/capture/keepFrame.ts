@@ -5,13 +5,13 @@ import { isOffPose } from './photoMarks';
 import { photoPath } from './photoPaths';
 import { storePhoto } from './photoStore';
 import type { CaptureResult, Shot } from './photographer';
-import { haveSameBytes } from '../bytes/words';
+import { haveSameBytes } from '../base/bytes/words';
+import { offsetBetween } from '../base/geometry/pose';
+import { errorWords } from '../base/text';
 import { isFullDiskError } from '../db/fullDisk';
 import { findLatestPhoto } from '../db/photos';
 import type { Storage } from '../db/storage';
-import { offsetBetween } from '../geometry/pose';
 import type { CapturedImage, PhotoFlag } from '../model/photo';
-import { errorWords } from '../text/format';
 
 /** With less room than this beside the photo, a failed write is put down to a full disk. */
 const WORKING_ROOM_BYTES = 1024 * 1024;

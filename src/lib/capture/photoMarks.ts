@@ -1,6 +1,6 @@
-import { offsetBetween, type PoseOffset } from '../geometry/pose';
+import { offsetBetween, type PoseOffset } from '../base/geometry/pose';
+import { formatDistance, toDegrees } from '../base/text';
 import type { CapturedImage, PhotoKind, PhotoWaypoint } from '../model/photo';
-import { formatDistance, toDegrees } from '../text/format';
 
 /** A little over Nav2's stock goal tolerance of 0.25 m and 0.25 rad. */
 const MOST_OFFSET: PoseOffset = { distanceM: 0.35, turnRad: 0.35 };

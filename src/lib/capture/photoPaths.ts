@@ -1,4 +1,4 @@
-import { profileFolder } from '../files/fileStore';
+import { profileFolder } from '../base/files';
 import type { CapturedImage } from '../model/photo';
 
 type PhotoKey = Pick<CapturedImage, 'id' | 'profileId'>;

@@ -6,6 +6,7 @@
 import { strToU8 } from 'fflate';
 
 import { pendingPath, thumbnailPath } from './photoPaths';
+import { sleep } from '../base/time/waiting';
 import { deleteEvenIfFull } from '../db/fullDisk';
 import { deleteEndedRuns } from '../db/galleryCleanUp';
 import { listPhotosById } from '../db/galleryPhotos';
@@ -19,7 +20,6 @@ import {
 import { findPhoto, putPhoto } from '../db/photos';
 import type { Storage } from '../db/storage';
 import type { CapturedImage } from '../model/photo';
-import { sleep } from '../time/waiting';
 
 const PHOTOS_PER_REMOVAL = 50;
 

@@ -1,4 +1,4 @@
-import type { Pose2D } from '../geometry/pose';
+import type { Pose2D } from '../base/geometry/pose';
 import type { CapturedImage, PhotoFiling } from '../model/photo';
 import type { CameraFrame } from '../robot/camera/camera';
 

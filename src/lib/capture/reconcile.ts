@@ -3,11 +3,11 @@ import { strFromU8 } from 'fflate';
 
 import { pendingFolder, photoFolder } from './photoPaths';
 import { deletePhotos, removeDiscardedPhotoFiles } from './photoStore';
+import type { FileStore } from '../base/files';
 import { isRunRecorded, listUnreviewedPhotoFiles } from '../db/photoFiles';
 import { putPhoto } from '../db/photos';
 import { listProfiles } from '../db/profiles';
 import type { Storage } from '../db/storage';
-import type { FileStore } from '../files/fileStore';
 import type { CapturedImage } from '../model/photo';
 
 async function isReadable(files: FileStore, path: string): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { createLive, type Live } from '../live/live';
+import { createLive, type Live } from '../base/live';
 import type { PhotoReview } from '../model/photo';
 
 export interface ReviewDraft extends PhotoReview {

@@ -1,8 +1,8 @@
-import { offsetBetween, type Pose2D } from '../geometry/pose';
-import type { Live } from '../live/live';
-import { type Fix, poseOf } from '../robot/localization/localization';
-import type { Clock } from '../time/clock';
-import { firstValue } from '../time/waiting';
+import { offsetBetween, type Pose2D } from '../base/geometry/pose';
+import type { Live } from '../base/live';
+import type { Clock } from '../base/time/clock';
+import { firstValue } from '../base/time/waiting';
+import { type PoseEstimate, poseOf } from '../robot/localization/localization';
 
 /** A localizer's estimate wanders this much under a robot that stands still. */
 const JITTER = { distanceM: 0.02, turnRad: 0.02 };
@@ -15,14 +15,14 @@ function hasMoved(from: Pose2D, to: Pose2D): boolean {
 /** True once no movement has been seen for `stillMs`, which with no pose is a plain wait. */
 export async function untilStill(
   clock: Clock,
-  fix: Live<Fix>,
+  estimate: Live<PoseEstimate>,
   stillMs: number,
   signal: AbortSignal,
 ): Promise<boolean> {
   const isStill = await firstValue<true>(clock, { signal }, (report) => {
-    let anchor = poseOf(fix.getState());
+    let anchor = poseOf(estimate.getState());
     let cancelWait = clock.after(stillMs, () => report(true));
-    const unsubscribe = fix.subscribe((next) => {
+    const unsubscribe = estimate.subscribe((next) => {
       const pose = poseOf(next);
       if (!pose || (anchor && !hasMoved(anchor, pose))) return;
       anchor = pose;

@@ -8,16 +8,16 @@ import { TOPIC } from '@test/support/cameraRig';
 import { photoRig } from '@test/support/photoRig';
 import { saveMission } from '@test/support/storage';
 
-import { type Lesson, markSpot, teachWaypoint } from './teach';
+import { type TeachSession, markTaughtPose, teachWaypoint } from './teach';
 
-const round: Lesson = { mission: { id: 'mission', name: 'Night round' }, waypoint: null };
+const round: TeachSession = { mission: { id: 'mission', name: 'Night round' }, waypoint: null };
 
 async function teachingRig(topic = TOPIC) {
   const rig = await photoRig();
   rig.camera.watch(topic);
   await rig.clock.advance(1050);
-  async function teach(label: string, lesson = round, spot = markSpot(rig, topic)!) {
-    const { waypoint, photoProblem } = await teachWaypoint(rig, lesson, label, spot);
+  async function teach(label: string, teachSession = round, spot = markTaughtPose(rig, topic)!) {
+    const { waypoint, photoProblem } = await teachWaypoint(rig, teachSession, label, spot);
     return { waypoint, photoProblem: await rig.clock.advanceThrough(photoProblem) };
   }
   const mission = async () => (await findMission(rig.storage.db, 'mission'))!;
@@ -48,7 +48,7 @@ it('creates the mission, and appends a waypoint and a capture for each name', as
 
 it('keeps the pose and frame of the tap, and the topic in view', async () => {
   const rig = await teachingRig('/rear');
-  const spot = markSpot(rig, '/rear')!;
+  const spot = markTaughtPose(rig, '/rear')!;
   rig.standAt(aPose(9, 9));
   await rig.clock.advance(5000);
   const { waypoint } = await rig.teach('Valve', round, spot);
@@ -83,7 +83,7 @@ it('marks a reference that came only after the robot had been driven on', async 
   const rig = await teachingRig();
   rig.bridge.isRunning = false;
   await rig.clock.advance(6000);
-  const spot = markSpot(rig, TOPIC)!;
+  const spot = markTaughtPose(rig, TOPIC)!;
   rig.standAt(aPose(3, 0));
   rig.clock.after(3000, () => (rig.bridge.isRunning = true));
   const { waypoint } = await rig.teach('Gauge', round, spot);
@@ -103,8 +103,8 @@ it('teaches the waypoint without a camera, and says what it lacks', async () => 
 
 it('has no spot to teach where the robot is not localized', async () => {
   const rig = await teachingRig();
-  rig.fix.set({ kind: 'notLocalized', reason: '', lastPose: aPose() });
-  expect(markSpot(rig, TOPIC)).toBeNull();
+  rig.estimate.set({ kind: 'notLocalized', reason: '', lastPose: aPose() });
+  expect(markTaughtPose(rig, TOPIC)).toBeNull();
 });
 
 it('re-teaching moves a waypoint off its bookmark, and keeps its id, steps and photos', async () => {

@@ -1,8 +1,9 @@
 /* Building a mission by driving: each waypoint is where the robot stands, with what it sees there. */
 import { MANUAL_FILING, type Photographer } from './photographer';
+import type { Pose2D } from '../base/geometry/pose';
+import { withDeadline } from '../base/time/waiting';
 import { findMission, putMission } from '../db/missions';
 import type { Storage } from '../db/storage';
-import type { Pose2D } from '../geometry/pose';
 import {
   type Mission,
   missionContentSchema,
@@ -16,13 +17,12 @@ import { groupSteps } from '../model/stepGroups';
 import type { FreshFrame } from '../robot/camera/camera';
 import { poseOf } from '../robot/localization/localization';
 import type { Robot } from '../robot/robot';
-import { withDeadline } from '../time/deadline';
 
 const FRAME_TIMEOUT_MS = 8000;
 /** A frame that is older may be from before the robot stopped. */
 const MOST_FRAME_AGE_MS = 300;
 
-export interface Lesson {
+export interface TeachSession {
   /** A mission that does not exist is created with its first waypoint. */
   mission: { id: string; name: string };
   /** The waypoint to teach again. Null adds new ones. */
@@ -30,7 +30,7 @@ export interface Lesson {
 }
 
 /** Taken at the tap, since the robot can be driven on while the name is typed. */
-export interface Spot {
+export interface TaughtPose {
   pose: Pose2D;
   /** The topic in view. */
   topic: string;
@@ -51,15 +51,18 @@ interface TeachingParts {
 }
 
 /** The frame in view serves unless it is old. Null where the robot is not localized. */
-export function markSpot({ robot, storage }: TeachingParts, topic: string): Spot | null {
+export function markTaughtPose(
+  { robot, storage }: TeachingParts,
+  topic: string,
+): TaughtPose | null {
   const { camera, localization } = robot;
-  const pose = poseOf(localization.fix.getState());
+  const pose = poseOf(localization.estimate.getState());
   if (!pose) return null;
   const { frame, notice } = camera.view.getState();
   const robotMs = localization.latestStampMs();
   const ageMs = robotMs === null || !frame?.stampMs ? null : Math.abs(robotMs - frame.stampMs);
   const isInView = notice === null && frame?.topic === inNamespace(robot.profile, topic);
-  const picture: Spot['picture'] =
+  const picture: TaughtPose['picture'] =
     isInView && (ageMs ?? 0) <= MOST_FRAME_AGE_MS
       ? Promise.resolve({ kind: 'frame', frame, isVerifiedFresh: ageMs !== null, pose })
       : withDeadline(
@@ -67,14 +70,19 @@ export function markSpot({ robot, storage }: TeachingParts, topic: string): Spot
           { timeoutMs: FRAME_TIMEOUT_MS, signals: [] },
           async (signal) => ({
             ...(await camera.takeFresh(topic, signal)),
-            pose: poseOf(localization.fix.getState()) ?? pose,
+            pose: poseOf(localization.estimate.getState()) ?? pose,
           }),
         );
   return { pose, topic, picture };
 }
 
 /** Neither an unreachable waypoint nor a missing picture ends the round: both are listed as misses. */
-function newSteps(parts: TeachingParts, id: string, label: string, spot: Spot): MissionStep[] {
+function newSteps(
+  parts: TeachingParts,
+  id: string,
+  label: string,
+  spot: TaughtPose,
+): MissionStep[] {
   const { storage } = parts;
   const { profile } = parts.robot;
   const { waypointTimeoutSec, timeoutSec, retries, settleSec } = STEP_DEFAULTS;
@@ -103,25 +111,26 @@ function newSteps(parts: TeachingParts, id: string, label: string, spot: Spot): 
   return [waypoint, capture];
 }
 
-function emptyMission(profileId: string, { id, name }: Lesson['mission']): Mission {
+function emptyMission(profileId: string, { id, name }: TeachSession['mission']): Mission {
   return { id, profileId, name, loop: false, carryOnAfterLinkLoss: false, updatedAt: 0, steps: [] };
 }
 
 /** A waypoint taught again keeps its id, and so its history. Rejects in words, changing nothing. */
 export async function teachWaypoint(
   parts: TeachingParts,
-  lesson: Lesson,
+  teachSession: TeachSession,
   label: string,
-  spot: Spot,
+  spot: TaughtPose,
 ): Promise<Taught> {
   const { robot, storage, photographer } = parts;
   const { pose } = spot;
-  const id = lesson.waypoint?.id ?? storage.newId();
+  const id = teachSession.waypoint?.id ?? storage.newId();
 
   const number = await storage.db.write(['missions'], async (sql) => {
     const mission =
-      (await findMission(sql, lesson.mission.id)) ?? emptyMission(robot.profile.id, lesson.mission);
-    const steps = lesson.waypoint
+      (await findMission(sql, teachSession.mission.id)) ??
+      emptyMission(robot.profile.id, teachSession.mission);
+    const steps = teachSession.waypoint
       ? mission.steps.map((step) =>
           step.id === id ? { ...step, label, pose, bookmarkId: null } : step,
         )
@@ -135,7 +144,7 @@ export async function teachWaypoint(
   });
 
   const waypoint = { id, number, label, taughtPose: pose };
-  const missionId = lesson.mission.id;
+  const missionId = teachSession.mission.id;
   const filing = { ...MANUAL_FILING, kind: 'reference', missionId, waypoint } as const;
   const photoProblem = spot.picture.then(async (fresh) => {
     const kept = fresh.kind === 'frame' ? await photographer.keep({ ...fresh, filing }) : fresh;

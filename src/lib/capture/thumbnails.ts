@@ -1,8 +1,8 @@
 import { thumbnailPath } from './photoPaths';
+import { createSerialQueue } from '../base/time/serialQueue';
 import { listPhotosWithoutThumbnail, saveThumbnailPath } from '../db/photos';
 import type { Storage } from '../db/storage';
 import type { CapturedImage } from '../model/photo';
-import { createTurns } from '../time/turns';
 
 const LONGER_SIDE_PX = 400;
 const BATCH_SIZE = 20;
@@ -20,7 +20,7 @@ export function createThumbnailer(
   makeThumbnail: MakeThumbnail,
 ): () => void {
   const failedIds = new Set<string>();
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   async function addThumbnail(photo: CapturedImage): Promise<void> {
     const path = thumbnailPath(photo);
@@ -34,5 +34,5 @@ export function createThumbnailer(
     }
   }
 
-  return () => void inTurn(addMissing).catch(() => undefined);
+  return () => void enqueue(addMissing).catch(() => undefined);
 }

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'eventemitter3';
 
-import type { Cancel } from '../time/clock';
-import { createTurns } from '../time/turns';
+import type { Unsubscribe } from '../base/time/clock';
+import { createSerialQueue } from '../base/time/serialQueue';
 
 export type SqlValue = string | number | null;
 
@@ -42,7 +42,7 @@ export type RecordKind = (typeof RECORD_KINDS)[number];
 export interface Database extends SqlReader {
   /** One transaction, durable when it resolves. Inside it, use `sql` and not the database. */
   write<T>(changes: readonly RecordKind[], work: (sql: SqlWriter) => Promise<T>): Promise<T>;
-  onChange(listener: (changes: readonly RecordKind[]) => void): Cancel;
+  onChange(listener: (changes: readonly RecordKind[]) => void): Unsubscribe;
   /** Does any upkeep that is due. It can hold the thread, so call it while the robot is at rest. */
   tidy(): Promise<void>;
 }
@@ -70,11 +70,11 @@ export async function inTransaction<T>(
 /** All share one connection, so they take turns: no read sees half a transaction. */
 export function createDatabase(driver: SqlDriver): Database {
   const events = new EventEmitter<{ change: [readonly RecordKind[]] }>();
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
   return {
-    all: (sql, params) => inTurn(() => driver.all(sql, params)),
+    all: (sql, params) => enqueue(() => driver.all(sql, params)),
     async write(changes, work) {
-      const result = await inTurn(() => inTransaction(driver, work));
+      const result = await enqueue(() => inTransaction(driver, work));
       events.emit('change', changes);
       return result;
     },
@@ -82,6 +82,6 @@ export function createDatabase(driver: SqlDriver): Database {
       events.on('change', listener);
       return () => events.off('change', listener);
     },
-    tidy: () => inTurn(async () => driver.tidy?.()),
+    tidy: () => enqueue(async () => driver.tidy?.()),
   };
 }

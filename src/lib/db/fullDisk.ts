@@ -1,4 +1,4 @@
-import { errorWords } from '../text/format';
+import { errorWords } from '../base/text';
 
 export function isFullDiskError(error: unknown): boolean {
   return /no space|quota|is full/i.test(errorWords(error));

@@ -1,9 +1,9 @@
 /* The Gallery's lists of albums. */
 import type { SqlReader } from './database';
 import { AT_WAYPOINT, countAlbumPhotos, listAlbumPhotos, listPhotosById } from './galleryPhotos';
+import { countOf, formatDateTime } from '../base/text';
 import type { Album } from '../model/album';
 import type { CapturedImage } from '../model/photo';
-import { countOf, formatDateTime } from '../text/format';
 
 export interface AlbumListing {
   album: Album;

@@ -12,7 +12,7 @@ interface MissionRow {
 }
 
 /** What a list shows, read without the steps. */
-export interface MissionHeading {
+export interface MissionSummary {
   id: string;
   name: string;
   loop: boolean;
@@ -31,11 +31,11 @@ function fromRow(row: MissionRow): Mission {
   };
 }
 
-export async function listMissionHeadings(
+export async function listMissionSummarys(
   sql: SqlReader,
   profileId: string,
-): Promise<MissionHeading[]> {
-  const rows = await sql.all<Omit<MissionHeading, 'loop'> & { loop: number }>(
+): Promise<MissionSummary[]> {
+  const rows = await sql.all<Omit<MissionSummary, 'loop'> & { loop: number }>(
     'SELECT id, name, loop, step_count AS stepCount FROM missions WHERE profile_id = ? ORDER BY rowid',
     [profileId],
   );

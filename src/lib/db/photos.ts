@@ -1,5 +1,5 @@
 import type { Database, SqlReader, SqlValue, SqlWriter } from './database';
-import type { Pose2D } from '../geometry/pose';
+import type { Pose2D } from '../base/geometry/pose';
 import type { CapturedImage, PhotoFlag, PhotoReview } from '../model/photo';
 
 type PhotoRow = Omit<CapturedImage, 'waypoint' | 'pose' | 'offset' | 'flags'> & {

@@ -1,8 +1,8 @@
 import type { Database, SqlReader } from './database';
-import { putRunHeading } from './runs';
+import { putRunSummary } from './runs';
 import type { RunEvent } from '../mission/events';
-import { headingOf } from '../mission/history/heading';
 import { replayHistory, type RunHistory } from '../mission/history/history';
+import { summaryOf } from '../mission/history/summary';
 import type { RunPlan } from '../mission/plan';
 import { type StepTime, type StepTimes, withTimes } from '../mission/progress/stepTimes';
 import type { Run } from '../mission/state';
@@ -24,7 +24,7 @@ export function appendToRun(db: Database, addition: LogAddition): Promise<void> 
   const { run, position, events, times } = addition;
   const runId = run.plan.id;
   return db.write(['runs'], async (sql) => {
-    await putRunHeading(sql, headingOf(run));
+    await putRunSummary(sql, summaryOf(run));
     if (position === 0) {
       const plan = JSON.stringify(run.plan);
       await sql.run('INSERT OR REPLACE INTO run_plans VALUES (?, ?)', [runId, plan]);

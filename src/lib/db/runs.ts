@@ -1,8 +1,8 @@
 /* Runs as lists show them. Their events are in runLogs.ts. */
 import type { SqlReader, SqlValue, SqlWriter } from './database';
-import type { RunHeading } from '../mission/history/heading';
+import type { RunSummary } from '../mission/history/summary';
 
-const COLUMNS: Record<keyof RunHeading, string> = {
+const COLUMNS: Record<keyof RunSummary, string> = {
   id: 'id',
   profileId: 'profile_id',
   missionId: 'mission_id',
@@ -18,7 +18,7 @@ const COLUMNS: Record<keyof RunHeading, string> = {
   waypointsMissed: 'waypoints_missed',
   stepsNotDone: 'steps_not_done',
 };
-const FIELDS = Object.keys(COLUMNS) as (keyof RunHeading)[];
+const FIELDS = Object.keys(COLUMNS) as (keyof RunSummary)[];
 
 const SELECT = `SELECT ${FIELDS.map((field) => `${COLUMNS[field]} AS ${field}`).join(', ')} FROM runs`;
 const NEWEST_FIRST = 'ORDER BY started_at DESC, rowid DESC';
@@ -30,7 +30,7 @@ const UPSERT = `
     waypoints_reached = excluded.waypoints_reached, waypoints_missed = excluded.waypoints_missed,
     steps_not_done = excluded.steps_not_done`;
 
-export function putRunHeading(sql: SqlWriter, heading: RunHeading): Promise<void> {
+export function putRunSummary(sql: SqlWriter, heading: RunSummary): Promise<void> {
   return sql.run(
     UPSERT,
     FIELDS.map((field) => heading[field]),
@@ -41,21 +41,21 @@ async function newestWhere(
   sql: SqlReader,
   condition: string,
   value: SqlValue,
-): Promise<RunHeading | null> {
+): Promise<RunSummary | null> {
   const query = `${SELECT} WHERE ${condition} ${NEWEST_FIRST} LIMIT 1`;
-  return (await sql.all<RunHeading>(query, [value]))[0] ?? null;
+  return (await sql.all<RunSummary>(query, [value]))[0] ?? null;
 }
 
-export function findRunHeading(sql: SqlReader, id: string): Promise<RunHeading | null> {
+export function findRunSummary(sql: SqlReader, id: string): Promise<RunSummary | null> {
   return newestWhere(sql, 'id = ?', id);
 }
 
-export function findUnfinishedRun(sql: SqlReader, profileId: string): Promise<RunHeading | null> {
+export function findUnfinishedRun(sql: SqlReader, profileId: string): Promise<RunSummary | null> {
   return newestWhere(sql, 'profile_id = ? AND ended_at IS NULL', profileId);
 }
 
 /** A test of one step is not a result of the mission. */
-export function findLastRun(sql: SqlReader, missionId: string): Promise<RunHeading | null> {
+export function findLastRun(sql: SqlReader, missionId: string): Promise<RunSummary | null> {
   return newestWhere(sql, "mission_id = ? AND scope <> 'oneStep'", missionId);
 }
 
@@ -64,7 +64,7 @@ export function listRuns(
   sql: SqlReader,
   of: { missionId: string } | { profileId: string },
   limit: number,
-): Promise<RunHeading[]> {
+): Promise<RunSummary[]> {
   const [column, id] =
     'missionId' in of ? ['mission_id', of.missionId] : ['profile_id', of.profileId];
   return sql.all(`${SELECT} WHERE ${column} = ? ${NEWEST_FIRST} LIMIT ?`, [id, limit]);

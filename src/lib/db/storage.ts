@@ -1,6 +1,6 @@
 import type { Database } from './database';
-import type { FileStore } from '../files/fileStore';
-import type { Clock } from '../time/clock';
+import type { FileStore } from '../base/files';
+import type { Clock } from '../base/time/clock';
 
 /** All that it takes to keep a record and its files. */
 export interface Storage {

@@ -1,4 +1,4 @@
-import type { Cancel, Clock } from '../time/clock';
+import type { Unsubscribe, Clock } from '../base/time/clock';
 
 const FIRST_DELAY_MS = 1000;
 const FIRST_DELAY_IN_ERROR_MS = 8000;
@@ -9,7 +9,7 @@ const FAILURES_TO_ERROR = 3;
 export class Backoff {
   private failures = 0;
   private delayMs = FIRST_DELAY_MS;
-  private cancelWait: Cancel | undefined;
+  private cancelWait: Unsubscribe | undefined;
   private isResting = false;
 
   constructor(

@@ -4,7 +4,7 @@ import { ManualClock } from '@test/support/manualClock';
 
 import { BridgeLink } from './bridgeLink';
 import type { GoalEnd } from './robotLink';
-import type { Dial, SocketHandlers } from '../transport/socket';
+import type { Dial, SocketHandlers } from '../base/socket';
 
 type Frame = Record<string, unknown>;
 

@@ -18,14 +18,14 @@ import type {
   ServiceReply,
   Subscription,
 } from './robotLink';
-import { shield } from './shield';
 import { SideSocket } from './sideSocket';
 import { Telemetry } from './telemetry';
 import type { Bridge } from './wire';
+import { catchAndLog } from '../base/diagnostics';
+import type { Dial } from '../base/socket';
+import type { Unsubscribe, Clock } from '../base/time/clock';
+import { firstValue } from '../base/time/waiting';
 import type { Payload } from '../model/payload';
-import type { Cancel, Clock } from '../time/clock';
-import { firstValue } from '../time/waiting';
-import type { Dial } from '../transport/socket';
 
 const DRAIN_DEADLINE_MS = 10_000;
 const PARTING_MS = 500;
@@ -47,7 +47,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   private readonly telemetry: Telemetry;
   private readonly requests: RequestContext;
   private readonly sideSockets = new Set<SideSocket>();
-  private readonly deliveries = new Set<Cancel>();
+  private readonly deliveries = new Set<Unsubscribe>();
 
   constructor(private readonly options: LinkOptions) {
     super();
@@ -75,7 +75,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     return this.line.health;
   }
 
-  subscribe(subscription: Subscription): Cancel {
+  subscribe(subscription: Subscription): Unsubscribe {
     const { topic, delivery } = subscription;
     if (this.status === 'disconnected') return () => undefined;
     if (delivery === 'stream' || delivery === 'latched') {
@@ -104,8 +104,8 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   }
 
   async callService(call: ServiceCall, signal?: AbortSignal): Promise<ServiceReply> {
-    // A deaf bridge may still pass a cancel on, though it brings no reply.
-    const isWorthTrying = call.isUrgent && this.health.fault === 'deaf';
+    // An unresponsive bridge may still pass a cancel on, though it brings no reply.
+    const isWorthTrying = call.isUrgent && this.health.fault === 'unresponsive';
     if ((this.status !== 'connected' && !isWorthTrying) || signal?.aborted) {
       return { kind: 'notSent' };
     }
@@ -139,7 +139,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     this.line.retry();
   }
 
-  keepTrying(): Cancel {
+  keepTrying(): Unsubscribe {
     return this.line.keepTrying();
   }
 
@@ -182,7 +182,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
 
   private announce<Name extends keyof LinkEvents>(name: Name, ...args: LinkEvents[Name]): void {
     for (const listener of this.listeners(name)) {
-      shield(() => (listener as (...given: unknown[]) => void)(...args));
+      catchAndLog(() => (listener as (...given: unknown[]) => void)(...args));
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { EchoTopic } from './echo';
 import type { Subscription } from './robotLink';
-import type { Cancel, Clock } from '../time/clock';
+import type { Unsubscribe, Clock } from '../base/time/clock';
 
 export interface ChannelHandlers {
   /** Runs after each dial. The bridge remembers nothing from the socket before. */
@@ -22,7 +22,7 @@ export interface Channel {
 export interface DeliveryContext {
   clock: Clock;
   openChannel(handlers: ChannelHandlers): Channel;
-  /** This install's own topic. Its name is fixed, since expiring publishers can deafen a bridge. */
+  /** This install's own topic. Its name is fixed, since expiring publishers can leave a bridge unresponsive. */
   echoTopic: string;
   /** The same topic, for an `Echo`. */
   beats: EchoTopic;
@@ -31,4 +31,4 @@ export interface DeliveryContext {
 }
 
 /** Carries one subscription that needs a socket of its own. */
-export type Delivery = (subscription: Subscription, context: DeliveryContext) => Cancel;
+export type Delivery = (subscription: Subscription, context: DeliveryContext) => Unsubscribe;

@@ -3,8 +3,8 @@ import { DriveSocket } from './driveSocket';
 import type { DriveTopic, LinkFault, LinkHealth, LinkStatus } from './robotLink';
 import type { Bridge } from './wire';
 import { ZeroCouriers } from './zeroCouriers';
+import type { Unsubscribe } from '../base/time/clock';
 import type { Payload } from '../model/payload';
-import type { Cancel } from '../time/clock';
 
 /** A peer that accepts a socket and closes it this soon has refused it. */
 const SHORTEST_CONNECTION_MS = 250;
@@ -73,7 +73,7 @@ export class DriveLine {
     this.onChange();
   }
 
-  keepTrying(): Cancel {
+  keepTrying(): Unsubscribe {
     const hold = {};
     this.holds.add(hold);
     this.backoff.wake();
@@ -100,7 +100,7 @@ export class DriveLine {
       },
       onOverdueChange: this.onChange,
       onZerosArrived: () => this.setOwesZeros(false),
-      onSilent: () => this.leave(socket, 'deaf'),
+      onSilent: () => this.leave(socket, 'unresponsive'),
       onClose: () => this.leave(socket, 'unreachable'),
     });
     this.socket = socket;
@@ -112,7 +112,7 @@ export class DriveLine {
       if (this.owesZeros || this.doubtsZeros) this.halt();
       this.doubtsZeros = false;
     }
-    // A bridge that has ever answered must answer again: a deaf one still opens sockets.
+    // A bridge that has ever answered must answer again: an unresponsive one still opens sockets.
     if (!this.bridge.echoTopic.hasAnswered) this.noteConnected();
   }
 

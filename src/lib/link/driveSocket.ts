@@ -1,9 +1,9 @@
 import { Echo } from './echo';
 import type { DriveTopic } from './robotLink';
 import { type Bridge, Wire } from './wire';
+import type { Unsubscribe } from '../base/time/clock';
 import type { Payload } from '../model/payload';
 import { parseFrame } from '../ros/frames';
-import type { Cancel } from '../time/clock';
 
 const BEAT_MS = 250;
 /** Noticed within 1.5 s of the last answer, and longer than the 1 s that a big map stalls a bridge. */
@@ -35,8 +35,8 @@ export class DriveSocket {
   private lastTickMs = 0;
   private beatBehindZeros: number | null = null;
   private unsentZeros = 0;
-  private zeroTimers: Cancel[] = [];
-  private cancelBeats: Cancel | undefined;
+  private zeroTimers: Unsubscribe[] = [];
+  private cancelBeats: Unsubscribe | undefined;
 
   constructor(
     private readonly bridge: Bridge,

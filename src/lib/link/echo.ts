@@ -1,6 +1,6 @@
+import type { Clock } from '../base/time/clock';
 import { isRecord } from '../model/payload';
 import type { IncomingFrame, OutgoingFrame } from '../ros/frames';
-import type { Clock } from '../time/clock';
 
 export const BEAT_TYPE = 'std_msgs/msg/Int32';
 const BEAT_RANGE = 1_000_000_000;

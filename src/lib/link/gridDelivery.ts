@@ -7,7 +7,7 @@ import { GridError } from './grid/gridFaults';
 import { hasCellList, readGridFrame } from './grid/gridFrame';
 import { type Encoding, type GridRequest, GridSearch } from './grid/gridSearch';
 import { textOfPng } from './grid/pngText';
-import { newestOnly, runSliced, runWhole, type Sliced } from '../time/slices';
+import { newestOnly, runSliced, runWhole, type Sliced } from '../base/time/slices';
 
 /** A heartbeat is shorter than this in either encoding. */
 const LONGEST_BEAT = 600;

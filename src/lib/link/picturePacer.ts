@@ -3,7 +3,7 @@
  * The pacer asks for one frame at a time, and lets the camera stream only while an echo on the
  * same socket shows that nothing is queuing.
  */
-import type { Cancel, Clock } from '../time/clock';
+import type { Unsubscribe, Clock } from '../base/time/clock';
 
 /** A subscription throttled this hard gives one frame. With no frame, it is renewed as often. */
 const PULL_THROTTLE_MS = 5000;
@@ -45,7 +45,7 @@ export function startPacer(socket: PacedSocket, clock: Clock): Pacer {
   let onRedelivery = (): void => onFrame();
   let wasRedelivered = false;
   let awaited: { beat: number; action(): void } | null = null;
-  let cancelTimer: Cancel = () => undefined;
+  let cancelTimer: Unsubscribe = () => undefined;
   let pulledAtMs = 0;
   let quickPulls = 0;
   let quickPullsToStream = QUICK_PULLS_TO_STREAM.first;

@@ -1,7 +1,7 @@
 import { SIDE_REDIAL_MS } from './sideSocket';
 import { type Bridge, Wire } from './wire';
+import type { Unsubscribe } from '../base/time/clock';
 import { type IncomingFrame, type OutgoingFrame, parseFrame } from '../ros/frames';
-import type { Cancel } from '../time/clock';
 
 /** One of them is left for Stop, which must not wait for a dial. */
 const SPARES = 2;
@@ -32,7 +32,7 @@ interface Slot {
 export class RequestSockets {
   private readonly slots = new Set<Slot>();
   private isLinkUp = false;
-  private cancelTopUp: Cancel | undefined;
+  private cancelTopUp: Unsubscribe | undefined;
 
   constructor(private readonly bridge: Bridge) {}
 

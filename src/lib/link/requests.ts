@@ -9,8 +9,8 @@ import type {
   ServiceReply,
 } from './robotLink';
 import type { Bridge } from './wire';
+import type { Unsubscribe } from '../base/time/clock';
 import { goalEnding, type IncomingFrame } from '../ros/frames';
-import type { Cancel } from '../time/clock';
 
 /** When a bridge's own timeout expires it can freeze every socket for a second, so ours is first. */
 const SHORTEST_BRIDGE_TIMEOUT_SEC = 15;
@@ -18,7 +18,7 @@ const SHORTEST_BRIDGE_TIMEOUT_SEC = 15;
 export interface RequestContext {
   bridge: Bridge;
   sockets: RequestSockets;
-  onLinkLoss(listener: () => void): Cancel;
+  onLinkLoss(listener: () => void): Unsubscribe;
 }
 
 function refusal(values: unknown): { kind: 'refused'; message: string } {

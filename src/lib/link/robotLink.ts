@@ -1,12 +1,12 @@
 import type { EventEmitter } from 'eventemitter3';
 
+import type { Unsubscribe } from '../base/time/clock';
 import type { Payload } from '../model/payload';
-import type { Cancel } from '../time/clock';
 
 export type LinkStatus = 'disconnected' | 'connecting' | 'connected' | 'error';
 
-/** `deaf`: sockets open, and a bridge that used to answer does not. */
-export type LinkFault = 'unreachable' | 'lost' | 'deaf';
+/** `unresponsive`: sockets open, and a bridge that used to answer does not. */
+export type LinkFault = 'unreachable' | 'lost' | 'unresponsive';
 
 export interface LinkHealth {
   /** Why it is not connected. */
@@ -99,7 +99,7 @@ export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> 
   readonly status: LinkStatus;
   readonly health: LinkHealth;
   /** Holds across reconnects. Messages arrive as `message:<topic>` events. */
-  subscribe(subscription: Subscription): Cancel;
+  subscribe(subscription: Subscription): Unsubscribe;
   /** For anything but velocity. False where nothing could be sent; it is never queued. */
   publish(topic: string, type: string, message: Payload, signal?: AbortSignal): Promise<boolean>;
   callService(call: ServiceCall, signal?: AbortSignal): Promise<ServiceReply>;
@@ -118,7 +118,7 @@ export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> 
   /** Dials now unless connected. */
   retry(): void;
   /** Keeps dialling past Error until the returned function is called. */
-  keepTrying(): Cancel;
+  keepTrying(): Unsubscribe;
   /** Waits briefly for what was just sent to arrive, then closes every socket. */
   close(): Promise<void>;
 }

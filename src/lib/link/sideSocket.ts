@@ -1,8 +1,8 @@
 import type { Channel, ChannelHandlers } from './delivery';
-import { shield } from './shield';
 import { type Bridge, Wire } from './wire';
+import { catchAndLog } from '../base/diagnostics';
+import type { Unsubscribe } from '../base/time/clock';
 import type { OutgoingFrame } from '../ros/frames';
-import type { Cancel } from '../time/clock';
 
 export const SIDE_REDIAL_MS = 1000;
 
@@ -12,7 +12,7 @@ export class SideSocket implements Channel {
   private isLinkUp = false;
   private isClosed = false;
   private hasOpened = false;
-  private cancelRedial: Cancel | undefined;
+  private cancelRedial: Unsubscribe | undefined;
 
   constructor(
     private readonly bridge: Bridge,
@@ -59,6 +59,6 @@ export class SideSocket implements Channel {
     this.wire?.close();
     this.wire = null;
     this.hasOpened = false;
-    if (hasOpened && !this.isClosed) shield(() => this.handlers.onClose());
+    if (hasOpened && !this.isClosed) catchAndLog(() => this.handlers.onClose());
   }
 }

@@ -6,10 +6,10 @@ import type { Subscription } from './robotLink';
 import type { SideSocket } from './sideSocket';
 import { TopicFeed } from './topicFeed';
 import type { Bridge } from './wire';
+import type { Unsubscribe } from '../base/time/clock';
+import { firstValue } from '../base/time/waiting';
 import type { Payload } from '../model/payload';
 import { type OutgoingFrame, parseFrame } from '../ros/frames';
-import type { Cancel } from '../time/clock';
-import { firstValue } from '../time/waiting';
 
 const OPEN_WAIT_MS = 1000;
 const PING_REPEAT_MS = 500;
@@ -34,7 +34,7 @@ export class Telemetry {
   private readonly socket: SideSocket;
   private echo: Echo | null = null;
   private silentLooks = 0;
-  private cancelWatch: Cancel | undefined;
+  private cancelWatch: Unsubscribe | undefined;
 
   constructor(
     private readonly bridge: Bridge,
@@ -50,7 +50,7 @@ export class Telemetry {
 
   private readonly send = (frame: OutgoingFrame): boolean => this.socket.send(frame);
 
-  subscribe(subscription: Subscription): Cancel {
+  subscribe(subscription: Subscription): Unsubscribe {
     const wish = { ...subscription };
     const feed =
       this.feedsOf(wish.topic).find(({ first }) => first.type === wish.type) ??

@@ -1,6 +1,6 @@
 import type { Subscription } from './robotLink';
+import type { Unsubscribe, Clock } from '../base/time/clock';
 import type { OutgoingFrame } from '../ros/frames';
-import type { Cancel, Clock } from '../time/clock';
 
 const FIRST_FALLBACK_MS = 400;
 /** Time for every publisher's latched message to come. */
@@ -27,7 +27,7 @@ export class TopicFeed {
   /** The names under which messages have come, in the order first heard. */
   private readonly heardNames = new Set<string>();
   private hasFallback = false;
-  private cancelFallback: Cancel | undefined;
+  private cancelFallback: Unsubscribe | undefined;
 
   constructor(
     readonly first: Subscription,

@@ -1,10 +1,10 @@
 import type { ChannelHandlers } from './delivery';
 import type { EchoTopic } from './echo';
 import { FragmentJoiner } from './fragments';
-import { shield } from './shield';
+import { catchAndLog } from '../base/diagnostics';
+import type { Dial, Socket } from '../base/socket';
+import type { Unsubscribe, Clock } from '../base/time/clock';
 import type { OutgoingFrame } from '../ros/frames';
-import type { Cancel, Clock } from '../time/clock';
-import type { Dial, Socket } from '../transport/socket';
 
 /** In a radio hole a dial neither opens nor fails. */
 const DIAL_DEADLINE_MS = 5000;
@@ -24,23 +24,23 @@ export class Wire {
   private state: 'dialling' | 'open' | 'closed' = 'dialling';
   private readonly advertised = new Map<string, string>();
   private readonly socket: Socket;
-  private readonly cancelDeadline: Cancel;
+  private readonly cancelDeadline: Unsubscribe;
 
   constructor({ url, dial, clock }: Bridge, handlers: ChannelHandlers) {
     const joiner = new FragmentJoiner();
     const fail = (): void => {
       this.close();
-      shield(() => handlers.onClose());
+      catchAndLog(() => handlers.onClose());
     };
     this.cancelDeadline = clock.after(DIAL_DEADLINE_MS, fail);
     this.socket = dial(url, {
       onOpen: () => {
         this.cancelDeadline();
         this.state = 'open';
-        shield(() => handlers.onOpen());
+        catchAndLog(() => handlers.onOpen());
       },
       onText: (text) =>
-        shield(() => {
+        catchAndLog(() => {
           const whole = joiner.accept(text);
           if (whole !== null) handlers.onText(whole);
         }),
@@ -57,7 +57,7 @@ export class Wire {
     return this.isOpen;
   }
 
-  /** Once for each topic and type. It is never undone: an expiring publisher can deafen a bridge. */
+  /** Once for each topic and type. It is never undone: an expiring publisher can leave a bridge unresponsive. */
   advertise(topic: string, type: string): void {
     if (this.advertised.get(topic) === type) return;
     if (this.send({ op: 'advertise', topic, type })) this.advertised.set(topic, type);

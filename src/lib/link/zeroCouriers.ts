@@ -1,7 +1,7 @@
 import { DriveSocket, type DriveSocketHandlers } from './driveSocket';
 import type { DriveTopic } from './robotLink';
 import type { Bridge } from './wire';
-import type { Cancel } from '../time/clock';
+import type { Unsubscribe } from '../base/time/clock';
 
 /** Long enough for TCP to deliver what it holds after an ordinary radio hole. */
 const STALLED_LIFE_MS = 60_000;
@@ -11,7 +11,7 @@ const STALLED_LIFE_MS = 60_000;
  * closes, so each stays open until a round trip shows that its zeros arrived.
  */
 export class ZeroCouriers {
-  private readonly dismissals = new Set<Cancel>();
+  private readonly dismissals = new Set<Unsubscribe>();
 
   constructor(private readonly bridge: Bridge) {}
 
@@ -51,6 +51,6 @@ export class ZeroCouriers {
   }
 }
 
-function endingWith(dismiss: Cancel): DriveSocketHandlers {
+function endingWith(dismiss: Unsubscribe): DriveSocketHandlers {
   return { onZerosArrived: dismiss, onClose: dismiss };
 }

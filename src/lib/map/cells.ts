@@ -1,6 +1,6 @@
 import type { Grid, GridInfo } from './grid';
-import { haveSameBytes } from '../bytes/words';
-import type { Point } from '../geometry/pose';
+import { haveSameBytes } from '../base/bytes/words';
+import type { Point } from '../base/geometry/pose';
 
 export const UNKNOWN_CELL = -1;
 export const OCCUPIED_CELL = 100;

@@ -1,7 +1,7 @@
 import { cellAt, LEAST_OCCUPIED, pointOfCell } from './cells';
 import type { Grid } from './grid';
 import { knownCells } from './knownBounds';
-import type { Point } from '../geometry/pose';
+import type { Point } from '../base/geometry/pose';
 
 /** A few points on a map's walls, in metres. Plain JSON, for storing. */
 export interface MapFingerprint {

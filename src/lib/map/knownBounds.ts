@@ -1,7 +1,7 @@
 import { pointOfCell, UNKNOWN_CELL } from './cells';
 import type { Grid } from './grid';
-import { endOfRun, wordsOf } from '../bytes/words';
-import type { Point } from '../geometry/pose';
+import { endOfRun, wordsOf } from '../base/bytes/words';
+import type { Point } from '../base/geometry/pose';
 
 /** A box of cells. The ends are exclusive. */
 export interface CellBox {

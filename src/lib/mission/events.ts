@@ -1,5 +1,5 @@
 /* What happens to a run. These are stored as JSON, so a released shape never changes. */
-import type { Pose2D } from '../geometry/pose';
+import type { Pose2D } from '../base/geometry/pose';
 import type { FailureCode } from '../robot/outcome';
 
 /** How one try at a step ended. `reply` is the robot's own answer, as JSON text. */

@@ -1,6 +1,6 @@
 import type { PauseRequest } from './events';
 import { type RunPlan, stepsInScope } from './plan';
-import type { Point, Pose2D, PoseOffset } from '../geometry/pose';
+import type { Point, Pose2D, PoseOffset } from '../base/geometry/pose';
 
 export type RunStatus = 'running' | 'paused' | 'succeeded' | 'failed' | 'aborted';
 export type StepState = 'pending' | 'active' | 'succeeded' | 'failed' | 'skipped';

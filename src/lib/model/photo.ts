@@ -1,4 +1,4 @@
-import type { Pose2D, PoseOffset } from '../geometry/pose';
+import type { Pose2D, PoseOffset } from '../base/geometry/pose';
 
 /**
  * - `step`: a capture step's photo. Only this kind counts as its waypoint's photo.

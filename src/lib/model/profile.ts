@@ -46,7 +46,7 @@ export type ProfileSettings = z.output<typeof profileSettingsSchema>;
 
 export interface RobotProfile extends ProfileSettings {
   id: string;
-  /** The demo talks to a stand-in inside the app, and dials nothing. */
+  /** The demo talks to a simulator inside the app, and dials nothing. */
   isDemo: boolean;
   lastUsedAt: number | null;
 }

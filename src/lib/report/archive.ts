@@ -5,12 +5,12 @@ import { fileStamp, isStray, photoFileName } from './photoWords';
 import { piecesOf } from './pieces';
 import { readRunReport, reportFileName } from './runReport';
 import { type TableRow, writeTable } from './table';
+import { type OutgoingFile, wholeFile } from '../base/files';
+import { clamp } from '../base/geometry/pose';
+import { formatBytes } from '../base/text';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
 import type { Storage } from '../db/storage';
-import { type OutgoingFile, wholeFile } from '../files/outgoingFile';
-import { clamp } from '../geometry/pose';
 import type { CapturedImage } from '../model/photo';
-import { formatBytes } from '../text/format';
 
 /** What every ZIP reader takes, with room for the CSV and the headers. */
 const MOST_PHOTOS = 65_000;

@@ -5,10 +5,9 @@ import { layOutPage } from './pageLayout';
 import { isStray, photoTitle } from './photoWords';
 import { piecesOf } from './pieces';
 import { readRunReport, reportFileName, reportPhotos } from './runReport';
+import type { FileStore, OutgoingFile } from '../base/files';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
 import type { Storage } from '../db/storage';
-import type { FileStore } from '../files/fileStore';
-import type { OutgoingFile } from '../files/outgoingFile';
 import type { CapturedImage } from '../model/photo';
 
 /** A page with more than this is slow to open anywhere, so it holds the thumbnails instead. */

@@ -4,8 +4,8 @@ import dayjs from 'dayjs';
 import { markup, type Markup } from './markup';
 import { reviewedMarks, VERDICT_WORDS } from './photoWords';
 import { findingsOf, OUTCOME_WORDS, type ReportEntry } from './runReport';
+import { formatDistance } from '../base/text';
 import type { CapturedImage } from '../model/photo';
-import { formatDistance } from '../text/format';
 
 type TagTone = 'good' | 'doubt' | 'bad' | 'plain';
 

@@ -3,8 +3,8 @@ import { markup, type Markup } from './markup';
 import { anchorOf, entryName, outcomeTag, strayCards, toneOf, waypointCard } from './pageCards';
 import { PAGE_STYLE } from './pageStyle';
 import { findingsOf, type ReportEntry, type RunReport } from './runReport';
-import { RUN_STATUS_WORDS, SCOPE_WORDS, tallyWords } from '../mission/history/heading';
-import { countOf, formatDateTime, formatDuration } from '../text/format';
+import { countOf, formatDateTime, formatDuration } from '../base/text';
+import { RUN_STATUS_WORDS, SCOPE_WORDS, tallyWords } from '../mission/history/summary';
 
 function masthead({ heading, robotName, endMessage, entries }: RunReport): Markup {
   const { missionName, startedAt, endedAt, status, scope, lap } = heading;

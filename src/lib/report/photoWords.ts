@@ -1,9 +1,9 @@
 /* How a photo is named, on screen, in a report and as a file. */
 import dayjs from 'dayjs';
 
+import { safeFileName } from '../base/files';
 import { type PhotoMark, photoMarks, type PhotoSubject } from '../capture/photoMarks';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
-import { safeFileName } from '../files/outgoingFile';
 import type { CapturedImage, PhotoKind } from '../model/photo';
 
 export const VERDICT_WORDS = { ok: 'OK', flagged: 'Flagged' } as const;

@@ -1,13 +1,13 @@
 /* A run as its reader wants it: one entry for each visit to a waypoint, with its photos. */
 import { fileStamp, isStray, reviewedMarks } from './photoWords';
+import { safeFileName } from '../base/files';
 import type { SqlReader } from '../db/database';
 import { listRunPhotos } from '../db/photos';
 import { findProfile } from '../db/profiles';
 import { readRunHistory } from '../db/runLogs';
-import { safeFileName } from '../files/outgoingFile';
-import { headingOf, type RunHeading } from '../mission/history/heading';
 import type { RunHistory } from '../mission/history/history';
 import { endedOffTarget, resultWords, STEP_STATE_WORDS } from '../mission/history/stepWords';
+import { summaryOf, type RunSummary } from '../mission/history/summary';
 import { type StepInLap, type Visit, visitsOfLap } from '../mission/history/visits';
 import type { CapturedImage } from '../model/photo';
 import { stepTitle } from '../model/stepTitle';
@@ -36,7 +36,7 @@ export interface ReportEntry {
 }
 
 export interface RunReport {
-  heading: RunHeading;
+  heading: RunSummary;
   robotName: string;
   /** Why the run failed or was aborted. */
   endMessage: string;
@@ -102,7 +102,7 @@ export async function readRunReport(sql: SqlReader, runId: string): Promise<RunR
   if (!history) throw new Error('This run has been deleted.');
   const profile = await findProfile(sql, history.plan.profileId);
   return {
-    heading: headingOf(history),
+    heading: summaryOf(history),
     robotName: profile?.name ?? '',
     endMessage: history.state.endMessage,
     entries: entriesOf(history, await listRunPhotos(sql, runId)),

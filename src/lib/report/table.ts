@@ -4,9 +4,9 @@ import Papa from 'papaparse';
 
 import { isStray, VERDICT_WORDS } from './photoWords';
 import { OUTCOME_WORDS, type ReportEntry } from './runReport';
+import { toDegrees } from '../base/text';
 import { photoMarks } from '../capture/photoMarks';
 import type { CapturedImage } from '../model/photo';
-import { toDegrees } from '../text/format';
 
 export interface TableRow {
   entry?: ReportEntry;

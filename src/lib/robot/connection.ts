@@ -1,19 +1,19 @@
+import { createLive, type Live } from '../base/live';
+import type { Unsubscribe } from '../base/time/clock';
 import type { LinkFault, LinkStatus, RobotLink } from '../link/robotLink';
-import { createLive, type Live } from '../live/live';
-import type { Cancel } from '../time/clock';
 
 export type ConnectionStatus = LinkStatus;
 
 export interface Connection {
   status: Live<ConnectionStatus>;
-  /** Why it is not connected. `deaf`: sockets open, and a bridge that used to answer does not. */
+  /** Why it is not connected. `unresponsive`: sockets open, and a bridge that used to answer does not. */
   fault: Live<LinkFault | null>;
   /** Null until the heartbeat has been answered. */
   roundTripMs: Live<number | null>;
   /** Dials now unless connected: for the Retry button and for a network change. */
   retry(): void;
   /** Keeps dialling past Error until the returned function is called. */
-  keepTrying(): Cancel;
+  keepTrying(): Unsubscribe;
 }
 
 export function createConnection(link: RobotLink): Connection {

@@ -7,14 +7,14 @@ import { createMotion } from './motion/createMotion';
 import type { Debts } from './motion/motion';
 import type { PartContext, Robot } from './robot';
 import { createSensors } from './sensors/createSensors';
+import { createLive } from '../base/live';
+import type { Dial } from '../base/socket';
+import type { Clock } from '../base/time/clock';
 import { BridgeLink } from '../link/bridgeLink';
 import { deliverGrid } from '../link/gridDelivery';
 import { deliverPictures } from '../link/pictureDelivery';
-import { createLive } from '../live/live';
 import { bridgeUrl } from '../model/address';
 import type { RobotProfile } from '../model/profile';
-import type { Clock } from '../time/clock';
-import type { Dial } from '../transport/socket';
 
 export interface RobotOptions {
   profile: RobotProfile;

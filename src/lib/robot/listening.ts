@@ -1,10 +1,10 @@
 import type { PartContext } from './robot';
+import type { Unsubscribe } from '../base/time/clock';
 import type { Subscription } from '../link/robotLink';
-import type { Cancel } from '../time/clock';
 
 /** Runs `start` on each connect, and what it returns when the link is lost or the robot closes. */
-export function whileConnected({ link, closed }: PartContext, start: () => Cancel): void {
-  let end: Cancel | null = null;
+export function whileConnected({ link, closed }: PartContext, start: () => Unsubscribe): void {
+  let end: Unsubscribe | null = null;
   const follow = (): void => {
     if (link.status === 'connected' && !closed.aborted) {
       end ??= start();
@@ -26,7 +26,7 @@ export function listenTo(
   { link, closed }: PartContext,
   subscription: Subscription,
   onMessage: (message: unknown) => void,
-): Cancel {
+): Unsubscribe {
   const event = `message:${subscription.topic}` as const;
   const listener = (message: unknown): void => {
     if (link.status === 'connected') onMessage(message);

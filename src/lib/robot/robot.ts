@@ -1,9 +1,9 @@
-import type { RobotLink } from '../link/robotLink';
-import type { Live } from '../live/live';
-import type { RobotProfile } from '../model/profile';
-import type { Clock } from '../time/clock';
-import type { Camera } from './camera/camera';
 import type { Connection } from './connection';
+import type { Live } from '../base/live';
+import type { Clock } from '../base/time/clock';
+import type { RobotLink } from '../link/robotLink';
+import type { RobotProfile } from '../model/profile';
+import type { Camera } from './camera/camera';
 import type { Discovery } from './discovery/discovery';
 import type { Localization } from './localization/localization';
 import type { MapFeed } from './map/mapFeed';

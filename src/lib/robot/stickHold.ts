@@ -1,5 +1,5 @@
-import type { Cancel, Clock } from '../time/clock';
 import type { Motion, StickGrip } from './motion/motion';
+import type { Unsubscribe, Clock } from '../base/time/clock';
 
 const DEAD_ZONE = 0.22;
 const REPORT_PERIOD_MS = 100;
@@ -17,7 +17,8 @@ export function createStickHold(
   clock: Clock,
   speedShare: () => number,
 ): StickHold {
-  let held: { grip: StickGrip; stopRepeating: Cancel; forward: number; turn: number } | null = null;
+  let held: { grip: StickGrip; stopRepeating: Unsubscribe; forward: number; turn: number } | null =
+    null;
   const report = (): void =>
     held?.grip.report(held.forward * speedShare(), held.turn * speedShare());
   const end = (): void => {

@@ -1,7 +1,7 @@
 /* The rosbridge frames that this app sends and reads. */
 import { z } from 'zod';
 
-/** Unset fields are left out: a null in the wrong place leaves the bridge's socket deaf. */
+/** Unset fields are left out: a null in the wrong place leaves the bridge's socket unresponsive. */
 export type OutgoingFrame = { op: string } & Record<string, unknown>;
 
 const incomingFrameSchema = z.discriminatedUnion('op', [

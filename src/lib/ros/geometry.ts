@@ -1,8 +1,8 @@
 /* The parts that ROS messages share. As in ROS itself, a field left out is zero. */
 import { z } from 'zod';
 
-import type { Pose2D } from '../geometry/pose';
-import { type Quaternion, quaternionOfYaw, yawOf } from '../geometry/transform';
+import type { Pose2D } from '../base/geometry/pose';
+import { type Quaternion, quaternionOfYaw, yawOf } from '../base/geometry/transform';
 
 const zeroByDefault = z.number().default(0);
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { poseToRos, zeroStampHeader } from './geometry';
-import type { Pose2D } from '../geometry/pose';
+import type { Pose2D } from '../base/geometry/pose';
 import { isRecord, type Payload } from '../model/payload';
 
 export const NAVIGATE_TYPE = 'nav2_msgs/action/NavigateToPose';

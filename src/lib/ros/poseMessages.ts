@@ -8,7 +8,7 @@ import {
   stampToMs,
   zeroStampHeader,
 } from './geometry';
-import type { Pose2D } from '../geometry/pose';
+import type { Pose2D } from '../base/geometry/pose';
 import type { Payload } from '../model/payload';
 
 export const POSE_WITH_COVARIANCE_TYPE = 'geometry_msgs/msg/PoseWithCovarianceStamped';

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { headerSchema } from './geometry';
-import type { Point } from '../geometry/pose';
+import type { Point } from '../base/geometry/pose';
 
 export const SCAN_TYPE = 'sensor_msgs/msg/LaserScan';
 export const PATH_TYPE = 'nav_msgs/msg/Path';

@@ -1,7 +1,7 @@
 /* TF arrives hundreds of times a second, so it is read by hand: a schema costs too much without a JIT. */
 import { bareFrame, stampToMs } from './geometry';
-import type { FrameLink } from '../geometry/frameTree';
-import { unitQuaternion } from '../geometry/transform';
+import type { FrameLink } from '../base/geometry/frameTree';
+import { unitQuaternion } from '../base/geometry/transform';
 
 export const TF_TYPE = 'tf2_msgs/msg/TFMessage';
 

@@ -1,13 +1,13 @@
 /* Each profile keeps the last map that it received, to draw before the next one and offline. */
 import { packGrid, unpackGrid } from './mapFile';
+import { profileFolder } from '../base/files';
+import { createLive, type Live } from '../base/live';
+import type { Unsubscribe } from '../base/time/clock';
+import { runSliced } from '../base/time/slices';
 import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
-import { profileFolder } from '../files/fileStore';
-import { createLive, type Live } from '../live/live';
 import { isSameGrid } from '../map/cells';
 import type { Grid } from '../map/grid';
-import type { Cancel } from '../time/clock';
-import { runSliced } from '../time/slices';
 
 /** A new map is drawn before it is stored, and one that grows under SLAM is stored now and then. */
 const FIRST_WRITE_DELAY_MS = 300;
@@ -37,7 +37,7 @@ export function openLastSeenMap(
   const { db, files, clock } = storage;
   const shown = createLive<ShownMap>({ grid: null, isLive: false, isLoading: true });
   let stored: Grid | null = null;
-  let cancelWrite: Cancel | null = null;
+  let cancelWrite: Unsubscribe | null = null;
   let nextWriteAtMs = 0;
 
   // This is only a copy of what the robot holds, so a file that cannot be read counts as none.

@@ -7,8 +7,8 @@ import { aPose } from '@test/support/builders';
 import { aGrid, anyGrid } from '@test/support/grids';
 
 import { packGrid, unpackGrid } from './mapFile';
+import { runWhole } from '../base/time/slices';
 import { isSameGrid } from '../map/cells';
-import { runWhole } from '../time/slices';
 
 const FIXTURE = readFileSync('test/fixtures/maps/version1.grid');
 const unpack = (file: Uint8Array) => runWhole(unpackGrid(file));

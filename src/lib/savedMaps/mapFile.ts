@@ -5,11 +5,11 @@
 import { strFromU8, strToU8, Unzlib, Zlib } from 'fflate';
 import { z } from 'zod';
 
-import { crc32 } from '../bytes/crc32';
-import { endOfRun, joinBytes, wordsOf } from '../bytes/words';
+import { crc32 } from '../base/bytes/crc32';
+import { endOfRun, joinBytes, wordsOf } from '../base/bytes/words';
+import type { Sliced } from '../base/time/slices';
 import type { Grid } from '../map/grid';
 import { LIMITS } from '../model/limits';
-import type { Sliced } from '../time/slices';
 
 const FORMAT = 'robot-navigation-control/map';
 const VERSION = 1;

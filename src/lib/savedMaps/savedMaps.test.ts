@@ -5,10 +5,10 @@ import { testStorage } from '@test/support/storage';
 
 import { openLastSeenMap } from './lastSeenMap';
 import { deleteSavedMap, readSavedGrid, removeStrayMapFiles, saveMap } from './savedMaps';
+import { createLive, type Live } from '../base/live';
 import { listMaps, renameMap } from '../db/maps';
-import { createLive, type Live } from '../live/live';
 import type { Grid } from '../map/grid';
-import { deleteProfile } from '../profiles/deleteProfile';
+import { deleteProfile } from '../session/deleteProfile';
 
 const filledWith = (value: number) => aGrid(20, 10, () => value);
 

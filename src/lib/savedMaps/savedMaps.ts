@@ -1,10 +1,10 @@
 import { packGrid, unpackGrid } from './mapFile';
+import { profileFolder } from '../base/files';
+import { runSliced } from '../base/time/slices';
 import { deleteEvenIfFull } from '../db/fullDisk';
 import { deleteMapRecord, insertMap, listMaps, type SavedMap } from '../db/maps';
 import type { Storage } from '../db/storage';
-import { profileFolder } from '../files/fileStore';
 import type { Grid } from '../map/grid';
-import { runSliced } from '../time/slices';
 
 const mapsFolder = (profileId: string): string => `${profileFolder(profileId)}/maps`;
 

@@ -1,12 +1,12 @@
 import type { Fault } from './faults';
-import type { Clock } from '../time/clock';
 import { Graph } from './graph/graph';
 import { type Stamp, stampOf } from './graph/messages';
 import { Recorder } from './log';
 import type { Settings } from './settings';
 import { Timers } from './timers';
+import type { Clock } from '../base/time/clock';
 
-/** What every part of one stand-in shares. */
+/** What every part of one simulator shares. */
 export interface SimContext {
   timers: Timers;
   settings: Settings;

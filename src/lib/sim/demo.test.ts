@@ -5,7 +5,7 @@ import { bridgeClient } from '@test/support/bridgeClient';
 import { ManualClock } from '@test/support/manualClock';
 
 import { createDemoRobot, demoContent } from './demo';
-import { distanceM } from '../geometry/pose';
+import { distanceM } from '../base/geometry/pose';
 import { missionContentSchema } from '../model/mission';
 import { profileSettingsSchema } from '../model/profile';
 import { readFrameNote } from './picture/frameNote';

@@ -1,9 +1,9 @@
+import type { Clock } from '../base/time/clock';
 import type { Bookmark, BookmarkIcon } from '../model/bookmark';
 import { type Mission, type MissionStep, STEP_DEFAULTS } from '../model/mission';
 import { type RobotProfile, STOCK_NAV2_SETTINGS } from '../model/profile';
-import type { Clock } from '../time/clock';
 import { BRIDGES } from './bridge/kinds';
-import { createStandIn, type StandIn } from './standIn';
+import { createSimulator, type Simulator } from './simulator';
 import { createWarehouse, WAREHOUSE_PLACES } from './world/warehouse';
 
 export interface DemoContent {
@@ -13,8 +13,8 @@ export interface DemoContent {
 }
 
 /** It runs on the thread that draws the app, so its sensors are slow and small. */
-export function createDemoRobot(clock: Clock): Pick<StandIn, 'dial' | 'close'> {
-  return createStandIn({
+export function createDemoRobot(clock: Clock): Pick<Simulator, 'dial' | 'close'> {
+  return createSimulator({
     clock,
     world: createWarehouse(),
     // With no network to spare, packing the map as a picture is only work.

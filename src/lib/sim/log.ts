@@ -1,7 +1,7 @@
 import { EventEmitter } from 'eventemitter3';
 
 import type { Timers } from './timers';
-import type { Pose2D } from '../geometry/pose';
+import type { Pose2D } from '../base/geometry/pose';
 
 interface Entries {
   velocities: { linear: number; angular: number };

@@ -1,18 +1,18 @@
 import { expect, it } from 'vitest';
 
-import { standInScene } from '@test/support/standInScene';
+import { simulatorScene } from '@test/support/simulatorScene';
 
 const STATUS = '/navigate_to_pose/_action/status';
 
 it('L1: a radio hole leaves the robot driving, and passes once', async () => {
-  const { clock, standIn, client } = await standInScene({ faults: ['radio-hole'] });
+  const { clock, simulator, client } = await simulatorScene({ faults: ['radio-hole'] });
   client.drive(0.2);
   await clock.advance(2000);
   client.drive(0);
   await clock.advance(8000);
-  expect([standIn.velocity().linear, client.state.isClosed]).toEqual([0.2, false]);
+  expect([simulator.velocity().linear, client.state.isClosed]).toEqual([0.2, false]);
   await clock.advance(2000);
-  expect(standIn.velocity().linear).toBe(0);
+  expect(simulator.velocity().linear).toBe(0);
   client.drive(0.2);
   await clock.advance(2000);
   expect((await client.call('/trigger_ok')).result).toBe(true);
@@ -20,16 +20,16 @@ it('L1: a radio hole leaves the robot driving, and passes once', async () => {
 });
 
 it('L3: a goal outlives its socket, and its id means nothing on the next', async () => {
-  const { clock, standIn, client, connect } = await standInScene({ faults: ['drop-mid-leg'] });
+  const { clock, simulator, client, connect } = await simulatorScene({ faults: ['drop-mid-leg'] });
   const id = client.navigate(5, 0);
   await clock.advanceUntil(() => client.state.isClosed);
   (await connect()).send({ op: 'cancel_action_goal', id, action: '/navigate_to_pose' });
   await clock.advance(1000);
-  expect(standIn.liveGoals()).toHaveLength(1);
+  expect(simulator.liveGoals()).toHaveLength(1);
 });
 
 it('L6: a slow map holds up the other sockets for a second', async () => {
-  const { clock, client, connect } = await standInScene({ faults: ['slow-map'] });
+  const { clock, client, connect } = await simulatorScene({ faults: ['slow-map'] });
   const other = await connect();
   client.subscribe('/map');
   await clock.advance(10);
@@ -38,7 +38,7 @@ it('L6: a slow map holds up the other sockets for a second', async () => {
 });
 
 it('L11: a namespace hides the plain names', async () => {
-  const { client } = await standInScene({ faults: ['namespaced'] });
+  const { client } = await simulatorScene({ faults: ['namespaced'] });
   const { topics } = (await client.call('/rosapi/topics')).values;
   expect(topics).toContain('/robot1/map');
   expect(topics.filter((name: string) => !name.startsWith('/robot1/'))).toEqual([]);
@@ -47,18 +47,18 @@ it('L11: a namespace hides the plain names', async () => {
 });
 
 it('L16: a deaf bridge opens sockets and passes velocity, but answers nothing', async () => {
-  const { clock, standIn, connect } = await standInScene({ faults: ['deaf'] });
+  const { clock, simulator, connect } = await simulatorScene({ faults: ['deaf'] });
   await clock.advance(5000);
   const client = await connect();
   client.subscribe('/tf');
   client.send({ op: 'call_service', service: '/trigger_ok' });
   client.drive(0.2);
   await clock.advance(1000);
-  expect([client.state.isOpen, client.texts, standIn.velocity().linear]).toEqual([true, [], 0.2]);
+  expect([client.state.isOpen, client.texts, simulator.velocity().linear]).toEqual([true, [], 0.2]);
 });
 
 it('M2: an ignored goal gets no reply, and the status topic lists nothing new', async () => {
-  const { clock, client } = await standInScene({ faults: ['ignore-goals'] });
+  const { clock, client } = await simulatorScene({ faults: ['ignore-goals'] });
   client.subscribe(STATUS);
   client.navigate(2, 0);
   await clock.advance(10_000);
@@ -66,7 +66,7 @@ it('M2: an ignored goal gets no reply, and the status topic lists nothing new', 
 });
 
 it('M4: a goal succeeds during an outage, and is listed afterwards', async () => {
-  const { clock, client, connect } = await standInScene({ faults: ['outage'] });
+  const { clock, client, connect } = await simulatorScene({ faults: ['outage'] });
   client.navigate(2, 0);
   await clock.advance(5000);
   expect((await connect()).state.isClosed).toBe(true);
@@ -78,7 +78,7 @@ it('M4: a goal succeeds during an outage, and is listed afterwards', async () =>
 });
 
 it('M5: jumpy feedback comes at 100 Hz', async () => {
-  const { clock, client } = await standInScene({ faults: ['jumpy-feedback'] });
+  const { clock, client } = await simulatorScene({ faults: ['jumpy-feedback'] });
   client.navigate(5, 0);
   await clock.advance(1010);
   const distances = client.frames().map(({ values }) => +values.distance_remaining.toFixed(1));
@@ -87,7 +87,7 @@ it('M5: jumpy feedback comes at 100 Hz', async () => {
 });
 
 it('M10: a goal succeeds 0.8 m short', async () => {
-  const { standIn, client } = await standInScene({ faults: ['stop-short'] });
+  const { simulator, client } = await simulatorScene({ faults: ['stop-short'] });
   expect((await client.awaitReply(client.navigate(3, 0))).status).toBe(4);
-  expect(standIn.pose().x).toBeCloseTo(2.2);
+  expect(simulator.pose().x).toBeCloseTo(2.2);
 });

@@ -1,10 +1,10 @@
-import type { Point, Pose2D } from '../geometry/pose';
 import type { Bridge } from './bridge/bridge';
 import type { SimContext } from './context';
 import type { Scene } from './faults';
 import type { Network } from './network/network';
 import type { MapServer } from './robot/mapServer';
 import type { Navigation } from './robot/navigation';
+import type { Point, Pose2D } from '../base/geometry/pose';
 
 interface Stage {
   network: Network;
@@ -61,7 +61,7 @@ export function directScenes(context: SimContext, stage: Stage): Cues {
   return {
     onConnection() {
       cue('late-map', 5000, () => stage.mapServer.republish(true));
-      cue('deaf', 5000, () => (bridge.isDeaf = true));
+      cue('deaf', 5000, () => (bridge.isUnresponsive = true));
     },
     onTopicSent(name) {
       if (faults.has('slow-map') && /(^|\/)map$/.test(name)) timers.after(1000, network.holdAll());

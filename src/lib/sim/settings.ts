@@ -1,4 +1,4 @@
-import type { Pose2D } from '../geometry/pose';
+import type { Pose2D } from '../base/geometry/pose';
 
 /** Messages a second. A topic costs nothing while nobody subscribes. */
 interface Rates {

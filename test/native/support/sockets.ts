@@ -1,8 +1,8 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-import type { Dial, Socket } from '@/lib/transport/socket';
+import type { Dial, Socket } from '@/lib/base/socket';
 
-/** Puts React Native's own WebSocket in place, with its native half leading to a stand-in robot. */
+/** Puts React Native's own WebSocket in place, with its native half leading to a simulated robot. */
 export function routeSocketsTo(dial: Dial) {
   const sockets = new Map<number, Socket>();
   const emit = (event: string, body: object) => DeviceEventEmitter.emit(`websocket${event}`, body);

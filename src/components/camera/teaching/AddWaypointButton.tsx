@@ -5,7 +5,7 @@ import { useCameraChoices, useCameraTopic } from '@/store/camera';
 import { useIsConnected, useSession } from '@/store/session';
 
 import { addWaypointHere } from './addWaypointHere';
-import { useEndLesson } from './startTeaching';
+import { useEndTeachSession } from './startTeaching';
 import { Button } from '../../ui/Button';
 import { ToolButton } from '../../ui/ToolButton';
 
@@ -13,14 +13,14 @@ import { ToolButton } from '../../ui/ToolButton';
 export function AddWaypointButton({ isTool = false }: { isTool?: boolean }): ReactNode {
   const session = useSession();
   const topic = useCameraTopic();
-  const isReteaching = useCameraChoices(({ lesson }) => !!lesson?.waypoint);
-  const endLesson = useEndLesson();
+  const isReteaching = useCameraChoices(({ teachSession }) => !!teachSession?.waypoint);
+  const endTeachSession = useEndTeachSession();
   const shared = {
     label: isReteaching ? 'Re-teach' : 'Add waypoint',
     icon: MapPinPlus,
     testID: 'add-waypoint-here',
     disabled: !useIsConnected(),
-    onPress: () => void addWaypointHere(session, topic, endLesson),
+    onPress: () => void addWaypointHere(session, topic, endTeachSession),
   };
   return isTool ? <ToolButton {...shared} /> : <Button {...shared} variant="floating" />;
 }

@@ -9,15 +9,15 @@ import { PinLayer } from '../../map/layers/PinLayer';
 /** A map layer that shows which spots have been taught, while a mission is being taught. */
 export function TaughtPins(): ReactNode {
   const { mapFrame } = useSession().profile;
-  const lesson = useCameraChoices((choices) => choices.lesson);
-  const pins = useTaughtWaypoints(lesson?.mission.id)
+  const teachSession = useCameraChoices((choices) => choices.teachSession);
+  const pins = useTaughtWaypoints(teachSession?.mission.id)
     .map(({ id, pose, label }, index) => ({
       id,
       at: pose,
       number: index + 1,
       label,
-      isHighlighted: id === lesson?.waypoint?.id,
+      isHighlighted: id === teachSession?.waypoint?.id,
     }))
     .filter(({ at }) => at.frame === mapFrame);
-  return lesson && <PinLayer pins={pins} />;
+  return teachSession && <PinLayer pins={pins} />;
 }

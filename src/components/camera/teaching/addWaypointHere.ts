@@ -1,4 +1,4 @@
-import { markSpot, type Taught, teachWaypoint } from '@/lib/capture/teach';
+import { markTaughtPose, type Taught, teachWaypoint } from '@/lib/capture/teach';
 import { useCameraChoices } from '@/store/camera';
 import type { Session } from '@/store/session';
 import { storage } from '@/store/stored';
@@ -19,27 +19,28 @@ async function announce({ waypoint, photoProblem }: Taught, verb: string): Promi
 export async function addWaypointHere(
   session: Session,
   topic: string,
-  endLesson: () => unknown,
+  endTeachSession: () => unknown,
 ): Promise<void> {
   const parts = { ...session, storage: storage() };
-  const spot = markSpot(parts, topic);
+  const spot = markTaughtPose(parts, topic);
   if (!spot) {
     const text = 'Not localized, so there is no pose to teach. Set the pose in Mapping.';
     return showToast({ text, tone: 'warning' });
   }
-  const lesson = useCameraChoices.getState().lesson ?? (await chooseMission(session.profile.id));
-  if (!lesson) return;
-  useCameraChoices.setState({ lesson });
+  const teachSession =
+    useCameraChoices.getState().teachSession ?? (await chooseMission(session.profile.id));
+  if (!teachSession) return;
+  useCameraChoices.setState({ teachSession });
   const isSaved = await askName({
-    title: lesson.waypoint
+    title: teachSession.waypoint
       ? 'Move this waypoint here'
-      : `Add waypoint here, to “${lesson.mission.name}”`,
-    hint: lesson.waypoint ? 'Its steps and earlier photos stay with it.' : undefined,
-    initial: lesson.waypoint?.label,
+      : `Add waypoint here, to “${teachSession.mission.name}”`,
+    hint: teachSession.waypoint ? 'Its steps and earlier photos stay with it.' : undefined,
+    initial: teachSession.waypoint?.label,
     async save(label) {
-      const taught = await teachWaypoint(parts, lesson, label, spot);
-      void announce(taught, lesson.waypoint ? 'moved' : 'added');
+      const taught = await teachWaypoint(parts, teachSession, label, spot);
+      void announce(taught, teachSession.waypoint ? 'moved' : 'added');
     },
   });
-  if (isSaved && lesson.waypoint) endLesson();
+  if (isSaved && teachSession.waypoint) endTeachSession();
 }

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 
-import type { Lesson } from '@/lib/capture/teach';
-import { listMissionHeadings, type MissionHeading } from '@/lib/db/missions';
-import { countOf } from '@/lib/text/format';
+import { countOf } from '@/lib/base/text';
+import type { TeachSession } from '@/lib/capture/teach';
+import { listMissionSummarys, type MissionSummary } from '@/lib/db/missions';
 import { showOverlay } from '@/store/overlays';
 import { storage } from '@/store/stored';
 
@@ -13,8 +13,8 @@ import { ListRow } from '../../ui/ListRow';
 import { Dialog } from '../../ui/overlays/Dialog';
 import { askName } from '../../ui/overlays/askName';
 
-function askWhich(missions: MissionHeading[]): Promise<MissionHeading | 'new' | undefined> {
-  return showOverlay<MissionHeading | 'new'>((close) => (
+function askWhich(missions: MissionSummary[]): Promise<MissionSummary | 'new' | undefined> {
+  return showOverlay<MissionSummary | 'new'>((close) => (
     <Dialog
       title="Add waypoints to which mission?"
       actions={
@@ -45,18 +45,18 @@ function askWhich(missions: MissionHeading[]): Promise<MissionHeading | 'new' | 
 }
 
 /** Null where the operator cancels. */
-export async function chooseMission(profileId: string): Promise<Lesson | null> {
+export async function chooseMission(profileId: string): Promise<TeachSession | null> {
   const { db, newId } = storage();
-  const missions = await listMissionHeadings(db, profileId);
+  const missions = await listMissionSummarys(db, profileId);
   const choice = missions.length > 0 ? await askWhich(missions) : 'new';
   if (choice !== 'new') return choice ? { mission: choice, waypoint: null } : null;
-  let lesson: Lesson | null = null;
+  let teachSession: TeachSession | null = null;
   await askName({
     title: 'Name the new mission',
     hint: 'Then drive from spot to spot. Each waypoint that you add gets a photo on every run.',
     async save(name) {
-      lesson = { mission: { id: newId(), name }, waypoint: null };
+      teachSession = { mission: { id: newId(), name }, waypoint: null };
     },
   });
-  return lesson;
+  return teachSession;
 }

@@ -6,12 +6,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { countOf } from '@/lib/base/text';
 import { LOOSE_ALBUM_TITLES } from '@/lib/db/galleryAlbums';
 import { countAlbumPhotos, type ProfileAlbum } from '@/lib/db/galleryPhotos';
-import { findRunHeading } from '@/lib/db/runs';
-import { hasGaps, RUN_STATUS_WORDS, type RunHeading } from '@/lib/mission/history/heading';
+import { findRunSummary } from '@/lib/db/runs';
+import { hasGaps, RUN_STATUS_WORDS, type RunSummary } from '@/lib/mission/history/summary';
 import type { CapturedImage } from '@/lib/model/photo';
-import { countOf } from '@/lib/text/format';
 import { useStored } from '@/store/stored';
 import { attempt } from '@/store/toasts';
 
@@ -27,7 +27,7 @@ interface Props {
   onSelect(): void;
 }
 
-function RunMenu({ run, photos }: { run: RunHeading; photos: string }): ReactNode {
+function RunMenu({ run, photos }: { run: RunSummary; photos: string }): ReactNode {
   const items = [
     {
       label: 'Open the run',
@@ -56,14 +56,14 @@ function RunMenu({ run, photos }: { run: RunHeading; photos: string }): ReactNod
   );
 }
 
-function outcomeWords({ status, waypointsMissed }: RunHeading): string {
+function outcomeWords({ status, waypointsMissed }: RunSummary): string {
   return waypointsMissed > 0 ? `${waypointsMissed} missed` : RUN_STATUS_WORDS[status];
 }
 
 export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
   const { data } = useStored(['photos', 'runs'], ['albumHeading', album], async (db) => ({
     photos: countOf(await countAlbumPhotos(db, album), 'photo'),
-    run: album.kind === 'run' ? await findRunHeading(db, album.id) : null,
+    run: album.kind === 'run' ? await findRunSummary(db, album.id) : null,
   }));
   const run = data?.run;
   const title =

@@ -4,10 +4,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatDateTime, formatTimeOfDay } from '@/lib/base/text';
 import type { PhotoSubject } from '@/lib/capture/photoMarks';
 import type { CapturedImage } from '@/lib/model/photo';
 import { numberedTitle, reviewedMarks, VERDICT_WORDS } from '@/lib/report/photoWords';
-import { formatDateTime, formatTimeOfDay } from '@/lib/text/format';
 import { radius, size, space, themedStyles, useColors } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 

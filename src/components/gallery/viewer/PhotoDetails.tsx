@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatBytes, formatDistance, formatPose, toDegrees } from '@/lib/text/format';
+import { formatBytes, formatDistance, formatPose, toDegrees } from '@/lib/base/text';
 import { space } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 

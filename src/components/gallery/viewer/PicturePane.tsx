@@ -4,11 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import type { PictureZoom } from '@/lib/base/geometry/pictureZoom';
+import { formatDateTime } from '@/lib/base/text';
 import { photoMarks, type PhotoSubject } from '@/lib/capture/photoMarks';
-import type { PictureZoom } from '@/lib/geometry/pictureZoom';
 import type { CapturedImage } from '@/lib/model/photo';
 import { photoTitle } from '@/lib/report/photoWords';
-import { formatDateTime } from '@/lib/text/format';
 import { useReview } from '@/store/photoReviews';
 import { useFileUri } from '@/store/useFileUri';
 import { SchemeContext, space, themedStyles } from '@/theme';

@@ -13,7 +13,7 @@ import {
   type PictureZoom,
   scalePicture,
   shiftPicture,
-} from '@/lib/geometry/pictureZoom';
+} from '@/lib/base/geometry/pictureZoom';
 
 import { useGestureValue } from '../../ui/useGestureValue';
 

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { SqlReader } from '@/lib/db/database';
 import { findEarlierPhoto, findPlaceInAlbum, type PlaceInAlbum } from '@/lib/db/galleryPhotos';
 import { findPhoto, findReferencePhoto } from '@/lib/db/photos';
-import { findRunHeading } from '@/lib/db/runs';
+import { findRunSummary } from '@/lib/db/runs';
 import { type Album, homeAlbumOf } from '@/lib/model/album';
 import type { CapturedImage } from '@/lib/model/photo';
 import { useSession } from '@/store/session';
@@ -29,7 +29,7 @@ async function readViewing(
   return {
     photo,
     place: await findPlaceInAlbum(sql, { ...album, profileId }, id),
-    missionName: runId === null ? undefined : (await findRunHeading(sql, runId))?.missionName,
+    missionName: runId === null ? undefined : (await findRunSummary(sql, runId))?.missionName,
     others: {
       previous: await findEarlierPhoto(sql, photo),
       reference: reference?.id === id ? null : reference,

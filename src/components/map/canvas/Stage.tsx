@@ -14,11 +14,11 @@ import {
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { transformBetween, type Viewport } from '@/lib/geometry/viewport';
+import { transformBetween, type Viewport } from '@/lib/base/geometry/viewport';
+import { type Unsubscribe, systemClock } from '@/lib/base/time/clock';
 import type { Grid } from '@/lib/map/grid';
 import { needsRedraw, OVERSCAN, withOverscan } from '@/lib/map/view/drawing';
 import type { MapView } from '@/lib/map/view/mapView';
-import { type Cancel, systemClock } from '@/lib/time/clock';
 
 import { CloseUp, Tiles, useTileSet } from './Tiles';
 
@@ -36,7 +36,7 @@ export function useOverlayViewport(): Viewport {
 function useDrawnViewport(view: MapView, opening: Viewport): Viewport {
   const [drawn, setDrawn] = useState(opening);
   useLayoutEffect(() => {
-    let cancelGap: Cancel | null = null;
+    let cancelGap: Unsubscribe | null = null;
     let last = opening;
     const redraw = (): void => {
       const now = view.viewport.getState();

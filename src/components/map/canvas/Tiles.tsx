@@ -1,14 +1,14 @@
 import { memo, type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { toScreen, type Viewport } from '@/lib/geometry/viewport';
+import { toScreen, type Viewport } from '@/lib/base/geometry/viewport';
+import { systemClock } from '@/lib/base/time/clock';
 import { pointOfCell } from '@/lib/map/cells';
 import type { Grid, GridInfo } from '@/lib/map/grid';
 import { closeUpPatches, type Patch } from '@/lib/map/tiles/closeUp';
 import { cutPixels, type TileBox, tilePng } from '@/lib/map/tiles/tilePng';
 import type { TileSet } from '@/lib/map/tiles/tileSet';
 import { createTiler } from '@/lib/map/tiles/tiler';
-import { systemClock } from '@/lib/time/clock';
 import { useUnknownGrey } from '@/theme/map';
 
 import { TileImage } from './TileImage';

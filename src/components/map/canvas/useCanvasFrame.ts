@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Insets } from '@/lib/geometry/viewport';
+import type { Insets } from '@/lib/base/geometry/viewport';
 import { size, space } from '@/theme';
 
 const TOOLS_CLEARANCE = size.toolWidth + space.lg;

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import type { Point } from '@/lib/geometry/pose';
+import type { Point } from '@/lib/base/geometry/pose';
 import { layOutPins } from '@/lib/map/view/drawing';
 import { radius, size, space, themedStyles } from '@/theme';
 import { MAP_INK, MAP_TONES, mapSize, type MapTone } from '@/theme/map';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import { distanceM, type Point } from '@/lib/geometry/pose';
-import { toScreen } from '@/lib/geometry/viewport';
-import type { Live } from '@/lib/live/live';
+import { distanceM, type Point } from '@/lib/base/geometry/pose';
+import { toScreen } from '@/lib/base/geometry/viewport';
+import type { Live } from '@/lib/base/live';
 import type { PoseDraft } from '@/lib/map/view/mapTouches';
 import { useColors } from '@/theme';
 import { MAP_INK, mapOpacity, mapSize } from '@/theme/map';

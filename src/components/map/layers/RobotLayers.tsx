@@ -18,12 +18,12 @@ const ARROW = 'M9.5 0L-6 -7L-3 0L-6 7Z';
 /** Arrow, footprint and uncertainty. Where the robot was last known, it is grey and faint. */
 export function RobotLayer(): ReactNode {
   const { footprintRadius } = useSession().profile;
-  const fix = useRobotValue((robot) => robot.localization.fix);
+  const estimate = useRobotValue((robot) => robot.localization.estimate);
   const uncertainty = useRobotValue((robot) => robot.localization.uncertainty);
   const { pointsPerM } = useOverlayViewport();
   const { mapRobot } = useColors();
-  const isLocalized = fix.kind === 'localized';
-  const pose = isLocalized ? fix.pose : fix.lastPose;
+  const isLocalized = estimate.kind === 'localized';
+  const pose = isLocalized ? estimate.pose : estimate.lastPose;
   if (!pose) return null;
   const radius = footprintRadius * pointsPerM;
   const area = {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Point } from '@/lib/geometry/pose';
+import type { Point } from '@/lib/base/geometry/pose';
 import { dotsPath, linePath } from '@/lib/map/view/drawing';
 import { MAP_TONES, mapSize, type MapTone } from '@/theme/map';
 

@@ -1,9 +1,9 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
+import { errorWords } from '@/lib/base/text';
 import type { Editor, EditorState } from '@/lib/mission/editing/editor';
 import type { StepDraft } from '@/lib/mission/editing/stepDraft';
-import { errorWords } from '@/lib/text/format';
 import { showToast } from '@/store/toasts';
 
 export const EditorContext = createContext<Editor | null>(null);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import { openStep } from '@/lib/mission/editing/editor';
 import { newStep, placeWaypoint } from '@/lib/mission/editing/stepDraft';
 import { waypointNumbers } from '@/lib/mission/editing/stepList';

@@ -2,10 +2,10 @@ import BookmarkGlyph from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Pose2D } from '@/lib/geometry/pose';
+import type { Pose2D } from '@/lib/base/geometry/pose';
+import { formatPose } from '@/lib/base/text';
 import { NO_PLACE, placeWaypoint, type WaypointDraft } from '@/lib/mission/editing/stepDraft';
 import type { Bookmark } from '@/lib/model/bookmark';
-import { formatPose } from '@/lib/text/format';
 import { useSession } from '@/store/session';
 import { space } from '@/theme';
 

@@ -9,10 +9,10 @@ import Route from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { deleteMission, findMission, type MissionHeading } from '@/lib/db/missions';
+import { countOf } from '@/lib/base/text';
+import { deleteMission, findMission, type MissionSummary } from '@/lib/db/missions';
 import { duplicateMission } from '@/lib/mission/editing/missionStore';
-import { countOf } from '@/lib/text/format';
-import { forgetLessonOf } from '@/store/camera';
+import { forgetTeachSessionOf } from '@/store/camera';
 import { useIsConnected } from '@/store/session';
 import { storage } from '@/store/stored';
 import { attempt } from '@/store/toasts';
@@ -26,7 +26,7 @@ import { ListRow } from '../../ui/ListRow';
 import { type MenuItem, RowMenu } from '../../ui/overlays/Menu';
 import { confirm } from '../../ui/overlays/confirm';
 
-async function askToDelete({ id, name }: MissionHeading): Promise<void> {
+async function askToDelete({ id, name }: MissionSummary): Promise<void> {
   const isConfirmed = await confirm({
     title: `Delete ${name}?`,
     message: 'Its past runs and their photos are kept in the Gallery.',
@@ -34,11 +34,11 @@ async function askToDelete({ id, name }: MissionHeading): Promise<void> {
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  forgetLessonOf(id);
+  forgetTeachSessionOf(id);
   await attempt('delete the mission', () => deleteMission(storage().db, id));
 }
 
-export function MissionRow({ mission }: { mission: MissionHeading }): ReactNode {
+export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode {
   const { id, name, loop, stepCount } = mission;
   const isConnected = useIsConnected();
   const startRun = useStartRun();

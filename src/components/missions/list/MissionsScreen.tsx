@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { listMissionHeadings } from '@/lib/db/missions';
+import { listMissionSummarys } from '@/lib/db/missions';
 import { useIsConnected, useSession } from '@/store/session';
 import { useStored } from '@/store/stored';
 
@@ -19,7 +19,7 @@ import { Card } from '../../ui/Surfaces';
 export function MissionsScreen(): ReactNode {
   const { id } = useSession().profile;
   const isConnected = useIsConnected();
-  const query = useStored(['missions'], ['missions', id], (db) => listMissionHeadings(db, id));
+  const query = useStored(['missions'], ['missions', id], (db) => listMissionSummarys(db, id));
   const hasMissions = (query.data?.length ?? 0) > 0;
   const newMission = (
     <Button

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { clamp } from '@/lib/geometry/pose';
+import { clamp } from '@/lib/base/geometry/pose';
 import { MAX_FONT_SCALE, size, space } from '@/theme';
 
 /** All rows are one height, so that any row's place is known without laying the others out. */

@@ -1,9 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
 
+import { systemClock } from '@/lib/base/time/clock';
 import { canResume } from '@/lib/mission/rules/holds';
 import type { RunState } from '@/lib/mission/state';
-import { systemClock } from '@/lib/time/clock';
 import { useSession } from '@/store/session';
 
 import { resumeRun } from './resumeRun';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatElapsed } from '@/lib/base/text';
 import { isLooping } from '@/lib/mission/plan';
 import type { LiveRun } from '@/lib/mission/runner/runner';
-import { formatElapsed } from '@/lib/text/format';
 import { useRunProgress } from '@/store/run';
 import { useNow } from '@/store/useNow';
 import { useBreakpoints } from '@/theme';

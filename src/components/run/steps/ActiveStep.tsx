@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatElapsed } from '@/lib/base/text';
 import { attemptWords } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import { activityOfStep, fractionOf, phaseWords } from '@/lib/mission/progress/activity';
-import { formatElapsed } from '@/lib/text/format';
 import { useStepActivity, useUnfinishedRun } from '@/store/run';
 import { useNow } from '@/store/useNow';
 import { radius, space, themedStyles } from '@/theme';

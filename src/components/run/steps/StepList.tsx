@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 
+import { systemClock } from '@/lib/base/time/clock';
 import { listLapPhotos } from '@/lib/db/runPhotos';
 import type { RunPlan } from '@/lib/mission/plan';
 import { type StepTimes, usualMs } from '@/lib/mission/progress/stepTimes';
 import type { LapResults } from '@/lib/mission/state';
-import { systemClock } from '@/lib/time/clock';
 import { useStored } from '@/store/stored';
 import { MAX_FONT_SCALE, size, space, TEXT_STYLES } from '@/theme';
 

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatDuration } from '@/lib/base/text';
 import { resultWords, STEP_STATE_WORDS, usualWords } from '@/lib/mission/history/stepWords';
 import type { CapturedImage } from '@/lib/model/photo';
 import { stepTitle } from '@/lib/model/stepTitle';
-import { formatDuration } from '@/lib/text/format';
 import { size, space, themedStyles } from '@/theme';
 
 import { ActiveStepDetail, ActiveStepTime } from './ActiveStep';

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatDateTime, formatDuration } from '@/lib/base/text';
 import { resultWords, STEP_STATE_WORDS } from '@/lib/mission/history/stepWords';
 import type { StepResult } from '@/lib/mission/state';
 import type { MissionStep } from '@/lib/model/mission';
 import { STEP_TYPE_NAMES, stepTitle } from '@/lib/model/stepTitle';
-import { formatDateTime, formatDuration } from '@/lib/text/format';
 import { showOverlay } from '@/store/overlays';
 import { useIsConnected } from '@/store/session';
 import { radius, space, themedStyles } from '@/theme';

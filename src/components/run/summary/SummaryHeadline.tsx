@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { headingOf, SCOPE_WORDS, tallyWords } from '@/lib/mission/history/heading';
+import { firstFew, countOf, formatDateTime, formatDuration } from '@/lib/base/text';
 import type { RunHistory } from '@/lib/mission/history/history';
+import { summaryOf, SCOPE_WORDS, tallyWords } from '@/lib/mission/history/summary';
 import { visitsOfLap } from '@/lib/mission/history/visits';
 import type { Run } from '@/lib/mission/state';
 import { stepTitle } from '@/lib/model/stepTitle';
-import { firstFew } from '@/lib/text/firstFew';
-import { countOf, formatDateTime, formatDuration } from '@/lib/text/format';
 import { useBreakpoints } from '@/theme';
 
 import { Row } from '../../ui/Surfaces';
@@ -26,7 +25,7 @@ function stepTally({ state }: Run): string {
 export function SummaryHeadline({ run }: { run: RunHistory }): ReactNode {
   const { isNarrow } = useBreakpoints();
   const { plan, state, laps } = run;
-  const heading = headingOf(run);
+  const heading = summaryOf(run);
   const tally = [heading.waypointCount === 0 && stepTally(run), tallyWords(heading)];
   const missed = firstFew(
     laps

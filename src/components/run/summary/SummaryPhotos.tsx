@@ -3,9 +3,9 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { formatTimeOfDay } from '@/lib/base/text';
 import { listLastRunPhotos } from '@/lib/db/runPhotos';
 import type { CapturedImage } from '@/lib/model/photo';
-import { formatTimeOfDay } from '@/lib/text/format';
 import { useStored } from '@/store/stored';
 import { space } from '@/theme';
 

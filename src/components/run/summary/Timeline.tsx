@@ -6,11 +6,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { formatDuration, formatElapsed } from '@/lib/base/text';
 import type { RunHistory } from '@/lib/mission/history/history';
 import { timelineDetail, timelineTitle } from '@/lib/mission/history/stepWords';
 import type { TimelineEntry } from '@/lib/mission/history/timeline';
 import type { RunPlan } from '@/lib/mission/plan';
-import { formatDuration, formatElapsed } from '@/lib/text/format';
 import { size, space } from '@/theme';
 
 import { Icon } from '../../ui/Icon';

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clamp } from '@/lib/geometry/pose';
+import { clamp } from '@/lib/base/geometry/pose';
 import { dismissOverlay } from '@/store/overlays';
 import { radius, size, space, themedStyles } from '@/theme';
 

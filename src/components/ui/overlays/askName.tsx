@@ -3,8 +3,8 @@ import { type ReactNode, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { errorWords } from '@/lib/base/text';
 import { labelField } from '@/lib/model/fields';
-import { errorWords } from '@/lib/text/format';
 import { showOverlay } from '@/store/overlays';
 
 import { Button } from '../Button';

@@ -1,7 +1,7 @@
 /* Reads a JSON list of millions of cells in pieces, and only the pieces that have changed. */
 import { parseCells } from './cellValues';
 import { GridError } from './gridFaults';
-import type { Sliced } from '../../time/slices';
+import type { Sliced } from '../../base/time/slices';
 
 const PIECE_CHARACTERS = 16 * 1024;
 

@@ -6,7 +6,7 @@ import { aGrid, anyGrid, gridFrameText, gridMessage, haveSameCells } from '@test
 import type { CellList } from './cellList';
 import { GridError } from './gridFaults';
 import { readGridFrame } from './gridFrame';
-import { runWhole } from '../../time/slices';
+import { runWhole } from '../../base/time/slices';
 
 const read = (text: string, previous: CellList | null = null) =>
   runWhole(readGridFrame(text, previous)).cellList;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type CellList, readCellList } from './cellList';
 import { GridError, refuseOversizedGrid } from './gridFaults';
-import type { Sliced } from '../../time/slices';
+import type { Sliced } from '../../base/time/slices';
 
 const CELL_LIST_START = /"data"\s*:\s*\[/;
 

@@ -3,7 +3,7 @@
  * heard on this socket too, tells the silences apart: a beat that arrives as a PNG shows that the
  * encoding works, and any beat shows that no map is still on its way.
  */
-import { firstValue, sleep } from '../../time/waiting';
+import { firstValue, sleep } from '../../base/time/waiting';
 import type { Channel, DeliveryContext } from '../delivery';
 import { BEAT_TYPE } from '../echo';
 import type { Subscription } from '../robotLink';

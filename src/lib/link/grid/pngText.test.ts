@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { aGrid, anyGrid, gridFrameText, packAsPng } from '@test/support/grids';
 
 import { textOfPng } from './pngText';
-import { runWhole } from '../../time/slices';
+import { runWhole } from '../../base/time/slices';
 
 const unpack = (base64: string) => runWhole(textOfPng(base64)).replace(/\n+$/, '');
 

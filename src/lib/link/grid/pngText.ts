@@ -4,8 +4,8 @@ import { strFromU8, Unzlib } from 'fflate';
 
 import { refuseOversizedStart, refuseOversizedText } from './gridFaults';
 import { PIXEL_BYTES, type Rows, unfilterRow } from './unfilter';
-import { wordsOf } from '../../bytes/words';
-import type { Sliced } from '../../time/slices';
+import { wordsOf } from '../../base/bytes/words';
+import type { Sliced } from '../../base/time/slices';
 
 const SIGNATURE_BYTES = 8;
 const CHUNK_FRAME_BYTES = 12;

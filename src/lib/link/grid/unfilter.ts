@@ -2,7 +2,7 @@
  * Undoes PNG's row filters on 3-byte pixels. A map's text repeats itself, so most filtered bytes
  * are zero, and a stretch of zeros is one copy instead of a step for each byte.
  */
-import { endOfRun } from '../../bytes/words';
+import { endOfRun } from '../../base/bytes/words';
 
 export const PIXEL_BYTES = 3;
 const FILTERS = { none: 0, sub: 1, up: 2, average: 3, paeth: 4 } as const;

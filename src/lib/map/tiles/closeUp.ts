@@ -4,8 +4,8 @@
  */
 import type { TileBox } from './tilePng';
 import { tileBox } from './tileSet';
-import { clamp } from '../../geometry/pose';
-import { toWorld, type Viewport } from '../../geometry/viewport';
+import { clamp } from '../../base/geometry/pose';
+import { toWorld, type Viewport } from '../../base/geometry/viewport';
 import type { GridInfo } from '../grid';
 
 const PATCH_PIXELS = 512;

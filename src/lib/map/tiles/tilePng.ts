@@ -2,8 +2,8 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { deflateRuns } from './runDeflater';
-import { crc32 } from '../../bytes/crc32';
-import { endOfRun, joinBytes, wordsOf } from '../../bytes/words';
+import { crc32 } from '../../base/bytes/crc32';
+import { endOfRun, joinBytes, wordsOf } from '../../base/bytes/words';
 import { OCCUPIED_CELL } from '../cells';
 import type { Grid } from '../grid';
 

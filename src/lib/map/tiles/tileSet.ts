@@ -1,6 +1,6 @@
 import { cutPixels, type TileBox, tilePng } from './tilePng';
-import { haveSameBytes } from '../../bytes/words';
-import type { Sliced } from '../../time/slices';
+import { haveSameBytes } from '../../base/bytes/words';
+import type { Sliced } from '../../base/time/slices';
 import type { Grid, GridInfo } from '../grid';
 
 /** The overlap is at least a pixel wide when a large map fits the screen. */

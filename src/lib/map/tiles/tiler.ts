@@ -1,8 +1,8 @@
 import { tileGrid, type TileSet } from './tileSet';
-import { createLive, type Live } from '../../live/live';
-import type { Clock } from '../../time/clock';
-import { newestOnly, runSliced } from '../../time/slices';
-import { sleep } from '../../time/waiting';
+import { createLive, type Live } from '../../base/live';
+import type { Clock } from '../../base/time/clock';
+import { newestOnly, runSliced } from '../../base/time/slices';
+import { sleep } from '../../base/time/waiting';
 import type { Grid } from '../grid';
 
 type Order = Pick<TileSet, 'grid' | 'unknownGrey'>;

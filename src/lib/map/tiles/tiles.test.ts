@@ -10,8 +10,8 @@ import { closeUpPatches } from './closeUp';
 import { deflateRuns } from './runDeflater';
 import { cutPixels, type TileBox, tilePng } from './tilePng';
 import { tileGrid } from './tileSet';
-import { toWorld } from '../../geometry/viewport';
-import { runWhole } from '../../time/slices';
+import { toWorld } from '../../base/geometry/viewport';
+import { runWhole } from '../../base/time/slices';
 import type { Grid } from '../grid';
 
 const UNKNOWN_GREY = 205;

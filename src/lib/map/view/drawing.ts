@@ -1,6 +1,6 @@
 /* Turns what lies on the map into what is worth drawing on a screen. */
-import type { Point } from '../../geometry/pose';
-import { toScreen, type Viewport } from '../../geometry/viewport';
+import type { Point } from '../../base/geometry/pose';
+import { toScreen, type Viewport } from '../../base/geometry/viewport';
 
 /** Overlays are drawn this far beyond each edge, so that a short pan needs no redraw. */
 export const OVERSCAN = 48;

@@ -1,8 +1,8 @@
 /* What fingers on the map mean: one pans, or places a pose while a tool is armed; two pinch. */
 import type { MapView } from './mapView';
-import { distanceM as distance, type Point } from '../../geometry/pose';
-import { toWorld } from '../../geometry/viewport';
-import { createLive, type Live } from '../../live/live';
+import { distanceM as distance, type Point } from '../../base/geometry/pose';
+import { toWorld } from '../../base/geometry/viewport';
+import { createLive, type Live } from '../../base/live';
 
 /** A touch that strays less than this is a press: it neither pans nor gives a heading. */
 const PRESS_SLOP = 10;

@@ -5,8 +5,8 @@ import { aGrid } from '@test/support/grids';
 
 import { createMapTouches, type PoseDraft } from './mapTouches';
 import { createMapView } from './mapView';
-import type { Point } from '../../geometry/pose';
-import { toScreen, toWorld } from '../../geometry/viewport';
+import type { Point } from '../../base/geometry/pose';
+import { toScreen, toWorld } from '../../base/geometry/viewport';
 
 const isInRoom = (x: number, y: number) => x >= 200 && x <= 400 && y >= 200 && y <= 300;
 const room = (x: number, y: number) =>

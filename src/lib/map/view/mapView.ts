@@ -1,5 +1,5 @@
 /* Where a map canvas looks. It moves by itself only to open, and to keep up with the robot. */
-import { distanceM, type Point } from '../../geometry/pose';
+import { distanceM, type Point } from '../../base/geometry/pose';
 import {
   clearMiddle,
   drag,
@@ -10,8 +10,8 @@ import {
   type Size,
   toScreen,
   type Viewport,
-} from '../../geometry/viewport';
-import { createLive, type Live } from '../../live/live';
+} from '../../base/geometry/viewport';
+import { createLive, type Live } from '../../base/live';
 import { fingerprintOf, isSameMap } from '../fingerprint';
 import type { Grid } from '../grid';
 import { knownBounds } from '../knownBounds';

@@ -10,8 +10,8 @@ import {
 import { type MissionKey, saveDraft } from './missionStore';
 import { checkStep, type StepDraft } from './stepDraft';
 import { insertAfter, insertAt, moveSpan, type Span, without } from './stepList';
+import { createLive, type Live } from '../../base/live';
 import type { Storage } from '../../db/storage';
-import { createLive, type Live } from '../../live/live';
 import { LIMITS } from '../../model/limits';
 import { type MissionContent, TOO_MANY_STEPS } from '../../model/mission';
 import type { RunRequest } from '../plan';

@@ -1,7 +1,7 @@
 import { findFault, followBookmarks, mergeStored, type MissionDraft } from './missionDraft';
 import { copiesOf } from './stepList';
 import { listBookmarks } from '../../db/bookmarks';
-import { findMission, listMissionHeadings, putMission } from '../../db/missions';
+import { findMission, listMissionSummarys, putMission } from '../../db/missions';
 import type { Storage } from '../../db/storage';
 import { freeName } from '../../model/freeName';
 import { type Mission, type MissionContent, missionContentSchema } from '../../model/mission';
@@ -34,7 +34,7 @@ export function duplicateMission({ db, clock, newId }: Storage, id: string): Pro
     await putMission(sql, {
       ...mission,
       id: newId(),
-      name: freeName(mission.name, await listMissionHeadings(sql, mission.profileId)),
+      name: freeName(mission.name, await listMissionSummarys(sql, mission.profileId)),
       steps: copiesOf(mission.steps, newId),
       updatedAt: clock.now(),
     });

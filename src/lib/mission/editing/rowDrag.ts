@@ -1,8 +1,8 @@
 /* Dragging a row in a scrolling list whose rows are all one height. Lengths are in points. */
 import type { Span } from './stepList';
-import { clamp } from '../../geometry/pose';
-import { createLive, type Live } from '../../live/live';
-import type { Cancel, Clock } from '../../time/clock';
+import { clamp } from '../../base/geometry/pose';
+import { createLive, type Live } from '../../base/live';
+import type { Unsubscribe, Clock } from '../../base/time/clock';
 
 export interface Lifted {
   from: number;
@@ -23,7 +23,7 @@ export interface RowDrag {
   /** The part of the list that is on screen. */
   view: Live<{ offset: number; height: number }>;
   /** Gives it the means to scroll the list. What it returns also ends a drag. */
-  attach(scrollList: (offset: number) => void): Cancel;
+  attach(scrollList: (offset: number) => void): Unsubscribe;
   setView(changes: { offset?: number; height?: number }): void;
   /** Scrolls no further than it takes to show that row. */
   reveal(index: number): void;
@@ -67,7 +67,7 @@ export function createRowDrag(clock: Clock, list: DragList): RowDrag {
   const view = createLive({ offset: 0, height: 0 });
   let grip = { startY: 0, travel: 0, startTopInView: 0 };
   let heldAtEdgeSec = 0;
-  let stopTicking: Cancel | undefined;
+  let stopTicking: Unsubscribe | undefined;
   let scrollList: ((offset: number) => void) | undefined;
 
   function scrollTo(wanted: number): void {

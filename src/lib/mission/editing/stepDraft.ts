@@ -1,7 +1,7 @@
 /* A step as it is being typed, which may not be a valid step yet. */
 import type { z } from 'zod';
 
-import type { Pose2D } from '../../geometry/pose';
+import type { Pose2D } from '../../base/geometry/pose';
 import type { Bookmark } from '../../model/bookmark';
 import { type MissionStep, STEP_DEFAULTS, stepSchema, type StepType } from '../../model/mission';
 

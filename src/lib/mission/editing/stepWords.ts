@@ -1,8 +1,8 @@
 /* How a step reads in the editor's list. */
 import { checkStep, type StepDraft } from './stepDraft';
+import { formatPose, toDegrees } from '../../base/text';
 import type { MissionStep } from '../../model/mission';
 import { STEP_TYPE_NAMES, stepTitle } from '../../model/stepTitle';
-import { formatPose, toDegrees } from '../../text/format';
 
 export function draftTitle(draft: StepDraft): string {
   const { step } = checkStep(draft);

@@ -5,8 +5,8 @@ import { NO_ROUTE, SUCCEEDED } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 import { saveMission } from '@test/support/storage';
 
-import { headingOf, tallyWords } from './heading';
 import { endedOffTarget, resultWords, timelineTitle } from './stepWords';
+import { summaryOf, tallyWords } from './summary';
 import { unreachedWaypointIds } from './visits';
 import { deleteMission } from '../../db/missions';
 import { listRuns } from '../../db/runs';
@@ -44,7 +44,7 @@ test('an aborted run does not call its unfinished waypoints missed, and offers t
   const scene = await ScriptedRun.started(['A', 'B', 'C'].map((id) => waypoint(id)));
   await scene.answer(SUCCEEDED);
   await scene.act((runner) => runner.abort());
-  expect(tallyWords(headingOf(scene.run))).toBe('1 of 3 waypoints reached, 2 not done');
+  expect(tallyWords(summaryOf(scene.run))).toBe('1 of 3 waypoints reached, 2 not done');
   expect(unreachedWaypointIds(scene.run)).toEqual(['B', 'C']);
 });
 
@@ -58,7 +58,7 @@ test('a loop offers again only what it missed when it last came by', async () =>
   await scene.act((runner) => runner.skip());
   await scene.clock.advance(1000);
   await scene.act((runner) => runner.abort());
-  expect(tallyWords(headingOf(scene.run))).toBe('2 of 3 waypoints reached, 1 missed');
+  expect(tallyWords(summaryOf(scene.run))).toBe('2 of 3 waypoints reached, 1 missed');
   expect(unreachedWaypointIds(scene.run)).toEqual(['C']);
 });
 
@@ -70,7 +70,7 @@ test('a deleted mission keeps its runs, which can still be run again', async () 
   await scene.start(mission);
   await scene.answer(SUCCEEDED);
   await deleteMission(db, mission.id);
-  expect(await listRuns(db, { missionId: mission.id }, 10)).toEqual([headingOf(scene.run)]);
+  expect(await listRuns(db, { missionId: mission.id }, 10)).toEqual([summaryOf(scene.run)]);
 
   const { plan } = scene.run;
   const scope = { kind: 'waypoints', waypointIds: ['A'] } as const;

@@ -1,10 +1,10 @@
 /* How a step's result and a timeline's entries read. */
 import type { TimelineEntry } from './timeline';
+import type { PoseOffset } from '../../base/geometry/pose';
+import { formatDistance, formatDuration } from '../../base/text';
 import { isOffPose } from '../../capture/photoMarks';
-import type { PoseOffset } from '../../geometry/pose';
 import type { MissionStep } from '../../model/mission';
 import { stepTitle } from '../../model/stepTitle';
-import { formatDistance, formatDuration } from '../../text/format';
 import { type RunPlan, stepAt } from '../plan';
 import { PAUSE_TITLES } from '../progress/pauseWords';
 import type { StepResult, StepState } from '../state';

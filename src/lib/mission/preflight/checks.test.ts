@@ -15,7 +15,7 @@ const titles = (changes: Partial<PreflightFacts>) =>
     steps: [aStep('waypoint'), aStep('service'), aStep('action'), aStep('capture')],
     profile: aProfile(),
     isFirstRun: false,
-    fix: { kind: 'localized', pose: aPose(), source: 'tf' },
+    estimate: { kind: 'localized', pose: aPose(), source: 'tf' },
     isNavigationActive: null,
     catalog: { topics: null, services: null, actions: null },
     grid: null,
@@ -45,7 +45,7 @@ test('a robot with all that the mission needs gives nothing to say', () => {
 
 test.each<[Partial<PreflightFacts>, ...string[]]>([
   [{ isFirstRun: true }, 'This device runs the mission'],
-  [{ fix: { kind: 'notLocalized', reason: '', lastPose: null } }, 'Not localized'],
+  [{ estimate: { kind: 'notLocalized', reason: '', lastPose: null } }, 'Not localized'],
   [{ isNavigationActive: false }, 'Nav2 is not active'],
   [
     { grid: wallAt(50), lastRunMap: fingerprintOf(wallAt(80)) },
@@ -83,6 +83,6 @@ test('waypoints in a wall or off the map are named, three at most', () => {
 });
 
 test('a mission that does not drive needs no pose and no Nav2', () => {
-  const fix = { kind: 'notLocalized', reason: '', lastPose: null } as const;
-  expect(titles({ steps: [aStep('wait')], fix, isNavigationActive: false })).toEqual([]);
+  const estimate = { kind: 'notLocalized', reason: '', lastPose: null } as const;
+  expect(titles({ steps: [aStep('wait')], estimate, isNavigationActive: false })).toEqual([]);
 });

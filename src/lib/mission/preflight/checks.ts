@@ -1,4 +1,5 @@
 /* What is worth saying before a run. Whatever the robot cannot be asked is passed over in silence. */
+import { firstFew, formatBytes } from '../../base/text';
 import { cellAt } from '../../map/cells';
 import { isSameMap, type MapFingerprint } from '../../map/fingerprint';
 import type { Grid } from '../../map/grid';
@@ -7,10 +8,8 @@ import { inNamespace, type RobotProfile } from '../../model/profile';
 import { stepTitle } from '../../model/stepTitle';
 import { topicRefusal } from '../../robot/camera/pictures';
 import type { Catalog } from '../../robot/discovery/discovery';
-import type { Fix } from '../../robot/localization/localization';
+import type { PoseEstimate } from '../../robot/localization/localization';
 import type { Battery } from '../../robot/sensors/sensors';
-import { firstFew } from '../../text/firstFew';
-import { formatBytes } from '../../text/format';
 
 /** Null means that it is not known. */
 export interface PreflightFacts {
@@ -18,7 +17,7 @@ export interface PreflightFacts {
   steps: readonly MissionStep[];
   profile: RobotProfile;
   isFirstRun: boolean;
-  fix: Fix;
+  estimate: PoseEstimate;
   isNavigationActive: boolean | null;
   catalog: Catalog;
   grid: Grid | null;
@@ -45,14 +44,14 @@ function stepsOf<Type extends StepType>({ steps }: PreflightFacts, type: Type): 
 }
 
 function navigationFindings(facts: PreflightFacts): Finding[] {
-  const { fix, isNavigationActive, grid, lastRunMap } = facts;
+  const { estimate, isNavigationActive, grid, lastRunMap } = facts;
   const waypoints = stepsOf(facts, 'waypoint');
   if (waypoints.length === 0) return [];
   const lying = (where: ReturnType<typeof cellAt>): string =>
     firstFew(waypoints.filter(({ pose }) => grid && cellAt(grid, pose) === where).map(stepTitle));
   const [inWall, offMap] = [lying('occupied'), lying('outside')];
   return [
-    fix.kind !== 'localized' && {
+    estimate.kind !== 'localized' && {
       title: 'Not localized',
       hint: 'The robot has not said where it is. If it does not know, set its initial pose in Mapping.',
     },

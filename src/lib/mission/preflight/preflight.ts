@@ -39,7 +39,7 @@ export async function runPreflight(
     freeBytes,
     isFirstRun: earlierRuns.length === 0,
     lastRunMap: map,
-    fix: robot.localization.fix.getState(),
+    estimate: robot.localization.estimate.getState(),
     grid: robot.map.grid.getState(),
     battery: robot.sensors.battery.getState(),
   });

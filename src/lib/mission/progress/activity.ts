@@ -1,6 +1,6 @@
+import { clamp } from '../../base/geometry/pose';
+import { formatDuration } from '../../base/text';
 import type { CapturePhase } from '../../capture/photographer';
-import { clamp } from '../../geometry/pose';
-import { formatDuration } from '../../text/format';
 import type { Run } from '../state';
 
 export interface LegActivity {

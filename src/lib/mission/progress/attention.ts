@@ -1,4 +1,4 @@
-import { hasGaps } from '../history/heading';
+import { hasGaps } from '../history/summary';
 import type { PauseReason, Run } from '../state';
 
 /** `done` is a run with nothing missed. `trouble` is any other end, or a run that needs help. */

@@ -1,7 +1,7 @@
 /* How much of a lap is done, and how long the rest should take. */
 import { activityOfStep, fractionOf, isLeg, type StepActivity } from './activity';
 import { type StepTimes, usualMs } from './stepTimes';
-import { distanceM, type Point } from '../../geometry/pose';
+import { distanceM, type Point } from '../../base/geometry/pose';
 import type { MissionStep } from '../../model/mission';
 import type { LiveRun } from '../runner/runner';
 import { kindOf } from '../steps/kinds';

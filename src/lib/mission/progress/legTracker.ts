@@ -1,5 +1,5 @@
 import type { LegActivity } from './activity';
-import { distanceM, type Point } from '../../geometry/pose';
+import { distanceM, type Point } from '../../base/geometry/pose';
 import type { GoalProgress } from '../../robot/motion/motion';
 
 export interface LegSample {

@@ -7,7 +7,7 @@ import { ScriptedRun } from '@test/support/scriptedRun';
 import { attentionFor } from './attention';
 import { forecast, outlookOf } from './forecast';
 import { lineWords, outlookWords, placeInRun } from './runLine';
-import { formatTimeOfDay } from '../../text/format';
+import { formatTimeOfDay } from '../../base/text';
 
 const waypoint = (label: string, x: number) =>
   aStep('waypoint', { label, pose: aPose(x, 0), onFailure: 'skip' });

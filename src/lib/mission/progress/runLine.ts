@@ -1,6 +1,6 @@
 import { isLeg, type StepActivity } from './activity';
+import { formatDistance, formatDuration, formatTimeOfDay } from '../../base/text';
 import { stepTitle } from '../../model/stepTitle';
-import { formatDistance, formatDuration, formatTimeOfDay } from '../../text/format';
 import { isLooping, stepAt, waypointOf } from '../plan';
 import type { Run } from '../state';
 

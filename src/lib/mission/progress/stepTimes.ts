@@ -1,5 +1,5 @@
 /* How long steps have taken before. */
-import { distanceM, type Point } from '../../geometry/pose';
+import { distanceM, type Point } from '../../base/geometry/pose';
 import type { MissionStep } from '../../model/mission';
 import { stepAt } from '../plan';
 import type { Run } from '../state';

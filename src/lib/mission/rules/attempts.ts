@@ -1,7 +1,7 @@
 /* What the end of an attempt means for its step and for the run. */
 import { closeStep, proceed, skipToNextWaypoint } from './cursor';
 import { changeResult, type Draft, endRun, pauseFor } from './draft';
-import { offsetBetween, type Pose2D } from '../../geometry/pose';
+import { offsetBetween, type Pose2D } from '../../base/geometry/pose';
 import { stepTitle } from '../../model/stepTitle';
 import type { AttemptOutcome } from '../events';
 import { stepAt } from '../plan';

@@ -1,6 +1,6 @@
 /* Moving through the steps: what starts next, and what closing a step does. */
 import { changeResult, type Draft, endRun, pauseFor } from './draft';
-import { clamp } from '../../geometry/pose';
+import { clamp } from '../../base/geometry/pose';
 import { isLooping, stepAt, waypointIndexOf } from '../plan';
 import { type Attempt, PENDING, type StepResult } from '../state';
 import { kindOf } from '../steps/kinds';

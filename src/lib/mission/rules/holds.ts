@@ -2,7 +2,7 @@
 import { interrupt } from './attempts';
 import { armTimeout, proceed } from './cursor';
 import { type Draft, pauseFor } from './draft';
-import type { Pose2D } from '../../geometry/pose';
+import type { Pose2D } from '../../base/geometry/pose';
 import type { PauseRequest, ReturnChoice } from '../events';
 import { stepAt } from '../plan';
 import type { RunState } from '../state';

@@ -1,6 +1,6 @@
 /* Whether the robot is where a waypoint's steps expect it. */
+import { offsetBetween, type Pose2D } from '../../base/geometry/pose';
 import { isOffPose } from '../../capture/photoMarks';
-import { offsetBetween, type Pose2D } from '../../geometry/pose';
 import type { PhotoFiling, PhotoKind, PhotoWaypoint } from '../../model/photo';
 import { type RunPlan, stepAt, waypointOf } from '../plan';
 import type { Run } from '../state';

@@ -1,11 +1,11 @@
 import { createJournal } from './journal';
 import { createPerformer } from './performer';
 import type { LiveRun } from './runner';
+import type { LiveSource } from '../../base/live';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { Photographer } from '../../capture/photographer';
 import type { Storage } from '../../db/storage';
-import type { LiveSource } from '../../live/live';
 import type { Robot } from '../../robot/robot';
-import type { Cancel } from '../../time/clock';
 import type { RunFact } from '../events';
 import type { StepActivity } from '../progress/activity';
 import { typicalTimeOf, withTimes } from '../progress/stepTimes';
@@ -42,7 +42,7 @@ export function activate(parts: ActiveRunParts, initial: LiveRun, storedCount: n
   const facts: RunFact[] = [];
   let run = initial;
   let isClosed = false;
-  let cancelRewrite: Cancel | undefined;
+  let cancelRewrite: Unsubscribe | undefined;
 
   async function store(): Promise<string | null> {
     const fault = await journal.flush();

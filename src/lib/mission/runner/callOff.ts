@@ -1,11 +1,11 @@
+import type { Unsubscribe } from '../../base/time/clock';
 import type { Takeover } from '../../robot/motion/motion';
 import type { Robot } from '../../robot/robot';
-import type { Cancel } from '../../time/clock';
 
 export type CallOff = Takeover | 'leftScreen';
 
 /** After any of these, a run that was asked for and has not begun is no longer wanted. */
-export function onCallOff(robot: Robot, listener: (cause: CallOff) => void): Cancel {
+export function onCallOff(robot: Robot, listener: (cause: CallOff) => void): Unsubscribe {
   const stops = [
     robot.motion.onTakeover(listener),
     robot.isInForeground.subscribe((isOnScreen) => void (isOnScreen || listener('leftScreen'))),

@@ -4,17 +4,17 @@ import { readUnfinishedRun } from './restore';
 import type { LiveRun, Runner, StartResult } from './runner';
 import { followForScreens } from './shownRun';
 import { extendTrail, type Trail } from './trail';
+import type { Pose2D } from '../../base/geometry/pose';
+import { createLive } from '../../base/live';
+import { errorWords } from '../../base/text';
+import type { Unsubscribe } from '../../base/time/clock';
 import { readEarlierTimes } from '../../db/runLogs';
-import type { Pose2D } from '../../geometry/pose';
-import { createLive } from '../../live/live';
 import { fingerprintOf } from '../../map/fingerprint';
 import { missionContentSchema } from '../../model/mission';
 import type { PhotoWaypoint } from '../../model/photo';
 import { isUnderWay } from '../../robot/isUnderWay';
 import { poseOf } from '../../robot/localization/localization';
 import type { Takeover } from '../../robot/motion/motion';
-import { errorWords } from '../../text/format';
-import type { Cancel } from '../../time/clock';
 import type { RunFact } from '../events';
 import { type RunRequest, stepsInScope } from '../plan';
 import type { StepActivity } from '../progress/activity';
@@ -39,14 +39,14 @@ export function createRunner(parts: RunnerParts): Runner {
   const activity = createLive<StepActivity | null>(null);
   const trail = createLive<Trail>([]);
   let active: ActiveRun | null = null;
-  let stopKeepingLink: Cancel | null = null;
+  let stopKeepingLink: Unsubscribe | null = null;
   let lastPose: Pose2D | null = null;
   let isClosed = false;
   /** So that one which comes while an unfinished run is being read back is not lost. */
   const takeovers = new Set<Takeover>();
 
   const dispatch = (fact: RunFact): void => active?.dispatch(fact);
-  const currentPose = (): Pose2D | null => poseOf(robot.localization.fix.getState());
+  const currentPose = (): Pose2D | null => poseOf(robot.localization.estimate.getState());
   const isConnected = (): boolean => robot.connection.status.getState() === 'connected';
   const isBusy = (): boolean => isUnfinished(run.getState()?.state.status ?? 'succeeded');
 
@@ -134,10 +134,10 @@ export function createRunner(parts: RunnerParts): Runner {
       takeovers.add(takeover);
       dispatch(takeoverFact(takeover));
     }),
-    robot.localization.fix.subscribe((fix) => {
-      if (fix.kind !== 'localized') return;
-      lastPose = fix.pose;
-      if (isBusy()) trail.set(extendTrail(trail.getState(), fix.pose));
+    robot.localization.estimate.subscribe((estimate) => {
+      if (estimate.kind !== 'localized') return;
+      lastPose = estimate.pose;
+      if (isBusy()) trail.set(extendTrail(trail.getState(), estimate.pose));
     }),
   ];
 

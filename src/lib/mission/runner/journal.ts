@@ -1,7 +1,7 @@
+import { errorWords } from '../../base/text';
+import { createSerialQueue } from '../../base/time/serialQueue';
 import type { Database } from '../../db/database';
 import { appendToRun } from '../../db/runLogs';
-import { errorWords } from '../../text/format';
-import { createTurns } from '../../time/turns';
 import type { RunEvent } from '../events';
 import type { StepTime } from '../progress/stepTimes';
 import type { Run } from '../state';
@@ -16,7 +16,7 @@ export interface Journal {
 export function createJournal(db: Database, storedCount: number): Journal {
   const backlog: { run: Run; event: RunEvent; time: StepTime | null }[] = [];
   let position = storedCount;
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   async function writeBacklog(): Promise<string | null> {
     const run = backlog.at(-1)?.run;
@@ -35,6 +35,6 @@ export function createJournal(db: Database, storedCount: number): Journal {
 
   return {
     add: (run, event, time) => void backlog.push({ run, event, time }),
-    flush: () => inTurn(writeBacklog),
+    flush: () => enqueue(writeBacklog),
   };
 }

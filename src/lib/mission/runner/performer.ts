@@ -1,9 +1,9 @@
+import type { LiveSource } from '../../base/live';
+import type { Unsubscribe, Clock } from '../../base/time/clock';
+import { sleep } from '../../base/time/waiting';
 import type { Photographer } from '../../capture/photographer';
-import type { LiveSource } from '../../live/live';
 import { poseOf } from '../../robot/localization/localization';
 import type { Robot } from '../../robot/robot';
-import type { Cancel, Clock } from '../../time/clock';
-import { sleep } from '../../time/waiting';
 import type { AttemptOutcome, RunFact } from '../events';
 import { stepAt } from '../plan';
 import { isLeg, type StepActivity } from '../progress/activity';
@@ -42,12 +42,13 @@ export function createPerformer(parts: PerformerParts): Performer {
   let latest = new AbortController();
   /** Commands of unknown outcome, which may be running still when the run has moved on. */
   const unaccountedFor: AbortController[] = [];
-  let cancelTimeout: Cancel | undefined;
+  let cancelTimeout: Unsubscribe | undefined;
   let failureFrame: Promise<unknown> = Promise.resolve();
   let lastSentMs = -Infinity;
   let shownStep = '';
 
-  const currentPose = (): ReturnType<typeof poseOf> => poseOf(robot.localization.fix.getState());
+  const currentPose = (): ReturnType<typeof poseOf> =>
+    poseOf(robot.localization.estimate.getState());
 
   /** A leg that is sent again takes its bar up from where it stood. */
   function contextFor(attempt: Attempt, signal: AbortSignal): StepContext {

@@ -1,5 +1,5 @@
-import type { Point } from '../../geometry/pose';
-import type { Live } from '../../live/live';
+import type { Point } from '../../base/geometry/pose';
+import type { Live } from '../../base/live';
 import type { PhotoWaypoint } from '../../model/photo';
 import type { DoubtChoice, ReturnChoice } from '../events';
 import type { RunRequest } from '../plan';

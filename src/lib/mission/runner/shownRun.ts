@@ -1,6 +1,6 @@
 import type { LiveRun, ShownRun } from './runner';
-import { createLive, type Live } from '../../live/live';
-import type { Cancel, Clock } from '../../time/clock';
+import { createLive, type Live } from '../../base/live';
+import type { Unsubscribe, Clock } from '../../base/time/clock';
 import type { StepActivity } from '../progress/activity';
 
 /** Time for the next step to be stored and sent before the one thread is busy drawing. */
@@ -13,7 +13,7 @@ export function followForScreens(
   clock: Clock,
 ): Live<ShownRun> {
   const shown = createLive<ShownRun>({ run: null, activity: null });
-  let cancelDelay: Cancel | null = null;
+  let cancelDelay: Unsubscribe | null = null;
 
   function show(): void {
     cancelDelay?.();

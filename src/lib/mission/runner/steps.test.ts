@@ -6,7 +6,7 @@ import { NO_ROUTE, SUCCEEDED } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 
 import { findLastRun } from '../../db/runs';
-import { headingOf, tallyWords } from '../history/heading';
+import { summaryOf, tallyWords } from '../history/summary';
 import { unreachedWaypointIds } from '../history/visits';
 
 describe('going through the steps', () => {
@@ -30,7 +30,7 @@ describe('going through the steps', () => {
     expect(scene.state).toMatchObject({ status: 'failed', endMessage: 'A: No route' });
     expect(scene.stepStates).toEqual(['failed', 'pending']);
     expect(scene.script.names).toEqual(['navigate A', 'capture failure']);
-    expect(tallyWords(headingOf(scene.run))).toBe('0 of 1 waypoint reached, 1 missed');
+    expect(tallyWords(summaryOf(scene.run))).toBe('0 of 1 waypoint reached, 1 missed');
   });
 
   test('a photo after a missed waypoint is not filed as that waypoint’s', async () => {
@@ -147,7 +147,7 @@ describe('starting', () => {
     scene.script.onAsk = (ask) => ask.answer(ask.name === 'B' ? NO_ROUTE : SUCCEEDED);
     await scene.start(mission);
     await scene.clock.advance(1000);
-    expect(tallyWords(headingOf(scene.run))).toBe('2 of 3 waypoints reached, 1 missed');
+    expect(tallyWords(summaryOf(scene.run))).toBe('2 of 3 waypoints reached, 1 missed');
 
     scene.script.asks = [];
     scene.script.onAsk = (ask) => ask.answer(SUCCEEDED);
@@ -155,7 +155,7 @@ describe('starting', () => {
     await scene.clock.advance(1000);
     expect(scene.script.names).toEqual(['navigate B', 'capture step']);
     expect(scene.script.last.capture?.filing.waypoint?.number).toBe(2);
-    expect(tallyWords(headingOf(scene.run))).toBe('1 of 1 waypoint reached');
+    expect(tallyWords(summaryOf(scene.run))).toBe('1 of 1 waypoint reached');
   });
 
   test('a loop started part-way does its second lap in full', async () => {

@@ -1,9 +1,9 @@
-import { distanceM, type Point } from '../../geometry/pose';
+import { distanceM, type Point } from '../../base/geometry/pose';
 
 export type Trail = readonly (readonly Point[])[];
 
 const POINT_EVERY_M = 0.25;
-/** A longer jump is an outage or a new fix, and nobody saw the way between. */
+/** A longer jump is an outage or a new pose estimate, and nobody saw the way between. */
 const BREAK_M = 1.5;
 const POINTS_KEPT = 2000;
 

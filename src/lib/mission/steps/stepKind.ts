@@ -1,9 +1,9 @@
+import type { Clock } from '../../base/time/clock';
 import type { Photographer } from '../../capture/photographer';
 import type { MissionStep } from '../../model/mission';
 import type { PhotoFiling } from '../../model/photo';
 import type { Outcome } from '../../robot/outcome';
 import type { Robot } from '../../robot/robot';
-import type { Clock } from '../../time/clock';
 import type { AttemptOutcome } from '../events';
 import type { StepActivity } from '../progress/activity';
 import type { Attempt } from '../state';

@@ -1,7 +1,7 @@
 import type { StepContext, StepKind } from './stepKind';
-import { clamp } from '../../geometry/pose';
+import { clamp } from '../../base/geometry/pose';
+import { sleep } from '../../base/time/waiting';
 import type { StepOf } from '../../model/mission';
-import { sleep } from '../../time/waiting';
 import type { AttemptOutcome } from '../events';
 
 async function waitOut(

@@ -20,7 +20,7 @@ async function travel(
   let feedback: GoalProgress | null = null;
   const sample = (): void => {
     const isHeard = robot.connection.status.getState() === 'connected';
-    const pose = poseOf(robot.localization.fix.getState());
+    const pose = poseOf(robot.localization.estimate.getState());
     report(track({ atMs: clock.uptimeMs(), isHeard, feedback, pose }));
   };
   sample();

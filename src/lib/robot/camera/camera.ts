@@ -1,5 +1,5 @@
-import type { Live } from '../../live/live';
-import type { Cancel } from '../../time/clock';
+import type { Live } from '../../base/live';
+import type { Unsubscribe } from '../../base/time/clock';
 
 export interface CameraFrame {
   topic: string;
@@ -26,7 +26,7 @@ export type FreshFrame =
 export interface Camera {
   view: Live<CameraView>;
   /** Fills `view` from this topic until cancelled. The latest watcher picks the topic. */
-  watch(topic: string): Cancel;
+  watch(topic: string): Unsubscribe;
   /** The first frame made after this call. It waits until the signal aborts. */
   takeFresh(topic: string, signal: AbortSignal): Promise<FreshFrame>;
 }

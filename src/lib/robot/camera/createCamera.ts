@@ -2,10 +2,9 @@ import type { Camera, FreshFrame } from './camera';
 import { takeFreshFrame } from './freshFrame';
 import { createLiveView } from './liveView';
 import { createPictureSource, type PictureSource } from './pictureSource';
+import type { Unsubscribe } from '../../base/time/clock';
+import { withDeadline, firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
-import type { Cancel } from '../../time/clock';
-import { withDeadline } from '../../time/deadline';
-import { firstValue } from '../../time/waiting';
 import type { Discovery } from '../discovery/discovery';
 import type { Localization } from '../localization/localization';
 import type { PartContext } from '../robot';
@@ -19,7 +18,7 @@ export function createCamera(
   const source = createPictureSource(context, discovery);
   const live = createLiveView(clock, localization.latestStampMs);
   const watchers = new Set<{ topic: string }>();
-  let viewing: { topic: string; end: Cancel } | null = null;
+  let viewing: { topic: string; end: Unsubscribe } | null = null;
   let captureCount = 0;
   let lastTurn: Promise<unknown> = Promise.resolve();
 

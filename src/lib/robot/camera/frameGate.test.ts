@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { createLive } from '@/lib/live/live';
+import { createLive } from '@/lib/base/live';
 import { ManualClock } from '@test/support/manualClock';
 
 import type { CameraView } from './camera';

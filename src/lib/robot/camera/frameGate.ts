@@ -1,6 +1,6 @@
 import type { CameraView } from './camera';
-import { createLive, type Live } from '../../live/live';
-import type { Cancel, Clock } from '../../time/clock';
+import { createLive, type Live } from '../../base/live';
+import type { Unsubscribe, Clock } from '../../base/time/clock';
 
 /** An image view that never reports back must not freeze a picture that is taken to be live. */
 const LONGEST_LOAD_MS = 1000;
@@ -13,7 +13,7 @@ export interface FrameGate {
   uri: Live<string | null>;
   /** Call it when the image has loaded, or failed to. */
   onLoadEnd(): void;
-  open(): Cancel;
+  open(): Unsubscribe;
 }
 
 export function createFrameGate(view: Live<CameraView>, clock: Clock): FrameGate {

@@ -1,9 +1,9 @@
 import type { CameraFrame, FreshFrame } from './camera';
 import type { PictureSource } from './pictureSource';
 import { isFrozen } from './pictures';
-import { formatDuration } from '../../text/format';
-import type { Clock } from '../../time/clock';
-import { firstValue } from '../../time/waiting';
+import { formatDuration } from '../../base/text';
+import type { Clock } from '../../base/time/clock';
+import { firstValue } from '../../base/time/waiting';
 import type { Localization } from '../localization/localization';
 
 /** One capture's subscriptions, and what to tell the operator if none brings a frame. */

@@ -3,7 +3,7 @@ import type { CameraFrame, FreshFrame } from './camera';
 import { type FrameSearch, startFrameSearch } from './frameSearch';
 import type { PictureSource } from './pictureSource';
 import { isSameExposure, lagBehind } from './pictures';
-import type { Clock } from '../../time/clock';
+import type { Clock } from '../../base/time/clock';
 import type { Localization } from '../localization/localization';
 
 /** A stamp further ahead of the robot's clock than this is on another clock. */

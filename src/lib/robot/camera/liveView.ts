@@ -1,7 +1,7 @@
 import type { CameraFrame, CameraView } from './camera';
 import { isFrozen, isSameExposure, lagBehind, type Picture } from './pictures';
-import { createLive, type Live } from '../../live/live';
-import type { Cancel, Clock } from '../../time/clock';
+import { createLive, type Live } from '../../base/live';
+import type { Unsubscribe, Clock } from '../../base/time/clock';
 
 const NO_IMAGE_AFTER_MS = 5000;
 const OLD_AFTER_MS = 2000;
@@ -34,7 +34,7 @@ export function createLiveView(clock: Clock, latestStampMs: () => number | null)
   const view = createLive(NO_VIEW);
   let watch: Watch | null = null;
   let isPaused = false;
-  let stopRefreshing: Cancel = () => undefined;
+  let stopRefreshing: Unsubscribe = () => undefined;
 
   function noticeOf(watched: Watch): string | null {
     const { topic, frame, problem, expectedSinceMs, arrivalsMs, lagMs } = watched;

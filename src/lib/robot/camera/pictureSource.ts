@@ -1,6 +1,6 @@
 import { type Picture, readPicture, topicRefusal } from './pictures';
+import type { Unsubscribe } from '../../base/time/clock';
 import { COMPRESSED_IMAGE_TYPE } from '../../ros/image';
-import type { Cancel } from '../../time/clock';
 import type { Discovery } from '../discovery/discovery';
 import type { PartContext } from '../robot';
 
@@ -15,14 +15,14 @@ export interface PictureRequest {
 export type PictureSource = (
   request: PictureRequest,
   listener: (picture: Picture) => void,
-) => Cancel;
+) => Unsubscribe;
 
 /** A topic's type is asked first, since one raw frame would take the link for seconds. */
 export function createPictureSource({ link }: PartContext, discovery: Discovery): PictureSource {
   const provenTopics = new Set<string>();
 
   return ({ topic, throttleMs }, listener) => {
-    let unsubscribe: Cancel | null = null;
+    let unsubscribe: Unsubscribe | null = null;
     let isEnded = false;
     let isFirst = true;
 

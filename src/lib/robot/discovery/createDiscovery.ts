@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type Catalog, type Discovery, type MappingMode, UNKNOWN_CATALOG } from './discovery';
 import { briefly, createQuestions } from './questions';
 import { ACTIONS, anyoneListensTo, SERVICES, TOPICS, typeOfService, typeOfTopic } from './rosapi';
-import { createLive } from '../../live/live';
+import { createLive } from '../../base/live';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import { whileConnected } from '../listening';
 import type { PartContext } from '../robot';

@@ -1,4 +1,4 @@
-import type { Live } from '../../live/live';
+import type { Live } from '../../base/live';
 
 /** What the robot offers, by full name. Null means that it cannot be asked, never "has none". */
 export interface Catalog {

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
+import { firstValue } from '../../base/time/waiting';
 import type { Payload } from '../../model/payload';
-import { firstValue } from '../../time/waiting';
 import { whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 

@@ -8,7 +8,7 @@ function whileDown({ profile, status, linkFault }: HealthFacts): Verdict {
   const url = bridgeUrl(profile);
   const command = LAUNCH_BRIDGE + (profile.port === DEFAULT_PORT ? '' : ` port:=${profile.port}`);
   switch (linkFault) {
-    case 'deaf':
+    case 'unresponsive':
       return {
         state: 'fault',
         finding: `${url} takes connections but has stopped answering.`,

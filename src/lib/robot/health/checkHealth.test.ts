@@ -30,7 +30,7 @@ const HEALTHY: HealthFacts = {
   mappingMode: null,
   grid: { width: 10, height: 20, resolution: 0.05, origin: aPose() },
   mapFault: null,
-  fix: { kind: 'localized', pose: aPose(), source: 'tf' },
+  estimate: { kind: 'localized', pose: aPose(), source: 'tf' },
   isLaserHeard: true,
   unplacedLaserFrame: null,
   camera: { frame: null, framesPerSec: 0, notice: null },
@@ -41,7 +41,7 @@ const HEALTHY: HealthFacts = {
 
 const NOTHING_HEARD: Partial<HealthFacts> = {
   grid: null,
-  fix: { kind: 'notLocalized', reason: 'Nothing on /tf', lastPose: null },
+  estimate: { kind: 'notLocalized', reason: 'Nothing on /tf', lastPose: null },
   isLaserHeard: false,
   battery: null,
   isNavigationActive: null,
@@ -60,9 +60,9 @@ test('a healthy robot has eight fine lines', () => {
 
 test('what cannot be asked is not reported as missing', () => {
   const catalog = { topics: null, services: null, actions: null };
-  expect(faults({ ...NOTHING_HEARD, fix: HEALTHY.fix, isVelocityHeard: null, catalog })).toEqual(
-    [],
-  );
+  expect(
+    faults({ ...NOTHING_HEARD, estimate: HEALTHY.estimate, isVelocityHeard: null, catalog }),
+  ).toEqual([]);
 });
 
 test('an unreachable bridge names the phone setting and the command, and blames nothing else', () => {
@@ -79,8 +79,8 @@ test('an unreachable bridge names the phone setting and the command, and blames 
   expect(faults({ ...NOTHING_HEARD, ...down })).toEqual(['bridge']);
 });
 
-test('L16: a deaf bridge is to be restarted', () => {
-  expect(line('bridge', { status: 'connecting', linkFault: 'deaf' }).advice).toMatch(
+test('L16: an unresponsive bridge is to be restarted', () => {
+  expect(line('bridge', { status: 'connecting', linkFault: 'unresponsive' }).advice).toMatch(
     /Restart rosbridge/,
   );
 });
@@ -145,7 +145,7 @@ test.each<[HealthItem, Partial<HealthFacts>, string]>([
   ['navigation', { isNavigationActive: false }, 'not active'],
   ['navigation', { profile: aProfile({ navActionName: '/go' }) }, 'no /go action'],
   ['map', { mapFault: 'The grid is cut short.' }, 'cut short'],
-  ['localization', { fix: NOTHING_HEARD.fix }, 'Not localized. Nothing on /tf.'],
+  ['localization', { estimate: NOTHING_HEARD.estimate }, 'Not localized. Nothing on /tf.'],
 ])('the %s line names its fault (%#)', (item, changes, words) => {
   expect(faults(changes)).toEqual([item]);
   expect(line(item, changes).finding).toContain(words);

@@ -3,7 +3,7 @@ import type { ProfileSettings, RobotProfile } from '../../model/profile';
 import type { CameraView } from '../camera/camera';
 import type { Connection, ConnectionStatus } from '../connection';
 import type { Catalog, MappingMode } from '../discovery/discovery';
-import type { Fix } from '../localization/localization';
+import type { PoseEstimate } from '../localization/localization';
 import type { Battery } from '../sensors/sensors';
 
 /** All that the connection check goes by. Null means that it is not known. */
@@ -16,7 +16,7 @@ export interface HealthFacts {
   mappingMode: MappingMode | null;
   grid: GridInfo | null;
   mapFault: string | null;
-  fix: Fix;
+  estimate: PoseEstimate;
   isLaserHeard: boolean;
   unplacedLaserFrame: string | null;
   camera: CameraView;

@@ -10,7 +10,7 @@ function otherNamespaces({ catalog, profile }: HealthFacts): string[] {
 
 /** None while this namespace shows life: the others are then other robots. */
 function likelyNamespaces(facts: HealthFacts): string[] {
-  const isAlive = facts.fix.kind === 'localized' || facts.isLaserHeard;
+  const isAlive = facts.estimate.kind === 'localized' || facts.isLaserHeard;
   return isAlive ? [] : otherNamespaces(facts).slice(0, MAX_FIXES);
 }
 

@@ -23,12 +23,12 @@ export function checkMap(facts: HealthFacts): Verdict {
 }
 
 export function checkLocalization(facts: HealthFacts): Verdict {
-  const { profile, fix, mappingMode, isLaserHeard } = facts;
-  if (fix.kind === 'localized') {
-    const source = fix.source === 'tf' ? 'TF' : inNamespace(profile, profile.poseTopic);
+  const { profile, estimate, mappingMode, isLaserHeard } = facts;
+  if (estimate.kind === 'localized') {
+    const source = estimate.source === 'tf' ? 'TF' : inNamespace(profile, profile.poseTopic);
     return { state: 'fine', finding: `From ${source}, in the ${profile.mapFrame} frame` };
   }
-  const lack = { state: 'fault', finding: `Not localized. ${fix.reason}.` } as const;
+  const lack = { state: 'fault', finding: `Not localized. ${estimate.reason}.` } as const;
   if (mappingMode === 'localization') {
     return { ...lack, advice: 'Open Mapping, choose Localization and set the initial pose.' };
   }

@@ -1,7 +1,7 @@
 import { checkHealth } from './checkHealth';
 import type { HealthFacts, HealthReport } from './health';
-import type { Cancel, Clock } from '../../time/clock';
-import { firstValue } from '../../time/waiting';
+import type { Unsubscribe, Clock } from '../../base/time/clock';
+import { firstValue } from '../../base/time/waiting';
 import type { Robot } from '../robot';
 
 const REPORT_PERIOD_MS = 500;
@@ -23,7 +23,7 @@ function readHealth(robot: Robot, answers: Answers): HealthReport {
     mappingMode: discovery.mappingMode.getState(),
     grid: map.grid.getState(),
     mapFault: map.fault.getState(),
-    fix: localization.fix.getState(),
+    estimate: localization.estimate.getState(),
     isLaserHeard: sensors.isLaserHeard.getState(),
     unplacedLaserFrame: sensors.unplacedLaserFrame.getState(),
     camera: camera.view.getState(),
@@ -36,7 +36,7 @@ export function watchHealth(
   robot: Robot,
   clock: Clock,
   onReport: (report: HealthReport) => void,
-): Cancel {
+): Unsubscribe {
   const { connection, discovery, profile } = robot;
   const watching = new AbortController();
   let answers = UNANSWERED;

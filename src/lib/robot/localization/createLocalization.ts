@@ -1,13 +1,13 @@
-import { type Fix, type Localization, poseOf, type Uncertainty } from './localization';
+import { type PoseEstimate, type Localization, poseOf, type Uncertainty } from './localization';
 import { type Finding, findPose, isOnMap, uncertaintyOf } from './poseSources';
 import { followPoseTopic } from './poseTopic';
 import { followFrames, type RobotFrames } from './robotFrames';
 import { createRobotTime, type RobotTime } from './robotTime';
-import { distanceM, offsetBetween, type Pose2D, type PoseOffset } from '../../geometry/pose';
-import { createLive } from '../../live/live';
+import { distanceM, offsetBetween, type Pose2D, type PoseOffset } from '../../base/geometry/pose';
+import { createLive } from '../../base/live';
+import { firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
 import { initialPoseMessage, POSE_WITH_COVARIANCE_TYPE } from '../../ros/poseMessages';
-import { firstValue } from '../../time/waiting';
 import type { Discovery } from '../discovery/discovery';
 import { whileConnected } from '../listening';
 import type { PartContext } from '../robot';
@@ -31,16 +31,17 @@ function isWithin(limit: PoseOffset, from: Pose2D, to: Pose2D): boolean {
 }
 
 /** The same object where nothing has changed, so that nothing is redrawn. */
-function nextFix(fix: Fix, finding: Finding): Fix {
+function nextEstimate(estimate: PoseEstimate, finding: Finding): PoseEstimate {
   if ('reason' in finding) {
-    if (fix.kind === 'localized') return { kind: 'notLocalized', ...finding, lastPose: fix.pose };
-    return fix.reason === finding.reason ? fix : { ...fix, ...finding };
+    if (estimate.kind === 'localized')
+      return { kind: 'notLocalized', ...finding, lastPose: estimate.pose };
+    return estimate.reason === finding.reason ? estimate : { ...estimate, ...finding };
   }
   const isSame =
-    fix.kind === 'localized' &&
-    fix.source === finding.source &&
-    isWithin(STANDING_STILL, fix.pose, finding.pose);
-  return isSame ? fix : { kind: 'localized', ...finding };
+    estimate.kind === 'localized' &&
+    estimate.source === finding.source &&
+    isWithin(STANDING_STILL, estimate.pose, finding.pose);
+  return isSame ? estimate : { kind: 'localized', ...finding };
 }
 
 export function createLocalization(
@@ -48,7 +49,11 @@ export function createLocalization(
   { discovery }: { discovery: Pick<Discovery, 'topicType'> },
 ): FramedLocalization {
   const { profile, link, clock, closed } = context;
-  const fix = createLive<Fix>({ kind: 'notLocalized', reason: NOT_CONNECTED, lastPose: null });
+  const estimate = createLive<PoseEstimate>({
+    kind: 'notLocalized',
+    reason: NOT_CONNECTED,
+    lastPose: null,
+  });
   const uncertainty = createLive<Uncertainty | null>(null);
   const reported = createLive<Pose2D | null>(null);
   const time = createRobotTime(context);
@@ -65,7 +70,7 @@ export function createLocalization(
   }
 
   function show(finding: Finding): void {
-    fix.set(nextFix(fix.getState(), finding));
+    estimate.set(nextEstimate(estimate.getState(), finding));
     uncertainty.set('pose' in finding ? reportedUncertainty : null);
   }
 
@@ -90,7 +95,7 @@ export function createLocalization(
 
   followPoseTopic(context, {
     discovery,
-    isNeeded: () => fix.getState().kind === 'notLocalized',
+    isNeeded: () => estimate.getState().kind === 'notLocalized',
     onReport(report) {
       time.note('pose', report.stampMs);
       reportedUncertainty = isOnMap(profile, report.pose) ? uncertaintyOf(report) : null;
@@ -102,7 +107,7 @@ export function createLocalization(
   async function setInitialPose(given: Pose2D): Promise<'confirmed' | 'sent' | 'notSent'> {
     const topic = inNamespace(profile, profile.initialPoseTopic);
     const message = initialPoseMessage({ ...given, frame: profile.mapFrame });
-    const before = fix.getState();
+    const before = estimate.getState();
     if (!(await link.publish(topic, POSE_WITH_COVARIANCE_TYPE, message))) return 'notSent';
     const limits = { timeoutMs: CONFIRM_WITHIN_MS, signal: closed };
     const answer = await firstValue<'confirmed'>(clock, limits, (report) => {
@@ -110,9 +115,9 @@ export function createLocalization(
         if (!pose || !isOnMap(profile, pose)) return;
         if (isWithin(NEAR_INITIAL_POSE, given, pose)) report('confirmed');
       };
-      if (fix.getState() !== before) consider(poseOf(fix.getState()));
+      if (estimate.getState() !== before) consider(poseOf(estimate.getState()));
       const cancels = [
-        fix.subscribe((next) => consider(poseOf(next))),
+        estimate.subscribe((next) => consider(poseOf(next))),
         reported.subscribe(consider),
       ];
       return () => cancels.forEach((cancel) => cancel());
@@ -121,5 +126,5 @@ export function createLocalization(
   }
 
   const { read: readRobotClock, latestStampMs } = time;
-  return { fix, uncertainty, readRobotClock, latestStampMs, setInitialPose, frames, time };
+  return { estimate, uncertainty, readRobotClock, latestStampMs, setInitialPose, frames, time };
 }

@@ -15,20 +15,24 @@ describe('from TF', () => {
   test.each(['base_link', 'base_footprint'])(
     'separate messages are merged down to %s',
     async (base) => {
-      const { clock, sendTf, fix } = sensingRig();
+      const { clock, sendTf, estimate } = sensingRig();
       sendTf(tfEdge('/map', '/odom', { x: 1, yaw: Math.PI / 2 }));
       sendTf(tfEdge('odom', base, { x: 2 }));
       await clock.advance(100);
-      expect(fix()).toEqual({ kind: 'localized', source: 'tf', pose: near(1, 2, Math.PI / 2) });
+      expect(estimate()).toEqual({
+        kind: 'localized',
+        source: 'tf',
+        pose: near(1, 2, Math.PI / 2),
+      });
     },
   );
 
   test('a namespaced robot is followed on its own TF, with or without prefixed frames', async () => {
-    const { clock, link, sendTf, fix } = sensingRig({ namespace: '/robot1' });
+    const { clock, link, sendTf, estimate } = sensingRig({ namespace: '/robot1' });
     sendTf(tfEdge('map', 'base_link', { x: 9 }));
     link.emitMessage('/robot1/tf', { transforms: [tfEdge('map', 'robot1/base_link', { x: 1 })] });
     await clock.advance(100);
-    expect(fix()).toMatchObject({ pose: near(1, 0) });
+    expect(estimate()).toMatchObject({ pose: near(1, 0) });
     expect(link.subscriptions.filter(({ topic }) => !topic.startsWith('/robot1/'))).toEqual([]);
   });
 
@@ -41,19 +45,19 @@ describe('from TF', () => {
       'No transform from odom to base_footprint',
     ],
   ])('L9: the missing link is named (%#)', async (edges, words) => {
-    const { clock, sendTf, fix } = sensingRig();
+    const { clock, sendTf, estimate } = sensingRig();
     sendTf(...edges);
     await clock.advance(100);
     const reason = `${words}, and no pose on /amcl_pose`;
-    expect(fix()).toEqual({ kind: 'notLocalized', reason, lastPose: null });
+    expect(estimate()).toEqual({ kind: 'notLocalized', reason, lastPose: null });
   });
 
   test('when TF stops, the older pose of the topic does not take its place', async () => {
-    const { clock, link, sendTf, fix } = sensingRig();
+    const { clock, link, sendTf, estimate } = sensingRig();
     link.emitMessage('/amcl_pose', amclPose(0, 0));
     sendTf(tfEdge('map', 'base_link', { x: 4 }));
     await clock.advance(3200);
-    expect(fix()).toEqual({
+    expect(estimate()).toEqual({
       kind: 'notLocalized',
       reason: 'The transform from map to base_link has stopped, and no pose on /amcl_pose',
       lastPose: near(4, 0),
@@ -63,7 +67,7 @@ describe('from TF', () => {
   test('it changes 10 times a second at most, and not while the robot only trembles', async () => {
     const { clock, sendTf, localization } = sensingRig();
     let changes = 0;
-    localization.fix.subscribe(() => changes++);
+    localization.estimate.subscribe(() => changes++);
     for (let tick = 1; tick <= 200; tick++) {
       sendTf(tfEdge('map', 'base_link', { x: Math.min(tick, 100) / 100 + (tick % 3) * 1e-4 }));
       await clock.advance(10);
@@ -72,7 +76,7 @@ describe('from TF', () => {
   });
 
   test('junk costs only itself', async () => {
-    const { clock, link, sendTf, fix } = sensingRig();
+    const { clock, link, sendTf, estimate } = sensingRig();
     const good = tfEdge('map', 'base_link', { x: 1 });
     fc.assert(
       fc.property(fc.jsonValue(), (junk) => {
@@ -87,7 +91,7 @@ describe('from TF', () => {
       tfEdge('base_link', 'base_link'),
     );
     await clock.advance(100);
-    expect(fix()).toMatchObject({ pose: near(1, 0) });
+    expect(estimate()).toMatchObject({ pose: near(1, 0) });
   });
 });
 
@@ -102,40 +106,48 @@ describe('from the pose topic', () => {
     ['Odometry', { ...amclPose(1, 2, 0.5), child_frame_id: 'base_link', twist: {} }],
     ['Pose', pose],
   ])('L9: a %s is used while TF lacks the map', async (_type, message) => {
-    const { clock, link, sendTf, fix } = sensingRig();
+    const { clock, link, sendTf, estimate } = sensingRig();
     sendTf(tfEdge('odom', 'base_link', { x: 7 }));
     link.emitMessage('/amcl_pose', message);
     await clock.advance(100);
-    expect(fix()).toEqual({ kind: 'localized', source: 'poseTopic', pose: near(1, 2, 0.5) });
+    expect(estimate()).toEqual({ kind: 'localized', source: 'poseTopic', pose: near(1, 2, 0.5) });
   });
 
   test('a pose in another frame is refused', async () => {
-    const { clock, link, fix } = sensingRig();
+    const { clock, link, estimate } = sensingRig();
     link.emitMessage('/amcl_pose', { header: header('odom'), pose });
     await clock.advance(100);
-    expect(fix()).toMatchObject({ reason: expect.stringContaining('in the odom frame, not map') });
+    expect(estimate()).toMatchObject({
+      reason: expect.stringContaining('in the odom frame, not map'),
+    });
   });
 
   test('a parked robot keeps its latched pose while connected, and not after a loss', async () => {
-    const { clock, link, fix } = sensingRig();
+    const { clock, link, estimate } = sensingRig();
     link.emitMessage('/amcl_pose', amclPose(1, 2));
     await clock.advance(120_000);
-    expect(fix().kind).toBe('localized');
+    expect(estimate().kind).toBe('localized');
     link.setStatus('connecting');
-    expect(fix()).toEqual({ kind: 'notLocalized', reason: 'Not connected', lastPose: near(1, 2) });
+    expect(estimate()).toEqual({
+      kind: 'notLocalized',
+      reason: 'Not connected',
+      lastPose: near(1, 2),
+    });
     link.emitMessage('/amcl_pose', amclPose(5, 5));
     link.setStatus('connected');
     await clock.advance(500);
-    expect(fix()).toMatchObject({ kind: 'notLocalized', lastPose: near(1, 2) });
+    expect(estimate()).toMatchObject({ kind: 'notLocalized', lastPose: near(1, 2) });
   });
 
   test('a pose that odometry has left far behind is dropped', async () => {
-    const { clock, link, sendTf, fix } = sensingRig();
+    const { clock, link, sendTf, estimate } = sensingRig();
     sendTf(tfEdge('odom', 'base_link'));
     link.emitMessage('/amcl_pose', amclPose(1, 2));
     sendTf(tfEdge('odom', 'base_link', { x: 2.1 }));
     await clock.advance(100);
-    expect(fix()).toMatchObject({ reason: expect.stringContaining('has not followed the robot') });
+    expect(estimate()).toMatchObject({
+      reason: expect.stringContaining('has not followed the robot'),
+    });
   });
 
   test('the topic is subscribed with the type that the robot names', async () => {

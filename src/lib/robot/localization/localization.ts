@@ -1,5 +1,5 @@
-import type { Pose2D } from '../../geometry/pose';
-import type { Live } from '../../live/live';
+import type { Pose2D } from '../../base/geometry/pose';
+import type { Live } from '../../base/live';
 
 /** One standard deviation of the position, as an ellipse. */
 export interface Uncertainty {
@@ -8,14 +8,14 @@ export interface Uncertainty {
   angleRad: number;
 }
 
-export type Fix =
+export type PoseEstimate =
   | { kind: 'localized'; pose: Pose2D; source: 'tf' | 'poseTopic' }
   /** `lastPose` is where it was last known, for drawing dimmed and for nothing else. */
   | { kind: 'notLocalized'; reason: string; lastPose: Pose2D | null };
 
 export interface Localization {
   /** In the map frame. Changes 10 times a second at most, and not while the robot stands still. */
-  fix: Live<Fix>;
+  estimate: Live<PoseEstimate>;
   uncertainty: Live<Uncertainty | null>;
   /** A time on the robot's clock, in ms, no earlier than this call. Null where it is not known. */
   readRobotClock(signal?: AbortSignal): Promise<number | null>;
@@ -28,6 +28,6 @@ export interface Localization {
   setInitialPose(pose: Pose2D): Promise<'confirmed' | 'sent' | 'notSent'>;
 }
 
-export function poseOf(fix: Fix): Pose2D | null {
-  return fix.kind === 'localized' ? fix.pose : null;
+export function poseOf(estimate: PoseEstimate): Pose2D | null {
+  return estimate.kind === 'localized' ? estimate.pose : null;
 }

@@ -1,7 +1,7 @@
 import type { Uncertainty } from './localization';
-import type { Lookup } from '../../geometry/frameTree';
-import type { Pose2D } from '../../geometry/pose';
-import { poseOfTransform } from '../../geometry/transform';
+import type { Lookup } from '../../base/geometry/frameTree';
+import type { Pose2D } from '../../base/geometry/pose';
+import { poseOfTransform } from '../../base/geometry/transform';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import type { PoseReport } from '../../ros/poseMessages';
 

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from '../../base/time/clock';
+import { sleep } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
 import {
   POSE_TYPES,
@@ -5,8 +7,6 @@ import {
   type PoseReport,
   readPoseReport,
 } from '../../ros/poseMessages';
-import type { Cancel } from '../../time/clock';
-import { sleep } from '../../time/waiting';
 import type { Discovery } from '../discovery/discovery';
 import { listenTo, whileConnected } from '../listening';
 import type { PartContext } from '../robot';
@@ -33,7 +33,7 @@ export function followPoseTopic(context: PartContext, needs: PoseTopicNeeds): vo
   whileConnected(context, () => {
     const lost = new AbortController();
     let isHeard = false;
-    let cancels: Cancel[] = [];
+    let cancels: Unsubscribe[] = [];
 
     function unsubscribe(): void {
       for (const cancel of cancels.splice(0)) cancel();

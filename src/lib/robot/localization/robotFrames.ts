@@ -1,7 +1,7 @@
 import type { RobotTime } from './robotTime';
-import { FrameTree, type Lookup } from '../../geometry/frameTree';
-import type { Pose2D } from '../../geometry/pose';
-import { poseOfTransform, type Transform } from '../../geometry/transform';
+import { FrameTree, type Lookup } from '../../base/geometry/frameTree';
+import type { Pose2D } from '../../base/geometry/pose';
+import { poseOfTransform, type Transform } from '../../base/geometry/transform';
 import { inNamespace } from '../../model/profile';
 import { readFrameLinks, TF_TYPE } from '../../ros/tf';
 import { listenTo, whileConnected } from '../listening';

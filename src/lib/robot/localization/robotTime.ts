@@ -1,6 +1,6 @@
 import { EventEmitter } from 'eventemitter3';
 
-import { firstValue } from '../../time/waiting';
+import { firstValue } from '../../base/time/waiting';
 import { whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import type { MapFeed } from './mapFeed';
-import { createLive } from '../../live/live';
+import { createLive } from '../../base/live';
+import type { Unsubscribe } from '../../base/time/clock';
 import { isSameGrid } from '../../map/cells';
 import type { Grid } from '../../map/grid';
 import { inNamespace } from '../../model/profile';
 import { headerSchema, poseFromRos, rosPoseSchema } from '../../ros/geometry';
-import type { Cancel } from '../../time/clock';
 import { listenTo, whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 
@@ -46,7 +46,7 @@ export function createMapFeed(context: PartContext): MapFeed {
   const fault = createLive<string | null>(null);
   const isConfirmed = createLive(false);
   let newest: Grid | null = null;
-  let cancelGap: Cancel | null = null;
+  let cancelGap: Unsubscribe | null = null;
 
   const showNewest = (): void => {
     cancelGap = null;

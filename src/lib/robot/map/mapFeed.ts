@@ -1,4 +1,4 @@
-import type { Live } from '../../live/live';
+import type { Live } from '../../base/live';
 import type { Grid } from '../../map/grid';
 
 export interface MapFeed {

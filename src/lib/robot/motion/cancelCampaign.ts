@@ -1,6 +1,6 @@
 import type { Canceller } from './canceller';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { SentGoal } from '../../link/robotLink';
-import type { Cancel } from '../../time/clock';
 import type { PartContext } from '../robot';
 
 const FIRST_REPEAT_MS = 250;
@@ -23,7 +23,7 @@ export class CancelCampaign {
   private lastRoundAtMs = -Infinity;
   private lastAim = '';
   private onlineSinceMs: number | null = null;
-  private readonly stopTrying: Cancel;
+  private readonly stopTrying: Unsubscribe;
 
   constructor(
     private readonly context: PartContext,

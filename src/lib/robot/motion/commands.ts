@@ -2,9 +2,9 @@
 import { NOT_CONNECTED, outcomeOfReply } from './goalVerdict';
 import type { Command } from './motion';
 import type { TrackedGoal } from './trackedGoal';
+import { formatDuration } from '../../base/text';
+import { firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
-import { formatDuration } from '../../text/format';
-import { firstValue } from '../../time/waiting';
 import type { Discovery } from '../discovery/discovery';
 import type { Outcome } from '../outcome';
 import type { PartContext } from '../robot';

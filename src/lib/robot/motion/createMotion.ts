@@ -8,8 +8,8 @@ import { OwnGoals } from './ownGoals';
 import { Stopping } from './stopping';
 import { type TypeFinder, VelocityOutput } from './velocityOutput';
 import { waitUntil } from './waitUntil';
-import { shield } from '../../link/shield';
-import { createLive, type Live } from '../../live/live';
+import { catchAndLog } from '../../base/diagnostics';
+import { createLive, type Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
 import { NAVIGATE_TYPE, navigationGoal } from '../../ros/navigation';
 import { readVelocity, velocityKindOf } from '../../ros/velocity';
@@ -55,7 +55,7 @@ export function createMotion(
 
   function announce(takeover: Takeover): void {
     interruptionCount++;
-    for (const listener of [...listeners]) shield(() => listener(takeover));
+    for (const listener of [...listeners]) catchAndLog(() => listener(takeover));
   }
 
   /** A phone holds timers back while the app is away, and would send these on its return. */

@@ -1,7 +1,7 @@
 import type { Motion } from './motion';
 import type { Navigation } from './navigation';
 import type { OwnGoals } from './ownGoals';
-import { createLive } from '../../live/live';
+import { createLive } from '../../base/live';
 import type { PartContext } from '../robot';
 
 /** The two ways in which the robot may be moving though nobody wants it to, and no Stop is pressed. */

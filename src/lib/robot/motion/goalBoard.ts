@@ -1,5 +1,7 @@
 import { EventEmitter } from 'eventemitter3';
 
+import type { Unsubscribe } from '../../base/time/clock';
+import { sleep } from '../../base/time/waiting';
 import {
   feedbackMessageSchema,
   GOAL_LIST_TYPE,
@@ -7,8 +9,6 @@ import {
   goalListSchema,
 } from '../../ros/actions';
 import { GOAL_STATUS, goalEnding } from '../../ros/frames';
-import type { Cancel } from '../../time/clock';
-import { sleep } from '../../time/waiting';
 import { listenTo, whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 
@@ -92,7 +92,7 @@ export class GoalBoard extends EventEmitter<{ change: [] }> {
     this.emit('change');
   }
 
-  watchFeedback(listener: (goalId: string, feedback: unknown) => void): Cancel {
+  watchFeedback(listener: (goalId: string, feedback: unknown) => void): Unsubscribe {
     const subscription = {
       topic: `${this.action}/_action/feedback`,
       type: `${this.type}_FeedbackMessage`,

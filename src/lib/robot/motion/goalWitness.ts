@@ -1,8 +1,8 @@
 import type { GoalBoard } from './goalBoard';
 import type { GoalIdentity } from './goalIdentity';
 import { ACCEPT_DEADLINE_MS, type Evidence } from './goalVerdict';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { GoalEnd } from '../../link/robotLink';
-import type { Cancel } from '../../time/clock';
 import type { PartContext } from '../robot';
 
 const FRESH_FEEDBACK_MS = 1000;
@@ -19,7 +19,7 @@ export class GoalWitness {
   private feedbackAtMs: number | null = null;
   private steadySinceMs: number;
   private hasCaughtUp = false;
-  private stopWatchingFeedback: Cancel | null = null;
+  private stopWatchingFeedback: Unsubscribe | null = null;
 
   constructor(
     private readonly context: PartContext,

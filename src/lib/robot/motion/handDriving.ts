@@ -1,9 +1,9 @@
 import type { StickGrip } from './motion';
 import { STILL, type VelocityOutput } from './velocityOutput';
-import { clamp } from '../../geometry/pose';
-import type { Live } from '../../live/live';
+import { clamp } from '../../base/geometry/pose';
+import type { Live } from '../../base/live';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { Velocity } from '../../ros/velocity';
-import type { Cancel } from '../../time/clock';
 import type { PartContext } from '../robot';
 
 const PERIOD_MS = 100;
@@ -16,8 +16,8 @@ export class HandDriving {
   private grip: StickGrip | null = null;
   private source: 'stick' | 'pulse' | null = null;
   private wanted = STILL;
-  private cancelTicks: Cancel | undefined;
-  private cancelDeadMan: Cancel | undefined;
+  private cancelTicks: Unsubscribe | undefined;
+  private cancelDeadMan: Unsubscribe | undefined;
 
   constructor(
     private readonly context: PartContext,

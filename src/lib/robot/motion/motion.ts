@@ -1,8 +1,8 @@
-import type { Pose2D } from '../../geometry/pose';
-import type { Live } from '../../live/live';
+import type { Pose2D } from '../../base/geometry/pose';
+import type { Live } from '../../base/live';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { Payload } from '../../model/payload';
 import type { Velocity } from '../../ros/velocity';
-import type { Cancel } from '../../time/clock';
 import type { Outcome } from '../outcome';
 
 /** One touch of the stick. It is dead after release, Stop, link loss or leaving the foreground. */
@@ -106,5 +106,5 @@ export interface Motion {
   reclaimAction(command: Pick<Command, 'target' | 'type' | 'signal'>): void;
   stop(): void;
   /** Runs at once: after the zeros and cancels have gone out, and before any outcome settles. */
-  onTakeover(listener: (takeover: Takeover) => void): Cancel;
+  onTakeover(listener: (takeover: Takeover) => void): Unsubscribe;
 }

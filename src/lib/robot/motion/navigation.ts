@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { GoalProgress, GoalRequest, GoalState, NavGoal } from './motion';
 import type { OwnGoals } from './ownGoals';
 import { TrackedGoal } from './trackedGoal';
-import { createLive } from '../../live/live';
+import { createLive } from '../../base/live';
 import { GOAL_STATUS } from '../../ros/frames';
 import { navigationFeedbackSchema } from '../../ros/navigation';
 import type { Outcome } from '../outcome';

@@ -2,8 +2,8 @@ import type { HandDriving } from './handDriving';
 import type { StopState } from './motion';
 import type { Navigation } from './navigation';
 import type { OwnGoals } from './ownGoals';
-import { createLive } from '../../live/live';
-import type { Cancel } from '../../time/clock';
+import { createLive } from '../../base/live';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { PartContext } from '../robot';
 
 const CONFIRM_DEADLINE_MS = 2000;
@@ -19,15 +19,15 @@ interface Attempt {
   owesLastZeros: boolean;
   /** Goals that other clients send after this are theirs to keep. */
   isNavigationOver: boolean;
-  hasTriedDeafBridge: boolean;
-  cleanUps: Cancel[];
+  hasTriedUnresponsiveBridge: boolean;
+  cleanUps: Unsubscribe[];
 }
 
 /** A pressed Stop, seen through until the robot is known to have nothing left to do. */
 export class Stopping {
   readonly state = createLive<StopState>('idle');
   private attempt: Attempt | null = null;
-  private cancelFade: Cancel | undefined;
+  private cancelFade: Unsubscribe | undefined;
 
   constructor(
     private readonly context: PartContext,
@@ -61,7 +61,7 @@ export class Stopping {
       sweptAtMs: nowMs,
       owesLastZeros: false,
       isNavigationOver: false,
-      hasTriedDeafBridge: link.health.fault === 'deaf',
+      hasTriedUnresponsiveBridge: link.health.fault === 'unresponsive',
       cleanUps: [link.keepTrying(), clock.every(REVIEW_MS, () => this.review())],
     };
     this.review();
@@ -89,8 +89,8 @@ export class Stopping {
     }
     if (link.status !== 'connected') {
       attempt.sentAtMs = null;
-      if (link.health.fault === 'deaf' && !attempt.hasTriedDeafBridge) {
-        attempt.hasTriedDeafBridge = true;
+      if (link.health.fault === 'unresponsive' && !attempt.hasTriedUnresponsiveBridge) {
+        attempt.hasTriedUnresponsiveBridge = true;
         own.navigator.canceller.cancelAllAfresh();
       }
       return this.state.set('owed');

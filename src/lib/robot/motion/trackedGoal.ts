@@ -6,9 +6,9 @@ import type { GoalBoard } from './goalBoard';
 import { GoalIdentity } from './goalIdentity';
 import { judge, type Verdict } from './goalVerdict';
 import { GoalWitness } from './goalWitness';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { SentGoal } from '../../link/robotLink';
 import type { Payload } from '../../model/payload';
-import type { Cancel } from '../../time/clock';
 import type { Outcome } from '../outcome';
 import type { PartContext } from '../robot';
 
@@ -42,7 +42,7 @@ export class TrackedGoal extends EventEmitter<{ change: []; tick: [] }> {
   private successor: TrackedGoal | null = null;
   private isSuperseded = false;
   private resolve: (outcome: Outcome) => void = () => undefined;
-  private readonly cleanUps: Cancel[] = [];
+  private readonly cleanUps: Unsubscribe[] = [];
 
   constructor(
     private readonly context: PartContext,

@@ -1,5 +1,6 @@
-import { clamp } from '../../geometry/pose';
-import { createLive } from '../../live/live';
+import { clamp } from '../../base/geometry/pose';
+import { createLive } from '../../base/live';
+import { sleep } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
 import {
   type Velocity,
@@ -8,7 +9,6 @@ import {
   velocityKindOf,
   velocityMessage,
 } from '../../ros/velocity';
-import { sleep } from '../../time/waiting';
 import type { Discovery } from '../discovery/discovery';
 import { whileConnected } from '../listening';
 import type { PartContext } from '../robot';

@@ -1,4 +1,4 @@
-import { firstValue } from '../../time/waiting';
+import { firstValue } from '../../base/time/waiting';
 import type { PartContext } from '../robot';
 
 const LOOK_MS = 20;

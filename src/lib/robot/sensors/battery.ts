@@ -1,6 +1,6 @@
 import { createExpiring } from './expiring';
 import type { Battery } from './sensors';
-import type { Live } from '../../live/live';
+import type { Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
 import { BATTERY_TYPE, batterySchema } from '../../ros/sensorMessages';
 import { listenTo } from '../listening';

@@ -2,7 +2,7 @@ import { followBattery } from './battery';
 import { followLaser } from './laser';
 import { followPlan } from './plan';
 import type { Sensors } from './sensors';
-import type { Live } from '../../live/live';
+import type { Live } from '../../base/live';
 import type { FramedLocalization } from '../localization/createLocalization';
 import type { NavGoal } from '../motion/motion';
 import type { PartContext } from '../robot';

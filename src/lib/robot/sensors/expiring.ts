@@ -1,5 +1,5 @@
-import { createLive, type Live } from '../../live/live';
-import type { Cancel } from '../../time/clock';
+import { createLive, type Live } from '../../base/live';
+import type { Unsubscribe } from '../../base/time/clock';
 import { whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 
@@ -13,7 +13,7 @@ export interface Expiring<T> {
 /** A reading that goes back to `empty` when it grows old or the link is lost. */
 export function createExpiring<T>(context: PartContext, empty: T): Expiring<T> {
   const value = createLive(empty);
-  let cancelExpiry: Cancel | null = null;
+  let cancelExpiry: Unsubscribe | null = null;
 
   function set(next: T, lifetimeMs?: number): void {
     cancelExpiry?.();

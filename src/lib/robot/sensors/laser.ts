@@ -1,7 +1,7 @@
 import type { Sensors } from './sensors';
-import type { Point } from '../../geometry/pose';
-import { compose, floorProjection, IDENTITY, transformOfPose } from '../../geometry/transform';
-import { createLive } from '../../live/live';
+import type { Point } from '../../base/geometry/pose';
+import { compose, floorProjection, IDENTITY, transformOfPose } from '../../base/geometry/transform';
+import { createLive } from '../../base/live';
 import { inNamespace } from '../../model/profile';
 import { stampToMs } from '../../ros/geometry';
 import { type Scan, SCAN_TYPE, scanPoints, scanSchema } from '../../ros/sensorMessages';
@@ -16,7 +16,7 @@ const NO_POINTS: readonly Point[] = [];
 
 export function followLaser(
   context: PartContext,
-  { fix, frames, time }: FramedLocalization,
+  { estimate, frames, time }: FramedLocalization,
 ): Pick<Sensors, 'laser' | 'isLaserHeard' | 'unplacedLaserFrame'> {
   const { profile, clock } = context;
   const laser = createLive(NO_POINTS);
@@ -28,7 +28,7 @@ export function followLaser(
   function update(): void {
     if (latest && clock.uptimeMs() - latest.heardAtMs > STALE_AFTER_MS) latest = null;
     isLaserHeard.set(latest !== null);
-    const pose = poseOf(fix.getState());
+    const pose = poseOf(estimate.getState());
     const scan = pose && latest ? latest.scan : null;
     if (scan === drawn) return;
     drawn = scan;

@@ -1,7 +1,7 @@
 import { createExpiring } from './expiring';
-import type { Point } from '../../geometry/pose';
-import { floorProjection } from '../../geometry/transform';
-import type { Live } from '../../live/live';
+import type { Point } from '../../base/geometry/pose';
+import { floorProjection } from '../../base/geometry/transform';
+import type { Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
 import { PATH_TYPE, pathPoints, pathSchema } from '../../ros/sensorMessages';
 import { isUnderWay } from '../isUnderWay';

@@ -1,5 +1,5 @@
-import type { Point } from '../../geometry/pose';
-import type { Live } from '../../live/live';
+import type { Point } from '../../base/geometry/pose';
+import type { Live } from '../../base/live';
 
 export interface Battery {
   /** From 0 to 100. */

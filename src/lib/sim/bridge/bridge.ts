@@ -13,7 +13,7 @@ const BARE_NODE_MESSAGE_BYTES = 1_000_000;
 /** What the sockets of one rosbridge share. */
 export class Bridge {
   /** Sockets open and publishes pass, but nothing answers. */
-  isDeaf = false;
+  isUnresponsive = false;
   readonly topics: TopicHub;
   readonly ownServices: Map<string, Service>;
   private readonly pngFrames = new WeakMap<Sample, { name: string; text: string }>();

@@ -15,7 +15,7 @@ interface Introspected {
   maxMessageBytes: number;
 }
 
-const ROBOT_NODE = '/stand_in';
+const ROBOT_NODE = '/simulator';
 const BRIDGE_NODE = '/rosbridge_websocket';
 
 const isHidden = (name: string): boolean => name.includes('/_action/');

@@ -2,9 +2,9 @@ import { PNG } from 'pngjs';
 import { describe, expect, it } from 'vitest';
 
 import { readRecording, receivedIn, replay, shapeOf } from '@test/support/recordings';
-import { standInScene } from '@test/support/standInScene';
+import { simulatorScene } from '@test/support/simulatorScene';
 
-import type { StandInOptions } from '../standIn';
+import type { SimulatorOptions } from '../simulator';
 import { type BridgeKind, BRIDGES } from './kinds';
 
 type Frames = ReturnType<typeof receivedIn>;
@@ -28,8 +28,8 @@ const answersIn = (frames: Frames, leftOut: string[]) =>
 const asRecorded = (bridge: BridgeKind) => ({ ...BRIDGES[bridge], distro: 'jazzy' as const });
 
 describe('answers as the real bridge did', () => {
-  // Left out: requests for what the stand-in lacks, and those made after a server was killed.
-  it.each<[BridgeKind, string, string[], Partial<StandInOptions>?]>([
+  // Left out: requests for what the simulator lacks, and those made after a server was killed.
+  it.each<[BridgeKind, string, string[], Partial<SimulatorOptions>?]>([
     ['jazzy', '05a', ['nested', 'bad-name', 'list-args']],
     ['jazzy', '05b', ['server-dies']],
     ['jazzy', '06a', ['bad-type']],
@@ -58,8 +58,8 @@ describe('answers as the real bridge did', () => {
 });
 
 describe('publishes what the real bridge did', () => {
-  async function subscribed(topic: string, more = {}, options: Partial<StandInOptions> = {}) {
-    const { clock, client } = await standInScene(options);
+  async function subscribed(topic: string, more = {}, options: Partial<SimulatorOptions> = {}) {
+    const { clock, client } = await simulatorScene(options);
     client.subscribe(topic, more);
     client.navigate(3, 0);
     await clock.advance(1000);
@@ -114,12 +114,12 @@ describe('publishes what the real bridge did', () => {
 describe('passes to the robot what the real bridge did', () => {
   it('L4: TwistStamped and the empty message, but no Twist', async () => {
     const lines = readRecording('jazzy', '04b').filter((line) => !`${line.frame}`.includes('secs'));
-    const { standIn } = await replay(lines, { faults: ['stamped-velocity'] });
-    expect(standIn.log.velocities.map(({ linear }) => linear)).toEqual([0, 0.1, 0.2, 0.3, 0.4]);
+    const { simulator } = await replay(lines, { faults: ['stamped-velocity'] });
+    expect(simulator.log.velocities.map(({ linear }) => linear)).toEqual([0, 0.1, 0.2, 0.3, 0.4]);
   });
 
   it("L2: Humble's held velocities, in a burst when the goal ends", async () => {
-    const { log } = (await replay(readRecording('humble', '06g'), { bridge: 'humble' })).standIn;
+    const { log } = (await replay(readRecording('humble', '06g'), { bridge: 'humble' })).simulator;
     const { atMs } = log.goalEnds[0]!;
     expect(log.velocities).toEqual([0.5, 0.4, 0].map((linear) => ({ linear, angular: 0, atMs })));
   });

@@ -1,7 +1,7 @@
 /* Service calls and action goals: the operations that get an answer. */
 import type { Bridge } from './bridge';
 import type { Call, SendGoal } from './operations';
-import type { Cancel } from '../../time/clock';
+import type { Unsubscribe } from '../../base/time/clock';
 import { shortType } from '../graph/schemas';
 
 /** Sends frames to the client. `finish` frees a blocked socket, with or without a last frame. */
@@ -19,7 +19,7 @@ export function callService(bridge: Bridge, request: Call, { finish }: Answering
   if (traits.isMinimal && !service?.isBasic) return finish();
 
   let isAnswered = false;
-  let cancelTimeout: Cancel | undefined;
+  let cancelTimeout: Unsubscribe | undefined;
   const answer = (values: object | string): void => {
     if (isAnswered) return;
     isAnswered = true;
@@ -40,7 +40,11 @@ export function callService(bridge: Bridge, request: Call, { finish }: Answering
 }
 
 /** Returns a way to cancel the goal, if it got as far as its server. */
-export function sendGoal(bridge: Bridge, request: SendGoal, answering: Answering): Cancel | null {
+export function sendGoal(
+  bridge: Bridge,
+  request: SendGoal,
+  answering: Answering,
+): Unsubscribe | null {
   const { traits, context } = bridge;
   const { action: name, id } = request;
   const end = (status: number, values: object | string): void => {

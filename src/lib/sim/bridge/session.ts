@@ -3,7 +3,7 @@ import { escapeSlashes, inFragments } from './encoding';
 import { type Operation, parseOperation, type SendGoal, type Subscribe } from './operations';
 import { type Answering, callService, sendGoal } from './requests';
 import { Subscription } from './subscription';
-import type { Cancel } from '../../time/clock';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { Sample } from '../graph/topic';
 import type { Frame, Listener, Peer } from '../network/network';
 
@@ -13,7 +13,7 @@ const MOST_UNREAD_FRAMES = 1000;
 export class Session implements Listener {
   private readonly unread: string[] = [];
   private readonly subscriptions = new Map<string, Subscription>();
-  private readonly goals = new Map<SendGoal['id'], Cancel>();
+  private readonly goals = new Map<SendGoal['id'], Unsubscribe>();
   private isBlocked = false;
   private isReading = false;
   private hasEnded = false;
@@ -62,16 +62,16 @@ export class Session implements Listener {
       case 'publish':
         return bridge.topics.publish(this, operation.topic, operation.msg);
       case 'call_service':
-        if (!bridge.isDeaf) callService(bridge, operation, this.answering(operation.id));
+        if (!bridge.isUnresponsive) callService(bridge, operation, this.answering(operation.id));
         return;
       case 'send_action_goal': {
-        if (bridge.isDeaf) return;
+        if (bridge.isUnresponsive) return;
         const cancel = sendGoal(bridge, operation, this.answering(operation.id));
         if (cancel) this.goals.set(operation.id, cancel);
         return;
       }
       case 'cancel_action_goal':
-        if (!bridge.isDeaf) this.goals.get(operation.id)?.();
+        if (!bridge.isUnresponsive) this.goals.get(operation.id)?.();
     }
   }
 
@@ -116,7 +116,8 @@ export class Session implements Listener {
 
   private write(makeFrame: () => Frame | null, id?: SendGoal['id']): void {
     const { bridge, peer } = this;
-    if (this.hasEnded || bridge.isDeaf || peer.backlog() >= bridge.traits.mostWaitingFrames) return;
+    if (this.hasEnded || bridge.isUnresponsive || peer.backlog() >= bridge.traits.mostWaitingFrames)
+      return;
     const frame = makeFrame();
     if (typeof frame === 'string')
       inFragments(frame, bridge.maxMessageBytes, id).forEach(peer.send);

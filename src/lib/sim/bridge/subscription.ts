@@ -1,4 +1,4 @@
-import type { Cancel } from '../../time/clock';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { Sample } from '../graph/topic';
 import type { Timers } from '../timers';
 import type { Subscribe } from './operations';
@@ -8,7 +8,7 @@ export class Subscription {
   readonly requests = new Map<Subscribe['id'], Subscribe>();
   private queue: Sample[] = [];
   private sentMs = -Infinity;
-  private cancelWait: Cancel | null = null;
+  private cancelWait: Unsubscribe | null = null;
 
   constructor(
     private readonly timers: Timers,

@@ -1,4 +1,4 @@
-import type { Cancel } from '../../time/clock';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { SimContext } from '../context';
 import type { BridgeTraits } from './kinds';
 import type { Subscribe } from './operations';
@@ -13,7 +13,7 @@ interface Feed {
   type: string;
   isDurable: boolean;
   members: Set<Member>;
-  stop: Cancel | undefined;
+  stop: Unsubscribe | undefined;
 }
 
 /** The one ROS publisher that all clients of a name share. Its type is chosen once. */

@@ -1,8 +1,8 @@
 import { fromByteArray } from 'base64-js';
 import { z } from 'zod';
 
-import type { Pose2D } from '../../geometry/pose';
-import type { Cancel } from '../../time/clock';
+import type { Pose2D } from '../../base/geometry/pose';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { SimContext } from '../context';
 import { type Random, seededRandom } from '../random';
 import { type Action, type GoalClient, service } from './graph';
@@ -69,7 +69,7 @@ const infoOf = (goal: Goal<unknown>): object => ({
 export class ActionServer<Args> implements Action {
   readonly type: string;
   private goals: Goal<Args>[] = [];
-  private running: { goal: Goal<Args>; stop: Cancel } | null = null;
+  private running: { goal: Goal<Args>; stop: Unsubscribe } | null = null;
   private whileFrozen: (() => void)[] | null = null;
   private readonly random: Random;
   private readonly statusTopic: Topic;
@@ -102,7 +102,7 @@ export class ActionServer<Args> implements Action {
     return this.goals.filter((goal) => goal.endedMs === undefined);
   }
 
-  send(given: unknown, client: GoalClient): Cancel | string {
+  send(given: unknown, client: GoalClient): Unsubscribe | string {
     const reading = read(this.spec.goal, `${this.type}_Goal`, given);
     if (reading.error !== undefined) return reading.error;
     const goal = this.newGoal(reading.value, client);

@@ -1,5 +1,5 @@
-/* The ROS messages that the stand-in writes. */
-import type { Pose2D } from '../../geometry/pose';
+/* The ROS messages that the simulator writes. */
+import type { Pose2D } from '../../base/geometry/pose';
 
 export interface Stamp {
   sec: number;

@@ -1,7 +1,7 @@
-/* What the stand-in reads. As in rosbridge, a missing field takes its default and an unknown one fails. */
+/* What the simulator reads. As in rosbridge, a missing field takes its default and an unknown one fails. */
 import { z } from 'zod';
 
-import type { Pose2D } from '../../geometry/pose';
+import type { Pose2D } from '../../base/geometry/pose';
 
 export function fields<Shape extends z.ZodRawShape>(
   shape: Shape,

@@ -1,4 +1,4 @@
-import type { Cancel } from '../../time/clock';
+import type { Unsubscribe } from '../../base/time/clock';
 
 /** A message as JSON text. It is worked out once, and only if it is sent. */
 export type Sample = () => string;
@@ -20,7 +20,7 @@ export interface TopicSpec {
   /** What a late subscriber gets, or null while the topic is not latched. */
   latched?(): Sample[] | null;
   /** Publishes for as long as somebody subscribes. */
-  stream?(publish: (sample: Sample) => void): Cancel;
+  stream?(publish: (sample: Sample) => void): Unsubscribe;
   /** The robot's own subscription. Returns what is wrong with a message that it cannot take. */
   receive?(message: unknown): string | undefined;
 }
@@ -30,7 +30,7 @@ type Subscriber = (sample: Sample, isLatchedOnly: boolean) => void;
 
 export class Topic {
   private readonly subscribers = new Set<Subscriber>();
-  private stopStream: Cancel | undefined;
+  private stopStream: Unsubscribe | undefined;
 
   constructor(readonly spec: TopicSpec) {}
 
@@ -48,7 +48,7 @@ export class Topic {
     for (const subscriber of this.subscribers) subscriber(sample, isLatchedOnly);
   }
 
-  subscribe(subscriber: Subscriber): Cancel {
+  subscribe(subscriber: Subscriber): Unsubscribe {
     this.subscribers.add(subscriber);
     this.stopStream ??= this.spec.stream?.((sample) => this.publish(sample));
     return () => {

@@ -1,4 +1,4 @@
-import type { Cancel } from '../../time/clock';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { Settings } from '../settings';
 import type { Timers } from '../timers';
 
@@ -19,7 +19,7 @@ export class Medium {
   private sending: Lane[] = [];
   private readonly inFlight: { dueMs: number; arrive(): void }[] = [];
   private updatedMs = 0;
-  private wake: { atMs: number; cancel: Cancel } | null = null;
+  private wake: { atMs: number; cancel: Unsubscribe } | null = null;
 
   constructor(
     private readonly timers: Timers,

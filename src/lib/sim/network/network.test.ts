@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { standInScene } from '@test/support/standInScene';
+import { simulatorScene } from '@test/support/simulatorScene';
 
 const CAMERA = '/camera/image_raw/compressed';
 /** 125 KB in base64, which is one megabit. */
@@ -8,7 +8,7 @@ const MEGABIT_JPEG = new Uint8Array(93_400).fill(0xff, 0, 1);
 const picture = () => MEGABIT_JPEG;
 
 it('takes its latency each way', async () => {
-  const { clock, client } = await standInScene({ latencyMs: 25 });
+  const { clock, client } = await simulatorScene({ latencyMs: 25 });
   expect(clock.uptimeMs()).toBe(50);
   await client.call('/trigger_ok');
   expect(clock.uptimeMs()).toBe(100);
@@ -16,7 +16,7 @@ it('takes its latency each way', async () => {
 
 it('queues a reply behind pictures on their socket, and not on another', async () => {
   const options = { bandwidthMbit: 5, picture, rates: { cameraHz: 10 } };
-  const { clock, client, connect } = await standInScene(options);
+  const { clock, client, connect } = await simulatorScene(options);
   const other = await connect();
   client.subscribe(CAMERA);
   await clock.advance(10_000);
@@ -30,7 +30,7 @@ it('queues a reply behind pictures on their socket, and not on another', async (
 });
 
 it('shares its bandwidth between sockets', async () => {
-  const { clock, client, connect } = await standInScene({ bandwidthMbit: 4, picture });
+  const { clock, client, connect } = await simulatorScene({ bandwidthMbit: 4, picture });
   const other = await connect();
   for (const each of [client, other]) each.subscribe(CAMERA);
   await clock.advance(10_400);
@@ -38,69 +38,69 @@ it('shares its bandwidth between sockets', async () => {
 });
 
 it('holds both directions in a stall, closes nothing, and delivers afterwards', async () => {
-  const { clock, standIn, client } = await standInScene();
+  const { clock, simulator, client } = await simulatorScene();
   client.subscribe('/scan');
   await clock.advance(100);
-  standIn.stall();
+  simulator.stall();
   client.drive(0.2);
   await clock.advance(5000);
-  expect([standIn.log.velocities, client.texts, client.state.isClosed]).toEqual([[], [], false]);
-  standIn.resume();
+  expect([simulator.log.velocities, client.texts, client.state.isClosed]).toEqual([[], [], false]);
+  simulator.resume();
   await clock.advance(10);
-  expect([standIn.log.velocities.length, client.texts.length]).toEqual([1, 10]);
+  expect([simulator.log.velocities.length, client.texts.length]).toEqual([1, 10]);
 });
 
 it("L14: delivers a stalled socket's motion after a newer socket's zero", async () => {
-  const { clock, standIn, client, connect } = await standInScene();
-  standIn.stallOpenSockets();
+  const { clock, simulator, client, connect } = await simulatorScene();
+  simulator.stallOpenSockets();
   client.drive(0.2);
   client.socket.close();
   (await connect()).drive(0);
   await clock.advance(100);
-  expect(standIn.socketCount()).toBe(2);
-  standIn.resume();
+  expect(simulator.socketCount()).toBe(2);
+  simulator.resume();
   await clock.advance(100);
-  expect(standIn.log.velocities.map(({ linear }) => linear)).toEqual([0, 0.2]);
-  expect(standIn.socketCount()).toBe(1);
+  expect(simulator.log.velocities.map(({ linear }) => linear)).toEqual([0, 0.2]);
+  expect(simulator.socketCount()).toBe(1);
 });
 
 it('loses what a dropped socket held, and publishes no zero', async () => {
-  const { clock, standIn, client } = await standInScene();
+  const { clock, simulator, client } = await simulatorScene();
   client.drive(0.2);
   await clock.advance(100);
   client.drive(0);
-  standIn.dropSockets();
+  simulator.dropSockets();
   await clock.advance(100);
-  expect([client.state.isClosed, standIn.velocity().linear]).toEqual([true, 0.2]);
-  expect([standIn.socketCount(), clock.pendingTimers]).toEqual([0, 0]);
+  expect([client.state.isClosed, simulator.velocity().linear]).toEqual([true, 0.2]);
+  expect([simulator.socketCount(), clock.pendingTimers]).toEqual([0, 0]);
 });
 
 it('drops new frames, replies too, once 1,000 are waiting', async () => {
-  const { clock, standIn, client } = await standInScene();
+  const { clock, simulator, client } = await simulatorScene();
   client.subscribe('/tf');
   client.send({ op: 'call_service', id: 'slow', service: '/slow_12s', timeout: 30 });
-  standIn.settings.rates.tfHz = 100;
+  simulator.settings.rates.tfHz = 100;
   await clock.advance(3);
-  standIn.stall();
+  simulator.stall();
   await clock.advance(20_000);
-  standIn.resume();
+  simulator.resume();
   await clock.advance(3);
   expect([client.texts.length, client.reply('slow')]).toEqual([1000, undefined]);
 });
 
 it('calls no handler of a dial that was closed at once', async () => {
-  const { clock, standIn } = await standInScene();
+  const { clock, simulator } = await simulatorScene();
   const fail = () => expect.unreachable();
-  standIn.dial('', { onOpen: fail, onText: fail, onClose: fail }).close();
+  simulator.dial('', { onOpen: fail, onText: fail, onClose: fail }).close();
   await clock.advance(100);
-  expect(standIn.socketCount()).toBe(1);
+  expect(simulator.socketCount()).toBe(1);
 });
 
 it('sends CBOR as binary frames, under the same cap', async () => {
   const encodeCbor = () => new Uint8Array(125_000);
-  const { clock, standIn } = await standInScene({ bandwidthMbit: 1, latencyMs: 0, encodeCbor });
+  const { clock, simulator } = await simulatorScene({ bandwidthMbit: 1, latencyMs: 0, encodeCbor });
   const frames: (string | Uint8Array)[] = [];
-  const socket = standIn.dial('', {
+  const socket = simulator.dial('', {
     onOpen: () => socket.send('{"op":"subscribe","topic":"/map","compression":"cbor"}'),
     onText: (text) => frames.push(text),
     onBytes: (bytes) => frames.push(bytes),

@@ -1,5 +1,5 @@
-import type { Cancel } from '../../time/clock';
-import type { Socket, SocketHandlers } from '../../transport/socket';
+import type { Socket, SocketHandlers } from '../../base/socket';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { Settings } from '../settings';
 import type { Timers } from '../timers';
 import { type Lane, Medium } from './medium';
@@ -110,16 +110,16 @@ export class Network {
   }
 
   /** Nothing passes, dials included, and nothing closes, until the hold is released. */
-  holdAll(): Cancel {
+  holdAll(): Unsubscribe {
     return this.hold((change) => (this.holds += change));
   }
 
-  holdOpenSockets(): Cancel {
+  holdOpenSockets(): Unsubscribe {
     const held = [...this.connections];
     return this.hold((change) => held.forEach((connection) => (connection.holds += change)));
   }
 
-  private hold(count: (change: number) => void): Cancel {
+  private hold(count: (change: number) => void): Unsubscribe {
     const apply = (change: number): void => {
       count(change);
       this.medium.update();

@@ -2,11 +2,11 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { PNG_HEAD_BYTES, pngChunk } from './png';
-import { joinBytes } from '../../bytes/words';
-import type { Pose2D } from '../../geometry/pose';
+import { joinBytes } from '../../base/bytes/words';
+import type { Pose2D } from '../../base/geometry/pose';
 
 export interface FrameNote {
-  /** By the uptime of the stand-in's clock. */
+  /** By the uptime of the simulator's clock. */
   madeAtMs: number;
   pose: Pose2D;
 }
@@ -20,7 +20,7 @@ export function formatOf(picture: Uint8Array): 'jpeg' | 'png' {
 }
 
 export function withFrameNote(picture: Uint8Array, note: FrameNote): Uint8Array {
-  const text = `<stand-in>${JSON.stringify(note)}</stand-in>`;
+  const text = `<simulator>${JSON.stringify(note)}</simulator>`;
   const insert = (at: number, bytes: Uint8Array): Uint8Array =>
     joinBytes([picture.subarray(0, at), bytes, picture.subarray(at)]);
   if (formatOf(picture) === 'png') {
@@ -33,6 +33,6 @@ export function withFrameNote(picture: Uint8Array, note: FrameNote): Uint8Array 
 
 export function readFrameNote(frame: Uint8Array): FrameNote | null {
   const head = strFromU8(frame.subarray(0, SEARCHED_BYTES), true);
-  const found = /<stand-in>(.*?)<\/stand-in>/.exec(head);
+  const found = /<simulator>(.*?)<\/simulator>/.exec(head);
   return found ? (JSON.parse(found[1]!) as FrameNote) : null;
 }

@@ -1,7 +1,7 @@
 import { strToU8, zlibSync } from 'fflate';
 
-import { crc32 } from '../../bytes/crc32';
-import { joinBytes } from '../../bytes/words';
+import { crc32 } from '../../base/bytes/crc32';
+import { joinBytes } from '../../base/bytes/words';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const COLOR_TYPE = { rgb: 2, palette: 3 };

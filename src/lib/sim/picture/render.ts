@@ -2,7 +2,7 @@
 import { DIAL } from './dial';
 import { PAINT, SHADES } from './palette';
 import { CEILING_M, type Look, SURFACES } from './surfaces';
-import { clamp, type Point, type Pose2D } from '../../geometry/pose';
+import { clamp, type Point, type Pose2D } from '../../base/geometry/pose';
 import type { Terrain } from '../world/terrain';
 import type { Box } from '../world/world';
 

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { aPose } from '@test/support/builders';
 import { ManualClock } from '@test/support/manualClock';
-import { ROOM } from '@test/support/standIn';
+import { ROOM } from '@test/support/simulator';
 
 import { createContext } from '../context';
 import { withDefaults } from '../settings';

@@ -1,4 +1,4 @@
-import { clamp, type Pose2D, wrapAngle } from '../../geometry/pose';
+import { clamp, type Pose2D, wrapAngle } from '../../base/geometry/pose';
 import type { SimContext } from '../context';
 import type { Terrain } from '../world/terrain';
 import { mapPose } from '../world/world';

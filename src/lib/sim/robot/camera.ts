@@ -2,7 +2,7 @@ import { fromByteArray } from 'base64-js';
 
 import type { SimContext } from '../context';
 import type { Base } from './base';
-import { joinBytes } from '../../bytes/words';
+import { joinBytes } from '../../base/bytes/words';
 import { header, stampOf } from '../graph/messages';
 import { type Sample, sampleOf } from '../graph/topic';
 import { formatOf, withFrameNote } from '../picture/frameNote';

@@ -1,4 +1,4 @@
-import type { Pose2D } from '../../geometry/pose';
+import type { Pose2D } from '../../base/geometry/pose';
 import type { SimContext } from '../context';
 import type { Fault } from '../faults';
 import type { Base } from './base';

@@ -1,4 +1,4 @@
-import { offsetBetween, type Pose2D, wrapAngle } from '../../geometry/pose';
+import { offsetBetween, type Pose2D, wrapAngle } from '../../base/geometry/pose';
 import type { SimContext } from '../context';
 import type { Base } from './base';
 import { LASER_FRAME, laserMount } from './laser';

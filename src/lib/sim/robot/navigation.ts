@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Pose2D } from '../../geometry/pose';
+import type { Pose2D } from '../../base/geometry/pose';
 import type { BridgeTraits } from '../bridge/kinds';
 import type { SimContext } from '../context';
 import type { Base, Move } from './base';

@@ -1,6 +1,6 @@
 /* A route is its corners. The robot turns on the spot at each, and drives straight between. */
 import type { Move } from './base';
-import { distanceM, type Point, type Pose2D, wrapAngle } from '../../geometry/pose';
+import { distanceM, type Point, type Pose2D, wrapAngle } from '../../base/geometry/pose';
 import { mapPose } from '../world/world';
 
 const bearing = (from: Point, to: Point): number => Math.atan2(to.y - from.y, to.x - from.x);

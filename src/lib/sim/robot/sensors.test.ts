@@ -3,11 +3,11 @@ import { PNG } from 'pngjs';
 import { describe, expect, it } from 'vitest';
 
 import { aPose } from '@test/support/builders';
-import { readFrameNote } from '@test/support/standIn';
-import { standInScene } from '@test/support/standInScene';
+import { readFrameNote } from '@test/support/simulator';
+import { simulatorScene } from '@test/support/simulatorScene';
 
 import type { Fault } from '../faults';
-import type { StandInOptions } from '../standIn';
+import type { SimulatorOptions } from '../simulator';
 
 const CAMERA = '/camera/image_raw/compressed';
 
@@ -34,8 +34,8 @@ describe('the laser and TF', () => {
     ['laser-upside-down'],
     ['laser-turned', 'laser-upside-down'],
   ])('L8: put every point on a wall, with %s %s', async (...faults) => {
-    const { clock, standIn, client } = await standInScene({ faults });
-    standIn.teleport(aPose(-1, 1, 0.7));
+    const { clock, simulator, client } = await simulatorScene({ faults });
+    simulator.teleport(aPose(-1, 1, 0.7));
     for (const topic of ['/tf', '/tf_static', '/scan']) client.subscribe(topic);
     await clock.advance(600);
     const edges = [...client.messages('/tf'), ...client.messages('/tf_static')].flatMap(
@@ -68,7 +68,7 @@ describe('localization', () => {
   });
 
   it('has no pose until a valid initial pose arrives', async () => {
-    const { clock, standIn, client } = await standInScene({ faults: ['unlocalized'] });
+    const { clock, simulator, client } = await simulatorScene({ faults: ['unlocalized'] });
     client.subscribe('/amcl_pose');
     client.send(initialPose('odom'));
     client.send(initialPose('map', 2));
@@ -79,11 +79,11 @@ describe('localization', () => {
     expect(client.messages('/amcl_pose')).toMatchObject([
       { pose: { pose: { position: { y: -2 } } } },
     ]);
-    expect(standIn.log.initialPoses).toMatchObject([{ pose: aPose(1, -2) }]);
+    expect(simulator.log.initialPoses).toMatchObject([{ pose: aPose(1, -2) }]);
   });
 
   it('L12: sends a bare NaN in every second pose', async () => {
-    const { clock, client } = await standInScene({ faults: ['nan-covariance'] });
+    const { clock, client } = await simulatorScene({ faults: ['nan-covariance'] });
     client.subscribe('/amcl_pose');
     client.drive(0.5);
     await clock.advance(1500);
@@ -91,8 +91,8 @@ describe('localization', () => {
   });
 
   it('grows the map under SLAM, and moves its origin', async () => {
-    const { clock, standIn, client } = await standInScene({ mode: 'slam' });
-    standIn.teleport(aPose(5, -2, Math.PI));
+    const { clock, simulator, client } = await simulatorScene({ mode: 'slam' });
+    simulator.teleport(aPose(5, -2, Math.PI));
     await clock.advance(2000);
     await client.call('/slam_toolbox/reset');
     client.subscribe('/map');
@@ -108,8 +108,8 @@ describe('localization', () => {
 });
 
 describe('the camera', () => {
-  async function watch(options: Partial<StandInOptions> = {}) {
-    const { clock, standIn, client } = await standInScene(options);
+  async function watch(options: Partial<SimulatorOptions> = {}) {
+    const { clock, simulator, client } = await simulatorScene(options);
     client.drive(0.5);
     await clock.advance(4000);
     client.drive(0);
@@ -117,15 +117,15 @@ describe('the camera', () => {
     await clock.advance(700);
     const messages = client.messages(CAMERA);
     const frames = messages.map(({ data }) => Buffer.from(data, 'base64'));
-    return { standIn, messages, frames, notes: frames.map((frame) => readFrameNote(frame)!) };
+    return { simulator, messages, frames, notes: frames.map((frame) => readFrameNote(frame)!) };
   }
 
   it('sends valid pictures that differ, and say when and where they were made', async () => {
-    const { standIn, frames, notes } = await watch();
+    const { simulator, frames, notes } = await watch();
     expect(notes.map(({ madeAtMs }) => madeAtMs)).toEqual([4200, 4400, 4600]);
-    expect(notes[0]!.pose).toEqual(standIn.pose());
+    expect(notes[0]!.pose).toEqual(simulator.pose());
     expect(new Set(frames.map((frame) => PNG.sync.read(frame).data.join())).size).toBe(3);
-    expect(standIn.log.frames.map(({ bytes }) => Buffer.from(bytes))).toEqual(frames);
+    expect(simulator.log.frames.map(({ bytes }) => Buffer.from(bytes))).toEqual(frames);
   });
 
   it("keeps a JPEG's pixels under its note", async () => {

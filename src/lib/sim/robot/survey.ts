@@ -1,5 +1,5 @@
 import type { Base } from './base';
-import type { Point } from '../../geometry/pose';
+import type { Point } from '../../base/geometry/pose';
 import type { Grid } from '../../map/grid';
 import type { Terrain } from '../world/terrain';
 

@@ -1,5 +1,5 @@
-import { distanceM, type Point, type Pose2D } from '../../geometry/pose';
-import type { Cancel } from '../../time/clock';
+import { distanceM, type Point, type Pose2D } from '../../base/geometry/pose';
+import type { Unsubscribe } from '../../base/time/clock';
 import type { SimContext } from '../context';
 import type { Base, Move } from './base';
 import { cutShort, metresLeft, movesAlong, posesAlong, tailOf, turn } from './route';
@@ -33,8 +33,8 @@ export class Trip implements Execution {
   private leg: { corners: Point[]; moves: Move[]; startedMs: number } | null = null;
   private recoveries = 0;
   private feedbackCount = 0;
-  private cancelNext: Cancel;
-  private readonly stopPlans: Cancel;
+  private cancelNext: Unsubscribe;
+  private readonly stopPlans: Unsubscribe;
 
   constructor(
     private readonly parts: TripParts,

@@ -1,5 +1,5 @@
 import { OCCUPIED_FROM } from './world';
-import type { Point } from '../../geometry/pose';
+import type { Point } from '../../base/geometry/pose';
 import type { Grid } from '../../map/grid';
 
 /** Planning on cells of about this size is quick, and still finds doors. */

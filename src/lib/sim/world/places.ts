@@ -1,4 +1,4 @@
-import { distanceM, type Pose2D } from '../../geometry/pose';
+import { distanceM, type Pose2D } from '../../base/geometry/pose';
 import { seededRandom } from '../random';
 import type { ClearanceMap } from './clearance';
 import { Terrain } from './terrain';

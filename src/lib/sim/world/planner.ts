@@ -1,6 +1,6 @@
 import type { ClearanceMap } from './clearance';
 import type { Terrain } from './terrain';
-import { distanceM, type Point } from '../../geometry/pose';
+import { distanceM, type Point } from '../../base/geometry/pose';
 
 const PLANNER_ERROR = { startOffMap: 203, goalOffMap: 204, startBlocked: 205, noRoute: 208 };
 

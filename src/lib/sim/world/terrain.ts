@@ -1,6 +1,6 @@
 import { ClearanceMap } from './clearance';
 import { OCCUPIED_FROM, type World } from './world';
-import { distanceM, type Point } from '../../geometry/pose';
+import { distanceM, type Point } from '../../base/geometry/pose';
 
 /** Something in the way that the map does not show. */
 export interface Cart extends Point {

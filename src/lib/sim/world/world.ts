@@ -1,4 +1,4 @@
-import type { Point, Pose2D } from '../../geometry/pose';
+import type { Point, Pose2D } from '../../base/geometry/pose';
 import type { Grid } from '../../map/grid';
 
 export interface Box extends Point {

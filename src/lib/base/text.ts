@@ -2,7 +2,7 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
-import { type Pose2D, wrapAngle } from '../geometry/pose';
+import { type Pose2D, wrapAngle } from './geometry/pose';
 
 dayjs.extend(relativeTime);
 
@@ -66,4 +66,13 @@ export function countOf(count: number, noun: string): string {
 
 export function errorWords(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
+}
+
+const NAMES_LISTED = 3;
+
+/** "A, B, C and 2 more", each name once. Empty for none. */
+export function firstFew(names: readonly string[]): string {
+  const distinct = [...new Set(names)];
+  const more = distinct.length - NAMES_LISTED;
+  return distinct.slice(0, NAMES_LISTED).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }

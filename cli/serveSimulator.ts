@@ -4,32 +4,32 @@ import type { Duplex } from 'node:stream';
 import { type WebSocket, WebSocketServer } from 'ws';
 
 import { type Address, listen, shutDown } from './listen';
-import { createStandIn, type StandIn, type StandInOptions } from '../src/lib/sim/standIn';
+import { systemClock } from '../src/lib/base/time/clock';
+import { createSimulator, type Simulator, type SimulatorOptions } from '../src/lib/sim/simulator';
 import { createWarehouse } from '../src/lib/sim/world/warehouse';
-import { systemClock } from '../src/lib/time/clock';
 
-export interface ServedStandIn {
+export interface ServedSimulator {
   port: number;
-  standIn: StandIn;
+  simulator: Simulator;
   close(): Promise<void>;
 }
 
-/** The stand-in on a real WebSocket port, by default in the demo's warehouse. */
-export async function serveStandIn(
-  options: Partial<StandInOptions> & Address = {},
-): Promise<ServedStandIn> {
+/** The simulator on a real WebSocket port, by default in the demo's warehouse. */
+export async function serveSimulator(
+  options: Partial<SimulatorOptions> & Address = {},
+): Promise<ServedSimulator> {
   const { port, host, clock = systemClock, world = createWarehouse(), ...settings } = options;
-  const standIn = createStandIn({ ...settings, clock, world });
+  const simulator = createSimulator({ ...settings, clock, world });
   const webSockets = new WebSocketServer({ noServer: true });
   const streams = new Set<Duplex>();
   const server = createServer((_, response) => {
-    response.writeHead(400).end('This is the stand-in robot. Add its address in the app.\n');
+    response.writeHead(400).end('This is the simulated robot. Add its address in the app.\n');
   });
 
-  // The handshake waits for the stand-in's own network, so that stalls and refusals apply to it.
+  // The handshake waits for the simulator's own network, so that stalls and refusals apply to it.
   server.on('upgrade', (request, stream, head) => {
     let client: WebSocket | undefined;
-    const inner = standIn.dial(request.url ?? '', {
+    const inner = simulator.dial(request.url ?? '', {
       onOpen: () =>
         webSockets.handleUpgrade(request, stream, head, (upgraded) => {
           client = upgraded;
@@ -51,9 +51,9 @@ export async function serveStandIn(
 
   return {
     port: await listen(server, { port, host }),
-    standIn,
+    simulator,
     async close() {
-      standIn.close();
+      simulator.close();
       for (const stream of streams) stream.destroy();
       await shutDown(server);
     },

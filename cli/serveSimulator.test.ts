@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { afterEach, expect, it, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
-import { type ServedStandIn, serveStandIn } from './serveStandIn';
+import { type ServedSimulator, serveSimulator } from './serveSimulator';
 
-let served: ServedStandIn;
+let served: ServedSimulator;
 afterEach(() => served.close());
 
 const dial = () => new WebSocket(`ws://127.0.0.1:${served.port}`);
@@ -18,59 +18,59 @@ async function open() {
 }
 
 it('answers over a real socket, and forgets it once closed', async () => {
-  served = await serveStandIn();
+  served = await serveSimulator();
   const socket = await open();
   socket.send(JSON.stringify({ op: 'call_service', id: 'a', service: '/trigger_ok' }));
   const [reply] = await once(socket, 'message');
   expect(JSON.parse(String(reply))).toMatchObject({ id: 'a', values: { success: true } });
   socket.close();
-  await eventually(() => expect(served.standIn.socketCount()).toBe(0));
+  await eventually(() => expect(served.simulator.socketCount()).toBe(0));
 });
 
 it('delivers what was written just before a close', async () => {
-  served = await serveStandIn({ latencyMs: 20 });
+  served = await serveSimulator({ latencyMs: 20 });
   const socket = await open();
   for (const x of [0.2, 0]) {
     socket.send(JSON.stringify({ op: 'publish', topic: '/cmd_vel', msg: { linear: { x } } }));
   }
   socket.close();
   await eventually(() =>
-    expect(served.standIn.log.velocities.map(({ linear }) => linear)).toEqual([0.2, 0]),
+    expect(served.simulator.log.velocities.map(({ linear }) => linear)).toEqual([0.2, 0]),
   );
 });
 
 it('drops sockets, refuses dials and holds a handshake', async () => {
-  served = await serveStandIn();
-  const { standIn } = served;
+  served = await serveSimulator();
+  const { simulator } = served;
   const closed = once(await open(), 'close');
-  standIn.dropSockets();
+  simulator.dropSockets();
   expect((await closed)[0]).toBe(1006);
 
-  standIn.refuseDials();
+  simulator.refuseDials();
   await expect(open()).rejects.toThrow();
-  standIn.refuseDials(false);
+  simulator.refuseDials(false);
 
-  standIn.stall();
+  simulator.stall();
   const held = dial();
-  await eventually(() => expect(standIn.socketCount()).toBe(1));
+  await eventually(() => expect(simulator.socketCount()).toBe(1));
   expect(held.readyState).toBe(WebSocket.CONNECTING);
-  standIn.resume();
+  simulator.resume();
   await once(held, 'open');
 });
 
 it('forgets a client that gave up on a held handshake', async () => {
-  served = await serveStandIn();
-  served.standIn.stall();
+  served = await serveSimulator();
+  served.simulator.stall();
   const held = dial().on('error', () => {});
-  await eventually(() => expect(served.standIn.socketCount()).toBe(1));
+  await eventually(() => expect(served.simulator.socketCount()).toBe(1));
   held.terminate();
-  served.standIn.resume();
-  await eventually(() => expect(served.standIn.socketCount()).toBe(0));
+  served.simulator.resume();
+  await eventually(() => expect(served.simulator.socketCount()).toBe(0));
 });
 
 it('says that a port is in use', async () => {
-  served = await serveStandIn();
-  await expect(serveStandIn({ port: served.port })).rejects.toThrow(
+  served = await serveSimulator();
+  await expect(serveSimulator({ port: served.port })).rejects.toThrow(
     `Port ${served.port} is in use`,
   );
 });

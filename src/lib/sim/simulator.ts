@@ -1,5 +1,3 @@
-import type { Point, Pose2D } from '../geometry/pose';
-import type { Cancel, Clock } from '../time/clock';
 import { Bridge } from './bridge/bridge';
 import { type BridgeKind, BRIDGES, type BridgeTraits } from './bridge/kinds';
 import { Session } from './bridge/session';
@@ -20,15 +18,17 @@ import { type SettingChanges, type Settings, withDefaults } from './settings';
 import { findStart } from './world/places';
 import { Terrain } from './world/terrain';
 import type { World } from './world/world';
+import type { Point, Pose2D } from '../base/geometry/pose';
+import type { Unsubscribe, Clock } from '../base/time/clock';
 
-export interface StandInOptions extends SettingChanges {
+export interface SimulatorOptions extends SettingChanges {
   clock: Clock;
   world: World;
   bridge?: BridgeKind | BridgeTraits;
   faults?: Fault[];
 }
 
-export interface StandIn extends Pick<Navigation, 'liveGoals' | 'sendGoal' | 'freeze' | 'thaw'> {
+export interface Simulator extends Pick<Navigation, 'liveGoals' | 'sendGoal' | 'freeze' | 'thaw'> {
   /** Reaches this robot, whatever the URL. */
   dial: Network['dial'];
   log: Log;
@@ -47,9 +47,9 @@ export interface StandIn extends Pick<Navigation, 'liveGoals' | 'sendGoal' | 'fr
   /** The same for the sockets that are open now, while new ones work. */
   stallOpenSockets(): void;
   resume(): void;
-  setDeaf(isDeaf?: boolean): void;
+  setUnresponsive(isUnresponsive?: boolean): void;
   /** Puts a cart there, and returns a way to take it off. The usual size leaves no route to it. */
-  block(spot: Point, radiusM?: number): Cancel;
+  block(spot: Point, radiusM?: number): Unsubscribe;
   teleport(pose: Pose2D): void;
   replaceWorld(world: World): void;
   /** Leaves no timer, and tells no client. */
@@ -59,7 +59,7 @@ export interface StandIn extends Pick<Navigation, 'liveGoals' | 'sendGoal' | 'fr
 const CART_RADIUS_M = 0.65;
 
 /** A Nav2 robot behind a rosbridge, behind a network. */
-export function createStandIn(options: StandInOptions): StandIn {
+export function createSimulator(options: SimulatorOptions): Simulator {
   const { clock, world, bridge: kind = 'jazzy', faults = [], ...changes } = options;
   const traits = typeof kind === 'string' ? BRIDGES[kind] : kind;
   const context = createContext(clock, withDefaults(changes));
@@ -78,7 +78,7 @@ export function createStandIn(options: StandInOptions): StandIn {
     base.command(base.velocityAt());
     navigation.replan();
   };
-  const block = ({ x, y }: Point, radiusM = CART_RADIUS_M): Cancel => {
+  const block = ({ x, y }: Point, radiusM = CART_RADIUS_M): Unsubscribe => {
     const cart = { x, y, radiusM };
     changeTerrain(() => (terrain.carts = [...terrain.carts, cart]));
     return () => void (terrain.carts = terrain.carts.filter((other) => other !== cart));
@@ -106,7 +106,7 @@ export function createStandIn(options: StandInOptions): StandIn {
     return new Session(bridge, peer);
   });
   const cues = directScenes(context, { network, bridge, navigation, mapServer, start, block });
-  const stalls: Cancel[] = [];
+  const stalls: Unsubscribe[] = [];
 
   return {
     dial: network.dial,
@@ -125,7 +125,7 @@ export function createStandIn(options: StandInOptions): StandIn {
     stall: () => void stalls.push(network.holdAll()),
     stallOpenSockets: () => void stalls.push(network.holdOpenSockets()),
     resume: () => stalls.splice(0).forEach((release) => release()),
-    setDeaf: (isDeaf = true) => void (bridge.isDeaf = isDeaf),
+    setUnresponsive: (isUnresponsive = true) => void (bridge.isUnresponsive = isUnresponsive),
     block,
     teleport,
     replaceWorld(next) {

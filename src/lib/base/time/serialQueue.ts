@@ -1,7 +1,7 @@
-export type InTurn = <T>(work: () => Promise<T>) => Promise<T>;
+export type SerialQueue = <T>(work: () => Promise<T>) => Promise<T>;
 
 /** Each piece of work starts once the one before it has ended, however that went. */
-export function createTurns(): InTurn {
+export function createSerialQueue(): SerialQueue {
   let lastTurn: Promise<unknown> = Promise.resolve();
   return (work) => {
     const turn = lastTurn.then(work);

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { aPose } from '@test/support/builders';
 
-import { formatBytes, formatDistance, formatDuration, formatElapsed, formatPose } from './format';
+import { formatBytes, formatDistance, formatDuration, formatElapsed, formatPose } from './text';
 
 test('durations round without showing 60 of a unit', () => {
   const durations = [400, 960, 41_000, 59_700, 185_000, 3_599_800];

@@ -1,9 +1,9 @@
-import { countOf } from '../../text/format';
+import { countOf } from '../../base/text';
 import type { RunScope } from '../plan';
 import type { Run, RunStatus, RunTotals } from '../state';
 
 /** What a list shows of a run. It is stored beside the events, so no list replays them. */
-export interface RunHeading extends RunTotals {
+export interface RunSummary extends RunTotals {
   id: string;
   profileId: string;
   /** It stays after that mission is deleted. */
@@ -20,7 +20,7 @@ export interface RunHeading extends RunTotals {
   waypointCount: number;
 }
 
-export function headingOf({ plan, state }: Run): RunHeading {
+export function summaryOf({ plan, state }: Run): RunSummary {
   const { waypointsReached, waypointsMissed } = state.totals;
   const inScope = plan.mission.steps.filter(
     ({ type }, index) => type === 'waypoint' && state.results[index],
@@ -62,7 +62,7 @@ export function hasGaps({ waypointsMissed, stepsNotDone }: RunTotals): boolean {
 }
 
 /** "38 of 40 waypoints reached, 2 missed". Empty where there is nothing to count. */
-export function tallyWords(heading: RunHeading): string {
+export function tallyWords(heading: RunSummary): string {
   const { waypointCount, waypointsReached, waypointsMissed, stepsNotDone, endedAt } = heading;
   const notTried = waypointCount - waypointsReached - waypointsMissed;
   return [

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { ROOM } from '@test/support/standIn';
-import { standInScene } from '@test/support/standInScene';
+import { ROOM } from '@test/support/simulator';
+import { simulatorScene } from '@test/support/simulatorScene';
 
 import { type BridgeKind, BRIDGES } from './bridge/kinds';
 import { type Fault, FAULTS } from './faults';
 import { Terrain } from './world/terrain';
 
-type Scene = Awaited<ReturnType<typeof standInScene>>;
+type Scene = Awaited<ReturnType<typeof simulatorScene>>;
 
 const amount = fc.oneof(
   fc.double({ min: -7, max: 7, noNaN: true }),
@@ -41,7 +41,7 @@ const step = fc.oneof(
   ),
   act(
     [fc.constantFrom(...(Object.keys(FAULTS) as Fault[])), fc.boolean()],
-    ({ standIn }, ...fault) => standIn.setFault(...fault),
+    ({ simulator }, ...fault) => simulator.setFault(...fault),
   ),
 );
 
@@ -50,14 +50,14 @@ it('stays out of the walls, throws nothing and leaves no timer, whatever a clien
   const bridge = fc.constantFrom(...(Object.keys(BRIDGES) as BridgeKind[]));
   const script = fc.array(fc.tuple(step, fc.nat(2000)), { maxLength: 20, size: 'max' });
   const property = fc.asyncProperty(bridge, script, async (kind, steps) => {
-    const scene = await standInScene({ bridge: kind, speedMps: 2 });
+    const scene = await simulatorScene({ bridge: kind, speedMps: 2 });
     for (const [perform, pauseMs] of steps) {
       perform(scene);
       await scene.clock.advance(pauseMs);
-      expect(terrain.clearanceM(scene.standIn.pose())).toBeGreaterThan(0.05);
-      expect(scene.standIn.pose().theta).not.toBeNaN();
+      expect(terrain.clearanceM(scene.simulator.pose())).toBeGreaterThan(0.05);
+      expect(scene.simulator.pose().theta).not.toBeNaN();
     }
-    scene.standIn.close();
+    scene.simulator.close();
     expect(scene.clock.pendingTimers).toBe(0);
   });
   await fc.assert(property, { seed: 1, numRuns: 200 });

@@ -2,22 +2,26 @@ import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 
-import type { Lesson } from '@/lib/capture/teach';
-import { countOf } from '@/lib/text/format';
+import { countOf } from '@/lib/base/text';
+import type { TeachSession } from '@/lib/capture/teach';
 import { useCameraChoices } from '@/store/camera';
 import { showToast } from '@/store/toasts';
 
-import { useEndLesson } from './startTeaching';
+import { useEndTeachSession } from './startTeaching';
 import { useTaughtWaypoints } from './useTaughtWaypoints';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 
-function OpenLesson({ lesson: { mission, waypoint } }: { lesson: Lesson }): ReactNode {
+function OpenTeachSession({
+  teachSession: { mission, waypoint },
+}: {
+  teachSession: TeachSession;
+}): ReactNode {
   const count = useTaughtWaypoints(mission.id).length;
-  const endLesson = useEndLesson();
+  const endTeachSession = useEndTeachSession();
 
   function finish(): void {
-    const hasGoneBack = endLesson();
+    const hasGoneBack = endTeachSession();
     if (hasGoneBack || waypoint || count === 0) return;
     const onPress = (): void => router.push({ pathname: '/mission', params: { id: mission.id } });
     const text = `“${mission.name}” has ${countOf(count, 'waypoint')}`;
@@ -29,12 +33,12 @@ function OpenLesson({ lesson: { mission, waypoint } }: { lesson: Lesson }): Reac
       icon={Footprints}
       title={waypoint ? 'Re-teaching' : 'Teaching'}
       detail={waypoint ? waypoint.label : `${mission.name} · ${countOf(count, 'waypoint')}`}
-      testID="lesson"
+      testID="teachSession"
     >
       <Button
         label={waypoint ? 'Cancel' : 'Done'}
         variant="bare"
-        testID="lesson-done"
+        testID="teachSession-done"
         onPress={finish}
       />
     </Chip>
@@ -42,7 +46,7 @@ function OpenLesson({ lesson: { mission, waypoint } }: { lesson: Lesson }): Reac
 }
 
 /** Says where the next waypoint goes, for as long as a mission is being taught. */
-export function LessonChip(): ReactNode {
-  const lesson = useCameraChoices((choices) => choices.lesson);
-  return lesson && <OpenLesson lesson={lesson} />;
+export function TeachSessionChip(): ReactNode {
+  const teachSession = useCameraChoices((choices) => choices.teachSession);
+  return teachSession && <OpenTeachSession teachSession={teachSession} />;
 }

@@ -1,6 +1,6 @@
-import { createStandIn, type StandInOptions } from '@/lib/sim/standIn';
+import type { Clock } from '@/lib/base/time/clock';
+import { createSimulator, type SimulatorOptions } from '@/lib/sim/simulator';
 import { drawFloor, mapPose, type World } from '@/lib/sim/world/world';
-import type { Clock } from '@/lib/time/clock';
 
 export { readFrameNote } from '@/lib/sim/picture/frameNote';
 
@@ -13,9 +13,9 @@ export const ROOM: World = {
   start: mapPose(0, 0),
 };
 
-/** A stand-in in the room, with 2 ms of latency and sensors that cost little on a manual clock. */
-export const testStandIn = (clock: Clock, options: Partial<StandInOptions> = {}) =>
-  createStandIn({
+/** A simulator in the room, with 2 ms of latency and sensors that cost little on a manual clock. */
+export const testSimulator = (clock: Clock, options: Partial<SimulatorOptions> = {}) =>
+  createSimulator({
     clock,
     world: ROOM,
     latencyMs: 2,

@@ -1,11 +1,10 @@
 import { type Backup, readBackup, refuseOversizedBackup, writeBackup } from './backupFormat';
+import { type IncomingFile, type OutgoingFile, safeFileName, wholeFile } from '../base/files';
 import { listBookmarks, putBookmark } from '../db/bookmarks';
 import type { SqlReader } from '../db/database';
 import { listMissions, putMission } from '../db/missions';
 import { listProfiles, putProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
-import type { IncomingFile } from '../files/incomingFile';
-import { type OutgoingFile, safeFileName, wholeFile } from '../files/outgoingFile';
 import type { Bookmark } from '../model/bookmark';
 import { freeName } from '../model/freeName';
 import type { MissionStep } from '../model/mission';

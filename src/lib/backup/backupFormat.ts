@@ -2,13 +2,13 @@
 import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
+import { errorWords } from '../base/text';
 import { type BookmarkContent, bookmarkContentSchema } from '../model/bookmark';
 import { idField } from '../model/fields';
 import { LIMITS } from '../model/limits';
 import { type MissionContent, missionContentSchema } from '../model/mission';
 import { isRecord } from '../model/payload';
 import { type ProfileSettings, profileSettingsSchema } from '../model/profile';
-import { errorWords } from '../text/format';
 
 const FORMAT = 'robot-navigation-control profile';
 const VERSION = 1;

@@ -50,7 +50,7 @@ function needsALook(result: StepResult | null): boolean {
   );
 }
 
-export function RunSummary({ history, earlierTimes }: Props): ReactNode {
+export function SummaryScreen({ history, earlierTimes }: Props): ReactNode {
   const { plan, state, laps } = history;
   const [pane, setPane] = useState(firstPane(history));
   const [lap, setLap] = useState(state.lap);

@@ -1,7 +1,7 @@
+import { profileFolder } from '../base/files';
 import { deleteEvenIfFull } from '../db/fullDisk';
 import { deleteProfileRecords, forgetDeletedProfile, listDeletedProfiles } from '../db/profiles';
 import type { Storage } from '../db/storage';
-import { profileFolder } from '../files/fileStore';
 
 /** Also run at start, to finish a deletion that a kill cut short. */
 export async function removeOrphanedProfileFiles({ db, files }: Storage): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Cancel, Clock } from './clock';
+import type { Unsubscribe, Clock } from './clock';
 
 /**
  * Resolves with the first value that `listen` reports, or with null at the deadline or on abort.
@@ -7,12 +7,12 @@ import type { Cancel, Clock } from './clock';
 export function firstValue<T>(
   clock: Clock,
   limits: { timeoutMs?: number; signal?: AbortSignal },
-  listen: (report: (value: T) => void) => Cancel,
+  listen: (report: (value: T) => void) => Unsubscribe,
 ): Promise<T | null> {
   const { timeoutMs, signal } = limits;
   if (signal?.aborted) return Promise.resolve(null);
   return new Promise((resolve) => {
-    const cleanUps: Cancel[] = [];
+    const cleanUps: Unsubscribe[] = [];
     let isSettled = false;
     const settle = (value: T | null): void => {
       isSettled = true;
@@ -35,4 +35,25 @@ export async function sleep(clock: Clock, delayMs: number, signal?: AbortSignal)
     clock.after(delayMs, () => report(true)),
   );
   return woke ?? false;
+}
+
+/** Gives `work` a signal that aborts at the deadline, or with any of `signals`. */
+export async function withDeadline<T>(
+  clock: Clock,
+  { timeoutMs, signals }: { timeoutMs?: number; signals: readonly (AbortSignal | undefined)[] },
+  work: (signal: AbortSignal) => Promise<T>,
+): Promise<T> {
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const cancelTimer = timeoutMs === undefined ? null : clock.after(timeoutMs, abort);
+  for (const signal of signals) {
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+  }
+  try {
+    return await work(controller.signal);
+  } finally {
+    cancelTimer?.();
+    for (const signal of signals) signal?.removeEventListener('abort', abort);
+  }
 }

@@ -1,4 +1,4 @@
-export type Cancel = () => void;
+export type Unsubscribe = () => void;
 
 /** Time is passed in everywhere, so that an hour-long run is tested in milliseconds. */
 export interface Clock {
@@ -6,8 +6,8 @@ export interface Clock {
   now(): number;
   /** Steady time in ms, for measuring short spans. */
   uptimeMs(): number;
-  after(delayMs: number, action: () => void): Cancel;
-  every(periodMs: number, action: () => void): Cancel;
+  after(delayMs: number, action: () => void): Unsubscribe;
+  every(periodMs: number, action: () => void): Unsubscribe;
 }
 
 export const systemClock: Clock = {

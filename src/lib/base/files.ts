@@ -1,0 +1,47 @@
+/** The app's document folder. Paths are relative to it, with `/` between their parts. */
+export interface FileStore {
+  /** Atomic: a reader finds the whole file or none. Makes its folders. Rejects on a full disk. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Rejects where there is no such file. */
+  read(path: string): Promise<Uint8Array>;
+  /** The names of the files directly in a folder. A missing folder has none. */
+  list(folder: string): Promise<string[]>;
+  /** These two accept what is already gone. */
+  remove(...paths: string[]): Promise<void>;
+  removeFolder(folder: string): Promise<void>;
+  /** Null where the platform cannot say. */
+  freeBytes(): Promise<number | null>;
+}
+
+/** All of a profile's files lie under this folder, and are deleted with it. */
+export function profileFolder(profileId: string): string {
+  return `profiles/${profileId}`;
+}
+
+/** A file that the user picked. Its size comes first, so that a huge one is never read. */
+export interface IncomingFile {
+  byteCount: number;
+  read(): Promise<Uint8Array>;
+}
+
+/** A file made for the share sheet or a download, in pieces so that it is never whole in memory. */
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  writeTo(append: (bytes: Uint8Array) => Promise<void>): Promise<void>;
+}
+
+const MAX_NAME_CHARACTERS = 50;
+
+/** A user's text as one part of a file name that every file system takes. */
+export function safeFileName(text: string): string {
+  const plain = text.replace(/[\p{Cc}\p{Cf}\\/:*?"<>|]+/gu, '_').replace(/\s+/g, ' ');
+  const short = [...plain].slice(0, MAX_NAME_CHARACTERS).join('');
+  const name = short.replace(/^[. -]+|[. ]+$/g, '');
+  const isWindowsDevice = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i.test(name);
+  return name === '' || isWindowsDevice ? `_${name}` : name;
+}
+
+export function wholeFile(name: string, mimeType: string, bytes: Uint8Array): OutgoingFile {
+  return { name, mimeType, writeTo: (append) => append(bytes) };
+}
