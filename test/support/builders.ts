@@ -26,12 +26,12 @@ export const aBookmark = (changes: Partial<Bookmark> = {}): Bookmark => ({
 });
 
 const OWN_FIELDS = {
-  waypoint: { bookmarkId: null, pose: aPose(1, 0), timeoutSec: 300 },
+  waypoint: { bookmarkId: null, pose: aPose(1, 0), facesSubject: false, timeoutSec: 300 },
   service: { target: '/trigger_ok', msgType: 'std_srvs/srv/Trigger', payload: '{}' },
   publish: { target: '/chatter', msgType: 'std_msgs/msg/String', payload: '{"data":"hello"}' },
   action: { target: '/spin', msgType: 'nav2_msgs/action/Spin', payload: '{"target_yaw":1}' },
   wait: { durationSec: 2 },
-  capture: { target: '', settleSec: 1 },
+  capture: { target: '', settleSec: 1, unit: '', low: null, high: null },
 };
 
 let stepCount = 0;

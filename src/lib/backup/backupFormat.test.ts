@@ -48,7 +48,8 @@ const [DOCK] = JSON.parse(FIRST_VERSION).bookmarks;
 
 test.each<[(string | number)[], unknown, string]>([
   [['format'], 'other', 'This file is not a robot backup'],
-  [['version'], 2, 'made by a newer version of the app'],
+  [['profileId'], '../other', 'profileId: Use letters'],
+  [['version'], 3, 'made by a newer version of the app'],
   [['profile', 'port'], 70_000, 'profile.port: Enter a whole number from 1 to 65535.'],
   [['profile', 'host'], undefined, 'profile.host: This is missing.'],
   [['missions'], {}, 'missions: This must be a list.'],

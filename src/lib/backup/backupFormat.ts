@@ -11,21 +11,24 @@ import { isRecord } from '../model/payload';
 import { type ProfileSettings, profileSettingsSchema } from '../model/profile';
 
 const FORMAT = 'robot-navigation-control profile';
-const VERSION = 1;
+const VERSION = 2;
 const LIMIT_WORDS = `${LIMITS.importBytes / 1024 ** 2} MB`;
 
+/** Version 1 has no id for the robot or its missions. */
 export interface Backup {
+  profileId?: string;
   isDemo: boolean;
   profile: ProfileSettings;
-  /** These ids only tie waypoints to bookmarks. Stored records get new ones. */
   bookmarks: (BookmarkContent & { id: string })[];
-  missions: MissionContent[];
+  missions: (MissionContent & { id?: string })[];
 }
 
 const uncheckedList = z.custom<unknown[]>(Array.isArray, 'This must be a list');
 
 const outlineSchema = z.object({
-  version: z.literal(VERSION, `This must be the number ${VERSION}`),
+  version: z.literal([1, VERSION], `This must be the number 1 or ${VERSION}`),
+  /** It names a folder. */
+  profileId: idField.regex(/^[\w-]+$/, 'Use letters, digits, _ and -').optional(),
   isDemo: z.boolean().default(false),
   profile: profileSettingsSchema,
   bookmarks: uncheckedList,
@@ -33,6 +36,7 @@ const outlineSchema = z.object({
 });
 
 const bookmarkSchema = bookmarkContentSchema.extend({ id: idField });
+const missionSchema = missionContentSchema.extend({ id: idField.optional() });
 
 /** `steps.2.pose.x` reads as "step 3, pose.x". */
 function placeWords(path: readonly PropertyKey[]): string[] {
@@ -69,9 +73,9 @@ function readBookmarks(entries: readonly unknown[]): Backup['bookmarks'] {
   });
 }
 
-function readMission(entry: unknown, index: number): MissionContent {
+function readMission(entry: unknown, index: number): Backup['missions'][number] {
   const place = entryWords('Mission', index, isRecord(entry) && entry.name);
-  return checked(missionContentSchema, entry, place);
+  return checked(missionSchema, entry, place);
 }
 
 function readJson(bytes: Uint8Array): unknown {
@@ -104,8 +108,9 @@ export function readBackup(bytes: Uint8Array): Backup {
       'This backup was made by a newer version of the app. Update the app to open it.',
     );
   }
-  const { isDemo, profile, bookmarks, missions } = checked(outlineSchema, json, []);
+  const { profileId, isDemo, profile, bookmarks, missions } = checked(outlineSchema, json, []);
   return {
+    profileId,
     isDemo,
     profile,
     bookmarks: readBookmarks(bookmarks),

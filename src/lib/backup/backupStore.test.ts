@@ -23,16 +23,16 @@ async function filledStorage() {
   return storage;
 }
 
-async function exportThenImport(storage: TestStorage) {
+async function exportThenImport(storage: TestStorage, into = storage) {
   const pieces: Uint8Array[] = [];
   const file = await exportProfile(storage.db, aProfile());
   await file.writeTo(async (piece) => void pieces.push(piece));
   const bytes = Buffer.concat(pieces);
-  return importProfile(storage, { byteCount: bytes.length, read: async () => bytes });
+  return importProfile(into, { byteCount: bytes.length, read: async () => bytes });
 }
 
 test.each([
-  ['export then import', exportThenImport],
+  ['export then import', (storage: TestStorage) => exportThenImport(storage)],
   ['duplicate', (storage: TestStorage) => duplicateProfile(storage, aProfile())],
 ])('%s makes a whole copy under new ids, and leaves the original', async (_name, makeCopy) => {
   const storage = await filledStorage();
@@ -52,6 +52,16 @@ test.each([
   expect([await listBookmarks(db, 'profile'), await listMissions(db, 'profile')]).toEqual([
     [DOCK],
     [PATROL],
+  ]);
+});
+
+test('a robot that is new here keeps every id', async () => {
+  const otherPhone = await testStorage();
+  otherPhone.sqlite.run('DELETE FROM profiles');
+  expect(await exportThenImport(await filledStorage(), otherPhone)).toEqual(aProfile());
+  expect(await listBookmarks(otherPhone.db, 'profile')).toMatchObject([{ id: DOCK.id }]);
+  expect(await listMissions(otherPhone.db, 'profile')).toMatchObject([
+    { id: PATROL.id, steps: PATROL.steps },
   ]);
 });
 

@@ -1,7 +1,7 @@
 import { type Backup, readBackup, refuseOversizedBackup, writeBackup } from './backupFormat';
 import { type IncomingFile, type OutgoingFile, safeFileName, wholeFile } from '../base/files';
 import { listBookmarks, putBookmark } from '../db/bookmarks';
-import type { SqlReader } from '../db/database';
+import { IN_LIST, type SqlReader } from '../db/database';
 import { listMissions, putMission } from '../db/missions';
 import { listProfiles, putProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
@@ -15,10 +15,12 @@ async function gatherBackup(sql: SqlReader, profile: RobotProfile): Promise<Back
   const bookmarks = await listBookmarks(sql, profileId);
   const missions = await listMissions(sql, profileId);
   return {
+    profileId,
     isDemo,
     profile: settings,
     bookmarks: bookmarks.map(({ id, label, icon, pose }) => ({ id, label, icon, pose })),
-    missions: missions.map(({ name, loop, carryOnAfterLinkLoss, steps }) => ({
+    missions: missions.map(({ id, name, loop, carryOnAfterLinkLoss, steps }) => ({
+      id,
       name,
       loop,
       carryOnAfterLinkLoss,
@@ -34,12 +36,30 @@ function relink(step: MissionStep, bookmarks: ReadonlyMap<string, Bookmark>): Mi
   return { ...step, bookmarkId: bookmark?.id ?? null, pose: bookmark?.pose ?? step.pose };
 }
 
-/** All or nothing, and every record gets a new id, so that nothing stored is overwritten. */
+/** Only a robot that is new here keeps its ids, and with them its runs' and photos' ties to it. */
+async function canKeepIds(sql: SqlReader, backup: Backup): Promise<boolean> {
+  const steps = backup.missions.flatMap((mission) => mission.steps);
+  const ids = [
+    backup.profileId,
+    ...[...backup.bookmarks, ...backup.missions, ...steps].map(({ id }) => id),
+  ];
+  if (ids.includes(undefined) || new Set(ids).size < ids.length) return false;
+  const taken = await sql.all(
+    `SELECT id FROM (SELECT id FROM profiles UNION SELECT id FROM deleted_profiles
+       UNION SELECT id FROM bookmarks UNION SELECT id FROM missions) WHERE id ${IN_LIST}`,
+    [JSON.stringify(ids)],
+  );
+  return taken.length === 0;
+}
+
+/** All or nothing, and nothing stored is overwritten: a robot that is here already is copied. */
 export function addProfileFrom(storage: Storage, backup: Backup): Promise<RobotProfile> {
   const { db, clock, newId } = storage;
   return db.write(['profiles', 'bookmarks', 'missions'], async (sql) => {
     const now = clock.now();
-    const profileId = newId();
+    const keepsIds = await canKeepIds(sql, backup);
+    const idFor = (id?: string): string => (keepsIds && id) || newId();
+    const profileId = idFor(backup.profileId);
     const name = freeName(backup.profile.name, await listProfiles(sql));
     const { isDemo } = backup;
     const profile = { ...backup.profile, name, id: profileId, isDemo, lastUsedAt: null };
@@ -47,13 +67,17 @@ export function addProfileFrom(storage: Storage, backup: Backup): Promise<RobotP
 
     const bookmarks = new Map<string, Bookmark>();
     for (const content of backup.bookmarks) {
-      const bookmark = { ...content, id: newId(), profileId, createdAt: now };
+      const bookmark = { ...content, id: idFor(content.id), profileId, createdAt: now };
       bookmarks.set(content.id, bookmark);
       await putBookmark(sql, bookmark);
     }
     for (const content of backup.missions) {
-      const steps = content.steps.map((step) => ({ ...relink(step, bookmarks), id: newId() }));
-      await putMission(sql, { ...content, steps, id: newId(), profileId, updatedAt: now });
+      const id = idFor(content.id);
+      const steps = content.steps.map((step) => ({
+        ...relink(step, bookmarks),
+        id: idFor(step.id),
+      }));
+      await putMission(sql, { ...content, steps, id, profileId, updatedAt: now });
     }
     return profile;
   });

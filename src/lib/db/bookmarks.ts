@@ -1,17 +1,23 @@
+import { z } from 'zod';
+
 import type { Database, SqlReader, SqlWriter } from './database';
 import { listMissions, putMission } from './missions';
-import type { Bookmark } from '../model/bookmark';
+import { jsonColumn, parseRows } from './parseStored';
+import { type Bookmark, bookmarkContentSchema } from '../model/bookmark';
+import { measuredPoseSchema } from '../model/fields';
 import type { Mission, MissionStep, StepOf } from '../model/mission';
 
-type BookmarkRow = Omit<Bookmark, 'pose'> & { pose: string };
+const rowSchema = bookmarkContentSchema.extend({
+  id: z.string(),
+  profileId: z.string(),
+  pose: jsonColumn(measuredPoseSchema),
+  createdAt: z.number(),
+});
 
 export async function listBookmarks(sql: SqlReader, profileId: string): Promise<Bookmark[]> {
-  const rows = await sql.all<BookmarkRow>(
-    `SELECT id, profile_id AS profileId, label, icon, pose, created_at AS createdAt
-     FROM bookmarks WHERE profile_id = ? ORDER BY created_at, rowid`,
-    [profileId],
-  );
-  return rows.map((row) => ({ ...row, pose: JSON.parse(row.pose) as Bookmark['pose'] }));
+  const query = `SELECT id, profile_id AS profileId, label, icon, pose, created_at AS createdAt
+    FROM bookmarks WHERE profile_id = ? ORDER BY created_at, rowid`;
+  return parseRows('bookmark', rowSchema, await sql.all(query, [profileId]));
 }
 
 export function putBookmark(sql: SqlWriter, bookmark: Bookmark): Promise<void> {

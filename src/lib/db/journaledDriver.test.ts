@@ -86,11 +86,13 @@ test('a commit to a large one stores the same few bytes at ten times the size', 
 
 test('tidying folds a long journal into the file, also one from an earlier start', async () => {
   const { store, db } = await storeOfSize(2);
-  const name = 'x'.repeat(MB);
-  await saveProfile(db, aProfile({ name }));
+  await db.write([], (sql) => sql.run('INSERT INTO deleted_profiles VALUES (?)', ['x'.repeat(MB)]));
   await (await open(store)).tidy();
   expect(store.journal).toEqual([]);
-  expect(await names(await open(store))).toEqual([name]);
+  const lengths = await (
+    await open(store)
+  ).all('SELECT length(id) AS length FROM deleted_profiles');
+  expect(lengths).toEqual([{ length: MB }]);
 });
 
 describe('a deletion leaves no trace', () => {
@@ -129,7 +131,7 @@ describe('data that cannot be used is refused and left untouched', () => {
     ['a broken file', (store) => store.file!.fill(0xff, 4096, 8192), /damaged/],
     ['a broken journal entry', (store) => store.journal[0]!.fill(7, 0, 9), /damaged/],
     ['a journal without its file', (store) => (store.file = undefined), /damaged/],
-    ['a newer migration', (store) => open(store, [...MIGRATIONS, 'DROP TABLE maps']), /newer/],
+    ['a newer migration', (store) => open(store, [...MIGRATIONS, ['DROP TABLE maps']]), /newer/],
   ])('%s', async (_, harm, words) => {
     const { store, db } = await storeOfSize(2);
     await saveProfile(db, aProfile());

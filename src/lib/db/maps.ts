@@ -1,27 +1,39 @@
-import type { Database, SqlReader, SqlWriter } from './database';
-import type { GridInfo } from '../map/grid';
+import { z } from 'zod';
 
-export interface SavedMap extends GridInfo {
-  id: string;
-  profileId: string;
-  name: string;
+import type { Database, SqlReader, SqlWriter } from './database';
+import { jsonColumn, parseRows } from './parseStored';
+import { measuredPoseSchema } from '../model/fields';
+
+const rowSchema = z.object({
+  id: z.string(),
+  profileId: z.string(),
+  name: z.string(),
+  width: z.number(),
+  height: z.number(),
+  resolution: z.number(),
+  origin: jsonColumn(measuredPoseSchema),
   /** Relative to the document folder. */
-  cellsFile: string;
-  createdAt: number;
-}
+  cellsFile: z.string(),
+  createdAt: z.number(),
+});
+
+export type SavedMap = z.output<typeof rowSchema>;
 
 async function selectMaps(
   sql: SqlReader,
   column: 'id' | 'profile_id',
   id: string,
 ): Promise<SavedMap[]> {
-  const rows = await sql.all<Omit<SavedMap, 'origin'> & { origin: string }>(
-    `SELECT id, profile_id AS profileId, name, width, height, resolution, origin,
-       cells_file AS cellsFile, created_at AS createdAt
-     FROM maps WHERE ${column} = ? ORDER BY created_at DESC, rowid DESC`,
-    [id],
-  );
-  return rows.map((row) => ({ ...row, origin: JSON.parse(row.origin) as SavedMap['origin'] }));
+  const query = `SELECT id, profile_id AS profileId, name, width, height, resolution, origin,
+      cells_file AS cellsFile, created_at AS createdAt
+    FROM maps WHERE ${column} = ? ORDER BY created_at DESC, rowid DESC`;
+  return parseRows('map', rowSchema, await sql.all(query, [id]));
+}
+
+/** Those of damaged records too. */
+export async function listMapFiles(sql: SqlReader, profileId: string): Promise<string[]> {
+  const query = 'SELECT cells_file AS path FROM maps WHERE profile_id = ?';
+  return (await sql.all<{ path: string }>(query, [profileId])).map(({ path }) => path);
 }
 
 /** The newest first. */

@@ -1,15 +1,21 @@
-import type { Database, SqlReader, SqlWriter } from './database';
-import type { Mission, MissionStep } from '../model/mission';
+import { z } from 'zod';
 
-interface MissionRow {
-  id: string;
-  profile_id: string;
-  name: string;
-  loop: number;
-  carry_on_after_link_loss: number;
-  updated_at: number;
-  steps: string;
-}
+import type { Database, SqlReader, SqlWriter } from './database';
+import { flagColumn, jsonColumn, parseRows } from './parseStored';
+import { type Mission, stepSchema } from '../model/mission';
+
+const SELECT = `SELECT id, profile_id AS profileId, name, loop, steps, updated_at AS updatedAt,
+  carry_on_after_link_loss AS carryOnAfterLinkLoss FROM missions`;
+
+const rowSchema = z.object({
+  id: z.string(),
+  profileId: z.string(),
+  name: z.string(),
+  loop: flagColumn,
+  carryOnAfterLinkLoss: flagColumn,
+  updatedAt: z.number(),
+  steps: jsonColumn(z.array(stepSchema)),
+});
 
 /** What a list shows, read without the steps. */
 export interface MissionSummary {
@@ -17,18 +23,6 @@ export interface MissionSummary {
   name: string;
   loop: boolean;
   stepCount: number;
-}
-
-function fromRow(row: MissionRow): Mission {
-  return {
-    id: row.id,
-    profileId: row.profile_id,
-    name: row.name,
-    loop: row.loop === 1,
-    carryOnAfterLinkLoss: row.carry_on_after_link_loss === 1,
-    updatedAt: row.updated_at,
-    steps: JSON.parse(row.steps) as MissionStep[],
-  };
 }
 
 export async function listMissionSummarys(
@@ -43,13 +37,16 @@ export async function listMissionSummarys(
 }
 
 export async function listMissions(sql: SqlReader, profileId: string): Promise<Mission[]> {
-  const query = 'SELECT * FROM missions WHERE profile_id = ? ORDER BY rowid';
-  return (await sql.all<MissionRow>(query, [profileId])).map(fromRow);
+  const query = `${SELECT} WHERE profile_id = ? ORDER BY rowid`;
+  return parseRows('mission', rowSchema, await sql.all(query, [profileId]));
 }
 
+/** Rejects for a damaged one, which must not pass for a new mission and be written over. */
 export async function findMission(sql: SqlReader, id: string): Promise<Mission | null> {
-  const [row] = await sql.all<MissionRow>('SELECT * FROM missions WHERE id = ?', [id]);
-  return row ? fromRow(row) : null;
+  const rows = await sql.all<{ id: string }>(`${SELECT} WHERE id = ?`, [id]);
+  const [mission = null] = parseRows('mission', rowSchema, rows);
+  if (!mission && rows.length > 0) throw new Error('This mission is damaged, and cannot be read.');
+  return mission;
 }
 
 export function putMission(sql: SqlWriter, mission: Mission): Promise<void> {

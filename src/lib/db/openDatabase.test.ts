@@ -3,12 +3,16 @@ import { describe, expect, test, vi } from 'vitest';
 import { aProfile } from '@test/support/builders';
 import { SQL, testStorage } from '@test/support/storage';
 
+import type { Migration } from './migrations/migrations';
 import { openDatabase, UnreadableDataError } from './openDatabase';
 import { listProfiles, putProfile } from './profiles';
 import { sqlJsDriver } from './sqlJsDriver';
 
-const V1 = 'CREATE TABLE notes (text TEXT)';
-const V2 = "ALTER TABLE notes ADD COLUMN tag TEXT DEFAULT 'old'";
+const V1 = ['CREATE TABLE notes (text TEXT)'];
+const V2: Migration = [
+  'ALTER TABLE notes ADD COLUMN tag TEXT',
+  (sql) => sql.run('UPDATE notes SET tag = ?', ['old']),
+];
 
 describe('migrations', () => {
   test('only those not yet applied run, and the data is kept', async () => {
@@ -21,7 +25,7 @@ describe('migrations', () => {
 
   test('one that fails halfway changes nothing', async () => {
     const driver = sqlJsDriver(new SQL.Database());
-    await expect(openDatabase(driver, [V1, `${V2}; NOT SQL`])).rejects.toThrow();
+    await expect(openDatabase(driver, [V1, [...V2, 'NOT SQL']])).rejects.toThrow();
     expect(await driver.all('PRAGMA user_version')).toEqual([{ user_version: 1 }]);
     await expect(openDatabase(driver, [V1, V2])).resolves.toBeDefined();
   });

@@ -1,6 +1,7 @@
 import { CONNECTION_PRAGMAS, createDatabase, inTransaction } from './database';
 import type { Database, SqlDriver } from './database';
-import { MIGRATIONS } from './migrations/migrations';
+import { type Migration, MIGRATIONS } from './migrations/migrations';
+import { logEvent } from '../base/diagnostics';
 
 /** The stored data cannot be used, and has been left as it was. */
 export class UnreadableDataError extends Error {}
@@ -24,7 +25,7 @@ async function storedVersion(driver: SqlDriver): Promise<number> {
 /** Brings the schema up to date, each version in a transaction of its own. */
 export async function openDatabase(
   driver: SqlDriver,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<Database> {
   const version = await storedVersion(driver);
   if (version > migrations.length) {
@@ -33,9 +34,13 @@ export async function openDatabase(
     );
   }
   await driver.exec(CONNECTION_PRAGMAS);
-  for (const [index, script] of migrations.entries()) {
+  for (const [index, parts] of migrations.entries()) {
     if (index < version) continue;
-    await inTransaction(driver, (sql) => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+    await inTransaction(driver, async (sql) => {
+      for (const part of parts) await (typeof part === 'string' ? sql.exec(part) : part(sql));
+      await sql.exec(`PRAGMA user_version = ${index + 1}`);
+    });
+    logEvent('storage', `The database is now version ${index + 1}`);
   }
   return createDatabase(driver);
 }

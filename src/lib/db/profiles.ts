@@ -1,27 +1,28 @@
+import { z } from 'zod';
+
 import { RECORD_KINDS } from './database';
 import type { Database, SqlReader, SqlWriter } from './database';
-import type { ProfileSettings, RobotProfile } from '../model/profile';
+import { flagColumn, jsonColumn, parseRows } from './parseStored';
+import { profileSettingsSchema, type RobotProfile } from '../model/profile';
 
-interface ProfileRow {
-  id: string;
-  settings: string;
-  is_demo: number;
-  last_used_at: number | null;
-}
+const SELECT = 'SELECT id, settings, is_demo AS isDemo, last_used_at AS lastUsedAt FROM profiles';
 
-function fromRow(row: ProfileRow): RobotProfile {
-  const settings = JSON.parse(row.settings) as ProfileSettings;
-  return { ...settings, id: row.id, isDemo: row.is_demo === 1, lastUsedAt: row.last_used_at };
-}
+const rowSchema = z
+  .object({
+    id: z.string(),
+    settings: jsonColumn(profileSettingsSchema),
+    isDemo: flagColumn,
+    lastUsedAt: z.number().nullable(),
+  })
+  .transform(({ settings, ...row }) => ({ ...settings, ...row }));
 
 /** In the order they were added, so that a row never moves under a finger. */
 export async function listProfiles(sql: SqlReader): Promise<RobotProfile[]> {
-  return (await sql.all<ProfileRow>('SELECT * FROM profiles ORDER BY rowid')).map(fromRow);
+  return parseRows('robot', rowSchema, await sql.all(`${SELECT} ORDER BY rowid`));
 }
 
 export async function findProfile(sql: SqlReader, id: string): Promise<RobotProfile | null> {
-  const [row] = await sql.all<ProfileRow>('SELECT * FROM profiles WHERE id = ?', [id]);
-  return row ? fromRow(row) : null;
+  return parseRows('robot', rowSchema, await sql.all(`${SELECT} WHERE id = ?`, [id]))[0] ?? null;
 }
 
 export function putProfile(sql: SqlWriter, profile: RobotProfile): Promise<void> {

@@ -46,6 +46,17 @@ export function numberField(range: NumberRange): z.ZodType<number, string | numb
   });
 }
 
+/** Left empty, it is null. */
+export function optionalNumberField(
+  range: NumberRange,
+): z.ZodType<number | null, string | number | null | undefined> {
+  return z
+    .union([z.string(), z.number()], 'Enter a number')
+    .nullish()
+    .transform((typed) => (String(typed ?? '').trim() === '' ? null : typed))
+    .pipe(numberField(range).nullable());
+}
+
 const ROS_NAME = /^(\/[A-Za-z_]\w*)+$/;
 const ROS_NAME_HINT = 'Use letters, digits and _ between slashes, with no digit first';
 
@@ -92,4 +103,12 @@ export const poseSchema = z.object({
   y: coordinateField,
   theta: z.number(),
   frame: frameField,
+});
+
+/** As a robot gave it, in whatever frame it named. */
+export const measuredPoseSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  theta: z.number(),
+  frame: z.string(),
 });

@@ -4,6 +4,7 @@ import {
   idField,
   labelField,
   numberField,
+  optionalNumberField,
   optionalRosNameField,
   poseSchema,
   rosNameField,
@@ -24,6 +25,8 @@ const stepBase = {
 
 const commandBase = { ...stepBase, target: rosNameField, payload: payloadField };
 
+const readingLimitField = optionalNumberField({ min: -1e9, max: 1e9 });
+
 export const stepSchema = z.discriminatedUnion('type', [
   z.object({
     ...stepBase,
@@ -31,6 +34,8 @@ export const stepSchema = z.discriminatedUnion('type', [
     /** While set, `pose` follows that bookmark. */
     bookmarkId: idField.nullable(),
     pose: poseSchema,
+    /** Before a photo here, the robot turns back to this pose's heading. */
+    facesSubject: z.boolean().default(false),
     onFailure: z.enum(['stop', 'skip', 'skipWithSteps']),
   }),
   z.object({ ...commandBase, type: z.literal('service'), msgType: rosTypeField('srv') }),
@@ -41,13 +46,23 @@ export const stepSchema = z.discriminatedUnion('type', [
     type: z.literal('wait'),
     durationSec: numberField({ min: 0.1, max: 3600, unit: 's' }),
   }),
-  z.object({
-    ...stepBase,
-    type: z.literal('capture'),
-    /** The image topic. Empty means the profile's. */
-    target: optionalRosNameField,
-    settleSec: numberField({ min: 0, max: 60, unit: 's' }),
-  }),
+  z
+    .object({
+      ...stepBase,
+      type: z.literal('capture'),
+      /** The image topic. Empty means the profile's. */
+      target: optionalRosNameField,
+      settleSec: numberField({ min: 0, max: 60, unit: 's' }),
+      /** Of the reading that is taken from its photos. Empty means none. */
+      unit: z.string().trim().max(20, 'Use 20 characters at most').default(''),
+      /** A reading outside these is flagged. */
+      low: readingLimitField,
+      high: readingLimitField,
+    })
+    .refine(({ low, high }) => low === null || high === null || low <= high, {
+      path: ['high'],
+      message: 'Enter a number that is not below the low limit',
+    }),
 ]);
 
 export type MissionStep = z.output<typeof stepSchema>;

@@ -2,7 +2,7 @@ import { packGrid, unpackGrid } from './mapFile';
 import { profileFolder } from '../base/files';
 import { runSliced } from '../base/time/slices';
 import { deleteEvenIfFull } from '../db/fullDisk';
-import { deleteMapRecord, insertMap, listMaps, type SavedMap } from '../db/maps';
+import { deleteMapRecord, insertMap, listMapFiles, type SavedMap } from '../db/maps';
 import type { Storage } from '../db/storage';
 import type { Grid } from '../map/grid';
 
@@ -59,6 +59,6 @@ export async function removeStrayMapFiles(
   const folder = mapsFolder(profileId);
   // Files are listed first, so that the records read next cover any save that was under way.
   const paths = (await files.list(folder)).map((name) => `${folder}/${name}`);
-  const kept = new Set((await listMaps(db, profileId)).map(({ cellsFile }) => cellsFile));
+  const kept = new Set(await listMapFiles(db, profileId));
   for (const path of paths) if (!kept.has(path)) await files.remove(path);
 }

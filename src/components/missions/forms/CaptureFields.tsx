@@ -5,6 +5,7 @@ import { useRobotValue, useSession } from '@/store/session';
 
 import { FieldGroup, type StepFieldsProps } from './FieldGroup';
 import { FailureFields, LabelField } from './commonFields';
+import { FieldRow } from '../../ui/form/FormLayout';
 import { TextField } from '../../ui/form/TextField';
 
 export function CaptureFields({ control }: StepFieldsProps): ReactNode {
@@ -13,6 +14,32 @@ export function CaptureFields({ control }: StepFieldsProps): ReactNode {
   return (
     <>
       <LabelField control={control} />
+      <FieldGroup control={control} names={['unit', 'low', 'high']}>
+        <FieldRow>
+          <TextField
+            control={control}
+            name="unit"
+            label="Unit"
+            placeholder="None"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="low"
+            label="Low limit"
+            placeholder="None"
+            kind="signed"
+          />
+          <TextField
+            control={control}
+            name="high"
+            label="High limit"
+            placeholder="None"
+            kind="signed"
+          />
+        </FieldRow>
+      </FieldGroup>
       <FieldGroup control={control} names={['target']}>
         <TextField
           control={control}

@@ -12,6 +12,7 @@ import { FailureFields, LabelField } from './commonFields';
 import { ReferencePhoto } from '../../photos/ReferencePhoto';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
+import { ToggleField } from '../../ui/form/Toggle';
 import { useEditor, useEditorState } from '../editor/editorContext';
 import { teach } from '../editor/teach';
 
@@ -31,6 +32,12 @@ export function WaypointFields({ control, onPickOnMap }: Props): ReactNode {
       </FieldGroup>
       <LabelField control={control} />
       <FailureFields control={control} />
+      <ToggleField
+        control={control}
+        name="facesSubject"
+        label="Face the subject"
+        hint="Before a photo here, the robot turns up to 20° to this heading."
+      />
       {waypoint.pose && (
         <Row>
           <ReferencePhoto waypoint={waypoint} style={styles.photo} />

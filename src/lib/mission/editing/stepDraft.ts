@@ -29,11 +29,18 @@ export function newStep(type: StepType, id: string): StepDraft {
   const base = { id, label: '', timeoutSec, retries, onFailure };
   switch (type) {
     case 'waypoint':
-      return { ...base, type, timeoutSec: waypointTimeoutSec, bookmarkId: null, pose: null };
+      return {
+        ...base,
+        type,
+        timeoutSec: waypointTimeoutSec,
+        bookmarkId: null,
+        pose: null,
+        facesSubject: false,
+      };
     case 'wait':
       return { ...base, type, durationSec: USUAL_WAIT_SEC };
     case 'capture':
-      return { ...base, type, target: '', settleSec };
+      return { ...base, type, target: '', settleSec, unit: '', low: null, high: null };
     default:
       return { ...base, type, target: '', msgType: '', payload: '' };
   }
