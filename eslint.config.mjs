@@ -18,7 +18,17 @@ const LIB_LAYERS = {
   capture: ['robot', 'db'],
   mission: ['robot', 'db', 'map', 'capture'],
   report: ['db', 'mission', 'capture'],
-  session: ['robot', 'db', 'map', 'savedMaps', 'capture', 'mission', 'report', 'backup'],
+  session: [
+    'robot',
+    'db',
+    'map',
+    'savedMaps',
+    'capture',
+    'mission',
+    'report',
+    'backup',
+    'sim/demo.ts',
+  ],
   // The simulator shares no protocol logic with the code that it tests.
   sim: ['map/grid.ts'],
 };

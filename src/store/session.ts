@@ -1,83 +1,31 @@
-/* The one place where a robot, a runner and storage are wired together. */
 import { create, useStore } from 'zustand';
 
 import type { Live } from '@/lib/base/live';
-import { createSerialQueue } from '@/lib/base/time/serialQueue';
-import { webSocketDial } from '@/lib/base/webSocketDial';
-import { createPhotographer } from '@/lib/capture/createPhotographer';
-import type { Photographer } from '@/lib/capture/photographer';
-import { createRunner } from '@/lib/mission/runner/createRunner';
-import type { Runner } from '@/lib/mission/runner/runner';
-import type { RobotProfile } from '@/lib/model/profile';
-import { createRobot } from '@/lib/robot/createRobot';
-import { isUnderWay } from '@/lib/robot/isUnderWay';
-import type { Debts } from '@/lib/robot/motion/motion';
 import type { Robot } from '@/lib/robot/robot';
-import { createDemoRobot } from '@/lib/sim/demo';
-import { makeThumbnail } from '@/platform/thumbnails';
+import type { Busy } from '@/lib/session/busy';
+import type { Session } from '@/lib/session/session';
+import type { Sessions } from '@/lib/session/sessions';
 
-import { usePreferences } from './preferences';
-import { storage } from './stored';
-
-/** The robot in use, connected or not, and what works with it. */
-export interface Session {
-  profile: RobotProfile;
-  robot: Robot;
-  photographer: Photographer;
-  runner: Runner;
-  /** True while a goal or a run of this app's has not ended. */
-  isBusy(): boolean;
-  /** True where leaving the robot now could leave it moving. */
-  mayBeLeftMoving(): boolean;
-  close(): Promise<Debts>;
-}
+export type { Session };
 
 export const sessionStore = create<{ session: Session | null }>(() => ({ session: null }));
 
-function createSession(profile: RobotProfile, debts?: Debts): Session {
-  const { clock } = storage();
-  const demo = profile.isDemo ? createDemoRobot(clock) : null;
-  const dial = demo?.dial ?? webSocketDial(WebSocket);
-  const { installId } = usePreferences.getState();
-  const robot = createRobot({ profile, dial, clock, installId, debts });
-  const photographer = createPhotographer({ robot, storage: storage(), makeThumbnail });
-  const runner = createRunner({ robot, storage: storage(), photographer });
-  async function close(): Promise<Debts> {
-    // Side by side, so that stopping the robot does not wait for storage.
-    const [, owed] = await Promise.all([runner.close(), robot.close()]);
-    demo?.close();
-    return owed;
-  }
-  function isBusy(): boolean {
-    const goal = robot.motion.goal.getState();
-    const hasOwnGoal = goal !== null && goal.owner !== 'found' && isUnderWay(goal);
-    const run = runner.run.getState()?.state;
-    return (
-      hasOwnGoal || run?.status === 'running' || (run?.status === 'paused' && run.attempt !== null)
-    );
-  }
-  function mayBeLeftMoving(): boolean {
-    const { stopState, mayStillBeMoving, isCancelUnconfirmed } = robot.motion;
-    const isStopInDoubt = ['owed', 'unconfirmed'].includes(stopState.getState());
-    return isStopInDoubt || mayStillBeMoving.getState() || isCancelUnconfirmed.getState();
-  }
-  return { profile, robot, photographer, runner, isBusy, mayBeLeftMoving, close };
+let opened: Sessions | null = null;
+
+export function bindSessions(sessions: Sessions): void {
+  opened = sessions;
+  sessionStore.setState({ session: sessions.current.getState() });
+  sessions.current.subscribe((session) => sessionStore.setState({ session }));
 }
 
-const enqueue = createSerialQueue();
+/** Screens render only once these are open. */
+export function sessions(): Sessions {
+  if (!opened) throw new Error('The app has not started yet');
+  return opened;
+}
 
-/**
- * Leaves the robot in use, stopping what this app started on it, and connects to this one. Saving
- * a profile is not leaving its robot, so whatever is owed to it is handed on.
- */
-export function switchSession(profile: RobotProfile | null): Promise<void> {
-  return enqueue(async () => {
-    const { session } = sessionStore.getState();
-    const owed = await session?.close();
-    const debts = session?.profile.id === profile?.id ? owed : undefined;
-    sessionStore.setState({ session: profile && createSession(profile, debts) });
-    usePreferences.setState({ lastProfileId: profile?.id ?? null });
-  });
+export function currentSession(): Session | null {
+  return sessionStore.getState().session;
 }
 
 export function useOptionalSession(): Session | null {
@@ -94,6 +42,10 @@ export function useSession(): Session {
 /** Follows one of the robot's values: `useRobotValue((robot) => robot.motion.goal)`. */
 export function useRobotValue<Value>(pick: (robot: Robot) => Live<Value>): Value {
   return useStore(pick(useSession().robot));
+}
+
+export function useRobotBusy(): Busy | null {
+  return useStore(useSession().busy);
 }
 
 export function useIsConnected(): boolean {

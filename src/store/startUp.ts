@@ -1,29 +1,29 @@
-import { reconcilePhotos } from '@/lib/capture/reconcile';
-import { findProfile } from '@/lib/db/profiles';
-import { removeOrphanedProfileFiles } from '@/lib/session/deleteProfile';
+import { webSocketDial } from '@/lib/base/webSocketDial';
+import { openSessions } from '@/lib/session/sessions';
+import { keyValues } from '@/platform/keyValues';
 import { watchForeground, watchNetwork } from '@/platform/lifecycle';
 import { forgetSharedFiles } from '@/platform/sharing';
+import { makeThumbnail } from '@/platform/thumbnails';
 
 import { usePreferences } from './preferences';
-import { sessionStore, switchSession } from './session';
+import { bindSessions, currentSession } from './session';
 import { openStorage } from './stored';
 import { attempt } from './toasts';
-import { tidyWhileAtRest } from './upkeep';
 
-/** Opens the stored data, tidies what a kill left behind, and reconnects to the last robot. */
+/** Gives `lib/session` this device, and the screens its sessions. */
 export async function startUp(): Promise<void> {
   const [storage] = await Promise.all([openStorage(), usePreferences.persist.rehydrate()]);
-  await attempt('check the stored files', async () => {
-    forgetSharedFiles();
-    await removeOrphanedProfileFiles(storage);
-    await reconcilePhotos(storage);
-  });
-  const { lastProfileId } = usePreferences.getState();
-  await switchSession(lastProfileId === null ? null : await findProfile(storage.db, lastProfileId));
+  await attempt('remove the shared files', async () => forgetSharedFiles());
+  const { installId, lastProfileId } = usePreferences.getState();
+  const device = { storage, keyValues, dial: webSocketDial(WebSocket), makeThumbnail, installId };
+  const sessions = await openSessions(device, lastProfileId);
+  const remember = (): void =>
+    void usePreferences.setState({ lastProfileId: currentSession()?.profile.id ?? null });
+  bindSessions(sessions);
+  // At a first start this also stores the new install id.
+  remember();
+  sessions.current.subscribe(remember);
 
-  tidyWhileAtRest(storage);
-  watchNetwork(() => sessionStore.getState().session?.robot.connection.retry());
-  watchForeground((isInForeground) =>
-    sessionStore.getState().session?.robot.setInForeground(isInForeground),
-  );
+  watchNetwork(() => currentSession()?.robot.connection.retry());
+  watchForeground((isInForeground) => currentSession()?.robot.setInForeground(isInForeground));
 }

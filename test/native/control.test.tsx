@@ -4,9 +4,10 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 
 import { openRobot } from '@/components/profiles/openRobot';
 import { systemClock } from '@/lib/base/time/clock';
+import { saveProfile } from '@/lib/db/profiles';
 import type { Simulator } from '@/lib/sim/simulator';
-import { storeProfile } from '@/store/profiles';
-import { switchSession } from '@/store/session';
+import { sessions } from '@/store/session';
+import { storage } from '@/store/stored';
 import { aPose, aProfile } from '@test/support/builders';
 import { testSimulator } from '@test/support/simulator';
 
@@ -24,7 +25,7 @@ async function openControl() {
   robot = testSimulator(systemClock);
   routeSocketsTo(robot.dial);
   const profile = aProfile({ host: '127.0.0.1' });
-  await act(() => storeProfile(profile));
+  await act(() => saveProfile(storage().db, profile));
   await act(() => openRobot(profile));
   await until(() => expect(screen.getByTestId('link-badge')).toHaveTextContent('Connected'));
   await pass(2000);
@@ -32,7 +33,9 @@ async function openControl() {
 }
 
 // The next test's clock starts afresh, without this one's timers.
-afterEach(() => act(() => Promise.all([switchSession(null), jest.advanceTimersByTimeAsync(3000)])));
+afterEach(() =>
+  act(() => Promise.all([sessions().switchTo(null), jest.advanceTimersByTimeAsync(3000)])),
+);
 
 /** Both events come before the UI thread has had a turn, as they do when JavaScript is busy. */
 async function touchStick(movedTo: typeof STICK) {
@@ -106,7 +109,7 @@ test('a Stop that is owed outlasts saving the profile', async () => {
   await oweStop();
   await act(() =>
     Promise.all([
-      storeProfile(aProfile({ host: '127.0.0.1', maxLinear: 0.1 })),
+      sessions().switchTo(aProfile({ host: '127.0.0.1', maxLinear: 0.1 })),
       jest.advanceTimersByTimeAsync(1000),
     ]),
   );

@@ -4,9 +4,9 @@ import { useController, useForm, useFormState, useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
-import { saveBookmark } from '@/lib/db/bookmarks';
 import type { Bookmark } from '@/lib/model/bookmark';
-import { storage } from '@/store/stored';
+import { keepBookmark } from '@/lib/session/bookmarks';
+import { useSession } from '@/store/session';
 import { attempt } from '@/store/toasts';
 
 import { BookmarkMap } from './BookmarkMap';
@@ -35,6 +35,7 @@ interface Props {
 }
 
 export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
+  const session = useSession();
   const [placed, setPlaced] = useState(bookmark.pose);
   const [isPicking, setIsPicking] = useState(false);
   const { control, handleSubmit, getValues, reset } = useForm({
@@ -55,7 +56,7 @@ export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
   const save = handleSubmit(async (values) => {
     const pose = withFigures(placed, values);
     const saved = { ...bookmark, label: values.label, icon: values.icon, pose };
-    if (await attempt('save', () => saveBookmark(storage().db, saved))) onClose();
+    if (await attempt('save', () => keepBookmark(session, saved))) onClose();
   });
   const cancel = async (): Promise<void> => {
     if (!hasChanges || (await confirmDiscard())) onClose();

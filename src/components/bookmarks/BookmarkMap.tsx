@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Bookmark } from '@/lib/model/bookmark';
+import { useBookmarks } from '@/store/bookmarks';
 import { useSession } from '@/store/session';
 
 import { type Picking, PlacesMap } from './PlacesMap';
 import { bookmarkPins } from './bookmarkPins';
-import { useBookmarks } from './useBookmarks';
 import type { Pin } from '../map/layers/PinLayer';
 import { Card } from '../ui/Surfaces';
 

@@ -3,12 +3,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { countOf, formatPose } from '@/lib/base/text';
-import { deleteBookmark, missionsUsingBookmark } from '@/lib/db/bookmarks';
+import { formatPose } from '@/lib/base/text';
 import type { Bookmark } from '@/lib/model/bookmark';
+import { checkDeleteBookmark } from '@/lib/session/bookmarks';
 import { useIsConnected, useSession } from '@/store/session';
-import { storage } from '@/store/stored';
-import { attempt } from '@/store/toasts';
 
 import { BOOKMARK_GLYPHS } from './bookmarkIcons';
 import { sendGoal } from '../control/sendGoal';
@@ -17,22 +15,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { type MenuItem, RowMenu } from '../ui/overlays/Menu';
-import { confirm } from '../ui/overlays/confirm';
-
-async function askToDelete(bookmark: Bookmark): Promise<void> {
-  const { db } = storage();
-  const names = (await missionsUsingBookmark(db, bookmark)).map(({ name }) => `“${name}”`);
-  const isConfirmed = await confirm({
-    title: `Delete ${bookmark.label}?`,
-    message:
-      names.length === 0
-        ? 'No mission uses it.'
-        : `It is used by ${countOf(names.length, 'mission')}: ${names.join(', ')}. Those waypoints will stay where they are, as fixed poses.`,
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  });
-  if (isConfirmed) await deleteBookmark(db, bookmark);
-}
+import { carryOut } from '../ui/overlays/confirm';
 
 export function BookmarkRow({
   bookmark,
@@ -41,12 +24,12 @@ export function BookmarkRow({
   bookmark: Bookmark;
   onEdit(): void;
 }): ReactNode {
-  const { robot, profile } = useSession();
+  const session = useSession();
+  const { profile } = session;
   const isConnected = useIsConnected();
   const { label, icon, pose } = bookmark;
-  const go = (): void => {
-    sendGoal(robot, pose, label);
-    openSection('control');
+  const go = async (): Promise<void> => {
+    if (await sendGoal(session, pose, label)) openSection('control');
   };
   const actions: MenuItem[] = [
     { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: onEdit },
@@ -55,7 +38,7 @@ export function BookmarkRow({
       icon: Trash,
       testID: 'action-delete',
       isDestructive: true,
-      onPress: () => attempt('delete the bookmark', () => askToDelete(bookmark)),
+      onPress: () => carryOut('delete the bookmark', checkDeleteBookmark(session, bookmark)),
     },
   ];
   return (

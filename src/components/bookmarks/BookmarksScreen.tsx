@@ -5,15 +5,15 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { Bookmark } from '@/lib/model/bookmark';
+import { newBookmark } from '@/lib/session/bookmarks';
+import { useBookmarks } from '@/store/bookmarks';
 import { useIsConnected, useIsLocalized, useSession } from '@/store/session';
 import { space } from '@/theme';
 
 import { BookmarkEditor } from './BookmarkEditor';
 import { BookmarkMap } from './BookmarkMap';
 import { BookmarkRow } from './BookmarkRow';
-import { newBookmark } from './newBookmark';
 import { takeRobotPose } from './robotPose';
-import { useBookmarks } from './useBookmarks';
 import { Screen } from '../shell/Screen';
 import { SECTIONS } from '../shell/navigation';
 import { Button } from '../ui/Button';
@@ -36,12 +36,13 @@ function useHindrance(): string | null {
 }
 
 function BookmarkList({ onEdit }: { onEdit(editing: Editing): void }): ReactNode {
-  const { robot, profile } = useSession();
+  const session = useSession();
+  const { robot } = session;
   const hindrance = useHindrance();
   const [isPicking, setIsPicking] = useState(false);
   const edit = (bookmark: Bookmark): void => onEdit({ bookmark, isNew: false });
   const add = (pose: Pose2D | null): void => {
-    if (pose) onEdit({ bookmark: newBookmark(profile.id, pose), isNew: true });
+    if (pose) onEdit({ bookmark: newBookmark(session, pose), isNew: true });
   };
   return (
     <Screen

@@ -3,15 +3,13 @@ import type { ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
 import { errorWords, formatPose } from '@/lib/base/text';
-import { saveBookmark } from '@/lib/db/bookmarks';
 import { type Bookmark, bookmarkContentSchema } from '@/lib/model/bookmark';
-import type { Robot } from '@/lib/robot/robot';
+import { keepBookmark, newBookmark } from '@/lib/session/bookmarks';
 import { showOverlay } from '@/store/overlays';
-import { storage } from '@/store/stored';
+import { type Session, useSession } from '@/store/session';
 import { showToast } from '@/store/toasts';
 
 import { IconPicker } from './IconPicker';
-import { newBookmark } from './newBookmark';
 import { takeRobotPose } from './robotPose';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/form/TextField';
@@ -20,6 +18,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 const schema = bookmarkContentSchema.omit({ pose: true });
 
 function BookmarkDialog({ bookmark, close }: { bookmark: Bookmark; close(): void }): ReactNode {
+  const session = useSession();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { label: bookmark.label, icon: bookmark.icon },
@@ -27,7 +26,7 @@ function BookmarkDialog({ bookmark, close }: { bookmark: Bookmark; close(): void
   const { isSubmitting } = useFormState({ control });
   const { field: icon } = useController({ control, name: 'icon' });
   const save = handleSubmit((content) =>
-    saveBookmark(storage().db, { ...bookmark, ...content }).then(
+    keepBookmark(session, { ...bookmark, ...content }).then(
       () => {
         close();
         showToast({ text: `Bookmarked ${content.label}`, tone: 'success' });
@@ -59,9 +58,9 @@ function BookmarkDialog({ bookmark, close }: { bookmark: Bookmark; close(): void
 }
 
 /** The pose is taken at the tap, since the robot can move on while the label is typed. */
-export async function bookmarkHere(robot: Robot): Promise<void> {
-  const pose = takeRobotPose(robot);
+export async function bookmarkHere(session: Session): Promise<void> {
+  const pose = takeRobotPose(session.robot);
   if (!pose) return;
-  const bookmark = newBookmark(robot.profile.id, pose);
+  const bookmark = newBookmark(session, pose);
   await showOverlay((close) => <BookmarkDialog bookmark={bookmark} close={close} />);
 }

@@ -3,17 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import type { RobotProfile } from '@/lib/model/profile';
 import type { ProfileFix } from '@/lib/robot/health/health';
-import { storeProfile } from '@/store/profiles';
-import { useSession } from '@/store/session';
-import { attempt, showToast } from '@/store/toasts';
+import { checkSaveProfile } from '@/lib/session/profiles';
+import { sessions, useSession } from '@/store/session';
+import { showToast } from '@/store/toasts';
 
-import { mayInterruptRobot } from '../profiles/openRobot';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Surfaces';
+import { carryOut } from '../ui/overlays/confirm';
 
 async function applyFix(profile: RobotProfile, { changes }: ProfileFix): Promise<void> {
-  if (!(await mayInterruptRobot('Save and reconnect'))) return;
-  if (await attempt('save', () => storeProfile({ ...profile, ...changes }))) {
+  if (await carryOut('save', checkSaveProfile(sessions(), { ...profile, ...changes }))) {
     showToast({ text: `Saved to ${profile.name}`, tone: 'success' });
   }
 }

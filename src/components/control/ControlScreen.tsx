@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { distanceM, type Point } from '@/lib/base/geometry/pose';
+import { useBookmarks } from '@/store/bookmarks';
 import { useIsMapLive } from '@/store/map';
 import { useIsConnected, useSession } from '@/store/session';
 
@@ -10,7 +11,6 @@ import { GoalChip } from './GoalChip';
 import { type DraftGoal, GoalQuestion } from './GoalQuestion';
 import { BatteryReading, LocalizationNotice } from './RobotStatus';
 import { bookmarkPins } from '../bookmarks/bookmarkPins';
-import { useBookmarks } from '../bookmarks/useBookmarks';
 import { CameraPip } from '../camera/CameraPip';
 import { AddWaypointButton } from '../camera/teaching/AddWaypointButton';
 import { TaughtPins } from '../camera/teaching/TaughtPins';

@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function ControlTools({ canPlaceGoal, isPlacingGoal, onGoalTool }: Props): ReactNode {
-  const { robot } = useSession();
+  const session = useSession();
   const isLocalized = useIsLocalized();
   return (
     <>
@@ -34,7 +34,7 @@ export function ControlTools({ canPlaceGoal, isPlacingGoal, onGoalTool }: Props)
         icon={BookmarkPlus}
         testID="bookmark-here"
         disabled={!isLocalized}
-        onPress={() => bookmarkHere(robot)}
+        onPress={() => bookmarkHere(session)}
       />
       <PipTool />
       <StopTarget>

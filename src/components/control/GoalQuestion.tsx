@@ -4,13 +4,11 @@ import type { ReactNode } from 'react';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import { formatPose } from '@/lib/base/text';
-import { cellAt } from '@/lib/map/cells';
 import { useSession } from '@/store/session';
 
 import { sendGoal } from './sendGoal';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { confirm } from '../ui/overlays/confirm';
 
 export interface DraftGoal {
   pose: Pose2D;
@@ -18,32 +16,12 @@ export interface DraftGoal {
   label: string;
 }
 
-const DOUBTS = {
-  free: null,
-  occupied: {
-    title: 'This goal is in an obstacle',
-    message: 'The robot may stop up to a metre short of it, or find no route.',
-  },
-  unknown: {
-    title: 'This goal is outside the known map',
-    message: 'Nothing has been mapped there, so the robot may plan through walls it has not seen.',
-  },
-  outside: {
-    title: 'This goal is outside the known map',
-    message: 'It lies beyond the edge of the map, where the robot will probably find no route.',
-  },
-};
-
 /** Asks before a placed goal is sent, and again where the map gives reason to. */
 export function GoalQuestion({ draft, onDone }: { draft: DraftGoal; onDone(): void }): ReactNode {
-  const { robot } = useSession();
+  const session = useSession();
   const { pose, label } = draft;
   const send = async (): Promise<void> => {
-    const grid = robot.map.grid.getState();
-    const doubt = DOUBTS[grid ? cellAt(grid, pose) : 'outside'];
-    if (doubt && !(await confirm({ ...doubt, confirmLabel: 'Send anyway' }))) return;
-    onDone();
-    sendGoal(robot, pose, label);
+    if (await sendGoal(session, pose, label)) onDone();
   };
   return (
     <Chip icon={Flag} title="Go here?" detail={label || formatPose(pose)}>

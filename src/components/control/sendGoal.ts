@@ -1,10 +1,15 @@
 import type { Pose2D } from '@/lib/base/geometry/pose';
-import type { Robot } from '@/lib/robot/robot';
+import { checkGoal } from '@/lib/session/poses';
+import type { Session } from '@/store/session';
 import { showToast } from '@/store/toasts';
 
-/** The goal chip follows it from here. One that never leaves the phone says why in a toast. */
-export function sendGoal(robot: Robot, pose: Pose2D, label: string): void {
-  void robot.motion.navigate({ owner: 'operator', pose, label }).then((outcome) => {
+import { ask } from '../ui/overlays/confirm';
+
+/** True once it is on its way, and the goal chip follows it. One that never leaves says why. */
+export async function sendGoal(session: Session, pose: Pose2D, label: string): Promise<boolean> {
+  const proceed = await ask(checkGoal(session, pose, label));
+  void proceed?.().then((outcome) => {
     if (outcome.kind === 'notSent') showToast({ text: outcome.message, tone: 'warning' });
   });
+  return proceed !== null;
 }

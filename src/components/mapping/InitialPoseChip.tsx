@@ -1,30 +1,23 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import { formatPose } from '@/lib/base/text';
-import { isUnderWay } from '@/lib/robot/isUnderWay';
-import { useSession } from '@/store/session';
+import { checkInitialPose, POSE_WHILE_BUSY, type PoseAnswer } from '@/lib/session/poses';
+import { useRobotBusy, useSession } from '@/store/session';
 import { showToast, type Toast } from '@/store/toasts';
 
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
+import { ask } from '../ui/overlays/confirm';
 
 const ANSWERS = {
   confirmed: { text: 'The robot took the pose', tone: 'success' },
   sent: { text: 'Pose sent. The robot has not confirmed it', tone: 'warning' },
   notSent: { text: 'The pose was not sent: no link to the robot', tone: 'danger' },
-} satisfies Record<string, Toast>;
-
-/** Moving the pose under a goal or a run would send the robot somewhere else. */
-function useIsBusy(): boolean {
-  const { robot, runner } = useSession();
-  const hasGoal = useStore(robot.motion.goal, isUnderWay);
-  const isRunning = useStore(runner.run, (run) => run?.state.status === 'running');
-  return hasGoal || isRunning;
-}
+  busy: { text: POSE_WHILE_BUSY, tone: 'warning' },
+} satisfies Record<PoseAnswer, Toast>;
 
 export function InitialPoseChip({
   pose,
@@ -33,15 +26,14 @@ export function InitialPoseChip({
   pose: Pose2D | null;
   onDone(): void;
 }): ReactNode {
-  const { localization } = useSession().robot;
-  const isBusy = useIsBusy();
-  if (isBusy) {
-    return <Notice tone="warning" text="The robot is under way. Stop it before setting its pose" />;
-  }
+  const session = useSession();
+  if (useRobotBusy()) return <Notice tone="warning" text={POSE_WHILE_BUSY} />;
   if (!pose) return <Notice text="Press where the robot stands, and drag the way it faces" />;
   const send = async (): Promise<void> => {
+    const proceed = await ask(checkInitialPose(session, pose));
+    if (!proceed) return;
     onDone();
-    showToast(ANSWERS[await localization.setInitialPose(pose)]);
+    showToast(ANSWERS[await proceed()]);
   };
   return (
     <Chip icon={Crosshair} title="Is it here?" detail={formatPose(pose)}>

@@ -2,22 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type FieldErrors, useForm, useFormState } from 'react-hook-form';
 
-import { findProfile } from '@/lib/db/profiles';
 import {
   type ProfileSettings,
   profileSettingsSchema,
   type RobotProfile,
   STOCK_NAV2_SETTINGS,
 } from '@/lib/model/profile';
-import { storeProfile } from '@/store/profiles';
-import { useOptionalSession } from '@/store/session';
-import { storage, useStored } from '@/store/stored';
-import { attempt } from '@/store/toasts';
+import { checkSaveProfile } from '@/lib/session/profiles';
+import { useProfileToEdit } from '@/store/profiles';
+import { sessions } from '@/store/session';
+import { storage } from '@/store/stored';
 
 import { ConnectionTab } from './ConnectionTab';
 import { LimitsTab } from './LimitsTab';
 import { TOPIC_FIELDS, TopicsTab } from './TopicsTab';
-import { mayInterruptRobot } from './openRobot';
 import type { ProfileValues } from './profileForm';
 import { Screen } from '../shell/Screen';
 import { goBack } from '../shell/navigation';
@@ -27,6 +25,7 @@ import { Card } from '../ui/Surfaces';
 import { FormScroll } from '../ui/form/FormScroll';
 import { SaveButton } from '../ui/form/SaveButton';
 import { useUnsavedGuard } from '../ui/form/useUnsavedGuard';
+import { carryOut } from '../ui/overlays/confirm';
 import { useRoom } from '../ui/useRoom';
 
 const PROFILE_TABS = [
@@ -56,7 +55,6 @@ function faultyField(tab: Tab, errors: FieldErrors<ProfileValues>): FieldName | 
 function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
   const [id] = useState(() => stored?.id ?? storage().newId());
   const [shown, setShown] = useState<{ tab: Tab; focus?: FieldName }>({ tab: PROFILE_TABS[0] });
-  const isInUse = useOptionalSession()?.profile.id === id;
   const form = useForm<ProfileValues, unknown, ProfileSettings>({
     resolver: zodResolver(profileSettingsSchema),
     shouldFocusError: false,
@@ -70,9 +68,9 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
     async (settings) => {
       // Saving reconnects the robot in use, which is not worth doing for nothing.
       if (stored && !isDirty) return leave(() => goBack('profiles'));
-      if (isInUse && !(await mayInterruptRobot('Save and reconnect'))) return;
       const profile = { id, isDemo: false, lastUsedAt: null, ...stored, ...settings };
-      if (await attempt('save', () => storeProfile(profile))) leave(() => goBack('profiles'));
+      if (await carryOut('save', checkSaveProfile(sessions(), profile)))
+        leave(() => goBack('profiles'));
     },
     (faults) => {
       const tab = PROFILE_TABS.find((candidate) => faultyField(candidate, faults));
@@ -111,6 +109,6 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
 }
 
 export function ProfileEditor({ id }: { id: string | undefined }): ReactNode {
-  const query = useStored([], ['profile', id], async (db) => (id ? findProfile(db, id) : null));
+  const query = useProfileToEdit(id);
   return <Loaded query={query}>{(stored) => <ProfileForm stored={stored} />}</Loaded>;
 }

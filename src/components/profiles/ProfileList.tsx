@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { RobotProfile } from '@/lib/model/profile';
-import { addDemo } from '@/store/profiles';
+import { addDemo } from '@/lib/session/profiles';
+import { storage } from '@/store/stored';
 import { attempt } from '@/store/toasts';
 import { space } from '@/theme';
 
@@ -19,7 +20,7 @@ import { Row } from '../ui/Surfaces';
 export function ProfileList({ profiles }: { profiles: readonly RobotProfile[] }): ReactNode {
   const demo = profiles.find((profile) => profile.isDemo);
   const tryDemo = (): Promise<boolean> =>
-    attempt('start the demo', async () => openRobot(demo ?? (await addDemo())));
+    attempt('start the demo', async () => openRobot(demo ?? (await addDemo(storage()))));
   const buttons = (
     <>
       <Button

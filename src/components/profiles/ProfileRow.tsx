@@ -7,38 +7,22 @@ import type { ReactNode } from 'react';
 
 import { formatAgo } from '@/lib/base/text';
 import type { RobotProfile } from '@/lib/model/profile';
-import { removeProfile } from '@/store/profiles';
-import { useOptionalSession, useRobotValue } from '@/store/session';
-import { attempt } from '@/store/toasts';
+import { checkDeleteProfile } from '@/lib/session/profiles';
+import { sessions, useOptionalSession, useRobotValue } from '@/store/session';
 import { useNow } from '@/store/useNow';
 
 import { duplicateRobot, exportRobot } from './backupActions';
-import { leavingWarning, openRobot } from './openRobot';
+import { openRobot } from './openRobot';
 import { StatusDot } from '../shell/StatusDot';
 import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
 import { type MenuItem, RowMenu } from '../ui/overlays/Menu';
-import { confirm } from '../ui/overlays/confirm';
+import { carryOut } from '../ui/overlays/confirm';
 
 const MINUTE_MS = 60_000;
 
 function LiveDot(): ReactNode {
   return <StatusDot status={useRobotValue((robot) => robot.connection.status)} />;
-}
-
-async function askToDelete(profile: RobotProfile): Promise<void> {
-  const isConfirmed = await confirm({
-    title: `Delete ${profile.name}?`,
-    message: [
-      leavingWarning(profile),
-      'Its maps, bookmarks, missions, runs and photos are deleted with it. This cannot be undone.',
-    ]
-      .filter(Boolean)
-      .join(' '),
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  });
-  if (isConfirmed) await attempt('delete the robot', () => removeProfile(profile));
 }
 
 export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
@@ -65,7 +49,7 @@ export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
       icon: Trash,
       testID: 'action-delete',
       isDestructive: true,
-      onPress: () => askToDelete(profile),
+      onPress: () => carryOut('delete the robot', checkDeleteProfile(sessions(), profile)),
     },
   ];
   return (
@@ -75,7 +59,7 @@ export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
       detail={`${isDemo ? 'on this device' : host} · ${lastUsed}`}
       leading={isInUse ? <LiveDot /> : <StatusDot status="disconnected" />}
       isSelected={isInUse}
-      onPress={() => attempt('open the robot', () => openRobot(profile))}
+      onPress={() => openRobot(profile)}
     >
       {isDemo && <Tag label="Demo" />}
       <RowMenu subject={name} items={actions} />

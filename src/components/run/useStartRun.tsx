@@ -1,11 +1,6 @@
-import type { RunRequest } from '@/lib/mission/plan';
-import type { PreflightNotice } from '@/lib/mission/preflight/checks';
-import { runPreflight } from '@/lib/mission/preflight/preflight';
-import { onCallOff } from '@/lib/mission/runner/callOff';
-import { isUnfinished } from '@/lib/mission/state';
+import { checkRun, type ReadRequest, unfinishedRun } from '@/lib/session/startRun';
 import { showOverlay } from '@/store/overlays';
 import { type Session, useSession } from '@/store/session';
-import { storage } from '@/store/stored';
 import { attempt, showToast } from '@/store/toasts';
 
 import { PreflightDialog } from './PreflightDialog';
@@ -13,43 +8,25 @@ import { openRun } from './openRun';
 
 let isStarting = false;
 
-/** Reading a mission takes a moment too, so it is handed over as work to do. Null where it is gone. */
-type ReadRequest = () => Promise<RunRequest | null>;
-
-/** Null where Stop, a takeover or leaving the screen came while it was read or checked. */
-async function check(
-  { robot }: Session,
-  read: ReadRequest,
-): Promise<{ request: RunRequest; notices: PreflightNotice[] } | null> {
-  let isCalledOff = false;
-  const stopListening = onCallOff(robot, () => (isCalledOff = true));
-  try {
-    const request = await read();
-    if (!request) return null;
-    const notices = await runPreflight(robot, storage(), request);
-    return isCalledOff ? null : { request, notices };
-  } finally {
-    stopListening();
-  }
-}
-
 async function startRun(session: Session, read: ReadRequest): Promise<void> {
-  const current = session.runner.run.getState();
-  if (current && isUnfinished(current.state.status)) {
-    const text = `${current.plan.mission.name} is not finished. One run goes at a time.`;
-    const link = { label: 'Show', onPress: () => openRun(current.plan.id) };
-    return showToast({ text, tone: 'warning', link });
+  let missionName = '';
+  const checked = await checkRun(session, async () => {
+    const request = await read();
+    missionName = request?.mission.name ?? '';
+    return request;
+  });
+  if (checked.kind === 'refused') {
+    const other = unfinishedRun(session);
+    const link = other ? { label: 'Show', onPress: () => openRun(other.plan.id) } : undefined;
+    return showToast({ text: checked.message, tone: 'warning', link });
   }
-  const checked = await check(session, read);
-  if (!checked) return;
-  const { request, notices } = checked;
   const isWanted =
-    notices.length === 0 ||
+    checked.questions.length === 0 ||
     (await showOverlay<boolean>((close) => (
-      <PreflightDialog missionName={request.mission.name} notices={notices} close={close} />
+      <PreflightDialog missionName={missionName} notices={checked.questions} close={close} />
     )));
   if (!isWanted) return;
-  const result = await session.runner.start(request);
+  const result = await checked.proceed();
   if (result.kind === 'started') openRun(result.runId);
   else showToast({ text: result.message, tone: 'warning' });
 }

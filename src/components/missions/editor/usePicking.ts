@@ -4,11 +4,11 @@ import type { Pose2D } from '@/lib/base/geometry/pose';
 import { openStep } from '@/lib/mission/editing/editor';
 import { newStep, placeWaypoint } from '@/lib/mission/editing/stepDraft';
 import { waypointNumbers } from '@/lib/mission/editing/stepList';
+import { useBookmarks } from '@/store/bookmarks';
 import { storage } from '@/store/stored';
 
 import { addSteps, useEditor, useEditorState } from './editorContext';
 import type { Picking } from '../../bookmarks/PlacesMap';
-import { useBookmarks } from '../../bookmarks/useBookmarks';
 
 /**
  * With a waypoint open, one press on the map places it. With no step open, each press adds a

@@ -6,12 +6,12 @@ import type { Pose2D } from '@/lib/base/geometry/pose';
 import { formatPose } from '@/lib/base/text';
 import { NO_PLACE, placeWaypoint, type WaypointDraft } from '@/lib/mission/editing/stepDraft';
 import type { Bookmark } from '@/lib/model/bookmark';
+import { useBookmarks } from '@/store/bookmarks';
 import { useSession } from '@/store/session';
 import { space } from '@/theme';
 
 import { PlaceButtons } from '../../bookmarks/PlaceButtons';
 import { BOOKMARK_GLYPHS } from '../../bookmarks/bookmarkIcons';
-import { useBookmarks } from '../../bookmarks/useBookmarks';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
 import { Field } from '../../ui/form/FormLayout';

@@ -1,15 +1,10 @@
+import type { Checked, Question } from '@/lib/session/checked';
 import { showOverlay } from '@/store/overlays';
+import { attempt, showToast } from '@/store/toasts';
 
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { Dialog } from './Dialog';
-
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  isDestructive?: boolean;
-}
 
 export async function confirm(question: Question): Promise<boolean> {
   const answer = await showOverlay<boolean>((close) => (
@@ -31,6 +26,32 @@ export async function confirm(question: Question): Promise<boolean> {
     </Dialog>
   ));
   return answer === true;
+}
+
+/** Says why a request is refused, or asks its questions in turn. Gives what goes ahead, if all agree. */
+export async function ask<Result>(
+  checked: Checked<Result>,
+): Promise<(() => Promise<Result>) | null> {
+  if (checked.kind === 'refused') {
+    showToast({ text: checked.message, tone: 'warning' });
+    return null;
+  }
+  for (const question of checked.questions) if (!(await confirm(question))) return null;
+  return checked.proceed;
+}
+
+/** Asks, goes ahead, and says so where it fails: `carryOut('save', checkSave(…))`. True once done. */
+export async function carryOut(
+  what: string,
+  checking: Checked<unknown> | Promise<Checked<unknown>>,
+): Promise<boolean> {
+  let isDone = false;
+  await attempt(what, async () => {
+    const proceed = await ask(await checking);
+    await proceed?.();
+    isDone = proceed !== null;
+  });
+  return isDone;
 }
 
 /** Something that has to be read, such as why an import was refused. */

@@ -2,8 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { listBookmarks } from '@/lib/db/bookmarks';
 import type { Bookmark } from '@/lib/model/bookmark';
-import { useSession } from '@/store/session';
-import { useStored } from '@/store/stored';
+
+import { useSession } from './session';
+import { useStored } from './stored';
 
 /** Those of the robot in use, oldest first. */
 export function useBookmarks(): UseQueryResult<Bookmark[]> {

@@ -1,0 +1,85 @@
+/* Connecting to another robot, or saving or deleting the one in use, leaves that one. */
+import { type Checked, type Question, ready } from './checked';
+import { deleteProfile } from './deleteProfile';
+import type { Session } from './session';
+import type { Sessions } from './sessions';
+import { logError } from '../base/diagnostics';
+import { putBookmark } from '../db/bookmarks';
+import { putMission } from '../db/missions';
+import { markProfileUsed, putProfile, saveProfile } from '../db/profiles';
+import type { Storage } from '../db/storage';
+import type { RobotProfile } from '../model/profile';
+import { demoContent } from '../sim/demo';
+
+function sessionOf({ current }: Sessions, { id }: RobotProfile): Session | null {
+  const session = current.getState();
+  return session?.profile.id === id ? session : null;
+}
+
+function leavingQuestion(session: Session | null, confirmLabel: string): Question | null {
+  const busy = session?.busy.getState();
+  if (!session || !busy || busy === 'externalGoal') return null;
+  const { name } = session.profile;
+  const words =
+    busy === 'notSeenToStop'
+      ? {
+          title: `${name} may still be moving`,
+          message: 'It has not been seen to stop, and the app gives up trying once you leave it.',
+        }
+      : {
+          title: `${name} is busy`,
+          message: 'This cancels the goal that the app sent it, and interrupts its mission.',
+        };
+  return { ...words, confirmLabel, isDestructive: true };
+}
+
+export function checkConnect(sessions: Sessions, profile: RobotProfile): Checked {
+  const { db, clock } = sessions.storage;
+  const left = sessionOf(sessions, profile) ? null : sessions.current.getState();
+  return ready([leavingQuestion(left, 'Switch robot')], async () => {
+    const inUse = sessionOf(sessions, profile);
+    if (inUse) inUse.robot.connection.retry();
+    else await sessions.switchTo(profile);
+    // On a full disk the robot must still open.
+    await markProfileUsed(db, profile.id, clock.now()).catch((error: unknown) =>
+      logError('storage', 'note the time of use', error),
+    );
+  });
+}
+
+/** The robot in use reconnects with its new settings. */
+export function checkSaveProfile(sessions: Sessions, profile: RobotProfile): Checked {
+  const inUse = sessionOf(sessions, profile);
+  // A pending Stop is handed on to the new connection, so mending a setting gives nothing up.
+  const left = inUse?.busy.getState() === 'notSeenToStop' ? null : inUse;
+  return ready([leavingQuestion(left, 'Save and reconnect')], async () => {
+    await saveProfile(sessions.storage.db, profile);
+    if (sessionOf(sessions, profile)) await sessions.switchTo(profile);
+  });
+}
+
+export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): Checked {
+  const warning = leavingQuestion(sessionOf(sessions, profile), 'Delete')?.message;
+  const loss =
+    'Its maps, bookmarks, missions, runs and photos are deleted with it. This cannot be undone.';
+  const question = {
+    title: `Delete ${profile.name}?`,
+    message: warning ? `${warning} ${loss}` : loss,
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  };
+  return ready([question], async () => {
+    if (sessionOf(sessions, profile)) await sessions.switchTo(null);
+    await deleteProfile(sessions.storage, profile.id);
+  });
+}
+
+export async function addDemo({ db, clock, newId }: Storage): Promise<RobotProfile> {
+  const { profile, bookmarks, mission } = demoContent(newId, clock.now());
+  await db.write(['profiles', 'bookmarks', 'missions'], async (sql) => {
+    await putProfile(sql, profile);
+    for (const bookmark of bookmarks) await putBookmark(sql, bookmark);
+    await putMission(sql, mission);
+  });
+  return profile;
+}

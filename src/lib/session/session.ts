@@ -1,0 +1,77 @@
+/* The one place where a robot, a runner and storage are wired together. */
+import { type Busy, watchBusy } from './busy';
+import { logError } from '../base/diagnostics';
+import type { Live } from '../base/live';
+import type { Dial } from '../base/socket';
+import { createPhotographer } from '../capture/createPhotographer';
+import type { Photographer } from '../capture/photographer';
+import type { MakeThumbnail } from '../capture/thumbnails';
+import type { Storage } from '../db/storage';
+import { createRunner } from '../mission/runner/createRunner';
+import type { Runner } from '../mission/runner/runner';
+import type { RobotProfile } from '../model/profile';
+import { createRobot } from '../robot/createRobot';
+import type { Debts } from '../robot/motion/motion';
+import type { Robot } from '../robot/robot';
+import { openLastSeenMap, type ShownMap } from '../savedMaps/lastSeenMap';
+import { removeStrayMapFiles } from '../savedMaps/savedMaps';
+import { createDemoRobot } from '../sim/demo';
+
+export interface KeyValues {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** What a phone, a browser or a Node program supplies. The clock comes with `storage`. */
+export interface Device {
+  storage: Storage;
+  /** For what must be kept even where the database cannot be written. */
+  keyValues: KeyValues;
+  dial: Dial;
+  makeThumbnail: MakeThumbnail;
+  /** The same for every start of this install. */
+  installId: string;
+}
+
+/** The robot in use, connected or not, and what works with it. */
+export interface Session {
+  profile: RobotProfile;
+  storage: Storage;
+  robot: Robot;
+  photographer: Photographer;
+  runner: Runner;
+  /** The robot's live map, else the last one seen. */
+  map: Live<ShownMap>;
+  busy: Live<Busy | null>;
+  /** Stops what this app started, and closes every socket and timer. */
+  close(): Promise<Debts>;
+}
+
+export async function openSession(
+  device: Device,
+  profile: RobotProfile,
+  debts?: Debts,
+): Promise<Session> {
+  const { storage, installId, makeThumbnail } = device;
+  const { clock } = storage;
+  const demo = profile.isDemo ? createDemoRobot(clock) : null;
+  const robot = createRobot({ profile, dial: demo?.dial ?? device.dial, clock, installId, debts });
+  const photographer = createPhotographer({ robot, storage, makeThumbnail });
+  const runner = createRunner({ robot, storage, photographer });
+  const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
+  removeStrayMapFiles(storage, profile.id).catch((error: unknown) =>
+    logError('storage', 'tidy the saved maps', error),
+  );
+
+  async function close(): Promise<Debts> {
+    lastSeenMap.close();
+    // Side by side, so that stopping the robot does not wait for storage.
+    const [, owed] = await Promise.all([runner.close(), robot.close()]);
+    demo?.close();
+    return owed;
+  }
+
+  const busy = watchBusy(robot.motion, runner);
+  return { profile, storage, robot, photographer, runner, map: lastSeenMap.shown, busy, close };
+}
