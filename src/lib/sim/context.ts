@@ -30,7 +30,10 @@ export function createContext(clock: Clock, settings: Settings): SimContext {
     faults,
     recorder: new Recorder(timers),
     graph: new Graph({
-      namespace: () => (faults.has('namespaced') ? '/robot1' : settings.namespace),
+      namespaceOf(name) {
+        if (faults.has('shared-tf')) return name.startsWith('/tf') ? '' : '/robot1';
+        return faults.has('namespaced') ? '/robot1' : settings.namespace;
+      },
       isLaunched: (name) => !faults.has('no-nav2') || !NAV2_NAMES.test(name),
     }),
     stamp(atMs = timers.nowMs) {

@@ -16,6 +16,7 @@ interface Entries {
   initialPoses: { pose: Pose2D };
   /** Pictures that left for a client. */
   frames: { madeAtMs: number; pose: Pose2D; bytes: Uint8Array };
+  destroyedSubscriptions: { topic: string };
   /** What a real bridge drops with a line on its console and none to the client. */
   ignored: { reason: string };
 }
@@ -36,6 +37,7 @@ export class Recorder {
     publishes: [],
     initialPoses: [],
     frames: [],
+    destroyedSubscriptions: [],
     ignored: [],
   };
   private readonly events = new EventEmitter<keyof Entries>();

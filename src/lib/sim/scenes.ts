@@ -1,6 +1,7 @@
 import type { Bridge } from './bridge/bridge';
 import type { SimContext } from './context';
 import type { Scene } from './faults';
+import { STATUS } from './graph/actionServer';
 import type { Network } from './network/network';
 import type { MapServer } from './robot/mapServer';
 import type { Navigation } from './robot/navigation';
@@ -55,6 +56,14 @@ export function directScenes(context: SimContext, stage: Stage): Cues {
       network.isRefusing = true;
       network.dropAll();
       timers.after(10_000, () => (network.isRefusing = false));
+    });
+  });
+
+  recorder.on('goalEnds', ({ action, status }) => {
+    if (action !== '/navigate_to_pose' || status !== STATUS.succeeded) return;
+    cue('cut-on-arrival', 0, () => {
+      faults.add('cut-frames');
+      timers.after(3000, () => faults.add('padded-frames').delete('cut-frames'));
     });
   });
 

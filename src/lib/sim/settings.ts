@@ -3,6 +3,7 @@ import type { Pose2D } from '../base/geometry/pose';
 /** Messages a second. A topic costs nothing while nobody subscribes. */
 interface Rates {
   tfHz: number;
+  odomHz: number;
   poseHz: number;
   scanHz: number;
   cameraHz: number;
@@ -29,12 +30,19 @@ export interface Settings {
   legVariation: number;
   seed: number;
   radiusM: number;
+  /** Between the poses of a plan. */
+  planSpacingM: number;
+  /** How far short the fault `false-arrival` stops. */
+  falseArrivalM: number;
   /** How long a velocity holds without a new one. */
   commandTimeoutMs: number;
   /** How long a finished goal stays on the status topic. */
   goalMemoryMs: number;
   /** How far the robot's clock is ahead of the one passed in. */
   clockSkewMs: number;
+  /** Shares of a full battery. */
+  drainPerHour: number;
+  chargePerHour: number;
   scanBeams: number;
   cameraLagMs: number;
   /** The width of drawn pictures, which are 16:9. */
@@ -60,9 +68,13 @@ const DEFAULTS: Settings = {
   legVariation: 0,
   seed: 1,
   radiusM: 0.22,
+  planSpacingM: 0.025,
+  falseArrivalM: 3,
   commandTimeoutMs: Infinity,
   goalMemoryMs: 900_000,
   clockSkewMs: 0,
+  drainPerHour: 0.06,
+  chargePerHour: 0.5,
   scanBeams: 360,
   cameraLagMs: 0,
   cameraWidth: 640,
@@ -70,10 +82,11 @@ const DEFAULTS: Settings = {
   encodeCbor: null,
   rates: {
     tfHz: 20,
+    odomHz: 20,
     poseHz: 10,
     scanHz: 5,
     cameraHz: 10,
-    feedbackHz: 10,
+    feedbackHz: 100,
     batteryHz: 1,
     mapHz: 0.2,
   },

@@ -1,17 +1,20 @@
 import { Bridge } from './bridge/bridge';
 import { type BridgeKind, BRIDGES, type BridgeTraits } from './bridge/kinds';
 import { Session } from './bridge/session';
+import type { Counts } from './bridge/traffic';
 import { createContext } from './context';
 import type { Fault } from './faults';
 import type { Log } from './log';
 import { Network } from './network/network';
 import { Base, type Velocity } from './robot/base';
+import { Battery } from './robot/battery';
 import { serveCamera } from './robot/camera';
-import { serveBattery, serveChatter, serveServices } from './robot/extras';
+import { serveChatter, serveServices } from './robot/extras';
 import { serveLaser } from './robot/laser';
-import { servePose, serveTransforms } from './robot/localization';
+import { servePose } from './robot/localization';
 import { serveMap } from './robot/mapServer';
 import { type Navigation, serveNavigation } from './robot/navigation';
+import { serveOdometry, serveTransforms } from './robot/odometry';
 import { serveTeleop } from './robot/teleop';
 import { directScenes } from './scenes';
 import { type SettingChanges, type Settings, withDefaults } from './settings';
@@ -29,7 +32,7 @@ export interface SimulatorOptions extends SettingChanges {
 }
 
 export interface Simulator extends Pick<Navigation, 'liveGoals' | 'sendGoal' | 'freeze' | 'thaw'> {
-  /** Reaches this robot, whatever the URL. */
+  /** Reaches this robot, whatever the host. */
   dial: Network['dial'];
   log: Log;
   /** Latency, bandwidth, speeds, lag and pictures can be changed while it runs. */
@@ -39,6 +42,12 @@ export interface Simulator extends Pick<Navigation, 'liveGoals' | 'sendGoal' | '
   /** How the wheels really turn. */
   velocity(): Velocity;
   socketCount(): number;
+  /** What clients have cost the bridge so far: for one topic, service or action, or for all. */
+  traffic(name?: string): Counts;
+  /** From 0 to 1. */
+  charge(): number;
+  /** `isCharging` is a cable that someone has plugged in or pulled. */
+  setBattery(state: { charge?: number; isCharging?: boolean }): void;
   setFault(fault: Fault, isOn?: boolean): void;
   dropSockets(): void;
   refuseDials(isRefusing?: boolean): void;
@@ -66,6 +75,7 @@ export function createSimulator(options: SimulatorOptions): Simulator {
   const terrain = new Terrain(world);
   const start = world.start ?? findStart(world);
   const base = new Base(context, terrain, start);
+  const battery = new Battery(context);
   const navigation = serveNavigation(context, { terrain, base, distro: traits.distro });
   const mapServer = serveMap(context, terrain, base);
 
@@ -86,6 +96,8 @@ export function createSimulator(options: SimulatorOptions): Simulator {
   const setFault = (fault: Fault, isOn = true): void => {
     const wasOn = context.faults.delete(fault);
     if (isOn) context.faults.add(fault);
+    if (fault === 'ws-path') network.path = isOn ? '/ws' : null;
+    if (fault === 'wheels-held') changeTerrain(() => {});
     if (isOn && fault === 'ignore-goals') navigation.rememberEarlierGoal();
     if (wasOn && !isOn && (fault === 'no-map' || fault === 'late-map')) mapServer.republish(true);
   };
@@ -95,10 +107,9 @@ export function createSimulator(options: SimulatorOptions): Simulator {
   servePose(context, { base, place: teleport, isOnlySource: traits.isMinimal });
   serveLaser(context, terrain, base);
   serveCamera(context, terrain, base);
-  serveBattery(context);
+  serveOdometry(context, base);
   serveChatter(context);
   serveServices(context, mapServer.republish);
-  for (const fault of faults) setFault(fault);
 
   const bridge: Bridge = new Bridge(context, traits, (name) => cues.onTopicSent(name));
   const network: Network = new Network(context.timers, context.settings, (peer) => {
@@ -107,6 +118,7 @@ export function createSimulator(options: SimulatorOptions): Simulator {
   });
   const cues = directScenes(context, { network, bridge, navigation, mapServer, start, block });
   const stalls: Unsubscribe[] = [];
+  for (const fault of faults) setFault(fault);
 
   return {
     dial: network.dial,
@@ -115,6 +127,9 @@ export function createSimulator(options: SimulatorOptions): Simulator {
     pose: (atMs) => base.poseAt(atMs),
     velocity: () => base.velocityAt(),
     socketCount: () => network.socketCount,
+    traffic: (name) => bridge.traffic.of(name),
+    charge: () => battery.charge,
+    setBattery: (state) => battery.set(state),
     liveGoals: navigation.liveGoals,
     sendGoal: navigation.sendGoal,
     freeze: navigation.freeze,

@@ -3,6 +3,7 @@ import { escapeSlashes, pngFrame } from './encoding';
 import { introspectionServices } from './introspection';
 import type { BridgeTraits } from './kinds';
 import { TopicHub } from './topicHub';
+import { Traffic } from './traffic';
 import { absolute, type Service } from '../graph/graph';
 import type { Sample } from '../graph/topic';
 import type { Frame } from '../network/network';
@@ -14,6 +15,7 @@ const BARE_NODE_MESSAGE_BYTES = 1_000_000;
 export class Bridge {
   /** Sockets open and publishes pass, but nothing answers. */
   isUnresponsive = false;
+  readonly traffic = new Traffic();
   readonly topics: TopicHub;
   readonly ownServices: Map<string, Service>;
   private readonly pngFrames = new WeakMap<Sample, { name: string; text: string }>();
@@ -24,6 +26,10 @@ export class Bridge {
     private readonly beforeSending: (topic: string) => void,
   ) {
     this.topics = new TopicHub(context, traits);
+    context.recorder.on('destroyedSubscriptions', ({ topic }) => {
+      this.traffic.add(topic, 'destroyed');
+      if (traits.isFragile) this.isUnresponsive = true;
+    });
     this.ownServices = introspectionServices(this);
   }
 

@@ -5,6 +5,8 @@ export interface BridgeTraits {
   isMinimal: boolean;
   /** A goal or a call keeps its socket from being read until it ends. */
   isBlocking: boolean;
+  /** Stops answering for good when a topic's last subscriber leaves. */
+  isFragile: boolean;
   defaultCallTimeoutSec: number;
   readsCallTimeout: boolean;
   readsQos: boolean;
@@ -20,6 +22,7 @@ const jazzy: BridgeTraits = {
   distro: 'jazzy',
   isMinimal: false,
   isBlocking: false,
+  isFragile: false,
   defaultCallTimeoutSec: 5,
   readsCallTimeout: true,
   readsQos: true,
@@ -53,6 +56,8 @@ export const BRIDGES = {
   'jazzy-old': { ...jazzy, ...UNPATCHED },
   /** 2.0.0 */
   'humble-old': { ...humble, ...UNPATCHED, readsCallTimeout: false },
+  /** 2.5.0 and 3.1.0 at their unluckiest */
+  fragile: { ...jazzy, isFragile: true },
   minimal: {
     ...jazzy,
     isMinimal: true,

@@ -62,11 +62,14 @@ export class Session implements Listener {
       case 'publish':
         return bridge.topics.publish(this, operation.topic, operation.msg);
       case 'call_service':
-        if (!bridge.isUnresponsive) callService(bridge, operation, this.answering(operation.id));
+        if (bridge.isUnresponsive) return;
+        callService(bridge, operation, this.answering(operation.service, operation.id));
         return;
       case 'send_action_goal': {
         if (bridge.isUnresponsive) return;
-        const cancel = sendGoal(bridge, operation, this.answering(operation.id));
+        if (bridge.context.faults.has('no-action-ops'))
+          return 'Unknown operation: send_action_goal';
+        const cancel = sendGoal(bridge, operation, this.answering(operation.action, operation.id));
         if (cancel) this.goals.set(operation.id, cancel);
         return;
       }
@@ -75,10 +78,10 @@ export class Session implements Listener {
     }
   }
 
-  private answering(id: SendGoal['id']): Answering {
+  private answering(name: string, id: SendGoal['id']): Answering {
     this.isBlocked = this.bridge.isBlocking;
     const send = (frame: object): void =>
-      this.write(() => escapeSlashes(JSON.stringify(frame)), id);
+      this.write(name, () => escapeSlashes(JSON.stringify(frame)), id);
     return {
       send,
       finish: (frame) => {
@@ -92,10 +95,11 @@ export class Session implements Listener {
 
   private subscribe(request: Subscribe): string | undefined {
     const { topic: name, id } = request;
+    this.bridge.traffic.add(name, 'subscribes');
     const subscription =
       this.subscriptions.get(name) ??
       new Subscription(this.bridge.context.timers, (sample: Sample, compressions) =>
-        this.write(() => this.bridge.publishFrame(name, sample, compressions)),
+        this.write(name, () => this.bridge.publishFrame(name, sample, compressions)),
       );
     this.subscriptions.set(name, subscription);
     subscription.requests.set(id, request);
@@ -114,11 +118,12 @@ export class Session implements Listener {
     this.bridge.topics.leave(name, subscription.offer);
   }
 
-  private write(makeFrame: () => Frame | null, id?: SendGoal['id']): void {
+  private write(name: string, makeFrame: () => Frame | null, id?: SendGoal['id']): void {
     const { bridge, peer } = this;
     if (this.hasEnded || bridge.isUnresponsive || peer.backlog() >= bridge.traits.mostWaitingFrames)
       return;
     const frame = makeFrame();
+    bridge.traffic.add(name, 'bytes', frame?.length ?? 0);
     if (typeof frame === 'string')
       inFragments(frame, bridge.maxMessageBytes, id).forEach(peer.send);
     else if (frame && frame.length <= bridge.maxMessageBytes) peer.send(frame);

@@ -86,6 +86,7 @@ export class TopicHub {
     if (feed?.members.size !== 0) return;
     feed.stop?.();
     this.feeds.delete(name);
+    this.context.recorder.add('destroyedSubscriptions', { topic: name });
   }
 
   advertise(client: object, name: string, type: string): string | undefined {

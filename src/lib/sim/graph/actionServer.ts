@@ -10,7 +10,7 @@ import type { Stamp } from './messages';
 import { fields, read, time } from './schemas';
 import { sampleOf, type Topic } from './topic';
 
-const STATUS = {
+export const STATUS = {
   accepted: 1,
   executing: 2,
   canceling: 3,

@@ -43,9 +43,9 @@ export function absolute(name: string): string {
   return name.startsWith('/') ? name : `/${name}`;
 }
 
+/** Both take plain names. */
 interface Layout {
-  namespace(): string;
-  /** By plain name. */
+  namespaceOf(name: string): string;
   isLaunched(name: string): boolean;
 }
 
@@ -61,16 +61,17 @@ class Names<Entry> {
   }
 
   find(name: string): Entry | undefined {
-    const prefix = this.layout.namespace();
-    const plainName = absolute(name).slice(prefix.length);
-    const isThere = absolute(name) === prefix + plainName && this.layout.isLaunched(plainName);
-    return isThere ? this.entries.get(plainName) : undefined;
+    const path = absolute(name);
+    const plainName = [path, path.slice(this.layout.namespaceOf('/').length)].find(
+      (plain) => this.layout.namespaceOf(plain) + plain === path && this.layout.isLaunched(plain),
+    );
+    return plainName === undefined ? undefined : this.entries.get(plainName);
   }
 
   list(): [name: string, entry: Entry][] {
     return [...this.entries]
       .filter(([name]) => this.layout.isLaunched(name))
-      .map(([name, entry]) => [this.layout.namespace() + name, entry]);
+      .map(([name, entry]) => [this.layout.namespaceOf(name) + name, entry]);
   }
 }
 

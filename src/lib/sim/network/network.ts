@@ -29,6 +29,8 @@ interface Connection {
 /** Everything between a client and the bridge: delay, bandwidth, stalls and drops. */
 export class Network {
   isRefusing = false;
+  /** The one path at which a dial is answered, or null for any. */
+  path: string | null = null;
   private holds = 0;
   private readonly medium: Medium;
   private readonly connections = new Set<Connection>();
@@ -45,7 +47,7 @@ export class Network {
     return this.connections.size;
   }
 
-  readonly dial = (_url: string, handlers: ClientHandlers): Socket => {
+  readonly dial = (url: string, handlers: ClientHandlers): Socket => {
     const { medium } = this;
     const isHeld = (): boolean => this.holds + connection.holds > 0;
     const up: Lane = { waiting: [], isHeld };
@@ -76,7 +78,8 @@ export class Network {
     this.connections.add(connection);
     medium.send(up, 0, () => {
       if (!this.connections.has(connection)) return;
-      if (this.isRefusing) return connection.drop();
+      const path = url.replace(/^\w+:\/\/[^/]*|\?.*$/g, '');
+      if (this.isRefusing || path !== (this.path ?? path)) return connection.drop();
       toClient(0, (to) => {
         isOpen = true;
         to.onOpen();

@@ -13,13 +13,14 @@ const WANDER = { share: 0.08, periodSec: 410 };
 /** Without a JIT a full picture takes longer than this, and would hold up the app's own thread. */
 const AFFORDABLE_MS = 30;
 const WARM_UP_PICTURES = 4;
+const DARK_SHARE = 0.05;
 
 /**
  * Makes the PNG that a camera at a pose would see. A robot that stands still costs no redrawing,
  * and on a slow device one that moves gets pictures of half the width.
  */
 export function createViewer(
-  { settings, timers, stamp }: SimContext,
+  { settings, timers, faults, stamp }: SimContext,
   terrain: Terrain,
 ): (pose: Pose2D, isMoving: boolean) => Uint8Array {
   const full = new Renderer(terrain, settings.cameraWidth);
@@ -52,6 +53,9 @@ export function createViewer(
     if (!drawn?.of.every((part, index) => part === scene[index])) {
       drawn = { of: scene, paint: draw(renderer, pose) };
     }
-    return drawn.paint(noisyPalette(random));
+    const palette = noisyPalette(random);
+    return drawn.paint(
+      faults.has('dark-frames') ? palette.map((level) => level * DARK_SHARE) : palette,
+    );
   };
 }

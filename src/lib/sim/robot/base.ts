@@ -105,7 +105,8 @@ export class Base {
     const oldestMs = this.stretchAt(nowMs - MEMORY_MS).startMs;
     this.timeline = this.timeline.filter(({ startMs }) => startMs >= oldestMs && startMs < nowMs);
     let [startMs, from] = [nowMs, pose];
-    for (const { durationMs, ...velocity } of [...moves, { ...STILL, durationMs: Infinity }]) {
+    const made = this.context.faults.has('wheels-held') ? [] : moves;
+    for (const { durationMs, ...velocity } of [...made, { ...STILL, durationMs: Infinity }]) {
       this.timeline.push({ ...velocity, startMs, from });
       if (durationMs === Infinity) return;
       startMs += durationMs;

@@ -2,9 +2,11 @@ import { fromByteArray } from 'base64-js';
 
 import type { SimContext } from '../context';
 import type { Base } from './base';
+import { framesOf } from './frames';
 import { joinBytes } from '../../base/bytes/words';
 import { header, stampOf } from '../graph/messages';
 import { type Sample, sampleOf } from '../graph/topic';
+import { damaged } from '../picture/damage';
 import { formatOf, withFrameNote } from '../picture/frameNote';
 import { createViewer } from '../picture/viewer';
 import type { Terrain } from '../world/terrain';
@@ -30,16 +32,20 @@ export function serveCamera(context: SimContext, terrain: Terrain, base: Base): 
   /** `isRepeat` sends the last picture again. */
   const frame = (madeAtMs: number, isRepeat: boolean): Sample => {
     const pose = isRepeat ? lastPose : base.poseAt(madeAtMs);
-    const head = header(faults.has('zero-stamps') ? stampOf(0) : stamp(madeAtMs), 'camera_link');
+    const head = header(
+      faults.has('zero-stamps') ? stampOf(0) : stamp(madeAtMs),
+      framesOf(faults).camera,
+    );
     const { linear, angular } = base.velocityAt(madeAtMs);
     const isMoving = linear !== 0 || angular !== 0;
     [lastMadeMs, lastPose] = [madeAtMs, pose];
     return sampleOf(() => {
       if (faults.has('raw-image')) return { header: head, ...RAW_IMAGE };
-      const bytes =
-        (isRepeat ? lastBytes : null) ??
-        withFrameNote(settings.picture?.(pose) ?? view(pose, isMoving), { madeAtMs, pose });
-      lastBytes = bytes;
+      if (!isRepeat || !lastBytes) {
+        const given = faults.has('dark-frames') ? undefined : settings.picture?.(pose);
+        lastBytes = withFrameNote(given ?? view(pose, isMoving), { madeAtMs, pose });
+      }
+      const bytes = damaged(lastBytes, faults);
       recorder.add('frames', { madeAtMs, pose, bytes });
       if (faults.has('depth-image')) {
         const data = fromByteArray(joinBytes([new Uint8Array(DEPTH_PREFIX_BYTES), bytes]));

@@ -1,42 +1,15 @@
-/* The battery, and the topics and services that missions can be tried on. */
+/* The topics and services that missions can be tried on. */
 import type { z } from 'zod';
 
 import type { SimContext } from '../context';
 import { service } from '../graph/graph';
-import { header } from '../graph/messages';
 import { fields, flag, nothing, read, text } from '../graph/schemas';
-import { sampleOf } from '../graph/topic';
 
 const TRIGGER = 'std_srvs/srv/Trigger';
 const EMPTY = 'std_srvs/srv/Empty';
 const CHATTER_TYPE = 'std_msgs/msg/String';
-const CHARGE = { start: 0.87, lostPerHour: 0.06, least: 0.35, low: 0.08 };
-const DISCHARGING = 2;
 
 const chatter = fields({ data: text });
-
-export function serveBattery({ graph, timers, settings, faults, stamp }: SimContext): void {
-  const startedMs = timers.nowMs;
-  graph.addTopic('/battery_state', {
-    type: 'sensor_msgs/msg/BatteryState',
-    stream: (publish) =>
-      timers.atRate(settings.rates.batteryHz, () => {
-        const lost = (CHARGE.lostPerHour * (timers.nowMs - startedMs)) / 3_600_000;
-        const usual = Math.max(CHARGE.least, CHARGE.start - lost);
-        const percentage = faults.has('low-battery') ? CHARGE.low : usual;
-        const message = {
-          header: header(stamp(), 'base_link'),
-          voltage: Math.fround(21 + 4.2 * percentage),
-          temperature: null,
-          current: -1.5,
-          percentage: Math.fround(percentage),
-          power_supply_status: DISCHARGING,
-          present: true,
-        };
-        publish(sampleOf(() => message));
-      }),
-  });
-}
 
 export function serveChatter({ graph, recorder }: SimContext): void {
   graph.addTopic('/chatter', {

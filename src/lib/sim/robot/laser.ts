@@ -2,11 +2,11 @@ import type { Pose2D } from '../../base/geometry/pose';
 import type { SimContext } from '../context';
 import type { Fault } from '../faults';
 import type { Base } from './base';
+import { framesOf } from './frames';
 import { header, type Quaternion, turnedBy } from '../graph/messages';
 import { sampleOf } from '../graph/topic';
 import type { Terrain } from '../world/terrain';
 
-export const LASER_FRAME = 'base_scan';
 const LASER_REACH_M = 12;
 
 const BAD_SCAN = { range_min: 0.12, range_max: 3.5, ranges: [1.2, null, 0, 99] };
@@ -52,7 +52,7 @@ export function serveLaser(context: SimContext, terrain: Terrain, base: Base): v
             const scan = faults.has('bad-ranges') ? BAD_SCAN : sweep(pose);
             const increment = (2 * Math.PI) / scan.ranges.length;
             return {
-              header: header(madeAt, LASER_FRAME),
+              header: header(madeAt, framesOf(faults).laser),
               angle_min: Math.fround(-Math.PI),
               angle_max: Math.fround(Math.PI - increment),
               angle_increment: Math.fround(increment),

@@ -20,7 +20,6 @@ const NO_POSITION = 202;
 const NO_ROUTE = 208;
 const PLANNING_MS = 100;
 const PLAN_HZ = 1;
-const PLAN_SPACING_M = 0.25;
 /** A robot that is already this near only turns. */
 const GOAL_TOLERANCE_M = 0.25;
 const SHORT_BY_M = 0.8;
@@ -64,6 +63,7 @@ export class Trip implements Execution {
     let { corners } = plan;
     if (distanceM(from, corners.at(-1)!) <= GOAL_TOLERANCE_M) corners = [from];
     if (faults.has('stop-short')) corners = cutShort(corners, SHORT_BY_M);
+    if (faults.has('false-arrival')) corners = cutShort(corners, settings.falseArrivalM);
     const moves = movesAlong(
       corners,
       { start: from.theta, end: this.goal.theta },
@@ -121,11 +121,12 @@ export class Trip implements Execution {
     if (!this.leg) return;
     const ahead = tailOf(this.leg.corners, this.leftM());
     const stamp = this.parts.context.stamp();
+    const { planSpacingM } = this.parts.context.settings;
     this.parts.planTopic.publish(
       sampleOf(() => ({
         header: header(stamp, 'map'),
-        poses: posesAlong(ahead, PLAN_SPACING_M, this.goal.theta).map((pose) =>
-          stampedPose(stamp, pose),
+        poses: posesAlong(ahead, planSpacingM, this.goal.theta).map((pose) =>
+          stampedPose(stampOf(0), pose),
         ),
       })),
     );
