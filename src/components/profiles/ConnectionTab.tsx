@@ -60,6 +60,20 @@ export function ConnectionTab({ form, profileId, isDemo }: TabProps): ReactNode 
           }
         />
       </FieldRow>
+      <FieldRow>
+        <TextField
+          control={control}
+          name="path"
+          label="Path"
+          kind="code"
+          placeholder="none"
+          hint={
+            typed?.path === undefined
+              ? 'Only for a bridge behind a proxy, such as /ws.'
+              : `The host’s ${typed.path} is used instead.`
+          }
+        />
+      </FieldRow>
     </>
   );
 }

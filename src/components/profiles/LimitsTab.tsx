@@ -11,6 +11,11 @@ const VELOCITY_TYPES = [
   { value: 'twistStamped', label: 'TwistStamped' },
 ];
 
+const VELOCITY_ROUTES = [
+  { value: 'auto', label: 'Through Nav2' },
+  { value: 'direct', label: 'Direct' },
+];
+
 export function LimitsTab({ form: { control } }: TabProps): ReactNode {
   return (
     <>
@@ -35,6 +40,22 @@ export function LimitsTab({ form: { control } }: TabProps): ReactNode {
           name="footprintRadius"
           label="Footprint radius (m)"
           kind="decimal"
+        />
+        <TextField
+          control={control}
+          name="arrivalToleranceM"
+          label="Arrival tolerance (m)"
+          kind="decimal"
+          hint="Further from a goal than this, it has not arrived."
+        />
+      </FieldRow>
+      <FieldRow>
+        <ChoiceField
+          control={control}
+          name="velocityRoute"
+          label="The stick drives"
+          choices={VELOCITY_ROUTES}
+          hint="Nav2, while active, adds a timeout and its collision monitor."
         />
         <ChoiceField
           control={control}

@@ -33,7 +33,7 @@ const TOPIC_ROWS = [
   ],
 ] as const;
 
-export const TOPIC_FIELDS = TOPIC_ROWS.flat().map(([name]) => name);
+export const TOPIC_FIELDS = [...TOPIC_ROWS.flat().map(([name]) => name), 'baseFrame'] as const;
 
 export function TopicsTab({ form: { control }, profileId }: TabProps): ReactNode {
   const catalog = useCatalog(profileId);
@@ -64,6 +64,15 @@ export function TopicsTab({ form: { control }, profileId }: TabProps): ReactNode
           ))}
         </FieldRow>
       ))}
+      <FieldRow>
+        <TextField
+          control={control}
+          name="baseFrame"
+          label="Base frame"
+          kind="code"
+          placeholder="base_footprint or base_link"
+        />
+      </FieldRow>
     </>
   );
 }

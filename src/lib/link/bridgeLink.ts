@@ -28,6 +28,7 @@ import { firstValue } from '../base/time/waiting';
 import type { Payload } from '../model/payload';
 
 const DRAIN_DEADLINE_MS = 10_000;
+const BEAT_GAP_MS = 250;
 const PARTING_MS = 500;
 const PARTING_LOOK_MS = 10;
 
@@ -73,6 +74,13 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
 
   get health(): LinkHealth {
     return this.line.health;
+  }
+
+  get telemetryLagMs(): number {
+    const { roundTripMs } = this.health;
+    if (roundTripMs === null) return 0;
+    // A beat's age includes its way out, and the wait for the next beat.
+    return Math.max(0, this.telemetry.beatAgeMs - roundTripMs / 2 - BEAT_GAP_MS);
   }
 
   subscribe(subscription: Subscription): Unsubscribe {

@@ -12,15 +12,27 @@ export class EchoTopic {
   /** A bridge need not echo at all, so silence means something only after a first answer. */
   hasAnswered = false;
   private lastBeat: number;
+  private readonly sentAtMs = new Map<number, number>();
 
-  constructor(installId: string, clock: Clock) {
+  constructor(
+    installId: string,
+    private readonly clock: Clock,
+  ) {
     this.name = `/robot_nav_control/echo_${installId.replace(/[^A-Za-z0-9]/g, '').slice(0, 32)}`;
     // The bridge replays the last second, so a new start must not reuse an earlier one's beats.
     this.lastBeat = Math.abs(Math.round(clock.now())) % BEAT_RANGE;
   }
 
   nextBeat(): number {
-    return ++this.lastBeat;
+    this.sentAtMs.set(++this.lastBeat, this.clock.uptimeMs());
+    this.sentAtMs.delete(this.lastBeat - MOST_REMEMBERED);
+    return this.lastBeat;
+  }
+
+  /** When a recent beat left, on whichever socket. Every socket that listens hears them all. */
+  departureOf(frame: IncomingFrame | null): number | undefined {
+    if (frame?.op !== 'publish' || frame.topic !== this.name) return undefined;
+    return isRecord(frame.msg) ? this.sentAtMs.get(Number(frame.msg.data)) : undefined;
   }
 }
 

@@ -98,6 +98,8 @@ export interface DriveTopic {
 export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> {
   readonly status: LinkStatus;
   readonly health: LinkHealth;
+  /** How far `stream` messages lag behind the robot. Zero on a bridge that cannot show it. */
+  readonly telemetryLagMs: number;
   /** Holds across reconnects. Messages arrive as `message:<topic>` events. */
   subscribe(subscription: Subscription): Unsubscribe;
   /** For anything but velocity. False where nothing could be sent; it is never queued. */

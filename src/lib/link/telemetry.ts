@@ -34,6 +34,7 @@ export class Telemetry {
   private readonly socket: SideSocket;
   private echo: Echo | null = null;
   private silentLooks = 0;
+  private currentAsOfMs = 0;
   private cancelWatch: Unsubscribe | undefined;
 
   constructor(
@@ -49,6 +50,11 @@ export class Telemetry {
   }
 
   private readonly send = (frame: OutgoingFrame): boolean => this.socket.send(frame);
+
+  /** How long ago the newest beat that has come this way left the phone. */
+  get beatAgeMs(): number {
+    return this.echo ? this.bridge.clock.uptimeMs() - this.currentAsOfMs : 0;
+  }
 
   subscribe(subscription: Subscription): Unsubscribe {
     const wish = { ...subscription };
@@ -113,6 +119,8 @@ export class Telemetry {
     const echo = new Echo(echoTopic, clock, this.send);
     this.echo = echo;
     this.silentLooks = 0;
+    this.currentAsOfMs = clock.uptimeMs();
+    echo.ping();
     for (const feed of this.feeds) feed.request();
     this.cancelWatch = clock.every(WATCH_MS, () => {
       if (!echoTopic.hasAnswered) return;
@@ -135,6 +143,10 @@ export class Telemetry {
     this.silentLooks = 0;
     const frame = parseFrame(text);
     if (frame === null) return this.reportUnreadable(text);
+    this.currentAsOfMs = Math.max(
+      this.currentAsOfMs,
+      this.bridge.echoTopic.departureOf(frame) ?? 0,
+    );
     const answer = this.echo?.hear(frame);
     if (answer) this.events.emit('answer', answer.beat);
     if (frame.op !== 'publish') return;

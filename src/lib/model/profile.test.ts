@@ -19,6 +19,8 @@ test.each([
   ['[fd00::20]:9191', 'ws://[fd00::20]:9191'],
   ['WSS://robot.local:443', 'wss://robot.local:443'],
   ['１９２．１６８．１．２０：９１９１', 'ws://192.168.1.20:9191'],
+  ['ws://Robot.local:9090/ws', 'ws://robot.local:9090/ws'],
+  ['robot.local:9090/Bridge/?key=aB1', 'ws://robot.local:9090/Bridge/?key=aB1'],
 ])('Host: %j is %s', (host, url) => {
   expect(bridgeUrl(parse({ host }).data!)).toBe(url);
 });
@@ -33,6 +35,9 @@ test.each([
   'robot.1',
   'me@robot',
   'robot/path',
+  '192.168.1.20/24',
+  'ws://robot/a b',
+  'ws://robot/#top',
   'robot:70000',
   'ftp://robot',
   `${'a'.repeat(64)}.local`,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseTypedHost } from './address';
+import { parseTypedHost, parseTypedPath } from './address';
 import { frameField, labelField, numberField, optionalRosNameField, rosNameField } from './fields';
 
 const portField = numberField({ min: 1, max: 65_535, isWhole: true });
@@ -17,16 +17,30 @@ const hostField = z.string().transform((typed, context) => {
   return address;
 });
 
-/** What the user sets for a robot. A port or scheme typed in the host wins over its own field. */
+const pathField = z.string().transform((typed, context) => {
+  const path = parseTypedPath(typed);
+  if (path === null) context.addIssue('Enter a path such as /ws, or leave it empty');
+  return path ?? z.NEVER;
+});
+
+const optionalFrameField = z.union(
+  [z.string().trim().length(0), frameField],
+  'Enter a frame name, such as base_link, or leave it empty',
+);
+
+/** What the user sets for a robot. A scheme, port or path typed in the host wins over its own field. */
 export const profileSettingsSchema = z
   .object({
     name: labelField('a name'),
     host: hostField,
     port: portField,
     secure: z.boolean(),
+    path: pathField.default(''),
     namespace: optionalRosNameField,
     cmdVelTopic: rosNameField,
     velocityType: z.enum(['auto', 'twist', 'twistStamped']),
+    /** `auto` drives through Nav2's velocity smoother where that is active. */
+    velocityRoute: z.enum(['auto', 'direct']).default('auto'),
     mapTopic: rosNameField,
     poseTopic: rosNameField,
     pathTopic: rosNameField,
@@ -36,9 +50,13 @@ export const profileSettingsSchema = z
     navActionName: rosNameField,
     initialPoseTopic: rosNameField,
     mapFrame: frameField,
+    /** Empty for `base_footprint` or `base_link`, whichever the robot has. */
+    baseFrame: optionalFrameField.default(''),
     maxLinear: numberField({ min: 0.01, max: 5, unit: 'm/s' }),
     maxAngular: numberField({ min: 0.01, max: 10, unit: 'rad/s' }),
     footprintRadius: numberField({ min: 0.01, max: 5, unit: 'm' }),
+    /** How far from a goal the robot may stand, and still have reached it. */
+    arrivalToleranceM: numberField({ min: 0.05, max: 100, unit: 'm' }).default(1),
   })
   .transform(({ host: typedAddress, ...settings }) => ({ ...settings, ...typedAddress }));
 
@@ -56,9 +74,11 @@ export const STOCK_NAV2_SETTINGS: ProfileSettings = {
   host: '',
   port: 9090,
   secure: false,
+  path: '',
   namespace: '',
   cmdVelTopic: '/cmd_vel',
   velocityType: 'auto',
+  velocityRoute: 'auto',
   mapTopic: '/map',
   poseTopic: '/amcl_pose',
   pathTopic: '/plan',
@@ -68,9 +88,11 @@ export const STOCK_NAV2_SETTINGS: ProfileSettings = {
   navActionName: '/navigate_to_pose',
   initialPoseTopic: '/initialpose',
   mapFrame: 'map',
+  baseFrame: '',
   maxLinear: 0.2,
   maxAngular: 0.8,
   footprintRadius: 0.22,
+  arrivalToleranceM: 1,
 };
 
 /** The name as the robot knows it. One that already starts with the namespace is left alone. */

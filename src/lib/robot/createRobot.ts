@@ -36,8 +36,8 @@ export function createRobot({ profile, dial, clock, installId, debts }: RobotOpt
 
   const connection = createConnection(link);
   const discovery = createDiscovery(context);
-  const motion = createMotion(context, { discovery, isInForeground, debts });
   const localization = createLocalization(context, { discovery });
+  const motion = createMotion(context, { discovery, isInForeground, debts });
 
   async function close(): Promise<Debts> {
     const owed = await motion.windDown();

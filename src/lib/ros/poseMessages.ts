@@ -12,12 +12,13 @@ import type { Pose2D } from '../base/geometry/pose';
 import type { Payload } from '../model/payload';
 
 export const POSE_WITH_COVARIANCE_TYPE = 'geometry_msgs/msg/PoseWithCovarianceStamped';
+export const ODOMETRY_TYPE = 'nav_msgs/msg/Odometry';
 
 /** The likeliest first. */
 export const POSE_TYPES: readonly string[] = [
   POSE_WITH_COVARIANCE_TYPE,
   'geometry_msgs/msg/PoseStamped',
-  'nav_msgs/msg/Odometry',
+  ODOMETRY_TYPE,
   'geometry_msgs/msg/Pose',
 ];
 

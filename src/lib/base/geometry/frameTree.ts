@@ -13,12 +13,15 @@ export type Lookup =
   /** `missing`: the two were never joined. `stale`: their link has stopped arriving. */
   | { kind: 'missing' | 'stale'; parent: string; child: string };
 
-interface Edge {
+interface HeardLink {
   latest: FrameLink;
+  /** Infinity for a fixed link, which is sent once. */
+  heardAtMs: number;
+}
+
+interface Edge extends HeardLink {
   /** Oldest first, without the latest. */
   earlier: FrameLink[];
-  /** Infinity for a fixed link, which is sent once. */
-  expiresAtMs: number;
 }
 
 /** Judged by arrival, since stamps may be simulated or lie in the future. */
@@ -63,24 +66,40 @@ export class FrameTree {
   add(link: FrameLink, kind: 'fixed' | 'moving'): void {
     const edge = this.edges.get(link.child);
     if (!edge && this.edges.size >= MAX_FRAMES) {
-      this.forgetMoving(this.uptimeMs());
+      this.forgetMoving(this.uptimeMs() - STALE_AFTER_MS);
       if (this.edges.size >= MAX_FRAMES) return;
     }
     this.edges.set(link.child, {
       latest: link,
       earlier: kind === 'fixed' ? [] : historyBefore(link, edge),
-      expiresAtMs: kind === 'fixed' ? Infinity : this.uptimeMs() + STALE_AFTER_MS,
+      heardAtMs: kind === 'fixed' ? Infinity : this.uptimeMs(),
     });
   }
 
-  forgetMoving(expiredByMs = Number.MAX_VALUE): void {
-    for (const [child, { expiresAtMs }] of this.edges) {
-      if (expiresAtMs <= expiredByMs) this.edges.delete(child);
+  forgetMoving(heardByMs = Number.MAX_VALUE): void {
+    for (const [child, { heardAtMs }] of this.edges) {
+      if (heardAtMs <= heardByMs) this.edges.delete(child);
     }
   }
 
   rootOf(frame: string): string {
     return this.lineOf(frame).at(-1) ?? frame;
+  }
+
+  /** The links that move, from this frame upwards, ending below `top` where it is an ancestor. */
+  movingLinksAbove(frame: string, top?: string): HeardLink[] {
+    const links: HeardLink[] = [];
+    for (const child of this.lineOf(frame)) {
+      const edge = this.edges.get(child);
+      if (child === top || !edge) break;
+      if (edge.heardAtMs < Infinity) links.push(edge);
+    }
+    return links;
+  }
+
+  /** Every frame that has a parent. */
+  get children(): string[] {
+    return [...this.edges.keys()];
   }
 
   /** Where `frame` lies in `within`: at that stamp where recent samples span it, else now. */
@@ -113,7 +132,8 @@ export class FrameTree {
     for (const child of line) {
       const edge = this.edges.get(child);
       if (child === top || !edge) break;
-      if (edge.expiresAtMs < nowMs) return { kind: 'stale', parent: edge.latest.parent, child };
+      if (nowMs - edge.heardAtMs > STALE_AFTER_MS)
+        return { kind: 'stale', parent: edge.latest.parent, child };
       transform = compose(transformAt(edge, stampMs), transform);
     }
     return { kind: 'found', transform };

@@ -24,9 +24,9 @@ export async function runPreflight(
   const inScope = stepsInScope(request);
   const steps = request.mission.steps.filter((_, index) => isLooping(request) || inScope[index]);
   const navigates = steps.some(({ type }) => type === 'waypoint');
-  const [catalog, isNavigationActive, freeBytes, earlierRuns, map] = await Promise.all([
+  const [catalog, navigatorState, freeBytes, earlierRuns, map] = await Promise.all([
     discovery.refresh(),
-    navigates ? discovery.isNavigationActive() : null,
+    navigates ? discovery.navigatorState() : 'unknown',
     storage.files.freeBytes(),
     listRuns(storage.db, { profileId: profile.id }, 1),
     lastRunMap(storage, request.missionId),
@@ -35,7 +35,7 @@ export async function runPreflight(
     steps,
     profile,
     catalog,
-    isNavigationActive,
+    isNavigationActive: navigatorState === 'unknown' ? null : navigatorState === 'active',
     freeBytes,
     isFirstRun: earlierRuns.length === 0,
     lastRunMap: map,

@@ -40,9 +40,13 @@ test('types are asked under the namespace, and an empty answer is unknown', asyn
 test('a silent bridge costs a second at most, and one call for each service', async () => {
   const { clock, link, discovery } = sensingRig();
   const askAll = () =>
-    Promise.all([discovery.refresh(), discovery.topicType('/x'), discovery.isNavigationActive()]);
+    Promise.all([
+      discovery.refresh(),
+      discovery.topicType('/x'),
+      discovery.lifecycleState('/bt_navigator'),
+    ]);
   const first = Promise.all([askAll(), askAll()]);
-  expect((await clock.advanceThrough(first, 1000))[1]).toEqual([UNASKED, null, null]);
+  expect((await clock.advanceThrough(first, 1000))[1]).toEqual([UNASKED, null, 'unknown']);
   for (let round = 0; round < 20; round++) {
     await clock.advanceThrough(askAll(), 0);
     await clock.advance(1000);

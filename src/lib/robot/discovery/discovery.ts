@@ -12,16 +12,22 @@ export const UNKNOWN_CATALOG: Catalog = { topics: null, services: null, actions:
 
 export type MappingMode = 'mapping' | 'localization';
 
+/** `inactive` covers every state of a lifecycle node but active. */
+export type LifecycleState = 'active' | 'inactive' | 'unknown';
+
 /** Each question is answered within about a second, with null where the robot cannot say. */
 export interface Discovery {
   /** Read on each connect. */
   catalog: Live<Catalog>;
   refresh(): Promise<Catalog>;
-  /** These three apply the profile's namespace. */
+  /** These apply the profile's namespace. */
   topicType(topic: string): Promise<string | null>;
   serviceType(service: string): Promise<string | null>;
   hasListener(topic: string): Promise<boolean | null>;
-  isNavigationActive(): Promise<boolean | null>;
+  /** Of a lifecycle node, such as `/velocity_smoother`. */
+  lifecycleState(node: string): Promise<LifecycleState>;
+  /** An inactive navigator rejects every goal. */
+  navigatorState(): Promise<LifecycleState>;
   mappingMode: Live<MappingMode | null>;
   /** Calls the robot's own mode service, where it has one. */
   requestMappingMode(mode: MappingMode): Promise<'switched' | 'noService' | 'failed'>;

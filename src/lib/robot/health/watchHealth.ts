@@ -56,9 +56,10 @@ export function watchHealth(
 
   async function ask(): Promise<void> {
     await discovery.refresh();
+    const navigator = await discovery.navigatorState();
     answers = {
       isVelocityHeard: await discovery.hasListener(profile.cmdVelTopic),
-      isNavigationActive: await discovery.isNavigationActive(),
+      isNavigationActive: navigator === 'unknown' ? null : navigator === 'active',
     };
   }
 

@@ -1,4 +1,5 @@
 import { type PoseEstimate, type Localization, poseOf, type Uncertainty } from './localization';
+import { followOdometry, isTelemetryLate } from './odometry';
 import { type Finding, findPose, isOnMap, uncertaintyOf } from './poseSources';
 import { followPoseTopic } from './poseTopic';
 import { followFrames, type RobotFrames } from './robotFrames';
@@ -33,9 +34,9 @@ function isWithin(limit: PoseOffset, from: Pose2D, to: Pose2D): boolean {
 /** The same object where nothing has changed, so that nothing is redrawn. */
 function nextEstimate(estimate: PoseEstimate, finding: Finding): PoseEstimate {
   if ('reason' in finding) {
-    if (estimate.kind === 'localized')
-      return { kind: 'notLocalized', ...finding, lastPose: estimate.pose };
-    return estimate.reason === finding.reason ? estimate : { ...estimate, ...finding };
+    const lastPose = estimate.kind === 'localized' ? estimate.pose : estimate.lastPose;
+    const isSame = estimate.kind === 'notLocalized' && estimate.reason === finding.reason;
+    return isSame ? estimate : { kind: 'notLocalized', ...finding, lastPose };
   }
   const isSame =
     estimate.kind === 'localized' &&
@@ -58,11 +59,12 @@ export function createLocalization(
   const reported = createLive<Pose2D | null>(null);
   const time = createRobotTime(context);
   const frames = followFrames(context, time);
+  const odometry = followOdometry(context, frames);
   let reportedUncertainty: Uncertainty | null = null;
   let travelAtReport: Pose2D | null = null;
 
   function movedSinceReportM(): number {
-    const travel = frames.robotTravel();
+    const travel = frames.robotTravel()?.pose;
     if (!travel) return 0;
     // A latched pose often arrives ahead of the first odometry.
     if (travelAtReport?.frame !== travel.frame) travelAtReport = travel;
@@ -74,12 +76,25 @@ export function createLocalization(
     uncertainty.set('pose' in finding ? reportedUncertainty : null);
   }
 
+  function showLate(finding: Finding): void {
+    const before = estimate.getState();
+    const wasLocalized = before.kind !== 'notLocalized';
+    const shownPose = before.kind === 'localized' ? before.pose : before.lastPose;
+    if (!wasLocalized && 'reason' in finding) return show(finding);
+    const lastPose = 'pose' in finding ? finding.pose : shownPose;
+    const reason = `The pose is ${Math.round(link.telemetryLagMs / 1000)} s late on this link`;
+    estimate.set({ kind: 'late', reason, lastPose });
+    uncertainty.set(null);
+  }
+
   function update(): void {
     const robotOnMap = frames.robotOnMap();
     // TF is newer than the topic's last message, which must not come back when TF stops.
     if (robotOnMap?.kind === 'found') reported.set(null);
     const movedM = reported.getState() ? movedSinceReportM() : 0;
-    show(findPose(profile, { robotOnMap, movedM, reported: reported.getState() }));
+    const finding = findPose(profile, { robotOnMap, movedM, reported: reported.getState() });
+    if (isTelemetryLate(context)) showLate(finding);
+    else show(finding);
   }
 
   whileConnected(context, () => {
@@ -99,7 +114,7 @@ export function createLocalization(
     onReport(report) {
       time.note('pose', report.stampMs);
       reportedUncertainty = isOnMap(profile, report.pose) ? uncertaintyOf(report) : null;
-      travelAtReport = frames.robotTravel();
+      travelAtReport = frames.robotTravel()?.pose ?? null;
       reported.set(report.pose);
     },
   });
@@ -126,5 +141,14 @@ export function createLocalization(
   }
 
   const { read: readRobotClock, latestStampMs } = time;
-  return { estimate, uncertainty, readRobotClock, latestStampMs, setInitialPose, frames, time };
+  return {
+    estimate,
+    uncertainty,
+    odometry,
+    readRobotClock,
+    latestStampMs,
+    setInitialPose,
+    frames,
+    time,
+  };
 }

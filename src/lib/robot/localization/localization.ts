@@ -1,3 +1,4 @@
+import type { Odometry } from './odometry';
 import type { Pose2D } from '../../base/geometry/pose';
 import type { Live } from '../../base/live';
 
@@ -8,15 +9,26 @@ export interface Uncertainty {
   angleRad: number;
 }
 
+export interface LivePose {
+  kind: 'localized';
+  pose: Pose2D;
+  source: 'tf' | 'poseTopic';
+}
+
 export type PoseEstimate =
-  | { kind: 'localized'; pose: Pose2D; source: 'tf' | 'poseTopic' }
-  /** `lastPose` is where it was last known, for drawing dimmed and for nothing else. */
-  | { kind: 'notLocalized'; reason: string; lastPose: Pose2D | null };
+  | LivePose
+  /**
+   * `late`: poses arrive, but too long after the robot stood there. `lastPose` is where it was last
+   * known, for drawing dimmed and for nothing else.
+   */
+  | { kind: 'notLocalized' | 'late'; reason: string; lastPose: Pose2D | null };
 
 export interface Localization {
   /** In the map frame. Changes 10 times a second at most, and not while the robot stands still. */
   estimate: Live<PoseEstimate>;
   uncertainty: Live<Uncertainty | null>;
+  /** Changes 10 times a second at most, and not while the robot stands still. */
+  odometry: Live<Odometry>;
   /** A time on the robot's clock, in ms, no earlier than this call. Null where it is not known. */
   readRobotClock(signal?: AbortSignal): Promise<number | null>;
   /**

@@ -10,11 +10,17 @@ import type { PartContext } from '../robot';
 const BASE_FRAMES = ['base_footprint', 'base_link'];
 const ODOMETRY_FRAME = 'odom';
 
+/** The robot by its odometry, which a localizer's corrections do not move. */
+export interface Travel {
+  pose: Pose2D;
+  stampMs: number | null;
+  heardAtMs: number;
+}
+
 export interface RobotFrames {
   /** The robot in the map frame, or the link that keeps it from there. Null without any TF. */
   robotOnMap(): Lookup | null;
-  /** The robot by its odometry: in the topmost frame that it is joined to. */
-  robotTravel(): Pose2D | null;
+  robotTravel(): Travel | null;
   onMap(frame: string, stampMs: number | null): Transform | null;
   onRobot(frame: string): Transform | null;
 }
@@ -28,7 +34,9 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
   const { mapFrame } = profile;
   const tree = new FrameTree(() => clock.uptimeMs());
   const prefixes = profile.namespace ? ['', `${profile.namespace.slice(1)}/`] : [''];
-  const baseFrames = prefixes.flatMap((prefix) => BASE_FRAMES.map((frame) => prefix + frame));
+  const baseFrames = profile.baseFrame
+    ? [profile.baseFrame]
+    : prefixes.flatMap((prefix) => BASE_FRAMES.map((frame) => prefix + frame));
   const isKnown = (frame: string): boolean => tree.rootOf(frame) !== frame;
 
   const topic = inNamespace(profile, '/tf');
@@ -55,9 +63,14 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
     robotTravel() {
       const base = baseFrames.find(isKnown);
       if (base === undefined) return null;
-      const root = tree.rootOf(base);
-      const transform = transformIn(tree.lookup(root, base));
-      return transform && poseOfTransform(transform, root);
+      const links = tree.movingLinksAbove(base, mapFrame);
+      // The link that hangs on the map is the localizer's, unless it is the only one that moves.
+      const link = links.filter(({ latest }) => latest.parent !== mapFrame).at(-1) ?? links[0];
+      if (!link) return null;
+      const { parent, stampMs } = link.latest;
+      const transform = transformIn(tree.lookup(parent, base));
+      const { heardAtMs } = link;
+      return transform && { pose: poseOfTransform(transform, parent), stampMs, heardAtMs };
     },
     onMap: (frame, stampMs) => transformIn(tree.lookup(mapFrame, frame, stampMs)),
     onRobot: (frame) =>

@@ -1,0 +1,109 @@
+import type { RobotFrames, Travel } from './robotFrames';
+import { type Pose2D, wrapAngle } from '../../base/geometry/pose';
+import { createLive, type Live } from '../../base/live';
+import type { Unsubscribe } from '../../base/time/clock';
+import { inNamespace } from '../../model/profile';
+import { ODOMETRY_TYPE, readPoseReport } from '../../ros/poseMessages';
+import { listenTo, whileConnected } from '../listening';
+import type { PartContext } from '../robot';
+
+const UPDATE_PERIOD_MS = 100;
+/** Speeds are measured over this long, which averages out a wheel encoder's ticks. */
+const SPAN_MS = 250;
+const UNHEARD_AFTER_MS = 1500;
+const TOPIC_THROTTLE_MS = 200;
+const STILL_BELOW = { linearMps: 0.01, angularRadps: 0.02 };
+const LATE_AFTER_MS = 1000;
+
+export type Odometry =
+  | {
+      kind: 'moving' | 'still';
+      /** Over the ground, in whichever direction. */
+      linearMps: number;
+      /** Counter-clockwise. */
+      angularRadps: number;
+      /** In the odometry's own frame. */
+      pose: Pose2D;
+    }
+  /** `isLate`: it is held up on the link, so the robot may well be moving. */
+  | { kind: 'unheard'; isLate: boolean };
+
+const UNHEARD: Odometry = { kind: 'unheard', isLate: false };
+const LATE: Odometry = { kind: 'unheard', isLate: true };
+
+export const isTelemetryLate = ({ link }: PartContext): boolean =>
+  link.telemetryLagMs > LATE_AFTER_MS;
+
+/** By the robot's stamps where it has them, since a link delivers in bursts. */
+function spanMs(from: Travel, to: Travel): number {
+  const stampedMs = from.stampMs !== null && to.stampMs !== null ? to.stampMs - from.stampMs : 0;
+  return stampedMs > 0 ? stampedMs : to.heardAtMs - from.heardAtMs;
+}
+
+function measure(from: Travel, to: Travel): Odometry {
+  const { pose } = to;
+  const seconds = spanMs(from, to) / 1000;
+  const linearMps = Math.hypot(pose.x - from.pose.x, pose.y - from.pose.y) / seconds;
+  const angularRadps = wrapAngle(pose.theta - from.pose.theta) / seconds;
+  const isStill =
+    linearMps < STILL_BELOW.linearMps && Math.abs(angularRadps) < STILL_BELOW.angularRadps;
+  return isStill
+    ? { kind: 'still', linearMps: 0, angularRadps: 0, pose }
+    : { kind: 'moving', linearMps, angularRadps, pose };
+}
+
+/** From TF. The odometry topic is heavier, and is subscribed only while TF has no odometry. */
+export function followOdometry(context: PartContext, frames: RobotFrames): Live<Odometry> {
+  const { profile, clock } = context;
+  const odometry = createLive(UNHEARD);
+  const isRecent = (atMs: number): boolean => clock.uptimeMs() - atMs < UNHEARD_AFTER_MS;
+
+  whileConnected(context, () => {
+    let samples: Travel[] = [];
+    let reported: Travel | null = null;
+    let stopListening: Unsubscribe | null = null;
+    const connectedAtMs = clock.uptimeMs();
+
+    function listenToTopic(): Unsubscribe {
+      const topic = inNamespace(profile, '/odom');
+      const wish = { topic, type: ODOMETRY_TYPE, throttleMs: TOPIC_THROTTLE_MS };
+      return listenTo(context, { ...wish, delivery: 'stream' }, (message) => {
+        const report = readPoseReport(message);
+        if (report) reported = { ...report, heardAtMs: clock.uptimeMs() };
+      });
+    }
+
+    function newestSample(): Travel | null {
+      const travel = frames.robotTravel();
+      if (travel && isRecent(travel.heardAtMs)) {
+        stopListening?.();
+        stopListening = null;
+        return travel;
+      }
+      if (!isRecent(connectedAtMs)) stopListening ??= listenToTopic();
+      return reported && isRecent(reported.heardAtMs) ? reported : null;
+    }
+
+    function read(): Odometry {
+      if (isTelemetryLate(context)) return LATE;
+      const newest = newestSample();
+      if (newest?.pose.frame !== samples[0]?.pose.frame) samples = [];
+      if (!newest) return UNHEARD;
+      if (newest.heardAtMs !== samples.at(-1)?.heardAtMs) samples.push(newest);
+      while (samples[1] && spanMs(samples[1], newest) >= SPAN_MS) samples.shift();
+      return spanMs(samples[0]!, newest) >= SPAN_MS ? measure(samples[0]!, newest) : UNHEARD;
+    }
+
+    const stopUpdating = clock.every(UPDATE_PERIOD_MS, () => {
+      const next = read();
+      if (next.kind !== 'still' || odometry.getState().kind !== 'still') odometry.set(next);
+    });
+    return () => {
+      stopUpdating();
+      stopListening?.();
+      odometry.set(UNHEARD);
+    };
+  });
+
+  return odometry;
+}
