@@ -13,22 +13,11 @@ const LIB_LAYERS = {
   link: ['ros', 'map'],
   robot: ['link', 'ros', 'map'],
   db: ['map/grid.ts', 'mission'],
-  savedMaps: ['db', 'map'],
   backup: ['db'],
   capture: ['robot', 'db'],
   mission: ['robot', 'db', 'map', 'capture'],
   report: ['db', 'mission', 'capture'],
-  session: [
-    'robot',
-    'db',
-    'map',
-    'savedMaps',
-    'capture',
-    'mission',
-    'report',
-    'backup',
-    'sim/demo.ts',
-  ],
+  session: ['robot', 'db', 'map', 'capture', 'mission', 'report', 'backup', 'sim/demo.ts'],
   // The simulator shares no protocol logic with the code that it tests.
   sim: ['map/grid.ts'],
 };

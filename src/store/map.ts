@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { findMap, listMaps, type SavedMap } from '@/lib/db/maps';
 import type { Grid } from '@/lib/map/grid';
-import { type ShownMap } from '@/lib/savedMaps/lastSeenMap';
-import { readSavedGrid } from '@/lib/savedMaps/savedMaps';
+import { type ShownMap } from '@/lib/session/lastSeenMap';
+import { readSavedGrid } from '@/lib/session/savedMaps';
 
 import { useSession } from './session';
 import { storage, useStored } from './stored';

@@ -7,12 +7,17 @@ import { useStored } from './stored';
 
 const FIRST_PAGE = 60;
 
+export interface Paged<Item> {
+  query: UseQueryResult<Item[]>;
+  showMore(): void;
+}
+
 /** `useStored` for a long list. `showMore` doubles what is read, so all the reads sum to twice the list. */
 export function usePaged<Item>(
   kinds: readonly RecordKind[],
   key: readonly unknown[],
   read: (db: Database, limit: number) => Promise<Item[]>,
-): { query: UseQueryResult<Item[]>; showMore(): void } {
+): Paged<Item> {
   const [limit, setLimit] = useState(FIRST_PAGE);
   const query = useStored(kinds, [...key, limit], (db) => read(db, limit), { keepsLast: true });
   const isFull = !query.isPlaceholderData && (query.data?.length ?? 0) >= limit;

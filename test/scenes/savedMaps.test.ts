@@ -7,8 +7,8 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { listMaps } from '@/lib/db/maps';
 import type { Grid } from '@/lib/map/grid';
-import { nav2Export } from '@/lib/savedMaps/nav2Export';
-import { readSavedGrid, saveMap } from '@/lib/savedMaps/savedMaps';
+import { nav2Export } from '@/lib/map/nav2Export';
+import { readSavedGrid, saveMap } from '@/lib/session/savedMaps';
 import { aPose } from '@test/support/builders';
 import { aGrid, haveSameCells } from '@test/support/grids';
 import { ManualClock } from '@test/support/manualClock';

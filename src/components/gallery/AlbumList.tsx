@@ -2,10 +2,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { type AlbumListing, listRunAlbums, listWaypointAlbums } from '@/lib/db/galleryAlbums';
 import { type Album, albumKey } from '@/lib/model/album';
-import { useSession } from '@/store/session';
-import { usePaged } from '@/store/usePaged';
+import { type AlbumListing, useAlbums } from '@/store/gallery';
 import { space, useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 
@@ -21,8 +19,6 @@ const TABS = [
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
 
-const READERS = { runs: listRunAlbums, waypoints: listWaypointAlbums };
-
 const tabOf = ({ kind }: Album): Tab => (kind === 'waypoint' ? 'waypoints' : 'runs');
 
 interface Props {
@@ -31,10 +27,7 @@ interface Props {
 }
 
 function Rows({ tab, selected, onSelect }: Props & { tab: Tab }): ReactNode {
-  const profileId = useSession().profile.id;
-  const { query, showMore } = usePaged(['photos', 'missions'], [tab, profileId], (db, limit) =>
-    READERS[tab](db, profileId, limit),
-  );
+  const { query, showMore } = useAlbums(tab);
   const selectedKey = albumKey(selected);
   const coverStyle = useBreakpoints().isNarrow ? styles.narrowCover : styles.cover;
   const first = (query.data?.find(({ album }) => 'id' in album) ?? query.data?.[0])?.album;

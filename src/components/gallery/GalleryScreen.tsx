@@ -1,11 +1,10 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { type ReactNode, useState } from 'react';
 
-import { findNewestPhoto } from '@/lib/db/galleryPhotos';
 import { type Album, albumKey, homeAlbumOf } from '@/lib/model/album';
 import type { CapturedImage } from '@/lib/model/photo';
+import { useNewestPhoto } from '@/store/gallery';
 import { useSession } from '@/store/session';
-import { useStored } from '@/store/stored';
 
 import { AlbumList } from './AlbumList';
 import { SideCard } from './SideCard';
@@ -55,10 +54,7 @@ function Albums({ asked, newest }: Props & { newest: CapturedImage }): ReactNode
 }
 
 export function GalleryScreen({ asked }: Props): ReactNode {
-  const profileId = useSession().profile.id;
-  const query = useStored(['photos'], ['newest', profileId], (db) =>
-    findNewestPhoto(db, profileId),
-  );
+  const query = useNewestPhoto();
   const storageButton = (
     <Button
       label="Storage"

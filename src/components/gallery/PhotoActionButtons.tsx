@@ -2,6 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 
 import { countOf } from '@/lib/base/text';
+import { useSession } from '@/store/session';
 import { useBusy } from '@/store/useBusy';
 
 import { PHOTO_ACTIONS } from './photoActions';
@@ -13,11 +14,12 @@ interface Props extends Pick<ButtonProps, 'variant' | 'hidesLabel'> {
 }
 
 export function PhotoActionButtons({ ids, onDeleted, variant, hidesLabel }: Props): ReactNode {
+  const session = useSession();
   const [busyWith, perform] = useBusy();
   return PHOTO_ACTIONS.map((action) => {
     const what = `${action.label.toLowerCase()} ${countOf(ids.length, 'photo')}`;
     const act = async (): Promise<void> => {
-      if ((await action.perform(ids)) && action.name === 'delete') onDeleted();
+      if ((await action.perform(session, ids)) && action.name === 'delete') onDeleted();
     };
     return (
       <Button

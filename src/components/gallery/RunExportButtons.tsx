@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 
 import { runArchive } from '@/lib/report/archive';
 import { runPage } from '@/lib/report/page';
-import { shareFile } from '@/platform/sharing';
 import { storage } from '@/store/stored';
 import { useBusy } from '@/store/useBusy';
 
+import { share } from '../shell/systemSheets';
 import { Button, type ButtonProps } from '../ui/Button';
 
 const EXPORTS = [
@@ -33,7 +33,7 @@ export function RunExportButtons({ runId, ...look }: Props): ReactNode {
         icon={busyWith === what ? Hourglass : icon}
         testID={testID}
         disabled={busyWith !== null}
-        onPress={() => perform(what, async () => shareFile(await make(storage(), runId)))}
+        onPress={() => perform(what, async () => share(await make(storage(), runId)))}
       />
     );
   });

@@ -1,17 +1,9 @@
-import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 
 import { countOf, formatBytes } from '@/lib/base/text';
-import {
-  findOldRuns,
-  type OldRuns,
-  type PhotoUsage,
-  readPhotoUsage,
-} from '@/lib/db/galleryCleanUp';
+import { type OldRuns, type PhotoUsage, useOldRuns, useStorageUse } from '@/store/gallery';
 import { showOverlay } from '@/store/overlays';
 import { useSession } from '@/store/session';
-import { storage, useStored } from '@/store/stored';
-import { attempt } from '@/store/toasts';
 
 import { askToDeleteRuns } from './photoActions';
 import { Button } from '../ui/Button';
@@ -39,16 +31,13 @@ function oldRunWords(old: OldRuns): string {
 }
 
 function StorageDialog({ close }: { close(): void }): ReactNode {
-  const { id, name } = useSession().profile;
+  const session = useSession();
   const [ageDays, setAgeDays] = useState<(typeof AGES)[number]['value']>('30');
-  const used = useStored(['photos'], ['usage', id], async (db) => {
-    const freeBytes = await storage().files.freeBytes();
-    const free = freeBytes === null ? '' : ` ${formatBytes(freeBytes)} is free on this device.`;
-    return `${name} has ${usageWords(await readPhotoUsage(db, id))}.${free}`;
-  });
-  const old = useStored(['photos', 'runs'], ['oldRuns', id, ageDays], (db) =>
-    findOldRuns(db, id, dayjs(storage().clock.now()).subtract(Number(ageDays), 'day').valueOf()),
-  );
+  const used = useStorageUse();
+  const freeBytes = used.data?.freeBytes ?? null;
+  const free = freeBytes === null ? '' : ` ${formatBytes(freeBytes)} is free on this device.`;
+  const usedWords = used.data && `${session.profile.name} has ${usageWords(used.data)}.${free}`;
+  const old = useOldRuns(Number(ageDays));
   const runs = old.data?.runIds.length ? old.data : null;
   const actions = (
     <>
@@ -58,15 +47,13 @@ function StorageDialog({ close }: { close(): void }): ReactNode {
         variant="danger"
         testID="delete-old-runs"
         disabled={!runs}
-        onPress={() =>
-          runs && attempt('delete the runs', () => askToDeleteRuns(runs.runIds, usageWords(runs)))
-        }
+        onPress={() => runs && askToDeleteRuns(runs.runIds, usageWords(runs))}
       />
     </>
   );
   return (
     <Dialog title="Storage" actions={actions} isWide>
-      <Text testID="storage-used">{used.data ?? used.error?.message ?? 'Counting…'}</Text>
+      <Text testID="storage-used">{usedWords ?? used.error?.message ?? 'Counting…'}</Text>
       <Field {...AGE_FIELD}>
         <Segments segments={AGES} selected={ageDays} onSelect={setAgeDays} field={AGE_FIELD} />
       </Field>

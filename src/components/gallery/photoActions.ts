@@ -5,31 +5,41 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { countOf, errorWords } from '@/lib/base/text';
-import { deletePhotos, deleteRuns } from '@/lib/capture/photoStore';
-import { listPhotosById } from '@/lib/db/galleryPhotos';
-import { photosFile } from '@/lib/report/archive';
+import { requireRest } from '@/lib/session/atRest';
+import {
+  checkDeletePhotos,
+  checkDeleteRuns,
+  fileOfPhotos,
+  pathsOfPhotos,
+} from '@/lib/session/gallery';
 import { type PhotoLibrary, photoLibrary } from '@/platform/photoLibrary';
-import { shareFile } from '@/platform/sharing';
-import { storage } from '@/store/stored';
+import { currentSession, type Session } from '@/store/session';
 import { showToast } from '@/store/toasts';
 
+import { share } from '../shell/systemSheets';
 import type { Glyph } from '../ui/Icon';
-import { confirm, tell } from '../ui/overlays/confirm';
+import { carryOut, tell } from '../ui/overlays/confirm';
 
 export interface PhotoAction {
   name: 'share' | 'save' | 'delete';
   label: string;
   icon: Glyph;
   /** False where the user called it off. */
-  perform(ids: readonly string[]): Promise<boolean>;
+  perform(session: Session, ids: readonly string[]): Promise<boolean>;
 }
 
-async function share(ids: readonly string[]): Promise<boolean> {
-  await shareFile(await photosFile(storage(), await listPhotosById(storage().db, ids)));
+async function shareAll(session: Session, ids: readonly string[]): Promise<boolean> {
+  await share(await fileOfPhotos(session, ids));
   return true;
 }
 
-async function save(library: PhotoLibrary, ids: readonly string[]): Promise<boolean> {
+async function save(
+  library: PhotoLibrary,
+  session: Session,
+  ids: readonly string[],
+): Promise<boolean> {
+  // The system asks for its permission over Stop.
+  await requireRest(session);
   if (!(await library.askToAdd())) {
     await tell(
       'Not saved to your photos',
@@ -37,32 +47,30 @@ async function save(library: PhotoLibrary, ids: readonly string[]): Promise<bool
     );
     return false;
   }
-  const photos = await listPhotosById(storage().db, ids);
-  for (const [savedCount, { filePath }] of photos.entries()) {
-    await library.add(filePath).catch((error: unknown) => {
-      throw new Error(`${savedCount} of ${photos.length} saved. ${errorWords(error)}`);
+  const paths = await pathsOfPhotos(session, ids);
+  for (const [savedCount, path] of paths.entries()) {
+    await library.add(path).catch((error: unknown) => {
+      throw new Error(`${savedCount} of ${paths.length} saved. ${errorWords(error)}`);
     });
   }
-  showToast({ text: `Saved ${countOf(photos.length, 'photo')} to your photos` });
+  showToast({ text: `Saved ${countOf(paths.length, 'photo')} to your photos` });
   return true;
 }
 
-async function remove(ids: readonly string[]): Promise<boolean> {
-  const isConfirmed = await confirm({
-    title: `Delete ${countOf(ids.length, 'photo')}?`,
-    message: 'Notes on them are deleted too. This cannot be undone.',
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  });
-  if (isConfirmed) await deletePhotos(storage(), ids);
-  return isConfirmed;
+function remove(session: Session, ids: readonly string[]): Promise<boolean> {
+  return carryOut(`delete ${countOf(ids.length, 'photo')}`, checkDeletePhotos(session, ids));
 }
 
 function waysOut(library: PhotoLibrary | null): PhotoAction[] {
-  if (!library) return [{ name: 'share', label: 'Download', icon: Download, perform: share }];
+  if (!library) return [{ name: 'share', label: 'Download', icon: Download, perform: shareAll }];
   return [
-    { name: 'share', label: 'Share', icon: Share, perform: share },
-    { name: 'save', label: 'Save', icon: ImageDown, perform: (ids) => save(library, ids) },
+    { name: 'share', label: 'Share', icon: Share, perform: shareAll },
+    {
+      name: 'save',
+      label: 'Save',
+      icon: ImageDown,
+      perform: (...asked) => save(library, ...asked),
+    },
   ];
 }
 
@@ -73,14 +81,9 @@ export const PHOTO_ACTIONS: readonly PhotoAction[] = [
 
 /** `contents` says what goes with them. */
 export async function askToDeleteRuns(runIds: readonly string[], contents: string): Promise<void> {
+  const session = currentSession();
+  if (!session) return;
   const runs = countOf(runIds.length, 'run');
-  const isConfirmed = await confirm({
-    title: `Delete ${runs}?`,
-    message: `This deletes the results and ${contents}. This cannot be undone.`,
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  });
-  if (!isConfirmed) return;
-  await deleteRuns(storage(), runIds);
-  showToast({ text: `Deleted ${runs}` });
+  if (await carryOut(`delete ${runs}`, checkDeleteRuns(session, runIds, contents)))
+    showToast({ text: `Deleted ${runs}` });
 }

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
-import { saveMap } from '@/lib/savedMaps/savedMaps';
+import { saveMap } from '@/lib/session/savedMaps';
 import { useIsMapLive } from '@/store/map';
 import { useSession } from '@/store/session';
 import { storage } from '@/store/stored';

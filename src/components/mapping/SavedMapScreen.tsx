@@ -5,8 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { formatDistance } from '@/lib/base/text';
-import type { SavedMap } from '@/lib/db/maps';
-import { useSavedGrid, useSavedMap } from '@/store/map';
+import { type SavedMap, useSavedGrid, useSavedMap } from '@/store/map';
 
 import { askToDeleteMap, askToRenameMap, describeMap, exportMap } from './savedMapActions';
 import { MapCanvas } from '../map/MapCanvas';

@@ -8,8 +8,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { SavedMap } from '@/lib/db/maps';
-import { useSavedMaps } from '@/store/map';
+import { type SavedMap, useSavedMaps } from '@/store/map';
 import { size, space } from '@/theme';
 
 import { askToDeleteMap, askToRenameMap, describeMap, exportMap } from './savedMapActions';

@@ -1,11 +1,11 @@
 import { formatDateTime } from '@/lib/base/text';
-import { renameMap, type SavedMap } from '@/lib/db/maps';
-import { nav2Export } from '@/lib/savedMaps/nav2Export';
-import { deleteSavedMap, readSavedGrid } from '@/lib/savedMaps/savedMaps';
-import { shareFile } from '@/platform/sharing';
+import { nav2Export } from '@/lib/map/nav2Export';
+import { deleteSavedMap, readSavedGrid, renameSavedMap } from '@/lib/session/savedMaps';
+import type { SavedMap } from '@/store/map';
 import { storage } from '@/store/stored';
 import { attempt } from '@/store/toasts';
 
+import { share } from '../shell/systemSheets';
 import { askName } from '../ui/overlays/askName';
 import { confirm } from '../ui/overlays/confirm';
 
@@ -14,13 +14,13 @@ export function describeMap({ width, height, createdAt }: SavedMap): string {
 }
 
 export function askToRenameMap(map: SavedMap): Promise<boolean> {
-  const save = (name: string): Promise<void> => renameMap(storage().db, map.id, name);
+  const save = (name: string): Promise<void> => renameSavedMap(storage(), map, name);
   return askName({ title: 'Rename map', initial: map.name, save });
 }
 
 export function exportMap(map: SavedMap): Promise<boolean> {
   return attempt('export the map', async () =>
-    shareFile(nav2Export(map.name, await readSavedGrid(storage(), map), storage().clock)),
+    share(nav2Export(map.name, await readSavedGrid(storage(), map), storage().clock)),
   );
 }
 

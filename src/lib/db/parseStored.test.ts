@@ -9,7 +9,7 @@ import { findMission, listMissions } from './missions';
 import { damagedRecords } from './parseStored';
 import { listProfiles, saveProfile } from './profiles';
 import { readLog } from '../base/diagnostics';
-import { removeStrayMapFiles } from '../savedMaps/savedMaps';
+import { removeStrayMapFiles } from '../session/savedMaps';
 
 const ids = (records: { id: string }[]) => records.map(({ id }) => id);
 

@@ -1,28 +1,31 @@
-import { type Checked, type Question, ready, refused } from './checked';
+/* A system sheet covers Stop, and bulk work holds its thread. Neither starts while the robot moves. */
 import type { Session } from './session';
+import type { OutgoingFile } from '../base/files';
+import { firstValue } from '../base/time/waiting';
 
-const NOT_AT_REST = 'Stop would be out of reach meanwhile, so this waits until the robot stands.';
+/** Long enough for a robot that has just been stopped to come to rest. */
+const BRAKING_MS = 1500;
 
-/** Without a link, Stop cannot reach the robot either way. */
-function needsStop(session: Session | null): boolean {
-  if (!session?.busy.getState()) return false;
-  return ['connected', 'connecting'].includes(session.robot.connection.status.getState());
+/** Rejects unless the robot stands, or cannot be reached, when Stop is of no use either way. */
+export async function requireRest(session: Session | null): Promise<void> {
+  if (!session?.busy.getState()) return;
+  const { robot, busy, storage } = session;
+  if (robot.connection.status.getState() === 'error') return;
+  const isAtRest = await firstValue<true>(storage.clock, { timeoutMs: BRAKING_MS }, (report) =>
+    busy.subscribe((reason) => reason === null && report(true)),
+  );
+  if (!isAtRest)
+    throw new Error('It would put Stop out of reach. Try again once the robot stands.');
 }
 
-/** Call it right before a system sheet opens over Stop, or work that holds the thread. */
-export function requireRest(session: Session | null): void {
-  if (needsStop(session)) throw new Error(NOT_AT_REST);
-}
-
-/** For such work that asks first. The robot can set off while a question is open. */
-export function checkAtRest<Result>(
-  session: Session | null,
-  questions: readonly Question[],
-  work: () => Promise<Result>,
-): Checked<Result> {
-  if (needsStop(session)) return refused(NOT_AT_REST);
-  return ready(questions, async () => {
-    requireRest(session);
-    return work();
-  });
+/** The sheet opens once the file is whole, and the robot may have set off by then. */
+export function writtenAtRest(session: Session | null, file: OutgoingFile): OutgoingFile {
+  return {
+    ...file,
+    async writeTo(append) {
+      await requireRest(session);
+      await file.writeTo(append);
+      await requireRest(session);
+    },
+  };
 }

@@ -3,7 +3,9 @@ import { type Checked, type Question, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
+import { exportProfile } from '../backup/backupStore';
 import { logError } from '../base/diagnostics';
+import type { OutgoingFile } from '../base/files';
 import { putBookmark } from '../db/bookmarks';
 import { putMission } from '../db/missions';
 import { markProfileUsed, putProfile, saveProfile } from '../db/profiles';
@@ -72,6 +74,10 @@ export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): C
     if (sessionOf(sessions, profile)) await sessions.switchTo(null);
     await deleteProfile(sessions.storage, profile.id);
   });
+}
+
+export function fileOfProfile({ db }: Storage, profile: RobotProfile): Promise<OutgoingFile> {
+  return exportProfile(db, profile);
 }
 
 export async function addDemo({ db, clock, newId }: Storage): Promise<RobotProfile> {

@@ -1,5 +1,7 @@
 /* The one place where a robot, a runner and storage are wired together. */
 import { type Busy, watchBusy } from './busy';
+import { openLastSeenMap, type ShownMap } from './lastSeenMap';
+import { removeStrayMapFiles } from './savedMaps';
 import { logError } from '../base/diagnostics';
 import type { Live } from '../base/live';
 import type { Dial } from '../base/socket';
@@ -13,8 +15,6 @@ import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
 import type { Debts } from '../robot/motion/motion';
 import type { Robot } from '../robot/robot';
-import { openLastSeenMap, type ShownMap } from '../savedMaps/lastSeenMap';
-import { removeStrayMapFiles } from '../savedMaps/savedMaps';
 import { createDemoRobot } from '../sim/demo';
 
 export interface KeyValues {

@@ -7,13 +7,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countOf } from '@/lib/base/text';
-import { LOOSE_ALBUM_TITLES } from '@/lib/db/galleryAlbums';
-import { countAlbumPhotos, type ProfileAlbum } from '@/lib/db/galleryPhotos';
-import { findRunSummary } from '@/lib/db/runs';
 import { hasGaps, RUN_STATUS_WORDS, type RunSummary } from '@/lib/mission/history/summary';
 import type { CapturedImage } from '@/lib/model/photo';
-import { useStored } from '@/store/stored';
-import { attempt } from '@/store/toasts';
+import { LOOSE_ALBUM_TITLES, type ProfileAlbum, useAlbumFacts } from '@/store/gallery';
 
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
@@ -41,7 +37,7 @@ function RunMenu({ run, photos }: { run: RunSummary; photos: string }): ReactNod
       testID: 'action-delete',
       isDestructive: true,
       disabled: run.endedAt === null,
-      onPress: () => attempt('delete the run', () => askToDeleteRuns([run.id], photos)),
+      onPress: () => askToDeleteRuns([run.id], photos),
     },
   ];
   return (
@@ -61,10 +57,8 @@ function outcomeWords({ status, waypointsMissed }: RunSummary): string {
 }
 
 export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
-  const { data } = useStored(['photos', 'runs'], ['albumHeading', album], async (db) => ({
-    photos: countOf(await countAlbumPhotos(db, album), 'photo'),
-    run: album.kind === 'run' ? await findRunSummary(db, album.id) : null,
-  }));
+  const { data } = useAlbumFacts(album);
+  const photos = data ? countOf(data.photoCount, 'photo') : '';
   const run = data?.run;
   const title =
     'id' in album ? (run?.missionName ?? first?.waypoint?.label) : LOOSE_ALBUM_TITLES[album.kind];
@@ -80,7 +74,7 @@ export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
           numberOfLines={1}
           testID="album-count"
         >
-          {run ? `${data.photos} · ${outcomeWords(run)}` : data?.photos}
+          {run ? `${photos} · ${outcomeWords(run)}` : photos}
         </Text>
       </View>
       {run && <RunExportButtons runId={run.id} hidesLabel="whenNarrow" />}
@@ -92,7 +86,7 @@ export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
         disabled={!first}
         onPress={onSelect}
       />
-      {run && <RunMenu run={run} photos={data.photos} />}
+      {run && <RunMenu run={run} photos={photos} />}
     </>
   );
 }

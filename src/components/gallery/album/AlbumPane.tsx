@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { listAlbumPhotos, type ProfileAlbum } from '@/lib/db/galleryPhotos';
 import type { CapturedImage } from '@/lib/model/photo';
-import { usePaged } from '@/store/usePaged';
+import { type ProfileAlbum, useAlbumPhotos } from '@/store/gallery';
 import { size, space, themedStyles } from '@/theme';
 
 import { AlbumHeading } from './AlbumHeading';
@@ -16,9 +15,7 @@ import { Row } from '../../ui/Surfaces';
 
 export function AlbumPane({ album }: { album: ProfileAlbum }): ReactNode {
   const styles = useStyles();
-  const { query, showMore } = usePaged(['photos'], ['album', album], (db, limit) =>
-    listAlbumPhotos(db, album, limit),
-  );
+  const { query, showMore } = useAlbumPhotos(album);
   /** Null while not selecting. */
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
 

@@ -2,8 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { listAlbumIds, type ProfileAlbum } from '@/lib/db/galleryPhotos';
-import { useStored } from '@/store/stored';
+import { type ProfileAlbum, useAlbumIds } from '@/store/gallery';
 
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
@@ -18,9 +17,7 @@ interface Props {
 
 /** "All" takes in the whole album, and not only what has been scrolled to. */
 export function SelectionBar({ album, selection, onChange }: Props): ReactNode {
-  const { data: allIds = [] } = useStored(['photos'], ['albumIds', album], (db) =>
-    listAlbumIds(db, album),
-  );
+  const { data: allIds = [] } = useAlbumIds(album);
   const hasAll = selection.size > 0 && selection.size >= allIds.length;
   return (
     <>

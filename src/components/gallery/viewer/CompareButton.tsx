@@ -3,7 +3,8 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Viewing } from './useViewing';
+import type { Viewing } from '@/store/viewing';
+
 import { MenuButton, type MenuItem } from '../../ui/overlays/Menu';
 
 export type Comparison = keyof Viewing['others'] | null;

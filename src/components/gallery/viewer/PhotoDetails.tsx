@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatBytes, formatDistance, formatPose, toDegrees } from '@/lib/base/text';
+import type { Viewing } from '@/store/viewing';
 import { space } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 
 import { PhotoPlace } from './PhotoPlace';
 import { ReviewFields } from './ReviewFields';
-import type { Viewing } from './useViewing';
 import { Text } from '../../ui/Text';
 import { FormScroll } from '../../ui/form/FormScroll';
 

@@ -3,10 +3,10 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 
 import { numberedTitle } from '@/lib/report/photoWords';
+import { useViewing } from '@/store/viewing';
 
 import { PhotoDetails } from './PhotoDetails';
 import { PhotoStage } from './PhotoStage';
-import { useViewing } from './useViewing';
 import { Screen } from '../../shell/Screen';
 import { goBack } from '../../shell/navigation';
 import { Button } from '../../ui/Button';

@@ -8,12 +8,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import type { Viewing } from '@/store/viewing';
 import { space } from '@/theme';
 
 import { CompareButton, type Comparison } from './CompareButton';
 import { PicturePane } from './PicturePane';
 import { usePictureGestures } from './usePictureGestures';
-import type { Viewing } from './useViewing';
 import { Button } from '../../ui/Button';
 import type { Glyph } from '../../ui/Icon';
 import { Card, Row } from '../../ui/Surfaces';

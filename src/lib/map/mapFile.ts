@@ -5,10 +5,10 @@
 import { strFromU8, strToU8, Unzlib, Zlib } from 'fflate';
 import { z } from 'zod';
 
+import type { Grid } from './grid';
 import { crc32 } from '../base/bytes/crc32';
 import { endOfRun, joinBytes, wordsOf } from '../base/bytes/words';
 import type { Sliced } from '../base/time/slices';
-import type { Grid } from '../map/grid';
 import { LIMITS } from '../model/limits';
 
 const FORMAT = 'robot-navigation-control/map';

@@ -3,12 +3,12 @@ import { describe, expect, test } from 'vitest';
 import { aGrid } from '@test/support/grids';
 import { testStorage } from '@test/support/storage';
 
+import { deleteProfile } from './deleteProfile';
 import { openLastSeenMap } from './lastSeenMap';
 import { deleteSavedMap, readSavedGrid, removeStrayMapFiles, saveMap } from './savedMaps';
 import { createLive, type Live } from '../base/live';
 import { listMaps, renameMap } from '../db/maps';
 import type { Grid } from '../map/grid';
-import { deleteProfile } from '../session/deleteProfile';
 
 const filledWith = (value: number) => aGrid(20, 10, () => value);
 

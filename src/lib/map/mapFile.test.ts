@@ -6,9 +6,9 @@ import { expect, test } from 'vitest';
 import { aPose } from '@test/support/builders';
 import { aGrid, anyGrid } from '@test/support/grids';
 
+import { isSameGrid } from './cells';
 import { packGrid, unpackGrid } from './mapFile';
 import { runWhole } from '../base/time/slices';
-import { isSameGrid } from '../map/cells';
 
 const FIXTURE = readFileSync('test/fixtures/maps/version1.grid');
 const unpack = (file: Uint8Array) => runWhole(unpackGrid(file));

@@ -6,8 +6,9 @@ import { findPhoto, findReferencePhoto } from '@/lib/db/photos';
 import { findRunSummary } from '@/lib/db/runs';
 import { type Album, homeAlbumOf } from '@/lib/model/album';
 import type { CapturedImage } from '@/lib/model/photo';
-import { useSession } from '@/store/session';
-import { useStored } from '@/store/stored';
+
+import { useSession } from './session';
+import { useStored } from './stored';
 
 export interface Viewing {
   photo: CapturedImage;

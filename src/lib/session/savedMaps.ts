@@ -1,10 +1,10 @@
-import { packGrid, unpackGrid } from './mapFile';
 import { profileFolder } from '../base/files';
 import { runSliced } from '../base/time/slices';
 import { deleteEvenIfFull } from '../db/fullDisk';
-import { deleteMapRecord, insertMap, listMapFiles, type SavedMap } from '../db/maps';
+import { deleteMapRecord, insertMap, renameMap, listMapFiles, type SavedMap } from '../db/maps';
 import type { Storage } from '../db/storage';
 import type { Grid } from '../map/grid';
+import { packGrid, unpackGrid } from '../map/mapFile';
 
 const mapsFolder = (profileId: string): string => `${profileFolder(profileId)}/maps`;
 
@@ -43,6 +43,10 @@ export async function readSavedGrid({ files, clock }: Storage, map: SavedMap): P
     throw new Error("This map's file could not be read.", { cause });
   });
   return runSliced(clock, unpackGrid(file));
+}
+
+export function renameSavedMap({ db }: Storage, map: SavedMap, name: string): Promise<void> {
+  return renameMap(db, map.id, name);
 }
 
 export async function deleteSavedMap({ db, files }: Storage, map: SavedMap): Promise<void> {

@@ -1,5 +1,5 @@
 /* Each profile keeps the last map that it received, to draw before the next one and offline. */
-import { packGrid, unpackGrid } from './mapFile';
+import { logError } from '../base/diagnostics';
 import { profileFolder } from '../base/files';
 import { createLive, type Live } from '../base/live';
 import type { Unsubscribe } from '../base/time/clock';
@@ -8,6 +8,7 @@ import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import { isSameGrid } from '../map/cells';
 import type { Grid } from '../map/grid';
+import { packGrid, unpackGrid } from '../map/mapFile';
 
 /** A new map is drawn before it is stored, and one that grows under SLAM is stored now and then. */
 const FIRST_WRITE_DELAY_MS = 300;
@@ -61,7 +62,9 @@ export function openLastSeenMap(
   const write = (): void => {
     cancelWrite = null;
     nextWriteAtMs = clock.uptimeMs() + WRITE_GAP_MS;
-    turn = turn.then(writeShown).catch(() => undefined);
+    turn = turn
+      .then(writeShown)
+      .catch((error: unknown) => logError('storage', 'keep the last map', error));
   };
 
   const show = (): void => {

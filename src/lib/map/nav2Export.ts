@@ -1,12 +1,12 @@
 /* A map as the PGM and YAML that Nav2's map server loads, together in one ZIP. */
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
+import { type CellKind, kindOfCell } from './cells';
+import type { Grid } from './grid';
 import { endOfRun, joinBytes, wordsOf } from '../base/bytes/words';
 import { type OutgoingFile, safeFileName } from '../base/files';
 import type { Clock } from '../base/time/clock';
 import { runSliced, type Sliced } from '../base/time/slices';
-import { type CellKind, kindOfCell } from '../map/cells';
-import type { Grid } from '../map/grid';
 
 const GREYS: Record<CellKind, number> = { free: 254, occupied: 0, unknown: 205 };
 
