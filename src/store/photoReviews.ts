@@ -15,6 +15,8 @@ const keeper = createReviewKeeper(
 
 export const changeReview = keeper.change;
 
-export function useReview({ id, verdict, note }: CapturedImage): ReviewDraft {
-  return useStore(keeper.drafts, (drafts) => drafts[id]) ?? { verdict, note, isUnsaved: false };
+export function useReview({ id, verdict, reading, note }: CapturedImage): ReviewDraft {
+  return (
+    useStore(keeper.drafts, (drafts) => drafts[id]) ?? { verdict, reading, note, isUnsaved: false }
+  );
 }

@@ -1,7 +1,7 @@
 import { photoPath } from '@/lib/capture/photoPaths';
 import { MANUAL_FILING } from '@/lib/capture/photographer';
 import type { Database } from '@/lib/db/database';
-import type { CapturedImage } from '@/lib/model/photo';
+import { type CapturedImage, NO_REVIEW } from '@/lib/model/photo';
 
 export function aPhoto(changes: Partial<CapturedImage> = {}): CapturedImage {
   const { id = 'photo', profileId = 'profile', format = 'jpeg' } = changes;
@@ -19,8 +19,9 @@ export function aPhoto(changes: Partial<CapturedImage> = {}): CapturedImage {
     pose: null,
     offset: null,
     flags: [],
-    verdict: null,
-    note: '',
+    subjectBox: null,
+    isSearched: false,
+    ...NO_REVIEW,
     takenAt: 0,
     ...changes,
   };

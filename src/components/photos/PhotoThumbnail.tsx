@@ -1,14 +1,14 @@
-import { Image } from 'expo-image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { formatDateTime } from '@/lib/base/text';
 import { type PhotoMark, photoMarks, type PhotoSubject } from '@/lib/capture/photoMarks';
 import type { CapturedImage } from '@/lib/model/photo';
-import { useFileUri } from '@/store/useFileUri';
+import { photoTitle } from '@/lib/report/photoWords';
 import { radius, SchemeContext, size, space, themedStyles } from '@/theme';
 
+import { PhotoView } from './PhotoView';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -23,24 +23,6 @@ interface Props {
   style?: StyleProp<ViewStyle>;
   /** Goes on the picture. */
   testID?: string;
-}
-
-function Picture({ photo, testID }: Pick<Props, 'photo' | 'testID'>): ReactNode {
-  // A new photo has no thumbnail for a moment. Changing over when it comes would flicker.
-  const [path] = useState(photo.thumbnailPath ?? photo.filePath);
-  const uri = useFileUri(path);
-  if (uri === null) return null;
-  return (
-    <Image
-      testID={testID}
-      source={{ uri }}
-      accessibilityLabel=""
-      cachePolicy="none"
-      contentFit="cover"
-      loading="eager"
-      style={StyleSheet.absoluteFill}
-    />
-  );
 }
 
 function Marks({ marks, isCompact }: { marks: PhotoMark[]; isCompact?: boolean }): ReactNode {
@@ -65,7 +47,7 @@ export function PhotoThumbnail(props: Props): ReactNode {
   const styles = useStyles();
   const Frame = onPress ? Touchable : View;
   const label = [
-    photo.waypoint ? `Photo of ${photo.waypoint.label}` : 'Photo',
+    photo.waypoint || photo.stepLabel ? `Photo of ${photoTitle(photo)}` : 'Photo',
     formatDateTime(photo.takenAt),
     ...marks.map(({ words }) => words),
   ].join(', ');
@@ -76,7 +58,7 @@ export function PhotoThumbnail(props: Props): ReactNode {
       style={[styles.frame, style]}
       {...(onPress ? { onPress } : { role: 'img' })}
     >
-      <Picture key={photo.id} photo={photo} testID={testID} />
+      <PhotoView photo={photo} isSmall testID={testID} />
       <SchemeContext value="dark">
         <Marks marks={marks} isCompact={isCompact} />
       </SchemeContext>

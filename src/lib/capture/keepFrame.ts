@@ -11,7 +11,7 @@ import { errorWords } from '../base/text';
 import { isFullDiskError } from '../db/fullDisk';
 import { findLatestPhoto } from '../db/photos';
 import type { Storage } from '../db/storage';
-import type { CapturedImage, PhotoFlag } from '../model/photo';
+import { type CapturedImage, NO_REVIEW, type PhotoFlag } from '../model/photo';
 
 /** With less room than this beside the photo, a failed write is put down to a full disk. */
 const WORKING_ROOM_BYTES = 1024 * 1024;
@@ -73,8 +73,9 @@ export async function keepFrame(
       pose,
       offset,
       flags,
-      verdict: null,
-      note: '',
+      subjectBox: null,
+      isSearched: false,
+      ...NO_REVIEW,
       takenAt,
     };
     await storePhoto(storage, photo, bytes);

@@ -1,6 +1,6 @@
 import { offsetBetween, type PoseOffset } from '../base/geometry/pose';
 import { formatDistance, toDegrees } from '../base/text';
-import type { CapturedImage, PhotoKind, PhotoWaypoint } from '../model/photo';
+import type { CapturedImage, PhotoFlag, PhotoKind, PhotoWaypoint } from '../model/photo';
 
 /** A little over Nav2's stock goal tolerance of 0.25 m and 0.25 rad. */
 const MOST_OFFSET: PoseOffset = { distanceM: 0.35, turnRad: 0.35 };
@@ -19,6 +19,16 @@ const KIND_MARKS: Partial<Record<PhotoKind, PhotoMark>> = {
   notAtWaypoint: { words: 'Not at waypoint', isWarning: true },
   failure: { words: 'View when it failed', isWarning: true },
   reference: { words: 'Reference', isWarning: false },
+};
+
+const FLAG_MARKS: Record<Exclude<PhotoFlag, 'offPose'>, PhotoMark> = {
+  frozen: { words: 'Camera frozen', isWarning: true },
+  sameAsPrevious: { words: 'Same as previous', isWarning: true },
+  dark: { words: 'Dark', isWarning: true },
+  subjectCutOff: { words: 'Subject cut off', isWarning: true },
+  subjectUnconfirmed: { words: 'Subject not confirmed', isWarning: true },
+  freshnessUnverified: { words: 'Freshness unverified', isWarning: false },
+  blurred: { words: 'May be blurred', isWarning: false },
 };
 
 function offPoseWords(offset: PoseOffset): string {
@@ -47,7 +57,6 @@ export function photoMarks(
     waypoint && shownAs && movedMark(waypoint, shownAs),
     KIND_MARKS[kind],
     flags.includes('offPose') && offset && { words: offPoseWords(offset), isWarning: true },
-    flags.includes('sameAsPrevious') && { words: 'Same as previous', isWarning: true },
-    flags.includes('freshnessUnverified') && { words: 'Freshness unverified', isWarning: false },
+    ...Object.entries(FLAG_MARKS).map(([flag, mark]) => flags.some((own) => own === flag) && mark),
   ].filter((mark) => !!mark);
 }

@@ -68,14 +68,14 @@ it('a record that cannot be written leaves no file', async () => {
   expect(await storage.contents()).toEqual(NOTHING);
 });
 
-it('a start drops a record without its file, and leaves a picture that it does not know', async () => {
+it('a start keeps a record without its file, and a file that it does not know', async () => {
   const storage = await storageWithRun();
   await storePhoto(storage, photo, GREY_JPEG);
   const stranger = aPhoto({ id: 'stranger' }).filePath;
   await storage.files.remove(photo.filePath);
   await storage.files.write(stranger, GREY_JPEG);
   await reconcilePhotos(storage);
-  expect(await storage.contents()).toEqual({ records: [], paths: [stranger] });
+  expect(await storage.contents()).toEqual({ records: [photo], paths: [stranger] });
 });
 
 it('a photo outlives its mission, and goes with its run', async () => {

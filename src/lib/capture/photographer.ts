@@ -8,6 +8,7 @@ export const MANUAL_FILING: PhotoFiling = {
   runId: null,
   lap: null,
   stepId: null,
+  stepLabel: '',
   waypoint: null,
 };
 

@@ -22,12 +22,13 @@ async function afterKill() {
   return { ...storage, records, paths: () => [...storage.files.contents.keys()] };
 }
 
-it('a folder that lists as empty costs no photo', async () => {
+it('files a photo that a kill cut short, and looks at no other', async () => {
   const storage = await afterKill();
-  vi.spyOn(storage.files, 'list').mockResolvedValueOnce([]);
+  const list = vi.spyOn(storage.files, 'list');
   await reconcilePhotos(storage);
   expect(await storage.records()).toEqual([filed, cutShort]);
   expect(storage.paths()).toEqual([filed.filePath, cutShort.filePath]);
+  expect(list.mock.calls).toEqual([['profiles/profile/pending-photos']]);
 });
 
 it('a pending file that a power cut left empty holds up no other photo', async () => {
@@ -40,8 +41,8 @@ it('a pending file that a power cut left empty holds up no other photo', async (
   expect([...storage.files.contents.keys()]).toEqual([cutShort.filePath]);
 });
 
-it.each([{ note: '4.2 bar' }, { verdict: 'flagged' as const }])(
-  'a review %o outlives its lost picture',
+it.each([{}, { note: '4.2 bar' }, { verdict: 'flagged' as const }])(
+  'a record with the review %o outlives its lost file',
   async (review) => {
     const storage = await testStorage();
     const reviewed = aPhoto(review);

@@ -1,5 +1,5 @@
 import { createLive, type Live } from '../base/live';
-import type { PhotoReview } from '../model/photo';
+import { NO_REVIEW, type PhotoReview } from '../model/photo';
 
 export interface ReviewDraft extends PhotoReview {
   /** Its last save failed, so it exists only here. */
@@ -26,7 +26,7 @@ export function createReviewKeeper(
   let isWriting = false;
 
   function update(photoId: string, changes: Partial<ReviewDraft>): void {
-    const blank = { verdict: null, note: '', isUnsaved: false };
+    const blank = { ...NO_REVIEW, isUnsaved: false };
     const draft = { ...blank, ...drafts.getState()[photoId], ...changes };
     drafts.set({ ...drafts.getState(), [photoId]: draft });
   }
@@ -50,8 +50,8 @@ export function createReviewKeeper(
 
   return {
     drafts,
-    change(photoId, { verdict, note }) {
-      update(photoId, { verdict, note });
+    change(photoId, { verdict, reading, note }) {
+      update(photoId, { verdict, reading, note });
       owedIds.add(photoId);
       for (const [id, { isUnsaved }] of Object.entries(drafts.getState())) {
         if (isUnsaved) owedIds.add(id);

@@ -130,7 +130,7 @@ export async function teachWaypoint(
   const { pose } = spot;
   const id = teachSession.waypoint?.id ?? storage.newId();
 
-  const number = await storage.db.write(['missions'], async (sql) => {
+  const { number, capture } = await storage.db.write(['missions'], async (sql) => {
     const mission =
       (await findMission(sql, teachSession.mission.id)) ??
       emptyMission(robot.profile.id, teachSession.mission);
@@ -144,12 +144,20 @@ export async function teachWaypoint(
     const content = missionContentSchema.safeParse({ ...mission, steps });
     if (!content.success) throw new Error(content.error.issues[0]?.message);
     await putMission(sql, { ...mission, ...content.data, updatedAt: storage.clock.now() });
-    return group.waypointNumber;
+    const own = steps.slice(group.start, group.end);
+    return { number: group.waypointNumber, capture: own.find(({ type }) => type === 'capture') };
   });
 
   const waypoint = { id, number, label, taughtPose: pose };
   const missionId = teachSession.mission.id;
-  const filing = { ...MANUAL_FILING, kind: 'reference', missionId, waypoint } as const;
+  const filing = {
+    ...MANUAL_FILING,
+    kind: 'reference',
+    missionId,
+    stepId: capture?.id ?? null,
+    stepLabel: capture?.label ?? '',
+    waypoint,
+  } as const;
   const photoProblem = spot.picture.then(async (fresh) => {
     const kept = fresh.kind === 'frame' ? await photographer.keep({ ...fresh, filing }) : fresh;
     return 'message' in kept ? kept.message : null;

@@ -4,7 +4,7 @@ import { listPhotosWithoutThumbnail, saveThumbnailPath } from '../db/photos';
 import type { Storage } from '../db/storage';
 import type { CapturedImage } from '../model/photo';
 
-const LONGER_SIDE_PX = 400;
+export const THUMBNAIL_SIDE_PX = 400;
 const BATCH_SIZE = 20;
 
 /** Gives a stored picture as a JPEG that is no larger than this. */
@@ -24,7 +24,7 @@ export function createThumbnailer(
 
   async function addThumbnail(photo: CapturedImage): Promise<void> {
     const path = thumbnailPath(photo);
-    await files.write(path, await makeThumbnail(photo.filePath, LONGER_SIDE_PX));
+    await files.write(path, await makeThumbnail(photo.filePath, THUMBNAIL_SIDE_PX));
     if (!(await saveThumbnailPath(db, photo.id, path))) await files.remove(path);
   }
 

@@ -6,11 +6,6 @@ export type PhotoFile = Pick<CapturedImage, 'id' | 'profileId' | 'filePath'>;
 
 const FILE_COLUMNS = 'id, profile_id AS profileId, file_path AS filePath';
 
-export function listUnreviewedPhotoFiles(sql: SqlReader, profileId: string): Promise<PhotoFile[]> {
-  const condition = `profile_id = ? AND verdict IS NULL AND note = ''`;
-  return sql.all(`SELECT ${FILE_COLUMNS} FROM photos WHERE ${condition}`, [profileId]);
-}
-
 export function listEndedRunFiles(sql: SqlReader, runIds: readonly string[]): Promise<PhotoFile[]> {
   const runs = `SELECT id FROM runs WHERE id ${IN_LIST} AND ended_at IS NOT NULL`;
   const query = `SELECT ${FILE_COLUMNS} FROM photos WHERE run_id IN (${runs})`;

@@ -1,30 +1,37 @@
+import { z } from 'zod';
+
 import type { Database, SqlReader, SqlValue, SqlWriter } from './database';
-import type { Pose2D } from '../base/geometry/pose';
-import type { CapturedImage, PhotoFlag, PhotoReview } from '../model/photo';
-
-type PhotoRow = Omit<CapturedImage, 'waypoint' | 'pose' | 'offset' | 'flags'> & {
-  waypointId: string | null;
-  waypointNumber: number;
-  waypointLabel: string;
-  place: string;
-  flags: string;
-};
-
-type Place = Pick<CapturedImage, 'pose' | 'offset'> & { taughtPose: Pose2D };
+import { flagColumn, jsonColumn, parseRows } from './parseStored';
+import { type CapturedImage, type PhotoReview, photoSchema } from '../model/photo';
 
 const COLUMNS = `id, profile_id AS profileId, mission_id AS missionId, run_id AS runId, kind, lap,
-  step_id AS stepId, waypoint_id AS waypointId, waypoint_number AS waypointNumber,
-  waypoint_label AS waypointLabel, file_path AS filePath, thumbnail_path AS thumbnailPath, format,
-  byte_count AS byteCount, width, height, topic, place, flags, verdict, note, taken_at AS takenAt`;
+  step_id AS stepId, step_label AS stepLabel, waypoint_id AS waypointId,
+  waypoint_number AS waypointNumber, waypoint_label AS waypointLabel, file_path AS filePath,
+  thumbnail_path AS thumbnailPath, format, byte_count AS byteCount, width, height, topic, place,
+  flags, subject_box AS subjectBox, is_searched AS isSearched, verdict, reading, note,
+  taken_at AS takenAt`;
 
 const NEWEST_FIRST = 'ORDER BY taken_at DESC, rowid DESC';
 
-function fromRow(row: PhotoRow): CapturedImage {
-  const { waypointId: id, waypointNumber: number, waypointLabel: label, place, ...rest } = row;
-  const { pose, offset, taughtPose } = JSON.parse(place) as Place;
-  const waypoint = id === null ? null : { id, number, label, taughtPose };
-  return { ...rest, waypoint, pose, offset, flags: JSON.parse(row.flags) as PhotoFlag[] };
-}
+const rowSchema = z
+  .looseObject({
+    place: jsonColumn(z.looseObject({})),
+    flags: jsonColumn(z.unknown()),
+    subjectBox: jsonColumn(z.unknown()).nullable(),
+    isSearched: flagColumn,
+  })
+  .transform(
+    ({ waypointId: id, waypointNumber: number, waypointLabel: label, ...row }): unknown => {
+      const { pose, offset, taughtPose } = row.place;
+      return {
+        ...row,
+        pose,
+        offset,
+        waypoint: id === null ? null : { id, number, label, taughtPose },
+      };
+    },
+  )
+  .pipe(photoSchema);
 
 /** `clauses` is the SQL that follows `FROM photos`. */
 export async function selectPhotos(
@@ -32,7 +39,8 @@ export async function selectPhotos(
   clauses: string,
   params: readonly SqlValue[],
 ): Promise<CapturedImage[]> {
-  return (await sql.all<PhotoRow>(`SELECT ${COLUMNS} FROM photos ${clauses}`, params)).map(fromRow);
+  const rows = await sql.all<{ id: string }>(`SELECT ${COLUMNS} FROM photos ${clauses}`, params);
+  return parseRows('photo', rowSchema, rows);
 }
 
 async function newestPhoto(
@@ -53,7 +61,17 @@ export function listRunPhotos(sql: SqlReader, runId: string): Promise<CapturedIm
   return selectPhotos(sql, 'WHERE run_id = ? ORDER BY taken_at, rowid', [runId]);
 }
 
-/** The one from when the waypoint was last taught. */
+/** The newest of the capture step's references. */
+export function findCaptureReference(
+  sql: SqlReader,
+  profileId: string,
+  stepId: string,
+): Promise<CapturedImage | null> {
+  const condition = `profile_id = ? AND step_id = ? AND kind = 'reference'`;
+  return newestPhoto(sql, condition, [profileId, stepId]);
+}
+
+/** The newest reference of any of its capture steps, to know the waypoint by. */
 export function findReferencePhoto(
   sql: SqlReader,
   profileId: string,
@@ -91,6 +109,7 @@ export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
     kind: photo.kind,
     lap: photo.lap,
     step_id: photo.stepId,
+    step_label: photo.stepLabel,
     waypoint_id: waypoint?.id ?? null,
     waypoint_number: waypoint?.number ?? null,
     waypoint_label: waypoint?.label ?? null,
@@ -103,7 +122,10 @@ export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
     topic: photo.topic,
     place: JSON.stringify({ pose, offset, taughtPose: waypoint?.taughtPose }),
     flags: JSON.stringify(photo.flags),
+    subject_box: photo.subjectBox && JSON.stringify(photo.subjectBox),
+    is_searched: Number(photo.isSearched),
     verdict: photo.verdict,
+    reading: photo.reading,
     note: photo.note,
     taken_at: photo.takenAt,
   };
@@ -117,8 +139,9 @@ export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
 
 export function savePhotoReview(db: Database, id: string, review: PhotoReview): Promise<void> {
   return db.write(['photos'], (sql) =>
-    sql.run('UPDATE photos SET verdict = ?, note = ? WHERE id = ?', [
+    sql.run('UPDATE photos SET verdict = ?, reading = ?, note = ? WHERE id = ?', [
       review.verdict,
+      review.reading,
       review.note,
       id,
     ]),

@@ -1,55 +1,95 @@
-import type { Pose2D, PoseOffset } from '../base/geometry/pose';
+import { z } from 'zod';
 
-/**
- * - `step`: a capture step's photo. Only this kind counts as its waypoint's photo.
- * - `notAtWaypoint`: a capture step's photo, taken after its waypoint was missed or left.
- * - `failure`: what the robot saw when a waypoint failed.
- * - `reference`: taken when the waypoint was taught.
- * - `manual`: taken with the capture button.
- */
-export type PhotoKind = 'step' | 'notAtWaypoint' | 'failure' | 'reference' | 'manual';
+import { idField, measuredPoseSchema } from './fields';
 
-export type PhotoFlag = 'offPose' | 'sameAsPrevious' | 'freshnessUnverified';
+/** In shares of a photo's width and height, from its top left corner. */
+export const boxSchema = z
+  .object({ left: z.number(), top: z.number(), right: z.number(), bottom: z.number() })
+  .refine(({ left, top, right, bottom }) => left < right && top < bottom);
 
-export interface PhotoWaypoint {
+export type Box = z.output<typeof boxSchema>;
+
+const waypointSchema = z.object({
   /** The waypoint's step id. */
-  id: string;
-  number: number;
-  label: string;
-  taughtPose: Pose2D;
-}
+  id: idField,
+  number: z.number(),
+  label: z.string(),
+  taughtPose: measuredPoseSchema,
+});
+
+export type PhotoWaypoint = z.output<typeof waypointSchema>;
+
+const filingSchema = z.object({
+  /**
+   * - `step`: a capture step's photo. Only this kind counts as its waypoint's photo.
+   * - `notAtWaypoint`: a capture step's photo, taken after its waypoint was missed or left.
+   * - `failure`: what the robot saw when a waypoint failed.
+   * - `reference`: what its capture step should show.
+   * - `manual`: taken with the capture button.
+   */
+  kind: z.enum(['step', 'notAtWaypoint', 'failure', 'reference', 'manual']),
+  missionId: idField.nullable(),
+  runId: idField.nullable(),
+  /** Counts from 1. */
+  lap: z.number().nullable(),
+  /** A capture is known across runs by this id, which its references carry too. */
+  stepId: idField.nullable(),
+  /** The capture step's label at the time. Empty where it had none. */
+  stepLabel: z.string().default(''),
+  waypoint: waypointSchema.nullable(),
+});
 
 /** Where a photo belongs. */
-export interface PhotoFiling {
-  kind: PhotoKind;
-  missionId: string | null;
-  runId: string | null;
-  /** Counts from 1. */
-  lap: number | null;
-  stepId: string | null;
-  waypoint: PhotoWaypoint | null;
-}
+export type PhotoFiling = z.output<typeof filingSchema>;
+export type PhotoKind = PhotoFiling['kind'];
 
-export interface PhotoReview {
-  verdict: 'ok' | 'flagged' | null;
-  /** A reading or a remark. */
-  note: string;
-}
+const reviewSchema = z.object({
+  verdict: z.enum(['ok', 'flagged', 'retake']).nullable(),
+  /** In its capture step's unit. */
+  reading: z.number().nullable().default(null),
+  note: z.string(),
+});
 
-export interface CapturedImage extends PhotoFiling, PhotoReview {
-  id: string;
-  profileId: string;
+export type PhotoReview = z.output<typeof reviewSchema>;
+
+export const NO_REVIEW: PhotoReview = { verdict: null, reading: null, note: '' };
+
+const flagSchema = z.enum([
+  'offPose',
+  'frozen',
+  'sameAsPrevious',
+  'freshnessUnverified',
+  'dark',
+  'subjectCutOff',
+  'subjectUnconfirmed',
+  'blurred',
+]);
+
+export type PhotoFlag = z.output<typeof flagSchema>;
+
+/** The defaults are for a photo of the first release. */
+export const photoSchema = z.object({
+  ...filingSchema.shape,
+  ...reviewSchema.shape,
+  id: idField,
+  profileId: idField,
   /** Relative to the document folder, which can move on an iOS update. */
-  filePath: string;
-  thumbnailPath: string | null;
-  format: 'jpeg' | 'png';
-  byteCount: number;
-  width: number;
-  height: number;
-  topic: string;
-  pose: Pose2D | null;
+  filePath: z.string(),
+  thumbnailPath: z.string().nullable(),
+  format: z.enum(['jpeg', 'png']),
+  byteCount: z.number(),
+  width: z.number(),
+  height: z.number(),
+  topic: z.string(),
+  pose: measuredPoseSchema.nullable(),
   /** From the waypoint's taught pose. */
-  offset: PoseOffset | null;
-  flags: PhotoFlag[];
-  takenAt: number;
-}
+  offset: z.object({ distanceM: z.number(), turnRad: z.number() }).nullable(),
+  flags: z.array(flagSchema),
+  /** On a reference, as it was marked. On a step's photo, where it was found, whole. */
+  subjectBox: boxSchema.nullable().default(null),
+  /** Whether it has been searched for the subject as that is marked now. */
+  isSearched: z.boolean().default(false),
+  takenAt: z.number(),
+});
+
+export type CapturedImage = z.output<typeof photoSchema>;

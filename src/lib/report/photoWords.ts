@@ -6,7 +6,7 @@ import { type PhotoMark, photoMarks, type PhotoSubject } from '../capture/photoM
 import { PHOTO_FORMATS } from '../capture/photoPaths';
 import type { CapturedImage, PhotoKind } from '../model/photo';
 
-export const VERDICT_WORDS = { ok: 'OK', flagged: 'Flagged' } as const;
+export const VERDICT_WORDS = { ok: 'OK', flagged: 'Flagged', retake: 'To retake' } as const;
 
 /** A file travels without its marks, so its name says what it is not. */
 const NAME_SUFFIXES: Partial<Record<PhotoKind, string>> = {
@@ -20,8 +20,10 @@ export function isStray({ kind }: Pick<CapturedImage, 'kind'>): boolean {
   return kind === 'notAtWaypoint' || kind === 'failure';
 }
 
-export function photoTitle({ waypoint, kind }: CapturedImage): string {
-  return waypoint?.label ?? (kind === 'manual' ? 'Manual capture' : 'Capture');
+/** "Pump 3", or "Pump 3 · Rear dial" where its capture step has a label. */
+export function photoTitle({ waypoint, stepLabel, kind }: CapturedImage): string {
+  const names = [...new Set([waypoint?.label, stepLabel])].filter(Boolean);
+  return names.join(' · ') || (kind === 'manual' ? 'Manual capture' : 'Capture');
 }
 
 /** "7. Pump 3". */
@@ -31,8 +33,10 @@ export function numberedTitle(photo: CapturedImage): string {
 
 /** Its marks, after the reviewer's flag. */
 export function reviewedMarks(photo: CapturedImage, shownAs?: PhotoSubject | null): PhotoMark[] {
-  const flag = { words: VERDICT_WORDS.flagged, isWarning: true };
-  return [...(photo.verdict === 'flagged' ? [flag] : []), ...photoMarks(photo, shownAs)];
+  const { verdict } = photo;
+  const marks = photoMarks(photo, shownAs);
+  if (verdict === null || verdict === 'ok') return marks;
+  return [{ words: VERDICT_WORDS[verdict], isWarning: true }, ...marks];
 }
 
 export function fileStamp(at: number): string {

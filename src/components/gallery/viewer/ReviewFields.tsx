@@ -34,7 +34,7 @@ export function ReviewFields({ photo }: { photo: CapturedImage }): ReactNode {
           value={note}
           maxLength={MOST_NOTE_CHARACTERS}
           isFaulty={isUnsaved}
-          onChangeText={(text) => changeReview(photo.id, { verdict, note: text })}
+          onChangeText={(text) => changeReview(photo.id, { ...review, note: text })}
         />
       </Field>
       {isUnsaved && (
@@ -53,7 +53,7 @@ export function ReviewFields({ photo }: { photo: CapturedImage }): ReactNode {
             isOn={verdict === value}
             style={styles.verdict}
             onPress={() =>
-              changeReview(photo.id, { note, verdict: verdict === value ? null : value })
+              changeReview(photo.id, { ...review, verdict: verdict === value ? null : value })
             }
           />
         ))}

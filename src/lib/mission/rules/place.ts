@@ -27,12 +27,14 @@ export function waypointLeft(
 
 export function filingFor(plan: RunPlan, lap: number, index: number, kind: PhotoKind): PhotoFiling {
   const waypoint = waypointOf(plan, index);
+  const step = stepAt(plan, index);
   return {
     kind: kind === 'notAtWaypoint' && !waypoint ? 'step' : kind,
     missionId: plan.missionId,
     runId: plan.id,
     lap,
-    stepId: stepAt(plan, index).id,
+    stepId: step.id,
+    stepLabel: step.type === 'capture' ? step.label : '',
     waypoint,
   };
 }

@@ -1,0 +1,103 @@
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Size } from '@/lib/base/geometry/viewport';
+import { type Crop, cropOf } from '@/lib/capture/crop';
+import { THUMBNAIL_SIDE_PX } from '@/lib/capture/thumbnails';
+import type { CapturedImage } from '@/lib/model/photo';
+import { useFileUri } from '@/store/useFileUri';
+import { SchemeContext, size, space } from '@/theme';
+
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface Props {
+  photo: CapturedImage;
+  /** Shows all of it, also where it has a crop. */
+  isWhole?: boolean;
+  /** In a list: it comes from the thumbnail where that is sharp enough, and fills the frame. */
+  isSmall?: boolean;
+  /** For a screen reader. Leave it out where the parent has one. */
+  label?: string;
+  /** Goes on the image. */
+  testID?: string;
+}
+
+const WORDS_FROM_WIDTH = 120;
+
+function Missing({ frame }: { frame: Size }): ReactNode {
+  return (
+    <SchemeContext value="dark">
+      <Icon glyph={ImageOff} tone="warning" size={size.iconSmall} />
+      {frame.width >= WORDS_FROM_WIDTH && (
+        <Text variant="label" tone="warning" testID="photo-unreadable" style={styles.words}>
+          The photo’s file cannot be read
+        </Text>
+      )}
+    </SchemeContext>
+  );
+}
+
+function Placed(props: Props & { frame: Size; crop: Crop | null }): ReactNode {
+  const { photo, isSmall, label = '', testID, frame, crop } = props;
+  // A new photo has no thumbnail for a moment. Changing over when it comes would flicker.
+  const [thumbnailPath] = useState(photo.thumbnailPath);
+  const scale = crop ? Math.min(frame.width / crop.width, frame.height / crop.height) : 0;
+  const isThumbnailEnough = Math.max(photo.width, photo.height) * scale <= THUMBNAIL_SIDE_PX;
+  const path = (isSmall && isThumbnailEnough && thumbnailPath) || photo.filePath;
+  const [failedPath, setFailedPath] = useState<string>();
+  const uri = useFileUri(path, setFailedPath);
+  if (failedPath === path) return <Missing frame={frame} />;
+  if (uri === null) return null;
+  const place = crop && {
+    left: (frame.width - crop.width * scale) / 2 - crop.x * scale,
+    top: (frame.height - crop.height * scale) / 2 - crop.y * scale,
+    width: photo.width * scale,
+    height: photo.height * scale,
+  };
+  return (
+    <Image
+      testID={testID}
+      source={{ uri }}
+      accessibilityLabel={label}
+      cachePolicy="none"
+      contentFit={isSmall ? 'cover' : 'contain'}
+      loading="eager"
+      // A large view can be scaled up after it is laid out, so it needs all its pixels.
+      allowDownscaling={!!isSmall}
+      onError={() => setFailedPath(path)}
+      style={place ? [styles.placed, place] : StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** Fills its parent with a photo's steady crop, or with the whole photo where it has none. */
+export function PhotoView(props: Props): ReactNode {
+  const { photo, isWhole } = props;
+  const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
+  const isCropped = !isWhole && photo.subjectBox !== null;
+  const isMeasured = frame.width > 0 && frame.height > 0;
+  const crop = isCropped && isMeasured ? cropOf(photo, frame.width / frame.height) : null;
+  return (
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+      {(!isCropped || isMeasured) && <Placed key={photo.id} {...props} frame={frame} crop={crop} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    overflow: 'hidden',
+    // Touches go to the parent, and a browser never starts to drag the image.
+    pointerEvents: 'none',
+  },
+  placed: { position: 'absolute' },
+  words: { textAlign: 'center' },
+});
