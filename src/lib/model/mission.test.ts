@@ -4,7 +4,7 @@ import { aMission, aStep } from '@test/support/builders';
 
 import { LIMITS } from './limits';
 import { missionContentSchema, stepSchema } from './mission';
-import { payloadField } from './payload';
+import { payloadField, roundingFault } from './payload';
 
 const payloadFault = (typed: string) => payloadField.safeParse(typed).error?.issues[0]?.message;
 const parseWait = (typed: object) => stepSchema.safeParse({ ...aStep('wait'), ...typed });
@@ -52,6 +52,9 @@ test.each([
   ["{'data': true}", 'not single ones'],
   ['{"data": True}', 'lower case'],
   ['{"data": 1,}', 'no comma'],
+  ['{"data":"a, b: c"', 'A closing } is missing'],
+  ['{"data":"it’s: True,]}', 'A closing quote'],
+  ['{"data": [1, 2}', 'A closing ] is missing'],
   ['[1, 2]', 'not a list'],
   ['7', 'not a single value'],
   ['{"data": null}', 'data is null'],
@@ -64,6 +67,12 @@ test.each([
 
 test('Payload: curly quotes inside a string are text', () => {
   expect(payloadFault('{"data": "say “hi”"}')).toBeUndefined();
+});
+
+test('a whole number that would be sent rounded is told from one that would not', () => {
+  expect(roundingFault('{"data": [1, -1736156832123456789]}')).toContain('-1736156832123456789');
+  const exact = ['9007199254740992', '"1736156832123456789"', '0.1736156832123456789', '1e22'];
+  expect(roundingFault(`{"data": [${exact}]}`)).toBeNull();
 });
 
 test('a payload may be 64 KB, counted in bytes', () => {

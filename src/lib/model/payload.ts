@@ -9,13 +9,21 @@ export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function syntaxFault(text: string): string {
+/** What is inside a string is the user's own text, and no part of the syntax. */
+const withEmptyStrings = (text: string): string => text.replace(/"[^"\\]*(?:\\.[^"\\]*)*"/g, '""');
+
+function syntaxFault(typed: string): string {
+  const text = withEmptyStrings(typed);
+  const count = (mark: string): number => text.split(mark).length - 1;
+  if (count('"') % 2 === 1 && !/[“”„]/.test(text)) return 'A closing quote (") is missing';
   if (/[“”„‘’]/.test(text)) return 'JSON needs straight quotes ("), not curly ones';
   if (/[{,]\s*'|:\s*'/.test(text)) return 'JSON needs double quotes ("), not single ones';
   const bareName = /(?:^|[{,])\s*([A-Za-z_]\w*)\s*:/.exec(text)?.[1];
   if (bareName) return `JSON needs quotes around each name: write {"${bareName}": …}`;
   if (/,\s*[}\]]/.test(text)) return 'JSON allows no comma before a closing bracket';
   if (/:\s*(True|False)\b/.test(text)) return 'JSON writes true and false in lower case';
+  if (count('[') > count(']')) return 'A closing ] is missing';
+  if (count('{') > count('}')) return 'A closing } is missing';
   return 'This is not valid JSON. Check its brackets, commas and quotes';
 }
 
@@ -70,6 +78,15 @@ export const payloadField = z
     const fault = payloadFault(text);
     if (fault) context.addIssue(fault);
   });
+
+/** JSON's reader rounds a whole number past 2^53. Stored steps may hold one, so it is refused at use. */
+export function roundingFault(text: string): string | null {
+  const numbers = withEmptyStrings(text).match(/-?\d[\d.eE+-]*/g) ?? [];
+  const rounded = numbers.find(
+    (typed) => /^-?\d{16,}$/.test(typed) && `${Number(typed)}` !== typed,
+  );
+  return rounded ? `${rounded} has too many digits to be sent exactly. Use 15 at most` : null;
+}
 
 /** The object in a text that has passed `payloadField`. */
 export function readPayload(text: string): Payload {

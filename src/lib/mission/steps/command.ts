@@ -1,6 +1,6 @@
 import { type Interruption, type StepKind, toAttemptOutcome } from './stepKind';
 import type { StepOf } from '../../model/mission';
-import { readPayload } from '../../model/payload';
+import { readPayload, roundingFault } from '../../model/payload';
 
 type CommandStep = StepOf<'service' | 'publish' | 'action'>;
 
@@ -20,6 +20,8 @@ export function commandKind(traits: CommandTraits): StepKind<CommandStep> {
     canMoveRobot: true,
     guessMs: () => traits.guessMs,
     async perform({ target, msgType, payload, timeoutSec }, { robot, signal, report }) {
+      const message = roundingFault(payload);
+      if (message) return { kind: 'failed', code: 'refused', message };
       report({ phase: traits.phase });
       const command = { target, type: msgType, payload: readPayload(payload), timeoutSec, signal };
       return toAttemptOutcome(await robot.motion[traits.method](command));

@@ -7,6 +7,7 @@ import {
   type MappingMode,
   UNKNOWN_CATALOG,
 } from './discovery';
+import { createFieldLookup } from './fieldLookup';
 import { briefly, createQuestions } from './questions';
 import { ACTIONS, anyoneListensTo, SERVICES, TOPICS, typeOfService, typeOfTopic } from './rosapi';
 import { createLive } from '../../base/live';
@@ -42,8 +43,10 @@ function modeOf(profile: RobotProfile, services: readonly string[] | null): Mapp
 
 export function createDiscovery(context: PartContext): Discovery {
   const { profile, link, closed } = context;
-  const { ask, askBriefly } = createQuestions(context);
+  const questions = createQuestions(context);
+  const { ask, askBriefly } = questions;
   const catalog = createLive(UNKNOWN_CATALOG);
+  const lookUpFields = createFieldLookup(questions, catalog);
   const mappingMode = createLive<MappingMode | null>(null);
   const inFull = (name: string): string => inNamespace(profile, name);
 
@@ -93,6 +96,7 @@ export function createDiscovery(context: PartContext): Discovery {
     mappingMode,
     topicType: (topic) => askBriefly(typeOfTopic(inFull(topic))),
     serviceType: (service) => askBriefly(typeOfService(inFull(service))),
+    messageFields: (type) => briefly(context, lookUpFields(type)),
     hasListener: (topic) => askBriefly(anyoneListensTo(inFull(topic))),
     lifecycleState,
     navigatorState,

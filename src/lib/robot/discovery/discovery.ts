@@ -1,4 +1,5 @@
 import type { Live } from '../../base/live';
+import type { MessageField } from '../../model/messageFields';
 
 /** What the robot offers, by full name. Null means that it cannot be asked, never "has none". */
 export interface Catalog {
@@ -28,6 +29,8 @@ export interface Discovery {
   lifecycleState(node: string): Promise<LifecycleState>;
   /** An inactive navigator rejects every goal. */
   navigatorState(): Promise<LifecycleState>;
+  /** Of a message, a service's request or an action's goal, by its full type. */
+  messageFields(type: string): Promise<MessageField[] | null>;
   mappingMode: Live<MappingMode | null>;
   /** Calls the robot's own mode service, where it has one. */
   requestMappingMode(mode: MappingMode): Promise<'switched' | 'noService' | 'failed'>;
