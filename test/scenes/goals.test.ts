@@ -132,7 +132,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     expect(goal.outcome).toEqual({ kind: 'replaced', by: 'anotherClient' });
     goal.abort();
     await rig.clock.advance(300);
-    expect(chip(rig)).toMatchObject({ owner: 'found', state: 'navigating' });
+    expect(chip(rig)).toMatchObject({ owner: 'external', state: 'navigating' });
     holdStick(rig).release();
     await rig.close();
     expect(rig.simulator.log.cancels).toEqual([]);
@@ -144,7 +144,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     await rig.clock.advance(500);
     rig.robot.motion.cancelGoal();
     await rig.clock.advance(1000);
-    expect(chip(rig)).toMatchObject({ owner: 'found', state: 'canceled' });
+    expect(chip(rig)).toMatchObject({ owner: 'external', state: 'canceled' });
   });
 
   test('M4: a goal that the robot has forgotten is unknown', async () => {

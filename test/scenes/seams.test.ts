@@ -113,7 +113,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     await goOffline(rig);
     rig.robot.motion.stop();
     await reopen(rig);
-    expect(stopState(rig)).toBe('owed');
+    expect(stopState(rig)).toBe('pending');
     await rig.clock.advanceUntil(() => stopState(rig) === 'stopped', 5000);
     expect(rig.simulator.liveGoals()).toEqual([]);
   });

@@ -91,7 +91,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     await rig.clock.advance(20_000);
     rig.robot.motion.stop();
     await rig.clock.advance(20_000);
-    expect([rig.status(), stopState(rig)]).toEqual(['error', 'owed']);
+    expect([rig.status(), stopState(rig)]).toEqual(['error', 'pending']);
     rig.simulator.refuseDials(false);
     await rig.untilConnected();
     await rig.clock.advance(2200);
@@ -131,7 +131,7 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     rig.simulator.stall();
     rig.robot.motion.stop();
     await rig.clock.advance(20_000);
-    expect([...seen]).toEqual(['stopping', 'unconfirmed', 'owed']);
+    expect([...seen]).toEqual(['stopping', 'unconfirmed', 'pending']);
   });
 
   test('Stop before the first connection reaches a robot that takes TwistStamped', async () => {
@@ -179,7 +179,7 @@ test('L16: Stop on an unresponsive bridge still sends its zeros and its cancel, 
   await rig.clock.advance(30_000);
   expect(rig.sent.filter(({ frame }) => frame.service?.endsWith('cancel_goal'))).toHaveLength(1);
   expect(rig.simulator.log.velocities[0]).toMatchObject(STILL);
-  expect(stopState(rig)).toBe('owed');
+  expect(stopState(rig)).toBe('pending');
 });
 
 test('a listener that throws does not keep Stop from the next one', async () => {

@@ -2,7 +2,7 @@ import type { Dial, SocketHandlers } from '@/lib/base/socket';
 import type { Clock } from '@/lib/base/time/clock';
 import type { RobotProfile } from '@/lib/model/profile';
 import { createRobot } from '@/lib/robot/createRobot';
-import type { Debts, GoalRequest } from '@/lib/robot/motion/motion';
+import type { GoalRequest, PendingMotion } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
 import type { BridgeKind } from '@/lib/sim/bridge/kinds';
 import type { SimulatorOptions } from '@/lib/sim/simulator';
@@ -95,8 +95,8 @@ export function robotRig(options: RigOptions = {}) {
     if (text.slice(0, 40).includes('"fragment"')) fragmentCount++;
   });
   const { dial, dialledAtMs, sockets, timers } = app;
-  const newRobot = (debts?: Debts) =>
-    createRobot({ profile, dial, clock: app.clock, installId: 'test-install', debts });
+  const newRobot = (pending?: PendingMotion | null) =>
+    createRobot({ profile, dial, clock: app.clock, installId: 'test-install', pending });
 
   const rig = {
     clock,

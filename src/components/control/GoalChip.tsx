@@ -15,37 +15,61 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import type { Glyph } from '../ui/Icon';
 
-const LOOKS: Record<GoalState, { word: string; icon: Glyph; tone: Tone }> = {
+interface Looks {
+  word: string;
+  icon: Glyph;
+  tone: Tone;
+}
+
+const LOOKS: Record<GoalState, Looks> = {
   sending: { word: 'Sending', icon: Navigation, tone: 'second' },
   navigating: { word: 'Navigating', icon: Navigation, tone: 'primary' },
   canceling: { word: 'Canceling', icon: CircleSlash, tone: 'warning' },
   succeeded: { word: 'Succeeded', icon: CircleCheck, tone: 'success' },
   aborted: { word: 'Aborted', icon: CircleAlert, tone: 'danger' },
   canceled: { word: 'Canceled', icon: CircleSlash, tone: 'second' },
+  replaced: { word: 'Replaced', icon: CircleSlash, tone: 'warning' },
   rejected: { word: 'Rejected', icon: CircleAlert, tone: 'danger' },
   unknown: { word: 'Unknown', icon: CircleAlert, tone: 'warning' },
 };
 
-function detailOf(goal: NavGoal, isConnected: boolean): string {
-  const { label, message, distanceRemainingM } = goal;
+/** Nav2's own goal tolerance. A robot this near has arrived, and needs no figure. */
+const ON_THE_SPOT_M = 0.3;
+
+function looksOf({ state, missM }: NavGoal, toleranceM: number, isConnected: boolean): Looks {
+  if (state === 'canceling' && !isConnected) return { ...LOOKS[state], word: 'Cancel not sent' };
+  if (missM === null || missM <= toleranceM) return LOOKS[state];
+  return { ...LOOKS.unknown, word: `Succeeded, but ${formatDistance(missM)} away` };
+}
+
+function detailOf(goal: NavGoal, toleranceM: number, isConnected: boolean): string {
+  const { state, label, message, distanceRemainingM, recoveries, missM } = goal;
+  if (state === 'canceling' && !isConnected) return 'It will be sent when the link returns';
   if (isUnderWay(goal) && !isConnected) return 'when last heard';
-  const distance = distanceRemainingM === null ? '' : `${formatDistance(distanceRemainingM)} to go`;
-  return [label, distance, message].filter(Boolean).join(' · ');
+  const isOffTheSpot = missM !== null && missM > ON_THE_SPOT_M && missM <= toleranceM;
+  const parts = [
+    label,
+    distanceRemainingM !== null && `${formatDistance(distanceRemainingM)} to go`,
+    recoveries > 0 && `${recoveries} ${recoveries === 1 ? 'recovery' : 'recoveries'}`,
+    isOffTheSpot && `${formatDistance(missM)} away`,
+    message,
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
 
 /** The state of a goal that is not a mission's, which the run banner covers. */
 export function GoalChip(): ReactNode {
-  const { motion } = useSession().robot;
+  const { motion, profile } = useSession().robot;
   const goal = useRobotValue((robot) => robot.motion.goal);
   const isConnected = useIsConnected();
   if (!goal || goal.owner === 'mission') return null;
-  const { word, icon, tone } = LOOKS[goal.state];
+  const { word, icon, tone } = looksOf(goal, profile.arrivalToleranceM, isConnected);
   return (
     <Chip
       icon={icon}
       tone={tone}
       title={word}
-      detail={detailOf(goal, isConnected)}
+      detail={detailOf(goal, profile.arrivalToleranceM, isConnected)}
       testID="goal-status"
     >
       {(isUnderWay(goal) || goal.state === 'unknown') && (

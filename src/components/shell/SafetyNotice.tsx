@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { StopState } from '@/lib/robot/motion/motion';
-import { useRobotValue } from '@/store/session';
+import type { StickFault, StopDoubt, StopState } from '@/lib/robot/motion/motion';
+import { useRobotValue, useSession } from '@/store/session';
 
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 const MAY_BE_MOVING = 'Link lost. The robot may still be moving';
@@ -13,23 +14,70 @@ const STOP_NOTICES: Record<
   { text: string; tone: 'second' | 'warning' | 'danger' } | null
 > = {
   idle: null,
+  pending: { text: 'No link. Stop has not been sent, and will be when it returns', tone: 'danger' },
+  expired: { text: 'A Stop from over ten minutes ago was never sent. Send it?', tone: 'danger' },
   stopping: { text: 'Stopping', tone: 'warning' },
   unconfirmed: { text: 'Stop sent, not confirmed', tone: 'danger' },
-  owed: { text: 'No link. Stop will be sent when it returns', tone: 'danger' },
-  stopped: { text: 'Stopped: zero speed sent, and no goal is known to be running', tone: 'second' },
+  stopped: { text: 'Stopped', tone: 'second' },
+  sent: { text: 'Stop sent. Nothing on this robot can confirm it', tone: 'warning' },
 };
 
-/** What is known, and no more, about a Stop or a lost link. */
+const STOP_DOUBTS: Record<StopDoubt, string> = {
+  noAnswer: 'the robot has not answered',
+  goalRunning: 'a goal has not been seen to end',
+  stillMoving: 'the robot is still moving',
+};
+
+const STICK_NOTICES: Record<StickFault, string> = {
+  interrupted: 'Driving was interrupted. Lift your finger and touch the stick again',
+  notMoving: 'The robot is not moving. Check its emergency stop, its motors and the velocity topic',
+};
+const HELD_BY_MONITOR =
+  "The robot is not moving. Nav2's collision monitor may be holding it: try driving directly";
+
+function StopNotice(): ReactNode {
+  const { motion } = useSession().robot;
+  const state = useRobotValue((robot) => robot.motion.stopState);
+  const doubt = useRobotValue((robot) => robot.motion.stopDoubt);
+  const notice = STOP_NOTICES[state];
+  if (!notice) return null;
+  const text = doubt ? `${notice.text}: ${STOP_DOUBTS[doubt]}` : notice.text;
+  const isUnsent = state === 'pending' || state === 'expired';
+  return (
+    <Notice testID="stop-notice" tone={notice.tone} text={text}>
+      {isUnsent && (
+        <>
+          {state === 'expired' && (
+            <Button label="Send" variant="bare" testID="stop-send" onPress={motion.stop} />
+          )}
+          <Button label="Don't send" variant="bare" testID="stop-drop" onPress={motion.dropStop} />
+        </>
+      )}
+    </Notice>
+  );
+}
+
+/** What is known, and no more, about a Stop, a lost link or a stick that does not drive. */
 export function SafetyNotice(): ReactNode {
-  const stopNotice = STOP_NOTICES[useRobotValue((robot) => robot.motion.stopState)];
+  const hasStop = useRobotValue((robot) => robot.motion.stopState) !== 'idle';
   const mayStillBeMoving = useRobotValue((robot) => robot.motion.mayStillBeMoving);
   const isCancelUnconfirmed = useRobotValue((robot) => robot.motion.isCancelUnconfirmed);
+  const stickFault = useRobotValue((robot) => robot.motion.stickFault);
+  const stickRoute = useRobotValue((robot) => robot.motion.stickRoute);
+  const isMonitored = stickFault === 'notMoving' && stickRoute === 'smoother';
   return (
     <>
       {mayStillBeMoving && <Notice testID="link-notice" tone="danger" text={MAY_BE_MOVING} />}
-      {stopNotice && <Notice testID="stop-notice" {...stopNotice} />}
-      {isCancelUnconfirmed && !stopNotice && (
+      <StopNotice />
+      {isCancelUnconfirmed && !hasStop && (
         <Notice testID="cancel-notice" tone="danger" text={CANCEL_UNCONFIRMED} />
+      )}
+      {stickFault && !hasStop && !mayStillBeMoving && (
+        <Notice
+          testID="stick-notice"
+          tone="warning"
+          text={isMonitored ? HELD_BY_MONITOR : STICK_NOTICES[stickFault]}
+        />
       )}
     </>
   );

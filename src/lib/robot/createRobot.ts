@@ -4,7 +4,7 @@ import { createDiscovery } from './discovery/createDiscovery';
 import { createLocalization } from './localization/createLocalization';
 import { createMapFeed } from './map/createMapFeed';
 import { createMotion } from './motion/createMotion';
-import type { Debts } from './motion/motion';
+import type { PendingMotion } from './motion/motion';
 import type { PartContext, Robot } from './robot';
 import { createSensors } from './sensors/createSensors';
 import { createLive } from '../base/live';
@@ -22,24 +22,24 @@ export interface RobotOptions {
   clock: Clock;
   /** The same for every start of this install. */
   installId: string;
-  /** From the connection to the same robot that this one replaces. */
-  debts?: Debts;
+  /** From the last connection to this address. */
+  pending?: PendingMotion | null;
 }
 
-export function createRobot({ profile, dial, clock, installId, debts }: RobotOptions): Robot {
+export function createRobot({ profile, dial, clock, installId, pending }: RobotOptions): Robot {
   const deliveries = { grid: deliverGrid, pictures: deliverPictures };
   const link = new BridgeLink({ url: bridgeUrl(profile), dial, clock, installId, deliveries });
   const closer = new AbortController();
   const context: PartContext = { profile, link, clock, closed: closer.signal };
   const isInForeground = createLive(true);
-  let closing: Promise<Debts> | undefined;
+  let closing: Promise<PendingMotion | null> | undefined;
 
   const connection = createConnection(link);
   const discovery = createDiscovery(context);
   const localization = createLocalization(context, { discovery });
-  const motion = createMotion(context, { discovery, isInForeground, debts });
+  const motion = createMotion(context, { discovery, isInForeground, pending });
 
-  async function close(): Promise<Debts> {
+  async function close(): Promise<PendingMotion | null> {
     const owed = await motion.windDown();
     closer.abort();
     await link.close();

@@ -7,7 +7,7 @@ import type { Camera } from './camera/camera';
 import type { Discovery } from './discovery/discovery';
 import type { Localization } from './localization/localization';
 import type { MapFeed } from './map/mapFeed';
-import type { Debts, Motion } from './motion/motion';
+import type { Motion, PendingMotion } from './motion/motion';
 import type { Sensors } from './sensors/sensors';
 
 /** One robot in the app's terms. It starts connecting when it is created. */
@@ -24,7 +24,7 @@ export interface Robot {
   /** Leaving the foreground zeroes the stick, and returning retries the link. */
   setInForeground(isInForeground: boolean): void;
   /** Stops what this app started, then closes every socket and timer. */
-  close(): Promise<Debts>;
+  close(): Promise<PendingMotion | null>;
 }
 
 /** What each part of a robot is built from. */

@@ -9,11 +9,11 @@ export type Busy = 'notSeenToStop' | 'run' | 'goal' | 'externalGoal' | 'teleop';
 function whyBusy(motion: Motion, runner: Runner): Busy | null {
   const stop = motion.stopState.getState();
   const isInDoubt = motion.mayStillBeMoving.getState() || motion.isCancelUnconfirmed.getState();
-  if (isInDoubt || stop === 'owed' || stop === 'unconfirmed') return 'notSeenToStop';
+  if (isInDoubt || ['pending', 'expired', 'unconfirmed'].includes(stop)) return 'notSeenToStop';
   const run = runner.run.getState()?.state;
   if (run?.status === 'running' || (run?.status === 'paused' && run.attempt !== null)) return 'run';
   const goal = motion.goal.getState();
-  if (isUnderWay(goal)) return goal?.owner === 'found' ? 'externalGoal' : 'goal';
+  if (isUnderWay(goal)) return goal?.owner === 'external' ? 'externalGoal' : 'goal';
   const { linear, angular } = motion.velocity.getState();
   return linear !== 0 || angular !== 0 ? 'teleop' : null;
 }

@@ -13,7 +13,7 @@ import { createRunner } from '../mission/runner/createRunner';
 import type { Runner } from '../mission/runner/runner';
 import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
-import type { Debts } from '../robot/motion/motion';
+import type { PendingMotion } from '../robot/motion/motion';
 import type { Robot } from '../robot/robot';
 import { createDemoRobot } from '../sim/demo';
 
@@ -45,18 +45,24 @@ export interface Session {
   map: Live<ShownMap>;
   busy: Live<Busy | null>;
   /** Stops what this app started, and closes every socket and timer. */
-  close(): Promise<Debts>;
+  close(): Promise<PendingMotion | null>;
 }
 
 export async function openSession(
   device: Device,
   profile: RobotProfile,
-  debts?: Debts,
+  pending?: PendingMotion | null,
 ): Promise<Session> {
   const { storage, installId, makeThumbnail } = device;
   const { clock } = storage;
   const demo = profile.isDemo ? createDemoRobot(clock) : null;
-  const robot = createRobot({ profile, dial: demo?.dial ?? device.dial, clock, installId, debts });
+  const robot = createRobot({
+    profile,
+    dial: demo?.dial ?? device.dial,
+    clock,
+    installId,
+    pending,
+  });
   const photographer = createPhotographer({ robot, storage, makeThumbnail });
   const runner = createRunner({ robot, storage, photographer });
   const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
@@ -64,12 +70,12 @@ export async function openSession(
     logError('storage', 'tidy the saved maps', error),
   );
 
-  async function close(): Promise<Debts> {
+  async function close(): Promise<PendingMotion | null> {
     lastSeenMap.close();
     // Side by side, so that stopping the robot does not wait for storage.
-    const [, owed] = await Promise.all([runner.close(), robot.close()]);
+    const [, left] = await Promise.all([runner.close(), robot.close()]);
     demo?.close();
-    return owed;
+    return left;
   }
 
   const busy = watchBusy(robot.motion, runner);

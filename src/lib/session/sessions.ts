@@ -40,8 +40,8 @@ export async function openSessions(
     enqueue(async () => {
       const left = current.getState();
       const owed = await left?.close();
-      const debts = left?.profile.id === profile?.id ? owed : undefined;
-      current.set(profile && (await openSession(device, profile, debts)));
+      const pending = left?.profile.id === profile?.id ? owed : undefined;
+      current.set(profile && (await openSession(device, profile, pending)));
     });
 
   await finishInterruptedWrites(storage);

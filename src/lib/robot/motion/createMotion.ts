@@ -2,7 +2,7 @@ import { awaitAction, callService, CANCELED, publish, SENT, wrongType } from './
 import { watchDoubts } from './doubts';
 import { NOT_CONNECTED } from './goalVerdict';
 import { HandDriving } from './handDriving';
-import type { Command, Debts, GoalRequest, Motion, Takeover } from './motion';
+import type { Command, GoalRequest, Motion, Mover, PendingMotion, Takeover } from './motion';
 import { Navigation } from './navigation';
 import { OwnGoals } from './ownGoals';
 import { Stopping } from './stopping';
@@ -23,21 +23,21 @@ const OFF_SCREEN: Outcome = { kind: 'notSent', message: 'The app left the screen
 
 export interface OwnedMotion extends Motion {
   /** Stops what this app started, and waits briefly to see it end. Nothing starts afterwards. */
-  windDown(): Promise<Omit<Debts, 'hasZeros'>>;
+  windDown(): Promise<Omit<PendingMotion, 'hasZeros'>>;
 }
 
 interface MotionParts {
   discovery: TypeFinder;
   isInForeground: Live<boolean>;
-  debts?: Debts;
+  pending?: PendingMotion | null;
 }
 
 export function createMotion(
   context: PartContext,
-  { discovery, isInForeground, debts }: MotionParts,
+  { discovery, isInForeground, pending }: MotionParts,
 ): OwnedMotion {
   const { profile, link, closed } = context;
-  const listeners = new Set<(takeover: Takeover) => void>();
+  const listeners = new Set<(takeover: Takeover, by: 'us') => void>();
   const mayDrive = createLive(isInForeground.getState());
   const output = new VelocityOutput(context, discovery);
   const own = new OwnGoals(context);
@@ -48,14 +48,14 @@ export function createMotion(
     announce('stick');
   });
   const stopping = new Stopping(context, { hand, own, navigation });
-  const wasLeftMoving = debts !== undefined && (debts.hasZeros || debts.cancels.length > 0);
+  const wasLeftMoving = !!pending && (pending.hasZeros || pending.goals.length > 0);
   const doubts = watchDoubts(context, { own, navigation }, wasLeftMoving);
   let isWindingDown = false;
   let interruptionCount = 0;
 
   function announce(takeover: Takeover): void {
     interruptionCount++;
-    for (const listener of [...listeners]) catchAndLog(() => listener(takeover));
+    for (const listener of [...listeners]) catchAndLog(() => listener(takeover, 'us'));
   }
 
   /** A phone holds timers back while the app is away, and would send these on its return. */
@@ -131,13 +131,31 @@ export function createMotion(
   }
 
   closed.addEventListener('abort', isInForeground.subscribe(followScreen));
-  for (const owed of debts?.cancels ?? []) own.rejoin(owed, owed.goalId).cancel();
-  if (debts?.hasStop) stopping.press();
-  else if (debts?.hasZeros) hand.halt();
+  for (const owed of pending?.goals ?? []) own.rejoin(owed, owed.id).cancel();
+  if (pending?.stopPressedAt) stopping.press();
+  else if (pending?.hasZeros) hand.halt();
+
+  const mover = createLive<Mover>('nobody');
+  function followMover(): void {
+    const goalOwner = navigation.isUnderWay && navigation.goal.getState()?.owner;
+    if (hand.isStickPushed) mover.set('stick');
+    else if (goalOwner === 'external') mover.set('externalGoal');
+    else mover.set(goalOwner || own.running.length > 0 ? 'ownGoal' : 'nobody');
+  }
+  output.velocity.subscribe(followMover);
+  navigation.goal.subscribe(followMover);
+  own.on('change', followMover);
 
   return {
     velocity: output.velocity,
     ...doubts,
+    mover,
+    stickFault: createLive(null),
+    stickRoute: createLive(null),
+    stopDoubt: createLive(null),
+    pending: createLive(pending ?? null),
+    setStickRoute: () => undefined,
+    dropStop: () => stopping.yieldToStick(),
     goal: navigation.goal,
     stopState: stopping.state,
     grabStick: () => hand.grab(),
@@ -174,7 +192,10 @@ export function createMotion(
       const isQuiet = (): boolean =>
         own.running.length === 0 && stopping.state.getState() !== 'stopping';
       await waitUntil(context, () => link.status !== 'connected' || isQuiet(), PARTING_MS);
-      return { hasStop: stopping.isPending, cancels: own.identified };
+      return {
+        stopPressedAt: stopping.isPending ? context.clock.now() : null,
+        goals: own.identified,
+      };
     },
   };
 }

@@ -1,6 +1,9 @@
+import { z } from 'zod';
+
 import type { Pose2D } from '../../base/geometry/pose';
 import type { Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
+import { poseSchema } from '../../model/fields';
 import type { Payload } from '../../model/payload';
 import type { Velocity } from '../../ros/velocity';
 import type { Outcome } from '../outcome';
@@ -15,6 +18,12 @@ export interface StickGrip {
   release(): void;
 }
 
+/** `interrupted`: the finger is down and its touch is dead. `notMoving`: the wheels do not follow. */
+export type StickFault = 'interrupted' | 'notMoving';
+
+/** Through Nav2's velocity smoother and collision monitor, or straight to the base. */
+export type StickRoute = 'smoother' | 'direct';
+
 export interface GoalProgress {
   /** Null until Nav2 has a plan. Nav2's own figure, which jumps on a replan. */
   distanceRemainingM: number | null;
@@ -28,19 +37,21 @@ export type GoalState =
   | 'succeeded'
   | 'aborted'
   | 'canceled'
+  | 'replaced'
   | 'rejected'
   | 'unknown';
 
-export interface NavGoal {
-  /** `found` is a goal seen running that this app did not send, or cannot match. */
-  owner: 'operator' | 'mission' | 'found';
-  /** Null for a found goal, and for one sent by an action step. */
+export interface NavGoal extends GoalProgress {
+  /** `external` is a goal on any action that moves the base, which this app did not send. */
+  owner: 'operator' | 'mission' | 'external';
+  /** Null for an external goal, and for one sent by an action step. */
   pose: Pose2D | null;
   label: string;
   state: GoalState;
-  distanceRemainingM: number | null;
-  /** Why it ended, in words. */
+  /** Why it ended, or why it has not begun. */
   message: string;
+  /** How far from the goal the robot settled after a success, where live TF shows that. */
+  missM: number | null;
 }
 
 export interface GoalRequest {
@@ -64,37 +75,69 @@ export interface Command {
   signal?: AbortSignal;
 }
 
-/** `owed`: pressed offline, and sent when the link returns. `stopped` shows briefly. */
-export type StopState = 'idle' | 'stopping' | 'unconfirmed' | 'owed' | 'stopped';
+/**
+ * - `pending`: it waits for the link. After ten minutes it is `expired`, and waits for the user.
+ * - `stopped`, or `sent` where nothing on this robot could confirm it, shows briefly.
+ */
+export type StopState =
+  'idle' | 'pending' | 'expired' | 'stopping' | 'unconfirmed' | 'stopped' | 'sent';
 
-/** What could not be delivered before a robot was closed. */
-export interface Debts {
-  hasStop: boolean;
-  hasZeros: boolean;
-  cancels: readonly { action: string; type: string; goalId: string }[];
-}
+/** Why a Stop is `unconfirmed`. */
+export type StopDoubt = 'noAnswer' | 'goalRunning' | 'stillMoving';
 
-/** What the operator did that takes the robot away from a run. */
+/** What a later connection to the same address must still deliver, or know as its own. */
+export const pendingMotionSchema = z.object({
+  /** Wall time of a Stop that the robot has not been seen to obey. */
+  stopPressedAt: z.number().nullable(),
+  hasZeros: z.boolean(),
+  goals: z.array(
+    z.object({
+      action: z.string(),
+      type: z.string(),
+      id: z.string(),
+      owner: z.enum(['operator', 'mission']),
+      pose: poseSchema.nullable(),
+      label: z.string(),
+      isCanceling: z.boolean(),
+    }),
+  ),
+});
+
+export type PendingMotion = z.output<typeof pendingMotionSchema>;
+
+/** What takes the robot away from a run. */
 export type Takeover = 'stop' | 'stick' | 'goal';
+
+/** `unknown`: the wheels turn, and neither this app nor any goal that it can see commands them. */
+export type Mover = 'nobody' | 'stick' | 'ownGoal' | 'externalGoal' | 'unknown';
 
 /** The one owner of motion: whatever can move the robot goes through it. No promise rejects. */
 export interface Motion {
+  mover: Live<Mover>;
   /** What is being commanded by hand. */
   velocity: Live<Velocity>;
+  stickFault: Live<StickFault | null>;
+  /** Null where the robot has no active smoother, so that there is only the direct way. */
+  stickRoute: Live<StickRoute | null>;
   /** True from losing the link while moving until it is back and the zeros are out. */
   mayStillBeMoving: Live<boolean>;
-  /** True while a goal of ours runs on, or may, 2 s after its cancel was sent. */
+  /** True while a goal runs on, or may, 2 s after its cancel was sent. */
   isCancelUnconfirmed: Live<boolean>;
-  /** The latest goal, kept after it ends. */
+  /** The goal under way, whoever sent it, or else the one that ended last. */
   goal: Live<NavGoal | null>;
   stopState: Live<StopState>;
+  stopDoubt: Live<StopDoubt | null>;
+  /** Store it at each change, and give it to the next connection to this address. */
+  pending: Live<PendingMotion | null>;
 
   grabStick(): StickGrip;
+  /** Holds for this connection. It starts as the profile says. */
+  setStickRoute(route: StickRoute): void;
   /** Replaces our earlier goal. It stays pending through an outage, then reports what it finds. */
   navigate(request: GoalRequest): Promise<Outcome>;
   /** Picks up a goal sent before the app restarted, and sends nothing. Waits for the link. */
   rejoinGoal(goalId: string | null, request: GoalRequest): Promise<Outcome>;
-  /** Cancels the goal in `goal`, a found one too. */
+  /** Cancels the goal in `goal`, an external one too. */
   cancelGoal(): void;
   /** Forgets an ended goal. */
   dismissGoal(): void;
@@ -104,7 +147,10 @@ export interface Motion {
   sendAction(command: Command): Promise<Outcome>;
   /** Takes charge of an action sent before the app restarted, so that it can be canceled. */
   reclaimAction(command: Pick<Command, 'target' | 'type' | 'signal'>): void;
+  /** Also sends an `expired` Stop. */
   stop(): void;
+  /** Gives up a Stop that is `pending`, `expired` or `unconfirmed`. */
+  dropStop(): void;
   /** Runs at once: after the zeros and cancels have gone out, and before any outcome settles. */
-  onTakeover(listener: (takeover: Takeover) => void): Unsubscribe;
+  onTakeover(listener: (takeover: Takeover, by: 'us' | 'anotherConsole') => void): Unsubscribe;
 }

@@ -15,14 +15,14 @@ const TAKEN_AS_ACCEPTED_MS = 250;
 export type GoalFacts = Pick<NavGoal, 'owner' | 'pose' | 'label'> &
   Pick<GoalRequest, 'onProgress' | 'onIdentified'>;
 
-const FOUND: GoalFacts = { owner: 'found', pose: null, label: 'Goal already running' };
+const FOUND: GoalFacts = { owner: 'external', pose: null, label: 'Goal already running' };
 
 function ending(outcome: Outcome): { state: GoalState; message: string } {
   switch (outcome.kind) {
     case 'canceled':
       return { state: 'canceled', message: '' };
     case 'replaced':
-      return { state: 'canceled', message: 'Another goal took its place' };
+      return { state: 'replaced', message: 'Another goal took its place' };
     case 'succeeded':
       return { state: 'succeeded', message: '' };
     case 'failed':
@@ -131,7 +131,14 @@ export class Navigation {
             distanceRemainingM: progress?.distanceRemainingM ?? null,
           }
         : { ...ending(latestOutcome), distanceRemainingM: null };
-    const next = { owner, pose, label, ...state };
+    const next = {
+      owner,
+      pose,
+      label,
+      recoveries: progress?.recoveries ?? 0,
+      missM: null,
+      ...state,
+    };
     if (!shallow(next, this.goal.getState())) this.goal.set(next);
   }
 

@@ -3,7 +3,7 @@ import { EventEmitter } from 'eventemitter3';
 import { Canceller } from './canceller';
 import { GoalBoard } from './goalBoard';
 import { NOT_CONNECTED } from './goalVerdict';
-import type { Debts } from './motion';
+import type { PendingMotion } from './motion';
 import { type ActionServer, TrackedGoal } from './trackedGoal';
 import { waitUntil } from './waitUntil';
 import type { Payload } from '../../model/payload';
@@ -45,10 +45,11 @@ export class OwnGoals extends EventEmitter<{ change: []; sending: [] }> {
   }
 
   /** The running goals whose ids are known, by which any connection can cancel them. */
-  get identified(): Debts['cancels'] {
+  get identified(): PendingMotion['goals'] {
     return this.running.flatMap(({ server: { board }, witness }) => {
       const goalId = witness?.identity.firmId;
-      return goalId ? { action: board.action, type: board.type, goalId } : [];
+      const facts = { owner: 'mission', pose: null, label: '', isCanceling: true } as const;
+      return goalId ? { action: board.action, type: board.type, id: goalId, ...facts } : [];
     });
   }
 

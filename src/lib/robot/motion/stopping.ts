@@ -93,7 +93,7 @@ export class Stopping {
         attempt.hasTriedUnresponsiveBridge = true;
         own.navigator.canceller.cancelAllAfresh();
       }
-      return this.state.set('owed');
+      return this.state.set('pending');
     }
     const nowMs = clock.uptimeMs();
     if (attempt.sentAtMs === null) {
