@@ -10,6 +10,15 @@ interface Overlay {
 /** One dialog or menu at a time, drawn over the screen and under Stop. */
 export const useOverlay = create<{ overlay: Overlay | null }>(() => ({ overlay: null }));
 
+/** What the safety notices take of the safe area. `reach` counts from its right edge. */
+interface SafetyBox {
+  height: number;
+  bottom: number;
+  reach: number;
+}
+
+export const useSafetyBox = create<{ box: SafetyBox | null }>(() => ({ box: null }));
+
 let overlayCount = 0;
 
 export function dismissOverlay(): void {

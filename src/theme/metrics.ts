@@ -11,6 +11,8 @@ export const size = {
   bar: 56,
   stopWidth: 104,
   toolWidth: 92,
+  /** The tools with their margins. */
+  toolStrip: 108,
   toolHeight: 50,
   joystick: 128,
   tabletJoystick: 158,

@@ -41,10 +41,9 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
   };
   const place = (wanted: Point): Point =>
     clearOfControls(wanted, { width, height }, area, {
-      // The first notice may say that the robot is still moving.
-      top: size.bar + size.chip,
+      top: FIRST_CORNER.y,
       left: space.sm,
-      right: size.toolWidth + space.lg,
+      right: size.toolStrip,
       bottom: size.target + space.lg,
       stick: { width: stick + size.toolHeight + space.sm, height: stick },
     });

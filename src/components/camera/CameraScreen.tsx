@@ -11,9 +11,8 @@ import { CaptureTool } from './CaptureTool';
 import { LivePicture } from './LivePicture';
 import { TopicSwitcher } from './TopicSwitcher';
 import { PIP_WIDTH } from './pipPlace';
-import { DrivePad } from '../control/DrivePad';
+import { DriveScreen } from '../control/DriveScreen';
 import { ReferencePhoto } from '../photos/ReferencePhoto';
-import { CanvasScreen } from '../shell/CanvasScreen';
 import { openSection } from '../shell/navigation';
 import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
@@ -55,7 +54,7 @@ function shrinkToControl(): void {
 
 export function CameraScreen(): ReactNode {
   return (
-    <CanvasScreen
+    <DriveScreen
       canvas={<LivePicture />}
       actions={<TopicSwitcher />}
       notices={
@@ -77,7 +76,6 @@ export function CameraScreen(): ReactNode {
           <FrameRate />
         </>
       }
-      footer={<DrivePad />}
     />
   );
 }

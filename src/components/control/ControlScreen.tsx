@@ -6,8 +6,7 @@ import { useIsMapLive } from '@/store/map';
 import { useIsConnected, useSession } from '@/store/session';
 
 import { ControlTools } from './ControlTools';
-import { DrivePad } from './DrivePad';
-import { GoalChip } from './GoalChip';
+import { DriveScreen } from './DriveScreen';
 import { type DraftGoal, GoalQuestion } from './GoalQuestion';
 import { BatteryReading, LocalizationNotice } from './RobotStatus';
 import { bookmarkPins } from '../bookmarks/bookmarkPins';
@@ -20,7 +19,6 @@ import { RobotMap } from '../map/RobotMap';
 import { PinLayer } from '../map/layers/PinLayer';
 import { PoseLayer } from '../map/layers/PoseLayers';
 import { GoalLayer, LaserLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
-import { CanvasScreen } from '../shell/CanvasScreen';
 import { Notice } from '../ui/Notice';
 
 export function ControlScreen(): ReactNode {
@@ -41,23 +39,28 @@ export function ControlScreen(): ReactNode {
   };
 
   return (
-    <CanvasScreen
+    <DriveScreen
       title={profile.name}
       actions={<BatteryReading />}
       canvas={
-        <RobotMap
-          isFullScreen
-          onPose={goalTool === 'armed' ? (pose) => setGoalTool({ pose, label: '' }) : undefined}
-          onPress={offerBookmark}
-        >
-          <PlanLayer />
-          <LaserLayer />
-          <PinLayer pins={bookmarkPins(bookmarks, profile.mapFrame)} />
-          <TaughtPins />
-          <GoalLayer />
-          <RobotLayer />
-          <PoseLayer pose={draft?.pose ?? null} kind="draft" />
-        </RobotMap>
+        <>
+          <RobotMap
+            isFullScreen
+            onPose={goalTool === 'armed' ? (pose) => setGoalTool({ pose, label: '' }) : undefined}
+            onPress={offerBookmark}
+          >
+            <PlanLayer />
+            <LaserLayer />
+            <PinLayer pins={bookmarkPins(bookmarks, profile.mapFrame)} />
+            <TaughtPins />
+            <GoalLayer />
+            <RobotLayer />
+            <PoseLayer pose={draft?.pose ?? null} kind="draft" />
+          </RobotMap>
+          <CameraPip>
+            <AddWaypointButton />
+          </CameraPip>
+        </>
       }
       notices={
         <>
@@ -65,14 +68,13 @@ export function ControlScreen(): ReactNode {
             <Notice text="Press where the robot should go, and drag the way it should face" />
           )}
           {draft && <GoalQuestion draft={draft} onDone={() => setGoalTool('off')} />}
-          {goalTool === 'off' && (
-            <>
-              <GoalChip />
-              <TeachSessionChip />
-              <LocalizationNotice />
-              <MapNotices />
-            </>
-          )}
+          {goalTool === 'off' && <TeachSessionChip />}
+        </>
+      }
+      notes={
+        <>
+          <LocalizationNotice />
+          <MapNotices />
         </>
       }
       tools={
@@ -82,11 +84,6 @@ export function ControlScreen(): ReactNode {
           onGoalTool={() => setGoalTool(goalTool === 'armed' ? 'off' : 'armed')}
         />
       }
-      footer={<DrivePad />}
-    >
-      <CameraPip>
-        <AddWaypointButton />
-      </CameraPip>
-    </CanvasScreen>
+    />
   );
 }

@@ -1,13 +1,12 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Flag from 'lucide-react-native/icons/flag';
-import OctagonX from 'lucide-react-native/icons/octagon-x';
 import type { ReactNode } from 'react';
 
 import { useIsLocalized, useSession } from '@/store/session';
 
 import { bookmarkHere } from '../bookmarks/bookmarkHere';
 import { PipTool } from '../camera/PipTool';
-import { stopRobot, StopTarget } from '../shell/StopTarget';
+import { ToolStopPlace } from '../shell/StopLayer';
 import { ToolButton } from '../ui/ToolButton';
 
 interface Props {
@@ -37,15 +36,7 @@ export function ControlTools({ canPlaceGoal, isPlacingGoal, onGoalTool }: Props)
         onPress={() => bookmarkHere(session)}
       />
       <PipTool />
-      <StopTarget>
-        <ToolButton
-          label="Stop"
-          icon={OctagonX}
-          tone="danger"
-          testID="tool-stop"
-          onPress={stopRobot}
-        />
-      </StopTarget>
+      <ToolStopPlace />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import Snail from 'lucide-react-native/icons/snail';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { watchDriveKeys } from '@/platform/driveKeys';
 import { useOverlay } from '@/store/overlays';
@@ -10,6 +10,7 @@ import { size, space } from '@/theme';
 
 import { Joystick } from './Joystick';
 import { useStickHold } from './useStickHold';
+import { useViewButtonsWidthInFooter } from '../map/canvas/useCanvasFrame';
 import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { ToolButton } from '../ui/ToolButton';
@@ -35,38 +36,63 @@ function CommandedSpeed(): ReactNode {
   );
 }
 
-/** The stick, its Slow toggle and its reading, for a `CanvasScreen`'s footer. */
-export function DrivePad(): ReactNode {
+interface Props {
+  onStickTouch(isTouched: boolean): void;
+  /** Notices, which stack upwards beside the stick's reading. */
+  children: ReactNode;
+}
+
+/** The stick, its switches and its reading, for a `CanvasScreen`'s footer. */
+export function DrivePad({ onStickTouch, children }: Props): ReactNode {
   const isConnected = useIsConnected();
   const isCovered = useOverlay((state) => state.overlay !== null);
   const isSlow = usePreferences((preferences) => preferences.isDrivingSlowly);
   const canDrive = isConnected && !isCovered;
+  const viewButtonsWidth = useViewButtonsWidthInFooter();
   useKeyboardDriving(canDrive);
   return (
     <>
-      <Joystick isEnabled={canDrive} />
-      <ToolButton
-        label="Slow"
-        icon={Snail}
-        isOn={isSlow}
-        testID="drive-slow"
-        onPress={() => usePreferences.setState({ isDrivingSlowly: !isSlow })}
-        style={styles.slow}
-      />
-      {isConnected ? (
-        <CommandedSpeed />
-      ) : (
-        <Island style={styles.reading}>
-          <Text variant="secondary" tone="second">
-            Connect to drive
-          </Text>
-        </Island>
-      )}
+      <View style={styles.stick}>
+        <Joystick isEnabled={canDrive} onTouch={onStickTouch} />
+      </View>
+      <View style={styles.switches}>
+        <ToolButton
+          label="Slow"
+          icon={Snail}
+          isOn={isSlow}
+          testID="drive-slow"
+          onPress={() => usePreferences.setState({ isDrivingSlowly: !isSlow })}
+        />
+      </View>
+      <View style={[styles.notes, { marginRight: viewButtonsWidth }]}>
+        {isConnected ? (
+          <CommandedSpeed />
+        ) : (
+          <Island style={styles.reading}>
+            <Text variant="secondary" tone="second">
+              Connect to drive
+            </Text>
+          </Island>
+        )}
+        {children}
+      </View>
     </>
   );
 }
 
+/** Android takes a swipe that starts within 40 dp of the edge, at its widest setting, for Back. */
+const BACK_GESTURE_EDGE = Platform.OS === 'android' ? 40 : 0;
+
 const styles = StyleSheet.create({
-  slow: { width: size.toolHeight },
+  stick: { marginLeft: Math.max(0, BACK_GESTURE_EDGE - space.sm) },
+  switches: { width: size.toolHeight + space.xs, gap: space.xs + space.xxs },
+  notes: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
+    gap: space.xs,
+    pointerEvents: 'box-none',
+  },
   reading: { minHeight: size.chip, paddingHorizontal: space.md, pointerEvents: 'none' },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -12,8 +12,13 @@ import { useDragSurface } from '../ui/useDragSurface';
 const TRAVEL_SHARE = 0.29;
 const RECENTRE = { duration: 90 };
 
+interface Props {
+  isEnabled: boolean;
+  onTouch(isTouched: boolean): void;
+}
+
 /** Deflection counts from where the finger went down, so a stray touch moves nothing. */
-export function Joystick({ isEnabled }: { isEnabled: boolean }): ReactNode {
+export function Joystick({ isEnabled, onTouch }: Props): ReactNode {
   const diameter = useBreakpoints().isShort ? size.joystick : size.tabletJoystick;
   const travel = diameter * TRAVEL_SHARE;
   const hold = useStickHold(isEnabled);
@@ -40,15 +45,18 @@ export function Joystick({ isEnabled }: { isEnabled: boolean }): ReactNode {
     onBegin({ absoluteX, absoluteY }) {
       touchedAt.current = { x: absoluteX, y: absoluteY };
       hold.begin();
+      onTouch(true);
     },
     onActivate: follow,
     onUpdate: follow,
     onFinalize() {
       hold.end();
+      onTouch(false);
       right.set(withTiming(0, RECENTRE));
       down.set(withTiming(0, RECENTRE));
     },
   });
+  useEffect(() => () => onTouch(false), [onTouch, isEnabled]);
 
   const knobPlace = useAnimatedStyle(() => ({
     transform: [{ translateX: right.get() * travel }, { translateY: down.get() * travel }],

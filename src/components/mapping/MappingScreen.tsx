@@ -14,12 +14,11 @@ import { showToast } from '@/store/toasts';
 import { InitialPoseChip } from './InitialPoseChip';
 import { ModeNotice, ModeSwitch, useMappingMode } from './MappingMode';
 import { SavedMapsPanel } from './SavedMapsPanel';
-import { DrivePad } from '../control/DrivePad';
+import { DriveScreen } from '../control/DriveScreen';
 import { MapNotices } from '../map/MapNotices';
 import { RobotMap } from '../map/RobotMap';
 import { PoseLayer } from '../map/layers/PoseLayers';
 import { LaserLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
-import { CanvasScreen } from '../shell/CanvasScreen';
 import { ToolButton } from '../ui/ToolButton';
 import { askName } from '../ui/overlays/askName';
 
@@ -58,7 +57,7 @@ export function MappingScreen(): ReactNode {
   };
 
   return (
-    <CanvasScreen
+    <DriveScreen
       actions={<ModeSwitch mode={mode} onChoose={choose} />}
       canvas={
         <RobotMap isFullScreen onPose={placing ? (pose) => setPlacing({ pose }) : undefined}>
@@ -68,16 +67,13 @@ export function MappingScreen(): ReactNode {
           <PoseLayer pose={placing?.pose ?? null} kind="draft" />
         </RobotMap>
       }
-      notices={
-        placing ? (
-          <InitialPoseChip pose={placing.pose} onDone={() => setPlacing(null)} />
-        ) : (
-          !isListOpen && (
-            <>
-              {!isSwitching && <ModeNotice mode={mode} />}
-              <MapNotices />
-            </>
-          )
+      notices={placing && <InitialPoseChip pose={placing.pose} onDone={() => setPlacing(null)} />}
+      notes={
+        !isListOpen && (
+          <>
+            {!isSwitching && <ModeNotice mode={mode} />}
+            <MapNotices />
+          </>
         )
       }
       tools={
@@ -102,9 +98,8 @@ export function MappingScreen(): ReactNode {
           )}
         </>
       }
-      footer={<DrivePad />}
     >
       {isListOpen && <SavedMapsPanel onClose={() => setIsListOpen(false)} />}
-    </CanvasScreen>
+    </DriveScreen>
   );
 }

@@ -11,11 +11,13 @@ import { queryClient } from '@/store/stored';
 import { SchemeContext, themedStyles } from '@/theme';
 
 import { OverlayHost } from './OverlayHost';
+import { SafetyLayer } from './SafetyLayer';
 import { StartUpGate } from './StartUpGate';
-import { StopButton } from './StopButton';
+import { StopLayer } from './StopLayer';
 import { ToastHost } from './ToastHost';
 import { CrashBoundary } from './Trouble';
 import { RunAlerts } from '../run/RunAlerts';
+import { SecondTapCover } from '../ui/secondTap';
 
 function KeepAwake(): ReactNode {
   // Plain http has no wake lock to release.
@@ -40,7 +42,9 @@ function Layers({ children }: { children: ReactNode }): ReactNode {
           <OverlayHost>{children}</OverlayHost>
         </CrashBoundary>
         <ToastHost />
-        <StopButton />
+        {session && <SafetyLayer />}
+        <SecondTapCover />
+        <StopLayer />
         {session && <AwakeWhileInUse />}
         {session && <RunAlerts />}
       </StartUpGate>

@@ -1,20 +1,66 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useSafetyBox } from '@/store/overlays';
 import { useOptionalSession } from '@/store/session';
+import { size, space } from '@/theme';
 
-import { SafetyNotice } from './SafetyNotice';
 import { RunBanner } from '../run/RunBanner';
 import { useRoom } from '../ui/useRoom';
 
-/** What every screen shows under its bar. */
+/** With less than this beside the safety notices, the chips go under them. */
+const LEAST_CHIPS_WIDTH = 220;
+
+/** Under the bar of a screen of cards: room for the safety notices, then the run. */
 export function Banners(): ReactNode {
   const { isCramped } = useRoom();
+  const { box } = useSafetyBox();
   return (
     useOptionalSession() && (
       <>
+        {box && <View style={{ height: box.height }} />}
         {!isCramped && <RunBanner />}
-        <SafetyNotice />
       </>
     )
   );
 }
+
+/** The same over a canvas, with the screen's own chips: side by side, to leave its middle clear. */
+export function FloatingBanners({ children }: { children: ReactNode }): ReactNode {
+  const { box } = useSafetyBox();
+  return (
+    <View style={styles.line}>
+      {box && (
+        <View style={[styles.room, { width: box.reach - size.toolStrip, height: box.height }]} />
+      )}
+      <View style={styles.chips}>
+        <RunBanner />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: space.xs,
+    marginLeft: space.sm,
+    marginRight: size.toolStrip,
+    pointerEvents: 'box-none',
+  },
+  room: { pointerEvents: 'none' },
+  chips: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: LEAST_CHIPS_WIDTH,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: space.xs,
+    pointerEvents: 'box-none',
+  },
+});

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space, themedStyles } from '@/theme';
 
-import { Banners } from './Banners';
+import { FloatingBanners } from './Banners';
+import { TOOLS_TOP } from './StopLayer';
 import { TopBar, type TopBarProps } from './TopBar';
 
 interface Props extends TopBarProps {
@@ -13,9 +14,9 @@ interface Props extends TopBarProps {
   canvas: ReactNode;
   /** `ToolButton`s, down the right edge. Five fit. */
   tools?: ReactNode;
-  /** Chips and notices, centred under the bar. */
+  /** What the robot is doing, and what a tool asks, centred under the bar. */
   notices?: ReactNode;
-  /** Along the bottom, from the left: usually `DrivePad`. */
+  /** Along the bottom, from the left. */
   footer?: ReactNode;
   /** Free-floating views, over the rest. */
   children?: ReactNode;
@@ -38,10 +39,7 @@ export function CanvasScreen({
       <View style={StyleSheet.absoluteFill}>{canvas}</View>
       <View style={[styles.controls, insets]}>
         <TopBar {...bar} />
-        <View style={styles.notices}>
-          <Banners />
-          {notices}
-        </View>
+        <FloatingBanners>{notices}</FloatingBanners>
         <View style={styles.tools}>{tools}</View>
         <View style={styles.footer}>{footer}</View>
       </View>
@@ -50,25 +48,12 @@ export function CanvasScreen({
   );
 }
 
-const TOOLS_CLEARANCE = size.toolWidth + space.lg;
-
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   controls: { position: 'absolute', pointerEvents: 'box-none' },
-  // Side by side where they fit, so that they leave the middle of the canvas clear.
-  notices: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    alignItems: 'center',
-    gap: space.xs,
-    marginLeft: space.sm,
-    marginRight: TOOLS_CLEARANCE,
-    pointerEvents: 'box-none',
-  },
   tools: {
     position: 'absolute',
-    top: size.bar + space.xxs,
+    top: TOOLS_TOP,
     right: space.sm,
     width: size.toolWidth,
     gap: space.xs + space.xxs,
@@ -77,7 +62,7 @@ const useStyles = themedStyles((colors) => ({
   footer: {
     position: 'absolute',
     left: space.sm,
-    right: TOOLS_CLEARANCE,
+    right: size.toolStrip,
     bottom: space.sm,
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { Island } from '../../ui/Surfaces';
 
 const ZOOM_STEP = 1.6;
-const LOOK = { variant: 'bare', hidesLabel: 'always' } as const;
+const LOOK = { variant: 'bare', hidesLabel: 'always', canRepeat: true } as const;
 
 interface Props {
   view: MapView;

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Insets } from '@/lib/base/geometry/viewport';
 import { size, space } from '@/theme';
 
-const TOOLS_CLEARANCE = size.toolWidth + space.lg;
 /** The bar, five tools and the view buttons under them. */
 const HEIGHT_FOR_A_FULL_COLUMN = size.bar + 5 * (size.toolHeight + 6) + size.target + space.sm;
 
@@ -26,20 +25,30 @@ const OVER_BUTTONS: CanvasFrame = {
   insets: { ...IN_A_CARD.insets, bottom: size.target },
 };
 
+function useFitsUnderTools(): boolean {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom >= HEIGHT_FOR_A_FULL_COLUMN;
+}
+
+/** How much of the footer's right end the view buttons take. */
+export function useViewButtonsWidthInFooter(): number {
+  return 3 * size.target + space.sm - (useFitsUnderTools() ? size.toolStrip - space.sm : 0);
+}
+
 export function useCanvasFrame(isFullScreen: boolean, hasButtons: boolean): CanvasFrame {
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const fitsUnderTools = useWindowDimensions().height - top - bottom >= HEIGHT_FOR_A_FULL_COLUMN;
+  const fitsUnderTools = useFitsUnderTools();
   return useMemo(() => {
     if (!isFullScreen) return hasButtons ? OVER_BUTTONS : IN_A_CARD;
     return {
       insets: {
         top: top + size.bar,
-        right: right + TOOLS_CLEARANCE,
+        right: right + size.toolStrip,
         bottom,
         left: left + size.joystick + space.sm,
       },
       corner: {
-        right: right + (fitsUnderTools ? space.sm : TOOLS_CLEARANCE),
+        right: right + (fitsUnderTools ? space.sm : size.toolStrip),
         bottom: bottom + space.sm,
       },
     };

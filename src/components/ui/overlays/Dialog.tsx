@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSafetyBox } from '@/store/overlays';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { Text } from '../Text';
@@ -19,9 +20,10 @@ interface Props {
 export function Dialog({ title, children, actions, isWide }: Props): ReactNode {
   const styles = useStyles();
   const { insets, isCramped } = useRoom();
+  const { box } = useSafetyBox();
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <View style={[styles.area, insets]}>
+      <View style={[styles.area, insets, box && { top: insets.top + box.bottom }]}>
         <View
           role="dialog"
           aria-label={title}

@@ -1,7 +1,6 @@
 import { type ReactNode, type RefObject, useLayoutEffect, useState } from 'react';
 import {
   Keyboard,
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -11,8 +10,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clamp } from '@/lib/base/geometry/pose';
-import { dismissOverlay } from '@/store/overlays';
+import { dismissOverlay, useSafetyBox } from '@/store/overlays';
 import { radius, size, space, themedStyles } from '@/theme';
+
+import { Touchable } from '../Touchable';
 
 interface Props {
   /** The button that it unfolds from. */
@@ -21,11 +22,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** Show it with `showOverlay`. It stays on screen and below the bar, and a tap outside closes it. */
-export function Popover({ anchor, width = size.popover, children }: Props): ReactNode {
+/** Show it with `showOverlay`. It stays on screen and below the bar and any safety notice, and a tap outside closes it. */
+export function Popover({ anchor, width: wanted = size.popover, children }: Props): ReactNode {
   const styles = useStyles();
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const width = Math.min(wanted, screen.width - insets.left - insets.right - space.lg);
+  const { box } = useSafetyBox();
   const [corner, setCorner] = useState<{ x: number; y: number } | null>(null);
   const [height, setHeight] = useState(0);
   useLayoutEffect(() => {
@@ -39,27 +42,21 @@ export function Popover({ anchor, width = size.popover, children }: Props): Reac
     });
   }, [anchor, screen.width, width]);
 
-  const minTop = insets.top + size.bar - space.xs;
+  const right = screen.width - insets.right;
+  const left = clamp(corner?.x ?? 0, insets.left + space.sm, right - space.sm - width);
+  const isUnderNotices = box !== null && left + width > right - box.reach;
+  const minTop = insets.top + (isUnderNotices ? box.bottom + space.xs : size.bar - space.xs);
   const bottom = screen.height - insets.bottom - space.xs;
   const place = {
     width,
     maxHeight: bottom - minTop,
-    left: clamp(
-      corner?.x ?? 0,
-      insets.left + space.sm,
-      screen.width - insets.right - space.sm - width,
-    ),
+    left,
     top: Math.max(minTop, Math.min(corner?.y ?? 0, bottom - height)),
     opacity: corner && height > 0 ? 1 : 0,
   };
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label="Close"
-        style={StyleSheet.absoluteFill}
-        onPress={dismissOverlay}
-      />
+      <Touchable aria-label="Close" style={StyleSheet.absoluteFill} onPress={dismissOverlay} />
       <View
         style={[styles.popover, place]}
         onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
