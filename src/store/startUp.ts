@@ -1,3 +1,4 @@
+import type { Dial } from '@/lib/base/socket';
 import { webSocketDial } from '@/lib/base/webSocketDial';
 import { openSessions } from '@/lib/session/sessions';
 import { keyValues } from '@/platform/keyValues';
@@ -10,12 +11,14 @@ import { bindSessions, currentSession } from './session';
 import { openStorage } from './stored';
 import { attempt } from './toasts';
 
+const dial: Dial = (url, handlers) => webSocketDial(WebSocket)(url, handlers);
+
 /** Gives `lib/session` this device, and the screens its sessions. */
 export async function startUp(): Promise<void> {
   const [storage] = await Promise.all([openStorage(), usePreferences.persist.rehydrate()]);
   await attempt('remove the shared files', async () => forgetSharedFiles());
   const { installId, lastProfileId } = usePreferences.getState();
-  const device = { storage, keyValues, dial: webSocketDial(WebSocket), makeThumbnail, installId };
+  const device = { storage, keyValues, dial, makeThumbnail, installId };
   const sessions = await openSessions(device, lastProfileId);
   const remember = (): void =>
     void usePreferences.setState({ lastProfileId: currentSession()?.profile.id ?? null });

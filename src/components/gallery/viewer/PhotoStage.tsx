@@ -30,7 +30,7 @@ interface Props {
 }
 
 function tool(name: string, label: string, icon: Glyph, onPress: (() => void) | null): ReactNode {
-  const look = { variant: 'bare', hidesLabel: 'always' } as const;
+  const look = { variant: 'bare', hidesLabel: 'always', canRepeat: true } as const;
   const action = onPress ? { onPress } : { disabled: true };
   return <Button {...look} {...action} testID={`photo-${name}`} label={label} icon={icon} />;
 }
