@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { MUTED_MS } from '@/lib/link/topicFeed';
 import { isSameGrid } from '@/lib/map/cells';
 import { BRIDGES } from '@/lib/sim/bridge/kinds';
 import type { Fault } from '@/lib/sim/faults';
@@ -19,7 +20,12 @@ import { loadMap } from '../../cli/loadMap';
 
 const gridOf = (rig: RobotRig) => rig.robot.map.grid.getState();
 const mapRequests = ({ sent }: RobotRig) =>
-  sent.filter(({ frame }) => frame.op === 'subscribe' && /^\/?map$/.test(frame.topic ?? ''));
+  sent.filter(
+    ({ frame }) =>
+      frame.op === 'subscribe' &&
+      /^\/?map$/.test(frame.topic ?? '') &&
+      frame.throttle_rate !== MUTED_MS,
+  );
 
 /** 2.5 MB as JSON. */
 const HALL = {

@@ -98,8 +98,10 @@ test('the mount is found though another client took the latched transforms first
   expect(sensors.unplacedLaserFrame.getState()).toBeNull();
 });
 
-test('a second phone, which the bridge gives no mount, knows that it has none', async () => {
+test('a third phone, which the bridge gives no mount, knows that it has none', async () => {
   const rig = await connectedRig({ faults: ['laser-turned'] });
+  rig.newRobot();
+  await rig.clock.advance(2000);
   const { sensors } = rig.newRobot();
   await rig.clock.advance(2000);
   expect(sensors.unplacedLaserFrame.getState()).toEqual(expect.any(String));

@@ -3,7 +3,8 @@ import { encode } from 'jpeg-js';
 import type { Channel, ChannelHandlers } from '@/lib/link/delivery';
 import { EchoTopic } from '@/lib/link/echo';
 import { FakeRobotLink } from '@/lib/link/fakeRobotLink';
-import { deliverPictures } from '@/lib/link/pictureDelivery';
+import { deliverPaced } from '@/lib/link/pacedDelivery';
+import { Paces } from '@/lib/link/paces';
 import type { Subscription } from '@/lib/link/robotLink';
 
 import type { ManualClock } from './manualClock';
@@ -30,7 +31,7 @@ interface Peer {
 }
 
 /**
- * A camera behind a bridge that queues for a slow reader, reached by the real `deliverPictures`.
+ * A camera behind a bridge that queues for a slow reader, reached by the real `deliverPaced`.
  * It reaches what the simulator does not: any clock, any lag, and bridges that break the rules.
  */
 export class CameraBridge extends FakeRobotLink {
@@ -48,6 +49,7 @@ export class CameraBridge extends FakeRobotLink {
   framesSent = 0;
   readonly stop: () => void;
   private echoTopic: EchoTopic;
+  private paces: Paces;
   private peers = new Set<Peer>();
   private sockets = new WeakMap<Peer, { isOpen: boolean }>();
   private history: object[] = [];
@@ -58,14 +60,16 @@ export class CameraBridge extends FakeRobotLink {
   ) {
     super(time);
     this.echoTopic = new EchoTopic('test', time);
+    this.paces = new Paces(time);
     this.stop = time.every(periodMs, () => this.expose());
   }
 
   override subscribe(subscription: Subscription) {
+    if (this.echoes) this.echoTopic.noteRoundTrip(2 * ONE_WAY_MS);
     const forget = super.subscribe(subscription);
-    const end = deliverPictures(subscription, {
+    const end = deliverPaced(subscription, {
       clock: this.time,
-      echoTopic: this.echoTopic.name,
+      paces: this.paces,
       beats: this.echoTopic,
       openChannel: (handlers) => this.openChannel(handlers),
       emitMessage: (message) => this.emitMessage(subscription.topic, message),
@@ -123,7 +127,11 @@ export class CameraBridge extends FakeRobotLink {
     if (topic === this.echoTopic.name) {
       if (frame.op === 'publish' && this.echoes) this.write(peer, topic, frame.msg, 60);
     } else if (frame.op === 'subscribe') {
-      peer.pictures = { topic, throttleMs: Number(frame.throttle_rate), sentAtMs: -Infinity };
+      peer.pictures = {
+        topic,
+        throttleMs: Number(frame.throttle_rate),
+        sentAtMs: peer.pictures?.sentAtMs ?? -Infinity,
+      };
       for (const msg of this.latchDepth ? this.history.slice(-this.latchDepth) : []) {
         this.offer(peer, msg);
       }

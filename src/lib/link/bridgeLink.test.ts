@@ -23,9 +23,7 @@ async function linkToQuietPeer() {
       close: () => (cancelOpen(), void open.delete(handlers)),
     };
   };
-  const unused = () => () => undefined;
-  const deliveries = { grid: unused, pictures: unused };
-  const link = new BridgeLink({ url: '', dial, clock, installId: '1a-2b', deliveries });
+  const link = new BridgeLink({ url: '', dial, clock, installId: '1a-2b' });
   await clock.advance(10);
   const withOp = (op: string) => sent.filter(({ frame }) => frame.op === op);
   const about = (name: string) => sent.filter(({ frame }) => String(frame.topic).endsWith(name));
@@ -34,7 +32,7 @@ async function linkToQuietPeer() {
 
 const POSE = { topic: '/pose', type: 'a/msg/B', delivery: 'stream' } as const;
 
-test('a topic is subscribed until its last user leaves, at a whole throttle with a queue', async () => {
+test('a topic comes at a whole throttle with a queue, and is muted when its last user leaves', async () => {
   const { link, about } = await linkToQuietPeer();
   const leave = [link.subscribe({ ...POSE, throttleMs: 33.3 }), link.subscribe(POSE)];
   expect(about('/pose')[0]!.frame).toMatchObject({ throttle_rate: 33, queue_length: 1 });
@@ -43,7 +41,9 @@ test('a topic is subscribed until its last user leaves, at a whole throttle with
   leave[0]!();
   expect(about('/pose')).toHaveLength(2);
   leave[1]!();
-  expect(about('/pose').at(-1)!.frame.op).toBe('unsubscribe');
+  expect(about('/pose').slice(2)).toMatchObject([
+    { frame: { op: 'subscribe', throttle_rate: 1e12, queue_length: 0 } },
+  ]);
 });
 
 test('a silent latched topic is asked for without its slash, and is then delivered once', async () => {

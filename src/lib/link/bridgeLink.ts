@@ -1,8 +1,12 @@
 import { EventEmitter } from 'eventemitter3';
 
-import type { ChannelHandlers, Delivery } from './delivery';
+import { CameraHolds } from './cameraHolds';
+import type { ChannelHandlers } from './delivery';
 import { DriveLine } from './driveLine';
 import { EchoTopic } from './echo';
+import { deliverGrid } from './gridDelivery';
+import { deliverPaced } from './pacedDelivery';
+import { Paces } from './paces';
 import { RequestSockets } from './requestSockets';
 import { callService, type RequestContext, sendGoal } from './requests';
 import type {
@@ -18,10 +22,10 @@ import type {
   ServiceReply,
   Subscription,
 } from './robotLink';
-import { SideSocket } from './sideSocket';
+import { SideSocket, type SideSocketOptions } from './sideSocket';
 import { Telemetry } from './telemetry';
 import type { Bridge } from './wire';
-import { catchAndLog } from '../base/diagnostics';
+import { catchAndLog, logEvent } from '../base/diagnostics';
 import type { Dial } from '../base/socket';
 import type { Unsubscribe, Clock } from '../base/time/clock';
 import { firstValue } from '../base/time/waiting';
@@ -37,7 +41,6 @@ export interface LinkOptions {
   dial: Dial;
   clock: Clock;
   installId: string;
-  deliveries: Record<'grid' | 'pictures', Delivery>;
 }
 
 /** The `RobotLink` to a real rosbridge. It starts dialling when it is made. */
@@ -46,21 +49,29 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   private readonly bridge: Bridge;
   private readonly line: DriveLine;
   private readonly telemetry: Telemetry;
+  private readonly paces: Paces;
+  private readonly cameras: CameraHolds;
   private readonly requests: RequestContext;
   private readonly sideSockets = new Set<SideSocket>();
   private readonly deliveries = new Set<Unsubscribe>();
 
-  constructor(private readonly options: LinkOptions) {
+  constructor(options: LinkOptions) {
     super();
     const { url, dial, clock, installId } = options;
     const echoTopic = new EchoTopic(installId, clock);
     const idPrefix = `${installId}:${clock.now().toString(36)}`;
     let idCount = 0;
     this.bridge = { url, dial, clock, echoTopic, nextId: () => `${idPrefix}:${++idCount}` };
-    this.telemetry = new Telemetry(this.bridge, (handlers) => this.openSideSocket(handlers), {
-      emitMessage: (topic, message) => this.announce(`message:${topic}`, message),
-      emitFault: (topic, words) => this.announce(`fault:${topic}`, words),
-    });
+    this.telemetry = new Telemetry(
+      this.bridge,
+      (handlers) => this.openSideSocket(handlers, { overlaps: true }),
+      {
+        emitMessage: (topic, message) => this.announce(`message:${topic}`, message),
+        emitFault: (topic, words) => this.announce(`fault:${topic}`, words),
+      },
+    );
+    this.paces = new Paces(clock);
+    this.cameras = new CameraHolds(clock, (topic) => this.telemetry.release(topic));
     this.requests = {
       bridge: this.bridge,
       sockets: new RequestSockets(this.bridge),
@@ -84,22 +95,40 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   }
 
   subscribe(subscription: Subscription): Unsubscribe {
-    const { topic, delivery } = subscription;
+    const { topic, type, delivery } = subscription;
     if (this.status === 'disconnected') return () => undefined;
     if (delivery === 'stream' || delivery === 'latched') {
       return this.telemetry.subscribe(subscription);
     }
-    const endDelivery = this.options.deliveries[delivery](subscription, {
-      clock: this.bridge.clock,
-      echoTopic: this.bridge.echoTopic.name,
-      beats: this.bridge.echoTopic,
-      openChannel: (handlers) => this.openSideSocket(handlers),
+    const { clock, echoTopic } = this.bridge;
+    // Ahead of the dial, so that the hold is in place before that socket can leave.
+    this.telemetry.hold(topic, type);
+    const endDelivery = (delivery === 'grid' ? deliverGrid : deliverPaced)(subscription, {
+      clock,
+      beats: echoTopic,
+      paces: this.paces,
+      openChannel: (handlers) =>
+        this.openSideSocket(handlers, {
+          onSend: ({ op, topic: name }) => {
+            if (op === 'subscribe' && name !== echoTopic.name)
+              this.telemetry.hold(String(name), type);
+          },
+        }),
       emitMessage: (message) => this.announce(`message:${topic}`, message),
       emitFault: (words) => this.announce(`fault:${topic}`, words),
     });
-    const end = (): void => void (this.deliveries.delete(end) && endDelivery());
+    const endUse = delivery === 'pictures' ? this.cameras.use(topic) : undefined;
+    const end = (): void => {
+      if (!this.deliveries.delete(end)) return;
+      endDelivery();
+      endUse?.();
+    };
     this.deliveries.add(end);
     return end;
+  }
+
+  setInUse(isInUse: boolean): void {
+    this.cameras.setRobotInUse(isInUse);
   }
 
   async publish(
@@ -164,12 +193,14 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     ]);
     line.close();
     for (const end of [...this.deliveries]) end();
+    this.cameras.close();
     for (const socket of [...this.sideSockets]) socket.close();
     this.requests.sockets.close();
   }
 
-  private openSideSocket(handlers: ChannelHandlers): SideSocket {
-    const socket = new SideSocket(this.bridge, handlers, () => this.sideSockets.delete(socket));
+  private openSideSocket(handlers: ChannelHandlers, options: SideSocketOptions): SideSocket {
+    const onClosedForGood = (): void => void this.sideSockets.delete(socket);
+    const socket = new SideSocket(this.bridge, handlers, { ...options, onClosedForGood });
     this.sideSockets.add(socket);
     socket.setLinkUp(this.status === 'connected');
     return socket;
@@ -180,6 +211,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     if (status !== this.status) {
       const isUp = status === 'connected';
       this.status = status;
+      logEvent('link', `${status}${this.health.fault ? ` (${this.health.fault})` : ''}`);
       this.requests.sockets.setLinkUp(isUp);
       for (const socket of [...this.sideSockets]) socket.setLinkUp(isUp);
       if (!isUp) this.telemetry.reset();

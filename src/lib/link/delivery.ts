@@ -1,4 +1,5 @@
 import type { EchoTopic } from './echo';
+import type { Paces } from './paces';
 import type { Subscription } from './robotLink';
 import type { Unsubscribe, Clock } from '../base/time/clock';
 
@@ -22,10 +23,8 @@ export interface Channel {
 export interface DeliveryContext {
   clock: Clock;
   openChannel(handlers: ChannelHandlers): Channel;
-  /** This install's own topic. Its name is fixed, since expiring publishers can leave a bridge unresponsive. */
-  echoTopic: string;
-  /** The same topic, for an `Echo`. */
   beats: EchoTopic;
+  paces: Paces;
   emitMessage(message: unknown): void;
   emitFault(words: string): void;
 }

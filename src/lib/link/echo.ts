@@ -4,13 +4,14 @@ import type { IncomingFrame, OutgoingFrame } from '../ros/frames';
 
 export const BEAT_TYPE = 'std_msgs/msg/Int32';
 const BEAT_RANGE = 1_000_000_000;
-const MOST_REMEMBERED = 64;
+const MOST_REMEMBERED = 256;
 
 /** The topic through which this install hears itself. Its name never changes. */
 export class EchoTopic {
   readonly name: string;
   /** A bridge need not echo at all, so silence means something only after a first answer. */
   hasAnswered = false;
+  private roundTripsMs: number[] = [];
   private lastBeat: number;
   private readonly sentAtMs = new Map<number, number>();
 
@@ -21,6 +22,16 @@ export class EchoTopic {
     this.name = `/robot_nav_control/echo_${installId.replace(/[^A-Za-z0-9]/g, '').slice(0, 32)}`;
     // The bridge replays the last second, so a new start must not reuse an earlier one's beats.
     this.lastBeat = Math.abs(Math.round(clock.now())) % BEAT_RANGE;
+  }
+
+  /** Of the recent ones: what the link takes with nothing queued. */
+  get quickestRoundTripMs(): number {
+    return this.roundTripsMs.length > 0 ? Math.min(...this.roundTripsMs) : 0;
+  }
+
+  noteRoundTrip(roundTripMs: number): void {
+    this.hasAnswered = true;
+    this.roundTripsMs = [...this.roundTripsMs.slice(-20), roundTripMs];
   }
 
   nextBeat(): number {
@@ -58,13 +69,17 @@ export class Echo {
     return oldestMs === undefined ? 0 : this.clock.uptimeMs() - oldestMs;
   }
 
+  /** From now on this socket hears every beat, whichever socket sent it. */
+  listen(): void {
+    if (this.isStarted) return;
+    this.isStarted = true;
+    this.send({ op: 'advertise', topic: this.topic.name, type: BEAT_TYPE });
+    this.send({ op: 'subscribe', topic: this.topic.name, type: BEAT_TYPE });
+  }
+
   ping(): number {
     const topic = this.topic.name;
-    if (!this.isStarted) {
-      this.isStarted = true;
-      this.send({ op: 'advertise', topic, type: BEAT_TYPE });
-      this.send({ op: 'subscribe', topic, type: BEAT_TYPE });
-    }
+    this.listen();
     const beat = this.topic.nextBeat();
     const [oldest] = this.sentAtMs.keys();
     if (oldest !== undefined && this.sentAtMs.size >= MOST_REMEMBERED) this.sentAtMs.delete(oldest);
@@ -81,7 +96,8 @@ export class Echo {
     const sentAtMs = this.sentAtMs.get(beat);
     if (sentAtMs === undefined) return null;
     for (const earlier of this.sentAtMs.keys()) if (earlier <= beat) this.sentAtMs.delete(earlier);
-    this.topic.hasAnswered = true;
-    return { beat, roundTripMs: this.clock.uptimeMs() - sentAtMs };
+    const roundTripMs = this.clock.uptimeMs() - sentAtMs;
+    this.topic.noteRoundTrip(roundTripMs);
+    return { beat, roundTripMs };
   }
 }

@@ -7,8 +7,10 @@ import { ManualClock } from '@test/support/manualClock';
 import type { ChannelHandlers } from './delivery';
 import { EchoTopic } from './echo';
 import { deliverGrid } from './gridDelivery';
+import { Paces } from './paces';
 
-const BEAT = '{"op":"publish","topic":"/echo","msg":{"data":1}}';
+const ECHO = '/robot_nav_control/echo_install';
+const BEAT = JSON.stringify({ op: 'publish', topic: ECHO, msg: { data: 1 } });
 const filledWith = (value: number) => gridFrameText(aGrid(300, 300, () => value));
 
 /** With `msPerStep`, each step of reading takes that long, as it does on a phone. */
@@ -23,7 +25,7 @@ function deliveryRig(msPerStep = 0) {
     { topic: '/map', type: 'nav_msgs/msg/OccupancyGrid', delivery: 'grid' },
     {
       clock: { ...clock, uptimeMs: () => (workMs += msPerStep) },
-      echoTopic: '/echo',
+      paces: new Paces(clock),
       beats: new EchoTopic('install', clock),
       openChannel(handlers) {
         socket = handlers;
@@ -36,7 +38,7 @@ function deliveryRig(msPerStep = 0) {
   socket.onOpen();
   const requests = () =>
     sent
-      .filter(({ op, topic }) => op === 'subscribe' && topic !== '/echo')
+      .filter(({ op, topic }) => op === 'subscribe' && topic !== ECHO)
       .map(({ compression }) => compression);
   return { clock, socket, firstCells, faults, end, requests, sent };
 }

@@ -94,7 +94,7 @@ export const deliverGrid: Delivery = (subscription, context) => {
     },
     onText(text) {
       const smallTalk = readSmallTalk(text, subscription.topic);
-      if (smallTalk?.topic === context.echoTopic) search?.hearBeat(smallTalk.encoding);
+      if (smallTalk?.topic === context.beats.name) search?.hearBeat(smallTalk.encoding);
       if (smallTalk) backlog?.hear(text);
       else reader.offer(text);
     },

@@ -1,5 +1,6 @@
 import type { EventEmitter } from 'eventemitter3';
 
+import type { Live } from '../base/live';
 import type { Unsubscribe } from '../base/time/clock';
 import type { Payload } from '../model/payload';
 
@@ -29,17 +30,24 @@ export type LinkEvents = {
 
 export interface Subscription {
   topic: string;
-  /** Always sent: without it, subscribing before the publisher exists fails for good. */
-  type: string;
+  /** Null leaves it to the bridge, which then does nothing unless the topic already exists. */
+  type: string | null;
   /**
    * - `stream`: small messages, on the telemetry socket.
    * - `latched`: the same, for a topic whose last message is kept for late subscribers.
    * - `grid`: an occupancy grid, on a socket of its own. Its `data` arrives as an Int8Array.
    * - `pictures`: camera frames, on a socket of their own, at the pace that the link carries.
+   * - `bulk`: other large messages, the same way, but leaving most of the link to the rest.
    */
-  delivery: 'stream' | 'latched' | 'grid' | 'pictures';
-  /** The least gap between messages. */
+  delivery: 'stream' | 'latched' | 'grid' | 'pictures' | 'bulk';
+  /** The least gap between messages. For `pictures` it is the pace, whatever the link carries. */
   throttleMs?: number;
+  /** For `bulk`: larger messages come more rarely, so as to cost no more than this. */
+  mostBytesPerSec?: number;
+  /** For `bulk`: each change asks for the next message without waiting out the pace. */
+  hurries?: Live<unknown>;
+  /** For `grid`: whether the topic has a publisher yet. Null where the robot cannot say. */
+  isPublished?(): Promise<boolean | null>;
 }
 
 export interface ServiceCall {
@@ -100,8 +108,13 @@ export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> 
   readonly health: LinkHealth;
   /** How far `stream` messages lag behind the robot. Zero on a bridge that cannot show it. */
   readonly telemetryLagMs: number;
-  /** Holds across reconnects. Messages arrive as `message:<topic>` events. */
+  /**
+   * Holds across reconnects. Messages arrive as `message:<topic>` events. Unsubscribing ends those,
+   * and the bridge stays subscribed: only a camera is released, after minutes unused.
+   */
   subscribe(subscription: Subscription): Unsubscribe;
+  /** No camera is released while the robot is in use. */
+  setInUse(isInUse: boolean): void;
   /** For anything but velocity. False where nothing could be sent; it is never queued. */
   publish(topic: string, type: string, message: Payload, signal?: AbortSignal): Promise<boolean>;
   callService(call: ServiceCall, signal?: AbortSignal): Promise<ServiceReply>;

@@ -6,9 +6,17 @@ import type { OutgoingFrame } from '../ros/frames';
 
 export const SIDE_REDIAL_MS = 1000;
 
+export interface SideSocketOptions {
+  /** A socket that is given up stays open, unread, until `closePredecessor`. */
+  overlaps?: boolean;
+  onSend?(frame: OutgoingFrame): void;
+  onClosedForGood?(): void;
+}
+
 /** A socket that is dialled while the link is up, and redials by itself. */
 export class SideSocket implements Channel {
   wire: Wire | null = null;
+  private predecessor: Wire | null = null;
   private isLinkUp = false;
   private isClosed = false;
   private hasOpened = false;
@@ -17,8 +25,17 @@ export class SideSocket implements Channel {
   constructor(
     private readonly bridge: Bridge,
     private readonly handlers: ChannelHandlers,
-    private readonly onClosedForGood?: () => void,
+    private readonly options: SideSocketOptions = {},
   ) {}
+
+  get hasPredecessor(): boolean {
+    return this.predecessor !== null;
+  }
+
+  closePredecessor(): void {
+    this.predecessor?.close();
+    this.predecessor = null;
+  }
 
   setLinkUp(isLinkUp: boolean): void {
     this.isLinkUp = isLinkUp;
@@ -26,37 +43,44 @@ export class SideSocket implements Channel {
   }
 
   send(frame: OutgoingFrame): boolean {
+    this.options.onSend?.(frame);
     return this.wire?.send(frame) ?? false;
   }
 
   redial(): void {
     this.hangUp();
     if (!this.isLinkUp || this.isClosed || this.wire) return;
-    this.wire = new Wire(this.bridge, {
+    const wire = new Wire(this.bridge, {
       onOpen: () => {
         this.hasOpened = true;
         this.handlers.onOpen();
       },
-      onText: (text) => this.handlers.onText(text),
+      onText: (text) => void (wire === this.wire && this.handlers.onText(text)),
       onClose: () => {
+        if (wire !== this.wire) return this.closePredecessor();
         this.hangUp();
         if (this.isClosed || this.wire) return;
         this.cancelRedial = this.bridge.clock.after(SIDE_REDIAL_MS, () => this.redial());
       },
     });
+    this.wire = wire;
   }
 
   close(): void {
     this.isClosed = true;
     this.hangUp();
-    this.onClosedForGood?.();
+    this.closePredecessor();
+    this.options.onClosedForGood?.();
   }
 
   /** The owner's handler may close or redial this socket in turn. */
   private hangUp(): void {
     const { hasOpened } = this;
     this.cancelRedial?.();
-    this.wire?.close();
+    // An earlier predecessor still holds all that this socket had yet to take over.
+    if (this.options.overlaps && this.wire?.isOpen && !this.predecessor)
+      this.predecessor = this.wire;
+    else this.wire?.close();
     this.wire = null;
     this.hasOpened = false;
     if (hasOpened && !this.isClosed) catchAndLog(() => this.handlers.onClose());

@@ -6,6 +6,7 @@ import type { Subscription } from './robotLink';
 import type { SideSocket } from './sideSocket';
 import { TopicFeed } from './topicFeed';
 import type { Bridge } from './wire';
+import { logEvent } from '../base/diagnostics';
 import type { Unsubscribe } from '../base/time/clock';
 import { firstValue } from '../base/time/waiting';
 import type { Payload } from '../model/payload';
@@ -13,6 +14,7 @@ import { type OutgoingFrame, parseFrame } from '../ros/frames';
 
 const OPEN_WAIT_MS = 1000;
 const PING_REPEAT_MS = 500;
+const UNECHOED_TAKEOVER_MS = 1000;
 const WATCH_MS = 2000;
 /** This many looks in a row without a frame, on a bridge that echoes, mean a dead socket. */
 const SILENT_LOOKS = 5;
@@ -25,7 +27,13 @@ interface TelemetryOutlet {
 
 const withSlash = (name: string): string => (name.startsWith('/') ? name : `/${name}`);
 
-/** The long-lived socket for small subscriptions, and for publishes, which nothing blocks here. */
+/**
+ * The long-lived socket for small subscriptions, and for publishes, which nothing blocks here.
+ *
+ * A bridge destroys its ROS subscription when a topic's last client leaves, and some releases die
+ * of that. So this socket stays subscribed to every topic that any socket has read, and is closed
+ * only once its successor has taken them over. The other sockets may then come and go.
+ */
 export class Telemetry {
   /** Whether closing this socket at once could lose a publish. */
   hasPublished = false;
@@ -33,6 +41,8 @@ export class Telemetry {
   private readonly events = new EventEmitter<{ open: []; close: []; answer: [beat: number] }>();
   private readonly socket: SideSocket;
   private echo: Echo | null = null;
+  /** Such a bridge is no rosbridge, and holding its topics would bring all their messages here. */
+  private isThrottleIgnored = false;
   private silentLooks = 0;
   private currentAsOfMs = 0;
   private cancelWatch: Unsubscribe | undefined;
@@ -57,18 +67,25 @@ export class Telemetry {
   }
 
   subscribe(subscription: Subscription): Unsubscribe {
-    const wish = { ...subscription };
-    const feed =
-      this.feedsOf(wish.topic).find(({ first }) => first.type === wish.type) ??
-      new TopicFeed(wish, this.bridge.clock, this.send);
-    this.feeds.add(feed);
-    feed.wishes.add(wish);
-    feed.request();
-    return () => {
-      if (!feed.wishes.delete(wish) || feed.wishes.size > 0) return;
+    return this.feedFor(subscription.topic, subscription.type).want(subscription);
+  }
+
+  /** Keeps the bridge subscribed to a name that another socket reads, with or without its slash. */
+  hold(name: string, type: string | null): void {
+    if (this.isThrottleIgnored) return;
+    const topic = withSlash(name);
+    const isNew = !this.feedsOf(topic).some((feed) => feed.type === type);
+    const feed = this.feedFor(topic, type);
+    if (isNew) feed.request();
+    if (name !== topic) feed.fallBack();
+  }
+
+  /** Lets the bridge end its subscription to a topic that was only held. */
+  release(topic: string): void {
+    for (const feed of this.feedsOf(topic).filter(({ isOnlyHeld }) => isOnlyHeld)) {
       this.feeds.delete(feed);
-      feed.end();
-    };
+      feed.release();
+    }
   }
 
   async publish(
@@ -85,7 +102,7 @@ export class Telemetry {
   }
 
   /** True once a beat sent now has come back, behind all that was queued either way. */
-  async roundTrip(limits: { timeoutMs: number; signal?: AbortSignal }): Promise<boolean> {
+  async roundTrip(limits: { timeoutMs?: number; signal?: AbortSignal }): Promise<boolean> {
     if (!this.echo) await this.opening(limits.signal);
     const { echo, events, bridge } = this;
     if (!echo) return false;
@@ -104,7 +121,15 @@ export class Telemetry {
   }
 
   private feedsOf(topic: string): TopicFeed[] {
-    return [...this.feeds].filter(({ first }) => first.topic === topic);
+    return [...this.feeds].filter((feed) => feed.topic === topic);
+  }
+
+  private feedFor(topic: string, type: string | null): TopicFeed {
+    const feed =
+      this.feedsOf(topic).find((other) => other.type === type) ??
+      new TopicFeed(topic, type, this.bridge.clock, this.send);
+    this.feeds.add(feed);
+    return feed;
   }
 
   private opening(signal?: AbortSignal): Promise<unknown> {
@@ -120,14 +145,22 @@ export class Telemetry {
     this.echo = echo;
     this.silentLooks = 0;
     this.currentAsOfMs = clock.uptimeMs();
-    echo.ping();
+    echo.listen();
     for (const feed of this.feeds) feed.request();
     this.cancelWatch = clock.every(WATCH_MS, () => {
       if (!echoTopic.hasAnswered) return;
-      if (++this.silentLooks > SILENT_LOOKS) this.socket.redial();
-      else if (this.silentLooks > 1) echo.ping();
+      if (++this.silentLooks <= SILENT_LOOKS) return;
+      logEvent('link', 'The telemetry socket went silent, and is dialled again');
+      this.socket.redial();
     });
     this.events.emit('open');
+    if (this.socket.hasPredecessor) void this.takeOver(echo);
+  }
+
+  private async takeOver(echo: Echo): Promise<void> {
+    const canEcho = this.bridge.echoTopic.hasAnswered;
+    const isShown = await this.roundTrip({ timeoutMs: canEcho ? undefined : UNECHOED_TAKEOVER_MS });
+    if (this.echo === echo && (isShown || !canEcho)) this.socket.closePredecessor();
   }
 
   /** Also ends whatever waits for a socket that has not opened yet. */
@@ -152,7 +185,10 @@ export class Telemetry {
     if (frame.op !== 'publish') return;
     const topic = withSlash(frame.topic);
     const takers = this.feedsOf(topic).filter((feed) => feed.accepts(frame.topic));
-    if (takers.length > 0) this.outlet.emitMessage(topic, frame.msg);
+    if (takers.length > 0) return this.outlet.emitMessage(topic, frame.msg);
+    if (!this.feedsOf(topic).some((feed) => feed.isThrottleIgnored)) return;
+    this.isThrottleIgnored = true;
+    for (const feed of [...this.feeds]) this.release(feed.topic);
   }
 
   private reportUnreadable(text: string): void {

@@ -2,11 +2,10 @@ import type { Subscription } from './robotLink';
 import type { Unsubscribe, Clock } from '../base/time/clock';
 import type { OutgoingFrame } from '../ros/frames';
 
-const FIRST_FALLBACK_MS = 400;
-/** Time for every publisher's latched message to come. */
-const GATHERING_MS = 3000;
-const LONGEST_RETRY_MS = 30_000;
-const LATCHED_QOS = {
+/** A bridge counts the first gap from the robot's boot, so this throttle lets nothing through. */
+export const MUTED_MS = 1e12;
+const FALLBACK_AFTER_MS = 400;
+export const LATCHED_QOS = {
   durability: 'transient_local',
   reliability: 'reliable',
   history: 'keep_last',
@@ -16,93 +15,102 @@ const LATCHED_QOS = {
 const MANY_PUBLISHERS_TYPE = 'tf2_msgs/msg/TFMessage';
 
 /**
- * One topic and type on the telemetry socket, for all who want it.
+ * One topic and type on the telemetry socket, for all who want it. While nobody does, it is muted
+ * and stays subscribed.
  *
  * A bridge picks a topic's QoS at the first subscribe, and shares that subscription among all its
  * clients, so a latched message can stay hidden. The name without its slash gets a subscription
  * of its own, which is the fallback here.
  */
 export class TopicFeed {
-  readonly wishes = new Set<Subscription>();
-  /** The names under which messages have come, in the order first heard. */
-  private readonly heardNames = new Set<string>();
+  private readonly wishes = new Set<Subscription>();
+  /** The name under which messages first came on this socket. */
+  private heardName: string | null = null;
+  private heardCount = 0;
   private hasFallback = false;
   private cancelFallback: Unsubscribe | undefined;
+  /** Never wanted on this socket, so whatever arrives has come through the throttle. */
+  isOnlyHeld = true;
 
   constructor(
-    readonly first: Subscription,
+    readonly topic: string,
+    readonly type: string | null,
     private readonly clock: Clock,
     private readonly send: (frame: OutgoingFrame) => boolean,
   ) {}
 
+  want(subscription: Subscription): Unsubscribe {
+    const wish = { ...subscription };
+    this.isOnlyHeld = false;
+    this.wishes.add(wish);
+    this.request();
+    return () => {
+      if (this.wishes.delete(wish) && this.wishes.size === 0) this.request();
+    };
+  }
+
   /** Repeating a subscribe updates its throttle, and brings the latched message again. */
   request(): void {
-    const { topic } = this.first;
-    if (!this.subscribeAs(topic)) return;
     this.cancelFallback?.();
+    if (!this.subscribeAs(this.topic)) return;
+    if (this.hasFallback) return void this.subscribeAs(this.bareName, LATCHED_QOS);
     if (![...this.wishes].some(({ delivery }) => delivery === 'latched')) return;
-    if (this.hasManyPublishers || this.hasFallback) this.subscribeAs(this.bareName, LATCHED_QOS);
-    this.hasFallback ||= this.hasManyPublishers;
-    this.fallBackAfter(this.hasManyPublishers ? GATHERING_MS : FIRST_FALLBACK_MS);
+    this.cancelFallback = this.clock.after(FALLBACK_AFTER_MS, () => {
+      // Where it is not needed, the fallback is left for another phone.
+      const hasAll = this.hasManyPublishers ? this.heardCount > 1 : this.heardName !== null;
+      if (!hasAll) this.fallBack();
+    });
+  }
+
+  fallBack(): void {
+    if (this.hasFallback) return;
+    this.hasFallback = true;
+    this.subscribeAs(this.bareName, LATCHED_QOS);
   }
 
   /** Whether to pass on a message. Two names would deliver each twice, and out of order. */
   accepts(name: string): boolean {
-    const [firstName] = this.heardNames.add(name);
-    return name === firstName || this.hasManyPublishers;
+    this.heardName ??= name;
+    this.heardCount++;
+    return this.wishes.size > 0 && (name === this.heardName || this.hasManyPublishers);
   }
 
-  /** The socket is gone, and the bridge has forgotten this topic. */
+  /** One message may pass a throttle that starts at the first. A second shows that there is none. */
+  get isThrottleIgnored(): boolean {
+    return this.isOnlyHeld && this.heardCount > 1;
+  }
+
+  /** The socket is gone. */
   reset(): void {
     this.cancelFallback?.();
-    this.heardNames.clear();
-    this.hasFallback = false;
+    this.heardName = null;
+    if (this.isOnlyHeld) this.heardCount = 0;
   }
 
-  end(): void {
-    this.unsubscribeAs(this.first.topic);
-    if (this.hasFallback) this.unsubscribeAs(this.bareName);
-    this.reset();
+  release(): void {
+    for (const topic of this.hasFallback ? [this.topic, this.bareName] : [this.topic]) {
+      this.send({ op: 'unsubscribe', id: this.idOf(topic), topic });
+    }
   }
 
   private get bareName(): string {
-    return this.first.topic.slice(1);
+    return this.topic.slice(1);
   }
 
   private get hasManyPublishers(): boolean {
-    return this.first.type === MANY_PUBLISHERS_TYPE;
+    return this.type === MANY_PUBLISHERS_TYPE;
   }
 
-  /** Old releases ignore `qos`, and find a late publisher only through a new subscription. */
-  private fallBackAfter(delayMs: number): void {
-    this.cancelFallback = this.clock.after(delayMs, () => {
-      if (this.heardNames.size > 0) return this.freeBareName();
-      if (this.hasFallback) this.unsubscribeAs(this.bareName);
-      this.hasFallback = this.subscribeAs(this.bareName, LATCHED_QOS);
-      this.fallBackAfter(Math.min(delayMs * 5, LONGEST_RETRY_MS));
-    });
-  }
-
-  /** Held on to, it would give the next phone, or this one after a dead socket, one message only. */
-  private freeBareName(): void {
-    if (!this.hasManyPublishers || !this.heardNames.has(this.first.topic)) return;
-    this.unsubscribeAs(this.bareName);
-    this.hasFallback = false;
-  }
-
-  private subscribeAs(name: string, qos?: typeof LATCHED_QOS): boolean {
+  private subscribeAs(topic: string, qos?: typeof LATCHED_QOS): boolean {
+    const gapsMs = [...this.wishes].map((wish) => wish.throttleMs ?? 0);
     // A fraction fails the subscribe, and without a queue a throttle drops the end of a burst.
-    const gapMs = Math.round(Math.min(...[...this.wishes].map((wish) => wish.throttleMs ?? 0)));
-    const throttle = gapMs > 0 && { throttle_rate: gapMs, queue_length: 1 };
-    const { type } = this.first;
-    return this.send({ op: 'subscribe', id: this.idOf(name), topic: name, type, ...throttle, qos });
-  }
-
-  private unsubscribeAs(name: string): void {
-    this.send({ op: 'unsubscribe', id: this.idOf(name), topic: name });
+    const gapMs = Math.round(Math.min(MUTED_MS, ...gapsMs));
+    const throttle = gapMs > 0 && { throttle_rate: gapMs, queue_length: gapMs < MUTED_MS ? 1 : 0 };
+    const type = this.type ?? undefined;
+    return this.send({ op: 'subscribe', id: this.idOf(topic), topic, type, ...throttle, qos });
   }
 
   private idOf(name: string): string {
-    return `${name} ${this.first.type}`;
+    return `${name} ${this.type}`;
   }
 }

@@ -14,6 +14,8 @@ export interface Connection {
   retry(): void;
   /** Keeps dialling past Error until the returned function is called. */
   keepTrying(): Unsubscribe;
+  /** While the robot is in use, the bridge is spared the risk of releasing a camera. */
+  setInUse(isInUse: boolean): void;
 }
 
 export function createConnection(link: RobotLink): Connection {
@@ -31,5 +33,6 @@ export function createConnection(link: RobotLink): Connection {
     roundTripMs,
     retry: () => link.retry(),
     keepTrying: () => link.keepTrying(),
+    setInUse: (isInUse) => link.setInUse(isInUse),
   };
 }

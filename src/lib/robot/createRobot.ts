@@ -11,8 +11,6 @@ import { createLive } from '../base/live';
 import type { Dial } from '../base/socket';
 import type { Clock } from '../base/time/clock';
 import { BridgeLink } from '../link/bridgeLink';
-import { deliverGrid } from '../link/gridDelivery';
-import { deliverPictures } from '../link/pictureDelivery';
 import { bridgeUrl } from '../model/address';
 import type { RobotProfile } from '../model/profile';
 
@@ -27,8 +25,7 @@ export interface RobotOptions {
 }
 
 export function createRobot({ profile, dial, clock, installId, pending }: RobotOptions): Robot {
-  const deliveries = { grid: deliverGrid, pictures: deliverPictures };
-  const link = new BridgeLink({ url: bridgeUrl(profile), dial, clock, installId, deliveries });
+  const link = new BridgeLink({ url: bridgeUrl(profile), dial, clock, installId });
   const closer = new AbortController();
   const context: PartContext = { profile, link, clock, closed: closer.signal };
   const isInForeground = createLive(true);

@@ -79,5 +79,11 @@ export async function openSession(
   }
 
   const busy = watchBusy(robot.motion, runner);
+  const followUse = (): void =>
+    robot.connection.setInUse(
+      busy.getState() !== null || runner.run.getState()?.state.status === 'paused',
+    );
+  busy.subscribe(followUse);
+  runner.run.subscribe(followUse);
   return { profile, storage, robot, photographer, runner, map: lastSeenMap.shown, busy, close };
 }

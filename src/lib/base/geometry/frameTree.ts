@@ -13,7 +13,7 @@ export type Lookup =
   /** `missing`: the two were never joined. `stale`: their link has stopped arriving. */
   | { kind: 'missing' | 'stale'; parent: string; child: string };
 
-interface HeardLink {
+export interface HeardLink {
   latest: FrameLink;
   /** Infinity for a fixed link, which is sent once. */
   heardAtMs: number;
@@ -26,9 +26,8 @@ interface Edge extends HeardLink {
 
 /** Judged by arrival, since stamps may be simulated or lie in the future. */
 const STALE_AFTER_MS = 3000;
-/** Shorter than the second by which AMCL stamps ahead, so that its latest correction is used. */
-const HISTORY_MS = 700;
-const MAX_HISTORY = 200;
+const HISTORY_MS = 3000;
+const MAX_HISTORY = 400;
 const MAX_FRAMES = 2000;
 
 function transformAt({ latest, earlier }: Edge, stampMs: number | null): Transform {
@@ -95,6 +94,14 @@ export class FrameTree {
       if (edge.heardAtMs < Infinity) links.push(edge);
     }
     return links;
+  }
+
+  /** Whether this frame's link has samples on both sides of the stamp. One without stamps passes. */
+  spans(frame: string, stampMs: number): boolean {
+    const edge = this.edges.get(frame);
+    const newestMs = edge?.latest.stampMs ?? null;
+    if (newestMs === null) return true;
+    return stampMs <= newestMs && stampMs >= (edge?.earlier[0]?.stampMs ?? newestMs);
   }
 
   /** Every frame that has a parent. */

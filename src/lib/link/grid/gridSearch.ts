@@ -7,6 +7,7 @@ import { firstValue, sleep } from '../../base/time/waiting';
 import type { Channel, DeliveryContext } from '../delivery';
 import { BEAT_TYPE } from '../echo';
 import type { Subscription } from '../robotLink';
+import { LATCHED_QOS } from '../topicFeed';
 
 export type Encoding = 'png' | 'none';
 
@@ -32,7 +33,7 @@ export class GridSearch {
   constructor(
     private readonly channel: Channel,
     private readonly subscription: Subscription,
-    private readonly context: Pick<DeliveryContext, 'clock' | 'echoTopic'>,
+    private readonly context: Pick<DeliveryContext, 'clock' | 'beats'>,
     private readonly isReadingMap: () => boolean,
   ) {}
 
@@ -72,7 +73,8 @@ export class GridSearch {
   }
 
   private async search(): Promise<void> {
-    const { clock, echoTopic } = this.context;
+    const { clock } = this.context;
+    const echoTopic = this.context.beats.name;
     const { signal } = this.ended;
     const { topic } = this.subscription;
     this.subscribe(echoTopic, 'png', { type: BEAT_TYPE });
@@ -84,10 +86,11 @@ export class GridSearch {
     }
     if (this.beatEncoding !== 'png') await this.retry(topic);
     // A bridge picks its QoS at the first subscribe, and all its clients share that subscription.
-    // Subscribing afresh finds a late publisher, and so does the name without its slash.
-    for (let round = 0; ; round++) {
+    // The name without its slash gets one of its own, once, so that is saved for the publisher.
+    for (let round = 0, tries = 0; ; round++) {
       if (!(await sleep(clock, RETRY_GAPS_MS[round] ?? LAST_RETRY_GAP_MS, signal))) return;
-      await this.retry(round % 2 === 0 ? topic : topic.slice(1));
+      if ((await this.subscription.isPublished?.()) === false) continue;
+      await this.retry(tries++ % 2 === 0 ? topic.slice(1) : topic);
     }
   }
 
@@ -109,7 +112,8 @@ export class GridSearch {
 
   private request({ topic, encoding }: GridRequest): void {
     const { type, throttleMs = 0 } = this.subscription;
-    this.subscribe(topic, encoding, { type, throttle_rate: throttleMs, queue_length: 1 });
+    const qos = topic === this.subscription.topic ? undefined : LATCHED_QOS;
+    this.subscribe(topic, encoding, { type, throttle_rate: throttleMs, queue_length: 1, qos });
   }
 
   private subscribe(topic: string, encoding: Encoding, fields: Record<string, unknown>): void {

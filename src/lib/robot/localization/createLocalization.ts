@@ -47,7 +47,7 @@ function nextEstimate(estimate: PoseEstimate, finding: Finding): PoseEstimate {
 
 export function createLocalization(
   context: PartContext,
-  { discovery }: { discovery: Pick<Discovery, 'topicType'> },
+  { discovery }: { discovery: Pick<Discovery, 'topicType' | 'catalog'> },
 ): FramedLocalization {
   const { profile, link, clock, closed } = context;
   const estimate = createLive<PoseEstimate>({

@@ -159,10 +159,10 @@ describe('from the pose topic', () => {
     expect(typesOn(rig, '/robot_pose')).toEqual(['geometry_msgs/msg/PoseStamped']);
   });
 
-  test('without rosapi every pose type is offered, and each message counts once', async () => {
+  test('without rosapi the type is left to the bridge, and each message counts once', async () => {
     const rig = sensingRig({ poseTopic: '/robot_pose' });
     await rig.clock.advance(20_000);
-    expect(typesOn(rig, '/robot_pose')).toHaveLength(4);
+    expect(typesOn(rig, '/robot_pose')).toEqual([null]);
     expect(rig.link.listenerCount('message:/robot_pose')).toBe(1);
   });
 

@@ -8,7 +8,7 @@ import {
   readPoseReport,
 } from '../../ros/poseMessages';
 import type { Discovery } from '../discovery/discovery';
-import { listenTo, whileConnected } from '../listening';
+import { whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 
 const THROTTLE_MS = 100;
@@ -16,67 +16,63 @@ const FIRST_WAIT_MS = 1500;
 const LATER_WAIT_MS = 5000;
 
 interface PoseTopicNeeds {
-  discovery: Pick<Discovery, 'topicType'>;
+  discovery: Pick<Discovery, 'topicType' | 'catalog'>;
   /** False while TF gives the pose, so that a silent topic is left alone. */
   isNeeded(): boolean;
   onReport(report: PoseReport): void;
 }
 
 /**
- * The bridge ignores a subscription of the wrong type without a word. So the type is asked for,
- * and where the robot cannot say, every pose type is offered and the bridge takes the right one.
+ * The bridge ignores a subscription of the wrong type without a word, and keeps the type that a
+ * topic is first given. So none is guessed: the robot names it, or else the bridge finds it.
  */
 export function followPoseTopic(context: PartContext, needs: PoseTopicNeeds): void {
-  const { profile, link, clock } = context;
+  const { profile, link, clock, closed } = context;
   const topic = inNamespace(profile, profile.poseTopic);
+  const isAmcl = topic.endsWith('/amcl_pose');
+  const cancels = new Map<string | null, Unsubscribe>();
+  let isHeard = false;
 
+  function onMessage(message: unknown): void {
+    const report = link.status === 'connected' ? readPoseReport(message) : null;
+    if (!report) return;
+    isHeard = true;
+    needs.onReport(report);
+  }
+
+  function subscribe(type: string | null, delivery: 'stream' | 'latched'): void {
+    const cancelEarlier = cancels.get(type);
+    cancels.set(type, link.subscribe({ topic, type, delivery, throttleMs: THROTTLE_MS }));
+    cancelEarlier?.();
+  }
+
+  async function askAndSubscribe(signal: AbortSignal): Promise<void> {
+    const type = await needs.discovery.topicType(profile.poseTopic);
+    if (signal.aborted || isHeard) return;
+    if (type === null && needs.discovery.catalog.getState().topics === null)
+      subscribe(null, 'stream');
+    else if (type && POSE_TYPES.includes(type) && !cancels.has(type)) subscribe(type, 'stream');
+  }
+
+  async function subscribeUntilHeard(signal: AbortSignal): Promise<void> {
+    if (!isAmcl) await askAndSubscribe(signal);
+    let waitMs = FIRST_WAIT_MS;
+    while ((await sleep(clock, waitMs, signal)) && !isHeard) {
+      if (needs.isNeeded()) await askAndSubscribe(signal);
+      waitMs = LATER_WAIT_MS;
+    }
+  }
+
+  link.on(`message:${topic}`, onMessage);
+  if (isAmcl) subscribe(POSE_WITH_COVARIANCE_TYPE, 'latched');
   whileConnected(context, () => {
     const lost = new AbortController();
-    let isHeard = false;
-    let cancels: Unsubscribe[] = [];
-
-    function unsubscribe(): void {
-      for (const cancel of cancels.splice(0)) cancel();
-    }
-
-    function subscribe(types: readonly string[], delivery: 'stream' | 'latched'): void {
-      const [first, ...others] = types.map((type) => ({
-        topic,
-        type,
-        delivery,
-        throttleMs: THROTTLE_MS,
-      }));
-      if (!first || lost.signal.aborted) return;
-      const stopListening = listenTo(context, first, (message) => {
-        const report = readPoseReport(message);
-        if (!report) return;
-        isHeard = true;
-        needs.onReport(report);
-      });
-      cancels = [stopListening, ...others.map((other) => link.subscribe(other))];
-    }
-
-    async function askAndSubscribe(): Promise<void> {
-      // Our own subscription would lend its type to the answer.
-      unsubscribe();
-      const type = await needs.discovery.topicType(profile.poseTopic);
-      subscribe(type !== null && POSE_TYPES.includes(type) ? [type] : POSE_TYPES, 'stream');
-    }
-
-    async function subscribeUntilHeard(): Promise<void> {
-      if (topic.endsWith('/amcl_pose')) subscribe([POSE_WITH_COVARIANCE_TYPE], 'latched');
-      else await askAndSubscribe();
-      let waitMs = FIRST_WAIT_MS;
-      while ((await sleep(clock, waitMs, lost.signal)) && !isHeard) {
-        if (needs.isNeeded()) await askAndSubscribe();
-        waitMs = LATER_WAIT_MS;
-      }
-    }
-
-    void subscribeUntilHeard();
-    return () => {
-      lost.abort();
-      unsubscribe();
-    };
+    isHeard = false;
+    void subscribeUntilHeard(lost.signal);
+    return () => lost.abort();
+  });
+  closed.addEventListener('abort', () => {
+    link.off(`message:${topic}`, onMessage);
+    for (const cancel of cancels.values()) cancel();
   });
 }

@@ -1,14 +1,16 @@
 import type { RobotTime } from './robotTime';
-import { FrameTree, type Lookup } from '../../base/geometry/frameTree';
+import { FrameTree, type HeardLink, type Lookup } from '../../base/geometry/frameTree';
 import type { Pose2D } from '../../base/geometry/pose';
-import { poseOfTransform, type Transform } from '../../base/geometry/transform';
+import { compose, poseOfTransform, type Transform } from '../../base/geometry/transform';
+import type { Unsubscribe } from '../../base/time/clock';
 import { inNamespace } from '../../model/profile';
 import { readFrameLinks, TF_TYPE } from '../../ros/tf';
 import { listenTo, whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 
-const BASE_FRAMES = ['base_footprint', 'base_link'];
-const ODOMETRY_FRAME = 'odom';
+/** REP 105 and REP 120. Any other is named in the profile. */
+const USUAL_BASE_FRAMES = ['base_footprint', 'base_link'];
+const OWN_TF_WAIT_MS = 1500;
 
 /** The robot by its odometry, which a localizer's corrections do not move. */
 export interface Travel {
@@ -17,63 +19,153 @@ export interface Travel {
   heardAtMs: number;
 }
 
+/** What TF holds, for saying what is amiss and for offering names. */
+export interface FramesSeen {
+  /** Frames that move on the map, the furthest from it first: any could be the robot's base. */
+  movingOnMap: string[];
+  /** The tops of the trees. One could be the map's frame. */
+  roots: string[];
+}
+
 export interface RobotFrames {
   /** The robot in the map frame, or the link that keeps it from there. Null without any TF. */
-  robotOnMap(): Lookup | null;
+  robotOnMap(stampMs?: number | null): Lookup | null;
   robotTravel(): Travel | null;
+  /** False where odometry for that moment has yet to come, or is long gone. */
+  knowsMoment(stampMs: number | null): boolean;
   onMap(frame: string, stampMs: number | null): Transform | null;
   onRobot(frame: string): Transform | null;
+  seen(): FramesSeen;
 }
 
 const transformIn = (lookup: Lookup): Transform | null =>
   lookup.kind === 'found' ? lookup.transform : null;
 
-/** Neither topic is throttled: several nodes publish on each, and a throttle starves the slowest. */
+interface TfSource {
+  tree: FrameTree;
+  baseFrames: readonly string[];
+  isHeard: boolean;
+}
+
+/** A namespaced robot has a TF of its own, or else shares the global one under prefixed frames. */
 export function followFrames(context: PartContext, time: RobotTime): RobotFrames {
   const { profile, clock } = context;
-  const { mapFrame } = profile;
-  const tree = new FrameTree(() => clock.uptimeMs());
-  const prefixes = profile.namespace ? ['', `${profile.namespace.slice(1)}/`] : [''];
-  const baseFrames = profile.baseFrame
-    ? [profile.baseFrame]
-    : prefixes.flatMap((prefix) => BASE_FRAMES.map((frame) => prefix + frame));
-  const isKnown = (frame: string): boolean => tree.rootOf(frame) !== frame;
+  const { mapFrame, namespace, baseFrame } = profile;
+  const prefixed = namespace
+    ? USUAL_BASE_FRAMES.map((name) => `${namespace.slice(1)}/${name}`)
+    : [];
+  const sourceOf = (usual: string[]): TfSource => ({
+    tree: new FrameTree(() => clock.uptimeMs()),
+    baseFrames: baseFrame ? [baseFrame] : usual,
+    isHeard: false,
+  });
+  const own = sourceOf([...USUAL_BASE_FRAMES, ...prefixed]);
+  const shared = sourceOf(prefixed);
+  const inUse = (): TfSource => (shared.isHeard && !own.isHeard ? shared : own);
+  let stopSharing: Unsubscribe | null = null;
 
-  const topic = inNamespace(profile, '/tf');
-  listenTo(context, { topic, type: TF_TYPE, delivery: 'stream' }, (message) => {
-    for (const link of readFrameLinks(message)) {
-      tree.add(link, 'moving');
-      if (baseFrames.includes(link.child)) time.note('odometry', link.stampMs);
-    }
+  /** Neither topic is throttled: several nodes publish on each, and a throttle starves the slowest. */
+  function listen(topic: string, source: TfSource): Unsubscribe {
+    const cancels = [
+      listenTo(context, { topic, type: TF_TYPE, delivery: 'stream' }, (message) => {
+        for (const link of readFrameLinks(message)) {
+          source.tree.add(link, 'moving');
+          source.isHeard = true;
+          if (source.baseFrames.includes(link.child)) time.note('odometry', link.stampMs);
+        }
+        if (!own.isHeard) return;
+        stopSharing?.();
+        stopSharing = null;
+      }),
+      listenTo(
+        context,
+        { topic: `${topic}_static`, type: TF_TYPE, delivery: 'latched' },
+        (message) => {
+          for (const link of readFrameLinks(message)) source.tree.add(link, 'fixed');
+        },
+      ),
+    ];
+    return () => cancels.forEach((cancel) => cancel());
+  }
+
+  listen(inNamespace(profile, '/tf'), own);
+  whileConnected(context, () => {
+    const cancelWait = clock.after(OWN_TF_WAIT_MS, () => {
+      if (namespace && !own.isHeard) stopSharing ??= listen('/tf', shared);
+    });
+    return () => {
+      cancelWait();
+      for (const source of [own, shared]) {
+        // Fixed links are kept, since a second subscription may bring only some of them.
+        source.tree.forgetMoving();
+        source.isHeard = false;
+      }
+    };
   });
-  listenTo(context, { topic: `${topic}_static`, type: TF_TYPE, delivery: 'latched' }, (message) => {
-    for (const link of readFrameLinks(message)) tree.add(link, 'fixed');
-  });
-  // Fixed links are kept, since a second subscription may bring only some of them.
-  whileConnected(context, () => () => tree.forgetMoving());
+
+  function knownBases(): string[] {
+    const { tree, baseFrames } = inUse();
+    return baseFrames.filter((frame) => tree.rootOf(frame) !== frame);
+  }
+
+  /** The link that hangs on the map is the localizer's, unless it is the only one that moves. */
+  function odometryLink(): HeardLink | undefined {
+    const [base] = knownBases();
+    const links = base === undefined ? [] : inUse().tree.movingLinksAbove(base, mapFrame);
+    return links.filter(({ latest }) => latest.parent !== mapFrame).at(-1) ?? links[0];
+  }
+
+  /** By the odometry of that moment, and the localizer's newest correction, whatever its stamp. */
+  function lookUpOnMap(frame: string, stampMs: number | null): Lookup {
+    const { tree } = inUse();
+    const now = tree.lookup(mapFrame, frame);
+    const odometryFrame = odometryLink()?.latest.parent;
+    if (now.kind !== 'found' || stampMs === null || odometryFrame === undefined) return now;
+    const correction = transformIn(tree.lookup(mapFrame, odometryFrame));
+    const travel = transformIn(tree.lookup(odometryFrame, frame, stampMs));
+    return correction && travel ? { kind: 'found', transform: compose(correction, travel) } : now;
+  }
+
+  function seen(): FramesSeen {
+    const { tree } = inUse();
+    const { children } = tree;
+    const movingOnMap = children
+      .map((frame) => ({ frame, links: tree.movingLinksAbove(frame, mapFrame) }))
+      .filter(({ frame, links }) => links[0]?.latest.child === frame)
+      .filter(({ frame }) => tree.lookup(mapFrame, frame).kind === 'found')
+      .sort((one, other) => other.links.length - one.links.length)
+      .map(({ frame }) => frame);
+    return { movingOnMap, roots: [...new Set(children.map((frame) => tree.rootOf(frame)))] };
+  }
 
   return {
-    robotOnMap() {
-      const lookups = baseFrames.filter(isKnown).map((base) => tree.lookup(mapFrame, base));
+    robotOnMap(stampMs = null) {
+      const lookups = knownBases().map((base) => lookUpOnMap(base, stampMs));
       const best = lookups.find(({ kind }) => kind === 'found') ?? lookups[0];
       if (best && best.kind !== 'missing') return best;
-      if (tree.lookup(mapFrame, ODOMETRY_FRAME).kind === 'missing') return best ?? null;
-      return { kind: 'missing', parent: ODOMETRY_FRAME, child: best?.child ?? 'base_link' };
+      const { isHeard, baseFrames } = inUse();
+      if (!best && !isHeard) return null;
+      // The gap lies below whatever the localizer has joined to the map.
+      const [parent = mapFrame] = seen().movingOnMap;
+      return { kind: 'missing', parent, child: best?.child ?? baseFrames.at(-1)! };
     },
     robotTravel() {
-      const base = baseFrames.find(isKnown);
-      if (base === undefined) return null;
-      const links = tree.movingLinksAbove(base, mapFrame);
-      // The link that hangs on the map is the localizer's, unless it is the only one that moves.
-      const link = links.filter(({ latest }) => latest.parent !== mapFrame).at(-1) ?? links[0];
+      const link = odometryLink();
       if (!link) return null;
       const { parent, stampMs } = link.latest;
-      const transform = transformIn(tree.lookup(parent, base));
+      const transform = transformIn(inUse().tree.lookup(parent, knownBases()[0]!));
       const { heardAtMs } = link;
       return transform && { pose: poseOfTransform(transform, parent), stampMs, heardAtMs };
     },
-    onMap: (frame, stampMs) => transformIn(tree.lookup(mapFrame, frame, stampMs)),
-    onRobot: (frame) =>
-      baseFrames.map((base) => transformIn(tree.lookup(base, frame))).find(Boolean) ?? null,
+    knowsMoment(stampMs) {
+      const link = odometryLink();
+      return !link || stampMs === null || inUse().tree.spans(link.latest.child, stampMs);
+    },
+    onMap: (frame, stampMs) => transformIn(lookUpOnMap(frame, stampMs)),
+    onRobot(frame) {
+      const { tree, baseFrames } = inUse();
+      return baseFrames.map((base) => transformIn(tree.lookup(base, frame))).find(Boolean) ?? null;
+    },
+    seen,
   };
 }

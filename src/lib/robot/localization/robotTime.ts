@@ -5,11 +5,11 @@ import { whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 
 /**
- * How far each stream's stamp may lie behind the robot's clock as it leaves the bridge. A scan is
- * stamped as its sweep starts and may wait in a throttle. AMCL's transform is not among them: it
- * is stamped a second ahead.
+ * How far each stream's stamp may lie behind the robot's clock as it leaves the bridge. Scans come
+ * on another socket, so they may lie any way behind. AMCL's transform is not among them: it is
+ * stamped a second ahead.
  */
-const STAMP_AGE_MS = { odometry: 100, laser: 400, pose: 400 } as const;
+const STAMP_AGE_MS = { odometry: 100, laser: null, pose: 400 } as const;
 const WAIT_FOR_STAMP_MS = 1000;
 
 type StampSource = keyof typeof STAMP_AGE_MS;
@@ -41,7 +41,8 @@ export function createRobotTime(context: PartContext): RobotTime {
       if (lastMs === undefined || stampMs === lastMs) return;
       const wasReset = stampMs < lastMs;
       latestMs = wasReset ? stampMs : Math.max(latestMs ?? stampMs, stampMs);
-      if (!wasReset) events.emit('tick', stampMs + STAMP_AGE_MS[source]);
+      const ageMs = STAMP_AGE_MS[source];
+      if (!wasReset && ageMs !== null) events.emit('tick', stampMs + ageMs);
     },
     latestStampMs: () => latestMs,
     async read(signal) {

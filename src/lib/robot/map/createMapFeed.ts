@@ -7,6 +7,8 @@ import { isSameGrid } from '../../map/cells';
 import type { Grid } from '../../map/grid';
 import { inNamespace } from '../../model/profile';
 import { headerSchema, poseFromRos, rosPoseSchema } from '../../ros/geometry';
+import { createQuestions } from '../discovery/questions';
+import { anyonePublishes } from '../discovery/rosapi';
 import { listenTo, whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 
@@ -69,7 +71,13 @@ export function createMapFeed(context: PartContext): MapFeed {
   };
 
   const type = 'nav_msgs/msg/OccupancyGrid';
-  listenTo(context, { topic, type, delivery: 'grid', throttleMs: REDRAW_GAP_MS }, onMessage);
+  const { askBriefly } = createQuestions(context);
+  const isPublished = (): Promise<boolean | null> => askBriefly(anyonePublishes(topic));
+  listenTo(
+    context,
+    { topic, type, delivery: 'grid', throttleMs: REDRAW_GAP_MS, isPublished },
+    onMessage,
+  );
   link.on(`fault:${topic}`, fault.set);
   whileConnected(context, () => () => {
     newest = null;

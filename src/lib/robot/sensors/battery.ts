@@ -10,11 +10,26 @@ const THROTTLE_MS = 2000;
 const LIFETIME_MS = 60_000;
 /** The message says 0 to 1, but TurtleBot 3 sends 0 to 100. Both overshoot on a full battery. */
 const LARGEST_FRACTION = 1.5;
+/** A battery changes by less than this between two readings. */
+const STEP_PERCENT = 5;
 
 export function followBattery(context: PartContext): Live<Battery | null> {
   const { profile } = context;
   const battery = createExpiring<Battery | null>(context, null);
-  let percentPerUnit = 100;
+  let lastFraction: number | null = null;
+  let lastPercent: number | null = null;
+
+  /** A small number is a fraction, unless it follows on from percentages that were running out. */
+  function percentOf(charge: number): number {
+    const isNear = (last: number | null, by: number): boolean =>
+      last !== null && Math.abs(charge - last) <= by;
+    const isPercent =
+      charge > LARGEST_FRACTION ||
+      (isNear(lastPercent, STEP_PERCENT) && !isNear(lastFraction, STEP_PERCENT / 100));
+    lastPercent = isPercent ? charge : null;
+    if (!isPercent) lastFraction = charge;
+    return Math.min(100, Math.round(isPercent ? charge : charge * 100));
+  }
 
   const topic = inNamespace(profile, profile.batteryTopic);
   const throttleMs = THROTTLE_MS;
@@ -22,8 +37,7 @@ export function followBattery(context: PartContext): Live<Battery | null> {
     const { data } = batterySchema.safeParse(message);
     if (!data || (data.charge === null && data.volts === null)) return;
     const { charge, volts, isCharging } = data;
-    if (charge !== null && charge > LARGEST_FRACTION) percentPerUnit = 1;
-    const percent = charge === null ? null : Math.min(100, Math.round(charge * percentPerUnit));
+    const percent = charge === null ? null : percentOf(charge);
     battery.set({ percent, volts, isCharging }, LIFETIME_MS);
   });
 

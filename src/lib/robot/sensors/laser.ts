@@ -12,24 +12,32 @@ import type { PartContext } from '../robot';
 
 const UPDATE_PERIOD_MS = 100;
 const STALE_AFTER_MS = 3000;
+const MOST_BYTES_PER_SEC = 24_000;
 const NO_POINTS: readonly Point[] = [];
 
 export function followLaser(
   context: PartContext,
-  { estimate, frames, time }: FramedLocalization,
+  { estimate, odometry, frames, time }: FramedLocalization,
 ): Pick<Sensors, 'laser' | 'isLaserHeard' | 'unplacedLaserFrame'> {
   const { profile, clock } = context;
   const laser = createLive(NO_POINTS);
   const isLaserHeard = createLive(false);
   const unplacedLaserFrame = createLive<string | null>(null);
-  let latest: { scan: Scan; heardAtMs: number } | null = null;
+  /** The newest first. A scan waits here for the transform of its own moment. */
+  let recent: { scan: Scan; heardAtMs: number }[] = [];
   let drawn: Scan | null = null;
 
+  function canPlace({ header }: Scan): boolean {
+    // Under a robot that stands still, every moment's transform is the same.
+    return odometry.getState().kind === 'still' || frames.knowsMoment(stampToMs(header.stamp));
+  }
+
   function update(): void {
-    if (latest && clock.uptimeMs() - latest.heardAtMs > STALE_AFTER_MS) latest = null;
-    isLaserHeard.set(latest !== null);
+    recent = recent.filter(({ heardAtMs }) => clock.uptimeMs() - heardAtMs <= STALE_AFTER_MS);
+    isLaserHeard.set(recent.length > 0);
     const pose = poseOf(estimate.getState());
-    const scan = pose && latest ? latest.scan : null;
+    const newest = recent.find(({ scan }) => scan === drawn || canPlace(scan));
+    const scan = pose && newest ? newest.scan : null;
     if (scan === drawn) return;
     drawn = scan;
     if (!pose || !scan) return laser.set(NO_POINTS);
@@ -37,16 +45,17 @@ export function followLaser(
     const onMap = frames.onMap(frame, stampToMs(stamp));
     const onRobot = onMap ? null : frames.onRobot(frame);
     unplacedLaserFrame.set(onMap || onRobot ? null : frame);
-    const mount = onMap ?? compose(transformOfPose(pose), onRobot ?? IDENTITY);
-    laser.set(scanPoints(scan, floorProjection(mount)));
+    const robot = frames.robotOnMap(stampToMs(stamp));
+    const place = robot?.kind === 'found' ? robot.transform : transformOfPose(pose);
+    laser.set(scanPoints(scan, floorProjection(onMap ?? compose(place, onRobot ?? IDENTITY))));
   }
 
   const topic = inNamespace(profile, profile.scanTopic);
-  const throttleMs = UPDATE_PERIOD_MS;
-  listenTo(context, { topic, type: SCAN_TYPE, delivery: 'stream', throttleMs }, (message) => {
+  const pace = { throttleMs: UPDATE_PERIOD_MS, mostBytesPerSec: MOST_BYTES_PER_SEC };
+  listenTo(context, { topic, type: SCAN_TYPE, delivery: 'bulk', ...pace }, (message) => {
     const { data: scan } = scanSchema.safeParse(message);
     if (!scan) return;
-    latest = { scan, heardAtMs: clock.uptimeMs() };
+    recent.unshift({ scan, heardAtMs: clock.uptimeMs() });
     time.note('laser', stampToMs(scan.header.stamp));
   });
 
@@ -54,7 +63,7 @@ export function followLaser(
     const stopUpdating = clock.every(UPDATE_PERIOD_MS, update);
     return () => {
       stopUpdating();
-      latest = null;
+      recent = [];
       update();
     };
   });

@@ -138,6 +138,10 @@ describe('the battery', () => {
     [[76], 76],
     [[108], 100],
     [[3, 1.2], 1],
+    [[3, 1.2, 0.9], 1],
+    [[0.8, 24.3, 0.8], 80],
+    [[0.8, 2, 0.8], 80],
+    [[24.3, 0.8], 80],
     [[null], null],
   ])('percentages %j read as %j', (percentages, percent) => {
     const { link, sensors } = sensingRig();

@@ -3,17 +3,22 @@ import type { Sample } from '../graph/topic';
 import type { Timers } from '../timers';
 import type { Subscribe } from './operations';
 
+/** A bridge counts its first gap from the robot's boot, so a long enough throttle passes nothing. */
+const ROBOT_UPTIME_MS = 3_600_000;
+
 /** One socket's hold on one topic. Of several requests, the most demanding settings win. */
 export class Subscription {
   readonly requests = new Map<Subscribe['id'], Subscribe>();
   private queue: Sample[] = [];
-  private sentMs = -Infinity;
+  private sentMs: number;
   private cancelWait: Unsubscribe | null = null;
 
   constructor(
     private readonly timers: Timers,
     private readonly send: (sample: Sample, compressions: string[]) => void,
-  ) {}
+  ) {
+    this.sentMs = timers.nowMs - ROBOT_UPTIME_MS;
+  }
 
   /** `throttle_rate` is a least gap. Without a queue, what comes sooner is dropped. */
   readonly offer = (sample: Sample): void => {

@@ -1,0 +1,164 @@
+/*
+ * rosbridge queues every message for a slow reader, so a plain subscription falls behind for good.
+ * Here one standing subscription is throttled to what the link carries. Beats share the socket:
+ * the silence before a message shows how long it took, and a late beat shows a backlog, which a
+ * new socket leaves behind.
+ */
+import type { Delivery } from './delivery';
+import { Echo } from './echo';
+import { logEvent } from '../base/diagnostics';
+import type { Unsubscribe } from '../base/time/clock';
+import { parseFrame } from '../ros/frames';
+
+const KINDS = {
+  /** `busyShare`: how much of its time the socket may spend on its messages. */
+  pictures: { busyShare: 0.92, speedUpFactor: 1.2, lagSlackMs: 250 },
+  bulk: { busyShare: 0.5, speedUpFactor: 1.6, lagSlackMs: 750 },
+};
+const FIRST_PICTURE_GAP_MS = 500;
+const LEAST_GAP_MS = 30;
+const LONGEST_TRANSIT_MS = 10_000;
+/** Out of step with the usual camera rates, so that some beat comes just ahead of a frame. */
+const PING_GAP_MS = 90;
+const TRANSITS_KEPT = 3;
+const BACKLOG_GAPS = 1.5;
+const OVER_BUDGET_FACTOR = 1.25;
+/** Without beats no backlog shows, and only a new socket's first frame can be timed. */
+const UNWATCHED_SOCKET_MS = 3500;
+/** A first frame that takes less has spent most of that waiting for the camera. */
+const QUICK_FRAME_MS = 200;
+const HURRY_BEYOND_MS = 1000;
+
+interface OpenSocket {
+  openedAtMs: number;
+  heardAtMs: number;
+  /** When the newest beat that has come left the phone. Null until beats are listened to. */
+  currentAsOfMs: number | null;
+  messageCount: number;
+  stopPinging?: Unsubscribe;
+}
+
+/** A latched message answers every subscribe and is passed on once. */
+export const deliverPaced: Delivery = (subscription, context) => {
+  const { topic, type, throttleMs, mostBytesPerSec = Infinity } = subscription;
+  const { clock, beats, paces } = context;
+  const isPictures = subscription.delivery === 'pictures';
+  const { busyShare, speedUpFactor, lagSlackMs } = isPictures ? KINDS.pictures : KINDS.bulk;
+  const isFixed = isPictures && throttleMs !== undefined;
+  let gapMs = (isFixed ? undefined : paces.gapsMs.get(topic)) ?? throttleMs ?? FIRST_PICTURE_GAP_MS;
+  let transitsMs: number[] = [];
+  let lastText = '';
+  let isFirstOfSubscribe = false;
+  let lastMessageAtMs = -Infinity;
+  let socket: OpenSocket | null = null;
+
+  // No `queue_length`: a message that the throttle held back would be an old one.
+  function subscribe(): void {
+    isFirstOfSubscribe = true;
+    paces.noteSubscribe();
+    channel.send({ op: 'subscribe', topic, type, throttle_rate: Math.round(gapMs) });
+  }
+
+  function setGap(nextMs: number): void {
+    gapMs = nextMs;
+    paces.gapsMs.set(topic, nextMs);
+  }
+
+  /** Not before the first message, which is all that a capture may want. */
+  function listenToBeats(): void {
+    if (!socket || socket.currentAsOfMs !== null) return;
+    const echo = new Echo(beats, clock, (frame) => channel.send(frame));
+    socket.currentAsOfMs = clock.uptimeMs();
+    paces.noteSubscribe();
+    echo.ping();
+    // The heartbeat alone is too coarse to time a frame by.
+    if (!isPictures) return;
+    socket.stopPinging = clock.every(PING_GAP_MS, () => {
+      if (clock.uptimeMs() - lastMessageAtMs < gapMs + LONGEST_TRANSIT_MS) echo.ping();
+    });
+  }
+
+  function leastGapMs(bytes: number): number {
+    return Math.max(throttleMs ?? LEAST_GAP_MS, (1000 * bytes) / mostBytesPerSec);
+  }
+
+  function gapFor(transitMs: number, bytes: number): number {
+    return Math.max(leastGapMs(bytes), Math.min(transitMs, LONGEST_TRANSIT_MS) / busyShare);
+  }
+
+  function changeGap(nextMs: number): void {
+    setGap(nextMs);
+    subscribe();
+  }
+
+  function adaptByBeats({ currentAsOfMs }: OpenSocket, silenceMs: number, bytes: number): void {
+    const lagMs = clock.uptimeMs() - (currentAsOfMs ?? Infinity) - beats.quickestRoundTripMs;
+    if (lagMs > gapMs * BACKLOG_GAPS + lagSlackMs) {
+      logEvent('link', `${topic} fell ${Math.round(lagMs)} ms behind, and goes on more slowly`);
+      transitsMs = [];
+      setGap(Math.max(gapMs, gapFor(silenceMs, bytes)));
+      return channel.redial();
+    }
+    transitsMs = [...transitsMs, silenceMs].slice(-TRANSITS_KEPT);
+    const wantedMs = gapFor(Math.min(...transitsMs), bytes);
+    if (leastGapMs(bytes) > gapMs * OVER_BUDGET_FACTOR) changeGap(leastGapMs(bytes));
+    else if (gapMs > wantedMs * speedUpFactor && paces.maySpeedUp) changeGap(wantedMs);
+    listenToBeats();
+  }
+
+  function adaptWithoutBeats({ messageCount }: OpenSocket, silenceMs: number, bytes: number): void {
+    if (isPictures && messageCount > 1) return;
+    const wantedMs = gapFor(isPictures && silenceMs > QUICK_FRAME_MS ? silenceMs : 0, bytes);
+    if (wantedMs * busyShare > gapMs || gapMs > wantedMs * speedUpFactor) changeGap(wantedMs);
+  }
+
+  function adapt(open: OpenSocket, silenceMs: number, bytes: number): void {
+    const unwatchedMs = open.currentAsOfMs === null ? clock.uptimeMs() - open.openedAtMs : 0;
+    if (isPictures && unwatchedMs > UNWATCHED_SOCKET_MS) channel.redial();
+    else if (beats.hasAnswered) adaptByBeats(open, silenceMs, bytes);
+    else adaptWithoutBeats(open, silenceMs, bytes);
+  }
+
+  function forgetSocket(): void {
+    socket?.stopPinging?.();
+    socket = null;
+  }
+
+  const channel = context.openChannel({
+    onOpen() {
+      forgetSocket();
+      const nowMs = clock.uptimeMs();
+      socket = { openedAtMs: nowMs, heardAtMs: nowMs, currentAsOfMs: null, messageCount: 0 };
+      subscribe();
+    },
+    onText(text) {
+      if (!socket) return;
+      const nowMs = clock.uptimeMs();
+      const silenceMs = nowMs - socket.heardAtMs;
+      socket.heardAtMs = nowMs;
+      const frame = parseFrame(text);
+      const departureMs = beats.departureOf(frame);
+      if (departureMs !== undefined) {
+        socket.currentAsOfMs = Math.max(socket.currentAsOfMs ?? 0, departureMs);
+      }
+      if (frame?.op !== 'publish' || frame.topic !== topic) return;
+      const mayBeLatched = isFirstOfSubscribe && text === lastText;
+      [lastText, isFirstOfSubscribe, lastMessageAtMs] = [text, false, nowMs];
+      socket.messageCount++;
+      if (!mayBeLatched) context.emitMessage(frame.msg);
+      // The listener may have ended this delivery.
+      if (socket && !isFixed) adapt(socket, silenceMs, text.length);
+    },
+    onClose: forgetSocket,
+  });
+
+  const stopHurrying = subscription.hurries?.subscribe(() => {
+    if (lastMessageAtMs + gapMs - clock.uptimeMs() > HURRY_BEYOND_MS) changeGap(leastGapMs(0));
+  });
+
+  return () => {
+    stopHurrying?.();
+    forgetSocket();
+    channel.close();
+  };
+};
