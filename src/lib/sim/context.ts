@@ -18,7 +18,12 @@ export interface SimContext {
 }
 
 const SIM_TIME_START_MS = 21_000;
-const NAV2_NAMES = /^\/(navigate_to_pose|lifecycle_manager_navigation)\b/;
+const NAV2_NAMES = new RegExp(
+  '^/(navigate_|follow_|compute_path|spin|backup|drive_on|wait|assisted_|(un)?dock_robot|cmd_vel_|' +
+    'lifecycle_manager|(local|global)_costmap|bt_navigator|velocity_smoother|collision_monitor|waypoint_follower|\\w+_server\\b)',
+);
+const NAV2_DOCK_NAMES = /^\/(un)?dock_robot\b/;
+const TURTLEBOT_DOCK_NAMES = /^\/(dock|undock|dock_status)\b/;
 
 export function createContext(clock: Clock, settings: Settings): SimContext {
   const timers = new Timers(clock);
@@ -31,10 +36,14 @@ export function createContext(clock: Clock, settings: Settings): SimContext {
     recorder: new Recorder(timers),
     graph: new Graph({
       namespaceOf(name) {
+        if (name === '/rosout') return '';
         if (faults.has('shared-tf')) return name.startsWith('/tf') ? '' : '/robot1';
         return faults.has('namespaced') ? '/robot1' : settings.namespace;
       },
-      isLaunched: (name) => !faults.has('no-nav2') || !NAV2_NAMES.test(name),
+      isLaunched(name) {
+        if (faults.has('no-nav2') && NAV2_NAMES.test(name)) return false;
+        return !(faults.has('turtlebot4-dock') ? NAV2_DOCK_NAMES : TURTLEBOT_DOCK_NAMES).test(name);
+      },
     }),
     stamp(atMs = timers.nowMs) {
       const zeroMs = faults.has('sim-time') ? SIM_TIME_START_MS : startedAt + settings.clockSkewMs;

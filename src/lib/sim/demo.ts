@@ -24,9 +24,10 @@ export function createDemoRobot(clock: Clock): Pick<Simulator, 'dial' | 'close'>
     legVariation: 0.05,
     seed: clock.now(),
     commandTimeoutMs: 500,
+    planSpacingM: 0.25,
     scanBeams: 180,
     cameraWidth: 480,
-    rates: { tfHz: 10, scanHz: 5, cameraHz: 4, feedbackHz: 4 },
+    rates: { tfHz: 10, odomHz: 10, scanHz: 5, cameraHz: 4, feedbackHz: 4 },
   });
 }
 

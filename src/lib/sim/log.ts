@@ -4,8 +4,9 @@ import type { Timers } from './timers';
 import type { Pose2D } from '../base/geometry/pose';
 
 interface Entries {
-  velocities: { linear: number; angular: number };
-  /** Rejected goals too. `pose` is set for navigation goals. */
+  /** From clients, on /cmd_vel or on one of the topics that lead to it. */
+  velocities: { topic: string; linear: number; angular: number };
+  /** Those of clients, rejected ones too. `pose` is set for navigation goals. */
   goals: { action: string; args: unknown; pose: Pose2D | null };
   goalEnds: { action: string; status: number };
   cancels: { action: string };

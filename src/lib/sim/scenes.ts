@@ -1,16 +1,16 @@
 import type { Bridge } from './bridge/bridge';
 import type { SimContext } from './context';
 import type { Scene } from './faults';
-import { STATUS } from './graph/actionServer';
+import { STATUS } from './graph/goalList';
+import type { Nav2 } from './nav2/nav2';
 import type { Network } from './network/network';
 import type { MapServer } from './robot/mapServer';
-import type { Navigation } from './robot/navigation';
 import type { Point, Pose2D } from '../base/geometry/pose';
 
 interface Stage {
   network: Network;
   bridge: Bridge;
-  navigation: Navigation;
+  nav2: Nav2;
   mapServer: MapServer;
   start: Pose2D;
   block(spot: Point): void;
@@ -24,7 +24,7 @@ interface Cues {
 /** Plays the faults that wait for the client to do something. */
 export function directScenes(context: SimContext, stage: Stage): Cues {
   const { faults, timers, recorder } = context;
-  const { network, bridge, navigation } = stage;
+  const { network, bridge, nav2 } = stage;
   const cued = new Set<Scene>();
 
   const cue = (scene: Scene, delayMs: number, play: () => void): void => {
@@ -47,10 +47,16 @@ export function directScenes(context: SimContext, stage: Stage): Cues {
     if (!pose) return;
     cue('blocked-goal', 0, () => stage.block(pose));
     cue('drop-mid-leg', 2000, () => network.dropAll());
-    cue('rival-goal', 2000, () => navigation.sendGoal(stage.start));
+    cue('rival-goal', 2000, () => nav2.sendGoal(stage.start));
+    cue('navigator-aborts', 2000, nav2.controls.abortNavigator);
+    cue('nav2-deactivates', 2000, nav2.controls.deactivate);
+    cue('navigator-restarts', 2000, () => {
+      nav2.controls.killNavigator();
+      timers.after(2000, nav2.controls.restartNavigator);
+    });
     cue('frozen-server', 1000, () => {
-      navigation.freeze();
-      timers.after(10_000, navigation.thaw);
+      nav2.freeze();
+      timers.after(10_000, nav2.thaw);
     });
     cue('outage', 1000, () => {
       network.isRefusing = true;

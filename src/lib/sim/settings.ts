@@ -28,6 +28,10 @@ export interface Settings {
   turnRadps: number;
   /** Each leg takes longer or shorter by up to this share. */
   legVariation: number;
+  /** Goals end on the spot, and not up to 0.25 m and 14° from it. */
+  stopsExactly: boolean;
+  /** How long a server takes to accept a client's goal. */
+  acceptMs: number;
   seed: number;
   radiusM: number;
   /** Between the poses of a plan. */
@@ -66,6 +70,8 @@ const DEFAULTS: Settings = {
   speedMps: 0.5,
   turnRadps: 1.5,
   legVariation: 0,
+  stopsExactly: false,
+  acceptMs: 4,
   seed: 1,
   radiusM: 0.22,
   planSpacingM: 0.025,

@@ -5,6 +5,7 @@ import type { Counts } from './bridge/traffic';
 import { createContext } from './context';
 import type { Fault } from './faults';
 import type { Log } from './log';
+import { type Nav2, type Nav2Controls, serveNav2 } from './nav2/nav2';
 import { Network } from './network/network';
 import { Base, type Velocity } from './robot/base';
 import { Battery } from './robot/battery';
@@ -13,9 +14,7 @@ import { serveChatter, serveServices } from './robot/extras';
 import { serveLaser } from './robot/laser';
 import { servePose } from './robot/localization';
 import { serveMap } from './robot/mapServer';
-import { type Navigation, serveNavigation } from './robot/navigation';
 import { serveOdometry, serveTransforms } from './robot/odometry';
-import { serveTeleop } from './robot/teleop';
 import { directScenes } from './scenes';
 import { type SettingChanges, type Settings, withDefaults } from './settings';
 import { findStart } from './world/places';
@@ -31,10 +30,14 @@ export interface SimulatorOptions extends SettingChanges {
   faults?: Fault[];
 }
 
-export interface Simulator extends Pick<Navigation, 'liveGoals' | 'sendGoal' | 'freeze' | 'thaw'> {
+export interface Simulator extends Pick<
+  Nav2,
+  'liveGoals' | 'send' | 'sendGoal' | 'freeze' | 'thaw'
+> {
   /** Reaches this robot, whatever the host. */
   dial: Network['dial'];
   log: Log;
+  nav2: Nav2Controls;
   /** Latency, bandwidth, speeds, lag and pictures can be changed while it runs. */
   settings: Settings;
   /** Where the robot really is, or was at an uptime within the last 30 s. */
@@ -60,6 +63,9 @@ export interface Simulator extends Pick<Navigation, 'liveGoals' | 'sendGoal' | '
   /** Puts a cart there, and returns a way to take it off. The usual size leaves no route to it. */
   block(spot: Point, radiusM?: number): Unsubscribe;
   teleport(pose: Pose2D): void;
+  /** The dock is where the robot started. It charges there until it drives off. */
+  putOnDock(): void;
+  isDocked(): boolean;
   replaceWorld(world: World): void;
   /** Leaves no timer, and tells no client. */
   close(): void;
@@ -76,17 +82,18 @@ export function createSimulator(options: SimulatorOptions): Simulator {
   const start = world.start ?? findStart(world);
   const base = new Base(context, terrain, start);
   const battery = new Battery(context);
-  const navigation = serveNavigation(context, { terrain, base, distro: traits.distro });
+  const nav2 = serveNav2(context, { terrain, base, battery, isHumble: traits.distro === 'humble' });
   const mapServer = serveMap(context, terrain, base);
 
   const teleport = (pose: Pose2D): void => {
     base.place(pose);
-    navigation.replan();
+    if (nav2.dock.isOccupied) nav2.dock.setOccupied(false);
+    nav2.notice();
   };
   const changeTerrain = (change: () => void): void => {
     change();
     base.command(base.velocityAt());
-    navigation.replan();
+    nav2.notice();
   };
   const block = ({ x, y }: Point, radiusM = CART_RADIUS_M): Unsubscribe => {
     const cart = { x, y, radiusM };
@@ -97,12 +104,12 @@ export function createSimulator(options: SimulatorOptions): Simulator {
     const wasOn = context.faults.delete(fault);
     if (isOn) context.faults.add(fault);
     if (fault === 'ws-path') network.path = isOn ? '/ws' : null;
-    if (fault === 'wheels-held') changeTerrain(() => {});
-    if (isOn && fault === 'ignore-goals') navigation.rememberEarlierGoal();
+    if (fault === 'wheels-held' && isOn) base.make([]);
+    nav2.notice();
+    if (isOn && fault === 'ignore-goals') nav2.rememberEarlierGoal();
     if (wasOn && !isOn && (fault === 'no-map' || fault === 'late-map')) mapServer.republish(true);
   };
 
-  serveTeleop(context, base);
   serveTransforms(context, base);
   servePose(context, { base, place: teleport, isOnlySource: traits.isMinimal });
   serveLaser(context, terrain, base);
@@ -116,9 +123,10 @@ export function createSimulator(options: SimulatorOptions): Simulator {
     cues.onConnection();
     return new Session(bridge, peer);
   });
-  const cues = directScenes(context, { network, bridge, navigation, mapServer, start, block });
+  const cues = directScenes(context, { network, bridge, nav2, mapServer, start, block });
   const stalls: Unsubscribe[] = [];
   for (const fault of faults) setFault(fault);
+  nav2.controls.activate();
 
   return {
     dial: network.dial,
@@ -130,10 +138,12 @@ export function createSimulator(options: SimulatorOptions): Simulator {
     traffic: (name) => bridge.traffic.of(name),
     charge: () => battery.charge,
     setBattery: (state) => battery.set(state),
-    liveGoals: navigation.liveGoals,
-    sendGoal: navigation.sendGoal,
-    freeze: navigation.freeze,
-    thaw: navigation.thaw,
+    liveGoals: nav2.liveGoals,
+    nav2: nav2.controls,
+    send: nav2.send,
+    sendGoal: nav2.sendGoal,
+    freeze: nav2.freeze,
+    thaw: nav2.thaw,
     setFault,
     dropSockets: () => network.dropAll(),
     refuseDials: (isRefusing = true) => void (network.isRefusing = isRefusing),
@@ -143,6 +153,11 @@ export function createSimulator(options: SimulatorOptions): Simulator {
     setUnresponsive: (isUnresponsive = true) => void (bridge.isUnresponsive = isUnresponsive),
     block,
     teleport,
+    putOnDock() {
+      teleport(nav2.dock.pose);
+      nav2.dock.setOccupied(true);
+    },
+    isDocked: () => nav2.dock.isOccupied,
     replaceWorld(next) {
       changeTerrain(() => (terrain.world = next));
       mapServer.followWorld();

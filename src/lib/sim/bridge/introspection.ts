@@ -6,6 +6,7 @@ import type { BridgeTraits } from './kinds';
 import type { TopicHub } from './topicHub';
 import { type Service, service } from '../graph/graph';
 import { fields, nothing, text } from '../graph/schemas';
+import { MANAGED_NODES } from '../nav2/lifecycle';
 
 interface Introspected {
   context: SimContext;
@@ -70,10 +71,15 @@ export function introspectionServices(bridge: Introspected): Map<string, Service
     new Map([...bridge.topics.types()].filter(([name]) => !isHidden(name)).sort());
   const allServices = (): Map<string, Service> =>
     new Map([...graph.services.list(), ...services].filter(([name]) => !isHidden(name)));
+  const running = (nodes: string[]): string[] =>
+    nodes.filter((node) => graph.isLaunched(node)).map((node) => graph.nodeName(node));
   const nodesOn = (name: string, robotReads: boolean, isOnBridge: boolean): string[] => {
     const topic = graph.topics.find(name);
-    const isOnRobot = topic?.exists && (topic.spec.receive !== undefined) === robotReads;
-    return [...(isOnRobot ? [ROBOT_NODE] : []), ...(isOnBridge ? [BRIDGE_NODE] : [])];
+    const onBridge = isOnBridge ? [BRIDGE_NODE] : [];
+    if (!topic?.exists) return onBridge;
+    const named = robotReads ? topic.spec.subscribers : topic.spec.publishers;
+    const own = (topic.spec.receive !== undefined) === robotReads ? [ROBOT_NODE] : [];
+    return [...(named ? running(named) : own), ...onBridge];
   };
   const byTopic = fields({ topic: text });
 
@@ -98,7 +104,9 @@ export function introspectionServices(bridge: Introspected): Map<string, Service
   add('action_servers', nothing, () => ({
     action_servers: graph.actions.list().map(([name]) => name),
   }));
-  add('nodes', nothing, () => ({ nodes: [ROBOT_NODE, BRIDGE_NODE, '/rosapi'] }));
+  add('nodes', nothing, () => ({
+    nodes: [ROBOT_NODE, ...running(MANAGED_NODES), BRIDGE_NODE, '/rosapi'],
+  }));
   add('get_time', nothing, () => ({ time: stamp() }));
   add('get_ros_version', nothing, () => ({ version: 2, distro: bridge.traits.distro }));
   return services;

@@ -121,6 +121,8 @@ describe('passes to the robot what the real bridge did', () => {
   it("L2: Humble's held velocities, in a burst when the goal ends", async () => {
     const { log } = (await replay(readRecording('humble', '06g'), { bridge: 'humble' })).simulator;
     const { atMs } = log.goalEnds[0]!;
-    expect(log.velocities).toEqual([0.5, 0.4, 0].map((linear) => ({ linear, angular: 0, atMs })));
+    expect(log.velocities).toEqual(
+      [0.5, 0.4, 0].map((linear) => ({ topic: '/cmd_vel', linear, angular: 0, atMs })),
+    );
   });
 });

@@ -64,11 +64,10 @@ export function sendGoal(
     );
     return null;
   }
+  const onFeedback = (values: object): void =>
+    answering.send({ op: 'action_feedback', action: name, values, id });
   const sent = action.send(request.args, {
-    onFeedback(values) {
-      if (!request.feedback || traits.isMinimal) return;
-      answering.send({ op: 'action_feedback', action: name, values, id });
-    },
+    onFeedback: request.feedback && !traits.isMinimal ? onFeedback : undefined,
     onResult: end,
     onRejected: (isSilent) => refuse('Action goal was rejected', isSilent),
   });

@@ -107,6 +107,6 @@ it("serves the profile's topics on the minimal bridge, and is silent about all e
 
   client.send({ op: 'cancel_action_goal', id, action: '/navigate_to_pose' });
   expect((await client.awaitReply(id)).status).toBe(5);
-  await clock.advance(200);
+  await clock.advance(400);
   expect(client.messages('/amcl_pose').at(-1).pose.pose.position.x).toBe(simulator.pose().x);
 });

@@ -28,7 +28,8 @@ export function service<Args>(
 
 export interface GoalClient {
   onFeedback?(values: object): void;
-  onResult(status: number, values: object): void;
+  /** `errorCode` is for the robot's own clients: Humble's results carry none. */
+  onResult(status: number, values: object, errorCode: number): void;
   /** `isSilent` asks that the client not be told. */
   onRejected(isSilent: boolean): void;
 }
@@ -60,6 +61,10 @@ class Names<Entry> {
     return entry;
   }
 
+  remove(name: string): void {
+    this.entries.delete(name);
+  }
+
   find(name: string): Entry | undefined {
     const path = absolute(name);
     const plainName = [path, path.slice(this.layout.namespaceOf('/').length)].find(
@@ -81,10 +86,18 @@ export class Graph {
   readonly services: Names<Service>;
   readonly actions: Names<Action>;
 
-  constructor(layout: Layout) {
+  constructor(private readonly layout: Layout) {
     this.topics = new Names(layout);
     this.services = new Names(layout);
     this.actions = new Names(layout);
+  }
+
+  isLaunched(plainName: string): boolean {
+    return this.layout.isLaunched(plainName);
+  }
+
+  nodeName(plainName: string): string {
+    return this.layout.namespaceOf(plainName) + plainName;
   }
 
   addTopic(name: string, spec: TopicSpec): Topic {

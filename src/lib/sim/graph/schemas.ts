@@ -15,7 +15,7 @@ export const flag = z.boolean().default(false);
 export const time = fields({ sec: z.int().default(0), nanosec: z.int().default(0) });
 export const nothing = fields({});
 
-const vector = fields({ x: number, y: number, z: number });
+export const vector = fields({ x: number, y: number, z: number });
 const header = fields({ stamp: z.union([time, z.literal('now')]).optional(), frame_id: text });
 const pose = fields({
   position: vector,
@@ -25,6 +25,7 @@ const pose = fields({
 export const twist = fields({ linear: vector, angular: vector });
 export const twistStamped = fields({ header, twist });
 export const poseStamped = fields({ header, pose });
+export const path = fields({ header, poses: z.array(poseStamped).default([]) });
 export const poseWithCovariance = fields({
   header,
   pose: fields({ pose, covariance: z.array(z.number()).length(36).optional() }),
@@ -34,6 +35,14 @@ export function flatPose({ position, orientation }: z.output<typeof pose>, frame
   const { x, y, z: k, w } = orientation;
   const theta = Math.atan2(2 * (w * k + x * y), 1 - 2 * (y * y + k * k));
   return { x: position.x, y: position.y, theta, frame };
+}
+
+export function targetOf(stamped: z.output<typeof poseStamped>): Pose2D {
+  return flatPose(stamped.pose, stamped.header.frame_id);
+}
+
+export function msOf({ sec, nanosec }: z.output<typeof time>): number {
+  return sec * 1000 + nanosec / 1e6;
 }
 
 /** rosbridge takes `pkg/Name` for `pkg/msg/Name`, and writes the short form in its errors. */

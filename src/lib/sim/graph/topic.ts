@@ -16,6 +16,9 @@ export interface TopicSpec {
   type: string | (() => string);
   /** Served by the minimal bridge too. */
   isBasic?: boolean;
+  /** The nodes on each side, by plain name, where they are not just the robot's own. */
+  publishers?: string[];
+  subscribers?: string[];
   exists?(): boolean;
   /** What a late subscriber gets, or null while the topic is not latched. */
   latched?(): Sample[] | null;

@@ -24,7 +24,7 @@ export function serveChatter({ graph, recorder }: SimContext): void {
 }
 
 export function serveServices(context: SimContext, restartMap: () => void): void {
-  const { graph, timers, settings, faults, recorder } = context;
+  const { graph, timers, settings, recorder } = context;
   const add = <Args>(
     name: string,
     [type, request]: [string, z.ZodType<Args>],
@@ -57,12 +57,6 @@ export function serveServices(context: SimContext, restartMap: () => void): void
       () => ({ response: {} }),
     );
   }
-  graph.services.add(
-    '/lifecycle_manager_navigation/is_active',
-    service(TRIGGER, nothing, (_, respond) =>
-      respond({ success: !faults.has('reject-goals'), message: '' }),
-    ),
-  );
 
   const stock = { isBasic: false };
   if (settings.mode === 'localization') {

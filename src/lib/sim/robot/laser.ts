@@ -46,6 +46,7 @@ export function serveLaser(context: SimContext, terrain: Terrain, base: Base): v
     isBasic: true,
     stream: (publish) =>
       timers.atRate(settings.rates.scanHz, () => {
+        if (faults.has('silent-lidar')) return;
         const [pose, madeAt] = [base.poseAt(), stamp()];
         publish(
           sampleOf(() => {

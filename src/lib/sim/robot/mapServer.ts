@@ -14,10 +14,10 @@ export interface MapServer {
   followWorld(): void;
 }
 
-function gridSample({ stamp }: SimContext, grid: Grid): Sample {
+export function gridSample({ stamp }: SimContext, grid: Grid): Sample {
   const { width, height, resolution, origin, cells } = grid;
   const head = JSON.stringify({
-    header: header(stamp(), 'map'),
+    header: header(stamp(), origin.frame),
     info: {
       map_load_time: stamp(),
       resolution: Math.fround(resolution),

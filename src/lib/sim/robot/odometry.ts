@@ -1,5 +1,5 @@
 /* /odom, /tf and /tf_static. */
-import { type Pose2D, wrapAngle } from '../../base/geometry/pose';
+import { type Point, type Pose2D, wrapAngle } from '../../base/geometry/pose';
 import type { SimContext } from '../context';
 import type { Base } from './base';
 import { type Frames, framesOf } from './frames';
@@ -15,15 +15,21 @@ const NEIGHBOUR = mapPose(-2, 2, 1);
 /** AMCL stamps its transform this far ahead. */
 const TRANSFORM_LEAD_MS = 1000;
 const MAP_TRANSFORM_HZ = 5;
+const WITHOUT_MAP_EDGE = ['no-map-transform', 'unlocalized', 'silent-lidar'] as const;
 const LATE_TF_MS = 300;
 const JITTER_M = 0.04;
 const COVARIANCE = Array.from({ length: 36 }, (_, index) => (index % 7 === 0 ? 0.001 : 0));
 
-function inOdom({ x, y, theta }: Pose2D, frame: string): Pose2D {
+export function inOdom({ x, y, theta }: Pose2D, frame: string): Pose2D {
   const [dx, dy] = [x - ODOM_IN_MAP.x, y - ODOM_IN_MAP.y];
   const [cos, sin] = [Math.cos(ODOM_IN_MAP.theta), Math.sin(ODOM_IN_MAP.theta)];
   const turned = wrapAngle(theta - ODOM_IN_MAP.theta);
   return { x: dx * cos + dy * sin, y: dy * cos - dx * sin, theta: turned, frame };
+}
+
+export function fromOdom({ x, y }: Point): Point {
+  const [cos, sin] = [Math.cos(ODOM_IN_MAP.theta), Math.sin(ODOM_IN_MAP.theta)];
+  return { x: ODOM_IN_MAP.x + x * cos - y * sin, y: ODOM_IN_MAP.y + x * sin + y * cos };
 }
 
 export function serveOdometry(context: SimContext, base: Base): void {
@@ -68,7 +74,7 @@ export function serveTransforms(context: SimContext, base: Base): void {
       let tick = 0;
       return timers.atRate(settings.rates.tfHz, () => {
         const atMs = timers.nowMs - (faults.has('late-tf') ? LATE_TF_MS : 0);
-        const isLocalized = !faults.has('no-map-transform') && !faults.has('unlocalized');
+        const isLocalized = !WITHOUT_MAP_EDGE.some((fault) => faults.has(fault));
         const mapEdges = tick++ / ticksPerMapEdge;
         const jitterM = faults.has('jittery-localizer') ? JITTER_M * ((mapEdges % 2) - 0.5) : 0;
         const odom = { ...ODOM_IN_MAP, x: ODOM_IN_MAP.x + jitterM };

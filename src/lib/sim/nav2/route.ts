@@ -1,6 +1,6 @@
 /* A route is its corners. The robot turns on the spot at each, and drives straight between. */
-import type { Move } from './base';
-import { distanceM, type Point, type Pose2D, wrapAngle } from '../../base/geometry/pose';
+import { clamp, distanceM, type Point, type Pose2D, wrapAngle } from '../../base/geometry/pose';
+import type { Move } from '../robot/base';
 import { mapPose } from '../world/world';
 
 const bearing = (from: Point, to: Point): number => Math.atan2(to.y - from.y, to.x - from.x);
@@ -12,7 +12,7 @@ function legsOf(corners: Point[]): [from: Point, to: Point][] {
     .filter(([from, to]) => distanceM(from, to) > 1e-6);
 }
 
-function lengthM(corners: Point[]): number {
+export function lengthM(corners: Point[]): number {
   return legsOf(corners).reduce((total, [from, to]) => total + distanceM(from, to), 0);
 }
 
@@ -23,7 +23,7 @@ export function turn(radians: number, turnRadps: number): Move {
 
 export function movesAlong(
   corners: Point[],
-  headings: { start: number; end: number },
+  headings: { start: number; end: number; slackRad: number },
   pace: { speedMps: number; turnRadps: number },
 ): Move[] {
   let heading = headings.start;
@@ -34,16 +34,9 @@ export function movesAlong(
     moves.push({ linear: pace.speedMps, angular: 0, durationMs });
     heading = bearing(from, to);
   }
-  return [...moves, turn(wrapAngle(headings.end - heading), pace.turnRadps)];
-}
-
-export function metresLeft(moves: Move[], elapsedMs: number): number {
-  let [endMs, leftM] = [0, 0];
-  for (const { linear, durationMs } of moves) {
-    endMs += durationMs;
-    leftM += (linear * Math.min(durationMs, Math.max(0, endMs - elapsedMs))) / 1000;
-  }
-  return leftM;
+  const lastRad = wrapAngle(headings.end - heading);
+  const madeRad = lastRad - clamp(lastRad, -headings.slackRad, headings.slackRad);
+  return [...moves, turn(madeRad, pace.turnRadps)];
 }
 
 /** The last `keptM` of the route. */
