@@ -60,6 +60,7 @@ export class ActionServer<Args> implements Action {
   readonly type: string;
   private readonly goals: GoalList<Args>;
   private readonly feedbackTopic: Topic;
+  private readonly arriving = new Set<Goal<Args>>();
   private running: { goal: Goal<Args>; execution: Execution } | null = null;
   private stopFeedback: Unsubscribe | null = null;
   private isFeedbackHeard = false;
@@ -111,18 +112,22 @@ export class ActionServer<Args> implements Action {
     return () => this.later(CANCEL_MS, () => this.cancel(goal.uuid));
   }
 
-  /** A goal that is refused ends as aborted, with no code. */
+  /** A goal for a dead server ends as aborted, with no code. */
   delegate(args: Args, onEnd: (status: number, errorCode: number) => void): Errand {
     const client: GoalClient = {
       onResult: (status, _, errorCode) => onEnd(status, errorCode),
       onRejected: () => onEnd(STATUS.aborted, 0),
     };
     const goal = this.goals.create(args, client, 'server');
-    this.later(0, () => goal.client === client && this.accept(goal));
-    // The goal that this one is about to replace goes with it.
+    this.arriving.add(goal);
+    this.later(0, () => this.arriving.delete(goal) && this.accept(goal));
+    // Earlier goals for the same job, which this one was to replace, go with it.
     const leave = (): Goal<Args>[] => {
-      const left = [...this.goals.live.filter((live) => live.args === args), goal];
-      for (const each of left) each.client = DEAF_CLIENT;
+      const left = [...this.goals.live, ...this.arriving].filter((each) => each.args === args);
+      for (const each of left) {
+        each.client = DEAF_CLIENT;
+        this.arriving.delete(each);
+      }
       return left;
     };
     return {
@@ -177,7 +182,8 @@ export class ActionServer<Args> implements Action {
   }
 
   private accept(goal: Goal<Args>): void {
-    const refusal = this.isAlive ? this.spec.refusal?.() : 'silent';
+    if (!this.isAlive) return goal.client.onRejected(true);
+    const refusal = goal.owner === 'client' && this.spec.refusal?.();
     if (refusal) return goal.client.onRejected(refusal === 'silent');
     this.goals.setStatus(goal, STATUS.accepted);
     this.goals.setStatus(goal, STATUS.executing);
