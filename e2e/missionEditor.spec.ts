@@ -17,7 +17,7 @@ for (const bridge of BRIDGES) {
   }) => {
     await app.connect((await startRobot({ bridge })).port);
     await draftMission(app, 'Lift', [
-      { ...SERVICE, payload: '{data: true}' },
+      { ...SERVICE, msgType: 'std_srvs/SetBool', payload: '{data: true}', timeoutSec: 0 },
       { type: 'wait', durationSec: 2 },
     ]);
     await app.tap('save');
@@ -25,7 +25,7 @@ for (const bridge of BRIDGES) {
     await expect(app.get('error-payload')).toBeInViewport({ ratio: 1 });
     await expect(app.get('field-payload')).toHaveValue('{data: true}');
 
-    await app.fill({ payload: '{"data": true}' });
+    await app.fill({ payload: '{"data": true}', timeoutSec: 5 });
     await expect(app.get('error-payload')).toBeHidden();
     await app.tap('save');
     await expect(missionRow(app, 'Lift')).toContainText('2 steps');
@@ -113,6 +113,50 @@ test('unsaved changes are not lost without a question', async ({ app, startRobot
   await app.tap('dialog-confirm');
   await app.rowAction(missionRow(app, 'Round'), 'edit');
   await expect(app.get('step-row')).toHaveText('Wait 2 s');
+});
+
+test('a draft outlasts other screens and a reload, and leaving offers Save', async ({
+  app,
+  startRobot,
+}) => {
+  await app.connect((await startRobot({})).port);
+  await draftMission(app, 'Round', [{ type: 'wait', durationSec: '0,2' }]);
+  await app.tap('step-test');
+  await expectRunToSucceed(app);
+  await app.open('control');
+  await app.open('missions');
+  await expect(app.get('draft-row')).toContainText('RoundUnsaved draft · 1 step');
+  await app.reloadOn('/missions');
+
+  await app.tap('draft-continue');
+  await expect(app.get('step-row')).toHaveText('Wait 0.2 s');
+  await app.tap('back');
+  await app.tap('dialog-save');
+  await expect(missionRow(app, 'Round')).toContainText('1 step');
+  await expect(app.get('draft-row')).toBeHidden();
+});
+
+test('with no map ever seen, waypoints are typed or imported, and not pressed', async ({
+  app,
+  startRobot,
+}) => {
+  await app.connect((await startRobot({ faults: ['no-map'] })).port);
+  await draftMission(app, 'Blind', []);
+  await expect(app.get('place-waypoints')).toBeDisabled();
+  const choosing = app.page.waitForEvent('filechooser');
+  await app.tap('import-waypoints');
+  const buffer = Buffer.from('name;x;y;heading\nPump;1,5;2;90');
+  await (await choosing).setFiles({ name: 'round.csv', mimeType: 'text/csv', buffer });
+  await expect(app.get('step-row')).toHaveText('1Pump1.50, 2.00 m · 90°');
+
+  await app.get('step-row').tap();
+  await expect(app.get('pick-on-map')).toBeDisabled();
+  await app.tap('type-pose');
+  await app.fill({ x: '-3' });
+  await app.tap('dialog-confirm');
+  await expect(app.get('step-row')).toHaveText('1Pump-3.00, 2.00 m · 90°');
+  await app.tap('undo');
+  await expect(app.get('step-row')).toContainText('1.50');
 });
 
 test('a service picked from the robot brings its type, and can be tested unsaved', async ({

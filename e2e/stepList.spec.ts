@@ -62,7 +62,7 @@ test('a step held at the edge scrolls the list, and a cancelled touch moves noth
   await expect(app.get('step-row').last()).toContainText('Mover');
 });
 
-test('a waypoint’s menu acts on it with its steps, and its handle on it alone', async ({
+test('a waypoint is moved, deleted and brought back with its steps', async ({
   app,
   startRobot,
 }) => {
@@ -75,10 +75,10 @@ test('a waypoint’s menu acts on it with its steps, and its handle on it alone'
   await expectRows(app, '1Tank', 'Capture', '2Pump', 'Wait 1');
   await app.rowAction(row(app, 'Tank'), 'delete-with-steps');
   await expectRows(app, '1Pump', 'Wait 1');
-  await app.page.getByText('Undo').tap();
+  await app.tap('undo');
   await expectRows(app, '1Tank', 'Capture', '2Pump', 'Wait 1');
   await app.fingers.drag(await handle(app, 2), await handle(app, 0));
-  await expectRows(app, '1Pump', '2Tank', 'Capture', 'Wait 1');
+  await expectRows(app, '1Pump', 'Wait 1', '2Tank', 'Capture');
 
   await row(app, 'Pump').tap();
   await app.tap('field-onFailure-skipWithSteps');

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { IncomingFile } from '@/lib/base/files';
 
 export async function pickDocument(): Promise<IncomingFile | null> {
-  const { assets } = await getDocumentAsync({ type: ['application/json', '.json'], base64: false });
+  const { assets } = await getDocumentAsync({ base64: false });
   const file = assets?.[0]?.file;
   if (!file) return null;
   return { byteCount: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };

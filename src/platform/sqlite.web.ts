@@ -3,6 +3,7 @@ import { createStore, entries, promisifyRequest, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
+import { logError, logEvent } from '@/lib/base/diagnostics';
 import type { SqlDriver } from '@/lib/db/database';
 import { type JournalStore, openJournaledDriver } from '@/lib/db/journaledDriver';
 
@@ -32,5 +33,10 @@ function indexedDbStore(): JournalStore {
 }
 
 export function openSqlDriver(): Promise<SqlDriver> {
+  // Else the browser may erase everything when the disk runs low. Plain http has no such request.
+  navigator.storage?.persist().then(
+    (isGranted) => logEvent('storage', `Persistent storage is ${isGranted ? 'granted' : 'denied'}`),
+    (error: unknown) => logError('storage', 'ask for persistent storage', error),
+  );
   return openJournaledDriver(initSqlJs({ locateFile: () => wasmUrl }), indexedDbStore());
 }

@@ -21,6 +21,11 @@ export function useIsMapLive(): boolean {
   return useStore(useSession().map, ({ isLive }) => isLive);
 }
 
+/** Without one, a press on the canvas means nothing. */
+export function useHasMap(): boolean {
+  return useStore(useSession().map, ({ grid }) => grid !== null);
+}
+
 export function useSavedMaps(): UseQueryResult<SavedMap[]> {
   const { id } = useSession().profile;
   return useStored(['maps'], ['maps', id], (db) => listMaps(db, id));

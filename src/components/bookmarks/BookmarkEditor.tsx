@@ -5,9 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { Bookmark } from '@/lib/model/bookmark';
-import { keepBookmark } from '@/lib/session/bookmarks';
+import { checkSaveBookmark } from '@/lib/session/bookmarks';
 import { useSession } from '@/store/session';
-import { attempt } from '@/store/toasts';
 
 import { BookmarkMap } from './BookmarkMap';
 import { IconPicker } from './IconPicker';
@@ -27,6 +26,7 @@ import { FormScroll } from '../ui/form/FormScroll';
 import { SaveButton } from '../ui/form/SaveButton';
 import { TextField } from '../ui/form/TextField';
 import { confirmDiscard, useUnsavedGuard } from '../ui/form/useUnsavedGuard';
+import { carryOut } from '../ui/overlays/confirm';
 
 interface Props {
   bookmark: Bookmark;
@@ -56,7 +56,7 @@ export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
   const save = handleSubmit(async (values) => {
     const pose = withFigures(placed, values);
     const saved = { ...bookmark, label: values.label, icon: values.icon, pose };
-    if (await attempt('save', () => keepBookmark(session, saved))) onClose();
+    if (await carryOut('save', checkSaveBookmark(session, saved))) onClose();
   });
   const cancel = async (): Promise<void> => {
     if (!hasChanges || (await confirmDiscard())) onClose();

@@ -7,12 +7,14 @@ import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { newBookmark } from '@/lib/session/bookmarks';
 import { useBookmarks } from '@/store/bookmarks';
+import { useHasMap } from '@/store/map';
 import { useIsConnected, useIsLocalized, useSession } from '@/store/session';
 import { space } from '@/theme';
 
 import { BookmarkEditor } from './BookmarkEditor';
 import { BookmarkMap } from './BookmarkMap';
 import { BookmarkRow } from './BookmarkRow';
+import { askPose } from './askPose';
 import { takeRobotPose } from './robotPose';
 import { Screen } from '../shell/Screen';
 import { SECTIONS } from '../shell/navigation';
@@ -21,6 +23,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
 import { Card, Columns } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
+import { type RevealAdded, useRevealAdded } from '../ui/useRevealAdded';
 
 interface Editing {
   bookmark: Bookmark;
@@ -35,13 +38,19 @@ function useHindrance(): string | null {
   return isLocalized ? null : 'Not localized. Here needs the robot’s pose.';
 }
 
-function BookmarkList({ onEdit }: { onEdit(editing: Editing): void }): ReactNode {
+interface ListProps {
+  revealAdded: RevealAdded;
+  onEdit(editing: Editing): void;
+}
+
+function BookmarkList({ revealAdded, onEdit }: ListProps): ReactNode {
   const session = useSession();
   const { robot } = session;
   const hindrance = useHindrance();
+  const hasMap = useHasMap();
   const [isPicking, setIsPicking] = useState(false);
   const edit = (bookmark: Bookmark): void => onEdit({ bookmark, isNew: false });
-  const add = (pose: Pose2D | null): void => {
+  const add = (pose?: Pose2D | null): void => {
     if (pose) onEdit({ bookmark: newBookmark(session, pose), isNew: true });
   };
   return (
@@ -59,11 +68,13 @@ function BookmarkList({ onEdit }: { onEdit(editing: Editing): void }): ReactNode
             onPress={() => add(takeRobotPose(robot))}
           />
           <Button
-            label="On map"
+            label={hasMap ? 'On map' : 'Type a pose'}
             icon={MapPin}
             hidesLabel="whenNarrow"
             testID="bookmark-on-map"
-            onPress={() => setIsPicking(true)}
+            onPress={async () =>
+              hasMap ? setIsPicking(true) : add(await askPose(null, session.profile.mapFrame))
+            }
           />
         </>
       }
@@ -74,6 +85,7 @@ function BookmarkList({ onEdit }: { onEdit(editing: Editing): void }): ReactNode
             {(bookmarks) =>
               bookmarks.length > 0 ? (
                 <FlatList
+                  {...revealAdded}
                   data={bookmarks}
                   renderItem={({ item }) => (
                     <BookmarkRow bookmark={item} onEdit={() => edit(item)} />
@@ -111,7 +123,8 @@ function BookmarkList({ onEdit }: { onEdit(editing: Editing): void }): ReactNode
 /** The editor takes the list's place. */
 export function BookmarksScreen(): ReactNode {
   const [editing, setEditing] = useState<Editing | null>(null);
-  if (!editing) return <BookmarkList onEdit={setEditing} />;
+  const revealAdded = useRevealAdded(useBookmarks().data?.length);
+  if (!editing) return <BookmarkList revealAdded={revealAdded} onEdit={setEditing} />;
   return <BookmarkEditor {...editing} onClose={() => setEditing(null)} />;
 }
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
+import { useHasMap } from '@/store/map';
 import { useSession } from '@/store/session';
 
 import { takeRobotPose } from './robotPose';
@@ -19,6 +20,7 @@ interface Props {
 /** The two ways to give a bookmark or a waypoint its pose. */
 export function PlaceButtons({ onPickOnMap, onPose, style }: Props): ReactNode {
   const { robot } = useSession();
+  const hasMap = useHasMap();
   const placeAtRobot = (): void => {
     const pose = takeRobotPose(robot);
     if (pose) onPose(pose);
@@ -29,6 +31,7 @@ export function PlaceButtons({ onPickOnMap, onPose, style }: Props): ReactNode {
         label="On map"
         icon={MapPin}
         testID="pick-on-map"
+        disabled={!hasMap}
         style={style}
         onPress={onPickOnMap}
       />

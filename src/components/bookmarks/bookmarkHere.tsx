@@ -27,9 +27,9 @@ function BookmarkDialog({ bookmark, close }: { bookmark: Bookmark; close(): void
   const { field: icon } = useController({ control, name: 'icon' });
   const save = handleSubmit((content) =>
     keepBookmark(session, { ...bookmark, ...content }).then(
-      () => {
+      ({ label }) => {
         close();
-        showToast({ text: `Bookmarked ${content.label}`, tone: 'success' });
+        showToast({ text: `Bookmarked ${label}`, tone: 'success' });
       },
       (error: unknown) => setError('label', { message: `Could not save. ${errorWords(error)}` }),
     ),

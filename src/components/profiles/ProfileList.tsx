@@ -16,8 +16,14 @@ import { openRobot } from './openRobot';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Surfaces';
+import type { RevealAdded } from '../ui/useRevealAdded';
 
-export function ProfileList({ profiles }: { profiles: readonly RobotProfile[] }): ReactNode {
+interface Props {
+  profiles: readonly RobotProfile[];
+  revealAdded: RevealAdded;
+}
+
+export function ProfileList({ profiles, revealAdded }: Props): ReactNode {
   const demo = profiles.find((profile) => profile.isDemo);
   const tryDemo = (): Promise<boolean> =>
     attempt('start the demo', async () => openRobot(demo ?? (await addDemo(storage()))));
@@ -46,7 +52,7 @@ export function ProfileList({ profiles }: { profiles: readonly RobotProfile[] })
   }
   return (
     <>
-      <ScrollView>
+      <ScrollView {...revealAdded}>
         {profiles.map((profile) => (
           <ProfileRow key={profile.id} profile={profile} />
         ))}

@@ -13,6 +13,7 @@ import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Card, Columns } from '../ui/Surfaces';
+import { useRevealAdded } from '../ui/useRevealAdded';
 
 function SchemeButton(): ReactNode {
   const isDark = usePreferences((preferences) => preferences.scheme === 'dark');
@@ -30,6 +31,7 @@ function SchemeButton(): ReactNode {
 
 export function ProfilesScreen(): ReactNode {
   const query = useProfiles();
+  const revealAdded = useRevealAdded(query.data?.length);
   return (
     <Screen
       title="Robots"
@@ -51,7 +53,7 @@ export function ProfilesScreen(): ReactNode {
         {(profiles) => (
           <Columns>
             <Card>
-              <ProfileList profiles={profiles} />
+              <ProfileList profiles={profiles} revealAdded={revealAdded} />
             </Card>
             {profiles.length > 0 && <HomeTiles />}
           </Columns>

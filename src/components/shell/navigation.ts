@@ -8,7 +8,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Video from 'lucide-react-native/icons/video';
 
 export const SECTIONS = {
-  profiles: { label: 'Profiles', icon: Bot, path: '/' },
+  profiles: { label: 'Robots', icon: Bot, path: '/' },
   control: { label: 'Control', icon: Gamepad, path: '/control' },
   camera: { label: 'Camera', icon: Video, path: '/camera' },
   mapping: { label: 'Mapping', icon: MapIcon, path: '/mapping' },
@@ -19,7 +19,7 @@ export const SECTIONS = {
 
 export type Section = keyof typeof SECTIONS;
 
-/** Goes back to a section that is open, else shows it in place of this screen, over Profiles. */
+/** Goes back to a section that is open, else shows it in place of this screen, over Robots. */
 export function openSection(section: Section): void {
   const { path } = SECTIONS[section];
   if (router.canDismiss()) router.dismissTo(path);

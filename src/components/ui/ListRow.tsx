@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { splitEnding } from '@/lib/model/freeName';
 import { size, space, themedStyles } from '@/theme';
 
 import { Text } from './Text';
@@ -18,6 +19,26 @@ interface Props {
   testID?: string;
 }
 
+const CHARACTERS_THAT_ALWAYS_FIT = 12;
+
+/** A long name is cut before its "copy 2", which is all that tells it from its twin. */
+function Title({ name }: { name: string }): ReactNode {
+  const styles = useStyles();
+  const [start, ending] = name.length > CHARACTERS_THAT_ALWAYS_FIT ? splitEnding(name) : [name, ''];
+  return (
+    <View style={styles.title}>
+      <Text variant="strong" numberOfLines={1} style={styles.start}>
+        {start}
+      </Text>
+      {ending !== '' && (
+        <Text variant="strong" style={styles.ending}>
+          {ending}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function ListRow(props: Props): ReactNode {
   const { title, detail, leading, children, isSelected, onPress, testID } = props;
   const styles = useStyles();
@@ -27,9 +48,7 @@ export function ListRow(props: Props): ReactNode {
       <Main style={styles.main} {...(onPress && { onPress })}>
         {leading}
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={1}>
-            {title}
-          </Text>
+          <Title name={title} />
           {detail !== undefined && (
             <Text variant="mono" tone="second" numberOfLines={1}>
               {detail}
@@ -62,4 +81,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
   },
   words: { flex: 1 },
+  title: { flexDirection: 'row' },
+  start: { flexShrink: 1 },
+  ending: { flexShrink: 0 },
 }));

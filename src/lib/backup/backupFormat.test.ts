@@ -57,7 +57,13 @@ test.each<[(string | number)[], unknown, string]>([
   [['bookmarks', 1], DOCK, 'Bookmark 2 “Dock”, id: An earlier bookmark has this id'],
   [STEPS, [], 'Mission 1 “Night round”, steps: Add at least one step.'],
   [[...STEPS, 3, 'payload'], '{data: true}', '“Night round”, step 4, payload: JSON needs quotes'],
-  [[...STEPS, 1, 'type'], 'dance', '“Night round”, step 2, type: '],
+  [
+    [...STEPS, 1, 'type'],
+    'dance',
+    '“Night round”, step 2, type: This must be one of waypoint, service,',
+  ],
+  [[...STEPS, 1, 'onFailure'], 'cry', 'onFailure: This must be one of stop, skip.'],
+  [['profile', 'secure'], 'no', 'profile.secure: This must be true or false.'],
 ])('a fault at %j is named with its place and cause', (path, value, words) => {
   expect(() => read(changedAt(path, value))).toThrow(words);
 });
@@ -103,6 +109,7 @@ test('a mutated file is refused in words, or reads as something that survives a 
       } catch (error) {
         counts.refused++;
         expect(String(error)).toMatch(/^Error: (This |Mission \d|Bookmark \d|[\w.]+: )/);
+        expect(String(error)).not.toMatch(/Invalid|expected|Too (big|small)/);
         return;
       }
       counts.read++;

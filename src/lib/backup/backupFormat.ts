@@ -2,7 +2,7 @@
 import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
-import { errorWords } from '../base/text';
+import { readText } from '../base/files';
 import { type BookmarkContent, bookmarkContentSchema } from '../model/bookmark';
 import { idField } from '../model/fields';
 import { LIMITS } from '../model/limits';
@@ -47,8 +47,25 @@ function placeWords(path: readonly PropertyKey[]): string[] {
   return path.length > 0 ? [path.join('.')] : [];
 }
 
+const TYPE_WORDS: Record<string, string> = {
+  string: 'text in quotes',
+  number: 'a number',
+  boolean: 'true or false',
+  array: 'a list',
+};
+
+/** For the faults that a form cannot make, which have no words of their own. */
+function plainWords(issue: z.core.$ZodRawIssue): string {
+  if (issue.code === 'invalid_type')
+    return `This must be ${TYPE_WORDS[issue.expected] ?? 'an object'}`;
+  const choices = issue.code === 'invalid_value' ? issue.values : issue.options;
+  return Array.isArray(choices)
+    ? `This must be one of ${choices.join(', ')}`
+    : 'This cannot be used';
+}
+
 function checked<T>(schema: z.ZodType<T>, value: unknown, place: readonly string[]): T {
-  const result = schema.safeParse(value, { reportInput: true });
+  const result = schema.safeParse(value, { reportInput: true, error: plainWords });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const cause = issue?.input === undefined ? 'This is missing' : issue.message;
@@ -79,16 +96,14 @@ function readMission(entry: unknown, index: number): Backup['missions'][number] 
 }
 
 function readJson(bytes: Uint8Array): unknown {
-  let text: string;
-  try {
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new Error('This file is not UTF-8 text. If it was edited, save it again as UTF-8.');
-  }
+  const text = readText(bytes);
   try {
     return JSON.parse(text);
-  } catch (error) {
-    throw new Error(`This file is not valid JSON. ${errorWords(error)}`);
+  } catch (cause) {
+    const advice = text.trimStart().startsWith('{')
+      ? 'It is cut short, or has a bracket, comma or quote out of place.'
+      : 'For waypoints in YAML or CSV, use Import in the mission editor.';
+    throw new Error(`This file is not valid JSON. ${advice}`, { cause });
   }
 }
 

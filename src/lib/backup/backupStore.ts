@@ -6,7 +6,7 @@ import { listMissions, putMission } from '../db/missions';
 import { listProfiles, putProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import type { Bookmark } from '../model/bookmark';
-import { freeName } from '../model/freeName';
+import { copyName } from '../model/freeName';
 import type { MissionStep } from '../model/mission';
 import type { RobotProfile } from '../model/profile';
 
@@ -60,7 +60,10 @@ export function addProfileFrom(storage: Storage, backup: Backup): Promise<RobotP
     const keepsIds = await canKeepIds(sql, backup);
     const idFor = (id?: string): string => (keepsIds && id) || newId();
     const profileId = idFor(backup.profileId);
-    const name = freeName(backup.profile.name, await listProfiles(sql));
+    const name = copyName(
+      backup.profile.name,
+      (await listProfiles(sql)).map((other) => other.name),
+    );
     const { isDemo } = backup;
     const profile = { ...backup.profile, name, id: profileId, isDemo, lastUsedAt: null };
     await putProfile(sql, profile);

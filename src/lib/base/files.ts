@@ -24,6 +24,16 @@ export interface IncomingFile {
   read(): Promise<Uint8Array>;
 }
 
+export function readText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new Error('This file is not UTF-8 text. If it was edited, save it again as UTF-8.', {
+      cause,
+    });
+  }
+}
+
 /** A file made for the share sheet or a download, in pieces so that it is never whole in memory. */
 export interface OutgoingFile {
   name: string;
@@ -35,11 +45,12 @@ const MAX_NAME_CHARACTERS = 50;
 
 /** A user's text as one part of a file name that every file system takes. */
 export function safeFileName(text: string): string {
-  const plain = text.replace(/[\p{Cc}\p{Cf}\\/:*?"<>|]+/gu, '_').replace(/\s+/g, ' ');
+  const visible = text.replace(/\u200D|\uFE0E|\uFE0F/gu, '');
+  const plain = visible.replace(/[\p{Cc}\p{Cf}\\/:*?"<>|]+/gu, '_').replace(/\s+/g, ' ');
   const short = [...plain].slice(0, MAX_NAME_CHARACTERS).join('');
   const name = short.replace(/^[. -]+|[. ]+$/g, '');
-  const isWindowsDevice = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i.test(name);
-  return name === '' || isWindowsDevice ? `_${name}` : name;
+  if (/^_*$/.test(name)) return 'unnamed';
+  return /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i.test(name) ? `_${name}` : name;
 }
 
 export function wholeFile(name: string, mimeType: string, bytes: Uint8Array): OutgoingFile {

@@ -5,6 +5,7 @@ import { listMissions, putMission } from './missions';
 import { jsonColumn, parseRows } from './parseStored';
 import { type Bookmark, bookmarkContentSchema } from '../model/bookmark';
 import { measuredPoseSchema } from '../model/fields';
+import { freeName } from '../model/freeName';
 import type { Mission, MissionStep, StepOf } from '../model/mission';
 
 const rowSchema = bookmarkContentSchema.extend({
@@ -53,19 +54,21 @@ async function rewriteWaypoints(
   }
 }
 
-/** Its waypoints move with it, and those that bore its label take the new one. */
-export function saveBookmark(db: Database, bookmark: Bookmark): Promise<void> {
+/** Its waypoints move with it, and those that bore its label take the new one, which is made unique. */
+export function saveBookmark(db: Database, wanted: Bookmark): Promise<Bookmark> {
   return db.write(['bookmarks', 'missions'], async (sql) => {
-    const [before] = await sql.all<{ label: string }>('SELECT label FROM bookmarks WHERE id = ?', [
-      bookmark.id,
-    ]);
+    const all = await listBookmarks(sql, wanted.profileId);
+    const before = all.find(({ id }) => id === wanted.id);
+    const taken = all.filter((other) => other !== before).map(({ label }) => label);
+    const bookmark = { ...wanted, label: freeName(wanted.label, taken) };
     await putBookmark(sql, bookmark);
-    if (!before) return;
+    if (!before) return bookmark;
     await rewriteWaypoints(sql, bookmark, (step) => ({
       ...step,
       pose: bookmark.pose,
       label: step.label === before.label ? bookmark.label : step.label,
     }));
+    return bookmark;
   });
 }
 

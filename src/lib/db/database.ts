@@ -34,6 +34,7 @@ export const RECORD_KINDS = [
   'bookmarks',
   'maps',
   'missions',
+  'drafts',
   'runs',
   'photos',
 ] as const;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Database, SqlReader, SqlWriter } from './database';
 import { jsonColumn, parseRows } from './parseStored';
 import { measuredPoseSchema } from '../model/fields';
+import { freeNameAmong } from '../model/freeName';
 
 const rowSchema = z.object({
   id: z.string(),
@@ -55,8 +56,15 @@ export function insertMap(sql: SqlWriter, map: SavedMap): Promise<void> {
   );
 }
 
-export function renameMap(db: Database, id: string, name: string): Promise<void> {
-  return db.write(['maps'], (sql) => sql.run('UPDATE maps SET name = ? WHERE id = ?', [name, id]));
+export function renameMap(db: Database, id: string, wanted: string): Promise<void> {
+  return db.write(['maps'], async (sql) => {
+    const others = await sql.all<{ id: string; name: string }>(
+      'SELECT id, name FROM maps WHERE profile_id = (SELECT profile_id FROM maps WHERE id = ?)',
+      [id],
+    );
+    const name = freeNameAmong(others, { id, name: wanted });
+    await sql.run('UPDATE maps SET name = ? WHERE id = ?', [name, id]);
+  });
 }
 
 export function deleteMapRecord(db: Database, id: string): Promise<void> {

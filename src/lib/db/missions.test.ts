@@ -4,7 +4,7 @@ import { aMission, aStep } from '@test/support/builders';
 import { recordRun } from '@test/support/photos';
 import { testStorage, saveMission } from '@test/support/storage';
 
-import { deleteMission, findMission, listMissionSummarys } from './missions';
+import { deleteMission, findMission, listMissionSummaries } from './missions';
 
 test('a mission is read back whole, and keeps its place in the list when saved again', async () => {
   const { db } = await testStorage();
@@ -17,7 +17,7 @@ test('a mission is read back whole, and keeps its place in the list when saved a
   });
   await saveMission(db, edited);
   expect(await findMission(db, edited.id)).toEqual(edited);
-  expect(await listMissionSummarys(db, 'profile')).toEqual([
+  expect(await listMissionSummaries(db, 'profile')).toEqual([
     { id: 'mission', name: 'Patrol', loop: true, stepCount: 2 },
     { id: 'later', name: 'Later', loop: false, stepCount: 1 },
   ]);

@@ -25,7 +25,7 @@ export interface MissionSummary {
   stepCount: number;
 }
 
-export async function listMissionSummarys(
+export async function listMissionSummaries(
   sql: SqlReader,
   profileId: string,
 ): Promise<MissionSummary[]> {
@@ -73,7 +73,29 @@ export function putMission(sql: SqlWriter, mission: Mission): Promise<void> {
 
 /** Its runs and photos are kept. */
 export function deleteMission(db: Database, id: string): Promise<void> {
-  return db.write(['missions', 'runs'], (sql) =>
-    sql.run('DELETE FROM missions WHERE id = ?', [id]),
+  return db.write(['missions', 'drafts', 'runs'], async (sql) => {
+    await sql.run('DELETE FROM missions WHERE id = ?', [id]);
+    await sql.run('DELETE FROM mission_drafts WHERE mission_id = ?', [id]);
+  });
+}
+
+export type MissionKey = Pick<Mission, 'id' | 'profileId'>;
+
+export function listDraftRows(sql: SqlReader, profileId: string): Promise<{ id: string }[]> {
+  const query =
+    'SELECT mission_id AS id, draft FROM mission_drafts WHERE profile_id = ? ORDER BY rowid';
+  return sql.all(query, [profileId]);
+}
+
+/** Null removes it. */
+export function writeDraft(db: Database, key: MissionKey, draft: object | null): Promise<void> {
+  return db.write(['drafts'], (sql) =>
+    draft
+      ? sql.run(
+          `INSERT INTO mission_drafts (mission_id, profile_id, draft) VALUES (?, ?, ?)
+           ON CONFLICT (mission_id) DO UPDATE SET draft = excluded.draft`,
+          [key.id, key.profileId, JSON.stringify(draft)],
+        )
+      : sql.run('DELETE FROM mission_drafts WHERE mission_id = ?', [key.id]),
   );
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { RECORD_KINDS } from './database';
 import type { Database, SqlReader, SqlWriter } from './database';
 import { flagColumn, jsonColumn, parseRows } from './parseStored';
+import { freeNameAmong } from '../model/freeName';
 import { profileSettingsSchema, type RobotProfile } from '../model/profile';
 
 const SELECT = 'SELECT id, settings, is_demo AS isDemo, last_used_at AS lastUsedAt FROM profiles';
@@ -34,8 +35,13 @@ export function putProfile(sql: SqlWriter, profile: RobotProfile): Promise<void>
   );
 }
 
-export function saveProfile(db: Database, profile: RobotProfile): Promise<void> {
-  return db.write(['profiles'], (sql) => putProfile(sql, profile));
+/** Gives it as it is stored, under a name that no other robot has. */
+export function saveProfile(db: Database, wanted: RobotProfile): Promise<RobotProfile> {
+  return db.write(['profiles'], async (sql) => {
+    const profile = { ...wanted, name: freeNameAmong(await listProfiles(sql), wanted) };
+    await putProfile(sql, profile);
+    return profile;
+  });
 }
 
 export function markProfileUsed(db: Database, id: string, at: number): Promise<void> {

@@ -8,5 +8,6 @@ export const LIMITS = {
   missionSteps: 2_000,
   payloadBytes: 64 * KB,
   payloadDepth: 32,
+  waypointFileBytes: 512 * KB,
   importBytes: 10 * MB,
 } as const;

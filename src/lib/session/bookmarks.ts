@@ -1,9 +1,12 @@
 import { type Checked, ready } from './checked';
 import type { Session } from './session';
+import { unfinishedRun } from './startRun';
 import type { Pose2D } from '../base/geometry/pose';
 import { countOf } from '../base/text';
 import { deleteBookmark, missionsUsingBookmark, saveBookmark } from '../db/bookmarks';
+import { isEqual } from '../mission/editing/missionDraft';
 import type { Bookmark } from '../model/bookmark';
+import type { MissionStep } from '../model/mission';
 
 /** Not stored yet, and without a label. */
 export function newBookmark({ profile, storage }: Session, pose: Pose2D): Bookmark {
@@ -11,8 +14,24 @@ export function newBookmark({ profile, storage }: Session, pose: Pose2D): Bookma
   return { id: storage.newId(), profileId: profile.id, label: '', icon: 'pin', pose, createdAt };
 }
 
-export function keepBookmark({ storage }: Session, bookmark: Bookmark): Promise<void> {
+/** Gives it as it is stored, where its label may have been numbered. */
+export function keepBookmark({ storage }: Session, bookmark: Bookmark): Promise<Bookmark> {
   return saveBookmark(storage.db, bookmark);
+}
+
+/** A run keeps the places that it began with. */
+export function checkSaveBookmark(session: Session, bookmark: Bookmark): Checked<Bookmark> {
+  const run = unfinishedRun(session);
+  const isMovedAway = (step: MissionStep): boolean =>
+    step.type === 'waypoint' &&
+    step.bookmarkId === bookmark.id &&
+    !isEqual(step.pose, bookmark.pose);
+  const question = run?.plan.mission.steps.some(isMovedAway) && {
+    title: `${run.plan.mission.name} is ${run.state.status}`,
+    message: `That run keeps the old place of ${bookmark.label}. The new one counts from the next run.`,
+    confirmLabel: 'Save',
+  };
+  return ready([question ?? null], () => keepBookmark(session, bookmark));
 }
 
 export async function checkDeleteBookmark(session: Session, bookmark: Bookmark): Promise<Checked> {

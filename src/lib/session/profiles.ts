@@ -3,6 +3,7 @@ import { type Checked, type Question, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
+import { unfinishedRun } from './startRun';
 import { exportProfile } from '../backup/backupStore';
 import { logError } from '../base/diagnostics';
 import type { OutgoingFile } from '../base/files';
@@ -55,18 +56,21 @@ export function checkSaveProfile(sessions: Sessions, profile: RobotProfile): Che
   // A pending Stop is handed on to the new connection, so mending a setting gives nothing up.
   const left = inUse?.busy.getState() === 'notSeenToStop' ? null : inUse;
   return ready([leavingQuestion(left, 'Save and reconnect')], async () => {
-    await saveProfile(sessions.storage.db, profile);
-    if (sessionOf(sessions, profile)) await sessions.switchTo(profile);
+    const saved = await saveProfile(sessions.storage.db, profile);
+    if (sessionOf(sessions, saved)) await sessions.switchTo(saved);
   });
 }
 
 export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): Checked {
-  const warning = leavingQuestion(sessionOf(sessions, profile), 'Delete')?.message;
+  const inUse = sessionOf(sessions, profile);
+  const run = inUse && unfinishedRun(inUse);
+  const running = run && `${run.plan.mission.name} is ${run.state.status} on it now.`;
+  const warning = leavingQuestion(inUse, 'Delete')?.message;
   const loss =
     'Its maps, bookmarks, missions, runs and photos are deleted with it. This cannot be undone.';
   const question = {
     title: `Delete ${profile.name}?`,
-    message: warning ? `${warning} ${loss}` : loss,
+    message: [running, warning, loss].filter(Boolean).join(' '),
     confirmLabel: 'Delete',
     isDestructive: true,
   };

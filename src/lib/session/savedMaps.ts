@@ -1,10 +1,18 @@
 import { profileFolder } from '../base/files';
 import { runSliced } from '../base/time/slices';
 import { deleteEvenIfFull } from '../db/fullDisk';
-import { deleteMapRecord, insertMap, renameMap, listMapFiles, type SavedMap } from '../db/maps';
+import {
+  deleteMapRecord,
+  insertMap,
+  renameMap,
+  listMapFiles,
+  listMaps,
+  type SavedMap,
+} from '../db/maps';
 import type { Storage } from '../db/storage';
 import type { Grid } from '../map/grid';
 import { packGrid, unpackGrid } from '../map/mapFile';
+import { freeNameAmong } from '../model/freeName';
 
 const mapsFolder = (profileId: string): string => `${profileFolder(profileId)}/maps`;
 
@@ -21,7 +29,7 @@ export async function saveMap(
   const map = {
     id,
     profileId,
-    name,
+    name: freeNameAmong(await listMaps(db, profileId), { id, name }),
     width,
     height,
     resolution,

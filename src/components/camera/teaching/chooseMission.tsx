@@ -2,7 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { countOf } from '@/lib/base/text';
 import type { TeachSession } from '@/lib/capture/teach';
-import { listMissionSummarys, type MissionSummary } from '@/lib/db/missions';
+import { listMissionSummaries, type MissionSummary } from '@/lib/db/missions';
+import { freeName } from '@/lib/model/freeName';
 import { showOverlay } from '@/store/overlays';
 import { storage } from '@/store/stored';
 
@@ -47,7 +48,7 @@ function askWhich(missions: MissionSummary[]): Promise<MissionSummary | 'new' | 
 /** Null where the operator cancels. */
 export async function chooseMission(profileId: string): Promise<TeachSession | null> {
   const { db, newId } = storage();
-  const missions = await listMissionSummarys(db, profileId);
+  const missions = await listMissionSummaries(db, profileId);
   const choice = missions.length > 0 ? await askWhich(missions) : 'new';
   if (choice !== 'new') return choice ? { mission: choice, waypoint: null } : null;
   let teachSession: TeachSession | null = null;
@@ -55,7 +56,16 @@ export async function chooseMission(profileId: string): Promise<TeachSession | n
     title: 'Name the new mission',
     hint: 'Then drive from spot to spot. Each waypoint that you add gets a photo on every run.',
     async save(name) {
-      teachSession = { mission: { id: newId(), name }, waypoint: null };
+      teachSession = {
+        mission: {
+          id: newId(),
+          name: freeName(
+            name,
+            missions.map((other) => other.name),
+          ),
+        },
+        waypoint: null,
+      };
     },
   });
   return teachSession;

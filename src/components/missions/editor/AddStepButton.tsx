@@ -14,7 +14,8 @@ import { showOverlay } from '@/store/overlays';
 import { storage } from '@/store/stored';
 import { size, space } from '@/theme';
 
-import { addSteps, useEditor } from './editorContext';
+import { addSteps } from './editorActions';
+import { useEditor } from './editorContext';
 import { Button } from '../../ui/Button';
 import type { Glyph } from '../../ui/Icon';
 import { Text } from '../../ui/Text';

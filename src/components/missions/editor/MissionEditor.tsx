@@ -1,100 +1,100 @@
+import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { findMission } from '@/lib/db/missions';
-import { createEditor } from '@/lib/mission/editing/editor';
-import { EMPTY_MISSION, hasChanges } from '@/lib/mission/editing/missionDraft';
-import type { Mission } from '@/lib/model/mission';
-import { useSession } from '@/store/session';
-import { storage, useStored } from '@/store/stored';
+import { useMission, useOpenedEditor } from '@/store/missions';
+import { storage } from '@/store/stored';
 import { useBusy } from '@/store/useBusy';
 
 import { AddStepButton } from './AddStepButton';
 import { MissionHeader } from './MissionHeader';
 import { Workspace } from './Workspace';
-import { EditorContext } from './editorContext';
-import { withdrawUndo } from './undoOffer';
+import { saveMission } from './editorActions';
+import { EditorContext, useEditor, useEditorState } from './editorContext';
+import { useLeaveQuestion } from './useLeaveQuestion';
 import { Screen } from '../../shell/Screen';
-import { goBack, SECTIONS } from '../../shell/navigation';
-import { EmptyState } from '../../ui/EmptyState';
+import { goBack } from '../../shell/navigation';
+import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
+import { Notice } from '../../ui/Notice';
 import { Card, Columns } from '../../ui/Surfaces';
 import { SaveButton } from '../../ui/form/SaveButton';
-import { useUnsavedGuard } from '../../ui/form/useUnsavedGuard';
 import { StepList } from '../steps/StepList';
 
-function EditorScreen({ id, stored }: { id: string; stored: Mission | null }): ReactNode {
-  const profileId = useSession().profile.id;
-  const [editor] = useState(() => createEditor(storage(), { id, profileId }, stored));
-  const [busyWith, perform] = useBusy();
-  const leave = useUnsavedGuard(
-    useStore(editor.state, (state) => hasChanges(state.draft, state.stored ?? EMPTY_MISSION)),
-  );
-  useEffect(() => {
-    if (stored) editor.absorb(stored);
-  }, [editor, stored]);
-  useEffect(() => withdrawUndo, []);
-
-  const save = (): Promise<boolean> =>
-    perform('save', async () => {
-      if (await editor.save()) leave(() => goBack('missions'));
-    });
-
+function UndoButton(): ReactNode {
+  const editor = useEditor();
+  const canUndo = useEditorState(({ past }) => past.length > 0);
   return (
-    <EditorContext value={editor}>
-      <Screen
-        title={stored ? 'Edit mission' : 'New mission'}
-        parent="missions"
-        actions={
-          <>
-            <AddStepButton />
-            <SaveButton disabled={busyWith !== null} onPress={save} />
-          </>
-        }
-      >
-        <Columns>
-          <Card style={styles.steps}>
-            <MissionHeader />
-            <StepList />
-          </Card>
-          <Workspace />
-        </Columns>
-      </Screen>
-    </EditorContext>
+    <Button
+      label="Undo"
+      icon={Undo}
+      hidesLabel="whenNarrow"
+      variant="floating"
+      testID="undo"
+      canRepeat
+      disabled={!canUndo}
+      onPress={editor.undo}
+    />
   );
 }
 
-function MissingMission(): ReactNode {
+function EditorScreen(): ReactNode {
+  const editor = useEditor();
+  const stored = useMission(editor.key.id).data;
+  const isDraftLost = useStore(editor.keeper.isFailing);
+  const [busyWith, perform] = useBusy();
+  const leave = useLeaveQuestion();
+  useEffect(() => {
+    if (stored) editor.absorb(stored);
+  }, [editor, stored]);
+
+  const save = (): Promise<boolean> =>
+    perform('save', async () => {
+      if (await saveMission(editor)) leave(() => goBack('missions'));
+    });
+
   return (
-    <Screen title="Edit mission" parent="missions">
-      <Card>
-        <EmptyState
-          icon={SECTIONS.missions.icon}
-          title="This mission is not here"
-          hint="It has been deleted, or belongs to another robot."
-        />
-      </Card>
+    <Screen
+      title={stored === null ? 'New mission' : 'Edit mission'}
+      parent="missions"
+      actions={
+        <>
+          <UndoButton />
+          <AddStepButton />
+          <SaveButton disabled={busyWith !== null} onPress={save} />
+        </>
+      }
+    >
+      {isDraftLost && (
+        <Notice tone="warning" text="The draft cannot be stored. Free some room, then save." />
+      )}
+      <Columns>
+        <Card style={styles.steps}>
+          <MissionHeader />
+          <StepList />
+        </Card>
+        <Workspace />
+      </Columns>
     </Screen>
   );
 }
 
-/** Without an id it starts a new mission. */
-export function MissionEditor({ id: givenId }: { id: string | undefined }): ReactNode {
-  const profileId = useSession().profile.id;
+/** An id that no mission has starts a new one. */
+export function MissionEditor({ id }: { id: string | undefined }): ReactNode {
   const [newId] = useState(storage().newId);
-  const id = givenId ?? newId;
-  const query = useStored(['missions'], ['mission', id], (db) => findMission(db, id));
+  const query = useOpenedEditor(id ?? newId);
+  if (!query.data) {
+    return (
+      <Screen parent="missions">
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
   return (
-    <Loaded query={query}>
-      {(stored) =>
-        givenId === undefined || stored?.profileId === profileId ? (
-          <EditorScreen key={id} id={id} stored={stored} />
-        ) : (
-          <MissingMission />
-        )
-      }
-    </Loaded>
+    <EditorContext key={id} value={query.data}>
+      <EditorScreen />
+    </EditorContext>
   );
 }
 

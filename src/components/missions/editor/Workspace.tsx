@@ -1,40 +1,52 @@
 import Footprints from 'lucide-react-native/icons/footprints';
+import Import from 'lucide-react-native/icons/import';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasMap } from '@/store/map';
+import { useSession } from '@/store/session';
 import { size, space, useBreakpoints } from '@/theme';
 
 import { RouteMap } from './RouteMap';
-import { useEditor, useEditorState } from './editorContext';
-import { teach } from './teach';
+import { importWaypoints, teach } from './editorActions';
+import { useEditor, useEditorState, useHasChanges } from './editorContext';
 import { usePicking } from './usePicking';
-import { Button } from '../../ui/Button';
-import { Card, Row } from '../../ui/Surfaces';
+import { Card } from '../../ui/Surfaces';
+import { ToolButton } from '../../ui/ToolButton';
 import { Toggle } from '../../ui/form/Toggle';
 import { StepForm } from '../forms/StepForm';
 
 function RouteTools({ onPlace }: { onPlace(): void }): ReactNode {
   const editor = useEditor();
+  const session = useSession();
+  const hasMap = useHasMap();
+  const hasChanges = useHasChanges();
+  const savesFirst = useEditorState(({ draft }) => draft.steps.length > 0) && hasChanges;
   return (
-    <Row style={styles.tools}>
-      <Button
+    <View style={styles.tools}>
+      <ToolButton
         label="Place"
         aria-label="Place waypoints on the map"
         icon={MapPinPlus}
-        variant="floating"
         testID="place-waypoints"
+        disabled={!hasMap}
         onPress={onPlace}
       />
-      <Button
-        label="Teach"
-        aria-label="Save, and teach waypoints by driving"
+      <ToolButton
+        label={savesFirst ? 'Save, teach' : 'Teach'}
         icon={Footprints}
-        variant="floating"
         testID="teach"
         onPress={() => teach(editor)}
       />
-    </Row>
+      <ToolButton
+        label="Import"
+        aria-label="Import waypoints from a YAML or CSV file"
+        icon={Import}
+        testID="import-waypoints"
+        onPress={() => importWaypoints(session, editor)}
+      />
+    </View>
   );
 }
 
@@ -86,8 +98,8 @@ export function Workspace(): ReactNode {
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: space.sm },
-  map: { flex: 1 },
+  map: { flex: 1, flexDirection: 'row' },
   form: { flex: 1.5 },
   footer: { minHeight: size.row, justifyContent: 'center', paddingHorizontal: space.md },
-  tools: { position: 'absolute', left: space.xs, bottom: space.xs, gap: space.xs },
+  tools: { width: size.toolWidth, gap: space.xs, padding: space.xs },
 });

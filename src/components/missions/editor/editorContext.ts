@@ -1,10 +1,8 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-import { errorWords } from '@/lib/base/text';
 import type { Editor, EditorState } from '@/lib/mission/editing/editor';
-import type { StepDraft } from '@/lib/mission/editing/stepDraft';
-import { showToast } from '@/store/toasts';
+import { hasChanges } from '@/lib/mission/editing/missionDraft';
 
 export const EditorContext = createContext<Editor | null>(null);
 
@@ -18,17 +16,6 @@ export function useEditorState<Value>(pick: (state: EditorState) => Value): Valu
   return useStore(useEditor().state, pick);
 }
 
-/** False where the mission is full, which it says. */
-export function addSteps(
-  editor: Editor,
-  steps: readonly StepDraft[],
-  afterIndex?: number,
-): boolean {
-  try {
-    editor.add(steps, afterIndex);
-    return true;
-  } catch (error) {
-    showToast({ text: errorWords(error), tone: 'danger' });
-    return false;
-  }
+export function useHasChanges(): boolean {
+  return useEditorState(({ draft, base }) => hasChanges(draft, base));
 }

@@ -2,12 +2,13 @@ import { useState } from 'react';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import { openStep } from '@/lib/mission/editing/editor';
-import { newStep, placeWaypoint } from '@/lib/mission/editing/stepDraft';
+import { placeWaypoint, waypointAt } from '@/lib/mission/editing/stepDraft';
 import { waypointNumbers } from '@/lib/mission/editing/stepList';
 import { useBookmarks } from '@/store/bookmarks';
 import { storage } from '@/store/stored';
 
-import { addSteps, useEditor, useEditorState } from './editorContext';
+import { addSteps } from './editorActions';
+import { useEditor, useEditorState } from './editorContext';
 import type { Picking } from '../../bookmarks/PlacesMap';
 
 /**
@@ -29,10 +30,8 @@ export function usePicking(): { picking: Picking | null; startPicking(): void } 
     if (step?.type === 'waypoint') editor.replace(placeWaypoint(step, pose, bookmarks));
     onEnd();
   };
-  const addAt = (pose: Pose2D): void => {
-    const step = newStep('waypoint', storage().newId());
-    if (step.type === 'waypoint') addSteps(editor, [{ ...step, pose }]);
-  };
+  const addAt = (pose: Pose2D): void =>
+    void addSteps(editor, [waypointAt(storage().newId(), pose)]);
   const picking: Picking =
     openId === null
       ? { subject: `waypoint ${count + 1}`, endLabel: 'Done', onPose: addAt, onEnd }

@@ -1,18 +1,20 @@
-import { type ReactNode, useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
-import type { StepDraft } from '@/lib/mission/editing/stepDraft';
+import { openStep } from '@/lib/mission/editing/editor';
 import {
   type CommandType,
+  retarget,
   targetsFor,
-  typeOfTarget,
-  typesFor,
+  USUAL_TYPES,
+  withPayload,
 } from '@/lib/mission/editing/targets';
 import { useRobotValue, useSession } from '@/store/session';
 
 import { FieldGroup, type StepFieldsProps } from './FieldGroup';
 import { FailureFields, LabelField } from './commonFields';
 import { TextField } from '../../ui/form/TextField';
+import { useEditor } from '../editor/editorContext';
 
 const WORDS = {
   service: { target: 'Service', example: '/lift/raise', payload: 'Request' },
@@ -26,20 +28,14 @@ export function CommandFields({
   type,
 }: StepFieldsProps & { type: CommandType }): ReactNode {
   const { profile, robot } = useSession();
-  const { getValues, setValue } = useFormContext<StepDraft>();
+  const editor = useEditor();
   const catalog = useRobotValue(({ discovery }) => discovery.catalog);
   const target = useWatch({ control, name: 'target' });
-  const [robotsType, setRobotsType] = useState<string | null>(null);
-  const types = typesFor(type, robotsType);
   const words = WORDS[type];
 
-  const fillInType = async (picked: string): Promise<void> => {
-    const typeBefore = getValues('msgType');
-    const found = await typeOfTarget(type, robot.discovery, picked);
-    if (getValues('target') !== picked) return;
-    setRobotsType(found);
-    const isTypeUntouched = getValues('msgType') === typeBefore;
-    if (found && isTypeUntouched) setValue('msgType', found, { shouldValidate: true });
+  const fillIn = (fill: typeof retarget): void => {
+    const step = openStep(editor.state.getState());
+    if (step?.type === type) void editor.complete(step, (typed) => fill(typed, robot.discovery));
   };
 
   return (
@@ -52,7 +48,7 @@ export function CommandFields({
           kind="code"
           placeholder={words.example}
           suggestions={targetsFor(type, catalog, profile.namespace, target)}
-          onSuggestion={(picked) => void fillInType(picked)}
+          onSuggestion={() => fillIn(retarget)}
         />
       </FieldGroup>
       <FieldGroup control={control} names={['msgType']}>
@@ -61,8 +57,9 @@ export function CommandFields({
           name="msgType"
           label="Type"
           kind="code"
-          placeholder={types[0]}
-          suggestions={types}
+          placeholder={USUAL_TYPES[type][0]}
+          suggestions={USUAL_TYPES[type]}
+          onSuggestion={() => fillIn(withPayload)}
         />
       </FieldGroup>
       <FieldGroup control={control} names={['payload']}>

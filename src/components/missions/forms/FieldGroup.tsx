@@ -16,7 +16,9 @@ interface Props extends StepFieldsProps {
   children: ReactNode;
 }
 
-/** Scrolls into view when one of its fields has blocked a save. */
+const shownFaults = new WeakSet<object>();
+
+/** When its step has blocked a save, the form's first group with an error scrolls into view. */
 export function FieldGroup({ control, names, children }: Props): ReactNode {
   const group = useRef<ViewInstance>(null);
   const reveal = useReveal();
@@ -24,9 +26,11 @@ export function FieldGroup({ control, names, children }: Props): ReactNode {
   const fault = useEditorState((state) =>
     state.fault?.stepId === state.openId ? state.fault : null,
   );
-  const shownFault = fault && names.includes(fault.field) && fault.field in errors ? fault : null;
+  const shownFault = names.some((name) => name in errors) ? fault : null;
   useEffect(() => {
-    if (shownFault && group.current) reveal(group.current);
+    if (!shownFault || !group.current || shownFaults.has(shownFault)) return;
+    shownFaults.add(shownFault);
+    reveal(group.current);
   }, [shownFault, reveal]);
   return (
     <View ref={group} collapsable={false}>

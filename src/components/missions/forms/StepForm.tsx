@@ -1,11 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useState } from 'react';
-import { FormProvider, type Resolver, useForm } from 'react-hook-form';
+import { type Resolver, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { openStep } from '@/lib/mission/editing/editor';
 import type { StepDraft } from '@/lib/mission/editing/stepDraft';
-import { stepSchema, type StepType } from '@/lib/model/mission';
+import { faultsOn, type TypeLookup } from '@/lib/mission/editing/targets';
+import type { StepType } from '@/lib/model/mission';
+import { useSession } from '@/store/session';
 import { size } from '@/theme';
 
 import { CaptureFields } from './CaptureFields';
@@ -21,8 +22,12 @@ interface Props {
   onPickOnMap(): void;
 }
 
-/** A draft differs from the schema's input only in a waypoint's missing pose, which it refuses. */
-const resolver = zodResolver(stepSchema) as unknown as Resolver<StepDraft>;
+/** The form shows the very faults that block a save. */
+const resolver: Resolver<StepDraft, TypeLookup> = async (values, robot) => {
+  const faults = Object.entries((await faultsOn(robot!, { ...values })) ?? {});
+  const errors = faults.map(([field, message]) => [field, { type: 'validate', message }]);
+  return { values: {}, errors: Object.fromEntries(errors) as never };
+};
 
 /** A phone's keyboard leaves less than this, and all of that is needed for the field in use. */
 const LEAST_HEIGHT_WITH_BAR = 4 * size.target;
@@ -48,9 +53,14 @@ function Fields({
 export function StepForm({ onPickOnMap }: Props): ReactNode {
   const editor = useEditor();
   const [step] = useState(() => openStep(editor.state.getState())!);
-  const form = useForm<StepDraft>({ resolver, defaultValues: step, shouldFocusError: false });
+  const context = useSession().robot.discovery;
+  const { control, subscribe, handleSubmit } = useForm<StepDraft, TypeLookup>({
+    resolver,
+    context,
+    defaultValues: step,
+    shouldFocusError: false,
+  });
   const [isCramped, setIsCramped] = useState(false);
-  const { control, subscribe, handleSubmit } = form;
   useEffect(
     () =>
       subscribe({
@@ -67,19 +77,17 @@ export function StepForm({ onPickOnMap }: Props): ReactNode {
   }, [fault, handleSubmit]);
 
   return (
-    <FormProvider {...form}>
-      <View
-        style={styles.form}
-        onLayout={({ nativeEvent }) =>
-          setIsCramped(nativeEvent.layout.height < LEAST_HEIGHT_WITH_BAR)
-        }
-      >
-        {!isCramped && <StepFormBar type={step.type} />}
-        <FormScroll>
-          <Fields type={step.type} control={control} onPickOnMap={onPickOnMap} />
-        </FormScroll>
-      </View>
-    </FormProvider>
+    <View
+      style={styles.form}
+      onLayout={({ nativeEvent }) =>
+        setIsCramped(nativeEvent.layout.height < LEAST_HEIGHT_WITH_BAR)
+      }
+    >
+      {!isCramped && <StepFormBar type={step.type} />}
+      <FormScroll>
+        <Fields type={step.type} control={control} onPickOnMap={onPickOnMap} />
+      </FormScroll>
+    </View>
   );
 }
 

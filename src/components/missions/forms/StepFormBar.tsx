@@ -20,8 +20,8 @@ function TestButton(): ReactNode {
   const editor = useEditor();
   const startRun = useStartRun();
   const isConnected = useIsConnected();
-  const test = (): void => {
-    const request = editor.testRequest();
+  const test = async (): Promise<void> => {
+    const request = await editor.testRequest();
     if (request) startRun(async () => request);
   };
   return (
@@ -54,7 +54,7 @@ export function StepFormBar({ type }: { type: StepType }): ReactNode {
       <Button
         label="Done"
         testID="step-done"
-        onPress={() => editor.checkOpenStep() && editor.open(null)}
+        onPress={async () => (await editor.checkOpenStep()) && editor.open(null)}
       />
     </Row>
   );

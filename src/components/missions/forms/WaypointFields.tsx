@@ -1,6 +1,6 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { get, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { openStep } from '@/lib/mission/editing/editor';
@@ -13,8 +13,8 @@ import { ReferencePhoto } from '../../photos/ReferencePhoto';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
 import { ToggleField } from '../../ui/form/Toggle';
+import { teach } from '../editor/editorActions';
 import { useEditor, useEditorState } from '../editor/editorContext';
-import { teach } from '../editor/teach';
 
 interface Props extends StepFieldsProps {
   onPickOnMap(): void;
@@ -28,7 +28,11 @@ export function WaypointFields({ control, onPickOnMap }: Props): ReactNode {
   return (
     <>
       <FieldGroup control={control} names={['pose']}>
-        <WaypointPlace waypoint={waypoint} isFaulty={'pose' in errors} onPickOnMap={onPickOnMap} />
+        <WaypointPlace
+          waypoint={waypoint}
+          error={get(errors, 'pose.message')}
+          onPickOnMap={onPickOnMap}
+        />
       </FieldGroup>
       <LabelField control={control} />
       <FailureFields control={control} />

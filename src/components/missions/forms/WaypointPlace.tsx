@@ -1,16 +1,18 @@
 import BookmarkGlyph from 'lucide-react-native/icons/bookmark';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import { formatPose } from '@/lib/base/text';
-import { NO_PLACE, placeWaypoint, type WaypointDraft } from '@/lib/mission/editing/stepDraft';
+import { placeWaypoint, type WaypointDraft } from '@/lib/mission/editing/stepDraft';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { useBookmarks } from '@/store/bookmarks';
 import { useSession } from '@/store/session';
 import { space } from '@/theme';
 
 import { PlaceButtons } from '../../bookmarks/PlaceButtons';
+import { askPose } from '../../bookmarks/askPose';
 import { BOOKMARK_GLYPHS } from '../../bookmarks/bookmarkIcons';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
@@ -20,7 +22,7 @@ import { useEditor } from '../editor/editorContext';
 
 interface Props {
   waypoint: WaypointDraft;
-  isFaulty: boolean;
+  error: string | undefined;
   onPickOnMap(): void;
 }
 
@@ -30,13 +32,17 @@ function placeWords({ pose }: WaypointDraft, bookmark: Bookmark | undefined): st
 }
 
 /** Until the waypoint has a place, each bookmark is one tap away. After that they fold into a menu. */
-export function WaypointPlace({ waypoint, isFaulty, onPickOnMap }: Props): ReactNode {
+export function WaypointPlace({ waypoint, error, onPickOnMap }: Props): ReactNode {
   const editor = useEditor();
   const { profile } = useSession();
   const bookmarks = useBookmarks().data ?? [];
   const { pose, bookmarkId } = waypoint;
   const place = (at: Bookmark | Pose2D): void =>
     editor.replace(placeWaypoint(waypoint, at, bookmarks));
+  const typePose = async (): Promise<void> => {
+    const typed = await askPose(pose, profile.mapFrame);
+    if (typed) place(typed);
+  };
   const options = bookmarks.map((bookmark) => ({
     label: bookmark.label,
     icon: BOOKMARK_GLYPHS[bookmark.icon],
@@ -54,10 +60,18 @@ export function WaypointPlace({ waypoint, isFaulty, onPickOnMap }: Props): React
         waypoint,
         bookmarks.find(({ id }) => id === bookmarkId),
       )}
-      error={isFaulty ? NO_PLACE : isInOtherFrame ? frameFault : undefined}
+      error={error ?? (isInOtherFrame ? frameFault : undefined)}
     >
       <Row style={styles.wrapping}>
         <PlaceButtons onPickOnMap={onPickOnMap} onPose={place} style={styles.source} />
+        <Button
+          label="Type"
+          aria-label="Type the pose"
+          icon={Keyboard}
+          testID="type-pose"
+          style={styles.source}
+          onPress={typePose}
+        />
         {pose && options.length > 0 && (
           <MenuButton
             label="Bookmark"

@@ -45,7 +45,7 @@ function ShareRulesButton({ type }: { type: StepType }): ReactNode {
   const all = `all ${count} ${type === 'waypoint' ? 'waypoints' : `${STEP_TYPE_NAMES[type]} steps`}`;
   const share = async (): Promise<void> => {
     const source = openStep(editor.state.getState());
-    if (!source || !editor.checkOpenStep()) return;
+    if (!source || !(await editor.checkOpenStep())) return;
     const isConfirmed = await confirm({
       title: `Apply to ${all}?`,
       message: 'Each gets this timeout, these retries and this choice for a failure.',

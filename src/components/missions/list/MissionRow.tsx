@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Bot from 'lucide-react-native/icons/bot';
 import Copy from 'lucide-react-native/icons/copy';
 import Footprints from 'lucide-react-native/icons/footprints';
 import History from 'lucide-react-native/icons/history';
@@ -10,12 +11,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { countOf } from '@/lib/base/text';
-import { deleteMission, findMission, type MissionSummary } from '@/lib/db/missions';
-import { duplicateMission } from '@/lib/mission/editing/missionStore';
+import { copyMission } from '@/lib/mission/editing/missionStore';
+import type { RobotProfile } from '@/lib/model/profile';
+import { checkDeleteMission, wholeRun } from '@/lib/session/missions';
 import { forgetTeachSessionOf } from '@/store/camera';
-import { useIsConnected } from '@/store/session';
-import { storage } from '@/store/stored';
-import { attempt } from '@/store/toasts';
+import type { MissionSummary } from '@/store/missions';
+import { showOverlay } from '@/store/overlays';
+import { useProfiles } from '@/store/profiles';
+import { useIsConnected, useSession } from '@/store/session';
+import { attempt, showToast } from '@/store/toasts';
 
 import { startTeaching } from '../../camera/teaching/startTeaching';
 import { LastRunResult } from '../../run/LastRunResult';
@@ -23,31 +27,59 @@ import { useStartRun } from '../../run/useStartRun';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { Dialog } from '../../ui/overlays/Dialog';
 import { type MenuItem, RowMenu } from '../../ui/overlays/Menu';
-import { confirm } from '../../ui/overlays/confirm';
+import { carryOut } from '../../ui/overlays/confirm';
 
-async function askToDelete({ id, name }: MissionSummary): Promise<void> {
-  const isConfirmed = await confirm({
-    title: `Delete ${name}?`,
-    message: 'Its past runs and their photos are kept in the Gallery.',
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  });
-  if (!isConfirmed) return;
-  forgetTeachSessionOf(id);
-  await attempt('delete the mission', () => deleteMission(storage().db, id));
+export function editMission(id: string): void {
+  router.push({ pathname: '/mission', params: { id } });
+}
+
+function askRobot(
+  title: string,
+  robots: readonly RobotProfile[],
+): Promise<RobotProfile | undefined> {
+  return showOverlay<RobotProfile>((close) => (
+    <Dialog
+      title={title}
+      actions={<Button label="Cancel" testID="dialog-cancel" onPress={() => close()} />}
+    >
+      <Text tone="second">Its bookmarks go with it. The two robots must use the same map.</Text>
+      {robots.map((robot) => (
+        <ListRow
+          key={robot.id}
+          testID="robot-option"
+          title={robot.name}
+          leading={<Icon glyph={Bot} tone="second" />}
+          onPress={() => close(robot)}
+        />
+      ))}
+    </Dialog>
+  ));
 }
 
 export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode {
   const { id, name, loop, stepCount } = mission;
+  const session = useSession();
   const isConnected = useIsConnected();
+  const others = useProfiles().data?.filter((robot) => robot.id !== session.profile.id) ?? [];
   const startRun = useStartRun();
-  const run = (): void =>
-    startRun(async () => {
-      const stored = await findMission(storage().db, id);
-      return stored && { missionId: id, mission: stored, scope: { kind: 'whole' } };
+  const run = (): void => startRun(() => wholeRun(session, id));
+  const edit = (): void => editMission(id);
+  const copyTo = (robot: RobotProfile): Promise<boolean> =>
+    attempt('copy the mission', async () => {
+      const copy = await copyMission(session.storage, id, robot.id);
+      showToast({ text: `Added ${copy.name} to ${robot.name}` });
     });
-  const edit = (): void => router.push({ pathname: '/mission', params: { id } });
+  const copyElsewhere = async (): Promise<void> => {
+    const robot = await askRobot(`Copy ${name} to`, others);
+    if (robot) await copyTo(robot);
+  };
+  const remove = async (): Promise<void> => {
+    if (await carryOut('delete the mission', checkDeleteMission(session, mission)))
+      forgetTeachSessionOf(id);
+  };
   const actions: MenuItem[] = [
     { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: edit },
     {
@@ -66,14 +98,17 @@ export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode 
       label: 'Duplicate',
       icon: Copy,
       testID: 'action-duplicate',
-      onPress: () => attempt('duplicate the mission', () => duplicateMission(storage(), id)),
+      onPress: () => copyTo(session.profile),
     },
+    ...(others.length > 0
+      ? [{ label: 'Copy to a robot', icon: Bot, testID: 'action-copy-to', onPress: copyElsewhere }]
+      : []),
     {
       label: 'Delete',
       icon: Trash,
       testID: 'action-delete',
       isDestructive: true,
-      onPress: () => askToDelete(mission),
+      onPress: remove,
     },
   ];
   return (

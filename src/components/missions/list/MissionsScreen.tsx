@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { listMissionSummarys } from '@/lib/db/missions';
+import { useDrafts, useMissionSummaries } from '@/store/missions';
 import { useIsConnected, useSession } from '@/store/session';
-import { useStored } from '@/store/stored';
 
-import { MissionRow } from './MissionRow';
+import { DraftRow } from './DraftRow';
+import { editMission, MissionRow } from './MissionRow';
 import { Screen } from '../../shell/Screen';
 import { SECTIONS } from '../../shell/navigation';
 import { Button } from '../../ui/Button';
@@ -15,11 +14,18 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
 import { Card } from '../../ui/Surfaces';
+import { useRevealAdded } from '../../ui/useRevealAdded';
+
+/** Mounted only while it shows, so that typing in the editor does not read every draft again. */
+function Drafts(): ReactNode {
+  return useDrafts().data?.map((kept) => <DraftRow key={kept.id} kept={kept} />);
+}
 
 export function MissionsScreen(): ReactNode {
-  const { id } = useSession().profile;
+  const { newId } = useSession().storage;
   const isConnected = useIsConnected();
-  const query = useStored(['missions'], ['missions', id], (db) => listMissionSummarys(db, id));
+  const query = useMissionSummaries();
+  const revealAdded = useRevealAdded(query.data?.length);
   const hasMissions = (query.data?.length ?? 0) > 0;
   const newMission = (
     <Button
@@ -27,26 +33,31 @@ export function MissionsScreen(): ReactNode {
       icon={Plus}
       variant="primary"
       testID="new-mission"
-      onPress={() => router.push('/mission')}
+      onPress={() => editMission(newId())}
     />
   );
   return (
     <Screen title="Missions" actions={hasMissions && newMission}>
       <Card>
         <Loaded query={query}>
-          {(missions) =>
-            hasMissions ? (
-              <FlatList data={missions} renderItem={({ item }) => <MissionRow mission={item} />} />
-            ) : (
-              <EmptyState
-                icon={SECTIONS.missions.icon}
-                title="No missions yet"
-                hint="A mission drives the robot from waypoint to waypoint, and takes photos, waits or calls services on the way."
-              >
-                {newMission}
-              </EmptyState>
-            )
-          }
+          {(missions) => (
+            <FlatList
+              {...revealAdded}
+              data={missions}
+              renderItem={({ item }) => <MissionRow mission={item} />}
+              contentContainerStyle={!hasMissions && { flexGrow: 1 }}
+              ListHeaderComponent={Drafts}
+              ListEmptyComponent={
+                <EmptyState
+                  icon={SECTIONS.missions.icon}
+                  title="No missions yet"
+                  hint="A mission drives the robot from waypoint to waypoint, and takes photos, waits or calls services on the way."
+                >
+                  {newMission}
+                </EmptyState>
+              }
+            />
+          )}
         </Loaded>
       </Card>
       {hasMissions && !isConnected && (

@@ -4,6 +4,8 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import type { RowDrag } from '@/lib/mission/editing/rowDrag';
+import type { StepDraft } from '@/lib/mission/editing/stepDraft';
+import { blockAt, landingPlaces, shiftedStart } from '@/lib/mission/editing/stepList';
 import { size } from '@/theme';
 
 import { Icon } from '../../ui/Icon';
@@ -21,22 +23,24 @@ const MOVES = [
   { name: 'moveDown', label: 'Move down' },
 ];
 
-/** Moves its step alone, even where that is a waypoint. */
+/** A waypoint moves with its steps. */
 export function StepHandle({ index, title, drag }: Props): ReactNode {
   const editor = useEditor();
   const handle = useDragSurface();
+  const steps = (): readonly StepDraft[] => editor.state.getState().draft.steps;
   const pan = usePanGesture({
     runOnJS: true,
     minDistance: 0,
     maxPointers: 1,
-    onBegin: ({ absoluteY }) => drag.lift(index, absoluteY),
+    onBegin: ({ absoluteY }) =>
+      drag.lift(blockAt(steps(), index), landingPlaces(steps(), index), absoluteY),
     onActivate: ({ absoluteY }) => drag.move(absoluteY),
     onUpdate: ({ absoluteY }) => drag.move(absoluteY),
     onFinalize: ({ canceled }) => (canceled ? drag.cancel() : drag.drop()),
   });
   const step = ({ nativeEvent }: AccessibilityActionEvent): void => {
-    const to = index + (nativeEvent.actionName === 'moveUp' ? -1 : 1);
-    editor.move({ start: index, end: index + 1 }, Math.max(0, to));
+    const to = shiftedStart(steps(), index, nativeEvent.actionName === 'moveUp' ? 'up' : 'down');
+    if (to !== null) editor.move(blockAt(steps(), index), to);
   };
   return (
     <GestureDetector gesture={pan}>

@@ -2,6 +2,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { Platform, ScrollView, type ScrollViewInstance } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { createRowDrag, type RowDrag, rowsToDraw } from '@/lib/mission/editing/rowDrag';
 import { waypointNumbers } from '@/lib/mission/editing/stepList';
@@ -21,13 +22,16 @@ function Rows({ drag, rowHeight }: { drag: RowDrag; rowHeight: number }): ReactN
   const steps = useEditorState(({ draft }) => draft.steps);
   const page = useStore(drag.view, ({ offset }) => Math.floor(offset / rowHeight / ROWS_PER_PAGE));
   const rowsInView = useStore(drag.view, ({ height }) => Math.ceil(height / rowHeight));
-  const liftedIndex = useStore(drag.lifted, (lifted) => lifted?.from ?? null);
+  const block = useStore(
+    drag.lifted,
+    useShallow((lifted) => lifted && { start: lifted.start, end: lifted.end }),
+  );
   const isWhole = useDeferredValue(steps.length <= MOST_ROWS_DRAWN_WHOLE, false);
   const inView = isWhole
     ? { start: 0, end: steps.length }
     : { start: page * ROWS_PER_PAGE, end: (page + 1) * ROWS_PER_PAGE + rowsInView };
   const numbers = waypointNumbers(steps);
-  return rowsToDraw(steps.length, inView, liftedIndex).map((index) => (
+  return rowsToDraw(steps.length, inView, block).map((index) => (
     <StepRow
       key={steps[index]!.id}
       step={steps[index]!}
@@ -50,7 +54,7 @@ function ScrollingSteps({ count }: { count: number }): ReactNode {
       createRowDrag(storage().clock, {
         rowHeight,
         rowCount: () => editor.state.getState().draft.steps.length,
-        onDrop: (from, to) => editor.move({ start: from, end: from + 1 }, to),
+        onDrop: editor.move,
       }),
     [editor, rowHeight],
   );
@@ -84,13 +88,13 @@ function ScrollingSteps({ count }: { count: number }): ReactNode {
 
 export function StepList(): ReactNode {
   const count = useEditorState(({ draft }) => draft.steps.length);
-  const wasBlocked = useEditorState(({ fault }) => fault?.stepId === null);
+  const wasBlocked = useEditorState(({ hasTriedSaving }) => hasTriedSaving);
   if (count > 0) return <ScrollingSteps count={count} />;
   return (
     <EmptyState
       icon={ListPlus}
       title="No steps yet"
-      hint="Use Add step, place waypoints on the map, or teach them by driving."
+      hint="Use Add step, or place, teach or import waypoints."
     >
       {wasBlocked && (
         <Text variant="strong" tone="danger" role="alert" testID="error-steps">

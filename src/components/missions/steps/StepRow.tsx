@@ -39,7 +39,7 @@ function StepWords({ step, isOpen }: { step: StepDraft; isOpen: boolean }): Reac
       {detail !== '' && (
         <Text
           variant="secondary"
-          tone={check.fault && !isOpen ? 'danger' : 'second'}
+          tone={check.faults && !isOpen ? 'danger' : 'second'}
           numberOfLines={1}
         >
           {detail}
@@ -57,13 +57,16 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
   const menu = useRef<ViewInstance>(null);
   const isOpen = useEditorState(({ openId }) => openId === step.id);
   const top = useStore(drag.lifted, (lifted) => rowTop(index, lifted, height));
-  const isLifted = useStore(drag.lifted, (lifted) => lifted?.from === index);
+  const isLifted = useStore(
+    drag.lifted,
+    (lifted) => lifted !== null && index >= lifted.start && index < lifted.end,
+  );
   const title = draftTitle(step);
   const { robot } = useSession();
   const startRun = useStartRun();
   const open = (): void => {
     editor.open(step.id);
-    editor.checkOpenStep();
+    void editor.checkOpenStep();
   };
   const showActions = (): void => {
     const isConnected = robot.connection.status.getState() === 'connected';

@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { Editor } from '@/lib/mission/editing/editor';
-import { EMPTY_MISSION, hasChanges } from '@/lib/mission/editing/missionDraft';
+import { hasChanges } from '@/lib/mission/editing/missionDraft';
 import {
   blockAt,
   copiesOf,
@@ -14,14 +14,11 @@ import {
   shiftedStart,
   type Span,
 } from '@/lib/mission/editing/stepList';
-import { draftTitle } from '@/lib/mission/editing/stepWords';
 import type { RunRequest } from '@/lib/mission/plan';
 import { storage } from '@/store/stored';
-import { attempt } from '@/store/toasts';
 
 import type { MenuItem } from '../../ui/overlays/Menu';
-import { addSteps } from '../editor/editorContext';
-import { offerUndo } from '../editor/undoOffer';
+import { addSteps, saveMission } from '../editor/editorActions';
 
 interface RowActions {
   open(): void;
@@ -31,25 +28,20 @@ interface RowActions {
 
 /** The run goes into the mission's history, so it is of the mission as saved. */
 function runFrom(editor: Editor, stepId: string, startRun: RowActions['startRun']): MenuItem {
-  const { draft, stored } = editor.state.getState();
-  const needsSaving = hasChanges(draft, stored ?? EMPTY_MISSION);
+  const { draft, base } = editor.state.getState();
   const run = async (): Promise<void> => {
-    if (needsSaving && !(await editor.save())) return;
-    const mission = editor.state.getState().stored;
-    if (mission)
-      startRun?.(async () => ({
-        missionId: editor.key.id,
-        mission,
-        scope: { kind: 'fromStep', stepId },
-      }));
+    if (!(await saveMission(editor))) return;
+    const mission = editor.state.getState().base;
+    const scope = { kind: 'fromStep', stepId } as const;
+    startRun?.(async () => ({ missionId: editor.key.id, mission, scope }));
   };
-  const label = needsSaving ? 'Save and run from here' : 'Run from here';
+  const label = hasChanges(draft, base) ? 'Save and run from here' : 'Run from here';
   return {
     label: startRun ? label : 'Run from here (offline)',
     icon: Play,
     testID: 'action-run-from-here',
     disabled: !startRun,
-    onPress: () => attempt('save', run),
+    onPress: run,
   };
 }
 
@@ -80,9 +72,7 @@ export function stepMenu(
     icon: Trash,
     testID,
     isDestructive: true,
-    onPress() {
-      offerUndo(`Deleted ${draftTitle(step)}${span === block ? withOwn : ''}`, editor.remove(span));
-    },
+    onPress: () => editor.remove(span),
   });
   const duplicate = (): boolean =>
     addSteps(editor, copiesOf(steps.slice(block.start, block.end), storage().newId), index);

@@ -1,33 +1,46 @@
 /* One mission being edited. It outlives the views, which go while another screen covers them. */
+import { createDraftKeeper, type DraftKeeper, listDrafts } from './draftKeeper';
 import {
+  type Edits,
   EMPTY_MISSION,
-  findFault,
+  isEqual,
   mergeStored,
   type MissionDraft,
-  type MissionFault,
   nameFault,
 } from './missionDraft';
-import { type MissionKey, saveDraft } from './missionStore';
+import { saveEdits } from './missionStore';
 import { checkStep, type StepDraft } from './stepDraft';
-import { insertAfter, insertAt, moveSpan, type Span, without } from './stepList';
+import { insertAfter, moveSpan, type Span, without } from './stepList';
+import { faultsOn, type TypeLookup } from './targets';
 import { createLive, type Live } from '../../base/live';
+import { findMission, type MissionKey } from '../../db/missions';
 import type { Storage } from '../../db/storage';
 import { LIMITS } from '../../model/limits';
 import { type MissionContent, TOO_MANY_STEPS } from '../../model/mission';
 import type { RunRequest } from '../plan';
 
-export interface EditorState {
-  draft: MissionDraft;
-  /** The mission as it was last seen in storage. Null until it has been saved. */
-  stored: MissionContent | null;
+const MOST_UNDOS = 100;
+
+/** A step, in a new object each time, so that a view acts on it again. */
+type StepEvent = { stepId: string } | null;
+
+interface PastEdits extends Edits {
+  /** What was being typed in. More typing there belongs to the same edit. */
+  field?: string;
+  stepId?: string;
+}
+
+export interface EditorState extends Edits {
+  /** The draft before each edit, the latest last. */
+  past: readonly PastEdits[];
   /** The step whose form is open. */
   openId: string | null;
-  /** The step last opened, added or moved, for the list to show. It is a new object each time. */
-  spotlight: { stepId: string } | null;
+  /** The step last opened, added or moved, for the list to show. */
+  spotlight: StepEvent;
   /** Counts the changes to the open step that did not come from its form. */
   revision: number;
-  /** What last blocked a save or a test. It is a new object each time. */
-  fault: MissionFault | null;
+  /** The step that last blocked a save or a test. */
+  fault: StepEvent;
   /** From then on a missing name, or having no steps, shows as an error. */
   hasTriedSaving: boolean;
 }
@@ -35,39 +48,55 @@ export interface EditorState {
 export interface Editor {
   key: MissionKey;
   state: Live<EditorState>;
+  keeper: DraftKeeper;
   change(settings: Partial<Omit<MissionDraft, 'steps'>>): void;
   open(stepId: string | null): void;
   /** From the open step's form. */
   type(step: StepDraft): void;
   replace(step: StepDraft): void;
+  /** Fills in a step as part of the last edit, unless it is edited meanwhile. */
+  complete<Step extends StepDraft>(
+    step: Step,
+    fillIn: (step: Step) => Promise<Step>,
+  ): Promise<void>;
   /** After the step at that index, else after the open step, else last. Throws past the limit. */
   add(steps: readonly StepDraft[], afterIndex?: number): void;
   move(span: Span, to: number): void;
-  /** Returns what puts them back. */
-  remove(span: Span): () => void;
+  remove(span: Span): void;
   /** Gives this step's timeout, retries and failure rule to every step of its kind. */
   shareRules(source: StepDraft): void;
+  undo(): void;
   /** Takes in the mission as it is stored now. */
   absorb(stored: MissionContent): void;
   /** These give false or null where something is faulty, and show what. */
   checkName(): boolean;
-  checkOpenStep(): boolean;
-  testRequest(): RunRequest | null;
+  checkOpenStep(): Promise<boolean>;
+  testRequest(): Promise<RunRequest | null>;
   save(): Promise<boolean>;
+  discard(): Promise<void>;
 }
 
-function requireRoomFor(stepCount: number): void {
-  if (stepCount > LIMITS.missionSteps) throw new Error(TOO_MANY_STEPS);
+export function openStep({
+  draft,
+  openId,
+}: Pick<EditorState, 'draft' | 'openId'>): StepDraft | null {
+  return draft.steps.find(({ id }) => id === openId) ?? null;
 }
 
-export function createEditor(
+/** It begins with the draft that was kept, if any. `robot` is asked for anew, since it reconnects. */
+export async function openEditor(
   storage: Storage,
   key: MissionKey,
-  initial: MissionContent | null,
-): Editor {
+  robot: () => TypeLookup,
+): Promise<Editor> {
+  const stored = await findMission(storage.db, key.id);
+  if (stored && stored.profileId !== key.profileId) throw new Error('It belongs to another robot.');
+  const kept = (await listDrafts(storage.db, key.profileId)).find(({ id }) => id === key.id);
+  const base = stored ?? EMPTY_MISSION;
   const state = createLive<EditorState>({
-    draft: initial ?? EMPTY_MISSION,
-    stored: initial,
+    draft: kept ? mergeStored(kept, stored ?? kept.base) : base,
+    base,
+    past: [],
     openId: null,
     spotlight: null,
     revision: 0,
@@ -75,107 +104,131 @@ export function createEditor(
     hasTriedSaving: false,
   });
   const now = state.getState;
+  const steps = (): readonly StepDraft[] => now().draft.steps;
+  const keeper = createDraftKeeper(storage, key, now, kept !== undefined);
+  state.subscribe((after, before) => after.draft !== before.draft && keeper.keepSoon());
+
   const update = (changes: Partial<EditorState>): void => state.set({ ...now(), ...changes });
-  const setSteps = (steps: readonly StepDraft[], changes?: Partial<EditorState>): void =>
-    update({ draft: { ...now().draft, steps }, ...changes });
-  const withStep = (step: StepDraft): StepDraft[] =>
-    now().draft.steps.map((other) => (other.id === step.id ? step : other));
-
-  const spotlightOn = (stepId: string | null | undefined): Partial<EditorState> =>
+  const spotlightOn = (stepId?: string | null): Partial<EditorState> =>
     stepId ? { spotlight: { stepId } } : {};
+  const withStep = (step: StepDraft): MissionDraft => ({
+    ...now().draft,
+    steps: steps().map((other) => (other.id === step.id ? step : other)),
+  });
 
-  function passes(fault: MissionFault | null): boolean {
-    if (fault)
-      update({ fault, openId: fault.stepId ?? now().openId, ...spotlightOn(fault.stepId) });
-    return fault === null;
+  /** For a draft that the open form knows nothing of: the form starts afresh, or closes. */
+  function show(draft: MissionDraft, changes: Partial<EditorState>): void {
+    const open = openStep({ draft, openId: now().openId });
+    const revision = now().revision + (isEqual(open, openStep(now())) ? 0 : 1);
+    update({ draft, openId: open?.id ?? null, revision, ...changes });
   }
 
-  function absorb(stored: MissionContent): void {
-    const before = now();
-    const after = {
-      ...before,
-      stored,
-      draft: mergeStored(before.draft, before.stored ?? EMPTY_MISSION, stored),
-    };
-    const isOpenStepSame = JSON.stringify(openStep(before)) === JSON.stringify(openStep(after));
-    const hasGrown = after.draft.steps.length > before.draft.steps.length;
-    state.set({
-      ...after,
-      openId: openStep(after)?.id ?? null,
-      ...spotlightOn(hasGrown ? after.draft.steps.at(-1)?.id : null),
-      revision: before.revision + (isOpenStepSame ? 0 : 1),
-    });
+  function pastWith(edit: Pick<PastEdits, 'field' | 'stepId'>): readonly PastEdits[] {
+    const { draft, base, past } = now();
+    const last = past.at(-1);
+    const goesOn = edit.field && edit.field === last?.field && edit.stepId === last.stepId;
+    return goesOn ? past : [...past.slice(1 - MOST_UNDOS), { draft, base, ...edit }];
   }
 
-  function checkOpenStep(): boolean {
-    const step = openStep(now());
-    const fault = step && checkStep(step).fault;
-    return passes(step && fault ? { ...fault, stepId: step.id } : null);
+  function editSteps(edited: readonly StepDraft[], stepId?: string): void {
+    show({ ...now().draft, steps: edited }, { past: pastWith({ stepId }), ...spotlightOn(stepId) });
+  }
+
+  async function allPass(checked: readonly StepDraft[]): Promise<boolean> {
+    for (const step of checked) {
+      if (!(await faultsOn(robot(), step))) continue;
+      update({ fault: { stepId: step.id }, openId: step.id, ...spotlightOn(step.id) });
+      return false;
+    }
+    return true;
+  }
+
+  const checkOpenStep = (): Promise<boolean> =>
+    allPass(steps().filter(({ id }) => id === now().openId));
+
+  function checkName(): boolean {
+    update({ hasTriedSaving: true });
+    return nameFault(now().draft.name) === undefined;
   }
 
   return {
     key,
     state,
-    absorb,
+    keeper,
+    checkName,
     checkOpenStep,
-    change: (settings) => update({ draft: { ...now().draft, ...settings } }),
     open: (openId) => update({ openId, ...spotlightOn(openId) }),
-    type: (step) => setSteps(withStep(step)),
-    replace: (step) => setSteps(withStep(step), { revision: now().revision + 1 }),
-    move(span, to) {
-      const { steps } = now().draft;
-      setSteps(moveSpan(steps, span, to), spotlightOn(steps[span.start]?.id));
+    change(settings) {
+      const field = 'name' in settings ? 'name' : undefined;
+      update({ draft: { ...now().draft, ...settings }, past: pastWith({ field }) });
     },
+    type(step) {
+      const before: Record<string, unknown> = { ...steps().find(({ id }) => id === step.id) };
+      const [field] =
+        Object.entries(step).find(([name, value]) => !isEqual(value, before[name])) ?? [];
+      if (field) update({ draft: withStep(step), past: pastWith({ field, stepId: step.id }) });
+    },
+    replace: (step) => editSteps(withStep(step).steps, step.id),
+    async complete(step, fillIn) {
+      const filled = await fillIn(step);
+      if (steps().includes(step)) show(withStep(filled), {});
+    },
+    move: (span, to) => editSteps(moveSpan(steps(), span, to), steps()[span.start]?.id),
+    remove: (span) => editSteps(without(steps(), span), steps()[span.start]?.id),
     add(added, afterIndex) {
-      const { draft, openId } = now();
-      requireRoomFor(draft.steps.length + added.length);
-      const index = afterIndex ?? draft.steps.findIndex(({ id }) => id === openId);
-      const steps = insertAfter(draft.steps, index < 0 ? draft.steps.length - 1 : index, added);
-      setSteps(steps, spotlightOn(added.at(-1)?.id));
-    },
-    remove(span) {
-      const { draft, openId } = now();
-      const removed = draft.steps.slice(span.start, span.end);
-      const isOpenGone = removed.some(({ id }) => id === openId);
-      setSteps(without(draft.steps, span), { openId: isOpenGone ? null : openId });
-      return () => {
-        const { steps } = now().draft;
-        const isBack = steps.some(({ id }) => id === removed[0]?.id);
-        if (!isBack) setSteps(insertAt(steps, span.start, removed), spotlightOn(removed[0]?.id));
-      };
+      if (steps().length + added.length > LIMITS.missionSteps) throw new Error(TOO_MANY_STEPS);
+      const index = afterIndex ?? steps().findIndex(({ id }) => id === now().openId);
+      editSteps(
+        insertAfter(steps(), index < 0 ? steps().length - 1 : index, added),
+        added.at(-1)?.id,
+      );
     },
     shareRules({ type, timeoutSec, retries, onFailure }) {
-      const { steps } = now().draft;
       const rules = { timeoutSec, retries, onFailure };
-      const changed = (step: StepDraft): StepDraft => ({ ...step, ...rules }) as StepDraft;
-      setSteps(steps.map((step) => (step.type === type ? changed(step) : step)));
+      editSteps(
+        steps().map((step) => (step.type === type ? ({ ...step, ...rules } as StepDraft) : step)),
+      );
     },
-    checkName() {
-      update({ hasTriedSaving: true });
-      return nameFault(now().draft.name) === undefined;
+    undo() {
+      const { past, base } = now();
+      const last = past.at(-1);
+      if (last)
+        show(mergeStored(last, base), { past: past.slice(0, -1), ...spotlightOn(last.stepId) });
     },
-    testRequest() {
-      const { draft, stored, openId } = now();
-      if (openId === null || !checkOpenStep()) return null;
-      const steps = draft.steps.flatMap((step) => checkStep(step).step ?? []);
+    absorb(latest) {
+      if (isEqual(latest, now().base)) return;
+      const draft = mergeStored(now(), latest);
+      const hasGrown = draft.steps.length > steps().length;
+      show(draft, { base: latest, ...spotlightOn(hasGrown ? draft.steps.at(-1)?.id : null) });
+    },
+    async testRequest() {
+      const { draft, base, openId } = now();
+      const { carryOnAfterLinkLoss } = draft;
+      if (openId === null || !(await checkOpenStep())) return null;
       const name = nameFault(draft.name) === undefined ? draft.name.trim() : 'New mission';
+      const finished = draft.steps.flatMap((step) => checkStep(step).step ?? []);
       return {
-        missionId: stored ? key.id : null,
-        mission: { name, loop: false, carryOnAfterLinkLoss: draft.carryOnAfterLinkLoss, steps },
+        missionId: base === EMPTY_MISSION ? null : key.id,
+        mission: { name, loop: false, carryOnAfterLinkLoss, steps: finished },
         scope: { kind: 'oneStep', stepId: openId },
       };
     },
     async save() {
-      const { draft, stored } = now();
-      requireRoomFor(draft.steps.length);
-      update({ hasTriedSaving: true });
-      if (!passes(findFault(draft))) return false;
-      absorb(await saveDraft(storage, key, draft, stored ?? EMPTY_MISSION));
+      const isNamed = checkName();
+      if (!(await allPass(steps())) || !isNamed || steps().length === 0) return false;
+      const sent = now();
+      const saved = await saveEdits(storage, key, sent);
+      // What was saved can still be undone, as an edit of the saved mission.
+      const past = now()
+        .past.filter((edit) => edit.base === sent.base)
+        .map((edit) => ({ ...edit, base: saved, field: undefined }));
+      show(now().draft === sent.draft ? saved : now().draft, { base: saved, past });
+      await keeper.keepNow();
       return true;
     },
+    discard() {
+      show(now().base, { past: [] });
+      return keeper.keepNow();
+    },
   };
-}
-
-export function openStep({ draft, openId }: EditorState): StepDraft | null {
-  return draft.steps.find(({ id }) => id === openId) ?? null;
 }

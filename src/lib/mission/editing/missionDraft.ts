@@ -1,4 +1,4 @@
-import { checkStep, type FieldFault, type StepDraft } from './stepDraft';
+import { checkStep, type StepDraft } from './stepDraft';
 import type { Bookmark } from '../../model/bookmark';
 import { type MissionContent, missionContentSchema, type MissionStep } from '../../model/mission';
 
@@ -6,9 +6,11 @@ export interface MissionDraft extends Omit<MissionContent, 'steps'> {
   steps: readonly StepDraft[];
 }
 
-export interface MissionFault extends FieldFault {
-  /** Null for a field of the mission itself. */
-  stepId: string | null;
+/** A draft, and the stored mission that it was made from. */
+export interface Edits {
+  draft: MissionDraft;
+  /** `EMPTY_MISSION` for one that has never been saved. */
+  base: MissionContent;
 }
 
 export const EMPTY_MISSION: MissionContent = {
@@ -22,18 +24,7 @@ export function nameFault(name: string): string | undefined {
   return missionContentSchema.shape.name.safeParse(name).error?.issues[0]?.message;
 }
 
-/** A faulty step comes first, since the name's own error is always in view. */
-export function findFault(draft: MissionDraft): MissionFault | null {
-  const issue = missionContentSchema.safeParse(draft).error?.issues[0];
-  if (!issue) return null;
-  for (const step of draft.steps) {
-    const { fault } = checkStep(step);
-    if (fault) return { ...fault, stepId: step.id };
-  }
-  return { stepId: null, field: String(issue.path[0]), message: issue.message };
-}
-
-const isEqual = (one: unknown, other: unknown): boolean =>
+export const isEqual = (one: unknown, other: unknown): boolean =>
   one === other || JSON.stringify(one) === JSON.stringify(other);
 
 function meansTheSame(step: StepDraft, stored: MissionStep | undefined): boolean {
@@ -62,11 +53,8 @@ function withChanges<Record extends object>(own: Record, before: Record, now: Re
  * Teaching, or a moved bookmark, can change the stored mission while it is being edited.
  * This carries what changed from `base` to `stored` into the draft, and keeps the user's own edits.
  */
-export function mergeStored(
-  draft: MissionDraft,
-  base: MissionContent,
-  stored: MissionContent,
-): MissionDraft {
+export function mergeStored({ draft, base }: Edits, stored: MissionContent): MissionDraft {
+  if (base === stored) return draft;
   if (!hasChanges(draft, base)) return stored;
   const before = new Map(base.steps.map((step) => [step.id, step]));
   const now = new Map(stored.steps.map((step) => [step.id, step]));

@@ -12,16 +12,31 @@ function aList(rowCount: number, offset = 0) {
   const drag = createRowDrag(clock, {
     rowHeight: 50,
     rowCount: () => rowCount,
-    onDrop: (from, to) => drops.push([from, to]),
+    onDrop: ({ start }, to) => drops.push([start, to]),
   });
   drag.attach((to) => scrolls.push(to));
   drag.setView({ offset, height: 250 });
-  return { clock, drag, drops, scrolls };
+  const anywhere = Array.from({ length: rowCount }, (_, index) => index);
+  const lift = (start: number, fingerY: number) =>
+    drag.lift({ start, end: start + 1 }, anywhere, fingerY);
+  return { clock, drag, lift, drops, scrolls };
 }
 
+test('a block moves as one, and lands only where it may', () => {
+  const { drag, drops } = aList(5);
+  drag.lift({ start: 0, end: 2 }, [0, 3], 25);
+  const tops = () => [0, 1, 2, 3, 4].map((index) => rowTop(index, drag.lifted.getState(), 50));
+  drag.move(25 + 60);
+  expect(tops()).toEqual([60, 110, 100, 150, 200]);
+  drag.move(25 + 90);
+  expect(tops()).toEqual([90, 140, 0, 50, 100]);
+  drag.drop();
+  expect(drops).toEqual([[0, 3]]);
+});
+
 test('a row lands on the nearest place, and the others make room', () => {
-  const { drag, drops } = aList(4);
-  drag.lift(0, 125);
+  const { drag, lift, drops } = aList(4);
+  lift(0, 125);
   drag.move(125 + 90);
   expect([0, 1, 2, 3].map((index) => rowTop(index, drag.lifted.getState(), 50))).toEqual([
     90, 0, 50, 150,
@@ -31,11 +46,11 @@ test('a row lands on the nearest place, and the others make room', () => {
 });
 
 test('a tap, a cancelled touch and a row held still at the edge move nothing', async () => {
-  const { clock, drag, drops, scrolls } = aList(100);
-  drag.lift(4, 225);
+  const { clock, drag, lift, drops, scrolls } = aList(100);
+  lift(4, 225);
   await clock.advance(1000);
   drag.drop();
-  drag.lift(0, 25);
+  lift(0, 25);
   drag.move(125);
   drag.cancel();
   drag.drop();
@@ -46,8 +61,8 @@ test.each([
   { from: 0, offset: 0, fingerY: 400, to: 799 },
   { from: 799, offset: 795 * 50, fingerY: -400, to: 0 },
 ])('held at an edge, row $from crosses 800 rows in 15 s', async ({ from, offset, fingerY, to }) => {
-  const { clock, drag, drops, scrolls } = aList(800, offset);
-  drag.lift(from, 0);
+  const { clock, drag, lift, drops, scrolls } = aList(800, offset);
+  lift(from, 0);
   drag.move(fingerY);
   await clock.advance(500);
   expect(Math.abs(scrolls.at(-1)! - offset)).toBeLessThan(7 * 50);
@@ -63,8 +78,8 @@ test('revealing a row scrolls only as far as it takes', () => {
 });
 
 test('a long list draws few rows, the lifted one among them', () => {
-  const drawn = rowsToDraw(2000, { start: 1000, end: 1010 }, 3);
-  expect(drawn).toHaveLength(31);
-  expect([drawn[0], drawn[1], drawn.at(-1)]).toEqual([3, 990, 1019]);
-  expect(rowsToDraw(3, { start: 0, end: 10 }, 1)).toEqual([0, 1, 2]);
+  const drawn = rowsToDraw(2000, { start: 1000, end: 1010 }, { start: 3, end: 5 });
+  expect(drawn).toHaveLength(36);
+  expect([drawn[0], drawn[2], drawn.at(-1)]).toEqual([3, 988, 1021]);
+  expect(rowsToDraw(3, { start: 0, end: 10 }, { start: 1, end: 2 })).toEqual([0, 1, 2]);
 });

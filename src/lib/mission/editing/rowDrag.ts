@@ -1,12 +1,11 @@
-/* Dragging a row in a scrolling list whose rows are all one height. Lengths are in points. */
+/* Dragging a block of rows in a scrolling list whose rows are all one height. Lengths are in points. */
 import type { Span } from './stepList';
 import { clamp } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 
-export interface Lifted {
-  from: number;
-  /** Where it would land. */
+export interface Lifted extends Span {
+  /** Where it would start if it were dropped. */
   to: number;
   /** From the top of the whole list. */
   top: number;
@@ -15,7 +14,7 @@ export interface Lifted {
 export interface DragList {
   rowHeight: number;
   rowCount(): number;
-  onDrop(from: number, to: number): void;
+  onDrop(block: Span, to: number): void;
 }
 
 export interface RowDrag {
@@ -27,7 +26,8 @@ export interface RowDrag {
   setView(changes: { offset?: number; height?: number }): void;
   /** Scrolls no further than it takes to show that row. */
   reveal(index: number): void;
-  lift(index: number, fingerY: number): void;
+  /** `places` are the indexes at which it may land. */
+  lift(block: Span, places: readonly number[], fingerY: number): void;
   move(fingerY: number): void;
   drop(): void;
   cancel(): void;
@@ -41,24 +41,27 @@ const ROWS_PER_SEC = 7;
 const GAIN_PER_SEC = 2;
 const TOP_SPEED_FACTOR = 12;
 
-/** Where a row is drawn: the lifted one under the finger, and the others making room for it. */
+/** Where a row is drawn: the lifted ones under the finger, and the others making room for it. */
 export function rowTop(index: number, lifted: Lifted | null, rowHeight: number): number {
   if (!lifted) return index * rowHeight;
-  const { from, to, top } = lifted;
-  if (index === from) return top;
-  const shift = index > from && index <= to ? -1 : index < from && index >= to ? 1 : 0;
+  const { start, end, to, top } = lifted;
+  if (index >= start && index < end) return top + (index - start) * rowHeight;
+  const size = end - start;
+  const shift = index >= end && index < to + size ? -size : index < start && index >= to ? size : 0;
   return (index + shift) * rowHeight;
 }
 
 const SPARE_ROWS = 10;
 
-/** The rows in view, some on each side, and the lifted one wherever it came from; in order. */
-export function rowsToDraw(count: number, inView: Span, liftedIndex: number | null): number[] {
-  const start = clamp(inView.start - SPARE_ROWS, 0, count);
-  const end = clamp(inView.end + SPARE_ROWS, 0, count);
-  const near = Array.from({ length: end - start }, (_, place) => start + place);
-  if (liftedIndex === null || liftedIndex >= count || near.includes(liftedIndex)) return near;
-  return liftedIndex < start ? [liftedIndex, ...near] : [...near, liftedIndex];
+/** The rows in view, some on each side, and the lifted ones wherever they came from; in order. */
+export function rowsToDraw(count: number, inView: Span, lifted: Span | null): number[] {
+  const spare = SPARE_ROWS + (lifted ? lifted.end - lifted.start : 0);
+  const spans = [
+    { start: inView.start - spare, end: inView.end + spare },
+    ...(lifted ? [lifted] : []),
+  ];
+  const rows = Array.from({ length: count }, (_, index) => index);
+  return rows.filter((index) => spans.some(({ start, end }) => index >= start && index < end));
 }
 
 export function createRowDrag(clock: Clock, list: DragList): RowDrag {
@@ -66,6 +69,7 @@ export function createRowDrag(clock: Clock, list: DragList): RowDrag {
   const lifted = createLive<Lifted | null>(null);
   const view = createLive({ offset: 0, height: 0 });
   let grip = { startY: 0, travel: 0, startTopInView: 0 };
+  let places: readonly number[] = [];
   let heldAtEdgeSec = 0;
   let stopTicking: Unsubscribe | undefined;
   let scrollList: ((offset: number) => void) | undefined;
@@ -83,8 +87,11 @@ export function createRowDrag(clock: Clock, list: DragList): RowDrag {
     if (!before) return;
     const { offset, height } = view.getState();
     const topInView = clamp(grip.startTopInView + grip.travel, -SLOP, height - rowHeight + SLOP);
-    const top = clamp(offset + topInView, 0, (list.rowCount() - 1) * rowHeight);
-    if (top !== before.top) lifted.set({ ...before, top, to: Math.round(top / rowHeight) });
+    const lastStart = list.rowCount() - (before.end - before.start);
+    const top = clamp(offset + topInView, 0, lastStart * rowHeight);
+    const away = (place: number): number => Math.abs(place * rowHeight - top);
+    const to = places.reduce((best, place) => (away(place) < away(best) ? place : best));
+    if (top !== before.top) lifted.set({ ...before, top, to });
   }
 
   /** From -1 to 1: how far the row has been pushed into the top or the bottom edge. */
@@ -129,11 +136,12 @@ export function createRowDrag(clock: Clock, list: DragList): RowDrag {
       const top = index * rowHeight;
       if (height > 0) scrollTo(clamp(offset, top + rowHeight - height, top));
     },
-    lift(index, fingerY) {
+    lift(block, allowed, fingerY) {
       cancel();
-      const top = index * rowHeight;
+      places = allowed;
+      const top = block.start * rowHeight;
       grip = { startY: fingerY, travel: 0, startTopInView: top - view.getState().offset };
-      lifted.set({ from: index, to: index, top });
+      lifted.set({ ...block, to: block.start, top });
       tick(clock.uptimeMs());
     },
     move(fingerY) {
@@ -143,7 +151,7 @@ export function createRowDrag(clock: Clock, list: DragList): RowDrag {
     drop() {
       const landing = lifted.getState();
       cancel();
-      if (landing && landing.to !== landing.from) list.onDrop(landing.from, landing.to);
+      if (landing && landing.to !== landing.start) list.onDrop(landing, landing.to);
     },
   };
 }

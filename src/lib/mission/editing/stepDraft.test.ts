@@ -8,8 +8,10 @@ import { templateSteps } from './templates';
 
 test('a new step lacks only what no default can give', () => {
   const types = ['waypoint', 'service', 'publish', 'action', 'wait', 'capture'] as const;
-  const missing = types.map((type) => checkStep(newStep(type, 'id')).fault?.field);
-  expect(missing).toEqual(['pose', 'target', 'target', 'target', undefined, undefined]);
+  const missing = types.map((type) =>
+    Object.keys(checkStep(newStep(type, 'id')).faults ?? {}).join(),
+  );
+  expect(missing).toEqual(['pose', 'target,msgType', 'target,msgType', 'target,msgType', '', '']);
 });
 
 test('a new waypoint allows 300 s, and a failure ends the run', () => {
@@ -47,4 +49,11 @@ test('a row names a step, and its failure rule where that is not the usual one',
   expect(stepDetail(aStep('service', { label: 'Lift', retries: 2, onFailure: 'skip' }))).toBe(
     '3 tries, then skip · /trigger_ok',
   );
+});
+
+test('a capture’s limits are typed as numbers are, may be empty, and must be in order', () => {
+  const typed = (low: string, high: string) => checkStep({ ...aStep('capture'), low, high });
+  expect(typed('-4,2', ' ').step).toMatchObject({ low: -4.2, high: null });
+  expect(typed('5', '4').faults).toEqual({ high: expect.stringContaining('not below') });
+  expect(typed('low', '4').faults).toEqual({ low: expect.stringContaining('Enter a number') });
 });

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { Pose2D } from '../../base/geometry/pose';
 import type { Bookmark } from '../../model/bookmark';
 import { type MissionStep, STEP_DEFAULTS, stepSchema, type StepType } from '../../model/mission';
+import { roundingFault } from '../../model/payload';
 
 type Typed = z.input<typeof stepSchema>;
 
@@ -11,16 +12,14 @@ export type WaypointDraft = Omit<Extract<Typed, { type: 'waypoint' }>, 'pose'> &
   pose: Pose2D | null;
 };
 
+export type CommandDraft = Extract<Typed, { type: 'service' | 'publish' | 'action' }>;
+
 export type StepDraft = WaypointDraft | Exclude<Typed, { type: 'waypoint' }>;
 
-export interface FieldFault {
-  field: string;
-  message: string;
-}
+/** Words for each faulty field. */
+export type FieldFaults = Readonly<Record<string, string>>;
 
-export type StepCheck = { step: MissionStep; fault: null } | { step: null; fault: FieldFault };
-
-export const NO_PLACE = 'Choose where this waypoint is';
+export type StepCheck = { step: MissionStep; faults: null } | { step: null; faults: FieldFaults };
 
 const USUAL_WAIT_SEC = 5;
 
@@ -47,13 +46,13 @@ export function newStep(type: StepType, id: string): StepDraft {
 }
 
 function parse(draft: StepDraft): StepCheck {
-  if (draft.type === 'waypoint' && !draft.pose) {
-    return { step: null, fault: { field: 'pose', message: NO_PLACE } };
-  }
-  const parsed = stepSchema.safeParse(draft);
-  if (parsed.success) return { step: parsed.data, fault: null };
-  const { path, message } = parsed.error.issues[0]!;
-  return { step: null, fault: { field: String(path[0]), message } };
+  const { data: step, error } = stepSchema.safeParse(draft);
+  const faults: Record<string, string> = {};
+  for (const { path, message } of error?.issues ?? []) faults[String(path[0])] ??= message;
+  if (draft.type === 'waypoint' && !draft.pose) faults.pose = 'Choose where this waypoint is';
+  const rounding = 'payload' in draft && roundingFault(String(draft.payload));
+  if (rounding) faults.payload ??= rounding;
+  return step && !rounding ? { step, faults: null } : { step: null, faults };
 }
 
 const checks = new WeakMap<StepDraft, StepCheck>();
@@ -76,4 +75,8 @@ export function placeWaypoint(
   if (!('pose' in place)) return { ...waypoint, label: ownLabel, bookmarkId: null, pose: place };
   const label = ownLabel.trim() === '' ? place.label : ownLabel;
   return { ...waypoint, label, bookmarkId: place.id, pose: place.pose };
+}
+
+export function waypointAt(id: string, pose: Pose2D, label = ''): StepDraft {
+  return { ...newStep('waypoint', id), pose, label } as WaypointDraft;
 }

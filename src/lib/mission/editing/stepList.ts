@@ -23,7 +23,7 @@ export function blockAt(steps: Steps, index: number): Span {
   return { start: index, end: isWaypoint ? nextWaypointIndex(steps, index) : index + 1 };
 }
 
-export function insertAt(steps: Steps, index: number, added: Steps): Steps {
+function insertAt(steps: Steps, index: number, added: Steps): Steps {
   return [...steps.slice(0, index), ...added, ...steps.slice(index)];
 }
 
@@ -42,17 +42,18 @@ export function moveSpan(steps: Steps, span: Span, to: number): Steps {
   return insertAt(without(steps, span), to, steps.slice(span.start, span.end));
 }
 
+/** Where the block at an index can start, in order. A waypoint never takes over another's steps. */
+export function landingPlaces(steps: Steps, index: number): number[] {
+  const rest = without(steps, blockAt(steps, index));
+  const isWaypoint = steps[index]?.type === 'waypoint';
+  const places = rest.flatMap(({ type }, at) => (!isWaypoint || type === 'waypoint' ? [at] : []));
+  return [...places, rest.length];
+}
+
 /** Where a block starts once it has passed its neighbour, or null where it has none that way. */
 export function shiftedStart(steps: Steps, index: number, direction: Direction): number | null {
-  const isWaypoint = steps[index]?.type === 'waypoint';
-  if (direction === 'up') {
-    let before = index - 1;
-    while (isWaypoint && before >= 0 && steps[before]?.type !== 'waypoint') before--;
-    return before >= 0 ? before : null;
-  }
-  const { end } = blockAt(steps, index);
-  if (end >= steps.length) return null;
-  return index + (isWaypoint ? blockAt(steps, end).end - end : 1);
+  const places = landingPlaces(steps, index);
+  return places[places.indexOf(index) + (direction === 'up' ? -1 : 1)] ?? null;
 }
 
 /** Runs know a waypoint by its id, so a copy starts with no history. */

@@ -1,9 +1,14 @@
 /* What a robot offers to a service call, a publish or an action goal. */
+import { checkStep, type CommandDraft, type FieldFaults, type StepDraft } from './stepDraft';
 import { stockCommand } from './templates';
+import { blankPayload, payloadMismatch } from '../../model/messageFields';
+import { readPayload } from '../../model/payload';
 import { inNamespace } from '../../model/profile';
 import type { Catalog, Discovery } from '../../robot/discovery/discovery';
 
-export type CommandType = 'service' | 'publish' | 'action';
+export type CommandType = CommandDraft['type'];
+
+export type TypeLookup = Pick<Discovery, 'serviceType' | 'topicType' | 'messageFields'>;
 
 /** Every ROS node has these, and they bury the few that a mission would use. */
 const HOUSEKEEPING =
@@ -33,23 +38,46 @@ export function targetsFor(
   return (isNarrowed ? matching : offered).slice(0, MOST_SUGGESTIONS);
 }
 
-const USUAL_TYPES: Record<CommandType, string[]> = {
+export const USUAL_TYPES: Record<CommandType, string[]> = {
   service: ['std_srvs/srv/Trigger', 'std_srvs/srv/SetBool', 'std_srvs/srv/Empty'],
   publish: ['String', 'Bool', 'Int32', 'Float64', 'Empty'].map((name) => `std_msgs/msg/${name}`),
   action: ['Spin', 'BackUp', 'DockRobot', 'UndockRobot'].map((name) => `nav2_msgs/action/${name}`),
 };
 
-/** The robot's own answer comes first. */
-export function typesFor(type: CommandType, robotsType: string | null): string[] {
-  return [...new Set([...(robotsType ? [robotsType] : []), ...USUAL_TYPES[type]])];
+const ONE_LINE_CHARACTERS = 60;
+
+/** An empty payload gets every field of its type, where the robot can say. */
+export async function withPayload(step: CommandDraft, robot: TypeLookup): Promise<CommandDraft> {
+  const fields = step.payload.trim() === '' && (await robot.messageFields(step.msgType));
+  if (!fields) return step;
+  const text = JSON.stringify(blankPayload(fields), null, 2);
+  const line = text.replace(/\n */g, ' ');
+  return { ...step, payload: line.length <= ONE_LINE_CHARACTERS ? line : text };
 }
 
-/** Null where the robot cannot say. */
-export async function typeOfTarget(
-  type: CommandType,
-  discovery: Pick<Discovery, 'serviceType' | 'topicType'>,
-  target: string,
-): Promise<string | null> {
-  if (type === 'action') return stockCommand(target)?.msgType ?? null;
-  return type === 'service' ? discovery.serviceType(target) : discovery.topicType(target);
+/** The step aimed at a target that was picked. Nothing stays that was meant for another type. */
+export async function retarget(step: CommandDraft, robot: TypeLookup): Promise<CommandDraft> {
+  const { type, target } = step;
+  const stock = stockCommand((preset) => preset.target === target);
+  const askType = {
+    service: robot.serviceType,
+    publish: robot.topicType,
+    action: async () => null,
+  };
+  const msgType = (await askType[type](target)) ?? stock?.msgType ?? '';
+  const isStockLabel = stockCommand((preset) => preset.label === step.label) !== undefined;
+  const aimed = { ...step, msgType, label: isStockLabel ? (stock?.label ?? '') : step.label };
+  const isPayloadMeant = step.msgType === '' || step.msgType === msgType;
+  if (isPayloadMeant && step.payload.trim() !== '') return aimed;
+  if (stock?.msgType !== msgType) return withPayload({ ...aimed, payload: '' }, robot);
+  return { ...aimed, payload: stock.payload, timeoutSec: stock.timeoutSec ?? step.timeoutSec };
+}
+
+/** A step's own faults, else what the robot would refuse in its payload. Null where it has none. */
+export async function faultsOn(robot: TypeLookup, draft: StepDraft): Promise<FieldFaults | null> {
+  const { step, faults } = checkStep(draft);
+  if (!step || !('payload' in step)) return faults;
+  const fields = await robot.messageFields(step.msgType);
+  const payload = fields && payloadMismatch(readPayload(step.payload), fields);
+  return payload ? { payload } : null;
 }

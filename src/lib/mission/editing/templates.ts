@@ -57,8 +57,6 @@ export function templateSteps(template: Template, newId: () => string): StepDraf
 }
 
 /** A robot's list of actions holds no types, so those of Nav2's stock names are known here. */
-export function stockCommand(target: string): Pick<Preset, 'msgType' | 'payload'> | undefined {
-  return Object.values<Preset[]>(PRESETS)
-    .flat()
-    .find((preset) => preset.target === target);
+export function stockCommand(isIt: (preset: Preset) => boolean): Preset | undefined {
+  return Object.values<Preset[]>(PRESETS).flat().find(isIt);
 }

@@ -1,0 +1,64 @@
+import { errorWords, countOf } from '@/lib/base/text';
+import type { Editor } from '@/lib/mission/editing/editor';
+import { hasChanges } from '@/lib/mission/editing/missionDraft';
+import { type StepDraft, waypointAt } from '@/lib/mission/editing/stepDraft';
+import { readWaypointFile } from '@/lib/mission/editing/waypointFile';
+import type { Session } from '@/store/session';
+import { attempt, showToast } from '@/store/toasts';
+
+import { startTeaching } from '../../camera/teaching/startTeaching';
+import { pickFile } from '../../shell/systemSheets';
+import { tell } from '../../ui/overlays/confirm';
+
+/** False where the mission is full, which it says. */
+export function addSteps(
+  editor: Editor,
+  steps: readonly StepDraft[],
+  afterIndex?: number,
+): boolean {
+  try {
+    editor.add(steps, afterIndex);
+    return true;
+  } catch (error) {
+    showToast({ text: errorWords(error), tone: 'danger' });
+    return false;
+  }
+}
+
+/** Saves any changes, and says so. True once the mission is stored as it is shown. */
+export async function saveMission(editor: Editor): Promise<boolean> {
+  const { draft, base } = editor.state.getState();
+  let isSaved = draft.steps.length > 0 && !hasChanges(draft, base);
+  if (isSaved) return true;
+  await attempt('save', async () => (isSaved = await editor.save()));
+  if (isSaved) showToast({ text: `Saved ${editor.state.getState().base.name}` });
+  return isSaved;
+}
+
+/** Teaching writes to the stored mission, so what has been typed so far is saved first. */
+export async function teach(editor: Editor, waypointId?: string): Promise<void> {
+  const hasSteps = editor.state.getState().draft.steps.length > 0;
+  if (!(hasSteps ? await saveMission(editor) : editor.checkName())) return;
+  const { draft, base } = editor.state.getState();
+  const step = base.steps.find(({ id }) => id === waypointId);
+  const mission = { id: editor.key.id, name: draft.name.trim() };
+  startTeaching(mission, step?.type === 'waypoint' ? step : undefined);
+}
+
+/** A refusal names a place in the file, so it stays on screen until it has been read. */
+export async function importWaypoints(
+  { profile, storage }: Session,
+  editor: Editor,
+): Promise<void> {
+  try {
+    const file = await pickFile();
+    if (!file) return;
+    const steps = (await readWaypointFile(file)).map(({ label, ...place }) =>
+      waypointAt(storage.newId(), { ...place, frame: profile.mapFrame }, label),
+    );
+    editor.add(steps);
+    showToast({ text: `Added ${countOf(steps.length, 'waypoint')}` });
+  } catch (error) {
+    await tell('Nothing was imported', errorWords(error));
+  }
+}

@@ -1,0 +1,41 @@
+import { type Checked, ready } from './checked';
+import type { Session } from './session';
+import { unfinishedRun } from './startRun';
+import { deleteMission, findMission, type MissionSummary, writeDraft } from '../db/missions';
+import type { KeptDraft } from '../mission/editing/draftKeeper';
+import type { RunRequest } from '../mission/plan';
+
+/** Null where it has been deleted. */
+export async function wholeRun(
+  { storage }: Session,
+  missionId: string,
+): Promise<RunRequest | null> {
+  const mission = await findMission(storage.db, missionId);
+  return mission && { missionId, mission, scope: { kind: 'whole' } };
+}
+
+export function checkDeleteMission(session: Session, { id, name }: MissionSummary): Checked {
+  const run = unfinishedRun(session);
+  const kept = 'Its past runs and their photos are kept in the Gallery.';
+  const message =
+    run?.plan.missionId === id
+      ? `It is ${run.state.status} now. Deleting it does not stop the robot or end that run. ${kept}`
+      : kept;
+  const question = {
+    title: `Delete ${name}?`,
+    message,
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  };
+  return ready([question], () => deleteMission(session.storage.db, id));
+}
+
+export function checkDiscardDraft({ storage, profile }: Session, { id, base }: KeptDraft): Checked {
+  const question = {
+    title: 'Discard this draft?',
+    message: base.name ? `${base.name} stays as it was last saved.` : 'It has never been saved.',
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  };
+  return ready([question], () => writeDraft(storage.db, { id, profileId: profile.id }, null));
+}
