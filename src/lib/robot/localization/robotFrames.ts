@@ -10,6 +10,7 @@ import type { PartContext } from '../robot';
 
 /** REP 105 and REP 120. Any other is named in the profile. */
 const USUAL_BASE_FRAMES = ['base_footprint', 'base_link'];
+const MOST_SKEW_MS = 2500;
 const OWN_TF_WAIT_MS = 1500;
 
 /** The robot by its odometry, which a localizer's corrections do not move. */
@@ -31,8 +32,8 @@ export interface RobotFrames {
   /** The robot in the map frame, or the link that keeps it from there. Null without any TF. */
   robotOnMap(stampMs?: number | null): Lookup | null;
   robotTravel(): Travel | null;
-  /** False where odometry for that moment has yet to come, or is long gone. */
-  knowsMoment(stampMs: number | null): boolean;
+  /** `unknown`: odometry for that moment has yet to come, or is gone. `otherClock`: it never will. */
+  momentOf(stampMs: number | null): 'known' | 'unknown' | 'otherClock';
   onMap(frame: string, stampMs: number | null): Transform | null;
   onRobot(frame: string): Transform | null;
   seen(): FramesSeen;
@@ -157,9 +158,13 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
       const { heardAtMs } = link;
       return transform && { pose: poseOfTransform(transform, parent), stampMs, heardAtMs };
     },
-    knowsMoment(stampMs) {
+    momentOf(stampMs) {
       const link = odometryLink();
-      return !link || stampMs === null || inUse().tree.spans(link.latest.child, stampMs);
+      if (!link || stampMs === null || inUse().tree.spans(link.latest.child, stampMs))
+        return 'known';
+      return Math.abs(stampMs - (link.latest.stampMs ?? 0)) > MOST_SKEW_MS
+        ? 'otherClock'
+        : 'unknown';
     },
     onMap: (frame, stampMs) => transformIn(lookUpOnMap(frame, stampMs)),
     onRobot(frame) {

@@ -28,8 +28,9 @@ export function followLaser(
   let drawn: Scan | null = null;
 
   function canPlace({ header }: Scan): boolean {
+    const moment = frames.momentOf(stampToMs(header.stamp));
     // Under a robot that stands still, every moment's transform is the same.
-    return odometry.getState().kind === 'still' || frames.knowsMoment(stampToMs(header.stamp));
+    return moment === 'known' || (moment === 'otherClock' && odometry.getState().kind !== 'moving');
   }
 
   function update(): void {
