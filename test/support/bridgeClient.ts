@@ -42,11 +42,18 @@ export async function bridgeClient(clock: ManualClock, simulator: Pick<Simulator
     messages: (topic: string): Frame[] =>
       frames().flatMap((frame) => (frame.topic === topic ? [frame.msg] : [])),
     subscribe: (topic: string, more = {}) => send({ op: 'subscribe', topic, ...more }),
-    drive: (x: number, z = 0) =>
-      send({ op: 'publish', topic: '/cmd_vel', msg: { linear: { x }, angular: { z } } }),
+    drive: (x: number, z = 0, topic = '/cmd_vel') =>
+      send({ op: 'publish', topic, msg: { linear: { x }, angular: { z } } }),
     call(service: string, args = {}, more = {}) {
       const id = `call-${++count}`;
       send({ op: 'call_service', id, service, args, ...more });
+      return awaitReply(id);
+    },
+    /** Sends a goal to any action, and gives its result. A bare type is one of Nav2's. */
+    act(action: string, type: string, args = {}) {
+      const id = `goal-${++count}`;
+      const action_type = type.includes('/') ? type : `nav2_msgs/action/${type}`;
+      send({ op: 'send_action_goal', id, action, action_type, args });
       return awaitReply(id);
     },
     /** Returns the goal's id. */

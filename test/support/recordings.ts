@@ -27,11 +27,19 @@ const STATUS_TOPIC = '/navigate_to_pose/_action/status';
 const USUAL_GOAL_SEC = 0.6;
 const PLANNING_SEC = 0.1;
 
+export function readLines(path: string): Line[] {
+  const lines = readFileSync(path, 'utf8').trim().split('\n');
+  return lines.map((line) => JSON.parse(line));
+}
+
 export function readRecording(bridge: BridgeKind, number: string): Line[] {
   const folder = join('test/fixtures/rosbridge', bridge);
-  const name = readdirSync(folder).find((file) => file.startsWith(number))!;
-  const lines = readFileSync(join(folder, name), 'utf8').trim().split('\n');
-  return lines.map((line) => JSON.parse(line));
+  return readLines(
+    join(
+      folder,
+      readdirSync(folder).find((file) => file.startsWith(number))!,
+    ),
+  );
 }
 
 export const receivedIn = (lines: Line[]) =>

@@ -17,6 +17,8 @@ interface Entries {
   initialPoses: { pose: Pose2D };
   /** Pictures that left for a client. */
   frames: { madeAtMs: number; pose: Pose2D; bytes: Uint8Array };
+  /** What the map savers wrote on the robot. */
+  files: { path: string; bytes: Uint8Array };
   destroyedSubscriptions: { topic: string };
   /** What a real bridge drops with a line on its console and none to the client. */
   ignored: { reason: string };
@@ -38,6 +40,7 @@ export class Recorder {
     publishes: [],
     initialPoses: [],
     frames: [],
+    files: [],
     destroyedSubscriptions: [],
     ignored: [],
   };

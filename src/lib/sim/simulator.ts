@@ -13,6 +13,7 @@ import { serveCamera } from './robot/camera';
 import { serveChatter, serveServices } from './robot/extras';
 import { serveLaser } from './robot/laser';
 import { servePose } from './robot/localization';
+import { serveMapSavers } from './robot/mapSaver';
 import { serveMap } from './robot/mapServer';
 import { serveOdometry, serveTransforms } from './robot/odometry';
 import { directScenes } from './scenes';
@@ -82,7 +83,8 @@ export function createSimulator(options: SimulatorOptions): Simulator {
   const start = world.start ?? findStart(world);
   const base = new Base(context, terrain, start);
   const battery = new Battery(context);
-  const nav2 = serveNav2(context, { terrain, base, battery, isHumble: traits.distro === 'humble' });
+  const isHumble = traits.distro === 'humble';
+  const nav2 = serveNav2(context, { terrain, base, battery, isHumble });
   const mapServer = serveMap(context, terrain, base);
 
   const teleport = (pose: Pose2D): void => {
@@ -116,6 +118,7 @@ export function createSimulator(options: SimulatorOptions): Simulator {
   serveCamera(context, terrain, base);
   serveOdometry(context, base);
   serveChatter(context);
+  if (context.settings.mode === 'slam') serveMapSavers(context, mapServer.grid, isHumble);
   serveServices(context, mapServer.republish);
 
   const bridge: Bridge = new Bridge(context, traits, (name) => cues.onTopicSent(name));

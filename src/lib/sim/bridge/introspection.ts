@@ -5,6 +5,7 @@ import type { SimContext } from '../context';
 import type { BridgeTraits } from './kinds';
 import type { TopicHub } from './topicHub';
 import { type Service, service } from '../graph/graph';
+import { type InterfaceKind, INTERFACES, typedefsOf } from '../graph/interfaces';
 import { fields, nothing, text } from '../graph/schemas';
 import { MANAGED_NODES } from '../nav2/lifecycle';
 
@@ -56,15 +57,17 @@ export function introspectionServices(bridge: Introspected): Map<string, Service
   const services = new Map([[`${BRIDGE_NODE}/get_parameters`, parameterService(bridge)]]);
   if (!settings.rosapi) return services;
 
+  let isRosapiDead = false;
   const add = <Args>(
     name: string,
     request: z.ZodType<Args>,
     answer: (args: Args) => object,
   ): void => {
     const type = name.replace(/(?:^|_)(\w)/g, (_, letter: string) => letter.toUpperCase());
-    const handler = service(`rosapi_msgs/srv/${type}`, request, (args, respond) =>
-      respond(answer(args)),
-    );
+    const handler = service(`rosapi_msgs/srv/${type}`, request, (args, respond) => {
+      const values = answer(args);
+      if (!isRosapiDead) respond(values);
+    });
     services.set(`/rosapi/${name}`, handler);
   };
   const topicTypes = (): Map<string, string> =>
@@ -107,6 +110,20 @@ export function introspectionServices(bridge: Introspected): Map<string, Service
   add('nodes', nothing, () => ({
     nodes: [ROBOT_NODE, ...running(MANAGED_NODES), BRIDGE_NODE, '/rosapi'],
   }));
+  const { describes } = bridge.traits;
+  const addDetails = (name: string, kind: InterfaceKind): void =>
+    add(name, fields({ type: text }), ({ type }) => {
+      const typedefs = typedefsOf(kind, type);
+      const isUnknown = typedefs.length === 0 && kind !== 'msg';
+      if (describes === 'none' || (describes === 'known' && isUnknown)) isRosapiDead = true;
+      return { typedefs };
+    });
+  addDetails('message_details', 'msg');
+  addDetails('service_request_details', 'srv');
+  if (describes !== 'none') {
+    addDetails('action_goal_details', 'action');
+    add('interfaces', nothing, () => ({ interfaces: INTERFACES }));
+  }
   add('get_time', nothing, () => ({ time: stamp() }));
   add('get_ros_version', nothing, () => ({ version: 2, distro: bridge.traits.distro }));
   return services;

@@ -12,6 +12,8 @@ export interface BridgeTraits {
   readsQos: boolean;
   repliesToRefusedGoals: boolean;
   servesFeedbackTopic: boolean;
+  /** The types that rosapi can be asked to describe. Asking for another kills it. */
+  describes: 'any' | 'known' | 'none';
   /** What a subscription that asks for `png` gets. */
   png: 'png' | 'json' | 'nothing';
   /** With this many frames waiting on a socket, new ones are dropped. */
@@ -28,6 +30,7 @@ const jazzy: BridgeTraits = {
   readsQos: true,
   repliesToRefusedGoals: true,
   servesFeedbackTopic: true,
+  describes: 'any',
   png: 'png',
   mostWaitingFrames: 1000,
 };
@@ -43,6 +46,7 @@ const UNPATCHED = {
   readsQos: false,
   repliesToRefusedGoals: false,
   servesFeedbackTopic: false,
+  describes: 'known',
   png: 'nothing',
   mostWaitingFrames: Infinity,
 } as const;
@@ -55,7 +59,7 @@ export const BRIDGES = {
   /** 2.3.0 */
   'jazzy-old': { ...jazzy, ...UNPATCHED },
   /** 2.0.0 */
-  'humble-old': { ...humble, ...UNPATCHED, readsCallTimeout: false },
+  'humble-old': { ...humble, ...UNPATCHED, readsCallTimeout: false, describes: 'none' },
   /** 2.5.0 and 3.1.0 at their unluckiest */
   fragile: { ...jazzy, isFragile: true },
   minimal: {

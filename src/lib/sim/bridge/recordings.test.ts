@@ -38,7 +38,7 @@ describe('answers as the real bridge did', () => {
     ['jazzy', '06d', []],
     ['jazzy', '06f', ['get-result', 'send-goal-service']],
     ['jazzy', '06h', []],
-    ['jazzy', '07a', ['message_details', 'service_request_details', 'action_goal_details']],
+    ['jazzy', '07a', []],
     ['jazzy', '07d', ['list'], { rosapi: false }],
     ['humble', '05b', ['server-dies', 'afterwards']],
     ['humble', '06d', []],
@@ -54,6 +54,33 @@ describe('answers as the real bridge did', () => {
     });
     expect(Object.keys(answersIn(theirs, leftOut))).not.toEqual([]);
     expect(answersIn(ours, leftOut)).toEqual(answersIn(theirs, leftOut));
+  });
+});
+
+describe('describes types', () => {
+  const describedIn = (frames: ReturnType<typeof receivedIn>) =>
+    frames
+      .flatMap(({ values }) => values?.typedefs ?? [])
+      .map(({ constnames: _, constvalues: __, ...typedef }) => typedef);
+
+  it('as the real rosapi did', async () => {
+    const { ours, theirs } = await replay(readRecording('jazzy', '07a'), {});
+    expect(describedIn(theirs).length).toBeGreaterThan(10);
+    expect(describedIn(ours)).toEqual(describedIn(theirs));
+  });
+
+  it.each([
+    ['jazzy', 'std_srvs/srv/Nope', true],
+    ['jazzy-old', 'std_srvs/srv/SetBool', true],
+    ['jazzy-old', 'std_srvs/srv/Nope', false],
+    ['humble-old', 'std_srvs/srv/SetBool', false],
+  ] as const)('on %s, and after %s rosapi lives: %s', async (bridge, type, isAlive) => {
+    const { clock, client, connect } = await simulatorScene({ bridge });
+    const other = await connect();
+    client.send({ op: 'call_service', service: '/rosapi/service_request_details', args: { type } });
+    other.send({ op: 'call_service', id: 'after', service: '/rosapi/topics' });
+    await clock.advance(1000);
+    expect(other.reply('after') !== undefined).toBe(isAlive);
   });
 });
 

@@ -14,7 +14,7 @@ export const PLANNING_MS = 100;
 
 const CODES = { noTransform: 102, invalidPath: 103, noWay: 104, noProgress: 105, noPosition: 202 };
 const MEMORY_MS = 10_000;
-const WATCH_HZ = 2;
+const WATCH_HZ = 5;
 const PATIENCE_MS = 10_000;
 
 /** What the controller is asked to drive. An empty path has no course. */

@@ -18,6 +18,7 @@ export interface TripParts extends Nav2Parts {
 const NO_ROUTE = 208;
 const RECOVERABLE_CODES = [104, 105, NO_ROUTE];
 const REPLAN_MS = 1000;
+const FAILED_PLAN_MS = 750;
 const RECOVERIES = ['clear', 'spin', 'wait', 'backup'] as const;
 const MOST_RETRIES = 6;
 const ALLOWANCE = { time_allowance: stampOf(10_000), disable_collision_checks: false };
@@ -84,7 +85,7 @@ export class Trip implements Execution {
     if (!goal) return this.finish(0);
     if (context.faults.has('abort-goals')) return this.finish((this.errorCode = NO_ROUTE));
     const found = plan(this.parts, from, goal);
-    if (found.errorCode !== undefined) return this.fail(found.errorCode, REPLAN_MS);
+    if (found.errorCode !== undefined) return this.fail(found.errorCode);
     this.errorCode = 0;
     const corners = withinTolerance(from, found.corners);
     this.course = new Course(this.parts, corners, goal.theta, this.manner);
@@ -99,7 +100,7 @@ export class Trip implements Execution {
       if (this.errand !== errand) return;
       this.cancelNext();
       this.errand = null;
-      if (status === STATUS.aborted) return this.fail(errorCode, 0);
+      if (status === STATUS.aborted) return this.fail(errorCode);
       // The tree takes a controller that was canceled for one that has arrived.
       this.goals.shift();
       this.attempt();
@@ -108,15 +109,20 @@ export class Trip implements Execution {
     this.cancelNext = context.timers.after(REPLAN_MS, () => this.follow(pursuit));
   }
 
-  private fail(errorCode: number, retryMs: number): void {
+  private fail(errorCode: number): void {
     this.errorCode = errorCode;
     if (!RECOVERABLE_CODES.includes(errorCode)) return this.giveUp();
     this.hasCleared = !this.hasCleared;
     if (this.hasCleared) {
       this.counts.recoveries++;
-      this.cancelNext = this.parts.context.timers.after(retryMs, () => this.attempt());
+      this.retry();
     } else if (this.counts.retries++ < MOST_RETRIES) this.recover();
     else this.giveUp();
+  }
+
+  private retry(): void {
+    const delayMs = this.errorCode === NO_ROUTE ? FAILED_PLAN_MS : 0;
+    this.cancelNext = this.parts.context.timers.after(delayMs, () => this.attempt());
   }
 
   /** A recovery that fails hands over to the next. */
@@ -130,7 +136,7 @@ export class Trip implements Execution {
       if (status === STATUS.aborted) this.recover();
       else this.attempt();
     };
-    if (recovery === 'clear') this.attempt();
+    if (recovery === 'clear') this.retry();
     if (recovery === 'spin') this.errand = spin.delegate(SPIN, then);
     if (recovery === 'wait') this.errand = wait.delegate(WAIT, then);
     if (recovery === 'backup') this.errand = backup.delegate(BACKUP, then);

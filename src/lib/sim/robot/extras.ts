@@ -70,7 +70,6 @@ export function serveServices(context: SimContext, restartMap: () => void): void
     request: z.ZodType<Args>,
     answer: () => object,
   ): void => add(`/slam_toolbox/${name}`, [`slam_toolbox/srv/${type}`, request], answer, stock);
-  slam('save_map', 'SaveMap', fields({ name: chatter }), () => ({ result: 0 }));
   slam('serialize_map', 'SerializePoseGraph', fields({ filename: text }), () => ({ result: 0 }));
   slam('reset', 'Reset', fields({ pause_new_measurements: flag }), () => {
     restartMap();

@@ -12,6 +12,7 @@ export interface MapServer {
   republish(isFirst?: boolean): void;
   /** A world that has been shown before sends the message that it sent then, already encoded. */
   followWorld(): void;
+  grid(): Grid;
 }
 
 export function gridSample({ stamp }: SimContext, grid: Grid): Sample {
@@ -37,15 +38,16 @@ export function serveMap(context: SimContext, terrain: Terrain, base: Base): Map
   let latest: Sample | null = null;
   const wholeMaps = new WeakMap<World, Sample>();
 
-  const draw = (): Sample => {
-    if (!isSlam) {
-      const { world } = terrain;
-      const sample = wholeMaps.get(world) ?? gridSample(context, world.grid);
-      wholeMaps.set(world, sample);
-      return sample;
-    }
+  const grid = (): Grid => {
+    if (!isSlam) return terrain.world.grid;
     survey ??= new Survey(terrain, timers.nowMs);
-    return gridSample(context, survey.extend(base, timers.nowMs));
+    return survey.extend(base, timers.nowMs);
+  };
+  const draw = (): Sample => {
+    if (isSlam) return gridSample(context, grid());
+    const sample = wholeMaps.get(terrain.world) ?? gridSample(context, grid());
+    wholeMaps.set(terrain.world, sample);
+    return sample;
   };
 
   const topic = graph.addTopic('/map', {
@@ -69,5 +71,6 @@ export function serveMap(context: SimContext, terrain: Terrain, base: Base): Map
       announce(isFirst);
     },
     followWorld: announce,
+    grid,
   };
 }
