@@ -11,8 +11,9 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   workers: Math.min(3, availableParallelism()),
-  // A busy machine can stall a test on the real clock. One that needed its retry is listed as flaky.
+  // The retry only tells a flaky test from a broken one. Either fails the run.
   retries: process.env.CI ? 1 : 0,
+  failOnFlakyTests: true,
   forbidOnly: true,
   reporter: 'list',
   use: {

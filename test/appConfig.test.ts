@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
 import { describe, expect, test } from 'vitest';
 
@@ -47,13 +48,21 @@ describe('the generated AndroidManifest.xml', () => {
   const { manifest } = android.manifest;
   const [application] = manifest.application;
 
-  test('is landscape, allows ws://, and keeps its data out of cloud backups', () => {
-    expect(application.activity[0].$['android:screenOrientation']).toBe('landscape');
+  test('turns to either landscape, allows ws://, and keeps its data out of cloud backups', () => {
+    expect(application.activity[0].$['android:screenOrientation']).toBe('sensorLandscape');
     expect(application.$).toMatchObject({
       'android:usesCleartextTraffic': 'true',
       'android:allowBackup': 'false',
     });
     expect(application.service).toBeUndefined();
+  });
+
+  test('targets an SDK that reaches a robot without ACCESS_LOCAL_NETWORK, which 37 must ask for', () => {
+    const versions = readFileSync('node_modules/react-native/gradle/libs.versions.toml', 'utf8');
+    const chosen = android.gradleProperties.find(
+      ({ key }: { key?: string }) => key === 'android.targetSdkVersion',
+    );
+    expect(Number(chosen?.value ?? /^targetSdk = "(\d+)"/m.exec(versions)?.[1])).toBeLessThan(37);
   });
 
   test('holds no stray permission, and writes to shared storage only on old Android', () => {

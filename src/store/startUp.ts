@@ -5,16 +5,19 @@ import { keyValues } from '@/platform/keyValues';
 import { watchForeground, watchNetwork } from '@/platform/lifecycle';
 import { forgetSharedFiles } from '@/platform/sharing';
 import { makeThumbnail } from '@/platform/thumbnails';
+import { watchUncaught } from '@/platform/uncaught';
 
 import { usePreferences } from './preferences';
 import { bindSessions, currentSession } from './session';
 import { openStorage } from './stored';
 import { attempt } from './toasts';
+import { reportUncaught } from './uncaught';
 
 const dial: Dial = (url, handlers) => webSocketDial(WebSocket)(url, handlers);
 
 /** Gives `lib/session` this device, and the screens its sessions. */
 export async function startUp(): Promise<void> {
+  watchUncaught(reportUncaught);
   const [storage] = await Promise.all([openStorage(), usePreferences.persist.rehydrate()]);
   await attempt('remove the shared files', async () => forgetSharedFiles());
   const { installId, lastProfileId } = usePreferences.getState();

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { logError } from '@/lib/base/diagnostics';
 import { errorWords } from '@/lib/base/text';
 import { systemClock } from '@/lib/base/time/clock';
 
@@ -32,6 +33,7 @@ export async function attempt(what: string, work: () => Promise<unknown>): Promi
     await work();
     return true;
   } catch (error) {
+    logError('app', what, error);
     showToast({ text: `Could not ${what}. ${errorWords(error)}`, tone: 'danger' });
     return false;
   }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { logError } from '@/lib/base/diagnostics';
 import { openFileUri } from '@/platform/files';
 
 /** A stored file as an image source. Null while it opens, and where it cannot be opened. */
@@ -8,7 +9,10 @@ export function useFileUri(path: string | null, onFailure?: (path: string) => vo
   useEffect(() => {
     if (path === null) return;
     let isCurrent = true;
-    const opening = openFileUri(path).catch(() => onFailure?.(path));
+    const opening = openFileUri(path).catch((error: unknown) => {
+      logError('storage', 'open a file', error);
+      onFailure?.(path);
+    });
     void opening.then((file) => isCurrent && file && setOpened({ path, uri: file.uri }));
     return () => {
       isCurrent = false;

@@ -1,14 +1,12 @@
-/* How the map is drawn. Free cells are white and walls black in both schemes. */
+/* How the map is drawn. In both schemes free cells are the lightest and walls are black. */
 import { useContext } from 'react';
 
 import { SchemeContext } from './theme';
 
-const UNKNOWN_GREYS = { light: 205, dark: 92 } as const;
+const GREYS = { light: { free: 255, unknown: 205 }, dark: { free: 150, unknown: 72 } } as const;
 
-/** The level of unknown cells, and the same as a colour for what lies beyond the grid. */
-export function useUnknownGrey(): { level: number; color: string } {
-  const level = UNKNOWN_GREYS[useContext(SchemeContext)];
-  return { level, color: `rgb(${level},${level},${level})` };
+export function useMapGreys(): { free: number; unknown: number } {
+  return GREYS[useContext(SchemeContext)];
 }
 
 /** Each stands out on white, grey and black, and carries white lettering. */

@@ -1,3 +1,5 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Snail from 'lucide-react-native/icons/snail';
 import { type ReactNode, useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -5,12 +7,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { watchDriveKeys } from '@/platform/driveKeys';
 import { useOverlay } from '@/store/overlays';
 import { usePreferences } from '@/store/preferences';
-import { useIsConnected, useRobotValue } from '@/store/session';
+import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 import { size, space } from '@/theme';
 
 import { Joystick } from './Joystick';
 import { useStickHold } from './useStickHold';
 import { useViewButtonsWidthInFooter } from '../map/canvas/useCanvasFrame';
+import { Notice } from '../ui/Notice';
 import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { ToolButton } from '../ui/ToolButton';
@@ -36,6 +39,29 @@ function CommandedSpeed(): ReactNode {
   );
 }
 
+/** Only where Nav2's smoother offers a second way. Its label is the way that the stick drives now. */
+function RouteSwitch(): ReactNode {
+  const { motion } = useSession().robot;
+  const route = useRobotValue((robot) => robot.motion.stickRoute);
+  if (route === null) return null;
+  const isDirect = route === 'direct';
+  return (
+    <ToolButton
+      label={isDirect ? 'Direct' : 'Nav2'}
+      aria-label="Drive directly, without Nav2's smoother and collision monitor"
+      icon={isDirect ? ShieldOff : ShieldCheck}
+      isOn={isDirect}
+      testID="drive-direct"
+      onPress={() => motion.setStickRoute(isDirect ? 'smoother' : 'direct')}
+    />
+  );
+}
+
+function DirectNotice(): ReactNode {
+  if (useRobotValue((robot) => robot.motion.stickRoute) !== 'direct') return null;
+  return <Notice testID="drive-route" tone="warning" text="Direct: Nav2 does not brake for you" />;
+}
+
 interface Props {
   onStickTouch(isTouched: boolean): void;
   /** Notices, which stack upwards beside the stick's reading. */
@@ -56,6 +82,7 @@ export function DrivePad({ onStickTouch, children }: Props): ReactNode {
         <Joystick isEnabled={canDrive} onTouch={onStickTouch} />
       </View>
       <View style={styles.switches}>
+        <RouteSwitch />
         <ToolButton
           label="Slow"
           icon={Snail}
@@ -74,6 +101,7 @@ export function DrivePad({ onStickTouch, children }: Props): ReactNode {
             </Text>
           </Island>
         )}
+        <DirectNotice />
         {children}
       </View>
     </>

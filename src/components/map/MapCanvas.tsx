@@ -8,7 +8,7 @@ import type { Grid } from '@/lib/map/grid';
 import { createMapTouches, type TouchListener } from '@/lib/map/view/mapTouches';
 import { createMapView } from '@/lib/map/view/mapView';
 import { type PoseEstimate, poseOf } from '@/lib/robot/localization/localization';
-import { useUnknownGrey } from '@/theme/map';
+import { useMapGreys } from '@/theme/map';
 
 import { Stage } from './canvas/Stage';
 import { TouchSurface } from './canvas/TouchSurface';
@@ -40,7 +40,8 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
   const [touches] = useState(() => createMapTouches(view));
   const opening = useStore(view.opening);
   const { insets, corner } = useCanvasFrame(isFullScreen, !hidesButtons);
-  const backgroundColor = useUnknownGrey().color;
+  const { unknown } = useMapGreys();
+  const backgroundColor = `rgb(${unknown},${unknown},${unknown})`;
 
   useLayoutEffect(() => touches.listen({ onPose, onPress }), [touches, onPose, onPress]);
   useLayoutEffect(() => view.update({ grid, fitPoints, insets }), [view, grid, fitPoints, insets]);

@@ -15,7 +15,7 @@ import { SafetyLayer } from './SafetyLayer';
 import { StartUpGate } from './StartUpGate';
 import { StopLayer } from './StopLayer';
 import { ToastHost } from './ToastHost';
-import { CrashBoundary } from './Trouble';
+import { Contained, CrashBoundary } from './Trouble';
 import { RunAlerts } from '../run/RunAlerts';
 import { SecondTapCover } from '../ui/secondTap';
 
@@ -41,12 +41,18 @@ function Layers({ children }: { children: ReactNode }): ReactNode {
         <CrashBoundary>
           <OverlayHost>{children}</OverlayHost>
         </CrashBoundary>
-        <ToastHost />
-        {session && <SafetyLayer />}
+        <Contained>
+          <ToastHost />
+        </Contained>
+        <SafetyLayer />
         <SecondTapCover />
         <StopLayer />
         {session && <AwakeWhileInUse />}
-        {session && <RunAlerts />}
+        {session && (
+          <Contained>
+            <RunAlerts />
+          </Contained>
+        )}
       </StartUpGate>
     </GestureHandlerRootView>
   );

@@ -1,17 +1,42 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSafetyBox } from '@/store/overlays';
+import { useOptionalSession } from '@/store/session';
+import { useUncaught } from '@/store/uncaught';
 import { size, space } from '@/theme';
 
 import { SafetyNotice } from './SafetyNotice';
+import { Contained } from './Trouble';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { useRoom } from '../ui/useRoom';
 
 const BESIDE_STOP = size.stopWidth + space.lg;
 const LEAST_WIDTH = 300;
+const MAX_CHARACTERS = 120;
+
+function UncaughtNotice(): ReactNode {
+  const { text } = useUncaught();
+  if (text === null) return null;
+  return (
+    <Notice testID="fault-notice" tone="danger" text={text.slice(0, MAX_CHARACTERS)}>
+      <Button
+        label="Dismiss"
+        icon={X}
+        hidesLabel="always"
+        variant="bare"
+        testID="fault-dismiss"
+        onPress={() => useUncaught.setState({ text: null })}
+      />
+    </Notice>
+  );
+}
 
 /** Drawn once, over every screen, dialog and error, which leave room for what it measures. */
 export function SafetyLayer(): ReactNode {
+  const session = useOptionalSession();
   const { insets, isCramped } = useRoom();
   const room = useWindowDimensions().width - insets.left - insets.right - BESIDE_STOP - space.sm;
   const top = isCramped ? space.sm : size.bar;
@@ -25,7 +50,12 @@ export function SafetyLayer(): ReactNode {
         useSafetyBox.setState({ box: height > 0 ? box : null });
       }}
     >
-      <SafetyNotice />
+      {session && (
+        <Contained>
+          <SafetyNotice />
+        </Contained>
+      )}
+      <UncaughtNotice />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { create } from 'zustand';
 
+import { logError } from '@/lib/base/diagnostics';
 import { errorWords } from '@/lib/base/text';
 import { systemClock } from '@/lib/base/time/clock';
 import { becomeSoleInstance } from '@/platform/soleInstance';
@@ -22,7 +23,9 @@ async function start(): Promise<void> {
   useStart.setState({ stage: 'starting' });
   void preventAutoHideAsync();
   // The system face serves where the font does not load.
-  const fontsLoaded = loadAsync(FONT_FILES).catch(() => undefined);
+  const fontsLoaded = loadAsync(FONT_FILES).catch((error: unknown) =>
+    logError('app', 'load the font', error),
+  );
   try {
     const cancelNotice = systemClock.after(OTHER_TAB_GRACE_MS, () =>
       useStart.setState({ stage: 'openElsewhere' }),

@@ -3,8 +3,10 @@ import { type ComponentProps, Component, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { logError } from '@/lib/base/diagnostics';
 import { errorWords } from '@/lib/base/text';
 import { dismissOverlay } from '@/store/overlays';
+import { reportUncaught } from '@/store/uncaught';
 import { size } from '@/theme';
 
 import { Button } from '../ui/Button';
@@ -27,7 +29,8 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { fault: s
     return { fault: errorWords(error) };
   }
 
-  override componentDidCatch(): void {
+  override componentDidCatch(error: unknown): void {
+    logError('app', 'draw a screen', error);
     dismissOverlay();
   }
 
@@ -45,6 +48,23 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { fault: s
         />
       </Trouble>
     );
+  }
+}
+
+/** For what is drawn outside the screens. React ends a release build where no boundary catches. */
+export class Contained extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportUncaught(error);
+  }
+
+  override render(): ReactNode {
+    return this.state.hasFailed ? null : this.props.children;
   }
 }
 

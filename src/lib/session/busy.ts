@@ -1,10 +1,14 @@
 import { createLive, type Live } from '../base/live';
 import type { Runner } from '../mission/runner/runner';
-import { isUnderWay } from '../robot/isUnderWay';
-import type { Motion } from '../robot/motion/motion';
+import type { Motion, Mover } from '../robot/motion/motion';
 
 /** Why the robot is moving, or may be. Where several hold, the first of these is given. */
-export type Busy = 'notSeenToStop' | 'run' | 'goal' | 'externalGoal' | 'teleop';
+export type Busy = 'notSeenToStop' | 'run' | Exclude<Mover, 'nobody'>;
+
+/** False where the robot stands, or moves by nothing that this app began. */
+export function isOurDoing(busy: Busy | null): boolean {
+  return busy !== null && busy !== 'externalGoal' && busy !== 'unknown';
+}
 
 function whyBusy(motion: Motion, runner: Runner): Busy | null {
   const stop = motion.stopState.getState();
@@ -12,17 +16,15 @@ function whyBusy(motion: Motion, runner: Runner): Busy | null {
   if (isInDoubt || ['pending', 'expired', 'unconfirmed'].includes(stop)) return 'notSeenToStop';
   const run = runner.run.getState()?.state;
   if (run?.status === 'running' || (run?.status === 'paused' && run.attempt !== null)) return 'run';
-  const goal = motion.goal.getState();
-  if (isUnderWay(goal)) return goal?.owner === 'external' ? 'externalGoal' : 'goal';
-  const { linear, angular } = motion.velocity.getState();
-  return linear !== 0 || angular !== 0 ? 'teleop' : null;
+  const mover = motion.mover.getState();
+  return mover === 'nobody' ? null : mover;
 }
 
 /** The one meaning of "busy". Null is a robot at rest, for all that the app knows. */
 export function watchBusy(motion: Motion, runner: Runner): Live<Busy | null> {
   const busy = createLive(whyBusy(motion, runner));
-  const { stopState, mayStillBeMoving, isCancelUnconfirmed, goal, velocity } = motion;
-  const sources = [stopState, mayStillBeMoving, isCancelUnconfirmed, goal, velocity, runner.run];
+  const { stopState, mayStillBeMoving, isCancelUnconfirmed, mover } = motion;
+  const sources = [stopState, mayStillBeMoving, isCancelUnconfirmed, mover, runner.run];
   for (const source of sources) source.subscribe(() => busy.set(whyBusy(motion, runner)));
   return busy;
 }

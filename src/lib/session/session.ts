@@ -1,6 +1,7 @@
 /* The one place where a robot, a runner and storage are wired together. */
 import { type Busy, watchBusy } from './busy';
 import { openLastSeenMap, type ShownMap } from './lastSeenMap';
+import { type KeyValues, pendingMotionWriter, readPendingMotion } from './pendingMotion';
 import { removeStrayMapFiles } from './savedMaps';
 import { logError } from '../base/diagnostics';
 import type { Live } from '../base/live';
@@ -16,12 +17,6 @@ import { createRobot } from '../robot/createRobot';
 import type { PendingMotion } from '../robot/motion/motion';
 import type { Robot } from '../robot/robot';
 import { createDemoRobot } from '../sim/demo';
-
-export interface KeyValues {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
 
 /** What a phone, a browser or a Node program supplies. The clock comes with `storage`. */
 export interface Device {
@@ -48,11 +43,16 @@ export interface Session {
   close(): Promise<PendingMotion | null>;
 }
 
-export async function openSession(
+/** Connects, and takes up what an earlier session left pending at this address. */
+export async function openSession(device: Device, profile: RobotProfile): Promise<Session> {
+  return createSession(device, profile, await readPendingMotion(device.keyValues, profile));
+}
+
+export function createSession(
   device: Device,
   profile: RobotProfile,
-  pending?: PendingMotion | null,
-): Promise<Session> {
+  pending: PendingMotion | null,
+): Session {
   const { storage, installId, makeThumbnail } = device;
   const { clock } = storage;
   const demo = profile.isDemo ? createDemoRobot(clock) : null;
@@ -63,6 +63,9 @@ export async function openSession(
     installId,
     pending,
   });
+  const keepPending = pendingMotionWriter(device.keyValues, profile);
+  const stopKeeping = robot.motion.pending.subscribe((next) => void keepPending(next));
+  void keepPending(robot.motion.pending.getState());
   const photographer = createPhotographer({ robot, storage, makeThumbnail });
   const runner = createRunner({ robot, storage, photographer });
   const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
@@ -75,6 +78,8 @@ export async function openSession(
     // Side by side, so that stopping the robot does not wait for storage.
     const [, left] = await Promise.all([runner.close(), robot.close()]);
     demo?.close();
+    stopKeeping();
+    await keepPending(left);
     return left;
   }
 

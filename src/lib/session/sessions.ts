@@ -1,5 +1,6 @@
 import { removeOrphanedProfileFiles } from './deleteProfile';
-import { type Device, openSession, type Session } from './session';
+import { isSameRobot, type KeyValues, readPendingMotion } from './pendingMotion';
+import { createSession, type Device, type Session } from './session';
 import { logError } from '../base/diagnostics';
 import { createLive, type Live } from '../base/live';
 import { createSerialQueue } from '../base/time/serialQueue';
@@ -11,6 +12,7 @@ import type { RobotProfile } from '../model/profile';
 /** One session at a time, over the life of the app. */
 export interface Sessions {
   storage: Storage;
+  keyValues: KeyValues;
   current: Live<Session | null>;
   /** Stops what this app started on the robot in use, without a question. `profiles.ts` asks. */
   switchTo(profile: RobotProfile | null): Promise<void>;
@@ -39,9 +41,11 @@ export async function openSessions(
   const switchTo = (profile: RobotProfile | null): Promise<void> =>
     enqueue(async () => {
       const left = current.getState();
-      const owed = await left?.close();
-      const pending = left?.profile.id === profile?.id ? owed : undefined;
-      current.set(profile && (await openSession(device, profile, pending)));
+      // Read first, so that there is no wait between two sessions in which Stop would reach neither.
+      const stored = profile && (await readPendingMotion(device.keyValues, profile));
+      const leftPending = (await left?.close()) ?? null;
+      const isSame = left && profile && isSameRobot(left.profile, profile);
+      current.set(profile && createSession(device, profile, isSame ? leftPending : stored));
     });
 
   await finishInterruptedWrites(storage);
@@ -51,5 +55,5 @@ export async function openSessions(
     if (current.getState()?.busy.getState()) return;
     db.tidy().catch((error: unknown) => logError('storage', 'tidy the stored data', error));
   });
-  return { storage, current, switchTo };
+  return { storage, keyValues: device.keyValues, current, switchTo };
 }

@@ -1,6 +1,6 @@
 /*
- * Tiles are laid out once, for the viewport that the canvas opened on, and one animated transform
- * carries them to the present one. Overlays are redrawn a few times a second, and ride the same
+ * Tiles are laid out once, about the place that the canvas opened on, and one animated transform
+ * carries them to the present view. Overlays are redrawn a few times a second, and ride the same
  * transform in between. So a pan renders nothing at its own rate.
  */
 import {
@@ -11,16 +11,17 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { transformBetween, type Viewport } from '@/lib/base/geometry/viewport';
 import { type Unsubscribe, systemClock } from '@/lib/base/time/clock';
 import type { Grid } from '@/lib/map/grid';
-import { needsRedraw, OVERSCAN, withOverscan } from '@/lib/map/view/drawing';
+import { needsRedraw, OVERSCAN, STAGE_POINTS_PER_M, withOverscan } from '@/lib/map/view/drawing';
 import type { MapView } from '@/lib/map/view/mapView';
 
 import { CloseUp, Tiles, useTileSet } from './Tiles';
+import { flatTransform } from './flatTransform';
 
 const REDRAW_GAP_MS = 100;
 
@@ -56,11 +57,6 @@ function useDrawnViewport(view: MapView, opening: Viewport): Viewport {
   return drawn;
 }
 
-function transformStyle(from: Viewport, to: Viewport): ViewStyle {
-  const { translateX, translateY, scale } = transformBetween(from, to);
-  return { transform: [{ translateX }, { translateY }, { scale }] };
-}
-
 interface Props {
   view: MapView;
   opening: Viewport;
@@ -73,28 +69,26 @@ export function Stage({ view, opening, grid, children }: Props): ReactNode {
   const drawn = useDrawnViewport(view, opening);
   const sheet = useMemo(() => withOverscan(drawn), [drawn]);
   const { width, height } = drawn;
-  const layout = useMemo(() => ({ ...opening, width, height }), [opening, width, height]);
-  const placement = useSharedValue(transformBetween(opening, opening));
+  const base = useMemo(() => ({ ...opening, pointsPerM: STAGE_POINTS_PER_M }), [opening]);
+  const layout = useMemo(() => ({ ...base, width, height }), [base, width, height]);
+  const placement = useSharedValue(transformBetween(base, opening));
   useLayoutEffect(() => {
     const place = (now: Viewport | null): void =>
-      placement.set(transformBetween(opening, now ?? opening));
+      placement.set(transformBetween(base, now ?? opening));
     place(view.viewport.getState());
     return view.viewport.subscribe(place);
-  }, [view, opening, placement]);
-  const placed = useAnimatedStyle(() => {
-    const { translateX, translateY, scale } = placement.get();
-    return { transform: [{ translateX }, { translateY }, { scale }] };
-  });
+  }, [view, base, opening, placement]);
+  const placed = useAnimatedStyle(() => ({ transform: flatTransform(placement.get()) }));
 
   return (
-    <Animated.View aria-hidden style={[styles.stage, placed]}>
+    <Animated.View aria-hidden style={[styles.stage, { width, height }, placed]}>
       {tileSet && (
         <>
           <Tiles tileSet={tileSet} layout={layout} />
           <CloseUp tileSet={tileSet} layout={layout} viewport={sheet} />
         </>
       )}
-      <View style={[styles.sheet, transformStyle(drawn, opening)]}>
+      <View style={[styles.sheet, { transform: flatTransform(transformBetween(drawn, base)) }]}>
         <OverlayViewport value={sheet}>{children}</OverlayViewport>
       </View>
     </Animated.View>
@@ -105,6 +99,6 @@ export function Stage({ view, opening, grid, children }: Props): ReactNode {
 const OWN_LAYER = { backfaceVisibility: 'hidden' } as const;
 
 const styles = StyleSheet.create({
-  stage: { ...OWN_LAYER, position: 'absolute', inset: 0, pointerEvents: 'none' },
+  stage: { ...OWN_LAYER, position: 'absolute', pointerEvents: 'none' },
   sheet: { ...OWN_LAYER, position: 'absolute', inset: -OVERSCAN },
 });

@@ -9,18 +9,19 @@ import { closeUpPatches, type Patch } from '@/lib/map/tiles/closeUp';
 import { cutPixels, type TileBox, tilePng } from '@/lib/map/tiles/tilePng';
 import type { TileSet } from '@/lib/map/tiles/tileSet';
 import { createTiler } from '@/lib/map/tiles/tiler';
-import { useUnknownGrey } from '@/theme/map';
+import { useMapGreys } from '@/theme/map';
 
 import { TileImage } from './TileImage';
+import { flatTransform } from './flatTransform';
 
 const CLOSE_UP_DELAY_MS = 130;
 
 export function useTileSet(grid: Grid | null): TileSet | null {
   const [tiler] = useState(() => createTiler(systemClock));
-  const unknownGrey = useUnknownGrey().level;
+  const greys = useMapGreys();
   useLayoutEffect(() => {
-    if (grid) tiler.order({ grid, unknownGrey });
-  }, [tiler, grid, unknownGrey]);
+    if (grid) tiler.order({ grid, greys });
+  }, [tiler, grid, greys]);
   // Not deferred: each pose and scan would restart that render, for up to 5 s on a slow phone.
   const tileSet = useStore(tiler.tileSet);
   return grid && tileSet;
@@ -61,7 +62,7 @@ const Picture = memo(function Picture(
         position: 'absolute',
         width,
         height,
-        transform: [{ translateX }, { translateY }, { scale }],
+        transform: flatTransform({ translateX, translateY, scale }),
       }}
     />
   );
@@ -88,7 +89,7 @@ const CloseUpPatch = memo(function CloseUpPatch(props: Props & Patch): ReactNode
   const { tileSet, layout, left, top, width, height, scale } = props;
   const uri = useMemo(() => {
     const box = { left, top, width, height };
-    return tilePng(cutPixels(tileSet.grid, box), box, { unknownGrey: tileSet.unknownGrey, scale });
+    return tilePng(cutPixels(tileSet.grid, box), box, { greys: tileSet.greys, scale });
   }, [tileSet, left, top, width, height, scale]);
   return <Picture testID="map-close-up" uri={uri} {...place(tileSet.grid, props, scale, layout)} />;
 });

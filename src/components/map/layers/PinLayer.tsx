@@ -6,7 +6,7 @@ import { layOutPins } from '@/lib/map/view/drawing';
 import { radius, size, space, themedStyles } from '@/theme';
 import { MAP_INK, MAP_TONES, mapSize, type MapTone } from '@/theme/map';
 
-import { Dots, Sheet } from './Sheet';
+import { DotLayer } from './Sheet';
 import { type Glyph, Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useOverlayViewport } from '../canvas/Stage';
@@ -73,18 +73,14 @@ export function PinLayer({ pins }: { pins: readonly Pin[] }): ReactNode {
   const { full, crowded } = layOutPins(useOverlayViewport(), pins, ROOM);
   return (
     <>
-      {crowded.length > 0 && (
-        <Sheet>
-          {TONES.map((tone) => (
-            <Dots
-              key={tone}
-              points={crowded.filter((pin) => toneOf(pin) === tone).map(({ at }) => at)}
-              color={MAP_TONES[tone]}
-              size={mapSize.dot}
-            />
-          ))}
-        </Sheet>
-      )}
+      {TONES.map((tone) => (
+        <DotLayer
+          key={tone}
+          points={crowded.filter((pin) => toneOf(pin) === tone).map(({ at }) => at)}
+          color={MAP_TONES[tone]}
+          size={mapSize.dot}
+        />
+      ))}
       {full.map(({ pin: { id, at: place, label, ...look }, at, hasLabelRoom }) => (
         <View
           key={id}

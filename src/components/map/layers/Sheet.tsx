@@ -1,27 +1,47 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Point } from '@/lib/base/geometry/pose';
-import { dotsPath, linePath } from '@/lib/map/view/drawing';
+import { boxAround, dotsPath, linePath } from '@/lib/map/view/drawing';
 import { MAP_TONES, mapSize, type MapTone } from '@/theme/map';
 
 import { useOverlayViewport } from '../canvas/Stage';
 
-/** A drawing of one layer's own, so that it is redrawn alone. */
-export function Sheet({ testID, children }: { testID?: string; children: ReactNode }): ReactNode {
-  const { width, height } = useOverlayViewport();
+interface SheetProps {
+  /** All that it draws lies about these. */
+  points: readonly Point[];
+  testID?: string;
+  children: ReactNode;
+}
+
+/** A phone draws each SVG into a bitmap of its whole size, so this is no larger than what it holds. */
+function Sheet({ points, testID, children }: SheetProps): ReactNode {
+  const box = boxAround(useOverlayViewport(), points, mapSize.dot);
+  if (!box) return null;
+  const { left, top, width, height } = box;
   return (
-    <Svg testID={testID} width={width} height={height} style={styles.sheet}>
-      {children}
-    </Svg>
+    <View testID={testID} style={{ position: 'absolute', ...box }}>
+      <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
+        {children}
+      </Svg>
+    </View>
   );
 }
 
-export function Dots(props: { points: readonly Point[]; color: string; size: number }): ReactNode {
-  const path = dotsPath(useOverlayViewport(), props.points);
+interface DotsProps extends Omit<SheetProps, 'children'> {
+  color: string;
+  size: number;
+}
+
+export function DotLayer({ points, color, size, testID }: DotsProps): ReactNode {
+  const path = dotsPath(useOverlayViewport(), points);
   if (path === '') return null;
-  return <Path d={path} stroke={props.color} strokeWidth={props.size} strokeLinecap="round" />;
+  return (
+    <Sheet points={points} testID={testID}>
+      <Path d={path} stroke={color} strokeWidth={size} strokeLinecap="round" />
+    </Sheet>
+  );
 }
 
 interface LineProps {
@@ -46,7 +66,7 @@ export function LineLayer({
   const path = lines.map((points) => linePath(viewport, points)).join('');
   if (path === '') return null;
   return (
-    <Sheet testID={testID}>
+    <Sheet points={lines.flat()} testID={testID}>
       <Path
         d={path}
         fill="none"
@@ -59,5 +79,3 @@ export function LineLayer({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ sheet: { position: 'absolute' } });

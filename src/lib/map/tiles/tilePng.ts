@@ -15,6 +15,12 @@ export interface TileBox {
   height: number;
 }
 
+/** From 0 to 255. Occupied is always black. Sets of tiles are told apart by this object's identity. */
+export interface Greys {
+  free: number;
+  unknown: number;
+}
+
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 /** 8 bits, palette, deflate, adaptive filters, not interlaced. */
 const PALETTE_FORMAT = [8, 3, 0, 0, 0];
@@ -22,7 +28,6 @@ const FILTER_NONE = 0;
 const FILTER_UP = 2;
 const ONE_BYTE = 1 << 8;
 const SHORT_RUN = 7;
-const WHITE = 255;
 
 function chunk(type: string, data: Uint8Array): Uint8Array {
   const bytes = new Uint8Array(data.length + 12);
@@ -35,19 +40,21 @@ function chunk(type: string, data: Uint8Array): Uint8Array {
 }
 
 const END_CHUNK = chunk('IEND', new Uint8Array());
-const paletteChunks = new Map<number, Uint8Array>();
+const paletteChunks = new Map<Greys, Uint8Array>();
 
-/** Free is white, occupied is black and what lies between is linear. The rest is unknown. */
-function paletteChunk(unknownGrey: number): Uint8Array {
+/** What lies between free and occupied is linear. The rest is unknown. */
+function paletteChunk(greys: Greys): Uint8Array {
   const greyOf = (cell: number): number =>
-    cell <= OCCUPIED_CELL ? Math.round(WHITE - (WHITE * cell) / OCCUPIED_CELL) : unknownGrey;
+    cell <= OCCUPIED_CELL
+      ? Math.round(greys.free - (greys.free * cell) / OCCUPIED_CELL)
+      : greys.unknown;
   const palette =
-    paletteChunks.get(unknownGrey) ??
+    paletteChunks.get(greys) ??
     chunk(
       'PLTE',
       new Uint8Array(256 * 3).map((_, at) => greyOf(Math.floor(at / 3))),
     );
-  paletteChunks.set(unknownGrey, palette);
+  paletteChunks.set(greys, palette);
   return palette;
 }
 
@@ -98,12 +105,12 @@ function deflateRows(pixels: Uint8Array, width: number, scale: number): Uint8Arr
 export function tilePng(
   pixels: Uint8Array,
   { width, height }: Pick<TileBox, 'width' | 'height'>,
-  look: { unknownGrey: number; scale: number },
+  look: { greys: Greys; scale: number },
 ): string {
   const parts = [
     SIGNATURE,
     headerChunk(width * look.scale, height * look.scale),
-    paletteChunk(look.unknownGrey),
+    paletteChunk(look.greys),
     chunk('IDAT', deflateRows(pixels, width, look.scale)),
     END_CHUNK,
   ];

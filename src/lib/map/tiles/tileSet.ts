@@ -1,4 +1,4 @@
-import { cutPixels, type TileBox, tilePng } from './tilePng';
+import { cutPixels, type Greys, type TileBox, tilePng } from './tilePng';
 import { haveSameBytes } from '../../base/bytes/words';
 import type { Sliced } from '../../base/time/slices';
 import type { Grid, GridInfo } from '../grid';
@@ -13,7 +13,7 @@ export interface Tile extends TileBox {
 
 export interface TileSet {
   grid: Grid;
-  unknownGrey: number;
+  greys: Greys;
   tiles: Tile[];
 }
 
@@ -38,12 +38,8 @@ function isUnchanged(tile: Tile, box: TileBox, pixels: Uint8Array): boolean {
 }
 
 /** The grid as pictures. A tile whose cells have not changed is the very same object as before. */
-export function* tileGrid(
-  grid: Grid,
-  unknownGrey: number,
-  previous: TileSet | null,
-): Sliced<TileSet> {
-  const earlier = previous?.unknownGrey === unknownGrey ? previous.tiles : [];
+export function* tileGrid(grid: Grid, greys: Greys, previous: TileSet | null): Sliced<TileSet> {
+  const earlier = previous?.greys === greys ? previous.tiles : [];
   const tiles: Tile[] = [];
   for (let top = 0; top < grid.height; top += TILE.side) {
     for (let left = 0; left < grid.width; left += TILE.side) {
@@ -51,9 +47,9 @@ export function* tileGrid(
       const pixels = cutPixels(grid, box);
       const before = earlier[tiles.length];
       if (before && isUnchanged(before, box, pixels)) tiles.push(before);
-      else tiles.push({ ...box, pixels, uri: tilePng(pixels, box, { unknownGrey, scale: 1 }) });
+      else tiles.push({ ...box, pixels, uri: tilePng(pixels, box, { greys, scale: 1 }) });
       yield;
     }
   }
-  return { grid, unknownGrey, tiles };
+  return { grid, greys, tiles };
 }

@@ -5,7 +5,7 @@ import { newestOnly, runSliced } from '../../base/time/slices';
 import { sleep } from '../../base/time/waiting';
 import type { Grid } from '../grid';
 
-type Order = Pick<TileSet, 'grid' | 'unknownGrey'>;
+type Order = Pick<TileSet, 'grid' | 'greys'>;
 
 export interface Tiler {
   /** The last set that was finished. It stays while the next is made. */
@@ -18,12 +18,12 @@ const finished = new WeakMap<Grid, TileSet>();
 
 export function createTiler(clock: Clock): Tiler {
   const tileSet = createLive<TileSet | null>(null);
-  const worker = newestOnly(async ({ grid, unknownGrey }: Order) => {
+  const worker = newestOnly(async ({ grid, greys }: Order) => {
     const known = finished.get(grid);
-    if (known?.unknownGrey === unknownGrey) return tileSet.set(known);
+    if (known?.greys === greys) return tileSet.set(known);
     // An order comes at the end of a slice of reading and a render, so timers get a turn first.
     await sleep(clock, 0);
-    const made = await runSliced(clock, tileGrid(grid, unknownGrey, tileSet.getState()));
+    const made = await runSliced(clock, tileGrid(grid, greys, tileSet.getState()));
     finished.set(grid, made);
     tileSet.set(made);
   });

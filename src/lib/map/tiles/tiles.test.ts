@@ -14,10 +14,10 @@ import { toWorld } from '../../base/geometry/viewport';
 import { runWhole } from '../../base/time/slices';
 import type { Grid } from '../grid';
 
-const UNKNOWN_GREY = 205;
+const GREYS = { free: 255, unknown: 205 };
 const decode = (uri: string) => PNG.sync.read(Buffer.from(uri.split(',')[1]!, 'base64'));
 const specGrey = (cell: number) =>
-  cell < 0 || cell > 100 ? UNKNOWN_GREY : Math.round(255 - 2.55 * cell + 1e-9);
+  cell < 0 || cell > 100 ? GREYS.unknown : Math.round(255 - 2.55 * cell + 1e-9);
 
 function showsItsCells(grid: Grid, box: TileBox, uri: string, scale: number) {
   const { width, height, data } = decode(uri);
@@ -41,7 +41,7 @@ test('runs of every length inflate, checksum included, with zlib', () => {
 test('pngjs sees each cell in its place and grey, and the tiles cover the grid', () => {
   fc.assert(
     fc.property(anyGrid(600), (grid) => {
-      const { tiles } = runWhole(tileGrid(grid, UNKNOWN_GREY, null));
+      const { tiles } = runWhole(tileGrid(grid, GREYS, null));
       const covered = new Uint8Array(grid.cells.length);
       for (const { left, top, width, height } of tiles) {
         for (let row = top; row < top + height; row++) {
@@ -56,17 +56,17 @@ test('pngjs sees each cell in its place and grey, and the tiles cover the grid',
 
 test('a tile of noise, which does not pack at all, still fits', () => {
   const grid = aGrid(257, 257, (x, y) => -1 - ((x + y) % 2));
-  const [tile] = runWhole(tileGrid(grid, UNKNOWN_GREY, null)).tiles;
+  const [tile] = runWhole(tileGrid(grid, GREYS, null)).tiles;
   expect(showsItsCells(grid, tile!, tile!.uri, 1)).toBe(true);
 });
 
 test('only changed tiles are made again, and all of them for another grey', () => {
-  const first = runWhole(tileGrid(aGrid(700, 600), UNKNOWN_GREY, null));
+  const first = runWhole(tileGrid(aGrid(700, 600), GREYS, null));
   const changed = aGrid(700, 600, (x, y) => (x === 300 && y === 599 ? 100 : 0));
-  const remade = (grey: number) =>
-    runWhole(tileGrid(changed, grey, first)).tiles.filter((tile) => !first.tiles.includes(tile));
-  expect(remade(UNKNOWN_GREY)).toMatchObject([{ left: 256, top: 0 }]);
-  expect(remade(80)).toHaveLength(9);
+  const remade = (greys: typeof GREYS) =>
+    runWhole(tileGrid(changed, greys, first)).tiles.filter((tile) => !first.tiles.includes(tile));
+  expect(remade(GREYS)).toMatchObject([{ left: 256, top: 0 }]);
+  expect(remade({ free: 150, unknown: 72 })).toHaveLength(9);
 });
 
 test('close-up patches are sharp, few, and cover the cells on screen', () => {
@@ -91,7 +91,7 @@ test('close-up patches are sharp, few, and cover the cells on screen', () => {
           true,
         ]);
         const uri = tilePng(cutPixels(grid, patch), patch, {
-          unknownGrey: UNKNOWN_GREY,
+          greys: GREYS,
           scale: patch.scale,
         });
         return showsItsCells(grid, patch, uri, patch.scale);

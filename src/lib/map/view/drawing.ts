@@ -1,10 +1,24 @@
 /* Turns what lies on the map into what is worth drawing on a screen. */
-import type { Point } from '../../base/geometry/pose';
+import { clamp, type Point } from '../../base/geometry/pose';
 import { toScreen, type Viewport } from '../../base/geometry/viewport';
 
 /** Overlays are drawn this far beyond each edge, so that a short pan needs no redraw. */
 export const OVERSCAN = 48;
+/**
+ * The scale that tiles are laid out at. From here no zoom shrinks the tiles, their sharp patches or
+ * the overlays to under 1/316, where Android would stop drawing them.
+ */
+export const STAGE_POINTS_PER_M = 10;
 const LEAST_SEGMENT = 2;
+/** A drawing's box grows in these steps, so that it is not laid out anew for every scan. */
+const BOX_STEP = 32;
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
 
 const pair = ({ x, y }: Point): string => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 
@@ -26,6 +40,33 @@ export function needsRedraw(drawn: Viewport, now: Viewport): boolean {
 
 function isOnScreen({ width, height }: Viewport, { x, y }: Point): boolean {
   return x >= 0 && x <= width && y >= 0 && y <= height;
+}
+
+/** The part of the screen that holds these points with a margin. Null where that is none. */
+export function boxAround(
+  viewport: Viewport,
+  points: readonly Point[],
+  margin: number,
+): Box | null {
+  const [least, most] = [
+    { x: Infinity, y: Infinity },
+    { x: -Infinity, y: -Infinity },
+  ];
+  for (const { x, y } of points) {
+    if (x < least.x) least.x = x;
+    if (x > most.x) most.x = x;
+    if (y < least.y) least.y = y;
+    if (y > most.y) most.y = y;
+  }
+  const from = toScreen(viewport, { x: least.x, y: most.y });
+  const to = toScreen(viewport, { x: most.x, y: least.y });
+  const before = (at: number, limit: number): number =>
+    clamp(Math.floor((at - margin) / BOX_STEP) * BOX_STEP, 0, limit);
+  const after = (at: number, limit: number): number =>
+    clamp(Math.ceil((at + margin) / BOX_STEP) * BOX_STEP, 0, limit);
+  const [left, top] = [before(from.x, viewport.width), before(from.y, viewport.height)];
+  const [width, height] = [after(to.x, viewport.width) - left, after(to.y, viewport.height) - top];
+  return width > 0 && height > 0 ? { left, top, width, height } : null;
 }
 
 /** SVG path data of a dot at each point, for stroking with round caps. */
