@@ -16,8 +16,19 @@ const LIB_LAYERS = {
   backup: ['db'],
   capture: ['robot', 'db'],
   mission: ['robot', 'db', 'map', 'capture'],
-  report: ['db', 'mission', 'capture'],
-  session: ['robot', 'db', 'map', 'capture', 'mission', 'report', 'backup', 'sim/demo.ts'],
+  readings: ['db', 'capture'],
+  report: ['db', 'mission', 'capture', 'readings'],
+  session: [
+    'robot',
+    'db',
+    'map',
+    'capture',
+    'mission',
+    'readings',
+    'report',
+    'backup',
+    'sim/demo.ts',
+  ],
   // The simulator shares no protocol logic with the code that it tests.
   sim: ['map/grid.ts'],
 };

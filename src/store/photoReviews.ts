@@ -15,8 +15,6 @@ const keeper = createReviewKeeper(
 
 export const changeReview = keeper.change;
 
-export function useReview({ id, verdict, reading, note }: CapturedImage): ReviewDraft {
-  return (
-    useStore(keeper.drafts, (drafts) => drafts[id]) ?? { verdict, reading, note, isUnsaved: false }
-  );
+export function useReview(photo: CapturedImage): ReviewDraft {
+  return useStore(keeper.drafts, (drafts) => drafts[photo.id]) ?? { ...photo, isUnsaved: false };
 }

@@ -29,6 +29,7 @@ const FLAG_MARKS: Record<Exclude<PhotoFlag, 'offPose'>, PhotoMark> = {
   subjectUnconfirmed: { words: 'Subject not confirmed', isWarning: true },
   freshnessUnverified: { words: 'Freshness unverified', isWarning: false },
   blurred: { words: 'May be blurred', isWarning: false },
+  sample: { words: 'Sample', isWarning: false },
 };
 
 function offPoseWords(offset: PoseOffset): string {
@@ -49,13 +50,14 @@ function movedMark(own: PhotoSubject, shownAs: PhotoSubject): PhotoMark | null {
 
 /** A photo's kind and flags in words, the gravest first. */
 export function photoMarks(
-  photo: Pick<CapturedImage, 'kind' | 'flags' | 'offset' | 'waypoint'>,
+  photo: Pick<CapturedImage, 'kind' | 'flags' | 'offset' | 'waypoint' | 'isReplaced'>,
   shownAs?: PhotoSubject | null,
 ): PhotoMark[] {
   const { kind, flags, offset, waypoint } = photo;
   return [
     waypoint && shownAs && movedMark(waypoint, shownAs),
     KIND_MARKS[kind],
+    photo.isReplaced && { words: 'Retaken since', isWarning: false },
     flags.includes('offPose') && offset && { words: offPoseWords(offset), isWarning: true },
     ...Object.entries(FLAG_MARKS).map(([flag, mark]) => flags.some((own) => own === flag) && mark),
   ].filter((mark) => !!mark);

@@ -50,8 +50,8 @@ export function createReviewKeeper(
 
   return {
     drafts,
-    change(photoId, { verdict, reading, note }) {
-      update(photoId, { verdict, reading, note });
+    change(photoId, { verdict, reading, readingUnit, note }) {
+      update(photoId, { verdict, reading, readingUnit, note });
       owedIds.add(photoId);
       for (const [id, { isUnsaved }] of Object.entries(drafts.getState())) {
         if (isUnsaved) owedIds.add(id);

@@ -130,9 +130,9 @@ describe('albums', () => {
       await listAlbumPhotos(spy, { ...album, profileId }, 10);
       await findPlaceInAlbum(spy, { ...album, profileId }, 'pump-1');
     }
-    expect(plans.filter((step) => /photos_by_(run|waypoint)/.test(step)).length).toBeGreaterThan(
-      20,
-    );
+    expect(
+      plans.filter((step) => /photos_by_(run|lap|waypoint)/.test(step)).length,
+    ).toBeGreaterThan(20);
     const slowSteps = /SCAN (photos|runs|latest)|photos_by_profile|paged: USE TEMP B-TREE/;
     expect(plans.filter((step) => slowSteps.test(step))).toEqual([]);
   });

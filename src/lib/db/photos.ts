@@ -4,12 +4,18 @@ import type { Database, SqlReader, SqlValue, SqlWriter } from './database';
 import { flagColumn, jsonColumn, parseRows } from './parseStored';
 import { type CapturedImage, type PhotoReview, photoSchema } from '../model/photo';
 
+export const IS_REPLACED = `(photos.kind = 'step' AND EXISTS (
+  SELECT 1 FROM photos AS later
+  WHERE later.run_id = photos.run_id AND later.lap = photos.lap AND later.step_id = photos.step_id
+    AND later.kind = 'step' AND later.rowid > photos.rowid
+))`;
+
 const COLUMNS = `id, profile_id AS profileId, mission_id AS missionId, run_id AS runId, kind, lap,
   step_id AS stepId, step_label AS stepLabel, waypoint_id AS waypointId,
   waypoint_number AS waypointNumber, waypoint_label AS waypointLabel, file_path AS filePath,
   thumbnail_path AS thumbnailPath, format, byte_count AS byteCount, width, height, topic, place,
   flags, subject_box AS subjectBox, is_searched AS isSearched, verdict, reading, note,
-  taken_at AS takenAt`;
+  reading_unit AS readingUnit, ${IS_REPLACED} AS isReplaced, taken_at AS takenAt`;
 
 const NEWEST_FIRST = 'ORDER BY taken_at DESC, rowid DESC';
 
@@ -19,6 +25,7 @@ const rowSchema = z
     flags: jsonColumn(z.unknown()),
     subjectBox: jsonColumn(z.unknown()).nullable(),
     isSearched: flagColumn,
+    isReplaced: flagColumn.transform((isReplaced) => isReplaced || undefined),
   })
   .transform(
     ({ waypointId: id, waypointNumber: number, waypointLabel: label, ...row }): unknown => {
@@ -126,6 +133,7 @@ export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
     is_searched: Number(photo.isSearched),
     verdict: photo.verdict,
     reading: photo.reading,
+    reading_unit: photo.readingUnit,
     note: photo.note,
     taken_at: photo.takenAt,
   };
@@ -139,9 +147,10 @@ export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
 
 export function savePhotoReview(db: Database, id: string, review: PhotoReview): Promise<void> {
   return db.write(['photos'], (sql) =>
-    sql.run('UPDATE photos SET verdict = ?, reading = ?, note = ? WHERE id = ?', [
+    sql.run('UPDATE photos SET verdict = ?, reading = ?, reading_unit = ?, note = ? WHERE id = ?', [
       review.verdict,
       review.reading,
+      review.readingUnit,
       review.note,
       id,
     ]),

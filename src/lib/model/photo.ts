@@ -45,14 +45,15 @@ export type PhotoKind = PhotoFiling['kind'];
 
 const reviewSchema = z.object({
   verdict: z.enum(['ok', 'flagged', 'retake']).nullable(),
-  /** In its capture step's unit. */
   reading: z.number().nullable().default(null),
+  /** Its capture step's unit when the reading was entered. */
+  readingUnit: z.string().default(''),
   note: z.string(),
 });
 
 export type PhotoReview = z.output<typeof reviewSchema>;
 
-export const NO_REVIEW: PhotoReview = { verdict: null, reading: null, note: '' };
+export const NO_REVIEW: PhotoReview = { verdict: null, reading: null, readingUnit: '', note: '' };
 
 const flagSchema = z.enum([
   'offPose',
@@ -63,6 +64,7 @@ const flagSchema = z.enum([
   'subjectCutOff',
   'subjectUnconfirmed',
   'blurred',
+  'sample',
 ]);
 
 export type PhotoFlag = z.output<typeof flagSchema>;
@@ -89,6 +91,8 @@ export const photoSchema = z.object({
   subjectBox: boxSchema.nullable().default(null),
   /** Whether it has been searched for the subject as that is marked now. */
   isSearched: z.boolean().default(false),
+  /** A later pass over its lap took this capture again. Worked out as it is read. */
+  isReplaced: z.boolean().optional(),
   takenAt: z.number(),
 });
 
