@@ -1,4 +1,5 @@
 import { toByteArray } from 'base64-js';
+import { PNG } from 'pngjs';
 import { describe, expect, it } from 'vitest';
 
 import { noiseJpeg, REAL_WEIGHTS } from '@test/support/simulator';
@@ -141,6 +142,29 @@ describe('a robot that differs', () => {
 describe('a bad camera', () => {
   const frameUnder = async (...faults: Fault[]) =>
     Buffer.from(toByteArray((await heard([CAMERA], faults))(CAMERA)[0].data));
+
+  it('sees next to nothing in the dark', async () => {
+    const { data } = PNG.sync.read(await frameUnder('dark-frames'));
+    expect(Math.max(...data.filter((_, index) => index % 4 < 3))).toBeLessThan(15);
+  });
+
+  it('cuts frames for 3 s after an arrival, and pads them from then on', async () => {
+    const { clock, client } = await simulatorScene({
+      faults: ['cut-on-arrival'],
+      picture: noiseJpeg(),
+    });
+    client.subscribe(CAMERA);
+    const endingAfter = async (ms: number) => {
+      await clock.advance(ms);
+      return Buffer.from(client.messages(CAMERA).at(-1).data, 'base64')
+        .toString('hex')
+        .split('ffd9')[1];
+    };
+    expect(await endingAfter(500)).toBe('');
+    await client.awaitReply(client.navigate(1, 0));
+    expect(await endingAfter(2900)).toBeUndefined();
+    expect(await endingAfter(500)).toMatch(/^0+$/);
+  });
 
   it('cuts, pads, or leaves out the Huffman tables', async () => {
     const whole = await frameUnder();

@@ -121,6 +121,23 @@ describe('the servers', () => {
     expect(simulator.liveGoals()).toMatchObject([{ action: '/spin' }]);
   });
 
+  it('cannot be reached while the navigator is dead, and know no goal once it is back', async () => {
+    const { clock, simulator, client } = await simulatorScene({ faults: ['navigator-restarts'] });
+    client.subscribe('/navigate_to_pose/_action/status');
+    const id = client.navigate(5, 0);
+    await clock.advance(2500);
+    const [{ goal_info }] = client.messages('/navigate_to_pose/_action/status')[0].status_list;
+    const cancel = async () =>
+      (await client.call('/navigate_to_pose/_action/cancel_goal', { goal_info })).values;
+    expect(await cancel()).toMatch(/does not exist/);
+    await clock.advance(2000);
+    expect((await cancel()).return_code).toBe(2);
+    expect([client.reply(id), simulator.liveGoals()]).toEqual([
+      undefined,
+      [{ action: '/follow_path', pose: null }],
+    ]);
+  });
+
   it('report success from afar where the controller alone is canceled', async () => {
     const { clock, simulator, client } = await simulatorScene();
     const id = client.navigate(5, 0);
