@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
@@ -17,6 +17,10 @@ import { routeSocketsTo } from './support/sockets';
 
 const STICK = { absoluteX: 120, absoluteY: 300 };
 const PUSHED = { ...STICK, absoluteY: 240 };
+
+const endApp = jest.fn();
+jest.spyOn(ErrorUtils, 'getGlobalHandler').mockReturnValue(endApp);
+const setGlobalHandler = jest.spyOn(ErrorUtils, 'setGlobalHandler').mockReturnValue();
 
 let robot: Simulator;
 
@@ -96,6 +100,45 @@ test('leaving the screen stops the robot, and returning does not start it', asyn
   await expectStill();
 });
 
+test('a second thumb works Slow while the first one drives', async () => {
+  await openControl();
+  await touchStick(PUSHED);
+  const thumb = createGestureController('drive-slow');
+  await act(() => {
+    thumb.begin();
+    thumb.activate({ absoluteX: 200, absoluteY: 350 });
+    thumb.end();
+  });
+  await pass(1000);
+  expect(robot.velocity().linear).toBeCloseTo(0.08);
+  await press('drive-slow');
+});
+
+test('an uncaught error stops the robot, says so, and leaves the app running', async () => {
+  await openControl();
+  await touchStick(PUSHED);
+  expect(robot.velocity().linear).toBe(0.2);
+  const [onUncaught] = setGlobalHandler.mock.lastCall!;
+  await act(() => onUncaught(new Error('Out of cheese'), true));
+  await expectStill();
+  expect(await find('fault-notice')).toHaveTextContent(/pressed Stop. Out of cheese/);
+  expect(endApp).not.toHaveBeenCalledWith(expect.anything(), true);
+  await press('fault-dismiss');
+});
+
+test('of a double tap, only the first acts', async () => {
+  await openControl();
+  const button = await find('bookmark-here');
+  const at = { nativeEvent: { pageX: 700, pageY: 140 } };
+  await fireEvent.press(button, at);
+  await fireEvent.press(screen.getByTestId('dialog-cancel'), at);
+  expect(screen.getByTestId('field-label')).toBeOnTheScreen();
+  await pass(400);
+  await fireEvent.press(screen.getByTestId('dialog-cancel'), at);
+  expect(screen.queryByTestId('field-label')).toBeNull();
+  await pass(400);
+});
+
 async function oweStop() {
   await openControl();
   robot.sendGoal(aPose(5, 0));
@@ -127,17 +170,18 @@ test('switching robots with a Stop owed asks first', async () => {
   expect(await find('stop-notice')).toHaveTextContent(/has not been sent/);
 });
 
-test('Stop and the stick are clear of the notch and the home bar', async () => {
+test('Stop and the stick are clear of the notch, the home bar and the Back gesture', async () => {
   await openControl();
   const placeOf = async (testId: string, edge: 'left' | 'right' | 'bottom') => {
     let distance = 0;
     for (let view = await find(testId); view.parent; view = view.parent) {
-      distance += Number(StyleSheet.flatten(view.props.style)?.[edge] ?? 0);
+      const style = StyleSheet.flatten(view.props.style);
+      distance += Number(style?.[edge] ?? 0) + Number((edge === 'left' && style?.marginLeft) || 0);
     }
     return distance;
   };
   expect(await placeOf('stop', 'right')).toBe(47 + 8);
-  expect(await placeOf('joystick', 'left')).toBe(47 + 8);
+  expect(await placeOf('joystick', 'left')).toBe(47 + (Platform.OS === 'android' ? 40 : 8));
   expect(await placeOf('joystick', 'bottom')).toBe(21 + 8);
 });
 

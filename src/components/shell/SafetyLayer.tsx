@@ -14,7 +14,8 @@ import { Notice } from '../ui/Notice';
 import { useRoom } from '../ui/useRoom';
 
 const BESIDE_STOP = size.stopWidth + space.lg;
-const LEAST_WIDTH = 300;
+/** With this much room they take half, and a screen's chips lie beside them and not under. */
+const ROOM_FOR_TWO = 680;
 const MAX_CHARACTERS = 120;
 
 function UncaughtNotice(): ReactNode {
@@ -40,7 +41,7 @@ export function SafetyLayer(): ReactNode {
   const { insets, isCramped } = useRoom();
   const room = useWindowDimensions().width - insets.left - insets.right - BESIDE_STOP - space.sm;
   const top = isCramped ? space.sm : size.bar;
-  const maxWidth = Math.min(room, Math.max(LEAST_WIDTH, room / 2));
+  const maxWidth = room >= ROOM_FOR_TWO ? room / 2 : room;
   return (
     <View
       style={[styles.layer, { top: insets.top + top, right: insets.right + BESIDE_STOP, maxWidth }]}
@@ -61,5 +62,5 @@ export function SafetyLayer(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', alignItems: 'flex-end', gap: space.xs, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', gap: space.xs, pointerEvents: 'box-none' },
 });

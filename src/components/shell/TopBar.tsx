@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import MenuIcon from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +8,11 @@ import { useOptionalSession } from '@/store/session';
 import { size, space } from '@/theme';
 
 import { LinkBadge } from './LinkBadge';
-import { MainMenu } from './MainMenu';
 import { goBack, openSection, type Section, SECTIONS } from './navigation';
 import { Button } from '../ui/Button';
 import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
+import { MenuButton } from '../ui/overlays/Menu';
 
 export interface TopBarProps {
   title?: string;
@@ -19,6 +20,26 @@ export interface TopBarProps {
   parent?: Section;
   /** Buttons or tabs, before the badge. */
   actions?: ReactNode;
+}
+
+function MainMenu(): ReactNode {
+  const pathname = usePathname();
+  const items = (Object.keys(SECTIONS) as Section[]).map((section) => {
+    const { label, icon, path } = SECTIONS[section];
+    const isSelected = path === pathname;
+    const onPress = (): unknown => isSelected || openSection(section);
+    return { label, icon, isSelected, onPress, testID: `menu-${section}` };
+  });
+  return (
+    <MenuButton
+      label="Menu"
+      icon={MenuIcon}
+      hidesLabel="always"
+      variant="bare"
+      testID="menu"
+      items={items}
+    />
+  );
 }
 
 function WayBack({ parent }: Pick<TopBarProps, 'parent'>): ReactNode {

@@ -14,7 +14,11 @@ interface Props {
   size?: number;
 }
 
+const UNSHRINKING = { flexShrink: 0 };
+
 export function Icon({ glyph: Shape, tone = 'plain', color, size = sizes.icon }: Props): ReactNode {
   const colors = useColors();
-  return <Shape aria-hidden size={size} color={color ?? colors[TONE_ROLES[tone]]} />;
+  return (
+    <Shape aria-hidden size={size} color={color ?? colors[TONE_ROLES[tone]]} style={UNSHRINKING} />
+  );
 }

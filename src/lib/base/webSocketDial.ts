@@ -1,3 +1,4 @@
+import { logError } from './diagnostics';
 import type { Dial } from './socket';
 
 /** A `Dial` over the standard WebSocket: React Native's, the browser's, or `ws` in Node. */
@@ -20,8 +21,9 @@ export function webSocketDial(Implementation: typeof WebSocket): Dial {
       dialled.onerror = reportClosed;
       dialled.onclose = reportClosed;
       socket = dialled;
-    } catch {
+    } catch (error) {
       // A browser throws for ws:// from an https page, and for ports that it blocks.
+      logError('link', 'open a socket', error);
       void Promise.resolve().then(reportClosed);
     }
     return {

@@ -6,6 +6,7 @@ import { photoPath } from './photoPaths';
 import { storePhoto } from './photoStore';
 import type { CaptureResult, Shot } from './photographer';
 import { haveSameBytes } from '../base/bytes/words';
+import { logError } from '../base/diagnostics';
 import { offsetBetween } from '../base/geometry/pose';
 import { errorWords } from '../base/text';
 import { isFullDiskError } from '../db/fullDisk';
@@ -23,8 +24,10 @@ async function isSameAsPrevious(
 ): Promise<boolean> {
   const previous = await findLatestPhoto(db, key.profileId, key.topic);
   if (previous?.byteCount !== bytes.length) return false;
-  const before = await files.read(previous.filePath).catch(() => null);
-  return before !== null && haveSameBytes(before, bytes);
+  const before = await files
+    .read(previous.filePath)
+    .catch((error: unknown) => logError('storage', 'read the previous photo', error));
+  return before !== undefined && haveSameBytes(before, bytes);
 }
 
 async function storageFailure(
@@ -32,7 +35,10 @@ async function storageFailure(
   error: unknown,
   byteCount: number,
 ): Promise<CaptureResult> {
-  const freeBytes = (await files.freeBytes().catch(() => null)) ?? Infinity;
+  const freeBytes =
+    (await files
+      .freeBytes()
+      .catch((fault: unknown) => logError('storage', 'measure the free space', fault))) ?? Infinity;
   const isFull = freeBytes < byteCount + WORKING_ROOM_BYTES || isFullDiskError(error);
   const cause = isFull
     ? 'this device’s storage is full. Delete old runs in the Gallery, or free some space.'

@@ -6,6 +6,7 @@
 import { strToU8 } from 'fflate';
 
 import { pendingPath, thumbnailPath } from './photoPaths';
+import { logError } from '../base/diagnostics';
 import { sleep } from '../base/time/waiting';
 import { deleteEvenIfFull } from '../db/fullDisk';
 import { deleteEndedRuns } from '../db/galleryCleanUp';
@@ -35,12 +36,14 @@ export async function storePhoto(
     await db.write(['photos'], (sql) => putPhoto(sql, photo));
   } catch (error) {
     // A browser's commit can be made and not reach the disk. The pending file then stands for it.
-    if (await findPhoto(db, photo.id)) return;
+    if (await findPhoto(db, photo.id)) return logError('storage', 'confirm a photo', error);
     await files.remove(photo.filePath);
     await files.remove(pendingPath(photo));
     throw error;
   }
-  await files.remove(pendingPath(photo)).catch(() => undefined);
+  await files
+    .remove(pendingPath(photo))
+    .catch((error: unknown) => logError('storage', 'remove a pending photo file', error));
 }
 
 /** Removes the files of every photo whose record is gone. */

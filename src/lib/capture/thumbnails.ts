@@ -1,4 +1,5 @@
 import { thumbnailPath } from './photoPaths';
+import { logError } from '../base/diagnostics';
 import { createSerialQueue } from '../base/time/serialQueue';
 import { listPhotosWithoutThumbnail, saveThumbnailPath } from '../db/photos';
 import type { Storage } from '../db/storage';
@@ -30,9 +31,16 @@ export function createThumbnailer(
 
   async function addMissing(): Promise<void> {
     for (const photo of await listPhotosWithoutThumbnail(db, profileId, BATCH_SIZE)) {
-      if (!failedIds.has(photo.id)) await addThumbnail(photo).catch(() => failedIds.add(photo.id));
+      if (failedIds.has(photo.id)) continue;
+      await addThumbnail(photo).catch((error: unknown) => {
+        failedIds.add(photo.id);
+        logError('storage', 'make a thumbnail', error);
+      });
     }
   }
 
-  return () => void enqueue(addMissing).catch(() => undefined);
+  return () =>
+    void enqueue(addMissing).catch((error: unknown) =>
+      logError('storage', 'add thumbnails', error),
+    );
 }

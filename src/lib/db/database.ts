@@ -1,5 +1,6 @@
 import { EventEmitter } from 'eventemitter3';
 
+import { logError } from '../base/diagnostics';
 import type { Unsubscribe } from '../base/time/clock';
 import { createSerialQueue } from '../base/time/serialQueue';
 
@@ -62,6 +63,7 @@ export async function inTransaction<T>(
     await driver.exec('COMMIT');
     return result;
   } catch (error) {
+    logError('storage', 'write to the database', error);
     // SQLite has already rolled back after some errors, such as a full disk.
     await driver.exec('ROLLBACK').catch(() => undefined);
     throw error;

@@ -10,6 +10,7 @@ import { CONNECTION_PRAGMAS, inTransaction } from './database';
 import type { SqlConnection, SqlDriver, SqlValue } from './database';
 import { damagedDataError } from './openDatabase';
 import { sqlJsDriver } from './sqlJsDriver';
+import { logError } from '../base/diagnostics';
 
 const MB = 1024 * 1024;
 /** A file up to this size is rewritten after every commit. */
@@ -106,7 +107,9 @@ export async function openJournaledDriver(
       const deletes = statements.some(isDeletion);
       if (bytesIn(database, 'page_count') <= (deletes ? ERASABLE_FILE_BYTES : SMALL_FILE_BYTES)) {
         // Where this fails, the journal still has the commit.
-        const folded = fold().catch(() => undefined);
+        const folded = fold().catch((error: unknown) =>
+          logError('storage', 'fold the journal', error),
+        );
         if (deletes) await folded;
       }
       return result;

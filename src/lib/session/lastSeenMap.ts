@@ -28,7 +28,8 @@ export interface LastSeenMap {
   close(): void;
 }
 
-const lastSeenPath = (profileId: string): string => `${profileFolder(profileId)}/last-seen.grid`;
+const FILE_NAME = 'last-seen.grid';
+const lastSeenPath = (profileId: string): string => `${profileFolder(profileId)}/${FILE_NAME}`;
 
 export function openLastSeenMap(
   storage: Storage,
@@ -41,11 +42,16 @@ export function openLastSeenMap(
   let cancelWrite: Unsubscribe | null = null;
   let nextWriteAtMs = 0;
 
+  const read = async (): Promise<Grid> =>
+    runSliced(clock, unpackGrid(await files.read(lastSeenPath(profileId))));
   // This is only a copy of what the robot holds, so a file that cannot be read counts as none.
   let turn = files
-    .read(lastSeenPath(profileId))
-    .then((file) => runSliced(clock, unpackGrid(file)))
-    .catch(() => null)
+    .list(profileFolder(profileId))
+    .then((names) => (names.includes(FILE_NAME) ? read() : null))
+    .catch((error: unknown) => {
+      logError('storage', 'read the last map', error);
+      return null;
+    })
     .then((grid) => {
       stored = grid;
       if (shown.getState().isLoading) shown.set({ grid, isLive: false, isLoading: false });

@@ -1,6 +1,8 @@
 /* Connecting to another robot, or saving or deleting the one in use, leaves that one. */
+import { isOurDoing } from './busy';
 import { type Checked, type Question, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
+import { isSameRobot, pendingMotionWriter } from './pendingMotion';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
@@ -20,14 +22,15 @@ function sessionOf({ current }: Sessions, { id }: RobotProfile): Session | null 
 }
 
 function leavingQuestion(session: Session | null, confirmLabel: string): Question | null {
-  const busy = session?.busy.getState();
-  if (!session || !busy || busy === 'externalGoal') return null;
+  const busy = session?.busy.getState() ?? null;
+  if (!session || !isOurDoing(busy)) return null;
   const { name } = session.profile;
   const words =
     busy === 'notSeenToStop'
       ? {
           title: `${name} may still be moving`,
-          message: 'It has not been seen to stop, and the app gives up trying once you leave it.',
+          message:
+            'It has not been seen to stop, and the app gives up trying while it is not connected to this address.',
         }
       : {
           title: `${name} is busy`,
@@ -53,8 +56,9 @@ export function checkConnect(sessions: Sessions, profile: RobotProfile): Checked
 /** The robot in use reconnects with its new settings. */
 export function checkSaveProfile(sessions: Sessions, profile: RobotProfile): Checked {
   const inUse = sessionOf(sessions, profile);
-  // A pending Stop is handed on to the new connection, so mending a setting gives nothing up.
-  const left = inUse?.busy.getState() === 'notSeenToStop' ? null : inUse;
+  // A pending Stop has ended all else, and is handed on, so mending a setting gives nothing up.
+  const hasPendingStop = inUse?.robot.motion.pending.getState()?.stopPressedAt != null;
+  const left = inUse && hasPendingStop && isSameRobot(inUse.profile, profile) ? null : inUse;
   return ready([leavingQuestion(left, 'Save and reconnect')], async () => {
     const saved = await saveProfile(sessions.storage.db, profile);
     if (sessionOf(sessions, saved)) await sessions.switchTo(saved);
@@ -77,6 +81,9 @@ export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): C
   return ready([question], async () => {
     if (sessionOf(sessions, profile)) await sessions.switchTo(null);
     await deleteProfile(sessions.storage, profile.id);
+    const other = sessions.current.getState()?.profile;
+    if (other && isSameRobot(other, profile)) return;
+    await pendingMotionWriter(sessions.keyValues, profile)(null);
   });
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { dotsPath, layOutPins, linePath, needsRedraw } from './drawing';
+import { boxAround, dotsPath, layOutPins, linePath, needsRedraw } from './drawing';
 
 const VIEW = { width: 800, height: 400, centre: { x: 0, y: 0 }, pointsPerM: 10 };
 const ROOM = { pin: 26, labelWidth: 80 };
@@ -50,4 +50,17 @@ test('a label gives way to a pin under it, and to the label beside it', () => {
     ROOM,
   );
   expect(full.reverse().map((pin) => pin.hasLabelRoom)).toEqual([false, true, true, false]);
+});
+
+test('a drawing is only as large as what it holds of the screen', () => {
+  const screen = { width: 800, height: 400, centre: { x: 0, y: 0 }, pointsPerM: 10 };
+  const box = (...points: { x: number; y: number }[]) => boxAround(screen, points, 7);
+  expect(box({ x: 0, y: 0 }, { x: 5, y: 2 })).toEqual({
+    left: 384,
+    top: 160,
+    width: 96,
+    height: 64,
+  });
+  expect(box({ x: -900, y: 0 }, { x: 900, y: 0 })).toMatchObject({ left: 0, width: 800 });
+  expect([box(), box({ x: 900, y: 0 })]).toEqual([null, null]);
 });
