@@ -46,7 +46,7 @@ const widthOf = async (app: Operator, testId: string) =>
 for (const bridge of BRIDGES) {
   test.describe(`on the ${bridge} bridge`, () => {
     test.slow();
-    const robot = { bridge, world: ROOM, speedMps: 2 };
+    const robot = { bridge, world: ROOM, speedMps: 2, recoveryRetries: 0 };
 
     test('M9: the report and the archive hold each photo under its own name', async ({
       app,

@@ -79,7 +79,7 @@ test('a missed waypoint leads the summary, is run again alone, and both runs are
   app,
   startRobot,
 }) => {
-  const { port, simulator } = await startRobot({ world: ROOM, speedMps: 2 });
+  const { port, simulator } = await startRobot({ world: ROOM, speedMps: 2, recoveryRetries: 0 });
   const removeCart = simulator.block(aPose(4, -1));
   await app.connect(port);
   await plantMission(

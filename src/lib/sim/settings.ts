@@ -32,6 +32,8 @@ export interface Settings {
   stopsExactly: boolean;
   /** How long a server takes to accept a client's goal. */
   acceptMs: number;
+  /** `number_of_retries` in Nav2's behavior tree. With 0, a blocked goal aborts within a second. */
+  recoveryRetries: number;
   seed: number;
   radiusM: number;
   /** Between the poses of a plan. */
@@ -72,6 +74,7 @@ const DEFAULTS: Settings = {
   legVariation: 0,
   stopsExactly: false,
   acceptMs: 4,
+  recoveryRetries: 6,
   seed: 1,
   radiusM: 0.22,
   planSpacingM: 0.025,

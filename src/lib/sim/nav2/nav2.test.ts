@@ -113,6 +113,11 @@ describe('the servers', () => {
     expect(misses.size).toBe(5);
   });
 
+  it('give up on a blocked goal within a second where the tree has no retries', async () => {
+    const { client } = await simulatorScene({ faults: ['blocked-goal'], recoveryRetries: 0 });
+    expect((await client.awaitReply(client.navigate(4, -1), 1000)).values.error_code).toBe(208);
+  });
+
   it('can be slow to accept, and a cancel meanwhile finds nothing', async () => {
     const { clock, simulator, client } = await simulatorScene({ faults: ['slow-accept'] });
     simulator.send('/spin', { target_yaw: 9 });

@@ -20,7 +20,6 @@ const RECOVERABLE_CODES = [104, 105, NO_ROUTE];
 const REPLAN_MS = 1000;
 const FAILED_PLAN_MS = 750;
 const RECOVERIES = ['clear', 'spin', 'wait', 'backup'] as const;
-const MOST_RETRIES = 6;
 const ALLOWANCE = { time_allowance: stampOf(10_000), disable_collision_checks: false };
 const SPIN = { target_yaw: 1.57, ...ALLOWANCE };
 const BACKUP = { target: { x: 0.3, y: 0, z: 0 }, speed: 0.15, ...ALLOWANCE };
@@ -116,7 +115,7 @@ export class Trip implements Execution {
     if (this.hasCleared) {
       this.counts.recoveries++;
       this.retry();
-    } else if (this.counts.retries++ < MOST_RETRIES) this.recover();
+    } else if (this.counts.retries++ < this.parts.context.settings.recoveryRetries) this.recover();
     else this.giveUp();
   }
 
