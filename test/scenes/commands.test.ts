@@ -136,7 +136,7 @@ test('a velocity step that Stop overtakes is not sent', async () => {
   robot.motion.stop();
   expect(await step).toEqual({ kind: 'canceled' });
   await clock.advance(200);
-  expect(simulator.log.velocities.map(({ linear }) => linear)).toEqual([0, 0, 0]);
+  expect(simulator.log.velocities.map(({ linear }) => linear)).toEqual(Array(6).fill(0));
 });
 
 test('a namespace covers services and actions', async () => {

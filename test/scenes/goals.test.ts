@@ -133,7 +133,6 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     goal.abort();
     await rig.clock.advance(300);
     expect(chip(rig)).toMatchObject({ owner: 'external', state: 'navigating' });
-    holdStick(rig).release();
     await rig.close();
     expect(rig.simulator.log.cancels).toEqual([]);
   });

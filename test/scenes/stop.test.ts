@@ -16,6 +16,8 @@ const SPIN = { target: '/spin', type: 'nav2_msgs/action/Spin', timeoutSec: 60 };
 const stopState = ({ robot }: RobotRig) => robot.motion.stopState.getState();
 const untilStopped = (rig: RobotRig, limitMs: number) =>
   rig.clock.advanceUntil(() => stopState(rig) === 'stopped', limitMs);
+const onBase = ({ simulator }: RobotRig) =>
+  simulator.log.velocities.filter(({ topic }) => topic === '/cmd_vel');
 
 describe.each(ALL_BRIDGES)('on %s', (bridge) => {
   test('L2: Stop cancels the goal, and no velocity is delivered late', async () => {
@@ -25,7 +27,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     rig.robot.motion.stop();
     expect(stopState(rig)).toBe('stopping');
     await rig.clock.advance(3);
-    expect(rig.simulator.log.velocities).toMatchObject([STILL]);
+    expect(onBase(rig)).toMatchObject([STILL]);
     await untilStopped(rig, 1000);
     expect(rig.simulator.liveGoals()).toHaveLength(0);
     await rig.clock.advance(3000);
@@ -39,8 +41,8 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     holdStick(rig);
     await rig.clock.advance(500);
     rig.robot.motion.stop();
-    await untilStopped(rig, 500);
     await rig.clock.advance(1000);
+    expect(stopState(rig)).toBe(bridge === 'minimal' ? 'sent' : 'stopped');
     expect(rig.simulator.velocity()).toEqual(STILL);
   });
 
@@ -70,7 +72,7 @@ describe.each(ALL_BRIDGES)('on %s', (bridge) => {
     simulator.freeze();
     robot.motion.stop();
     await clock.advance(3);
-    expect(simulator.log.velocities).toMatchObject([STILL]);
+    expect(onBase(rig)).toMatchObject([STILL]);
     await clock.advance(2100);
     expect(stopState(rig)).toBe('unconfirmed');
     await clock.advance(7000);

@@ -15,7 +15,10 @@ const STOP_NOTICES: Record<
 > = {
   idle: null,
   pending: { text: 'No link. Stop has not been sent, and will be when it returns', tone: 'danger' },
-  expired: { text: 'A Stop from over ten minutes ago was never sent. Send it?', tone: 'danger' },
+  expired: {
+    text: 'A Stop from over ten minutes ago may not have arrived. Send it now?',
+    tone: 'danger',
+  },
   stopping: { text: 'Stopping', tone: 'warning' },
   unconfirmed: { text: 'Stop sent, not confirmed', tone: 'danger' },
   stopped: { text: 'Stopped', tone: 'second' },
@@ -30,6 +33,7 @@ const STOP_DOUBTS: Record<StopDoubt, string> = {
 
 const STICK_NOTICES: Record<StickFault, string> = {
   interrupted: 'Driving was interrupted. Lift your finger and touch the stick again',
+  stillMoving: 'The robot moves though the stick is released. Zero speed was sent again',
   notMoving: 'The robot is not moving. Check its emergency stop, its motors and the velocity topic',
 };
 const HELD_BY_MONITOR =

@@ -141,8 +141,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   }
 
   async callService(call: ServiceCall, signal?: AbortSignal): Promise<ServiceReply> {
-    // An unresponsive bridge may still pass a cancel on, though it brings no reply.
-    const isWorthTrying = call.isUrgent && this.health.fault === 'unresponsive';
+    const isWorthTrying = call.isUrgent && this.status !== 'disconnected';
     if ((this.status !== 'connected' && !isWorthTrying) || signal?.aborted) {
       return { kind: 'notSent' };
     }
@@ -160,12 +159,12 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     return { hasLeft: false, cancel: () => undefined, forget: () => undefined };
   }
 
-  setDriveTopic(driveTopic: DriveTopic): void {
-    this.line.setDriveTopic(driveTopic);
+  setDriveTopics(topics: readonly DriveTopic[]): void {
+    this.line.setDriveTopics(topics);
   }
 
-  drive(message: Payload): boolean {
-    return this.line.drive(message);
+  drive(topic: string, message: Payload): boolean {
+    return this.line.drive(topic, message);
   }
 
   halt(): void {

@@ -2,14 +2,16 @@ import { Backoff } from './backoff';
 import { DriveSocket } from './driveSocket';
 import type { DriveTopic, LinkFault, LinkHealth, LinkStatus } from './robotLink';
 import type { Bridge } from './wire';
-import { ZeroCouriers } from './zeroCouriers';
+import { ZeroSenders } from './zeroSenders';
 import type { Unsubscribe } from '../base/time/clock';
 import type { Payload } from '../model/payload';
 
 /** A peer that accepts a socket and closes it this soon has refused it. */
 const SHORTEST_CONNECTION_MS = 250;
+/** A retry leaves a dial this young alone, or pressing Stop again and again would never connect. */
+const FRESH_DIAL_MS = 1000;
 
-/** The drive socket over time. It alone sets the link's status, and it keeps the debt of zeros. */
+/** The drive socket over time. It alone sets the link's status, and knows when zeros are pending. */
 export class DriveLine {
   status: LinkStatus = 'connecting';
   private fault: LinkFault | null = null;
@@ -17,12 +19,13 @@ export class DriveLine {
   private owesZeros = false;
   /** Without an echo, zeros that counted as delivered may have died with their socket. */
   private doubtsZeros = false;
-  private driveTopic: DriveTopic | null = null;
+  private topics: readonly DriveTopic[] = [];
   private socket: DriveSocket | null = null;
+  private dialledAtMs = 0;
   private connectedAtMs = 0;
   private readonly holds = new Set<object>();
   private readonly backoff: Backoff;
-  private readonly couriers: ZeroCouriers;
+  private readonly zeroSenders: ZeroSenders;
 
   constructor(
     private readonly bridge: Bridge,
@@ -30,7 +33,7 @@ export class DriveLine {
   ) {
     const isNeeded = (): boolean => this.owesZeros || this.holds.size > 0;
     this.backoff = new Backoff(bridge.clock, () => this.dial(), isNeeded);
-    this.couriers = new ZeroCouriers(bridge);
+    this.zeroSenders = new ZeroSenders(bridge);
     this.dial();
   }
 
@@ -43,24 +46,25 @@ export class DriveLine {
   /** Whether waiting a moment could still deliver the zeros that are owed. */
   get hasZerosUnderWay(): boolean {
     if (this.socket?.hasZerosToSend) return true;
-    return this.owesZeros && (this.socket?.isOpen === true || this.couriers.isBusy);
+    return this.owesZeros && (this.socket?.isOpen === true || this.zeroSenders.isBusy);
   }
 
-  setDriveTopic(driveTopic: DriveTopic): void {
-    this.driveTopic = driveTopic;
-    this.socket?.advertise(driveTopic);
+  setDriveTopics(topics: readonly DriveTopic[]): void {
+    this.topics = topics;
+    this.socket?.advertise(topics);
   }
 
-  drive(message: Payload): boolean {
-    if (!this.driveTopic || !this.health.isResponsive) return false;
-    this.socket?.drive(this.driveTopic, message);
+  drive(name: string, message: Payload): boolean {
+    const topic = this.topics.find((each) => each.topic === name);
+    if (!topic || !this.health.isResponsive) return false;
+    this.socket?.drive(topic, message);
     this.setOwesZeros(true);
     return true;
   }
 
   halt(): void {
-    if (!this.driveTopic || this.status === 'disconnected') return;
-    this.socket?.halt(this.driveTopic, 'spaced');
+    if (this.status === 'disconnected') return;
+    this.socket?.halt(this.topics, 'spaced');
     this.setOwesZeros(true);
     this.backoff.wake();
   }
@@ -69,7 +73,8 @@ export class DriveLine {
     if (this.status === 'connected' || this.status === 'disconnected') return;
     this.backoff.reset();
     this.status = 'connecting';
-    if (!this.socket?.isOpen) this.dial();
+    const isDialFresh = this.bridge.clock.uptimeMs() - this.dialledAtMs < FRESH_DIAL_MS;
+    if (!this.socket || !(this.socket.isOpen || isDialFresh)) this.dial();
     this.onChange();
   }
 
@@ -82,7 +87,7 @@ export class DriveLine {
 
   close(): void {
     this.backoff.cancel();
-    this.couriers.close();
+    this.zeroSenders.close();
     this.socket?.close();
     this.socket = null;
     this.status = 'disconnected';
@@ -91,6 +96,7 @@ export class DriveLine {
   }
 
   private dial(): void {
+    this.dialledAtMs = this.bridge.clock.uptimeMs();
     this.socket?.close();
     const socket = new DriveSocket(this.bridge, {
       onOpen: () => this.greet(socket),
@@ -107,11 +113,9 @@ export class DriveLine {
   }
 
   private greet(socket: DriveSocket): void {
-    if (this.driveTopic) {
-      socket.advertise(this.driveTopic);
-      if (this.owesZeros || this.doubtsZeros) this.halt();
-      this.doubtsZeros = false;
-    }
+    socket.advertise(this.topics);
+    if (this.owesZeros || this.doubtsZeros) this.halt();
+    this.doubtsZeros = false;
     // A bridge that has ever answered must answer again: an unresponsive one still opens sockets.
     if (!this.bridge.echoTopic.hasAnswered) this.noteConnected();
   }
@@ -127,13 +131,11 @@ export class DriveLine {
     const wasConnected = this.status === 'connected';
     const upMs = this.bridge.clock.uptimeMs() - this.connectedAtMs;
     const hadWorked = wasConnected && (this.roundTripMs !== null || upMs >= SHORTEST_CONNECTION_MS);
-    const { driveTopic } = this;
     this.socket = null;
     this.doubtsZeros ||= socket.hasLooseMotion;
-    if (driveTopic && socket.isOpen && socket.hasLooseMotion) {
-      this.couriers.follow(socket, driveTopic);
-    } else socket.close();
-    if (driveTopic && wasConnected && this.owesZeros) this.couriers.rescue(driveTopic);
+    if (socket.isOpen && socket.hasLooseMotion) this.zeroSenders.follow(socket, this.topics);
+    else socket.close();
+    if (wasConnected && this.owesZeros) this.zeroSenders.rescue(this.topics);
 
     if (hadWorked) this.backoff.reset();
     this.backoff.schedule(hadWorked ? 'loss' : 'failure');

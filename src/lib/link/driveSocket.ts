@@ -61,8 +61,8 @@ export class DriveSocket {
     return this.unsentZeros > 0;
   }
 
-  advertise({ topic, type }: DriveTopic): void {
-    if (type !== null) this.wire.advertise(topic, type);
+  advertise(topics: readonly DriveTopic[]): void {
+    for (const { topic, type } of topics) if (type !== null) this.wire.advertise(topic, type);
   }
 
   drive({ topic, type }: DriveTopic, message: Payload): void {
@@ -72,12 +72,12 @@ export class DriveSocket {
   }
 
   /** Spaced zeros outlast a lost sample. A socket that is about to be left gets them at once. */
-  halt({ topic, type, zero }: DriveTopic, pace: 'spaced' | 'atOnce'): void {
+  halt(topics: readonly DriveTopic[], pace: 'spaced' | 'atOnce'): void {
     if (!this.isOpen) return;
     const { clock, echoTopic } = this.bridge;
     const sendZero = (): void => {
       this.unsentZeros--;
-      this.wire.publish(topic, type, zero);
+      for (const { topic, type, zero } of topics) this.wire.publish(topic, type, zero());
     };
     this.dropZeros();
     this.unsentZeros = ZERO_COUNT;

@@ -80,7 +80,7 @@ export function callService(
 
 export function sendGoal(
   { bridge, sockets, onLinkLoss }: RequestContext,
-  { action, type, args }: ActionGoal,
+  { action, type, args, wantsFeedback: feedback }: ActionGoal,
   handlers: GoalHandlers,
 ): SentGoal {
   const id = bridge.nextId();
@@ -93,7 +93,7 @@ export function sendGoal(
     handlers.onEnd(goalEnded);
   };
 
-  const frame = { op: 'send_action_goal', id, action, action_type: type, args, feedback: true };
+  const frame = { op: 'send_action_goal', id, action, action_type: type, args, feedback };
   const request = sockets.begin(frame, false, {
     onFrame: (incoming) => {
       if (incoming.op === 'publish' || incoming.id !== id) return;

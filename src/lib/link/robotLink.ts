@@ -55,7 +55,7 @@ export interface ServiceCall {
   type?: string;
   args: Payload;
   timeoutSec: number;
-  /** For cancels, which may take the socket that is kept open for Stop. */
+  /** For cancels, which may take the socket kept open for Stop, and dial while the link is down. */
   isUrgent?: boolean;
 }
 
@@ -71,6 +71,8 @@ export interface ActionGoal {
   action: string;
   type: string;
   args: Payload;
+  /** On the goal's own socket, where it cannot be throttled. */
+  wantsFeedback: boolean;
 }
 
 export type GoalEnd =
@@ -99,7 +101,7 @@ export interface DriveTopic {
   topic: string;
   /** Null until it is known. Nothing is advertised meanwhile, because a wrong type sticks. */
   type: string | null;
-  zero: Payload;
+  zero(): Payload;
 }
 
 /** One robot's rosbridge, over as many sockets as that takes. Names are given in full. */
@@ -125,9 +127,10 @@ export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> 
   drainTelemetry(signal?: AbortSignal): Promise<boolean>;
   /** The goal keeps its socket through an outage, since its result may still come. */
   sendGoal(goal: ActionGoal, handlers: GoalHandlers): SentGoal;
-  setDriveTopic(driveTopic: DriveTopic): void;
+  /** Every topic that velocity may go to. Zeros go to them all, in this order. */
+  setDriveTopics(topics: readonly DriveTopic[]): void;
   /** Publishes one velocity. False unless the link is responsive; it is never queued. */
-  drive(message: Payload): boolean;
+  drive(topic: string, message: Payload): boolean;
   /** Publishes zero three times, now or first thing when the link is back. */
   halt(): void;
   /** Dials now unless connected. */

@@ -34,13 +34,13 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
   const connection = createConnection(link);
   const discovery = createDiscovery(context);
   const localization = createLocalization(context, { discovery });
-  const motion = createMotion(context, { discovery, isInForeground, pending });
+  const motion = createMotion(context, { discovery, localization, isInForeground, pending });
 
   async function close(): Promise<PendingMotion | null> {
-    const owed = await motion.windDown();
+    await motion.windDown();
     closer.abort();
     await link.close();
-    return { ...owed, hasZeros: link.health.owesZeros };
+    return motion.pending.getState();
   }
 
   return {

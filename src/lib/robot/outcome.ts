@@ -1,3 +1,7 @@
+import { isRecord } from '../model/payload';
+import type { GoalEnding } from '../ros/frames';
+import { failureOf, missedWaypointsOf, replyText } from '../ros/navigation';
+
 /** How a command ended, as far as there is evidence. `message` is in plain words. */
 export type Outcome =
   | { kind: 'succeeded'; message: string; reply?: unknown }
@@ -14,3 +18,38 @@ export type Outcome =
 
 export type FailureCode =
   'rejected' | 'aborted' | 'refused' | 'timeout' | 'wrongType' | 'noImage' | 'storage';
+
+export const CANCELED: Outcome = { kind: 'canceled' };
+export const NOT_CONNECTED: Outcome = { kind: 'notSent', message: 'The robot is not connected' };
+
+const REFUSAL_WORDS = new Map([
+  ['Action goal was rejected', 'The robot rejected the goal. Check that Nav2 is active'],
+  ['No action server available', 'No action server available. Check that it is running'],
+]);
+
+/** For a goal that the bridge or the server would not take. */
+export function outcomeOfRefusal(reply: string): Outcome {
+  return { kind: 'failed', code: 'rejected', message: REFUSAL_WORDS.get(reply) ?? reply, reply };
+}
+
+/** An answer that carries `success: false` is a failure, whatever the bridge made of it. */
+export function outcomeOfReply(reply: unknown, successWords: string): Outcome {
+  if (!isRecord(reply) || reply.success !== false) {
+    return { kind: 'succeeded', message: replyText(reply) || successWords, reply };
+  }
+  const message = replyText(reply) || 'The robot replied with success: false';
+  return { kind: 'failed', code: 'refused', message, reply };
+}
+
+export function outcomeOfResult(actionType: string, ending: GoalEnding, reply: unknown): Outcome {
+  if (ending === 'canceled') return CANCELED;
+  const failure = failureOf(actionType, reply);
+  if (ending === 'aborted') {
+    const message = 'The robot gave up on the goal without saying why';
+    return { kind: 'failed', code: 'aborted', message, ...failure, reply };
+  }
+  const missed = missedWaypointsOf(reply);
+  if (missed) return { kind: 'failed', code: 'refused', ...missed, reply };
+  const outcome = outcomeOfReply(reply, 'Succeeded');
+  return outcome.kind === 'failed' ? { ...outcome, ...failure } : outcome;
+}

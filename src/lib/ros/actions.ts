@@ -4,7 +4,6 @@ import { z } from 'zod';
 import type { Payload } from '../model/payload';
 
 export const GOAL_LIST_TYPE = 'action_msgs/msg/GoalStatusArray';
-export const CANCEL_TYPE = 'action_msgs/srv/CancelGoal';
 
 /** Goal id to status, oldest goal first. Finished goals stay listed for a while. */
 export type GoalList = ReadonlyMap<string, number>;
@@ -26,17 +25,35 @@ export const feedbackMessageSchema = z.object({ goal_id: goalIdSchema, feedback:
 
 const EVERY_GOAL = 'AAAAAAAAAAAAAAAAAAAAAA==';
 
-/** A zero id with a zero stamp cancels every goal, whoever sent it. */
-export function cancelRequest(goalId: string | null): Payload {
-  return { goal_info: { goal_id: { uuid: goalId ?? EVERY_GOAL }, stamp: { sec: 0, nanosec: 0 } } };
+/** A frozen server takes the cancel when it thaws, as long as the bridge has not given up. */
+const CANCEL_TIMEOUT_SEC = 15;
+
+/** It works on every release and from any socket. A null id cancels every goal, whoever sent it. */
+export function cancelCall(
+  action: string,
+  goalId: string | null,
+): { service: string; type: string; args: Payload; timeoutSec: number } {
+  const goal_info = { goal_id: { uuid: goalId ?? EVERY_GOAL }, stamp: { sec: 0, nanosec: 0 } };
+  const service = `${action}/_action/cancel_goal`;
+  const type = 'action_msgs/srv/CancelGoal';
+  return { service, type, args: { goal_info }, timeoutSec: CANCEL_TIMEOUT_SEC };
 }
 
 /** 3, "terminated", proves no end: a goal that is still canceling gets it too. */
 const UNKNOWN_GOAL = 2;
 
-export const cancelReplySchema = z
-  .object({ return_code: z.number(), goals_canceling: z.array(z.unknown()) })
-  .transform(({ return_code, goals_canceling }) => ({
-    isGoalGone: return_code === UNKNOWN_GOAL,
-    foundNothing: return_code === 0 && goals_canceling.length === 0,
-  }));
+const cancelReplySchema = z.object({
+  return_code: z.number(),
+  goals_canceling: z.array(z.unknown()),
+});
+
+/** Whether the server is gone, or does not have the goal, or for a null id any goal. */
+export function foundNoGoal(
+  reply: { values: unknown } | { message: string },
+  goalId: string | null,
+): boolean {
+  if ('message' in reply) return reply.message.endsWith('does not exist');
+  const answer = cancelReplySchema.safeParse(reply.values).data;
+  if (goalId !== null) return answer?.return_code === UNKNOWN_GOAL;
+  return answer?.return_code === 0 && answer.goals_canceling.length === 0;
+}

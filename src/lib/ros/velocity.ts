@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { zeroStampHeader } from './geometry';
 import type { Payload } from '../model/payload';
 
 export const VELOCITY_TYPES = {
@@ -22,9 +21,25 @@ export function velocityKindOf(type: string | null): VelocityKind | null {
   return fullType === VELOCITY_TYPES.twistStamped ? 'twistStamped' : null;
 }
 
-export function velocityMessage(kind: VelocityKind, { linear, angular }: Velocity): Payload {
+/** Nav2's velocity smoother as nav2_bringup wires it. From Jazzy on, the collision monitor follows. */
+export const SMOOTHER = {
+  node: '/velocity_smoother',
+  input: '/cmd_vel_nav',
+  output: '/cmd_vel',
+  lastNodes: ['/velocity_smoother', '/collision_monitor'],
+};
+
+/** `stampMs` is on the robot's clock. Null gives a zero stamp, which a controller reads as now. */
+export function velocityMessage(
+  kind: VelocityKind,
+  { linear, angular }: Velocity,
+  { frame, stampMs }: { frame: string; stampMs: number | null },
+): Payload {
+  // Rounded down, as it must never be ahead, and whole, as a fraction kills the bridge.
+  const wholeMs = Math.floor(stampMs ?? 0);
+  const stamp = { sec: Math.floor(wholeMs / 1000), nanosec: (wholeMs % 1000) * 1e6 };
   const twist = { linear: { x: linear, y: 0, z: 0 }, angular: { x: 0, y: 0, z: angular } };
-  return kind === 'twist' ? twist : { header: zeroStampHeader('base_link'), twist };
+  return kind === 'twist' ? twist : { header: { stamp, frame_id: frame }, twist };
 }
 
 const speed = z.number().default(0);

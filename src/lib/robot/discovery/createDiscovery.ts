@@ -9,7 +9,15 @@ import {
 } from './discovery';
 import { createFieldLookup } from './fieldLookup';
 import { briefly, createQuestions } from './questions';
-import { ACTIONS, anyoneListensTo, SERVICES, TOPICS, typeOfService, typeOfTopic } from './rosapi';
+import {
+  ACTIONS,
+  anyoneListensTo,
+  publishersOf,
+  SERVICES,
+  TOPICS,
+  typeOfService,
+  typeOfTopic,
+} from './rosapi';
 import { createLive } from '../../base/live';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import { whileConnected } from '../listening';
@@ -97,6 +105,7 @@ export function createDiscovery(context: PartContext): Discovery {
     topicType: (topic) => askBriefly(typeOfTopic(inFull(topic))),
     serviceType: (service) => askBriefly(typeOfService(inFull(service))),
     messageFields: (type) => briefly(context, lookUpFields(type)),
+    publishersOf: (topic) => askBriefly(publishersOf(inFull(topic))),
     hasListener: (topic) => askBriefly(anyoneListensTo(inFull(topic))),
     lifecycleState,
     navigatorState,

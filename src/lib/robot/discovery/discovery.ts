@@ -24,6 +24,8 @@ export interface Discovery {
   /** These apply the profile's namespace. */
   topicType(topic: string): Promise<string | null>;
   serviceType(service: string): Promise<string | null>;
+  /** The names of the nodes. */
+  publishersOf(topic: string): Promise<string[] | null>;
   hasListener(topic: string): Promise<boolean | null>;
   /** Of a lifecycle node, such as `/velocity_smoother`. */
   lifecycleState(node: string): Promise<LifecycleState>;

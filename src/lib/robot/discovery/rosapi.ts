@@ -36,6 +36,15 @@ export function typeOfService(service: string): Question<string> {
   return { service: '/rosapi/service_type', type, args: { service }, answer: knownType };
 }
 
+export function publishersOf(topic: string): Question<string[]> {
+  return {
+    service: '/rosapi/publishers',
+    type: 'rosapi_msgs/srv/Publishers',
+    args: { topic },
+    answer: z.object({ publishers: names }).transform(({ publishers }) => publishers),
+  };
+}
+
 export function anyoneListensTo(topic: string): Question<boolean> {
   return {
     service: '/rosapi/subscribers',

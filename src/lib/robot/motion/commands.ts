@@ -1,16 +1,14 @@
 /* A mission's service calls, publishes and action goals, and what counts as their success. */
-import { NOT_CONNECTED, outcomeOfReply } from './goalVerdict';
+import type { TrackedGoal } from './actionClient';
 import type { Command } from './motion';
-import type { TrackedGoal } from './trackedGoal';
 import { formatDuration } from '../../base/text';
 import { firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
 import type { Discovery } from '../discovery/discovery';
-import type { Outcome } from '../outcome';
+import { CANCELED, NOT_CONNECTED, type Outcome, outcomeOfReply } from '../outcome';
 import type { PartContext } from '../robot';
 
 export const SENT: Outcome = { kind: 'succeeded', message: 'Sent' };
-export const CANCELED: Outcome = { kind: 'canceled' };
 
 function timedOut(what: string, { timeoutSec }: Command): Outcome {
   const message = `Timed out: no ${what} within ${formatDuration(timeoutSec * 1000)}`;
@@ -66,13 +64,13 @@ export async function awaitAction(
 ): Promise<Outcome> {
   const limits = { timeoutMs: command.timeoutSec * 1000 };
   const outcome = await firstValue<Outcome>(clock, limits, (report) => {
-    const message = `The link dropped while ${goal.server.board.action} was running`;
-    const onStatus = (): void => void (goal.hasLeft && report({ kind: 'unknown', message }));
+    const message = `The link dropped while ${goal.client.action.name} was running`;
+    const onStatus = (): void => void (goal.sent?.hasLeft && report({ kind: 'unknown', message }));
     void goal.outcome.then(report);
     link.on('status', onStatus);
     return () => link.off('status', onStatus);
   });
   if (outcome) return outcome;
-  goal.cancel();
-  return timedOut(`result from ${goal.server.board.action}`, command);
+  goal.client.cancel(goal);
+  return timedOut(`result from ${goal.client.action.name}`, command);
 }

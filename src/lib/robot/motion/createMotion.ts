@@ -1,77 +1,138 @@
-import { awaitAction, callService, CANCELED, publish, SENT, wrongType } from './commands';
-import { watchDoubts } from './doubts';
-import { NOT_CONNECTED } from './goalVerdict';
-import { HandDriving } from './handDriving';
+import type { GoalFacts } from './actionClient';
+import { ActionClients } from './actionClients';
+import { awaitAction, callService, publish, SENT, wrongType } from './commands';
+import { liveIds, needsCancel } from './goalMachine';
 import type { Command, GoalRequest, Motion, Mover, PendingMotion, Takeover } from './motion';
-import { Navigation } from './navigation';
-import { OwnGoals } from './ownGoals';
-import { Stopping } from './stopping';
-import { type TypeFinder, VelocityOutput } from './velocityOutput';
+import { showGoal } from './shownGoal';
+import { Stop } from './stop';
+import { Teleop } from './teleop';
+import { VelocityOutput } from './velocityOutput';
 import { waitUntil } from './waitUntil';
 import { catchAndLog } from '../../base/diagnostics';
 import { createLive, type Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
-import { NAVIGATE_TYPE, navigationGoal } from '../../ros/navigation';
+import { navigationGoal, NAVIGATOR } from '../../ros/navigation';
 import { readVelocity, velocityKindOf } from '../../ros/velocity';
-import type { Outcome } from '../outcome';
+import type { Discovery } from '../discovery/discovery';
+import type { Localization } from '../localization/localization';
+import { CANCELED, NOT_CONNECTED, type Outcome } from '../outcome';
 import type { PartContext } from '../robot';
 
 const TYPE_WAIT_MS = 1500;
 const PARTING_MS = 1500;
+const CANCEL_DUE_MS = 2000;
 const STICK_HELD: Outcome = { kind: 'notSent', message: 'The joystick is being held' };
 const OFF_SCREEN: Outcome = { kind: 'notSent', message: 'The app left the screen first' };
 
 export interface OwnedMotion extends Motion {
   /** Stops what this app started, and waits briefly to see it end. Nothing starts afterwards. */
-  windDown(): Promise<Omit<PendingMotion, 'hasZeros'>>;
+  windDown(): Promise<void>;
 }
 
 interface MotionParts {
-  discovery: TypeFinder;
+  discovery: Discovery;
+  localization: Localization;
   isInForeground: Live<boolean>;
   pending?: PendingMotion | null;
 }
 
-export function createMotion(
-  context: PartContext,
-  { discovery, isInForeground, pending }: MotionParts,
-): OwnedMotion {
-  const { profile, link, closed } = context;
-  const listeners = new Set<(takeover: Takeover, by: 'us') => void>();
+const stepFacts = (label: string): GoalFacts => ({ owner: 'mission', pose: null, label });
+
+export function createMotion(context: PartContext, parts: MotionParts): OwnedMotion {
+  const { profile, link, clock, closed } = context;
+  const { discovery, localization, isInForeground, pending: left = null } = parts;
+  const { odometry } = localization;
+  const listeners = new Set<Parameters<Motion['onTakeover']>[0]>();
   const mayDrive = createLive(isInForeground.getState());
-  const output = new VelocityOutput(context, discovery);
-  const own = new OwnGoals(context);
-  const navigation = new Navigation(context, own);
-  const hand = new HandDriving(context, output, mayDrive, () => {
-    own.cancel();
-    stopping.yieldToStick();
-    announce('stick');
-  });
-  const stopping = new Stopping(context, { hand, own, navigation });
-  const wasLeftMoving = !!pending && (pending.hasZeros || pending.goals.length > 0);
-  const doubts = watchDoubts(context, { own, navigation }, wasLeftMoving);
+  const mover = createLive<Mover>('nobody');
+  const pending = createLive(left);
+  const mayStillBeMoving = createLive(left !== null && (left.hasZeros || left.goals.length > 0));
+  const isCancelUnconfirmed = createLive(false);
+  const navigation = { action: profile.navActionName, type: NAVIGATOR.type };
   let isWindingDown = false;
   let interruptionCount = 0;
+  let wasConnected = false;
 
-  function announce(takeover: Takeover): void {
-    interruptionCount++;
-    for (const listener of [...listeners]) catchAndLog(() => listener(takeover, 'us'));
+  const output = new VelocityOutput(context, parts);
+  const clients = new ActionClients(context, discovery.catalog);
+  const hasGoal = (): boolean => clients.running.length > 0;
+  const teleop = new Teleop(context, { output, odometry, mayDrive, hasGoal, onPush });
+  const stop = new Stop(context, { clients, teleop, odometry, onRemoteStop });
+  const shown = showGoal(context, clients, { localization, mover });
+
+  function onPush(): () => void {
+    const isDriven = !['nobody', 'stick'].includes(mover.getState());
+    stop.drop();
+    clients.cancelOwn();
+    const cancelExternal = clients.beginCancelingExternal(isDriven);
+    cancelExternal();
+    announce('stick');
+    return cancelExternal;
   }
 
-  /** A phone holds timers back while the app is away, and would send these on its return. */
-  function followScreen(isOnScreen: boolean): void {
-    mayDrive.set(isOnScreen && !isWindingDown);
-    if (isOnScreen) return;
+  function onRemoteStop(): void {
+    teleop.letGo();
+    clients.cancelOwn();
+    announce('stop', 'anotherConsole');
+  }
+
+  function announce(takeover: Takeover, by: 'us' | 'anotherConsole' = 'us'): void {
     interruptionCount++;
-    own.withdrawUnsent(OFF_SCREEN);
+    for (const listener of [...listeners]) catchAndLog(() => listener(takeover, by));
+  }
+
+  function whoMoves(): Mover {
+    const goals = clients.goals.filter(
+      ({ state }) => ['queued', 'sent', 'running'].includes(state.phase) || liveIds(state)[0],
+    );
+    if (teleop.source !== null) return 'stick';
+    if (goals.some(({ state, parent }) => !(parent?.state ?? state).isExternal)) return 'ownGoal';
+    if (goals.length > 0) return 'externalGoal';
+    if (teleop.isDrivingOrBraking) return 'stick';
+    return odometry.getState().kind === 'moving' ? 'unknown' : 'nobody';
+  }
+
+  function whatIsPending(): PendingMotion | null {
+    const goals = clients.running.flatMap(({ client: { action }, facts, state }) => {
+      const { owner, pose, label } = facts;
+      const { id, type } = state;
+      const isCanceling = state.cancel !== null;
+      if (owner === 'external' || id === null || (state.phase === 'lost' && !isCanceling))
+        return [];
+      return { action: action.name, type, id, owner, pose, label, isCanceling };
+    });
+    const stopPressedAt = stop.pendingSince.getState();
+    const hasZeros = link.health.owesZeros;
+    return stopPressedAt !== null || hasZeros || goals[0]
+      ? { stopPressedAt, hasZeros, goals }
+      : null;
+  }
+
+  /** All that is shown of the robot as a whole is derived here, after any change. */
+  function derive(): void {
+    const isConnected = link.status === 'connected';
+    const { owesZeros } = link.health;
+    if (isConnected && !owesZeros) mayStillBeMoving.set(false);
+    if (wasConnected && !isConnected && (owesZeros || hasGoal() || mover.getState() !== 'nobody')) {
+      mayStillBeMoving.set(true);
+    }
+    wasConnected = isConnected;
+    const isOverdue = clients.goals.some(({ state }) => {
+      const isRunning = needsCancel(state) && state.phase !== 'unacknowledged';
+      return isRunning && clock.uptimeMs() - state.cancel!.sinceMs >= CANCEL_DUE_MS;
+    });
+    isCancelUnconfirmed.set(isConnected && isOverdue);
+    mover.set(whoMoves());
+    const next = whatIsPending();
+    if (JSON.stringify(next) !== JSON.stringify(pending.getState())) pending.set(next);
   }
 
   /** Why nothing that moves the robot may start now, if so. */
   function refusal(signal?: AbortSignal): Outcome | null {
     if (signal?.aborted) return CANCELED;
-    if (link.status !== 'connected' || isWindingDown || closed.aborted) return NOT_CONNECTED;
+    if (link.status !== 'connected' || isWindingDown) return NOT_CONNECTED;
     if (!isInForeground.getState()) return OFF_SCREEN;
-    return hand.isStickPushed ? STICK_HELD : null;
+    return teleop.source === 'stick' ? STICK_HELD : null;
   }
 
   async function navigate(request: GoalRequest): Promise<Outcome> {
@@ -85,31 +146,18 @@ export function createMotion(
       const message = `This place is in the frame "${pose.frame}", but the robot's map frame is "${profile.mapFrame}"`;
       return { kind: 'notSent', message };
     }
-    hand.endPulse();
-    const { action } = own.navigator.board;
-    const goal = own.launch({ action, type: NAVIGATE_TYPE, args: navigationGoal(pose), signal });
-    navigation.show(goal, request);
+    if (teleop.source === 'step') teleop.sendZeros();
+    const goal = clients.launch({ ...navigation, facts: request, signal }, navigationGoal(pose));
     if (owner === 'operator') announce('goal');
     return goal.outcome;
   }
 
-  async function rejoinGoal(goalId: string | null, request: GoalRequest): Promise<Outcome> {
-    if (isWindingDown || closed.aborted) return { kind: 'unknown', message: 'Not connected' };
-    const goal = own.rejoin(own.navigator.board, goalId, request.signal);
-    if (goalId !== null) navigation.show(goal, request);
-    return goal.outcome;
-  }
-
   async function sendAction(command: Command): Promise<Outcome> {
-    const { target, type, payload: args, signal } = command;
+    const { target: action, type, payload, signal } = command;
     const refused = refusal(signal);
     if (refused) return refused;
-    hand.endPulse();
-    const action = inNamespace(profile, target);
-    const goal = own.launch({ action, type, args, signal });
-    if (goal.server === own.navigator) {
-      navigation.show(goal, { owner: 'mission', pose: null, label: action });
-    }
+    if (teleop.source === 'step') teleop.sendZeros();
+    const goal = clients.launch({ action, type, facts: stepFacts(action), signal }, payload);
     return awaitAction(context, goal, command);
   }
 
@@ -122,52 +170,60 @@ export function createMotion(
       const message = `A message on ${output.topic} may set only linear.x and angular.z, as numbers`;
       return { kind: 'failed', code: 'refused', message };
     }
-    if (!refusal(command.signal)) await waitUntil(context, output.isReady.getState, TYPE_WAIT_MS);
+    if (!refusal(command.signal)) await waitUntil(context, () => output.isReady, TYPE_WAIT_MS);
     const refused = isOvertaken() ? CANCELED : refusal(command.signal);
     if (refused) return refused;
-    own.cancel();
-    stopping.withdrawConfirmation();
-    return hand.pulse(velocity) ? SENT : NOT_CONNECTED;
+    stop.drop();
+    clients.cancelOwn();
+    return teleop.sendOnce(velocity) ? SENT : NOT_CONNECTED;
   }
 
-  closed.addEventListener('abort', isInForeground.subscribe(followScreen));
-  for (const owed of pending?.goals ?? []) own.rejoin(owed, owed.id).cancel();
-  if (pending?.stopPressedAt) stopping.press();
-  else if (pending?.hasZeros) hand.halt();
-
-  const mover = createLive<Mover>('nobody');
-  function followMover(): void {
-    const goalOwner = navigation.isUnderWay && navigation.goal.getState()?.owner;
-    if (hand.isStickPushed) mover.set('stick');
-    else if (goalOwner === 'external') mover.set('externalGoal');
-    else mover.set(goalOwner || own.running.length > 0 ? 'ownGoal' : 'nobody');
+  for (const { id, isCanceling, action, type, ...facts } of left?.goals ?? []) {
+    const goal = clients.adopt({ action, type, facts }, id);
+    if (isCanceling) goal.client.cancel(goal);
   }
-  output.velocity.subscribe(followMover);
-  navigation.goal.subscribe(followMover);
-  own.on('change', followMover);
+  if (left?.hasZeros) teleop.expectLateMotion();
+  if (left?.stopPressedAt) stop.press(left.stopPressedAt);
+  else if (left?.hasZeros) teleop.halt();
+
+  link.on('health', derive);
+  clients.on('change', derive);
+  for (const source of [output.velocity, stop.pendingSince, odometry]) source.subscribe(derive);
+  odometry.subscribe(() => mover.getState() === 'unknown' && clients.cancelLateLeftovers());
+  // A phone holds timers back while the app is away, and would send what waits on its return.
+  isInForeground.subscribe((isOnScreen) => {
+    mayDrive.set(isOnScreen && !isWindingDown);
+    if (isOnScreen) return;
+    interruptionCount++;
+    clients.withdrawUnsent(OFF_SCREEN);
+  });
+  derive();
 
   return {
-    velocity: output.velocity,
-    ...doubts,
+    ...shown,
     mover,
-    stickFault: createLive(null),
-    stickRoute: createLive(null),
-    stopDoubt: createLive(null),
-    pending: createLive(pending ?? null),
-    setStickRoute: () => undefined,
-    dropStop: () => stopping.yieldToStick(),
-    goal: navigation.goal,
-    stopState: stopping.state,
-    grabStick: () => hand.grab(),
+    pending,
+    mayStillBeMoving,
+    isCancelUnconfirmed,
+    velocity: output.velocity,
+    stickRoute: output.route,
+    stickFault: teleop.fault,
+    stopState: stop.state,
+    stopDoubt: stop.doubt,
+    grabStick: () => teleop.grab(),
+    setStickRoute: (route) => output.setRoute(route),
     navigate,
-    rejoinGoal,
     sendAction,
-    reclaimAction({ target, type, signal }) {
-      if (isWindingDown || closed.aborted) return;
-      own.rejoin({ action: inNamespace(profile, target), type }, null, signal);
+    async rejoinGoal(goalId, request) {
+      if (isWindingDown) return { kind: 'unknown', message: 'Not connected' };
+      return clients.adopt({ ...navigation, facts: request, signal: request.signal }, goalId)
+        .outcome;
     },
-    cancelGoal: () => navigation.cancel(),
-    dismissGoal: () => navigation.dismiss(),
+    reclaimAction({ target: action, type, signal }) {
+      const name = inNamespace(profile, action);
+      const id = left?.goals.find((goal) => goal.action === name)?.id ?? null;
+      if (!isWindingDown) clients.adopt({ action, type, facts: stepFacts(action), signal }, id);
+    },
     callService: (command) => callService(context, command),
     publish(command) {
       const countBefore = interruptionCount;
@@ -178,9 +234,10 @@ export function createMotion(
     },
     stop() {
       if (closed.aborted) return;
-      stopping.press();
+      stop.press();
       announce('stop');
     },
+    dropStop: () => stop.drop(),
     onTakeover(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
@@ -188,14 +245,11 @@ export function createMotion(
     async windDown() {
       isWindingDown = true;
       mayDrive.set(false);
-      own.cancelAfresh();
+      clients.cancelOwn();
       const isQuiet = (): boolean =>
-        own.running.length === 0 && stopping.state.getState() !== 'stopping';
+        clients.running.every(({ state }) => state.isExternal) &&
+        stop.state.getState() !== 'stopping';
       await waitUntil(context, () => link.status !== 'connected' || isQuiet(), PARTING_MS);
-      return {
-        stopPressedAt: stopping.isPending ? context.clock.now() : null,
-        goals: own.identified,
-      };
     },
   };
 }

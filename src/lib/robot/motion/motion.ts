@@ -18,8 +18,8 @@ export interface StickGrip {
   release(): void;
 }
 
-/** `interrupted`: the finger is down and its touch is dead. `notMoving`: the wheels do not follow. */
-export type StickFault = 'interrupted' | 'notMoving';
+/** The finger is down and its touch is dead, or the wheels do not follow a push, or a release. */
+export type StickFault = 'interrupted' | 'notMoving' | 'stillMoving';
 
 /** Through Nav2's velocity smoother and collision monitor, or straight to the base. */
 export type StickRoute = 'smoother' | 'direct';

@@ -1,8 +1,12 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { StickRoute } from './motion';
 import { clamp } from '../../base/geometry/pose';
 import { createLive } from '../../base/live';
-import { sleep } from '../../base/time/waiting';
+import type { Payload } from '../../model/payload';
 import { inNamespace } from '../../model/profile';
 import {
+  SMOOTHER,
   type Velocity,
   VELOCITY_TYPES,
   type VelocityKind,
@@ -11,89 +15,152 @@ import {
 } from '../../ros/velocity';
 import type { Discovery } from '../discovery/discovery';
 import { whileConnected } from '../listening';
+import type { Localization } from '../localization/localization';
 import type { PartContext } from '../robot';
 
 export const STILL: Velocity = { linear: 0, angular: 0 };
 
-const ASK_AGAIN_MS = 3000;
+const SURVEY_MS = 5000;
+/** By then, a robot that can be asked for its type has answered. */
+const ANSWER_MS = 10_000;
 
-export type TypeFinder = Pick<Discovery, 'topicType' | 'catalog'>;
-
-/** The one way out for velocity: within the profile's limits, in the type that the robot takes. */
+/** The one way out for velocity: within the profile's limits, in the robot's type, by the chosen route. */
 export class VelocityOutput {
   readonly topic: string;
   /** What was last sent. */
   readonly velocity = createLive(STILL);
+  readonly route = createLive<StickRoute | null>(null);
   /** False for the first second at most, while the robot is asked for its type. */
-  readonly isReady = createLive(false);
-  private kind: VelocityKind | null = null;
+  isReady: boolean;
+  private kind: VelocityKind | null;
+  private isGuessInUse = false;
   private owesTypedZeros = false;
+  private wantedRoute: StickRoute;
+  /** `fed`: it has been active, and feeds the velocity topic. */
+  private smoother: 'unknown' | 'unrelated' | 'fed' | 'active' = 'unknown';
+  private connectedAtMs = 0;
 
   constructor(
     private readonly context: PartContext,
-    private readonly discovery: TypeFinder,
+    private readonly parts: { discovery: Discovery; localization: Localization },
   ) {
-    const { profile, link } = context;
+    const { profile, clock } = context;
+    const { catalog } = parts.discovery;
     this.topic = inNamespace(profile, profile.cmdVelTopic);
-    if (profile.velocityType !== 'auto') {
-      this.adopt(profile.velocityType);
-      this.isReady.set(true);
-      return;
-    }
-    // An empty message is a zero in both types, so Stop need not wait for the answer.
-    link.setDriveTopic({ topic: this.topic, type: null, zero: {} });
+    this.kind = profile.velocityType === 'auto' ? null : profile.velocityType;
+    this.isReady = this.kind !== null;
+    this.wantedRoute = profile.velocityRoute === 'direct' ? 'direct' : 'smoother';
+    this.declareTopics();
+    catalog.subscribe(({ topics }) => this.learnKind(topics?.get(this.topic) ?? null));
     whileConnected(context, () => {
-      const lost = new AbortController();
-      void this.detect(lost.signal);
-      return () => lost.abort();
+      this.connectedAtMs = clock.uptimeMs();
+      void this.askKind().then(() => this.survey());
+      // A base or Nav2 may start later, and Nav2 is inactive until the robot is localized.
+      return clock.every(SURVEY_MS, () => {
+        const { topics, services } = catalog.getState();
+        if (this.kind === null && topics) void this.askKind();
+        if (services?.includes(inNamespace(profile, `${SMOOTHER.node}/get_state`))) this.survey();
+      });
     });
   }
 
+  setRoute(route: StickRoute): void {
+    this.wantedRoute = route;
+    this.route.set(this.smoother === 'active' ? route : null);
+  }
+
+  /** Asks whether the smoother is there to drive through. */
+  survey(): void {
+    if (this.smoother !== 'unrelated' && this.isReady) void this.askSmoother();
+  }
+
   /** False where it did not leave the phone. */
-  send({ linear, angular }: Velocity): boolean {
+  send({ linear, angular }: Velocity, isDirect: boolean): boolean {
     const { profile, link } = this.context;
-    if (!this.isReady.getState()) return false;
+    if (!this.isReady) return false;
     const limited = {
       linear: clamp(linear, -profile.maxLinear, profile.maxLinear),
       angular: clamp(angular, -profile.maxAngular, profile.maxAngular),
     };
-    if (!link.drive(velocityMessage(this.kind ?? this.adopt('twist'), limited))) return false;
-    const shown = this.velocity.getState();
-    if (shown.linear !== limited.linear || shown.angular !== limited.angular) {
-      this.velocity.set(limited);
-    }
+    const isSmoothed = !isDirect && this.route.getState() === 'smoother';
+    this.useGuess();
+    const topic = isSmoothed ? inNamespace(profile, SMOOTHER.input) : this.topic;
+    if (!link.drive(topic, this.message(limited))) return false;
+    if (!shallow(limited, this.velocity.getState())) this.velocity.set(limited);
     return true;
   }
 
   halt(): void {
-    if (!this.isReady.getState()) this.owesTypedZeros = true;
-    else if (this.kind === null) this.adopt('twist');
+    this.owesTypedZeros ||= !this.isReady;
+    this.useGuess();
     this.context.link.halt();
     this.velocity.set(STILL);
   }
 
-  /** A wrong type sticks once advertised, so the guess of Twist waits until it is needed. */
-  private async detect(lost: AbortSignal): Promise<void> {
-    const { profile, clock } = this.context;
-    do {
-      const kind = velocityKindOf(await this.discovery.topicType(profile.cmdVelTopic));
-      if (lost.aborted) return;
-      if (kind) this.adopt(kind);
-      this.isReady.set(true);
-      if (this.owesTypedZeros) this.halt();
-      this.owesTypedZeros = false;
-      // A robot that answers questions may start its base later.
-    } while (
-      (await sleep(clock, ASK_AGAIN_MS, lost)) &&
-      this.kind === null &&
-      this.discovery.catalog.getState().topics !== null
+  /** A controller drops a message whose stamp is old, so only live odometry's will do. */
+  private message(velocity: Velocity): Payload {
+    const { odometry, latestStampMs } = this.parts.localization;
+    const stampMs = odometry.getState().kind === 'unheard' ? null : latestStampMs();
+    const frame = this.context.profile.baseFrame || 'base_link';
+    return velocityMessage(this.kind ?? 'twist', velocity, { frame, stampMs });
+  }
+
+  /**
+   * A wrong type sticks once it is advertised, and rosapi then repeats it. Unadvertised, a bridge
+   * takes the robot's own type. So the guess of Twist is advertised only where nobody can be asked.
+   */
+  private useGuess(): void {
+    const { link, clock } = this.context;
+    if (this.kind !== null || this.isGuessInUse || !this.isReady) return;
+    const isLate = clock.uptimeMs() - this.connectedAtMs >= ANSWER_MS;
+    const isMute = isLate && this.parts.discovery.catalog.getState().topics === null;
+    this.isGuessInUse = link.status === 'connected' && (link.health.roundTripMs === null || isMute);
+    if (this.isGuessInUse) this.declareTopics();
+  }
+
+  private declareTopics(): void {
+    const kind = this.kind ?? (this.isGuessInUse ? 'twist' : null);
+    const type = kind && VELOCITY_TYPES[kind];
+    // An empty message is a zero in both types, so Stop need not wait for the answer.
+    const zero = (): Payload => (kind ? this.message(STILL) : {});
+    const hasSmoother = this.smoother === 'fed' || this.smoother === 'active';
+    const input = hasSmoother ? [inNamespace(this.context.profile, SMOOTHER.input)] : [];
+    this.context.link.setDriveTopics(
+      [...input, this.topic].map((topic) => ({ topic, type, zero })),
     );
   }
 
-  private adopt(kind: VelocityKind): VelocityKind {
+  private async askKind(): Promise<void> {
+    const { profile, link } = this.context;
+    if (profile.velocityType !== 'auto') return;
+    this.learnKind(await this.parts.discovery.topicType(profile.cmdVelTopic));
+    if (link.status !== 'connected') return;
+    this.isReady = true;
+    if (this.owesTypedZeros && this.velocity.getState() === STILL) this.halt();
+    this.owesTypedZeros = false;
+  }
+
+  private learnKind(type: string | null): void {
+    const kind = velocityKindOf(type);
+    if (kind === null || this.context.profile.velocityType !== 'auto') return;
     this.kind = kind;
-    const zero = velocityMessage(kind, STILL);
-    this.context.link.setDriveTopic({ topic: this.topic, type: VELOCITY_TYPES[kind], zero });
-    return kind;
+    this.declareTopics();
+  }
+
+  /** An inactive smoother stays subscribed, and moves nothing. */
+  private async askSmoother(): Promise<void> {
+    const { profile } = this.context;
+    const { discovery } = this.parts;
+    const state = await discovery.lifecycleState(SMOOTHER.node);
+    if (state === 'active' && this.smoother === 'unknown') {
+      const nodes = await discovery.publishersOf(profile.cmdVelTopic);
+      const isFed = nodes?.some((node) => SMOOTHER.lastNodes.some((last) => node.endsWith(last)));
+      this.smoother = (isFed ?? profile.cmdVelTopic === SMOOTHER.output) ? 'fed' : 'unrelated';
+      this.declareTopics();
+    }
+    // With no answer, the last one stands: a slow link must not take the collision monitor away.
+    if (state === 'active' && this.smoother === 'fed') this.smoother = 'active';
+    if (state === 'inactive' && this.smoother === 'active') this.smoother = 'fed';
+    this.setRoute(this.wantedRoute);
   }
 }

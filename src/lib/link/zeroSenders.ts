@@ -10,27 +10,27 @@ const STALLED_LIFE_MS = 60_000;
  * Sockets kept only to deliver zeros. A bridge drops what it has not yet read when a socket
  * closes, so each stays open until a round trip shows that its zeros arrived.
  */
-export class ZeroCouriers {
+export class ZeroSenders {
   private readonly dismissals = new Set<Unsubscribe>();
 
   constructor(private readonly bridge: Bridge) {}
 
   /** Dials at once, outside the backoff. */
-  rescue(driveTopic: DriveTopic): void {
+  rescue(topics: readonly DriveTopic[]): void {
     const dismiss = (): void => {
       this.dismissals.delete(dismiss);
       socket.close();
     };
     const socket = new DriveSocket(this.bridge, {
       ...endingWith(dismiss),
-      onOpen: () => socket.halt(driveTopic, 'atOnce'),
+      onOpen: () => socket.halt(topics, 'atOnce'),
       onSilent: dismiss,
     });
     this.dismissals.add(dismiss);
   }
 
   /** Motion held up on a stalled socket can still arrive, so zeros go in behind it. */
-  follow(stalled: DriveSocket, driveTopic: DriveTopic): void {
+  follow(stalled: DriveSocket, topics: readonly DriveTopic[]): void {
     const dismiss = (): void => {
       this.dismissals.delete(dismiss);
       cancelDeadline();
@@ -39,7 +39,7 @@ export class ZeroCouriers {
     const cancelDeadline = this.bridge.clock.after(STALLED_LIFE_MS, dismiss);
     this.dismissals.add(dismiss);
     stalled.handlers = endingWith(dismiss);
-    stalled.halt(driveTopic, 'atOnce');
+    stalled.halt(topics, 'atOnce');
   }
 
   get isBusy(): boolean {

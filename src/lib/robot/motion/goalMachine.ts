@@ -1,0 +1,325 @@
+/* The life of one action goal, as a pure function. docs/goals.md has the diagram. */
+import type { GoalEnd } from '../../link/robotLink';
+import type { GoalList } from '../../ros/actions';
+import { goalEnding, type GoalEnding } from '../../ros/frames';
+import { failureOf, reportsSteadily } from '../../ros/navigation';
+import {
+  CANCELED,
+  NOT_CONNECTED,
+  type Outcome,
+  outcomeOfRefusal,
+  outcomeOfResult,
+} from '../outcome';
+
+/**
+ * - `queued`: it waits for earlier goals and cancels to end.
+ * - `sent`: it has left the phone, and nothing has been heard of it.
+ * - `running`: it is listed, or reports, or the bridge would not tell either way.
+ * - `ending`: its result or its listed end has come, and waits for the other.
+ * - `lost`: its caller has been told "unknown", and it may be running.
+ * - `unacknowledged`: it is not running, but a stalled socket or a slow server may still start it.
+ */
+type Phase = 'queued' | 'sent' | 'running' | 'ending' | 'lost' | 'unacknowledged' | 'ended';
+
+export interface Goal {
+  type: string;
+  isExternal: boolean;
+  phase: Phase;
+  /** When the phase began or last had news. Silence is measured from here. */
+  sinceMs: number;
+  /** Its result can come only on the socket that sent it. */
+  hasSocket: boolean;
+  /** False on a bridge that sends nothing but the result. */
+  expectsStatus: boolean;
+  /** The link has been down since the goal was last listed as live. */
+  hasOutage: boolean;
+  isReporting: boolean;
+  /** The server's status list. Null until heard on this connection. */
+  list: GoalList | null;
+  /** A bridge never says which id it gave a goal, so each id that is new to the list may be it. */
+  candidateIds: readonly string[];
+  otherIds: ReadonlySet<string> | null;
+  firstListedAtMs: number | null;
+  id: string | null;
+  result: { kind: GoalEnding; values: unknown } | null;
+  cancel: { sinceMs: number; isReplacement: boolean } | null;
+  /** The caller gets the first one. The screen shows the latest. */
+  outcome: Outcome | null;
+}
+
+export type GoalEvent =
+  | { kind: 'sent'; expectsStatus: boolean }
+  /** It was on the robot before this connection. */
+  | { kind: 'adopted'; id: string | null }
+  | { kind: 'withdrawn'; outcome: Outcome }
+  | { kind: 'cancel'; isReplacement: boolean }
+  /** `takenIds` are known to be other goals'. */
+  | { kind: 'listed'; list: GoalList; takenIds: ReadonlySet<string> }
+  | { kind: 'replied'; end: GoalEnd }
+  /** `silence`: `deadlineMs` has passed, and nothing is held up on the link. */
+  | { kind: 'feedback' | 'linkDown' | 'linkUp' | 'tick' | 'silence' }
+  /** The server has shown that it is not running this goal. */
+  | { kind: 'absent' };
+
+/** `cancelLeftovers`: the navigator may have died without canceling the path that it started. */
+export type GoalEffect = 'tellOutcome' | 'tellId' | 'sendCancel' | 'cancelLeftovers' | 'release';
+
+/** Another client's goal that is listed this close to ours could as well be ours. */
+const RACE_MS = 500;
+/** The list and the result come on different sockets, so each waits this long for the other. */
+const OTHER_SOCKET_MS = 1000;
+const PRESUMED_RUNNING_MS = 250;
+const ACCEPT_MS = 4000;
+const FEEDBACK_GAP_MS = 5000;
+const CANCEL_PATIENCE_MS = 5000;
+const LATE_START_MS = 60_000;
+
+const unknown = (message: string): Outcome => ({ kind: 'unknown', message });
+const NO_TRACE = unknown('The link dropped, and nothing shows how the goal ended');
+const NOT_TAKEN = unknown('The link dropped before the robot took the goal, so it is called off');
+const NOT_LISTED = unknown('The robot no longer has this goal, so how it ended is unknown');
+const WENT_QUIET = unknown('The goal is lost: Nav2 stopped reporting on it, and may have crashed');
+const CANCEL_UNCONFIRMED = unknown(
+  'The robot has not confirmed the cancel, and may still be moving',
+);
+const REPLACED: Outcome = { kind: 'replaced', by: 'anotherClient' };
+const NOT_ACCEPTED = outcomeOfRefusal(
+  'The robot did not accept the goal. Check that its action server is active',
+);
+
+export function newGoal(type: string, isExternal: boolean): Goal {
+  const link = { hasSocket: false, expectsStatus: true, hasOutage: false, isReporting: false };
+  const identity = {
+    list: null,
+    candidateIds: [],
+    otherIds: null,
+    firstListedAtMs: null,
+    id: null,
+  };
+  const ending = { result: null, cancel: null, outcome: null };
+  return { type, isExternal, phase: 'queued', sinceMs: 0, ...link, ...identity, ...ending };
+}
+
+export function advance(goal: Goal, event: GoalEvent, nowMs: number): [Goal, GoalEffect[]] {
+  if (goal.phase === 'ended') return [goal, []];
+  const next = transition(goal, event, nowMs);
+  const outcome = next.outcome === goal.outcome ? null : next.outcome;
+  const isPrompted = next.phase !== 'unacknowledged' && ['cancel', 'linkUp'].includes(event.kind);
+  const hasNewTarget = next.candidateIds.length > goal.candidateIds.length;
+  const isNews =
+    !goal.cancel || isPrompted || hasNewTarget || (next.isReporting && !goal.isReporting);
+  const wasAbandoned =
+    outcome?.kind === 'failed'
+      ? outcome.code === 'aborted' && outcome.errorCode === undefined
+      : outcome?.kind === 'unknown' && next.cancel !== null && next.id !== null;
+  const effects: (GoalEffect | false)[] = [
+    needsCancel(next) && isNews && 'sendCancel',
+    wasAbandoned && !next.isExternal && 'cancelLeftovers',
+    next.id !== null && next.id !== goal.id && 'tellId',
+    outcome !== null && 'tellOutcome',
+    next.phase === 'ended' && 'release',
+  ];
+  return [next, effects.filter((effect) => effect !== false)];
+}
+
+function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
+  const { phase, cancel } = goal;
+  switch (event.kind) {
+    case 'sent': {
+      const otherIds = goal.list && new Set(goal.list.keys());
+      const { expectsStatus } = event;
+      return enter('sent', { ...goal, hasSocket: true, expectsStatus, otherIds }, nowMs);
+    }
+    case 'adopted': {
+      const { id } = event;
+      const known = id !== null && { id, candidateIds: [id], firstListedAtMs: -Infinity };
+      return enter('running', { ...goal, ...known, hasOutage: true }, nowMs);
+    }
+    case 'withdrawn':
+      return end(goal, event.outcome);
+    case 'cancel': {
+      const isReplacement = event.isReplacement || cancel?.isReplacement === true;
+      const canceling = { ...goal, cancel: { sinceMs: cancel?.sinceMs ?? nowMs, isReplacement } };
+      return phase === 'queued' ? end(canceling, CANCELED) : canceling;
+    }
+    case 'listed':
+      return onListed(goal, event, nowMs);
+    case 'replied':
+      return onReply(goal, event.end, nowMs);
+    case 'feedback': {
+      const sinceMs = isContested(goal) ? goal.sinceMs : nowMs;
+      return { ...goal, phase: phase === 'ending' ? phase : 'running', isReporting: true, sinceMs };
+    }
+    case 'linkDown': {
+      const cutOff = { ...goal, list: null, isReporting: false, hasOutage: phase !== 'queued' };
+      // Whoever asked for it will not expect the robot to set off when the link returns.
+      return phase === 'sent' ? giveUp('lost', cutOff, NOT_TAKEN, nowMs) : cutOff;
+    }
+    case 'linkUp':
+      return { ...goal, sinceMs: nowMs, cancel: cancel && { ...cancel, sinceMs: nowMs } };
+    case 'tick': {
+      const isOverdue = cancel !== null && nowMs - cancel.sinceMs >= CANCEL_PATIENCE_MS;
+      return isOverdue && !goal.outcome ? settle(goal, CANCEL_UNCONFIRMED) : goal;
+    }
+    case 'silence':
+      return onSilence(goal, nowMs);
+    case 'absent':
+      return phase === 'ending' || phase === 'unacknowledged' ? goal : onAbsent(goal, nowMs);
+  }
+}
+
+function onListed(before: Goal, event: GoalEvent & { kind: 'listed' }, nowMs: number): Goal {
+  if (before.phase === 'queued') return { ...before, list: event.list };
+  const goal = identify(before, event, nowMs);
+  const { phase, id, candidateIds } = goal;
+  const isLive = liveIds(goal).length > 0;
+  if (listedEnding(goal)) {
+    // The result says more than the list, so it gets its chance.
+    if (!goal.hasSocket) return conclude(goal);
+    return phase === 'ending' ? goal : enter('ending', goal, nowMs);
+  }
+  if (phase === 'ending' || candidateIds.length === 0) return goal;
+  if (isLive && id !== null) {
+    const sinceMs = phase === 'running' ? goal.sinceMs : nowMs;
+    return { ...goal, phase: 'running', hasOutage: false, sinceMs };
+  }
+  if (phase === 'sent' || phase === 'running') return enter('running', goal, nowMs);
+  return isLive ? enter('lost', goal, nowMs) : onAbsent(goal, nowMs);
+}
+
+/** A sole new id is taken to be the goal's, unless others could have come and gone unseen. */
+function identify(goal: Goal, event: GoalEvent & { kind: 'listed' }, nowMs: number): Goal {
+  const { list, takenIds } = event;
+  if (nowMs - (goal.firstListedAtMs ?? nowMs) >= RACE_MS) return { ...goal, list };
+  const ids = [...list.keys()];
+  const earlierIds = goal.otherIds ?? ids.filter((id) => !isLiveIn(list, id));
+  const otherIds = new Set([...earlierIds, ...takenIds]);
+  const candidateIds = ids.filter((id) => !otherIds.has(id));
+  if (candidateIds.length === 0) return { ...goal, list, otherIds };
+  const id = candidateIds.length > 1 ? null : goal.hasOutage ? goal.id : candidateIds[0]!;
+  const firstListedAtMs = goal.firstListedAtMs ?? nowMs;
+  return { ...goal, list, otherIds, candidateIds, id, firstListedAtMs };
+}
+
+function onReply(before: Goal, reply: GoalEnd, nowMs: number): Goal {
+  const goal = { ...before, hasSocket: false, sinceMs: nowMs };
+  if (reply.kind === 'notSent') return end(goal, NOT_CONNECTED);
+  if (reply.kind === 'refused') return end(goal, outcomeOfRefusal(reply.message));
+  if (reply.kind === 'socketLost') return goal.phase === 'ending' ? conclude(goal) : goal;
+  const answered = { ...goal, result: reply };
+  if (!goal.expectsStatus || listedEnding(goal)) return conclude(answered);
+  // A replaced goal is aborted too, and only the list tells the two apart.
+  if (isUnexplainedAbort(answered)) return enter('ending', { ...answered, outcome: null }, nowMs);
+  // Its id must show before it is let go, or it would pass for another goal's.
+  return goal.id === null ? { ...conclude(answered), phase: 'ending' } : conclude(answered);
+}
+
+function onSilence(goal: Goal, nowMs: number): Goal {
+  const live = liveIds(goal);
+  switch (goal.phase) {
+    case 'sent':
+      if (!goal.expectsStatus) return enter('running', goal, nowMs);
+      if (!goal.hasSocket) return giveUp('lost', goal, NOT_TAKEN, nowMs);
+      return giveUp('unacknowledged', goal, NOT_ACCEPTED, nowMs);
+    case 'running':
+      // Had ours lost the race, its result would have come by now.
+      if (isContested(goal) && goal.hasSocket && !goal.hasOutage && live.length === 1) {
+        return enter('running', { ...goal, id: live[0]!, candidateIds: live }, nowMs);
+      }
+      if (goal.list && goal.id !== null && live.length === 0) {
+        return end(goal, isServerBusy(goal) ? REPLACED : NOT_LISTED);
+      }
+      if (goal.isExternal && !goal.cancel) return end(goal, goal.list ? WENT_QUIET : NO_TRACE);
+      if (goal.isReporting) return giveUp('lost', goal, WENT_QUIET, nowMs);
+      return enter('lost', settle(goal, goal.outcome ?? NO_TRACE), nowMs);
+    case 'ending':
+      return conclude(goal);
+    case 'lost':
+      return onAbsent(goal, nowMs);
+    default:
+      return end(goal, goal.outcome ?? NO_TRACE);
+  }
+}
+
+function onAbsent(goal: Goal, nowMs: number): Goal {
+  const outcome = goal.outcome ?? NOT_LISTED;
+  const mayComeYet = goal.id === null && (goal.hasSocket || goal.candidateIds.length === 0);
+  if (!mayComeYet || !goal.cancel) return end(goal, outcome);
+  const otherIds = goal.otherIds && new Set([...goal.otherIds, ...goal.candidateIds]);
+  const unseen = { ...goal, otherIds, candidateIds: [], firstListedAtMs: null };
+  return giveUp('unacknowledged', unseen, outcome, nowMs);
+}
+
+function conclude(goal: Goal): Goal {
+  const { type, result, list, id } = goal;
+  const kind = result?.kind ?? listedEnding(goal) ?? 'aborted';
+  const hasSuccessor = id === null ? isContested(goal) : [...(list?.keys() ?? [id])].at(-1) !== id;
+  if (kind === 'aborted' && !failureOf(type, result?.values) && hasSuccessor) {
+    if (!goal.hasOutage || isServerBusy(goal)) return end(goal, REPLACED);
+    const message = 'The goal failed or was replaced while the link was down';
+    return end(goal, { kind: 'unknown', message, sawOtherGoal: true });
+  }
+  return end(goal, outcomeOfResult(type, kind, result?.values));
+}
+
+const enter = (phase: Phase, goal: Goal, sinceMs: number): Goal => ({ ...goal, phase, sinceMs });
+const end = (goal: Goal, outcome: Outcome): Goal => ({ ...settle(goal, outcome), phase: 'ended' });
+
+function settle(goal: Goal, outcome: Outcome): Goal {
+  const isReplaced = goal.cancel?.isReplacement && outcome.kind !== 'succeeded';
+  return { ...goal, outcome: isReplaced ? { kind: 'replaced', by: 'us' } : outcome };
+}
+
+/** Nobody waits for it any more, so it must not drive the robot. */
+function giveUp(phase: Phase, goal: Goal, outcome: Outcome, nowMs: number): Goal {
+  const cancel = goal.cancel ?? { sinceMs: nowMs, isReplacement: false };
+  return enter(phase, settle({ ...goal, cancel, isReporting: false }, outcome), nowMs);
+}
+
+/** When silence comes to mean something. Null while it does not. */
+export function deadlineMs(goal: Goal): number | null {
+  const { sinceMs, list, hasSocket, candidateIds } = goal;
+  const isLive = liveIds(goal).length > 0;
+  switch (goal.phase) {
+    case 'sent':
+      if (!goal.expectsStatus) return sinceMs + PRESUMED_RUNNING_MS;
+      return list || !hasSocket ? sinceMs + ACCEPT_MS : null;
+    case 'running': {
+      const isTraced = (isLive && goal.id !== null) || (hasSocket && !(list && candidateIds[0]));
+      if (!isTraced) return sinceMs + OTHER_SOCKET_MS;
+      return goal.isReporting && reportsSteadily(goal.type) ? sinceMs + FEEDBACK_GAP_MS : null;
+    }
+    case 'ending':
+      return goal.result && goal.outcome ? sinceMs : sinceMs + OTHER_SOCKET_MS;
+    case 'lost':
+      return list && !isLive ? sinceMs + ACCEPT_MS : null;
+    case 'unacknowledged':
+      return sinceMs + LATE_START_MS;
+    default:
+      return null;
+  }
+}
+
+/** The listed live goals that are, or may be, this one. */
+export function liveIds({ list, candidateIds }: Goal): string[] {
+  return candidateIds.filter((id) => list && isLiveIn(list, id));
+}
+
+/** A cancel that meets the goal's end makes Jazzy's bridge use an action client that is gone. */
+export const needsCancel = ({ cancel, phase }: Goal): boolean =>
+  cancel !== null && phase !== 'ending' && phase !== 'ended';
+
+/** Also while a socket that may have stalled could still deliver it. */
+export function mayMoveRobot({ phase, hasSocket, hasOutage, expectsStatus }: Goal): boolean {
+  if (phase === 'unacknowledged') return hasSocket && (hasOutage || !expectsStatus);
+  return phase === 'sent' || phase === 'running' || phase === 'lost';
+}
+
+export const isLiveIn = (list: GoalList, id: string): boolean =>
+  list.has(id) && goalEnding(list.get(id)!) === null;
+const listedEnding = ({ list, id }: Goal): GoalEnding | null => goalEnding(list?.get(id!) ?? 0);
+const isContested = ({ id, candidateIds }: Goal): boolean => id === null && candidateIds.length > 1;
+const isServerBusy = ({ list }: Goal): boolean =>
+  [...(list?.values() ?? [])].some((status) => goalEnding(status) === null);
+const isUnexplainedAbort = ({ type, result }: Goal): boolean =>
+  result?.kind === 'aborted' && !failureOf(type, result.values);
