@@ -51,10 +51,13 @@ export class VelocityOutput {
     this.isReady = this.kind !== null;
     this.wantedRoute = profile.velocityRoute === 'direct' ? 'direct' : 'smoother';
     this.declareTopics();
-    catalog.subscribe(({ topics }) => this.learnKind(topics?.get(this.topic) ?? null));
+    catalog.subscribe(({ topics }) => {
+      this.learnKind(topics?.get(this.topic) ?? null);
+      if (topics) this.survey();
+    });
     whileConnected(context, () => {
       this.connectedAtMs = clock.uptimeMs();
-      void this.askKind().then(() => this.survey());
+      void this.askKind();
       // A base or Nav2 may start later, and Nav2 is inactive until the robot is localized.
       return clock.every(SURVEY_MS, () => {
         const { topics, services } = catalog.getState();
@@ -71,7 +74,8 @@ export class VelocityOutput {
 
   /** Asks whether the smoother is there to drive through. */
   survey(): void {
-    if (this.smoother !== 'unrelated' && this.isReady) void this.askSmoother();
+    const isAnswering = this.context.link.health.roundTripMs !== null;
+    if (this.smoother !== 'unrelated' && isAnswering) void this.askSmoother();
   }
 
   /** False where it did not leave the phone. */
