@@ -178,6 +178,20 @@ test('a service picked from the robot brings its type, and can be tested unsaved
   await expect(app.get('field-target')).toHaveValue('/trigger_ok');
 });
 
+test('a picked service brings its fields, and a misspelt one blocks the save', async ({
+  app,
+  startRobot,
+}) => {
+  await app.connect((await startRobot({})).port);
+  await draftMission(app, 'Lamp', [{ type: 'service', target: 'set_bool' }]);
+  await app.tap('suggest-target');
+  await app.tap('suggestion');
+  await expect(app.get('field-payload')).toHaveValue('{ "data": false }');
+  await app.fill({ payload: '{"dta": true}' });
+  await app.tap('save');
+  await expect(app.get('error-payload')).toHaveText('There is no field dta. Use data');
+});
+
 test('waypoints taught from the editor join what was typed there', async ({ app, startRobot }) => {
   await app.connect((await startRobot({})).port);
   await draftMission(app, 'Gauges', []);

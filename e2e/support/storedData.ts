@@ -1,7 +1,8 @@
 /* What the app keeps in the browser's IndexedDB. Bytes cross to and from the page as base64. */
 import { expect, type Page } from '@playwright/test';
 
-const RECORDS = { name: 'robot-navigation-control-records', store: 'files', key: 'records.db' };
+const RECORDS = { name: 'robot-navigation-control-records', key: 'records.db' };
+const FILES = 'robot-navigation-control-files';
 
 /** The entries of every database whose key has this in it. */
 export async function storedEntries(page: Page, keyPart = '') {
@@ -44,18 +45,28 @@ export const untilLastMapStored = (page: Page) =>
 export const readDatabaseFile = async (page: Page) =>
   (await storedEntries(page, RECORDS.key))[0]!.bytes;
 
-export function replaceDatabaseFile(page: Page, bytes: Uint8Array) {
-  return page.evaluate(
-    ({ name, store, key, base64 }) =>
-      new Promise<void>((resolve) => {
+/** By their keys: the database file, and the files of the profiles' folders. */
+export function writeEntries(page: Page, entries: Record<string, Uint8Array>) {
+  const encoded = Object.entries(entries).map(([key, bytes]) => ({
+    name: key === RECORDS.key ? RECORDS.name : FILES,
+    key,
+    base64: Buffer.from(bytes).toString('base64'),
+  }));
+  return page.evaluate(async (all) => {
+    for (const { name, key, base64 } of all) {
+      await new Promise((resolve) => {
         const opening = indexedDB.open(name);
+        opening.onupgradeneeded = () => opening.result.createObjectStore('files');
         opening.onsuccess = () => {
-          const transaction = opening.result.transaction(store, 'readwrite');
+          const transaction = opening.result.transaction('files', 'readwrite');
           const file = Uint8Array.from(atob(base64), (text) => text.charCodeAt(0));
-          transaction.objectStore(store).put(file, key);
-          transaction.oncomplete = () => resolve();
+          transaction.objectStore('files').put(file, key);
+          transaction.oncomplete = resolve;
         };
-      }),
-    { ...RECORDS, base64: Buffer.from(bytes).toString('base64') },
-  );
+      });
+    }
+  }, encoded);
 }
+
+export const replaceDatabaseFile = (page: Page, bytes: Uint8Array) =>
+  writeEntries(page, { [RECORDS.key]: bytes });

@@ -5,6 +5,7 @@ import { useSafetyBox } from '@/store/overlays';
 import { useOptionalSession } from '@/store/session';
 import { size, space } from '@/theme';
 
+import { DamagedNotice } from './DamagedNotice';
 import { RunBanner } from '../run/RunBanner';
 import { useRoom } from '../ui/useRoom';
 
@@ -15,13 +16,13 @@ const LEAST_CHIPS_WIDTH = 220;
 export function Banners(): ReactNode {
   const { isCramped } = useRoom();
   const { box } = useSafetyBox();
+  const hasRobot = useOptionalSession() !== null;
   return (
-    useOptionalSession() && (
-      <>
-        {box && <View style={{ height: box.height }} />}
-        {!isCramped && <RunBanner />}
-      </>
-    )
+    <>
+      {hasRobot && box && <View style={{ height: box.height }} />}
+      {hasRobot && !isCramped && <RunBanner />}
+      {!isCramped && <DamagedNotice />}
+    </>
   );
 }
 

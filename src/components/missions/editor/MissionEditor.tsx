@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useMission, useOpenedEditor } from '@/store/missions';
 import { storage } from '@/store/stored';
 import { useBusy } from '@/store/useBusy';
+import { useBreakpoints } from '@/theme';
 
 import { AddStepButton } from './AddStepButton';
 import { MissionHeader } from './MissionHeader';
@@ -44,6 +45,8 @@ function EditorScreen(): ReactNode {
   const stored = useMission(editor.key.id).data;
   const isDraftLost = useStore(editor.keeper.isFailing);
   const [busyWith, perform] = useBusy();
+  const { isNarrow } = useBreakpoints();
+  const title = stored === null ? 'New mission' : 'Edit mission';
   const leave = useLeaveQuestion();
   useEffect(() => {
     if (stored) editor.absorb(stored);
@@ -56,7 +59,7 @@ function EditorScreen(): ReactNode {
 
   return (
     <Screen
-      title={stored === null ? 'New mission' : 'Edit mission'}
+      title={isNarrow ? undefined : title}
       parent="missions"
       actions={
         <>

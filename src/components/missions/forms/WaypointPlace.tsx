@@ -68,6 +68,7 @@ export function WaypointPlace({ waypoint, error, onPickOnMap }: Props): ReactNod
           label="Type"
           aria-label="Type the pose"
           icon={Keyboard}
+          hidesLabel="whenNarrow"
           testID="type-pose"
           style={styles.source}
           onPress={typePose}

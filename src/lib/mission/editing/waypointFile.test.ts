@@ -38,6 +38,7 @@ test.each([
   ['name,x,y,heading\nA,"1,234",2,0', 'write 1234 or 1.234'],
   ['name,x,y,heading\nA,1,5,2,5,90', 'Row 2 has more cells'],
   ['name,x,y,yaw\nA,1,2,1.57', '“yaw (deg)” or “yaw (rad)”'],
+  ['name,x,y,heading\nA,1,2,0\nTotal,1,2,0', 'Row 3 looks like a total'],
   ['name,x,y\nA,1,2', 'Add a column “heading”'],
   ['name,x,y,heading\n', 'no waypoints'],
   ['A,1,2,90', 'whose first row is name, x, y, heading'],

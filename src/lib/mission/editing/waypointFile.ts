@@ -103,6 +103,9 @@ function readCsv(text: string): ImportedWaypoint[] {
     }
     const cell = (column: keyof typeof COLUMNS): string =>
       row[titles.indexOf(titleOf(column)!)]?.trim() ?? '';
+    if (/^(total|sum)$/i.test(cell('label'))) {
+      throw new Error(`Row ${index + 1} looks like a total, not a place. Remove or rename it.`);
+    }
     const read = (column: keyof typeof COLUMNS, field: z.ZodType<number>): number => {
       // A spreadsheet parts cells with semicolons where the comma is its decimal mark.
       const typed = (delimiter === ';' ? cell(column).replace(',', '.') : cell(column)).replace(
@@ -152,6 +155,10 @@ export async function readWaypointFile(file: IncomingFile): Promise<ImportedWayp
   if (waypoints.length === 0) throw new Error('This file holds no waypoints.');
   if (waypoints.length > LIMITS.missionSteps) throw new Error(`${TOO_MANY_STEPS}.`);
   const wordy = waypoints.findIndex(({ label }) => label.length > MAX_LABEL_LENGTH);
-  if (wordy < 0) return waypoints.map((one) => ({ ...one, label: one.label.replace(/\s+/g, ' ') }));
+  if (wordy < 0)
+    return waypoints.map((one) => ({
+      ...one,
+      label: one.label.replace(/[\s\p{Cc}]+/gu, ' ').trim(),
+    }));
   throw new Error(`Waypoint ${wordy + 1}: A name can have ${MAX_LABEL_LENGTH} characters at most.`);
 }
