@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, test } from './support/test';
 
 test('L11: the check names what is missing under /robot1, and one tap saves the match', async ({
@@ -76,4 +78,48 @@ test('with no bridge the check names the command and the phone’s setting', asy
   simulator.refuseDials(false);
   await app.tap('link-retry');
   await app.expectLink('Connected');
+});
+
+test('a fault shows on the badge, and Not localized leads to Set pose', async ({
+  app,
+  page,
+  startRobot,
+}) => {
+  await app.connect((await startRobot({ faults: ['unlocalized'] })).port);
+  await expect(app.get('badge-fault')).toBeVisible();
+  await expect(app.get('not-localized')).toContainText('Not localized');
+  await app.tap('remedy-set-pose');
+  await expect(page.getByText('Press where the robot stands')).toBeVisible();
+
+  await app.tap('link-badge');
+  const download = page.waitForEvent('download');
+  await app.tap('check-share-log');
+  const log = await readFile(await (await download).path(), 'utf8');
+  expect(log).toMatch(/Navigation: fault[^]*link connected/);
+});
+
+test('a fix from the check outlives the open editor’s Save, and a preset its tab', async ({
+  app,
+  page,
+  startRobot,
+}) => {
+  const { port } = await startRobot({ faults: ['namespaced'] });
+  await app.connect(port);
+  await expect(app.get('other-namespace')).toBeVisible();
+  await app.tap('link-badge');
+  await app.tap('check-edit');
+  await app.get('field-name').fill('Renamed');
+  await app.tap('pick-preset');
+  await app.tap('preset-burger');
+  await app.tap('tab-limits');
+  await app.tap('tab-connection');
+  await expect(app.get('pick-preset')).toHaveText('TurtleBot 3 Burger');
+  await app.tap('link-badge');
+  await app.tap('check-namespace');
+  await expect(app.get('field-namespace')).toHaveValue('/robot1');
+  await page.keyboard.press('Escape');
+  await app.tap('save');
+  await app.tap('link-badge');
+  await expect(app.get('connection-check')).toContainText('Renamed');
+  await expect(app.get('check-state-fine')).toHaveCount(8);
 });

@@ -9,6 +9,8 @@ interface Preferences {
   scheme: Scheme;
   lastProfileId: string | null;
   isDrivingSlowly: boolean;
+  /** The origin yaw whose notice has been read. */
+  dismissedYawDegrees: number | null;
   /** Names this install's heartbeat topic. */
   installId: string;
 }
@@ -19,6 +21,7 @@ export const usePreferences = create<Preferences>()(
       scheme: 'light',
       lastProfileId: null,
       isDrivingSlowly: false,
+      dismissedYawDegrees: null,
       installId: newId(),
     }),
     { name: 'preferences', storage: createJSONStorage(() => keyValues), skipHydration: true },

@@ -9,7 +9,6 @@ export function useProfiles(): UseQueryResult<RobotProfile[]> {
   return useStored(['profiles'], ['profiles'], listProfiles);
 }
 
-/** Read once, so that a form is not replaced while it is being filled in. */
 export function useProfileToEdit(id: string | undefined): UseQueryResult<RobotProfile | null> {
-  return useStored([], ['profile', id], async (db) => (id ? findProfile(db, id) : null));
+  return useStored(['profiles'], ['profile', id], async (db) => (id ? findProfile(db, id) : null));
 }

@@ -1,6 +1,7 @@
 import { createLive } from '@/lib/base/live';
 import { withDeadline } from '@/lib/base/time/waiting';
 import type { RobotProfile } from '@/lib/model/profile';
+import { inNamespace } from '@/lib/model/profile';
 import { createCamera } from '@/lib/robot/camera/createCamera';
 import type { Catalog, Discovery } from '@/lib/robot/discovery/discovery';
 import type { PoseEstimate, Localization } from '@/lib/robot/localization/localization';
@@ -39,7 +40,10 @@ export function cameraRig(options: RigOptions = {}) {
     services: null,
     actions: null,
   });
-  const discovery = { catalog, topicType: async (name) => topics?.[name] ?? null } as Discovery;
+  const discovery = {
+    catalog,
+    topicType: async (name) => topics?.[inNamespace(profile, name)] ?? null,
+  } as Discovery;
   const context = { profile, link: bridge, clock, closed: closing.signal };
   const camera = createCamera(context, { discovery, localization });
   return {

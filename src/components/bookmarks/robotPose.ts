@@ -8,7 +8,7 @@ export function takeRobotPose({ connection, localization }: Robot): Pose2D | nul
   const isConnected = connection.status.getState() === 'connected';
   if (isConnected && estimate.kind === 'localized') return estimate.pose;
   const reason =
-    isConnected && estimate.kind === 'notLocalized' ? estimate.reason : 'It is not connected.';
+    isConnected && estimate.kind !== 'localized' ? estimate.reason : 'It is not connected.';
   showToast({ text: `The robot’s pose is not known. ${reason}`, tone: 'warning' });
   return null;
 }

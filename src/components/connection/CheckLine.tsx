@@ -8,6 +8,7 @@ import type { HealthLine } from '@/lib/robot/health/health';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { FixButtons } from './FixButtons';
+import { RemedyButton } from './RemedyButton';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
@@ -19,7 +20,7 @@ const STATES = {
 
 export function CheckLine({ line }: { line: HealthLine }): ReactNode {
   const styles = useStyles();
-  const { item, title, state, finding, advice, command, fixes = [] } = line;
+  const { item, title, state, finding, advice, command, fixes = [], remedy } = line;
   return (
     <View testID={`check-${item}`} style={styles.line}>
       <Text variant="strong" style={styles.title}>
@@ -40,6 +41,7 @@ export function CheckLine({ line }: { line: HealthLine }): ReactNode {
           </Text>
         )}
         <FixButtons fixes={fixes} testID="check-fix" />
+        {remedy && <RemedyButton remedy={remedy} variant="primary" style={styles.remedy} />}
       </View>
       <Tag {...STATES[state]} testID={`check-state-${state}`} />
     </View>
@@ -58,6 +60,7 @@ const useStyles = themedStyles((colors) => ({
   },
   title: { minWidth: size.checkTitle, paddingTop: space.xxs },
   words: { flex: 1, gap: space.xs, paddingVertical: space.xxs },
+  remedy: { alignSelf: 'flex-start' },
   command: {
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,

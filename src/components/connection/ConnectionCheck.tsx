@@ -1,15 +1,19 @@
 import { router, usePathname } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { fileOfLog } from '@/lib/session/connection';
+import { useHealthInView } from '@/store/health';
 import { useIsConnected, useSession } from '@/store/session';
+import { attempt } from '@/store/toasts';
 import { space } from '@/theme';
 
 import { CheckLine } from './CheckLine';
 import { FixButtons } from './FixButtons';
-import { useHealth } from './useHealth';
+import { share } from '../shell/systemSheets';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Surfaces';
@@ -20,11 +24,11 @@ const TIMEOUT_RISK =
 
 /** The panel behind the badge. */
 export function ConnectionCheck(): ReactNode {
-  const { profile, robot } = useSession();
+  const session = useSession();
+  const { profile, robot } = session;
   const isConnected = useIsConnected();
   const isEditing = usePathname() === '/profile';
-  const report = useHealth(robot);
-  if (!report) return null;
+  const report = useHealthInView();
   const { lines, namespaceFixes, timeoutWarning } = report;
   return (
     <View testID="connection-check">
@@ -39,6 +43,13 @@ export function ConnectionCheck(): ReactNode {
             </Text>
           )}
         </View>
+        <Button
+          label="Share log"
+          icon={Share}
+          variant="bare"
+          testID="check-share-log"
+          onPress={() => attempt('share the log', () => share(fileOfLog(session, report)))}
+        />
         {!isEditing && (
           <Button
             label="Edit"

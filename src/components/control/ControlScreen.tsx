@@ -8,12 +8,13 @@ import { useIsConnected, useSession } from '@/store/session';
 import { ControlTools } from './ControlTools';
 import { DriveScreen } from './DriveScreen';
 import { type DraftGoal, GoalQuestion } from './GoalQuestion';
-import { BatteryReading, LocalizationNotice } from './RobotStatus';
+import { BatteryReading } from './RobotStatus';
 import { bookmarkPins } from '../bookmarks/bookmarkPins';
 import { CameraPip } from '../camera/CameraPip';
 import { AddWaypointButton } from '../camera/teaching/AddWaypointButton';
 import { TaughtPins } from '../camera/teaching/TaughtPins';
 import { TeachSessionChip } from '../camera/teaching/TeachSessionChip';
+import { NavigationNotice } from '../connection/FaultNotices';
 import { MapNotices } from '../map/MapNotices';
 import { RobotMap } from '../map/RobotMap';
 import { PinLayer } from '../map/layers/PinLayer';
@@ -73,7 +74,7 @@ export function ControlScreen(): ReactNode {
       }
       notes={
         <>
-          <LocalizationNotice />
+          <NavigationNotice />
           <MapNotices />
         </>
       }

@@ -2,13 +2,11 @@ import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useIsConnected, useRobotValue, useSession } from '@/store/session';
+import { useRobotValue } from '@/store/session';
 import { space } from '@/theme';
 
 import { Icon } from '../ui/Icon';
-import { Notice } from '../ui/Notice';
 import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 
@@ -32,15 +30,6 @@ export function BatteryReading(): ReactNode {
       </Text>
     </Island>
   );
-}
-
-export function LocalizationNotice(): ReactNode {
-  const isConnected = useIsConnected();
-  const reason = useStore(useSession().robot.localization.estimate, (estimate) =>
-    estimate.kind === 'notLocalized' ? estimate.reason : null,
-  );
-  if (!isConnected || reason === null) return null;
-  return <Notice testID="not-localized" tone="warning" text={`Not localized. ${reason}`} />;
 }
 
 const styles = StyleSheet.create({ battery: { gap: space.xs, paddingHorizontal: space.md } });

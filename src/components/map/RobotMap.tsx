@@ -5,13 +5,11 @@ import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { PoseDraft } from '@/lib/map/view/mapTouches';
 import { poseOf } from '@/lib/robot/localization/localization';
 import { useShownMap } from '@/store/map';
-import { useIsConnected, useRobotValue, useSession } from '@/store/session';
-import { size, space } from '@/theme';
+import { useSession } from '@/store/session';
+import { space } from '@/theme';
 
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
-import { MapNotices, useNoMapWords } from './MapNotices';
-import { Island } from '../ui/Surfaces';
-import { Text } from '../ui/Text';
+import { MapNotices } from './MapNotices';
 
 interface Props extends Omit<MapCanvasProps, 'grid' | 'estimate' | 'onPose'> {
   /** Arms the map. A press without a drag faces away from the robot, as it would on arriving. */
@@ -20,32 +18,10 @@ interface Props extends Omit<MapCanvasProps, 'grid' | 'estimate' | 'onPose'> {
   ignoresRobot?: boolean;
 }
 
-function NoMap(): ReactNode {
-  const fault = useRobotValue((robot) => robot.map.fault);
-  const hint = useIsConnected()
-    ? 'Start SLAM or a map server on the robot.'
-    : 'Connect to see its map.';
-  return (
-    <Island style={styles.noMap}>
-      <Text variant="strong" testID="map-empty" style={styles.centred}>
-        {useNoMapWords()}
-      </Text>
-      <Text
-        variant="secondary"
-        tone={fault ? 'warning' : 'second'}
-        testID={fault ? 'map-fault' : undefined}
-        style={styles.centred}
-      >
-        {fault ?? hint}
-      </Text>
-    </Island>
-  );
-}
-
 /** The live map of the robot in use, else the last one seen. Layers are its children. */
 export function RobotMap({ onPose, ignoresRobot, ...canvas }: Props): ReactNode {
   const { profile, robot } = useSession();
-  const { grid, isLoading } = useShownMap();
+  const { grid } = useShownMap();
   const { estimate } = robot.localization;
   const place = ({ at, heading }: PoseDraft): void => {
     const from = poseOf(estimate.getState()) ?? at;
@@ -60,11 +36,6 @@ export function RobotMap({ onPose, ignoresRobot, ...canvas }: Props): ReactNode 
         estimate={ignoresRobot ? undefined : estimate}
         onPose={onPose && place}
       />
-      {!grid && !isLoading && (
-        <View style={styles.middle}>
-          <NoMap />
-        </View>
-      )}
       {!canvas.isFullScreen && (
         <View style={styles.notices}>
           <MapNotices isBrief />
@@ -76,25 +47,6 @@ export function RobotMap({ onPose, ignoresRobot, ...canvas }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  middle: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    // Above the middle, where the robot is drawn while there is no map.
-    height: '50%',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    padding: space.md,
-    pointerEvents: 'none',
-  },
-  noMap: {
-    flexDirection: 'column',
-    maxWidth: size.dialog,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.lg,
-  },
-  centred: { textAlign: 'center' },
   notices: {
     position: 'absolute',
     top: space.xs,

@@ -21,6 +21,8 @@ interface ModeChoice {
   mode: MappingMode;
   isSwitching: boolean;
   choose(mode: MappingMode): void;
+  /** Changes the screen's tools, and asks nothing of the robot. */
+  show(mode: MappingMode): void;
 }
 
 /** It starts on the robot's own mode. A choice always holds on screen, whatever the robot does. */
@@ -42,6 +44,7 @@ export function useMappingMode(): ModeChoice {
   return {
     mode: chosen ?? robotMode ?? 'mapping',
     isSwitching: pendingCount > 0,
+    show: setChosen,
     choose(mode) {
       setChosen(mode);
       if (mode !== robotMode) void askRobot(mode);

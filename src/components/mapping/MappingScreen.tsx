@@ -1,7 +1,8 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Save from 'lucide-react-native/icons/save';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
@@ -45,12 +46,21 @@ function SaveMapButton(): ReactNode {
 }
 
 export function MappingScreen(): ReactNode {
-  const { mode, isSwitching, choose } = useMappingMode();
+  const { mode, isSwitching, choose, show } = useMappingMode();
   const canPlace = useIsMapLive();
   const [isListOpen, setIsListOpen] = useState(false);
   /** Null while the tool is off. */
   const [placing, setPlacing] = useState<{ pose: Pose2D | null } | null>(null);
   if (placing && (!canPlace || mode !== 'localization')) setPlacing(null);
+  // A notice elsewhere leads here with the tool in hand.
+  const isPoseAsked = useLocalSearchParams().tool === 'pose' && canPlace;
+  if (isPoseAsked && !placing) {
+    show('localization');
+    setPlacing({ pose: null });
+  }
+  useEffect(() => {
+    if (isPoseAsked) router.setParams({ tool: undefined });
+  }, [isPoseAsked]);
   const togglePoseTool = (): void => {
     setIsListOpen(false);
     setPlacing(placing ? null : { pose: null });

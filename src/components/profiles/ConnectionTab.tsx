@@ -12,7 +12,8 @@ import { FieldRow } from '../ui/form/FormLayout';
 import { TextField } from '../ui/form/TextField';
 import { ToggleField } from '../ui/form/Toggle';
 
-export function ConnectionTab({ form, profileId, isDemo }: TabProps): ReactNode {
+export function ConnectionTab(props: TabProps): ReactNode {
+  const { form, profileId, isDemo } = props;
   const { control } = form;
   const typed = parseTypedHost(useWatch({ control, name: 'host' }));
   const namespaces = namespacesIn(useCatalog(profileId), STOCK_NAV2_SETTINGS).filter(Boolean);
@@ -27,7 +28,7 @@ export function ConnectionTab({ form, profileId, isDemo }: TabProps): ReactNode 
           kind="code"
           placeholder="192.168.1.20"
           editable={!isDemo}
-          hint={isDemo ? 'The demo runs on this device.' : undefined}
+          hint={isDemo ? 'The demo runs on this device.' : 'On the robot, hostname -I prints it.'}
         />
       </FieldRow>
       <FieldRow>
@@ -48,7 +49,7 @@ export function ConnectionTab({ form, profileId, isDemo }: TabProps): ReactNode 
         />
       </FieldRow>
       <FieldRow>
-        <PresetPicker form={form} />
+        <PresetPicker {...props} />
         <ToggleField
           control={control}
           name="secure"

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 
 import { ROBOT_PRESETS, type RobotPreset } from '@/lib/model/presets';
 
@@ -7,11 +7,9 @@ import type { TabProps } from './profileForm';
 import { Field } from '../ui/form/FormLayout';
 import { MenuButton } from '../ui/overlays/Menu';
 
-export function PresetPicker({ form }: Pick<TabProps, 'form'>): ReactNode {
-  const [chosen, setChosen] = useState<RobotPreset | null>(null);
-
+export function PresetPicker({ form, preset: chosen, onPreset }: TabProps): ReactNode {
   function choose(preset: RobotPreset): void {
-    setChosen(preset);
+    onPreset(preset);
     for (const name of Object.keys(preset.settings) as (keyof RobotPreset['settings'])[]) {
       form.setValue(name, preset.settings[name], { shouldDirty: true, shouldValidate: true });
     }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type FieldErrors, useForm, useFormState } from 'react-hook-form';
 
+import type { RobotPreset } from '@/lib/model/presets';
 import {
   type ProfileSettings,
   profileSettingsSchema,
@@ -33,14 +34,14 @@ const PROFILE_TABS = [
     value: 'connection',
     label: 'Connection',
     Fields: ConnectionTab,
-    names: ['name', 'host', 'port', 'namespace'],
+    names: ['name', 'host', 'port', 'namespace', 'path'],
   },
   { value: 'topics', label: 'Topics', Fields: TopicsTab, names: TOPIC_FIELDS },
   {
     value: 'limits',
     label: 'Limits',
     Fields: LimitsTab,
-    names: ['maxLinear', 'maxAngular', 'footprintRadius'],
+    names: ['maxLinear', 'maxAngular', 'footprintRadius', 'arrivalToleranceM'],
   },
 ] as const;
 
@@ -55,10 +56,14 @@ function faultyField(tab: Tab, errors: FieldErrors<ProfileValues>): FieldName | 
 function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
   const [id] = useState(() => stored?.id ?? storage().newId());
   const [shown, setShown] = useState<{ tab: Tab; focus?: FieldName }>({ tab: PROFILE_TABS[0] });
+  const [preset, setPreset] = useState<RobotPreset | null>(null);
   const form = useForm<ProfileValues, unknown, ProfileSettings>({
     resolver: zodResolver(profileSettingsSchema),
     shouldFocusError: false,
     defaultValues: stored ?? STOCK_NAV2_SETTINGS,
+    // The connection check can save a fix meanwhile, which every untouched field then follows.
+    values: stored ?? undefined,
+    resetOptions: { keepDirtyValues: true, keepDirty: true, keepErrors: true },
   });
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const leave = useUnsavedGuard(isDirty);
@@ -101,7 +106,13 @@ function ProfileForm({ stored }: { stored: RobotProfile | null }): ReactNode {
       )}
       <Card>
         <FormScroll key={tabName}>
-          <Fields form={form} profileId={id} isDemo={stored?.isDemo ?? false} />
+          <Fields
+            form={form}
+            profileId={id}
+            isDemo={stored?.isDemo ?? false}
+            preset={preset}
+            onPreset={setPreset}
+          />
         </FormScroll>
       </Card>
     </Screen>

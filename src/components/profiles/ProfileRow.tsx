@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { formatAgo } from '@/lib/base/text';
+import { hostAndPort } from '@/lib/model/address';
 import type { RobotProfile } from '@/lib/model/profile';
 import { checkDeleteProfile } from '@/lib/session/profiles';
 import { sessions, useOptionalSession, useRobotValue } from '@/store/session';
@@ -28,7 +29,7 @@ function LiveDot(): ReactNode {
 export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
   const now = useNow(MINUTE_MS);
   const isInUse = useOptionalSession()?.profile.id === profile.id;
-  const { id, name, host, isDemo, lastUsedAt } = profile;
+  const { id, name, isDemo, lastUsedAt } = profile;
   const lastUsed = lastUsedAt === null ? 'never used' : formatAgo(lastUsedAt, now);
   const actions: MenuItem[] = [
     {
@@ -56,7 +57,7 @@ export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
     <ListRow
       testID="profile-row"
       title={name}
-      detail={`${isDemo ? 'on this device' : host} · ${lastUsed}`}
+      detail={`${isDemo ? 'on this device' : hostAndPort(profile)} · ${lastUsed}`}
       leading={isInUse ? <LiveDot /> : <StatusDot status="disconnected" />}
       isSelected={isInUse}
       onPress={() => openRobot(profile)}

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { optionalRosNameField } from '@/lib/model/fields';
 import { offersFor } from '@/lib/robot/discovery/offers';
+import { useOptionalSession } from '@/store/session';
 
 import type { TabProps } from './profileForm';
 import { useCatalog } from './useCatalog';
@@ -37,10 +38,12 @@ export const TOPIC_FIELDS = [...TOPIC_ROWS.flat().map(([name]) => name), 'baseFr
 
 export function TopicsTab({ form: { control }, profileId }: TabProps): ReactNode {
   const catalog = useCatalog(profileId);
+  const session = useOptionalSession();
+  const robot = session?.profile.id === profileId ? session.robot : null;
   const typedNamespace = useWatch({ control, name: 'namespace' });
   const namespace = optionalRosNameField.safeParse(typedNamespace).data ?? '';
   const notes = [
-    namespace && `These names are under ${namespace}.`,
+    namespace && `These names are under ${namespace}. Start one with // to put it outside.`,
     !catalog.topics && 'While this robot is connected and runs rosapi, its own names are offered.',
   ].filter(Boolean);
   return (
@@ -71,6 +74,7 @@ export function TopicsTab({ form: { control }, profileId }: TabProps): ReactNode
           label="Base frame"
           kind="code"
           placeholder="base_footprint or base_link"
+          suggestions={robot?.localization.baseFrameOffers()}
         />
       </FieldRow>
     </>

@@ -1,25 +1,39 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View, type ViewInstance } from 'react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ConnectionStatus } from '@/lib/robot/connection';
-import { showOverlay } from '@/store/overlays';
+import { faultsOf } from '@/lib/robot/health/checkHealth';
+import { useHealth } from '@/store/health';
 import { useOptionalSession, useRobotValue, useSession } from '@/store/session';
 import { radius, size, space } from '@/theme';
 
 import { STATUS_WORDS, StatusDot } from './StatusDot';
-import { ConnectionCheck } from '../connection/ConnectionCheck';
+import { hangCheckFrom, showCheck } from '../connection/showCheck';
 import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
 import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { Popover } from '../ui/overlays/Popover';
 
-function StatusWord({ status }: { status: ConnectionStatus }): ReactNode {
+function StatusWord({
+  status,
+  hasFault,
+}: {
+  status: ConnectionStatus;
+  hasFault?: boolean;
+}): ReactNode {
   return (
     <>
-      <StatusDot status={status} />
-      <Text variant="label" aria-live="polite">
+      {hasFault ? (
+        <View testID="badge-fault">
+          <Icon glyph={TriangleAlert} tone="warning" />
+        </View>
+      ) : (
+        <StatusDot status={status} />
+      )}
+      <Text variant="label" tone={hasFault ? 'warning' : undefined} aria-live="polite">
         {STATUS_WORDS[status]}
       </Text>
     </>
@@ -27,23 +41,23 @@ function StatusWord({ status }: { status: ConnectionStatus }): ReactNode {
 }
 
 function RobotBadge(): ReactNode {
-  const anchor = useRef<ViewInstance>(null);
   const status = useRobotValue((robot) => robot.connection.status);
-  const showCheck = (): void =>
-    void showOverlay(() => (
-      <Popover anchor={anchor} width={size.wideDialog}>
-        <ConnectionCheck />
-      </Popover>
-    ));
+  const faults = useHealth((report) =>
+    faultsOf(report)
+      .map(({ title }) => title)
+      .join(', '),
+  );
+  const hasFault = status === 'connected' && faults !== '';
   return (
     <Touchable
-      ref={anchor}
+      ref={hangCheckFrom}
       testID="link-badge"
+      aria-label={hasFault ? `Connected, with a fault: ${faults}` : undefined}
       accessibilityHint="Shows the connection check"
       onPress={showCheck}
       style={styles.badge}
     >
-      <StatusWord status={status} />
+      <StatusWord status={status} hasFault={hasFault} />
     </Touchable>
   );
 }

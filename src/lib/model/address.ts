@@ -45,6 +45,10 @@ export function parseTypedHost(typed: string): (Partial<Address> & { host: strin
   };
 }
 
-export function bridgeUrl({ host, port, secure, path }: Address): string {
-  return `${secure ? 'wss' : 'ws'}://${host.includes(':') ? `[${host}]` : host}:${port}${path}`;
+export function hostAndPort({ host, port }: Address): string {
+  return `${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+export function bridgeUrl(address: Address): string {
+  return `${address.secure ? 'wss' : 'ws'}://${hostAndPort(address)}${address.path}`;
 }

@@ -72,7 +72,12 @@ export const optionalRosNameField = z
   .transform(withLeadingSlash)
   .refine((name) => name === '' || ROS_NAME.test(name), ROS_NAME_HINT);
 
-export const rosNameField = optionalRosNameField.refine((name) => name !== '', 'Enter a name');
+/** Two leading slashes are kept: they put a name outside the robot's namespace. */
+export const rosNameField = z.string().transform((typed, context) => {
+  const { data: name, error } = optionalRosNameField.safeParse(typed);
+  if (!name) context.addIssue(error?.issues[0]?.message ?? 'Enter a name');
+  return typed.trim().startsWith('//') ? `/${name}` : (name ?? z.NEVER);
+});
 
 /** tf2 refuses a frame with a leading slash. */
 export const frameField = z

@@ -86,6 +86,11 @@ test('a namespace is put before a name once', () => {
   );
 });
 
+test('D1: a name with two slashes lies outside the namespace', () => {
+  const profile = parse({ namespace: 'robot1', mapTopic: ' //map' }).data!;
+  expect([profile.mapTopic, inNamespace(profile, profile.mapTopic)]).toEqual(['//map', '/map']);
+});
+
 test.each(ROBOT_PRESETS)('the $name preset is valid as it stands', ({ settings }) => {
   expect(parse({ ...settings }).data).toMatchObject(settings);
 });

@@ -95,10 +95,11 @@ export const STOCK_NAV2_SETTINGS: ProfileSettings = {
   arrivalToleranceM: 1,
 };
 
-/** The name as the robot knows it. One that already starts with the namespace is left alone. */
+/** The name as the robot knows it. One that already starts with the namespace, or with `//`, is not put under it. */
 export function inNamespace(
   { namespace }: Pick<ProfileSettings, 'namespace'>,
   name: string,
 ): string {
+  if (name.startsWith('//')) return name.slice(1);
   return name.startsWith(`${namespace}/`) ? name : `${namespace}${name}`;
 }

@@ -14,6 +14,7 @@ import { createRunner } from '../mission/runner/createRunner';
 import type { Runner } from '../mission/runner/runner';
 import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
+import { type HealthWatch, watchHealth } from '../robot/health/watchHealth';
 import type { PendingMotion } from '../robot/motion/motion';
 import type { Robot } from '../robot/robot';
 import { createDemoRobot } from '../sim/demo';
@@ -39,6 +40,7 @@ export interface Session {
   /** The robot's live map, else the last one seen. */
   map: Live<ShownMap>;
   busy: Live<Busy | null>;
+  health: HealthWatch;
   /** Stops what this app started, and closes every socket and timer. */
   close(): Promise<PendingMotion | null>;
 }
@@ -68,6 +70,7 @@ export function createSession(
   void keepPending(robot.motion.pending.getState());
   const photographer = createPhotographer({ robot, storage, makeThumbnail });
   const runner = createRunner({ robot, storage, photographer });
+  const health = watchHealth(robot, clock);
   const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
   removeStrayMapFiles(storage, profile.id).catch((error: unknown) =>
     logError('storage', 'tidy the saved maps', error),
@@ -75,6 +78,7 @@ export function createSession(
 
   async function close(): Promise<PendingMotion | null> {
     lastSeenMap.close();
+    health.close();
     // Side by side, so that stopping the robot does not wait for storage.
     const [, left] = await Promise.all([runner.close(), robot.close()]);
     demo?.close();
@@ -90,5 +94,15 @@ export function createSession(
     );
   busy.subscribe(followUse);
   runner.run.subscribe(followUse);
-  return { profile, storage, robot, photographer, runner, map: lastSeenMap.shown, busy, close };
+  return {
+    profile,
+    storage,
+    robot,
+    photographer,
+    runner,
+    map: lastSeenMap.shown,
+    busy,
+    health,
+    close,
+  };
 }

@@ -42,7 +42,7 @@ export function createPictureSource({ link }: PartContext, discovery: Discovery)
 
     async function subscribeOnceConnected(): Promise<void> {
       if (link.status !== 'connected') return;
-      const type = await (provenTopics.has(topic) ? null : discovery.topicType(topic));
+      const type = await (provenTopics.has(topic) ? null : discovery.topicType(`/${topic}`));
       if (isEnded || unsubscribe) return;
       const refusal = topicRefusal(topic, type, discovery.catalog.getState());
       if (refusal !== null) return listener({ kind: 'refused', message: refusal });

@@ -14,8 +14,11 @@ const ofType =
       .map(([name]) => name);
 
 const FINDERS = {
-  // Other Twist topics report speeds, and command nothing.
-  cmdVelTopic: ofType(Object.values(VELOCITY_TYPES), (name) => name.includes('cmd')),
+  // Other Twist topics report speeds, or lie inside Nav2's own chain.
+  cmdVelTopic: ofType(
+    Object.values(VELOCITY_TYPES),
+    (name) => name.includes('cmd') && !/_(nav|smoothed|teleop)$/.test(name),
+  ),
   mapTopic: ofType(['nav_msgs/msg/OccupancyGrid'], (name) => !name.includes('costmap')),
   poseTopic: ofType(
     POSE_TYPES,
@@ -26,7 +29,8 @@ const FINDERS = {
   imageTopic: pictureTopics,
   batteryTopic: ofType([BATTERY_TYPE]),
   initialPoseTopic: ofType([POSE_WITH_COVARIANCE_TYPE], (name) => name.includes('initial')),
-  navActionName: ({ actions }: Catalog) => (actions ?? []).filter((name) => /to_pose$/.test(name)),
+  navActionName: ({ actions }: Catalog) =>
+    (actions ?? []).filter((name) => name.endsWith('to_pose') && !name.includes('compute_path')),
 };
 
 export type NameSetting = keyof typeof FINDERS;
@@ -38,16 +42,20 @@ export function namesFor(setting: NameSetting, catalog: Catalog): string[] {
   return FINDERS[setting](catalog);
 }
 
-/** Those that a profile with this namespace can reach, as it would write them. */
+/** As a profile with this namespace would write them: its own first, then those outside it. */
 export function offersFor(setting: NameSetting, catalog: Catalog, namespace: string): string[] {
-  return namesFor(setting, catalog)
-    .filter((name) => name === inNamespace({ namespace }, name))
-    .map((name) => name.slice(namespace.length));
+  const names = namesFor(setting, catalog);
+  const isInside = (name: string): boolean => name === inNamespace({ namespace }, name);
+  return [
+    ...names.filter(isInside).map((name) => name.slice(namespace.length)),
+    ...names.filter((name) => !isInside(name)).map((name) => `/${name}`),
+  ];
 }
 
 /** The profile's own name for it, without the namespace. */
 export function bareName(profile: ProfileSettings, setting: NameSetting): string {
-  return inNamespace(profile, profile[setting]).slice(profile.namespace.length);
+  const name = profile[setting];
+  return name.startsWith('//') ? name : inNamespace(profile, name).slice(profile.namespace.length);
 }
 
 /** Namespaces that hold several of the profile's names, the fullest first. One may be empty. */

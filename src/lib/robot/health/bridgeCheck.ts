@@ -27,7 +27,8 @@ function whileDown({ profile, status, linkFault }: HealthFacts): Verdict {
         state: 'fault',
         finding: `Nothing answers at ${url}.`,
         advice: [
-          'Join the robot’s Wi-Fi.',
+          'Join the robot’s Wi-Fi, and check the address: hostname -I on the robot prints it.',
+          'On Android, turn mobile data off: it is used in place of a Wi-Fi without internet.',
           'On an iPhone or iPad, allow this app in Settings > Privacy & Security > Local Network.',
           ...(profile.secure
             ? ['Turn Secure off unless the bridge has a trusted certificate.']

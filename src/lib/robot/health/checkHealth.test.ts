@@ -25,6 +25,7 @@ const HEALTHY: HealthFacts = {
   profile: aProfile(),
   status: 'connected',
   linkFault: null,
+  isSettling: false,
   roundTripMs: 12,
   catalog: catalogOf(STOCK_TOPICS),
   mappingMode: null,
@@ -35,7 +36,10 @@ const HEALTHY: HealthFacts = {
   unplacedLaserFrame: null,
   camera: { frame: null, framesPerSec: 0, notice: null },
   battery: { percent: 80, volts: 12, isCharging: false },
-  isNavigationActive: true,
+  baseFrameOffers: [],
+  isCameraPublished: true,
+  stickRoute: null,
+  navigatorState: 'active',
   isVelocityHeard: true,
 };
 
@@ -44,7 +48,7 @@ const NOTHING_HEARD: Partial<HealthFacts> = {
   estimate: { kind: 'notLocalized', reason: 'Nothing on /tf', lastPose: null },
   isLaserHeard: false,
   battery: null,
-  isNavigationActive: null,
+  navigatorState: 'unknown',
   isVelocityHeard: false,
 };
 
@@ -65,6 +69,29 @@ test('what cannot be asked is not reported as missing', () => {
   ).toEqual([]);
 });
 
+test('a guess is not shown as a fact', () => {
+  const catalog = { topics: null, services: null, actions: null };
+  expect(line('velocity', { catalog, isVelocityHeard: null })).toMatchObject({
+    state: 'unknown',
+    advice: expect.stringContaining('Twist is a guess'),
+  });
+  expect(line('navigation', { navigatorState: 'unknown' }).state).toBe('unknown');
+  expect(line('camera', { isCameraPublished: false }).state).toBe('unknown');
+});
+
+test('D1: a shared map is offered outside the namespace, and a velocity topic is not', () => {
+  const catalog = catalogOf({ ...STOCK_TOPICS, '/r/scan': STOCK_TOPICS['/scan'] });
+  const { lines } = check({
+    catalog,
+    profile: aProfile({ namespace: '/r' }),
+    grid: null,
+    isVelocityHeard: false,
+  });
+  expect(lines.flatMap(({ fixes = [] }) => fixes)).toEqual([
+    { label: 'Use /map', changes: { mapTopic: '//map' } },
+  ]);
+});
+
 test('an unreachable bridge names the phone setting and the command, and blames nothing else', () => {
   const down = {
     status: 'error',
@@ -73,7 +100,7 @@ test('an unreachable bridge names the phone setting and the command, and blames 
   } as const;
   expect(line('bridge', down)).toMatchObject({
     finding: 'Nothing answers at ws://127.0.0.1:9191.',
-    advice: expect.stringContaining('Local Network'),
+    advice: expect.stringMatching(/hostname -I.*mobile data.*Local Network/),
     command: 'ros2 launch rosbridge_server rosbridge_websocket_launch.xml port:=9191',
   });
   expect(faults({ ...NOTHING_HEARD, ...down })).toEqual(['bridge']);
@@ -142,7 +169,7 @@ test('L13: a raw image topic is a fault, with its compressed twin as the fix', (
 test.each<[HealthItem, Partial<HealthFacts>, string]>([
   ['velocity', { profile: aProfile({ velocityType: 'twist' }) }, 'takes TwistStamped'],
   ['velocity', { isVelocityHeard: false }, 'Nothing listens on /cmd_vel'],
-  ['navigation', { isNavigationActive: false }, 'not active'],
+  ['navigation', { navigatorState: 'inactive' }, 'not active'],
   ['navigation', { profile: aProfile({ navActionName: '/go' }) }, 'no /go action'],
   ['map', { mapFault: 'The grid is cut short.' }, 'cut short'],
   ['localization', { estimate: NOTHING_HEARD.estimate }, 'Not localized. Nothing on /tf.'],

@@ -1,5 +1,5 @@
 import { checkBridge, timeoutWarning } from './bridgeCheck';
-import type { HealthFacts, HealthItem, HealthReport, Verdict } from './health';
+import type { HealthFacts, HealthItem, HealthLine, HealthReport, Verdict } from './health';
 import { namespaceFixes } from './lookElsewhere';
 import { checkNavigation, checkVelocity } from './motionChecks';
 import {
@@ -23,15 +23,22 @@ const CHECKS: readonly [HealthItem, string, (facts: HealthFacts) => Verdict][] =
 
 const UNCHECKED: Verdict = { state: 'unknown', finding: 'Checked once connected.' };
 
+const WAITING: Verdict = { state: 'unknown', finding: 'Waiting for the robot.' };
+
 export function checkHealth(facts: HealthFacts): HealthReport {
   const isConnected = facts.status === 'connected';
+  const isSettling = isConnected && facts.isSettling;
   return {
-    lines: CHECKS.map(([item, title, check]) => ({
-      item,
-      title,
-      ...(isConnected || item === 'bridge' ? check(facts) : UNCHECKED),
-    })),
-    namespaceFixes: isConnected ? namespaceFixes(facts) : [],
+    isSettling,
+    lines: CHECKS.map(([item, title, check]) => {
+      const verdict = isConnected || item === 'bridge' ? check(facts) : UNCHECKED;
+      return { item, title, ...(isSettling && verdict.state === 'fault' ? WAITING : verdict) };
+    }),
+    namespaceFixes: isConnected && !isSettling ? namespaceFixes(facts) : [],
     timeoutWarning: isConnected ? timeoutWarning(facts) : null,
   };
+}
+
+export function faultsOf(report: HealthReport): HealthLine[] {
+  return report.lines.filter(({ state }) => state === 'fault');
 }

@@ -2,8 +2,9 @@ import type { GridInfo } from '../../map/grid';
 import type { ProfileSettings, RobotProfile } from '../../model/profile';
 import type { CameraView } from '../camera/camera';
 import type { Connection, ConnectionStatus } from '../connection';
-import type { Catalog, MappingMode } from '../discovery/discovery';
+import type { Catalog, LifecycleState, MappingMode } from '../discovery/discovery';
 import type { PoseEstimate } from '../localization/localization';
+import type { StickRoute } from '../motion/motion';
 import type { Battery } from '../sensors/sensors';
 
 /** All that the connection check goes by. Null means that it is not known. */
@@ -11,18 +12,23 @@ export interface HealthFacts {
   profile: RobotProfile;
   status: ConnectionStatus;
   linkFault: ReturnType<Connection['fault']['getState']>;
+  /** Connected a moment ago, so what has not come yet is not missing. */
+  isSettling: boolean;
   roundTripMs: number | null;
   catalog: Catalog;
   mappingMode: MappingMode | null;
   grid: GridInfo | null;
   mapFault: string | null;
   estimate: PoseEstimate;
+  baseFrameOffers: readonly string[];
   isLaserHeard: boolean;
   unplacedLaserFrame: string | null;
   camera: CameraView;
   battery: Battery | null;
-  isNavigationActive: boolean | null;
+  isCameraPublished: boolean | null;
+  navigatorState: LifecycleState;
   isVelocityHeard: boolean | null;
+  stickRoute: StickRoute | null;
 }
 
 /** A change to the profile that one tap saves. */
@@ -38,6 +44,8 @@ export interface Verdict {
   /** To run on the robot. */
   command?: string;
   fixes?: ProfileFix[];
+  /** What the app can do about it on the robot. */
+  remedy?: 'setPose' | 'restartNav2';
 }
 
 export type HealthItem =
@@ -49,6 +57,7 @@ export interface HealthLine extends Verdict {
 }
 
 export interface HealthReport {
+  isSettling: boolean;
   lines: HealthLine[];
   /** Where nothing is heard under the profile's namespace, and the robot's names are under another. */
   namespaceFixes: ProfileFix[];

@@ -2,7 +2,7 @@ import type { HealthFacts, ProfileFix, Verdict } from './health';
 import { inNamespace } from '../../model/profile';
 import { bareName, namesFor, type NameSetting, namespacesIn, offersFor } from '../discovery/offers';
 
-const MAX_FIXES = 3;
+export const MAX_FIXES = 3;
 
 function otherNamespaces({ catalog, profile }: HealthFacts): string[] {
   return namespacesIn(catalog, profile).filter((namespace) => namespace !== profile.namespace);
@@ -10,7 +10,7 @@ function otherNamespaces({ catalog, profile }: HealthFacts): string[] {
 
 /** None while this namespace shows life: the others are then other robots. */
 function likelyNamespaces(facts: HealthFacts): string[] {
-  const isAlive = facts.estimate.kind === 'localized' || facts.isLaserHeard;
+  const isAlive = facts.estimate.kind !== 'notLocalized' || facts.isLaserHeard;
   return isAlive ? [] : otherNamespaces(facts).slice(0, MAX_FIXES);
 }
 
@@ -38,15 +38,22 @@ export function lookElsewhere(facts: HealthFacts, setting: NameSetting, lack: Ve
     .filter((name) => all.includes(name));
   if (namesakes.length > 0) return instead(namesakes);
 
-  const others = otherNamespaces(facts).filter((other) => other.length > profile.namespace.length);
+  const others = otherNamespaces(facts).filter(
+    (other) => !`${profile.namespace}/`.startsWith(`${other}/`),
+  );
   const isAnotherRobots = (name: string): boolean =>
     others.some((namespace) => inNamespace(profile, name).startsWith(`${namespace}/`));
   const offers = offersFor(setting, catalog, profile.namespace)
     .filter((name) => name !== bare && !isAnotherRobots(name))
+    // Robots share a map. Any other name outside the namespace may well be another robot's.
+    .filter((name) => setting === 'mapTopic' || !name.startsWith('//'))
     .slice(0, MAX_FIXES);
   if (offers.length === 0) return lack;
   return instead(
     offers.map((name) => inNamespace(profile, name)),
-    offers.map((name) => ({ label: `Use ${name}`, changes: { [setting]: name } })),
+    offers.map((name) => ({
+      label: `Use ${name.replace('//', '/')}`,
+      changes: { [setting]: name },
+    })),
   );
 }

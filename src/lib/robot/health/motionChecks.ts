@@ -6,14 +6,21 @@ import { VELOCITY_TYPES } from '../../ros/velocity';
 const shortType = (type: string): string => type.slice(type.lastIndexOf('/') + 1);
 
 export function checkNavigation(facts: HealthFacts): Verdict {
-  const { profile, catalog, isNavigationActive } = facts;
+  const { profile, catalog, navigatorState, estimate, mappingMode } = facts;
   const action = inNamespace(profile, profile.navActionName);
   const isListed = catalog.actions?.includes(action);
-  if (isNavigationActive === false) {
-    return {
+  if (navigatorState === 'inactive') {
+    const lack = {
       state: 'fault',
       finding: 'Nav2 is running but not active, so it rejects goals.',
-      advice: 'It waits for the robot’s pose: set the initial pose in Mapping, or restart Nav2.',
+    } as const;
+    if (estimate.kind !== 'notLocalized') {
+      const advice = 'The robot has its pose, but Nav2 gives up its start after 60 s without one.';
+      return { ...lack, advice, remedy: 'restartNav2' };
+    }
+    return {
+      ...lack,
+      advice: `It waits for the robot’s pose${mappingMode === 'mapping' ? ' from SLAM' : ''}.`,
     };
   }
   if (isListed === false) {
@@ -24,13 +31,13 @@ export function checkNavigation(facts: HealthFacts): Verdict {
       command: 'ros2 launch nav2_bringup navigation_launch.py',
     });
   }
-  if (isNavigationActive) return { state: 'fine', finding: `${action} · Nav2 is active` };
-  if (isListed) return { state: 'fine', finding: `${action} is offered` };
+  if (navigatorState === 'active') return { state: 'fine', finding: `${action} · Nav2 is active` };
+  // A client's own subscriptions are enough to list an action, and an inactive one is listed too.
   return { state: 'unknown', finding: `Send a goal to try ${action}.` };
 }
 
 export function checkVelocity(facts: HealthFacts): Verdict {
-  const { profile, catalog, isVelocityHeard } = facts;
+  const { profile, catalog, isVelocityHeard, stickRoute } = facts;
   const topic = inNamespace(profile, profile.cmdVelTopic);
   const type = catalog.topics?.get(topic);
   const fault = (finding: string, advice: string): Verdict =>
@@ -51,11 +58,18 @@ export function checkVelocity(facts: HealthFacts): Verdict {
     };
   }
   if (isVelocityHeard) {
-    return { state: 'fine', finding: type ? `${topic} · ${shortType(type)}` : topic };
+    const route = stickRoute === 'smoother' && 'through Nav2’s smoother';
+    const finding = [topic, type && shortType(type), route].filter(Boolean).join(' · ');
+    return { state: 'fine', finding };
   }
+  const sent = shortType(
+    VELOCITY_TYPES[profile.velocityType === 'auto' ? 'twist' : profile.velocityType],
+  );
   return {
     state: 'unknown',
     finding: `Drive to try ${topic}.`,
-    advice: 'If the robot stays still, change the velocity type in its profile.',
+    advice: type
+      ? undefined
+      : `The robot has not named its type, so ${sent} is ${profile.velocityType === 'auto' ? 'a guess' : 'as set'}. If it stays still, change the velocity message under Edit, Limits.`,
   };
 }

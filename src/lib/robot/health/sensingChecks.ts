@@ -1,5 +1,5 @@
-import type { HealthFacts, Verdict } from './health';
-import { lookElsewhere } from './lookElsewhere';
+import type { HealthFacts, ProfileFix, Verdict } from './health';
+import { lookElsewhere, MAX_FIXES } from './lookElsewhere';
 import { inNamespace } from '../../model/profile';
 import { topicRefusal } from '../camera/pictures';
 
@@ -22,19 +22,42 @@ export function checkMap(facts: HealthFacts): Verdict {
   });
 }
 
+function frameFixes({ profile, grid, baseFrameOffers }: HealthFacts): ProfileFix[] {
+  const mapFrame = grid?.origin.frame ?? profile.mapFrame;
+  if (mapFrame !== profile.mapFrame)
+    return [{ label: `Use map frame ${mapFrame}`, changes: { mapFrame } }];
+  return baseFrameOffers
+    .slice(0, MAX_FIXES)
+    .map((baseFrame) => ({ label: `Use base frame ${baseFrame}`, changes: { baseFrame } }));
+}
+
 export function checkLocalization(facts: HealthFacts): Verdict {
-  const { profile, estimate, mappingMode, isLaserHeard } = facts;
+  const { profile, estimate, mappingMode, isLaserHeard, grid } = facts;
   if (estimate.kind === 'localized') {
     const source = estimate.source === 'tf' ? 'TF' : inNamespace(profile, profile.poseTopic);
     return { state: 'fine', finding: `From ${source}, in the ${profile.mapFrame} frame` };
   }
-  const lack = { state: 'fault', finding: `Not localized. ${estimate.reason}.` } as const;
-  if (mappingMode === 'localization') {
-    return { ...lack, advice: 'Open Mapping, choose Localization and set the initial pose.' };
+  if (estimate.kind === 'late') {
+    const advice =
+      'Nothing is bookmarked or judged by it. Close the camera, or move closer to the Wi-Fi.';
+    return { state: 'fault', finding: `${estimate.reason}.`, advice };
   }
+  const lack = { state: 'fault', finding: `Not localized. ${estimate.reason}.` } as const;
+  const fixes = frameFixes(facts);
+  if (fixes.length > 0) return { ...lack, advice: 'The robot’s frames have other names.', fixes };
   if (mappingMode === 'mapping') {
     const need = isLaserHeard ? 'odometry' : 'the laser';
     return { ...lack, advice: `SLAM is running. Check that it gets ${need}.` };
+  }
+  if (mappingMode === 'localization' || grid) {
+    const verdict = {
+      ...lack,
+      advice: 'Show the robot where it stands.',
+      remedy: 'setPose',
+    } as const;
+    return mappingMode
+      ? verdict
+      : { ...lookElsewhere(facts, 'poseTopic', verdict), remedy: 'setPose' };
   }
   return lookElsewhere(facts, 'poseTopic', {
     ...lack,
@@ -60,7 +83,7 @@ export function checkLaser(facts: HealthFacts): Verdict {
 
 /** The camera is subscribed only while it is shown, so this mostly goes by the list of topics. */
 export function checkCamera(facts: HealthFacts): Verdict {
-  const { profile, catalog, camera } = facts;
+  const { profile, catalog, camera, isCameraPublished } = facts;
   const topic = inNamespace(profile, profile.imageTopic);
   const type = catalog.topics?.get(topic) ?? null;
   const fault = (finding: string, advice?: string): Verdict =>
@@ -70,11 +93,15 @@ export function checkCamera(facts: HealthFacts): Verdict {
   if (refusal) return fault(refusal);
   if (camera.notice?.includes(topic)) return fault(camera.notice);
   if (!catalog.topics) return { state: 'unknown', finding: `Open Camera to try ${topic}.` };
-  if (type !== null) return { state: 'fine', finding: `${topic} is offered` };
-  return fault(
-    `The robot has no ${topic}.`,
-    'Start the camera’s driver, with compressed_image_transport installed.',
-  );
+  // The bridge's own subscription is enough to list a topic.
+  if (type !== null && isCameraPublished !== false)
+    return { state: 'fine', finding: `${topic} is offered` };
+  // Many robots have no camera, and need none to drive.
+  return lookElsewhere(facts, 'imageTopic', {
+    state: 'unknown',
+    finding: `The robot has no camera on ${topic}.`,
+    advice: 'If it has one, start its driver, with compressed_image_transport installed.',
+  });
 }
 
 export function checkBattery(facts: HealthFacts): Verdict {

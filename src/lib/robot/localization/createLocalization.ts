@@ -147,6 +147,7 @@ export function createLocalization(
     odometry,
     readRobotClock,
     latestStampMs,
+    baseFrameOffers: frames.baseFrameOffers,
     setInitialPose,
     frames,
     time,

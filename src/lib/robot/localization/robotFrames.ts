@@ -20,14 +20,6 @@ export interface Travel {
   heardAtMs: number;
 }
 
-/** What TF holds, for saying what is amiss and for offering names. */
-export interface FramesSeen {
-  /** Frames that move on the map, the furthest from it first: any could be the robot's base. */
-  movingOnMap: string[];
-  /** The tops of the trees. One could be the map's frame. */
-  roots: string[];
-}
-
 export interface RobotFrames {
   /** The robot in the map frame, or the link that keeps it from there. Null without any TF. */
   robotOnMap(stampMs?: number | null): Lookup | null;
@@ -36,7 +28,7 @@ export interface RobotFrames {
   momentOf(stampMs: number | null): 'known' | 'unknown' | 'otherClock';
   onMap(frame: string, stampMs: number | null): Transform | null;
   onRobot(frame: string): Transform | null;
-  seen(): FramesSeen;
+  baseFrameOffers(): string[];
 }
 
 const transformIn = (lookup: Lookup): Transform | null =>
@@ -127,16 +119,31 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
     return correction && travel ? { kind: 'found', transform: compose(correction, travel) } : now;
   }
 
-  function seen(): FramesSeen {
+  /** Frames that move on the map, the furthest from it first. */
+  function movingOnMap(): { frame: string; linkCount: number }[] {
     const { tree } = inUse();
-    const { children } = tree;
-    const movingOnMap = children
-      .map((frame) => ({ frame, links: tree.movingLinksAbove(frame, mapFrame) }))
-      .filter(({ frame, links }) => links[0]?.latest.child === frame)
-      .filter(({ frame }) => tree.lookup(mapFrame, frame).kind === 'found')
-      .sort((one, other) => other.links.length - one.links.length)
+    return tree.children
+      .filter((frame) => tree.movingLinksAbove(frame)[0]?.latest.child === frame)
+      .filter((frame) => frame !== mapFrame && tree.lookup(mapFrame, frame).kind === 'found')
+      .map((frame) => ({ frame, linkCount: tree.movingLinksAbove(frame, mapFrame).length }))
+      .sort((one, other) => other.linkCount - one.linkCount);
+  }
+
+  function baseFrameOffers(): string[] {
+    const { tree, baseFrames } = inUse();
+    const isAnotherRobots = (frame: string): boolean =>
+      inUse() === shared && frame.includes('/') && !frame.startsWith(`${namespace.slice(1)}/`);
+    const moving = movingOnMap().filter(({ frame }) => !isAnotherRobots(frame));
+    // What hangs on the map itself is odometry's frame, unless the robot shows no other base.
+    const hasOtherBase =
+      moving.some(({ linkCount }) => linkCount > 1) ||
+      tree.children.some(
+        (frame) => baseFrames.includes(frame) || baseFrames.includes(tree.rootOf(frame)),
+      );
+    return moving
+      .filter(({ linkCount }) => linkCount > 1 || !hasOtherBase)
+      .sort((one, other) => one.linkCount - other.linkCount)
       .map(({ frame }) => frame);
-    return { movingOnMap, roots: [...new Set(children.map((frame) => tree.rootOf(frame)))] };
   }
 
   return {
@@ -147,7 +154,7 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
       const { isHeard, baseFrames } = inUse();
       if (!best && !isHeard) return null;
       // The gap lies below whatever the localizer has joined to the map.
-      const [parent = mapFrame] = seen().movingOnMap;
+      const parent = movingOnMap()[0]?.frame ?? mapFrame;
       return { kind: 'missing', parent, child: best?.child ?? baseFrames.at(-1)! };
     },
     robotTravel() {
@@ -171,6 +178,6 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
       const { tree, baseFrames } = inUse();
       return baseFrames.map((base) => transformIn(tree.lookup(base, frame))).find(Boolean) ?? null;
     },
-    seen,
+    baseFrameOffers,
   };
 }

@@ -12,7 +12,7 @@ import type { PartContext } from '../robot';
 
 const THROTTLE_MS = 900;
 /** A plan weighs 8 kB for each metre, so a long one comes rarely. */
-const MOST_BYTES_PER_SEC = 16_000;
+const MOST_BYTES_PER_SEC = 10_000;
 /** The plan and the result come on different sockets, so a goal's last plan can follow its end. */
 const LATE_PLAN_MS = 1500;
 /** For the plan of a goal that this app cannot see, and whose end it will not hear of. */
