@@ -118,6 +118,18 @@ test.describe('while driving', () => {
     await expect(app.get('link-notice')).toBeHidden();
   });
 
+  for (const [kind, cause] of Object.entries({
+    error: 'setTimeout(() => { throw new Error("Oops"); })',
+    rejection: 'void Promise.reject(new Error("Oops"))',
+  })) {
+    test(`an uncaught ${kind} stops the robot, and says so`, async ({ app, page }) => {
+      page.removeAllListeners('pageerror');
+      await page.evaluate(cause);
+      await expectZeroed(simulator);
+      await expect(app.get('fault-notice')).toHaveText(/pressed Stop. Oops/);
+    });
+  }
+
   test('Slow lowers the speed', async ({ app }) => {
     await app.fingers.up();
     await app.tap('drive-slow');

@@ -66,7 +66,7 @@ test.each([
   ['../x', '_x'],
   ['a: #b "$(c)"', 'a_b_c_'],
   ['-rf', 'rf'],
-  ['...', '_'],
+  ['...', 'unnamed'],
 ])('a map named %s is exported as %s', async (name, baseName) => {
   const { names } = await exportAndLoad(name, aGrid(2, 2));
   expect(names).toEqual([`${baseName}.yaml`, `${baseName}.pgm`]);
