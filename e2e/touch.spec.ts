@@ -87,3 +87,28 @@ test('the goal and its Cancel show wherever there is a stick', async ({ app, sta
   await app.tap('goal-cancel');
   await expect.poll(() => simulator.log.goalEnds.at(-1)?.status).toBe(5);
 });
+
+test('the stick’s route shows, and one switch drives directly', async ({ app, startRobot }) => {
+  const { port, simulator } = await startRobot({ world: ROOM });
+  const drivenTopic = () => simulator.log.velocities.findLast(({ linear }) => linear > 0)?.topic;
+  await app.connect(port);
+  await expect(app.get('drive-direct')).toHaveText('Nav2');
+  await app.pushStick(1);
+  await expect.poll(drivenTopic).toBe('/cmd_vel_nav');
+  await app.fingers.up();
+  await app.tap('drive-direct');
+  await expect(app.get('drive-route')).toHaveText(/Direct/);
+  await app.pushStick(1);
+  await expect.poll(drivenTopic).toBe('/cmd_vel');
+});
+
+test('after a stall, the stick says to lift and touch again', async ({ app, page, startRobot }) => {
+  const { port, simulator } = await startRobot({ world: ROOM });
+  await app.connect(port);
+  await app.pushStick(1);
+  await expect.poll(() => simulator.velocity().linear).toBeGreaterThan(0);
+  await page.evaluate('for (const end = Date.now() + 1600; Date.now() < end; );');
+  await expect(app.get('stick-notice')).toHaveText(/Lift your finger/);
+  await app.fingers.up();
+  await expect(app.get('stick-notice')).toBeHidden();
+});

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { chip: 8, button: 12, card: 16, full: 999 } as const;
@@ -30,3 +32,6 @@ export const size = {
 } as const;
 
 export const DISABLED_OPACITY = 0.45;
+
+/** Beyond the usual margin. Android takes a swipe from up to 40 dp of the edge for Back. */
+export const STICK_INSET = Platform.OS === 'android' ? 40 - space.sm : 0;

@@ -6,7 +6,7 @@ import { useBookmarks } from '@/store/bookmarks';
 import { useSession } from '@/store/session';
 
 import { type Picking, PlacesMap } from './PlacesMap';
-import { bookmarkPins } from './bookmarkPins';
+import { bookmarkPins } from './bookmarkIcons';
 import type { Pin } from '../map/layers/PinLayer';
 import { Card } from '../ui/Surfaces';
 

@@ -7,8 +7,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
 import Wrench from 'lucide-react-native/icons/wrench';
 
-import type { BookmarkIcon } from '@/lib/model/bookmark';
+import type { Bookmark, BookmarkIcon } from '@/lib/model/bookmark';
 
+import type { Pin } from '../map/layers/PinLayer';
 import type { Glyph } from '../ui/Icon';
 
 export const BOOKMARK_GLYPHS: Record<BookmarkIcon, Glyph> = {
@@ -21,3 +22,10 @@ export const BOOKMARK_GLYPHS: Record<BookmarkIcon, Glyph> = {
   flag: Flag,
   tool: Wrench,
 };
+
+/** One in another frame has no place on this map. */
+export function bookmarkPins(bookmarks: readonly Bookmark[], mapFrame: string): Pin[] {
+  return bookmarks
+    .filter(({ pose }) => pose.frame === mapFrame)
+    .map(({ id, pose, icon, label }) => ({ id, at: pose, icon: BOOKMARK_GLYPHS[icon], label }));
+}

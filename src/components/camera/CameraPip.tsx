@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Point } from '@/lib/base/geometry/pose';
 import { useCameraChoices } from '@/store/camera';
-import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
+import { radius, size, space, STICK_INSET, themedStyles, useBreakpoints } from '@/theme';
 
 import { LivePicture } from './LivePicture';
 import { clearOfControls, PIP_WIDTH } from './pipPlace';
@@ -16,17 +16,16 @@ import { Touchable } from '../ui/Touchable';
 import { useDragSurface } from '../ui/useDragSurface';
 import { useGestureValue } from '../ui/useGestureValue';
 
+const PICTURE_ASPECT = 16 / 9;
 /** Under the first line of notices. */
 const FIRST_CORNER = { x: space.sm, y: size.bar + size.target + space.xs };
 
 interface Props {
-  /** Hangs under the picture, and moves with it. */
-  children?: ReactNode;
   /** Where it opens, until it has been dragged. */
   firstCorner?: Point;
 }
 
-function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): ReactNode {
+function FloatingPicture({ firstCorner = FIRST_CORNER }: Props): ReactNode {
   const styles = useStyles();
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -34,7 +33,7 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
   const { isShort } = useBreakpoints();
   const width = isShort ? PIP_WIDTH.phone : PIP_WIDTH.tablet;
   const stick = (isShort ? size.joystick : size.tabletJoystick) + space.lg;
-  const [height, setHeight] = useState(0);
+  const height = width / PICTURE_ASPECT;
   const area = {
     width: screen.width - insets.left - insets.right,
     height: screen.height - insets.top - insets.bottom,
@@ -45,7 +44,7 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
       left: space.sm,
       right: size.toolStrip,
       bottom: size.target + space.lg,
-      stick: { width: stick + size.toolHeight + space.sm, height: stick },
+      stick: { width: STICK_INSET + stick + size.toolHeight + space.md, height: stick },
     });
   const corner = place(useCameraChoices(({ pipCorner }) => pipCorner) ?? firstCorner);
 
@@ -75,10 +74,7 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
   useEffect(() => dragged.set(null), [dragged, corner.x, corner.y]);
 
   return (
-    <Animated.View
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.pip, { width, left: insets.left, top: insets.top }, position]}
-    >
+    <Animated.View style={[styles.pip, { width, left: insets.left, top: insets.top }, position]}>
       <GestureDetector gesture={pan}>
         <View ref={surface} collapsable={false}>
           <Touchable
@@ -92,7 +88,6 @@ function FloatingPicture({ children, firstCorner = FIRST_CORNER }: Props): React
           </Touchable>
         </View>
       </GestureDetector>
-      {children}
     </Animated.View>
   );
 }
@@ -104,9 +99,9 @@ export function CameraPip(props: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  pip: { position: 'absolute', gap: space.xxs },
+  pip: { position: 'absolute' },
   picture: {
-    aspectRatio: 16 / 9,
+    aspectRatio: PICTURE_ASPECT,
     overflow: 'hidden',
     borderRadius: radius.button,
     borderWidth: size.border,

@@ -66,7 +66,7 @@ export function CameraScreen(): ReactNode {
       tools={
         <>
           <CaptureTool />
-          <AddWaypointButton isTool />
+          <AddWaypointButton />
           <ToolButton
             label="PiP"
             icon={PictureInPicture}

@@ -9,9 +9,8 @@ import { ControlTools } from './ControlTools';
 import { DriveScreen } from './DriveScreen';
 import { type DraftGoal, GoalQuestion } from './GoalQuestion';
 import { BatteryReading } from './RobotStatus';
-import { bookmarkPins } from '../bookmarks/bookmarkPins';
+import { bookmarkPins } from '../bookmarks/bookmarkIcons';
 import { CameraPip } from '../camera/CameraPip';
-import { AddWaypointButton } from '../camera/teaching/AddWaypointButton';
 import { TaughtPins } from '../camera/teaching/TaughtPins';
 import { TeachSessionChip } from '../camera/teaching/TeachSessionChip';
 import { NavigationNotice } from '../connection/FaultNotices';
@@ -58,9 +57,7 @@ export function ControlScreen(): ReactNode {
             <RobotLayer />
             <PoseLayer pose={draft?.pose ?? null} kind="draft" />
           </RobotMap>
-          <CameraPip>
-            <AddWaypointButton />
-          </CameraPip>
+          <CameraPip />
         </>
       }
       notices={

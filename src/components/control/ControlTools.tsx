@@ -2,10 +2,12 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 
+import { useCameraChoices } from '@/store/camera';
 import { useIsLocalized, useSession } from '@/store/session';
 
 import { bookmarkHere } from '../bookmarks/bookmarkHere';
 import { PipTool } from '../camera/PipTool';
+import { AddWaypointButton } from '../camera/teaching/AddWaypointButton';
 import { ToolStopPlace } from '../shell/StopLayer';
 import { ToolButton } from '../ui/ToolButton';
 
@@ -18,6 +20,7 @@ interface Props {
 export function ControlTools({ canPlaceGoal, isPlacingGoal, onGoalTool }: Props): ReactNode {
   const session = useSession();
   const isLocalized = useIsLocalized();
+  const isPipShown = useCameraChoices((choices) => choices.isPipShown);
   return (
     <>
       <ToolButton
@@ -37,6 +40,7 @@ export function ControlTools({ canPlaceGoal, isPlacingGoal, onGoalTool }: Props)
       />
       <PipTool />
       <ToolStopPlace />
+      {isPipShown && <AddWaypointButton />}
     </>
   );
 }

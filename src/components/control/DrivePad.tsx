@@ -2,13 +2,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Snail from 'lucide-react-native/icons/snail';
 import { type ReactNode, useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { watchDriveKeys } from '@/platform/driveKeys';
 import { useOverlay } from '@/store/overlays';
 import { usePreferences } from '@/store/preferences';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
-import { size, space } from '@/theme';
+import { size, space, STICK_INSET } from '@/theme';
 
 import { Joystick } from './Joystick';
 import { useStickHold } from './useStickHold';
@@ -108,11 +108,8 @@ export function DrivePad({ onStickTouch, children }: Props): ReactNode {
   );
 }
 
-/** Android takes a swipe that starts within 40 dp of the edge, at its widest setting, for Back. */
-const BACK_GESTURE_EDGE = Platform.OS === 'android' ? 40 : 0;
-
 const styles = StyleSheet.create({
-  stick: { marginLeft: Math.max(0, BACK_GESTURE_EDGE - space.sm) },
+  stick: { marginLeft: STICK_INSET },
   switches: { width: size.toolHeight + space.xs, gap: space.xs + space.xxs },
   notes: {
     flex: 1,

@@ -6,21 +6,20 @@ import { useIsConnected, useSession } from '@/store/session';
 
 import { addWaypointHere } from './addWaypointHere';
 import { useEndTeachSession } from './startTeaching';
-import { Button } from '../../ui/Button';
 import { ToolButton } from '../../ui/ToolButton';
 
-/** `isTool` is for the tool strip. Otherwise it hangs under the small camera view. */
-export function AddWaypointButton({ isTool = false }: { isTool?: boolean }): ReactNode {
+export function AddWaypointButton(): ReactNode {
   const session = useSession();
   const topic = useCameraTopic();
   const isReteaching = useCameraChoices(({ teachSession }) => !!teachSession?.waypoint);
   const endTeachSession = useEndTeachSession();
-  const shared = {
-    label: isReteaching ? 'Re-teach' : 'Add waypoint',
-    icon: MapPinPlus,
-    testID: 'add-waypoint-here',
-    disabled: !useIsConnected(),
-    onPress: () => void addWaypointHere(session, topic, endTeachSession),
-  };
-  return isTool ? <ToolButton {...shared} /> : <Button {...shared} variant="floating" />;
+  return (
+    <ToolButton
+      label={isReteaching ? 'Re-teach' : 'Add waypoint'}
+      icon={MapPinPlus}
+      testID="add-waypoint-here"
+      disabled={!useIsConnected()}
+      onPress={() => addWaypointHere(session, topic, endTeachSession)}
+    />
+  );
 }

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Insets } from '@/lib/base/geometry/viewport';
-import { size, space } from '@/theme';
+import { size, space, STICK_INSET } from '@/theme';
 
 /** The bar, five tools and the view buttons under them. */
 const HEIGHT_FOR_A_FULL_COLUMN = size.bar + 5 * (size.toolHeight + 6) + size.target + space.sm;
@@ -45,7 +45,7 @@ export function useCanvasFrame(isFullScreen: boolean, hasButtons: boolean): Canv
         top: top + size.bar,
         right: right + size.toolStrip,
         bottom,
-        left: left + size.joystick + space.sm,
+        left: left + STICK_INSET + size.joystick + space.sm,
       },
       corner: {
         right: right + (fitsUnderTools ? space.sm : size.toolStrip),

@@ -17,6 +17,8 @@ const UPDATE_PERIOD_MS = 100;
 /** Odometry trembles by less than this on a parked robot. */
 const STANDING_STILL: PoseOffset = { distanceM: 0.002, turnRad: 0.002 };
 const NEAR_INITIAL_POSE: PoseOffset = { distanceM: 0.5, turnRad: 0.5 };
+/** Of that nearness. Within it, a jump to the given pose cannot be told from drift. */
+const ALREADY_THERE = 0.1;
 const CONFIRM_WITHIN_MS = 3000;
 const NOT_CONNECTED = 'Not connected';
 
@@ -122,19 +124,27 @@ export function createLocalization(
   async function setInitialPose(given: Pose2D): Promise<'confirmed' | 'sent' | 'notSent'> {
     const topic = inNamespace(profile, profile.initialPoseTopic);
     const message = initialPoseMessage({ ...given, frame: profile.mapFrame });
+    const gapTo = (pose: Pose2D | null): number => {
+      if (!pose || !isOnMap(profile, pose)) return Infinity;
+      const { distanceM, turnRad } = offsetBetween(given, pose);
+      return Math.max(distanceM / NEAR_INITIAL_POSE.distanceM, turnRad / NEAR_INITIAL_POSE.turnRad);
+    };
     const before = estimate.getState();
+    const gapBefore = gapTo(before.kind === 'late' ? before.lastPose : poseOf(before));
+    const isAlreadyThere = gapBefore < ALREADY_THERE;
     if (!(await link.publish(topic, POSE_WITH_COVARIANCE_TYPE, message))) return 'notSent';
     const limits = { timeoutMs: CONFIRM_WITHIN_MS, signal: closed };
     const answer = await firstValue<'confirmed'>(clock, limits, (report) => {
-      const consider = (pose: Pose2D | null): void => {
-        if (!pose || !isOnMap(profile, pose)) return;
-        if (isWithin(NEAR_INITIAL_POSE, given, pose)) report('confirmed');
+      // A pose that was near before proves nothing, unless it has jumped most of the way.
+      const considerJump = (now: PoseEstimate): void => {
+        if (!isAlreadyThere && gapTo(poseOf(now)) < Math.min(1, gapBefore / 2)) report('confirmed');
       };
-      if (estimate.getState() !== before) consider(poseOf(estimate.getState()));
-      const cancels = [
-        estimate.subscribe((next) => consider(poseOf(next))),
-        reported.subscribe(consider),
-      ];
+      // AMCL answers an initial pose on its topic, where a standing robot is otherwise silent.
+      const considerAnswer = (pose: Pose2D | null): void => {
+        if (gapTo(pose) < (isAlreadyThere ? 1 : Math.min(1, gapBefore / 2))) report('confirmed');
+      };
+      considerJump(estimate.getState());
+      const cancels = [estimate.subscribe(considerJump), reported.subscribe(considerAnswer)];
       return () => cancels.forEach((cancel) => cancel());
     });
     return answer ?? 'sent';

@@ -197,6 +197,19 @@ describe('the initial pose', () => {
     ]);
   });
 
+  test.each([
+    [1.005, 'sent'],
+    [1.33, 'confirmed'],
+  ])('set 35 cm from a robot at 1, which then is at %d, it is %s', async (x, answer) => {
+    const { clock, link, localization } = sensingRig();
+    link.emitMessage('/amcl_pose', amclPose(1, 2));
+    await clock.advance(100);
+    const result = localization.setInitialPose(aPose(1.35, 2));
+    await clock.advance(100);
+    link.emitMessage('/amcl_pose', amclPose(x, 2));
+    expect(await clock.advanceThrough(result)).toBe(answer);
+  });
+
   test('is not confirmed by a pose from before, or by one elsewhere', async () => {
     const { clock, link, localization } = sensingRig();
     link.emitMessage('/amcl_pose', amclPose(1, 2));
