@@ -8,12 +8,12 @@ import { listMissions } from '@/lib/db/missions';
 import { openDatabase } from '@/lib/db/openDatabase';
 import { listRunPhotos } from '@/lib/db/photos';
 import { listProfiles } from '@/lib/db/profiles';
-import { readRunHistory } from '@/lib/db/runLogs';
+import { readRun } from '@/lib/db/runRecords';
+import { findUnfinishedRun } from '@/lib/db/runs';
 import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
-import { summaryOf, tallyWords } from '@/lib/mission/history/summary';
-import { readUnfinishedRun } from '@/lib/mission/runner/restore';
 import { missionContentSchema } from '@/lib/model/mission';
 import { profileSettingsSchema } from '@/lib/model/profile';
+import { tallyWords } from '@/lib/model/runSummary';
 import { SQL } from '@test/support/storage';
 
 const PUMP = 'Pompe n°3 / 泵';
@@ -46,13 +46,13 @@ describe('a database of version 1', async () => {
     );
   });
 
-  test('replays its finished run as it was shown', async () => {
-    const history = (await readRunHistory(db, finished!.id))!;
-    expect(history.state.status).toBe('succeeded');
-    expect(tallyWords(summaryOf(history))).toBe(
+  test('keeps its finished run as it was shown', async () => {
+    const history = (await readRun(db, finished!.id))!;
+    expect(history.summary.status).toBe('succeeded');
+    expect(tallyWords(history.summary)).toBe(
       '1 of 2 waypoints reached, 1 missed, 1 step failed or skipped',
     );
-    expect(history.state.results.map((result) => result?.state).join(' ')).toBe(
+    expect(history.laps[0]!.map((result) => result?.state).join(' ')).toBe(
       'succeeded succeeded skipped succeeded succeeded skipped skipped',
     );
     expect(history.timeline.map(({ kind }) => kind)).toEqual(
@@ -68,6 +68,6 @@ describe('a database of version 1', async () => {
   });
 
   test('finds its unfinished run at the step that it had reached', async () => {
-    expect((await readUnfinishedRun(db, 'profile'))!.run.state.index).toBe(5);
+    expect((await findUnfinishedRun(db, 'profile'))!.currentStep).toBe(5);
   });
 });

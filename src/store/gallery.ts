@@ -21,8 +21,8 @@ import {
   type ProfileAlbum,
 } from '@/lib/db/galleryPhotos';
 import { findRunSummary } from '@/lib/db/runs';
-import type { RunSummary } from '@/lib/mission/history/summary';
 import type { CapturedImage } from '@/lib/model/photo';
+import type { RunSummary } from '@/lib/model/runSummary';
 
 import { useSession } from './session';
 import { useStored } from './stored';

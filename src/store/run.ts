@@ -1,11 +1,14 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { systemClock } from '@/lib/base/time/clock';
+import { summaryOf } from '@/lib/mission/history/totals';
 import type { StepActivity } from '@/lib/mission/progress/activity';
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
 import { outlookWords, placeInRun, type RunLine } from '@/lib/mission/progress/runLine';
 import type { LiveRun } from '@/lib/mission/runner/runner';
 import { isUnfinished } from '@/lib/mission/state';
+import type { RunSummary } from '@/lib/model/runSummary';
 
 import { useSession } from './session';
 import { useNow } from './useNow';
@@ -28,14 +31,32 @@ export function useStepActivity(): StepActivity | null {
   return useStore(useSession().runner.shown, ({ activity }) => activity);
 }
 
+/** The time by the run's own clock, refreshed at this period. */
+export function useRunNow(periodMs: number): number {
+  const { runner } = useSession();
+  const [now, setNow] = useState(runner.now);
+  useEffect(() => systemClock.every(periodMs, () => setNow(runner.now())), [runner, periodMs]);
+  return now;
+}
+
 /** Renders its component about three times a second, so keep that small. */
-export function useRunProgress(run: LiveRun): { line: RunLine; fraction: number } {
+export function useRunProgress(run: LiveRun): {
+  line: RunLine;
+  fraction: number;
+  summary: RunSummary;
+} {
   const { profile } = useSession();
   const activity = useStepActivity();
-  const now = useNow(1000);
-  // Both go through every step, so they are kept between ticks.
+  const now = useRunNow(1000);
+  const timeOfDay = useNow(1000);
+  // These go through every step, so they are kept between ticks.
   const outlook = useMemo(() => outlookOf(run, profile.maxLinear), [run, profile.maxLinear]);
   const place = useMemo(() => placeInRun(run), [run]);
+  const summary = useMemo(() => summaryOf(run), [run]);
   const { fraction, leftMs } = forecast(run, outlook, activity, now);
-  return { line: { ...place, ...outlookWords(run, activity, leftMs, now) }, fraction };
+  return {
+    line: { ...place, ...outlookWords(run, activity, leftMs, timeOfDay) },
+    fraction,
+    summary,
+  };
 }

@@ -89,7 +89,7 @@ describe.each(ALL_BRIDGES)('on the %s bridge', (bridge) => {
     expect(rig.state()).toMatchObject({ status: 'paused', attempt: null, isLinkUp: true });
     expect(rig.stepStates()).toEqual([hasEvidence ? 'succeeded' : 'active', 'pending']);
     expect(endedOffTarget(rig.state().results[0]!)).toBe(false);
-    expect(rig.runner.waypointLeft()).toBeNull();
+    expect(rig.runner.resumeQuestion()).toBeNull();
     rig.runner.resume();
     await rig.untilHeld();
     expect([rig.state().status, rig.simulator.log.goals.length]).toEqual([
@@ -147,7 +147,10 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
       rig.simulator.setFault(fault);
       await rig.start([waypoint(2)]);
       await rig.untilHeld(8000);
-      expect(rig.state().endMessage).toMatch(/rejected the goal|did not accept the goal/);
+      expect(rig.state().results[0]?.message).toMatch(/rejected the goal|did not accept the goal/);
+      expect(rig.state().pause?.reason ?? rig.state().status).toBe(
+        fault === 'reject-goals' ? 'navigatorInactive' : 'failed',
+      );
     },
   );
 

@@ -1,11 +1,19 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { readRunHistory } from '@/lib/db/runLogs';
+import { distanceM } from '@/lib/base/geometry/pose';
+import { readRun } from '@/lib/db/runRecords';
+import { summaryOf } from '@/lib/mission/history/totals';
+import { waypointOf } from '@/lib/mission/plan';
 import { pauseWords } from '@/lib/mission/progress/pauseWords';
+import type { LiveRun } from '@/lib/mission/runner/runner';
 import { isUnfinished, type RunState } from '@/lib/mission/state';
 import type { MissionStep, StepType } from '@/lib/model/mission';
+import { joinPasses } from '@/lib/model/run';
+import { statusWords } from '@/lib/model/runSummary';
+import { poseOf } from '@/lib/robot/localization/localization';
 import type { Outcome } from '@/lib/robot/outcome';
+import { readRedo } from '@/lib/session/runAgain';
 import { aMission, aPose, aStep } from '@test/support/builders';
 import { type Ask, NO_ROUTE, SUCCEEDED, UNKNOWN } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
@@ -57,6 +65,8 @@ const REPLIES: Outcome[] = [
   { kind: 'replaced', by: 'anotherClient' },
 ];
 
+const REJECTED: Outcome = { kind: 'failed', code: 'rejected', message: 'Rejected' };
+
 const aMishap = fc.constantFrom(
   ...([
     'pause',
@@ -64,12 +74,16 @@ const aMishap = fc.constantFrom(
     'resume',
     'resume',
     'resumeAndReturn',
+    'resumeHere',
+    'resumeAndTakeOver',
     'skip',
     'retry',
     'markDone',
   ] as const),
   ...(['drop', 'reconnect', 'reconnect', 'leave', 'stick', 'fillDisk', 'freeDisk'] as const),
   ...(['kill', 'killBeforeWrite', 'killAfterWrite', 'killOnSend', 'wait', 'wait', 'wait'] as const),
+  ...(['otherDrives', 'otherLeaves', 'otherCameAndWent', 'arrivalsLie', 'nav2Switches'] as const),
+  ...(['redo', 'redoAndRepeat'] as const),
 );
 
 const aScene = fc.record({
@@ -98,7 +112,11 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
   let isResuming = false;
   /** Since the last Resume, something other than the link has held the run. */
   let needsResume = false;
-  let shown: RunState | undefined;
+  /** The operator has started the run, or agreed to take the robot from whoever drives it. */
+  let mayOverrule = true;
+  let shown: LiveRun | null = null;
+  const ranAway = new Set<string>();
+  const truth = { pose: aPose(), isNav2Down: false };
 
   const keyOf = ({ lap, index }: RunState) => `${lap}/${index}`;
   const attemptKey = () => {
@@ -121,15 +139,48 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
     asks.push(noted);
     // A restored run is shown just after it has asked for its goal.
     if (ask.kind === 'rejoin') queueMicrotask(() => (noted.key = attemptKey() ?? noted.key));
+    if (key && ask.kind !== 'rejoin') checkPlace(ask, key);
     if (trap === 'killOnSend') return die();
+    if (ask.kind === 'navigate' && truth.isNav2Down) return ask.answer(REJECTED);
     const [outcome, delayMs] = replies[asks.length % replies.length]!;
     const answer = () => !isDead && ask.answer(outcome);
     scene.clock.after(ask.name === 'failure' ? 0 : delayMs, answer);
   }
 
+  function checkPlace(ask: Ask, key: string) {
+    const { plan, state } = scene.run;
+    const { index } = state.attempt!;
+    const target = waypointOf(plan, index)?.taughtPose;
+    if (!target) return;
+    if (scene.script.mover.getState() !== 'nobody' && !mayOverrule) faults.push(`${key} cut in`);
+    mayOverrule = false;
+    if (ask.kind === 'navigate') return;
+    if (distanceM(truth.pose, target) <= 1) return void ranAway.delete(key);
+    ranAway.add(key);
+    if (!state.results[index]?.isAway || ask.name === 'step') faults.push(`${key} away unmarked`);
+  }
+
+  async function redo(repeatsCommands: boolean) {
+    const { plan, state } = scene.runner.run.getState() ?? {};
+    if (!plan || !state || isUnfinished(state.status)) return;
+    const choice = { runId: plan.id, lap: 1, repeatsCommands };
+    const { request } = await readRedo(scene.storage, choice);
+    if (!request) return;
+    [mayOverrule, needsResume] = [true, false];
+    request.redo!.results.forEach((result, index) => {
+      if (result?.state !== 'pending' || !repeatsCommands) return;
+      const key = `1/${index}`;
+      allowedRepeats.set(key, (allowedRepeats.get(key) ?? 0) + 1);
+    });
+    void scene.runner.start(request);
+  }
+
   function watch() {
+    scene.script.moveTo(truth.pose);
+    scene.script.navigatorState = truth.isNav2Down ? 'inactive' : 'unknown';
+    scene.script.estimate.subscribe((estimate) => (truth.pose = poseOf(estimate)!));
     scene.script.onAsk = noteAsk;
-    scene.runner.shown.subscribe(({ run }) => (shown = run?.state));
+    scene.runner.shown.subscribe(({ run }) => (shown = run));
     scene.runner.run.subscribe((run, before) => {
       if (run?.state.status !== 'running' || before?.state.status !== 'paused') return;
       if (isResuming) needsResume = false;
@@ -151,18 +202,33 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
     await scene.tick();
   }
 
-  function befall(mishap: Scene['mishaps'][number][0]) {
+  async function befall(mishap: Scene['mishaps'][number][0]) {
     const { runner, script } = scene;
     const state = runner.run.getState()?.state;
     if (state?.isInDoubt && mishap === 'markDone') markedDone.add(keyOf(state));
     if (state?.isInDoubt && mishap === 'retry') {
       allowedRepeats.set(keyOf(state), (allowedRepeats.get(keyOf(state)) ?? 0) + 1);
     }
-    isResuming = mishap === 'resume' || mishap === 'resumeAndReturn';
+    isResuming = mishap.startsWith('resume');
+    mayOverrule ||= isResuming && mishap !== 'resume';
     needsResume ||= mishap === 'pause' || mishap === 'leave' || mishap === 'stick';
     if (mishap === 'pause' || mishap === 'resume' || mishap === 'skip') runner[mishap]();
     else if (mishap === 'resumeAndReturn') runner.resume('return');
-    else if (mishap === 'retry' || mishap === 'markDone') runner.settleDoubt(mishap);
+    else if (mishap === 'resumeHere') runner.resume('stay');
+    else if (mishap === 'resumeAndTakeOver') runner.resume('takeOver');
+    else if (mishap === 'redo' || mishap === 'redoAndRepeat') await redo(mishap !== 'redo');
+    else if (mishap === 'arrivalsLie') script.shortByM = 3 - script.shortByM;
+    else if (mishap === 'nav2Switches') {
+      truth.isNav2Down = !truth.isNav2Down;
+      script.navigatorState = truth.isNav2Down ? 'inactive' : 'active';
+    } else if (mishap.startsWith('other')) {
+      if (mishap !== 'otherLeaves') {
+        script.mover.set('externalGoal');
+        script.asks.findLast(({ goal }) => goal)?.answer({ kind: 'replaced', by: 'anotherClient' });
+        script.moveTo(aPose(-5, 5));
+      }
+      if (mishap !== 'otherDrives') script.mover.set('nobody');
+    } else if (mishap === 'retry' || mishap === 'markDone') runner.settleDoubt(mishap);
     else if (mishap === 'drop') script.status.set('connecting');
     else if (mishap === 'reconnect') script.status.set('connected');
     else if (mishap === 'leave') [false, true].forEach(script.isInForeground.set);
@@ -180,7 +246,7 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
   await scene.start(mission);
   const runId = scene.run.plan.id;
   for (const [mishap, afterMs] of mishaps) {
-    befall(mishap);
+    await befall(mishap);
     await scene.clock.advance(afterMs);
     await reviveIfDead();
   }
@@ -196,33 +262,53 @@ async function play({ mission, replies, mishaps, ending }: Scene) {
   await scene.clock.advance(mission.loop ? 8000 : 200_000);
   if (mission.loop) await scene.act((runner) => runner.pause());
   await scene.clock.advance(8000);
-  return { scene, runId, asks, allowedRepeats, markedDone, faults, shown };
+  const record = (await readRun(scene.storage.db, runId))!;
+  const run = shown!;
+  await scene.runner.close();
+  return { scene, record, run, asks, allowedRepeats, markedDone, ranAway, faults };
 }
 
-test('2,000 random missions with faults, pauses, drops and kills lose nothing and repeat nothing', async () => {
+test('2,000 random missions with faults, kills, other clients and redos lose, repeat and overclaim nothing', async () => {
   const seen = new Set<string>();
   const property = fc.asyncProperty(aScene, async (given) => {
-    const { scene, runId, asks, allowedRepeats, markedDone, faults, shown } = await play(given);
-    const history = (await readRunHistory(scene.storage.db, runId))!;
-    const { state } = history;
+    const { scene, record, run, asks, allowedRepeats, markedDone, ranAway, faults } =
+      await play(given);
+    const { state } = run;
+    const { summary, laps } = record;
     scene.storage.sqlite.close();
-    seen.add(state.pause?.reason ?? state.status);
+    seen.add(state.pause?.reason ?? state.status).add(`pass ${Math.min(2, summary.passes)}`);
 
     expect(faults).toEqual([]);
-    expect(state).toEqual(shown);
+    expect(summary).toEqual(summaryOf(run));
+    if (state.lap <= laps.length) {
+      expect(laps[state.lap - 1]).toEqual(joinPasses(state.earlierResults, state.results));
+    }
     expect(state.status).not.toBe('running');
     expect([state.attempt, scene.clock.pendingTimers]).toEqual([null, 0]);
-    if (isUnfinished(state.status)) expect(pauseWords(history)?.title).toBeTruthy();
+    if (isUnfinished(state.status)) expect(pauseWords(run)?.title).toBeTruthy();
+    if (statusWords(summary) === 'Succeeded' && summary.lap === 1) {
+      expect(laps[0]!.filter((result) => result?.state !== 'succeeded' || result.isAway)).toEqual(
+        [],
+      );
+    }
 
-    history.laps.forEach((results, lap) =>
+    laps.forEach((results, lap) =>
       results.forEach((result, index) => {
         const key = `${lap + 1}/${index}`;
         const step = given.mission.steps[index]!;
         const sent = asks.filter((ask) => ask.key === key && ask.outcome?.kind !== 'notSent');
         if (COMMANDS.includes(step.type)) {
           const failures = sent.filter(({ outcome }) => outcome?.kind === 'failed').length;
-          const asked = 1 + Math.min(failures, step.retries) + (allowedRepeats.get(key) ?? 0);
+          const asked =
+            1 + Math.min(failures, step.retries * summary.passes) + (allowedRepeats.get(key) ?? 0);
           expect(sent.length, `${key} was sent again unasked`).toBeLessThanOrEqual(asked);
+        }
+        if (result?.code) seen.add(result.code);
+        if (result?.state === 'succeeded' && step.type === 'waypoint') {
+          expect(result.offset!.distanceM, key).toBeLessThanOrEqual(1);
+        }
+        if (result?.state === 'succeeded' && summary.passes === 1 && ranAway.has(key)) {
+          expect(result.isAway, key).toBe(true);
         }
         if (result?.state === 'succeeded' && step.type === 'wait') {
           expect(result.endedAt! - result.startedAt!).toBeGreaterThanOrEqual(
@@ -240,6 +326,18 @@ test('2,000 random missions with faults, pauses, drops and kills lose nothing an
   });
   await fc.assert(property, { numRuns: 2000, seed: 4 });
   expect([...seen]).toEqual(
-    expect.arrayContaining(['succeeded', 'failed', 'aborted', 'restarted', 'storage', 'linkLost']),
+    expect.arrayContaining([
+      'succeeded',
+      'failed',
+      'aborted',
+      'restarted',
+      'storage',
+      'linkLost',
+      'otherDriver',
+      'leftWaypoint',
+      'navigatorInactive',
+      'notArrived',
+      'pass 2',
+    ]),
   );
 });

@@ -1,10 +1,11 @@
 import type { Dial } from '@/lib/base/socket';
 import { createPhotographer } from '@/lib/capture/createPhotographer';
 import { listRunPhotos } from '@/lib/db/photos';
-import { readRunHistory } from '@/lib/db/runLogs';
-import { summaryOf, tallyWords } from '@/lib/mission/history/summary';
+import { readRun } from '@/lib/db/runRecords';
+import { summaryOf } from '@/lib/mission/history/totals';
 import { createRunner } from '@/lib/mission/runner/createRunner';
 import type { Mission, MissionStep } from '@/lib/model/mission';
+import { tallyWords } from '@/lib/model/runSummary';
 import { createRobot } from '@/lib/robot/createRobot';
 
 import { aMission, aProfile } from './builders';
@@ -52,7 +53,7 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
     stepStates: () => rig.state().results.map((result) => result?.state),
     tally: () => tallyWords(summaryOf(rig.run())),
     photos: () => listRunPhotos(stored.db, rig.run().plan.id),
-    history: async () => (await readRunHistory(stored.db, rig.run().plan.id))!,
+    history: async () => (await readRun(stored.db, rig.run().plan.id))!,
     untilConnected: () => clock.advanceUntil(isConnected),
     untilHeld: (limitMs?: number) =>
       clock.advanceUntil(() => rig.state().status !== 'running', limitMs),

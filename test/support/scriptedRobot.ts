@@ -3,8 +3,9 @@ import { createLive } from '@/lib/base/live';
 import type { CaptureRequest, CaptureResult, Photographer } from '@/lib/capture/photographer';
 import type { CapturedImage } from '@/lib/model/photo';
 import type { ConnectionStatus } from '@/lib/robot/connection';
+import type { LifecycleState } from '@/lib/robot/discovery/discovery';
 import type { PoseEstimate } from '@/lib/robot/localization/localization';
-import type { Command, GoalRequest, NavGoal, Takeover } from '@/lib/robot/motion/motion';
+import type { Command, GoalRequest, Mover, NavGoal, Takeover } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
 import type { Robot } from '@/lib/robot/robot';
 
@@ -35,6 +36,10 @@ export class ScriptedRobot {
   readonly isInForeground = createLive(true);
   readonly goal = createLive<NavGoal | null>(null);
   readonly estimate = createLive<PoseEstimate>({ kind: 'localized', pose: aPose(), source: 'tf' });
+  readonly mover = createLive<Mover>('nobody');
+  navigatorState: LifecycleState = 'unknown';
+  /** Where set, a goal that succeeds leaves the robot this far short of it. */
+  shortByM = 0;
   private takeoverListeners = new Set<(takeover: Takeover) => void>();
 
   get last() {
@@ -58,9 +63,14 @@ export class ScriptedRobot {
       const { filing, signal } = capture;
       const outcome = await this.ask({ kind: 'capture', name: filing.kind, signal, capture });
       if (outcome.kind === 'canceled') return outcome;
+      if (outcome.kind === 'failed' && outcome.code === 'storage')
+        return { ...outcome, code: 'storage' };
       if (outcome.kind !== 'succeeded')
         return { kind: 'failed', code: 'noImage', message: 'No image' };
-      return { kind: 'saved', photo: { ...filing, id: 'photo' } as CapturedImage };
+      return {
+        kind: 'saved',
+        photo: { ...filing, id: `photo-${this.asks.length}` } as CapturedImage,
+      };
     },
     keep: () => Promise.reject(new Error('A runner keeps no frame of its own')),
   };
@@ -69,7 +79,11 @@ export class ScriptedRobot {
     profile: aProfile(),
     isInForeground: this.isInForeground,
     map: { grid: createLive(null) },
-    localization: { estimate: this.estimate },
+    localization: {
+      estimate: this.estimate,
+      odometry: createLive({ kind: 'unheard', isLate: false }),
+    },
+    discovery: { navigatorState: async () => this.navigatorState },
     connection: {
       status: this.status,
       keepTrying: () => {
@@ -79,6 +93,7 @@ export class ScriptedRobot {
     },
     motion: {
       goal: this.goal,
+      mover: this.mover,
       navigate: (goal: GoalRequest) =>
         this.ask({ kind: 'navigate', name: goal.label, signal: goal.signal, goal }),
       rejoinGoal: (goalId: string | null, goal: GoalRequest) =>
@@ -105,7 +120,9 @@ export class ScriptedRobot {
         answer: (outcome) => {
           if (ask.outcome) return;
           ask.outcome = outcome;
-          if (outcome.kind === 'succeeded' && ask.goal) this.moveTo(ask.goal.pose);
+          if (outcome.kind === 'succeeded' && ask.goal) {
+            this.moveTo({ ...ask.goal.pose, y: ask.goal.pose.y - this.shortByM });
+          }
           resolve(outcome);
         },
       };

@@ -1,12 +1,14 @@
 import type { Database as SqlJsDatabase } from 'sql.js';
+import { expect } from 'vitest';
 
 import { openDatabase } from '@/lib/db/openDatabase';
-import { readRunHistory } from '@/lib/db/runLogs';
+import { readRun } from '@/lib/db/runRecords';
 import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
-import type { RunScope } from '@/lib/mission/plan';
+import { summaryOf } from '@/lib/mission/history/totals';
 import { createRunner } from '@/lib/mission/runner/createRunner';
 import type { Runner } from '@/lib/mission/runner/runner';
 import type { Mission, MissionStep } from '@/lib/model/mission';
+import type { RunScope } from '@/lib/model/run';
 import type { Outcome } from '@/lib/robot/outcome';
 
 import { aMission } from './builders';
@@ -50,6 +52,10 @@ export class ScriptedRun {
 
   get state() {
     return this.run.state;
+  }
+
+  get summary() {
+    return summaryOf(this.run);
   }
 
   get stepStates() {
@@ -100,7 +106,18 @@ export class ScriptedRun {
     await this.tick();
   }
 
+  /** After an outage a run listens for a second before it sends anything. */
+  listen() {
+    return this.clock.advance(1000);
+  }
+
+  /** What is stored says the same as the runner. */
+  async expectStored() {
+    const { summary, laps } = await this.history();
+    expect([summary, laps.at(-1)]).toEqual([this.summary, this.state.results]);
+  }
+
   async history() {
-    return (await readRunHistory(this.storage.db, this.run.plan.id))!;
+    return (await readRun(this.storage.db, this.run.plan.id))!;
   }
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { findLastRun } from '@/lib/db/runs';
-import { useStored } from '@/store/stored';
+import { useLastRun } from '@/store/runRecords';
 
 import { RunStatusTag } from './RunStatusTag';
 import { Row } from '../ui/Surfaces';
@@ -10,17 +9,15 @@ import { Text } from '../ui/Text';
 
 /** How a mission's latest run stands or ended, for its row in a list. */
 export function LastRunResult({ missionId }: { missionId: string }): ReactNode {
-  const { data: run } = useStored(['runs'], ['lastRun', missionId], (db) =>
-    findLastRun(db, missionId),
-  );
+  const { data: run } = useLastRun(missionId);
   if (run === undefined) return null;
   if (run === null) return <Tag label="Never run" tone="faint" />;
   return (
     <Row>
-      {run.waypointsMissed > 0 && (
+      {run.waypointsMissed > 0 && run.status !== 'succeeded' && (
         <Text variant="label" tone="warning">{`${run.waypointsMissed} missed`}</Text>
       )}
-      <RunStatusTag status={run.status} totals={run} />
+      <RunStatusTag summary={run} />
     </Row>
   );
 }

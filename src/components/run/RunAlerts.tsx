@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import { summaryOf, RUN_STATUS_WORDS, tallyWords } from '@/lib/mission/history/summary';
+import { summaryOf } from '@/lib/mission/history/totals';
 import { attentionFor } from '@/lib/mission/progress/attention';
+import { statusWords, tallyWords } from '@/lib/model/runSummary';
 import { alertOperator } from '@/platform/alerts';
 import { useSession } from '@/store/session';
 import { showToast } from '@/store/toasts';
@@ -20,11 +21,8 @@ export function RunAlerts(): null {
         if (!run || !attention) return;
         void alertOperator(attention);
         if (isOnRunScreen || run.state.endedAt === null) return;
-        const words = [
-          run.plan.mission.name,
-          tallyWords(summaryOf(run)),
-          RUN_STATUS_WORDS[run.state.status],
-        ];
+        const summary = summaryOf(run);
+        const words = [summary.missionName, tallyWords(summary), statusWords(summary)];
         showToast({
           text: words.filter(Boolean).join(' · '),
           tone: attention === 'done' ? 'success' : 'warning',

@@ -15,7 +15,7 @@ import { Touchable } from '../ui/Touchable';
 
 function Banner({ run }: { run: LiveRun }): ReactNode {
   const styles = useStyles();
-  const { line } = useRunProgress(run);
+  const { line, summary } = useRunProgress(run);
   const pause = pauseWords(run);
   return (
     <Touchable
@@ -23,7 +23,7 @@ function Banner({ run }: { run: LiveRun }): ReactNode {
       onPress={() => openRun(run.plan.id)}
       style={[styles.banner, pause && styles.paused]}
     >
-      <RunStatusTag status={run.state.status} totals={run.state.totals} />
+      <RunStatusTag summary={summary} />
       <LineText
         line={pause ? { ...line, name: pause.title, distance: '', finish: '' } : line}
         variant="strong"

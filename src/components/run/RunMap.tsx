@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 import type { Point } from '@/lib/base/geometry/pose';
 import { endedOffTarget } from '@/lib/mission/history/stepWords';
 import { type Visit, visitsOfLap, type WaypointVerdict } from '@/lib/mission/history/visits';
-import type { RunPlan } from '@/lib/mission/plan';
-import type { LapResults } from '@/lib/mission/state';
+import { trailLines } from '@/lib/mission/runner/trail';
+import type { LapResults, RunPlan } from '@/lib/model/run';
+import { useStoredTrail } from '@/store/runRecords';
 import { useSession } from '@/store/session';
 import type { MapTone } from '@/theme/map';
 
@@ -17,6 +18,7 @@ import { LineLayer } from '../map/layers/Sheet';
 
 interface Props {
   plan: RunPlan;
+  lap: number;
   results: LapResults;
   outagePoints: readonly Point[];
   isLive?: boolean;
@@ -42,15 +44,20 @@ function routeOf({ mission }: RunPlan): Point[] {
   return mission.steps.flatMap((step) => (step.type === 'waypoint' ? [step.pose] : []));
 }
 
-function TrailLayer({ runId }: { runId: string }): ReactNode {
-  const { runner } = useSession();
-  const trail = useStore(runner.trail);
-  const isOfThisRun = useStore(runner.run, (run) => run?.plan.id === runId);
-  return isOfThisRun && <LineLayer lines={trail} tone="success" isDashed testID="run-trail" />;
+function TrailLayer({ trail }: { trail: readonly Point[] }): ReactNode {
+  return <LineLayer lines={trailLines(trail)} tone="success" isDashed testID="run-trail" />;
+}
+
+function LiveTrail(): ReactNode {
+  return <TrailLayer trail={useStore(useSession().runner.trail)} />;
+}
+
+function StoredTrail({ runId, lap }: { runId: string; lap: number }): ReactNode {
+  return <TrailLayer trail={useStoredTrail(runId, lap)} />;
 }
 
 /** The waypoints by outcome, where the robot has driven, and where the link was lost. */
-export function RunMap({ plan, results, outagePoints, isLive = false }: Props): ReactNode {
+export function RunMap({ plan, lap, results, outagePoints, isLive = false }: Props): ReactNode {
   const route = routeOf(plan);
   const outages = outagePoints.map((at, index): Pin => ({
     id: `outage-${index}`,
@@ -60,7 +67,7 @@ export function RunMap({ plan, results, outagePoints, isLive = false }: Props): 
   }));
   return (
     <RobotMap fitPoints={route} ignoresRobot={!isLive} hidesButtons>
-      <TrailLayer runId={plan.id} />
+      {isLive ? <LiveTrail /> : <StoredTrail runId={plan.id} lap={lap} />}
       {isLive && <PlanLayer />}
       <PinLayer pins={[...visitsOfLap(plan, results, 1).flatMap(pinOf), ...outages]} />
       {isLive && <RobotLayer />}

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
@@ -6,14 +7,15 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { hasGaps, RUN_STATUS_WORDS } from '@/lib/mission/history/summary';
-import type { RunStatus, RunTotals } from '@/lib/mission/state';
+import { hasGaps, type RunStatus, type RunSummary, statusWords } from '@/lib/model/runSummary';
 import type { Tone } from '@/theme';
 
 import type { Glyph } from '../ui/Icon';
 import { Tag } from '../ui/Tag';
 
-const LOOKS: Record<RunStatus, { icon: Glyph; tone: Tone }> = {
+type Look = { icon: Glyph; tone: Tone };
+
+const LOOKS: Record<RunStatus, Look> = {
   running: { icon: CirclePlay, tone: 'primary' },
   paused: { icon: CirclePause, tone: 'warning' },
   succeeded: { icon: CircleCheck, tone: 'success' },
@@ -21,15 +23,19 @@ const LOOKS: Record<RunStatus, { icon: Glyph; tone: Tone }> = {
   aborted: { icon: CircleSlash, tone: 'second' },
 };
 
-interface Props {
-  status: RunStatus;
-  totals: RunTotals;
-  testID?: string;
+/** Only a whole round with nothing missing gets the green tick. */
+function lookOf(summary: RunSummary): Look {
+  if (summary.status !== 'succeeded') return LOOKS[summary.status];
+  if (hasGaps(summary)) return { icon: TriangleAlert, tone: 'warning' };
+  return summary.scope === 'whole' ? LOOKS.succeeded : { icon: CircleDashed, tone: 'second' };
 }
 
-/** A run that left something out gets no green tick. */
-export function RunStatusTag({ status, totals, testID }: Props): ReactNode {
-  const hasLeftOut = status === 'succeeded' && hasGaps(totals);
-  const look = hasLeftOut ? ({ icon: TriangleAlert, tone: 'warning' } as const) : LOOKS[status];
-  return <Tag label={RUN_STATUS_WORDS[status]} testID={testID} {...look} />;
+export function RunStatusTag({
+  summary,
+  testID,
+}: {
+  summary: RunSummary;
+  testID?: string;
+}): ReactNode {
+  return <Tag label={statusWords(summary)} testID={testID} {...lookOf(summary)} />;
 }

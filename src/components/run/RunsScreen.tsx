@@ -4,11 +4,9 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { formatDateTime, formatDuration } from '@/lib/base/text';
-import { listRuns } from '@/lib/db/runs';
-import { type RunSummary, SCOPE_WORDS, tallyWords } from '@/lib/mission/history/summary';
-import { useSession } from '@/store/session';
+import { extentWords, type RunSummary, tallyWords } from '@/lib/model/runSummary';
+import { useRunList } from '@/store/runRecords';
 import { attempt } from '@/store/toasts';
-import { usePaged } from '@/store/usePaged';
 
 import { RunStatusTag } from './RunStatusTag';
 import { openRun } from './openRun';
@@ -21,16 +19,8 @@ import { Card } from '../ui/Surfaces';
 import { RowMenu } from '../ui/overlays/Menu';
 
 function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean }): ReactNode {
-  const title = [
-    showsName && run.missionName,
-    formatDateTime(run.startedAt),
-    SCOPE_WORDS[run.scope],
-  ];
-  const detail = [
-    tallyWords(run),
-    run.lap > 1 && `${run.lap} laps`,
-    run.endedAt !== null && formatDuration(run.endedAt - run.startedAt),
-  ];
+  const title = [showsName && run.missionName, formatDateTime(run.startedAt), ...extentWords(run)];
+  const detail = [tallyWords(run), run.endedAt !== null && formatDuration(run.durationMs)];
   const deletion = {
     label: 'Delete',
     icon: Trash,
@@ -46,7 +36,7 @@ function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean }): Re
       detail={detail.filter(Boolean).join(' · ')}
       onPress={() => openRun(run.id)}
     >
-      <RunStatusTag status={run.status} totals={run} />
+      <RunStatusTag summary={run} />
       <RowMenu subject={`the run of ${formatDateTime(run.startedAt)}`} items={[deletion]} />
     </ListRow>
   );
@@ -54,11 +44,7 @@ function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean }): Re
 
 /** One mission's runs, or without a mission all of this robot's. */
 export function RunsScreen({ missionId }: { missionId?: string }): ReactNode {
-  const profileId = useSession().profile.id;
-  const of = missionId === undefined ? { profileId } : { missionId };
-  const { query, showMore } = usePaged(['runs'], ['runList', of], (db, limit) =>
-    listRuns(db, of, limit),
-  );
+  const { query, showMore } = useRunList(missionId);
   const missionName = missionId === undefined ? undefined : query.data?.[0]?.missionName;
   return (
     <Screen title={missionName ? `Runs of ${missionName}` : 'Past runs'} parent="missions">

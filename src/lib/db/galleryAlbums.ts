@@ -4,6 +4,7 @@ import { AT_WAYPOINT, countAlbumPhotos, listAlbumPhotos, listPhotosById } from '
 import { countOf, formatDateTime } from '../base/text';
 import type { Album } from '../model/album';
 import type { CapturedImage } from '../model/photo';
+import { type RunSummary, SCOPE_WORDS } from '../model/runSummary';
 
 export interface AlbumListing {
   album: Album;
@@ -39,8 +40,9 @@ export async function listRunAlbums(
   profileId: string,
   limit: number,
 ): Promise<AlbumListing[]> {
-  const runs = await sql.all<{ id: string; title: string; startedAt: number; coverId: string }>(
-    `SELECT id, mission_name AS title, started_at AS startedAt,
+  type Row = Pick<RunSummary, 'id' | 'scope' | 'startedAt'> & { title: string; coverId: string };
+  const runs = await sql.all<Row>(
+    `SELECT id, scope, mission_name AS title, started_at AS startedAt,
        (SELECT id FROM photos WHERE run_id = runs.id ORDER BY taken_at LIMIT 1) AS coverId
      FROM runs WHERE profile_id = ? AND coverId IS NOT NULL
      ORDER BY started_at DESC, rowid DESC LIMIT ?`,
@@ -50,8 +52,8 @@ export async function listRunAlbums(
   return [
     ...(await looseAlbum(sql, profileId, 'manual')),
     ...(await looseAlbum(sql, profileId, 'references')),
-    ...runs.map(({ id, title, startedAt, coverId }): AlbumListing => {
-      const detail = formatDateTime(startedAt);
+    ...runs.map(({ id, scope, title, startedAt, coverId }): AlbumListing => {
+      const detail = [SCOPE_WORDS[scope], formatDateTime(startedAt)].filter(Boolean).join(' · ');
       return { album: { kind: 'run', id }, title, detail, cover: covers.get(coverId) };
     }),
   ];

@@ -1,6 +1,7 @@
-/* Runs as lists show them. Their events are in runLogs.ts. */
+/* Runs as lists show them. The rest of each is in runRecords.ts. */
 import type { SqlReader, SqlValue, SqlWriter } from './database';
-import type { RunSummary } from '../mission/history/summary';
+import { parseRows } from './parseStored';
+import { type RunSummary, runSummarySchema } from '../model/runSummary';
 
 const COLUMNS: Record<keyof RunSummary, string> = {
   id: 'id',
@@ -11,12 +12,17 @@ const COLUMNS: Record<keyof RunSummary, string> = {
   status: 'status',
   startedAt: 'started_at',
   endedAt: 'ended_at',
+  durationMs: 'duration_ms',
+  endCode: 'end_code',
+  endMessage: 'end_message',
   lap: 'lap',
+  passes: 'passes',
   currentStep: 'current_step',
   waypointCount: 'waypoint_count',
   waypointsReached: 'waypoints_reached',
   waypointsMissed: 'waypoints_missed',
   stepsNotDone: 'steps_not_done',
+  stepsAway: 'steps_away',
 };
 const FIELDS = Object.keys(COLUMNS) as (keyof RunSummary)[];
 
@@ -24,17 +30,26 @@ const SELECT = `SELECT ${FIELDS.map((field) => `${COLUMNS[field]} AS ${field}`).
 const NEWEST_FIRST = 'ORDER BY started_at DESC, rowid DESC';
 const UPSERT = `
   INSERT INTO runs (${Object.values(COLUMNS).join(', ')}) VALUES (${FIELDS.map(() => '?').join(', ')})
-  ON CONFLICT (id) DO UPDATE SET
-    status = excluded.status, ended_at = excluded.ended_at, lap = excluded.lap,
-    current_step = excluded.current_step, waypoint_count = excluded.waypoint_count,
-    waypoints_reached = excluded.waypoints_reached, waypoints_missed = excluded.waypoints_missed,
-    steps_not_done = excluded.steps_not_done`;
+  ON CONFLICT (id) DO UPDATE SET ${Object.values(COLUMNS)
+    .slice(1)
+    .map((column) => `${column} = excluded.${column}`)
+    .join(', ')}`;
 
-export function putRunSummary(sql: SqlWriter, heading: RunSummary): Promise<void> {
+export function putRunSummary(sql: SqlWriter, summary: RunSummary): Promise<void> {
   return sql.run(
     UPSERT,
-    FIELDS.map((field) => heading[field]),
+    FIELDS.map((field) => summary[field]),
   );
+}
+
+async function selectRuns(
+  sql: SqlReader,
+  condition: string,
+  value: SqlValue,
+  limit: number,
+): Promise<RunSummary[]> {
+  const query = `${SELECT} WHERE ${condition} ${NEWEST_FIRST} LIMIT ?`;
+  return parseRows('run', runSummarySchema, await sql.all(query, [value, limit]));
 }
 
 async function newestWhere(
@@ -42,8 +57,7 @@ async function newestWhere(
   condition: string,
   value: SqlValue,
 ): Promise<RunSummary | null> {
-  const query = `${SELECT} WHERE ${condition} ${NEWEST_FIRST} LIMIT 1`;
-  return (await sql.all<RunSummary>(query, [value]))[0] ?? null;
+  return (await selectRuns(sql, condition, value, 1))[0] ?? null;
 }
 
 export function findRunSummary(sql: SqlReader, id: string): Promise<RunSummary | null> {
@@ -67,5 +81,5 @@ export function listRuns(
 ): Promise<RunSummary[]> {
   const [column, id] =
     'missionId' in of ? ['mission_id', of.missionId] : ['profile_id', of.profileId];
-  return sql.all(`${SELECT} WHERE ${column} = ? ${NEWEST_FIRST} LIMIT ?`, [id, limit]);
+  return selectRuns(sql, `${column} = ?`, id, limit);
 }

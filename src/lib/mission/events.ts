@@ -1,11 +1,13 @@
-/* What happens to a run. These are stored as JSON, so a released shape never changes. */
+/* What happens to a run. */
 import type { Pose2D } from '../base/geometry/pose';
-import type { FailureCode } from '../robot/outcome';
+import type { PauseReason, ReasonCode } from '../model/run';
 
 /** How one try at a step ended. `reply` is the robot's own answer, as JSON text. */
 export type AttemptOutcome =
   | { kind: 'succeeded'; message: string; reply?: string; photoId?: string }
-  | { kind: 'failed'; code: FailureCode; message: string; reply?: string }
+  | { kind: 'failed'; code: ReasonCode; message: string; errorCode?: number; reply?: string }
+  /** Through no fault of the step, so the run waits and the step stays to be done. */
+  | { kind: 'held'; reason: PauseReason; message: string }
   /** By someone other than this run. */
   | { kind: 'canceled' }
   | { kind: 'replaced' }
@@ -15,19 +17,24 @@ export type AttemptOutcome =
 /** Why a pause was asked for. `stick` and `goal` mean that the operator took the robot over. */
 export type PauseRequest = 'operator' | 'stick' | 'goal' | 'storage' | 'robotClosed';
 
-/** What to do about a robot that has left its waypoint during a pause. */
-export type ReturnChoice = 'return' | 'stay';
+/** The answer to what Resume asks: drive back to the waypoint, or go on as things stand. */
+export type ResumeChoice = 'return' | 'stay' | 'takeOver';
 
 /** What to do about a command whose outcome is unknown. Skipping it is the third way. */
 export type DoubtChoice = 'retry' | 'markDone';
 
+export type AbortCause = 'abortedByOperator' | 'stop' | 'remoteStop';
+
 export type RunFact =
-  | { type: 'started'; pose: Pose2D | null }
+  /** `deleted` names what a redo leaves out. */
+  | { type: 'started'; pose: Pose2D | null; deleted: readonly string[] }
   | { type: 'goalIdentified'; serial: number; goalId: string }
   | { type: 'attemptEnded'; serial: number; outcome: AttemptOutcome; pose: Pose2D | null }
   | { type: 'timedOut'; serial: number; pose: Pose2D | null }
   | { type: 'paused'; reason: PauseRequest }
-  | { type: 'resumed'; offWaypoint: ReturnChoice | null }
+  | { type: 'resumed'; choice: ResumeChoice | null }
+  /** Another client's goal has begun. */
+  | { type: 'otherDriverSeen' }
   | { type: 'skipped' }
   | { type: 'doubtSettled'; choice: DoubtChoice }
   | { type: 'carryOnSet'; isOn: boolean }
@@ -36,7 +43,8 @@ export type RunFact =
   | { type: 'leftScreen' }
   | { type: 'returnedToScreen' }
   /** The app found this run unfinished when it opened. */
-  | { type: 'restarted' }
-  | { type: 'aborted'; by: 'abort' | 'stop' };
+  | { type: 'restarted'; closedAt: number }
+  | { type: 'aborted'; cause: AbortCause };
 
+/** `at` is by the run's own clock, which never jumps. */
 export type RunEvent = RunFact & { at: number };

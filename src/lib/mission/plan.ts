@@ -1,55 +1,43 @@
-import type { MapFingerprint } from '../map/fingerprint';
 import type { MissionContent, MissionStep } from '../model/mission';
 import type { PhotoWaypoint } from '../model/photo';
+import { type LapResults, PENDING, type RunPlan, type RunScope } from '../model/run';
 import { groupSteps } from '../model/stepGroups';
 import { stepTitle } from '../model/stepTitle';
 
-/** Which of a mission's steps to run. Only the first two kinds loop. */
-export type RunScope =
-  | { kind: 'whole' }
-  | { kind: 'fromStep'; stepId: string }
-  /** Each with its steps. */
-  | { kind: 'waypoints'; waypointIds: readonly string[] }
-  | { kind: 'oneStep'; stepId: string };
-
-/** What a run was asked to do. It never changes, whatever becomes of the mission. */
-export interface RunPlan {
-  id: string;
-  profileId: string;
-  /** Null for a mission that was never saved. */
-  missionId: string | null;
-  /** The whole mission, so that waypoints keep their numbers in a partial run. */
-  mission: MissionContent;
-  scope: RunScope;
-  startedAt: number;
-  /** The robot's map at the start, so that the next run can tell whether it is still the same. */
-  map: MapFingerprint | null;
+/** One more pass over a lap of a run that has ended. */
+export interface Redo {
+  runId: string;
+  lap: number;
+  /** Pending where a step is to be done again. */
+  results: LapResults;
+  /** The titles of what is missing, and is no longer in the mission. */
+  deleted: readonly string[];
 }
 
-export type RunRequest = Pick<RunPlan, 'missionId' | 'mission' | 'scope'>;
-
-/** For each step of the mission, whether the first lap runs it. */
-export function stepsInScope({ mission: { steps }, scope }: RunRequest): boolean[] {
-  switch (scope.kind) {
-    case 'whole':
-      return steps.map(() => true);
-    case 'oneStep':
-      return steps.map(({ id }) => id === scope.stepId);
-    case 'fromStep': {
-      const first = steps.findIndex(({ id }) => id === scope.stepId);
-      return steps.map((_, index) => first >= 0 && index >= first);
-    }
-    case 'waypoints': {
-      const ids = new Set(scope.waypointIds);
-      return groupSteps(steps).flatMap(({ waypoint, start, end }) =>
-        steps.slice(start, end).map(() => waypoint !== null && ids.has(waypoint.id)),
-      );
-    }
-  }
+export interface RunRequest extends Pick<RunPlan, 'missionId' | 'mission' | 'scope'> {
+  redo?: Redo;
 }
 
-export function isLooping({ mission, scope }: RunRequest): boolean {
-  return mission.loop && (scope.kind === 'whole' || scope.kind === 'fromStep');
+/** A run from a step drives to that step's waypoint first. A test does not. */
+export function firstResults(request: RunRequest): LapResults {
+  const { mission, scope, redo } = request;
+  if (redo) return redo.results;
+  const first = 'stepId' in scope ? mission.steps.findIndex(({ id }) => id === scope.stepId) : 0;
+  const waypointIndex = waypointIndexOf(request, first);
+  const isIn = (index: number): boolean =>
+    scope.kind === 'oneStep' ? index === first : index >= first || index === waypointIndex;
+  return mission.steps.map((_, index) => (first >= 0 && isIn(index) ? PENDING : null));
+}
+
+export function isLooping({ mission, scope, redo }: RunRequest): boolean {
+  return mission.loop && !redo && (scope.kind === 'whole' || scope.kind === 'fromStep');
+}
+
+/** The steps that the run will come to. */
+export function stepsAhead(request: RunRequest): MissionStep[] {
+  const results = firstResults(request);
+  const steps = request.mission.steps.filter((_, index) => results[index]?.state === 'pending');
+  return steps.length > 0 && isLooping(request) ? request.mission.steps : steps;
 }
 
 export function stepAt({ mission }: RunRequest, index: number): MissionStep {
@@ -90,5 +78,5 @@ export function requestAgain(
   const asItWas = { missionId: plan.missionId, mission: plan.mission, scope };
   if (!saved || scope.kind === 'oneStep') return asItWas;
   const asItIs = { ...asItWas, mission: saved };
-  return stepsInScope(asItIs).includes(true) ? asItIs : asItWas;
+  return stepsAhead(asItIs).length > 0 ? asItIs : asItWas;
 }

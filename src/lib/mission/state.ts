@@ -1,112 +1,85 @@
-import type { PauseRequest } from './events';
-import { type RunPlan, stepsInScope } from './plan';
-import type { Point, Pose2D, PoseOffset } from '../base/geometry/pose';
+/* A run in progress. All but its results is stored as its checkpoint, so a new field needs a default. */
+import { z } from 'zod';
 
-export type RunStatus = 'running' | 'paused' | 'succeeded' | 'failed' | 'aborted';
-export type StepState = 'pending' | 'active' | 'succeeded' | 'failed' | 'skipped';
-
-export interface StepResult {
-  /** A step that fails and is set to skip is `skipped`, with its failure as the message. */
-  state: StepState;
-  startedAt: number | null;
-  endedAt: number | null;
-  /** The time of its ended attempts, without the pauses between them. */
-  durationMs: number;
-  /** Counts from 1, and grows with each retry. */
-  attemptNumber: number;
-  message: string;
-  /** The robot's own answer, as JSON text. */
-  reply: string | null;
-  /** How far from a waypoint's target the robot ended. */
-  offset: PoseOffset | null;
-  photoId: string | null;
-  /** The run was aborted during this step, which says nothing about the step itself. */
-  isCutShort: boolean;
-}
-
-export type PauseReason =
-  | PauseRequest
-  | 'linkLost'
-  | 'leftScreen'
-  | 'restarted'
-  | 'notSent'
-  | 'outcomeUnknown'
-  | 'goalCanceled'
-  | 'goalReplaced'
-  | 'goalsRejected'
-  | 'returnFailed';
+import { isLooping } from './plan';
+import { measuredPoseSchema } from '../model/fields';
+import {
+  type LapResults,
+  pauseReasonSchema,
+  pointSchema,
+  reasonCodeSchema,
+  type RunPlan,
+  timelineEntrySchema,
+} from '../model/run';
+import { type RunStatus, runSummarySchema, runTotalsSchema } from '../model/runSummary';
 
 /** One try at a step, from the moment that it may be sent. */
-export interface Attempt {
-  /** Unique in its run, so that a late answer to an earlier attempt is told apart. */
-  serial: number;
-  index: number;
+const attemptSchema = z.object({
+  /** Unique in its pass, so that a late answer to an earlier attempt is told apart. */
+  serial: z.number(),
+  index: z.number(),
   /** A drive back to a waypoint that had been reached. It leaves that step's result alone. */
-  isReturn: boolean;
-  startedAt: number;
-  from: Point | null;
-  goalId: string | null;
+  isReturn: z.boolean(),
+  startedAt: z.number(),
+  from: pointSchema.nullable(),
+  goalId: z.string().nullable(),
   /** Nobody was watching for a part of it, so its end may have been seen late. */
-  sawOutage: boolean;
-}
+  sawOutage: z.boolean(),
+});
 
-export interface EndedAttempt extends Attempt {
-  lap: number;
-  attemptNumber: number;
-  endedAt: number;
-  ending: 'succeeded' | 'failed' | 'interrupted';
-  message: string;
-  /** It did the whole step in one go, so its time says how long that step takes. */
-  isTypical: boolean;
-  /** It was sent, and nothing shows that it has ended. */
-  isUnaccountedFor?: true;
-}
+export type Attempt = z.output<typeof attemptSchema>;
 
-/** One entry for each step of the mission: null for a step that this lap leaves out. */
-export type LapResults = readonly (StepResult | null)[];
-
-/** Over all laps. */
-export interface RunTotals {
-  waypointsReached: number;
-  waypointsMissed: number;
-  /** Steps other than waypoints that failed or were skipped on their own. */
-  stepsNotDone: number;
-}
-
-/** It holds two laps at most, so its size does not grow with a loop. */
-export interface RunState {
-  status: RunStatus;
-  pause: { reason: PauseReason; at: number; detail: string } | null;
-  endedAt: number | null;
-  /** Why a run failed or was aborted. */
-  endMessage: string;
-  lastEventAt: number;
-  lap: number;
-  lapStartedAt: number;
+export const checkpointSchema = z.object({
+  status: runSummarySchema.shape.status,
+  pause: z.object({ reason: pauseReasonSchema, at: z.number(), detail: z.string() }).nullable(),
+  endedAt: z.number().nullable(),
+  endCode: reasonCodeSchema.nullable(),
+  endMessage: z.string(),
+  lastEventAt: z.number(),
+  pass: z.number(),
+  passStartedAt: z.number(),
+  earlierPassesMs: z.number(),
+  lap: z.number(),
+  lapStartedAt: z.number(),
+  /** What all laps but the present one add up to. */
+  otherLaps: runTotalsSchema.extend({ count: z.number() }),
   /** The step that runs now or next. It is the step count once all are done. */
-  index: number;
-  results: LapResults;
-  previousLap: LapResults | null;
-  totals: RunTotals;
-  attempt: Attempt | null;
-  lastAttempt: EndedAttempt | null;
+  index: z.number(),
+  attempt: attemptSchema.nullable(),
+  attemptCount: z.number(),
   /** What the present try has used of its timeout. Paused time is left out. */
-  spentMs: number;
+  spentMs: z.number(),
   /** The present step may or may not have been carried out, and the operator must choose. */
-  isInDoubt: boolean;
-  /** Whether a photo taken now counts as the waypoint's. `returning`: it must drive back first. */
-  place: 'atWaypoint' | 'away' | 'returning';
+  isInDoubt: z.boolean(),
+  /** The last attempt was sent, and nothing shows that it has ended. */
+  isUnaccountedFor: z.boolean(),
+  /** Whether a step sent now counts as the waypoint's. `returning`: it must drive back first. */
+  place: z.enum(['atWaypoint', 'away', 'returning']),
   /** Where the run itself last left the robot. */
-  restPose: Pose2D | null;
-  wasTakenOver: boolean;
-  rejectedGoalsInARow: number;
-  carriesOn: boolean;
-  isLinkUp: boolean;
-  isOnScreen: boolean;
+  restPose: measuredPoseSchema.nullable(),
+  wasTakenOver: z.boolean(),
+  /** The operator has agreed that the next step goes out over whoever else is driving. */
+  mayOverrule: z.boolean(),
+  rejectedGoalsInARow: z.number(),
+  missedWaypointsInARow: z.number(),
+  carriesOn: z.boolean(),
+  isLinkUp: z.boolean(),
+  isOnScreen: z.boolean(),
   /** When the link or the screen last came back. */
-  watchedSince: number;
+  watchedSince: z.number(),
   /** The latest places where the link was lost. */
-  outagePoints: readonly Point[];
+  outagePoints: z.array(pointSchema),
+  /** The timeline's entries that have not ended, and how many it has in all. */
+  openEntries: z.array(timelineEntrySchema),
+  entryCount: z.number(),
+});
+
+/** It holds one lap, so its size does not grow with a loop. */
+export interface RunState extends z.output<typeof checkpointSchema> {
+  /** Of the present pass. */
+  results: LapResults;
+  /** In a redo, the lap as its earlier passes left it. */
+  earlierResults: LapResults | null;
 }
 
 export interface Run {
@@ -114,50 +87,50 @@ export interface Run {
   state: RunState;
 }
 
-export const PENDING: StepResult = {
-  state: 'pending',
-  startedAt: null,
-  endedAt: null,
-  durationMs: 0,
-  attemptNumber: 1,
-  message: '',
-  reply: null,
-  offset: null,
-  photoId: null,
-  isCutShort: false,
-};
-
 export function isUnfinished(status: RunStatus): boolean {
   return status === 'running' || status === 'paused';
 }
 
+/** A redo goes through its lap once. */
+export function goesRound({ plan, state }: Run): boolean {
+  return state.pass === 1 && isLooping(plan);
+}
+
 /** The state before the first event. */
-export function initialState(plan: RunPlan): RunState {
-  const inScope = stepsInScope(plan);
+export function initialState(plan: RunPlan, results: LapResults, at: number): RunState {
   return {
     status: 'running',
     pause: null,
     endedAt: null,
+    endCode: null,
     endMessage: '',
-    lastEventAt: plan.startedAt,
+    lastEventAt: at,
+    pass: 1,
+    passStartedAt: at,
+    earlierPassesMs: 0,
     lap: 1,
-    lapStartedAt: plan.startedAt,
-    index: inScope.indexOf(true),
-    results: inScope.map((isIn) => (isIn ? PENDING : null)),
-    previousLap: null,
-    totals: { waypointsReached: 0, waypointsMissed: 0, stepsNotDone: 0 },
+    lapStartedAt: at,
+    otherLaps: { count: 0, waypointsReached: 0, waypointsMissed: 0, stepsNotDone: 0, stepsAway: 0 },
+    index: results.findIndex((result) => result?.state === 'pending'),
+    results,
+    earlierResults: null,
     attempt: null,
-    lastAttempt: null,
+    attemptCount: 0,
     spentMs: 0,
     isInDoubt: false,
+    isUnaccountedFor: false,
     place: 'away',
     restPose: null,
     wasTakenOver: false,
+    mayOverrule: true,
     rejectedGoalsInARow: 0,
+    missedWaypointsInARow: 0,
     carriesOn: plan.mission.carryOnAfterLinkLoss,
     isLinkUp: true,
     isOnScreen: true,
-    watchedSince: plan.startedAt,
+    watchedSince: 0,
     outagePoints: [],
+    openEntries: [],
+    entryCount: 0,
   };
 }

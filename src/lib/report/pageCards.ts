@@ -13,6 +13,7 @@ const OUTCOME_TONES: Record<ReportEntry['outcome'], TagTone> = {
   reached: 'good',
   missed: 'bad',
   notTried: 'plain',
+  ahead: 'plain',
   active: 'plain',
   none: 'plain',
 };

@@ -4,18 +4,17 @@ import { anchorOf, entryName, outcomeTag, strayCards, toneOf, waypointCard } fro
 import { PAGE_STYLE } from './pageStyle';
 import { findingsOf, type ReportEntry, type RunReport } from './runReport';
 import { countOf, formatDateTime, formatDuration } from '../base/text';
-import { RUN_STATUS_WORDS, SCOPE_WORDS, tallyWords } from '../mission/history/summary';
+import { extentWords, statusWords, tallyWords } from '../model/runSummary';
 
 function masthead({ heading, robotName, endMessage, entries }: RunReport): Markup {
-  const { missionName, startedAt, endedAt, status, scope, lap } = heading;
+  const { missionName, startedAt, endedAt, durationMs } = heading;
   const photoCount = entries.reduce((count, { photos }) => count + photos.length, 0);
   const facts = [
     robotName,
     formatDateTime(startedAt),
-    endedAt !== null && formatDuration(endedAt - startedAt),
-    lap > 1 && countOf(lap, 'lap'),
-    SCOPE_WORDS[scope],
-    [RUN_STATUS_WORDS[status], endMessage].filter(Boolean).join(': '),
+    endedAt !== null && formatDuration(durationMs),
+    ...extentWords(heading),
+    [statusWords(heading), endMessage].filter(Boolean).join(': '),
   ];
   const tally = [tallyWords(heading), countOf(photoCount, 'photo')];
   return markup`<h1 dir="auto">${missionName}</h1>

@@ -4,12 +4,16 @@ import { safeFileName } from '../base/files';
 import type { SqlReader } from '../db/database';
 import { listRunPhotos } from '../db/photos';
 import { findProfile } from '../db/profiles';
-import { readRunHistory } from '../db/runLogs';
-import type { RunHistory } from '../mission/history/history';
-import { endedOffTarget, resultWords, STEP_STATE_WORDS } from '../mission/history/stepWords';
-import { summaryOf, type RunSummary } from '../mission/history/summary';
+import { readRun, type RunRecord } from '../db/runRecords';
+import {
+  endedOffTarget,
+  endWords,
+  resultWords,
+  STEP_STATE_WORDS,
+} from '../mission/history/stepWords';
 import { type StepInLap, type Visit, visitsOfLap } from '../mission/history/visits';
 import type { CapturedImage } from '../model/photo';
+import type { RunSummary } from '../model/runSummary';
 import { stepTitle } from '../model/stepTitle';
 
 export const OUTCOME_WORDS = {
@@ -17,6 +21,8 @@ export const OUTCOME_WORDS = {
   missed: 'Missed',
   active: 'On the way',
   notTried: 'Not done',
+  /** The run has not ended. */
+  ahead: 'Still to come',
   /** Steps that the run did without driving to a waypoint first. */
   none: '',
 } as const;
@@ -47,6 +53,7 @@ function stepProblem(
   { step, result }: StepInLap,
   visit: Visit,
   photos: readonly CapturedImage[],
+  isOver: boolean,
 ): string | null {
   const words = resultWords(step, result);
   if (step.type === 'waypoint') {
@@ -59,26 +66,33 @@ function stepProblem(
     const title = `${stepTitle(step)} ${STEP_STATE_WORDS[result.state].toLowerCase()}`;
     return words ? `${title}: ${words}` : title;
   }
-  if (step.type !== 'capture') return null;
-  if (result.photoId === null) return visit.verdict === 'reached' ? 'No photo was taken' : null;
+  if (step.type !== 'capture') {
+    return result.isAway ? `${stepTitle(step)} was not done at the waypoint` : null;
+  }
+  if (result.photoId === null) {
+    return isOver && visit.verdict === 'reached' ? 'No photo was taken' : null;
+  }
   return photos.some(({ id }) => id === result.photoId) ? null : 'Its photo has been deleted';
 }
 
-function entryOf(visit: Visit, photos: readonly CapturedImage[]): ReportEntry {
+function entryOf(visit: Visit, photos: readonly CapturedImage[], isOver: boolean): ReportEntry {
   const { lap, waypoint, number, result, verdict, steps } = visit;
   return {
     lap,
     number: waypoint && number,
     title: waypoint ? stepTitle(waypoint) : 'At the start',
-    outcome: result ? verdict : 'none',
+    outcome: !result ? 'none' : verdict === 'notTried' && !isOver ? 'ahead' : verdict,
     endedAt: result?.endedAt ?? null,
-    problems: steps.flatMap((step) => stepProblem(step, visit, photos) ?? []),
+    problems: steps.flatMap((step) => stepProblem(step, visit, photos, isOver) ?? []),
     photos: photos.filter((photo) => !isStray(photo)),
     strays: photos.filter(isStray),
   };
 }
 
-function entriesOf({ plan, laps }: RunHistory, photos: readonly CapturedImage[]): ReportEntry[] {
+function entriesOf(
+  { plan, laps, summary }: RunRecord,
+  photos: readonly CapturedImage[],
+): ReportEntry[] {
   const keyOf = (lap: number | null, waypoint: { id: string } | null): string =>
     `${lap}/${waypoint?.id ?? ''}`;
   const photosByVisit = new Map<string, CapturedImage[]>();
@@ -88,7 +102,13 @@ function entriesOf({ plan, laps }: RunHistory, photos: readonly CapturedImage[])
   }
   return laps
     .flatMap((results, index) => visitsOfLap(plan, results, index + 1))
-    .map((visit) => entryOf(visit, photosByVisit.get(keyOf(visit.lap, visit.waypoint)) ?? []))
+    .map((visit) =>
+      entryOf(
+        visit,
+        photosByVisit.get(keyOf(visit.lap, visit.waypoint)) ?? [],
+        summary.endedAt !== null,
+      ),
+    )
     .filter((entry) => {
       // A loop always ends part-way through a lap, and the rest of that lap was never owed.
       const isOwed = entry.outcome !== 'none' && (entry.outcome !== 'notTried' || entry.lap === 1);
@@ -98,14 +118,14 @@ function entriesOf({ plan, laps }: RunHistory, photos: readonly CapturedImage[])
 }
 
 export async function readRunReport(sql: SqlReader, runId: string): Promise<RunReport> {
-  const history = await readRunHistory(sql, runId);
-  if (!history) throw new Error('This run has been deleted.');
-  const profile = await findProfile(sql, history.plan.profileId);
+  const record = await readRun(sql, runId);
+  if (!record) throw new Error('This run has been deleted.');
+  const profile = await findProfile(sql, record.plan.profileId);
   return {
-    heading: summaryOf(history),
+    heading: record.summary,
     robotName: profile?.name ?? '',
-    endMessage: history.state.endMessage,
-    entries: entriesOf(history, await listRunPhotos(sql, runId)),
+    endMessage: endWords(record.summary),
+    entries: entriesOf(record, await listRunPhotos(sql, runId)),
   };
 }
 

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countOf } from '@/lib/base/text';
-import { hasGaps, RUN_STATUS_WORDS, type RunSummary } from '@/lib/mission/history/summary';
 import type { CapturedImage } from '@/lib/model/photo';
+import { hasGaps, type RunSummary, statusWords } from '@/lib/model/runSummary';
 import { LOOSE_ALBUM_TITLES, type ProfileAlbum, useAlbumFacts } from '@/store/gallery';
 
 import { Button } from '../../ui/Button';
@@ -52,10 +52,6 @@ function RunMenu({ run, photos }: { run: RunSummary; photos: string }): ReactNod
   );
 }
 
-function outcomeWords({ status, waypointsMissed }: RunSummary): string {
-  return waypointsMissed > 0 ? `${waypointsMissed} missed` : RUN_STATUS_WORDS[status];
-}
-
 export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
   const { data } = useAlbumFacts(album);
   const photos = data ? countOf(data.photoCount, 'photo') : '';
@@ -74,7 +70,7 @@ export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
           numberOfLines={1}
           testID="album-count"
         >
-          {run ? `${photos} · ${outcomeWords(run)}` : photos}
+          {run ? `${photos} · ${statusWords(run)}` : photos}
         </Text>
       </View>
       {run && <RunExportButtons runId={run.id} hidesLabel="whenNarrow" />}

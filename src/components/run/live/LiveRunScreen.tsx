@@ -1,6 +1,8 @@
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
+import { summaryOf } from '@/lib/mission/history/totals';
+import { shownResults } from '@/lib/mission/history/visits';
 import { stepAt } from '@/lib/mission/plan';
 import type { LiveRun } from '@/lib/mission/runner/runner';
 import { togglePip } from '@/store/camera';
@@ -26,6 +28,7 @@ const OVER_LATER_STEPS = { x: size.joystick + size.pip / 2, y: Infinity };
 export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
   const { runner } = useSession();
   const { plan, state, earlierTimes } = run;
+  const results = shownResults(state);
   const { isShort } = useBreakpoints();
   // A phone has no room for the map beside a pause that offers choices.
   const showsMap = !isShort || !(state.isInDoubt || state.pause?.reason === 'linkLost');
@@ -40,7 +43,7 @@ export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
         parent="missions"
         actions={
           <>
-            <RunStatusTag status={state.status} totals={state.totals} testID="run-state" />
+            <RunStatusTag summary={summaryOf(run)} testID="run-state" />
             <Button
               label="Camera view"
               icon={Video}
@@ -59,9 +62,9 @@ export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
               <StepList
                 plan={plan}
                 lap={state.lap}
-                results={state.results}
+                results={results}
                 earlierTimes={earlierTimes}
-                focusIndex={state.index}
+                focusIndex={state.attempt?.index ?? state.index}
                 onOpen={openStep}
               />
             </Card>
@@ -72,7 +75,8 @@ export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
                 <Card>
                   <RunMap
                     plan={plan}
-                    results={state.results}
+                    lap={state.lap}
+                    results={results}
                     outagePoints={state.outagePoints}
                     isLive
                   />

@@ -32,8 +32,8 @@ export function RunControls({ state }: { state: RunState }): ReactNode {
       )}
       {!state.isInDoubt && (
         <Button
-          label="Skip"
-          icon={isNarrow ? undefined : SkipForward}
+          label={state.attempt?.isReturn ? 'Skip return' : 'Skip'}
+          icon={isNarrow || state.attempt?.isReturn ? undefined : SkipForward}
           testID="run-skip"
           disabled={state.index >= state.results.length}
           onPress={runner.skip}

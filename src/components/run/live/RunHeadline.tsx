@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatElapsed } from '@/lib/base/text';
-import { isLooping } from '@/lib/mission/plan';
 import type { LiveRun } from '@/lib/mission/runner/runner';
-import { useRunProgress } from '@/store/run';
-import { useNow } from '@/store/useNow';
+import { goesRound } from '@/lib/mission/state';
+import { useRunNow, useRunProgress } from '@/store/run';
 import { useBreakpoints } from '@/theme';
 
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -14,13 +13,13 @@ import { Text } from '../../ui/Text';
 import { LineText } from '../LineText';
 
 function Elapsed({ since }: { since: number }): ReactNode {
-  return formatElapsed(useNow(250) - since);
+  return formatElapsed(useRunNow(250) - since);
 }
 
 export function RunHeadline({ run }: { run: LiveRun }): ReactNode {
   const { isNarrow } = useBreakpoints();
-  const { line, fraction } = useRunProgress(run);
-  const { status, lap, totals } = run.state;
+  const { line, fraction, summary } = useRunProgress(run);
+  const { status, lap, pass, passStartedAt } = run.state;
   return (
     <>
       <LineText
@@ -37,16 +36,17 @@ export function RunHeadline({ run }: { run: LiveRun }): ReactNode {
             tone={status === 'paused' ? 'warning' : 'primary'}
           />
         </View>
-        {totals.waypointsMissed > 0 && (
+        {summary.waypointsMissed > 0 && (
           <Text
             variant="label"
             tone="warning"
             testID="run-missed"
-          >{`${totals.waypointsMissed} missed`}</Text>
+          >{`${summary.waypointsMissed} missed`}</Text>
         )}
         <Text variant="label" tone="second" isTabular testID="run-elapsed">
-          {isLooping(run.plan) && `Lap ${lap} · `}
-          <Elapsed since={run.plan.startedAt} />
+          {pass > 1 && 'Redo · '}
+          {goesRound(run) && `Lap ${lap} · `}
+          <Elapsed since={passStartedAt} />
         </Text>
       </Row>
     </>

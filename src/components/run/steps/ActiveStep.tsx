@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatElapsed } from '@/lib/base/text';
-import { attemptWords } from '@/lib/mission/history/stepWords';
+import { attemptWords, reasonWords } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import { activityOfStep, fractionOf, phaseWords } from '@/lib/mission/progress/activity';
-import { useStepActivity, useUnfinishedRun } from '@/store/run';
-import { useNow } from '@/store/useNow';
+import { useRunNow, useStepActivity, useUnfinishedRun } from '@/store/run';
 import { radius, space, themedStyles } from '@/theme';
 
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -20,15 +19,16 @@ export function ActiveStepDetail({ step, result }: Pick<StepInLap, 'step' | 'res
   const styles = useStyles();
   const run = useUnfinishedRun();
   const liveActivity = useStepActivity();
-  const now = useNow(TICK_MS);
+  const now = useRunNow(TICK_MS);
   if (!run) return null;
   const { attempt, status } = run.state;
-  const activity = activityOfStep(run, liveActivity);
+  const activity = attempt?.isReturn ? liveActivity : activityOfStep(run, liveActivity);
   const fraction = fractionOf(activity, now);
-  const shown = attempt && (attempt.isReturn ? liveActivity : activity);
-  const phase = shown ? phaseWords(shown, now) : attempt ? 'Starting' : result.message;
+  const shown = attempt && activity;
+  const phase = shown ? phaseWords(shown, now) : attempt ? 'Starting' : reasonWords(result);
   const words = [
-    attempt?.isReturn && 'Returning to the waypoint',
+    result.isAway && 'Not at waypoint',
+    attempt?.isReturn && 'Returning',
     phase,
     attemptWords(step, result),
   ];
@@ -59,8 +59,8 @@ export function ActiveStepDetail({ step, result }: Pick<StepInLap, 'step' | 'res
 
 export function ActiveStepTime({ result }: Pick<StepInLap, 'result'>): ReactNode {
   const attempt = useUnfinishedRun()?.state.attempt;
-  const now = useNow(TICK_MS);
-  const runningMs = attempt && !attempt.isReturn ? Math.max(0, now - attempt.startedAt) : 0;
+  const now = useRunNow(TICK_MS);
+  const runningMs = attempt ? Math.max(0, now - attempt.startedAt) : 0;
   return formatElapsed(result.durationMs + runningMs);
 }
 

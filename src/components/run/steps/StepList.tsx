@@ -2,11 +2,11 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 
 import { systemClock } from '@/lib/base/time/clock';
-import { listLapPhotos } from '@/lib/db/runPhotos';
-import type { RunPlan } from '@/lib/mission/plan';
+import type { StepInLap } from '@/lib/mission/history/visits';
 import { type StepTimes, usualMs } from '@/lib/mission/progress/stepTimes';
-import type { LapResults } from '@/lib/mission/state';
-import { useStored } from '@/store/stored';
+import type { CapturedImage } from '@/lib/model/photo';
+import type { LapResults, RunPlan } from '@/lib/model/run';
+import { useLapPhotos } from '@/store/runRecords';
 import { MAX_FONT_SCALE, size, space, TEXT_STYLES } from '@/theme';
 
 import { StepRow } from './StepRow';
@@ -44,10 +44,13 @@ export function StepList({
     padding: space.sm,
     bar: space.lg,
   });
-  const photos = useStored(['photos'], ['lapPhotos', plan.id, lap], (db) =>
-    listLapPhotos(db, plan.id, lap),
+  const photos = useLapPhotos(plan.id, lap);
+  const photoById = new Map(photos.data?.map((photo) => [photo.id, photo]));
+  const failureViews = new Map(
+    photos.data?.filter(({ kind }) => kind === 'failure').map((photo) => [photo.stepId, photo]),
   );
-  const photoOfStep = new Map(photos.data?.map((photo) => [photo.stepId, photo]));
+  const photoOf = ({ step, result }: StepInLap): CapturedImage | undefined =>
+    result.state === 'succeeded' ? photoById.get(result.photoId ?? '') : failureViews.get(step.id);
 
   const list = useRef<FlatList<StepRowModel>>(null);
   const touchedAtMs = useRef(-Infinity);
@@ -78,7 +81,7 @@ export function StepList({
         <StepRow
           {...row}
           usualMs={usualMs(earlierTimes, row.step, null)}
-          photo={photoOfStep.get(row.step.id)}
+          photo={photoOf(row)}
           onOpen={onOpen}
         />
       )}

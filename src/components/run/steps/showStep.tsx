@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { formatDateTime, formatDuration } from '@/lib/base/text';
 import { resultWords, STEP_STATE_WORDS } from '@/lib/mission/history/stepWords';
-import type { StepResult } from '@/lib/mission/state';
 import type { MissionStep } from '@/lib/model/mission';
+import type { StepResult } from '@/lib/model/run';
 import { STEP_TYPE_NAMES, stepTitle } from '@/lib/model/stepTitle';
 import { showOverlay } from '@/store/overlays';
 import { useIsConnected } from '@/store/session';

@@ -6,7 +6,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { endedOffTarget } from '@/lib/mission/history/stepWords';
-import type { StepResult, StepState } from '@/lib/mission/state';
+import type { StepResult, StepState } from '@/lib/model/run';
 import type { Tone } from '@/theme';
 
 import type { Glyph } from '../../ui/Icon';
@@ -25,7 +25,7 @@ export const STEP_LOOKS: Record<StepState, Look> = {
 };
 
 export function lookOf(result: StepResult): Look {
-  return endedOffTarget(result)
+  return endedOffTarget(result) || (result.isAway && result.state === 'succeeded')
     ? { glyph: TriangleAlert, tone: 'warning' }
     : STEP_LOOKS[result.state];
 }

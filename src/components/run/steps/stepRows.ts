@@ -1,7 +1,6 @@
 import { resultWords } from '@/lib/mission/history/stepWords';
 import { type StepInLap, visitsOfLap } from '@/lib/mission/history/visits';
-import type { RunPlan } from '@/lib/mission/plan';
-import type { LapResults } from '@/lib/mission/state';
+import type { LapResults, RunPlan } from '@/lib/model/run';
 
 export interface StepRowModel extends StepInLap {
   /** Set on a waypoint's own row. */

@@ -3,31 +3,75 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { unreachedWaypointIds } from '@/lib/mission/history/visits';
-import type { Run } from '@/lib/mission/state';
-import { useIsConnected } from '@/store/session';
+import { firstFew } from '@/lib/base/text';
+import type { RunPlan } from '@/lib/model/run';
+import { readRedo, readRunAgain } from '@/lib/session/runAgain';
+import { showOverlay } from '@/store/overlays';
+import { useRedoPlan } from '@/store/runRecords';
+import { useIsConnected, useSession } from '@/store/session';
+import { attempt, showToast } from '@/store/toasts';
+import { useBreakpoints } from '@/theme';
 
-import { useRunAgain } from './useRunAgain';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
+import { Text } from '../../ui/Text';
+import { Dialog } from '../../ui/overlays/Dialog';
+import { useStartRun } from '../useStartRun';
 
-export function AgainButtons({ run }: { run: Run }): ReactNode {
-  const runAgain = useRunAgain(run.plan);
+/** Undefined where the redo is called off. */
+function askToRepeat(titles: readonly string[]): Promise<boolean | undefined> {
+  return showOverlay<boolean>((close) => (
+    <Dialog
+      title={`Send ${firstFew(titles)} again?`}
+      isWide
+      actions={
+        <>
+          <Button label="Cancel" testID="dialog-cancel" onPress={() => close()} />
+          <Button label="Redo without" testID="redo-without" onPress={() => close(false)} />
+          <Button
+            label="Send again"
+            variant="primary"
+            testID="dialog-confirm"
+            onPress={() => close(true)}
+          />
+        </>
+      }
+    >
+      <Text tone="second">
+        The run has sent this before, at a waypoint that it now goes back to. The robot would carry
+        it out a second time.
+      </Text>
+    </Dialog>
+  ));
+}
+
+export function AgainButtons({ plan, lap }: { plan: RunPlan; lap: number }): ReactNode {
+  const { storage } = useSession();
+  const { isNarrow } = useBreakpoints();
+  const startRun = useStartRun();
   const isConnected = useIsConnected();
-  const { scope } = run.plan;
-  const isTest = scope.kind === 'oneStep';
-  const waypointIds = isTest ? [] : unreachedWaypointIds(run);
+  const missing = useRedoPlan(plan.id, lap);
+  const isTest = plan.scope.kind === 'oneStep';
   const again = isTest ? 'Test again' : 'Run again';
+
+  async function redo(repeats: readonly string[]): Promise<void> {
+    const repeatsCommands = repeats.length > 0 && (await askToRepeat(repeats));
+    if (repeatsCommands === undefined) return;
+    const { request } = await readRedo(storage, { runId: plan.id, lap, repeatsCommands });
+    if (request) startRun(async () => request);
+    else showToast({ text: 'Nothing else is missing.', tone: 'warning' });
+  }
+
   return (
     <Row>
-      {isConnected && waypointIds.length > 0 && (
+      {isConnected && missing?.request && (
         <Button
-          label={`Re-run ${waypointIds.length} missed`}
-          icon={RotateCcw}
+          label="Redo what is missing"
+          icon={isNarrow ? undefined : RotateCcw}
           variant="primary"
           testID="run-missed-again"
           style={styles.button}
-          onPress={() => runAgain({ kind: 'waypoints', waypointIds })}
+          onPress={() => attempt('redo the run', () => redo(missing.repeats))}
         />
       )}
       <Button
@@ -36,7 +80,9 @@ export function AgainButtons({ run }: { run: Run }): ReactNode {
         testID="run-again"
         disabled={!isConnected}
         style={styles.button}
-        onPress={() => runAgain(isTest ? scope : { kind: 'whole' })}
+        onPress={() =>
+          startRun(() => readRunAgain(storage, plan, isTest ? plan.scope : { kind: 'whole' }))
+        }
       />
     </Row>
   );

@@ -1,21 +1,34 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import List from 'lucide-react-native/icons/list';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
+import { needsALook } from '@/lib/mission/history/stepWords';
+import type { LapResults } from '@/lib/model/run';
 import { size, themedStyles } from '@/theme';
 
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
-import { Text } from '../../ui/Text';
+import { MenuButton } from '../../ui/overlays/Menu';
 
 interface Props {
   lap: number;
-  lapCount: number;
+  laps: readonly LapResults[];
   onPick(lap: number): void;
 }
 
-export function LapPicker({ lap, lapCount, onPick }: Props): ReactNode {
-  const look = { hidesLabel: 'always', variant: 'bare' } as const;
+export function LapPicker({ lap, laps, onPick }: Props): ReactNode {
+  const lapCount = laps.length;
+  const items = laps.map((results, index) => ({
+    label: `Lap ${index + 1}`,
+    icon: results.some(needsALook) ? TriangleAlert : Check,
+    testID: `lap-${index + 1}`,
+    isSelected: index + 1 === lap,
+    onPress: () => onPick(index + 1),
+  }));
+  const look = { hidesLabel: 'always', variant: 'bare', canRepeat: true } as const;
   return (
     <Row style={useStyles().picker}>
       <Button
@@ -25,7 +38,13 @@ export function LapPicker({ lap, lapCount, onPick }: Props): ReactNode {
         disabled={lap === 1}
         onPress={() => onPick(lap - 1)}
       />
-      <Text variant="strong" isTabular>{`Lap ${lap} of ${lapCount}`}</Text>
+      <MenuButton
+        label={`Lap ${lap} of ${lapCount}`}
+        icon={List}
+        variant="bare"
+        testID="lap-picker"
+        items={items}
+      />
       <Button
         {...look}
         label="Later lap"

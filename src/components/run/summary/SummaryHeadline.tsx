@@ -2,31 +2,30 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { firstFew, countOf, formatDateTime, formatDuration } from '@/lib/base/text';
-import type { RunHistory } from '@/lib/mission/history/history';
-import { summaryOf, SCOPE_WORDS, tallyWords } from '@/lib/mission/history/summary';
+import { endWords } from '@/lib/mission/history/stepWords';
 import { visitsOfLap } from '@/lib/mission/history/visits';
-import type { Run } from '@/lib/mission/state';
+import { extentWords, tallyWords } from '@/lib/model/runSummary';
 import { stepTitle } from '@/lib/model/stepTitle';
+import type { RunRecord } from '@/store/runRecords';
 import { useBreakpoints } from '@/theme';
 
 import { Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
 import { RunStatusTag } from '../RunStatusTag';
 
-function stepTally({ state }: Run): string {
-  const results = state.results.filter((result) => result !== null);
+function stepTally({ laps }: RunRecord): string {
+  const results = laps.flat().filter((result) => result !== null);
   const done = results.filter((result) => result.state === 'succeeded');
-  return state.lap > 1
-    ? countOf(state.lap, 'lap')
+  return laps.length > 1
+    ? countOf(laps.length, 'lap')
     : `${done.length} of ${countOf(results.length, 'step')} done`;
 }
 
-/** What was reached and missed comes first, and the verdict after it. */
-export function SummaryHeadline({ run }: { run: RunHistory }): ReactNode {
+/** What was reached and missed comes first, and the verdict after it. Names give way to figures. */
+export function SummaryHeadline({ record }: { record: RunRecord }): ReactNode {
   const { isNarrow } = useBreakpoints();
-  const { plan, state, laps } = run;
-  const heading = summaryOf(run);
-  const tally = [heading.waypointCount === 0 && stepTally(run), tallyWords(heading)];
+  const { plan, summary, laps } = record;
+  const tally = [summary.waypointCount === 0 && stepTally(record), tallyWords(summary)];
   const missed = firstFew(
     laps
       .flatMap((results, index) => visitsOfLap(plan, results, index + 1))
@@ -34,25 +33,28 @@ export function SummaryHeadline({ run }: { run: RunHistory }): ReactNode {
         waypoint && verdict === 'missed' ? stepTitle(waypoint) : [],
       ),
   );
-  const facts = [
-    plan.mission.name,
-    SCOPE_WORDS[plan.scope.kind],
+  const story = [plan.mission.name, summary.status === 'aborted' && endWords(summary)];
+  const figures = [
+    ...extentWords(summary).filter((words) => !tally.includes(words)),
     formatDateTime(plan.startedAt),
-    state.endedAt !== null && formatDuration(state.endedAt - plan.startedAt),
-    state.status === 'aborted' && state.endMessage,
+    formatDuration(summary.durationMs),
   ];
   return (
-    <Row>
-      <View style={styles.words}>
+    <View>
+      <Row>
         <Text
           variant={isNarrow ? 'section' : 'title'}
           role="heading"
           numberOfLines={2}
           testID="run-tally"
+          style={styles.words}
         >
           {tally.filter(Boolean).join(', ')}
         </Text>
-        <Text variant="secondary" tone="second" numberOfLines={1}>
+        <RunStatusTag summary={summary} testID="run-state" />
+      </Row>
+      <Row>
+        <Text variant="secondary" tone="second" numberOfLines={1} style={styles.words}>
           {missed !== '' && (
             <Text
               variant="secondary"
@@ -60,12 +62,20 @@ export function SummaryHeadline({ run }: { run: RunHistory }): ReactNode {
               testID="run-missed"
             >{`Missed: ${missed} · `}</Text>
           )}
-          {facts.filter(Boolean).join(' · ')}
+          {story.filter(Boolean).join(' · ')}
         </Text>
-      </View>
-      <RunStatusTag status={state.status} totals={state.totals} testID="run-state" />
-    </Row>
+        <Text
+          variant="secondary"
+          tone="second"
+          numberOfLines={1}
+          testID="run-date"
+          style={styles.figures}
+        >
+          {figures.join(' · ')}
+        </Text>
+      </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({ words: { flex: 1 }, figures: { maxWidth: '75%' } });

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { formatTimeOfDay } from '@/lib/base/text';
-import { listLastRunPhotos } from '@/lib/db/runPhotos';
 import type { CapturedImage } from '@/lib/model/photo';
-import { useStored } from '@/store/stored';
+import { useLapPhotos } from '@/store/runRecords';
 import { space } from '@/theme';
 
 import { PhotoThumbnail } from '../../photos/PhotoThumbnail';
@@ -15,7 +14,6 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
 import { Text } from '../../ui/Text';
 
-const PHOTOS_SHOWN = 120;
 const COLUMNS = 2;
 const FIRST_ROWS = 25;
 
@@ -35,16 +33,14 @@ function Tile({ photo }: { photo: CapturedImage }): ReactNode {
   );
 }
 
-export function SummaryPhotos({ runId }: { runId: string }): ReactNode {
-  const query = useStored(['photos'], ['lastRunPhotos', runId], (db) =>
-    listLastRunPhotos(db, runId, PHOTOS_SHOWN),
-  );
+export function SummaryPhotos({ runId, lap }: { runId: string; lap: number }): ReactNode {
+  const query = useLapPhotos(runId, lap);
   const openGallery = (): void => router.push({ pathname: '/gallery', params: { runId } });
   return (
     <Loaded query={query}>
       {(photos) =>
         photos.length === 0 ? (
-          <EmptyState icon={Images} title="No photos from this run" />
+          <EmptyState icon={Images} title={`No photos from this ${lap > 1 ? 'lap' : 'run'}`} />
         ) : (
           <FlatList
             data={photos}
@@ -55,11 +51,7 @@ export function SummaryPhotos({ runId }: { runId: string }): ReactNode {
             renderItem={({ item }) => <Tile photo={item} />}
             ListFooterComponent={
               <Button
-                label={
-                  photos.length < PHOTOS_SHOWN
-                    ? 'Open in the gallery'
-                    : 'Earlier ones are in the gallery'
-                }
+                label="Open in the gallery"
                 icon={Images}
                 variant="bare"
                 testID="open-gallery"

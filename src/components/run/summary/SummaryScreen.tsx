@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { RunHistory } from '@/lib/mission/history/history';
-import { endedOffTarget } from '@/lib/mission/history/stepWords';
+import { needsALook } from '@/lib/mission/history/stepWords';
 import { stepAt } from '@/lib/mission/plan';
-import type { StepTimes } from '@/lib/mission/progress/stepTimes';
-import type { StepResult } from '@/lib/mission/state';
+import { OUTAGE_POINTS_KEPT } from '@/lib/mission/rules/advance';
+import { readRunAgain } from '@/lib/session/runAgain';
+import type { PastRun, RunRecord } from '@/store/runRecords';
+import { useSession } from '@/store/session';
 
 import { AgainButtons } from './AgainButtons';
 import { LapPicker } from './LapPicker';
 import { SummaryHeadline } from './SummaryHeadline';
 import { SummaryPhotos } from './SummaryPhotos';
 import { Timeline } from './Timeline';
-import { useRunAgain } from './useRunAgain';
 import { RunExportButtons } from '../../gallery/RunExportButtons';
 import { Screen } from '../../shell/Screen';
 import { Segments } from '../../ui/Segments';
@@ -21,11 +21,7 @@ import { RunLayout } from '../RunLayout';
 import { RunMap } from '../RunMap';
 import { StepList } from '../steps/StepList';
 import { showStep } from '../steps/showStep';
-
-interface Props {
-  history: RunHistory;
-  earlierTimes: StepTimes;
-}
+import { useStartRun } from '../useStartRun';
 
 const PANES = [
   { value: 'photos', label: 'Photos' },
@@ -35,31 +31,29 @@ const PANES = [
 
 type Pane = (typeof PANES)[number]['value'];
 
-function firstPane({ plan, state }: RunHistory): Pane {
+function firstPane({ plan, laps }: RunRecord): Pane {
   const types = plan.mission.steps
-    .filter((_, index) => state.results[index])
+    .filter((_, index) => laps.at(-1)?.[index])
     .map(({ type }) => type);
   if (types.includes('capture')) return 'photos';
   return types.includes('waypoint') ? 'map' : 'timeline';
 }
 
-function needsALook(result: StepResult | null): boolean {
-  return (
-    result !== null &&
-    (result.state === 'failed' || result.state === 'skipped' || endedOffTarget(result))
-  );
-}
-
-export function SummaryScreen({ history, earlierTimes }: Props): ReactNode {
-  const { plan, state, laps } = history;
-  const [pane, setPane] = useState(firstPane(history));
-  const [lap, setLap] = useState(state.lap);
-  const results = laps[lap - 1] ?? state.results;
-  const runAgain = useRunAgain(plan);
+export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
+  const { plan, laps, timeline } = record;
+  const { storage } = useSession();
+  const startRun = useStartRun();
+  const [pane, setPane] = useState(firstPane(record));
+  const [lap, setLap] = useState(laps.length);
+  const results = laps[lap - 1] ?? [];
+  const outagePoints = timeline
+    .flatMap((entry) => (entry.kind === 'outage' && entry.place) || [])
+    .slice(-OUTAGE_POINTS_KEPT);
   const openStep = (index: number): void => {
     const step = stepAt(plan, index);
     const result = results[index];
-    const onRunFromHere = (): void => runAgain({ kind: 'fromStep', stepId: step.id });
+    const onRunFromHere = (): void =>
+      startRun(() => readRunAgain(storage, plan, { kind: 'fromStep', stepId: step.id }));
     if (result) showStep({ step, result, ...(plan.scope.kind !== 'oneStep' && { onRunFromHere }) });
   };
   return (
@@ -68,11 +62,11 @@ export function SummaryScreen({ history, earlierTimes }: Props): ReactNode {
       actions={<Segments segments={PANES} selected={pane} onSelect={setPane} />}
     >
       <RunLayout
-        headline={<SummaryHeadline run={history} />}
+        headline={<SummaryHeadline record={record} />}
         left={
           <>
             <Card>
-              {laps.length > 1 && <LapPicker lap={lap} lapCount={laps.length} onPick={setLap} />}
+              {laps.length > 1 && <LapPicker lap={lap} laps={laps} onPick={setLap} />}
               <StepList
                 plan={plan}
                 lap={lap}
@@ -82,17 +76,17 @@ export function SummaryScreen({ history, earlierTimes }: Props): ReactNode {
                 onOpen={openStep}
               />
             </Card>
-            <AgainButtons run={history} />
+            <AgainButtons plan={plan} lap={lap} />
           </>
         }
         right={
           <>
             <Card>
-              {pane === 'photos' && <SummaryPhotos runId={plan.id} />}
+              {pane === 'photos' && <SummaryPhotos runId={plan.id} lap={lap} />}
               {pane === 'map' && (
-                <RunMap plan={plan} results={results} outagePoints={state.outagePoints} />
+                <RunMap plan={plan} lap={lap} results={results} outagePoints={outagePoints} />
               )}
-              {pane === 'timeline' && <Timeline history={history} />}
+              {pane === 'timeline' && <Timeline record={record} />}
             </Card>
             <Row>
               <RunExportButtons runId={plan.id} style={styles.export} />

@@ -2,15 +2,15 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PowerOff from 'lucide-react-native/icons/power-off';
 import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { formatDuration, formatElapsed } from '@/lib/base/text';
-import type { RunHistory } from '@/lib/mission/history/history';
 import { timelineDetail, timelineTitle } from '@/lib/mission/history/stepWords';
-import type { TimelineEntry } from '@/lib/mission/history/timeline';
-import type { RunPlan } from '@/lib/mission/plan';
+import type { RunPlan, TimelineEntry } from '@/lib/model/run';
+import type { RunRecord } from '@/store/runRecords';
 import { size, space } from '@/theme';
 
 import { Icon } from '../../ui/Icon';
@@ -23,6 +23,7 @@ const LOOKS: Record<string, Look> = {
   failed: STEP_LOOKS.failed,
   interrupted: STEP_LOOKS.skipped,
   lap: { glyph: Repeat, tone: 'primary' },
+  redo: { glyph: RotateCcw, tone: 'primary' },
   pause: { glyph: CirclePause, tone: 'warning' },
   outage: { glyph: WifiOff, tone: 'danger' },
   offScreen: { glyph: EyeOff, tone: 'warning' },
@@ -32,7 +33,7 @@ const LOOKS: Record<string, Look> = {
 function Entry({ plan, entry }: { plan: RunPlan; entry: TimelineEntry }): ReactNode {
   const look = LOOKS[entry.kind === 'attempt' ? entry.ending : entry.kind] ?? STEP_LOOKS.pending;
   const detail = timelineDetail(entry);
-  const endedAt = entry.kind === 'lap' ? null : entry.endedAt;
+  const { endedAt } = entry;
   return (
     <Row testID="timeline-entry" style={styles.entry}>
       <Text variant="secondary" tone="faint" isTabular>
@@ -58,7 +59,7 @@ function Entry({ plan, entry }: { plan: RunPlan; entry: TimelineEntry }): ReactN
   );
 }
 
-export function Timeline({ history: { plan, timeline } }: { history: RunHistory }): ReactNode {
+export function Timeline({ record: { plan, timeline } }: { record: RunRecord }): ReactNode {
   return (
     <FlatList
       aria-label="Timeline"

@@ -1,13 +1,58 @@
 /* How a step's result and a timeline's entries read. */
-import type { TimelineEntry } from './timeline';
 import type { PoseOffset } from '../../base/geometry/pose';
-import { formatDistance, formatDuration } from '../../base/text';
+import { firstFew, formatDistance, formatDuration } from '../../base/text';
 import { isOffPose } from '../../capture/photoMarks';
 import type { MissionStep } from '../../model/mission';
+import type {
+  Reason,
+  ReasonCode,
+  RunPlan,
+  StepResult,
+  StepState,
+  TimelineEntry,
+} from '../../model/run';
+import type { RunSummary } from '../../model/runSummary';
 import { stepTitle } from '../../model/stepTitle';
-import { type RunPlan, stepAt } from '../plan';
+import { stepAt } from '../plan';
 import { PAUSE_TITLES } from '../progress/pauseWords';
-import type { StepResult, StepState } from '../state';
+
+/** The other codes come with a message. */
+const REASON_WORDS: Partial<Record<ReasonCode, string>> = {
+  paused: 'Paused on the way',
+  takenOver: 'Canceled when you took over',
+  interrupted: 'Interrupted',
+  canceled: 'Canceled before it finished',
+  replaced: 'Another goal took its place',
+  appClosed: 'The app closed during this step',
+  markedDone: 'Marked done by the operator',
+  skippedByOperator: 'Skipped by the operator',
+  skippedWithWaypoint: 'Skipped with its waypoint',
+  deleted: 'Left out: deleted from the mission',
+  notRepeated: 'Left out: not to be sent again',
+  abortedByOperator: 'Aborted by the operator',
+  stop: 'Stop was pressed',
+  remoteStop: 'Stop was pressed on another console',
+  damaged: 'Its record was damaged, so it could not go on',
+};
+
+const DOUBT_WORDS = {
+  mayHaveRun: 'It may have run',
+  mayHaveDrivenOn: 'The robot may have driven on',
+};
+
+export function reasonWords({ code, message, doubt }: Omit<Reason, 'errorCode'>): string {
+  return [code && REASON_WORDS[code], message, doubt && DOUBT_WORDS[doubt]]
+    .filter(Boolean)
+    .join('. ');
+}
+
+/** Why a run failed or was aborted. Empty for any other. */
+export function endWords({
+  endCode,
+  endMessage,
+}: Pick<RunSummary, 'endCode' | 'endMessage'>): string {
+  return reasonWords({ code: endCode, message: endMessage, doubt: null });
+}
 
 export const STEP_STATE_WORDS: Record<StepState, string> = {
   pending: 'Pending',
@@ -25,6 +70,17 @@ export function endedOffTarget({ state, offset }: StepResult): boolean {
   return state === 'succeeded' && offset !== null && isOffPose({ ...offset, turnRad: 0 });
 }
 
+export function needsALook(result: StepResult | null): boolean {
+  if (!result) return false;
+  return (
+    result.state === 'failed' ||
+    result.state === 'skipped' ||
+    result.isAway ||
+    endedOffTarget(result)
+  );
+}
+
+const AWAY_WORDS = 'Not at waypoint';
 const ON_TARGET_M = 0.05;
 
 /** "On target" beside a failure would read as a success. */
@@ -40,9 +96,11 @@ export function attemptWords(step: MissionStep, { attemptNumber }: StepResult): 
 
 /** "No route · 6 m from target · attempt 2 of 2". */
 export function resultWords(step: MissionStep, result: StepResult): string {
-  const { state, message, offset } = result;
+  const { state, offset, isAway } = result;
+  const why = reasonWords(result);
   return [
-    message !== STEP_STATE_WORDS[state] && message,
+    isAway && AWAY_WORDS,
+    why !== STEP_STATE_WORDS[state] && why !== AWAY_WORDS && why,
     offset && offsetWords(offset, state === 'succeeded'),
     attemptWords(step, result),
   ]
@@ -64,6 +122,8 @@ export function timelineTitle(plan: RunPlan, entry: TimelineEntry): string {
     }
     case 'lap':
       return `Lap ${entry.lap}`;
+    case 'redo':
+      return 'Redo of what was missing';
     case 'pause':
       return entry.reason === 'operator' ? PAUSE_TITLES.operator : 'Paused';
     case 'outage':
@@ -76,6 +136,9 @@ export function timelineTitle(plan: RunPlan, entry: TimelineEntry): string {
 }
 
 export function timelineDetail(entry: TimelineEntry): string {
-  if (entry.kind === 'attempt') return entry.ending === 'succeeded' ? '' : entry.message;
+  if (entry.kind === 'attempt') return entry.ending === 'succeeded' ? '' : reasonWords(entry);
+  if (entry.kind === 'redo' && entry.deleted.length > 0) {
+    return `Left out, since deleted from the mission: ${firstFew(entry.deleted)}`;
+  }
   return entry.kind === 'pause' && entry.reason !== 'operator' ? PAUSE_TITLES[entry.reason] : '';
 }

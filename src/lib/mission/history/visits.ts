@@ -1,7 +1,7 @@
 import type { MissionStep, StepOf } from '../../model/mission';
+import { type LapResults, PENDING, type RunPlan, type StepResult } from '../../model/run';
 import { groupSteps } from '../../model/stepGroups';
-import type { RunPlan } from '../plan';
-import type { LapResults, Run, StepResult } from '../state';
+import type { RunState } from '../state';
 
 export interface StepInLap {
   /** Into the mission's steps. */
@@ -45,12 +45,12 @@ export function visitsOfLap({ mission }: RunPlan, results: LapResults, lap: numb
   });
 }
 
-/** The waypoints that the run set out for and did not reach when it last came to them. */
-export function unreachedWaypointIds({ plan, state }: Run): string[] {
-  return plan.mission.steps.flatMap((step, index) => {
-    const latest = state.results[index] ?? null;
-    if (step.type !== 'waypoint' || !latest) return [];
-    const result = verdictOf(latest) === 'notTried' ? state.previousLap?.[index] : null;
-    return verdictOf(result ?? latest) === 'reached' ? [] : [step.id];
+/** The results as a live screen shows them: a waypoint that is being driven back to is active. */
+export function shownResults({ results, attempt }: RunState): LapResults {
+  if (!attempt?.isReturn) return results;
+  return results.map((result, index) => {
+    if (!result) return result;
+    if (index === attempt.index) return { ...PENDING, state: 'active' };
+    return result.state === 'active' ? { ...result, state: 'pending' } : result;
   });
 }

@@ -22,6 +22,8 @@ const titles = (changes: Partial<PreflightFacts>) =>
     lastRunMap: null,
     battery: null,
     freeBytes: null,
+    mover: 'nobody',
+    deleted: [],
     ...changes,
   }).map(({ title }) => title);
 

@@ -9,6 +9,7 @@ import { stepTitle } from '../../model/stepTitle';
 import { topicRefusal } from '../../robot/camera/pictures';
 import type { Catalog } from '../../robot/discovery/discovery';
 import type { PoseEstimate } from '../../robot/localization/localization';
+import type { Mover } from '../../robot/motion/motion';
 import type { Battery } from '../../robot/sensors/sensors';
 
 /** Null means that it is not known. */
@@ -24,6 +25,9 @@ export interface PreflightFacts {
   lastRunMap: MapFingerprint | null;
   battery: Battery | null;
   freeBytes: number | null;
+  mover: Mover;
+  /** What a redo leaves out. */
+  deleted: readonly string[];
 }
 
 export interface PreflightNotice {
@@ -49,7 +53,7 @@ function navigationFindings(facts: PreflightFacts): Finding[] {
   if (waypoints.length === 0) return [];
   const lying = (where: ReturnType<typeof cellAt>): string =>
     firstFew(waypoints.filter(({ pose }) => grid && cellAt(grid, pose) === where).map(stepTitle));
-  const [inWall, offMap] = [lying('occupied'), lying('outside')];
+  const [inWall, unmapped, offMap] = [lying('occupied'), lying('unknown'), lying('outside')];
   return [
     estimate.kind !== 'localized' && {
       title: 'Not localized',
@@ -68,6 +72,10 @@ function navigationFindings(facts: PreflightFacts): Finding[] {
     inWall !== '' && {
       title: `In a wall: ${inWall}`,
       hint: 'Nav2 will fail there, or stop up to a metre away.',
+    },
+    unmapped !== '' && {
+      title: `Not on mapped floor: ${unmapped}`,
+      hint: 'The map shows nothing there. It may be inside a rack or a machine.',
     },
     offMap !== '' && { title: `Off the map: ${offMap}`, hint: 'Nav2 cannot plan a route there.' },
   ];
@@ -116,6 +124,18 @@ function supplyFindings(facts: PreflightFacts): Finding[] {
   ];
 }
 
+function driverFindings({ mover }: PreflightFacts): Finding[] {
+  const hint = 'The run would take the robot away from them.';
+  return [mover === 'externalGoal' && { title: 'Someone else is driving', hint }];
+}
+
+function deletedNote({ deleted }: PreflightFacts): PreflightNotice[] {
+  const hint = 'No longer in the mission.';
+  return deleted.length > 0
+    ? [{ kind: 'note', title: `Left out: ${firstFew(deleted)}`, hint }]
+    : [];
+}
+
 const FIRST_RUN_NOTE: PreflightNotice = {
   kind: 'note',
   title: 'This device runs the mission',
@@ -123,8 +143,8 @@ const FIRST_RUN_NOTE: PreflightNotice = {
 };
 
 export function preflightNotices(facts: PreflightFacts): PreflightNotice[] {
-  const warnings = [navigationFindings, nameFindings, supplyFindings]
+  const warnings = [driverFindings, navigationFindings, nameFindings, supplyFindings]
     .flatMap((check) => check(facts))
     .flatMap((finding): PreflightNotice[] => (finding ? [{ kind: 'warning', ...finding }] : []));
-  return facts.isFirstRun ? [...warnings, FIRST_RUN_NOTE] : warnings;
+  return [...warnings, ...deletedNote(facts), ...(facts.isFirstRun ? [FIRST_RUN_NOTE] : [])];
 }

@@ -1,10 +1,10 @@
 import { type PreflightNotice, preflightNotices } from './checks';
-import { findRunPlan } from '../../db/runLogs';
+import { findRunPlan } from '../../db/runRecords';
 import { findLastRun, listRuns } from '../../db/runs';
 import type { Storage } from '../../db/storage';
 import type { MapFingerprint } from '../../map/fingerprint';
 import type { Robot } from '../../robot/robot';
-import { isLooping, type RunRequest, stepsInScope } from '../plan';
+import { type RunRequest, stepsAhead } from '../plan';
 
 async function lastRunMap(
   { db }: Storage,
@@ -21,8 +21,7 @@ export async function runPreflight(
   request: RunRequest,
 ): Promise<PreflightNotice[]> {
   const { profile, discovery } = robot;
-  const inScope = stepsInScope(request);
-  const steps = request.mission.steps.filter((_, index) => isLooping(request) || inScope[index]);
+  const steps = stepsAhead(request);
   const navigates = steps.some(({ type }) => type === 'waypoint');
   const [catalog, navigatorState, freeBytes, earlierRuns, map] = await Promise.all([
     discovery.refresh(),
@@ -39,6 +38,8 @@ export async function runPreflight(
     freeBytes,
     isFirstRun: earlierRuns.length === 0,
     lastRunMap: map,
+    mover: robot.motion.mover.getState(),
+    deleted: request.redo?.deleted ?? [],
     estimate: robot.localization.estimate.getState(),
     grid: robot.map.grid.getState(),
     battery: robot.sensors.battery.getState(),

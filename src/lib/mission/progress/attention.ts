@@ -1,5 +1,7 @@
-import { hasGaps } from '../history/summary';
-import type { PauseReason, Run } from '../state';
+import type { PauseReason } from '../../model/run';
+import { hasGaps } from '../../model/runSummary';
+import { summaryOf } from '../history/totals';
+import type { Run } from '../state';
 
 /** `done` is a run with nothing missed. `trouble` is any other end, or a run that needs help. */
 export type Attention = 'done' | 'trouble';
@@ -26,6 +28,6 @@ export function attentionFor(before: Run | null, after: Run | null): Attention |
   const earlier = before?.plan === after.plan ? before : null;
   if (needsOperator(after)) return earlier && needsOperator(earlier) ? null : 'trouble';
   if (earlier?.state.status === after.state.status) return null;
-  if (after.state.status === 'succeeded') return hasGaps(after.state.totals) ? 'trouble' : 'done';
+  if (after.state.status === 'succeeded') return hasGaps(summaryOf(after)) ? 'trouble' : 'done';
   return after.state.status === 'failed' ? 'trouble' : null;
 }

@@ -1,6 +1,7 @@
+import type { PauseReason } from '../../model/run';
 import { stepTitle } from '../../model/stepTitle';
 import { stepAt } from '../plan';
-import type { PauseReason, Run } from '../state';
+import type { Run } from '../state';
 
 export const PAUSE_TITLES: Record<PauseReason, string> = {
   operator: 'Paused by you',
@@ -17,12 +18,22 @@ export const PAUSE_TITLES: Record<PauseReason, string> = {
   goalReplaced: 'Another goal took over',
   goalsRejected: 'Nav2 keeps refusing goals',
   returnFailed: 'Could not return to the waypoint',
+  leftWaypoint: 'The robot has left its waypoint',
+  otherDriver: 'Someone else is driving',
+  navigatorInactive: 'Nav2 is not active',
+  waypointsMissed: 'Three waypoints missed in a row',
+  emptyLap: 'A whole lap reached nothing',
+  photoStorage: 'The photo could not be stored',
 };
 
 const HINTS: Partial<Record<PauseReason, string>> = {
   storage: 'Free some space on this device, then resume.',
   goalReplaced: 'Someone else may be commanding this robot.',
   goalsRejected: 'Check that Nav2 is active, then resume.',
+  otherDriver: 'Nothing is sent to the robot until you resume.',
+  navigatorInactive: 'Set the initial pose or restart Nav2, then resume.',
+  waypointsMissed: 'The robot may be stuck or lost. Check it, then resume.',
+  emptyLap: 'The robot may be stuck or lost. Resume starts another lap.',
 };
 
 const MAY_BE_DRIVING = 'The robot may be driving on to this waypoint.';
@@ -42,9 +53,10 @@ function hintFor({ plan, state }: Run, reason: PauseReason, detail: string): str
   if (state.isInDoubt) return 'It may or may not have run. It is sent again only if you retry.';
   if (busyWith?.type === 'waypoint') return MAY_BE_DRIVING;
   if (busyWith) return 'This step finishes, and the next one waits for Resume.';
-  if (state.index >= state.results.length && reason !== 'goalsRejected') return 'Resume to go on.';
+  const next = plan.mission.steps[state.index];
   return (
-    HINTS[reason] ?? (detail || `Resume goes on with ${stepTitle(stepAt(plan, state.index))}.`)
+    HINTS[reason] ??
+    (detail || (next ? `Resume goes on with ${stepTitle(next)}.` : 'Resume to go on.'))
   );
 }
 

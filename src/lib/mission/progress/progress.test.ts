@@ -102,6 +102,7 @@ test('a sound is due when a run ends or needs the operator, and once only', asyn
   await scene.setLink(true);
   await scene.act((runner) => runner.resume());
   expect(heard.splice(0)).toEqual(['trouble']);
+  await scene.listen();
   await scene.answer(NO_ROUTE);
   expect([scene.state.status, heard]).toEqual(['succeeded', ['trouble']]);
 });

@@ -1,8 +1,8 @@
 import { isLeg, type StepActivity } from './activity';
 import { formatDistance, formatDuration, formatTimeOfDay } from '../../base/text';
 import { stepTitle } from '../../model/stepTitle';
-import { isLooping, stepAt, waypointOf } from '../plan';
-import type { Run } from '../state';
+import { stepAt, waypointOf } from '../plan';
+import { goesRound, type Run } from '../state';
 
 /** "Waypoint 17 of 40 · Pump 3 · 6 m to go · ends about 02:48", in parts. Any but the first may be empty. */
 export interface RunLine {
@@ -14,28 +14,37 @@ export interface RunLine {
 
 export function placeInRun({ plan, state }: Run): Pick<RunLine, 'position' | 'name'> {
   const { steps } = plan.mission;
-  if (state.index >= steps.length) return { position: 'All steps done', name: '' };
+  if (state.index >= steps.length) {
+    return {
+      position: goesRound({ plan, state }) ? `End of lap ${state.lap}` : 'No steps left',
+      name: '',
+    };
+  }
   const waypoint = waypointOf(plan, state.index);
-  const inScope = steps.filter((_, index) => state.results[index]);
+  const inScope = steps.filter((_, index) => {
+    const code = state.results[index]?.code;
+    return code !== undefined && code !== 'deleted' && code !== 'notRepeated';
+  });
   const waypoints = inScope.filter(({ type }) => type === 'waypoint');
   if (!waypoint || waypoints.length === 0) {
     const step = stepAt(plan, state.index);
     const position = `Step ${inScope.indexOf(step) + 1} of ${inScope.length}`;
     return { position, name: stepTitle(step) };
   }
-  if (plan.scope.kind === 'waypoints') {
+  const name = state.attempt?.isReturn ? `Returning to ${waypoint.label}` : waypoint.label;
+  if (state.pass > 1 || plan.scope.kind === 'waypoints') {
     const turn = waypoints.findIndex(({ id }) => id === waypoint.id) + 1;
     const position = `Waypoint ${waypoint.number} (${turn} of ${waypoints.length})`;
-    return { position, name: waypoint.label };
+    return { position, name };
   }
   const count = steps.filter(({ type }) => type === 'waypoint').length;
-  return { position: `Waypoint ${waypoint.number} of ${count}`, name: waypoint.label };
+  return { position: `Waypoint ${waypoint.number} of ${count}`, name };
 }
 
 /** A paused run has no finish time, since nobody knows when it will go on. */
-function finishWords({ plan, state }: Run, leftMs: number, now: number): string {
-  if (state.status === 'running') {
-    return `${isLooping(plan) ? 'lap ends' : 'ends'} about ${formatTimeOfDay(now + leftMs)}`;
+function finishWords(run: Run, leftMs: number, now: number): string {
+  if (run.state.status === 'running') {
+    return `${goesRound(run) ? 'lap ends' : 'ends'} about ${formatTimeOfDay(now + leftMs)}`;
   }
   if (leftMs === 0) return '';
   const minutes = Math.round(leftMs / 60_000);

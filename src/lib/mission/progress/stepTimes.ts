@@ -1,15 +1,9 @@
 /* How long steps have taken before. */
 import { distanceM, type Point } from '../../base/geometry/pose';
 import type { MissionStep } from '../../model/mission';
-import { stepAt } from '../plan';
-import type { Run } from '../state';
-
-export interface StepTime {
-  stepId: string;
-  durationMs: number;
-  /** A waypoint's time holds for this leg alone: not after a move, a reorder or a miss. */
-  leg: { from: Point; to: Point } | null;
-}
+import type { RunPlan, StepTime } from '../../model/run';
+import { stepAt, waypointOf } from '../plan';
+import type { Attempt } from '../state';
 
 /** By step id, the latest first. */
 export type StepTimes = ReadonlyMap<string, readonly StepTime[]>;
@@ -17,23 +11,14 @@ export type StepTimes = ReadonlyMap<string, readonly StepTime[]>;
 const TIMES_KEPT_PER_STEP = 7;
 const SAME_END_M = 1;
 
-/** The time of the attempt that has just ended, where it says how long that step takes. */
-export function typicalTimeOf({ plan, state: { lastAttempt } }: Run): StepTime | null {
-  if (!lastAttempt?.isTypical) return null;
-  const { index, from, startedAt, endedAt } = lastAttempt;
-  const step = stepAt(plan, index);
-  const time = { stepId: step.id, durationMs: endedAt - startedAt };
+/** Null for a leg whose start is not known. */
+export function stepTimeOf(plan: RunPlan, attempt: Attempt, endedAt: number): StepTime | null {
+  const step = stepAt(plan, attempt.index);
+  const time = { stepId: step.id, durationMs: endedAt - attempt.startedAt };
   if (step.type !== 'waypoint') return { ...time, leg: null };
-  const start = from ?? previousWaypointPose(plan.mission.steps, index);
-  return start && { ...time, leg: { from: start, to: step.pose } };
-}
-
-function previousWaypointPose(steps: readonly MissionStep[], index: number): Point | null {
-  for (let before = index - 1; before >= 0; before--) {
-    const step = steps[before];
-    if (step?.type === 'waypoint') return step.pose;
-  }
-  return null;
+  const previous = attempt.index > 0 ? waypointOf(plan, attempt.index - 1) : null;
+  const from = attempt.from ?? previous?.taughtPose;
+  return from ? { ...time, leg: { from, to: step.pose } } : null;
 }
 
 /** `times` are given oldest first. */

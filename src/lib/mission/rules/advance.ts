@@ -1,7 +1,7 @@
 import { endAttempt } from './attempts';
 import { abort, settleDoubt, skip } from './choices';
 import { proceed } from './cursor';
-import type { Draft, RunEffect } from './draft';
+import { addEntry, type Draft, logAllResults } from './draft';
 import {
   canResume,
   carryOnIfAllowed,
@@ -10,16 +10,17 @@ import {
   pause,
   restart,
   resume,
+  yieldToOther,
 } from './holds';
 import { isAtPose } from './place';
+import type { RunPlan, TimelineEntry } from '../../model/run';
 import type { RunEvent } from '../events';
-import { type RunPlan, stepAt, waypointOf } from '../plan';
+import { stepAt, waypointOf } from '../plan';
 import { isUnfinished, type RunState } from '../state';
 
-export interface Transition {
-  state: RunState;
-  effects: readonly RunEffect[];
-}
+export const OUTAGE_POINTS_KEPT = 20;
+
+export type Transition = Pick<Draft, 'state' | 'effects' | 'log'>;
 
 function isRelevant(state: RunState, event: RunEvent): boolean {
   switch (event.type) {
@@ -44,6 +45,7 @@ function isRelevant(state: RunState, event: RunEvent): boolean {
     case 'leftScreen':
     case 'returnedToScreen':
       return state.isOnScreen === (event.type === 'leftScreen');
+    case 'otherDriverSeen':
     case 'started':
     case 'restarted':
     case 'aborted':
@@ -59,6 +61,9 @@ function apply(draft: Draft, event: RunEvent): void {
       const waypoint = waypointOf(plan, state.index);
       if (waypoint && isAtPose(event.pose, waypoint.taughtPose)) state.place = 'atWaypoint';
       state.restPose = event.pose;
+      logAllResults(draft);
+      const span = { startedAt: event.at, endedAt: null };
+      if (state.pass > 1) addEntry(draft, { ...span, kind: 'redo', deleted: [...event.deleted] });
       return proceed(draft);
     }
     case 'goalIdentified':
@@ -76,7 +81,9 @@ function apply(draft: Draft, event: RunEvent): void {
     case 'paused':
       return pause(draft, event.reason);
     case 'resumed':
-      return resume(draft, event.offWaypoint);
+      return resume(draft, event.choice);
+    case 'otherDriverSeen':
+      return yieldToOther(draft);
     case 'skipped':
       return skip(draft);
     case 'doubtSettled':
@@ -85,7 +92,7 @@ function apply(draft: Draft, event: RunEvent): void {
       state.carriesOn = event.isOn;
       return carryOnIfAllowed(draft);
     case 'linkLost':
-      return loseLink(draft, event.pose);
+      return loseLink(draft);
     case 'linkRestored':
       state.isLinkUp = true;
       state.watchedSince = event.at;
@@ -97,26 +104,50 @@ function apply(draft: Draft, event: RunEvent): void {
       state.watchedSince = event.at;
       return;
     case 'restarted':
-      return restart(draft);
+      return restart(draft, event.closedAt);
     case 'aborted':
-      return abort(draft, event.by);
+      return abort(draft, event.cause);
   }
 }
 
-/** All the rules of a run. An event that changes nothing gives back the very same state. */
-export function advance(plan: RunPlan, before: RunState, event: RunEvent): Transition {
-  if (!isUnfinished(before.status) || !isRelevant(before, event)) {
-    return { state: before, effects: [] };
+/** Opens and closes the timeline's pauses, outages and spells off the screen. */
+function trackGaps(draft: Draft, event: RunEvent): void {
+  const { state, at, log } = draft;
+  const isGoing = isUnfinished(state.status);
+  const lasts: Partial<Record<TimelineEntry['kind'], boolean>> = {
+    outage: isGoing && !state.isLinkUp,
+    offScreen: isGoing && !state.isOnScreen,
+    pause: state.pause !== null,
+  };
+  for (const entry of state.openEntries) {
+    if (!lasts[entry.kind]) log.timeline.push({ ...entry, endedAt: at });
   }
-  const draft: Draft = { plan, at: event.at, state: { ...before }, effects: [] };
-  if (before.status === 'running' && before.attempt && event.type !== 'restarted') {
+  const open = state.openEntries.filter(({ kind }) => lasts[kind]);
+  const span = { startedAt: at, endedAt: null };
+  if (event.type === 'linkLost') {
+    const place = event.pose && { x: event.pose.x, y: event.pose.y };
+    open.push(addEntry(draft, { ...span, kind: 'outage', place }));
+    if (place) state.outagePoints = [...state.outagePoints, place].slice(-OUTAGE_POINTS_KEPT);
+  }
+  if (event.type === 'leftScreen') open.push(addEntry(draft, { ...span, kind: 'offScreen' }));
+  if (state.pause && !open.some(({ kind }) => kind === 'pause')) {
+    open.push(addEntry(draft, { ...span, kind: 'pause', reason: state.pause.reason }));
+  }
+  state.openEntries = open;
+}
+
+/** All the rules of a run. Null for an event that changes nothing. */
+export function advance(plan: RunPlan, before: RunState, event: RunEvent): Transition | null {
+  if (!isUnfinished(before.status) || !isRelevant(before, event)) return null;
+  const log = { results: [], timeline: [], times: [] };
+  const draft: Draft = { plan, at: event.at, state: { ...before }, effects: [], log };
+  if (before.status === 'running' && before.attempt) {
     const since = Math.max(before.lastEventAt, before.attempt.startedAt);
-    const spentMs = before.spentMs + Math.max(0, event.at - since);
-    // The timeout would have come first, so more than that means that the clock was set forward.
-    const isPossible = spentMs <= stepAt(plan, before.attempt.index).timeoutSec * 1000;
-    if (isPossible) draft.state.spentMs = spentMs;
+    const until = event.type === 'restarted' ? event.closedAt : event.at;
+    draft.state.spentMs += Math.max(0, until - since);
   }
   apply(draft, event);
+  trackGaps(draft, event);
   draft.state.lastEventAt = event.at;
-  return { state: draft.state, effects: draft.effects };
+  return draft;
 }

@@ -1,11 +1,13 @@
 /* What the end of an attempt means for its step and for the run. */
 import { closeStep, proceed, skipToNextWaypoint } from './cursor';
-import { changeResult, type Draft, endRun, pauseFor } from './draft';
+import { addEntry, changeResult, type Draft, endRun, pauseFor } from './draft';
 import { offsetBetween, type Pose2D } from '../../base/geometry/pose';
+import { type PauseReason, type Reason, reason, type StepResult } from '../../model/run';
 import { stepTitle } from '../../model/stepTitle';
 import type { AttemptOutcome } from '../events';
 import { stepAt } from '../plan';
-import type { Attempt, EndedAttempt, PauseReason, StepResult } from '../state';
+import { stepTimeOf } from '../progress/stepTimes';
+import type { Attempt } from '../state';
 import { kindOf } from '../steps/kinds';
 
 const RETRY_DELAY_MS = 1000;
@@ -18,37 +20,41 @@ type OutcomeOf<Kind> = Extract<AttemptOutcome, { kind: Kind }>;
 function retire(
   draft: Draft,
   attempt: Attempt,
-  ending: EndedAttempt['ending'],
-  message: string,
+  ending: 'succeeded' | 'failed' | 'interrupted',
+  why: Reason,
 ): void {
-  const { state, at } = draft;
-  const { durationMs = 0, attemptNumber = 1 } = state.results[attempt.index] ?? {};
+  const { plan, state, at } = draft;
+  const { index, isReturn, startedAt } = attempt;
+  const { durationMs = 0, attemptNumber = 1 } = state.results[index] ?? {};
+  const endedAt = Math.max(at, startedAt);
+  const entry = { lap: state.lap, index, isReturn, attemptNumber, startedAt, endedAt, ending };
+  addEntry(draft, { ...entry, ...why, kind: 'attempt' });
+  state.attempt = null;
+  state.mayOverrule = false;
+  state.isUnaccountedFor = why.code === 'unknown';
+  if (isReturn) {
+    state.spentMs = 0;
+    return;
+  }
+  changeResult(draft, index, { ...why, durationMs: durationMs + endedAt - startedAt });
   const isCaughtUp =
     state.isLinkUp && state.isOnScreen && at - state.watchedSince > CAUGHT_UP_AFTER_MS;
-  const isWhole = durationMs === 0 && !attempt.isReturn && (!attempt.sawOutage || isCaughtUp);
-  state.attempt = null;
-  state.lastAttempt = {
-    ...attempt,
-    lap: state.lap,
-    attemptNumber,
-    endedAt: Math.max(at, attempt.startedAt),
-    ending,
-    message,
-    isTypical: isWhole && ending === 'succeeded',
-  };
-  if (attempt.isReturn) state.spentMs = 0;
-  else {
-    const tookMs = Math.max(0, at - attempt.startedAt);
-    changeResult(draft, attempt.index, { durationMs: durationMs + tookMs });
-  }
+  const isTypical =
+    ending === 'succeeded' && durationMs === 0 && (!attempt.sawOutage || isCaughtUp);
+  const time = isTypical && stepTimeOf(plan, attempt, endedAt);
+  if (time) draft.log.times.push(time);
 }
 
 /** Ends an attempt without a verdict. A command that may have run leaves the step in doubt. */
-export function interrupt(draft: Draft, attempt: Attempt, message: string): void {
-  retire(draft, attempt, 'interrupted', message);
-  if (attempt.isReturn) return;
-  changeResult(draft, attempt.index, { message });
-  draft.state.isInDoubt = !kindOf(stepAt(draft.plan, attempt.index)).isRepeatable;
+export function interrupt(draft: Draft, attempt: Attempt, why: Reason): void {
+  retire(draft, attempt, 'interrupted', why);
+  const mayHaveRun = why.code !== 'notSent' && why.code !== 'held';
+  draft.state.isInDoubt = mayHaveRun && !kindOf(stepAt(draft.plan, attempt.index)).isRepeatable;
+}
+
+function hold(draft: Draft, attempt: Attempt, cause: PauseReason, message: string): void {
+  interrupt(draft, attempt, reason('held', { message }));
+  pauseFor(draft, cause, message);
 }
 
 function measure(draft: Draft, index: number, pose: Pose2D | null): StepResult['offset'] {
@@ -62,12 +68,11 @@ function succeed(
   { message, reply, photoId }: OutcomeOf<'succeeded'>,
   pose: Pose2D | null,
 ): void {
-  retire(draft, attempt, 'succeeded', message);
+  retire(draft, attempt, 'succeeded', reason(null, { message }));
   if (attempt.isReturn) draft.state.place = 'atWaypoint';
   else {
     closeStep(draft, {
       state: 'succeeded',
-      message,
       reply: reply ?? null,
       photoId: photoId ?? null,
       offset: measure(draft, attempt.index, pose),
@@ -79,34 +84,28 @@ function succeed(
 function fail(
   draft: Draft,
   attempt: Attempt,
-  { message, reply }: OutcomeOf<'failed'>,
+  { code, message, errorCode, reply }: OutcomeOf<'failed'>,
   pose: Pose2D | null,
 ): void {
   const { plan, state } = draft;
-  retire(draft, attempt, 'failed', message);
-  if (attempt.isReturn) {
-    pauseFor(draft, 'returnFailed', message);
-    return;
-  }
+  retire(draft, attempt, 'failed', reason(code, { message, errorCode: errorCode ?? null }));
+  if (attempt.isReturn) return pauseFor(draft, 'returnFailed', message);
   const step = stepAt(plan, attempt.index);
-  const evidence = { message, reply: reply ?? null };
   const attemptNumber = state.results[attempt.index]?.attemptNumber ?? 1;
   if (attemptNumber <= step.retries) {
-    changeResult(draft, attempt.index, { ...evidence, attemptNumber: attemptNumber + 1 });
+    changeResult(draft, attempt.index, { reply: reply ?? null, attemptNumber: attemptNumber + 1 });
     state.spentMs = 0;
-    proceed(draft, RETRY_DELAY_MS);
-    return;
+    return proceed(draft, RETRY_DELAY_MS);
   }
   if (step.type === 'waypoint') {
+    state.missedWaypointsInARow += 1;
     draft.effects.push({ type: 'photographFailure', index: attempt.index, lap: state.lap });
   }
-  const offset = measure(draft, attempt.index, pose);
+  const evidence = { reply: reply ?? null, offset: measure(draft, attempt.index, pose) };
+  closeStep(draft, { ...evidence, state: step.onFailure === 'stop' ? 'failed' : 'skipped' });
   if (step.onFailure === 'stop') {
-    closeStep(draft, { ...evidence, offset, state: 'failed' });
-    endRun(draft, 'failed', `${stepTitle(step)}: ${message}`);
-    return;
+    return endRun(draft, 'failed', 'stepFailed', `${stepTitle(step)}: ${message}`);
   }
-  closeStep(draft, { ...evidence, offset, state: 'skipped' });
   if (step.onFailure === 'skipWithSteps') skipToNextWaypoint(draft);
   proceed(draft);
 }
@@ -115,26 +114,35 @@ function fail(
  * A run that is going again after an outage has been told to carry on, so it sends a waypoint that
  * the outage lost once more. Anything else waits for the operator.
  */
-function repeatOrHold(draft: Draft, attempt: Attempt, reason: PauseReason, detail: string): void {
+function repeatOrHold(draft: Draft, attempt: Attempt, cause: PauseReason, detail: string): void {
   if (draft.state.status !== 'running') return;
   if (attempt.sawOutage && !draft.state.isInDoubt) proceed(draft);
-  else pauseFor(draft, reason, detail);
+  else pauseFor(draft, cause, detail);
 }
 
 function noteWhereRobotIs(draft: Draft, attempt: Attempt, pose: Pose2D | null): void {
   const { state } = draft;
   const step = stepAt(draft.plan, attempt.index);
   if (step.type === 'waypoint' && state.status === 'running') state.wasTakenOver = false;
-  if (kindOf(step).canMoveRobot && !state.wasTakenOver) state.restPose = pose;
+  // Nobody saw who moved the robot during an outage, so where it stands then proves nothing.
+  if (kindOf(step).canMoveRobot && !state.wasTakenOver && !attempt.sawOutage) state.restPose = pose;
+  else if (step.type === 'waypoint') state.restPose = null;
 }
 
-/** When a suspended app wakes, its timers fire before it has read the reply that is waiting. */
-function weigh({ plan }: Draft, attempt: Attempt, outcome: AttemptOutcome): AttemptOutcome {
-  const isTimeout = outcome.kind === 'failed' && outcome.code === 'timeout';
-  if (!isTimeout || !attempt.sawOutage || kindOf(stepAt(plan, attempt.index)).isRepeatable) {
-    return outcome;
+/** Some failures are not the step's, and would fail every step after it too. */
+function weigh({ plan, state }: Draft, attempt: Attempt, outcome: AttemptOutcome): AttemptOutcome {
+  if (outcome.kind !== 'failed') return outcome;
+  const { code, message } = outcome;
+  const step = stepAt(plan, attempt.index);
+  if (code === 'storage') return { kind: 'held', reason: 'photoStorage', message };
+  if (code === 'rejected' && step.type === 'waypoint' && state.rejectedGoalsInARow > 0) {
+    return { kind: 'held', reason: 'goalsRejected', message };
   }
-  return { kind: 'unknown', message: 'Its time ran out while the app was away. It may have run' };
+  // When a suspended app wakes, its timers fire before it has read the reply that is waiting.
+  if (code === 'timeout' && attempt.sawOutage && !kindOf(step).isRepeatable) {
+    return { kind: 'unknown', message: 'Its time ran out while the app was away. It may have run' };
+  }
+  return outcome;
 }
 
 export function endAttempt(
@@ -145,31 +153,32 @@ export function endAttempt(
 ): void {
   const { plan, state } = draft;
   const outcome = weigh(draft, attempt, reported);
-  const isWaypoint = stepAt(plan, attempt.index).type === 'waypoint';
   if (outcome.kind === 'succeeded' || outcome.kind === 'failed') {
     noteWhereRobotIs(draft, attempt, pose);
-    const isRejected = outcome.kind === 'failed' && ['rejected', 'refused'].includes(outcome.code);
-    if (isWaypoint) state.rejectedGoalsInARow = isRejected ? state.rejectedGoalsInARow + 1 : 0;
+    if (stepAt(plan, attempt.index).type === 'waypoint') {
+      const isRejected = outcome.kind === 'failed' && outcome.code === 'rejected';
+      state.rejectedGoalsInARow = isRejected ? state.rejectedGoalsInARow + 1 : 0;
+    }
   }
   switch (outcome.kind) {
     case 'succeeded':
       return succeed(draft, attempt, outcome, pose);
     case 'failed':
       return fail(draft, attempt, outcome, pose);
+    case 'held':
+      return hold(draft, attempt, outcome.reason, outcome.message);
     case 'canceled':
-      interrupt(draft, attempt, 'Canceled before it finished');
+      interrupt(draft, attempt, reason('canceled'));
       return pauseFor(draft, 'goalCanceled');
     case 'replaced':
-      interrupt(draft, attempt, 'Another goal took its place');
+      interrupt(draft, attempt, reason('replaced'));
       return pauseFor(draft, 'goalReplaced');
     case 'unknown':
-      interrupt(draft, attempt, outcome.message);
-      state.lastAttempt &&= { ...state.lastAttempt, isUnaccountedFor: true };
+      interrupt(draft, attempt, reason('unknown', { message: outcome.message }));
       if (outcome.sawOtherGoal) return pauseFor(draft, 'goalReplaced');
       return repeatOrHold(draft, attempt, 'outcomeUnknown', outcome.message);
     case 'notSent':
-      interrupt(draft, attempt, outcome.message);
-      state.isInDoubt = false;
+      interrupt(draft, attempt, reason('notSent', { message: outcome.message }));
       return repeatOrHold(draft, attempt, 'notSent', outcome.message);
   }
 }

@@ -2,7 +2,8 @@
 import { closeStep, proceed, skipToNextWaypoint } from './cursor';
 import { changeResult, type Draft, endRun, pauseFor } from './draft';
 import { cancelAttempt } from './holds';
-import type { DoubtChoice } from '../events';
+import { reason } from '../../model/run';
+import type { AbortCause, DoubtChoice } from '../events';
 import { stepAt } from '../plan';
 
 /** With the link back, only the doubt kept this run from carrying on, so a later outage must not. */
@@ -14,16 +15,20 @@ function holdForResume(draft: Draft): void {
 
 /**
  * A waypoint's steps are meant for that place, so they go with it unless its own rule is to skip
- * it alone. A paused run stays paused.
+ * it alone. During a return, only that drive is skipped. A paused run stays paused.
  */
 export function skip(draft: Draft): void {
   const { plan, state } = draft;
   const step = stepAt(plan, state.index);
+  const isReturning = state.attempt?.isReturn;
   holdForResume(draft);
-  cancelAttempt(draft, 'Skipped by the operator');
-  const message = `Skipped by the operator${state.isInDoubt ? '. It may have run' : ''}`;
-  closeStep(draft, { state: 'skipped', message });
-  if (step.type === 'waypoint' && step.onFailure !== 'skip') skipToNextWaypoint(draft);
+  cancelAttempt(draft, 'skippedByOperator');
+  if (isReturning) state.place = 'away';
+  else {
+    const doubt = state.isInDoubt ? 'mayHaveRun' : null;
+    closeStep(draft, { ...reason('skippedByOperator', { doubt }), state: 'skipped' });
+    if (step.type === 'waypoint' && step.onFailure !== 'skip') skipToNextWaypoint(draft);
+  }
   proceed(draft);
 }
 
@@ -31,26 +36,25 @@ export function settleDoubt(draft: Draft, choice: DoubtChoice): void {
   const { state } = draft;
   holdForResume(draft);
   if (choice === 'markDone') {
-    closeStep(draft, { state: 'succeeded', message: 'Marked done by the operator' });
+    closeStep(draft, { ...reason('markedDone'), state: 'succeeded' });
     return;
   }
   const attemptNumber = (state.results[state.index]?.attemptNumber ?? 1) + 1;
-  changeResult(draft, state.index, { attemptNumber, message: '' });
+  changeResult(draft, state.index, { ...reason(null), attemptNumber });
   state.isInDoubt = false;
   draft.effects.push({ type: 'cancel' });
 }
 
-export function abort(draft: Draft, by: 'abort' | 'stop'): void {
+export function abort(draft: Draft, cause: AbortCause): void {
   const { plan, state, at } = draft;
-  const words = by === 'stop' ? 'Stop was pressed' : 'Aborted by the operator';
   const isGoalOutOfSight =
     plan.mission.steps[state.index]?.type === 'waypoint' &&
-    (state.attempt ? !state.isLinkUp : state.lastAttempt?.isUnaccountedFor);
-  cancelAttempt(draft, words);
+    (state.attempt ? !state.isLinkUp : state.isUnaccountedFor);
+  cancelAttempt(draft, cause);
   if (state.results[state.index]?.state === 'active') {
-    const caveat = isGoalOutOfSight ? '. The robot may have driven on' : '';
-    const message = words + (state.isInDoubt ? '. It may have run' : caveat);
-    changeResult(draft, state.index, { state: 'skipped', endedAt: at, message, isCutShort: true });
+    const doubt = state.isInDoubt ? 'mayHaveRun' : isGoalOutOfSight ? 'mayHaveDrivenOn' : null;
+    const ending = { state: 'skipped', endedAt: at, isCutShort: true } as const;
+    changeResult(draft, state.index, { ...reason(cause, { doubt }), ...ending });
   }
-  endRun(draft, 'aborted', words);
+  endRun(draft, 'aborted', cause);
 }

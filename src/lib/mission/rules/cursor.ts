@@ -1,34 +1,40 @@
 /* Moving through the steps: what starts next, and what closing a step does. */
-import { changeResult, type Draft, endRun, pauseFor } from './draft';
-import { clamp } from '../../base/geometry/pose';
-import { isLooping, stepAt, waypointIndexOf } from '../plan';
-import { type Attempt, PENDING, type StepResult } from '../state';
+import { addEntry, changeResult, type Draft, endRun, logAllResults, pauseFor } from './draft';
+import { type PauseReason, PENDING, reason, type StepResult } from '../../model/run';
+import { addLap } from '../history/totals';
+import { stepAt, waypointIndexOf } from '../plan';
+import { type Attempt, goesRound } from '../state';
 import { kindOf } from '../steps/kinds';
 
 /** A loop of instant steps would otherwise flood the robot. */
-export const SHORTEST_LAP_MS = 1000;
+const SHORTEST_LAP_MS = 1000;
 
-/** Each goal sent to a missing server leaks memory in the bridge, so a loop must not go on. */
-const REJECTED_GOALS_THAT_END_A_LOOP = 5;
+/** After an outage, what the robot is doing has to be heard before anything is sent to it. */
+const LISTEN_FIRST_MS = 1000;
+
+const MISSES_THAT_HOLD_A_RUN = 3;
 
 export function armTimeout({ plan, state, at, effects }: Draft): void {
   if (!state.attempt) return;
   const step = stepAt(plan, state.attempt.index);
   if (!kindOf(step).isTimedByRun) return;
-  const untilStartMs = clamp(state.attempt.startedAt - at, 0, SHORTEST_LAP_MS);
-  const delayMs = untilStartMs + step.timeoutSec * 1000 - state.spentMs;
+  const delayMs =
+    Math.max(0, state.attempt.startedAt - at) + step.timeoutSec * 1000 - state.spentMs;
   effects.push({ type: 'timeOutAfter', serial: state.attempt.serial, delayMs });
 }
 
 function beginAttempt(draft: Draft, delayMs: number): void {
   const { plan, state, at } = draft;
-  const returnIndex = state.place === 'returning' ? waypointIndexOf(plan, state.index) : null;
-  const isReturn = returnIndex !== null && returnIndex !== state.index;
+  const step = stepAt(plan, state.index);
+  const waypointIndex = waypointIndexOf(plan, state.index);
+  const isOfWaypoint = waypointIndex !== null && step.type !== 'waypoint';
+  const isReturn = isOfWaypoint && state.place === 'returning';
+  state.attemptCount += 1;
   const attempt: Attempt = {
-    serial: (state.lastAttempt?.serial ?? 0) + 1,
-    index: isReturn ? returnIndex : state.index,
+    serial: state.attemptCount,
+    index: isReturn ? waypointIndex : state.index,
     isReturn,
-    startedAt: at + delayMs,
+    startedAt: Math.max(at + delayMs, state.watchedSince + LISTEN_FIRST_MS),
     from: state.wasTakenOver ? null : state.restPose,
     goalId: null,
     sawOutage: false,
@@ -36,9 +42,12 @@ function beginAttempt(draft: Draft, delayMs: number): void {
   state.attempt = attempt;
   if (isReturn) state.spentMs = 0;
   else {
-    if (stepAt(plan, state.index).type === 'waypoint') state.place = 'away';
-    const startedAt = state.results[state.index]?.startedAt ?? attempt.startedAt;
-    changeResult(draft, state.index, { state: 'active', startedAt });
+    if (step.type === 'waypoint') state.place = 'away';
+    changeResult(draft, state.index, {
+      state: 'active',
+      startedAt: state.results[state.index]?.startedAt ?? attempt.startedAt,
+      isAway: isOfWaypoint && step.type !== 'wait' && state.place === 'away',
+    });
   }
   draft.effects.push({ type: 'perform', attempt });
   armTimeout(draft);
@@ -46,26 +55,45 @@ function beginAttempt(draft: Draft, delayMs: number): void {
 
 function beginLap(draft: Draft): void {
   const { plan, state, at } = draft;
-  if (state.rejectedGoalsInARow >= REJECTED_GOALS_THAT_END_A_LOOP) {
-    pauseFor(draft, 'goalsRejected');
-    return;
-  }
-  const delayMs = Math.max(0, SHORTEST_LAP_MS - Math.max(0, at - state.lapStartedAt));
+  const startedAt = Math.max(at, state.lapStartedAt + SHORTEST_LAP_MS);
+  state.otherLaps = addLap(state.otherLaps, plan, state.results);
   state.lap += 1;
-  state.lapStartedAt = at + delayMs;
-  state.previousLap = state.results;
+  state.lapStartedAt = startedAt;
   state.results = plan.mission.steps.map(() => PENDING);
   state.index = 0;
-  beginAttempt(draft, delayMs);
+  logAllResults(draft);
+  addEntry(draft, { kind: 'lap', lap: state.lap, startedAt, endedAt: null });
+  beginAttempt(draft, startedAt - at);
 }
 
-/** Starts whatever comes next, unless the run is held or busy. */
-export function proceed(draft: Draft, delayMs = 0): void {
-  const { plan, state } = draft;
-  if (state.status !== 'running' || state.attempt) return;
-  if (state.index < state.results.length) beginAttempt(draft, delayMs);
-  else if (isLooping(plan)) beginLap(draft);
+/** Starts whatever comes next. The run is going, and has no attempt. */
+export function goOn(draft: Draft, delayMs = 0): void {
+  if (draft.state.index < draft.state.results.length) beginAttempt(draft, delayMs);
+  else if (goesRound(draft)) beginLap(draft);
   else endRun(draft, 'succeeded');
+}
+
+/** Signs of a broken robot, on which going on would only use up the round. */
+function troubleOf(draft: Draft): PauseReason | null {
+  const { steps } = draft.plan.mission;
+  const { index, results, missedWaypointsInARow } = draft.state;
+  const isNewLap = index >= steps.length && goesRound(draft);
+  if (isNewLap) {
+    const drives = steps.some(({ type }) => type === 'waypoint');
+    const counts = (at: number): boolean => !drives || steps[at]?.type === 'waypoint';
+    if (!results.some((result, at) => result?.state === 'succeeded' && counts(at)))
+      return 'emptyLap';
+  }
+  const setsOut = isNewLap || steps[index]?.type === 'waypoint';
+  return setsOut && missedWaypointsInARow >= MISSES_THAT_HOLD_A_RUN ? 'waypointsMissed' : null;
+}
+
+/** Goes on by itself, unless the run is held or busy, or should be held. */
+export function proceed(draft: Draft, delayMs = 0): void {
+  if (draft.state.status !== 'running' || draft.state.attempt) return;
+  const trouble = troubleOf(draft);
+  if (trouble) pauseFor(draft, trouble);
+  else goOn(draft, delayMs);
 }
 
 type Closing = Partial<StepResult> & { state: 'succeeded' | 'failed' | 'skipped' };
@@ -74,13 +102,11 @@ type Closing = Partial<StepResult> & { state: 'succeeded' | 'failed' | 'skipped'
 export function closeStep(draft: Draft, closing: Closing): void {
   const { plan, state, at } = draft;
   changeResult(draft, state.index, { ...closing, endedAt: at });
-  const isDone = closing.state === 'succeeded';
-  const totals = { ...state.totals };
   if (stepAt(plan, state.index).type === 'waypoint') {
-    totals[isDone ? 'waypointsReached' : 'waypointsMissed'] += 1;
-    state.place = isDone ? 'atWaypoint' : 'away';
-  } else if (!isDone) totals.stepsNotDone += 1;
-  state.totals = totals;
+    const isReached = closing.state === 'succeeded';
+    state.place = isReached ? 'atWaypoint' : 'away';
+    if (isReached) state.missedWaypointsInARow = 0;
+  }
   state.spentMs = 0;
   state.isInDoubt = false;
   if (closing.state !== 'failed') moveToNextPending(draft);
@@ -88,17 +114,10 @@ export function closeStep(draft: Draft, closing: Closing): void {
 
 /** Leaves out what remains of the steps of a waypoint that was just missed. */
 export function skipToNextWaypoint(draft: Draft): void {
-  const { plan, state, at } = draft;
-  const { steps } = plan.mission;
-  let end = state.index;
-  while (end < steps.length && steps[end]?.type !== 'waypoint') end += 1;
-  const message = 'Skipped with its waypoint';
-  state.results = state.results.map((result, index) =>
-    result && index >= state.index && index < end
-      ? { ...result, state: 'skipped', endedAt: at, message }
-      : result,
-  );
-  moveToNextPending(draft);
+  const { plan, state } = draft;
+  while ((plan.mission.steps[state.index]?.type ?? 'waypoint') !== 'waypoint') {
+    closeStep(draft, { ...reason('skippedWithWaypoint'), state: 'skipped' });
+  }
 }
 
 function moveToNextPending({ state }: Draft): void {

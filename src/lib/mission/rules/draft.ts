@@ -1,9 +1,19 @@
-import type { RunPlan } from '../plan';
-import type { Attempt, PauseReason, RunState, RunStatus, StepResult } from '../state';
+import type {
+  PauseReason,
+  ReasonCode,
+  RunLog,
+  RunPlan,
+  StepResult,
+  TimelineEntry,
+} from '../../model/run';
+import type { RunStatus } from '../../model/runSummary';
+import type { Attempt, RunState } from '../state';
 
 export type RunEffect =
   /** Ends whatever the run has going on the robot. It never waits for storage. */
   | { type: 'cancel' }
+  /** Tells a step that is left to finish that the run has been paused. */
+  | { type: 'announcePause' }
   | { type: 'perform'; attempt: Attempt }
   /** Picks up an attempt from before a restart, and sends nothing. */
   | { type: 'rejoin'; attempt: Attempt }
@@ -19,24 +29,48 @@ export interface Draft {
   at: number;
   state: RunState;
   effects: RunEffect[];
+  log: RunLog;
 }
 
-/** A plain copy is many times quicker than `map`, and a summary does this for every stored event. */
-export function changeResult({ state }: Draft, index: number, changes: Partial<StepResult>): void {
-  const results = state.results.slice();
-  if (results[index]) results[index] = { ...results[index], ...changes };
-  state.results = results;
+export function changeResult(draft: Draft, index: number, changes: Partial<StepResult>): void {
+  const { lap, pass, results } = draft.state;
+  const before = results[index];
+  if (!before) return;
+  const result = { ...before, ...changes };
+  draft.state.results = results.map((other, at) => (at === index ? result : other));
+  draft.log.results.push({ lap, pass, index, result });
 }
 
-export function pauseFor({ state, at }: Draft, reason: PauseReason, detail = ''): void {
+/** At the start of a lap or a pass, so that its record says which steps it takes in. */
+export function logAllResults({ state: { lap, pass, results }, log }: Draft): void {
+  results.forEach((result, index) => result && log.results.push({ lap, pass, index, result }));
+}
+
+type Unnumbered<Entry> = Entry extends unknown ? Omit<Entry, 'position'> : never;
+
+export function addEntry({ state, log }: Draft, entry: Unnumbered<TimelineEntry>): TimelineEntry {
+  const numbered = { ...entry, position: state.entryCount };
+  state.entryCount += 1;
+  log.timeline.push(numbered);
+  return numbered;
+}
+
+export function pauseFor({ state, at, effects }: Draft, reason: PauseReason, detail = ''): void {
   state.status = 'paused';
   state.pause = { reason, at, detail };
+  effects.push({ type: 'announcePause' });
 }
 
-export function endRun({ state, at }: Draft, status: RunStatus, message = ''): void {
+export function endRun(
+  { state, at }: Draft,
+  status: RunStatus,
+  code: ReasonCode | null = null,
+  message = '',
+): void {
   state.status = status;
   state.pause = null;
   state.endedAt = at;
+  state.endCode = code;
   state.endMessage = message;
   state.isInDoubt = false;
 }

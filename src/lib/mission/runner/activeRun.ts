@@ -1,17 +1,24 @@
 import { createJournal } from './journal';
 import { createPerformer } from './performer';
+import type { RunClock } from './runClock';
 import type { LiveRun } from './runner';
+import { extendTrail } from './trail';
+import { logEvent } from '../../base/diagnostics';
+import type { Point } from '../../base/geometry/pose';
 import type { LiveSource } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
 import type { Photographer } from '../../capture/photographer';
+import type { LastSeen } from '../../db/runRecords';
 import type { Storage } from '../../db/storage';
 import type { Robot } from '../../robot/robot';
 import type { RunFact } from '../events';
 import type { StepActivity } from '../progress/activity';
-import { typicalTimeOf, withTimes } from '../progress/stepTimes';
+import { withTimes } from '../progress/stepTimes';
 import { advance } from '../rules/advance';
+import { isUnfinished } from '../state';
 
-const WRITE_AGAIN_AFTER_MS = 5000;
+/** With no event to store, the trail and the time still are: a killed app is dated by them. */
+const WRITE_EVERY_MS = { busy: 3000, idle: 30_000 };
 
 export interface RunnerParts {
   robot: Robot;
@@ -20,50 +27,61 @@ export interface RunnerParts {
 }
 
 interface ActiveRunParts extends RunnerParts {
+  clock: RunClock;
   activity: LiveSource<StepActivity | null>;
+  trail: LiveSource<readonly Point[]>;
   onChange(run: LiveRun): void;
 }
 
-/** One run in progress: each fact goes through the rules, into the log and on to the robot. */
+/** One run in progress: each fact goes through the rules, into the record and on to the robot. */
 export interface ActiveRun {
+  now(): number;
   dispatch(fact: RunFact): void;
-  /** Resolves with null once all of its events are stored, or else with the reason. */
+  seeRobotAt(point: Point): void;
+  /** Resolves with null once all that has happened is stored, or else with the reason. */
   store(): Promise<string | null>;
   close(): Promise<void>;
 }
 
-export function activate(parts: ActiveRunParts, initial: LiveRun, storedCount: number): ActiveRun {
-  const { robot, storage, photographer, activity, onChange } = parts;
-  const { clock } = storage;
-  const journal = createJournal(storage.db, storedCount);
+export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
+  const { robot, storage, photographer, clock, activity, trail, onChange } = parts;
+  const journal = createJournal(storage, clock, initial);
   const currentRun = (): LiveRun => run;
   const performer = createPerformer({ robot, photographer, clock, activity, currentRun, dispatch });
   /** An effect or a listener can cause the next fact before this one has been dealt with. */
   const facts: RunFact[] = [];
   let run = initial;
   let isClosed = false;
-  let cancelRewrite: Unsubscribe | undefined;
+  let leftScreen: LastSeen | null = null;
+  let cancelNextWrite: Unsubscribe | undefined;
 
   async function store(): Promise<string | null> {
     const fault = await journal.flush();
-    cancelRewrite?.();
-    if (fault !== null && !isClosed) {
-      cancelRewrite = clock.after(WRITE_AGAIN_AFTER_MS, () => void store());
-      if (run.state.status === 'running' || run.state.pause?.reason === 'linkLost') {
-        dispatch({ type: 'paused', reason: 'storage' });
-      }
+    const { status, attempt, pause } = run.state;
+    cancelNextWrite?.();
+    if (isClosed || (fault === null && !isUnfinished(status))) return fault;
+    const delayMs = WRITE_EVERY_MS[attempt || fault !== null ? 'busy' : 'idle'];
+    cancelNextWrite = clock.after(delayMs, () => void store());
+    if (fault !== null && (status === 'running' || pause?.reason === 'linkLost')) {
+      dispatch({ type: 'paused', reason: 'storage' });
     }
     return fault;
   }
 
   function handle(fact: RunFact): void {
-    const event = { ...fact, at: clock.now() };
+    if (leftScreen) clock.catchUp(leftScreen);
     const before = run.state;
-    const { state, effects } = advance(run.plan, before, event);
-    if (state === before) return;
-    const time = state.lastAttempt === before.lastAttempt ? null : typicalTimeOf({ ...run, state });
-    run = { ...run, state, times: time ? withTimes(run.times, [time]) : run.times };
-    journal.add(run, event, time);
+    const transition = advance(run.plan, before, { ...fact, at: clock.now() });
+    if (!transition) return;
+    const { state, effects, log } = transition;
+    leftScreen = state.isOnScreen ? null : clock.seen();
+    if (state.status !== before.status || state.pause?.reason !== before.pause?.reason) {
+      const why = state.pause?.reason ?? state.endCode ?? fact.type;
+      logEvent('run', `${state.status} (${why}) at lap ${state.lap}, step ${state.index + 1}`);
+    }
+    if (state.lap !== before.lap) trail.set([]);
+    run = { ...run, state, times: log.times[0] ? withTimes(run.times, log.times) : run.times };
+    journal.add(run, log);
     const stored = store();
     for (const effect of effects) performer.carryOut(effect, stored);
     onChange(run);
@@ -79,12 +97,19 @@ export function activate(parts: ActiveRunParts, initial: LiveRun, storedCount: n
   }
 
   return {
+    now: clock.now,
     dispatch,
+    seeRobotAt(point) {
+      const longer = extendTrail(trail.getState(), point);
+      if (longer === trail.getState() || !isUnfinished(run.state.status)) return;
+      trail.set(longer);
+      journal.addToTrail(point);
+    },
     store,
     async close() {
       dispatch({ type: 'paused', reason: 'robotClosed' });
       isClosed = true;
-      cancelRewrite?.();
+      cancelNextWrite?.();
       await Promise.all([performer.close(), journal.flush()]);
     },
   };

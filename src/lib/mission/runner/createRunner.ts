@@ -1,25 +1,24 @@
 import { activate, type ActiveRun, type RunnerParts } from './activeRun';
 import { type CallOff, onCallOff } from './callOff';
-import { readUnfinishedRun } from './restore';
+import { type Opening, openNewRun, openRedo, openUnfinishedRun } from './openings';
+import { createRunClock } from './runClock';
 import type { LiveRun, Runner, StartResult } from './runner';
 import { followForScreens } from './shownRun';
-import { extendTrail, type Trail } from './trail';
-import type { Pose2D } from '../../base/geometry/pose';
+import { sight } from './sighting';
+import { logError } from '../../base/diagnostics';
+import type { Point, Pose2D } from '../../base/geometry/pose';
 import { createLive } from '../../base/live';
 import { errorWords } from '../../base/text';
 import type { Unsubscribe } from '../../base/time/clock';
-import { readEarlierTimes } from '../../db/runLogs';
-import { fingerprintOf } from '../../map/fingerprint';
+import { readEarlierTimes } from '../../db/runRecords';
 import { missionContentSchema } from '../../model/mission';
-import type { PhotoWaypoint } from '../../model/photo';
-import { isUnderWay } from '../../robot/isUnderWay';
 import { poseOf } from '../../robot/localization/localization';
-import type { Takeover } from '../../robot/motion/motion';
-import type { RunFact } from '../events';
-import { type RunRequest, stepsInScope } from '../plan';
+import type { ResumeChoice, RunFact } from '../events';
+import { type RunRequest, stepsAhead } from '../plan';
 import type { StepActivity } from '../progress/activity';
-import { waypointLeft } from '../rules/place';
-import { initialState, isUnfinished, type Run } from '../state';
+import { type StepTimes, withTimes } from '../progress/stepTimes';
+import { type ResumeQuestion, resumeQuestion } from '../rules/place';
+import { isUnfinished } from '../state';
 
 const CALL_OFF_WORDS: Record<CallOff, string> = {
   stop: 'Stop was pressed.',
@@ -28,22 +27,19 @@ const CALL_OFF_WORDS: Record<CallOff, string> = {
   leftScreen: 'The app left the screen before the run began.',
 };
 
-const takeoverFact = (takeover: Takeover): RunFact =>
-  takeover === 'stop' ? { type: 'aborted', by: 'stop' } : { type: 'paused', reason: takeover };
-
 const refusal = (message: string): StartResult => ({ kind: 'refused', message });
 
 export function createRunner(parts: RunnerParts): Runner {
   const { robot, storage } = parts;
   const run = createLive<LiveRun | null>(null);
   const activity = createLive<StepActivity | null>(null);
-  const trail = createLive<Trail>([]);
+  const trail = createLive<readonly Point[]>([]);
   let active: ActiveRun | null = null;
   let stopKeepingLink: Unsubscribe | null = null;
   let lastPose: Pose2D | null = null;
   let isClosed = false;
   /** So that one which comes while an unfinished run is being read back is not lost. */
-  const takeovers = new Set<Takeover>();
+  const takeovers = new Map<CallOff, RunFact>();
 
   const dispatch = (fact: RunFact): void => active?.dispatch(fact);
   const currentPose = (): Pose2D | null => poseOf(robot.localization.estimate.getState());
@@ -59,8 +55,6 @@ export function createRunner(parts: RunnerParts): Runner {
   }
 
   function show(next: LiveRun): void {
-    const shown = run.getState();
-    if (shown?.plan !== next.plan || shown.state.lap !== next.state.lap) trail.set([]);
     run.set(next);
     keepLinkWhile(isBusy() && !isClosed);
     if (!isBusy()) activity.set(null);
@@ -74,81 +68,97 @@ export function createRunner(parts: RunnerParts): Runner {
     dispatch({ type: robot.isInForeground.getState() ? 'returnedToScreen' : 'leftScreen' });
   }
 
-  async function prepare(next: Run): Promise<LiveRun> {
-    const earlierTimes = await readEarlierTimes(storage.db, next.plan);
+  async function prepare({ plan }: Opening): Promise<StepTimes> {
+    const earlierTimes = withTimes(new Map(), await readEarlierTimes(storage.db, plan));
     await active?.close();
-    return { ...next, earlierTimes, times: earlierTimes };
+    return earlierTimes;
   }
 
-  function begin(next: LiveRun, eventCount: number, first: RunFact): void {
-    active = activate({ ...parts, activity, onChange: show }, next, eventCount);
+  function begin(opening: Opening, earlierTimes: StepTimes, first: RunFact): void {
+    const { plan, state, since } = opening;
+    const clock = createRunClock(storage.clock, since);
+    const next = { plan, state, earlierTimes, times: earlierTimes };
+    trail.set(opening.trail);
+    active = activate({ ...parts, clock, activity, trail, onChange: show }, next);
     dispatch(first);
     reportLink();
     reportScreen();
   }
 
   async function restore(): Promise<void> {
-    const found = await readUnfinishedRun(storage.db, robot.profile.id);
-    const next = found && (await prepare(found.run));
-    if (!found || !next || isClosed) return;
-    begin(next, found.eventCount, { type: 'restarted' });
-    for (const takeover of takeovers) dispatch(takeoverFact(takeover));
+    const opening = await openUnfinishedRun(storage, robot.profile.id);
+    const earlierTimes = opening && (await prepare(opening));
+    if (!opening || !earlierTimes || isClosed) return;
+    begin(opening, earlierTimes, { type: 'restarted', closedAt: opening.since.at });
+    for (const fact of takeovers.values()) dispatch(fact);
   }
 
-  async function start(request: RunRequest, callOffs: readonly CallOff[]): Promise<StartResult> {
+  async function start(asked: RunRequest, callOffs: readonly CallOff[]): Promise<StartResult> {
     if (isBusy()) return refusal('Another run is in progress. Finish or abort it first.');
-    if (!stepsInScope(request).includes(true)) return refusal('There is no step to run.');
-    const mission = missionContentSchema.safeParse(request.mission);
+    if (stepsAhead(asked).length === 0) return refusal('There is no step to run.');
+    const mission = missionContentSchema.safeParse(asked.mission);
     if (!mission.success)
       return refusal(`This mission cannot run: ${mission.error.issues[0]?.message}`);
     // Closed with its end unsaved, the last run would come back as paused at the next start.
     const fault = await active?.store();
     if (fault) return refusal(`The last run could not be saved yet: ${fault}`);
-    const grid = robot.map.grid.getState();
-    const plan = {
-      ...request,
-      mission: mission.data,
-      id: storage.newId(),
-      profileId: robot.profile.id,
-      startedAt: storage.clock.now(),
-      map: grid && fingerprintOf(grid),
-    };
-    const next = await prepare({ plan, state: initialState(plan) });
+    const request = { ...asked, mission: mission.data };
+    const opening = request.redo
+      ? await openRedo(storage, request, request.redo)
+      : openNewRun(storage, robot, request);
+    if (!opening) return refusal('This run has been deleted.');
+    const earlierTimes = await prepare(opening);
     if (isClosed || !isConnected()) return refusal('Connect to the robot first.');
     if (callOffs[0]) return refusal(CALL_OFF_WORDS[callOffs[0]]);
-    begin(next, 0, { type: 'started', pose: currentPose() });
-    return { kind: 'started', runId: plan.id };
+    const deleted = request.redo?.deleted ?? [];
+    begin(opening, earlierTimes, { type: 'started', pose: currentPose(), deleted });
+    return { kind: 'started', runId: opening.plan.id };
   }
 
-  function findWaypointLeft(): PhotoWaypoint | null {
+  function question(): ResumeQuestion | null {
     const current = run.getState();
-    const goal = robot.motion.goal.getState();
-    const isDrivingElsewhere = goal?.owner === 'operator' && isUnderWay(goal);
-    return current && waypointLeft(current, { pose: currentPose(), isDrivingElsewhere });
+    return current && resumeQuestion(current, sight(robot));
+  }
+
+  function resume(choice?: ResumeChoice): void {
+    const asked = question();
+    if (!asked) return dispatch({ type: 'resumed', choice: null });
+    const isAnswer = (choice === 'takeOver') === (asked.kind === 'otherDriver');
+    if (choice && isAnswer) dispatch({ type: 'resumed', choice });
   }
 
   const subscriptions = [
     robot.connection.status.subscribe(reportLink),
     robot.isInForeground.subscribe(reportScreen),
-    robot.motion.onTakeover((takeover) => {
-      takeovers.add(takeover);
-      dispatch(takeoverFact(takeover));
+    robot.motion.onTakeover((takeover, by) => {
+      const fact: RunFact =
+        takeover === 'stop'
+          ? { type: 'aborted', cause: by === 'anotherConsole' ? 'remoteStop' : 'stop' }
+          : { type: 'paused', reason: takeover };
+      takeovers.set(takeover, fact);
+      dispatch(fact);
+    }),
+    robot.motion.mover.subscribe((mover) => {
+      if (mover === 'externalGoal') dispatch({ type: 'otherDriverSeen' });
     }),
     robot.localization.estimate.subscribe((estimate) => {
       if (estimate.kind !== 'localized') return;
       lastPose = estimate.pose;
-      if (isBusy()) trail.set(extendTrail(trail.getState(), estimate.pose));
+      active?.seeRobotAt(estimate.pose);
     }),
   ];
 
-  /** Starts take turns, behind the restore. A log that cannot be read must not block new runs. */
-  let lastTurn: Promise<unknown> = restore().catch(() => undefined);
+  /** Starts take turns, behind the restore. A record that cannot be read must not block new runs. */
+  let lastTurn: Promise<unknown> = restore().catch((error: unknown) =>
+    logError('run', 'read back the unfinished run', error),
+  );
 
   return {
     run,
     activity,
     shown: followForScreens(run, activity, storage.clock),
     trail,
+    now: () => active?.now() ?? storage.clock.now(),
     start(request) {
       const callOffs: CallOff[] = [];
       const stopListening = onCallOff(robot, (cause) => callOffs.push(cause));
@@ -160,13 +170,12 @@ export function createRunner(parts: RunnerParts): Runner {
       return turn;
     },
     pause: () => dispatch({ type: 'paused', reason: 'operator' }),
-    waypointLeft: findWaypointLeft,
-    resume: (choice = 'stay') =>
-      dispatch({ type: 'resumed', offWaypoint: findWaypointLeft() ? choice : null }),
+    resumeQuestion: question,
+    resume,
     skip: () => dispatch({ type: 'skipped' }),
     settleDoubt: (choice) => dispatch({ type: 'doubtSettled', choice }),
     setCarryOn: (isOn) => dispatch({ type: 'carryOnSet', isOn }),
-    abort: () => dispatch({ type: 'aborted', by: 'abort' }),
+    abort: () => dispatch({ type: 'aborted', cause: 'abortedByOperator' }),
     async close() {
       isClosed = true;
       for (const unsubscribe of subscriptions) unsubscribe();

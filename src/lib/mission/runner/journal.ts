@@ -1,40 +1,83 @@
+import type { RunClock } from './runClock';
+import { logError } from '../../base/diagnostics';
+import type { Point } from '../../base/geometry/pose';
 import { errorWords } from '../../base/text';
 import { createSerialQueue } from '../../base/time/serialQueue';
-import type { Database } from '../../db/database';
-import { appendToRun } from '../../db/runLogs';
-import type { RunEvent } from '../events';
-import type { StepTime } from '../progress/stepTimes';
-import type { Run } from '../state';
+import { isFullDiskError } from '../../db/fullDisk';
+import { type RunChange, updateRun } from '../../db/runUpdates';
+import type { Storage } from '../../db/storage';
+import type { RunLog } from '../../model/run';
+import { summaryOf } from '../history/totals';
+import { isUnfinished, type Run } from '../state';
 
-/** Stores one run's events in order. What could not be stored goes out with the next write. */
+/** Room held while a run goes, and given up for its end: else a full disk would forget a Stop. */
+const RESERVE_BYTES = 256 * 1024;
+
+/** Stores one pass of a run. What could not be stored goes out with the next write. */
 export interface Journal {
-  add(run: Run, event: RunEvent, time: StepTime | null): void;
-  /** Resolves once all that was added is stored: with null, or else with the reason. */
+  add(run: Run, log: RunLog): void;
+  addToTrail(point: Point): void;
+  /** Notes that the app is still at work, and resolves once all is stored: with null, or the reason. */
   flush(): Promise<string | null>;
 }
 
-export function createJournal(db: Database, storedCount: number): Journal {
-  const backlog: { run: Run; event: RunEvent; time: StepTime | null }[] = [];
-  let position = storedCount;
+export function createJournal({ db, files }: Storage, clock: RunClock, initial: Run): Journal {
+  const reservePath = `profiles/${initial.plan.profileId}/run-reserve`;
   const enqueue = createSerialQueue();
+  const logs: RunLog[] = [];
+  const trail: (Point & { lap: number })[] = [];
+  let run = initial;
+  let isPlanStored = false;
 
-  async function writeBacklog(): Promise<string | null> {
-    const run = backlog.at(-1)?.run;
-    if (!run) return null;
-    const events = backlog.map(({ event }) => event);
-    const times = backlog.flatMap(({ time }) => time ?? []);
+  // Noise, since a browser compresses what it stores.
+  const reserve = new Uint32Array(RESERVE_BYTES / 4).map(() => Math.random() * 2 ** 32);
+  let reserving: Promise<void> | null = files
+    .write(reservePath, new Uint8Array(reserve.buffer))
+    .catch((error: unknown) => logError('storage', 'hold room for the end of the run', error));
+
+  function backlog(): RunChange {
+    const { results: _results, earlierResults: _earlier, ...checkpoint } = run.state;
+    return {
+      summary: summaryOf(run),
+      plan: isPlanStored ? null : run.plan,
+      checkpoint: isUnfinished(run.state.status) ? checkpoint : null,
+      results: logs.flatMap(({ results }) => results),
+      timeline: logs.flatMap(({ timeline }) => timeline),
+      times: logs.flatMap(({ times }) => times),
+    };
+  }
+
+  async function write(): Promise<string | null> {
+    const [logCount, pointCount] = [logs.length, trail.length];
+    if (logCount === 0 && !isUnfinished(run.state.status)) return null;
+    const change = logCount > 0 ? backlog() : null;
     try {
-      await appendToRun(db, { run, position, events, times });
+      await updateRun(db, { runId: run.plan.id, seen: clock.seen(), trail: [...trail], change });
     } catch (error) {
-      return errorWords(error);
+      logError('storage', 'store the run', error);
+      return isFullDiskError(error) ? 'this device’s storage is full' : errorWords(error);
     }
-    backlog.splice(0, events.length);
-    position += events.length;
+    isPlanStored ||= change !== null;
+    logs.splice(0, logCount);
+    trail.splice(0, pointCount);
     return null;
   }
 
+  async function writeToTheEnd(): Promise<string | null> {
+    const fault = await write();
+    if (!reserving || isUnfinished(run.state.status)) return fault;
+    const released = reserving.then(() => files.remove(reservePath));
+    reserving = null;
+    await released.catch((error: unknown) => logError('storage', 'free the run’s reserve', error));
+    return fault === null ? null : write();
+  }
+
   return {
-    add: (run, event, time) => void backlog.push({ run, event, time }),
-    flush: () => enqueue(writeBacklog),
+    add(next, log) {
+      run = next;
+      logs.push(log);
+    },
+    addToTrail: ({ x, y }) => void trail.push({ x, y, lap: run.state.lap }),
+    flush: () => enqueue(writeToTheEnd),
   };
 }

@@ -4,7 +4,12 @@ import { aMission, aPose, aStep, aWaypoint } from '@test/support/builders';
 import { NO_ROUTE, SUCCEEDED, UNKNOWN } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 
+import { findRunSummary } from '../../db/runs';
+import { statusWords } from '../../model/runSummary';
+import { reasonWords } from '../history/stepWords';
+import { shownResults } from '../history/visits';
 import { pauseWords } from '../progress/pauseWords';
+import { placeInRun } from '../progress/runLine';
 
 describe('Pause', () => {
   test('cancels travel, and paused time does not count toward the timeout', async () => {
@@ -51,9 +56,9 @@ describe('a robot driven off its waypoint', () => {
     await scene.answer(SUCCEEDED);
     scene.script.takeOver('stick');
     expect(scene.script.last.signal?.aborted).toBe(true);
-    expect(scene.runner.waypointLeft()).toBeNull();
+    expect(scene.runner.resumeQuestion()).toBeNull();
     scene.script.moveTo(aPose(3, 0));
-    expect(scene.runner.waypointLeft()?.label).toBe('A');
+    expect(scene.runner.resumeQuestion()).toMatchObject({ waypoint: { label: 'A' } });
     scene.script.asks = [];
     return scene;
   }
@@ -63,13 +68,26 @@ describe('a robot driven off its waypoint', () => {
     await scene.act((runner) => runner.resume('return'));
     await scene.answer(SUCCEEDED);
     expect(scene.script.names).toEqual(['navigate A', 'capture step']);
-    expect(scene.state.totals.waypointsReached).toBe(1);
+    expect(scene.summary.waypointsReached).toBe(1);
   });
 
   test('takes no photo under that waypoint’s name from elsewhere', async () => {
     const scene = await drivenOff();
     await scene.act((runner) => runner.resume());
+    expect([scene.state.status, scene.script.names]).toEqual(['paused', []]);
+    await scene.act((runner) => runner.resume('stay'));
     expect(scene.script.names).toEqual(['capture notAtWaypoint']);
+    await scene.answer(SUCCEEDED);
+    expect(statusWords(scene.summary)).toBe('Succeeded, 1 elsewhere');
+  });
+
+  test('shows the return, and Skip then drops that drive alone', async () => {
+    const scene = await drivenOff();
+    await scene.act((runner) => runner.resume('return'));
+    expect(placeInRun(scene.run).name).toBe('Returning to A');
+    expect(shownResults(scene.state).map((result) => result?.state)).toEqual(['active', 'pending']);
+    await scene.act((runner) => runner.skip());
+    expect(scene.script.names).toEqual(['navigate A', 'capture notAtWaypoint']);
   });
 
   test('waits for the operator where it cannot get back', async () => {
@@ -96,6 +114,7 @@ describe('link loss', () => {
     await scene.answer(SUCCEEDED);
     expect([scene.state.status, scene.stepStates]).toEqual(['paused', ['succeeded', 'pending']]);
     await scene.act((runner) => runner.setCarryOn(true));
+    await scene.listen();
     expect(scene.script.last.name).toBe('B');
   });
 
@@ -104,6 +123,7 @@ describe('link loss', () => {
     await scene.setLink(false);
     await scene.setLink(true);
     await scene.answer(UNKNOWN);
+    await scene.listen();
     expect(scene.script.names).toEqual(['navigate A', 'navigate A']);
   });
 
@@ -129,7 +149,7 @@ describe('link loss', () => {
     await scene.answer(UNKNOWN);
     await scene.act((runner) => runner.abort());
     expect(scene.script.last.signal?.aborted).toBe(true);
-    expect(scene.state.results[0]?.message).toMatch(/may have driven on/);
+    expect(reasonWords(scene.state.results[0]!)).toMatch(/may have driven on/);
   });
 
   async function inDoubt() {
@@ -139,6 +159,7 @@ describe('link loss', () => {
     await scene.answer(UNKNOWN);
     await scene.setLink(true);
     await scene.act((runner) => runner.resume());
+    await scene.listen();
     expect([scene.state.status, scene.script.asks.length]).toEqual(['paused', 1]);
     return scene;
   }
@@ -165,7 +186,8 @@ describe('storage', () => {
     scene.isDiskFull = false;
     await scene.act((runner) => runner.resume());
     await scene.answer(SUCCEEDED);
-    expect((await scene.history()).state).toEqual({ ...scene.state, status: 'succeeded' });
+    expect(scene.state.status).toBe('succeeded');
+    await scene.expectStored();
   });
 
   test('Abort cancels at once on a full disk, and is stored when there is room', async () => {
@@ -176,7 +198,22 @@ describe('storage', () => {
     await scene.tick();
     scene.isDiskFull = false;
     await scene.clock.advance(5000);
-    expect((await scene.history()).state.status).toBe('aborted');
+    expect((await scene.history()).summary.status).toBe('aborted');
+  });
+
+  test('a run that is stopped on a full disk gives up its reserve, and does not come back', async () => {
+    const scene = await ScriptedRun.started([aWaypoint('A', 1)]);
+    const { contents } = scene.storage.files;
+    scene.beforeWrite = () => (scene.isDiskFull = contents.size > 0);
+    expect(contents.size).toBe(1);
+    await scene.act(() => scene.script.takeOver('stop'));
+    const { id } = scene.run.plan;
+    await scene.restart();
+    expect(scene.runner.run.getState()).toBeNull();
+    expect(await findRunSummary(scene.storage.db, id)).toMatchObject({
+      status: 'aborted',
+      endCode: 'stop',
+    });
   });
 
   test('no run starts until the end of the last one is stored', async () => {
@@ -186,7 +223,7 @@ describe('storage', () => {
     await scene.act((runner) => runner.abort());
     expect(await scene.start(next)).toEqual({
       kind: 'refused',
-      message: 'The last run could not be saved yet: database or disk is full',
+      message: 'The last run could not be saved yet: this device’s storage is full',
     });
     scene.isDiskFull = false;
     expect((await scene.start(next)).kind).toBe('started');
@@ -231,6 +268,7 @@ describe('after a kill', () => {
     await scene.restart();
     expect(scene.state.pause?.reason).toBe('robotClosed');
     await scene.act((runner) => runner.resume());
+    await scene.listen();
     expect(scene.script.names).toEqual(['navigate A']);
   });
 });

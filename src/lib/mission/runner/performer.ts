@@ -1,3 +1,4 @@
+import { lookAtRobot } from './sighting';
 import type { LiveSource } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 import { sleep } from '../../base/time/waiting';
@@ -5,11 +6,10 @@ import type { Photographer } from '../../capture/photographer';
 import { poseOf } from '../../robot/localization/localization';
 import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome, RunFact } from '../events';
-import { stepAt } from '../plan';
+import { stepAt, waypointIndexOf } from '../plan';
 import { isLeg, type StepActivity } from '../progress/activity';
-import { SHORTEST_LAP_MS } from '../rules/cursor';
 import type { RunEffect } from '../rules/draft';
-import { filingFor } from '../rules/place';
+import { filingFor, needsSighting, objectionTo } from '../rules/place';
 import type { Attempt, Run } from '../state';
 import { kindOf } from '../steps/kinds';
 import type { StepContext } from '../steps/stepKind';
@@ -19,6 +19,8 @@ const SHORTEST_STEP_MS = 20;
 
 /** The next step waits for the picture of a failure, so a robot without a camera loses this long. */
 const FAILURE_FRAME_TIMEOUT_SEC = 2;
+
+const JUST_BACK_MS = 5000;
 
 interface PerformerParts {
   robot: Robot;
@@ -40,11 +42,13 @@ export function createPerformer(parts: PerformerParts): Performer {
   const { robot, photographer, clock, activity, currentRun, dispatch } = parts;
   const closed = new AbortController();
   let latest = new AbortController();
+  let paused = new AbortController();
   /** Commands of unknown outcome, which may be running still when the run has moved on. */
   const unaccountedFor: AbortController[] = [];
   let cancelTimeout: Unsubscribe | undefined;
   let failureFrame: Promise<unknown> = Promise.resolve();
   let lastSentMs = -Infinity;
+  let wasLastSentALeg = false;
   let shownStep = '';
 
   const currentPose = (): ReturnType<typeof poseOf> =>
@@ -58,12 +62,15 @@ export function createPerformer(parts: PerformerParts): Performer {
     const floor = stepKey === shownStep && isLeg(shown) ? shown.fraction : 0;
     shownStep = stepKey;
     const photoKind = state.place === 'atWaypoint' ? 'step' : 'notAtWaypoint';
+    const waypoint = plan.mission.steps[waypointIndexOf(plan, attempt.index) ?? -1];
     return {
       robot,
       photographer,
       clock,
       attempt,
+      waypoint: waypoint?.type === 'waypoint' ? waypoint : null,
       signal,
+      paused: paused.signal,
       filing: () => filingFor(plan, state.lap, attempt.index, photoKind),
       report(next) {
         if (signal.aborted) return;
@@ -81,17 +88,26 @@ export function createPerformer(parts: PerformerParts): Performer {
     const fault = await stored;
     await failureFrame;
     const delayMs = Math.max(
-      Math.min(attempt.startedAt - clock.now(), SHORTEST_LAP_MS),
+      attempt.startedAt - clock.now(),
       lastSentMs + SHORTEST_STEP_MS - clock.uptimeMs(),
     );
     if (delayMs > 0) await sleep(clock, delayMs, signal);
+    const isAfterOutage = clock.now() - currentRun().state.watchedSince < JUST_BACK_MS;
+    const step = stepAt(currentRun().plan, attempt.index);
+    const followsOwnDrive = wasLastSentALeg && step.type === 'waypoint';
+    const sighting =
+      needsSighting(currentRun(), attempt) &&
+      (await lookAtRobot(robot, clock, { isAfterOutage, followsOwnDrive, signal }));
     const { plan, state } = currentRun();
     if (fault !== null || signal.aborted || state.status !== 'running') {
       return { kind: 'notSent', message: 'Held before it was sent' };
     }
+    const objection = sighting && objectionTo({ plan, state }, attempt, sighting);
+    if (objection) return objection;
     lastSentMs = clock.uptimeMs();
-    const step = stepAt(plan, attempt.index);
-    return kindOf(step).perform(step, context);
+    wasLastSentALeg = step.type === 'waypoint';
+    paused = new AbortController();
+    return kindOf(step).perform(step, { ...context, paused: paused.signal });
   }
 
   async function follow(
@@ -122,6 +138,8 @@ export function createPerformer(parts: PerformerParts): Performer {
       switch (effect.type) {
         case 'cancel':
           return cancel();
+        case 'announcePause':
+          return paused.abort();
         case 'perform':
           return void follow(effect.attempt, (context) => send(context, stored));
         case 'rejoin': {

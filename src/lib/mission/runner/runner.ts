@@ -1,10 +1,10 @@
 import type { Point } from '../../base/geometry/pose';
 import type { Live } from '../../base/live';
-import type { PhotoWaypoint } from '../../model/photo';
-import type { DoubtChoice, ReturnChoice } from '../events';
+import type { DoubtChoice, ResumeChoice } from '../events';
 import type { RunRequest } from '../plan';
 import type { StepActivity } from '../progress/activity';
 import type { StepTimes } from '../progress/stepTimes';
+import type { ResumeQuestion } from '../rules/place';
 import type { Run } from '../state';
 
 export interface LiveRun extends Run {
@@ -28,14 +28,16 @@ export interface Runner {
   activity: Live<StepActivity | null>;
   /** Those two as of one moment, for drawing. It can be a few frames behind. */
   shown: Live<ShownRun>;
-  /** Where the robot has been seen to drive in this lap: a line for each unbroken stretch. */
-  trail: Live<readonly (readonly Point[])[]>;
+  /** Where the robot has been seen to drive in this lap. */
+  trail: Live<readonly Point[]>;
+  /** The time by the run's own clock, to compare with the times in its state. */
+  now(): number;
   start(request: RunRequest): Promise<StartResult>;
   pause(): void;
-  /** The waypoint that the robot has been driven off. Ask what to do about it before `resume`. */
-  waypointLeft(): PhotoWaypoint | null;
-  /** Off its waypoint and without a choice, the run goes on from where the robot stands. */
-  resume(choice?: ReturnChoice): void;
+  /** What has to be settled before the run can go on. */
+  resumeQuestion(): ResumeQuestion | null;
+  /** While there is a question, it takes one of that question's answers to resume. */
+  resume(choice?: ResumeChoice): void;
   /** These two leave a paused run paused. */
   skip(): void;
   settleDoubt(choice: DoubtChoice): void;

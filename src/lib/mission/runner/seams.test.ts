@@ -103,7 +103,7 @@ describe('carry on after link loss', () => {
 });
 
 test.each([HOUR_MS, -HOUR_MS])(
-  'a clock that jumps %i ms mid-leg neither ends the leg nor lifts its timeout',
+  'a clock that jumps %i ms mid-leg changes neither its timeout nor its duration',
   async (jumpMs) => {
     const scene = await ScriptedRun.started([waypoint({ timeoutSec: 60 })], CARRY_ON);
     scene.clock.jump(jumpMs);
@@ -112,6 +112,9 @@ test.each([HOUR_MS, -HOUR_MS])(
     expect(scene.state.status).toBe('running');
     await scene.clock.advance(12_000);
     expect(scene.state.status).toBe('failed');
-    expect((await scene.history()).state).toEqual(scene.state);
+    expect([scene.state.results[0]?.durationMs, scene.summary.durationMs]).toEqual([
+      60_020, 60_020,
+    ]);
+    await scene.expectStored();
   },
 );

@@ -1,6 +1,6 @@
 import type { Clock } from '../../base/time/clock';
 import type { Photographer } from '../../capture/photographer';
-import type { MissionStep } from '../../model/mission';
+import type { MissionStep, StepOf } from '../../model/mission';
 import type { PhotoFiling } from '../../model/photo';
 import type { Outcome } from '../../robot/outcome';
 import type { Robot } from '../../robot/robot';
@@ -14,10 +14,15 @@ export type Interruption = 'pause' | 'takeover' | 'outage';
 export interface StepContext {
   robot: Robot;
   photographer: Photographer;
+  /** The run's own. */
   clock: Clock;
   attempt: Attempt;
+  /** The waypoint that the step is, or belongs to. */
+  waypoint: StepOf<'waypoint'> | null;
   /** Aborts when the run has no more use for this attempt. */
   signal: AbortSignal;
+  /** Aborts when the run is paused, for a step that is left to finish but must not move the robot. */
+  paused: AbortSignal;
   /** Where a photo taken by this step belongs. */
   filing(): PhotoFiling;
   report(activity: StepActivity): void;

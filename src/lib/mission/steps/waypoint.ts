@@ -1,7 +1,10 @@
 import { type StepContext, type StepKind, toAttemptOutcome } from './stepKind';
+import { distanceM } from '../../base/geometry/pose';
+import { formatDistance } from '../../base/text';
 import type { StepOf } from '../../model/mission';
 import { stepTitle } from '../../model/stepTitle';
 import { poseOf } from '../../robot/localization/localization';
+import { untilSettled } from '../../robot/localization/settling';
 import type { GoalProgress, GoalRequest } from '../../robot/motion/motion';
 import type { Outcome } from '../../robot/outcome';
 import type { AttemptOutcome } from '../events';
@@ -11,11 +14,50 @@ import { createLegTracker } from '../progress/legTracker';
 const SAMPLE_PERIOD_MS = 500;
 const TURNING_GUESS_MS = 4000;
 
+/** Nav2's stock goal tolerance. A pose within it confirms an arrival, with no need to wait. */
+const ARRIVED_WITHIN_M = 0.25;
+const SETTLING = { stillMs: 300, timeoutMs: 2000 };
+
+/** Nav2 can report success from afar. Only live TF is quick enough to overrule it. */
+async function checkArrival(
+  { pose: target }: StepOf<'waypoint'>,
+  { robot, clock, signal }: StepContext,
+): Promise<AttemptOutcome | null> {
+  const { localization, profile } = robot;
+  const atOnce = localization.estimate.getState();
+  if (atOnce.kind === 'notLocalized') return null;
+  if (atOnce.kind === 'localized' && distanceM(atOnce.pose, target) <= ARRIVED_WITHIN_M)
+    return null;
+  await untilSettled(localization, clock, { ...SETTLING, signal });
+  const settled = localization.estimate.getState();
+  if (settled.kind !== 'localized' || settled.source !== 'tf') return null;
+  const missM = distanceM(settled.pose, target);
+  if (missM <= profile.arrivalToleranceM) return null;
+  const message = `Nav2 reported success, but the robot is ${formatDistance(missM)} away`;
+  return { kind: 'failed', code: 'notArrived', message };
+}
+
+async function doubleCheck(
+  step: StepOf<'waypoint'>,
+  outcome: Outcome,
+  context: StepContext,
+): Promise<AttemptOutcome> {
+  const reported = toAttemptOutcome(outcome);
+  if (reported.kind === 'succeeded') return (await checkArrival(step, context)) ?? reported;
+  // A navigator that names a cause is at work. One that is shut down rejects, or aborts without one.
+  const isUnexplained = reported.kind === 'failed' && reported.errorCode === undefined;
+  if (isUnexplained && (await context.robot.discovery.navigatorState()) === 'inactive') {
+    return { kind: 'held', reason: 'navigatorInactive', message: reported.message };
+  }
+  return reported;
+}
+
 async function travel(
   step: StepOf<'waypoint'>,
-  { robot, clock, signal, report, onGoalIdentified }: StepContext,
+  context: StepContext,
   send: (request: GoalRequest) => Promise<Outcome>,
 ): Promise<AttemptOutcome> {
+  const { robot, clock, signal, report, onGoalIdentified } = context;
   const track = createLegTracker(step.pose);
   let feedback: GoalProgress | null = null;
   const sample = (): void => {
@@ -34,8 +76,9 @@ async function travel(
     onProgress: (progress) => (feedback = progress),
     onIdentified: onGoalIdentified,
   });
+  const verdict = await doubleCheck(step, outcome, context);
   stopSampling();
-  return toAttemptOutcome(outcome);
+  return verdict;
 }
 
 export const waypointKind: StepKind<StepOf<'waypoint'>> = {

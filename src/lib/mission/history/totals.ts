@@ -1,0 +1,60 @@
+/* What a run's results add up to. */
+import type { RunRecord } from '../../db/runRecords';
+import { hasVerdict, joinPasses, type LapResults, type RunPlan } from '../../model/run';
+import type { RunSummary } from '../../model/runSummary';
+import type { Run, RunState } from '../state';
+
+type Laps = RunState['otherLaps'];
+
+export function addLap(laps: Laps, { mission }: RunPlan, results: LapResults): Laps {
+  const sum = { ...laps, count: laps.count + 1 };
+  let waypoint: 'reached' | 'missed' | null = null;
+  mission.steps.forEach(({ type }, index) => {
+    const result = results[index];
+    if (type === 'waypoint') waypoint = null;
+    if (!result || !hasVerdict(result)) return;
+    const isDone = result.state === 'succeeded';
+    if (type === 'waypoint') {
+      waypoint = isDone ? 'reached' : 'missed';
+      sum[isDone ? 'waypointsReached' : 'waypointsMissed'] += 1;
+    } else if (isDone) sum.stepsAway += Number(result.isAway && waypoint === 'reached');
+    else sum.stepsNotDone += Number(result.startedAt !== null || waypoint !== 'missed');
+  });
+  return sum;
+}
+
+export function summaryOf({ plan, state }: Run): RunSummary {
+  const { status, endedAt, endCode, endMessage, otherLaps } = state;
+  const results = joinPasses(state.earlierResults, state.results);
+  const { count, ...totals } = addLap(otherLaps, plan, results);
+  const isLapEmpty = endedAt !== null && !results.some((result) => result && hasVerdict(result));
+  const inScope = plan.mission.steps.filter(({ type }, at) => type === 'waypoint' && results[at]);
+  return {
+    ...totals,
+    id: plan.id,
+    profileId: plan.profileId,
+    missionId: plan.missionId,
+    missionName: plan.mission.name,
+    scope: plan.scope.kind,
+    status,
+    startedAt: plan.startedAt,
+    endedAt,
+    durationMs: state.earlierPassesMs + state.lastEventAt - state.passStartedAt,
+    endCode,
+    endMessage,
+    lap: isLapEmpty ? Math.max(1, otherLaps.count) : count,
+    passes: state.pass,
+    currentStep: state.index,
+    waypointCount: count > 1 ? totals.waypointsReached + totals.waypointsMissed : inScope.length,
+  };
+}
+
+/** A record, brought up to a run that storage may have fallen behind. */
+export function withLatest(record: RunRecord, run: Run): RunRecord {
+  const { lap, earlierResults, results } = run.state;
+  const summary = summaryOf(run);
+  const laps = Array.from({ length: summary.lap }, (_, index) =>
+    index === lap - 1 ? joinPasses(earlierResults, results) : (record.laps[index] ?? []),
+  );
+  return { ...record, plan: run.plan, summary, laps };
+}

@@ -1,0 +1,87 @@
+/* What a lap is missing, and the pass that makes up for it. */
+import type { RunRequest } from './plan';
+import { kindOf } from './steps/kinds';
+import type { RunRecord } from '../db/runRecords';
+import type { MissionContent, MissionStep } from '../model/mission';
+import type { CapturedImage } from '../model/photo';
+import { hasVerdict, PENDING, reason, type StepResult } from '../model/run';
+import { groupSteps } from '../model/stepGroups';
+import { stepTitle } from '../model/stepTitle';
+
+export interface RedoSource {
+  record: RunRecord;
+  lap: number;
+  /** That lap's. */
+  photos: readonly CapturedImage[];
+  /** The mission as it is now, since a waypoint may have been mended. Null where it is gone. */
+  saved: MissionContent | null;
+}
+
+export interface RedoPlan {
+  /** Null where nothing is left to do. */
+  request: RunRequest | null;
+  /** The commands among its steps that have been sent before. */
+  repeats: string[];
+}
+
+/** Each step by its waypoint's id and its own, so that one moved to another waypoint is not found. */
+function placesOf({ steps }: MissionContent): string[] {
+  return groupSteps(steps).flatMap(({ waypoint, start, end }) =>
+    steps.slice(start, end).map(({ id, type }) => `${waypoint?.id}/${id}/${type}`),
+  );
+}
+
+/**
+ * A waypoint with anything missing is driven to and gone through again, but for its good photos: a
+ * capture may need the lamp that the step before it switches on.
+ */
+export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan {
+  const { record, lap, photos, saved } = source;
+  const { id: runId, missionId, mission, scope } = record.plan;
+  const earlier = record.laps[lap - 1];
+  if (!earlier || scope.kind === 'oneStep') return { request: null, repeats: [] };
+  const current = saved ?? mission;
+  const savedSteps = new Map(placesOf(current).map((place, at) => [place, current.steps[at]]));
+  const stepsNow = placesOf(mission).map((place) => savedSteps.get(place));
+  const retakes = new Set(photos.filter(({ verdict }) => verdict === 'retake').map(({ id }) => id));
+
+  function isMissing(result: StepResult): boolean {
+    // A loop always ends part-way through a lap, and the rest of that lap was never owed.
+    if (!hasVerdict(result)) return lap === 1;
+    return result.state !== 'succeeded' || result.isAway || retakes.has(result.photoId ?? '');
+  }
+
+  const steps = [...mission.steps];
+  const results = steps.map((): StepResult | null => null);
+  const deleted: string[] = [];
+  const repeats: string[] = [];
+  for (const { start, end } of groupSteps(mission.steps)) {
+    const wanted: { index: number; step: MissionStep; isRepeat: boolean; isOwed: boolean }[] = [];
+    mission.steps.slice(start, end).forEach((asItWas, offset) => {
+      const index = start + offset;
+      const [result, step] = [earlier[index], stepsNow[index]];
+      if (!result && asItWas.type !== 'waypoint') return;
+      const isOwed = !!result && isMissing(result);
+      const isRepeat = !kindOf(asItWas).isRepeatable && result?.startedAt !== null;
+      if (step && (repeatsCommands || !isRepeat)) {
+        if (isOwed || step.type !== 'capture') wanted.push({ index, step, isRepeat, isOwed });
+      } else if (isOwed) {
+        results[index] = {
+          ...PENDING,
+          ...reason(step ? 'notRepeated' : 'deleted'),
+          state: 'skipped',
+        };
+        if (!step && (offset === 0 || stepsNow[start])) deleted.push(stepTitle(asItWas));
+      }
+    });
+    if (!wanted.some(({ isOwed }) => isOwed)) continue;
+    for (const { index, step, isRepeat } of wanted) {
+      steps[index] = step;
+      results[index] = PENDING;
+      if (isRepeat) repeats.push(stepTitle(step));
+    }
+  }
+  const redo = { runId, lap, results, deleted };
+  const request = { missionId, mission: { ...mission, steps }, scope, redo };
+  return { request: results.includes(PENDING) ? request : null, repeats };
+}

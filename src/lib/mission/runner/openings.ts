@@ -1,0 +1,93 @@
+/* The three ways in which a runner comes by a run: new, redone, or found unfinished. */
+import type { Point } from '../../base/geometry/pose';
+import {
+  findCheckpoint,
+  findRunPlan,
+  type LastSeen,
+  readPasses,
+  readRun,
+  readTrail,
+} from '../../db/runRecords';
+import { findUnfinishedRun, putRunSummary } from '../../db/runs';
+import type { Storage } from '../../db/storage';
+import { fingerprintOf } from '../../map/fingerprint';
+import { joinPasses, type LapResults, type RunPlan } from '../../model/run';
+import type { Robot } from '../../robot/robot';
+import { addLap } from '../history/totals';
+import { firstResults, type Redo, type RunRequest } from '../plan';
+import { checkpointSchema, initialState, type Run } from '../state';
+
+export interface Opening extends Run {
+  /** The run's clock goes on from here. */
+  since: LastSeen;
+  trail: readonly Point[];
+}
+
+export function openNewRun(storage: Storage, robot: Robot, request: RunRequest): Opening {
+  const { missionId, mission } = request;
+  const results = firstResults(request);
+  const isWhole = request.scope.kind === 'fromStep' && !results.includes(null);
+  const grid = robot.map.grid.getState();
+  const at = storage.clock.now();
+  const plan: RunPlan = {
+    id: storage.newId(),
+    profileId: robot.profile.id,
+    missionId,
+    mission,
+    scope: isWhole ? { kind: 'whole' } : request.scope,
+    startedAt: at,
+    map: grid && fingerprintOf(grid),
+  };
+  return { plan, state: initialState(plan, results, at), since: { at, wallAt: at }, trail: [] };
+}
+
+/** Null where the run has been deleted. */
+export async function openRedo(
+  { db, clock }: Storage,
+  { mission }: RunRequest,
+  { runId, lap, results }: Redo,
+): Promise<Opening | null> {
+  const record = await readRun(db, runId);
+  if (!record) return null;
+  const { summary, laps, timeline } = record;
+  const plan = { ...record.plan, mission };
+  const wallAt = clock.now();
+  const at = Math.max(wallAt, summary.endedAt ?? wallAt);
+  const fresh = initialState(plan, results, at);
+  const state = {
+    ...fresh,
+    pass: summary.passes + 1,
+    earlierPassesMs: summary.durationMs,
+    lap,
+    earlierResults: laps[lap - 1] ?? null,
+    otherLaps: laps
+      .filter((_, index) => index !== lap - 1)
+      .reduce((sum, other) => addLap(sum, plan, other), fresh.otherLaps),
+    entryCount: timeline.reduce((count, { position }) => Math.max(count, position + 1), 0),
+  };
+  return { plan, state, since: { at, wallAt }, trail: await readTrail(db, runId, lap) };
+}
+
+/** One that is too damaged to go on is ended, so that it can be looked at and deleted. */
+export async function openUnfinishedRun(
+  { db }: Storage,
+  profileId: string,
+): Promise<Opening | null> {
+  const summary = await findUnfinishedRun(db, profileId);
+  if (!summary) return null;
+  const plan = await findRunPlan(db, summary.id);
+  const checkpoint = await findCheckpoint(db, summary.id, checkpointSchema);
+  const lap = checkpoint?.state.lap ?? 1;
+  const [passes = []] = plan ? await readPasses(db, plan, { first: lap, last: lap }) : [];
+  const results = passes.pop();
+  if (!plan || !checkpoint || !results || results[checkpoint.state.index] === null) {
+    const endedAt = summary.startedAt + summary.durationMs;
+    const ending = { status: 'aborted', endCode: 'damaged', endedAt } as const;
+    await db.write(['runs'], (sql) => putRunSummary(sql, { ...summary, ...ending }));
+    return null;
+  }
+  const { state, ...since } = checkpoint;
+  const earlierResults = passes.reduce<LapResults | null>(joinPasses, null);
+  const trail = await readTrail(db, plan.id, lap);
+  return { plan, state: { ...state, results, earlierResults }, since, trail };
+}
