@@ -3,38 +3,59 @@ import { expect } from 'vitest';
 
 import { createLive } from '@/lib/base/live';
 import { BridgeLink } from '@/lib/link/bridgeLink';
+import { createDiscovery } from '@/lib/robot/discovery/createDiscovery';
+import { createLocalization } from '@/lib/robot/localization/createLocalization';
 import { createMotion } from '@/lib/robot/motion/createMotion';
-import type { StickGrip } from '@/lib/robot/motion/motion';
+import type { PendingMotion, StickGrip } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
+import { navigationGoal } from '@/lib/ros/navigation';
 import type { BridgeKind } from '@/lib/sim/bridge/kinds';
 import { drawFloor, mapPose } from '@/lib/sim/world/world';
 
 import { aPose, aProfile } from './builders';
-import { goalLedger } from './goalLedger';
+import { type GoalKey, goalLedger } from './goalLedger';
+import { killable } from './killableApp';
 import { ManualClock } from './manualClock';
 import { type SentFrame, watchApp } from './robotRig';
 import { testSimulator } from './simulator';
 
 const HALL = {
-  grid: drawFloor({ x: -8, y: -2, widthM: 16, depthM: 4 }, [], 1),
+  grid: drawFloor({ x: -14, y: -3, widthM: 28, depthM: 6 }, [], 1),
   start: mapPose(0, 0),
 };
 const STILL = { linear: 0, angular: 0 };
-const NO_CATALOG = createLive({ topics: null, services: null, actions: null });
-
-const MOVES = [
-  ...['push', 'push', 'release', 'forget', 'goal', 'goal', 'nearGoal', 'spin', 'abort', 'cancel'],
-  ...['stop', 'stop', 'drop', 'dropOne', 'refuse', 'stall', 'stallOpen', 'freeze', 'mend', 'mend'],
-  ...['background', 'foreground'],
-] as const;
-
-/** Among all the moves, two goals and a fault between them would seldom meet. */
-const GOAL_MOVES: (typeof MOVES)[number][] = [
-  ...(['goal', 'goal', 'goal', 'spin', 'spin', 'abort', 'stop', 'mend'] as const),
-  ...(['drop', 'dropOne', 'stall', 'stallOpen', 'freeze'] as const),
+const FAR = navigationGoal(aPose(11, 0)).pose;
+const ACTIONS = [
+  { target: '/spin', type: 'Spin', payload: { target_yaw: 99 } },
+  {
+    target: '/drive_on_heading',
+    type: 'DriveOnHeading',
+    payload: { target: { x: 9 }, speed: 0.1 },
+  },
+  { target: '/navigate_through_poses', type: 'NavigateThroughPoses', payload: { poses: [FAR] } },
+  { target: '/follow_waypoints', type: 'FollowWaypoints', payload: { poses: [FAR, FAR] } },
+  { target: '/backup', type: 'BackUp', payload: { target: { x: 9 }, speed: 0.1 } },
 ];
 
-const stepsOf = (moves: readonly (typeof MOVES)[number][]) =>
+const STICK_MOVES = ['push', 'push', 'release', 'forget', 'background', 'foreground'] as const;
+const OWN_MOVES = [
+  'goal',
+  'goal',
+  'nearGoal',
+  'action',
+  'action',
+  'abort',
+  'cancel',
+  'stop',
+] as const;
+const LINK_MOVES = ['drop', 'dropOne', 'refuse', 'stall', 'stallOpen', 'mend', 'mend'] as const;
+const ROBOT_MOVES = ['freeze', 'slowAccept', 'abortNavigator', 'restartNavigator'] as const;
+const OTHER_MOVES = ['othersGoal', 'othersAction', 'restart', 'restart'] as const;
+const MOVES = [...STICK_MOVES, ...OWN_MOVES, ...LINK_MOVES, ...ROBOT_MOVES, ...OTHER_MOVES];
+
+type Move = (typeof MOVES)[number];
+
+const stepsOf = (...moves: Move[]) =>
   fc.array(
     fc.record({
       move: fc.constantFrom(...moves),
@@ -46,24 +67,27 @@ const stepsOf = (moves: readonly (typeof MOVES)[number][]) =>
 
 export const interleaving = fc.record({
   latencyMs: fc.constantFrom(1, 30),
+  velocityRoute: fc.constantFrom('auto' as const, 'direct' as const),
   hasEarlierGoal: fc.boolean(),
   isMendedBeforeStop: fc.boolean(),
-  steps: fc.oneof(stepsOf(MOVES), stepsOf(GOAL_MOVES)),
+  // Among all the moves, two that matter to each other would seldom meet.
+  steps: fc.oneof(
+    stepsOf(...MOVES),
+    stepsOf(...STICK_MOVES, ...LINK_MOVES),
+    stepsOf(...OWN_MOVES, ...LINK_MOVES, 'freeze', 'slowAccept'),
+    stepsOf(...OWN_MOVES, ...ROBOT_MOVES, ...OTHER_MOVES, 'drop'),
+  ),
 });
 
 export type Interleaving = typeof interleaving extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** Plays it on the link and the owner of motion, presses Stop, mends the network, and checks. */
 export async function playInterleaving(bridge: BridgeKind, scenario: Interleaving) {
+  const { latencyMs, velocityRoute, hasEarlierGoal, isMendedBeforeStop, steps } = scenario;
   const clock = new ManualClock();
-  const profile = aProfile();
-  const { latencyMs, hasEarlierGoal, isMendedBeforeStop, steps } = scenario;
-  const simulator = testSimulator(clock, {
-    bridge,
-    latencyMs,
-    world: HALL,
-    rates: { feedbackHz: 2 },
-  });
+  const profile = aProfile({ velocityRoute });
+  const rates = { feedbackHz: 4, tfHz: 5, poseHz: 1 };
+  const simulator = testSimulator(clock, { bridge, latencyMs, world: HALL, rates });
   if (hasEarlierGoal) {
     simulator.setFault('ignore-goals');
     simulator.setFault('ignore-goals', false);
@@ -75,11 +99,15 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
   let mayDrive = false;
   let mayStartGoal = false;
   const isMinimal = bridge === 'minimal';
-  const ledger = goalLedger({ clock, simulator, isMinimal, sockets: () => app.sockets }, faults);
-  const onFrame = ({ op, id, topic, msg }: SentFrame['frame'], socket: number) => {
-    if (op === 'send_action_goal' && !mayStartGoal) faults.push('a goal after Stop');
-    if (op === 'send_action_goal') ledger.noteSent(id, socket);
-    if (op !== 'publish' || topic !== '/cmd_vel') return;
+  const isOpen = (socket: number) => phone.sockets.has(socket);
+  const ledger = goalLedger({ clock, simulator, isMinimal, isOpen, faults });
+  const onFrame = (frame: SentFrame['frame'], socket: number) => {
+    const { op, id, topic, msg, action, args } = frame;
+    if (op === 'send_action_goal') {
+      if (!mayStartGoal) faults.push('a goal after Stop');
+      ledger.noteSent(args.pose?.pose.position.y ?? action, { id, socket });
+    }
+    if (op !== 'publish' || !topic?.startsWith('/cmd_vel')) return;
     const [linear, angular] = [msg?.linear?.x ?? 0, msg?.angular?.z ?? 0];
     if (linear === 0 && angular === 0) return;
     const isHeld = mayDrive && touch && clock.uptimeMs() - touch.reportedAtMs <= 500;
@@ -88,89 +116,125 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
       Math.abs(linear) <= profile.maxLinear && Math.abs(angular) <= profile.maxAngular;
     if (!isWithin) faults.push('motion beyond the limits');
   };
-  const app: ReturnType<typeof watchApp> = watchApp(
-    clock,
-    simulator.dial,
-    onFrame,
-    ledger.noteReceived,
-  );
+  const phone: ReturnType<typeof watchApp> = watchApp(clock, simulator.dial, onFrame);
 
-  const closer = new AbortController();
-  const unused = () => () => undefined;
-  const deliveries = { grid: unused, pictures: unused };
-  const link = new BridgeLink({ ...app, url: 'ws://127.0.0.1', installId: 'test', deliveries });
-  const isInForeground = createLive(true);
-  const motion = createMotion(
-    { profile, link, clock: app.clock, closed: closer.signal },
-    { isInForeground, discovery: { catalog: NO_CATALOG, topicType: async () => null } },
-  );
-  link.on('status', () => (mayDrive = false));
-  motion.stopState.subscribe((state) => state === 'stopped' && ledger.noteStopped());
+  function startApp(pending: PendingMotion | null) {
+    const process = killable(phone);
+    const closer = new AbortController();
+    const link = new BridgeLink({ ...process, url: 'ws://127.0.0.1', installId: 'test' });
+    const context = { profile, link, clock: process.clock, closed: closer.signal };
+    const isInForeground = createLive(true);
+    const discovery = createDiscovery(context);
+    const localization = createLocalization(context, { discovery });
+    const motion = createMotion(context, { discovery, localization, isInForeground, pending });
+    link.on('status', () => (mayDrive = false));
+    motion.stopState.subscribe((state) => state === 'stopped' && ledger.noteStopped());
+    const outcomes: Promise<unknown>[] = [];
+    return { ...process, closer, link, isInForeground, motion, outcomes };
+  }
 
-  const outcomes: Promise<Outcome>[] = [];
+  let app = startApp(null);
   let aborter = new AbortController();
-  let wasImpaired = false;
-  const start = (send: (signal: AbortSignal) => Promise<Outcome>) => {
+  let goalCount = 0;
+  const unusedActions = [...ACTIONS];
+  const takeAction = (amount: number) =>
+    unusedActions.splice(Math.abs(Math.round((amount || 0.2) * 7)) % unusedActions.length, 1)[0];
+  const nextPose = (x: number) => aPose(x, ++goalCount / 1000);
+  const start = (key: GoalKey, send: (signal: AbortSignal) => Promise<Outcome>) => {
     aborter = new AbortController();
     mayStartGoal = true;
-    outcomes.push(send(aborter.signal));
+    const endsBefore = simulator.log.goalEnds.length;
+    const judge = ({ kind }: Outcome) => {
+      const hasArrived = simulator.log.goalEnds
+        .slice(endsBefore)
+        .some(({ status }) => status === 4);
+      if (kind === 'succeeded' && (!hasArrived || ledger.isLive(key))) {
+        faults.push(`${key} reads as succeeded, and has not`);
+      }
+    };
+    app.outcomes.push(send(aborter.signal).then(judge));
   };
-  const navigate = (x: number) =>
-    start((signal) => motion.navigate({ owner: 'operator', pose: aPose(x), label: '', signal }));
+  const navigate = (x: number) => {
+    const pose = nextPose(x);
+    start(pose.y, (signal) => app.motion.navigate({ owner: 'operator', pose, label: '', signal }));
+  };
   const release = () => {
     mayDrive = false;
     touch?.stopReporting();
     touch?.grip.release();
+    touch = null;
   };
-  const impair = (how: () => void) => () => ((wasImpaired = true), ledger.noteImpaired(), how());
-  const moves: Record<(typeof MOVES)[number], (amount: number) => void> = {
+  const impair = (how: () => void) => () => (ledger.noteImpaired(), how());
+  const moves: Record<Move, (amount: number) => void> = {
     push(amount) {
       release();
-      const grip = motion.grabStick();
+      const grip = app.motion.grabStick();
       const report = () => {
         touch!.reportedAtMs = clock.uptimeMs();
         grip.report(amount, amount / 2);
       };
       touch = { grip, reportedAtMs: 0, stopReporting: clock.every(100, report) };
-      mayDrive = link.status === 'connected' && isInForeground.getState();
+      mayDrive = app.link.status === 'connected' && app.isInForeground.getState();
       report();
     },
     release,
     forget: () => touch?.stopReporting(),
-    goal: (amount) => navigate(amount > 0 ? 6 : -6),
+    background() {
+      mayDrive = false;
+      app.isInForeground.set(false);
+    },
+    foreground: () => app.isInForeground.set(true),
+    goal: (amount) => navigate(amount > 0 ? 11 : -11),
     nearGoal: () => navigate(simulator.pose().x + 0.1),
-    spin() {
-      const spin = { target: '/spin', type: 'nav2_msgs/action/Spin', payload: { target_yaw: 99 } };
-      start((signal) => motion.sendAction({ ...spin, timeoutSec: 60, signal }));
+    action(amount) {
+      const action = takeAction(amount);
+      if (!action) return;
+      const step = { ...action, type: `nav2_msgs/action/${action.type}`, timeoutSec: 60 };
+      start(action.target, (signal) => app.motion.sendAction({ ...step, signal }));
     },
     abort: () => aborter.abort(),
-    cancel: () => motion.cancelGoal(),
+    cancel: () => app.motion.cancelGoal(),
     stop() {
       mayDrive = mayStartGoal = false;
-      motion.stop();
+      ledger.noteStopPressed();
+      app.motion.stop();
     },
     drop: simulator.dropSockets,
     dropOne(amount) {
-      const open = [...app.sockets.keys()];
-      const socket = open[Math.abs(Math.round((amount || 0.7) * 10)) % open.length];
-      // No app can recall a goal that a dead socket delivers late.
-      if (!ledger.holdsUpGoalOn(socket)) app.cut(socket);
+      const open = [...phone.sockets.keys()];
+      phone.cut(open[Math.abs(Math.round((amount || 0) * 10)) % open.length]);
     },
     refuse: () => simulator.refuseDials(),
     stall: impair(simulator.stall),
     stallOpen: impair(simulator.stallOpenSockets),
-    freeze: impair(() => (ledger.noteFrozen(), simulator.freeze())),
     mend() {
       ledger.noteMended();
       simulator.refuseDials(false);
       simulator.resume();
       simulator.thaw();
     },
-    background() {
-      mayDrive = false;
-      isInForeground.set(false);
+    freeze: impair(simulator.freeze),
+    slowAccept: () => void (simulator.settings.acceptMs = 2000),
+    abortNavigator: simulator.nav2.abortNavigator,
+    restartNavigator: () => (simulator.nav2.killNavigator(), simulator.nav2.restartNavigator()),
+    othersGoal(amount) {
+      const pose = nextPose(amount > 0 ? 11 : -11);
+      ledger.noteOthers(pose.y);
+      simulator.sendGoal(pose);
     },
-    foreground: () => isInForeground.set(true),
+    othersAction(amount) {
+      const action = takeAction(amount);
+      if (!action) return;
+      ledger.noteOthers(action.target);
+      simulator.send(action.target, action.payload);
+    },
+    restart() {
+      const stored = app.motion.pending.getState();
+      app.kill();
+      release();
+      ledger.noteKilled(stored?.goals.map(({ pose, action }) => pose?.y ?? action) ?? []);
+      app = startApp(stored);
+    },
   };
 
   await clock.advance(hasEarlierGoal ? 200 : 900);
@@ -178,41 +242,50 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
     moves[move](amount);
     if (waitMs > 0) await clock.advance(waitMs);
   }
+  const { link, motion } = app;
   if (isMendedBeforeStop) {
     release();
     moves.mend(0);
     await clock.advance(10);
     link.retry();
     await clock.advanceUntil(() => link.health.isResponsive && !link.health.owesZeros, 20_000);
+    // Motion that a closed socket delivers late shows in odometry alone.
+    const isZeroLast = () =>
+      simulator.log.velocities.slice(-1).every((v) => !v.linear && !v.angular);
+    const isMasked = () => isMinimal || motion.mover.getState().endsWith('Goal');
     await clock.advance(100);
-    expect(simulator.log.velocities.at(-1) ?? STILL).toMatchObject(STILL);
+    await clock.advanceUntil(() => isZeroLast() || isMasked(), 4000);
   }
   moves.stop(0);
   moves.mend(0);
   link.retry();
 
-  // A minimal bridge has no way to reach a goal whose socket is gone, and Stop must then say so.
-  const isDecided = () => motion.stopState.getState() === 'stopped';
-  const isGivenUp = () =>
-    ledger.hasGoalOutOfReach() && motion.stopState.getState() === 'unconfirmed';
-  await clock.advanceUntil(() => isDecided() || isGivenUp(), 20_000);
-  if (isDecided()) {
-    await clock.advance(wasImpaired ? 1500 : 200);
-    expect(simulator.liveGoals()).toEqual([]);
+  const stopState = motion.stopState.getState;
+  const isDecided = () => stopState() !== 'stopping' && stopState() !== 'pending';
+  const hasExcuse = () => ledger.hasOwnOutOfReach() || ledger.hasOthersSinceStop();
+  await clock.advanceUntil(
+    () => isDecided() && (stopState() !== 'unconfirmed' || hasExcuse()),
+    20_000,
+  );
+  if (stopState() === 'stopped' && !isMinimal && !hasExcuse()) {
     expect(simulator.velocity()).toEqual(STILL);
+  }
+  await clock.advance(simulator.settings.acceptMs + 700);
+  if (!ledger.checkEnded() && !hasExcuse()) {
+    await clock.advanceUntil(
+      () => !simulator.velocity().linear && !simulator.velocity().angular,
+      1000,
+    );
   }
 
   release();
+  ledger.stopWatching();
   await clock.advanceThrough(motion.windDown());
-  closer.abort();
-  await clock.advanceThrough(Promise.all([link.close(), ...outcomes]), 1000);
-  ledger.checkOverlaps();
-  expect({ faults, sockets: app.sockets.size, timers: app.timers.size }).toEqual({
+  app.closer.abort();
+  await clock.advanceThrough(Promise.all([link.close(), ...app.outcomes]), 1000);
+  expect({ faults, sockets: phone.sockets.size, timers: phone.timers.size }).toEqual({
     faults: [],
     sockets: 0,
     timers: 0,
   });
-  const successes = (await Promise.all(outcomes)).filter(({ kind }) => kind === 'succeeded');
-  const arrivals = simulator.log.goalEnds.filter(({ status }) => status === 4);
-  expect(successes.length).toBeLessThanOrEqual(arrivals.length);
 }

@@ -72,6 +72,7 @@ export class ActionClient {
   /** Goals known to be over, which a late list, or that of a dead server, shows as live. */
   private readonly endedIds = new Set<string>();
   private readonly openCancels = new Map<string | null, { atMs: number; abort(): void }>();
+  isFeedbackDue = false;
   private isFeedbackTopicReadable = false;
   private isDraining = false;
   private stopTimer: Unsubscribe | null = null;
@@ -81,7 +82,7 @@ export class ActionClient {
   constructor(
     private readonly context: PartContext,
     private readonly owner: ClientOwner,
-    readonly action: Omit<BaseAction, 'depth'> & { depth: number | null },
+    readonly action: Omit<BaseAction, 'depth'> & { target: string; depth: number | null },
   ) {
     whileConnected(context, () => {
       this.tellAll({ kind: 'linkUp' });
@@ -96,7 +97,11 @@ export class ActionClient {
     const topic = `${this.action.name}/_action/status`;
     listenTo(this.context, { topic, type: GOAL_LIST_TYPE, delivery: 'latched' }, (message) => {
       const list = goalListSchema.safeParse(message).data;
-      if (list) this.readList(list);
+      if (!list) return;
+      // No sooner: rosapi lists an action as served once both of its topics have a subscriber.
+      if (this.isFeedbackDue) this.watchFeedback();
+      this.isFeedbackDue = false;
+      this.readList(list);
     });
   }
 
@@ -295,7 +300,7 @@ export class ActionClient {
     if (this.nowMs < cancels.nextAtMs || (!isConnected && !state.hasSocket)) return;
     cancels.nextAtMs = this.nowMs + (cancels.count++ < 2 ? TICK_MS : CANCEL_REPEAT_MS);
     const mostBlind = state.phase === 'unacknowledged' ? 1 : MOST_BLIND_CANCELS;
-    if (cancels.count <= mostBlind && (state.hasSocket || state.id === null)) goal.sent?.cancel();
+    if (state.hasSocket || (state.id === null && cancels.count <= mostBlind)) goal.sent?.cancel();
     const ids = state.id === null ? liveIds(state) : [state.id];
     for (const id of ids) void this.callCancel(id, CALL_AGAIN_MS);
     const isWorthIt = cancels.count <= mostBlind || !isConnected || state.isReporting;

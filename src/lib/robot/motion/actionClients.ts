@@ -65,7 +65,7 @@ export class ActionClients
     for (const action of BASE_ACTIONS) this.add(action);
     // Its list gains a goal at each replan, and Humble keeps 15 minutes of them: 100 kB a message.
     this.controller = this.add(CONTROLLER, { isWatched: false });
-    this.navigator.watchFeedback();
+    this.navigator.isFeedbackDue = true;
     this.navigator.watchFeedback(FEEDBACK_PROBE_TOPIC);
     whileConnected(context, () => {
       const lost = new AbortController();
@@ -182,11 +182,14 @@ export class ActionClients
     this.controller.cancelAll();
   }
 
-  private add(action: ActionClient['action'], { isWatched = true } = {}): ActionClient {
+  private add(
+    action: Omit<ActionClient['action'], 'target'>,
+    { isWatched = true } = {},
+  ): ActionClient {
     const name = inNamespace(this.context.profile, action.name);
     const known = this.clients.get(name);
     if (known) return known;
-    const client = new ActionClient(this.context, this, { ...action, name });
+    const client = new ActionClient(this.context, this, { ...action, name, target: action.name });
     this.clients.set(name, client);
     if (isWatched) client.watchStatus();
     return client;

@@ -99,7 +99,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
       const isCanceling = state.cancel !== null;
       if (owner === 'external' || id === null || (state.phase === 'lost' && !isCanceling))
         return [];
-      return { action: action.name, type, id, owner, pose, label, isCanceling };
+      return { action: action.target, type, id, owner, pose, label, isCanceling };
     });
     const stopPressedAt = stop.pendingSince.getState();
     const hasZeros = link.health.owesZeros;
@@ -220,8 +220,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
         .outcome;
     },
     reclaimAction({ target: action, type, signal }) {
-      const name = inNamespace(profile, action);
-      const id = left?.goals.find((goal) => goal.action === name)?.id ?? null;
+      const id = left?.goals.find((goal) => goal.action === action)?.id ?? null;
       if (!isWindingDown) clients.adopt({ action, type, facts: stepFacts(action), signal }, id);
     },
     callService: (command) => callService(context, command),
