@@ -117,7 +117,7 @@ test('a fix from the check outlives the open editor’s Save, and a preset its t
   await app.tap('link-badge');
   await app.tap('check-namespace');
   await expect(app.get('field-namespace')).toHaveValue('/robot1');
-  await page.keyboard.press('Escape');
+  await page.getByLabel('Close').tap({ position: { x: 2, y: 2 } });
   await app.tap('save');
   await app.tap('link-badge');
   await expect(app.get('connection-check')).toContainText('Renamed');

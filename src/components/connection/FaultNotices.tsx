@@ -39,6 +39,7 @@ function FaultNotice({ item, testID }: { item: HealthItem; testID: string }): Re
 export function NavigationNotice(): ReactNode {
   const isElsewhere = useHealth(({ namespaceFixes }) => namespaceFixes.length > 0);
   const hasPose = useHealth((report) => !faultOf(report, 'localization'));
+  const isInactive = useHealth((report) => faultOf(report, 'navigation')?.remedy === 'restartNav2');
   if (isElsewhere) {
     return (
       <Notice
@@ -50,9 +51,7 @@ export function NavigationNotice(): ReactNode {
       </Notice>
     );
   }
-  return hasPose ? (
-    <FaultNotice item="navigation" testID="not-navigating" />
-  ) : (
-    <FaultNotice item="localization" testID="not-localized" />
-  );
+  if (!hasPose) return <FaultNotice item="localization" testID="not-localized" />;
+  // A robot that is only driven by hand runs no Nav2, which is left to the badge.
+  return isInactive && <FaultNotice item="navigation" testID="nav2-inactive" />;
 }

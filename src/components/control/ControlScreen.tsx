@@ -14,7 +14,7 @@ import { CameraPip } from '../camera/CameraPip';
 import { TaughtPins } from '../camera/teaching/TaughtPins';
 import { TeachSessionChip } from '../camera/teaching/TeachSessionChip';
 import { NavigationNotice } from '../connection/FaultNotices';
-import { MapNotices } from '../map/MapNotices';
+import { MapNotices, NoMapNotice } from '../map/MapNotices';
 import { RobotMap } from '../map/RobotMap';
 import { PinLayer } from '../map/layers/PinLayer';
 import { PoseLayer } from '../map/layers/PoseLayers';
@@ -67,14 +67,11 @@ export function ControlScreen(): ReactNode {
           )}
           {draft && <GoalQuestion draft={draft} onDone={() => setGoalTool('off')} />}
           {goalTool === 'off' && <TeachSessionChip />}
+          {goalTool === 'off' && <NavigationNotice />}
+          <NoMapNotice />
         </>
       }
-      notes={
-        <>
-          <NavigationNotice />
-          <MapNotices />
-        </>
-      }
+      notes={<MapNotices />}
       tools={
         <ControlTools
           canPlaceGoal={canPlaceGoal}

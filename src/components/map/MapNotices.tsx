@@ -31,28 +31,41 @@ export function OriginYawNotice({ grid }: { grid: GridInfo }): ReactNode {
   );
 }
 
-/** What is missing, wrong or old about the map shown. A `CanvasScreen` puts it among its notices. */
-export function MapNotices({ isBrief = false }: { isBrief?: boolean }): ReactNode {
-  const { grid, isLive, isLoading } = useShownMap();
+/** Null until the robot has had time to send its map. */
+function useNoMapWords(): string | null {
   const { profile } = useSession();
-  const { mapFrame } = profile;
-  const fault = useRobotValue((robot) => robot.map.fault);
   const isConnected = useIsConnected();
-  const isOverdue = useHealth(({ isSettling }) => !isSettling) && isConnected;
-  const noMapWords = `No map received on ${inNamespace(profile, profile.mapTopic)}`;
-  if (isLoading && !grid) return null;
-  if (!grid) {
-    const waitingWords = isConnected ? 'Waiting for the map' : 'The map comes once connected';
-    return (
-      <>
-        <Notice testID="map-empty" text={isOverdue ? noMapWords : waitingWords}>
-          {isOverdue && !isBrief && <CheckButton />}
-        </Notice>
-        {fault !== null && <Notice testID="map-fault" tone="warning" text={fault} />}
-      </>
-    );
-  }
-  const isWaiting = isOverdue && !isBrief && fault === null;
+  const isSettling = useHealth((report) => report.isSettling);
+  return isConnected && !isSettling
+    ? `No map received on ${inNamespace(profile, profile.mapTopic)}`
+    : null;
+}
+
+/** Along the top, since the robot is drawn in the middle while there is no map. */
+export function NoMapNotice({ isBrief = false }: { isBrief?: boolean }): ReactNode {
+  const { grid, isLoading } = useShownMap();
+  const fault = useRobotValue((robot) => robot.map.fault);
+  const waitingWords = useIsConnected() ? 'Waiting for the map' : 'The map comes once connected';
+  const noMapWords = useNoMapWords();
+  if (grid || isLoading) return null;
+  return (
+    <>
+      <Notice testID="map-empty" text={noMapWords ?? waitingWords}>
+        {noMapWords !== null && !isBrief && <CheckButton />}
+      </Notice>
+      {fault !== null && <Notice testID="map-fault" tone="warning" text={fault} />}
+    </>
+  );
+}
+
+/** What is wrong or old about the map shown. */
+export function MapNotices({ isBrief = false }: { isBrief?: boolean }): ReactNode {
+  const { grid, isLive } = useShownMap();
+  const { mapFrame } = useSession().profile;
+  const fault = useRobotValue((robot) => robot.map.fault);
+  const noMapWords = useNoMapWords();
+  if (!grid) return null;
+  const isWaiting = noMapWords !== null && !isBrief && fault === null;
   return (
     <>
       {!isLive && (

@@ -9,7 +9,7 @@ import { useSession } from '@/store/session';
 import { space } from '@/theme';
 
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
-import { MapNotices } from './MapNotices';
+import { MapNotices, NoMapNotice } from './MapNotices';
 
 interface Props extends Omit<MapCanvasProps, 'grid' | 'estimate' | 'onPose'> {
   /** Arms the map. A press without a drag faces away from the robot, as it would on arriving. */
@@ -38,6 +38,7 @@ export function RobotMap({ onPose, ignoresRobot, ...canvas }: Props): ReactNode 
       />
       {!canvas.isFullScreen && (
         <View style={styles.notices}>
+          <NoMapNotice isBrief />
           <MapNotices isBrief />
         </View>
       )}

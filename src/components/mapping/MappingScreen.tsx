@@ -16,7 +16,7 @@ import { InitialPoseChip } from './InitialPoseChip';
 import { ModeNotice, ModeSwitch, useMappingMode } from './MappingMode';
 import { SavedMapsPanel } from './SavedMapsPanel';
 import { DriveScreen } from '../control/DriveScreen';
-import { MapNotices } from '../map/MapNotices';
+import { MapNotices, NoMapNotice } from '../map/MapNotices';
 import { RobotMap } from '../map/RobotMap';
 import { PoseLayer } from '../map/layers/PoseLayers';
 import { LaserLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
@@ -77,7 +77,13 @@ export function MappingScreen(): ReactNode {
           <PoseLayer pose={placing?.pose ?? null} kind="draft" />
         </RobotMap>
       }
-      notices={placing && <InitialPoseChip pose={placing.pose} onDone={() => setPlacing(null)} />}
+      notices={
+        placing ? (
+          <InitialPoseChip pose={placing.pose} onDone={() => setPlacing(null)} />
+        ) : (
+          !isListOpen && <NoMapNotice />
+        )
+      }
       notes={
         !isListOpen && (
           <>

@@ -50,7 +50,7 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
     motion,
     localization,
     sensors: createSensors(context, { localization, goal: motion.goal }),
-    map: createMapFeed(context),
+    map: createMapFeed(context, discovery),
     camera: createCamera(context, { discovery, localization }),
     isInForeground,
     setInForeground(isNow) {

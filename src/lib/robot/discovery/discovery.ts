@@ -37,3 +37,12 @@ export interface Discovery {
   /** Calls the robot's own mode service, where it has one. */
   requestMappingMode(mode: MappingMode): Promise<'switched' | 'noService' | 'failed'>;
 }
+
+/** Being listed shows nothing: the bridge's own subscription is enough for that. */
+export async function hasPublisher(
+  discovery: Pick<Discovery, 'publishersOf'>,
+  topic: string,
+): Promise<boolean | null> {
+  const nodes = await discovery.publishersOf(topic);
+  return nodes && nodes.length > 0;
+}

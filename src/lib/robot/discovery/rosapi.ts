@@ -53,12 +53,3 @@ export function anyoneListensTo(topic: string): Question<boolean> {
     answer: z.object({ subscribers: names }).transform(({ subscribers }) => subscribers.length > 0),
   };
 }
-
-export function anyonePublishes(topic: string): Question<boolean> {
-  return {
-    service: '/rosapi/publishers',
-    type: 'rosapi_msgs/srv/Publishers',
-    args: { topic },
-    answer: z.object({ publishers: names }).transform(({ publishers }) => publishers.length > 0),
-  };
-}

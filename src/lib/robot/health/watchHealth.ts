@@ -3,6 +3,7 @@ import type { HealthFacts, HealthReport } from './health';
 import { logEvent } from '../../base/diagnostics';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
+import { hasPublisher } from '../discovery/discovery';
 import type { Robot } from '../robot';
 
 const REPORT_PERIOD_MS = 500;
@@ -67,11 +68,11 @@ export function watchHealth(robot: Robot, clock: Clock): HealthWatch {
     isAsking = true;
     askedAtMs = clock.uptimeMs();
     askByMs = Infinity;
-    await discovery.refresh();
+    const hasRosapi = (await discovery.refresh()).topics !== null;
     const next = {
       navigatorState: await discovery.navigatorState(),
-      isVelocityHeard: await discovery.hasListener(profile.cmdVelTopic),
-      isCameraPublished: null,
+      isVelocityHeard: hasRosapi ? await discovery.hasListener(profile.cmdVelTopic) : null,
+      isCameraPublished: hasRosapi ? await hasPublisher(discovery, profile.imageTopic) : null,
     };
     if (askedAtMs >= connectedAtMs) answers = next;
     isAsking = false;
@@ -104,6 +105,10 @@ export function watchHealth(robot: Robot, clock: Clock): HealthWatch {
       if (answers.navigatorState !== 'inactive') return;
       answers = { ...answers, navigatorState: 'unknown' };
       askByMs = clock.uptimeMs() + ASK_PERIOD_MS.whileFaulty;
+    }),
+    // A slow rosapi answers after the first questions have been given up.
+    discovery.catalog.subscribe((next, before) => {
+      if (next.topics && !before.topics) askByMs = clock.uptimeMs();
     }),
     motion.goal.subscribe((goal, before) => {
       const hasFailed = goal?.state === 'rejected' || goal?.state === 'aborted';

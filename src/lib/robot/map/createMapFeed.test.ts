@@ -13,7 +13,10 @@ function feedRig() {
   const link = new FakeRobotLink(clock);
   const closer = new AbortController();
   const profile = aProfile({ namespace: '/robot1' });
-  const feed = createMapFeed({ profile, link, clock, closed: closer.signal });
+  const feed = createMapFeed(
+    { profile, link, clock, closed: closer.signal },
+    { publishersOf: async () => null },
+  );
   const shown: (number | undefined)[] = [];
   feed.grid.subscribe((grid) => shown.push(grid?.cells[0]));
   const publish = (grid: Grid) =>

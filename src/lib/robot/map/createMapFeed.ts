@@ -7,8 +7,7 @@ import { isSameGrid } from '../../map/cells';
 import type { Grid } from '../../map/grid';
 import { inNamespace } from '../../model/profile';
 import { headerSchema, poseFromRos, rosPoseSchema } from '../../ros/geometry';
-import { createQuestions } from '../discovery/questions';
-import { anyonePublishes } from '../discovery/rosapi';
+import { type Discovery, hasPublisher } from '../discovery/discovery';
 import { listenTo, whileConnected } from '../listening';
 import type { PartContext } from '../robot';
 
@@ -41,7 +40,10 @@ function readGrid(message: unknown, mapFrame: string): Grid | null {
   };
 }
 
-export function createMapFeed(context: PartContext): MapFeed {
+export function createMapFeed(
+  context: PartContext,
+  discovery: Pick<Discovery, 'publishersOf'>,
+): MapFeed {
   const { profile, link, clock, closed } = context;
   const topic = inNamespace(profile, profile.mapTopic);
   const grid = createLive<Grid | null>(null);
@@ -71,8 +73,7 @@ export function createMapFeed(context: PartContext): MapFeed {
   };
 
   const type = 'nav_msgs/msg/OccupancyGrid';
-  const { askBriefly } = createQuestions(context);
-  const isPublished = (): Promise<boolean | null> => askBriefly(anyonePublishes(topic));
+  const isPublished = (): Promise<boolean | null> => hasPublisher(discovery, profile.mapTopic);
   listenTo(
     context,
     { topic, type, delivery: 'grid', throttleMs: REDRAW_GAP_MS, isPublished },

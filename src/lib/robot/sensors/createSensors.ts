@@ -13,7 +13,7 @@ export function createSensors(
 ): Sensors {
   return {
     ...followLaser(context, localization),
-    plan: followPlan(context, localization.frames, goal),
+    plan: followPlan(context, localization, goal),
     battery: followBattery(context),
   };
 }

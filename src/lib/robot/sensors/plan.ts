@@ -1,18 +1,21 @@
 import { createExpiring } from './expiring';
-import type { Point } from '../../base/geometry/pose';
+import { distanceM, type Point } from '../../base/geometry/pose';
 import { floorProjection } from '../../base/geometry/transform';
 import { createLive, type Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
 import { PATH_TYPE, pathPoints, pathSchema } from '../../ros/sensorMessages';
 import { isUnderWay } from '../isUnderWay';
 import { listenTo } from '../listening';
-import type { RobotFrames } from '../localization/robotFrames';
+import type { FramedLocalization } from '../localization/createLocalization';
+import { poseOf } from '../localization/localization';
 import type { NavGoal } from '../motion/motion';
 import type { PartContext } from '../robot';
 
-const THROTTLE_MS = 900;
+const THROTTLE_MS = 1900;
 /** A plan weighs 8 kB for each metre, so a long one comes rarely. */
-const MOST_BYTES_PER_SEC = 10_000;
+const MOST_BYTES_PER_SEC = 7000;
+/** A robot this far from the plan shown follows a newer one. */
+const OFF_PLAN_M = 0.75;
 /** The plan and the result come on different sockets, so a goal's last plan can follow its end. */
 const LATE_PLAN_MS = 1500;
 /** For the plan of a goal that this app cannot see, and whose end it will not hear of. */
@@ -20,21 +23,42 @@ const STRAY_PLAN_LIFETIME_MS = 10_000;
 
 export function followPlan(
   context: PartContext,
-  frames: RobotFrames,
+  { frames, estimate }: FramedLocalization,
   goal: Live<NavGoal | null>,
 ): Live<readonly Point[]> {
   const { profile, clock, closed } = context;
   const plan = createExpiring<readonly Point[]>(context, []);
   const hurries = createLive(0);
   let goalEndedAtMs = -Infinity;
+  let wasOnPlan = false;
+
+  function askAfresh(): void {
+    plan.clear();
+    hurries.set(hurries.getState() + 1);
+  }
 
   const stopFollowingGoal = goal.subscribe((next, before) => {
     const hasEnded = isUnderWay(before) && !isUnderWay(next);
-    const isReplaced = next?.state === 'sending' && before?.state !== 'sending';
+    const isNew = next?.state === 'sending' && before?.state !== 'sending';
+    const isExternal = !isNew && isUnderWay(next) && !isUnderWay(before);
     if (hasEnded) goalEndedAtMs = clock.uptimeMs();
-    if (isReplaced) hurries.set(hurries.getState() + 1);
-    if (hasEnded || isReplaced) plan.clear();
+    if (hasEnded) plan.clear();
+    if (isNew) askAfresh();
+    else if (isExternal) hurries.set(hurries.getState() + 1);
   });
+  const stopFollowingPose = estimate.subscribe((next) => {
+    const pose = poseOf(next);
+    if (!pose) return;
+    const points = plan.value.getState();
+    // Some planners give corners alone, which lie further apart.
+    const isOnPlan = points.some(
+      (point, at) =>
+        distanceM(point, pose) < OFF_PLAN_M + distanceM(point, points[at + 1] ?? point),
+    );
+    if (wasOnPlan && !isOnPlan && points.length > 0) askAfresh();
+    wasOnPlan = isOnPlan;
+  });
+  closed.addEventListener('abort', stopFollowingPose);
   closed.addEventListener('abort', stopFollowingGoal);
 
   const topic = inNamespace(profile, profile.pathTopic);

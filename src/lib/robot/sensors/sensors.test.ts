@@ -113,6 +113,22 @@ describe('the plan', () => {
     expect(plan()).toEqual([]);
   });
 
+  test('that the robot has left is not shown, and the next is asked for', async () => {
+    const { clock, link, plan, setGoal, sendPlan, sendTf } = planRig();
+    const { hurries } = link.subscriptions.find(({ topic }) => topic === '/plan')!;
+    setGoal('navigating');
+    sendPlan(5);
+    const before = hurries!.getState();
+    const lengths = [];
+    for (const y of [0, 0.3, 2]) {
+      sendTf(tfEdge('map', 'base_link', { x: 1.5, y }));
+      await clock.advance(100);
+      lengths.push(plan().length);
+    }
+    expect(lengths).toEqual([5, 5, 0]);
+    expect(hurries!.getState()).not.toBe(before);
+  });
+
   test('of an unseen goal goes once it stops coming', async () => {
     const { clock, plan, sendPlan } = planRig();
     sendPlan(5000);
