@@ -10,7 +10,7 @@ for (const bridge of BRIDGES) {
     app,
     startRobot,
   }) => {
-    const { port, simulator } = await startRobot({ bridge });
+    const { port, simulator } = await startRobot({ bridge, world: ROOM });
     simulator.teleport({ x: 1.234, y: -0.567, theta: 0.789, frame: 'map' });
     await app.connect(port);
     await app.open('bookmarks');

@@ -36,7 +36,8 @@ for (const bridge of BRIDGES) {
       const medianGapMs = gapsMs.sort((a, b) => a - b)[gapsMs.length >> 1]!;
       expect(Math.abs(medianGapMs - 100)).toBeLessThan(25);
       expect(Math.max(...speeds(simulator))).toBe(0.5);
-      expect(speeds(simulator).slice(-4)).toEqual([0.5, 0, 0, 0]);
+      const driven = simulator.log.velocities.filter(({ topic }) => topic === held[0]!.topic);
+      expect(driven.slice(-4).map(({ linear }) => linear)).toEqual([0.5, 0, 0, 0]);
     });
 
     test('check 4 and L5: a killed connection gets zeros, and the held stick moves nothing more', async ({

@@ -102,12 +102,14 @@ test('the stick’s route shows, and one switch drives directly', async ({ app, 
   await expect.poll(drivenTopic).toBe('/cmd_vel');
 });
 
-test('after a stall, the stick says to lift and touch again', async ({ app, page, startRobot }) => {
+test('after a stall, the stick says to lift and touch again', async ({ app, startRobot }) => {
   const { port, simulator } = await startRobot({ world: ROOM });
   await app.connect(port);
   await app.pushStick(1);
   await expect.poll(() => simulator.velocity().linear).toBeGreaterThan(0);
-  await page.evaluate('for (const end = Date.now() + 1600; Date.now() < end; );');
+  simulator.stall();
+  await expect(app.get('link-notice').or(app.get('stick-notice'))).toBeVisible();
+  simulator.resume();
   await expect(app.get('stick-notice')).toHaveText(/Lift your finger/);
   await app.fingers.up();
   await expect(app.get('stick-notice')).toBeHidden();
