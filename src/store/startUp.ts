@@ -1,10 +1,10 @@
 import type { Dial } from '@/lib/base/socket';
 import { webSocketDial } from '@/lib/base/webSocketDial';
 import { openSessions } from '@/lib/session/sessions';
+import { imaging } from '@/platform/imaging';
 import { keyValues } from '@/platform/keyValues';
 import { watchForeground, watchNetwork } from '@/platform/lifecycle';
 import { forgetSharedFiles } from '@/platform/sharing';
-import { makeThumbnail } from '@/platform/thumbnails';
 import { watchUncaught } from '@/platform/uncaught';
 
 import { usePreferences } from './preferences';
@@ -21,7 +21,7 @@ export async function startUp(): Promise<void> {
   const [storage] = await Promise.all([openStorage(), usePreferences.persist.rehydrate()]);
   await attempt('remove the shared files', async () => forgetSharedFiles());
   const { installId, lastProfileId } = usePreferences.getState();
-  const device = { storage, keyValues, dial, makeThumbnail, installId };
+  const device = { storage, keyValues, dial, imaging, installId };
   const sessions = await openSessions(device, lastProfileId);
   const remember = (): void =>
     void usePreferences.setState({ lastProfileId: currentSession()?.profile.id ?? null });

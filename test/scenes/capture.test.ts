@@ -10,8 +10,8 @@ import { photoMarks } from '@/lib/capture/photoMarks';
 import { selectPhotos } from '@/lib/db/photos';
 import { createRunner } from '@/lib/mission/runner/createRunner';
 import { aMission, aPose, aStep } from '@test/support/builders';
-import { GREY_JPEG } from '@test/support/cameraBridge';
 import { TOPIC } from '@test/support/cameraRig';
+import { testImaging } from '@test/support/imaging';
 import { ALL_BRIDGES, connectedRig, type RigOptions } from '@test/support/robotRig';
 import { hasSamples, sampleFramesFolder } from '@test/support/samples';
 import { readFrameNote } from '@test/support/simulator';
@@ -30,7 +30,7 @@ async function visitGauge(options: RigOptions) {
   const rig = await connectedRig(options);
   const { clock, robot, simulator } = rig;
   const storage = await testStorage(clock);
-  const photographer = createPhotographer({ robot, storage, makeThumbnail: async () => GREY_JPEG });
+  const photographer = createPhotographer({ robot, storage, imaging: testImaging(storage) });
   const runner = createRunner({ robot, storage, photographer });
   const steps = [aStep('waypoint', { pose: GAUGE, label: 'Gauge' }), aStep('capture')];
   await clock.advanceThrough(

@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { createPhotographer } from '@/lib/capture/createPhotographer';
 import { createRunner } from '@/lib/mission/runner/createRunner';
 import { seededRandom } from '@/lib/sim/random';
-import { GREY_JPEG } from '@test/support/cameraBridge';
 import { liveHeapBytes } from '@test/support/heap';
+import { testImaging } from '@test/support/imaging';
 import { endlessPatrol, grownRoom } from '@test/support/patrol';
 import { connectedRig } from '@test/support/robotRig';
 import { testStorage } from '@test/support/storage';
@@ -23,7 +23,7 @@ test('eight hours of a looping mission with the camera, a growing map and outage
   let fileCount = 0;
   // What a phone keeps on disk must not count as the app's memory.
   storage.files.write = async () => void fileCount++;
-  const photographer = createPhotographer({ robot, storage, makeThumbnail: async () => GREY_JPEG });
+  const photographer = createPhotographer({ robot, storage, imaging: testImaging(storage) });
   const runner = createRunner({ robot, storage, photographer });
   const stopWatching = robot.camera.watch(robot.profile.imageTopic);
   const mapSizes = new Set<number>();

@@ -8,6 +8,7 @@ import { listRunPhotos } from '@/lib/db/photos';
 import { aPose } from '@test/support/builders';
 import { GREY_JPEG, madeAtOf } from '@test/support/cameraBridge';
 import { cameraRig, TOPIC } from '@test/support/cameraRig';
+import { testImaging } from '@test/support/imaging';
 import { killedAfter } from '@test/support/mortal';
 import { recordRun } from '@test/support/photos';
 import { testStorage } from '@test/support/storage';
@@ -43,10 +44,13 @@ it('of 1,000 captures none predates its arrival, is misfiled or lacks its file',
     const startApp = () => {
       const rig = cameraRig({ clock, periodMs: 200 });
       const mortal = killedAfter(storage, Infinity);
-      const makeThumbnail = async () => GREY_JPEG;
       rig.bridge.latchDepth = latchDepth;
       if (isWatched) rig.camera.watch(TOPIC);
-      const photographer = createPhotographer({ robot: rig.robot, storage: mortal, makeThumbnail });
+      const photographer = createPhotographer({
+        robot: rig.robot,
+        storage: mortal,
+        imaging: testImaging(mortal),
+      });
       return { ...rig, photographer, life: mortal.life };
     };
     let app = startApp();

@@ -5,6 +5,7 @@ import { inNamespace } from '@/lib/model/profile';
 import { createCamera } from '@/lib/robot/camera/createCamera';
 import type { Catalog, Discovery } from '@/lib/robot/discovery/discovery';
 import type { PoseEstimate, Localization } from '@/lib/robot/localization/localization';
+import type { Odometry } from '@/lib/robot/localization/odometry';
 
 import { aPose, aProfile } from './builders';
 import { CameraBridge } from './cameraBridge';
@@ -32,6 +33,7 @@ export function cameraRig(options: RigOptions = {}) {
   };
   const localization = {
     estimate,
+    odometry: createLive<Odometry>({ kind: 'unheard', isLate: false }) as Localization['odometry'],
     readRobotClock: async () => robotClock.read(),
     latestStampMs: () => robotClock.latest(),
   } as Localization;

@@ -9,7 +9,7 @@ import { tallyWords } from '@/lib/model/runSummary';
 import { createRobot } from '@/lib/robot/createRobot';
 
 import { aMission, aProfile } from './builders';
-import { GREY_JPEG } from './cameraBridge';
+import { testImaging } from './imaging';
 import { ManualClock } from './manualClock';
 import { mortal } from './mortal';
 import type { RigOptions } from './robotRig';
@@ -36,10 +36,15 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
     const photographer = createPhotographer({
       robot,
       storage,
-      makeThumbnail: async () => GREY_JPEG,
+      imaging: testImaging(storage),
     });
     const runner = createRunner({ robot, storage, photographer });
-    return { robot, runner, kill: () => ((isDead = true), kill(), simulator.dropSockets()) };
+    return {
+      robot,
+      runner,
+      photographer,
+      kill: () => ((isDead = true), kill(), simulator.dropSockets()),
+    };
   }
 
   const isConnected = () => rig.robot.connection.status.getState() === 'connected';

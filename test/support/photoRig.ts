@@ -1,17 +1,21 @@
 import { createPhotographer } from '@/lib/capture/createPhotographer';
+import type { Imaging } from '@/lib/capture/imaging';
 import { type CaptureRequest, MANUAL_FILING } from '@/lib/capture/photographer';
-import type { MakeThumbnail } from '@/lib/capture/thumbnails';
 import { selectPhotos } from '@/lib/db/photos';
 
-import { GREY_JPEG } from './cameraBridge';
 import { cameraRig } from './cameraRig';
+import { testImaging } from './imaging';
 import { testStorage } from './storage';
 
 /** The real photographer on a `cameraRig`, with real SQLite. */
-export async function photoRig(makeThumbnail: MakeThumbnail = async () => GREY_JPEG) {
+export async function photoRig(standIns: Partial<Imaging> = {}) {
   const rig = cameraRig();
   const storage = await testStorage(rig.clock);
-  const photographer = createPhotographer({ robot: rig.robot, storage, makeThumbnail });
+  const photographer = createPhotographer({
+    robot: rig.robot,
+    storage,
+    imaging: { ...testImaging(storage), ...standIns },
+  });
   const capture = (changes: Partial<CaptureRequest> = {}) =>
     rig.clock.advanceThrough(
       photographer.capture({

@@ -73,11 +73,13 @@ export class ScriptedRobot {
       };
     },
     keep: () => Promise.reject(new Error('A runner keeps no frame of its own')),
+    subjects: {} as Photographer['subjects'],
   };
 
   readonly robot = {
     profile: aProfile(),
     isInForeground: this.isInForeground,
+    camera: { glance() {} },
     map: { grid: createLive(null) },
     localization: {
       estimate: this.estimate,

@@ -5,7 +5,7 @@ import { openSessions } from '@/lib/session/sessions';
 import type { SimulatorOptions } from '@/lib/sim/simulator';
 
 import { aProfile } from './builders';
-import { GREY_JPEG } from './cameraBridge';
+import { testImaging } from './imaging';
 import { ManualClock } from './manualClock';
 import { mortal } from './mortal';
 import { testSimulator } from './simulator';
@@ -28,8 +28,7 @@ export async function sessionRig(options: Partial<Omit<SimulatorOptions, 'clock'
       setItem: async (key, value) => void (isDead || values.set(key, value)),
       removeItem: async (key) => void (isDead || values.delete(key)),
     };
-    const makeThumbnail = async () => GREY_JPEG;
-    const device = { storage, keyValues, dial, makeThumbnail, installId: 'test' };
+    const device = { storage, keyValues, dial, imaging: testImaging(storage), installId: 'test' };
     const sessions = await clock.advanceThrough(openSessions(device, aProfile().id));
     return { sessions, kill: () => ((isDead = true), kill(), simulator.dropSockets()) };
   }

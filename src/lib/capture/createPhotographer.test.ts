@@ -28,7 +28,7 @@ describe('settling', () => {
     const phases: CapturePhase[] = [];
     const photo = await savedPhoto({ settleSec: 1, onPhase: (phase) => phases.push(phase) });
     expect(madeAtOf(await storage.files.read(photo.filePath))).toBeGreaterThan(3500);
-    expect(phases).toEqual(['settling', 'waitingForFrame', 'saving']);
+    expect(phases).toEqual(['settling', 'waitingForFrame', 'checking', 'saving']);
   });
 
   it('is not held up by a localizer’s jitter', async () => {
@@ -157,7 +157,13 @@ describe('a failure', () => {
       for (const [index, value] of changes) bytes[index] = value;
       const base64 = bytes.toString('base64').slice(0, length);
       const frame = { topic: TOPIC, format: 'jpeg', base64, stampMs: null } as const;
-      const shot = { frame, isVerifiedFresh: true, filing: MANUAL_FILING, pose: null };
+      const shot = {
+        frame,
+        isVerifiedFresh: true,
+        isFrozen: false,
+        filing: MANUAL_FILING,
+        pose: null,
+      };
       const result = await photographer.keep(shot);
       expect(result.kind === 'failed' ? result.code : result.kind).toMatch(/^(saved|noImage)$/);
     });
@@ -178,7 +184,9 @@ describe('a failure', () => {
 describe('a thumbnail', () => {
   it('is not waited for, and goes with a photo deleted meanwhile', async () => {
     let finish = (_: Uint8Array) => {};
-    const { savedPhoto, storage } = await photoRig(() => new Promise((done) => (finish = done)));
+    const { savedPhoto, storage } = await photoRig({
+      makeThumbnail: () => new Promise((done) => (finish = done)),
+    });
     const photo = await savedPhoto();
     await deletePhotos(storage, [photo.id]);
     finish(GREY_JPEG);
@@ -187,9 +195,11 @@ describe('a thumbnail', () => {
   });
 
   it('that fails loses nothing, and holds up no other', async () => {
-    const { savedPhoto, photos } = await photoRig(async (path) => {
-      if (path.includes('id-1')) throw new Error('Out of memory');
-      return GREY_JPEG;
+    const { savedPhoto, photos } = await photoRig({
+      async makeThumbnail(path) {
+        if (path.includes('id-1')) throw new Error('Out of memory');
+        return GREY_JPEG;
+      },
     });
     await savedPhoto();
     await savedPhoto();

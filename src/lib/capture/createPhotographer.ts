@@ -1,64 +1,132 @@
-import { keepFrame } from './keepFrame';
-import type { CaptureRequest, CaptureResult, Photographer, Shot } from './photographer';
-import { untilStill } from './settling';
-import { createThumbnailer, type MakeThumbnail } from './thumbnails';
-import { withDeadline } from '../base/time/waiting';
+import type { Imaging } from './imaging';
+import { keepFrame, type Shot } from './keepFrame';
+import type { CaptureRequest, CaptureResult, Photographer, Sighting } from './photographer';
+import { ASSESSED_FLAGS } from './subject/assess';
+import { createSubjects } from './subjects';
+import { createThumbnailer } from './thumbnails';
+import { wholeFrame } from './wholeFrame';
+import { logError } from '../base/diagnostics';
+import { runSliced } from '../base/time/slices';
+import { sleep, withDeadline } from '../base/time/waiting';
+import { findFiledPhoto } from '../db/photos';
 import type { Storage } from '../db/storage';
 import { poseOf } from '../robot/localization/localization';
+import { untilSettled } from '../robot/localization/settling';
 import type { Robot } from '../robot/robot';
+
+/** Each try subscribes afresh, which a bridge should not be asked to do for every frame. */
+const AFTER_DAMAGE_MS = { first: 500, most: 2000 };
+/** Time for someone to walk past, or for the exposure to adapt. */
+const BEFORE_RETAKE_MS = 1000;
+const RETAKE_TIMEOUT_MS = 8000;
+
+const UNSETTLED_WORDS = {
+  moving: 'The robot did not stand still, so no photo was taken',
+  late: 'The robot’s pose arrived too late to tell that it stood still, so no photo was taken',
+};
+
+type Failure = Extract<CaptureResult, { kind: 'failed' }>;
 
 interface PhotographerParts {
   robot: Pick<Robot, 'profile' | 'camera' | 'localization'>;
   storage: Storage;
-  makeThumbnail: MakeThumbnail;
+  imaging: Imaging;
 }
 
-export function createPhotographer(parts: PhotographerParts): Photographer {
-  const { robot, storage, makeThumbnail } = parts;
-  const { profile, camera, localization } = robot;
-  const addMissingThumbnails = createThumbnailer(storage, profile.id, makeThumbnail);
+/** Higher is better. */
+function qualityOf({ assessment }: Shot): number {
+  const gravest = ASSESSED_FLAGS.findIndex((flag) => assessment.flags.includes(flag));
+  return gravest < 0 ? ASSESSED_FLAGS.length : gravest;
+}
 
-  async function keep(shot: Shot): Promise<CaptureResult> {
-    const result = await keepFrame(storage, profile.id, shot);
+function isWorthRetaking({ filing, assessment: { flags } }: Shot): boolean {
+  return filing.kind === 'step' && (flags.includes('dark') || flags.includes('subjectUnconfirmed'));
+}
+
+export function createPhotographer({ robot, storage, imaging }: PhotographerParts): Photographer {
+  const { profile, camera, localization } = robot;
+  const { clock, db } = storage;
+  const addMissingThumbnails = createThumbnailer(storage, profile.id, imaging);
+  const subjects = createSubjects(storage, profile.id, imaging);
+
+  async function examine(sighting: Sighting): Promise<Shot | Failure> {
+    const frame = await runSliced(clock, wholeFrame(sighting.frame));
+    if (frame)
+      return { ...sighting, frame, assessment: await subjects.assess(frame, sighting.filing) };
+    const message = `The image on ${sighting.frame.topic} is damaged or cut short`;
+    return { kind: 'failed', code: 'noImage', message };
+  }
+
+  async function keep(shot: Shot | Failure): Promise<CaptureResult> {
+    const result = 'code' in shot ? shot : await keepFrame(storage, profile.id, shot);
     if (result.kind === 'saved') addMissingThumbnails();
     return result;
   }
 
-  async function shoot(request: CaptureRequest, signal: AbortSignal): Promise<CaptureResult> {
-    const { filing, topic, settleSec, onPhase } = request;
+  async function shoot(
+    request: CaptureRequest,
+    settleSec: number,
+    signal: AbortSignal,
+  ): Promise<Shot | Failure> {
+    const { filing, topic, onPhase } = request;
     if (settleSec > 0) {
       onPhase?.('settling');
-      if (!(await untilStill(storage.clock, localization.estimate, settleSec * 1000, signal))) {
-        const message = 'The robot did not stand still, so no photo was taken';
-        return { kind: 'failed', code: 'timeout', message };
-      }
+      const { kind } = await untilSettled(localization, clock, {
+        stillMs: settleSec * 1000,
+        signal,
+      });
+      const cause =
+        kind === 'late' || localization.estimate.getState().kind === 'late' ? 'late' : 'moving';
+      if (kind !== 'settled')
+        return { kind: 'failed', code: 'timeout', message: UNSETTLED_WORDS[cause] };
     }
-    let damaged: CaptureResult | undefined;
-    for (;;) {
+    let damaged: Failure | undefined;
+    for (
+      let restMs = AFTER_DAMAGE_MS.first;
+      ;
+      restMs = Math.min(2 * restMs, AFTER_DAMAGE_MS.most)
+    ) {
       onPhase?.('waitingForFrame');
       const fresh = await camera.takeFresh(topic || profile.imageTopic, signal);
-      if (fresh.kind === 'none') {
+      if (fresh.kind === 'none')
         return damaged ?? { kind: 'failed', code: 'noImage', message: fresh.message };
-      }
-      onPhase?.('saving');
-      const result = await keep({
-        ...fresh,
-        filing,
-        pose: poseOf(localization.estimate.getState()),
-      });
-      if (result.kind !== 'failed' || result.code !== 'noImage') return result;
-      damaged = result;
+      onPhase?.('checking');
+      const pose = poseOf(localization.estimate.getState());
+      const shot = await examine({ ...fresh, filing, pose });
+      if (!('code' in shot)) return shot;
+      damaged = shot;
+      await sleep(clock, restMs, signal);
     }
+  }
+
+  /** Whatever becomes of the second, the first is in hand. */
+  async function betterOfTwo(first: Shot, request: CaptureRequest): Promise<Shot> {
+    request.onPhase?.('retaking');
+    const limits = { timeoutMs: RETAKE_TIMEOUT_MS, signals: [request.signal] };
+    const second = await withDeadline(clock, limits, (signal) =>
+      shoot({ ...request, onPhase: undefined }, BEFORE_RETAKE_MS / 1000, signal),
+    );
+    return 'code' in second || qualityOf(second) < qualityOf(first) ? first : second;
   }
 
   addMissingThumbnails();
   return {
-    keep,
+    subjects,
+    keep: async (sighting) => keep(await examine(sighting)),
     async capture(request) {
-      const { settleSec, timeoutSec, signal } = request;
+      const { filing, settleSec, timeoutSec, signal, onPhase } = request;
+      // The app can be killed between a photo and the record of its step, which is then done again.
+      const filed = await findFiledPhoto(db, filing).catch((error: unknown) =>
+        logError('storage', 'look for a step’s photo', error),
+      );
+      if (filed) return { kind: 'saved', photo: filed };
+      await request.aim?.();
       const limits = { timeoutMs: (settleSec + timeoutSec) * 1000, signals: [signal] };
-      const result = await withDeadline(storage.clock, limits, (ended) => shoot(request, ended));
-      return result.kind === 'failed' && signal?.aborted ? { kind: 'canceled' } : result;
+      const first = await withDeadline(clock, limits, (ended) => shoot(request, settleSec, ended));
+      if ('code' in first) return signal?.aborted ? { kind: 'canceled' } : first;
+      const shot = isWorthRetaking(first) ? await betterOfTwo(first, request) : first;
+      onPhase?.('saving');
+      return keep(shot);
     },
   };
 }

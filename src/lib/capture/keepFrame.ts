@@ -1,10 +1,9 @@
-import { toByteArray } from 'base64-js';
-import { imageDimensionsFromData } from 'image-dimensions';
-
 import { isOffPose } from './photoMarks';
 import { photoPath } from './photoPaths';
 import { storePhoto } from './photoStore';
-import type { CaptureResult, Shot } from './photographer';
+import type { CaptureResult, Sighting } from './photographer';
+import type { Assessment } from './subject/assess';
+import type { WholeFrame } from './wholeFrame';
 import { haveSameBytes } from '../base/bytes/words';
 import { logError } from '../base/diagnostics';
 import { offsetBetween } from '../base/geometry/pose';
@@ -17,17 +16,28 @@ import { type CapturedImage, NO_REVIEW, type PhotoFlag } from '../model/photo';
 /** With less room than this beside the photo, a failed write is put down to a full disk. */
 const WORKING_ROOM_BYTES = 1024 * 1024;
 
-async function isSameAsPrevious(
+/** A whole frame that has been looked at. */
+export interface Shot extends Omit<Sighting, 'frame'> {
+  frame: WholeFrame;
+  assessment: Assessment;
+}
+
+/** The stored photo also speaks for what the camera sent before the app was started. */
+async function repeatFlags(
   { db, files }: Storage,
-  key: { profileId: string; topic: string },
-  bytes: Uint8Array,
-): Promise<boolean> {
-  const previous = await findLatestPhoto(db, key.profileId, key.topic);
-  if (previous?.byteCount !== bytes.length) return false;
+  profileId: string,
+  shot: Shot,
+): Promise<PhotoFlag[]> {
+  if (shot.isFrozen) return ['frozen'];
+  const { topic, bytes } = shot.frame;
+  const previous = await findLatestPhoto(db, profileId, topic);
+  if (previous?.byteCount !== bytes.length) return [];
   const before = await files
     .read(previous.filePath)
     .catch((error: unknown) => logError('storage', 'read the previous photo', error));
-  return before !== undefined && haveSameBytes(before, bytes);
+  if (!before || !haveSameBytes(before, bytes)) return [];
+  const hasMoved = previous.pose && shot.pose && isOffPose(offsetBetween(previous.pose, shot.pose));
+  return [hasMoved ? 'frozen' : 'sameAsPrevious'];
 }
 
 async function storageFailure(
@@ -50,21 +60,20 @@ async function storageFailure(
 export async function keepFrame(
   storage: Storage,
   profileId: string,
-  { frame, isVerifiedFresh, filing, pose }: Shot,
+  shot: Shot,
 ): Promise<CaptureResult> {
-  const { topic, format, base64 } = frame;
+  const { frame, assessment, isVerifiedFresh, filing, pose } = shot;
+  const { topic, format, bytes, width, height } = frame;
   const takenAt = storage.clock.now();
-  const bytes = base64.length % 4 === 0 ? toByteArray(base64) : new Uint8Array();
-  const size = imageDimensionsFromData(bytes);
-  if (!size)
-    return { kind: 'failed', code: 'noImage', message: `The image on ${topic} is damaged` };
-
   const offset = pose && filing.waypoint && offsetBetween(filing.waypoint.taughtPose, pose);
   try {
-    const flags: PhotoFlag[] = [];
-    if (offset && isOffPose(offset)) flags.push('offPose');
-    if (await isSameAsPrevious(storage, { profileId, topic }, bytes)) flags.push('sameAsPrevious');
+    const flags = await repeatFlags(storage, profileId, shot);
+    if (offset && isOffPose(offset)) flags.unshift('offPose');
     if (!isVerifiedFresh) flags.push('freshnessUnverified');
+    // A new reference takes over the subject where it shows it, and is not at fault where it does not.
+    flags.push(
+      ...assessment.flags.filter((flag) => filing.kind !== 'reference' || flag === 'dark'),
+    );
     const key = { id: storage.newId(), profileId };
     const photo: CapturedImage = {
       ...key,
@@ -73,14 +82,14 @@ export async function keepFrame(
       thumbnailPath: null,
       format,
       byteCount: bytes.length,
-      width: size.width,
-      height: size.height,
+      width,
+      height,
       topic,
       pose,
       offset,
       flags,
-      subjectBox: null,
-      isSearched: false,
+      subjectBox: assessment.subjectBox,
+      isSearched: assessment.isSearched,
       ...NO_REVIEW,
       takenAt,
     };

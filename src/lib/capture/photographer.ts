@@ -1,6 +1,7 @@
+import type { Subjects } from './subjects';
 import type { Pose2D } from '../base/geometry/pose';
 import type { CapturedImage, PhotoFiling } from '../model/photo';
-import type { CameraFrame } from '../robot/camera/camera';
+import type { TakenFrame } from '../robot/camera/camera';
 
 export const MANUAL_FILING: PhotoFiling = {
   kind: 'manual',
@@ -12,17 +13,20 @@ export const MANUAL_FILING: PhotoFiling = {
   waypoint: null,
 };
 
-export type CapturePhase = 'settling' | 'waitingForFrame' | 'saving';
+export type CapturePhase =
+  'facing' | 'settling' | 'waitingForFrame' | 'checking' | 'retaking' | 'saving';
 
 export interface CaptureRequest {
   filing: PhotoFiling;
   /** Empty means the profile's. */
   topic: string;
-  /** How long the pose must have stopped changing. At 0 nothing is waited for. */
+  /** How long the robot must have stood still. At 0 nothing is waited for. */
   settleSec: number;
   /** On top of the settle time. */
   timeoutSec: number;
   signal?: AbortSignal;
+  /** Points the camera first, outside the timeout. It must not reject. */
+  aim?(): Promise<void>;
   onPhase?(phase: CapturePhase): void;
 }
 
@@ -32,9 +36,7 @@ export type CaptureResult =
   | { kind: 'canceled' };
 
 /** A frame in hand, and where the robot stood. */
-export interface Shot {
-  frame: CameraFrame;
-  isVerifiedFresh: boolean;
+export interface Sighting extends TakenFrame {
   filing: PhotoFiling;
   pose: Pose2D | null;
 }
@@ -42,5 +44,6 @@ export interface Shot {
 /** Takes a fresh frame and keeps it: the file first, then its record. It never rejects. */
 export interface Photographer {
   capture(request: CaptureRequest): Promise<CaptureResult>;
-  keep(shot: Shot): Promise<CaptureResult>;
+  keep(sighting: Sighting): Promise<CaptureResult>;
+  subjects: Subjects;
 }

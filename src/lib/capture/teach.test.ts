@@ -1,14 +1,14 @@
 import { expect, it } from 'vitest';
 
 import { findMission } from '@/lib/db/missions';
-import { findReferencePhoto } from '@/lib/db/photos';
+import { findCaptureReference, findReferencePhoto } from '@/lib/db/photos';
 import { aMission, aPose, aStep } from '@test/support/builders';
 import { madeAtOf } from '@test/support/cameraBridge';
 import { TOPIC } from '@test/support/cameraRig';
 import { photoRig } from '@test/support/photoRig';
 import { saveMission } from '@test/support/storage';
 
-import { type TeachSession, markTaughtPose, teachWaypoint } from './teach';
+import { type TeachSession, markTaughtPose, nextName, teachWaypoint } from './teach';
 
 const round: TeachSession = { mission: { id: 'mission', name: 'Night round' }, waypoint: null };
 
@@ -17,8 +17,8 @@ async function teachingRig(topic = TOPIC) {
   rig.camera.watch(topic);
   await rig.clock.advance(1050);
   async function teach(label: string, teachSession = round, spot = markTaughtPose(rig, topic)!) {
-    const { waypoint, photoProblem } = await teachWaypoint(rig, teachSession, label, spot);
-    return { waypoint, photoProblem: await rig.clock.advanceThrough(photoProblem) };
+    const { waypoint, references } = await teachWaypoint(rig, teachSession, label, spot);
+    return { waypoint, photoProblem: (await rig.clock.advanceThrough(references)).problem };
   }
   const mission = async () => (await findMission(rig.storage.db, 'mission'))!;
   const reference = async (id: string) =>
@@ -36,7 +36,13 @@ it('creates the mission, and appends a waypoint and a capture for each name', as
   expect(await mission()).toMatchObject({
     name: 'Night round',
     steps: [
-      { type: 'waypoint', label: 'Pompe n°3 / 泵', onFailure: 'skipWithSteps' },
+      {
+        type: 'waypoint',
+        label: 'Pompe n°3 / 泵',
+        retries: 1,
+        facesSubject: true,
+        onFailure: 'skipWithSteps',
+      },
       { type: 'capture', target: '', settleSec: 1, onFailure: 'skip' },
       { id: waypoint.id, label: '=1+1', pose: aPose(2, 1, 0.5) },
       { type: 'capture' },
@@ -131,4 +137,32 @@ it('refuses a waypoint that has been deleted, and one past 2,000 steps', async (
   await teach('Last');
   await expect(teach('One too many')).rejects.toThrow('2,000 steps at most');
   expect([(await mission()).steps.length, (await photos()).length]).toEqual([2000, 1]);
+});
+
+it('re-teaching takes each capture’s reference from its own camera, whichever is in view', async () => {
+  const rig = await teachingRig();
+  const pump = aStep('waypoint', { label: 'Pump' });
+  const captures = ['/rear', '/side', '/rear'].map((target) =>
+    aStep('capture', { target, label: target }),
+  );
+  await saveMission(rig.storage.db, aMission([pump, ...captures]));
+  await rig.teach('Pump', { ...round, waypoint: pump }, markTaughtPose(rig, TOPIC, captures)!);
+  const references = captures.map(({ id }) => findCaptureReference(rig.storage.db, 'profile', id));
+  expect(await Promise.all(references)).toMatchObject([
+    { topic: '/rear', stepLabel: '/rear' },
+    { topic: '/side', stepLabel: '/side' },
+    null,
+  ]);
+});
+
+it.each([
+  [[], 'Waypoint 1'],
+  [['PI-103'], 'PI-104'],
+  [['Bay 2 gauge 09'], 'Bay 2 gauge 10'],
+  [['TI-007A'], 'TI-008A'],
+  [['PI-104', 'PI-103'], 'PI-105'],
+  [['PI-103', 'Boiler'], 'Waypoint 3'],
+  [['泵 99'], '泵 100'],
+])('after %j it offers %s', (names, name) => {
+  expect(nextName(names)).toBe(name);
 });

@@ -1,9 +1,10 @@
 /* Building a mission by driving: each waypoint is where the robot stands, with what it sees there. */
-import { MANUAL_FILING, type Photographer } from './photographer';
+import { type CaptureResult, MANUAL_FILING, type Photographer } from './photographer';
 import type { Pose2D } from '../base/geometry/pose';
 import { withDeadline } from '../base/time/waiting';
-import { findMission, putMission } from '../db/missions';
+import { findMission, listMissionSummaries, type MissionSummary, putMission } from '../db/missions';
 import type { Storage } from '../db/storage';
+import { MAX_LABEL_LENGTH } from '../model/fields';
 import {
   type Mission,
   missionContentSchema,
@@ -11,9 +12,9 @@ import {
   STEP_DEFAULTS,
   type StepOf,
 } from '../model/mission';
-import type { PhotoWaypoint } from '../model/photo';
-import { inNamespace } from '../model/profile';
-import { groupSteps } from '../model/stepGroups';
+import type { CapturedImage, PhotoWaypoint } from '../model/photo';
+import { inNamespace, type RobotProfile } from '../model/profile';
+import { capturesOf, groupSteps } from '../model/stepGroups';
 import type { FreshFrame } from '../robot/camera/camera';
 import { poseOf } from '../robot/localization/localization';
 import type { Robot } from '../robot/robot';
@@ -21,12 +22,16 @@ import type { Robot } from '../robot/robot';
 const FRAME_TIMEOUT_MS = 8000;
 /** A frame that is older may be from before the robot stopped. */
 const MOST_FRAME_AGE_MS = 300;
+/** Nav2 loses about one leg in fourteen to an abort that does not come again. */
+const WAYPOINT_RETRIES = 1;
 
 export interface TeachSession {
   /** A mission that does not exist is created with its first waypoint. */
   mission: { id: string; name: string };
   /** The waypoint to teach again. Null adds new ones. */
   waypoint: StepOf<'waypoint'> | null;
+  /** Its capture steps, whose cameras are used whichever is in view. */
+  captures?: readonly StepOf<'capture'>[];
 }
 
 /** Taken at the tap, since the robot can be driven on while the name is typed. */
@@ -34,14 +39,14 @@ export interface TaughtPose {
   pose: Pose2D;
   /** The topic in view. */
   topic: string;
-  /** With where the robot stood when it came. */
-  picture: Promise<FreshFrame & { pose: Pose2D }>;
+  /** By each camera's full topic, with where the robot stood when the frame came. */
+  frames: ReadonlyMap<string, Promise<FreshFrame & { pose: Pose2D }>>;
 }
 
 export interface Taught {
   waypoint: PhotoWaypoint;
-  /** Settles once its reference photo is kept, or with why it has none. */
-  photoProblem: Promise<string | null>;
+  /** Settles once a photo from each camera is kept, with why any is missing. */
+  references: Promise<{ photos: CapturedImage[]; problem: string | null }>;
 }
 
 interface TeachingParts {
@@ -50,44 +55,82 @@ interface TeachingParts {
   photographer: Photographer;
 }
 
-/** The frame in view serves unless it is old. Null where the robot is not localized. */
-export function markTaughtPose(
+const cameraOf = (profile: RobotProfile, topic: string): string =>
+  inNamespace(profile, topic || profile.imageTopic);
+
+export function missionsToTeach({ robot, storage }: TeachingParts): Promise<MissionSummary[]> {
+  return listMissionSummaries(storage.db, robot.profile.id);
+}
+
+/** "PI-104" after "PI-103", or else "Waypoint 7". It is none of those that are taken. */
+export function nextName(names: readonly string[]): string {
+  const [, start, digits, end] = /^(.*?)(\d{1,9})(\D*)$/su.exec(names.at(-1) ?? '') ?? [];
+  const canCountOn = digits !== undefined && names.at(-1)!.length < MAX_LABEL_LENGTH;
+  const taken = new Set(names);
+  for (let step = 1; ; step++) {
+    const name = canCountOn
+      ? `${start}${String(Number(digits) + step).padStart(digits.length, '0')}${end}`
+      : `Waypoint ${names.length + step}`;
+    if (!taken.has(name)) return name;
+  }
+}
+
+export async function offerName(
+  { storage }: TeachingParts,
+  { mission, waypoint }: TeachSession,
+): Promise<string> {
+  if (waypoint) return waypoint.label;
+  const steps = (await findMission(storage.db, mission.id))?.steps ?? [];
+  return nextName(steps.filter(({ type }) => type === 'waypoint').map(({ label }) => label));
+}
+
+/** The frame in view serves unless it is old. */
+async function frameNow(
   { robot, storage }: TeachingParts,
   topic: string,
-): TaughtPose | null {
+  pose: Pose2D,
+): Promise<FreshFrame & { pose: Pose2D }> {
   const { camera, localization } = robot;
-  const pose = poseOf(localization.estimate.getState());
-  if (!pose) return null;
   const { frame, notice } = camera.view.getState();
   const robotMs = localization.latestStampMs();
   const ageMs = robotMs === null || !frame?.stampMs ? null : Math.abs(robotMs - frame.stampMs);
-  const isInView = notice === null && frame?.topic === inNamespace(robot.profile, topic);
-  const picture: TaughtPose['picture'] =
-    isInView && (ageMs ?? 0) <= MOST_FRAME_AGE_MS
-      ? Promise.resolve({ kind: 'frame', frame, isVerifiedFresh: ageMs !== null, pose })
-      : withDeadline(
-          storage.clock,
-          { timeoutMs: FRAME_TIMEOUT_MS, signals: [] },
-          async (signal) => ({
-            ...(await camera.takeFresh(topic, signal)),
-            pose: poseOf(localization.estimate.getState()) ?? pose,
-          }),
-        );
-  return { pose, topic, picture };
+  const isInView = notice === null && frame?.topic === cameraOf(robot.profile, topic);
+  if (isInView && (ageMs ?? 0) <= MOST_FRAME_AGE_MS) {
+    return { kind: 'frame', frame, isVerifiedFresh: ageMs !== null, isFrozen: false, pose };
+  }
+  const limits = { timeoutMs: FRAME_TIMEOUT_MS, signals: [] };
+  const fresh = await withDeadline(storage.clock, limits, (signal) =>
+    camera.takeFresh(topic || robot.profile.imageTopic, signal),
+  );
+  return { ...fresh, pose: poseOf(localization.estimate.getState()) ?? pose };
 }
 
-/** Neither an unreachable waypoint nor a missing picture ends the round: both are listed as misses. */
+/** Null where the robot is not localized. */
+export function markTaughtPose(
+  parts: TeachingParts,
+  topic: string,
+  captures: TeachSession['captures'] = [],
+): TaughtPose | null {
+  const { profile, localization } = parts.robot;
+  const pose = poseOf(localization.estimate.getState());
+  if (!pose) return null;
+  const frames = new Map<string, ReturnType<typeof frameNow>>();
+  for (const wanted of captures.length > 0 ? captures.map(({ target }) => target) : [topic]) {
+    const camera = cameraOf(profile, wanted);
+    if (!frames.has(camera)) frames.set(camera, frameNow(parts, wanted, pose));
+  }
+  return { pose, topic, frames };
+}
+
+/** Neither an unreachable waypoint nor a missing photo ends the round: both are listed as misses. */
 function newSteps(
   parts: TeachingParts,
   id: string,
   label: string,
   spot: TaughtPose,
 ): MissionStep[] {
-  const { storage } = parts;
   const { profile } = parts.robot;
   const { waypointTimeoutSec, timeoutSec, retries, settleSec } = STEP_DEFAULTS;
-  const isUsualTopic =
-    inNamespace(profile, spot.topic) === inNamespace(profile, profile.imageTopic);
   const waypoint: StepOf<'waypoint'> = {
     id,
     type: 'waypoint',
@@ -96,14 +139,14 @@ function newSteps(
     pose: spot.pose,
     facesSubject: true,
     timeoutSec: waypointTimeoutSec,
-    retries,
+    retries: WAYPOINT_RETRIES,
     onFailure: 'skipWithSteps',
   };
   const capture: StepOf<'capture'> = {
-    id: storage.newId(),
+    id: parts.storage.newId(),
     type: 'capture',
     label: '',
-    target: isUsualTopic ? '' : spot.topic,
+    target: cameraOf(profile, spot.topic) === cameraOf(profile, '') ? '' : spot.topic,
     settleSec,
     unit: '',
     low: null,
@@ -119,6 +162,27 @@ function emptyMission(profileId: string, { id, name }: TeachSession['mission']):
   return { id, profileId, name, loop: false, carryOnAfterLinkLoss: false, updatedAt: 0, steps: [] };
 }
 
+/** A later capture on the same camera may follow a step that turns it, so a frame serves the first. */
+async function keepReferences(
+  { robot, photographer }: TeachingParts,
+  { frames }: TaughtPose,
+  place: { missionId: string; waypoint: PhotoWaypoint },
+  captures: readonly StepOf<'capture'>[],
+): Taught['references'] {
+  const results: (CaptureResult | { kind: 'none'; message: string })[] = [];
+  for (const [camera, coming] of frames) {
+    const capture = captures.find(({ target }) => cameraOf(robot.profile, target) === camera);
+    const step = capture && { stepId: capture.id, stepLabel: capture.label };
+    const filing = { ...MANUAL_FILING, ...place, ...step, kind: 'reference' } as const;
+    const fresh = await coming;
+    results.push(fresh.kind === 'frame' ? await photographer.keep({ ...fresh, filing }) : fresh);
+  }
+  return {
+    photos: results.flatMap((result) => (result.kind === 'saved' ? result.photo : [])),
+    problem: results.find((result) => 'message' in result)?.message ?? null,
+  };
+}
+
 /** A waypoint taught again keeps its id, and so its history. Rejects in words, changing nothing. */
 export async function teachWaypoint(
   parts: TeachingParts,
@@ -126,14 +190,14 @@ export async function teachWaypoint(
   label: string,
   spot: TaughtPose,
 ): Promise<Taught> {
-  const { robot, storage, photographer } = parts;
+  const { robot, storage } = parts;
   const { pose } = spot;
+  const missionId = teachSession.mission.id;
   const id = teachSession.waypoint?.id ?? storage.newId();
 
-  const { number, capture } = await storage.db.write(['missions'], async (sql) => {
+  const { number, captures } = await storage.db.write(['missions'], async (sql) => {
     const mission =
-      (await findMission(sql, teachSession.mission.id)) ??
-      emptyMission(robot.profile.id, teachSession.mission);
+      (await findMission(sql, missionId)) ?? emptyMission(robot.profile.id, teachSession.mission);
     const steps = teachSession.waypoint
       ? mission.steps.map((step) =>
           step.id === id ? { ...step, label, pose, bookmarkId: null } : step,
@@ -144,23 +208,9 @@ export async function teachWaypoint(
     const content = missionContentSchema.safeParse({ ...mission, steps });
     if (!content.success) throw new Error(content.error.issues[0]?.message);
     await putMission(sql, { ...mission, ...content.data, updatedAt: storage.clock.now() });
-    const own = steps.slice(group.start, group.end);
-    return { number: group.waypointNumber, capture: own.find(({ type }) => type === 'capture') };
+    return { number: group.waypointNumber, captures: capturesOf(steps, id) };
   });
 
   const waypoint = { id, number, label, taughtPose: pose };
-  const missionId = teachSession.mission.id;
-  const filing = {
-    ...MANUAL_FILING,
-    kind: 'reference',
-    missionId,
-    stepId: capture?.id ?? null,
-    stepLabel: capture?.label ?? '',
-    waypoint,
-  } as const;
-  const photoProblem = spot.picture.then(async (fresh) => {
-    const kept = fresh.kind === 'frame' ? await photographer.keep({ ...fresh, filing }) : fresh;
-    return 'message' in kept ? kept.message : null;
-  });
-  return { waypoint, photoProblem };
+  return { waypoint, references: keepReferences(parts, spot, { missionId, waypoint }, captures) };
 }

@@ -1,3 +1,4 @@
+import type { Imaging } from './imaging';
 import { thumbnailPath } from './photoPaths';
 import { logError } from '../base/diagnostics';
 import { createSerialQueue } from '../base/time/serialQueue';
@@ -8,9 +9,6 @@ import type { CapturedImage } from '../model/photo';
 export const THUMBNAIL_SIDE_PX = 400;
 const BATCH_SIZE = 20;
 
-/** Gives a stored picture as a JPEG that is no larger than this. */
-export type MakeThumbnail = (filePath: string, longerSidePx: number) => Promise<Uint8Array>;
-
 /**
  * Returns a function that starts making the profile's missing thumbnails, one at a time and behind
  * the captures. A photo whose thumbnail fails is shown from its original, and tried again later.
@@ -18,14 +16,14 @@ export type MakeThumbnail = (filePath: string, longerSidePx: number) => Promise<
 export function createThumbnailer(
   { db, files }: Storage,
   profileId: string,
-  makeThumbnail: MakeThumbnail,
+  imaging: Imaging,
 ): () => void {
   const failedIds = new Set<string>();
   const enqueue = createSerialQueue();
 
   async function addThumbnail(photo: CapturedImage): Promise<void> {
     const path = thumbnailPath(photo);
-    await files.write(path, await makeThumbnail(photo.filePath, THUMBNAIL_SIDE_PX));
+    await files.write(path, await imaging.makeThumbnail(photo.filePath, THUMBNAIL_SIDE_PX));
     if (!(await saveThumbnailPath(db, photo.id, path))) await files.remove(path);
   }
 

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import type { Database, SqlReader, SqlValue, SqlWriter } from './database';
 import { flagColumn, jsonColumn, parseRows } from './parseStored';
-import { type CapturedImage, type PhotoReview, photoSchema } from '../model/photo';
+import {
+  type CapturedImage,
+  type PhotoFiling,
+  type PhotoReview,
+  photoSchema,
+} from '../model/photo';
 
 export const IS_REPLACED = `(photos.kind = 'step' AND EXISTS (
   SELECT 1 FROM photos AS later
@@ -17,7 +22,7 @@ const COLUMNS = `id, profile_id AS profileId, mission_id AS missionId, run_id AS
   flags, subject_box AS subjectBox, is_searched AS isSearched, verdict, reading, note,
   reading_unit AS readingUnit, ${IS_REPLACED} AS isReplaced, taken_at AS takenAt`;
 
-const NEWEST_FIRST = 'ORDER BY taken_at DESC, rowid DESC';
+export const NEWEST_FIRST = 'ORDER BY taken_at DESC, rowid DESC';
 
 const rowSchema = z
   .looseObject({
@@ -78,6 +83,21 @@ export function findCaptureReference(
   return newestPhoto(sql, condition, [profileId, stepId]);
 }
 
+/** Its reference, or its last photo where it has none or has changed to another camera since. */
+export async function findPhotoToMark(
+  sql: SqlReader,
+  profileId: string,
+  stepId: string,
+): Promise<CapturedImage | null> {
+  const reference = await findCaptureReference(sql, profileId, stepId);
+  const last = await newestPhoto(sql, `profile_id = ? AND step_id = ? AND kind = 'step'`, [
+    profileId,
+    stepId,
+  ]);
+  if (!reference || !last) return reference ?? last;
+  return last.topic !== reference.topic && last.takenAt > reference.takenAt ? last : reference;
+}
+
 /** The newest reference of any of its capture steps, to know the waypoint by. */
 export function findReferencePhoto(
   sql: SqlReader,
@@ -86,6 +106,17 @@ export function findReferencePhoto(
 ): Promise<CapturedImage | null> {
   const condition = `profile_id = ? AND waypoint_id = ? AND kind = 'reference'`;
   return newestPhoto(sql, condition, [profileId, waypointId]);
+}
+
+/** The photo that a run's step already has in this lap, unless it is to be taken again. */
+export async function findFiledPhoto(
+  sql: SqlReader,
+  { runId, lap, stepId, kind }: PhotoFiling,
+): Promise<CapturedImage | null> {
+  if (runId === null || kind === 'failure') return null;
+  const condition = 'run_id = ? AND lap = ? AND step_id = ? AND kind = ?';
+  const photo = await newestPhoto(sql, condition, [runId, lap, stepId, kind]);
+  return photo?.verdict === 'retake' ? null : photo;
 }
 
 export function findLatestPhoto(

@@ -7,8 +7,8 @@ import { logError } from '../base/diagnostics';
 import type { Live } from '../base/live';
 import type { Dial } from '../base/socket';
 import { createPhotographer } from '../capture/createPhotographer';
+import type { Imaging } from '../capture/imaging';
 import type { Photographer } from '../capture/photographer';
-import type { MakeThumbnail } from '../capture/thumbnails';
 import type { Storage } from '../db/storage';
 import { createRunner } from '../mission/runner/createRunner';
 import type { Runner } from '../mission/runner/runner';
@@ -25,7 +25,7 @@ export interface Device {
   /** For what must be kept even where the database cannot be written. */
   keyValues: KeyValues;
   dial: Dial;
-  makeThumbnail: MakeThumbnail;
+  imaging: Imaging;
   /** The same for every start of this install. */
   installId: string;
 }
@@ -55,7 +55,7 @@ export function createSession(
   profile: RobotProfile,
   pending: PendingMotion | null,
 ): Session {
-  const { storage, installId, makeThumbnail } = device;
+  const { storage, installId, imaging } = device;
   const { clock } = storage;
   const demo = profile.isDemo ? createDemoRobot(clock) : null;
   const robot = createRobot({
@@ -68,7 +68,7 @@ export function createSession(
   const keepPending = pendingMotionWriter(device.keyValues, profile);
   const stopKeeping = robot.motion.pending.subscribe((next) => void keepPending(next));
   void keepPending(robot.motion.pending.getState());
-  const photographer = createPhotographer({ robot, storage, makeThumbnail });
+  const photographer = createPhotographer({ robot, storage, imaging });
   const runner = createRunner({ robot, storage, photographer });
   const health = watchHealth(robot, clock);
   const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
@@ -78,6 +78,7 @@ export function createSession(
 
   async function close(): Promise<PendingMotion | null> {
     lastSeenMap.close();
+    photographer.subjects.close();
     health.close();
     // Side by side, so that stopping the robot does not wait for storage.
     const [, left] = await Promise.all([runner.close(), robot.close()]);

@@ -5,10 +5,12 @@ import type { ReactNode } from 'react';
 import { countOf } from '@/lib/base/text';
 import type { TeachSession } from '@/lib/capture/teach';
 import { useCameraChoices } from '@/store/camera';
+import { useMission } from '@/store/missions';
 import { showToast } from '@/store/toasts';
 
 import { useEndTeachSession } from './startTeaching';
 import { useTaughtWaypoints } from './useTaughtWaypoints';
+import { MarkSubjectButton } from '../../photos/markSubject';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 
@@ -18,6 +20,7 @@ function OpenTeachSession({
   teachSession: TeachSession;
 }): ReactNode {
   const count = useTaughtWaypoints(mission.id).length;
+  const lastStep = useMission(mission.id).data?.steps.at(-1);
   const endTeachSession = useEndTeachSession();
 
   function finish(): void {
@@ -35,6 +38,9 @@ function OpenTeachSession({
       detail={waypoint ? waypoint.label : `${mission.name} · ${countOf(count, 'waypoint')}`}
       testID="teachSession"
     >
+      {!waypoint && lastStep?.type === 'capture' && (
+        <MarkSubjectButton stepId={lastStep.id} variant="bare" hidesLabel="whenNarrow" />
+      )}
       <Button
         label={waypoint ? 'Cancel' : 'Done'}
         variant="bare"

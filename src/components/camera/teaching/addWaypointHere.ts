@@ -1,18 +1,24 @@
-import { markTaughtPose, type Taught, teachWaypoint } from '@/lib/capture/teach';
+import { markTaughtPose, offerName, type Taught, teachWaypoint } from '@/lib/capture/teach';
 import { useCameraChoices } from '@/store/camera';
 import type { Session } from '@/store/session';
-import { storage } from '@/store/stored';
 import { showToast } from '@/store/toasts';
 
 import { chooseMission } from './chooseMission';
+import { markSubject } from '../../photos/markSubject';
 import { askName } from '../../ui/overlays/askName';
 
-async function announce({ waypoint, photoProblem }: Taught, verb: string): Promise<void> {
+async function announce({ waypoint, references }: Taught, verb: string): Promise<void> {
   const done = `Waypoint ${waypoint.number} ${verb}`;
-  showToast({ text: `${done}: ${waypoint.label}`, tone: 'success' });
-  const problem = await photoProblem;
-  if (problem !== null)
+  const text = `${done}: ${waypoint.label}`;
+  showToast({ text, tone: 'success' });
+  const { photos, problem } = await references;
+  const unmarked = photos.find(({ stepId, subjectBox }) => stepId !== null && !subjectBox);
+  if (problem !== null) {
     showToast({ text: `${done}, with no reference photo. ${problem}`, tone: 'warning' });
+  } else if (unmarked) {
+    const link = { label: 'Mark subject', onPress: () => void markSubject(unmarked) };
+    showToast({ text, tone: 'success', link });
+  }
 }
 
 /** Marks the spot at once, then asks for the mission, the first time, and for the name. */
@@ -21,14 +27,13 @@ export async function addWaypointHere(
   topic: string,
   endTeachSession: () => unknown,
 ): Promise<void> {
-  const parts = { ...session, storage: storage() };
-  const spot = markTaughtPose(parts, topic);
+  const begun = useCameraChoices.getState().teachSession;
+  const spot = markTaughtPose(session, topic, begun?.captures);
   if (!spot) {
     const text = 'Not localized, so there is no pose to teach. Set the pose in Mapping.';
     return showToast({ text, tone: 'warning' });
   }
-  const teachSession =
-    useCameraChoices.getState().teachSession ?? (await chooseMission(session.profile.id));
+  const teachSession = begun ?? (await chooseMission(session));
   if (!teachSession) return;
   useCameraChoices.setState({ teachSession });
   const isSaved = await askName({
@@ -36,9 +41,9 @@ export async function addWaypointHere(
       ? 'Move this waypoint here'
       : `Add waypoint here, to “${teachSession.mission.name}”`,
     hint: teachSession.waypoint ? 'Its steps and earlier photos stay with it.' : undefined,
-    initial: teachSession.waypoint?.label,
+    initial: await offerName(session, teachSession),
     async save(label) {
-      const taught = await teachWaypoint(parts, teachSession, label, spot);
+      const taught = await teachWaypoint(session, teachSession, label, spot);
       void announce(taught, teachSession.waypoint ? 'moved' : 'added');
     },
   });

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 
 import { countOf } from '@/lib/base/text';
-import type { TeachSession } from '@/lib/capture/teach';
-import { listMissionSummaries, type MissionSummary } from '@/lib/db/missions';
+import { missionsToTeach, type TeachSession } from '@/lib/capture/teach';
 import { freeName } from '@/lib/model/freeName';
+import type { MissionSummary } from '@/store/missions';
 import { showOverlay } from '@/store/overlays';
-import { storage } from '@/store/stored';
+import type { Session } from '@/store/session';
 
 import { SECTIONS } from '../../shell/navigation';
 import { Button } from '../../ui/Button';
@@ -46,9 +46,8 @@ function askWhich(missions: MissionSummary[]): Promise<MissionSummary | 'new' | 
 }
 
 /** Null where the operator cancels. */
-export async function chooseMission(profileId: string): Promise<TeachSession | null> {
-  const { db, newId } = storage();
-  const missions = await listMissionSummaries(db, profileId);
+export async function chooseMission(session: Session): Promise<TeachSession | null> {
+  const missions = await missionsToTeach(session);
   const choice = missions.length > 0 ? await askWhich(missions) : 'new';
   if (choice !== 'new') return choice ? { mission: choice, waypoint: null } : null;
   let teachSession: TeachSession | null = null;
@@ -58,7 +57,7 @@ export async function chooseMission(profileId: string): Promise<TeachSession | n
     async save(name) {
       teachSession = {
         mission: {
-          id: newId(),
+          id: session.storage.newId(),
           name: freeName(
             name,
             missions.map((other) => other.name),

@@ -42,7 +42,7 @@ export async function teach(editor: Editor, waypointId?: string): Promise<void> 
   const { draft, base } = editor.state.getState();
   const step = base.steps.find(({ id }) => id === waypointId);
   const mission = { id: editor.key.id, name: draft.name.trim() };
-  startTeaching(mission, step?.type === 'waypoint' ? step : undefined);
+  startTeaching(mission, step?.type === 'waypoint' ? step : null, base.steps);
 }
 
 /** A refusal names a place in the file, so it stays on screen until it has been read. */

@@ -5,15 +5,19 @@ import { useRobotValue, useSession } from '@/store/session';
 
 import { FieldGroup, type StepFieldsProps } from './FieldGroup';
 import { FailureFields, LabelField } from './commonFields';
+import { CaptureSubject } from '../../photos/CaptureSubject';
 import { FieldRow } from '../../ui/form/FormLayout';
 import { TextField } from '../../ui/form/TextField';
+import { useEditorState } from '../editor/editorContext';
 
 export function CaptureFields({ control }: StepFieldsProps): ReactNode {
   const { imageTopic, namespace } = useSession().profile;
+  const stepId = useEditorState(({ openId }) => openId);
   const catalog = useRobotValue((robot) => robot.discovery.catalog);
   return (
     <>
       <LabelField control={control} />
+      {stepId !== null && <CaptureSubject stepId={stepId} />}
       <FieldGroup control={control} names={['unit', 'low', 'high']}>
         <FieldRow>
           <TextField

@@ -58,7 +58,14 @@ function NameDialog(props: NameRequest & { close(isSaved: boolean): void }): Rea
         </>
       }
     >
-      <TextField control={control} name="name" label="Name" autoFocus onSubmitEditing={submit} />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={submit}
+      />
       {hint !== undefined && (
         <Text variant="secondary" tone="second">
           {hint}

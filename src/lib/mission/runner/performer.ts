@@ -67,6 +67,7 @@ export function createPerformer(parts: PerformerParts): Performer {
       robot,
       photographer,
       clock,
+      run: { plan, state },
       attempt,
       waypoint: waypoint?.type === 'waypoint' ? waypoint : null,
       signal,

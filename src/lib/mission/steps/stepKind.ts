@@ -6,7 +6,7 @@ import type { Outcome } from '../../robot/outcome';
 import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome } from '../events';
 import type { StepActivity } from '../progress/activity';
-import type { Attempt } from '../state';
+import type { Attempt, Run } from '../state';
 
 /** `takeover` is the stick or a goal sent by hand. `outage` is link loss or leaving the screen. */
 export type Interruption = 'pause' | 'takeover' | 'outage';
@@ -16,6 +16,8 @@ export interface StepContext {
   photographer: Photographer;
   /** The run's own. */
   clock: Clock;
+  /** As it stood when the attempt began. */
+  run: Run;
   attempt: Attempt;
   /** The waypoint that the step is, or belongs to. */
   waypoint: StepOf<'waypoint'> | null;

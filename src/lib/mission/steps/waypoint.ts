@@ -2,6 +2,7 @@ import { type StepContext, type StepKind, toAttemptOutcome } from './stepKind';
 import { distanceM } from '../../base/geometry/pose';
 import { formatDistance } from '../../base/text';
 import type { StepOf } from '../../model/mission';
+import { capturesOf } from '../../model/stepGroups';
 import { stepTitle } from '../../model/stepTitle';
 import { poseOf } from '../../robot/localization/localization';
 import { untilSettled } from '../../robot/localization/settling';
@@ -13,6 +14,8 @@ import { createLegTracker } from '../progress/legTracker';
 /** Progress is sampled, so that Nav2's 100 messages a second do not each reach the screen. */
 const SAMPLE_PERIOD_MS = 500;
 const TURNING_GUESS_MS = 4000;
+/** A camera that still shows at the waypoint what it showed from here has frozen. */
+const GLANCE_FROM_M = 1;
 
 /** Nav2's stock goal tolerance. A pose within it confirms an arrival, with no need to wait. */
 const ARRIVED_WITHIN_M = 0.25;
@@ -60,10 +63,16 @@ async function travel(
   const { robot, clock, signal, report, onGoalIdentified } = context;
   const track = createLegTracker(step.pose);
   let feedback: GoalProgress | null = null;
+  const cameras = new Set(
+    capturesOf(context.run.plan.mission.steps, step.id).map(({ target }) => target),
+  );
   const sample = (): void => {
     const isHeard = robot.connection.status.getState() === 'connected';
     const pose = poseOf(robot.localization.estimate.getState());
     report(track({ atMs: clock.uptimeMs(), isHeard, feedback, pose }));
+    if (!pose || distanceM(pose, step.pose) > GLANCE_FROM_M) return;
+    for (const topic of cameras) robot.camera.glance(topic || robot.profile.imageTopic);
+    cameras.clear();
   };
   sample();
   const stopSampling = clock.every(SAMPLE_PERIOD_MS, sample);

@@ -14,13 +14,18 @@ export interface CameraFrame {
 export interface CameraView {
   frame: CameraFrame | null;
   framesPerSec: number;
-  /** Why there is no picture, or why this one is old. */
+  /** Why there is no frame, or why this one is old. */
   notice: string | null;
 }
 
-export type FreshFrame =
-  | { kind: 'frame'; frame: CameraFrame; isVerifiedFresh: boolean }
-  | { kind: 'none'; message: string };
+export interface TakenFrame {
+  frame: CameraFrame;
+  isVerifiedFresh: boolean;
+  /** The camera sent the very same one while the robot was elsewhere. */
+  isFrozen: boolean;
+}
+
+export type FreshFrame = ({ kind: 'frame' } & TakenFrame) | { kind: 'none'; message: string };
 
 /** Topics are given as in the profile; its namespace is applied. */
 export interface Camera {
@@ -29,4 +34,6 @@ export interface Camera {
   watch(topic: string): Unsubscribe;
   /** The first frame made after this call. It waits until the signal aborts. */
   takeFresh(topic: string, signal: AbortSignal): Promise<FreshFrame>;
+  /** Looks at one frame while the robot still drives, so that a capture can tell a frozen camera. */
+  glance(topic: string): void;
 }

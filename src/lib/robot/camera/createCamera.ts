@@ -1,4 +1,5 @@
 import type { Camera, FreshFrame } from './camera';
+import { createFrameMemory } from './frameMemory';
 import { takeFreshFrame } from './freshFrame';
 import { createLiveView } from './liveView';
 import { createPictureSource, type PictureSource } from './pictureSource';
@@ -9,14 +10,22 @@ import type { Discovery } from '../discovery/discovery';
 import type { Localization } from '../localization/localization';
 import type { PartContext } from '../robot';
 
+const GLANCE_MS = 2000;
+
 /** Holds one subscription at a time: captures take turns, and the live view gives way to them. */
 export function createCamera(
   context: PartContext,
   { discovery, localization }: { discovery: Discovery; localization: Localization },
 ): Camera {
   const { profile, clock, closed } = context;
-  const source = createPictureSource(context, discovery);
-  const live = createLiveView(clock, localization.latestStampMs);
+  const memory = createFrameMemory(localization);
+  const subscribe = createPictureSource(context, discovery);
+  const source: PictureSource = (request, listener) =>
+    subscribe(request, (picture) => {
+      if (picture.kind === 'frame') memory.note(picture.frame, !!picture.isFirst);
+      listener(picture);
+    });
+  const live = createLiveView(clock, memory, localization.latestStampMs);
   const watchers = new Set<{ topic: string }>();
   let viewing: { topic: string; end: Unsubscribe } | null = null;
   let captureCount = 0;
@@ -41,7 +50,7 @@ export function createCamera(
     });
 
   async function takeInTurn(topic: string, signal: AbortSignal): Promise<FreshFrame> {
-    const parts = { source: sourceSharedWithView, localization, clock };
+    const parts = { source: sourceSharedWithView, memory, localization, clock };
     const turn = lastTurn.then(() => takeFreshFrame(parts, topic, signal));
     const isOurTurn = firstValue<true>(clock, { signal }, (report) => {
       void lastTurn.then(() => report(true));
@@ -62,6 +71,12 @@ export function createCamera(
         watchers.delete(watcher);
         updateView();
       };
+    },
+    glance(shortTopic) {
+      const topic = inNamespace(profile, shortTopic);
+      if (topic === watchedTopic()) return;
+      const limits = { timeoutMs: GLANCE_MS, signal: closed };
+      void firstValue(clock, limits, (report) => source({ topic }, report));
     },
     async takeFresh(topic, signal) {
       captureCount += 1;

@@ -1,6 +1,7 @@
 import type { CameraFrame, FreshFrame } from './camera';
+import type { FrameMemory } from './frameMemory';
 import type { PictureSource } from './pictureSource';
-import { isFrozen } from './pictures';
+import { isRepublished } from './pictures';
 import { formatDuration } from '../../base/text';
 import type { Clock } from '../../base/time/clock';
 import { firstValue } from '../../base/time/waiting';
@@ -13,18 +14,27 @@ export interface FrameSearch {
     limits: { throttleMs?: number; timeoutMs?: number },
     onFrame: (frame: CameraFrame, choose: (frame: CameraFrame) => void) => void,
   ): Promise<CameraFrame | null>;
-  isFrozen(frame: CameraFrame, earlier: CameraFrame): boolean;
+  isRepublished(frame: CameraFrame, earlier: CameraFrame): boolean;
+  /** Whether it is known to send more than one frame, so that a lone one means that it has stopped. */
+  isStream(): boolean;
   noteStopped(): void;
   noteLate(ageMs: number): void;
   end(frame: CameraFrame | null, isVerifiedFresh: boolean): FreshFrame;
 }
 
+export interface SearchParts {
+  source: PictureSource;
+  memory: FrameMemory;
+  localization: Localization;
+  clock: Clock;
+}
+
 export function startFrameSearch(
-  parts: { source: PictureSource; localization: Localization; clock: Clock },
+  parts: SearchParts,
   topic: string,
   signal: AbortSignal,
 ): FrameSearch {
-  const { source, localization, clock } = parts;
+  const { source, memory, localization, clock } = parts;
   let message = `No image on ${topic}`;
   let isRefused = false;
   return {
@@ -39,7 +49,8 @@ export function startFrameSearch(
         }),
       );
     },
-    isFrozen: (frame, earlier) => isFrozen(localization.latestStampMs(), frame, earlier),
+    isRepublished: (frame, earlier) => isRepublished(localization.latestStampMs(), frame, earlier),
+    isStream: () => memory.isStream(topic),
     noteStopped() {
       message = `No image on ${topic}: the camera only repeats an old frame`;
     },
@@ -48,7 +59,7 @@ export function startFrameSearch(
     },
     end: (frame, isVerifiedFresh) =>
       frame && !signal.aborted
-        ? { kind: 'frame', frame, isVerifiedFresh }
+        ? { kind: 'frame', frame, isVerifiedFresh, isFrozen: memory.isFrozen(topic) }
         : { kind: 'none', message },
   };
 }

@@ -1,10 +1,8 @@
-/* Which frame was made after a capture began. docs/capture.md has the rules. */
+/* Which frame was made after a capture began. */
 import type { CameraFrame, FreshFrame } from './camera';
-import { type FrameSearch, startFrameSearch } from './frameSearch';
-import type { PictureSource } from './pictureSource';
+import { type FrameSearch, type SearchParts, startFrameSearch } from './frameSearch';
 import { isSameExposure, lagBehind } from './pictures';
 import type { Clock } from '../../base/time/clock';
-import type { Localization } from '../localization/localization';
 
 /** A stamp further ahead of the robot's clock than this is on another clock. */
 const MOST_LEAD_MS = 1000;
@@ -45,7 +43,10 @@ async function secondFrame(
     if (!first) {
       [first, firstTookMs] = [next, tookMs];
       if (patienceMs !== undefined) cancelPatience = clock.after(patienceMs, () => choose(next));
-    } else if (!search.isFrozen(next, first) && tookMs - firstTookMs >= LEAST_SECOND_FRAME_GAP_MS) {
+    } else if (
+      !search.isRepublished(next, first) &&
+      tookMs - firstTookMs >= LEAST_SECOND_FRAME_GAP_MS
+    ) {
       choose(next);
     }
   });
@@ -59,18 +60,21 @@ async function frameOfRunningCamera(search: FrameSearch, clock: Clock): MaybeFra
   return (await secondFrame(search, clock))?.frame ?? null;
 }
 
-/** A lone frame that comes again, with the same stamp, to a new subscription is a latched one. */
+/** A lone frame that comes again to a new subscription is a latched one. */
 async function likelyFreshFrame(search: FrameSearch, clock: Clock): MaybeFrame {
   const found = await secondFrame(search, clock, SECOND_FRAME_WAIT_MS);
-  if (!found?.isLone || found.frame.stampMs === null) return found?.frame ?? null;
+  if (!found?.isLone) return found?.frame ?? null;
+  // A bridge that answers each subscriber with one unstamped frame would look latched for ever.
+  if (found.frame.stampMs === null && !search.isStream()) return found.frame;
   const limits = { throttleMs: THROTTLE_MS, timeoutMs: found.firstTookMs + REDELIVERY_WAIT_MS };
   const next = await search.listen(limits, (frame, choose) => choose(frame));
   if (!next) return found.frame;
-  return isSameExposure(next, found.frame) ? frameOfRunningCamera(search, clock) : next;
+  const isLatched = next.stampMs === found.frame.stampMs && next.base64 === found.frame.base64;
+  return isLatched ? frameOfRunningCamera(search, clock) : next;
 }
 
 export async function takeFreshFrame(
-  parts: { source: PictureSource; localization: Localization; clock: Clock },
+  parts: SearchParts,
   topic: string,
   signal: AbortSignal,
 ): Promise<FreshFrame> {

@@ -1,5 +1,6 @@
 import type { CameraFrame, CameraView } from './camera';
-import { isFrozen, isSameExposure, lagBehind, type Picture } from './pictures';
+import type { FrameMemory } from './frameMemory';
+import { isRepublished, isSameExposure, lagBehind, type Picture } from './pictures';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 
@@ -30,7 +31,11 @@ interface Watch {
   lagMs: number;
 }
 
-export function createLiveView(clock: Clock, latestStampMs: () => number | null): LiveView {
+export function createLiveView(
+  clock: Clock,
+  memory: FrameMemory,
+  latestStampMs: () => number | null,
+): LiveView {
   const view = createLive(NO_VIEW);
   let watch: Watch | null = null;
   let isPaused = false;
@@ -43,12 +48,17 @@ export function createLiveView(clock: Clock, latestStampMs: () => number | null)
     const ageMs = silentMs + lagMs;
     if (problem !== null && (!frame || ageMs >= OLD_AFTER_MS)) return problem;
     if (isPaused) return ageMs >= OLD_AFTER_MS ? 'Paused while a photo is taken' : null;
-    if (Math.min(silentMs, nowMs - expectedSinceMs) >= NO_IMAGE_AFTER_MS)
+    if (Math.min(silentMs, nowMs - expectedSinceMs) >= NO_IMAGE_AFTER_MS) {
+      memory.noteSilence(topic);
       return `No image on ${topic}`;
+    }
+    if (frame && memory.isFrozen(topic))
+      return 'Camera frozen: the robot has moved, and the picture has not';
     return frame && ageMs >= OLD_AFTER_MS ? `Picture is ${Math.floor(ageMs / 1000)} s old` : null;
   }
 
-  function framesPerSecOf({ arrivalsMs }: Watch): number {
+  function framesPerSecOf({ topic, arrivalsMs }: Watch): number {
+    if (memory.isFrozen(topic)) return 0;
     const nowMs = clock.uptimeMs();
     const [firstMs, ...later] = arrivalsMs.filter((atMs) => nowMs - atMs <= RATE_WINDOW_MS);
     const spanMs = (later.at(-1) ?? 0) - (firstMs ?? 0);
@@ -57,7 +67,7 @@ export function createLiveView(clock: Clock, latestStampMs: () => number | null)
 
   function isNews(picture: Picture & { kind: 'frame' }, shown: CameraFrame | null): boolean {
     const { frame, isFirst } = picture;
-    return !(isFirst ? isSameExposure(frame, shown) : isFrozen(latestStampMs(), frame, shown));
+    return !(isFirst ? isSameExposure(frame, shown) : isRepublished(latestStampMs(), frame, shown));
   }
 
   function refresh(): void {

@@ -17,9 +17,16 @@ export type PictureSource = (
   listener: (picture: Picture) => void,
 ) => Unsubscribe;
 
+/** Long enough for a run's next capture, and short enough for a camera that has been put right. */
+const REFUSAL_KEPT_MS = 15_000;
+
 /** A topic's type is asked first, since one raw frame would take the link for seconds. */
-export function createPictureSource({ link }: PartContext, discovery: Discovery): PictureSource {
+export function createPictureSource(
+  { link, clock }: PartContext,
+  discovery: Discovery,
+): PictureSource {
   const provenTopics = new Set<string>();
+  const refusals = new Map<string, { message: string; untilMs: number }>();
 
   return ({ topic, throttleMs }, listener) => {
     let unsubscribe: Unsubscribe | null = null;
@@ -29,7 +36,13 @@ export function createPictureSource({ link }: PartContext, discovery: Discovery)
     const onMessage = (message: unknown): void => {
       const picture = readPicture(topic, message, discovery.catalog.getState());
       if (picture.kind === 'frame') provenTopics.add(topic);
-      if (picture.kind === 'refused') release();
+      if (picture.kind === 'refused') {
+        refusals.set(topic, {
+          message: picture.message,
+          untilMs: clock.uptimeMs() + REFUSAL_KEPT_MS,
+        });
+        release();
+      }
       listener(picture.kind === 'frame' ? { ...picture, isFirst } : picture);
       isFirst = false;
     };
@@ -44,7 +57,11 @@ export function createPictureSource({ link }: PartContext, discovery: Discovery)
       if (link.status !== 'connected') return;
       const type = await (provenTopics.has(topic) ? null : discovery.topicType(`/${topic}`));
       if (isEnded || unsubscribe) return;
-      const refusal = topicRefusal(topic, type, discovery.catalog.getState());
+      const earlier = refusals.get(topic);
+      const refusal =
+        earlier && clock.uptimeMs() < earlier.untilMs
+          ? earlier.message
+          : topicRefusal(topic, type, discovery.catalog.getState());
       if (refusal !== null) return listener({ kind: 'refused', message: refusal });
       link.on(`message:${topic}`, onMessage);
       const delivery = 'pictures';

@@ -87,7 +87,7 @@ export function isSameExposure(one: CameraFrame, other: CameraFrame | null): boo
  * Whether a frame that was published again shows a camera that has stopped. Where no stamp of the
  * robot's moves, a fixed one says no more than a zero would.
  */
-export function isFrozen(
+export function isRepublished(
   robotMs: number | null,
   frame: CameraFrame,
   earlier: CameraFrame | null,

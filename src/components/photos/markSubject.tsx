@@ -1,0 +1,138 @@
+import Scan from 'lucide-react-native/icons/scan';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { errorWords } from '@/lib/base/text';
+import type { Distinctness } from '@/lib/capture/subjects';
+import type { CapturedImage } from '@/lib/model/photo';
+import { photoTitle } from '@/lib/report/photoWords';
+import { showOverlay } from '@/store/overlays';
+import { usePhotoToMark } from '@/store/photos';
+import { useSession } from '@/store/session';
+import { showToast, type Toast } from '@/store/toasts';
+import { radius, size, space, themedStyles } from '@/theme';
+
+import { SubjectCanvas } from './SubjectCanvas';
+import { Button, type ButtonProps } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { useRoom } from '../ui/useRoom';
+
+const MARKED: Record<Distinctness, Toast> = {
+  distinct: { text: 'Subject marked', tone: 'success' },
+  hasLookAlike: {
+    text: 'Subject marked. Something else in view looks like it, so check the whole photo now and then.',
+    tone: 'warning',
+  },
+  indistinct: {
+    text: 'Subject marked, but it is hard to tell from its surroundings. Take in a label or an edge beside it.',
+    tone: 'warning',
+  },
+};
+
+function SubjectDialog({ photo, close }: { photo: CapturedImage; close(): void }): ReactNode {
+  const styles = useStyles();
+  const { insets } = useRoom();
+  const { subjects } = useSession().photographer;
+  const markedBox = photo.kind === 'reference' ? photo.subjectBox : null;
+  const [box, setBox] = useState(markedBox);
+  const [isSaving, setSaving] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  async function save(change: () => Promise<Toast>): Promise<void> {
+    setSaving(true);
+    try {
+      showToast(await change());
+      close();
+    } catch (error) {
+      setProblem(`Could not save. ${errorWords(error)}`);
+      setSaving(false);
+    }
+  }
+  const remove = (): Promise<void> =>
+    save(() => subjects.unmark(photo).then(() => ({ text: 'Subject removed', tone: 'success' })));
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <View role="dialog" aria-label="Mark the subject" style={[styles.area, insets]}>
+        <View style={styles.card}>
+          <SubjectCanvas photo={photo} box={box} onChange={setBox} />
+          <View style={styles.side}>
+            <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+              <Text variant="section" role="heading" numberOfLines={2}>
+                {photoTitle(photo)}
+              </Text>
+              <Text variant="secondary" tone={problem ? 'danger' : 'second'} role="status">
+                {problem ??
+                  'Drag a box round what matters. Every photo from here is then shown cropped to it.'}
+              </Text>
+            </ScrollView>
+            {markedBox && (
+              <Button
+                label="Remove"
+                variant="danger"
+                testID="subject-remove"
+                disabled={isSaving}
+                onPress={remove}
+              />
+            )}
+            <View style={styles.actions}>
+              <Button label="Cancel" testID="dialog-cancel" style={styles.action} onPress={close} />
+              <Button
+                label="Save"
+                variant="primary"
+                testID="subject-save"
+                style={styles.action}
+                disabled={isSaving || !box}
+                onPress={() => box && save(async () => MARKED[await subjects.mark(photo, box)])}
+              />
+            </View>
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Lets the user drag a box on a capture's reference, or on a photo that then becomes it. */
+export function markSubject(photo: CapturedImage): Promise<void> {
+  return showOverlay((close) => <SubjectDialog photo={photo} close={() => close()} />);
+}
+
+/** Nothing, where the capture step has no photo yet. */
+export function MarkSubjectButton({
+  stepId,
+  ...look
+}: { stepId: string } & Partial<ButtonProps>): ReactNode {
+  const { data: photo } = usePhotoToMark(stepId);
+  return (
+    photo && (
+      <Button
+        label={photo.kind === 'reference' && photo.subjectBox ? 'Change subject' : 'Mark subject'}
+        icon={Scan}
+        testID="mark-subject"
+        onPress={() => void markSubject(photo)}
+        {...look}
+      />
+    )
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  // The top bar stays clear for Stop.
+  area: { position: 'absolute', padding: space.sm, paddingTop: size.bar },
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.md,
+    padding: space.md,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: size.border,
+    borderRadius: radius.card,
+  },
+  side: { width: 2 * size.toolWidth, gap: space.sm },
+  words: { gap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+}));

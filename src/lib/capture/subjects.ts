@@ -1,0 +1,165 @@
+/* Each capture's subject: marking it, and looking for it in new photos and in earlier ones. */
+import type { GreySource, Imaging } from './imaging';
+import { isOffPose } from './photoMarks';
+import { photoPath } from './photoPaths';
+import { storePhoto } from './photoStore';
+import {
+  assess,
+  ASSESSED_FLAGS,
+  type Assessment,
+  type Reference,
+  studyReference,
+} from './subject/assess';
+import { findSubject } from './subject/findSubject';
+import { SEARCH_WIDTH_PX } from './subject/grey';
+import type { WholeFrame } from './wholeFrame';
+import { logError } from '../base/diagnostics';
+import { offsetBetween } from '../base/geometry/pose';
+import { newestOnly, runSliced } from '../base/time/slices';
+import { sleep } from '../base/time/waiting';
+import {
+  listMarkedCaptureIds,
+  listUnsearchedPhotos,
+  saveSearches,
+  saveSubject,
+} from '../db/photoSubjects';
+import { findCaptureReference } from '../db/photos';
+import type { Storage } from '../db/storage';
+import { type Box, type CapturedImage, NO_REVIEW, type PhotoFiling } from '../model/photo';
+
+/** Screens read their photos again after each write. */
+const SEARCHES_PER_WRITE = 8;
+
+const NOT_ASSESSED: Assessment = { flags: [], subjectBox: null, isSearched: false };
+
+/** How well a marked box can be told from the rest of its own reference. */
+export type Distinctness = 'distinct' | 'hasLookAlike' | 'indistinct';
+
+export interface Subjects {
+  /** It never rejects: a frame that cannot be looked at gets no flag, and is searched later. */
+  assess(frame: WholeFrame, filing: PhotoFiling): Promise<Assessment>;
+  /** A photo that is not a reference becomes its capture's, as a copy. */
+  mark(photo: CapturedImage, box: Box): Promise<Distinctness>;
+  unmark(reference: CapturedImage): Promise<void>;
+  close(): void;
+}
+
+function showsSameView(one: CapturedImage, other: CapturedImage): boolean {
+  const offset =
+    one.waypoint &&
+    other.waypoint &&
+    offsetBetween(one.waypoint.taughtPose, other.waypoint.taughtPose);
+  return one.topic === other.topic && !(offset && isOffPose(offset));
+}
+
+async function copyAsReference(storage: Storage, photo: CapturedImage): Promise<CapturedImage> {
+  const key = { id: storage.newId(), profileId: photo.profileId };
+  const reference: CapturedImage = {
+    ...photo,
+    ...key,
+    ...NO_REVIEW,
+    ...NOT_ASSESSED,
+    kind: 'reference',
+    runId: null,
+    lap: null,
+    filePath: photoPath(key, photo.format),
+    thumbnailPath: null,
+    flags: photo.flags.filter((flag) => !ASSESSED_FLAGS.includes(flag)),
+  };
+  await storePhoto(storage, reference, await storage.files.read(photo.filePath));
+  return reference;
+}
+
+export function createSubjects(storage: Storage, profileId: string, imaging: Imaging): Subjects {
+  const { db, clock } = storage;
+  let isClosed = false;
+  let lastStudy: { key: string; reference: Reference } | null = null;
+
+  async function study({ id, filePath, subjectBox }: CapturedImage): Promise<Reference> {
+    const key = JSON.stringify([id, subjectBox]);
+    if (lastStudy?.key === key) return lastStudy.reference;
+    const grey = await imaging.readGrey({ filePath }, SEARCH_WIDTH_PX);
+    const reference = await runSliced(clock, studyReference(grey, subjectBox));
+    lastStudy = { key, reference };
+    return reference;
+  }
+
+  async function assessAgainst(
+    source: GreySource,
+    reference: Reference | null,
+  ): Promise<Assessment> {
+    return runSliced(clock, assess(await imaging.readGrey(source, SEARCH_WIDTH_PX), reference));
+  }
+
+  /** A photo from before its capture was moved is not to blame for lacking the new subject. */
+  async function searched(
+    photo: CapturedImage,
+    marked: CapturedImage,
+    reference: Reference,
+  ): Promise<CapturedImage> {
+    try {
+      const { flags, subjectBox } = await assessAgainst(photo, reference);
+      if (!subjectBox && !showsSameView(photo, marked)) return photo;
+      const others = photo.flags.filter((flag) => !ASSESSED_FLAGS.includes(flag));
+      return { ...photo, subjectBox, flags: [...others, ...flags] };
+    } catch (error) {
+      logError('storage', `search the photo ${photo.id}`, error);
+      return photo;
+    }
+  }
+
+  /** False where the capture has none left to search. */
+  async function searchNewest(stepId: string): Promise<boolean> {
+    const marked = await findCaptureReference(db, profileId, stepId);
+    if (!marked?.subjectBox) return false;
+    const done: CapturedImage[] = [];
+    for (const photo of await listUnsearchedPhotos(db, marked, SEARCHES_PER_WRITE)) {
+      await sleep(clock, 0);
+      if (isClosed) return false;
+      done.push(await searched(photo, marked, await study(marked)));
+    }
+    if (done.length > 0 && !isClosed) await saveSearches(db, marked, done);
+    return done.length > 0;
+  }
+
+  /** The captures take turns, so that a long history holds up no other's last photos. */
+  const earlierPhotos = newestOnly<void>(async () => {
+    const complain = (error: unknown): void => logError('storage', 'search earlier photos', error);
+    const stepIds = await listMarkedCaptureIds(db, profileId).catch(complain);
+    let isMoreLeft = false;
+    for (const stepId of stepIds ?? []) {
+      if (!isClosed && (await searchNewest(stepId).catch(complain))) isMoreLeft = true;
+    }
+    if (isMoreLeft) earlierPhotos.offer();
+  });
+  earlierPhotos.offer();
+
+  return {
+    async assess(frame, { kind, stepId }) {
+      try {
+        const isCompared = stepId !== null && (kind === 'step' || kind === 'reference');
+        const marked = isCompared ? await findCaptureReference(db, profileId, stepId) : null;
+        return await assessAgainst(
+          frame,
+          marked?.topic === frame.topic ? await study(marked) : null,
+        );
+      } catch (error) {
+        logError('storage', 'look at a new photo', error);
+        return NOT_ASSESSED;
+      }
+    },
+    async mark(photo, box) {
+      const subject = (await study({ ...photo, subjectBox: box })).subject!;
+      const finding = await runSliced(clock, findSubject(subject, subject.reference));
+      const reference = photo.kind === 'reference' ? photo : await copyAsReference(storage, photo);
+      await db.write(['photos'], (sql) => saveSubject(sql, reference, box));
+      earlierPhotos.offer();
+      if (finding.kind !== 'found') return 'indistinct';
+      return subject.lookAlikes.length > 0 ? 'hasLookAlike' : 'distinct';
+    },
+    unmark: (reference) => db.write(['photos'], (sql) => saveSubject(sql, reference, null)),
+    close() {
+      isClosed = true;
+    },
+  };
+}

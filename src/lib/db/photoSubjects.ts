@@ -1,0 +1,66 @@
+/* A capture's marked subject, and the photos that have yet to be searched for it. */
+import type { Database, SqlReader, SqlWriter } from './database';
+import { NEWEST_FIRST, selectPhotos } from './photos';
+import type { Box, CapturedImage } from '../model/photo';
+
+type CaptureKey = Pick<CapturedImage, 'profileId' | 'stepId'>;
+
+const STEP_PHOTOS = `profile_id = ? AND step_id = ? AND kind = 'step'`;
+
+/** Without a box, what was found or missed in the capture's photos is forgotten too. */
+export async function saveSubject(
+  sql: SqlWriter,
+  reference: CapturedImage,
+  box: Box | null,
+): Promise<void> {
+  const capture = [reference.profileId, reference.stepId];
+  await sql.run('UPDATE photos SET subject_box = ? WHERE id = ?', [
+    box && JSON.stringify(box),
+    reference.id,
+  ]);
+  const forgetting = `, subject_box = NULL, flags = (SELECT json_group_array(value) FROM json_each(flags)
+    WHERE value NOT IN ('subjectCutOff', 'subjectUnconfirmed', 'blurred'))`;
+  await sql.run(
+    `UPDATE photos SET is_searched = 0 ${box ? '' : forgetting} WHERE ${STEP_PHOTOS}`,
+    capture,
+  );
+}
+
+/** Those that have a subject, or had one before they were taught again. */
+export async function listMarkedCaptureIds(sql: SqlReader, profileId: string): Promise<string[]> {
+  const query = `SELECT DISTINCT step_id AS id FROM photos INDEXED BY photos_marked
+    WHERE profile_id = ? AND kind = 'reference' AND subject_box IS NOT NULL AND step_id IS NOT NULL`;
+  return (await sql.all<{ id: string }>(query, [profileId])).map(({ id }) => id);
+}
+
+export function listUnsearchedPhotos(
+  sql: SqlReader,
+  { profileId, stepId }: CaptureKey,
+  limit: number,
+): Promise<CapturedImage[]> {
+  const clauses = `INDEXED BY photos_not_searched WHERE ${STEP_PHOTOS} AND is_searched = 0 ${NEWEST_FIRST} LIMIT ?`;
+  return selectPhotos(sql, clauses, [profileId, stepId, limit]);
+}
+
+/** Nothing is saved where the subject has been marked anew meanwhile. */
+export function saveSearches(
+  db: Database,
+  reference: CapturedImage,
+  photos: readonly CapturedImage[],
+): Promise<void> {
+  return db.write(['photos'], async (sql) => {
+    for (const { id, flags, subjectBox } of photos) {
+      await sql.run(
+        `UPDATE photos SET flags = ?, subject_box = ?, is_searched = 1 WHERE id = ?
+         AND (SELECT json(subject_box) FROM photos WHERE id = ?) = json(?)`,
+        [
+          JSON.stringify(flags),
+          subjectBox && JSON.stringify(subjectBox),
+          id,
+          reference.id,
+          JSON.stringify(reference.subjectBox),
+        ],
+      );
+    }
+  });
+}

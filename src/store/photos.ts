@@ -1,0 +1,21 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { findPhotoToMark, findReferencePhoto } from '@/lib/db/photos';
+import type { CapturedImage } from '@/lib/model/photo';
+
+import { useSession } from './session';
+import { useStored } from './stored';
+
+export function useWaypointReference(waypointId: string): UseQueryResult<CapturedImage | null> {
+  const { id } = useSession().profile;
+  return useStored(['photos'], ['waypointReference', id, waypointId], (db) =>
+    findReferencePhoto(db, id, waypointId),
+  );
+}
+
+export function usePhotoToMark(stepId: string): UseQueryResult<CapturedImage | null> {
+  const { id } = useSession().profile;
+  return useStored(['photos'], ['photoToMark', id, stepId], (db) =>
+    findPhotoToMark(db, id, stepId),
+  );
+}
