@@ -52,7 +52,7 @@ export function TextField<Values extends FieldValues, Output>(
           testID={`field-${fieldName(name)}`}
           aria-label={label}
           value={String(value ?? '')}
-          onChangeText={onChange}
+          onChangeText={(typed) => void onChange(typed)}
           onBlur={onBlur}
           isFaulty={fieldState.invalid}
           style={styles.input}

@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+
+import { checkSaveBookmark, keepBookmark } from '@/lib/session/bookmarks';
+import type { Checked } from '@/lib/session/checked';
+import { checkDeleteMission, wholeRun } from '@/lib/session/missions';
+import { checkDeleteProfile } from '@/lib/session/profiles';
+import { checkRun } from '@/lib/session/startRun';
+import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { agree, sessionRig } from '@test/support/sessionRig';
+import { saveMission } from '@test/support/storage';
+
+const asked = (checked: Checked<unknown>) =>
+  checked.kind === 'ready' ? checked.questions.map(({ message }) => message).join() : null;
+
+test('deleting a run’s mission or robot, or moving its bookmark, says what becomes of the run', async () => {
+  const rig = await sessionRig();
+  const session = rig.session();
+  const dock = await keepBookmark(session, aBookmark({ pose: aPose(5, 0) }));
+  const mission = aMission([aStep('waypoint', { bookmarkId: dock.id, pose: dock.pose })]);
+  await saveMission(session.storage.db, mission);
+  const questions = () =>
+    [
+      checkDeleteMission(session, { ...mission, stepCount: 1 }),
+      checkDeleteProfile(rig.sessions, aProfile()),
+      checkSaveBookmark(session, { ...dock, pose: aPose(1, 1) }),
+    ].map(asked);
+  expect(questions().join()).not.toMatch(/running|paused|old place/);
+
+  const checking = checkRun(session, () => wholeRun(session, mission.id));
+  await rig.clock.advanceThrough(checking.then(agree));
+  await rig.clock.advance(500);
+  expect(questions()).toEqual([
+    expect.stringContaining('It is running now'),
+    expect.stringContaining('Patrol is running on it now'),
+    expect.stringContaining('keeps the old place of Dock'),
+  ]);
+  expect(asked(checkSaveBookmark(session, { ...dock, label: 'Charger' }))).toBe('');
+
+  session.runner.pause();
+  await rig.clock.advance(3000);
+  expect(questions()[1]).toContain('Patrol is paused on it now');
+});
