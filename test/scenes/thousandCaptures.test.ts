@@ -6,7 +6,7 @@ import type { CaptureResult } from '@/lib/capture/photographer';
 import { reconcilePhotos } from '@/lib/capture/reconcile';
 import { listRunPhotos } from '@/lib/db/photos';
 import { aPose } from '@test/support/builders';
-import { GREY_JPEG, madeAtOf } from '@test/support/cameraBridge';
+import { madeAtOf } from '@test/support/cameraBridge';
 import { cameraRig, TOPIC } from '@test/support/cameraRig';
 import { testImaging } from '@test/support/imaging';
 import { killedAfter } from '@test/support/mortal';
