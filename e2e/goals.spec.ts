@@ -62,7 +62,7 @@ test('a goal outside the known map asks again, and Stop works over that dialog',
   const { port, simulator } = await startRobot({ world: ROOM, speedMps: 0.05 });
   await app.connect(port);
   await sendSlowGoal(app);
-  await placeGoal(app, { x: 330, y: 0 }, { x: -30, y: 0 });
+  await placeGoal(app, { x: 295, y: 0 }, { x: -30, y: 0 });
   await app.tap('goal-send');
   await expect(app.page.getByRole('dialog')).toContainText('outside the known map');
   await app.tap('stop');

@@ -32,11 +32,12 @@ export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle
 
 /**
  * `isNarrow` is a small phone, or one that its notch or large text leaves as little room, where
- * small buttons lose their labels. `isShort` is any phone.
+ * small buttons lose their labels. `isShort` is any phone. `isUpright` is a portrait window, which
+ * a tablet or a split screen can give whatever the app asks for.
  */
-export function useBreakpoints(): { isNarrow: boolean; isShort: boolean } {
+export function useBreakpoints(): { isNarrow: boolean; isShort: boolean; isUpright: boolean } {
   const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const widthForWords = (width - left - right) / Math.min(fontScale, MAX_FONT_SCALE);
-  return { isNarrow: widthForWords < 720, isShort: height < 500 };
+  return { isNarrow: widthForWords < 720, isShort: height < 500, isUpright: width < height };
 }

@@ -8,7 +8,7 @@ import { watchDriveKeys } from '@/platform/driveKeys';
 import { useOverlay } from '@/store/overlays';
 import { usePreferences } from '@/store/preferences';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
-import { size, space, STICK_INSET } from '@/theme';
+import { size, space, STICK_INSET, useBreakpoints } from '@/theme';
 
 import { Joystick } from './Joystick';
 import { useStickHold } from './useStickHold';
@@ -75,6 +75,7 @@ export function DrivePad({ onStickTouch, children }: Props): ReactNode {
   const isSlow = usePreferences((preferences) => preferences.isDrivingSlowly);
   const canDrive = isConnected && !isCovered;
   const viewButtonsWidth = useViewButtonsWidthInFooter();
+  const { isUpright } = useBreakpoints();
   useKeyboardDriving(canDrive);
   return (
     <>
@@ -91,7 +92,9 @@ export function DrivePad({ onStickTouch, children }: Props): ReactNode {
           onPress={() => usePreferences.setState({ isDrivingSlowly: !isSlow })}
         />
       </View>
-      <View style={[styles.notes, { marginRight: viewButtonsWidth }]}>
+      <View
+        style={[styles.notes, isUpright ? styles.aboveStick : { marginRight: viewButtonsWidth }]}
+      >
         {isConnected ? (
           <CommandedSpeed />
         ) : (
@@ -119,5 +122,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     pointerEvents: 'box-none',
   },
+  aboveStick: { position: 'absolute', left: 0, right: 0, bottom: size.tabletJoystick + space.sm },
   reading: { minHeight: size.chip, paddingHorizontal: space.md, pointerEvents: 'none' },
 });

@@ -2,10 +2,10 @@ import { usePathname } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MenuIcon from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useOptionalSession } from '@/store/session';
-import { size, space } from '@/theme';
+import { size, space, useBreakpoints } from '@/theme';
 
 import { LinkBadge } from './LinkBadge';
 import { goBack, openSection, type Section, SECTIONS } from './navigation';
@@ -71,9 +71,10 @@ function WayBack({ parent }: Pick<TopBarProps, 'parent'>): ReactNode {
 }
 
 export function TopBar({ title, parent, actions }: TopBarProps): ReactNode {
+  const { isUpright } = useBreakpoints();
   return (
     <View style={styles.bar}>
-      <Island style={styles.lead}>
+      <Island style={[styles.lead, isUpright && styles.twoButtons]}>
         <MainMenu />
         <WayBack parent={parent} />
         {title !== undefined && (
@@ -83,7 +84,13 @@ export function TopBar({ title, parent, actions }: TopBarProps): ReactNode {
         )}
       </Island>
       <View style={styles.gap} />
-      {actions}
+      {isUpright ? (
+        <ScrollView horizontal style={styles.scroll} contentContainerStyle={styles.actions}>
+          {actions}
+        </ScrollView>
+      ) : (
+        actions
+      )}
       <LinkBadge />
     </View>
   );
@@ -101,6 +108,9 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   lead: { flexShrink: 1 },
+  twoButtons: { minWidth: 2 * size.target },
+  scroll: { flexGrow: 0 },
+  actions: { alignItems: 'center', gap: space.sm },
   title: { flexShrink: 1, paddingLeft: space.xs, paddingRight: space.lg },
   gap: { flex: 1, marginLeft: -space.sm, pointerEvents: 'none' },
 });

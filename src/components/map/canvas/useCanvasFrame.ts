@@ -3,8 +3,10 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Insets } from '@/lib/base/geometry/viewport';
-import { size, space, STICK_INSET } from '@/theme';
+import { size, space, STICK_INSET, useBreakpoints } from '@/theme';
 
+/** The stick and the switches beside it. */
+const DRIVE_PAD_WIDTH = size.joystick + size.toolHeight + space.lg;
 /** The bar, five tools and the view buttons under them. */
 const HEIGHT_FOR_A_FULL_COLUMN = size.bar + 5 * (size.toolHeight + 6) + size.target + space.sm;
 
@@ -38,19 +40,20 @@ export function useViewButtonsWidthInFooter(): number {
 export function useCanvasFrame(isFullScreen: boolean, hasButtons: boolean): CanvasFrame {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const fitsUnderTools = useFitsUnderTools();
+  const { isUpright } = useBreakpoints();
   return useMemo(() => {
     if (!isFullScreen) return hasButtons ? OVER_BUTTONS : IN_A_CARD;
     return {
       insets: {
         top: top + size.bar,
         right: right + size.toolStrip,
-        bottom,
-        left: left + STICK_INSET + size.joystick + space.sm,
+        bottom: bottom + (isUpright ? size.tabletJoystick + space.sm : 0),
+        left: left + (isUpright ? 0 : STICK_INSET + DRIVE_PAD_WIDTH),
       },
       corner: {
         right: right + (fitsUnderTools ? space.sm : size.toolStrip),
         bottom: bottom + space.sm,
       },
     };
-  }, [isFullScreen, hasButtons, top, right, bottom, left, fitsUnderTools]);
+  }, [isFullScreen, hasButtons, top, right, bottom, left, fitsUnderTools, isUpright]);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSafetyBox } from '@/store/overlays';
-import { radius, size, space, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
 
 import { Text } from '../Text';
 import { FormScroll } from '../form/FormScroll';
@@ -20,10 +20,18 @@ interface Props {
 export function Dialog({ title, children, actions, isWide }: Props): ReactNode {
   const styles = useStyles();
   const { insets, isCramped } = useRoom();
+  const { isUpright } = useBreakpoints();
   const { box } = useSafetyBox();
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <View style={[styles.area, insets, box && { top: insets.top + box.bottom }]}>
+      <View
+        style={[
+          styles.area,
+          isUpright && styles.upright,
+          insets,
+          box && { top: insets.top + box.bottom },
+        ]}
+      >
         <View
           role="dialog"
           aria-label={title}
@@ -51,6 +59,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
     paddingHorizontal: size.stopWidth + space.lg,
   },
+  upright: { paddingLeft: space.sm },
   dialog: {
     width: '100%',
     maxWidth: size.dialog,
