@@ -48,6 +48,9 @@ test('a robot with all that the mission needs gives nothing to say', () => {
 test.each<[Partial<PreflightFacts>, ...string[]]>([
   [{ isFirstRun: true }, 'This device runs the mission'],
   [{ estimate: { kind: 'notLocalized', reason: '', lastPose: null } }, 'Not localized'],
+  [{ mover: 'externalGoal' }, 'Someone else is driving'],
+  [{ deleted: ['Pump'] }, 'Left out: Pump'],
+  [{ grid: aGrid(100, 100, () => -1) }, 'Not on mapped floor: Point 1.0, 0.0'],
   [{ isNavigationActive: false }, 'Nav2 is not active'],
   [
     { grid: wallAt(50), lastRunMap: fingerprintOf(wallAt(80)) },
