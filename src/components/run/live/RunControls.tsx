@@ -1,14 +1,16 @@
 import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { canResume } from '@/lib/mission/rules/holds';
 import type { RunState } from '@/lib/mission/state';
 import { useSession } from '@/store/session';
 import { useBreakpoints } from '@/theme';
 
-import { ResumeButton } from './ResumeButton';
+import { resumeRun } from './resumeRun';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
 
@@ -28,7 +30,7 @@ export function RunControls({ state }: { state: RunState }): ReactNode {
           onPress={runner.pause}
         />
       ) : (
-        <ResumeButton state={state} style={styles.main} />
+        <Button label="Resume" icon={Play} variant="primary" testID="run-resume" disabled={!canResume(state)} style={styles.main} onPress={() => resumeRun(runner)} />
       )}
       {!state.isInDoubt && (
         <Button

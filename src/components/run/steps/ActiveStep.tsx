@@ -1,12 +1,14 @@
 /* The parts of the active step's row that change from moment to moment. */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { formatElapsed } from '@/lib/base/text';
 import { attemptWords, reasonWords } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import { activityOfStep, fractionOf, phaseWords } from '@/lib/mission/progress/activity';
 import { useRunNow, useStepActivity, useUnfinishedRun } from '@/store/run';
+import { useSession } from '@/store/session';
 import { radius, space, themedStyles } from '@/theme';
 
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -20,6 +22,10 @@ export function ActiveStepDetail({ step, result }: Pick<StepInLap, 'step' | 'res
   const run = useUnfinishedRun();
   const liveActivity = useStepActivity();
   const now = useRunNow(TICK_MS);
+  // Control's goal chip, which would say this, is hidden during a run.
+  const goalNote = useStore(useSession().robot.motion.goal, (goal) =>
+    goal?.owner === 'mission' && goal.state === 'sending' ? goal.message : '',
+  );
   if (!run) return null;
   const { attempt, status } = run.state;
   const activity = attempt?.isReturn ? liveActivity : activityOfStep(run, liveActivity);
@@ -29,10 +35,10 @@ export function ActiveStepDetail({ step, result }: Pick<StepInLap, 'step' | 'res
   const words = [
     result.isAway && 'Not at waypoint',
     attempt?.isReturn && 'Returning',
-    phase,
+    (attempt && goalNote) || phase,
     attemptWords(step, result),
   ];
-  const isWorrying = !attempt || WORRYING_PHASES.includes(shown?.phase ?? '');
+  const isWorrying = !attempt || goalNote !== '' || WORRYING_PHASES.includes(shown?.phase ?? '');
   return (
     <>
       <Text

@@ -18,7 +18,10 @@ export function addLap(laps: Laps, { mission }: RunPlan, results: LapResults): L
       waypoint = isDone ? 'reached' : 'missed';
       sum[isDone ? 'waypointsReached' : 'waypointsMissed'] += 1;
     } else if (isDone) sum.stepsAway += Number(result.isAway && waypoint === 'reached');
-    else sum.stepsNotDone += Number(result.startedAt !== null || waypoint !== 'missed');
+    else {
+      const wentWithIt = result.code === 'skippedWithWaypoint' || result.code === 'deleted';
+      sum.stepsNotDone += Number(!(wentWithIt && waypoint === 'missed'));
+    }
   });
   return sum;
 }

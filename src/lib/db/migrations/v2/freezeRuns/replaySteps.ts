@@ -147,9 +147,8 @@ export class StepReplay {
 
   protected skipToNextWaypoint(): void {
     const { steps } = this.plan.mission;
-    const message = 'Skipped with its waypoint';
     for (let index = this.state.index; (steps[index]?.type ?? 'waypoint') !== 'waypoint'; index++) {
-      this.change(index, { state: 'skipped', endedAt: this.at, message });
+      this.change(index, { state: 'skipped', endedAt: this.at, code: 'skippedWithWaypoint' });
     }
     this.moveToNextPending();
   }
