@@ -12,7 +12,7 @@ const LIB_LAYERS = {
   map: [],
   link: ['ros', 'map'],
   robot: ['link', 'ros', 'map'],
-  db: ['map/grid.ts', 'mission'],
+  db: ['map/grid.ts'],
   backup: ['db'],
   capture: ['robot', 'db'],
   mission: ['robot', 'db', 'map', 'capture'],

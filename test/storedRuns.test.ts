@@ -9,7 +9,12 @@ import { openDatabase } from '@/lib/db/openDatabase';
 import { saveProfile } from '@/lib/db/profiles';
 import { readRun, type RunRecord } from '@/lib/db/runRecords';
 import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
-import { endWords, resultWords, timelineDetail, timelineTitle } from '@/lib/mission/history/stepWords';
+import {
+  endWords,
+  resultWords,
+  timelineDetail,
+  timelineTitle,
+} from '@/lib/mission/history/stepWords';
 import { tallyWords } from '@/lib/model/runSummary';
 import { aProfile } from '@test/support/builders';
 import { SUCCEEDED } from '@test/support/scriptedRobot';
@@ -89,7 +94,9 @@ test.each(OLD_RUNS.filter(({ shown }) => shown.status === 'paused'))(
     await scene.act((runner) => runner.settleDoubt('markDone'));
     await scene.act((runner) => runner.resume('return'));
     const { lap } = scene.state;
-    await scene.clock.advanceUntil(() => scene.state.status !== 'running' || scene.state.lap > lap + 1);
+    await scene.clock.advanceUntil(
+      () => scene.state.status !== 'running' || scene.state.lap > lap + 1,
+    );
     expect(scene.state.status).toBe(scene.run.plan.mission.loop ? 'running' : 'succeeded');
   },
 );
@@ -97,7 +104,12 @@ test.each(OLD_RUNS.filter(({ shown }) => shown.status === 'paused'))(
 test('a damaged log keeps its line in the list, and takes no other run with it', async () => {
   const sound = OLD_RUNS[0]!;
   const plan = { ...sound.plan, id: 'damaged' };
-  const damaged = { ...sound, row: ['damaged', ...sound.row.slice(1)], plan, events: [{ type: 7 }] };
+  const damaged = {
+    ...sound,
+    row: ['damaged', ...sound.row.slice(1)],
+    plan,
+    events: [{ type: 7 }],
+  };
   const db = await openDatabase(sqlJsDriver(await databaseWith(damaged, sound)));
   expect(sound.shown).toMatchObject(shownNow((await readRun(db, sound.shown.id))!));
   expect(tallyWords((await readRun(db, 'damaged'))!.summary)).toBe(sound.shown.tally);

@@ -15,7 +15,8 @@ const waitThenCall = (durationSec: number) => [
 
 type Rig = Awaited<ReturnType<typeof missionRig>>;
 
-const calls = (rig: Rig) => rig.simulator.log.calls.filter(({ service }) => service === '/trigger_ok');
+const calls = (rig: Rig) =>
+  rig.simulator.log.calls.filter(({ service }) => service === '/trigger_ok');
 const untilWaiting = (rig: Rig) => rig.clock.advanceUntil(() => rig.state().index === 1);
 
 describe.each(FULL_BRIDGES)('on the %s bridge', (bridge) => {
@@ -62,7 +63,10 @@ describe.each(FULL_BRIDGES)('on the %s bridge', (bridge) => {
     rig.clock.after(500, () => rig.simulator.sendGoal(aPose(5, 0)));
     await rig.outage(6000);
     await rig.clock.advance(8000);
-    expect([rig.state().pause?.reason, rig.runner.resumeQuestion()]).toEqual(['otherDriver', { kind: 'otherDriver' }]);
+    expect([rig.state().pause?.reason, rig.runner.resumeQuestion()]).toEqual([
+      'otherDriver',
+      { kind: 'otherDriver' },
+    ]);
     rig.runner.resume('takeOver');
     await rig.untilHeld();
     expect(rig.tally()).toBe('2 of 2 waypoints reached');
@@ -74,7 +78,10 @@ describe.each(FULL_BRIDGES)('on the %s bridge', (bridge) => {
     await rig.clock.advance(1500);
     rig.simulator.nav2.deactivate();
     await rig.untilHeld();
-    expect([rig.state().pause?.reason, rig.tally()]).toEqual(['navigatorInactive', '0 of 5 waypoints reached']);
+    expect([rig.state().pause?.reason, rig.tally()]).toEqual([
+      'navigatorInactive',
+      '0 of 5 waypoints reached',
+    ]);
     rig.simulator.nav2.activate();
     rig.runner.resume();
     await rig.untilHeld();

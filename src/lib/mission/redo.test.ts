@@ -17,7 +17,8 @@ const stop = (label: string, x: number, ...steps: MissionStep[]) => [
   ...steps,
 ];
 const capture = () => aStep('capture', { onFailure: 'skip' });
-const round = () => aMission(['A', 'B', 'C'].flatMap((label, x) => stop(label, 2 * x + 2, capture())));
+const round = () =>
+  aMission(['A', 'B', 'C'].flatMap((label, x) => stop(label, 2 * x + 2, capture())));
 
 /** Goals fail by their label, and captures by their waypoint's in lower case. */
 function failAt(scene: ScriptedRun, ...names: string[]) {
@@ -57,9 +58,15 @@ test('a missed waypoint and a failed capture are redone into the same run', asyn
 
   expect(scene.script.names).toEqual(['navigate A', 'capture step', 'navigate C', 'capture step']);
   const { plan: runPlan, summary, timeline } = await scene.history();
-  expect(scene.script.last.capture?.filing).toMatchObject({ runId: summary.id, waypoint: { number: 3 } });
+  expect(scene.script.last.capture?.filing).toMatchObject({
+    runId: summary.id,
+    waypoint: { number: 3 },
+  });
   expect(await listRuns(scene.storage.db, { missionId: 'mission' }, 9)).toEqual([summary]);
-  expect([statusWords(summary), tallyWords(summary)]).toEqual(['Succeeded', '3 of 3 waypoints reached']);
+  expect([statusWords(summary), tallyWords(summary)]).toEqual([
+    'Succeeded',
+    '3 of 3 waypoints reached',
+  ]);
   expect(summary.durationMs).toBe(durationMs + 60);
   const titles = timeline.map((entry) => timelineTitle(runPlan, entry));
   expect(titles.filter((title) => title !== 'Capture image')).toEqual([
@@ -94,7 +101,11 @@ test.each([
   [false, ['navigate A', 'capture step', 'navigate B', 'service /horn']],
 ])('a command that was sent before goes out again only if agreed: %s', async (isAgreed, names) => {
   const [lamp, horn] = ['/lamp', '/horn'].map((target) => aStep('service', { target }));
-  const scene = await firstPass(aMission([...stop('A', 2, lamp!, capture()), ...stop('B', 4, horn!)]), 'a', 'B');
+  const scene = await firstPass(
+    aMission([...stop('A', 2, lamp!, capture()), ...stop('B', 4, horn!)]),
+    'a',
+    'B',
+  );
   expect((await plan(scene, {}, true)).repeats).toEqual(['/lamp']);
   failAt(scene);
   await redo(scene, {}, isAgreed);

@@ -30,7 +30,15 @@ export function RunControls({ state }: { state: RunState }): ReactNode {
           onPress={runner.pause}
         />
       ) : (
-        <Button label="Resume" icon={Play} variant="primary" testID="run-resume" disabled={!canResume(state)} style={styles.main} onPress={() => resumeRun(runner)} />
+        <Button
+          label="Resume"
+          icon={Play}
+          variant="primary"
+          testID="run-resume"
+          disabled={!canResume(state)}
+          style={styles.main}
+          onPress={() => resumeRun(runner)}
+        />
       )}
       {!state.isInDoubt && (
         <Button

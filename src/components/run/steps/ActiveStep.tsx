@@ -7,6 +7,7 @@ import { formatElapsed } from '@/lib/base/text';
 import { attemptWords, reasonWords } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import { activityOfStep, fractionOf, phaseWords } from '@/lib/mission/progress/activity';
+import { isUnderWay } from '@/lib/robot/isUnderWay';
 import { useRunNow, useStepActivity, useUnfinishedRun } from '@/store/run';
 import { useSession } from '@/store/session';
 import { radius, space, themedStyles } from '@/theme';
@@ -24,7 +25,7 @@ export function ActiveStepDetail({ step, result }: Pick<StepInLap, 'step' | 'res
   const now = useRunNow(TICK_MS);
   // Control's goal chip, which would say this, is hidden during a run.
   const goalNote = useStore(useSession().robot.motion.goal, (goal) =>
-    goal?.owner === 'mission' && goal.state === 'sending' ? goal.message : '',
+    goal?.owner === 'mission' && isUnderWay(goal) ? goal.message : '',
   );
   if (!run) return null;
   const { attempt, status } = run.state;

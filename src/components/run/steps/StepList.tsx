@@ -50,7 +50,8 @@ export function StepList({
     photos.data?.filter(({ kind }) => kind === 'failure').map((photo) => [photo.stepId, photo]),
   );
   const photoOf = ({ step, result }: StepInLap): CapturedImage | undefined =>
-    result.state === 'succeeded' ? photoById.get(result.photoId ?? '') : failureViews.get(step.id);
+    photoById.get(result.photoId ?? '') ??
+    (['failed', 'skipped'].includes(result.state) ? failureViews.get(step.id) : undefined);
 
   const list = useRef<FlatList<StepRowModel>>(null);
   const touchedAtMs = useRef(-Infinity);

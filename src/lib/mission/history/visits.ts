@@ -51,6 +51,6 @@ export function shownResults({ results, attempt }: RunState): LapResults {
   return results.map((result, index) => {
     if (!result) return result;
     if (index === attempt.index) return { ...PENDING, state: 'active' };
-    return result.state === 'active' ? { ...result, state: 'pending' } : result;
+    return result.state === 'active' ? PENDING : result;
   });
 }

@@ -19,7 +19,7 @@ export const PAUSE_TITLES: Record<PauseReason, string> = {
   goalsRejected: 'Nav2 keeps refusing goals',
   returnFailed: 'Could not return to the waypoint',
   leftWaypoint: 'The robot has left its waypoint',
-  otherDriver: 'Someone else is driving',
+  otherDriver: 'Someone else took the robot',
   navigatorInactive: 'Nav2 is not active',
   waypointsMissed: 'Three waypoints missed in a row',
   emptyLap: 'A whole lap reached nothing',

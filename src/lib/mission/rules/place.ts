@@ -26,9 +26,10 @@ export function isAtPose(pose: Pose2D | null, target: Pose2D | null): boolean {
   return pose !== null && target !== null && !isOffPose(offsetBetween(target, pose));
 }
 
-/** A Wait can do no harm, and a step before the first waypoint has no place of its own. */
+/** A Wait can do no harm. Before the first waypoint, only an action could take the robot from anyone. */
 export function needsSighting({ plan }: Run, { index }: Attempt): boolean {
-  return stepAt(plan, index).type !== 'wait' && waypointIndexOf(plan, index) !== null;
+  const { type } = stepAt(plan, index);
+  return type === 'action' || (type !== 'wait' && waypointIndexOf(plan, index) !== null);
 }
 
 /**
@@ -51,9 +52,9 @@ export function objectionTo(run: Run, attempt: Attempt, sighting: Sighting): Att
   // The operator's own goal is theirs to give up, by resuming.
   const isDriven = sighting.driver !== null && !(isLeg && sighting.driver === 'operator');
   if (isDriven && !run.state.mayOverrule) {
-    return { kind: 'held', reason: 'otherDriver', message: 'Someone else is driving' };
+    return { kind: 'held', reason: 'otherDriver', message: 'Held for another driver' };
   }
-  if (isLeg) return null;
+  if (isLeg || waypointIndexOf(run.plan, attempt.index) === null) return null;
   if (!sighting.estimate && run.state.wasTakenOver && run.state.place === 'atWaypoint') {
     return { kind: 'held', reason: 'leftWaypoint', message: 'The robot was driven meanwhile' };
   }
@@ -87,7 +88,7 @@ export function resumeQuestion(run: Run, sighting: Sighting): ResumeQuestion | n
   const isMoving = state.attempt && kindOf(stepAt(plan, state.attempt.index)).canMoveRobot;
   if (state.status !== 'paused' || isMoving) return null;
   const hasOtherDriver =
-    driver === 'externalGoal' || (driver === 'unknown' && state.pause?.reason === 'otherDriver');
+    driver === 'externalGoal' || (driver !== null && state.pause?.reason === 'otherDriver');
   const waypoint = waypointLeft(run, sighting, hasOtherDriver || driver === 'operator');
   if (waypoint) return { kind: 'leftWaypoint', waypoint, hasOtherDriver };
   return hasOtherDriver ? { kind: 'otherDriver' } : null;

@@ -15,7 +15,9 @@ const REJECTED: Outcome = { kind: 'failed', code: 'rejected', message: 'Rejected
 const DISK_FULL: Outcome = { kind: 'failed', code: 'storage', message: 'The storage is full' };
 
 const waypoints = (count: number, retries = 0) =>
-  Array.from({ length: count }, (_, x) => aWaypoint(`W${x + 1}`, x + 2, { onFailure: 'skip', retries }));
+  Array.from({ length: count }, (_, x) =>
+    aWaypoint(`W${x + 1}`, x + 2, { onFailure: 'skip', retries }),
+  );
 
 async function heldRun(steps: MissionStep[], answer: (ask: Ask) => Outcome, loop = false) {
   const scene = await ScriptedRun.create();
@@ -43,7 +45,9 @@ test('three misses in a row hold the run, and Resume allows three more', async (
 });
 
 test('misses with a success between them do not', async () => {
-  const { scene } = await heldRun(waypoints(6), ({ name }) => (name === 'W3' ? SUCCEEDED : NO_ROUTE));
+  const { scene } = await heldRun(waypoints(6), ({ name }) =>
+    name === 'W3' ? SUCCEEDED : NO_ROUTE,
+  );
   expect([scene.state.status, scene.summary.waypointsMissed]).toEqual(['succeeded', 5]);
 });
 
@@ -59,9 +63,15 @@ test('a lap that reached nothing holds a loop, which does not read as done', asy
 test('a photo that cannot be stored holds the run, and is taken after Resume', async () => {
   const steps = [aStep('capture', { onFailure: 'skip' })];
   const { scene } = await heldRun(steps, () => DISK_FULL);
-  expect(pauseWords(scene.run)).toEqual({ title: 'The photo could not be stored', hint: 'The storage is full' });
+  expect(pauseWords(scene.run)).toEqual({
+    title: 'The photo could not be stored',
+    hint: 'The storage is full',
+  });
   scene.script.onAsk = (ask) => ask.answer(SUCCEEDED);
   await scene.act((runner) => runner.resume());
-  expect([scene.script.names, scene.summary.stepsNotDone]).toEqual([['capture step', 'capture step'], 0]);
+  expect([scene.script.names, scene.summary.stepsNotDone]).toEqual([
+    ['capture step', 'capture step'],
+    0,
+  ]);
   expect(scene.stepStates[0]).toBe('succeeded');
 });
