@@ -1,6 +1,7 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
+import { logError } from '@/lib/base/diagnostics';
 import type { Attention } from '@/lib/mission/progress/attention';
 import doneSound from '@assets/sounds/done.wav';
 import troubleSound from '@assets/sounds/trouble.wav';
@@ -21,5 +22,7 @@ async function play(attention: Attention): Promise<void> {
 
 /** A sound and a buzz. The screen says the same, so a device that can do neither loses nothing. */
 export async function alertOperator(attention: Attention): Promise<void> {
-  await Promise.allSettled([play(attention), notificationAsync(ALERTS[attention].buzz)]);
+  await Promise.all([play(attention), notificationAsync(ALERTS[attention].buzz)]).catch(
+    (error: unknown) => logError('app', 'sound an alert', error),
+  );
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
+import { logError } from '@/lib/base/diagnostics';
 import { newId } from '@/platform/ids';
 import { keyValues } from '@/platform/keyValues';
 import type { Scheme } from '@/theme';
@@ -15,6 +16,16 @@ interface Preferences {
   installId: string;
 }
 
+/** Nothing awaits these writes, so on a full disk one would count as an uncaught error. */
+const bestEffort: StateStorage = {
+  getItem: (key) => keyValues.getItem(key),
+  removeItem: (key) => keyValues.removeItem(key),
+  setItem: (key, value) =>
+    keyValues
+      .setItem(key, value)
+      .catch((error: unknown) => logError('storage', 'keep the preferences', error)),
+};
+
 export const usePreferences = create<Preferences>()(
   persist(
     (): Preferences => ({
@@ -24,6 +35,6 @@ export const usePreferences = create<Preferences>()(
       dismissedYawDegrees: null,
       installId: newId(),
     }),
-    { name: 'preferences', storage: createJSONStorage(() => keyValues), skipHydration: true },
+    { name: 'preferences', storage: createJSONStorage(() => bestEffort), skipHydration: true },
   ),
 );

@@ -1,3 +1,4 @@
+import { logEvent } from '../base/diagnostics';
 import { profileFolder } from '../base/files';
 import { deleteEvenIfFull } from '../db/fullDisk';
 import { deleteProfileRecords, forgetDeletedProfile, listDeletedProfiles } from '../db/profiles';
@@ -17,4 +18,5 @@ export async function deleteProfile(storage: Storage, id: string): Promise<void>
     () => storage.files.removeFolder(profileFolder(id)),
   );
   await removeOrphanedProfileFiles(storage);
+  logEvent('storage', 'Deleted a robot');
 }
