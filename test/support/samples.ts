@@ -11,6 +11,8 @@ export const hasSamples = existsSync(join(SAMPLES, 'maps'));
 
 export const sampleFramesFolder = join(SAMPLES, 'frames');
 
+export const samplePairsFolder = join(SAMPLES, 'pairs');
+
 export const sampleMapNames = () =>
   hasSamples ? readdirSync(join(SAMPLES, 'maps')).filter((name) => !name.includes('.')) : [];
 

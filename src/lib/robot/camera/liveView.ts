@@ -9,6 +9,8 @@ const OLD_AFTER_MS = 2000;
 const RATE_WINDOW_MS = 3000;
 const REFRESH_MS = 500;
 
+const FROZEN_WORDS = 'Camera frozen: the robot has moved, and the picture has not';
+
 const NO_VIEW: CameraView = { frame: null, framesPerSec: 0, notice: null };
 
 /** What the screen shows of one topic: its newest frame, how fast they come, and how old it is. */
@@ -47,13 +49,12 @@ export function createLiveView(
     const silentMs = nowMs - (arrivalsMs.at(-1) ?? expectedSinceMs);
     const ageMs = silentMs + lagMs;
     if (problem !== null && (!frame || ageMs >= OLD_AFTER_MS)) return problem;
-    if (isPaused) return ageMs >= OLD_AFTER_MS ? 'Paused while a photo is taken' : null;
-    if (Math.min(silentMs, nowMs - expectedSinceMs) >= NO_IMAGE_AFTER_MS) {
+    if (!isPaused && Math.min(silentMs, nowMs - expectedSinceMs) >= NO_IMAGE_AFTER_MS) {
       memory.noteSilence(topic);
       return `No image on ${topic}`;
     }
-    if (frame && memory.isFrozen(topic))
-      return 'Camera frozen: the robot has moved, and the picture has not';
+    if (frame && memory.isFrozen(topic)) return FROZEN_WORDS;
+    if (isPaused) return ageMs >= OLD_AFTER_MS ? 'Paused while a photo is taken' : null;
     return frame && ageMs >= OLD_AFTER_MS ? `Picture is ${Math.floor(ageMs / 1000)} s old` : null;
   }
 

@@ -1,0 +1,147 @@
+/* Facing a gauge and finding it again, on a simulator that stops at Nav2's tolerance. */
+import { describe, expect, it } from 'vitest';
+
+import { toDegrees } from '@/lib/base/text';
+import { findCaptureReference, listRunPhotos } from '@/lib/db/photos';
+import type { MissionStep } from '@/lib/model/mission';
+import { createWarehouse, WAREHOUSE_PLACES } from '@/lib/sim/world/warehouse';
+import { aPose, aStep } from '@test/support/builders';
+import { missionRig } from '@test/support/missionRig';
+
+type Rig = Awaited<ReturnType<typeof missionRig>>;
+
+const facing = (pose = aPose(2, 0, 1.5)) => aStep('waypoint', { pose, facesSubject: true });
+const spins = ({ simulator }: Rig) =>
+  simulator.log.goals.filter(({ action }) => action === '/spin');
+const untilTurning = (rig: Rig) =>
+  rig.clock.advanceUntil(() => rig.simulator.liveGoals().some(({ action }) => action === '/spin'));
+
+async function photosOfRun(rig: Rig, steps: MissionStep[]) {
+  await rig.start(steps);
+  await rig.untilHeld(600_000);
+  return rig.photos();
+}
+
+describe('facing the subject', () => {
+  it.each(['jazzy', 'humble'] as const)(
+    'leaves each photo within 5° of its heading, on %s',
+    async (bridge) => {
+      const rig = await missionRig({ bridge });
+      const poses = Array.from({ length: 12 }, (_, index) =>
+        aPose(index % 4, -(index % 3), index * 1.1),
+      );
+      const photos = await photosOfRun(
+        rig,
+        poses.flatMap((pose) => [facing(pose), aStep('capture')]),
+      );
+      const offDegrees = photos.map(({ offset }) => toDegrees(offset!.turnRad));
+      expect(offDegrees).toHaveLength(12);
+      expect(Math.max(...offDegrees)).toBeLessThanOrEqual(5);
+      expect(spins(rig).length).toBeGreaterThan(6);
+    },
+  );
+
+  it('turns once, by 20° at most', async () => {
+    const rig = await missionRig();
+    await rig.start([
+      facing(),
+      aStep('wait', { durationSec: 2 }),
+      aStep('capture'),
+      aStep('capture'),
+    ]);
+    await rig.clock.advanceUntil(() => rig.state().index === 1);
+    await rig.clock.advance(1000);
+    rig.simulator.teleport(aPose(2, 0, 0.5));
+    await rig.untilHeld();
+    expect(spins(rig).map(({ args }) => toDegrees(Number(args.target_yaw)))).toEqual([20]);
+  });
+
+  const spin = {
+    target: '/backup',
+    msgType: 'nav2_msgs/action/BackUp',
+    payload: '{"target":{"x":0.1},"speed":0.2}',
+  };
+  it.each([
+    ['it is switched off', {}, [{ ...facing(), facesSubject: false }]],
+    ['the robot is not known to have Spin', { bridge: 'minimal' }, [facing()]],
+    ['an action has placed the robot', {}, [facing(), aStep('action', spin)]],
+    ['the robot stopped on its heading', { stopsExactly: true }, [facing()]],
+  ] as const)('does not turn where %s', async (_, options, steps) => {
+    const rig = await missionRig(options);
+    expect(await photosOfRun(rig, [...steps, aStep('capture')])).toHaveLength(1);
+    expect(spins(rig)).toEqual([]);
+  });
+
+  it('takes the photo where the turn fails', async () => {
+    const rig = await missionRig();
+    await rig.start([facing(), aStep('capture', { timeoutSec: 2 })]);
+    await untilTurning(rig);
+    rig.simulator.setFault('wheels-held');
+    await rig.untilHeld();
+    expect([rig.state().status, (await rig.photos()).length]).toEqual(['succeeded', 1]);
+  });
+
+  it.each(['pause', 'stop'] as const)('is shown as a phase, and ends at %s', async (command) => {
+    const rig = await missionRig();
+    await rig.start([facing(), aStep('capture'), facing(aPose(0, 0))]);
+    await untilTurning(rig);
+    rig.simulator.setFault('wheels-held');
+    expect(rig.runner.activity.getState()).toEqual({ phase: 'facing' });
+    if (command === 'pause') rig.runner.pause();
+    else rig.robot.motion.stop();
+    await rig.clock.advance(500);
+    expect(rig.simulator.liveGoals()).toEqual([]);
+    await rig.clock.advance(10_000);
+    expect([rig.state().status, spins(rig).length]).toEqual([
+      command === 'pause' ? 'paused' : 'aborted',
+      1,
+    ]);
+  });
+});
+
+describe('a marked gauge', () => {
+  const GAUGE = { left: 0.35, top: 0.14, right: 0.65, bottom: 0.67 };
+  const capture = aStep('capture');
+  const fromDock = [
+    aStep('waypoint', { pose: WAREHOUSE_PLACES.dock }),
+    facing(WAREHOUSE_PLACES.pump),
+    capture,
+  ];
+
+  async function markedRig() {
+    const rig = await missionRig({ world: createWarehouse(), cameraWidth: 320, speedMps: 2 });
+    const [earlier] = await photosOfRun(rig, fromDock);
+    rig.simulator.settings.stopsExactly = true;
+    const [photo] = await photosOfRun(rig, fromDock);
+    rig.simulator.settings.stopsExactly = false;
+    const distinctness = await rig.photographer.subjects.mark(photo!, GAUGE);
+    await rig.clock.advance(100);
+    const readEarlier = async () => (await listRunPhotos(rig.storage.db, earlier!.runId!))[0]!;
+    const reference = (await findCaptureReference(rig.storage.db, 'profile', capture.id))!;
+    return { rig, distinctness, readEarlier, reference };
+  }
+
+  it('is found in earlier photos and in new ones, until it is unmarked', async () => {
+    const { rig, distinctness, readEarlier, reference } = await markedRig();
+    const found = { flags: [], isSearched: true, subjectBox: expect.anything() };
+    expect([distinctness, reference.subjectBox, reference.runId]).toEqual([
+      'distinct',
+      GAUGE,
+      null,
+    ]);
+    expect(await readEarlier()).toMatchObject(found);
+    expect(await photosOfRun(rig, fromDock)).toMatchObject([found]);
+    await rig.photographer.subjects.unmark(reference);
+    await rig.clock.advance(100);
+    expect((await readEarlier()).subjectBox).toBeNull();
+  });
+
+  it('is not confirmed in a photo of something else, which is taken twice and kept once', async () => {
+    const { rig } = await markedRig();
+    const phases = new Set<string | undefined>();
+    rig.runner.activity.subscribe((activity) => phases.add(activity?.phase));
+    const photos = await photosOfRun(rig, [facing(WAREHOUSE_PLACES.aisle), capture]);
+    expect(photos).toMatchObject([{ flags: ['subjectUnconfirmed'], subjectBox: null }]);
+    expect(phases).toContain('retaking');
+  });
+});
