@@ -99,7 +99,10 @@ for (const bridge of BRIDGES) {
         await expect(app.get('photo-position')).toHaveText('2 of 2');
         await expect(app.get('photo-next')).toBeDisabled();
         await expect(app.get('field-note')).toHaveValue('');
+        await app.tap('tab-place');
+        await expect(app.get('photo-place')).toBeInViewport({ ratio: 1 });
         await expect(app.get('photo-place').getByTestId('map-pin')).toBeAttached();
+        await app.tap('tab-review');
         await app.tap('review-flagged');
         await app.get('field-note').fill('Leaking');
         await app.tap('back');

@@ -3,13 +3,21 @@ import type { ReactNode } from 'react';
 
 import { GalleryScreen } from '@/components/gallery/GalleryScreen';
 import { NeedsRobot } from '@/components/shell/NeedsRobot';
+import type { Album } from '@/lib/model/album';
+
+type Params = { runId?: string; stepId?: string; album?: 'manual' };
+
+function albumOf({ runId, stepId, album }: Params): Album | undefined {
+  if (runId) return { kind: 'run', id: runId };
+  if (stepId) return { kind: 'capture', id: stepId };
+  return album === 'manual' ? { kind: album } : undefined;
+}
 
 export default function GalleryRoute(): ReactNode {
-  const { runId, waypointId } = useLocalSearchParams<{ runId?: string; waypointId?: string }>();
-  const id = runId ?? waypointId;
+  const params = useLocalSearchParams<Params>();
   return (
     <NeedsRobot>
-      <GalleryScreen asked={id ? { kind: runId ? 'run' : 'waypoint', id } : undefined} />
+      <GalleryScreen asked={albumOf(params)} />
     </NeedsRobot>
   );
 }

@@ -5,10 +5,10 @@ import { PhotoScreen } from '@/components/gallery/viewer/PhotoScreen';
 import { NeedsRobot } from '@/components/shell/NeedsRobot';
 
 export default function PhotoRoute(): ReactNode {
-  const { id = '', along } = useLocalSearchParams<{ id?: string; along?: 'waypoint' }>();
+  const { id = '', along } = useLocalSearchParams<{ id?: string; along?: 'capture' }>();
   return (
     <NeedsRobot>
-      <PhotoScreen id={id} isAlongWaypoint={along === 'waypoint'} />
+      <PhotoScreen id={id} isAlongCapture={along === 'capture'} />
     </NeedsRobot>
   );
 }

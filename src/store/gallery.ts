@@ -1,12 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 
-import {
-  type AlbumListing,
-  listRunAlbums,
-  listWaypointAlbums,
-  LOOSE_ALBUM_TITLES,
-} from '@/lib/db/galleryAlbums';
+import { type AlbumListing, listRunAlbums, LOOSE_ALBUM_TITLES } from '@/lib/db/galleryAlbums';
 import {
   findOldRuns,
   type OldRuns,
@@ -23,6 +18,8 @@ import {
 import { findRunSummary } from '@/lib/db/runs';
 import type { CapturedImage } from '@/lib/model/photo';
 import type { RunSummary } from '@/lib/model/runSummary';
+import { listCaptureAlbums } from '@/lib/readings/captureAlbums';
+import { type Observation, observe } from '@/lib/readings/observations';
 
 import { useSession } from './session';
 import { useStored } from './stored';
@@ -30,7 +27,7 @@ import { type Paged, usePaged } from './usePaged';
 
 export { type AlbumListing, LOOSE_ALBUM_TITLES, type OldRuns, type PhotoUsage, type ProfileAlbum };
 
-const ALBUM_READERS = { runs: listRunAlbums, waypoints: listWaypointAlbums };
+const ALBUM_READERS = { runs: listRunAlbums, waypoints: listCaptureAlbums };
 
 export function useAlbums(kind: keyof typeof ALBUM_READERS): Paged<AlbumListing> {
   const { id } = useSession().profile;
@@ -39,8 +36,10 @@ export function useAlbums(kind: keyof typeof ALBUM_READERS): Paged<AlbumListing>
   );
 }
 
-export function useAlbumPhotos(album: ProfileAlbum): Paged<CapturedImage> {
-  return usePaged(['photos'], ['album', album], (db, limit) => listAlbumPhotos(db, album, limit));
+export function useAlbumPhotos(album: ProfileAlbum): Paged<Observation> {
+  return usePaged(['photos', 'missions'], ['album', album], async (db, limit) =>
+    observe(db, await listAlbumPhotos(db, album, limit)),
+  );
 }
 
 export function useAlbumIds(album: ProfileAlbum): UseQueryResult<string[]> {

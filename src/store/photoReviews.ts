@@ -4,6 +4,7 @@ import { errorWords } from '@/lib/base/text';
 import { createReviewKeeper, type ReviewDraft } from '@/lib/capture/reviewKeeper';
 import { savePhotoReview } from '@/lib/db/photos';
 import type { CapturedImage } from '@/lib/model/photo';
+import type { Observation } from '@/lib/readings/observations';
 
 import { storage } from './stored';
 import { showToast } from './toasts';
@@ -14,6 +15,18 @@ const keeper = createReviewKeeper(
 );
 
 export const changeReview = keeper.change;
+
+type Drafts = Readonly<Record<string, ReviewDraft>>;
+
+export function useDrafts(): Drafts {
+  return useStore(keeper.drafts);
+}
+
+/** With its review as it was last entered, which can be ahead of the stored one. */
+export function withDraft(observation: Observation, drafts: Drafts): Observation {
+  const draft = drafts[observation.photo.id];
+  return draft ? { ...observation, photo: { ...observation.photo, ...draft } } : observation;
+}
 
 export function useReview(photo: CapturedImage): ReviewDraft {
   return useStore(keeper.drafts, (drafts) => drafts[photo.id]) ?? { ...photo, isUnsaved: false };

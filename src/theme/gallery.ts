@@ -9,5 +9,16 @@ export const gallerySize = {
   tabletTile: 190,
   check: 24,
   placeMap: 150,
+  tabletPlaceMap: 240,
+  note: 84,
+  chart: 120,
+  tabletChart: 240,
+  /** Review's columns. */
+  keypad: 270,
+  narrowKeypad: 240,
+  tabletKeypad: 340,
+  keypadHeight: 280,
+  history: 180,
+  narrowHistory: 132,
   factName: 52,
 } as const;

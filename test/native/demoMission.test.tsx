@@ -30,7 +30,7 @@ test('the demo mission runs to its photos, its report and its archive', async ()
   await until(() => expect(screen.getAllByTestId('summary-image')).toHaveLength(3));
 
   const report = strFromU8(await sharedBy('export-report'));
-  expect(report.match(/data:image\/png;base64,/g)).toHaveLength(3);
+  expect(report.match(/<img [^>]*src="data:image\/png;base64,/g)).toHaveLength(3);
 
   const archive = Object.entries(unzipSync(await sharedBy('export-archive')));
   const photos = archive.filter(([name]) => name.endsWith('.png'));

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
@@ -7,7 +8,6 @@ import { useCameraTopic } from '@/store/camera';
 import { useIsConnected, useSession } from '@/store/session';
 import { showToast } from '@/store/toasts';
 
-import { openSection } from '../shell/navigation';
 import { ToolButton } from '../ui/ToolButton';
 
 const TIMEOUT_SEC = 10;
@@ -26,7 +26,8 @@ export function CaptureTool(): ReactNode {
     setBusy(false);
     if (result.kind === 'failed') showToast({ text: result.message, tone: 'danger' });
     if (result.kind !== 'saved') return;
-    const link = { label: 'Gallery', onPress: () => openSection('gallery') };
+    const album = { pathname: '/gallery', params: { album: 'manual' } } as const;
+    const link = { label: 'Gallery', onPress: () => router.push(album) };
     showToast({ text: 'Photo saved', tone: 'success', link });
   }
 

@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { gallerySize } from '@/theme/gallery';
 
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Segments } from '../ui/Segments';
@@ -19,7 +21,7 @@ const TABS = [
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
 
-const tabOf = ({ kind }: Album): Tab => (kind === 'waypoint' ? 'waypoints' : 'runs');
+const tabOf = ({ kind }: Album): Tab => (kind === 'capture' ? 'waypoints' : 'runs');
 
 interface Props {
   selected: Album;
@@ -39,7 +41,7 @@ function Rows({ tab, selected, onSelect }: Props & { tab: Tab }): ReactNode {
     wasListed.current = isListed;
   }, [first, isListed, onSelect, selected, tab]);
 
-  const row = ({ album, title, detail, cover }: AlbumListing): ReactElement => (
+  const row = ({ album, title, detail, cover, alert }: AlbumListing): ReactElement => (
     <ListRow
       title={title}
       detail={detail}
@@ -47,7 +49,13 @@ function Rows({ tab, selected, onSelect }: Props & { tab: Tab }): ReactNode {
       leading={cover && <PhotoThumbnail photo={cover} isCompact style={coverStyle} />}
       isSelected={albumKey(album) === selectedKey}
       onPress={() => onSelect(album)}
-    />
+    >
+      {alert && (
+        <View accessible role="img" aria-label={alert.words} testID="album-alert">
+          <Icon glyph={TriangleAlert} tone="warning" />
+        </View>
+      )}
+    </ListRow>
   );
   return (
     <Loaded query={query}>

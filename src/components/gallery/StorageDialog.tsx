@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { countOf, formatBytes } from '@/lib/base/text';
-import { type OldRuns, type PhotoUsage, useOldRuns, useStorageUse } from '@/store/gallery';
+import { usageWords } from '@/lib/session/gallery';
+import { type OldRuns, useOldRuns, useStorageUse } from '@/store/gallery';
 import { showOverlay } from '@/store/overlays';
 import { useSession } from '@/store/session';
 
@@ -19,11 +20,6 @@ const AGES = [
   { value: '365', label: '1 year' },
 ] as const;
 const AGE_FIELD = { name: 'ageDays', label: 'Delete runs older than' };
-
-function usageWords({ photoCount, byteCount, flaggedCount }: PhotoUsage): string {
-  const flagged = flaggedCount > 0 ? `, ${flaggedCount} flagged` : '';
-  return `${countOf(photoCount, 'photo')} (${formatBytes(byteCount)}${flagged})`;
-}
 
 function oldRunWords(old: OldRuns): string {
   if (old.runIds.length === 0) return 'No finished run is that old.';
@@ -47,7 +43,7 @@ function StorageDialog({ close }: { close(): void }): ReactNode {
         variant="danger"
         testID="delete-old-runs"
         disabled={!runs}
-        onPress={() => runs && askToDeleteRuns(runs.runIds, usageWords(runs))}
+        onPress={() => runs && askToDeleteRuns(runs.runIds)}
       />
     </>
   );

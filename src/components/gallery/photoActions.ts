@@ -79,11 +79,10 @@ export const PHOTO_ACTIONS: readonly PhotoAction[] = [
   { name: 'delete', label: 'Delete', icon: Trash, perform: remove },
 ];
 
-/** `contents` says what goes with them. */
-export async function askToDeleteRuns(runIds: readonly string[], contents: string): Promise<void> {
+export async function askToDeleteRuns(runIds: readonly string[]): Promise<void> {
   const session = currentSession();
   if (!session) return;
   const runs = countOf(runIds.length, 'run');
-  if (await carryOut(`delete ${runs}`, checkDeleteRuns(session, runIds, contents)))
+  if (await carryOut(`delete ${runs}`, checkDeleteRuns(session, runIds)))
     showToast({ text: `Deleted ${runs}` });
 }

@@ -5,7 +5,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { formatDateTime } from '@/lib/base/text';
 import { type PhotoMark, photoMarks, type PhotoSubject } from '@/lib/capture/photoMarks';
 import type { CapturedImage } from '@/lib/model/photo';
-import { photoTitle } from '@/lib/report/photoWords';
+import { photoTitle } from '@/lib/model/photoTitle';
 import { radius, SchemeContext, size, space, themedStyles } from '@/theme';
 
 import { PhotoView } from './PhotoView';

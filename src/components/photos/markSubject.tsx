@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { errorWords } from '@/lib/base/text';
 import type { Distinctness } from '@/lib/capture/subjects';
 import type { CapturedImage } from '@/lib/model/photo';
-import { photoTitle } from '@/lib/report/photoWords';
+import { photoTitle } from '@/lib/model/photoTitle';
 import { showOverlay } from '@/store/overlays';
 import { usePhotoToMark } from '@/store/photos';
 import { useSession } from '@/store/session';

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { RobotProfile } from '@/lib/model/profile';
-import { addDemo } from '@/lib/session/profiles';
+import { addDemo } from '@/lib/session/demo';
 import { storage } from '@/store/stored';
-import { attempt } from '@/store/toasts';
+import { useBusy } from '@/store/useBusy';
 import { space } from '@/theme';
 
 import { ProfileRow } from './ProfileRow';
@@ -25,8 +25,9 @@ interface Props {
 
 export function ProfileList({ profiles, revealAdded }: Props): ReactNode {
   const demo = profiles.find((profile) => profile.isDemo);
+  const [busyWith, perform] = useBusy();
   const tryDemo = (): Promise<boolean> =>
-    attempt('start the demo', async () => openRobot(demo ?? (await addDemo(storage()))));
+    perform('start the demo', async () => openRobot(demo ?? (await addDemo(storage()))));
   const buttons = (
     <>
       <Button
@@ -36,7 +37,13 @@ export function ProfileList({ profiles, revealAdded }: Props): ReactNode {
         testID="add-profile"
         onPress={() => router.push('/profile')}
       />
-      <Button label="Try the demo" icon={Play} testID="try-demo" onPress={tryDemo} />
+      <Button
+        label="Try the demo"
+        icon={Play}
+        testID="try-demo"
+        disabled={busyWith !== null}
+        onPress={tryDemo}
+      />
     </>
   );
   if (profiles.length === 0) {

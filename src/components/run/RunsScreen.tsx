@@ -27,7 +27,7 @@ function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean }): Re
     testID: 'action-delete',
     isDestructive: true,
     disabled: run.endedAt === null,
-    onPress: () => attempt('delete the run', () => askToDeleteRuns([run.id], 'its photos')),
+    onPress: () => attempt('delete the run', () => askToDeleteRuns([run.id])),
   };
   return (
     <ListRow

@@ -27,7 +27,7 @@ const FLAG_MARKS: Record<Exclude<PhotoFlag, 'offPose'>, PhotoMark> = {
   dark: { words: 'Dark', isWarning: true },
   subjectCutOff: { words: 'Subject cut off', isWarning: true },
   subjectUnconfirmed: { words: 'Subject not confirmed', isWarning: true },
-  freshnessUnverified: { words: 'Freshness unverified', isWarning: false },
+  freshnessUnverified: { words: 'Freshness unverified', isWarning: true },
   blurred: { words: 'May be blurred', isWarning: false },
   sample: { words: 'Sample', isWarning: false },
 };

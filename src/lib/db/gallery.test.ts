@@ -5,7 +5,7 @@ import { aPhoto, recordRun } from '@test/support/photos';
 import { testStorage } from '@test/support/storage';
 
 import type { SqlReader, SqlValue } from './database';
-import { listRunAlbums, listWaypointAlbums } from './galleryAlbums';
+import { listCaptureCovers, listRunAlbums } from './galleryAlbums';
 import { deleteEndedRuns, findOldRuns, readPhotoUsage } from './galleryCleanUp';
 import {
   findEarlierPhoto,
@@ -61,18 +61,18 @@ describe('albums', () => {
     expect((await findNewestPhoto(db, profileId))?.id).toBe('corridor');
   });
 
-  it('knows a waypoint across runs by its id, and never by a photo taken elsewhere', async () => {
+  it('knows a capture across runs by its id, and never by a photo taken elsewhere', async () => {
     const { db } = await twoNights();
-    expect(await listWaypointAlbums(db, profileId, 10)).toMatchObject([
-      { title: 'Main pump', detail: '1 · Patrol', cover: { id: 'pump-2' } },
-      { title: 'valve', detail: '2 · Patrol', cover: { id: 'valve-1' } },
+    expect(await listCaptureCovers(db, profileId)).toMatchObject([
+      { missionName: 'Patrol', photo: { id: 'pump-2' } },
+      { missionName: 'Patrol', photo: { id: 'valve-1' } },
     ]);
   });
 
   it.each<[Album, string[]]>([
     [{ kind: 'run', id: 'tuesday' }, ['twin', 'pump-2', 'cart', 'corridor']],
-    [{ kind: 'waypoint', id: 'pump' }, ['pump-2', 'twin', 'pump-1', 'taught']],
-    [{ kind: 'waypoint', id: 'valve' }, ['valve-1']],
+    [{ kind: 'capture', id: 'capture-pump' }, ['pump-2', 'twin', 'pump-1', 'taught']],
+    [{ kind: 'capture', id: 'capture-valve' }, ['valve-1']],
     [{ kind: 'manual' }, ['by-hand-too', 'by-hand']],
   ])('steps through %o in the order of its grid', async (which, ids) => {
     const { db } = await twoNights(
@@ -102,7 +102,7 @@ describe('albums', () => {
     const earlier = async (id: string) =>
       (await findEarlierPhoto(db, (await findPhoto(db, id))!))?.id;
     expect(await earlier('pump-3')).toBe('pump-2');
-    expect(await earlier('pump-2-side')).toBe('pump-1');
+    expect(await earlier('pump-2-side')).toBeUndefined();
     expect(await earlier('valve-3')).toBe('valve-1');
     expect(await earlier('pump-1')).toBeUndefined();
     expect(await earlier('by-hand')).toBeUndefined();
@@ -120,18 +120,18 @@ describe('albums', () => {
       },
     };
     await listRunAlbums(spy, profileId, 10);
-    await listWaypointAlbums(spy, profileId, 10);
+    await listCaptureCovers(spy, profileId);
     await findEarlierPhoto(spy, (await findPhoto(db, 'pump-2'))!);
     for (const album of [
       { kind: 'run', id: 'monday' },
-      { kind: 'waypoint', id: 'pump' },
+      { kind: 'capture', id: 'capture-pump' },
       { kind: 'manual' },
     ] as const) {
       await listAlbumPhotos(spy, { ...album, profileId }, 10);
       await findPlaceInAlbum(spy, { ...album, profileId }, 'pump-1');
     }
     expect(
-      plans.filter((step) => /photos_by_(run|lap|waypoint)/.test(step)).length,
+      plans.filter((step) => /photos_by_(run|lap|step|capture)/.test(step)).length,
     ).toBeGreaterThan(20);
     const slowSteps = /SCAN (photos|runs|latest)|photos_by_profile|paged: USE TEMP B-TREE/;
     expect(plans.filter((step) => slowSteps.test(step))).toEqual([]);
@@ -143,13 +143,14 @@ describe('making room', () => {
     const storage = await twoNights();
     const { db, files } = storage;
     await db.write(['runs'], (sql) => sql.run(`UPDATE runs SET ended_at = 50 WHERE id = 'monday'`));
-    const usage = { photoCount: 7, byteCount: 7000, flaggedCount: 1 };
+    const usage = { photoCount: 7, byteCount: 7000, readingCount: 0, flaggedCount: 1 };
     expect(await readPhotoUsage(db, profileId)).toEqual(usage);
     expect((await findOldRuns(db, profileId, 50)).runIds).toEqual([]);
     expect(await findOldRuns(db, profileId, 51)).toEqual({
       runIds: ['monday'],
       photoCount: 2,
       byteCount: 2000,
+      readingCount: 0,
       flaggedCount: 1,
     });
     expect(await readPhotoUsage(db, profileId)).toEqual(usage);

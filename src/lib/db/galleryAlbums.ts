@@ -4,6 +4,7 @@ import { AT_WAYPOINT, countAlbumPhotos, listAlbumPhotos, listPhotosById } from '
 import { countOf, formatDateTime } from '../base/text';
 import type { Album } from '../model/album';
 import type { CapturedImage } from '../model/photo';
+import type { Alert } from '../model/reading';
 import { type RunSummary, SCOPE_WORDS } from '../model/runSummary';
 
 export interface AlbumListing {
@@ -11,6 +12,8 @@ export interface AlbumListing {
   title: string;
   detail: string;
   cover: CapturedImage | undefined;
+  /** Of a capture's last reading. */
+  alert?: Alert | null;
 }
 
 export const LOOSE_ALBUM_TITLES = { manual: 'Manual captures', references: 'Reference photos' };
@@ -59,37 +62,32 @@ export async function listRunAlbums(
   ];
 }
 
-/** By mission and number, each under the name on its latest photo. */
-export async function listWaypointAlbums(
+/** The latest photo of each capture, by the name of its mission. */
+export async function listCaptureCovers(
   sql: SqlReader,
   profileId: string,
-  limit: number,
-): Promise<AlbumListing[]> {
-  type Row = { id: string; number: number; label: string; mission: string; coverId: string };
-  // It hops along the index from one waypoint to the next, where GROUP BY would read every photo.
-  const waypoints = await sql.all<Row>(
+): Promise<{ photo: CapturedImage; missionName: string }[]> {
+  // It hops along the index from one capture to the next, where GROUP BY would read every photo.
+  const rows = await sql.all<{ missionName: string; coverId: string }>(
     `WITH RECURSIVE known (id) AS (
        SELECT ''
        UNION ALL
-       SELECT (SELECT min(waypoint_id) FROM photos WHERE profile_id = ? AND waypoint_id > known.id)
+       SELECT (SELECT min(step_id) FROM photos WHERE profile_id = ? AND step_id > known.id)
        FROM known WHERE id IS NOT NULL
      )
-     SELECT known.id, waypoint_number AS number, waypoint_label AS label, latest.id AS coverId,
-       coalesce(missions.name, runs.mission_name, '') AS mission
+     SELECT latest.id AS coverId, coalesce(missions.name, runs.mission_name, '') AS missionName
      FROM known CROSS JOIN photos AS latest ON latest.rowid = (
-       SELECT rowid FROM photos WHERE profile_id = ? AND waypoint_id = known.id AND ${AT_WAYPOINT}
+       SELECT rowid FROM photos WHERE profile_id = ? AND step_id = known.id AND ${AT_WAYPOINT}
        ORDER BY taken_at DESC LIMIT 1
      )
      LEFT JOIN missions ON missions.id = latest.mission_id
      LEFT JOIN runs ON runs.id = latest.run_id
-     ORDER BY mission COLLATE NOCASE, latest.mission_id, number, known.id LIMIT ?`,
-    [profileId, profileId, limit],
+     ORDER BY missionName COLLATE NOCASE, latest.mission_id, waypoint_number`,
+    [profileId, profileId],
   );
-  const covers = await coversById(sql, waypoints);
-  return waypoints.map(({ id, number, label, mission, coverId }) => ({
-    album: { kind: 'waypoint', id },
-    title: label,
-    detail: [number, mission].filter(Boolean).join(' · '),
-    cover: covers.get(coverId),
-  }));
+  const covers = await coversById(sql, rows);
+  return rows.flatMap(({ coverId, missionName }) => {
+    const photo = covers.get(coverId);
+    return photo ? { photo, missionName } : [];
+  });
 }

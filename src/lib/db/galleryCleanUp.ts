@@ -4,15 +4,22 @@ import { type Database, IN_LIST, type SqlReader } from './database';
 export interface PhotoUsage {
   photoCount: number;
   byteCount: number;
+  readingCount: number;
+  /** By a reviewer. */
   flaggedCount: number;
 }
 
 const USAGE = `SELECT count(*) AS photoCount, total(byte_count) AS byteCount,
-  count(*) FILTER (WHERE verdict = 'flagged') AS flaggedCount FROM photos`;
-const NO_USAGE: PhotoUsage = { photoCount: 0, byteCount: 0, flaggedCount: 0 };
+  count(reading) AS readingCount,  count(*) FILTER (WHERE verdict = 'flagged') AS flaggedCount FROM photos`;
+const NO_USAGE: PhotoUsage = { photoCount: 0, byteCount: 0, readingCount: 0, flaggedCount: 0 };
 
 export async function readPhotoUsage(sql: SqlReader, profileId: string): Promise<PhotoUsage> {
   return (await sql.all<PhotoUsage>(`${USAGE} WHERE profile_id = ?`, [profileId]))[0] ?? NO_USAGE;
+}
+
+export async function readRunUsage(sql: SqlReader, runIds: readonly string[]): Promise<PhotoUsage> {
+  const query = `${USAGE} WHERE run_id ${IN_LIST}`;
+  return (await sql.all<PhotoUsage>(query, [JSON.stringify(runIds)]))[0] ?? NO_USAGE;
 }
 
 export interface OldRuns extends PhotoUsage {
@@ -29,10 +36,7 @@ export async function findOldRuns(
   const runIds = (await sql.all<{ id: string }>(query, [profileId, endedBefore])).map(
     ({ id }) => id,
   );
-  const [usage] = await sql.all<PhotoUsage>(`${USAGE} WHERE run_id ${IN_LIST}`, [
-    JSON.stringify(runIds),
-  ]);
-  return { runIds, ...(usage ?? NO_USAGE) };
+  return { runIds, ...(await readRunUsage(sql, runIds)) };
 }
 
 /** Their photos' records go with them, and the files are then listed as discarded. */

@@ -14,8 +14,8 @@ function membership(album: ProfileAlbum): [condition: string, params: SqlValue[]
   switch (album.kind) {
     case 'run':
       return ['run_id = ? AND +profile_id = ?', [album.id, profileId]];
-    case 'waypoint':
-      return [`profile_id = ? AND waypoint_id = ? AND ${AT_WAYPOINT}`, [profileId, album.id]];
+    case 'capture':
+      return [`profile_id = ? AND step_id = ? AND ${AT_WAYPOINT}`, [profileId, album.id]];
     case 'manual':
       return [`run_id IS NULL AND +profile_id = ? AND kind <> 'reference'`, [profileId]];
     case 'references':
@@ -102,20 +102,12 @@ export async function findPlaceInAlbum(
   };
 }
 
-/**
- * From the last visit to its waypoint, in an earlier run or lap. A waypoint can have several capture
- * steps, so the same step's photo is preferred to another by the same camera.
- */
+/** Its capture's photo from the last run or lap before its own. */
 export async function findEarlierPhoto(
   sql: SqlReader,
-  { profileId, waypoint, takenAt, runId, lap, stepId, topic }: CapturedImage,
+  { profileId, takenAt, runId, lap, stepId }: CapturedImage,
 ): Promise<CapturedImage | null> {
-  if (!waypoint) return null;
-  const latestWith = async (column: string, value: SqlValue): Promise<CapturedImage | null> => {
-    const clauses = `WHERE profile_id = ? AND waypoint_id = ? AND taken_at < ? AND kind = 'step'
-      AND (run_id, lap) IS NOT (?, ?) AND ${column} = ? ${NEWEST_FIRST.order} LIMIT 1`;
-    const params = [profileId, waypoint.id, takenAt, runId, lap, value];
-    return (await selectPhotos(sql, clauses, params))[0] ?? null;
-  };
-  return (await latestWith('step_id', stepId)) ?? latestWith('topic', topic);
+  const clauses = `WHERE profile_id = ? AND step_id = ? AND kind = 'step' AND taken_at < ?
+    AND (run_id, lap) IS NOT (?, ?) ${NEWEST_FIRST.order} LIMIT 1`;
+  return (await selectPhotos(sql, clauses, [profileId, stepId, takenAt, runId, lap]))[0] ?? null;
 }

@@ -35,7 +35,11 @@ async function putRows(
   await sql.run(statement, [runId, JSON.stringify(rows)]);
 }
 
-async function putChange(sql: SqlWriter, change: RunChange, seen: LastSeen): Promise<void> {
+export async function putRunChange(
+  sql: SqlWriter,
+  change: RunChange,
+  seen: LastSeen,
+): Promise<void> {
   const { summary, plan, checkpoint, results, timeline, times } = change;
   const put = (table: string, rows: SqlValue[][]): Promise<void> =>
     putRows(sql, table, summary.id, rows);
@@ -61,7 +65,7 @@ async function putChange(sql: SqlWriter, change: RunChange, seen: LastSeen): Pro
 /** Safe to repeat, since a write that reports failure may have been committed all the same. */
 export function updateRun(db: Database, { runId, seen, trail, change }: RunUpdate): Promise<void> {
   return db.write(change ? ['runs'] : [], async (sql) => {
-    if (change) await putChange(sql, change, seen);
+    if (change) await putRunChange(sql, change, seen);
     else {
       const statement = 'UPDATE run_checkpoints SET seen_at = ?, seen_wall_at = ? WHERE run_id = ?';
       await sql.run(statement, [seen.at, seen.wallAt, runId]);

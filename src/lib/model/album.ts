@@ -3,8 +3,8 @@ import type { CapturedImage } from './photo';
 /** Photos that are looked through together. */
 export type Album =
   | { kind: 'run'; id: string }
-  /** Across runs, and only those that were taken at the waypoint. */
-  | { kind: 'waypoint'; id: string }
+  /** By its step id, across runs: its references, and those that were taken at its waypoint. */
+  | { kind: 'capture'; id: string }
   | { kind: 'manual' }
   | { kind: 'references' };
 

@@ -21,7 +21,8 @@ export const runSummarySchema = runTotalsSchema.extend({
   /** It stays after that mission is deleted. */
   missionId: z.string().nullable(),
   missionName: z.string(),
-  scope: z.enum(['whole', 'fromStep', 'waypoints', 'oneStep']),
+  /** A sample comes with the demo, and was never driven. */
+  scope: z.enum(['whole', 'fromStep', 'waypoints', 'oneStep', 'sample']),
   status: z.enum(['running', 'paused', 'succeeded', 'failed', 'aborted']),
   startedAt: z.number(),
   endedAt: z.number().nullable(),
@@ -56,6 +57,7 @@ export const SCOPE_WORDS: Record<RunSummary['scope'], string> = {
   fromStep: 'Started part-way',
   waypoints: 'Missed waypoints only',
   oneStep: 'Test of one step',
+  sample: 'Sample',
 };
 
 /** A run can succeed and still have left things out. */
@@ -66,6 +68,7 @@ export function hasGaps({ waypointsMissed, stepsNotDone, stepsAway }: RunTotals)
 /** "Succeeded" stands alone only for a whole round with nothing missing. */
 export function statusWords(summary: RunSummary): string {
   const { status, scope, waypointCount, waypointsReached, stepsAway } = summary;
+  if (scope === 'sample') return SCOPE_WORDS.sample;
   if (status !== 'succeeded') return RUN_STATUS_WORDS[status];
   const skipped = summary.waypointsMissed + summary.stepsNotDone;
   const reachedNone = waypointCount > 0 && waypointsReached === 0;

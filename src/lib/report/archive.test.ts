@@ -71,6 +71,22 @@ describe.skipIf(!hasPython)('an archive, as Python reads it', () => {
     expect(rows.map((row) => row.Photo)).toEqual(names.slice(0, -1));
   });
 
+  it('writes -18 °C as it is, and a capture’s label and reading', async () => {
+    const notes = ['-18 °C', '-5% at 3.2 l/min', "-1 a|' /C calc'!A0", '-1e3+SUM(A1)'];
+    const { names, rows } = await archiveOf(
+      await finishedRound({
+        labels: ['A', 'B', 'C', 'D'],
+        changes: ({ waypoint }) => ({
+          ...{ stepLabel: 'Rear dial', reading: -18, readingUnit: '°C' },
+          note: notes[waypoint!.number - 1],
+        }),
+      }),
+    );
+    expect(rows.map((row) => row.Note)).toEqual(notes.map((n, at) => (at < 2 ? n : `'${n}`)));
+    expect(rows[0]).toMatchObject({ Capture: 'Rear dial', Reading: '-18', Unit: '°C' });
+    expect(withoutTime(names[0]!)).toBe('01 A · Rear dial.jpg');
+  });
+
   it('gives each lap a folder, and says where a file is missing', async () => {
     const round = await finishedRound({ labels: ['A'], mission: { loop: true }, legCount: 3 });
     const photos = await listRunPhotos(round.storage.db, round.runId);

@@ -2,7 +2,7 @@
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import { fileStamp, isStray, photoFileName } from './photoWords';
-import { piecesOf } from './pieces';
+import { piecesOf, readPhotoFile } from './pieces';
 import { readRunReport, reportFileName } from './runReport';
 import { type TableRow, writeTable } from './table';
 import { type OutgoingFile, wholeFile } from '../base/files';
@@ -11,6 +11,7 @@ import { formatBytes } from '../base/text';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
 import type { Storage } from '../db/storage';
 import type { CapturedImage } from '../model/photo';
+import { observe } from '../readings/observations';
 
 /** What every ZIP reader takes, with room for the CSV and the headers. */
 const MOST_PHOTOS = 65_000;
@@ -47,7 +48,7 @@ function archive(
   rows: readonly TableRow[],
   hasLapFolders: boolean,
 ): OutgoingFile {
-  const photos = rows.flatMap(({ photo }) => photo ?? []);
+  const photos = rows.flatMap(({ observation }) => observation?.photo ?? []);
   refuseOversize(photos);
   return {
     name,
@@ -77,7 +78,7 @@ function archive(
       const pathOf = createNamer(hasLapFolders);
       const paths = new Map<string, string>();
       for (const photo of photos) {
-        const bytes = await files.read(photo.filePath).catch(() => null);
+        const bytes = await readPhotoFile(files, photo.filePath);
         if (!bytes) continue;
         const path = pathOf(photo);
         paths.set(photo.id, path);
@@ -94,7 +95,7 @@ export async function runArchive(storage: Storage, runId: string): Promise<Outgo
   const report = await readRunReport(storage.db, runId);
   const rows = report.entries.flatMap((entry): TableRow[] => {
     const photos = [...entry.photos, ...entry.strays];
-    return photos.length > 0 ? photos.map((photo) => ({ entry, photo })) : [{ entry }];
+    return photos.length > 0 ? photos.map((observation) => ({ entry, observation })) : [{ entry }];
   });
   return archive(storage, reportFileName(report, 'zip'), rows, report.heading.lap > 1);
 }
@@ -106,7 +107,8 @@ export async function photosFile(
 ): Promise<OutgoingFile> {
   const [first] = photos;
   if (!first || photos.length > 1) {
-    const rows = photos.map((photo) => ({ photo }));
+    refuseOversize(photos);
+    const rows = (await observe(storage.db, photos)).map((observation) => ({ observation }));
     return archive(storage, `Photos ${fileStamp(storage.clock.now())}.zip`, rows, false);
   }
   const bytes = await storage.files.read(first.filePath);

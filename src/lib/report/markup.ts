@@ -1,9 +1,16 @@
 import { escapeUTF8 } from 'entities/escape';
 
+import type { Crop } from '../capture/crop';
 import type { CapturedImage } from '../model/photo';
 
+export interface PhotoPart {
+  photo: CapturedImage;
+  /** Shown small, and only this much of it. */
+  crop?: Crop;
+}
+
 /** A page in parts: finished HTML, and the photos that are read in as it is written. */
-export type Markup = readonly ({ html: string } | { photo: CapturedImage })[];
+export type Markup = readonly ({ html: string } | PhotoPart)[];
 
 type Value = string | number | false | null | Markup | readonly Markup[];
 

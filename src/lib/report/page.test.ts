@@ -51,6 +51,19 @@ describe('the report page', () => {
     expect(page.texts('article .tag')).toEqual(['Check', '0.8 m off pose']);
   });
 
+  it.each([
+    ['frozen', 'Camera frozen'],
+    ['freshnessUnverified', 'Freshness unverified'],
+    ['dark', 'Dark'],
+    ['subjectCutOff', 'Subject cut off'],
+    ['subjectUnconfirmed', 'Subject not confirmed'],
+  ] as const)('counts a photo that is %s among the flags, by its capture', async (flag, words) => {
+    const changes = () => ({ flags: [flag], stepLabel: 'Rear dial' });
+    const page = await pageOf(await finishedRound({ labels: ['Pump'], changes }));
+    expect(page.texts('.review')).toEqual(['1 to review, 1 flagged']);
+    expect(page.texts('#attention p')).toEqual([`Rear dial: ${words}`]);
+  });
+
   it('lists what a failed run never came to', async () => {
     const round = await finishedRound({ labels: ['A', 'B'], blocked: ['A'], onFailure: 'stop' });
     const page = await pageOf(round);

@@ -1,40 +1,61 @@
 import { escapeUTF8 } from 'entities/escape';
 import { strFromU8, strToU8 } from 'fflate';
 
+import type { PhotoPart } from './markup';
 import { layOutPage } from './pageLayout';
-import { isStray, photoTitle } from './photoWords';
-import { piecesOf } from './pieces';
-import { readRunReport, reportFileName, reportPhotos } from './runReport';
+import { CROP_WIDTH_PX } from './pageStyle';
+import { isStray } from './photoWords';
+import { piecesOf, readPhotoFile } from './pieces';
+import { readRunReport, reportFileName } from './runReport';
 import type { FileStore, OutgoingFile } from '../base/files';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
+import { THUMBNAIL_SIDE_PX } from '../capture/thumbnails';
 import type { Storage } from '../db/storage';
-import type { CapturedImage } from '../model/photo';
+import { photoTitle } from '../model/photoTitle';
 
 /** A page with more than this is slow to open anywhere, so it holds the thumbnails instead. */
 const MOST_ORIGINAL_BYTES = 150 * 1024 ** 2;
 const MOST_PENDING_CHARACTERS = 64 * 1024;
 
+/** A crop comes from the thumbnail where that has enough pixels of it. */
+function needsOriginal({ photo, crop }: PhotoPart): boolean {
+  const shrink = THUMBNAIL_SIDE_PX / Math.max(photo.width, photo.height);
+  return !crop || crop.width * shrink < CROP_WIDTH_PX;
+}
+
+/** What stands before and after its data. */
+function tagsOf({ photo, crop }: PhotoPart): [string, string] {
+  const description = escapeUTF8(isStray(photo) ? 'Taken elsewhere' : photoTitle(photo));
+  if (!crop) return [`<img alt="${description}" src="`, '">'];
+  const viewBox = [crop.x, crop.y, crop.width, crop.height].map(Math.round).join(' ');
+  const image = `<image width="${photo.width}" height="${photo.height}" href="`;
+  return [`<svg class="crop" viewBox="${viewBox}">${image}`, '"/></svg>'];
+}
+
 async function writeImage(
   files: FileStore,
-  photo: CapturedImage,
+  part: PhotoPart,
   isReduced: boolean,
   write: (html: string) => Promise<void>,
 ): Promise<void> {
-  const thumbnailPath = isReduced ? photo.thumbnailPath : null;
-  const bytes = await files.read(thumbnailPath ?? photo.filePath).catch(() => null);
-  if (!bytes) return write('<p class="absent">This photo’s file is missing</p>');
+  const { photo, crop } = part;
+  const thumbnailPath = isReduced || !needsOriginal(part) ? photo.thumbnailPath : null;
+  const bytes = await readPhotoFile(files, thumbnailPath ?? photo.filePath);
+  if (!bytes) return write(crop ? 'No file' : '<p class="absent">This photo’s file is missing</p>');
   const { mimeType } = PHOTO_FORMATS[thumbnailPath === null ? photo.format : 'jpeg'];
-  const description = escapeUTF8(isStray(photo) ? 'Taken elsewhere' : photoTitle(photo));
-  await write(`<img alt="${description}" src="data:${mimeType};base64,`);
+  const [before, after] = tagsOf(part);
+  await write(`${before}data:${mimeType};base64,`);
   // Without a JIT, the engine's own encoder is six times as fast as a library's.
   for (const piece of piecesOf(bytes)) await write(btoa(strFromU8(piece, true)));
-  await write('">');
+  await write(after);
 }
 
 /** One self-contained HTML page. It holds one photo in memory at a time. */
 export async function runPage({ db, files }: Storage, runId: string): Promise<OutgoingFile> {
   const report = await readRunReport(db, runId);
-  const byteCount = reportPhotos(report).reduce((sum, photo) => sum + photo.byteCount, 0);
+  const whole = layOutPage(report, false);
+  const originals = whole.filter((part) => 'photo' in part).filter(needsOriginal);
+  const byteCount = originals.reduce((sum, { photo }) => sum + photo.byteCount, 0);
   const isReduced = byteCount > MOST_ORIGINAL_BYTES;
   return {
     name: reportFileName(report, 'html'),
@@ -47,9 +68,9 @@ export async function runPage({ db, files }: Storage, runId: string): Promise<Ou
         await append(strToU8(pending));
         pending = '';
       };
-      for (const part of layOutPage(report, isReduced)) {
+      for (const part of isReduced ? layOutPage(report, true) : whole) {
         if ('html' in part) await write(part.html);
-        else await writeImage(files, part.photo, isReduced, write);
+        else await writeImage(files, part, isReduced, write);
       }
       await append(strToU8(pending));
     },

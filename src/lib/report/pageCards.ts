@@ -2,10 +2,9 @@
 import dayjs from 'dayjs';
 
 import { markup, type Markup } from './markup';
-import { reviewedMarks, VERDICT_WORDS } from './photoWords';
 import { findingsOf, OUTCOME_WORDS, type ReportEntry } from './runReport';
 import { formatDistance } from '../base/text';
-import type { CapturedImage } from '../model/photo';
+import { assess, marksOf, type Observation, VERDICT_WORDS } from '../readings/observations';
 
 type TagTone = 'good' | 'doubt' | 'bad' | 'plain';
 
@@ -18,7 +17,7 @@ const OUTCOME_TONES: Record<ReportEntry['outcome'], TagTone> = {
   none: 'plain',
 };
 
-const tag = (words: string, tone: TagTone): Markup =>
+export const tag = (words: string, tone: TagTone): Markup =>
   words === '' ? [] : markup`<span class="tag ${tone}">${words}</span> `;
 
 export const anchorOf = ({ lap, number }: ReportEntry): string => `lap-${lap}-${number ?? 0}`;
@@ -41,14 +40,24 @@ export function entryName({ number, title, lap }: ReportEntry, showsLap: boolean
 
 const timeOf = (at: number): Markup => markup`<time>${dayjs(at).format('D MMM, HH:mm:ss')}</time> `;
 
-function figure(photo: CapturedImage): Markup {
-  const { takenAt, flags, verdict, note } = photo;
+export function markTags(observation: Observation): Markup {
+  return marksOf(observation).flatMap(({ words, isWarning }) =>
+    tag(words, isWarning ? 'doubt' : 'plain'),
+  );
+}
+
+function figure(observation: Observation): Markup {
+  const { photo } = observation;
+  const { stepLabel, takenAt, flags, verdict, note } = photo;
+  const reading = assess(observation).words;
   const offset = flags.includes('offPose') ? null : photo.offset;
   return markup`<figure>${[{ photo }]}<figcaption>
+    ${stepLabel !== '' && markup`<strong dir="auto">${stepLabel}</strong>`}
+    ${reading !== '' && markup`<strong>${reading}</strong>`}
     ${timeOf(takenAt)}
     ${offset && markup`<span class="quiet">· offset ${formatDistance(offset.distanceM)}</span>`}
     ${verdict === 'ok' && tag(VERDICT_WORDS.ok, 'good')}
-    ${reviewedMarks(photo).map(({ words, isWarning }) => tag(words, isWarning ? 'doubt' : 'plain'))}
+    ${markTags(observation)}
     ${note !== '' && markup`<p class="note" dir="auto">${note}</p>`}
   </figcaption></figure>`;
 }
@@ -69,8 +78,8 @@ export function waypointCard(entry: ReportEntry, isPhotoRun: boolean): Markup {
 
 export function strayCards(entry: ReportEntry, showsLap: boolean): Markup {
   return entry.strays.flatMap(
-    (photo) => markup`<article>
-      <header><h3>Not at ${entryName(entry, showsLap)}</h3></header>${figure(photo)}
+    (stray) => markup`<article>
+      <header><h3>Not at ${entryName(entry, showsLap)}</h3></header>${figure(stray)}
     </article>`,
   );
 }

@@ -1,12 +1,14 @@
-/* The report page from top to bottom: the tally, what needs attention, then the photos. */
+/* The report page from top to bottom: the tally, the readings, what needs attention, then the photos. */
 import { markup, type Markup } from './markup';
 import { anchorOf, entryName, outcomeTag, strayCards, toneOf, waypointCard } from './pageCards';
+import { readingsTable } from './pageReadings';
 import { PAGE_STYLE } from './pageStyle';
 import { findingsOf, type ReportEntry, type RunReport } from './runReport';
 import { countOf, formatDateTime, formatDuration } from '../base/text';
 import { extentWords, statusWords, tallyWords } from '../model/runSummary';
+import { reviewWords } from '../readings/lapReview';
 
-function masthead({ heading, robotName, endMessage, entries }: RunReport): Markup {
+function masthead({ heading, robotName, endMessage, entries, review }: RunReport): Markup {
   const { missionName, startedAt, endedAt, durationMs } = heading;
   const photoCount = entries.reduce((count, { photos }) => count + photos.length, 0);
   const facts = [
@@ -19,7 +21,8 @@ function masthead({ heading, robotName, endMessage, entries }: RunReport): Marku
   const tally = [tallyWords(heading), countOf(photoCount, 'photo')];
   return markup`<h1 dir="auto">${missionName}</h1>
     <p class="quiet">${facts.filter(Boolean).join(' · ')}</p>
-    <p class="tally">${tally.filter(Boolean).join(' · ')}</p>`;
+    <p class="tally">${tally.filter(Boolean).join(' · ')}</p>
+    <p class="review">${reviewWords(review)}</p>`;
 }
 
 /** A square for each waypoint, which leads to its card. */
@@ -88,6 +91,7 @@ export function layOutPage(report: RunReport, isReduced: boolean): Markup {
   ${masthead(report)}
   ${!showsLap && strip(entries)}
   ${isReduced && markup`<p class="quiet">The photos are too many for one page at full size. The run’s archive has the originals.</p>`}
+  ${readingsTable(entries, showsLap)}
   ${attention(entries, showsLap)}
   ${laps(entries, showsLap)}
   ${strays(entries, showsLap)}

@@ -1,3 +1,5 @@
+export const CROP_WIDTH_PX = 112;
+
 export const PAGE_STYLE = `
   * { box-sizing: border-box; }
   body { max-width: 1080px; margin: 0 auto; padding: 32px 20px; background: #fff; color: #09090b;
@@ -10,7 +12,8 @@ export const PAGE_STYLE = `
   h3 { flex: 1; font-size: 15px; }
   a { color: inherit; text-decoration: none; }
   .quiet, time { color: #52525b; font-variant-numeric: tabular-nums; }
-  .tally { margin: 16px 0 10px; font-size: 18px; font-weight: 700; }
+  .tally { margin-top: 16px; font-size: 18px; font-weight: 700; }
+  .review { margin-bottom: 10px; font-weight: 600; }
   .strip { display: flex; flex-wrap: wrap; gap: 4px; }
   .strip a { min-width: 30px; padding: 4px; border: 1px solid transparent; border-radius: 6px;
     font-size: 12px; font-weight: 700; text-align: center; }
@@ -23,8 +26,25 @@ export const PAGE_STYLE = `
   table { width: 100%; border-collapse: collapse; }
   tr { border-top: 1px solid #e4e4e7; break-inside: avoid; }
   th, td { padding: 7px 12px 7px 0; text-align: left; vertical-align: top; }
-  th { width: 32%; }
-  td:first-of-type { width: 96px; }
+  #attention th { width: 32%; }
+  #attention td:first-of-type { width: 96px; }
+  #readings { overflow-x: auto; }
+  #readings th, #readings td { vertical-align: middle; font-variant-numeric: tabular-nums; }
+  #readings td:first-child { width: ${CROP_WIDTH_PX + 12}px; }
+  #readings tbody th { min-width: 120px; }
+  #readings p { font-size: 12px; }
+  thead tr { border: 0; color: #52525b; font-size: 12px; }
+  thead th, .value, .unit, .change { white-space: nowrap; }
+  .value { padding-right: 6px; text-align: right; }
+  td.value { font-size: 22px; font-weight: 700; }
+  .alert .value, .alert .unit, .alert .change { color: #9f2d00; }
+  .crop { display: block; width: ${CROP_WIDTH_PX}px; aspect-ratio: 4 / 3; border-radius: 8px;
+    background: #18181b; }
+  .trend { display: block; fill: #155dfc; }
+  .trend polyline { fill: none; stroke: #155dfc; stroke-width: 2; stroke-linejoin: round; }
+  .trend line { stroke: #71717b; stroke-dasharray: 3; }
+  .trend .band { fill: #dcfce7; }
+  .trend .out { fill: #ca3500; }
   .cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(300px, 1fr)); gap: 14px; }
   article { overflow: hidden; border: 1px solid #d4d4d8; border-radius: 12px; break-inside: avoid; }
   article header, figcaption { display: flex; flex-wrap: wrap; align-items: baseline; gap: 4px 8px;

@@ -2,11 +2,9 @@
 import dayjs from 'dayjs';
 
 import { safeFileName } from '../base/files';
-import { type PhotoMark, photoMarks, type PhotoSubject } from '../capture/photoMarks';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
 import type { CapturedImage, PhotoKind } from '../model/photo';
-
-export const VERDICT_WORDS = { ok: 'OK', flagged: 'Flagged', retake: 'To retake' } as const;
+import { photoTitle } from '../model/photoTitle';
 
 /** A file travels without its marks, so its name says what it is not. */
 const NAME_SUFFIXES: Partial<Record<PhotoKind, string>> = {
@@ -20,25 +18,6 @@ export function isStray({ kind }: Pick<CapturedImage, 'kind'>): boolean {
   return kind === 'notAtWaypoint' || kind === 'failure';
 }
 
-/** "Pump 3", or "Pump 3 · Rear dial" where its capture step has a label. */
-export function photoTitle({ waypoint, stepLabel, kind }: CapturedImage): string {
-  const names = [...new Set([waypoint?.label, stepLabel])].filter(Boolean);
-  return names.join(' · ') || (kind === 'manual' ? 'Manual capture' : 'Capture');
-}
-
-/** "7. Pump 3". */
-export function numberedTitle(photo: CapturedImage): string {
-  return `${photo.waypoint ? `${photo.waypoint.number}. ` : ''}${photoTitle(photo)}`;
-}
-
-/** Its marks, after the reviewer's flag. */
-export function reviewedMarks(photo: CapturedImage, shownAs?: PhotoSubject | null): PhotoMark[] {
-  const { verdict } = photo;
-  const marks = photoMarks(photo, shownAs);
-  if (verdict === null || verdict === 'ok') return marks;
-  return [{ words: VERDICT_WORDS[verdict], isWarning: true }, ...marks];
-}
-
 export function fileStamp(at: number): string {
   return dayjs(at).format('YYYY-MM-DD HH.mm.ss');
 }
@@ -46,7 +25,9 @@ export function fileStamp(at: number): string {
 /** "07 Pump 3 2027-01-06 02.14.09.jpg". `copy` tells apart photos that would share a name. */
 export function photoFileName(photo: CapturedImage, copy = 1): string {
   const number = photo.waypoint ? `${String(photo.waypoint.number).padStart(2, '0')} ` : '';
-  const suffix = NAME_SUFFIXES[photo.kind] ?? (photo.flags.includes('offPose') ? ' OFF POSE' : '');
+  const suffix =
+    NAME_SUFFIXES[photo.kind] ??
+    (photo.isReplaced ? ' RETAKEN SINCE' : photo.flags.includes('offPose') ? ' OFF POSE' : '');
   const name = `${number}${safeFileName(photoTitle(photo))}${suffix}`;
   const ending = `${copy > 1 ? ` (${copy})` : ''}.${PHOTO_FORMATS[photo.format].extension}`;
   return `${name} ${fileStamp(photo.takenAt)}${ending}`;

@@ -1,5 +1,5 @@
 /* A run as its reader wants it: one entry for each visit to a waypoint, with its photos. */
-import { fileStamp, isStray, reviewedMarks } from './photoWords';
+import { fileStamp, isStray } from './photoWords';
 import { safeFileName } from '../base/files';
 import type { SqlReader } from '../db/database';
 import { listRunPhotos } from '../db/photos';
@@ -13,8 +13,11 @@ import {
 } from '../mission/history/stepWords';
 import { type StepInLap, type Visit, visitsOfLap } from '../mission/history/visits';
 import type { CapturedImage } from '../model/photo';
+import { ALERT_LABELS } from '../model/reading';
 import type { RunSummary } from '../model/runSummary';
 import { stepTitle } from '../model/stepTitle';
+import { type Review, reviewOf } from '../readings/lapReview';
+import { assess, isFlagged, marksOf, type Observation, observe } from '../readings/observations';
 
 export const OUTCOME_WORDS = {
   reached: 'Reached',
@@ -37,8 +40,8 @@ export interface ReportEntry {
   /** What went wrong with the waypoint and its steps, in words. */
   problems: string[];
   /** Only those taken at the waypoint. */
-  photos: CapturedImage[];
-  strays: CapturedImage[];
+  photos: Observation[];
+  strays: Observation[];
 }
 
 export interface RunReport {
@@ -47,6 +50,8 @@ export interface RunReport {
   /** Why the run failed or was aborted. */
   endMessage: string;
   entries: ReportEntry[];
+  /** Of all its laps. */
+  review: Review;
 }
 
 function stepProblem(
@@ -75,7 +80,8 @@ function stepProblem(
   return photos.some(({ id }) => id === result.photoId) ? null : 'Its photo has been deleted';
 }
 
-function entryOf(visit: Visit, photos: readonly CapturedImage[], isOver: boolean): ReportEntry {
+function entryOf(visit: Visit, observations: readonly Observation[], isOver: boolean): ReportEntry {
+  const photos = observations.map(({ photo }) => photo);
   const { lap, waypoint, number, result, verdict, steps } = visit;
   return {
     lap,
@@ -84,21 +90,21 @@ function entryOf(visit: Visit, photos: readonly CapturedImage[], isOver: boolean
     outcome: !result ? 'none' : verdict === 'notTried' && !isOver ? 'ahead' : verdict,
     endedAt: result?.endedAt ?? null,
     problems: steps.flatMap((step) => stepProblem(step, visit, photos, isOver) ?? []),
-    photos: photos.filter((photo) => !isStray(photo)),
-    strays: photos.filter(isStray),
+    photos: observations.filter(({ photo }) => !isStray(photo)),
+    strays: observations.filter(({ photo }) => isStray(photo)),
   };
 }
 
 function entriesOf(
   { plan, laps, summary }: RunRecord,
-  photos: readonly CapturedImage[],
+  observations: readonly Observation[],
 ): ReportEntry[] {
   const keyOf = (lap: number | null, waypoint: { id: string } | null): string =>
     `${lap}/${waypoint?.id ?? ''}`;
-  const photosByVisit = new Map<string, CapturedImage[]>();
-  for (const photo of photos) {
-    const key = keyOf(photo.lap, photo.waypoint);
-    photosByVisit.set(key, [...(photosByVisit.get(key) ?? []), photo]);
+  const photosByVisit = new Map<string, Observation[]>();
+  for (const observation of observations) {
+    const key = keyOf(observation.photo.lap, observation.photo.waypoint);
+    photosByVisit.set(key, [...(photosByVisit.get(key) ?? []), observation]);
   }
   return laps
     .flatMap((results, index) => visitsOfLap(plan, results, index + 1))
@@ -121,31 +127,40 @@ export async function readRunReport(sql: SqlReader, runId: string): Promise<RunR
   const record = await readRun(sql, runId);
   if (!record) throw new Error('This run has been deleted.');
   const profile = await findProfile(sql, record.plan.profileId);
+  const observations = await observe(sql, await listRunPhotos(sql, runId));
   return {
     heading: record.summary,
     robotName: profile?.name ?? '',
     endMessage: endWords(record.summary),
-    entries: entriesOf(record, await listRunPhotos(sql, runId)),
+    entries: entriesOf(record, observations),
+    review: reviewOf(record, observations),
   };
+}
+
+/** "Rear dial: Flagged · Above its limit of 6 bar: leaking". Null where nothing speaks against it. */
+function doubtOf(observation: Observation): string | null {
+  const { stepLabel, verdict, note, isReplaced } = observation.photo;
+  if (isReplaced || !isFlagged(observation)) return null;
+  const { words: reading, alert } = assess(observation);
+  const warnings = marksOf(observation)
+    .filter(({ isWarning }) => isWarning)
+    .map(({ words }) =>
+      alert && words === ALERT_LABELS[alert.kind] ? `${reading}. ${alert.words}` : words,
+    );
+  return [stepLabel, warnings.join(' · '), verdict !== 'ok' && verdict && note]
+    .filter(Boolean)
+    .join(': ');
 }
 
 /** All that the reader should know of an entry before trusting it. Empty where all is well. */
 export function findingsOf({ outcome, problems, photos, strays }: ReportEntry): string[] {
-  const doubts = photos.flatMap((photo) => {
-    const warnings = reviewedMarks(photo).filter(({ isWarning }) => isWarning);
-    const note = photo.verdict === 'flagged' && photo.note !== '' ? `: ${photo.note}` : '';
-    return warnings.length > 0 ? warnings.map(({ words }) => words).join(' · ') + note : [];
-  });
+  const isElsewhere = strays.some(({ photo }) => photo.kind === 'notAtWaypoint');
   return [
     ...(outcome === 'notTried' ? ['The run ended before it got here'] : []),
     ...problems,
-    ...doubts,
-    ...(strays.some(({ kind }) => kind === 'notAtWaypoint') ? ['Photo taken elsewhere'] : []),
+    ...photos.flatMap((observation) => doubtOf(observation) ?? []),
+    ...(isElsewhere && photos.length === 0 ? ['Photo taken elsewhere'] : []),
   ];
-}
-
-export function reportPhotos({ entries }: RunReport): CapturedImage[] {
-  return entries.flatMap(({ photos, strays }) => [...photos, ...strays]);
 }
 
 export function reportFileName({ heading }: RunReport, extension: string): string {

@@ -2,9 +2,13 @@ import { requireRest } from './atRest';
 import { type Checked, ready } from './checked';
 import type { Session } from './session';
 import type { OutgoingFile } from '../base/files';
-import { countOf } from '../base/text';
+import { countOf, formatBytes, formatDateTime } from '../base/text';
 import { deletePhotos, deleteRuns } from '../capture/photoStore';
+import { type PhotoUsage, readRunUsage } from '../db/galleryCleanUp';
 import { listPhotosById } from '../db/galleryPhotos';
+import { listCountingPhotos } from '../db/readings';
+import { findRunSummary } from '../db/runs';
+import { assess, observe } from '../readings/observations';
 import { photosFile } from '../report/archive';
 
 /** Deleting more at once can hold the thread that Stop runs on. */
@@ -27,20 +31,38 @@ export async function pathsOfPhotos(
 
 export function checkDeletePhotos(session: Session, ids: readonly string[]): Checked {
   const title = `Delete ${countOf(ids.length, 'photo')}?`;
-  const message = 'Notes on them are deleted too. This cannot be undone.';
+  const message = 'Their readings and notes are deleted too. This cannot be undone.';
   return ready([{ ...DELETE, title, message }], async () => {
     if (ids.length > FEW_PHOTOS) await requireRest(session);
     await deletePhotos(session.storage, ids);
   });
 }
 
-/** `contents` says what goes with them. */
-export function checkDeleteRuns(
+/** "12 photos (3.1 MB), 12 readings, 1 flagged by hand". */
+export function usageWords(usage: PhotoUsage): string {
+  const { photoCount, byteCount, readingCount, flaggedCount } = usage;
+  return [
+    `${countOf(photoCount, 'photo')} (${formatBytes(byteCount)})`,
+    readingCount > 0 && countOf(readingCount, 'reading'),
+    flaggedCount > 0 && `${flaggedCount} flagged by hand`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export async function checkDeleteRuns(
   session: Session,
   runIds: readonly string[],
-  contents: string,
-): Checked {
-  const title = `Delete ${countOf(runIds.length, 'run')}?`;
+): Promise<Checked> {
+  const { db } = session.storage;
+  const [onlyId] = runIds.length === 1 ? runIds : [];
+  const run = onlyId === undefined ? null : await findRunSummary(db, onlyId);
+  const name = run && `${run.missionName} of ${formatDateTime(run.startedAt)}`;
+  const observations = run ? await observe(db, await listCountingPhotos(db, run.id)) : [];
+  const alertCount = observations.filter((each) => assess(each).alert).length;
+  const alerts = alertCount > 0 ? `, ${alertCount} out of limits or unusual` : '';
+  const contents = usageWords(await readRunUsage(db, runIds)) + alerts;
+  const title = `Delete ${name ?? countOf(runIds.length, 'run')}?`;
   const message = `This deletes the results and ${contents}. This cannot be undone.`;
   return ready([{ ...DELETE, title, message }], async () => {
     if (runIds.length > 1) await requireRest(session);

@@ -9,12 +9,9 @@ import { unfinishedRun } from './startRun';
 import { exportProfile } from '../backup/backupStore';
 import { logError } from '../base/diagnostics';
 import type { OutgoingFile } from '../base/files';
-import { putBookmark } from '../db/bookmarks';
-import { putMission } from '../db/missions';
-import { markProfileUsed, putProfile, saveProfile } from '../db/profiles';
+import { markProfileUsed, saveProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import type { RobotProfile } from '../model/profile';
-import { demoContent } from '../sim/demo';
 
 function sessionOf({ current }: Sessions, { id }: RobotProfile): Session | null {
   const session = current.getState();
@@ -89,14 +86,4 @@ export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): C
 
 export function fileOfProfile({ db }: Storage, profile: RobotProfile): Promise<OutgoingFile> {
   return exportProfile(db, profile);
-}
-
-export async function addDemo({ db, clock, newId }: Storage): Promise<RobotProfile> {
-  const { profile, bookmarks, mission } = demoContent(newId, clock.now());
-  await db.write(['profiles', 'bookmarks', 'missions'], async (sql) => {
-    await putProfile(sql, profile);
-    for (const bookmark of bookmarks) await putBookmark(sql, bookmark);
-    await putMission(sql, mission);
-  });
-  return profile;
 }

@@ -1,8 +1,10 @@
+import type { Pose2D } from '../base/geometry/pose';
 import type { Clock } from '../base/time/clock';
 import type { Bookmark, BookmarkIcon } from '../model/bookmark';
 import { type Mission, type MissionStep, STEP_DEFAULTS } from '../model/mission';
 import { type RobotProfile, STOCK_NAV2_SETTINGS } from '../model/profile';
 import { BRIDGES } from './bridge/kinds';
+import { createGaugeCamera, type GaugePhoto } from './picture/gaugePhoto';
 import { createSimulator, type Simulator } from './simulator';
 import { createWarehouse, WAREHOUSE_PLACES } from './world/warehouse';
 
@@ -10,6 +12,41 @@ export interface DemoContent {
   profile: RobotProfile;
   bookmarks: Bookmark[];
   mission: Mission;
+  /** One of the mission's gauges on an earlier night. Both count from 0. */
+  sample(gauge: number, night: number): GaugePhoto & { reading: number };
+}
+
+const CAMERA_WIDTH = 480;
+const DIAL_BAR = 10;
+/** The green part of each dial. */
+const SCALE = { unit: 'bar', low: 3, high: 7 };
+
+/** Where the robot stopped, and what each gauge read. The boiler drifts on to today's 7.8. */
+const NIGHTS = [
+  { offM: 0, offRad: 0, readings: [4.2, 6, 6] },
+  { offM: 0.1, offRad: 0.06, readings: [4.3, 5.9, 6.4] },
+  { offM: -0.08, offRad: -0.07, readings: [4.1, 6.1, 6.8] },
+  { offM: 0.05, offRad: 0.03, readings: [4.2, 6, 7.3] },
+];
+export const SAMPLE_NIGHTS = NIGHTS.length;
+
+function createSampler(poses: readonly Pose2D[]): DemoContent['sample'] {
+  const world = createWarehouse();
+  const photograph = createGaugeCamera(world, CAMERA_WIDTH);
+  return (index, night) => {
+    const { offM, offRad, readings } = NIGHTS[night]!;
+    const [taught, reading] = [poses[index]!, readings[index]!];
+    const pose = {
+      ...taught,
+      x: taught.x + offM,
+      y: taught.y + offM,
+      theta: taught.theta + offRad,
+    };
+    return {
+      ...photograph({ ...world.gauges![index]!, reading: reading / DIAL_BAR }, pose),
+      reading,
+    };
+  };
 }
 
 /** It runs on the thread that draws the app, so its sensors are slow and small. */
@@ -26,7 +63,8 @@ export function createDemoRobot(clock: Clock): Pick<Simulator, 'dial' | 'close'>
     commandTimeoutMs: 500,
     planSpacingM: 0.25,
     scanBeams: 180,
-    cameraWidth: 480,
+    cameraWidth: CAMERA_WIDTH,
+    needleWander: 0,
     rates: { tfHz: 10, odomHz: 10, scanHz: 5, cameraHz: 4, feedbackHz: 4 },
   });
 }
@@ -79,9 +117,7 @@ export function demoContent(newId: () => string, now: number): DemoContent {
       label: '',
       target: '',
       settleSec,
-      unit: '',
-      low: null,
-      high: null,
+      ...SCALE,
       timeoutSec,
       retries,
       onFailure: 'skip',
@@ -90,6 +126,7 @@ export function demoContent(newId: () => string, now: number): DemoContent {
 
   return {
     profile,
+    sample: createSampler(gauges.map(({ pose }) => pose)),
     bookmarks: [place('Dock', 'charger', 'dock'), ...gauges, place('Aisle B', 'box', 'aisle')],
     mission: {
       id: newId(),

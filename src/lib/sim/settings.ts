@@ -53,6 +53,8 @@ export interface Settings {
   cameraLagMs: number;
   /** The width of drawn pictures, which are 16:9. */
   cameraWidth: number;
+  /** How far gauges swing about their reading, as a share of the dial. */
+  needleWander: number;
   /** The JPEG or PNG seen from a pose, in place of a drawn one. */
   picture: ((pose: Pose2D) => Uint8Array) | null;
   /** Turns a JSON frame into CBOR. Without it, a subscription that asks for `cbor` gets JSON. */
@@ -87,6 +89,7 @@ const DEFAULTS: Settings = {
   scanBeams: 360,
   cameraLagMs: 0,
   cameraWidth: 640,
+  needleWander: 0.08,
   picture: null,
   encodeCbor: null,
   rates: {

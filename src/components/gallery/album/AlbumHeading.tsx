@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Sheet from 'lucide-react-native/icons/sheet';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countOf } from '@/lib/base/text';
-import type { CapturedImage } from '@/lib/model/photo';
+import { photoTitle } from '@/lib/model/photoTitle';
 import { hasGaps, type RunSummary, statusWords } from '@/lib/model/runSummary';
+import type { Observation } from '@/lib/readings/observations';
 import { LOOSE_ALBUM_TITLES, type ProfileAlbum, useAlbumFacts } from '@/store/gallery';
 
+import { shareReadings } from '../../readings/shareReadings';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { MenuButton } from '../../ui/overlays/Menu';
@@ -19,11 +22,11 @@ import { askToDeleteRuns } from '../photoActions';
 
 interface Props {
   album: ProfileAlbum;
-  first: CapturedImage | undefined;
+  first: Observation | undefined;
   onSelect(): void;
 }
 
-function RunMenu({ run, photos }: { run: RunSummary; photos: string }): ReactNode {
+function RunMenu({ run }: { run: RunSummary }): ReactNode {
   const items = [
     {
       label: 'Open the run',
@@ -37,7 +40,7 @@ function RunMenu({ run, photos }: { run: RunSummary; photos: string }): ReactNod
       testID: 'action-delete',
       isDestructive: true,
       disabled: run.endedAt === null,
-      onPress: () => askToDeleteRuns([run.id], photos),
+      onPress: () => askToDeleteRuns([run.id]),
     },
   ];
   return (
@@ -56,8 +59,9 @@ export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
   const { data } = useAlbumFacts(album);
   const photos = data ? countOf(data.photoCount, 'photo') : '';
   const run = data?.run;
-  const title =
-    'id' in album ? (run?.missionName ?? first?.waypoint?.label) : LOOSE_ALBUM_TITLES[album.kind];
+  const missionId = album.kind === 'capture' ? first?.photo.missionId : null;
+  const captureTitle = first && photoTitle(first.capture ?? first.photo);
+  const title = 'id' in album ? (run?.missionName ?? captureTitle) : LOOSE_ALBUM_TITLES[album.kind];
   return (
     <>
       <View style={styles.words}>
@@ -74,6 +78,15 @@ export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
         </Text>
       </View>
       {run && <RunExportButtons runId={run.id} hidesLabel="whenNarrow" />}
+      {missionId && (
+        <Button
+          label="Mission CSV"
+          icon={Sheet}
+          hidesLabel="whenNarrow"
+          testID="export-readings"
+          onPress={() => shareReadings(missionId)}
+        />
+      )}
       <Button
         label="Select"
         icon={SquareCheck}
@@ -82,7 +95,7 @@ export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
         disabled={!first}
         onPress={onSelect}
       />
-      {run && <RunMenu run={run} photos={photos} />}
+      {run && <RunMenu run={run} />}
     </>
   );
 }

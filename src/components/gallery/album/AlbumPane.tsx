@@ -6,6 +6,7 @@ import { type ProfileAlbum, useAlbumPhotos } from '@/store/gallery';
 import { size, space, themedStyles } from '@/theme';
 
 import { AlbumHeading } from './AlbumHeading';
+import { AlbumLead } from './AlbumLead';
 import { PhotoGrid } from './PhotoGrid';
 import { SelectionBar } from './SelectionBar';
 import { SECTIONS } from '../../shell/navigation';
@@ -25,15 +26,15 @@ export function AlbumPane({ album }: { album: ProfileAlbum }): ReactNode {
       if (!after.delete(id)) after.add(id);
       return after;
     });
-  const open = ({ id }: CapturedImage): void =>
+  const open = (id: string): void =>
     router.push({
       pathname: '/photo',
-      params: album.kind === 'waypoint' ? { id, along: 'waypoint' } : { id },
+      params: album.kind === 'capture' ? { id, along: 'capture' } : { id },
     });
 
   return (
     <Loaded query={query}>
-      {(photos) => (
+      {(observations) => (
         <>
           <Row style={styles.head}>
             {selection ? (
@@ -41,12 +42,12 @@ export function AlbumPane({ album }: { album: ProfileAlbum }): ReactNode {
             ) : (
               <AlbumHeading
                 album={album}
-                first={photos[0]}
+                first={observations[0]}
                 onSelect={() => setSelection(new Set())}
               />
             )}
           </Row>
-          {photos.length === 0 ? (
+          {observations.length === 0 ? (
             <EmptyState
               icon={SECTIONS.gallery.icon}
               title="No photos here"
@@ -54,10 +55,11 @@ export function AlbumPane({ album }: { album: ProfileAlbum }): ReactNode {
             />
           ) : (
             <PhotoGrid
-              photos={photos}
-              shownAs={album.kind === 'waypoint' ? (photos[0]?.waypoint ?? null) : null}
+              observations={observations}
+              isByCapture={album.kind === 'capture'}
+              header={<AlbumLead album={album} first={observations[0]} onOpen={open} />}
               selection={selection}
-              onPress={selection ? toggle : open}
+              onPress={selection ? toggle : ({ id }) => open(id)}
               onLongPress={toggle}
               onEndReached={showMore}
             />

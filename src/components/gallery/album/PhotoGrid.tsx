@@ -1,38 +1,38 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { CapturedImage } from '@/lib/model/photo';
+import type { Observation } from '@/lib/readings/observations';
 import { space, useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 
 import { PhotoTile, type PhotoTileProps } from './PhotoTile';
+import { useSize } from '../../ui/useSize';
 
-interface Props extends Pick<PhotoTileProps, 'shownAs' | 'onPress' | 'onLongPress'> {
-  photos: readonly CapturedImage[];
+interface Props extends Pick<PhotoTileProps, 'isByCapture' | 'onPress' | 'onLongPress'> {
+  observations: readonly Observation[];
+  header?: ReactElement;
   selection: ReadonlySet<string> | null;
   onEndReached(): void;
 }
 
-export function PhotoGrid({ photos, selection, onEndReached, ...tile }: Props): ReactNode {
-  const [width, setWidth] = useState(0);
+export function PhotoGrid(props: Props): ReactNode {
+  const { observations, header, selection, onEndReached, ...tile } = props;
+  const [{ width }, onLayout] = useSize();
   const leastWidth = useBreakpoints().isShort ? gallerySize.tile : gallerySize.tabletTile;
   const columnCount = Math.max(2, Math.floor(width / leastWidth));
   return (
-    // A covered screen measures 0 in a browser, and must keep its list as it is.
-    <View
-      style={styles.fill}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <View style={styles.fill} onLayout={onLayout}>
       {width > 0 && (
         <FlatList
           key={columnCount}
           testID="photo-grid"
-          data={photos}
+          data={observations}
+          ListHeaderComponent={header}
           numColumns={columnCount}
-          keyExtractor={({ id }) => id}
+          keyExtractor={({ photo }) => photo.id}
           renderItem={({ item }) => (
             <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-              <PhotoTile {...tile} photo={item} isChecked={selection?.has(item.id)} />
+              <PhotoTile {...tile} observation={item} isChecked={selection?.has(item.photo.id)} />
             </View>
           )}
           contentContainerStyle={styles.cell}

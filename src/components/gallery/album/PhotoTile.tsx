@@ -1,48 +1,50 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDateTime, formatTimeOfDay } from '@/lib/base/text';
-import type { PhotoSubject } from '@/lib/capture/photoMarks';
 import type { CapturedImage } from '@/lib/model/photo';
-import { numberedTitle, reviewedMarks, VERDICT_WORDS } from '@/lib/report/photoWords';
+import { numberedTitle } from '@/lib/model/photoTitle';
+import { assess, marksOf, type Observation, VERDICT_WORDS } from '@/lib/readings/observations';
 import { radius, size, space, themedStyles, useColors } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 
 import { PhotoThumbnail } from '../../photos/PhotoThumbnail';
+import { ReviewLine } from '../../review/ReviewLine';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
 export interface PhotoTileProps {
-  photo: CapturedImage;
-  /** In a waypoint's album, that waypoint. There the date tells the photos apart. */
-  shownAs: PhotoSubject | null;
+  observation: Observation;
+  /** In a capture's album the date tells the photos apart. */
+  isByCapture: boolean;
   /** Undefined while not selecting. */
   isChecked?: boolean;
   onPress(photo: CapturedImage): void;
   onLongPress(photo: CapturedImage): void;
 }
 
-function captionOf(photo: CapturedImage, isByWaypoint: boolean): { title: string; when: string } {
+function captionOf(photo: CapturedImage, isByCapture: boolean): { title: string; when: string } {
   const { takenAt, lap, kind } = photo;
   const lapWords = lap !== null && lap > 1 ? `Lap ${lap}` : '';
-  if (isByWaypoint || kind === 'manual') return { title: formatDateTime(takenAt), when: lapWords };
+  if (isByCapture || kind === 'manual') return { title: formatDateTime(takenAt), when: lapWords };
   const when = [lapWords, formatTimeOfDay(takenAt)].filter(Boolean).join(' · ');
   return { title: numberedTitle(photo), when };
 }
 
 export function PhotoTile(props: PhotoTileProps): ReactNode {
-  const { photo, shownAs, isChecked, onPress, onLongPress } = props;
+  const { observation, isByCapture, isChecked, onPress, onLongPress } = props;
+  const { photo, capture } = observation;
+  const shownAs = isByCapture ? capture?.waypoint : null;
+  const reading = assess(observation).words;
   const { verdict, note } = photo;
   const styles = useStyles();
   const colors = useColors();
-  const { title, when } = captionOf(photo, shownAs !== null);
-  const marks = reviewedMarks(photo, shownAs).map(({ words }) => words);
-  const label = [title, when, ...marks, verdict === 'ok' && VERDICT_WORDS.ok, note];
+  const { title, when } = captionOf(photo, isByCapture);
+  const marks = marksOf(observation, shownAs).map(({ words }) => words);
+  const label = [title, when, reading, ...marks, verdict === 'ok' && VERDICT_WORDS.ok, note];
   return (
     <Touchable
       testID="gallery-photo"
@@ -58,11 +60,7 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
           {title}
         </Text>
         <Row style={styles.review}>
-          {verdict === 'ok' && <Icon glyph={CircleCheck} tone="success" size={size.iconSmall} />}
-          {verdict === 'flagged' && <Icon glyph={Flag} tone="danger" size={size.iconSmall} />}
-          <Text variant="secondary" numberOfLines={1} style={styles.note}>
-            {note}
-          </Text>
+          <ReviewLine observation={observation} />
           <Text variant="secondary" tone="second" isTabular>
             {when}
           </Text>
@@ -89,7 +87,6 @@ const useStyles = themedStyles((colors) => ({
   checkedTile: { borderColor: colors.activeIcon, backgroundColor: colors.selectedFill },
   caption: { paddingHorizontal: space.xs, paddingTop: space.xs },
   review: { gap: space.xs },
-  note: { flex: 1 },
   check: {
     position: 'absolute',
     top: space.sm,

@@ -15,13 +15,13 @@ const WORDS = {
 };
 
 interface Props {
-  waypointId: string;
+  stepId: string;
   others: Viewing['others'];
   chosen: Comparison;
   onChoose(comparison: Comparison): void;
 }
 
-export function CompareButton({ waypointId, others, chosen, onChoose }: Props): ReactNode {
+export function CompareButton({ stepId, others, chosen, onChoose }: Props): ReactNode {
   const choices = (['previous', 'reference'] as const).map((choice): MenuItem => ({
     label: others[choice] ? WORDS[choice].offered : WORDS[choice].lacking,
     testID: `compare-${choice}`,
@@ -31,9 +31,9 @@ export function CompareButton({ waypointId, others, chosen, onChoose }: Props): 
   }));
   const alone = { label: 'By itself', testID: 'compare-off', onPress: () => onChoose(null) };
   const history = {
-    label: 'All of this waypoint',
+    label: 'Its trend and all its photos',
     testID: 'compare-all',
-    onPress: () => router.push({ pathname: '/gallery', params: { waypointId } }),
+    onPress: () => router.push({ pathname: '/gallery', params: { stepId } }),
   };
   return (
     <MenuButton

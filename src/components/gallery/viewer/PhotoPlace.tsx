@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CapturedImage } from '@/lib/model/photo';
 import { useShownMap } from '@/store/map';
-import { radius } from '@/theme';
+import { radius, useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 
 import { MapCanvas } from '../../map/MapCanvas';
@@ -16,6 +16,7 @@ const SURROUNDINGS_M = 3;
 /** Where the robot stood and faced. Its waypoint is shown too, where that is somewhere else. */
 export function PhotoPlace({ photo }: { photo: CapturedImage }): ReactNode {
   const { grid } = useShownMap();
+  const height = useBreakpoints().isShort ? gallerySize.placeMap : gallerySize.tabletPlaceMap;
   const { pose, waypoint, flags } = photo;
   if (!grid || !pose) return null;
   const pins: Pin[] = [{ id: 'photo', at: pose, icon: Camera }];
@@ -32,7 +33,7 @@ export function PhotoPlace({ photo }: { photo: CapturedImage }): ReactNode {
     y: pose.y + by,
   }));
   return (
-    <View testID="photo-place" style={styles.place}>
+    <View testID="photo-place" style={[styles.place, { height }]}>
       <MapCanvas grid={grid} fitPoints={[...corners, ...pins.map(({ at }) => at)]} hidesButtons>
         <PinLayer pins={pins} />
       </MapCanvas>
@@ -42,7 +43,6 @@ export function PhotoPlace({ photo }: { photo: CapturedImage }): ReactNode {
 
 const styles = StyleSheet.create({
   place: {
-    height: gallerySize.placeMap,
     overflow: 'hidden',
     borderRadius: radius.chip,
     // A drag here scrolls the details.

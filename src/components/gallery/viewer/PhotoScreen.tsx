@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 
-import { numberedTitle } from '@/lib/report/photoWords';
+import { numberedTitle } from '@/lib/model/photoTitle';
+import { useDrafts, withDraft } from '@/store/photoReviews';
 import { useViewing } from '@/store/viewing';
 
 import { PhotoDetails } from './PhotoDetails';
@@ -18,8 +19,8 @@ import { SideCard } from '../SideCard';
 
 interface Props {
   id: string;
-  /** Swiping then goes through that waypoint's photos, and not through the run's. */
-  isAlongWaypoint: boolean;
+  /** Swiping then goes through that capture's photos, and not through the run's. */
+  isAlongCapture: boolean;
 }
 
 const show = (id: string): void => router.setParams({ id });
@@ -34,20 +35,21 @@ function Gone(): ReactNode {
   );
 }
 
-export function PhotoScreen({ id, isAlongWaypoint }: Props): ReactNode {
-  const query = useViewing(id, isAlongWaypoint);
+export function PhotoScreen({ id, isAlongCapture }: Props): ReactNode {
+  const query = useViewing(id, isAlongCapture);
   const [showsDetails, setShowsDetails] = useState(true);
-  const shown = query.data;
+  const drafts = useDrafts();
+  const viewing = query.data && { ...query.data, shown: withDraft(query.data.shown, drafts) };
 
   const leaveDeleted = (): void => {
-    const neighbourId = shown?.place.nextId ?? shown?.place.previousId;
+    const neighbourId = viewing?.place.nextId ?? viewing?.place.previousId;
     if (neighbourId) show(neighbourId);
     else goBack('gallery');
   };
-  const actions = shown && (
+  const actions = viewing && (
     <Island>
       <PhotoActionButtons
-        ids={[shown.photo.id]}
+        ids={[viewing.shown.photo.id]}
         variant="bare"
         hidesLabel="always"
         onDeleted={leaveDeleted}
@@ -55,9 +57,13 @@ export function PhotoScreen({ id, isAlongWaypoint }: Props): ReactNode {
     </Island>
   );
   return (
-    <Screen title={shown ? numberedTitle(shown.photo) : 'Photo'} parent="gallery" actions={actions}>
+    <Screen
+      title={viewing ? numberedTitle(viewing.shown.photo) : 'Photo'}
+      parent="gallery"
+      actions={actions}
+    >
       <Loaded query={query}>
-        {(viewing) =>
+        {() =>
           viewing ? (
             <Columns>
               <PhotoStage

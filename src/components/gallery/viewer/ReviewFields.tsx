@@ -1,65 +1,55 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flag from 'lucide-react-native/icons/flag';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CapturedImage } from '@/lib/model/photo';
-import { changeReview, useReview } from '@/store/photoReviews';
+import { isCounting } from '@/lib/readings/lapReview';
+import { assess, type Observation } from '@/lib/readings/observations';
+import { isStray } from '@/lib/report/photoWords';
+import { changeReview } from '@/store/photoReviews';
+import { space } from '@/theme';
 
+import { MarkSubjectButton } from '../../photos/markSubject';
+import { NoteField } from '../../review/NoteField';
+import { SaveAgainButton } from '../../review/SaveAgainButton';
+import { VerdictButtons } from '../../review/VerdictButtons';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
-import { ToolButton } from '../../ui/ToolButton';
-import { Field } from '../../ui/form/FormLayout';
-import { Input } from '../../ui/form/Input';
+import { Text } from '../../ui/Text';
 
-const MOST_NOTE_CHARACTERS = 2000;
-const NOTE_LABEL = 'Reading or note';
-
-const VERDICTS = [
-  { value: 'ok', label: 'OK', icon: CircleCheck, tone: 'success' },
-  { value: 'flagged', label: 'Flag', icon: Flag, tone: 'danger' },
-] as const;
-
-/** The note comes first, where a landscape keyboard leaves it in view. */
-export function ReviewFields({ photo }: { photo: CapturedImage }): ReactNode {
-  const review = useReview(photo);
-  const { verdict, note, isUnsaved } = review;
+/** A reading is entered in Review alone, which has the keypad for it. */
+export function ReviewFields({ observation }: { observation: Observation }): ReactNode {
+  const { photo } = observation;
+  const { id: photoId, runId, lap, stepId } = photo;
+  const { words, alert } = assess(observation);
+  const canEnter = isCounting(photo) && runId !== null;
   return (
     <>
-      <Field name="note" label={NOTE_LABEL} error={isUnsaved ? 'Not saved yet' : undefined}>
-        <Input
-          testID="field-note"
-          aria-label={NOTE_LABEL}
-          placeholder="Saved as you type"
-          value={note}
-          maxLength={MOST_NOTE_CHARACTERS}
-          isFaulty={isUnsaved}
-          onChangeText={(text) => changeReview(photo.id, { ...review, note: text })}
-        />
-      </Field>
-      {isUnsaved && (
+      {(canEnter || words !== '') && (
         <Button
-          label="Save again"
-          testID="review-retry"
-          onPress={() => changeReview(photo.id, review)}
+          label={words || 'Enter a reading'}
+          icon={Pencil}
+          testID="photo-reading"
+          disabled={!canEnter}
+          onPress={() => router.push({ pathname: '/review', params: { runId, lap, photoId } })}
         />
       )}
-      <Row>
-        {VERDICTS.map(({ value, ...look }) => (
-          <ToolButton
-            key={value}
-            {...look}
-            testID={`review-${value}`}
-            isOn={verdict === value}
-            style={styles.verdict}
-            onPress={() =>
-              changeReview(photo.id, { ...review, verdict: verdict === value ? null : value })
-            }
-          />
-        ))}
+      {alert && (
+        <Text variant="secondary" tone="warning" testID="photo-alert">
+          {alert.words}
+        </Text>
+      )}
+      <Row style={styles.verdicts}>
+        <VerdictButtons
+          photo={photo}
+          onChoose={(verdict) => changeReview(photoId, { ...photo, verdict })}
+        />
       </Row>
+      <NoteField photo={photo} />
+      <SaveAgainButton />
+      {stepId !== null && !isStray(photo) && <MarkSubjectButton stepId={stepId} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ verdict: { flex: 1 } });
+const styles = StyleSheet.create({ verdicts: { gap: space.xs } });

@@ -7,6 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Route from 'lucide-react-native/icons/route';
+import Sheet from 'lucide-react-native/icons/sheet';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
@@ -22,6 +23,7 @@ import { useIsConnected, useSession } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
 
 import { startTeaching } from '../../camera/teaching/startTeaching';
+import { shareReadings } from '../../readings/shareReadings';
 import { LastRunResult } from '../../run/LastRunResult';
 import { useStartRun } from '../../run/useStartRun';
 import { Button } from '../../ui/Button';
@@ -93,6 +95,12 @@ export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode 
       icon: History,
       testID: 'action-history',
       onPress: () => router.push({ pathname: '/runs', params: { missionId: id } }),
+    },
+    {
+      label: 'Readings as CSV',
+      icon: Sheet,
+      testID: 'action-readings',
+      onPress: () => shareReadings(id),
     },
     {
       label: 'Duplicate',

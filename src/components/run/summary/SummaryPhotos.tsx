@@ -5,10 +5,16 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { formatTimeOfDay } from '@/lib/base/text';
 import type { CapturedImage } from '@/lib/model/photo';
+import { numberedTitle } from '@/lib/model/photoTitle';
+import { isReviewed } from '@/lib/readings/lapReview';
+import type { Observation } from '@/lib/readings/observations';
+import { useLapReview } from '@/store/readings';
 import { useLapPhotos } from '@/store/runRecords';
 import { space } from '@/theme';
 
 import { PhotoThumbnail } from '../../photos/PhotoThumbnail';
+import { ReviewTally } from '../../review/ReviewButton';
+import { ReviewLine } from '../../review/ReviewLine';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
@@ -17,8 +23,8 @@ import { Text } from '../../ui/Text';
 const COLUMNS = 2;
 const FIRST_ROWS = 25;
 
-function Tile({ photo }: { photo: CapturedImage }): ReactNode {
-  const { id, kind, waypoint, takenAt } = photo;
+function Tile({ photo, reviewed }: { photo: CapturedImage; reviewed?: Observation }): ReactNode {
+  const { id, kind, waypoint, stepLabel, takenAt } = photo;
   return (
     <View style={styles.tile}>
       <PhotoThumbnail
@@ -27,14 +33,16 @@ function Tile({ photo }: { photo: CapturedImage }): ReactNode {
         onPress={() => router.push({ pathname: '/photo', params: { id } })}
       />
       <Text variant="label" tone="second" numberOfLines={1}>
-        {waypoint ? `${waypoint.number}. ${waypoint.label}` : formatTimeOfDay(takenAt)}
+        {waypoint || stepLabel ? numberedTitle(photo) : formatTimeOfDay(takenAt)}
       </Text>
+      {reviewed && isReviewed(photo) && <ReviewLine observation={reviewed} />}
     </View>
   );
 }
 
 export function SummaryPhotos({ runId, lap }: { runId: string; lap: number }): ReactNode {
   const query = useLapPhotos(runId, lap);
+  const observations = useLapReview(runId, lap).data?.observations;
   const openGallery = (): void => router.push({ pathname: '/gallery', params: { runId } });
   return (
     <Loaded query={query}>
@@ -48,7 +56,14 @@ export function SummaryPhotos({ runId, lap }: { runId: string; lap: number }): R
             initialNumToRender={FIRST_ROWS}
             keyExtractor={({ id }) => id}
             contentContainerStyle={styles.grid}
-            renderItem={({ item }) => <Tile photo={item} />}
+            renderItem={({ item }) => (
+              <Tile
+                photo={item}
+                reviewed={observations?.find(({ photo }) => photo.id === item.id)}
+              />
+            )}
+            ListHeaderComponent={<ReviewTally runId={runId} lap={lap} />}
+            ListHeaderComponentStyle={styles.grid}
             ListFooterComponent={
               <Button
                 label="Open in the gallery"

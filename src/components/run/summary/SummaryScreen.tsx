@@ -14,6 +14,7 @@ import { SummaryHeadline } from './SummaryHeadline';
 import { SummaryPhotos } from './SummaryPhotos';
 import { Timeline } from './Timeline';
 import { RunExportButtons } from '../../gallery/RunExportButtons';
+import { ReviewButton } from '../../review/ReviewButton';
 import { Screen } from '../../shell/Screen';
 import { Segments } from '../../ui/Segments';
 import { Card, Row } from '../../ui/Surfaces';
@@ -89,7 +90,8 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
               {pane === 'timeline' && <Timeline record={record} />}
             </Card>
             <Row>
-              <RunExportButtons runId={plan.id} style={styles.export} />
+              <ReviewButton runId={plan.id} lap={lap} style={styles.grow} />
+              <RunExportButtons runId={plan.id} hidesLabel="whenNarrow" style={styles.grow} />
             </Row>
           </>
         }
@@ -98,4 +100,4 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ export: { flex: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1 } });

@@ -32,7 +32,7 @@ function metresToLeave(box: Box, from: Point, dx: number, dy: number): number {
 }
 
 export class Renderer {
-  private readonly height: number;
+  readonly height: number;
   private readonly rows: Uint8Array;
   private readonly focal: number;
   /** For each row of pixels, how far ahead its floor or ceiling is, and how dim. */
@@ -57,6 +57,22 @@ export class Renderer {
   render(eye: Pose2D, gauges: PaintedGauge[]): Uint8Array {
     for (let column = 0; column < this.width; column++) this.drawColumn(column, eye, gauges);
     return this.rows;
+  }
+
+  /** Where a dial that faces the eye appears, in shares of the picture. */
+  boxOf(eye: Pose2D, dial: Point): Record<'left' | 'top' | 'right' | 'bottom', number> {
+    const [dx, dy] = [dial.x - eye.x, dial.y - eye.y];
+    const [cos, sin] = [Math.cos(eye.theta), Math.sin(eye.theta)];
+    const pixelsPerM = this.focal / (dx * cos + dy * sin);
+    const x = this.width / 2 + (dx * sin - dy * cos) * pixelsPerM;
+    const y = this.height / 2 - (DIAL.centreM - EYE_M) * pixelsPerM;
+    const reach = DIAL.top * DIAL.radiusM * pixelsPerM;
+    return {
+      left: (x - reach) / this.width,
+      top: (y - reach) / this.height,
+      right: (x + reach) / this.width,
+      bottom: (y + reach) / this.height,
+    };
   }
 
   /** Draws from near to far. All that stands is taller than the eye, so only its top is seen past. */

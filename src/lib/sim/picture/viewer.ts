@@ -8,7 +8,7 @@ import { Renderer } from './render';
 import type { Terrain } from '../world/terrain';
 
 /** Needles wander, so that one gauge reads differently from run to run. */
-const WANDER = { share: 0.08, periodSec: 410 };
+const WANDER_PERIOD_SEC = 410;
 
 /** Without a JIT a full picture takes longer than this, and would hold up the app's own thread. */
 const AFFORDABLE_MS = 30;
@@ -32,11 +32,11 @@ export function createViewer(
 
   const draw = (renderer: Renderer, pose: Pose2D): ((palette: Uint8Array) => Uint8Array) => {
     const startedMs = timers.nowMs;
-    const phase = (2 * Math.PI * stamp().sec) / WANDER.periodSec;
+    const phase = (2 * Math.PI * stamp().sec) / WANDER_PERIOD_SEC;
     const gauges = (terrain.world.gauges ?? []).map(({ x, y, number, reading }) => ({
       x,
       y,
-      paintAt: dialPainter(number, reading + WANDER.share * Math.sin(phase + number)),
+      paintAt: dialPainter(number, reading + settings.needleWander * Math.sin(phase + number)),
     }));
     const paint = palettePng(renderer.width, renderer.render(pose, gauges));
     if (renderer === full) {

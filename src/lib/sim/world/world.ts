@@ -11,7 +11,7 @@ export interface Fixture extends Box {
 }
 
 /** A numbered dial, centred on a point of a wall. */
-interface Gauge extends Point {
+export interface Gauge extends Point {
   number: number;
   /** From 0 to 1. */
   reading: number;

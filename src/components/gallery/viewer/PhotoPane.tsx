@@ -1,0 +1,106 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import type { PictureZoom } from '@/lib/base/geometry/pictureZoom';
+import { formatDateTime } from '@/lib/base/text';
+import type { CapturedImage } from '@/lib/model/photo';
+import { photoTitle } from '@/lib/model/photoTitle';
+import { assess, marksOf, type Observation, VERDICT_WORDS } from '@/lib/readings/observations';
+import { radius, SchemeContext, size, space, themedStyles, useBreakpoints } from '@/theme';
+
+import { PhotoView } from '../../photos/PhotoView';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+
+interface Props {
+  observation: Observation;
+  /** Beside another, it also shows when it was taken, and its review. */
+  beside?: CapturedImage;
+  isWhole: boolean;
+  zoom: SharedValue<PictureZoom>;
+  testID: string;
+}
+
+export function PhotoPane({ observation, beside, isWhole, zoom, testID }: Props): ReactNode {
+  const styles = useStyles();
+  const noteLines = useBreakpoints().isShort ? 2 : 6;
+  const { photo, capture } = observation;
+  const { takenAt, lap, topic, verdict, note } = photo;
+  const placed = useAnimatedStyle(() => {
+    const { x, y, scale } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+  const when = formatDateTime(takenAt);
+  const showsLap = lap !== null && Math.max(lap, beside?.lap ?? 1) > 1;
+  const marks = [
+    ...(beside && beside.topic !== topic ? [{ words: `Camera ${topic}`, isWarning: true }] : []),
+    ...marksOf(observation, capture?.waypoint),
+  ];
+  const reading = assess(observation).words;
+  return (
+    <View testID={`${testID}-pane`} style={styles.pane}>
+      <Animated.View style={[StyleSheet.absoluteFill, placed]}>
+        <PhotoView
+          photo={photo}
+          isWhole={isWhole}
+          label={`${photoTitle(photo)}, ${when}`}
+          testID={testID}
+        />
+      </Animated.View>
+      <SchemeContext value="dark">
+        <View style={styles.tags}>
+          {beside && <Tag label={showsLap ? `${when} · Lap ${lap}` : when} tone="plain" />}
+          {beside && verdict === 'ok' && (
+            <Tag label={VERDICT_WORDS.ok} tone="success" icon={CircleCheck} />
+          )}
+          {marks.map(({ words, isWarning }) => (
+            <Tag
+              key={words}
+              label={words}
+              {...(isWarning && { tone: 'warning', icon: TriangleAlert })}
+            />
+          ))}
+        </View>
+        {beside && reading + note !== '' && (
+          <View style={styles.review}>
+            {reading !== '' && (
+              <Text variant="section" testID={`${testID}-reading`}>
+                {reading}
+              </Text>
+            )}
+            {note !== '' && (
+              <Text variant="secondary" numberOfLines={noteLines} testID={`${testID}-note`}>
+                {note}
+              </Text>
+            )}
+          </View>
+        )}
+      </SchemeContext>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  pane: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+    backgroundColor: colors.picture,
+    // Touches go to the gestures around it.
+    pointerEvents: 'none',
+  },
+  tags: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, padding: space.xs },
+  review: {
+    margin: space.xs,
+    // Clear of the button that shows the whole photo.
+    marginRight: size.target + space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.chip,
+    backgroundColor: colors.overPicture,
+  },
+}));

@@ -1,0 +1,83 @@
+import dayjs from 'dayjs';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { quantityWords } from '@/lib/model/reading';
+import { assess, type Observation } from '@/lib/readings/observations';
+import { useReferenceOf } from '@/store/readings';
+import { radius, SchemeContext, space, themedStyles, useBreakpoints } from '@/theme';
+import { gallerySize } from '@/theme/gallery';
+
+import { PhotoView } from '../photos/PhotoView';
+import { markSubject, MarkSubjectButton } from '../photos/markSubject';
+import { Sparkline } from '../readings/Sparkline';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function Reference({ photo }: Pick<Observation, 'photo'>): ReactNode {
+  const styles = useStyles();
+  const { data: reference } = useReferenceOf(photo);
+  if (reference === null)
+    return photo.stepId && <MarkSubjectButton stepId={photo.stepId} icon={undefined} />;
+  return (
+    <Touchable
+      aria-label="The reference photo. Mark its subject"
+      testID="review-reference"
+      onPress={() => reference && markSubject(reference)}
+      style={[styles.part, styles.reference]}
+    >
+      {reference && <PhotoView photo={reference} isSmall />}
+      <SchemeContext value="dark">
+        <Tag label="Reference" tone="plain" />
+      </SchemeContext>
+    </Touchable>
+  );
+}
+
+/** What the photo should show, and what was read before: beside it on a phone, else under it. */
+export function History({ observation }: { observation: Observation }): ReactNode {
+  const styles = useStyles();
+  const { isShort, isNarrow } = useBreakpoints();
+  const { photo } = observation;
+  const { last, values, scale } = assess(observation);
+  const beside = isNarrow ? styles.narrowColumn : styles.column;
+  return (
+    <View style={[styles.history, isShort ? beside : styles.row]}>
+      <Reference photo={photo} />
+      <Touchable
+        testID="review-trend"
+        onPress={() => router.push({ pathname: '/gallery', params: { stepId: photo.stepId } })}
+        style={[styles.part, styles.trend, !isShort && styles.wideTrend]}
+      >
+        <Text variant="secondary" tone="second" numberOfLines={1}>
+          {last ? `Last, ${dayjs(last.takenAt).format('D MMM')}` : 'No earlier reading'}
+        </Text>
+        {last && (
+          <Text variant="section" numberOfLines={1} testID="review-last">
+            {quantityWords(last.value, scale.unit)}
+          </Text>
+        )}
+        <Sparkline values={values} scale={scale} style={styles.sparkline} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  history: { gap: space.xs },
+  column: { width: gallerySize.history },
+  narrowColumn: { width: gallerySize.narrowHistory },
+  row: { height: gallerySize.history, flexDirection: 'row' },
+  part: { flex: 1, overflow: 'hidden', borderRadius: radius.button },
+  reference: {
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: space.xs,
+    backgroundColor: colors.picture,
+  },
+  trend: { padding: space.sm, backgroundColor: colors.well },
+  wideTrend: { flex: 2 },
+  sparkline: { flex: 1, marginTop: space.xs },
+}));

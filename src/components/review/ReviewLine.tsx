@@ -1,0 +1,34 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { assess, type Observation } from '@/lib/readings/observations';
+import { size, space } from '@/theme';
+
+import { VERDICT_LOOKS } from './VerdictButtons';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Surfaces';
+import { Text } from '../ui/Text';
+
+/** A photo's verdict, reading and note, for under its thumbnail. */
+export function ReviewLine({ observation }: { observation: Observation }): ReactNode {
+  const { verdict, note } = observation.photo;
+  const { words, alert } = assess(observation);
+  return (
+    <Row style={styles.line}>
+      {verdict && <Icon {...VERDICT_LOOKS[verdict]} size={size.iconSmall} />}
+      {alert && <Icon glyph={TriangleAlert} tone="warning" size={size.iconSmall} />}
+      <Text variant="secondary" numberOfLines={1} style={styles.words}>
+        {words !== '' && (
+          <Text variant="strong" tone={alert ? 'warning' : 'plain'}>{`${words} `}</Text>
+        )}
+        {note}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexGrow: 1, flexShrink: 1, gap: space.xs },
+  words: { flexShrink: 1 },
+});

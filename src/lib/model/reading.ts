@@ -1,0 +1,108 @@
+/* A number read from a photo: how it is typed and worded, and when it is flagged. */
+import type { Scale } from './capture';
+import { optionalNumberField } from './fields';
+
+export interface Reading {
+  photoId: string;
+  takenAt: number;
+  value: number;
+  /** Empty where its capture had none at the time. */
+  unit: string;
+}
+
+export interface Alert {
+  kind: 'high' | 'low' | 'jump';
+  /** "Above its limit of 6 bar". */
+  words: string;
+}
+
+export const ALERT_LABELS: Record<Alert['kind'], string> = {
+  high: 'Above limit',
+  low: 'Below limit',
+  jump: 'Unusual',
+};
+
+/** Beyond this a number no longer holds all its digits. */
+const readingField = optionalNumberField({ min: -1e15, max: 1e15 });
+
+export type TypedReading = { value: number | null } | { error: string };
+
+/** Takes `4,2`, `-18`, `.5`, and `4.2 bar` where that is the unit. Empty is no reading. */
+export function parseReading(typed: string, unit: string): TypedReading {
+  const text = typed.trim();
+  const number = text.slice(0, text.length - unit.length);
+  const hasUnit = number !== '' && text.toLowerCase().endsWith(unit.toLowerCase());
+  const { data, error } = readingField.safeParse(hasUnit ? number : text);
+  if (!error) return { value: data === null ? null : data + 0 };
+  const ambiguity = error.issues.find(({ message }) => message.includes('two ways'));
+  return { error: ambiguity?.message ?? 'Enter a number, such as 4.2' };
+}
+
+/** "4.2 bar". */
+export function quantityWords(value: number | string, unit: string): string {
+  return unit === '' ? String(value) : `${value} ${unit}`;
+}
+
+/** "2 to 6 bar", "up to 6 bar" or "from 2 bar". Empty without limits. */
+export function limitWords({ low, high, unit }: Scale): string {
+  if (low !== null && high !== null) return `${low} to ${quantityWords(high, unit)}`;
+  if (high !== null) return `up to ${quantityWords(high, unit)}`;
+  return low === null ? '' : `from ${quantityWords(low, unit)}`;
+}
+
+function decimalsOf(value: number): number {
+  const [digits = '', exponent] = value.toExponential().split('e');
+  return Math.max(0, (digits.split('.')[1]?.length ?? 0) - Number(exponent));
+}
+
+/** With no more decimals than the two have. */
+export function changeBetween(before: number, after: number): number {
+  const decimals = Math.min(100, Math.max(decimalsOf(before), decimalsOf(after)));
+  return Number((after - before).toFixed(decimals)) + 0;
+}
+
+/** "+0.2", "-3" or "0". */
+export const changeWords = (change: number): string => (change > 0 ? `+${change}` : `${change}`);
+
+/** A reading entered under another unit is neither compared nor held against the limits. */
+export function isInUnit({ unit }: Pick<Reading, 'unit'>, scale: Scale): boolean {
+  return unit === '' || scale.unit === '' || unit.toLowerCase() === scale.unit.toLowerCase();
+}
+
+function limitAlert(value: number, { low, high, unit }: Scale): Alert | null {
+  if (high !== null && value > high)
+    return { kind: 'high', words: `Above its limit of ${quantityWords(high, unit)}` };
+  if (low !== null && value < low)
+    return { kind: 'low', words: `Below its limit of ${quantityWords(low, unit)}` };
+  return null;
+}
+
+/** Of two middle values, the lower: always one that was read. */
+const median = (values: readonly number[]): number =>
+  [...values].sort((a, b) => a - b)[(values.length - 1) >> 1] ?? 0;
+
+export const RECENT_COUNT = 5;
+const JUMP = { shareOfSize: 0.25, timesItsScatter: 5, lastDigits: 2.5 };
+
+/**
+ * A jump is large beside all three: the value or the room between its limits, how much it scatters
+ * anyway, and its last digit. Medians keep one odd night from hiding or raising the next.
+ */
+function jumpAlert(value: number, earlier: readonly number[], scale: Scale): Alert | null {
+  const recent = earlier.slice(-RECENT_COUNT);
+  if (recent.length === 0) return null;
+  const usual = median(recent);
+  const room = (scale.high ?? Infinity) - (scale.low ?? -Infinity);
+  const allowed = Math.max(
+    JUMP.shareOfSize * Math.min(Math.abs(usual), room),
+    JUMP.timesItsScatter * median(recent.map((each) => Math.abs(each - usual))),
+    JUMP.lastDigits * 10 ** -Math.max(...[value, ...recent].map(decimalsOf)),
+  );
+  if (Math.abs(value - usual) <= allowed) return null;
+  return { kind: 'jump', words: `Far from its usual ${quantityWords(usual, scale.unit)}` };
+}
+
+/** Why a reading is flagged by itself. `earlier` is oldest first. */
+export function alertFor(value: number, earlier: readonly number[], scale: Scale): Alert | null {
+  return limitAlert(value, scale) ?? jumpAlert(value, earlier, scale);
+}

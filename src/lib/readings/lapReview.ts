@@ -1,0 +1,95 @@
+/* Going through a run's photos, and how far that has got. */
+import { isFlagged, type Observation, observe } from './observations';
+import type { SqlReader } from '../db/database';
+import { listLapPhotos } from '../db/runPhotos';
+import { findRunPlan, readPasses, type RunRecord } from '../db/runRecords';
+import { findRunSummary } from '../db/runs';
+import { capturesOf } from '../model/capture';
+import type { CapturedImage, PhotoReview } from '../model/photo';
+import { hasVerdict, joinPasses } from '../model/run';
+
+export interface Review {
+  /** One for each capture that has a photo, in the mission's order. */
+  observations: Observation[];
+  missingCount: number;
+}
+
+/** Taken at its waypoint, and not retaken since. */
+export const isCounting = ({ kind, isReplaced }: CapturedImage): boolean =>
+  kind === 'step' && !isReplaced;
+
+export const isReviewed = ({ verdict, reading }: PhotoReview): boolean =>
+  verdict !== null || reading !== null;
+
+/** `laps` holds those that are asked about, from `firstLap` on. */
+export function reviewOf(
+  { plan, summary, laps }: Pick<RunRecord, 'plan' | 'summary' | 'laps'>,
+  observations: readonly Observation[],
+  firstLap = 1,
+): Review {
+  const counting = observations.filter(({ photo }) => isCounting(photo));
+  const taken = new Map(counting.map((each) => [`${each.photo.lap}/${each.photo.stepId}`, each]));
+  const captures = capturesOf(plan.mission);
+  const review: Review = { observations: [], missingCount: 0 };
+  laps.forEach((results, offset) => {
+    const lap = firstLap + offset;
+    // A loop always ends part-way through a lap, and the rest of that lap was never owed.
+    const owesTheRest = lap === 1 && summary.endedAt !== null;
+    for (const { stepId, index } of captures) {
+      const [observation, result] = [taken.get(`${lap}/${stepId}`), results[index]];
+      if (observation) review.observations.push(observation);
+      else if (result && (owesTheRest || hasVerdict(result))) review.missingCount += 1;
+    }
+  });
+  return review;
+}
+
+/** Null where the run has been deleted. */
+export async function readLapReview(
+  sql: SqlReader,
+  runId: string,
+  lap: number,
+): Promise<Review | null> {
+  const summary = await findRunSummary(sql, runId);
+  const plan = await findRunPlan(sql, runId);
+  if (!summary || !plan) return null;
+  const [[first = [], ...redos] = []] = await readPasses(sql, plan, { first: lap, last: lap });
+  const laps = [redos.reduce(joinPasses, first)];
+  const observations = await observe(sql, await listLapPhotos(sql, runId, lap));
+  return reviewOf({ plan, summary, laps }, observations, lap);
+}
+
+/** "38 reviewed, 1 flagged, 1 missing". A flagged photo is also among those reviewed, or those to review. */
+export function reviewWords({ observations, missingCount }: Review): string {
+  const kept = observations.filter(({ photo }) => photo.verdict !== 'retake');
+  const reviewedCount = kept.filter(({ photo }) => isReviewed(photo)).length;
+  const counts = {
+    reviewed: reviewedCount,
+    'to review': kept.length - reviewedCount,
+    flagged: kept.filter(isFlagged).length,
+    'to retake': observations.length - kept.length,
+    missing: missingCount,
+  };
+  return Object.entries(counts)
+    .flatMap(([words, count]) => (count > 0 ? `${count} ${words}` : []))
+    .join(', ');
+}
+
+export function firstToReview(reviews: readonly PhotoReview[]): number {
+  return Math.max(
+    0,
+    reviews.findIndex((review) => !isReviewed(review)),
+  );
+}
+
+/**
+ * Where to go on to, or null at the end. First reviews pass over what is done, and going through
+ * again visits each. `reviews` are as they were before this one was saved.
+ */
+export function nextToReview(reviews: readonly PhotoReview[], from: number): number | null {
+  const isAgain = reviews.some((review, index) => index === from && isReviewed(review));
+  const next = reviews.findIndex(
+    (review, index) => index > from && (isAgain || !isReviewed(review)),
+  );
+  return next < 0 ? null : next;
+}

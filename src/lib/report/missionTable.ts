@@ -1,0 +1,57 @@
+/* One CSV of a mission's readings across all its runs, oldest first: a row for each photo. */
+import { strToU8 } from 'fflate';
+
+import { type Cells, csvHeading, csvRows, readingCells, reviewCells, timeCell } from './csv';
+import { fileStamp } from './photoWords';
+import { type OutgoingFile, safeFileName } from '../base/files';
+import { photoMarks } from '../capture/photoMarks';
+import { createCaptureFinder } from '../db/captures';
+import { listCountingPhotos } from '../db/readings';
+import { listRuns } from '../db/runs';
+import type { Storage } from '../db/storage';
+import { type RunSummary, SCOPE_WORDS } from '../model/runSummary';
+import { type Observation, observe } from '../readings/observations';
+
+/** As SQLite takes it. */
+const NO_LIMIT = -1;
+
+/** Under its present name, so that one filter finds all of a gauge that was renamed. */
+function cellsOf(run?: RunSummary, observation?: Observation): Cells {
+  const { photo, capture } = observation ?? {};
+  const { waypoint, stepLabel } = capture ?? photo ?? {};
+  const marks = photo ? photoMarks(photo, capture?.waypoint) : [];
+  return {
+    Run: timeCell(run?.startedAt),
+    Lap: photo?.lap,
+    Number: waypoint?.number,
+    Waypoint: waypoint?.label,
+    Capture: stepLabel,
+    Time: timeCell(photo?.takenAt),
+    ...readingCells(observation),
+    ...reviewCells(photo),
+    Marks: marks.map(({ words }) => words).join('; '),
+    'Kind of run': run && SCOPE_WORDS[run.scope],
+  };
+}
+
+/** It holds one run in memory at a time. */
+export async function missionTable(
+  { db, clock }: Storage,
+  missionId: string,
+): Promise<OutgoingFile> {
+  const runs = (await listRuns(db, { missionId }, NO_LIMIT)).reverse();
+  const name = runs.at(-1)?.missionName;
+  if (name === undefined) throw new Error('This mission has no runs yet.');
+  return {
+    name: `${safeFileName(name)} readings ${fileStamp(clock.now())}.csv`,
+    mimeType: 'text/csv',
+    async writeTo(append) {
+      await append(strToU8(csvHeading(cellsOf())));
+      const findCapture = createCaptureFinder(db);
+      for (const run of runs) {
+        const observations = await observe(db, await listCountingPhotos(db, run.id), findCapture);
+        await append(strToU8(csvRows(observations.map((each) => cellsOf(run, each)))));
+      }
+    },
+  };
+}
