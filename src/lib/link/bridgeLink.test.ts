@@ -33,7 +33,7 @@ async function linkToQuietPeer() {
 const POSE = { topic: '/pose', type: 'a/msg/B', delivery: 'stream' } as const;
 
 test('a topic comes at a whole throttle with a queue, and is muted when its last user leaves', async () => {
-  const { link, about } = await linkToQuietPeer();
+  const { clock, link, about } = await linkToQuietPeer();
   const leave = [link.subscribe({ ...POSE, throttleMs: 33.3 }), link.subscribe(POSE)];
   expect(about('/pose')[0]!.frame).toMatchObject({ throttle_rate: 33, queue_length: 1 });
   expect(about('/pose')[1]!.frame).not.toHaveProperty('throttle_rate');
@@ -41,6 +41,7 @@ test('a topic comes at a whole throttle with a queue, and is muted when its last
   leave[0]!();
   expect(about('/pose')).toHaveLength(2);
   leave[1]!();
+  await clock.advance(1000);
   expect(about('/pose').slice(2)).toMatchObject([
     { frame: { op: 'subscribe', throttle_rate: 1e12, queue_length: 0 } },
   ]);

@@ -150,7 +150,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
 
   async drainTelemetry(signal?: AbortSignal): Promise<boolean> {
     if (this.status !== 'connected' || !this.bridge.echoTopic.hasAnswered) return false;
-    return this.telemetry.roundTrip({ timeoutMs: DRAIN_DEADLINE_MS, signal });
+    return this.telemetry.drain({ timeoutMs: DRAIN_DEADLINE_MS, signal });
   }
 
   sendGoal(goal: ActionGoal, handlers: GoalHandlers): SentGoal {

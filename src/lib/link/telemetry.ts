@@ -8,13 +8,15 @@ import { TopicFeed } from './topicFeed';
 import type { Bridge } from './wire';
 import { logEvent } from '../base/diagnostics';
 import type { Unsubscribe } from '../base/time/clock';
-import { firstValue } from '../base/time/waiting';
+import { firstValue, sleep } from '../base/time/waiting';
 import type { Payload } from '../model/payload';
 import { type OutgoingFrame, parseFrame } from '../ros/frames';
 
 const OPEN_WAIT_MS = 1000;
 const PING_REPEAT_MS = 500;
 const UNECHOED_TAKEOVER_MS = 1000;
+const LATCHED_WAIT_MS = 250;
+const BUSY_BRIDGE_MS = 5000;
 const WATCH_MS = 2000;
 /** This many looks in a row without a frame, on a bridge that echoes, mean a dead socket. */
 const SILENT_LOOKS = 5;
@@ -45,6 +47,8 @@ export class Telemetry {
   private isThrottleIgnored = false;
   private silentLooks = 0;
   private currentAsOfMs = 0;
+  private latchedWait: AbortController | undefined;
+  private latchedSearch: Promise<void> | undefined;
   private cancelWatch: Unsubscribe | undefined;
 
   constructor(
@@ -67,7 +71,9 @@ export class Telemetry {
   }
 
   subscribe(subscription: Subscription): Unsubscribe {
-    return this.feedFor(subscription.topic, subscription.type).want(subscription);
+    const leave = this.feedFor(subscription.topic, subscription.type).want(subscription);
+    if (subscription.delivery === 'latched') this.latchedSearch = this.fallBackWhereUnheard();
+    return leave;
   }
 
   /** Keeps the bridge subscribed to a name that another socket reads, with or without its slash. */
@@ -101,8 +107,15 @@ export class Telemetry {
     return isSent;
   }
 
+  /** A round trip that follows any fallback still to be tried, so that it covers latched messages. */
+  async drain(limits: { timeoutMs: number; signal?: AbortSignal }): Promise<boolean> {
+    await this.latchedSearch;
+    return this.roundTrip(limits);
+  }
+
   /** True once a beat sent now has come back, behind all that was queued either way. */
   async roundTrip(limits: { timeoutMs?: number; signal?: AbortSignal }): Promise<boolean> {
+    if (limits.signal?.aborted) return false;
     if (!this.echo) await this.opening(limits.signal);
     const { echo, events, bridge } = this;
     if (!echo) return false;
@@ -146,7 +159,10 @@ export class Telemetry {
     this.silentLooks = 0;
     this.currentAsOfMs = clock.uptimeMs();
     echo.listen();
-    for (const feed of this.feeds) feed.request();
+    // The holds first: a bridge takes its time over each subscribe, and their sockets do not wait.
+    for (const feed of this.feeds) if (feed.isOnlyHeld) feed.request();
+    for (const feed of this.feeds) if (!feed.isOnlyHeld) feed.request();
+    this.latchedSearch = this.fallBackWhereUnheard();
     this.cancelWatch = clock.every(WATCH_MS, () => {
       if (!echoTopic.hasAnswered) return;
       if (++this.silentLooks <= SILENT_LOOKS) return;
@@ -155,6 +171,19 @@ export class Telemetry {
     });
     this.events.emit('open');
     if (this.socket.hasPredecessor) void this.takeOver(echo);
+  }
+
+  private async fallBackWhereUnheard(): Promise<void> {
+    this.latchedWait?.abort();
+    if (!this.echo) return;
+    const { signal } = (this.latchedWait = new AbortController());
+    const { clock, echoTopic } = this.bridge;
+    await sleep(clock, LATCHED_WAIT_MS, signal);
+    // A busy bridge may not have read the subscribes yet.
+    if (echoTopic.hasAnswered && (await this.roundTrip({ timeoutMs: BUSY_BRIDGE_MS, signal })))
+      await sleep(clock, LATCHED_WAIT_MS, signal);
+    if (signal.aborted) return;
+    for (const feed of this.feeds) if (feed.needsFallback) feed.fallBack();
   }
 
   private async takeOver(echo: Echo): Promise<void> {
@@ -168,6 +197,7 @@ export class Telemetry {
     this.echo = null;
     this.hasPublished = false;
     this.cancelWatch?.();
+    this.latchedWait?.abort();
     for (const feed of this.feeds) feed.reset();
     this.events.emit('close');
   }

@@ -4,7 +4,8 @@ import type { OutgoingFrame } from '../ros/frames';
 
 /** A bridge counts the first gap from the robot's boot, so this throttle lets nothing through. */
 export const MUTED_MS = 1e12;
-const FALLBACK_AFTER_MS = 400;
+/** Not at once, since the whole link may be closing. */
+const MUTE_AFTER_MS = 1000;
 export const LATCHED_QOS = {
   durability: 'transient_local',
   reliability: 'reliable',
@@ -28,7 +29,7 @@ export class TopicFeed {
   private heardName: string | null = null;
   private heardCount = 0;
   private hasFallback = false;
-  private cancelFallback: Unsubscribe | undefined;
+  private cancelMute: Unsubscribe | undefined;
   /** Never wanted on this socket, so whatever arrives has come through the throttle. */
   isOnlyHeld = true;
 
@@ -45,21 +46,22 @@ export class TopicFeed {
     this.wishes.add(wish);
     this.request();
     return () => {
-      if (this.wishes.delete(wish) && this.wishes.size === 0) this.request();
+      if (!this.wishes.delete(wish) || this.wishes.size > 0) return;
+      this.cancelMute = this.clock.after(MUTE_AFTER_MS, () => this.request());
     };
   }
 
   /** Repeating a subscribe updates its throttle, and brings the latched message again. */
   request(): void {
-    this.cancelFallback?.();
-    if (!this.subscribeAs(this.topic)) return;
-    if (this.hasFallback) return void this.subscribeAs(this.bareName, LATCHED_QOS);
-    if (![...this.wishes].some(({ delivery }) => delivery === 'latched')) return;
-    this.cancelFallback = this.clock.after(FALLBACK_AFTER_MS, () => {
-      // Where it is not needed, the fallback is left for another phone.
-      const hasAll = this.hasManyPublishers ? this.heardCount > 1 : this.heardName !== null;
-      if (!hasAll) this.fallBack();
-    });
+    this.cancelMute?.();
+    if (this.subscribeAs(this.topic) && this.hasFallback)
+      this.subscribeAs(this.bareName, LATCHED_QOS);
+  }
+
+  /** Where it is not needed, the fallback is left for another phone. */
+  get needsFallback(): boolean {
+    const hasAll = this.hasManyPublishers ? this.heardCount > 1 : this.heardName !== null;
+    return !hasAll && [...this.wishes].some(({ delivery }) => delivery === 'latched');
   }
 
   fallBack(): void {
@@ -82,7 +84,7 @@ export class TopicFeed {
 
   /** The socket is gone. */
   reset(): void {
-    this.cancelFallback?.();
+    this.cancelMute?.();
     this.heardName = null;
     if (this.isOnlyHeld) this.heardCount = 0;
   }

@@ -117,7 +117,6 @@ export class GridSearch {
   }
 
   private subscribe(topic: string, encoding: Encoding, fields: Record<string, unknown>): void {
-    this.drop(topic);
     this.subscribed.set(topic, encoding);
     this.channel.send({ op: 'subscribe', topic, compression: encoding, ...fields });
   }
