@@ -54,6 +54,7 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     await rig.clock.advance(500);
     expect(goal.outcome).toMatchObject({ kind: 'failed', code: 'aborted' });
     expect(standing(rig)).toEqual([[], STILL]);
+    expect(rig.simulator.log.cancels).toMatchObject([{ action: '/follow_path' }]);
   });
 
   test('so is one that the controller takes only after the abort', async () => {
@@ -130,6 +131,16 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     await rig.clock.advance(1000);
     rig.robot.motion.stop();
     await expectTrueStop(rig);
+  });
+
+  test('Stop pressed again and again still reaches the controller of a dead navigator', async () => {
+    const rig = await connectedRig({ bridge });
+    rig.simulator.send('/follow_waypoints', OTHERS_GOALS['/follow_waypoints']);
+    await rig.clock.advance(1500);
+    rig.simulator.nav2.killNavigator();
+    rig.clock.every(80, rig.robot.motion.stop);
+    await rig.clock.advance(1000);
+    expect(standing(rig)).toEqual([[], STILL]);
   });
 
   test('Stop is not confirmed while the wheels turn, though no goal runs', async () => {

@@ -1,6 +1,7 @@
 /* The topics and the service that every ROS 2 action has under `<action>/_action`. */
 import { z } from 'zod';
 
+import { goalEnding } from './frames';
 import type { Payload } from '../model/payload';
 
 export const GOAL_LIST_TYPE = 'action_msgs/msg/GoalStatusArray';
@@ -21,6 +22,10 @@ export const goalListSchema = z
       new Map(status_list.map(({ goal_info, status }) => [goal_info.goal_id, status])),
   );
 
+export function liveIdsOf(list: GoalList | null): string[] {
+  return [...(list ?? [])].filter(([, status]) => goalEnding(status) === null).map(([id]) => id);
+}
+
 export const feedbackMessageSchema = z.object({ goal_id: goalIdSchema, feedback: z.unknown() });
 
 const EVERY_GOAL = 'AAAAAAAAAAAAAAAAAAAAAA==';
@@ -32,11 +37,11 @@ const CANCEL_TIMEOUT_SEC = 15;
 export function cancelCall(
   action: string,
   goalId: string | null,
-): { service: string; type: string; args: Payload; timeoutSec: number } {
+): { service: string; type: string; args: Payload; timeoutSec: number; isUrgent: true } {
   const goal_info = { goal_id: { uuid: goalId ?? EVERY_GOAL }, stamp: { sec: 0, nanosec: 0 } };
   const service = `${action}/_action/cancel_goal`;
   const type = 'action_msgs/srv/CancelGoal';
-  return { service, type, args: { goal_info }, timeoutSec: CANCEL_TIMEOUT_SEC };
+  return { service, type, args: { goal_info }, timeoutSec: CANCEL_TIMEOUT_SEC, isUrgent: true };
 }
 
 /** 3, "terminated", proves no end: a goal that is still canceling gets it too. */

@@ -57,3 +57,17 @@ export async function withDeadline<T>(
     for (const signal of signals) signal?.removeEventListener('abort', abort);
   }
 }
+
+const LOOK_MS = 20;
+
+/** For a short wait on a condition that has many causes. */
+export async function waitUntil(
+  clock: Clock,
+  limits: { timeoutMs: number; signal?: AbortSignal },
+  condition: () => boolean,
+): Promise<void> {
+  if (condition()) return;
+  await firstValue<true>(clock, limits, (report) =>
+    clock.every(LOOK_MS, () => condition() && report(true)),
+  );
+}

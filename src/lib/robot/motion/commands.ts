@@ -64,7 +64,7 @@ export async function awaitAction(
 ): Promise<Outcome> {
   const limits = { timeoutMs: command.timeoutSec * 1000 };
   const outcome = await firstValue<Outcome>(clock, limits, (report) => {
-    const message = `The link dropped while ${goal.client.action.name} was running`;
+    const message = `The link dropped while ${goal.client.fullName} was running`;
     const onStatus = (): void => void (goal.sent?.hasLeft && report({ kind: 'unknown', message }));
     void goal.outcome.then(report);
     link.on('status', onStatus);
@@ -72,5 +72,5 @@ export async function awaitAction(
   });
   if (outcome) return outcome;
   goal.client.cancel(goal);
-  return timedOut(`result from ${goal.client.action.name}`, command);
+  return timedOut(`result from ${goal.client.fullName}`, command);
 }

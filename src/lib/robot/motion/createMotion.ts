@@ -1,27 +1,28 @@
-import type { GoalFacts } from './actionClient';
+import type { GoalFacts, TrackedGoal } from './actionClient';
 import { ActionClients } from './actionClients';
 import { awaitAction, callService, publish, SENT, wrongType } from './commands';
-import { liveIds, needsCancel } from './goalMachine';
+import { liveIds } from './goalMachine';
 import type { Command, GoalRequest, Motion, Mover, PendingMotion, Takeover } from './motion';
 import { showGoal } from './shownGoal';
-import { Stop } from './stop';
-import { Teleop } from './teleop';
-import { VelocityOutput } from './velocityOutput';
-import { waitUntil } from './waitUntil';
+import { createStop } from './stop';
+import { createTeleop } from './teleop';
+import { createVelocityOutput } from './velocityOutput';
 import { catchAndLog } from '../../base/diagnostics';
 import { createLive, type Live } from '../../base/live';
+import { waitUntil } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
-import { navigationGoal, NAVIGATOR } from '../../ros/navigation';
+import { navigationGoal } from '../../ros/navigation';
 import { readVelocity, velocityKindOf } from '../../ros/velocity';
 import type { Discovery } from '../discovery/discovery';
 import type { Localization } from '../localization/localization';
 import { CANCELED, NOT_CONNECTED, type Outcome } from '../outcome';
 import type { PartContext } from '../robot';
 
-const TYPE_WAIT_MS = 1500;
-const PARTING_MS = 1500;
+const TYPE_WAIT = { timeoutMs: 1500 };
+const PARTING = { timeoutMs: 1500 };
 const CANCEL_DUE_MS = 2000;
 const STICK_HELD: Outcome = { kind: 'notSent', message: 'The joystick is being held' };
+const NOT_FOLLOWED: Outcome = { kind: 'unknown', message: 'Not connected' };
 const OFF_SCREEN: Outcome = { kind: 'notSent', message: 'The app left the screen first' };
 
 export interface OwnedMotion extends Motion {
@@ -36,7 +37,9 @@ interface MotionParts {
   pending?: PendingMotion | null;
 }
 
-const stepFacts = (label: string): GoalFacts => ({ owner: 'mission', pose: null, label });
+function stepFacts(label: string, signal?: AbortSignal): GoalFacts {
+  return { owner: 'mission', pose: null, label, signal };
+}
 
 export function createMotion(context: PartContext, parts: MotionParts): OwnedMotion {
   const { profile, link, clock, closed } = context;
@@ -48,23 +51,25 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   const pending = createLive(left);
   const mayStillBeMoving = createLive(left !== null && (left.hasZeros || left.goals.length > 0));
   const isCancelUnconfirmed = createLive(false);
-  const navigation = { action: profile.navActionName, type: NAVIGATOR.type };
+  const velocityTopic = inNamespace(profile, profile.cmdVelTopic);
   let isWindingDown = false;
   let interruptionCount = 0;
   let wasConnected = false;
 
-  const output = new VelocityOutput(context, parts);
+  const output = createVelocityOutput(context, parts);
   const clients = new ActionClients(context, discovery.catalog);
   const hasGoal = (): boolean => clients.running.length > 0;
-  const teleop = new Teleop(context, { output, odometry, mayDrive, hasGoal, onPush });
-  const stop = new Stop(context, { clients, teleop, odometry, onRemoteStop });
+  const wasLeftDriving = left?.hasZeros === true && left.stopPressedAt === null;
+  const teleopParts = { output, odometry, mayDrive, wasLeftDriving, hasGoal, onPush };
+  const teleop = createTeleop(context, teleopParts);
+  const stop = createStop(context, { clients, teleop, odometry }, onRemoteStop);
   const shown = showGoal(context, clients, { localization, mover });
 
   function onPush(): () => void {
     const isDriven = !['nobody', 'stick'].includes(mover.getState());
     stop.drop();
     clients.cancelOwn();
-    const cancelExternal = clients.beginCancelingExternal(isDriven);
+    const cancelExternal = clients.cancelInTurn(clock.uptimeMs(), isDriven);
     cancelExternal();
     announce('stick');
     return cancelExternal;
@@ -85,27 +90,21 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     const goals = clients.goals.filter(
       ({ state }) => ['queued', 'sent', 'running'].includes(state.phase) || liveIds(state)[0],
     );
-    if (teleop.source !== null) return 'stick';
+    if (teleop.source() !== null) return 'stick';
     if (goals.some(({ state, parent }) => !(parent?.state ?? state).isExternal)) return 'ownGoal';
     if (goals.length > 0) return 'externalGoal';
-    if (teleop.isDrivingOrBraking) return 'stick';
-    return odometry.getState().kind === 'moving' ? 'unknown' : 'nobody';
+    if (odometry.getState().kind !== 'moving') return 'nobody';
+    return teleop.isBraking() ? 'stick' : 'unknown';
   }
 
   function whatIsPending(): PendingMotion | null {
-    const goals = clients.running.flatMap(({ client: { action }, facts, state }) => {
-      const { owner, pose, label } = facts;
-      const { id, type } = state;
-      const isCanceling = state.cancel !== null;
-      if (owner === 'external' || id === null || (state.phase === 'lost' && !isCanceling))
-        return [];
-      return { action: action.target, type, id, owner, pose, label, isCanceling };
+    const goals = clients.running.flatMap(({ client, facts: { owner, pose, label }, state }) => {
+      const { id, type, phase, cancel } = state;
+      if (owner === 'external' || id === null || (phase === 'lost' && !cancel)) return [];
+      return { action: client.action.name, type, id, owner, pose, label, isCanceling: !!cancel };
     });
-    const stopPressedAt = stop.pendingSince.getState();
-    const hasZeros = link.health.owesZeros;
-    return stopPressedAt !== null || hasZeros || goals[0]
-      ? { stopPressedAt, hasZeros, goals }
-      : null;
+    const next = { stopPressedAt: stop.pendingSince.getState(), hasZeros: link.health.owesZeros };
+    return next.stopPressedAt !== null || next.hasZeros || goals[0] ? { ...next, goals } : null;
   }
 
   /** All that is shown of the robot as a whole is derived here, after any change. */
@@ -113,15 +112,12 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     const isConnected = link.status === 'connected';
     const { owesZeros } = link.health;
     if (isConnected && !owesZeros) mayStillBeMoving.set(false);
-    if (wasConnected && !isConnected && (owesZeros || hasGoal() || mover.getState() !== 'nobody')) {
-      mayStillBeMoving.set(true);
-    }
+    const wasMoving = owesZeros || hasGoal() || mover.getState() !== 'nobody';
+    if (wasConnected && !isConnected && wasMoving) mayStillBeMoving.set(true);
     wasConnected = isConnected;
-    const isOverdue = clients.goals.some(({ state }) => {
-      const isRunning = needsCancel(state) && state.phase !== 'unacknowledged';
-      return isRunning && clock.uptimeMs() - state.cancel!.sinceMs >= CANCEL_DUE_MS;
-    });
-    isCancelUnconfirmed.set(isConnected && isOverdue);
+    const isOverdue = ({ state: { cancel, phase } }: TrackedGoal): boolean =>
+      !!cancel && phase !== 'unacknowledged' && clock.uptimeMs() - cancel.sinceMs >= CANCEL_DUE_MS;
+    isCancelUnconfirmed.set(isConnected && clients.running.some(isOverdue));
     mover.set(whoMoves());
     const next = whatIsPending();
     if (JSON.stringify(next) !== JSON.stringify(pending.getState())) pending.set(next);
@@ -132,7 +128,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     if (signal?.aborted) return CANCELED;
     if (link.status !== 'connected' || isWindingDown) return NOT_CONNECTED;
     if (!isInForeground.getState()) return OFF_SCREEN;
-    return teleop.source === 'stick' ? STICK_HELD : null;
+    return teleop.source() === 'stick' ? STICK_HELD : null;
   }
 
   async function navigate(request: GoalRequest): Promise<Outcome> {
@@ -146,31 +142,31 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
       const message = `This place is in the frame "${pose.frame}", but the robot's map frame is "${profile.mapFrame}"`;
       return { kind: 'notSent', message };
     }
-    if (teleop.source === 'step') teleop.sendZeros();
-    const goal = clients.launch({ ...navigation, facts: request, signal }, navigationGoal(pose));
+    if (teleop.source() === 'step') teleop.sendZeros();
+    const goal = clients.launch(clients.navigator.action, navigationGoal(pose), request);
     if (owner === 'operator') announce('goal');
     return goal.outcome;
   }
 
   async function sendAction(command: Command): Promise<Outcome> {
-    const { target: action, type, payload, signal } = command;
+    const { target: name, type, payload, signal } = command;
     const refused = refusal(signal);
     if (refused) return refused;
-    if (teleop.source === 'step') teleop.sendZeros();
-    const goal = clients.launch({ action, type, facts: stepFacts(action), signal }, payload);
+    if (teleop.source() === 'step') teleop.sendZeros();
+    const goal = clients.launch({ name, type }, payload, stepFacts(name, signal));
     return awaitAction(context, goal, command);
   }
 
   async function publishVelocity(command: Command, isOvertaken: () => boolean): Promise<Outcome> {
     const velocity = readVelocity(command.payload);
     if (velocityKindOf(command.type) === null) {
-      return wrongType(output.topic, 'Twist or TwistStamped', command);
+      return wrongType(velocityTopic, 'Twist or TwistStamped', command);
     }
     if (velocity === null) {
-      const message = `A message on ${output.topic} may set only linear.x and angular.z, as numbers`;
+      const message = `A message on ${velocityTopic} may set only linear.x and angular.z, as numbers`;
       return { kind: 'failed', code: 'refused', message };
     }
-    if (!refusal(command.signal)) await waitUntil(context, () => output.isReady, TYPE_WAIT_MS);
+    if (!refusal(command.signal)) await waitUntil(clock, TYPE_WAIT, output.isAsked.getState);
     const refused = isOvertaken() ? CANCELED : refusal(command.signal);
     if (refused) return refused;
     stop.drop();
@@ -178,18 +174,16 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     return teleop.sendOnce(velocity) ? SENT : NOT_CONNECTED;
   }
 
-  for (const { id, isCanceling, action, type, ...facts } of left?.goals ?? []) {
-    const goal = clients.adopt({ action, type, facts }, id);
-    if (isCanceling) goal.client.cancel(goal);
+  for (const { id, isCanceling, action: name, type, ...facts } of left?.goals ?? []) {
+    clients.clientOf({ name, type }).adopt(id, facts, isCanceling);
   }
-  if (left?.hasZeros) teleop.expectLateMotion();
   if (left?.stopPressedAt) stop.press(left.stopPressedAt);
-  else if (left?.hasZeros) teleop.halt();
+  else if (wasLeftDriving) teleop.sendZeros();
 
   link.on('health', derive);
   clients.on('change', derive);
   for (const source of [output.velocity, stop.pendingSince, odometry]) source.subscribe(derive);
-  odometry.subscribe(() => mover.getState() === 'unknown' && clients.cancelLateLeftovers());
+  odometry.subscribe(() => mover.getState() === 'unknown' && clients.cancelLeftover());
   // A phone holds timers back while the app is away, and would send what waits on its return.
   isInForeground.subscribe((isOnScreen) => {
     mayDrive.set(isOnScreen && !isWindingDown);
@@ -210,33 +204,30 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     stickFault: teleop.fault,
     stopState: stop.state,
     stopDoubt: stop.doubt,
-    grabStick: () => teleop.grab(),
-    setStickRoute: (route) => output.setRoute(route),
+    grabStick: teleop.grab,
+    setStickRoute: output.setRoute,
     navigate,
     sendAction,
-    async rejoinGoal(goalId, request) {
-      if (isWindingDown) return { kind: 'unknown', message: 'Not connected' };
-      return clients.adopt({ ...navigation, facts: request, signal: request.signal }, goalId)
-        .outcome;
-    },
-    reclaimAction({ target: action, type, signal }) {
-      const id = left?.goals.find((goal) => goal.action === action)?.id ?? null;
-      if (!isWindingDown) clients.adopt({ action, type, facts: stepFacts(action), signal }, id);
+    rejoinGoal: async (goalId, request) =>
+      isWindingDown ? NOT_FOLLOWED : clients.navigator.adopt(goalId, request).outcome,
+    reclaimAction({ target: name, type, signal }) {
+      const id = left?.goals.find(({ action }) => action === name)?.id ?? null;
+      if (!isWindingDown) clients.clientOf({ name, type }).adopt(id, stepFacts(name, signal));
     },
     callService: (command) => callService(context, command),
     publish(command) {
       const countBefore = interruptionCount;
       const isOvertaken = (): boolean => interruptionCount !== countBefore;
-      return inNamespace(profile, command.target) === output.topic
+      return inNamespace(profile, command.target) === velocityTopic
         ? publishVelocity(command, isOvertaken)
         : publish(context, discovery, command, isOvertaken);
     },
     stop() {
       if (closed.aborted) return;
-      stop.press();
+      stop.press(clock.now());
       announce('stop');
     },
-    dropStop: () => stop.drop(),
+    dropStop: stop.drop,
     onTakeover(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
@@ -245,10 +236,9 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
       isWindingDown = true;
       mayDrive.set(false);
       clients.cancelOwn();
-      const isQuiet = (): boolean =>
-        clients.running.every(({ state }) => state.isExternal) &&
-        stop.state.getState() !== 'stopping';
-      await waitUntil(context, () => link.status !== 'connected' || isQuiet(), PARTING_MS);
+      const hasOwn = (): boolean => clients.running.some(({ state }) => !state.isExternal);
+      const isBusy = (): boolean => hasOwn() || stop.state.getState() === 'stopping';
+      await waitUntil(clock, PARTING, () => link.status !== 'connected' || !isBusy());
     },
   };
 }

@@ -1,15 +1,9 @@
 /* The life of one action goal, as a pure function. docs/goals.md has the diagram. */
 import type { GoalEnd } from '../../link/robotLink';
-import type { GoalList } from '../../ros/actions';
+import { type GoalList, liveIdsOf } from '../../ros/actions';
 import { goalEnding, type GoalEnding } from '../../ros/frames';
 import { failureOf, reportsSteadily } from '../../ros/navigation';
-import {
-  CANCELED,
-  NOT_CONNECTED,
-  type Outcome,
-  outcomeOfRefusal,
-  outcomeOfResult,
-} from '../outcome';
+import { NOT_CONNECTED, type Outcome, outcomeOfRefusal, outcomeOfResult } from '../outcome';
 
 /**
  * - `queued`: it waits for earlier goals and cancels to end.
@@ -54,15 +48,25 @@ export type GoalEvent =
   | { kind: 'withdrawn'; outcome: Outcome }
   | { kind: 'cancel'; isReplacement: boolean }
   /** `takenIds` are known to be other goals'. */
-  | { kind: 'listed'; list: GoalList; takenIds: ReadonlySet<string> }
+  | { kind: 'listed'; list: GoalList; takenIds: readonly string[] }
   | { kind: 'replied'; end: GoalEnd }
   /** `silence`: `deadlineMs` has passed, and nothing is held up on the link. */
   | { kind: 'feedback' | 'linkDown' | 'linkUp' | 'tick' | 'silence' }
   /** The server has shown that it is not running this goal. */
   | { kind: 'absent' };
 
-/** `cancelLeftovers`: the navigator may have died without canceling the path that it started. */
-export type GoalEffect = 'tellOutcome' | 'tellId' | 'sendCancel' | 'cancelLeftovers' | 'release';
+export type GoalEffect =
+  /** Start the cancel loop, or start it afresh as there is something new to aim at. */
+  | 'sendCancel'
+  /** The navigator may have died without canceling the path that it started. */
+  | 'cancelLeftovers'
+  /** A server runs one goal at a time, so one that is heard of has ended those before it. */
+  | 'endEarlier'
+  /** It is over, though the list may go on showing it as live. */
+  | 'strikeId'
+  | 'tellId'
+  | 'tellOutcome'
+  | 'release';
 
 /** Another client's goal that is listed this close to ours could as well be ours. */
 const RACE_MS = 500;
@@ -79,45 +83,36 @@ const NO_TRACE = unknown('The link dropped, and nothing shows how the goal ended
 const NOT_TAKEN = unknown('The link dropped before the robot took the goal, so it is called off');
 const NOT_LISTED = unknown('The robot no longer has this goal, so how it ended is unknown');
 const WENT_QUIET = unknown('The goal is lost: Nav2 stopped reporting on it, and may have crashed');
-const CANCEL_UNCONFIRMED = unknown(
-  'The robot has not confirmed the cancel, and may still be moving',
-);
+const UNCONFIRMED = unknown('The robot has not confirmed the cancel, and may still be moving');
 const REPLACED: Outcome = { kind: 'replaced', by: 'anotherClient' };
-const NOT_ACCEPTED = outcomeOfRefusal(
-  'The robot did not accept the goal. Check that its action server is active',
-);
+const NOT_ACCEPTED = 'The robot did not accept the goal. Check that its action server is active';
 
-export function newGoal(type: string, isExternal: boolean): Goal {
+export function newGoal(type: string, isExternal: boolean, list: GoalList | null): Goal {
   const link = { hasSocket: false, expectsStatus: true, hasOutage: false, isReporting: false };
-  const identity = {
-    list: null,
-    candidateIds: [],
-    otherIds: null,
-    firstListedAtMs: null,
-    id: null,
-  };
+  const identity = { candidateIds: [], otherIds: null, firstListedAtMs: null, id: null };
   const ending = { result: null, cancel: null, outcome: null };
-  return { type, isExternal, phase: 'queued', sinceMs: 0, ...link, ...identity, ...ending };
+  return { type, isExternal, list, phase: 'queued', sinceMs: 0, ...link, ...identity, ...ending };
 }
 
 export function advance(goal: Goal, event: GoalEvent, nowMs: number): [Goal, GoalEffect[]] {
   if (goal.phase === 'ended') return [goal, []];
   const next = transition(goal, event, nowMs);
-  const outcome = next.outcome === goal.outcome ? null : next.outcome;
-  const isPrompted = next.phase !== 'unacknowledged' && ['cancel', 'linkUp'].includes(event.kind);
-  const hasNewTarget = next.candidateIds.length > goal.candidateIds.length;
-  const isNews =
-    !goal.cancel || isPrompted || hasNewTarget || (next.isReporting && !goal.isReporting);
-  const wasAbandoned =
-    outcome?.kind === 'failed'
-      ? outcome.code === 'aborted' && outcome.errorCode === undefined
-      : outcome?.kind === 'unknown' && next.cancel !== null && next.id !== null;
+  const { phase, id, cancel, isExternal } = next;
+  const told = next.outcome === goal.outcome ? null : next.outcome;
+  const isAsked = phase !== 'unacknowledged' && ['cancel', 'linkUp'].includes(event.kind);
+  const hasShown = !isHeardOf(goal) && isHeardOf(next);
+  const hasNewAim = hasShown || next.candidateIds.length > goal.candidateIds.length;
+  const isUnexplained = told?.kind === 'failed' && told.code === 'aborted' && !told.errorCode;
+  const isGivenUp = told?.kind === 'unknown' && cancel !== null && id !== null;
+  const isOver = event.kind === 'absent' || (event.kind === 'silence' ? isExternal : next.result);
   const effects: (GoalEffect | false)[] = [
-    needsCancel(next) && isNews && 'sendCancel',
-    wasAbandoned && !next.isExternal && 'cancelLeftovers',
-    next.id !== null && next.id !== goal.id && 'tellId',
-    outcome !== null && 'tellOutcome',
-    next.phase === 'ended' && 'release',
+    !!cancel && phase !== 'ended' && (!goal.cancel || isAsked || hasNewAim) && 'sendCancel',
+    !isExternal && (isUnexplained || isGivenUp) && 'cancelLeftovers',
+    hasShown && 'endEarlier',
+    phase === 'ended' && id !== null && !!isOver && 'strikeId',
+    id !== null && id !== goal.id && 'tellId',
+    told !== null && 'tellOutcome',
+    phase === 'ended' && 'release',
   ];
   return [next, effects.filter((effect) => effect !== false)];
 }
@@ -139,8 +134,7 @@ function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
       return end(goal, event.outcome);
     case 'cancel': {
       const isReplacement = event.isReplacement || cancel?.isReplacement === true;
-      const canceling = { ...goal, cancel: { sinceMs: cancel?.sinceMs ?? nowMs, isReplacement } };
-      return phase === 'queued' ? end(canceling, CANCELED) : canceling;
+      return { ...goal, cancel: { sinceMs: cancel?.sinceMs ?? nowMs, isReplacement } };
     }
     case 'listed':
       return onListed(goal, event, nowMs);
@@ -151,7 +145,8 @@ function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
       return { ...goal, phase: phase === 'ending' ? phase : 'running', isReporting: true, sinceMs };
     }
     case 'linkDown': {
-      const cutOff = { ...goal, list: null, isReporting: false, hasOutage: phase !== 'queued' };
+      if (phase === 'ending' && !goal.result) return conclude(goal);
+      const cutOff = { ...goal, list: null, isReporting: false, hasOutage: true };
       // Whoever asked for it will not expect the robot to set off when the link returns.
       return phase === 'sent' ? giveUp('lost', cutOff, NOT_TAKEN, nowMs) : cutOff;
     }
@@ -159,7 +154,7 @@ function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
       return { ...goal, sinceMs: nowMs, cancel: cancel && { ...cancel, sinceMs: nowMs } };
     case 'tick': {
       const isOverdue = cancel !== null && nowMs - cancel.sinceMs >= CANCEL_PATIENCE_MS;
-      return isOverdue && !goal.outcome ? settle(goal, CANCEL_UNCONFIRMED) : goal;
+      return isOverdue && !goal.outcome ? settle(goal, UNCONFIRMED) : goal;
     }
     case 'silence':
       return onSilence(goal, nowMs);
@@ -192,7 +187,7 @@ function identify(goal: Goal, event: GoalEvent & { kind: 'listed' }, nowMs: numb
   const { list, takenIds } = event;
   if (nowMs - (goal.firstListedAtMs ?? nowMs) >= RACE_MS) return { ...goal, list };
   const ids = [...list.keys()];
-  const earlierIds = goal.otherIds ?? ids.filter((id) => !isLiveIn(list, id));
+  const earlierIds = goal.otherIds ?? ids.filter((id) => goalEnding(list.get(id)!));
   const otherIds = new Set([...earlierIds, ...takenIds]);
   const candidateIds = ids.filter((id) => !otherIds.has(id));
   if (candidateIds.length === 0) return { ...goal, list, otherIds };
@@ -220,7 +215,7 @@ function onSilence(goal: Goal, nowMs: number): Goal {
     case 'sent':
       if (!goal.expectsStatus) return enter('running', goal, nowMs);
       if (!goal.hasSocket) return giveUp('lost', goal, NOT_TAKEN, nowMs);
-      return giveUp('unacknowledged', goal, NOT_ACCEPTED, nowMs);
+      return giveUp('unacknowledged', goal, outcomeOfRefusal(NOT_ACCEPTED), nowMs);
     case 'running':
       // Had ours lost the race, its result would have come by now.
       if (isContested(goal) && goal.hasSocket && !goal.hasOutage && live.length === 1) {
@@ -276,38 +271,34 @@ function giveUp(phase: Phase, goal: Goal, outcome: Outcome, nowMs: number): Goal
   return enter(phase, settle({ ...goal, cancel, isReporting: false }, outcome), nowMs);
 }
 
-/** When silence comes to mean something. Null while it does not. */
-export function deadlineMs(goal: Goal): number | null {
+/** When silence comes to mean something. Infinity while it does not. */
+export function deadlineMs(goal: Goal): number {
   const { sinceMs, list, hasSocket, candidateIds } = goal;
   const isLive = liveIds(goal).length > 0;
   switch (goal.phase) {
     case 'sent':
       if (!goal.expectsStatus) return sinceMs + PRESUMED_RUNNING_MS;
-      return list || !hasSocket ? sinceMs + ACCEPT_MS : null;
+      return list || !hasSocket ? sinceMs + ACCEPT_MS : Infinity;
     case 'running': {
       const isTraced = (isLive && goal.id !== null) || (hasSocket && !(list && candidateIds[0]));
       if (!isTraced) return sinceMs + OTHER_SOCKET_MS;
-      return goal.isReporting && reportsSteadily(goal.type) ? sinceMs + FEEDBACK_GAP_MS : null;
+      return goal.isReporting && reportsSteadily(goal.type) ? sinceMs + FEEDBACK_GAP_MS : Infinity;
     }
     case 'ending':
       return goal.result && goal.outcome ? sinceMs : sinceMs + OTHER_SOCKET_MS;
     case 'lost':
-      return list && !isLive ? sinceMs + ACCEPT_MS : null;
+      return list && !isLive ? sinceMs + ACCEPT_MS : Infinity;
     case 'unacknowledged':
       return sinceMs + LATE_START_MS;
     default:
-      return null;
+      return Infinity;
   }
 }
 
 /** The listed live goals that are, or may be, this one. */
 export function liveIds({ list, candidateIds }: Goal): string[] {
-  return candidateIds.filter((id) => list && isLiveIn(list, id));
+  return candidateIds.filter((id) => list?.has(id) && !goalEnding(list.get(id)!));
 }
-
-/** A cancel that meets the goal's end makes Jazzy's bridge use an action client that is gone. */
-export const needsCancel = ({ cancel, phase }: Goal): boolean =>
-  cancel !== null && phase !== 'ending' && phase !== 'ended';
 
 /** Also while a socket that may have stalled could still deliver it. */
 export function mayMoveRobot({ phase, hasSocket, hasOutage, expectsStatus }: Goal): boolean {
@@ -315,11 +306,9 @@ export function mayMoveRobot({ phase, hasSocket, hasOutage, expectsStatus }: Goa
   return phase === 'sent' || phase === 'running' || phase === 'lost';
 }
 
-export const isLiveIn = (list: GoalList, id: string): boolean =>
-  list.has(id) && goalEnding(list.get(id)!) === null;
+const isHeardOf = ({ isReporting, result }: Goal): boolean => isReporting || result !== null;
 const listedEnding = ({ list, id }: Goal): GoalEnding | null => goalEnding(list?.get(id!) ?? 0);
 const isContested = ({ id, candidateIds }: Goal): boolean => id === null && candidateIds.length > 1;
-const isServerBusy = ({ list }: Goal): boolean =>
-  [...(list?.values() ?? [])].some((status) => goalEnding(status) === null);
+const isServerBusy = ({ list }: Goal): boolean => liveIdsOf(list).length > 0;
 const isUnexplainedAbort = ({ type, result }: Goal): boolean =>
   result?.kind === 'aborted' && !failureOf(type, result.values);

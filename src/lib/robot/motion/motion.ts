@@ -149,7 +149,7 @@ export interface Motion {
   reclaimAction(command: Pick<Command, 'target' | 'type' | 'signal'>): void;
   /** Also sends an `expired` Stop. */
   stop(): void;
-  /** Gives up a Stop that is `pending`, `expired` or `unconfirmed`. */
+  /** Gives up a Stop that is `pending` or `expired`. */
   dropStop(): void;
   /** Runs at once: after the zeros and cancels have gone out, and before any outcome settles. */
   onTakeover(listener: (takeover: Takeover, by: 'us' | 'anotherConsole') => void): Unsubscribe;

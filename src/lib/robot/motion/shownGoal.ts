@@ -6,7 +6,6 @@ import type { GoalState, Motion, Mover, NavGoal } from './motion';
 import { distanceM } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import { GOAL_STATUS } from '../../ros/frames';
-import { navigationFeedbackSchema } from '../../ros/navigation';
 import type { Localization } from '../localization/localization';
 import { untilSettled } from '../localization/settling';
 import type { Outcome } from '../outcome';
@@ -17,17 +16,12 @@ const UNANSWERED =
   'Nothing has answered. Nav2 may be off, or rosbridge older than 2.0, which drops goals';
 const SETTLING = { stillMs: 500, timeoutMs: 5000 };
 
-type Standing = Pick<NavGoal, 'state' | 'message'>;
-
-function ending(outcome: Outcome): Standing {
-  if (outcome.kind === 'replaced')
-    return { state: 'replaced', message: 'Another goal took its place' };
-  if (outcome.kind === 'succeeded' || outcome.kind === 'canceled') {
-    return { state: outcome.kind, message: '' };
-  }
-  const isRejected =
-    outcome.kind === 'notSent' || ('code' in outcome && outcome.code === 'rejected');
-  const state = outcome.kind === 'unknown' ? 'unknown' : isRejected ? 'rejected' : 'aborted';
+function ending(outcome: Outcome): Pick<NavGoal, 'state' | 'message'> {
+  const { kind } = outcome;
+  if (kind === 'replaced') return { state: kind, message: 'Another goal took its place' };
+  if (kind === 'succeeded' || kind === 'canceled') return { state: kind, message: '' };
+  const isAborted = kind === 'failed' && outcome.code !== 'rejected';
+  const state = kind === 'unknown' ? kind : isAborted ? 'aborted' : 'rejected';
   return { state, message: outcome.message };
 }
 
@@ -62,14 +56,14 @@ export function showGoal(
     const { id, isReporting, isExternal } = tracked.state;
     const ours = own && endOf(own.tracked);
     if (isExternal) return ours?.kind === 'replaced' ? 'Yours was replaced' : '';
-    const isOld = clock.uptimeMs() - tracked.createdAtMs >= UNANSWERED_MS;
+    const isOld = clock.uptimeMs() - tracked.atMs >= UNANSWERED_MS;
     return isOld && id === null && !isReporting && !own?.hasMoved ? UNANSWERED : '';
   }
 
   function describe(tracked: TrackedGoal): NavGoal {
     const { owner, pose, label } = tracked.facts;
     const outcome = endOf(tracked);
-    const progress = navigationFeedbackSchema.safeParse(tracked.feedback?.values).data;
+    const { progress } = tracked;
     return {
       owner,
       pose,
@@ -86,8 +80,7 @@ export function showGoal(
   /** Nav2 can report success from afar. A pose topic alone is too slow to overrule it. */
   async function measureMiss(shown: NonNullable<typeof own>): Promise<void> {
     const { outcome, facts } = shown.tracked;
-    if ((await outcome).kind !== 'succeeded' || facts.owner !== 'operator' || closed.aborted)
-      return;
+    if (facts.owner !== 'operator' || (await outcome).kind !== 'succeeded') return;
     const { signal } = (measuring = new AbortController());
     const settling = await untilSettled(localization, clock, { ...SETTLING, signal });
     if (settling.kind !== 'settled' || settling.estimate?.source !== 'tf' || !facts.pose) return;

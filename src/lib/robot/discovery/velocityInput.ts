@@ -1,0 +1,67 @@
+import type { Discovery } from './discovery';
+import { createLive, type Live } from '../../base/live';
+import { inNamespace } from '../../model/profile';
+import { SMOOTHER, type VelocityKind, velocityKindOf } from '../../ros/velocity';
+import { whileConnected } from '../listening';
+import type { PartContext } from '../robot';
+
+const ASK_AGAIN_MS = 5000;
+
+/** How the robot takes velocity, as far as it has said. It is kept through an outage. */
+export interface VelocityInput {
+  kind: Live<VelocityKind | null>;
+  /** False for the first second at most, while the robot is asked for its type. */
+  isAsked: Live<boolean>;
+  /** `inactive`: it feeds the velocity topic, and moves nothing now. */
+  smoother: Live<'unknown' | 'unrelated' | 'inactive' | 'active'>;
+  askSmoother(): Promise<void>;
+}
+
+export function followVelocityInput(context: PartContext, discovery: Discovery): VelocityInput {
+  const { profile, link, clock } = context;
+  const { cmdVelTopic, velocityType } = profile;
+  const kind = createLive(velocityType === 'auto' ? null : velocityType);
+  const isAsked = createLive(velocityType !== 'auto');
+  const smoother = createLive<ReturnType<VelocityInput['smoother']['getState']>>('unknown');
+
+  function learnKind(type: string | null = null): void {
+    if (velocityType === 'auto') kind.set(velocityKindOf(type) ?? kind.getState());
+  }
+
+  async function askKind(): Promise<void> {
+    if (velocityType === 'auto') learnKind(await discovery.topicType(cmdVelTopic));
+    if (link.status === 'connected') isAsked.set(true);
+  }
+
+  async function isFedBySmoother(): Promise<boolean> {
+    const nodes = await discovery.publishersOf(cmdVelTopic);
+    const isLast = (node: string): boolean => SMOOTHER.lastNodes.some((end) => node.endsWith(end));
+    return nodes?.some(isLast) ?? cmdVelTopic === SMOOTHER.output;
+  }
+
+  /** With no answer the last one stands: a slow link must not take the collision monitor away. */
+  async function askSmoother(): Promise<void> {
+    if (smoother.getState() === 'unrelated' || link.health.roundTripMs === null) return;
+    const state = await discovery.lifecycleState(SMOOTHER.node);
+    if (smoother.getState() === 'unknown') {
+      if (state === 'active') smoother.set((await isFedBySmoother()) ? state : 'unrelated');
+    } else if (smoother.getState() !== 'unrelated' && state !== 'unknown') smoother.set(state);
+  }
+
+  discovery.catalog.subscribe(({ topics }) => {
+    learnKind(topics?.get(inNamespace(profile, cmdVelTopic)));
+    if (topics) void askSmoother();
+  });
+  whileConnected(context, () => {
+    void askKind();
+    // A base may start later, and Nav2 is inactive until the robot is localized.
+    return clock.every(ASK_AGAIN_MS, () => {
+      const { topics, services } = discovery.catalog.getState();
+      if (topics && kind.getState() === null) void askKind();
+      if (services?.includes(inNamespace(profile, `${SMOOTHER.node}/get_state`)))
+        void askSmoother();
+    });
+  });
+
+  return { kind, isAsked, smoother, askSmoother };
+}

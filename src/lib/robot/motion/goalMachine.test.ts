@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest';
+
+import { advance, deadlineMs, type GoalEffect, type GoalEvent, newGoal } from './goalMachine';
+import { NAVIGATE_TYPE } from '../../ros/navigation';
+
+type Step = GoalEvent | number;
+
+const [LIVE, SUCCEEDED, CANCELED, ABORTED] = [2, 4, 5, 6];
+const list = (goals: Record<string, number>): GoalEvent => ({
+  kind: 'listed',
+  list: new Map(Object.entries({ earlier: SUCCEEDED, ...goals })),
+  takenIds: [],
+});
+const result = (kind: 'succeeded' | 'canceled' | 'aborted', code = 0): GoalEvent => ({
+  kind: 'replied',
+  end: { kind, values: { error_code: code } },
+});
+const send: Step[] = [list({}), { kind: 'sent', expectsStatus: true }];
+const run: Step[] = [...send, list({ a: LIVE }), 600];
+const cancel: GoalEvent = { kind: 'cancel', isReplacement: false };
+const feedback: GoalEvent = { kind: 'feedback' };
+const down: GoalEvent = { kind: 'linkDown' };
+const outage: Step[] = [down, { kind: 'replied', end: { kind: 'socketLost' } }, { kind: 'linkUp' }];
+
+/** A number lets that many ms pass without news. */
+function play(steps: Step[]) {
+  let goal = newGoal(NAVIGATE_TYPE, false, null);
+  let nowMs = 0;
+  const effects = new Set<GoalEffect>();
+  for (const step of steps) {
+    if (typeof step === 'number') nowMs += step;
+    const silence = nowMs >= deadlineMs(goal) ? 'silence' : 'tick';
+    const [next, added] = advance(goal, typeof step === 'number' ? { kind: silence } : step, nowMs);
+    goal = next;
+    for (const effect of added) effects.add(effect);
+  }
+  const { outcome } = goal;
+  const told = outcome && 'code' in outcome ? outcome.code : (outcome?.kind ?? 'nothing');
+  const cancels = [...effects].filter((effect) => /cancel/i.test(effect)).sort();
+  return { id: goal.id, summary: [goal.phase, told, ...cancels].join(' ') };
+}
+
+test.each<[string, Step[], string]>([
+  ['a sole new id', run, 'running nothing'],
+  ['its result', [...run, result('succeeded')], 'ended succeeded'],
+  ['a result ahead of its id', [...send, result('succeeded')], 'ending succeeded'],
+  ['a listed end', [...run, list({ a: SUCCEEDED })], 'ending nothing'],
+  ['a listed end and no result', [...run, list({ a: SUCCEEDED }), 1000], 'ended succeeded'],
+  ['a listed end and an outage', [...run, list({ a: SUCCEEDED }), ...outage], 'ended succeeded'],
+  ['an abort with a code', [...run, result('aborted', 208)], 'ended aborted'],
+  [
+    'an abort with no code',
+    [...run, result('aborted'), list({ a: ABORTED })],
+    'ended aborted cancelLeftovers',
+  ],
+  [
+    'an abort with a newer goal listed',
+    [...run, result('aborted'), list({ a: ABORTED, b: LIVE })],
+    'ended replaced',
+  ],
+  ['a cancel', [...run, cancel, result('canceled')], 'ended canceled sendCancel'],
+  ['an ignored cancel', [...run, cancel, 5000], 'running unknown cancelLeftovers sendCancel'],
+  ['feedback that stops', [...run, feedback, 5000], 'lost unknown cancelLeftovers sendCancel'],
+  ['a long goal that never had feedback', [...run, 600_000], 'running nothing'],
+  ['an end during an outage', [...run, ...outage, list({ a: CANCELED })], 'ended canceled'],
+  [
+    'an abort and another goal during an outage',
+    [...run, ...outage, list({ a: ABORTED, b: SUCCEEDED })],
+    'ended unknown',
+  ],
+  ['an id that the robot has forgotten', [...run, ...outage, list({}), 1000], 'ended unknown'],
+  ['no list after an outage', [...run, ...outage, 1000], 'lost unknown'],
+  ['silence, with the list heard', [...send, 4000], 'unacknowledged rejected sendCancel'],
+  ['a late start', [...send, 4000, list({ a: LIVE })], 'running rejected sendCancel'],
+  ['a minute with no start', [...send, 4000, 60_000], 'ended rejected sendCancel'],
+  ['silence, with no list', [{ kind: 'sent', expectsStatus: true }, 60_000], 'sent nothing'],
+  ['the minimal bridge', [{ kind: 'sent', expectsStatus: false }, 250], 'running nothing'],
+  ['an outage before any sign', [...send, down], 'lost unknown sendCancel'],
+  [
+    'a success that may be that of a goal sent during the outage',
+    [...send, ...outage, list({ a: SUCCEEDED })],
+    'ended unknown sendCancel',
+  ],
+  ['a restart', [{ kind: 'adopted', id: 'a' }, list({ a: SUCCEEDED })], 'ended succeeded'],
+])('%s', (_, steps, summary) => {
+  expect(play(steps).summary).toBe(summary);
+});
+
+test('of two goals listed together, ours is the one left live when no result has come', () => {
+  const race = [...send, list({ a: LIVE }), list({ a: ABORTED, b: LIVE })];
+  expect(play(race).id).toBeNull();
+  expect(play([...race, 1000]).id).toBe('b');
+  expect(play([...race, result('aborted'), 1000]).summary).toBe('ended replaced');
+});
