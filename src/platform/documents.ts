@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import type { IncomingFile } from '@/lib/base/files';
 
@@ -8,5 +8,17 @@ export async function pickDocument(): Promise<IncomingFile | null> {
   const { assets } = await getDocumentAsync();
   if (!assets?.[0]) return null;
   const file = new File(assets[0].uri);
-  return { byteCount: file.size ?? 0, read: () => file.bytes() };
+  const byteCount = file.size ?? 0;
+  return {
+    byteCount,
+    async read(start = 0, end = byteCount) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return await handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
+  };
 }

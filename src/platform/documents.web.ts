@@ -6,5 +6,8 @@ export async function pickDocument(): Promise<IncomingFile | null> {
   const { assets } = await getDocumentAsync({ base64: false });
   const file = assets?.[0]?.file;
   if (!file) return null;
-  return { byteCount: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
+  return {
+    byteCount: file.size,
+    read: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+  };
 }

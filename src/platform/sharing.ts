@@ -11,11 +11,19 @@ const outbox = (): Directory => new Directory(Paths.cache, 'outbox');
 export async function shareFile({ name, mimeType, writeTo }: OutgoingFile): Promise<void> {
   // Joined by the library, a name keeps its square brackets, and Android refuses the URI.
   const file = new File(`${outbox().uri}/${encodeURIComponent(name)}`);
-  await fillFile(file, writeTo);
+  try {
+    await fillFile(file, writeTo);
+  } catch (error) {
+    if (file.exists) file.delete();
+    throw error;
+  }
   await shareAsync(file.uri, { mimeType });
 }
 
 /** Run at start: another app may still be reading a shared file when the sheet closes. */
 export function forgetSharedFiles(): void {
-  if (outbox().exists) outbox().delete();
+  // The picker leaves its copy of each picked file in the second.
+  for (const folder of [outbox(), new Directory(Paths.cache, 'DocumentPicker')]) {
+    if (folder.exists) folder.delete();
+  }
 }

@@ -3,12 +3,16 @@ import { spawnSync } from 'node:child_process';
 
 import { JSDOM } from 'jsdom';
 
-import type { OutgoingFile } from '@/lib/base/files';
+import type { IncomingFile, OutgoingFile } from '@/lib/base/files';
 
 export async function bytesOf(file: OutgoingFile) {
   const pieces: Buffer[] = [];
   await file.writeTo(async (bytes) => void pieces.push(Buffer.from(bytes)));
   return Buffer.concat(pieces);
+}
+
+export function picked(bytes: Uint8Array): IncomingFile {
+  return { byteCount: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
 }
 
 export function readPage(html: Buffer) {

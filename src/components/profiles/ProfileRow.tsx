@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -12,7 +13,7 @@ import { checkDeleteProfile } from '@/lib/session/profiles';
 import { sessions, useOptionalSession, useRobotValue } from '@/store/session';
 import { useNow } from '@/store/useNow';
 
-import { duplicateRobot, exportRobot } from './backupActions';
+import { backUpRobot, duplicateRobot, exportRobot } from './backupActions';
 import { openRobot } from './openRobot';
 import { StatusDot } from '../shell/StatusDot';
 import { ListRow } from '../ui/ListRow';
@@ -45,6 +46,12 @@ export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
       onPress: () => duplicateRobot(profile),
     },
     { label: 'Export', icon: Share, testID: 'action-export', onPress: () => exportRobot(profile) },
+    {
+      label: 'Back up',
+      icon: Archive,
+      testID: 'action-backup',
+      onPress: () => backUpRobot(profile),
+    },
     {
       label: 'Delete',
       icon: Trash,

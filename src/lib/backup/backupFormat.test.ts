@@ -80,8 +80,8 @@ test('10 MB is read, and one byte more is refused', () => {
 
 test('a backup too large to import is not written', () => {
   const backup = read(FIRST_VERSION);
-  const missions = new Array(6000).fill(backup.missions[0]);
-  expect(() => writeBackup({ ...backup, missions })).toThrow('10 MB at most');
+  const missions = new Array(12_000).fill(backup.missions[0]);
+  expect(writeBackup({ ...backup, missions })).toBe(null);
 });
 
 test('2,000 steps are read, 2,001 are refused, and so are a million empty ones', () => {
@@ -113,7 +113,7 @@ test('a mutated file is refused in words, or reads as something that survives a 
         return;
       }
       counts.read++;
-      expect(JSON.stringify(readBackup(writeBackup(backup)))).toBe(JSON.stringify(backup));
+      expect(JSON.stringify(readBackup(writeBackup(backup)!))).toBe(JSON.stringify(backup));
     }),
     { seed: 4, numRuns: 3000 },
   );

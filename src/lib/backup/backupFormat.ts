@@ -116,7 +116,7 @@ export function readBackup(bytes: Uint8Array): Backup {
   refuseOversizedBackup(bytes.length);
   const json = readJson(bytes);
   if (!isRecord(json) || json.format !== FORMAT) {
-    throw new Error('This file is not a robot backup. Choose one made with Export.');
+    throw new Error('This file is not a robot backup. Choose one made with Export or Back up.');
   }
   if (typeof json.version === 'number' && json.version > VERSION) {
     throw new Error(
@@ -133,10 +133,12 @@ export function readBackup(bytes: Uint8Array): Backup {
   };
 }
 
-/** Throws where the file would be too large to import. */
-export function writeBackup(backup: Backup): Uint8Array {
-  const text = JSON.stringify({ format: FORMAT, version: VERSION, ...backup }, null, 2);
-  const bytes = strToU8(`${text}\n`);
-  refuseOversizedBackup(bytes.length);
-  return bytes;
+/** Indented where there is room for that. Null where the file would be too large to import. */
+export function writeBackup(backup: Backup): Uint8Array | null {
+  const content = { format: FORMAT, version: VERSION, ...backup };
+  for (const indent of [2, 0]) {
+    const bytes = strToU8(`${JSON.stringify(content, null, indent)}\n`);
+    if (bytes.length <= LIMITS.importBytes) return bytes;
+  }
+  return null;
 }

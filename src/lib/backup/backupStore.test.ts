@@ -1,9 +1,19 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from 'vitest';
 
 import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { bytesOf, picked } from '@test/support/exports';
 import { testStorage, saveMission } from '@test/support/storage';
 
-import { addProfileFrom, duplicateProfile, exportProfile, importProfile } from './backupStore';
+import {
+  addProfileFrom,
+  duplicateProfile,
+  exportProfile,
+  readExport,
+  updateProfileFrom,
+} from './backupStore';
+import { carryOutImport, planImport } from './importArchive';
 import { listBookmarks, saveBookmark } from '../db/bookmarks';
 import { listMissions } from '../db/missions';
 import { listProfiles } from '../db/profiles';
@@ -25,10 +35,13 @@ async function filledStorage() {
 
 async function exportThenImport(storage: TestStorage, into = storage) {
   const pieces: Uint8Array[] = [];
-  const file = await exportProfile(storage.db, aProfile());
+  const file = await exportProfile(storage, aProfile());
   await file.writeTo(async (piece) => void pieces.push(piece));
   const bytes = Buffer.concat(pieces);
-  return importProfile(into, { byteCount: bytes.length, read: async () => bytes });
+  return addProfileFrom(
+    into,
+    await readExport({ byteCount: bytes.length, read: async () => bytes }),
+  );
 }
 
 test.each([
@@ -109,10 +122,54 @@ test('copies get names of their own, within the length that the editor takes', a
 
 test('a file over the limit is refused without being read', async () => {
   const file = { byteCount: LIMITS.importBytes + 1, read: () => Promise.reject(new Error('read')) };
-  await expect(importProfile(await testStorage(), file)).rejects.toThrow('10 MB at most');
+  await expect(readExport(file)).rejects.toThrow('10 MB at most');
 });
 
 test('the file is named after the robot, safely', async () => {
-  const { db } = await testStorage();
-  expect((await exportProfile(db, aProfile({ name: '../x' }))).name).toBe('_x.robot.json');
+  expect((await exportProfile(await testStorage(), aProfile({ name: '../x' }))).name).toBe(
+    '_x.robot.json',
+  );
 });
+
+const FIRST_VERSION = readFileSync('test/fixtures/backup-v1.robot.json');
+
+test('a file without ids gets the same ones wherever it is read', async () => {
+  const backup = await readExport(picked(FIRST_VERSION));
+  const [phone, robot] = [await testStorage(), await testStorage()];
+  const { id } = await addProfileFrom(phone, backup);
+  await updateProfileFrom(robot, backup);
+  await updateProfileFrom(robot, backup);
+  expect(await listProfiles(robot.db)).toEqual(await listProfiles(phone.db));
+  expect(await listMissions(robot.db, id)).toEqual(await listMissions(phone.db, id));
+  expect(await listMissions(robot.db, id)).toHaveLength(1);
+});
+
+test.each([
+  [8, 'json'],
+  [9.99, 'zip'],
+])(
+  'an imported file of %s MB can be exported again, as %s',
+  async (megabytes, extension) => {
+    const first = JSON.parse(String(FIRST_VERSION));
+    const [mission] = first.missions;
+    const count = Math.floor(
+      (megabytes * 2 ** 20) / 50 / Buffer.byteLength(JSON.stringify(mission.steps)),
+    );
+    const steps = new Array(count).fill(mission.steps).flat();
+    const large = { ...first, missions: new Array(50).fill({ ...mission, steps }) };
+    const [storage, otherPhone] = [await testStorage(), await testStorage()];
+    const profile = await addProfileFrom(
+      storage,
+      await readExport(picked(Buffer.from(JSON.stringify(large)))),
+    );
+
+    const file = await exportProfile(storage, profile);
+    expect(file.name.split('.').pop()).toBe(extension);
+    const again = picked(await bytesOf(file));
+    if (extension === 'json') await addProfileFrom(otherPhone, await readExport(again));
+    else await carryOutImport(otherPhone, await planImport(otherPhone, again), 'keep');
+    const query = 'SELECT steps FROM missions';
+    expect(await otherPhone.db.all(query)).toEqual(await storage.db.all(query));
+  },
+  60_000,
+);

@@ -1,14 +1,21 @@
+import { strToU8 } from 'fflate';
+
 import { type Backup, readBackup, refuseOversizedBackup, writeBackup } from './backupFormat';
+import { archiveFile } from './writeArchive';
+import { crc32 } from '../base/bytes/crc32';
 import { type IncomingFile, type OutgoingFile, safeFileName, wholeFile } from '../base/files';
-import { listBookmarks, putBookmark } from '../db/bookmarks';
-import { IN_LIST, type SqlReader } from '../db/database';
+import { listBookmarks, putBookmark, relinkWaypoints } from '../db/bookmarks';
+import { IN_LIST, type SqlReader, type SqlWriter } from '../db/database';
 import { listMissions, putMission } from '../db/missions';
 import { listProfiles, putProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
-import type { Bookmark } from '../model/bookmark';
 import { copyName } from '../model/freeName';
 import type { MissionStep } from '../model/mission';
 import type { RobotProfile } from '../model/profile';
+
+const CHANGES = ['profiles', 'bookmarks', 'missions'] as const;
+
+const digest = (text: string): string => crc32(strToU8(text)).toString(36);
 
 async function gatherBackup(sql: SqlReader, profile: RobotProfile): Promise<Backup> {
   const { id: profileId, isDemo, lastUsedAt: _lastUsedAt, ...settings } = profile;
@@ -18,72 +25,103 @@ async function gatherBackup(sql: SqlReader, profile: RobotProfile): Promise<Back
     profileId,
     isDemo,
     profile: settings,
-    bookmarks: bookmarks.map(({ id, label, icon, pose }) => ({ id, label, icon, pose })),
-    missions: missions.map(({ id, name, loop, carryOnAfterLinkLoss, steps }) => ({
-      id,
-      name,
-      loop,
-      carryOnAfterLinkLoss,
-      steps,
+    bookmarks: bookmarks.map(({ profileId: _profileId, createdAt: _createdAt, ...rest }) => rest),
+    missions: missions.map(({ profileId: _profileId, updatedAt: _updatedAt, ...rest }) => rest),
+  };
+}
+
+interface Identified extends Backup {
+  profileId: string;
+  missions: (Backup['missions'][number] & { id: string })[];
+}
+
+/** `idFor` gets each id that there is, or a mission's name in place of its own. */
+function withIds(backup: Backup, profileId: string, idFor: (old: string) => string): Identified {
+  const bookmarkIds = new Map(backup.bookmarks.map(({ id }) => [id, idFor(id)]));
+  const renamed = (step: MissionStep): MissionStep => ({
+    ...step,
+    id: idFor(step.id),
+    ...(step.type === 'waypoint' && { bookmarkId: bookmarkIds.get(step.bookmarkId ?? '') ?? null }),
+  });
+  return {
+    ...backup,
+    profileId,
+    bookmarks: backup.bookmarks.map((bookmark) => ({
+      ...bookmark,
+      id: bookmarkIds.get(bookmark.id)!,
+    })),
+    missions: backup.missions.map((mission) => ({
+      ...mission,
+      id: idFor(mission.id ?? `mission-${digest(mission.name)}`),
+      steps: mission.steps.map(renamed),
     })),
   };
 }
 
-/** A waypoint whose bookmark is not in the backup keeps its pose, as when a bookmark is deleted. */
-function relink(step: MissionStep, bookmarks: ReadonlyMap<string, Bookmark>): MissionStep {
-  if (step.type !== 'waypoint' || step.bookmarkId === null) return step;
-  const bookmark = bookmarks.get(step.bookmarkId);
-  return { ...step, bookmarkId: bookmark?.id ?? null, pose: bookmark?.pose ?? step.pose };
+/**
+ * Ids that are missing or repeated are made from the file's content. So they are the same wherever
+ * it is read, and the runs made from it elsewhere find their robot.
+ */
+function identify(backup: Backup): Identified {
+  const { name, host, port, namespace } = backup.profile;
+  const profileId =
+    backup.profileId ?? `robot-${digest(JSON.stringify([name, host, port, namespace]))}`;
+  const uses = new Map<string, number>();
+  return withIds(backup, profileId, (old) => {
+    const isKept = backup.profileId !== undefined && !uses.has(old);
+    const key = isKept ? old : `${digest(profileId)}-${digest(old)}`;
+    const count = (uses.get(key) ?? 0) + 1;
+    uses.set(key, count);
+    return isKept ? old : `${key}-${count}`;
+  });
 }
 
-/** Only a robot that is new here keeps its ids, and with them its runs' and photos' ties to it. */
-async function canKeepIds(sql: SqlReader, backup: Backup): Promise<boolean> {
-  const steps = backup.missions.flatMap((mission) => mission.steps);
-  const ids = [
-    backup.profileId,
-    ...[...backup.bookmarks, ...backup.missions, ...steps].map(({ id }) => id),
-  ];
-  if (ids.includes(undefined) || new Set(ids).size < ids.length) return false;
+async function hasTakenId(
+  sql: SqlReader,
+  { profileId, bookmarks, missions }: Identified,
+): Promise<boolean> {
+  const ids = [profileId, ...[...bookmarks, ...missions].map(({ id }) => id)];
   const taken = await sql.all(
     `SELECT id FROM (SELECT id FROM profiles UNION SELECT id FROM deleted_profiles
        UNION SELECT id FROM bookmarks UNION SELECT id FROM missions) WHERE id ${IN_LIST}`,
     [JSON.stringify(ids)],
   );
-  return taken.length === 0;
+  return taken.length > 0;
+}
+
+async function putBackup(sql: SqlWriter, backup: Identified, now: number): Promise<RobotProfile> {
+  const { profileId, isDemo, bookmarks, missions } = backup;
+  const profile = { ...backup.profile, id: profileId, isDemo, lastUsedAt: null };
+  await putProfile(sql, profile);
+  for (const bookmark of bookmarks)
+    await putBookmark(sql, { ...bookmark, profileId, createdAt: now });
+  for (const mission of missions) await putMission(sql, { ...mission, profileId, updatedAt: now });
+  await relinkWaypoints(sql, profileId);
+  return profile;
 }
 
 /** All or nothing, and nothing stored is overwritten: a robot that is here already is copied. */
-export function addProfileFrom(storage: Storage, backup: Backup): Promise<RobotProfile> {
-  const { db, clock, newId } = storage;
-  return db.write(['profiles', 'bookmarks', 'missions'], async (sql) => {
-    const now = clock.now();
-    const keepsIds = await canKeepIds(sql, backup);
-    const idFor = (id?: string): string => (keepsIds && id) || newId();
-    const profileId = idFor(backup.profileId);
-    const name = copyName(
-      backup.profile.name,
-      (await listProfiles(sql)).map((other) => other.name),
-    );
-    const { isDemo } = backup;
-    const profile = { ...backup.profile, name, id: profileId, isDemo, lastUsedAt: null };
-    await putProfile(sql, profile);
-
-    const bookmarks = new Map<string, Bookmark>();
-    for (const content of backup.bookmarks) {
-      const bookmark = { ...content, id: idFor(content.id), profileId, createdAt: now };
-      bookmarks.set(content.id, bookmark);
-      await putBookmark(sql, bookmark);
-    }
-    for (const content of backup.missions) {
-      const id = idFor(content.id);
-      const steps = content.steps.map((step) => ({
-        ...relink(step, bookmarks),
-        id: idFor(step.id),
-      }));
-      await putMission(sql, { ...content, steps, id, profileId, updatedAt: now });
-    }
-    return profile;
+export function addProfileFrom(
+  { db, clock, newId }: Storage,
+  backup: Backup,
+): Promise<RobotProfile> {
+  return db.write(CHANGES, async (sql) => {
+    const own = identify(backup);
+    const added = (await hasTakenId(sql, own)) ? withIds(own, newId(), newId) : own;
+    const names = (await listProfiles(sql)).map((other) => other.name);
+    const profile = { ...backup.profile, name: copyName(backup.profile.name, names) };
+    return putBackup(sql, { ...added, profile }, clock.now());
   });
+}
+
+/** For a store that follows a file: what the file says replaces what it said before. */
+export async function updateProfileFrom(
+  { db, clock }: Storage,
+  backup: Backup,
+): Promise<{ profile: RobotProfile; missionIds: string[] }> {
+  const own = identify(backup);
+  const profile = await db.write(CHANGES, (sql) => putBackup(sql, own, clock.now()));
+  return { profile, missionIds: own.missions.map(({ id }) => id) };
 }
 
 /** Copies its bookmarks and missions too, and not its maps, runs or photos. */
@@ -94,12 +132,18 @@ export async function duplicateProfile(
   return addProfileFrom(storage, await gatherBackup(storage.db, profile));
 }
 
-export async function exportProfile(sql: SqlReader, profile: RobotProfile): Promise<OutgoingFile> {
-  const bytes = writeBackup(await gatherBackup(sql, profile));
-  return wholeFile(`${safeFileName(profile.name)}.robot.json`, 'application/json', bytes);
+/** One that is too large for JSON goes as an archive without runs, which Import takes as well. */
+export async function exportProfile(
+  storage: Storage,
+  profile: RobotProfile,
+): Promise<OutgoingFile> {
+  const bytes = writeBackup(await gatherBackup(storage.db, profile));
+  const name = `${safeFileName(profile.name)}.robot`;
+  if (bytes) return wholeFile(`${name}.json`, 'application/json', bytes);
+  return archiveFile(storage, name, { profileId: profile.id, runIds: [] });
 }
 
-export async function importProfile(storage: Storage, file: IncomingFile): Promise<RobotProfile> {
+export async function readExport(file: IncomingFile): Promise<Backup> {
   refuseOversizedBackup(file.byteCount);
-  return addProfileFrom(storage, readBackup(await file.read()));
+  return readBackup(await file.read());
 }

@@ -1,3 +1,5 @@
+import type { OnProgress } from './time/progress';
+
 /** The app's document folder. Paths are relative to it, with `/` between their parts. */
 export interface FileStore {
   /** Atomic: a reader finds the whole file or none. Makes its folders. Rejects on a full disk. */
@@ -21,7 +23,8 @@ export function profileFolder(profileId: string): string {
 /** A file that the user picked. Its size comes first, so that a huge one is never read. */
 export interface IncomingFile {
   byteCount: number;
-  read(): Promise<Uint8Array>;
+  /** The whole file by default. `end` is not past its size. */
+  read(start?: number, end?: number): Promise<Uint8Array>;
 }
 
 export function readText(bytes: Uint8Array): string {
@@ -38,7 +41,7 @@ export function readText(bytes: Uint8Array): string {
 export interface OutgoingFile {
   name: string;
   mimeType: string;
-  writeTo(append: (bytes: Uint8Array) => Promise<void>): Promise<void>;
+  writeTo(append: (bytes: Uint8Array) => Promise<void>, onProgress?: OnProgress): Promise<void>;
 }
 
 const MAX_NAME_CHARACTERS = 50;

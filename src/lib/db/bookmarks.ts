@@ -54,6 +54,20 @@ async function rewriteWaypoints(
   }
 }
 
+/** For missions and bookmarks that were stored apart. A waypoint whose bookmark is gone keeps its pose. */
+export async function relinkWaypoints(sql: SqlWriter, profileId: string): Promise<void> {
+  const poses = new Map((await listBookmarks(sql, profileId)).map(({ id, pose }) => [id, pose]));
+  for (const mission of await listMissions(sql, profileId)) {
+    const steps = mission.steps.map((step): MissionStep => {
+      if (step.type !== 'waypoint' || step.bookmarkId === null) return step;
+      const pose = poses.get(step.bookmarkId);
+      return pose ? { ...step, pose } : { ...step, bookmarkId: null };
+    });
+    if (JSON.stringify(steps) !== JSON.stringify(mission.steps))
+      await putMission(sql, { ...mission, steps });
+  }
+}
+
 /** Its waypoints move with it, and those that bore its label take the new one, which is made unique. */
 export function saveBookmark(db: Database, wanted: Bookmark): Promise<Bookmark> {
   return db.write(['bookmarks', 'missions'], async (sql) => {

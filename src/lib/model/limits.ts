@@ -10,4 +10,5 @@ export const LIMITS = {
   payloadDepth: 32,
   waypointFileBytes: 512 * KB,
   importBytes: 10 * MB,
+  backupEntryBytes: 64 * MB,
 } as const;

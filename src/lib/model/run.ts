@@ -60,7 +60,10 @@ export const reasonCodeSchema = z.enum([
   'abortedByOperator',
   'stop',
   'remoteStop',
+  'nobodyToAsk',
+  'killed',
   'damaged',
+  'imported',
 ]);
 
 export type ReasonCode = z.output<typeof reasonCodeSchema>;

@@ -6,11 +6,8 @@ import { isSameRobot, pendingMotionWriter } from './pendingMotion';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
-import { exportProfile } from '../backup/backupStore';
 import { logError } from '../base/diagnostics';
-import type { OutgoingFile } from '../base/files';
 import { markProfileUsed, saveProfile } from '../db/profiles';
-import type { Storage } from '../db/storage';
 import type { RobotProfile } from '../model/profile';
 
 function sessionOf({ current }: Sessions, { id }: RobotProfile): Session | null {
@@ -82,8 +79,4 @@ export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): C
     if (other && isSameRobot(other, profile)) return;
     await pendingMotionWriter(sessions.keyValues, profile)(null);
   });
-}
-
-export function fileOfProfile({ db }: Storage, profile: RobotProfile): Promise<OutgoingFile> {
-  return exportProfile(db, profile);
 }

@@ -1,6 +1,7 @@
 import { removeOrphanedProfileFiles } from './deleteProfile';
 import { isSameRobot, type KeyValues, readPendingMotion } from './pendingMotion';
 import { createSession, type Device, type Session } from './session';
+import { undoUnfinishedImport } from '../backup/importArchive';
 import { logError } from '../base/diagnostics';
 import { createLive, type Live } from '../base/live';
 import { createSerialQueue } from '../base/time/serialQueue';
@@ -22,6 +23,7 @@ const UPKEEP_PERIOD_MS = 3000;
 
 async function finishInterruptedWrites(storage: Storage): Promise<void> {
   try {
+    await undoUnfinishedImport(storage);
     await removeOrphanedProfileFiles(storage);
     await reconcilePhotos(storage);
   } catch (error) {

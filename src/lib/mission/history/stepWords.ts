@@ -32,6 +32,9 @@ const REASON_WORDS: Partial<Record<ReasonCode, string>> = {
   abortedByOperator: 'Aborted by the operator',
   stop: 'Stop was pressed',
   remoteStop: 'Stop was pressed on another console',
+  nobodyToAsk: 'It was paused, with nobody to resume it',
+  killed: 'The program that ran it ended without warning',
+  imported: 'It was unfinished when the backup was made',
   damaged: 'Its record was damaged, so it could not go on',
 };
 

@@ -1,0 +1,260 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+
+import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { bytesOf, picked } from '@test/support/exports';
+import { killedAfter, type TestStorage } from '@test/support/mortal';
+import { aPhoto, recordRun } from '@test/support/photos';
+import { saveMission, testStorage } from '@test/support/storage';
+
+import { carryOutImport, planImport, undoUnfinishedImport } from './importArchive';
+import { archiveFile } from './writeArchive';
+import { storePhoto } from '../capture/photoStore';
+import { listBookmarks, saveBookmark } from '../db/bookmarks';
+import { listMissions } from '../db/missions';
+import { findPhoto, savePhotoReview } from '../db/photos';
+import { listProfiles, saveProfile } from '../db/profiles';
+import { CARRIED_TABLES } from '../db/robotRows';
+import type { Storage } from '../db/storage';
+import { NO_REVIEW } from '../model/photo';
+
+const DOCK = aBookmark();
+const PATROL = aMission([aStep('waypoint', { bookmarkId: DOCK.id, pose: DOCK.pose })]);
+const EVERYTHING = { profileId: 'profile', runIds: null };
+
+async function filled() {
+  const storage = await testStorage();
+  await saveBookmark(storage.db, DOCK);
+  await saveMission(storage.db, PATROL);
+  await recordRun(storage.db, 'run');
+  storage.sqlite.run('UPDATE runs SET ended_at = 5');
+  for (const id of ['a', 'b'])
+    await storePhoto(storage, aPhoto({ id, runId: 'run' }), strToU8(`photo ${id}`));
+  return storage;
+}
+
+async function freshInstall() {
+  const storage = await testStorage();
+  storage.sqlite.run('DELETE FROM profiles');
+  return storage;
+}
+
+const backUp = (storage: Storage) => bytesOf(archiveFile(storage, 'backup', EVERYTHING));
+
+async function restore(
+  storage: Storage,
+  zip: Uint8Array,
+  differences: 'keep' | 'replace' = 'keep',
+) {
+  const plan = await planImport(storage, picked(zip));
+  await carryOutImport(storage, plan, differences);
+  return plan;
+}
+
+function allIn({ sqlite, files }: TestStorage) {
+  const tables = [...CARRIED_TABLES, 'incoming_files'].map((table) =>
+    sqlite.exec(`SELECT * FROM ${table}`),
+  );
+  return {
+    tables,
+    files: [...files.contents].map(([path, bytes]) => [path, strFromU8(bytes)]).sort(),
+  };
+}
+
+const edited = (from: string, to: string) => (zip: Uint8Array) =>
+  zipSync(
+    Object.fromEntries(
+      Object.entries(unzipSync(zip)).map(([path, bytes]) => [
+        path,
+        strToU8(strFromU8(bytes).replace(from, to)),
+      ]),
+    ),
+  );
+
+test('every table goes into a backup, or is known to belong to its device', async () => {
+  const { db } = await testStorage();
+  const tables = await db.all<{ name: string }>(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  const local = [
+    'deleted_profiles',
+    'discarded_photos',
+    'incoming_files',
+    'mission_drafts',
+    'run_checkpoints',
+  ];
+  expect(tables.map(({ name }) => name).sort()).toEqual([...CARRIED_TABLES, ...local].sort());
+});
+
+test('a new column and a damaged record travel, and a second import changes nothing', async () => {
+  const [old, fresh] = [await filled(), await freshInstall()];
+  for (const { sqlite } of [old, fresh]) sqlite.run('ALTER TABLE bookmarks ADD COLUMN height REAL');
+  old.sqlite.run(
+    "UPDATE bookmarks SET height = 0.1 + 0.2; UPDATE photos SET place = '{' WHERE id = 'b'",
+  );
+  const zip = await backUp(old);
+  await restore(fresh, zip);
+  expect(allIn(fresh)).toEqual(allIn(old));
+  expect(await findPhoto(fresh.db, 'b')).toBe(null);
+
+  const { added, differing, newFiles } = await restore(fresh, zip, 'replace');
+  expect([added, differing, newFiles]).toEqual([{}, {}, []]);
+  expect(allIn(fresh)).toEqual(allIn(old));
+});
+
+test('what differs is kept or replaced as asked, and what is missing comes back either way', async () => {
+  const storage = await filled();
+  const { db, sqlite, files } = storage;
+  const zip = await backUp(storage);
+  await saveProfile(db, aProfile({ port: 1 }));
+  await saveBookmark(db, { ...DOCK, pose: aPose(7, 7) });
+  await savePhotoReview(db, 'a', { ...NO_REVIEW, reading: 4.2 });
+  sqlite.run("DELETE FROM missions; DELETE FROM photos WHERE id = 'b'");
+  await files.remove(aPhoto({ id: 'a' }).filePath);
+  const state = async () => ({
+    port: (await listProfiles(db))[0]?.port,
+    poses: [
+      (await listBookmarks(db, 'profile'))[0],
+      (await listMissions(db, 'profile'))[0]?.steps[0],
+    ],
+    reading: (await findPhoto(db, 'a'))?.reading,
+  });
+
+  expect(await restore(storage, zip)).toMatchObject({
+    added: { missions: 1, photos: 1 },
+    differing: { profiles: 1, bookmarks: 1, photos: 1 },
+  });
+  expect(await state()).toMatchObject({
+    port: 1,
+    poses: [{ pose: aPose(7, 7) }, { pose: aPose(7, 7) }],
+    reading: 4.2,
+  });
+  expect(files.contents.size).toBe(2);
+  expect(await db.all('SELECT * FROM discarded_photos')).toEqual([]);
+
+  await restore(storage, zip, 'replace');
+  expect(await state()).toMatchObject({
+    port: aProfile().port,
+    poses: [{ pose: DOCK.pose }, { pose: DOCK.pose }],
+    reading: null,
+  });
+});
+
+test('a name that is in use here is numbered, once', async () => {
+  const zip = await backUp(await filled());
+  const storage = await freshInstall();
+  await saveProfile(storage.db, aProfile({ id: 'other' }));
+  await restore(storage, zip);
+  expect((await restore(storage, zip)).differing).toEqual({});
+  expect((await listProfiles(storage.db)).map(({ name }) => name)).toEqual([
+    'Lab bot',
+    'Lab bot 2',
+  ]);
+});
+
+test('a photo whose file is gone is counted, and holds nothing up', async () => {
+  const [old, fresh] = [await filled(), await freshInstall()];
+  await old.files.remove(aPhoto({ id: 'a' }).filePath);
+  const told: number[] = [];
+  await restore(
+    fresh,
+    await bytesOf(archiveFile(old, 'backup', EVERYTHING, (count) => told.push(count))),
+  );
+  expect(told).toEqual([1]);
+  expect(allIn(fresh)).toEqual(allIn(old));
+});
+
+test('one that a computer has unpacked and packed again is taken', async () => {
+  const [old, fresh] = [await filled(), await freshInstall()];
+  const inside = { ...unzipSync(await backUp(old)), 'files/.DS_Store': strToU8('x') };
+  await restore(
+    fresh,
+    zipSync({ '__MACOSX/Lab bot/._backup.json': strToU8('x'), 'Lab bot': inside }),
+  );
+  expect(allIn(fresh)).toEqual(allIn(old));
+});
+
+test('Cancel or a kill at any point leaves all as it was', async () => {
+  const zip = await backUp(await filled());
+  const storage = await freshInstall();
+  const before = allIn(storage);
+  const plan = await planImport(storage, picked(zip));
+  for (let stepCount = 0; stepCount < 7; stepCount++) {
+    let left = stepCount;
+    const onProgress = () => (left-- > 0 ? Promise.resolve() : Promise.reject(new Error('Cancel')));
+    await expect(carryOutImport(storage, plan, 'keep', onProgress)).rejects.toThrow('Cancel');
+    expect(allIn(storage)).toEqual(before);
+  }
+  for (let writeCount = 0; writeCount < 4; writeCount++) {
+    const dying = killedAfter(storage, writeCount);
+    void carryOutImport(dying, plan, 'keep');
+    await storage.clock.advanceUntil(() => dying.life.isDead);
+    await undoUnfinishedImport(storage);
+    expect(allIn(storage)).toEqual(before);
+  }
+});
+
+const withFiles = (more: Record<string, Uint8Array>) => (zip: Uint8Array) =>
+  zipSync({ ...unzipSync(zip), ...more }, { level: 1 });
+const without = (path: string) => (zip: Uint8Array) =>
+  zipSync(unzipSync(zip, { filter: ({ name }) => name !== path }));
+
+test.each<[string, (zip: Buffer) => Uint8Array, string]>([
+  ['is cut short', (zip) => zip.subarray(0, -30), 'it is cut short'],
+  [
+    'has a changed photo',
+    (zip) => zip.fill('X', zip.indexOf('photo b'), zip.indexOf('photo b') + 1),
+    'b.jpg is not as it was written',
+  ],
+  ['lacks a photo', without('files/photos/a.jpg'), 'some of its files are missing'],
+  ['lacks records', without('records/2.json'), 'records/2.json is missing'],
+  ['is no backup', without('backup.json'), 'not a robot backup'],
+  ['is from a newer app', edited('"version": ', '"version": 9'), 'newer version'],
+  [
+    'has a path that leaves it',
+    withFiles({ 'files/../../x.jpg': strToU8('x') }),
+    'leaves its folder',
+  ],
+  [
+    'has a record whose file lies elsewhere',
+    edited('profile/photos/a', 'other/photos/a'),
+    'cannot be read',
+  ],
+  ['has an id that is a path', edited('["a",', '["../a",'), 'cannot be read'],
+  ['has a record of another robot', edited('["a","profile"', '["a","other"'), 'cannot be read'],
+  ['has an unknown column', edited('"icon"', '"icon) --"'), 'cannot be read'],
+  ['has text for a number', edited(',1000,', ',"many",'), 'cannot be read'],
+  ['has settings that the editor refuses', edited('9090', '-1'), 'cannot be read'],
+  [
+    'holds a huge file',
+    (zip) => withFiles({ big: new Uint8Array(2 ** 26 + 1) })(zip),
+    '64 MB at most',
+  ],
+  [
+    'unpacks to far more than its size',
+    withFiles({ big: new Uint8Array(2 ** 23) }),
+    '200 times its size at most',
+  ],
+])(
+  'an archive that %s is refused, and nothing changes',
+  async (_name, spoil, words) => {
+    const zip = spoil(await backUp(await filled()));
+    const storage = await freshInstall();
+    const before = allIn(storage);
+    await expect(restore(storage, zip)).rejects.toThrow(words);
+    expect(allIn(storage)).toEqual(before);
+  },
+  30_000,
+);
+
+test('it takes no record from another robot, and does not start where there is no room', async () => {
+  const zip = await backUp(await filled());
+  const storage = await freshInstall();
+  storage.files.isFull = true;
+  await expect(restore(storage, zip)).rejects.toThrow('needs 1 KB, and 0 KB is free');
+  await saveProfile(storage.db, aProfile({ id: 'other' }));
+  await saveBookmark(storage.db, { ...DOCK, profileId: 'other' });
+  await expect(restore(storage, zip, 'replace')).rejects.toThrow(
+    'bookmarks belong to another robot',
+  );
+});

@@ -1,0 +1,126 @@
+import { Inflate, strFromU8 } from 'fflate';
+
+import { METHODS, SEE_ZIP64, SIGNATURES, ZIP64_EXTRA_ID } from './layout';
+import { crc32 } from '../bytes/crc32';
+import type { IncomingFile } from '../files';
+
+/** The end record, its longest comment, and the ZIP64 records before it. */
+const TAIL_BYTES = 22 + 0xffff + 76;
+const MOST_LIST_BYTES = 64 * 1024 ** 2;
+const MOST_DEFLATE_GROWTH = 1032;
+/** So that a false size is noticed within a few megabytes. */
+const INFLATE_STEP_BYTES = 4096;
+const ENCRYPTED_FLAG = 1;
+
+export interface ZipEntry {
+  path: string;
+  byteCount: number;
+  packedByteCount: number;
+  offset: number;
+  method: number;
+  checksum: number;
+}
+
+export function damagedZipError(detail: string, cause?: unknown): Error {
+  return new Error(`This archive is damaged: ${detail}. Copy it again from where it came.`, {
+    cause,
+  });
+}
+
+function numberAt(bytes: Uint8Array, at: number, byteCount: 2 | 4 | 8): number {
+  if (at < 0 || at + byteCount > bytes.length) throw damagedZipError('it is cut short');
+  return bytes.subarray(at, at + byteCount).reduceRight((value, byte) => value * 256 + byte, 0);
+}
+
+async function readPart(file: IncomingFile, start: number, length: number): Promise<Uint8Array> {
+  if (start + length > file.byteCount) throw damagedZipError('it is cut short');
+  return file.read(start, start + length);
+}
+
+export async function isZip(file: IncomingFile): Promise<boolean> {
+  const [first, second] = await file.read(0, Math.min(2, file.byteCount));
+  return first === 0x50 && second === 0x4b;
+}
+
+async function readList(file: IncomingFile): Promise<Uint8Array> {
+  const tail = await file.read(Math.max(0, file.byteCount - TAIL_BYTES), file.byteCount);
+  let end = tail.length - 22;
+  while (numberAt(tail, end, 4) !== SIGNATURES.end) end--;
+  const isZip64 = end >= 76 && numberAt(tail, end - 20, 4) === SIGNATURES.locator64;
+  const size = isZip64 ? numberAt(tail, end - 36, 8) : numberAt(tail, end + 12, 4);
+  const start = isZip64 ? numberAt(tail, end - 28, 8) : numberAt(tail, end + 16, 4);
+  if (size > MOST_LIST_BYTES) throw new Error("An archive's list of files can be 64 MB at most.");
+  return readPart(file, start, size);
+}
+
+/** Gives each of an entry's three large numbers in turn, from its ZIP64 field where it is there. */
+function widener(extra: Uint8Array): (short: number) => number {
+  let at = 0;
+  return (short) => {
+    if (short !== SEE_ZIP64) return short;
+    if (at === 0) {
+      while (numberAt(extra, at, 2) !== ZIP64_EXTRA_ID) at += 4 + numberAt(extra, at + 2, 2);
+      at += 4;
+    } else at += 8;
+    return numberAt(extra, at, 8);
+  };
+}
+
+/** Reads the end of the archive alone. Sizes are as it claims them, and `readZipEntry` holds it to them. */
+export async function listZip(file: IncomingFile): Promise<ZipEntry[]> {
+  const list = await readList(file);
+  const entries: ZipEntry[] = [];
+  for (let start = 0; start < list.length;) {
+    const field = (at: number, byteCount: 2 | 4): number => numberAt(list, start + at, byteCount);
+    if (field(0, 4) !== SIGNATURES.entry) throw damagedZipError('its list of files is unreadable');
+    if (field(8, 2) & ENCRYPTED_FLAG) throw new Error('An archive with a password cannot be read.');
+    const nameEnd = start + 46 + field(28, 2);
+    const extraEnd = nameEnd + field(30, 2);
+    const widen = widener(list.subarray(nameEnd, extraEnd));
+    entries.push({
+      // Some Windows tools write their own separator.
+      path: strFromU8(list.subarray(start + 46, nameEnd)).replace(/\\/g, '/'),
+      byteCount: widen(field(24, 4)),
+      packedByteCount: widen(field(20, 4)),
+      offset: widen(field(42, 4)),
+      method: field(10, 2),
+      checksum: field(16, 4),
+    });
+    start = extraEnd + field(32, 2);
+  }
+  return entries;
+}
+
+function inflate(packed: Uint8Array, { path, byteCount }: ZipEntry): Uint8Array {
+  const bytes = new Uint8Array(Math.min(byteCount, packed.length * MOST_DEFLATE_GROWTH));
+  let filled = 0;
+  const inflater = new Inflate((part) => {
+    // Throws past the end.
+    bytes.set(part, filled);
+    filled += part.length;
+  });
+  try {
+    for (let at = 0; at < packed.length; at += INFLATE_STEP_BYTES) {
+      const end = at + INFLATE_STEP_BYTES;
+      inflater.push(packed.subarray(at, end), end >= packed.length);
+    }
+  } catch (cause) {
+    throw damagedZipError(`${path} cannot be unpacked`, cause);
+  }
+  return bytes;
+}
+
+export async function readZipEntry(file: IncomingFile, entry: ZipEntry): Promise<Uint8Array> {
+  const { path, offset, method } = entry;
+  if (method !== METHODS.stored && method !== METHODS.deflated) {
+    throw new Error(`${path} is packed in a way that cannot be read. Use plain ZIP (Deflate).`);
+  }
+  const header = await readPart(file, offset, 30);
+  const start = offset + 30 + numberAt(header, 26, 2) + numberAt(header, 28, 2);
+  const packed = await readPart(file, start, entry.packedByteCount);
+  const bytes = method === METHODS.stored ? packed : inflate(packed, entry);
+  if (bytes.length !== entry.byteCount || crc32(bytes) !== entry.checksum) {
+    throw damagedZipError(`${path} is not as it was written`);
+  }
+  return bytes;
+}
