@@ -4,6 +4,7 @@ import { program } from 'commander';
 
 import { version } from '../package.json';
 import { hostOption, portOption, urlOf } from './options';
+import { runCommand } from './run/runCommand';
 import { serveConsole } from './serveConsole';
 import { simCommand } from './simCommand';
 
@@ -22,5 +23,6 @@ program
     console.log(`Robot Navigation Control is at ${urlOf('http', address.host, port)}`);
   })
   .addCommand(simCommand())
+  .addCommand(runCommand())
   .parseAsync()
   .catch((error: Error) => program.error(`error: ${error.message}`));

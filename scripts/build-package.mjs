@@ -1,6 +1,6 @@
 // Builds what the published package holds: the browser console, and the command in one file.
 import { execSync } from 'node:child_process';
-import { realpathSync } from 'node:fs';
+import { copyFileSync, realpathSync } from 'node:fs';
 
 // For a git URL npm runs `prepare` alone, so the build has to be here. It also runs it on every
 // install in a checkout, which needs none.
@@ -21,4 +21,6 @@ if (!isCheckoutInstall) {
     target: 'node20',
     banner: { js: '#!/usr/bin/env node' },
   });
+  // sql.js looks for this beside the script that it is part of.
+  copyFileSync('node_modules/sql.js/dist/sql-wasm.wasm', 'dist/sql-wasm.wasm');
 }

@@ -23,7 +23,7 @@ export type ResumeChoice = 'return' | 'stay' | 'takeOver';
 /** What to do about a command whose outcome is unknown. Skipping it is the third way. */
 export type DoubtChoice = 'retry' | 'markDone';
 
-export type AbortCause = 'abortedByOperator' | 'stop' | 'remoteStop';
+export type AbortCause = 'abortedByOperator' | 'stop' | 'remoteStop' | 'nobodyToAsk' | 'killed';
 
 export type RunFact =
   /** `deleted` names what a redo leaves out. */

@@ -175,7 +175,7 @@ export function createRunner(parts: RunnerParts): Runner {
     skip: () => dispatch({ type: 'skipped' }),
     settleDoubt: (choice) => dispatch({ type: 'doubtSettled', choice }),
     setCarryOn: (isOn) => dispatch({ type: 'carryOnSet', isOn }),
-    abort: () => dispatch({ type: 'aborted', cause: 'abortedByOperator' }),
+    abort: (cause = 'abortedByOperator') => dispatch({ type: 'aborted', cause }),
     async close() {
       isClosed = true;
       for (const unsubscribe of subscriptions) unsubscribe();

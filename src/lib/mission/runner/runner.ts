@@ -1,6 +1,6 @@
 import type { Point } from '../../base/geometry/pose';
 import type { Live } from '../../base/live';
-import type { DoubtChoice, ResumeChoice } from '../events';
+import type { AbortCause, DoubtChoice, ResumeChoice } from '../events';
 import type { RunRequest } from '../plan';
 import type { StepActivity } from '../progress/activity';
 import type { StepTimes } from '../progress/stepTimes';
@@ -42,7 +42,8 @@ export interface Runner {
   skip(): void;
   settleDoubt(choice: DoubtChoice): void;
   setCarryOn(isOn: boolean): void;
-  abort(): void;
+  /** By the operator, unless another cause is given. */
+  abort(cause?: AbortCause): void;
   /** Cancels what the run has going and leaves it paused. Call it before closing the robot. */
   close(): Promise<void>;
 }

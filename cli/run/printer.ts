@@ -1,0 +1,95 @@
+import { formatDuration, formatTimeOfDay } from '@/lib/base/text';
+import { endWords } from '@/lib/mission/history/stepWords';
+import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
+import { pauseWords } from '@/lib/mission/progress/pauseWords';
+import { lineWords, outlookWords, placeInRun } from '@/lib/mission/progress/runLine';
+import { type RunSummary, statusWords, tallyWords } from '@/lib/model/runSummary';
+import type { Session } from '@/lib/session/session';
+import { unfinishedRun } from '@/lib/session/startRun';
+
+/** The line is printed as the run moves on, and this often in between. */
+const REPEAT_MS = 10_000;
+
+export interface Printer {
+  follow(session: Session): void;
+  results(
+    summary: RunSummary,
+    isLeftOver: boolean,
+    paths: { archive: string; report: string },
+  ): void;
+  notStarted(message: string): void;
+  fault(message: string): void;
+}
+
+export function createPrinter(isJson: boolean): Printer {
+  // A reader that has gone, such as `head`, is no reason to end a round.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+
+  function print(
+    event: string,
+    text: string,
+    details: object = {},
+    stream: NodeJS.WriteStream = process.stdout,
+  ): void {
+    const at = new Date();
+    if (isJson) process.stdout.write(`${JSON.stringify({ event, at, text, ...details })}\n`);
+    // Names come from a file, and must not steer the terminal.
+    else stream.write(`${formatTimeOfDay(at.getTime())} ${text.replace(/\p{Cc}/gu, ' ')}\n`);
+  }
+
+  function follow(session: Session): void {
+    const { runner, profile, storage } = session;
+    let last = { place: '', atMs: 0 };
+    const look = (): void => {
+      const run = unfinishedRun(session);
+      if (!run) return;
+      const { lap, index, status } = run.state;
+      const place = { ...placeInRun(run), pause: pauseWords(run)?.title };
+      const now = { place: JSON.stringify([lap, place]), atMs: storage.clock.uptimeMs() };
+      if (now.place === last.place && now.atMs - last.atMs < REPEAT_MS) return;
+      last = now;
+      const activity = runner.activity.getState();
+      const { fraction, leftMs } = forecast(
+        run,
+        outlookOf(run, profile.maxLinear),
+        activity,
+        runner.now(),
+      );
+      const line = lineWords({
+        ...place,
+        ...outlookWords(run, activity, leftMs, storage.clock.now()),
+      });
+      print('progress', place.pause ? `${line} · Paused: ${place.pause}` : line, {
+        status,
+        lap,
+        step: index + 1,
+        fraction,
+      });
+    };
+    runner.run.subscribe(look);
+    storage.clock.every(1000, look);
+    look();
+  }
+
+  return {
+    follow,
+    results(summary, isLeftOver, paths) {
+      const heading = `${isLeftOver ? 'Earlier run of ' : ''}${summary.missionName}: ${statusWords(summary)}`;
+      const parts = [
+        heading,
+        tallyWords(summary),
+        endWords(summary),
+        formatDuration(summary.durationMs),
+      ];
+      print(isLeftOver ? 'earlierRun' : 'ended', parts.filter(Boolean).join(' · '), {
+        summary,
+        ...paths,
+      });
+      if (isJson) return;
+      print('file', `Report: ${paths.report}`);
+      print('file', `To import in the app: ${paths.archive}`);
+    },
+    notStarted: (message) => print('notStarted', `Not started. ${message}`, {}, process.stderr),
+    fault: (message) => print('fault', message, {}, process.stderr),
+  };
+}

@@ -1,0 +1,209 @@
+/* One mission from an export or a backup, from its start to its results, with no screen. */
+import { isOurDoing } from './busy';
+import type { Session } from './session';
+import type { Sessions } from './sessions';
+import { unfinishedRun } from './startRun';
+import { startUnattended } from './unattended';
+import { readExport, updateProfileFrom } from '../backup/backupStore';
+import { carryOutImport, planImport } from '../backup/importArchive';
+import { archiveFile } from '../backup/writeArchive';
+import { logError } from '../base/diagnostics';
+import { type IncomingFile, type OutgoingFile, safeFileName } from '../base/files';
+import type { Live } from '../base/live';
+import { errorWords } from '../base/text';
+import { firstValue, sleep } from '../base/time/waiting';
+import { isZip } from '../base/zip/readZip';
+import { listMissionSummaries } from '../db/missions';
+import { findRunSummary, findUnfinishedRun } from '../db/runs';
+import type { Storage } from '../db/storage';
+import { summaryOf } from '../mission/history/totals';
+import { type Address, hostAndPort } from '../model/address';
+import { profileSettingsSchema, type RobotProfile } from '../model/profile';
+import type { RunSummary } from '../model/runSummary';
+import { runPage } from '../report/page';
+import { fileStamp } from '../report/photoWords';
+
+/** For the map, the battery and other clients' goals, which the preflight needs to have heard. */
+const LISTEN_MS = 2000;
+/** For a pose, for the robot to stand, or for a Stop to be confirmed. */
+const PATIENCE_MS = 8000;
+/** Names the run whose results have not been handed over yet. */
+const UNDELIVERED_KEY = 'undelivered run';
+
+export interface FileRun {
+  file: IncomingFile;
+  missionName: string;
+  /** In place of the file's, for this run alone. */
+  address: Partial<Pick<Address, 'host' | 'port'>>;
+  accepted: readonly string[];
+  /** Presses Stop, or calls off a run that has not begun. */
+  signal: AbortSignal;
+  onStart(session: Session): void;
+  deliver(results: RunResults): Promise<void>;
+}
+
+export interface RunResults {
+  summary: RunSummary;
+  /** An earlier run, whose program was killed. */
+  isLeftOver: boolean;
+  /** What the app imports into the same robot. */
+  archive: OutgoingFile;
+  makeReport(): Promise<OutgoingFile>;
+}
+
+export type FileRunResult =
+  | { kind: 'notStarted'; message: string }
+  /** `faults` are what went wrong apart from the mission's own steps. */
+  | { kind: 'ended'; summary: RunSummary; faults: string[] };
+
+async function adopt(
+  storage: Storage,
+  file: IncomingFile,
+): Promise<{ profile: RobotProfile; missionIds: string[] }> {
+  if (!(await isZip(file))) return updateProfileFrom(storage, await readExport(file));
+  const plan = await planImport(storage, file);
+  return { profile: await carryOutImport(storage, plan, 'replace'), missionIds: plan.missionIds };
+}
+
+function pickMission(missions: readonly { id: string; name: string }[], typed: string): string {
+  const alike = missions.filter(
+    ({ name }) => name.localeCompare(typed.trim(), 'en', { sensitivity: 'accent' }) === 0,
+  );
+  const [mission, twin] = alike.length > 1 ? alike.filter(({ name }) => name === typed) : alike;
+  if (mission && !twin) return mission.id;
+  if (alike.length > 0)
+    throw new Error(`Several missions are named “${typed}”. Rename one, and export again.`);
+  const names = missions.map(({ name }) => `“${name}”`).join(', ');
+  throw new Error(`This file has no mission “${typed}”. It has ${names || 'none'}.`);
+}
+
+function atAddress(profile: RobotProfile, { host, port }: FileRun['address']): RobotProfile {
+  if (host === undefined && port === undefined) return profile;
+  // Another host is not behind the same proxy.
+  const direct = host === undefined ? {} : { host, secure: false, path: '' };
+  const settings = profileSettingsSchema.safeParse({
+    ...profile,
+    ...direct,
+    port: port ?? profile.port,
+  });
+  if (!settings.success) throw new Error(`${host}: ${settings.error.issues[0]?.message}.`);
+  return { ...profile, ...settings.data, isDemo: false };
+}
+
+async function until<Value>(
+  { storage }: Session,
+  live: Live<Value>,
+  isMet: (value: Value) => boolean,
+  limits: { timeoutMs?: number; signal?: AbortSignal },
+): Promise<void> {
+  if (isMet(live.getState())) return;
+  await firstValue<true>(storage.clock, limits, (report) =>
+    live.subscribe((value) => isMet(value) && report(true)),
+  );
+}
+
+async function getReady(session: Session, signal: AbortSignal): Promise<void> {
+  const { robot, storage, profile, busy } = session;
+  const patiently = { timeoutMs: PATIENCE_MS, signal };
+  // Nobody can say whether an old Stop is still meant, and it would end another client's goal.
+  if (robot.motion.stopState.getState() === 'expired') robot.motion.dropStop();
+  const { status } = robot.connection;
+  await until(session, status, (now) => now === 'connected' || now === 'error', { signal });
+  if (status.getState() === 'error')
+    throw new Error(`No rosbridge answers at ${hostAndPort(profile)}.`);
+  await sleep(storage.clock, LISTEN_MS, signal);
+  await Promise.all([
+    until(session, robot.localization.estimate, ({ kind }) => kind === 'localized', patiently),
+    until(session, busy, (why) => why === null, patiently),
+  ]);
+}
+
+async function deliverResults(
+  { storage, keyValues }: Sessions,
+  { deliver }: FileRun,
+  summary: RunSummary,
+  isLeftOver: boolean,
+): Promise<void> {
+  const name = `${safeFileName(summary.missionName)} ${fileStamp(summary.startedAt)}`;
+  const archive = archiveFile(storage, name, {
+    profileId: summary.profileId,
+    runIds: [summary.id],
+  });
+  await deliver({ summary, isLeftOver, archive, makeReport: () => runPage(storage, summary.id) });
+  await keyValues.removeItem(UNDELIVERED_KEY);
+}
+
+/** Ending it cancels the goal that it left on the robot. */
+async function closeKilledRun(sessions: Sessions, session: Session, run: FileRun): Promise<void> {
+  const { runner, storage, profile } = session;
+  const unfinished = await findUnfinishedRun(storage.db, profile.id);
+  if (unfinished) {
+    await until(session, runner.run, Boolean, { timeoutMs: PATIENCE_MS });
+    const stored = firstValue<true>(storage.clock, { timeoutMs: PATIENCE_MS }, (report) =>
+      storage.db.onChange(
+        async () => (await findUnfinishedRun(storage.db, profile.id)) ?? report(true),
+      ),
+    );
+    runner.abort('killed');
+    await stored;
+  }
+  const runId = unfinished?.id ?? (await sessions.keyValues.getItem(UNDELIVERED_KEY));
+  const summary = runId === null ? null : await findRunSummary(storage.db, runId);
+  if (summary) await deliverResults(sessions, run, summary, true);
+}
+
+async function start(sessions: Sessions, run: FileRun): Promise<Session> {
+  const { storage } = sessions;
+  const { accepted, signal } = run;
+  const { profile, missionIds } = await adopt(storage, run.file);
+  const missions = await listMissionSummaries(storage.db, profile.id);
+  const missionId = pickMission(
+    missions.filter(({ id }) => missionIds.includes(id)),
+    run.missionName,
+  );
+  await sessions.switchTo(atAddress(profile, run.address));
+  const session = sessions.current.getState()!;
+  await closeKilledRun(sessions, session, run);
+  await getReady(session, signal);
+  const result = await startUnattended(session, { missionId, accepted, signal });
+  if (result.kind === 'refused') throw new Error(result.message);
+  return session;
+}
+
+/** Gives the reason where the robot was not seen to stop. */
+async function seeThrough(session: Session, signal: AbortSignal): Promise<string | null> {
+  const { robot, runner, busy } = session;
+  await until(session, runner.run, () => !unfinishedRun(session), { signal });
+  if (unfinishedRun(session)) robot.motion.stop();
+  await until(session, robot.motion.stopState, (state) => state !== 'stopping', {
+    timeoutMs: PATIENCE_MS,
+  });
+  await until(session, busy, (why) => !isOurDoing(why), { timeoutMs: PATIENCE_MS });
+  return isOurDoing(busy.getState())
+    ? 'The robot was not seen to stop. It may still be moving.'
+    : null;
+}
+
+/** Never rejects, and leaves no session open. */
+export async function runFromFile(sessions: Sessions, run: FileRun): Promise<FileRunResult> {
+  let session: Session;
+  try {
+    session = await start(sessions, run);
+  } catch (error) {
+    await sessions.switchTo(null);
+    return { kind: 'notStarted', message: errorWords(error) };
+  }
+  const { plan } = session.runner.run.getState()!;
+  const noted = sessions.keyValues
+    .setItem(UNDELIVERED_KEY, plan.id)
+    .catch((error: unknown) => logError('storage', 'note the run', error));
+  run.onStart(session);
+  const doubt = await seeThrough(session, run.signal);
+  const summary = summaryOf(session.runner.run.getState()!);
+  await Promise.all([sessions.switchTo(null), noted]);
+  const loss = await deliverResults(sessions, run, summary, false).then(
+    () => null,
+    (error: unknown) => `The results could not be written: ${errorWords(error)}`,
+  );
+  return { kind: 'ended', summary, faults: [doubt, loss].filter((fault) => fault !== null) };
+}

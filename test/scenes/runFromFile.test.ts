@@ -1,0 +1,155 @@
+import { expect, test } from 'vitest';
+
+import { exportProfile } from '@/lib/backup/backupStore';
+import { listMissions } from '@/lib/db/missions';
+import { listRunPhotos } from '@/lib/db/photos';
+import { listProfiles } from '@/lib/db/profiles';
+import { findLastRun } from '@/lib/db/runs';
+import type { MissionStep } from '@/lib/model/mission';
+import { createRobot } from '@/lib/robot/createRobot';
+import { backupOf, checkImport } from '@/lib/session/backups';
+import { deleteProfile } from '@/lib/session/deleteProfile';
+import { type FileRun, runFromFile } from '@/lib/session/runFromFile';
+import { aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { bytesOf, picked } from '@test/support/exports';
+import { sessionRig } from '@test/support/sessionRig';
+import { saveMission } from '@test/support/storage';
+
+const HOUR_MS = 3_600_000;
+
+/** A phone that holds the mission, and a robot's computer that has never seen it. */
+async function scene(options: Parameters<typeof sessionRig>[0] = {}, ...more: MissionStep[]) {
+  const [phone, computer] = [await sessionRig(), await sessionRig(options)];
+  const { x, y } = computer.simulator.pose();
+  const mission = aMission([
+    aStep('waypoint', { pose: aPose(x + 2, y) }),
+    aStep('capture'),
+    ...more,
+  ]);
+  await saveMission(phone.sessions.storage.db, mission);
+  await computer.clock.advanceThrough(computer.sessions.switchTo(null));
+  await deleteProfile(computer.sessions.storage, aProfile().id);
+  const file = picked(await bytesOf(await exportProfile(phone.sessions.storage, aProfile())));
+  const archives: Buffer[] = [];
+  const run = (changes: Partial<FileRun> = {}) =>
+    computer.clock.advanceThrough(
+      runFromFile(computer.sessions, {
+        file,
+        missionName: mission.name,
+        address: {},
+        accepted: [],
+        signal: new AbortController().signal,
+        onStart() {},
+        deliver: async ({ archive }) => void archives.push(await bytesOf(archive)),
+        ...changes,
+      }),
+      HOUR_MS,
+    );
+  const midway = (action: () => unknown) => ({
+    onStart: () => void computer.clock.after(1500, action),
+  });
+  return { ...computer, phone, mission, archives, run, midway };
+}
+
+test.each(['jazzy', 'minimal'] as const)(
+  'on %s, the results join the same robot, and undo no edit made meanwhile',
+  async (bridge) => {
+    const { phone, mission, archives, run } = await scene({ bridge });
+    const { db } = phone.sessions.storage;
+    await saveMission(db, { ...mission, name: 'Renamed' });
+    const result = await run({ address: { host: '127.0.0.1', port: 9191 } });
+    expect(result).toMatchObject({
+      summary: { status: 'succeeded', waypointsReached: 1 },
+      faults: [],
+    });
+
+    const { question, proceed } = await checkImport(phone.sessions, picked(archives[0]!));
+    expect([question, await proceed('keep')]).toEqual([null, 'Lab bot: added 1 run and 1 photo']);
+    expect(await listProfiles(db)).toEqual([aProfile()]);
+    expect(await listMissions(db, aProfile().id)).toMatchObject([{ name: 'Renamed' }]);
+    expect(await listRunPhotos(db, (await findLastRun(db, mission.id))!.id)).toHaveLength(1);
+  },
+);
+
+test('it runs from a backup too, night after night', async () => {
+  const { phone, run, archives } = await scene();
+  const file = picked(await bytesOf(backupOf(phone.sessions, aProfile())));
+  for (let night = 0; night < 2; night++)
+    expect(await run({ file })).toMatchObject({ summary: { status: 'succeeded' } });
+  expect(archives).toHaveLength(2);
+});
+
+test('it does not start without its mission, a link, a robot at rest, or once called off', async () => {
+  const { run, simulator } = await scene({ speedMps: 0.02 });
+  const refusal = (words: string) => ({
+    kind: 'notStarted',
+    message: expect.stringContaining(words),
+  });
+  expect(await run({ missionName: 'Petrol' })).toEqual(
+    refusal('no mission “Petrol”. It has “Patrol”'),
+  );
+  expect(await run({ address: { host: 'no such host' } })).toEqual(refusal('no such host: '));
+  expect(await run({ signal: AbortSignal.abort() })).toEqual(refusal('called off'));
+  simulator.refuseDials();
+  expect(await run()).toEqual(refusal('No rosbridge answers'));
+  simulator.refuseDials(false);
+  expect(simulator.log.goals).toEqual([]);
+
+  const { x, y } = simulator.pose();
+  simulator.sendGoal(aPose(x + 2, y));
+  expect(await run({ accepted: ['Someone else is driving'] })).toEqual(refusal('not at rest'));
+  expect(simulator.liveGoals()).toHaveLength(1);
+});
+
+test("a preflight's warning holds it back until it is accepted", async () => {
+  const { run } = await scene({}, aStep('service', { target: '/horn', onFailure: 'skip' }));
+  const title = 'The robot has no service /horn';
+  expect(await run()).toMatchObject({ message: expect.stringContaining(`“${title}”`) });
+  expect(await run({ accepted: [title] })).toMatchObject({ summary: { stepsNotDone: 1 } });
+});
+
+test("a phone's Stop ends it", async () => {
+  const { run, midway, simulator, clock } = await scene();
+  const other = createRobot({
+    profile: aProfile(),
+    dial: simulator.dial,
+    clock,
+    installId: 'phone',
+  });
+  expect(await run(midway(() => other.motion.stop()))).toMatchObject({
+    summary: { endCode: 'remoteStop' },
+    faults: [],
+  });
+  expect(simulator.liveGoals()).toEqual([]);
+});
+
+test('it carries on after a short outage, and ends after a long one', async () => {
+  const { run, midway, simulator, clock } = await scene(
+    {},
+    aStep('wait', { durationSec: 5 }),
+    aStep('capture'),
+  );
+  const outage = (durationMs: number) =>
+    midway(() => {
+      simulator.refuseDials();
+      simulator.dropSockets();
+      clock.after(durationMs, () => simulator.refuseDials(false));
+    });
+  expect(await run(outage(20_000))).toMatchObject({ summary: { status: 'succeeded' } });
+  expect(await run(outage(HOUR_MS))).toMatchObject({ summary: { status: 'aborted' } });
+});
+
+test('a Stop that cannot be delivered is said, and results that could not be written come with the next run', async () => {
+  const { run, midway, simulator, archives } = await scene();
+  const stopper = new AbortController();
+  const cutAndStop = midway(
+    () => (simulator.refuseDials(), simulator.dropSockets(), stopper.abort()),
+  );
+  const deliver = () => Promise.reject(new Error('No space'));
+  expect(await run({ ...cutAndStop, signal: stopper.signal, deliver })).toMatchObject({
+    faults: [expect.stringContaining('not seen to stop'), expect.stringContaining('No space')],
+  });
+  simulator.refuseDials(false);
+  expect(await run()).toMatchObject({ summary: { status: 'succeeded' } });
+  expect(archives).toHaveLength(2);
+});
