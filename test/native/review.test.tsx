@@ -17,7 +17,7 @@ test('Review takes a reading on its own keypad, and Compare says what differs', 
 
   await act(() => router.push(`/run?id=${run!.id}`));
   await press('review-start');
-  expect(await find('field-reading')).toHaveProp('showSoftInputOnFocus', false);
+  expect(await find('field-reading')).toHaveProp('inputMode', 'none');
   for (const key of ['sign', '1', '8']) await press(`key-${key}`);
   expect(await find('reading-hint')).toHaveTextContent('Below its limit of 3 bar');
   await press('review-flagged');

@@ -36,7 +36,7 @@ export async function runPreflight(
     catalog,
     isNavigationActive: navigatorState === 'unknown' ? null : navigatorState === 'active',
     freeBytes,
-    isFirstRun: earlierRuns.length === 0,
+    isFirstRun: earlierRuns.every(({ scope }) => scope === 'sample'),
     lastRunMap: map,
     mover: robot.motion.mover.getState(),
     deleted: request.redo?.deleted ?? [],
