@@ -45,7 +45,9 @@ const IMPORT_DIRECTIONS = [
   forbid('src/platform', 'app', 'components', 'store', 'theme'),
   forbid('src/theme', 'app', 'components', 'store'),
   forbid('src/store', 'app', 'components'),
-  forbid('src/components', 'app', 'lib/link', 'lib/ros', 'lib/sim'),
+  forbid('src/components', 'app', 'lib/link', 'lib/ros', 'lib/sim', 'lib/db', 'store/usePaged.ts'),
+  // The system's sheets cover Stop, so one file opens them, and only while the robot stands.
+  forbid('src/components/**/!(systemSheets.ts)', 'platform/sharing*', 'platform/documents*'),
   forbid('src/app', 'lib/link', 'lib/ros', 'lib/sim', 'lib/db'),
 ];
 
@@ -58,6 +60,8 @@ const NOT_ON_A_PHONE = [
   'crypto',
   'Buffer',
 ];
+const NO_TO_SORTED = { property: 'toSorted', message: 'Hermes lacks it.' };
+const NO_RECORDS = 'Read records through a hook in store/, and change them through lib/session.';
 const DEVICE_STORAGE = [
   'expo-sqlite',
   'expo-file-system',
@@ -121,7 +125,7 @@ export default defineConfig(
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: {
       'no-restricted-globals': ['error', ...NOT_ON_A_PHONE],
-      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+      'no-restricted-properties': ['error', NO_TO_SORTED],
       'no-restricted-syntax': [
         'error',
         {
@@ -135,6 +139,17 @@ export default defineConfig(
     files: ['src/**'],
     ignores: [...TESTS, 'src/platform/**'],
     rules: restrictImports(...DEVICE_STORAGE),
+  },
+  {
+    files: ['src/{app,components}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', NO_TO_SORTED, { property: 'db', message: NO_RECORDS }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: '@/store/stored', importNames: ['useStored'], message: NO_RECORDS },
+      ],
+    },
   },
   {
     files: ['src/lib/**'],
