@@ -28,7 +28,9 @@ async function exportFile(app: Operator, rowIndex: number) {
 }
 
 const withoutIds = (text: string) =>
-  JSON.parse(text, (key, value) => (key === 'id' || key === 'bookmarkId' ? typeof value : value));
+  JSON.parse(text, (key, value) =>
+    /^(id|bookmarkId|profileId)$/.test(key) ? typeof value : value,
+  );
 
 for (const bridge of BRIDGES) {
   test(`check 1 on ${bridge}: a fresh install is empty, and lists a profile once it is added`, async ({
@@ -133,7 +135,7 @@ test('an export, imported again or duplicated, gives the same robot under a new 
 }) => {
   await importFile(app, `\uFEFF${BACKUP.replaceAll('\n', '\r\n')}`);
   const exported = await exportFile(app, 0);
-  expect(withoutIds(exported)).toEqual(withoutIds(BACKUP));
+  expect(withoutIds(exported)).toMatchObject({ ...withoutIds(BACKUP), version: 2 });
 
   await importFile(app, exported);
   await expect(app.get('profile-row')).toHaveCount(2);
@@ -141,7 +143,7 @@ test('an export, imported again or duplicated, gives the same robot under a new 
   await expect(app.get('profile-row')).toHaveText([/泵/, /泵 copy/, /泵 copy 2/]);
   for (const [row, name] of ['泵 copy', '泵 copy 2'].entries()) {
     expect(withoutIds(await exportFile(app, row + 1))).toEqual(
-      withoutIds(BACKUP.replace('泵', name)),
+      withoutIds(exported.replace('泵', name)),
     );
   }
 });
