@@ -5,9 +5,6 @@ import type { FileStore } from '@/lib/base/files';
 import { fillFile } from './fillFile';
 import { newId } from './ids';
 
-/** No folder has one. */
-const HAS_EXTENSION = /\.\w+$/;
-
 export const files: FileStore = {
   async write(path, bytes) {
     // Written beside the documents and then moved, so that a kill leaves no half file among them.
@@ -26,9 +23,7 @@ export const files: FileStore = {
   async list(folder) {
     const directory = new Directory(Paths.document, folder);
     if (!directory.exists) return [];
-    // `list()` would make a native object and parse several URLs for each of thousands of photos.
-    const names = directory.info().files ?? [];
-    return names.filter((name) => HAS_EXTENSION.test(name) || new File(directory, name).exists);
+    return directory.list().flatMap((entry) => (entry instanceof File ? entry.name : []));
   },
   async remove(...paths) {
     for (const path of paths) {

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findPhotoToMark, findReferencePhoto } from '@/lib/db/photos';
+import { findPhotoToMark, findWaypointReference } from '@/lib/db/photos';
 import type { CapturedImage } from '@/lib/model/photo';
 
 import { useSession } from './session';
@@ -9,7 +9,7 @@ import { useStored } from './stored';
 export function useWaypointReference(waypointId: string): UseQueryResult<CapturedImage | null> {
   const { id } = useSession().profile;
   return useStored(['photos'], ['waypointReference', id, waypointId], (db) =>
-    findReferencePhoto(db, id, waypointId),
+    findWaypointReference(db, id, waypointId),
   );
 }
 

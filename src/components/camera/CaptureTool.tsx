@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { photoMarks } from '@/lib/capture/photoMarks';
 import { MANUAL_FILING } from '@/lib/capture/photographer';
 import { useCameraTopic } from '@/store/camera';
 import { useIsConnected, useSession } from '@/store/session';
@@ -28,7 +29,9 @@ export function CaptureTool(): ReactNode {
     if (result.kind !== 'saved') return;
     const album = { pathname: '/gallery', params: { album: 'manual' } } as const;
     const link = { label: 'Gallery', onPress: () => router.push(album) };
-    showToast({ text: 'Photo saved', tone: 'success', link });
+    const doubt = photoMarks(result.photo).find(({ isWarning }) => isWarning);
+    const text = doubt ? `Photo saved. ${doubt.words}` : 'Photo saved';
+    showToast({ text, tone: doubt ? 'warning' : 'success', link });
   }
 
   return (

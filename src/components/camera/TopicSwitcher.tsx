@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import { rosNameField } from '@/lib/model/fields';
 import { inNamespace } from '@/lib/model/profile';
-import { pictureTopics } from '@/lib/robot/camera/pictures';
+import { cameraTopics } from '@/lib/robot/camera/cameraMessages';
 import { useCameraChoices, useCameraTopic } from '@/store/camera';
 import { showOverlay } from '@/store/overlays';
 import { useSession } from '@/store/session';
@@ -59,7 +59,7 @@ export function TopicSwitcher(): ReactNode {
   const { profile } = useSession();
   const catalog = useCatalog(profile.id);
   const current = inNamespace(profile, useCameraTopic());
-  const ownTopics = pictureTopics(catalog).filter((name) => inNamespace(profile, name) === name);
+  const ownTopics = cameraTopics(catalog).filter((name) => inNamespace(profile, name) === name);
   const topics = new Set([inNamespace(profile, profile.imageTopic), ...ownTopics, current]);
   const items = [
     ...[...topics].map((topic) => ({

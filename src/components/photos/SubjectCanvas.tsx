@@ -6,7 +6,7 @@ import type { Point } from '@/lib/base/geometry/pose';
 import type { Size } from '@/lib/base/geometry/viewport';
 import { boxBetween, fixedCorner } from '@/lib/capture/subject/dragBox';
 import type { Box, CapturedImage } from '@/lib/model/photo';
-import { radius, size, space, themedStyles } from '@/theme';
+import { DISABLED_OPACITY, radius, size, space, themedStyles } from '@/theme';
 
 import { PhotoView } from './PhotoView';
 import { useDragSurface } from '../ui/useDragSurface';
@@ -84,7 +84,7 @@ export function SubjectCanvas({ photo, box, onChange }: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   photo: { position: 'absolute', backgroundColor: colors.picture },
-  shade: { borderColor: colors.backdrop, pointerEvents: 'none' },
+  shade: { borderColor: colors.backdrop, opacity: DISABLED_OPACITY, pointerEvents: 'none' },
   box: {
     position: 'absolute',
     borderWidth: space.xxs,

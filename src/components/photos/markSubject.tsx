@@ -20,11 +20,11 @@ import { useRoom } from '../ui/useRoom';
 const MARKED: Record<Distinctness, Toast> = {
   distinct: { text: 'Subject marked', tone: 'success' },
   hasLookAlike: {
-    text: 'Subject marked. Something else in view looks like it, so check the whole photo now and then.',
+    text: 'Subject marked, but something else in view looks like it',
     tone: 'warning',
   },
   indistinct: {
-    text: 'Subject marked, but it is hard to tell from its surroundings. Take in a label or an edge beside it.',
+    text: 'Subject marked, but hard to recognize. Take in more of it.',
     tone: 'warning',
   },
 };
@@ -63,7 +63,7 @@ function SubjectDialog({ photo, close }: { photo: CapturedImage; close(): void }
               </Text>
               <Text variant="secondary" tone={problem ? 'danger' : 'second'} role="status">
                 {problem ??
-                  'Drag a box round what matters. Every photo from here is then shown cropped to it.'}
+                  'Drag a box round what matters. This step’s photos are then shown cropped to it.'}
               </Text>
             </ScrollView>
             {markedBox && (

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { findMission } from '@/lib/db/missions';
-import { findCaptureReference, findReferencePhoto } from '@/lib/db/photos';
+import { findCaptureReference, findWaypointReference } from '@/lib/db/photos';
 import { aMission, aPose, aStep } from '@test/support/builders';
 import { madeAtOf } from '@test/support/cameraBridge';
 import { TOPIC } from '@test/support/cameraRig';
@@ -22,7 +22,7 @@ async function teachingRig(topic = TOPIC) {
   }
   const mission = async () => (await findMission(rig.storage.db, 'mission'))!;
   const reference = async (id: string) =>
-    (await findReferencePhoto(rig.storage.db, 'profile', id))!;
+    (await findWaypointReference(rig.storage.db, 'profile', id))!;
   const madeAt = async (id: string) =>
     madeAtOf(await rig.storage.files.read((await reference(id)).filePath));
   return { ...rig, teach, mission, reference, madeAt };

@@ -99,7 +99,7 @@ export async function findPhotoToMark(
 }
 
 /** The newest reference of any of its capture steps, to know the waypoint by. */
-export function findReferencePhoto(
+export function findWaypointReference(
   sql: SqlReader,
   profileId: string,
   waypointId: string,

@@ -30,6 +30,8 @@ export interface Settings {
   legVariation: number;
   /** Goals end on the spot, and not up to 0.25 m and 14° from it. */
   stopsExactly: boolean;
+  /** How far a Spin carries the base past its target. */
+  spinOvershootRad: number;
   /** How long a server takes to accept a client's goal. */
   acceptMs: number;
   /** `number_of_retries` in Nav2's behavior tree. With 0, a blocked goal aborts within a second. */
@@ -75,6 +77,7 @@ const DEFAULTS: Settings = {
   turnRadps: 1.5,
   legVariation: 0,
   stopsExactly: false,
+  spinOvershootRad: 0,
   acceptMs: 4,
   recoveryRetries: 6,
   seed: 1,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useCameraChoices, useCameraTopic } from '@/store/camera';
 import { useIsConnected, useSession } from '@/store/session';
+import { attempt } from '@/store/toasts';
 
 import { addWaypointHere } from './addWaypointHere';
 import { useEndTeachSession } from './startTeaching';

@@ -9,6 +9,7 @@ export interface Grey {
 
 /** All sizes and places in the search are in pixels of a photo this wide. */
 export const SEARCH_WIDTH_PX = 320;
+const MOST_HEIGHT_OVER_WIDTH = 4;
 
 /** Each pixel is the mean of those that it covers, so that fine patterns leave no false ones. */
 export function* resize(source: Grey, width: number): Sliced<Grey> {
@@ -54,6 +55,8 @@ function halve({ width: fromWidth, height: fromHeight, values: from }: Grey): Gr
 export type Pyramid = readonly [Grey, Grey, Grey, Grey];
 
 export function* pyramidOf(photo: Grey): Sliced<Pyramid> {
+  if (photo.height > MOST_HEIGHT_OVER_WIDTH * photo.width)
+    throw new Error('The photo is too narrow');
   const full = yield* resize(photo, SEARCH_WIDTH_PX);
   const half = halve(full);
   yield;

@@ -6,7 +6,7 @@ import type { Grid } from '../../map/grid';
 import type { MissionStep, StepOf, StepType } from '../../model/mission';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import { stepTitle } from '../../model/stepTitle';
-import { topicRefusal } from '../../robot/camera/pictures';
+import { topicRefusal } from '../../robot/camera/cameraMessages';
 import type { Catalog } from '../../robot/discovery/discovery';
 import type { PoseEstimate } from '../../robot/localization/localization';
 import type { Mover } from '../../robot/motion/motion';

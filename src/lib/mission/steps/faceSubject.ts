@@ -7,6 +7,7 @@ import { withDeadline } from '../../base/time/waiting';
 import type { MissionStep } from '../../model/mission';
 import { inNamespace } from '../../model/profile';
 import { untilSettled } from '../../robot/localization/settling';
+import type { Robot } from '../../robot/robot';
 import { waypointIndexOf } from '../plan';
 
 const SPIN = { target: '/spin', type: 'nav2_msgs/action/Spin' };
@@ -15,6 +16,13 @@ const CLOSE_ENOUGH_RAD = 5 * DEGREE_RAD;
 const MOST_TURN_RAD = 20 * DEGREE_RAD;
 const ALLOWANCE_SEC = 5;
 const SETTLING = { stillMs: 200, timeoutMs: 3000 };
+
+/**
+ * Spin ends once it has passed its target, and the base then has to brake. Each robot's overshoot
+ * is measured as it turns. The first guess leaves one that has none within `CLOSE_ENOUGH_RAD`.
+ */
+const OVERSHOOT_RAD = { guess: 3 * DEGREE_RAD, most: 15 * DEGREE_RAD };
+const overshootsRad = new WeakMap<Robot, number>();
 
 /** After one of these, the heading is the mission's own choice, or has had its turn. */
 function settlesHeading(step: MissionStep): boolean {
@@ -34,28 +42,34 @@ function isTurnDue({ run: { plan, state }, attempt: { index }, robot }: StepCont
   );
 }
 
+/** Null where the robot does not stand, or its heading is known only from a pose topic, which lags. */
+async function standingHeading({ robot, clock, signal }: StepContext): Promise<number | null> {
+  const standing = await untilSettled(robot.localization, clock, { ...SETTLING, signal });
+  const estimate = standing.kind === 'settled' ? standing.estimate : null;
+  return estimate?.source === 'tf' ? estimate.pose.theta : null;
+}
+
 /** One turn toward the taught heading. However that ends, the photo is taken. */
 export async function faceSubject(context: StepContext): Promise<void> {
-  const { robot, clock, waypoint, report } = context;
+  const { robot, clock, waypoint, paused, report } = context;
   if (!waypoint?.facesSubject || !isTurnDue(context)) return;
-  await withDeadline(clock, { signals: [context.signal, context.paused] }, async (signal) => {
-    report({ phase: 'settling' });
-    const standing = await untilSettled(robot.localization, clock, { ...SETTLING, signal });
-    // A pose topic is not published for the last few degrees, so it cannot say how many are left.
-    if (standing.kind !== 'settled' || standing.estimate?.source !== 'tf') return;
-    const offRad = wrapAngle(waypoint.pose.theta - standing.estimate.pose.theta);
-    if (Math.abs(offRad) <= CLOSE_ENOUGH_RAD || robot.motion.mover.getState() !== 'nobody') return;
+  report({ phase: 'settling' });
+  const beforeRad = await standingHeading(context);
+  if (beforeRad === null || paused.aborted || robot.motion.mover.getState() !== 'nobody') return;
+  const offRad = wrapAngle(waypoint.pose.theta - beforeRad);
+  if (Math.abs(offRad) <= CLOSE_ENOUGH_RAD) return;
 
-    report({ phase: 'facing' });
-    const turnRad = clamp(offRad, -MOST_TURN_RAD, MOST_TURN_RAD);
-    const payload = { target_yaw: turnRad, time_allowance: { sec: ALLOWANCE_SEC } };
-    const { kind } = await robot.motion.sendAction({
-      ...SPIN,
-      payload,
-      timeoutSec: ALLOWANCE_SEC + 1,
-      signal,
-    });
-    logEvent('goal', `A turn of ${toDegrees(turnRad)}° before a photo ended: ${kind}`);
-  });
-  await untilSettled(robot.localization, clock, { ...SETTLING, signal: context.signal });
+  report({ phase: 'facing' });
+  const direction = Math.sign(offRad);
+  const overshootRad = overshootsRad.get(robot) ?? OVERSHOOT_RAD.guess;
+  const askedRad = Math.max(DEGREE_RAD, Math.min(Math.abs(offRad), MOST_TURN_RAD) - overshootRad);
+  const payload = { target_yaw: direction * askedRad, time_allowance: { sec: ALLOWANCE_SEC } };
+  const { kind } = await withDeadline(clock, { signals: [context.signal, paused] }, (signal) =>
+    robot.motion.sendAction({ ...SPIN, payload, timeoutSec: ALLOWANCE_SEC + 1, signal }),
+  );
+  const afterRad = await standingHeading(context);
+  logEvent('goal', `A turn of ${toDegrees(askedRad)}° before a photo ended: ${kind}`);
+  if (kind !== 'succeeded' || afterRad === null) return;
+  const turnedRad = direction * wrapAngle(afterRad - beforeRad);
+  overshootsRad.set(robot, clamp(turnedRad - askedRad, 0, OVERSHOOT_RAD.most));
 }

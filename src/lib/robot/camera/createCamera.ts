@@ -1,8 +1,8 @@
 import type { Camera, FreshFrame } from './camera';
 import { createFrameMemory } from './frameMemory';
+import { createFrameSource, type FrameSource } from './frameSource';
 import { takeFreshFrame } from './freshFrame';
 import { createLiveView } from './liveView';
-import { createPictureSource, type PictureSource } from './pictureSource';
 import type { Unsubscribe } from '../../base/time/clock';
 import { withDeadline, firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
@@ -19,11 +19,11 @@ export function createCamera(
 ): Camera {
   const { profile, clock, closed } = context;
   const memory = createFrameMemory(localization);
-  const subscribe = createPictureSource(context, discovery);
-  const source: PictureSource = (request, listener) =>
-    subscribe(request, (picture) => {
-      if (picture.kind === 'frame') memory.note(picture.frame, !!picture.isFirst);
-      listener(picture);
+  const subscribe = createFrameSource(context, discovery);
+  const source: FrameSource = (request, listener) =>
+    subscribe(request, (arrival) => {
+      if (arrival.kind === 'frame') memory.note(arrival.frame, !!arrival.isFirst);
+      listener(arrival);
     });
   const live = createLiveView(clock, memory, localization.latestStampMs);
   const watchers = new Set<{ topic: string }>();
@@ -43,10 +43,10 @@ export function createCamera(
     viewing = topic === null ? null : { topic, end: source({ topic }, live.show) };
   }
 
-  const sourceSharedWithView: PictureSource = (request, listener) =>
-    source(request, (picture) => {
-      if (request.topic === watchedTopic()) live.show(picture);
-      listener(picture);
+  const sourceSharedWithView: FrameSource = (request, listener) =>
+    source(request, (arrival) => {
+      if (request.topic === watchedTopic()) live.show(arrival);
+      listener(arrival);
     });
 
   async function takeInTurn(topic: string, signal: AbortSignal): Promise<FreshFrame> {

@@ -1,7 +1,7 @@
 import type { CameraFrame, FreshFrame } from './camera';
+import { isRepublished } from './cameraMessages';
 import type { FrameMemory } from './frameMemory';
-import type { PictureSource } from './pictureSource';
-import { isRepublished } from './pictures';
+import type { FrameSource } from './frameSource';
 import { formatDuration } from '../../base/text';
 import type { Clock } from '../../base/time/clock';
 import { firstValue } from '../../base/time/waiting';
@@ -23,7 +23,7 @@ export interface FrameSearch {
 }
 
 export interface SearchParts {
-  source: PictureSource;
+  source: FrameSource;
   memory: FrameMemory;
   localization: Localization;
   clock: Clock;
@@ -41,10 +41,10 @@ export function startFrameSearch(
     async listen({ throttleMs, timeoutMs }, onFrame) {
       if (isRefused) return null;
       return firstValue<CameraFrame | null>(clock, { signal, timeoutMs }, (report) =>
-        source({ topic, throttleMs }, (picture) => {
-          if (picture.kind === 'frame') return onFrame(picture.frame, report);
-          message = picture.message;
-          isRefused = picture.kind === 'refused';
+        source({ topic, throttleMs }, (arrival) => {
+          if (arrival.kind === 'frame') return onFrame(arrival.frame, report);
+          message = arrival.message;
+          isRefused = arrival.kind === 'refused';
           if (isRefused) report(null);
         }),
       );

@@ -1,7 +1,7 @@
 /* Which frame was made after a capture began. */
 import type { CameraFrame, FreshFrame } from './camera';
+import { isSameExposure, lagBehind } from './cameraMessages';
 import { type FrameSearch, type SearchParts, startFrameSearch } from './frameSearch';
-import { isSameExposure, lagBehind } from './pictures';
 import type { Clock } from '../../base/time/clock';
 
 /** A stamp further ahead of the robot's clock than this is on another clock. */

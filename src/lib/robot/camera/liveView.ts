@@ -1,6 +1,6 @@
 import type { CameraFrame, CameraView } from './camera';
+import { isRepublished, isSameExposure, lagBehind, type Arrival } from './cameraMessages';
 import type { FrameMemory } from './frameMemory';
-import { isRepublished, isSameExposure, lagBehind, type Picture } from './pictures';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 
@@ -18,7 +18,7 @@ export interface LiveView {
   view: Live<CameraView>;
   /** Starts afresh on another topic. Null ends the view. */
   turnTo(topic: string | null): void;
-  show(picture: Picture): void;
+  show(arrival: Arrival): void;
   /** While paused no frames are expected, so their absence is not a fault. */
   setPaused(isPaused: boolean): void;
 }
@@ -66,8 +66,8 @@ export function createLiveView(
     return spanMs > 0 ? Math.round((later.length * 10_000) / spanMs) / 10 : 0;
   }
 
-  function isNews(picture: Picture & { kind: 'frame' }, shown: CameraFrame | null): boolean {
-    const { frame, isFirst } = picture;
+  function isNews(arrival: Arrival & { kind: 'frame' }, shown: CameraFrame | null): boolean {
+    const { frame, isFirst } = arrival;
     return !(isFirst ? isSameExposure(frame, shown) : isRepublished(latestStampMs(), frame, shown));
   }
 
@@ -93,15 +93,15 @@ export function createLiveView(
       }
       refresh();
     },
-    show(picture) {
+    show(arrival) {
       if (!watch) return;
-      if (picture.kind !== 'frame') watch.problem = picture.message;
-      else if (isNews(picture, watch.frame)) {
+      if (arrival.kind !== 'frame') watch.problem = arrival.message;
+      else if (isNews(arrival, watch.frame)) {
         const nowMs = clock.uptimeMs();
         const recentMs = watch.arrivalsMs.filter((atMs) => nowMs - atMs <= RATE_WINDOW_MS);
-        const lagMs = lagBehind(latestStampMs(), picture.frame) ?? 0;
+        const lagMs = lagBehind(latestStampMs(), arrival.frame) ?? 0;
         const arrivalsMs = [...recentMs, nowMs];
-        watch = { ...watch, frame: picture.frame, problem: null, arrivalsMs, lagMs };
+        watch = { ...watch, frame: arrival.frame, problem: null, arrivalsMs, lagMs };
       }
       refresh();
     },

@@ -4,7 +4,7 @@ import { inNamespace, type ProfileSettings } from '../../model/profile';
 import { POSE_TYPES, POSE_WITH_COVARIANCE_TYPE } from '../../ros/poseMessages';
 import { BATTERY_TYPE, PATH_TYPE, SCAN_TYPE } from '../../ros/sensorMessages';
 import { VELOCITY_TYPES } from '../../ros/velocity';
-import { pictureTopics } from '../camera/pictures';
+import { cameraTopics } from '../camera/cameraMessages';
 
 const ofType =
   (types: readonly string[], isApt: (name: string) => boolean = () => true) =>
@@ -26,7 +26,7 @@ const FINDERS = {
   ),
   pathTopic: ofType([PATH_TYPE]),
   scanTopic: ofType([SCAN_TYPE]),
-  imageTopic: pictureTopics,
+  imageTopic: cameraTopics,
   batteryTopic: ofType([BATTERY_TYPE]),
   initialPoseTopic: ofType([POSE_WITH_COVARIANCE_TYPE], (name) => name.includes('initial')),
   navActionName: ({ actions }: Catalog) =>

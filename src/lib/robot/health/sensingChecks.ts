@@ -1,7 +1,7 @@
 import type { HealthFacts, ProfileFix, Verdict } from './health';
 import { lookElsewhere, MAX_FIXES } from './lookElsewhere';
 import { inNamespace } from '../../model/profile';
-import { topicRefusal } from '../camera/pictures';
+import { topicRefusal } from '../camera/cameraMessages';
 
 const LAUNCH_LOCALIZATION = 'ros2 launch nav2_bringup localization_launch.py map:=MAP.yaml';
 

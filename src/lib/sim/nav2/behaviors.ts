@@ -132,7 +132,11 @@ export function serveBehaviors(parts: Nav2Parts): Behaviors {
     spin: serve(['/spin', 'Spin'], spinGoal, (goal) => ({
       allowanceMs: msOf(goal.time_allowance),
       timeoutCode: SPIN_TIMEOUT,
-      next: ({ turnedRad }) => [turn(goal.target_yaw - turnedRad, context.settings.turnRadps), 0],
+      next({ turnedRad }) {
+        const { spinOvershootRad, turnRadps } = context.settings;
+        const endRad = goal.target_yaw + Math.sign(goal.target_yaw) * spinOvershootRad;
+        return [turn(endRad - turnedRad, turnRadps), 0];
+      },
       feedback: ({ turnedRad }) => ({ angular_distance_traveled: Math.fround(turnedRad) }),
     })),
     backup: serve(['/backup', 'BackUp'], driveGoal, (goal) => {

@@ -4,7 +4,7 @@ import { stampToMs } from '../../ros/geometry';
 import { COMPRESSED_IMAGE_TYPE, imageSchema, RAW_IMAGE_TYPE } from '../../ros/image';
 import type { Catalog } from '../discovery/discovery';
 
-export type Picture =
+export type Arrival =
   /** The first frame of a subscription may be a latched one, of any age. */
   | { kind: 'frame'; frame: CameraFrame; isFirst?: boolean }
   /** The next message may be fine. */
@@ -20,7 +20,7 @@ const SIGNATURES = [
 
 const DEPTH = 'compressedDepth';
 
-export function pictureTopics({ topics }: Catalog): string[] {
+export function cameraTopics({ topics }: Catalog): string[] {
   return [...(topics ?? [])]
     .filter(([name, type]) => type === COMPRESSED_IMAGE_TYPE && !name.endsWith(`/${DEPTH}`))
     .map(([name]) => name);
@@ -34,7 +34,7 @@ function rawImageWords(topic: string, catalog: Catalog): string {
 }
 
 function depthWords(topic: string, catalog: Catalog): string {
-  const colourTopic = pictureTopics(catalog).find((name) => !/depth/i.test(name));
+  const colourTopic = cameraTopics(catalog).find((name) => !/depth/i.test(name));
   return `${topic} carries depth, not pictures. Use ${colourTopic ?? 'the colour camera’s /compressed topic'}.`;
 }
 
@@ -43,7 +43,7 @@ export function topicRefusal(topic: string, type: string | null, catalog: Catalo
   if (topic.endsWith(`/${DEPTH}`)) return depthWords(topic, catalog);
   if (type === RAW_IMAGE_TYPE) return rawImageWords(topic, catalog);
   if (!type || type === COMPRESSED_IMAGE_TYPE) return null;
-  return `${topic} carries ${type}, not pictures. Use ${pictureTopics(catalog)[0] ?? 'a CompressedImage topic'}.`;
+  return `${topic} carries ${type}, not pictures. Use ${cameraTopics(catalog)[0] ?? 'a CompressedImage topic'}.`;
 }
 
 function decodedByteCount(base64: string): number {
@@ -51,7 +51,7 @@ function decodedByteCount(base64: string): number {
   return Math.floor((base64.length * 3) / 4) - padding;
 }
 
-export function readPicture(topic: string, message: unknown, catalog: Catalog): Picture {
+export function readArrival(topic: string, message: unknown, catalog: Catalog): Arrival {
   const image = imageSchema.safeParse(message).data;
   if (!image) return { kind: 'damaged', message: `A message on ${topic} is not a picture.` };
   if (image.encoding) return { kind: 'refused', message: rawImageWords(topic, catalog) };

@@ -1,10 +1,10 @@
-import { type Picture, readPicture, topicRefusal } from './pictures';
+import { type Arrival, readArrival, topicRefusal } from './cameraMessages';
 import type { Unsubscribe } from '../../base/time/clock';
 import { COMPRESSED_IMAGE_TYPE } from '../../ros/image';
 import type { Discovery } from '../discovery/discovery';
 import type { PartContext } from '../robot';
 
-export interface PictureRequest {
+export interface FrameRequest {
   /** In full. */
   topic: string;
   /** One steady subscription at this pace. Without it, frames come as fast as the link allows. */
@@ -12,19 +12,16 @@ export interface PictureRequest {
 }
 
 /** Starts a fresh subscription. The listener never runs before it returns. */
-export type PictureSource = (
-  request: PictureRequest,
-  listener: (picture: Picture) => void,
+export type FrameSource = (
+  request: FrameRequest,
+  listener: (arrival: Arrival) => void,
 ) => Unsubscribe;
 
 /** Long enough for a run's next capture, and short enough for a camera that has been put right. */
 const REFUSAL_KEPT_MS = 15_000;
 
 /** A topic's type is asked first, since one raw frame would take the link for seconds. */
-export function createPictureSource(
-  { link, clock }: PartContext,
-  discovery: Discovery,
-): PictureSource {
+export function createFrameSource({ link, clock }: PartContext, discovery: Discovery): FrameSource {
   const provenTopics = new Set<string>();
   const refusals = new Map<string, { message: string; untilMs: number }>();
 
@@ -34,16 +31,16 @@ export function createPictureSource(
     let isFirst = true;
 
     const onMessage = (message: unknown): void => {
-      const picture = readPicture(topic, message, discovery.catalog.getState());
-      if (picture.kind === 'frame') provenTopics.add(topic);
-      if (picture.kind === 'refused') {
+      const arrival = readArrival(topic, message, discovery.catalog.getState());
+      if (arrival.kind === 'frame') provenTopics.add(topic);
+      if (arrival.kind === 'refused') {
         refusals.set(topic, {
-          message: picture.message,
+          message: arrival.message,
           untilMs: clock.uptimeMs() + REFUSAL_KEPT_MS,
         });
         release();
       }
-      listener(picture.kind === 'frame' ? { ...picture, isFirst } : picture);
+      listener(arrival.kind === 'frame' ? { ...arrival, isFirst } : arrival);
       isFirst = false;
     };
 

@@ -1,0 +1,45 @@
+import { WAREHOUSE_PLACES } from '@/lib/sim/world/warehouse';
+
+import { loadedPicture, typeName } from './support/camera';
+import { missionRow } from './support/missions';
+import { expect, test } from './support/test';
+
+test('a gauge is marked while teaching, and the run shows it as a crop', async ({
+  app,
+  page,
+  startRobot,
+}) => {
+  const { port, simulator } = await startRobot({ speedMps: 1.5 });
+  const { pump } = WAREHOUSE_PLACES;
+  simulator.teleport(pump);
+  await app.connect(port);
+  await app.open('camera');
+  await loadedPicture(app.get('camera-frame'));
+  await app.tap('add-waypoint-here');
+  await typeName(app, /new mission/, 'Night round');
+  await typeName(app, /Night round/, 'PI-103');
+
+  await app.tap('mark-subject');
+  await loadedPicture(app.get('subject-canvas'));
+  await expect(app.get('subject-save')).toBeDisabled();
+  const { x, y, width, height } = (await app.get('subject-canvas').boundingBox())!;
+  const at = (across: number, down: number) => ({ x: x + across * width, y: y + down * height });
+  await app.fingers.drag(at(0.35, 0.14), at(0.65, 0.67));
+  await app.tap('subject-save');
+  await expect(app.get('toast')).toHaveText('Subject marked');
+
+  await app.tap('add-waypoint-here');
+  await expect(page.getByTestId('field-name')).toHaveValue('PI-104');
+  await app.tap('dialog-cancel');
+  await app.tap('teachSession-done');
+
+  simulator.teleport({ ...pump, x: pump.x + 0.7, y: pump.y + 0.7, theta: pump.theta + 1 });
+  await app.open('missions');
+  await missionRow(app, 'Night round').getByTestId('mission-run').tap();
+  await app.tap('run-start');
+  await loadedPicture(app.get('summary-image'));
+  const shown = app.get('summary-image');
+  const frame = (await shown.locator('xpath=..').boundingBox())!;
+  expect((await shown.boundingBox())!.width / frame.width).toBeGreaterThan(1.2);
+  await expect(page.getByText(/Subject not confirmed|Dark/)).toBeHidden();
+});
