@@ -108,7 +108,7 @@ test('sharing and deleting many runs are refused until the robot stands', async 
       file.writeTo(async () => void agree(checkGoal(session(), aPose(5, 0), ''))),
     ),
   ).rejects.toThrow(refusal);
-  const deleting = agree(checkDeleteRuns(session(), ['one', 'two'], 'no photos'));
+  const deleting = checkDeleteRuns(session(), ['one', 'two']).then(agree);
   await expect(clock.advanceThrough(deleting)).rejects.toThrow(refusal);
   rig.motion().stop();
   await expect(clock.advanceThrough(requireRest(session()))).resolves.toBeUndefined();

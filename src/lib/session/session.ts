@@ -1,7 +1,7 @@
 /* The one place where a robot, a runner and storage are wired together. */
 import { type Busy, watchBusy } from './busy';
 import { openLastSeenMap, type ShownMap } from './lastSeenMap';
-import { type KeyValues, pendingMotionWriter, readPendingMotion } from './pendingMotion';
+import { type KeyValues, pendingMotionWriter } from './pendingMotion';
 import { removeStrayMapFiles } from './savedMaps';
 import { logError } from '../base/diagnostics';
 import type { Live } from '../base/live';
@@ -45,11 +45,7 @@ export interface Session {
   close(): Promise<PendingMotion | null>;
 }
 
-/** Connects, and takes up what an earlier session left pending at this address. */
-export async function openSession(device: Device, profile: RobotProfile): Promise<Session> {
-  return createSession(device, profile, await readPendingMotion(device.keyValues, profile));
-}
-
+/** Connects, and takes up what an earlier session left `pending` at this address. */
 export function createSession(
   device: Device,
   profile: RobotProfile,
