@@ -167,10 +167,7 @@ test('the stick pauses a run, Resume offers the way back, and Stop aborts', asyn
   await expect(app.get('resume-here')).toHaveCount(0);
 });
 
-test('a loop’s summary shows the photos of the lap picked', async ({
-  app,
-  startRobot,
-}) => {
+test('a loop’s summary shows the photos of the lap picked', async ({ app, startRobot }) => {
   await app.connect((await startRobot({ world: ROOM })).port);
   const steps = [aStep('wait', { durationSec: 2 }), aStep('capture', { settleSec: 0 })];
   await plantMission(app, aMission(steps, { loop: true }));

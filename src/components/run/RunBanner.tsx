@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { pauseWords } from '@/lib/mission/progress/pauseWords';
 import type { LiveRun } from '@/lib/mission/runner/runner';
 import { useRunProgress, useUnfinishedRun } from '@/store/run';
-import { radius, size, space, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
 
 import { LineText } from './LineText';
 import { RunStatusTag } from './RunStatusTag';
@@ -16,6 +16,7 @@ import { Touchable } from '../ui/Touchable';
 function Banner({ run }: { run: LiveRun }): ReactNode {
   const styles = useStyles();
   const { line, summary } = useRunProgress(run);
+  const going = useBreakpoints().isNarrow ? { ...line, distance: '' } : line;
   const pause = pauseWords(run);
   return (
     <Touchable
@@ -25,7 +26,7 @@ function Banner({ run }: { run: LiveRun }): ReactNode {
     >
       <RunStatusTag summary={summary} />
       <LineText
-        line={pause ? { ...line, name: pause.title, distance: '', finish: '' } : line}
+        line={pause ? { ...line, name: pause.title, distance: '', finish: '' } : going}
         variant="strong"
       />
       <Icon glyph={ChevronRight} tone="second" />

@@ -35,6 +35,11 @@ async function putRows(
   await sql.run(statement, [runId, JSON.stringify(rows)]);
 }
 
+/** Most fields of a result or an entry are empty, and come back as their schema's defaults. */
+function sparse(record: object): string {
+  return JSON.stringify(record, (_, value: unknown) => (value === 0 ? 0 : value || undefined));
+}
+
 export async function putRunChange(
   sql: SqlWriter,
   change: RunChange,
@@ -48,11 +53,11 @@ export async function putRunChange(
   if (plan) await put('run_plans', [[stringify(plan)]]);
   await put(
     'run_results',
-    results.map(({ lap, pass, index, result }) => [lap, pass, index, stringify(result)]),
+    results.map(({ lap, pass, index, result }) => [lap, pass, index, sparse(result)]),
   );
   await put(
     'run_timeline',
-    timeline.map((entry) => [entry.position, stringify(entry)]),
+    timeline.map((entry) => [entry.position, sparse(entry)]),
   );
   await put(
     'run_step_times',

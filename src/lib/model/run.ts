@@ -70,13 +70,13 @@ export type ReasonCode = z.output<typeof reasonCodeSchema>;
 
 /** Why a step or an attempt ended as it did. */
 const reasonSchema = z.object({
-  code: reasonCodeSchema.nullable(),
+  code: reasonCodeSchema.nullable().default(null),
   /** As the robot or its driver put it. */
-  message: z.string(),
+  message: z.string().default(''),
   /** The `error_code` of an action's result. */
-  errorCode: z.number().nullable(),
+  errorCode: z.number().nullable().default(null),
   /** What may have happened out of sight. */
-  doubt: z.enum(['mayHaveRun', 'mayHaveDrivenOn']).nullable(),
+  doubt: z.enum(['mayHaveRun', 'mayHaveDrivenOn']).nullable().default(null),
 });
 
 export type Reason = z.output<typeof reasonSchema>;
@@ -88,21 +88,21 @@ export function reason(code: ReasonCode | null, details: Partial<Reason> = {}): 
 export const stepResultSchema = reasonSchema.extend({
   /** A step that fails and is set to skip is `skipped`, with its failure as the reason. */
   state: z.enum(['pending', 'active', 'succeeded', 'failed', 'skipped']),
-  startedAt: z.number().nullable(),
-  endedAt: z.number().nullable(),
+  startedAt: z.number().nullable().default(null),
+  endedAt: z.number().nullable().default(null),
   /** The time of its ended attempts, without the pauses between them. */
   durationMs: z.number(),
   /** Counts from 1, and grows with each retry. */
   attemptNumber: z.number(),
   /** The robot's own answer, as JSON text. */
-  reply: z.string().nullable(),
+  reply: z.string().nullable().default(null),
   /** How far from a waypoint's target the robot ended. */
-  offset: z.object({ distanceM: z.number(), turnRad: z.number() }).nullable(),
-  photoId: z.string().nullable(),
+  offset: z.object({ distanceM: z.number(), turnRad: z.number() }).nullable().default(null),
+  photoId: z.string().nullable().default(null),
   /** The run was aborted during this step, which says nothing about the step itself. */
-  isCutShort: z.boolean(),
+  isCutShort: z.boolean().default(false),
   /** It ran while the robot was not at its waypoint. */
-  isAway: z.boolean(),
+  isAway: z.boolean().default(false),
 });
 
 export type StepResult = z.output<typeof stepResultSchema>;
@@ -111,19 +111,11 @@ export type StepState = StepResult['state'];
 /** One entry for each step of the mission: null for a step that is left out. */
 export type LapResults = readonly (StepResult | null)[];
 
-export const PENDING: StepResult = {
-  ...reason(null),
+export const PENDING = stepResultSchema.parse({
   state: 'pending',
-  startedAt: null,
-  endedAt: null,
   durationMs: 0,
   attemptNumber: 1,
-  reply: null,
-  offset: null,
-  photoId: null,
-  isCutShort: false,
-  isAway: false,
-};
+});
 
 export function hasVerdict({ state, isCutShort }: StepResult): boolean {
   return state !== 'pending' && state !== 'active' && !isCutShort;
@@ -175,7 +167,7 @@ const spanSchema = z.object({
   position: z.number(),
   startedAt: z.number(),
   /** Null while it lasts, and for what takes no time. */
-  endedAt: z.number().nullable(),
+  endedAt: z.number().nullable().default(null),
 });
 
 export const timelineEntrySchema = z.discriminatedUnion('kind', [
@@ -185,14 +177,14 @@ export const timelineEntrySchema = z.discriminatedUnion('kind', [
     lap: z.number(),
     index: z.number(),
     attemptNumber: z.number(),
-    isReturn: z.boolean(),
+    isReturn: z.boolean().default(false),
     ending: z.enum(['succeeded', 'failed', 'interrupted']),
   }),
   spanSchema.extend({ kind: z.literal('lap'), lap: z.number() }),
   /** `deleted` names what it left out because the mission no longer has it. */
   spanSchema.extend({ kind: z.literal('redo'), deleted: z.array(z.string()) }),
   spanSchema.extend({ kind: z.literal('pause'), reason: pauseReasonSchema }),
-  spanSchema.extend({ kind: z.literal('outage'), place: pointSchema.nullable() }),
+  spanSchema.extend({ kind: z.literal('outage'), place: pointSchema.nullable().default(null) }),
   spanSchema.extend({ kind: z.literal(['offScreen', 'appClosed']) }),
 ]);
 

@@ -15,10 +15,13 @@ function replay(plan: string, events: readonly { event: string }[]): RunReplay |
   }
 }
 
+const sparse = (record: object): string =>
+  JSON.stringify(record, (_, value: unknown) => (value === 0 ? 0 : value || undefined));
+
 async function store(sql: SqlConnection, id: string, run: RunReplay): Promise<void> {
   const { state, laps, timeline } = run;
   const results = laps.flatMap((lap, lapIndex) =>
-    lap.flatMap((result, step) => (result ? [[lapIndex + 1, step, JSON.stringify(result)]] : [])),
+    lap.flatMap((result, step) => (result ? [[lapIndex + 1, step, sparse(result)]] : [])),
   );
   await sql.run(
     'INSERT INTO run_results SELECT ?, value ->> 0, 1, value ->> 1, value ->> 2 FROM json_each(?)',
@@ -26,7 +29,7 @@ async function store(sql: SqlConnection, id: string, run: RunReplay): Promise<vo
   );
   await sql.run('INSERT INTO run_timeline SELECT ?, key, value FROM json_each(?)', [
     id,
-    JSON.stringify(timeline.map((entry) => JSON.stringify(entry))),
+    JSON.stringify(timeline.map(sparse)),
   ]);
   const { endMessage, endedAt, lastEventAt } = state;
   const durationMs = (endedAt ?? lastEventAt) - state.passStartedAt;
