@@ -3,9 +3,12 @@ import { join } from 'node:path';
 
 import { describe, expect, it } from 'vitest';
 
+import { aStep, aWaypoint } from '@test/support/builders';
 import { bytesOf, readPage } from '@test/support/exports';
 import { finishedRound } from '@test/support/rounds';
 import { hasSamples, sampleFramesFolder } from '@test/support/samples';
+import { SUCCEEDED } from '@test/support/scriptedRobot';
+import { ScriptedRun } from '@test/support/scriptedRun';
 
 import { runPage } from './page';
 import { deletePhotos } from '../capture/photoStore';
@@ -18,6 +21,19 @@ const pageOf = async ({ storage, runId }: Finished) =>
 const endingOf = (picture: Buffer) => /[a-zA-Z]+ \d+ \d+$/.exec(picture.toString('latin1'))![0];
 
 describe('the report page', () => {
+  it('of a paused run says what is still to come, and nothing of an end', async () => {
+    const scene = await ScriptedRun.started([
+      aWaypoint('A', 1),
+      aStep('capture'),
+      aWaypoint('B', 2),
+    ]);
+    await scene.answer(SUCCEEDED);
+    await scene.act((runner) => runner.pause());
+    const page = await pageOf({ storage: scene.storage, runId: scene.run.plan.id });
+    expect(page.texts('#attention tr')).toEqual([]);
+    expect(page.texts('#lap-1-2')[0]).toContain('Still to come');
+  });
+
   it('M9: puts the miss first, and shows nothing as the blocked waypoint’s photo', async () => {
     const labels = Array.from({ length: 40 }, (_, index) => `Gauge ${index + 1}`);
     const page = await pageOf(
