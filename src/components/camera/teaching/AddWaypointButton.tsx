@@ -20,7 +20,9 @@ export function AddWaypointButton(): ReactNode {
       icon={MapPinPlus}
       testID="add-waypoint-here"
       disabled={!useIsConnected()}
-      onPress={() => addWaypointHere(session, topic, endTeachSession)}
+      onPress={() =>
+        void attempt('add a waypoint', () => addWaypointHere(session, topic, endTeachSession))
+      }
     />
   );
 }
