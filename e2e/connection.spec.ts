@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { ROOM } from '@test/support/simulator';
+
 import { expect, test } from './support/test';
 
 test('L11: the check names what is missing under /robot1, and one tap saves the match', async ({
@@ -122,4 +124,22 @@ test('a fix from the check outlives the open editor’s Save, and a preset its t
   await app.tap('link-badge');
   await expect(app.get('connection-check')).toContainText('Renamed');
   await expect(app.get('check-state-fine')).toHaveCount(8);
+});
+
+test('the origin yaw’s notice can be dismissed for good, and a robot’s row shows its port', async ({
+  app,
+  page,
+  startRobot,
+}) => {
+  const grid = { ...ROOM.grid, origin: { ...ROOM.grid.origin, theta: 0.5 } };
+  const { port } = await startRobot({ world: { ...ROOM, grid } });
+  await app.connect(port);
+  await app.tap('map-yaw-dismiss');
+  await expect(app.get('map-yaw')).toBeHidden();
+  await page.reload();
+  await expect(app.get('map-robot')).toBeVisible();
+  await expect(app.get('tool-goal')).toBeEnabled();
+  await expect(app.get('map-yaw')).toBeHidden();
+  await app.open('profiles');
+  await expect(app.get('profile-row')).toContainText(`127.0.0.1:${port}`);
 });

@@ -7,7 +7,13 @@ import type { Busy } from '@/lib/session/busy';
 import { checkRestartNav2 } from '@/lib/session/connection';
 import type { Fault } from '@/lib/sim/faults';
 import { aPose } from '@test/support/builders';
-import { connectedRig, FULL_BRIDGES, type RigOptions, type RobotRig } from '@test/support/robotRig';
+import {
+  connectedRig,
+  FULL_BRIDGES,
+  holdStick,
+  type RigOptions,
+  type RobotRig,
+} from '@test/support/robotRig';
 
 async function reportOf({ robot, clock }: RobotRig, watchMs = 3000) {
   const health = watchHealth(robot, clock);
@@ -147,4 +153,13 @@ describe('before the initial pose', () => {
     await clock.advance(1500);
     expect(itemsThatAre('fine', report())).toHaveLength(8);
   });
+});
+
+test('the velocity type that the check names is the one that moves the robot, on a slow link too', async () => {
+  const rig = await connectedRig({ faults: ['stamped-velocity'], latencyMs: 300 });
+  const { state, finding } = lineOf(await reportOf(rig, 10_000), 'velocity');
+  expect([state, finding]).toEqual(['fine', expect.stringContaining('TwistStamped')]);
+  holdStick(rig);
+  await rig.clock.advance(2000);
+  expect(rig.simulator.velocity().linear).toBeCloseTo(0.2);
 });

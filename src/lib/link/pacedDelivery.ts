@@ -102,7 +102,11 @@ export const deliverPaced: Delivery = (subscription, context) => {
     transitsMs = [...transitsMs, silenceMs].slice(-TRANSITS_KEPT);
     const wantedMs = gapFor(Math.min(...transitsMs), bytes);
     if (leastGapMs(bytes) > gapMs * OVER_BUDGET_FACTOR) changeGap(leastGapMs(bytes));
-    else if (gapMs > wantedMs * speedUpFactor && paces.maySpeedUp) changeGap(wantedMs);
+    else if (gapMs > wantedMs * speedUpFactor) {
+      if (paces.maySpeedUp) changeGap(wantedMs);
+      // The next subscription can start at it for nothing.
+      else paces.gapsMs.set(topic, wantedMs);
+    }
     listenToBeats();
   }
 
