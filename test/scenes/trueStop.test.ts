@@ -298,6 +298,26 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     expect(chip(rig)).toMatchObject({ owner: 'operator', state: 'replaced' });
   });
 
+  test("another client's goal that wins a race with ours is shown as theirs", async () => {
+    const rig = await connectedRig({ bridge });
+    const goal = startGoal(rig, 5, { owner: 'operator' });
+    await rig.clock.advance(10);
+    rig.simulator.sendGoal(aPose(-3, 0));
+    await rig.clock.advance(2000);
+    expect(goal.outcome).toEqual({ kind: 'replaced', by: 'anotherClient' });
+    expect(chip(rig)).toMatchObject({ owner: 'external', state: 'navigating' });
+  });
+
+  test("another client's goal is not taken for ours, which a slow server still holds", async () => {
+    const rig = await connectedRig({ bridge });
+    rig.simulator.sendGoal(aPose(0.1, 0));
+    rig.simulator.settings.acceptMs = 3000;
+    const goal = startGoal(rig, 3);
+    await rig.clock.advanceThrough(goal.ended);
+    expect(goal.outcome?.kind).toBe('succeeded');
+    expect(rig.simulator.pose().x).toBeGreaterThan(2.5);
+  });
+
   test("recoveries are counted on our goal, and are not taken for another client's", async () => {
     const rig = await connectedRig({ bridge, faults: ['blocked-goal'] });
     const owners = new Set<string | undefined>();

@@ -223,6 +223,11 @@ export class ActionClient {
   }
 
   private review(): void {
+    const known = [...this.endedIds, ...this.goals.flatMap(({ state }) => state.candidateIds)];
+    const id = ros.liveIdsOf(this.list).find((each) => !known.includes(each));
+    if (id && this.action.depth !== undefined) {
+      return void this.adopt(id, { owner: 'external', pose: null, label: this.fullName });
+    }
     for (const goal of this.goals) this.repeatCancel(goal);
     if (this.silentAt(this.nowMs)[0] && !this.isDraining) void this.confirmSilence();
     this.owner.noteChange();
@@ -240,11 +245,6 @@ export class ActionClient {
     this.endedIds = this.endedIds.filter((id) => live.includes(id));
     // The newest first: a new id is more likely the goal just sent than one given up on.
     for (const goal of [...this.goals].reverse()) this.showList(goal);
-    const known = [...this.endedIds, ...this.goals.flatMap(({ state }) => state.candidateIds)];
-    for (const id of this.action.depth === undefined ? [] : live) {
-      if (!known.includes(id))
-        this.adopt(id, { owner: 'external', pose: null, label: this.fullName });
-    }
     this.review();
   }
 

@@ -45,7 +45,17 @@ test.each<[string, Step[], string]>([
   ['its result', [...run, result('succeeded')], 'ended succeeded'],
   ['a result ahead of its id', [...send, result('succeeded')], 'ending succeeded'],
   ['a listed end', [...run, list({ a: SUCCEEDED })], 'ending nothing'],
-  ['a listed end and no result', [...run, list({ a: SUCCEEDED }), 1000], 'ended succeeded'],
+  ['a listed end and no result', [...run, list({ a: SUCCEEDED }), 1000], 'sent nothing'],
+  [
+    'a listed end and a late result',
+    [...run, list({ a: SUCCEEDED }), 1000, result('succeeded'), 1],
+    'ended succeeded',
+  ],
+  [
+    'a cancel that may have hit the wrong goal',
+    [...run, cancel, ...outage, list({ a: CANCELED })],
+    'unacknowledged canceled sendCancel',
+  ],
   ['a listed end and an outage', [...run, list({ a: SUCCEEDED }), ...outage], 'ended succeeded'],
   ['an abort with a code', [...run, result('aborted', 208)], 'ended aborted'],
   [

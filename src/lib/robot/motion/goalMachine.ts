@@ -25,7 +25,7 @@ export interface Goal {
   hasSocket: boolean;
   /** False on a bridge that sends nothing but the result. */
   expectsStatus: boolean;
-  /** The link has been down since the goal was last listed as live. */
+  /** The link has been down, so news of it may have been missed, and its socket may be stalled. */
   hasOutage: boolean;
   isReporting: boolean;
   /** The server's status list. Null until heard on this connection. */
@@ -104,7 +104,7 @@ export function advance(goal: Goal, event: GoalEvent, nowMs: number): [Goal, Goa
   const hasNewAim = hasShown || next.candidateIds.length > goal.candidateIds.length;
   const isUnexplained = told?.kind === 'failed' && told.code === 'aborted' && !told.errorCode;
   const isGivenUp = told?.kind === 'unknown' && cancel !== null && id !== null;
-  const isOver = event.kind === 'absent' || (event.kind === 'silence' ? isExternal : next.result);
+  const isOver = event.kind === 'absent' || next.result || (isExternal && event.kind === 'silence');
   const effects: (GoalEffect | false)[] = [
     !!cancel && phase !== 'ended' && (!goal.cancel || isAsked || hasNewAim) && 'sendCancel',
     !isExternal && (isUnexplained || isGivenUp) && 'cancelLeftovers',
@@ -145,8 +145,9 @@ function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
       return { ...goal, phase: phase === 'ending' ? phase : 'running', isReporting: true, sinceMs };
     }
     case 'linkDown': {
-      if (phase === 'ending' && !goal.result) return conclude(goal);
-      const cutOff = { ...goal, list: null, isReporting: false, hasOutage: true };
+      const known =
+        phase === 'ending' && !goal.result ? onEnd({ ...goal, hasOutage: true }, nowMs) : goal;
+      const cutOff = { ...known, list: null, isReporting: false, hasOutage: true };
       // Whoever asked for it will not expect the robot to set off when the link returns.
       return phase === 'sent' ? giveUp('lost', cutOff, NOT_TAKEN, nowMs) : cutOff;
     }
@@ -170,14 +171,11 @@ function onListed(before: Goal, event: GoalEvent & { kind: 'listed' }, nowMs: nu
   const isLive = liveIds(goal).length > 0;
   if (listedEnding(goal)) {
     // The result says more than the list, so it gets its chance.
-    if (!goal.hasSocket) return conclude(goal);
+    if (!goal.hasSocket) return onEnd(goal, nowMs);
     return phase === 'ending' ? goal : enter('ending', goal, nowMs);
   }
   if (phase === 'ending' || candidateIds.length === 0) return goal;
-  if (isLive && id !== null) {
-    const sinceMs = phase === 'running' ? goal.sinceMs : nowMs;
-    return { ...goal, phase: 'running', hasOutage: false, sinceMs };
-  }
+  if (isLive && id !== null) return phase === 'running' ? goal : enter('running', goal, nowMs);
   if (phase === 'sent' || phase === 'running') return enter('running', goal, nowMs);
   return isLive ? enter('lost', goal, nowMs) : onAbsent(goal, nowMs);
 }
@@ -200,7 +198,7 @@ function onReply(before: Goal, reply: GoalEnd, nowMs: number): Goal {
   const goal = { ...before, hasSocket: false, sinceMs: nowMs };
   if (reply.kind === 'notSent') return end(goal, NOT_CONNECTED);
   if (reply.kind === 'refused') return end(goal, outcomeOfRefusal(reply.message));
-  if (reply.kind === 'socketLost') return goal.phase === 'ending' ? conclude(goal) : goal;
+  if (reply.kind === 'socketLost') return goal.phase === 'ending' ? onEnd(goal, nowMs) : goal;
   const answered = { ...goal, result: reply };
   if (!goal.expectsStatus || listedEnding(goal)) return conclude(answered);
   // A replaced goal is aborted too, and only the list tells the two apart.
@@ -228,7 +226,7 @@ function onSilence(goal: Goal, nowMs: number): Goal {
       if (goal.isReporting) return giveUp('lost', goal, WENT_QUIET, nowMs);
       return enter('lost', settle(goal, goal.outcome ?? NO_TRACE), nowMs);
     case 'ending':
-      return conclude(goal);
+      return onEnd(goal, nowMs);
     case 'lost':
       return onAbsent(goal, nowMs);
     default:
@@ -240,9 +238,21 @@ function onAbsent(goal: Goal, nowMs: number): Goal {
   const outcome = goal.outcome ?? NOT_LISTED;
   const mayComeYet = goal.id === null && (goal.hasSocket || goal.candidateIds.length === 0);
   if (!mayComeYet || !goal.cancel) return end(goal, outcome);
+  return giveUp('unacknowledged', forgetIds(goal), outcome, nowMs);
+}
+
+/** Without a result, the goal that has ended may be another's, and ours still on its way. */
+function onEnd(goal: Goal, nowMs: number): Goal {
+  if (goal.result) return conclude(goal);
+  if (goal.hasSocket && !goal.hasOutage) return enter('sent', forgetIds(goal), nowMs);
+  const ended = conclude(goal);
+  const mayComeYet = goal.cancel && nowMs - goal.firstListedAtMs! < ACCEPT_MS;
+  return mayComeYet ? enter('unacknowledged', forgetIds(ended), nowMs) : ended;
+}
+
+function forgetIds(goal: Goal): Goal {
   const otherIds = goal.otherIds && new Set([...goal.otherIds, ...goal.candidateIds]);
-  const unseen = { ...goal, otherIds, candidateIds: [], firstListedAtMs: null };
-  return giveUp('unacknowledged', unseen, outcome, nowMs);
+  return { ...goal, otherIds, candidateIds: [], firstListedAtMs: null, id: null };
 }
 
 function conclude(goal: Goal): Goal {
@@ -301,7 +311,9 @@ export function liveIds({ list, candidateIds }: Goal): string[] {
 }
 
 /** Also while a socket that may have stalled could still deliver it. */
-export function mayMoveRobot({ phase, hasSocket, hasOutage, expectsStatus }: Goal): boolean {
+export function mayMoveRobot(goal: Goal): boolean {
+  const { phase, hasSocket, hasOutage, expectsStatus } = goal;
+  if (phase === 'ending') return hasSocket || liveIds(goal).length > 0;
   if (phase === 'unacknowledged') return hasSocket && (hasOutage || !expectsStatus);
   return phase === 'sent' || phase === 'running' || phase === 'lost';
 }

@@ -115,13 +115,13 @@ export function createStop(
     const isHeard = isResponsive && !owesZeros && current.flush === 'done' && clients.isSettled;
     const isAnswered = isHeard && hasCanceledAll && !clients.isCancelingAll;
     const isStill = !current.isMoving && !(wheels.kind === 'unheard' && wheels.isLate);
-    const hasExternal = running.some((goal) => goal.state.isExternal);
-    if (current.isDelivered && hasExternal) return end('idle');
+    if (current.isDelivered && running.some((goal) => goal.state.isExternal)) return end('idle');
     if (isAnswered && isStill && running.length === 0) {
       return end(roundTripMs !== null || current.hasSeenMotion ? 'stopped' : 'sent');
     }
     if (ageMs < CONFIRM_MS) return show('stopping');
-    current.isDelivered ||= isAnswered && !hasExternal;
+    const isOutOfReach = running.every((goal) => goal.state.outcome && !goal.state.isExternal);
+    current.isDelivered ||= isAnswered && isOutOfReach;
     if (current.isDelivered) pendingSince.set(null);
     if (isResponsive && running.length > 0) return show('unconfirmed', 'goalRunning');
     show('unconfirmed', isResponsive && current.isMoving ? 'stillMoving' : 'noAnswer');
