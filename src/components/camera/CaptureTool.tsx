@@ -29,7 +29,9 @@ export function CaptureTool(): ReactNode {
     if (result.kind !== 'saved') return;
     const album = { pathname: '/gallery', params: { album: 'manual' } } as const;
     const link = { label: 'Gallery', onPress: () => router.push(album) };
-    const doubt = photoMarks(result.photo).find(({ isWarning }) => isWarning);
+    // Some robots can never show a frame's age, which would make a warning of every capture.
+    const flags = result.photo.flags.filter((flag) => flag !== 'freshnessUnverified');
+    const doubt = photoMarks({ ...result.photo, flags }).find(({ isWarning }) => isWarning);
     const text = doubt ? `Photo saved. ${doubt.words}` : 'Photo saved';
     showToast({ text, tone: doubt ? 'warning' : 'success', link });
   }

@@ -46,6 +46,8 @@ const MISS = { leastPx: 10, mostPx: 42, fullVotes: 16 };
 const BESIDE_LOOK_ALIKE = { leadOverRival: 1.5, mostMissOfGap: 0.3 };
 /** A fit with edges this much more alike than a look-alike's is something else than that. */
 const CLEAR_EDGE_LEAD = 0.15;
+/** Where the best fit was declined, one this much worse is no safer. */
+const MOST_EDGE_LAG = 0.2;
 const LEAST_SHARE_IN_VIEW = 0.87;
 const LEAST_SHARPNESS = 0.6;
 
@@ -57,8 +59,8 @@ export interface Subject {
   landmarks: Landmark[];
   /** What else in the reference could be taken for it, the most alike first. */
   lookAlikes: Fit[];
-  /** From the subject to its look-alike, where those two are a pair and not part of a row. */
-  toTwin: Point | null;
+  /** From the subject to the most alike, unless it has another on its other side. A pair is no row. */
+  twin: (Point & { isPair: boolean }) | null;
 }
 
 export type Finding =
@@ -138,18 +140,22 @@ export function* studySubject(reference: Pyramid, marked: Box): Sliced<Subject> 
   };
   const pattern = yield* patternOf(reference, box, 1 / PADDED);
   const landmarks = yield* chooseLandmarks(reference, box);
-  const alone: Subject = { reference, box, pattern, landmarks, lookAlikes: [], toTwin: null };
+  const alone: Subject = { reference, box, pattern, landmarks, lookAlikes: [], twin: null };
   const lookAlikes = (yield* fitCandidates(alone, reference, 1, IN_REFERENCE)).filter(
     (fit) => reaches(fit, SCORES.lookAlike) && gapPx(fit, box) > sidePx(box) / 3,
   );
   const [twin] = lookAlikes;
   if (!twin) return alone;
   const toTwin = { x: twin.x - box.x, y: twin.y - box.y };
-  let isPair = gapPx(twin, box) >= sidePx(box) / PADDED;
-  isPair &&= !(yield* hasNeighbour(alone, reference, box, toTwin, -1));
-  for (const other of lookAlikes)
+  const isBeside = gapPx(twin, box) >= (2 * Math.min(box.acrossX, box.downY)) / PADDED;
+  if (!isBeside || (yield* hasNeighbour(alone, reference, box, toTwin, -1))) {
+    return { ...alone, lookAlikes };
+  }
+  let isPair = true;
+  for (const other of lookAlikes) {
     isPair &&= !(yield* hasNeighbour(alone, reference, other, toTwin, 1));
-  return { ...alone, lookAlikes, toTwin: isPair ? toTwin : null };
+  }
+  return { ...alone, lookAlikes, twin: { ...toTwin, isPair } };
 }
 
 function beside(subject: Subject, place: Placement, { x, y }: Point, direction: 1 | -1): Placement {
@@ -201,17 +207,18 @@ function* isTheSubject(
       ? SCORES.withoutLandmarks
       : SCORES.anywhere;
   if (!reaches(fit, least) || (!isExpected && (best?.votes ?? 0) >= SURE_VOTES)) return false;
-  const { toTwin } = subject;
-  if (!toTwin) return isSingledOut(subject, fit, predictions);
+  const { twin } = subject;
+  if (!twin) return isSingledOut(subject, fit, predictions);
   // Of a pair, the subject has its twin on one side and nothing like it on the other. That holds
   // also where the surroundings are far behind, and so have shifted against it.
-  if (yield* hasNeighbour(subject, photo, fit, toTwin, -1)) return false;
+  if (yield* hasNeighbour(subject, photo, fit, twin, -1)) return false;
   if (isSingledOut(subject, fit, predictions)) return true;
-  const otherSide = beside(subject, fit, toTwin, -1);
+  if (!twin.isPair) return false;
+  const otherSide = beside(subject, fit, twin, -1);
   const isOtherSideRuledOut =
     shareInView(otherSide, photo[0]) >= LEAST_SHARE_IN_VIEW ||
     (isExpected && gapPx(best, fit) < gapPx(best, otherSide));
-  return isOtherSideRuledOut && (yield* hasNeighbour(subject, photo, fit, toTwin, 1));
+  return isOtherSideRuledOut && (yield* hasNeighbour(subject, photo, fit, twin, 1));
 }
 
 function shareInView({ x, y, acrossX, downY }: Placement, { width, height }: Grey): number {
@@ -267,6 +274,7 @@ export function* findSubject(subject: Subject, photo: Pyramid): Sliced<Finding> 
   if (expectedFit) fits.push(expectedFit);
   fits.sort(bestFirst);
   for (const fit of fits) {
+    if (fit.edgeScore < fits[0]!.edgeScore - MOST_EDGE_LAG) continue;
     if (yield* isTheSubject(subject, photo, fit, best ? predictions : []))
       return findingOf(subject, photo, fit);
   }
