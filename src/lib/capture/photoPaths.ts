@@ -8,7 +8,7 @@ export const PHOTO_FORMATS = {
   png: { extension: 'png', mimeType: 'image/png' },
 } as const;
 
-export const photoFolder = (profileId: string): string => `${profileFolder(profileId)}/photos`;
+const photoFolder = (profileId: string): string => `${profileFolder(profileId)}/photos`;
 
 /** Holds the record of each photo that is being saved, until the database has it. */
 export const pendingFolder = (profileId: string): string =>
