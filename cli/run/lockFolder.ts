@@ -8,8 +8,11 @@ import { check, lock } from 'proper-lockfile';
 const TIMING = { update: 1000, stale: 10_000 };
 const LOOK_PERIOD_MS = 200;
 
-/** Held until the program ends. It waits out a lock that nobody touches, and refuses a live one. */
-export async function lockFolder(folder: string, onLost: (error: Error) => void): Promise<void> {
+/** Gives what releases it. It waits out a lock that nobody touches, and refuses a live one. */
+export async function lockFolder(
+  folder: string,
+  onLost: (error: Error) => void,
+): Promise<() => Promise<void>> {
   const options = { ...TIMING, lockfilePath: join(folder, 'lock') };
   const touchedAt = (): number | undefined =>
     statSync(options.lockfilePath, { throwIfNoEntry: false })?.mtimeMs;
@@ -19,7 +22,7 @@ export async function lockFolder(folder: string, onLost: (error: Error) => void)
     await setTimeout(LOOK_PERIOD_MS);
     if (touchedAt() !== firstTouchedAt) throw taken;
   }
-  await lock(folder, { ...options, onCompromised: onLost }).catch(
+  return lock(folder, { ...options, onCompromised: onLost }).catch(
     (error: NodeJS.ErrnoException) => {
       throw error.code === 'ELOCKED' ? taken : error;
     },

@@ -1,6 +1,6 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -77,6 +77,7 @@ test('a second copy is refused, and SIGTERM stops the robot', async () => {
   expect(await first.exitCode).toBe(1);
   expect(first.events.at(-1)).toMatchObject({ event: 'ended', summary: { endCode: 'stop' } });
   expect(served.simulator.liveGoals()).toEqual([]);
+  expect(existsSync(join(folder, 'out/history/lock'))).toBe(false);
 });
 
 test('a killed run is closed by the next, which brings back its photo', async () => {

@@ -40,10 +40,10 @@ async function run(path: string, options: RunOptions, printer: Printer): Promise
   // Whatever would end the program stops the robot first.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopper.abort());
   process.on('uncaughtException', stopFor);
-  await lockFolder(history, stopFor);
+  const unlock = await lockFolder(history, stopFor);
 
   const sessions = await openSessions(await openFolderDevice(history), null);
-  return runFromFile(sessions, {
+  const result = await runFromFile(sessions, {
     file,
     missionName: options.mission,
     address: { host, port },
@@ -58,6 +58,9 @@ async function run(path: string, options: RunOptions, printer: Printer): Promise
       printer.results(summary, isLeftOver, paths);
     },
   });
+  // The journal of a long history is folded here, since the robot was busy until now.
+  await sessions.storage.db.tidy().then(unlock).catch(stopFor);
+  return result;
 }
 
 function exitCodeOf(result: FileRunResult): number {

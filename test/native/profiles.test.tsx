@@ -42,6 +42,29 @@ test('a picked backup is imported, and its export reaches the share sheet', asyn
   expect(JSON.parse(await new File(sharedUri).text()).missions[0].steps).toHaveLength(6);
 });
 
+test("the demo's backup reaches the share sheet, and is read back in parts", async () => {
+  await openDemo();
+  await press('menu');
+  await press('menu-profiles');
+  const row = () => screen.queryByLabelText(/^Actions for Demo/);
+  const openMenu = () => fireEvent.press(row()!);
+  await openMenu();
+  jest.mocked(shareAsync).mockClear();
+  await press('action-backup');
+  await until(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, options] = jest.mocked(shareAsync).mock.calls[0]!;
+  expect(options).toEqual({ mimeType: 'application/zip' });
+
+  await openMenu();
+  await press('action-delete');
+  await press('dialog-confirm');
+  await until(() => expect(row()).toBeNull());
+  const assets = [{ uri, name: 'backup.zip', lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+  await press('import-profile');
+  await until(() => screen.getByText(/^Added .+ runs and \d+ photos$/));
+});
+
 test('the badge opens the connection check, and all is fine on the demo', async () => {
   await openDemo();
   await press('link-badge');

@@ -165,6 +165,7 @@ async function start(sessions: Sessions, run: FileRun): Promise<Session> {
   const session = sessions.current.getState()!;
   await closeKilledRun(sessions, session, run);
   await getReady(session, signal);
+  if (signal.aborted) throw new Error('It was called off before it began.');
   const result = await startUnattended(session, { missionId, accepted, signal });
   if (result.kind === 'refused') throw new Error(result.message);
   return session;
