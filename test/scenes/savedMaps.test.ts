@@ -8,12 +8,16 @@ import { expect, onTestFinished, test } from 'vitest';
 import { listMaps } from '@/lib/db/maps';
 import type { Grid } from '@/lib/map/grid';
 import { nav2Export } from '@/lib/map/nav2Export';
+import { UNKNOWN_CATALOG } from '@/lib/robot/discovery/discovery';
+import { mapSaverOf } from '@/lib/robot/map/mapSaver';
+import { canSaveOnRobot, saveMapOnRobot } from '@/lib/session/mapOnRobot';
 import { readSavedGrid, saveMap } from '@/lib/session/savedMaps';
 import { aPose } from '@test/support/builders';
 import { aGrid, haveSameCells } from '@test/support/grids';
 import { ManualClock } from '@test/support/manualClock';
 import { robotRig } from '@test/support/robotRig';
 import { sampleMapNames, sampleMapYaml } from '@test/support/samples';
+import { sessionRig } from '@test/support/sessionRig';
 import { ROOM } from '@test/support/simulator';
 import { testStorage } from '@test/support/storage';
 
@@ -70,4 +74,38 @@ test.each([
 ])('a map named %s is exported as %s', async (name, baseName) => {
   const { names } = await exportAndLoad(name, aGrid(2, 2));
   expect(names).toEqual([`${baseName}.yaml`, `${baseName}.pgm`]);
+});
+
+test.each([
+  ['Lab', 'Lab'],
+  ['-rf Étage "$(a)"; ../2', 'rf_Etage_a_2'],
+  ['🗺️', 'map'],
+])('a map named %s is saved on the robot as %s, and loads from there', async (name, start) => {
+  const rig = await sessionRig({ world: ROOM, mode: 'slam' });
+  expect(canSaveOnRobot(rig.session())).toBe(true);
+  const saved = await rig.clock.advanceThrough(saveMapOnRobot(rig.session(), name));
+  expect(saved.outcome.kind).toBe('succeeded');
+  expect(saved.fileName).toMatch(new RegExp(`^${start}_\\d{8}_\\d{6}$`));
+  const folder = mkdtempSync(join(tmpdir(), 'robot-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  for (const { path, bytes } of rig.simulator.log.files) writeFileSync(join(folder, path), bytes);
+  const loaded = loadMap(/map:="(.+)"/.exec(saved.launchLine)![1]!.replace('$PWD', folder));
+  expect(haveSameCells(loaded.cells, rig.session().map.getState().grid!.cells)).toBe(true);
+});
+
+test('slam_toolbox saves where Nav2 has no saver, and a result that is not success is a failure', async () => {
+  const rig = await sessionRig({ world: ROOM, mode: 'slam' });
+  const { profile, robot } = rig.session();
+  const saver = mapSaverOf(profile, { ...UNKNOWN_CATALOG, services: ['/slam_toolbox/save_map'] })!;
+  const save = () => rig.clock.advanceThrough(robot.map.saveOnRobot(saver, 'lab'));
+  expect((await save()).kind).toBe('succeeded');
+  rig.simulator.setFault('no-map');
+  expect((await save()).kind).toBe('failed');
+  const { outcome } = await rig.clock.advanceThrough(saveMapOnRobot(rig.session(), 'lab'));
+  expect(outcome.kind).toBe('failed');
+  expect(rig.simulator.log.files.map(({ path }) => path)).toEqual(['lab.pgm', 'lab.yaml']);
+});
+
+test('saving on a robot that is localizing is not offered', async () => {
+  expect(canSaveOnRobot((await sessionRig()).session())).toBe(false);
 });

@@ -4,9 +4,11 @@ import { useController, useForm, useFormState, useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
+import type { MapView } from '@/lib/map/view/mapView';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { checkSaveBookmark } from '@/lib/session/bookmarks';
 import { useSession } from '@/store/session';
+import { space } from '@/theme';
 
 import { BookmarkMap } from './BookmarkMap';
 import { IconPicker } from './IconPicker';
@@ -20,6 +22,7 @@ import {
 } from './bookmarkForm';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { Card, Columns, Row } from '../ui/Surfaces';
 import { FieldRow } from '../ui/form/FormLayout';
 import { FormScroll } from '../ui/form/FormScroll';
@@ -27,15 +30,19 @@ import { SaveButton } from '../ui/form/SaveButton';
 import { TextField } from '../ui/form/TextField';
 import { confirmDiscard, useUnsavedGuard } from '../ui/form/useUnsavedGuard';
 import { carryOut } from '../ui/overlays/confirm';
+import { useRoom } from '../ui/useRoom';
 
 interface Props {
   bookmark: Bookmark;
   isNew: boolean;
+  view: MapView;
   onClose(): void;
 }
 
-export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
+export function BookmarkEditor({ bookmark, isNew, view, onClose }: Props): ReactNode {
   const session = useSession();
+  const { mapFrame } = session.profile;
+  const { isCramped } = useRoom();
   const [placed, setPlaced] = useState(bookmark.pose);
   const [isPicking, setIsPicking] = useState(false);
   const { control, handleSubmit, getValues, reset } = useForm({
@@ -76,6 +83,16 @@ export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
       <Columns>
         <Card>
           <FormScroll>
+            {placed.frame !== mapFrame && (
+              <Notice tone="warning" text={`In frame ${placed.frame}`}>
+                <Button
+                  label={`Bring to ${mapFrame}`}
+                  variant="bare"
+                  testID="bring-to-frame"
+                  onPress={() => place({ ...shownPose, frame: mapFrame })}
+                />
+              </Notice>
+            )}
             <TextField
               control={control}
               name="label"
@@ -89,16 +106,19 @@ export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
               <TextField control={control} name="y" label="y (m)" kind="signed" />
               <TextField control={control} name="heading" label="Heading (°)" kind="signed" />
             </FieldRow>
-            <Row>
+          </FormScroll>
+          {!isCramped && (
+            <Row style={styles.sources}>
               <PlaceButtons
                 onPickOnMap={() => setIsPicking(true)}
                 onPose={place}
                 style={styles.source}
               />
             </Row>
-          </FormScroll>
+          )}
         </Card>
         <BookmarkMap
+          view={view}
           edited={{ ...bookmark, label: typed.label ?? '', icon: icon.value, pose: shownPose }}
           picking={isPicking ? { onPose: place, onEnd: () => setIsPicking(false) } : null}
         />
@@ -107,4 +127,4 @@ export function BookmarkEditor({ bookmark, isNew, onClose }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ source: { flex: 1 } });
+const styles = StyleSheet.create({ sources: { padding: space.sm }, source: { flex: 1 } });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { MapView } from '@/lib/map/view/mapView';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { useBookmarks } from '@/store/bookmarks';
 import { useSession } from '@/store/session';
@@ -11,13 +12,14 @@ import type { Pin } from '../map/layers/PinLayer';
 import { Card } from '../ui/Surfaces';
 
 interface Props {
+  view: MapView;
   /** Drawn as its form has it now, in place of the stored one. */
   edited?: Bookmark;
   picking: Pick<Picking, 'onPose' | 'onEnd'> | null;
   onChoose?(bookmark: Bookmark): void;
 }
 
-export function BookmarkMap({ edited, picking, onChoose }: Props): ReactNode {
+export function BookmarkMap({ view, edited, picking, onChoose }: Props): ReactNode {
   const { mapFrame } = useSession().profile;
   const others = (useBookmarks().data ?? []).filter(({ id }) => id !== edited?.id);
   const pins = bookmarkPins(edited ? [edited, ...others] : others, mapFrame).map((pin): Pin =>
@@ -26,6 +28,7 @@ export function BookmarkMap({ edited, picking, onChoose }: Props): ReactNode {
   return (
     <Card style={styles.card}>
       <PlacesMap
+        view={view}
         pins={pins}
         picking={picking && { ...picking, subject: 'the bookmark', endLabel: 'Cancel' }}
         onPin={(id) => onChoose?.(others.find((bookmark) => bookmark.id === id)!)}

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
+import { createMapView, type MapView } from '@/lib/map/view/mapView';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { newBookmark } from '@/lib/session/bookmarks';
 import { useBookmarks } from '@/store/bookmarks';
@@ -39,11 +40,12 @@ function useHindrance(): string | null {
 }
 
 interface ListProps {
+  view: MapView;
   revealAdded: RevealAdded;
   onEdit(editing: Editing): void;
 }
 
-function BookmarkList({ revealAdded, onEdit }: ListProps): ReactNode {
+function BookmarkList({ view, revealAdded, onEdit }: ListProps): ReactNode {
   const session = useSession();
   const { robot } = session;
   const hindrance = useHindrance();
@@ -112,6 +114,7 @@ function BookmarkList({ revealAdded, onEdit }: ListProps): ReactNode {
           )}
         </Card>
         <BookmarkMap
+          view={view}
           onChoose={edit}
           picking={isPicking ? { onPose: add, onEnd: () => setIsPicking(false) } : null}
         />
@@ -120,12 +123,13 @@ function BookmarkList({ revealAdded, onEdit }: ListProps): ReactNode {
   );
 }
 
-/** The editor takes the list's place. */
+/** The editor takes the list's place, and their maps share one view. */
 export function BookmarksScreen(): ReactNode {
   const [editing, setEditing] = useState<Editing | null>(null);
+  const [view] = useState(createMapView);
   const revealAdded = useRevealAdded(useBookmarks().data?.length);
-  if (!editing) return <BookmarkList revealAdded={revealAdded} onEdit={setEditing} />;
-  return <BookmarkEditor {...editing} onClose={() => setEditing(null)} />;
+  if (!editing) return <BookmarkList view={view} revealAdded={revealAdded} onEdit={setEditing} />;
+  return <BookmarkEditor {...editing} view={view} onClose={() => setEditing(null)} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { distanceM, type Point, type Pose2D } from '@/lib/base/geometry/pose';
+import type { MapView } from '@/lib/map/view/mapView';
 import { size, space, themedStyles } from '@/theme';
 
 import { RobotMap } from '../map/RobotMap';
@@ -24,12 +25,13 @@ interface Props {
   picking: Picking | null;
   onPin?(id: string): void;
   fitPoints?: readonly Point[];
+  view?: MapView;
   /** Layers under the pins. */
   children?: ReactNode;
 }
 
 /** The robot's map with pins that can be tapped, and on which a pose can be picked. */
-export function PlacesMap({ pins, picking, onPin, fitPoints, children }: Props): ReactNode {
+export function PlacesMap({ pins, picking, onPin, fitPoints, view, children }: Props): ReactNode {
   const styles = useStyles();
   const choosePin = (at: Point, reachM: number): void => {
     const [nearest] = pins
@@ -39,7 +41,7 @@ export function PlacesMap({ pins, picking, onPin, fitPoints, children }: Props):
   };
   return (
     <View style={styles.fill}>
-      <RobotMap fitPoints={fitPoints} onPose={picking?.onPose} onPress={choosePin}>
+      <RobotMap view={view} fitPoints={fitPoints} onPose={picking?.onPose} onPress={choosePin}>
         {children}
         <RobotLayer />
         <PinLayer pins={pins} />

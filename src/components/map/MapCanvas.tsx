@@ -6,7 +6,7 @@ import type { Point } from '@/lib/base/geometry/pose';
 import type { Live } from '@/lib/base/live';
 import type { Grid } from '@/lib/map/grid';
 import { createMapTouches, type TouchListener } from '@/lib/map/view/mapTouches';
-import { createMapView } from '@/lib/map/view/mapView';
+import { createMapView, type MapView } from '@/lib/map/view/mapView';
 import { type PoseEstimate, poseOf } from '@/lib/robot/localization/localization';
 import { useMapGreys } from '@/theme/map';
 
@@ -28,6 +28,8 @@ export interface MapCanvasProps extends TouchListener {
   /** As a `CanvasScreen`'s canvas, it keeps clear of the bar, the tools and the stick. */
   isFullScreen?: boolean;
   hidesButtons?: boolean;
+  /** For a canvas that takes another's place, and goes on looking where that one did. */
+  view?: MapView;
   /** Layers, from the bottom up. */
   children?: ReactNode;
 }
@@ -36,7 +38,7 @@ export interface MapCanvasProps extends TouchListener {
 export function MapCanvas(props: MapCanvasProps): ReactNode {
   const { grid, fitPoints = NO_POINTS, estimate, onPose, onPress, children } = props;
   const { isFullScreen = false, hidesButtons = false } = props;
-  const [view] = useState(createMapView);
+  const [view] = useState(() => props.view ?? createMapView());
   const [touches] = useState(() => createMapTouches(view));
   const opening = useStore(view.opening);
   const { insets, corner } = useCanvasFrame(isFullScreen, !hidesButtons);

@@ -14,7 +14,8 @@ const SEGMENTS = [
 
 const HOW_TO_ENTER: Record<MappingMode, string> = {
   mapping: 'The robot is localizing. To map, relaunch Nav2 with slam:=True',
-  localization: 'The robot is mapping. To localize, relaunch Nav2 with map:=MAP.yaml',
+  localization:
+    'The robot is mapping. To localize, save the map, then relaunch Nav2 with map:=MAP.yaml',
 };
 
 interface ModeChoice {

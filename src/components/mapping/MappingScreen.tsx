@@ -1,19 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Save from 'lucide-react-native/icons/save';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
-import { saveMap } from '@/lib/session/savedMaps';
 import { useIsMapLive } from '@/store/map';
-import { useSession } from '@/store/session';
-import { storage } from '@/store/stored';
-import { showToast } from '@/store/toasts';
 
 import { InitialPoseChip } from './InitialPoseChip';
 import { ModeNotice, ModeSwitch, useMappingMode } from './MappingMode';
+import { SaveMapButton } from './SaveMapButton';
 import { SavedMapsPanel } from './SavedMapsPanel';
 import { DriveScreen } from '../control/DriveScreen';
 import { MapNotices, NoMapNotice } from '../map/MapNotices';
@@ -21,29 +16,6 @@ import { RobotMap } from '../map/RobotMap';
 import { PoseLayer } from '../map/layers/PoseLayers';
 import { LaserLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
 import { ToolButton } from '../ui/ToolButton';
-import { askName } from '../ui/overlays/askName';
-
-function SaveMapButton(): ReactNode {
-  const { profile, robot } = useSession();
-  const hasGrid = useStore(robot.map.grid, (grid) => grid !== null);
-  const save = async (name: string): Promise<void> => {
-    const grid = robot.map.grid.getState();
-    if (!grid) throw new Error('No map has been received.');
-    await saveMap(storage(), profile.id, name, grid);
-    showToast({ text: `Saved “${name}” on this device`, tone: 'success' });
-  };
-  const hint =
-    'It is saved on this device, not on the robot. Open it under Maps to export it for Nav2.';
-  return (
-    <ToolButton
-      label="Save map"
-      icon={Save}
-      testID="save-map"
-      disabled={!hasGrid}
-      onPress={() => void askName({ title: 'Save map', hint, save })}
-    />
-  );
-}
 
 export function MappingScreen(): ReactNode {
   const { mode, isSwitching, choose, show } = useMappingMode();

@@ -37,8 +37,8 @@ export function fingerprintOf(grid: Grid): MapFingerprint {
   return { walls };
 }
 
-function hasWallNear(grid: Grid, { x, y }: Point): boolean {
-  const reach = Math.min(MOST_CELLS_ASIDE, Math.round(WALL_TOLERANCE_M / grid.resolution));
+function hasWallNear(grid: Grid, { x, y }: Point, withinM: number): boolean {
+  const reach = Math.min(MOST_CELLS_ASIDE, Math.round(withinM / grid.resolution));
   for (let up = -reach; up <= reach; up++) {
     for (let right = -reach; right <= reach; right++) {
       const point = { x: x + right * grid.resolution, y: y + up * grid.resolution };
@@ -52,7 +52,11 @@ function hasWallNear(grid: Grid, { x, y }: Point): boolean {
  * Whether poses taught on the earlier map still mean the same places: its walls are where they
  * were. A map that has grown under SLAM is the same; one that has shifted or begun afresh is not.
  */
-export function isSameMap(earlier: MapFingerprint, grid: Grid): boolean {
-  const kept = earlier.walls.filter((wall) => hasWallNear(grid, wall));
+export function isSameMap(
+  earlier: MapFingerprint,
+  grid: Grid,
+  withinM = WALL_TOLERANCE_M,
+): boolean {
+  const kept = earlier.walls.filter((wall) => hasWallNear(grid, wall, withinM));
   return kept.length >= earlier.walls.length * LEAST_SHARE_KEPT;
 }

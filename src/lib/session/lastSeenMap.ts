@@ -1,4 +1,8 @@
-/* Each profile keeps the last map that it received, to draw before the next one and offline. */
+/*
+ * Each profile keeps the last map that it received, to draw before the next one and offline. It
+ * may be the only copy, so it joins the saved maps before a different one takes its place.
+ */
+import { keepReplacedMap } from './savedMaps';
 import { logError } from '../base/diagnostics';
 import { profileFolder } from '../base/files';
 import { createLive, type Live } from '../base/live';
@@ -7,12 +11,17 @@ import { runSliced } from '../base/time/slices';
 import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import { isSameGrid } from '../map/cells';
+import { fingerprintOf, isSameMap } from '../map/fingerprint';
 import type { Grid } from '../map/grid';
 import { packGrid, unpackGrid } from '../map/mapFile';
 
 /** A new map is drawn before it is stored, and one that grows under SLAM is stored now and then. */
 const FIRST_WRITE_DELAY_MS = 300;
 const WRITE_GAP_MS = 20_000;
+/** Closing a loop shifts walls, and loses nothing. */
+const LOOP_CLOSURE_M = 0.5;
+/** Two publishers on one topic replace each other's map without end. */
+const MOST_KEPT_PER_SESSION = 20;
 
 export interface ShownMap {
   grid: Grid | null;
@@ -24,7 +33,10 @@ export interface ShownMap {
 
 export interface LastSeenMap {
   shown: Live<ShownMap>;
+  /** The name under which the latest replaced map was saved. */
+  keptAs: Live<string | null>;
   /** Stores a map that was still waiting for its turn. */
+  flush(): void;
   close(): void;
 }
 
@@ -38,13 +50,16 @@ export function openLastSeenMap(
 ): LastSeenMap {
   const { db, files, clock } = storage;
   const shown = createLive<ShownMap>({ grid: null, isLive: false, isLoading: true });
+  const keptAs = createLive<string | null>(null);
+  /** Oldest first. The file is not written over while one of them could not be saved. */
+  const replaced: Grid[] = [];
+  let keptCount = 0;
   let stored: Grid | null = null;
   let cancelWrite: Unsubscribe | null = null;
   let nextWriteAtMs = 0;
 
   const read = async (): Promise<Grid> =>
     runSliced(clock, unpackGrid(await files.read(lastSeenPath(profileId))));
-  // This is only a copy of what the robot holds, so a file that cannot be read counts as none.
   let turn = files
     .list(profileFolder(profileId))
     .then((names) => (names.includes(FILE_NAME) ? read() : null))
@@ -54,11 +69,18 @@ export function openLastSeenMap(
     })
     .then((grid) => {
       stored = grid;
-      if (shown.getState().isLoading) shown.set({ grid, isLive: false, isLoading: false });
+      const live = shown.getState().grid;
+      if (!live) shown.set({ grid, isLive: false, isLoading: false });
+      else if (grid && !isSameMap(fingerprintOf(grid), live)) replaced.unshift(grid);
     });
 
   const writeShown = async (): Promise<void> => {
     const { grid } = shown.getState();
+    while (replaced[0]) {
+      const kept = await keepReplacedMap(storage, profileId, replaced[0]);
+      replaced.shift();
+      if (kept) keptAs.set(kept.name);
+    }
     if (!grid || (stored && isSameGrid(stored, grid))) return;
     await files.write(lastSeenPath(profileId), await runSliced(clock, packGrid(grid)));
     stored = grid;
@@ -66,6 +88,7 @@ export function openLastSeenMap(
     if (!(await findProfile(db, profileId))) await files.removeFolder(profileFolder(profileId));
   };
   const write = (): void => {
+    cancelWrite?.();
     cancelWrite = null;
     nextWriteAtMs = clock.uptimeMs() + WRITE_GAP_MS;
     turn = turn
@@ -73,10 +96,24 @@ export function openLastSeenMap(
       .catch((error: unknown) => logError('storage', 'keep the last map', error));
   };
 
+  const flush = (): void => {
+    if (cancelWrite || replaced.length > 0) write();
+  };
+
   const show = (): void => {
     const grid = feed.grid.getState();
     if (!grid) return;
-    shown.set({ grid, isLive: feed.isConfirmed.getState(), isLoading: false });
+    const before = shown.getState();
+    const isLive = feed.isConfirmed.getState();
+    shown.set({ grid, isLive, isLoading: false });
+    const withinM = before.isLive ? LOOP_CLOSURE_M : undefined;
+    const isReplaced =
+      before.grid && before.grid !== grid && !isSameMap(fingerprintOf(before.grid), grid, withinM);
+    if (before.grid && isReplaced && keptCount++ < MOST_KEPT_PER_SESSION) {
+      replaced.push(before.grid);
+      return write();
+    }
+    if (before.isLive && !isLive) return flush();
     const delayMs = Math.max(FIRST_WRITE_DELAY_MS, nextWriteAtMs - clock.uptimeMs());
     cancelWrite ??= clock.after(delayMs, write);
   };
@@ -85,11 +122,11 @@ export function openLastSeenMap(
 
   return {
     shown,
+    keptAs,
+    flush,
     close() {
       for (const unsubscribe of unsubscribes) unsubscribe();
-      if (!cancelWrite) return;
-      cancelWrite();
-      write();
+      flush();
     },
   };
 }

@@ -11,6 +11,7 @@ import { listMaps, renameMap } from '../db/maps';
 import type { Grid } from '../map/grid';
 
 const filledWith = (value: number) => aGrid(20, 10, () => value);
+const wallAt = (wall: number, height = 10) => aGrid(100, height, (x) => (x === wall ? 100 : 0));
 
 describe('saved maps', () => {
   test('are listed newest first, renamed, and deleted with their files', async () => {
@@ -53,10 +54,60 @@ describe('the last map seen', () => {
   type TestStorage = Awaited<ReturnType<typeof testStorage>>;
   async function connect(storage: TestStorage) {
     const live = createLive<Grid | null>(null);
-    const { shown, close } = openLastSeenMap(storage, 'profile', feedOf(live));
+    const feed = feedOf(live);
+    const { shown, close } = openLastSeenMap(storage, 'profile', feed);
     await storage.clock.advance(0);
-    return { live, close, shown: shown.getState };
+    return { live, close, isConfirmed: feed.isConfirmed, shown: shown.getState };
   }
+  async function receive(storage: TestStorage, ...grids: Grid[]) {
+    const connection = await connect(storage);
+    for (const grid of grids) {
+      connection.live.set(grid);
+      await storage.clock.advance(1000);
+    }
+    return connection;
+  }
+  async function savedGrids(storage: TestStorage) {
+    const maps = await listMaps(storage.db, 'profile');
+    return Promise.all(maps.map((map) => readSavedGrid(storage, map)));
+  }
+
+  test('is stored at once when the link drops', async () => {
+    const storage = await testStorage();
+    (await receive(storage, wallAt(5), wallAt(5, 20))).isConfirmed.set(false);
+    await storage.clock.advance(0);
+    expect((await connect(storage)).shown().grid).toEqual(wallAt(5, 20));
+  });
+
+  test('is saved when a different one replaces it, and not when it grows or closes a loop', async () => {
+    const storage = await testStorage();
+    await receive(storage, wallAt(5), wallAt(5, 20), wallAt(10, 20), wallAt(50));
+    expect(await savedGrids(storage)).toEqual([wallAt(10, 20)]);
+    await receive(storage, wallAt(90));
+    expect(await savedGrids(storage)).toEqual([wallAt(50), wallAt(10, 20)]);
+    openLastSeenMap(storage, 'profile', feedOf(createLive<Grid | null>(wallAt(30))));
+    await storage.clock.advance(1000);
+    expect((await savedGrids(storage))[0]).toEqual(wallAt(90));
+  });
+
+  test('of two floors is saved once each, however often they take turns', async () => {
+    const storage = await testStorage();
+    await receive(storage, ...[5, 50, 5, 50, 5, 50].map((wall) => wallAt(wall)));
+    expect(await savedGrids(storage)).toEqual([wallAt(50), wallAt(5)]);
+  });
+
+  test('is not written over while a full disk keeps it from being saved', async () => {
+    const storage = await testStorage();
+    const { live, close } = await receive(storage, wallAt(5));
+    storage.files.isFull = true;
+    live.set(wallAt(50));
+    await storage.clock.advance(1000);
+    storage.files.isFull = false;
+    expect((await connect(storage)).shown().grid).toEqual(wallAt(5));
+    close();
+    await storage.clock.advance(0);
+    expect(await savedGrids(storage)).toEqual([wallAt(5)]);
+  });
 
   test('is shown on a later connection, as not live, until the robot sends one', async () => {
     const storage = await testStorage();

@@ -1,3 +1,4 @@
+import { logError } from '../base/diagnostics';
 import { profileFolder } from '../base/files';
 import { runSliced } from '../base/time/slices';
 import { deleteEvenIfFull } from '../db/fullDisk';
@@ -10,6 +11,7 @@ import {
   type SavedMap,
 } from '../db/maps';
 import type { Storage } from '../db/storage';
+import { isSameGrid } from '../map/cells';
 import type { Grid } from '../map/grid';
 import { packGrid, unpackGrid } from '../map/mapFile';
 import { freeNameAmong } from '../model/freeName';
@@ -51,6 +53,34 @@ export async function readSavedGrid({ files, clock }: Storage, map: SavedMap): P
     throw new Error("This map's file could not be read.", { cause });
   });
   return runSliced(clock, unpackGrid(file));
+}
+
+/** The newest whose cells pass the test. One that cannot be read is passed over. */
+export async function findSavedGrid(
+  storage: Storage,
+  maps: readonly SavedMap[],
+  isWanted: (grid: Grid) => boolean,
+): Promise<Grid | null> {
+  for (const map of maps) {
+    const grid = await readSavedGrid(storage, map).catch((error: unknown) =>
+      logError('storage', 'read a saved map', error),
+    );
+    if (grid && isWanted(grid)) return grid;
+  }
+  return null;
+}
+
+/** Null where just this map has been saved already. */
+export async function keepReplacedMap(
+  storage: Storage,
+  profileId: string,
+  grid: Grid,
+): Promise<SavedMap | null> {
+  const ofItsSize = (await listMaps(storage.db, profileId)).filter(
+    ({ width, height }) => width === grid.width && height === grid.height,
+  );
+  const twin = await findSavedGrid(storage, ofItsSize, (saved) => isSameGrid(saved, grid));
+  return twin ? null : saveMap(storage, profileId, 'Replaced map', grid);
 }
 
 export function renameSavedMap({ db }: Storage, map: SavedMap, name: string): Promise<void> {

@@ -16,6 +16,8 @@ interface NameRequest {
   title: string;
   hint?: string;
   initial?: string;
+  /** More fields, under the name. */
+  options?: ReactNode;
   /** Where this fails the dialog stays open, with the reason and the typed name. */
   save(name: string): Promise<unknown>;
 }
@@ -23,7 +25,7 @@ interface NameRequest {
 const nameSchema = z.object({ name: labelField('a name') });
 
 function NameDialog(props: NameRequest & { close(isSaved: boolean): void }): ReactNode {
-  const { title, hint, initial = '', save, close } = props;
+  const { title, hint, initial = '', options, save, close } = props;
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { name: initial },
@@ -66,6 +68,7 @@ function NameDialog(props: NameRequest & { close(isSaved: boolean): void }): Rea
         selectTextOnFocus
         onSubmitEditing={submit}
       />
+      {options}
       {hint !== undefined && (
         <Text variant="secondary" tone="second">
           {hint}

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { Checked, Question } from '@/lib/session/checked';
 import { showOverlay } from '@/store/overlays';
 import { attempt, showToast } from '@/store/toasts';
@@ -55,7 +57,7 @@ export async function carryOut(
 }
 
 /** Something that has to be read, such as why an import was refused. */
-export function tell(title: string, message: string): Promise<void> {
+export function tell(title: string, message: string, more?: ReactNode): Promise<void> {
   return showOverlay((close) => (
     <Dialog
       title={title}
@@ -64,6 +66,7 @@ export function tell(title: string, message: string): Promise<void> {
       }
     >
       <Text tone="second">{message}</Text>
+      {more}
     </Dialog>
   ));
 }

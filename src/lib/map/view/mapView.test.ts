@@ -32,6 +32,14 @@ describe('the view', () => {
     expect(late.viewport.getState()).toEqual(now());
   });
 
+  test('zooms out, by button or pinch, only until the map is small', () => {
+    const { view, now } = openView();
+    const fitted = now().pointsPerM;
+    for (let count = 0; count < 20; count++) view.zoom(0.5);
+    view.move({ x: 9, y: 9 }, { x: 9, y: 9 }, 0.01);
+    expect(now().pointsPerM).toBeCloseTo(fitted * 0.4);
+  });
+
   test('takes in a robot that is first seen outside it', () => {
     const { view, now } = openView();
     view.update({ robot: { x: 0, y: 12 } });

@@ -52,6 +52,8 @@ const ROBOT_MARGIN = 16;
 /** Following from further out than this shows nothing of what the robot drives among. */
 const LEAST_FOLLOWING_POINTS_PER_M = 20;
 const BARE_REACH_M = 4;
+/** Zooming out ends where the whole scene is this share of the screen. */
+const LEAST_SHARE_OF_FIT = 0.4;
 const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function widen({ top, right, bottom, left }: Insets, margin: number): Insets {
@@ -119,9 +121,16 @@ export function createMapView(): MapView {
     viewport.set(keepUpWithRobot(next(view)));
   };
 
+  const dragged = (view: Viewport, from: Point, to: Point, factor: number): Viewport => {
+    if (factor >= 1) return drag(view, from, to, factor);
+    const fits = [scene, { ...scene, fitPoints: [] }].map((all) => openingView(view, all));
+    const least = Math.min(...fits.map(({ pointsPerM }) => pointsPerM)) * LEAST_SHARE_OF_FIT;
+    return drag(view, from, to, Math.max(factor, Math.min(1, least / view.pointsPerM)));
+  };
+
   const zoomed = (view: Viewport, factor: number): Viewport => {
     const middle = clearMiddle(view, scene.insets);
-    return drag(view, middle, middle, factor);
+    return dragged(view, middle, middle, factor);
   };
 
   return {
@@ -129,7 +138,7 @@ export function createMapView(): MapView {
     opening,
     mode,
     update,
-    move: (from, to, factor) => change('free', (view) => drag(view, from, to, factor)),
+    move: (from, to, factor) => change('free', (view) => dragged(view, from, to, factor)),
     zoom: (factor) =>
       change(mode.getState() === 'following' ? 'following' : 'free', (view) =>
         zoomed(view, factor),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { MapFeed } from './mapFeed';
+import { callMapSaver } from './mapSaver';
 import { createLive } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
 import { isSameGrid } from '../../map/cells';
@@ -88,5 +89,10 @@ export function createMapFeed(
     cancelGap?.();
     link.off(`fault:${topic}`, fault.set);
   });
-  return { grid, isConfirmed, fault };
+  return {
+    grid,
+    isConfirmed,
+    fault,
+    saveOnRobot: (saver, fileName) => callMapSaver(context, saver, fileName),
+  };
 }

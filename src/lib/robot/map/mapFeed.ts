@@ -1,5 +1,7 @@
+import type { MapSaver } from './mapSaver';
 import type { Live } from '../../base/live';
 import type { Grid } from '../../map/grid';
+import type { Outcome } from '../outcome';
 
 export interface MapFeed {
   /** The latest grid from the robot. Changes twice a second at most, and not for a repeat. */
@@ -8,4 +10,6 @@ export interface MapFeed {
   isConfirmed: Live<boolean>;
   /** Why the latest message could not be used. */
   fault: Live<string | null>;
+  /** A shell may read `fileName`. */
+  saveOnRobot(saver: MapSaver, fileName: string): Promise<Outcome>;
 }
