@@ -107,3 +107,40 @@ test('the stick cancels a goal and drives', async ({ app, startRobot }) => {
   await expect(app.get('goal-status')).toHaveText('Canceled');
   await expect.poll(() => simulator.velocity().linear).toBe(-0.2);
 });
+
+test('a success from afar gives its distance, and a replaced goal is no success', async ({
+  app,
+  startRobot,
+}) => {
+  const { port, simulator } = await startRobot({ world: ROOM, faults: ['false-arrival'] });
+  await app.connect(port);
+  await placeGoal(app, { x: 120, y: 0 });
+  await app.tap('goal-send');
+  await expect(app.get('goal-status')).toHaveText(/^Succeeded, but [\d.]+ m away$/);
+
+  simulator.setFault('false-arrival', false);
+  simulator.settings.speedMps = 0.05;
+  await sendSlowGoal(app);
+  simulator.sendGoal({ ...simulator.pose(), x: -3 });
+  await expect(app.page.getByText(/Another client.*Yours was replaced/)).toBeVisible();
+  await app.tap('goal-cancel');
+  await expect(app.get('goal-status')).toHaveText('Replaced');
+});
+
+test('with no link, Cancel and Stop say that they have not been sent', async ({
+  app,
+  startRobot,
+}) => {
+  const { port, simulator } = await startRobot({ world: ROOM, speedMps: 0.05 });
+  await app.connect(port);
+  await sendSlowGoal(app);
+  simulator.refuseDials();
+  simulator.dropSockets();
+  await expect(app.get('link-notice')).toBeVisible();
+  await app.tap('goal-cancel');
+  await expect(app.get('goal-status')).toHaveText('Cancel not sent');
+  await app.tap('stop');
+  await expect(app.get('stop-notice')).toContainText('has not been sent');
+  await app.tap('stop-drop');
+  await expect(app.get('stop-notice')).toBeHidden();
+});

@@ -20,6 +20,8 @@ interface Entry {
   frame: { id: unknown; socket: number } | null;
   /** The app that sent it was killed before it had stored its id. */
   isForgotten: boolean;
+  /** Its server was killed, so no result will come. */
+  isOrphan?: true;
 }
 
 interface Scene {
@@ -55,8 +57,9 @@ export function goalLedger({ clock, simulator, isMinimal, isOpen, faults }: Scen
 
   const newsMs = () => 2 * simulator.settings.latencyMs + SERVER_MS;
   const isOthers = ({ frame, isForgotten }: Entry) => frame === null || isForgotten;
-  /** The minimal bridge reaches a goal only on the socket that sent it. */
-  const isOutOfReach = ({ frame }: Entry) => isMinimal && (!frame || !isOpen(frame.socket));
+  /** The minimal bridge reaches a goal only on the socket that sent it, and hears only its result. */
+  const isOutOfReach = ({ frame, isOrphan }: Entry) =>
+    isMinimal && (!frame || !isOpen(frame.socket) || isOrphan === true);
   const isTooNew = ({ startedAtMs }: Entry) => clock.uptimeMs() - startedAtMs! <= newsMs();
   const isTheirsToKeep = (entry: Entry) =>
     isOthers(entry) && entry.key !== CONTROLLER && entry.startedAtMs! >= stopPressedAtMs;
@@ -81,6 +84,10 @@ export function goalLedger({ clock, simulator, isMinimal, isOpen, faults }: Scen
     noteStopPressed: () => void (live(), (stopPressedAtMs = clock.uptimeMs())),
     noteKilled(storedKeys: GoalKey[]) {
       for (const entry of entries.values()) entry.isForgotten ||= !storedKeys.includes(entry.key);
+    },
+    noteNavigatorKilled() {
+      const isNavigation = (key: GoalKey) => typeof key === 'number' || key.includes('navigate');
+      for (const entry of live()) if (isNavigation(entry.key)) entry.isOrphan = true;
     },
     noteStopped() {
       for (const entry of live().filter((each) => !isTooNew(each))) {

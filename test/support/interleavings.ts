@@ -216,7 +216,11 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
     freeze: impair(simulator.freeze),
     slowAccept: () => void (simulator.settings.acceptMs = 2000),
     abortNavigator: simulator.nav2.abortNavigator,
-    restartNavigator: () => (simulator.nav2.killNavigator(), simulator.nav2.restartNavigator()),
+    restartNavigator() {
+      ledger.noteNavigatorKilled();
+      simulator.nav2.killNavigator();
+      simulator.nav2.restartNavigator();
+    },
     othersGoal(amount) {
       const pose = nextPose(amount > 0 ? 11 : -11);
       ledger.noteOthers(pose.y);
