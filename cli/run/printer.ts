@@ -38,7 +38,7 @@ export function createPrinter(isJson: boolean): Printer {
   }
 
   function follow(session: Session): void {
-    const { runner, profile, storage } = session;
+    const { runner, routes, storage } = session;
     let last = { place: '', atMs: 0 };
     const look = (): void => {
       const run = unfinishedRun(session);
@@ -51,7 +51,7 @@ export function createPrinter(isJson: boolean): Printer {
       const activity = runner.activity.getState();
       const { fraction, leftMs } = forecast(
         run,
-        outlookOf(run, profile.maxLinear),
+        outlookOf(run, routes.travel.getState()),
         activity,
         runner.now(),
       );

@@ -6,6 +6,7 @@ import { summaryOf } from '@/lib/mission/history/totals';
 import type { StepActivity } from '@/lib/mission/progress/activity';
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
 import { outlookWords, placeInRun, type RunLine } from '@/lib/mission/progress/runLine';
+import type { Travel } from '@/lib/mission/progress/travel';
 import type { LiveRun } from '@/lib/mission/runner/runner';
 import { isUnfinished } from '@/lib/mission/state';
 import type { RunSummary } from '@/lib/model/runSummary';
@@ -39,18 +40,22 @@ export function useRunNow(periodMs: number): number {
   return now;
 }
 
+export function useTravel(): Travel {
+  return useStore(useSession().routes.travel);
+}
+
 /** Renders its component about three times a second, so keep that small. */
 export function useRunProgress(run: LiveRun): {
   line: RunLine;
   fraction: number;
   summary: RunSummary;
 } {
-  const { profile } = useSession();
+  const travel = useTravel();
   const activity = useStepActivity();
   const now = useRunNow(1000);
   const timeOfDay = useNow(1000);
   // These go through every step, so they are kept between ticks.
-  const outlook = useMemo(() => outlookOf(run, profile.maxLinear), [run, profile.maxLinear]);
+  const outlook = useMemo(() => outlookOf(run, travel), [run, travel]);
   const place = useMemo(() => placeInRun(run), [run]);
   const summary = useMemo(() => summaryOf(run), [run]);
   const { fraction, leftMs } = forecast(run, outlook, activity, now);

@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { visitsOfLap } from '@/lib/mission/history/visits';
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
+import { uncheckedTravel } from '@/lib/mission/progress/travel';
 import type { MissionStep } from '@/lib/model/mission';
 import { seededRandom } from '@/lib/sim/random';
 import { findRound, findStart } from '@/lib/sim/world/places';
@@ -99,7 +100,7 @@ describe.skipIf(!hasSamples)('a round of 40 waypoints on willow_garage', () => {
       const { run, runner, clock } = scene;
       const { leftMs } = forecast(
         run,
-        outlookOf(run, 0.2),
+        outlookOf(run, uncheckedTravel(0.2)),
         runner.activity.getState(),
         clock.now(),
       );

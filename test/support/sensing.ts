@@ -60,7 +60,7 @@ export function sensingRig(
     goal,
     discovery,
     localization,
-    sensors: createSensors(context, { localization, goal }),
+    sensors: createSensors(context, { localization, goal, planner: { wasJustAsked: () => false } }),
     estimate: localization.estimate.getState,
     close: () => closing.abort(),
     sendTf: (...transforms: unknown[]) => link.emitMessage('/tf', { transforms }),

@@ -1,3 +1,4 @@
+import { systemClock } from '@/lib/base/time/clock';
 import { checkRun, type ReadRequest, unfinishedRun } from '@/lib/session/startRun';
 import { showOverlay } from '@/store/overlays';
 import { type Session, useSession } from '@/store/session';
@@ -6,15 +7,19 @@ import { attempt, showToast } from '@/store/toasts';
 import { PreflightDialog } from './PreflightDialog';
 import { openRun } from './openRun';
 
+/** A quicker preflight needs no word. */
+const QUIET_MS = 1200;
+
 let isStarting = false;
 
 async function startRun(session: Session, read: ReadRequest): Promise<void> {
   let missionName = '';
+  const cancelNote = systemClock.after(QUIET_MS, () => showToast({ text: 'Checking the route…' }));
   const checked = await checkRun(session, async () => {
     const request = await read();
     missionName = request?.mission.name ?? '';
     return request;
-  });
+  }).finally(cancelNote);
   if (checked.kind === 'refused') {
     const other = unfinishedRun(session);
     const link = other ? { label: 'Show', onPress: () => openRun(other.plan.id) } : undefined;
@@ -37,7 +42,7 @@ export function useStartRun(): (read: ReadRequest) => void {
   return (read) => startOnce(session, read);
 }
 
-/** The preflight can take a second, in which a second tap must not queue a second run. */
+/** The preflight takes a moment, in which a second tap must not queue a second run. */
 function startOnce(session: Session, read: ReadRequest): void {
   if (isStarting) return;
   isStarting = true;

@@ -1,18 +1,23 @@
 import { createCamera } from './camera/createCamera';
 import { createConnection } from './connection';
 import { createDiscovery } from './discovery/createDiscovery';
+import { listenTo } from './listening';
 import { createLocalization } from './localization/createLocalization';
 import { createMapFeed } from './map/createMapFeed';
 import { createMotion } from './motion/createMotion';
 import type { PendingMotion } from './motion/motion';
+import { createPlanner } from './planner';
 import type { PartContext, Robot } from './robot';
 import { createSensors } from './sensors/createSensors';
+import { createTrouble } from './trouble';
 import { createLive } from '../base/live';
 import type { Dial } from '../base/socket';
 import type { Clock } from '../base/time/clock';
 import { BridgeLink } from '../link/bridgeLink';
 import { bridgeUrl } from '../model/address';
-import type { RobotProfile } from '../model/profile';
+import { inNamespace, type RobotProfile } from '../model/profile';
+
+const LISTEN_GAP_MS = 100;
 
 export interface RobotOptions {
   profile: RobotProfile;
@@ -35,6 +40,7 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
   const discovery = createDiscovery(context);
   const localization = createLocalization(context, { discovery });
   const motion = createMotion(context, { discovery, localization, isInForeground, pending });
+  const planner = createPlanner(context, { discovery, motion });
 
   async function close(): Promise<PendingMotion | null> {
     await motion.windDown();
@@ -49,9 +55,17 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
     discovery,
     motion,
     localization,
-    sensors: createSensors(context, { localization, goal: motion.goal }),
+    sensors: createSensors(context, { localization, goal: motion.goal, planner }),
     map: createMapFeed(context, discovery),
     camera: createCamera(context, { discovery, localization }),
+    planner,
+    trouble: createTrouble(context, { localization, motion }),
+    listen: (topic, type, onMessage) =>
+      listenTo(
+        context,
+        { topic: inNamespace(profile, topic), type, delivery: 'stream', throttleMs: LISTEN_GAP_MS },
+        onMessage,
+      ),
     isInForeground,
     setInForeground(isNow) {
       const hasReturned = isNow && !isInForeground.getState();

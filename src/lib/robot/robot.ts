@@ -1,6 +1,6 @@
 import type { Connection } from './connection';
 import type { Live } from '../base/live';
-import type { Clock } from '../base/time/clock';
+import type { Clock, Unsubscribe } from '../base/time/clock';
 import type { RobotLink } from '../link/robotLink';
 import type { RobotProfile } from '../model/profile';
 import type { Camera } from './camera/camera';
@@ -8,7 +8,9 @@ import type { Discovery } from './discovery/discovery';
 import type { Localization } from './localization/localization';
 import type { MapFeed } from './map/mapFeed';
 import type { Motion, PendingMotion } from './motion/motion';
+import type { Planner } from './planner';
 import type { Sensors } from './sensors/sensors';
+import type { Trouble } from './trouble';
 
 /** One robot in the app's terms. It starts connecting when it is created. */
 export interface Robot {
@@ -20,6 +22,10 @@ export interface Robot {
   discovery: Discovery;
   map: MapFeed;
   camera: Camera;
+  planner: Planner;
+  trouble: Trouble;
+  /** Any topic, by its name within the namespace. At most ten messages a second arrive. */
+  listen(topic: string, type: string | null, onMessage: (message: unknown) => void): Unsubscribe;
   isInForeground: Live<boolean>;
   /** Leaving the foreground zeroes the stick, and returning retries the link. */
   setInForeground(isInForeground: boolean): void;

@@ -10,6 +10,7 @@ import { createPhotographer } from '../capture/createPhotographer';
 import type { Imaging } from '../capture/imaging';
 import type { Photographer } from '../capture/photographer';
 import type { Storage } from '../db/storage';
+import { createRouteChecker, type RouteChecker } from '../mission/preflight/routeCheck';
 import { createRunner } from '../mission/runner/createRunner';
 import type { Runner } from '../mission/runner/runner';
 import type { RobotProfile } from '../model/profile';
@@ -37,6 +38,7 @@ export interface Session {
   robot: Robot;
   photographer: Photographer;
   runner: Runner;
+  routes: RouteChecker;
   /** The robot's live map, else the last one seen. */
   map: Live<ShownMap>;
   busy: Live<Busy | null>;
@@ -97,6 +99,7 @@ export function createSession(
     robot,
     photographer,
     runner,
+    routes: createRouteChecker(robot),
     map: lastSeenMap.shown,
     busy,
     health,

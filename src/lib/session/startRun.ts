@@ -19,7 +19,7 @@ export function unfinishedRun({ runner }: Session): LiveRun | null {
 
 /** Its questions are the preflight's notices, which are asked together. */
 export async function checkRun(session: Session, read: ReadRequest): Promise<CheckedRun> {
-  const { robot, storage, runner } = session;
+  const { robot, runner } = session;
   const other = unfinishedRun(session);
   if (other) return refused(`${other.plan.mission.name} is not finished. One run goes at a time.`);
   let isCalledOff = false;
@@ -27,7 +27,7 @@ export async function checkRun(session: Session, read: ReadRequest): Promise<Che
   try {
     const request = await read();
     if (!request) return refused('This mission has been deleted.');
-    const notices = await runPreflight(robot, storage, request);
+    const notices = await runPreflight(session, request);
     if (isCalledOff) return refused('The run was called off before it began.');
     return ready(notices, () => runner.start(request));
   } finally {

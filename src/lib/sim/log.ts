@@ -8,6 +8,8 @@ interface Entries {
   velocities: { topic: string; linear: number; angular: number };
   /** Those of clients, rejected ones too. `pose` is set for navigation goals. */
   goals: { action: string; args: unknown; pose: Pose2D | null };
+  /** Goals that move nothing, such as the planner's. */
+  questions: { action: string; args: unknown; pose: Pose2D | null };
   goalEnds: { action: string; status: number };
   cancels: { action: string };
   /** Calls to the robot's own services: not rosapi's, and not cancels. */
@@ -34,6 +36,7 @@ export class Recorder {
   readonly log: Log = {
     velocities: [],
     goals: [],
+    questions: [],
     goalEnds: [],
     cancels: [],
     calls: [],

@@ -24,6 +24,7 @@ const titles = (changes: Partial<PreflightFacts>) =>
     freeBytes: null,
     mover: 'nobody',
     deleted: [],
+    unreachable: [],
     ...changes,
   }).map(({ title }) => title);
 

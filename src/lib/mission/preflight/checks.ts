@@ -16,6 +16,8 @@ import type { Battery } from '../../robot/sensors/sensors';
 export interface PreflightFacts {
   /** Those that the run will come to. */
   steps: readonly MissionStep[];
+  /** Those to which Nav2's planner has found no route. */
+  unreachable: readonly StepOf<'waypoint'>[];
   profile: RobotProfile;
   isFirstRun: boolean;
   estimate: PoseEstimate;
@@ -129,6 +131,20 @@ function driverFindings({ mover }: PreflightFacts): Finding[] {
   return [mover === 'externalGoal' && { title: 'Someone else is driving', hint }];
 }
 
+/** A round that skips what it cannot reach is still worth starting, also with nobody to ask. */
+function routeNotice({ unreachable, grid }: PreflightFacts): PreflightNotice[] {
+  const cutOff = unreachable.filter(({ pose }) => !grid || cellAt(grid, pose) === 'free');
+  if (cutOff.length === 0) return [];
+  const endsRun = cutOff.some(({ onFailure }) => onFailure === 'stop');
+  return [
+    {
+      kind: endsRun ? 'warning' : 'note',
+      title: `No route to ${firstFew(cutOff.map(stepTitle))}`,
+      hint: `Nav2 finds no way there now. Unless that clears, the run ${endsRun ? 'will end there' : 'will try, and go on'}.`,
+    },
+  ];
+}
+
 function deletedNote({ deleted }: PreflightFacts): PreflightNotice[] {
   const hint = 'No longer in the mission.';
   return deleted.length > 0
@@ -146,5 +162,10 @@ export function preflightNotices(facts: PreflightFacts): PreflightNotice[] {
   const warnings = [driverFindings, navigationFindings, nameFindings, supplyFindings]
     .flatMap((check) => check(facts))
     .flatMap((finding): PreflightNotice[] => (finding ? [{ kind: 'warning', ...finding }] : []));
-  return [...warnings, ...deletedNote(facts), ...(facts.isFirstRun ? [FIRST_RUN_NOTE] : [])];
+  return [
+    ...warnings,
+    ...routeNotice(facts),
+    ...deletedNote(facts),
+    ...(facts.isFirstRun ? [FIRST_RUN_NOTE] : []),
+  ];
 }

@@ -1,10 +1,13 @@
 import { type PreflightNotice, preflightNotices } from './checks';
+import { isUnreachable, type RouteChecker } from './routeCheck';
+import { withDeadline } from '../../base/time/waiting';
 import { findRunPlan } from '../../db/runRecords';
 import { findLastRun, listRuns } from '../../db/runs';
 import type { Storage } from '../../db/storage';
 import type { MapFingerprint } from '../../map/fingerprint';
+import type { StepOf } from '../../model/mission';
 import type { Robot } from '../../robot/robot';
-import { type RunRequest, stepsAhead } from '../plan';
+import { isLooping, type RunRequest, stepsAhead } from '../plan';
 
 async function lastRunMap(
   { db }: Storage,
@@ -14,12 +17,35 @@ async function lastRunMap(
   return (lastRun && (await findRunPlan(db, lastRun.id)))?.map ?? null;
 }
 
-/** Takes about a second at most. With nothing to say, the run can start without a question. */
+/** Legs that the planner has not come to by then are guessed, and asked for before the next run. */
+const ROUTE_CHECK_MS = 5000;
+
+interface PreflightParts {
+  robot: Robot;
+  storage: Storage;
+  routes: RouteChecker;
+}
+
+async function unreachableOf(
+  { storage, routes }: PreflightParts,
+  request: RunRequest,
+): Promise<StepOf<'waypoint'>[]> {
+  const waypoints = stepsAhead(request).filter((step) => step.type === 'waypoint');
+  const route = { poses: waypoints.map(({ pose }) => pose), loop: isLooping(request) };
+  const legs = await withDeadline(
+    storage.clock,
+    { timeoutMs: ROUTE_CHECK_MS, signals: [] },
+    (signal) => routes.check(route, { signal }),
+  );
+  return waypoints.filter((_, index) => isUnreachable(legs, index));
+}
+
+/** Takes a few seconds at most. With nothing to say, the run can start without a question. */
 export async function runPreflight(
-  robot: Robot,
-  storage: Storage,
+  parts: PreflightParts,
   request: RunRequest,
 ): Promise<PreflightNotice[]> {
+  const { robot, storage } = parts;
   const { profile, discovery } = robot;
   const steps = stepsAhead(request);
   const navigates = steps.some(({ type }) => type === 'waypoint');
@@ -30,8 +56,10 @@ export async function runPreflight(
     listRuns(storage.db, { profileId: profile.id }, 1),
     lastRunMap(storage, request.missionId),
   ]);
+  const unreachable = navigates ? await unreachableOf(parts, request) : [];
   return preflightNotices({
     steps,
+    unreachable,
     profile,
     catalog,
     isNavigationActive: navigatorState === 'unknown' ? null : navigatorState === 'active',

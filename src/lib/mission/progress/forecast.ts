@@ -1,17 +1,17 @@
 /* How much of a lap is done, and how long the rest should take. */
 import { activityOfStep, fractionOf, isLeg, type StepActivity } from './activity';
 import { type StepTimes, usualMs } from './stepTimes';
-import { distanceM, type Point } from '../../base/geometry/pose';
+import { checkedLeg, legGuess, type Travel } from './travel';
+import type { Point } from '../../base/geometry/pose';
 import type { MissionStep } from '../../model/mission';
 import type { LiveRun } from '../runner/runner';
 import { kindOf } from '../steps/kinds';
 
-/** A route between two points is this much longer than the straight line, as a rule. */
-const DETOUR = 1.25;
-const UNKNOWN_LEG_M = 5;
+/** The speed that is assumed counts as this many metres, against those that have been timed. */
+const ASSUMED_PACE_M = 5;
 const PACE_KNOWN_AFTER_M = 2;
 
-/** A step's expected time: what is known of it, and the straight metres that no run has timed. */
+/** A step's expected time: what is known of it, and the metres of route that no run has timed. */
 interface Work {
   knownMs: number;
   untimedM: number;
@@ -21,9 +21,9 @@ interface Work {
 export interface Outlook {
   current: Work;
   later: Work;
-  /** The time for each straight metre between waypoints, once some legs have been timed. */
-  paceMsPerM: number | null;
-  speedMps: number;
+  paceMsPerM: number;
+  /** Nothing but the profile's limit for the stick stands behind the pace. */
+  isPaceBlind: boolean;
   /** Shares of the lap, weighed once for the whole run so that the bar never falls back. */
   doneShare: number;
   currentShare: number;
@@ -34,17 +34,23 @@ const NO_WORK: Work = { knownMs: 0, untimedM: 0 };
 function workOf(
   steps: readonly (MissionStep | null)[],
   times: StepTimes,
+  travel: Travel,
   start: Point | null,
 ): Work[] {
   let from = start;
   return steps.map((step) => {
     if (!step) return NO_WORK;
     const usual = usualMs(times, step, from);
-    const knownMs = usual ?? kindOf(step).guessMs(step);
-    if (step.type !== 'waypoint') return { knownMs, untimedM: 0 };
-    const legM = from ? distanceM(from, step.pose) : UNKNOWN_LEG_M;
+    if (step.type !== 'waypoint')
+      return { knownMs: usual ?? kindOf(step).guessMs(step), untimedM: 0 };
+    if (from && checkedLeg(travel, from, step.pose)?.kind === 'unreachable') {
+      return { knownMs: kindOf(step).guessMs(step) * (step.retries + 1), untimedM: 0 };
+    }
+    const { routeM, extraMs } = legGuess(travel, from, step.pose);
     from = step.pose;
-    return { knownMs, untimedM: usual === null ? legM : 0 };
+    return usual === null
+      ? { knownMs: extraMs, untimedM: routeM }
+      : { knownMs: usual, untimedM: 0 };
   });
 }
 
@@ -57,35 +63,46 @@ function total(works: readonly Work[]): Work {
 
 const timeOf = (work: Work, paceMsPerM: number): number =>
   work.knownMs + work.untimedM * paceMsPerM;
-const paceAt = (speedMps: number): number => (DETOUR * 1000) / speedMps;
 
-function measuredPace({ plan, times }: LiveRun): number | null {
-  let travelMs = 0;
-  let straightM = 0;
+function paceOf(
+  { plan, times }: LiveRun,
+  travel: Travel,
+): Pick<Outlook, 'paceMsPerM' | 'isPaceBlind'> {
+  let drivenMs = 0;
+  let drivenM = 0;
   for (const step of plan.mission.steps) {
     for (const { leg, durationMs } of times.get(step.id) ?? []) {
       if (!leg) continue;
-      travelMs += Math.max(durationMs / 2, durationMs - kindOf(step).guessMs(step));
-      straightM += distanceM(leg.from, leg.to);
+      const { routeM, extraMs } = legGuess(travel, leg.from, leg.to);
+      drivenMs += Math.max(durationMs / 2, durationMs - extraMs);
+      drivenM += routeM;
     }
   }
-  return straightM >= PACE_KNOWN_AFTER_M ? travelMs / straightM : null;
+  const isMeasured = drivenM >= PACE_KNOWN_AFTER_M;
+  const assumedM = isMeasured && !travel.isSpeedKnown ? 0 : ASSUMED_PACE_M;
+  return {
+    paceMsPerM: (drivenMs + (assumedM * 1000) / travel.speedMps) / (drivenM + assumedM),
+    isPaceBlind: !isMeasured && !travel.isSpeedKnown,
+  };
 }
 
-/** `speedMps` is assumed until the robot has been seen to drive. */
-export function outlookOf(run: LiveRun, speedMps: number): Outlook {
+export function outlookOf(run: LiveRun, travel: Travel): Outlook {
   const { plan, state } = run;
   const steps = plan.mission.steps.map((step, index) => (state.results[index] ? step : null));
-  const [current = NO_WORK, ...later] = workOf(steps.slice(state.index), run.times, state.restPose);
-  const weights = workOf(steps, run.earlierTimes, null);
+  const [current = NO_WORK, ...later] = workOf(
+    steps.slice(state.index),
+    run.times,
+    travel,
+    state.restPose,
+  );
+  const weights = workOf(steps, run.earlierTimes, travel, null);
   const weigh = (start: number, end: number): number =>
-    timeOf(total(weights.slice(start, end)), paceAt(speedMps));
+    timeOf(total(weights.slice(start, end)), 1000 / travel.speedMps);
   const lapWeight = Math.max(1, weigh(0, steps.length));
   return {
     current,
     later: total(later),
-    paceMsPerM: measuredPace(run),
-    speedMps,
+    ...paceOf(run, travel),
     doneShare: weigh(0, state.index) / lapWeight,
     currentShare: weigh(state.index, state.index + 1) / lapWeight,
   };
@@ -106,14 +123,18 @@ export function forecast(
   const { attempt } = run.state;
   const activity = activityOfStep(run, liveActivity);
   const leg = isLeg(activity) ? activity : null;
-  const paceMsPerM = outlook.paceMsPerM ?? paceAt(leg?.speedMps ?? outlook.speedMps);
+  const paceMsPerM =
+    outlook.isPaceBlind && leg?.speedMps ? 1000 / leg.speedMps : outlook.paceMsPerM;
   const stepFraction = fractionOf(activity, now) ?? 0;
   const expectedMs = timeOf(outlook.current, paceMsPerM);
   const elapsedMs = attempt && !attempt.isReturn ? Math.max(0, now - attempt.startedAt) : 0;
 
   function currentLeftMs(): number {
     if (leg?.distanceM && outlook.current.untimedM > 0) {
-      return outlook.current.knownMs * (1 - stepFraction) + (leg.distanceM * paceMsPerM) / DETOUR;
+      // Until Nav2 has a plan, the distance is the straight line.
+      const leftM =
+        stepFraction > 0 ? leg.distanceM : Math.max(leg.distanceM, outlook.current.untimedM);
+      return outlook.current.knownMs * (1 - stepFraction) + leftM * paceMsPerM;
     }
     const isMeasured = stepFraction > 0 || Boolean(leg?.distanceM);
     return isMeasured ? expectedMs * (1 - stepFraction) : Math.max(0, expectedMs - elapsedMs);

@@ -7,13 +7,14 @@ import { ScriptedRun } from '@test/support/scriptedRun';
 import { attentionFor } from './attention';
 import { forecast, outlookOf } from './forecast';
 import { lineWords, outlookWords, placeInRun } from './runLine';
+import { uncheckedTravel } from './travel';
 import { formatTimeOfDay } from '../../base/text';
 
 const waypoint = (label: string, x: number) =>
   aStep('waypoint', { label, pose: aPose(x, 0), onFailure: 'skip' });
 
 const forecastOf = ({ run, runner, clock }: ScriptedRun) =>
-  forecast(run, outlookOf(run, 0.25), runner.activity.getState(), clock.now());
+  forecast(run, outlookOf(run, uncheckedTravel(0.25)), runner.activity.getState(), clock.now());
 
 function lineOf(scene: ScriptedRun) {
   const { run, runner, clock } = scene;

@@ -40,7 +40,7 @@ export interface StepKind<Step extends MissionStep = MissionStep> {
   /** Its timeout stands still while the run is paused. Other kinds time themselves. */
   isTimedByRun: boolean;
   canMoveRobot: boolean;
-  /** How long it takes, where no earlier run says. A waypoint's travel comes on top. */
+  /** How long it takes, where no earlier run says. For a waypoint, where it has no route. */
   guessMs(step: Step): number;
   perform(step: Step, context: StepContext): Promise<AttemptOutcome>;
   /** Picks up an attempt from before a restart, and sends nothing. */

@@ -13,7 +13,8 @@ import { createLegTracker } from '../progress/legTracker';
 
 /** Progress is sampled, so that Nav2's 100 messages a second do not each reach the screen. */
 const SAMPLE_PERIOD_MS = 500;
-const TURNING_GUESS_MS = 4000;
+/** Nav2's stock recoveries take this long to give up on a goal with no route. */
+const GIVING_UP_MS = 18_000;
 /** A camera that still shows at the waypoint what it showed from here has frozen. */
 const GLANCE_FROM_M = 1;
 
@@ -95,7 +96,7 @@ export const waypointKind: StepKind<StepOf<'waypoint'>> = {
   isRepeatable: true,
   isTimedByRun: true,
   canMoveRobot: true,
-  guessMs: () => TURNING_GUESS_MS,
+  guessMs: () => GIVING_UP_MS,
   perform: (step, context) =>
     travel(step, context, (request) => context.robot.motion.navigate(request)),
   rejoin: (step, context) =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { readCruisingSpeed } from './cruisingSpeed';
 import {
   type Catalog,
   type Discovery,
@@ -109,6 +110,10 @@ export function createDiscovery(context: PartContext): Discovery {
     hasListener: (topic) => askBriefly(anyoneListensTo(inFull(topic))),
     lifecycleState,
     navigatorState,
+    cruisingSpeedMps: () =>
+      readCruisingSpeed(questions, (name) =>
+        catalog.getState().services?.includes(inFull(name)) ? inFull(name) : null,
+      ),
     async requestMappingMode(mode) {
       const service = inFull(MODE_SERVICE);
       const isListed = (await refresh()).services?.includes(service);

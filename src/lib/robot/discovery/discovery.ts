@@ -31,6 +31,8 @@ export interface Discovery {
   lifecycleState(node: string): Promise<LifecycleState>;
   /** An inactive navigator rejects every goal. */
   navigatorState(): Promise<LifecycleState>;
+  /** The top speed that Nav2's parameters allow. */
+  cruisingSpeedMps(): Promise<number | null>;
   /** Of a message, a service's request or an action's goal, by its full type. */
   messageFields(type: string): Promise<MessageField[] | null>;
   mappingMode: Live<MappingMode | null>;

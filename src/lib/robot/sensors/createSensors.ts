@@ -5,15 +5,24 @@ import type { Sensors } from './sensors';
 import type { Live } from '../../base/live';
 import type { FramedLocalization } from '../localization/createLocalization';
 import type { NavGoal } from '../motion/motion';
+import type { Planner } from '../planner';
 import type { PartContext } from '../robot';
 
 export function createSensors(
   context: PartContext,
-  { localization, goal }: { localization: FramedLocalization; goal: Live<NavGoal | null> },
+  {
+    localization,
+    goal,
+    planner,
+  }: {
+    localization: FramedLocalization;
+    goal: Live<NavGoal | null>;
+    planner: Pick<Planner, 'wasJustAsked'>;
+  },
 ): Sensors {
   return {
     ...followLaser(context, localization),
-    plan: followPlan(context, localization, goal),
+    plan: followPlan(context, localization, goal, planner),
     battery: followBattery(context),
   };
 }

@@ -9,6 +9,7 @@ import { listenTo } from '../listening';
 import type { FramedLocalization } from '../localization/createLocalization';
 import { poseOf } from '../localization/localization';
 import type { NavGoal } from '../motion/motion';
+import type { Planner } from '../planner';
 import type { PartContext } from '../robot';
 
 const THROTTLE_MS = 1900;
@@ -25,6 +26,7 @@ export function followPlan(
   context: PartContext,
   { frames, estimate }: FramedLocalization,
   goal: Live<NavGoal | null>,
+  planner: Pick<Planner, 'wasJustAsked'>,
 ): Live<readonly Point[]> {
   const { profile, clock, closed } = context;
   const plan = createExpiring<readonly Point[]>(context, []);
@@ -65,7 +67,8 @@ export function followPlan(
   const pace = { throttleMs: THROTTLE_MS, mostBytesPerSec: MOST_BYTES_PER_SEC, hurries };
   listenTo(context, { topic, type: PATH_TYPE, delivery: 'bulk', ...pace }, (message) => {
     const hasGoal = isUnderWay(goal.getState());
-    if (!hasGoal && clock.uptimeMs() - goalEndedAtMs < LATE_PLAN_MS) return;
+    const isLate = clock.uptimeMs() - goalEndedAtMs < LATE_PLAN_MS;
+    if (!hasGoal && (isLate || planner.wasJustAsked())) return;
     const { data: path } = pathSchema.safeParse(message);
     const frame = path && frames.onMap(path.header.frame_id || profile.mapFrame, null);
     if (!path || !frame) return;

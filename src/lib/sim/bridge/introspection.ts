@@ -1,11 +1,12 @@
 /* The services that tell a client about the robot (rosapi) and about the bridge itself. */
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { SimContext } from '../context';
 import type { BridgeTraits } from './kinds';
 import type { TopicHub } from './topicHub';
 import { type Service, service } from '../graph/graph';
 import { type InterfaceKind, INTERFACES, typedefsOf } from '../graph/interfaces';
+import { getParameters } from '../graph/parameters';
 import { fields, nothing, text } from '../graph/schemas';
 import { MANAGED_NODES } from '../nav2/lifecycle';
 
@@ -22,34 +23,12 @@ const BRIDGE_NODE = '/rosbridge_websocket';
 
 const isHidden = (name: string): boolean => name.includes('/_action/');
 
-function parameterValue(value: boolean | number): object {
-  const isFlag = typeof value === 'boolean';
-  return {
-    type: isFlag ? 1 : 2,
-    bool_value: value === true,
-    integer_value: isFlag ? 0 : value,
-    double_value: 0,
-    string_value: '',
-    byte_array_value: [],
-    bool_array_value: [],
-    integer_array_value: [],
-    double_array_value: [],
-    string_array_value: [],
-  };
-}
-
 function parameterService(bridge: Introspected): Service {
-  const request = fields({ names: z.array(z.string()).default([]) });
-  return service('rcl_interfaces/srv/GetParameters', request, ({ names }, respond) => {
-    const parameters = new Map<string, boolean | number>([
-      ['send_action_goals_in_new_thread', !bridge.isBlocking],
-      ['call_services_in_new_thread', !bridge.isBlocking],
-      ['max_message_size', bridge.maxMessageBytes],
-    ]);
-    // One unknown name empties the whole answer.
-    const known = names.every((name) => parameters.has(name)) ? names : [];
-    respond({ values: known.map((name) => parameterValue(parameters.get(name)!)) });
-  });
+  return getParameters(() => ({
+    send_action_goals_in_new_thread: !bridge.isBlocking,
+    call_services_in_new_thread: !bridge.isBlocking,
+    max_message_size: { integer: bridge.maxMessageBytes },
+  }));
 }
 
 export function introspectionServices(bridge: Introspected): Map<string, Service> {

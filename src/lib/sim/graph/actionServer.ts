@@ -33,6 +33,8 @@ export interface ActionSpec<Args> {
   feedbackHz?(): number;
   /** How long an ended goal stays listed, where that is not the navigator's time. */
   memoryMs?: number;
+  /** Its goals move nothing, and are logged apart. */
+  isQuestion?: boolean;
 }
 
 /** A goal that one of the robot's servers has given another. Neither way of leaving it reports back. */
@@ -106,7 +108,11 @@ export class ActionServer<Args> implements Action {
     if (reading.error !== undefined) return reading.error;
     const goal = this.goals.create(reading.value, client, 'client');
     const pose = this.spec.target?.(goal.args) ?? null;
-    recorder.add('goals', { action: this.spec.name, args: given, pose });
+    recorder.add(this.spec.isQuestion ? 'questions' : 'goals', {
+      action: this.spec.name,
+      args: given,
+      pose,
+    });
     const acceptMs = faults.has('slow-accept') ? SLOW_ACCEPT_MS : settings.acceptMs;
     this.later(acceptMs, () => this.accept(goal));
     return () => this.later(CANCEL_MS, () => this.cancel(goal.uuid));
@@ -256,7 +262,7 @@ export class ActionServer<Args> implements Action {
     if (isRunning) this.stopRunning();
     const status = goal.status === STATUS.canceling ? STATUS.canceled : outcome;
     this.goals.setStatus(goal, status);
-    if (goal.owner === 'client')
+    if (goal.owner === 'client' && !this.spec.isQuestion)
       this.context.recorder.add('goalEnds', { action: this.spec.name, status });
     const values = { ...this.spec.result(errorCode, status === STATUS.succeeded), ...known };
     goal.client.onResult(status, values, errorCode);

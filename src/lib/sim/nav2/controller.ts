@@ -6,6 +6,7 @@ import { errorFields, nav2Action, type Nav2Parts } from './parts';
 import { lengthM } from './route';
 import { ActionServer } from '../graph/actionServer';
 import { header, stampOf } from '../graph/messages';
+import { getParameters, listParameters } from '../graph/parameters';
 import { fields, flag, path, poseStamped, targetOf, text } from '../graph/schemas';
 import { sampleOf } from '../graph/topic';
 import { type Plan, planRoute } from '../world/planner';
@@ -35,11 +36,20 @@ export function plan(parts: Nav2Parts, from: Pose2D, to: Pose2D): Plan {
   return found;
 }
 
+export function serveControllerParameters({ context: { graph, settings } }: Nav2Parts): void {
+  const read = (): Record<string, { double: number }> => ({
+    'FollowPath.desired_linear_vel': { double: settings.speedMps },
+  });
+  graph.services.add('/controller_server/list_parameters', listParameters(read));
+  graph.services.add('/controller_server/get_parameters', getParameters(read));
+}
+
 export function servePlanner(parts: Nav2Parts): ActionServer<unknown> {
   const { context, base, planTopic } = parts;
   const goal = fields({ goal: poseStamped, start: poseStamped, planner_id: text, use_start: flag });
   return new ActionServer(context, {
     ...nav2Action(parts, '/compute_path_to_pose', 'ComputePathToPose'),
+    isQuestion: true,
     goal,
     result: (errorCode) => ({
       path: { header: header(stampOf(0), ''), poses: [] },

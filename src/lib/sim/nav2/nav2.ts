@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../base/time/clock';
 import type { SimContext } from '../context';
 import { seededRandom } from '../random';
 import { serveBehaviors } from './behaviors';
-import { serveController, servePlanner } from './controller';
+import { serveController, serveControllerParameters, servePlanner } from './controller';
 import { serveLocalCostmap } from './costmap';
 import { Dock, serveNav2Docking, serveTurtleBotDocking } from './docking';
 import { Lifecycle } from './lifecycle';
@@ -64,6 +64,7 @@ export function serveNav2(
   const parts: Nav2Parts = { ...robot, context, smoother, lifecycle, rosout, planTopic };
   serveVelocityTopics(parts);
   serveLocalCostmap(parts);
+  serveControllerParameters(parts);
   recorder.on('initialPoses', () => lifecycle.noticePose());
 
   const controller = serveController(parts, random);

@@ -1,0 +1,101 @@
+/* Asks Nav2's planner for each leg of a mission, and remembers the answers for this connection. */
+import { type Point, type Pose2D } from '../../base/geometry/pose';
+import { createLive, type Live } from '../../base/live';
+import { poseOf } from '../../robot/localization/localization';
+import type { Robot } from '../../robot/robot';
+import {
+  type CheckedLeg,
+  checkedLeg,
+  type Travel,
+  uncheckedTravel,
+  withLeg,
+} from '../progress/travel';
+
+export interface Route {
+  /** In the order that they are driven to. */
+  poses: readonly Pose2D[];
+  loop: boolean;
+}
+
+export interface RouteLeg {
+  /** Into the route's poses. */
+  index: number;
+  /** Null for the first leg of a robot that is not localized. */
+  from: Pose2D | null;
+  to: Pose2D;
+  /** Null where the planner has not said. */
+  answer: CheckedLeg['answer'] | null;
+}
+
+interface CheckOptions {
+  signal: AbortSignal;
+  /** Asks again for the legs that were found before. */
+  isFresh?: boolean;
+  onProgress?(fraction: number): Promise<void>;
+}
+
+export interface RouteChecker {
+  travel: Live<Travel>;
+  /** Ends early, with what it has, once the robot is under way or the signal aborts. */
+  check(route: Route, options: CheckOptions): Promise<RouteLeg[]>;
+}
+
+function orderOf({ poses, loop }: Route): [index: number, to: Pose2D][] {
+  const once = [...poses.entries()];
+  return loop && once.length > 1 ? [...once, ...once.slice(0, 1)] : once;
+}
+
+/** The leg after a waypoint that cannot be reached begins where the robot would still be. */
+export function legsOf(travel: Travel, route: Route, start: Pose2D | null): RouteLeg[] {
+  let from = start;
+  return orderOf(route).map(([index, to]) => {
+    const leg = { index, from, to, answer: from && checkedLeg(travel, from, to) };
+    if (leg.answer?.kind !== 'unreachable') from = to;
+    return leg;
+  });
+}
+
+export function isUnreachable(legs: readonly RouteLeg[], index: number): boolean {
+  return legs[index]?.answer?.kind === 'unreachable';
+}
+
+export function createRouteChecker(robot: Robot): RouteChecker {
+  const { planner, discovery, localization, map, profile } = robot;
+  const travel = createLive(uncheckedTravel(profile.maxLinear));
+  let plannedOn = map.grid.getState();
+
+  async function check(
+    route: Route,
+    { signal, isFresh, onProgress }: CheckOptions,
+  ): Promise<RouteLeg[]> {
+    const speedMps = await discovery.cruisingSpeedMps();
+    if (speedMps) travel.set({ ...travel.getState(), speedMps, isSpeedKnown: true });
+    const grid = map.grid.getState();
+    if (isFresh || grid !== plannedOn) travel.set({ ...travel.getState(), legs: new Map() });
+    plannedOn = grid;
+
+    const start = poseOf(localization.estimate.getState());
+    const order = orderOf(route);
+    let from = start;
+    // The planner may end a route beside a blocked waypoint, and could not set out from inside it.
+    let restsAt: Point | undefined;
+    for (const [done, [, to]] of order.entries()) {
+      if (signal.aborted || planner.refusal()) break;
+      await onProgress?.(done / order.length);
+      const known = from && checkedLeg(travel.getState(), from, to);
+      const answer =
+        from && known?.kind !== 'found'
+          ? await planner.findRoute({ ...from, ...restsAt }, to, signal)
+          : known;
+      if (from && answer && answer.kind !== 'unknown' && answer !== known) {
+        travel.set(withLeg(travel.getState(), to, { from, answer }));
+      }
+      if (answer?.kind === 'unreachable') continue;
+      from = to;
+      restsAt = answer?.kind === 'found' ? answer.points.at(-1) : undefined;
+    }
+    return legsOf(travel.getState(), route, start);
+  }
+
+  return { travel, check };
+}
