@@ -21,6 +21,7 @@ export const aBookmark = (changes: Partial<Bookmark> = {}): Bookmark => ({
   label: 'Dock',
   icon: 'charger',
   pose: aPose(1, 2),
+  home: null,
   createdAt: 0,
   ...changes,
 });
@@ -58,6 +59,7 @@ export const aMission = (steps: MissionStep[], changes: Partial<Mission> = {}): 
   name: 'Patrol',
   loop: false,
   carryOnAfterLinkLoss: false,
+  usesHome: true,
   updatedAt: 0,
   steps,
   ...changes,

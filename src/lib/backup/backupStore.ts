@@ -4,7 +4,7 @@ import { type Backup, readBackup, refuseOversizedBackup, writeBackup } from './b
 import { archiveFile } from './writeArchive';
 import { crc32 } from '../base/bytes/crc32';
 import { type IncomingFile, type OutgoingFile, safeFileName, wholeFile } from '../base/files';
-import { listBookmarks, putBookmark, relinkWaypoints } from '../db/bookmarks';
+import { listBookmarks, putBookmark, putHome, relinkWaypoints } from '../db/bookmarks';
 import { IN_LIST, type SqlReader, type SqlWriter } from '../db/database';
 import { listMissions, putMission } from '../db/missions';
 import { listProfiles, putProfile } from '../db/profiles';
@@ -95,6 +95,8 @@ async function putBackup(sql: SqlWriter, backup: Identified, now: number): Promi
   await putProfile(sql, profile);
   for (const bookmark of bookmarks)
     await putBookmark(sql, { ...bookmark, profileId, createdAt: now });
+  const home = bookmarks.find((bookmark) => bookmark.home);
+  await putHome(sql, profileId, home?.home ? { bookmarkId: home.id, role: home.home } : null);
   for (const mission of missions) await putMission(sql, { ...mission, profileId, updatedAt: now });
   await relinkWaypoints(sql, profileId);
   return profile;

@@ -159,7 +159,16 @@ function newSteps(
 }
 
 function emptyMission(profileId: string, { id, name }: TeachSession['mission']): Mission {
-  return { id, profileId, name, loop: false, carryOnAfterLinkLoss: false, updatedAt: 0, steps: [] };
+  return {
+    id,
+    profileId,
+    name,
+    loop: false,
+    carryOnAfterLinkLoss: false,
+    usesHome: true,
+    updatedAt: 0,
+    steps: [],
+  };
 }
 
 /** A later capture on the same camera may follow a step that turns it, so a frame serves the first. */

@@ -6,21 +6,40 @@ import { jsonColumn, parseRows } from './parseStored';
 import { type Bookmark, bookmarkContentSchema } from '../model/bookmark';
 import { measuredPoseSchema } from '../model/fields';
 import { freeName } from '../model/freeName';
+import { type HomeRole, homeRoleSchema } from '../model/home';
 import type { Mission, MissionStep, StepOf } from '../model/mission';
 
 const rowSchema = bookmarkContentSchema.extend({
   id: z.string(),
   profileId: z.string(),
   pose: jsonColumn(measuredPoseSchema),
+  home: jsonColumn(homeRoleSchema).nullable(),
   createdAt: z.number(),
 });
 
+/** An import can bring a second Home. The one that was here first stays Home. */
 export async function listBookmarks(sql: SqlReader, profileId: string): Promise<Bookmark[]> {
-  const query = `SELECT id, profile_id AS profileId, label, icon, pose, created_at AS createdAt
+  const query = `SELECT id, profile_id AS profileId, label, icon, pose, created_at AS createdAt,
+      iif(rowid = (SELECT min(rowid) FROM bookmarks WHERE profile_id = ? AND home IS NOT NULL),
+        home, NULL) AS home
     FROM bookmarks WHERE profile_id = ? ORDER BY created_at, rowid`;
-  return parseRows('bookmark', rowSchema, await sql.all(query, [profileId]));
+  return parseRows('bookmark', rowSchema, await sql.all(query, [profileId, profileId]));
 }
 
+/** Null leaves the robot without a Home. */
+export async function putHome(
+  sql: SqlWriter,
+  profileId: string,
+  home: { bookmarkId: string; role: HomeRole } | null,
+): Promise<void> {
+  await sql.run('UPDATE bookmarks SET home = iif(id = ?, ?, NULL) WHERE profile_id = ?', [
+    home && home.bookmarkId,
+    home && JSON.stringify(home.role),
+    profileId,
+  ]);
+}
+
+/** Leaves it Home or not, as it was. */
 export function putBookmark(sql: SqlWriter, bookmark: Bookmark): Promise<void> {
   const { id, profileId, label, icon, pose, createdAt } = bookmark;
   return sql.run(
@@ -90,6 +109,7 @@ export function saveBookmark(db: Database, wanted: Bookmark): Promise<Bookmark> 
 export function deleteBookmark(db: Database, bookmark: Bookmark): Promise<void> {
   return db.write(['bookmarks', 'missions'], async (sql) => {
     await rewriteWaypoints(sql, bookmark, (step) => ({ ...step, bookmarkId: null }));
+    if (bookmark.home) await putHome(sql, bookmark.profileId, null);
     await sql.run('DELETE FROM bookmarks WHERE id = ?', [bookmark.id]);
   });
 }

@@ -5,7 +5,7 @@ import { flagColumn, jsonColumn, parseRows } from './parseStored';
 import { type Mission, stepSchema } from '../model/mission';
 
 const SELECT = `SELECT id, profile_id AS profileId, name, loop, steps, updated_at AS updatedAt,
-  carry_on_after_link_loss AS carryOnAfterLinkLoss FROM missions`;
+  carry_on_after_link_loss AS carryOnAfterLinkLoss, uses_home AS usesHome FROM missions`;
 
 const rowSchema = z.object({
   id: z.string(),
@@ -13,6 +13,7 @@ const rowSchema = z.object({
   name: z.string(),
   loop: flagColumn,
   carryOnAfterLinkLoss: flagColumn,
+  usesHome: flagColumn,
   updatedAt: z.number(),
   steps: jsonColumn(z.array(stepSchema)),
 });
@@ -52,10 +53,10 @@ export async function findMission(sql: SqlReader, id: string): Promise<Mission |
 export function putMission(sql: SqlWriter, mission: Mission): Promise<void> {
   return sql.run(
     `INSERT INTO missions
-       (id, profile_id, name, loop, carry_on_after_link_loss, updated_at, step_count, steps)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+       (id, profile_id, name, loop, carry_on_after_link_loss, uses_home, updated_at, step_count, steps)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET
-       name = excluded.name, loop = excluded.loop,
+       name = excluded.name, loop = excluded.loop, uses_home = excluded.uses_home,
        carry_on_after_link_loss = excluded.carry_on_after_link_loss,
        updated_at = excluded.updated_at, step_count = excluded.step_count, steps = excluded.steps`,
     [
@@ -64,6 +65,7 @@ export function putMission(sql: SqlWriter, mission: Mission): Promise<void> {
       mission.name,
       Number(mission.loop),
       Number(mission.carryOnAfterLinkLoss),
+      Number(mission.usesHome),
       mission.updatedAt,
       mission.steps.length,
       JSON.stringify(mission.steps),

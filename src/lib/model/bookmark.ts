@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { labelField, poseSchema } from './fields';
+import { homeRoleSchema } from './home';
 
 export const BOOKMARK_ICONS = [
   'pin',
@@ -19,6 +20,8 @@ export const bookmarkContentSchema = z.object({
   label: labelField('a label'),
   icon: z.enum(BOOKMARK_ICONS),
   pose: poseSchema,
+  /** Set on one bookmark of a robot at most. */
+  home: homeRoleSchema.nullable().default(null),
 });
 
 export type BookmarkContent = z.output<typeof bookmarkContentSchema>;

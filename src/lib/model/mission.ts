@@ -83,6 +83,8 @@ export const missionContentSchema = z.object({
   name: labelField('a name'),
   loop: z.boolean(),
   carryOnAfterLinkLoss: z.boolean(),
+  /** Its runs leave the dock, mind the battery and end at Home, where the robot has one. */
+  usesHome: z.boolean().default(true),
   steps: z
     .array(stepSchema)
     .min(1, 'Add at least one step')

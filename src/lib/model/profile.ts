@@ -57,6 +57,13 @@ export const profileSettingsSchema = z
     footprintRadius: numberField({ min: 0.01, max: 5, unit: 'm' }),
     /** How far from a goal the robot may stand, and still have reached it. */
     arrivalToleranceM: numberField({ min: 0.05, max: 100, unit: 'm' }).default(1),
+    /** Below the first, a run goes Home. It leaves the dock again at the second. */
+    lowBatteryPercent: numberField({ min: 0, max: 90, unit: '%', isWhole: true }).default(25),
+    chargedPercent: numberField({ min: 10, max: 100, unit: '%', isWhole: true }).default(80),
+  })
+  .refine(({ lowBatteryPercent, chargedPercent }) => chargedPercent >= lowBatteryPercent + 10, {
+    path: ['chargedPercent'],
+    message: 'Enter a level at least 10 above the low one',
   })
   .transform(({ host: typedAddress, ...settings }) => ({ ...settings, ...typedAddress }));
 
@@ -93,6 +100,8 @@ export const STOCK_NAV2_SETTINGS: ProfileSettings = {
   maxAngular: 0.8,
   footprintRadius: 0.22,
   arrivalToleranceM: 1,
+  lowBatteryPercent: 25,
+  chargedPercent: 80,
 };
 
 /** The name as the robot knows it. One that already starts with the namespace, or with `//`, is not put under it. */

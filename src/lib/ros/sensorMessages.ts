@@ -57,7 +57,8 @@ export function pathPoints(poses: readonly unknown[], place: Placement): Point[]
   return points;
 }
 
-const POWER_SUPPLY_STATUS_CHARGING = 1;
+/** Charging, and full: a robot that has finished charging is still on its cable. */
+const PLUGGED_IN_STATUSES = [1, 4];
 
 export const batterySchema = z
   .object({
@@ -68,5 +69,5 @@ export const batterySchema = z
   .transform(({ percentage, voltage, power_supply_status: status }) => ({
     charge: percentage,
     volts: voltage,
-    isCharging: status === POWER_SUPPLY_STATUS_CHARGING,
+    isCharging: PLUGGED_IN_STATUSES.includes(status),
   }));

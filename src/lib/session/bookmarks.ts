@@ -11,7 +11,15 @@ import type { MissionStep } from '../model/mission';
 /** Not stored yet, and without a label. */
 export function newBookmark({ profile, storage }: Session, pose: Pose2D): Bookmark {
   const createdAt = storage.clock.now();
-  return { id: storage.newId(), profileId: profile.id, label: '', icon: 'pin', pose, createdAt };
+  return {
+    id: storage.newId(),
+    profileId: profile.id,
+    label: '',
+    icon: 'pin',
+    pose,
+    home: null,
+    createdAt,
+  };
 }
 
 /** Gives it as it is stored, where its label may have been numbered. */

@@ -90,6 +90,7 @@ export function demoContent(newId: () => string, now: number): DemoContent {
     label,
     icon,
     pose: WAREHOUSE_PLACES[name],
+    home: null,
     createdAt: now,
   });
   const gauges = [
@@ -134,6 +135,7 @@ export function demoContent(newId: () => string, now: number): DemoContent {
       name: 'Gauge round',
       loop: false,
       carryOnAfterLinkLoss: false,
+      usesHome: true,
       steps,
       updatedAt: now,
     },

@@ -5,6 +5,7 @@ import { PROFILE_TABLES } from './v1/profileTables';
 import { RUN_TABLES } from './v1/runTables';
 import { DRAFT_TABLES } from './v2/draftTables';
 import { freezeRuns } from './v2/freezeRuns/freezeRuns';
+import { HOME_TABLES } from './v2/homeTables';
 import { IMPORT_TABLES } from './v2/importTables';
 import { PHOTO_TABLES_V2 } from './v2/photoTables';
 import { READING_TABLES } from './v2/readingTables';
@@ -19,5 +20,13 @@ export type Migration = readonly MigrationPart[];
 /** Entry n takes the schema from version n to n + 1. A released entry never changes. */
 export const MIGRATIONS: readonly Migration[] = [
   [PROFILE_TABLES, MAP_TABLES, RUN_TABLES, PHOTO_TABLES],
-  [DRAFT_TABLES, PHOTO_TABLES_V2, READING_TABLES, RUN_RECORD_TABLES, freezeRuns, IMPORT_TABLES],
+  [
+    DRAFT_TABLES,
+    PHOTO_TABLES_V2,
+    READING_TABLES,
+    RUN_RECORD_TABLES,
+    freezeRuns,
+    IMPORT_TABLES,
+    HOME_TABLES,
+  ],
 ];

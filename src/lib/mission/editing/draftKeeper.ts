@@ -27,7 +27,12 @@ const stepDraftSchema = z
   })
   .transform((step) => ({ ...newStep(step.type, step.id), ...step }) as StepDraft);
 
-const settings = { name: z.string(), loop: z.boolean(), carryOnAfterLinkLoss: z.boolean() };
+const settings = {
+  name: z.string(),
+  loop: z.boolean(),
+  carryOnAfterLinkLoss: z.boolean(),
+  usesHome: z.boolean().default(true),
+};
 
 const rowSchema = z
   .object({

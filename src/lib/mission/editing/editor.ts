@@ -203,13 +203,13 @@ export async function openEditor(
     },
     async testRequest() {
       const { draft, base, openId } = now();
-      const { carryOnAfterLinkLoss } = draft;
+      const { carryOnAfterLinkLoss, usesHome } = draft;
       if (openId === null || !(await checkOpenStep())) return null;
       const name = nameFault(draft.name) === undefined ? draft.name.trim() : 'New mission';
       const finished = draft.steps.flatMap((step) => checkStep(step).step ?? []);
       return {
         missionId: base === EMPTY_MISSION ? null : key.id,
-        mission: { name, loop: false, carryOnAfterLinkLoss, steps: finished },
+        mission: { name, loop: false, carryOnAfterLinkLoss, usesHome, steps: finished },
         scope: { kind: 'oneStep', stepId: openId },
       };
     },

@@ -17,6 +17,7 @@ export const EMPTY_MISSION: MissionContent = {
   name: '',
   loop: false,
   carryOnAfterLinkLoss: false,
+  usesHome: true,
   steps: [],
 };
 
@@ -36,6 +37,7 @@ export function hasChanges(draft: MissionDraft, base: MissionContent): boolean {
     draft.name.trim() !== base.name ||
     draft.loop !== base.loop ||
     draft.carryOnAfterLinkLoss !== base.carryOnAfterLinkLoss ||
+    draft.usesHome !== base.usesHome ||
     draft.steps.length !== base.steps.length ||
     draft.steps.some((step, index) => !meansTheSame(step, base.steps[index]))
   );
@@ -69,8 +71,8 @@ export function mergeStored({ draft, base }: Edits, stored: MissionContent): Mis
     { ...base, steps: [] },
     { ...stored, steps: [] },
   );
-  const { name, loop, carryOnAfterLinkLoss } = settings;
-  return { name, loop, carryOnAfterLinkLoss, steps: [...kept, ...added] };
+  const { name, loop, carryOnAfterLinkLoss, usesHome } = settings;
+  return { name, loop, carryOnAfterLinkLoss, usesHome, steps: [...kept, ...added] };
 }
 
 /** A waypoint lies where its bookmark is now, and becomes a fixed pose where that is gone. */

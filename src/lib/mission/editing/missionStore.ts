@@ -42,7 +42,15 @@ export function copyMission(storage: Storage, id: string, profileId: string): Pr
           label,
           theirs.map((other) => other.label),
         );
-        twin = { id: newId(), profileId, label: freeLabel, icon, pose, createdAt: clock.now() };
+        twin = {
+          id: newId(),
+          profileId,
+          label: freeLabel,
+          icon,
+          pose,
+          home: null,
+          createdAt: clock.now(),
+        };
         theirs.push(twin);
         await putBookmark(sql, twin);
       }
