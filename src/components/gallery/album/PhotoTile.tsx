@@ -44,7 +44,8 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
   const colors = useColors();
   const { title, when } = captionOf(photo, isByCapture);
   const marks = marksOf(observation, shownAs).map(({ words }) => words);
-  const label = [title, when, reading, ...marks, verdict === 'ok' && VERDICT_WORDS.ok, note];
+  // It ends with the visible words in their order, which voice control goes by.
+  const label = [verdict === 'ok' && VERDICT_WORDS.ok, ...marks, title, reading, note, when];
   return (
     <Touchable
       testID="gallery-photo"
