@@ -31,24 +31,23 @@ async function scene(options: Parameters<typeof sessionRig>[0] = {}, ...more: Mi
   await deleteProfile(computer.sessions.storage, aProfile().id);
   const file = picked(await bytesOf(await exportProfile(phone.sessions.storage, aProfile())));
   const archives: Buffer[] = [];
-  const run = (changes: Partial<FileRun> = {}) =>
-    computer.clock.advanceThrough(
-      runFromFile(computer.sessions, {
-        file,
-        missionName: mission.name,
-        address: {},
-        accepted: [],
-        signal: new AbortController().signal,
-        onStart() {},
-        deliver: async ({ archive }) => void archives.push(await bytesOf(archive)),
-        ...changes,
-      }),
-      HOUR_MS,
-    );
+  const begin = (changes: Partial<FileRun> = {}) =>
+    runFromFile(computer.sessions, {
+      file,
+      missionName: mission.name,
+      address: {},
+      accepted: [],
+      signal: new AbortController().signal,
+      onStart() {},
+      deliver: async ({ archive }) => void archives.push(await bytesOf(archive)),
+      ...changes,
+    });
+  const run = (changes?: Partial<FileRun>) =>
+    computer.clock.advanceThrough(begin(changes), HOUR_MS);
   const midway = (action: () => unknown) => ({
     onStart: () => void computer.clock.after(1500, action),
   });
-  return { ...computer, phone, mission, archives, run, midway };
+  return { ...computer, computer, phone, mission, archives, begin, run, midway };
 }
 
 test.each(['jazzy', 'minimal'] as const)(
@@ -108,7 +107,7 @@ test("a preflight's warning holds it back until it is accepted", async () => {
   expect(await run({ accepted: [title] })).toMatchObject({ summary: { stepsNotDone: 1 } });
 });
 
-test("a phone's Stop ends it", async () => {
+test("a phone's Stop calls it off, or ends it", async () => {
   const { run, midway, simulator, clock } = await scene();
   const other = createRobot({
     profile: aProfile(),
@@ -116,6 +115,9 @@ test("a phone's Stop ends it", async () => {
     clock,
     installId: 'phone',
   });
+  await clock.advance(3000);
+  clock.after(1500, () => other.motion.stop());
+  expect(await run()).toMatchObject({ message: 'It was called off before it began.' });
   expect(await run(midway(() => other.motion.stop()))).toMatchObject({
     summary: { endCode: 'remoteStop' },
     faults: [],
@@ -152,4 +154,16 @@ test('a Stop that cannot be delivered is said, and results that could not be wri
   simulator.refuseDials(false);
   expect(await run()).toMatchObject({ summary: { status: 'succeeded' } });
   expect(archives).toHaveLength(2);
+});
+
+test("the next run cancels a killed run's goal before it sends its own", async () => {
+  const { begin, run, computer, simulator, clock, archives } = await scene({ speedMps: 0.05 });
+  void begin();
+  await clock.advance(6000);
+  await computer.restart(1000);
+  expect(simulator.liveGoals()).toHaveLength(1);
+  const stillLive: number[] = [];
+  const result = await run({ onStart: () => void stillLive.push(simulator.liveGoals().length) });
+  expect(result).toMatchObject({ summary: { status: 'succeeded' } });
+  expect([stillLive, archives.length, simulator.log.goals.length]).toEqual([[0], 2, 2]);
 });

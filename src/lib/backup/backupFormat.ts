@@ -100,9 +100,10 @@ function readJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    const advice = text.trimStart().startsWith('{')
-      ? 'It is cut short, or has a bracket, comma or quote out of place.'
-      : 'For waypoints in YAML or CSV, use Import in the mission editor.';
+    const advice =
+      text.trimStart().startsWith('{') || text.includes(FORMAT)
+        ? 'It is cut short, or has a comment, bracket, comma or quote out of place.'
+        : 'For waypoints in YAML or CSV, use Import in the mission editor.';
     throw new Error(`This file is not valid JSON. ${advice}`, { cause });
   }
 }

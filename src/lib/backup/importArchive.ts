@@ -19,6 +19,8 @@ import { filesOf, isRecordTable, type RecordTable } from '../db/robotRows';
 import type { Storage } from '../db/storage';
 import type { RobotProfile } from '../model/profile';
 
+/** A browser spends most of a file's time waiting for another process. */
+const FILES_AT_ONCE = 8;
 const FILES_PER_REMOVAL = 200;
 /** Of the bar, where there are files to copy. */
 const FILES_SHARE = 0.8;
@@ -107,9 +109,14 @@ export async function carryOutImport(
   const filesShare = newFiles.length > 0 ? FILES_SHARE : 0;
   try {
     await noteIncomingFiles(db, newFiles);
-    for (const [index, path] of newFiles.entries()) {
-      await onProgress?.((filesShare * index) / newFiles.length);
-      await files.write(path, await archive.readFile(archive.files.get(path)!));
+    for (let start = 0; start < newFiles.length; start += FILES_AT_ONCE) {
+      await onProgress?.((filesShare * start) / newFiles.length);
+      const copies = newFiles
+        .slice(start, start + FILES_AT_ONCE)
+        .map(async (path) => files.write(path, await archive.readFile(archive.files.get(path)!)));
+      // After a failure, none may still be on its way when the files are taken back.
+      await Promise.allSettled(copies);
+      await Promise.all(copies);
     }
     const profile = await db.write(RECORD_KINDS, async (sql) => {
       const merge = startMerge(sql, profileId, differences === 'replace');

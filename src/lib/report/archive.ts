@@ -1,13 +1,13 @@
 /* Photos on their way out: the originals in a ZIP with a CSV, or one by itself. */
-import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { strToU8 } from 'fflate';
 
 import { fileStamp, isStray, photoFileName } from './photoWords';
 import { piecesOf, readPhotoFile } from './pieces';
 import { readRunReport, reportFileName } from './runReport';
 import { type TableRow, writeTable } from './table';
 import { type OutgoingFile, wholeFile } from '../base/files';
-import { clamp } from '../base/geometry/pose';
 import { formatBytes } from '../base/text';
+import { writeZip } from '../base/zip/writeZip';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
 import type { Storage } from '../db/storage';
 import type { CapturedImage } from '../model/photo';
@@ -16,9 +16,6 @@ import { observe } from '../readings/observations';
 /** What every ZIP reader takes, with room for the CSV and the headers. */
 const MOST_PHOTOS = 65_000;
 const MOST_BYTES = 3.9 * 1024 ** 3;
-/** `unzip` garbles the UTF-8 name of an entry that says it was made on DOS, as is the default. */
-const UNIX_FILE = { os: 3, attrs: 0o100644 * 2 ** 16 };
-const ZIP_DATES = [Date.UTC(1980, 0, 2), Date.UTC(2099, 0, 1)] as const;
 
 function refuseOversize(photos: readonly CapturedImage[]): void {
   const byteCount = photos.reduce((sum, photo) => sum + photo.byteCount, 0);
@@ -54,27 +51,9 @@ function archive(
     name,
     mimeType: 'application/zip',
     async writeTo(append) {
-      const made: Uint8Array[] = [];
-      const zip = new Zip((error, bytes) => {
-        if (error) throw error;
-        made.push(bytes);
+      const zip = writeZip(async (bytes) => {
+        for (const piece of piecesOf(bytes)) await append(piece);
       });
-      const flush = async (): Promise<void> => {
-        for (const bytes of made.splice(0)) await append(bytes);
-      };
-      const add = async (path: string, bytes: Uint8Array, madeAt: number): Promise<void> => {
-        // Stored as they are: pictures are compressed already.
-        const entry = new ZipPassThrough(path);
-        entry.mtime = clamp(madeAt, ...ZIP_DATES);
-        Object.assign(entry, UNIX_FILE);
-        zip.add(entry);
-        for (const piece of piecesOf(bytes)) {
-          entry.push(piece);
-          await flush();
-        }
-        entry.push(new Uint8Array(), true);
-      };
-
       const pathOf = createNamer(hasLapFolders);
       const paths = new Map<string, string>();
       for (const photo of photos) {
@@ -82,11 +61,10 @@ function archive(
         if (!bytes) continue;
         const path = pathOf(photo);
         paths.set(photo.id, path);
-        await add(path, bytes, photo.takenAt);
+        await zip.add(path, bytes, { at: photo.takenAt });
       }
-      await add('photos.csv', strToU8(writeTable(rows, paths)), clock.now());
-      zip.end();
-      await flush();
+      await zip.add('photos.csv', strToU8(writeTable(rows, paths)), { at: clock.now() });
+      await zip.end();
     },
   };
 }

@@ -17,6 +17,7 @@ import { listMissionSummaries } from '../db/missions';
 import { findRunSummary, findUnfinishedRun } from '../db/runs';
 import type { Storage } from '../db/storage';
 import { summaryOf } from '../mission/history/totals';
+import { type CallOff, onCallOff } from '../mission/runner/callOff';
 import { type Address, hostAndPort } from '../model/address';
 import { profileSettingsSchema, type RobotProfile } from '../model/profile';
 import type { RunSummary } from '../model/runSummary';
@@ -118,23 +119,33 @@ async function getReady(session: Session, signal: AbortSignal): Promise<void> {
   ]);
 }
 
+/** Gives the reason where that fails. A later run tries again, and is not held up by it. */
 async function deliverResults(
   { storage, keyValues }: Sessions,
   { deliver }: FileRun,
   summary: RunSummary,
   isLeftOver: boolean,
-): Promise<void> {
+): Promise<string | null> {
   const name = `${safeFileName(summary.missionName)} ${fileStamp(summary.startedAt)}`;
   const archive = archiveFile(storage, name, {
     profileId: summary.profileId,
     runIds: [summary.id],
   });
-  await deliver({ summary, isLeftOver, archive, makeReport: () => runPage(storage, summary.id) });
-  await keyValues.removeItem(UNDELIVERED_KEY);
+  try {
+    await deliver({ summary, isLeftOver, archive, makeReport: () => runPage(storage, summary.id) });
+    await keyValues.removeItem(UNDELIVERED_KEY);
+    return null;
+  } catch (error) {
+    return `The results of ${name} could not be written: ${errorWords(error)}`;
+  }
 }
 
 /** Ending it cancels the goal that it left on the robot. */
-async function closeKilledRun(sessions: Sessions, session: Session, run: FileRun): Promise<void> {
+async function closeKilledRun(
+  sessions: Sessions,
+  session: Session,
+  run: FileRun,
+): Promise<string | null> {
   const { runner, storage, profile } = session;
   const unfinished = await findUnfinishedRun(storage.db, profile.id);
   if (unfinished) {
@@ -149,10 +160,13 @@ async function closeKilledRun(sessions: Sessions, session: Session, run: FileRun
   }
   const runId = unfinished?.id ?? (await sessions.keyValues.getItem(UNDELIVERED_KEY));
   const summary = runId === null ? null : await findRunSummary(storage.db, runId);
-  if (summary) await deliverResults(sessions, run, summary, true);
+  return summary && deliverResults(sessions, run, summary, true);
 }
 
-async function start(sessions: Sessions, run: FileRun): Promise<Session> {
+async function start(
+  sessions: Sessions,
+  run: FileRun,
+): Promise<{ session: Session; earlierLoss: string | null }> {
   const { storage } = sessions;
   const { accepted, signal } = run;
   const { profile, missionIds } = await adopt(storage, run.file);
@@ -163,12 +177,15 @@ async function start(sessions: Sessions, run: FileRun): Promise<Session> {
   );
   await sessions.switchTo(atAddress(profile, run.address));
   const session = sessions.current.getState()!;
-  await closeKilledRun(sessions, session, run);
+  const callOffs: CallOff[] = [];
+  const stopListening = onCallOff(session.robot, (cause) => callOffs.push(cause));
+  const earlierLoss = await closeKilledRun(sessions, session, run);
   await getReady(session, signal);
-  if (signal.aborted) throw new Error('It was called off before it began.');
+  stopListening();
+  if (signal.aborted || callOffs.length > 0) throw new Error('It was called off before it began.');
   const result = await startUnattended(session, { missionId, accepted, signal });
   if (result.kind === 'refused') throw new Error(result.message);
-  return session;
+  return { session, earlierLoss };
 }
 
 /** Gives the reason where the robot was not seen to stop. */
@@ -187,13 +204,12 @@ async function seeThrough(session: Session, signal: AbortSignal): Promise<string
 
 /** Never rejects, and leaves no session open. */
 export async function runFromFile(sessions: Sessions, run: FileRun): Promise<FileRunResult> {
-  let session: Session;
-  try {
-    session = await start(sessions, run);
-  } catch (error) {
+  const started = await start(sessions, run).catch(errorWords);
+  if (typeof started === 'string') {
     await sessions.switchTo(null);
-    return { kind: 'notStarted', message: errorWords(error) };
+    return { kind: 'notStarted', message: started };
   }
+  const { session, earlierLoss } = started;
   const { plan } = session.runner.run.getState()!;
   const noted = sessions.keyValues
     .setItem(UNDELIVERED_KEY, plan.id)
@@ -202,9 +218,10 @@ export async function runFromFile(sessions: Sessions, run: FileRun): Promise<Fil
   const doubt = await seeThrough(session, run.signal);
   const summary = summaryOf(session.runner.run.getState()!);
   await Promise.all([sessions.switchTo(null), noted]);
-  const loss = await deliverResults(sessions, run, summary, false).then(
-    () => null,
-    (error: unknown) => `The results could not be written: ${errorWords(error)}`,
-  );
-  return { kind: 'ended', summary, faults: [doubt, loss].filter((fault) => fault !== null) };
+  const loss = await deliverResults(sessions, run, summary, false);
+  return {
+    kind: 'ended',
+    summary,
+    faults: [doubt, earlierLoss, loss].filter((fault) => fault !== null),
+  };
 }
