@@ -68,6 +68,17 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     expect(standing(rig)).toEqual([[], STILL]);
   });
 
+  test('a base that rolls on after Nav2 is deactivated under our goal gets zeros', async () => {
+    const rig = await connectedRig({ bridge });
+    startGoal(rig, 5);
+    await rig.clock.advance(1500);
+    rig.simulator.nav2.deactivate();
+    await rig.clock.advance(500);
+    expect(rig.simulator.velocity().linear).toBeGreaterThan(0);
+    await rig.clock.advance(1000);
+    expect(standing(rig)).toEqual([[], STILL]);
+  });
+
   test("a goal that aborts because another navigator is busy leaves that one's path alone", async () => {
     const rig = await connectedRig({ bridge });
     rig.simulator.send('/navigate_through_poses', { poses: [FAR] });

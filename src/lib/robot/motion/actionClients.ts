@@ -128,12 +128,14 @@ export class ActionClients extends EventEmitter<{ change: []; sending: [] }> {
     this.cancelLeftover();
   }
 
-  /** Call it while the wheels turn with no goal known. */
-  cancelLeftover(): void {
+  /** Call it while the wheels turn with no goal known. True where our last goal may be the cause. */
+  cancelLeftover(): boolean {
+    const { leftover } = this;
     const nowMs = this.context.clock.uptimeMs();
-    if (!this.leftover || nowMs < this.leftover.nextAtMs || nowMs > this.leftover.untilMs) return;
-    this.leftover.nextAtMs = nowMs + LEFTOVER.repeatMs;
+    if (!leftover || nowMs < leftover.nextAtMs || nowMs > leftover.untilMs) return false;
+    leftover.nextAtMs = nowMs + LEFTOVER.repeatMs;
     this.controller.cancelAll();
+    return true;
   }
 
   noteChange(): void {

@@ -183,7 +183,10 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   link.on('health', derive);
   clients.on('change', derive);
   for (const source of [output.velocity, stop.pendingSince, odometry]) source.subscribe(derive);
-  odometry.subscribe(() => mover.getState() === 'unknown' && clients.cancelLeftover());
+  odometry.subscribe(() => {
+    // Nav2 sends no zero as it is deactivated, and a base with no timeout rolls on.
+    if (mover.getState() === 'unknown' && clients.cancelLeftover()) teleop.sendZeros();
+  });
   // A phone holds timers back while the app is away, and would send what waits on its return.
   isInForeground.subscribe((isOnScreen) => {
     mayDrive.set(isOnScreen && !isWindingDown);
