@@ -42,4 +42,21 @@ test('a gauge is marked while teaching, and the run shows it as a crop', async (
   const frame = (await shown.locator('xpath=..').boundingBox())!;
   expect((await shown.boundingBox())!.width / frame.width).toBeGreaterThan(1.2);
   await expect(page.getByText(/Subject not confirmed|Dark/)).toBeHidden();
+
+  await test.step('a photo whose file is lost says so after a restart', async () => {
+    await page.evaluate(
+      () =>
+        new Promise((done) => {
+          const opening = indexedDB.open('robot-navigation-control-files');
+          opening.onsuccess = () => {
+            const clearing = opening.result.transaction('files', 'readwrite');
+            clearing.objectStore('files').clear();
+            clearing.oncomplete = () => done(null);
+          };
+        }),
+    );
+    await page.reload();
+    await app.open('gallery');
+    await expect(app.get('photo-unreadable').first()).toBeVisible();
+  });
 });

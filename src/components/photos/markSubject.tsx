@@ -9,7 +9,7 @@ import { photoTitle } from '@/lib/model/photoTitle';
 import { showOverlay } from '@/store/overlays';
 import { usePhotoToMark } from '@/store/photos';
 import { useSession } from '@/store/session';
-import { showToast, type Toast } from '@/store/toasts';
+import { dropOldGoodNews, showToast, type Toast } from '@/store/toasts';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { SubjectCanvas } from './SubjectCanvas';
@@ -95,6 +95,8 @@ function SubjectDialog({ photo, close }: { photo: CapturedImage; close(): void }
 
 /** Lets the user drag a box on a capture's reference, or on a photo that then becomes it. */
 export function markSubject(photo: CapturedImage): Promise<void> {
+  // The toast that offers this would lie over the photo.
+  dropOldGoodNews();
   return showOverlay((close) => <SubjectDialog photo={photo} close={() => close()} />);
 }
 
