@@ -2,9 +2,11 @@
 import { describe, expect, test } from 'vitest';
 
 import { readLog } from '@/lib/base/diagnostics';
+import { createRobot } from '@/lib/robot/createRobot';
 import { navigationGoal } from '@/lib/ros/navigation';
-import { aPose } from '@test/support/builders';
+import { aPose, aProfile, aStep } from '@test/support/builders';
 import { restartableRig } from '@test/support/killableApp';
+import { missionRig } from '@test/support/missionRig';
 import {
   connectedRig,
   FULL_BRIDGES,
@@ -295,6 +297,17 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
       ['first', 'stop', 'anotherConsole'],
     ]);
     expect(rig.simulator.velocity()).toEqual(STILL);
+  });
+
+  test("another console's Stop during a Wait step ends the run", async () => {
+    const rig = await missionRig({ bridge });
+    const { clock, simulator } = rig;
+    const other = createRobot({ profile: aProfile(), dial: simulator.dial, clock, installId: 'b' });
+    await rig.start([aStep('wait', { durationSec: 5 }), aStep('waypoint', { pose: aPose(3, 0) })]);
+    await clock.advance(2000);
+    other.motion.stop();
+    await clock.advance(10_000);
+    expect([rig.state().status, simulator.log.goals]).toEqual(['aborted', []]);
   });
 
   test("our replaced goal never reads as the other client's success", async () => {
