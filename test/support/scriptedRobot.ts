@@ -79,6 +79,7 @@ export class ScriptedRobot {
   readonly robot = {
     profile: aProfile(),
     isInForeground: this.isInForeground,
+    sensors: { battery: createLive(null) },
     camera: { glance() {} },
     map: { grid: createLive(null) },
     localization: {

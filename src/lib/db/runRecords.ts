@@ -20,6 +20,7 @@ import {
 import type { RunSummary } from '../model/runSummary';
 
 const RUNS_THAT_SET_THE_USUAL = 10;
+const RUNS_THAT_SET_THE_CHARGE = 3;
 
 /** A run as it stands, ended or not. */
 export interface RunRecord {
@@ -111,10 +112,28 @@ export function readEarlierTimes(sql: SqlReader, plan: RunPlan): Promise<StepTim
     `SELECT id, time AS value FROM run_step_times JOIN (
        SELECT id, started_at FROM runs
        WHERE mission_id = ? AND started_at <= ? AND id <> ? AND scope <> 'oneStep'
+         AND end_code IS NOT 'notStarted'
        ORDER BY started_at DESC LIMIT ?
      ) ON id = run_id ORDER BY started_at`,
     [plan.missionId, plan.startedAt, plan.id, RUNS_THAT_SET_THE_USUAL],
   );
+}
+
+/** How much of the battery the mission's latest whole rounds took. */
+export async function readUsedPercents(
+  sql: SqlReader,
+  missionId: string | null,
+): Promise<number[]> {
+  const entries = await readValues(
+    sql,
+    timelineEntrySchema,
+    `SELECT id, (SELECT entry FROM run_timeline WHERE run_id = id ORDER BY position DESC LIMIT 1) AS value
+     FROM runs WHERE mission_id = ? AND scope = 'whole' AND status = 'succeeded' AND lap = 1
+       AND passes = 1 AND value IS NOT NULL
+     ORDER BY started_at DESC LIMIT ?`,
+    [missionId, RUNS_THAT_SET_THE_CHARGE],
+  );
+  return entries.flatMap((entry) => (entry.kind === 'battery' ? [entry.usedPercent] : []));
 }
 
 /** When the app was last seen at work on a run: by the run's own clock, and by the phone's. */

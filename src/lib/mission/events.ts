@@ -1,10 +1,12 @@
 /* What happens to a run. */
+import type { DockSign } from './homeLegs';
 import type { Pose2D } from '../base/geometry/pose';
 import type { PauseReason, ReasonCode } from '../model/run';
 
 /** How one try at a step ended. `reply` is the robot's own answer, as JSON text. */
 export type AttemptOutcome =
-  | { kind: 'succeeded'; message: string; reply?: string; photoId?: string }
+  /** `wasSpared`: there was nothing to do. */
+  | { kind: 'succeeded'; message: string; reply?: string; photoId?: string; wasSpared?: true }
   | { kind: 'failed'; code: ReasonCode; message: string; errorCode?: number; reply?: string }
   /** Through no fault of the step, so the run waits and the step stays to be done. */
   | { kind: 'held'; reason: PauseReason; message: string }
@@ -27,12 +29,15 @@ export type AbortCause = 'abortedByOperator' | 'stop' | 'remoteStop' | 'nobodyTo
 
 export type RunFact =
   /** `deleted` names what a redo leaves out. */
-  | { type: 'started'; pose: Pose2D | null; deleted: readonly string[] }
+  | { type: 'started'; pose: Pose2D | null; dock: DockSign; deleted: readonly string[] }
   | { type: 'goalIdentified'; serial: number; goalId: string }
   | { type: 'attemptEnded'; serial: number; outcome: AttemptOutcome; pose: Pose2D | null }
   | { type: 'timedOut'; serial: number; pose: Pose2D | null }
   | { type: 'paused'; reason: PauseRequest }
-  | { type: 'resumed'; choice: ResumeChoice | null }
+  | { type: 'resumed'; choice: ResumeChoice | null; dock: DockSign }
+  /** Nobody has resumed it, so it does what `aloneStep` says. */
+  | { type: 'leftAlone'; hasLeftWaypoint: boolean; dock: DockSign }
+  | { type: 'chargeRead'; percent: number }
   /** Another client's goal has begun. */
   | { type: 'otherDriverSeen' }
   | { type: 'skipped' }

@@ -1,3 +1,5 @@
+import { homeLegAt, isHomeLeg } from './homeLegs';
+import type { Home } from '../model/home';
 import type { MissionContent, MissionStep } from '../model/mission';
 import type { PhotoWaypoint } from '../model/photo';
 import { type LapResults, PENDING, type RunPlan, type RunScope } from '../model/run';
@@ -16,6 +18,8 @@ export interface Redo {
 
 export interface RunRequest extends Pick<RunPlan, 'missionId' | 'mission' | 'scope'> {
   redo?: Redo;
+  home?: Home | null;
+  isUnattended?: boolean;
 }
 
 /** A run from a step drives to that step's waypoint first. A test does not. */
@@ -40,7 +44,8 @@ export function stepsAhead(request: RunRequest): MissionStep[] {
   return steps.length > 0 && isLooping(request) ? request.mission.steps : steps;
 }
 
-export function stepAt({ mission }: RunRequest, index: number): MissionStep {
+export function stepAt({ mission, home }: RunRequest, index: number): MissionStep {
+  if (home && isHomeLeg(index)) return homeLegAt(home, index);
   const step = mission.steps[index];
   if (!step) throw new RangeError(`The mission has no step ${index + 1}`);
   return step;

@@ -29,6 +29,29 @@ const attemptSchema = z.object({
 
 export type Attempt = z.output<typeof attemptSchema>;
 
+const endingSchema = z.object({
+  status: z.enum(['succeeded', 'failed']),
+  code: reasonCodeSchema.nullable(),
+  message: z.string(),
+});
+
+export type Ending = z.output<typeof endingSchema>;
+
+/** Off the dock, or Home: to charge, or to end there. The mission's steps wait meanwhile. */
+const tripSchema = z.object({
+  purpose: z.enum(['leave', 'charge', 'end']),
+  /** Those still to come. */
+  legs: z.array(z.number()),
+  attemptNumber: z.number(),
+  /** How the run ends, once it is Home. */
+  ending: endingSchema.nullable(),
+  isDockedByRun: z.boolean(),
+  /** Home, and paused until it has charged. */
+  isWaiting: z.boolean(),
+});
+
+export type Trip = z.output<typeof tripSchema>;
+
 export const checkpointSchema = z.object({
   status: runSummarySchema.shape.status,
   pause: z.object({ reason: pauseReasonSchema, at: z.number(), detail: z.string() }).nullable(),
@@ -72,6 +95,17 @@ export const checkpointSchema = z.object({
   /** The timeline's entries that have not ended, and how many it has in all. */
   openEntries: z.array(timelineEntrySchema),
   entryCount: z.number(),
+  trip: tripSchema.nullable().default(null),
+  /** This lap's latest attempts at legs to and from Home. */
+  homeAttempts: z.array(timelineEntrySchema).default([]),
+  chargePercent: z.number().nullable().default(null),
+  usedPercent: z.number().default(0),
+  /** The operator has sent it on with a low battery. */
+  isLowAccepted: z.boolean().default(false),
+  /** Someone has halted the robot, or has to unplug it. Whatever comes after, it waits for Resume. */
+  isHeldByPerson: z.boolean().default(false),
+  /** Since the last waypoint that was reached. */
+  triesAlone: z.number().default(0),
 });
 
 /** It holds one lap, so its size does not grow with a loop. */
@@ -122,15 +156,22 @@ export function initialState(plan: RunPlan, results: LapResults, at: number): Ru
     place: 'away',
     restPose: null,
     wasTakenOver: false,
-    mayOverrule: true,
+    mayOverrule: !plan.isUnattended,
     rejectedGoalsInARow: 0,
     missedWaypointsInARow: 0,
-    carriesOn: plan.mission.carryOnAfterLinkLoss,
+    carriesOn: plan.mission.carryOnAfterLinkLoss || plan.isUnattended,
     isLinkUp: true,
     isOnScreen: true,
     watchedSince: 0,
     outagePoints: [],
     openEntries: [],
     entryCount: 0,
+    trip: null,
+    homeAttempts: [],
+    chargePercent: null,
+    usedPercent: 0,
+    isLowAccepted: false,
+    isHeldByPerson: false,
+    triesAlone: 0,
   };
 }

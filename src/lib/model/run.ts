@@ -1,6 +1,7 @@
 /* What is kept of a run: what it was asked to do, and what came of it. No rule is needed to read it. */
 import { z } from 'zod';
 
+import { homeSchema } from './home';
 import { missionContentSchema } from './mission';
 
 export const pointSchema = z.object({ x: z.number(), y: z.number() });
@@ -27,6 +28,10 @@ export const runPlanSchema = z.object({
   startedAt: z.number(),
   /** The robot's map at the start, so that the next run can tell whether it is still the same. */
   map: z.object({ walls: z.array(pointSchema) }).nullable(),
+  /** Null where the robot has none, or the mission has opted out. */
+  home: homeSchema.nullable().default(null),
+  /** Started by a schedule or a program, so there is nobody to ask. */
+  isUnattended: z.boolean().default(false),
 });
 
 export type RunPlan = z.output<typeof runPlanSchema>;
@@ -44,6 +49,7 @@ export const reasonCodeSchema = z.enum([
   'notSent',
   'unknown',
   'stepFailed',
+  'homeNotReached',
   // What the run or its operator did.
   'held',
   'paused',
@@ -61,6 +67,7 @@ export const reasonCodeSchema = z.enum([
   'stop',
   'remoteStop',
   'nobodyToAsk',
+  'notStarted',
   'killed',
   'damaged',
   'imported',
@@ -158,6 +165,9 @@ export const pauseReasonSchema = z.enum([
   'waypointsMissed',
   'emptyLap',
   'photoStorage',
+  'charging',
+  'batteryLow',
+  'homeFailed',
 ]);
 
 export type PauseReason = z.output<typeof pauseReasonSchema>;
@@ -178,8 +188,11 @@ export const timelineEntrySchema = z.discriminatedUnion('kind', [
     index: z.number(),
     attemptNumber: z.number(),
     isReturn: z.boolean().default(false),
+    /** For a leg to or from Home: the step that was to come next. */
+    beforeIndex: z.number().optional(),
     ending: z.enum(['succeeded', 'failed', 'interrupted']),
   }),
+  spanSchema.extend({ kind: z.literal('battery'), usedPercent: z.number() }),
   spanSchema.extend({ kind: z.literal('lap'), lap: z.number() }),
   /** `deleted` names what it left out because the mission no longer has it. */
   spanSchema.extend({ kind: z.literal('redo'), deleted: z.array(z.string()) }),

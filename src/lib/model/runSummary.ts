@@ -69,6 +69,7 @@ export function hasGaps({ waypointsMissed, stepsNotDone, stepsAway }: RunTotals)
 export function statusWords(summary: RunSummary): string {
   const { status, scope, waypointCount, waypointsReached, stepsAway } = summary;
   if (scope === 'sample') return SCOPE_WORDS.sample;
+  if (summary.endCode === 'notStarted') return 'Not started';
   if (status !== 'succeeded') return RUN_STATUS_WORDS[status];
   const skipped = summary.waypointsMissed + summary.stepsNotDone;
   const reachedNone = waypointCount > 0 && waypointsReached === 0;

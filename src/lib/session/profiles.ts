@@ -3,6 +3,8 @@ import { isOurDoing } from './busy';
 import { type Checked, type Question, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
 import { isSameRobot, pendingMotionWriter } from './pendingMotion';
+import { scheduleKey } from './scheduleStore';
+import { nextScheduled } from './scheduler';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
@@ -17,8 +19,16 @@ function sessionOf({ current }: Sessions, { id }: RobotProfile): Session | null 
 
 function leavingQuestion(session: Session | null, confirmLabel: string): Question | null {
   const busy = session?.busy.getState() ?? null;
-  if (!session || !isOurDoing(busy)) return null;
+  if (!session) return null;
   const { name } = session.profile;
+  if (!isOurDoing(busy)) {
+    const question = {
+      title: `${name} has a schedule`,
+      message: 'This switches its schedule off.',
+      confirmLabel,
+    };
+    return nextScheduled(session.scheduler.entries.getState()) && question;
+  }
   const words =
     busy === 'notSeenToStop'
       ? {
@@ -75,6 +85,7 @@ export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): C
   return ready([question], async () => {
     if (sessionOf(sessions, profile)) await sessions.switchTo(null);
     await deleteProfile(sessions.storage, profile.id);
+    await sessions.keyValues.removeItem(scheduleKey(profile.id));
     const other = sessions.current.getState()?.profile;
     if (other && isSameRobot(other, profile)) return;
     await pendingMotionWriter(sessions.keyValues, profile)(null);

@@ -1,8 +1,11 @@
 /* The one place where a robot, a runner and storage are wired together. */
 import { type Busy, watchBusy } from './busy';
+import { type Countdown, createCountdown } from './countdown';
 import { openLastSeenMap, type ShownMap } from './lastSeenMap';
 import { type KeyValues, pendingMotionWriter } from './pendingMotion';
 import { removeStrayMapFiles } from './savedMaps';
+import { createScheduler, type Scheduler } from './scheduler';
+import { attendPauses } from './unattended';
 import { logError } from '../base/diagnostics';
 import type { Live } from '../base/live';
 import type { Dial } from '../base/socket';
@@ -43,6 +46,8 @@ export interface Session {
   map: Live<ShownMap>;
   busy: Live<Busy | null>;
   health: HealthWatch;
+  countdown: Countdown;
+  scheduler: Scheduler;
   /** Stops what this app started, and closes every socket and timer. */
   close(): Promise<PendingMotion | null>;
 }
@@ -78,8 +83,10 @@ export function createSession(
     lastSeenMap.close();
     photographer.subjects.close();
     health.close();
+    stopAttending();
+    const disarmed = scheduler.close();
     // Side by side, so that stopping the robot does not wait for storage.
-    const [, left] = await Promise.all([runner.close(), robot.close()]);
+    const [, left] = await Promise.all([runner.close(), robot.close(), disarmed]);
     demo?.close();
     stopKeeping();
     await keepPending(left);
@@ -93,7 +100,8 @@ export function createSession(
     );
   busy.subscribe(followUse);
   runner.run.subscribe(followUse);
-  return {
+  const scheduler = createScheduler({ robot, storage, profile }, device.keyValues, () => session);
+  const session: Session = {
     profile,
     storage,
     robot,
@@ -103,6 +111,10 @@ export function createSession(
     map: lastSeenMap.shown,
     busy,
     health,
+    countdown: createCountdown(robot, clock),
+    scheduler,
     close,
   };
+  const stopAttending = attendPauses(session);
+  return session;
 }

@@ -1,4 +1,5 @@
 import { type Checked, ready, refused } from './checked';
+import { homeFor } from './home';
 import type { Session } from './session';
 import type { RunRequest } from '../mission/plan';
 import type { PreflightNotice } from '../mission/preflight/checks';
@@ -25,8 +26,9 @@ export async function checkRun(session: Session, read: ReadRequest): Promise<Che
   let isCalledOff = false;
   const stopListening = onCallOff(robot, () => (isCalledOff = true));
   try {
-    const request = await read();
-    if (!request) return refused('This mission has been deleted.');
+    const asked = await read();
+    if (!asked) return refused('This mission has been deleted.');
+    const request = { ...asked, home: await homeFor(session, asked.mission) };
     const notices = await runPreflight(session, request);
     if (isCalledOff) return refused('The run was called off before it began.');
     return ready(notices, () => runner.start(request));

@@ -1,43 +1,129 @@
-/* A run with nobody to ask: whatever would be a question refuses the start, or ends the run. */
+/* A run with nobody to ask: when it may start, and when a paused one goes on by itself. */
+import { homeFor } from './home';
 import { wholeRun } from './missions';
 import type { Session } from './session';
 import { checkRun, unfinishedRun } from './startRun';
 import type { Unsubscribe } from '../base/time/clock';
-import { attentionFor } from '../mission/progress/attention';
+import { sleep } from '../base/time/waiting';
+import { aloneStep } from '../mission/rules/alone';
 import type { StartResult } from '../mission/runner/runner';
+import type { Run } from '../mission/state';
+import { seeDock } from '../mission/steps/homeLeg';
+import type { Home } from '../model/home';
 
-const LONGEST_PAUSE_MS = 3 * 60_000;
+const LOOK_MS = 1000;
+const WAIT_MS = 60_000;
+/** After these, an unattended run that has had no chance to go on ends where it is. */
+const PATIENCE_MS = { driven: 4 * WAIT_MS, noLink: 30 * WAIT_MS, charging: 720 * WAIT_MS };
+const PATIENCE_WITHOUT_SCREEN_MS = 3 * WAIT_MS;
+
+const NOT_AT_REST = 'The robot is not at rest. Someone else may be driving.';
+
+/** Why the robot must not set off by itself now. */
+export function obstacleTo({ robot, busy }: Session, home: Home | null): string | null {
+  if (!robot.isInForeground.getState()) return 'The app was not on the screen.';
+  if (robot.connection.status.getState() !== 'connected') return 'The robot was not connected.';
+  // That is a step of the run itself, which the pause has left to finish.
+  if (busy.getState() !== null && busy.getState() !== 'run') return NOT_AT_REST;
+  if (robot.sensors.battery.getState()?.isCharging && seeDock(robot, home) !== 'on') {
+    return 'The robot is charging, and not on the dock of its Home. It may be on a cable.';
+  }
+  return null;
+}
+
+function isDue(
+  { robot, runner }: Session,
+  { plan: { home }, state }: Run,
+  pausedMs: number,
+): boolean {
+  if (state.pause?.reason !== 'charging') return pausedMs >= WAIT_MS;
+  const isCharged = (runner.chargePercent.getState() ?? 0) >= (home?.chargedPercent ?? Infinity);
+  return isCharged && seeDock(robot, home) !== 'off';
+}
+
+function patienceMs({ plan, state }: Run): number {
+  if (!plan.isUnattended) return Infinity;
+  if (state.pause?.reason === 'charging') return PATIENCE_MS.charging;
+  return state.isLinkUp ? PATIENCE_MS.driven : PATIENCE_MS.noLink;
+}
+
+async function attendPause(session: Session, signal: AbortSignal): Promise<void> {
+  const { runner, countdown, storage } = session;
+  const { clock } = storage;
+  const pausedAtMs = clock.uptimeMs();
+  let linkedAtMs = pausedAtMs;
+  while (await sleep(clock, LOOK_MS, signal)) {
+    const run = unfinishedRun(session);
+    const step = run && aloneStep(run);
+    if (!run || !step) return;
+    const nowMs = clock.uptimeMs();
+    const { isLinkUp } = run.state;
+    if (!isLinkUp) linkedAtMs = nowMs;
+    if (nowMs - (isLinkUp ? linkedAtMs : pausedAtMs) > patienceMs(run))
+      return runner.abort('nobodyToAsk');
+    if (!isDue(session, run, nowMs - pausedAtMs)) continue;
+    if (step === 'end') runner.goOnAlone();
+    if (step === 'end' || obstacleTo(session, run.plan.home)) continue;
+    const what = `${run.plan.mission.name} ${step === 'resume' ? 'goes on' : 'goes home'}`;
+    const end = await countdown.run(what, signal);
+    if (end === 'canceled') return runner.pause();
+    const isStillDue = isDue(session, run, Infinity) && !obstacleTo(session, run.plan.home);
+    if (end === 'passed' && isStillDue && !signal.aborted) runner.goOnAlone();
+  }
+}
+
+/** Sees to each pause of each run, for as long as the session lasts. */
+export function attendPauses(session: Session): Unsubscribe {
+  let attending = new AbortController();
+  const unsubscribe = session.runner.run.subscribe((run, before) => {
+    if (run?.state.pause === before?.state.pause) return;
+    attending.abort();
+    attending = new AbortController();
+    if (run?.state.pause) void attendPause(session, attending.signal);
+  });
+  return () => {
+    unsubscribe();
+    attending.abort();
+  };
+}
+
+/** A program has no Resume, and whatever started it is waiting for its end. */
+function endWhenStranded(session: Session): void {
+  const { runner, storage } = session;
+  let cancelWait: Unsubscribe | null = null;
+  const stopWatching = runner.run.subscribe(() => {
+    const state = unfinishedRun(session)?.state;
+    if (state?.isLinkUp === false) {
+      cancelWait ??= storage.clock.after(PATIENCE_WITHOUT_SCREEN_MS, () =>
+        runner.abort('nobodyToAsk'),
+      );
+    } else {
+      cancelWait?.();
+      cancelWait = null;
+    }
+    if (!state) stopWatching();
+    else if (state.isHeldByPerson) runner.abort('nobodyToAsk');
+  });
+}
 
 export interface UnattendedStart {
   missionId: string;
   /** The titles of the preflight's warnings that someone has read and agreed to. */
   accepted: readonly string[];
+  /** Someone may come by and tap Resume. */
+  hasScreen?: boolean;
   signal?: AbortSignal;
-}
-
-function endWhenStuck(session: Session): void {
-  const { runner, storage } = session;
-  const giveUp = (): void => runner.abort('nobodyToAsk');
-  let cancelWait: Unsubscribe | null = null;
-  const stopWatching = runner.run.subscribe((run, before) => {
-    if (run?.state.status === 'paused')
-      cancelWait ??= storage.clock.after(LONGEST_PAUSE_MS, giveUp);
-    else {
-      cancelWait?.();
-      cancelWait = null;
-    }
-    if (!unfinishedRun(session)) stopWatching();
-    else if (attentionFor(before, run) === 'trouble') giveUp();
-  });
 }
 
 export async function startUnattended(
   session: Session,
-  { missionId, accepted, signal }: UnattendedStart,
+  { missionId, accepted, hasScreen, signal }: UnattendedStart,
 ): Promise<StartResult> {
+  let home: Home | null = null;
   const checked = await checkRun(session, async () => {
     const request = await wholeRun(session, missionId);
-    return request && { ...request, mission: { ...request.mission, carryOnAfterLinkLoss: true } };
+    home = request && (await homeFor(session, request.mission));
+    return request && { ...request, isUnattended: true };
   });
   if (checked.kind === 'refused') return checked;
   const news = checked.questions.filter(
@@ -45,11 +131,11 @@ export async function startUnattended(
   );
   const reasons = [
     signal?.aborted && 'It was called off before it began.',
-    session.busy.getState() && 'The robot is not at rest. Someone else may be driving.',
+    obstacleTo(session, home),
     ...news.map(({ title, hint }) => `“${title}”. ${hint}`),
   ].filter(Boolean);
   if (reasons.length > 0) return { kind: 'refused', message: reasons.join(' ') };
   const result = await checked.proceed();
-  if (result.kind === 'started') endWhenStuck(session);
+  if (result.kind === 'started' && !hasScreen) endWhenStranded(session);
   return result;
 }

@@ -33,6 +33,7 @@ const REASON_WORDS: Partial<Record<ReasonCode, string>> = {
   stop: 'Stop was pressed',
   remoteStop: 'Stop was pressed on another console',
   nobodyToAsk: 'It was paused, with nobody to resume it',
+  homeNotReached: 'It did not get home',
   killed: 'The program that ran it ended without warning',
   imported: 'It was unfinished when the backup was made',
   damaged: 'Its record was damaged, so it could not go on',
@@ -123,6 +124,8 @@ export function timelineTitle(plan: RunPlan, entry: TimelineEntry): string {
       if (entry.isReturn) return `Back to ${title}`;
       return entry.attemptNumber > 1 ? `${title}, attempt ${entry.attemptNumber}` : title;
     }
+    case 'battery':
+      return `Used ${entry.usedPercent}% of the battery`;
     case 'lap':
       return `Lap ${entry.lap}`;
     case 'redo':

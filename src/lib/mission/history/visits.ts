@@ -46,11 +46,11 @@ export function visitsOfLap({ mission }: RunPlan, results: LapResults, lap: numb
 }
 
 /** The results as a live screen shows them: a waypoint that is being driven back to is active. */
-export function shownResults({ results, attempt }: RunState): LapResults {
-  if (!attempt?.isReturn) return results;
+export function shownResults({ results, attempt, trip }: RunState): LapResults {
+  if (!attempt?.isReturn && !trip) return results;
   return results.map((result, index) => {
     if (!result) return result;
-    if (index === attempt.index) return { ...PENDING, state: 'active' };
+    if (index === attempt?.index) return { ...PENDING, state: 'active' };
     return result.state === 'active' ? PENDING : result;
   });
 }

@@ -19,7 +19,7 @@ export interface LegActivity {
 export type StepActivity =
   | LegActivity
   | { phase: 'counting'; endsAt: number; durationMs: number }
-  | { phase: CapturePhase | 'sending' | 'waitingForReply' };
+  | { phase: CapturePhase | 'sending' | 'waitingForReply' | 'docking' | 'undocking' };
 
 export function isLeg(activity: StepActivity | null): activity is LegActivity {
   return activity !== null && 'fraction' in activity;
@@ -30,6 +30,7 @@ export function activityOfStep(
   { plan, state }: Run,
   activity: StepActivity | null,
 ): StepActivity | null {
+  if (state.trip) return null;
   const isWaypoint = plan.mission.steps[state.index]?.type === 'waypoint';
   const isActive = state.results[state.index]?.state === 'active';
   return isActive && isLeg(activity) === isWaypoint ? activity : null;
@@ -59,6 +60,8 @@ const PHASE_WORDS = {
   retaking: 'Taking it once more',
   saving: 'Saving',
   sending: 'Sending',
+  docking: 'On the way to the dock',
+  undocking: 'Backing off the dock',
   waitingForReply: 'Waiting for a reply',
 };
 

@@ -6,7 +6,7 @@ import type { Run } from '../state';
 /** `done` is a run with nothing missed. `trouble` is any other end, or a run that needs help. */
 export type Attention = 'done' | 'trouble';
 
-/** The operator has caused these, or has only just opened the app. */
+/** The operator has caused these, has only just opened the app, or is not needed. */
 const ALREADY_NOTICED: readonly PauseReason[] = [
   'operator',
   'stick',
@@ -14,6 +14,7 @@ const ALREADY_NOTICED: readonly PauseReason[] = [
   'robotClosed',
   'restarted',
   'leftScreen',
+  'charging',
 ];
 
 function needsOperator({ state }: Run): boolean {

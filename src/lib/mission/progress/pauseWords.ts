@@ -24,6 +24,9 @@ export const PAUSE_TITLES: Record<PauseReason, string> = {
   waypointsMissed: 'Three waypoints missed in a row',
   emptyLap: 'A whole lap reached nothing',
   photoStorage: 'The photo could not be stored',
+  charging: 'Charging on the dock',
+  batteryLow: 'Home, with a low battery',
+  homeFailed: 'Could not get to or from Home',
 };
 
 const HINTS: Partial<Record<PauseReason, string>> = {
@@ -33,6 +36,7 @@ const HINTS: Partial<Record<PauseReason, string>> = {
   otherDriver: 'Nothing is sent to the robot until you resume.',
   navigatorInactive: 'Set the initial pose or restart Nav2, then resume.',
   waypointsMissed: 'The robot may be stuck or lost. Check it, then resume.',
+  batteryLow: 'Charge the robot, take any cable off, then resume.',
   emptyLap: 'The robot may be stuck or lost. Resume starts another lap.',
 };
 
@@ -53,7 +57,9 @@ function hintFor({ plan, state }: Run, reason: PauseReason, detail: string): str
   if (state.isInDoubt) return 'It may or may not have run. It is sent again only if you retry.';
   if (busyWith?.type === 'waypoint') return MAY_BE_DRIVING;
   if (busyWith) return 'This step finishes, and the next one waits for Resume.';
-  const next = plan.mission.steps[state.index];
+  if (reason === 'charging') return `The run goes on by itself at ${plan.home?.chargedPercent}%.`;
+  const leg = state.trip?.legs[0];
+  const next = leg === undefined ? plan.mission.steps[state.index] : stepAt(plan, leg);
   return (
     HINTS[reason] ??
     (detail || (next ? `Resume goes on with ${stepTitle(next)}.` : 'Resume to go on.'))

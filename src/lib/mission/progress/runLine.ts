@@ -12,8 +12,15 @@ export interface RunLine {
   finish: string;
 }
 
+const TRIP_WORDS = { leave: 'Leaving the dock', charge: 'Going home to charge', end: 'Going home' };
+
 export function placeInRun({ plan, state }: Run): Pick<RunLine, 'position' | 'name'> {
   const { steps } = plan.mission;
+  const { trip } = state;
+  if (trip) {
+    const position = trip.isWaiting ? 'At home' : TRIP_WORDS[trip.purpose];
+    return { position, name: plan.home?.label ?? '' };
+  }
   if (state.index >= steps.length) {
     return {
       position: goesRound({ plan, state }) ? `End of lap ${state.lap}` : 'No steps left',
@@ -43,6 +50,7 @@ export function placeInRun({ plan, state }: Run): Pick<RunLine, 'position' | 'na
 
 /** A paused run has no finish time, since nobody knows when it will go on. */
 function finishWords(run: Run, leftMs: number, now: number): string {
+  if (run.state.trip && run.state.trip.purpose !== 'leave') return '';
   if (run.state.status === 'running') {
     return `${goesRound(run) ? 'lap ends' : 'ends'} about ${formatTimeOfDay(now + leftMs)}`;
   }

@@ -1,5 +1,6 @@
+import { aloneStep, endIfLongAway, goOnAlone } from './alone';
 import { endAttempt } from './attempts';
-import { abort, settleDoubt, skip } from './choices';
+import { abort, canSkip, settleDoubt, skip } from './choices';
 import { proceed } from './cursor';
 import { addEntry, type Draft, logAllResults } from './draft';
 import {
@@ -7,12 +8,14 @@ import {
   carryOnIfAllowed,
   leaveScreen,
   loseLink,
+  openSince,
   pause,
   restart,
   resume,
   yieldToOther,
 } from './holds';
 import { isAtPose } from './place';
+import { leaveDockAtStart, noteCharge } from './trips';
 import type { RunPlan, TimelineEntry } from '../../model/run';
 import type { RunEvent } from '../events';
 import { stepAt, waypointOf } from '../plan';
@@ -22,7 +25,7 @@ export const OUTAGE_POINTS_KEPT = 20;
 
 export type Transition = Pick<Draft, 'state' | 'effects' | 'log'>;
 
-function isRelevant(state: RunState, event: RunEvent): boolean {
+function isRelevant(plan: RunPlan, state: RunState, event: RunEvent): boolean {
   switch (event.type) {
     case 'goalIdentified':
     case 'attemptEnded':
@@ -33,8 +36,12 @@ function isRelevant(state: RunState, event: RunEvent): boolean {
       return event.reason !== state.pause?.reason;
     case 'resumed':
       return canResume(state);
+    case 'leftAlone':
+      return aloneStep({ plan, state }) !== null && canResume({ ...state, isInDoubt: false });
+    case 'chargeRead':
+      return event.percent !== state.chargePercent;
     case 'skipped':
-      return state.index < state.results.length;
+      return canSkip(state);
     case 'doubtSettled':
       return state.isInDoubt;
     case 'carryOnSet':
@@ -64,6 +71,7 @@ function apply(draft: Draft, event: RunEvent): void {
       logAllResults(draft);
       const span = { startedAt: event.at, endedAt: null };
       if (state.pass > 1) addEntry(draft, { ...span, kind: 'redo', deleted: [...event.deleted] });
+      leaveDockAtStart(draft, event.dock);
       return proceed(draft);
     }
     case 'goalIdentified':
@@ -81,7 +89,11 @@ function apply(draft: Draft, event: RunEvent): void {
     case 'paused':
       return pause(draft, event.reason);
     case 'resumed':
-      return resume(draft, event.choice);
+      return resume(draft, event.choice, event.dock);
+    case 'leftAlone':
+      return goOnAlone(draft, event.hasLeftWaypoint, event.dock);
+    case 'chargeRead':
+      return noteCharge(draft, event.percent);
     case 'otherDriverSeen':
       return yieldToOther(draft);
     case 'skipped':
@@ -102,9 +114,10 @@ function apply(draft: Draft, event: RunEvent): void {
     case 'returnedToScreen':
       state.isOnScreen = true;
       state.watchedSince = event.at;
-      return;
+      return endIfLongAway(draft, openSince(state, 'offScreen', event.at));
     case 'restarted':
-      return restart(draft, event.closedAt);
+      restart(draft, event.closedAt);
+      return endIfLongAway(draft, openSince(state, 'offScreen', event.closedAt));
     case 'aborted':
       return abort(draft, event.cause);
   }
@@ -138,7 +151,7 @@ function trackGaps(draft: Draft, event: RunEvent): void {
 
 /** All the rules of a run. Null for an event that changes nothing. */
 export function advance(plan: RunPlan, before: RunState, event: RunEvent): Transition | null {
-  if (!isUnfinished(before.status) || !isRelevant(before, event)) return null;
+  if (!isUnfinished(before.status) || !isRelevant(plan, before, event)) return null;
   const log = { results: [], timeline: [], times: [] };
   const draft: Draft = { plan, at: event.at, state: { ...before }, effects: [], log };
   if (before.status === 'running' && before.attempt) {

@@ -1,16 +1,19 @@
 /* What the end of an attempt means for its step and for the run. */
 import { closeStep, proceed, skipToNextWaypoint } from './cursor';
-import { addEntry, changeResult, type Draft, endRun, pauseFor } from './draft';
+import { addEntry, changeResult, type Draft, pauseFor } from './draft';
+import { failLeg, finish, passLeg, tripPlace } from './trips';
 import { offsetBetween, type Pose2D } from '../../base/geometry/pose';
 import { type PauseReason, type Reason, reason, type StepResult } from '../../model/run';
 import { stepTitle } from '../../model/stepTitle';
 import type { AttemptOutcome } from '../events';
+import { isHomeLeg } from '../homeLegs';
 import { stepAt } from '../plan';
 import { stepTimeOf } from '../progress/stepTimes';
 import type { Attempt } from '../state';
 import { kindOf } from '../steps/kinds';
 
 const RETRY_DELAY_MS = 1000;
+const HOME_ATTEMPTS_KEPT = 30;
 
 /** An end reported this soon after an outage may have come at any time during it. */
 const CAUGHT_UP_AFTER_MS = 3000;
@@ -25,14 +28,17 @@ function retire(
 ): void {
   const { plan, state, at } = draft;
   const { index, isReturn, startedAt } = attempt;
-  const { durationMs = 0, attemptNumber = 1 } = state.results[index] ?? {};
+  const { durationMs = 0, attemptNumber = state.trip?.attemptNumber ?? 1 } =
+    state.results[index] ?? {};
   const endedAt = Math.max(at, startedAt);
   const entry = { lap: state.lap, index, isReturn, attemptNumber, startedAt, endedAt, ending };
-  addEntry(draft, { ...entry, ...why, kind: 'attempt' });
+  const place = isHomeLeg(index) && { beforeIndex: tripPlace(draft) };
+  const added = addEntry(draft, { ...entry, ...place, ...why, kind: 'attempt' });
+  if (place) state.homeAttempts = [...state.homeAttempts, added].slice(-HOME_ATTEMPTS_KEPT);
   state.attempt = null;
   state.mayOverrule = false;
   state.isUnaccountedFor = why.code === 'unknown';
-  if (isReturn) {
+  if (isReturn || place) {
     state.spentMs = 0;
     return;
   }
@@ -65,11 +71,12 @@ function measure(draft: Draft, index: number, pose: Pose2D | null): StepResult['
 function succeed(
   draft: Draft,
   attempt: Attempt,
-  { message, reply, photoId }: OutcomeOf<'succeeded'>,
+  { message, reply, photoId, wasSpared }: OutcomeOf<'succeeded'>,
   pose: Pose2D | null,
 ): void {
   retire(draft, attempt, 'succeeded', reason(null, { message }));
-  if (attempt.isReturn) draft.state.place = 'atWaypoint';
+  if (draft.state.trip) passLeg(draft, draft.state.trip, wasSpared === true);
+  else if (attempt.isReturn) draft.state.place = 'atWaypoint';
   else {
     closeStep(draft, {
       state: 'succeeded',
@@ -91,6 +98,10 @@ function fail(
   retire(draft, attempt, 'failed', reason(code, { message, errorCode: errorCode ?? null }));
   if (attempt.isReturn) return pauseFor(draft, 'returnFailed', message);
   const step = stepAt(plan, attempt.index);
+  if (state.trip) {
+    failLeg(draft, state.trip, step.retries, message);
+    return proceed(draft, RETRY_DELAY_MS);
+  }
   const attemptNumber = state.results[attempt.index]?.attemptNumber ?? 1;
   if (attemptNumber <= step.retries) {
     changeResult(draft, attempt.index, { reply: reply ?? null, attemptNumber: attemptNumber + 1 });
@@ -104,7 +115,11 @@ function fail(
   const evidence = { reply: reply ?? null, offset: measure(draft, attempt.index, pose) };
   closeStep(draft, { ...evidence, state: step.onFailure === 'stop' ? 'failed' : 'skipped' });
   if (step.onFailure === 'stop') {
-    return endRun(draft, 'failed', 'stepFailed', `${stepTitle(step)}: ${message}`);
+    finish(draft, {
+      status: 'failed',
+      code: 'stepFailed',
+      message: `${stepTitle(step)}: ${message}`,
+    });
   }
   if (step.onFailure === 'skipWithSteps') skipToNextWaypoint(draft);
   proceed(draft);

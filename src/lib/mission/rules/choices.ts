@@ -2,9 +2,11 @@
 import { closeStep, proceed, skipToNextWaypoint } from './cursor';
 import { changeResult, type Draft, endRun, pauseFor } from './draft';
 import { cancelAttempt } from './holds';
-import { reason } from '../../model/run';
+import { dropTrip } from './trips';
+import { reason, type ReasonCode } from '../../model/run';
 import type { AbortCause, DoubtChoice } from '../events';
 import { stepAt } from '../plan';
+import type { RunState } from '../state';
 
 /** With the link back, only the doubt kept this run from carrying on, so a later outage must not. */
 function holdForResume(draft: Draft): void {
@@ -13,18 +15,23 @@ function holdForResume(draft: Draft): void {
     pauseFor(draft, 'operator');
 }
 
+export function canSkip({ trip, index, results }: RunState): boolean {
+  return trip ? trip.legs.length > 0 : index < results.length;
+}
+
 /**
  * A waypoint's steps are meant for that place, so they go with it unless its own rule is to skip
- * it alone. During a return, only that drive is skipped. A paused run stays paused.
+ * it alone. During a return or a trip, only that drive is skipped. A paused run stays paused.
  */
 export function skip(draft: Draft): void {
   const { plan, state } = draft;
-  const step = stepAt(plan, state.index);
   const isReturning = state.attempt?.isReturn;
   holdForResume(draft);
   cancelAttempt(draft, 'skippedByOperator');
-  if (isReturning) state.place = 'away';
+  if (state.trip) dropTrip(draft);
+  else if (isReturning) state.place = 'away';
   else {
+    const step = stepAt(plan, state.index);
     const doubt = state.isInDoubt ? 'mayHaveRun' : null;
     closeStep(draft, { ...reason('skippedByOperator', { doubt }), state: 'skipped' });
     if (step.type === 'waypoint' && step.onFailure !== 'skip') skipToNextWaypoint(draft);
@@ -45,7 +52,8 @@ export function settleDoubt(draft: Draft, choice: DoubtChoice): void {
   draft.effects.push({ type: 'cancel' });
 }
 
-export function abort(draft: Draft, cause: AbortCause): void {
+/** Ends the present step without a verdict. */
+export function cutShort(draft: Draft, cause: ReasonCode): void {
   const { plan, state, at } = draft;
   const isGoalOutOfSight =
     plan.mission.steps[state.index]?.type === 'waypoint' &&
@@ -56,5 +64,10 @@ export function abort(draft: Draft, cause: AbortCause): void {
     const ending = { state: 'skipped', endedAt: at, isCutShort: true } as const;
     changeResult(draft, state.index, { ...reason(cause, { doubt }), ...ending });
   }
+  state.isInDoubt = false;
+}
+
+export function abort(draft: Draft, cause: AbortCause): void {
+  cutShort(draft, cause);
   endRun(draft, 'aborted', cause);
 }

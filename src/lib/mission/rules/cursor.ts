@@ -1,5 +1,6 @@
 /* Moving through the steps: what starts next, and what closing a step does. */
-import { addEntry, changeResult, type Draft, endRun, logAllResults, pauseFor } from './draft';
+import { addEntry, changeResult, type Draft, logAllResults, pauseFor } from './draft';
+import { endTrip, finish, goHomeIfLow, isSettingOut } from './trips';
 import { type PauseReason, PENDING, reason, type StepResult } from '../../model/run';
 import { addLap } from '../history/totals';
 import { stepAt, waypointIndexOf } from '../plan';
@@ -23,16 +24,16 @@ export function armTimeout({ plan, state, at, effects }: Draft): void {
   effects.push({ type: 'timeOutAfter', serial: state.attempt.serial, delayMs });
 }
 
-function beginAttempt(draft: Draft, delayMs: number): void {
+function beginAttempt(draft: Draft, index: number, delayMs: number): void {
   const { plan, state, at } = draft;
-  const step = stepAt(plan, state.index);
-  const waypointIndex = waypointIndexOf(plan, state.index);
+  const step = stepAt(plan, index);
+  const waypointIndex = waypointIndexOf(plan, index);
   const isOfWaypoint = waypointIndex !== null && step.type !== 'waypoint';
   const isReturn = isOfWaypoint && state.place === 'returning';
   state.attemptCount += 1;
   const attempt: Attempt = {
     serial: state.attemptCount,
-    index: isReturn ? waypointIndex : state.index,
+    index: isReturn ? waypointIndex : index,
     isReturn,
     startedAt: Math.max(at + delayMs, state.watchedSince + LISTEN_FIRST_MS),
     from: state.wasTakenOver ? null : state.restPose,
@@ -40,7 +41,7 @@ function beginAttempt(draft: Draft, delayMs: number): void {
     sawOutage: false,
   };
   state.attempt = attempt;
-  if (isReturn) state.spentMs = 0;
+  if (isReturn || state.trip) state.spentMs = 0;
   else {
     if (step.type === 'waypoint') state.place = 'away';
     changeResult(draft, state.index, {
@@ -61,16 +62,23 @@ function beginLap(draft: Draft): void {
   state.lapStartedAt = startedAt;
   state.results = plan.mission.steps.map(() => PENDING);
   state.index = 0;
+  state.homeAttempts = [];
   logAllResults(draft);
   addEntry(draft, { kind: 'lap', lap: state.lap, startedAt, endedAt: null });
-  beginAttempt(draft, startedAt - at);
+  beginAttempt(draft, 0, startedAt - at);
 }
 
 /** Starts whatever comes next. The run is going, and has no attempt. */
 export function goOn(draft: Draft, delayMs = 0): void {
-  if (draft.state.index < draft.state.results.length) beginAttempt(draft, delayMs);
-  else if (goesRound(draft)) beginLap(draft);
-  else endRun(draft, 'succeeded');
+  const { state } = draft;
+  if (!state.trip) goHomeIfLow(draft);
+  const { trip } = state;
+  if (trip?.legs[0] !== undefined) return beginAttempt(draft, trip.legs[0], delayMs);
+  if (trip) endTrip(draft, trip);
+  else if (state.index < state.results.length) return beginAttempt(draft, state.index, delayMs);
+  else if (goesRound(draft)) return beginLap(draft);
+  else finish(draft, { status: 'succeeded', code: null, message: '' });
+  if (state.status === 'running') goOn(draft);
 }
 
 /** Signs of a broken robot, on which going on would only use up the round. */
@@ -84,14 +92,15 @@ function troubleOf(draft: Draft): PauseReason | null {
     if (!results.some((result, at) => result?.state === 'succeeded' && counts(at)))
       return 'emptyLap';
   }
-  const setsOut = isNewLap || steps[index]?.type === 'waypoint';
-  return setsOut && missedWaypointsInARow >= MISSES_THAT_HOLD_A_RUN ? 'waypointsMissed' : null;
+  return isSettingOut(draft) && missedWaypointsInARow >= MISSES_THAT_HOLD_A_RUN
+    ? 'waypointsMissed'
+    : null;
 }
 
 /** Goes on by itself, unless the run is held or busy, or should be held. */
 export function proceed(draft: Draft, delayMs = 0): void {
   if (draft.state.status !== 'running' || draft.state.attempt) return;
-  const trouble = troubleOf(draft);
+  const trouble = !draft.state.trip && troubleOf(draft);
   if (trouble) pauseFor(draft, trouble);
   else goOn(draft, delayMs);
 }
@@ -105,7 +114,7 @@ export function closeStep(draft: Draft, closing: Closing): void {
   if (stepAt(plan, state.index).type === 'waypoint') {
     const isReached = closing.state === 'succeeded';
     state.place = isReached ? 'atWaypoint' : 'away';
-    if (isReached) state.missedWaypointsInARow = 0;
+    if (isReached) [state.missedWaypointsInARow, state.triesAlone] = [0, 0];
   }
   state.spentMs = 0;
   state.isInDoubt = false;

@@ -55,18 +55,33 @@ export function addEntry({ state, log }: Draft, entry: Unnumbered<TimelineEntry>
   return numbered;
 }
 
+const PERSONS_PAUSES: readonly PauseReason[] = [
+  'operator',
+  'stick',
+  'goal',
+  'robotClosed',
+  'goalCanceled',
+  'batteryLow',
+];
+
 export function pauseFor({ state, at, effects }: Draft, reason: PauseReason, detail = ''): void {
   state.status = 'paused';
   state.pause = { reason, at, detail };
+  state.isHeldByPerson ||= PERSONS_PAUSES.includes(reason);
   effects.push({ type: 'announcePause' });
 }
 
 export function endRun(
-  { state, at }: Draft,
+  draft: Draft,
   status: RunStatus,
   code: ReasonCode | null = null,
   message = '',
 ): void {
+  const { state, at } = draft;
+  const { usedPercent } = state;
+  if (usedPercent > 1)
+    addEntry(draft, { kind: 'battery', usedPercent, startedAt: at, endedAt: null });
+  state.trip = null;
   state.status = status;
   state.pause = null;
   state.endedAt = at;

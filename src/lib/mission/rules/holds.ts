@@ -2,8 +2,10 @@
 import { interrupt } from './attempts';
 import { armTimeout, goOn, proceed } from './cursor';
 import { addEntry, type Draft, pauseFor } from './draft';
+import { leaveDockOnResume } from './trips';
 import { reason, type ReasonCode } from '../../model/run';
 import type { PauseRequest, ResumeChoice } from '../events';
+import type { DockSign } from '../homeLegs';
 import { stepAt } from '../plan';
 import type { RunState } from '../state';
 import { kindOf } from '../steps/kinds';
@@ -11,6 +13,9 @@ import type { Interruption } from '../steps/stepKind';
 
 /** A request can fail some seconds before the heartbeat shows that the link was the cause. */
 const LOSS_NOTICED_WITHIN_MS = 10_000;
+
+/** After a longer outage, nobody near an unattended robot expects it to set off without a warning. */
+const CARRIES_ON_WITHIN_MS = 60_000;
 
 const INTERRUPTION_CODES: Record<Interruption, ReasonCode> = {
   pause: 'paused',
@@ -42,6 +47,7 @@ export function pause(draft: Draft, request: PauseRequest): void {
 export function yieldToOther(draft: Draft): void {
   const { plan, state } = draft;
   state.wasTakenOver = true;
+  if (state.pause?.reason === 'charging') pauseFor(draft, 'batteryLow');
   if (!state.attempt || stepAt(plan, state.attempt.index).type !== 'capture') return;
   cancelAttempt(draft, 'interrupted');
   pauseFor(draft, 'otherDriver');
@@ -54,11 +60,12 @@ export function canResume(state: RunState): boolean {
 function release(draft: Draft): void {
   draft.state.status = 'running';
   draft.state.pause = null;
+  draft.state.isHeldByPerson = false;
   armTimeout(draft);
 }
 
 /** The operator has seen what held the run, so it is not held for the same again. */
-export function resume(draft: Draft, choice: ResumeChoice | null): void {
+export function resume(draft: Draft, choice: ResumeChoice | null, dock: DockSign): void {
   const { plan, state } = draft;
   if (choice === 'stay') state.place = 'away';
   if (choice === 'return') state.place = 'returning';
@@ -69,12 +76,23 @@ export function resume(draft: Draft, choice: ResumeChoice | null): void {
   state.mayOverrule = choice !== null && !state.attempt;
   state.missedWaypointsInARow = 0;
   release(draft);
-  if (!state.attempt) goOn(draft);
+  if (state.attempt) return;
+  leaveDockOnResume(draft, dock);
+  goOn(draft);
+}
+
+export function openSince(
+  { openEntries }: RunState,
+  kind: 'pause' | 'offScreen',
+  now: number,
+): number {
+  return openEntries.find((entry) => entry.kind === kind)?.startedAt ?? now;
 }
 
 /** Only a run that link loss alone has held goes on by itself. */
 export function carryOnIfAllowed(draft: Draft): void {
-  const { state } = draft;
+  const { plan, state, at } = draft;
+  if (plan.isUnattended && at - openSince(state, 'pause', at) > CARRIES_ON_WITHIN_MS) return;
   if (!state.carriesOn || state.pause?.reason !== 'linkLost' || !canResume(state)) return;
   release(draft);
   proceed(draft);
@@ -110,6 +128,6 @@ export function restart(draft: Draft, closedAt: number): void {
   }
   if (state.isInDoubt) draft.effects.push({ type: 'reclaim', index: state.index });
   if (state.pause?.reason === 'robotClosed') return;
-  pauseFor(draft, 'restarted');
+  if (!(plan.isUnattended && state.trip?.isWaiting)) pauseFor(draft, 'restarted');
   addEntry(draft, { kind: 'appClosed', startedAt: closedAt, endedAt: at });
 }

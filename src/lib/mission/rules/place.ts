@@ -29,7 +29,11 @@ export function isAtPose(pose: Pose2D | null, target: Pose2D | null): boolean {
 /** A Wait can do no harm. Before the first waypoint, only an action could take the robot from anyone. */
 export function needsSighting({ plan }: Run, { index }: Attempt): boolean {
   const { type } = stepAt(plan, index);
-  return type === 'action' || (type !== 'wait' && waypointIndexOf(plan, index) !== null);
+  return (
+    type === 'action' ||
+    type === 'waypoint' ||
+    (type !== 'wait' && waypointIndexOf(plan, index) !== null)
+  );
 }
 
 /**

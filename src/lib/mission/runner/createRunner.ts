@@ -5,6 +5,7 @@ import { createRunClock } from './runClock';
 import type { LiveRun, Runner, StartResult } from './runner';
 import { followForScreens } from './shownRun';
 import { sight } from './sighting';
+import { followSteadyCharge } from './steadyCharge';
 import { logError } from '../../base/diagnostics';
 import type { Point, Pose2D } from '../../base/geometry/pose';
 import { createLive } from '../../base/live';
@@ -14,11 +15,13 @@ import { readEarlierTimes } from '../../db/runRecords';
 import { missionContentSchema } from '../../model/mission';
 import { poseOf } from '../../robot/localization/localization';
 import type { ResumeChoice, RunFact } from '../events';
+import type { DockSign } from '../homeLegs';
 import { type RunRequest, stepsAhead } from '../plan';
 import type { StepActivity } from '../progress/activity';
 import { type StepTimes, withTimes } from '../progress/stepTimes';
 import { type ResumeQuestion, resumeQuestion } from '../rules/place';
 import { isUnfinished } from '../state';
+import { seeDock } from '../steps/homeLeg';
 
 const CALL_OFF_WORDS: Record<CallOff, string> = {
   stop: 'Stop was pressed.',
@@ -34,6 +37,7 @@ export function createRunner(parts: RunnerParts): Runner {
   const run = createLive<LiveRun | null>(null);
   const activity = createLive<StepActivity | null>(null);
   const trail = createLive<readonly Point[]>([]);
+  const chargePercent = followSteadyCharge(robot.sensors.battery);
   let active: ActiveRun | null = null;
   let stopKeepingLink: Unsubscribe | null = null;
   let lastPose: Pose2D | null = null;
@@ -43,6 +47,7 @@ export function createRunner(parts: RunnerParts): Runner {
 
   const dispatch = (fact: RunFact): void => active?.dispatch(fact);
   const currentPose = (): Pose2D | null => poseOf(robot.localization.estimate.getState());
+  const dockSign = (): DockSign => seeDock(robot, run.getState()?.plan.home ?? null);
   const isConnected = (): boolean => robot.connection.status.getState() === 'connected';
   const isBusy = (): boolean => isUnfinished(run.getState()?.state.status ?? 'succeeded');
 
@@ -62,6 +67,10 @@ export function createRunner(parts: RunnerParts): Runner {
 
   function reportLink(): void {
     dispatch(isConnected() ? { type: 'linkRestored' } : { type: 'linkLost', pose: lastPose });
+  }
+
+  function reportCharge(percent: number | null): void {
+    if (percent !== null) dispatch({ type: 'chargeRead', percent });
   }
 
   function reportScreen(): void {
@@ -111,7 +120,14 @@ export function createRunner(parts: RunnerParts): Runner {
     if (isClosed || !isConnected()) return refusal('Connect to the robot first.');
     if (callOffs[0]) return refusal(CALL_OFF_WORDS[callOffs[0]]);
     const deleted = request.redo?.deleted ?? [];
-    begin(opening, earlierTimes, { type: 'started', pose: currentPose(), deleted });
+    const dock = seeDock(robot, opening.plan.home);
+    const state = { ...opening.state, chargePercent: chargePercent.getState() };
+    begin({ ...opening, state }, earlierTimes, {
+      type: 'started',
+      pose: currentPose(),
+      dock,
+      deleted,
+    });
     return { kind: 'started', runId: opening.plan.id };
   }
 
@@ -122,14 +138,15 @@ export function createRunner(parts: RunnerParts): Runner {
 
   function resume(choice?: ResumeChoice): void {
     const asked = question();
-    if (!asked) return dispatch({ type: 'resumed', choice: null });
+    if (!asked) return dispatch({ type: 'resumed', choice: null, dock: dockSign() });
     const isAnswer = (choice === 'takeOver') === (asked.kind === 'otherDriver');
-    if (choice && isAnswer) dispatch({ type: 'resumed', choice });
+    if (choice && isAnswer) dispatch({ type: 'resumed', choice, dock: dockSign() });
   }
 
   const subscriptions = [
     robot.connection.status.subscribe(reportLink),
     robot.isInForeground.subscribe(reportScreen),
+    chargePercent.subscribe(reportCharge),
     robot.motion.onTakeover((takeover, by) => {
       const fact: RunFact =
         takeover === 'stop'
@@ -158,6 +175,7 @@ export function createRunner(parts: RunnerParts): Runner {
     activity,
     shown: followForScreens(run, activity, storage.clock),
     trail,
+    chargePercent,
     now: () => active?.now() ?? storage.clock.now(),
     start(request) {
       const callOffs: CallOff[] = [];
@@ -172,6 +190,10 @@ export function createRunner(parts: RunnerParts): Runner {
     pause: () => dispatch({ type: 'paused', reason: 'operator' }),
     resumeQuestion: question,
     resume,
+    goOnAlone() {
+      const hasLeftWaypoint = question()?.kind === 'leftWaypoint';
+      dispatch({ type: 'leftAlone', hasLeftWaypoint, dock: dockSign() });
+    },
     skip: () => dispatch({ type: 'skipped' }),
     settleDoubt: (choice) => dispatch({ type: 'doubtSettled', choice }),
     setCarryOn: (isOn) => dispatch({ type: 'carryOnSet', isOn }),

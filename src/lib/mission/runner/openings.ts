@@ -24,7 +24,7 @@ export interface Opening extends Run {
 }
 
 export function openNewRun(storage: Storage, robot: Robot, request: RunRequest): Opening {
-  const { missionId, mission } = request;
+  const { missionId, mission, home = null, isUnattended = false } = request;
   const results = firstResults(request);
   const isWhole = request.scope.kind === 'fromStep' && !results.includes(null);
   const grid = robot.map.grid.getState();
@@ -36,6 +36,8 @@ export function openNewRun(storage: Storage, robot: Robot, request: RunRequest):
     mission,
     scope: isWhole ? { kind: 'whole' } : request.scope,
     startedAt: at,
+    home,
+    isUnattended,
     map: grid && fingerprintOf(grid),
   };
   return { plan, state: initialState(plan, results, at), since: { at, wallAt: at }, trail: [] };
@@ -44,13 +46,13 @@ export function openNewRun(storage: Storage, robot: Robot, request: RunRequest):
 /** Null where the run has been deleted. */
 export async function openRedo(
   { db, clock }: Storage,
-  { mission }: RunRequest,
+  { mission, home = null }: RunRequest,
   { runId, lap, results }: Redo,
 ): Promise<Opening | null> {
   const record = await readRun(db, runId);
   if (!record) return null;
   const { summary, laps, timeline } = record;
-  const plan = { ...record.plan, mission };
+  const plan = { ...record.plan, mission, home, isUnattended: false };
   const wallAt = clock.now();
   const at = Math.max(wallAt, summary.endedAt ?? wallAt);
   const fresh = initialState(plan, results, at);

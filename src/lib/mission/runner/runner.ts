@@ -30,6 +30,8 @@ export interface Runner {
   shown: Live<ShownRun>;
   /** Where the robot has been seen to drive in this lap. */
   trail: Live<readonly Point[]>;
+  /** The battery's level as the rules take it: null until several readings have come. */
+  chargePercent: Live<number | null>;
   /** The time by the run's own clock, to compare with the times in its state. */
   now(): number;
   start(request: RunRequest): Promise<StartResult>;
@@ -38,6 +40,8 @@ export interface Runner {
   resumeQuestion(): ResumeQuestion | null;
   /** While there is a question, it takes one of that question's answers to resume. */
   resume(choice?: ResumeChoice): void;
+  /** Takes the step that `aloneStep` gives. */
+  goOnAlone(): void;
   /** These two leave a paused run paused. */
   skip(): void;
   settleDoubt(choice: DoubtChoice): void;

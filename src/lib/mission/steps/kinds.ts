@@ -1,11 +1,13 @@
 import { actionKind } from './action';
 import { captureKind } from './capture';
+import { HOME_LEG_KINDS } from './homeLeg';
 import { publishKind } from './publish';
 import { serviceKind } from './service';
 import type { StepKind } from './stepKind';
 import { waitKind } from './wait';
 import { waypointKind } from './waypoint';
 import type { MissionStep, StepOf, StepType } from '../../model/mission';
+import type { HomeLeg } from '../homeLegs';
 
 const KINDS: { [Type in StepType]: StepKind<StepOf<Type>> } = {
   waypoint: waypointKind,
@@ -16,6 +18,6 @@ const KINDS: { [Type in StepType]: StepKind<StepOf<Type>> } = {
   capture: captureKind,
 };
 
-export function kindOf(step: MissionStep): StepKind {
-  return KINDS[step.type];
+export function kindOf(step: MissionStep | HomeLeg): StepKind {
+  return 'homeLeg' in step ? HOME_LEG_KINDS[step.homeLeg] : KINDS[step.type];
 }

@@ -67,7 +67,7 @@ export async function awaitAction(
     const message = `The link dropped while ${goal.client.fullName} was running`;
     const onStatus = (): void => void (goal.sent?.hasLeft && report({ kind: 'unknown', message }));
     void goal.outcome.then(report);
-    link.on('status', onStatus);
+    if (!command.outlastsOutage) link.on('status', onStatus);
     return () => link.off('status', onStatus);
   });
   if (outcome) return outcome;

@@ -73,6 +73,8 @@ export interface Command {
   payload: Payload;
   timeoutSec: number;
   signal?: AbortSignal;
+  /** An action that stays pending through an outage, as a goal does. */
+  outlastsOutage?: boolean;
 }
 
 /**

@@ -1,0 +1,47 @@
+/* What the preflight says of Home, and of whether the charge will last. */
+import type { PreflightNotice } from './checks';
+import type { Home } from '../../model/home';
+import { inNamespace, type RobotProfile } from '../../model/profile';
+import type { Catalog } from '../../robot/discovery/discovery';
+import { dockActionsOf } from '../../robot/docking';
+
+const LOW_WITHOUT_HOME_PERCENT = 20;
+
+export interface HomeFacts {
+  home: Home | null;
+  profile: RobotProfile;
+  catalog: Catalog;
+  chargePercent: number | null;
+  /** What the mission's latest whole rounds took. Empty for a part of it. */
+  usedPercents: readonly number[];
+}
+
+function chargeNotice({ home, chargePercent, usedPercents }: HomeFacts): PreflightNotice | null {
+  if (chargePercent === null) return null;
+  if (home ? chargePercent < home.lowPercent : chargePercent <= LOW_WITHOUT_HOME_PERCENT) {
+    const hint = home ? 'The run goes home to charge first.' : 'It may not last the run.';
+    return { kind: 'warning', title: `The robot’s battery is at ${chargePercent}%`, hint };
+  }
+  const usedPercent = Math.max(0, ...usedPercents);
+  if (chargePercent - usedPercent >= (home?.lowPercent ?? 0)) return null;
+  const canDock = home !== null && home.dock !== 'none';
+  const then = canDock
+    ? 'The run charges on the way.'
+    : home && 'The run will wait at home for a charge.';
+  return {
+    kind: canDock ? 'note' : 'warning',
+    title: 'The charge will not last',
+    hint: `Earlier rounds took up to ${usedPercent}%, and it has ${chargePercent}%. ${then ?? 'Charge it first.'}`,
+  };
+}
+
+function dockNotice({ home, profile, catalog: { actions } }: HomeFacts): PreflightNotice | null {
+  const names = home ? dockActionsOf(home).map((name) => inNamespace(profile, name)) : [];
+  const absent = names.find((name) => actions !== null && !actions.includes(name));
+  const hint = 'It cannot dock or undock. Change Home in Bookmarks.';
+  return absent ? { kind: 'warning', title: `The robot has no action ${absent}`, hint } : null;
+}
+
+export function homeNotices(facts: HomeFacts): PreflightNotice[] {
+  return [chargeNotice(facts), dockNotice(facts)].filter((notice) => notice !== null);
+}

@@ -1,0 +1,98 @@
+/* The legs to and from Home. None moves a robot that is where the leg would leave it. */
+import { type StepContext, type StepKind, toAttemptOutcome } from './stepKind';
+import { waypointKind } from './waypoint';
+import { distanceM } from '../../base/geometry/pose';
+import type { Home } from '../../model/home';
+import type { StepOf } from '../../model/mission';
+import { isRecord, readPayload } from '../../model/payload';
+import { poseOf } from '../../robot/localization/localization';
+import type { Robot } from '../../robot/robot';
+import type { AttemptOutcome } from '../events';
+import { type DockSign, dockSignOf, type HomeLeg } from '../homeLegs';
+
+const DOCKING_GUESS_MS = 20_000;
+const ALREADY_HOME: AttemptOutcome = {
+  kind: 'succeeded',
+  message: 'Already there',
+  wasSpared: true,
+};
+
+const isCharging = ({ sensors }: Robot): boolean => sensors.battery.getState()?.isCharging ?? false;
+
+export function seeDock(robot: Robot, home: Home | null): DockSign {
+  return dockSignOf(home, poseOf(robot.localization.estimate.getState()), isCharging(robot));
+}
+
+function isPluggedInAtHome({ robot, run: { plan } }: StepContext): boolean {
+  const pose = poseOf(robot.localization.estimate.getState());
+  const isFar =
+    pose && plan.home && distanceM(pose, plan.home.pose) > robot.profile.arrivalToleranceM;
+  return isCharging(robot) && !isFar;
+}
+
+async function send(
+  { target, msgType, payload, timeoutSec }: StepOf<'action'>,
+  { robot, signal, report }: StepContext,
+  endsDocked: boolean,
+): Promise<AttemptOutcome> {
+  report({ phase: endsDocked ? 'docking' : 'undocking' });
+  const goal = { target, type: msgType, payload: readPayload(payload) };
+  const outcome = await robot.motion.sendAction({
+    ...goal,
+    timeoutSec,
+    signal,
+    outlastsOutage: true,
+  });
+  // A TurtleBot 4 ends its goal well either way, and says in the result where it is.
+  if (
+    outcome.kind === 'succeeded' &&
+    isRecord(outcome.reply) &&
+    outcome.reply.is_docked === !endsDocked
+  ) {
+    const message = endsDocked ? 'The robot did not dock' : 'The robot is still on the dock';
+    return { kind: 'failed', code: 'refused', message };
+  }
+  return toAttemptOutcome(outcome);
+}
+
+const driveKind: StepKind<StepOf<'waypoint'>> = {
+  ...waypointKind,
+  perform: async (step, context) =>
+    isPluggedInAtHome(context) ? ALREADY_HOME : waypointKind.perform(step, context),
+};
+
+/** A second goal does no more than the first: both servers know whether the robot is docked. */
+const dockKind: StepKind<StepOf<'action'>> = {
+  isEndedBy: ['pause', 'takeover'],
+  isRepeatable: true,
+  isTimedByRun: false,
+  canMoveRobot: true,
+  guessMs: () => DOCKING_GUESS_MS,
+  perform: async (step, context) =>
+    isPluggedInAtHome(context) ? ALREADY_HOME : send(step, context, true),
+  async rejoin({ target, msgType }, { robot, signal }) {
+    robot.motion.reclaimAction({ target, type: msgType, signal });
+    return { kind: 'unknown', message: 'The app closed meanwhile' };
+  },
+};
+
+const undockKind: StepKind<StepOf<'action'>> = {
+  ...dockKind,
+  async perform(step, context) {
+    const outcome = await send(step, context, false);
+    // Off the dock, Nav2 aborts without a code and a TurtleBot 4 rejects.
+    const isDeclined =
+      outcome.kind === 'failed' &&
+      outcome.errorCode === undefined &&
+      ['aborted', 'rejected'].includes(outcome.code);
+    return isDeclined && !isCharging(context.robot)
+      ? { kind: 'succeeded', message: 'It was not on the dock', wasSpared: true }
+      : outcome;
+  },
+};
+
+export const HOME_LEG_KINDS: Record<HomeLeg['homeLeg'], StepKind> = {
+  undock: undockKind,
+  drive: driveKind,
+  dock: dockKind,
+};

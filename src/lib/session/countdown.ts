@@ -1,0 +1,42 @@
+/* The warning before the robot sets off by itself. */
+import { createLive, type Live } from '../base/live';
+import type { Clock } from '../base/time/clock';
+import { firstValue } from '../base/time/waiting';
+import { type CallOff, onCallOff } from '../mission/runner/callOff';
+import type { Robot } from '../robot/robot';
+
+export const COUNTDOWN_MS = 10_000;
+
+export type CountdownEnd = 'passed' | 'canceled' | 'withdrawn' | CallOff;
+
+export interface Counting {
+  /** Such as "Gauge round starts". */
+  what: string;
+  endsAtUptimeMs: number;
+  cancel(): void;
+}
+
+export interface Countdown {
+  shown: Live<Counting | null>;
+  run(what: string, signal: AbortSignal): Promise<CountdownEnd>;
+}
+
+export function createCountdown(robot: Robot, clock: Clock): Countdown {
+  const shown = createLive<Counting | null>(null);
+  return {
+    shown,
+    async run(what, signal) {
+      const end = await firstValue<CountdownEnd>(clock, { signal }, (report) => {
+        const endsAtUptimeMs = clock.uptimeMs() + COUNTDOWN_MS;
+        const counting = { what, endsAtUptimeMs, cancel: () => report('canceled') };
+        const stops = [onCallOff(robot, report), clock.after(COUNTDOWN_MS, () => report('passed'))];
+        shown.set(counting);
+        return () => {
+          stops.forEach((stop) => stop());
+          if (shown.getState() === counting) shown.set(null);
+        };
+      });
+      return end ?? 'withdrawn';
+    },
+  };
+}

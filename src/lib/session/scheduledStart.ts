@@ -1,0 +1,74 @@
+/* One start that has fallen due: it becomes a run, or a record of why it could not. */
+import type { CountdownEnd } from './countdown';
+import { homeFor } from './home';
+import type { ScheduleEntry } from './scheduleStore';
+import type { Session } from './session';
+import { unfinishedRun } from './startRun';
+import { obstacleTo, startUnattended } from './unattended';
+import { logEvent } from '../base/diagnostics';
+import { findMission } from '../db/missions';
+import { updateRun } from '../db/runUpdates';
+import { summaryOf } from '../mission/history/totals';
+import { initialState } from '../mission/state';
+import type { RunPlan } from '../model/run';
+
+const CALLED_OFF: Record<Exclude<CountdownEnd, 'passed'>, string> = {
+  canceled: 'It was canceled during the countdown.',
+  withdrawn: 'The schedule was changed or switched off.',
+  stop: 'Stop was pressed.',
+  stick: 'Someone took the stick.',
+  goal: 'Someone sent a goal.',
+  leftScreen: 'The app left the screen.',
+};
+
+/** Gives the reason where it did not start. */
+export async function tryScheduledStart(
+  session: Session,
+  { missionId, accepted }: ScheduleEntry,
+  signal: AbortSignal,
+): Promise<string | null> {
+  const mission = await findMission(session.storage.db, missionId);
+  if (!mission) return 'The mission has been deleted.';
+  const home = await homeFor(session, mission);
+  const other = unfinishedRun(session);
+  if (other) return `${other.plan.mission.name} was not finished.`;
+  const obstacle = obstacleTo(session, home);
+  if (obstacle) return obstacle;
+  const end = await session.countdown.run(`${mission.name} starts`, signal);
+  if (end !== 'passed') return CALLED_OFF[end];
+  const result = await startUnattended(session, { missionId, accepted, signal, hasScreen: true });
+  return result.kind === 'refused' ? result.message : null;
+}
+
+/** It is kept as a run that did nothing, so that it shows among the mission's results. */
+export async function recordMissedStart(
+  { storage: { db, newId }, profile }: Session,
+  missionId: string,
+  at: number,
+  why: string,
+): Promise<void> {
+  logEvent('run', `A scheduled start was missed: ${why}`);
+  const mission = await findMission(db, missionId);
+  if (!mission) return;
+  const plan: RunPlan = {
+    id: newId(),
+    profileId: profile.id,
+    missionId,
+    mission,
+    scope: { kind: 'whole' },
+    startedAt: at,
+    map: null,
+    home: null,
+    isUnattended: true,
+  };
+  const ending = {
+    status: 'aborted',
+    endedAt: at,
+    endCode: 'notStarted',
+    endMessage: why,
+    index: 0,
+  } as const;
+  const summary = summaryOf({ plan, state: { ...initialState(plan, [], at), ...ending } });
+  const change = { plan, summary, checkpoint: null, results: [], timeline: [], times: [] };
+  await updateRun(db, { runId: plan.id, seen: { at, wallAt: at }, trail: [], change });
+}
