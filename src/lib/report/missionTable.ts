@@ -4,6 +4,7 @@ import { strToU8 } from 'fflate';
 import { type Cells, csvHeading, csvRows, readingCells, reviewCells, timeCell } from './csv';
 import { fileStamp } from './photoWords';
 import { type OutgoingFile, safeFileName } from '../base/files';
+import type { OnProgress } from '../base/time/progress';
 import { photoMarks } from '../capture/photoMarks';
 import { createCaptureFinder } from '../db/captures';
 import { listCountingPhotos } from '../db/readings';
@@ -34,21 +35,26 @@ function cellsOf(run?: RunSummary, observation?: Observation): Cells {
   };
 }
 
+interface MissionTable extends OutgoingFile {
+  writeTo(append: (bytes: Uint8Array) => Promise<void>, onProgress?: OnProgress): Promise<void>;
+}
+
 /** It holds one run in memory at a time. */
 export async function missionTable(
   { db, clock }: Storage,
   missionId: string,
-): Promise<OutgoingFile> {
+): Promise<MissionTable> {
   const runs = (await listRuns(db, { missionId }, NO_LIMIT)).reverse();
   const name = runs.at(-1)?.missionName;
   if (name === undefined) throw new Error('This mission has no runs yet.');
   return {
     name: `${safeFileName(name)} readings ${fileStamp(clock.now())}.csv`,
     mimeType: 'text/csv',
-    async writeTo(append) {
+    async writeTo(append, onProgress) {
       await append(strToU8(csvHeading(cellsOf())));
       const findCapture = createCaptureFinder(db);
-      for (const run of runs) {
+      for (const [doneCount, run] of runs.entries()) {
+        await onProgress?.(doneCount / runs.length);
         const observations = await observe(db, await listCountingPhotos(db, run.id), findCapture);
         await append(strToU8(csvRows(observations.map((each) => cellsOf(run, each)))));
       }
