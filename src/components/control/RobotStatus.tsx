@@ -1,35 +1,45 @@
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useRobotValue } from '@/store/session';
+import { useRobotValue, useSession } from '@/store/session';
 import { space } from '@/theme';
 
 import { Icon } from '../ui/Icon';
-import { Island } from '../ui/Surfaces';
+import { Island, Row } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 
 /** Shown only while the robot reports one. */
-export function BatteryReading(): ReactNode {
+export function BatteryReading({ isBare }: { isBare?: boolean }): ReactNode {
+  const { lowBatteryPercent } = useSession().profile;
   const battery = useRobotValue((robot) => robot.sensors.battery);
   const { percent = null, volts = null, isCharging = false } = battery ?? {};
   const reading =
     percent !== null ? `${Math.round(percent)}%` : volts !== null && `${volts.toFixed(1)} V`;
   if (!reading) return null;
+  const isLow = percent !== null && percent < lowBatteryPercent;
+  const Frame = isBare ? Row : Island;
   return (
-    <Island
+    <Frame
       accessible
       role="img"
-      aria-label={`Battery ${reading}${isCharging ? ', charging' : ''}`}
-      style={styles.battery}
+      aria-label={`Battery ${reading}${isLow ? ', low' : ''}${isCharging ? ', charging' : ''}`}
+      style={[styles.battery, !isBare && styles.padded]}
     >
-      <Icon glyph={isCharging ? BatteryCharging : BatteryMedium} tone="second" />
-      <Text variant="label" isTabular testID="battery">
+      <Icon
+        glyph={isCharging ? BatteryCharging : isLow ? BatteryLow : BatteryMedium}
+        tone={isLow ? 'danger' : 'second'}
+      />
+      <Text variant="label" tone={isLow ? 'danger' : 'plain'} isTabular testID="battery">
         {reading}
       </Text>
-    </Island>
+    </Frame>
   );
 }
 
-const styles = StyleSheet.create({ battery: { gap: space.xs, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  battery: { gap: space.xs },
+  padded: { paddingHorizontal: space.md },
+});

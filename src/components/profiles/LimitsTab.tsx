@@ -50,6 +50,22 @@ export function LimitsTab({ form: { control } }: TabProps): ReactNode {
         />
       </FieldRow>
       <FieldRow>
+        <TextField
+          control={control}
+          name="lowBatteryPercent"
+          label="Low battery (%)"
+          kind="whole"
+          hint="Below this, a run goes to its Home, if there is one."
+        />
+        <TextField
+          control={control}
+          name="chargedPercent"
+          label="Charged (%)"
+          kind="whole"
+          hint="At this level it leaves the dock again."
+        />
+      </FieldRow>
+      <FieldRow>
         <ChoiceField
           control={control}
           name="velocityRoute"

@@ -41,7 +41,14 @@ const PROFILE_TABS = [
     value: 'limits',
     label: 'Limits',
     Fields: LimitsTab,
-    names: ['maxLinear', 'maxAngular', 'footprintRadius', 'arrivalToleranceM'],
+    names: [
+      'maxLinear',
+      'maxAngular',
+      'footprintRadius',
+      'arrivalToleranceM',
+      'lowBatteryPercent',
+      'chargedPercent',
+    ],
   },
 ] as const;
 

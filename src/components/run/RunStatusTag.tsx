@@ -25,6 +25,7 @@ const LOOKS: Record<RunStatus, Look> = {
 
 /** Only a whole round with nothing missing gets the green tick. */
 function lookOf(summary: RunSummary): Look {
+  if (summary.endCode === 'notStarted') return { ...LOOKS.aborted, tone: 'warning' };
   if (summary.status !== 'succeeded') return LOOKS[summary.status];
   if (hasGaps(summary)) return { icon: TriangleAlert, tone: 'warning' };
   return summary.scope === 'whole' ? LOOKS.succeeded : { icon: CircleDashed, tone: 'second' };

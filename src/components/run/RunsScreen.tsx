@@ -20,7 +20,10 @@ import { RowMenu } from '../ui/overlays/Menu';
 
 function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean }): ReactNode {
   const title = [showsName && run.missionName, formatDateTime(run.startedAt), ...extentWords(run)];
-  const detail = [tallyWords(run), run.endedAt !== null && formatDuration(run.durationMs)];
+  const detail =
+    run.endCode === 'notStarted'
+      ? [run.endMessage]
+      : [tallyWords(run), run.endedAt !== null && formatDuration(run.durationMs)];
   const deletion = {
     label: 'Delete',
     icon: Trash,

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { usePreferences } from '@/store/preferences';
 import { useUnfinishedRunId } from '@/store/run';
+import { useIsArmed } from '@/store/schedules';
 import { useIsConnected, useOptionalSession } from '@/store/session';
 import { queryClient } from '@/store/stored';
 import { SchemeContext, themedStyles } from '@/theme';
@@ -17,6 +18,7 @@ import { StopLayer } from './StopLayer';
 import { ToastHost } from './ToastHost';
 import { Contained, CrashBoundary } from './Trouble';
 import { RunAlerts } from '../run/RunAlerts';
+import { noteTouch, WhileArmed } from '../schedule/WhileArmed';
 import { SecondTapCover } from '../ui/secondTap';
 
 function KeepAwake(): ReactNode {
@@ -25,17 +27,23 @@ function KeepAwake(): ReactNode {
   return null;
 }
 
-/** A locked screen would put Stop out of reach, and end a run's wait for the link. */
+/** A locked screen would put Stop out of reach, and end a run's wait for the link or its time. */
 function AwakeWhileInUse(): ReactNode {
   const isConnected = useIsConnected();
   const hasRun = useUnfinishedRunId() !== null;
-  return (isConnected || hasRun) && <KeepAwake />;
+  const isArmed = useIsArmed();
+  return (
+    <>
+      {(isConnected || hasRun || isArmed) && <KeepAwake />}
+      {isArmed && <WhileArmed />}
+    </>
+  );
 }
 
 function Layers({ children }: { children: ReactNode }): ReactNode {
   const session = useOptionalSession();
   return (
-    <GestureHandlerRootView style={useStyles().page}>
+    <GestureHandlerRootView style={useStyles().page} onStartShouldSetResponderCapture={noteTouch}>
       <StatusBar hidden />
       <StartUpGate>
         <CrashBoundary>

@@ -7,6 +7,7 @@ import { size, space } from '@/theme';
 
 import { DamagedNotice } from './DamagedNotice';
 import { RunBanner } from '../run/RunBanner';
+import { ScheduleBanner } from '../schedule/ScheduleBanner';
 import { useRoom } from '../ui/useRoom';
 
 /** With less than this beside the safety notices, the chips go under them. */
@@ -21,6 +22,7 @@ export function Banners(): ReactNode {
     <>
       {hasRobot && box && <View style={{ height: box.height }} />}
       {hasRobot && !isCramped && <RunBanner />}
+      {hasRobot && !isCramped && <ScheduleBanner />}
       {!isCramped && <DamagedNotice />}
     </>
   );
@@ -36,6 +38,7 @@ export function FloatingBanners({ children }: { children: ReactNode }): ReactNod
       )}
       <View style={styles.chips}>
         <RunBanner />
+        <ScheduleBanner />
         {children}
       </View>
     </View>

@@ -9,6 +9,7 @@ import { size, space } from '@/theme';
 
 import { SafetyNotice } from './SafetyNotice';
 import { Contained } from './Trouble';
+import { CountdownNotice } from '../schedule/CountdownNotice';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { useRoom } from '../ui/useRoom';
@@ -54,6 +55,11 @@ export function SafetyLayer(): ReactNode {
       {session && (
         <Contained>
           <SafetyNotice />
+        </Contained>
+      )}
+      {session && (
+        <Contained>
+          <CountdownNotice />
         </Contained>
       )}
       <UncaughtNotice />

@@ -45,10 +45,11 @@ export function checkSaveBookmark(session: Session, bookmark: Bookmark): Checked
 export async function checkDeleteBookmark(session: Session, bookmark: Bookmark): Promise<Checked> {
   const { db } = session.storage;
   const names = (await missionsUsingBookmark(db, bookmark)).map(({ name }) => `“${name}”`);
-  const message =
+  const uses =
     names.length === 0
       ? 'No mission uses it.'
       : `It is used by ${countOf(names.length, 'mission')}: ${names.join(', ')}. Those waypoints will stay where they are, as fixed poses.`;
+  const message = bookmark.home ? `It is Home, so runs will no longer go home. ${uses}` : uses;
   const title = `Delete ${bookmark.label}?`;
   return ready([{ title, message, confirmLabel: 'Delete', isDestructive: true }], () =>
     deleteBookmark(db, bookmark),

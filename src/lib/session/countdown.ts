@@ -26,17 +26,22 @@ export function createCountdown(robot: Robot, clock: Clock): Countdown {
   return {
     shown,
     async run(what, signal) {
+      // Stop also withdraws the start, and is the better reason to give.
+      let callOff: CallOff | undefined;
       const end = await firstValue<CountdownEnd>(clock, { signal }, (report) => {
         const endsAtUptimeMs = clock.uptimeMs() + COUNTDOWN_MS;
         const counting = { what, endsAtUptimeMs, cancel: () => report('canceled') };
-        const stops = [onCallOff(robot, report), clock.after(COUNTDOWN_MS, () => report('passed'))];
+        const stops = [
+          onCallOff(robot, (cause) => report((callOff = cause))),
+          clock.after(COUNTDOWN_MS, () => report('passed')),
+        ];
         shown.set(counting);
         return () => {
           stops.forEach((stop) => stop());
           if (shown.getState() === counting) shown.set(null);
         };
       });
-      return end ?? 'withdrawn';
+      return end ?? callOff ?? 'withdrawn';
     },
   };
 }

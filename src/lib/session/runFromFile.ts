@@ -13,6 +13,7 @@ import type { Live } from '../base/live';
 import { errorWords } from '../base/text';
 import { firstValue, sleep } from '../base/time/waiting';
 import { isZip } from '../base/zip/readZip';
+import { putHome } from '../db/bookmarks';
 import { listMissionSummaries } from '../db/missions';
 import { findRunSummary, findUnfinishedRun } from '../db/runs';
 import type { Storage } from '../db/storage';
@@ -63,6 +64,9 @@ async function adopt(
 ): Promise<{ profile: RobotProfile; missionIds: string[] }> {
   if (!(await isZip(file))) return updateProfileFrom(storage, await readExport(file));
   const plan = await planImport(storage, file);
+  // The file's Home may be another bookmark by now, or none.
+  const { profileId, isPartial } = plan.archive.manifest;
+  if (!isPartial) await storage.db.write(['bookmarks'], (sql) => putHome(sql, profileId, null));
   return { profile: await carryOutImport(storage, plan, 'replace'), missionIds: plan.missionIds };
 }
 

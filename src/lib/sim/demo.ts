@@ -16,6 +16,9 @@ export interface DemoContent {
   sample(gauge: number, night: number): GaugePhoto & { reading: number };
 }
 
+/** From its first undocking on, so that the battery rule shows within one round. */
+const SHORT_LIFE = { charge: 0.4, rates: { drainPerHour: 36, chargePerHour: 100 } };
+
 const CAMERA_WIDTH = 480;
 const DIAL_BAR = 10;
 /** The green part of each dial. */
@@ -51,7 +54,7 @@ function createSampler(poses: readonly Pose2D[]): DemoContent['sample'] {
 
 /** It runs on the thread that draws the app, so its sensors are slow and small. */
 export function createDemoRobot(clock: Clock): Pick<Simulator, 'dial' | 'close'> {
-  return createSimulator({
+  const simulator = createSimulator({
     clock,
     world: createWarehouse(),
     // With no network to spare, packing the map as a picture is only work.
@@ -67,6 +70,13 @@ export function createDemoRobot(clock: Clock): Pick<Simulator, 'dial' | 'close'>
     needleWander: 0,
     rates: { tfHz: 10, odomHz: 10, scanHz: 5, cameraHz: 4, feedbackHz: 4 },
   });
+  const stopWatching = clock.every(1000, () => {
+    if (!simulator.log.goals.some(({ action }) => action === '/undock_robot')) return;
+    stopWatching();
+    simulator.setBattery({ charge: SHORT_LIFE.charge });
+    Object.assign(simulator.settings, SHORT_LIFE.rates);
+  });
+  return { dial: simulator.dial, close: () => (stopWatching(), simulator.close()) };
 }
 
 export function demoContent(newId: () => string, now: number): DemoContent {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bot from 'lucide-react-native/icons/bot';
 import Copy from 'lucide-react-native/icons/copy';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -19,6 +20,7 @@ import { forgetTeachSessionOf } from '@/store/camera';
 import type { MissionSummary } from '@/store/missions';
 import { showOverlay } from '@/store/overlays';
 import { useProfiles } from '@/store/profiles';
+import { useScheduleOf } from '@/store/schedules';
 import { useIsConnected, useSession } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
 
@@ -66,6 +68,8 @@ export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode 
   const session = useSession();
   const isConnected = useIsConnected();
   const others = useProfiles().data?.filter((robot) => robot.id !== session.profile.id) ?? [];
+  const entry = useScheduleOf(id);
+  const scheduled = entry && (entry.nextAt === null ? 'schedule off' : 'scheduled');
   const startRun = useStartRun();
   const run = (): void => startRun(() => wholeRun(session, id));
   const edit = (): void => editMission(id);
@@ -89,6 +93,12 @@ export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode 
       icon: Footprints,
       testID: 'action-teach',
       onPress: () => startTeaching({ id, name }),
+    },
+    {
+      label: 'Schedule',
+      icon: AlarmClock,
+      testID: 'action-schedule',
+      onPress: () => router.push({ pathname: '/schedule', params: { missionId: id } }),
     },
     {
       label: 'Past runs',
@@ -123,7 +133,7 @@ export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode 
     <ListRow
       testID="mission-row"
       title={name}
-      detail={`${countOf(stepCount, 'step')}${loop ? ' · loops' : ''}`}
+      detail={[countOf(stepCount, 'step'), loop && 'loops', scheduled].filter(Boolean).join(' · ')}
       leading={<Icon glyph={loop ? Repeat : Route} tone="second" />}
       onPress={edit}
     >

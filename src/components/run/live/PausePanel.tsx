@@ -60,7 +60,7 @@ export function PausePanel({ run, fillsColumn }: { run: Run; fillsColumn: boolea
         </Text>
       </View>
       {isInDoubt && <DoubtChoices isLinkUp={isLinkUp} />}
-      {!isInDoubt && pause?.reason === 'linkLost' && (
+      {!isInDoubt && pause?.reason === 'linkLost' && !run.plan.isUnattended && (
         <Toggle
           label="Carry on after link loss"
           hint="For this run"

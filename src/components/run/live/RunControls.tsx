@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { canSkip } from '@/lib/mission/rules/choices';
 import { canResume } from '@/lib/mission/rules/holds';
 import type { RunState } from '@/lib/mission/state';
 import { useSession } from '@/store/session';
@@ -45,7 +46,7 @@ export function RunControls({ state }: { state: RunState }): ReactNode {
           label={state.attempt?.isReturn ? 'Skip return' : 'Skip'}
           icon={isNarrow || state.attempt?.isReturn ? undefined : SkipForward}
           testID="run-skip"
-          disabled={state.index >= state.results.length}
+          disabled={!canSkip(state)}
           onPress={runner.skip}
         />
       )}

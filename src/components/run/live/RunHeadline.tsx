@@ -7,6 +7,7 @@ import { goesRound } from '@/lib/mission/state';
 import { useRunNow, useRunProgress } from '@/store/run';
 import { useBreakpoints } from '@/theme';
 
+import { BatteryReading } from '../../control/RobotStatus';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
@@ -48,6 +49,7 @@ export function RunHeadline({ run }: { run: LiveRun }): ReactNode {
           {goesRound(run) && `Lap ${lap} · `}
           <Elapsed since={passStartedAt} />
         </Text>
+        <BatteryReading isBare />
       </Row>
     </>
   );

@@ -1,0 +1,44 @@
+import { router, usePathname } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { startWords } from '@/lib/model/schedule';
+import { useUnfinishedRunId } from '@/store/run';
+import { useIsArmed, useNextStart } from '@/store/schedules';
+import { useNow } from '@/store/useNow';
+
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+
+function Banner(): ReactNode {
+  const next = useNextStart();
+  const now = useNow(10_000);
+  if (!next) return null;
+  return (
+    <Chip
+      icon={AlarmClock}
+      title={`Next start: ${startWords(next.at, now)}`}
+      detail={next.missionName}
+      testID="next-run"
+    >
+      <Button
+        label="Dim"
+        variant="bare"
+        testID="to-standby"
+        style={styles.end}
+        onPress={() => router.push('/standby')}
+      />
+    </Chip>
+  );
+}
+
+/** Says on every screen that the robot will set off by itself. A run's own banner takes its place. */
+export function ScheduleBanner(): ReactNode {
+  const isArmed = useIsArmed();
+  const hasRun = useUnfinishedRunId() !== null;
+  const isSaidThere = ['/standby', '/schedule'].includes(usePathname());
+  return isArmed && !hasRun && !isSaidThere && <Banner />;
+}
+
+const styles = StyleSheet.create({ end: { marginLeft: 'auto' } });

@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { NEW_SCHEDULE, scheduleSchema, startOnceArmed, startWords } from '@/lib/model/schedule';
+import { checkArm } from '@/lib/session/scheduler';
+import { useMission } from '@/store/missions';
+import { useScheduleOf } from '@/store/schedules';
+import { useSession } from '@/store/session';
+import { useNow } from '@/store/useNow';
+
+import { WeekdaysField } from './WeekdaysField';
+import { Screen } from '../shell/Screen';
+import { goBack } from '../shell/navigation';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Surfaces';
+import { Text } from '../ui/Text';
+import { ChoiceField } from '../ui/form/ChoiceField';
+import { FieldRow } from '../ui/form/FormLayout';
+import { FormScroll } from '../ui/form/FormScroll';
+import { SaveButton } from '../ui/form/SaveButton';
+import { TextField } from '../ui/form/TextField';
+import { useUnsavedGuard } from '../ui/form/useUnsavedGuard';
+import { carryOut } from '../ui/overlays/confirm';
+
+const UNITS = [
+  { value: 'minutes', label: 'min' },
+  { value: 'hours', label: 'hours' },
+];
+
+function FirstStart({ typed }: { typed: unknown }): ReactNode {
+  const now = useNow(1000);
+  const { data: schedule } = scheduleSchema.safeParse(typed);
+  return (
+    <Text tone="second">
+      {schedule && (
+        <Text variant="strong">{`First start: ${startWords(startOnceArmed(schedule, now), now)}. `}</Text>
+      )}
+      The robot sets off by itself, after a 10 s countdown. The app must stay open. Stop switches
+      the schedule off.
+    </Text>
+  );
+}
+
+export function ScheduleScreen({ missionId }: { missionId: string }): ReactNode {
+  const session = useSession();
+  const mission = useMission(missionId).data;
+  const entry = useScheduleOf(missionId);
+  const values: z.input<typeof scheduleSchema> = entry?.schedule ?? NEW_SCHEDULE;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(scheduleSchema),
+    values,
+  });
+  const typed = useWatch({ control });
+  const leave = useUnsavedGuard(formState.isDirty);
+  const save = handleSubmit(async (schedule) => {
+    if (await carryOut('set the schedule', checkArm(session, missionId, schedule)))
+      leave(() => router.replace('/standby'));
+  });
+  const switchOff = (): void => {
+    void session.scheduler.disarm(missionId);
+    leave(() => goBack('missions'));
+  };
+  const time = { control, kind: 'signed', selectTextOnFocus: true } as const;
+  return (
+    <Screen
+      title={`Schedule ${mission?.name ?? ''}`}
+      parent="missions"
+      actions={
+        <>
+          {typeof entry?.nextAt === 'number' && (
+            <Button label="Switch off" testID="schedule-off" onPress={switchOff} />
+          )}
+          <SaveButton disabled={!mission || formState.isSubmitting} onPress={save} />
+        </>
+      }
+    >
+      <Card>
+        <FormScroll>
+          <FieldRow>
+            <TextField {...time} name="startTime" label="Start at" placeholder="HH:MM" />
+            <TextField
+              control={control}
+              name="every"
+              label="Repeat every"
+              kind="whole"
+              placeholder="No repeat"
+            />
+            {Boolean(typed.every) && (
+              <ChoiceField control={control} name="everyUnit" label="Unit" choices={UNITS} />
+            )}
+            {Boolean(typed.every || typed.endTime) && (
+              <TextField {...time} name="endTime" label="Until" placeholder="No end" />
+            )}
+          </FieldRow>
+          <Controller
+            control={control}
+            name="weekdays"
+            render={({ field: { value, onChange }, fieldState }) => (
+              <WeekdaysField value={value} onChange={onChange} error={fieldState.error?.message} />
+            )}
+          />
+          <FirstStart typed={typed} />
+        </FormScroll>
+      </Card>
+    </Screen>
+  );
+}

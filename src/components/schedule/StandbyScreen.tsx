@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { formatDateTime } from '@/lib/base/text';
+import { endWords } from '@/lib/mission/history/stepWords';
+import { statusWords, tallyWords } from '@/lib/model/runSummary';
+import { startWords } from '@/lib/model/schedule';
+import { useRunList } from '@/store/runRecords';
+import { type NextStart, useNextStart } from '@/store/schedules';
+import { useSession } from '@/store/session';
+import { useNow } from '@/store/useNow';
+import { SchemeContext, space } from '@/theme';
+
+import { BatteryReading } from '../control/RobotStatus';
+import { openRun } from '../run/openRun';
+import { Screen } from '../shell/Screen';
+import { openSection } from '../shell/navigation';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Surfaces';
+import { Text } from '../ui/Text';
+
+function Next({ missionName, at }: NextStart): ReactNode {
+  const now = useNow(10_000);
+  return (
+    <>
+      <Text variant="title" tone="second" testID="next-run" style={styles.words}>
+        {`Next start: ${startWords(at, now)} · ${missionName}`}
+      </Text>
+      <Text tone="faint" style={styles.words}>
+        The app must stay open and on the screen, with this device on its charger.
+      </Text>
+    </>
+  );
+}
+
+export function StandbyScreen(): ReactNode {
+  const { scheduler } = useSession();
+  const next = useNextStart();
+  const last = useRunList().query.data?.find(
+    ({ endedAt, scope }) => endedAt !== null && scope !== 'sample',
+  );
+  const result = last && [
+    last.missionName,
+    formatDateTime(last.startedAt),
+    statusWords(last),
+    tallyWords(last),
+    endWords(last),
+  ];
+  return (
+    <SchemeContext value="dark">
+      <Screen parent="missions" actions={<BatteryReading />}>
+        <ScrollView contentContainerStyle={styles.middle}>
+          {next ? (
+            <Next {...next} />
+          ) : (
+            <Text variant="title" tone="second" testID="schedule-is-off">
+              No schedule is on
+            </Text>
+          )}
+          <Text tone="second" testID="last-result" style={styles.words}>
+            {result ? `Last: ${result.filter(Boolean).join(' · ')}` : 'No run yet'}
+          </Text>
+          <Row>
+            {last && <Button label="Summary" onPress={() => openRun(last.id)} />}
+            {next && (
+              <>
+                <Button
+                  label="Change"
+                  onPress={() =>
+                    router.replace({ pathname: '/schedule', params: { missionId: next.missionId } })
+                  }
+                />
+                <Button
+                  label="Switch off"
+                  testID="schedule-off"
+                  onPress={() => scheduler.disarm(next.missionId)}
+                />
+              </>
+            )}
+            {!next && <Button label="Missions" onPress={() => openSection('missions')} />}
+          </Row>
+        </ScrollView>
+      </Screen>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.lg,
+  },
+  words: { textAlign: 'center' },
+});

@@ -1,0 +1,35 @@
+import { useStore } from 'zustand';
+
+import type { ScheduleEntry } from '@/lib/session/scheduleStore';
+import { nextScheduled } from '@/lib/session/scheduler';
+
+import { useMissionSummaries } from './missions';
+import { useSession } from './session';
+
+export function useScheduleOf(missionId: string): ScheduleEntry | undefined {
+  return useStore(useSession().scheduler.entries, (entries) =>
+    entries.find((entry) => entry.missionId === missionId),
+  );
+}
+
+export function useIsArmed(): boolean {
+  return useStore(useSession().scheduler.entries, (entries) => nextScheduled(entries) !== null);
+}
+
+export interface NextStart {
+  missionId: string;
+  missionName: string;
+  at: number;
+}
+
+export function useNextStart(): NextStart | null {
+  const next = nextScheduled(useStore(useSession().scheduler.entries));
+  const mission = useMissionSummaries().data?.find(({ id }) => id === next?.missionId);
+  return (
+    next && {
+      missionId: next.missionId,
+      missionName: mission?.name ?? '',
+      at: next.owedAt ?? next.nextAt,
+    }
+  );
+}
