@@ -26,6 +26,8 @@ export const size = {
   homeTile: 72,
   checkTitle: 100,
   statusDot: 9,
+  stepMark: 28,
+  stepSign: 14,
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,

@@ -20,12 +20,7 @@ const PICTURE_ASPECT = 16 / 9;
 /** Under the first line of notices. */
 const FIRST_CORNER = { x: space.sm, y: size.bar + size.target + space.xs };
 
-interface Props {
-  /** Where it opens, until it has been dragged. */
-  firstCorner?: Point;
-}
-
-function FloatingPicture({ firstCorner = FIRST_CORNER }: Props): ReactNode {
+function FloatingPicture(): ReactNode {
   const styles = useStyles();
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -46,7 +41,7 @@ function FloatingPicture({ firstCorner = FIRST_CORNER }: Props): ReactNode {
       bottom: size.target + space.lg,
       stick: { width: STICK_INSET + stick + size.toolHeight + space.md, height: stick },
     });
-  const corner = place(useCameraChoices(({ pipCorner }) => pipCorner) ?? firstCorner);
+  const corner = place(useCameraChoices(({ pipCorner }) => pipCorner) ?? FIRST_CORNER);
 
   const dragged = useGestureValue<Point | null>(null);
   const { drawn } = dragged;
@@ -93,9 +88,9 @@ function FloatingPicture({ firstCorner = FIRST_CORNER }: Props): ReactNode {
 }
 
 /** The small camera view, while it is switched on. Its parent is the whole screen. */
-export function CameraPip(props: Props): ReactNode {
+export function CameraPip(): ReactNode {
   const isShown = useCameraChoices(({ isPipShown }) => isPipShown);
-  return useIsFocused() && isShown && <FloatingPicture {...props} />;
+  return useIsFocused() && isShown && <FloatingPicture />;
 }
 
 const useStyles = themedStyles((colors) => ({

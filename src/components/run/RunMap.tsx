@@ -5,8 +5,10 @@ import { useStore } from 'zustand';
 import type { Point } from '@/lib/base/geometry/pose';
 import { endedOffTarget } from '@/lib/mission/history/stepWords';
 import { type Visit, visitsOfLap, type WaypointVerdict } from '@/lib/mission/history/visits';
+import { foundRoutes, legsOf } from '@/lib/mission/preflight/routeCheck';
 import { trailLines } from '@/lib/mission/runner/trail';
 import type { LapResults, RunPlan } from '@/lib/model/run';
+import { useTravel } from '@/store/run';
 import { useStoredTrail } from '@/store/runRecords';
 import { useSession } from '@/store/session';
 import type { MapTone } from '@/theme/map';
@@ -52,6 +54,16 @@ function LiveTrail(): ReactNode {
   return <TrailLayer trail={useStore(useSession().runner.trail)} />;
 }
 
+/** The legs after the present one, where the planner has given them. */
+function RouteAhead({ plan, results }: Pick<Props, 'plan' | 'results'>): ReactNode {
+  const poses = plan.mission.steps.flatMap((step, index) => {
+    const isAhead = ['pending', 'active'].includes(results[index]?.state ?? '');
+    return step.type === 'waypoint' && isAhead ? [step.pose] : [];
+  });
+  const legs = legsOf(useTravel(), { poses, loop: false }, null);
+  return <LineLayer lines={foundRoutes(legs)} tone="second" isDashed testID="map-checked-route" />;
+}
+
 function StoredTrail({ runId, lap }: { runId: string; lap: number }): ReactNode {
   return <TrailLayer trail={useStoredTrail(runId, lap)} />;
 }
@@ -67,6 +79,7 @@ export function RunMap({ plan, lap, results, outagePoints, isLive = false }: Pro
   }));
   return (
     <RobotMap fitPoints={route} ignoresRobot={!isLive} hidesButtons>
+      {isLive && <RouteAhead plan={plan} results={results} />}
       {isLive ? <LiveTrail /> : <StoredTrail runId={plan.id} lap={lap} />}
       {isLive && <PlanLayer />}
       <PinLayer pins={[...visitsOfLap(plan, results, 1).flatMap(pinOf), ...outages]} />

@@ -16,12 +16,12 @@ import { size, space } from '@/theme';
 
 import { addSteps } from './editorActions';
 import { useEditor } from './editorContext';
+import { STEP_GLYPHS } from '../../steps/stepIcons';
 import { Button } from '../../ui/Button';
 import type { Glyph } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { ToolButton } from '../../ui/ToolButton';
 import { Popover } from '../../ui/overlays/Popover';
-import { STEP_GLYPHS } from '../stepIcons';
 
 const TYPES: StepType[] = ['waypoint', 'capture', 'wait', 'service', 'publish', 'action'];
 

@@ -1,7 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { waypointNumbers } from '@/lib/mission/editing/stepList';
+import { placedWaypoints, waypointNumbers } from '@/lib/mission/editing/stepList';
+import { foundRoutes, isUnreachable, legsOf } from '@/lib/mission/preflight/routeCheck';
+import { poseOf } from '@/lib/robot/localization/localization';
+import { useTravel } from '@/store/run';
 import { useSession } from '@/store/session';
 
 import { useEditor, useEditorState } from './editorContext';
@@ -12,10 +15,10 @@ import { LineLayer } from '../../map/layers/Sheet';
 /** Fewer say too little about where the rest will go, so the view opens on the whole map. */
 const LEAST_WAYPOINTS_TO_FIT = 3;
 
-/** The waypoints, numbered and joined in order. A tap on one opens it. */
+/** The waypoints, numbered and joined: by the planner's routes once checked, else by dashes. A tap on one opens it. */
 export function RouteMap({ picking }: { picking: Picking | null }): ReactNode {
   const editor = useEditor();
-  const { mapFrame } = useSession().profile;
+  const { profile, robot } = useSession();
   const loop = useEditorState(({ draft }) => draft.loop);
   const waypoints = useEditorState(
     useShallow(({ draft }) => draft.steps.filter((step) => step.type === 'waypoint')),
@@ -24,21 +27,25 @@ export function RouteMap({ picking }: { picking: Picking | null }): ReactNode {
     ({ draft: { steps }, openId }) =>
       waypointNumbers(steps)[steps.findIndex(({ id }) => id === openId)],
   );
-  const pins = waypoints.flatMap(({ id, pose, label }, index): Pin[] =>
-    pose?.frame === mapFrame
-      ? [{ id, at: pose, number: index + 1, label, isHighlighted: index + 1 === openNumber }]
-      : [],
-  );
+  const placed = placedWaypoints(waypoints, profile.mapFrame);
+  const start = poseOf(robot.localization.estimate.getState());
+  const legs = legsOf(useTravel(), { poses: placed.map(({ pose }) => pose), loop }, start);
+  const pins = placed.map(({ id, pose, label, number }, index): Pin => {
+    const pin = { id, at: pose, number, label, isHighlighted: number === openNumber };
+    return isUnreachable(legs, index)
+      ? { ...pin, tone: 'danger', label: 'No route', isHighlighted: true }
+      : pin;
+  });
+  const unchecked = legs
+    .slice(1)
+    .flatMap(({ from, to, answer }) => (from && !answer ? [[from, to]] : []));
   const points = pins.map(({ at }) => at);
   // Fitted once: a view that moved with each new waypoint would shift under the finger.
   const [fitPoints] = useState(points.length >= LEAST_WAYPOINTS_TO_FIT ? points : undefined);
   return (
     <PlacesMap pins={pins} picking={picking} fitPoints={fitPoints} onPin={editor.open}>
-      <LineLayer
-        lines={[loop ? [...points, ...points.slice(0, 1)] : points]}
-        isDashed
-        testID="map-route"
-      />
+      <LineLayer lines={unchecked} isDashed testID="map-route" />
+      <LineLayer lines={foundRoutes(legs)} testID="map-checked-route" />
     </PlacesMap>
   );
 }

@@ -1,15 +1,17 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import Import from 'lucide-react-native/icons/import';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasMap } from '@/store/map';
 import { useSession } from '@/store/session';
+import { useBusy } from '@/store/useBusy';
 import { size, space, useBreakpoints } from '@/theme';
 
 import { RouteMap } from './RouteMap';
-import { importWaypoints, teach } from './editorActions';
+import { checkEditedRoute, importWaypoints, teach } from './editorActions';
 import { useEditor, useEditorState, useHasChanges } from './editorContext';
 import { usePicking } from './usePicking';
 import { Card } from '../../ui/Surfaces';
@@ -22,6 +24,10 @@ function RouteTools({ onPlace }: { onPlace(): void }): ReactNode {
   const session = useSession();
   const hasMap = useHasMap();
   const hasChanges = useHasChanges();
+  const [busyWith, perform] = useBusy();
+  const hasWaypoint = useEditorState(({ draft }) =>
+    draft.steps.some((step) => step.type === 'waypoint' && step.pose),
+  );
   const savesFirst = useEditorState(({ draft }) => draft.steps.length > 0) && hasChanges;
   return (
     <View style={styles.tools}>
@@ -45,6 +51,14 @@ function RouteTools({ onPlace }: { onPlace(): void }): ReactNode {
         icon={Import}
         testID="import-waypoints"
         onPress={() => importWaypoints(session, editor)}
+      />
+      <ToolButton
+        label="Check"
+        aria-label="Check the route with the robot’s planner"
+        icon={Route}
+        testID="check-route"
+        disabled={!hasWaypoint || busyWith !== null}
+        onPress={() => perform('check the route', () => checkEditedRoute(session, editor))}
       />
     </View>
   );

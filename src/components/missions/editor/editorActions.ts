@@ -2,13 +2,16 @@ import { errorWords, countOf } from '@/lib/base/text';
 import type { Editor } from '@/lib/mission/editing/editor';
 import { hasChanges } from '@/lib/mission/editing/missionDraft';
 import { type StepDraft, waypointAt } from '@/lib/mission/editing/stepDraft';
+import { placedWaypoints } from '@/lib/mission/editing/stepList';
 import { readWaypointFile } from '@/lib/mission/editing/waypointFile';
+import { checkRoute } from '@/lib/session/checkRoute';
 import type { Session } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
 
 import { startTeaching } from '../../camera/teaching/startTeaching';
 import { pickFile } from '../../shell/systemSheets';
 import { tell } from '../../ui/overlays/confirm';
+import { CanceledError, withProgress } from '../../ui/overlays/withProgress';
 
 /** False where the mission is full, which it says. */
 export function addSteps(
@@ -33,6 +36,21 @@ export async function saveMission(editor: Editor): Promise<boolean> {
   await attempt('save', async () => (isSaved = await editor.save()));
   if (isSaved) showToast({ text: `Saved ${editor.state.getState().base.name}` });
   return isSaved;
+}
+
+export async function checkEditedRoute(session: Session, editor: Editor): Promise<void> {
+  const { steps, loop } = editor.state.getState().draft;
+  const placed = placedWaypoints(steps, session.profile.mapFrame);
+  const route = { poses: placed.map(({ pose }) => pose), loop };
+  const names = placed.map(({ label, number }) => label.trim() || `waypoint ${number}`);
+  try {
+    const { isSound, words } = await withProgress('Checking the route', (onProgress) =>
+      checkRoute(session, route, names, onProgress),
+    );
+    showToast({ text: words, tone: isSound ? 'success' : 'warning' });
+  } catch (error) {
+    if (!(error instanceof CanceledError)) throw error;
+  }
 }
 
 /** Teaching writes to the stored mission, so what has been typed so far is saved first. */

@@ -8,12 +8,12 @@ import { useIsConnected } from '@/store/session';
 import { size, space, themedStyles } from '@/theme';
 
 import { useStartRun } from '../../run/useStartRun';
+import { STEP_GLYPHS } from '../../steps/stepIcons';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
 import { useEditor, useEditorState } from '../editor/editorContext';
-import { STEP_GLYPHS } from '../stepIcons';
 
 /** Runs the open step alone, as it is typed now. Nothing is saved. */
 function TestButton(): ReactNode {

@@ -5,7 +5,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import type { RowDrag } from '@/lib/mission/editing/rowDrag';
 import type { StepDraft } from '@/lib/mission/editing/stepDraft';
-import { blockAt, landingPlaces, shiftedStart } from '@/lib/mission/editing/stepList';
+import { blockAt, foldedRows, rowDragOf, shiftedStart } from '@/lib/mission/editing/stepList';
 import { size } from '@/theme';
 
 import { Icon } from '../../ui/Icon';
@@ -14,6 +14,7 @@ import { useEditor } from '../editor/editorContext';
 
 interface Props {
   index: number;
+  rowIndex: number;
   title: string;
   drag: RowDrag;
 }
@@ -24,7 +25,7 @@ const MOVES = [
 ];
 
 /** A waypoint moves with its steps. */
-export function StepHandle({ index, title, drag }: Props): ReactNode {
+export function StepHandle({ index, rowIndex, title, drag }: Props): ReactNode {
   const editor = useEditor();
   const handle = useDragSurface();
   const steps = (): readonly StepDraft[] => editor.state.getState().draft.steps;
@@ -32,8 +33,11 @@ export function StepHandle({ index, title, drag }: Props): ReactNode {
     runOnJS: true,
     minDistance: 0,
     maxPointers: 1,
-    onBegin: ({ absoluteY }) =>
-      drag.lift(blockAt(steps(), index), landingPlaces(steps(), index), absoluteY),
+    onBegin: ({ absoluteY }) => {
+      const rows = foldedRows(steps(), editor.state.getState().openId);
+      const { lifted, places } = rowDragOf(steps(), rows, rowIndex);
+      drag.lift(lifted, places, absoluteY);
+    },
     onActivate: ({ absoluteY }) => drag.move(absoluteY),
     onUpdate: ({ absoluteY }) => drag.move(absoluteY),
     onFinalize: ({ canceled }) => (canceled ? drag.cancel() : drag.drop()),

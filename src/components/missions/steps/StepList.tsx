@@ -4,8 +4,9 @@ import { Platform, ScrollView, type ScrollViewInstance } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { EditorState } from '@/lib/mission/editing/editor';
 import { createRowDrag, type RowDrag, rowsToDraw } from '@/lib/mission/editing/rowDrag';
-import { waypointNumbers } from '@/lib/mission/editing/stepList';
+import { foldedRows, rowDragOf, type Span, waypointNumbers } from '@/lib/mission/editing/stepList';
 import { storage } from '@/store/stored';
 
 import { StepRow } from './StepRow';
@@ -18,43 +19,59 @@ import { useEditor, useEditorState } from '../editor/editorContext';
 const MOST_ROWS_DRAWN_WHOLE = Platform.OS === 'web' ? 130 : 0;
 const ROWS_PER_PAGE = 5;
 
+const rowsOf = ({ draft, openId }: EditorState): Span[] => foldedRows(draft.steps, openId);
+
 function Rows({ drag, rowHeight }: { drag: RowDrag; rowHeight: number }): ReactNode {
   const steps = useEditorState(({ draft }) => draft.steps);
+  const rows = foldedRows(
+    steps,
+    useEditorState(({ openId }) => openId),
+  );
   const page = useStore(drag.view, ({ offset }) => Math.floor(offset / rowHeight / ROWS_PER_PAGE));
   const rowsInView = useStore(drag.view, ({ height }) => Math.ceil(height / rowHeight));
   const block = useStore(
     drag.lifted,
     useShallow((lifted) => lifted && { start: lifted.start, end: lifted.end }),
   );
-  const isWhole = useDeferredValue(steps.length <= MOST_ROWS_DRAWN_WHOLE, false);
+  const isWhole = useDeferredValue(rows.length <= MOST_ROWS_DRAWN_WHOLE, false);
   const inView = isWhole
-    ? { start: 0, end: steps.length }
+    ? { start: 0, end: rows.length }
     : { start: page * ROWS_PER_PAGE, end: (page + 1) * ROWS_PER_PAGE + rowsInView };
   const numbers = waypointNumbers(steps);
-  return rowsToDraw(steps.length, inView, block).map((index) => (
-    <StepRow
-      key={steps[index]!.id}
-      step={steps[index]!}
-      index={index}
-      waypointNumber={numbers[index]!}
-      endsGroup={numbers[index + 1] !== numbers[index]}
-      height={rowHeight}
-      drag={drag}
-    />
-  ));
+  return rowsToDraw(rows.length, inView, block).map((rowIndex) => {
+    const { start, end } = rows[rowIndex]!;
+    return (
+      <StepRow
+        key={steps[start]!.id}
+        step={steps[start]!}
+        index={start}
+        foldedCount={end - start - 1}
+        rowIndex={rowIndex}
+        waypointNumber={numbers[start]!}
+        endsGroup={numbers[end] !== numbers[start]}
+        height={rowHeight}
+        drag={drag}
+      />
+    );
+  });
 }
 
 /** Not a FlatList, which would unmount a lifted row once its old place had scrolled away. */
-function ScrollingSteps({ count }: { count: number }): ReactNode {
+function ScrollingSteps(): ReactNode {
   const editor = useEditor();
+  const count = useEditorState((state) => rowsOf(state).length);
   const rowHeight = useRowHeight();
   const scroller = useRef<ScrollViewInstance>(null);
   const drag = useMemo(
     () =>
       createRowDrag(storage().clock, {
         rowHeight,
-        rowCount: () => editor.state.getState().draft.steps.length,
-        onDrop: editor.move,
+        rowCount: () => rowsOf(editor.state.getState()).length,
+        onDrop({ start }, place) {
+          const state = editor.state.getState();
+          const { block, starts } = rowDragOf(state.draft.steps, rowsOf(state), start);
+          editor.move(block, starts[place]!);
+        },
       }),
     [editor, rowHeight],
   );
@@ -64,10 +81,9 @@ function ScrollingSteps({ count }: { count: number }): ReactNode {
   const height = useStore(drag.view, (view) => view.height);
   const spotlight = useEditorState((state) => state.spotlight);
   useEffect(() => {
-    const index = editor.state
-      .getState()
-      .draft.steps.findIndex(({ id }) => id === spotlight?.stepId);
-    if (index >= 0) drag.reveal(index);
+    const state = editor.state.getState();
+    const index = state.draft.steps.findIndex(({ id }) => id === spotlight?.stepId);
+    if (index >= 0) drag.reveal(rowsOf(state).findIndex(({ end }) => index < end));
   }, [editor, drag, spotlight, height]);
 
   return (
@@ -89,7 +105,7 @@ function ScrollingSteps({ count }: { count: number }): ReactNode {
 export function StepList(): ReactNode {
   const count = useEditorState(({ draft }) => draft.steps.length);
   const wasBlocked = useEditorState(({ hasTriedSaving }) => hasTriedSaving);
-  if (count > 0) return <ScrollingSteps count={count} />;
+  if (count > 0) return <ScrollingSteps />;
   return (
     <EmptyState
       icon={ListPlus}

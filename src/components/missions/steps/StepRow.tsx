@@ -2,6 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactNode, useRef } from 'react';
 import { View, type ViewInstance } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { type RowDrag, rowTop } from '@/lib/mission/editing/rowDrag';
 import { checkStep, type StepDraft } from '@/lib/mission/editing/stepDraft';
@@ -9,10 +10,11 @@ import { draftTitle, stepDetail } from '@/lib/mission/editing/stepWords';
 import { useSession } from '@/store/session';
 import { radius, size, space, themedStyles } from '@/theme';
 
+import { FoldedSteps } from './FoldedSteps';
 import { StepHandle } from './StepHandle';
-import { StepMark } from './StepMark';
 import { stepMenu } from './stepMenu';
 import { useStartRun } from '../../run/useStartRun';
+import { StepFace } from '../../steps/StepFace';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -22,44 +24,45 @@ import { useEditor, useEditorState } from '../editor/editorContext';
 interface Props {
   step: StepDraft;
   index: number;
+  /** How many of the steps after it are folded into its row. */
+  foldedCount: number;
+  rowIndex: number;
   waypointNumber: number;
   endsGroup: boolean;
   height: number;
   drag: RowDrag;
 }
 
-function StepWords({ step, isOpen }: { step: StepDraft; isOpen: boolean }): ReactNode {
+function StepDetail({ step, isOpen }: { step: StepDraft; isOpen: boolean }): ReactNode {
   const check = checkStep(step);
   const detail = check.step ? stepDetail(check.step) : 'Not finished';
+  if (detail === '') return null;
   return (
-    <View style={useStyles().words}>
-      <Text variant={step.type === 'waypoint' ? 'strong' : 'body'} numberOfLines={1}>
-        {draftTitle(step)}
-      </Text>
-      {detail !== '' && (
-        <Text
-          variant="secondary"
-          tone={check.faults && !isOpen ? 'danger' : 'second'}
-          numberOfLines={1}
-        >
-          {detail}
-        </Text>
-      )}
-    </View>
+    <Text
+      variant="secondary"
+      tone={check.faults && !isOpen ? 'danger' : 'second'}
+      numberOfLines={1}
+    >
+      {detail}
+    </Text>
   );
 }
 
 /** Typing in one step re-renders that row alone. */
 export const StepRow = memo(function StepRow(props: Props): ReactNode {
-  const { step, index, waypointNumber, endsGroup, height, drag } = props;
+  const { step, index, foldedCount, rowIndex, waypointNumber, endsGroup, height, drag } = props;
   const styles = useStyles();
   const editor = useEditor();
   const menu = useRef<ViewInstance>(null);
   const isOpen = useEditorState(({ openId }) => openId === step.id);
-  const top = useStore(drag.lifted, (lifted) => rowTop(index, lifted, height));
+  const folded = useEditorState(
+    useShallow(({ draft }) => draft.steps.slice(index + 1, index + 1 + foldedCount)),
+  );
+  const isWaypoint = step.type === 'waypoint';
+  const top = useStore(drag.lifted, (lifted) => rowTop(rowIndex, lifted, height));
   const isLifted = useStore(
     drag.lifted,
-    (lifted) => lifted !== null && index >= lifted.start && index < lifted.end,
+    (lifted) => lifted !== null && rowIndex >= lifted.start && rowIndex < lifted.end,
   );
   const title = draftTitle(step);
   const { robot } = useSession();
@@ -86,10 +89,17 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
         { top, height },
       ]}
     >
-      <StepHandle index={index} title={title} drag={drag} />
+      <StepHandle index={index} rowIndex={rowIndex} title={title} drag={drag} />
       <Touchable style={styles.main} aria-expanded={isOpen} onPress={open}>
-        <StepMark type={step.type} waypointNumber={waypointNumber} endsGroup={endsGroup} />
-        <StepWords step={step} isOpen={isOpen} />
+        <StepFace
+          type={step.type}
+          number={isWaypoint ? waypointNumber : null}
+          title={title}
+          isNested={!isWaypoint && waypointNumber > 0}
+        >
+          <StepDetail step={step} isOpen={isOpen} />
+        </StepFace>
+        <FoldedSteps steps={folded} />
       </Touchable>
       <Button
         ref={menu}
@@ -117,6 +127,5 @@ const useStyles = themedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineColor: colors.activeIcon,
   },
-  main: { flex: 1, height: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  main: { flex: 1, height: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

@@ -1,86 +1,105 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDuration } from '@/lib/base/text';
-import { resultWords, STEP_STATE_WORDS, usualWords } from '@/lib/mission/history/stepWords';
+import { activeStepOf, rowWords, type StepRow as Row } from '@/lib/mission/history/stepRows';
+import { STEP_STATE_WORDS } from '@/lib/mission/history/stepWords';
+import type { StepInLap } from '@/lib/mission/history/visits';
 import type { CapturedImage } from '@/lib/model/photo';
 import { stepTitle } from '@/lib/model/stepTitle';
 import { size, space, themedStyles } from '@/theme';
 
-import { ActiveStepDetail, ActiveStepTime } from './ActiveStep';
-import { lookOf } from './stepLooks';
-import type { StepRowModel } from './stepRows';
+import { ActiveStepBar, ActiveStepWords } from './ActiveStep';
 import { PhotoThumbnail } from '../../photos/PhotoThumbnail';
-import { Icon } from '../../ui/Icon';
+import { StepFace } from '../../steps/StepFace';
+import { StepMark } from '../../steps/StepMark';
+import { lookOf } from '../../steps/stepLooks';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
-interface Props extends Omit<StepRowModel, 'top'> {
+interface Props {
+  row: Row;
+  height: number;
+  detailLines: number;
   usualMs: number | null;
-  photo: CapturedImage | undefined;
-  onOpen(index: number): void;
+  /** A capture's photo, or what the camera saw where a waypoint was missed. */
+  photoOf(entry: StepInLap): CapturedImage | undefined;
+  onOpen(entry: StepInLap): void;
 }
 
-export const StepRow = memo(function StepRow(props: Props): ReactNode {
-  const { index, step, result, waypointNumber, isNested, detailLines, height } = props;
-  const { usualMs, photo, onOpen } = props;
+export function StepRow({ row, height, detailLines, usualMs, photoOf, onOpen }: Props): ReactNode {
   const styles = useStyles();
-  const { state, durationMs } = result;
-  const look = lookOf(result);
-  const isActive = state === 'active';
+  const { lead, waypointNumber, isNested, folded } = row;
+  const active = activeStepOf(row);
+  const words = rowWords(row, usualMs);
+  const { tone } = lookOf(lead.result);
+  const photo = photoOf(lead);
   return (
-    <Touchable
-      testID="run-step"
-      onPress={() => onOpen(index)}
-      style={[
-        styles.row,
-        { height },
-        isNested ? styles.nested : index > 0 && styles.ruled,
-        isActive && styles.active,
-      ]}
-    >
-      <Icon {...look} />
-      <View style={styles.words}>
-        <Text
-          variant={isNested ? 'body' : 'strong'}
-          tone={state === 'pending' ? 'faint' : 'plain'}
-          numberOfLines={1}
-        >
-          {waypointNumber === null ? stepTitle(step) : `${waypointNumber}. ${stepTitle(step)}`}
-        </Text>
-        {isActive && <ActiveStepDetail step={step} result={result} />}
-        {!isActive && detailLines > 0 && (
-          <Text
-            variant="secondary"
-            tone={look.tone === 'success' ? 'second' : look.tone}
-            numberOfLines={detailLines}
+    <View style={[{ height }, !isNested && styles.ruled, active && styles.active]}>
+      <View style={styles.row}>
+        <Touchable testID="run-step" style={styles.lead} onPress={() => onOpen(lead)}>
+          <StepFace
+            type={lead.step.type}
+            number={waypointNumber}
+            result={lead.result}
+            title={stepTitle(lead.step)}
+            isNested={isNested}
           >
-            {resultWords(step, result)}
-          </Text>
-        )}
+            {active && (
+              <ActiveStepWords
+                {...active}
+                isNamed={active !== lead}
+                usualMs={active === lead ? usualMs : null}
+              />
+            )}
+            {!active && words !== '' && (
+              <Text
+                variant="secondary"
+                tone={tone === 'success' ? 'second' : tone}
+                numberOfLines={detailLines}
+              >
+                {words}
+              </Text>
+            )}
+          </StepFace>
+          {photo && (
+            <PhotoThumbnail photo={photo} isCompact style={styles.photo} testID="step-image" />
+          )}
+        </Touchable>
+        {folded.map((entry) => (
+          <Touchable
+            key={entry.step.id}
+            testID="run-step"
+            aria-label={`${stepTitle(entry.step)}: ${STEP_STATE_WORDS[entry.result.state]}`}
+            style={styles.mark}
+            onPress={() => onOpen(entry)}
+          >
+            <StepMark type={entry.step.type} result={entry.result} photo={photoOf(entry)} />
+          </Touchable>
+        ))}
       </View>
-      {photo && <PhotoThumbnail photo={photo} isCompact style={styles.photo} testID="step-image" />}
-      <View style={styles.figures}>
-        <Text variant="label" tone={look.tone} testID={`step-state-${state}`}>
-          {STEP_STATE_WORDS[state]}
-        </Text>
-        {(isActive || durationMs > 0) && (
-          <Text variant="secondary" tone="second" isTabular numberOfLines={1}>
-            {isActive ? <ActiveStepTime result={result} /> : formatDuration(durationMs)}
-            {usualWords(usualMs)}
-          </Text>
-        )}
-      </View>
-    </Touchable>
+      {active && <ActiveStepBar />}
+    </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
-  ruled: { borderTopWidth: size.border, borderTopColor: colors.divider },
-  nested: { paddingLeft: space.md + size.icon + space.sm },
+  row: { flex: 1, flexDirection: 'row', paddingRight: space.xs },
+  // Above the row, so that the first has none and each keeps its whole height for a thumb.
+  ruled: { boxShadow: `0 -${size.border}px 0 ${colors.divider}` },
   active: { backgroundColor: colors.selectedFill },
-  words: { flex: 1 },
+  lead: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+  },
   photo: { height: size.chip },
-  figures: { alignItems: 'flex-end', gap: space.xxs },
+  mark: {
+    minWidth: size.target,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

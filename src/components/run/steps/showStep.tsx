@@ -11,7 +11,7 @@ import { showOverlay } from '@/store/overlays';
 import { useIsConnected } from '@/store/session';
 import { radius, space, themedStyles } from '@/theme';
 
-import { lookOf } from './stepLooks';
+import { lookOf } from '../../steps/stepLooks';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
 import { Tag } from '../../ui/Tag';

@@ -1,7 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { firstFew } from '@/lib/base/text';
 import type { RunPlan } from '@/lib/model/run';
@@ -51,6 +50,7 @@ export function AgainButtons({ plan, lap }: { plan: RunPlan; lap: number }): Rea
   const startRun = useStartRun();
   const isConnected = useIsConnected();
   const missing = useRedoPlan(plan.id, lap);
+  const canRedo = isConnected && missing?.request;
   const isTest = plan.scope.kind === 'oneStep';
   const again = isTest ? 'Test again' : 'Run again';
 
@@ -64,22 +64,22 @@ export function AgainButtons({ plan, lap }: { plan: RunPlan; lap: number }): Rea
 
   return (
     <Row>
-      {isConnected && missing?.request && (
+      {canRedo && (
         <Button
-          label="Redo what is missing"
+          label={isNarrow ? 'Redo' : 'Redo missing'}
+          aria-label="Redo what is missing"
           icon={isNarrow ? undefined : RotateCcw}
           variant="primary"
           testID="run-missed-again"
-          style={styles.button}
           onPress={() => attempt('redo the run', () => redo(missing.repeats))}
         />
       )}
       <Button
         label={isConnected ? again : 'Connect to run again'}
         icon={Play}
+        hidesLabel={canRedo || !isConnected ? 'always' : 'whenNarrow'}
         testID="run-again"
         disabled={!isConnected}
-        style={styles.button}
         onPress={() =>
           startRun(() => readRunAgain(storage, plan, isTest ? plan.scope : { kind: 'whole' }))
         }
@@ -87,5 +87,3 @@ export function AgainButtons({ plan, lap }: { plan: RunPlan; lap: number }): Rea
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -40,7 +40,7 @@ export function SummaryHeadline({ record }: { record: RunRecord }): ReactNode {
     formatDuration(summary.durationMs),
   ];
   return (
-    <View>
+    <View style={styles.words}>
       <Row>
         <Text
           variant={isNarrow ? 'section' : 'title'}

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { needsALook } from '@/lib/mission/history/stepWords';
-import { stepAt } from '@/lib/mission/plan';
+import type { StepInLap } from '@/lib/mission/history/visits';
 import { OUTAGE_POINTS_KEPT } from '@/lib/mission/rules/advance';
 import { readRunAgain } from '@/lib/session/runAgain';
 import type { PastRun, RunRecord } from '@/store/runRecords';
@@ -50,12 +50,10 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
   const outagePoints = timeline
     .flatMap((entry) => (entry.kind === 'outage' && entry.place) || [])
     .slice(-OUTAGE_POINTS_KEPT);
-  const openStep = (index: number): void => {
-    const step = stepAt(plan, index);
-    const result = results[index];
+  const openStep = ({ step, result }: StepInLap): void => {
     const onRunFromHere = (): void =>
       startRun(() => readRunAgain(storage, plan, { kind: 'fromStep', stepId: step.id }));
-    if (result) showStep({ step, result, ...(plan.scope.kind !== 'oneStep' && { onRunFromHere }) });
+    showStep({ step, result, ...(plan.scope.kind !== 'oneStep' && { onRunFromHere }) });
   };
   return (
     <Screen
@@ -63,22 +61,24 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
       actions={<Segments segments={PANES} selected={pane} onSelect={setPane} />}
     >
       <RunLayout
-        headline={<SummaryHeadline record={record} />}
-        left={
-          <>
-            <Card>
-              {laps.length > 1 && <LapPicker lap={lap} laps={laps} onPick={setLap} />}
-              <StepList
-                plan={plan}
-                lap={lap}
-                results={results}
-                earlierTimes={earlierTimes}
-                focusIndex={results.findIndex(needsALook)}
-                onOpen={openStep}
-              />
-            </Card>
+        headline={
+          <Row>
+            <SummaryHeadline record={record} />
             <AgainButtons plan={plan} lap={lap} />
-          </>
+          </Row>
+        }
+        left={
+          <Card>
+            {laps.length > 1 && <LapPicker lap={lap} laps={laps} onPick={setLap} />}
+            <StepList
+              plan={plan}
+              lap={lap}
+              results={results}
+              earlierTimes={earlierTimes}
+              focusIndex={results.findIndex(needsALook)}
+              onOpen={openStep}
+            />
+          </Card>
         }
         right={
           <>

@@ -13,10 +13,10 @@ import type { RunPlan, TimelineEntry } from '@/lib/model/run';
 import type { RunRecord } from '@/store/runRecords';
 import { size, space } from '@/theme';
 
+import { type Look, STEP_LOOKS } from '../../steps/stepLooks';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
-import { type Look, STEP_LOOKS } from '../steps/stepLooks';
 
 const LOOKS: Record<string, Look> = {
   succeeded: STEP_LOOKS.succeeded,

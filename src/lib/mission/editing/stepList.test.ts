@@ -3,15 +3,18 @@ import { expect, test } from 'vitest';
 
 import { aStep } from '@test/support/builders';
 
-import type { StepDraft } from './stepDraft';
+import { newStep, type StepDraft } from './stepDraft';
 import {
   blockAt,
   type Direction,
+  foldedRows,
   insertAfter,
   moveSpan,
+  rowDragOf,
   shiftedStart,
   waypointNumbers,
 } from './stepList';
+import type { StepType } from '../../model/mission';
 
 /** Capitals are waypoints. */
 const stepsOf = (letters: string) =>
@@ -64,4 +67,30 @@ test('a new step follows the given one, and a new waypoint follows that one’s 
 
 test('steps carry the number of their waypoint', () => {
   expect(waypointNumbers(stepsOf('zAaBCc'))).toEqual([0, 1, 1, 2, 3, 3]);
+});
+
+test('a long mission folds every waypoint but the open one, and drags by those rows', () => {
+  const steps = [
+    'wait',
+    'waypoint',
+    'capture',
+    'waypoint',
+    'wait',
+    'capture',
+    'waypoint',
+    'capture',
+  ].map((type, index) => newStep(type as StepType, `s${index}`));
+  const startsOf = (openId: string | null) => foldedRows(steps, openId).map(({ start }) => start);
+  expect(startsOf(null)).toEqual([0, 1, 3, 6]);
+  expect(startsOf('s5')).toEqual([0, 1, 3, 4, 5, 6]);
+  expect(foldedRows(steps.slice(0, 6), null)).toHaveLength(6);
+
+  const rows = foldedRows(steps, 's5');
+  expect(rowDragOf(steps, rows, 2)).toEqual({
+    block: { start: 3, end: 6 },
+    lifted: { start: 2, end: 5 },
+    places: [1, 2, 3],
+    starts: [0, 1, 3, 5],
+  });
+  expect(rowDragOf(steps, rows, 3).starts).toEqual([0, 1, 3, 4, 5, 7]);
 });

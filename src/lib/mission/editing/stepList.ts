@@ -1,5 +1,6 @@
 /* Changes to the order of a mission's flat list of steps. None changes the list it is given. */
-import type { StepDraft } from './stepDraft';
+import type { StepDraft, WaypointDraft } from './stepDraft';
+import type { Pose2D } from '../../base/geometry/pose';
 
 type Steps = readonly StepDraft[];
 
@@ -68,4 +69,53 @@ export function copiesOf<Step extends StepDraft>(
 export function waypointNumbers(steps: Steps): number[] {
   let count = 0;
   return steps.map(({ type }) => (type === 'waypoint' ? ++count : count));
+}
+
+/** The waypoints that have a place in this frame, each with its number. */
+export function placedWaypoints(
+  steps: Steps,
+  frame: string,
+): (WaypointDraft & { pose: Pose2D; number: number })[] {
+  return steps
+    .filter((step) => step.type === 'waypoint')
+    .flatMap(({ pose, ...step }, index) =>
+      pose?.frame === frame ? [{ ...step, pose, number: index + 1 }] : [],
+    );
+}
+
+/** With fewer waypoints, a phone has room for a row for every step. */
+const FOLDS_FROM_WAYPOINTS = 3;
+
+/** The steps that each row of the list stands for. A waypoint's are folded into it unless one is open. */
+export function foldedRows(steps: Steps, openId: string | null): Span[] {
+  const folds = steps.filter(({ type }) => type === 'waypoint').length >= FOLDS_FROM_WAYPOINTS;
+  const rows: Span[] = [];
+  for (let start = 0; start < steps.length; start = rows.at(-1)!.end) {
+    const block = blockAt(steps, start);
+    const isOpen = steps.slice(start, block.end).some(({ id }) => id === openId);
+    rows.push(folds && !isOpen ? block : { start, end: start + 1 });
+  }
+  return rows;
+}
+
+/** A drag of the row at `rowIndex`, in rows. `starts` has the step that each place would make it. */
+export function rowDragOf(
+  steps: Steps,
+  rows: readonly Span[],
+  rowIndex: number,
+): { block: Span; lifted: Span; places: number[]; starts: number[] } {
+  const block = blockAt(steps, rows[rowIndex]!.start);
+  const size = block.end - block.start;
+  const rest = rows.filter(({ start }) => start < block.start || start >= block.end);
+  const starts = [
+    ...rest.map(({ start }) => (start < block.start ? start : start - size)),
+    steps.length - size,
+  ];
+  const allowed = new Set(landingPlaces(steps, block.start));
+  return {
+    block,
+    lifted: { start: rowIndex, end: rowIndex + rows.length - rest.length },
+    places: starts.flatMap((start, place) => (allowed.has(start) ? [place] : [])),
+    starts,
+  };
 }

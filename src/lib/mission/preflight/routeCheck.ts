@@ -28,7 +28,7 @@ export interface RouteLeg {
 }
 
 interface CheckOptions {
-  signal: AbortSignal;
+  signal?: AbortSignal;
   /** Asks again for the legs that were found before. */
   isFresh?: boolean;
   onProgress?(fraction: number): Promise<void>;
@@ -53,6 +53,10 @@ export function legsOf(travel: Travel, route: Route, start: Pose2D | null): Rout
     if (leg.answer?.kind !== 'unreachable') from = to;
     return leg;
   });
+}
+
+export function foundRoutes(legs: readonly RouteLeg[]): (readonly Point[])[] {
+  return legs.flatMap(({ answer }) => (answer?.kind === 'found' ? [answer.points] : []));
 }
 
 export function isUnreachable(legs: readonly RouteLeg[], index: number): boolean {
@@ -80,7 +84,7 @@ export function createRouteChecker(robot: Robot): RouteChecker {
     // The planner may end a route beside a blocked waypoint, and could not set out from inside it.
     let restsAt: Point | undefined;
     for (const [done, [, to]] of order.entries()) {
-      if (signal.aborted || planner.refusal()) break;
+      if (signal?.aborted || planner.refusal()) break;
       await onProgress?.(done / order.length);
       const known = from && checkedLeg(travel.getState(), from, to);
       const answer =

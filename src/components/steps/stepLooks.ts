@@ -9,7 +9,7 @@ import { endedOffTarget } from '@/lib/mission/history/stepWords';
 import type { StepResult, StepState } from '@/lib/model/run';
 import type { Tone } from '@/theme';
 
-import type { Glyph } from '../../ui/Icon';
+import type { Glyph } from '../ui/Icon';
 
 export interface Look {
   glyph: Glyph;

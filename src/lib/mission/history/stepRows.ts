@@ -1,0 +1,58 @@
+/* A lap as a list shows it: a row for each waypoint, with its steps folded into marks. */
+import { needsALook, resultWords, usualWords } from './stepWords';
+import { type StepInLap, visitsOfLap } from './visits';
+import { countOf, formatDuration } from '../../base/text';
+import type { LapResults, RunPlan } from '../../model/run';
+
+export interface StepRow {
+  /** The step that has the row's words. */
+  lead: StepInLap;
+  /** Set where the lead is a waypoint. */
+  waypointNumber: number | null;
+  /** The lead is one of a waypoint's steps. */
+  isNested: boolean;
+  folded: StepInLap[];
+}
+
+const wentWithWaypoint = ({ result }: StepInLap): boolean => result.code === 'skippedWithWaypoint';
+
+/** A step leads a row of its own where it has a reason to give, or the row before is full. */
+export function stepRows(plan: RunPlan, results: LapResults, mostMarks: number): StepRow[] {
+  const rows: StepRow[] = [];
+  for (const visit of visitsOfLap(plan, results, 1)) {
+    for (const entry of visit.steps) {
+      const isWaypoint = entry.step === visit.waypoint;
+      const isNested = !isWaypoint && visit.result !== null;
+      const hasReason = needsALook(entry.result) && !wentWithWaypoint(entry);
+      const last = rows.at(-1);
+      if (last && isNested && !hasReason && last.folded.length < mostMarks) last.folded.push(entry);
+      else
+        rows.push({
+          lead: entry,
+          waypointNumber: isWaypoint ? visit.number : null,
+          isNested,
+          folded: [],
+        });
+    }
+  }
+  return rows;
+}
+
+export function activeStepOf({ lead, folded }: StepRow): StepInLap | undefined {
+  return [lead, ...folded].find(({ result }) => result.state === 'active');
+}
+
+/** Why it went wrong, or else how long it took. */
+export function rowWords(
+  { lead: { step, result }, folded }: StepRow,
+  usualMs: number | null,
+): string {
+  const skippedCount = folded.filter(wentWithWaypoint).length;
+  const time =
+    result.durationMs > 0 && `${formatDuration(result.durationMs)}${usualWords(usualMs)}`;
+  const words = resultWords(step, result);
+  const parts = needsALook(result)
+    ? [words, skippedCount > 0 && `${countOf(skippedCount, 'step')} skipped with it`]
+    : [time, words];
+  return parts.filter(Boolean).join(' · ');
+}
