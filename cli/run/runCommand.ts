@@ -59,7 +59,10 @@ async function run(path: string, options: RunOptions, printer: Printer): Promise
     },
   });
   // The journal of a long history is folded here, since the robot was busy until now.
-  await sessions.storage.db.tidy().then(unlock).catch(stopFor);
+  await sessions.storage.db
+    .tidy()
+    .then(() => unlock())
+    .catch(stopFor);
   return result;
 }
 
