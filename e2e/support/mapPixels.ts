@@ -1,11 +1,11 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import type { Point } from '@/lib/base/geometry/pose';
 import type { GridInfo } from '@/lib/map/grid';
 
 /** Where the map frame lies on screen, read from the tiles themselves. */
-export async function mapOnScreen(page: Page, grid: GridInfo) {
+export async function mapOnScreen(page: Page | Locator, grid: GridInfo) {
   await page.getByTestId('map-tile').first().waitFor({ state: 'attached' });
   const boxes = await page
     .getByTestId('map-tile')

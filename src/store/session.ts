@@ -6,6 +6,8 @@ import type { Busy } from '@/lib/session/busy';
 import type { Session } from '@/lib/session/session';
 import type { Sessions } from '@/lib/session/sessions';
 
+import { showToast } from './toasts';
+
 export type { Session };
 
 export const sessionStore = create<{ session: Session | null }>(() => ({ session: null }));
@@ -14,8 +16,14 @@ let opened: Sessions | null = null;
 
 export function bindSessions(sessions: Sessions): void {
   opened = sessions;
-  sessionStore.setState({ session: sessions.current.getState() });
-  sessions.current.subscribe((session) => sessionStore.setState({ session }));
+  const follow = (session: Session | null): void => {
+    sessionStore.setState({ session });
+    session?.keptMapName.subscribe((name) =>
+      showToast({ text: `A different map came. The last one is saved as “${name}”` }),
+    );
+  };
+  follow(sessions.current.getState());
+  sessions.current.subscribe(follow);
 }
 
 /** Screens render only once these are open. */

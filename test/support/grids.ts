@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { PNG } from 'pngjs';
 
+import { type Shift, shifted } from '@/lib/base/geometry/pose';
 import type { Grid } from '@/lib/map/grid';
 
 import { aPose } from './builders';
@@ -84,3 +85,17 @@ export const haveSameCells = (left: Int8Array, right: Int8Array) =>
     new Uint8Array(left.buffer, left.byteOffset, left.length),
     new Uint8Array(right.buffer, right.byteOffset, right.length),
   ) === 0;
+
+/** A hall of 8 by 5 m with a block in one corner, as a SLAM session that began elsewhere maps it. */
+export function hallGrid(shift?: Shift, mappedUpToM = Infinity): Grid {
+  const cellAt = (column: number, row: number) => {
+    const seen = aPose((column + 0.5) * 0.05 - 7, (row + 0.5) * 0.05 - 7);
+    const { x, y } = shift ? shifted(seen, { from: shift.to, to: shift.from }) : seen;
+    const inside = Math.min(4 - Math.abs(x), 2.5 - Math.abs(y));
+    if (inside < 0 || x > mappedUpToM) return -1;
+    return inside < 0.1 || (x < -3 && y > 1.5) ? 100 : 0;
+  };
+  return aGrid(280, 280, cellAt, { origin: aPose(-7, -7) });
+}
+
+export const REMAP: Shift = { from: aPose(), to: aPose(1, -0.5, 0.6) };

@@ -100,12 +100,12 @@ export function BookmarkEditor({ bookmark, isNew, view, onClose }: Props): React
               autoFocus={isNew}
               onSubmitEditing={save}
             />
-            <IconPicker value={icon.value} onChange={icon.onChange} />
             <FieldRow>
               <TextField control={control} name="x" label="x (m)" kind="signed" />
               <TextField control={control} name="y" label="y (m)" kind="signed" />
               <TextField control={control} name="heading" label="Heading (°)" kind="signed" />
             </FieldRow>
+            <IconPicker value={icon.value} onChange={icon.onChange} />
           </FormScroll>
           {!isCramped && (
             <Row style={styles.sources}>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { MapView } from '@/lib/map/view/mapView';
 import type { Bookmark } from '@/lib/model/bookmark';
-import { useBookmarks } from '@/store/bookmarks';
+import { useBookmarksOnMap } from '@/store/bookmarks';
 import { useSession } from '@/store/session';
 
 import { type Picking, PlacesMap } from './PlacesMap';
@@ -21,9 +21,9 @@ interface Props {
 
 export function BookmarkMap({ view, edited, picking, onChoose }: Props): ReactNode {
   const { mapFrame } = useSession().profile;
-  const others = (useBookmarks().data ?? []).filter(({ id }) => id !== edited?.id);
-  const pins = bookmarkPins(edited ? [edited, ...others] : others, mapFrame).map((pin): Pin =>
-    pin.id === edited?.id ? { ...pin, tone: 'primary', isHighlighted: true } : pin,
+  const others = useBookmarksOnMap().filter(({ id }) => id !== edited?.id);
+  const pins = bookmarkPins(edited?.pose.frame === mapFrame ? [edited, ...others] : others).map(
+    (pin): Pin => (pin.id === edited?.id ? { ...pin, tone: 'primary', isHighlighted: true } : pin),
   );
   return (
     <Card style={styles.card}>

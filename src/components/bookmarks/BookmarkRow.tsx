@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { formatPose } from '@/lib/base/text';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { checkDeleteBookmark } from '@/lib/session/bookmarks';
+import { isStray } from '@/lib/session/watchPlaces';
+import { useStrayPlaces } from '@/store/places';
 import { useIsConnected, useSession } from '@/store/session';
 
 import { BOOKMARK_GLYPHS } from './bookmarkIcons';
@@ -28,6 +30,7 @@ export function BookmarkRow({
   const { profile } = session;
   const isConnected = useIsConnected();
   const { label, icon, pose } = bookmark;
+  const place = isStray(useStrayPlaces(), pose) ? 'from another map' : formatPose(pose);
   const go = async (): Promise<void> => {
     if (await sendGoal(session, pose, label)) openSection('control');
   };
@@ -45,7 +48,7 @@ export function BookmarkRow({
     <ListRow
       testID="bookmark-row"
       title={label}
-      detail={pose.frame === profile.mapFrame ? formatPose(pose) : `in frame ${pose.frame}`}
+      detail={pose.frame === profile.mapFrame ? place : `in frame ${pose.frame}`}
       leading={<Icon glyph={BOOKMARK_GLYPHS[icon]} tone="primary" />}
       onPress={onEdit}
     >

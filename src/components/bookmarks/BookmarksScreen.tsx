@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Bot from 'lucide-react-native/icons/bot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
@@ -9,6 +10,7 @@ import type { Bookmark } from '@/lib/model/bookmark';
 import { newBookmark } from '@/lib/session/bookmarks';
 import { useBookmarks } from '@/store/bookmarks';
 import { useHasMap } from '@/store/map';
+import { useStrayPlaces } from '@/store/places';
 import { useIsConnected, useIsLocalized, useSession } from '@/store/session';
 import { space } from '@/theme';
 
@@ -49,6 +51,7 @@ function BookmarkList({ view, revealAdded, onEdit }: ListProps): ReactNode {
   const session = useSession();
   const { robot } = session;
   const hindrance = useHindrance();
+  const hasStrays = useStrayPlaces().length > 0;
   const hasMap = useHasMap();
   const [isPicking, setIsPicking] = useState(false);
   const edit = (bookmark: Bookmark): void => onEdit({ bookmark, isNew: false });
@@ -102,6 +105,14 @@ function BookmarkList({ view, revealAdded, onEdit }: ListProps): ReactNode {
               )
             }
           </Loaded>
+          {hasStrays && (
+            <Button
+              label="Move or confirm old places"
+              testID="places-review"
+              style={styles.review}
+              onPress={() => router.push('/places')}
+            />
+          )}
           {hindrance !== null && (
             <Text
               variant="secondary"
@@ -133,5 +144,6 @@ export function BookmarksScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  review: { margin: space.sm },
   hindrance: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

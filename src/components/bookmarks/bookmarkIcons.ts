@@ -23,9 +23,11 @@ export const BOOKMARK_GLYPHS: Record<BookmarkIcon, Glyph> = {
   tool: Wrench,
 };
 
-/** One in another frame has no place on this map. */
-export function bookmarkPins(bookmarks: readonly Bookmark[], mapFrame: string): Pin[] {
-  return bookmarks
-    .filter(({ pose }) => pose.frame === mapFrame)
-    .map(({ id, pose, icon, label }) => ({ id, at: pose, icon: BOOKMARK_GLYPHS[icon], label }));
+export function bookmarkPins(bookmarks: readonly Bookmark[]): Pin[] {
+  return bookmarks.map(({ id, pose, icon, label }) => ({
+    id,
+    at: pose,
+    icon: BOOKMARK_GLYPHS[icon],
+    label,
+  }));
 }

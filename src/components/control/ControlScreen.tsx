@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { distanceM, type Point } from '@/lib/base/geometry/pose';
-import { useBookmarks } from '@/store/bookmarks';
+import { useBookmarksOnMap } from '@/store/bookmarks';
 import { useIsMapLive } from '@/store/map';
 import { useIsConnected, useSession } from '@/store/session';
 
@@ -25,7 +25,7 @@ export function ControlScreen(): ReactNode {
   const { profile } = useSession();
   const isConnected = useIsConnected();
   const isMapLive = useIsMapLive();
-  const bookmarks = useBookmarks().data ?? [];
+  const bookmarks = useBookmarksOnMap();
   const [goalTool, setGoalTool] = useState<'off' | 'armed' | DraftGoal>('off');
   const canPlaceGoal = isConnected && isMapLive;
   if (goalTool !== 'off' && !canPlaceGoal) setGoalTool('off');
@@ -33,7 +33,7 @@ export function ControlScreen(): ReactNode {
 
   const offerBookmark = (at: Point, reachM: number): void => {
     const [nearest] = bookmarks
-      .filter(({ pose }) => pose.frame === profile.mapFrame && distanceM(pose, at) <= reachM)
+      .filter(({ pose }) => distanceM(pose, at) <= reachM)
       .sort((a, b) => distanceM(a.pose, at) - distanceM(b.pose, at));
     if (nearest) setGoalTool(nearest);
   };
@@ -51,7 +51,7 @@ export function ControlScreen(): ReactNode {
           >
             <PlanLayer />
             <LaserLayer />
-            <PinLayer pins={bookmarkPins(bookmarks, profile.mapFrame)} />
+            <PinLayer pins={bookmarkPins(bookmarks)} />
             <TaughtPins />
             <GoalLayer />
             <RobotLayer />

@@ -1,11 +1,13 @@
+import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
-import { toDegrees } from '@/lib/base/text';
+import { countOf, toDegrees } from '@/lib/base/text';
 import type { GridInfo } from '@/lib/map/grid';
 import { inNamespace } from '@/lib/model/profile';
 import { useHealth } from '@/store/health';
 import { useShownMap } from '@/store/map';
+import { useStrayPlaces } from '@/store/places';
 import { usePreferences } from '@/store/preferences';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 
@@ -27,6 +29,27 @@ export function OriginYawNotice({ grid }: { grid: GridInfo }): ReactNode {
         testID="map-yaw-dismiss"
         onPress={() => usePreferences.setState({ dismissedYawDegrees: degrees })}
       />
+    </Notice>
+  );
+}
+
+function StrayPlacesNotice({ isBrief }: { isBrief: boolean }): ReactNode {
+  const count = useStrayPlaces().reduce((sum, { places }) => sum + places.length, 0);
+  if (count === 0) return null;
+  return (
+    <Notice
+      testID="places-stray"
+      tone="warning"
+      text={`${countOf(count, 'place')} from another map`}
+    >
+      {!isBrief && (
+        <Button
+          label="Review"
+          variant="bare"
+          testID="places-review"
+          onPress={() => router.push('/places')}
+        />
+      )}
     </Notice>
   );
 }
@@ -84,6 +107,7 @@ export function MapNotices({ isBrief = false }: { isBrief?: boolean }): ReactNod
           text={`The map's frame is ${grid.origin.frame}, but this profile's is ${mapFrame}`}
         />
       )}
+      <StrayPlacesNotice isBrief={isBrief} />
       {!isBrief && <OriginYawNotice grid={grid} />}
     </>
   );

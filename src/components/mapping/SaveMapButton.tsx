@@ -5,7 +5,7 @@ import { canSaveOnRobot, type MapOnRobot, saveMapOnRobot } from '@/lib/session/m
 import { saveMap } from '@/lib/session/savedMaps';
 import { useHasMap } from '@/store/map';
 import { type Session, useSession } from '@/store/session';
-import { showToast } from '@/store/toasts';
+import { showToast, useToast } from '@/store/toasts';
 
 import { Text } from '../ui/Text';
 import { ToolButton } from '../ui/ToolButton';
@@ -69,7 +69,11 @@ async function askToSaveMap(session: Session): Promise<void> {
   if (!isSaved) return;
   const rest = isOnRobot ? '. Asking the robot…' : '';
   showToast({ text: `Saved “${savedName}” on this device${rest}`, tone: 'success' });
-  if (isOnRobot) await tellOfRobot(await saveMapOnRobot(session, savedName));
+  if (!isOnRobot) return;
+  const { toast } = useToast.getState();
+  const onRobot = await saveMapOnRobot(session, savedName);
+  if (useToast.getState().toast === toast) useToast.setState({ toast: null });
+  await tellOfRobot(onRobot);
 }
 
 /** Whatever map is shown can be saved, the last one seen too. */

@@ -1,5 +1,6 @@
 /* Rows from a backup, joined by id to those that are here. */
 import { type Database, IN_LIST, type SqlReader, type SqlWriter } from './database';
+import { joinPlaceMaps, putPlaceMaps, readPlaceMaps } from './places';
 import {
   isRecordTable,
   ownerColumn,
@@ -14,7 +15,13 @@ import { reason } from '../model/run';
 /** A phone's SQLite takes 32,766 parameters. */
 const ROWS_PER_INSERT = 500;
 /** These change without the user. */
-const UNCOMPARED_COLUMNS = ['last_used_at', 'updated_at', 'thumbnail_path', 'is_searched'];
+const UNCOMPARED_COLUMNS = [
+  'last_used_at',
+  'updated_at',
+  'thumbnail_path',
+  'is_searched',
+  'place_maps',
+];
 const NAMES: Partial<Record<RecordTable, string>> = {
   profiles: `iif(json_valid(settings), settings ->> 'name', '')`,
   bookmarks: 'label',
@@ -144,7 +151,11 @@ export function startMerge(sql: SqlWriter, profileId: string, replaces: boolean)
       const { added, differing } = await sortRows(sql, table, rows);
       const replaced = replaces ? differing : [];
       if (table === 'runs') await takeRuns([...added, ...replaced], replaced);
+      const placeMaps =
+        table === 'profiles' &&
+        joinPlaceMaps(await readPlaceMaps(sql, profileId), rows[0]?.place_maps);
       await putRows(sql, { table, rows: [...added, ...replaced] });
+      if (placeMaps) await putPlaceMaps(sql, profileId, placeMaps);
     },
     async end() {
       await endRuns(sql, unfinishedRunIds);

@@ -1,6 +1,7 @@
 /* The two poses that an operator can give a robot: where to go, and where it stands. */
 import { type Checked, type Question, ready, refused } from './checked';
 import type { Session } from './session';
+import { isStray } from './watchPlaces';
 import type { Pose2D } from '../base/geometry/pose';
 import { cellAt } from '../map/cells';
 import type { Localization } from '../robot/localization/localization';
@@ -71,6 +72,11 @@ export function checkGoal(session: Session, pose: Pose2D, label: string): Checke
     );
   }
   const questions = [
+    isStray(session.strayPlaces.getState(), pose) && {
+      title: 'This place is from another map',
+      message: 'It may now point somewhere else. Move or confirm it under Bookmarks.',
+      confirmLabel: 'Send anyway',
+    },
     placeQuestion(session, pose, GOAL_DOUBTS, 'Send anyway'),
     runQuestion(session),
   ];

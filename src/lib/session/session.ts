@@ -6,6 +6,7 @@ import { type KeyValues, pendingMotionWriter } from './pendingMotion';
 import { removeStrayMapFiles } from './savedMaps';
 import { createScheduler, type Scheduler } from './scheduler';
 import { attendPauses } from './unattended';
+import { type StrayPlaces, watchPlaces } from './watchPlaces';
 import { logError } from '../base/diagnostics';
 import type { Live } from '../base/live';
 import type { Dial } from '../base/socket';
@@ -44,6 +45,10 @@ export interface Session {
   routes: RouteChecker;
   /** The robot's live map, else the last one seen. */
   map: Live<ShownMap>;
+  /** The name under which the latest map that a different one replaced was saved. */
+  keptMapName: Live<string | null>;
+  /** The bookmarks and waypoints that were made on another map than `map`. */
+  strayPlaces: Live<StrayPlaces>;
   busy: Live<Busy | null>;
   health: HealthWatch;
   countdown: Countdown;
@@ -75,12 +80,16 @@ export function createSession(
   const runner = createRunner({ robot, storage, photographer });
   const health = watchHealth(robot, clock);
   const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
+  // A phone may end the app at any moment once it has left the screen.
+  robot.isInForeground.subscribe(lastSeenMap.flush);
+  const places = watchPlaces(storage, profile.id, lastSeenMap.shown);
   removeStrayMapFiles(storage, profile.id).catch((error: unknown) =>
     logError('storage', 'tidy the saved maps', error),
   );
 
   async function close(): Promise<PendingMotion | null> {
     lastSeenMap.close();
+    places.close();
     photographer.subjects.close();
     health.close();
     stopAttending();
@@ -109,6 +118,8 @@ export function createSession(
     runner,
     routes: createRouteChecker(robot),
     map: lastSeenMap.shown,
+    keptMapName: lastSeenMap.keptAs,
+    strayPlaces: places.strays,
     busy,
     health,
     countdown: createCountdown(robot, clock),

@@ -30,3 +30,17 @@ export interface PoseOffset {
 export function offsetBetween(from: Pose2D, to: Pose2D): PoseOffset {
   return { distanceM: distanceM(from, to), turnRad: Math.abs(wrapAngle(to.theta - from.theta)) };
 }
+
+/** The move and turn that take one pose to another. */
+export type Shift = Record<'from' | 'to', Omit<Pose2D, 'frame'>>;
+
+export function shifted(pose: Pose2D, { from, to }: Shift): Pose2D {
+  const turnRad = to.theta - from.theta;
+  const [across, up] = [pose.x - from.x, pose.y - from.y];
+  return {
+    x: to.x + across * Math.cos(turnRad) - up * Math.sin(turnRad),
+    y: to.y + across * Math.sin(turnRad) + up * Math.cos(turnRad),
+    theta: wrapAngle(pose.theta + turnRad),
+    frame: pose.frame,
+  };
+}

@@ -8,6 +8,7 @@ import { freezeRuns } from './v2/freezeRuns/freezeRuns';
 import { HOME_TABLES } from './v2/homeTables';
 import { IMPORT_TABLES } from './v2/importTables';
 import { PHOTO_TABLES_V2 } from './v2/photoTables';
+import { PLACE_TABLES } from './v2/placeTables';
 import { READING_TABLES } from './v2/readingTables';
 import { RUN_RECORD_TABLES } from './v2/runTables';
 
@@ -28,5 +29,6 @@ export const MIGRATIONS: readonly Migration[] = [
     freezeRuns,
     IMPORT_TABLES,
     HOME_TABLES,
+    PLACE_TABLES,
   ],
 ];

@@ -47,6 +47,13 @@ describe('the view', () => {
     expect(toScreen(now(), { x: 20, y: 12 }).x).toBeLessThan(815);
   });
 
+  test('without a map, the robot is in the middle, clear of the notices', () => {
+    const view = createMapView();
+    view.update({ size: { width: 800, height: 400 } });
+    view.update({ robot: { x: 1, y: 3 } });
+    expect(view.viewport.getState()!.centre).toEqual(near({ x: 1, y: 3 }));
+  });
+
   test('without a map, opens on the robot wherever it turns up, and is nudged by its driving', () => {
     const view = createMapView();
     const now = () => view.viewport.getState()!;

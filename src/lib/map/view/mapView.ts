@@ -73,6 +73,7 @@ function hasNewSubject(before: Scene, now: Scene): boolean {
   const hasMoved = (point: Point, index: number): boolean =>
     distanceM(point, before.fitPoints[index]!) > 0;
   if (now.fitPoints.length !== before.fitPoints.length || now.fitPoints.some(hasMoved)) return true;
+  if (!now.grid && now.robot && !before.robot) return true;
   if (now.grid === before.grid || now.fitPoints.length > 0) return false;
   return !before.grid || !now.grid || !isSameMap(fingerprintOf(before.grid), now.grid);
 }

@@ -4,7 +4,7 @@ import { aPose, aProfile, aStep } from '@test/support/builders';
 import { aGrid } from '@test/support/grids';
 
 import { type PreflightFacts, preflightNotices } from './checks';
-import { fingerprintOf } from '../../map/fingerprint';
+import { withPosesOn } from '../../map/placesOnMaps';
 
 const wallAt = (wallColumn: number) =>
   aGrid(100, 100, (column) => (column === wallColumn ? 100 : 0));
@@ -19,7 +19,7 @@ const titles = (changes: Partial<PreflightFacts>) =>
     isNavigationActive: null,
     catalog: { topics: null, services: null, actions: null },
     grid: null,
-    lastRunMap: null,
+    placeMaps: [],
     battery: null,
     freeBytes: null,
     mover: 'nobody',
@@ -41,9 +41,15 @@ test('a robot with all that the mission needs gives nothing to say', () => {
   const [grid, profile] = [wallAt(50), aProfile({ namespace: '/r1' })];
   const battery = { percent: 80, volts: null, isCharging: false };
   const supplies = { battery, freeBytes: 2 ** 30, isNavigationActive: true };
-  expect(titles({ catalog, profile, grid, lastRunMap: fingerprintOf(grid), ...supplies })).toEqual(
-    [],
-  );
+  expect(
+    titles({
+      catalog,
+      profile,
+      grid,
+      placeMaps: withPosesOn(grid, [], [aPose(1, 0)]),
+      ...supplies,
+    }),
+  ).toEqual([]);
 });
 
 test.each<[Partial<PreflightFacts>, ...string[]]>([
@@ -54,8 +60,8 @@ test.each<[Partial<PreflightFacts>, ...string[]]>([
   [{ grid: aGrid(100, 100, () => -1) }, 'Not on mapped floor: Point 1.0, 0.0'],
   [{ isNavigationActive: false }, 'Nav2 is not active'],
   [
-    { grid: wallAt(50), lastRunMap: fingerprintOf(wallAt(80)) },
-    'This is not the map of the last run',
+    { grid: wallAt(50), placeMaps: withPosesOn(wallAt(80), [], [aPose(1, 0)]) },
+    'Made on another map: Point 1.0, 0.0',
   ],
   [{ battery: { percent: 8, volts: null, isCharging: false } }, 'The robot’s battery is at 8%'],
   [{ freeBytes: 2 ** 20 }, 'Only 1.0 MB is free on this device'],

@@ -1,9 +1,10 @@
 /* What is worth saying before a run. Whatever the robot cannot be asked is passed over in silence. */
 import { firstFew, formatBytes } from '../../base/text';
 import { cellAt } from '../../map/cells';
-import { isSameMap, type MapFingerprint } from '../../map/fingerprint';
 import type { Grid } from '../../map/grid';
+import { straysOn } from '../../map/placesOnMaps';
 import type { MissionStep, StepOf, StepType } from '../../model/mission';
+import type { PlaceMap } from '../../model/placeMaps';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import { stepTitle } from '../../model/stepTitle';
 import { topicRefusal } from '../../robot/camera/cameraMessages';
@@ -24,7 +25,7 @@ export interface PreflightFacts {
   isNavigationActive: boolean | null;
   catalog: Catalog;
   grid: Grid | null;
-  lastRunMap: MapFingerprint | null;
+  placeMaps: readonly PlaceMap[];
   battery: Battery | null;
   freeBytes: number | null;
   mover: Mover;
@@ -50,11 +51,12 @@ function stepsOf<Type extends StepType>({ steps }: PreflightFacts, type: Type): 
 }
 
 function navigationFindings(facts: PreflightFacts): Finding[] {
-  const { estimate, isNavigationActive, grid, lastRunMap } = facts;
+  const { estimate, isNavigationActive, grid, placeMaps } = facts;
   const waypoints = stepsOf(facts, 'waypoint');
   if (waypoints.length === 0) return [];
   const lying = (where: ReturnType<typeof cellAt>): string =>
     firstFew(waypoints.filter(({ pose }) => grid && cellAt(grid, pose) === where).map(stepTitle));
+  const strays = grid ? straysOn(grid, placeMaps, waypoints) : [];
   const [inWall, unmapped, offMap] = [lying('occupied'), lying('unknown'), lying('outside')];
   return [
     estimate.kind !== 'localized' && {
@@ -65,12 +67,10 @@ function navigationFindings(facts: PreflightFacts): Finding[] {
       title: 'Nav2 is not active',
       hint: 'It will reject every goal. Set the initial pose, or restart Nav2.',
     },
-    grid !== null &&
-      lastRunMap !== null &&
-      !isSameMap(lastRunMap, grid) && {
-        title: 'This is not the map of the last run',
-        hint: 'The waypoints may now point at other places.',
-      },
+    strays.length > 0 && {
+      title: `Made on another map: ${firstFew(strays.flatMap(({ places }) => places).map(stepTitle))}`,
+      hint: 'They may now point at other places. Move or confirm them under Bookmarks.',
+    },
     inWall !== '' && {
       title: `In a wall: ${inWall}`,
       hint: 'Nav2 will fail there, or stop up to a metre away.',

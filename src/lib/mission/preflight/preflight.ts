@@ -1,21 +1,12 @@
 import { type PreflightNotice, preflightNotices } from './checks';
 import { isUnreachable, type RouteChecker } from './routeCheck';
 import { withDeadline } from '../../base/time/waiting';
-import { findRunPlan } from '../../db/runRecords';
-import { findLastRun, listRuns } from '../../db/runs';
+import { readPlaceMaps } from '../../db/places';
+import { listRuns } from '../../db/runs';
 import type { Storage } from '../../db/storage';
-import type { MapFingerprint } from '../../map/fingerprint';
 import type { StepOf } from '../../model/mission';
 import type { Robot } from '../../robot/robot';
 import { isLooping, type RunRequest, stepsAhead } from '../plan';
-
-async function lastRunMap(
-  { db }: Storage,
-  missionId: string | null,
-): Promise<MapFingerprint | null> {
-  const lastRun = missionId === null ? null : await findLastRun(db, missionId);
-  return (lastRun && (await findRunPlan(db, lastRun.id)))?.map ?? null;
-}
 
 /** Legs that the planner has not come to by then are guessed, and asked for before the next run. */
 const ROUTE_CHECK_MS = 5000;
@@ -49,12 +40,12 @@ export async function runPreflight(
   const { profile, discovery } = robot;
   const steps = stepsAhead(request);
   const navigates = steps.some(({ type }) => type === 'waypoint');
-  const [catalog, navigatorState, freeBytes, earlierRuns, map] = await Promise.all([
+  const [catalog, navigatorState, freeBytes, earlierRuns, placeMaps] = await Promise.all([
     discovery.refresh(),
     navigates ? discovery.navigatorState() : 'unknown',
     storage.files.freeBytes(),
     listRuns(storage.db, { profileId: profile.id }, 1),
-    lastRunMap(storage, request.missionId),
+    readPlaceMaps(storage.db, profile.id),
   ]);
   const unreachable = navigates ? await unreachableOf(parts, request) : [];
   return preflightNotices({
@@ -65,7 +56,7 @@ export async function runPreflight(
     isNavigationActive: navigatorState === 'unknown' ? null : navigatorState === 'active',
     freeBytes,
     isFirstRun: earlierRuns.every(({ scope }) => scope === 'sample'),
-    lastRunMap: map,
+    placeMaps,
     mover: robot.motion.mover.getState(),
     deleted: request.redo?.deleted ?? [],
     estimate: robot.localization.estimate.getState(),

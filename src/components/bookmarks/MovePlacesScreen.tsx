@@ -1,0 +1,232 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { distanceM, type Point, type Pose2D, type Shift, shifted } from '@/lib/base/geometry/pose';
+import { countOf } from '@/lib/base/text';
+import type { Grid } from '@/lib/map/grid';
+import { type LandmarkMatch, matchLandmarks } from '@/lib/map/landmarks';
+import type { Strays } from '@/lib/map/placesOnMaps';
+import type { Place } from '@/lib/model/placeMaps';
+import { checkBringPlaces, type CheckUndo } from '@/lib/session/movePlaces';
+import { useShownMap } from '@/store/map';
+import { useOldGrid, useStrayPlaces } from '@/store/places';
+import { useSession } from '@/store/session';
+import { attempt } from '@/store/toasts';
+import { space } from '@/theme';
+
+import { MapCanvas } from '../map/MapCanvas';
+import { type Pin, PinLayer } from '../map/layers/PinLayer';
+import { Screen } from '../shell/Screen';
+import { goBack } from '../shell/navigation';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Loaded } from '../ui/Loaded';
+import { Card, Columns } from '../ui/Surfaces';
+import { Text } from '../ui/Text';
+import { ask, carryOut } from '../ui/overlays/confirm';
+
+const TITLE = 'Move places';
+
+function nearestOf<Spot extends Point>(spots: readonly Spot[], at: Point): Spot | undefined {
+  return [...spots].sort((one, other) => distanceM(one, at) - distanceM(other, at))[0];
+}
+
+interface SideProps {
+  title: string;
+  grid: Grid | null;
+  places: readonly Place[];
+  /** A tap near one of these takes it as the landmark. */
+  snapsTo?: readonly Pose2D[];
+  landmarks: readonly Point[];
+  onLandmarks(landmarks: Point[]): void;
+}
+
+function Side({ title, grid, places, snapsTo = [], landmarks, onLandmarks }: SideProps): ReactNode {
+  /** Once there are two, a tap corrects the nearer. */
+  const mark = (tapped: Point, reachM: number): void => {
+    const near = nearestOf(snapsTo, tapped);
+    const { x, y } = near && distanceM(near, tapped) <= reachM / 2 ? near : tapped;
+    if (landmarks.length < 2) return onLandmarks([...landmarks, { x, y }]);
+    const corrected = nearestOf(landmarks, tapped);
+    onLandmarks(landmarks.map((landmark) => (landmark === corrected ? { x, y } : landmark)));
+  };
+  const pins = [
+    ...places.map(({ label, pose }, index): Pin => ({
+      id: `place-${index}`,
+      at: pose,
+      icon: MapPin,
+      label,
+    })),
+    ...landmarks.map((at, index): Pin => ({
+      id: `landmark-${index}`,
+      at,
+      number: index + 1,
+      tone: 'primary',
+      isHighlighted: true,
+    })),
+  ];
+  return (
+    <Card>
+      <Text variant="strong" numberOfLines={1} style={styles.words}>
+        {title}
+      </Text>
+      <MapCanvas grid={grid} fitPoints={grid ? undefined : snapsTo} onPress={mark}>
+        <PinLayer pins={pins} />
+      </MapCanvas>
+    </Card>
+  );
+}
+
+function adviceFor(match: LandmarkMatch | null, hasOldGrid: boolean): string {
+  if (match?.kind === 'refused') return match.message;
+  if (match) return 'Check the pins on this map. Tap again to correct a landmark.';
+  const landmarks = hasOldGrid ? 'two corners far apart' : 'two pins far apart';
+  return `Tap ${landmarks} on the left, then the same two spots on the right.`;
+}
+
+interface MatcherProps {
+  strays: Strays<Place>;
+  onBrought(words: string, checkUndo: CheckUndo): void;
+}
+
+function Matcher({ strays, onBrought }: MatcherProps): ReactNode {
+  const session = useSession();
+  const { grid } = useShownMap();
+  const oldGrid = useOldGrid(strays.madeOn);
+  const [before, setBefore] = useState<Point[]>([]);
+  const [now, setNow] = useState<Point[]>([]);
+  const [isSaving, setIsSaving] = useState(false);
+  const { places } = strays;
+  const match =
+    before[0] && before[1] && now[0] && now[1]
+      ? matchLandmarks([before[0], before[1]], [now[0], now[1]])
+      : null;
+  const shift = match?.kind === 'matched' ? match.shift : null;
+  const bring = async (by: Shift | null): Promise<void> => {
+    setIsSaving(true);
+    await attempt('move the places', async () => {
+      const proceed = await ask(checkBringPlaces(session, strays, by));
+      const words = `${countOf(places.length, 'place')} ${by ? 'moved' : 'confirmed'}`;
+      if (proceed) onBrought(words, await proceed());
+    });
+    setIsSaving(false);
+  };
+  const startOver = (): void => {
+    setBefore([]);
+    setNow([]);
+  };
+  return (
+    <Screen
+      title={TITLE}
+      parent="bookmarks"
+      actions={
+        <>
+          {before.length + now.length > 0 ? (
+            <Button label="Clear" testID="places-clear" onPress={startOver} />
+          ) : (
+            <Button
+              label="They fit"
+              testID="places-confirm"
+              disabled={isSaving}
+              onPress={() => bring(null)}
+            />
+          )}
+          <Button
+            label="Move"
+            variant="primary"
+            testID="places-move"
+            disabled={!shift || isSaving}
+            onPress={() => bring(shift)}
+          />
+        </>
+      }
+    >
+      <Loaded query={oldGrid}>
+        {(old) => (
+          <>
+            <Columns>
+              <Side
+                title={old ? 'Old map' : 'Old places (their map is not saved)'}
+                grid={old}
+                places={places}
+                snapsTo={places.map(({ pose }) => pose)}
+                landmarks={before}
+                onLandmarks={setBefore}
+              />
+              <Side
+                title={shift ? 'This map, after the move' : 'This map'}
+                grid={grid}
+                places={
+                  shift
+                    ? places.map((place) => ({ ...place, pose: shifted(place.pose, shift) }))
+                    : places
+                }
+                landmarks={now}
+                onLandmarks={setNow}
+              />
+            </Columns>
+            <Text
+              variant="secondary"
+              tone={match?.kind === 'refused' ? 'warning' : 'second'}
+              role="status"
+              numberOfLines={1}
+              testID="places-advice"
+              style={styles.words}
+            >
+              {adviceFor(match, old !== null)}
+            </Text>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+/** It takes the places of one map at a time. */
+export function MovePlacesScreen(): ReactNode {
+  const [strays] = useStrayPlaces();
+  const [brought, setBrought] = useState<{ words: string; checkUndo: CheckUndo } | null>(null);
+  if (strays && !brought) {
+    return (
+      <Matcher
+        key={JSON.stringify(strays.madeOn.walls)}
+        strays={strays}
+        onBrought={(words, checkUndo) => setBrought({ words, checkUndo })}
+      />
+    );
+  }
+  const undo = async (): Promise<void> => {
+    if (brought && (await carryOut('undo', brought.checkUndo()))) setBrought(null);
+  };
+  return (
+    <Screen
+      title={TITLE}
+      parent="bookmarks"
+      actions={
+        <>
+          {brought && <Button label="Undo" testID="undo" onPress={undo} />}
+          <Button
+            label="Done"
+            variant="primary"
+            testID="places-done"
+            onPress={() => goBack('bookmarks')}
+          />
+        </>
+      }
+    >
+      <Card>
+        <EmptyState
+          icon={MapPinCheck}
+          title={brought?.words ?? 'Nothing to move'}
+          hint={brought ? 'Undo is here until you leave.' : 'No place is from another map.'}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { paddingHorizontal: space.md, paddingVertical: space.xs },
+});

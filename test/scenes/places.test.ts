@@ -1,0 +1,198 @@
+import { expect, test } from 'vitest';
+
+import { type Pose2D, shifted } from '@/lib/base/geometry/pose';
+import { listBookmarks, saveBookmark } from '@/lib/db/bookmarks';
+import { listMaps } from '@/lib/db/maps';
+import { findMission, writeDraft } from '@/lib/db/missions';
+import { damagedRecords } from '@/lib/db/parseStored';
+import { findPhoto, putPhoto } from '@/lib/db/photos';
+import { listProfiles, saveProfile } from '@/lib/db/profiles';
+import type { Grid } from '@/lib/map/grid';
+import { matchLandmarks } from '@/lib/map/landmarks';
+import { listDrafts } from '@/lib/mission/editing/draftKeeper';
+import { backupOf, checkImport } from '@/lib/session/backups';
+import { checkDeleteDamaged } from '@/lib/session/damaged';
+import { deleteProfile } from '@/lib/session/deleteProfile';
+import { wholeRun } from '@/lib/session/missions';
+import { checkBringPlaces, findOldGrid } from '@/lib/session/movePlaces';
+import { checkGoal } from '@/lib/session/poses';
+import { saveMap } from '@/lib/session/savedMaps';
+import { checkRun } from '@/lib/session/startRun';
+import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { bytesOf, picked } from '@test/support/exports';
+import { hallGrid, haveSameCells, REMAP } from '@test/support/grids';
+import { aPhoto } from '@test/support/photos';
+import { agree, sessionRig } from '@test/support/sessionRig';
+import { saveMission } from '@test/support/storage';
+
+const [DOCK, PUMP, DRAFTED] = [aPose(-2, -1, 1), aPose(2, 1, -0.5), aPose(0, 1.5)];
+const PHOTO_POSE = aPose(2.1, 1, -0.4);
+const [HALL, REMAPPED] = [hallGrid(), hallGrid(REMAP)];
+const near = ({ x, y, theta }: Pose2D) => aPose(...[x, y, theta].map((n) => expect.closeTo(n, 6)));
+
+async function placesRig(grid = HALL) {
+  const rig = await sessionRig({ world: { grid, start: aPose() } });
+  const { db } = rig.sessions.storage;
+  const dock = await saveBookmark(db, aBookmark({ label: 'Dock', pose: DOCK }));
+  const pump = aStep('waypoint', { label: 'Pump', pose: PUMP });
+  const mission = aMission([
+    aStep('waypoint', { label: 'Dock', bookmarkId: dock.id, pose: DOCK }),
+    pump,
+  ]);
+  await saveMission(db, mission);
+  const draft = { ...mission, steps: [pump, aStep('waypoint', { label: 'Valve', pose: DRAFTED })] };
+  await writeDraft(db, mission, { draft, base: mission });
+  const waypoint = { id: pump.id, number: 2, label: 'Pump', taughtPose: PUMP };
+  const photo = aPhoto({ kind: 'reference', runId: null, pose: PHOTO_POSE, waypoint });
+  await db.write(['photos'], (sql) => putPhoto(sql, photo));
+  await rig.clock.advance(1000);
+
+  const checkMission = () =>
+    rig.clock.advanceThrough(checkRun(rig.session(), () => wholeRun(rig.session(), mission.id)));
+  const strays = () => rig.session().strayPlaces.getState();
+  return Object.assign(rig, {
+    checkMission,
+    strays,
+    strayLabels: () => strays().flatMap(({ places }) => places.map(({ label }) => label)),
+    async showMap(next: Grid) {
+      rig.simulator.replaceWorld({ grid: next, start: aPose() });
+      await rig.clock.advance(6000);
+    },
+    async mapWarnings() {
+      const checked = await checkMission();
+      if (checked.kind === 'refused') throw new Error(checked.message);
+      return checked.questions
+        .map(({ title }) => title)
+        .filter((title) => title.includes('another map'));
+    },
+    async poses() {
+      const { db: now } = rig.sessions.storage;
+      const [kept] = await listDrafts(now, mission.profileId);
+      const steps = [...(await findMission(now, mission.id))!.steps, ...kept!.draft.steps];
+      const stored = (await findPhoto(now, photo.id))!;
+      return [
+        (await listBookmarks(now, mission.profileId))[0]!.pose,
+        ...steps.map((step) => (step as { pose: Pose2D }).pose),
+        stored.waypoint!.taughtPose,
+        stored.pose!,
+      ];
+    },
+  });
+}
+
+test('the warning lasts through runs and restarts, until the places are confirmed', async () => {
+  const rig = await placesRig();
+  expect(await rig.mapWarnings()).toEqual([]);
+  await rig.showMap(REMAPPED);
+  await rig.clock.advanceThrough(agree(await rig.checkMission()));
+  await rig.clock.advance(1000);
+  expect(checkBringPlaces(rig.session(), rig.strays()[0]!, REMAP).kind).toBe('refused');
+  rig.session().runner.abort();
+  await rig.clock.advance(5000);
+  await rig.restart(1000);
+  await rig.untilConnected();
+  expect(await rig.mapWarnings()).toEqual(['Made on another map: Dock, Pump']);
+  expect(checkGoal(rig.session(), DOCK, 'Dock')).toMatchObject({
+    questions: [{ title: 'This place is from another map' }],
+  });
+
+  const before = await rig.poses();
+  const checkUndo = await agree(checkBringPlaces(rig.session(), rig.strays()[0]!, null));
+  expect([await rig.mapWarnings(), rig.strayLabels(), await rig.poses()]).toEqual([[], [], before]);
+  await agree(checkUndo());
+  expect(await rig.mapWarnings()).toHaveLength(1);
+});
+
+test('a map that grows is the same map, and so is one that comes back', async () => {
+  const rig = await placesRig(hallGrid(undefined, 2.5));
+  await rig.showMap(HALL);
+  expect(rig.strayLabels()).toEqual([]);
+  await rig.showMap(REMAPPED);
+  expect(rig.strayLabels()).toEqual(['Dock', 'Pump', 'Valve']);
+  await rig.showMap(HALL);
+  expect(rig.strayLabels()).toEqual([]);
+});
+
+test('two landmarks move every old place and its photos, and no newer one; Undo is exact', async () => {
+  const rig = await placesRig();
+  const { db } = rig.sessions.storage;
+  const before = await rig.poses();
+  await rig.showMap(REMAPPED);
+  const newer = await saveBookmark(
+    db,
+    aBookmark({ id: 'newer', label: 'Door', pose: aPose(1, 1) }),
+  );
+  await rig.clock.advance(100);
+  const [strays] = rig.strays();
+  const old = await rig.clock.advanceThrough(findOldGrid(rig.session(), strays!.madeOn));
+  expect(haveSameCells(old!.cells, HALL.cells)).toBe(true);
+
+  const [first, second] = [aPose(-4, -2.5), aPose(4, 2.5)];
+  const match = matchLandmarks([first, second], [shifted(first, REMAP), shifted(second, REMAP)]);
+  if (match.kind === 'refused') throw new Error(match.message);
+  const checkUndo = await agree(checkBringPlaces(rig.session(), strays!, match.shift));
+  const after = await rig.poses();
+  expect(after[0]).toEqual(
+    near(
+      aPose(1 - 2 * Math.cos(0.6) + Math.sin(0.6), -0.5 - 2 * Math.sin(0.6) - Math.cos(0.6), 1.6),
+    ),
+  );
+  expect(after).toEqual(before.map((pose) => near(shifted(pose, REMAP))));
+  expect((await listBookmarks(db, aProfile().id))[1]).toEqual(newer);
+  expect([await rig.mapWarnings(), rig.strayLabels()]).toEqual([[], []]);
+
+  await agree(checkBringPlaces(rig.session(), strays!, match.shift));
+  expect(await rig.poses()).toEqual(after);
+  await agree(checkUndo());
+  await rig.clock.advance(100);
+  expect(await rig.poses()).toEqual([...before.slice(0, -1), near(PHOTO_POSE)]);
+  expect([rig.strayLabels(), rig.simulator.log.goals]).toEqual([['Dock', 'Pump', 'Valve'], []]);
+});
+
+test.each([
+  [aPose(0.5, 0), 'further apart'],
+  [aPose(0, 6), 'apart on the old map'],
+])('landmarks that cannot be the same two are refused', (second, words) => {
+  expect(matchLandmarks([aPose(), aPose(5, 0)], [aPose(), second])).toEqual({
+    kind: 'refused',
+    message: expect.stringContaining(words),
+  });
+});
+
+test.each(['new', 'known'])(
+  'places know their map on a device where the robot is %s',
+  async (robot) => {
+    const rig = await placesRig();
+    const zip = await rig.clock.advanceThrough(bytesOf(backupOf(rig.sessions, aProfile())));
+    const other = await sessionRig({ world: { grid: REMAPPED, start: aPose() } });
+    await other.clock.advanceThrough(other.sessions.switchTo(null));
+    if (robot === 'new') await deleteProfile(other.sessions.storage, aProfile().id);
+    const { proceed } = await checkImport(other.sessions, picked(zip));
+    await other.clock.advanceThrough(proceed('keep'));
+    await other.clock.advanceThrough(other.sessions.switchTo(aProfile()));
+    await other.untilConnected();
+    expect(other.session().strayPlaces.getState()).toMatchObject([
+      { places: [{ label: 'Dock' }, { label: 'Pump' }] },
+    ]);
+  },
+);
+
+test('a damaged robot, bookmark and map can be deleted, and nothing else goes', async () => {
+  const rig = await placesRig();
+  const { storage } = rig.sessions;
+  const { db } = storage;
+  const { id } = aProfile();
+  await saveProfile(db, aProfile({ id: 'other', name: 'Other' }));
+  await rig.clock.advanceThrough(saveMap(storage, id, 'Hall', HALL));
+  await db.write([], async (sql) => {
+    await sql.run(`UPDATE profiles SET settings = '{' WHERE id = 'other'`);
+    await sql.run(`UPDATE bookmarks SET pose = '{'`);
+    await sql.run(`UPDATE maps SET origin = '{'`);
+  });
+  await Promise.all([listProfiles(db), listBookmarks(db, id), listMaps(db, id)]);
+  await agree(checkDeleteDamaged(storage, damagedRecords.getState()));
+  const query = 'SELECT id FROM profiles UNION SELECT id FROM bookmarks UNION SELECT id FROM maps';
+  expect(await db.all(query)).toEqual([{ id }]);
+  const mission = await findMission(db, aMission([]).id);
+  expect(mission!.steps[0]).toMatchObject({ bookmarkId: null, pose: DOCK });
+});
