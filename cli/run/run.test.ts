@@ -64,11 +64,15 @@ function run(...options: string[]) {
   return { child, events, exitCode: once(child, 'close').then(([code]) => code) };
 }
 
-const untilDriving = () => vi.waitUntil(() => served.simulator.liveGoals().length > 0, 60_000);
+/** The planner's goals, which come before the start, are live goals too. */
+function untilDriving({ events }: ReturnType<typeof run>) {
+  const hasStarted = () => events.some(({ event }) => event === 'progress');
+  return vi.waitUntil(() => hasStarted() && served.simulator.liveGoals().length > 0, 60_000);
+}
 
 test('a second copy is refused, and SIGTERM stops the robot', async () => {
   const first = run('--mission', 'Endless');
-  await untilDriving();
+  await untilDriving(first);
   const second = run('--mission', 'Short');
   expect(await second.exitCode).toBe(2);
   expect(second.events).toMatchObject([{ text: 'Not started. Another run is using this folder.' }]);
@@ -82,7 +86,7 @@ test('a second copy is refused, and SIGTERM stops the robot', async () => {
 
 test('a killed run is closed by the next, which brings back its photo', async () => {
   const killed = run('--mission', 'Endless');
-  await untilDriving();
+  await untilDriving(killed);
   killed.child.kill('SIGKILL');
   await killed.exitCode;
   utimesSync(join(folder, 'out/history/lock'), 0, 0);
