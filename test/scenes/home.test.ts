@@ -189,6 +189,26 @@ describe('the battery', () => {
     },
   );
 
+  test.each([
+    [undefined, 0.1, 'warning The robot’s battery is at 10%'],
+    ['none', 0.3, 'warning The charge will not last'],
+    ['nav2', 0.3, 'note The charge will not last'],
+    ['none', 0.6, undefined],
+  ] as const)(
+    'after a round, the preflight with the dock %s and a charge of %f says: %s',
+    async (dock, charge, said) => {
+      const rig = await homeRig(round(), { dock, drainPerHour: 15 });
+      await rig.start();
+      await rig.untilEnd();
+      rig.simulator.settings.drainPerHour = 0;
+      rig.simulator.setBattery({ charge });
+      await rig.clock.advance(7000);
+      const checked = await rig.check();
+      const notices = checked.kind === 'ready' ? checked.questions : [];
+      expect(notices.map(({ kind, title }) => `${kind} ${title}`)).toEqual(said ? [said] : []);
+    },
+  );
+
   test('one wild reading triggers nothing', async () => {
     const rig = await homeRig(round(), { dock: 'nav2' });
     const { battery } = rig.session().robot.sensors;

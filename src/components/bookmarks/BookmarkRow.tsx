@@ -1,3 +1,4 @@
+import House from 'lucide-react-native/icons/house';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,12 +11,14 @@ import { isStray } from '@/lib/session/watchPlaces';
 import { useStrayPlaces } from '@/store/places';
 import { useIsConnected, useSession } from '@/store/session';
 
+import { askHome } from './askHome';
 import { BOOKMARK_GLYPHS } from './bookmarkIcons';
 import { sendGoal } from '../control/sendGoal';
 import { openSection } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { Tag } from '../ui/Tag';
 import { type MenuItem, RowMenu } from '../ui/overlays/Menu';
 import { carryOut } from '../ui/overlays/confirm';
 
@@ -37,6 +40,12 @@ export function BookmarkRow({
   const actions: MenuItem[] = [
     { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: onEdit },
     {
+      label: bookmark.home ? 'Change Home' : 'Make Home',
+      icon: House,
+      testID: 'action-home',
+      onPress: () => askHome(session, bookmark),
+    },
+    {
       label: 'Delete',
       icon: Trash,
       testID: 'action-delete',
@@ -52,6 +61,7 @@ export function BookmarkRow({
       leading={<Icon glyph={BOOKMARK_GLYPHS[icon]} tone="primary" />}
       onPress={onEdit}
     >
+      {bookmark.home && <Tag label="Home" tone="primary" testID="bookmark-home" />}
       <Button
         label="Go"
         aria-label={`Go to ${label}`}

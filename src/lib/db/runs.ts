@@ -73,11 +73,6 @@ export function findLastRun(sql: SqlReader, missionId: string): Promise<RunSumma
   return newestWhere(sql, "mission_id = ? AND scope <> 'oneStep'", missionId);
 }
 
-export function findLastStartedRun(sql: SqlReader, missionId: string): Promise<RunSummary | null> {
-  const condition = "mission_id = ? AND scope <> 'oneStep' AND end_code IS NOT 'notStarted'";
-  return newestWhere(sql, condition, missionId);
-}
-
 /** The newest first, of one mission or of a whole profile. */
 export function listRuns(
   sql: SqlReader,

@@ -5,6 +5,7 @@ import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBookmarks } from '@/store/bookmarks';
 import { useHasMap } from '@/store/map';
 import { useSession } from '@/store/session';
 import { useBusy } from '@/store/useBusy';
@@ -82,6 +83,29 @@ function CarryOnToggle(): ReactNode {
   );
 }
 
+/** Only for a robot that has a Home. */
+function HomeToggle(): ReactNode {
+  const editor = useEditor();
+  const isOn = useEditorState(({ draft }) => draft.usesHome);
+  const home = useBookmarks().data?.find((bookmark) => bookmark.home);
+  if (!home) return null;
+  return (
+    <View style={styles.footer}>
+      <Toggle
+        label="Use Home"
+        hint={
+          isOn
+            ? `It minds the battery, and ends at ${home.label}.`
+            : 'It stays where its last step ends.'
+        }
+        testID="field-usesHome"
+        isOn={isOn}
+        onChange={(usesHome) => editor.change({ usesHome })}
+      />
+    </View>
+  );
+}
+
 /** Beside the list: the route, or the open step's form. A tablet has room for both. */
 export function Workspace(): ReactNode {
   const { isShort } = useBreakpoints();
@@ -99,6 +123,7 @@ export function Workspace(): ReactNode {
             {isOverview && <RouteTools onPlace={startPicking} />}
           </View>
           {isOverview && <CarryOnToggle />}
+          {isOverview && <HomeToggle />}
         </Card>
       )}
       {showsForm && (

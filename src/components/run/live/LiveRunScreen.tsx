@@ -2,6 +2,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
+import { liveHomeSteps } from '@/lib/mission/history/homeSteps';
 import { summaryOf } from '@/lib/mission/history/totals';
 import { shownResults } from '@/lib/mission/history/visits';
 import type { LiveRun } from '@/lib/mission/runner/runner';
@@ -56,8 +57,9 @@ export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
               plan={plan}
               lap={state.lap}
               results={results}
+              homeSteps={liveHomeSteps(run)}
               earlierTimes={earlierTimes}
-              focusIndex={state.attempt?.index ?? state.index}
+              focusIndex={state.index}
               onOpen={showStep}
             />
           </Card>

@@ -27,7 +27,10 @@ const WORRYING_PHASES = ['recovering', 'stalled', 'unheard'];
 function useShownActivity(): StepActivity | null {
   const run = useUnfinishedRun();
   const activity = useStepActivity();
-  return run && (run.state.attempt?.isReturn ? activity : activityOfStep(run, activity));
+  return (
+    run &&
+    (run.state.attempt?.isReturn || run.state.trip ? activity : activityOfStep(run, activity))
+  );
 }
 
 interface WordsProps extends Pick<StepInLap, 'step' | 'result'> {

@@ -3,11 +3,13 @@ import { FlatList, useWindowDimensions } from 'react-native';
 
 import { clamp } from '@/lib/base/geometry/pose';
 import { systemClock } from '@/lib/base/time/clock';
+import type { HomeStep } from '@/lib/mission/history/homeSteps';
 import {
   activeStepOf,
   rowWords,
   type StepRow as Row,
   stepRows,
+  withHomeRows,
 } from '@/lib/mission/history/stepRows';
 import { needsALook } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
@@ -24,6 +26,7 @@ interface Props {
   plan: RunPlan;
   lap: number;
   results: LapResults;
+  homeSteps: readonly HomeStep[];
   earlierTimes: StepTimes;
   /** The step to keep in view. */
   focusIndex: number;
@@ -74,6 +77,7 @@ export function StepList({
   plan,
   lap,
   results,
+  homeSteps,
   earlierTimes,
   focusIndex,
   onOpen,
@@ -82,7 +86,11 @@ export function StepList({
   const [{ width }, onLayout] = useSize();
   const { isNarrow, isShort } = useBreakpoints();
   const mostMarks = isNarrow ? MOST_MARKS.narrow : isShort ? MOST_MARKS.phone : MOST_MARKS.tablet;
-  const rows = layOut(stepRows(plan, results, mostMarks), width || size.dialog, scale);
+  const rows = layOut(
+    withHomeRows(stepRows(plan, results, mostMarks), homeSteps),
+    width || size.dialog,
+    scale,
+  );
   const photos = useLapPhotos(plan.id, lap);
   const photoById = new Map(photos.data?.map((photo) => [photo.id, photo]));
   const failureViews = new Map(
@@ -94,7 +102,11 @@ export function StepList({
 
   const list = useRef<FlatList<PlacedRow>>(null);
   const touchedAtMs = useRef(-Infinity);
-  const focusRow = rows.findIndex(({ row }) => (row.folded.at(-1) ?? row.lead).index >= focusIndex);
+  const activeRow = rows.findIndex(({ row }) => activeStepOf(row));
+  const focusRow =
+    activeRow >= 0
+      ? activeRow
+      : rows.findIndex(({ row }) => (row.folded.at(-1) ?? row.lead).index >= focusIndex);
   const offset = (focusRow < 0 ? rows.at(-1) : rows[Math.max(0, focusRow - 1)])?.top ?? 0;
   const showFocus = (): void => {
     if (systemClock.uptimeMs() - touchedAtMs.current < LEFT_ALONE_MS) return;

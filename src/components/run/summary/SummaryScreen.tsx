@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { storedHomeSteps } from '@/lib/mission/history/homeSteps';
 import { needsALook } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
+import { isHomeLeg } from '@/lib/mission/homeLegs';
 import { OUTAGE_POINTS_KEPT } from '@/lib/mission/rules/advance';
 import { readRunAgain } from '@/lib/session/runAgain';
 import type { PastRun, RunRecord } from '@/store/runRecords';
@@ -50,10 +52,11 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
   const outagePoints = timeline
     .flatMap((entry) => (entry.kind === 'outage' && entry.place) || [])
     .slice(-OUTAGE_POINTS_KEPT);
-  const openStep = ({ step, result }: StepInLap): void => {
+  const openStep = ({ step, result, index }: StepInLap): void => {
     const onRunFromHere = (): void =>
       startRun(() => readRunAgain(storage, plan, { kind: 'fromStep', stepId: step.id }));
-    showStep({ step, result, ...(plan.scope.kind !== 'oneStep' && { onRunFromHere }) });
+    const canRunFromHere = plan.scope.kind !== 'oneStep' && !isHomeLeg(index);
+    showStep({ step, result, ...(canRunFromHere && { onRunFromHere }) });
   };
   return (
     <Screen
@@ -74,6 +77,7 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
               plan={plan}
               lap={lap}
               results={results}
+              homeSteps={storedHomeSteps(record, lap)}
               earlierTimes={earlierTimes}
               focusIndex={results.findIndex(needsALook)}
               onOpen={openStep}

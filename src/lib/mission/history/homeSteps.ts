@@ -7,7 +7,6 @@ import { goesHome, tripPlace } from '../rules/trips';
 import { goesRound, type Run } from '../state';
 
 export interface HomeStep extends StepInLap {
-  key: string;
   /** The mission's step that it goes before. Past the last, it goes at the end. */
   beforeIndex: number;
 }
@@ -30,10 +29,9 @@ function add(
   )
     steps.pop();
   steps.push({
-    key: `home-${steps.length}`,
     index,
     beforeIndex,
-    step: stepAt(plan, index),
+    step: { ...stepAt(plan, index), id: `home ${steps.length}` },
     result,
   });
 }

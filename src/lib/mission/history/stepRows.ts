@@ -1,4 +1,5 @@
 /* A lap as a list shows it: a row for each waypoint, with its steps folded into marks. */
+import type { HomeStep } from './homeSteps';
 import { needsALook, resultWords, usualWords } from './stepWords';
 import { type StepInLap, visitsOfLap } from './visits';
 import { countOf, formatDuration } from '../../base/text';
@@ -36,6 +37,18 @@ export function stepRows(plan: RunPlan, results: LapResults, mostMarks: number):
     }
   }
   return rows;
+}
+
+export function withHomeRows(rows: readonly StepRow[], homeSteps: readonly HomeStep[]): StepRow[] {
+  const homeRows = homeSteps.map((lead) => ({
+    lead,
+    waypointNumber: null,
+    isNested: false,
+    folded: [],
+  }));
+  const placeOf = ({ lead }: { lead: StepInLap | HomeStep }): number =>
+    'beforeIndex' in lead ? lead.beforeIndex - 0.5 : lead.index;
+  return [...rows, ...homeRows].sort((a, b) => placeOf(a) - placeOf(b));
 }
 
 export function activeStepOf({ lead, folded }: StepRow): StepInLap | undefined {

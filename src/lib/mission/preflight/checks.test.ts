@@ -20,7 +20,9 @@ const titles = (changes: Partial<PreflightFacts>) =>
     catalog: { topics: null, services: null, actions: null },
     grid: null,
     placeMaps: [],
-    battery: null,
+    home: null,
+    chargePercent: null,
+    usedPercents: [],
     freeBytes: null,
     mover: 'nobody',
     deleted: [],
@@ -39,8 +41,12 @@ test('a robot with all that the mission needs gives nothing to say', () => {
     actions: ['/r1/spin', '/r1/navigate_to_pose'],
   };
   const [grid, profile] = [wallAt(50), aProfile({ namespace: '/r1' })];
-  const battery = { percent: 80, volts: null, isCharging: false };
-  const supplies = { battery, freeBytes: 2 ** 30, isNavigationActive: true };
+  const supplies = {
+    chargePercent: 80,
+    usedPercents: [30],
+    freeBytes: 2 ** 30,
+    isNavigationActive: true,
+  };
   expect(
     titles({
       catalog,
@@ -63,7 +69,7 @@ test.each<[Partial<PreflightFacts>, ...string[]]>([
     { grid: wallAt(50), placeMaps: withPosesOn(wallAt(80), [], [aPose(1, 0)]) },
     'Made on another map: Point 1.0, 0.0',
   ],
-  [{ battery: { percent: 8, volts: null, isCharging: false } }, 'The robot’s battery is at 8%'],
+  [{ chargePercent: 8 }, 'The robot’s battery is at 8%'],
   [{ freeBytes: 2 ** 20 }, 'Only 1.0 MB is free on this device'],
   [
     { catalog: { topics: new Map(), services: [], actions: ['/navigate_to_pose'] } },

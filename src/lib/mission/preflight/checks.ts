@@ -1,32 +1,24 @@
 /* What is worth saying before a run. Whatever the robot cannot be asked is passed over in silence. */
+import { type HomeFacts, homeNotices } from './homeChecks';
 import { firstFew, formatBytes } from '../../base/text';
 import { cellAt } from '../../map/cells';
-import type { Grid } from '../../map/grid';
 import { straysOn } from '../../map/placesOnMaps';
 import type { MissionStep, StepOf, StepType } from '../../model/mission';
-import type { PlaceMap } from '../../model/placeMaps';
-import { inNamespace, type RobotProfile } from '../../model/profile';
+import { inNamespace } from '../../model/profile';
 import { stepTitle } from '../../model/stepTitle';
 import { topicRefusal } from '../../robot/camera/cameraMessages';
-import type { Catalog } from '../../robot/discovery/discovery';
 import type { PoseEstimate } from '../../robot/localization/localization';
 import type { Mover } from '../../robot/motion/motion';
-import type { Battery } from '../../robot/sensors/sensors';
 
 /** Null means that it is not known. */
-export interface PreflightFacts {
+export interface PreflightFacts extends HomeFacts {
   /** Those that the run will come to. */
   steps: readonly MissionStep[];
   /** Those to which Nav2's planner has found no route. */
   unreachable: readonly StepOf<'waypoint'>[];
-  profile: RobotProfile;
   isFirstRun: boolean;
   estimate: PoseEstimate;
   isNavigationActive: boolean | null;
-  catalog: Catalog;
-  grid: Grid | null;
-  placeMaps: readonly PlaceMap[];
-  battery: Battery | null;
   freeBytes: number | null;
   mover: Mover;
   /** What a redo leaves out. */
@@ -42,7 +34,6 @@ export interface PreflightNotice {
 
 type Finding = Omit<PreflightNotice, 'kind'> | false | null;
 
-const LOW_BATTERY_PERCENT = 20;
 const SPARE_BYTES = 50 * 2 ** 20;
 const BYTES_PER_PHOTO = 2 ** 20;
 
@@ -110,14 +101,9 @@ function nameFindings(facts: PreflightFacts): Finding[] {
 }
 
 function supplyFindings(facts: PreflightFacts): Finding[] {
-  const { battery, freeBytes } = facts;
-  const percent = battery?.percent ?? Infinity;
+  const { freeBytes } = facts;
   const neededBytes = SPARE_BYTES + stepsOf(facts, 'capture').length * BYTES_PER_PHOTO;
   return [
-    percent <= LOW_BATTERY_PERCENT && {
-      title: `The robot’s battery is at ${Math.round(percent)}%`,
-      hint: 'It may not last the run.',
-    },
     freeBytes !== null &&
       freeBytes < neededBytes && {
         title: `Only ${formatBytes(freeBytes)} is free on this device`,
@@ -164,6 +150,7 @@ export function preflightNotices(facts: PreflightFacts): PreflightNotice[] {
     .flatMap((finding): PreflightNotice[] => (finding ? [{ kind: 'warning', ...finding }] : []));
   return [
     ...warnings,
+    ...homeNotices(facts),
     ...routeNotice(facts),
     ...deletedNote(facts),
     ...(facts.isFirstRun ? [FIRST_RUN_NOTE] : []),

@@ -1,6 +1,9 @@
 /* What the preflight says of Home, and of whether the charge will last. */
 import type { PreflightNotice } from './checks';
+import type { Grid } from '../../map/grid';
+import { straysOn } from '../../map/placesOnMaps';
 import type { Home } from '../../model/home';
+import type { PlaceMap } from '../../model/placeMaps';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import type { Catalog } from '../../robot/discovery/discovery';
 import { dockActionsOf } from '../../robot/docking';
@@ -11,6 +14,8 @@ export interface HomeFacts {
   home: Home | null;
   profile: RobotProfile;
   catalog: Catalog;
+  grid: Grid | null;
+  placeMaps: readonly PlaceMap[];
   chargePercent: number | null;
   /** What the mission's latest whole rounds took. Empty for a part of it. */
   usedPercents: readonly number[];
@@ -42,6 +47,14 @@ function dockNotice({ home, profile, catalog: { actions } }: HomeFacts): Preflig
   return absent ? { kind: 'warning', title: `The robot has no action ${absent}`, hint } : null;
 }
 
+function mapNotice({ home, grid, placeMaps }: HomeFacts): PreflightNotice | null {
+  if (!home || !grid || straysOn(grid, placeMaps, [home]).length === 0) return null;
+  const hint = 'It may now point at another place. Move or confirm it under Bookmarks.';
+  return { kind: 'warning', title: `Home was made on another map: ${home.label}`, hint };
+}
+
 export function homeNotices(facts: HomeFacts): PreflightNotice[] {
-  return [chargeNotice(facts), dockNotice(facts)].filter((notice) => notice !== null);
+  return [chargeNotice(facts), dockNotice(facts), mapNotice(facts)].filter(
+    (notice) => notice !== null,
+  );
 }

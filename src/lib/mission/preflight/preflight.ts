@@ -2,11 +2,13 @@ import { type PreflightNotice, preflightNotices } from './checks';
 import { isUnreachable, type RouteChecker } from './routeCheck';
 import { withDeadline } from '../../base/time/waiting';
 import { readPlaceMaps } from '../../db/places';
+import { readUsedPercents } from '../../db/runRecords';
 import { listRuns } from '../../db/runs';
 import type { Storage } from '../../db/storage';
 import type { StepOf } from '../../model/mission';
 import type { Robot } from '../../robot/robot';
 import { isLooping, type RunRequest, stepsAhead } from '../plan';
+import type { Runner } from '../runner/runner';
 
 /** Legs that the planner has not come to by then are guessed, and asked for before the next run. */
 const ROUTE_CHECK_MS = 5000;
@@ -15,6 +17,7 @@ interface PreflightParts {
   robot: Robot;
   storage: Storage;
   routes: RouteChecker;
+  runner: Runner;
 }
 
 async function unreachableOf(
@@ -36,7 +39,7 @@ export async function runPreflight(
   parts: PreflightParts,
   request: RunRequest,
 ): Promise<PreflightNotice[]> {
-  const { robot, storage } = parts;
+  const { robot, storage, runner } = parts;
   const { profile, discovery } = robot;
   const steps = stepsAhead(request);
   const navigates = steps.some(({ type }) => type === 'waypoint');
@@ -48,6 +51,8 @@ export async function runPreflight(
     readPlaceMaps(storage.db, profile.id),
   ]);
   const unreachable = navigates ? await unreachableOf(parts, request) : [];
+  const isWhole = request.scope.kind === 'whole' && !request.redo;
+  const usedPercents = isWhole ? await readUsedPercents(storage.db, request.missionId) : [];
   return preflightNotices({
     steps,
     unreachable,
@@ -61,6 +66,9 @@ export async function runPreflight(
     deleted: request.redo?.deleted ?? [],
     estimate: robot.localization.estimate.getState(),
     grid: robot.map.grid.getState(),
-    battery: robot.sensors.battery.getState(),
+    home: request.home ?? null,
+    chargePercent:
+      runner.chargePercent.getState() ?? robot.sensors.battery.getState()?.percent ?? null,
+    usedPercents,
   });
 }
