@@ -1,5 +1,5 @@
 /** Packages that ship only as ES modules, which Jest has to compile. */
-const ES_MODULES = ['uuid', 'image-dimensions', 'fflate'];
+const ES_MODULES = ['uuid', 'image-dimensions', 'fflate', 'cbor2', '@cto.af'];
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -1,6 +1,5 @@
-import type { Dial } from '@/lib/base/socket';
-import { webSocketDial } from '@/lib/base/webSocketDial';
 import { openSessions } from '@/lib/session/sessions';
+import { dial } from '@/platform/dial';
 import { imaging } from '@/platform/imaging';
 import { keyValues } from '@/platform/keyValues';
 import { watchForeground, watchNetwork } from '@/platform/lifecycle';
@@ -12,8 +11,6 @@ import { bindSessions, currentSession } from './session';
 import { openStorage } from './stored';
 import { attempt } from './toasts';
 import { reportUncaught } from './uncaught';
-
-const dial: Dial = (url, handlers) => webSocketDial(WebSocket)(url, handlers);
 
 /** Gives `lib/session` this device, and the screens its sessions. */
 export async function startUp(): Promise<void> {

@@ -1,6 +1,8 @@
 export interface SocketHandlers {
   onOpen(): void;
   onText(text: string): void;
+  /** Without it, binary frames are dropped. */
+  onBytes?(bytes: Uint8Array): void;
   /** The dial failed or the peer went away. Never called after our own `close()`. */
   onClose(): void;
 }

@@ -8,6 +8,8 @@ export interface ChannelHandlers {
   onOpen(): void;
   /** One whole rosbridge frame, its fragments joined, not yet parsed. */
   onText(text: string): void;
+  /** One CBOR frame. */
+  onBytes?(bytes: Uint8Array): void;
   onClose(): void;
 }
 

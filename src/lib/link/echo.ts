@@ -55,7 +55,7 @@ export interface EchoAnswer {
 /** Round trips on one open socket. An answer proves that all sent before its beat was read. */
 export class Echo {
   private readonly sentAtMs = new Map<number, number>();
-  private isStarted = false;
+  private isListening = false;
 
   constructor(
     private readonly topic: EchoTopic,
@@ -70,21 +70,28 @@ export class Echo {
   }
 
   /** From now on this socket hears every beat, whichever socket sent it. */
-  listen(): void {
-    if (this.isStarted) return;
-    this.isStarted = true;
-    this.send({ op: 'advertise', topic: this.topic.name, type: BEAT_TYPE });
-    this.send({ op: 'subscribe', topic: this.topic.name, type: BEAT_TYPE });
+  listen(compression?: 'png' | 'none'): void {
+    if (this.isListening && !compression) return;
+    if (!this.isListening) this.send({ op: 'advertise', topic: this.topic.name, type: BEAT_TYPE });
+    this.isListening = true;
+    this.send({ op: 'subscribe', topic: this.topic.name, type: BEAT_TYPE, compression });
   }
 
-  ping(): number {
+  stopListening(): void {
+    this.isListening = false;
+    this.send({ op: 'unsubscribe', topic: this.topic.name });
+  }
+
+  /** Padding, which a bridge ignores, makes the round trip show the link's rate. */
+  ping(paddingBytes = 0): number {
     const topic = this.topic.name;
     this.listen();
     const beat = this.topic.nextBeat();
     const [oldest] = this.sentAtMs.keys();
     if (oldest !== undefined && this.sentAtMs.size >= MOST_REMEMBERED) this.sentAtMs.delete(oldest);
     this.sentAtMs.set(beat, this.clock.uptimeMs());
-    this.send({ op: 'publish', topic, msg: { data: beat } });
+    const padding = paddingBytes > 0 && { padding: ' '.repeat(paddingBytes) };
+    this.send({ op: 'publish', topic, msg: { data: beat }, ...padding });
     return beat;
   }
 

@@ -87,6 +87,7 @@ test.each(['/map', 'map'])(
 
 test('a refused map is named once, is not asked for again, and a good one still comes', async () => {
   const { clock, socket, faults, firstCells, requests } = deliveryRig();
+  await clock.advanceUntil(() => requests().length);
   socket.onText(gridFrameText({ ...aGrid(3, 3), width: 4 }));
   await clock.advance(30_000);
   socket.onText(filledWith(7));

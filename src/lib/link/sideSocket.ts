@@ -50,12 +50,14 @@ export class SideSocket implements Channel {
   redial(): void {
     this.hangUp();
     if (!this.isLinkUp || this.isClosed || this.wire) return;
+    const { onBytes } = this.handlers;
     const wire = new Wire(this.bridge, {
       onOpen: () => {
         this.hasOpened = true;
         this.handlers.onOpen();
       },
       onText: (text) => void (wire === this.wire && this.handlers.onText(text)),
+      onBytes: onBytes && ((bytes) => void (wire === this.wire && onBytes(bytes))),
       onClose: () => {
         if (wire !== this.wire) return this.closePredecessor();
         this.hangUp();

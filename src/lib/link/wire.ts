@@ -44,6 +44,7 @@ export class Wire {
           const whole = joiner.accept(text);
           if (whole !== null) handlers.onText(whole);
         }),
+      onBytes: handlers.onBytes && ((bytes) => catchAndLog(() => handlers.onBytes?.(bytes))),
       onClose: fail,
     });
   }

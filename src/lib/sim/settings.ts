@@ -1,3 +1,4 @@
+import type { Encoding } from './bridge/encoding';
 import type { Pose2D } from '../base/geometry/pose';
 
 /** Messages a second. A topic costs nothing while nobody subscribes. */
@@ -59,8 +60,8 @@ export interface Settings {
   needleWander: number;
   /** The JPEG or PNG seen from a pose, in place of a drawn one. */
   picture: ((pose: Pose2D) => Uint8Array) | null;
-  /** Turns a JSON frame into CBOR. Without it, a subscription that asks for `cbor` gets JSON. */
-  encodeCbor: ((frame: string) => Uint8Array) | null;
+  /** What encoding a map costs the bridge, for each megabyte of its JSON. */
+  mapEncodingMsPerMB: Record<Encoding, number> | null;
   rates: Rates;
 }
 
@@ -94,7 +95,7 @@ const DEFAULTS: Settings = {
   cameraWidth: 640,
   needleWander: 0.08,
   picture: null,
-  encodeCbor: null,
+  mapEncodingMsPerMB: null,
   rates: {
     tfHz: 20,
     odomHz: 20,

@@ -1,3 +1,9 @@
+import {
+  unstable_cancelCallback as cancelTask,
+  unstable_NormalPriority as NORMAL_PRIORITY,
+  unstable_scheduleCallback as scheduleTask,
+} from 'scheduler';
+
 export type Unsubscribe = () => void;
 
 /** Time is passed in everywhere, so that an hour-long run is tested in milliseconds. */
@@ -14,6 +20,11 @@ export const systemClock: Clock = {
   now: () => Date.now(),
   uptimeMs: () => performance.now(),
   after(delayMs, action) {
+    // A phone's timers wait for the next frame. React's scheduler only lets what is due go first.
+    if (delayMs <= 0) {
+      const task = scheduleTask(NORMAL_PRIORITY, () => void action());
+      return () => cancelTask(task);
+    }
     const timer = setTimeout(action, delayMs);
     return () => clearTimeout(timer);
   },

@@ -4,8 +4,8 @@ import { sleep } from './waiting';
 /** Long work, which yields wherever it may be paused. */
 export type Sliced<T> = Generator<void, T, void>;
 
-/** Short beside the 100 ms between velocity commands, and long beside a timer's own cost. */
-const SLICE_MS = 16;
+/** Short beside the 100 ms between velocity commands, and long beside a pause's own cost. */
+const SLICE_MS = 8;
 
 /** Does the work, letting timers and touches run between slices. Null once the signal aborts. */
 export function runSliced<T>(clock: Clock, work: Sliced<T>): Promise<T>;

@@ -1,6 +1,6 @@
 /* Reads a JSON list of millions of cells in pieces, and only the pieces that have changed. */
 import { parseCells } from './cellValues';
-import { GridError } from './gridFaults';
+import { wrongCellCount } from './gridFaults';
 import type { Sliced } from '../../base/time/slices';
 
 const PIECE_CHARACTERS = 16 * 1024;
@@ -49,8 +49,6 @@ export function* readCellList(
   const earlier = previous?.cells.length === cellCount ? previous : null;
   const cells = earlier?.cells.slice() ?? new Int8Array(cellCount);
   const pieces: Piece[] = [];
-  const wrongLength = (held: number | string): GridError =>
-    new GridError(`The map says it is ${size.width} × ${size.height} cells, but holds ${held}.`);
   let hasChanged = false;
   let cell = 0;
   for (let at = 0; at < list.length;) {
@@ -67,7 +65,7 @@ export function* readCellList(
         at,
         before && { length: before.text.length, cellCount: before.endCell - cell },
       );
-      if (cell + piece.values.length > cellCount) throw wrongLength('more');
+      if (cell + piece.values.length > cellCount) throw wrongCellCount(size, 'more');
       cells.set(piece.values, cell);
       pieces.push({ text: piece.text, endCell: cell + piece.values.length });
       hasChanged = true;
@@ -76,6 +74,6 @@ export function* readCellList(
     at += last.text.length;
     cell = last.endCell;
   }
-  if (cell !== cellCount) throw wrongLength(cell);
+  if (cell !== cellCount) throw wrongCellCount(size, cell);
   return { cells: earlier && !hasChanged ? earlier.cells : cells, pieces };
 }

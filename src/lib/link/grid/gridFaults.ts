@@ -12,6 +12,11 @@ export function refuseOversizedGrid(width: number, height: number): void {
   throw new GridError(`The map is ${width} × ${height} cells, over ${LIMIT_WORDS}.`);
 }
 
+export const wrongCellCount = (
+  { width, height }: { width: number; height: number },
+  held: number | string,
+): GridError => new GridError(`The map says it is ${width} × ${height} cells, but holds ${held}.`);
+
 export function refuseOversizedText(length: number): void {
   if (length > LONGEST_TEXT) throw new GridError(`The map is over ${LIMIT_WORDS}.`);
 }

@@ -1,3 +1,4 @@
+import { encode } from 'cbor2';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -5,7 +6,7 @@ import { aGrid, anyGrid, gridFrameText, gridMessage, haveSameCells } from '@test
 
 import type { CellList } from './cellList';
 import { GridError } from './gridFaults';
-import { readGridFrame } from './gridFrame';
+import { readCborGridFrame, readGridFrame } from './gridFrame';
 import { runWhole } from '../../base/time/slices';
 
 const read = (text: string, previous: CellList | null = null) =>
@@ -132,4 +133,13 @@ test('mutated text is refused in words, or read as JSON.parse reads it', () => {
     ),
     { seed: 4, numRuns: 5000 },
   );
+});
+
+test('a CBOR frame gives its cells, and a wrong count or kind of cells is refused', () => {
+  const grid = aGrid(3, 2, (x, y) => [-1, 100][y]! - x);
+  const frameWith = (data: unknown) =>
+    encode({ op: 'publish', topic: '/map', msg: { ...gridMessage(grid), data } });
+  expect(readCborGridFrame(frameWith(grid.cells)).cellList.cells).toEqual(grid.cells);
+  expect(() => readCborGridFrame(frameWith(new Int8Array(5)))).toThrow('3 × 2 cells, but holds 5');
+  expect(() => readCborGridFrame(frameWith('cells'))).toThrow('holds no list of cells');
 });

@@ -3,9 +3,11 @@
  * heard on this socket too, tells the silences apart: a beat that arrives as a PNG shows that the
  * encoding works, and any beat shows that no map is still on its way.
  */
+import type { CborOverlay } from './cborOverlay';
+import type { Clock } from '../../base/time/clock';
 import { firstValue, sleep } from '../../base/time/waiting';
-import type { Channel, DeliveryContext } from '../delivery';
-import { BEAT_TYPE } from '../echo';
+import type { Channel } from '../delivery';
+import type { Echo } from '../echo';
 import type { Subscription } from '../robotLink';
 import { LATCHED_QOS } from '../topicFeed';
 
@@ -33,11 +35,11 @@ export class GridSearch {
   constructor(
     private readonly channel: Channel,
     private readonly subscription: Subscription,
-    private readonly context: Pick<DeliveryContext, 'clock' | 'beats'>,
+    private readonly context: { clock: Clock; echo: Echo; overlay: CborOverlay },
     private readonly isReadingMap: () => boolean,
   ) {}
 
-  /** Starts with PNG, unless a request is already known to work. */
+  /** Starts with PNG, under CBOR on a fast link, unless a request is already known to work. */
   start(known: GridRequest | null): void {
     if (!known) return void this.search();
     this.request(known);
@@ -57,6 +59,7 @@ export class GridSearch {
   settleOn({ topic, encoding }: GridRequest): boolean {
     if (this.ended.signal.aborted) return false;
     this.end();
+    this.context.echo.stopListening();
     const hasAskedForJson = this.subscribed.get(this.subscription.topic) === 'none';
     const isKnownName = this.subscribed.has(topic);
     const hasBothNames = this.subscribed.has(this.subscription.topic.slice(1));
@@ -73,18 +76,20 @@ export class GridSearch {
   }
 
   private async search(): Promise<void> {
-    const { clock } = this.context;
-    const echoTopic = this.context.beats.name;
+    const { clock, echo, overlay } = this.context;
     const { signal } = this.ended;
     const { topic } = this.subscription;
-    this.subscribe(echoTopic, 'png', { type: BEAT_TYPE });
+    echo.listen('png');
+    const isFast = await overlay.isLinkFast();
+    if (signal.aborted) return;
+    if (isFast && this.beatEncoding === 'png') overlay.layForOneMap(topic);
     this.request({ topic, encoding: 'png' });
     if (!(await sleep(clock, PNG_TRIAL_MS, signal))) return;
     if (!this.beatEncoding) {
-      this.subscribe(echoTopic, 'none', { type: BEAT_TYPE });
+      echo.listen('none');
       await this.nextBeat(BEAT_TRIAL_MS);
     }
-    if (this.beatEncoding !== 'png') await this.retry(topic);
+    if (this.beatEncoding !== 'png' || overlay.isLaid) await this.retry(topic);
     // A bridge picks its QoS at the first subscribe, and all its clients share that subscription.
     // The name without its slash gets one of its own, once, so that is saved for the publisher.
     for (let round = 0, tries = 0; ; round++) {
@@ -98,6 +103,7 @@ export class GridSearch {
     if (this.beatEncoding) await this.nextBeat();
     if (this.ended.signal.aborted || this.isReadingMap()) return;
     if (!this.beatEncoding) this.blindRequestCount++;
+    this.context.overlay.lift();
     this.drop(this.subscription.topic.slice(1));
     const isPngTrusted = this.beatEncoding === 'png' && !this.isPngDistrusted;
     this.request({ topic, encoding: isPngTrusted ? 'png' : 'none' });
@@ -110,13 +116,10 @@ export class GridSearch {
     });
   }
 
-  private request({ topic, encoding }: GridRequest): void {
+  request({ topic, encoding }: GridRequest): void {
     const { type, throttleMs = 0 } = this.subscription;
     const qos = topic === this.subscription.topic ? undefined : LATCHED_QOS;
-    this.subscribe(topic, encoding, { type, throttle_rate: throttleMs, queue_length: 1, qos });
-  }
-
-  private subscribe(topic: string, encoding: Encoding, fields: Record<string, unknown>): void {
+    const fields = { type, throttle_rate: throttleMs, queue_length: 1, qos };
     this.subscribed.set(topic, encoding);
     this.channel.send({ op: 'subscribe', topic, compression: encoding, ...fields });
   }

@@ -1,5 +1,5 @@
 import type { SimContext } from '../context';
-import { escapeSlashes, pngFrame } from './encoding';
+import { cborFrame, type Encoding, escapeSlashes, pngFrame } from './encoding';
 import { introspectionServices } from './introspection';
 import type { BridgeTraits } from './kinds';
 import { TopicHub } from './topicHub';
@@ -18,7 +18,7 @@ export class Bridge {
   readonly traffic = new Traffic();
   readonly topics: TopicHub;
   readonly ownServices: Map<string, Service>;
-  private readonly pngFrames = new WeakMap<Sample, { name: string; text: string }>();
+  private readonly packedFrames = new WeakMap<Sample, Map<string, Frame>>();
 
   constructor(
     readonly context: SimContext,
@@ -50,18 +50,21 @@ export class Bridge {
     return this.ownServices.get(absolute(name)) ?? this.context.graph.services.find(name);
   }
 
-  publishFrame(name: string, sample: Sample, compressions: string[]): Frame | null {
-    const { encodeCbor } = this.context.settings;
-    const encoding = compressions.includes('png') ? this.traits.png : 'json';
-    if (encoding === 'nothing') return null;
+  /** Of one socket's requests for a topic, CBOR wins over PNG. */
+  encodingFor(compressions: string[]): Encoding | 'nothing' {
+    if (compressions.includes('cbor')) return this.traits.isMinimal ? 'json' : 'cbor';
+    return compressions.includes('png') ? this.traits.png : 'json';
+  }
+
+  publishFrame(name: string, sample: Sample, encoding: Encoding): Frame {
     this.beforeSending(name);
     const json = (): string =>
       escapeSlashes(`{"op":"publish","topic":${JSON.stringify(name)},"msg":${sample()}}`);
-    if (encodeCbor && compressions.includes('cbor')) return encodeCbor(json());
     if (encoding === 'json') return json();
-    const known = this.pngFrames.get(sample);
-    const text = known?.name === name ? known.text : pngFrame(json());
-    this.pngFrames.set(sample, { name, text });
-    return text;
+    const known = this.packedFrames.get(sample) ?? new Map<string, Frame>();
+    const key = `${encoding} ${name}`;
+    const frame = known.get(key) ?? (encoding === 'png' ? pngFrame : cborFrame)(json());
+    this.packedFrames.set(sample, known.set(key, frame));
+    return frame;
   }
 }

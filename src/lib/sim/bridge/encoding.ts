@@ -1,7 +1,10 @@
-import { fromByteArray } from 'base64-js';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { encode } from 'cbor2';
 import { strToU8 } from 'fflate';
 
 import { rgbPng } from '../picture/png';
+
+export type Encoding = 'json' | 'png' | 'cbor';
 
 const NEWLINE = 10;
 
@@ -18,6 +21,15 @@ export function pngFrame(text: string): string {
   const pixels = new Uint8Array(width * height * 3).fill(NEWLINE);
   pixels.set(bytes);
   return escapeSlashes(`{"op":"png","data":"${fromByteArray(rgbPng(width, height, pixels))}"}`);
+}
+
+/** A grid's cells go as a typed array, and a picture as a byte string. */
+export function cborFrame(text: string): Uint8Array {
+  const frame = JSON.parse(text) as { msg: { data?: unknown; info?: unknown; format?: unknown } };
+  const { msg } = frame;
+  if (msg.info && Array.isArray(msg.data)) msg.data = Int8Array.from(msg.data);
+  if (msg.format && typeof msg.data === 'string') msg.data = toByteArray(msg.data);
+  return encode(frame);
 }
 
 export function inFragments(text: string, mostBytes: number, id: string | number = '0'): string[] {

@@ -6,9 +6,6 @@ import { type Lane, Medium } from './medium';
 
 export type Frame = string | Uint8Array;
 
-/** The app reads text alone, so binary frames reach only a client that asks for them. */
-type ClientHandlers = SocketHandlers & { onBytes?(bytes: Uint8Array): void };
-
 /** A client, as the bridge sees it. */
 export interface Peer {
   send(frame: Frame): void;
@@ -47,12 +44,12 @@ export class Network {
     return this.connections.size;
   }
 
-  readonly dial = (url: string, handlers: ClientHandlers): Socket => {
+  readonly dial = (url: string, handlers: SocketHandlers): Socket => {
     const { medium } = this;
     const isHeld = (): boolean => this.holds + connection.holds > 0;
     const up: Lane = { waiting: [], isHeld };
     const down: Lane = { waiting: [], isHeld };
-    let client: ClientHandlers | null = handlers;
+    let client: SocketHandlers | null = handlers;
     let bridge: Listener | null = null;
     let isOpen = false;
 
@@ -65,7 +62,7 @@ export class Network {
       bridge?.end();
       bridge = null;
     };
-    const toClient = (bytes: number, tell: (to: ClientHandlers) => void): void =>
+    const toClient = (bytes: number, tell: (to: SocketHandlers) => void): void =>
       medium.send(down, bytes, () => client && this.connections.has(connection) && tell(client));
     const connection: Connection = {
       holds: 0,

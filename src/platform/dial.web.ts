@@ -1,0 +1,3 @@
+import { webSocketDial } from '@/lib/base/webSocketDial';
+
+export const dial = webSocketDial(WebSocket);
