@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { systemClock } from '@/lib/base/time/clock';
 import { summaryOf } from '@/lib/mission/history/totals';
-import type { StepActivity } from '@/lib/mission/progress/activity';
+import { activityOfStep, type StepActivity } from '@/lib/mission/progress/activity';
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
 import { outlookWords, placeInRun, type RunLine } from '@/lib/mission/progress/runLine';
 import type { Travel } from '@/lib/mission/progress/travel';
@@ -28,7 +28,15 @@ export function useUnfinishedRunId(): string | null {
   );
 }
 
-export function useStepActivity(): StepActivity | null {
+/** What the step under way is doing, be it one of the mission's own, a return or a leg to Home. */
+export function useAttemptActivity(): StepActivity | null {
+  return useStore(useSession().runner.shown, ({ run, activity }) => {
+    if (!run?.state.attempt) return null;
+    return run.state.attempt.isReturn || run.state.trip ? activity : activityOfStep(run, activity);
+  });
+}
+
+function useStepActivity(): StepActivity | null {
   return useStore(useSession().runner.shown, ({ activity }) => activity);
 }
 

@@ -19,6 +19,8 @@ const shared = {
   mapGoal: '#34C759',
   mapHeading: '#FFD60A',
   mapLaser: '#FB2C36',
+  mapObstacle: '#8200DB',
+  mapTooNear: 'rgba(173,70,255,0.3)',
   clear: 'transparent',
 };
 

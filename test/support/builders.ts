@@ -31,7 +31,7 @@ const OWN_FIELDS = {
   service: { target: '/trigger_ok', msgType: 'std_srvs/srv/Trigger', payload: '{}' },
   publish: { target: '/chatter', msgType: 'std_msgs/msg/String', payload: '{"data":"hello"}' },
   action: { target: '/spin', msgType: 'nav2_msgs/action/Spin', payload: '{"target_yaw":1}' },
-  wait: { durationSec: 2 },
+  wait: { until: 'time', durationSec: 2, prompt: '', topic: '', field: 'data', value: '' },
   capture: { target: '', settleSec: 1, unit: '', low: null, high: null },
 };
 

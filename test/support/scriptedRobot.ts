@@ -80,6 +80,7 @@ export class ScriptedRobot {
     profile: aProfile(),
     isInForeground: this.isInForeground,
     sensors: { battery: createLive(null) },
+    trouble: { warnings: createLive([]) },
     camera: { glance() {} },
     map: { grid: createLive(null) },
     localization: {

@@ -11,6 +11,8 @@ import type { GoalState, NavGoal } from '@/lib/robot/motion/motion';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 import type { Tone } from '@/theme';
 
+import { sendGoal } from './sendGoal';
+import { showStuck } from '../stuck/showStuck';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import type { Glyph } from '../ui/Icon';
@@ -59,11 +61,15 @@ function detailOf(goal: NavGoal, toleranceM: number, isConnected: boolean): stri
 
 /** The state of a goal that is not a mission's, which the run banner covers. */
 export function GoalChip(): ReactNode {
-  const { motion, profile } = useSession().robot;
+  const session = useSession();
+  const { motion, profile } = session.robot;
   const goal = useRobotValue((robot) => robot.motion.goal);
   const isConnected = useIsConnected();
   if (!goal || goal.owner === 'mission') return null;
   const { word, icon, tone } = looksOf(goal, profile.arrivalToleranceM, isConnected);
+  const { state, pose, label, recoveries } = goal;
+  const isStuck = state === 'aborted' || (state === 'navigating' && recoveries > 0);
+  const retry = state === 'aborted' && pose ? () => sendGoal(session, pose, label) : undefined;
   return (
     <Chip
       icon={icon}
@@ -72,6 +78,15 @@ export function GoalChip(): ReactNode {
       detail={detailOf(goal, profile.arrivalToleranceM, isConnected)}
       testID="goal-status"
     >
+      {isStuck && isConnected && (
+        <Button
+          label="Why?"
+          aria-label="Why is it stuck?"
+          variant="bare"
+          testID="why-stuck"
+          onPress={() => showStuck({ retry })}
+        />
+      )}
       {(isUnderWay(goal) || goal.state === 'unknown') && (
         <Button
           label="Cancel"

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { pauseWords } from '@/lib/mission/progress/pauseWords';
 import type { LiveRun } from '@/lib/mission/runner/runner';
-import { useRunProgress, useUnfinishedRun } from '@/store/run';
+import { useAttemptActivity, useRunProgress, useUnfinishedRun } from '@/store/run';
 import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
 
 import { LineText } from './LineText';
@@ -17,16 +17,18 @@ function Banner({ run }: { run: LiveRun }): ReactNode {
   const styles = useStyles();
   const { line, summary } = useRunProgress(run);
   const going = useBreakpoints().isNarrow ? { ...line, distance: '' } : line;
-  const pause = pauseWords(run);
+  const activity = useAttemptActivity();
+  const prompt = activity?.phase === 'waitingForPerson' ? activity.prompt : undefined;
+  const need = pauseWords(run)?.title ?? prompt;
   return (
     <Touchable
       testID="run-banner"
       onPress={() => openRun(run.plan.id)}
-      style={[styles.banner, pause && styles.paused]}
+      style={[styles.banner, need !== undefined && styles.paused]}
     >
       <RunStatusTag summary={summary} />
       <LineText
-        line={pause ? { ...line, name: pause.title, distance: '', finish: '' } : going}
+        line={need ? { ...line, name: need, distance: '', finish: '' } : going}
         variant="strong"
       />
       <Icon glyph={ChevronRight} tone="second" />

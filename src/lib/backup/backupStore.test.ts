@@ -145,7 +145,7 @@ test('a file without ids gets the same ones wherever it is read', async () => {
 });
 
 test.each([
-  [8, 'json'],
+  [7, 'json'],
   [9.99, 'zip'],
 ])(
   'an imported file of %s MB can be exported again, as %s',

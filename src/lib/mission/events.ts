@@ -52,4 +52,4 @@ export type RunFact =
   | { type: 'aborted'; cause: AbortCause };
 
 /** `at` is by the run's own clock, which never jumps. */
-export type RunEvent = RunFact & { at: number };
+export type RunEvent = RunFact & { at: number; robotWarnings?: readonly string[] };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { FIELD_PATH } from './fieldValue';
 import {
   idField,
   labelField,
@@ -13,11 +14,13 @@ import {
 import { LIMITS } from './limits';
 import { payloadField } from './payload';
 
+const shortText = z.string().trim().max(120, 'Use 120 characters at most');
+
 const stepBase = {
   /** A waypoint is known across runs by this id. */
   id: idField,
   /** Empty means that the step is named after what it does. */
-  label: z.string().trim().max(120, 'Use 120 characters at most'),
+  label: shortText,
   timeoutSec: numberField({ min: 1, max: 3600, unit: 's' }),
   retries: numberField({ min: 0, max: 10, isWhole: true }),
   onFailure: z.enum(['stop', 'skip']),
@@ -41,11 +44,28 @@ export const stepSchema = z.discriminatedUnion('type', [
   z.object({ ...commandBase, type: z.literal('service'), msgType: rosTypeField('srv') }),
   z.object({ ...commandBase, type: z.literal('publish'), msgType: rosTypeField('msg') }),
   z.object({ ...commandBase, type: z.literal('action'), msgType: rosTypeField('action') }),
-  z.object({
-    ...stepBase,
-    type: z.literal('wait'),
-    durationSec: numberField({ min: 0.1, max: 3600, unit: 's' }),
-  }),
+  z
+    .object({
+      ...stepBase,
+      type: z.literal('wait'),
+      /** A time is `durationSec`, and cannot fail. The others end at `timeoutSec`. */
+      until: z.enum(['time', 'person', 'topic']).default('time'),
+      durationSec: numberField({ min: 0.1, max: 3600, unit: 's' }),
+      /** What the person is asked to do. */
+      prompt: shortText.default(''),
+      topic: optionalRosNameField.default(''),
+      field: shortText.default('data'),
+      value: shortText.default(''),
+    })
+    .superRefine(({ until, prompt, topic, field, value }, context) => {
+      const fault = (name: string, message: string): void =>
+        context.addIssue({ code: 'custom', path: [name], message });
+      if (until === 'person' && prompt === '') fault('prompt', 'Enter what the person should do');
+      if (until !== 'topic') return;
+      if (topic === '') fault('topic', 'Enter a topic');
+      if (!FIELD_PATH.test(field)) fault('field', 'Enter a field, such as data or pose.position.x');
+      if (value === '') fault('value', 'Enter the value to wait for');
+    }),
   z
     .object({
       ...stepBase,

@@ -82,6 +82,8 @@ const reasonSchema = z.object({
   message: z.string().default(''),
   /** The `error_code` of an action's result. */
   errorCode: z.number().nullable().default(null),
+  /** What the robot had logged on its way to a waypoint that it missed. */
+  warnings: z.array(z.string()).readonly().default([]),
   /** What may have happened out of sight. */
   doubt: z.enum(['mayHaveRun', 'mayHaveDrivenOn']).nullable().default(null),
 });
@@ -89,7 +91,7 @@ const reasonSchema = z.object({
 export type Reason = z.output<typeof reasonSchema>;
 
 export function reason(code: ReasonCode | null, details: Partial<Reason> = {}): Reason {
-  return { code, message: '', errorCode: null, doubt: null, ...details };
+  return { code, message: '', errorCode: null, doubt: null, warnings: [], ...details };
 }
 
 export const stepResultSchema = reasonSchema.extend({

@@ -1,4 +1,4 @@
-import type { MissionStep, StepType } from './mission';
+import type { MissionStep, StepOf, StepType } from './mission';
 
 export const STEP_TYPE_NAMES: Record<StepType, string> = {
   waypoint: 'Waypoint',
@@ -9,6 +9,10 @@ export const STEP_TYPE_NAMES: Record<StepType, string> = {
   capture: 'Capture image',
 };
 
+export function waitWords({ until, durationSec, prompt, topic }: StepOf<'wait'>): string {
+  return { time: `Wait ${durationSec} s`, person: prompt, topic: `Wait for ${topic}` }[until];
+}
+
 /** The step's label, or what it does where it has none. */
 export function stepTitle(step: MissionStep): string {
   if (step.label !== '') return step.label;
@@ -16,7 +20,7 @@ export function stepTitle(step: MissionStep): string {
     case 'waypoint':
       return `Point ${step.pose.x.toFixed(1)}, ${step.pose.y.toFixed(1)}`;
     case 'wait':
-      return `Wait ${step.durationSec} s`;
+      return waitWords(step);
     case 'capture':
       return STEP_TYPE_NAMES.capture;
     default:

@@ -89,7 +89,12 @@ function entryOf(visit: Visit, observations: readonly Observation[], isOver: boo
     title: waypoint ? stepTitle(waypoint) : 'At the start',
     outcome: !result ? 'none' : verdict === 'notTried' && !isOver ? 'ahead' : verdict,
     endedAt: result?.endedAt ?? null,
-    problems: steps.flatMap((step) => stepProblem(step, visit, photos, isOver) ?? []),
+    problems: steps.flatMap((step) =>
+      [
+        stepProblem(step, visit, photos, isOver) ?? [],
+        step.result.warnings.map((warning) => `Logged by ${warning}`),
+      ].flat(),
+    ),
     photos: observations.filter(({ photo }) => !isStray(photo)),
     strays: observations.filter(({ photo }) => isStray(photo)),
   };

@@ -13,6 +13,7 @@ import { CameraPane } from './CameraPane';
 import { PausePanel } from './PausePanel';
 import { RunControls } from './RunControls';
 import { RunHeadline } from './RunHeadline';
+import { StepPanel } from './StepPanel';
 import { Screen } from '../../shell/Screen';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Surfaces';
@@ -78,6 +79,7 @@ export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
                 />
               </Card>
             )}
+            <StepPanel />
             <PausePanel run={run} fillsColumn={!showsMap} />
             <RunControls state={state} />
           </>

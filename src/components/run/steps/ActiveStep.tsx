@@ -6,15 +6,10 @@ import { useStore } from 'zustand';
 import { formatElapsed } from '@/lib/base/text';
 import { attemptWords, reasonWords, usualWords } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
-import {
-  activityOfStep,
-  fractionOf,
-  phaseWords,
-  type StepActivity,
-} from '@/lib/mission/progress/activity';
+import { fractionOf, phaseWords } from '@/lib/mission/progress/activity';
 import { stepTitle } from '@/lib/model/stepTitle';
 import { isUnderWay } from '@/lib/robot/isUnderWay';
-import { useRunNow, useStepActivity, useUnfinishedRun } from '@/store/run';
+import { useRunNow, useAttemptActivity, useUnfinishedRun } from '@/store/run';
 import { useSession } from '@/store/session';
 import { radius, size, space, themedStyles } from '@/theme';
 
@@ -24,15 +19,6 @@ import { Text } from '../../ui/Text';
 const TICK_MS = 250;
 const WORRYING_PHASES = ['recovering', 'stalled', 'unheard'];
 
-function useShownActivity(): StepActivity | null {
-  const run = useUnfinishedRun();
-  const activity = useStepActivity();
-  return (
-    run &&
-    (run.state.attempt?.isReturn || run.state.trip ? activity : activityOfStep(run, activity))
-  );
-}
-
 interface WordsProps extends Pick<StepInLap, 'step' | 'result'> {
   /** For a step that is folded into another's row. */
   isNamed: boolean;
@@ -41,14 +27,13 @@ interface WordsProps extends Pick<StepInLap, 'step' | 'result'> {
 
 export function ActiveStepWords({ step, result, isNamed, usualMs }: WordsProps): ReactNode {
   const attempt = useUnfinishedRun()?.state.attempt;
-  const activity = useShownActivity();
+  const activity = useAttemptActivity();
   const now = useRunNow(TICK_MS);
   // Control's goal chip, which would say this, is hidden during a run.
   const goalNote = useStore(useSession().robot.motion.goal, (goal) =>
     goal?.owner === 'mission' && isUnderWay(goal) ? goal.message : '',
   );
-  const shown = attempt && activity;
-  const phase = shown ? phaseWords(shown, now) : attempt ? 'Starting' : reasonWords(result);
+  const phase = activity ? phaseWords(activity, now) : attempt ? 'Starting' : reasonWords(result);
   const runningMs = attempt ? Math.max(0, now - attempt.startedAt) : 0;
   const words = [
     result.isAway && 'Not at waypoint',
@@ -58,7 +43,7 @@ export function ActiveStepWords({ step, result, isNamed, usualMs }: WordsProps):
     attemptWords(step, result),
     !isNamed && `${formatElapsed(result.durationMs + runningMs)}${usualWords(usualMs)}`,
   ];
-  const isWorrying = !attempt || goalNote !== '' || WORRYING_PHASES.includes(shown?.phase ?? '');
+  const isWorrying = !attempt || goalNote !== '' || WORRYING_PHASES.includes(activity?.phase ?? '');
   return (
     <Text
       variant="secondary"
@@ -75,7 +60,7 @@ export function ActiveStepWords({ step, result, isNamed, usualMs }: WordsProps):
 export function ActiveStepBar(): ReactNode {
   const styles = useStyles();
   const isPaused = useUnfinishedRun()?.state.status === 'paused';
-  const fraction = fractionOf(useShownActivity(), useRunNow(TICK_MS));
+  const fraction = fractionOf(useAttemptActivity(), useRunNow(TICK_MS));
   return (
     <View style={styles.room}>
       {fraction !== null && (

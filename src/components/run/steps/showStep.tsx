@@ -12,6 +12,7 @@ import { useIsConnected } from '@/store/session';
 import { radius, space, themedStyles } from '@/theme';
 
 import { lookOf } from '../../steps/stepLooks';
+import { showStuck, Warnings } from '../../stuck/showStuck';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
 import { Tag } from '../../ui/Tag';
@@ -31,6 +32,7 @@ function StepDialog({ step, result, onRunFromHere, close }: Props & { close(): v
   const { state, startedAt, durationMs, reply, photoId } = result;
   const { glyph, tone } = lookOf(result);
   const words = resultWords(step, result);
+  const isMissed = step.type === 'waypoint' && ['aborted', 'timeout'].includes(result.code ?? '');
   const facts = [
     STEP_TYPE_NAMES[step.type],
     startedAt !== null && formatDateTime(startedAt),
@@ -52,6 +54,14 @@ function StepDialog({ step, result, onRunFromHere, close }: Props & { close(): v
               onPress={closeAnd(() => router.push({ pathname: '/photo', params: { id: photoId } }))}
             />
           )}
+          {isMissed && isConnected && (
+            <Button
+              label="Why?"
+              aria-label="Why is it stuck?"
+              testID="why-stuck"
+              onPress={() => showStuck({ warnings: result.warnings, retry: onRunFromHere })}
+            />
+          )}
           {onRunFromHere && (
             <Button
               label={isConnected ? 'Run from here' : 'Connect to run from here'}
@@ -71,6 +81,7 @@ function StepDialog({ step, result, onRunFromHere, close }: Props & { close(): v
         </Text>
       </Row>
       {words !== '' && <Text selectable>{words}</Text>}
+      {result.warnings.length > 0 && <Warnings warnings={result.warnings} />}
       {reply !== null && (
         <View style={styles.reply}>
           <Text variant="label" tone="second">

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { firstFew, countOf, formatDateTime, formatDuration } from '@/lib/base/text';
 import { endWords } from '@/lib/mission/history/stepWords';
 import { visitsOfLap } from '@/lib/mission/history/visits';
-import { extentWords, tallyWords } from '@/lib/model/runSummary';
+import { extentWords, hasGaps, tallyWords } from '@/lib/model/runSummary';
 import { stepTitle } from '@/lib/model/stepTitle';
 import type { RunRecord } from '@/store/runRecords';
 import { useBreakpoints } from '@/theme';
@@ -23,7 +23,7 @@ function stepTally({ laps }: RunRecord): string {
 
 /** What was reached and missed comes first, and the verdict after it. Names give way to figures. */
 export function SummaryHeadline({ record }: { record: RunRecord }): ReactNode {
-  const { isNarrow } = useBreakpoints();
+  const { isNarrow, isShort } = useBreakpoints();
   const { plan, summary, laps } = record;
   const tally = [summary.waypointCount === 0 && stepTally(record), tallyWords(summary)];
   const missed = firstFew(
@@ -43,7 +43,7 @@ export function SummaryHeadline({ record }: { record: RunRecord }): ReactNode {
     <View style={styles.words}>
       <Row>
         <Text
-          variant={isNarrow ? 'section' : 'title'}
+          variant={isNarrow || (isShort && hasGaps(summary)) ? 'section' : 'title'}
           role="heading"
           numberOfLines={2}
           testID="run-tally"

@@ -49,6 +49,12 @@ function Entry({ plan, entry }: { plan: RunPlan; entry: TimelineEntry }): ReactN
             {detail}
           </Text>
         )}
+        {entry.kind === 'attempt' &&
+          entry.warnings.map((warning) => (
+            <Text key={warning} variant="mono" tone="second" numberOfLines={3}>
+              {warning}
+            </Text>
+          ))}
       </View>
       {endedAt !== null && (
         <Text variant="secondary" tone="second" isTabular>

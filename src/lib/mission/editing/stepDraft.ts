@@ -37,7 +37,16 @@ export function newStep(type: StepType, id: string): StepDraft {
         facesSubject: false,
       };
     case 'wait':
-      return { ...base, type, durationSec: USUAL_WAIT_SEC };
+      return {
+        ...base,
+        type,
+        until: 'time',
+        durationSec: USUAL_WAIT_SEC,
+        prompt: '',
+        topic: '',
+        field: 'data',
+        value: '',
+      };
     case 'capture':
       return { ...base, type, target: '', settleSec, unit: '', low: null, high: null };
     default:

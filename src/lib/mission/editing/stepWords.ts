@@ -2,7 +2,7 @@
 import { checkStep, type StepDraft } from './stepDraft';
 import { formatPose, toDegrees } from '../../base/text';
 import type { MissionStep } from '../../model/mission';
-import { STEP_TYPE_NAMES, stepTitle } from '../../model/stepTitle';
+import { STEP_TYPE_NAMES, stepTitle, waitWords } from '../../model/stepTitle';
 
 export function draftTitle(draft: StepDraft): string {
   const { step } = checkStep(draft);
@@ -12,8 +12,9 @@ export function draftTitle(draft: StepDraft): string {
 const SKIP_WORDS = { skip: 'skip', skipWithSteps: 'skip with its steps' };
 
 /** Empty for the usual rule: one try, and a failure ends the run. */
-function ruleWords({ type, retries, onFailure }: MissionStep): string {
-  if (type === 'wait') return '';
+function ruleWords(step: MissionStep): string {
+  const { type, retries, onFailure } = step;
+  if (step.type === 'wait' && step.until === 'time') return '';
   const tries = retries > 0 ? `${retries + 1} tries` : '';
   if (onFailure === 'stop') return tries;
   const when = tries ? `${tries}, then` : type === 'waypoint' ? 'If missed,' : 'If it fails,';
@@ -27,7 +28,12 @@ function subjectOf(step: MissionStep): string {
     case 'waypoint':
       return isLabelled ? formatPose(step.pose) : `Facing ${toDegrees(step.pose.theta)}°`;
     case 'wait':
-      return isLabelled ? `Wait ${step.durationSec} s` : '';
+      if (isLabelled) return waitWords(step);
+      return {
+        time: '',
+        person: 'Wait for a person',
+        topic: `Until ${step.field} is ${step.value}`,
+      }[step.until];
     case 'capture':
       return step.target || (isLabelled ? STEP_TYPE_NAMES.capture : '');
     default:

@@ -50,6 +50,7 @@ export function storedHomeSteps(
       code,
       message,
       errorCode,
+      warnings,
       attemptNumber,
       startedAt,
       endedAt,
@@ -61,6 +62,7 @@ export function storedHomeSteps(
       code,
       message,
       errorCode,
+      warnings,
       attemptNumber,
       state: STATES[ending],
     };

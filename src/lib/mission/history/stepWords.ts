@@ -44,7 +44,11 @@ const DOUBT_WORDS = {
   mayHaveDrivenOn: 'The robot may have driven on',
 };
 
-export function reasonWords({ code, message, doubt }: Omit<Reason, 'errorCode'>): string {
+export function reasonWords({
+  code,
+  message,
+  doubt,
+}: Pick<Reason, 'code' | 'message' | 'doubt'>): string {
   return [code && REASON_WORDS[code], message, doubt && DOUBT_WORDS[doubt]]
     .filter(Boolean)
     .join('. ');

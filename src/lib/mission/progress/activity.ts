@@ -19,10 +19,16 @@ export interface LegActivity {
 export type StepActivity =
   | LegActivity
   | { phase: 'counting'; endsAt: number; durationMs: number }
+  | { phase: 'waitingForPerson'; prompt: string; confirm(): void }
+  | { phase: 'waitingForTopic'; heard: string | null }
   | { phase: CapturePhase | 'sending' | 'waitingForReply' | 'docking' | 'undocking' };
 
 export function isLeg(activity: StepActivity | null): activity is LegActivity {
   return activity !== null && 'fraction' in activity;
+}
+
+export function isStuck(activity: StepActivity | null): boolean {
+  return activity?.phase === 'recovering' || activity?.phase === 'stalled';
 }
 
 /** The activity, where it is the present step's own and not that of an earlier step or a return. */
@@ -62,6 +68,7 @@ const PHASE_WORDS = {
   sending: 'Sending',
   docking: 'On the way to the dock',
   undocking: 'Backing off the dock',
+  waitingForPerson: 'Waiting for a person',
   waitingForReply: 'Waiting for a reply',
 };
 
@@ -71,6 +78,8 @@ export function phaseWords(activity: StepActivity, now: number): string {
       const leftMs = clamp(activity.endsAt - now, 1, activity.durationMs);
       return `${formatDuration(Math.ceil(leftMs / 1000) * 1000)} left`;
     }
+    case 'waitingForTopic':
+      return activity.heard ?? 'No message yet';
     case 'recovering':
       return `Recovering (${ordinal(activity.recoveries)} time)`;
     case 'stalled':

@@ -78,13 +78,13 @@ function apply(draft: Draft, event: RunEvent): void {
       state.attempt = attempt && { ...attempt, goalId: event.goalId };
       return;
     case 'attemptEnded':
-      if (attempt) endAttempt(draft, attempt, event.outcome, event.pose);
+      if (attempt) endAttempt(draft, attempt, event.outcome, event);
       return;
     case 'timedOut': {
       if (!attempt) return;
       const message = `Timed out after ${stepAt(plan, attempt.index).timeoutSec} s`;
       draft.effects.push({ type: 'cancel' });
-      return endAttempt(draft, attempt, { kind: 'failed', code: 'timeout', message }, event.pose);
+      return endAttempt(draft, attempt, { kind: 'failed', code: 'timeout', message }, event);
     }
     case 'paused':
       return pause(draft, event.reason);

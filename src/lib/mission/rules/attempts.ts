@@ -20,6 +20,11 @@ const CAUGHT_UP_AFTER_MS = 3000;
 
 type OutcomeOf<Kind> = Extract<AttemptOutcome, { kind: Kind }>;
 
+interface Circumstances {
+  pose: Pose2D | null;
+  robotWarnings?: readonly string[];
+}
+
 function retire(
   draft: Draft,
   attempt: Attempt,
@@ -92,12 +97,18 @@ function fail(
   draft: Draft,
   attempt: Attempt,
   { code, message, errorCode, reply }: OutcomeOf<'failed'>,
-  pose: Pose2D | null,
+  { pose, robotWarnings = [] }: Circumstances,
 ): void {
   const { plan, state } = draft;
-  retire(draft, attempt, 'failed', reason(code, { message, errorCode: errorCode ?? null }));
-  if (attempt.isReturn) return pauseFor(draft, 'returnFailed', message);
   const step = stepAt(plan, attempt.index);
+  const warnings = step.type === 'waypoint' ? robotWarnings : [];
+  retire(
+    draft,
+    attempt,
+    'failed',
+    reason(code, { message, errorCode: errorCode ?? null, warnings }),
+  );
+  if (attempt.isReturn) return pauseFor(draft, 'returnFailed', message);
   if (state.trip) {
     failLeg(draft, state.trip, step.retries, message);
     return proceed(draft, RETRY_DELAY_MS);
@@ -164,8 +175,9 @@ export function endAttempt(
   draft: Draft,
   attempt: Attempt,
   reported: AttemptOutcome,
-  pose: Pose2D | null,
+  circumstances: Circumstances,
 ): void {
+  const { pose } = circumstances;
   const { plan, state } = draft;
   const outcome = weigh(draft, attempt, reported);
   if (outcome.kind === 'succeeded' || outcome.kind === 'failed') {
@@ -179,7 +191,7 @@ export function endAttempt(
     case 'succeeded':
       return succeed(draft, attempt, outcome, pose);
     case 'failed':
-      return fail(draft, attempt, outcome, pose);
+      return fail(draft, attempt, outcome, circumstances);
     case 'held':
       return hold(draft, attempt, outcome.reason, outcome.message);
     case 'canceled':

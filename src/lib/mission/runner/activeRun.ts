@@ -71,7 +71,11 @@ export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
   function handle(fact: RunFact): void {
     if (leftScreen) clock.catchUp(leftScreen);
     const before = run.state;
-    const transition = advance(run.plan, before, { ...fact, at: clock.now() });
+    const transition = advance(run.plan, before, {
+      ...fact,
+      at: clock.now(),
+      robotWarnings: robot.trouble.warnings.getState(),
+    });
     if (!transition) return;
     const { state, effects, log } = transition;
     leftScreen = state.isOnScreen ? null : clock.seen();

@@ -5,6 +5,7 @@ import { publishKind } from './publish';
 import { serviceKind } from './service';
 import type { StepKind } from './stepKind';
 import { waitKind } from './wait';
+import { waitUntilKind } from './waitUntil';
 import { waypointKind } from './waypoint';
 import type { MissionStep, StepOf, StepType } from '../../model/mission';
 import type { HomeLeg } from '../homeLegs';
@@ -19,5 +20,6 @@ const KINDS: { [Type in StepType]: StepKind<StepOf<Type>> } = {
 };
 
 export function kindOf(step: MissionStep | HomeLeg): StepKind {
+  if (step.type === 'wait' && step.until !== 'time') return waitUntilKind;
   return 'homeLeg' in step ? HOME_LEG_KINDS[step.homeLeg] : KINDS[step.type];
 }
