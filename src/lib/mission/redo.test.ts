@@ -157,3 +157,12 @@ test('one lap of a loop is redone once, and the lap that was cut short owes noth
   const { summary } = await scene.history();
   expect([summary.lap, tallyWords(summary)]).toEqual([2, '4 of 4 waypoints reached']);
 });
+
+test('a command that a redo was aborted in is not sent unasked by the next', async () => {
+  const scene = await firstPass(aMission(stop('A', 2, aStep('service', { target: '/horn' }))), 'A');
+  scene.script.onAsk = (ask) => (ask.goal ? ask.answer(SUCCEEDED) : scene.runner.abort());
+  await redo(scene);
+  expect([scene.script.names.at(-1), scene.state.status]).toEqual(['service /horn', 'aborted']);
+  expect((await plan(scene, {}, true)).repeats).toEqual(['/horn']);
+  expect((await plan(scene)).request).toBeNull();
+});

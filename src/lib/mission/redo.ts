@@ -45,6 +45,13 @@ export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan
   const stepsNow = placesOf(mission).map((place) => savedSteps.get(place));
   const retakes = new Set(photos.filter(({ verdict }) => verdict === 'retake').map(({ id }) => id));
 
+  // A step's result is its best pass's, and may say nothing of a later one that was cut short.
+  const sentIndexes = new Set(
+    record.timeline.flatMap((entry) =>
+      entry.kind === 'attempt' && entry.lap === lap ? entry.index : [],
+    ),
+  );
+
   function isMissing(result: StepResult): boolean {
     // A loop always ends part-way through a lap, and the rest of that lap was never owed.
     if (!hasVerdict(result)) return lap === 1;
@@ -62,7 +69,8 @@ export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan
       const [result, step] = [earlier[index], stepsNow[index]];
       if (!result && asItWas.type !== 'waypoint') return;
       const isOwed = !!result && isMissing(result);
-      const isRepeat = !kindOf(asItWas).isRepeatable && result?.startedAt !== null;
+      const wasSent = result?.startedAt !== null || sentIndexes.has(index);
+      const isRepeat = wasSent && !kindOf(asItWas).isRepeatable;
       if (step && (repeatsCommands || !isRepeat)) {
         if (isOwed || step.type !== 'capture') wanted.push({ index, step, isRepeat, isOwed });
       } else if (isOwed) {
