@@ -19,6 +19,18 @@ for (const [what, patch, words] of [
   });
 }
 
+test('the browser is asked to keep what is stored', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => {
+      sessionStorage.setItem('asked to persist', 'yes');
+      return false;
+    };
+  });
+  await page.reload();
+  await app.addProfile({});
+  expect(await page.evaluate(() => sessionStorage.getItem('asked to persist'))).toBe('yes');
+});
+
 test('a second tab neither connects nor saves until the first has closed', async ({
   app,
   page,

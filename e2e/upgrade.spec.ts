@@ -17,6 +17,9 @@ const { 'localStorage.json': settings, ...entries } = unzipSync(
   readFileSync('test/fixtures/browser-v1.zip'),
 );
 
+/** The fixture was made the day before. */
+const UPGRADE_TIME = '2027-01-07T12:00:00Z';
+
 /** The robot's port is the one thing changed, beside what `script` does. */
 async function openFirstReleaseData({ page }: Operator, port: number, script = '') {
   const sqlite = new (await initSqlJs()).Database(entries['records.db']);
@@ -32,6 +35,7 @@ async function openFirstReleaseData({ page }: Operator, port: number, script = '
     (json) => void Object.assign(localStorage, JSON.parse(json)),
     strFromU8(settings!),
   );
+  await page.clock.setSystemTime(UPGRADE_TIME);
   await page.goto('/missions');
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { createPhotographer } from '@/lib/capture/createPhotographer';
-import type { CaptureResult } from '@/lib/capture/photographer';
+import { type CaptureResult, MANUAL_FILING } from '@/lib/capture/photographer';
 import { reconcilePhotos } from '@/lib/capture/reconcile';
 import { listRunPhotos } from '@/lib/db/photos';
 import { aPose } from '@test/support/builders';
@@ -71,7 +71,7 @@ it('of 1,000 captures none predates its arrival, is misfiled or lacks its file',
         clock.after(visit.killAtMs ?? Infinity, () => (life.isDead = true)),
       ];
       const waypoint = { id: `waypoint-${index}`, number: index + 1, label: '', taughtPose };
-      const filing = { missionId: null, runId: 'run', lap: 1, stepId: null, waypoint };
+      const filing = { ...MANUAL_FILING, runId: 'run', lap: 1, waypoint };
       const request = { topic: '', settleSec: SETTLE_MS / 1000, timeoutSec: 30 };
       let result = null as CaptureResult | null;
       void app.photographer

@@ -217,3 +217,11 @@ describe('loops', () => {
     },
   );
 });
+
+test('a stored payload whose number would be rounded fails its step, and is not sent', async () => {
+  const scene = await ScriptedRun.started([
+    aStep('publish', { payload: '{"data": 1736156832123456789}' }),
+  ]);
+  expect([scene.state.status, scene.script.asks]).toEqual(['failed', []]);
+  expect(scene.state.endMessage).toContain('1736156832123456789 has too many digits');
+});
