@@ -89,6 +89,18 @@ describe.each(FULL_BRIDGES)('on the %s bridge', (bridge) => {
   });
 });
 
+test('a robot that is driven off by hand before its frame comes gives no photo from there', async () => {
+  const rig = await missionRig();
+  await rig.start([aWaypoint('A', 1), aStep('capture')]);
+  await rig.clock.advanceUntil(() => rig.runner.activity.getState()?.phase === 'settling');
+  rig.simulator.teleport(aPose(4, 0));
+  await rig.untilHeld();
+  expect([rig.state().pause?.reason, await rig.photos()]).toEqual(['leftWaypoint', []]);
+  rig.runner.resume('return');
+  await rig.untilHeld();
+  expect(await rig.photos()).toMatchObject([{ kind: 'step', flags: [] }]);
+});
+
 test('a step that moves the robot itself does not hold the steps after it', async () => {
   const rig = await missionRig();
   const forward = aStep('action', {

@@ -61,6 +61,15 @@ describe.each(['jazzy', 'minimal'] as const)('D11: a frozen camera on %s', (brid
     expect(photos.map(({ flags }) => flags.includes('frozen'))).toEqual([true, true]);
   });
 
+  it('is marked where it freezes as the robot turns at the end of its leg', async () => {
+    const rig = await missionRig({ bridge });
+    await rig.start([aStep('waypoint', { pose: aPose(3, 0, 2.5) }), aStep('capture')]);
+    await rig.clock.advanceUntil(() => rig.simulator.pose().theta > 0.5);
+    rig.simulator.setFault('frozen-camera');
+    await rig.untilHeld();
+    expect((await rig.photos())[0]?.flags).toContain('frozen');
+  });
+
   it('says so in the live view once the robot has moved, until it thaws', async () => {
     const rig = await missionRig({ bridge });
     const { camera } = rig.robot;
@@ -115,6 +124,21 @@ describe('a dark photo', () => {
     expect([rig.state().status, await rig.photos()]).toMatchObject([
       'succeeded',
       [{ flags: ['dark'] }],
+    ]);
+  });
+
+  it('does not stand in for the new one, when its skipped step is redone', async () => {
+    const rig = await missionRig({ faults: ['dark-frames'] });
+    await rig.start(visit(1));
+    await rig.clock.advanceUntil(() => rig.runner.activity.getState()?.phase === 'retaking');
+    rig.runner.skip();
+    rig.simulator.setFault('dark-frames', false);
+    await rig.clock.advance(5000);
+    await rig.redo();
+    await rig.untilHeld();
+    expect(await rig.photos()).toMatchObject([
+      { flags: ['dark'] },
+      { flags: [], id: rig.state().results[1]?.photoId },
     ]);
   });
 

@@ -7,6 +7,7 @@ import { createRunner } from '@/lib/mission/runner/createRunner';
 import type { Mission, MissionStep } from '@/lib/model/mission';
 import { tallyWords } from '@/lib/model/runSummary';
 import { createRobot } from '@/lib/robot/createRobot';
+import { readRedo } from '@/lib/session/runAgain';
 
 import { aMission, aProfile } from './builders';
 import { testImaging } from './imaging';
@@ -43,6 +44,7 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
       robot,
       runner,
       photographer,
+      appClock: storage.clock,
       kill: () => ((isDead = true), kill(), simulator.dropSockets()),
     };
   }
@@ -65,6 +67,10 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
     async start(steps: MissionStep[], changes: Partial<Mission> = {}) {
       const mission = aMission(steps, changes);
       await rig.runner.start({ missionId: mission.id, mission, scope: { kind: 'whole' } });
+    },
+    async redo() {
+      const choice = { runId: rig.run().plan.id, lap: 1, repeatsCommands: false };
+      await rig.runner.start((await readRedo(stored, choice)).request!);
     },
     async outage(durationMs: number) {
       simulator.refuseDials();

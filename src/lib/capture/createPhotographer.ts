@@ -114,12 +114,12 @@ export function createPhotographer({ robot, storage, imaging }: PhotographerPart
     subjects,
     keep: async (sighting) => keep(await examine(sighting)),
     async capture(request) {
-      const { filing, settleSec, timeoutSec, signal, onPhase } = request;
+      const { filing, passStartedAt = 0, settleSec, timeoutSec, signal, onPhase } = request;
       // The app can be killed between a photo and the record of its step, which is then done again.
       const filed = await findFiledPhoto(db, filing).catch((error: unknown) =>
         logError('storage', 'look for a step’s photo', error),
       );
-      if (filed) return { kind: 'saved', photo: filed };
+      if (filed && filed.takenAt >= passStartedAt) return { kind: 'saved', photo: filed };
       await request.aim?.();
       const limits = { timeoutMs: (settleSec + timeoutSec) * 1000, signals: [signal] };
       const first = await withDeadline(clock, limits, (ended) => shoot(request, settleSec, ended));

@@ -18,6 +18,8 @@ export type CapturePhase =
 
 export interface CaptureRequest {
   filing: PhotoFiling;
+  /** For a run's step. A photo from before this time was an earlier pass's, and does not serve. */
+  passStartedAt?: number;
   /** Empty means the profile's. */
   topic: string;
   /** How long the robot must have stood still. At 0 nothing is waited for. */

@@ -1,4 +1,4 @@
-import { lookAtRobot } from './sighting';
+import { lookAtRobot, sight } from './sighting';
 import type { LiveSource } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 import { sleep } from '../../base/time/waiting';
@@ -72,6 +72,7 @@ export function createPerformer(parts: PerformerParts): Performer {
       waypoint: waypoint?.type === 'waypoint' ? waypoint : null,
       signal,
       paused: paused.signal,
+      strayed: () => objectionTo(currentRun(), attempt, { ...sight(robot), driver: null }),
       filing: () => filingFor(plan, state.lap, attempt.index, photoKind),
       report(next) {
         if (signal.aborted) return;

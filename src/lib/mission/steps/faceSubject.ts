@@ -15,35 +15,40 @@ const DEGREE_RAD = Math.PI / 180;
 const CLOSE_ENOUGH_RAD = 5 * DEGREE_RAD;
 const MOST_TURN_RAD = 20 * DEGREE_RAD;
 const ALLOWANCE_SEC = 5;
-const SETTLING = { stillMs: 200, timeoutMs: 3000 };
+/** Longer than TF lags on a busy robot, or the heading could be one from before its last turn. */
+const SETTLING = { stillMs: 500, timeoutMs: 3000 };
 
 /**
- * Spin ends once it has passed its target, and the base then has to brake. Each robot's overshoot
- * is measured as it turns. The first guess leaves one that has none within `CLOSE_ENOUGH_RAD`.
+ * Spin ends once it has passed its target, and the base then has to brake: by 4° to 7° on a stock
+ * Nav2. Each robot's overshoot is measured as it turns. The first guess leaves one that has none
+ * within `CLOSE_ENOUGH_RAD`.
  */
-const OVERSHOOT_RAD = { guess: 3 * DEGREE_RAD, most: 15 * DEGREE_RAD };
+const OVERSHOOT_RAD = { guess: 4.5 * DEGREE_RAD, most: 15 * DEGREE_RAD };
 const overshootsRad = new WeakMap<Robot, number>();
 
 /** After one of these, the heading is the mission's own choice, or has had its turn. */
-function settlesHeading(step: MissionStep): boolean {
+function settlesHeading(step: MissionStep, isInThisPass: boolean): boolean {
   if (step.type === 'publish') return /\/Twist(Stamped)?$/.test(step.msgType);
-  return step.type === 'action' || step.type === 'capture';
+  return step.type === 'action' || (step.type === 'capture' && isInThisPass);
 }
 
 function isTurnDue({ run: { plan, state }, attempt: { index }, robot }: StepContext): boolean {
-  const before = plan.mission.steps.slice(waypointIndexOf(plan, index) ?? 0, index);
+  const first = waypointIndexOf(plan, index) ?? 0;
+  const before = plan.mission.steps.slice(first, index);
   const { actions } = robot.discovery.catalog.getState();
   return (
     state.place === 'atWaypoint' &&
     !state.wasTakenOver &&
     state.results[index]?.attemptNumber === 1 &&
-    !before.some(settlesHeading) &&
+    !before.some((step, offset) => settlesHeading(step, !!state.results[first + offset])) &&
     !!actions?.includes(inNamespace(robot.profile, SPIN.target))
   );
 }
 
 /** Null where the robot does not stand, or its heading is known only from a pose topic, which lags. */
 async function standingHeading({ robot, clock, signal }: StepContext): Promise<number | null> {
+  // Poses that are held up on the link come in first.
+  await robot.localization.readRobotClock(signal);
   const standing = await untilSettled(robot.localization, clock, { ...SETTLING, signal });
   const estimate = standing.kind === 'settled' ? standing.estimate : null;
   return estimate?.source === 'tf' ? estimate.pose.theta : null;

@@ -25,6 +25,8 @@ export interface StepContext {
   signal: AbortSignal;
   /** Aborts when the run is paused, for a step that is left to finish but must not move the robot. */
   paused: AbortSignal;
+  /** What holds the run, where the robot is now shown to have left the step's waypoint. */
+  strayed(): AttemptOutcome | null;
   /** Where a photo taken by this step belongs. */
   filing(): PhotoFiling;
   report(activity: StepActivity): void;

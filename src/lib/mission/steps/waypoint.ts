@@ -15,7 +15,7 @@ import { createLegTracker } from '../progress/legTracker';
 const SAMPLE_PERIOD_MS = 500;
 /** Nav2's stock recoveries take this long to give up on a goal with no route. */
 const GIVING_UP_MS = 18_000;
-/** A camera that still shows at the waypoint what it showed from here has frozen. */
+/** A camera that still shows at the waypoint what it showed on the way from here has frozen. */
 const GLANCE_FROM_M = 1;
 
 /** Nav2's stock goal tolerance. A pose within it confirms an arrival, with no need to wait. */
@@ -67,17 +67,19 @@ async function travel(
   const cameras = new Set(
     capturesOf(context.run.plan.mission.steps, step.id).map(({ target }) => target),
   );
+  const legEnded = new AbortController();
   const sample = (): void => {
     const isHeard = robot.connection.status.getState() === 'connected';
     const pose = poseOf(robot.localization.estimate.getState());
     report(track({ atMs: clock.uptimeMs(), isHeard, feedback, pose }));
     if (!pose || distanceM(pose, step.pose) > GLANCE_FROM_M) return;
-    for (const topic of cameras) robot.camera.glance(topic || robot.profile.imageTopic);
+    for (const topic of cameras)
+      robot.camera.glance(topic || robot.profile.imageTopic, legEnded.signal);
     cameras.clear();
   };
   sample();
-  const stopSampling = clock.every(SAMPLE_PERIOD_MS, sample);
-  signal.addEventListener('abort', stopSampling);
+  legEnded.signal.addEventListener('abort', clock.every(SAMPLE_PERIOD_MS, sample));
+  signal.addEventListener('abort', () => legEnded.abort());
   const outcome = await send({
     owner: 'mission',
     pose: step.pose,
@@ -87,7 +89,7 @@ async function travel(
     onIdentified: onGoalIdentified,
   });
   const verdict = await doubleCheck(step, outcome, context);
-  stopSampling();
+  legEnded.abort();
   return verdict;
 }
 

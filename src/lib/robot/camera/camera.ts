@@ -34,6 +34,6 @@ export interface Camera {
   watch(topic: string): Unsubscribe;
   /** The first frame made after this call. It waits until the signal aborts. */
   takeFresh(topic: string, signal: AbortSignal): Promise<FreshFrame>;
-  /** Looks at one frame while the robot still drives, so that a capture can tell a frozen camera. */
-  glance(topic: string): void;
+  /** Looks at frames while the robot still moves, so that a capture can tell a frozen camera. */
+  glance(topic: string, until: AbortSignal): void;
 }

@@ -10,7 +10,8 @@ import type { Discovery } from '../discovery/discovery';
 import type { Localization } from '../localization/localization';
 import type { PartContext } from '../robot';
 
-const GLANCE_MS = 2000;
+/** A robot that is stuck short of its goal does not keep the camera streaming. */
+const LONGEST_GLANCE_MS = 15_000;
 
 /** Holds one subscription at a time: captures take turns, and the live view gives way to them. */
 export function createCamera(
@@ -72,11 +73,14 @@ export function createCamera(
         updateView();
       };
     },
-    glance(shortTopic) {
+    glance(shortTopic, until) {
       const topic = inNamespace(profile, shortTopic);
       if (topic === watchedTopic()) return;
-      const limits = { timeoutMs: GLANCE_MS, signal: closed };
-      void firstValue(clock, limits, (report) => source({ topic }, report));
+      void withDeadline(
+        clock,
+        { timeoutMs: LONGEST_GLANCE_MS, signals: [until, closed] },
+        (signal) => firstValue(clock, { signal }, () => source({ topic }, () => undefined)),
+      );
     },
     async takeFresh(topic, signal) {
       captureCount += 1;
