@@ -80,6 +80,14 @@ test('the planner is not asked during a goal, nor once one has begun', async () 
   expect(rig.simulator.log.cancels).toEqual([]);
 });
 
+test('an inactive planner is soon left alone, and no waypoint is blamed', async () => {
+  const rig = await sessionRig();
+  rig.simulator.nav2.deactivate();
+  const steps = [-3, -2, -1, 1, 2].map((x) => waypoint(`At ${x}`, x, -1));
+  expect(await routeNotices(rig, steps)).toEqual([]);
+  expect(rig.simulator.log.questions).toHaveLength(2);
+});
+
 test('a robot that lists no planner is not asked, and nothing is said', async () => {
   const rig = await sessionRig({ bridge: 'minimal' });
   rig.simulator.block(aPose(4, -1));

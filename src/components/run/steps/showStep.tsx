@@ -24,9 +24,16 @@ interface Props {
   result: StepResult;
   /** Offered once the run is over. */
   onRunFromHere?(): void;
+  onRedo?(): unknown;
 }
 
-function StepDialog({ step, result, onRunFromHere, close }: Props & { close(): void }): ReactNode {
+function StepDialog({
+  step,
+  result,
+  onRunFromHere,
+  onRedo,
+  close,
+}: Props & { close(): void }): ReactNode {
   const styles = useStyles();
   const isConnected = useIsConnected();
   const { state, startedAt, durationMs, reply, photoId } = result;
@@ -59,7 +66,7 @@ function StepDialog({ step, result, onRunFromHere, close }: Props & { close(): v
               label="Why?"
               aria-label="Why is it stuck?"
               testID="why-stuck"
-              onPress={() => showStuck({ warnings: result.warnings, retry: onRunFromHere })}
+              onPress={() => showStuck({ warnings: result.warnings, retry: onRedo })}
             />
           )}
           {onRunFromHere && (

@@ -15,6 +15,7 @@ import { LapPicker } from './LapPicker';
 import { SummaryHeadline } from './SummaryHeadline';
 import { SummaryPhotos } from './SummaryPhotos';
 import { Timeline } from './Timeline';
+import { useRedo } from './useRedo';
 import { RunExportButtons } from '../../gallery/RunExportButtons';
 import { ReviewButton } from '../../review/ReviewButton';
 import { Screen } from '../../shell/Screen';
@@ -48,6 +49,7 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
   const startRun = useStartRun();
   const [pane, setPane] = useState(firstPane(record));
   const [lap, setLap] = useState(laps.length);
+  const onRedo = useRedo(plan, lap);
   const results = laps[lap - 1] ?? [];
   const outagePoints = timeline
     .flatMap((entry) => (entry.kind === 'outage' && entry.place) || [])
@@ -56,7 +58,7 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
     const onRunFromHere = (): void =>
       startRun(() => readRunAgain(storage, plan, { kind: 'fromStep', stepId: step.id }));
     const canRunFromHere = plan.scope.kind !== 'oneStep' && !isHomeLeg(index);
-    showStep({ step, result, ...(canRunFromHere && { onRunFromHere }) });
+    showStep({ step, result, onRedo, ...(canRunFromHere && { onRunFromHere }) });
   };
   return (
     <Screen
@@ -67,7 +69,7 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
         headline={
           <Row>
             <SummaryHeadline record={record} />
-            <AgainButtons plan={plan} lap={lap} />
+            <AgainButtons plan={plan} onRedo={onRedo} />
           </Row>
         }
         left={

@@ -6,6 +6,7 @@ import type { Robot } from '../../robot/robot';
 import {
   type CheckedLeg,
   checkedLeg,
+  detourOf,
   type Travel,
   uncheckedTravel,
   withLeg,
@@ -39,6 +40,9 @@ export interface RouteChecker {
   /** Ends early, with what it has, once the robot is under way or the signal aborts. */
   check(route: Route, options: CheckOptions): Promise<RouteLeg[]>;
 }
+
+/** A planner that is inactive or gone would refuse every leg, and each costs the bridge. */
+const MOST_UNKNOWNS_IN_A_ROW = 2;
 
 function orderOf({ poses, loop }: Route): [index: number, to: Pose2D][] {
   const once = [...poses.entries()];
@@ -83,8 +87,9 @@ export function createRouteChecker(robot: Robot): RouteChecker {
     let from = start;
     // The planner may end a route beside a blocked waypoint, and could not set out from inside it.
     let restsAt: Point | undefined;
+    let unknownsInARow = 0;
     for (const [done, [, to]] of order.entries()) {
-      if (signal?.aborted || planner.refusal()) break;
+      if (signal?.aborted || planner.refusal() || unknownsInARow >= MOST_UNKNOWNS_IN_A_ROW) break;
       await onProgress?.(done / order.length);
       const known = from && checkedLeg(travel.getState(), from, to);
       const answer =
@@ -94,11 +99,14 @@ export function createRouteChecker(robot: Robot): RouteChecker {
       if (from && answer && answer.kind !== 'unknown' && answer !== known) {
         travel.set(withLeg(travel.getState(), to, { from, answer }));
       }
+      unknownsInARow = answer?.kind === 'unknown' ? unknownsInARow + 1 : 0;
       if (answer?.kind === 'unreachable') continue;
       from = to;
       restsAt = answer?.kind === 'found' ? answer.points.at(-1) : undefined;
     }
-    return legsOf(travel.getState(), route, start);
+    const legs = legsOf(travel.getState(), route, start);
+    travel.set({ ...travel.getState(), detour: detourOf(foundRoutes(legs)) });
+    return legs;
   }
 
   return { travel, check };

@@ -11,12 +11,15 @@ export interface Travel {
   /** Nav2's own, where the robot can say, and else the profile's limit. */
   speedMps: number;
   isSpeedKnown: boolean;
+  /** How much longer than the straight line a route is taken to be, where it is not known. */
+  detour: number;
   /** By where they end. */
   legs: ReadonlyMap<string, readonly CheckedLeg[]>;
 }
 
-/** A route between two points is this much longer than the straight line, as a rule. */
-const DETOUR = 1.25;
+const USUAL_DETOUR = 1.25;
+/** The usual detour counts as this many straight metres, against those that have been planned. */
+const USUAL_DETOUR_M = 20;
 const UNKNOWN_LEG_M = 5;
 /** A robot rests near its waypoint, not on it. */
 const SAME_START_M = 0.5;
@@ -31,7 +34,7 @@ const startsAt = (leg: CheckedLeg, from: Point): boolean =>
   distanceM(leg.from, from) <= SAME_START_M;
 
 export function uncheckedTravel(speedMps: number): Travel {
-  return { speedMps, isSpeedKnown: false, legs: new Map() };
+  return { speedMps, isSpeedKnown: false, detour: USUAL_DETOUR, legs: new Map() };
 }
 
 export function checkedLeg({ legs }: Travel, from: Point, to: Point): CheckedLeg['answer'] | null {
@@ -46,6 +49,16 @@ export function withLeg(travel: Travel, to: Point, leg: CheckedLeg): Travel {
 
 export function lengthM(points: readonly Point[]): number {
   return points.reduce((sum, point, at) => sum + distanceM(points[at - 1] ?? point, point), 0);
+}
+
+export function detourOf(routes: readonly (readonly Point[])[]): number {
+  let routeM = USUAL_DETOUR * USUAL_DETOUR_M;
+  let straightM = USUAL_DETOUR_M;
+  for (const points of routes) {
+    routeM += lengthM(points);
+    straightM += lengthM([...points.slice(0, 1), ...points.slice(-1)]);
+  }
+  return routeM / straightM;
 }
 
 const bearing = (from: Point, to: Point): number => Math.atan2(to.y - from.y, to.x - from.x);
@@ -69,7 +82,7 @@ export function legGuess(
   const straightM = from ? distanceM(from, to) : UNKNOWN_LEG_M;
   const turn = points && from && 'theta' in to ? turnRad(points, from, to) : USUAL_TURN_RAD;
   return {
-    routeM: points ? lengthM(points) : straightM * DETOUR,
+    routeM: points ? lengthM(points) : straightM * travel.detour,
     extraMs: START_AND_STOP_MS + turn * TURN_MS_PER_RAD,
   };
 }
