@@ -196,3 +196,17 @@ test('a damaged robot, bookmark and map can be deleted, and nothing else goes', 
   const mission = await findMission(db, aMission([]).id);
   expect(mission!.steps[0]).toMatchObject({ bookmarkId: null, pose: DOCK });
 });
+
+test('what has been mended since it was found damaged is not deleted', async () => {
+  const rig = await placesRig();
+  const { storage } = rig.sessions;
+  const map = await rig.clock.advanceThrough(saveMap(storage, aProfile().id, 'Hall', HALL));
+  const before = await rig.poses();
+  const found = [
+    { kind: 'robot', id: aProfile().id },
+    { kind: 'bookmark', id: aBookmark().id },
+    { kind: 'map', id: map.id },
+  ];
+  await agree(checkDeleteDamaged(storage, found));
+  expect([await rig.poses(), await listMaps(storage.db, aProfile().id)]).toEqual([before, [map]]);
+});

@@ -114,7 +114,8 @@ export function deleteDamagedBookmark(db: Database, id: string): Promise<void> {
   return db.write(['bookmarks', 'missions'], async (sql) => {
     const query = 'SELECT profile_id AS profileId FROM bookmarks WHERE id = ?';
     const [row] = await sql.all<{ profileId: string }>(query, [id]);
+    if (!row || (await listBookmarks(sql, row.profileId)).some((whole) => whole.id === id)) return;
     await sql.run('DELETE FROM bookmarks WHERE id = ?', [id]);
-    if (row) await relinkWaypoints(sql, row.profileId);
+    await relinkWaypoints(sql, row.profileId);
   });
 }

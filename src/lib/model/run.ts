@@ -26,7 +26,7 @@ export const runPlanSchema = z.object({
   mission: missionContentSchema,
   scope: scopeSchema,
   startedAt: z.number(),
-  /** The robot's map at the start, so that the next run can tell whether it is still the same. */
+  /** The fingerprint of the map that its poses and trail lie on. */
   map: z.object({ walls: z.array(pointSchema) }).nullable(),
   /** Null where the robot has none, or the mission has opted out. */
   home: homeSchema.nullable().default(null),

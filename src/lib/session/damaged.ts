@@ -1,16 +1,24 @@
 import { type Checked, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
 import { countOf } from '../base/text';
-import { deleteMapRecord } from '../db/maps';
+import { deleteMapRecord, findMap } from '../db/maps';
 import type { DamagedRecord } from '../db/parseStored';
 import { deleteDamagedBookmark } from '../db/places';
+import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 
-/** The kinds that no list shows once they are damaged. A map's file goes when its robot next opens. */
+/**
+ * The kinds that no list shows once they are damaged. Each is read again, since an import may have
+ * mended it. A map's file goes when its robot next opens.
+ */
 const DELETERS: Partial<Record<string, (storage: Storage, id: string) => Promise<void>>> = {
-  robot: deleteProfile,
+  robot: async (storage, id) => {
+    if (!(await findProfile(storage.db, id))) await deleteProfile(storage, id);
+  },
   bookmark: ({ db }, id) => deleteDamagedBookmark(db, id),
-  map: ({ db }, id) => deleteMapRecord(db, id),
+  map: async ({ db }, id) => {
+    if (!(await findMap(db, id))) await deleteMapRecord(db, id);
+  },
 };
 
 export function canDeleteDamaged({ kind }: DamagedRecord): boolean {
