@@ -1,6 +1,9 @@
+import { aMission, aStep } from '@test/support/builders';
+
 import { centreOf } from './support/fingers';
 import { addStep, buildMission, draftMission, missionRow } from './support/missions';
 import type { Operator } from './support/operator';
+import { plantMission } from './support/runs';
 import { BRIDGES, expect, test } from './support/test';
 
 const waits = (...seconds: number[]) =>
@@ -35,12 +38,9 @@ test('a step held at the edge scrolls the list, and a cancelled touch moves noth
   startRobot,
 }) => {
   await app.connect((await startRobot({})).port);
-  await draftMission(app, 'Long', [
-    { type: 'wait', label: 'Mover' },
-    { type: 'waypoint' },
-    ...waits(1, 2, 3),
-  ]);
-  for (let copy = 0; copy < 4; copy++) await app.rowAction(app.get('step-row').nth(1), 'duplicate');
+  const groups = Array.from({ length: 20 }, () => [aStep('waypoint'), aStep('wait')]);
+  await plantMission(app, aMission([aStep('wait', { label: 'Mover' }), ...groups.flat()]));
+  await app.rowAction(app.get('mission-row'), 'edit');
   await expect(app.get('step-row')).toHaveCount(21);
 
   await row(app, 'Mover').tap();

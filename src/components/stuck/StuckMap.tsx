@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Point } from '@/lib/base/geometry/pose';
 import { poseOf } from '@/lib/robot/localization/localization';
 import type { Costmap } from '@/lib/robot/trouble';
 import { useRobotValue, useSession } from '@/store/session';
-import { radius, size, space, useBreakpoints, useColors } from '@/theme';
+import { radius, size, space, themedStyles, useBreakpoints, useColors } from '@/theme';
 
 import { RobotMap } from '../map/RobotMap';
 import { useOverlayViewport } from '../map/canvas/Stage';
@@ -13,8 +13,8 @@ import { GoalLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
 import { DotLayer } from '../map/layers/Sheet';
 import { Text } from '../ui/Text';
 
-/** Half of Nav2's stock local costmap. */
-const REACH_M = 1.5;
+/** With the map's own margin, this shows about the 3 m of Nav2's stock local costmap. */
+const REACH_M = 0.9;
 
 const around = ({ x, y }: Point): Point[] =>
   [-REACH_M, REACH_M].map((by) => ({ x: x + by, y: y + by }));
@@ -32,6 +32,7 @@ function CostmapLayer({ costmap }: { costmap: Costmap }): ReactNode {
 
 /** The robot's surroundings as Nav2 sees them now. The costmap is asked for only while this shows. */
 export function StuckMap(): ReactNode {
+  const styles = useStyles();
   const { trouble, localization } = useSession().robot;
   const { isShort } = useBreakpoints();
   const costmap = useRobotValue((robot) => robot.trouble.costmap);
@@ -55,7 +56,12 @@ export function StuckMap(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   column: { flex: 1, gap: space.xs },
-  map: { overflow: 'hidden', borderRadius: radius.chip },
-});
+  map: {
+    overflow: 'hidden',
+    borderRadius: radius.chip,
+    borderWidth: size.border,
+    borderColor: colors.border,
+  },
+}));

@@ -67,19 +67,20 @@ export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
         }
         right={
           <>
-            {showsMap && isCameraOn && <CameraPane />}
-            {showsMap && !cameraHidesMap && (
-              <Card>
-                <RunMap
-                  plan={plan}
-                  lap={state.lap}
-                  results={results}
-                  outagePoints={state.outagePoints}
-                  isLive
-                />
-              </Card>
-            )}
-            <StepPanel />
+            <StepPanel>
+              {showsMap && isCameraOn && <CameraPane />}
+              {showsMap && !cameraHidesMap && (
+                <Card>
+                  <RunMap
+                    plan={plan}
+                    lap={state.lap}
+                    results={results}
+                    outagePoints={state.outagePoints}
+                    isLive
+                  />
+                </Card>
+              )}
+            </StepPanel>
             <PausePanel run={run} fillsColumn={!showsMap} />
             <RunControls state={state} />
           </>

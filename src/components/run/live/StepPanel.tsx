@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { isStuck } from '@/lib/mission/progress/activity';
 import { useAttemptActivity } from '@/store/run';
-import { radius, size, space, themedStyles, useColors } from '@/theme';
+import { radius, size, space, themedStyles, useBreakpoints, useColors } from '@/theme';
 
 import { showStuck } from '../../stuck/showStuck';
 import { Button } from '../../ui/Button';
@@ -12,28 +12,20 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
-/** What the active step wants of the operator, if anything. */
-export function StepPanel(): ReactNode {
+const SHORT_PROMPT = 40;
+
+function Prompt({ prompt, confirm }: { prompt: string; confirm(): void }): ReactNode {
   const styles = useStyles();
   const { onPrimary: color } = useColors();
-  const activity = useAttemptActivity();
-  if (isStuck(activity)) {
-    return (
-      <Button
-        label="Why is it stuck?"
-        icon={CircleAlert}
-        variant="floating"
-        testID="why-stuck"
-        onPress={() => showStuck()}
-      />
-    );
-  }
-  if (activity?.phase !== 'waitingForPerson') return null;
   return (
-    <Touchable testID="wait-confirm" style={styles.prompt} onPress={activity.confirm}>
+    <Touchable testID="wait-confirm" style={styles.prompt} onPress={confirm}>
       <Icon glyph={Check} color={color} size={size.iconLarge} />
-      <Text variant="section" role="alert" numberOfLines={4} style={[styles.words, { color }]}>
-        {activity.prompt}
+      <Text
+        variant={prompt.length > SHORT_PROMPT ? 'section' : 'title'}
+        role="alert"
+        style={[styles.words, { color }]}
+      >
+        {prompt}
       </Text>
       <Text variant="secondary" style={{ color }}>
         Tap when done
@@ -42,9 +34,34 @@ export function StepPanel(): ReactNode {
   );
 }
 
+/** The map or the camera, and what the active step wants of the operator. On a phone a prompt takes their place. */
+export function StepPanel({ children }: { children: ReactNode }): ReactNode {
+  const { isShort } = useBreakpoints();
+  const activity = useAttemptActivity();
+  const isAsking = activity?.phase === 'waitingForPerson';
+  return (
+    <>
+      {!(isAsking && isShort) && children}
+      {isAsking && <Prompt {...activity} />}
+      {isStuck(activity) && (
+        <Button
+          label="Why is it stuck?"
+          icon={CircleAlert}
+          variant="floating"
+          testID="why-stuck"
+          onPress={() => showStuck()}
+        />
+      )}
+    </>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   prompt: {
     flexGrow: 1,
+    flexShrink: 1,
+    minHeight: size.target,
+    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xxs,
