@@ -6,8 +6,12 @@ import { listBookmarks } from '@/lib/db/bookmarks';
 import { readRun } from '@/lib/db/runRecords';
 import { liveHomeSteps, storedHomeSteps } from '@/lib/mission/history/homeSteps';
 import { endWords } from '@/lib/mission/history/stepWords';
-import { aPose, aStep, aWaypoint } from '@test/support/builders';
+import { setHome } from '@/lib/session/home';
+import { readRedo } from '@/lib/session/runAgain';
+import { checkRun } from '@/lib/session/startRun';
+import { aBookmark, aPose, aStep, aWaypoint } from '@test/support/builders';
 import { homeRig, MINUTE_MS } from '@test/support/homeRig';
+import { agree } from '@test/support/sessionRig';
 
 const [UNDOCK, DOCK] = ['/undock_robot', '/dock_robot'];
 const round = () => [
@@ -126,6 +130,26 @@ describe('Home', () => {
     rig.session().runner.abort();
     await rig.clock.advance(30_000);
     expect([rig.sent().length, rig.simulator.isDocked()]).toEqual([6, false]);
+  });
+
+  test('a redo after Home has been deleted stays out, and the first pass keeps its legs', async () => {
+    const rig = await homeRig([aWaypoint('A', 3), aStep('service', { target: '/trigger_fail' })], {
+      dock: 'nav2',
+    });
+    const session = rig.session();
+    await rig.start();
+    await rig.untilEnd();
+    await rig.clock.advance(2000);
+    await setHome(session, aBookmark(), null);
+    const choice = { runId: rig.run().plan.id, lap: 1, repeatsCommands: true };
+    const checked = checkRun(
+      session,
+      async () => (await readRedo(session.storage, choice)).request,
+    );
+    await rig.clock.advanceThrough(checked.then(agree));
+    await rig.untilEnd();
+    expect(rig.sent()).toEqual([UNDOCK, 3, DOCK, 3]);
+    expect(storedHomeSteps((await readRun(session.storage.db, choice.runId))!, 1)).toHaveLength(2);
   });
 
   test('a copy of the robot has the same Home', async () => {

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { duplicateProfile } from '@/lib/backup/backupStore';
 import { deleteMission } from '@/lib/db/missions';
 import { copyMission } from '@/lib/mission/editing/missionStore';
+import { pauseWords } from '@/lib/mission/progress/pauseWords';
 import { statusWords } from '@/lib/model/runSummary';
 import { createRobot } from '@/lib/robot/createRobot';
 import { startUnattended } from '@/lib/session/unattended';
@@ -74,6 +75,13 @@ describe('a schedule', () => {
     expect(await results(rig)).toEqual([expect.stringMatching(`^Not started .*${why}`)]);
   });
 
+  test('works on a minimal bridge', async () => {
+    const rig = await homeRig(round(), { dock: 'none', bridge: 'minimal' });
+    await rig.arm();
+    await rig.untilEnd();
+    expect([rig.sent(), rig.state().status]).toEqual([[3, -2, 0], 'succeeded']);
+  });
+
   test('a warning that was read when it was armed holds up no start', async () => {
     const rig = await homeRig([
       aWaypoint('A', 3),
@@ -99,6 +107,17 @@ describe('a schedule', () => {
       expect.stringMatching(/jumped\.$/),
     ]);
     expect(rig.nextAt()).toBeGreaterThan(rig.clock.now());
+  });
+
+  test('a clock that was a year ahead does not put the next start off for a year', async () => {
+    const rig = await homeRig(round());
+    await rig.arm();
+    const firstAt = rig.nextAt();
+    for (const days of [365, -365]) {
+      rig.clock.jump(days * 24 * 60 * MINUTE_MS + 5000);
+      await rig.clock.advance(2000);
+    }
+    expect(rig.nextAt()).toBe(firstAt);
   });
 
   test.each<[string, (rig: Rig) => unknown]>([
@@ -161,6 +180,7 @@ describe('with nobody to ask', () => {
     const rig = await started(round());
     rig.simulator.nav2.deactivate();
     await rig.untilPaused();
+    expect(pauseWords(rig.run())?.hint).toContain('may set off again');
     rig.simulator.nav2.activate();
     await rig.clock.advance(69_000);
     expect([rig.sent(), rig.counting()?.what]).toEqual([[3], 'Patrol goes on']);

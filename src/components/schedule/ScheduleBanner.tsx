@@ -2,10 +2,12 @@ import { router, usePathname } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { startWords } from '@/lib/model/schedule';
 import { useUnfinishedRunId } from '@/store/run';
 import { useIsArmed, useNextStart } from '@/store/schedules';
+import { useSession } from '@/store/session';
 import { useNow } from '@/store/useNow';
 
 import { Button } from '../ui/Button';
@@ -37,8 +39,9 @@ function Banner(): ReactNode {
 export function ScheduleBanner(): ReactNode {
   const isArmed = useIsArmed();
   const hasRun = useUnfinishedRunId() !== null;
+  const isCounting = useStore(useSession().countdown.shown) !== null;
   const isSaidThere = ['/standby', '/schedule'].includes(usePathname());
-  return isArmed && !hasRun && !isSaidThere && <Banner />;
+  return isArmed && !hasRun && !isCounting && !isSaidThere && <Banner />;
 }
 
 const styles = StyleSheet.create({ end: { marginLeft: 'auto' } });

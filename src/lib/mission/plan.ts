@@ -44,6 +44,11 @@ export function stepsAhead(request: RunRequest): MissionStep[] {
   return steps.length > 0 && isLooping(request) ? request.mission.steps : steps;
 }
 
+/** A redo without a Home keeps the run's earlier one, only to name the legs in its record. */
+export function homeInUse({ mission, home }: RunPlan): Home | null {
+  return mission.usesHome ? home : null;
+}
+
 export function stepAt({ mission, home }: RunRequest, index: number): MissionStep {
   if (home && isHomeLeg(index)) return homeLegAt(home, index);
   const step = mission.steps[index];

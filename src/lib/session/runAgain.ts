@@ -32,8 +32,8 @@ export async function readRedo({ db }: { db: SqlReader }, choice: RedoChoice): P
   const record = await readRun(db, runId);
   if (!record || record.summary.endedAt === null) return { request: null, repeats: [] };
   const photos = await listLapPhotos(db, runId, lap);
-  return planRedo(
-    { record, lap, photos, saved: await savedMission(db, record.plan) },
-    repeatsCommands,
-  );
+  const saved = await savedMission(db, record.plan);
+  const { usesHome } = saved ?? record.plan.mission;
+  const plan = { ...record.plan, mission: { ...record.plan.mission, usesHome } };
+  return planRedo({ record: { ...record, plan }, lap, photos, saved }, repeatsCommands);
 }

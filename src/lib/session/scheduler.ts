@@ -20,6 +20,8 @@ const TICK_MS = 1000;
 const LATEST_MS = 30_000;
 /** A clock that was years off must not be counted through. */
 const MOST_COUNTED = 1000;
+/** A clock that goes back by less repeats no start. One that goes back by more was wrong before. */
+const LONGEST_SETBACK_MS = 26 * 3_600_000;
 const ASLEEP = 'The app was closed or asleep, or its clock jumped.';
 
 export interface Scheduler {
@@ -63,6 +65,7 @@ export function createScheduler(
   let starting: { missionId: string; controller: AbortController } | null = null;
   let whileArmed: Unsubscribe[] = [];
   let wasStopped = false;
+  let isClosed = false;
 
   function keep(next: readonly ScheduleEntry[]): Promise<boolean> {
     entries.set(next);
@@ -116,7 +119,14 @@ export function createScheduler(
     await settle(missionId, dueAt, why);
   }
 
+  function followSetback({ missionId, schedule, nextAt }: ScheduleEntry): void {
+    if (nextAt === null || nextAt <= startOnceArmed(schedule, clock.now() + LONGEST_SETBACK_MS))
+      return;
+    void change(missionId, { nextAt: startOnceArmed(schedule, clock.now()) });
+  }
+
   function tick(): void {
+    entries.getState().forEach(followSetback);
     const entry = nextScheduled(entries.getState());
     if (starting || !entry || clock.now() < entry.nextAt - COUNTDOWN_MS) return;
     starting = { missionId: entry.missionId, controller: new AbortController() };
@@ -152,6 +162,7 @@ export function createScheduler(
     disarm,
     async arm(missionId, schedule, accepted) {
       await restored;
+      if (isClosed) throw new Error('The robot was left meanwhile.');
       if (starting?.missionId === missionId) starting.controller.abort();
       const nextAt = startOnceArmed(schedule, clock.now());
       const others = entries.getState().filter((entry) => entry.missionId !== missionId);
@@ -162,6 +173,7 @@ export function createScheduler(
       logEvent('run', `A schedule was armed for ${formatDateTime(nextAt)}`);
     },
     close() {
+      isClosed = true;
       for (const unsubscribe of subscriptions) unsubscribe();
       return Promise.all([disarmAll(), restored]);
     },

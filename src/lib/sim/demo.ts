@@ -17,7 +17,7 @@ export interface DemoContent {
 }
 
 /** From its first undocking on, so that the battery rule shows within one round. */
-const SHORT_LIFE = { charge: 0.4, rates: { drainPerHour: 36, chargePerHour: 100 } };
+const SHORT_LIFE = { charge: 0.3, rates: { drainPerHour: 14, chargePerHour: 100 } };
 
 const CAMERA_WIDTH = 480;
 const DIAL_BAR = 10;

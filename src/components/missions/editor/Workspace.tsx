@@ -69,7 +69,7 @@ function CarryOnToggle(): ReactNode {
   const editor = useEditor();
   const isOn = useEditorState(({ draft }) => draft.carryOnAfterLinkLoss);
   return (
-    <View style={styles.footer}>
+    <View style={styles.carryOn}>
       <Toggle
         label="Carry on after link loss"
         hint={
@@ -87,22 +87,14 @@ function CarryOnToggle(): ReactNode {
 function HomeToggle(): ReactNode {
   const editor = useEditor();
   const isOn = useEditorState(({ draft }) => draft.usesHome);
-  const home = useBookmarks().data?.find((bookmark) => bookmark.home);
-  if (!home) return null;
+  if (!useBookmarks().data?.some(({ home }) => home)) return null;
   return (
-    <View style={styles.footer}>
-      <Toggle
-        label="Use Home"
-        hint={
-          isOn
-            ? `It minds the battery, and ends at ${home.label}.`
-            : 'It stays where its last step ends.'
-        }
-        testID="field-usesHome"
-        isOn={isOn}
-        onChange={(usesHome) => editor.change({ usesHome })}
-      />
-    </View>
+    <Toggle
+      label="Use Home"
+      testID="field-usesHome"
+      isOn={isOn}
+      onChange={(usesHome) => editor.change({ usesHome })}
+    />
   );
 }
 
@@ -122,8 +114,12 @@ export function Workspace(): ReactNode {
             <RouteMap picking={picking} />
             {isOverview && <RouteTools onPlace={startPicking} />}
           </View>
-          {isOverview && <CarryOnToggle />}
-          {isOverview && <HomeToggle />}
+          {isOverview && (
+            <View style={styles.footer}>
+              <CarryOnToggle />
+              <HomeToggle />
+            </View>
+          )}
         </Card>
       )}
       {showsForm && (
@@ -139,6 +135,13 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: space.sm },
   map: { flex: 1, flexDirection: 'row' },
   form: { flex: 1.5 },
-  footer: { minHeight: size.row, justifyContent: 'center', paddingHorizontal: space.md },
+  footer: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  carryOn: { flex: 1 },
   tools: { width: size.toolWidth, gap: space.xs, padding: space.xs },
 });

@@ -54,6 +54,9 @@ function hintFor({ plan, state }: Run, reason: PauseReason, detail: string): str
       .filter(Boolean)
       .join(' ');
   }
+  if (plan.isUnattended && !state.isHeldByPerson && reason !== 'charging') {
+    return `${state.isInDoubt ? 'It is not sent again. ' : ''}Left alone, the robot may set off again in a minute, after a countdown.`;
+  }
   if (state.isInDoubt) return 'It may or may not have run. It is sent again only if you retry.';
   if (busyWith?.type === 'waypoint') return MAY_BE_DRIVING;
   if (busyWith) return 'This step finishes, and the next one waits for Resume.';

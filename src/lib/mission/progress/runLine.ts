@@ -19,7 +19,7 @@ export function placeInRun({ plan, state }: Run): Pick<RunLine, 'position' | 'na
   const { trip } = state;
   if (trip) {
     const position = trip.isWaiting ? 'At home' : TRIP_WORDS[trip.purpose];
-    return { position, name: plan.home?.label ?? '' };
+    return { position, name: trip.purpose === 'leave' ? '' : (plan.home?.label ?? '') };
   }
   if (state.index >= steps.length) {
     return {

@@ -1,6 +1,7 @@
 /* When a run leaves the dock or goes Home, and what follows once it has. */
 import { type Draft, endRun, pauseFor } from './draft';
 import { type DockSign, HOME_LEGS, legsHome } from '../homeLegs';
+import { homeInUse } from '../plan';
 import { type Ending, goesRound, type Run, type Trip } from '../state';
 
 function tripOf(purpose: Trip['purpose'], legs: number[], ending: Ending | null = null): Trip {
@@ -9,7 +10,7 @@ function tripOf(purpose: Trip['purpose'], legs: number[], ending: Ending | null 
 
 /** A test of one step stays where it ends. */
 export function goesHome({ plan }: Run): boolean {
-  return plan.home !== null && plan.scope.kind !== 'oneStep';
+  return homeInUse(plan) !== null && plan.scope.kind !== 'oneStep';
 }
 
 function setOutHome({ plan, state }: Draft, purpose: Trip['purpose'], ending?: Ending): void {

@@ -16,7 +16,7 @@ import { missionContentSchema } from '../../model/mission';
 import { poseOf } from '../../robot/localization/localization';
 import type { ResumeChoice, RunFact } from '../events';
 import type { DockSign } from '../homeLegs';
-import { type RunRequest, stepsAhead } from '../plan';
+import { homeInUse, type RunRequest, stepsAhead } from '../plan';
 import type { StepActivity } from '../progress/activity';
 import { type StepTimes, withTimes } from '../progress/stepTimes';
 import { type ResumeQuestion, resumeQuestion } from '../rules/place';
@@ -47,7 +47,8 @@ export function createRunner(parts: RunnerParts): Runner {
 
   const dispatch = (fact: RunFact): void => active?.dispatch(fact);
   const currentPose = (): Pose2D | null => poseOf(robot.localization.estimate.getState());
-  const dockSign = (): DockSign => seeDock(robot, run.getState()?.plan.home ?? null);
+  const dockSign = (plan = run.getState()?.plan): DockSign =>
+    seeDock(robot, plan ? homeInUse(plan) : null);
   const isConnected = (): boolean => robot.connection.status.getState() === 'connected';
   const isBusy = (): boolean => isUnfinished(run.getState()?.state.status ?? 'succeeded');
 
@@ -120,7 +121,7 @@ export function createRunner(parts: RunnerParts): Runner {
     if (isClosed || !isConnected()) return refusal('Connect to the robot first.');
     if (callOffs[0]) return refusal(CALL_OFF_WORDS[callOffs[0]]);
     const deleted = request.redo?.deleted ?? [];
-    const dock = seeDock(robot, opening.plan.home);
+    const dock = dockSign(opening.plan);
     const state = { ...opening.state, chargePercent: chargePercent.getState() };
     begin({ ...opening, state }, earlierTimes, {
       type: 'started',

@@ -52,7 +52,12 @@ export async function openRedo(
   const record = await readRun(db, runId);
   if (!record) return null;
   const { summary, laps, timeline } = record;
-  const plan = { ...record.plan, mission, home, isUnattended: false };
+  const plan = {
+    ...record.plan,
+    mission: { ...mission, usesHome: home !== null },
+    home: home ?? record.plan.home,
+    isUnattended: false,
+  };
   const wallAt = clock.now();
   const at = Math.max(wallAt, summary.endedAt ?? wallAt);
   const fresh = initialState(plan, results, at);

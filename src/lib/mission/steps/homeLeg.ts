@@ -25,9 +25,8 @@ export function seeDock(robot: Robot, home: Home | null): DockSign {
 
 function isPluggedInAtHome({ robot, run: { plan } }: StepContext): boolean {
   const pose = poseOf(robot.localization.estimate.getState());
-  const isFar =
-    pose && plan.home && distanceM(pose, plan.home.pose) > robot.profile.arrivalToleranceM;
-  return isCharging(robot) && !isFar;
+  if (!pose || !plan.home) return false;
+  return isCharging(robot) && distanceM(pose, plan.home.pose) <= robot.profile.arrivalToleranceM;
 }
 
 async function send(
