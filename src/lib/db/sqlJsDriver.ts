@@ -15,7 +15,13 @@ export function sqlJsDriver(database: SqlJsDatabase): SqlDriver {
       const rows: Row[] = [];
       const statement = database.prepare(sql, [...params]);
       try {
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        // getAsObject() would read the names out of SQLite again for each row.
+        const names = statement.getColumnNames();
+        while (statement.step()) {
+          const row: Record<string, unknown> = {};
+          statement.get().forEach((value, column) => (row[names[column]!] = value));
+          rows.push(row as Row);
+        }
       } finally {
         statement.free();
       }

@@ -2,7 +2,7 @@
 import { type PhotoMark, photoMarks, type PhotoSubject } from '../capture/photoMarks';
 import { createCaptureFinder } from '../db/captures';
 import type { SqlReader } from '../db/database';
-import { listEarlierReadings } from '../db/readings';
+import { listEarlierReadings, listReadings } from '../db/readings';
 import type { Capture, Scale } from '../model/capture';
 import type { CapturedImage } from '../model/photo';
 import {
@@ -31,8 +31,8 @@ export interface Observation {
 export async function observe(
   sql: SqlReader,
   photos: readonly CapturedImage[],
-  findCapture = createCaptureFinder(sql),
 ): Promise<Observation[]> {
+  const findCapture = createCaptureFinder(sql);
   const ids = photos.map(({ id }) => id);
   const earlier = await listEarlierReadings(sql, ids, EARLIER_COUNT);
   const observations: Observation[] = [];
@@ -41,6 +41,37 @@ export async function observe(
     observations.push({ photo, capture, earlier: earlier.get(photo.id) ?? [] });
   }
   return observations;
+}
+
+/** The same for a long history, run by run. It reads each capture's readings once. */
+export function createHistoryObserver(
+  sql: SqlReader,
+): (photos: readonly CapturedImage[]) => Promise<Observation[]> {
+  const findCapture = createCaptureFinder(sql);
+  const histories = new Map<string, { readings: Reading[]; end: number }>();
+
+  async function earlierThan({ profileId, stepId, takenAt }: CapturedImage): Promise<Reading[]> {
+    if (stepId === null) return [];
+    const history = histories.get(stepId) ?? {
+      readings: await listReadings(sql, profileId, stepId),
+      end: 0,
+    };
+    histories.set(stepId, history);
+    const isEarlier = (index: number): boolean =>
+      (history.readings[index]?.takenAt ?? Infinity) < takenAt;
+    while (history.end > 0 && !isEarlier(history.end - 1)) history.end--;
+    while (isEarlier(history.end)) history.end++;
+    return history.readings.slice(Math.max(0, history.end - EARLIER_COUNT), history.end);
+  }
+
+  return async (photos) => {
+    const observations: Observation[] = [];
+    for (const photo of photos) {
+      const [capture, earlier] = [await findCapture(photo), await earlierThan(photo)];
+      observations.push({ photo, capture, earlier });
+    }
+    return observations;
+  };
 }
 
 /** For a reading that was entered in this unit. The capture's limits hold in its own unit alone. */

@@ -6,12 +6,11 @@ import { fileStamp } from './photoWords';
 import { type OutgoingFile, safeFileName } from '../base/files';
 import type { OnProgress } from '../base/time/progress';
 import { photoMarks } from '../capture/photoMarks';
-import { createCaptureFinder } from '../db/captures';
 import { listCountingPhotos } from '../db/readings';
 import { listRuns } from '../db/runs';
 import type { Storage } from '../db/storage';
 import { type RunSummary, SCOPE_WORDS } from '../model/runSummary';
-import { type Observation, observe } from '../readings/observations';
+import { createHistoryObserver, type Observation } from '../readings/observations';
 
 /** As SQLite takes it. */
 const NO_LIMIT = -1;
@@ -39,7 +38,7 @@ interface MissionTable extends OutgoingFile {
   writeTo(append: (bytes: Uint8Array) => Promise<void>, onProgress?: OnProgress): Promise<void>;
 }
 
-/** It holds one run in memory at a time. */
+/** It holds the readings in memory, and one run's photos at a time. */
 export async function missionTable(
   { db, clock }: Storage,
   missionId: string,
@@ -52,10 +51,10 @@ export async function missionTable(
     mimeType: 'text/csv',
     async writeTo(append, onProgress) {
       await append(strToU8(csvHeading(cellsOf())));
-      const findCapture = createCaptureFinder(db);
+      const observe = createHistoryObserver(db);
       for (const [doneCount, run] of runs.entries()) {
         await onProgress?.(doneCount / runs.length);
-        const observations = await observe(db, await listCountingPhotos(db, run.id), findCapture);
+        const observations = await observe(await listCountingPhotos(db, run.id));
         await append(strToU8(csvRows(observations.map((each) => cellsOf(run, each)))));
       }
     },
