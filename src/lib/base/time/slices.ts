@@ -4,14 +4,20 @@ import { sleep } from './waiting';
 /** Long work, which yields wherever it may be paused. */
 export type Sliced<T> = Generator<void, T, void>;
 
+type SliceClock = Pick<Clock, 'uptimeMs' | 'after'>;
+
 /** Short beside the 100 ms between velocity commands, and long beside a pause's own cost. */
 const SLICE_MS = 8;
 
 /** Does the work, letting timers and touches run between slices. Null once the signal aborts. */
-export function runSliced<T>(clock: Clock, work: Sliced<T>): Promise<T>;
-export function runSliced<T>(clock: Clock, work: Sliced<T>, signal: AbortSignal): Promise<T | null>;
+export function runSliced<T>(clock: SliceClock, work: Sliced<T>): Promise<T>;
+export function runSliced<T>(
+  clock: SliceClock,
+  work: Sliced<T>,
+  signal: AbortSignal,
+): Promise<T | null>;
 export async function runSliced<T>(
-  clock: Clock,
+  clock: SliceClock,
   work: Sliced<T>,
   signal?: AbortSignal,
 ): Promise<T | null> {

@@ -5,7 +5,7 @@ import type { Unsubscribe, Clock } from './clock';
  * Whatever `listen` started is always ended.
  */
 export function firstValue<T>(
-  clock: Clock,
+  clock: Pick<Clock, 'after'>,
   limits: { timeoutMs?: number; signal?: AbortSignal },
   listen: (report: (value: T) => void) => Unsubscribe,
 ): Promise<T | null> {
@@ -30,7 +30,11 @@ export function firstValue<T>(
 }
 
 /** Resolves true once the time has passed, or false as soon as the signal aborts. */
-export async function sleep(clock: Clock, delayMs: number, signal?: AbortSignal): Promise<boolean> {
+export async function sleep(
+  clock: Pick<Clock, 'after'>,
+  delayMs: number,
+  signal?: AbortSignal,
+): Promise<boolean> {
   const woke = await firstValue<true>(clock, { signal }, (report) =>
     clock.after(delayMs, () => report(true)),
   );

@@ -116,6 +116,7 @@ export class Session implements Listener {
     const { settings, timers } = bridge.context;
     const msPerMB = name.endsWith('map') && settings.mapEncodingMsPerMB?.[encoding];
     if (msPerMB) timers.after((msPerMB * sample().length) / 1e6, write);
+    else if (sample.prepare) void sample.prepare().then(write);
     else write();
   }
 

@@ -1,7 +1,11 @@
 import type { Unsubscribe } from '../../base/time/clock';
 
 /** A message as JSON text. It is worked out once, and only if it is sent. */
-export type Sample = () => string;
+export interface Sample {
+  (): string;
+  /** Long work that has to be done before its text is asked for. */
+  prepare?(): Promise<void>;
+}
 
 export function once<Value>(make: () => Value): () => Value {
   let made: { value: Value } | undefined;

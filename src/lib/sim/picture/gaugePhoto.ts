@@ -3,6 +3,7 @@ import { noisyPalette } from './palette';
 import { palettePng } from './png';
 import { Renderer } from './render';
 import type { Pose2D } from '../../base/geometry/pose';
+import { runWhole } from '../../base/time/slices';
 import type { Box } from '../../model/photo';
 import { seededRandom } from '../random';
 import { Terrain } from '../world/terrain';
@@ -25,7 +26,8 @@ export function createGaugeCamera(
   const random = seededRandom(1);
   return (gauge, pose) => {
     const painted = { ...gauge, paintAt: dialPainter(gauge.number, gauge.reading) };
-    const bytes = palettePng(width, renderer.render(pose, [painted]))(noisyPalette(random));
+    const rows = runWhole(renderer.render(pose, [painted]));
+    const bytes = runWhole(palettePng(width, rows))(noisyPalette(random));
     return { bytes, width, height: renderer.height, pose, subjectBox: renderer.boxOf(pose, gauge) };
   };
 }

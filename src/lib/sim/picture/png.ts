@@ -1,10 +1,15 @@
-import { strToU8, zlibSync } from 'fflate';
+import { strToU8, Zlib, zlibSync } from 'fflate';
 
 import { crc32 } from '../../base/bytes/crc32';
 import { joinBytes } from '../../base/bytes/words';
+import type { Sliced } from '../../base/time/slices';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const COLOR_TYPE = { rgb: 2, palette: 3 };
+
+const SLICE_BYTES = 16 * 1024;
+
+export type Painter = (palette: Uint8Array) => Uint8Array;
 
 /** The signature and the IHDR chunk. */
 export const PNG_HEAD_BYTES = 33;
@@ -36,8 +41,14 @@ function png(
  * Compresses once, and then makes a PNG from any palette. Each of `rows` is a zero (no filter)
  * followed by a palette index for each pixel.
  */
-export function palettePng(width: number, rows: Uint8Array): (palette: Uint8Array) => Uint8Array {
-  const pixels = pngChunk('IDAT', zlibSync(rows, { level: 1 }));
+export function* palettePng(width: number, rows: Uint8Array): Sliced<Painter> {
+  const packed: Uint8Array[] = [];
+  const deflater = new Zlib({ level: 1 }, (bytes) => packed.push(bytes));
+  for (let at = 0; at < rows.length; at += SLICE_BYTES) {
+    deflater.push(rows.subarray(at, at + SLICE_BYTES), at + SLICE_BYTES >= rows.length);
+    yield;
+  }
+  const pixels = pngChunk('IDAT', joinBytes(packed));
   const height = rows.length / (width + 1);
   return (palette) => png(width, height, COLOR_TYPE.palette, pngChunk('PLTE', palette), pixels);
 }

@@ -3,6 +3,7 @@ import { DIAL } from './dial';
 import { PAINT, SHADES } from './palette';
 import { CEILING_M, type Look, SURFACES } from './surfaces';
 import { clamp, type Point, type Pose2D } from '../../base/geometry/pose';
+import type { Sliced } from '../../base/time/slices';
 import type { Terrain } from '../world/terrain';
 import type { Box } from '../world/world';
 
@@ -54,8 +55,11 @@ export class Renderer {
   }
 
   /** The rows of a palette PNG. They are overwritten by the next call. */
-  render(eye: Pose2D, gauges: PaintedGauge[]): Uint8Array {
-    for (let column = 0; column < this.width; column++) this.drawColumn(column, eye, gauges);
+  *render(eye: Pose2D, gauges: PaintedGauge[]): Sliced<Uint8Array> {
+    for (let column = 0; column < this.width; column++) {
+      this.drawColumn(column, eye, gauges);
+      yield;
+    }
     return this.rows;
   }
 

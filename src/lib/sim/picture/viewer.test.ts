@@ -8,6 +8,7 @@ import { ROOM } from '@test/support/simulator';
 import { createContext } from '../context';
 import { withDefaults } from '../settings';
 import { createViewer } from './viewer';
+import { runWhole } from '../../base/time/slices';
 import { Terrain } from '../world/terrain';
 
 /** `drawingMs` is how long the clock says that each picture took. */
@@ -18,7 +19,7 @@ function viewer(drawingMs: number) {
   const context = createContext(clock, withDefaults({ cameraWidth: 64 }));
   const { stamp } = context;
   const view = createViewer({ ...context, stamp: () => stamp(0) }, new Terrain(ROOM));
-  return (...shot: Parameters<typeof view>) => PNG.sync.read(Buffer.from(view(...shot)));
+  return (...shot: Parameters<typeof view>) => PNG.sync.read(Buffer.from(runWhole(view(...shot))));
 }
 
 it.each([

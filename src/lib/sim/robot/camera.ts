@@ -4,8 +4,10 @@ import type { SimContext } from '../context';
 import type { Base } from './base';
 import { framesOf } from './frames';
 import { joinBytes } from '../../base/bytes/words';
+import { createSerialQueue } from '../../base/time/serialQueue';
+import { runSliced } from '../../base/time/slices';
 import { header, stampOf } from '../graph/messages';
-import { type Sample, sampleOf } from '../graph/topic';
+import { once, type Sample, sampleOf } from '../graph/topic';
 import { damaged } from '../picture/damage';
 import { formatOf, withFrameNote } from '../picture/frameNote';
 import { createViewer } from '../picture/viewer';
@@ -25,6 +27,8 @@ const RAW_IMAGE = {
 export function serveCamera(context: SimContext, terrain: Terrain, base: Base): void {
   const { graph, timers, settings, faults, recorder, stamp } = context;
   const view = createViewer(context, terrain);
+  const inTurn = createSerialQueue();
+  const clock = { uptimeMs: () => timers.nowMs, after: timers.after.bind(timers) };
   let lastMadeMs = timers.nowMs - LAGGY_MS;
   let lastPose = base.poseAt();
   let lastBytes: Uint8Array | null = null;
@@ -39,13 +43,18 @@ export function serveCamera(context: SimContext, terrain: Terrain, base: Base): 
     const { linear, angular } = base.velocityAt(madeAtMs);
     const isMoving = linear !== 0 || angular !== 0;
     [lastMadeMs, lastPose] = [madeAtMs, pose];
-    return sampleOf(() => {
-      if (faults.has('raw-image')) return { header: head, ...RAW_IMAGE };
+    let shot: Uint8Array;
+    const take = async (): Promise<void> => {
       if (!isRepeat || !lastBytes) {
         const given = faults.has('dark-frames') ? undefined : settings.picture?.(pose);
-        lastBytes = withFrameNote(given ?? view(pose, isMoving), { madeAtMs, pose });
+        const picture = given ?? (await runSliced(clock, view(pose, isMoving)));
+        lastBytes = withFrameNote(picture, { madeAtMs, pose });
       }
-      const bytes = damaged(lastBytes, faults);
+      shot = lastBytes;
+    };
+    const sample = sampleOf(() => {
+      if (faults.has('raw-image')) return { header: head, ...RAW_IMAGE };
+      const bytes = damaged(shot, faults);
       recorder.add('frames', { madeAtMs, pose, bytes });
       if (faults.has('depth-image')) {
         const data = fromByteArray(joinBytes([new Uint8Array(DEPTH_PREFIX_BYTES), bytes]));
@@ -54,6 +63,7 @@ export function serveCamera(context: SimContext, terrain: Terrain, base: Base): 
       const format = `rgb8; ${formatOf(bytes)} compressed bgr8`;
       return { header: head, format, data: fromByteArray(bytes) };
     });
+    return Object.assign(sample, { prepare: once(() => inTurn(take)) });
   };
 
   graph.addTopic('/camera/image_raw/compressed', {
