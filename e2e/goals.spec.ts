@@ -141,6 +141,8 @@ test('with no link, Cancel and Stop say that they have not been sent', async ({
   await expect(app.get('goal-status')).toHaveText('Cancel not sent');
   await app.tap('stop');
   await expect(app.get('stop-notice')).toContainText('has not been sent');
+  await expect(app.get('stop-notice')).toContainText('may still be moving');
+  await expect(app.get('link-notice')).toBeHidden();
   await app.tap('stop-drop');
   await expect(app.get('stop-notice')).toBeHidden();
 });

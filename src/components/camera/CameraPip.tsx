@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Point } from '@/lib/base/geometry/pose';
 import { useCameraChoices } from '@/store/camera';
+import { useSafetyBox } from '@/store/overlays';
 import { radius, size, space, STICK_INSET, themedStyles, useBreakpoints } from '@/theme';
 
 import { LivePicture } from './LivePicture';
@@ -25,6 +26,7 @@ function FloatingPicture(): ReactNode {
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const surface = useDragSurface();
+  const { box } = useSafetyBox();
   const { isShort } = useBreakpoints();
   const width = isShort ? PIP_WIDTH.phone : PIP_WIDTH.tablet;
   const stick = (isShort ? size.joystick : size.tabletJoystick) + space.lg;
@@ -35,7 +37,7 @@ function FloatingPicture(): ReactNode {
   };
   const place = (wanted: Point): Point =>
     clearOfControls(wanted, { width, height }, area, {
-      top: FIRST_CORNER.y,
+      top: Math.max(FIRST_CORNER.y, (box?.bottom ?? 0) + space.xs),
       left: space.sm,
       right: size.toolStrip,
       bottom: size.target + space.lg,

@@ -7,6 +7,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 const MAY_BE_MOVING = 'Link lost. The robot may still be moving';
+const UNSENT_WHILE_MOVING = 'Stop has not been sent. The robot may still be moving';
 const CANCEL_UNCONFIRMED = 'Cancel sent, not confirmed. The robot may still be moving';
 
 const STOP_NOTICES: Record<
@@ -39,13 +40,13 @@ const STICK_NOTICES: Record<StickFault, string> = {
 const HELD_BY_MONITOR =
   "The robot is not moving. Nav2's collision monitor may be holding it: try driving directly";
 
-function StopNotice(): ReactNode {
+function StopNotice({ words }: { words?: string }): ReactNode {
   const { motion } = useSession().robot;
   const state = useRobotValue((robot) => robot.motion.stopState);
   const doubt = useRobotValue((robot) => robot.motion.stopDoubt);
   const notice = STOP_NOTICES[state];
   if (!notice) return null;
-  const text = doubt ? `${notice.text}: ${STOP_DOUBTS[doubt]}` : notice.text;
+  const text = words ?? (doubt ? `${notice.text}: ${STOP_DOUBTS[doubt]}` : notice.text);
   const isUnsent = state === 'pending' || state === 'expired';
   return (
     <Notice testID="stop-notice" tone={notice.tone} text={text}>
@@ -63,12 +64,16 @@ function StopNotice(): ReactNode {
 
 /** What is known, and no more, about a Stop, a lost link or a stick that does not drive. */
 export function SafetyNotice(): ReactNode {
-  const hasStop = useRobotValue((robot) => robot.motion.stopState) !== 'idle';
+  const stopState = useRobotValue((robot) => robot.motion.stopState);
+  const hasStop = stopState !== 'idle';
   const mayStillBeMoving = useRobotValue((robot) => robot.motion.mayStillBeMoving);
   const isCancelUnconfirmed = useRobotValue((robot) => robot.motion.isCancelUnconfirmed);
   const stickFault = useRobotValue((robot) => robot.motion.stickFault);
   const stickRoute = useRobotValue((robot) => robot.motion.stickRoute);
   const isMonitored = stickFault === 'notMoving' && stickRoute === 'smoother';
+  // As two notices, these would reach into the map.
+  if (mayStillBeMoving && stopState === 'pending')
+    return <StopNotice words={UNSENT_WHILE_MOVING} />;
   return (
     <>
       {mayStillBeMoving && <Notice testID="link-notice" tone="danger" text={MAY_BE_MOVING} />}
