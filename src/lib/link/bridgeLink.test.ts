@@ -43,7 +43,7 @@ test('a topic comes at a whole throttle with a queue, and is muted when its last
   leave[1]!();
   await clock.advance(1000);
   expect(about('/pose').slice(2)).toMatchObject([
-    { frame: { op: 'subscribe', throttle_rate: 1e12, queue_length: 0 } },
+    { frame: { op: 'subscribe', throttle_rate: 1e13, queue_length: 0 } },
   ]);
 });
 

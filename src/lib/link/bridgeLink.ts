@@ -88,8 +88,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   }
 
   get telemetryLagMs(): number {
-    const { roundTripMs } = this.health;
-    if (roundTripMs === null) return 0;
+    const roundTripMs = this.health.roundTripMs ?? 0;
     // A beat's age includes its way out, and the wait for the next beat.
     return Math.max(0, this.telemetry.beatAgeMs - roundTripMs / 2 - BEAT_GAP_MS);
   }
@@ -213,7 +212,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
       logEvent('link', `${status}${this.health.fault ? ` (${this.health.fault})` : ''}`);
       this.requests.sockets.setLinkUp(isUp);
       for (const socket of [...this.sideSockets]) socket.setLinkUp(isUp);
-      if (!isUp) this.telemetry.reset();
+      if (!isUp) this.telemetry.noteLinkDown();
       this.announce('status', status);
     }
     this.announce('health', this.health);

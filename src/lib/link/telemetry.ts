@@ -43,10 +43,10 @@ export class Telemetry {
   private readonly events = new EventEmitter<{ open: []; close: []; answer: [beat: number] }>();
   private readonly socket: SideSocket;
   private echo: Echo | null = null;
-  /** Such a bridge is no rosbridge, and holding its topics would bring all their messages here. */
-  private isThrottleIgnored = false;
+  private readonly floodingTopics = new Set<string>();
   private silentLooks = 0;
-  private currentAsOfMs = 0;
+  /** Null while the link is down. It outlives a socket, whose successor has shown nothing yet. */
+  private currentAsOfMs: number | null = null;
   private latchedWait: AbortController | undefined;
   private latchedSearch: Promise<void> | undefined;
   private cancelWatch: Unsubscribe | undefined;
@@ -65,9 +65,14 @@ export class Telemetry {
 
   private readonly send = (frame: OutgoingFrame): boolean => this.socket.send(frame);
 
-  /** How long ago the newest beat that has come this way left the phone. */
+  /** How long ago the newest beat that came this way left. With no echo, how long it has been closed. */
   get beatAgeMs(): number {
-    return this.echo ? this.bridge.clock.uptimeMs() - this.currentAsOfMs : 0;
+    const nowMs = this.bridge.clock.uptimeMs();
+    return this.isPresumedCurrent ? 0 : nowMs - (this.currentAsOfMs ?? nowMs);
+  }
+
+  private get isPresumedCurrent(): boolean {
+    return this.echo !== null && !this.bridge.echoTopic.hasAnswered;
   }
 
   subscribe(subscription: Subscription): Unsubscribe {
@@ -78,8 +83,8 @@ export class Telemetry {
 
   /** Keeps the bridge subscribed to a name that another socket reads, with or without its slash. */
   hold(name: string, type: string | null): void {
-    if (this.isThrottleIgnored) return;
     const topic = withSlash(name);
+    if (this.floodingTopics.has(topic)) return;
     const isNew = !this.feedsOf(topic).some((feed) => feed.type === type);
     const feed = this.feedFor(topic, type);
     if (isNew) feed.request();
@@ -157,7 +162,7 @@ export class Telemetry {
     const echo = new Echo(echoTopic, clock, this.send);
     this.echo = echo;
     this.silentLooks = 0;
-    this.currentAsOfMs = clock.uptimeMs();
+    this.currentAsOfMs ??= clock.uptimeMs();
     echo.listen();
     // The holds first: a bridge takes its time over each subscribe, and their sockets do not wait.
     for (const feed of this.feeds) if (feed.isOnlyHeld) feed.request();
@@ -193,7 +198,13 @@ export class Telemetry {
   }
 
   /** Also ends whatever waits for a socket that has not opened yet. */
-  reset(): void {
+  noteLinkDown(): void {
+    this.reset();
+    this.currentAsOfMs = null;
+  }
+
+  private reset(): void {
+    if (this.isPresumedCurrent) this.currentAsOfMs = this.bridge.clock.uptimeMs();
     this.echo = null;
     this.hasPublished = false;
     this.cancelWatch?.();
@@ -207,18 +218,18 @@ export class Telemetry {
     const frame = parseFrame(text);
     if (frame === null) return this.reportUnreadable(text);
     this.currentAsOfMs = Math.max(
-      this.currentAsOfMs,
+      this.currentAsOfMs ?? 0,
       this.bridge.echoTopic.departureOf(frame) ?? 0,
     );
     const answer = this.echo?.hear(frame);
     if (answer) this.events.emit('answer', answer.beat);
     if (frame.op !== 'publish') return;
     const topic = withSlash(frame.topic);
-    const takers = this.feedsOf(topic).filter((feed) => feed.accepts(frame.topic));
+    const takers = this.feedsOf(topic).filter((feed) => feed.accepts(frame.topic, text.length));
     if (takers.length > 0) return this.outlet.emitMessage(topic, frame.msg);
-    if (!this.feedsOf(topic).some((feed) => feed.isThrottleIgnored)) return;
-    this.isThrottleIgnored = true;
-    for (const feed of [...this.feeds]) this.release(feed.topic);
+    if (!this.feedsOf(topic).some((feed) => feed.isFlooding)) return;
+    this.floodingTopics.add(topic);
+    this.release(topic);
   }
 
   private reportUnreadable(text: string): void {

@@ -2,8 +2,11 @@ import type { Subscription } from './robotLink';
 import type { Unsubscribe, Clock } from '../base/time/clock';
 import type { OutgoingFrame } from '../ros/frames';
 
-/** A bridge counts the first gap from the robot's boot, so this throttle lets nothing through. */
-export const MUTED_MS = 1e12;
+/** A bridge counts the first gap from its boot or from 1970, so this throttle lets nothing through. */
+export const MUTED_MS = 1e13;
+const HEAVY_CHARACTERS = 50_000;
+/** Under each of two names, a latched message and the first may pass any throttle. */
+const MOST_PASSING_THROTTLE = 4;
 /** Not at once, since the whole link may be closing. */
 const MUTE_AFTER_MS = 1000;
 export const LATCHED_QOS = {
@@ -28,6 +31,7 @@ export class TopicFeed {
   /** The name under which messages first came on this socket. */
   private heardName: string | null = null;
   private heardCount = 0;
+  private heavyCount = 0;
   private hasFallback = false;
   private cancelMute: Unsubscribe | undefined;
   /** Never wanted on this socket, so whatever arrives has come through the throttle. */
@@ -71,22 +75,23 @@ export class TopicFeed {
   }
 
   /** Whether to pass on a message. Two names would deliver each twice, and out of order. */
-  accepts(name: string): boolean {
+  accepts(name: string, characters: number): boolean {
+    if (characters > HEAVY_CHARACTERS) this.heavyCount++;
     this.heardName ??= name;
     this.heardCount++;
     return this.wishes.size > 0 && (name === this.heardName || this.hasManyPublishers);
   }
 
-  /** One message may pass a throttle that starts at the first. A second shows that there is none. */
-  get isThrottleIgnored(): boolean {
-    return this.isOnlyHeld && this.heardCount > 1;
+  /** The bridge ignores the throttle, so holding this topic puts heavy messages ahead of the pose. */
+  get isFlooding(): boolean {
+    return this.isOnlyHeld && this.heavyCount > MOST_PASSING_THROTTLE;
   }
 
   /** The socket is gone. */
   reset(): void {
     this.cancelMute?.();
     this.heardName = null;
-    if (this.isOnlyHeld) this.heardCount = 0;
+    this.heavyCount = 0;
   }
 
   release(): void {

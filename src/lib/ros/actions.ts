@@ -52,13 +52,13 @@ const cancelReplySchema = z.object({
   goals_canceling: z.array(z.unknown()),
 });
 
-/** Whether the server is gone, or does not have the goal, or for a null id any goal. */
-export function foundNoGoal(
+/** `absent`: the server does not have the goal, or for a null id any. `unserved`: there is no server. */
+export function readCancelReply(
   reply: { values: unknown } | { message: string },
   goalId: string | null,
-): boolean {
-  if ('message' in reply) return reply.message.endsWith('does not exist');
+): 'absent' | 'unserved' | null {
+  if ('message' in reply) return reply.message.endsWith('does not exist') ? 'unserved' : null;
   const answer = cancelReplySchema.safeParse(reply.values).data;
-  if (goalId !== null) return answer?.return_code === UNKNOWN_GOAL;
-  return answer?.return_code === 0 && answer.goals_canceling.length === 0;
+  if (goalId !== null) return answer?.return_code === UNKNOWN_GOAL ? 'absent' : null;
+  return answer?.return_code === 0 && answer.goals_canceling.length === 0 ? 'absent' : null;
 }

@@ -11,6 +11,9 @@ const UPDATE_PERIOD_MS = 100;
 /** Speeds are measured over this long, which averages out a wheel encoder's ticks. */
 const SPAN_MS = 250;
 const UNHEARD_AFTER_MS = 1500;
+const TF_WAIT_MS = 1000;
+/** From a connect: long enough to have tried TF, and then measured by the topic. */
+const FIRST_SPEED_MS = 1800;
 const TOPIC_THROTTLE_MS = 200;
 const STILL_BELOW = { linearMps: 0.01, angularRadps: 0.02 };
 const LATE_AFTER_MS = 1000;
@@ -25,7 +28,7 @@ export type Odometry =
       /** In the odometry's own frame. */
       pose: Pose2D;
     }
-  /** `isLate`: it is held up on the link, so the robot may well be moving. */
+  /** `isLate`: it is held up on the link, or is still looked for, so the robot may well be moving. */
   | { kind: 'unheard'; isLate: boolean };
 
 const UNHEARD: Odometry = { kind: 'unheard', isLate: false };
@@ -63,6 +66,7 @@ export function followOdometry(context: PartContext, frames: RobotFrames): Live<
     let reported: Travel | null = null;
     let stopListening: Unsubscribe | null = null;
     const connectedAtMs = clock.uptimeMs();
+    const connectedMs = (): number => clock.uptimeMs() - connectedAtMs;
 
     function listenToTopic(): Unsubscribe {
       const topic = inNamespace(profile, '/odom');
@@ -80,7 +84,7 @@ export function followOdometry(context: PartContext, frames: RobotFrames): Live<
         stopListening = null;
         return travel;
       }
-      if (!isRecent(connectedAtMs)) stopListening ??= listenToTopic();
+      if (connectedMs() >= TF_WAIT_MS) stopListening ??= listenToTopic();
       return reported && isRecent(reported.heardAtMs) ? reported : null;
     }
 
@@ -88,10 +92,11 @@ export function followOdometry(context: PartContext, frames: RobotFrames): Live<
       if (isTelemetryLate(context)) return LATE;
       const newest = newestSample();
       if (newest?.pose.frame !== samples[0]?.pose.frame) samples = [];
-      if (!newest) return UNHEARD;
+      const unheard = connectedMs() < FIRST_SPEED_MS ? LATE : UNHEARD;
+      if (!newest) return unheard;
       if (newest.heardAtMs !== samples.at(-1)?.heardAtMs) samples.push(newest);
       while (samples[1] && spanMs(samples[1], newest) >= SPAN_MS) samples.shift();
-      return spanMs(samples[0]!, newest) >= SPAN_MS ? measure(samples[0]!, newest) : UNHEARD;
+      return spanMs(samples[0]!, newest) >= SPAN_MS ? measure(samples[0]!, newest) : unheard;
     }
 
     const stopUpdating = clock.every(UPDATE_PERIOD_MS, () => {

@@ -111,7 +111,8 @@ export class ActionClient {
   /** Whether a cancel of every goal is on its way, or held by a server that has frozen. */
   get isCancelingAll(): boolean {
     const call = this.openCancels.get(null);
-    const wouldAnswer = !!this.list || (this.hasEcho && (!!this.goals[0] || this.isAdvertised));
+    const hasSent = this.goals.some(({ state }) => state.phase !== 'queued');
+    const wouldAnswer = !!this.list || (this.hasEcho && (hasSent || this.isAdvertised));
     return call !== undefined && (wouldAnswer || this.nowMs - call.atMs < OVERTAKING_MS);
   }
 
@@ -131,12 +132,8 @@ export class ActionClient {
 
   send(goal: TrackedGoal, type: string, args: Payload): void {
     // The topic must prove itself anew with each goal, or the next one falls back to its socket.
-    const order = {
-      action: this.fullName,
-      type,
-      args,
-      wantsFeedback: !this.isFeedbackTopicReadable,
-    };
+    const hasTopic = this.isFeedbackTopicReadable && (this.list !== null || this.isAdvertised);
+    const order = { action: this.fullName, type, args, wantsFeedback: !hasTopic };
     this.isFeedbackTopicReadable = false;
     goal.sent = this.context.link.sendGoal(order, {
       onFeedback: (values) => this.noteFeedback(goal, values),
@@ -206,7 +203,7 @@ export class ActionClient {
       if (effect === 'tellId') facts.onIdentified?.(state.id!);
       if (effect === 'tellOutcome') goal.tellOutcome(state.outcome!);
       if (effect === 'strikeId') this.endedIds.push(state.id!);
-      if (effect === 'endEarlier') this.endUnlisted(goal.atMs - 1);
+      if (effect === 'endEarlier') this.endUnlisted(goal.atMs - 1, 'absent');
       if (effect !== 'release') continue;
       this.goals = this.goals.filter((other) => other !== goal);
       for (const cleanUp of goal.cleanUps) cleanUp();
@@ -216,9 +213,9 @@ export class ActionClient {
   }
 
   /** The server has shown that it runs none of our unwanted goals from up to then. */
-  private endUnlisted(untilMs: number): void {
+  private endUnlisted(untilMs: number, kind: 'absent' | 'unserved'): void {
     for (const goal of this.goals.filter(({ atMs, state }) => atMs <= untilMs && state.cancel)) {
-      if (!liveIds(goal.state)[0]) this.apply(goal, { kind: 'absent' });
+      if (!liveIds(goal.state)[0]) this.apply(goal, { kind });
     }
   }
 
@@ -328,11 +325,10 @@ export class ActionClient {
     for (const other of this.openCancels.values()) {
       if (call.atMs - other.atMs >= CANCEL_REPEAT_MS) other.abort();
     }
-    if (ros.foundNoGoal(reply, id)) {
-      const goal = this.goals.find(({ state }) => state.id === id);
-      if (id === null) this.endUnlisted(call.atMs - IDLE_PROOF_MS);
-      else if (goal) this.apply(goal, { kind: 'absent' });
-    }
+    const kind = ros.readCancelReply(reply, id);
+    const goal = this.goals.find(({ state }) => state.id === id);
+    if (kind && id === null) this.endUnlisted(call.atMs - IDLE_PROOF_MS, kind);
+    else if (kind && goal) this.apply(goal, { kind });
     this.review();
   }
 }

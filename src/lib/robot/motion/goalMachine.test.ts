@@ -19,6 +19,7 @@ const send: Step[] = [list({}), { kind: 'sent', expectsStatus: true }];
 const run: Step[] = [...send, list({ a: LIVE }), 600];
 const cancel: GoalEvent = { kind: 'cancel', isReplacement: false };
 const feedback: GoalEvent = { kind: 'feedback' };
+const unserved: GoalEvent = { kind: 'unserved' };
 const down: GoalEvent = { kind: 'linkDown' };
 const outage: Step[] = [down, { kind: 'replied', end: { kind: 'socketLost' } }, { kind: 'linkUp' }];
 
@@ -71,6 +72,22 @@ test.each<[string, Step[], string]>([
   ['a cancel', [...run, cancel, result('canceled')], 'ended canceled sendCancel'],
   ['an ignored cancel', [...run, cancel, 5000], 'running unknown cancelLeftovers sendCancel'],
   ['feedback that stops', [...run, feedback, 5000], 'lost unknown cancelLeftovers sendCancel'],
+  [
+    'feedback that stops, with no list',
+    [{ kind: 'sent', expectsStatus: false }, feedback, 60_000],
+    'running nothing',
+  ],
+  ['no cancel service, at first', [...run, cancel, unserved], 'running nothing sendCancel'],
+  [
+    'no cancel service, and feedback',
+    [...run, cancel, 3000, feedback, unserved],
+    'running nothing sendCancel',
+  ],
+  [
+    'no cancel service, and no answer',
+    [...run, cancel, 2000, unserved],
+    'ended unknown cancelLeftovers sendCancel',
+  ],
   ['a long goal that never had feedback', [...run, 600_000], 'running nothing'],
   ['an end during an outage', [...run, ...outage, list({ a: CANCELED })], 'ended canceled'],
   [

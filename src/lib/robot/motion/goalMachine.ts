@@ -53,7 +53,9 @@ export type GoalEvent =
   /** `silence`: `deadlineMs` has passed, and nothing is held up on the link. */
   | { kind: 'feedback' | 'linkDown' | 'linkUp' | 'tick' | 'silence' }
   /** The server has shown that it is not running this goal. */
-  | { kind: 'absent' };
+  | { kind: 'absent' }
+  /** The bridge knows no cancel service: the server is gone, or the bridge does not offer it. */
+  | { kind: 'unserved' };
 
 export type GoalEffect =
   /** Start the cancel loop, or start it afresh as there is something new to aim at. */
@@ -76,6 +78,7 @@ const PRESUMED_RUNNING_MS = 250;
 const ACCEPT_MS = 4000;
 const FEEDBACK_GAP_MS = 5000;
 const CANCEL_PATIENCE_MS = 5000;
+const OWN_ANSWER_MS = 1250;
 const LATE_START_MS = 60_000;
 
 const unknown = (message: string): Outcome => ({ kind: 'unknown', message });
@@ -104,7 +107,8 @@ export function advance(goal: Goal, event: GoalEvent, nowMs: number): [Goal, Goa
   const hasNewAim = hasShown || next.candidateIds.length > goal.candidateIds.length;
   const isUnexplained = told?.kind === 'failed' && told.code === 'aborted' && !told.errorCode;
   const isGivenUp = told?.kind === 'unknown' && cancel !== null && id !== null;
-  const isOver = event.kind === 'absent' || next.result || (isExternal && event.kind === 'silence');
+  const isAbsent = event.kind === 'absent' || event.kind === 'unserved';
+  const isOver = isAbsent || next.result || (isExternal && event.kind === 'silence');
   const effects: (GoalEffect | false)[] = [
     !!cancel && phase !== 'ended' && (!goal.cancel || isAsked || hasNewAim) && 'sendCancel',
     !isExternal && (isUnexplained || isGivenUp) && 'cancelLeftovers',
@@ -159,6 +163,10 @@ function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
     }
     case 'silence':
       return onSilence(goal, nowMs);
+    case 'unserved': {
+      const newsAtMs = Math.max(cancel?.sinceMs ?? nowMs, goal.isReporting ? goal.sinceMs : 0);
+      return nowMs - newsAtMs < OWN_ANSWER_MS ? goal : transition(goal, { kind: 'absent' }, nowMs);
+    }
     case 'absent':
       return phase === 'ending' || phase === 'unacknowledged' ? goal : onAbsent(goal, nowMs);
   }
@@ -292,7 +300,9 @@ export function deadlineMs(goal: Goal): number {
     case 'running': {
       const isTraced = (isLive && goal.id !== null) || (hasSocket && !(list && candidateIds[0]));
       if (!isTraced) return sinceMs + OTHER_SOCKET_MS;
-      return goal.isReporting && reportsSteadily(goal.type) ? sinceMs + FEEDBACK_GAP_MS : Infinity;
+      // Whatever has no status list need not report as Nav2 does, so its goal is left to run.
+      const isSteady = goal.isReporting && reportsSteadily(goal.type) && (list || goal.cancel);
+      return isSteady ? sinceMs + FEEDBACK_GAP_MS : Infinity;
     }
     case 'ending':
       return goal.result && goal.outcome ? sinceMs : sinceMs + OTHER_SOCKET_MS;
