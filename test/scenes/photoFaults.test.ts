@@ -189,3 +189,12 @@ it('a photo that is marked for a retake does not stand in for the new one', asyn
   );
   expect(await rig.photos()).toHaveLength(2);
 });
+
+it('a browser’s full storage, which comes with no message, is named in the pause', async () => {
+  const rig = await missionRig();
+  vi.spyOn(rig.storage.files, 'write').mockRejectedValue(
+    new DOMException('', 'QuotaExceededError'),
+  );
+  await photosOfRun(rig, [aStep('capture', { onFailure: 'skip' })]);
+  expect(rig.state().pause?.detail).toContain('storage is full');
+});

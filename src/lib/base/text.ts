@@ -65,7 +65,8 @@ export function countOf(count: number, noun: string): string {
 }
 
 export function errorWords(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
+  // Chromium's QuotaExceededError has a name and no message.
+  return error instanceof Error ? error.message || error.name : String(error);
 }
 
 const NAMES_LISTED = 3;

@@ -33,6 +33,7 @@ export function AgainButtons({ plan, onRedo }: Props): ReactNode {
           icon={isNarrow ? undefined : RotateCcw}
           variant="primary"
           testID="run-missed-again"
+          disabled={!isConnected}
           onPress={onRedo}
         />
       )}
