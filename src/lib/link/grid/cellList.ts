@@ -5,6 +5,13 @@ import type { Sliced } from '../../base/time/slices';
 
 const PIECE_CHARACTERS = 16 * 1024;
 
+/** What lies between the brackets. It is not cut out, since on Hermes that is a copy. */
+interface ListText {
+  text: string;
+  start: number;
+  end: number;
+}
+
 /** Whole cells, with the comma that follows them. */
 interface Piece {
   text: string;
@@ -17,31 +24,31 @@ export interface CellList {
 }
 
 /** Just past the comma that lies `count` commas on from `from`, or back from it. */
-function skipCommas(list: string, from: number, count: number): number {
+function skipCommas({ text, end }: ListText, from: number, count: number): number {
   let at = from;
-  for (let left = count; left < 0; left++) at = list.lastIndexOf(',', at - 2) + 1;
-  for (let left = count; left > 0; left--) at = list.indexOf(',', at) + 1 || list.length;
-  return at;
+  for (let left = count; left < 0; left++) at = text.lastIndexOf(',', at - 2) + 1;
+  for (let left = count; left > 0; left--) at = text.indexOf(',', at) + 1 || end;
+  return Math.min(at, end);
 }
 
 /** A changed piece is cut at the same cell as before, so that those after it can still match. */
 function readPiece(
-  list: string,
+  list: ListText,
   start: number,
   earlier: { length: number; cellCount: number } | undefined,
 ): { text: string; values: Int8Array } {
   const end = skipCommas(list, start + (earlier?.length ?? PIECE_CHARACTERS) - 1, 1);
-  const values = parseCells(list.slice(start, end));
+  const values = parseCells(list.text.slice(start, end));
   const missing = earlier ? earlier.cellCount - values.length : 0;
   const alignedEnd = skipCommas(list, end, missing);
-  const text = list.slice(start, alignedEnd);
+  const text = list.text.slice(start, alignedEnd);
   if (alignedEnd > end) return { text, values: parseCells(text) };
   return { text, values: values.subarray(0, values.length + Math.min(0, missing)) };
 }
 
-/** `list` is the text between the brackets. An unchanged list gives the same cells again. */
+/** An unchanged list gives the same cells again. */
 export function* readCellList(
-  list: string,
+  list: ListText,
   size: { width: number; height: number },
   previous: CellList | null,
 ): Sliced<CellList> {
@@ -51,10 +58,10 @@ export function* readCellList(
   const pieces: Piece[] = [];
   let hasChanged = false;
   let cell = 0;
-  for (let at = 0; at < list.length;) {
+  for (let at = list.start; at < list.end;) {
     const before = earlier?.pieces[pieces.length];
-    const text = list.slice(at, at + (before?.text.length ?? 0));
-    const isWhole = text.endsWith(',') || at + text.length === list.length;
+    const text = list.text.slice(at, Math.min(list.end, at + (before?.text.length ?? 0)));
+    const isWhole = text.endsWith(',') || at + text.length === list.end;
     if (before && isWhole && text === before.text) {
       // The new slice is kept, since the old one would hold the whole of the old message.
       pieces.push({ text, endCell: before.endCell });

@@ -18,7 +18,7 @@ test('stretches of one value give the cells that JSON.parse gives', () => {
   );
 });
 
-test.each(['256,', 'null,', '"0",', ',', '0 0,', '-,'])(
+test.each(['256,', 'null,', '"0",', ',', '0 0,', '[0],', '-,'])(
   'a long stretch of %s is refused',
   (cell) => {
     expect(() => parseCells(`${'0,'.repeat(300)}${cell.repeat(300)}0`)).toThrow('not numbers');

@@ -1,8 +1,8 @@
 /* Turns "0,0,-1,100," into cells. Long stretches of one value, most of any map, are not parsed. */
 import { GridError } from './gridFaults';
 
-/** Whatever is not a number and still converts to one: a string, null, true or false. */
-const NOT_A_NUMBER = ['"', 'u', 'f'];
+/** Whatever is not a number and still converts to one: a string, a list, null, true or false. */
+const NOT_A_NUMBER = ['"', '[', 'u', 'f'];
 const STRETCH_CELLS = 64;
 /** "100, " */
 const LONGEST_CELL = 5;

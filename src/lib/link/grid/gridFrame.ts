@@ -6,6 +6,8 @@ import { GridError, refuseOversizedGrid, wrongCellCount } from './gridFaults';
 import type { Sliced } from '../../base/time/slices';
 
 const CELL_LIST_START = /"data"\s*:\s*\[/;
+/** What follows the cells: other fields, and a PNG's padding. Hermes is slow to search megabytes. */
+const LONGEST_TAIL = 64 * 1024;
 const NO_CELLS = 'The map message holds no list of cells.';
 
 const INT8_ARRAY_TAG = 72;
@@ -56,10 +58,10 @@ function parseHead(read: () => unknown): z.output<typeof gridFrameSchema> {
 export function* readGridFrame(text: string, previous: CellList | null): Sliced<GridFrame> {
   const opening = CELL_LIST_START.exec(text);
   const start = opening ? opening.index + opening[0].length : 0;
-  const end = opening ? text.indexOf(']', start) : -1;
+  const end = opening ? text.indexOf(']', Math.max(start, text.length - LONGEST_TAIL)) : -1;
   if (end < 0) throw new GridError(NO_CELLS);
   const { topic, msg } = parseHead(() => JSON.parse(text.slice(0, start) + text.slice(end)));
-  const cellList = yield* readCellList(text.slice(start, end).trim(), msg.info, previous);
+  const cellList = yield* readCellList({ text, start, end }, msg.info, previous);
   return { topic, message: { ...msg, data: cellList.cells }, cellList };
 }
 

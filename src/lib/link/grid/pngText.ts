@@ -4,15 +4,17 @@ import { strFromU8, Unzlib } from 'fflate';
 
 import { refuseOversizedStart, refuseOversizedText } from './gridFaults';
 import { PIXEL_BYTES, type Rows, unfilterRow } from './unfilter';
-import { wordsOf } from '../../base/bytes/words';
+import { joinBytes, wordsOf } from '../../base/bytes/words';
 import type { Sliced } from '../../base/time/slices';
 
 const SIGNATURE_BYTES = 8;
 const CHUNK_FRAME_BYTES = 12;
 /** 8 bits, RGB, deflate, adaptive filters, not interlaced. */
 const RGB_FORMAT = '8,2,0,0,0';
-/** A map's text packs down to a thousandth, so even this much can unpack to 1 MB. */
-const PACKED_SLICE_BYTES = 1024;
+/** A map's text packs down to a thousandth, so even this much can unpack to 400 KB. */
+const PACKED_SLICE_BYTES = 400;
+/** Whole groups of four. */
+const BASE64_SLICE = 64 * 1024;
 const START_BYTES = 2048;
 
 function readChunks(png: Uint8Array): { width: number; height: number; packed: Uint8Array[] } {
@@ -73,7 +75,12 @@ class RowWriter {
 }
 
 export function* textOfPng(base64: string): Sliced<string> {
-  const { width, height, packed } = readChunks(toByteArray(base64));
+  const parts: Uint8Array[] = [];
+  for (let at = 0; at < base64.length; at += BASE64_SLICE) {
+    parts.push(toByteArray(base64.slice(at, at + BASE64_SLICE)));
+    yield;
+  }
+  const { width, height, packed } = readChunks(joinBytes(parts));
   refuseOversizedText(Math.max(1, width) * Math.max(1, height) * PIXEL_BYTES);
   const writer = new RowWriter(width * PIXEL_BYTES, height);
   const inflater = new Unzlib((bytes) => writer.write(bytes));

@@ -45,9 +45,12 @@ export function* palettePng(width: number, rows: Uint8Array): Sliced<Painter> {
   const packed: Uint8Array[] = [];
   const deflater = new Zlib({ level: 1 }, (bytes) => packed.push(bytes));
   for (let at = 0; at < rows.length; at += SLICE_BYTES) {
-    deflater.push(rows.subarray(at, at + SLICE_BYTES), at + SLICE_BYTES >= rows.length);
+    deflater.push(rows.subarray(at, at + SLICE_BYTES));
+    // It would otherwise save up the work of several slices.
+    deflater.flush();
     yield;
   }
+  deflater.push(new Uint8Array(), true);
   const pixels = pngChunk('IDAT', joinBytes(packed));
   const height = rows.length / (width + 1);
   return (palette) => png(width, height, COLOR_TYPE.palette, pngChunk('PLTE', palette), pixels);
