@@ -27,7 +27,6 @@ export const runPlanSchema = z.object({
   scope: scopeSchema,
   startedAt: z.number(),
   /** The fingerprint of the map that its poses and trail lie on. */
-  map: z.object({ walls: z.array(pointSchema) }).nullable(),
   /** Null where the robot has none, or the mission has opted out. */
   home: homeSchema.nullable().default(null),
   /** Started by a schedule or a program, so there is nobody to ask. */

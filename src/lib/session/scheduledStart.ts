@@ -57,7 +57,6 @@ export async function recordMissedStart(
     mission,
     scope: { kind: 'whole' },
     startedAt: at,
-    map: null,
     home: null,
     isUnattended: true,
   };

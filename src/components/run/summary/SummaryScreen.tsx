@@ -8,7 +8,7 @@ import { isHomeLeg } from '@/lib/mission/homeLegs';
 import { OUTAGE_POINTS_KEPT } from '@/lib/mission/rules/advance';
 import { readRunAgain } from '@/lib/session/runAgain';
 import type { PastRun, RunRecord } from '@/store/runRecords';
-import { useSession } from '@/store/session';
+import { useIsConnected, useSession } from '@/store/session';
 
 import { AgainButtons } from './AgainButtons';
 import { LapPicker } from './LapPicker';
@@ -49,6 +49,7 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
   const startRun = useStartRun();
   const [pane, setPane] = useState(firstPane(record));
   const [lap, setLap] = useState(laps.length);
+  const isConnected = useIsConnected();
   const onRedo = useRedo(plan, lap);
   const results = laps[lap - 1] ?? [];
   const outagePoints = timeline
@@ -58,7 +59,12 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
     const onRunFromHere = (): void =>
       startRun(() => readRunAgain(storage, plan, { kind: 'fromStep', stepId: step.id }));
     const canRunFromHere = plan.scope.kind !== 'oneStep' && !isHomeLeg(index);
-    showStep({ step, result, onRedo, ...(canRunFromHere && { onRunFromHere }) });
+    showStep({
+      step,
+      result,
+      ...(isConnected && { onRedo }),
+      ...(canRunFromHere && { onRunFromHere }),
+    });
   };
   return (
     <Screen

@@ -3,7 +3,7 @@ import type { RunPlan } from '@/lib/model/run';
 import { readRedo } from '@/lib/session/runAgain';
 import { showOverlay } from '@/store/overlays';
 import { useRedoPlan } from '@/store/runRecords';
-import { useIsConnected, useSession } from '@/store/session';
+import { useSession } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
 
 import { Button } from '../../ui/Button';
@@ -38,11 +38,10 @@ function askToRepeat(titles: readonly string[]): Promise<boolean | undefined> {
   ));
 }
 
-/** Redoes what a lap is missing. Undefined where that is nothing, or the robot is not connected. */
+/** Redoes what a lap is missing. Undefined where that is nothing. */
 export function useRedo(plan: RunPlan, lap: number): (() => unknown) | undefined {
   const { storage } = useSession();
   const startRun = useStartRun();
-  const isConnected = useIsConnected();
   const missing = useRedoPlan(plan.id, lap);
 
   async function redo(repeats: readonly string[]): Promise<void> {
@@ -53,6 +52,6 @@ export function useRedo(plan: RunPlan, lap: number): (() => unknown) | undefined
     else showToast({ text: 'Nothing else is missing.', tone: 'warning' });
   }
 
-  if (!isConnected || !missing?.request) return undefined;
+  if (!missing?.request) return undefined;
   return () => attempt('redo the run', () => redo(missing.repeats));
 }

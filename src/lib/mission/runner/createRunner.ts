@@ -115,7 +115,7 @@ export function createRunner(parts: RunnerParts): Runner {
     const request = { ...asked, mission: mission.data };
     const opening = request.redo
       ? await openRedo(storage, request, request.redo)
-      : openNewRun(storage, robot, request);
+      : openNewRun(storage, robot.profile.id, request);
     if (!opening) return refusal('This run has been deleted.');
     const earlierTimes = await prepare(opening);
     if (isClosed || !isConnected()) return refusal('Connect to the robot first.');

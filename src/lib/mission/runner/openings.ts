@@ -10,9 +10,7 @@ import {
 } from '../../db/runRecords';
 import { findUnfinishedRun, putRunSummary } from '../../db/runs';
 import type { Storage } from '../../db/storage';
-import { fingerprintOf } from '../../map/fingerprint';
 import { joinPasses, type LapResults, type RunPlan } from '../../model/run';
-import type { Robot } from '../../robot/robot';
 import { addLap } from '../history/totals';
 import { firstResults, type Redo, type RunRequest } from '../plan';
 import { checkpointSchema, initialState, type Run } from '../state';
@@ -23,22 +21,20 @@ export interface Opening extends Run {
   trail: readonly Point[];
 }
 
-export function openNewRun(storage: Storage, robot: Robot, request: RunRequest): Opening {
+export function openNewRun(storage: Storage, profileId: string, request: RunRequest): Opening {
   const { missionId, mission, home = null, isUnattended = false } = request;
   const results = firstResults(request);
   const isWhole = request.scope.kind === 'fromStep' && !results.includes(null);
-  const grid = robot.map.grid.getState();
   const at = storage.clock.now();
   const plan: RunPlan = {
     id: storage.newId(),
-    profileId: robot.profile.id,
+    profileId,
     missionId,
     mission,
     scope: isWhole ? { kind: 'whole' } : request.scope,
     startedAt: at,
     home,
     isUnattended,
-    map: grid && fingerprintOf(grid),
   };
   return { plan, state: initialState(plan, results, at), since: { at, wallAt: at }, trail: [] };
 }
