@@ -134,3 +134,19 @@ test.each(['jazzy', 'minimal'] as const)(
     await clock.advanceUntil(() => estimate.getState().kind === 'localized', 2000);
   },
 );
+
+test('with no answer about the type, zeros are spelled out as the motion before them was', async () => {
+  const speeds: unknown[] = [];
+  const { clock, robot } = await behind(
+    (frame) => {
+      if (frame.op === 'publish' && frame.topic === '/cmd_vel') speeds.push(frame.msg?.linear?.x);
+      return frame;
+    },
+    { rosapi: false },
+  );
+  const grip = robot.motion.grabStick();
+  grip.report(1, 0);
+  grip.release();
+  await clock.advance(1000);
+  expect(speeds).toEqual([0.2, 0, 0, 0]);
+});

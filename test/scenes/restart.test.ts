@@ -86,3 +86,16 @@ test('a damaged entry keeps no robot from opening', async () => {
   expect(rig.motion().stopState.getState()).toBe('idle');
   expect(readLog().some(({ text }) => text.includes('read the pending Stop'))).toBe(true);
 });
+
+test('a robot that no longer names its velocity type is driven in the last one', async () => {
+  const { values } = await sessionRig({ faults: ['stamped-velocity'] });
+  const rig = await sessionRig({ faults: ['stamped-velocity'], rosapi: false });
+  for (const [key, value] of values) rig.values.set(key, value);
+  await rig.restart(1000);
+  await rig.untilConnected();
+  rig.motion().grabStick().report(1, 0);
+  await rig.clock.advance(400);
+  expect(rig.simulator.velocity().linear).toBeGreaterThan(0);
+  await rig.clock.advanceThrough(agree(checkDeleteProfile(rig.sessions, aProfile())));
+  expect([...rig.values]).toEqual([]);
+});

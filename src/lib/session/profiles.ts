@@ -8,6 +8,7 @@ import { nextScheduled } from './scheduler';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
+import { stampedKey } from './velocityKind';
 import { logError } from '../base/diagnostics';
 import { markProfileUsed, saveProfile } from '../db/profiles';
 import type { RobotProfile } from '../model/profile';
@@ -86,6 +87,7 @@ export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): C
     if (sessionOf(sessions, profile)) await sessions.switchTo(null);
     await deleteProfile(sessions.storage, profile.id);
     await sessions.keyValues.removeItem(scheduleKey(profile.id));
+    await sessions.keyValues.removeItem(stampedKey(profile.id));
     const other = sessions.current.getState()?.profile;
     if (other && isSameRobot(other, profile)) return;
     await pendingMotionWriter(sessions.keyValues, profile)(null);

@@ -6,6 +6,7 @@ import { type KeyValues, pendingMotionWriter } from './pendingMotion';
 import { removeStrayMapFiles } from './savedMaps';
 import { createScheduler, type Scheduler } from './scheduler';
 import { attendPauses } from './unattended';
+import { keepVelocityKind } from './velocityKind';
 import { type StrayPlaces, watchPlaces } from './watchPlaces';
 import { logError } from '../base/diagnostics';
 import type { Live } from '../base/live';
@@ -76,6 +77,7 @@ export function createSession(
   const keepPending = pendingMotionWriter(device.keyValues, profile);
   const stopKeeping = robot.motion.pending.subscribe((next) => void keepPending(next));
   void keepPending(robot.motion.pending.getState());
+  keepVelocityKind(device.keyValues, robot);
   const photographer = createPhotographer({ robot, storage, imaging });
   const runner = createRunner({ robot, storage, photographer });
   const health = watchHealth(robot, clock);

@@ -38,6 +38,7 @@ const HEALTHY: HealthFacts = {
   battery: { percent: 80, volts: 12, isCharging: false },
   baseFrameOffers: [],
   isCameraPublished: true,
+  velocityKind: 'twist',
   stickRoute: null,
   navigatorState: 'active',
   isVelocityHeard: true,

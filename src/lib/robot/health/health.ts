@@ -1,5 +1,6 @@
 import type { GridInfo } from '../../map/grid';
 import type { ProfileSettings, RobotProfile } from '../../model/profile';
+import type { VelocityKind } from '../../ros/velocity';
 import type { CameraView } from '../camera/camera';
 import type { Connection, ConnectionStatus } from '../connection';
 import type { Catalog, LifecycleState, MappingMode } from '../discovery/discovery';
@@ -28,6 +29,7 @@ export interface HealthFacts {
   isCameraPublished: boolean | null;
   navigatorState: LifecycleState;
   isVelocityHeard: boolean | null;
+  velocityKind: VelocityKind;
   stickRoute: StickRoute | null;
 }
 

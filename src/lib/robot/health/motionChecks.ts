@@ -62,9 +62,7 @@ export function checkVelocity(facts: HealthFacts): Verdict {
     const finding = [topic, type && shortType(type), route].filter(Boolean).join(' · ');
     return { state: 'fine', finding };
   }
-  const sent = shortType(
-    VELOCITY_TYPES[profile.velocityType === 'auto' ? 'twist' : profile.velocityType],
-  );
+  const sent = shortType(VELOCITY_TYPES[facts.velocityKind]);
   return {
     state: 'unknown',
     finding: `Drive to try ${topic}.`,

@@ -47,6 +47,7 @@ function readHealth(robot: Robot, answers: Answers, isSettling: boolean): Health
     unplacedLaserFrame: sensors.unplacedLaserFrame.getState(),
     camera: camera.view.getState(),
     battery: sensors.battery.getState(),
+    velocityKind: motion.velocityKind.getState(),
     stickRoute: motion.stickRoute.getState(),
   });
 }

@@ -203,6 +203,8 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     mayStillBeMoving,
     isCancelUnconfirmed,
     velocity: output.velocity,
+    velocityKind: output.kind,
+    guessVelocityKind: output.guessKind,
     stickRoute: output.route,
     stickFault: teleop.fault,
     stopState: stop.state,

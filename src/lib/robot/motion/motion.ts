@@ -5,7 +5,7 @@ import type { Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
 import { poseSchema } from '../../model/fields';
 import type { Payload } from '../../model/payload';
-import type { Velocity } from '../../ros/velocity';
+import type { Velocity, VelocityKind } from '../../ros/velocity';
 import type { Outcome } from '../outcome';
 
 /** One touch of the stick. It is dead after release, Stop, link loss or leaving the foreground. */
@@ -118,6 +118,8 @@ export interface Motion {
   mover: Live<Mover>;
   /** What is being commanded by hand. */
   velocity: Live<Velocity>;
+  /** As the profile or the robot names it, and else the guess. */
+  velocityKind: Live<VelocityKind>;
   stickFault: Live<StickFault | null>;
   /** Null where the robot has no active smoother, so that there is only the direct way. */
   stickRoute: Live<StickRoute | null>;
@@ -133,6 +135,8 @@ export interface Motion {
   pending: Live<PendingMotion | null>;
 
   grabStick(): StickGrip;
+  /** In place of Twist, until the robot names its type. */
+  guessVelocityKind(kind: VelocityKind): void;
   /** Holds for this connection. It starts as the profile says. */
   setStickRoute(route: StickRoute): void;
   /** Replaces our earlier goal. It stays pending through an outage, then reports what it finds. */

@@ -5,7 +5,13 @@ import { clamp } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import type { Payload } from '../../model/payload';
 import { inNamespace } from '../../model/profile';
-import { SMOOTHER, type Velocity, VELOCITY_TYPES, velocityMessage } from '../../ros/velocity';
+import {
+  SMOOTHER,
+  type Velocity,
+  type VelocityKind,
+  VELOCITY_TYPES,
+  velocityMessage,
+} from '../../ros/velocity';
 import type { Discovery } from '../discovery/discovery';
 import { followVelocityInput, type VelocityInput } from '../discovery/velocityInput';
 import type { Localization } from '../localization/localization';
@@ -19,6 +25,8 @@ const ANSWER_MS = 10_000;
 export interface VelocityOutput extends Pick<VelocityInput, 'isAsked' | 'askSmoother'> {
   /** What was last sent. */
   velocity: Live<Velocity>;
+  kind: Live<VelocityKind>;
+  guessKind(kind: VelocityKind): void;
   route: Live<StickRoute | null>;
   setRoute(route: StickRoute): void;
   /** False where it did not leave the phone. */
@@ -31,7 +39,13 @@ export function createVelocityOutput(
   { discovery, localization }: { discovery: Discovery; localization: Localization },
 ): VelocityOutput {
   const { profile, link, clock } = context;
-  const { kind, isAsked, smoother, askSmoother } = followVelocityInput(context, discovery);
+  const {
+    kind: namedKind,
+    isAsked,
+    smoother,
+    askSmoother,
+  } = followVelocityInput(context, discovery);
+  const kind = createLive(namedKind.getState() ?? 'twist');
   const velocity = createLive(STILL);
   const route = createLive<StickRoute | null>(null);
   const direct = inNamespace(profile, profile.cmdVelTopic);
@@ -39,29 +53,31 @@ export function createVelocityOutput(
   let wantedRoute: StickRoute = profile.velocityRoute === 'direct' ? 'direct' : 'smoother';
   let connectedAtMs = 0;
   let isGuessAdvertised = false;
-  let owesTypedZeros = false;
+  /** Of the last zeros, unless motion has followed them. */
+  let halted: { atMs: number; kind: VelocityKind | null } | null = null;
+  const kindOfZeros = (): VelocityKind | null =>
+    isAsked.getState() || namedKind.getState() ? kind.getState() : null;
 
   /** A controller drops a message whose stamp is old, so only live odometry's will do. */
   function message(speeds: Velocity): Payload {
     const isLive = localization.odometry.getState().kind !== 'unheard';
     const stampMs = isLive ? localization.latestStampMs() : null;
     const frame = profile.baseFrame || 'base_link';
-    return velocityMessage(kind.getState() ?? 'twist', speeds, { frame, stampMs });
+    return velocityMessage(kind.getState(), speeds, { frame, stampMs });
   }
 
   function declareTopics(): void {
-    const declared = kind.getState() ?? (isGuessAdvertised ? 'twist' : null);
-    const type = declared && VELOCITY_TYPES[declared];
+    const type = namedKind.getState() || isGuessAdvertised ? VELOCITY_TYPES[kind.getState()] : null;
     // An empty message is a zero in both types, so Stop need not wait for the answer.
-    const zero = (): Payload => (declared ? message(STILL) : {});
+    const zero = (): Payload => (kindOfZeros() ? message(STILL) : {});
     const topics = ['active', 'inactive'].includes(smoother.getState()) ? [smoothed] : [];
     link.setDriveTopics([...topics, direct].map((topic) => ({ topic, type, zero })));
     route.set(smoother.getState() === 'active' ? wantedRoute : null);
   }
 
-  /** A wrong type sticks once advertised, so the guess of Twist is so only where nobody answers. */
+  /** A wrong type sticks once advertised, so a guess is advertised only where nobody answers. */
   function advertiseGuess(): void {
-    if (kind.getState() || !isAsked.getState() || link.status !== 'connected') return;
+    if (namedKind.getState() || !isAsked.getState() || link.status !== 'connected') return;
     const isLate = clock.uptimeMs() - connectedAtMs >= ANSWER_MS;
     const isMute = isLate && discovery.catalog.getState().topics === null;
     isGuessAdvertised ||= isMute || link.health.roundTripMs === null;
@@ -69,7 +85,7 @@ export function createVelocityOutput(
   }
 
   function halt(): void {
-    owesTypedZeros = !isAsked.getState();
+    halted = { atMs: clock.uptimeMs(), kind: kindOfZeros() };
     advertiseGuess();
     link.halt();
     velocity.set(STILL);
@@ -83,6 +99,7 @@ export function createVelocityOutput(
     const topic = isDirect || route.getState() !== 'smoother' ? direct : smoothed;
     advertiseGuess();
     if (!isAsked.getState() || !link.drive(topic, message(limited))) return false;
+    halted = null;
     if (!shallow(limited, velocity.getState())) velocity.set(limited);
     return true;
   }
@@ -92,9 +109,26 @@ export function createVelocityOutput(
     declareTopics();
   }
 
+  /** Zeros that went out empty, or in a wrong guess, are sent again. */
+  function followKind(guess = kind.getState()): void {
+    kind.set(namedKind.getState() ?? guess);
+    declareTopics();
+    if (!halted || halted.kind === kindOfZeros()) return;
+    if (halted.kind === null || clock.uptimeMs() - halted.atMs < ANSWER_MS) halt();
+  }
+
   link.on('status', () => (connectedAtMs = clock.uptimeMs()));
-  for (const fact of [kind, smoother]) fact.subscribe(declareTopics);
-  isAsked.subscribe(() => owesTypedZeros && halt());
+  for (const fact of [namedKind, isAsked, smoother]) fact.subscribe(() => followKind());
   declareTopics();
-  return { velocity, route, isAsked, askSmoother, setRoute, send, halt };
+  return {
+    velocity,
+    kind,
+    guessKind: followKind,
+    route,
+    isAsked,
+    askSmoother,
+    setRoute,
+    send,
+    halt,
+  };
 }
