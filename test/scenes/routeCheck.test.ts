@@ -80,6 +80,21 @@ test('the planner is not asked during a goal, nor once one has begun', async () 
   expect(rig.simulator.log.cancels).toEqual([]);
 });
 
+test('the finish time stands still while Nav2 gives up on a waypoint that is cut off', async () => {
+  const rig = await sessionRig();
+  const { runner, routes } = rig.session();
+  rig.simulator.block(aPose(4, -1));
+  await rig.clock.advanceThrough(agree(await preflight(rig, [waypoint('Pump', 4, -1)])));
+  const finishAt = () => {
+    const run = runner.run.getState()!;
+    const outlook = outlookOf(run, routes.travel.getState());
+    return runner.now() + forecast(run, outlook, runner.activity.getState(), runner.now()).leftMs;
+  };
+  const first = finishAt();
+  await rig.clock.advance(10_000);
+  expect(finishAt()).toBe(first);
+});
+
 test('an inactive planner is soon left alone, and no waypoint is blamed', async () => {
   const rig = await sessionRig();
   rig.simulator.nav2.deactivate();

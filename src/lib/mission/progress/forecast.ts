@@ -15,6 +15,8 @@ const PACE_KNOWN_AFTER_M = 2;
 interface Work {
   knownMs: number;
   untimedM: number;
+  /** The planner found no route, so the time is that of Nav2's giving up. */
+  isCutOff?: true;
 }
 
 /** The part of a forecast that changes only with the run's events. */
@@ -44,7 +46,11 @@ function workOf(
     if (step.type !== 'waypoint')
       return { knownMs: usual ?? kindOf(step).guessMs(step), untimedM: 0 };
     if (from && checkedLeg(travel, from, step.pose)?.kind === 'unreachable') {
-      return { knownMs: kindOf(step).guessMs(step) * (step.retries + 1), untimedM: 0 };
+      return {
+        knownMs: kindOf(step).guessMs(step) * (step.retries + 1),
+        untimedM: 0,
+        isCutOff: true,
+      };
     }
     const { routeM, extraMs } = legGuess(travel, from, step.pose);
     from = step.pose;
@@ -130,6 +136,10 @@ export function forecast(
   const elapsedMs = attempt && !attempt.isReturn ? Math.max(0, now - attempt.startedAt) : 0;
 
   function currentLeftMs(): number {
+    if (outlook.current.isCutOff) {
+      const leftM = leg?.phase === 'driving' ? leg.distanceM : null;
+      return leftM ? leftM * paceMsPerM : Math.max(0, expectedMs - elapsedMs);
+    }
     if (leg?.distanceM && outlook.current.untimedM > 0) {
       // Until Nav2 has a plan, the distance is the straight line.
       const leftM =
