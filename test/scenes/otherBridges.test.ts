@@ -79,6 +79,24 @@ test('a missing cancel service does not pass for the end of a goal that reports'
   expect([...states]).toEqual(['stopping', 'unconfirmed']);
 });
 
+test('nor for that of a goal which lost its socket, where no status is listed', async () => {
+  const { clock, robot, simulator, go } = await behind(
+    (frame) =>
+      frame.service?.endsWith('cancel_goal')
+        ? { ...frame, service: '/missing' }
+        : without(/^\/(tf|odom)$|_action\//)(frame),
+    { rosapi: false, speedMps: 0.1 },
+  );
+  void go(5);
+  await clock.advance(2000);
+  simulator.dropSockets();
+  await clock.advance(4000);
+  robot.motion.stop();
+  await clock.advance(3000);
+  expect(simulator.liveGoals()).not.toEqual([]);
+  expect(robot.motion.stopState.getState()).toBe('unconfirmed');
+});
+
 describe('a bridge with an echo, and no action topics or services', () => {
   const open = () => behind(without(/_action\//), { rosapi: false });
 

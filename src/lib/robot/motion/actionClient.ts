@@ -215,7 +215,9 @@ export class ActionClient {
   /** The server has shown that it runs none of our unwanted goals from up to then. */
   private endUnlisted(untilMs: number, kind: 'absent' | 'unserved'): void {
     for (const goal of this.goals.filter(({ atMs, state }) => atMs <= untilMs && state.cancel)) {
-      if (!liveIds(goal.state)[0]) this.apply(goal, { kind });
+      // A bridge that runs goals and has no status list may have no cancel service either.
+      const isBelieved = kind === 'absent' || this.hasHeardList || (this.hasEcho && !goal.progress);
+      if (isBelieved && !liveIds(goal.state)[0]) this.apply(goal, { kind });
     }
   }
 
