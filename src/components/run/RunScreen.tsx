@@ -1,6 +1,9 @@
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
+import { formatDateTime } from '@/lib/base/text';
+import type { RunSummary } from '@/lib/model/runSummary';
 import { useUnfinishedRun } from '@/store/run';
 import { usePastRun } from '@/store/runRecords';
 
@@ -11,8 +14,23 @@ import { EmptyState } from '../ui/EmptyState';
 import { Loaded, Spinner } from '../ui/Loaded';
 import { Card } from '../ui/Surfaces';
 
+function MissedStart({ missionName, startedAt, endMessage }: RunSummary): ReactNode {
+  return (
+    <Screen title={missionName} parent="missions">
+      <Card>
+        <EmptyState
+          icon={AlarmClockOff}
+          title={`Not started on ${formatDateTime(startedAt)}`}
+          hint={endMessage}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
 function EndedRunScreen({ id }: { id: string }): ReactNode {
   const { query, run } = usePastRun(id);
+  if (run?.record.summary.endCode === 'notStarted') return <MissedStart {...run.record.summary} />;
   if (run && run.record.summary.endedAt !== null) return <SummaryScreen {...run} />;
   return (
     <Screen title="Run" parent="missions">
