@@ -44,7 +44,7 @@ export function moveSpan(steps: Steps, span: Span, to: number): Steps {
 }
 
 /** Where the block at an index can start, in order. A waypoint never takes over another's steps. */
-export function landingPlaces(steps: Steps, index: number): number[] {
+function landingPlaces(steps: Steps, index: number): number[] {
   const rest = without(steps, blockAt(steps, index));
   const isWaypoint = steps[index]?.type === 'waypoint';
   const places = rest.flatMap(({ type }, at) => (!isWaypoint || type === 'waypoint' ? [at] : []));
