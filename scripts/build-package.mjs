@@ -24,3 +24,9 @@ if (!isCheckoutInstall) {
   // sql.js looks for this beside the script that it is part of.
   copyFileSync('node_modules/sql.js/dist/sql-wasm.wasm', 'dist/sql-wasm.wasm');
 }
+
+// All that the command needs is now in dist, so the archive asks for no library.
+if (['pack', 'publish'].includes(process.env.npm_command)) {
+  copyFileSync('package.json', 'dist/checkout-package.json');
+  execSync('npm pkg delete dependencies');
+}
