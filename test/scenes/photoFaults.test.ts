@@ -7,6 +7,8 @@ import { MANUAL_FILING } from '@/lib/capture/photographer';
 import { reconcilePhotos } from '@/lib/capture/reconcile';
 import { savePhotoReview } from '@/lib/db/photos';
 import { NO_REVIEW } from '@/lib/model/photo';
+import { COMPRESSED_IMAGE_TYPE } from '@/lib/ros/image';
+import { bridgeClient } from '@test/support/bridgeClient';
 import { aPose, aStep } from '@test/support/builders';
 import { TOPIC } from '@test/support/cameraRig';
 import { missionRig } from '@test/support/missionRig';
@@ -63,6 +65,10 @@ describe.each(['jazzy', 'minimal'] as const)('D11: a frozen camera on %s', (brid
 
   it('is marked where it freezes as the robot turns at the end of its leg', async () => {
     const rig = await missionRig({ bridge });
+    // The simulator makes frames only for a subscriber, and freezes on the last one made.
+    (await bridgeClient(rig.clock, rig.simulator)).subscribe(TOPIC, {
+      type: COMPRESSED_IMAGE_TYPE,
+    });
     await rig.start([aStep('waypoint', { pose: aPose(3, 0, 2.5) }), aStep('capture')]);
     await rig.clock.advanceUntil(() => rig.simulator.pose().theta > 0.5);
     rig.simulator.setFault('frozen-camera');
