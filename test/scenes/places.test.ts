@@ -86,6 +86,7 @@ test('the warning lasts through runs and restarts, until the places are confirme
   await rig.showMap(REMAPPED);
   await rig.clock.advanceThrough(agree(await rig.checkMission()));
   await rig.clock.advance(1000);
+  expect(rig.session().runner.run.getState()?.state.status).toBe('running');
   expect(checkBringPlaces(rig.session(), rig.strays()[0]!, REMAP).kind).toBe('refused');
   rig.session().runner.abort();
   await rig.clock.advance(5000);
@@ -102,6 +103,32 @@ test('the warning lasts through runs and restarts, until the places are confirme
   await agree(checkUndo());
   expect(await rig.mapWarnings()).toHaveLength(1);
 });
+
+test.each(['as it drives', 'while it is paused', 'while the app is closed'])(
+  'a run holds where the map is replaced %s, until it is sent on',
+  async (when) => {
+    const rig = await placesRig();
+    const state = () => rig.session().runner.run.getState()!.state;
+    const resume = () => {
+      rig.session().runner.resume();
+      return rig.clock.advance(3000);
+    };
+    await rig.clock.advanceThrough(agree(await rig.checkMission()));
+    await rig.clock.advance(500);
+    if (when !== 'as it drives') rig.session().runner.pause();
+    await rig.clock.advance(100);
+    if (when === 'while the app is closed') await rig.restart(1000);
+    await rig.showMap(REMAPPED);
+    const before = rig.simulator.pose();
+    if (when !== 'as it drives') await resume();
+    expect(state()).toMatchObject({ pause: { reason: 'otherMap' }, attempt: null, index: 0 });
+    expect(rig.simulator.pose()).toEqual(before);
+
+    await resume();
+    expect(state().status).toBe('running');
+    expect(rig.simulator.pose()).not.toEqual(before);
+  },
+);
 
 test('a map that grows is the same map, and so is one that comes back', async () => {
   const rig = await placesRig(hallGrid(undefined, 2.5));

@@ -17,7 +17,7 @@ export type AttemptOutcome =
   | { kind: 'unknown'; message: string; sawOtherGoal?: true };
 
 /** Why a pause was asked for. `stick` and `goal` mean that the operator took the robot over. */
-export type PauseRequest = 'operator' | 'stick' | 'goal' | 'storage' | 'robotClosed';
+export type PauseRequest = 'operator' | 'stick' | 'goal' | 'storage' | 'robotClosed' | 'otherMap';
 
 /** The answer to what Resume asks: drive back to the waypoint, or go on as things stand. */
 export type ResumeChoice = 'return' | 'stay' | 'takeOver';

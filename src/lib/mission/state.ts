@@ -102,6 +102,8 @@ export const checkpointSchema = z.object({
   usedPercent: z.number().default(0),
   /** The operator has sent it on with a low battery. */
   isLowAccepted: z.boolean().default(false),
+  /** It was started, or sent on, by someone who had been told that its places are of another map. */
+  isOtherMapAccepted: z.boolean().default(false),
   /** Someone has halted the robot, or has to unplug it. Whatever comes after, it waits for Resume. */
   isHeldByPerson: z.boolean().default(false),
   /** Since the last waypoint that was reached. */
@@ -171,6 +173,7 @@ export function initialState(plan: RunPlan, results: LapResults, at: number): Ru
     chargePercent: null,
     usedPercent: 0,
     isLowAccepted: false,
+    isOtherMapAccepted: false,
     isHeldByPerson: false,
     triesAlone: 0,
   };

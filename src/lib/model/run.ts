@@ -26,7 +26,6 @@ export const runPlanSchema = z.object({
   mission: missionContentSchema,
   scope: scopeSchema,
   startedAt: z.number(),
-  /** The fingerprint of the map that its poses and trail lie on. */
   /** Null where the robot has none, or the mission has opted out. */
   home: homeSchema.nullable().default(null),
   /** Started by a schedule or a program, so there is nobody to ask. */
@@ -169,6 +168,7 @@ export const pauseReasonSchema = z.enum([
   'charging',
   'batteryLow',
   'homeFailed',
+  'otherMap',
 ]);
 
 export type PauseReason = z.output<typeof pauseReasonSchema>;

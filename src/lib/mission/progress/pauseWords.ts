@@ -27,6 +27,7 @@ export const PAUSE_TITLES: Record<PauseReason, string> = {
   charging: 'Charging on the dock',
   batteryLow: 'Home, with a low battery',
   homeFailed: 'Could not get to or from Home',
+  otherMap: 'The robot has another map now',
 };
 
 const HINTS: Partial<Record<PauseReason, string>> = {
@@ -37,6 +38,7 @@ const HINTS: Partial<Record<PauseReason, string>> = {
   navigatorInactive: 'Set the initial pose or restart Nav2, then resume.',
   waypointsMissed: 'The robot may be stuck or lost. Check it, then resume.',
   batteryLow: 'Charge the robot, take any cable off, then resume.',
+  otherMap: 'Its waypoints may now point at other places. Resume drives there all the same.',
   emptyLap: 'The robot may be stuck or lost. Resume starts another lap.',
 };
 

@@ -89,6 +89,7 @@ function apply(draft: Draft, event: RunEvent): void {
     case 'paused':
       return pause(draft, event.reason);
     case 'resumed':
+      if (state.pause?.reason === 'otherMap') state.isOtherMapAccepted = true;
       return resume(draft, event.choice, event.dock);
     case 'leftAlone':
       return goOnAlone(draft, event.hasLeftWaypoint, event.dock);

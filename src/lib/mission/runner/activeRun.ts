@@ -10,6 +10,7 @@ import type { Unsubscribe } from '../../base/time/clock';
 import type { Photographer } from '../../capture/photographer';
 import type { LastSeen } from '../../db/runRecords';
 import type { Storage } from '../../db/storage';
+import type { PlaceMap } from '../../model/placeMaps';
 import type { Robot } from '../../robot/robot';
 import type { RunFact } from '../events';
 import type { StepActivity } from '../progress/activity';
@@ -30,6 +31,7 @@ interface ActiveRunParts extends RunnerParts {
   clock: RunClock;
   activity: LiveSource<StepActivity | null>;
   trail: LiveSource<readonly Point[]>;
+  placeMaps: readonly PlaceMap[];
   onChange(run: LiveRun): void;
 }
 
@@ -44,10 +46,10 @@ export interface ActiveRun {
 }
 
 export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
-  const { robot, storage, photographer, clock, activity, trail, onChange } = parts;
+  const { robot, storage, clock, trail, onChange } = parts;
   const journal = createJournal(storage, clock, initial);
   const currentRun = (): LiveRun => run;
-  const performer = createPerformer({ robot, photographer, clock, activity, currentRun, dispatch });
+  const performer = createPerformer({ ...parts, currentRun, dispatch });
   /** An effect or a listener can cause the next fact before this one has been dealt with. */
   const facts: RunFact[] = [];
   let run = initial;

@@ -11,8 +11,11 @@ import type { Point, Pose2D } from '../../base/geometry/pose';
 import { createLive } from '../../base/live';
 import { errorWords } from '../../base/text';
 import type { Unsubscribe } from '../../base/time/clock';
+import { readPlaceMaps } from '../../db/places';
 import { readEarlierTimes } from '../../db/runRecords';
+import { straysOn } from '../../map/placesOnMaps';
 import { missionContentSchema } from '../../model/mission';
+import type { PlaceMap } from '../../model/placeMaps';
 import { poseOf } from '../../robot/localization/localization';
 import type { ResumeChoice, RunFact } from '../events';
 import type { DockSign } from '../homeLegs';
@@ -29,6 +32,11 @@ const CALL_OFF_WORDS: Record<CallOff, string> = {
   goal: 'You sent a goal before the run began.',
   leftScreen: 'The app left the screen before the run began.',
 };
+
+interface Prepared {
+  earlierTimes: StepTimes;
+  placeMaps: readonly PlaceMap[];
+}
 
 const refusal = (message: string): StartResult => ({ kind: 'refused', message });
 
@@ -78,18 +86,19 @@ export function createRunner(parts: RunnerParts): Runner {
     dispatch({ type: robot.isInForeground.getState() ? 'returnedToScreen' : 'leftScreen' });
   }
 
-  async function prepare({ plan }: Opening): Promise<StepTimes> {
+  async function prepare({ plan }: Opening): Promise<Prepared> {
     const earlierTimes = withTimes(new Map(), await readEarlierTimes(storage.db, plan));
+    const placeMaps = await readPlaceMaps(storage.db, plan.profileId);
     await active?.close();
-    return earlierTimes;
+    return { earlierTimes, placeMaps };
   }
 
-  function begin(opening: Opening, earlierTimes: StepTimes, first: RunFact): void {
+  function begin(opening: Opening, { earlierTimes, placeMaps }: Prepared, first: RunFact): void {
     const { plan, state, since } = opening;
     const clock = createRunClock(storage.clock, since);
     const next = { plan, state, earlierTimes, times: earlierTimes };
     trail.set(opening.trail);
-    active = activate({ ...parts, clock, activity, trail, onChange: show }, next);
+    active = activate({ ...parts, clock, activity, trail, placeMaps, onChange: show }, next);
     dispatch(first);
     reportLink();
     reportScreen();
@@ -97,9 +106,9 @@ export function createRunner(parts: RunnerParts): Runner {
 
   async function restore(): Promise<void> {
     const opening = await openUnfinishedRun(storage, robot.profile.id);
-    const earlierTimes = opening && (await prepare(opening));
-    if (!opening || !earlierTimes || isClosed) return;
-    begin(opening, earlierTimes, { type: 'restarted', closedAt: opening.since.at });
+    const prepared = opening && (await prepare(opening));
+    if (!opening || !prepared || isClosed) return;
+    begin(opening, prepared, { type: 'restarted', closedAt: opening.since.at });
     for (const fact of takeovers.values()) dispatch(fact);
   }
 
@@ -117,13 +126,20 @@ export function createRunner(parts: RunnerParts): Runner {
       ? await openRedo(storage, request, request.redo)
       : openNewRun(storage, robot.profile.id, request);
     if (!opening) return refusal('This run has been deleted.');
-    const earlierTimes = await prepare(opening);
+    const prepared = await prepare(opening);
     if (isClosed || !isConnected()) return refusal('Connect to the robot first.');
     if (callOffs[0]) return refusal(CALL_OFF_WORDS[callOffs[0]]);
     const deleted = request.redo?.deleted ?? [];
     const dock = dockSign(opening.plan);
-    const state = { ...opening.state, chargePercent: chargePercent.getState() };
-    begin({ ...opening, state }, earlierTimes, {
+    const grid = robot.map.grid.getState();
+    const places = [
+      ...stepsAhead(request).filter((step) => step.type === 'waypoint'),
+      ...(request.home ? [request.home] : []),
+    ];
+    // The preflight has warned of them.
+    const isOtherMapAccepted = !!grid && straysOn(grid, prepared.placeMaps, places).length > 0;
+    const state = { ...opening.state, chargePercent: chargePercent.getState(), isOtherMapAccepted };
+    begin({ ...opening, state }, prepared, {
       type: 'started',
       pose: currentPose(),
       dock,

@@ -3,6 +3,8 @@ import type { LiveSource } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 import { sleep } from '../../base/time/waiting';
 import type { Photographer } from '../../capture/photographer';
+import { straysOn } from '../../map/placesOnMaps';
+import type { PlaceMap } from '../../model/placeMaps';
 import { poseOf } from '../../robot/localization/localization';
 import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome, RunFact } from '../events';
@@ -27,6 +29,7 @@ interface PerformerParts {
   photographer: Photographer;
   clock: Clock;
   activity: LiveSource<StepActivity | null>;
+  placeMaps: readonly PlaceMap[];
   currentRun(): Run;
   dispatch(fact: RunFact): void;
 }
@@ -39,7 +42,7 @@ export interface Performer {
 }
 
 export function createPerformer(parts: PerformerParts): Performer {
-  const { robot, photographer, clock, activity, currentRun, dispatch } = parts;
+  const { robot, photographer, clock, activity, placeMaps, currentRun, dispatch } = parts;
   const closed = new AbortController();
   let latest = new AbortController();
   let paused = new AbortController();
@@ -53,6 +56,17 @@ export function createPerformer(parts: PerformerParts): Performer {
 
   const currentPose = (): ReturnType<typeof poseOf> =>
     poseOf(robot.localization.estimate.getState());
+
+  /** Asked before each leg and at each new map, which can come after the leg has gone out. */
+  function pauseOnOtherMap(): void {
+    const { plan, state } = currentRun();
+    const grid = robot.map.grid.getState();
+    if (!grid || !state.attempt || state.isOtherMapAccepted) return;
+    const step = stepAt(plan, state.attempt.index);
+    if (step.type === 'waypoint' && straysOn(grid, placeMaps, [step]).length > 0)
+      dispatch({ type: 'paused', reason: 'otherMap' });
+  }
+  closed.signal.addEventListener('abort', robot.map.grid.subscribe(pauseOnOtherMap));
 
   /** A leg that is sent again takes its bar up from where it stood. */
   function contextFor(attempt: Attempt, signal: AbortSignal): StepContext {
@@ -100,6 +114,7 @@ export function createPerformer(parts: PerformerParts): Performer {
     const sighting =
       needsSighting(currentRun(), attempt) &&
       (await lookAtRobot(robot, clock, { isAfterOutage, followsOwnDrive, signal }));
+    pauseOnOtherMap();
     const { plan, state } = currentRun();
     if (fault !== null || signal.aborted || state.status !== 'running') {
       return { kind: 'notSent', message: 'Held before it was sent' };
