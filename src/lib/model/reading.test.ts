@@ -59,6 +59,7 @@ describe('a reading that flags itself', () => {
     ['a lost point', [4.1, 4.2, 4.1], 42, 4.1],
     ['a lost minus', [-18, -19], 18, -19],
     ['a fall to nothing', [4.1, 4.2], 0, 4.1],
+    ['a second odd night of three', [4.1, 9.9], 10.1, 4.1],
     ['a second odd night', [4.1, 4.2, 4.1, 9.9], 9.9, 4.1],
   ])('is far from its recent ones: %s', (_, earlier, value, usual) => {
     expect(alertFor(value, earlier, NO_LIMITS)?.words).toBe(`Far from its usual ${usual} bar`);
@@ -71,10 +72,22 @@ describe('a reading that flags itself', () => {
     ['a last digit, near zero', [0, 0, 0], 0.1],
     ['a gauge that always swings', [2.1, 8.4, 4.9, 1.2, 6.6], 9.5],
     ['a meter that counts up', [0, 100, 200, 300, 400], 500],
+    ['a third reading at the pace of the second', [100, 200], 300],
     ['a new level that has held', [4.1, 4.2, 9.9, 9.8, 9.9], 9.9],
   ])('is not %s', (_, earlier, value) => {
     expect(alertFor(value, earlier, NO_LIMITS)).toBeNull();
   });
+
+  it.each([[[0, 100, 200, 310, 400, 500, 600]], [[120, 190, 255, 330]]])(
+    'never flags a meter that reads %j, but does flag a digit too many',
+    (values) => {
+      const scale = { ...NO_LIMITS, unit: 'kWh' };
+      for (const [index, value] of values.entries())
+        expect(alertFor(value, values.slice(0, index), scale)).toBeNull();
+      expect(alertFor(1900, [120], scale)?.kind).toBe('jump');
+      expect(alertFor(2550, [120, 190], scale)?.kind).toBe('jump');
+    },
+  );
 
   it('measures a jump by narrow limits', () => {
     const scale = { unit: 'hPa', low: 950, high: 1050 };

@@ -84,6 +84,21 @@ const median = (values: readonly number[]): number =>
 export const RECENT_COUNT = 5;
 const JUMP = { shareOfSize: 0.25, timesItsScatter: 5, lastDigits: 2.5 };
 
+/** What only a meter counts in. */
+const METER_UNIT = /^([kmg]?wh|m[3³]|h|hrs?|hours|km|cycles)$/i;
+
+/**
+ * A meter rises by about as much each time. One earlier reading shows no pace yet, and 9.9 after 4.1
+ * is a jump, so there the unit has to say that it is one.
+ */
+function isCountingUp(value: number, recent: readonly number[], unit: string): boolean {
+  const rises = [...recent.slice(1), value].map((each, index) => each - recent[index]!);
+  const rise = rises.pop()!;
+  if (rises.length === 0) return METER_UNIT.test(unit) && rise > 0 && rise <= (recent[0] || rise);
+  const pace = median(rises);
+  return rises.every((each) => each > 0) && rise >= pace / 2 && rise <= pace * 2;
+}
+
 /**
  * A jump is large beside all three: the value or the room between its limits, how much it scatters
  * anyway, and its last digit. Medians keep one odd night from hiding or raising the next.
@@ -93,12 +108,14 @@ function jumpAlert(value: number, earlier: readonly number[], scale: Scale): Ale
   if (recent.length === 0) return null;
   const usual = median(recent);
   const room = (scale.high ?? Infinity) - (scale.low ?? -Infinity);
-  const allowed = Math.max(
-    JUMP.shareOfSize * Math.min(Math.abs(usual), room),
-    JUMP.timesItsScatter * median(recent.map((each) => Math.abs(each - usual))),
-    JUMP.lastDigits * 10 ** -Math.max(...[value, ...recent].map(decimalsOf)),
-  );
-  if (Math.abs(value - usual) <= allowed) return null;
+  const off = Math.abs(value - usual);
+  if (
+    off <= JUMP.shareOfSize * Math.min(Math.abs(usual), room) ||
+    off <= JUMP.timesItsScatter * median(recent.map((each) => Math.abs(each - usual))) ||
+    off <= JUMP.lastDigits * 10 ** -Math.max(...[value, ...recent].map(decimalsOf)) ||
+    isCountingUp(value, recent, scale.unit)
+  )
+    return null;
   return { kind: 'jump', words: `Far from its usual ${quantityWords(usual, scale.unit)}` };
 }
 
