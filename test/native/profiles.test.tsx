@@ -63,6 +63,9 @@ test("the demo's backup reaches the share sheet, and is read back in parts", asy
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
   await press('import-profile');
   await until(() => screen.getByText(/^Added .+ runs and \d+ photos$/));
+  // It would lie over the menu's last items.
+  await openMenu();
+  expect(screen.queryByTestId('toast')).toBeNull();
 });
 
 test('the badge opens the connection check, and all is fine on the demo', async () => {
