@@ -1,4 +1,4 @@
-import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, get, promisifyRequest, set, setMany } from 'idb-keyval';
 
 import type { FileStore } from '@/lib/base/files';
 
@@ -15,6 +15,11 @@ async function read(path: string): Promise<Uint8Array<ArrayBuffer>> {
 export const files: FileStore = {
   // IndexedDB would keep the whole buffer behind a view.
   write: (path, bytes) => set(path, bytes.slice(), store),
+  writeAll: (all) =>
+    setMany(
+      all.map(([path, bytes]) => [path, bytes.slice()]),
+      store,
+    ),
   read,
   async list(folder) {
     const paths = await store('readonly', (all) => promisifyRequest(all.getAllKeys(under(folder))));

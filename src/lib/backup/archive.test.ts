@@ -1,5 +1,5 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
 import { bytesOf, picked } from '@test/support/exports';
@@ -9,11 +9,13 @@ import { saveMission, testStorage } from '@test/support/storage';
 
 import { carryOutImport, planImport, undoUnfinishedImport } from './importArchive';
 import { archiveFile } from './writeArchive';
+import type { FileStore } from '../base/files';
 import { storePhoto } from '../capture/photoStore';
 import { listBookmarks, saveBookmark } from '../db/bookmarks';
 import { listMissions } from '../db/missions';
 import { findPhoto, savePhotoReview } from '../db/photos';
 import { listProfiles, saveProfile } from '../db/profiles';
+import { listCountingPhotos } from '../db/readings';
 import { CARRIED_TABLES } from '../db/robotRows';
 import type { Storage } from '../db/storage';
 import { NO_REVIEW } from '../model/photo';
@@ -150,6 +152,45 @@ test('a name that is in use here is numbered, once', async () => {
     'Lab bot',
     'Lab bot 2',
   ]);
+});
+
+test('a numbered name is not one that the backup brings too', async () => {
+  const storage = await filled();
+  await saveBookmark(storage.db, aBookmark({ id: 'second', label: `${DOCK.label} 2` }));
+  const zip = await backUp(storage);
+  storage.sqlite.run('DELETE FROM bookmarks');
+  await saveBookmark(storage.db, { ...DOCK, id: 'mine' });
+  await restore(storage, zip);
+  expect((await restore(storage, zip)).differing).toEqual({});
+  const labels = (await listBookmarks(storage.db, 'profile')).map(({ label }) => label);
+  expect(new Set(labels).size).toBe(3);
+});
+
+test('a deleted photo that comes back does not take the place of its retake', async () => {
+  const storage = await filled();
+  storage.sqlite.run(
+    "UPDATE photos SET kind = 'step', lap = 1, step_id = 'gauge', taken_at = iif(id = 'a', 1, 2)",
+  );
+  const zip = await backUp(storage);
+  storage.sqlite.run("DELETE FROM photos WHERE id = 'a'");
+  await restore(storage, zip);
+  expect((await listCountingPhotos(storage.db, 'run')).map(({ id }) => id)).toEqual(['b']);
+});
+
+test('many small files come in with a few reads and writes', async () => {
+  const [old, fresh] = [await filled(), await freshInstall()];
+  for (let index = 0; index < 300; index++)
+    await storePhoto(old, aPhoto({ id: `p${index}` }), new Uint8Array(10_000).fill(index % 100));
+  const file = picked(await backUp(old));
+  const read = vi.spyOn(file, 'read');
+  const writeAll = vi.fn<NonNullable<FileStore['writeAll']>>(async (all) => {
+    for (const [path, bytes] of all) await fresh.files.write(path, bytes);
+  });
+  Object.assign(fresh.files, { writeAll });
+  await carryOutImport(fresh, await planImport(fresh, file), 'keep');
+  expect(allIn(fresh)).toEqual(allIn(old));
+  expect(writeAll).toHaveBeenCalledTimes(2);
+  expect(read.mock.calls.length).toBeLessThan(40);
 });
 
 test('a photo whose file is gone is counted, and holds nothing up', async () => {

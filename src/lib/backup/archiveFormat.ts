@@ -7,7 +7,13 @@ import { z } from 'zod';
 
 import { type IncomingFile, profileFolder } from '../base/files';
 import { formatBytes } from '../base/text';
-import { damagedZipError, listZip, readZipEntry, type ZipEntry } from '../base/zip/readZip';
+import {
+  damagedZipError,
+  listZip,
+  readingAhead,
+  readZipEntry,
+  type ZipEntry,
+} from '../base/zip/readZip';
 import { MOST_ZIP_GROWTH } from '../base/zip/writeZip';
 import type { SqlReader } from '../db/database';
 import { MIGRATIONS } from '../db/migrations/migrations';
@@ -143,6 +149,7 @@ export interface Archive {
   manifest: Manifest;
   /** By the path that each has on the device. */
   files: ReadonlyMap<string, ZipEntry>;
+  /** Quickest in the order of their offsets. */
   readFile(entry: ZipEntry): Promise<Uint8Array>;
   readPiece(sql: SqlReader, index: number): Promise<Rows>;
 }
@@ -166,10 +173,11 @@ export async function openArchive(file: IncomingFile): Promise<Archive> {
   if (entries.length - pieces.size < manifest.fileCount)
     throw damagedZipError('some of its files are missing');
 
+  const ahead = readingAhead(file);
   return {
     manifest,
     files,
-    readFile: (entry) => readZipEntry(file, entry),
+    readFile: (entry) => readZipEntry(ahead, entry),
     async readPiece(sql, index) {
       const entry = pieces.get(root + piecePath(index));
       const rows =

@@ -19,8 +19,8 @@ import { filesOf, isRecordTable, type RecordTable } from '../db/robotRows';
 import type { Storage } from '../db/storage';
 import type { RobotProfile } from '../model/profile';
 
-/** A browser spends most of a file's time waiting for another process. */
-const FILES_AT_ONCE = 8;
+/** A browser spends most of a write's time waiting for another process, whatever its size. */
+const BYTES_PER_WRITE = 2 * 1024 ** 2;
 const FILES_PER_REMOVAL = 200;
 /** Of the bar, where there are files to copy. */
 const FILES_SHARE = 0.8;
@@ -97,27 +97,45 @@ export async function undoUnfinishedImport({ db, files }: Storage): Promise<void
   await forgetIncomingFiles(db);
 }
 
+async function copyFiles(
+  files: FileStore,
+  { archive, newFiles }: ImportPlan,
+  onProgress: OnProgress,
+): Promise<void> {
+  const entries = newFiles
+    .map((path) => ({ path, entry: archive.files.get(path)! }))
+    .sort((a, b) => a.entry.offset - b.entry.offset);
+  const batch: [string, Uint8Array][] = [];
+  let batchBytes = 0;
+  for (const [index, { path, entry }] of entries.entries()) {
+    await onProgress(index / entries.length);
+    const bytes = await archive.readFile(entry);
+    if (!files.writeAll) {
+      await files.write(path, bytes);
+      continue;
+    }
+    batch.push([path, bytes]);
+    batchBytes += bytes.length;
+    if (batchBytes < BYTES_PER_WRITE && index < entries.length - 1) continue;
+    await files.writeAll(batch.splice(0));
+    batchBytes = 0;
+  }
+}
+
 /** All or nothing. `differences` says which side is kept of a record that is not the same on both. */
 export async function carryOutImport(
   storage: Storage,
-  { archive, newFiles }: ImportPlan,
+  plan: ImportPlan,
   differences: 'keep' | 'replace',
   onProgress?: OnProgress,
 ): Promise<RobotProfile> {
   const { db, files } = storage;
+  const { archive, newFiles } = plan;
   const { profileId, pieceCount } = archive.manifest;
   const filesShare = newFiles.length > 0 ? FILES_SHARE : 0;
   try {
     await noteIncomingFiles(db, newFiles);
-    for (let start = 0; start < newFiles.length; start += FILES_AT_ONCE) {
-      await onProgress?.((filesShare * start) / newFiles.length);
-      const copies = newFiles
-        .slice(start, start + FILES_AT_ONCE)
-        .map(async (path) => files.write(path, await archive.readFile(archive.files.get(path)!)));
-      // After a failure, none may still be on its way when the files are taken back.
-      await Promise.allSettled(copies);
-      await Promise.all(copies);
-    }
+    await copyFiles(files, plan, async (done) => onProgress?.(filesShare * done));
     const profile = await db.write(RECORD_KINDS, async (sql) => {
       const merge = startMerge(sql, profileId, differences === 'replace');
       for (let index = 0; index < pieceCount; index++) {

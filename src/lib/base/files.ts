@@ -4,6 +4,8 @@ import type { OnProgress } from './time/progress';
 export interface FileStore {
   /** Atomic: a reader finds the whole file or none. Makes its folders. Rejects on a full disk. */
   write(path: string, bytes: Uint8Array): Promise<void>;
+  /** For many small files, where a store has a quicker way than one by one. */
+  writeAll?(files: readonly [path: string, bytes: Uint8Array][]): Promise<void>;
   /** Rejects where there is no such file. */
   read(path: string): Promise<Uint8Array>;
   /** The names of the files directly in a folder. A missing folder has none. */

@@ -45,12 +45,21 @@ async function withFreeNames(
     `SELECT id, ${column} AS name FROM ${table} ${table === 'profiles' ? '' : 'WHERE profile_id = ?'}`,
     table === 'profiles' ? [] : [rows[0]?.profile_id ?? null],
   );
-  return rows.map((row) => {
+  const incoming = rows.map((row) => {
     const settings = table === 'profiles' && (JSON.parse(String(row.settings)) as StoredRow);
-    const wanted = { id: String(row.id), name: String(settings ? settings.name : row[column]) };
+    return {
+      row,
+      settings,
+      id: String(row.id),
+      name: String(settings ? settings.name : row[column]),
+    };
+  });
+  const taken: { id: string; name: string }[] = [...here, ...incoming];
+  return incoming.map(({ row, settings, ...wanted }) => {
     const hasIt = here.some(({ id, name }) => id === wanted.id && name === wanted.name);
-    const name = hasIt ? wanted.name : freeNameAmong(here, wanted);
-    if (name === wanted.name) return row;
+    if (hasIt || freeNameAmong(here, wanted) === wanted.name) return row;
+    const name = freeNameAmong(taken, wanted);
+    taken.push({ ...wanted, name });
     return settings
       ? { ...row, settings: JSON.stringify({ ...settings, name }) }
       : { ...row, [column]: name };

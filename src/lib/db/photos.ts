@@ -9,10 +9,11 @@ import {
   photoSchema,
 } from '../model/photo';
 
+/** By the time first, since a backup can bring an earlier photo back after its retake. */
 export const IS_REPLACED = `(photos.kind = 'step' AND EXISTS (
   SELECT 1 FROM photos AS later
   WHERE later.run_id = photos.run_id AND later.lap = photos.lap AND later.step_id = photos.step_id
-    AND later.kind = 'step' AND later.rowid > photos.rowid
+    AND later.kind = 'step' AND (later.taken_at, later.rowid) > (photos.taken_at, photos.rowid)
 ))`;
 
 const COLUMNS = `id, profile_id AS profileId, mission_id AS missionId, run_id AS runId, kind, lap,

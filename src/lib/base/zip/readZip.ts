@@ -10,6 +10,7 @@ const MOST_LIST_BYTES = 64 * 1024 ** 2;
 const MOST_DEFLATE_GROWTH = 1032;
 /** So that a false size is noticed within a few megabytes. */
 const INFLATE_STEP_BYTES = 4096;
+const READ_AHEAD_BYTES = 2 * 1024 ** 2;
 const ENCRYPTED_FLAG = 1;
 
 export interface ZipEntry {
@@ -35,6 +36,21 @@ function numberAt(bytes: Uint8Array, at: number, byteCount: 2 | 4 | 8): number {
 async function readPart(file: IncomingFile, start: number, length: number): Promise<Uint8Array> {
   if (start + length > file.byteCount) throw damagedZipError('it is cut short');
   return file.read(start, start + length);
+}
+
+/** For reading entries in their order. Each read of a picked file is a call to another process. */
+export function readingAhead(file: IncomingFile): IncomingFile {
+  let held: { start: number; bytes: Uint8Array } = { start: 0, bytes: new Uint8Array() };
+  return {
+    byteCount: file.byteCount,
+    async read(start = 0, end = file.byteCount) {
+      if (start < held.start || end > held.start + held.bytes.length) {
+        const aheadEnd = Math.min(file.byteCount, Math.max(end, start + READ_AHEAD_BYTES));
+        held = { start, bytes: await file.read(start, aheadEnd) };
+      }
+      return held.bytes.subarray(start - held.start, end - held.start);
+    },
+  };
 }
 
 export async function isZip(file: IncomingFile): Promise<boolean> {
