@@ -1,3 +1,4 @@
+import type { Pose2D } from '../base/geometry/pose';
 import { isRecord } from '../model/payload';
 import type { GoalEnding } from '../ros/frames';
 import { failureOf, missedWaypointsOf, replyText } from '../ros/navigation';
@@ -26,6 +27,14 @@ const REFUSAL_WORDS = new Map([
   ['Action goal was rejected', 'The robot rejected the goal. Check that Nav2 is active'],
   ['No action server available', 'No action server available. Check that it is running'],
 ]);
+
+/** Why a goal at this pose cannot be sent, if so. */
+export function goalPoseFault(pose: Pose2D, mapFrame: string): string | null {
+  if (![pose.x, pose.y, pose.theta].every(Number.isFinite))
+    return 'The goal is not a valid position';
+  if (pose.frame === mapFrame) return null;
+  return `This place is in the frame "${pose.frame}", but the robot's map frame is "${mapFrame}"`;
+}
 
 /** For a goal that the bridge or the server would not take. */
 export function outcomeOfRefusal(reply: string): Outcome {

@@ -5,7 +5,7 @@ import { isStray } from './watchPlaces';
 import type { Pose2D } from '../base/geometry/pose';
 import { cellAt } from '../map/cells';
 import type { Localization } from '../robot/localization/localization';
-import type { Outcome } from '../robot/outcome';
+import { goalPoseFault, type Outcome } from '../robot/outcome';
 
 type Doubts = Record<'occupied' | 'unknown' | 'outside' | 'noMap', [title: string, why: string]>;
 
@@ -66,11 +66,8 @@ export function checkGoal(session: Session, pose: Pose2D, label: string): Checke
   if (robot.connection.status.getState() !== 'connected') {
     return refused('The robot is not connected.');
   }
-  if (pose.frame !== profile.mapFrame) {
-    return refused(
-      `This place is in the frame "${pose.frame}", but the robot's map frame is "${profile.mapFrame}"`,
-    );
-  }
+  const fault = goalPoseFault(pose, profile.mapFrame);
+  if (fault) return refused(fault);
   const questions = [
     isStray(session.strayPlaces.getState(), pose) && {
       title: 'This place is from another map',

@@ -9,7 +9,10 @@ const ASK_AGAIN_MS = 5000;
 
 /** How the robot takes velocity, as far as it has said. It is kept through an outage. */
 export interface VelocityInput {
-  kind: Live<VelocityKind | null>;
+  /** A guess, until the profile or the robot has named it. */
+  kind: Live<VelocityKind>;
+  isNamed: Live<boolean>;
+  guessKind(kind: VelocityKind): void;
   /** False for the first second at most, while the robot is asked for its type. */
   isAsked: Live<boolean>;
   /** `inactive`: it feeds the velocity topic, and moves nothing now. */
@@ -20,12 +23,17 @@ export interface VelocityInput {
 export function followVelocityInput(context: PartContext, discovery: Discovery): VelocityInput {
   const { profile, link, clock } = context;
   const { cmdVelTopic, velocityType } = profile;
-  const kind = createLive(velocityType === 'auto' ? null : velocityType);
+  const kind = createLive(velocityType === 'auto' ? 'twist' : velocityType);
+  const isNamed = createLive(velocityType !== 'auto');
+  const guessKind = (guess: VelocityKind): void => void (isNamed.getState() || kind.set(guess));
   const isAsked = createLive(velocityType !== 'auto');
   const smoother = createLive<ReturnType<VelocityInput['smoother']['getState']>>('unknown');
 
   function learnKind(type: string | null = null): void {
-    if (velocityType === 'auto') kind.set(velocityKindOf(type) ?? kind.getState());
+    const named = velocityKindOf(type);
+    if (velocityType !== 'auto' || !named) return;
+    kind.set(named);
+    isNamed.set(true);
   }
 
   async function askKind(): Promise<void> {
@@ -57,11 +65,11 @@ export function followVelocityInput(context: PartContext, discovery: Discovery):
     // A base may start later, and Nav2 is inactive until the robot is localized.
     return clock.every(ASK_AGAIN_MS, () => {
       const { topics, services } = discovery.catalog.getState();
-      if (topics && kind.getState() === null) void askKind();
+      if (topics && !isNamed.getState()) void askKind();
       if (services?.includes(inNamespace(profile, `${SMOOTHER.node}/get_state`)))
         void askSmoother();
     });
   });
 
-  return { kind, isAsked, smoother, askSmoother };
+  return { kind, isNamed, guessKind, isAsked, smoother, askSmoother };
 }

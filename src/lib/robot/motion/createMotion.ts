@@ -15,7 +15,7 @@ import { navigationGoal } from '../../ros/navigation';
 import { readVelocity, velocityKindOf } from '../../ros/velocity';
 import type { Discovery } from '../discovery/discovery';
 import type { Localization } from '../localization/localization';
-import { CANCELED, NOT_CONNECTED, type Outcome } from '../outcome';
+import { CANCELED, goalPoseFault, NOT_CONNECTED, type Outcome } from '../outcome';
 import type { PartContext } from '../robot';
 
 const TYPE_WAIT = { timeoutMs: 1500 };
@@ -135,13 +135,8 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     const { pose, signal, owner } = request;
     const refused = refusal(signal);
     if (refused) return refused;
-    if (![pose.x, pose.y, pose.theta].every(Number.isFinite)) {
-      return { kind: 'notSent', message: 'The goal is not a valid position' };
-    }
-    if (pose.frame !== profile.mapFrame) {
-      const message = `This place is in the frame "${pose.frame}", but the robot's map frame is "${profile.mapFrame}"`;
-      return { kind: 'notSent', message };
-    }
+    const message = goalPoseFault(pose, profile.mapFrame);
+    if (message) return { kind: 'notSent', message };
     if (teleop.source() === 'step') teleop.sendZeros();
     const goal = clients.launch(clients.navigator.action, navigationGoal(pose), request);
     if (owner === 'operator') announce('goal');

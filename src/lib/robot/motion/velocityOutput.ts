@@ -5,13 +5,7 @@ import { clamp } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import type { Payload } from '../../model/payload';
 import { inNamespace } from '../../model/profile';
-import {
-  SMOOTHER,
-  type Velocity,
-  type VelocityKind,
-  VELOCITY_TYPES,
-  velocityMessage,
-} from '../../ros/velocity';
+import { SMOOTHER, type Velocity, VELOCITY_TYPES, velocityMessage } from '../../ros/velocity';
 import type { Discovery } from '../discovery/discovery';
 import { followVelocityInput, type VelocityInput } from '../discovery/velocityInput';
 import type { Localization } from '../localization/localization';
@@ -22,11 +16,9 @@ export const STILL: Velocity = { linear: 0, angular: 0 };
 const ANSWER_MS = 10_000;
 
 /** The one way out for velocity: within the profile's limits, in the robot's type, by one route. */
-export interface VelocityOutput extends Pick<VelocityInput, 'isAsked' | 'askSmoother'> {
+export interface VelocityOutput extends VelocityInput {
   /** What was last sent. */
   velocity: Live<Velocity>;
-  kind: Live<VelocityKind>;
-  guessKind(kind: VelocityKind): void;
   route: Live<StickRoute | null>;
   setRoute(route: StickRoute): void;
   /** False where it did not leave the phone. */
@@ -39,13 +31,8 @@ export function createVelocityOutput(
   { discovery, localization }: { discovery: Discovery; localization: Localization },
 ): VelocityOutput {
   const { profile, link, clock } = context;
-  const {
-    kind: namedKind,
-    isAsked,
-    smoother,
-    askSmoother,
-  } = followVelocityInput(context, discovery);
-  const kind = createLive(namedKind.getState() ?? 'twist');
+  const input = followVelocityInput(context, discovery);
+  const { kind, isNamed, isAsked, smoother } = input;
   const velocity = createLive(STILL);
   const route = createLive<StickRoute | null>(null);
   const direct = inNamespace(profile, profile.cmdVelTopic);
@@ -53,10 +40,8 @@ export function createVelocityOutput(
   let wantedRoute: StickRoute = profile.velocityRoute === 'direct' ? 'direct' : 'smoother';
   let connectedAtMs = 0;
   let isGuessAdvertised = false;
-  /** Of the last zeros, unless motion has followed them. */
-  let halted: { atMs: number; kind: VelocityKind | null } | null = null;
-  const kindOfZeros = (): VelocityKind | null =>
-    isAsked.getState() || namedKind.getState() ? kind.getState() : null;
+  /** Of zeros that no motion has followed. Empty ones count as new until the robot is asked. */
+  let haltedAtMs = -Infinity;
 
   /** A controller drops a message whose stamp is old, so only live odometry's will do. */
   function message(speeds: Velocity): Payload {
@@ -67,9 +52,9 @@ export function createVelocityOutput(
   }
 
   function declareTopics(): void {
-    const type = namedKind.getState() || isGuessAdvertised ? VELOCITY_TYPES[kind.getState()] : null;
+    const type = isNamed.getState() || isGuessAdvertised ? VELOCITY_TYPES[kind.getState()] : null;
     // An empty message is a zero in both types, so Stop need not wait for the answer.
-    const zero = (): Payload => (kindOfZeros() ? message(STILL) : {});
+    const zero = (): Payload => (isAsked.getState() ? message(STILL) : {});
     const topics = ['active', 'inactive'].includes(smoother.getState()) ? [smoothed] : [];
     link.setDriveTopics([...topics, direct].map((topic) => ({ topic, type, zero })));
     route.set(smoother.getState() === 'active' ? wantedRoute : null);
@@ -77,7 +62,7 @@ export function createVelocityOutput(
 
   /** A wrong type sticks once advertised, so a guess is advertised only where nobody answers. */
   function advertiseGuess(): void {
-    if (namedKind.getState() || !isAsked.getState() || link.status !== 'connected') return;
+    if (isNamed.getState() || !isAsked.getState() || link.status !== 'connected') return;
     const isLate = clock.uptimeMs() - connectedAtMs >= ANSWER_MS;
     const isMute = isLate && discovery.catalog.getState().topics === null;
     isGuessAdvertised ||= isMute || link.health.roundTripMs === null;
@@ -85,7 +70,7 @@ export function createVelocityOutput(
   }
 
   function halt(): void {
-    halted = { atMs: clock.uptimeMs(), kind: kindOfZeros() };
+    haltedAtMs = isAsked.getState() ? clock.uptimeMs() : Infinity;
     advertiseGuess();
     link.halt();
     velocity.set(STILL);
@@ -99,7 +84,7 @@ export function createVelocityOutput(
     const topic = isDirect || route.getState() !== 'smoother' ? direct : smoothed;
     advertiseGuess();
     if (!isAsked.getState() || !link.drive(topic, message(limited))) return false;
-    halted = null;
+    haltedAtMs = -Infinity;
     if (!shallow(limited, velocity.getState())) velocity.set(limited);
     return true;
   }
@@ -110,25 +95,13 @@ export function createVelocityOutput(
   }
 
   /** Zeros that went out empty, or in a wrong guess, are sent again. */
-  function followKind(guess = kind.getState()): void {
-    kind.set(namedKind.getState() ?? guess);
-    declareTopics();
-    if (!halted || halted.kind === kindOfZeros()) return;
-    if (halted.kind === null || clock.uptimeMs() - halted.atMs < ANSWER_MS) halt();
+  function haltAgain(): void {
+    if (isAsked.getState() && clock.uptimeMs() - haltedAtMs < ANSWER_MS) halt();
   }
 
   link.on('status', () => (connectedAtMs = clock.uptimeMs()));
-  for (const fact of [namedKind, isAsked, smoother]) fact.subscribe(() => followKind());
+  for (const fact of [kind, isNamed, smoother]) fact.subscribe(declareTopics);
+  for (const fact of [kind, isAsked]) fact.subscribe(haltAgain);
   declareTopics();
-  return {
-    velocity,
-    kind,
-    guessKind: followKind,
-    route,
-    isAsked,
-    askSmoother,
-    setRoute,
-    send,
-    halt,
-  };
+  return { ...input, velocity, route, setRoute, send, halt };
 }
