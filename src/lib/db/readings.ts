@@ -1,7 +1,10 @@
 /* A capture's readings across runs. One on a photo that was retaken since is left out. */
+import type { z } from 'zod';
+
 import { IN_LIST, type SqlReader } from './database';
+import { jsonColumn, parseRows } from './parseStored';
 import { IS_REPLACED, selectPhotos } from './photos';
-import type { CapturedImage } from '../model/photo';
+import { type CapturedImage, photoSchema } from '../model/photo';
 import type { Reading } from '../model/reading';
 
 const COUNTS = `photos.kind = 'step' AND NOT ${IS_REPLACED}`;
@@ -44,4 +47,47 @@ export async function listEarlierReadings(
 /** One for each capture in each lap, in the order they were taken. */
 export function listCountingPhotos(sql: SqlReader, runId: string): Promise<CapturedImage[]> {
   return selectPhotos(sql, `WHERE run_id = ? AND ${COUNTS} ORDER BY taken_at, rowid`, [runId]);
+}
+
+const PAGE_ROWS = 400;
+const { flags, offset, waypoint } = photoSchema.shape;
+
+/** What a table of readings shows of a photo. Whole photos take twice as long to read. */
+const tabledSchema = photoSchema
+  .pick({ id: true, runId: true, lap: true, stepId: true, stepLabel: true, takenAt: true })
+  .extend({
+    ...photoSchema.pick({ reading: true, readingUnit: true, verdict: true, note: true }).shape,
+    flags: jsonColumn(flags),
+    offset: jsonColumn(offset),
+    waypoint: jsonColumn(waypoint),
+  });
+
+export type TabledPhoto = z.output<typeof tabledSchema>;
+
+/** Gives `take` the counting photos of all a mission's runs, a page at a time, oldest first. */
+export async function readMissionPhotos(
+  sql: SqlReader,
+  { profileId, missionId }: { profileId: string; missionId: string },
+  take: (photos: TabledPhoto[]) => Promise<void>,
+): Promise<void> {
+  const query = `SELECT id, run_id AS runId, lap, step_id AS stepId, step_label AS stepLabel,
+      taken_at AS takenAt, reading, reading_unit AS readingUnit, verdict, note, flags,
+      iif(json_valid(place), place -> 'offset', '') AS offset,
+      iif(json_valid(place) AND waypoint_id NOT NULL, json_object(
+        'id', waypoint_id, 'number', waypoint_number, 'label', waypoint_label,
+        'taughtPose', place -> 'taughtPose'
+      ), 'null') AS waypoint
+    FROM photos INDEXED BY photos_by_profile
+    WHERE profile_id = ? AND mission_id = ? AND (taken_at, id) > (?, ?) AND ${COUNTS}
+    ORDER BY taken_at, id LIMIT ${PAGE_ROWS}`;
+  for (let last: { takenAt: number; id: string } | undefined = { takenAt: -1, id: '' }; last;) {
+    const rows: { takenAt: number; id: string }[] = await sql.all(query, [
+      profileId,
+      missionId,
+      last.takenAt,
+      last.id,
+    ]);
+    await take(parseRows('photo', tabledSchema, rows));
+    last = rows[PAGE_ROWS - 1];
+  }
 }

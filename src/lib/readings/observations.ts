@@ -2,9 +2,9 @@
 import { type PhotoMark, photoMarks, type PhotoSubject } from '../capture/photoMarks';
 import { createCaptureFinder } from '../db/captures';
 import type { SqlReader } from '../db/database';
-import { listEarlierReadings, listReadings } from '../db/readings';
+import { listEarlierReadings } from '../db/readings';
 import type { Capture, Scale } from '../model/capture';
-import type { CapturedImage } from '../model/photo';
+import type { CapturedImage, PhotoReview } from '../model/photo';
 import {
   type Alert,
   ALERT_LABELS,
@@ -16,12 +16,12 @@ import {
 } from '../model/reading';
 
 /** Enough for a sparkline. */
-const EARLIER_COUNT = 11;
+export const EARLIER_COUNT = 11;
 
 export const VERDICT_WORDS = { ok: 'OK', flagged: 'Flagged', retake: 'To retake' } as const;
 
-export interface Observation {
-  photo: CapturedImage;
+export interface Observation<Photo extends PhotoReview = CapturedImage> {
+  photo: Photo;
   /** As it is now, so that limits set today hold for last night too. */
   capture: Capture | null;
   /** Its capture's last readings before it, in any unit, oldest first. */
@@ -43,37 +43,6 @@ export async function observe(
   return observations;
 }
 
-/** The same for a long history, run by run. It reads each capture's readings once. */
-export function createHistoryObserver(
-  sql: SqlReader,
-): (photos: readonly CapturedImage[]) => Promise<Observation[]> {
-  const findCapture = createCaptureFinder(sql);
-  const histories = new Map<string, { readings: Reading[]; end: number }>();
-
-  async function earlierThan({ profileId, stepId, takenAt }: CapturedImage): Promise<Reading[]> {
-    if (stepId === null) return [];
-    const history = histories.get(stepId) ?? {
-      readings: await listReadings(sql, profileId, stepId),
-      end: 0,
-    };
-    histories.set(stepId, history);
-    const isEarlier = (index: number): boolean =>
-      (history.readings[index]?.takenAt ?? Infinity) < takenAt;
-    while (history.end > 0 && !isEarlier(history.end - 1)) history.end--;
-    while (isEarlier(history.end)) history.end++;
-    return history.readings.slice(Math.max(0, history.end - EARLIER_COUNT), history.end);
-  }
-
-  return async (photos) => {
-    const observations: Observation[] = [];
-    for (const photo of photos) {
-      const [capture, earlier] = [await findCapture(photo), await earlierThan(photo)];
-      observations.push({ photo, capture, earlier });
-    }
-    return observations;
-  };
-}
-
 /** For a reading that was entered in this unit. The capture's limits hold in its own unit alone. */
 export function scaleOf(capture: Scale | null, unit: string): Scale {
   if (!capture || !isInUnit({ unit }, capture)) return { unit, low: null, high: null };
@@ -92,7 +61,7 @@ export interface Assessment {
   alert: Alert | null;
 }
 
-export function assess({ photo, capture, earlier }: Observation): Assessment {
+export function assess({ photo, capture, earlier }: Observation<PhotoReview>): Assessment {
   const { reading, readingUnit } = photo;
   const scale = scaleOf(capture, reading === null ? '' : readingUnit);
   const before = earlier.filter((each) => isInUnit(each, scale));

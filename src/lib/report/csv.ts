@@ -2,7 +2,7 @@
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
 
-import type { CapturedImage } from '../model/photo';
+import type { PhotoReview } from '../model/photo';
 import { assess, type Observation, VERDICT_WORDS } from '../readings/observations';
 
 export type Cells = Record<string, string | number | null | undefined>;
@@ -27,7 +27,7 @@ export function timeCell(at: number | null | undefined): string | null {
   return typeof at === 'number' ? dayjs(at).format('YYYY-MM-DD HH:mm:ss') : null;
 }
 
-export function readingCells(observation: Observation | undefined): Cells {
+export function readingCells(observation: Observation<PhotoReview> | undefined): Cells {
   const { scale, change, alert } = (observation && assess(observation)) ?? {};
   return {
     Reading: observation?.photo.reading,
@@ -39,6 +39,6 @@ export function readingCells(observation: Observation | undefined): Cells {
   };
 }
 
-export function reviewCells(photo: CapturedImage | undefined): Cells {
+export function reviewCells(photo: PhotoReview | undefined): Cells {
   return { Review: photo?.verdict && VERDICT_WORDS[photo.verdict], Note: photo?.note };
 }

@@ -6,22 +6,26 @@ import { fileStamp } from './photoWords';
 import { type OutgoingFile, safeFileName } from '../base/files';
 import type { OnProgress } from '../base/time/progress';
 import { photoMarks } from '../capture/photoMarks';
-import { listCountingPhotos } from '../db/readings';
+import { createCaptureFinder } from '../db/captures';
+import { readMissionPhotos, type TabledPhoto } from '../db/readings';
 import { listRuns } from '../db/runs';
 import type { Storage } from '../db/storage';
+import type { Reading } from '../model/reading';
 import { type RunSummary, SCOPE_WORDS } from '../model/runSummary';
-import { createHistoryObserver, type Observation } from '../readings/observations';
+import { EARLIER_COUNT, type Observation } from '../readings/observations';
 
 /** As SQLite takes it. */
 const NO_LIMIT = -1;
 
+type TabledRun = Pick<RunSummary, 'scope'> & { time: string | null };
+
 /** Under its present name, so that one filter finds all of a gauge that was renamed. */
-function cellsOf(run?: RunSummary, observation?: Observation): Cells {
+function cellsOf(run?: TabledRun, observation?: Observation<TabledPhoto>): Cells {
   const { photo, capture } = observation ?? {};
   const { waypoint, stepLabel } = capture ?? photo ?? {};
-  const marks = photo ? photoMarks(photo, capture?.waypoint) : [];
+  const marks = photo ? photoMarks({ ...photo, kind: 'step' }, capture?.waypoint) : [];
   return {
-    Run: timeCell(run?.startedAt),
+    Run: run?.time,
     Lap: photo?.lap,
     Number: waypoint?.number,
     Waypoint: waypoint?.label,
@@ -38,25 +42,42 @@ interface MissionTable extends OutgoingFile {
   writeTo(append: (bytes: Uint8Array) => Promise<void>, onProgress?: OnProgress): Promise<void>;
 }
 
-/** It holds the readings in memory, and one run's photos at a time. */
+/** It holds a page of photos at a time. */
 export async function missionTable(
   { db, clock }: Storage,
   missionId: string,
 ): Promise<MissionTable> {
-  const runs = (await listRuns(db, { missionId }, NO_LIMIT)).reverse();
-  const name = runs.at(-1)?.missionName;
-  if (name === undefined) throw new Error('This mission has no runs yet.');
+  const runs = await listRuns(db, { missionId }, NO_LIMIT);
+  const [newest] = runs;
+  if (!newest) throw new Error('This mission has no runs yet.');
   return {
-    name: `${safeFileName(name)} readings ${fileStamp(clock.now())}.csv`,
+    name: `${safeFileName(newest.missionName)} readings ${fileStamp(clock.now())}.csv`,
     mimeType: 'text/csv',
     async writeTo(append, onProgress) {
       await append(strToU8(csvHeading(cellsOf())));
-      const observe = createHistoryObserver(db);
-      for (const [doneCount, run] of runs.entries()) {
-        await onProgress?.(doneCount / runs.length);
-        const observations = await observe(await listCountingPhotos(db, run.id));
-        await append(strToU8(csvRows(observations.map((each) => cellsOf(run, each)))));
-      }
+      const runsById = new Map<string | null, TabledRun>(
+        runs.map(({ id, scope, startedAt }) => [id, { scope, time: timeCell(startedAt) }]),
+      );
+      const findCapture = createCaptureFinder(db);
+      const histories = new Map<string | null, Reading[]>();
+      const begunRunIds = new Set<string | null>();
+      await readMissionPhotos(db, { profileId: newest.profileId, missionId }, async (photos) => {
+        await onProgress?.(begunRunIds.size / runs.length);
+        const rows: Cells[] = [];
+        for (const photo of photos) {
+          const { id: photoId, runId, stepId, takenAt, reading: value, readingUnit: unit } = photo;
+          const capture = await findCapture({ missionId, runId, stepId });
+          const earlier = histories.get(stepId) ?? [];
+          rows.push(cellsOf(runsById.get(runId), { photo, capture, earlier }));
+          begunRunIds.add(runId);
+          if (value !== null)
+            histories.set(
+              stepId,
+              [...earlier, { photoId, takenAt, value, unit }].slice(-EARLIER_COUNT),
+            );
+        }
+        await append(strToU8(csvRows(rows)));
+      });
     },
   };
 }

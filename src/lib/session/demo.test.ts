@@ -172,3 +172,19 @@ it('names a run that is to be deleted, with its readings and flags', async () =>
     ],
   });
 });
+
+it("has each photo of a long history once in the mission's CSV, with its change", async () => {
+  const { db, boiler, table } = await demo();
+  const before = await table();
+  await db.write(['photos'], async (sql) => {
+    for (let lap = 2; lap <= 900; lap++) {
+      const takenAt = boiler.takenAt + lap;
+      await putPhoto(sql, { ...boiler, id: `lap-${lap}`, lap, takenAt, reading: lap });
+    }
+  });
+  const added = (await table()).filter(({ Lap }) => Number(Lap) > 2);
+  expect(await table()).toHaveLength(before.length + 899);
+  expect(added.map(({ Reading, Change }) => [Reading, Change])).toEqual(
+    Array.from({ length: 898 }, (_, index) => [String(index + 3), '1']),
+  );
+});
