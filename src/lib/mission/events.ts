@@ -25,7 +25,8 @@ export type ResumeChoice = 'return' | 'stay' | 'takeOver';
 /** What to do about a command whose outcome is unknown. Skipping it is the third way. */
 export type DoubtChoice = 'retry' | 'markDone';
 
-export type AbortCause = 'abortedByOperator' | 'stop' | 'remoteStop' | 'nobodyToAsk' | 'killed';
+export type AbortCause =
+  'abortedByOperator' | 'stop' | 'remoteStop' | 'nobodyToAsk' | 'killed' | 'endLost';
 
 export type RunFact =
   /** `deleted` names what a redo leaves out. */

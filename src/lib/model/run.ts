@@ -67,6 +67,7 @@ export const reasonCodeSchema = z.enum([
   'nobodyToAsk',
   'notStarted',
   'killed',
+  'endLost',
   'damaged',
   'imported',
 ]);

@@ -5,6 +5,7 @@ import { aMission, aStep, aWaypoint } from '@test/support/builders';
 import { type Ask, NO_ROUTE, SUCCEEDED } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 
+import { findRunSummary } from '../../db/runs';
 import type { MissionStep } from '../../model/mission';
 import type { Outcome } from '../../robot/outcome';
 import { attentionFor } from '../progress/attention';
@@ -74,4 +75,21 @@ test('a photo that cannot be stored holds the run, and is taken after Resume', a
     0,
   ]);
   expect(scene.stepStates[0]).toBe('succeeded');
+});
+
+test('a run that is stopped with no room even in its reserve does not come back paused', async () => {
+  const scene = await ScriptedRun.started([aWaypoint('A', 1), aWaypoint('B', 2)]);
+  const { id } = scene.run.plan;
+  await scene.answer(SUCCEEDED);
+  scene.isDiskFull = true;
+  await scene.act(() => scene.script.takeOver('stop'));
+  await scene.restart();
+  expect(scene.state.status).toBe('aborted');
+  scene.isDiskFull = false;
+  await scene.clock.advance(3000);
+  expect(await findRunSummary(scene.storage.db, id)).toMatchObject({
+    status: 'aborted',
+    endCode: 'endLost',
+    waypointsReached: 1,
+  });
 });

@@ -109,6 +109,7 @@ export function createRunner(parts: RunnerParts): Runner {
     const prepared = opening && (await prepare(opening));
     if (!opening || !prepared || isClosed) return;
     begin(opening, prepared, { type: 'restarted', closedAt: opening.since.at });
+    if (opening.hasEnded) dispatch({ type: 'aborted', cause: 'endLost' });
     for (const fact of takeovers.values()) dispatch(fact);
   }
 

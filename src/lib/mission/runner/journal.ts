@@ -13,6 +13,13 @@ import { isUnfinished, type Run } from '../state';
 /** Room held while a run goes, and given up for its end: else a full disk would forget a Stop. */
 const RESERVE_BYTES = 256 * 1024;
 
+const RESERVE_NAME = 'run-reserve';
+
+/** Removing a file needs no room, so a reserve that has gone tells of an end that found none. */
+export async function hasReserve({ files }: Storage, profileId: string): Promise<boolean> {
+  return (await files.list(`profiles/${profileId}`)).includes(RESERVE_NAME);
+}
+
 /** Stores one pass of a run. What could not be stored goes out with the next write. */
 export interface Journal {
   add(run: Run, log: RunLog): void;
@@ -22,17 +29,19 @@ export interface Journal {
 }
 
 export function createJournal({ db, files }: Storage, clock: RunClock, initial: Run): Journal {
-  const reservePath = `profiles/${initial.plan.profileId}/run-reserve`;
+  const reservePath = `profiles/${initial.plan.profileId}/${RESERVE_NAME}`;
   const enqueue = createSerialQueue();
   const logs: RunLog[] = [];
   const trail: (Point & { lap: number })[] = [];
   let run = initial;
   let isPlanStored = false;
+  let heldReserve = false;
 
   // Noise, since a browser compresses what it stores.
   const reserve = new Uint32Array(RESERVE_BYTES / 4).map(() => Math.random() * 2 ** 32);
   let reserving: Promise<void> | null = files
     .write(reservePath, new Uint8Array(reserve.buffer))
+    .then(() => void (heldReserve = true))
     .catch((error: unknown) => logError('storage', 'hold room for the end of the run', error));
 
   function backlog(): RunChange {
@@ -40,7 +49,7 @@ export function createJournal({ db, files }: Storage, clock: RunClock, initial: 
     return {
       summary: summaryOf(run),
       plan: isPlanStored ? null : run.plan,
-      checkpoint: isUnfinished(run.state.status) ? checkpoint : null,
+      checkpoint: isUnfinished(run.state.status) ? { ...checkpoint, heldReserve } : null,
       results: logs.flatMap(({ results }) => results),
       timeline: logs.flatMap(({ timeline }) => timeline),
       times: logs.flatMap(({ times }) => times),

@@ -1,4 +1,7 @@
 /* The three ways in which a runner comes by a run: new, redone, or found unfinished. */
+import { z } from 'zod';
+
+import { hasReserve } from './journal';
 import type { Point } from '../../base/geometry/pose';
 import {
   findCheckpoint,
@@ -19,6 +22,8 @@ export interface Opening extends Run {
   /** The run's clock goes on from here. */
   since: LastSeen;
   trail: readonly Point[];
+  /** It was found unfinished only because its end could not be stored. */
+  hasEnded?: boolean;
 }
 
 export function openNewRun(storage: Storage, profileId: string, request: RunRequest): Opening {
@@ -71,15 +76,18 @@ export async function openRedo(
   return { plan, state, since: { at, wallAt }, trail: await readTrail(db, runId, lap) };
 }
 
+const storedCheckpointSchema = checkpointSchema.extend({ heldReserve: z.boolean().default(false) });
+
 /** One that is too damaged to go on is ended, so that it can be looked at and deleted. */
 export async function openUnfinishedRun(
-  { db }: Storage,
+  storage: Storage,
   profileId: string,
 ): Promise<Opening | null> {
+  const { db } = storage;
   const summary = await findUnfinishedRun(db, profileId);
   if (!summary) return null;
   const plan = await findRunPlan(db, summary.id);
-  const checkpoint = await findCheckpoint(db, summary.id, checkpointSchema);
+  const checkpoint = await findCheckpoint(db, summary.id, storedCheckpointSchema);
   const lap = checkpoint?.state.lap ?? 1;
   const [passes = []] = plan ? await readPasses(db, plan, { first: lap, last: lap }) : [];
   const results = passes.pop();
@@ -89,8 +97,10 @@ export async function openUnfinishedRun(
     await db.write(['runs'], (sql) => putRunSummary(sql, { ...summary, ...ending }));
     return null;
   }
-  const { state, ...since } = checkpoint;
+  const { state: stored, ...since } = checkpoint;
+  const { heldReserve, ...state } = stored;
+  const hasEnded = heldReserve && !(await hasReserve(storage, profileId));
   const earlierResults = passes.reduce<LapResults | null>(joinPasses, null);
   const trail = await readTrail(db, plan.id, lap);
-  return { plan, state: { ...state, results, earlierResults }, since, trail };
+  return { plan, state: { ...state, results, earlierResults }, since, trail, hasEnded };
 }
