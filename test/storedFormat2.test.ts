@@ -1,0 +1,83 @@
+/* The fixtures were written by the second release, and never change. */
+import { readFileSync } from 'node:fs';
+
+import { expect, test } from 'vitest';
+
+import { readBackup } from '@/lib/backup/backupFormat';
+import { carryOutImport, planImport } from '@/lib/backup/importArchive';
+import { listBookmarks } from '@/lib/db/bookmarks';
+import type { Database } from '@/lib/db/database';
+import { listMaps } from '@/lib/db/maps';
+import { listMissions } from '@/lib/db/missions';
+import { openDatabase } from '@/lib/db/openDatabase';
+import { listRunPhotos } from '@/lib/db/photos';
+import { readRun, readTrail } from '@/lib/db/runRecords';
+import { findUnfinishedRun, listRuns } from '@/lib/db/runs';
+import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
+import { statusWords } from '@/lib/model/runSummary';
+import { picked } from '@test/support/exports';
+import { SQL, testStorage } from '@test/support/storage';
+
+const fixture = (name: string) => readFileSync(`test/fixtures/${name}`);
+
+const BOOKMARKS = [{ label: 'Dock', home: { dock: 'none' } }];
+const MISSIONS = [
+  {
+    steps: [
+      { type: 'waypoint', label: 'Pompe n°3 / 泵', facesSubject: true },
+      { type: 'capture', label: 'Front dial', unit: 'bar', low: 3, high: 7 },
+      { type: 'service', onFailure: 'skip' },
+      { type: 'wait', durationSec: 5 },
+    ],
+  },
+];
+
+async function expectWhole(db: Database) {
+  expect(await listBookmarks(db, 'profile')).toMatchObject(BOOKMARKS);
+  expect(await listMissions(db, 'profile')).toMatchObject(MISSIONS);
+  expect(await listMaps(db, 'profile')).toMatchObject([{ name: 'Hall' }]);
+  const { id } = (await listRuns(db, { profileId: 'profile' }, 2)).at(-1)!;
+  const run = (await readRun(db, id))!;
+  expect(statusWords(run.summary)).toBe('Succeeded, 1 skipped');
+  expect(run.laps[0]!.map((result) => result?.state).join(' ')).toBe(
+    'succeeded succeeded skipped succeeded',
+  );
+  expect((await readTrail(db, id, 1)).flat().length).toBeGreaterThan(4);
+  const photos = await listRunPhotos(db, id);
+  expect(photos).toMatchObject([
+    {
+      stepLabel: 'Front dial',
+      reading: 7.4,
+      readingUnit: 'bar',
+      verdict: 'flagged',
+      note: 'Leaks',
+    },
+  ]);
+  return photos[0]!;
+}
+
+test('a database of version 2 opens whole, with its paused run', async () => {
+  const db = await openDatabase(sqlJsDriver(new SQL.Database(fixture('records-v2.db'))));
+  await expectWhole(db);
+  expect(await findUnfinishedRun(db, 'profile')).toMatchObject({ status: 'paused' });
+});
+
+test('a backup of version 2 imports whole', async () => {
+  const storage = await testStorage();
+  storage.sqlite.run('DELETE FROM profiles');
+  await carryOutImport(
+    storage,
+    await planImport(storage, picked(fixture('backup-v2.zip'))),
+    'keep',
+  );
+  const photo = await expectWhole(storage.db);
+  expect(await storage.files.read(photo.filePath)).toHaveLength(photo.byteCount);
+});
+
+test('an export of version 2 reads whole', () => {
+  expect(readBackup(fixture('backup-v2.robot.json'))).toMatchObject({
+    profile: { name: 'Lab bot' },
+    bookmarks: BOOKMARKS,
+    missions: MISSIONS,
+  });
+});
