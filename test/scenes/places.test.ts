@@ -1,15 +1,17 @@
 import { expect, test } from 'vitest';
 
+import { duplicateProfile } from '@/lib/backup/backupStore';
 import { type Pose2D, shifted } from '@/lib/base/geometry/pose';
 import { listBookmarks, saveBookmark } from '@/lib/db/bookmarks';
 import { listMaps } from '@/lib/db/maps';
-import { findMission, writeDraft } from '@/lib/db/missions';
+import { findMission, listMissions, writeDraft } from '@/lib/db/missions';
 import { damagedRecords } from '@/lib/db/parseStored';
 import { findPhoto, putPhoto } from '@/lib/db/photos';
 import { listProfiles, saveProfile } from '@/lib/db/profiles';
 import type { Grid } from '@/lib/map/grid';
 import { matchLandmarks } from '@/lib/map/landmarks';
 import { listDrafts } from '@/lib/mission/editing/draftKeeper';
+import { copyMission } from '@/lib/mission/editing/missionStore';
 import { backupOf, checkImport } from '@/lib/session/backups';
 import { checkDeleteDamaged } from '@/lib/session/damaged';
 import { deleteProfile } from '@/lib/session/deleteProfile';
@@ -127,6 +129,25 @@ test.each(['as it drives', 'while it is paused', 'while the app is closed'])(
     await resume();
     expect(state().status).toBe('running');
     expect(rig.simulator.pose()).not.toEqual(before);
+  },
+);
+
+test.each(['a duplicate', 'a robot that got a copy of the mission'])(
+  'places know their map on %s',
+  async (kind) => {
+    const rig = await placesRig();
+    const { storage, profile } = rig.session();
+    let other = { ...profile, id: 'other', name: 'Other' };
+    if (kind === 'a duplicate') other = await duplicateProfile(storage, profile);
+    else {
+      await saveProfile(storage.db, other);
+      await copyMission(storage, (await listMissions(storage.db, profile.id))[0]!.id, other.id);
+    }
+    await rig.showMap(REMAPPED);
+    await rig.clock.advanceThrough(rig.sessions.switchTo(other));
+    await rig.untilConnected();
+    await rig.clock.advance(3000);
+    expect([rig.session().profile.id, rig.strayLabels()]).toEqual([other.id, ['Dock', 'Pump']]);
   },
 );
 

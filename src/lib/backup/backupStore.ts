@@ -7,6 +7,7 @@ import { type IncomingFile, type OutgoingFile, safeFileName, wholeFile } from '.
 import { listBookmarks, putBookmark, putHome, relinkWaypoints } from '../db/bookmarks';
 import { IN_LIST, type SqlReader, type SqlWriter } from '../db/database';
 import { listMissions, putMission } from '../db/missions';
+import { copyPlaceMaps } from '../db/places';
 import { listProfiles, putProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import { copyName } from '../model/freeName';
@@ -112,7 +113,9 @@ export function addProfileFrom(
     const added = (await hasTakenId(sql, own)) ? withIds(own, newId(), newId) : own;
     const names = (await listProfiles(sql)).map((other) => other.name);
     const profile = { ...backup.profile, name: copyName(backup.profile.name, names) };
-    return putBackup(sql, { ...added, profile }, clock.now());
+    const stored = await putBackup(sql, { ...added, profile }, clock.now());
+    await copyPlaceMaps(sql, own.profileId, stored.id);
+    return stored;
   });
 }
 

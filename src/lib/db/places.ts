@@ -6,7 +6,7 @@ import type { Database, SqlReader, SqlWriter } from './database';
 import { jsonColumn } from './parseStored';
 import { type Pose2D, shifted } from '../base/geometry/pose';
 import { measuredPoseSchema } from '../model/fields';
-import { type Place, type PlaceMap, placeMapsSchema } from '../model/placeMaps';
+import { type Place, type PlaceMap, placeMapsSchema, poseKey } from '../model/placeMaps';
 
 const mapsColumn = jsonColumn<PlaceMap[]>(placeMapsSchema).catch([]);
 const placeSchema = z.object({ label: z.string(), pose: jsonColumn(measuredPoseSchema) });
@@ -47,6 +47,19 @@ export function joinPlaceMaps(here: PlaceMap[], incomingColumn: unknown): PlaceM
     byWalls.set(key, { walls, poseKeys: [...new Set([...known, ...poseKeys])] });
   }
   return [...byWalls.values()];
+}
+
+/** Places that were copied to another robot stay those of the map that they were made on. */
+export async function copyPlaceMaps(sql: SqlWriter, fromId: string, toId: string): Promise<void> {
+  const held = new Set((await listPlaces(sql, toId)).map(({ pose }) => poseKey(pose)));
+  const copied = (await readPlaceMaps(sql, fromId))
+    .map(({ walls, poseKeys }) => ({ walls, poseKeys: poseKeys.filter((key) => held.has(key)) }))
+    .filter(({ poseKeys }) => poseKeys.length > 0);
+  await putPlaceMaps(
+    sql,
+    toId,
+    joinPlaceMaps(await readPlaceMaps(sql, toId), JSON.stringify(copied)),
+  );
 }
 
 /** Bookmarks come first. Read without the rest of the steps, since every edit of a draft asks. */

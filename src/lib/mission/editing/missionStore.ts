@@ -2,6 +2,7 @@ import { type Edits, followBookmarks, isEqual, mergeStored } from './missionDraf
 import { copiesOf } from './stepList';
 import { listBookmarks, putBookmark } from '../../db/bookmarks';
 import { findMission, listMissionSummaries, type MissionKey, putMission } from '../../db/missions';
+import { copyPlaceMaps } from '../../db/places';
 import type { Storage } from '../../db/storage';
 import { copyName, freeName, freeNameAmong } from '../../model/freeName';
 import { type Mission, missionContentSchema } from '../../model/mission';
@@ -70,6 +71,7 @@ export function copyMission(storage: Storage, id: string, profileId: string): Pr
       updatedAt: clock.now(),
     };
     await putMission(sql, copy);
+    await copyPlaceMaps(sql, mission.profileId, profileId);
     return copy;
   });
 }
