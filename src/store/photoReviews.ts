@@ -15,6 +15,7 @@ const keeper = createReviewKeeper(
 );
 
 export const changeReview = keeper.change;
+export const forgetSavedReviews = keeper.forgetSaved;
 
 type Drafts = Readonly<Record<string, ReviewDraft>>;
 

@@ -63,6 +63,8 @@ test("the demo's backup reaches the share sheet, and is read back in parts", asy
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
   await press('import-profile');
   await until(() => screen.getByText(/^Added .+ runs and \d+ photos$/));
+  await until(() => expect(row()).not.toBeNull());
+  expect(screen.queryByTestId('toast')).not.toBeNull();
   // It would lie over the menu's last items.
   await openMenu();
   expect(screen.queryByTestId('toast')).toBeNull();

@@ -4,6 +4,7 @@ import { countOf, errorWords } from '@/lib/base/text';
 import type { RobotProfile } from '@/lib/model/profile';
 import { addedWords, backupOf, checkImport } from '@/lib/session/backups';
 import { showOverlay } from '@/store/overlays';
+import { forgetSavedReviews } from '@/store/photoReviews';
 import { sessions } from '@/store/session';
 import { storage } from '@/store/stored';
 import { attempt, showToast } from '@/store/toasts';
@@ -96,6 +97,7 @@ export function importRobot(): Promise<void> {
     const text = await withProgress('Importing the backup', (onProgress) =>
       proceed(differences, onProgress),
     );
+    forgetSavedReviews();
     showToast({ text, tone: 'success' });
   });
 }

@@ -15,7 +15,7 @@ function keeperOnSlowDisk() {
     (error) => failures.push(error),
   );
   const type = (id: string, note: string) => keeper.change(id, { verdict: null, note });
-  return { disk, failures, type, drafts: () => keeper.drafts.getState() };
+  return { disk, failures, type, keeper, drafts: () => keeper.drafts.getState() };
 }
 const untilIdle = () => new Promise(setImmediate);
 
@@ -41,4 +41,15 @@ it('keeps a note that could not be stored, says so, and stores it with the next 
   await untilIdle();
   expect(disk.notes).toEqual({ pump: '4.2 bar', valve: 'Shut' });
   expect(drafts().pump?.isUnsaved).toBe(false);
+});
+
+it('lets an imported review show through, and keeps one that exists only here', async () => {
+  const { disk, type, keeper, drafts } = keeperOnSlowDisk();
+  type('pump', 'Stored');
+  await untilIdle();
+  disk.isFull = true;
+  type('valve', 'Not stored');
+  await untilIdle();
+  keeper.forgetSaved();
+  expect(Object.keys(drafts())).toEqual(['valve']);
 });

@@ -10,6 +10,8 @@ export interface ReviewKeeper {
   /** By photo id: each review as it was last typed, which can be ahead of the stored one. */
   drafts: Live<Readonly<Record<string, ReviewDraft>>>;
   change(photoId: string, review: PhotoReview): void;
+  /** For when stored reviews have been changed from elsewhere, which the drafts would hide. */
+  forgetSaved(): void;
 }
 
 /**
@@ -57,6 +59,12 @@ export function createReviewKeeper(
         if (isUnsaved) owedIds.add(id);
       }
       if (!isWriting) void writeOwed();
+    },
+    forgetSaved() {
+      const all = Object.entries(drafts.getState());
+      drafts.set(
+        Object.fromEntries(all.filter(([id, { isUnsaved }]) => isUnsaved || owedIds.has(id))),
+      );
     },
   };
 }
