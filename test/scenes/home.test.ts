@@ -6,10 +6,13 @@ import { listBookmarks } from '@/lib/db/bookmarks';
 import { readRun } from '@/lib/db/runRecords';
 import { liveHomeSteps, storedHomeSteps } from '@/lib/mission/history/homeSteps';
 import { endWords } from '@/lib/mission/history/stepWords';
+import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
+import { runPage } from '@/lib/report/page';
 import { setHome } from '@/lib/session/home';
 import { readRedo } from '@/lib/session/runAgain';
 import { checkRun } from '@/lib/session/startRun';
 import { aBookmark, aPose, aStep, aWaypoint } from '@test/support/builders';
+import { bytesOf, readPage } from '@test/support/exports';
 import { homeRig, MINUTE_MS } from '@test/support/homeRig';
 import { agree } from '@test/support/sessionRig';
 
@@ -55,6 +58,31 @@ describe('Home', () => {
       'Go home and dock succeeded 4',
     ]);
   });
+
+  test('the report lists its legs, and how each ended', async () => {
+    const rig = await homeRig(round(), { dock: 'nav2' });
+    await rig.start();
+    await rig.clock.advanceUntil(() => rig.sent().includes(DOCK), 5 * MINUTE_MS);
+    rig.motion().stop();
+    await rig.clock.advance(1000);
+    const page = readPage(await bytesOf(await runPage(rig.session().storage, rig.run().plan.id)));
+    expect(page.texts('#home th')).toEqual(['Leave the dock', 'Go home and dock']);
+    expect(page.texts('#home p')).toEqual(['Succeeded', expect.stringMatching(/^Skipped: .*Stop/)]);
+  });
+
+  test.each(['none', 'nav2', 'turtlebot4'] as const)(
+    'with the dock %s, the first finish time takes in the way home',
+    async (dock) => {
+      const rig = await homeRig([aWaypoint('A', 3), aWaypoint('B', 5)], { dock, speedMps: 0.1 });
+      const { runner, routes } = rig.session();
+      await rig.start();
+      const outlook = outlookOf(rig.run(), routes.travel.getState());
+      const { leftMs } = forecast(rig.run(), outlook, null, runner.now());
+      await rig.untilEnd();
+      const tookMs = rig.state().endedAt! - rig.run().plan.startedAt;
+      expect(Math.abs(leftMs / tookMs - 1)).toBeLessThan(0.2);
+    },
+  );
 
   test('a mission can opt out, and a test of one step stays where it ends', async () => {
     const optedOut = await homeRig(round(), { dock: 'nav2', mission: { usesHome: false } });

@@ -54,6 +54,7 @@ describe('a schedule', () => {
       (rig) => rig.session().scheduler.disarm('mission'),
     ],
     ['The app was closed or asleep', (rig) => rig.restart(1000)],
+    ['The app was asleep, or its clock jumped.', (rig) => rig.clock.jump(180 * MINUTE_MS)],
     [
       'The robot was not connected.',
       ({ simulator }) => (simulator.refuseDials(), simulator.dropSockets()),
@@ -90,6 +91,24 @@ describe('a schedule', () => {
     await rig.arm();
     await rig.clock.advanceUntil(() => rig.sent().length > 0, 2 * MINUTE_MS);
     expect(rig.sent()).toEqual([3]);
+  });
+
+  test('a cart that is in the way at the start does not cost the round', async () => {
+    const rig = await homeRig([aWaypoint('A', -2), aWaypoint('B', 3)]);
+    await rig.arm();
+    const takeAway = rig.simulator.block(aPose(3, 0));
+    await rig.clock.advanceUntil(() => rig.sent().length > 0, 2 * MINUTE_MS);
+    takeAway();
+    await rig.untilEnd();
+    expect([rig.sent(), rig.state().status]).toEqual([[-2, 3], 'succeeded']);
+  });
+
+  test('Stop while it is being checked leaves it off', async () => {
+    const rig = await homeRig(round());
+    const arming = rig.arm();
+    rig.motion().stop();
+    await expect(arming).rejects.toThrow('Stop was pressed');
+    expect(rig.nextAt()).toBeNull();
   });
 
   test('starts that fell while the app was closed, or that the clock jumped, are never made up', async () => {

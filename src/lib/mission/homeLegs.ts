@@ -26,6 +26,12 @@ export function legsHome({ dock }: Home): number[] {
   return dock === 'nav2' ? [HOME_LEGS.dock] : [HOME_LEGS.drive, HOME_LEGS.dock];
 }
 
+/** For lengths and times: the drive is a leg of its own, also where Nav2's docking does it. */
+export function wayHome(home: Home): HomeLeg[] {
+  const legs = home.dock === 'none' ? [HOME_LEGS.drive] : [HOME_LEGS.drive, HOME_LEGS.dock];
+  return legs.map((leg) => homeLegAt(home, leg));
+}
+
 export function dockSignOf(home: Home | null, pose: Pose2D | null, isCharging: boolean): DockSign {
   if (!home || home.dock === 'none') return 'off';
   if (pose && distanceM(pose, home.pose) > BY_THE_DOCK_M) return 'off';

@@ -68,6 +68,18 @@ function laps(entries: readonly ReportEntry[], showsLap: boolean): Markup {
   );
 }
 
+function homeLegs(report: RunReport, showsLap: boolean): Markup {
+  const rows = report.homeLegs.map(
+    ({ lap, title, endedAt, outcome }) => markup`<tr>
+      <th scope="row"><bdi>${title}</bdi>${showsLap && markup` <span class="quiet">· lap ${lap}</span>`}</th>
+      <td>${endedAt !== null && formatDateTime(endedAt)}</td>
+      <td>${outcome.map((words) => markup`<p>${words}</p>`)}</td>
+    </tr>`,
+  );
+  if (rows.length === 0) return [];
+  return markup`<section id="home"><h2>Home</h2><table>${rows}</table></section>`;
+}
+
 function strays(entries: readonly ReportEntry[], showsLap: boolean): Markup {
   const cards = entries.flatMap((entry) => strayCards(entry, showsLap));
   if (cards.length === 0) return [];
@@ -94,6 +106,7 @@ export function layOutPage(report: RunReport, isReduced: boolean): Markup {
   ${readingsTable(entries, showsLap)}
   ${attention(entries, showsLap)}
   ${laps(entries, showsLap)}
+  ${homeLegs(report, showsLap)}
   ${strays(entries, showsLap)}
 </body></html>
 `;

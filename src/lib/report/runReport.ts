@@ -5,6 +5,7 @@ import type { SqlReader } from '../db/database';
 import { listRunPhotos } from '../db/photos';
 import { findProfile } from '../db/profiles';
 import { readRun, type RunRecord } from '../db/runRecords';
+import { storedHomeSteps } from '../mission/history/homeSteps';
 import {
   endedOffTarget,
   endWords,
@@ -44,12 +45,22 @@ export interface ReportEntry {
   strays: Observation[];
 }
 
+/** Leaving the dock, or going Home. */
+export interface ReportHomeLeg {
+  lap: number;
+  title: string;
+  endedAt: number | null;
+  /** How it ended and why, in words. */
+  outcome: string[];
+}
+
 export interface RunReport {
   heading: RunSummary;
   robotName: string;
   /** Why the run failed or was aborted. */
   endMessage: string;
   entries: ReportEntry[];
+  homeLegs: ReportHomeLeg[];
   /** Of all its laps. */
   review: Review;
 }
@@ -80,6 +91,9 @@ function stepProblem(
   return photos.some(({ id }) => id === result.photoId) ? null : 'Its photo has been deleted';
 }
 
+const loggedWords = ({ warnings }: StepInLap['result']): string[] =>
+  warnings.map((warning) => `Logged by ${warning}`);
+
 function entryOf(visit: Visit, observations: readonly Observation[], isOver: boolean): ReportEntry {
   const photos = observations.map(({ photo }) => photo);
   const { lap, waypoint, number, result, verdict, steps } = visit;
@@ -90,10 +104,7 @@ function entryOf(visit: Visit, observations: readonly Observation[], isOver: boo
     outcome: !result ? 'none' : verdict === 'notTried' && !isOver ? 'ahead' : verdict,
     endedAt: result?.endedAt ?? null,
     problems: steps.flatMap((step) =>
-      [
-        stepProblem(step, visit, photos, isOver) ?? [],
-        step.result.warnings.map((warning) => `Logged by ${warning}`),
-      ].flat(),
+      [stepProblem(step, visit, photos, isOver) ?? [], loggedWords(step.result)].flat(),
     ),
     photos: observations.filter(({ photo }) => !isStray(photo)),
     strays: observations.filter(({ photo }) => isStray(photo)),
@@ -128,6 +139,23 @@ function entriesOf(
     });
 }
 
+function homeLegsOf(record: RunRecord): ReportHomeLeg[] {
+  const laps = record.timeline.flatMap((entry) =>
+    entry.kind === 'attempt' && entry.beforeIndex !== undefined ? entry.lap : [],
+  );
+  return [...new Set(laps)].flatMap((lap) =>
+    storedHomeSteps(record, lap).map(({ step, result }) => ({
+      lap,
+      title: stepTitle(step),
+      endedAt: result.endedAt,
+      outcome: [
+        [STEP_STATE_WORDS[result.state], resultWords(step, result)].filter(Boolean).join(': '),
+        ...loggedWords(result),
+      ],
+    })),
+  );
+}
+
 export async function readRunReport(sql: SqlReader, runId: string): Promise<RunReport> {
   const record = await readRun(sql, runId);
   if (!record) throw new Error('This run has been deleted.');
@@ -138,6 +166,7 @@ export async function readRunReport(sql: SqlReader, runId: string): Promise<RunR
     robotName: profile?.name ?? '',
     endMessage: endWords(record.summary),
     entries: entriesOf(record, observations),
+    homeLegs: homeLegsOf(record),
     review: reviewOf(record, observations),
   };
 }

@@ -19,6 +19,8 @@ const entrySchema = z.object({
 
 export type ScheduleEntry = z.output<typeof entrySchema>;
 
+export type ArmedEntry = ScheduleEntry & { nextAt: number };
+
 export const scheduleKey = (profileId: string): string => `schedules ${profileId}`;
 
 export async function readSchedules(

@@ -1,7 +1,7 @@
 /* One start that has fallen due: it becomes a run, or a record of why it could not. */
 import type { CountdownEnd } from './countdown';
 import { homeFor } from './home';
-import type { ScheduleEntry } from './scheduleStore';
+import type { ArmedEntry } from './scheduleStore';
 import type { Session } from './session';
 import { unfinishedRun } from './startRun';
 import { obstacleTo, startUnattended } from './unattended';
@@ -11,6 +11,9 @@ import { updateRun } from '../db/runUpdates';
 import { summaryOf } from '../mission/history/totals';
 import { initialState } from '../mission/state';
 import type { RunPlan } from '../model/run';
+
+/** For a start that was begun late, its countdown and a slow preflight. */
+const STARTS_WITHIN_MS = 90_000;
 
 const CALLED_OFF: Record<Exclude<CountdownEnd, 'passed'>, string> = {
   canceled: 'It was canceled during the countdown.',
@@ -24,7 +27,7 @@ const CALLED_OFF: Record<Exclude<CountdownEnd, 'passed'>, string> = {
 /** Gives the reason where it did not start. */
 export async function tryScheduledStart(
   session: Session,
-  { missionId, accepted }: ScheduleEntry,
+  { missionId, accepted, nextAt }: ArmedEntry,
   signal: AbortSignal,
 ): Promise<string | null> {
   const mission = await findMission(session.storage.db, missionId);
@@ -36,7 +39,13 @@ export async function tryScheduledStart(
   if (obstacle) return obstacle;
   const end = await session.countdown.run(`${mission.name} starts`, signal);
   if (end !== 'passed') return CALLED_OFF[end];
-  const result = await startUnattended(session, { missionId, accepted, signal, hasScreen: true });
+  const result = await startUnattended(session, {
+    missionId,
+    accepted,
+    signal,
+    hasScreen: true,
+    latestAt: nextAt + STARTS_WITHIN_MS,
+  });
   return result.kind === 'refused' ? result.message : null;
 }
 

@@ -1,10 +1,15 @@
 /* Starts a robot's missions at their times, for as long as its session is open. */
-import { type Checked, ready } from './checked';
+import { type Checked, ready, refused } from './checked';
 import { COUNTDOWN_MS } from './countdown';
 import { homeFor } from './home';
 import { wholeRun } from './missions';
 import type { KeyValues } from './pendingMotion';
-import { readSchedules, type ScheduleEntry, scheduleWriter } from './scheduleStore';
+import {
+  type ArmedEntry,
+  readSchedules,
+  type ScheduleEntry,
+  scheduleWriter,
+} from './scheduleStore';
 import { recordMissedStart, tryScheduledStart } from './scheduledStart';
 import type { Session } from './session';
 import { logError, logEvent } from '../base/diagnostics';
@@ -12,6 +17,7 @@ import { createLive, type Live } from '../base/live';
 import { errorWords, formatDateTime } from '../base/text';
 import type { Unsubscribe } from '../base/time/clock';
 import { listMissionSummaries } from '../db/missions';
+import type { PreflightNotice } from '../mission/preflight/checks';
 import { runPreflight } from '../mission/preflight/preflight';
 import { type Schedule, startAfter, startOnceArmed } from '../model/schedule';
 
@@ -33,9 +39,7 @@ export interface Scheduler {
 }
 
 /** The armed one that starts first. */
-export function nextScheduled(
-  entries: readonly ScheduleEntry[],
-): (ScheduleEntry & { nextAt: number }) | null {
+export function nextScheduled(entries: readonly ScheduleEntry[]): ArmedEntry | null {
   const armed = entries.flatMap(({ nextAt, ...entry }) =>
     nextAt === null ? [] : { ...entry, nextAt },
   );
@@ -102,10 +106,7 @@ export function createScheduler(
   }
 
   /** The next time is stored first, so that no kill can make this start happen twice. */
-  async function attend(
-    entry: ScheduleEntry & { nextAt: number },
-    signal: AbortSignal,
-  ): Promise<void> {
+  async function attend(entry: ArmedEntry, signal: AbortSignal): Promise<void> {
     const { missionId, schedule, nextAt: dueAt } = entry;
     const missedUntil = clock.now() - LATEST_MS;
     await change(missionId, {
@@ -180,17 +181,26 @@ export function createScheduler(
   };
 }
 
+async function warningsOf(session: Session, missionId: string): Promise<PreflightNotice[]> {
+  const request = await wholeRun(session, missionId);
+  if (!request || session.robot.connection.status.getState() !== 'connected') return [];
+  const home = await homeFor(session, request.mission);
+  const notices = await runPreflight(session, { ...request, home });
+  return notices.filter(({ kind }) => kind === 'warning');
+}
+
 /** Its questions are the preflight's warnings. Once agreed to, they hold up no start. */
 export async function checkArm(
   session: Session,
   missionId: string,
   schedule: Schedule,
 ): Promise<Checked> {
-  const request = await wholeRun(session, missionId);
-  const home = request && (await homeFor(session, request.mission));
-  const isConnected = session.robot.connection.status.getState() === 'connected';
-  const notices = request && isConnected ? await runPreflight(session, { ...request, home }) : [];
-  const warnings = notices.filter(({ kind }) => kind === 'warning');
+  let wasStopped = false;
+  const stopListening = session.robot.motion.onTakeover(
+    (takeover) => (wasStopped ||= takeover === 'stop'),
+  );
+  const warnings = await warningsOf(session, missionId).finally(stopListening);
+  if (wasStopped) return refused('Stop was pressed, so the schedule was not set.');
   const questions = warnings.map(({ title, hint }) => ({
     title,
     message: `${hint} The schedule will start in spite of this.`,

@@ -112,12 +112,14 @@ export interface UnattendedStart {
   accepted: readonly string[];
   /** Someone may come by and tap Resume. */
   hasScreen?: boolean;
+  /** A device that slept on the way to the start must not make it on waking. */
+  latestAt?: number;
   signal?: AbortSignal;
 }
 
 export async function startUnattended(
   session: Session,
-  { missionId, accepted, hasScreen, signal }: UnattendedStart,
+  { missionId, accepted, hasScreen, latestAt = Infinity, signal }: UnattendedStart,
 ): Promise<StartResult> {
   let home: Home | null = null;
   const checked = await checkRun(session, async () => {
@@ -131,6 +133,7 @@ export async function startUnattended(
   );
   const reasons = [
     signal?.aborted && 'It was called off before it began.',
+    session.storage.clock.now() > latestAt && 'The app was asleep, or its clock jumped.',
     obstacleTo(session, home),
     ...news.map(({ title, hint }) => `“${title}”. ${hint}`),
   ].filter(Boolean);

@@ -117,7 +117,6 @@ function driverFindings({ mover }: PreflightFacts): Finding[] {
   return [mover === 'externalGoal' && { title: 'Someone else is driving', hint }];
 }
 
-/** A round that skips what it cannot reach is still worth starting, also with nobody to ask. */
 function routeNotice({ unreachable, grid }: PreflightFacts): PreflightNotice[] {
   const cutOff = unreachable.filter(({ pose }) => !grid || cellAt(grid, pose) === 'free');
   if (cutOff.length === 0) return [];

@@ -7,6 +7,7 @@ import { listRuns } from '../../db/runs';
 import type { Storage } from '../../db/storage';
 import type { StepOf } from '../../model/mission';
 import type { Robot } from '../../robot/robot';
+import { wayHome } from '../homeLegs';
 import { isLooping, type RunRequest, stepsAhead } from '../plan';
 import type { Runner } from '../runner/runner';
 
@@ -25,7 +26,10 @@ async function unreachableOf(
   request: RunRequest,
 ): Promise<StepOf<'waypoint'>[]> {
   const waypoints = stepsAhead(request).filter((step) => step.type === 'waypoint');
-  const route = { poses: waypoints.map(({ pose }) => pose), loop: isLooping(request) };
+  const loop = isLooping(request);
+  const homeward = request.home && !loop ? wayHome(request.home) : [];
+  const drives = [...waypoints, ...homeward].filter((step) => step.type === 'waypoint');
+  const route = { poses: drives.map(({ pose }) => pose), loop };
   const legs = await withDeadline(
     storage.clock,
     { timeoutMs: ROUTE_CHECK_MS, signals: [] },
@@ -55,7 +59,8 @@ export async function runPreflight(
   const usedPercents = isWhole ? await readUsedPercents(storage.db, request.missionId) : [];
   return preflightNotices({
     steps,
-    unreachable,
+    // A cart may be gone by the time the robot is there, and must not cost the whole night.
+    unreachable: request.isUnattended ? [] : unreachable,
     profile,
     catalog,
     isNavigationActive: navigatorState === 'unknown' ? null : navigatorState === 'active',

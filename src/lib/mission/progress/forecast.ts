@@ -4,7 +4,11 @@ import { type StepTimes, usualMs } from './stepTimes';
 import { checkedLeg, legGuess, type Travel } from './travel';
 import type { Point } from '../../base/geometry/pose';
 import type { MissionStep } from '../../model/mission';
+import { wayHome } from '../homeLegs';
+import { stepAt } from '../plan';
+import { goesHome } from '../rules/trips';
 import type { LiveRun } from '../runner/runner';
+import { goesRound } from '../state';
 import { kindOf } from '../steps/kinds';
 
 /** The speed that is assumed counts as this many metres, against those that have been timed. */
@@ -95,8 +99,10 @@ function paceOf(
 export function outlookOf(run: LiveRun, travel: Travel): Outlook {
   const { plan, state } = run;
   const steps = plan.mission.steps.map((step, index) => (state.results[index] ? step : null));
+  const leaving = state.trip?.purpose === 'leave' ? state.trip.legs : [];
+  const homeward = plan.home && goesHome(run) && !goesRound(run) ? wayHome(plan.home) : [];
   const [current = NO_WORK, ...later] = workOf(
-    steps.slice(state.index),
+    [...leaving.map((leg) => stepAt(plan, leg)), ...steps.slice(state.index), ...homeward],
     run.times,
     travel,
     state.restPose,

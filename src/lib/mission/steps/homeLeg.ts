@@ -10,7 +10,7 @@ import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome } from '../events';
 import { type DockSign, dockSignOf, type HomeLeg } from '../homeLegs';
 
-const DOCKING_GUESS_MS = 20_000;
+const GUESSES_MS = { dock: 10_000, undock: 5000 };
 const ALREADY_HOME: AttemptOutcome = {
   kind: 'succeeded',
   message: 'Already there',
@@ -66,7 +66,7 @@ const dockKind: StepKind<StepOf<'action'>> = {
   isRepeatable: true,
   isTimedByRun: false,
   canMoveRobot: true,
-  guessMs: () => DOCKING_GUESS_MS,
+  guessMs: () => GUESSES_MS.dock,
   perform: async (step, context) =>
     isPluggedInAtHome(context) ? ALREADY_HOME : send(step, context, true),
   async rejoin({ target, msgType }, { robot, signal }) {
@@ -77,6 +77,7 @@ const dockKind: StepKind<StepOf<'action'>> = {
 
 const undockKind: StepKind<StepOf<'action'>> = {
   ...dockKind,
+  guessMs: () => GUESSES_MS.undock,
   async perform(step, context) {
     const outcome = await send(step, context, false);
     // Off the dock, Nav2 aborts without a code and a TurtleBot 4 rejects.

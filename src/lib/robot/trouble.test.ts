@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+
+import { aProfile } from '@test/support/builders';
+import { ManualClock } from '@test/support/manualClock';
+
+import type { FramedLocalization } from './localization/createLocalization';
+import type { Motion, NavGoal } from './motion/motion';
+import { createTrouble } from './trouble';
+import { createLive } from '../base/live';
+import { FakeRobotLink } from '../link/fakeRobotLink';
+
+function duringGoal(namespace = '') {
+  const clock = new ManualClock();
+  const link = new FakeRobotLink(clock);
+  const goal = createLive<NavGoal | null>(null);
+  const { warnings } = createTrouble(
+    { profile: aProfile({ namespace }), link, clock, closed: new AbortController().signal },
+    { localization: {} as FramedLocalization, motion: { goal } as unknown as Motion },
+  );
+  goal.set({ state: 'sending' } as NavGoal);
+  const log = (level: number, name: string, msg: string) =>
+    link.emitMessage('/rosout', { level, name, msg });
+  return { clock, link, log, warnings: warnings.getState };
+}
+
+test('only a log that floods is throttled, and its warnings are still heard', async () => {
+  const { clock, link, log, warnings } = duringGoal();
+  async function chatter(linesPerSec: number) {
+    for (let line = 0; line < 3 * linesPerSec; line++) {
+      log(20, 'driver', 'tick');
+      await clock.advance(1000 / linesPerSec);
+    }
+    return link.subscriptions.map(({ topic, throttleMs }) => [topic, throttleMs]);
+  }
+  expect(await chatter(40)).toEqual([['/rosout', undefined]]);
+  expect(await chatter(100)).toEqual([['/rosout', 200]]);
+  log(30, 'controller_server', 'Failed to make progress');
+  expect(warnings()).toEqual(['controller_server: Failed to make progress']);
+});
+
+test('the warnings of another robot in the same domain are left out', () => {
+  const { log, warnings } = duringGoal('/r1');
+  for (const robot of ['r1', 'r10', 'r2'])
+    log(40, `${robot}.planner_server`, `No plan for ${robot}`);
+  expect(warnings()).toEqual(['planner_server: No plan for r1']);
+});
