@@ -33,11 +33,21 @@ export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle
 /**
  * `isNarrow` is a small phone, or one that its notch or large text leaves as little room, where
  * small buttons lose their labels. `isShort` is any phone. `isUpright` is a portrait window, which
- * a tablet or a split screen can give whatever the app asks for.
+ * a tablet or a split screen can give whatever the app asks for. `isRoomy` is a tablet or a
+ * desktop, with room for a map beside a list.
  */
-export function useBreakpoints(): { isNarrow: boolean; isShort: boolean; isUpright: boolean } {
+export function useBreakpoints(): Record<
+  'isNarrow' | 'isShort' | 'isUpright' | 'isRoomy',
+  boolean
+> {
   const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const widthForWords = (width - left - right) / Math.min(fontScale, MAX_FONT_SCALE);
-  return { isNarrow: widthForWords < 720, isShort: height < 500, isUpright: width < height };
+  const isShort = height < 500;
+  return {
+    isNarrow: widthForWords < 720,
+    isShort,
+    isUpright: width < height,
+    isRoomy: !isShort && widthForWords >= 960,
+  };
 }

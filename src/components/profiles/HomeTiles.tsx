@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useBookmarksOnMap } from '@/store/bookmarks';
 import { useOptionalSession } from '@/store/session';
-import { radius, size, space, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
 
+import { PlacesMap } from '../bookmarks/PlacesMap';
+import { bookmarkPins } from '../bookmarks/bookmarkIcons';
 import { openSection, type Section, SECTIONS } from '../shell/navigation';
 import { Icon } from '../ui/Icon';
+import { Card } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { ToolButton } from '../ui/ToolButton';
 import { Touchable } from '../ui/Touchable';
@@ -15,18 +19,28 @@ const TILE_ROWS: Section[][] = [
   ['missions', 'gallery'],
 ];
 
+function Whereabouts(): ReactNode {
+  return (
+    <Card>
+      <PlacesMap pins={bookmarkPins(useBookmarksOnMap())} picking={null} />
+    </Card>
+  );
+}
+
 /** The way into each section of the robot in use. They work offline too. */
 export function HomeTiles(): ReactNode {
   const styles = useStyles();
   const session = useOptionalSession();
+  const { isRoomy } = useBreakpoints();
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, isRoomy && styles.roomy]}>
       <Text variant="label" tone="second">
         {session ? 'IN USE' : 'NO ROBOT IN USE'}
       </Text>
       <Text variant="title" numberOfLines={1}>
         {session?.profile.name ?? 'Tap a robot to connect'}
       </Text>
+      {isRoomy && session && <Whereabouts key={session.profile.id} />}
       {TILE_ROWS.map((sections, row) => (
         <View key={row} style={styles.row}>
           {sections.map((section) => (
@@ -52,6 +66,7 @@ export function HomeTiles(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   tiles: { width: '42%', maxWidth: size.dialog, justifyContent: 'flex-end', gap: space.sm },
+  roomy: { width: '62%', maxWidth: '62%' },
   row: { flexDirection: 'row', gap: space.sm, height: size.homeTile, flexShrink: 1 },
   tile: { flex: 1, backgroundColor: colors.card },
   control: {

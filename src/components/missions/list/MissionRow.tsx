@@ -40,6 +40,10 @@ export function editMission(id: string): void {
   router.push({ pathname: '/mission', params: { id } });
 }
 
+export function scheduleMission(missionId: string): void {
+  router.push({ pathname: '/schedule', params: { missionId } });
+}
+
 function askRobot(
   title: string,
   robots: readonly RobotProfile[],
@@ -63,7 +67,14 @@ function askRobot(
   ));
 }
 
-export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode {
+interface Props {
+  mission: MissionSummary;
+  isSelected: boolean;
+  /** In place of opening the editor. */
+  onSelect?(): void;
+}
+
+export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode {
   const { id, name, loop, stepCount } = mission;
   const session = useSession();
   const isConnected = useIsConnected();
@@ -98,7 +109,7 @@ export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode 
       label: 'Schedule',
       icon: AlarmClock,
       testID: 'action-schedule',
-      onPress: () => router.push({ pathname: '/schedule', params: { missionId: id } }),
+      onPress: () => scheduleMission(id),
     },
     {
       label: 'Past runs',
@@ -135,7 +146,8 @@ export function MissionRow({ mission }: { mission: MissionSummary }): ReactNode 
       title={name}
       detail={[countOf(stepCount, 'step'), loop && 'loops', scheduled].filter(Boolean).join(' · ')}
       leading={<Icon glyph={loop ? Repeat : Route} tone="second" />}
-      onPress={edit}
+      isSelected={isSelected}
+      onPress={onSelect ?? edit}
     >
       <LastRunResult missionId={id} />
       <Button

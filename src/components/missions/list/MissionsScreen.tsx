@@ -1,11 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { useDrafts, useMissionSummaries } from '@/store/missions';
 import { useIsConnected, useSession } from '@/store/session';
+import { useBreakpoints } from '@/theme';
 
 import { DraftRow } from './DraftRow';
+import { MissionOverview } from './MissionOverview';
 import { editMission, MissionRow } from './MissionRow';
 import { Screen } from '../../shell/Screen';
 import { SECTIONS } from '../../shell/navigation';
@@ -13,7 +15,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
-import { Card } from '../../ui/Surfaces';
+import { Card, Columns } from '../../ui/Surfaces';
 import { useRevealAdded } from '../../ui/useRevealAdded';
 
 /** Mounted only while it shows, so that typing in the editor does not read every draft again. */
@@ -27,6 +29,11 @@ export function MissionsScreen(): ReactNode {
   const query = useMissionSummaries();
   const revealAdded = useRevealAdded(query.data?.length);
   const hasMissions = (query.data?.length ?? 0) > 0;
+  const { isRoomy } = useBreakpoints();
+  const [selectedId, select] = useState<string>();
+  const shown = isRoomy
+    ? (query.data?.find(({ id }) => id === selectedId) ?? query.data?.[0])
+    : undefined;
   const newMission = (
     <Button
       label="New mission"
@@ -38,28 +45,37 @@ export function MissionsScreen(): ReactNode {
   );
   return (
     <Screen title="Missions" actions={hasMissions && newMission}>
-      <Card>
-        <Loaded query={query}>
-          {(missions) => (
-            <FlatList
-              {...revealAdded}
-              data={missions}
-              renderItem={({ item }) => <MissionRow mission={item} />}
-              contentContainerStyle={!hasMissions && { flexGrow: 1 }}
-              ListHeaderComponent={Drafts}
-              ListEmptyComponent={
-                <EmptyState
-                  icon={SECTIONS.missions.icon}
-                  title="No missions yet"
-                  hint="A mission drives the robot from waypoint to waypoint, and takes photos, waits or calls services on the way."
-                >
-                  {newMission}
-                </EmptyState>
-              }
-            />
-          )}
-        </Loaded>
-      </Card>
+      <Columns>
+        <Card>
+          <Loaded query={query}>
+            {(missions) => (
+              <FlatList
+                {...revealAdded}
+                data={missions}
+                renderItem={({ item }) => (
+                  <MissionRow
+                    mission={item}
+                    isSelected={item === shown}
+                    onSelect={shown && item !== shown ? () => select(item.id) : undefined}
+                  />
+                )}
+                contentContainerStyle={!hasMissions && { flexGrow: 1 }}
+                ListHeaderComponent={Drafts}
+                ListEmptyComponent={
+                  <EmptyState
+                    icon={SECTIONS.missions.icon}
+                    title="No missions yet"
+                    hint="A mission drives the robot from waypoint to waypoint, and takes photos, waits or calls services on the way."
+                  >
+                    {newMission}
+                  </EmptyState>
+                }
+              />
+            )}
+          </Loaded>
+        </Card>
+        {shown && <MissionOverview key={shown.id} missionId={shown.id} />}
+      </Columns>
       {hasMissions && !isConnected && (
         <Notice
           text="Not connected. Missions can be edited, but not run."
