@@ -95,7 +95,7 @@ test('a picture that stops is dimmed and dated, then reported missing', async ({
   await app.open('camera');
   await loadedPicture(app.get('camera-frame'));
   simulator.setFault('stopped-camera');
-  await expect(app.get('camera-notice')).toHaveText(/^Picture is \d s old$/);
+  await expect(app.get('camera-notice')).toHaveText(/^Image is \d s old$/);
   await expect(app.get('camera-notice')).toHaveText(`No image on ${TOPIC}`);
 });
 

@@ -50,7 +50,7 @@ export function LivePicture({ isSmall = false }: { isSmall?: boolean }): ReactNo
   const isConnected = useIsConnected();
   const hasFrame = useStore(camera.view, ({ frame }) => frame !== null);
   const notice = useStore(camera.view, (view) => view.notice);
-  const waiting = hasFrame ? null : 'Waiting for a picture';
+  const waiting = hasFrame ? null : 'Waiting for an image';
   const words = isConnected ? (notice ?? waiting) : 'Connect to see the camera';
 
   return (

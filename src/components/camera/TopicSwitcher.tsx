@@ -45,7 +45,7 @@ function TopicDialog({ topic, close }: { topic: string; close(): void }): ReactN
       <TextField
         control={control}
         name="topic"
-        label="Compressed image topic"
+        label="Image topic"
         kind="code"
         autoFocus
         onSubmitEditing={submit}

@@ -104,7 +104,7 @@ export function MapNotices({ isBrief = false }: { isBrief?: boolean }): ReactNod
         <Notice
           testID="map-frame"
           tone="warning"
-          text={`The map's frame is ${grid.origin.frame}, but this profile's is ${mapFrame}`}
+          text={`The map's frame is ${grid.origin.frame}, but this robot is set to ${mapFrame}`}
         />
       )}
       <StrayPlacesNotice isBrief={isBrief} />

@@ -7,9 +7,9 @@ import { size, space, themedStyles } from '@/theme';
 
 import { FloatingBanners } from './Banners';
 import { TOOLS_TOP } from './StopLayer';
-import { TopBar, type TopBarProps } from './TopBar';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 
-interface Props extends TopBarProps {
+interface Props extends TitleBarProps {
   /** The map or the picture. It fills the display, under everything else. */
   canvas: ReactNode;
   /** `ToolButton`s, down the right edge. Five fit. */
@@ -38,7 +38,7 @@ export function CanvasScreen({
     <View style={styles.page}>
       <View style={StyleSheet.absoluteFill}>{canvas}</View>
       <View style={[styles.controls, insets]}>
-        <TopBar {...bar} />
+        <TitleBar {...bar} />
         <FloatingBanners>{notices}</FloatingBanners>
         <View style={styles.tools}>{tools}</View>
         <View style={styles.footer}>{footer}</View>

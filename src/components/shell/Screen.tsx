@@ -6,11 +6,11 @@ import { Keyboard, View } from 'react-native';
 import { size, space, themedStyles } from '@/theme';
 
 import { Banners } from './Banners';
-import { TopBar, type TopBarProps } from './TopBar';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 import { Button } from '../ui/Button';
 import { useRoom } from '../ui/useRoom';
 
-interface Props extends TopBarProps {
+interface Props extends TitleBarProps {
   /** Keeps the content, and so its scroll position, while another screen covers this one. */
   staysMounted?: boolean;
   /** Usually a `Card`, or `Columns` of them. */
@@ -28,7 +28,7 @@ export function Screen({ staysMounted, children, ...bar }: Props): ReactNode {
   return (
     <View style={styles.page}>
       <View style={[styles.room, insets]}>
-        {isFocused && !isCramped && <TopBar {...bar} />}
+        {isFocused && !isCramped && <TitleBar {...bar} />}
         <View style={[styles.body, isCramped && styles.besideStop]}>
           {isFocused && <Banners />}
           {(isFocused || staysMounted) && children}

@@ -36,7 +36,7 @@ function chargeNotice({ home, chargePercent, usedPercents }: HomeFacts): Preflig
   return {
     kind: canDock ? 'note' : 'warning',
     title: 'The charge will not last',
-    hint: `Earlier rounds took up to ${usedPercent}%, and it has ${chargePercent}%. ${then ?? 'Charge it first.'}`,
+    hint: `Earlier runs took up to ${usedPercent}%, and it has ${chargePercent}%. ${then ?? 'Charge it first.'}`,
   };
 }
 

@@ -8,7 +8,7 @@ export const PAUSE_TITLES: Record<PauseReason, string> = {
   stick: 'You took the stick',
   goal: 'You sent another goal',
   storage: 'The run could not be saved',
-  robotClosed: 'You left this robot, or changed its profile',
+  robotClosed: 'You left this robot, or changed its settings',
   linkLost: 'Link lost',
   leftScreen: 'The app left the screen',
   restarted: 'The app was closed during this run',

@@ -11,7 +11,7 @@ export interface CameraFrame {
   stampMs: number | null;
 }
 
-export interface CameraView {
+export interface CameraState {
   frame: CameraFrame | null;
   framesPerSec: number;
   /** Why there is no frame, or why this one is old. */
@@ -29,7 +29,7 @@ export type FreshFrame = ({ kind: 'frame' } & TakenFrame) | { kind: 'none'; mess
 
 /** Topics are given as in the profile; its namespace is applied. */
 export interface Camera {
-  view: Live<CameraView>;
+  view: Live<CameraState>;
   /** Fills `view` from this topic until cancelled. The latest watcher picks the topic. */
   watch(topic: string): Unsubscribe;
   /** The first frame made after this call. It waits until the signal aborts. */

@@ -35,7 +35,7 @@ function rawImageWords(topic: string, catalog: Catalog): string {
 
 function depthWords(topic: string, catalog: Catalog): string {
   const colourTopic = cameraTopics(catalog).find((name) => !/depth/i.test(name));
-  return `${topic} carries depth, not pictures. Use ${colourTopic ?? 'the colour camera’s /compressed topic'}.`;
+  return `${topic} carries depth, not camera images. Use ${colourTopic ?? 'the colour camera’s /compressed topic'}.`;
 }
 
 /** Why the topic is not to be subscribed, from its name and type. Null where it may be. */
@@ -43,7 +43,7 @@ export function topicRefusal(topic: string, type: string | null, catalog: Catalo
   if (topic.endsWith(`/${DEPTH}`)) return depthWords(topic, catalog);
   if (type === RAW_IMAGE_TYPE) return rawImageWords(topic, catalog);
   if (!type || type === COMPRESSED_IMAGE_TYPE) return null;
-  return `${topic} carries ${type}, not pictures. Use ${cameraTopics(catalog)[0] ?? 'a CompressedImage topic'}.`;
+  return `${topic} carries ${type}, not camera images. Use ${cameraTopics(catalog)[0] ?? 'a CompressedImage topic'}.`;
 }
 
 function decodedByteCount(base64: string): number {
@@ -53,7 +53,7 @@ function decodedByteCount(base64: string): number {
 
 export function readArrival(topic: string, message: unknown, catalog: Catalog): Arrival {
   const image = imageSchema.safeParse(message).data;
-  if (!image) return { kind: 'damaged', message: `A message on ${topic} is not a picture.` };
+  if (!image) return { kind: 'damaged', message: `A message on ${topic} is not an image.` };
   if (image.encoding) return { kind: 'refused', message: rawImageWords(topic, catalog) };
   if (image.format.includes(DEPTH)) return { kind: 'refused', message: depthWords(topic, catalog) };
   if (decodedByteCount(image.data) > LIMITS.frameBytes) {

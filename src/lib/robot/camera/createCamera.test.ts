@@ -31,7 +31,7 @@ describe('the live view', () => {
     Object.assign(bridge, { isRunning: false, latchDepth });
     bridge.drop(0);
     await clock.advance(3600);
-    expect(view()).toMatchObject({ notice: 'Picture is 3 s old', framesPerSec: 0 });
+    expect(view()).toMatchObject({ notice: 'Image is 3 s old', framesPerSec: 0 });
     await clock.advance(2000);
     expect(view().notice).toBe(`No image on ${TOPIC}`);
     bridge.isRunning = true;
@@ -73,7 +73,7 @@ describe('the live view', () => {
     const { bridge, clock, view } = await watchedRig();
     bridge.lagMs = 3000;
     await clock.advance(8000);
-    expect(view()).toMatchObject({ notice: 'Picture is 3 s old', framesPerSec: 10 });
+    expect(view()).toMatchObject({ notice: 'Image is 3 s old', framesPerSec: 10 });
   });
 
   it('follows the latest watcher, and never shows one topic’s frame as another’s', async () => {
@@ -176,7 +176,7 @@ describe('a frame', () => {
     bridge.emitMessage(TOPIC, { format: 'jpeg', data: 'SUkqAA==' });
     expect(view().notice).toBe(`A frame on ${TOPIC} is neither JPEG nor PNG (it says “jpeg”).`);
     bridge.emitMessage(TOPIC, 42);
-    expect(view().notice).toBe(`A message on ${TOPIC} is not a picture.`);
+    expect(view().notice).toBe(`A message on ${TOPIC} is not an image.`);
     bridge.emitMessage(TOPIC, { format: 'jpeg', data: 'iVBORw0KGgo=' });
     expect(view()).toMatchObject({ frame: { format: 'png' }, notice: null });
   });

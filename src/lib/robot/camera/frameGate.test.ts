@@ -3,12 +3,12 @@ import { expect, it } from 'vitest';
 import { createLive } from '@/lib/base/live';
 import { ManualClock } from '@test/support/manualClock';
 
-import type { CameraView } from './camera';
+import type { CameraState } from './camera';
 import { createFrameGate } from './frameGate';
 
 function openGate() {
   const clock = new ManualClock();
-  const view = createLive<CameraView>({ frame: null, framesPerSec: 0, notice: null });
+  const view = createLive<CameraState>({ frame: null, framesPerSec: 0, notice: null });
   const gate = createFrameGate(view, clock);
   gate.open();
   const send = (base64: string | null) =>

@@ -1,4 +1,4 @@
-import type { CameraView } from './camera';
+import type { CameraState } from './camera';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 
@@ -16,7 +16,7 @@ export interface FrameGate {
   open(): Unsubscribe;
 }
 
-export function createFrameGate(view: Live<CameraView>, clock: Clock): FrameGate {
+export function createFrameGate(view: Live<CameraState>, clock: Clock): FrameGate {
   const uri = createLive<string | null>(null);
   let shownBase64: string | undefined;
   let loadingUntilMs = 0;

@@ -1,4 +1,4 @@
-import type { CameraFrame, CameraView } from './camera';
+import type { CameraFrame, CameraState } from './camera';
 import { isRepublished, isSameExposure, lagBehind, type Arrival } from './cameraMessages';
 import type { FrameMemory } from './frameMemory';
 import { createLive, type Live } from '../../base/live';
@@ -9,13 +9,13 @@ const OLD_AFTER_MS = 2000;
 const RATE_WINDOW_MS = 3000;
 const REFRESH_MS = 500;
 
-const FROZEN_WORDS = 'Camera frozen: the robot has moved, and the picture has not';
+const FROZEN_WORDS = 'Camera frozen: the robot has moved, and the image has not';
 
-const NO_VIEW: CameraView = { frame: null, framesPerSec: 0, notice: null };
+const NO_VIEW: CameraState = { frame: null, framesPerSec: 0, notice: null };
 
 /** What the screen shows of one topic: its newest frame, how fast they come, and how old it is. */
 export interface LiveView {
-  view: Live<CameraView>;
+  view: Live<CameraState>;
   /** Starts afresh on another topic. Null ends the view. */
   turnTo(topic: string | null): void;
   show(arrival: Arrival): void;
@@ -55,7 +55,7 @@ export function createLiveView(
     }
     if (frame && memory.isFrozen(topic)) return FROZEN_WORDS;
     if (isPaused) return ageMs >= OLD_AFTER_MS ? 'Paused while a photo is taken' : null;
-    return frame && ageMs >= OLD_AFTER_MS ? `Picture is ${Math.floor(ageMs / 1000)} s old` : null;
+    return frame && ageMs >= OLD_AFTER_MS ? `Image is ${Math.floor(ageMs / 1000)} s old` : null;
   }
 
   function framesPerSecOf({ topic, arrivalsMs }: Watch): number {

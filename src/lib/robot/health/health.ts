@@ -1,7 +1,7 @@
 import type { GridInfo } from '../../map/grid';
 import type { ProfileSettings, RobotProfile } from '../../model/profile';
 import type { VelocityKind } from '../../ros/velocity';
-import type { CameraView } from '../camera/camera';
+import type { CameraState } from '../camera/camera';
 import type { Connection, ConnectionStatus } from '../connection';
 import type { Catalog, LifecycleState, MappingMode } from '../discovery/discovery';
 import type { PoseEstimate } from '../localization/localization';
@@ -24,7 +24,7 @@ export interface HealthFacts {
   baseFrameOffers: readonly string[];
   isLaserHeard: boolean;
   unplacedLaserFrame: string | null;
-  camera: CameraView;
+  camera: CameraState;
   battery: Battery | null;
   isCameraPublished: boolean | null;
   navigatorState: LifecycleState;

@@ -53,7 +53,7 @@ export function checkVelocity(facts: HealthFacts): Verdict {
     const sent = shortType(VELOCITY_TYPES[profile.velocityType]);
     return {
       state: 'fault',
-      finding: `${topic} takes ${shortType(type)}, and the profile sends ${sent}.`,
+      finding: `${topic} takes ${shortType(type)}, and the app is set to send ${sent}.`,
       fixes: [{ label: 'Detect the type', changes: { velocityType: 'auto' } }],
     };
   }

@@ -14,7 +14,7 @@ import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { MenuButton } from '../ui/overlays/Menu';
 
-export interface TopBarProps {
+export interface TitleBarProps {
   title?: string;
   /** For a screen inside a section: a Back button stands where the Control button would. */
   parent?: Section;
@@ -42,7 +42,7 @@ function MainMenu(): ReactNode {
   );
 }
 
-function WayBack({ parent }: Pick<TopBarProps, 'parent'>): ReactNode {
+function WayBack({ parent }: Pick<TitleBarProps, 'parent'>): ReactNode {
   const pathname = usePathname();
   const session = useOptionalSession();
   const look = { hidesLabel: 'always', variant: 'bare' } as const;
@@ -70,7 +70,7 @@ function WayBack({ parent }: Pick<TopBarProps, 'parent'>): ReactNode {
   );
 }
 
-export function TopBar({ title, parent, actions }: TopBarProps): ReactNode {
+export function TitleBar({ title, parent, actions }: TitleBarProps): ReactNode {
   const { isUpright } = useBreakpoints();
   return (
     <View style={styles.bar}>
