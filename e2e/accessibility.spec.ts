@@ -43,9 +43,10 @@ for (const [scheme, viewport] of [
     test('every screen passes WCAG AA, with targets of 44 and Stop on top', async ({
       app,
       page,
+      startRobot,
     }) => {
       test.setTimeout(300_000);
-      await tourEveryScreen(app, scheme, async (name) => {
+      await tourEveryScreen({ app, startRobot }, scheme, async (name) => {
         expect.soft(await checkerFindings(page), name).toEqual([]);
         expect.soft(await smallTargets(page), name).toEqual([]);
         const topRight = await page.evaluate(() =>

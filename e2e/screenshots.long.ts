@@ -4,7 +4,7 @@ import { copyFile } from 'node:fs/promises';
 import { test } from './support/test';
 import { tourEveryScreen } from './support/tour';
 
-const IN_THE_README = ['control', 'run', 'summary', 'photo'];
+const IN_THE_README = ['control', 'run', 'summary', 'review'];
 
 for (const scheme of ['light', 'dark'] as const) {
   for (const viewport of [
@@ -16,9 +16,9 @@ for (const scheme of ['light', 'dark'] as const) {
     const isForReadme = look === '844-light';
     test.describe(() => {
       test.use({ viewport, deviceScaleFactor: isForReadme ? 1.5 : 1 });
-      test(look, async ({ app, page }) => {
+      test(look, async ({ app, page, startRobot }) => {
         test.setTimeout(300_000);
-        await tourEveryScreen(app, scheme, async (name) => {
+        await tourEveryScreen({ app, startRobot }, scheme, async (name) => {
           const path = `test-results/screens/${look}/${name}.png`;
           await page.screenshot({ path });
           if (isForReadme && IN_THE_README.includes(name))

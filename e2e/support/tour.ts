@@ -1,11 +1,19 @@
 import { expect } from '@playwright/test';
 
+import { formatTimeOfDay } from '@/lib/base/text';
+import { aPose } from '@test/support/builders';
+import { hallGrid, REMAP } from '@test/support/grids';
+
+import { addBookmark } from './missions';
 import type { Operator } from './operator';
 import { expectRun, expectStep } from './runs';
+import type { serveSimulator } from '../../cli/serveSimulator';
+
+const HOUR_MS = 3_600_000;
 
 /** Walks the demo through every screen and the main overlays, and stops at each by name. */
 export async function tourEveryScreen(
-  app: Operator,
+  { app, startRobot }: { app: Operator; startRobot: typeof serveSimulator },
   scheme: 'light' | 'dark',
   stopAt: (name: string) => Promise<unknown>,
 ) {
@@ -89,9 +97,25 @@ export async function tourEveryScreen(
   await app.tap('compare-all');
   await see('trend', 'trend-chart');
   await app.open('missions');
+  await app.rowAction(app.get('mission-row'), 'schedule');
+  await app.fill({ startTime: formatTimeOfDay(Date.now() + HOUR_MS) });
+  await see('schedule', 'field-startTime');
+  await app.tap('save');
+  await see('standby', 'schedule-off');
+  await app.open('missions');
   await see('missions', 'mission-row');
   await app.rowAction(app.get('mission-row'), 'history');
   await see('runs', 'run-row');
   await app.open('profiles');
   await see('profiles', 'profile-row');
+  await app.tap('stop');
+
+  // The demo's map never changes, so it has no places to move.
+  const { port, simulator } = await startRobot({ world: { grid: hallGrid(), start: aPose() } });
+  await app.connect(port);
+  await addBookmark(app, 'Pump', { x: 2, y: 1, heading: 0 });
+  await app.get('map-pin').waitFor();
+  simulator.replaceWorld({ grid: hallGrid(REMAP), start: aPose() });
+  await app.tap('places-review');
+  await see('places', 'places-advice');
 }
