@@ -2,7 +2,7 @@ import type { Clock } from '../base/time/clock';
 import { isRecord } from '../model/payload';
 import type { IncomingFrame, OutgoingFrame } from '../ros/frames';
 
-export const BEAT_TYPE = 'std_msgs/msg/Int32';
+const BEAT_TYPE = 'std_msgs/msg/Int32';
 const BEAT_RANGE = 1_000_000_000;
 const MOST_REMEMBERED = 256;
 
