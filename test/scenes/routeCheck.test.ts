@@ -120,18 +120,23 @@ test.each([0.26, 0.5, 1])(
 );
 
 describe.skipIf(!hasSamples)('on a real map', () => {
-  test.each(sampleMapNames())(
-    'a first run ends within a fifth of its forecast: %s',
-    async (name) => {
+  test.each([
+    ...sampleMapNames().map((name) => ({ name, count: 6, latencyMs: 0 })),
+    // The planner gets to a quarter of these legs, whose detour then stands for the rest.
+    ...sampleMapNames()
+      .slice(-1)
+      .map((name) => ({ name, count: 40, latencyMs: 150 })),
+  ])(
+    'a first run ends within a fifth of its forecast: $name, $count waypoints',
+    async ({ name, count, latencyMs }) => {
       const floor = { grid: loadMap(sampleMapYaml(name)), isUnknownBlocked: true };
       const world = { ...floor, start: findStart(floor) };
       const rates = { tfHz: 2, odomHz: 2, poseHz: 1, scanHz: 0.1, feedbackHz: 1 };
-      const rig = await sessionRig({ world, rates });
+      const rig = await sessionRig({ world, rates, latencyMs });
       await rig.clock.advanceUntil(() => rig.session().robot.map.grid.getState());
-      const steps = findRound(world, 6).map((pose) => aStep('waypoint', { pose }));
+      const steps = findRound(world, count).map((pose) => aStep('waypoint', { pose }));
       const error = await firstForecastError(rig, steps);
       expect(Math.abs(error)).toBeLessThan(0.2);
     },
-    60_000,
   );
 });

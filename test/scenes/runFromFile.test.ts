@@ -100,6 +100,14 @@ test('it does not start without its mission, a link, a robot at rest, or once ca
   expect(simulator.liveGoals()).toHaveLength(1);
 });
 
+test('it waits to hear a battery that reports seldom, since the robot may be on a cable', async () => {
+  const { run, simulator } = await scene({ rates: { batteryHz: 0.2 } });
+  simulator.setBattery({ charge: 0.9, isCharging: true });
+  for (let night = 0; night < 3; night++)
+    expect(await run()).toMatchObject({ message: expect.stringContaining('on a cable') });
+  expect(simulator.log.goals).toEqual([]);
+});
+
 test("a preflight's warning holds it back until it is accepted", async () => {
   const { run } = await scene({}, aStep('service', { target: '/horn', onFailure: 'skip' }));
   const title = 'The robot has no service /horn';

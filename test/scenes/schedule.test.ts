@@ -6,8 +6,10 @@ import { copyMission } from '@/lib/mission/editing/missionStore';
 import { pauseWords } from '@/lib/mission/progress/pauseWords';
 import { statusWords } from '@/lib/model/runSummary';
 import { createRobot } from '@/lib/robot/createRobot';
+import { backupOf, checkImport } from '@/lib/session/backups';
 import { startUnattended } from '@/lib/session/unattended';
 import { aPose, aProfile, aStep, aWaypoint } from '@test/support/builders';
+import { bytesOf, picked } from '@test/support/exports';
 import { homeRig, MINUTE_MS } from '@test/support/homeRig';
 import { saveMission } from '@test/support/storage';
 
@@ -172,6 +174,21 @@ describe('a schedule', () => {
     await rig.restart(1000);
     await rig.clock.advance(3 * MINUTE_MS);
     expect([rig.nextAt(), rig.sent(), await rig.runs()]).toEqual([null, [], []]);
+  });
+
+  test.each([
+    ['keep', [3, -2]],
+    ['replace', []],
+  ] as const)('where a backup has another route, %s sends %j', async (choice, sent) => {
+    const rig = await homeRig([aWaypoint('Old', 5)]);
+    const file = picked(await bytesOf(backupOf(rig.sessions, aProfile())));
+    await saveMission(rig.session().storage.db, { ...rig.mission, steps: round() });
+    await rig.arm();
+    const { question, proceed } = await rig.clock.advanceThrough(checkImport(rig.sessions, file));
+    await rig.clock.advanceThrough(proceed(choice));
+    await rig.clock.advance(2 * MINUTE_MS);
+    expect(rig.sent()).toEqual(sent);
+    expect(question).toContain('switches its schedule off');
   });
 
   test('a copy of the mission or of the robot is not armed', async () => {

@@ -71,9 +71,17 @@ export async function checkImport(
   const { profileId, isPartial } = plan.archive.manifest;
   const differing = isPartial ? '' : listWords(plan.differing);
   const here = await findProfile(storage.db, profileId);
+  // A schedule was armed for the routes and the Home that this device had.
+  const armed = (): readonly { missionId: string }[] => {
+    const session = sessions.current.getState();
+    const { profiles, missions, bookmarks } = plan.differing;
+    const isTouched = session?.profile.id === profileId && (profiles || missions || bookmarks);
+    return isTouched ? session.scheduler.entries.getState().filter(({ nextAt }) => nextAt) : [];
+  };
+  const scheduleWords = armed().length > 0 ? ' Using the backup switches its schedule off.' : '';
   return {
     question: differing
-      ? `${here?.name ?? 'This robot'} is here already, and differs from the backup in ${differing}. Whatever is missing here is added either way.`
+      ? `${here?.name ?? 'This robot'} is here already, and differs from the backup in ${differing}. Whatever is missing here is added either way.${scheduleWords}`
       : null,
     async proceed(differences, onImportProgress) {
       const profile = await carryOutImport(
@@ -83,6 +91,8 @@ export async function checkImport(
         whileAtRest(sessions, onImportProgress),
       );
       const replaces = differences === 'replace';
+      for (const { missionId } of replaces ? armed() : [])
+        await sessions.current.getState()?.scheduler.disarm(missionId);
       const isInUse = sessions.current.getState()?.profile.id === profileId;
       if (isInUse && replaces && plan.differing.profiles) await sessions.switchTo(profile);
 

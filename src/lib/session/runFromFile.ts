@@ -25,8 +25,10 @@ import type { RunSummary } from '../model/runSummary';
 import { runPage } from '../report/page';
 import { fileStamp } from '../report/photoWords';
 
-/** For the map, the battery and other clients' goals, which the preflight needs to have heard. */
+/** For the map and other clients' goals, which the preflight needs to have heard. */
 const LISTEN_MS = 2000;
+/** A TurtleBot 4 reports its battery this seldom, and nothing else shows that it is on a cable. */
+const BATTERY_PERIOD_MS = 5000;
 /** For a pose, for the robot to stand, or for a Stop to be confirmed. */
 const PATIENCE_MS = 8000;
 /** Names the run whose results have not been handed over yet. */
@@ -120,6 +122,7 @@ async function getReady(session: Session, signal: AbortSignal): Promise<void> {
   await Promise.all([
     until(session, robot.localization.estimate, ({ kind }) => kind === 'localized', patiently),
     until(session, busy, (why) => why === null, patiently),
+    until(session, robot.sensors.battery, Boolean, { timeoutMs: BATTERY_PERIOD_MS, signal }),
   ]);
 }
 
