@@ -139,6 +139,24 @@ test('of a double tap, only the first acts', async () => {
   await pass(400);
 });
 
+test('an aborted goal says why, and is sent again once the costmaps are cleared', async () => {
+  await openControl();
+  const { motion } = sessions().current.getState()!.robot;
+  robot.settings.recoveryRetries = 0;
+  const takeAway = robot.block(aPose(4, -1));
+  await act(() => void motion.navigate({ owner: 'operator', pose: aPose(4, -1), label: 'Pump' }));
+  await until(() => expect(screen.getByTestId('goal-status')).toHaveTextContent(/Aborted/), 90_000);
+  await press('why-stuck');
+  expect(await find('robot-warnings')).toHaveTextContent(/planner_server: .*failed to plan/);
+  takeAway();
+  await pass(400);
+  expect(robot.log.goals).toHaveLength(1);
+  await press('clear-costmaps');
+  await until(() => expect(robot.log.goals).toHaveLength(2));
+  expect(robot.log.calls.filter(({ service }) => /clear_entirely/.test(service))).toHaveLength(2);
+  expect(robot.log.goals[1]?.pose).toMatchObject({ x: 4, y: -1 });
+});
+
 async function oweStop() {
   await openControl();
   robot.sendGoal(aPose(5, 0));
