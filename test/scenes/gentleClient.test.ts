@@ -144,6 +144,26 @@ test('the camera’s pace returns after a dip, though captures use up the subscr
   expect(robot.camera.view.getState().framesPerSec).toBeGreaterThan(1.5);
 });
 
+test('the scan’s pace returns after a stall, though captures use up the subscribes', async () => {
+  const { clock, robot, simulator } = await connectedRig({ bandwidthMbit: 5 });
+  robot.camera.watch(CAMERA);
+  async function captureFor(seconds: number): Promise<void> {
+    for (let passed = 0; passed < seconds; passed += 5) {
+      await clock.advanceThrough(robot.camera.takeFresh(CAMERA, new AbortController().signal));
+      await clock.advance(5000);
+    }
+  }
+  await captureFor(30);
+  simulator.stall();
+  await clock.advance(2000);
+  simulator.resume();
+  await captureFor(5);
+  const heard = new Set([robot.sensors.isLaserHeard.getState()]);
+  robot.sensors.isLaserHeard.subscribe((isHeard) => heard.add(isHeard));
+  await captureFor(20);
+  expect([...heard]).toEqual([true]);
+});
+
 describe('on a 24 m goal, with messages as heavy as real Nav2’s', () => {
   const CORRIDOR = {
     grid: drawFloor({ x: -2, y: -2, widthM: 28, depthM: 4 }, [], 0.1),

@@ -103,7 +103,7 @@ export const deliverPaced: Delivery = (subscription, context) => {
     const wantedMs = gapFor(Math.min(...transitsMs), bytes);
     if (leastGapMs(bytes) > gapMs * OVER_BUDGET_FACTOR) changeGap(leastGapMs(bytes));
     else if (gapMs > wantedMs * speedUpFactor) {
-      if (paces.maySpeedUp) changeGap(wantedMs);
+      if (paces.claimSpeedUp(topic)) changeGap(wantedMs);
       // The next subscription can start at it for nothing.
       else paces.gapsMs.set(topic, wantedMs);
     }
