@@ -1,16 +1,23 @@
 import { describe, expect, test } from 'vitest';
 
 import { duplicateProfile } from '@/lib/backup/backupStore';
-import { deleteMission } from '@/lib/db/missions';
+import { formatTimeOfDay } from '@/lib/base/text';
+import { listBookmarks } from '@/lib/db/bookmarks';
+import { deleteMission, listMissions } from '@/lib/db/missions';
 import { copyMission } from '@/lib/mission/editing/missionStore';
 import { pauseWords } from '@/lib/mission/progress/pauseWords';
 import { statusWords } from '@/lib/model/runSummary';
+import { NEW_SCHEDULE } from '@/lib/model/schedule';
 import { createRobot } from '@/lib/robot/createRobot';
 import { backupOf, checkImport } from '@/lib/session/backups';
+import { addDemo } from '@/lib/session/demo';
+import { setHome } from '@/lib/session/home';
+import { checkArm } from '@/lib/session/scheduler';
 import { startUnattended } from '@/lib/session/unattended';
 import { aPose, aProfile, aStep, aWaypoint } from '@test/support/builders';
 import { bytesOf, picked } from '@test/support/exports';
 import { homeRig, MINUTE_MS } from '@test/support/homeRig';
+import { agree, sessionRig } from '@test/support/sessionRig';
 import { saveMission } from '@test/support/storage';
 
 type Rig = Awaited<ReturnType<typeof homeRig>>;
@@ -201,6 +208,24 @@ describe('a schedule', () => {
     await rig.clock.advance(2 * MINUTE_MS);
     expect([rig.nextAt(), rig.sent()]).toEqual([null, []]);
   });
+});
+
+test('the demo shows a schedule, Home and the battery rule within minutes', async () => {
+  const rig = await sessionRig();
+  const { clock, sessions, session } = rig;
+  const { db } = sessions.storage;
+  const profile = await clock.advanceThrough(addDemo(sessions.storage));
+  await clock.advanceThrough(sessions.switchTo(profile));
+  await rig.untilConnected();
+  const dock = (await listBookmarks(db, profile.id)).find(({ label }) => label === 'Dock')!;
+  await setHome(session(), dock, { dock: 'nav2', dockId: '' });
+  const [mission] = await listMissions(db, profile.id);
+  const schedule = { ...NEW_SCHEDULE, startTime: formatTimeOfDay(clock.now() + MINUTE_MS) };
+  await clock.advanceThrough(checkArm(session(), mission!.id, schedule).then(agree));
+  const state = () => session().runner.run.getState()?.state;
+  await clock.advanceUntil(() => state()?.pause?.reason === 'charging', 3 * MINUTE_MS);
+  await clock.advanceUntil(() => state()?.endedAt, 3 * MINUTE_MS);
+  expect(state()?.status).toBe('succeeded');
 });
 
 describe('with nobody to ask', () => {
