@@ -112,7 +112,9 @@ test.describe('while driving', () => {
     await expect(app.get('link-badge')).not.toHaveText('Connected');
     await app.fingers.up();
     await app.tap('stop');
-    await expect(app.get('stop-notice')).toContainText('No link');
+    await expect(app.get('stop-notice')).toHaveText(
+      'Stop has not been sent. The robot may still be moving',
+    );
     simulator.resume();
     await app.expectLink('Connected');
     await expectZeroed(simulator);

@@ -69,7 +69,9 @@ for (const bridge of BRIDGES) {
       expect(report.name).toMatch(/^Patrol .*\.html$/);
       const page = readPage(report.bytes);
       expect(page.texts('.tally')[0]).toContain('2 of 3 waypoints reached, 1 missed');
-      expect(page.texts('#attention th')).toEqual([`2 ${VALVE.label}`]);
+      // A minimal bridge cannot prove a frame fresh, and any doubt is a flag.
+      const doubtful = bridge === 'minimal' ? [`1 ${PUMP.label}`, `3 ${TANK.label}`] : [];
+      expect(page.texts('#attention th')).toEqual([`2 ${VALVE.label}`, ...doubtful]);
       const [ofPump, ofValve, ofTank] = page.all('article[id]').map((card) => page.pictures(card));
       expect([isTakenAt(ofPump![0]!, PUMP), isTakenAt(ofTank![0]!, TANK)]).toEqual([true, true]);
       expect(ofValve).toEqual([]);
