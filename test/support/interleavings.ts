@@ -6,7 +6,7 @@ import { BridgeLink } from '@/lib/link/bridgeLink';
 import { createDiscovery } from '@/lib/robot/discovery/createDiscovery';
 import { createLocalization } from '@/lib/robot/localization/createLocalization';
 import { createMotion } from '@/lib/robot/motion/createMotion';
-import type { PendingMotion, StickGrip } from '@/lib/robot/motion/motion';
+import type { PendingMotion, StickTouch } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
 import { navigationGoal } from '@/lib/ros/navigation';
 import type { BridgeKind } from '@/lib/sim/bridge/kinds';
@@ -94,7 +94,7 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
   }
 
   const faults: string[] = [];
-  let touch: { grip: StickGrip; reportedAtMs: number; stopReporting(): void } | null = null;
+  let touch: { grip: StickTouch; reportedAtMs: number; stopReporting(): void } | null = null;
   /** The touch may drive: it is down, and no Stop, outage or backgrounding has come since. */
   let mayDrive = false;
   let mayStartGoal = false;
@@ -252,7 +252,10 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
     moves.mend(0);
     await clock.advance(10);
     link.retry();
-    await clock.advanceUntil(() => link.health.isResponsive && !link.health.owesZeros, 20_000);
+    await clock.advanceUntil(
+      () => link.health.isResponsive && !link.health.hasPendingZeros,
+      20_000,
+    );
     // Motion that a closed socket delivers late shows in odometry alone.
     const isZeroLast = () =>
       simulator.log.velocities.slice(-1).every((v) => !v.linear && !v.angular);

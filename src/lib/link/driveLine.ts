@@ -16,7 +16,7 @@ export class DriveLine {
   status: LinkStatus = 'connecting';
   private fault: LinkFault | null = null;
   private roundTripMs: number | null = null;
-  private owesZeros = false;
+  private hasPendingZeros = false;
   /** Without an echo, zeros that counted as delivered may have died with their socket. */
   private doubtsZeros = false;
   private topics: readonly DriveTopic[] = [];
@@ -31,22 +31,22 @@ export class DriveLine {
     private readonly bridge: Bridge,
     private readonly onChange: () => void,
   ) {
-    const isNeeded = (): boolean => this.owesZeros || this.holds.size > 0;
+    const isNeeded = (): boolean => this.hasPendingZeros || this.holds.size > 0;
     this.backoff = new Backoff(bridge.clock, () => this.dial(), isNeeded);
     this.zeroSenders = new ZeroSenders(bridge);
     this.dial();
   }
 
   get health(): LinkHealth {
-    const { fault, roundTripMs, owesZeros } = this;
+    const { fault, roundTripMs, hasPendingZeros } = this;
     const isResponsive = this.status === 'connected' && this.socket?.isOverdue === false;
-    return { fault, roundTripMs, isResponsive, owesZeros };
+    return { fault, roundTripMs, isResponsive, hasPendingZeros };
   }
 
-  /** Whether waiting a moment could still deliver the zeros that are owed. */
+  /** Whether waiting a moment could still deliver the pending zeros. */
   get hasZerosUnderWay(): boolean {
     if (this.socket?.hasZerosToSend) return true;
-    return this.owesZeros && (this.socket?.isOpen === true || this.zeroSenders.isBusy);
+    return this.hasPendingZeros && (this.socket?.isOpen === true || this.zeroSenders.isBusy);
   }
 
   setDriveTopics(topics: readonly DriveTopic[]): void {
@@ -58,14 +58,14 @@ export class DriveLine {
     const topic = this.topics.find((each) => each.topic === name);
     if (!topic || !this.health.isResponsive) return false;
     this.socket?.drive(topic, message);
-    this.setOwesZeros(true);
+    this.setPendingZeros(true);
     return true;
   }
 
   halt(): void {
     if (this.status === 'disconnected') return;
     this.socket?.halt(this.topics, 'spaced');
-    this.setOwesZeros(true);
+    this.setPendingZeros(true);
     this.backoff.wake();
   }
 
@@ -105,7 +105,7 @@ export class DriveLine {
         this.noteConnected();
       },
       onOverdueChange: this.onChange,
-      onZerosArrived: () => this.setOwesZeros(false),
+      onZerosArrived: () => this.setPendingZeros(false),
       onSilent: () => this.leave(socket, 'unresponsive'),
       onClose: () => this.leave(socket, 'unreachable'),
     });
@@ -114,7 +114,7 @@ export class DriveLine {
 
   private greet(socket: DriveSocket): void {
     socket.advertise(this.topics);
-    if (this.owesZeros || this.doubtsZeros) this.halt();
+    if (this.hasPendingZeros || this.doubtsZeros) this.halt();
     this.doubtsZeros = false;
     // A bridge that has ever answered must answer again: an unresponsive one still opens sockets.
     if (!this.bridge.echoTopic.hasAnswered) this.noteConnected();
@@ -135,7 +135,7 @@ export class DriveLine {
     this.doubtsZeros ||= socket.hasLooseMotion;
     if (socket.isOpen && socket.hasLooseMotion) this.zeroSenders.follow(socket, this.topics);
     else socket.close();
-    if (wasConnected && this.owesZeros) this.zeroSenders.rescue(this.topics);
+    if (wasConnected && this.hasPendingZeros) this.zeroSenders.rescue(this.topics);
 
     if (hadWorked) this.backoff.reset();
     this.backoff.schedule(hadWorked ? 'loss' : 'failure');
@@ -145,9 +145,9 @@ export class DriveLine {
     this.onChange();
   }
 
-  private setOwesZeros(owesZeros: boolean): void {
-    if (owesZeros === this.owesZeros) return;
-    this.owesZeros = owesZeros;
+  private setPendingZeros(hasPendingZeros: boolean): void {
+    if (hasPendingZeros === this.hasPendingZeros) return;
+    this.hasPendingZeros = hasPendingZeros;
     this.onChange();
   }
 }

@@ -17,7 +17,7 @@ export interface LinkHealth {
   /** Connected, with no heartbeat overdue. Nothing may be driven otherwise. */
   isResponsive: boolean;
   /** From the first velocity or `halt` until a zero is known to have reached the bridge. */
-  owesZeros: boolean;
+  hasPendingZeros: boolean;
 }
 
 export type LinkEvents = {

@@ -1,4 +1,4 @@
-import type { Motion, StickGrip } from './motion/motion';
+import type { Motion, StickTouch } from './motion/motion';
 import type { Unsubscribe, Clock } from '../base/time/clock';
 
 const DEAD_ZONE = 0.22;
@@ -17,13 +17,17 @@ export function createStickHold(
   clock: Clock,
   speedShare: () => number,
 ): StickHold {
-  let held: { grip: StickGrip; stopRepeating: Unsubscribe; forward: number; turn: number } | null =
-    null;
+  let held: {
+    touch: StickTouch;
+    stopRepeating: Unsubscribe;
+    forward: number;
+    turn: number;
+  } | null = null;
   const report = (): void =>
-    held?.grip.report(held.forward * speedShare(), held.turn * speedShare());
+    held?.touch.report(held.forward * speedShare(), held.turn * speedShare());
   const end = (): void => {
     held?.stopRepeating();
-    held?.grip.release();
+    held?.touch.release();
     held = null;
   };
   return {
@@ -31,7 +35,7 @@ export function createStickHold(
       end();
       // A resting thumb makes no events.
       const stopRepeating = clock.every(REPORT_PERIOD_MS, report);
-      held = { grip: motion.grabStick(), stopRepeating, forward: 0, turn: 0 };
+      held = { touch: motion.grabStick(), stopRepeating, forward: 0, turn: 0 };
     },
     move(right, down) {
       if (!held) return;

@@ -103,16 +103,19 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
       if (owner === 'external' || id === null || (phase === 'lost' && !cancel)) return [];
       return { action: client.action.name, type, id, owner, pose, label, isCanceling: !!cancel };
     });
-    const next = { stopPressedAt: stop.pendingSince.getState(), hasZeros: link.health.owesZeros };
+    const next = {
+      stopPressedAt: stop.pendingSince.getState(),
+      hasZeros: link.health.hasPendingZeros,
+    };
     return next.stopPressedAt !== null || next.hasZeros || goals[0] ? { ...next, goals } : null;
   }
 
   /** All that is shown of the robot as a whole is derived here, after any change. */
   function derive(): void {
     const isConnected = link.status === 'connected';
-    const { owesZeros } = link.health;
-    if (isConnected && !owesZeros) mayStillBeMoving.set(false);
-    const wasMoving = owesZeros || hasGoal() || mover.getState() !== 'nobody';
+    const { hasPendingZeros } = link.health;
+    if (isConnected && !hasPendingZeros) mayStillBeMoving.set(false);
+    const wasMoving = hasPendingZeros || hasGoal() || mover.getState() !== 'nobody';
     if (wasConnected && !isConnected && wasMoving) mayStillBeMoving.set(true);
     wasConnected = isConnected;
     const isOverdue = ({ state: { cancel, phase } }: TrackedGoal): boolean =>

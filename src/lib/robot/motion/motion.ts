@@ -9,7 +9,7 @@ import type { Velocity, VelocityKind } from '../../ros/velocity';
 import type { Outcome } from '../outcome';
 
 /** One touch of the stick. It is dead after release, Stop, link loss or leaving the foreground. */
-export interface StickGrip {
+export interface StickTouch {
   /**
    * Deflection from -1 to 1, with the dead zone already taken out: forward, and turning left.
    * Call it on each move and every 100 ms while held; 500 ms without a report zeroes the robot.
@@ -134,7 +134,7 @@ export interface Motion {
   /** Store it at each change, and give it to the next connection to this address. */
   pending: Live<PendingMotion | null>;
 
-  grabStick(): StickGrip;
+  grabStick(): StickTouch;
   /** In place of Twist, until the robot names its type. */
   guessVelocityKind(kind: VelocityKind): void;
   /** Holds for this connection. It starts as the profile says. */

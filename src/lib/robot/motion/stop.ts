@@ -30,7 +30,7 @@ interface Attempt {
   /** Something was seen moving or running, so its end is evidence. */
   hasSeenMotion?: boolean;
   /** A goal may have set a speed after the first zeros. */
-  owesLastZeros?: boolean;
+  needsLastZeros?: boolean;
   hasCanceledUnlisted?: boolean;
 }
 
@@ -101,18 +101,19 @@ export function createStop(
     const { running } = clients;
     if (wheels.kind !== 'unheard') current.isMoving = wheels.kind === 'moving';
     current.hasSeenMotion ||= current.isMoving || running.length > 0;
-    current.owesLastZeros ||= running.length > 0;
+    current.needsLastZeros ||= running.length > 0;
     const drivesOn = current.isMoving && ageMs >= BRAKING_MS && !current.hasCanceledUnlisted;
     current.hasCanceledUnlisted ||= drivesOn;
     if (drivesOn) clients.cancelUnlisted();
-    if (drivesOn || (current.owesLastZeros && running.length === 0)) {
-      current.owesLastZeros = false;
+    if (drivesOn || (current.needsLastZeros && running.length === 0)) {
+      current.needsLastZeros = false;
       teleop.sendZeros();
     }
     if (attempt !== current) return;
 
-    const { isResponsive, owesZeros, roundTripMs } = link.health;
-    const isHeard = isResponsive && !owesZeros && current.flush === 'done' && clients.isSettled;
+    const { isResponsive, hasPendingZeros, roundTripMs } = link.health;
+    const isHeard =
+      isResponsive && !hasPendingZeros && current.flush === 'done' && clients.isSettled;
     const isAnswered = isHeard && hasCanceledAll && !clients.isCancelingAll;
     const isStill = !current.isMoving && !(wheels.kind === 'unheard' && wheels.isLate);
     if (current.isDelivered && running.some((goal) => goal.state.isExternal)) return end('idle');

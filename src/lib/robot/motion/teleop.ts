@@ -1,4 +1,4 @@
-import type { StickFault, StickGrip } from './motion';
+import type { StickFault, StickTouch } from './motion';
 import { STILL, type VelocityOutput } from './velocityOutput';
 import { logEvent } from '../../base/diagnostics';
 import { clamp } from '../../base/geometry/pose';
@@ -38,7 +38,7 @@ export interface Teleop {
   fault: Live<StickFault | null>;
   source(): 'stick' | 'step' | null;
   isBraking(): boolean;
-  grab(): StickGrip;
+  grab(): StickTouch;
   /** One message on the velocity topic itself, and zeros 500 ms later. */
   sendOnce(velocity: Velocity): boolean;
   /** Ends what is being driven. The stick then needs a new touch. An idle app publishes nothing. */
@@ -52,7 +52,7 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
   const isAllowed = (): boolean => link.health.isResponsive && mayDrive.getState();
   const ageOf = (atMs: number): number => clock.uptimeMs() - atMs;
   let source: ReturnType<Teleop['source']> = null;
-  let grip: StickGrip | null = null;
+  let liveTouch: StickTouch | null = null;
   let wanted = STILL;
   let cancelTicks: Unsubscribe | undefined;
   let cancelDeadMan: Unsubscribe | undefined;
@@ -64,24 +64,24 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
   /** Counted from the return of the link, and Infinity until then. */
   let lateMotionFromMs = parts.wasLeftDriving ? Infinity : -Infinity;
 
-  function grab(): StickGrip {
+  function grab(): StickTouch {
     if (source === 'stick') sendZeros();
     void output.askSmoother();
     let isDown = true;
-    const touch: StickGrip = {
+    const touch: StickTouch = {
       report(forward, turn) {
-        if (grip === touch) steer(deflection(forward), deflection(turn));
-        else if (isDown && !grip && (forward || turn)) fault.set('interrupted');
+        if (liveTouch === touch) steer(deflection(forward), deflection(turn));
+        else if (isDown && !liveTouch && (forward || turn)) fault.set('interrupted');
       },
       release() {
         isDown = false;
-        if (grip && grip !== touch) return;
-        grip = null;
+        if (liveTouch && liveTouch !== touch) return;
+        liveTouch = null;
         if (source === 'stick') sendZeros();
         fault.set(null);
       },
     };
-    grip = isAllowed() ? touch : null;
+    liveTouch = isAllowed() ? touch : null;
     fault.set(null);
     return touch;
   }
@@ -122,7 +122,7 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
   }
 
   function letGo(): void {
-    grip = null;
+    liveTouch = null;
     if (source !== null) sendZeros();
   }
 
