@@ -138,7 +138,7 @@ test.skipIf(!hasSamples).each(['humble-old', 'jazzy-old'] as const)(
     await rig.clock.advanceUntil(() => gridOf(rig));
     await rig.clock.advance(2000);
     const sent = rig.sent.filter(
-      ({ frame }) => frame.op === 'publish' && frame.topic === '/cmd_vel',
+      ({ frame }) => frame.op === 'publish' && frame.topic === '/cmd_vel_nav',
     );
     const gapsMs = sent.slice(1).map(({ atMs }, index) => Math.round(atMs - sent[index]!.atMs));
     expect(haveSameCells(gridOf(rig)!.cells, grid.cells)).toBe(true);

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { summaryOf } from '@/lib/mission/history/totals';
 import { visitsOfLap } from '@/lib/mission/history/visits';
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
 import { uncheckedTravel } from '@/lib/mission/progress/travel';
@@ -52,9 +53,9 @@ describe.skipIf(!hasSamples)('a round of 40 waypoints on willow_garage', () => {
   }, 120_000);
 
   test('M9: with a blocked waypoint, two outages and a restart, its summary is right', async () => {
-    const { plan, state, laps, timeline } = await rig.history();
-    expect(state).toEqual(rig.state());
-    expect([state.status, rig.tally()]).toEqual([
+    const { plan, summary, laps, timeline } = await rig.history();
+    expect([summary, laps]).toEqual([summaryOf(rig.run()), [rig.state().results]]);
+    expect([summary.status, rig.tally()]).toEqual([
       'succeeded',
       '39 of 40 waypoints reached, 1 missed',
     ]);
