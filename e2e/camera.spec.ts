@@ -78,10 +78,15 @@ for (const bridge of BRIDGES) {
       await expect(app.get('capture')).toBeVisible();
       await app.tap('to-control');
       await expect(pip).toBeVisible();
-      const socketCount = simulator.socketCount();
+      const bytesInASecond = async () => {
+        const { bytes } = simulator.traffic(TOPIC);
+        await page.waitForTimeout(1000);
+        return simulator.traffic(TOPIC).bytes - bytes;
+      };
+      await expect.poll(bytesInASecond).toBeGreaterThan(0);
       await app.tap('tool-camera');
       await expect(pip).toBeHidden();
-      await expect.poll(() => simulator.socketCount()).toBeLessThan(socketCount);
+      await expect.poll(bytesInASecond).toBe(0);
     });
   });
 }

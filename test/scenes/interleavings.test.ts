@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { test } from 'vitest';
+import { describe, test } from 'vitest';
 
-import { interleaving, playInterleaving } from '@test/support/interleavings';
+import { type Interleaving, interleaving, playInterleaving } from '@test/support/interleavings';
 import { ALL_BRIDGES } from '@test/support/robotRig';
 
 const RUNS = Number(process.env.RUNS ?? 150);
@@ -16,3 +16,23 @@ test.each(ALL_BRIDGES)(
   },
   600_000,
 );
+
+type Step = Interleaving['steps'][number];
+const step = (move: Step['move'], waitMs = 0, amount = 1): Step => ({ move, amount, waitMs });
+
+describe.each(ALL_BRIDGES)('on %s, with a server that is slow to accept', (bridge) => {
+  const play = (latencyMs: 1 | 30, ...steps: Step[]) =>
+    playInterleaving(bridge, {
+      latencyMs,
+      velocityRoute: 'auto',
+      hasEarlierGoal: false,
+      isMendedBeforeStop: false,
+      steps,
+    });
+
+  test('a cancel that finds nothing yet does not confirm Stop', () =>
+    play(30, step('slowAccept'), step('goal', 3100), step('action', 1600, 0)));
+
+  test('our goal does not outlive Stop behind two of another client’s', () =>
+    play(1, step('othersGoal'), step('othersGoal'), step('slowAccept'), step('goal')));
+});

@@ -1,4 +1,5 @@
-import { advance, deadlineMs, type Goal, type GoalEvent, liveIds, newGoal } from './goalMachine';
+import { ACCEPT_MS, advance, deadlineMs, liveIds, newGoal } from './goalMachine';
+import type { Goal, GoalEvent } from './goalMachine';
 import type { GoalProgress, GoalRequest, NavGoal } from './motion';
 import { logEvent } from '../../base/diagnostics';
 import type { Live } from '../../base/live';
@@ -22,8 +23,6 @@ const MOST_BLIND_CANCELS = 6;
 const CALL_AGAIN_MS = 5000;
 /** A goal sent this long after a cancel cannot overtake it. */
 const OVERTAKING_MS = 300;
-/** Sooner than this, a cancel that finds nothing may have overtaken its goal. */
-const IDLE_PROOF_MS = 2000;
 const LEFT = 'The app left this robot before the goal was seen to end';
 
 export type GoalFacts = Pick<NavGoal, 'owner' | 'pose' | 'label'> &
@@ -329,7 +328,7 @@ export class ActionClient {
     }
     const kind = ros.readCancelReply(reply, id);
     const goal = this.goals.find(({ state }) => state.id === id);
-    if (kind && id === null) this.endUnlisted(call.atMs - IDLE_PROOF_MS, kind);
+    if (kind && id === null) this.endUnlisted(call.atMs - ACCEPT_MS, kind);
     else if (kind && goal) this.apply(goal, { kind });
     this.review();
   }

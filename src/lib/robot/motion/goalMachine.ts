@@ -75,7 +75,8 @@ const RACE_MS = 500;
 /** The list and the result come on different sockets, so each waits this long for the other. */
 const OTHER_SOCKET_MS = 1000;
 const PRESUMED_RUNNING_MS = 250;
-const ACCEPT_MS = 4000;
+/** A slow server can take this long, so a cancel that finds nothing sooner proves nothing. */
+export const ACCEPT_MS = 4000;
 const FEEDBACK_GAP_MS = 5000;
 const CANCEL_PATIENCE_MS = 5000;
 const OWN_ANSWER_MS = 1250;
@@ -224,7 +225,8 @@ function onSilence(goal: Goal, nowMs: number): Goal {
       return giveUp('unacknowledged', goal, outcomeOfRefusal(NOT_ACCEPTED), nowMs);
     case 'running':
       // Had ours lost the race, its result would have come by now.
-      if (isContested(goal) && goal.hasSocket && !goal.hasOutage && live.length === 1) {
+      if (isContested(goal) && goal.hasSocket && !goal.hasOutage && live.length <= 1) {
+        if (!live[0]) return enter('sent', forgetIds(goal), nowMs);
         return enter('running', { ...goal, id: live[0]!, candidateIds: live }, nowMs);
       }
       if (goal.list && goal.id !== null && live.length === 0) {
