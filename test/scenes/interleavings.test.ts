@@ -20,7 +20,7 @@ test.each(ALL_BRIDGES)(
 type Step = Interleaving['steps'][number];
 const step = (move: Step['move'], waitMs = 0, amount = 1): Step => ({ move, amount, waitMs });
 
-describe.each(ALL_BRIDGES)('on %s, with a server that is slow to accept', (bridge) => {
+describe.each(ALL_BRIDGES)('on %s, with a goal that is not yet accepted', (bridge) => {
   const play = (latencyMs: 1 | 30, ...steps: Step[]) =>
     playInterleaving(bridge, {
       latencyMs,
@@ -32,6 +32,9 @@ describe.each(ALL_BRIDGES)('on %s, with a server that is slow to accept', (bridg
 
   test('a cancel that finds nothing yet does not confirm Stop', () =>
     play(30, step('slowAccept'), step('goal', 3100), step('action', 1600, 0)));
+
+  test('Stop is confirmed in the end where the goal went down with its socket', () =>
+    play(1, step('goal'), step('drop', 3)));
 
   test('our goal does not outlive Stop behind two of another client’s', () =>
     play(1, step('othersGoal'), step('othersGoal'), step('slowAccept'), step('goal')));

@@ -17,8 +17,8 @@ import type { PartContext } from '../robot';
 const TICK_MS = 250;
 const FEEDBACK_PERIOD_MS = 200;
 const CANCEL_REPEAT_MS = 1000;
-/** Where nothing shows whether a goal still runs, repeating for ever would prove nothing. */
-const MOST_BLIND_CANCELS = 6;
+/** Enough to outlast `ACCEPT_MS`. With nothing to show whether a goal runs, more prove nothing. */
+const MOST_BLIND_CANCELS = 8;
 /** A server that has restarted never answers a call that was made to the one before. */
 const CALL_AGAIN_MS = 5000;
 /** A goal sent this long after a cancel cannot overtake it. */
