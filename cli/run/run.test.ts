@@ -101,7 +101,7 @@ test('a killed run is closed by the next, which brings back its photo', async ()
   utimesSync(join(folder, 'out/history/lock'), 0, 0);
 
   const { events, exitCode } = run('--mission', 'short');
-  expect(await exitCode).toBe(0);
+  expect(await exitCode, JSON.stringify(events)).toBe(0);
   expect(events[0]).toMatchObject({ event: 'earlierRun', summary: { endCode: 'killed' } });
   expect(events[1]?.text).toContain('Waypoint 1 of 1 · Pump');
   expect(readPage(readFileSync(events.at(-1)!.report!)).pictures().length).toBeGreaterThan(0);

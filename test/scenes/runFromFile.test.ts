@@ -175,3 +175,9 @@ test("the next run cancels a killed run's goal before it sends its own", async (
   expect(result).toMatchObject({ summary: { status: 'succeeded' } });
   expect([stillLive, archives.length, simulator.log.goals.length]).toEqual([[0], 2, 2]);
 });
+
+test('a moment of rest does not end the wait for the robot to stand', async () => {
+  const { run, simulator, clock } = await scene({ latencyMs: 2 });
+  clock.after(2050, () => simulator.send('/spin', { target_yaw: 1 }));
+  expect(await run()).toMatchObject({ summary: { status: 'succeeded' } });
+});

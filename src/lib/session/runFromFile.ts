@@ -11,6 +11,7 @@ import { logError } from '../base/diagnostics';
 import { type IncomingFile, type OutgoingFile, safeFileName } from '../base/files';
 import type { Live } from '../base/live';
 import { errorWords } from '../base/text';
+import type { Unsubscribe } from '../base/time/clock';
 import { firstValue, sleep } from '../base/time/waiting';
 import { isZip } from '../base/zip/readZip';
 import { putHome } from '../db/bookmarks';
@@ -31,6 +32,8 @@ const LISTEN_MS = 2000;
 const BATTERY_PERIOD_MS = 5000;
 /** For a pose, for the robot to stand, or for a Stop to be confirmed. */
 const PATIENCE_MS = 8000;
+/** A robot can seem at rest for a moment, as between a goal's end and word of its braking. */
+const REST_MS = 1000;
 /** Names the run whose results have not been handed over yet. */
 const UNDELIVERED_KEY = 'undelivered run';
 
@@ -109,8 +112,27 @@ async function until<Value>(
   );
 }
 
+async function untilAtRest(
+  { storage: { clock }, busy }: Session,
+  signal: AbortSignal,
+): Promise<void> {
+  await firstValue<true>(clock, { timeoutMs: PATIENCE_MS + REST_MS, signal }, (report) => {
+    let cancelWait: Unsubscribe | null = null;
+    const look = (): void => {
+      cancelWait?.();
+      cancelWait = busy.getState() === null ? clock.after(REST_MS, () => report(true)) : null;
+    };
+    const unsubscribe = busy.subscribe(look);
+    look();
+    return () => {
+      unsubscribe();
+      cancelWait?.();
+    };
+  });
+}
+
 async function getReady(session: Session, signal: AbortSignal): Promise<void> {
-  const { robot, storage, profile, busy } = session;
+  const { robot, storage, profile } = session;
   const patiently = { timeoutMs: PATIENCE_MS, signal };
   // Nobody can say whether an old Stop is still meant, and it would end another client's goal.
   if (robot.motion.stopState.getState() === 'expired') robot.motion.dropStop();
@@ -121,9 +143,9 @@ async function getReady(session: Session, signal: AbortSignal): Promise<void> {
   await sleep(storage.clock, LISTEN_MS, signal);
   await Promise.all([
     until(session, robot.localization.estimate, ({ kind }) => kind === 'localized', patiently),
-    until(session, busy, (why) => why === null, patiently),
     until(session, robot.sensors.battery, Boolean, { timeoutMs: BATTERY_PERIOD_MS, signal }),
   ]);
+  await untilAtRest(session, signal);
 }
 
 /** Gives the reason where that fails. A later run tries again, and is not held up by it. */
