@@ -94,6 +94,8 @@ test('after a reload the running goal is found, and can be canceled', async ({
   await sendSlowGoal(app);
   await page.reload();
   await expect(app.get('goal-status')).toHaveText('Navigating');
+  // The chip shows before the link is back, and Cancel moves as the distance joins it.
+  await expect(page.getByText(/m to go/)).toBeVisible();
   await app.tap('goal-cancel');
   await expect(app.get('goal-status')).toHaveText('Canceled');
   expect(simulator.liveGoals()).toEqual([]);
