@@ -10,6 +10,7 @@ export default defineConfig({
     exclude: ['test/native/**'],
     // Only for a hang: the long scenes take minutes on a small, busy machine.
     testTimeout: 600_000,
+    hookTimeout: 600_000,
     setupFiles: ['test/support/setup.ts'],
   },
 });

@@ -12,9 +12,6 @@ import { readPage } from '@test/support/exports';
 
 import { type ServedSimulator, serveSimulator } from '../serveSimulator';
 
-// Each child compiles the program as it starts, which takes long on a busy machine.
-vi.setConfig({ testTimeout: 300_000 });
-
 let folder: string;
 let served: ServedSimulator;
 const children: ChildProcess[] = [];

@@ -133,7 +133,7 @@ test('a robot with a year of runs moves to a fresh install and reads the same', 
   await fresh.restart(0);
   await fresh.clock.advanceUntil(() => !fresh.session().map.getState().isLoading);
   expect(fresh.session().map.getState().grid?.width).toBe(map.getState().grid?.width);
-}, 60_000);
+});
 
 test('an unfinished run arrives ended and never moves the robot, and its own phone keeps it', async () => {
   const old = await runningRig();
@@ -171,7 +171,7 @@ test('an unfinished run arrives ended and never moves the robot, and its own pho
   expect(await readRun(fresh.sessions.storage.db, runId)).toEqual(
     await readRun(old.sessions.storage.db, runId),
   );
-}, 60_000);
+});
 
 test('the robot in use takes up settings that an import replaces', async () => {
   const rig = await sessionRig();

@@ -36,7 +36,7 @@ test('an hour of the live camera and a looping mission, on a fragile bridge, des
   expect([rig.state().status, simulator.log.destroyedSubscriptions]).toEqual(['running', []]);
   expect((await rig.photos()).length).toBeGreaterThan(150);
   expect(Math.max(...subscribes)).toBeLessThanOrEqual(30);
-}, 300_000);
+});
 
 describe('no subscription is destroyed by', () => {
   test.each<[string, RigOptions]>([

@@ -14,7 +14,6 @@ test.each(ALL_BRIDGES)(
     );
     await fc.assert(property, { seed: Number(process.env.SEED ?? 1), numRuns: RUNS });
   },
-  600_000,
 );
 
 type Step = Interleaving['steps'][number];

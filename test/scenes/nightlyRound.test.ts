@@ -50,7 +50,7 @@ describe.skipIf(!hasSamples)('a round of 40 waypoints on willow_garage', () => {
     await rig.outage(40_000);
     await rig.untilHeld(HOUR_MS);
     removeCart();
-  }, 120_000);
+  });
 
   test('M9: with a blocked waypoint, two outages and a restart, its summary is right', async () => {
     const { plan, summary, laps, timeline } = await rig.history();

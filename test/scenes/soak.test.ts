@@ -75,4 +75,4 @@ test('eight hours of a looping mission with the camera, a growing map and outage
   await clock.advanceThrough(runner.close());
   await rig.close();
   expect([rig.sockets.size, rig.openTimerCount()]).toEqual([0, 0]);
-}, 600_000);
+});

@@ -276,17 +276,13 @@ test.each<[string, (zip: Buffer) => Uint8Array, string]>([
     withFiles({ big: new Uint8Array(2 ** 23) }),
     '200 times its size at most',
   ],
-])(
-  'an archive that %s is refused, and nothing changes',
-  async (_name, spoil, words) => {
-    const zip = spoil(await backUp(await filled()));
-    const storage = await freshInstall();
-    const before = allIn(storage);
-    await expect(restore(storage, zip)).rejects.toThrow(words);
-    expect(allIn(storage)).toEqual(before);
-  },
-  30_000,
-);
+])('an archive that %s is refused, and nothing changes', async (_name, spoil, words) => {
+  const zip = spoil(await backUp(await filled()));
+  const storage = await freshInstall();
+  const before = allIn(storage);
+  await expect(restore(storage, zip)).rejects.toThrow(words);
+  expect(allIn(storage)).toEqual(before);
+});
 
 test('it takes no record from another robot, and does not start where there is no room', async () => {
   const zip = await backUp(await filled());

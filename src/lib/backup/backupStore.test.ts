@@ -147,29 +147,25 @@ test('a file without ids gets the same ones wherever it is read', async () => {
 test.each([
   [7, 'json'],
   [9.99, 'zip'],
-])(
-  'an imported file of %s MB can be exported again, as %s',
-  async (megabytes, extension) => {
-    const first = JSON.parse(String(FIRST_VERSION));
-    const [mission] = first.missions;
-    const count = Math.floor(
-      (megabytes * 2 ** 20) / 50 / Buffer.byteLength(JSON.stringify(mission.steps)),
-    );
-    const steps = new Array(count).fill(mission.steps).flat();
-    const large = { ...first, missions: new Array(50).fill({ ...mission, steps }) };
-    const [storage, otherPhone] = [await testStorage(), await testStorage()];
-    const profile = await addProfileFrom(
-      storage,
-      await readExport(picked(Buffer.from(JSON.stringify(large)))),
-    );
+])('an imported file of %s MB can be exported again, as %s', async (megabytes, extension) => {
+  const first = JSON.parse(String(FIRST_VERSION));
+  const [mission] = first.missions;
+  const count = Math.floor(
+    (megabytes * 2 ** 20) / 50 / Buffer.byteLength(JSON.stringify(mission.steps)),
+  );
+  const steps = new Array(count).fill(mission.steps).flat();
+  const large = { ...first, missions: new Array(50).fill({ ...mission, steps }) };
+  const [storage, otherPhone] = [await testStorage(), await testStorage()];
+  const profile = await addProfileFrom(
+    storage,
+    await readExport(picked(Buffer.from(JSON.stringify(large)))),
+  );
 
-    const file = await exportProfile(storage, profile);
-    expect(file.name.split('.').pop()).toBe(extension);
-    const again = picked(await bytesOf(file));
-    if (extension === 'json') await addProfileFrom(otherPhone, await readExport(again));
-    else await carryOutImport(otherPhone, await planImport(otherPhone, again), 'keep');
-    const query = 'SELECT steps FROM missions';
-    expect(await otherPhone.db.all(query)).toEqual(await storage.db.all(query));
-  },
-  60_000,
-);
+  const file = await exportProfile(storage, profile);
+  expect(file.name.split('.').pop()).toBe(extension);
+  const again = picked(await bytesOf(file));
+  if (extension === 'json') await addProfileFrom(otherPhone, await readExport(again));
+  else await carryOutImport(otherPhone, await planImport(otherPhone, again), 'keep');
+  const query = 'SELECT steps FROM missions';
+  expect(await otherPhone.db.all(query)).toEqual(await storage.db.all(query));
+});

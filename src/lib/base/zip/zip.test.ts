@@ -45,7 +45,6 @@ sys.stdout.buffer.write(b'%d' % len(archive.namelist()) + archive.read('0.jpg') 
     expect(python(script, zip)).toEqual(Buffer.concat([Buffer.from(`${count}`), PHOTO, TEXT]));
     expect(await listZip(picked(zip))).toHaveLength(count);
   },
-  60_000,
 );
 
 test.runIf(hasPython)(

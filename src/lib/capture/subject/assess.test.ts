@@ -170,5 +170,5 @@ describe.skipIf(!existsSync(samplePairsFolder))('on real photos', () => {
     expect(
       scored.filter((each) => /dark|absent|cut-off/.test(each.expect) && !each.warning),
     ).toEqual([]);
-  }, 60_000);
+  });
 });
