@@ -370,6 +370,38 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
   });
 });
 
+describe('the robot does not read as at rest before odometry has shown its braking', () => {
+  async function moversWithin({ robot, clock }: RobotRig, ms: number) {
+    const movers = [robot.motion.mover.getState()];
+    robot.motion.mover.subscribe((mover) => movers.push(mover));
+    await clock.advance(ms);
+    return movers;
+  }
+
+  test('after a goal that is canceled as it sets off', async () => {
+    const rig = await connectedRig({ latencyMs: 100 });
+    await rig.clock.advance(3000);
+    rig.clock.after(100, startGoal(rig, 5).abort);
+    expect(await moversWithin(rig, 3000)).toEqual(['ownGoal', 'unknown', 'nobody']);
+  });
+
+  test('after a tap on the stick', async () => {
+    const rig = await connectedRig({ latencyMs: 100 });
+    await rig.clock.advance(3000);
+    rig.clock.after(100, holdStick(rig).release);
+    expect(await moversWithin(rig, 3000)).toEqual(['stick', 'nobody']);
+  });
+
+  test('after a goal from before a restart is canceled', async () => {
+    const rig = await restartableRig({});
+    startGoal(rig, 5);
+    await rig.clock.advance(2000);
+    rig.restart();
+    rig.robot.motion.cancelGoal();
+    expect(await moversWithin(rig, 3000)).toEqual(['ownGoal', 'unknown', 'nobody']);
+  });
+});
+
 test.each([
   [4, ['false-arrival']],
   [0.8, ['stop-short']],

@@ -34,6 +34,12 @@ export type Odometry =
 const UNHEARD: Odometry = { kind: 'unheard', isLate: false };
 const LATE: Odometry = { kind: 'unheard', isLate: true };
 
+/** How long wheels may have turned without this showing it. Zero where nothing more will be heard. */
+export function odometryLagMs(odometry: Odometry): number {
+  if (odometry.kind === 'unheard') return odometry.isLate ? UNHEARD_AFTER_MS : 0;
+  return odometry.kind === 'still' ? SPAN_MS + UPDATE_PERIOD_MS : 0;
+}
+
 export const isTelemetryLate = ({ link }: PartContext): boolean =>
   link.telemetryLagMs > LATE_AFTER_MS;
 
@@ -99,6 +105,7 @@ export function followOdometry(context: PartContext, frames: RobotFrames): Live<
       return spanMs(samples[0]!, newest) >= SPAN_MS ? measure(samples[0]!, newest) : unheard;
     }
 
+    odometry.set(LATE);
     const stopUpdating = clock.every(UPDATE_PERIOD_MS, () => {
       const next = read();
       if (next.kind !== 'still' || odometry.getState().kind !== 'still') odometry.set(next);

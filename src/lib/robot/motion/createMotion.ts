@@ -9,12 +9,13 @@ import { createTeleop } from './teleop';
 import { createVelocityOutput } from './velocityOutput';
 import { catchAndLog } from '../../base/diagnostics';
 import { createLive, type Live } from '../../base/live';
-import { waitUntil } from '../../base/time/waiting';
+import { sleep, waitUntil } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
 import { navigationGoal } from '../../ros/navigation';
 import { readVelocity, velocityKindOf } from '../../ros/velocity';
 import type { Discovery } from '../discovery/discovery';
 import type { Localization } from '../localization/localization';
+import { odometryLagMs } from '../localization/odometry';
 import { CANCELED, goalPoseFault, NOT_CONNECTED, type Outcome } from '../outcome';
 import type { PartContext } from '../robot';
 
@@ -55,6 +56,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   let isWindingDown = false;
   let interruptionCount = 0;
   let wasConnected = false;
+  let drivenUntilMs = -Infinity;
 
   const output = createVelocityOutput(context, parts);
   const clients = new ActionClients(context, discovery.catalog);
@@ -86,14 +88,24 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     for (const listener of [...listeners]) catchAndLog(() => listener(takeover, by));
   }
 
-  function whoMoves(): Mover {
+  function whoDrives(): Mover {
     const goals = clients.goals.filter(
       ({ state }) => ['queued', 'sent', 'running'].includes(state.phase) || liveIds(state)[0],
     );
     if (teleop.source() !== null) return 'stick';
     if (goals.some(({ state, parent }) => !(parent?.state ?? state).isExternal)) return 'ownGoal';
-    if (goals.length > 0) return 'externalGoal';
-    if (odometry.getState().kind !== 'moving') return 'nobody';
+    return goals.length > 0 ? 'externalGoal' : 'nobody';
+  }
+
+  /** A robot is at rest only once odometry has had the time to show it braking. */
+  function whoMoves(): Mover {
+    const driver = whoDrives();
+    drivenUntilMs = driver === 'nobody' ? Math.min(drivenUntilMs, clock.uptimeMs()) : Infinity;
+    if (driver !== 'nobody') return driver;
+    const wheels = odometry.getState();
+    const dueInMs = drivenUntilMs + odometryLagMs(wheels) - clock.uptimeMs();
+    if (dueInMs > 0) void sleep(clock, dueInMs, closed).then((isDue) => isDue && derive());
+    else if (wheels.kind !== 'moving') return 'nobody';
     return teleop.isBraking() ? 'stick' : 'unknown';
   }
 
@@ -181,9 +193,10 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   link.on('health', derive);
   clients.on('change', derive);
   for (const source of [output.velocity, stop.pendingSince, odometry]) source.subscribe(derive);
-  odometry.subscribe(() => {
+  odometry.subscribe(({ kind }) => {
+    const isRollingOn = kind === 'moving' && mover.getState() === 'unknown';
     // Nav2 sends no zero as it is deactivated, and a base with no timeout rolls on.
-    if (mover.getState() === 'unknown' && clients.cancelLeftover()) teleop.sendZeros();
+    if (isRollingOn && clients.cancelLeftover()) teleop.sendZeros();
   });
   // A phone holds timers back while the app is away, and would send what waits on its return.
   isInForeground.subscribe((isOnScreen) => {

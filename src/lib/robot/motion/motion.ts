@@ -110,7 +110,7 @@ export type PendingMotion = z.output<typeof pendingMotionSchema>;
 /** What takes the robot away from a run. */
 export type Takeover = 'stop' | 'stick' | 'goal';
 
-/** `unknown`: the wheels turn, and neither this app nor any goal that it can see commands them. */
+/** `unknown`: the wheels turn, or may just after a goal, and nothing in sight commands them. */
 export type Mover = 'nobody' | 'stick' | 'ownGoal' | 'externalGoal' | 'unknown';
 
 /** The one owner of motion: whatever can move the robot goes through it. No promise rejects. */
