@@ -31,11 +31,14 @@ export function cameraRig(options: RigOptions = {}) {
     read: (): number | null => clock.uptimeMs(),
     latest: (): number | null => robotClock.read(),
   };
+  let movedAtStampMs: number | null = null;
+  estimate.subscribe(() => (movedAtStampMs = robotClock.latest()));
   const localization = {
     estimate,
     odometry: createLive<Odometry>({ kind: 'unheard', isLate: false }) as Localization['odometry'],
     readRobotClock: async () => robotClock.read(),
     latestStampMs: () => robotClock.latest(),
+    movedAtStampMs: () => movedAtStampMs,
   } as Localization;
   const catalog = createLive<Catalog>({
     topics: topics ? new Map(Object.entries(topics)) : null,

@@ -78,6 +78,15 @@ it('never takes a frame from before the robot stopped as the reference', async (
   expect(await madeAt((await teach('Gauge')).waypoint.id)).toBeGreaterThan(tappedAtMs);
 });
 
+it('passes over a young frame that was made while the robot still rolled', async () => {
+  const { bridge, clock, standAt, teach, madeAt } = await teachingRig();
+  bridge.lagMs = 200;
+  await clock.advance(1000);
+  standAt(aPose(0.1, 0));
+  const stoppedAtMs = clock.uptimeMs();
+  expect(await madeAt((await teach('Gauge')).waypoint.id)).toBeGreaterThan(stoppedAtMs);
+});
+
 it('marks a reference whose age cannot be told', async () => {
   const { robotClock, teach, reference } = await teachingRig();
   robotClock.read = () => null;

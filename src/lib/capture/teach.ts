@@ -20,7 +20,6 @@ import { poseOf } from '../robot/localization/localization';
 import type { Robot } from '../robot/robot';
 
 const FRAME_TIMEOUT_MS = 8000;
-/** A frame that is older may be from before the robot stopped. */
 const MOST_FRAME_AGE_MS = 300;
 /** Nav2 loses about one leg in fourteen to an abort that does not come again. */
 const WAYPOINT_RETRIES = 1;
@@ -84,7 +83,7 @@ export async function offerName(
   return nextName(steps.filter(({ type }) => type === 'waypoint').map(({ label }) => label));
 }
 
-/** The frame in view serves unless it is old. */
+/** The frame in view serves unless it is old, or from before the robot came to this pose. */
 async function frameNow(
   { robot, storage }: TeachingParts,
   topic: string,
@@ -95,7 +94,8 @@ async function frameNow(
   const robotMs = localization.latestStampMs();
   const ageMs = robotMs === null || !frame?.stampMs ? null : Math.abs(robotMs - frame.stampMs);
   const isInView = notice === null && frame?.topic === cameraOf(robot.profile, topic);
-  if (isInView && (ageMs ?? 0) <= MOST_FRAME_AGE_MS) {
+  const isFromHere = (frame?.stampMs ?? Infinity) >= (localization.movedAtStampMs() ?? 0);
+  if (isInView && isFromHere && (ageMs ?? 0) <= MOST_FRAME_AGE_MS) {
     return { kind: 'frame', frame, isVerifiedFresh: ageMs !== null, isFrozen: false, pose };
   }
   const limits = { timeoutMs: FRAME_TIMEOUT_MS, signals: [] };

@@ -64,6 +64,8 @@ export function createLocalization(
   const odometry = followOdometry(context, frames);
   let reportedUncertainty: Uncertainty | null = null;
   let travelAtReport: Pose2D | null = null;
+  let movedAtStampMs: number | null = null;
+  estimate.subscribe(() => (movedAtStampMs = time.latestStampMs()));
 
   function movedSinceReportM(): number {
     const travel = frames.robotTravel()?.pose;
@@ -157,6 +159,7 @@ export function createLocalization(
     odometry,
     readRobotClock,
     latestStampMs,
+    movedAtStampMs: () => movedAtStampMs,
     baseFrameOffers: frames.baseFrameOffers,
     setInitialPose,
     frames,

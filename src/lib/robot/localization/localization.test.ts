@@ -75,6 +75,16 @@ describe('from TF', () => {
     expect(changes).toBe(10);
   });
 
+  test('the stamp of the last move stays while the robot stands', async () => {
+    const { clock, sendTf, localization } = sensingRig();
+    for (const [index, x] of [0, 0.1, 0.2, 0.2, 0.2].entries()) {
+      const stampMs = 1000 + 100 * index;
+      sendTf(tfEdge('map', 'odom', { stampMs }), tfEdge('odom', 'base_link', { x, stampMs }));
+      await clock.advance(100);
+    }
+    expect([localization.movedAtStampMs(), localization.latestStampMs()]).toEqual([1200, 1400]);
+  });
+
   test('junk costs only itself', async () => {
     const { clock, link, sendTf, estimate } = sensingRig();
     const good = tfEdge('map', 'base_link', { x: 1 });

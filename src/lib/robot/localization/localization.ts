@@ -36,6 +36,8 @@ export interface Localization {
    * whatever bears an earlier stamp is old, also where `readRobotClock` cannot prove what is new.
    */
   latestStampMs(): number | null;
+  /** The newest stamp as `estimate` last changed. What is older may be from another place. */
+  movedAtStampMs(): number | null;
   /** The frames in TF that could be the robot's base, the likeliest first. */
   baseFrameOffers(): string[];
   /** `confirmed` once a pose near this one has come back. */
