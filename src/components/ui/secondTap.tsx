@@ -18,7 +18,7 @@ const useLastTap = create<{ at: Point | null }>(() => ({ at: null }));
 /** False for the second of a double tap, which can arrive before the cover has been drawn. */
 export function takeTap(at: Point): boolean {
   const last = useLastTap.getState().at;
-  if (last && Math.abs(at.x - last.x) <= REACH && Math.abs(at.y - last.y) <= REACH) return false;
+  if (last && Math.abs(at.x - last.x) < REACH && Math.abs(at.y - last.y) < REACH) return false;
   useLastTap.setState({ at });
   return true;
 }
@@ -34,6 +34,7 @@ export function SecondTapCover(): ReactNode {
   return (
     <View
       aria-hidden
+      testID="second-tap-cover"
       collapsable={false}
       onStartShouldSetResponder={() => true}
       // It stays under a finger, or a browser would give the click to what lies beneath.
