@@ -5,7 +5,8 @@ import type { Checked } from '@/lib/session/checked';
 import { checkDeleteMission, wholeRun } from '@/lib/session/missions';
 import { checkDeleteProfile } from '@/lib/session/profiles';
 import { checkRun } from '@/lib/session/startRun';
-import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { aBookmark, aMission, aPose, aProfile, aStep, aWaypoint } from '@test/support/builders';
+import { homeRig } from '@test/support/homeRig';
 import { agree, sessionRig } from '@test/support/sessionRig';
 import { saveMission } from '@test/support/storage';
 
@@ -39,4 +40,14 @@ test('deleting a run’s mission or robot, or moving its bookmark, says what bec
   session.runner.pause();
   await rig.clock.advance(3000);
   expect(questions()[1]).toContain('Patrol is paused on it now');
+});
+
+test.each([
+  [true, expect.stringContaining('keeps the old place of Dock')],
+  [false, ''],
+])('moving Home says so to a run that uses it: %s', async (usesHome, words) => {
+  const rig = await homeRig([aWaypoint('A', 3)], { dock: 'none', mission: { usesHome } });
+  await rig.start();
+  const moved = aBookmark({ pose: aPose(1, 1), home: { dock: 'none', dockId: '' } });
+  expect(asked(checkSaveBookmark(rig.session(), moved))).toEqual(words);
 });

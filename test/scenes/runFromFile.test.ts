@@ -8,9 +8,11 @@ import { findLastRun } from '@/lib/db/runs';
 import type { MissionStep } from '@/lib/model/mission';
 import { createRobot } from '@/lib/robot/createRobot';
 import { backupOf, checkImport } from '@/lib/session/backups';
+import { keepBookmark } from '@/lib/session/bookmarks';
 import { deleteProfile } from '@/lib/session/deleteProfile';
+import { setHome } from '@/lib/session/home';
 import { type FileRun, runFromFile } from '@/lib/session/runFromFile';
-import { aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { aBookmark, aMission, aPose, aProfile, aStep, aWaypoint } from '@test/support/builders';
 import { bytesOf, picked } from '@test/support/exports';
 import { sessionRig } from '@test/support/sessionRig';
 import { saveMission } from '@test/support/storage';
@@ -146,7 +148,9 @@ test('it carries on after a short outage, and ends after a long one', async () =
       clock.after(durationMs, () => simulator.refuseDials(false));
     });
   expect(await run(outage(20_000))).toMatchObject({ summary: { status: 'succeeded' } });
+  const since = clock.now();
   expect(await run(outage(HOUR_MS))).toMatchObject({ summary: { status: 'aborted' } });
+  expect(Math.floor((clock.now() - since) / 60_000)).toBe(3);
 });
 
 test('a Stop that cannot be delivered is said, and results that could not be written come with the next run', async () => {
@@ -162,6 +166,28 @@ test('a Stop that cannot be delivered is said, and results that could not be wri
   simulator.refuseDials(false);
   expect(await run()).toMatchObject({ summary: { status: 'succeeded' } });
   expect(archives).toHaveLength(2);
+});
+
+test('results are owed through any number of nights that cannot write them', async () => {
+  const { run, archives } = await scene();
+  const deliver = () => Promise.reject(new Error('No space'));
+  for (let night = 0; night < 2; night++) await run({ deliver });
+  for (let night = 0; night < 2; night++) await run();
+  expect(archives).toHaveLength(4);
+});
+
+test('it ends its run where only Resume could go on', async () => {
+  const { run, midway, phone, simulator } = await scene({}, aWaypoint('B', -2));
+  const home = await keepBookmark(phone.session(), aBookmark({ pose: aPose() }));
+  await setHome(phone.session(), home, { dock: 'none', dockId: '' });
+  const file = picked(await bytesOf(backupOf(phone.sessions, aProfile())));
+  expect(await run({ file, ...midway(() => simulator.setBattery({ charge: 0.1 })) })).toMatchObject(
+    {
+      summary: { endCode: 'nobodyToAsk' },
+      faults: [],
+    },
+  );
+  expect(simulator.log.goals.map(({ pose }) => pose?.x)).toEqual([2, 0]);
 });
 
 test("the next run cancels a killed run's goal before it sends its own", async () => {

@@ -13,7 +13,6 @@ import { backupOf, checkImport } from '@/lib/session/backups';
 import { addDemo } from '@/lib/session/demo';
 import { setHome } from '@/lib/session/home';
 import { checkArm } from '@/lib/session/scheduler';
-import { startUnattended } from '@/lib/session/unattended';
 import { aPose, aProfile, aStep, aWaypoint } from '@test/support/builders';
 import { bytesOf, picked } from '@test/support/exports';
 import { homeRig, MINUTE_MS } from '@test/support/homeRig';
@@ -83,6 +82,21 @@ describe('a schedule', () => {
     await rig.clock.advance(2 * MINUTE_MS);
     expect(rig.sent().filter((goal) => goal !== '/spin')).toEqual([]);
     expect(await results(rig)).toEqual([expect.stringMatching(`^Not started .*${why}`)]);
+  });
+
+  test('a link that is back before the time only puts the countdown off', async () => {
+    const rig = await homeRig(round());
+    await rig.arm();
+    await rig.clock.advance(rig.nextAt()! - rig.clock.now() - 11_000);
+    rig.simulator.refuseDials();
+    rig.simulator.dropSockets();
+    await rig.clock.advance(3000);
+    rig.simulator.refuseDials(false);
+    await rig.clock.advanceUntil(rig.counting, 8000);
+    await rig.clock.advance(9900);
+    expect(rig.sent()).toEqual([]);
+    await rig.untilEnd();
+    expect([rig.sent(), rig.state().status]).toEqual([[3, -2], 'succeeded']);
   });
 
   test('works on a minimal bridge', async () => {
@@ -326,15 +340,5 @@ describe('with nobody to ask', () => {
     expect(rig.sent()).toEqual([3]);
     await rig.untilEnd();
     expect(rig.state().status).toBe('succeeded');
-  });
-
-  test('a program ends its run where only Resume could go on', async () => {
-    const rig = await homeRig(round(), { dock: 'none' });
-    await rig.clock.advanceThrough(
-      startUnattended(rig.session(), { missionId: 'mission', accepted: [] }),
-    );
-    rig.simulator.setBattery({ charge: 0.1 });
-    await rig.untilEnd();
-    expect([rig.sent(), rig.state().endCode]).toEqual([[3, 0], 'nobodyToAsk']);
   });
 });

@@ -1,7 +1,7 @@
 /* A system sheet covers Stop, and bulk work holds its thread. Neither starts while the robot moves. */
 import type { Session } from './session';
 import type { OutgoingFile } from '../base/files';
-import { firstValue } from '../base/time/waiting';
+import { waitUntil } from '../base/time/waiting';
 
 /** Long enough for a robot that has just been stopped to come to rest. */
 const BRAKING_MS = 1500;
@@ -11,10 +11,8 @@ export async function requireRest(session: Session | null): Promise<void> {
   if (!session?.busy.getState()) return;
   const { robot, busy, storage } = session;
   if (robot.connection.status.getState() === 'error') return;
-  const isAtRest = await firstValue<true>(storage.clock, { timeoutMs: BRAKING_MS }, (report) =>
-    busy.subscribe((reason) => reason === null && report(true)),
-  );
-  if (!isAtRest)
+  await waitUntil(storage.clock, { timeoutMs: BRAKING_MS }, () => busy.getState() === null);
+  if (busy.getState())
     throw new Error('It would put Stop out of reach. Try again once the robot stands.');
 }
 

@@ -5,8 +5,9 @@ import type { Pose2D } from '../base/geometry/pose';
 import { countOf } from '../base/text';
 import { deleteBookmark, missionsUsingBookmark, saveBookmark } from '../db/bookmarks';
 import { isEqual } from '../mission/editing/missionDraft';
+import { homeInUse } from '../mission/plan';
 import type { Bookmark } from '../model/bookmark';
-import type { MissionStep } from '../model/mission';
+import type { RunPlan } from '../model/run';
 
 /** Not stored yet, and without a label. */
 export function newBookmark({ profile, storage }: Session, pose: Pose2D): Bookmark {
@@ -30,16 +31,20 @@ export function keepBookmark({ storage }: Session, bookmark: Bookmark): Promise<
 /** A run keeps the places that it began with. */
 export function checkSaveBookmark(session: Session, bookmark: Bookmark): Checked<Bookmark> {
   const run = unfinishedRun(session);
-  const isMovedAway = (step: MissionStep): boolean =>
-    step.type === 'waypoint' &&
-    step.bookmarkId === bookmark.id &&
-    !isEqual(step.pose, bookmark.pose);
-  const question = run?.plan.mission.steps.some(isMovedAway) && {
-    title: `${run.plan.mission.name} is ${run.state.status}`,
-    message: `That run keeps the old place of ${bookmark.label}. The new one counts from the next run.`,
-    confirmLabel: 'Save',
-  };
-  return ready([question ?? null], () => keepBookmark(session, bookmark));
+  const movesItsPlace = (plan: RunPlan): boolean =>
+    [
+      ...plan.mission.steps.flatMap((step) =>
+        step.type === 'waypoint' && step.bookmarkId === bookmark.id ? [step] : [],
+      ),
+      bookmark.home && homeInUse(plan),
+    ].some((place) => place && !isEqual(place.pose, bookmark.pose));
+  const question = run &&
+    movesItsPlace(run.plan) && {
+      title: `${run.plan.mission.name} is ${run.state.status}`,
+      message: `That run keeps the old place of ${bookmark.label}. The new one counts from the next run.`,
+      confirmLabel: 'Save',
+    };
+  return ready([question], () => keepBookmark(session, bookmark));
 }
 
 export async function checkDeleteBookmark(session: Session, bookmark: Bookmark): Promise<Checked> {

@@ -1,27 +1,26 @@
 import type { Session } from './session';
 import { logEvent } from '../base/diagnostics';
-import { onCallOff } from '../mission/runner/callOff';
+import { withCallOffs } from '../mission/runner/callOff';
 
 const TIMEOUT_SEC = 8;
 
 /** Makes Nav2 forget the obstacles that it has seen. Null where a retry may follow, else why not. */
-export async function clearCostmaps({ robot }: Session): Promise<string | null> {
-  let isCalledOff = false;
-  const stopListening = onCallOff(robot, () => (isCalledOff = true));
-  const outcomes = await Promise.all(
-    ['local', 'global'].map((scope) =>
-      robot.motion.callService({
-        target: `/${scope}_costmap/clear_entirely_${scope}_costmap`,
-        type: 'nav2_msgs/srv/ClearEntireCostmap',
-        payload: {},
-        timeoutSec: TIMEOUT_SEC,
-      }),
-    ),
-  );
-  stopListening();
-  logEvent('goal', `clear the costmaps: ${outcomes.map(({ kind }) => kind).join(', ')}`);
-  const failure = outcomes.find(({ kind }) => kind !== 'succeeded');
-  if (failure)
-    return `The costmaps were not cleared. ${'message' in failure ? failure.message : ''}`;
-  return isCalledOff ? 'The costmaps were cleared, and the retry was called off.' : null;
+export function clearCostmaps({ robot }: Session): Promise<string | null> {
+  return withCallOffs(robot, async (callOffs) => {
+    const outcomes = await Promise.all(
+      ['local', 'global'].map((scope) =>
+        robot.motion.callService({
+          target: `/${scope}_costmap/clear_entirely_${scope}_costmap`,
+          type: 'nav2_msgs/srv/ClearEntireCostmap',
+          payload: {},
+          timeoutSec: TIMEOUT_SEC,
+        }),
+      ),
+    );
+    logEvent('goal', `clear the costmaps: ${outcomes.map(({ kind }) => kind).join(', ')}`);
+    const failure = outcomes.find(({ kind }) => kind !== 'succeeded');
+    if (failure)
+      return `The costmaps were not cleared. ${'message' in failure ? failure.message : ''}`;
+    return callOffs[0] ? 'The costmaps were cleared, and the retry was called off.' : null;
+  });
 }

@@ -9,17 +9,17 @@ import { carryOutImport, planImport } from '../backup/importArchive';
 import { archiveFile } from '../backup/writeArchive';
 import { logError } from '../base/diagnostics';
 import { type IncomingFile, type OutgoingFile, safeFileName } from '../base/files';
-import type { Live } from '../base/live';
 import { errorWords } from '../base/text';
 import type { Unsubscribe } from '../base/time/clock';
-import { firstValue, sleep } from '../base/time/waiting';
+import { firstValue, sleep, waitUntil } from '../base/time/waiting';
 import { isZip } from '../base/zip/readZip';
 import { putHome } from '../db/bookmarks';
 import { listMissionSummaries } from '../db/missions';
-import { findRunSummary, findUnfinishedRun } from '../db/runs';
+import { findRunSummary } from '../db/runs';
 import type { Storage } from '../db/storage';
 import { summaryOf } from '../mission/history/totals';
-import { type CallOff, onCallOff } from '../mission/runner/callOff';
+import { strandsProgram } from '../mission/rules/alone';
+import { withCallOffs } from '../mission/runner/callOff';
 import { type Address, hostAndPort } from '../model/address';
 import { profileSettingsSchema, type RobotProfile } from '../model/profile';
 import type { RunSummary } from '../model/runSummary';
@@ -28,13 +28,13 @@ import { fileStamp } from '../report/photoWords';
 
 /** For the map and other clients' goals, which the preflight needs to have heard. */
 const LISTEN_MS = 2000;
-/** A TurtleBot 4 reports its battery this seldom, and nothing else shows that it is on a cable. */
-const BATTERY_PERIOD_MS = 5000;
+/** A TurtleBot 4 reports its battery every 5 s, and nothing else shows that it is on a cable. */
+const BATTERY_HEARD_MS = 7000;
 /** For a pose, for the robot to stand, or for a Stop to be confirmed. */
 const PATIENCE_MS = 8000;
 /** A robot can seem at rest for a moment, as between a goal's end and word of its braking. */
 const REST_MS = 1000;
-/** Names the run whose results have not been handed over yet. */
+/** The ids of the runs whose results have not been handed over yet, parted by spaces. */
 const UNDELIVERED_KEY = 'undelivered run';
 
 export interface FileRun {
@@ -100,18 +100,6 @@ function atAddress(profile: RobotProfile, { host, port }: FileRun['address']): R
   return { ...profile, ...settings.data, isDemo: false };
 }
 
-async function until<Value>(
-  { storage }: Session,
-  live: Live<Value>,
-  isMet: (value: Value) => boolean,
-  limits: { timeoutMs?: number; signal?: AbortSignal },
-): Promise<void> {
-  if (isMet(live.getState())) return;
-  await firstValue<true>(storage.clock, limits, (report) =>
-    live.subscribe((value) => isMet(value) && report(true)),
-  );
-}
-
 async function untilAtRest(
   { storage: { clock }, busy }: Session,
   signal: AbortSignal,
@@ -133,28 +121,52 @@ async function untilAtRest(
 
 async function getReady(session: Session, signal: AbortSignal): Promise<void> {
   const { robot, storage, profile } = session;
-  const patiently = { timeoutMs: PATIENCE_MS, signal };
+  const { clock } = storage;
+  const { connection, localization, motion, sensors } = robot;
   // Nobody can say whether an old Stop is still meant, and it would end another client's goal.
-  if (robot.motion.stopState.getState() === 'expired') robot.motion.dropStop();
-  const { status } = robot.connection;
-  await until(session, status, (now) => now === 'connected' || now === 'error', { signal });
-  if (status.getState() === 'error')
-    throw new Error(`No rosbridge answers at ${hostAndPort(profile)}.`);
-  await sleep(storage.clock, LISTEN_MS, signal);
+  if (motion.stopState.getState() === 'expired') motion.dropStop();
+  const status = connection.status.getState;
+  await waitUntil(clock, { signal }, () => status() === 'connected' || status() === 'error');
+  if (status() === 'error') throw new Error(`No rosbridge answers at ${hostAndPort(profile)}.`);
   await Promise.all([
-    until(session, robot.localization.estimate, ({ kind }) => kind === 'localized', patiently),
-    until(session, robot.sensors.battery, Boolean, { timeoutMs: BATTERY_PERIOD_MS, signal }),
+    sleep(clock, LISTEN_MS, signal),
+    waitUntil(
+      clock,
+      { timeoutMs: PATIENCE_MS, signal },
+      () => localization.estimate.getState().kind === 'localized',
+    ),
+    waitUntil(clock, { timeoutMs: BATTERY_HEARD_MS, signal }, () => !!sensors.battery.getState()),
   ]);
   await untilAtRest(session, signal);
 }
 
+async function readUndelivered({ keyValues }: Sessions): Promise<string[]> {
+  return (await keyValues.getItem(UNDELIVERED_KEY))?.split(' ').filter(Boolean) ?? [];
+}
+
+/** Never rejects: a note that cannot be kept is no reason to give up a run. */
+async function noteDelivery(
+  sessions: Sessions,
+  runId: string,
+  state: 'owed' | 'done',
+): Promise<void> {
+  try {
+    const others = (await readUndelivered(sessions)).filter((id) => id !== runId);
+    const owed = state === 'owed' ? [...others, runId] : others;
+    await sessions.keyValues.setItem(UNDELIVERED_KEY, owed.join(' '));
+  } catch (error) {
+    logError('storage', 'note the run', error);
+  }
+}
+
 /** Gives the reason where that fails. A later run tries again, and is not held up by it. */
 async function deliverResults(
-  { storage, keyValues }: Sessions,
+  sessions: Sessions,
   { deliver }: FileRun,
   summary: RunSummary,
   isLeftOver: boolean,
 ): Promise<string | null> {
+  const { storage } = sessions;
   const name = `${safeFileName(summary.missionName)} ${fileStamp(summary.startedAt)}`;
   const archive = archiveFile(storage, name, {
     profileId: summary.profileId,
@@ -162,40 +174,36 @@ async function deliverResults(
   });
   try {
     await deliver({ summary, isLeftOver, archive, makeReport: () => runPage(storage, summary.id) });
-    await keyValues.removeItem(UNDELIVERED_KEY);
+    await noteDelivery(sessions, summary.id, 'done');
     return null;
   } catch (error) {
     return `The results of ${name} could not be written: ${errorWords(error)}`;
   }
 }
 
-/** Ending it cancels the goal that it left on the robot. */
-async function closeKilledRun(
+/** Ending a killed run cancels the goal that it left on the robot. */
+async function closeEarlierRuns(
   sessions: Sessions,
-  session: Session,
+  { runner, storage }: Session,
   run: FileRun,
-): Promise<string | null> {
-  const { runner, storage, profile } = session;
-  const unfinished = await findUnfinishedRun(storage.db, profile.id);
-  if (unfinished) {
-    await until(session, runner.run, Boolean, { timeoutMs: PATIENCE_MS });
-    const stored = firstValue<true>(storage.clock, { timeoutMs: PATIENCE_MS }, (report) =>
-      storage.db.onChange(
-        async () => (await findUnfinishedRun(storage.db, profile.id)) ?? report(true),
-      ),
-    );
-    runner.abort('killed');
-    await stored;
+): Promise<(string | null)[]> {
+  await runner.stored();
+  runner.abort('killed');
+  await runner.stored();
+  const killed = runner.run.getState();
+  if (killed) await noteDelivery(sessions, killed.plan.id, 'owed');
+  const losses: (string | null)[] = [];
+  for (const runId of await readUndelivered(sessions)) {
+    const summary = await findRunSummary(storage.db, runId);
+    if (summary) losses.push(await deliverResults(sessions, run, summary, true));
   }
-  const runId = unfinished?.id ?? (await sessions.keyValues.getItem(UNDELIVERED_KEY));
-  const summary = runId === null ? null : await findRunSummary(storage.db, runId);
-  return summary && deliverResults(sessions, run, summary, true);
+  return losses;
 }
 
 async function start(
   sessions: Sessions,
   run: FileRun,
-): Promise<{ session: Session; earlierLoss: string | null }> {
+): Promise<{ session: Session; earlierLosses: (string | null)[] }> {
   const { storage } = sessions;
   const { accepted, signal } = run;
   const { profile, missionIds } = await adopt(storage, run.file);
@@ -206,26 +214,29 @@ async function start(
   );
   await sessions.switchTo(atAddress(profile, run.address));
   const session = sessions.current.getState()!;
-  const callOffs: CallOff[] = [];
-  const stopListening = onCallOff(session.robot, (cause) => callOffs.push(cause));
-  const earlierLoss = await closeKilledRun(sessions, session, run);
-  await getReady(session, signal);
-  stopListening();
-  if (signal.aborted || callOffs.length > 0) throw new Error('It was called off before it began.');
-  const result = await startUnattended(session, { missionId, accepted, signal });
-  if (result.kind === 'refused') throw new Error(result.message);
-  return { session, earlierLoss };
+  return withCallOffs(session.robot, async (callOffs) => {
+    const earlierLosses = await closeEarlierRuns(sessions, session, run);
+    await getReady(session, signal);
+    if (signal.aborted || callOffs[0]) throw new Error('It was called off before it began.');
+    const result = await startUnattended(session, { missionId, accepted, signal });
+    if (result.kind === 'refused') throw new Error(result.message);
+    return { session, earlierLosses };
+  });
 }
 
 /** Gives the reason where the robot was not seen to stop. */
 async function seeThrough(session: Session, signal: AbortSignal): Promise<string | null> {
-  const { robot, runner, busy } = session;
-  await until(session, runner.run, () => !unfinishedRun(session), { signal });
-  if (unfinishedRun(session)) robot.motion.stop();
-  await until(session, robot.motion.stopState, (state) => state !== 'stopping', {
-    timeoutMs: PATIENCE_MS,
+  const { robot, runner, busy, storage } = session;
+  const { clock } = storage;
+  await waitUntil(clock, { signal }, () => {
+    const run = unfinishedRun(session);
+    return !run || strandsProgram(run, runner.now());
   });
-  await until(session, busy, (why) => !isOurDoing(why), { timeoutMs: PATIENCE_MS });
+  if (signal.aborted && unfinishedRun(session)) robot.motion.stop();
+  else runner.abort('nobodyToAsk');
+  const patiently = { timeoutMs: PATIENCE_MS };
+  await waitUntil(clock, patiently, () => robot.motion.stopState.getState() !== 'stopping');
+  await waitUntil(clock, patiently, () => !isOurDoing(busy.getState()));
   return isOurDoing(busy.getState())
     ? 'The robot was not seen to stop. It may still be moving.'
     : null;
@@ -238,11 +249,9 @@ export async function runFromFile(sessions: Sessions, run: FileRun): Promise<Fil
     await sessions.switchTo(null);
     return { kind: 'notStarted', message: started };
   }
-  const { session, earlierLoss } = started;
+  const { session, earlierLosses } = started;
   const { plan } = session.runner.run.getState()!;
-  const noted = sessions.keyValues
-    .setItem(UNDELIVERED_KEY, plan.id)
-    .catch((error: unknown) => logError('storage', 'note the run', error));
+  const noted = noteDelivery(sessions, plan.id, 'owed');
   run.onStart(session);
   const doubt = await seeThrough(session, run.signal);
   const summary = summaryOf(session.runner.run.getState()!);
@@ -251,6 +260,6 @@ export async function runFromFile(sessions: Sessions, run: FileRun): Promise<Fil
   return {
     kind: 'ended',
     summary,
-    faults: [doubt, earlierLoss, loss].filter((fault) => fault !== null),
+    faults: [doubt, ...earlierLosses, loss].filter((fault) => fault !== null),
   };
 }

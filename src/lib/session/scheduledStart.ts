@@ -1,11 +1,13 @@
 /* One start that has fallen due: it becomes a run, or a record of why it could not. */
-import type { CountdownEnd } from './countdown';
+import { COUNTDOWN_MS, type CountdownEnd } from './countdown';
 import { homeFor } from './home';
 import type { ArmedEntry } from './scheduleStore';
 import type { Session } from './session';
 import { unfinishedRun } from './startRun';
 import { obstacleTo, startUnattended } from './unattended';
 import { logEvent } from '../base/diagnostics';
+import { clamp } from '../base/geometry/pose';
+import { waitUntil } from '../base/time/waiting';
 import { findMission } from '../db/missions';
 import { updateRun } from '../db/runUpdates';
 import { summaryOf } from '../mission/history/totals';
@@ -30,20 +32,25 @@ export async function tryScheduledStart(
   { missionId, accepted, nextAt }: ArmedEntry,
   signal: AbortSignal,
 ): Promise<string | null> {
-  const mission = await findMission(session.storage.db, missionId);
+  const { db, clock } = session.storage;
+  const mission = await findMission(db, missionId);
   if (!mission) return 'The mission has been deleted.';
   const home = await homeFor(session, mission);
-  const other = unfinishedRun(session);
-  if (other) return `${other.plan.mission.name} was not finished.`;
-  const obstacle = obstacleTo(session, home);
-  if (obstacle) return obstacle;
+  const obstacle = (): string | null => {
+    const other = unfinishedRun(session);
+    return other ? `${other.plan.mission.name} was not finished.` : obstacleTo(session, home);
+  };
+  // What clears before the start's own time only puts its countdown off.
+  const timeoutMs = clamp(nextAt - clock.now(), 0, COUNTDOWN_MS);
+  await waitUntil(clock, { timeoutMs, signal }, () => obstacle() === null);
+  const why = obstacle();
+  if (why) return why;
   const end = await session.countdown.run(`${mission.name} starts`, signal);
   if (end !== 'passed') return CALLED_OFF[end];
   const result = await startUnattended(session, {
     missionId,
     accepted,
     signal,
-    hasScreen: true,
     latestAt: nextAt + STARTS_WITHIN_MS,
   });
   return result.kind === 'refused' ? result.message : null;

@@ -19,6 +19,7 @@ import type { Unsubscribe } from '../base/time/clock';
 import { listMissionSummaries } from '../db/missions';
 import type { PreflightNotice } from '../mission/preflight/checks';
 import { runPreflight } from '../mission/preflight/preflight';
+import { withCallOffs } from '../mission/runner/callOff';
 import { type Schedule, startAfter, startOnceArmed } from '../model/schedule';
 
 const TICK_MS = 1000;
@@ -190,22 +191,20 @@ async function warningsOf(session: Session, missionId: string): Promise<Prefligh
 }
 
 /** Its questions are the preflight's warnings. Once agreed to, they hold up no start. */
-export async function checkArm(
+export function checkArm(
   session: Session,
   missionId: string,
   schedule: Schedule,
 ): Promise<Checked> {
-  let wasStopped = false;
-  const stopListening = session.robot.motion.onTakeover(
-    (takeover) => (wasStopped ||= takeover === 'stop'),
-  );
-  const warnings = await warningsOf(session, missionId).finally(stopListening);
-  if (wasStopped) return refused('Stop was pressed, so the schedule was not set.');
-  const questions = warnings.map(({ title, hint }) => ({
-    title,
-    message: `${hint} The schedule will start in spite of this.`,
-    confirmLabel: 'Schedule anyway',
-  }));
-  const accepted = warnings.map(({ title }) => title);
-  return ready(questions, () => session.scheduler.arm(missionId, schedule, accepted));
+  return withCallOffs(session.robot, async (callOffs) => {
+    const warnings = await warningsOf(session, missionId);
+    if (callOffs.includes('stop')) return refused('Stop was pressed, so the schedule was not set.');
+    const questions = warnings.map(({ title, hint }) => ({
+      title,
+      message: `${hint} The schedule will start in spite of this.`,
+      confirmLabel: 'Schedule anyway',
+    }));
+    const accepted = warnings.map(({ title }) => title);
+    return ready(questions, () => session.scheduler.arm(missionId, schedule, accepted));
+  });
 }

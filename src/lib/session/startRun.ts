@@ -4,7 +4,7 @@ import type { Session } from './session';
 import type { RunRequest } from '../mission/plan';
 import type { PreflightNotice } from '../mission/preflight/checks';
 import { runPreflight } from '../mission/preflight/preflight';
-import { onCallOff } from '../mission/runner/callOff';
+import { withCallOffs } from '../mission/runner/callOff';
 import type { LiveRun, StartResult } from '../mission/runner/runner';
 import { isUnfinished } from '../mission/state';
 
@@ -23,16 +23,12 @@ export async function checkRun(session: Session, read: ReadRequest): Promise<Che
   const { robot, runner } = session;
   const other = unfinishedRun(session);
   if (other) return refused(`${other.plan.mission.name} is not finished. One run goes at a time.`);
-  let isCalledOff = false;
-  const stopListening = onCallOff(robot, () => (isCalledOff = true));
-  try {
+  return withCallOffs(robot, async (callOffs) => {
     const asked = await read();
     if (!asked) return refused('This mission has been deleted.');
     const request = { ...asked, home: await homeFor(session, asked.mission) };
     const notices = await runPreflight(session, request);
-    if (isCalledOff) return refused('The run was called off before it began.');
+    if (callOffs[0]) return refused('The run was called off before it began.');
     return ready(notices, () => runner.start(request));
-  } finally {
-    stopListening();
-  }
+  });
 }

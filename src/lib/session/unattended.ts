@@ -1,11 +1,12 @@
 /* A run with nobody to ask: when it may start, and when a paused one goes on by itself. */
+import { refused } from './checked';
 import { homeFor } from './home';
 import { wholeRun } from './missions';
 import type { Session } from './session';
 import { checkRun, unfinishedRun } from './startRun';
 import type { Unsubscribe } from '../base/time/clock';
 import { sleep } from '../base/time/waiting';
-import { aloneStep } from '../mission/rules/alone';
+import { aloneStep, hasWaitedTooLong } from '../mission/rules/alone';
 import type { StartResult } from '../mission/runner/runner';
 import type { Run } from '../mission/state';
 import { seeDock } from '../mission/steps/homeLeg';
@@ -13,9 +14,6 @@ import type { Home } from '../model/home';
 
 const LOOK_MS = 1000;
 const WAIT_MS = 60_000;
-/** After these, an unattended run that has had no chance to go on ends where it is. */
-const PATIENCE_MS = { driven: 4 * WAIT_MS, noLink: 30 * WAIT_MS, charging: 720 * WAIT_MS };
-const PATIENCE_WITHOUT_SCREEN_MS = 3 * WAIT_MS;
 
 const NOT_AT_REST = 'The robot is not at rest. Someone else may be driving.';
 
@@ -31,43 +29,26 @@ export function obstacleTo({ robot, busy }: Session, home: Home | null): string 
   return null;
 }
 
-function isDue(
-  { robot, runner }: Session,
-  { plan: { home }, state }: Run,
-  pausedMs: number,
-): boolean {
-  if (state.pause?.reason !== 'charging') return pausedMs >= WAIT_MS;
+function isDue({ robot, runner }: Session, { plan: { home }, state: { pause } }: Run): boolean {
+  if (pause?.reason !== 'charging') return pause !== null && runner.now() - pause.at >= WAIT_MS;
   const isCharged = (runner.chargePercent.getState() ?? 0) >= (home?.chargedPercent ?? Infinity);
   return isCharged && seeDock(robot, home) !== 'off';
 }
 
-function patienceMs({ plan, state }: Run): number {
-  if (!plan.isUnattended) return Infinity;
-  if (state.pause?.reason === 'charging') return PATIENCE_MS.charging;
-  return state.isLinkUp ? PATIENCE_MS.driven : PATIENCE_MS.noLink;
-}
-
 async function attendPause(session: Session, signal: AbortSignal): Promise<void> {
   const { runner, countdown, storage } = session;
-  const { clock } = storage;
-  const pausedAtMs = clock.uptimeMs();
-  let linkedAtMs = pausedAtMs;
-  while (await sleep(clock, LOOK_MS, signal)) {
+  while (await sleep(storage.clock, LOOK_MS, signal)) {
     const run = unfinishedRun(session);
     const step = run && aloneStep(run);
     if (!run || !step) return;
-    const nowMs = clock.uptimeMs();
-    const { isLinkUp } = run.state;
-    if (!isLinkUp) linkedAtMs = nowMs;
-    if (nowMs - (isLinkUp ? linkedAtMs : pausedAtMs) > patienceMs(run))
-      return runner.abort('nobodyToAsk');
-    if (!isDue(session, run, nowMs - pausedAtMs)) continue;
+    if (hasWaitedTooLong(run, runner.now())) return runner.abort('nobodyToAsk');
+    if (!isDue(session, run)) continue;
     if (step === 'end') runner.goOnAlone();
     if (step === 'end' || obstacleTo(session, run.plan.home)) continue;
     const what = `${run.plan.mission.name} ${step === 'resume' ? 'goes on' : 'goes home'}`;
     const end = await countdown.run(what, signal);
     if (end === 'canceled') return runner.pause();
-    const isStillDue = isDue(session, run, Infinity) && !obstacleTo(session, run.plan.home);
+    const isStillDue = isDue(session, run) && !obstacleTo(session, run.plan.home);
     if (end === 'passed' && isStillDue && !signal.aborted) runner.goOnAlone();
   }
 }
@@ -87,39 +68,18 @@ export function attendPauses(session: Session): Unsubscribe {
   };
 }
 
-/** A program has no Resume, and whatever started it is waiting for its end. */
-function endWhenStranded(session: Session): void {
-  const { runner, storage } = session;
-  let cancelWait: Unsubscribe | null = null;
-  const stopWatching = runner.run.subscribe(() => {
-    const state = unfinishedRun(session)?.state;
-    if (state?.isLinkUp === false) {
-      cancelWait ??= storage.clock.after(PATIENCE_WITHOUT_SCREEN_MS, () =>
-        runner.abort('nobodyToAsk'),
-      );
-    } else {
-      cancelWait?.();
-      cancelWait = null;
-    }
-    if (!state) stopWatching();
-    else if (state.isHeldByPerson) runner.abort('nobodyToAsk');
-  });
-}
-
-export interface UnattendedStart {
+interface UnattendedStart {
   missionId: string;
   /** The titles of the preflight's warnings that someone has read and agreed to. */
   accepted: readonly string[];
-  /** Someone may come by and tap Resume. */
-  hasScreen?: boolean;
   /** A device that slept on the way to the start must not make it on waking. */
   latestAt?: number;
-  signal?: AbortSignal;
+  signal: AbortSignal;
 }
 
 export async function startUnattended(
   session: Session,
-  { missionId, accepted, hasScreen, latestAt = Infinity, signal }: UnattendedStart,
+  { missionId, accepted, latestAt = Infinity, signal }: UnattendedStart,
 ): Promise<StartResult> {
   let home: Home | null = null;
   const checked = await checkRun(session, async () => {
@@ -132,13 +92,10 @@ export async function startUnattended(
     ({ kind, title }) => kind === 'warning' && !accepted.includes(title),
   );
   const reasons = [
-    signal?.aborted && 'It was called off before it began.',
+    signal.aborted && 'It was called off before it began.',
     session.storage.clock.now() > latestAt && 'The app was asleep, or its clock jumped.',
     obstacleTo(session, home),
     ...news.map(({ title, hint }) => `“${title}”. ${hint}`),
   ].filter(Boolean);
-  if (reasons.length > 0) return { kind: 'refused', message: reasons.join(' ') };
-  const result = await checked.proceed();
-  if (result.kind === 'started' && !hasScreen) endWhenStranded(session);
-  return result;
+  return reasons.length > 0 ? refused(reasons.join(' ')) : checked.proceed();
 }

@@ -64,10 +64,10 @@ export async function withDeadline<T>(
 
 const LOOK_MS = 20;
 
-/** For a short wait on a condition that has many causes. */
+/** For a condition that has many causes. It also ends at the deadline, or on abort. */
 export async function waitUntil(
   clock: Clock,
-  limits: { timeoutMs: number; signal?: AbortSignal },
+  limits: { timeoutMs?: number; signal?: AbortSignal },
   condition: () => boolean,
 ): Promise<void> {
   if (condition()) return;

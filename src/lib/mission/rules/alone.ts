@@ -2,7 +2,7 @@
 import { abort, cutShort } from './choices';
 import { closeStep } from './cursor';
 import { type Draft, endRun } from './draft';
-import { resume } from './holds';
+import { openSince, resume } from './holds';
 import { endShortOfHome, finish, goesHome } from './trips';
 import { reason } from '../../model/run';
 import type { DockSign } from '../homeLegs';
@@ -11,8 +11,19 @@ import { pauseWords } from '../progress/pauseWords';
 import type { Run } from '../state';
 
 const TRIES = 3;
-/** A round is never taken up long after its time. */
-const LONGEST_ABSENCE_MS = 5 * 60_000;
+const MINUTE_MS = 60_000;
+
+/**
+ * How long an unattended run may be kept from going on, before it ends where it stands. A round is
+ * never taken up long after its time.
+ */
+const PATIENCE_MS = {
+  driven: 4 * MINUTE_MS,
+  appAway: 5 * MINUTE_MS,
+  noLink: 30 * MINUTE_MS,
+  programWithNoLink: 3 * MINUTE_MS,
+  charging: 720 * MINUTE_MS,
+};
 
 export type AloneStep = 'resume' | 'goHome' | 'end';
 
@@ -52,6 +63,20 @@ export function goOnAlone(draft: Draft, hasLeftWaypoint: boolean, dock: DockSign
 }
 
 export function endIfLongAway(draft: Draft, awaySince: number): void {
-  const isStale = draft.plan.isUnattended && draft.at - awaySince > LONGEST_ABSENCE_MS;
+  const isStale = draft.plan.isUnattended && draft.at - awaySince > PATIENCE_MS.appAway;
   if (isStale && !draft.state.isHeldByPerson) abort(draft, 'nobodyToAsk');
+}
+
+export function hasWaitedTooLong({ plan, state }: Run, now: number): boolean {
+  const { pause, isLinkUp, watchedSince } = state;
+  if (!plan.isUnattended || !pause) return false;
+  if (pause.reason === 'charging') return now - pause.at > PATIENCE_MS.charging;
+  if (!isLinkUp) return now - pause.at > PATIENCE_MS.noLink;
+  return now - Math.max(pause.at, watchedSince) > PATIENCE_MS.driven;
+}
+
+/** A program has no Resume, and whatever started it is waiting for its end. */
+export function strandsProgram({ state }: Run, now: number): boolean {
+  const noLinkMs = now - openSince(state, 'outage', now);
+  return state.isHeldByPerson || noLinkMs > PATIENCE_MS.programWithNoLink;
 }

@@ -83,7 +83,7 @@ export function resume(draft: Draft, choice: ResumeChoice | null, dock: DockSign
 
 export function openSince(
   { openEntries }: RunState,
-  kind: 'pause' | 'offScreen',
+  kind: 'pause' | 'outage' | 'offScreen',
   now: number,
 ): number {
   return openEntries.find((entry) => entry.kind === kind)?.startedAt ?? now;

@@ -12,3 +12,13 @@ export function onCallOff(robot: Robot, listener: (cause: CallOff) => void): Uns
   ];
   return () => stops.forEach((stop) => stop());
 }
+
+/** The list that `work` is given grows with each that comes meanwhile. */
+export function withCallOffs<Result>(
+  robot: Robot,
+  work: (callOffs: readonly CallOff[]) => Promise<Result>,
+): Promise<Result> {
+  const callOffs: CallOff[] = [];
+  const stopListening = onCallOff(robot, (cause) => callOffs.push(cause));
+  return work(callOffs).finally(stopListening);
+}

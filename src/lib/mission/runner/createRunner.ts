@@ -1,5 +1,5 @@
 import { activate, type ActiveRun, type RunnerParts } from './activeRun';
-import { type CallOff, onCallOff } from './callOff';
+import { type CallOff, withCallOffs } from './callOff';
 import { type Opening, openNewRun, openRedo, openUnfinishedRun } from './openings';
 import { createRunClock } from './runClock';
 import type { LiveRun, Runner, StartResult } from './runner';
@@ -196,12 +196,9 @@ export function createRunner(parts: RunnerParts): Runner {
     chargePercent,
     now: () => active?.now() ?? storage.clock.now(),
     start(request) {
-      const callOffs: CallOff[] = [];
-      const stopListening = onCallOff(robot, (cause) => callOffs.push(cause));
-      const turn = lastTurn
-        .then(() => start(request, callOffs))
-        .finally(stopListening)
-        .catch((error: unknown) => refusal(`The run could not start: ${errorWords(error)}`));
+      const turn = withCallOffs(robot, (callOffs) =>
+        lastTurn.then(() => start(request, callOffs)),
+      ).catch((error: unknown) => refusal(`The run could not start: ${errorWords(error)}`));
       lastTurn = turn;
       return turn;
     },
@@ -216,6 +213,7 @@ export function createRunner(parts: RunnerParts): Runner {
     settleDoubt: (choice) => dispatch({ type: 'doubtSettled', choice }),
     setCarryOn: (isOn) => dispatch({ type: 'carryOnSet', isOn }),
     abort: (cause = 'abortedByOperator') => dispatch({ type: 'aborted', cause }),
+    stored: () => lastTurn.then(() => active?.store()),
     async close() {
       isClosed = true;
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -48,6 +48,8 @@ export interface Runner {
   setCarryOn(isOn: boolean): void;
   /** By the operator, unless another cause is given. */
   abort(cause?: AbortCause): void;
+  /** Resolves once an unfinished run has been read back, and what has happened has been written. */
+  stored(): Promise<unknown>;
   /** Cancels what the run has going and leaves it paused. Call it before closing the robot. */
   close(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import type { Clock } from '../../base/time/clock';
-import { firstValue } from '../../base/time/waiting';
+import { waitUntil } from '../../base/time/waiting';
 import type { Robot } from '../../robot/robot';
 import type { Sighting } from '../rules/place';
 
@@ -33,14 +33,7 @@ export async function lookAtRobot(
   { isAfterOutage, followsOwnDrive, signal }: Look,
 ): Promise<Sighting> {
   const { estimate } = robot.localization;
-  const until = async (timeoutMs: number, holds: () => boolean): Promise<unknown> =>
-    holds() ||
-    firstValue<true>(clock, { timeoutMs, signal }, (report) => {
-      const check = (): void => void (holds() && report(true));
-      const stops = [estimate.subscribe(check), robot.motion.mover.subscribe(check)];
-      return () => stops.forEach((stop) => stop());
-    });
-  await until(POSE_BACK_WITHIN_MS, () => {
+  await waitUntil(clock, { timeoutMs: POSE_BACK_WITHIN_MS, signal }, () => {
     const now = estimate.getState();
     if (now.kind === 'localized') return true;
     return now.kind === 'notLocalized' && !(isAfterOutage && now.lastPose);
@@ -49,6 +42,10 @@ export async function lookAtRobot(
     const seen = sight(robot);
     return followsOwnDrive && seen.driver === 'unknown' ? { ...seen, driver: null } : seen;
   };
-  await until(COME_TO_REST_MS, () => look().driver === null || look().driver === 'operator');
+  await waitUntil(
+    clock,
+    { timeoutMs: COME_TO_REST_MS, signal },
+    () => look().driver === null || look().driver === 'operator',
+  );
   return look();
 }
