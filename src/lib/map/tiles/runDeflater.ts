@@ -58,8 +58,7 @@ export function deflateRuns(runs: readonly number[], byteCount: number): Uint8Ar
     let left = run >> 8;
     const lowBefore = adlerLow;
     adlerLow += byte * left;
-    adlerHigh = (adlerHigh + (left * (lowBefore + byte + adlerLow)) / 2) % ADLER_MODULUS;
-    adlerLow %= ADLER_MODULUS;
+    adlerHigh += (left * (lowBefore + byte + adlerLow)) / 2;
     let code = LITERALS[byte]!;
     for (left--; ;) {
       for (; count >= 8; count -= 8, bits >>= 8) output[written++] = bits;
@@ -74,6 +73,9 @@ export function deflateRuns(runs: readonly number[], byteCount: number): Uint8Ar
   // The end of the block is all zero bits, as is the padding after it.
   count += symbolCode(END_OF_BLOCK).count;
   for (; count > 0; count -= 8, bits >>= 8) output[written++] = bits;
+  // Up to 8 million bytes, both sums are exact without a remainder on the way.
+  adlerLow %= ADLER_MODULUS;
+  adlerHigh %= ADLER_MODULUS;
   output.set([adlerHigh >> 8, adlerHigh, adlerLow >> 8, adlerLow], written);
   return output.subarray(0, written + 4);
 }
