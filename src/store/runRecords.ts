@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Point } from '@/lib/base/geometry/pose';
-import { listLapPhotos } from '@/lib/db/runPhotos';
+import { listLapPhotos } from '@/lib/db/photos';
 import { readEarlierTimes, readRun, readTrail, type RunRecord } from '@/lib/db/runRecords';
 import { findLastRun, listRuns } from '@/lib/db/runs';
 import { withLatest } from '@/lib/mission/history/totals';

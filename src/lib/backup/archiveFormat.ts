@@ -15,7 +15,7 @@ import {
   type ZipEntry,
 } from '../base/zip/readZip';
 import { MOST_ZIP_GROWTH } from '../base/zip/writeZip';
-import type { SqlReader } from '../db/database';
+import type { SqlReader, StoredRow } from '../db/database';
 import { MIGRATIONS } from '../db/migrations/migrations';
 import { jsonColumn } from '../db/parseStored';
 import {
@@ -25,7 +25,6 @@ import {
   listColumns,
   ownerColumn,
   type Rows,
-  type StoredRow,
 } from '../db/robotRows';
 import { LIMITS } from '../model/limits';
 import { profileSettingsSchema } from '../model/profile';
@@ -92,12 +91,8 @@ function refuseUnsafe(file: IncomingFile, entries: readonly ZipEntry[]): void {
   }
 }
 
-function parseJson(bytes: Uint8Array): unknown {
-  return jsonColumn(z.unknown()).safeParse(strFromU8(bytes)).data;
-}
-
 function readManifest(bytes: Uint8Array): Manifest {
-  const known = versionSchema.safeParse(parseJson(bytes)).data;
+  const known = jsonColumn(versionSchema).safeParse(strFromU8(bytes)).data;
   if (!known) throw new Error(NOT_A_BACKUP);
   if (known.version > ARCHIVE_VERSION) {
     throw new Error(
@@ -115,7 +110,7 @@ async function readRows(
   profileId: string,
   bytes: Uint8Array,
 ): Promise<Rows | null> {
-  const piece = pieceSchema.safeParse(parseJson(bytes)).data;
+  const piece = jsonColumn(pieceSchema).safeParse(strFromU8(bytes)).data;
   if (!piece) return null;
   const { table } = piece;
   const known = await listColumns(sql, table);

@@ -13,6 +13,7 @@ import { logError } from '../base/diagnostics';
 import { type OutgoingFile, profileFolder } from '../base/files';
 import type { OnProgress } from '../base/time/progress';
 import { writeZip } from '../base/zip/writeZip';
+import type { StoredRow } from '../db/database';
 import {
   CARRIED_TABLES,
   type CarriedTable,
@@ -21,7 +22,6 @@ import {
   isRecordTable,
   readRobotRows,
   type Selection,
-  type StoredRow,
 } from '../db/robotRows';
 import type { Storage } from '../db/storage';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Database, SqlReader, SqlWriter } from './database';
+import { type Database, putRow, type SqlReader, type SqlWriter } from './database';
 import { listMissions, putMission } from './missions';
 import { jsonColumn, parseRows } from './parseStored';
 import { type Bookmark, bookmarkContentSchema } from '../model/bookmark';
@@ -42,12 +42,8 @@ export async function putHome(
 /** Leaves it Home or not, as it was. */
 export function putBookmark(sql: SqlWriter, bookmark: Bookmark): Promise<void> {
   const { id, profileId, label, icon, pose, createdAt } = bookmark;
-  return sql.run(
-    `INSERT INTO bookmarks (id, profile_id, label, icon, pose, created_at) VALUES (?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET
-       label = excluded.label, icon = excluded.icon, pose = excluded.pose`,
-    [id, profileId, label, icon, JSON.stringify(pose), createdAt],
-  );
+  const fixed = { id, profile_id: profileId, created_at: createdAt };
+  return putRow(sql, 'bookmarks', fixed, { label, icon, pose: JSON.stringify(pose) });
 }
 
 function goesTo(step: MissionStep, bookmark: Bookmark): step is StepOf<'waypoint'> {

@@ -17,6 +17,46 @@ export interface SqlWriter extends SqlReader {
 /** `id ${IN_LIST}` takes a whole list as one JSON parameter, since SQLite limits their number. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+export type StoredRow = Record<string, SqlValue>;
+
+/** The one column that the query selects. */
+export async function listValues<Value extends SqlValue = string>(
+  sql: SqlReader,
+  query: string,
+  params?: readonly SqlValue[],
+): Promise<Value[]> {
+  return (await sql.all<Record<string, Value>>(query, params)).flatMap(Object.values<Value>);
+}
+
+/** `source` is the SQL that follows `FROM`. */
+export async function countRows(
+  sql: SqlReader,
+  source: string,
+  params: readonly SqlValue[],
+): Promise<number> {
+  return (await listValues<number>(sql, `SELECT count(*) FROM ${source}`, params))[0] ?? 0;
+}
+
+/**
+ * A row whose id is there already gets the `changing` columns, and keeps its place in the table.
+ * REPLACE would delete what refers to it.
+ */
+export function putRow(
+  sql: SqlWriter,
+  table: string,
+  fixed: StoredRow,
+  changing: StoredRow = {},
+): Promise<void> {
+  const whole = { ...fixed, ...changing };
+  const columns = Object.keys(whole);
+  const update = Object.keys(changing).map((column) => `${column} = excluded.${column}`);
+  return sql.run(
+    `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
+     ON CONFLICT (id) DO ${update.length > 0 ? `UPDATE SET ${update.join()}` : 'NOTHING'}`,
+    Object.values(whole),
+  );
+}
+
 /** What a SQLite library has to supply. */
 export interface SqlConnection extends SqlWriter {
   /** Several statements, without parameters. */

@@ -1,5 +1,5 @@
 /* What photos take up, and making room by deleting old runs. */
-import { type Database, IN_LIST, type SqlReader } from './database';
+import { type Database, IN_LIST, listValues, type SqlReader } from './database';
 
 export interface PhotoUsage {
   photoCount: number;
@@ -10,7 +10,8 @@ export interface PhotoUsage {
 }
 
 const USAGE = `SELECT count(*) AS photoCount, total(byte_count) AS byteCount,
-  count(reading) AS readingCount,  count(*) FILTER (WHERE verdict = 'flagged') AS flaggedCount FROM photos`;
+  count(reading) AS readingCount, count(*) FILTER (WHERE verdict = 'flagged') AS flaggedCount
+  FROM photos`;
 const NO_USAGE: PhotoUsage = { photoCount: 0, byteCount: 0, readingCount: 0, flaggedCount: 0 };
 
 export async function readPhotoUsage(sql: SqlReader, profileId: string): Promise<PhotoUsage> {
@@ -33,9 +34,7 @@ export async function findOldRuns(
   endedBefore: number,
 ): Promise<OldRuns> {
   const query = 'SELECT id FROM runs WHERE profile_id = ? AND ended_at < ?';
-  const runIds = (await sql.all<{ id: string }>(query, [profileId, endedBefore])).map(
-    ({ id }) => id,
-  );
+  const runIds = await listValues(sql, query, [profileId, endedBefore]);
   return { runIds, ...(await readRunUsage(sql, runIds)) };
 }
 

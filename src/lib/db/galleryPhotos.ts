@@ -1,6 +1,6 @@
 /* The photos of one album. Each query walks an index, so its time does not grow with the others. */
-import { IN_LIST, type SqlReader, type SqlValue } from './database';
-import { selectPhotos } from './photos';
+import { countRows, IN_LIST, listValues, type SqlReader, type SqlValue } from './database';
+import { NEWEST_FIRST, newestPhoto, OLDEST_FIRST, selectPhotos } from './photos';
 import type { Album } from '../model/album';
 import type { CapturedImage } from '../model/photo';
 
@@ -23,14 +23,12 @@ function membership(album: ProfileAlbum): [condition: string, params: SqlValue[]
   }
 }
 
-const OLDEST_FIRST = { order: 'ORDER BY taken_at, rowid', beyond: '>' };
-const NEWEST_FIRST = { order: 'ORDER BY taken_at DESC, rowid DESC', beyond: '<' };
+const ONWARD = { order: OLDEST_FIRST, beyond: '>' };
+const BACK = { order: NEWEST_FIRST, beyond: '<' };
 
 /** A run reads in the order it was driven. Everywhere else the newest comes first. */
-function directions({ kind }: Album): Record<'forward' | 'backward', typeof OLDEST_FIRST> {
-  return kind === 'run'
-    ? { forward: OLDEST_FIRST, backward: NEWEST_FIRST }
-    : { forward: NEWEST_FIRST, backward: OLDEST_FIRST };
+function directions({ kind }: Album): Record<'forward' | 'backward', typeof ONWARD> {
+  return kind === 'run' ? { forward: ONWARD, backward: BACK } : { forward: BACK, backward: ONWARD };
 }
 
 export function listAlbumPhotos(
@@ -43,33 +41,23 @@ export function listAlbumPhotos(
   return selectPhotos(sql, `WHERE ${condition} ${order} LIMIT ?`, [...params, limit]);
 }
 
-export async function listAlbumIds(sql: SqlReader, album: ProfileAlbum): Promise<string[]> {
+export function listAlbumIds(sql: SqlReader, album: ProfileAlbum): Promise<string[]> {
   const [condition, params] = membership(album);
-  const rows = await sql.all<{ id: string }>(`SELECT id FROM photos WHERE ${condition}`, params);
-  return rows.map(({ id }) => id);
-}
-
-async function countWhere(sql: SqlReader, condition: string, params: SqlValue[]): Promise<number> {
-  const query = `SELECT count(*) AS count FROM photos WHERE ${condition}`;
-  return (await sql.all<{ count: number }>(query, params))[0]?.count ?? 0;
+  return listValues(sql, `SELECT id FROM photos WHERE ${condition}`, params);
 }
 
 export function countAlbumPhotos(sql: SqlReader, album: ProfileAlbum): Promise<number> {
-  return countWhere(sql, ...membership(album));
+  const [condition, params] = membership(album);
+  return countRows(sql, `photos WHERE ${condition}`, params);
 }
 
 /** In the order they were taken. */
 export function listPhotosById(sql: SqlReader, ids: readonly string[]): Promise<CapturedImage[]> {
-  const clauses = `WHERE id ${IN_LIST} ${OLDEST_FIRST.order}`;
-  return selectPhotos(sql, clauses, [JSON.stringify(ids)]);
+  return selectPhotos(sql, `WHERE id ${IN_LIST} ${OLDEST_FIRST}`, [JSON.stringify(ids)]);
 }
 
-export async function findNewestPhoto(
-  sql: SqlReader,
-  profileId: string,
-): Promise<CapturedImage | null> {
-  const clauses = `WHERE profile_id = ? ${NEWEST_FIRST.order} LIMIT 1`;
-  return (await selectPhotos(sql, clauses, [profileId]))[0] ?? null;
+export function findNewestPhoto(sql: SqlReader, profileId: string): Promise<CapturedImage | null> {
+  return newestPhoto(sql, 'profile_id = ?', [profileId]);
 }
 
 export interface PlaceInAlbum {
@@ -92,10 +80,10 @@ export async function findPlaceInAlbum(
     `${condition} AND (taken_at, rowid) ${beyond} (SELECT taken_at, rowid FROM photos WHERE id = ?)`;
   const neighbour = async (direction: typeof forward): Promise<string | null> => {
     const query = `SELECT id FROM photos WHERE ${past(direction)} ${direction.order} LIMIT 1`;
-    return (await sql.all<{ id: string }>(query, params))[0]?.id ?? null;
+    return (await listValues(sql, query, params))[0] ?? null;
   };
   return {
-    position: (await countWhere(sql, past(backward), params)) + 1,
+    position: (await countRows(sql, `photos WHERE ${past(backward)}`, params)) + 1,
     count: await countAlbumPhotos(sql, album),
     previousId: await neighbour(backward),
     nextId: await neighbour(forward),
@@ -103,11 +91,11 @@ export async function findPlaceInAlbum(
 }
 
 /** Its capture's photo from the last run or lap before its own. */
-export async function findEarlierPhoto(
+export function findEarlierPhoto(
   sql: SqlReader,
   { profileId, takenAt, runId, lap, stepId }: CapturedImage,
 ): Promise<CapturedImage | null> {
-  const clauses = `WHERE profile_id = ? AND step_id = ? AND kind = 'step' AND taken_at < ?
-    AND (run_id, lap) IS NOT (?, ?) ${NEWEST_FIRST.order} LIMIT 1`;
-  return (await selectPhotos(sql, clauses, [profileId, stepId, takenAt, runId, lap]))[0] ?? null;
+  const condition = `profile_id = ? AND step_id = ? AND kind = 'step' AND taken_at < ?
+    AND (run_id, lap) IS NOT (?, ?)`;
+  return newestPhoto(sql, condition, [profileId, stepId, takenAt, runId, lap]);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Database, SqlReader, SqlWriter } from './database';
+import { type Database, listValues, type SqlReader, type SqlWriter } from './database';
 import { jsonColumn, parseRows } from './parseStored';
 import { measuredPoseSchema } from '../model/fields';
 import { freeNameAmong } from '../model/freeName';
@@ -32,9 +32,8 @@ async function selectMaps(
 }
 
 /** Those of damaged records too. */
-export async function listMapFiles(sql: SqlReader, profileId: string): Promise<string[]> {
-  const query = 'SELECT cells_file AS path FROM maps WHERE profile_id = ?';
-  return (await sql.all<{ path: string }>(query, [profileId])).map(({ path }) => path);
+export function listMapFiles(sql: SqlReader, profileId: string): Promise<string[]> {
+  return listValues(sql, 'SELECT cells_file FROM maps WHERE profile_id = ?', [profileId]);
 }
 
 /** The newest first. */

@@ -1,5 +1,12 @@
 /* Rows from a backup, joined by id to those that are here. */
-import { type Database, IN_LIST, type SqlReader, type SqlWriter } from './database';
+import {
+  type Database,
+  IN_LIST,
+  listValues,
+  type SqlReader,
+  type SqlWriter,
+  type StoredRow,
+} from './database';
 import { joinPlaceMaps, putPlaceMaps, readPlaceMaps } from './places';
 import {
   isRecordTable,
@@ -7,10 +14,8 @@ import {
   type RecordTable,
   type Rows,
   RUN_PART_TABLES,
-  type StoredRow,
 } from './robotRows';
 import { freeNameAmong } from '../model/freeName';
-import { reason } from '../model/run';
 
 /** A phone's SQLite takes 32,766 parameters. */
 const ROWS_PER_INSERT = 500;
@@ -119,11 +124,10 @@ async function endRuns(sql: SqlWriter, runIds: readonly string[]): Promise<void>
      WHERE id ${IN_LIST}`,
     [ids],
   );
-  const { code, message } = reason('imported');
   await sql.run(
     `UPDATE run_results SET result = json_patch(result, ?)
      WHERE run_id ${IN_LIST} AND iif(json_valid(result), result ->> 'state', '') = 'active'`,
-    [JSON.stringify({ state: 'skipped', isCutShort: true, code, message }), ids],
+    [JSON.stringify({ state: 'skipped', isCutShort: true, code: 'imported', message: '' }), ids],
   );
 }
 
@@ -182,10 +186,8 @@ export function noteIncomingFiles(db: Database, paths: readonly string[]): Promi
   return db.write([], (sql) => sql.run(statement, [JSON.stringify(paths)]));
 }
 
-export async function listIncomingFiles(sql: SqlReader): Promise<string[]> {
-  return (await sql.all<{ path: string }>('SELECT path FROM incoming_files')).map(
-    ({ path }) => path,
-  );
+export function listIncomingFiles(sql: SqlReader): Promise<string[]> {
+  return listValues(sql, 'SELECT path FROM incoming_files');
 }
 
 export function forgetIncomingFiles(db: Database): Promise<void> {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Database, SqlReader, SqlWriter } from './database';
+import { type Database, putRow, type SqlReader, type SqlWriter } from './database';
 import { flagColumn, jsonColumn, parseRows } from './parseStored';
 import { type Mission, stepSchema } from '../model/mission';
 
@@ -51,26 +51,16 @@ export async function findMission(sql: SqlReader, id: string): Promise<Mission |
 }
 
 export function putMission(sql: SqlWriter, mission: Mission): Promise<void> {
-  return sql.run(
-    `INSERT INTO missions
-       (id, profile_id, name, loop, carry_on_after_link_loss, uses_home, updated_at, step_count, steps)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET
-       name = excluded.name, loop = excluded.loop, uses_home = excluded.uses_home,
-       carry_on_after_link_loss = excluded.carry_on_after_link_loss,
-       updated_at = excluded.updated_at, step_count = excluded.step_count, steps = excluded.steps`,
-    [
-      mission.id,
-      mission.profileId,
-      mission.name,
-      Number(mission.loop),
-      Number(mission.carryOnAfterLinkLoss),
-      Number(mission.usesHome),
-      mission.updatedAt,
-      mission.steps.length,
-      JSON.stringify(mission.steps),
-    ],
-  );
+  const fixed = { id: mission.id, profile_id: mission.profileId };
+  return putRow(sql, 'missions', fixed, {
+    name: mission.name,
+    loop: Number(mission.loop),
+    carry_on_after_link_loss: Number(mission.carryOnAfterLinkLoss),
+    uses_home: Number(mission.usesHome),
+    updated_at: mission.updatedAt,
+    step_count: mission.steps.length,
+    steps: JSON.stringify(mission.steps),
+  });
 }
 
 /** Its runs and photos are kept. */

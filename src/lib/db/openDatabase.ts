@@ -3,12 +3,9 @@ import type { Database, SqlDriver } from './database';
 import { type Migration, MIGRATIONS } from './migrations/migrations';
 import { logEvent } from '../base/diagnostics';
 
-/** The stored data cannot be used, and has been left as it was. */
-export class UnreadableDataError extends Error {}
-
-export function damagedDataError(cause: unknown): UnreadableDataError {
+export function damagedDataError(cause: unknown): Error {
   const message = 'The database on this device is damaged. It has been left untouched.';
-  return new UnreadableDataError(message, { cause });
+  return new Error(message, { cause });
 }
 
 async function storedVersion(driver: SqlDriver): Promise<number> {
@@ -29,7 +26,7 @@ export async function openDatabase(
 ): Promise<Database> {
   const version = await storedVersion(driver);
   if (version > migrations.length) {
-    throw new UnreadableDataError(
+    throw new Error(
       'The data on this device was saved by a newer version of the app. It has been left untouched. Update the app to open it.',
     );
   }

@@ -1,5 +1,5 @@
 /* A capture's marked subject, and the photos that have yet to be searched for it. */
-import type { Database, SqlReader, SqlWriter } from './database';
+import { type Database, listValues, type SqlReader, type SqlWriter } from './database';
 import { NEWEST_FIRST, selectPhotos } from './photos';
 import type { Box, CapturedImage } from '../model/photo';
 
@@ -27,10 +27,10 @@ export async function saveSubject(
 }
 
 /** Those that have a subject, or had one before they were taught again. */
-export async function listMarkedCaptureIds(sql: SqlReader, profileId: string): Promise<string[]> {
-  const query = `SELECT DISTINCT step_id AS id FROM photos INDEXED BY photos_marked
+export function listMarkedCaptureIds(sql: SqlReader, profileId: string): Promise<string[]> {
+  const query = `SELECT DISTINCT step_id FROM photos INDEXED BY photos_marked
     WHERE profile_id = ? AND kind = 'reference' AND subject_box IS NOT NULL AND step_id IS NOT NULL`;
-  return (await sql.all<{ id: string }>(query, [profileId])).map(({ id }) => id);
+  return listValues(sql, query, [profileId]);
 }
 
 export function listUnsearchedPhotos(

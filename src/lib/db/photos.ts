@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Database, SqlReader, SqlValue, SqlWriter } from './database';
+import { type Database, putRow, type SqlReader, type SqlValue, type SqlWriter } from './database';
 import { flagColumn, jsonColumn, parseRows } from './parseStored';
 import {
   type CapturedImage,
@@ -23,6 +23,7 @@ const COLUMNS = `id, profile_id AS profileId, mission_id AS missionId, run_id AS
   flags, subject_box AS subjectBox, is_searched AS isSearched, verdict, reading, note,
   reading_unit AS readingUnit, ${IS_REPLACED} AS isReplaced, taken_at AS takenAt`;
 
+export const OLDEST_FIRST = 'ORDER BY taken_at, rowid';
 export const NEWEST_FIRST = 'ORDER BY taken_at DESC, rowid DESC';
 
 const rowSchema = z
@@ -56,7 +57,7 @@ export async function selectPhotos(
   return parseRows('photo', rowSchema, rows);
 }
 
-async function newestPhoto(
+export async function newestPhoto(
   sql: SqlReader,
   condition: string,
   params: readonly SqlValue[],
@@ -69,9 +70,16 @@ export function findPhoto(sql: SqlReader, id: string): Promise<CapturedImage | n
   return newestPhoto(sql, 'id = ?', [id]);
 }
 
-/** In the order they were taken. */
 export function listRunPhotos(sql: SqlReader, runId: string): Promise<CapturedImage[]> {
-  return selectPhotos(sql, 'WHERE run_id = ? ORDER BY taken_at, rowid', [runId]);
+  return selectPhotos(sql, `WHERE run_id = ? ${OLDEST_FIRST}`, [runId]);
+}
+
+export function listLapPhotos(
+  sql: SqlReader,
+  runId: string,
+  lap: number,
+): Promise<CapturedImage[]> {
+  return selectPhotos(sql, `WHERE run_id = ? AND lap = ? ${OLDEST_FIRST}`, [runId, lap]);
 }
 
 /** The newest of the capture step's references. */
@@ -140,7 +148,7 @@ export function listPhotosWithoutThumbnail(
 /** A photo that is already recorded is left as it is. */
 export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
   const { waypoint, pose, offset } = photo;
-  const values = {
+  return putRow(sql, 'photos', {
     id: photo.id,
     profile_id: photo.profileId,
     mission_id: photo.missionId,
@@ -168,13 +176,7 @@ export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
     reading_unit: photo.readingUnit,
     note: photo.note,
     taken_at: photo.takenAt,
-  };
-  const columns = Object.keys(values);
-  return sql.run(
-    `INSERT INTO photos (${columns.join()}) VALUES (${columns.map(() => '?').join()})
-     ON CONFLICT (id) DO NOTHING`,
-    Object.values(values),
-  );
+  });
 }
 
 export function savePhotoReview(db: Database, id: string, review: PhotoReview): Promise<void> {

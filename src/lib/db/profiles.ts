@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
-import { RECORD_KINDS } from './database';
-import type { Database, SqlReader, SqlWriter } from './database';
+import {
+  type Database,
+  listValues,
+  putRow,
+  RECORD_KINDS,
+  type SqlReader,
+  type SqlWriter,
+} from './database';
 import { flagColumn, jsonColumn, parseRows } from './parseStored';
 import { freeNameAmong } from '../model/freeName';
 import { profileSettingsSchema, type RobotProfile } from '../model/profile';
@@ -28,11 +34,8 @@ export async function findProfile(sql: SqlReader, id: string): Promise<RobotProf
 
 export function putProfile(sql: SqlWriter, profile: RobotProfile): Promise<void> {
   const { id, isDemo, lastUsedAt, ...settings } = profile;
-  return sql.run(
-    `INSERT INTO profiles (id, settings, is_demo, last_used_at) VALUES (?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET settings = excluded.settings`,
-    [id, JSON.stringify(settings), Number(isDemo), lastUsedAt],
-  );
+  const fixed = { id, is_demo: Number(isDemo), last_used_at: lastUsedAt };
+  return putRow(sql, 'profiles', fixed, { settings: JSON.stringify(settings) });
 }
 
 /** Gives it as it is stored, under a name that no other robot has. */
@@ -58,8 +61,8 @@ export function deleteProfileRecords(db: Database, id: string): Promise<void> {
   });
 }
 
-export async function listDeletedProfiles(sql: SqlReader): Promise<string[]> {
-  return (await sql.all<{ id: string }>('SELECT id FROM deleted_profiles')).map(({ id }) => id);
+export function listDeletedProfiles(sql: SqlReader): Promise<string[]> {
+  return listValues(sql, 'SELECT id FROM deleted_profiles');
 }
 
 export function forgetDeletedProfile(db: Database, id: string): Promise<void> {

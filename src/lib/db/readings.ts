@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { IN_LIST, type SqlReader } from './database';
 import { jsonColumn, parseRows } from './parseStored';
-import { IS_REPLACED, selectPhotos } from './photos';
+import { IS_REPLACED, OLDEST_FIRST, selectPhotos } from './photos';
 import { type CapturedImage, photoSchema } from '../model/photo';
 import type { Reading } from '../model/reading';
 
@@ -46,7 +46,7 @@ export async function listEarlierReadings(
 
 /** One for each capture in each lap, in the order they were taken. */
 export function listCountingPhotos(sql: SqlReader, runId: string): Promise<CapturedImage[]> {
-  return selectPhotos(sql, `WHERE run_id = ? AND ${COUNTS} ORDER BY taken_at, rowid`, [runId]);
+  return selectPhotos(sql, `WHERE run_id = ? AND ${COUNTS} ${OLDEST_FIRST}`, [runId]);
 }
 
 const PAGE_ROWS = 400;

@@ -2,9 +2,7 @@
  * A robot's records as they lie in the tables, for a backup. They are not parsed on the way, so a
  * new column or field travels without a change here, and a damaged record does not hold up the rest.
  */
-import { IN_LIST, type SqlReader, type SqlValue } from './database';
-
-export type StoredRow = Record<string, SqlValue>;
+import { countRows, IN_LIST, type SqlReader, type StoredRow } from './database';
 
 export interface Rows {
   table: CarriedTable;
@@ -12,14 +10,7 @@ export interface Rows {
 }
 
 /** Each row has an id of its own. Those that others refer to come first. */
-export const RECORD_TABLES = [
-  'profiles',
-  'bookmarks',
-  'missions',
-  'maps',
-  'runs',
-  'photos',
-] as const;
+const RECORD_TABLES = ['profiles', 'bookmarks', 'missions', 'maps', 'runs', 'photos'] as const;
 export type RecordTable = (typeof RECORD_TABLES)[number];
 
 /** Their rows go with the run of their `run_id`. Without its checkpoint, no run can be resumed. */
@@ -68,8 +59,7 @@ export async function countRecords(sql: SqlReader, selection: Selection): Promis
   let total = 0;
   for (const table of RECORD_TABLES) {
     const [condition, params] = conditionFor(table, selection);
-    const query = `SELECT count(*) AS count FROM ${table} WHERE ${condition}`;
-    total += (await sql.all<{ count: number }>(query, params))[0]?.count ?? 0;
+    total += await countRows(sql, `${table} WHERE ${condition}`, params);
   }
   return total;
 }

@@ -1,7 +1,7 @@
 /* Reading what a run has stored. A damaged result or entry is reported, and the rest still shows. */
 import { z } from 'zod';
 
-import type { SqlReader } from './database';
+import type { SqlReader, SqlValue } from './database';
 import { jsonColumn, parseRows } from './parseStored';
 import { findRunSummary } from './runs';
 import type { Point } from '../base/geometry/pose';
@@ -37,7 +37,7 @@ async function readValues<Value>(
   sql: SqlReader,
   schema: z.ZodType<Value>,
   query: string,
-  params: readonly (string | number | null)[],
+  params: readonly SqlValue[],
 ): Promise<Value[]> {
   const rowSchema = z.object({ value: jsonColumn(schema) });
   return parseRows('run', rowSchema, await sql.all(query, params)).map(({ value }) => value);
@@ -79,20 +79,25 @@ export async function readPasses(
   return byLap.map((passes) => [...passes.values()]);
 }
 
+/** Each with its passes joined. */
+export async function readLaps(
+  sql: SqlReader,
+  plan: RunPlan,
+  laps: { first: number; last: number },
+): Promise<LapResults[]> {
+  const passes = await readPasses(sql, plan, laps);
+  return passes.map(([first = [], ...redos]) => redos.reduce(joinPasses, first));
+}
+
 /** Null where it has been deleted, or its plan is damaged. */
 export async function readRun(sql: SqlReader, runId: string): Promise<RunRecord | null> {
   const summary = await findRunSummary(sql, runId);
   const plan = summary && (await findRunPlan(sql, runId));
   if (!summary || !plan) return null;
-  const laps = await readPasses(sql, plan, { first: 1, last: summary.lap });
+  const laps = await readLaps(sql, plan, { first: 1, last: summary.lap });
   const query = `SELECT run_id AS id, entry AS value FROM run_timeline WHERE run_id = ? ORDER BY position`;
   const timeline = await readValues(sql, timelineEntrySchema, query, [runId]);
-  return {
-    plan,
-    summary,
-    laps: laps.map(([first = [], ...redos]) => redos.reduce(joinPasses, first)),
-    timeline: timeline.sort((a, b) => a.startedAt - b.startedAt),
-  };
+  return { plan, summary, laps, timeline: timeline.sort((a, b) => a.startedAt - b.startedAt) };
 }
 
 const trailSchema = z.array(z.tuple([z.number(), z.number()]));

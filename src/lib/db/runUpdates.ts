@@ -23,7 +23,7 @@ export interface RunUpdate {
 }
 
 /** One statement for any number of rows, each of which gets the run's id in front. */
-async function putRows(
+async function putRunRows(
   sql: SqlWriter,
   table: string,
   runId: string,
@@ -47,7 +47,7 @@ export async function putRunChange(
 ): Promise<void> {
   const { summary, plan, checkpoint, results, timeline, times } = change;
   const put = (table: string, rows: SqlValue[][]): Promise<void> =>
-    putRows(sql, table, summary.id, rows);
+    putRunRows(sql, table, summary.id, rows);
   const { stringify } = JSON;
   await putRunSummary(sql, summary);
   if (plan) await put('run_plans', [[stringify(plan)]]);
@@ -67,7 +67,7 @@ export async function putRunChange(
   else await sql.run('DELETE FROM run_checkpoints WHERE run_id = ?', [summary.id]);
 }
 
-/** Safe to repeat, since a write that reports failure may have been committed all the same. */
+/** A write that reports failure may have been committed all the same. Repeated, it only retraces the trail. */
 export function updateRun(db: Database, { runId, seen, trail, change }: RunUpdate): Promise<void> {
   return db.write(change ? ['runs'] : [], async (sql) => {
     if (change) await putRunChange(sql, change, seen);

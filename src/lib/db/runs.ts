@@ -1,10 +1,9 @@
 /* Runs as lists show them. The rest of each is in runRecords.ts. */
-import type { SqlReader, SqlValue, SqlWriter } from './database';
+import { putRow, type SqlReader, type SqlValue, type SqlWriter } from './database';
 import { parseRows } from './parseStored';
 import { type RunSummary, runSummarySchema } from '../model/runSummary';
 
-const COLUMNS: Record<keyof RunSummary, string> = {
-  id: 'id',
+const COLUMNS: Record<Exclude<keyof RunSummary, 'id'>, string> = {
   profileId: 'profile_id',
   missionId: 'mission_id',
   missionName: 'mission_name',
@@ -24,22 +23,13 @@ const COLUMNS: Record<keyof RunSummary, string> = {
   stepsNotDone: 'steps_not_done',
   stepsAway: 'steps_away',
 };
-const FIELDS = Object.keys(COLUMNS) as (keyof RunSummary)[];
+const FIELDS = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
 
-const SELECT = `SELECT ${FIELDS.map((field) => `${COLUMNS[field]} AS ${field}`).join(', ')} FROM runs`;
-const NEWEST_FIRST = 'ORDER BY started_at DESC, rowid DESC';
-const UPSERT = `
-  INSERT INTO runs (${Object.values(COLUMNS).join(', ')}) VALUES (${FIELDS.map(() => '?').join(', ')})
-  ON CONFLICT (id) DO UPDATE SET ${Object.values(COLUMNS)
-    .slice(1)
-    .map((column) => `${column} = excluded.${column}`)
-    .join(', ')}`;
+const SELECT = `SELECT id, ${FIELDS.map((field) => `${COLUMNS[field]} AS ${field}`).join(', ')} FROM runs`;
 
 export function putRunSummary(sql: SqlWriter, summary: RunSummary): Promise<void> {
-  return sql.run(
-    UPSERT,
-    FIELDS.map((field) => summary[field]),
-  );
+  const values = Object.fromEntries(FIELDS.map((field) => [COLUMNS[field], summary[field]]));
+  return putRow(sql, 'runs', { id: summary.id }, values);
 }
 
 async function selectRuns(
@@ -48,7 +38,7 @@ async function selectRuns(
   value: SqlValue,
   limit: number,
 ): Promise<RunSummary[]> {
-  const query = `${SELECT} WHERE ${condition} ${NEWEST_FIRST} LIMIT ?`;
+  const query = `${SELECT} WHERE ${condition} ORDER BY started_at DESC, rowid DESC LIMIT ?`;
   return parseRows('run', runSummarySchema, await sql.all(query, [value, limit]));
 }
 

@@ -2,11 +2,10 @@
 import { z } from 'zod';
 
 import { isLooping } from './plan';
-import { measuredPoseSchema } from '../model/fields';
+import { measuredPoseSchema, pointSchema } from '../model/fields';
 import {
   type LapResults,
   pauseReasonSchema,
-  pointSchema,
   reasonCodeSchema,
   type RunPlan,
   timelineEntrySchema,

@@ -5,13 +5,12 @@ export const idField = z.string().min(1).max(64);
 
 export const MAX_LABEL_LENGTH = 120;
 
-export function labelField(what: string): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, `Enter ${what}`)
-    .max(MAX_LABEL_LENGTH, `Use ${MAX_LABEL_LENGTH} characters at most`);
-}
+export const shortText = z
+  .string()
+  .trim()
+  .max(MAX_LABEL_LENGTH, `Use ${MAX_LABEL_LENGTH} characters at most`);
+
+export const labelField = (what: string): z.ZodString => shortText.min(1, `Enter ${what}`);
 
 interface NumberRange {
   min: number;
@@ -110,10 +109,9 @@ export const poseSchema = z.object({
   frame: frameField,
 });
 
+export const pointSchema = z.object({ x: z.number(), y: z.number() });
+
 /** As a robot gave it, in whatever frame it named. */
-export const measuredPoseSchema = z.object({
-  x: z.number(),
-  y: z.number(),
-  theta: z.number(),
-  frame: z.string(),
-});
+export const measuredPoseSchema = pointSchema.extend({ theta: z.number(), frame: z.string() });
+
+export const offsetSchema = z.object({ distanceM: z.number(), turnRad: z.number() });

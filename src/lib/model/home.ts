@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { measuredPoseSchema } from './fields';
+import { measuredPoseSchema, shortText } from './fields';
 
 /** What makes a bookmark Home: a plain place, or where the robot stands on its dock. */
 export const homeRoleSchema = z.object({
   dock: z.enum(['none', 'nav2', 'turtlebot4']),
   /** In Nav2's dock database. Empty means the dock at the bookmark's own pose. */
-  dockId: z.string().trim().max(120, 'Use 120 characters at most').default(''),
+  dockId: shortText.default(''),
 });
 
 export type HomeRole = z.output<typeof homeRoleSchema>;

@@ -10,11 +10,10 @@ import {
   poseSchema,
   rosNameField,
   rosTypeField,
+  shortText,
 } from './fields';
 import { LIMITS } from './limits';
 import { payloadField } from './payload';
-
-const shortText = z.string().trim().max(120, 'Use 120 characters at most');
 
 const stepBase = {
   /** A waypoint is known across runs by this id. */

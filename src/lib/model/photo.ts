@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { idField, measuredPoseSchema } from './fields';
+import { idField, measuredPoseSchema, offsetSchema } from './fields';
 
 /** In shares of a photo's width and height, from its top left corner. */
-export const boxSchema = z
+const boxSchema = z
   .object({ left: z.number(), top: z.number(), right: z.number(), bottom: z.number() })
   .refine(({ left, top, right, bottom }) => left < right && top < bottom);
 
@@ -85,7 +85,7 @@ export const photoSchema = z.object({
   topic: z.string(),
   pose: measuredPoseSchema.nullable(),
   /** From the waypoint's taught pose. */
-  offset: z.object({ distanceM: z.number(), turnRad: z.number() }).nullable(),
+  offset: offsetSchema.nullable(),
   flags: z.array(flagSchema),
   /** On a reference, as it was marked. On a step's photo, where it was found, whole. */
   subjectBox: boxSchema.nullable().default(null),

@@ -4,12 +4,13 @@
  */
 import { z } from 'zod';
 
+import { pointSchema } from './fields';
 import type { Pose2D } from '../base/geometry/pose';
 
 export const placeMapsSchema = z.array(
   z.object({
     /** The map's fingerprint. */
-    walls: z.array(z.object({ x: z.number(), y: z.number() })),
+    walls: z.array(pointSchema),
     /** Also of places that have gone, which Undo, a photo or a backup may still hold. */
     poseKeys: z.array(z.string()),
   }),

@@ -1,10 +1,9 @@
 /* What is kept of a run: what it was asked to do, and what came of it. No rule is needed to read it. */
 import { z } from 'zod';
 
+import { offsetSchema, pointSchema } from './fields';
 import { homeSchema } from './home';
 import { missionContentSchema } from './mission';
-
-export const pointSchema = z.object({ x: z.number(), y: z.number() });
 
 /** Which of a mission's steps to run. Only the first two kinds loop. */
 const scopeSchema = z.discriminatedUnion('kind', [
@@ -105,7 +104,7 @@ export const stepResultSchema = reasonSchema.extend({
   /** The robot's own answer, as JSON text. */
   reply: z.string().nullable().default(null),
   /** How far from a waypoint's target the robot ended. */
-  offset: z.object({ distanceM: z.number(), turnRad: z.number() }).nullable().default(null),
+  offset: offsetSchema.nullable().default(null),
   photoId: z.string().nullable().default(null),
   /** The run was aborted during this step, which says nothing about the step itself. */
   isCutShort: z.boolean().default(false),

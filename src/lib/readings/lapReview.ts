@@ -1,12 +1,12 @@
 /* Going through a run's photos, and how far that has got. */
 import { isFlagged, type Observation, observe } from './observations';
 import type { SqlReader } from '../db/database';
-import { listLapPhotos } from '../db/runPhotos';
-import { findRunPlan, readPasses, type RunRecord } from '../db/runRecords';
+import { listLapPhotos } from '../db/photos';
+import { findRunPlan, readLaps, type RunRecord } from '../db/runRecords';
 import { findRunSummary } from '../db/runs';
 import { capturesOf } from '../model/capture';
 import type { CapturedImage, PhotoReview } from '../model/photo';
-import { hasVerdict, joinPasses } from '../model/run';
+import { hasVerdict } from '../model/run';
 
 export interface Review {
   /** One for each capture that has a photo, in the mission's order. */
@@ -53,8 +53,7 @@ export async function readLapReview(
   const summary = await findRunSummary(sql, runId);
   const plan = await findRunPlan(sql, runId);
   if (!summary || !plan) return null;
-  const [[first = [], ...redos] = []] = await readPasses(sql, plan, { first: lap, last: lap });
-  const laps = [redos.reduce(joinPasses, first)];
+  const laps = await readLaps(sql, plan, { first: lap, last: lap });
   const observations = await observe(sql, await listLapPhotos(sql, runId, lap));
   return reviewOf({ plan, summary, laps }, observations, lap);
 }

@@ -4,7 +4,6 @@ import { strToU8 } from 'fflate';
 import { type Cells, csvHeading, csvRows, readingCells, reviewCells, timeCell } from './csv';
 import { fileStamp } from './photoWords';
 import { type OutgoingFile, safeFileName } from '../base/files';
-import type { OnProgress } from '../base/time/progress';
 import { photoMarks } from '../capture/photoMarks';
 import { createCaptureFinder } from '../db/captures';
 import { readMissionPhotos, type TabledPhoto } from '../db/readings';
@@ -38,15 +37,11 @@ function cellsOf(run?: TabledRun, observation?: Observation<TabledPhoto>): Cells
   };
 }
 
-interface MissionTable extends OutgoingFile {
-  writeTo(append: (bytes: Uint8Array) => Promise<void>, onProgress?: OnProgress): Promise<void>;
-}
-
 /** It holds a page of photos at a time. */
 export async function missionTable(
   { db, clock }: Storage,
   missionId: string,
-): Promise<MissionTable> {
+): Promise<OutgoingFile> {
   const runs = await listRuns(db, { missionId }, NO_LIMIT);
   const [newest] = runs;
   if (!newest) throw new Error('This mission has no runs yet.');

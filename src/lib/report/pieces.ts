@@ -11,7 +11,7 @@ export function readPhotoFile(files: FileStore, path: string): Promise<Uint8Arra
 
 /**
  * A multiple of 3, so that the pieces' base64 joins up. Small enough that, without a JIT, encoding
- * or checksumming one does not hold up a velocity command.
+ * or writing one does not hold up a velocity command.
  */
 const PIECE_BYTES = 3 * 64 * 1024;
 

@@ -158,7 +158,7 @@ function homeLegsOf(record: RunRecord): ReportHomeLeg[] {
 
 export async function readRunReport(sql: SqlReader, runId: string): Promise<RunReport> {
   const record = await readRun(sql, runId);
-  if (!record) throw new Error('This run has been deleted.');
+  if (!record) throw new Error('This run has been deleted, or is damaged.');
   const profile = await findProfile(sql, record.plan.profileId);
   const observations = await observe(sql, await listRunPhotos(sql, runId));
   return {

@@ -1,7 +1,7 @@
 /* What can be asked for from a run's summary. Each request goes on through `checkRun`. */
 import type { SqlReader } from '../db/database';
 import { findMission } from '../db/missions';
-import { listLapPhotos } from '../db/runPhotos';
+import { listLapPhotos } from '../db/photos';
 import { readRun } from '../db/runRecords';
 import { requestAgain, type RunRequest } from '../mission/plan';
 import { planRedo, type RedoPlan } from '../mission/redo';

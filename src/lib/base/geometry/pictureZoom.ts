@@ -1,9 +1,5 @@
 import { clamp, type Point } from './pose';
-
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from './viewport';
 
 /** A picture that is first fitted to its pane, then scaled about the middle and shifted. */
 export interface PictureZoom extends Point {

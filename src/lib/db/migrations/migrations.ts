@@ -3,14 +3,16 @@ import { MAP_TABLES } from './v1/mapTables';
 import { PHOTO_TABLES } from './v1/photoTables';
 import { PROFILE_TABLES } from './v1/profileTables';
 import { RUN_TABLES } from './v1/runTables';
-import { DRAFT_TABLES } from './v2/draftTables';
 import { freezeRuns } from './v2/freezeRuns/freezeRuns';
-import { HOME_TABLES } from './v2/homeTables';
-import { IMPORT_TABLES } from './v2/importTables';
-import { PHOTO_TABLES_V2 } from './v2/photoTables';
-import { PLACE_TABLES } from './v2/placeTables';
-import { READING_TABLES } from './v2/readingTables';
-import { RUN_RECORD_TABLES } from './v2/runTables';
+import {
+  DRAFT_TABLES,
+  HOME_TABLES,
+  IMPORT_TABLES,
+  PHOTO_TABLES_V2,
+  PLACE_TABLES,
+  READING_TABLES,
+  RUN_RECORD_TABLES,
+} from './v2/tables';
 
 /** A script, or code. Code must not use the app's own queries or rules, which go on changing. */
 export type MigrationPart = string | ((sql: SqlConnection) => Promise<void>);
