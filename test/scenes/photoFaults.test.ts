@@ -7,7 +7,7 @@ import { MANUAL_FILING } from '@/lib/capture/photographer';
 import { reconcilePhotos } from '@/lib/capture/reconcile';
 import { savePhotoReview } from '@/lib/db/photos';
 import { NO_REVIEW } from '@/lib/model/photo';
-import { COMPRESSED_IMAGE_TYPE } from '@/lib/ros/image';
+import { COMPRESSED_IMAGE_TYPE } from '@/lib/ros/sensorMessages';
 import { bridgeClient } from '@test/support/bridgeClient';
 import { aPose, aStep } from '@test/support/builders';
 import { TOPIC } from '@test/support/cameraRig';

@@ -370,6 +370,20 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
   });
 });
 
+test.each(['/spin', '//spin'])('a step on %s is reclaimed after a restart', async (target) => {
+  const rig = await restartableRig({});
+  void rig.robot.motion.sendAction({ ...SPIN, target });
+  await rig.clock.advance(2000);
+  rig.restart();
+  const run = new AbortController();
+  rig.robot.motion.reclaimAction({ ...SPIN, target, signal: run.signal });
+  await rig.clock.advance(3000);
+  expect(rig.simulator.liveGoals()).toHaveLength(1);
+  run.abort();
+  await rig.clock.advance(1000);
+  expect(standing(rig)).toEqual([[], STILL]);
+});
+
 describe('the robot does not read as at rest before odometry has shown its braking', () => {
   async function moversWithin({ robot, clock }: RobotRig, ms: number) {
     const movers = [robot.motion.mover.getState()];

@@ -10,7 +10,8 @@ import type {
 } from './robotLink';
 import type { Bridge } from './wire';
 import type { Unsubscribe } from '../base/time/clock';
-import { goalEnding, type IncomingFrame } from '../ros/frames';
+import { goalEnding } from '../ros/actions';
+import type { IncomingFrame } from '../ros/frames';
 
 /** When a bridge's own timeout expires it can freeze every socket for a second, so ours is first. */
 const SHORTEST_BRIDGE_TIMEOUT_SEC = 15;

@@ -1,5 +1,5 @@
 import type { Home } from '../model/home';
-import { navigationGoal } from '../ros/navigation';
+import { stampedPose } from '../ros/geometry';
 
 export const DOCK_ACTIONS = {
   nav2: {
@@ -19,5 +19,5 @@ export function dockActionsOf({ dock }: Home): string[] {
 export function dockGoal({ dock, dockId, pose }: Home): object {
   if (dock !== 'nav2') return {};
   if (dockId !== '') return { use_dock_id: true, dock_id: dockId };
-  return { use_dock_id: false, dock_pose: navigationGoal(pose).pose };
+  return { use_dock_id: false, dock_pose: stampedPose(pose) };
 }

@@ -2,16 +2,24 @@ import type { PartContext } from './robot';
 import type { Unsubscribe } from '../base/time/clock';
 import type { Subscription } from '../link/robotLink';
 
-/** Runs `start` on each connect, and what it returns when the link is lost or the robot closes. */
-export function whileConnected({ link, closed }: PartContext, start: () => Unsubscribe): void {
-  let end: Unsubscribe | null = null;
+/**
+ * Runs `start` on each connect. When the link is lost or the robot closes, its signal aborts and
+ * what it returned is run.
+ */
+export function whileConnected(
+  { link, closed }: PartContext,
+  start: (lost: AbortSignal) => Unsubscribe | void,
+): void {
+  let current: { lost: AbortController; end: Unsubscribe | void } | null = null;
   const follow = (): void => {
     if (link.status === 'connected' && !closed.aborted) {
-      end ??= start();
+      const lost = new AbortController();
+      current ??= { lost, end: start(lost.signal) };
       return;
     }
-    end?.();
-    end = null;
+    current?.lost.abort();
+    current?.end?.();
+    current = null;
   };
   link.on('status', follow);
   closed.addEventListener('abort', () => {

@@ -1,6 +1,6 @@
 import type { Pose2D } from '../base/geometry/pose';
 import { isRecord } from '../model/payload';
-import type { GoalEnding } from '../ros/frames';
+import type { GoalEnding } from '../ros/actions';
 import { failureOf, missedWaypointsOf, replyText } from '../ros/navigation';
 
 /** How a command ended, as far as there is evidence. `message` is in plain words. */

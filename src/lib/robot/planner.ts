@@ -8,7 +8,7 @@ import { distanceM, type Point, type Pose2D } from '../base/geometry/pose';
 import { firstValue } from '../base/time/waiting';
 import type { GoalEnd } from '../link/robotLink';
 import { inNamespace } from '../model/profile';
-import { poseToRos, zeroStampHeader } from '../ros/geometry';
+import { stampedPose } from '../ros/geometry';
 import { failureOf } from '../ros/navigation';
 import { pathPoints, pathSchema } from '../ros/sensorMessages';
 
@@ -62,11 +62,6 @@ function answerOf(end: GoalEnd | null): RouteAnswer {
   return { kind: 'unreachable', message: failureOf(TYPE, end.values)?.message ?? 'No route' };
 }
 
-const stamped = (pose: Pose2D): object => ({
-  header: zeroStampHeader(pose.frame),
-  pose: poseToRos(pose),
-});
-
 export function createPlanner(
   { profile, link, clock }: PartContext,
   { discovery, motion }: { discovery: Discovery; motion: Motion },
@@ -87,7 +82,7 @@ export function createPlanner(
     wasJustAsked: () => clock.uptimeMs() < askedUntilMs,
     async findRoute(from, to, signal) {
       if (refusal()) return UNKNOWN;
-      const args = { start: stamped(from), goal: stamped(to), use_start: true };
+      const args = { start: stampedPose(from), goal: stampedPose(to), use_start: true };
       const end = await firstValue<GoalEnd | null>(
         clock,
         { timeoutMs: ANSWER_WITHIN_MS, signal },

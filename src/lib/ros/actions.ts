@@ -1,8 +1,24 @@
 /* The topics and the service that every ROS 2 action has under `<action>/_action`. */
 import { z } from 'zod';
 
-import { goalEnding } from './frames';
 import type { Payload } from '../model/payload';
+
+/** `action_msgs/msg/GoalStatus`, which an `action_result` frame carries too. */
+export const GOAL_STATUS = {
+  accepted: 1,
+  executing: 2,
+  canceling: 3,
+  succeeded: 4,
+  canceled: 5,
+  aborted: 6,
+} as const;
+
+export type GoalEnding = 'succeeded' | 'canceled' | 'aborted';
+
+export function goalEnding(status: number): GoalEnding | null {
+  const endings = ['succeeded', 'canceled', 'aborted'] as const;
+  return endings.find((ending) => GOAL_STATUS[ending] === status) ?? null;
+}
 
 export const GOAL_LIST_TYPE = 'action_msgs/msg/GoalStatusArray';
 

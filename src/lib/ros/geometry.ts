@@ -55,3 +55,8 @@ export function poseFromRos({ position, orientation }: RosPose, frame: string): 
 export function poseToRos({ x, y, theta }: Pose2D): RosPose {
   return { position: { x, y, z: 0 }, orientation: quaternionOfYaw(theta) };
 }
+
+/** A PoseStamped, as goals take it. */
+export function stampedPose(pose: Pose2D): { header: Header; pose: RosPose } {
+  return { header: zeroStampHeader(pose.frame), pose: poseToRos(pose) };
+}

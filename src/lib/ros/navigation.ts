@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
-import { poseToRos, zeroStampHeader } from './geometry';
+import { stampedPose } from './geometry';
 import type { Pose2D } from '../base/geometry/pose';
 import { firstFew } from '../base/text';
 import { isRecord, type Payload } from '../model/payload';
-
-export const NAVIGATE_TYPE = 'nav2_msgs/action/NavigateToPose';
 
 /** An action that moves the base. One of a lower `depth` sends goals to those below it. */
 export interface BaseAction {
@@ -40,10 +38,7 @@ export const reportsSteadily = (type: string): boolean =>
   /\/Navigate(ToPose|ThroughPoses)$/.test(type);
 
 export function navigationGoal(pose: Pose2D): Payload {
-  return {
-    pose: { header: zeroStampHeader(pose.frame), pose: poseToRos(pose) },
-    behavior_tree: '',
-  };
+  return { pose: stampedPose(pose), behavior_tree: '' };
 }
 
 /** Nav2 reports a distance of 0 until it has a plan. */
@@ -151,5 +146,5 @@ export function missedWaypointsOf(result: unknown): Failure | null {
   const message = `Missed ${missed.length === 1 ? 'pose' : 'poses'} ${numbers}`;
   const errorCode = missed.find(({ code }) => code !== 0)?.code;
   if (errorCode === undefined) return { message };
-  return { message: `${message}: ${codeWords(NAVIGATE_TYPE, errorCode)}`, errorCode };
+  return { message: `${message}: ${codeWords(NAVIGATOR.type, errorCode)}`, errorCode };
 }

@@ -7,6 +7,8 @@ import type { Point } from '../base/geometry/pose';
 export const SCAN_TYPE = 'sensor_msgs/msg/LaserScan';
 export const PATH_TYPE = 'nav_msgs/msg/Path';
 export const BATTERY_TYPE = 'sensor_msgs/msg/BatteryState';
+export const COMPRESSED_IMAGE_TYPE = 'sensor_msgs/msg/CompressedImage';
+export const RAW_IMAGE_TYPE = 'sensor_msgs/msg/Image';
 
 /** More than a phone's screen can tell apart. */
 const MAX_POINTS = 1100;
@@ -71,3 +73,11 @@ export const batterySchema = z
     volts: voltage,
     isCharging: PLUGGED_IN_STATUSES.includes(status),
   }));
+
+/** Takes a raw Image too, which alone has an `encoding`. rosbridge sends bytes as base64. */
+export const imageSchema = z.object({
+  header: headerSchema,
+  format: z.string().default(''),
+  encoding: z.string().optional(),
+  data: z.string(),
+});

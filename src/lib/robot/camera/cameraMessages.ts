@@ -1,7 +1,7 @@
 import type { CameraFrame } from './camera';
 import { LIMITS } from '../../model/limits';
 import { stampToMs } from '../../ros/geometry';
-import { COMPRESSED_IMAGE_TYPE, imageSchema, RAW_IMAGE_TYPE } from '../../ros/image';
+import { COMPRESSED_IMAGE_TYPE, imageSchema, RAW_IMAGE_TYPE } from '../../ros/sensorMessages';
 import type { Catalog } from '../discovery/discovery';
 
 export type Arrival =

@@ -2,7 +2,7 @@ import type { CameraState } from './camera';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 
-/** An image view that never reports back must not freeze a picture that is taken to be live. */
+/** An image view that never reports back must not freeze a frame that is taken to be live. */
 const LONGEST_LOAD_MS = 1000;
 
 /**

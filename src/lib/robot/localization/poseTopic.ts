@@ -65,11 +65,9 @@ export function followPoseTopic(context: PartContext, needs: PoseTopicNeeds): vo
 
   link.on(`message:${topic}`, onMessage);
   if (isAmcl) subscribe(POSE_WITH_COVARIANCE_TYPE, 'latched');
-  whileConnected(context, () => {
-    const lost = new AbortController();
+  whileConnected(context, (lost) => {
     isHeard = false;
-    void subscribeUntilHeard(lost.signal);
-    return () => lost.abort();
+    void subscribeUntilHeard(lost);
   });
   closed.addEventListener('abort', () => {
     link.off(`message:${topic}`, onMessage);

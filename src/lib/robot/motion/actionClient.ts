@@ -1,15 +1,14 @@
+import type { ActionClients } from './actionClients';
 import { ACCEPT_MS, advance, deadlineMs, liveIds, newGoal } from './goalMachine';
 import type { Goal, GoalEvent } from './goalMachine';
 import type { GoalProgress, GoalRequest, NavGoal } from './motion';
 import { logEvent } from '../../base/diagnostics';
-import type { Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
 import type { SentGoal } from '../../link/robotLink';
 import type { Payload } from '../../model/payload';
 import { inNamespace } from '../../model/profile';
 import * as ros from '../../ros/actions';
 import { CONTROLLER, NAVIGATOR, navigationFeedbackSchema } from '../../ros/navigation';
-import type { Catalog } from '../discovery/discovery';
 import { listenTo, whileConnected } from '../listening';
 import { CANCELED, NOT_CONNECTED, type Outcome } from '../outcome';
 import type { PartContext } from '../robot';
@@ -45,13 +44,6 @@ export interface TrackedGoal {
   parent?: TrackedGoal;
 }
 
-interface Owner {
-  readonly isSettled: boolean;
-  readonly catalog: Live<Catalog>;
-  noteChange(): void;
-  noteAbandoned(goal: TrackedGoal): void;
-}
-
 /** One action: its status list, its goals whoever sent them, one cancel loop and one timer. */
 export class ActionClient {
   readonly fullName: string;
@@ -60,7 +52,10 @@ export class ActionClient {
   list: ros.GoalList | null = null;
   /** Goals known to be over, which a late list, or that of a dead server, shows as live. */
   private endedIds: string[] = [];
-  private readonly openCancels = new Map<string | null, { atMs: number; abort(): void }>();
+  private readonly openCancels = new Map<
+    string | null,
+    { atMs: number; aborter: AbortController }
+  >();
   private hasHeardList = false;
   private isFeedbackTopicReadable = false;
   private isDraining = false;
@@ -69,7 +64,7 @@ export class ActionClient {
   /** Only an action that is known to move the base has a `depth`. */
   constructor(
     private readonly context: PartContext,
-    private readonly owner: Owner,
+    private readonly owner: ActionClients,
     readonly action: { name: string; type: string; depth?: number },
   ) {
     this.fullName = inNamespace(context.profile, action.name);
@@ -188,16 +183,15 @@ export class ActionClient {
     const [state, effects] = advance(before, event, this.nowMs);
     goal.state = state;
     if (state.phase !== before.phase && !goal.parent) {
+      const change = `${this.fullName} (${facts.owner}) ${state.phase} on ${event.kind}`;
       const outcome = state.outcome ? JSON.stringify({ ...state.outcome, reply: undefined }) : '';
-      logEvent(
-        'goal',
-        `${this.fullName} (${facts.owner}) ${state.phase} on ${event.kind} ${outcome}`,
-      );
+      logEvent('goal', `${change} ${outcome}`);
     }
     for (const effect of effects) {
-      if (effect === 'sendCancel' && !goal.cancels)
-        goal.cleanUps.push(this.context.link.keepTrying());
-      if (effect === 'sendCancel') goal.cancels = { count: 0, nextAtMs: 0 };
+      if (effect === 'sendCancel') {
+        if (!goal.cancels) goal.cleanUps.push(this.context.link.keepTrying());
+        goal.cancels = { count: 0, nextAtMs: 0 };
+      }
       if (effect === 'cancelLeftovers') this.owner.noteAbandoned(goal);
       if (effect === 'tellId') facts.onIdentified?.(state.id!);
       if (effect === 'tellOutcome') goal.tellOutcome(state.outcome!);
@@ -313,18 +307,17 @@ export class ActionClient {
     const { link, closed } = this.context;
     const earlier = this.openCancels.get(id);
     if (earlier && this.nowMs - earlier.atMs < againMs) return;
-    const controller = new AbortController();
-    const call = { atMs: this.nowMs, abort: () => controller.abort() };
+    const call = { atMs: this.nowMs, aborter: new AbortController() };
     this.openCancels.set(id, call);
-    const replying = link.callService(ros.cancelCall(this.fullName, id), controller.signal);
-    earlier?.abort();
+    const replying = link.callService(ros.cancelCall(this.fullName, id), call.aborter.signal);
+    earlier?.aborter.abort();
     const reply = await replying;
     if (this.openCancels.get(id) === call) this.openCancels.delete(id);
     if (closed.aborted || reply.kind === 'notSent' || reply.kind === 'unanswered') return;
     // An answer shows that the link is back, and that much older calls went to a dead server.
     link.retry();
     for (const other of this.openCancels.values()) {
-      if (call.atMs - other.atMs >= CANCEL_REPEAT_MS) other.abort();
+      if (call.atMs - other.atMs >= CANCEL_REPEAT_MS) other.aborter.abort();
     }
     const kind = ros.readCancelReply(reply, id);
     const goal = this.goals.find(({ state }) => state.id === id);

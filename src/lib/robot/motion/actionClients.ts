@@ -9,7 +9,7 @@ import { inNamespace } from '../../model/profile';
 import { BASE_ACTIONS, type BaseAction, CONTROLLER, NAVIGATOR } from '../../ros/navigation';
 import type { Catalog } from '../discovery/discovery';
 import { whileConnected } from '../listening';
-import { NOT_CONNECTED, type Outcome } from '../outcome';
+import { NOT_CONNECTED } from '../outcome';
 import type { PartContext } from '../robot';
 
 /** Long enough for the link to have tried its fallback for a latched topic. */
@@ -47,13 +47,9 @@ export class ActionClients extends EventEmitter<{ change: []; sending: [] }> {
     this.navigator.watchFeedback(FEEDBACK_PROBE_TOPIC);
     for (const action of BASE_ACTIONS) this.clientOf(action);
     this.controller = this.clientOf(CONTROLLER);
-    whileConnected(context, () => {
-      const lost = new AbortController();
-      void this.awaitLists(lost.signal);
-      return () => {
-        lost.abort();
-        this.isSettled = false;
-      };
+    whileConnected(context, (lost) => {
+      void this.awaitLists(lost);
+      return () => void (this.isSettled = false);
     });
   }
 
@@ -87,10 +83,6 @@ export class ActionClients extends EventEmitter<{ change: []; sending: [] }> {
 
   cancelOwn(isReplacement = false): void {
     for (const goal of this.goals.filter(isOwn)) goal.client.cancel(goal, isReplacement);
-  }
-
-  withdrawUnsent(outcome: Outcome): void {
-    for (const goal of this.goals) goal.client.withdrawIfUnsent(goal, outcome);
   }
 
   /**

@@ -1,4 +1,4 @@
-import type { GoalFacts, TrackedGoal } from './actionClient';
+import type { TrackedGoal } from './actionClient';
 import { ActionClients } from './actionClients';
 import { awaitAction, callService, publish, SENT, wrongType } from './commands';
 import { liveIds } from './goalMachine';
@@ -25,6 +25,7 @@ const CANCEL_DUE_MS = 2000;
 const STICK_HELD: Outcome = { kind: 'notSent', message: 'The joystick is being held' };
 const NOT_FOLLOWED: Outcome = { kind: 'unknown', message: 'Not connected' };
 const OFF_SCREEN: Outcome = { kind: 'notSent', message: 'The app left the screen first' };
+const STEP = { owner: 'mission', pose: null } as const;
 
 export interface OwnedMotion extends Motion {
   /** Stops what this app started, and waits briefly to see it end. Nothing starts afterwards. */
@@ -38,16 +39,11 @@ interface MotionParts {
   pending?: PendingMotion | null;
 }
 
-function stepFacts(label: string, signal?: AbortSignal): GoalFacts {
-  return { owner: 'mission', pose: null, label, signal };
-}
-
 export function createMotion(context: PartContext, parts: MotionParts): OwnedMotion {
   const { profile, link, clock, closed } = context;
   const { discovery, localization, isInForeground, pending: left = null } = parts;
   const { odometry } = localization;
   const listeners = new Set<Parameters<Motion['onTakeover']>[0]>();
-  const mayDrive = createLive(isInForeground.getState());
   const mover = createLive<Mover>('nobody');
   const pending = createLive(left);
   const mayStillBeMoving = createLive(left !== null && (left.hasZeros || left.goals.length > 0));
@@ -60,6 +56,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
 
   const output = createVelocityOutput(context, parts);
   const clients = new ActionClients(context, discovery.catalog);
+  const mayDrive = (): boolean => isInForeground.getState() && !isWindingDown;
   const hasGoal = (): boolean => clients.running.length > 0;
   const wasLeftDriving = left?.hasZeros === true && left.stopPressedAt === null;
   const teleopParts = { output, odometry, mayDrive, wasLeftDriving, hasGoal, onPush };
@@ -163,7 +160,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     const refused = refusal(signal);
     if (refused) return refused;
     if (teleop.source() === 'step') teleop.sendZeros();
-    const goal = clients.launch({ name, type }, payload, stepFacts(name, signal));
+    const goal = clients.launch({ name, type }, payload, { ...STEP, label: name, signal });
     return awaitAction(context, goal, command);
   }
 
@@ -200,10 +197,10 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   });
   // A phone holds timers back while the app is away, and would send what waits on its return.
   isInForeground.subscribe((isOnScreen) => {
-    mayDrive.set(isOnScreen && !isWindingDown);
     if (isOnScreen) return;
+    teleop.letGo();
     interruptionCount++;
-    clients.withdrawUnsent(OFF_SCREEN);
+    for (const goal of clients.goals) goal.client.withdrawIfUnsent(goal, OFF_SCREEN);
   });
   derive();
 
@@ -227,8 +224,9 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     rejoinGoal: async (goalId, request) =>
       isWindingDown ? NOT_FOLLOWED : clients.navigator.adopt(goalId, request).outcome,
     reclaimAction({ target: name, type, signal }) {
-      const id = left?.goals.find(({ action }) => action === name)?.id ?? null;
-      if (!isWindingDown) clients.clientOf({ name, type }).adopt(id, stepFacts(name, signal));
+      const client = clients.clientOf({ name, type });
+      const stored = left?.goals.find(({ action }) => action === client.action.name);
+      if (!isWindingDown) client.adopt(stored?.id ?? null, { ...STEP, label: name, signal });
     },
     callService: (command) => callService(context, command),
     publish(command) {
@@ -250,7 +248,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     },
     async windDown() {
       isWindingDown = true;
-      mayDrive.set(false);
+      teleop.letGo();
       clients.cancelOwn();
       const hasOwn = (): boolean => clients.running.some(({ state }) => !state.isExternal);
       const isBusy = (): boolean => hasOwn() || stop.state.getState() === 'stopping';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { advance, deadlineMs, type GoalEffect, type GoalEvent, newGoal } from './goalMachine';
-import { NAVIGATE_TYPE } from '../../ros/navigation';
+import { NAVIGATOR } from '../../ros/navigation';
 
 type Step = GoalEvent | number;
 
@@ -25,7 +25,7 @@ const outage: Step[] = [down, { kind: 'replied', end: { kind: 'socketLost' } }, 
 
 /** A number lets that many ms pass without news. */
 function play(steps: Step[]) {
-  let goal = newGoal(NAVIGATE_TYPE, false, null);
+  let goal = newGoal(NAVIGATOR.type, false, null);
   let nowMs = 0;
   const effects = new Set<GoalEffect>();
   for (const step of steps) {

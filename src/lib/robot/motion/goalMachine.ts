@@ -1,7 +1,6 @@
 /* The life of one action goal, as a pure function. docs/goals.md has the diagram. */
 import type { GoalEnd } from '../../link/robotLink';
-import { type GoalList, liveIdsOf } from '../../ros/actions';
-import { goalEnding, type GoalEnding } from '../../ros/frames';
+import { goalEnding, type GoalEnding, type GoalList, liveIdsOf } from '../../ros/actions';
 import { failureOf, reportsSteadily } from '../../ros/navigation';
 import { NOT_CONNECTED, type Outcome, outcomeOfRefusal, outcomeOfResult } from '../outcome';
 

@@ -5,7 +5,7 @@ import type { ActionClients } from './actionClients';
 import type { GoalState, Motion, Mover, NavGoal } from './motion';
 import { distanceM } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
-import { GOAL_STATUS } from '../../ros/frames';
+import { GOAL_STATUS } from '../../ros/actions';
 import type { Localization } from '../localization/localization';
 import { untilSettled } from '../localization/settling';
 import type { Outcome } from '../outcome';

@@ -25,7 +25,7 @@ const deflection = (value: number): number => (Number.isFinite(value) ? clamp(va
 interface TeleopParts {
   output: VelocityOutput;
   odometry: Live<Odometry>;
-  mayDrive: Live<boolean>;
+  mayDrive(): boolean;
   /** The app was killed, or left this robot, with motion sent and no zero behind it. */
   wasLeftDriving: boolean;
   hasGoal(): boolean;
@@ -47,9 +47,9 @@ export interface Teleop {
 }
 
 export function createTeleop({ profile, link, clock }: PartContext, parts: TeleopParts): Teleop {
-  const { output, odometry, mayDrive } = parts;
+  const { output, odometry } = parts;
   const fault = createLive<StickFault | null>(null);
-  const isAllowed = (): boolean => link.health.isResponsive && mayDrive.getState();
+  const isAllowed = (): boolean => link.health.isResponsive && parts.mayDrive();
   const ageOf = (atMs: number): number => clock.uptimeMs() - atMs;
   let source: ReturnType<Teleop['source']> = null;
   let liveTouch: StickTouch | null = null;
@@ -155,7 +155,6 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
     else if (ageOf(droveAtMs) < HELD_UP_MS) lateMotionFromMs = Infinity;
   });
   link.on('health', () => isAllowed() || letGo());
-  mayDrive.subscribe(() => isAllowed() || letGo());
 
   const isBraking = (): boolean => ageOf(droveAtMs) < BRAKING_MS;
   return { fault, source: () => source, isBraking, grab, sendOnce, letGo, sendZeros };
