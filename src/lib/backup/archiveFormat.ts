@@ -105,12 +105,8 @@ function readManifest(bytes: Uint8Array): Manifest {
 }
 
 /** Checks what a row's place in the table and on the disk rests on. Its content is parsed as it is read. */
-async function readRows(
-  sql: SqlReader,
-  profileId: string,
-  bytes: Uint8Array,
-): Promise<Rows | null> {
-  const piece = jsonColumn(pieceSchema).safeParse(strFromU8(bytes)).data;
+async function readRows(sql: SqlReader, profileId: string, text: string): Promise<Rows | null> {
+  const piece = jsonColumn(pieceSchema).safeParse(text).data;
   if (!piece) return null;
   const { table } = piece;
   const known = await listColumns(sql, table);
@@ -150,12 +146,19 @@ export interface Archive {
 }
 
 /** One that was unpacked and packed again has a folder around it, and strays such as `__MACOSX`. */
-export async function openArchive(file: IncomingFile): Promise<Archive> {
+export async function openArchive(
+  file: IncomingFile,
+  findOwnIds: (profileId: string) => Promise<ReadonlyMap<string, string>>,
+): Promise<Archive> {
   const entries = await listZip(file);
   refuseUnsafe(file, entries);
   const manifestEntry = entries.find(({ path }) => path.split('/').pop() === MANIFEST_PATH);
   if (!manifestEntry) throw new Error(NOT_A_BACKUP);
   const manifest = readManifest(await readZipEntry(file, manifestEntry));
+  const ownIds = manifest.isPartial ? await findOwnIds(manifest.profileId) : null;
+  const withOwnIds = (text: string): string =>
+    ownIds?.size ? text.replace(/[\w-]+/g, (word) => ownIds.get(word) ?? word) : text;
+  manifest.profileId = withOwnIds(manifest.profileId);
   const root = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
 
   const pieces = new Map<string, ZipEntry>();
@@ -175,8 +178,8 @@ export async function openArchive(file: IncomingFile): Promise<Archive> {
     readFile: (entry) => readZipEntry(ahead, entry),
     async readPiece(sql, index) {
       const entry = pieces.get(root + piecePath(index));
-      const rows =
-        entry && (await readRows(sql, manifest.profileId, await readZipEntry(file, entry)));
+      const text = entry && withOwnIds(strFromU8(await readZipEntry(file, entry)));
+      const rows = text && (await readRows(sql, manifest.profileId, text));
       if (!rows)
         throw damagedZipError(`${piecePath(index)} ${entry ? 'cannot be read' : 'is missing'}`);
       return rows;

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 
 import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
 import { bytesOf, picked } from '@test/support/exports';
+import { aPhoto, recordRun } from '@test/support/photos';
 import { testStorage, saveMission } from '@test/support/storage';
 
 import {
@@ -14,9 +15,13 @@ import {
   updateProfileFrom,
 } from './backupStore';
 import { carryOutImport, planImport } from './importArchive';
+import { archiveFile } from './writeArchive';
+import { storePhoto } from '../capture/photoStore';
 import { listBookmarks, saveBookmark } from '../db/bookmarks';
 import { listMissions } from '../db/missions';
+import { listRunPhotos } from '../db/photos';
 import { listProfiles } from '../db/profiles';
+import { listRuns } from '../db/runs';
 import { LIMITS } from '../model/limits';
 
 const DOCK = aBookmark();
@@ -142,6 +147,32 @@ test('a file without ids gets the same ones wherever it is read', async () => {
   expect(await listProfiles(robot.db)).toEqual(await listProfiles(phone.db));
   expect(await listMissions(robot.db, id)).toEqual(await listMissions(phone.db, id));
   expect(await listMissions(robot.db, id)).toHaveLength(1);
+});
+
+test('results of a version 1 export join the robot that it was made from, once', async () => {
+  const [phone, robot] = [await filledStorage(), await testStorage()];
+  const { profileId: _, ...exported } = JSON.parse(
+    String(await bytesOf(await exportProfile(phone, aProfile()))),
+  );
+  const first = { ...exported, version: 1, missions: [{ ...exported.missions[0], id: undefined }] };
+  const backup = await readExport(picked(Buffer.from(JSON.stringify(first))));
+  const profileId = (await updateProfileFrom(robot, backup)).profile.id;
+  const [mission] = await listMissions(robot.db, profileId);
+  const filing = { profileId, missionId: mission!.id, runId: 'run', stepId: mission!.steps[2]!.id };
+  await recordRun(robot.db, 'run');
+  robot.sqlite.run('UPDATE runs SET profile_id = ?, mission_id = ?', [profileId, mission!.id]);
+  await storePhoto(robot, aPhoto(filing), Buffer.from('photo'));
+  const results = await bytesOf(archiveFile(robot, 'results', { profileId, runIds: ['run'] }));
+
+  const plan = await planImport(phone, picked(results));
+  expect(plan.added).toEqual({ runs: 1, photos: 1 });
+  expect(await carryOutImport(phone, plan, 'keep')).toEqual(aProfile());
+  expect(await listRuns(phone.db, { missionId: PATROL.id }, 9)).toMatchObject([{ id: 'run' }]);
+  const [photo] = await listRunPhotos(phone.db, 'run');
+  expect(photo).toMatchObject({ profileId: 'profile', stepId: PATROL.steps[2]!.id });
+  expect(String(Buffer.from(await phone.files.read(photo!.filePath)))).toBe('photo');
+  const again = await planImport(phone, picked(results));
+  expect([again.added, again.newFiles]).toEqual([{}, []]);
 });
 
 test.each([

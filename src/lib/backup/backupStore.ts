@@ -12,13 +12,18 @@ import { listProfiles, putProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import { copyName } from '../model/freeName';
 import type { MissionStep } from '../model/mission';
-import type { RobotProfile } from '../model/profile';
+import type { ProfileSettings, RobotProfile } from '../model/profile';
 
 const CHANGES = ['profiles', 'bookmarks', 'missions'] as const;
 
 const digest = (text: string): string => crc32(strToU8(text)).toString(36);
 
-async function gatherBackup(sql: SqlReader, profile: RobotProfile): Promise<Backup> {
+interface Identified extends Backup {
+  profileId: string;
+  missions: (Backup['missions'][number] & { id: string })[];
+}
+
+async function gatherBackup(sql: SqlReader, profile: RobotProfile): Promise<Identified> {
   const { id: profileId, isDemo, lastUsedAt: _lastUsedAt, ...settings } = profile;
   const bookmarks = await listBookmarks(sql, profileId);
   const missions = await listMissions(sql, profileId);
@@ -29,11 +34,6 @@ async function gatherBackup(sql: SqlReader, profile: RobotProfile): Promise<Back
     bookmarks: bookmarks.map(({ profileId: _profileId, createdAt: _createdAt, ...rest }) => rest),
     missions: missions.map(({ profileId: _profileId, updatedAt: _updatedAt, ...rest }) => rest),
   };
-}
-
-interface Identified extends Backup {
-  profileId: string;
-  missions: (Backup['missions'][number] & { id: string })[];
 }
 
 /** `idFor` gets each id that there is, or a mission's name in place of its own. */
@@ -59,14 +59,15 @@ function withIds(backup: Backup, profileId: string, idFor: (old: string) => stri
   };
 }
 
+const madeProfileId = ({ name, host, port, namespace }: ProfileSettings): string =>
+  `robot-${digest(JSON.stringify([name, host, port, namespace]))}`;
+
 /**
  * Ids that are missing or repeated are made from the file's content. So they are the same wherever
  * it is read, and the runs made from it elsewhere find their robot.
  */
 function identify(backup: Backup): Identified {
-  const { name, host, port, namespace } = backup.profile;
-  const profileId =
-    backup.profileId ?? `robot-${digest(JSON.stringify([name, host, port, namespace]))}`;
+  const profileId = backup.profileId ?? madeProfileId(backup.profile);
   const uses = new Map<string, number>();
   return withIds(backup, profileId, (old) => {
     const isKept = backup.profileId !== undefined && !uses.has(old);
@@ -75,6 +76,25 @@ function identify(backup: Backup): Identified {
     uses.set(key, count);
     return isKept ? old : `${key}-${count}`;
   });
+}
+
+const idsIn = ({ profileId, bookmarks, missions }: Identified): string[] => [
+  profileId,
+  ...[...bookmarks, ...missions, ...missions.flatMap(({ steps }) => steps)].map(({ id }) => id),
+];
+
+/**
+ * For the results of a version 1 export, on the device that made it: from the ids that `identify`
+ * gave its records elsewhere to their own. Empty for any other robot.
+ */
+export async function findOwnIds(sql: SqlReader, profileId: string): Promise<Map<string, string>> {
+  const profiles = await listProfiles(sql);
+  const [maker, twin] = profiles.filter((profile) => madeProfileId(profile) === profileId);
+  if (!maker || twin || profiles.some(({ id }) => id === profileId)) return new Map();
+  const own = await gatherBackup(sql, maker);
+  const missions = own.missions.map((mission) => ({ ...mission, id: undefined }));
+  const madeIds = idsIn(identify({ ...own, profileId: undefined, missions }));
+  return new Map(idsIn(own).map((id, index) => [madeIds[index]!, id]));
 }
 
 async function hasTakenId(

@@ -1,5 +1,6 @@
 /* Files first, then every record in one transaction. Until that commits, the files can be taken back. */
 import { type Archive, openArchive } from './archiveFormat';
+import { findOwnIds } from './backupStore';
 import { logError, logEvent } from '../base/diagnostics';
 import { type FileStore, type IncomingFile, profileFolder } from '../base/files';
 import { formatBytes } from '../base/text';
@@ -53,7 +54,7 @@ export async function planImport(
   file: IncomingFile,
   onProgress?: OnProgress,
 ): Promise<ImportPlan> {
-  const archive = await openArchive(file);
+  const archive = await openArchive(file, (profileId) => findOwnIds(db, profileId));
   const { profileId, pieceCount } = archive.manifest;
   const wanted = [...archive.files.keys()].filter(
     (path) => folderOf(path) === profileFolder(profileId),
