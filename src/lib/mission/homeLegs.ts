@@ -1,5 +1,4 @@
 /* The way to and from Home. Its legs are no part of the mission, so their indexes are negative. */
-import { distanceM, type Pose2D } from '../base/geometry/pose';
 import type { Home } from '../model/home';
 import { type MissionStep, STEP_DEFAULTS } from '../model/mission';
 import { DOCK_ACTIONS, dockGoal } from '../robot/docking';
@@ -11,7 +10,6 @@ export type HomeLeg = MissionStep & { homeLeg: keyof typeof HOME_LEGS };
 /** `maybe`: by its dock or nowhere known, and not heard to be plugged in. */
 export type DockSign = 'on' | 'maybe' | 'off';
 
-const BY_THE_DOCK_M = 1;
 /** A TurtleBot 4 docks only from within sight. Nav2's docking drives there by itself. */
 const STAGING_M = 0.6;
 const TIMEOUTS_SEC = { undock: 60, dock: 900 };
@@ -30,12 +28,6 @@ export function legsHome({ dock }: Home): number[] {
 export function wayHome(home: Home): HomeLeg[] {
   const legs = home.dock === 'none' ? [HOME_LEGS.drive] : [HOME_LEGS.drive, HOME_LEGS.dock];
   return legs.map((leg) => homeLegAt(home, leg));
-}
-
-export function dockSignOf(home: Home | null, pose: Pose2D | null, isCharging: boolean): DockSign {
-  if (!home || home.dock === 'none') return 'off';
-  if (pose && distanceM(pose, home.pose) > BY_THE_DOCK_M) return 'off';
-  return isCharging ? 'on' : 'maybe';
 }
 
 export function homeLegAt(home: Home, index: number): HomeLeg {

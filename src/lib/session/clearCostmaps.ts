@@ -1,5 +1,6 @@
 import type { Session } from './session';
 import { logEvent } from '../base/diagnostics';
+import { CLEAR_COSTMAPS } from '../mission/editing/templates';
 import { withCallOffs } from '../mission/runner/callOff';
 
 const TIMEOUT_SEC = 8;
@@ -8,13 +9,8 @@ const TIMEOUT_SEC = 8;
 export function clearCostmaps({ robot }: Session): Promise<string | null> {
   return withCallOffs(robot, async (callOffs) => {
     const outcomes = await Promise.all(
-      ['local', 'global'].map((scope) =>
-        robot.motion.callService({
-          target: `/${scope}_costmap/clear_entirely_${scope}_costmap`,
-          type: 'nav2_msgs/srv/ClearEntireCostmap',
-          payload: {},
-          timeoutSec: TIMEOUT_SEC,
-        }),
+      CLEAR_COSTMAPS.map(({ target, msgType: type }) =>
+        robot.motion.callService({ target, type, payload: {}, timeoutSec: TIMEOUT_SEC }),
       ),
     );
     logEvent('goal', `clear the costmaps: ${outcomes.map(({ kind }) => kind).join(', ')}`);

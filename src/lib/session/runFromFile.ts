@@ -10,8 +10,7 @@ import { archiveFile } from '../backup/writeArchive';
 import { logError } from '../base/diagnostics';
 import { type IncomingFile, type OutgoingFile, safeFileName } from '../base/files';
 import { errorWords } from '../base/text';
-import type { Unsubscribe } from '../base/time/clock';
-import { firstValue, sleep, waitUntil } from '../base/time/waiting';
+import { sleep, waitUntil } from '../base/time/waiting';
 import { isZip } from '../base/zip/readZip';
 import { putHome } from '../db/bookmarks';
 import { listMissionSummaries } from '../db/missions';
@@ -32,8 +31,6 @@ const LISTEN_MS = 2000;
 const BATTERY_HEARD_MS = 7000;
 /** For a pose, for the robot to stand, or for a Stop to be confirmed. */
 const PATIENCE_MS = 8000;
-/** A robot can seem at rest for a moment, as between a goal's end and word of its braking. */
-const REST_MS = 1000;
 /** The ids of the runs whose results have not been handed over yet, parted by spaces. */
 const UNDELIVERED_KEY = 'undelivered run';
 
@@ -100,27 +97,8 @@ function atAddress(profile: RobotProfile, { host, port }: FileRun['address']): R
   return { ...profile, ...settings.data, isDemo: false };
 }
 
-async function untilAtRest(
-  { storage: { clock }, busy }: Session,
-  signal: AbortSignal,
-): Promise<void> {
-  await firstValue<true>(clock, { timeoutMs: PATIENCE_MS + REST_MS, signal }, (report) => {
-    let cancelWait: Unsubscribe | null = null;
-    const look = (): void => {
-      cancelWait?.();
-      cancelWait = busy.getState() === null ? clock.after(REST_MS, () => report(true)) : null;
-    };
-    const unsubscribe = busy.subscribe(look);
-    look();
-    return () => {
-      unsubscribe();
-      cancelWait?.();
-    };
-  });
-}
-
 async function getReady(session: Session, signal: AbortSignal): Promise<void> {
-  const { robot, storage, profile } = session;
+  const { robot, storage, profile, busy } = session;
   const { clock } = storage;
   const { connection, localization, motion, sensors } = robot;
   // Nobody can say whether an old Stop is still meant, and it would end another client's goal.
@@ -137,7 +115,7 @@ async function getReady(session: Session, signal: AbortSignal): Promise<void> {
     ),
     waitUntil(clock, { timeoutMs: BATTERY_HEARD_MS, signal }, () => !!sensors.battery.getState()),
   ]);
-  await untilAtRest(session, signal);
+  await waitUntil(clock, { timeoutMs: PATIENCE_MS, signal }, () => busy.getState() === null);
 }
 
 async function readUndelivered({ keyValues }: Sessions): Promise<string[]> {

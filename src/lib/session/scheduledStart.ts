@@ -10,8 +10,7 @@ import { clamp } from '../base/geometry/pose';
 import { waitUntil } from '../base/time/waiting';
 import { findMission } from '../db/missions';
 import { updateRun } from '../db/runUpdates';
-import { summaryOf } from '../mission/history/totals';
-import { initialState } from '../mission/state';
+import { endedRun } from '../mission/history/totals';
 import type { RunPlan } from '../model/run';
 
 /** For a start that was begun late, its countdown and a slow preflight. */
@@ -76,14 +75,6 @@ export async function recordMissedStart(
     home: null,
     isUnattended: true,
   };
-  const ending = {
-    status: 'aborted',
-    endedAt: at,
-    endCode: 'notStarted',
-    endMessage: why,
-    index: 0,
-  } as const;
-  const summary = summaryOf({ plan, state: { ...initialState(plan, [], at), ...ending } });
-  const change = { plan, summary, checkpoint: null, results: [], timeline: [], times: [] };
+  const change = endedRun(plan, [], { status: 'aborted', endCode: 'notStarted', endMessage: why });
   await updateRun(db, { runId: plan.id, seen: { at, wallAt: at }, trail: [], change });
 }

@@ -6,13 +6,13 @@ type Command = StepOf<'service' | 'action'>;
 type Preset = Pick<Command, 'type' | 'label' | 'target' | 'msgType' | 'payload'> &
   Partial<Pick<Command, 'timeoutSec'>>;
 
-const clearCostmap = (scope: string): Preset => ({
+export const CLEAR_COSTMAPS = ['global', 'local'].map((scope): Preset => ({
   type: 'service',
   label: `Clear ${scope} costmap`,
   target: `/${scope}_costmap/clear_entirely_${scope}_costmap`,
   msgType: 'nav2_msgs/srv/ClearEntireCostmap',
   payload: '{}',
-});
+}));
 
 const PRESETS = {
   dock: [
@@ -45,7 +45,7 @@ const PRESETS = {
       payload: '{"target_yaw": 1.57, "time_allowance": {"sec": 25}}',
     },
   ],
-  clearCostmaps: [clearCostmap('global'), clearCostmap('local')],
+  clearCostmaps: CLEAR_COSTMAPS,
 } satisfies Record<string, Preset[]>;
 
 export type Template = keyof typeof PRESETS;

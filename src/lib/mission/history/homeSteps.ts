@@ -1,6 +1,12 @@
 /* The legs to and from Home, as steps among the mission's own. */
 import type { StepInLap } from './visits';
-import { PENDING, type RunPlan, type StepResult, type TimelineEntry } from '../../model/run';
+import {
+  PENDING,
+  reason,
+  type RunPlan,
+  type StepResult,
+  type TimelineEntry,
+} from '../../model/run';
 import { legsHome } from '../homeLegs';
 import { stepAt } from '../plan';
 import { goesHome, tripPlace } from '../rules/trips';
@@ -43,30 +49,16 @@ export function storedHomeSteps(
   const steps: HomeStep[] = [];
   for (const entry of timeline) {
     if (entry.kind !== 'attempt' || entry.lap !== lap || entry.beforeIndex === undefined) continue;
-    const {
-      index,
-      beforeIndex,
-      ending,
-      code,
-      message,
-      errorCode,
-      warnings,
+    const { code, message, errorCode, warnings, attemptNumber, startedAt, endedAt } = entry;
+    add(steps, plan, entry.index, entry.beforeIndex, {
+      ...PENDING,
+      ...reason(code, { message, errorCode, warnings }),
+      state: STATES[entry.ending],
       attemptNumber,
       startedAt,
       endedAt,
-    } = entry;
-    const times = { startedAt, endedAt, durationMs: (endedAt ?? startedAt) - startedAt };
-    const result = {
-      ...PENDING,
-      ...times,
-      code,
-      message,
-      errorCode,
-      warnings,
-      attemptNumber,
-      state: STATES[ending],
-    };
-    add(steps, plan, index, beforeIndex, result);
+      durationMs: (endedAt ?? startedAt) - startedAt,
+    });
   }
   return steps;
 }

@@ -1,8 +1,15 @@
 /* What a run's results add up to. */
 import type { RunRecord } from '../../db/runRecords';
-import { hasVerdict, joinPasses, type LapResults, type RunPlan } from '../../model/run';
+import type { RunChange } from '../../db/runUpdates';
+import {
+  hasVerdict,
+  joinPasses,
+  type LapResults,
+  type RunPlan,
+  type StepResult,
+} from '../../model/run';
 import type { RunSummary } from '../../model/runSummary';
-import type { Run, RunState } from '../state';
+import { initialState, type Run, type RunState } from '../state';
 
 type Laps = RunState['otherLaps'];
 
@@ -49,6 +56,25 @@ export function summaryOf({ plan, state }: Run): RunSummary {
     passes: state.pass,
     currentStep: state.index,
     waypointCount: count > 1 ? totals.waypointsReached + totals.waypointsMissed : inScope.length,
+  };
+}
+
+/** What is stored of a run that no runner went through: a start that was missed, or a sample. */
+export function endedRun(
+  plan: RunPlan,
+  results: readonly StepResult[],
+  ending: Pick<RunState, 'status' | 'endCode' | 'endMessage'>,
+): RunChange {
+  const endedAt = results.at(-1)?.endedAt ?? plan.startedAt;
+  const atEnd = { ...ending, endedAt, lastEventAt: endedAt, index: results.length };
+  const state = { ...initialState(plan, results, plan.startedAt), ...atEnd };
+  return {
+    plan,
+    summary: summaryOf({ plan, state }),
+    results: results.map((result, index) => ({ lap: 1, pass: 1, index, result })),
+    timeline: [],
+    times: [],
+    checkpoint: null,
   };
 }
 

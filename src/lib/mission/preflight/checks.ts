@@ -1,5 +1,5 @@
 /* What is worth saying before a run. Whatever the robot cannot be asked is passed over in silence. */
-import { type HomeFacts, homeNotices } from './homeChecks';
+import { type HomeFacts, homeFindings } from './homeChecks';
 import { firstFew, formatBytes } from '../../base/text';
 import { cellAt } from '../../map/cells';
 import { straysOn } from '../../map/placesOnMaps';
@@ -32,7 +32,8 @@ export interface PreflightNotice {
   hint: string;
 }
 
-type Finding = Omit<PreflightNotice, 'kind'> | false | null;
+/** A warning, unless it says otherwise. */
+export type Finding = (Omit<PreflightNotice, 'kind'> & Partial<PreflightNotice>) | false | null;
 
 const SPARE_BYTES = 50 * 2 ** 20;
 const BYTES_PER_PHOTO = 2 ** 20;
@@ -100,58 +101,49 @@ function nameFindings(facts: PreflightFacts): Finding[] {
   ];
 }
 
-function supplyFindings(facts: PreflightFacts): Finding[] {
+function storageFinding(facts: PreflightFacts): Finding {
   const { freeBytes } = facts;
   const neededBytes = SPARE_BYTES + stepsOf(facts, 'capture').length * BYTES_PER_PHOTO;
-  return [
-    freeBytes !== null &&
-      freeBytes < neededBytes && {
-        title: `Only ${formatBytes(freeBytes)} is free on this device`,
-        hint: 'Photos and the run’s record may not fit. Delete old runs in the Gallery.',
-      },
-  ];
+  if (freeBytes === null || freeBytes >= neededBytes) return null;
+  return {
+    title: `Only ${formatBytes(freeBytes)} is free on this device`,
+    hint: 'Photos and the run’s record may not fit. Delete old runs in the Gallery.',
+  };
 }
 
-function driverFindings({ mover }: PreflightFacts): Finding[] {
-  const hint = 'The run would take the robot away from them.';
-  return [mover === 'externalGoal' && { title: 'Someone else is driving', hint }];
-}
-
-function routeNotice({ unreachable, grid }: PreflightFacts): PreflightNotice[] {
+function routeFinding({ unreachable, grid }: PreflightFacts): Finding {
   const cutOff = unreachable.filter(({ pose }) => !grid || cellAt(grid, pose) === 'free');
-  if (cutOff.length === 0) return [];
+  if (cutOff.length === 0) return null;
   const endsRun = cutOff.some(({ onFailure }) => onFailure === 'stop');
-  return [
-    {
-      kind: endsRun ? 'warning' : 'note',
-      title: `No route to ${firstFew(cutOff.map(stepTitle))}`,
-      hint: `Nav2 finds no way there now. Unless that clears, the run ${endsRun ? 'will end there' : 'will try, and go on'}.`,
-    },
-  ];
+  return {
+    kind: endsRun ? 'warning' : 'note',
+    title: `No route to ${firstFew(cutOff.map(stepTitle))}`,
+    hint: `Nav2 finds no way there now. Unless that clears, the run ${endsRun ? 'will end there' : 'will try, and go on'}.`,
+  };
 }
-
-function deletedNote({ deleted }: PreflightFacts): PreflightNotice[] {
-  const hint = 'No longer in the mission.';
-  return deleted.length > 0
-    ? [{ kind: 'note', title: `Left out: ${firstFew(deleted)}`, hint }]
-    : [];
-}
-
-const FIRST_RUN_NOTE: PreflightNotice = {
-  kind: 'note',
-  title: 'This device runs the mission',
-  hint: 'Keep the app open and in Wi-Fi range. If it leaves the screen or loses the link, the robot finishes its leg and the run pauses.',
-};
 
 export function preflightNotices(facts: PreflightFacts): PreflightNotice[] {
-  const warnings = [driverFindings, navigationFindings, nameFindings, supplyFindings]
-    .flatMap((check) => check(facts))
-    .flatMap((finding): PreflightNotice[] => (finding ? [{ kind: 'warning', ...finding }] : []));
-  return [
-    ...warnings,
-    ...homeNotices(facts),
-    ...routeNotice(facts),
-    ...deletedNote(facts),
-    ...(facts.isFirstRun ? [FIRST_RUN_NOTE] : []),
+  const { mover, deleted, isFirstRun } = facts;
+  const findings: Finding[] = [
+    mover === 'externalGoal' && {
+      title: 'Someone else is driving',
+      hint: 'The run would take the robot away from them.',
+    },
+    ...navigationFindings(facts),
+    ...nameFindings(facts),
+    storageFinding(facts),
+    ...homeFindings(facts),
+    routeFinding(facts),
+    deleted.length > 0 && {
+      kind: 'note',
+      title: `Left out: ${firstFew(deleted)}`,
+      hint: 'No longer in the mission.',
+    },
+    isFirstRun && {
+      kind: 'note',
+      title: 'This device runs the mission',
+      hint: 'Keep the app open and in Wi-Fi range. If it leaves the screen or loses the link, the robot finishes its leg and the run pauses.',
+    },
   ];
+  return findings.flatMap((finding) => (finding ? [{ kind: 'warning', ...finding }] : []));
 }

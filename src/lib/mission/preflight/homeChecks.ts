@@ -1,5 +1,5 @@
 /* What the preflight says of Home, and of whether the charge will last. */
-import type { PreflightNotice } from './checks';
+import type { Finding } from './checks';
 import type { Grid } from '../../map/grid';
 import { straysOn } from '../../map/placesOnMaps';
 import type { Home } from '../../model/home';
@@ -21,11 +21,11 @@ export interface HomeFacts {
   usedPercents: readonly number[];
 }
 
-function chargeNotice({ home, chargePercent, usedPercents }: HomeFacts): PreflightNotice | null {
+function chargeFinding({ home, chargePercent, usedPercents }: HomeFacts): Finding {
   if (chargePercent === null) return null;
   if (home ? chargePercent < home.lowPercent : chargePercent <= LOW_WITHOUT_HOME_PERCENT) {
     const hint = home ? 'The run goes home to charge first.' : 'It may not last the run.';
-    return { kind: 'warning', title: `The robot’s battery is at ${chargePercent}%`, hint };
+    return { title: `The robot’s battery is at ${chargePercent}%`, hint };
   }
   const usedPercent = Math.max(0, ...usedPercents);
   if (chargePercent - usedPercent >= (home?.lowPercent ?? 0)) return null;
@@ -40,21 +40,19 @@ function chargeNotice({ home, chargePercent, usedPercents }: HomeFacts): Preflig
   };
 }
 
-function dockNotice({ home, profile, catalog: { actions } }: HomeFacts): PreflightNotice | null {
+function dockFinding({ home, profile, catalog: { actions } }: HomeFacts): Finding {
   const names = home ? dockActionsOf(home).map((name) => inNamespace(profile, name)) : [];
   const absent = names.find((name) => actions !== null && !actions.includes(name));
   const hint = 'It cannot dock or undock. Change Home in Bookmarks.';
-  return absent ? { kind: 'warning', title: `The robot has no action ${absent}`, hint } : null;
+  return absent ? { title: `The robot has no action ${absent}`, hint } : null;
 }
 
-function mapNotice({ home, grid, placeMaps }: HomeFacts): PreflightNotice | null {
+function mapFinding({ home, grid, placeMaps }: HomeFacts): Finding {
   if (!home || !grid || straysOn(grid, placeMaps, [home]).length === 0) return null;
   const hint = 'It may now point at another place. Move or confirm it under Bookmarks.';
-  return { kind: 'warning', title: `Home was made on another map: ${home.label}`, hint };
+  return { title: `Home was made on another map: ${home.label}`, hint };
 }
 
-export function homeNotices(facts: HomeFacts): PreflightNotice[] {
-  return [chargeNotice(facts), dockNotice(facts), mapNotice(facts)].filter(
-    (notice) => notice !== null,
-  );
+export function homeFindings(facts: HomeFacts): Finding[] {
+  return [chargeFinding(facts), dockFinding(facts), mapFinding(facts)];
 }

@@ -2,8 +2,7 @@
 import { distanceM, offsetBetween, type Pose2D } from '../../base/geometry/pose';
 import { formatDistance } from '../../base/text';
 import { isOffPose } from '../../capture/photoMarks';
-import type { PhotoFiling, PhotoKind, PhotoWaypoint } from '../../model/photo';
-import type { RunPlan } from '../../model/run';
+import type { PhotoWaypoint } from '../../model/photo';
 import type { LivePose } from '../../robot/localization/localization';
 import type { AttemptOutcome } from '../events';
 import { stepAt, waypointIndexOf, waypointOf } from '../plan';
@@ -96,18 +95,4 @@ export function resumeQuestion(run: Run, sighting: Sighting): ResumeQuestion | n
   const waypoint = waypointLeft(run, sighting, hasOtherDriver || driver === 'operator');
   if (waypoint) return { kind: 'leftWaypoint', waypoint, hasOtherDriver };
   return hasOtherDriver ? { kind: 'otherDriver' } : null;
-}
-
-export function filingFor(plan: RunPlan, lap: number, index: number, kind: PhotoKind): PhotoFiling {
-  const waypoint = waypointOf(plan, index);
-  const step = stepAt(plan, index);
-  return {
-    kind: kind === 'notAtWaypoint' && !waypoint ? 'step' : kind,
-    missionId: plan.missionId,
-    runId: plan.id,
-    lap,
-    stepId: step.id,
-    stepLabel: step.type === 'capture' ? step.label : '',
-    waypoint,
-  };
 }

@@ -8,18 +8,19 @@ import type { PlaceMap } from '../../model/placeMaps';
 import { poseOf } from '../../robot/localization/localization';
 import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome, RunFact } from '../events';
-import { stepAt, waypointIndexOf } from '../plan';
+import { stepAt } from '../plan';
 import { isLeg, type StepActivity } from '../progress/activity';
 import type { RunEffect } from '../rules/draft';
-import { filingFor, needsSighting, objectionTo } from '../rules/place';
+import { needsSighting, objectionTo } from '../rules/place';
 import type { Attempt, Run } from '../state';
+import { filingFor } from '../steps/capture';
 import { kindOf } from '../steps/kinds';
 import type { StepContext } from '../steps/stepKind';
 
 /** A row of instant steps goes out at 50 a second at most, and leaves room for Stop between. */
 const SHORTEST_STEP_MS = 20;
 
-/** The next step waits for the picture of a failure, so a robot without a camera loses this long. */
+/** The next step waits for the photo of a failure, so a robot without a camera loses this long. */
 const FAILURE_FRAME_TIMEOUT_SEC = 2;
 
 const JUST_BACK_MS = 5000;
@@ -75,19 +76,15 @@ export function createPerformer(parts: PerformerParts): Performer {
     const stepKey = `${state.lap}/${attempt.index}`;
     const floor = stepKey === shownStep && isLeg(shown) ? shown.fraction : 0;
     shownStep = stepKey;
-    const photoKind = state.place === 'atWaypoint' ? 'step' : 'notAtWaypoint';
-    const waypoint = plan.mission.steps[waypointIndexOf(plan, attempt.index) ?? -1];
     return {
       robot,
       photographer,
       clock,
       run: { plan, state },
       attempt,
-      waypoint: waypoint?.type === 'waypoint' ? waypoint : null,
       signal,
       paused: paused.signal,
       strayed: () => objectionTo(currentRun(), attempt, { ...sight(robot), driver: null }),
-      filing: () => filingFor(plan, state.lap, attempt.index, photoKind),
       report(next) {
         if (signal.aborted) return;
         activity.set(

@@ -2,9 +2,26 @@ import { faceSubject } from './faceSubject';
 import type { StepKind } from './stepKind';
 import { withDeadline } from '../../base/time/waiting';
 import type { StepOf } from '../../model/mission';
+import type { PhotoFiling, PhotoKind } from '../../model/photo';
+import type { RunPlan } from '../../model/run';
 import type { AttemptOutcome } from '../events';
+import { stepAt, waypointOf } from '../plan';
 
 const FRAME_GUESS_MS = 700;
+
+export function filingFor(plan: RunPlan, lap: number, index: number, kind: PhotoKind): PhotoFiling {
+  const waypoint = waypointOf(plan, index);
+  const step = stepAt(plan, index);
+  return {
+    kind: kind === 'notAtWaypoint' && !waypoint ? 'step' : kind,
+    missionId: plan.missionId,
+    runId: plan.id,
+    lap,
+    stepId: step.id,
+    stepLabel: step.type === 'capture' ? step.label : '',
+    waypoint,
+  };
+}
 
 /** Once anyone drives off, the next still frame would be of some other place. */
 export const captureKind: StepKind<StepOf<'capture'>> = {
@@ -14,7 +31,9 @@ export const captureKind: StepKind<StepOf<'capture'>> = {
   canMoveRobot: false,
   guessMs: ({ settleSec }) => settleSec * 1000 + FRAME_GUESS_MS,
   async perform({ target, settleSec, timeoutSec }, context) {
-    const { robot, photographer, clock, run, filing, report } = context;
+    const { robot, photographer, clock, run, attempt, report } = context;
+    const { plan, state } = run;
+    const kind = state.place === 'atWaypoint' ? 'step' : 'notAtWaypoint';
     const left = new AbortController();
     let hold: AttemptOutcome | null = null;
     const stopWatching = robot.localization.estimate.subscribe(() => {
@@ -23,8 +42,8 @@ export const captureKind: StepKind<StepOf<'capture'>> = {
     });
     const result = await withDeadline(clock, { signals: [context.signal, left.signal] }, (signal) =>
       photographer.capture({
-        filing: filing(),
-        passStartedAt: run.state.passStartedAt,
+        filing: filingFor(plan, state.lap, attempt.index, kind),
+        passStartedAt: state.passStartedAt,
         topic: target,
         settleSec,
         timeoutSec,

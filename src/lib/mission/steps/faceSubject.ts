@@ -56,8 +56,9 @@ async function standingHeading({ robot, clock, signal }: StepContext): Promise<n
 
 /** One turn toward the taught heading. However that ends, the photo is taken. */
 export async function faceSubject(context: StepContext): Promise<void> {
-  const { robot, clock, waypoint, paused, report } = context;
-  if (!waypoint?.facesSubject || !isTurnDue(context)) return;
+  const { robot, clock, run, attempt, paused, report } = context;
+  const waypoint = run.plan.mission.steps[waypointIndexOf(run.plan, attempt.index) ?? -1];
+  if (waypoint?.type !== 'waypoint' || !waypoint.facesSubject || !isTurnDue(context)) return;
   report({ phase: 'settling' });
   const beforeRad = await standingHeading(context);
   if (beforeRad === null || paused.aborted || robot.motion.mover.getState() !== 'nobody') return;

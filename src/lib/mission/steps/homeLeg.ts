@@ -8,8 +8,9 @@ import { isRecord, readPayload } from '../../model/payload';
 import { poseOf } from '../../robot/localization/localization';
 import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome } from '../events';
-import { type DockSign, dockSignOf, type HomeLeg } from '../homeLegs';
+import type { DockSign, HomeLeg } from '../homeLegs';
 
+const BY_THE_DOCK_M = 1;
 const GUESSES_MS = { dock: 10_000, undock: 5000 };
 const ALREADY_HOME: AttemptOutcome = {
   kind: 'succeeded',
@@ -20,7 +21,10 @@ const ALREADY_HOME: AttemptOutcome = {
 const isCharging = ({ sensors }: Robot): boolean => sensors.battery.getState()?.isCharging ?? false;
 
 export function seeDock(robot: Robot, home: Home | null): DockSign {
-  return dockSignOf(home, poseOf(robot.localization.estimate.getState()), isCharging(robot));
+  if (!home || home.dock === 'none') return 'off';
+  const pose = poseOf(robot.localization.estimate.getState());
+  if (pose && distanceM(pose, home.pose) > BY_THE_DOCK_M) return 'off';
+  return isCharging(robot) ? 'on' : 'maybe';
 }
 
 function isPluggedInAtHome({ robot, run: { plan } }: StepContext): boolean {

@@ -1,8 +1,6 @@
-import { actionKind } from './action';
 import { captureKind } from './capture';
+import { actionKind, publishKind, serviceKind } from './commands';
 import { HOME_LEG_KINDS } from './homeLeg';
-import { publishKind } from './publish';
-import { serviceKind } from './service';
 import type { StepKind } from './stepKind';
 import { waitKind } from './wait';
 import { waitUntilKind } from './waitUntil';

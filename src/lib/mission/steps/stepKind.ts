@@ -1,7 +1,6 @@
 import type { Clock } from '../../base/time/clock';
 import type { Photographer } from '../../capture/photographer';
-import type { MissionStep, StepOf } from '../../model/mission';
-import type { PhotoFiling } from '../../model/photo';
+import type { MissionStep } from '../../model/mission';
 import type { Outcome } from '../../robot/outcome';
 import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome } from '../events';
@@ -19,16 +18,12 @@ export interface StepContext {
   /** As it stood when the attempt began. */
   run: Run;
   attempt: Attempt;
-  /** The waypoint that the step is, or belongs to. */
-  waypoint: StepOf<'waypoint'> | null;
   /** Aborts when the run has no more use for this attempt. */
   signal: AbortSignal;
   /** Aborts when the run is paused, for a step that is left to finish but must not move the robot. */
   paused: AbortSignal;
   /** What holds the run, where the robot is now shown to have left the step's waypoint. */
   strayed(): AttemptOutcome | null;
-  /** Where a photo taken by this step belongs. */
-  filing(): PhotoFiling;
   report(activity: StepActivity): void;
   onGoalIdentified(goalId: string): void;
 }
