@@ -36,7 +36,12 @@ const TONES: Record<WaypointVerdict, MapTone> = {
 /** Trouble is labelled as well as coloured, and is never crowded out by other pins. */
 function pinOf({ waypoint, number, verdict, result }: Visit): Pin[] {
   if (!waypoint) return [];
-  const pin = { id: waypoint.id, at: waypoint.pose, number, tone: TONES[verdict] };
+  const pin = {
+    id: waypoint.id,
+    at: result?.target ?? waypoint.pose,
+    number,
+    tone: TONES[verdict],
+  };
   if (verdict === 'missed') return [{ ...pin, label: 'Missed', isHighlighted: true }];
   if (result && endedOffTarget(result)) return [{ ...pin, tone: 'warning', label: 'Off target' }];
   return [{ ...pin, isHighlighted: verdict === 'active' }];

@@ -126,6 +126,20 @@ test('it goes to a mended waypoint’s new place, and notes one that has been de
   expect((await plan(scene, { saved })).request).toBeNull();
 });
 
+test('a miss stays where it happened, until a redo gets as far at the mended place', async () => {
+  const mission = round();
+  const scene = await firstPass(mission, 'A');
+  const [a, ...rest] = mission.steps;
+  const saved = aMission([{ ...a!, pose: aPose(9, 9) } as MissionStep, ...rest]);
+  const place = async () => (await scene.history()).laps[0]![0]!.target;
+  scene.script.onAsk = () => scene.runner.abort();
+  await redo(scene, { saved });
+  expect(await place()).toEqual({ x: 2, y: 0 });
+  failAt(scene);
+  await redo(scene, { saved });
+  expect(await place()).toEqual({ x: 9, y: 9 });
+});
+
 test('what an Abort left undone is redone, also through a restart', async () => {
   const mission = round();
   const scene = await ScriptedRun.create();

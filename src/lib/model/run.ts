@@ -103,6 +103,8 @@ export const stepResultSchema = reasonSchema.extend({
   attemptNumber: z.number(),
   /** The robot's own answer, as JSON text. */
   reply: z.string().nullable().default(null),
+  /** Where a waypoint lay in this pass. The plan has its latest place, since a redo can mend it. */
+  target: pointSchema.optional(),
   /** How far from a waypoint's target the robot ended. */
   offset: offsetSchema.nullable().default(null),
   photoId: z.string().nullable().default(null),

@@ -110,8 +110,10 @@ type Closing = Partial<StepResult> & { state: 'succeeded' | 'failed' | 'skipped'
 /** Gives the present step its verdict and moves to the next one in scope. */
 export function closeStep(draft: Draft, closing: Closing): void {
   const { plan, state, at } = draft;
-  changeResult(draft, state.index, { ...closing, endedAt: at });
-  if (stepAt(plan, state.index).type === 'waypoint') {
+  const step = stepAt(plan, state.index);
+  const place = step.type === 'waypoint' && { target: { x: step.pose.x, y: step.pose.y } };
+  changeResult(draft, state.index, { ...closing, ...place, endedAt: at });
+  if (place) {
     const isReached = closing.state === 'succeeded';
     state.place = isReached ? 'atWaypoint' : 'away';
     if (isReached) [state.missedWaypointsInARow, state.triesAlone] = [0, 0];
