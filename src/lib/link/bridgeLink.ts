@@ -28,13 +28,12 @@ import type { Bridge } from './wire';
 import { catchAndLog, logEvent } from '../base/diagnostics';
 import type { Dial } from '../base/socket';
 import type { Unsubscribe, Clock } from '../base/time/clock';
-import { firstValue } from '../base/time/waiting';
+import { waitUntil } from '../base/time/waiting';
 import type { Payload } from '../model/payload';
 
 const DRAIN_DEADLINE_MS = 10_000;
 const BEAT_GAP_MS = 250;
 const PARTING_MS = 500;
-const PARTING_LOOK_MS = 10;
 
 export interface LinkOptions {
   url: string;
@@ -116,7 +115,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
       emitMessage: (message) => this.announce(`message:${topic}`, message),
       emitFault: (words) => this.announce(`fault:${topic}`, words),
     });
-    const endUse = delivery === 'pictures' ? this.cameras.use(topic) : undefined;
+    const endUse = delivery === 'camera' ? this.cameras.use(topic) : undefined;
     const end = (): void => {
       if (!this.deliveries.delete(end)) return;
       endDelivery();
@@ -184,10 +183,7 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     const limits = { timeoutMs: PARTING_MS };
     await Promise.all([
       telemetry.hasPublished && telemetry.roundTrip(limits),
-      line.hasZerosUnderWay &&
-        firstValue<true>(bridge.clock, limits, (report) =>
-          bridge.clock.every(PARTING_LOOK_MS, () => line.hasZerosUnderWay || report(true)),
-        ),
+      waitUntil(bridge.clock, limits, () => !line.hasZerosUnderWay),
     ]);
     line.close();
     for (const end of [...this.deliveries]) end();

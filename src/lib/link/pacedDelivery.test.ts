@@ -16,8 +16,8 @@ function watching(settings: Partial<CameraBridge>) {
     shownMadeAtMs = madeAtOf((message as { data: string }).data);
     frameCount += 1;
   });
-  const end = bridge.subscribe({ topic: '/camera', type: 'image', delivery: 'pictures' });
-  /** `oldestMs` is the greatest age that the picture on screen reached. */
+  const end = bridge.subscribe({ topic: '/camera', type: 'image', delivery: 'camera' });
+  /** `oldestMs` is the greatest age that the frame on screen reached. */
   async function measure(seconds: number) {
     frameCount = oldestMs = 0;
     await clock.advance(seconds * 1000);
@@ -34,7 +34,7 @@ const BRIDGES = {
 };
 
 describe.each(Object.entries(BRIDGES))('on %s', (_, settings) => {
-  it('the picture does not fall behind at 5 Mbit/s', async () => {
+  it('the frame does not fall behind at 5 Mbit/s', async () => {
     const { measure } = watching({ ...settings, megabitsPerSec: 5 });
     await measure(10);
     const later = await measure(60);
@@ -50,7 +50,7 @@ describe.each(Object.entries(BRIDGES))('on %s', (_, settings) => {
     expect(framesPerSec).toBeLessThan(10.1);
   });
 
-  it('the picture catches up during a dip, and the rate returns after it', async () => {
+  it('the frame catches up during a dip, and the rate returns after it', async () => {
     const { bridge, measure } = watching({ ...settings, megabitsPerSec: 50 });
     await measure(5);
     bridge.megabitsPerSec = 1.5;

@@ -12,10 +12,10 @@ import { parseFrame } from '../ros/frames';
 
 const KINDS = {
   /** `busyShare`: how much of its time the socket may spend on its messages. */
-  pictures: { busyShare: 0.92, speedUpFactor: 1.2, lagSlackMs: 250 },
+  camera: { busyShare: 0.92, speedUpFactor: 1.2, lagSlackMs: 250 },
   bulk: { busyShare: 0.5, speedUpFactor: 1.6, lagSlackMs: 750 },
 };
-const FIRST_PICTURE_GAP_MS = 500;
+const FIRST_FRAME_GAP_MS = 500;
 const LEAST_GAP_MS = 30;
 const LONGEST_TRANSIT_MS = 10_000;
 /** Out of step with the usual camera rates, so that some beat comes just ahead of a frame. */
@@ -42,10 +42,10 @@ interface OpenSocket {
 export const deliverPaced: Delivery = (subscription, context) => {
   const { topic, type, throttleMs, mostBytesPerSec = Infinity } = subscription;
   const { clock, beats, paces } = context;
-  const isPictures = subscription.delivery === 'pictures';
-  const { busyShare, speedUpFactor, lagSlackMs } = isPictures ? KINDS.pictures : KINDS.bulk;
-  const isFixed = isPictures && throttleMs !== undefined;
-  let gapMs = (isFixed ? undefined : paces.gapsMs.get(topic)) ?? throttleMs ?? FIRST_PICTURE_GAP_MS;
+  const isCamera = subscription.delivery === 'camera';
+  const { busyShare, speedUpFactor, lagSlackMs } = isCamera ? KINDS.camera : KINDS.bulk;
+  const isFixed = isCamera && throttleMs !== undefined;
+  let gapMs = (isFixed ? undefined : paces.gapsMs.get(topic)) ?? throttleMs ?? FIRST_FRAME_GAP_MS;
   let transitsMs: number[] = [];
   let lastText = '';
   let isFirstOfSubscribe = false;
@@ -72,7 +72,7 @@ export const deliverPaced: Delivery = (subscription, context) => {
     paces.noteSubscribe();
     echo.ping();
     // The heartbeat alone is too coarse to time a frame by.
-    if (!isPictures) return;
+    if (!isCamera) return;
     socket.stopPinging = clock.every(PING_GAP_MS, () => {
       if (clock.uptimeMs() - lastMessageAtMs < gapMs + LONGEST_TRANSIT_MS) echo.ping();
     });
@@ -111,14 +111,14 @@ export const deliverPaced: Delivery = (subscription, context) => {
   }
 
   function adaptWithoutBeats({ messageCount }: OpenSocket, silenceMs: number, bytes: number): void {
-    if (isPictures && messageCount > 1) return;
-    const wantedMs = gapFor(isPictures && silenceMs > QUICK_FRAME_MS ? silenceMs : 0, bytes);
+    if (isCamera && messageCount > 1) return;
+    const wantedMs = gapFor(isCamera && silenceMs > QUICK_FRAME_MS ? silenceMs : 0, bytes);
     if (wantedMs * busyShare > gapMs || gapMs > wantedMs * speedUpFactor) changeGap(wantedMs);
   }
 
   function adapt(open: OpenSocket, silenceMs: number, bytes: number): void {
     const unwatchedMs = open.currentAsOfMs === null ? clock.uptimeMs() - open.openedAtMs : 0;
-    if (isPictures && unwatchedMs > UNWATCHED_SOCKET_MS) channel.redial();
+    if (isCamera && unwatchedMs > UNWATCHED_SOCKET_MS) channel.redial();
     else if (beats.hasAnswered) adaptByBeats(open, silenceMs, bytes);
     else adaptWithoutBeats(open, silenceMs, bytes);
   }

@@ -36,11 +36,11 @@ export interface Subscription {
    * - `stream`: small messages, on the telemetry socket.
    * - `latched`: the same, for a topic whose last message is kept for late subscribers.
    * - `grid`: an occupancy grid, on a socket of its own. Its `data` arrives as an Int8Array.
-   * - `pictures`: camera frames, on a socket of their own, at the pace that the link carries.
+   * - `camera`: its frames, on a socket of their own, at the pace that the link carries.
    * - `bulk`: other large messages, the same way, but leaving most of the link to the rest.
    */
-  delivery: 'stream' | 'latched' | 'grid' | 'pictures' | 'bulk';
-  /** The least gap between messages. For `pictures` it is the pace, whatever the link carries. */
+  delivery: 'stream' | 'latched' | 'grid' | 'camera' | 'bulk';
+  /** The least gap between messages. For `camera` it is the pace, whatever the link carries. */
   throttleMs?: number;
   /** For `bulk`: larger messages come more rarely, so as to cost no more than this. */
   mostBytesPerSec?: number;

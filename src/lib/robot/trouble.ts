@@ -1,7 +1,7 @@
 /* What explains a robot that is stuck: its own warnings, and the obstacles that it believes in. */
 import { z } from 'zod';
 
-import { isUnderWay } from './isUnderWay';
+import { hasBegun } from './isUnderWay';
 import { listenTo } from './listening';
 import type { FramedLocalization } from './localization/createLocalization';
 import type { Motion } from './motion/motion';
@@ -81,11 +81,7 @@ function followWarnings(context: PartContext, { goal }: Motion): Live<readonly s
   }
 
   const stopFollowing = goal.subscribe((next, before) => {
-    const isNew =
-      next?.state === 'sending'
-        ? before?.state !== 'sending'
-        : isUnderWay(next) && !isUnderWay(before);
-    if (!isNew) return;
+    if (!hasBegun(next, before)) return;
     warnings.set([]);
     stopListening ??= listenTo(context, LOG, hear);
   });

@@ -40,7 +40,7 @@ describe('the live view', () => {
   });
 
   describe.each([0, 1000])(
-    'of one picture stamped %i, with no echo and no robot clock',
+    'of one frame stamped %i, with no echo and no robot clock',
     (stampMs) => {
       async function repeatingRig(latchDepth: number) {
         const rig = cameraRig({ periodMs: 500 });
@@ -69,7 +69,7 @@ describe('the live view', () => {
     },
   );
 
-  it('says that the picture is old when frames keep coming, but late', async () => {
+  it('says that the frame is old when frames keep coming, but late', async () => {
     const { bridge, clock, view } = await watchedRig();
     bridge.lagMs = 3000;
     await clock.advance(8000);
@@ -130,7 +130,7 @@ it('captures take turns, and one that is aborted while it waits returns at once'
   ]);
 });
 
-describe('L13: a topic that is not pictures', () => {
+describe('L13: a topic that is not a camera', () => {
   const topics = {
     '/camera/image_raw': 'sensor_msgs/msg/Image',
     '/camera/depth/compressedDepth': COMPRESSED,

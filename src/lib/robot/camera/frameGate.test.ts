@@ -28,7 +28,7 @@ it('holds a frame until it has loaded, then skips to the newest', () => {
   expect(shown()).toBe('C');
 });
 
-it('does not wait for the load of a picture that has not changed', () => {
+it('does not wait for the load of a frame that has not changed', () => {
   const { gate, send, shown } = openGate();
   send('A');
   gate.onLoadEnd();

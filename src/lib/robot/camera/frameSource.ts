@@ -61,7 +61,7 @@ export function createFrameSource({ link, clock }: PartContext, discovery: Disco
           : topicRefusal(topic, type, discovery.catalog.getState());
       if (refusal !== null) return listener({ kind: 'refused', message: refusal });
       link.on(`message:${topic}`, onMessage);
-      const delivery = 'pictures';
+      const delivery = 'camera';
       unsubscribe = link.subscribe({ topic, type: COMPRESSED_IMAGE_TYPE, delivery, throttleMs });
     }
 

@@ -99,14 +99,14 @@ it('takes a lone unstamped frame after 2 s', async () => {
   expect(isVerifiedFresh).toBe(false);
 });
 
-it('takes an unchanging unstamped picture, since a still scene looks like that', async () => {
+it('takes an unchanging unstamped frame, since a still scene looks like that', async () => {
   const rig = await runningRig(({ bridge }) =>
     Object.assign(bridge, { stampOf: () => 0, pictureOf: () => GREY_JPEG }),
   );
   expect(await rig.takeFresh(TOPIC, 1000)).toMatchObject({ kind: 'frame' });
 });
 
-describe('a camera that repeats one picture with one stamp', () => {
+describe('a camera that repeats one frame with one stamp', () => {
   const repeating = (periodMs: number, robotMs: number | null) =>
     runningRig(({ bridge, robotClock }) => {
       Object.assign(bridge, { stampOf: () => 1000, pictureOf: () => GREY_JPEG, latchDepth: 1 });

@@ -4,7 +4,7 @@ import { floorProjection } from '../../base/geometry/transform';
 import { createLive, type Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
 import { PATH_TYPE, pathPoints, pathSchema } from '../../ros/sensorMessages';
-import { isUnderWay } from '../isUnderWay';
+import { hasBegun, isUnderWay } from '../isUnderWay';
 import { listenTo } from '../listening';
 import type { FramedLocalization } from '../localization/createLocalization';
 import { poseOf } from '../localization/localization';
@@ -34,19 +34,17 @@ export function followPlan(
   let goalEndedAtMs = -Infinity;
   let wasOnPlan = false;
 
-  function askAfresh(): void {
-    plan.clear();
-    hurries.set(hurries.getState() + 1);
-  }
+  const hurry = (): void => hurries.set(hurries.getState() + 1);
 
   const stopFollowingGoal = goal.subscribe((next, before) => {
-    const hasEnded = isUnderWay(before) && !isUnderWay(next);
-    const isNew = next?.state === 'sending' && before?.state !== 'sending';
-    const isExternal = !isNew && isUnderWay(next) && !isUnderWay(before);
-    if (hasEnded) goalEndedAtMs = clock.uptimeMs();
-    if (hasEnded) plan.clear();
-    if (isNew) askAfresh();
-    else if (isExternal) hurries.set(hurries.getState() + 1);
+    if (isUnderWay(before) && !isUnderWay(next)) {
+      goalEndedAtMs = clock.uptimeMs();
+      plan.clear();
+    }
+    if (!hasBegun(next, before)) return;
+    // Another client's goal may be heard of after its first plan, which must stay.
+    if (next?.state === 'sending') plan.clear();
+    hurry();
   });
   const stopFollowingPose = estimate.subscribe((next) => {
     const pose = poseOf(next);
@@ -57,7 +55,10 @@ export function followPlan(
       (point, at) =>
         distanceM(point, pose) < OFF_PLAN_M + distanceM(point, points[at + 1] ?? point),
     );
-    if (wasOnPlan && !isOnPlan && points.length > 0) askAfresh();
+    if (wasOnPlan && !isOnPlan && points.length > 0) {
+      plan.clear();
+      hurry();
+    }
     wasOnPlan = isOnPlan;
   });
   closed.addEventListener('abort', stopFollowingPose);
