@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type Database, putRow, type SqlReader, type SqlWriter } from './database';
 import { listMissions, putMission } from './missions';
 import { jsonColumn, parseRows } from './parseStored';
-import { type Bookmark, bookmarkContentSchema } from '../model/bookmark';
+import { type Bookmark, bookmarkContentSchema, followBookmarks } from '../model/bookmark';
 import { measuredPoseSchema } from '../model/fields';
 import { freeName } from '../model/freeName';
 import { type HomeRole, homeRoleSchema } from '../model/home';
@@ -58,26 +58,11 @@ export async function missionsUsingBookmark(
   return missions.filter(({ steps }) => steps.some((step) => goesTo(step, bookmark)));
 }
 
-async function rewriteWaypoints(
-  sql: SqlWriter,
-  bookmark: Bookmark,
-  rewrite: (step: StepOf<'waypoint'>) => MissionStep,
-): Promise<void> {
-  for (const mission of await missionsUsingBookmark(sql, bookmark)) {
-    const steps = mission.steps.map((step) => (goesTo(step, bookmark) ? rewrite(step) : step));
-    await putMission(sql, { ...mission, steps });
-  }
-}
-
-/** For missions and bookmarks that were stored apart. A waypoint whose bookmark is gone keeps its pose. */
+/** For missions and bookmarks that were stored apart. */
 export async function relinkWaypoints(sql: SqlWriter, profileId: string): Promise<void> {
-  const poses = new Map((await listBookmarks(sql, profileId)).map(({ id, pose }) => [id, pose]));
+  const bookmarks = await listBookmarks(sql, profileId);
   for (const mission of await listMissions(sql, profileId)) {
-    const steps = mission.steps.map((step): MissionStep => {
-      if (step.type !== 'waypoint' || step.bookmarkId === null) return step;
-      const pose = poses.get(step.bookmarkId);
-      return pose ? { ...step, pose } : { ...step, bookmarkId: null };
-    });
+    const steps = followBookmarks(mission.steps, bookmarks);
     if (JSON.stringify(steps) !== JSON.stringify(mission.steps))
       await putMission(sql, { ...mission, steps });
   }
@@ -92,11 +77,14 @@ export function saveBookmark(db: Database, wanted: Bookmark): Promise<Bookmark> 
     const bookmark = { ...wanted, label: freeName(wanted.label, taken) };
     await putBookmark(sql, bookmark);
     if (!before) return bookmark;
-    await rewriteWaypoints(sql, bookmark, (step) => ({
-      ...step,
-      pose: bookmark.pose,
-      label: step.label === before.label ? bookmark.label : step.label,
-    }));
+    for (const mission of await missionsUsingBookmark(sql, bookmark)) {
+      const steps = mission.steps.map((step) => {
+        if (!goesTo(step, bookmark)) return step;
+        const label = step.label === before.label ? bookmark.label : step.label;
+        return { ...step, pose: bookmark.pose, label };
+      });
+      await putMission(sql, { ...mission, steps });
+    }
     return bookmark;
   });
 }
@@ -104,8 +92,19 @@ export function saveBookmark(db: Database, wanted: Bookmark): Promise<Bookmark> 
 /** Its waypoints become fixed poses. */
 export function deleteBookmark(db: Database, bookmark: Bookmark): Promise<void> {
   return db.write(['bookmarks', 'missions'], async (sql) => {
-    await rewriteWaypoints(sql, bookmark, (step) => ({ ...step, bookmarkId: null }));
     if (bookmark.home) await putHome(sql, bookmark.profileId, null);
     await sql.run('DELETE FROM bookmarks WHERE id = ?', [bookmark.id]);
+    await relinkWaypoints(sql, bookmark.profileId);
+  });
+}
+
+/** One that can be read is left alone. */
+export function deleteDamagedBookmark(db: Database, id: string): Promise<void> {
+  return db.write(['bookmarks', 'missions'], async (sql) => {
+    const query = 'SELECT profile_id AS profileId FROM bookmarks WHERE id = ?';
+    const [row] = await sql.all<{ profileId: string }>(query, [id]);
+    if (!row || (await listBookmarks(sql, row.profileId)).some((whole) => whole.id === id)) return;
+    await sql.run('DELETE FROM bookmarks WHERE id = ?', [id]);
+    await relinkWaypoints(sql, row.profileId);
   });
 }

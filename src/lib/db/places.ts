@@ -1,8 +1,8 @@
 /* Bookmarks and waypoints together, wherever they are stored. */
 import { z } from 'zod';
 
-import { listBookmarks, putBookmark, relinkWaypoints } from './bookmarks';
-import type { Database, SqlReader, SqlWriter } from './database';
+import { listBookmarks, putBookmark } from './bookmarks';
+import type { SqlReader, SqlWriter } from './database';
 import { jsonColumn } from './parseStored';
 import { type Pose2D, shifted } from '../base/geometry/pose';
 import { measuredPoseSchema } from '../model/fields';
@@ -119,16 +119,5 @@ export async function movePlaces(
     if (!taughtPose) return text;
     const pose = place.pose && shifted(place.pose, { from: place.taughtPose, to: taughtPose });
     return JSON.stringify({ ...place, pose, taughtPose });
-  });
-}
-
-/** Its waypoints become fixed poses. */
-export function deleteDamagedBookmark(db: Database, id: string): Promise<void> {
-  return db.write(['bookmarks', 'missions'], async (sql) => {
-    const query = 'SELECT profile_id AS profileId FROM bookmarks WHERE id = ?';
-    const [row] = await sql.all<{ profileId: string }>(query, [id]);
-    if (!row || (await listBookmarks(sql, row.profileId)).some((whole) => whole.id === id)) return;
-    await sql.run('DELETE FROM bookmarks WHERE id = ?', [id]);
-    await relinkWaypoints(sql, row.profileId);
   });
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { labelField, poseSchema } from './fields';
 import { homeRoleSchema } from './home';
+import type { MissionStep } from './mission';
 
 export const BOOKMARK_ICONS = [
   'pin',
@@ -30,4 +31,17 @@ export interface Bookmark extends BookmarkContent {
   id: string;
   profileId: string;
   createdAt: number;
+}
+
+/** A waypoint lies where its bookmark is now, and becomes a fixed pose where that is gone. */
+export function followBookmarks(
+  steps: readonly MissionStep[],
+  bookmarks: readonly Bookmark[],
+): MissionStep[] {
+  const poses = new Map(bookmarks.map(({ id, pose }) => [id, pose]));
+  return steps.map((step) => {
+    if (step.type !== 'waypoint' || step.bookmarkId === null) return step;
+    const pose = poses.get(step.bookmarkId);
+    return pose ? { ...step, pose } : { ...step, bookmarkId: null };
+  });
 }

@@ -1,9 +1,9 @@
 import { type Checked, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
 import { countOf } from '../base/text';
+import { deleteDamagedBookmark } from '../db/bookmarks';
 import { deleteMapRecord, findMap } from '../db/maps';
 import type { DamagedRecord } from '../db/parseStored';
-import { deleteDamagedBookmark } from '../db/places';
 import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 

@@ -1,5 +1,4 @@
 import { checkStep, type StepDraft } from './stepDraft';
-import type { Bookmark } from '../../model/bookmark';
 import { type MissionContent, missionContentSchema, type MissionStep } from '../../model/mission';
 
 export interface MissionDraft extends Omit<MissionContent, 'steps'> {
@@ -73,17 +72,4 @@ export function mergeStored({ draft, base }: Edits, stored: MissionContent): Mis
   );
   const { name, loop, carryOnAfterLinkLoss, usesHome } = settings;
   return { name, loop, carryOnAfterLinkLoss, usesHome, steps: [...kept, ...added] };
-}
-
-/** A waypoint lies where its bookmark is now, and becomes a fixed pose where that is gone. */
-export function followBookmarks(
-  steps: readonly MissionStep[],
-  bookmarks: readonly Bookmark[],
-): MissionStep[] {
-  const poses = new Map(bookmarks.map(({ id, pose }) => [id, pose]));
-  return steps.map((step) => {
-    if (step.type !== 'waypoint' || step.bookmarkId === null) return step;
-    const pose = poses.get(step.bookmarkId);
-    return pose ? { ...step, pose } : { ...step, bookmarkId: null };
-  });
 }

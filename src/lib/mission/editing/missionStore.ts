@@ -1,9 +1,10 @@
-import { type Edits, followBookmarks, isEqual, mergeStored } from './missionDraft';
+import { type Edits, isEqual, mergeStored } from './missionDraft';
 import { copiesOf } from './stepList';
 import { listBookmarks, putBookmark } from '../../db/bookmarks';
 import { findMission, listMissionSummaries, type MissionKey, putMission } from '../../db/missions';
 import { copyPlaceMaps } from '../../db/places';
 import type { Storage } from '../../db/storage';
+import { followBookmarks } from '../../model/bookmark';
 import { copyName, freeName, freeNameAmong } from '../../model/freeName';
 import { type Mission, missionContentSchema } from '../../model/mission';
 
