@@ -14,7 +14,7 @@ import {
 } from '../model/mission';
 import type { CapturedImage, PhotoWaypoint } from '../model/photo';
 import { inNamespace, type RobotProfile } from '../model/profile';
-import { capturesOf, groupSteps } from '../model/stepGroups';
+import { captureStepsAt, groupSteps } from '../model/stepGroups';
 import type { FreshFrame } from '../robot/camera/camera';
 import { poseOf } from '../robot/localization/localization';
 import type { Robot } from '../robot/robot';
@@ -217,7 +217,7 @@ export async function teachWaypoint(
     const content = missionContentSchema.safeParse({ ...mission, steps });
     if (!content.success) throw new Error(content.error.issues[0]?.message);
     await putMission(sql, { ...mission, ...content.data, updatedAt: storage.clock.now() });
-    return { number: group.waypointNumber, captures: capturesOf(steps, id) };
+    return { number: group.waypointNumber, captures: captureStepsAt(steps, id) };
   });
 
   const waypoint = { id, number, label, taughtPose: pose };

@@ -26,7 +26,10 @@ export function groupSteps(steps: readonly MissionStep[]): StepGroup[] {
   return groups;
 }
 
-export function capturesOf(steps: readonly MissionStep[], waypointId: string): StepOf<'capture'>[] {
+export function captureStepsAt(
+  steps: readonly MissionStep[],
+  waypointId: string,
+): StepOf<'capture'>[] {
   const group = groupSteps(steps).find(({ waypoint }) => waypoint?.id === waypointId);
   return group ? steps.slice(group.start, group.end).filter((step) => step.type === 'capture') : [];
 }

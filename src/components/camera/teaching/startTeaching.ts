@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import type { TeachSession } from '@/lib/capture/teach';
 import type { MissionStep } from '@/lib/model/mission';
-import { capturesOf } from '@/lib/model/stepGroups';
+import { captureStepsAt } from '@/lib/model/stepGroups';
 import { useCameraChoices } from '@/store/camera';
 
 /** Opens Camera over this screen, to add waypoints to a stored mission or to teach one again. */
@@ -11,7 +11,7 @@ export function startTeaching(
   waypoint: TeachSession['waypoint'] = null,
   steps: readonly MissionStep[] = [],
 ): void {
-  const captures = waypoint ? capturesOf(steps, waypoint.id) : [];
+  const captures = waypoint ? captureStepsAt(steps, waypoint.id) : [];
   useCameraChoices.setState({ teachSession: { mission, waypoint, captures } });
   if (captures[0]) useCameraChoices.setState({ topic: captures[0].target || null });
   router.push({ pathname: '/camera', params: { then: 'back' } });

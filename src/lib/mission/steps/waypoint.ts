@@ -2,7 +2,7 @@ import { type StepContext, type StepKind, toAttemptOutcome } from './stepKind';
 import { distanceM } from '../../base/geometry/pose';
 import { formatDistance } from '../../base/text';
 import type { StepOf } from '../../model/mission';
-import { capturesOf } from '../../model/stepGroups';
+import { captureStepsAt } from '../../model/stepGroups';
 import { stepTitle } from '../../model/stepTitle';
 import { poseOf } from '../../robot/localization/localization';
 import { untilSettled } from '../../robot/localization/settling';
@@ -65,7 +65,7 @@ async function travel(
   const track = createLegTracker(step.pose);
   let feedback: GoalProgress | null = null;
   const cameras = new Set(
-    capturesOf(context.run.plan.mission.steps, step.id).map(({ target }) => target),
+    captureStepsAt(context.run.plan.mission.steps, step.id).map(({ target }) => target),
   );
   const legEnded = new AbortController();
   const sample = (): void => {
