@@ -53,3 +53,16 @@ it('lets an imported review show through, and keeps one that exists only here', 
   keeper.forgetSaved();
   expect(Object.keys(drafts())).toEqual(['valve']);
 });
+
+it('keeps a review whose write is under way at an import, and then fails', async () => {
+  const { disk, type, keeper } = keeperOnSlowDisk();
+  disk.isFull = true;
+  type('pump', '4.2 bar');
+  keeper.forgetSaved();
+  await untilIdle();
+
+  disk.isFull = false;
+  type('valve', 'Shut');
+  await untilIdle();
+  expect(disk.notes).toEqual({ pump: '4.2 bar', valve: 'Shut' });
+});

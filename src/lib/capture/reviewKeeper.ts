@@ -1,5 +1,5 @@
 import { createLive, type Live } from '../base/live';
-import { NO_REVIEW, type PhotoReview } from '../model/photo';
+import type { PhotoReview } from '../model/photo';
 
 export interface ReviewDraft extends PhotoReview {
   /** Its last save failed, so it exists only here. */
@@ -25,46 +25,49 @@ export function createReviewKeeper(
 ): ReviewKeeper {
   const drafts = createLive<Record<string, ReviewDraft>>({});
   const owedIds = new Set<string>();
-  let isWriting = false;
+  let writingId: string | null = null;
 
-  function update(photoId: string, changes: Partial<ReviewDraft>): void {
-    const blank = { ...NO_REVIEW, isUnsaved: false };
-    const draft = { ...blank, ...drafts.getState()[photoId], ...changes };
+  function put(photoId: string, draft: ReviewDraft): void {
     drafts.set({ ...drafts.getState(), [photoId]: draft });
   }
 
+  function markUnsaved(photoId: string, isUnsaved: boolean): void {
+    const draft = drafts.getState()[photoId]!;
+    if (draft.isUnsaved !== isUnsaved) put(photoId, { ...draft, isUnsaved });
+  }
+
   async function writeOwed(): Promise<void> {
-    isWriting = true;
     // A set's iterator also visits what is added meanwhile.
     for (const photoId of owedIds) {
       owedIds.delete(photoId);
-      const draft = drafts.getState()[photoId];
+      writingId = photoId;
       try {
-        if (draft) await save(photoId, draft);
-        if (draft?.isUnsaved) update(photoId, { isUnsaved: false });
+        await save(photoId, drafts.getState()[photoId]!);
+        markUnsaved(photoId, false);
       } catch (error) {
-        update(photoId, { isUnsaved: true });
+        markUnsaved(photoId, true);
         onFailure(error);
       }
     }
-    isWriting = false;
+    writingId = null;
   }
 
   return {
     drafts,
     change(photoId, { verdict, reading, readingUnit, note }) {
-      update(photoId, { verdict, reading, readingUnit, note });
+      const isUnsaved = drafts.getState()[photoId]?.isUnsaved ?? false;
+      put(photoId, { verdict, reading, readingUnit, note, isUnsaved });
       owedIds.add(photoId);
       for (const [id, { isUnsaved }] of Object.entries(drafts.getState())) {
         if (isUnsaved) owedIds.add(id);
       }
-      if (!isWriting) void writeOwed();
+      if (writingId === null) void writeOwed();
     },
     forgetSaved() {
-      const all = Object.entries(drafts.getState());
-      drafts.set(
-        Object.fromEntries(all.filter(([id, { isUnsaved }]) => isUnsaved || owedIds.has(id))),
+      const onlyHere = Object.entries(drafts.getState()).filter(
+        ([id, { isUnsaved }]) => isUnsaved || owedIds.has(id) || id === writingId,
       );
+      drafts.set(Object.fromEntries(onlyHere));
     },
   };
 }
