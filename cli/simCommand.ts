@@ -52,7 +52,7 @@ async function runSim(options: SimOptions): Promise<void> {
 export function simCommand(): Command {
   const faultOption = new Option('--fault <name...>', 'faults to switch on, from the list below');
   return new Command('sim')
-    .description('Serve a simulator Nav2 robot over rosbridge.')
+    .description('Serve a simulated Nav2 robot over rosbridge.')
     .option('--map <file.yaml>', "a Nav2 map, PGM or PNG (default: the demo's warehouse)")
     .option('--frames <folder>', 'JPEG or PNG files for the camera to show, chosen by place')
     .addOption(portOption(9090))

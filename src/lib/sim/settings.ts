@@ -10,8 +10,6 @@ interface Rates {
   cameraHz: number;
   feedbackHz: number;
   batteryHz: number;
-  /** How often SLAM sends its map again. */
-  mapHz: number;
 }
 
 export interface Settings {
@@ -38,7 +36,6 @@ export interface Settings {
   /** `number_of_retries` in Nav2's behavior tree. With 0, a blocked goal aborts within a second. */
   recoveryRetries: number;
   seed: number;
-  radiusM: number;
   /** Between the poses of a plan. */
   planSpacingM: number;
   /** How far short the fault `false-arrival` stops. */
@@ -53,7 +50,6 @@ export interface Settings {
   drainPerHour: number;
   chargePerHour: number;
   scanBeams: number;
-  cameraLagMs: number;
   /** The width of drawn pictures, which are 16:9. */
   cameraWidth: number;
   /** How far gauges swing about their reading, as a share of the dial. */
@@ -82,7 +78,6 @@ const DEFAULTS: Settings = {
   acceptMs: 4,
   recoveryRetries: 6,
   seed: 1,
-  radiusM: 0.22,
   planSpacingM: 0.025,
   falseArrivalM: 3,
   commandTimeoutMs: Infinity,
@@ -91,7 +86,6 @@ const DEFAULTS: Settings = {
   drainPerHour: 0.06,
   chargePerHour: 0.5,
   scanBeams: 360,
-  cameraLagMs: 0,
   cameraWidth: 640,
   needleWander: 0.08,
   picture: null,
@@ -104,7 +98,6 @@ const DEFAULTS: Settings = {
     cameraHz: 10,
     feedbackHz: 100,
     batteryHz: 1,
-    mapHz: 0.2,
   },
 };
 

@@ -1,29 +1,19 @@
 /* The services that tell a client about the robot (rosapi) and about the bridge itself. */
 import type { z } from 'zod';
 
-import type { SimContext } from '../context';
-import type { BridgeTraits } from './kinds';
-import type { TopicHub } from './topicHub';
+import type { Bridge } from './bridge';
 import { type Service, service } from '../graph/graph';
 import { type InterfaceKind, INTERFACES, typedefsOf } from '../graph/interfaces';
 import { getParameters } from '../graph/parameters';
 import { fields, nothing, text } from '../graph/schemas';
 import { MANAGED_NODES } from '../nav2/lifecycle';
 
-interface Introspected {
-  context: SimContext;
-  traits: BridgeTraits;
-  topics: TopicHub;
-  isBlocking: boolean;
-  maxMessageBytes: number;
-}
-
 const ROBOT_NODE = '/simulator';
 const BRIDGE_NODE = '/rosbridge_websocket';
 
 const isHidden = (name: string): boolean => name.includes('/_action/');
 
-function parameterService(bridge: Introspected): Service {
+function parameterService(bridge: Bridge): Service {
   return getParameters(() => ({
     send_action_goals_in_new_thread: !bridge.isBlocking,
     call_services_in_new_thread: !bridge.isBlocking,
@@ -31,7 +21,7 @@ function parameterService(bridge: Introspected): Service {
   }));
 }
 
-export function introspectionServices(bridge: Introspected): Map<string, Service> {
+export function introspectionServices(bridge: Bridge): Map<string, Service> {
   const { graph, settings, stamp } = bridge.context;
   const services = new Map([[`${BRIDGE_NODE}/get_parameters`, parameterService(bridge)]]);
   if (!settings.rosapi) return services;

@@ -11,8 +11,8 @@ export class Traffic {
   private readonly byName = new Map<string, Counts>();
 
   add(name: string, kind: keyof Counts, amount = 1): void {
-    const counts = this.of(name);
-    this.byName.set(name, { ...counts, [kind]: counts[kind] + amount });
+    if (!this.byName.has(name)) this.byName.set(name, this.of(name));
+    this.byName.get(name)![kind] += amount;
   }
 
   /** Without a name, the sum of all. */

@@ -1,5 +1,5 @@
 /* The planner and controller servers. */
-import { type Pose2D } from '../../base/geometry/pose';
+import type { Pose2D } from '../../base/geometry/pose';
 import type { Random } from '../random';
 import { Course, drawManner, pathMessage } from './course';
 import { errorFields, nav2Action, type Nav2Parts } from './parts';
@@ -28,7 +28,7 @@ export function plan(parts: Nav2Parts, from: Pose2D, to: Pose2D): Plan {
   const { context, terrain, rosout } = parts;
   if (context.faults.has('unlocalized') || to.frame !== 'map')
     return { errorCode: CODES.noPosition };
-  const found = planRoute(terrain, context.settings.radiusM, from, to);
+  const found = planRoute(terrain, from, to);
   if (found.errorCode !== undefined) {
     const [start, end] = [from, to].map(({ x, y }) => `(${x.toFixed(2)}, ${y.toFixed(2)})`);
     rosout('warn', '/planner_server', `GridBased plugin failed to plan from ${start} to ${end}`);

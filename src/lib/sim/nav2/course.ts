@@ -64,12 +64,12 @@ export class Course {
   /** Null where no way is left. */
   moves(): Move[] | null {
     const { base, terrain, context } = this.parts;
-    const { speedMps, turnRadps, radiusM } = context.settings;
+    const { speedMps, turnRadps } = context.settings;
     const { pace, shortM, slackRad } = this.manner;
     const pose = base.poseAt();
     const isSameTerrain = this.plan.carts === terrain.carts && this.plan.world === terrain.world;
     if (!isSameTerrain || distanceM(pose, this.ahead()[0]!) > ON_ROUTE_M) {
-      const plan = planRoute(terrain, radiusM, pose, this.plan.corners.at(-1)!);
+      const plan = planRoute(terrain, pose, this.plan.corners.at(-1)!);
       if (plan.errorCode !== undefined) return null;
       this.plan = this.from(plan.corners);
     }

@@ -1,7 +1,7 @@
 import { clamp, type Pose2D, wrapAngle } from '../../base/geometry/pose';
 import type { SimContext } from '../context';
 import type { Terrain } from '../world/terrain';
-import { mapPose } from '../world/world';
+import { mapPose, ROBOT_RADIUS_M } from '../world/world';
 
 export interface Velocity {
   linear: number;
@@ -133,7 +133,7 @@ export class Base {
   private freeRunMs(velocity: Move, marginM: number): number {
     if (Math.abs(velocity.linear) < 1e-6) return Infinity;
     const from = this.poseAt();
-    const leastM = Math.min(this.context.settings.radiusM + marginM, this.terrain.clearanceM(from));
+    const leastM = Math.min(ROBOT_RADIUS_M + marginM, this.terrain.clearanceM(from));
     const circleMs = (2000 * Math.PI) / Math.abs(velocity.angular);
     const stepMs = (1000 * PROBE_M) / Math.abs(velocity.linear);
     for (let freeMs = 0; freeMs < Math.min(circleMs, velocity.durationMs); freeMs += stepMs) {

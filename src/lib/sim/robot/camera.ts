@@ -74,7 +74,7 @@ export function serveCamera(context: SimContext, terrain: Terrain, base: Base): 
     stream: (publish) =>
       timers.atRate(settings.rates.cameraHz, () => {
         if (faults.has('stopped-camera')) return;
-        const lagMs = faults.has('laggy-camera') ? LAGGY_MS : settings.cameraLagMs;
+        const lagMs = faults.has('laggy-camera') ? LAGGY_MS : 0;
         publish(frame(timers.nowMs - lagMs, faults.has('frozen-camera')));
       }),
   });

@@ -7,6 +7,8 @@ import { once, type Sample } from '../graph/topic';
 import type { Terrain } from '../world/terrain';
 import type { World } from '../world/world';
 
+const SLAM_MAP_HZ = 0.2;
+
 export interface MapServer {
   /** `isFirst` is for a publisher that has just started, and that old subscriptions miss. */
   republish(isFirst?: boolean): void;
@@ -56,7 +58,7 @@ export function serveMap(context: SimContext, terrain: Terrain, base: Base): Map
     exists: () => !faults.has('no-map') && !faults.has('late-map'),
     latched: () => [(latest ??= draw())],
     stream: isSlam
-      ? (publish) => timers.atRate(settings.rates.mapHz, () => publish((latest = draw())))
+      ? (publish) => timers.atRate(SLAM_MAP_HZ, () => publish((latest = draw())))
       : undefined,
   });
 

@@ -1,5 +1,6 @@
 import type { ClearanceMap } from './clearance';
 import type { Terrain } from './terrain';
+import { ROBOT_RADIUS_M } from './world';
 import { distanceM, type Point } from '../../base/geometry/pose';
 
 const PLANNER_ERROR = { startOffMap: 203, goalOffMap: 204, startBlocked: 205, noRoute: 208 };
@@ -15,14 +16,14 @@ const UNKNOWN_COST = 8;
 /** What it costs to cross a cell: 1 in the open, Infinity where the robot does not fit. */
 type Cost = (cell: number) => number;
 
-function costOn(terrain: Terrain, radiusM: number): Cost {
+function costOn(terrain: Terrain): Cost {
   const map = terrain.clearanceMap;
   const hasCarts = terrain.carts.length > 0;
   return (cell) => {
     const clearanceM = hasCarts ? terrain.clearanceM(map.centreOf(cell)) : map.clearanceM[cell]!;
-    if (clearanceM <= radiusM) return Infinity;
+    if (clearanceM <= ROBOT_RADIUS_M) return Infinity;
     if (map.isUnknown[cell]) return UNKNOWN_COST;
-    return 1 + Math.ceil(Math.max(0, 1 - (clearanceM - radiusM) / ELBOW_ROOM_M) * 4);
+    return 1 + Math.ceil(Math.max(0, 1 - (clearanceM - ROBOT_RADIUS_M) / ELBOW_ROOM_M) * 4);
   };
 }
 
@@ -104,11 +105,11 @@ function straighten(map: ClearanceMap, cost: Cost, points: Point[]): Point[] {
   return [...corners, points.at(-1)!];
 }
 
-export function planRoute(terrain: Terrain, radiusM: number, from: Point, to: Point): Plan {
+export function planRoute(terrain: Terrain, from: Point, to: Point): Plan {
   if (!terrain.isOnMap(from)) return { errorCode: PLANNER_ERROR.startOffMap };
   if (!terrain.isOnMap(to)) return { errorCode: PLANNER_ERROR.goalOffMap };
   const map = terrain.clearanceMap;
-  const cost = costOn(terrain, radiusM);
+  const cost = costOn(terrain);
   const start = nearestFree(map, cost, from);
   if (!start) return { errorCode: PLANNER_ERROR.startBlocked };
   const end = nearestFree(map, cost, to);

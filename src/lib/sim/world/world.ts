@@ -29,6 +29,7 @@ export interface World {
 }
 
 export const OCCUPIED_FROM = 65;
+export const ROBOT_RADIUS_M = 0.22;
 
 export function mapPose(x: number, y: number, theta = 0): Pose2D {
   return { x, y, theta, frame: 'map' };
