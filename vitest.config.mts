@@ -11,6 +11,8 @@ export default defineConfig({
     // Only for a hang: the long scenes take minutes on a small, busy machine.
     testTimeout: 600_000,
     hookTimeout: 600_000,
+    // The scenes make much short-lived garbage, which a larger nursery collects less often.
+    execArgv: ['--max-semi-space-size=64'],
     setupFiles: ['test/support/setup.ts'],
   },
 });

@@ -16,6 +16,8 @@ export const SQL = await initSqlJs();
 /** Real SQLite and files in memory, holding the profile of `aProfile()`. */
 export async function testStorage(clock = new ManualClock()) {
   const sqlite = new SQL.Database();
+  // sql.js would otherwise make and delete a journal file, in JavaScript, for each transaction.
+  sqlite.exec('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
   const db = await openDatabase(sqlJsDriver(sqlite));
   await saveProfile(db, aProfile());
   let idCount = 0;
