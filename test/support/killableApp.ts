@@ -3,34 +3,15 @@ import type { Clock } from '@/lib/base/time/clock';
 import { createRobot } from '@/lib/robot/createRobot';
 import type { PendingMotion } from '@/lib/robot/motion/motion';
 
+import { mortalClock } from './mortal';
 import { connectedRig, type RigOptions } from './robotRig';
 
 /** A clock and a dial for one process of the app. After `kill` its timers and sockets are gone. */
 export function killable(outer: { clock: Clock; dial: Dial }) {
-  const held = new Set<() => void>();
-  let isDead = false;
-  const hold = (release: () => void) => {
-    const letGo = () => (held.delete(letGo), release());
-    held.add(letGo);
-    if (isDead) letGo();
-    return letGo;
-  };
-  const clock: Clock = {
-    now: outer.clock.now,
-    uptimeMs: outer.clock.uptimeMs,
-    after(delayMs, action) {
-      const cancel = hold(outer.clock.after(delayMs, () => (cancel(), action())));
-      return cancel;
-    },
-    every: (periodMs, action) => hold(outer.clock.every(periodMs, action)),
-  };
+  const { clock, hold, kill, isDead } = mortalClock(outer.clock);
   const dial: Dial = (url, handlers) => {
     const socket = outer.dial(url, handlers);
-    return { send: (text) => void (isDead || socket.send(text)), close: hold(socket.close) };
-  };
-  const kill = () => {
-    isDead = true;
-    for (const letGo of [...held]) letGo();
+    return { send: (text) => void (isDead() || socket.send(text)), close: hold(socket.close) };
   };
   return { clock, dial, kill };
 }

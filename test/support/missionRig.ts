@@ -1,4 +1,3 @@
-import type { Dial } from '@/lib/base/socket';
 import { createPhotographer } from '@/lib/capture/createPhotographer';
 import { listRunPhotos } from '@/lib/db/photos';
 import { readRun } from '@/lib/db/runRecords';
@@ -12,7 +11,7 @@ import { readRedo } from '@/lib/session/runAgain';
 import { aMission, aProfile } from './builders';
 import { testImaging } from './imaging';
 import { ManualClock } from './manualClock';
-import { mortal } from './mortal';
+import { mortalApp } from './mortal';
 import type { RigOptions } from './robotRig';
 import { testSimulator } from './simulator';
 import { testStorage } from './storage';
@@ -24,10 +23,7 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
   const stored = await testStorage(clock);
 
   function open() {
-    const { storage, kill } = mortal(stored);
-    let isDead = false;
-    const dial: Dial = (url, handlers) =>
-      simulator.dial(url, { ...handlers, onClose: () => isDead || handlers.onClose() });
+    const { storage, dial, kill } = mortalApp(stored, simulator);
     const robot = createRobot({
       profile: aProfile(),
       dial,
@@ -45,7 +41,7 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
       runner,
       photographer,
       appClock: storage.clock,
-      kill: () => ((isDead = true), kill(), simulator.dropSockets()),
+      kill,
     };
   }
 

@@ -9,6 +9,7 @@ import type { SimulatorOptions } from '@/lib/sim/simulator';
 
 import { aPose, aProfile } from './builders';
 import { ManualClock } from './manualClock';
+import { mortalClock } from './mortal';
 import { testSimulator } from './simulator';
 
 export const FULL_BRIDGES = ['jazzy', 'humble', 'jazzy-old', 'humble-old'] satisfies BridgeKind[];
@@ -33,23 +34,6 @@ export interface SentFrame {
   };
 }
 
-/** The app's view of a clock, which counts the timers that the app has open. */
-function countingClock(clock: Clock, timers: Set<object>): Clock {
-  const open = (start: (done: () => void) => () => void) => {
-    const timer = {};
-    const done = () => void timers.delete(timer);
-    const cancel = start(done);
-    timers.add(timer);
-    return () => (done(), cancel());
-  };
-  return {
-    now: clock.now,
-    uptimeMs: clock.uptimeMs,
-    after: (delayMs, action) => open((done) => clock.after(delayMs, () => (done(), action()))),
-    every: (periodMs, action) => open(() => clock.every(periodMs, action)),
-  };
-}
-
 /** A dial and a clock for the app, which keep count of the sockets and timers that it has open. */
 export function watchApp(
   clock: Clock,
@@ -59,7 +43,7 @@ export function watchApp(
 ) {
   const dialledAtMs: number[] = [];
   const sockets = new Map<number, SocketHandlers & { hangUp(): void }>();
-  const timers = new Set<object>();
+  const { clock: appClock, held: timers } = mortalClock(clock);
   const dial: Dial = (url, handlers) => {
     const index = dialledAtMs.push(clock.uptimeMs()) - 1;
     const onClose = () => (sockets.delete(index), handlers.onClose());
@@ -79,7 +63,7 @@ export function watchApp(
     socket?.hangUp();
     socket?.onClose();
   };
-  return { dial, clock: countingClock(clock, timers), dialledAtMs, sockets, timers, cut };
+  return { dial, clock: appClock, dialledAtMs, sockets, timers, cut };
 }
 
 /** A real Robot, over the real link, on the in-memory simulator and a manual clock. */

@@ -1,4 +1,3 @@
-import type { Dial } from '@/lib/base/socket';
 import type { Checked } from '@/lib/session/checked';
 import type { KeyValues } from '@/lib/session/pendingMotion';
 import { openSessions } from '@/lib/session/sessions';
@@ -7,7 +6,7 @@ import type { SimulatorOptions } from '@/lib/sim/simulator';
 import { aProfile } from './builders';
 import { testImaging } from './imaging';
 import { ManualClock } from './manualClock';
-import { mortal } from './mortal';
+import { mortalApp } from './mortal';
 import { testSimulator } from './simulator';
 import { testStorage } from './storage';
 
@@ -19,18 +18,15 @@ export async function sessionRig(options: Partial<Omit<SimulatorOptions, 'clock'
   const values = new Map<string, string>();
 
   async function open() {
-    const { storage, kill } = mortal(stored);
-    let isDead = false;
-    const dial: Dial = (url, handlers) =>
-      simulator.dial(url, { ...handlers, onClose: () => isDead || handlers.onClose() });
+    const { storage, dial, kill, isDead } = mortalApp(stored, simulator);
     const keyValues: KeyValues = {
       getItem: async (key) => values.get(key) ?? null,
-      setItem: async (key, value) => void (isDead || values.set(key, value)),
-      removeItem: async (key) => void (isDead || values.delete(key)),
+      setItem: async (key, value) => void (isDead() || values.set(key, value)),
+      removeItem: async (key) => void (isDead() || values.delete(key)),
     };
     const device = { storage, keyValues, dial, imaging: testImaging(storage), installId: 'test' };
     const sessions = await clock.advanceThrough(openSessions(device, aProfile().id));
-    return { sessions, kill: () => ((isDead = true), kill(), simulator.dropSockets()) };
+    return { sessions, kill };
   }
 
   const rig = {
