@@ -19,6 +19,9 @@ interface SafetyBox {
 
 export const useSafetyBox = create<{ box: SafetyBox | null }>(() => ({ box: null }));
 
+/** How far down the safe area the notices and chips over a canvas reach. */
+export const useBannersBottom = create<number>(() => 0);
+
 let overlayCount = 0;
 
 export function dismissOverlay(): void {

@@ -19,7 +19,10 @@ export const size = {
   joystick: 128,
   tabletJoystick: 158,
   pip: 160,
+  leastPip: 112,
   tabletPip: 280,
+  /** The least that a screen's chips need beside the safety notices. */
+  leastChips: 220,
   dialog: 380,
   wideDialog: 560,
   popover: 230,

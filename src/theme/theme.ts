@@ -30,24 +30,31 @@ export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle
   };
 }
 
-/**
- * `isNarrow` is a small phone, or one that its notch or large text leaves as little room, where
- * small buttons lose their labels. `isShort` is any phone. `isUpright` is a portrait window, which
- * a tablet or a split screen can give whatever the app asks for. `isRoomy` is a tablet or a
- * desktop, with room for a map beside a list.
- */
-export function useBreakpoints(): Record<
-  'isNarrow' | 'isShort' | 'isUpright' | 'isRoomy',
-  boolean
-> {
+interface Breakpoints {
+  /** A small phone, or one that its notch or large text leaves as little room. */
+  isNarrow: boolean;
+  /** Any phone on its side. */
+  isShort: boolean;
+  /** A portrait window, which a tablet or a split screen can give whatever the app asks for. */
+  isUpright: boolean;
+  /** Upright and narrow, so that cards lie one over another and the bar's actions under it. */
+  isStacked: boolean;
+  /** A tablet or a desktop, with room for a map beside a list. */
+  isRoomy: boolean;
+}
+
+export function useBreakpoints(): Breakpoints {
   const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const widthForWords = (width - left - right) / Math.min(fontScale, MAX_FONT_SCALE);
+  const isNarrow = widthForWords < 720;
   const isShort = height < 500;
+  const isUpright = width < height;
   return {
-    isNarrow: widthForWords < 720,
+    isNarrow,
     isShort,
-    isUpright: width < height,
+    isUpright,
+    isStacked: isUpright && isNarrow,
     isRoomy: !isShort && widthForWords >= 960,
   };
 }

@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+import { showToast } from '@/store/toasts';
 
 import { find, openApp, openDemo, press, type, until } from './support/app';
 
@@ -64,10 +66,16 @@ test("the demo's backup reaches the share sheet, and is read back in parts", asy
   await press('import-profile');
   await until(() => screen.getByText(/^Added .+ runs and \d+ photos$/));
   await until(() => expect(row()).not.toBeNull());
-  expect(screen.queryByTestId('toast')).not.toBeNull();
-  // It would lie over the menu's last items.
-  await openMenu();
-  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test('a toast that comes while a menu is open keeps to the bar, where no menu is', async () => {
+  await openApp();
+  await press('menu');
+  await act(() => showToast({ text: 'Could not save', tone: 'danger' }));
+  const toastPlace = () => screen.getByTestId('toast').parent!.parent;
+  expect(toastPlace()).toHaveStyle({ top: 0, height: 52 });
+  await fireEvent.press(screen.getByLabelText('Close'));
+  expect(toastPlace()).not.toHaveStyle({ height: 52 });
 });
 
 test('the badge opens the connection check, and all is fine on the demo', async () => {

@@ -5,13 +5,13 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Point } from '@/lib/base/geometry/pose';
+import { clamp, type Point } from '@/lib/base/geometry/pose';
 import { useCameraChoices } from '@/store/camera';
-import { useSafetyBox } from '@/store/overlays';
+import { useBannersBottom } from '@/store/overlays';
 import { radius, size, space, STICK_INSET, themedStyles, useBreakpoints } from '@/theme';
 
 import { LivePicture } from './LivePicture';
-import { clearOfControls, PIP_WIDTH } from './pipPlace';
+import { clearOfControls } from './pipPlace';
 import { openSection } from '../shell/navigation';
 import { Touchable } from '../ui/Touchable';
 import { useDragSurface } from '../ui/useDragSurface';
@@ -26,18 +26,24 @@ function FloatingPicture(): ReactNode {
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const surface = useDragSurface();
-  const { box } = useSafetyBox();
-  const { isShort } = useBreakpoints();
-  const width = isShort ? PIP_WIDTH.phone : PIP_WIDTH.tablet;
+  const top = Math.max(FIRST_CORNER.y, useBannersBottom() + space.xs);
+  const { isShort, isStacked } = useBreakpoints();
   const stick = (isShort ? size.joystick : size.tabletJoystick) + space.lg;
-  const height = width / PICTURE_ASPECT;
   const area = {
     width: screen.width - insets.left - insets.right,
     height: screen.height - insets.top - insets.bottom,
   };
+  // It shrinks between the notices and the stick before it gives way into the map's middle.
+  const widthThatFits = Math.floor((area.height - top - stick) * PICTURE_ASPECT);
+  const width = clamp(
+    widthThatFits,
+    size.leastPip,
+    isShort || isStacked ? size.pip : size.tabletPip,
+  );
+  const height = width / PICTURE_ASPECT;
   const place = (wanted: Point): Point =>
     clearOfControls(wanted, { width, height }, area, {
-      top: Math.max(FIRST_CORNER.y, (box?.bottom ?? 0) + space.xs),
+      top,
       left: space.sm,
       right: size.toolStrip,
       bottom: size.target + space.lg,

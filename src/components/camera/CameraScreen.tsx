@@ -10,7 +10,6 @@ import { size, space, themedStyles } from '@/theme';
 import { CaptureTool } from './CaptureTool';
 import { LivePicture } from './LivePicture';
 import { TopicSwitcher } from './TopicSwitcher';
-import { PIP_WIDTH } from './pipPlace';
 import { DriveScreen } from '../control/DriveScreen';
 import { ReferencePhoto } from '../photos/ReferencePhoto';
 import { openSection } from '../shell/navigation';
@@ -84,7 +83,7 @@ const useStyles = themedStyles((colors) => ({
   rate: { minHeight: size.chip, justifyContent: 'center', paddingHorizontal: space.xs },
   earlierRow: { width: '100%', pointerEvents: 'box-none' },
   earlier: {
-    width: PIP_WIDTH.phone,
+    width: size.pip,
     borderWidth: space.xxs,
     borderColor: colors.onPicture,
   },

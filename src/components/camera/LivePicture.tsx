@@ -9,7 +9,15 @@ import type { Camera } from '@/lib/robot/camera/camera';
 import { createFrameGate } from '@/lib/robot/camera/frameGate';
 import { useCameraTopic } from '@/store/camera';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
-import { DISABLED_OPACITY, radius, SchemeContext, size, space, themedStyles } from '@/theme';
+import {
+  DISABLED_OPACITY,
+  radius,
+  SchemeContext,
+  size,
+  space,
+  themedStyles,
+  useBreakpoints,
+} from '@/theme';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -39,6 +47,7 @@ function Frames({ camera }: { camera: Camera }): ReactNode {
 /** Fills its parent with the chosen topic, and is subscribed only while it is mounted. */
 export function LivePicture({ isSmall = false }: { isSmall?: boolean }): ReactNode {
   const styles = useStyles();
+  const { isUpright } = useBreakpoints();
   const { camera } = useSession().robot;
   const topic = useCameraTopic();
   const isInForeground = useRobotValue((robot) => robot.isInForeground);
@@ -54,7 +63,7 @@ export function LivePicture({ isSmall = false }: { isSmall?: boolean }): ReactNo
   const words = isConnected ? (notice ?? waiting) : 'Connect to see the camera';
 
   return (
-    <View style={[styles.ground, !isSmall && styles.clearOfControls]}>
+    <View style={[styles.ground, !isSmall && !isUpright && styles.clearOfControls]}>
       <View style={[StyleSheet.absoluteFill, words !== null && styles.notLive]}>
         <Frames camera={camera} />
       </View>

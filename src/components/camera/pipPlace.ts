@@ -1,28 +1,17 @@
 import { clamp, type Point } from '@/lib/base/geometry/pose';
-
-export const PIP_WIDTH = { phone: 160, tablet: 280 } as const;
-
-interface Extent {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/lib/base/geometry/viewport';
 
 /** What the controls take from each edge of the safe area. The stick stands bottom left. */
-export interface Margins {
+interface Margins {
   top: number;
   left: number;
   right: number;
   bottom: number;
-  stick: Extent;
+  stick: Size;
 }
 
 /** The nearest top left corner at which the view covers no control. */
-export function clearOfControls(
-  wanted: Point,
-  view: Extent,
-  area: Extent,
-  margins: Margins,
-): Point {
+export function clearOfControls(wanted: Point, view: Size, area: Size, margins: Margins): Point {
   const { top, left, right, bottom, stick } = margins;
   const x = clamp(wanted.x, left, area.width - right - view.width);
   const y = clamp(wanted.y, top, area.height - bottom - view.height);

@@ -1,7 +1,6 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { DrivePad } from './DrivePad';
-import { GoalChip } from './GoalChip';
 import { CanvasScreen } from '../shell/CanvasScreen';
 import { IsStickTouched } from '../ui/Touchable';
 
@@ -10,19 +9,13 @@ interface Props extends Omit<ComponentProps<typeof CanvasScreen>, 'footer'> {
   notes?: ReactNode;
 }
 
-/** A canvas with the stick. Wherever the robot can be driven, its goal shows and can be canceled. */
-export function DriveScreen({ notices, notes, ...screen }: Props): ReactNode {
+/** A canvas with the stick. */
+export function DriveScreen({ notes, ...screen }: Props): ReactNode {
   const [isStickTouched, setIsStickTouched] = useState(false);
   return (
     <IsStickTouched value={isStickTouched}>
       <CanvasScreen
         {...screen}
-        notices={
-          <>
-            <GoalChip />
-            {notices}
-          </>
-        }
         footer={<DrivePad onStickTouch={setIsStickTouched}>{notes}</DrivePad>}
       />
     </IsStickTouched>

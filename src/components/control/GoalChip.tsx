@@ -4,6 +4,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Navigation from 'lucide-react-native/icons/navigation';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatDistance } from '@/lib/base/text';
 import { isUnderWay } from '@/lib/robot/isUnderWay';
@@ -69,6 +70,7 @@ export function GoalChip(): ReactNode {
   const { word, icon, tone } = looksOf(goal, profile.arrivalToleranceM, isConnected);
   const { state, pose, label, recoveries } = goal;
   const isStuck = state === 'aborted' || (state === 'navigating' && recoveries > 0);
+  const canCancel = isUnderWay(goal) || state === 'unknown';
   const retry = state === 'aborted' && pose ? () => sendGoal(session, pose, label) : undefined;
   return (
     <Chip
@@ -77,6 +79,12 @@ export function GoalChip(): ReactNode {
       title={word}
       detail={detailOf(goal, profile.arrivalToleranceM, isConnected)}
       testID="goal-status"
+      pinned={
+        canCancel && (
+          <Button label="Cancel" testID="goal-cancel" onPress={() => motion.cancelGoal()} />
+        )
+      }
+      style={styles.chip}
     >
       {isStuck && isConnected && (
         <Button
@@ -85,14 +93,6 @@ export function GoalChip(): ReactNode {
           variant="bare"
           testID="why-stuck"
           onPress={() => showStuck({ retry })}
-        />
-      )}
-      {(isUnderWay(goal) || goal.state === 'unknown') && (
-        <Button
-          label="Cancel"
-          variant="bare"
-          testID="goal-cancel"
-          onPress={() => motion.cancelGoal()}
         />
       )}
       {!isUnderWay(goal) && (
@@ -108,3 +108,6 @@ export function GoalChip(): ReactNode {
     </Chip>
   );
 }
+
+// It holds to the left, where other chips are centred, so that Cancel has one place.
+const styles = StyleSheet.create({ chip: { marginRight: 'auto' } });

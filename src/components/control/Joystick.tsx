@@ -39,6 +39,7 @@ export function Joystick({ isEnabled, onTouch }: Props): ReactNode {
   const pan = usePanGesture({
     testID: 'joystick',
     enabled: isEnabled,
+    // The thread that drives hears the finger, and the knob shows only what that thread has heard.
     runOnJS: true,
     minDistance: 0,
     maxPointers: 1,

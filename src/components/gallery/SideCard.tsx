@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 
 import { Card } from '../ui/Surfaces';
 
-/** The narrow card beside the photos. */
-export function SideCard({ children }: { children: ReactNode }): ReactNode {
+/** The narrow card beside the photos. Over or under them, it takes half the height. */
+export function SideCard({ width, children }: { width?: number; children: ReactNode }): ReactNode {
+  const { isNarrow, isStacked } = useBreakpoints();
+  const usualWidth = isNarrow ? gallerySize.narrowSide : gallerySize.side;
   return (
-    <View style={useBreakpoints().isNarrow ? styles.narrow : styles.wide}>
+    <View style={isStacked ? { flex: 1 } : { width: width ?? usualWidth }}>
       <Card>{children}</Card>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  wide: { width: gallerySize.side },
-  narrow: { width: gallerySize.narrowSide },
-});

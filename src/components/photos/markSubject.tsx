@@ -10,7 +10,7 @@ import { showOverlay } from '@/store/overlays';
 import { usePhotoToMark } from '@/store/photos';
 import { useSession } from '@/store/session';
 import { dropOldGoodNews, showToast, type Toast } from '@/store/toasts';
-import { radius, size, space, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
 
 import { SubjectCanvas } from './SubjectCanvas';
 import { Button, type ButtonProps } from '../ui/Button';
@@ -32,6 +32,7 @@ const MARKED: Record<Distinctness, Toast> = {
 function SubjectDialog({ photo, close }: { photo: CapturedImage; close(): void }): ReactNode {
   const styles = useStyles();
   const { insets } = useRoom();
+  const { isStacked } = useBreakpoints();
   const { subjects } = useSession().photographer;
   const markedBox = photo.kind === 'reference' ? photo.subjectBox : null;
   const [box, setBox] = useState(markedBox);
@@ -54,9 +55,9 @@ function SubjectDialog({ photo, close }: { photo: CapturedImage; close(): void }
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <View role="dialog" aria-label="Mark the subject" style={[styles.area, insets]}>
-        <View style={styles.card}>
+        <View style={[styles.card, !isStacked && styles.beside]}>
           <SubjectCanvas photo={photo} box={box} onChange={setBox} />
-          <View style={styles.side}>
+          <View style={[styles.side, !isStacked && styles.narrow]}>
             <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
               <Text variant="section" role="heading" numberOfLines={2}>
                 {photoTitle(photo)}
@@ -125,7 +126,6 @@ const useStyles = themedStyles((colors) => ({
   area: { position: 'absolute', padding: space.sm, paddingTop: size.bar },
   card: {
     flex: 1,
-    flexDirection: 'row',
     gap: space.md,
     padding: space.md,
     backgroundColor: colors.card,
@@ -133,7 +133,9 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: size.border,
     borderRadius: radius.card,
   },
-  side: { width: 2 * size.toolWidth, gap: space.sm },
+  beside: { flexDirection: 'row' },
+  side: { gap: space.sm },
+  narrow: { width: 2 * size.toolWidth },
   words: { gap: space.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },

@@ -36,20 +36,26 @@ function Reference({ photo }: Pick<Observation, 'photo'>): ReactNode {
   );
 }
 
-/** What the photo should show, and what was read before: beside it on a phone, else under it. */
-export function History({ observation }: { observation: Observation }): ReactNode {
+interface Props {
+  observation: Observation;
+  /** Beside the photo, and not under it. */
+  isBeside: boolean;
+}
+
+/** What the photo should show, and what was read before. */
+export function History({ observation, isBeside }: Props): ReactNode {
   const styles = useStyles();
-  const { isShort, isNarrow } = useBreakpoints();
+  const { isNarrow } = useBreakpoints();
   const { photo } = observation;
   const { last, values, scale } = assess(observation);
   const beside = isNarrow ? styles.narrowColumn : styles.column;
   return (
-    <View style={[styles.history, isShort ? beside : styles.row]}>
+    <View style={[styles.history, isBeside ? beside : styles.row]}>
       <Reference photo={photo} />
       <Touchable
         testID="review-trend"
         onPress={() => router.push({ pathname: '/gallery', params: { stepId: photo.stepId } })}
-        style={[styles.part, styles.trend, !isShort && styles.wideTrend]}
+        style={[styles.part, styles.trend, !isBeside && styles.wideTrend]}
       >
         <Text variant="secondary" tone="second" numberOfLines={1}>
           {last ? `Last, ${dayjs(last.takenAt).format('D MMM')}` : 'No earlier reading'}

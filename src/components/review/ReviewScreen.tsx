@@ -20,6 +20,7 @@ import { ReadingEntry } from './ReadingEntry';
 import { SaveAgainButton } from './SaveAgainButton';
 import { VerdictButtons } from './VerdictButtons';
 import { useReviewing } from './useReviewing';
+import { SideCard } from '../gallery/SideCard';
 import { PhotoPanes } from '../gallery/viewer/PhotoPanes';
 import { Screen } from '../shell/Screen';
 import { goBack } from '../shell/navigation';
@@ -43,7 +44,8 @@ function Desk(
   props: Pick<Props, 'onlyPhotoId'> & { observations: [Observation, ...Observation[]] },
 ): ReactNode {
   const { observations, onlyPhotoId } = props;
-  const { isShort, isNarrow } = useBreakpoints();
+  const { isShort, isNarrow, isStacked } = useBreakpoints();
+  const isCompact = isShort || isStacked;
   const reviewing = useReviewing(observations, onlyPhotoId);
   const { index, stored, shown, goTo, goOn } = reviewing;
   const { photo } = stored;
@@ -80,14 +82,14 @@ function Desk(
       <Columns>
         <Card style={styles.photoCard}>
           <ProgressStrip observations={observations} index={index} />
-          <View style={[styles.middle, isShort && styles.beside]}>
+          <View style={[styles.middle, isCompact && styles.beside]}>
             <PhotoPanes
               shown={stored}
               prefersCrop
               onSwipe={(direction) => step(direction === 'next' ? 1 : -1)}
               style={styles.photo}
             />
-            <History observation={shown} />
+            <History observation={shown} isBeside={isCompact} />
           </View>
           <Row style={styles.verdicts}>
             <VerdictButtons
@@ -105,12 +107,10 @@ function Desk(
           </Row>
           <SaveAgainButton />
         </Card>
-        <View style={{ width }}>
-          <Card>
-            {!isShort && <ProgressList observations={observations} index={index} onPick={goTo} />}
-            <ReadingEntry reviewing={reviewing} />
-          </Card>
-        </View>
+        <SideCard width={width}>
+          {!isCompact && <ProgressList observations={observations} index={index} onPick={goTo} />}
+          <ReadingEntry reviewing={reviewing} />
+        </SideCard>
       </Columns>
     </Screen>
   );

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSafetyBox } from '@/store/overlays';
+import { useBannersBottom, useSafetyBox } from '@/store/overlays';
 import { useOptionalSession } from '@/store/session';
 import { size, space } from '@/theme';
 
 import { DamagedNotice } from './DamagedNotice';
+import { GoalChip } from '../control/GoalChip';
 import { RunBanner } from '../run/RunBanner';
 import { ScheduleBanner } from '../schedule/ScheduleBanner';
 import { useRoom } from '../ui/useRoom';
-
-/** With less than this beside the safety notices, the chips go under them. */
-const LEAST_CHIPS_WIDTH = 220;
 
 /** Under the bar of a screen of cards: room for the safety notices, then the run. */
 export function Banners(): ReactNode {
@@ -32,11 +30,17 @@ export function Banners(): ReactNode {
 export function FloatingBanners({ children }: { children: ReactNode }): ReactNode {
   const { box } = useSafetyBox();
   return (
-    <View style={styles.line}>
+    <View
+      style={styles.line}
+      onLayout={({ nativeEvent: { layout } }) =>
+        useBannersBottom.setState(size.bar + layout.height, true)
+      }
+    >
       {box && (
         <View style={[styles.room, { width: box.reach - size.toolStrip, height: box.height }]} />
       )}
       <View style={styles.chips}>
+        <GoalChip />
         <RunBanner />
         <ScheduleBanner />
         {children}
@@ -59,11 +63,11 @@ const styles = StyleSheet.create({
   chips: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: LEAST_CHIPS_WIDTH,
+    flexBasis: size.leastChips,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: space.xs,
     pointerEvents: 'box-none',
   },

@@ -7,7 +7,7 @@ import { size, space, themedStyles } from '@/theme';
 
 import { FloatingBanners } from './Banners';
 import { TOOLS_TOP } from './StopLayer';
-import { TitleBar, type TitleBarProps } from './TitleBar';
+import { ActionsUnderBar, TitleBar, type TitleBarProps } from './TitleBar';
 
 interface Props extends TitleBarProps {
   /** The map or the picture. It fills the display, under everything else. */
@@ -39,7 +39,10 @@ export function CanvasScreen({
       <View style={StyleSheet.absoluteFill}>{canvas}</View>
       <View style={[styles.controls, insets]}>
         <TitleBar {...bar} />
-        <FloatingBanners>{notices}</FloatingBanners>
+        <FloatingBanners>
+          {notices}
+          <ActionsUnderBar actions={bar.actions} />
+        </FloatingBanners>
         <View style={styles.tools}>{tools}</View>
         <View style={styles.footer}>{footer}</View>
       </View>

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafetyBox } from '@/store/overlays';
 import { useOptionalSession } from '@/store/session';
 import { useUncaught } from '@/store/uncaught';
-import { size, space } from '@/theme';
+import { size, space, useBreakpoints } from '@/theme';
 
 import { SafetyNotice } from './SafetyNotice';
 import { Contained } from './Trouble';
@@ -15,8 +15,6 @@ import { Notice } from '../ui/Notice';
 import { useRoom } from '../ui/useRoom';
 
 const BESIDE_STOP = size.stopWidth + space.lg;
-/** With this much room they take half, and a screen's chips lie beside them and not under. */
-const ROOM_FOR_TWO = 680;
 const MAX_CHARACTERS = 120;
 
 function UncaughtNotice(): ReactNode {
@@ -42,7 +40,9 @@ export function SafetyLayer(): ReactNode {
   const { insets, isCramped } = useRoom();
   const room = useWindowDimensions().width - insets.left - insets.right - BESIDE_STOP - space.sm;
   const top = isCramped ? space.sm : size.bar;
-  const maxWidth = room >= ROOM_FOR_TWO ? room / 2 : room;
+  // A screen's chips stay beside them, so that a notice does not move a goal's Cancel.
+  const besideChips = Math.min(size.dialog, room - size.leastChips - space.sm);
+  const maxWidth = useBreakpoints().isStacked ? room : besideChips;
   return (
     <View
       style={[styles.layer, { top: insets.top + top, right: insets.right + BESIDE_STOP, maxWidth }]}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { StickFault, StopDoubt, StopState } from '@/lib/robot/motion/motion';
 import { useRobotValue, useSession } from '@/store/session';
@@ -51,12 +52,12 @@ function StopNotice({ words }: { words?: string }): ReactNode {
   return (
     <Notice testID="stop-notice" tone={notice.tone} text={text}>
       {isUnsent && (
-        <>
+        <View>
           {state === 'expired' && (
             <Button label="Send" variant="bare" testID="stop-send" onPress={motion.stop} />
           )}
           <Button label="Don't send" variant="bare" testID="stop-drop" onPress={motion.dropStop} />
-        </>
+        </View>
       )}
     </Notice>
   );

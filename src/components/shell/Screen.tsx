@@ -6,7 +6,7 @@ import { Keyboard, View } from 'react-native';
 import { size, space, themedStyles } from '@/theme';
 
 import { Banners } from './Banners';
-import { TitleBar, type TitleBarProps } from './TitleBar';
+import { ActionsUnderBar, TitleBar, type TitleBarProps } from './TitleBar';
 import { Button } from '../ui/Button';
 import { useRoom } from '../ui/useRoom';
 
@@ -31,6 +31,7 @@ export function Screen({ staysMounted, children, ...bar }: Props): ReactNode {
         {isFocused && !isCramped && <TitleBar {...bar} />}
         <View style={[styles.body, isCramped && styles.besideStop]}>
           {isFocused && <Banners />}
+          {isFocused && !isCramped && <ActionsUnderBar actions={bar.actions} />}
           {(isFocused || staysMounted) && children}
         </View>
         {isFocused && isCramped && (

@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MenuIcon from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useOptionalSession } from '@/store/session';
 import { size, space, useBreakpoints } from '@/theme';
@@ -10,7 +10,7 @@ import { size, space, useBreakpoints } from '@/theme';
 import { LinkBadge } from './LinkBadge';
 import { goBack, openSection, type Section, SECTIONS } from './navigation';
 import { Button } from '../ui/Button';
-import { Island } from '../ui/Surfaces';
+import { Island, Row } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { MenuButton } from '../ui/overlays/Menu';
 
@@ -71,10 +71,10 @@ function WayBack({ parent }: Pick<TitleBarProps, 'parent'>): ReactNode {
 }
 
 export function TitleBar({ title, parent, actions }: TitleBarProps): ReactNode {
-  const { isUpright } = useBreakpoints();
+  const { isStacked } = useBreakpoints();
   return (
     <View style={styles.bar}>
-      <Island style={[styles.lead, isUpright && styles.twoButtons]}>
+      <Island style={styles.lead}>
         <MainMenu />
         <WayBack parent={parent} />
         {title !== undefined && (
@@ -84,16 +84,15 @@ export function TitleBar({ title, parent, actions }: TitleBarProps): ReactNode {
         )}
       </Island>
       <View style={styles.gap} />
-      {isUpright ? (
-        <ScrollView horizontal style={styles.scroll} contentContainerStyle={styles.actions}>
-          {actions}
-        </ScrollView>
-      ) : (
-        actions
-      )}
+      {!isStacked && actions}
       <LinkBadge />
     </View>
   );
+}
+
+/** The bar's actions, where it has no room for them. They go under the safety notices. */
+export function ActionsUnderBar({ actions }: Pick<TitleBarProps, 'actions'>): ReactNode {
+  return useBreakpoints().isStacked && actions && <Row style={styles.actions}>{actions}</Row>;
 }
 
 const styles = StyleSheet.create({
@@ -108,9 +107,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   lead: { flexShrink: 1 },
-  twoButtons: { minWidth: 2 * size.target },
-  scroll: { flexGrow: 0 },
-  actions: { alignItems: 'center', gap: space.sm },
+  actions: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+    width: '100%',
+  },
   title: { flexShrink: 1, paddingLeft: space.xs, paddingRight: space.lg },
   gap: { flex: 1, marginLeft: -space.sm, pointerEvents: 'none' },
 });

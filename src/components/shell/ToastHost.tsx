@@ -3,8 +3,17 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { systemClock } from '@/lib/base/time/clock';
+import { useOverlay } from '@/store/overlays';
 import { dropOldGoodNews, useToast } from '@/store/toasts';
-import { radius, SchemeContext, size, space, themedStyles, useColors } from '@/theme';
+import {
+  radius,
+  SchemeContext,
+  size,
+  space,
+  themedStyles,
+  useBreakpoints,
+  useColors,
+} from '@/theme';
 
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -13,11 +22,13 @@ import { useRoom } from '../ui/useRoom';
 const SHOWN_MS = 3200;
 const FAULT_SHOWN_MS = 8000;
 
-/** Touches pass through a toast, but for its link. */
+/** Touches pass through a toast, but for its link. It moves into the bar for a menu or a dialog. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { insets } = useRoom();
+  const { isStacked } = useBreakpoints();
+  const isInBar = useOverlay(({ overlay }) => overlay !== null);
   const toast = useToast((state) => state.toast);
   useEffect(() => {
     if (!toast) return;
@@ -29,11 +40,19 @@ export function ToastHost(): ReactNode {
   useEffect(() => dropOldGoodNews(), [pathname]);
   if (!toast) return null;
   const { text, tone = 'success', link } = toast;
+  const clearOfStick = isStacked ? styles.overStick : styles.besideStick;
   return (
-    <View style={[styles.place, insets]}>
+    <View style={[styles.place, insets, isInBar ? styles.inBar : clearOfStick]}>
       <SchemeContext value="dark">
         <View style={[styles.toast, { borderColor: colors[tone] }]}>
-          <Text variant="strong" tone={tone} role="status" testID="toast" style={styles.text}>
+          <Text
+            variant="strong"
+            tone={tone}
+            role="status"
+            testID="toast"
+            numberOfLines={isInBar ? 2 : undefined}
+            style={[styles.text, isInBar && styles.tight]}
+          >
             {text}
           </Text>
           {link && (
@@ -52,11 +71,17 @@ export function ToastHost(): ReactNode {
 const useStyles = themedStyles((colors) => ({
   place: {
     position: 'absolute',
-    paddingHorizontal: size.joystick + space.lg,
-    paddingBottom: size.bar + space.xs,
     justifyContent: 'flex-end',
     alignItems: 'center',
     pointerEvents: 'box-none',
+  },
+  besideStick: { paddingHorizontal: size.joystick + space.lg, paddingBottom: size.bar + space.xs },
+  overStick: { paddingHorizontal: space.sm, paddingBottom: size.tabletJoystick + space.lg },
+  inBar: {
+    height: size.bar - space.xs,
+    justifyContent: 'center',
+    paddingLeft: space.sm,
+    paddingRight: size.stopWidth + space.lg,
   },
   toast: {
     maxWidth: '100%',
@@ -73,5 +98,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
     pointerEvents: 'none',
   },
+  tight: { paddingVertical: space.xs },
   link: { minHeight: size.target, justifyContent: 'center', paddingRight: space.lg },
 }));

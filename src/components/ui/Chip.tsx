@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { space, type Tone } from '@/theme';
 
@@ -12,24 +12,39 @@ interface Props {
   tone?: Tone;
   title: string;
   detail?: string;
-  /** Buttons. */
+  /** A button before the words, which does not move as they change. */
+  pinned?: ReactNode;
+  /** Buttons after them. */
   children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
 /** A state or a question that floats over the map, with its buttons. */
-export function Chip({ icon, tone, title, detail, children, testID }: Props): ReactNode {
+export function Chip({
+  icon,
+  tone,
+  title,
+  detail,
+  pinned,
+  children,
+  style,
+  testID,
+}: Props): ReactNode {
   return (
-    <Island style={styles.chip}>
+    <Island style={[styles.chip, Boolean(pinned) && styles.withPinned, style]}>
+      {pinned && <View style={styles.pinned}>{pinned}</View>}
       <Icon glyph={icon} tone={tone} />
-      <Text variant="strong" tone={tone} testID={testID} aria-live="polite">
-        {title}
-      </Text>
-      {Boolean(detail) && (
-        <Text variant="secondary" tone="second" numberOfLines={2} isTabular style={styles.detail}>
-          {detail}
+      <View style={styles.words}>
+        <Text variant="strong" tone={tone} testID={testID} aria-live="polite" style={styles.text}>
+          {title}
         </Text>
-      )}
+        {Boolean(detail) && (
+          <Text variant="secondary" tone="second" numberOfLines={2} isTabular style={styles.text}>
+            {detail}
+          </Text>
+        )}
+      </View>
       {children}
     </Island>
   );
@@ -37,5 +52,14 @@ export function Chip({ icon, tone, title, detail, children, testID }: Props): Re
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', gap: space.sm, paddingLeft: space.md },
-  detail: { flexShrink: 1 },
+  withPinned: { paddingLeft: 0, paddingRight: space.sm },
+  pinned: { alignSelf: 'flex-start' },
+  words: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { radius, size, space, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
 
 /** Fills its share of a screen. Lists run to its edges; forms bring their own padding. */
 export function Card({ style, ...rest }: ViewProps): ReactNode {
@@ -18,9 +18,10 @@ export function Row({ style, ...rest }: ViewProps): ReactNode {
   return <View style={[useStyles().row, style]} {...rest} />;
 }
 
-/** Cards side by side, filling the screen. */
+/** Cards that fill the screen: side by side, or one over another where it is too narrow. */
 export function Columns({ style, ...rest }: ViewProps): ReactNode {
-  return <View style={[useStyles().columns, style]} {...rest} />;
+  const flexDirection = useBreakpoints().isStacked ? 'column' : 'row';
+  return <View style={[useStyles().columns, { flexDirection }, style]} {...rest} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -45,5 +46,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.button,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  columns: { flex: 1, flexDirection: 'row', gap: space.sm },
+  columns: { flex: 1, gap: space.sm },
 }));

@@ -11,7 +11,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clamp } from '@/lib/base/geometry/pose';
 import { dismissOverlay, useSafetyBox } from '@/store/overlays';
-import { useToast } from '@/store/toasts';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { Touchable } from '../Touchable';
@@ -32,8 +31,6 @@ export function Popover({ anchor, width: wanted = size.popover, children }: Prop
   const { box } = useSafetyBox();
   const [corner, setCorner] = useState<{ x: number; y: number } | null>(null);
   const [height, setHeight] = useState(0);
-  // Toasts are drawn on top, and would hide its last items.
-  useLayoutEffect(() => useToast.setState({ toast: null }), []);
   useLayoutEffect(() => {
     Keyboard.dismiss();
     anchor.current?.measureInWindow((x, y, anchorWidth, anchorHeight) => {
