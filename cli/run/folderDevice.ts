@@ -10,8 +10,7 @@ import { createSerialQueue } from '@/lib/base/time/serialQueue';
 import { webSocketDial } from '@/lib/base/webSocketDial';
 import { type JournalStore, openJournaledDriver } from '@/lib/db/journaledDriver';
 import { openDatabase } from '@/lib/db/openDatabase';
-import type { KeyValues } from '@/lib/session/pendingMotion';
-import type { Device } from '@/lib/session/session';
+import type { Device, KeyValues } from '@/lib/session/session';
 
 import { folderFiles } from './folderFiles';
 import { nodeImaging } from '../imaging';

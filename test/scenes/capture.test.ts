@@ -8,7 +8,7 @@ import { distanceM, type Pose2D } from '@/lib/base/geometry/pose';
 import { createPhotographer } from '@/lib/capture/createPhotographer';
 import { photoMarks } from '@/lib/capture/photoMarks';
 import { selectPhotos } from '@/lib/db/photos';
-import { createRunner } from '@/lib/mission/runner/createRunner';
+import { createRunner } from '@/lib/mission/runner/runner';
 import { aMission, aPose, aStep } from '@test/support/builders';
 import { TOPIC } from '@test/support/cameraRig';
 import { testImaging } from '@test/support/imaging';

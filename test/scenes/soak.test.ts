@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createPhotographer } from '@/lib/capture/createPhotographer';
-import { createRunner } from '@/lib/mission/runner/createRunner';
+import { createRunner } from '@/lib/mission/runner/runner';
 import { seededRandom } from '@/lib/sim/random';
 import { liveHeapBytes } from '@test/support/heap';
 import { testImaging } from '@test/support/imaging';

@@ -2,7 +2,7 @@ import { createPhotographer } from '@/lib/capture/createPhotographer';
 import { listRunPhotos } from '@/lib/db/photos';
 import { readRun } from '@/lib/db/runRecords';
 import { summaryOf } from '@/lib/mission/history/totals';
-import { createRunner } from '@/lib/mission/runner/createRunner';
+import { createRunner } from '@/lib/mission/runner/runner';
 import type { Mission, MissionStep } from '@/lib/model/mission';
 import { tallyWords } from '@/lib/model/runSummary';
 import { createRobot } from '@/lib/robot/createRobot';

@@ -5,7 +5,7 @@ import { openDatabase } from '@/lib/db/openDatabase';
 import { readRun } from '@/lib/db/runRecords';
 import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
 import { summaryOf } from '@/lib/mission/history/totals';
-import { createRunner } from '@/lib/mission/runner/createRunner';
+import { createRunner } from '@/lib/mission/runner/runner';
 import type { Runner } from '@/lib/mission/runner/runner';
 import type { Mission, MissionStep } from '@/lib/model/mission';
 import type { RunScope } from '@/lib/model/run';

@@ -90,6 +90,7 @@ export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan
     }
   }
   const redo = { runId, lap, results, deleted };
-  const request = { missionId, mission: { ...mission, steps }, scope, redo };
+  const { usesHome } = current;
+  const request = { missionId, mission: { ...mission, usesHome, steps }, scope, redo };
   return { request: results.includes(PENDING) ? request : null, repeats };
 }

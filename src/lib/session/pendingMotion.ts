@@ -1,15 +1,10 @@
 /* An undelivered Stop and our goals' ids belong to an address, whichever profile dials it next. */
+import type { KeyValues } from './session';
 import { logError } from '../base/diagnostics';
 import { createSerialQueue } from '../base/time/serialQueue';
 import { bridgeUrl } from '../model/address';
 import type { RobotProfile } from '../model/profile';
 import { type PendingMotion, pendingMotionSchema } from '../robot/motion/motion';
-
-export interface KeyValues {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
 
 const keyOf = (profile: RobotProfile): string =>
   `pending ${bridgeUrl(profile)} ${profile.namespace}`;

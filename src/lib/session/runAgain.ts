@@ -33,7 +33,5 @@ export async function readRedo({ db }: { db: SqlReader }, choice: RedoChoice): P
   if (!record || record.summary.endedAt === null) return { request: null, repeats: [] };
   const photos = await listLapPhotos(db, runId, lap);
   const saved = await savedMission(db, record.plan);
-  const { usesHome } = saved ?? record.plan.mission;
-  const plan = { ...record.plan, mission: { ...record.plan.mission, usesHome } };
-  return planRedo({ record: { ...record, plan }, lap, photos, saved }, repeatsCommands);
+  return planRedo({ record, lap, photos, saved }, repeatsCommands);
 }

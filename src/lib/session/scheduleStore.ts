@@ -1,7 +1,7 @@
 /* Schedules belong to this device. They are no records, so no backup, import or copy holds one. */
 import { z } from 'zod';
 
-import type { KeyValues } from './pendingMotion';
+import type { KeyValues } from './session';
 import { logError } from '../base/diagnostics';
 import { createSerialQueue } from '../base/time/serialQueue';
 import { scheduleSchema } from '../model/schedule';

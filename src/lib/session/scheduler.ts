@@ -3,7 +3,6 @@ import { type Checked, ready, refused } from './checked';
 import { COUNTDOWN_MS } from './countdown';
 import { homeFor } from './home';
 import { wholeRun } from './missions';
-import type { KeyValues } from './pendingMotion';
 import {
   type ArmedEntry,
   readSchedules,
@@ -11,7 +10,7 @@ import {
   scheduleWriter,
 } from './scheduleStore';
 import { recordMissedStart, tryScheduledStart } from './scheduledStart';
-import type { Session } from './session';
+import type { KeyValues, Session } from './session';
 import { logError, logEvent } from '../base/diagnostics';
 import { createLive, type Live } from '../base/live';
 import { errorWords, formatDateTime } from '../base/text';

@@ -2,7 +2,7 @@
 import { type Busy, watchBusy } from './busy';
 import { type Countdown, createCountdown } from './countdown';
 import { openLastSeenMap, type ShownMap } from './lastSeenMap';
-import { type KeyValues, pendingMotionWriter } from './pendingMotion';
+import { pendingMotionWriter } from './pendingMotion';
 import { removeStrayMapFiles } from './savedMaps';
 import { createScheduler, type Scheduler } from './scheduler';
 import { attendPauses } from './unattended';
@@ -16,14 +16,19 @@ import type { Imaging } from '../capture/imaging';
 import type { Photographer } from '../capture/photographer';
 import type { Storage } from '../db/storage';
 import { createRouteChecker, type RouteChecker } from '../mission/preflight/routeCheck';
-import { createRunner } from '../mission/runner/createRunner';
-import type { Runner } from '../mission/runner/runner';
+import { createRunner, type Runner } from '../mission/runner/runner';
 import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
 import { type HealthWatch, watchHealth } from '../robot/health/watchHealth';
 import type { PendingMotion } from '../robot/motion/motion';
 import type { Robot } from '../robot/robot';
 import { createDemoRobot } from '../sim/demo';
+
+export interface KeyValues {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
 
 /** What a phone, a browser or a Node program supplies. The clock comes with `storage`. */
 export interface Device {

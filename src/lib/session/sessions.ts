@@ -1,6 +1,6 @@
 import { removeOrphanedProfileFiles } from './deleteProfile';
-import { isSameRobot, type KeyValues, readPendingMotion } from './pendingMotion';
-import { createSession, type Device, type Session } from './session';
+import { isSameRobot, readPendingMotion } from './pendingMotion';
+import { createSession, type Device, type KeyValues, type Session } from './session';
 import { undoUnfinishedImport } from '../backup/importArchive';
 import { logError } from '../base/diagnostics';
 import { createLive, type Live } from '../base/live';

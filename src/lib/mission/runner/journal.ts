@@ -1,5 +1,6 @@
 import type { RunClock } from './runClock';
 import { logError } from '../../base/diagnostics';
+import { profileFolder } from '../../base/files';
 import type { Point } from '../../base/geometry/pose';
 import { errorWords } from '../../base/text';
 import { createSerialQueue } from '../../base/time/serialQueue';
@@ -17,7 +18,7 @@ const RESERVE_NAME = 'run-reserve';
 
 /** Removing a file needs no room, so a reserve that has gone tells of an end that found none. */
 export async function hasReserve({ files }: Storage, profileId: string): Promise<boolean> {
-  return (await files.list(`profiles/${profileId}`)).includes(RESERVE_NAME);
+  return (await files.list(profileFolder(profileId))).includes(RESERVE_NAME);
 }
 
 /** Stores one pass of a run. What could not be stored goes out with the next write. */
@@ -29,7 +30,7 @@ export interface Journal {
 }
 
 export function createJournal({ db, files }: Storage, clock: RunClock, initial: Run): Journal {
-  const reservePath = `profiles/${initial.plan.profileId}/${RESERVE_NAME}`;
+  const reservePath = `${profileFolder(initial.plan.profileId)}/${RESERVE_NAME}`;
   const enqueue = createSerialQueue();
   const logs: RunLog[] = [];
   const trail: (Point & { lap: number })[] = [];

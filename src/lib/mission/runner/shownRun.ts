@@ -1,7 +1,12 @@
-import type { LiveRun, ShownRun } from './runner';
+import type { LiveRun } from './runner';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 import type { StepActivity } from '../progress/activity';
+
+export interface ShownRun {
+  run: LiveRun | null;
+  activity: StepActivity | null;
+}
 
 /** Time for the next step to be stored and sent before the one thread is busy drawing. */
 const DRAW_AFTER_MS = 60;
