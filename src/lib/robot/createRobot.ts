@@ -38,6 +38,8 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
 
   const connection = createConnection(link);
   const discovery = createDiscovery(context);
+  // Ahead of the sensors, since a browser opens sockets one at a time, and a map takes longest.
+  const map = createMapFeed(context, discovery);
   const localization = createLocalization(context, { discovery });
   const motion = createMotion(context, { discovery, localization, isInForeground, pending });
   const planner = createPlanner(context, { discovery, motion });
@@ -56,7 +58,7 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
     motion,
     localization,
     sensors: createSensors(context, { localization, goal: motion.goal, planner }),
-    map: createMapFeed(context, discovery),
+    map,
     camera: createCamera(context, { discovery, localization }),
     planner,
     trouble: createTrouble(context, { localization, motion }),
