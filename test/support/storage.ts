@@ -13,9 +13,14 @@ import { MemoryFiles } from './memoryFiles';
 
 export const SQL = await initSqlJs();
 
+const empty = new SQL.Database();
+await openDatabase(sqlJsDriver(empty));
+/** Migrated once, since some tests open thousands. */
+const EMPTY_FILE = empty.export();
+
 /** Real SQLite and files in memory, holding the profile of `aProfile()`. */
 export async function testStorage(clock = new ManualClock()) {
-  const sqlite = new SQL.Database();
+  const sqlite = new SQL.Database(EMPTY_FILE);
   // sql.js would otherwise make and delete a journal file, in JavaScript, for each transaction.
   sqlite.exec('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
   const db = await openDatabase(sqlJsDriver(sqlite));
