@@ -1,8 +1,7 @@
 import { createLive } from '@/lib/base/live';
 import { withDeadline } from '@/lib/base/time/waiting';
-import type { RobotProfile } from '@/lib/model/profile';
-import { inNamespace } from '@/lib/model/profile';
-import { createCamera } from '@/lib/robot/camera/createCamera';
+import { inNamespace, type RobotProfile } from '@/lib/model/profile';
+import { createCamera } from '@/lib/robot/camera/camera';
 import type { Catalog, Discovery } from '@/lib/robot/discovery/discovery';
 import type { PoseEstimate, Localization } from '@/lib/robot/localization/localization';
 import type { Odometry } from '@/lib/robot/localization/odometry';

@@ -3,8 +3,8 @@ import { expect } from 'vitest';
 
 import { createLive } from '@/lib/base/live';
 import { BridgeLink } from '@/lib/link/bridgeLink';
-import { createDiscovery } from '@/lib/robot/discovery/createDiscovery';
-import { createLocalization } from '@/lib/robot/localization/createLocalization';
+import { createDiscovery } from '@/lib/robot/discovery/discovery';
+import { createLocalization } from '@/lib/robot/localization/localization';
 import { createMotion } from '@/lib/robot/motion/createMotion';
 import type { PendingMotion, StickTouch } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';

@@ -1,10 +1,10 @@
 import { createLive } from '@/lib/base/live';
 import { FakeRobotLink } from '@/lib/link/fakeRobotLink';
 import type { RobotProfile } from '@/lib/model/profile';
-import { createDiscovery } from '@/lib/robot/discovery/createDiscovery';
-import { createLocalization } from '@/lib/robot/localization/createLocalization';
+import { createDiscovery } from '@/lib/robot/discovery/discovery';
+import { createLocalization } from '@/lib/robot/localization/localization';
 import type { NavGoal } from '@/lib/robot/motion/motion';
-import { createSensors } from '@/lib/robot/sensors/createSensors';
+import { createSensors } from '@/lib/robot/sensors/sensors';
 
 import { aProfile } from './builders';
 import { ManualClock } from './manualClock';

@@ -1,14 +1,14 @@
-import { createCamera } from './camera/createCamera';
+import { createCamera } from './camera/camera';
 import { createConnection } from './connection';
-import { createDiscovery } from './discovery/createDiscovery';
+import { createDiscovery } from './discovery/discovery';
 import { listenTo } from './listening';
-import { createLocalization } from './localization/createLocalization';
+import { createLocalization } from './localization/localization';
 import { createMapFeed } from './map/createMapFeed';
 import { createMotion } from './motion/createMotion';
 import type { PendingMotion } from './motion/motion';
 import { createPlanner } from './planner';
 import type { PartContext, Robot } from './robot';
-import { createSensors } from './sensors/createSensors';
+import { createSensors } from './sensors/sensors';
 import { createTrouble } from './trouble';
 import { createLive } from '../base/live';
 import type { Dial } from '../base/socket';

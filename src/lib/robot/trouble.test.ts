@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { aProfile } from '@test/support/builders';
 import { ManualClock } from '@test/support/manualClock';
 
-import type { FramedLocalization } from './localization/createLocalization';
+import type { FramedLocalization } from './localization/localization';
 import type { Motion, NavGoal } from './motion/motion';
 import { createTrouble } from './trouble';
 import { createLive } from '../base/live';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { hasBegun } from './isUnderWay';
 import { listenTo } from './listening';
-import type { FramedLocalization } from './localization/createLocalization';
+import type { FramedLocalization } from './localization/localization';
 import type { Motion } from './motion/motion';
 import type { PartContext } from './robot';
 import { createExpiring } from './sensors/expiring';

@@ -1,6 +1,6 @@
 import type { CameraFrame } from './camera';
-import { offsetBetween, type Pose2D } from '../../base/geometry/pose';
-import { type Localization, poseOf } from '../localization/localization';
+import type { Pose2D } from '../../base/geometry/pose';
+import { hasMoved, type Localization, poseOf } from '../localization/localization';
 
 /** A simulated camera repeats itself while the robot stands, but none can over such a move. */
 const SEEN_MOVE = { distanceM: 0.2, turnRad: 0.15 };
@@ -32,12 +32,6 @@ export function createFrameMemory({ odometry, estimate }: Localization): FrameMe
     return heard.kind === 'unheard' ? poseOf(estimate.getState()) : heard.pose;
   }
 
-  function hasMoved(from: Pose2D | null, to: Pose2D | null): boolean {
-    if (!from || !to || from.frame !== to.frame) return false;
-    const { distanceM, turnRad } = offsetBetween(from, to);
-    return distanceM > SEEN_MOVE.distanceM || turnRad > SEEN_MOVE.turnRad;
-  }
-
   return {
     note({ topic, base64 }, isFirstOfSubscription) {
       const last = topics.get(topic);
@@ -46,8 +40,8 @@ export function createFrameMemory({ odometry, estimate }: Localization): FrameMe
         topics.set(topic, { base64, firstSeenFrom: here, isFrozen: false, isStream: !!last });
         return;
       }
-      last.firstSeenFrom ??= here;
-      last.isFrozen ||= hasMoved(last.firstSeenFrom, here);
+      const from = (last.firstSeenFrom ??= here);
+      if (here && from?.frame === here.frame) last.isFrozen ||= hasMoved(SEEN_MOVE, from, here);
       last.isStream ||= !isFirstOfSubscription;
     },
     isFrozen: (topic) => topics.get(topic)?.isFrozen ?? false,

@@ -1,5 +1,4 @@
-import { type Localization, type LivePose, poseOf } from './localization';
-import { offsetBetween, type Pose2D } from '../../base/geometry/pose';
+import { hasMoved, type Localization, type LivePose, poseOf } from './localization';
 import type { Clock } from '../../base/time/clock';
 import { firstValue } from '../../base/time/waiting';
 
@@ -11,11 +10,6 @@ export type Settling =
   | { kind: 'settled'; estimate: LivePose | null }
   /** `moving` and `late` say what still stood in the way at the deadline. */
   | { kind: 'moving' | 'late' | 'aborted' };
-
-function hasMoved(from: Pose2D, to: Pose2D): boolean {
-  const { distanceM, turnRad } = offsetBetween(from, to);
-  return distanceM > JITTER.distanceM || turnRad > JITTER.turnRad;
-}
 
 /**
  * Waits until the robot has been seen to stand for `stillMs`, on data that is not late. Odometry
@@ -37,7 +31,7 @@ export async function untilSettled(
     const look = (): void => {
       const { kind } = odometry.getState();
       const pose = poseOf(estimate.getState());
-      const hasPoseMoved = pose !== null && (!anchor || hasMoved(anchor, pose));
+      const hasPoseMoved = pose !== null && (!anchor || hasMoved(JITTER, anchor, pose));
       if (hasPoseMoved) anchor = pose;
       const isUnsettled = kind === 'moving' || isLate();
       if (isUnsettled || (kind === 'unheard' && hasPoseMoved)) {

@@ -6,8 +6,7 @@ import { inNamespace } from '../../model/profile';
 import { stampToMs } from '../../ros/geometry';
 import { type Scan, SCAN_TYPE, scanPoints, scanSchema } from '../../ros/sensorMessages';
 import { listenTo, whileConnected } from '../listening';
-import type { FramedLocalization } from '../localization/createLocalization';
-import { poseOf } from '../localization/localization';
+import { type FramedLocalization, poseOf } from '../localization/localization';
 import type { PartContext } from '../robot';
 
 const UPDATE_PERIOD_MS = 100;

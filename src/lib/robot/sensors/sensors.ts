@@ -1,5 +1,12 @@
+import { followBattery } from './battery';
+import { followLaser } from './laser';
+import { followPlan } from './plan';
 import type { Point } from '../../base/geometry/pose';
 import type { Live } from '../../base/live';
+import type { FramedLocalization } from '../localization/localization';
+import type { NavGoal } from '../motion/motion';
+import type { Planner } from '../planner';
+import type { PartContext } from '../robot';
 
 export interface Battery {
   /** From 0 to 100. */
@@ -19,4 +26,21 @@ export interface Sensors {
   /** Emptied when the goal ends, which Nav2 does not do. */
   plan: Live<readonly Point[]>;
   battery: Live<Battery | null>;
+}
+
+interface SensorParts {
+  localization: FramedLocalization;
+  goal: Live<NavGoal | null>;
+  planner: Pick<Planner, 'wasJustAsked'>;
+}
+
+export function createSensors(
+  context: PartContext,
+  { localization, goal, planner }: SensorParts,
+): Sensors {
+  return {
+    ...followLaser(context, localization),
+    plan: followPlan(context, localization, goal, planner),
+    battery: followBattery(context),
+  };
 }
