@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { GalleryScreen } from '@/components/gallery/GalleryScreen';
-import { NeedsRobot } from '@/components/shell/NeedsRobot';
 import type { Album } from '@/lib/model/album';
 
 type Params = { runId?: string; stepId?: string; album?: 'manual' };
@@ -15,9 +14,5 @@ function albumOf({ runId, stepId, album }: Params): Album | undefined {
 
 export default function GalleryRoute(): ReactNode {
   const params = useLocalSearchParams<Params>();
-  return (
-    <NeedsRobot>
-      <GalleryScreen asked={albumOf(params)} />
-    </NeedsRobot>
-  );
+  return <GalleryScreen asked={albumOf(params)} />;
 }

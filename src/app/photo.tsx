@@ -2,13 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { PhotoScreen } from '@/components/gallery/viewer/PhotoScreen';
-import { NeedsRobot } from '@/components/shell/NeedsRobot';
 
 export default function PhotoRoute(): ReactNode {
   const { id = '', along } = useLocalSearchParams<{ id?: string; along?: 'capture' }>();
-  return (
-    <NeedsRobot>
-      <PhotoScreen id={id} isAlongCapture={along === 'capture'} />
-    </NeedsRobot>
-  );
+  return <PhotoScreen id={id} isAlongCapture={along === 'capture'} />;
 }

@@ -1,12 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { MovePlacesScreen } from '@/components/bookmarks/MovePlacesScreen';
-import { NeedsRobot } from '@/components/shell/NeedsRobot';
-
-export default function PlacesRoute(): ReactNode {
-  return (
-    <NeedsRobot>
-      <MovePlacesScreen />
-    </NeedsRobot>
-  );
-}
+export { MovePlacesScreen as default } from '@/components/bookmarks/MovePlacesScreen';

@@ -2,14 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ReviewScreen } from '@/components/review/ReviewScreen';
-import { NeedsRobot } from '@/components/shell/NeedsRobot';
 
 export default function ReviewRoute(): ReactNode {
   const params = useLocalSearchParams<{ runId?: string; lap?: string; photoId?: string }>();
   const { runId = '', lap = '1', photoId } = params;
-  return (
-    <NeedsRobot>
-      <ReviewScreen runId={runId} lap={Number(lap) || 1} onlyPhotoId={photoId} />
-    </NeedsRobot>
-  );
+  return <ReviewScreen runId={runId} lap={Number(lap) || 1} onlyPhotoId={photoId} />;
 }

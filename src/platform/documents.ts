@@ -4,7 +4,7 @@ import { File, FileMode } from 'expo-file-system';
 import type { IncomingFile } from '@/lib/base/files';
 
 /** Null where the user picks none. Any type is offered: mail and chat apps often lose a file's own. */
-export async function pickDocument(): Promise<IncomingFile | null> {
+export async function askForFile(): Promise<IncomingFile | null> {
   const { assets } = await getDocumentAsync();
   if (!assets?.[0]) return null;
   const file = new File(assets[0].uri);

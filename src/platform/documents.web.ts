@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { IncomingFile } from '@/lib/base/files';
 
-export async function pickDocument(): Promise<IncomingFile | null> {
+export async function askForFile(): Promise<IncomingFile | null> {
   const { assets } = await getDocumentAsync({ base64: false });
   const file = assets?.[0]?.file;
   if (!file) return null;

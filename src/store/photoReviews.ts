@@ -19,7 +19,7 @@ export const forgetSavedReviews = keeper.forgetSaved;
 
 type Drafts = Readonly<Record<string, ReviewDraft>>;
 
-export function useDrafts(): Drafts {
+export function useReviewDrafts(): Drafts {
   return useStore(keeper.drafts);
 }
 

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findPhotoToMark, findWaypointReference } from '@/lib/db/photos';
+import { findCaptureReference, findPhotoToMark, findWaypointReference } from '@/lib/db/photos';
 import type { CapturedImage } from '@/lib/model/photo';
 
 import { useSession } from './session';
@@ -17,5 +17,12 @@ export function usePhotoToMark(stepId: string): UseQueryResult<CapturedImage | n
   const { id } = useSession().profile;
   return useStored(['photos'], ['photoToMark', id, stepId], (db) =>
     findPhotoToMark(db, id, stepId),
+  );
+}
+
+export function useReferenceOf(photo: CapturedImage): UseQueryResult<CapturedImage | null> {
+  const { profileId, stepId } = photo;
+  return useStored(['photos'], ['referenceOf', profileId, stepId], async (db) =>
+    stepId === null ? null : findCaptureReference(db, profileId, stepId),
   );
 }

@@ -1,8 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findCaptureReference } from '@/lib/db/photos';
 import { listReadings } from '@/lib/db/readings';
-import type { CapturedImage } from '@/lib/model/photo';
 import type { Reading } from '@/lib/model/reading';
 import { type Review, readLapReview } from '@/lib/readings/lapReview';
 
@@ -18,11 +16,4 @@ export function useLapReview(runId: string, lap: number): UseQueryResult<Review 
 export function useReadings(stepId: string): UseQueryResult<Reading[]> {
   const { id } = useSession().profile;
   return useStored(['photos'], ['readings', id, stepId], (db) => listReadings(db, id, stepId));
-}
-
-export function useReferenceOf(photo: CapturedImage): UseQueryResult<CapturedImage | null> {
-  const { profileId, stepId } = photo;
-  return useStored(['photos'], ['referenceOf', profileId, stepId], async (db) =>
-    stepId === null ? null : findCaptureReference(db, profileId, stepId),
-  );
 }

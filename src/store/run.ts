@@ -1,7 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { systemClock } from '@/lib/base/time/clock';
 import { summaryOf } from '@/lib/mission/history/totals';
 import { activityOfStep, type StepActivity } from '@/lib/mission/progress/activity';
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
@@ -36,16 +35,9 @@ export function useAttemptActivity(): StepActivity | null {
   });
 }
 
-function useStepActivity(): StepActivity | null {
-  return useStore(useSession().runner.shown, ({ activity }) => activity);
-}
-
 /** The time by the run's own clock, refreshed at this period. */
 export function useRunNow(periodMs: number): number {
-  const { runner } = useSession();
-  const [now, setNow] = useState(runner.now);
-  useEffect(() => systemClock.every(periodMs, () => setNow(runner.now())), [runner, periodMs]);
-  return now;
+  return useNow(periodMs, useSession().runner.now);
 }
 
 export function useTravel(): Travel {
@@ -59,7 +51,7 @@ export function useRunProgress(run: LiveRun): {
   summary: RunSummary;
 } {
   const travel = useTravel();
-  const activity = useStepActivity();
+  const activity = useStore(useSession().runner.shown, (shown) => shown.activity);
   const now = useRunNow(1000);
   const timeOfDay = useNow(1000);
   // These go through every step, so they are kept between ticks.

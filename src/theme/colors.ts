@@ -9,7 +9,6 @@ const shared = {
   stopBottom: '#C10007',
   backdrop: 'rgba(4,5,9,0.66)',
   toast: 'rgba(9,9,11,0.9)',
-  onToast: '#FAFAFA',
   /** Behind a photo or the camera, in both schemes. */
   picture: '#09090B',
   onPicture: '#FAFAFA',

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xxl: 32 } as const;
 
 export const radius = { chip: 8, button: 12, card: 16, full: 999 } as const;
 
@@ -12,6 +12,8 @@ export const size = {
   row: 52,
   bar: 56,
   stopWidth: 104,
+  /** Stop with its margins. */
+  stopStrip: 120,
   toolWidth: 92,
   /** The tools with their margins. */
   toolStrip: 108,

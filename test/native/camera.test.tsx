@@ -1,16 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { find, openDemo, pass, press, type, until } from './support/app';
-
-const expectToast = (text: string) =>
-  until(() => expect(screen.getByTestId('toast')).toHaveTextContent(text));
+import { expectText, find, open, openDemo, pass, press, type, until } from './support/app';
 
 const shownSource = () => JSON.stringify(screen.getByTestId('camera-frame').props.source);
 
 test('the camera shows frames, captures, teaches a waypoint and shrinks onto Control', async () => {
   await openDemo();
-  await press('menu');
-  await press('menu-camera');
+  await open('camera');
   await find('camera-frame');
   const first = shownSource();
   expect(first).toMatch(/"data:image\/(png|jpeg);base64,/);
@@ -20,7 +16,7 @@ test('the camera shows frames, captures, teaches a waypoint and shrinks onto Con
   expect(shownSource()).not.toBe(first);
 
   await press('capture');
-  await expectToast('Photo saved');
+  await expectText('toast', 'Photo saved');
 
   await press('add-waypoint-here');
   await press('teach-new-mission');
@@ -29,19 +25,17 @@ test('the camera shows frames, captures, teaches a waypoint and shrinks onto Con
   await type('name', 'Pump 3');
   const { onSubmitEditing } = screen.getByTestId('field-name').props;
   await act(() => void [onSubmitEditing(), onSubmitEditing()]);
-  await expectToast('Waypoint 1 added: Pump 3');
+  await expectText('toast', 'Waypoint 1 added: Pump 3');
 
   await press('tool-pip');
   await find('camera-pip');
   await until(() => screen.getByText('Night round · 1 waypoint'));
 
-  await press('menu');
-  await press('menu-missions');
+  await open('missions');
   await fireEvent.press(await until(() => screen.getAllByTestId('row-menu')[1]!));
   await press('action-delete');
   await press('dialog-confirm');
-  await press('menu');
-  await press('menu-camera');
+  await open('camera');
   await find('add-waypoint-here');
   expect(screen.queryByTestId('teachSession')).toBeNull();
 });

@@ -11,7 +11,7 @@ import { storage } from '@/store/stored';
 import { aPose, aProfile } from '@test/support/builders';
 import { testSimulator } from '@test/support/simulator';
 
-import { find, openApp, pass, press, type, until } from './support/app';
+import { expectText, find, openApp, pass, press, type, until } from './support/app';
 import { hideKeyboard, pressBack, setAppState, showKeyboard } from './support/device';
 import { routeSocketsTo } from './support/sockets';
 
@@ -31,7 +31,7 @@ async function openControl() {
   const profile = aProfile({ host: '127.0.0.1' });
   await act(() => saveProfile(storage().db, profile));
   await act(() => openRobot(profile));
-  await until(() => expect(screen.getByTestId('link-badge')).toHaveTextContent('Connected'));
+  await expectText('link-badge', 'Connected');
   await pass(2000);
   return app;
 }
@@ -145,7 +145,7 @@ test('an aborted goal says why, and is sent again once the costmaps are cleared'
   robot.settings.recoveryRetries = 0;
   const takeAway = robot.block(aPose(4, -1));
   await act(() => void motion.navigate({ owner: 'operator', pose: aPose(4, -1), label: 'Pump' }));
-  await until(() => expect(screen.getByTestId('goal-status')).toHaveTextContent(/Aborted/), 90_000);
+  await expectText('goal-status', /Aborted/, 90_000);
   await press('why-stuck');
   expect(await find('robot-warnings')).toHaveTextContent(/planner_server: .*failed to plan/);
   takeAway();

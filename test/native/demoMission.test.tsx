@@ -1,27 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
 import { notificationAsync } from 'expo-haptics';
-import { shareAsync } from 'expo-sharing';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { readFrameNote } from '@/lib/sim/picture/frameNote';
 
-import { find, openDemo, press, until } from './support/app';
-
-async function sharedBy(testId: string) {
-  jest.mocked(shareAsync).mockClear();
-  await press(testId);
-  await until(() => expect(shareAsync).toHaveBeenCalledTimes(1));
-  return new File(jest.mocked(shareAsync).mock.calls[0]![0]).bytes();
-}
+import { expectText, find, open, openDemo, press, shareBy, until } from './support/app';
 
 test('the demo mission runs to its photos, its report and its archive', async () => {
   await openDemo();
-  await press('menu');
-  await press('menu-missions');
+  await open('missions');
   await press('mission-run');
   await press('run-start');
-  await until(() => expect(screen.getByTestId('run-state')).toHaveTextContent('Succeeded'), 90_000);
+  await expectText('run-state', 'Succeeded', 90_000);
 
   expect(screen.getByText('3 of 3 waypoints reached')).toBeOnTheScreen();
   expect(screen.getAllByTestId('step-state-succeeded')).toHaveLength(6);
@@ -29,10 +19,10 @@ test('the demo mission runs to its photos, its report and its archive', async ()
   await find('summary-image');
   await until(() => expect(screen.getAllByTestId('summary-image')).toHaveLength(3));
 
-  const report = strFromU8(await sharedBy('export-report'));
+  const report = strFromU8((await shareBy('export-report')).bytes);
   expect(report.match(/<img [^>]*src="data:image\/png;base64,/g)).toHaveLength(3);
 
-  const archive = Object.entries(unzipSync(await sharedBy('export-archive')));
+  const archive = Object.entries(unzipSync((await shareBy('export-archive')).bytes));
   const photos = archive.filter(([name]) => name.endsWith('.png'));
   expect(photos.map(([name, bytes]) => [name, readFrameNote(bytes)!.pose.x])).toEqual([
     [expect.stringContaining('Pump'), expect.closeTo(8, 0)],

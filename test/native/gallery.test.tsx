@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { router } from 'expo-router';
-import { shareAsync } from 'expo-sharing';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 
 import { storePhoto } from '@/lib/capture/photoStore';
@@ -12,19 +11,10 @@ import { storage } from '@/store/stored';
 import { aMission, aStep } from '@test/support/builders';
 import { aPhoto } from '@test/support/photos';
 
-import { find, openDemo, pass, press, type, until } from './support/app';
+import { find, openDemo, pass, press, shareBy, type, until } from './support/app';
 
 const permit = (granted: boolean) =>
   jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted } as never);
-
-/** Presses the button, and reads back the file that reached the share sheet. */
-async function shareBy(testId: string) {
-  jest.mocked(shareAsync).mockClear();
-  await press(testId);
-  await until(() => expect(shareAsync).toHaveBeenCalledTimes(1));
-  const [uri, options] = jest.mocked(shareAsync).mock.calls[0]!;
-  return { uri, mimeType: options?.mimeType, bytes: await new File(uri).bytes() };
-}
 
 test('photos leave by the share sheet, and reach the phone’s photos only with permission', async () => {
   await openDemo();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { find, openDemo, press, type, until } from './support/app';
+import { find, open, openDemo, press, type, until } from './support/app';
 
 const expectRows = (...texts: RegExp[]) =>
   until(() => {
@@ -11,8 +11,7 @@ const expectRows = (...texts: RegExp[]) =>
 
 test('a mission is built, reordered as by a screen reader, mended and saved', async () => {
   await openDemo();
-  await press('menu');
-  await press('menu-missions');
+  await open('missions');
   await press('new-mission');
   await type('name', 'Lift round');
   for (const kind of ['service', 'waypoint']) {

@@ -3,11 +3,10 @@ import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 
 import { showToast } from '@/store/toasts';
 
-import { find, openApp, openDemo, press, type, until } from './support/app';
+import { find, open, openApp, openDemo, press, shareBy, type, until } from './support/app';
 
 test('a robot is added through the form, once its port is in range', async () => {
   await openApp();
@@ -35,9 +34,7 @@ test('a picked backup is imported, and its export reaches the share sheet', asyn
   await openApp();
   await press('import-profile');
   await fireEvent.press(await until(() => screen.getByLabelText('Actions for Pompe [#3] 50% 泵')));
-  await press('action-export');
-  await until(() => expect(shareAsync).toHaveBeenCalled());
-  const [sharedUri] = jest.mocked(shareAsync).mock.calls[0]!;
+  const { uri: sharedUri } = await shareBy('action-export');
   // Android's URI parser takes nothing but these.
   expect(sharedUri).toMatch(/^file:[\w/.%-]+$/);
   expect(decodeURIComponent(sharedUri)).toContain('/cache/outbox/Pompe [#3] 50% 泵');
@@ -46,16 +43,12 @@ test('a picked backup is imported, and its export reaches the share sheet', asyn
 
 test("the demo's backup reaches the share sheet, and is read back in parts", async () => {
   await openDemo();
-  await press('menu');
-  await press('menu-profiles');
+  await open('profiles');
   const row = () => screen.queryByLabelText(/^Actions for Demo/);
   const openMenu = () => fireEvent.press(row()!);
   await openMenu();
-  jest.mocked(shareAsync).mockClear();
-  await press('action-backup');
-  await until(() => expect(shareAsync).toHaveBeenCalled());
-  const [uri, options] = jest.mocked(shareAsync).mock.calls[0]!;
-  expect(options).toEqual({ mimeType: 'application/zip' });
+  const { uri, mimeType } = await shareBy('action-backup');
+  expect(mimeType).toBe('application/zip');
 
   await openMenu();
   await press('action-delete');

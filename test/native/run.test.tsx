@@ -1,14 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { find, openDemo, pass, press, until } from './support/app';
-
-const expectText = (testId: string, text: string | RegExp) =>
-  until(() => expect(screen.getByTestId(testId)).toHaveTextContent(text));
+import { expectText, find, open, openDemo, pass, press, until } from './support/app';
 
 test('a run is paused, followed from Control, skipped on, aborted and summed up', async () => {
   await openDemo();
-  await press('menu');
-  await press('menu-missions');
+  await open('missions');
   await press('mission-run');
   await press('run-start');
   await expectText('run-line', /Waypoint 1 of 3 · Pump · .* to go · ends about/);
@@ -19,8 +15,7 @@ test('a run is paused, followed from Control, skipped on, aborted and summed up'
   await fireEvent.press(screen.getByTestId('run-resume'), at);
   await pass(400);
   await expectText('run-pause-reason', /Paused by you/);
-  await press('menu');
-  await press('menu-control');
+  await open('control');
   await press('run-banner');
   await press('run-skip');
   await expectText('run-state', 'Paused');

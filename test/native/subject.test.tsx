@@ -4,7 +4,7 @@ import { PNG } from 'pngjs';
 
 import { imaging } from '@/platform/imaging';
 
-import { find, openDemo, press, type, until } from './support/app';
+import { find, open, openDemo, press, type, until } from './support/app';
 
 test('a frame’s pixels are read through the cache, and nothing stays there', async () => {
   const png = new PNG({ width: 2, height: 1 });
@@ -18,8 +18,7 @@ test('a frame’s pixels are read through the cache, and nothing stays there', a
 
 test('teaching offers the subject, which can be left unmarked, and then the next name', async () => {
   await openDemo();
-  await press('menu');
-  await press('menu-camera');
+  await open('camera');
   await find('camera-frame');
   await press('add-waypoint-here');
   await press('teach-mission');

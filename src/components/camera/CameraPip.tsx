@@ -10,18 +10,18 @@ import { useCameraChoices } from '@/store/camera';
 import { useBannersBottom } from '@/store/overlays';
 import { radius, size, space, STICK_INSET, themedStyles, useBreakpoints } from '@/theme';
 
-import { LivePicture } from './LivePicture';
+import { CameraFeed } from './CameraFeed';
 import { clearOfControls } from './pipPlace';
 import { openSection } from '../shell/navigation';
 import { Touchable } from '../ui/Touchable';
 import { useDragSurface } from '../ui/useDragSurface';
 import { useGestureValue } from '../ui/useGestureValue';
 
-const PICTURE_ASPECT = 16 / 9;
+const FRAME_ASPECT = 16 / 9;
 /** Under the first line of notices. */
 const FIRST_CORNER = { x: space.sm, y: size.bar + size.target + space.xs };
 
-function FloatingPicture(): ReactNode {
+function FloatingView(): ReactNode {
   const styles = useStyles();
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -34,13 +34,13 @@ function FloatingPicture(): ReactNode {
     height: screen.height - insets.top - insets.bottom,
   };
   // It shrinks between the notices and the stick before it gives way into the map's middle.
-  const widthThatFits = Math.floor((area.height - top - stick) * PICTURE_ASPECT);
+  const widthThatFits = Math.floor((area.height - top - stick) * FRAME_ASPECT);
   const width = clamp(
     widthThatFits,
     size.leastPip,
     isShort || isStacked ? size.pip : size.tabletPip,
   );
-  const height = width / PICTURE_ASPECT;
+  const height = width / FRAME_ASPECT;
   const place = (wanted: Point): Point =>
     clearOfControls(wanted, { width, height }, area, {
       top,
@@ -85,9 +85,9 @@ function FloatingPicture(): ReactNode {
             aria-label="Camera view. Opens the camera"
             // In a browser the end of a drag is a click too.
             onPress={() => hasMoved.current || openSection('camera')}
-            style={styles.picture}
+            style={styles.view}
           >
-            <LivePicture isSmall />
+            <CameraFeed isSmall />
           </Touchable>
         </View>
       </GestureDetector>
@@ -98,13 +98,13 @@ function FloatingPicture(): ReactNode {
 /** The small camera view, while it is switched on. Its parent is the whole screen. */
 export function CameraPip(): ReactNode {
   const isShown = useCameraChoices(({ isPipShown }) => isPipShown);
-  return useIsFocused() && isShown && <FloatingPicture />;
+  return useIsFocused() && isShown && <FloatingView />;
 }
 
 const useStyles = themedStyles((colors) => ({
   pip: { position: 'absolute' },
-  picture: {
-    aspectRatio: PICTURE_ASPECT,
+  view: {
+    aspectRatio: FRAME_ASPECT,
     overflow: 'hidden',
     borderRadius: radius.button,
     borderWidth: size.border,

@@ -7,8 +7,8 @@ import { useCameraChoices } from '@/store/camera';
 import { useSession } from '@/store/session';
 import { size, space, themedStyles } from '@/theme';
 
+import { CameraFeed } from './CameraFeed';
 import { CaptureTool } from './CaptureTool';
-import { LivePicture } from './LivePicture';
 import { TopicSwitcher } from './TopicSwitcher';
 import { DriveScreen } from '../control/DriveScreen';
 import { ReferencePhoto } from '../photos/ReferencePhoto';
@@ -54,7 +54,7 @@ function shrinkToControl(): void {
 export function CameraScreen(): ReactNode {
   return (
     <DriveScreen
-      canvas={<LivePicture />}
+      canvas={<CameraFeed />}
       actions={<TopicSwitcher />}
       notices={
         <>

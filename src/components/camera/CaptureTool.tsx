@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { photoMarks } from '@/lib/capture/photoMarks';
@@ -8,6 +8,7 @@ import { MANUAL_FILING } from '@/lib/capture/photographer';
 import { useCameraTopic } from '@/store/camera';
 import { useIsConnected, useSession } from '@/store/session';
 import { showToast } from '@/store/toasts';
+import { useBusy } from '@/store/useBusy';
 
 import { ToolButton } from '../ui/ToolButton';
 
@@ -18,13 +19,12 @@ export function CaptureTool(): ReactNode {
   const topic = useCameraTopic();
   const isConnected = useIsConnected();
   const hasFrame = useStore(robot.camera.view, ({ frame }) => frame !== null);
-  const [isBusy, setBusy] = useState(false);
+  const [busyWith, perform] = useBusy();
+  const isBusy = busyWith !== null;
 
   async function capture(): Promise<void> {
-    setBusy(true);
     const request = { filing: MANUAL_FILING, topic, settleSec: 0, timeoutSec: TIMEOUT_SEC };
     const result = await photographer.capture(request);
-    setBusy(false);
     if (result.kind === 'failed') showToast({ text: result.message, tone: 'danger' });
     if (result.kind !== 'saved') return;
     const album = { pathname: '/gallery', params: { album: 'manual' } } as const;
@@ -42,7 +42,7 @@ export function CaptureTool(): ReactNode {
       icon={Camera}
       testID="capture"
       disabled={isBusy || !isConnected || !hasFrame}
-      onPress={() => void capture()}
+      onPress={() => perform('capture', capture)}
     />
   );
 }

@@ -1,12 +1,12 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Flag from 'lucide-react-native/icons/flag';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
-import { useCameraChoices } from '@/store/camera';
+import { togglePip, useCameraChoices } from '@/store/camera';
 import { useIsLocalized, useSession } from '@/store/session';
 
 import { bookmarkHere } from '../bookmarks/bookmarkHere';
-import { PipTool } from '../camera/PipTool';
 import { AddWaypointButton } from '../camera/teaching/AddWaypointButton';
 import { ToolStopPlace } from '../shell/StopLayer';
 import { ToolButton } from '../ui/ToolButton';
@@ -38,7 +38,13 @@ export function ControlTools({ canPlaceGoal, isPlacingGoal, onGoalTool }: Props)
         disabled={!isLocalized}
         onPress={() => bookmarkHere(session)}
       />
-      <PipTool />
+      <ToolButton
+        label="Camera"
+        icon={Video}
+        testID="tool-camera"
+        isOn={isPipShown}
+        onPress={togglePip}
+      />
       <ToolStopPlace />
       {isPipShown && <AddWaypointButton />}
     </>

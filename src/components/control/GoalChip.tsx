@@ -14,7 +14,7 @@ import type { Tone } from '@/theme';
 
 import { sendGoal } from './sendGoal';
 import { showStuck } from '../stuck/showStuck';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import type { Glyph } from '../ui/Icon';
 
@@ -96,11 +96,9 @@ export function GoalChip(): ReactNode {
         />
       )}
       {!isUnderWay(goal) && (
-        <Button
+        <IconButton
           label="Dismiss"
           icon={X}
-          hidesLabel="always"
-          variant="bare"
           testID="goal-dismiss"
           onPress={() => motion.dismissGoal()}
         />

@@ -7,7 +7,7 @@ import { formatPose } from '@/lib/base/text';
 import { useSession } from '@/store/session';
 
 import { sendGoal } from './sendGoal';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 
 export interface DraftGoal {
@@ -25,14 +25,7 @@ export function GoalQuestion({ draft, onDone }: { draft: DraftGoal; onDone(): vo
   };
   return (
     <Chip icon={Flag} title="Go here?" detail={label || formatPose(pose)}>
-      <Button
-        label="Discard"
-        icon={X}
-        hidesLabel="always"
-        variant="bare"
-        testID="goal-discard"
-        onPress={onDone}
-      />
+      <IconButton label="Discard" icon={X} testID="goal-discard" onPress={onDone} />
       <Button label="Send" variant="primary" testID="goal-send" onPress={send} />
     </Chip>
   );

@@ -61,5 +61,5 @@ function StorageDialog({ close }: { close(): void }): ReactNode {
 }
 
 export function showStorageDialog(): Promise<void> {
-  return showOverlay((close) => <StorageDialog close={() => close()} />);
+  return showOverlay((close) => <StorageDialog close={close} />);
 }

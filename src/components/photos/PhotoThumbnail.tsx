@@ -21,7 +21,7 @@ interface Props {
   onPress?(): unknown;
   /** Give it a width or a height. It is 16:9. */
   style?: StyleProp<ViewStyle>;
-  /** Goes on the picture. */
+  /** Goes on the image. */
   testID?: string;
 }
 

@@ -12,6 +12,7 @@ import { SchemeContext, size, space } from '@/theme';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useSize } from '../ui/useSize';
 
 interface Props {
   photo: CapturedImage;
@@ -76,12 +77,12 @@ function Placed(props: Props & { frame: Size; crop: Crop | null }): ReactNode {
 /** Fills its parent with a photo's steady crop, or with the whole photo where it has none. */
 export function PhotoView(props: Props): ReactNode {
   const { photo, isWhole } = props;
-  const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
+  const [frame, onLayout] = useSize();
   const isCropped = !isWhole && photo.subjectBox !== null;
   const isMeasured = frame.width > 0 && frame.height > 0;
   const crop = isCropped && isMeasured ? cropOf(photo, frame.width / frame.height) : null;
   return (
-    <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+    <View style={styles.frame} onLayout={onLayout}>
       {(!isCropped || isMeasured) && <Placed key={photo.id} {...props} frame={frame} crop={crop} />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
@@ -10,6 +10,7 @@ import { DISABLED_OPACITY, radius, size, space, themedStyles } from '@/theme';
 
 import { PhotoView } from './PhotoView';
 import { useDragSurface } from '../ui/useDragSurface';
+import { useSize } from '../ui/useSize';
 
 const CORNERS = [
   { left: -space.sm, top: -space.sm },
@@ -50,7 +51,7 @@ function Outline({ box, shown: { width, height } }: { box: Box; shown: Size }): 
 export function SubjectCanvas({ photo, box, onChange }: Props): ReactNode {
   const styles = useStyles();
   const surface = useDragSurface();
-  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
+  const [room, onLayout] = useSize();
   const scale = Math.min(room.width / photo.width, room.height / photo.height);
   const shown = { width: photo.width * scale, height: photo.height * scale };
   const inShares = ({ x, y }: Point): Point => ({ x: x / shown.width, y: y / shown.height });
@@ -65,7 +66,7 @@ export function SubjectCanvas({ photo, box, onChange }: Props): ReactNode {
     onUpdate: (touch) => onChange(boxBetween(corner.current, inShares(touch))),
   });
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+    <View style={styles.room} onLayout={onLayout}>
       <GestureDetector gesture={pan}>
         <View
           ref={surface}

@@ -10,10 +10,11 @@ import { showOverlay } from '@/store/overlays';
 import { usePhotoToMark } from '@/store/photos';
 import { useSession } from '@/store/session';
 import { dropOldGoodNews, showToast, type Toast } from '@/store/toasts';
-import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
+import { size, space, themedStyles, useBreakpoints } from '@/theme';
 
 import { SubjectCanvas } from './SubjectCanvas';
 import { Button, type ButtonProps } from '../ui/Button';
+import { cardFace } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { useRoom } from '../ui/useRoom';
 
@@ -98,7 +99,7 @@ function SubjectDialog({ photo, close }: { photo: CapturedImage; close(): void }
 export function markSubject(photo: CapturedImage): Promise<void> {
   // The toast that offers this would lie over the photo.
   dropOldGoodNews();
-  return showOverlay((close) => <SubjectDialog photo={photo} close={() => close()} />);
+  return showOverlay((close) => <SubjectDialog photo={photo} close={close} />);
 }
 
 /** Nothing, where the capture step has no photo yet. */
@@ -128,10 +129,7 @@ const useStyles = themedStyles((colors) => ({
     flex: 1,
     gap: space.md,
     padding: space.md,
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderWidth: size.border,
-    borderRadius: radius.card,
+    ...cardFace(colors),
   },
   beside: { flexDirection: 'row' },
   side: { gap: space.sm },

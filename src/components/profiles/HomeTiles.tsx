@@ -31,9 +31,9 @@ function Whereabouts(): ReactNode {
 export function HomeTiles(): ReactNode {
   const styles = useStyles();
   const session = useOptionalSession();
-  const { isRoomy } = useBreakpoints();
+  const { isRoomy, isStacked } = useBreakpoints();
   return (
-    <View style={[styles.tiles, isRoomy && styles.roomy]}>
+    <View style={[styles.tiles, isRoomy && styles.roomy, isStacked && styles.stacked]}>
       <Text variant="label" tone="second">
         {session ? 'IN USE' : 'NO ROBOT IN USE'}
       </Text>
@@ -67,6 +67,7 @@ export function HomeTiles(): ReactNode {
 const useStyles = themedStyles((colors) => ({
   tiles: { width: '42%', maxWidth: size.dialog, justifyContent: 'flex-end', gap: space.sm },
   roomy: { width: '62%', maxWidth: '62%' },
+  stacked: { width: '100%', maxWidth: '100%' },
   row: { flexDirection: 'row', gap: space.sm, height: size.homeTile, flexShrink: 1 },
   tile: { flex: 1, backgroundColor: colors.card },
   control: {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { quantityWords } from '@/lib/model/reading';
 import { assess, type Observation } from '@/lib/readings/observations';
-import { useReferenceOf } from '@/store/readings';
+import { useReferenceOf } from '@/store/photos';
 import { radius, SchemeContext, space, themedStyles, useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 

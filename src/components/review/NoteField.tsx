@@ -42,9 +42,7 @@ export function editNote(photo: CapturedImage, title: string): Promise<void> {
     <Dialog
       title={title}
       isWide
-      actions={
-        <Button label="Done" variant="primary" testID="dialog-confirm" onPress={() => close()} />
-      }
+      actions={<Button label="Done" variant="primary" testID="dialog-confirm" onPress={close} />}
     >
       <NoteField photo={photo} autoFocus />
     </Dialog>

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { numberedTitle } from '@/lib/model/photoTitle';
 import type { Observation } from '@/lib/readings/observations';
-import { useDrafts, withDraft } from '@/store/photoReviews';
+import { useReviewDrafts, withDraft } from '@/store/photoReviews';
 import { useLapReview } from '@/store/readings';
 import { radius, space, useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
@@ -24,14 +24,12 @@ import { SideCard } from '../gallery/SideCard';
 import { PhotoPanes } from '../gallery/viewer/PhotoPanes';
 import { Screen } from '../shell/Screen';
 import { goBack } from '../shell/navigation';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
 import { Card, Columns, Island, Row } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { ToolButton } from '../ui/ToolButton';
-
-const ARROW = { variant: 'bare', hidesLabel: 'always', canRepeat: true } as const;
 
 interface Props {
   runId: string;
@@ -56,8 +54,8 @@ function Desk(
     : gallerySize.tabletKeypad;
   const stepper = (
     <Island>
-      <Button
-        {...ARROW}
+      <IconButton
+        canRepeat
         label="Previous photo"
         icon={ChevronLeft}
         testID="review-previous"
@@ -67,8 +65,8 @@ function Desk(
       <Text variant="strong" isTabular testID="review-position">
         {`${index + 1} of ${observations.length}`}
       </Text>
-      <Button
-        {...ARROW}
+      <IconButton
+        canRepeat
         label="Next photo"
         icon={ChevronRight}
         testID="review-next"
@@ -118,7 +116,7 @@ function Desk(
 
 export function ReviewScreen({ runId, lap, onlyPhotoId }: Props): ReactNode {
   const query = useLapReview(runId, lap);
-  const drafts = useDrafts();
+  const drafts = useReviewDrafts();
   const [first, ...rest] = (query.data?.observations ?? []).map((each) => withDraft(each, drafts));
   if (first) return <Desk observations={[first, ...rest]} onlyPhotoId={onlyPhotoId} />;
   return (

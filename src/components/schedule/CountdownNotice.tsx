@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { systemClock } from '@/lib/base/time/clock';
 import type { Counting } from '@/lib/session/countdown';
 import { alertOperator } from '@/platform/alerts';
 import { useSession } from '@/store/session';
+import { useNow } from '@/store/useNow';
 
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -12,8 +13,7 @@ import { Notice } from '../ui/Notice';
 const SOUND_EVERY_MS = 3000;
 
 function Counter({ what, endsAtUptimeMs, cancel }: Counting): ReactNode {
-  const [nowMs, setNowMs] = useState(systemClock.uptimeMs);
-  useEffect(() => systemClock.every(250, () => setNowMs(systemClock.uptimeMs())), []);
+  const nowMs = useNow(250, systemClock.uptimeMs);
   useEffect(() => {
     const sound = (): void => void alertOperator('trouble');
     sound();

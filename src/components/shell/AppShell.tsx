@@ -55,7 +55,11 @@ function Layers({ children }: { children: ReactNode }): ReactNode {
         <SafetyLayer />
         <SecondTapCover />
         <StopLayer />
-        {session && <AwakeWhileInUse />}
+        {session && (
+          <Contained>
+            <AwakeWhileInUse />
+          </Contained>
+        )}
         {session && (
           <Contained>
             <RunAlerts />

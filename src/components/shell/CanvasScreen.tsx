@@ -10,7 +10,7 @@ import { TOOLS_TOP } from './StopLayer';
 import { ActionsUnderBar, TitleBar, type TitleBarProps } from './TitleBar';
 
 interface Props extends TitleBarProps {
-  /** The map or the picture. It fills the display, under everything else. */
+  /** The map or the camera. It fills the display, under everything else. */
   canvas: ReactNode;
   /** `ToolButton`s, down the right edge. Five fit. */
   tools?: ReactNode;

@@ -10,11 +10,10 @@ import { size, space, useBreakpoints } from '@/theme';
 import { SafetyNotice } from './SafetyNotice';
 import { Contained } from './Trouble';
 import { CountdownNotice } from '../schedule/CountdownNotice';
-import { Button } from '../ui/Button';
+import { IconButton } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { useRoom } from '../ui/useRoom';
 
-const BESIDE_STOP = size.stopWidth + space.lg;
 const MAX_CHARACTERS = 120;
 
 function UncaughtNotice(): ReactNode {
@@ -22,11 +21,9 @@ function UncaughtNotice(): ReactNode {
   if (text === null) return null;
   return (
     <Notice testID="fault-notice" tone="danger" text={text.slice(0, MAX_CHARACTERS)}>
-      <Button
+      <IconButton
         label="Dismiss"
         icon={X}
-        hidesLabel="always"
-        variant="bare"
         testID="fault-dismiss"
         onPress={() => useUncaught.setState({ text: null })}
       />
@@ -38,17 +35,20 @@ function UncaughtNotice(): ReactNode {
 export function SafetyLayer(): ReactNode {
   const session = useOptionalSession();
   const { insets, isCramped } = useRoom();
-  const room = useWindowDimensions().width - insets.left - insets.right - BESIDE_STOP - space.sm;
+  const room = useWindowDimensions().width - insets.left - insets.right - size.stopStrip - space.sm;
   const top = isCramped ? space.sm : size.bar;
   // A screen's chips stay beside them, so that a notice does not move a goal's Cancel.
   const besideChips = Math.min(size.dialog, room - size.leastChips - space.sm);
   const maxWidth = useBreakpoints().isStacked ? room : besideChips;
   return (
     <View
-      style={[styles.layer, { top: insets.top + top, right: insets.right + BESIDE_STOP, maxWidth }]}
+      style={[
+        styles.layer,
+        { top: insets.top + top, right: insets.right + size.stopStrip, maxWidth },
+      ]}
       onLayout={({ nativeEvent: { layout } }) => {
         const { width, height } = layout;
-        const box = { height, bottom: top + height, reach: BESIDE_STOP + width };
+        const box = { height, bottom: top + height, reach: size.stopStrip + width };
         useSafetyBox.setState({ box: height > 0 ? box : null });
       }}
     >

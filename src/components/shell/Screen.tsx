@@ -53,6 +53,6 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   room: { position: 'absolute' },
   body: { flex: 1, gap: space.sm, padding: space.sm, paddingTop: 0 },
-  besideStop: { paddingTop: space.sm, paddingRight: size.stopWidth + space.lg },
+  besideStop: { paddingTop: space.sm, paddingRight: size.stopStrip },
   underStop: { position: 'absolute', right: space.sm, bottom: space.sm, width: size.stopWidth },
 }));

@@ -9,7 +9,7 @@ import { size, space, useBreakpoints } from '@/theme';
 
 import { LinkBadge } from './LinkBadge';
 import { goBack, openSection, type Section, SECTIONS } from './navigation';
-import { Button } from '../ui/Button';
+import { IconButton } from '../ui/Button';
 import { Island, Row } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { MenuButton } from '../ui/overlays/Menu';
@@ -45,23 +45,15 @@ function MainMenu(): ReactNode {
 function WayBack({ parent }: Pick<TitleBarProps, 'parent'>): ReactNode {
   const pathname = usePathname();
   const session = useOptionalSession();
-  const look = { hidesLabel: 'always', variant: 'bare' } as const;
   if (parent) {
     return (
-      <Button
-        {...look}
-        label="Back"
-        icon={ChevronLeft}
-        testID="back"
-        onPress={() => goBack(parent)}
-      />
+      <IconButton label="Back" icon={ChevronLeft} testID="back" onPress={() => goBack(parent)} />
     );
   }
   const { label, icon, path } = SECTIONS.control;
   if (!session || pathname === path || pathname === SECTIONS.profiles.path) return null;
   return (
-    <Button
-      {...look}
+    <IconButton
       label={label}
       icon={icon}
       testID="to-control"
@@ -103,7 +95,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingLeft: space.sm,
     // Stop is drawn over this end.
-    paddingRight: size.stopWidth + space.lg,
+    paddingRight: size.stopStrip,
     pointerEvents: 'box-none',
   },
   lead: { flexShrink: 1 },

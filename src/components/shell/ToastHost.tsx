@@ -81,7 +81,7 @@ const useStyles = themedStyles((colors) => ({
     height: size.bar - space.xs,
     justifyContent: 'center',
     paddingLeft: space.sm,
-    paddingRight: size.stopWidth + space.lg,
+    paddingRight: size.stopStrip,
   },
   toast: {
     maxWidth: '100%',

@@ -1,6 +1,6 @@
 import type { IncomingFile, OutgoingFile } from '@/lib/base/files';
 import { requireRest, writtenAtRest } from '@/lib/session/atRest';
-import { pickDocument } from '@/platform/documents';
+import { askForFile } from '@/platform/documents';
 import { shareFile } from '@/platform/sharing';
 import { currentSession } from '@/store/session';
 
@@ -12,5 +12,5 @@ export function share(file: OutgoingFile): Promise<void> {
 /** Null where the user picks none. */
 export async function pickFile(): Promise<IncomingFile | null> {
   await requireRest(currentSession());
-  return pickDocument();
+  return askForFile();
 }

@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: Glyph;
-  /** `floating` is for use over the map or a picture, and `bare` for inside a row or an island. */
+  /** `floating` is for use over the map or a photo, and `bare` for inside a row or an island. */
   variant?: 'primary' | 'secondary' | 'danger' | 'floating' | 'bare';
   /** When the icon stands alone. The label is still read out. */
   hidesLabel?: 'always' | 'whenNarrow';
@@ -37,6 +37,11 @@ export function Button(props: ButtonProps): ReactNode {
       )}
     </Touchable>
   );
+}
+
+/** A bare icon, for a bar, a row or an island. */
+export function IconButton(props: ButtonProps & { icon: Glyph }): ReactNode {
+  return <Button variant="bare" hidesLabel="always" {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

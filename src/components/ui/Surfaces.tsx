@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
+import { type Colors, radius, size, space, themedStyles, useBreakpoints } from '@/theme';
+
+/** A card's look, for one that floats and so has a size of its own. */
+export function cardFace(colors: Colors): ViewStyle {
+  return {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: size.border,
+    borderRadius: radius.card,
+  };
+}
 
 /** Fills its share of a screen. Lists run to its edges; forms bring their own padding. */
 export function Card({ style, ...rest }: ViewProps): ReactNode {
@@ -28,10 +38,7 @@ const useStyles = themedStyles((colors) => ({
   card: {
     flex: 1,
     overflow: 'hidden',
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderWidth: size.border,
-    borderRadius: radius.card,
+    ...cardFace(colors),
   },
   island: {
     minHeight: size.target,

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { renderRouter } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
 
 import { layOut } from './device';
 
@@ -33,6 +35,23 @@ export async function type(field: string, text: string) {
   await fireEvent.changeText(await find(`field-${field}`), text);
 }
 
+export async function open(section: string) {
+  await press('menu');
+  await press(`menu-${section}`);
+}
+
+export const expectText = (testId: string, text: string | RegExp, limitMs?: number) =>
+  until(() => expect(screen.getByTestId(testId)).toHaveTextContent(text), limitMs);
+
+/** Presses the button, and reads back the file that reached the share sheet. */
+export async function shareBy(testId: string) {
+  jest.mocked(shareAsync).mockClear();
+  await press(testId);
+  await until(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  const [uri, options] = jest.mocked(shareAsync).mock.calls[0]!;
+  return { uri, mimeType: options?.mimeType, bytes: await new File(uri).bytes() };
+}
+
 /** The whole app. Its data lasts for the test file. */
 export async function openApp(initialUrl = '/') {
   const app = await renderRouter('src/app', { initialUrl });
@@ -45,6 +64,6 @@ export async function openDemo() {
   const app = await openApp();
   await press('try-demo');
   await find('joystick');
-  await until(() => expect(screen.getByTestId('link-badge')).toHaveTextContent('Connected'));
+  await expectText('link-badge', 'Connected');
   return app;
 }

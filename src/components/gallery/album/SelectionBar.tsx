@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { type ProfileAlbum, useAlbumIds } from '@/store/gallery';
 
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { PhotoActionButtons } from '../PhotoActionButtons';
 
@@ -34,11 +34,9 @@ export function SelectionBar({ album, selection, onChange }: Props): ReactNode {
         hidesLabel="whenNarrow"
         onDeleted={() => onChange(null)}
       />
-      <Button
+      <IconButton
         label="Done selecting"
         icon={X}
-        hidesLabel="always"
-        variant="bare"
         testID="select-done"
         onPress={() => onChange(null)}
       />

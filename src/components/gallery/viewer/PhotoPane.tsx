@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { PictureZoom } from '@/lib/base/geometry/pictureZoom';
+import type { PhotoZoom } from '@/components/gallery/viewer/photoZoom';
 import { formatDateTime } from '@/lib/base/text';
 import type { CapturedImage } from '@/lib/model/photo';
 import { photoTitle } from '@/lib/model/photoTitle';
@@ -20,7 +20,7 @@ interface Props {
   /** Beside another, it also shows when it was taken, and its review. */
   beside?: CapturedImage;
   isWhole: boolean;
-  zoom: SharedValue<PictureZoom>;
+  zoom: SharedValue<PhotoZoom>;
   testID: string;
 }
 

@@ -8,7 +8,7 @@ import type { Observation } from '@/lib/readings/observations';
 import { SchemeContext, space } from '@/theme';
 
 import { PhotoPane } from './PhotoPane';
-import { usePictureGestures } from './usePictureGestures';
+import { usePhotoGestures } from './usePhotoGestures';
 import { Button } from '../../ui/Button';
 import { useDragSurface } from '../../ui/useDragSurface';
 import { useSize } from '../../ui/useSize';
@@ -39,8 +39,8 @@ export function PhotoPanes({ shown, other, prefersCrop, onSwipe, ref, style }: P
   const hasCrop = [shown, other].some((each) => each?.photo.subjectBox);
   const isWhole = !hasCrop || prefersCrop === isFlipped;
   const pane = { width: area.width / (other ? 2 : 1), height: area.height };
-  const { gesture, zoom, zoomBy } = usePictureGestures({
-    frame: { pane, picture: isWhole ? photo : pane },
+  const { gesture, zoom, zoomBy } = usePhotoGestures({
+    frame: { pane, photo: isWhole ? photo : pane },
     // Stepping through one gauge's history stays zoomed in on its needle.
     subjectId: `${subjectId}/${isWhole}/${pane.width}`,
     onSwipe,

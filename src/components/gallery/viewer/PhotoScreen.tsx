@@ -3,7 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 
 import { numberedTitle } from '@/lib/model/photoTitle';
-import { useDrafts, withDraft } from '@/store/photoReviews';
+import { useReviewDrafts, withDraft } from '@/store/photoReviews';
 import { useViewing } from '@/store/viewing';
 
 import { PhotoDetails } from './PhotoDetails';
@@ -38,7 +38,7 @@ function Gone(): ReactNode {
 export function PhotoScreen({ id, isAlongCapture }: Props): ReactNode {
   const query = useViewing(id, isAlongCapture);
   const [showsDetails, setShowsDetails] = useState(true);
-  const drafts = useDrafts();
+  const drafts = useReviewDrafts();
   const viewing = query.data && { ...query.data, shown: withDraft(query.data.shown, drafts) };
 
   const leaveDeleted = (): void => {

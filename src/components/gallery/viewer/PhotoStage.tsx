@@ -12,7 +12,7 @@ import { space } from '@/theme';
 
 import { CompareButton, type Comparison } from './CompareButton';
 import { PhotoPanes, type Zoomable } from './PhotoPanes';
-import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import type { Glyph } from '../../ui/Icon';
 import { Card, Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
@@ -34,9 +34,8 @@ interface ToolProps {
 }
 
 function Tool({ name, label, icon, onPress }: ToolProps): ReactNode {
-  const look = { variant: 'bare', hidesLabel: 'always', canRepeat: true } as const;
   const action = onPress ? { onPress } : { disabled: true };
-  return <Button {...look} {...action} testID={`photo-${name}`} label={label} icon={icon} />;
+  return <IconButton canRepeat {...action} testID={`photo-${name}`} label={label} icon={icon} />;
 }
 
 /** The photo, with what it is compared with at its left, over the row of controls. */

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LivePicture } from '../../camera/LivePicture';
+import { CameraFeed } from '../../camera/CameraFeed';
 import { openSection } from '../../shell/navigation';
 import { Card } from '../../ui/Surfaces';
 import { Touchable } from '../../ui/Touchable';
@@ -17,7 +17,7 @@ export function CameraPane(): ReactNode {
         style={StyleSheet.absoluteFill}
         onPress={() => openSection('camera')}
       >
-        {isFocused && <LivePicture isSmall />}
+        {isFocused && <CameraFeed isSmall />}
       </Touchable>
     </Card>
   );

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSafetyBox } from '@/store/overlays';
-import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
+import { size, space, themedStyles, useBreakpoints } from '@/theme';
 
+import { cardFace } from '../Surfaces';
 import { Text } from '../Text';
 import { FormScroll } from '../form/FormScroll';
 import { useRoom } from '../useRoom';
@@ -57,17 +58,14 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: space.sm,
-    paddingHorizontal: size.stopWidth + space.lg,
+    paddingHorizontal: size.stopStrip,
   },
   upright: { paddingLeft: space.sm },
   dialog: {
     width: '100%',
     maxWidth: size.dialog,
     flexShrink: 1,
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderWidth: size.border,
-    borderRadius: radius.card,
+    ...cardFace(colors),
   },
   wide: { maxWidth: size.wideDialog },
   strip: { flexDirection: 'row' },

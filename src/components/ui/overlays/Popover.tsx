@@ -11,9 +11,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clamp } from '@/lib/base/geometry/pose';
 import { dismissOverlay, useSafetyBox } from '@/store/overlays';
-import { radius, size, space, themedStyles } from '@/theme';
+import { size, space, themedStyles } from '@/theme';
 
+import { cardFace } from '../Surfaces';
 import { Touchable } from '../Touchable';
+import { useSize } from '../useSize';
 
 interface Props {
   /** The button that it unfolds from. */
@@ -30,7 +32,7 @@ export function Popover({ anchor, width: wanted = size.popover, children }: Prop
   const width = Math.min(wanted, screen.width - insets.left - insets.right - space.lg);
   const { box } = useSafetyBox();
   const [corner, setCorner] = useState<{ x: number; y: number } | null>(null);
-  const [height, setHeight] = useState(0);
+  const [{ height }, onLayout] = useSize();
   useLayoutEffect(() => {
     Keyboard.dismiss();
     anchor.current?.measureInWindow((x, y, anchorWidth, anchorHeight) => {
@@ -57,10 +59,7 @@ export function Popover({ anchor, width: wanted = size.popover, children }: Prop
   return (
     <>
       <Touchable aria-label="Close" style={StyleSheet.absoluteFill} onPress={dismissOverlay} />
-      <View
-        style={[styles.popover, place]}
-        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      >
+      <View style={[styles.popover, place]} onLayout={onLayout}>
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       </View>
     </>
@@ -71,10 +70,7 @@ const useStyles = themedStyles((colors) => ({
   popover: {
     position: 'absolute',
     overflow: 'hidden',
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderWidth: size.border,
-    borderRadius: radius.card,
+    ...cardFace(colors),
   },
   content: { padding: space.xs },
 }));

@@ -33,7 +33,7 @@ export async function withProgress<Result>(
       return (
         <Dialog
           title={title}
-          actions={<Button label="Cancel" testID="dialog-cancel" onPress={() => close()} />}
+          actions={<Button label="Cancel" testID="dialog-cancel" onPress={close} />}
         >
           <Bar fraction={fraction} label={title} />
         </Dialog>

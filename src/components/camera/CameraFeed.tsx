@@ -45,7 +45,7 @@ function Frames({ camera }: { camera: Camera }): ReactNode {
 }
 
 /** Fills its parent with the chosen topic, and is subscribed only while it is mounted. */
-export function LivePicture({ isSmall = false }: { isSmall?: boolean }): ReactNode {
+export function CameraFeed({ isSmall = false }: { isSmall?: boolean }): ReactNode {
   const styles = useStyles();
   const { isUpright } = useBreakpoints();
   const { camera } = useSession().robot;

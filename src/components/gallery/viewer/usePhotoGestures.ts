@@ -9,11 +9,11 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import {
   FITTED,
-  type PictureFrame,
-  type PictureZoom,
-  scalePicture,
-  shiftPicture,
-} from '@/lib/base/geometry/pictureZoom';
+  type PhotoInPane,
+  type PhotoZoom,
+  scalePhoto,
+  shiftPhoto,
+} from '@/components/gallery/viewer/photoZoom';
 
 import { useGestureValue } from '../../ui/useGestureValue';
 
@@ -23,20 +23,20 @@ const DOUBLE_TAP_SCALE = 3;
 
 interface Options {
   /** One pane's. Panes side by side share the zoom, so that the same detail shows in each. */
-  frame: PictureFrame;
+  frame: PhotoInPane;
   /** The zoom is kept while this stays the same. */
   subjectId: string;
   onSwipe(direction: 'previous' | 'next'): void;
 }
 
-interface PictureGestures {
+interface PhotoGestures {
   gesture: ReturnType<typeof useSimultaneousGestures>;
-  zoom: SharedValue<PictureZoom>;
+  zoom: SharedValue<PhotoZoom>;
   zoomBy(factor: number): void;
 }
 
-/** A drag moves a zoomed picture, and turns the page on a fitted one. */
-export function usePictureGestures({ frame, subjectId, onSwipe }: Options): PictureGestures {
+/** A drag moves a zoomed photo, and turns the page on a fitted one. */
+export function usePhotoGestures({ frame, subjectId, onSwipe }: Options): PhotoGestures {
   const zoom = useGestureValue(FITTED);
   const isSwipe = useGestureValue(false);
   useEffect(() => zoom.set(FITTED), [zoom, subjectId]);
@@ -44,7 +44,7 @@ export function usePictureGestures({ frame, subjectId, onSwipe }: Options): Pict
   const { width, height } = frame.pane;
   const zoomAt = (factor: number, x: number, y: number): void => {
     const focus = { x: (x % width) - width / 2, y: y - height / 2 };
-    if (width > 0) zoom.set(scalePicture(zoom.get(), factor, focus, frame));
+    if (width > 0) zoom.set(scalePhoto(zoom.get(), factor, focus, frame));
   };
 
   const pinch = usePinchGesture({
@@ -62,7 +62,7 @@ export function usePictureGestures({ frame, subjectId, onSwipe }: Options): Pict
     onUpdate({ changeX, changeY, translationX, numberOfPointers }) {
       if (numberOfPointers > 1) isSwipe.set(false);
       if (isSwipe.get()) zoom.set({ ...FITTED, x: translationX });
-      else zoom.set(shiftPicture(zoom.get(), { x: changeX, y: changeY }, frame));
+      else zoom.set(shiftPhoto(zoom.get(), { x: changeX, y: changeY }, frame));
     },
     onDeactivate({ translationX, canceled }) {
       if (!isSwipe.get()) return;
