@@ -1,7 +1,5 @@
 import House from 'lucide-react-native/icons/house';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { formatPose } from '@/lib/base/text';
@@ -19,7 +17,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
-import { type MenuItem, RowMenu } from '../ui/overlays/Menu';
+import { DELETE, EDIT, type MenuItem, RowMenu } from '../ui/overlays/Menu';
 import { carryOut } from '../ui/overlays/confirm';
 
 export function BookmarkRow({
@@ -38,7 +36,7 @@ export function BookmarkRow({
     if (await sendGoal(session, pose, label)) openSection('control');
   };
   const actions: MenuItem[] = [
-    { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: onEdit },
+    { ...EDIT, onPress: onEdit },
     {
       label: bookmark.home ? 'Change Home' : 'Make Home',
       icon: House,
@@ -46,10 +44,7 @@ export function BookmarkRow({
       onPress: () => askHome(session, bookmark),
     },
     {
-      label: 'Delete',
-      icon: Trash,
-      testID: 'action-delete',
-      isDestructive: true,
+      ...DELETE,
       onPress: () => carryOut('delete the bookmark', checkDeleteBookmark(session, bookmark)),
     },
   ];

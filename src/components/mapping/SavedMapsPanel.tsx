@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -19,7 +17,7 @@ import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Card, Row } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
-import { RowMenu } from '../ui/overlays/Menu';
+import { DELETE, EDIT, RowMenu } from '../ui/overlays/Menu';
 
 function MapRow({ map, onOpen }: { map: SavedMap; onOpen(): void }): ReactNode {
   const open = (): void => {
@@ -43,19 +41,8 @@ function MapRow({ map, onOpen }: { map: SavedMap; onOpen(): void }): ReactNode {
             testID: 'action-export',
             onPress: () => exportMap(map),
           },
-          {
-            label: 'Rename',
-            icon: Pencil,
-            testID: 'action-edit',
-            onPress: () => askToRenameMap(map),
-          },
-          {
-            label: 'Delete',
-            icon: Trash,
-            testID: 'action-delete',
-            isDestructive: true,
-            onPress: () => askToDeleteMap(map),
-          },
+          { ...EDIT, label: 'Rename', onPress: () => askToRenameMap(map) },
+          { ...DELETE, onPress: () => askToDeleteMap(map) },
         ]}
       />
     </ListRow>

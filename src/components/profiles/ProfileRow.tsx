@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { formatAgo } from '@/lib/base/text';
@@ -18,7 +15,7 @@ import { openRobot } from './openRobot';
 import { StatusDot } from '../shell/StatusDot';
 import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
-import { type MenuItem, RowMenu } from '../ui/overlays/Menu';
+import { DELETE, DUPLICATE, EDIT, type MenuItem, RowMenu } from '../ui/overlays/Menu';
 import { carryOut } from '../ui/overlays/confirm';
 
 const MINUTE_MS = 60_000;
@@ -33,18 +30,8 @@ export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
   const { id, name, isDemo, lastUsedAt } = profile;
   const lastUsed = lastUsedAt === null ? 'never used' : formatAgo(lastUsedAt, now);
   const actions: MenuItem[] = [
-    {
-      label: 'Edit',
-      icon: Pencil,
-      testID: 'action-edit',
-      onPress: () => router.push({ pathname: '/profile', params: { id } }),
-    },
-    {
-      label: 'Duplicate',
-      icon: Copy,
-      testID: 'action-duplicate',
-      onPress: () => duplicateRobot(profile),
-    },
+    { ...EDIT, onPress: () => router.push({ pathname: '/profile', params: { id } }) },
+    { ...DUPLICATE, onPress: () => duplicateRobot(profile) },
     { label: 'Export', icon: Share, testID: 'action-export', onPress: () => exportRobot(profile) },
     {
       label: 'Back up',
@@ -53,10 +40,7 @@ export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
       onPress: () => backUpRobot(profile),
     },
     {
-      label: 'Delete',
-      icon: Trash,
-      testID: 'action-delete',
-      isDestructive: true,
+      ...DELETE,
       onPress: () => carryOut('delete the robot', checkDeleteProfile(sessions(), profile)),
     },
   ];

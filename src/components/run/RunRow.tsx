@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { formatDateTime, formatDuration } from '@/lib/base/text';
@@ -9,7 +8,7 @@ import { RunStatusTag } from './RunStatusTag';
 import { openRun } from './openRun';
 import { askToDeleteRuns } from '../gallery/photoActions';
 import { ListRow } from '../ui/ListRow';
-import { RowMenu } from '../ui/overlays/Menu';
+import { DELETE, RowMenu } from '../ui/overlays/Menu';
 
 export function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean }): ReactNode {
   const extent = extentWords(run).filter((words) => words !== statusWords(run));
@@ -19,10 +18,7 @@ export function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean
       ? [run.endMessage]
       : [tallyWords(run), run.endedAt !== null && formatDuration(run.durationMs)];
   const deletion = {
-    label: 'Delete',
-    icon: Trash,
-    testID: 'action-delete',
-    isDestructive: true,
+    ...DELETE,
     disabled: run.endedAt === null,
     onPress: () => attempt('delete the run', () => askToDeleteRuns([run.id])),
   };

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,9 +12,8 @@ import { useBreakpoints } from '@/theme';
 import { AddStepButton } from './AddStepButton';
 import { MissionHeader } from './MissionHeader';
 import { Workspace } from './Workspace';
-import { saveMission } from './editorActions';
-import { EditorContext, useEditor, useEditorState } from './editorContext';
-import { useLeaveQuestion } from './useLeaveQuestion';
+import { askToSave, saveMission } from './editorActions';
+import { EditorContext, useEditor, useEditorState, useHasChanges } from './editorContext';
 import { Screen } from '../../shell/Screen';
 import { goBack } from '../../shell/navigation';
 import { Button } from '../../ui/Button';
@@ -21,6 +21,7 @@ import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
 import { Card, Columns } from '../../ui/Surfaces';
 import { SaveButton } from '../../ui/form/SaveButton';
+import { useUnsavedGuard } from '../../ui/form/useUnsavedGuard';
 import { StepList } from '../steps/StepList';
 
 function UndoButton(): ReactNode {
@@ -47,7 +48,9 @@ function EditorScreen(): ReactNode {
   const [busyWith, perform] = useBusy();
   const { isNarrow } = useBreakpoints();
   const title = stored === null ? 'New mission' : 'Edit mission';
-  const leave = useLeaveQuestion();
+  const hasChanges = useHasChanges();
+  // An editor that closes under another screen just keeps its draft.
+  const leave = useUnsavedGuard(useIsFocused() && hasChanges, () => askToSave(editor));
   useEffect(() => {
     if (stored) editor.absorb(stored);
   }, [editor, stored]);

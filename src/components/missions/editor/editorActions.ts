@@ -10,7 +10,7 @@ import { attempt, showToast } from '@/store/toasts';
 
 import { startTeaching } from '../../camera/teaching/startTeaching';
 import { pickFile } from '../../shell/systemSheets';
-import { tell } from '../../ui/overlays/confirm';
+import { CANCEL, choose, MAIN, tell } from '../../ui/overlays/confirm';
 import { CanceledError, withProgress } from '../../ui/overlays/withProgress';
 
 /** False where the mission is full, which it says. */
@@ -36,6 +36,26 @@ export async function saveMission(editor: Editor): Promise<boolean> {
   await attempt('save', async () => (isSaved = await editor.save()));
   if (isSaved) showToast({ text: `Saved ${editor.state.getState().base.name}` });
   return isSaved;
+}
+
+/** Asked as the editor is left with changes. True where it may close. */
+export async function askToSave(editor: Editor): Promise<boolean> {
+  await editor.keeper.keepNow();
+  const isLost = editor.keeper.isFailing.getState();
+  const answer = await choose({
+    title: 'Save your changes?',
+    message: isLost
+      ? 'The draft could not be stored on this device.'
+      : 'A draft waits in Missions, and is not run until it is saved.',
+    answers: [
+      { label: 'Discard', variant: 'danger', testID: 'dialog-confirm', value: 'discard' },
+      CANCEL,
+      { label: 'Keep draft', testID: 'dialog-keep', disabled: isLost, value: 'keep' },
+      { ...MAIN, label: 'Save', testID: 'dialog-save', value: 'save' },
+    ],
+  });
+  if (answer === 'discard') await editor.discard();
+  return answer === 'save' ? saveMission(editor) : answer !== undefined;
 }
 
 export async function checkEditedRoute(session: Session, editor: Editor): Promise<void> {

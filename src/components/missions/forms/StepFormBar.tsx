@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { waypointNumbers } from '@/lib/mission/editing/stepList';
 import type { StepType } from '@/lib/model/mission';
 import { STEP_TYPE_NAMES } from '@/lib/model/stepTitle';
-import { useIsConnected } from '@/store/session';
+import { useIsConnected, useSession } from '@/store/session';
 import { size, space, themedStyles } from '@/theme';
 
-import { useStartRun } from '../../run/useStartRun';
+import { startRun } from '../../run/startRun';
 import { STEP_GLYPHS } from '../../steps/stepIcons';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -18,11 +18,11 @@ import { useEditor, useEditorState } from '../editor/editorContext';
 /** Runs the open step alone, as it is typed now. Nothing is saved. */
 function TestButton(): ReactNode {
   const editor = useEditor();
-  const startRun = useStartRun();
+  const session = useSession();
   const isConnected = useIsConnected();
   const test = async (): Promise<void> => {
     const request = await editor.testRequest();
-    if (request) startRun(async () => request);
+    if (request) await startRun(session, async () => request);
   };
   return (
     <Button

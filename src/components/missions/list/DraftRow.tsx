@@ -1,5 +1,4 @@
 import FilePen from 'lucide-react-native/icons/file-pen';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { countOf } from '@/lib/base/text';
@@ -11,7 +10,7 @@ import { editMission } from './MissionRow';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { RowMenu } from '../../ui/overlays/Menu';
+import { DELETE, RowMenu } from '../../ui/overlays/Menu';
 import { carryOut } from '../../ui/overlays/confirm';
 
 export function DraftRow({ kept }: { kept: KeptDraft }): ReactNode {
@@ -19,10 +18,8 @@ export function DraftRow({ kept }: { kept: KeptDraft }): ReactNode {
   const { id, draft, base } = kept;
   const title = draft.name.trim() || 'New mission';
   const discard = {
+    ...DELETE,
     label: 'Discard',
-    icon: Trash,
-    testID: 'action-delete',
-    isDestructive: true,
     onPress: () => carryOut('discard the draft', checkDiscardDraft(session, kept)),
   };
   return (

@@ -1,15 +1,12 @@
 import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bot from 'lucide-react-native/icons/bot';
-import Copy from 'lucide-react-native/icons/copy';
 import Footprints from 'lucide-react-native/icons/footprints';
 import History from 'lucide-react-native/icons/history';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Route from 'lucide-react-native/icons/route';
 import Sheet from 'lucide-react-native/icons/sheet';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { countOf } from '@/lib/base/text';
@@ -27,13 +24,13 @@ import { attempt, showToast } from '@/store/toasts';
 import { startTeaching } from '../../camera/teaching/startTeaching';
 import { shareReadings } from '../../readings/shareReadings';
 import { LastRunResult } from '../../run/LastRunResult';
-import { useStartRun } from '../../run/useStartRun';
+import { startRun } from '../../run/startRun';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { Dialog } from '../../ui/overlays/Dialog';
-import { type MenuItem, RowMenu } from '../../ui/overlays/Menu';
+import { DELETE, DUPLICATE, EDIT, type MenuItem, RowMenu } from '../../ui/overlays/Menu';
 import { carryOut } from '../../ui/overlays/confirm';
 
 export function editMission(id: string): void {
@@ -81,8 +78,6 @@ export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode 
   const others = useProfiles().data?.filter((robot) => robot.id !== session.profile.id) ?? [];
   const entry = useScheduleOf(id);
   const scheduled = entry && (entry.nextAt === null ? 'schedule off' : 'scheduled');
-  const startRun = useStartRun();
-  const run = (): void => startRun(() => wholeRun(session, id));
   const edit = (): void => editMission(id);
   const copyTo = (robot: RobotProfile): Promise<boolean> =>
     attempt('copy the mission', async () => {
@@ -98,7 +93,7 @@ export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode 
       forgetTeachSessionOf(id);
   };
   const actions: MenuItem[] = [
-    { label: 'Edit', icon: Pencil, testID: 'action-edit', onPress: edit },
+    { ...EDIT, onPress: edit },
     {
       label: 'Teach by driving',
       icon: Footprints,
@@ -123,22 +118,11 @@ export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode 
       testID: 'action-readings',
       onPress: () => shareReadings(id),
     },
-    {
-      label: 'Duplicate',
-      icon: Copy,
-      testID: 'action-duplicate',
-      onPress: () => copyTo(session.profile),
-    },
+    { ...DUPLICATE, onPress: () => copyTo(session.profile) },
     ...(others.length > 0
       ? [{ label: 'Copy to a robot', icon: Bot, testID: 'action-copy-to', onPress: copyElsewhere }]
       : []),
-    {
-      label: 'Delete',
-      icon: Trash,
-      testID: 'action-delete',
-      isDestructive: true,
-      onPress: remove,
-    },
+    { ...DELETE, onPress: remove },
   ];
   return (
     <ListRow
@@ -156,7 +140,7 @@ export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode 
         icon={Play}
         testID="mission-run"
         disabled={!isConnected}
-        onPress={run}
+        onPress={() => startRun(session, () => wholeRun(session, id))}
       />
       <RowMenu subject={name} items={actions} />
     </ListRow>

@@ -1,6 +1,5 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, type ReactNode, useRef } from 'react';
-import { View, type ViewInstance } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -13,12 +12,10 @@ import { radius, size, space, themedStyles } from '@/theme';
 import { FoldedSteps } from './FoldedSteps';
 import { StepHandle } from './StepHandle';
 import { stepMenu } from './stepMenu';
-import { useStartRun } from '../../run/useStartRun';
 import { StepFace } from '../../steps/StepFace';
-import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { showMenu } from '../../ui/overlays/Menu';
+import { RowMenu } from '../../ui/overlays/Menu';
 import { useEditor, useEditorState } from '../editor/editorContext';
 
 interface Props {
@@ -53,7 +50,6 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
   const { step, index, foldedCount, rowIndex, waypointNumber, endsGroup, height, drag } = props;
   const styles = useStyles();
   const editor = useEditor();
-  const menu = useRef<ViewInstance>(null);
   const isOpen = useEditorState(({ openId }) => openId === step.id);
   const folded = useEditorState(
     useShallow(({ draft }) => draft.steps.slice(index + 1, index + 1 + foldedCount)),
@@ -65,16 +61,10 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
     (lifted) => lifted !== null && rowIndex >= lifted.start && rowIndex < lifted.end,
   );
   const title = draftTitle(step);
-  const { robot } = useSession();
-  const startRun = useStartRun();
+  const session = useSession();
   const open = (): void => {
     editor.open(step.id);
     void editor.checkOpenStep();
-  };
-  const showActions = (): void => {
-    const isConnected = robot.connection.status.getState() === 'connected';
-    const items = stepMenu(editor, index, { open, startRun: isConnected ? startRun : null });
-    showMenu(menu, items, size.popover + size.target);
   };
   return (
     <View
@@ -101,14 +91,10 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
         </StepFace>
         <FoldedSteps steps={folded} />
       </Touchable>
-      <Button
-        ref={menu}
-        label={`Actions for ${title}`}
-        icon={EllipsisVertical}
-        hidesLabel="always"
-        variant="bare"
-        testID="row-menu"
-        onPress={showActions}
+      <RowMenu
+        subject={title}
+        items={() => stepMenu(session, editor, index, open)}
+        menuWidth={size.popover + size.target}
       />
     </View>
   );

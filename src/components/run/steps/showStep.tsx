@@ -23,7 +23,7 @@ interface Props {
   step: MissionStep;
   result: StepResult;
   /** Offered once the run is over. */
-  onRunFromHere?(): void;
+  onRunFromHere?(): unknown;
   onRedo?(): unknown;
 }
 
@@ -45,7 +45,7 @@ function StepDialog({
     startedAt !== null && formatDateTime(startedAt),
     durationMs > 0 && formatDuration(durationMs),
   ];
-  const closeAnd = (action: () => void) => (): void => {
+  const closeAnd = (action: () => unknown) => (): void => {
     close();
     action();
   };

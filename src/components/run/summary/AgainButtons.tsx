@@ -9,7 +9,7 @@ import { useBreakpoints } from '@/theme';
 
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
-import { useStartRun } from '../useStartRun';
+import { startRun } from '../startRun';
 
 interface Props {
   plan: RunPlan;
@@ -17,9 +17,8 @@ interface Props {
 }
 
 export function AgainButtons({ plan, onRedo }: Props): ReactNode {
-  const { storage } = useSession();
+  const session = useSession();
   const { isNarrow } = useBreakpoints();
-  const startRun = useStartRun();
   const isConnected = useIsConnected();
   const isTest = plan.scope.kind === 'oneStep';
   const again = isTest ? 'Test again' : 'Run again';
@@ -44,7 +43,9 @@ export function AgainButtons({ plan, onRedo }: Props): ReactNode {
         testID="run-again"
         disabled={!isConnected}
         onPress={() =>
-          startRun(() => readRunAgain(storage, plan, isTest ? plan.scope : { kind: 'whole' }))
+          startRun(session, () =>
+            readRunAgain(session.storage, plan, isTest ? plan.scope : { kind: 'whole' }),
+          )
         }
       />
     </Row>

@@ -8,7 +8,7 @@ import { isHomeLeg } from '@/lib/mission/homeLegs';
 import { OUTAGE_POINTS_KEPT } from '@/lib/mission/rules/advance';
 import { readRunAgain } from '@/lib/session/runAgain';
 import type { PastRun, RunRecord } from '@/store/runRecords';
-import { useIsConnected, useSession } from '@/store/session';
+import { useSession } from '@/store/session';
 
 import { AgainButtons } from './AgainButtons';
 import { LapPicker } from './LapPicker';
@@ -23,9 +23,9 @@ import { Segments } from '../../ui/Segments';
 import { Card, Row } from '../../ui/Surfaces';
 import { RunLayout } from '../RunLayout';
 import { RunMap } from '../RunMap';
+import { startRun } from '../startRun';
 import { StepList } from '../steps/StepList';
 import { showStep } from '../steps/showStep';
-import { useStartRun } from '../useStartRun';
 
 const PANES = [
   { value: 'photos', label: 'Photos' },
@@ -45,26 +45,21 @@ function firstPane({ plan, laps }: RunRecord): Pane {
 
 export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
   const { plan, laps, timeline } = record;
-  const { storage } = useSession();
-  const startRun = useStartRun();
+  const session = useSession();
   const [pane, setPane] = useState(firstPane(record));
   const [lap, setLap] = useState(laps.length);
-  const isConnected = useIsConnected();
   const onRedo = useRedo(plan, lap);
   const results = laps[lap - 1] ?? [];
   const outagePoints = timeline
     .flatMap((entry) => (entry.kind === 'outage' && entry.place) || [])
     .slice(-OUTAGE_POINTS_KEPT);
   const openStep = ({ step, result, index }: StepInLap): void => {
-    const onRunFromHere = (): void =>
-      startRun(() => readRunAgain(storage, plan, { kind: 'fromStep', stepId: step.id }));
+    const onRunFromHere = (): Promise<void> =>
+      startRun(session, () =>
+        readRunAgain(session.storage, plan, { kind: 'fromStep', stepId: step.id }),
+      );
     const canRunFromHere = plan.scope.kind !== 'oneStep' && !isHomeLeg(index);
-    showStep({
-      step,
-      result,
-      ...(isConnected && { onRedo }),
-      ...(canRunFromHere && { onRunFromHere }),
-    });
+    showStep({ step, result, onRedo, ...(canRunFromHere && { onRunFromHere }) });
   };
   return (
     <Screen

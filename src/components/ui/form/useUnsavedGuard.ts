@@ -16,11 +16,14 @@ export function confirmDiscard(): Promise<boolean> {
  * Asks before a screen with unsaved changes is left.
  * Returns `leave`, which navigates without asking, for after a save.
  */
-export function useUnsavedGuard(hasChanges: boolean): (navigate: () => void) => void {
+export function useUnsavedGuard(
+  hasChanges: boolean,
+  mayLeave = confirmDiscard,
+): (navigate: () => void) => void {
   const [exit, setExit] = useState<{ navigate(): void } | null>(null);
   const leave = (navigate: () => void): void => setExit({ navigate });
   usePreventRemove(hasChanges && exit === null, ({ repeat }) => {
-    void confirmDiscard().then((isDiscarded) => isDiscarded && leave(repeat));
+    void mayLeave().then((isAgreed) => isAgreed && leave(repeat));
   });
   useEffect(() => exit?.navigate(), [exit]);
   return leave;

@@ -1,5 +1,8 @@
+import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { type ReactNode, type RefObject, useRef } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useRef } from 'react';
 import type { ViewInstance } from 'react-native';
 
 import { dismissOverlay, showOverlay } from '@/store/overlays';
@@ -20,6 +23,16 @@ export interface MenuItem {
   disabled?: boolean;
   onPress(): unknown;
 }
+
+/** The items that most rows have, less their `onPress`. */
+export const EDIT = { label: 'Edit', icon: Pencil, testID: 'action-edit' };
+export const DUPLICATE = { label: 'Duplicate', icon: Copy, testID: 'action-duplicate' };
+export const DELETE = {
+  label: 'Delete',
+  icon: Trash,
+  testID: 'action-delete',
+  isDestructive: true,
+};
 
 function MenuRow({ item }: { item: MenuItem }): ReactNode {
   const styles = useStyles();
@@ -43,38 +56,28 @@ function MenuRow({ item }: { item: MenuItem }): ReactNode {
   );
 }
 
-export function showMenu(
-  anchor: RefObject<ViewInstance | null>,
-  items: readonly MenuItem[],
-  width?: number,
-): void {
-  void showOverlay(() => (
-    <Popover anchor={anchor} width={width}>
-      {items.map((item, index) => (
-        <MenuRow key={index} item={item} />
-      ))}
-    </Popover>
-  ));
-}
-
-interface MenuButtonProps extends Omit<ButtonProps, 'onPress' | 'ref'> {
-  items: readonly MenuItem[];
+interface MenuProps {
+  /** As a function, they are worked out when the menu opens. */
+  items: readonly MenuItem[] | (() => readonly MenuItem[]);
   menuWidth?: number;
 }
 
-export function MenuButton({ items, menuWidth, ...rest }: MenuButtonProps): ReactNode {
+export function MenuButton(props: MenuProps & Omit<ButtonProps, 'onPress' | 'ref'>): ReactNode {
+  const { items, menuWidth, ...button } = props;
   const anchor = useRef<ViewInstance>(null);
-  return <Button ref={anchor} onPress={() => showMenu(anchor, items, menuWidth)} {...rest} />;
+  const open = (): Promise<void> =>
+    showOverlay(() => (
+      <Popover anchor={anchor} width={menuWidth}>
+        {(typeof items === 'function' ? items() : items).map((item, index) => (
+          <MenuRow key={index} item={item} />
+        ))}
+      </Popover>
+    ));
+  return <Button ref={anchor} onPress={open} {...button} />;
 }
 
 /** The menu at the end of a list row. `subject` is the row's name, for screen readers. */
-export function RowMenu({
-  subject,
-  items,
-}: {
-  subject: string;
-  items: readonly MenuItem[];
-}): ReactNode {
+export function RowMenu({ subject, ...menu }: MenuProps & { subject: string }): ReactNode {
   return (
     <MenuButton
       label={`Actions for ${subject}`}
@@ -82,7 +85,7 @@ export function RowMenu({
       hidesLabel="always"
       variant="bare"
       testID="row-menu"
-      items={items}
+      {...menu}
     />
   );
 }

@@ -4,30 +4,50 @@ import type { Checked, Question } from '@/lib/session/checked';
 import { showOverlay } from '@/store/overlays';
 import { attempt, showToast } from '@/store/toasts';
 
-import { Button } from '../Button';
+import { Button, type ButtonProps } from '../Button';
 import { Text } from '../Text';
 import { Dialog } from './Dialog';
 
-export async function confirm(question: Question): Promise<boolean> {
-  const answer = await showOverlay<boolean>((close) => (
+/** A button that ends a dialog with this value. */
+type Answer<Value> = Omit<ButtonProps, 'onPress'> & { value: Value };
+
+export const CANCEL = { label: 'Cancel', testID: 'dialog-cancel', value: undefined };
+
+/** The main answer, less its words and its value. */
+export const MAIN = { variant: 'primary', testID: 'dialog-confirm' } as const;
+
+interface Choice<Value> {
+  title: string;
+  message?: string;
+  /** Under the message. */
+  more?: ReactNode;
+  answers: readonly Answer<Value>[];
+  /** It is by default, for more than two answers. */
+  isWide?: boolean;
+}
+
+/** Resolves with the answer's value, or undefined where the dialog was dismissed. */
+export function choose<const Value>(choice: Choice<Value>): Promise<Value | undefined> {
+  const { title, message, more, answers, isWide = answers.length > 2 } = choice;
+  return showOverlay<Value>((close) => (
     <Dialog
-      title={question.title}
-      actions={
-        <>
-          <Button label="Cancel" testID="dialog-cancel" onPress={() => close(false)} />
-          <Button
-            label={question.confirmLabel}
-            variant={question.isDestructive ? 'danger' : 'primary'}
-            testID="dialog-confirm"
-            onPress={() => close(true)}
-          />
-        </>
-      }
+      title={title}
+      isWide={isWide}
+      actions={answers.map(({ value, ...button }) => (
+        <Button key={button.label} {...button} onPress={() => close(value)} />
+      ))}
     >
-      <Text tone="second">{question.message}</Text>
+      {message !== undefined && <Text tone="second">{message}</Text>}
+      {more}
     </Dialog>
   ));
-  return answer === true;
+}
+
+export async function confirm(question: Question): Promise<boolean> {
+  const { title, message, confirmLabel: label, isDestructive } = question;
+  const variant = isDestructive ? 'danger' : 'primary';
+  const answers = [CANCEL, { ...MAIN, label, variant, value: true }] as const;
+  return (await choose({ title, message, answers })) === true;
 }
 
 /** Says why a request is refused, or asks its questions in turn. Gives what goes ahead, if all agree. */
@@ -58,15 +78,5 @@ export async function carryOut(
 
 /** Something that has to be read, such as why an import was refused. */
 export function tell(title: string, message: string, more?: ReactNode): Promise<void> {
-  return showOverlay((close) => (
-    <Dialog
-      title={title}
-      actions={
-        <Button label="OK" variant="primary" testID="dialog-confirm" onPress={() => close()} />
-      }
-    >
-      <Text tone="second">{message}</Text>
-      {more}
-    </Dialog>
-  ));
+  return choose({ title, message, more, answers: [{ ...MAIN, label: 'OK', value: undefined }] });
 }

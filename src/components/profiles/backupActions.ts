@@ -3,17 +3,13 @@ import { logError } from '@/lib/base/diagnostics';
 import { countOf, errorWords } from '@/lib/base/text';
 import type { RobotProfile } from '@/lib/model/profile';
 import { addedWords, backupOf, checkImport } from '@/lib/session/backups';
-import { showOverlay } from '@/store/overlays';
 import { forgetSavedReviews } from '@/store/photoReviews';
 import { sessions } from '@/store/session';
 import { storage } from '@/store/stored';
 import { attempt, showToast } from '@/store/toasts';
 
 import { pickFile, share } from '../shell/systemSheets';
-import { Button } from '../ui/Button';
-import { Text } from '../ui/Text';
-import { Dialog } from '../ui/overlays/Dialog';
-import { tell } from '../ui/overlays/confirm';
+import { CANCEL, choose, MAIN, tell } from '../ui/overlays/confirm';
 import { CanceledError, withProgress } from '../ui/overlays/withProgress';
 
 export function duplicateRobot(profile: RobotProfile): Promise<boolean> {
@@ -57,32 +53,16 @@ export function backUpRobot(profile: RobotProfile): Promise<void> {
   });
 }
 
-function askWhichToKeep(question: string): Promise<'keep' | 'replace' | undefined> {
-  return showOverlay((close) => (
-    <Dialog
-      isWide
-      title="Which should stay?"
-      actions={
-        <>
-          <Button label="Cancel" testID="dialog-cancel" onPress={() => close()} />
-          <Button
-            label="Use the backup"
-            variant="danger"
-            testID="import-replace"
-            onPress={() => close('replace')}
-          />
-          <Button
-            label="Keep mine"
-            variant="primary"
-            testID="dialog-confirm"
-            onPress={() => close('keep')}
-          />
-        </>
-      }
-    >
-      <Text tone="second">{question}</Text>
-    </Dialog>
-  ));
+function askWhichToKeep(message: string): Promise<'keep' | 'replace' | undefined> {
+  return choose({
+    title: 'Which should stay?',
+    message,
+    answers: [
+      CANCEL,
+      { label: 'Use the backup', variant: 'danger', testID: 'import-replace', value: 'replace' },
+      { ...MAIN, label: 'Keep mine', value: 'keep' },
+    ],
+  });
 }
 
 export function importRobot(): Promise<void> {
