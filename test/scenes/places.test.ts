@@ -13,6 +13,7 @@ import { matchLandmarks } from '@/lib/map/landmarks';
 import { listDrafts } from '@/lib/mission/editing/draftKeeper';
 import { copyMission } from '@/lib/mission/editing/missionStore';
 import { backupOf, checkImport } from '@/lib/session/backups';
+import { checkRoute } from '@/lib/session/checkRoute';
 import { checkDeleteDamaged } from '@/lib/session/damaged';
 import { deleteProfile } from '@/lib/session/deleteProfile';
 import { wholeRun } from '@/lib/session/missions';
@@ -159,6 +160,19 @@ test('a map that grows is the same map, and so is one that comes back', async ()
   expect(rig.strayLabels()).toEqual(['Dock', 'Pump', 'Valve']);
   await rig.showMap(HALL);
   expect(rig.strayLabels()).toEqual([]);
+});
+
+test('a route is not checked by places from another map or frame', async () => {
+  const rig = await placesRig();
+  const check = (pose: Pose2D) => {
+    const draft = { steps: [aStep('waypoint', { label: 'Pump', pose })], loop: false };
+    return rig.clock.advanceThrough(checkRoute(rig.session(), draft, async () => undefined));
+  };
+  const refusal = { isSound: false, words: 'Not placed on this map: Pump' };
+  expect(await check(PUMP)).toMatchObject({ isSound: true });
+  expect(await check({ ...PUMP, frame: 'odom' })).toEqual(refusal);
+  await rig.showMap(REMAPPED);
+  expect(await check(PUMP)).toEqual(refusal);
 });
 
 test('two landmarks move every old place and its photos, and no newer one; Undo is exact', async () => {

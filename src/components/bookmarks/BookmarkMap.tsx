@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { MapView } from '@/lib/map/view/mapView';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { useBookmarksOnMap } from '@/store/bookmarks';
-import { useSession } from '@/store/session';
+import { useOffMap } from '@/store/places';
 
 import { type Picking, PlacesMap } from './PlacesMap';
 import { bookmarkPins } from './bookmarkIcons';
@@ -20,9 +20,9 @@ interface Props {
 }
 
 export function BookmarkMap({ view, edited, picking, onChoose }: Props): ReactNode {
-  const { mapFrame } = useSession().profile;
+  const offMap = useOffMap();
   const others = useBookmarksOnMap().filter(({ id }) => id !== edited?.id);
-  const pins = bookmarkPins(edited?.pose.frame === mapFrame ? [edited, ...others] : others).map(
+  const pins = bookmarkPins(edited && !offMap(edited.pose) ? [edited, ...others] : others).map(
     (pin): Pin => (pin.id === edited?.id ? { ...pin, tone: 'primary', isHighlighted: true } : pin),
   );
   return (

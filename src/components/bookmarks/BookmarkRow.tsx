@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { formatPose } from '@/lib/base/text';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { checkDeleteBookmark } from '@/lib/session/bookmarks';
-import { isStray } from '@/lib/session/watchPlaces';
-import { useStrayPlaces } from '@/store/places';
+import { useOffMap } from '@/store/places';
 import { useIsConnected, useSession } from '@/store/session';
 
 import { askHome } from './askHome';
@@ -28,10 +27,9 @@ export function BookmarkRow({
   onEdit(): void;
 }): ReactNode {
   const session = useSession();
-  const { profile } = session;
   const isConnected = useIsConnected();
   const { label, icon, pose } = bookmark;
-  const place = isStray(useStrayPlaces(), pose) ? 'from another map' : formatPose(pose);
+  const offMap = useOffMap();
   const go = async (): Promise<void> => {
     if (await sendGoal(session, pose, label)) openSection('control');
   };
@@ -52,7 +50,7 @@ export function BookmarkRow({
     <ListRow
       testID="bookmark-row"
       title={label}
-      detail={pose.frame === profile.mapFrame ? place : `in frame ${pose.frame}`}
+      detail={offMap(pose) ?? formatPose(pose)}
       leading={<Icon glyph={BOOKMARK_GLYPHS[icon]} tone="primary" />}
       onPress={onEdit}
     >

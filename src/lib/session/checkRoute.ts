@@ -1,7 +1,10 @@
 import type { Session } from './session';
 import { unfinishedRun } from './startRun';
+import { offMapOf } from './watchPlaces';
 import { countOf, firstFew, formatDistance, formatDuration } from '../base/text';
-import { isUnreachable, type Route } from '../mission/preflight/routeCheck';
+import type { MissionDraft } from '../mission/editing/missionDraft';
+import { placedWaypoints } from '../mission/editing/stepList';
+import { isUnreachable } from '../mission/preflight/routeCheck';
 import { legGuess } from '../mission/progress/travel';
 
 export interface RouteVerdict {
@@ -9,17 +12,24 @@ export interface RouteVerdict {
   words: string;
 }
 
-/** Asks the planner afresh for every leg. `names` are the waypoints', in the route's order. */
+/** Asks the planner afresh for every leg. */
 export async function checkRoute(
   session: Session,
-  route: Route,
-  names: readonly string[],
+  { steps, loop }: Pick<MissionDraft, 'steps' | 'loop'>,
   onProgress: (fraction: number) => Promise<void>,
 ): Promise<RouteVerdict> {
   const { robot, routes } = session;
   const refusal = unfinishedRun(session) ? 'A run is not finished.' : robot.planner.refusal();
   if (refusal) return { isSound: false, words: `The route cannot be checked now. ${refusal}` };
-  const legs = await routes.check(route, { isFresh: true, onProgress });
+  const placed = placedWaypoints(steps);
+  const poses = placed.map(({ pose }) => pose);
+  const names = placed.map(({ label, number }) => label.trim() || `waypoint ${number}`);
+  const offMap = offMapOf(session.strayPlaces.getState(), session.profile.mapFrame);
+  const elsewhere = names.filter((_, index) => offMap(poses[index]!));
+  if (elsewhere.length > 0) {
+    return { isSound: false, words: `Not placed on this map: ${firstFew(elsewhere)}` };
+  }
+  const legs = await routes.check({ poses, loop }, { isFresh: true, onProgress });
   const cutOff = names.filter((_, index) => isUnreachable(legs, index));
   if (cutOff.length > 0) return { isSound: false, words: `No route to ${firstFew(cutOff)}` };
   const open = legs.filter(({ answer }) => answer?.kind !== 'found');

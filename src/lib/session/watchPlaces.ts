@@ -25,6 +25,17 @@ export function isStray(strays: StrayPlaces, pose: Pose2D): boolean {
   return strays.some(({ places }) => places.some((place) => poseKey(place.pose) === key));
 }
 
+/** Gives why a pose has no place on the map that is shown, or null where it has one. */
+export type OffMap = (pose: Pose2D) => string | null;
+
+export function offMapOf(strays: StrayPlaces, mapFrame: string): OffMap {
+  const keys = new Set(strays.flatMap(({ places }) => places.map(({ pose }) => poseKey(pose))));
+  return (pose) => {
+    if (pose.frame !== mapFrame) return `in frame ${pose.frame}`;
+    return keys.has(poseKey(pose)) ? 'from another map' : null;
+  };
+}
+
 export function watchPlaces({ db }: Storage, profileId: string, map: Live<ShownMap>): PlacesWatch {
   const strays = createLive<StrayPlaces>([]);
   const enqueue = createSerialQueue();

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 
 import { countOf } from '@/lib/base/text';
 import type { TeachSession } from '@/lib/capture/teach';
+import { placedWaypoints } from '@/lib/mission/editing/stepList';
 import { useCameraChoices } from '@/store/camera';
 import { useMission } from '@/store/missions';
 import { showToast } from '@/store/toasts';
 
 import { useEndTeachSession } from './startTeaching';
-import { useTaughtWaypoints } from './useTaughtWaypoints';
 import { MarkSubjectButton } from '../../photos/markSubject';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -19,8 +19,9 @@ function OpenTeachSession({
 }: {
   teachSession: TeachSession;
 }): ReactNode {
-  const count = useTaughtWaypoints(mission.id).length;
-  const lastStep = useMission(mission.id).data?.steps.at(-1);
+  const steps = useMission(mission.id).data?.steps ?? [];
+  const count = placedWaypoints(steps).length;
+  const lastStep = steps.at(-1);
   const endTeachSession = useEndTeachSession();
 
   function finish(): void {

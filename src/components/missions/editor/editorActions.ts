@@ -2,7 +2,6 @@ import { errorWords, countOf } from '@/lib/base/text';
 import type { Editor } from '@/lib/mission/editing/editor';
 import { hasChanges } from '@/lib/mission/editing/missionDraft';
 import { type StepDraft, waypointAt } from '@/lib/mission/editing/stepDraft';
-import { placedWaypoints } from '@/lib/mission/editing/stepList';
 import { readWaypointFile } from '@/lib/mission/editing/waypointFile';
 import { checkRoute } from '@/lib/session/checkRoute';
 import type { Session } from '@/store/session';
@@ -59,13 +58,9 @@ export async function askToSave(editor: Editor): Promise<boolean> {
 }
 
 export async function checkEditedRoute(session: Session, editor: Editor): Promise<void> {
-  const { steps, loop } = editor.state.getState().draft;
-  const placed = placedWaypoints(steps, session.profile.mapFrame);
-  const route = { poses: placed.map(({ pose }) => pose), loop };
-  const names = placed.map(({ label, number }) => label.trim() || `waypoint ${number}`);
   try {
     const { isSound, words } = await withProgress('Checking the route', (onProgress) =>
-      checkRoute(session, route, names, onProgress),
+      checkRoute(session, editor.state.getState().draft, onProgress),
     );
     showToast({ text: words, tone: isSound ? 'success' : 'warning' });
   } catch (error) {

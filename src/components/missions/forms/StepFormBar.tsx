@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
-import { waypointNumbers } from '@/lib/mission/editing/stepList';
+import { openWaypointNumber } from '@/lib/mission/editing/editor';
 import type { StepType } from '@/lib/model/mission';
 import { STEP_TYPE_NAMES } from '@/lib/model/stepTitle';
 import { useIsConnected, useSession } from '@/store/session';
@@ -40,10 +40,7 @@ function TestButton(): ReactNode {
 export function StepFormBar({ type }: { type: StepType }): ReactNode {
   const styles = useStyles();
   const editor = useEditor();
-  const number = useEditorState(
-    ({ draft: { steps }, openId }) =>
-      waypointNumbers(steps)[steps.findIndex(({ id }) => id === openId)],
-  );
+  const number = useEditorState(openWaypointNumber);
   return (
     <Row style={styles.bar}>
       <Icon glyph={STEP_GLYPHS[type]} tone="primary" />

@@ -8,6 +8,7 @@ import { formatPose } from '@/lib/base/text';
 import { placeWaypoint, type WaypointDraft } from '@/lib/mission/editing/stepDraft';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { useBookmarks } from '@/store/bookmarks';
+import { useOffMap } from '@/store/places';
 import { useSession } from '@/store/session';
 import { space } from '@/theme';
 
@@ -36,7 +37,13 @@ export function WaypointPlace({ waypoint, error, onPickOnMap }: Props): ReactNod
   const editor = useEditor();
   const { profile } = useSession();
   const bookmarks = useBookmarks().data ?? [];
+  const offMap = useOffMap();
   const { pose, bookmarkId } = waypoint;
+  const elsewhere = pose && offMap(pose);
+  const advice =
+    pose?.frame === profile.mapFrame
+      ? 'Place it again, or move old places under Bookmarks.'
+      : 'Place it again.';
   const place = (at: Bookmark | Pose2D): void =>
     editor.replace(placeWaypoint(waypoint, at, bookmarks));
   const typePose = async (): Promise<void> => {
@@ -50,8 +57,6 @@ export function WaypointPlace({ waypoint, error, onPickOnMap }: Props): ReactNod
     isSelected: bookmark.id === bookmarkId,
     onPress: () => place(bookmark),
   }));
-  const isInOtherFrame = pose !== null && pose.frame !== profile.mapFrame;
-  const frameFault = `It lies in the frame “${pose?.frame}”, not “${profile.mapFrame}”. Place it again.`;
 
   return (
     <Field
@@ -60,7 +65,7 @@ export function WaypointPlace({ waypoint, error, onPickOnMap }: Props): ReactNod
         waypoint,
         bookmarks.find(({ id }) => id === bookmarkId),
       )}
-      error={error ?? (isInOtherFrame ? frameFault : undefined)}
+      error={error ?? (elsewhere ? `It is ${elsewhere}. ${advice}` : undefined)}
     >
       <Row style={styles.wrapping}>
         <PlaceButtons onPickOnMap={onPickOnMap} onPose={place} style={styles.source} />

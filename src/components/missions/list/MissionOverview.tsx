@@ -3,14 +3,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { placedWaypoints } from '@/lib/mission/editing/stepList';
 import { startWords } from '@/lib/model/schedule';
-import { isStray } from '@/lib/session/watchPlaces';
 import { useMission } from '@/store/missions';
-import { useStrayPlaces } from '@/store/places';
 import { useRunList } from '@/store/runRecords';
 import { useScheduleOf } from '@/store/schedules';
-import { useSession } from '@/store/session';
 import { useNow } from '@/store/useNow';
 import { space } from '@/theme';
 
@@ -22,6 +18,7 @@ import { RunRow } from '../../run/RunRow';
 import { Button } from '../../ui/Button';
 import { Card, Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
+import { useWaypointPins } from '../useWaypointPins';
 
 const RUNS_SHOWN = 3;
 /** Keeps the outer pins' labels whole, and enough of the map to know the place by. */
@@ -29,15 +26,11 @@ const MARGIN_M = 2;
 
 /** A mission's next start, route and last results, beside the list on a large screen. */
 export function MissionOverview({ missionId }: { missionId: string }): ReactNode {
-  const { mapFrame } = useSession().profile;
   const mission = useMission(missionId).data;
   const runs = useRunList(missionId).query.data ?? [];
   const nextAt = useScheduleOf(missionId)?.nextAt ?? null;
   const now = useNow(10_000);
-  const strays = useStrayPlaces();
-  const pins = placedWaypoints(mission?.steps ?? [], mapFrame)
-    .filter(({ pose }) => !isStray(strays, pose))
-    .map(({ id, pose, label, number }) => ({ id, at: pose, label, number }));
+  const pins = useWaypointPins(mission?.steps);
   const route = pins.map(({ at }) => at);
   const surroundings = route.flatMap(({ x, y }) =>
     [-MARGIN_M, MARGIN_M].map((by) => ({ x: x + by, y: y + by })),

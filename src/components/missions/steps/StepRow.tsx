@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { type RowDrag, rowTop } from '@/lib/mission/editing/rowDrag';
 import { checkStep, type StepDraft } from '@/lib/mission/editing/stepDraft';
 import { draftTitle, stepDetail } from '@/lib/mission/editing/stepWords';
+import { useOffMap } from '@/store/places';
 import { useSession } from '@/store/session';
 import { radius, size, space, themedStyles } from '@/theme';
 
@@ -32,12 +33,14 @@ interface Props {
 
 function StepDetail({ step, isOpen }: { step: StepDraft; isOpen: boolean }): ReactNode {
   const check = checkStep(step);
-  const detail = check.step ? stepDetail(check.step) : 'Not finished';
+  const offMap = useOffMap();
+  const elsewhere = check.step?.type === 'waypoint' ? offMap(check.step.pose) : null;
+  const detail = check.step ? (elsewhere ?? stepDetail(check.step)) : 'Not finished';
   if (detail === '') return null;
   return (
     <Text
       variant="secondary"
-      tone={check.faults && !isOpen ? 'danger' : 'second'}
+      tone={check.faults && !isOpen ? 'danger' : elsewhere ? 'warning' : 'second'}
       numberOfLines={1}
     >
       {detail}

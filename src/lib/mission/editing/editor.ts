@@ -10,7 +10,7 @@ import {
 } from './missionDraft';
 import { saveEdits } from './missionStore';
 import { checkStep, type StepDraft } from './stepDraft';
-import { insertAfter, moveSpan, type Span, without } from './stepList';
+import { insertAfter, moveSpan, type Span, waypointNumbers, without } from './stepList';
 import { faultsOn, type TypeLookup } from './targets';
 import { createLive, type Live } from '../../base/live';
 import { findMission, type MissionKey } from '../../db/missions';
@@ -81,6 +81,11 @@ export function openStep({
   openId,
 }: Pick<EditorState, 'draft' | 'openId'>): StepDraft | null {
   return draft.steps.find(({ id }) => id === openId) ?? null;
+}
+
+/** The number of the waypoint that the open step is or belongs to. */
+export function openWaypointNumber({ draft: { steps }, openId }: EditorState): number | undefined {
+  return waypointNumbers(steps)[steps.findIndex(({ id }) => id === openId)];
 }
 
 /** It begins with the draft that was kept, if any. `robot` is asked for anew, since it reconnects. */

@@ -71,16 +71,13 @@ export function waypointNumbers(steps: Steps): number[] {
   return steps.map(({ type }) => (type === 'waypoint' ? ++count : count));
 }
 
-/** The waypoints that have a place in this frame, each with its number. */
+/** The waypoints that have a place, each with its number. */
 export function placedWaypoints(
   steps: Steps,
-  frame: string,
 ): (WaypointDraft & { pose: Pose2D; number: number })[] {
   return steps
     .filter((step) => step.type === 'waypoint')
-    .flatMap(({ pose, ...step }, index) =>
-      pose?.frame === frame ? [{ ...step, pose, number: index + 1 }] : [],
-    );
+    .flatMap(({ pose, ...step }, index) => (pose ? [{ ...step, pose, number: index + 1 }] : []));
 }
 
 /** With fewer waypoints, a phone has room for a row for every step. */
