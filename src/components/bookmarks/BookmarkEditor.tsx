@@ -1,25 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import type { MapView } from '@/lib/map/view/mapView';
 import type { Bookmark } from '@/lib/model/bookmark';
-import { checkSaveBookmark } from '@/lib/session/bookmarks';
-import { useSession } from '@/store/session';
-import { space } from '@/theme';
-
-import { BookmarkMap } from './BookmarkMap';
-import { IconPicker } from './IconPicker';
-import { PlaceButtons } from './PlaceButtons';
 import {
   bookmarkFormSchema,
   figuresOf,
   figuresSchema,
   valuesOf,
   withFigures,
-} from './bookmarkForm';
+} from '@/lib/model/bookmarkForm';
+import { checkSaveBookmark } from '@/lib/session/bookmarks';
+import { useSession } from '@/store/session';
+import { space } from '@/theme';
+
+import { BookmarkMap } from './BookmarkMap';
+import { IconField } from './IconField';
+import { PlaceButtons } from './PlaceButtons';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -50,7 +50,6 @@ export function BookmarkEditor({ bookmark, isNew, view, onClose }: Props): React
     defaultValues: valuesOf(bookmark),
   });
   const { isDirty, isSubmitting } = useFormState({ control });
-  const { field: icon } = useController({ control, name: 'icon' });
   const typed = useWatch({ control });
   const hasChanges = isDirty || placed !== bookmark.pose;
   useUnsavedGuard(hasChanges);
@@ -105,7 +104,7 @@ export function BookmarkEditor({ bookmark, isNew, view, onClose }: Props): React
               <TextField control={control} name="y" label="y (m)" kind="signed" />
               <TextField control={control} name="heading" label="Heading (°)" kind="signed" />
             </FieldRow>
-            <IconPicker value={icon.value} onChange={icon.onChange} />
+            <IconField control={control} name="icon" label="Icon" />
           </FormScroll>
           {!isCramped && (
             <Row style={styles.sources}>
@@ -119,7 +118,12 @@ export function BookmarkEditor({ bookmark, isNew, view, onClose }: Props): React
         </Card>
         <BookmarkMap
           view={view}
-          edited={{ ...bookmark, label: typed.label ?? '', icon: icon.value, pose: shownPose }}
+          edited={{
+            ...bookmark,
+            label: typed.label ?? '',
+            icon: typed.icon ?? bookmark.icon,
+            pose: shownPose,
+          }}
           picking={isPicking ? { onPose: place, onEnd: () => setIsPicking(false) } : null}
         />
       </Columns>

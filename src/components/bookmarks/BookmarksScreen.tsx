@@ -18,7 +18,7 @@ import { BookmarkEditor } from './BookmarkEditor';
 import { BookmarkMap } from './BookmarkMap';
 import { BookmarkRow } from './BookmarkRow';
 import { askPose } from './askPose';
-import { takeRobotPose } from './robotPose';
+import { takeRobotPose } from './takeRobotPose';
 import { Screen } from '../shell/Screen';
 import { SECTIONS } from '../shell/navigation';
 import { Button } from '../ui/Button';

@@ -3,17 +3,17 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { distanceM, type Point, type Pose2D, type Shift, shifted } from '@/lib/base/geometry/pose';
+import { nearestTo, type Point, type Pose2D, type Shift, shifted } from '@/lib/base/geometry/pose';
 import { countOf } from '@/lib/base/text';
 import type { Grid } from '@/lib/map/grid';
-import { type LandmarkMatch, matchLandmarks } from '@/lib/map/landmarks';
+import { type LandmarkMatch, matchLandmarks, withLandmark } from '@/lib/map/landmarks';
 import type { Strays } from '@/lib/map/placesOnMaps';
 import type { Place } from '@/lib/model/placeMaps';
 import { checkBringPlaces, type CheckUndo } from '@/lib/session/movePlaces';
 import { useShownMap } from '@/store/map';
 import { useOldGrid, useStrayPlaces } from '@/store/places';
 import { useSession } from '@/store/session';
-import { attempt } from '@/store/toasts';
+import { useBusy } from '@/store/useBusy';
 import { space } from '@/theme';
 
 import { MapCanvas } from '../map/MapCanvas';
@@ -29,10 +29,6 @@ import { ask, carryOut } from '../ui/overlays/confirm';
 
 const TITLE = 'Move places';
 
-function nearestOf<Spot extends Point>(spots: readonly Spot[], at: Point): Spot | undefined {
-  return [...spots].sort((one, other) => distanceM(one, at) - distanceM(other, at))[0];
-}
-
 interface SideProps {
   title: string;
   grid: Grid | null;
@@ -44,13 +40,9 @@ interface SideProps {
 }
 
 function Side({ title, grid, places, snapsTo = [], landmarks, onLandmarks }: SideProps): ReactNode {
-  /** Once there are two, a tap corrects the nearer. */
   const mark = (tapped: Point, reachM: number): void => {
-    const near = nearestOf(snapsTo, tapped);
-    const { x, y } = near && distanceM(near, tapped) <= reachM / 2 ? near : tapped;
-    if (landmarks.length < 2) return onLandmarks([...landmarks, { x, y }]);
-    const corrected = nearestOf(landmarks, tapped);
-    onLandmarks(landmarks.map((landmark) => (landmark === corrected ? { x, y } : landmark)));
+    const pin = nearestTo(tapped, snapsTo, (pose) => pose, reachM / 2);
+    onLandmarks(withLandmark(landmarks, pin ?? tapped));
   };
   const pins = [
     ...places.map(({ label, pose }, index): Pin => ({
@@ -97,22 +89,19 @@ function Matcher({ strays, onBrought }: MatcherProps): ReactNode {
   const oldGrid = useOldGrid(strays.madeOn);
   const [before, setBefore] = useState<Point[]>([]);
   const [now, setNow] = useState<Point[]>([]);
-  const [isSaving, setIsSaving] = useState(false);
+  const [busyWith, perform] = useBusy();
   const { places } = strays;
   const match =
     before[0] && before[1] && now[0] && now[1]
       ? matchLandmarks([before[0], before[1]], [now[0], now[1]])
       : null;
   const shift = match?.kind === 'matched' ? match.shift : null;
-  const bring = async (by: Shift | null): Promise<void> => {
-    setIsSaving(true);
-    await attempt('move the places', async () => {
+  const bring = (by: Shift | null): Promise<boolean> =>
+    perform('move the places', async () => {
       const proceed = await ask(checkBringPlaces(session, strays, by));
       const words = `${countOf(places.length, 'place')} ${by ? 'moved' : 'confirmed'}`;
       if (proceed) onBrought(words, await proceed());
     });
-    setIsSaving(false);
-  };
   const startOver = (): void => {
     setBefore([]);
     setNow([]);
@@ -129,7 +118,7 @@ function Matcher({ strays, onBrought }: MatcherProps): ReactNode {
             <Button
               label="They fit"
               testID="places-confirm"
-              disabled={isSaving}
+              disabled={busyWith !== null}
               onPress={() => bring(null)}
             />
           )}
@@ -137,7 +126,7 @@ function Matcher({ strays, onBrought }: MatcherProps): ReactNode {
             label="Move"
             variant="primary"
             testID="places-move"
-            disabled={!shift || isSaving}
+            disabled={!shift || busyWith !== null}
             onPress={() => bring(shift)}
           />
         </>

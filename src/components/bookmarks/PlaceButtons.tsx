@@ -7,7 +7,7 @@ import type { Pose2D } from '@/lib/base/geometry/pose';
 import { useHasMap } from '@/store/map';
 import { useSession } from '@/store/session';
 
-import { takeRobotPose } from './robotPose';
+import { takeRobotPose } from './takeRobotPose';
 import { Button } from '../ui/Button';
 
 interface Props {

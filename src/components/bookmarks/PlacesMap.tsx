@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { distanceM, type Point, type Pose2D } from '@/lib/base/geometry/pose';
+import { nearestTo, type Point, type Pose2D } from '@/lib/base/geometry/pose';
 import type { MapView } from '@/lib/map/view/mapView';
 import { size, space, themedStyles } from '@/theme';
 
@@ -33,11 +33,9 @@ interface Props {
 /** The robot's map with pins that can be tapped, and on which a pose can be picked. */
 export function PlacesMap({ pins, picking, onPin, fitPoints, view, children }: Props): ReactNode {
   const styles = useStyles();
-  const choosePin = (at: Point, reachM: number): void => {
-    const [nearest] = pins
-      .map((pin) => ({ id: pin.id, awayM: distanceM(pin.at, at) }))
-      .sort((one, other) => one.awayM - other.awayM);
-    if (nearest && nearest.awayM <= reachM) onPin?.(nearest.id);
+  const choosePin = (tapped: Point, reachM: number): void => {
+    const pin = nearestTo(tapped, pins, ({ at }) => at, reachM);
+    if (pin) onPin?.(pin.id);
   };
   return (
     <View style={styles.fill}>

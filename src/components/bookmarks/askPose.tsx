@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
+import { figuresOf, figuresSchema, withFigures } from '@/lib/model/bookmarkForm';
 import { showOverlay } from '@/store/overlays';
 
-import { figuresOf, figuresSchema, withFigures } from './bookmarkForm';
 import { Button } from '../ui/Button';
 import { FieldRow } from '../ui/form/FormLayout';
 import { TextField } from '../ui/form/TextField';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import { errorWords, formatPose } from '@/lib/base/text';
 import { type Bookmark, bookmarkContentSchema } from '@/lib/model/bookmark';
@@ -9,8 +9,8 @@ import { showOverlay } from '@/store/overlays';
 import { type Session, useSession } from '@/store/session';
 import { showToast } from '@/store/toasts';
 
-import { IconPicker } from './IconPicker';
-import { takeRobotPose } from './robotPose';
+import { IconField } from './IconField';
+import { takeRobotPose } from './takeRobotPose';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/form/TextField';
 import { Dialog } from '../ui/overlays/Dialog';
@@ -24,7 +24,6 @@ function BookmarkDialog({ bookmark, close }: { bookmark: Bookmark; close(): void
     defaultValues: { label: bookmark.label, icon: bookmark.icon },
   });
   const { isSubmitting } = useFormState({ control });
-  const { field: icon } = useController({ control, name: 'icon' });
   const save = handleSubmit((content) =>
     keepBookmark(session, { ...bookmark, ...content }).then(
       ({ label }) => {
@@ -52,7 +51,7 @@ function BookmarkDialog({ bookmark, close }: { bookmark: Bookmark; close(): void
       }
     >
       <TextField control={control} name="label" label="Label" autoFocus onSubmitEditing={save} />
-      <IconPicker value={icon.value} onChange={icon.onChange} />
+      <IconField control={control} name="icon" label="Icon" />
     </Dialog>
   );
 }

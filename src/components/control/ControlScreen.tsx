@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { distanceM, type Point } from '@/lib/base/geometry/pose';
+import { nearestTo, type Point } from '@/lib/base/geometry/pose';
 import { useBookmarksOnMap } from '@/store/bookmarks';
 import { useIsMapLive } from '@/store/map';
 import { useIsConnected, useSession } from '@/store/session';
@@ -32,9 +32,7 @@ export function ControlScreen(): ReactNode {
   const draft = typeof goalTool === 'object' ? goalTool : null;
 
   const offerBookmark = (at: Point, reachM: number): void => {
-    const [nearest] = bookmarks
-      .filter(({ pose }) => distanceM(pose, at) <= reachM)
-      .sort((a, b) => distanceM(a.pose, at) - distanceM(b.pose, at));
+    const nearest = nearestTo(at, bookmarks, ({ pose }) => pose, reachM);
     if (nearest) setGoalTool(nearest);
   };
 

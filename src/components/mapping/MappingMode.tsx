@@ -5,12 +5,6 @@ import { useRobotValue, useSession } from '@/store/session';
 import { showToast } from '@/store/toasts';
 
 import { Notice } from '../ui/Notice';
-import { Segments } from '../ui/Segments';
-
-const SEGMENTS = [
-  { value: 'mapping', label: 'Mapping' },
-  { value: 'localization', label: 'Localization' },
-] as const;
 
 const HOW_TO_ENTER: Record<MappingMode, string> = {
   mapping: 'The robot is localizing. To map, relaunch Nav2 with slam:=True',
@@ -51,13 +45,6 @@ export function useMappingMode(): ModeChoice {
       if (mode !== robotMode) void askRobot(mode);
     },
   };
-}
-
-export function ModeSwitch(props: {
-  mode: MappingMode;
-  onChoose(mode: MappingMode): void;
-}): ReactNode {
-  return <Segments segments={SEGMENTS} selected={props.mode} onSelect={props.onChoose} />;
 }
 
 export function ModeNotice({ mode }: { mode: MappingMode }): ReactNode {

@@ -7,7 +7,7 @@ import type { Pose2D } from '@/lib/base/geometry/pose';
 import { useIsMapLive } from '@/store/map';
 
 import { InitialPoseChip } from './InitialPoseChip';
-import { ModeNotice, ModeSwitch, useMappingMode } from './MappingMode';
+import { ModeNotice, useMappingMode } from './MappingMode';
 import { SaveMapButton } from './SaveMapButton';
 import { SavedMapsPanel } from './SavedMapsPanel';
 import { DriveScreen } from '../control/DriveScreen';
@@ -15,7 +15,13 @@ import { MapNotices, NoMapNotice } from '../map/MapNotices';
 import { RobotMap } from '../map/RobotMap';
 import { PoseLayer } from '../map/layers/PoseLayers';
 import { LaserLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
+import { Segments } from '../ui/Segments';
 import { ToolButton } from '../ui/ToolButton';
+
+const MODES = [
+  { value: 'mapping', label: 'Mapping' },
+  { value: 'localization', label: 'Localization' },
+] as const;
 
 export function MappingScreen(): ReactNode {
   const { mode, isSwitching, choose, show } = useMappingMode();
@@ -40,7 +46,7 @@ export function MappingScreen(): ReactNode {
 
   return (
     <DriveScreen
-      actions={<ModeSwitch mode={mode} onChoose={choose} />}
+      actions={<Segments segments={MODES} selected={mode} onSelect={choose} />}
       canvas={
         <RobotMap isFullScreen onPose={placing ? (pose) => setPlacing({ pose }) : undefined}>
           <PlanLayer />

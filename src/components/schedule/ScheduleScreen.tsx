@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { NEW_SCHEDULE, scheduleSchema, startOnceArmed, startWords } from '@/lib/model/schedule';
+import { COUNTDOWN_MS } from '@/lib/session/countdown';
 import { checkArm } from '@/lib/session/scheduler';
 import { useMission } from '@/store/missions';
 import { useScheduleOf } from '@/store/schedules';
@@ -38,8 +39,8 @@ function FirstStart({ typed }: { typed: unknown }): ReactNode {
       {schedule && (
         <Text variant="strong">{`First start: ${startWords(startOnceArmed(schedule, now), now)}. `}</Text>
       )}
-      The robot sets off by itself, after a 10 s countdown. The app must stay open. Stop switches
-      the schedule off.
+      The robot sets off by itself, after a {COUNTDOWN_MS / 1000} s countdown. The app must stay
+      open. Stop switches the schedule off.
     </Text>
   );
 }
@@ -95,13 +96,7 @@ export function ScheduleScreen({ missionId }: { missionId: string }): ReactNode 
               <TextField {...time} name="endTime" label="Until" placeholder="No end" />
             )}
           </FieldRow>
-          <Controller
-            control={control}
-            name="weekdays"
-            render={({ field: { value, onChange }, fieldState }) => (
-              <WeekdaysField value={value} onChange={onChange} error={fieldState.error?.message} />
-            )}
-          />
+          <WeekdaysField control={control} name="weekdays" label="On these days" />
           <FirstStart typed={typed} />
         </FormScroll>
       </Card>

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
 
 import { radius, size, space, themedStyles } from '@/theme';
 
@@ -8,37 +9,38 @@ import { Row } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Field } from '../ui/form/FormLayout';
+import type { FieldBinding } from '../ui/form/TextField';
 
 const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
-interface Props {
-  value: readonly number[];
-  error?: string;
-  onChange(weekdays: number[]): void;
-}
-
-export function WeekdaysField({ value, error, onChange }: Props): ReactNode {
+export function WeekdaysField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: FieldBinding<Values, Output>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const value: number[] = field.value;
   const styles = useStyles();
   return (
-    <Field name="weekdays" label="On these days" error={error}>
+    <Field name={name} label={label} error={fieldState.error?.message}>
       <Row style={styles.days}>
-        {DAYS.map((name, index) => {
+        {DAYS.map((dayName, index) => {
           const day = (index + 1) % DAYS.length;
           const isOn = value.includes(day);
           return (
             <Touchable
-              key={name}
+              key={dayName}
               role="switch"
               aria-checked={isOn}
               testID={`field-weekdays-${day}`}
               onPress={() =>
-                onChange(isOn ? value.filter((other) => other !== day) : [...value, day])
+                field.onChange(isOn ? value.filter((other) => other !== day) : [...value, day])
               }
               style={[styles.day, isOn && styles.on]}
             >
               {isOn && <Icon glyph={Check} tone="primary" size={size.iconSmall} />}
               <Text variant={isOn ? 'strong' : 'body'} tone={isOn ? 'plain' : 'second'}>
-                {name}
+                {dayName}
               </Text>
             </Touchable>
           );

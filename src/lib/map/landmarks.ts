@@ -1,4 +1,4 @@
-import { distanceM, type Point, type Shift } from '../base/geometry/pose';
+import { distanceM, nearestTo, type Point, type Shift } from '../base/geometry/pose';
 import { formatDistance } from '../base/text';
 
 const LEAST_APART_M = 1;
@@ -9,6 +9,13 @@ export type Landmarks = readonly [Point, Point];
 
 export type LandmarkMatch =
   { kind: 'matched'; shift: Shift } | { kind: 'refused'; message: string };
+
+/** Once there are two, another corrects the nearer. */
+export function withLandmark(landmarks: readonly Point[], { x, y }: Point): Point[] {
+  if (landmarks.length < 2) return [...landmarks, { x, y }];
+  const corrected = nearestTo({ x, y }, landmarks, (landmark) => landmark);
+  return landmarks.map((landmark) => (landmark === corrected ? { x, y } : landmark));
+}
 
 function poseOf([first, second]: Landmarks): Shift['from'] {
   return {

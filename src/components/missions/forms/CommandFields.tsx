@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { openStep } from '@/lib/mission/editing/editor';
+import type { StepDraft } from '@/lib/mission/editing/stepDraft';
 import {
   type CommandType,
   retarget,
@@ -11,9 +12,8 @@ import {
 } from '@/lib/mission/editing/targets';
 import { useRobotValue, useSession } from '@/store/session';
 
-import { FieldGroup, type StepFieldsProps } from './FieldGroup';
+import { StepField } from './StepField';
 import { FailureFields, LabelField } from './commonFields';
-import { TextField } from '../../ui/form/TextField';
 import { useEditor } from '../editor/editorContext';
 
 const WORDS = {
@@ -23,14 +23,11 @@ const WORDS = {
 };
 
 /** A service call, a publish or an action goal. */
-export function CommandFields({
-  control,
-  type,
-}: StepFieldsProps & { type: CommandType }): ReactNode {
+export function CommandFields({ type }: { type: CommandType }): ReactNode {
   const { profile, robot } = useSession();
   const editor = useEditor();
   const catalog = useRobotValue(({ discovery }) => discovery.catalog);
-  const target = useWatch({ control, name: 'target' });
+  const target = useWatch<StepDraft, 'target'>({ name: 'target' });
   const words = WORDS[type];
 
   const fillIn = (fill: typeof retarget): void => {
@@ -40,39 +37,25 @@ export function CommandFields({
 
   return (
     <>
-      <FieldGroup control={control} names={['target']}>
-        <TextField
-          control={control}
-          name="target"
-          label={words.target}
-          kind="code"
-          placeholder={words.example}
-          suggestions={targetsFor(type, catalog, profile.namespace, target)}
-          onSuggestion={() => fillIn(retarget)}
-        />
-      </FieldGroup>
-      <FieldGroup control={control} names={['msgType']}>
-        <TextField
-          control={control}
-          name="msgType"
-          label="Type"
-          kind="code"
-          placeholder={USUAL_TYPES[type][0]}
-          suggestions={USUAL_TYPES[type]}
-          onSuggestion={() => fillIn(withPayload)}
-        />
-      </FieldGroup>
-      <FieldGroup control={control} names={['payload']}>
-        <TextField
-          control={control}
-          name="payload"
-          label={`${words.payload} (JSON)`}
-          kind="json"
-          placeholder="{}"
-        />
-      </FieldGroup>
-      <LabelField control={control} />
-      <FailureFields control={control} />
+      <StepField
+        name="target"
+        label={words.target}
+        kind="code"
+        placeholder={words.example}
+        suggestions={targetsFor(type, catalog, profile.namespace, target)}
+        onSuggestion={() => fillIn(retarget)}
+      />
+      <StepField
+        name="msgType"
+        label="Type"
+        kind="code"
+        placeholder={USUAL_TYPES[type][0]}
+        suggestions={USUAL_TYPES[type]}
+        onSuggestion={() => fillIn(withPayload)}
+      />
+      <StepField name="payload" label={`${words.payload} (JSON)`} kind="json" placeholder="{}" />
+      <LabelField />
+      <FailureFields />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { type Resolver, useForm } from 'react-hook-form';
+import { FormProvider, type Resolver, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { openStep } from '@/lib/mission/editing/editor';
@@ -11,7 +11,6 @@ import { size } from '@/theme';
 
 import { CaptureFields } from './CaptureFields';
 import { CommandFields } from './CommandFields';
-import type { StepFieldsProps } from './FieldGroup';
 import { StepFormBar } from './StepFormBar';
 import { WaitFields } from './WaitFields';
 import { WaypointFields } from './WaypointFields';
@@ -32,20 +31,16 @@ const resolver: Resolver<StepDraft, TypeLookup> = async (values, robot) => {
 /** A phone's keyboard leaves less than this, and all of that is needed for the field in use. */
 const LEAST_HEIGHT_WITH_BAR = 4 * size.target;
 
-function Fields({
-  type,
-  control,
-  onPickOnMap,
-}: Props & StepFieldsProps & { type: StepType }): ReactNode {
+function Fields({ type, onPickOnMap }: Props & { type: StepType }): ReactNode {
   switch (type) {
     case 'waypoint':
-      return <WaypointFields control={control} onPickOnMap={onPickOnMap} />;
+      return <WaypointFields onPickOnMap={onPickOnMap} />;
     case 'wait':
-      return <WaitFields control={control} />;
+      return <WaitFields />;
     case 'capture':
-      return <CaptureFields control={control} />;
+      return <CaptureFields />;
     default:
-      return <CommandFields control={control} type={type} />;
+      return <CommandFields type={type} />;
   }
 }
 
@@ -54,12 +49,13 @@ export function StepForm({ onPickOnMap }: Props): ReactNode {
   const editor = useEditor();
   const [step] = useState(() => openStep(editor.state.getState())!);
   const context = useSession().robot.discovery;
-  const { control, subscribe, handleSubmit } = useForm<StepDraft, TypeLookup>({
+  const form = useForm<StepDraft, TypeLookup>({
     resolver,
     context,
     defaultValues: step,
     shouldFocusError: false,
   });
+  const { subscribe, handleSubmit } = form;
   const [isCramped, setIsCramped] = useState(false);
   useEffect(
     () =>
@@ -85,7 +81,9 @@ export function StepForm({ onPickOnMap }: Props): ReactNode {
     >
       {!isCramped && <StepFormBar type={step.type} />}
       <FormScroll>
-        <Fields type={step.type} control={control} onPickOnMap={onPickOnMap} />
+        <FormProvider {...form}>
+          <Fields type={step.type} onPickOnMap={onPickOnMap} />
+        </FormProvider>
       </FormScroll>
     </View>
   );

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
+import type { StepDraft } from '@/lib/mission/editing/stepDraft';
 import { targetsFor } from '@/lib/mission/editing/targets';
 import { useRobotValue, useSession } from '@/store/session';
 
-import { FieldGroup, type StepFieldsProps } from './FieldGroup';
+import { StepField } from './StepField';
 import { FailureFields, LabelField } from './commonFields';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { FieldRow } from '../../ui/form/FormLayout';
-import { TextField } from '../../ui/form/TextField';
 
 const CHOICES = [
   { value: 'time', label: 'A time' },
@@ -16,40 +16,30 @@ const CHOICES = [
   { value: 'topic', label: 'A topic' },
 ];
 
-function TopicFields({ control }: StepFieldsProps): ReactNode {
+function TopicFields(): ReactNode {
   const { namespace } = useSession().profile;
   const catalog = useRobotValue(({ discovery }) => discovery.catalog);
-  const topic = useWatch({ control, name: 'topic' }) ?? '';
+  const topic = useWatch<StepDraft, 'topic'>({ name: 'topic' }) ?? '';
   return (
     <>
-      <FieldGroup control={control} names={['topic']}>
-        <TextField
-          control={control}
-          name="topic"
-          label="Topic"
-          kind="code"
-          placeholder="/door/is_open"
-          suggestions={targetsFor('publish', catalog, namespace, topic)}
-        />
-      </FieldGroup>
-      <FieldGroup control={control} names={['field', 'value']}>
-        <FieldRow>
-          <TextField control={control} name="field" label="Field" kind="code" placeholder="data" />
-          <TextField
-            control={control}
-            name="value"
-            label="Has the value"
-            kind="code"
-            placeholder="true"
-          />
-        </FieldRow>
-      </FieldGroup>
+      <StepField
+        name="topic"
+        label="Topic"
+        kind="code"
+        placeholder="/door/is_open"
+        suggestions={targetsFor('publish', catalog, namespace, topic)}
+      />
+      <FieldRow>
+        <StepField name="field" label="Field" kind="code" placeholder="data" />
+        <StepField name="value" label="Has the value" kind="code" placeholder="true" />
+      </FieldRow>
     </>
   );
 }
 
 /** A wait for a time cannot fail, so it has no failure rules. A field with an error is never hidden. */
-export function WaitFields({ control }: StepFieldsProps): ReactNode {
+export function WaitFields(): ReactNode {
+  const { control } = useFormContext<StepDraft>();
   const until = useWatch({ control, name: 'until' });
   const { errors } = useFormState({ control });
   const hasError = (...names: string[]): boolean => names.some((name) => name in errors);
@@ -57,35 +47,25 @@ export function WaitFields({ control }: StepFieldsProps): ReactNode {
     <>
       <ChoiceField control={control} name="until" label="Wait for" choices={CHOICES} />
       {(until === 'time' || hasError('durationSec')) && (
-        <FieldGroup control={control} names={['durationSec']}>
-          <TextField
-            control={control}
-            name="durationSec"
-            label="Duration (s)"
-            hint="From 0.1 to 3600 seconds."
-            kind="decimal"
-            selectTextOnFocus
-          />
-        </FieldGroup>
+        <StepField
+          name="durationSec"
+          label="Duration (s)"
+          hint="From 0.1 to 3600 seconds."
+          kind="decimal"
+          selectTextOnFocus
+        />
       )}
       {(until === 'person' || hasError('prompt')) && (
-        <FieldGroup control={control} names={['prompt']}>
-          <TextField
-            control={control}
-            name="prompt"
-            label="Message"
-            placeholder="Load the tray"
-            hint="The run goes on when someone taps it."
-          />
-        </FieldGroup>
+        <StepField
+          name="prompt"
+          label="Message"
+          placeholder="Load the tray"
+          hint="The run goes on when someone taps it."
+        />
       )}
-      {(until === 'topic' || hasError('topic', 'field', 'value')) && (
-        <TopicFields control={control} />
-      )}
-      <LabelField control={control} />
-      {(until !== 'time' || hasError('timeoutSec', 'retries')) && (
-        <FailureFields control={control} />
-      )}
+      {(until === 'topic' || hasError('topic', 'field', 'value')) && <TopicFields />}
+      <LabelField />
+      {(until !== 'time' || hasError('timeoutSec', 'retries')) && <FailureFields />}
     </>
   );
 }

@@ -1,12 +1,13 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
-import { get, useFormState } from 'react-hook-form';
+import { get, useFormContext, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { openStep } from '@/lib/mission/editing/editor';
+import type { StepDraft } from '@/lib/mission/editing/stepDraft';
 import { size } from '@/theme';
 
-import { FieldGroup, type StepFieldsProps } from './FieldGroup';
+import { ShownOnFault } from './StepField';
 import { WaypointPlace } from './WaypointPlace';
 import { FailureFields, LabelField } from './commonFields';
 import { ReferencePhoto } from '../../photos/ReferencePhoto';
@@ -16,26 +17,23 @@ import { ToggleField } from '../../ui/form/Toggle';
 import { teach } from '../editor/editorActions';
 import { useEditor, useEditorState } from '../editor/editorContext';
 
-interface Props extends StepFieldsProps {
-  onPickOnMap(): void;
-}
-
-export function WaypointFields({ control, onPickOnMap }: Props): ReactNode {
+export function WaypointFields({ onPickOnMap }: { onPickOnMap(): void }): ReactNode {
+  const { control } = useFormContext<StepDraft>();
   const editor = useEditor();
   const waypoint = useEditorState(openStep);
   const { errors } = useFormState({ control });
   if (waypoint?.type !== 'waypoint') return null;
   return (
     <>
-      <FieldGroup control={control} names={['pose']}>
+      <ShownOnFault name="pose">
         <WaypointPlace
           waypoint={waypoint}
           error={get(errors, 'pose.message')}
           onPickOnMap={onPickOnMap}
         />
-      </FieldGroup>
-      <LabelField control={control} />
-      <FailureFields control={control} />
+      </ShownOnFault>
+      <LabelField />
+      <FailureFields />
       <ToggleField
         control={control}
         name="facesSubject"

@@ -1,24 +1,20 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import { openStep } from '@/lib/mission/editing/editor';
+import type { StepDraft } from '@/lib/mission/editing/stepDraft';
 import type { MissionStep, StepType } from '@/lib/model/mission';
 import { STEP_TYPE_NAMES } from '@/lib/model/stepTitle';
 
-import { FieldGroup, type StepFieldsProps } from './FieldGroup';
+import { StepField } from './StepField';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { FieldRow } from '../../ui/form/FormLayout';
-import { TextField } from '../../ui/form/TextField';
 import { confirm } from '../../ui/overlays/confirm';
 import { useEditor, useEditorState } from '../editor/editorContext';
 
-export function LabelField({ control }: StepFieldsProps): ReactNode {
-  return (
-    <FieldGroup control={control} names={['label']}>
-      <TextField control={control} name="label" label="Label" placeholder="Optional" />
-    </FieldGroup>
-  );
+export function LabelField(): ReactNode {
+  return <StepField name="label" label="Label" placeholder="Optional" />;
 }
 
 type OnFailure = MissionStep['onFailure'];
@@ -58,17 +54,16 @@ function ShareRulesButton({ type }: { type: StepType }): ReactNode {
   );
 }
 
-export function FailureFields({ control }: StepFieldsProps): ReactNode {
+export function FailureFields(): ReactNode {
+  const { control } = useFormContext<StepDraft>();
   const [type, onFailure] = useWatch({ control, name: ['type', 'onFailure'] });
   const isWaypoint = type === 'waypoint';
   return (
     <>
-      <FieldGroup control={control} names={['timeoutSec', 'retries']}>
-        <FieldRow>
-          <TextField control={control} name="timeoutSec" label="Timeout (s)" kind="decimal" />
-          <TextField control={control} name="retries" label="Retries" kind="whole" />
-        </FieldRow>
-      </FieldGroup>
+      <FieldRow>
+        <StepField name="timeoutSec" label="Timeout (s)" kind="decimal" />
+        <StepField name="retries" label="Retries" kind="whole" />
+      </FieldRow>
       <ChoiceField
         control={control}
         name="onFailure"

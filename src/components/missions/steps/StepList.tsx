@@ -1,16 +1,17 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import { Platform, ScrollView, type ScrollViewInstance } from 'react-native';
+import { Platform, ScrollView, type ScrollViewInstance, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { clamp } from '@/lib/base/geometry/pose';
 import type { EditorState } from '@/lib/mission/editing/editor';
 import { createRowDrag, type RowDrag, rowsToDraw } from '@/lib/mission/editing/rowDrag';
 import { foldedRows, rowDragOf, type Span, waypointNumbers } from '@/lib/mission/editing/stepList';
 import { storage } from '@/store/stored';
+import { MAX_FONT_SCALE, size, space } from '@/theme';
 
 import { StepRow } from './StepRow';
-import { useRowHeight } from './rowMetrics';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { useEditor, useEditorState } from '../editor/editorContext';
@@ -20,6 +21,12 @@ const MOST_ROWS_DRAWN_WHOLE = Platform.OS === 'web' ? 130 : 0;
 const ROWS_PER_PAGE = 5;
 
 const rowsOf = ({ draft, openId }: EditorState): Span[] => foldedRows(draft.steps, openId);
+
+/** All rows are one height, so that any row's place is known without laying the others out. */
+function useRowHeight(): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.round((size.target + space.xs) * clamp(fontScale, 1, MAX_FONT_SCALE));
+}
 
 function Rows({ drag, rowHeight }: { drag: RowDrag; rowHeight: number }): ReactNode {
   const steps = useEditorState(({ draft }) => draft.steps);

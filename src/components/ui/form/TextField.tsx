@@ -22,7 +22,7 @@ export function fieldName(path: string): string {
   return path.slice(path.lastIndexOf('.') + 1);
 }
 
-interface Props<Values extends FieldValues, Output>
+export interface TextFieldProps<Values extends FieldValues, Output>
   extends FieldBinding<Values, Output>, InputProps {
   /** Offered in a menu beside the field, so not for use inside a dialog. */
   suggestions?: readonly string[];
@@ -30,7 +30,7 @@ interface Props<Values extends FieldValues, Output>
 }
 
 export function TextField<Values extends FieldValues, Output>(
-  props: Props<Values, Output>,
+  props: TextFieldProps<Values, Output>,
 ): ReactNode {
   const { control, name, label, hint, suggestions = [], onSuggestion, ...input } = props;
   const { field, fieldState } = useController({ control, name });

@@ -13,6 +13,17 @@ export function distanceM(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
+/** Undefined where none is within reach. */
+export function nearestTo<Item>(
+  point: Point,
+  items: readonly Item[],
+  placeOf: (item: Item) => Point,
+  reachM = Infinity,
+): Item | undefined {
+  const awayM = (item: Item): number => distanceM(placeOf(item), point);
+  return items.filter((item) => awayM(item) <= reachM).sort((a, b) => awayM(a) - awayM(b))[0];
+}
+
 /** The same direction, between -π and π. */
 export function wrapAngle(radians: number): number {
   return Math.atan2(Math.sin(radians), Math.cos(radians));

@@ -1,10 +1,10 @@
 /* A bookmark as its form shows it: to the centimetre, with the heading in degrees. */
 import { z } from 'zod';
 
-import { type Pose2D, wrapAngle } from '@/lib/base/geometry/pose';
-import { toDegrees } from '@/lib/base/text';
-import { type Bookmark, bookmarkContentSchema } from '@/lib/model/bookmark';
-import { numberField, poseSchema } from '@/lib/model/fields';
+import { type Bookmark, bookmarkContentSchema } from './bookmark';
+import { numberField, poseSchema } from './fields';
+import { type Pose2D, wrapAngle } from '../base/geometry/pose';
+import { toDegrees } from '../base/text';
 
 export const bookmarkFormSchema = z.object({
   ...bookmarkContentSchema.pick({ label: true, icon: true }).shape,

@@ -1,24 +1,26 @@
 import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { BOOKMARK_ICONS, type BookmarkIcon } from '@/lib/model/bookmark';
+import { BOOKMARK_ICONS } from '@/lib/model/bookmark';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { BOOKMARK_GLYPHS } from './bookmarkIcons';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Field } from '../ui/form/FormLayout';
+import type { FieldBinding } from '../ui/form/TextField';
 
-interface Props {
-  value: BookmarkIcon;
-  onChange(icon: BookmarkIcon): void;
-}
-
-export function IconPicker({ value, onChange }: Props): ReactNode {
+export function IconField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: FieldBinding<Values, Output>): ReactNode {
+  const { value, onChange } = useController({ control, name }).field;
   const styles = useStyles();
   return (
-    <Field name="icon" label="Icon">
-      <View role="radiogroup" aria-label="Icon" style={styles.icons}>
+    <Field name={name} label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.icons}>
         {BOOKMARK_ICONS.map((icon) => (
           <Touchable
             key={icon}
