@@ -8,9 +8,13 @@ import { hallGrid } from '@test/support/grids';
 
 import { find, openDemo, pass, press, until } from './support/app';
 
-/** The demo, with its places made on another map than the one shown. */
-async function openWithStrays() {
+const pins = () => screen.queryAllByTestId('map-pin', { includeHiddenElements: true });
+
+test('places from another map lose their pins, and are confirmed, and taken back', async () => {
   await openDemo();
+  await act(() => router.navigate('/missions'));
+  await fireEvent.press(await until(() => screen.getByText('Gauge round')));
+  await until(() => expect(pins()).not.toEqual([]));
   await pass(2000);
   const { profile, storage } = currentSession()!;
   await act(() =>
@@ -19,19 +23,9 @@ async function openWithStrays() {
       await putPlaceMaps(sql, profile.id, withPosesOn(hallGrid(), [], poses));
     }),
   );
-}
-
-test('the mission editor draws no pin for a waypoint from another map, and says why', async () => {
-  await openWithStrays();
-  await act(() => router.navigate('/missions'));
-  await fireEvent.press(await until(() => screen.getByText('Gauge round')));
   await until(() => screen.getAllByText('from another map'));
-  await find('map-tile');
-  expect(screen.queryAllByTestId('map-pin')).toEqual([]);
-});
+  expect(pins()).toEqual([]);
 
-test('places from another map are reviewed, confirmed, and taken back', async () => {
-  await openWithStrays();
   await act(() => router.navigate('/bookmarks'));
   await press('places-review');
   await until(() => screen.getByText('Old places (their map is not saved)'));
