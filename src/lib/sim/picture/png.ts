@@ -43,7 +43,8 @@ function png(
  */
 export function* palettePng(width: number, rows: Uint8Array): Sliced<Painter> {
   const packed: Uint8Array[] = [];
-  const deflater = new Zlib({ level: 1 }, (bytes) => packed.push(bytes));
+  // Without `mem`, it makes a hash table of 2 MB for each frame.
+  const deflater = new Zlib({ level: 1, mem: 3 }, (bytes) => packed.push(bytes));
   for (let at = 0; at < rows.length; at += SLICE_BYTES) {
     deflater.push(rows.subarray(at, at + SLICE_BYTES));
     // It would otherwise save up the work of several slices.
