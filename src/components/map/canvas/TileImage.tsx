@@ -1,15 +1,23 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import type { ImageStyle } from 'react-native';
+import { memo, type ReactNode } from 'react';
 
-export interface TileImageProps {
-  uri: string;
-  testID: string;
-  style: ImageStyle;
+import type { ViewTransform } from '@/lib/base/geometry/viewport';
+
+import { flatTransform } from './flatTransform';
+
+export interface Placement extends ViewTransform {
+  width: number;
+  height: number;
 }
 
-/** Stretched to its style's size, at once and uncached. */
-export function TileImage({ uri, testID, style }: TileImageProps): ReactNode {
+export interface TileImageProps extends Placement {
+  uri: string;
+  testID: string;
+}
+
+/** Stretched to its size, at once and uncached. */
+export const TileImage = memo(function TileImage(props: TileImageProps): ReactNode {
+  const { uri, testID, width, height } = props;
   return (
     <Image
       testID={testID}
@@ -19,7 +27,7 @@ export function TileImage({ uri, testID, style }: TileImageProps): ReactNode {
       cachePolicy="none"
       allowDownscaling={false}
       transition={0}
-      style={style}
+      style={{ position: 'absolute', width, height, transform: flatTransform(props) }}
     />
   );
-}
+});

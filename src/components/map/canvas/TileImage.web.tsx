@@ -1,13 +1,17 @@
 /* In a browser expo-image renders each picture three times, which for a large map delays the stick. */
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
 
 import type { TileImageProps } from './TileImage';
 
-export function TileImage({ uri, testID, style }: TileImageProps): ReactNode {
+export const TileImage = memo(function TileImage(props: TileImageProps): ReactNode {
+  const { uri, testID, width, height, translateX, translateY, scale } = props;
+  const transform = `translate(${translateX}px, ${translateY}px) scale(${scale})`;
   return (
-    <View testID={testID} style={style}>
-      <img src={uri} alt="" width="100%" height="100%" draggable={false} />
-    </View>
+    <img
+      data-testid={testID}
+      src={uri}
+      alt=""
+      style={{ position: 'absolute', width, height, transform }}
+    />
   );
-}
+});

@@ -11,8 +11,7 @@ import type { TileSet } from '@/lib/map/tiles/tileSet';
 import { createTiler } from '@/lib/map/tiles/tiler';
 import { useMapGreys } from '@/theme/map';
 
-import { TileImage } from './TileImage';
-import { flatTransform } from './flatTransform';
+import { type Placement, TileImage } from './TileImage';
 
 const CLOSE_UP_DELAY_MS = 130;
 
@@ -25,14 +24,6 @@ export function useTileSet(grid: Grid | null): TileSet | null {
   // Not deferred: each pose and scan would restart that render, for up to 5 s on a slow phone.
   const tileSet = useStore(tiler.tileSet);
   return grid && tileSet;
-}
-
-interface Placement {
-  width: number;
-  height: number;
-  translateX: number;
-  translateY: number;
-  scale: number;
 }
 
 /** By a transform, since layout rounds to whole pixels and zooming in would enlarge the error. */
@@ -50,24 +41,6 @@ function place(grid: GridInfo, box: TileBox, pixelsPerCell: number, layout: View
   };
 }
 
-const Picture = memo(function Picture(
-  props: Placement & { uri: string; testID: string },
-): ReactNode {
-  const { uri, testID, width, height, translateX, translateY, scale } = props;
-  return (
-    <TileImage
-      testID={testID}
-      uri={uri}
-      style={{
-        position: 'absolute',
-        width,
-        height,
-        transform: flatTransform({ translateX, translateY, scale }),
-      }}
-    />
-  );
-});
-
 interface Props {
   tileSet: TileSet;
   /** The viewport that the pictures are laid out for. */
@@ -76,7 +49,7 @@ interface Props {
 
 export const Tiles = memo(function Tiles({ tileSet: { grid, tiles }, layout }: Props): ReactNode {
   return tiles.map((tile) => (
-    <Picture
+    <TileImage
       key={`${tile.left},${tile.top}`}
       testID="map-tile"
       uri={tile.uri}
@@ -91,7 +64,9 @@ const CloseUpPatch = memo(function CloseUpPatch(props: Props & Patch): ReactNode
     const box = { left, top, width, height };
     return tilePng(cutPixels(tileSet.grid, box), box, { greys: tileSet.greys, scale });
   }, [tileSet, left, top, width, height, scale]);
-  return <Picture testID="map-close-up" uri={uri} {...place(tileSet.grid, props, scale, layout)} />;
+  return (
+    <TileImage testID="map-close-up" uri={uri} {...place(tileSet.grid, props, scale, layout)} />
+  );
 });
 
 /** Sharp patches over the tiles, made once the view has come to rest. */

@@ -21,10 +21,11 @@ export function createTiler(clock: Clock): Tiler {
   const worker = newestOnly(async ({ grid, greys }: Order) => {
     const known = finished.get(grid);
     if (known?.greys === greys) return tileSet.set(known);
-    // An order comes at the end of a slice of reading and a render, so timers get a turn first.
+    // An order comes with a render, and so does its result. Timers get a turn beside each.
     await sleep(clock, 0);
     const made = await runSliced(clock, tileGrid(grid, greys, tileSet.getState()));
     finished.set(grid, made);
+    await sleep(clock, 0);
     tileSet.set(made);
   });
   return { tileSet, order: worker.offer };

@@ -35,7 +35,7 @@ export interface MapTouches {
 
 type Gesture = { kind: 'press' | 'pose'; start: Point } | { kind: 'move' } | null;
 
-function grip(fingers: Map<number, Point>): { middle: Point; spread: number } {
+function pinchOf(fingers: Map<number, Point>): { middle: Point; spread: number } {
   const [first = { x: 0, y: 0 }, second = first] = fingers.values();
   const middle = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
   return { middle, spread: Math.max(PRESS_SLOP, distance(first, second)) };
@@ -75,9 +75,9 @@ export function createMapTouches(view: MapView): MapTouches {
       if (gesture?.kind === 'pose') aim(screen, screen);
     },
     move(moved) {
-      const before = grip(fingers);
+      const before = pinchOf(fingers);
       for (const { id, x, y } of moved) if (fingers.has(id)) fingers.set(id, { x, y });
-      const { middle, spread } = grip(fingers);
+      const { middle, spread } = pinchOf(fingers);
       if (gesture?.kind === 'pose') aim(gesture.start, middle);
       else if (gesture?.kind === 'move') view.move(before.middle, middle, spread / before.spread);
       else if (gesture && distance(gesture.start, middle) >= PRESS_SLOP) {
