@@ -10,7 +10,7 @@ import { type SavedMap, useSavedMaps } from '@/store/map';
 import { size, space } from '@/theme';
 
 import { askToDeleteMap, askToRenameMap, describeMap, exportMap } from './savedMapActions';
-import { Button } from '../ui/Button';
+import { IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -60,7 +60,7 @@ export function SavedMapsPanel({ onClose }: { onClose(): void }): ReactNode {
           <Text variant="section" role="heading">
             Saved maps
           </Text>
-          <Button label="Close" icon={X} hidesLabel="always" variant="bare" onPress={onClose} />
+          <IconButton label="Close" icon={X} onPress={onClose} />
         </Row>
         <Loaded query={query}>
           {(maps) =>

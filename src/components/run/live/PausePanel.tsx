@@ -4,11 +4,11 @@ import { ScrollView, View } from 'react-native';
 import { pauseWords } from '@/lib/mission/progress/pauseWords';
 import type { Run } from '@/lib/mission/state';
 import { useSession } from '@/store/session';
-import { radius, size, space, themedStyles } from '@/theme';
+import { space, themedStyles } from '@/theme';
 
 import { resumeRun } from './resumeRun';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Surfaces';
+import { cardFace, Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/form/Toggle';
 
@@ -74,13 +74,7 @@ export function PausePanel({ run, fillsColumn }: { run: Run; fillsColumn: boolea
 }
 
 const useStyles = themedStyles((colors) => ({
-  panel: {
-    flexGrow: 0,
-    borderRadius: radius.card,
-    borderWidth: size.border,
-    borderColor: colors.warning,
-    backgroundColor: colors.card,
-  },
+  panel: { ...cardFace(colors), flexGrow: 0, borderColor: colors.warning },
   filling: { flexGrow: 1 },
   content: {
     flexGrow: 1,

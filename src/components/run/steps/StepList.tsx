@@ -6,6 +6,7 @@ import { systemClock } from '@/lib/base/time/clock';
 import type { HomeStep } from '@/lib/mission/history/homeSteps';
 import {
   activeStepOf,
+  photoFinder,
   rowWords,
   type StepRow as Row,
   stepRows,
@@ -14,7 +15,6 @@ import {
 import { needsALook } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import { type StepTimes, usualMs } from '@/lib/mission/progress/stepTimes';
-import type { CapturedImage } from '@/lib/model/photo';
 import type { LapResults, RunPlan } from '@/lib/model/run';
 import { useLapPhotos } from '@/store/runRecords';
 import { MAX_FONT_SCALE, size, space, TEXT_STYLES, useBreakpoints } from '@/theme';
@@ -91,14 +91,7 @@ export function StepList({
     width || size.dialog,
     scale,
   );
-  const photos = useLapPhotos(plan.id, lap);
-  const photoById = new Map(photos.data?.map((photo) => [photo.id, photo]));
-  const failureViews = new Map(
-    photos.data?.filter(({ kind }) => kind === 'failure').map((photo) => [photo.stepId, photo]),
-  );
-  const photoOf = ({ step, result }: StepInLap): CapturedImage | undefined =>
-    photoById.get(result.photoId ?? '') ??
-    (['failed', 'skipped'].includes(result.state) ? failureViews.get(step.id) : undefined);
+  const photoOf = photoFinder(useLapPhotos(plan.id, lap).data ?? []);
 
   const list = useRef<FlatList<PlacedRow>>(null);
   const touchedAtMs = useRef(-Infinity);

@@ -9,7 +9,7 @@ import { needsALook } from '@/lib/mission/history/stepWords';
 import type { LapResults } from '@/lib/model/run';
 import { size, themedStyles } from '@/theme';
 
-import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
 import { MenuButton } from '../../ui/overlays/Menu';
 
@@ -28,11 +28,10 @@ export function LapPicker({ lap, laps, onPick }: Props): ReactNode {
     isSelected: index + 1 === lap,
     onPress: () => onPick(index + 1),
   }));
-  const look = { hidesLabel: 'always', variant: 'bare', canRepeat: true } as const;
   return (
     <Row style={useStyles().picker}>
-      <Button
-        {...look}
+      <IconButton
+        canRepeat
         label="Earlier lap"
         icon={ChevronLeft}
         disabled={lap === 1}
@@ -45,8 +44,8 @@ export function LapPicker({ lap, laps, onPick }: Props): ReactNode {
         testID="lap-picker"
         items={items}
       />
-      <Button
-        {...look}
+      <IconButton
+        canRepeat
         label="Later lap"
         icon={ChevronRight}
         disabled={lap === lapCount}

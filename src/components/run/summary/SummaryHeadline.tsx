@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { firstFew, countOf, formatDateTime, formatDuration } from '@/lib/base/text';
 import { endWords } from '@/lib/mission/history/stepWords';
-import { visitsOfLap } from '@/lib/mission/history/visits';
+import { missedWaypoints } from '@/lib/mission/history/visits';
 import { extentWords, hasGaps, tallyWords } from '@/lib/model/runSummary';
 import { stepTitle } from '@/lib/model/stepTitle';
 import type { RunRecord } from '@/store/runRecords';
@@ -26,13 +26,7 @@ export function SummaryHeadline({ record }: { record: RunRecord }): ReactNode {
   const { isNarrow, isShort } = useBreakpoints();
   const { plan, summary, laps } = record;
   const tally = [summary.waypointCount === 0 && stepTally(record), tallyWords(summary)];
-  const missed = firstFew(
-    laps
-      .flatMap((results, index) => visitsOfLap(plan, results, index + 1))
-      .flatMap(({ waypoint, verdict }) =>
-        waypoint && verdict === 'missed' ? stepTitle(waypoint) : [],
-      ),
-  );
+  const missed = firstFew(missedWaypoints(plan, laps).map((waypoint) => stepTitle(waypoint)));
   const story = [plan.mission.name, summary.status === 'aborted' && endWords(summary)];
   const figures = [
     ...extentWords(summary).filter((words) => !tally.includes(words)),

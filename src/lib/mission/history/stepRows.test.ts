@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { aMission, aStep } from '@test/support/builders';
+import { aPhoto } from '@test/support/photos';
 
-import { rowWords, stepRows } from './stepRows';
+import { photoFinder, rowWords, stepRows } from './stepRows';
 import type { StepType } from '../../model/mission';
 import { PENDING, type RunPlan, type StepResult } from '../../model/run';
 
@@ -46,4 +47,12 @@ test('a step that went wrong has a row with its reason, unless it went with its 
     'motor fault',
     'No route · 1 step skipped with it',
   ]);
+});
+
+test('a failure’s photo goes with a step that failed, and not with one that then succeeded', () => {
+  const step = aStep('waypoint');
+  const failure = aPhoto({ kind: 'failure', stepId: step.id });
+  const photoAfter = (state: StepResult['state']) =>
+    photoFinder([failure])({ index: 0, step, result: { ...PENDING, state } });
+  expect([photoAfter('skipped'), photoAfter('succeeded')]).toEqual([failure, undefined]);
 });

@@ -3,6 +3,7 @@ import type { HomeStep } from './homeSteps';
 import { needsALook, resultWords, usualWords } from './stepWords';
 import { type StepInLap, visitsOfLap } from './visits';
 import { countOf, formatDuration } from '../../base/text';
+import type { CapturedImage } from '../../model/photo';
 import type { LapResults, RunPlan } from '../../model/run';
 
 export interface StepRow {
@@ -53,6 +54,19 @@ export function withHomeRows(rows: readonly StepRow[], homeSteps: readonly HomeS
 
 export function activeStepOf({ lead, folded }: StepRow): StepInLap | undefined {
   return [lead, ...folded].find(({ result }) => result.state === 'active');
+}
+
+/** Finds among a lap's photos a capture's own, or what the camera saw where a step failed. */
+export function photoFinder(
+  photos: readonly CapturedImage[],
+): (entry: StepInLap) => CapturedImage | undefined {
+  const byId = new Map(photos.map((photo) => [photo.id, photo]));
+  const failureViews = new Map(
+    photos.filter(({ kind }) => kind === 'failure').map((photo) => [photo.stepId, photo]),
+  );
+  return ({ step, result }) =>
+    byId.get(result.photoId ?? '') ??
+    (['failed', 'skipped'].includes(result.state) ? failureViews.get(step.id) : undefined);
 }
 
 /** Why it went wrong, or else how long it took. */

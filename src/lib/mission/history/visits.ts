@@ -45,6 +45,13 @@ export function visitsOfLap({ mission }: RunPlan, results: LapResults, lap: numb
   });
 }
 
+/** Once for each lap that missed it. */
+export function missedWaypoints(plan: RunPlan, laps: readonly LapResults[]): StepOf<'waypoint'>[] {
+  return laps
+    .flatMap((results, index) => visitsOfLap(plan, results, index + 1))
+    .flatMap(({ waypoint, verdict }) => (waypoint && verdict === 'missed' ? waypoint : []));
+}
+
 /** The results as a live screen shows them: a waypoint that is being driven back to is active. */
 export function shownResults({ results, attempt, trip }: RunState): LapResults {
   if (!attempt?.isReturn && !trip) return results;
