@@ -5,10 +5,10 @@ import { useBookmarksOnMap } from '@/store/bookmarks';
 import { useIsMapLive } from '@/store/map';
 import { useIsConnected, useSession } from '@/store/session';
 
+import { BatteryReading } from './BatteryReading';
 import { ControlTools } from './ControlTools';
 import { DriveScreen } from './DriveScreen';
 import { type DraftGoal, GoalQuestion } from './GoalQuestion';
-import { BatteryReading } from './RobotStatus';
 import { bookmarkPins } from '../bookmarks/bookmarkIcons';
 import { CameraPip } from '../camera/CameraPip';
 import { TaughtPins } from '../camera/teaching/TaughtPins';

@@ -12,7 +12,7 @@ import { useSession } from '@/store/session';
 import { useNow } from '@/store/useNow';
 import { SchemeContext, space } from '@/theme';
 
-import { BatteryReading } from '../control/RobotStatus';
+import { BatteryReading } from '../control/BatteryReading';
 import { openRun } from '../run/openRun';
 import { Screen } from '../shell/Screen';
 import { openSection } from '../shell/navigation';

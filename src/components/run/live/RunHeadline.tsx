@@ -7,7 +7,7 @@ import { goesRound } from '@/lib/mission/state';
 import { useRunNow, useRunProgress } from '@/store/run';
 import { useBreakpoints } from '@/theme';
 
-import { BatteryReading } from '../../control/RobotStatus';
+import { BatteryReading } from '../../control/BatteryReading';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
