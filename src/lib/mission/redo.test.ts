@@ -134,10 +134,10 @@ test('a miss stays where it happened, until a redo gets as far at the mended pla
   const place = async () => (await scene.history()).laps[0]![0]!.target;
   scene.script.onAsk = () => scene.runner.abort();
   await redo(scene, { saved });
-  expect(await place()).toEqual({ x: 2, y: 0 });
+  expect(await place()).toEqual(aPose(2, 0));
   failAt(scene);
   await redo(scene, { saved });
-  expect(await place()).toEqual({ x: 9, y: 9 });
+  expect(await place()).toEqual(aPose(9, 9));
 });
 
 test('what an Abort left undone is redone, also through a restart', async () => {

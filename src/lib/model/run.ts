@@ -1,7 +1,7 @@
 /* What is kept of a run: what it was asked to do, and what came of it. No rule is needed to read it. */
 import { z } from 'zod';
 
-import { offsetSchema, pointSchema } from './fields';
+import { measuredPoseSchema, offsetSchema, pointSchema } from './fields';
 import { homeSchema } from './home';
 import { missionContentSchema } from './mission';
 
@@ -104,7 +104,7 @@ export const stepResultSchema = reasonSchema.extend({
   /** The robot's own answer, as JSON text. */
   reply: z.string().nullable().default(null),
   /** Where a waypoint lay in this pass. The plan has its latest place, since a redo can mend it. */
-  target: pointSchema.optional(),
+  target: measuredPoseSchema.optional(),
   /** How far from a waypoint's target the robot ended. */
   offset: offsetSchema.nullable().default(null),
   photoId: z.string().nullable().default(null),

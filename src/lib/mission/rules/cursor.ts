@@ -111,7 +111,7 @@ type Closing = Partial<StepResult> & { state: 'succeeded' | 'failed' | 'skipped'
 export function closeStep(draft: Draft, closing: Closing): void {
   const { plan, state, at } = draft;
   const step = stepAt(plan, state.index);
-  const place = step.type === 'waypoint' && { target: { x: step.pose.x, y: step.pose.y } };
+  const place = step.type === 'waypoint' && { target: step.pose };
   changeResult(draft, state.index, { ...closing, ...place, endedAt: at });
   if (place) {
     const isReached = closing.state === 'succeeded';
