@@ -22,7 +22,7 @@ async function expectStill(app: Operator) {
 
 async function goTo(app: Operator, label: string) {
   await app.open('bookmarks');
-  await app.get('bookmark-row').filter({ hasText: label }).getByTestId('bookmark-go').tap();
+  await app.tap(app.get('bookmark-row').filter({ hasText: label }).getByTestId('bookmark-go'));
   await expect(app.get('goal-status')).toHaveText('Navigating');
 }
 
@@ -32,7 +32,6 @@ test('drive, navigate, cancel, reconnect and capture', async ({ app, startRobot 
   const relay = await relayTo(bridgePort);
   try {
     await app.connect(relay.port, { maxLinear: 0.5 });
-    await expect(app.get('map-tile').first()).toBeVisible();
     await addBookmark(app, 'Start');
     await app.open('control');
 
@@ -40,8 +39,9 @@ test('drive, navigate, cancel, reconnect and capture', async ({ app, startRobot 
       const startX = await robotX(app);
       await app.pushStick(1);
       await expect.poll(() => robotX(app)).toBeGreaterThan(startX + 10);
+      const linkWords = await app.watchText('link-badge');
       relay.drop();
-      await app.expectLink('Connecting');
+      await expect.poll(linkWords).toContain('Connecting');
       await app.expectLink('Connected');
       await expectStill(app);
       await app.fingers.up();

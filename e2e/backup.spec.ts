@@ -69,7 +69,7 @@ test("the run command's results join their robot, and a backup brings them back 
   await expect(row).toContainText('Lab bot');
 
   await page.reload();
-  await row.tap();
+  await app.tap(row);
   await app.open('missions');
   await expect(app.get('mission-row')).toContainText('Succeeded');
   await app.open('gallery');

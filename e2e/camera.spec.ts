@@ -47,7 +47,7 @@ for (const bridge of BRIDGES) {
       await expect(app.get('capture')).toBeDisabled();
 
       await app.tap('camera-topic');
-      await app.get('camera-topic-option').filter({ hasText: TOPIC }).tap();
+      await app.tap(app.get('camera-topic-option').filter({ hasText: TOPIC }));
       await loadedPicture(app.get('camera-frame'));
       await expect(app.get('camera-notice')).toBeHidden();
     });
@@ -74,7 +74,7 @@ for (const bridge of BRIDGES) {
       await expect(page).toHaveURL(/control/);
       expect(simulator.log.velocities).toEqual([]);
 
-      await pip.tap();
+      await app.tap(pip);
       await expect(app.get('capture')).toBeVisible();
       await app.tap('to-control');
       await expect(pip).toBeVisible();
@@ -99,8 +99,9 @@ test('a picture that stops is dimmed and dated, then reported missing', async ({
   await app.connect(port);
   await app.open('camera');
   await loadedPicture(app.get('camera-frame'));
+  const notices = await app.watchText('camera-notice');
   simulator.setFault('stopped-camera');
-  await expect(app.get('camera-notice')).toHaveText(/^Image is \d s old$/);
+  await expect.poll(notices).toContainEqual(expect.stringMatching(/^Image is \d s old$/));
   await expect(app.get('camera-notice')).toHaveText(`No image on ${TOPIC}`);
 });
 

@@ -10,7 +10,7 @@ test('L11: the check names what is missing under /robot1, and one tap saves the 
   startRobot,
 }) => {
   const { port, simulator } = await startRobot({ faults: ['namespaced'] });
-  await app.connect(port);
+  await app.connectBlind(port);
   await app.tap('link-badge');
   await expect(app.get('check-map')).toContainText(
     'No map received on /map.The robot has /robot1/map.',
@@ -37,8 +37,9 @@ test('L16: an unresponsive bridge is not Connected, and the check says to restar
   simulator.setUnresponsive();
   await expect(app.get('check-bridge')).toContainText('Restart rosbridge');
   await expect(app.get('link-badge')).not.toHaveText('Connected');
-  simulator.setUnresponsive(false);
+  // In this order, since Retry leaves as soon as the app finds the bridge back by itself.
   await app.tap('link-retry');
+  simulator.setUnresponsive(false);
   await expect(app.get('check-state-fine')).toHaveCount(8);
 });
 
@@ -87,7 +88,7 @@ test('a fault shows on the badge, and Not localized leads to Set pose', async ({
   page,
   startRobot,
 }) => {
-  await app.connect((await startRobot({ faults: ['unlocalized'] })).port);
+  await app.connectBlind((await startRobot({ faults: ['unlocalized'] })).port);
   await expect(app.get('badge-fault')).toBeVisible();
   await expect(app.get('not-localized')).toContainText('Not localized');
   await app.tap('remedy-set-pose');
@@ -106,7 +107,7 @@ test('a fix from the check outlives the open editor’s Save, and a preset its t
   startRobot,
 }) => {
   const { port } = await startRobot({ faults: ['namespaced'] });
-  await app.connect(port);
+  await app.connectBlind(port);
   await expect(app.get('other-namespace')).toBeVisible();
   await app.tap('link-badge');
   await app.tap('check-edit');
@@ -119,7 +120,7 @@ test('a fix from the check outlives the open editor’s Save, and a preset its t
   await app.tap('link-badge');
   await app.tap('check-namespace');
   await expect(app.get('field-namespace')).toHaveValue('/robot1');
-  await page.getByLabel('Close').tap({ position: { x: 2, y: 2 } });
+  await app.tap(page.getByLabel('Close'), { x: 2, y: 2 });
   await app.tap('save');
   await app.tap('link-badge');
   await expect(app.get('connection-check')).toContainText('Renamed');

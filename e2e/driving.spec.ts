@@ -49,9 +49,9 @@ for (const bridge of BRIDGES) {
       await app.connect(port);
       await app.pushStick(1);
       await expectDriving(simulator, 0.2);
-      const connecting = app.get('link-badge').getByText('Connecting').waitFor();
+      const linkWords = await app.watchText('link-badge');
       simulator.dropSockets();
-      await connecting;
+      await expect.poll(linkWords).toContain('Connecting');
       await expectZeroed(simulator);
       const { velocities } = simulator.log;
       const lastMotion = velocities.findLastIndex(({ linear }) => linear !== 0);

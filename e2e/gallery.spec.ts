@@ -7,7 +7,7 @@ import { readArchive, readPage } from '@test/support/exports';
 import { ROOM } from '@test/support/simulator';
 
 import { loadedPicture } from './support/camera';
-import { centreOf } from './support/fingers';
+import { boxOf, centreOf } from './support/fingers';
 import type { Operator } from './support/operator';
 import { expectRun, plantMission, startRun } from './support/runs';
 import { storedFiles } from './support/storedData';
@@ -41,13 +41,13 @@ async function runRounds(
 async function download(app: Operator, testId: string) {
   const [file] = await Promise.all([
     app.page.waitForEvent('download'),
-    app.get(testId).filter({ visible: true }).tap(),
+    app.tap(app.get(testId).filter({ visible: true })),
   ]);
   return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
 }
 
 const widthOf = async (app: Operator, testId: string) =>
-  Math.round((await app.get(testId).boundingBox())!.width);
+  Math.round((await boxOf(app.get(testId))).width);
 
 for (const bridge of BRIDGES) {
   test.describe(`on the ${bridge} bridge`, () => {
@@ -97,8 +97,8 @@ for (const bridge of BRIDGES) {
 
       await test.step('a note outlives a swipe, leaving and a reload', async () => {
         await expect(albums).toHaveCount(2);
-        await albums.last().tap();
-        await tiles.first().tap();
+        await app.tap(albums.last());
+        await app.tap(tiles.first());
         await loadedPicture(app.get('photo-picture'));
         await app.get('field-note').pressSequentially('4.2 bar');
         await app.tap('review-ok');
@@ -116,7 +116,7 @@ for (const bridge of BRIDGES) {
         await app.tap('back');
         await expect(tiles).toHaveText([/4\.2 bar/, /Leaking/]);
         await app.reloadOn('/gallery');
-        await albums.last().tap();
+        await app.tap(albums.last());
         await expect(tiles.first()).toHaveAccessibleName(/^OK, .*4\.2 bar/);
         await expect(tiles.last()).toHaveAccessibleName(/Flagged.*Leaking/);
       });
@@ -125,7 +125,7 @@ for (const bridge of BRIDGES) {
         await app.tap('tab-waypoints');
         await expect(app.get('album-title')).toHaveText(PUMP.label);
         await expect(tiles).toHaveCount(2);
-        await tiles.first().tap();
+        await app.tap(tiles.first());
         await app.tap('photo-compare');
         await expect(app.get('compare-reference')).toBeDisabled();
         await app.tap('compare-previous');
@@ -197,7 +197,7 @@ test('deleting in the viewer moves on, and the last deletion leaves it', async (
   }
   await app.open('gallery');
   await expect(app.get('album-title')).toHaveText('Manual captures');
-  await app.get('gallery-photo').first().tap();
+  await app.tap(app.get('gallery-photo').first());
   for (const position of ['1 of 2', '1 of 1']) {
     await expect(app.get('photo-position')).toHaveText(position);
     await app.tap('photos-delete');

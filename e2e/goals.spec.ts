@@ -30,9 +30,10 @@ for (const bridge of BRIDGES) {
     await expect(app.get('goal-send')).toBeVisible();
     expect(simulator.log.goals).toEqual([]);
 
+    const statuses = await app.watchText('goal-status');
     await app.tap('goal-send');
-    await expect(app.get('goal-status')).toHaveText('Navigating');
     await expect(app.get('goal-status')).toHaveText('Succeeded');
+    expect(await statuses()).toContain('Navigating');
     const [goal, ...others] = simulator.log.goals;
     expect(others).toEqual([]);
     expect(goal!.pose!.theta).toBeCloseTo(0.75 * Math.PI, 1);
@@ -94,7 +95,6 @@ test('after a reload the running goal is found, and can be canceled', async ({
   await sendSlowGoal(app);
   await page.reload();
   await expect(app.get('goal-status')).toHaveText('Navigating');
-  // The chip shows before the link is back, and Cancel moves as the distance joins it.
   await expect(page.getByText(/m to go/)).toBeVisible();
   await app.tap('goal-cancel');
   await expect(app.get('goal-status')).toHaveText('Canceled');

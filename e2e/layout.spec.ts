@@ -1,6 +1,7 @@
 import { aPose } from '@test/support/builders';
 import { ROOM } from '@test/support/simulator';
 
+import { boxOf } from './support/fingers';
 import { expect, test } from './support/test';
 
 test('a goal’s Cancel keeps its place, and its chip leaves the small camera view clear', async ({
@@ -14,7 +15,7 @@ test('a goal’s Cancel keeps its place, and its chip leaves the small camera vi
   await app.tap('tool-camera');
   simulator.sendGoal(aPose(5, 0));
   await expect(app.get('goal-status')).toHaveText('Navigating');
-  const place = await app.get('goal-cancel').boundingBox();
+  const place = await boxOf(app.get('goal-cancel'));
 
   simulator.refuseDials();
   simulator.dropSockets();
@@ -23,12 +24,12 @@ test('a goal’s Cancel keeps its place, and its chip leaves the small camera vi
   await app.tap('stop');
   await expect(app.get('stop-drop')).toBeVisible();
   await expect(app.get('goal-status')).toHaveText('Cancel not sent');
-  await expect.poll(() => app.get('goal-cancel').boundingBox()).toEqual(place);
+  await expect.poll(() => boxOf(app.get('goal-cancel'))).toEqual(place);
   await expect(async () => {
-    const words = (await page.getByText('It will be sent when').boundingBox())!;
-    const pip = (await app.get('camera-pip').boundingBox())!;
+    const words = await boxOf(page.getByText('It will be sent when'));
+    const pip = await boxOf(app.get('camera-pip'));
     expect(pip.y).toBeGreaterThan(words.y + words.height);
-    expect(pip.x).toBe(place!.x);
+    expect(pip.x).toBe(place.x);
   }).toPass({ timeout: 15_000 });
 });
 
@@ -51,5 +52,5 @@ test('in a portrait window the controls are whole, and Stop ends a goal', async 
   await app.open('bookmarks');
   await app.tap('bookmark-here');
   await expectWhole('stop', 'save', 'field-label');
-  expect((await app.get('field-label').boundingBox())!.width).toBeGreaterThan(300);
+  expect((await boxOf(app.get('field-label'))).width).toBeGreaterThan(300);
 });

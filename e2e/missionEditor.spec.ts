@@ -1,12 +1,12 @@
 import { addBookmark, addStep, buildMission, draftMission, missionRow } from './support/missions';
 import type { Operator } from './support/operator';
+import { passPreflight } from './support/runs';
 import { BRIDGES, expect, test } from './support/test';
 
 const SERVICE = { type: 'service', target: '/trigger_ok', msgType: 'std_srvs/Trigger' } as const;
 
 async function expectRunToSucceed(app: Operator) {
-  await expect(app.get('run-start').or(app.get('run-state'))).toBeVisible();
-  if (await app.get('run-start').isVisible()) await app.tap('run-start');
+  await passPreflight(app);
   await expect(app.get('run-state')).toHaveText(/succeeded/i, { timeout: 30_000 });
 }
 
@@ -60,7 +60,7 @@ test('every kind of step is kept as it was entered', async ({ app, startRobot })
     /\/spin/,
   ]);
   await expect(app.get('field-carryOnAfterLinkLoss')).toBeChecked();
-  await app.get('step-row').nth(3).tap();
+  await app.tap(app.get('step-row').nth(3));
   await expect(app.get('field-msgType')).toHaveValue('std_srvs/srv/Trigger');
   await expect(app.get('field-timeoutSec')).toHaveValue('12');
   await expect(app.get('field-payload')).toHaveValue('{}');
@@ -98,15 +98,16 @@ test('unsaved changes are not lost without a question', async ({ app, startRobot
   await app.connect((await startRobot({})).port);
   await buildMission(app, 'Round', [{ type: 'wait', durationSec: 2 }]);
   await app.rowAction(missionRow(app, 'Round'), 'edit');
-  await app.get('step-row').tap();
+  await app.tap('step-row');
   await app.tap('back');
 
   await app.rowAction(missionRow(app, 'Round'), 'edit');
-  await app.get('step-row').tap();
+  await app.tap('step-row');
   await app.fill({ durationSec: 9 });
   await app.tap('back');
   await app.tap('dialog-cancel');
-  await app.open('bookmarks');
+  await app.tap('menu');
+  await app.tap('menu-bookmarks');
   await app.tap('dialog-cancel');
   await expect(app.get('field-durationSec')).toHaveValue('9');
   await app.tap('back');
@@ -140,7 +141,7 @@ test('with no map ever seen, waypoints are typed or imported, and not pressed', 
   app,
   startRobot,
 }) => {
-  await app.connect((await startRobot({ faults: ['no-map'] })).port);
+  await app.connectBlind((await startRobot({ faults: ['no-map'] })).port);
   await draftMission(app, 'Blind', []);
   await expect(app.get('place-waypoints')).toBeDisabled();
   const choosing = app.page.waitForEvent('filechooser');
@@ -149,7 +150,7 @@ test('with no map ever seen, waypoints are typed or imported, and not pressed', 
   await (await choosing).setFiles({ name: 'round.csv', mimeType: 'text/csv', buffer });
   await expect(app.get('step-row')).toHaveText('1Pump1.50, 2.00 m · 90°');
 
-  await app.get('step-row').tap();
+  await app.tap('step-row');
   await expect(app.get('pick-on-map')).toBeDisabled();
   await app.tap('type-pose');
   await app.fill({ x: '-3' });
@@ -167,7 +168,7 @@ test('a service picked from the robot brings its type, and can be tested unsaved
   await app.connect(port);
   await draftMission(app, 'Lift', [{ type: 'service', target: 'trigger' }]);
   await app.tap('suggest-target');
-  await app.get('suggestion').getByText('/trigger_ok').tap();
+  await app.tap(app.get('suggestion').getByText('/trigger_ok'));
   await expect(app.get('field-msgType')).toHaveValue('std_srvs/srv/Trigger');
 
   await app.tap('step-test');
@@ -205,7 +206,7 @@ test('waypoints taught from the editor join what was typed there', async ({ app,
   await app.tap('teachSession-done');
 
   await expect(app.get('step-row')).toHaveText([/Pump 3/, /Capture image/]);
-  await app.get('step-row').first().tap();
+  await app.tap(app.get('step-row').first());
   await expect(app.get('reference-photo')).toBeVisible();
   await addStep(app, { type: 'wait', durationSec: 1 });
   await app.tap('save');

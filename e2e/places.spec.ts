@@ -2,7 +2,7 @@ import { shifted } from '@/lib/base/geometry/pose';
 import { aPose } from '@test/support/builders';
 import { hallGrid, REMAP } from '@test/support/grids';
 
-import { centreOf } from './support/fingers';
+import { boxOf, centreOf } from './support/fingers';
 import { mapOnScreen } from './support/mapPixels';
 import { addBookmark } from './support/missions';
 import { expect, test } from './support/test';
@@ -26,12 +26,13 @@ test('after remapping, two landmarks bring the places over, and Undo takes them 
   const corners = [aPose(-3, 1.5), aPose(4, 2.5)];
   const sides = [corners, corners.map((corner) => shifted(corner, REMAP))];
   const moveByLandmarks = async () => {
+    await expect(app.get('map')).toHaveCount(2);
     for (const [side, landmarks] of sides.entries()) {
       const map = app.get('map').nth(side);
       const { screenOf } = await mapOnScreen(map, HALL.grid);
-      const box = (await map.boundingBox())!;
+      const box = await boxOf(map);
       for (const { x, y } of landmarks.map(screenOf))
-        await map.tap({ position: { x: x - box.x, y: y - box.y } });
+        await app.tap(map, { x: x - box.x, y: y - box.y });
     }
     await app.tap('places-move');
   };

@@ -180,7 +180,7 @@ test('a topic field offers what the connected robot has', async ({ app, startRob
   await app.tap('check-edit');
   await app.tap('tab-topics');
   await app.tap('suggest-scanTopic');
-  await app.get('suggestion').filter({ hasText: '/scan' }).tap();
+  await app.tap(app.get('suggestion').filter({ hasText: '/scan' }));
   await app.tap('save');
   await app.tap('link-badge');
   await expect(app.get('check-laser')).toHaveText(/\/scan.*Fine/);

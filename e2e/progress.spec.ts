@@ -28,7 +28,7 @@ test('five waypoints fit a phone, in the editor, the run and the summary', async
   await expect(app.get('step-row').nth(4)).toBeInViewport({ ratio: 1 });
   const handle = (index: number) => centreOf(app.get('step-handle').nth(index));
   await app.fingers.drag(await handle(1), await handle(3));
-  await app.get('step-row').nth(3).tap();
+  await app.tap(app.get('step-row').nth(3));
   await expect(app.get('step-row')).toHaveText([
     /^1A/,
     /^2C/,
@@ -62,7 +62,7 @@ test('a blocked waypoint is named beforehand, explained afterwards, and tried ag
 
   await startRun(app);
   await expectRun(app, 'Failed', 30_000);
-  await app.get('run-step').nth(2).tap();
+  await app.tap(app.get('run-step').nth(2));
   await app.tap('why-stuck');
   await expect(app.get('robot-warnings')).toContainText('failed to plan');
   await expect(app.get('map-costmap')).toBeVisible();

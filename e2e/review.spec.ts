@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { boxOf } from './support/fingers';
 import { expect, test } from './support/test';
 
 test('readings are entered, flagged by themselves, charted and exported', async ({ app, page }) => {
@@ -20,6 +21,7 @@ test('readings are entered, flagged by themselves, charted and exported', async 
   });
 
   await test.step('what is no number stays, and is not left without a question', async () => {
+    await expect(field).toBeFocused();
     await page.keyboard.type('six\n');
     await expect(app.get('error-reading')).toBeVisible();
     await app.tap('back');
@@ -36,8 +38,8 @@ test('readings are entered, flagged by themselves, charted and exported', async 
     await app.reloadOn('/gallery');
     await app.tap('tab-waypoints');
     await expect(app.get('trend-facts')).toHaveText('+2.7 bar over 4 readings · limits 3 to 7 bar');
-    const { width } = (await app.get('trend-chart').boundingBox())!;
-    await app.get('trend-chart').tap({ position: { x: width / 3, y: 20 } });
+    const { width } = await boxOf(app.get('trend-chart'));
+    await app.tap('trend-chart', { x: width / 3, y: 20 });
     await expect(app.get('photo-reading')).toHaveText('4.3 bar');
     await app.tap('back');
     const [file] = await Promise.all([page.waitForEvent('download'), app.tap('export-readings')]);

@@ -33,7 +33,7 @@ test('a scheduled round counts down, shows its way home as steps, and Stop switc
   }, startAt - 10_000);
   await expect(app.get('countdown')).toContainText('Night starts in');
   await expect(app.get('last-result')).toContainText('Succeeded', { timeout: 45_000 });
-  await page.getByText('Summary', { exact: true }).first().tap();
+  await app.tap(page.getByText('Summary', { exact: true }).first());
   await expect(app.get('run-step')).toHaveText([/Leave the dock/, /Wait 1 s/, /Go home and dock/]);
 
   await page.evaluate(() => {

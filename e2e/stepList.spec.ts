@@ -43,7 +43,7 @@ test('a step held at the edge scrolls the list, and a cancelled touch moves noth
   await app.rowAction(app.get('mission-row'), 'edit');
   await expect(app.get('step-row')).toHaveCount(21);
 
-  await row(app, 'Mover').tap();
+  await app.tap(row(app, 'Mover'));
   const start = await handle(app, 0);
   await app.fingers.down(start);
   await app.fingers.moveTo({ ...start, y: start.y + 100 });
@@ -80,7 +80,7 @@ test('a waypoint is moved, deleted and brought back with its steps', async ({
   await app.fingers.drag(await handle(app, 2), await handle(app, 0));
   await expectRows(app, '1Pump', 'Wait 1', '2Tank', 'Capture');
 
-  await row(app, 'Pump').tap();
+  await app.tap(row(app, 'Pump'));
   await app.tap('field-onFailure-skipWithSteps');
   await app.tap('share-rules');
   await app.tap('dialog-confirm');

@@ -1,4 +1,4 @@
-import { readDatabaseFile, replaceDatabaseFile } from './support/storedData';
+import { leaveApp, readDatabaseFile, replaceDatabaseFile } from './support/storedData';
 import { expect, test } from './support/test';
 
 const USER_VERSION_OFFSET = 60;
@@ -9,11 +9,11 @@ for (const [what, patch, words] of [
 ] as const) {
   test(`data ${what} gets a clear message and is left untouched`, async ({ app, page }) => {
     await app.addProfile({});
-    await page.waitForTimeout(1500);
+    await leaveApp(page);
     const before = await readDatabaseFile(page);
     before.set(patch.bytes, patch.at);
     await replaceDatabaseFile(page, before);
-    await page.reload();
+    await page.goto('/');
     await expect(app.get('trouble')).toContainText(words);
     expect((await readDatabaseFile(page)).equals(before)).toBe(true);
   });

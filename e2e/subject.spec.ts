@@ -1,7 +1,9 @@
 import { WAREHOUSE_PLACES } from '@/lib/sim/world/warehouse';
 
 import { loadedPicture, typeName } from './support/camera';
+import { boxOf } from './support/fingers';
 import { missionRow } from './support/missions';
+import { leaveApp } from './support/storedData';
 import { expect, test } from './support/test';
 
 test('a gauge is marked while teaching, and the run shows it as a crop', async ({
@@ -22,7 +24,7 @@ test('a gauge is marked while teaching, and the run shows it as a crop', async (
   await app.tap('mark-subject');
   await loadedPicture(app.get('subject-canvas'));
   await expect(app.get('subject-save')).toBeDisabled();
-  const { x, y, width, height } = (await app.get('subject-canvas').boundingBox())!;
+  const { x, y, width, height } = await boxOf(app.get('subject-canvas'));
   const at = (across: number, down: number) => ({ x: x + across * width, y: y + down * height });
   await app.fingers.drag(at(0.35, 0.14), at(0.65, 0.67));
   await app.tap('subject-save');
@@ -35,15 +37,16 @@ test('a gauge is marked while teaching, and the run shows it as a crop', async (
 
   simulator.teleport({ ...pump, x: pump.x + 0.7, y: pump.y + 0.7, theta: pump.theta + 1 });
   await app.open('missions');
-  await missionRow(app, 'Night round').getByTestId('mission-run').tap();
+  await app.tap(missionRow(app, 'Night round').getByTestId('mission-run'));
   await app.tap('run-start');
   await loadedPicture(app.get('summary-image'));
   const shown = app.get('summary-image');
-  const frame = (await shown.locator('xpath=..').boundingBox())!;
-  expect((await shown.boundingBox())!.width / frame.width).toBeGreaterThan(1.2);
+  const frame = await boxOf(shown.locator('xpath=..'));
+  await expect.poll(async () => (await boxOf(shown)).width / frame.width).toBeGreaterThan(1.2);
   await expect(page.getByText(/Subject not confirmed|Dark/)).toBeHidden();
 
   await test.step('a photo whose file is lost says so after a restart', async () => {
+    await leaveApp(page);
     await page.evaluate(
       () =>
         new Promise((done) => {
@@ -55,8 +58,7 @@ test('a gauge is marked while teaching, and the run shows it as a crop', async (
           };
         }),
     );
-    await page.reload();
-    await app.open('gallery');
+    await page.goto('/gallery');
     await expect(app.get('photo-unreadable').first()).toBeVisible();
   });
 });

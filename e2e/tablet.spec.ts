@@ -19,9 +19,9 @@ test('a tablet shows the selected mission beside the list, and Robots shows the 
 
   await app.rowAction(app.get('mission-row'), 'duplicate');
   const copy = app.get('mission-row').nth(1).getByText('6 steps');
-  await copy.tap();
+  await app.tap(copy);
   await expect(overview).toContainText('Gauge round copy');
   await expect(overview.getByTestId('run-row')).toHaveCount(0);
-  await copy.tap();
+  await app.tap(copy);
   await expect(app.get('field-name')).toHaveValue('Gauge round copy');
 });

@@ -1,7 +1,7 @@
 import { distanceM } from '@/lib/base/geometry/pose';
 import { readFrameNote } from '@/lib/sim/picture/frameNote';
 
-import { loadedPicture, typeName } from './support/camera';
+import { loadedPicture, typeName, untilFrameFrom } from './support/camera';
 import { missionRow } from './support/missions';
 import { storedFiles } from './support/storedData';
 import { BRIDGES, expect, test } from './support/test';
@@ -28,8 +28,7 @@ for (const bridge of BRIDGES) {
     await expect.poll(() => distanceM(first, simulator.pose())).toBeGreaterThan(1);
     await app.fingers.up();
     await expect.poll(() => simulator.velocity().linear).toBe(0);
-    const stoppedAt = simulator.log.frames.length;
-    await expect.poll(() => simulator.log.frames.length).toBeGreaterThan(stoppedAt + 2);
+    await untilFrameFrom(app.get('camera-pip'), simulator.pose());
     await app.tap('add-waypoint-here');
     await typeName(app, /Night round/, '<b>x</b>');
     await expect(page.getByText('Night round · 2 waypoints')).toBeVisible();
@@ -65,9 +64,9 @@ test('a waypoint is taught again from the editor, and the run goes to the new sp
 
   const spot = { ...simulator.pose(), x: simulator.pose().x + 1 };
   simulator.teleport(spot);
-  await app.get('step-row').first().tap();
+  await app.tap(app.get('step-row').first());
   await app.tap('reteach');
-  await loadedPicture(app.get('camera-frame'));
+  await untilFrameFrom(app.get('camera-frame'), spot);
   await loadedPicture(app.get('reference-photo'));
   await app.tap('add-waypoint-here');
   await typeName(app, /Move this waypoint/, 'Pump 3');
@@ -75,7 +74,7 @@ test('a waypoint is taught again from the editor, and the run goes to the new sp
   await expect(app.get('step-row')).toHaveCount(2);
 
   await app.open('missions');
-  await missionRow(app, 'Night round').getByTestId('mission-run').tap();
+  await app.tap(missionRow(app, 'Night round').getByTestId('mission-run'));
   await app.tap('run-start');
   await loadedPicture(app.get('summary-image'));
   expect(distanceM(simulator.log.goals[0]!.pose!, spot)).toBeLessThan(0.01);
@@ -83,7 +82,7 @@ test('a waypoint is taught again from the editor, and the run goes to the new sp
 });
 
 test('without a pose nothing is taught, and the reason is given', async ({ app, startRobot }) => {
-  await app.connect((await startRobot({ faults: ['unlocalized'] })).port);
+  await app.connectBlind((await startRobot({ faults: ['unlocalized'] })).port);
   await app.open('camera');
   await app.tap('add-waypoint-here');
   await expect(app.get('toast')).toContainText('Not localized');

@@ -11,14 +11,14 @@ test('the second tap of a double tap lands on nothing, and a later one acts', as
   const menu = await centreOf(app.get('menu'));
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
-  await page.touchscreen.tap(menu.x, menu.y);
+  await app.tapAt(menu);
   await expect(app.get('menu-gallery')).toBeVisible();
   await page.clock.runFor(250);
-  await page.touchscreen.tap(menu.x + 6, menu.y - 4);
+  await app.tapAt({ x: menu.x + 6, y: menu.y - 4 });
   await page.clock.runFor(1000);
   await expect(app.get('menu-gallery')).toBeVisible();
   await page.clock.resume();
-  await page.touchscreen.tap(menu.x, menu.y);
+  await app.tapAt(menu);
   await expect(app.get('menu-gallery')).toBeHidden();
 });
 
@@ -49,7 +49,6 @@ test('a second thumb works the buttons while the first one drives', async ({ app
 for (const opener of ['menu', 'link-badge', 'bookmark-here']) {
   test(`the tool strip’s Stop acts, and its notice shows, over what ${opener} opens`, async ({
     app,
-    page,
     startRobot,
   }) => {
     const { port, simulator } = await startRobot({ world: ROOM, speedMps: 0.05 });
@@ -57,8 +56,7 @@ for (const opener of ['menu', 'link-badge', 'bookmark-here']) {
     simulator.sendGoal(aPose(5, 0));
     await expect(app.get('goal-status')).toBeVisible();
     await app.tap(opener);
-    const { x, y } = await centreOf(app.get('tool-stop'));
-    await page.touchscreen.tap(x, y);
+    await app.tapAt(await centreOf(app.get('tool-stop')));
     await expect.poll(() => simulator.log.goalEnds.at(-1)?.status).toBe(5);
 
     simulator.refuseDials();
@@ -108,7 +106,10 @@ test('after a stall, the stick says to lift and touch again', async ({ app, star
   await app.pushStick(1);
   await expect.poll(() => simulator.velocity().linear).toBeGreaterThan(0);
   simulator.stall();
-  await expect(app.get('link-notice').or(app.get('stick-notice'))).toBeVisible();
+  // Looked for at every frame: a second later the link counts as lost, which ends the touch.
+  await app.page.waitForFunction(() =>
+    document.querySelector('[data-testid=link-notice], [data-testid=stick-notice]'),
+  );
   simulator.resume();
   await expect(app.get('stick-notice')).toHaveText(/Lift your finger/);
   await app.fingers.up();

@@ -10,7 +10,7 @@ import { loadedPicture } from './support/camera';
 import { missionRow } from './support/missions';
 import type { Operator } from './support/operator';
 import { expectRun, expectStep } from './support/runs';
-import { storedFiles, writeEntries } from './support/storedData';
+import { leaveApp, storedFiles, writeEntries } from './support/storedData';
 import { expect, test } from './support/test';
 
 const { 'localStorage.json': settings, ...entries } = unzipSync(
@@ -24,9 +24,8 @@ const UPGRADE_TIME = '2027-01-07T12:00:00Z';
 async function openFirstReleaseData({ page }: Operator, port: number, script = '') {
   const sqlite = new (await initSqlJs()).Database(entries['records.db']);
   sqlite.run(`UPDATE profiles SET settings = json_set(settings, '$.port', ${port}); ${script}`);
-  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.getByTestId('add-profile').waitFor();
-  await page.goto('/blank');
+  await leaveApp(page);
   await page.evaluate(async () => {
     for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name!);
   });
@@ -42,7 +41,7 @@ async function openFirstReleaseData({ page }: Operator, port: number, script = '
 async function expectPastRun(app: Operator, mission: string, tally: string, states: string) {
   await app.open('missions');
   await app.rowAction(missionRow(app, mission), 'history');
-  await app.get('run-row').last().tap();
+  await app.tap(app.get('run-row').last());
   await expect(app.get('run-tally')).toHaveText(tally);
   for (const [index, state] of states.split(' ').entries()) await expectStep(app, index, state);
 }
@@ -78,13 +77,13 @@ test('what the first release stored opens whole, and its paused run goes on', as
   await test.step('photos, notes, bookmarks and the map are kept', async () => {
     await app.open('gallery');
     await expect(app.get('album-row')).toHaveText([/Watch/, /Watch/, /Round/]);
-    await app.get('album-row').last().tap();
+    await app.tap(app.get('album-row').last());
     await expect(app.get('gallery-photo')).toHaveText([
       /Pompe n°3 \/ 泵/,
       /Blocked/,
       /Tank.*Leaking/,
     ]);
-    await app.get('gallery-photo').first().tap();
+    await app.tap(app.get('gallery-photo').first());
     await loadedPicture(app.get('photo-picture'));
     await expect(app.get('field-note')).toHaveValue('4,2 bar');
     expect(await storedFiles(app.page, 'photos')).toHaveLength(5);

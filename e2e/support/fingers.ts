@@ -2,9 +2,24 @@ import type { CDPSession, Locator, Page } from '@playwright/test';
 
 import type { Point } from '@/lib/base/geometry/pose';
 
+import { untilIdle } from './idle';
+
+/** Where it is drawn, once it has stayed there for a frame. */
+export async function boxOf(locator: Locator): Promise<DOMRect> {
+  for (;;) {
+    await locator.waitFor();
+    const box = await locator.evaluate(async (element) => {
+      const before = JSON.stringify(element.getBoundingClientRect());
+      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+      const after = element.getBoundingClientRect();
+      return element.isConnected && JSON.stringify(after) === before && (after.toJSON() as DOMRect);
+    });
+    if (box) return box;
+  }
+}
+
 export async function centreOf(locator: Locator): Promise<Point> {
-  await locator.waitFor();
-  const box = (await locator.boundingBox())!;
+  const box = await boxOf(locator);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
@@ -12,15 +27,24 @@ export async function centreOf(locator: Locator): Promise<Point> {
 export class Fingers {
   private touching = new Map<number, Point>();
 
-  private constructor(private cdp: CDPSession) {}
+  private constructor(
+    private page: Page,
+    private cdp: CDPSession,
+  ) {}
 
   static async on(page: Page) {
-    return new Fingers(await page.context().newCDPSession(page));
+    return new Fingers(page, await page.context().newCDPSession(page));
   }
 
+  /** Never as the second of a double tap, which the app ignores. */
   async down(at: Point, id = 0) {
+    await this.page.waitForFunction(
+      ({ x, y }) => !document.elementFromPoint(x, y)?.matches('[data-testid=second-tap-cover]'),
+      at,
+    );
     this.touching.set(id, at);
     await this.send('touchStart', [...this.touching]);
+    await untilIdle(this.page);
   }
 
   async moveTo(to: Point, id = 0, steps = 6) {
@@ -39,11 +63,13 @@ export class Fingers {
     const at = this.touching.get(id)!;
     this.touching.delete(id);
     await this.send('touchEnd', [[id, at]]);
+    await untilIdle(this.page);
   }
 
   async cancel() {
     this.touching.clear();
     await this.send('touchCancel', []);
+    await untilIdle(this.page);
   }
 
   async drag(from: Point, to: Point, steps?: number) {

@@ -4,9 +4,11 @@ import { PNG } from 'pngjs';
 import type { Point } from '@/lib/base/geometry/pose';
 import type { GridInfo } from '@/lib/map/grid';
 
+import { boxOf } from './fingers';
+
 /** Where the map frame lies on screen, read from the tiles themselves. */
 export async function mapOnScreen(page: Page | Locator, grid: GridInfo) {
-  await page.getByTestId('map-tile').first().waitFor({ state: 'attached' });
+  await boxOf(page.getByTestId('map-tile').first());
   const boxes = await page
     .getByTestId('map-tile')
     .evaluateAll((tiles) => tiles.map((tile) => tile.getBoundingClientRect().toJSON() as DOMRect));

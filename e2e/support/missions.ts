@@ -30,7 +30,7 @@ export async function addBookmark(
 export async function addStep(app: Operator, { type, bookmark, onFailure, ...fields }: StepEntry) {
   await app.tap('add-step');
   await app.tap(`add-step-${type}`);
-  if (bookmark) await app.get('bookmark-option').getByText(bookmark, { exact: true }).tap();
+  if (bookmark) await app.tap(app.get('bookmark-option').getByText(bookmark, { exact: true }));
   else if (type === 'waypoint') await app.tap('pick-robot-pose');
   await app.fill(fields as Record<string, string | number>);
   if (onFailure) await app.tap(`field-onFailure-${onFailure}`);

@@ -7,10 +7,11 @@ import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
 import type { Mission } from '@/lib/model/mission';
 
 import type { Operator } from './operator';
-import { readDatabaseFile, replaceDatabaseFile } from './storedData';
+import { leaveApp, readDatabaseFile, replaceDatabaseFile } from './storedData';
 
 /** Gives the first robot a mission too long to type in. Ends on Missions, connected. */
 export async function plantMission(app: Operator, mission: Mission) {
+  await leaveApp(app.page);
   const SQL = await initSqlJs();
   const sqlite = new SQL.Database(await readDatabaseFile(app.page));
   const sql = sqlJsDriver(sqlite);
@@ -23,7 +24,11 @@ export async function plantMission(app: Operator, mission: Mission) {
 
 /** From Missions to the run screen, through the preflight if it has something to say. */
 export async function startRun(app: Operator, row = app.get('mission-row').first()) {
-  await row.getByTestId('mission-run').tap();
+  await app.tap(row.getByTestId('mission-run'));
+  await passPreflight(app);
+}
+
+export async function passPreflight(app: Operator) {
   await app.get('run-start').or(app.get('run-state')).waitFor();
   if (await app.get('run-start').isVisible()) await app.tap('run-start');
   await app.get('run-state').waitFor();

@@ -1,8 +1,16 @@
 /* What the app keeps in the browser's IndexedDB. Bytes cross to and from the page as base64. */
 import { expect, type Page } from '@playwright/test';
 
+import { untilIdle } from './idle';
+
 const RECORDS = { name: 'robot-navigation-control-records', key: 'records.db' };
 const FILES = 'robot-navigation-control-files';
+
+/** To a page of the same origin, since a running app would write over what a test stores. */
+export async function leaveApp(page: Page) {
+  await untilIdle(page);
+  await page.goto('/metadata.json');
+}
 
 /** The entries of every database whose key has this in it. */
 export async function storedEntries(page: Page, keyPart = '') {

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { Fingers } from './fingers';
+import { offerIdleWait } from './idle';
 import { Operator } from './operator';
 import { serveConsole } from '../../cli/serveConsole';
 import { type ServedSimulator, serveSimulator } from '../../cli/serveSimulator';
@@ -49,6 +50,7 @@ export const test = base.extend<Fixtures, { consoleUrl: string }>({
       const isRobot = new URL(socket.url()).hostname === '127.0.0.1';
       if (!isRobot) faults.push(`A socket left the device: ${socket.url()}`);
     });
+    await page.addInitScript(offerIdleWait);
     await page.goto('/');
     await provide(new Operator(page, await Fingers.on(page)));
     expect(faults, 'uncaught errors, and traffic to anything but the robot').toEqual([]);

@@ -23,7 +23,7 @@ export async function tourEveryScreen(
     await page.waitForTimeout(400);
     await stopAt(name);
   };
-  const closePopover = () => page.touchscreen.tap(2, 2);
+  const closePopover = () => app.tapAt({ x: 2, y: 2 });
 
   if (scheme === 'dark') await app.tap('scheme');
   await see('first-start', 'add-profile');
@@ -42,7 +42,7 @@ export async function tourEveryScreen(
   await see('menu', 'menu-control');
   await app.tap('menu-bookmarks');
   await see('bookmarks', 'bookmark-row');
-  await app.get('bookmark-row').first().getByText('Dock').tap();
+  await app.tap(app.get('bookmark-row').first().getByText('Dock'));
   await see('bookmark-editor', 'field-label');
 
   await app.open('mapping');
@@ -56,9 +56,9 @@ export async function tourEveryScreen(
   await see('saved-map', 'map-facts');
 
   await app.open('missions');
-  await app.get('mission-row').getByText('Gauge round').tap();
+  await app.tap(app.get('mission-row').getByText('Gauge round'));
   await see('mission-editor', 'step-row');
-  await app.get('step-row').first().tap();
+  await app.tap(app.get('step-row').first());
   await see('step-form', 'step-done');
   await app.tap('back');
   await app.tap('mission-run');
@@ -88,7 +88,7 @@ export async function tourEveryScreen(
   await see('camera', 'camera-frame');
   await app.open('gallery');
   await see('gallery', 'gallery-image');
-  await app.get('gallery-photo').first().tap();
+  await app.tap(app.get('gallery-photo').first());
   await see('photo', 'photo-picture');
   await app.tap('photo-compare');
   await app.tap('compare-previous');
