@@ -17,6 +17,8 @@ interface NumberRange {
   max: number;
   unit?: string;
   isWhole?: boolean;
+  /** For a range too wide to be worth naming. */
+  hint?: string;
 }
 
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
@@ -24,7 +26,9 @@ const THOUSANDS_OR_DECIMAL = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 
 export function numberField(range: NumberRange): z.ZodType<number, string | number> {
   const { min, max, unit, isWhole = false } = range;
-  const hint = `Enter a ${isWhole ? 'whole ' : ''}number from ${min} to ${max}${unit ? ` ${unit}` : ''}`;
+  const hint =
+    range.hint ??
+    `Enter a ${isWhole ? 'whole ' : ''}number from ${min} to ${max}${unit ? ` ${unit}` : ''}`;
   return z.union([z.string(), z.number()], hint).transform((typed, context) => {
     const refuse = (message: string): never => {
       context.addIssue(message);

@@ -27,7 +27,11 @@ const stepBase = {
 
 const commandBase = { ...stepBase, target: rosNameField, payload: payloadField };
 
-const readingLimitField = optionalNumberField({ min: -1e9, max: 1e9 });
+const readingLimitField = optionalNumberField({
+  min: -1e9,
+  max: 1e9,
+  hint: 'Enter a number of up to 9 digits, such as 4.2',
+});
 
 export const stepSchema = z.discriminatedUnion('type', [
   z.object({

@@ -55,5 +55,7 @@ test('a capture’s limits are typed as numbers are, may be empty, and must be i
   const typed = (low: string, high: string) => checkStep({ ...aStep('capture'), low, high });
   expect(typed('-4,2', ' ').step).toMatchObject({ low: -4.2, high: null });
   expect(typed('5', '4').faults).toEqual({ high: expect.stringContaining('not below') });
-  expect(typed('low', '4').faults).toEqual({ low: expect.stringContaining('Enter a number') });
+  expect(typed('low', '4').faults).toEqual({
+    low: 'Enter a number of up to 9 digits, such as 4.2',
+  });
 });
