@@ -52,8 +52,10 @@ test.each(['jazzy', 'humble', 'minimal'] as const)(
 
     const grip = motion.grabStick();
     await until(() => (grip.report(1, 0), simulator.velocity().linear === 0.2));
+    const statuses: string[] = [];
+    connection.status.subscribe((status) => statuses.push(status));
     simulator.dropSockets();
-    await until(() => connection.status.getState() === 'connecting');
+    await until(() => statuses.includes('connecting'));
     await until(() => simulator.velocity().linear === 0);
     await until(() => connection.status.getState() === 'connected');
 
