@@ -37,4 +37,23 @@ describe.each(ALL_BRIDGES)('on %s, with a goal that is not yet accepted', (bridg
 
   test('our goal does not outlive Stop behind two of another client’s', () =>
     play(1, step('othersGoal'), step('othersGoal'), step('slowAccept'), step('goal')));
+
+  test('nor does it outlive a restart at which another client’s id stood for it', () =>
+    play(
+      1,
+      step('goal'),
+      step('othersGoal'),
+      step('slowAccept', 120),
+      step('goal'),
+      step('restart'),
+    ));
+
+  test('a goal that won a race just before a restart is ended before the next is sent', () =>
+    playInterleaving(bridge, {
+      latencyMs: 30,
+      velocityRoute: 'auto',
+      hasEarlierGoal: true,
+      isMendedBeforeStop: false,
+      steps: [step('othersGoal'), step('goal', 40), step('restart', 700), step('goal')],
+    }));
 });

@@ -1,7 +1,7 @@
 import type { ActionClients } from './actionClients';
 import { ACCEPT_MS, advance, deadlineMs, liveIds, newGoal } from './goalMachine';
 import type { Goal, GoalEvent } from './goalMachine';
-import type { GoalProgress, GoalRequest, NavGoal } from './motion';
+import type { GoalProgress, GoalRequest, LeftGoal, NavGoal } from './motion';
 import { logEvent } from '../../base/diagnostics';
 import type { Unsubscribe } from '../../base/time/clock';
 import type { SentGoal } from '../../link/robotLink';
@@ -36,6 +36,8 @@ export interface TrackedGoal {
   readonly cleanUps: Unsubscribe[];
   state: Goal;
   sent?: SentGoal;
+  /** Wall time, since it outlives a restart. */
+  identifiedAt?: number;
   /** Not yet read: it can come a hundred times a second. */
   feedback?: { values: unknown };
   progress?: GoalProgress;
@@ -137,13 +139,15 @@ export class ActionClient {
   }
 
   /** Follows a goal that is on the robot already, in place of any that was taken for it. */
-  adopt(id: string | null, facts: GoalFacts, isCanceling = false): TrackedGoal {
+  adopt(id: string | null, facts: GoalFacts, left?: LeftGoal): TrackedGoal {
     const twin = this.goals.find(({ state }) => id !== null && state.id === id);
     const goal = this.queue(facts);
-    this.apply(goal, { kind: 'adopted', id });
+    goal.identifiedAt = (left ?? twin)?.identifiedAt ?? 0;
+    const idAgeMs = Math.abs(this.context.clock.now() - goal.identifiedAt);
+    this.apply(goal, { kind: 'adopted', id, idAgeMs });
     if (twin) this.apply(twin, { kind: 'withdrawn', outcome: { kind: 'replaced', by: 'us' } });
     this.showList(goal);
-    if (isCanceling || twin?.state.cancel || facts.signal?.aborted) this.cancel(goal);
+    if (left?.isCanceling || twin?.state.cancel || facts.signal?.aborted) this.cancel(goal);
     this.review();
     return goal;
   }
@@ -193,6 +197,7 @@ export class ActionClient {
         goal.cancels = { count: 0, nextAtMs: 0 };
       }
       if (effect === 'cancelLeftovers') this.owner.noteAbandoned(goal);
+      if (effect === 'tellId') goal.identifiedAt ??= this.context.clock.now();
       if (effect === 'tellId') facts.onIdentified?.(state.id!);
       if (effect === 'tellOutcome') goal.tellOutcome(state.outcome!);
       if (effect === 'strikeId') this.endedIds.push(state.id!);

@@ -107,10 +107,12 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   }
 
   function whatIsPending(): PendingMotion | null {
-    const goals = clients.running.flatMap(({ client, facts: { owner, pose, label }, state }) => {
+    const goals = clients.running.flatMap(({ client, facts, state, identifiedAt }) => {
+      const { owner, pose, label } = facts;
       const { id, type, phase, cancel } = state;
       if (owner === 'external' || id === null || (phase === 'lost' && !cancel)) return [];
-      return { action: client.action.name, type, id, owner, pose, label, isCanceling: !!cancel };
+      const action = client.action.name;
+      return { action, type, id, owner, pose, label, isCanceling: !!cancel, identifiedAt };
     });
     const next = {
       stopPressedAt: stop.pendingSince.getState(),
@@ -181,9 +183,8 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     return teleop.sendOnce(velocity) ? SENT : NOT_CONNECTED;
   }
 
-  for (const { id, isCanceling, action: name, type, ...facts } of left?.goals ?? []) {
-    clients.clientOf({ name, type }).adopt(id, facts, isCanceling);
-  }
+  for (const goal of left?.goals ?? [])
+    clients.clientOf({ name: goal.action, type: goal.type }).adopt(goal.id, goal, goal);
   if (left?.stopPressedAt) stop.press(left.stopPressedAt);
   else if (wasLeftDriving) teleop.sendZeros();
 

@@ -108,7 +108,7 @@ test.each<[string, Step[], string]>([
     [...send, ...outage, list({ a: SUCCEEDED })],
     'ended unknown sendCancel',
   ],
-  ['a restart', [{ kind: 'adopted', id: 'a' }, list({ a: SUCCEEDED })], 'ended succeeded'],
+  ['a restart', [{ kind: 'adopted', id: 'a', idAgeMs: 9000 }, list({ a: SUCCEEDED })], 'ended succeeded'],
 ])('%s', (_, steps, summary) => {
   expect(play(steps).summary).toBe(summary);
 });

@@ -42,8 +42,8 @@ export interface Goal {
 
 export type GoalEvent =
   | { kind: 'sent'; expectsStatus: boolean }
-  /** It was on the robot before this connection. */
-  | { kind: 'adopted'; id: string | null }
+  /** It was on the robot before this connection. A young id may yet prove to be another's. */
+  | { kind: 'adopted'; id: string | null; idAgeMs: number }
   | { kind: 'withdrawn'; outcome: Outcome }
   | { kind: 'cancel'; isReplacement: boolean }
   /** `takenIds` are known to be other goals'. */
@@ -130,8 +130,8 @@ function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
       return enter('sent', { ...goal, hasSocket: true, expectsStatus, otherIds }, nowMs);
     }
     case 'adopted': {
-      const { id } = event;
-      const known = id !== null && { id, candidateIds: [id], firstListedAtMs: -Infinity };
+      const { id, idAgeMs } = event;
+      const known = id !== null && { id, candidateIds: [id], firstListedAtMs: nowMs - idAgeMs };
       return enter('running', { ...goal, ...known, hasOutage: true }, nowMs);
     }
     case 'withdrawn':
@@ -193,7 +193,8 @@ function identify(goal: Goal, event: GoalEvent & { kind: 'listed' }, nowMs: numb
   const { list, takenIds } = event;
   if (nowMs - (goal.firstListedAtMs ?? nowMs) >= RACE_MS) return { ...goal, list };
   const ids = [...list.keys()];
-  const earlierIds = goal.otherIds ?? ids.filter((id) => goalEnding(list.get(id)!));
+  const earlierIds =
+    goal.otherIds ?? ids.filter((id) => id !== goal.id && goalEnding(list.get(id)!));
   const otherIds = new Set([...earlierIds, ...takenIds]);
   const candidateIds = ids.filter((id) => !otherIds.has(id));
   if (candidateIds.length === 0) return { ...goal, list, otherIds };

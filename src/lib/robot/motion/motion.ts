@@ -101,11 +101,13 @@ export const pendingMotionSchema = z.object({
       pose: poseSchema.nullable(),
       label: z.string(),
       isCanceling: z.boolean(),
+      identifiedAt: z.number().optional(),
     }),
   ),
 });
 
 export type PendingMotion = z.output<typeof pendingMotionSchema>;
+export type LeftGoal = PendingMotion['goals'][number];
 
 /** What takes the robot away from a run. */
 export type Takeover = 'stop' | 'stick' | 'goal';
