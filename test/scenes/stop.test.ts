@@ -101,6 +101,22 @@ describe.each(FULL_BRIDGES)('with the status list of %s', (bridge) => {
     expect(stopState(rig)).toBe('stopped');
   });
 
+  test.each([0, 1100, 1600])(
+    'a Stop %i ms into the outage of a young goal spares the next goal',
+    async (afterMs) => {
+      const rig = await connectedRig({ bridge, latencyMs: 60, rates: { feedbackHz: 20 } });
+      startGoal(rig, 5);
+      await rig.clock.advance(300);
+      rig.simulator.dropSockets();
+      await rig.clock.advance(afterMs);
+      rig.robot.motion.stop();
+      await rig.clock.advance(7000);
+      const next = startGoal(rig, -2);
+      await rig.clock.advance(15_000);
+      expect(next.outcome).toMatchObject({ kind: 'succeeded' });
+    },
+  );
+
   test("Stop cancels another client's goal, and spares one sent afterwards", async () => {
     const rig = await connectedRig({ bridge });
     rig.simulator.sendGoal(aPose(5, 0));

@@ -186,6 +186,8 @@ export class ActionClient {
     const { facts, state: before } = goal;
     const [state, effects] = advance(before, event, this.nowMs);
     goal.state = state;
+    // What it reported before its listed end must not pass for a late start.
+    if (before.id !== null && state.phase === 'unacknowledged') goal.feedback = undefined;
     if (state.phase !== before.phase && !goal.parent) {
       const change = `${this.fullName} (${facts.owner}) ${state.phase} on ${event.kind}`;
       const outcome = state.outcome ? JSON.stringify({ ...state.outcome, reply: undefined }) : '';
@@ -303,7 +305,8 @@ export class ActionClient {
       (other) => !other.cancels && other.state.phase !== 'queued',
     );
     const isListHeard = !isOnline || this.list !== null || this.owner.isSettled;
-    const isAlone = isReporting || ((isEarly || !isOnline) && isListHeard && !isOtherWanted);
+    const isSeenToRun = isReporting && phase !== 'unacknowledged';
+    const isAlone = isSeenToRun || ((isEarly || !isOnline) && isListHeard && !isOtherWanted);
     if (!ids[0] && !isOwnCancelDue && isAlone) void this.callCancel(null, CALL_AGAIN_MS);
   }
 
