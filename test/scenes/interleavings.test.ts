@@ -38,6 +38,22 @@ describe.each(ALL_BRIDGES)('on %s, with a goal that is not yet accepted', (bridg
   test('our goal does not outlive Stop behind two of another client’s', () =>
     play(1, step('othersGoal'), step('othersGoal'), step('slowAccept'), step('goal')));
 
+  test('Stop waits for a controller that its cancel has only just reached', () =>
+    play(
+      1,
+      step('action'),
+      step('stall'),
+      step('push', 700),
+      step('restartNavigator'),
+      step('push', 40),
+    ));
+
+  test('the next goal waits for the result of ours, whose listed end may be another’s', () =>
+    play(1, step('slowAccept'), step('othersGoal'), step('goal', 3100), step('goal')));
+
+  test('our goal does not outlive Stop behind one of another client’s that is listed after an outage', () =>
+    play(1, step('slowAccept'), step('othersGoal', 40), step('goal', 120), step('drop', 1600)));
+
   test('nor does it outlive a restart at which another client’s id stood for it', () =>
     play(
       1,

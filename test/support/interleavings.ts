@@ -76,6 +76,7 @@ export const interleaving = fc.record({
     stepsOf(...STICK_MOVES, ...LINK_MOVES),
     stepsOf(...OWN_MOVES, ...LINK_MOVES, 'freeze', 'slowAccept'),
     stepsOf(...OWN_MOVES, ...ROBOT_MOVES, ...OTHER_MOVES, 'drop'),
+    stepsOf('goal', 'othersGoal', 'slowAccept', 'drop', 'restart'),
   ),
 });
 

@@ -68,13 +68,17 @@ const cancelReplySchema = z.object({
   goals_canceling: z.array(z.unknown()),
 });
 
-/** `absent`: the server does not have the goal, or for a null id any. `unserved`: there is no server. */
+/**
+ * `absent`: the server does not have the goal, or for a null id any. `unserved`: there is no server.
+ * `canceling`: a null id has hit a goal, which has yet to end.
+ */
 export function readCancelReply(
   reply: { values: unknown } | { message: string },
   goalId: string | null,
-): 'absent' | 'unserved' | null {
+): 'absent' | 'unserved' | 'canceling' | null {
   if ('message' in reply) return reply.message.endsWith('does not exist') ? 'unserved' : null;
   const answer = cancelReplySchema.safeParse(reply.values).data;
   if (goalId !== null) return answer?.return_code === UNKNOWN_GOAL ? 'absent' : null;
-  return answer?.return_code === 0 && answer.goals_canceling.length === 0 ? 'absent' : null;
+  if (answer?.return_code !== 0) return null;
+  return answer.goals_canceling.length === 0 ? 'absent' : 'canceling';
 }

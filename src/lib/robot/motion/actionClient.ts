@@ -20,7 +20,7 @@ const CANCEL_REPEAT_MS = 1000;
 const MOST_BLIND_CANCELS = 8;
 /** A server that has restarted never answers a call that was made to the one before. */
 const CALL_AGAIN_MS = 5000;
-/** A goal sent this long after a cancel cannot overtake it. */
+/** By then a cancel has taken effect, and a goal that is sent cannot overtake it. */
 const OVERTAKING_MS = 300;
 const LEFT = 'The app left this robot before the goal was seen to end';
 
@@ -58,6 +58,7 @@ export class ActionClient {
     string | null,
     { atMs: number; aborter: AbortController }
   >();
+  private blindHitAtMs = -Infinity;
   private hasHeardList = false;
   private isFeedbackTopicReadable = false;
   private isDraining = false;
@@ -104,8 +105,9 @@ export class ActionClient {
     return this.owner.catalog.getState().actions?.includes(this.fullName) ?? false;
   }
 
-  /** Whether a cancel of every goal is on its way, or held by a server that has frozen. */
+  /** Whether a cancel of every goal is on its way, held by a frozen server, or taking effect. */
   get isCancelingAll(): boolean {
+    if (!this.list && this.nowMs - this.blindHitAtMs < OVERTAKING_MS) return true;
     const call = this.openCancels.get(null);
     const hasSent = this.goals.some(({ state }) => state.phase !== 'queued');
     const wouldAnswer = !!this.list || (this.hasEcho && (hasSent || this.isAdvertised));
@@ -329,7 +331,8 @@ export class ActionClient {
     }
     const kind = ros.readCancelReply(reply, id);
     const goal = this.goals.find(({ state }) => state.id === id);
-    if (kind && id === null) this.endUnlisted(call.atMs - ACCEPT_MS, kind);
+    if (kind === 'canceling') this.blindHitAtMs = this.nowMs;
+    else if (kind && id === null) this.endUnlisted(call.atMs - ACCEPT_MS, kind);
     else if (kind && goal) this.apply(goal, { kind });
     this.review();
   }

@@ -154,8 +154,8 @@ export class ActionClients extends EventEmitter<{ change: []; sending: [] }> {
     const { client } = goal;
     const isBlocked = (): boolean =>
       this.isCancelingAll || this.running.some(({ state }) => state.cancel && liveIds(state)[0]);
-    const isUndecided = ({ state: { phase, id, isExternal } }: TrackedGoal): boolean =>
-      !isExternal && (phase === 'sent' || phase === 'running' || (phase === 'ending' && !id));
+    const isUndecided = ({ state: { phase, id, isExternal, hasSocket } }: TrackedGoal): boolean =>
+      !isExternal && (phase === 'ending' ? hasSocket || !id : ['sent', 'running'].includes(phase));
     const isHeard = (): boolean => link.health.isResponsive && (this.isSettled || !!client.list);
     const isClear = (): boolean => isHeard() && !isBlocked() && !this.goals.some(isUndecided);
     const isQueued = (): boolean => goal.state.phase === 'queued';

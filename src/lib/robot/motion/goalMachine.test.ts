@@ -106,9 +106,13 @@ test.each<[string, Step[], string]>([
   [
     'a success that may be that of a goal sent during the outage',
     [...send, ...outage, list({ a: SUCCEEDED })],
-    'ended unknown sendCancel',
+    'unacknowledged unknown sendCancel',
   ],
-  ['a restart', [{ kind: 'adopted', id: 'a', idAgeMs: 9000 }, list({ a: SUCCEEDED })], 'ended succeeded'],
+  [
+    'a restart',
+    [{ kind: 'adopted', id: 'a', idAgeMs: 9000 }, list({ a: SUCCEEDED })],
+    'ended succeeded',
+  ],
 ])('%s', (_, steps, summary) => {
   expect(play(steps).summary).toBe(summary);
 });

@@ -246,8 +246,7 @@ function onSilence(goal: Goal, nowMs: number): Goal {
 
 function onAbsent(goal: Goal, nowMs: number): Goal {
   const outcome = goal.outcome ?? NOT_LISTED;
-  const mayComeYet = goal.id === null && (goal.hasSocket || goal.candidateIds.length === 0);
-  if (!mayComeYet || !goal.cancel) return end(goal, outcome);
+  if (goal.id !== null || !mayComeYet(goal, nowMs)) return end(goal, outcome);
   return giveUp('unacknowledged', forgetIds(goal), outcome, nowMs);
 }
 
@@ -256,8 +255,13 @@ function onEnd(goal: Goal, nowMs: number): Goal {
   if (goal.result) return conclude(goal);
   if (goal.hasSocket && !goal.hasOutage) return enter('sent', forgetIds(goal), nowMs);
   const ended = conclude(goal);
-  const mayComeYet = goal.cancel && nowMs - goal.firstListedAtMs! < ACCEPT_MS;
-  return mayComeYet ? enter('unacknowledged', forgetIds(ended), nowMs) : ended;
+  return mayComeYet(goal, nowMs) ? enter('unacknowledged', forgetIds(ended), nowMs) : ended;
+}
+
+/** Whether an unwanted goal could still start, behind others' goals that were taken for it. */
+function mayComeYet({ cancel, id, hasSocket, firstListedAtMs }: Goal, nowMs: number): boolean {
+  const isYoung = nowMs - (firstListedAtMs ?? nowMs) < ACCEPT_MS;
+  return cancel !== null && (isYoung || (id === null && hasSocket));
 }
 
 function forgetIds(goal: Goal): Goal {
