@@ -1,7 +1,7 @@
 import type { ActionClients } from './actionClients';
 import { ACCEPT_MS, advance, deadlineMs, liveIds, newGoal } from './goalMachine';
 import type { Goal, GoalEvent } from './goalMachine';
-import type { GoalProgress, GoalRequest, LeftGoal, NavGoal } from './motion';
+import type { GoalProgress, GoalRequest, NavGoal, PendingMotion } from './motion';
 import { logEvent } from '../../base/diagnostics';
 import type { Unsubscribe } from '../../base/time/clock';
 import type { SentGoal } from '../../link/robotLink';
@@ -141,7 +141,7 @@ export class ActionClient {
   }
 
   /** Follows a goal that is on the robot already, in place of any that was taken for it. */
-  adopt(id: string | null, facts: GoalFacts, left?: LeftGoal): TrackedGoal {
+  adopt(id: string | null, facts: GoalFacts, left?: PendingMotion['goals'][0]): TrackedGoal {
     const twin = this.goals.find(({ state }) => id !== null && state.id === id);
     const goal = this.queue(facts);
     goal.identifiedAt = (left ?? twin)?.identifiedAt ?? 0;
@@ -307,8 +307,7 @@ export class ActionClient {
       (other) => !other.cancels && other.state.phase !== 'queued',
     );
     const isListHeard = !isOnline || this.list !== null || this.owner.isSettled;
-    const isSeenToRun = isReporting && phase !== 'unacknowledged';
-    const isAlone = isSeenToRun || ((isEarly || !isOnline) && isListHeard && !isOtherWanted);
+    const isAlone = isReporting || ((isEarly || !isOnline) && isListHeard && !isOtherWanted);
     if (!ids[0] && !isOwnCancelDue && isAlone) void this.callCancel(null, CALL_AGAIN_MS);
   }
 

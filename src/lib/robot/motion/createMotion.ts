@@ -27,10 +27,8 @@ const NOT_FOLLOWED: Outcome = { kind: 'unknown', message: 'Not connected' };
 const OFF_SCREEN: Outcome = { kind: 'notSent', message: 'The app left the screen first' };
 const STEP = { owner: 'mission', pose: null } as const;
 
-export interface OwnedMotion extends Motion {
-  /** Stops what this app started, and waits briefly to see it end. Nothing starts afterwards. */
-  windDown(): Promise<void>;
-}
+/** `windDown` stops what this app started, and waits briefly to see it end. Nothing starts after it. */
+type OwnedMotion = Motion & { windDown(): Promise<void> };
 
 interface MotionParts {
   discovery: Discovery;
@@ -114,11 +112,9 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
       const action = client.action.name;
       return { action, type, id, owner, pose, label, isCanceling: !!cancel, identifiedAt };
     });
-    const next = {
-      stopPressedAt: stop.pendingSince.getState(),
-      hasZeros: link.health.hasPendingZeros,
-    };
-    return next.stopPressedAt !== null || next.hasZeros || goals[0] ? { ...next, goals } : null;
+    const stopPressedAt = stop.pendingSince.getState();
+    const hasZeros = link.health.hasPendingZeros;
+    return stopPressedAt || hasZeros || goals[0] ? { stopPressedAt, hasZeros, goals } : null;
   }
 
   /** All that is shown of the robot as a whole is derived here, after any change. */

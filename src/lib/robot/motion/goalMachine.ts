@@ -246,22 +246,22 @@ function onSilence(goal: Goal, nowMs: number): Goal {
 
 function onAbsent(goal: Goal, nowMs: number): Goal {
   const outcome = goal.outcome ?? NOT_LISTED;
-  if (goal.id !== null || !mayComeYet(goal, nowMs)) return end(goal, outcome);
-  return giveUp('unacknowledged', forgetIds(goal), outcome, nowMs);
+  return goal.id === null ? endOrWatch(goal, outcome, nowMs) : end(goal, outcome);
 }
 
 /** Without a result, the goal that has ended may be another's, and ours still on its way. */
 function onEnd(goal: Goal, nowMs: number): Goal {
   if (goal.result) return conclude(goal);
   if (goal.hasSocket && !goal.hasOutage) return enter('sent', forgetIds(goal), nowMs);
-  const ended = conclude(goal);
-  return mayComeYet(goal, nowMs) ? enter('unacknowledged', forgetIds(ended), nowMs) : ended;
+  return endOrWatch(goal, conclude(goal).outcome!, nowMs);
 }
 
-/** Whether an unwanted goal could still start, behind others' goals that were taken for it. */
-function mayComeYet({ cancel, id, hasSocket, firstListedAtMs }: Goal, nowMs: number): boolean {
+/** An unwanted goal could still start, behind others' goals that were taken for it. */
+function endOrWatch(goal: Goal, outcome: Outcome, nowMs: number): Goal {
+  const { cancel, id, hasSocket, firstListedAtMs } = goal;
   const isYoung = nowMs - (firstListedAtMs ?? nowMs) < ACCEPT_MS;
-  return cancel !== null && (isYoung || (id === null && hasSocket));
+  if (!cancel || !(isYoung || (id === null && hasSocket))) return end(goal, outcome);
+  return giveUp('unacknowledged', forgetIds(goal), outcome, nowMs);
 }
 
 function forgetIds(goal: Goal): Goal {

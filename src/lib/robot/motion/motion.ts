@@ -107,7 +107,6 @@ export const pendingMotionSchema = z.object({
 });
 
 export type PendingMotion = z.output<typeof pendingMotionSchema>;
-export type LeftGoal = PendingMotion['goals'][number];
 
 /** What takes the robot away from a run. */
 export type Takeover = 'stop' | 'stick' | 'goal';

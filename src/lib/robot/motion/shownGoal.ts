@@ -63,13 +63,12 @@ export function showGoal(
   function describe(tracked: TrackedGoal): NavGoal {
     const { owner, pose, label } = tracked.facts;
     const outcome = endOf(tracked);
-    const { progress } = tracked;
     return {
       owner,
       pose,
       label: owner === 'external' ? `Another client's goal, on ${label}` : label,
-      distanceRemainingM: outcome ? null : (progress?.distanceRemainingM ?? null),
-      recoveries: progress?.recoveries ?? 0,
+      distanceRemainingM: outcome ? null : (tracked.progress?.distanceRemainingM ?? null),
+      recoveries: tracked.progress?.recoveries ?? 0,
       missM: own?.tracked === tracked ? own.missM : null,
       ...(outcome
         ? ending(outcome)
