@@ -38,6 +38,17 @@ describe.each(ALL_BRIDGES)('on %s, with a goal that is not yet accepted', (bridg
   test('our goal does not outlive Stop behind two of another client’s', () =>
     play(1, step('othersGoal'), step('othersGoal'), step('slowAccept'), step('goal')));
 
+  test('a race that an outage cuts short leaves no goal of ours running', () =>
+    play(
+      30,
+      step('restart', 3100),
+      step('othersGoal'),
+      step('goal', 40),
+      step('drop'),
+      step('goal', 1600),
+      step('goal'),
+    ));
+
   test('Stop waits for a controller that its cancel has only just reached', () =>
     play(
       1,

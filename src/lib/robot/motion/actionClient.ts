@@ -145,8 +145,8 @@ export class ActionClient {
     const twin = this.goals.find(({ state }) => id !== null && state.id === id);
     const goal = this.queue(facts);
     goal.identifiedAt = (left ?? twin)?.identifiedAt ?? 0;
-    const idAgeMs = Math.abs(this.context.clock.now() - goal.identifiedAt);
-    this.apply(goal, { kind: 'adopted', id, idAgeMs });
+    const ageMs = Math.abs(this.context.clock.now() - goal.identifiedAt);
+    this.apply(goal, { kind: 'adopted', id, ageMs });
     if (twin) this.apply(twin, { kind: 'withdrawn', outcome: { kind: 'replaced', by: 'us' } });
     this.showList(goal);
     if (left?.isCanceling || twin?.state.cancel || facts.signal?.aborted) this.cancel(goal);

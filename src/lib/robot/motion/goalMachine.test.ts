@@ -110,7 +110,7 @@ test.each<[string, Step[], string]>([
   ],
   [
     'a restart',
-    [{ kind: 'adopted', id: 'a', idAgeMs: 9000 }, list({ a: SUCCEEDED })],
+    [{ kind: 'adopted', id: 'a', ageMs: 9000 }, list({ a: SUCCEEDED })],
     'ended succeeded',
   ],
 ])('%s', (_, steps, summary) => {

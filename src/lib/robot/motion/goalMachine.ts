@@ -43,7 +43,7 @@ export interface Goal {
 export type GoalEvent =
   | { kind: 'sent'; expectsStatus: boolean }
   /** It was on the robot before this connection. A young id may yet prove to be another's. */
-  | { kind: 'adopted'; id: string | null; idAgeMs: number }
+  | { kind: 'adopted'; id: string | null; ageMs: number }
   | { kind: 'withdrawn'; outcome: Outcome }
   | { kind: 'cancel'; isReplacement: boolean }
   /** `takenIds` are known to be other goals'. */
@@ -69,7 +69,7 @@ export type GoalEffect =
   | 'tellOutcome'
   | 'release';
 
-/** Another client's goal that is listed this close to ours could as well be ours. */
+/** Another client's goal that is listed this close to ours, outages aside, could as well be ours. */
 const RACE_MS = 500;
 /** The list and the result come on different sockets, so each waits this long for the other. */
 const OTHER_SOCKET_MS = 1000;
@@ -130,8 +130,8 @@ function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
       return enter('sent', { ...goal, hasSocket: true, expectsStatus, otherIds }, nowMs);
     }
     case 'adopted': {
-      const { id, idAgeMs } = event;
-      const known = id !== null && { id, candidateIds: [id], firstListedAtMs: nowMs - idAgeMs };
+      const { id, ageMs } = event;
+      const known = id !== null && { id, candidateIds: [id], firstListedAtMs: nowMs - ageMs };
       return enter('running', { ...goal, ...known, hasOutage: true }, nowMs);
     }
     case 'withdrawn':
@@ -149,11 +149,11 @@ function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
       return { ...goal, phase: phase === 'ending' ? phase : 'running', isReporting: true, sinceMs };
     }
     case 'linkDown': {
-      const known =
-        phase === 'ending' && !goal.result ? onEnd({ ...goal, hasOutage: true }, nowMs) : goal;
-      const cutOff = { ...known, list: null, isReporting: false, hasOutage: true };
+      const firstListedAtMs = idAgeMs(goal, nowMs) < RACE_MS ? null : goal.firstListedAtMs;
+      const down = { ...goal, firstListedAtMs, isReporting: false, hasOutage: true };
+      const known = phase === 'ending' && !goal.result ? onEnd(down, nowMs) : down;
       // Whoever asked for it will not expect the robot to set off when the link returns.
-      return phase === 'sent' ? giveUp('lost', cutOff, NOT_TAKEN, nowMs) : cutOff;
+      return { ...(phase === 'sent' ? giveUp('lost', down, NOT_TAKEN, nowMs) : known), list: null };
     }
     case 'linkUp':
       return { ...goal, sinceMs: nowMs, cancel: cancel && { ...cancel, sinceMs: nowMs } };
@@ -191,14 +191,14 @@ function onListed(before: Goal, event: GoalEvent & { kind: 'listed' }, nowMs: nu
 /** A sole new id is taken to be the goal's, unless others could have come and gone unseen. */
 function identify(goal: Goal, event: GoalEvent & { kind: 'listed' }, nowMs: number): Goal {
   const { list, takenIds } = event;
-  if (nowMs - (goal.firstListedAtMs ?? nowMs) >= RACE_MS) return { ...goal, list };
+  if (idAgeMs(goal, nowMs) >= RACE_MS) return { ...goal, list };
   const ids = [...list.keys()];
-  const earlierIds =
-    goal.otherIds ?? ids.filter((id) => id !== goal.id && goalEnding(list.get(id)!));
-  const otherIds = new Set([...earlierIds, ...takenIds]);
+  const isEarlier = (id: string): boolean => id !== goal.id && !!goalEnding(list.get(id)!);
+  const otherIds = new Set([...(goal.otherIds ?? ids.filter(isEarlier)), ...takenIds]);
   const candidateIds = ids.filter((id) => !otherIds.has(id));
   if (candidateIds.length === 0) return { ...goal, list, otherIds };
-  const id = candidateIds.length > 1 ? null : goal.hasOutage ? goal.id : candidateIds[0]!;
+  const sole = candidateIds.length === 1 ? candidateIds[0]! : null;
+  const id = goal.hasOutage && sole !== goal.id ? null : sole;
   const firstListedAtMs = goal.firstListedAtMs ?? nowMs;
   return { ...goal, list, otherIds, candidateIds, id, firstListedAtMs };
 }
@@ -258,9 +258,8 @@ function onEnd(goal: Goal, nowMs: number): Goal {
 
 /** An unwanted goal could still start, behind others' goals that were taken for it. */
 function endOrWatch(goal: Goal, outcome: Outcome, nowMs: number): Goal {
-  const { cancel, id, hasSocket, firstListedAtMs } = goal;
-  const isYoung = nowMs - (firstListedAtMs ?? nowMs) < ACCEPT_MS;
-  if (!cancel || !(isYoung || (id === null && hasSocket))) return end(goal, outcome);
+  const mayComeYet = idAgeMs(goal, nowMs) < ACCEPT_MS || (goal.id === null && goal.hasSocket);
+  if (!goal.cancel || !mayComeYet) return end(goal, outcome);
   return giveUp('unacknowledged', forgetIds(goal), outcome, nowMs);
 }
 
@@ -334,6 +333,7 @@ export function mayMoveRobot(goal: Goal): boolean {
   return phase === 'sent' || phase === 'running' || phase === 'lost';
 }
 
+const idAgeMs = (goal: Goal, nowMs: number): number => nowMs - (goal.firstListedAtMs ?? nowMs);
 const isHeardOf = ({ isReporting, result }: Goal): boolean => isReporting || result !== null;
 const listedEnding = ({ list, id }: Goal): GoalEnding | null => goalEnding(list?.get(id!) ?? 0);
 const isContested = ({ id, candidateIds }: Goal): boolean => id === null && candidateIds.length > 1;
