@@ -202,8 +202,21 @@ test("the next run cancels a killed run's goal before it sends its own", async (
   expect([stillLive, archives.length, simulator.log.goals.length]).toEqual([[0], 2, 2]);
 });
 
-test('it waits for a robot that is about to stand', async () => {
+test.each([1900, 2050])('it waits out a turn that begins after %i ms', async (afterMs) => {
   const { run, simulator, clock } = await scene({ latencyMs: 2 });
-  clock.after(1900, () => simulator.send('/spin', { target_yaw: 1 }));
+  clock.after(afterMs, () => simulator.send('/spin', { target_yaw: 1 }));
   expect(await run()).toMatchObject({ summary: { status: 'succeeded' } });
+});
+
+test.each([600, 800, 1000])('it does not start in %i ms between others’ goals', async (gapMs) => {
+  const { run, simulator, clock } = await scene({ latencyMs: 2 });
+  let idleMs = gapMs;
+  clock.every(50, () => {
+    idleMs = simulator.liveGoals().length > 0 ? 0 : idleMs + 50;
+    if (idleMs >= gapMs) simulator.send('/spin', { target_yaw: 1 });
+  });
+  expect(await run()).toEqual({
+    kind: 'notStarted',
+    message: expect.stringContaining('not at rest'),
+  });
 });

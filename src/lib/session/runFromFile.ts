@@ -3,7 +3,7 @@ import { isOurDoing } from './busy';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
-import { startUnattended } from './unattended';
+import { NOT_AT_REST, startUnattended } from './unattended';
 import { readExport, updateProfileFrom } from '../backup/backupStore';
 import { carryOutImport, planImport } from '../backup/importArchive';
 import { archiveFile } from '../backup/writeArchive';
@@ -31,6 +31,8 @@ const LISTEN_MS = 2000;
 const BATTERY_HEARD_MS = 7000;
 /** For a pose, for the robot to stand, or for a Stop to be confirmed. */
 const PATIENCE_MS = 8000;
+/** No countdown comes before this start, and a robot also stands between another client's goals. */
+const REST_MS = 1000;
 /** The ids of the runs whose results have not been handed over yet, parted by spaces. */
 const UNDELIVERED_KEY = 'undelivered run';
 
@@ -115,7 +117,14 @@ async function getReady(session: Session, signal: AbortSignal): Promise<void> {
     ),
     waitUntil(clock, { timeoutMs: BATTERY_HEARD_MS, signal }, () => !!sensors.battery.getState()),
   ]);
-  await waitUntil(clock, { timeoutMs: PATIENCE_MS, signal }, () => busy.getState() === null);
+  let busyAtMs = clock.uptimeMs();
+  const hasRested = (): boolean => {
+    if (busy.getState() !== null) busyAtMs = clock.uptimeMs();
+    return clock.uptimeMs() - busyAtMs >= REST_MS;
+  };
+  await waitUntil(clock, { timeoutMs: PATIENCE_MS + REST_MS, signal }, hasRested);
+  // Where it is busy now, the start's own checks say with what.
+  if (!signal.aborted && !hasRested() && busy.getState() === null) throw new Error(NOT_AT_REST);
 }
 
 async function readUndelivered({ keyValues }: Sessions): Promise<string[]> {

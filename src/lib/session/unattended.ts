@@ -15,7 +15,7 @@ import type { Home } from '../model/home';
 const LOOK_MS = 1000;
 const WAIT_MS = 60_000;
 
-const NOT_AT_REST = 'The robot is not at rest. Someone else may be driving.';
+export const NOT_AT_REST = 'The robot is not at rest. Someone else may be driving.';
 
 /** Why the robot must not set off by itself now. */
 export function obstacleTo({ robot, busy }: Session, home: Home | null): string | null {
