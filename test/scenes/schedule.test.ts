@@ -69,6 +69,7 @@ describe('a schedule', () => {
     ],
     ['It may be on a cable.', (rig) => rig.simulator.setBattery({ charge: 1, isCharging: true })],
     ['Someone else may be driving.', (rig) => rig.simulator.send('/spin', { target_yaw: 40 })],
+    ['The robot is not at rest.', (rig) => rig.simulator.send('/spin', { target_yaw: 0.5 })],
     ['Nav2 is not active', (rig) => rig.simulator.nav2.deactivate()],
   ])('does not start, and records why: %s', async (why, disturb) => {
     const rig = await homeRig(round(), { dock: 'none' });

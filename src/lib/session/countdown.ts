@@ -7,7 +7,7 @@ import type { Robot } from '../robot/robot';
 
 export const COUNTDOWN_MS = 10_000;
 
-export type CountdownEnd = 'passed' | 'canceled' | 'withdrawn' | CallOff;
+export type CountdownEnd = 'passed' | 'canceled' | 'withdrawn' | 'otherDriver' | CallOff;
 
 export interface Counting {
   /** Such as "Gauge round starts". */
@@ -33,6 +33,8 @@ export function createCountdown(robot: Robot, clock: Clock): Countdown {
         const counting = { what, endsAtUptimeMs, cancel: () => report('canceled') };
         const stops = [
           onCallOff(robot, (cause) => report((callOff = cause))),
+          // The checks before and after could both fall between another client's goals.
+          robot.motion.mover.subscribe((now) => now === 'externalGoal' && report('otherDriver')),
           clock.after(COUNTDOWN_MS, () => report('passed')),
         ];
         shown.set(counting);

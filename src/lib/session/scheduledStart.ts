@@ -4,7 +4,7 @@ import { homeFor } from './home';
 import type { ArmedEntry } from './scheduleStore';
 import type { Session } from './session';
 import { unfinishedRun } from './startRun';
-import { obstacleTo, startUnattended } from './unattended';
+import { NOT_AT_REST, obstacleTo, startUnattended } from './unattended';
 import { logEvent } from '../base/diagnostics';
 import { clamp } from '../base/geometry/pose';
 import { waitUntil } from '../base/time/waiting';
@@ -19,6 +19,7 @@ const STARTS_WITHIN_MS = 90_000;
 const CALLED_OFF: Record<Exclude<CountdownEnd, 'passed'>, string> = {
   canceled: 'It was canceled during the countdown.',
   withdrawn: 'The schedule was changed or switched off.',
+  otherDriver: NOT_AT_REST,
   stop: 'Stop was pressed.',
   stick: 'Someone took the stick.',
   goal: 'Someone sent a goal.',
