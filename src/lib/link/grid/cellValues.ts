@@ -1,8 +1,8 @@
 /* Turns "0,0,-1,100," into cells. Long stretches of one value, most of any map, are not parsed. */
 import { GridError } from './gridFaults';
 
-/** A string, a list, null, true and false would each convert to a number. */
-const ONLY_NUMBERS = /^[-\d,\s.+eE]*$/;
+/** Whatever is not a number and still converts to one: a string, a list, null, true or false. */
+const NOT_A_NUMBER = ['"', '[', 'u', 'f'];
 const STRETCH_CELLS = 32;
 /** "100, " */
 const LONGEST_CELL = 5;
@@ -10,7 +10,7 @@ const LONGEST_CELL = 5;
 const badCells = (): GridError => new GridError("The map's cells are not numbers from -1 to 100.");
 
 function parseNumbers(piece: string): number[] {
-  if (!ONLY_NUMBERS.test(piece)) throw badCells();
+  if (NOT_A_NUMBER.some((mark) => piece.includes(mark))) throw badCells();
   let values: number[];
   try {
     values = JSON.parse(`[${piece.endsWith(',') ? piece.slice(0, -1) : piece}]`) as number[];
