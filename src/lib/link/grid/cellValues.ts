@@ -38,7 +38,9 @@ export function parseCells(piece: string): Int8Array {
     if (cell.length <= LONGEST_CELL && !stretch.startsWith(cell))
       stretch = cell.repeat(STRETCH_CELLS);
     at = cellEnd;
-    while (stretch.startsWith(cell) && piece.startsWith(stretch, at)) at += stretch.length;
+    // Once optimized, V8's `startsWith` goes character by character, which is far slower.
+    if (stretch.startsWith(cell))
+      while (piece.slice(at, at + stretch.length) === stretch) at += stretch.length;
     if (at === cellEnd) {
       at = piece.indexOf(',', at + 2 * STRETCH_CELLS) + 1 || piece.length;
       continue;
