@@ -75,6 +75,9 @@ describe.each(ALL_BRIDGES)('on %s, with a goal that is not yet accepted', (bridg
       step('restart'),
     ));
 
+  test('the next goal waits for ours, which starts well after another client’s', () =>
+    play(1, step('slowAccept'), step('othersGoal', 1600), step('goal', 1600), step('goal', 3100)));
+
   test('a goal that won a race just before a restart is ended before the next is sent', () =>
     playInterleaving(bridge, {
       latencyMs: 30,

@@ -342,6 +342,17 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     expect(rig.simulator.pose().x).toBeGreaterThan(2.5);
   });
 
+  test("our goal that a slow server starts after another client's is still ours", async () => {
+    const rig = await connectedRig({ bridge });
+    await rig.clock.advance(2000);
+    rig.simulator.settings.acceptMs = 2000;
+    rig.simulator.sendGoal(aPose(-3, 0));
+    await rig.clock.advance(1600);
+    const outcome = await rig.clock.advanceThrough(startGoal(rig, 5).ended);
+    expect(outcome.kind).toBe('succeeded');
+    expect(rig.simulator.pose().x).toBeGreaterThan(4.5);
+  });
+
   test("recoveries are counted on our goal, and are not taken for another client's", async () => {
     const rig = await connectedRig({ bridge, faults: ['blocked-goal'] });
     const owners = new Set<string | undefined>();

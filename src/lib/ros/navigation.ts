@@ -41,7 +41,7 @@ export function navigationGoal(pose: Pose2D): Payload {
   return { pose: stampedPose(pose), behavior_tree: '' };
 }
 
-/** Nav2 reports a distance of 0 until it has a plan. */
+/** Nav2's distance is 0 until it has a plan, and jumps on a replan. */
 export const navigationFeedbackSchema = z
   .object({
     distance_remaining: z.number().positive().nullable().catch(null),

@@ -147,7 +147,6 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     if (refused) return refused;
     const message = goalPoseFault(pose, profile.mapFrame);
     if (message) return { kind: 'notSent', message };
-    if (teleop.source() === 'step') teleop.sendZeros();
     const goal = clients.launch(clients.navigator.action, navigationGoal(pose), request);
     if (owner === 'operator') announce('goal');
     return goal.outcome;
@@ -157,7 +156,6 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     const { target: name, type, payload, signal } = command;
     const refused = refusal(signal);
     if (refused) return refused;
-    if (teleop.source() === 'step') teleop.sendZeros();
     const goal = clients.launch({ name, type }, payload, { ...STEP, label: name, signal });
     return awaitAction(context, goal, command);
   }
@@ -186,6 +184,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
 
   link.on('health', derive);
   clients.on('change', derive);
+  clients.on('sending', () => teleop.source() === 'step' && teleop.sendZeros());
   for (const source of [output.velocity, stop.pendingSince, odometry]) source.subscribe(derive);
   odometry.subscribe(({ kind }) => {
     const isRollingOn = kind === 'moving' && mover.getState() === 'unknown';

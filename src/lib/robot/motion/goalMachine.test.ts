@@ -123,3 +123,35 @@ test('of two goals listed together, ours is the one left live when no result has
   expect(play([...race, 1000]).id).toBe('b');
   expect(play([...race, result('aborted'), 1000]).summary).toBe('ended replaced');
 });
+
+test('a goal listed seconds after the first may be ours, and the result decides', () => {
+  const race = [...run, 1000, list({ a: ABORTED, b: LIVE })];
+  expect(play([...race, result('aborted')]).summary).toBe('ended replaced');
+  expect(play([...race, 1000, list({ a: ABORTED, b: LIVE })]).id).toBe('b');
+  const lateResult = [...race, 1000, result('aborted')];
+  expect(play([...lateResult, 500, feedback, 500])).toEqual({
+    id: null,
+    summary: 'ended replaced',
+  });
+  expect(play([...lateResult, list({ a: ABORTED, b: ABORTED })])).toEqual({
+    id: 'b',
+    summary: 'ended aborted cancelLeftovers',
+  });
+  expect(play([...run, 4000, list({ a: ABORTED, b: LIVE })]).id).toBe('a');
+});
+
+test('on a server that runs goals side by side, a later one leaves ours running', () => {
+  const both = [...run, feedback, list({ a: LIVE, b: LIVE }), 1000];
+  expect(play(both)).toEqual({ id: 'a', summary: 'running nothing' });
+  expect(play([...both, result('succeeded')]).summary).toBe('ended succeeded');
+});
+
+test.each<[string, Step[]]>([
+  ['the link', outage],
+  ['its socket', [{ kind: 'replied', end: { kind: 'socketLost' } }]],
+])('where %s drops before a result can decide, the first id holds', (_, drop) => {
+  const race = [...run, list({ a: ABORTED, b: LIVE })];
+  expect(play([...race, ...drop])).toEqual({ id: 'a', summary: 'ended replaced' });
+  expect(play([...race, 1000, ...drop])).toEqual({ id: 'a', summary: 'ended replaced' });
+  expect(play([...run, list({ a: SUCCEEDED, b: LIVE }), ...drop]).summary).toBe('ended succeeded');
+});

@@ -34,6 +34,8 @@ export interface Goal {
   otherIds: ReadonlySet<string> | null;
   firstListedAtMs: number | null;
   id: string | null;
+  /** It stood alone for `RACE_MS`, so it holds wherever no result can decide. */
+  firstId: string | null;
   result: { kind: GoalEnding; values: unknown } | null;
   cancel: { sinceMs: number; isReplacement: boolean } | null;
   /** The caller gets the first one. The screen shows the latest. */
@@ -69,7 +71,7 @@ export type GoalEffect =
   | 'tellOutcome'
   | 'release';
 
-/** Another client's goal that is listed this close to ours, outages aside, could as well be ours. */
+/** A goal listed this close to ours could as well be ours. Where a result can decide, `ACCEPT_MS`. */
 const RACE_MS = 500;
 /** The list and the result come on different sockets, so each waits this long for the other. */
 const OTHER_SOCKET_MS = 1000;
@@ -92,9 +94,9 @@ const NOT_ACCEPTED = 'The robot did not accept the goal. Check that its action s
 
 export function newGoal(type: string, isExternal: boolean, list: GoalList | null): Goal {
   const link = { hasSocket: false, expectsStatus: true, hasOutage: false, isReporting: false };
-  const identity = { candidateIds: [], otherIds: null, firstListedAtMs: null, id: null };
+  const ids = { candidateIds: [], otherIds: null, firstListedAtMs: null, id: null, firstId: null };
   const ending = { result: null, cancel: null, outcome: null };
-  return { type, isExternal, list, phase: 'queued', sinceMs: 0, ...link, ...identity, ...ending };
+  return { type, isExternal, list, phase: 'queued', sinceMs: 0, ...link, ...ids, ...ending };
 }
 
 export function advance(goal: Goal, event: GoalEvent, nowMs: number): [Goal, GoalEffect[]] {
@@ -145,13 +147,13 @@ function transition(goal: Goal, event: GoalEvent, nowMs: number): Goal {
     case 'replied':
       return onReply(goal, event.end, nowMs);
     case 'feedback': {
-      const sinceMs = isContested(goal) ? goal.sinceMs : nowMs;
+      const sinceMs = isContested(goal) || goal.result ? goal.sinceMs : nowMs;
       return { ...goal, phase: phase === 'ending' ? phase : 'running', isReporting: true, sinceMs };
     }
     case 'linkDown': {
       const firstListedAtMs = idAgeMs(goal, nowMs) < RACE_MS ? null : goal.firstListedAtMs;
-      const down = { ...goal, firstListedAtMs, isReporting: false, hasOutage: true };
-      const known = phase === 'ending' && !goal.result ? onEnd(down, nowMs) : down;
+      const down = { ...keepFirstId(goal), firstListedAtMs, isReporting: false, hasOutage: true };
+      const known = listedEnding(down) && !goal.result ? onEnd(down, nowMs) : down;
       // Whoever asked for it will not expect the robot to set off when the link returns.
       return { ...(phase === 'sent' ? giveUp('lost', down, NOT_TAKEN, nowMs) : known), list: null };
     }
@@ -182,32 +184,35 @@ function onListed(before: Goal, event: GoalEvent & { kind: 'listed' }, nowMs: nu
     if (!goal.hasSocket) return onEnd(goal, nowMs);
     return phase === 'ending' ? goal : enter('ending', goal, nowMs);
   }
-  if (phase === 'ending' || candidateIds.length === 0) return goal;
+  if ((phase === 'ending' && !awaitsResult(goal)) || candidateIds.length === 0) return goal;
   if (isLive && id !== null) return phase === 'running' ? goal : enter('running', goal, nowMs);
-  if (phase === 'sent' || phase === 'running') return enter('running', goal, nowMs);
+  if (phase !== 'lost' && phase !== 'unacknowledged') return enter('running', goal, nowMs);
   return isLive ? enter('lost', goal, nowMs) : onAbsent(goal, nowMs);
 }
 
 /** A sole new id is taken to be the goal's, unless others could have come and gone unseen. */
 function identify(goal: Goal, event: GoalEvent & { kind: 'listed' }, nowMs: number): Goal {
   const { list, takenIds } = event;
-  if (idAgeMs(goal, nowMs) >= RACE_MS) return { ...goal, list };
+  if (idAgeMs(goal, nowMs) >= (awaitsResult(goal) ? ACCEPT_MS : RACE_MS)) return { ...goal, list };
   const ids = [...list.keys()];
   const isEarlier = (id: string): boolean => id !== goal.id && !!goalEnding(list.get(id)!);
-  const otherIds = new Set([...(goal.otherIds ?? ids.filter(isEarlier)), ...takenIds]);
+  const losers = goal.id === null ? [] : goal.candidateIds.filter(isEarlier);
+  const otherIds = new Set([...(goal.otherIds ?? ids.filter(isEarlier)), ...takenIds, ...losers]);
   const candidateIds = ids.filter((id) => !otherIds.has(id));
   if (candidateIds.length === 0) return { ...goal, list, otherIds };
   const sole = candidateIds.length === 1 ? candidateIds[0]! : null;
   const id = goal.hasOutage && sole !== goal.id ? null : sole;
   const firstListedAtMs = goal.firstListedAtMs ?? nowMs;
-  return { ...goal, list, otherIds, candidateIds, id, firstListedAtMs };
+  const firstId = goal.firstId ?? (idAgeMs(goal, nowMs) >= RACE_MS ? goal.id : null);
+  return { ...goal, list, otherIds, candidateIds, id, firstId, firstListedAtMs };
 }
 
 function onReply(before: Goal, reply: GoalEnd, nowMs: number): Goal {
-  const goal = { ...before, hasSocket: false, sinceMs: nowMs };
+  const isFirst = reply.kind === 'socketLost' || (reply.kind === 'aborted' && isContested(before));
+  const goal = { ...(isFirst ? keepFirstId(before) : before), hasSocket: false, sinceMs: nowMs };
   if (reply.kind === 'notSent') return end(goal, NOT_CONNECTED);
   if (reply.kind === 'refused') return end(goal, outcomeOfRefusal(reply.message));
-  if (reply.kind === 'socketLost') return goal.phase === 'ending' ? onEnd(goal, nowMs) : goal;
+  if (reply.kind === 'socketLost') return listedEnding(goal) ? onEnd(goal, nowMs) : goal;
   const answered = { ...goal, result: reply };
   if (!goal.expectsStatus || listedEnding(goal)) return conclude(answered);
   // A replaced goal is aborted too, and only the list tells the two apart.
@@ -225,9 +230,9 @@ function onSilence(goal: Goal, nowMs: number): Goal {
       return giveUp('unacknowledged', goal, outcomeOfRefusal(NOT_ACCEPTED), nowMs);
     case 'running':
       // Had ours lost the race, its result would have come by now.
-      if (isContested(goal) && goal.hasSocket && !goal.hasOutage && live.length <= 1) {
+      if (isContested(goal) && awaitsResult(goal) && (live.length <= 1 || goal.firstId)) {
         if (!live[0]) return enter('sent', forgetIds(goal), nowMs);
-        return enter('running', { ...goal, id: live[0]!, candidateIds: live }, nowMs);
+        return enter('running', { ...goal, id: live[0] }, nowMs);
       }
       if (goal.list && goal.id !== null && live.length === 0) {
         return end(goal, isServerBusy(goal) ? REPLACED : NOT_LISTED);
@@ -251,8 +256,10 @@ function onAbsent(goal: Goal, nowMs: number): Goal {
 
 /** Without a result, the goal that has ended may be another's, and ours still on its way. */
 function onEnd(goal: Goal, nowMs: number): Goal {
-  if (goal.result) return conclude(goal);
-  if (goal.hasSocket && !goal.hasOutage) return enter('sent', forgetIds(goal), nowMs);
+  // A race's winner that outlives our result was not ours: the result was only late.
+  const id = goal.candidateIds[1] && liveIds(goal)[0] ? null : goal.id;
+  if (goal.result) return conclude({ ...goal, id });
+  if (awaitsResult(goal)) return enter('sent', forgetIds(goal), nowMs);
   return endOrWatch(goal, conclude(goal).outcome!, nowMs);
 }
 
@@ -265,7 +272,7 @@ function endOrWatch(goal: Goal, outcome: Outcome, nowMs: number): Goal {
 
 function forgetIds(goal: Goal): Goal {
   const otherIds = goal.otherIds && new Set([...goal.otherIds, ...goal.candidateIds]);
-  return { ...goal, otherIds, candidateIds: [], firstListedAtMs: null, id: null };
+  return { ...goal, otherIds, candidateIds: [], firstListedAtMs: null, id: null, firstId: null };
 }
 
 function conclude(goal: Goal): Goal {
@@ -333,7 +340,10 @@ export function mayMoveRobot(goal: Goal): boolean {
   return phase === 'sent' || phase === 'running' || phase === 'lost';
 }
 
+const keepFirstId = (goal: Goal): Goal =>
+  goal.firstId ? { ...goal, id: goal.firstId, candidateIds: [goal.firstId] } : goal;
 const idAgeMs = (goal: Goal, nowMs: number): number => nowMs - (goal.firstListedAtMs ?? nowMs);
+const awaitsResult = ({ hasSocket, hasOutage }: Goal): boolean => hasSocket && !hasOutage;
 const isHeardOf = ({ isReporting, result }: Goal): boolean => isReporting || result !== null;
 const listedEnding = ({ list, id }: Goal): GoalEnding | null => goalEnding(list?.get(id!) ?? 0);
 const isContested = ({ id, candidateIds }: Goal): boolean => id === null && candidateIds.length > 1;

@@ -5,6 +5,7 @@ import type { Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
 import { poseSchema } from '../../model/fields';
 import type { Payload } from '../../model/payload';
+import type { navigationFeedbackSchema } from '../../ros/navigation';
 import type { Velocity, VelocityKind } from '../../ros/velocity';
 import type { Outcome } from '../outcome';
 
@@ -24,12 +25,7 @@ export type StickFault = 'interrupted' | 'notMoving' | 'stillMoving';
 /** Through Nav2's velocity smoother and collision monitor, or straight to the base. */
 export type StickRoute = 'smoother' | 'direct';
 
-export interface GoalProgress {
-  /** Null until Nav2 has a plan. Nav2's own figure, which jumps on a replan. */
-  distanceRemainingM: number | null;
-  recoveries: number;
-}
-
+export type GoalProgress = z.output<typeof navigationFeedbackSchema>;
 export type GoalState =
   | 'sending'
   | 'navigating'

@@ -37,7 +37,7 @@ export function createVelocityOutput(
   const route = createLive<StickRoute | null>(null);
   const direct = inNamespace(profile, profile.cmdVelTopic);
   const smoothed = inNamespace(profile, SMOOTHER.input);
-  let wantedRoute: StickRoute = profile.velocityRoute === 'direct' ? 'direct' : 'smoother';
+  const wanted = createLive<StickRoute>(profile.velocityRoute === 'direct' ? 'direct' : 'smoother');
   let connectedAtMs = 0;
   let isGuessAdvertised = false;
   /** Of zeros that no motion has followed. Empty ones count as new until the robot is asked. */
@@ -57,7 +57,7 @@ export function createVelocityOutput(
     const zero = (): Payload => (isAsked.getState() ? message(STILL) : {});
     const topics = ['active', 'inactive'].includes(smoother.getState()) ? [smoothed] : [];
     link.setDriveTopics([...topics, direct].map((topic) => ({ topic, type, zero })));
-    route.set(smoother.getState() === 'active' ? wantedRoute : null);
+    route.set(smoother.getState() === 'active' ? wanted.getState() : null);
   }
 
   /** A wrong type sticks once advertised, so a guess is advertised only where nobody answers. */
@@ -89,19 +89,14 @@ export function createVelocityOutput(
     return true;
   }
 
-  function setRoute(wanted: StickRoute): void {
-    wantedRoute = wanted;
-    declareTopics();
-  }
-
   /** Zeros that went out empty, or in a wrong guess, are sent again. */
   function haltAgain(): void {
     if (isAsked.getState() && clock.uptimeMs() - haltedAtMs < ANSWER_MS) halt();
   }
 
   link.on('status', () => (connectedAtMs = clock.uptimeMs()));
-  for (const fact of [kind, isNamed, smoother]) fact.subscribe(declareTopics);
+  for (const fact of [kind, isNamed, smoother, wanted]) fact.subscribe(declareTopics);
   for (const fact of [kind, isAsked]) fact.subscribe(haltAgain);
   declareTopics();
-  return { ...input, velocity, route, setRoute, send, halt };
+  return { ...input, velocity, route, setRoute: wanted.set, send, halt };
 }
