@@ -2,6 +2,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { readLog } from '@/lib/base/diagnostics';
+import type { Dial } from '@/lib/base/socket';
 import { createRobot } from '@/lib/robot/createRobot';
 import { navigationGoal } from '@/lib/ros/navigation';
 import { aPose, aProfile, aStep } from '@test/support/builders';
@@ -351,6 +352,30 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     const outcome = await rig.clock.advanceThrough(startGoal(rig, 5).ended);
     expect(outcome.kind).toBe('succeeded');
     expect(rig.simulator.pose().x).toBeGreaterThan(4.5);
+  });
+
+  test('our cancel spares the goal that has replaced ours, though our result is late', async () => {
+    const rig = await connectedRig({ bridge });
+    const { clock, simulator, profile } = rig;
+    const dial: Dial = (url, handlers) =>
+      simulator.dial(url, {
+        ...handlers,
+        onText(text) {
+          if (text.includes('"action_result"')) clock.after(300, () => handlers.onText(text));
+          else handlers.onText(text);
+        },
+      });
+    await rig.close();
+    rig.robot = createRobot({ profile, dial, clock, installId: 'late' });
+    await clock.advance(2000);
+    const goal = startGoal(rig, 5);
+    await clock.advance(2000);
+    simulator.sendGoal(aPose(-3, 0));
+    await clock.advance(100);
+    goal.abort();
+    await clock.advance(2000);
+    expect(simulator.liveGoals()).toHaveLength(1);
+    expect(chip(rig)).toMatchObject({ owner: 'external', state: 'navigating' });
   });
 
   test("recoveries are counted on our goal, and are not taken for another client's", async () => {

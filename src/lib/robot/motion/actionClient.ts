@@ -288,7 +288,7 @@ export class ActionClient {
 
   /** A cancel right behind its goal can miss, and Humble reads only the service. */
   private repeatCancel({ state, cancels, sent }: TrackedGoal): void {
-    const { phase, id, hasSocket, isReporting } = state;
+    const { phase, id, firstId, hasSocket, isReporting } = state;
     const isOnline = this.context.link.status === 'connected';
     // A cancel that meets the goal's end makes Jazzy's bridge use an action client that is gone.
     if (!cancels || phase === 'ending' || this.nowMs < cancels.nextAtMs) return;
@@ -297,7 +297,7 @@ export class ActionClient {
     cancels.nextAtMs = this.nowMs + (cancels.count++ < 2 ? TICK_MS : CANCEL_REPEAT_MS);
     const isEarly = cancels.count <= (phase === 'unacknowledged' ? 1 : MOST_BLIND_CANCELS);
     if (hasSocket || (id === null && isEarly)) sent?.cancel();
-    const ids = id === null ? liveIds(state) : [id];
+    const ids = id ? [id] : firstId ? [firstId] : liveIds(state);
     for (const each of ids) void this.callCancel(each, CALL_AGAIN_MS);
 
     // With no id, every goal is canceled, but only where that would hit no other.
