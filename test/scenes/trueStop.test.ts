@@ -293,9 +293,9 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     other.motion.stop();
     await rig.clock.advance(3000);
     expect(heard).toEqual([
-      ['first', 'stick', 'us'],
-      ['second', 'stop', 'us'],
-      ['first', 'stop', 'anotherConsole'],
+      ['first', 'stick', 'us', 0],
+      ['second', 'stop', 'us', 0],
+      ['first', 'stop', 'anotherConsole', 0],
     ]);
     expect(rig.simulator.velocity()).toEqual(STILL);
   });

@@ -126,7 +126,6 @@ export function holdStick({ robot, clock }: RobotRig, forward = 1, turn = 0) {
 export function startGoal({ robot }: RobotRig, x: number, changes: Partial<GoalRequest> = {}) {
   const controller = new AbortController();
   const goal = {
-    id: null as string | null,
     outcome: null as Outcome | null,
     abort: () => controller.abort(),
     ended: robot.motion.navigate({
@@ -134,7 +133,6 @@ export function startGoal({ robot }: RobotRig, x: number, changes: Partial<GoalR
       pose: aPose(x, 0),
       label: `x ${x}`,
       signal: controller.signal,
-      onIdentified: (id) => (goal.id = id),
       ...changes,
     }),
   };

@@ -5,7 +5,15 @@ import type { CapturedImage } from '@/lib/model/photo';
 import type { ConnectionStatus } from '@/lib/robot/connection';
 import type { LifecycleState } from '@/lib/robot/discovery/discovery';
 import type { PoseEstimate } from '@/lib/robot/localization/localization';
-import type { Command, GoalRequest, Mover, NavGoal, Takeover } from '@/lib/robot/motion/motion';
+import type {
+  Command,
+  GoalRequest,
+  Mover,
+  NavGoal,
+  TakenBy,
+  Takeover,
+  TakeoverListener,
+} from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
 import type { Robot } from '@/lib/robot/robot';
 
@@ -21,7 +29,6 @@ export interface Ask {
   name: string;
   signal?: AbortSignal;
   goal?: GoalRequest;
-  goalId?: string | null;
   capture?: CaptureRequest;
   outcome?: Outcome;
   answer(outcome: Outcome): void;
@@ -40,7 +47,7 @@ export class ScriptedRobot {
   navigatorState: LifecycleState = 'unknown';
   /** Where set, a goal that succeeds leaves the robot this far short of it. */
   shortByM = 0;
-  private takeoverListeners = new Set<(takeover: Takeover) => void>();
+  private takeoverListeners = new Set<TakeoverListener>();
 
   get last() {
     return this.asks.at(-1)!;
@@ -54,8 +61,8 @@ export class ScriptedRobot {
     this.estimate.set({ kind: 'localized', pose, source: 'tf' });
   }
 
-  takeOver(takeover: Takeover) {
-    for (const listener of this.takeoverListeners) listener(takeover);
+  takeOver(takeover: Takeover, by: TakenBy = 'us', ageMs = 0) {
+    for (const listener of this.takeoverListeners) listener(takeover, by, ageMs);
   }
 
   readonly photographer: Photographer = {
@@ -100,13 +107,13 @@ export class ScriptedRobot {
       mover: this.mover,
       navigate: (goal: GoalRequest) =>
         this.ask({ kind: 'navigate', name: goal.label, signal: goal.signal, goal }),
-      rejoinGoal: (goalId: string | null, goal: GoalRequest) =>
-        this.ask({ kind: 'rejoin', name: goal.label, signal: goal.signal, goal, goalId }),
+      rejoinGoal: (goal: GoalRequest) =>
+        this.ask({ kind: 'rejoin', name: goal.label, signal: goal.signal, goal }),
       callService: (command: Command) => this.command('service', command),
       publish: (command: Command) => this.command('publish', command),
       sendAction: (command: Command) => this.command('action', command),
       reclaimAction: () => {},
-      onTakeover: (listener: (takeover: Takeover) => void) => {
+      onTakeover: (listener: TakeoverListener) => {
         this.takeoverListeners.add(listener);
         return () => this.takeoverListeners.delete(listener);
       },

@@ -31,7 +31,6 @@ export type AbortCause =
 export type RunFact =
   /** `deleted` names what a redo leaves out. */
   | { type: 'started'; pose: Pose2D | null; dock: DockSign; deleted: readonly string[] }
-  | { type: 'goalIdentified'; serial: number; goalId: string }
   | { type: 'attemptEnded'; serial: number; outcome: AttemptOutcome; pose: Pose2D | null }
   | { type: 'timedOut'; serial: number; pose: Pose2D | null }
   | { type: 'paused'; reason: PauseRequest }

@@ -21,7 +21,6 @@ const attemptSchema = z.object({
   isReturn: z.boolean(),
   startedAt: z.number(),
   from: pointSchema.nullable(),
-  goalId: z.string().nullable(),
   /** Nobody was watching for a part of it, so its end may have been seen late. */
   sawOutage: z.boolean(),
 });

@@ -27,7 +27,6 @@ export type Transition = Pick<Draft, 'state' | 'effects' | 'log'>;
 
 function isRelevant(plan: RunPlan, state: RunState, event: RunEvent): boolean {
   switch (event.type) {
-    case 'goalIdentified':
     case 'attemptEnded':
       return event.serial === state.attempt?.serial;
     case 'timedOut':
@@ -74,9 +73,6 @@ function apply(draft: Draft, event: RunEvent): void {
       leaveDockAtStart(draft, event.dock);
       return proceed(draft);
     }
-    case 'goalIdentified':
-      state.attempt = attempt && { ...attempt, goalId: event.goalId };
-      return;
     case 'attemptEnded':
       if (attempt) endAttempt(draft, attempt, event.outcome, event);
       return;

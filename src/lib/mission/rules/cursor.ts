@@ -37,7 +37,6 @@ function beginAttempt(draft: Draft, index: number, delayMs: number): void {
     isReturn,
     startedAt: Math.max(at + delayMs, state.watchedSince + LISTEN_FIRST_MS),
     from: state.wasTakenOver ? null : state.restPose,
-    goalId: null,
     sawOutage: false,
   };
   state.attempt = attempt;

@@ -237,11 +237,10 @@ describe('after a kill', () => {
   test('the run is back, paused, and picks up its goal without sending it', async () => {
     const scene = await ScriptedRun.started([aStep('publish'), aWaypoint('A', 1)]);
     await scene.answer(SUCCEEDED);
-    await scene.act(() => scene.script.last.goal?.onIdentified?.('goal-7'));
     await scene.restart(600_000);
     expect(pauseWords(scene.run)?.title).toBe('The app was closed during this run');
     expect(scene.stepStates).toEqual(['succeeded', 'active']);
-    expect(scene.script.asks).toMatchObject([{ kind: 'rejoin', goalId: 'goal-7' }]);
+    expect(scene.script.asks).toMatchObject([{ kind: 'rejoin', name: 'A' }]);
     expect((await scene.start(aMission([aStep('wait')]))).kind).toBe('refused');
     await scene.act((runner) => runner.resume());
     await scene.clock.advance(1000);

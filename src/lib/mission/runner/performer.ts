@@ -91,8 +91,6 @@ export function createPerformer(parts: PerformerParts): Performer {
           isLeg(next) ? { ...next, fraction: floor + (1 - floor) * next.fraction } : next,
         );
       },
-      onGoalIdentified: (goalId) =>
-        dispatch({ type: 'goalIdentified', serial: attempt.serial, goalId }),
     };
   }
 

@@ -25,7 +25,6 @@ export interface StepContext {
   /** What holds the run, where the robot is now shown to have left the step's waypoint. */
   strayed(): AttemptOutcome | null;
   report(activity: StepActivity): void;
-  onGoalIdentified(goalId: string): void;
 }
 
 /** One kind of step: how the rules treat it, and how it is carried out. */

@@ -61,7 +61,7 @@ async function travel(
   context: StepContext,
   send: (request: GoalRequest) => Promise<Outcome>,
 ): Promise<AttemptOutcome> {
-  const { robot, clock, signal, report, onGoalIdentified } = context;
+  const { robot, clock, signal, report } = context;
   const track = createLegTracker(step.pose);
   let feedback: GoalProgress | null = null;
   const cameras = new Set(
@@ -86,7 +86,6 @@ async function travel(
     label: stepTitle(step),
     signal,
     onProgress: (progress) => (feedback = progress),
-    onIdentified: onGoalIdentified,
   });
   const verdict = await doubleCheck(step, outcome, context);
   legEnded.abort();
@@ -102,7 +101,5 @@ export const waypointKind: StepKind<StepOf<'waypoint'>> = {
   perform: (step, context) =>
     travel(step, context, (request) => context.robot.motion.navigate(request)),
   rejoin: (step, context) =>
-    travel(step, context, (request) =>
-      context.robot.motion.rejoinGoal(context.attempt.goalId, request),
-    ),
+    travel(step, context, (request) => context.robot.motion.rejoinGoal(request)),
 };

@@ -25,7 +25,7 @@ const OVERTAKING_MS = 300;
 const LEFT = 'The app left this robot before the goal was seen to end';
 
 export type GoalFacts = Pick<NavGoal, 'owner' | 'pose' | 'label'> &
-  Pick<GoalRequest, 'signal' | 'onProgress' | 'onIdentified'>;
+  Pick<GoalRequest, 'signal' | 'onProgress'>;
 
 export interface TrackedGoal {
   readonly client: ActionClient;
@@ -202,7 +202,6 @@ export class ActionClient {
       }
       if (effect === 'cancelLeftovers') this.owner.noteAbandoned(goal);
       if (effect === 'tellId') goal.identifiedAt ??= this.context.clock.now();
-      if (effect === 'tellId') facts.onIdentified?.(state.id!);
       if (effect === 'tellOutcome') goal.tellOutcome(state.outcome!);
       if (effect === 'strikeId') this.endedIds.push(state.id!);
       if (effect === 'endEarlier') this.endUnlisted(goal.atMs - 1, 'absent');

@@ -2,7 +2,16 @@ import type { TrackedGoal } from './actionClient';
 import { ActionClients } from './actionClients';
 import { awaitAction, callService, publish, SENT, wrongType } from './commands';
 import { liveIds } from './goalMachine';
-import type { Command, GoalRequest, Motion, Mover, PendingMotion, Takeover } from './motion';
+import type {
+  Command,
+  GoalRequest,
+  Motion,
+  Mover,
+  PendingMotion,
+  TakenBy,
+  Takeover,
+  TakeoverListener,
+} from './motion';
 import { showGoal } from './shownGoal';
 import { createStop } from './stop';
 import { createTeleop } from './teleop';
@@ -41,7 +50,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   const { profile, link, clock, closed } = context;
   const { discovery, localization, isInForeground, pending: left = null } = parts;
   const { odometry } = localization;
-  const listeners = new Set<Parameters<Motion['onTakeover']>[0]>();
+  const listeners = new Set<TakeoverListener>();
   const mover = createLive<Mover>('nobody');
   const pending = createLive(left);
   const mayStillBeMoving = createLive(left !== null && (left.hasZeros || left.goals.length > 0));
@@ -78,9 +87,9 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     announce('stop', 'anotherConsole');
   }
 
-  function announce(takeover: Takeover, by: 'us' | 'anotherConsole' = 'us'): void {
+  function announce(takeover: Takeover, by: TakenBy = 'us'): void {
     interruptionCount++;
-    for (const listener of [...listeners]) catchAndLog(() => listener(takeover, by));
+    for (const listener of [...listeners]) catchAndLog(() => listener(takeover, by, 0));
   }
 
   function whoDrives(): Mover {
@@ -217,8 +226,11 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     setStickRoute: output.setRoute,
     navigate,
     sendAction,
-    rejoinGoal: async (goalId, request) =>
-      isWindingDown ? NOT_FOLLOWED : clients.navigator.adopt(goalId, request).outcome,
+    async rejoinGoal(request) {
+      const { navigator } = clients;
+      const stored = left?.goals.find(({ action }) => action === navigator.action.name);
+      return isWindingDown ? NOT_FOLLOWED : navigator.adopt(stored?.id ?? null, request).outcome;
+    },
     reclaimAction({ target: name, type, signal }) {
       const client = clients.clientOf({ name, type });
       const stored = left?.goals.find(({ action }) => action === client.action.name);

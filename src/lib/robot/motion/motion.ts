@@ -58,8 +58,6 @@ export interface GoalRequest {
   signal?: AbortSignal;
   /** At most 5 times a second. */
   onProgress?(progress: GoalProgress): void;
-  /** The robot's id for the goal, once known. Store it for `rejoinGoal`. */
-  onIdentified?(goalId: string): void;
 }
 
 /** A mission's service call, publish or action goal. The profile's namespace is applied. */
@@ -107,6 +105,14 @@ export type PendingMotion = z.output<typeof pendingMotionSchema>;
 /** What takes the robot away from a run. */
 export type Takeover = 'stop' | 'stick' | 'goal';
 
+export type TakenBy = 'us' | 'anotherConsole';
+
+/**
+ * `ageMs` is how long ago it happened. It is 0 but for another console's Stop that is heard late,
+ * which comes once, and bears only on what was begun or armed more than `ageMs` ago.
+ */
+export type TakeoverListener = (takeover: Takeover, by: TakenBy, ageMs: number) => void;
+
 /** `unknown`: the wheels turn, or may just after a goal, and nothing in sight commands them. */
 export type Mover = 'nobody' | 'stick' | 'ownGoal' | 'externalGoal' | 'unknown';
 
@@ -139,7 +145,7 @@ export interface Motion {
   /** Replaces our earlier goal. It stays pending through an outage, then reports what it finds. */
   navigate(request: GoalRequest): Promise<Outcome>;
   /** Picks up a goal sent before the app restarted, and sends nothing. Waits for the link. */
-  rejoinGoal(goalId: string | null, request: GoalRequest): Promise<Outcome>;
+  rejoinGoal(request: GoalRequest): Promise<Outcome>;
   /** Cancels the goal in `goal`, an external one too. */
   cancelGoal(): void;
   /** Forgets an ended goal. */
@@ -155,5 +161,5 @@ export interface Motion {
   /** Gives up a Stop that is `pending` or `expired`. */
   dropStop(): void;
   /** Runs at once: after the zeros and cancels have gone out, and before any outcome settles. */
-  onTakeover(listener: (takeover: Takeover, by: 'us' | 'anotherConsole') => void): Unsubscribe;
+  onTakeover(listener: TakeoverListener): Unsubscribe;
 }
