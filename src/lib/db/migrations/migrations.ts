@@ -33,4 +33,5 @@ export const MIGRATIONS: readonly Migration[] = [
     HOME_TABLES,
     PLACE_TABLES,
   ],
+  [],
 ];
