@@ -1,67 +1,46 @@
-import { useMemo } from 'react';
+/* The run in progress, wherever it runs. What is stored of runs is in runRecords.ts. */
 import { useStore } from 'zustand';
 
-import { summaryOf } from '@/lib/mission/history/totals';
-import { activityOfStep, type StepActivity } from '@/lib/mission/progress/activity';
-import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
-import { outlookWords, placeInRun, type RunLine } from '@/lib/mission/progress/runLine';
+import type { Point } from '@/lib/base/geometry/pose';
 import type { Travel } from '@/lib/mission/progress/travel';
-import type { LiveRun } from '@/lib/mission/runner/runner';
-import { isUnfinished } from '@/lib/mission/state';
-import type { RunSummary } from '@/lib/model/runSummary';
+import type { RunOutline, RunProgress, RunView } from '@/lib/mission/view/runView';
 
 import { useSession } from './session';
 import { useNow } from './useNow';
 
+function unfinished(view: RunView | null): RunOutline | null {
+  return view?.outline.summary.endedAt === null ? view.outline : null;
+}
+
 /** The run that is going or paused. */
-export function useUnfinishedRun(): LiveRun | null {
-  return useStore(useSession().runner.shown, ({ run }) =>
-    run && isUnfinished(run.state.status) ? run : null,
-  );
+export function useUnfinishedRun(): RunOutline | null {
+  return useStore(useSession().runs.view, unfinished);
 }
 
 /** The same, for a component that should not render at each step. */
 export function useUnfinishedRunId(): string | null {
-  return useStore(useSession().runner.shown, ({ run }) =>
-    run && isUnfinished(run.state.status) ? run.plan.id : null,
-  );
+  return useStore(useSession().runs.view, (view) => unfinished(view)?.plan.id ?? null);
 }
 
-/** What the step under way is doing, be it one of the mission's own, a return or a leg to Home. */
-export function useAttemptActivity(): StepActivity | null {
-  return useStore(useSession().runner.shown, ({ run, activity }) => {
-    if (!run?.state.attempt) return null;
-    return run.state.attempt.isReturn || run.state.trip ? activity : activityOfStep(run, activity);
-  });
+/** Renders its component several times a second, so keep that small. */
+export function useRunProgress(): RunProgress | null {
+  return useStore(useSession().runs.view, (view) => view?.progress ?? null);
+}
+
+/** What the step under way is doing. */
+export function useAttemptActivity(): RunProgress['activity'] {
+  return useStore(useSession().runs.view, (view) => view?.progress.activity ?? null);
 }
 
 /** The time by the run's own clock, refreshed at this period. */
 export function useRunNow(periodMs: number): number {
-  return useNow(periodMs, useSession().runner.now);
+  return useNow(periodMs, useSession().runs.now);
+}
+
+export function useRunTrail(): readonly Point[] {
+  return useStore(useSession().runs.trail);
 }
 
 export function useTravel(): Travel {
   return useStore(useSession().routes.travel);
-}
-
-/** Renders its component about three times a second, so keep that small. */
-export function useRunProgress(run: LiveRun): {
-  line: RunLine;
-  fraction: number;
-  summary: RunSummary;
-} {
-  const travel = useTravel();
-  const activity = useStore(useSession().runner.shown, (shown) => shown.activity);
-  const now = useRunNow(1000);
-  const timeOfDay = useNow(1000);
-  // These go through every step, so they are kept between ticks.
-  const outlook = useMemo(() => outlookOf(run, travel), [run, travel]);
-  const place = useMemo(() => placeInRun(run), [run]);
-  const summary = useMemo(() => summaryOf(run), [run]);
-  const { fraction, leftMs } = forecast(run, outlook, activity, now);
-  return {
-    line: { ...place, ...outlookWords(run, activity, leftMs, timeOfDay) },
-    fraction,
-    summary,
-  };
 }

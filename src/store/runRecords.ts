@@ -8,7 +8,7 @@ import { listLapPhotos } from '@/lib/db/photos';
 import { readEarlierTimes, readRun, readTrail, type RunRecord } from '@/lib/db/runRecords';
 import { findLastRun, listRuns } from '@/lib/db/runs';
 import { withLatest } from '@/lib/mission/history/totals';
-import { type StepTimes, withTimes } from '@/lib/mission/progress/stepTimes';
+import { type UsualTimes, usualTimes, withTimes } from '@/lib/mission/progress/stepTimes';
 import type { RedoPlan } from '@/lib/mission/redo';
 import type { CapturedImage } from '@/lib/model/photo';
 import type { RunSummary } from '@/lib/model/runSummary';
@@ -22,7 +22,7 @@ export type { RunRecord };
 
 export interface PastRun {
   record: RunRecord;
-  earlierTimes: StepTimes;
+  usualTimes: UsualTimes;
 }
 
 /** The end of the latest run may not be stored yet, so that is taken from the runner. */
@@ -32,7 +32,8 @@ export function usePastRun(id: string): { query: UseQueryResult<unknown>; run: P
   const query = useStored(['runs'], ['pastRun', id], async (db): Promise<PastRun | null> => {
     const record = await readRun(db, id);
     if (record?.plan.profileId !== profile.id) return null;
-    return { record, earlierTimes: withTimes(new Map(), await readEarlierTimes(db, record.plan)) };
+    const times = withTimes(new Map(), await readEarlierTimes(db, record.plan));
+    return { record, usualTimes: usualTimes(times, record.plan) };
   });
   const { data = null } = query;
   const run = useMemo(

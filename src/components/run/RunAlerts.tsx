@@ -1,8 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import { summaryOf } from '@/lib/mission/history/totals';
-import { attentionFor } from '@/lib/mission/progress/attention';
 import { statusWords, tallyWords } from '@/lib/model/runSummary';
 import { alertOperator } from '@/platform/alerts';
 import { useSession } from '@/store/session';
@@ -12,24 +10,24 @@ import { openRun } from './openRun';
 
 /** Calls the operator when a run ends or needs them, whichever screen is open. */
 export function RunAlerts(): null {
-  const { runner } = useSession();
+  const { runs } = useSession();
   const isOnRunScreen = usePathname() === '/run';
   useEffect(
     () =>
-      runner.run.subscribe((run, before) => {
-        const attention = attentionFor(before, run);
-        if (!run || !attention) return;
+      runs.view.subscribe((view, before) => {
+        if (!view?.alert || view.alert.serial === before?.alert?.serial) return;
+        const { attention } = view.alert;
+        const { summary } = view.outline;
         void alertOperator(attention);
-        if (isOnRunScreen || run.state.endedAt === null) return;
-        const summary = summaryOf(run);
+        if (isOnRunScreen || summary.endedAt === null) return;
         const words = [summary.missionName, tallyWords(summary), statusWords(summary)];
         showToast({
           text: words.filter(Boolean).join(' · '),
           tone: attention === 'done' ? 'success' : 'warning',
-          link: { label: 'Summary', onPress: () => openRun(run.plan.id) },
+          link: { label: 'Summary', onPress: () => openRun(summary.id) },
         });
       }),
-    [runner, isOnRunScreen],
+    [runs, isOnRunScreen],
   );
   return null;
 }

@@ -2,9 +2,8 @@ import { useLocalSearchParams, usePathname } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
-import { pauseWords } from '@/lib/mission/progress/pauseWords';
-import type { LiveRun } from '@/lib/mission/runner/runner';
-import { useAttemptActivity, useRunProgress, useUnfinishedRun } from '@/store/run';
+import type { RunOutline } from '@/lib/mission/view/runView';
+import { useRunProgress, useUnfinishedRun } from '@/store/run';
 import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
 
 import { LineText } from './LineText';
@@ -13,20 +12,22 @@ import { openRun } from './openRun';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-function Banner({ run }: { run: LiveRun }): ReactNode {
+function Banner({ run }: { run: RunOutline }): ReactNode {
   const styles = useStyles();
-  const { line, summary } = useRunProgress(run);
-  const going = useBreakpoints().isNarrow ? { ...line, distance: '' } : line;
-  const activity = useAttemptActivity();
+  const { isNarrow } = useBreakpoints();
+  const progress = useRunProgress();
+  if (!progress) return null;
+  const { line, activity } = progress;
+  const going = isNarrow ? { ...line, distance: '' } : line;
   const prompt = activity?.phase === 'waitingForPerson' ? activity.prompt : undefined;
-  const need = pauseWords(run)?.title ?? prompt;
+  const need = run.pause?.title ?? prompt;
   return (
     <Touchable
       testID="run-banner"
       onPress={() => openRun(run.plan.id)}
       style={[styles.banner, need !== undefined && styles.paused]}
     >
-      <RunStatusTag summary={summary} />
+      <RunStatusTag summary={run.summary} />
       <LineText
         line={need ? { ...line, name: need, distance: '', finish: '' } : going}
         variant="strong"

@@ -1,6 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import type { Point } from '@/lib/base/geometry/pose';
 import { endedOffTarget } from '@/lib/mission/history/stepWords';
@@ -8,9 +7,8 @@ import { type Visit, visitsOfLap, type WaypointVerdict } from '@/lib/mission/his
 import { foundRoutes, legsOf } from '@/lib/mission/preflight/routeCheck';
 import { trailLines } from '@/lib/mission/runner/trail';
 import type { LapResults, RunPlan } from '@/lib/model/run';
-import { useTravel } from '@/store/run';
+import { useRunTrail, useTravel } from '@/store/run';
 import { useStoredTrail } from '@/store/runRecords';
-import { useSession } from '@/store/session';
 import type { MapTone } from '@/theme/map';
 
 import { RobotMap } from '../map/RobotMap';
@@ -56,7 +54,7 @@ function TrailLayer({ trail }: { trail: readonly Point[] }): ReactNode {
 }
 
 function LiveTrail(): ReactNode {
-  return <TrailLayer trail={useStore(useSession().runner.trail)} />;
+  return <TrailLayer trail={useRunTrail()} />;
 }
 
 /** The legs after the present one, where the planner has given them. */

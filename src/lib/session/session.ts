@@ -17,6 +17,8 @@ import type { Photographer } from '../capture/photographer';
 import type { Storage } from '../db/storage';
 import { createRouteChecker, type RouteChecker } from '../mission/preflight/routeCheck';
 import { createRunner, type Runner } from '../mission/runner/runner';
+import { createLocalSource } from '../mission/view/localSource';
+import type { RunSource } from '../mission/view/runSource';
 import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
 import { type HealthWatch, watchHealth } from '../robot/health/watchHealth';
@@ -48,6 +50,8 @@ export interface Session {
   robot: Robot;
   photographer: Photographer;
   runner: Runner;
+  /** What screens see of a run, and how they command it. */
+  runs: RunSource;
   routes: RouteChecker;
   /** The robot's live map, else the last one seen. */
   map: Live<ShownMap>;
@@ -85,6 +89,8 @@ export function createSession(
   keepVelocityKind(device.keyValues, robot);
   const photographer = createPhotographer({ robot, storage, imaging });
   const runner = createRunner({ robot, storage, photographer });
+  const routes = createRouteChecker(robot);
+  const runs = createLocalSource({ runner, travel: routes.travel, goal: robot.motion.goal, clock });
   const health = watchHealth(robot, clock);
   const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
   // A phone may end the app at any moment once it has left the screen.
@@ -103,6 +109,7 @@ export function createSession(
     const disarmed = scheduler.close();
     // Side by side, so that stopping the robot does not wait for storage.
     const [, left] = await Promise.all([runner.close(), robot.close(), disarmed]);
+    runs.close();
     demo?.close();
     stopKeeping();
     await keepPending(left);
@@ -123,7 +130,8 @@ export function createSession(
     robot,
     photographer,
     runner,
-    routes: createRouteChecker(robot),
+    runs,
+    routes,
     map: lastSeenMap.shown,
     keptMapName: lastSeenMap.keptAs,
     strayPlaces: places.strays,

@@ -2,10 +2,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
-import { liveHomeSteps } from '@/lib/mission/history/homeSteps';
-import { summaryOf } from '@/lib/mission/history/totals';
-import { shownResults } from '@/lib/mission/history/visits';
-import type { LiveRun } from '@/lib/mission/runner/runner';
+import type { RunOutline } from '@/lib/mission/view/runView';
 import { togglePip, useCameraChoices } from '@/store/camera';
 import { useBreakpoints } from '@/theme';
 
@@ -23,12 +20,11 @@ import { RunStatusTag } from '../RunStatusTag';
 import { StepList } from '../steps/StepList';
 import { showStep } from '../steps/showStep';
 
-export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
-  const { plan, state, earlierTimes } = run;
-  const results = shownResults(state);
+export function LiveRunScreen({ run }: { run: RunOutline }): ReactNode {
+  const { plan, summary, lap, results, pause } = run;
   const { isShort } = useBreakpoints();
   // A phone has no room for the map beside a pause that offers choices.
-  const showsMap = !isShort || !(state.isInDoubt || state.pause?.reason === 'linkLost');
+  const showsMap = !isShort || !pause?.choice;
   const isCameraOn = useCameraChoices(({ isPipShown }) => isPipShown);
   // A phone has one pane, for the map or the camera.
   const cameraHidesMap = isShort && isCameraOn;
@@ -38,7 +34,7 @@ export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
       parent="missions"
       actions={
         <>
-          <RunStatusTag summary={summaryOf(run)} testID="run-state" />
+          <RunStatusTag summary={summary} testID="run-state" />
           <Button
             label={cameraHidesMap ? 'Map view' : 'Camera view'}
             icon={cameraHidesMap ? MapIcon : Video}
@@ -56,33 +52,33 @@ export function LiveRunScreen({ run }: { run: LiveRun }): ReactNode {
           <Card>
             <StepList
               plan={plan}
-              lap={state.lap}
+              lap={lap}
               results={results}
-              homeSteps={liveHomeSteps(run)}
-              earlierTimes={earlierTimes}
-              focusIndex={state.index}
+              homeSteps={run.homeSteps}
+              usualTimes={run.usualTimes}
+              focusIndex={summary.currentStep}
               onOpen={showStep}
             />
           </Card>
         }
         right={
           <>
-            <StepPanel>
+            <StepPanel run={run}>
               {showsMap && isCameraOn && <CameraPane />}
               {showsMap && !cameraHidesMap && (
                 <Card>
                   <RunMap
                     plan={plan}
-                    lap={state.lap}
+                    lap={lap}
                     results={results}
-                    outagePoints={state.outagePoints}
+                    outagePoints={run.outagePoints}
                     isLive
                   />
                 </Card>
               )}
             </StepPanel>
             <PausePanel run={run} fillsColumn={!showsMap} />
-            <RunControls state={state} />
+            <RunControls run={run} />
           </>
         }
       />

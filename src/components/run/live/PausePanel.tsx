@@ -1,51 +1,59 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { pauseWords } from '@/lib/mission/progress/pauseWords';
-import type { Run } from '@/lib/mission/state';
-import { useSession } from '@/store/session';
+import type { RunOrder } from '@/lib/mission/view/runSource';
+import type { RunOutline } from '@/lib/mission/view/runView';
 import { space, themedStyles } from '@/theme';
 
-import { resumeRun } from './resumeRun';
+import { useOrders } from './useOrders';
 import { Button } from '../../ui/Button';
 import { cardFace, Row } from '../../ui/Surfaces';
 import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/form/Toggle';
 
-function DoubtChoices({ isLinkUp }: { isLinkUp: boolean }): ReactNode {
+function DoubtChoices({ run, canRetry }: { run: RunOutline; canRetry: boolean }): ReactNode {
   const styles = useStyles();
-  const { runner } = useSession();
-  const choose = (settle: () => void) => (): void => {
-    settle();
-    if (isLinkUp) void resumeRun(runner);
+  const send = useOrders(run);
+  const choose = (order: RunOrder) => async (): Promise<void> => {
+    if ((await send(order)) && canRetry) await send({ type: 'resume', choice: null });
   };
   return (
     <Row style={styles.choices}>
       <Button
         label="Retry"
         testID="run-retry"
-        disabled={!isLinkUp}
+        disabled={!canRetry}
         style={styles.choice}
-        onPress={choose(() => runner.settleDoubt('retry'))}
+        onPress={choose({ type: 'settleDoubt', choice: 'retry' })}
       />
       <Button
         label="Mark done"
         testID="run-mark-done"
         style={styles.choice}
-        onPress={choose(() => runner.settleDoubt('markDone'))}
+        onPress={choose({ type: 'settleDoubt', choice: 'markDone' })}
       />
-      <Button label="Skip" testID="run-skip" style={styles.choice} onPress={choose(runner.skip)} />
+      <Button
+        label="Skip"
+        testID="run-skip"
+        style={styles.choice}
+        onPress={choose({ type: 'skip' })}
+      />
     </Row>
   );
 }
 
 /** Why the run waits, and the choices that go with that reason. */
-export function PausePanel({ run, fillsColumn }: { run: Run; fillsColumn: boolean }): ReactNode {
+export function PausePanel({
+  run,
+  fillsColumn,
+}: {
+  run: RunOutline;
+  fillsColumn: boolean;
+}): ReactNode {
   const styles = useStyles();
-  const { runner } = useSession();
-  const words = pauseWords(run);
-  if (!words) return null;
-  const { pause, isInDoubt, isLinkUp, carriesOn } = run.state;
+  const send = useOrders(run);
+  if (!run.pause) return null;
+  const { title, hint, choice } = run.pause;
   return (
     <ScrollView
       style={[styles.panel, fillsColumn && styles.filling]}
@@ -53,20 +61,20 @@ export function PausePanel({ run, fillsColumn }: { run: Run; fillsColumn: boolea
     >
       <View role="alert" testID="run-pause-reason">
         <Text variant={fillsColumn ? 'section' : 'strong'} tone="warning" numberOfLines={2}>
-          {words.title}
+          {title}
         </Text>
         <Text variant={fillsColumn ? 'body' : 'secondary'} tone="second">
-          {words.hint}
+          {hint}
         </Text>
       </View>
-      {isInDoubt && <DoubtChoices isLinkUp={isLinkUp} />}
-      {!isInDoubt && pause?.reason === 'linkLost' && !run.plan.isUnattended && (
+      {choice?.kind === 'doubt' && <DoubtChoices run={run} canRetry={choice.canRetry} />}
+      {choice?.kind === 'carryOn' && (
         <Toggle
           label="Carry on after link loss"
           hint="For this run"
           testID="run-carry-on"
-          isOn={carriesOn}
-          onChange={runner.setCarryOn}
+          isOn={choice.isOn}
+          onChange={(isOn) => void send({ type: 'setCarryOn', isOn })}
         />
       )}
     </ScrollView>

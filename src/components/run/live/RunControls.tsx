@@ -5,30 +5,28 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { canSkip } from '@/lib/mission/rules/choices';
-import { canResume } from '@/lib/mission/rules/holds';
-import type { RunState } from '@/lib/mission/state';
-import { useSession } from '@/store/session';
+import type { RunOutline } from '@/lib/mission/view/runView';
 import { useBreakpoints } from '@/theme';
 
-import { resumeRun } from './resumeRun';
+import { useOrders } from './useOrders';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Surfaces';
 
 /** Where Resume is off, the pause panel above says why. */
-export function RunControls({ state }: { state: RunState }): ReactNode {
-  const { runner } = useSession();
+export function RunControls({ run }: { run: RunOutline }): ReactNode {
+  const { pause, attempt, canSkip } = run;
+  const send = useOrders(run);
   const { isNarrow } = useBreakpoints();
   return (
     <Row>
-      {state.status === 'running' ? (
+      {!pause ? (
         <Button
           label="Pause"
           icon={Pause}
           variant="primary"
           testID="run-pause"
           style={styles.main}
-          onPress={runner.pause}
+          onPress={() => send({ type: 'pause' })}
         />
       ) : (
         <Button
@@ -36,18 +34,18 @@ export function RunControls({ state }: { state: RunState }): ReactNode {
           icon={Play}
           variant="primary"
           testID="run-resume"
-          disabled={!canResume(state)}
+          disabled={!pause.canResume}
           style={styles.main}
-          onPress={() => resumeRun(runner)}
+          onPress={() => send({ type: 'resume', choice: null })}
         />
       )}
-      {!state.isInDoubt && (
+      {pause?.choice?.kind !== 'doubt' && (
         <Button
-          label={state.attempt?.isReturn ? 'Skip return' : 'Skip'}
-          icon={isNarrow || state.attempt?.isReturn ? undefined : SkipForward}
+          label={attempt?.isReturn ? 'Skip return' : 'Skip'}
+          icon={isNarrow || attempt?.isReturn ? undefined : SkipForward}
           testID="run-skip"
-          disabled={!canSkip(state)}
-          onPress={runner.skip}
+          disabled={!canSkip}
+          onPress={() => send({ type: 'skip' })}
         />
       )}
       <Button
@@ -55,7 +53,7 @@ export function RunControls({ state }: { state: RunState }): ReactNode {
         icon={isNarrow ? undefined : X}
         variant="danger"
         testID="run-abort"
-        onPress={runner.abort}
+        onPress={() => send({ type: 'abort' })}
       />
     </Row>
   );

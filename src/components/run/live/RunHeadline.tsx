@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatElapsed } from '@/lib/base/text';
-import type { LiveRun } from '@/lib/mission/runner/runner';
-import { goesRound } from '@/lib/mission/state';
+import type { RunOutline } from '@/lib/mission/view/runView';
 import { useRunNow, useRunProgress } from '@/store/run';
 import { useBreakpoints } from '@/theme';
 
@@ -17,10 +16,12 @@ function Elapsed({ since }: { since: number }): ReactNode {
   return formatElapsed(useRunNow(250) - since);
 }
 
-export function RunHeadline({ run }: { run: LiveRun }): ReactNode {
+export function RunHeadline({ run }: { run: RunOutline }): ReactNode {
   const { isNarrow } = useBreakpoints();
-  const { line, fraction, summary } = useRunProgress(run);
-  const { status, lap, pass, passStartedAt } = run.state;
+  const progress = useRunProgress();
+  if (!progress) return null;
+  const { line, fraction } = progress;
+  const { summary, pause, lap, isLooping, passStartedAt } = run;
   return (
     <>
       <LineText
@@ -31,11 +32,7 @@ export function RunHeadline({ run }: { run: LiveRun }): ReactNode {
       />
       <Row>
         <View style={styles.bar}>
-          <ProgressBar
-            fraction={fraction}
-            label="This run"
-            tone={status === 'paused' ? 'warning' : 'primary'}
-          />
+          <ProgressBar fraction={fraction} label="This run" tone={pause ? 'warning' : 'primary'} />
         </View>
         {summary.waypointsMissed > 0 && (
           <Text
@@ -45,8 +42,8 @@ export function RunHeadline({ run }: { run: LiveRun }): ReactNode {
           >{`${summary.waypointsMissed} missed`}</Text>
         )}
         <Text variant="label" tone="second" isTabular testID="run-elapsed">
-          {pass > 1 && 'Redo · '}
-          {goesRound(run) && `Lap ${lap} · `}
+          {summary.passes > 1 && 'Redo · '}
+          {isLooping && `Lap ${lap} · `}
           <Elapsed since={passStartedAt} />
         </Text>
         <BatteryReading isBare />

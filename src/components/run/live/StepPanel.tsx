@@ -3,9 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
 import { isStuck } from '@/lib/mission/progress/activity';
+import type { RunOutline } from '@/lib/mission/view/runView';
 import { useAttemptActivity } from '@/store/run';
 import { radius, size, space, themedStyles, useBreakpoints, useColors } from '@/theme';
 
+import { useOrders } from './useOrders';
 import { showStuck } from '../../stuck/showStuck';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -14,11 +16,16 @@ import { Touchable } from '../../ui/Touchable';
 
 const SHORT_PROMPT = 40;
 
-function Prompt({ prompt, confirm }: { prompt: string; confirm(): void }): ReactNode {
+function Prompt({ run, prompt }: { run: RunOutline; prompt: string }): ReactNode {
+  const send = useOrders(run);
   const styles = useStyles();
   const { onPrimary: color } = useColors();
   return (
-    <Touchable testID="wait-confirm" style={styles.prompt} onPress={confirm}>
+    <Touchable
+      testID="wait-confirm"
+      style={styles.prompt}
+      onPress={() => send({ type: 'confirmPrompt' })}
+    >
       <Icon glyph={Check} color={color} size={size.iconLarge} />
       <Text
         variant={prompt.length > SHORT_PROMPT ? 'section' : 'title'}
@@ -35,14 +42,14 @@ function Prompt({ prompt, confirm }: { prompt: string; confirm(): void }): React
 }
 
 /** The map or the camera, and what the active step wants of the operator. On a phone a prompt takes their place. */
-export function StepPanel({ children }: { children: ReactNode }): ReactNode {
+export function StepPanel({ run, children }: { run: RunOutline; children: ReactNode }): ReactNode {
   const { isShort } = useBreakpoints();
   const activity = useAttemptActivity();
   const isAsking = activity?.phase === 'waitingForPerson';
   return (
     <>
       {!(isAsking && isShort) && children}
-      {isAsking && <Prompt {...activity} />}
+      {isAsking && <Prompt run={run} prompt={activity.prompt} />}
       {isStuck(activity) && (
         <Button
           label="Why is it stuck?"

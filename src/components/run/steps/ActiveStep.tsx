@@ -1,16 +1,13 @@
 /* The parts of the active step's row that change from moment to moment. */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { formatElapsed } from '@/lib/base/text';
 import { attemptWords, reasonWords, usualWords } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import { fractionOf, phaseWords } from '@/lib/mission/progress/activity';
 import { stepTitle } from '@/lib/model/stepTitle';
-import { isUnderWay } from '@/lib/robot/isUnderWay';
-import { useRunNow, useAttemptActivity, useUnfinishedRun } from '@/store/run';
-import { useSession } from '@/store/session';
+import { useAttemptActivity, useRunNow, useRunProgress, useUnfinishedRun } from '@/store/run';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -26,13 +23,11 @@ interface WordsProps extends Pick<StepInLap, 'step' | 'result'> {
 }
 
 export function ActiveStepWords({ step, result, isNamed, usualMs }: WordsProps): ReactNode {
-  const attempt = useUnfinishedRun()?.state.attempt;
+  const attempt = useUnfinishedRun()?.attempt;
   const activity = useAttemptActivity();
   const now = useRunNow(TICK_MS);
   // Control's goal chip, which would say this, is hidden during a run.
-  const goalNote = useStore(useSession().robot.motion.goal, (goal) =>
-    goal?.owner === 'mission' && isUnderWay(goal) ? goal.message : '',
-  );
+  const goalNote = useRunProgress()?.goalNote ?? '';
   const phase = activity ? phaseWords(activity, now) : attempt ? 'Starting' : reasonWords(result);
   const runningMs = attempt ? Math.max(0, now - attempt.startedAt) : 0;
   const words = [
@@ -59,7 +54,7 @@ export function ActiveStepWords({ step, result, isNamed, usualMs }: WordsProps):
 
 export function ActiveStepBar(): ReactNode {
   const styles = useStyles();
-  const isPaused = useUnfinishedRun()?.state.status === 'paused';
+  const isPaused = useUnfinishedRun()?.summary.status === 'paused';
   const fraction = fractionOf(useAttemptActivity(), useRunNow(TICK_MS));
   return (
     <View style={styles.room}>

@@ -14,7 +14,7 @@ import {
 } from '@/lib/mission/history/stepRows';
 import { needsALook } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
-import { type StepTimes, usualMs } from '@/lib/mission/progress/stepTimes';
+import type { UsualTimes } from '@/lib/mission/progress/stepTimes';
 import type { LapResults, RunPlan } from '@/lib/model/run';
 import { useLapPhotos } from '@/store/runRecords';
 import { MAX_FONT_SCALE, size, space, TEXT_STYLES, useBreakpoints } from '@/theme';
@@ -27,7 +27,7 @@ interface Props {
   lap: number;
   results: LapResults;
   homeSteps: readonly HomeStep[];
-  earlierTimes: StepTimes;
+  usualTimes: UsualTimes;
   /** The step to keep in view. */
   focusIndex: number;
   onOpen(entry: StepInLap): void;
@@ -78,7 +78,7 @@ export function StepList({
   lap,
   results,
   homeSteps,
-  earlierTimes,
+  usualTimes,
   focusIndex,
   onOpen,
 }: Props): ReactNode {
@@ -127,7 +127,7 @@ export function StepList({
           row={row}
           height={height}
           detailLines={detailLines}
-          usualMs={usualMs(earlierTimes, row.lead.step, null)}
+          usualMs={usualTimes[row.lead.step.id] ?? null}
           photoOf={photoOf}
           onOpen={onOpen}
         />

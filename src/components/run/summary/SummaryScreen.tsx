@@ -43,7 +43,7 @@ function firstPane({ plan, laps }: RunRecord): Pane {
   return types.includes('waypoint') ? 'map' : 'timeline';
 }
 
-export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
+export function SummaryScreen({ record, usualTimes }: PastRun): ReactNode {
   const { plan, laps, timeline } = record;
   const session = useSession();
   const [pane, setPane] = useState(firstPane(record));
@@ -81,7 +81,7 @@ export function SummaryScreen({ record, earlierTimes }: PastRun): ReactNode {
               lap={lap}
               results={results}
               homeSteps={storedHomeSteps(record, lap)}
-              earlierTimes={earlierTimes}
+              usualTimes={usualTimes}
               focusIndex={results.findIndex(needsALook)}
               onOpen={openStep}
             />

@@ -19,7 +19,8 @@ export interface LegActivity {
 export type StepActivity =
   | LegActivity
   | { phase: 'counting'; endsAt: number; durationMs: number }
-  | { phase: 'waitingForPerson'; prompt: string; confirm(): void }
+  /** Only the runner's own has `confirm`. Screens send a command. */
+  | { phase: 'waitingForPerson'; prompt: string; confirm?(): void }
   | { phase: 'waitingForTopic'; heard: string | null }
   | { phase: CapturePhase | 'sending' | 'waitingForReply' | 'docking' | 'undocking' };
 

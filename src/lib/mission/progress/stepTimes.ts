@@ -8,6 +8,9 @@ import type { Attempt } from '../state';
 /** By step id, the latest first. */
 export type StepTimes = ReadonlyMap<string, readonly StepTime[]>;
 
+/** By step id, for those that have been timed. */
+export type UsualTimes = Readonly<Record<string, number>>;
+
 const TIMES_KEPT_PER_STEP = 7;
 const SAME_END_M = 1;
 
@@ -46,4 +49,13 @@ export function usualMs(known: StepTimes, step: MissionStep, from: Point | null)
       distanceM(leg.to, step.pose) <= SAME_END_M &&
       (from === null || distanceM(leg.from, from) <= SAME_END_M));
   return median((known.get(step.id) ?? []).filter(isSameWork).map((time) => time.durationMs));
+}
+
+export function usualTimes(known: StepTimes, { mission }: RunPlan): UsualTimes {
+  return Object.fromEntries(
+    mission.steps.flatMap((step) => {
+      const ms = usualMs(known, step, null);
+      return ms === null ? [] : [[step.id, ms]];
+    }),
+  );
 }

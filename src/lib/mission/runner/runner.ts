@@ -2,7 +2,6 @@ import { activate, type ActiveRun, type RunnerParts } from './activeRun';
 import { type CallOff, withCallOffs } from './callOff';
 import { type Opening, openNewRun, openRedo, openUnfinishedRun } from './openings';
 import { createRunClock } from './runClock';
-import { followForScreens, type ShownRun } from './shownRun';
 import { sight } from './sighting';
 import { followSteadyCharge } from './steadyCharge';
 import { logError } from '../../base/diagnostics';
@@ -39,8 +38,6 @@ export interface Runner {
   /** The latest run, kept after it ends. */
   run: Live<LiveRun | null>;
   activity: Live<StepActivity | null>;
-  /** Those two as of one moment, for drawing. It can be a few frames behind. */
-  shown: Live<ShownRun>;
   /** Where the robot has been seen to drive in this lap. */
   trail: Live<readonly Point[]>;
   /** The battery's level as the rules take it: null until several readings have come. */
@@ -232,7 +229,6 @@ export function createRunner(parts: RunnerParts): Runner {
   return {
     run,
     activity,
-    shown: followForScreens(run, activity, storage.clock),
     trail,
     chargePercent,
     now: () => active?.now() ?? storage.clock.now(),

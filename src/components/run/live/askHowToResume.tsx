@@ -1,6 +1,6 @@
 import type { ResumeChoice } from '@/lib/mission/events';
 import type { ResumeQuestion } from '@/lib/mission/rules/place';
-import type { Runner } from '@/lib/mission/runner/runner';
+import type { RunSource } from '@/lib/mission/view/runSource';
 import { dismissOverlay } from '@/store/overlays';
 
 import { Text } from '../../ui/Text';
@@ -34,14 +34,13 @@ function askHow(question: ResumeQuestion): Promise<ResumeChoice | undefined> {
   });
 }
 
-/** Resumes, after asking what has to be asked. The question goes when the pause does. */
-export async function resumeRun(runner: Runner): Promise<void> {
-  const question = runner.resumeQuestion();
-  if (!question) return runner.resume();
-  const unsubscribe = runner.run.subscribe((run) => {
-    if (run?.state.status !== 'paused') dismissOverlay();
+/** The question goes when the pause does. */
+export function askHowToResume(
+  runs: RunSource,
+  question: ResumeQuestion,
+): Promise<ResumeChoice | undefined> {
+  const unsubscribe = runs.view.subscribe((view) => {
+    if (!view?.outline.pause) dismissOverlay();
   });
-  const choice = await askHow(question);
-  unsubscribe();
-  if (choice) runner.resume(choice);
+  return askHow(question).finally(unsubscribe);
 }

@@ -1,0 +1,53 @@
+/* All that screens see of a run. It survives JSON, so it can come from another computer. */
+import type { Point } from '../../base/geometry/pose';
+import type { LapResults, RunPlan } from '../../model/run';
+import type { RunSummary } from '../../model/runSummary';
+import type { HomeStep } from '../history/homeSteps';
+import type { StepActivity } from '../progress/activity';
+import type { Attention } from '../progress/attention';
+import type { RunLine } from '../progress/runLine';
+import type { UsualTimes } from '../progress/stepTimes';
+
+export interface PauseView {
+  title: string;
+  hint: string;
+  /** `doubt`: Retry, Mark done or Skip. `carryOn`: whether to go on by itself after an outage. */
+  choice: { kind: 'doubt'; canRetry: boolean } | { kind: 'carryOn'; isOn: boolean } | null;
+  canResume: boolean;
+}
+
+/** The part that changes only with the run's events. Its times are by the run's own clock. */
+export interface RunOutline {
+  plan: RunPlan;
+  summary: RunSummary;
+  /** Names the present step in its lap, so that a command that comes late is told apart. */
+  turn: string;
+  lap: number;
+  isLooping: boolean;
+  passStartedAt: number;
+  results: LapResults;
+  homeSteps: readonly HomeStep[];
+  usualTimes: UsualTimes;
+  outagePoints: readonly Point[];
+  /** The try that is under way. A return drives back to a waypoint that had been reached. */
+  attempt: { startedAt: number; isReturn: boolean } | null;
+  pause: PauseView | null;
+  canSkip: boolean;
+}
+
+/** The part that changes from moment to moment. */
+export interface RunProgress {
+  line: RunLine;
+  /** Of this lap, from 0 to 1. */
+  fraction: number;
+  activity: StepActivity | null;
+  /** Why the present goal has not begun, or empty. */
+  goalNote: string;
+}
+
+export interface RunView {
+  outline: RunOutline;
+  progress: RunProgress;
+  /** The latest call for the operator. A new one has a new serial. */
+  alert: { serial: number; attention: Attention } | null;
+}
