@@ -75,7 +75,7 @@ test('D5: after a wild battery reading, the next is read as before', async () =>
     simulator.setFault('wild-battery', isWild);
     await clock.advance(5000);
   }
-  expect(robot.sensors.battery.getState()?.percent).toBe(80);
+  expect(robot.power.state.getState().charge).toEqual({ kind: 'known', percent: 80 });
 });
 
 test('odometry follows the wheels, whatever the localizer does', async () => {

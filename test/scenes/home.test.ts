@@ -268,7 +268,7 @@ describe('the battery', () => {
     await rig.clock.advanceUntil(() => rig.state().index === 1);
     await rig.clock.advance(5500);
     rig.simulator.setBattery({ charge: 0.02 });
-    await rig.clock.advanceUntil(() => battery.getState()?.percent === 2);
+    await rig.clock.advanceUntil(() => power.getState().volts! < 21.1);
     rig.simulator.setBattery({ charge: 0.8 });
     await rig.untilEnd();
     expect(rig.sent()).toEqual([UNDOCK, 3, -2, DOCK]);

@@ -15,6 +15,8 @@ import type {
   TakeoverListener,
 } from '@/lib/robot/motion/motion';
 import type { Outcome } from '@/lib/robot/outcome';
+import { lastKnownPose } from '@/lib/robot/power/power';
+import { contactOf, type DockPlace, UNKNOWN_POWER } from '@/lib/robot/power/powerState';
 import type { Robot } from '@/lib/robot/robot';
 
 import { aPose, aProfile } from './builders';
@@ -44,6 +46,7 @@ export class ScriptedRobot {
   readonly goal = createLive<NavGoal | null>(null);
   readonly estimate = createLive<PoseEstimate>({ kind: 'localized', pose: aPose(), source: 'tf' });
   readonly mover = createLive<Mover>('nobody');
+  readonly power = createLive(UNKNOWN_POWER);
   navigatorState: LifecycleState = 'unknown';
   /** Where set, a goal that succeeds leaves the robot this far short of it. */
   shortByM = 0;
@@ -86,7 +89,11 @@ export class ScriptedRobot {
   readonly robot = {
     profile: aProfile(),
     isInForeground: this.isInForeground,
-    sensors: { battery: createLive(null) },
+    power: {
+      state: this.power,
+      contact: (home: DockPlace | null) =>
+        contactOf(this.power.getState(), lastKnownPose(this.estimate.getState()), home),
+    },
     trouble: { warnings: createLive([]) },
     camera: { glance() {} },
     map: { grid: createLive(null) },

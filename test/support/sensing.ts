@@ -4,6 +4,7 @@ import type { RobotProfile } from '@/lib/model/profile';
 import { createDiscovery } from '@/lib/robot/discovery/discovery';
 import { createLocalization } from '@/lib/robot/localization/localization';
 import type { NavGoal } from '@/lib/robot/motion/motion';
+import { createPower } from '@/lib/robot/power/power';
 import { createSensors } from '@/lib/robot/sensors/sensors';
 
 import { aProfile } from './builders';
@@ -61,6 +62,7 @@ export function sensingRig(
     discovery,
     localization,
     sensors: createSensors(context, { localization, goal, planner: { wasJustAsked: () => false } }),
+    power: createPower(context, { discovery, localization }),
     estimate: localization.estimate.getState,
     close: () => closing.abort(),
     sendTf: (...transforms: unknown[]) => link.emitMessage('/tf', { transforms }),

@@ -4,6 +4,7 @@ import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { percentOf } from '@/lib/robot/power/powerState';
 import { useRobotValue, useSession } from '@/store/session';
 import { space } from '@/theme';
 
@@ -14,10 +15,10 @@ import { Text } from '../ui/Text';
 /** Shown only while the robot reports one. */
 export function BatteryReading({ isBare }: { isBare?: boolean }): ReactNode {
   const { lowBatteryPercent } = useSession().profile;
-  const battery = useRobotValue((robot) => robot.sensors.battery);
-  const { percent = null, volts = null, isCharging = false } = battery ?? {};
-  const reading =
-    percent !== null ? `${Math.round(percent)}%` : volts !== null && `${volts.toFixed(1)} V`;
+  const { charge, volts, supply } = useRobotValue((robot) => robot.power.state);
+  const percent = percentOf(charge);
+  const isCharging = supply === 'charging' || supply === 'full';
+  const reading = percent !== null ? `${percent}%` : volts !== null && `${volts.toFixed(1)} V`;
   if (!reading) return null;
   const isLow = percent !== null && percent < lowBatteryPercent;
   const Frame = isBare ? Row : Island;

@@ -7,6 +7,7 @@ import { createMapFeed } from './map/createMapFeed';
 import { createMotion } from './motion/createMotion';
 import type { PendingMotion } from './motion/motion';
 import { createPlanner } from './planner';
+import { createPower } from './power/power';
 import type { PartContext, Robot } from './robot';
 import { createSensors } from './sensors/sensors';
 import { createTrouble } from './trouble';
@@ -43,6 +44,7 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
   const localization = createLocalization(context, { discovery });
   const motion = createMotion(context, { discovery, localization, isInForeground, pending });
   const planner = createPlanner(context, { discovery, motion });
+  const power = createPower(context, { discovery, localization });
 
   async function close(): Promise<PendingMotion | null> {
     await motion.windDown();
@@ -58,6 +60,7 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
     motion,
     localization,
     sensors: createSensors(context, { localization, goal: motion.goal, planner }),
+    power,
     map,
     camera: createCamera(context, { discovery, localization }),
     planner,

@@ -9,6 +9,7 @@ import type { Localization } from './localization/localization';
 import type { MapFeed } from './map/mapFeed';
 import type { Motion, PendingMotion } from './motion/motion';
 import type { Planner } from './planner';
+import type { Power } from './power/power';
 import type { Sensors } from './sensors/sensors';
 import type { Trouble } from './trouble';
 
@@ -19,6 +20,7 @@ export interface Robot {
   motion: Motion;
   localization: Localization;
   sensors: Sensors;
+  power: Power;
   discovery: Discovery;
   map: MapFeed;
   camera: Camera;

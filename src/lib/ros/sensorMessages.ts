@@ -7,6 +7,7 @@ import type { Point } from '../base/geometry/pose';
 export const SCAN_TYPE = 'sensor_msgs/msg/LaserScan';
 export const PATH_TYPE = 'nav_msgs/msg/Path';
 export const BATTERY_TYPE = 'sensor_msgs/msg/BatteryState';
+export const DOCK_STATUS_TYPE = 'irobot_create_msgs/msg/DockStatus';
 export const COMPRESSED_IMAGE_TYPE = 'sensor_msgs/msg/CompressedImage';
 export const RAW_IMAGE_TYPE = 'sensor_msgs/msg/Image';
 
@@ -59,20 +60,35 @@ export function pathPoints(poses: readonly unknown[], place: Placement): Point[]
   return points;
 }
 
-/** Charging, and full: a robot that has finished charging is still on its cable. */
-const PLUGGED_IN_STATUSES = [1, 4];
+/** By the value of `power_supply_status`. */
+const SUPPLY_STATUSES = ['unknown', 'charging', 'discharging', 'notCharging', 'full'] as const;
 
+/** What a driver does not measure is NaN, which rosbridge sends as null. */
 export const batterySchema = z
   .object({
+    header: headerSchema,
     percentage: z.number().nonnegative().nullable().catch(null),
     voltage: z.number().positive().nullable().catch(null),
+    current: z.number().catch(0),
     power_supply_status: z.number().catch(0),
+    location: z.string().catch(''),
+    serial_number: z.string().catch(''),
   })
-  .transform(({ percentage, voltage, power_supply_status: status }) => ({
-    charge: percentage,
-    volts: voltage,
-    isCharging: PLUGGED_IN_STATUSES.includes(status),
+  .transform((battery) => ({
+    pack: [battery.header.frame_id, battery.location, battery.serial_number].join('/'),
+    charge: battery.percentage,
+    volts: battery.voltage,
+    /** Negative while it discharges. */
+    amps: battery.current,
+    status: SUPPLY_STATUSES[battery.power_supply_status] ?? 'unknown',
   }));
+
+export type BatteryReport = z.output<typeof batterySchema>;
+
+/** Also fits the results of a TurtleBot 4's Dock and Undock. */
+export const dockStatusSchema = z
+  .object({ is_docked: z.boolean() })
+  .transform((status) => status.is_docked);
 
 /** Takes a raw Image too, which alone has an `encoding`. rosbridge sends bytes as base64. */
 export const imageSchema = z.object({

@@ -102,7 +102,7 @@ function atAddress(profile: RobotProfile, { host, port }: FileRun['address']): R
 async function getReady(session: Session, signal: AbortSignal): Promise<void> {
   const { robot, storage, profile, busy } = session;
   const { clock } = storage;
-  const { connection, localization, motion, sensors } = robot;
+  const { connection, localization, motion, power } = robot;
   // Nobody can say whether an old Stop is still meant, and it would end another client's goal.
   if (motion.stopState.getState() === 'expired') motion.dropStop();
   const status = connection.status.getState;
@@ -115,7 +115,11 @@ async function getReady(session: Session, signal: AbortSignal): Promise<void> {
       { timeoutMs: PATIENCE_MS, signal },
       () => localization.estimate.getState().kind === 'localized',
     ),
-    waitUntil(clock, { timeoutMs: BATTERY_HEARD_MS, signal }, () => !!sensors.battery.getState()),
+    waitUntil(
+      clock,
+      { timeoutMs: BATTERY_HEARD_MS, signal },
+      () => power.state.getState().charge.kind === 'known',
+    ),
   ]);
   let busyAtMs = clock.uptimeMs();
   const hasRested = (): boolean => {

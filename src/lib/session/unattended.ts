@@ -23,7 +23,7 @@ export function obstacleTo({ robot, busy }: Session, home: Home | null): string 
   if (robot.connection.status.getState() !== 'connected') return 'The robot was not connected.';
   // That is a step of the run itself, which the pause has left to finish.
   if (busy.getState() !== null && busy.getState() !== 'run') return NOT_AT_REST;
-  if (robot.sensors.battery.getState()?.isCharging && seeDock(robot, home) !== 'on') {
+  if (robot.power.contact(home) === 'cable') {
     return 'The robot is charging, and not on the dock of its Home. It may be on a cable.';
   }
   return null;

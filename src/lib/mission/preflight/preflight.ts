@@ -72,8 +72,7 @@ export async function runPreflight(
     estimate: robot.localization.estimate.getState(),
     grid: robot.map.grid.getState(),
     home: request.home ?? null,
-    chargePercent:
-      runner.chargePercent.getState() ?? robot.sensors.battery.getState()?.percent ?? null,
+    chargePercent: runner.chargePercent.getState(),
     usedPercents,
   });
 }

@@ -3,7 +3,6 @@ import { type CallOff, withCallOffs } from './callOff';
 import { type Opening, openNewRun, openRedo, openUnfinishedRun } from './openings';
 import { createRunClock } from './runClock';
 import { sight } from './sighting';
-import { followSteadyCharge } from './steadyCharge';
 import { logError } from '../../base/diagnostics';
 import type { Point, Pose2D } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
@@ -15,6 +14,7 @@ import { straysOn } from '../../map/placesOnMaps';
 import { missionContentSchema } from '../../model/mission';
 import type { PlaceMap } from '../../model/placeMaps';
 import { poseOf } from '../../robot/localization/localization';
+import { percentOf } from '../../robot/power/powerState';
 import type { AbortCause, DoubtChoice, ResumeChoice, RunFact } from '../events';
 import type { DockSign } from '../homeLegs';
 import { homeInUse, type RunRequest, stepsAhead } from '../plan';
@@ -40,7 +40,7 @@ export interface Runner {
   activity: Live<StepActivity | null>;
   /** Where the robot has been seen to drive in this lap. */
   trail: Live<readonly Point[]>;
-  /** The battery's level as the rules take it: null until several readings have come. */
+  /** The battery's level as the rules take it. */
   chargePercent: Live<number | null>;
   /** The time by the run's own clock, to compare with the times in its state. */
   now(): number;
@@ -83,7 +83,7 @@ export function createRunner(parts: RunnerParts): Runner {
   const run = createLive<LiveRun | null>(null);
   const activity = createLive<StepActivity | null>(null);
   const trail = createLive<readonly Point[]>([]);
-  const chargePercent = followSteadyCharge(robot.sensors.battery);
+  const chargePercent = createLive(percentOf(robot.power.state.getState().charge));
   let active: ActiveRun | null = null;
   let stopKeepingLink: Unsubscribe | null = null;
   let lastPose: Pose2D | null = null;
@@ -202,6 +202,7 @@ export function createRunner(parts: RunnerParts): Runner {
   const subscriptions = [
     robot.connection.status.subscribe(reportLink),
     robot.isInForeground.subscribe(reportScreen),
+    robot.power.state.subscribe(({ charge }) => chargePercent.set(percentOf(charge))),
     chargePercent.subscribe(reportCharge),
     robot.motion.onTakeover((takeover, by) => {
       const fact: RunFact =

@@ -6,6 +6,7 @@ import type { Home } from '../../model/home';
 import type { StepOf } from '../../model/mission';
 import { isRecord, readPayload } from '../../model/payload';
 import { poseOf } from '../../robot/localization/localization';
+import { isPluggedIn } from '../../robot/power/powerState';
 import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome } from '../events';
 import type { DockSign, HomeLeg } from '../homeLegs';
@@ -18,7 +19,7 @@ const ALREADY_HOME: AttemptOutcome = {
   wasSpared: true,
 };
 
-const isCharging = ({ sensors }: Robot): boolean => sensors.battery.getState()?.isCharging ?? false;
+const isCharging = ({ power }: Robot): boolean => isPluggedIn(power.state.getState().supply);
 
 export function seeDock(robot: Robot, home: Home | null): DockSign {
   if (!home || home.dock === 'none') return 'off';

@@ -4,6 +4,7 @@ import { aPose, aProfile } from '@test/support/builders';
 
 import { checkHealth } from './checkHealth';
 import type { HealthFacts, HealthItem } from './health';
+import { UNKNOWN_POWER } from '../power/powerState';
 
 const STOCK_TOPICS = {
   '/map': 'nav_msgs/msg/OccupancyGrid',
@@ -35,7 +36,7 @@ const HEALTHY: HealthFacts = {
   isLaserHeard: true,
   unplacedLaserFrame: null,
   camera: { frame: null, framesPerSec: 0, notice: null },
-  battery: { percent: 80, volts: 12, isCharging: false },
+  power: { ...UNKNOWN_POWER, charge: { kind: 'known', percent: 80 }, volts: 12 },
   baseFrameOffers: [],
   isCameraPublished: true,
   velocityKind: 'twist',
@@ -48,7 +49,7 @@ const NOTHING_HEARD: Partial<HealthFacts> = {
   grid: null,
   estimate: { kind: 'notLocalized', reason: 'Nothing on /tf', lastPose: null },
   isLaserHeard: false,
-  battery: null,
+  power: UNKNOWN_POWER,
   navigatorState: 'unknown',
   isVelocityHeard: false,
 };

@@ -6,7 +6,7 @@ import type { Connection, ConnectionStatus } from '../connection';
 import type { Catalog, LifecycleState, MappingMode } from '../discovery/discovery';
 import type { PoseEstimate } from '../localization/localization';
 import type { StickRoute } from '../motion/motion';
-import type { Battery } from '../sensors/sensors';
+import type { PowerState } from '../power/powerState';
 
 /** All that the connection check goes by. Null means that it is not known. */
 export interface HealthFacts {
@@ -25,7 +25,7 @@ export interface HealthFacts {
   isLaserHeard: boolean;
   unplacedLaserFrame: string | null;
   camera: CameraState;
-  battery: Battery | null;
+  power: PowerState;
   isCameraPublished: boolean | null;
   navigatorState: LifecycleState;
   isVelocityHeard: boolean | null;

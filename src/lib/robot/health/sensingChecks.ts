@@ -2,6 +2,7 @@ import type { HealthFacts, ProfileFix, Verdict } from './health';
 import { lookElsewhere, MAX_FIXES } from './lookElsewhere';
 import { inNamespace } from '../../model/profile';
 import { topicRefusal } from '../camera/cameraMessages';
+import { powerWords } from '../power/powerWords';
 
 const LAUNCH_LOCALIZATION = 'ros2 launch nav2_bringup localization_launch.py map:=MAP.yaml';
 
@@ -105,15 +106,10 @@ export function checkCamera(facts: HealthFacts): Verdict {
 }
 
 export function checkBattery(facts: HealthFacts): Verdict {
-  const { profile, battery } = facts;
-  if (battery) {
-    const readings = [
-      battery.percent !== null && `${battery.percent}%`,
-      battery.volts !== null && `${battery.volts.toFixed(1)} V`,
-      battery.isCharging && 'charging',
-    ];
-    return { state: 'fine', finding: readings.filter(Boolean).join(' · ') };
-  }
+  const { profile, power } = facts;
+  const readings = powerWords(power).join(' · ');
+  if (readings)
+    return { state: power.charge.kind === 'lost' ? 'unknown' : 'fine', finding: readings };
   // Many robots report none, and nothing needs it.
   const finding = `No reading on ${inNamespace(profile, profile.batteryTopic)}.`;
   return lookElsewhere(facts, 'batteryTopic', { state: 'unknown', finding });

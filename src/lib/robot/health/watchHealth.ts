@@ -46,7 +46,7 @@ function readHealth(robot: Robot, answers: Answers, isSettling: boolean): Health
     isLaserHeard: sensors.isLaserHeard.getState(),
     unplacedLaserFrame: sensors.unplacedLaserFrame.getState(),
     camera: camera.view.getState(),
-    battery: sensors.battery.getState(),
+    power: robot.power.state.getState(),
     velocityKind: motion.velocityKind.getState(),
     stickRoute: motion.stickRoute.getState(),
   });

@@ -1,4 +1,3 @@
-import { followBattery } from './battery';
 import { followLaser } from './laser';
 import { followPlan } from './plan';
 import type { Point } from '../../base/geometry/pose';
@@ -7,13 +6,6 @@ import type { FramedLocalization } from '../localization/localization';
 import type { NavGoal } from '../motion/motion';
 import type { Planner } from '../planner';
 import type { PartContext } from '../robot';
-
-export interface Battery {
-  /** From 0 to 100. */
-  percent: number | null;
-  volts: number | null;
-  isCharging: boolean;
-}
 
 /** Points are in the map frame. All of these empty when their data stops or the link is lost. */
 export interface Sensors {
@@ -25,7 +17,6 @@ export interface Sensors {
   unplacedLaserFrame: Live<string | null>;
   /** Emptied when the goal ends, which Nav2 does not do. */
   plan: Live<readonly Point[]>;
-  battery: Live<Battery | null>;
 }
 
 interface SensorParts {
@@ -41,6 +32,5 @@ export function createSensors(
   return {
     ...followLaser(context, localization),
     plan: followPlan(context, localization, goal, planner),
-    battery: followBattery(context),
   };
 }
