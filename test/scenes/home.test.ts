@@ -263,7 +263,7 @@ describe('the battery', () => {
 
   test('one wild reading triggers nothing', async () => {
     const rig = await homeRig(round(), { dock: 'nav2' });
-    const { battery } = rig.session().robot.sensors;
+    const power = rig.session().robot.power.state;
     await rig.start();
     await rig.clock.advanceUntil(() => rig.state().index === 1);
     await rig.clock.advance(5500);

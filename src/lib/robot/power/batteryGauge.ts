@@ -80,6 +80,9 @@ export function createBatteryGauge(): BatteryGauge {
   let lastClaim: Supply = 'unknown';
 
   function remember(report: BatteryReport, atMs: number): void {
+    for (const [name, { heardAtMs }] of packs) {
+      if (atMs - heardAtMs > SILENT_AFTER_MS) packs.delete(name);
+    }
     const { percents = [], reports = [] } = packs.get(report.pack) ?? {};
     packs.set(report.pack, {
       percents:
@@ -87,9 +90,6 @@ export function createBatteryGauge(): BatteryGauge {
       reports: [...reports.slice(-1), report],
       heardAtMs: atMs,
     });
-    for (const [name, { heardAtMs }] of packs) {
-      if (atMs - heardAtMs > SILENT_AFTER_MS) packs.delete(name);
-    }
     if (report.status === 'discharging' && report.amps >= CLEAR_CURRENT_A) isCurrentSigned = false;
   }
 
