@@ -48,7 +48,7 @@ async function expectWhole(db: Database) {
     {
       stepLabel: 'Front dial',
       reading: 7.4,
-      readingUnit: 'bar',
+      readingScale: { unit: 'bar' },
       verdict: 'flagged',
       note: 'Leaks',
     },
@@ -58,7 +58,7 @@ async function expectWhole(db: Database) {
 
 test('a database of version 2 opens whole, with its paused run', async () => {
   const db = await openDatabase(sqlJsDriver(new SQL.Database(fixture('records-v2.db'))));
-  await expectWhole(db);
+  expect((await expectWhole(db)).readingScale.high).toBe(7);
   expect(await findUnfinishedRun(db, 'profile')).toMatchObject({ status: 'paused' });
 });
 

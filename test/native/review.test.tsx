@@ -22,7 +22,7 @@ test('Review takes a reading on its own keypad, and Compare says what differs', 
   expect(await find('reading-hint')).toHaveTextContent('Below its limit of 3 bar');
   await press('review-flagged');
   expect(await find('review-position')).toHaveTextContent('2 of 3');
-  const review = { reading: -18, readingUnit: 'bar', verdict: 'flagged' };
+  const review = { reading: -18, readingScale: { unit: 'bar' }, verdict: 'flagged' };
   expect(await findPhoto(db, pump!.id)).toMatchObject(review);
   await press('review-ok');
   await press('review-save');

@@ -32,7 +32,7 @@ const OWN_FIELDS = {
   publish: { target: '/chatter', msgType: 'std_msgs/msg/String', payload: '{"data":"hello"}' },
   action: { target: '/spin', msgType: 'nav2_msgs/action/Spin', payload: '{"target_yaw":1}' },
   wait: { until: 'time', durationSec: 2, prompt: '', topic: '', field: 'data', value: '' },
-  capture: { target: '', settleSec: 1, unit: '', low: null, high: null },
+  capture: { target: '', settleSec: 1, unit: '', low: null, high: null, expected: '', choices: [] },
 };
 
 let stepCount = 0;

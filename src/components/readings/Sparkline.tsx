@@ -8,14 +8,14 @@ import { space } from '@/theme';
 import { PlotLines } from './PlotLines';
 import { useSize } from '../ui/useSize';
 
-interface Props extends Pick<Assessment, 'values' | 'scale'> {
+interface Props extends Pick<Assessment, 'trend' | 'scale'> {
   /** Give it a size. */
   style: StyleProp<ViewStyle>;
 }
 
-export function Sparkline({ values, scale, style }: Props): ReactNode {
+export function Sparkline({ trend, scale, style }: Props): ReactNode {
   const [size, onLayout] = useSize();
-  const plot = plotReadings(values, scale, { ...size, inset: space.xs });
+  const plot = plotReadings(trend, scale, { ...size, inset: space.xs });
   return (
     <View testID="sparkline" style={style} onLayout={onLayout}>
       {size.width > 0 && <PlotLines plot={plot} {...size} />}

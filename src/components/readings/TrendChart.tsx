@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
 import { countOf, formatDateTime } from '@/lib/base/text';
-import type { Scale } from '@/lib/model/capture';
 import { isInUnit, limitWords, quantityWords, type Reading } from '@/lib/model/reading';
+import type { Scale } from '@/lib/model/scale';
 import { driftWords, type Plot, plotReadings } from '@/lib/readings/plot';
 import { space, TEXT_STYLES, useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
@@ -20,7 +20,7 @@ const LATEST_COUNT = 20;
 const LABEL_HEIGHT = TEXT_STYLES.mono.lineHeight ?? 0;
 
 interface Props {
-  readings: readonly Reading[];
+  readings: readonly Reading<number>[];
   scale: Scale;
   onOpen(photoId: string): void;
 }
@@ -55,8 +55,7 @@ export function TrendChart({ readings, scale, onOpen }: Props): ReactNode {
   const height = useBreakpoints().isShort ? gallerySize.chart : gallerySize.tabletChart;
   const inUnit = readings.filter((reading) => isInUnit(reading, scale));
   const shown = showsAll ? inUnit : inUnit.slice(-LATEST_COUNT);
-  const values = inUnit.map(({ value }) => value);
-  const plot = plotReadings(values, scale, { ...size, inset: space.md }, shown.length);
+  const plot = plotReadings(inUnit, scale, { ...size, inset: space.md }, shown.length);
   const tap = useTapGesture({
     testID: 'trend-tap',
     runOnJS: true,

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { quantityWords } from '@/lib/model/reading';
+import { readingWords } from '@/lib/model/reading';
 import { assess, type Observation } from '@/lib/readings/observations';
 import { useReferenceOf } from '@/store/photos';
 import { radius, SchemeContext, space, themedStyles, useBreakpoints } from '@/theme';
@@ -47,7 +47,7 @@ export function History({ observation, isBeside }: Props): ReactNode {
   const styles = useStyles();
   const { isNarrow } = useBreakpoints();
   const { photo } = observation;
-  const { last, values, scale } = assess(observation);
+  const { last, trend, scale } = assess(observation);
   const beside = isNarrow ? styles.narrowColumn : styles.column;
   return (
     <View style={[styles.history, isBeside ? beside : styles.row]}>
@@ -62,10 +62,10 @@ export function History({ observation, isBeside }: Props): ReactNode {
         </Text>
         {last && (
           <Text variant="section" numberOfLines={1} testID="review-last">
-            {quantityWords(last.value, scale.unit)}
+            {readingWords(last)}
           </Text>
         )}
-        <Sparkline values={values} scale={scale} style={styles.sparkline} />
+        <Sparkline trend={trend} scale={scale} style={styles.sparkline} />
       </Touchable>
     </View>
   );

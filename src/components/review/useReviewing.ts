@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { PhotoReview } from '@/lib/model/photo';
 import { parseReading } from '@/lib/model/reading';
 import { firstToReview, nextToReview } from '@/lib/readings/lapReview';
-import type { Observation } from '@/lib/readings/observations';
+import { type Observation, scaleFor } from '@/lib/readings/observations';
 import { changeReview } from '@/store/photoReviews';
 
 import { useUnsavedGuard } from '../ui/form/useUnsavedGuard';
@@ -39,9 +39,9 @@ export function useReviewing(
 
   const stored = observations.find(({ photo }) => photo.id === photoId) ?? observations[0];
   const index = observations.indexOf(stored);
-  const unit = stored.capture?.unit ?? '';
-  const parsed = typed === null ? null : parseReading(typed, unit);
-  const entry = parsed && { reading: 'value' in parsed ? parsed.value : null, readingUnit: unit };
+  const readingScale = scaleFor(stored);
+  const parsed = typed === null ? null : parseReading(typed, readingScale.unit);
+  const entry = parsed && { reading: 'value' in parsed ? parsed.value : null, readingScale };
   const shown = { ...stored, photo: { ...stored.photo, ...entry } };
   const next = photoId === onlyPhotoId ? null : nextToReview(photos, index);
 

@@ -84,6 +84,8 @@ test('every table goes into a backup, or is known to belong to its device', asyn
     'incoming_files',
     'mission_drafts',
     'run_checkpoints',
+    'dealt_findings',
+    'open_findings',
   ];
   expect(tables.map(({ name }) => name).sort()).toEqual([...CARRIED_TABLES, ...local].sort());
 });

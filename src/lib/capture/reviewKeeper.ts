@@ -54,9 +54,9 @@ export function createReviewKeeper(
 
   return {
     drafts,
-    change(photoId, { verdict, reading, readingUnit, note }) {
+    change(photoId, { verdict, reading, readingScale, note }) {
       const isUnsaved = drafts.getState()[photoId]?.isUnsaved ?? false;
-      put(photoId, { verdict, reading, readingUnit, note, isUnsaved });
+      put(photoId, { verdict, reading, readingScale, note, isUnsaved });
       owedIds.add(photoId);
       for (const [id, { isUnsaved }] of Object.entries(drafts.getState())) {
         if (isUnsaved) owedIds.add(id);

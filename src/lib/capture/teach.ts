@@ -14,6 +14,7 @@ import {
 } from '../model/mission';
 import type { CapturedImage, PhotoWaypoint } from '../model/photo';
 import { inNamespace, type RobotProfile } from '../model/profile';
+import { NO_SCALE } from '../model/scale';
 import { captureStepsAt, groupSteps } from '../model/stepGroups';
 import type { FreshFrame } from '../robot/camera/camera';
 import { poseOf } from '../robot/localization/localization';
@@ -148,9 +149,8 @@ function newSteps(
     label: '',
     target: cameraOf(profile, spot.topic) === cameraOf(profile, '') ? '' : spot.topic,
     settleSec,
-    unit: '',
-    low: null,
-    high: null,
+    ...NO_SCALE,
+    choices: [],
     timeoutSec,
     retries,
     onFailure: 'skip',

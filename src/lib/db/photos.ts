@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { type Database, putRow, type SqlReader, type SqlValue, type SqlWriter } from './database';
+import {
+  type Database,
+  putRow,
+  type SqlReader,
+  type SqlValue,
+  type SqlWriter,
+  type StoredRow,
+} from './database';
 import { flagColumn, jsonColumn, parseRows } from './parseStored';
 import {
   type CapturedImage,
@@ -16,18 +23,30 @@ export const IS_REPLACED = `(photos.kind = 'step' AND EXISTS (
     AND later.kind = 'step' AND (later.taken_at, later.rowid) > (photos.taken_at, photos.rowid)
 ))`;
 
+/** For `withReading`. */
+export const READING_COLUMNS = `verdict, note, coalesce(reading, reading_state) AS reading,
+  reading_unit AS unit, reading_low AS low, reading_high AS high, reading_expected AS expected, answer`;
+
+export const readingRowSchema = z.looseObject({ answer: jsonColumn(z.unknown()).nullable() });
+
+export function withReading(row: z.output<typeof readingRowSchema>): Record<string, unknown> {
+  const { unit, low, high, expected, answer } = row;
+  return { ...row, readingScale: { unit, low, high, expected }, answer: answer ?? undefined };
+}
+
 const COLUMNS = `id, profile_id AS profileId, mission_id AS missionId, run_id AS runId, kind, lap,
   step_id AS stepId, step_label AS stepLabel, waypoint_id AS waypointId,
   waypoint_number AS waypointNumber, waypoint_label AS waypointLabel, file_path AS filePath,
   thumbnail_path AS thumbnailPath, format, byte_count AS byteCount, width, height, topic, place,
-  flags, subject_box AS subjectBox, is_searched AS isSearched, verdict, reading, note,
-  reading_unit AS readingUnit, ${IS_REPLACED} AS isReplaced, taken_at AS takenAt`;
+  flags, subject_box AS subjectBox, is_searched AS isSearched, dial, ${READING_COLUMNS},
+  ${IS_REPLACED} AS isReplaced, taken_at AS takenAt`;
 
 export const OLDEST_FIRST = 'ORDER BY taken_at, rowid';
 export const NEWEST_FIRST = 'ORDER BY taken_at DESC, rowid DESC';
 
-const rowSchema = z
-  .looseObject({
+const rowSchema = readingRowSchema
+  .extend({
+    dial: jsonColumn(z.unknown()).nullable(),
     place: jsonColumn(z.looseObject({})),
     flags: jsonColumn(z.unknown()),
     subjectBox: jsonColumn(z.unknown()).nullable(),
@@ -38,7 +57,8 @@ const rowSchema = z
     ({ waypointId: id, waypointNumber: number, waypointLabel: label, ...row }): unknown => {
       const { pose, offset, taughtPose } = row.place;
       return {
-        ...row,
+        ...withReading(row),
+        dial: row.dial ?? undefined,
         pose,
         offset,
         waypoint: id === null ? null : { id, number, label, taughtPose },
@@ -145,6 +165,19 @@ export function listPhotosWithoutThumbnail(
   return selectPhotos(sql, clauses, [profileId, limit]);
 }
 
+function reviewColumns({ verdict, reading, readingScale, note }: PhotoReview): StoredRow {
+  return {
+    verdict,
+    reading: typeof reading === 'number' ? reading : null,
+    reading_state: typeof reading === 'string' ? reading : null,
+    reading_unit: readingScale.unit,
+    reading_low: readingScale.low,
+    reading_high: readingScale.high,
+    reading_expected: readingScale.expected,
+    note,
+  };
+}
+
 /** A photo that is already recorded is left as it is. */
 export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
   const { waypoint, pose, offset } = photo;
@@ -171,23 +204,18 @@ export function putPhoto(sql: SqlWriter, photo: CapturedImage): Promise<void> {
     flags: JSON.stringify(photo.flags),
     subject_box: photo.subjectBox && JSON.stringify(photo.subjectBox),
     is_searched: Number(photo.isSearched),
-    verdict: photo.verdict,
-    reading: photo.reading,
-    reading_unit: photo.readingUnit,
-    note: photo.note,
+    ...reviewColumns(photo),
+    answer: photo.answer ? JSON.stringify(photo.answer) : null,
+    dial: photo.dial ? JSON.stringify(photo.dial) : null,
     taken_at: photo.takenAt,
   });
 }
 
 export function savePhotoReview(db: Database, id: string, review: PhotoReview): Promise<void> {
+  const columns = reviewColumns(review);
+  const settings = Object.keys(columns).map((column) => `${column} = ?`);
   return db.write(['photos'], (sql) =>
-    sql.run('UPDATE photos SET verdict = ?, reading = ?, reading_unit = ?, note = ? WHERE id = ?', [
-      review.verdict,
-      review.reading,
-      review.readingUnit,
-      review.note,
-      id,
-    ]),
+    sql.run(`UPDATE photos SET ${settings.join()} WHERE id = ?`, [...Object.values(columns), id]),
   );
 }
 

@@ -1,24 +1,43 @@
 /* A capture's readings across runs. One on a photo that was retaken since is left out. */
 import type { z } from 'zod';
 
-import { IN_LIST, type SqlReader } from './database';
+import { IN_LIST, listValues, type SqlReader } from './database';
 import { jsonColumn, parseRows } from './parseStored';
-import { IS_REPLACED, OLDEST_FIRST, selectPhotos } from './photos';
+import {
+  IS_REPLACED,
+  OLDEST_FIRST,
+  READING_COLUMNS,
+  readingRowSchema,
+  selectPhotos,
+  withReading,
+} from './photos';
 import { type CapturedImage, photoSchema } from '../model/photo';
 import type { Reading } from '../model/reading';
 
 const COUNTS = `photos.kind = 'step' AND NOT ${IS_REPLACED}`;
-const READINGS = `SELECT id AS photoId, taken_at AS takenAt, reading AS value, reading_unit AS unit
-  FROM photos INDEXED BY photos_with_reading WHERE reading IS NOT NULL AND ${COUNTS}`;
 
-/** Oldest first. */
-export function listReadings(
+/** What `readingOf` gives, as JSON. A long trend would take too long to read as whole photos. */
+const READINGS = `SELECT json_set(
+    iif(coalesce(reading, reading_state) IS NULL,
+      json_set(answer -> 'scale', '$.reader', 'app', '$.value', answer -> '$.outcome.value'),
+      json_object('reader', 'person', 'value', coalesce(reading, reading_state), 'unit', reading_unit,
+        'low', reading_low, 'high', reading_high, 'expected', reading_expected)),
+    '$.photoId', id, '$.takenAt', taken_at
+  ) AS json FROM photos INDEXED BY photos_with_reading
+  WHERE coalesce(reading, reading_state, answer) IS NOT NULL AND verdict IS NOT 'retake'
+    AND coalesce(reading, reading_state, iif(json_valid(answer), answer ->> '$.outcome.value', NULL)) IS NOT NULL
+    AND ${COUNTS}`;
+
+/** The latest `limit`, oldest first. */
+export async function listReadings(
   sql: SqlReader,
   profileId: string,
   stepId: string,
+  limit = -1,
 ): Promise<Reading[]> {
-  const query = `${READINGS} AND profile_id = ? AND step_id = ? ORDER BY taken_at`;
-  return sql.all(query, [profileId, stepId]);
+  const query = `${READINGS} AND profile_id = ? AND step_id = ? ORDER BY taken_at DESC LIMIT ?`;
+  const rows = await listValues(sql, query, [profileId, stepId, limit]);
+  return rows.map((json) => JSON.parse(json) as Reading).reverse();
 }
 
 /** By photo id: the last `limit` readings of its capture before it, oldest first. */
@@ -29,9 +48,7 @@ export async function listEarlierReadings(
 ): Promise<Map<string, Reading[]>> {
   const rows = await sql.all<{ id: string; readings: string }>(
     `SELECT id, (
-       SELECT json_group_array(
-         json_object('photoId', photoId, 'takenAt', takenAt, 'value', value, 'unit', unit)
-       ) FROM (
+       SELECT json_group_array(json(json)) FROM (
          ${READINGS} AND profile_id = own.profile_id AND step_id = own.step_id
            AND taken_at < own.taken_at
          ORDER BY taken_at DESC LIMIT ?
@@ -56,11 +73,21 @@ const { flags, offset, waypoint } = photoSchema.shape;
 const tabledSchema = photoSchema
   .pick({ id: true, runId: true, lap: true, stepId: true, stepLabel: true, takenAt: true })
   .extend({
-    ...photoSchema.pick({ reading: true, readingUnit: true, verdict: true, note: true }).shape,
+    ...photoSchema.pick({
+      reading: true,
+      readingScale: true,
+      answer: true,
+      verdict: true,
+      note: true,
+    }).shape,
     flags: jsonColumn(flags),
     offset: jsonColumn(offset),
     waypoint: jsonColumn(waypoint),
   });
+
+const tabledRowSchema = readingRowSchema
+  .transform((row): unknown => withReading(row))
+  .pipe(tabledSchema);
 
 export type TabledPhoto = z.output<typeof tabledSchema>;
 
@@ -71,7 +98,7 @@ export async function readMissionPhotos(
   take: (photos: TabledPhoto[]) => Promise<void>,
 ): Promise<void> {
   const query = `SELECT id, run_id AS runId, lap, step_id AS stepId, step_label AS stepLabel,
-      taken_at AS takenAt, reading, reading_unit AS readingUnit, verdict, note, flags,
+      taken_at AS takenAt, ${READING_COLUMNS}, flags,
       iif(json_valid(place), place -> 'offset', '') AS offset,
       iif(json_valid(place) AND waypoint_id NOT NULL, json_object(
         'id', waypoint_id, 'number', waypoint_number, 'label', waypoint_label,
@@ -87,7 +114,7 @@ export async function readMissionPhotos(
       last.takenAt,
       last.id,
     ]);
-    await take(parseRows('photo', tabledSchema, rows));
+    await take(parseRows('photo', tabledRowSchema, rows));
     last = rows[PAGE_ROWS - 1];
   }
 }

@@ -33,6 +33,24 @@ const readingLimitField = optionalNumberField({
   hint: 'Enter a number of up to 9 digits, such as 4.2',
 });
 
+const MOST_CHOICES = 6;
+
+/** Typed as "Open, Closed". */
+export function splitChoices(typed: string | readonly string[]): string[] {
+  const states = typeof typed === 'string' ? typed.split(/[,;，、]/) : typed;
+  return [...new Set(states.map((state) => state.trim()))].filter(Boolean);
+}
+
+const choicesField = z
+  .union([z.string(), z.array(z.string())])
+  .transform(splitChoices)
+  .pipe(
+    z
+      .array(z.string().max(30, 'Use 30 characters at most for a state'))
+      .max(MOST_CHOICES, `Enter ${MOST_CHOICES} states at most`)
+      .refine(({ length }) => length !== 1, 'Enter two or more, such as Open, Closed'),
+  );
+
 export const stepSchema = z.discriminatedUnion('type', [
   z.object({
     ...stepBase,
@@ -81,6 +99,14 @@ export const stepSchema = z.discriminatedUnion('type', [
       /** A reading outside these is flagged. */
       low: readingLimitField,
       high: readingLimitField,
+      /** With any, its reading is one of these states and not a number. */
+      choices: choicesField.default([]),
+      /** Any other state is flagged. Empty where any will do. */
+      expected: shortText.default(''),
+    })
+    .refine(({ choices, expected }) => expected === '' || choices.includes(expected), {
+      path: ['expected'],
+      message: 'Choose one of the states',
     })
     .refine(({ low, high }) => low === null || high === null || low <= high, {
       path: ['high'],

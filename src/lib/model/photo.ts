@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
+import { answerSchema } from './answer';
+import { dialSchema } from './dial';
 import { idField, measuredPoseSchema, offsetSchema } from './fields';
+import { NO_SCALE, readingValueSchema, scaleSchema } from './scale';
 
 /** In shares of a photo's width and height, from its top left corner. */
 const boxSchema = z
@@ -45,15 +48,22 @@ export type PhotoKind = PhotoFiling['kind'];
 
 const reviewSchema = z.object({
   verdict: z.enum(['ok', 'flagged', 'retake']).nullable(),
-  reading: z.number().nullable().default(null),
-  /** Its capture step's unit when the reading was entered. */
-  readingUnit: z.string().default(''),
+  /** As a person entered it. */
+  reading: readingValueSchema.nullable().default(null),
+  /** Its capture's unit and limits when the reading was entered. */
+  readingScale: scaleSchema.default(NO_SCALE),
   note: z.string(),
 });
 
+/** All that a person enters for a photo. */
 export type PhotoReview = z.output<typeof reviewSchema>;
 
-export const NO_REVIEW: PhotoReview = { verdict: null, reading: null, readingUnit: '', note: '' };
+export const NO_REVIEW: PhotoReview = {
+  verdict: null,
+  reading: null,
+  readingScale: NO_SCALE,
+  note: '',
+};
 
 const flagSchema = z.enum([
   'offPose',
@@ -91,6 +101,10 @@ export const photoSchema = z.object({
   subjectBox: boxSchema.nullable().default(null),
   /** Whether it has been searched for the subject as that is marked now. */
   isSearched: z.boolean().default(false),
+  /** On a step's photo of a taught instrument. */
+  answer: answerSchema.nullish(),
+  /** On a reference whose subject is a taught dial. */
+  dial: dialSchema.nullish(),
   /** A later pass over its lap took this capture again. Worked out as it is read. */
   isReplaced: z.boolean().optional(),
   takenAt: z.number(),

@@ -1,17 +1,36 @@
-/* A number read from a photo: how it is typed and worded, and when it is flagged. */
-import type { Scale } from './capture';
+/* What is read from a photo: whose counts, how it is typed and worded, and when it is flagged. */
 import { optionalNumberField } from './fields';
+import type { CapturedImage } from './photo';
+import type { ReadingValue, Scale } from './scale';
 
-export interface Reading {
+/** With the unit and limits that it was made under. */
+export interface Reading<Value extends ReadingValue = ReadingValue> extends Scale {
   photoId: string;
   takenAt: number;
-  value: number;
-  /** Empty where its capture had none at the time. */
-  unit: string;
+  value: Value;
+  reader: 'person' | 'app';
 }
 
+export type ReadPhoto = Pick<
+  CapturedImage,
+  'id' | 'takenAt' | 'verdict' | 'reading' | 'readingScale' | 'answer'
+>;
+
+/** A person's wins over the app's. A photo that is to be retaken has none that counts. */
+export function readingOf(photo: ReadPhoto): Reading | null {
+  const { id: photoId, takenAt, verdict, reading, readingScale, answer } = photo;
+  if (verdict === 'retake') return null;
+  if (reading !== null)
+    return { photoId, takenAt, value: reading, reader: 'person', ...readingScale };
+  if (answer?.outcome.kind !== 'read') return null;
+  return { photoId, takenAt, value: answer.outcome.value, reader: 'app', ...answer.scale };
+}
+
+export const isNumeric = (reading: Reading): reading is Reading<number> =>
+  typeof reading.value === 'number';
+
 export interface Alert {
-  kind: 'high' | 'low' | 'jump';
+  kind: 'high' | 'low' | 'unexpected' | 'jump';
   /** "Above its limit of 6 bar". */
   words: string;
 }
@@ -19,6 +38,7 @@ export interface Alert {
 export const ALERT_LABELS: Record<Alert['kind'], string> = {
   high: 'Above limit',
   low: 'Below limit',
+  unexpected: 'Not as expected',
   jump: 'Unusual',
 };
 
@@ -43,6 +63,11 @@ export function quantityWords(value: number | string, unit: string): string {
   return unit === '' ? String(value) : `${value} ${unit}`;
 }
 
+/** "4.2 bar" or "Open". */
+export function readingWords({ value, unit }: Pick<Reading, 'value' | 'unit'>): string {
+  return typeof value === 'string' ? value : quantityWords(value, unit);
+}
+
 /** "2 to 6 bar", "up to 6 bar" or "from 2 bar". Empty without limits. */
 export function limitWords({ low, high, unit }: Scale): string {
   if (low !== null && high !== null) return `${low} to ${quantityWords(high, unit)}`;
@@ -64,12 +89,17 @@ export function changeBetween(before: number, after: number): number {
 /** "+0.2", "-3" or "0". */
 export const changeWords = (change: number): string => (change > 0 ? `+${change}` : `${change}`);
 
-/** A reading entered under another unit is neither compared nor held against the limits. */
-export function isInUnit({ unit }: Pick<Reading, 'unit'>, scale: Scale): boolean {
+/** A reading entered under another unit is not compared. */
+export function isInUnit({ unit }: Scale, scale: Scale): boolean {
   return unit === '' || scale.unit === '' || unit.toLowerCase() === scale.unit.toLowerCase();
 }
 
-function limitAlert(value: number, { low, high, unit }: Scale): Alert | null {
+export function limitAlert(value: ReadingValue, scale: Scale): Alert | null {
+  const { low, high, unit, expected } = scale;
+  if (typeof value === 'string') {
+    const isUnexpected = expected !== '' && value !== expected;
+    return isUnexpected ? { kind: 'unexpected', words: `Should be ${expected}` } : null;
+  }
   if (high !== null && value > high)
     return { kind: 'high', words: `Above its limit of ${quantityWords(high, unit)}` };
   if (low !== null && value < low)
@@ -120,6 +150,11 @@ function jumpAlert(value: number, earlier: readonly number[], scale: Scale): Ale
 }
 
 /** Why a reading is flagged by itself. `earlier` is oldest first. */
-export function alertFor(value: number, earlier: readonly number[], scale: Scale): Alert | null {
-  return limitAlert(value, scale) ?? jumpAlert(value, earlier, scale);
+export function alertFor(
+  value: ReadingValue,
+  earlier: readonly number[],
+  scale: Scale,
+): Alert | null {
+  const outside = limitAlert(value, scale);
+  return outside ?? (typeof value === 'number' ? jumpAlert(value, earlier, scale) : null);
 }

@@ -3,26 +3,30 @@ import { type PhotoMark, photoMarks, type PhotoSubject } from '../capture/photoM
 import { createCaptureFinder } from '../db/captures';
 import type { SqlReader } from '../db/database';
 import { listEarlierReadings } from '../db/readings';
-import type { Capture, Scale } from '../model/capture';
-import type { CapturedImage, PhotoReview } from '../model/photo';
+import type { Capture } from '../model/capture';
+import type { CapturedImage } from '../model/photo';
 import {
   type Alert,
   ALERT_LABELS,
   alertFor,
   changeBetween,
   isInUnit,
-  quantityWords,
+  isNumeric,
   type Reading,
+  readingOf,
+  readingWords,
+  type ReadPhoto,
 } from '../model/reading';
+import { NO_SCALE, type Scale, scaleOf } from '../model/scale';
 
 /** Enough for a sparkline. */
 export const EARLIER_COUNT = 11;
 
 export const VERDICT_WORDS = { ok: 'OK', flagged: 'Flagged', retake: 'To retake' } as const;
 
-export interface Observation<Photo extends PhotoReview = CapturedImage> {
+export interface Observation<Photo extends ReadPhoto = CapturedImage> {
   photo: Photo;
-  /** As it is now, so that limits set today hold for last night too. */
+  /** As it is now, for its name and for a reading that is yet to be made. */
   capture: Capture | null;
   /** Its capture's last readings before it, in any unit, oldest first. */
   earlier: readonly Reading[];
@@ -43,39 +47,38 @@ export async function observe(
   return observations;
 }
 
-/** For a reading that was entered in this unit. The capture's limits hold in its own unit alone. */
-export function scaleOf(capture: Scale | null, unit: string): Scale {
-  if (!capture || !isInUnit({ unit }, capture)) return { unit, low: null, high: null };
-  return { unit: capture.unit || unit, low: capture.low, high: capture.high };
+/** A correction keeps the unit and limits of what it corrects. */
+export function scaleFor({ photo, capture }: Observation<ReadPhoto>): Scale {
+  if (photo.reading !== null) return photo.readingScale;
+  return scaleOf(photo.answer?.scale ?? capture ?? NO_SCALE);
 }
 
 export interface Assessment {
+  reading: Reading | null;
   scale: Scale;
   /** The last earlier reading in that unit. */
   last: Reading | null;
-  /** Those in that unit, then its own. */
-  values: number[];
-  /** "4.2 bar". Empty without a reading. */
+  /** The numbers in that unit, its own last. */
+  trend: Reading<number>[];
+  /** "4.2 bar" or "Open". Empty without a reading. */
   words: string;
   change: number | null;
   alert: Alert | null;
 }
 
-export function assess({ photo, capture, earlier }: Observation<PhotoReview>): Assessment {
-  const { reading, readingUnit } = photo;
-  const scale = scaleOf(capture, reading === null ? '' : readingUnit);
-  const before = earlier.filter((each) => isInUnit(each, scale));
+export function assess(observation: Observation<ReadPhoto>): Assessment {
+  const reading = readingOf(observation.photo);
+  const scale = scaleFor(observation);
+  const before = observation.earlier.filter((each) => isInUnit(each, scale));
   const last = before.at(-1) ?? null;
-  const values = before.map(({ value }) => value);
-  if (reading === null) return { scale, last, values, words: '', change: null, alert: null };
-  return {
-    scale,
-    last,
-    values: [...values, reading],
-    words: quantityWords(reading, scale.unit),
-    change: last && changeBetween(last.value, reading),
-    alert: alertFor(reading, values, scale),
-  };
+  const trend = before.filter(isNumeric);
+  if (!reading) return { reading, scale, last, trend, words: '', change: null, alert: null };
+  const values = trend.map(({ value }) => value);
+  const alert = alertFor(reading.value, values, scale);
+  const facts = { reading, scale, last, alert, words: readingWords(reading) };
+  if (!isNumeric(reading)) return { ...facts, trend, change: null };
+  const change = last && isNumeric(last) ? changeBetween(last.value, reading.value) : null;
+  return { ...facts, trend: [...trend, reading], change };
 }
 
 /** What its reviewer and its reading say against it, then the photo's own marks. */

@@ -1,6 +1,5 @@
 /* Where readings and their limits lie in a chart, for the screen and for the report. */
 import type { Size } from '../base/geometry/viewport';
-import type { Scale } from '../model/capture';
 import {
   alertFor,
   changeBetween,
@@ -9,6 +8,7 @@ import {
   type Reading,
   RECENT_COUNT,
 } from '../model/reading';
+import type { Scale } from '../model/scale';
 
 export interface Plot {
   /** Evenly spaced, so that two readings taken minutes apart can still be told apart. */
@@ -22,13 +22,17 @@ export interface Plot {
   ends: { value: number; y: number }[];
 }
 
-/** Plots the last `count` values. Those before them still decide what is unusual. */
+/**
+ * Plots the last `count` readings, each flagged by its own limits. Those before them still decide
+ * what is unusual. The limits that are drawn are those of `scale`.
+ */
 export function plotReadings(
-  values: readonly number[],
+  readings: readonly Reading<number>[],
   scale: Scale,
   { width, height, inset }: Size & { inset: number },
-  count = values.length,
+  count = readings.length,
 ): Plot {
+  const values = readings.map(({ value }) => value);
   const first = Math.max(0, values.length - count);
   const shown = values.slice(first);
   const limits = [scale.low, scale.high].filter((limit) => limit !== null);
@@ -43,7 +47,7 @@ export function plotReadings(
   const points = shown.map((value, index) => {
     const at = first + index;
     const recent = values.slice(Math.max(0, at - RECENT_COUNT), at);
-    const isFlagged = alertFor(value, recent, scale) !== null;
+    const isFlagged = alertFor(value, recent, readings[at]!) !== null;
     return { x: along(index / (shown.length - 1), width), y: yOf(value), isFlagged };
   });
   const top = scale.high === null ? 0 : yOf(scale.high);
@@ -58,7 +62,7 @@ export function plotReadings(
 }
 
 /** "+1.8 bar over 6 readings". */
-export function driftWords(readings: readonly Reading[], unit: string): string {
+export function driftWords(readings: readonly Reading<number>[], unit: string): string {
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || !last || first === last) return 'One reading so far';
   const change = changeWords(changeBetween(first.value, last.value));

@@ -11,6 +11,7 @@ import { photosFile, runArchive } from './archive';
 import { runPage } from './page';
 import { photoFileName } from './photoWords';
 import { listRunPhotos } from '../db/photos';
+import { NO_SCALE } from '../model/scale';
 
 async function archiveOf({ storage, runId }: Awaited<ReturnType<typeof finishedRound>>) {
   return readArchive(await bytesOf(await runArchive(storage, runId)));
@@ -77,7 +78,7 @@ describe.skipIf(!hasPython)('an archive, as Python reads it', () => {
       await finishedRound({
         labels: ['A', 'B', 'C', 'D'],
         changes: ({ waypoint }) => ({
-          ...{ stepLabel: 'Rear dial', reading: -18, readingUnit: '°C' },
+          ...{ stepLabel: 'Rear dial', reading: -18, readingScale: { ...NO_SCALE, unit: '°C' } },
           note: notes[waypoint!.number - 1],
         }),
       }),

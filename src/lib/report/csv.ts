@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import Papa from 'papaparse';
 
 import type { PhotoReview } from '../model/photo';
+import type { ReadPhoto } from '../model/reading';
 import { assess, type Observation, VERDICT_WORDS } from '../readings/observations';
 
 export type Cells = Record<string, string | number | null | undefined>;
@@ -27,10 +28,10 @@ export function timeCell(at: number | null | undefined): string | null {
   return typeof at === 'number' ? dayjs(at).format('YYYY-MM-DD HH:mm:ss') : null;
 }
 
-export function readingCells(observation: Observation<PhotoReview> | undefined): Cells {
-  const { scale, change, alert } = (observation && assess(observation)) ?? {};
+export function readingCells(observation: Observation<ReadPhoto> | undefined): Cells {
+  const { reading, scale, change, alert } = (observation && assess(observation)) ?? {};
   return {
-    Reading: observation?.photo.reading,
+    Reading: reading?.value,
     Unit: scale?.unit,
     Change: change,
     Low: scale?.low,

@@ -9,7 +9,7 @@ import { createCaptureFinder } from '../db/captures';
 import { readMissionPhotos, type TabledPhoto } from '../db/readings';
 import { listRuns } from '../db/runs';
 import type { Storage } from '../db/storage';
-import type { Reading } from '../model/reading';
+import { type Reading, readingOf } from '../model/reading';
 import { type RunSummary, SCOPE_WORDS } from '../model/runSummary';
 import { EARLIER_COUNT, type Observation } from '../readings/observations';
 
@@ -60,16 +60,13 @@ export async function missionTable(
         await onProgress?.(begunRunIds.size / runs.length);
         const rows: Cells[] = [];
         for (const photo of photos) {
-          const { id: photoId, runId, stepId, takenAt, reading: value, readingUnit: unit } = photo;
+          const { runId, stepId } = photo;
           const capture = await findCapture({ missionId, runId, stepId });
           const earlier = histories.get(stepId) ?? [];
           rows.push(cellsOf(runsById.get(runId), { photo, capture, earlier }));
           begunRunIds.add(runId);
-          if (value !== null)
-            histories.set(
-              stepId,
-              [...earlier, { photoId, takenAt, value, unit }].slice(-EARLIER_COUNT),
-            );
+          const reading = readingOf(photo);
+          if (reading) histories.set(stepId, [...earlier, reading].slice(-EARLIER_COUNT));
         }
         await append(strToU8(csvRows(rows)));
       });

@@ -12,9 +12,10 @@ import { plotReadings } from '../readings/plot';
 const TREND = { width: 132, height: 44, inset: 5 };
 const CROP_ASPECT = 4 / 3;
 
-function trend({ values, scale }: Assessment): Markup {
+function trend({ trend: readings, scale }: Assessment): Markup {
+  const values = readings.map(({ value }) => value);
   if (values.length === 0) return [];
-  const { points, line, limits, band } = plotReadings(values, scale, TREND);
+  const { points, line, limits, band } = plotReadings(readings, scale, TREND);
   const { width, height } = TREND;
   const dots = points.map(({ x, y, isFlagged: isOut }, index) => {
     if (isOut) return markup`<rect class="out" x="${x - 3}" y="${y - 3}" width="6" height="6"/>`;
@@ -30,7 +31,7 @@ function trend({ values, scale }: Assessment): Markup {
 function row(entry: ReportEntry, observation: Observation, showsLap: boolean): Markup {
   const { photo } = observation;
   const assessment = assess(observation);
-  const { scale, change, alert } = assessment;
+  const { reading, scale, change, alert } = assessment;
   const crop = cropOf(photo, CROP_ASPECT) ?? {
     x: 0,
     y: 0,
@@ -45,7 +46,7 @@ function row(entry: ReportEntry, observation: Observation, showsLap: boolean): M
       ${showsLap && markup`<span class="quiet">· lap ${entry.lap}</span>`}
       <p>${markTags(observation)}</p>
     </th>
-    <td class="value">${photo.reading ?? tag('Not read', 'plain')}</td>
+    <td class="value">${reading?.value ?? tag('Not read', 'plain')}</td>
     <td class="unit">${scale.unit}</td>
     <td class="change">${change !== null && changeWords(change)}</td>
     <td>${trend(assessment)}<p class="quiet">${limits && `Limits ${limits}`}</p></td>
@@ -60,9 +61,9 @@ function urgencyOf(observation: Observation): number {
 
 /** It has been read, or is set up to be. */
 function isGauge(observation: Observation): boolean {
-  const { values, scale } = assess(observation);
+  const { reading, last, scale } = assess(observation);
   const isSetUp = scale.unit + limitWords(scale) !== '' || observation.photo.subjectBox !== null;
-  return isCounting(observation.photo) && (isSetUp || values.length > 0);
+  return isCounting(observation.photo) && (isSetUp || !!(reading ?? last));
 }
 
 export function readingsTable(entries: readonly ReportEntry[], showsLap: boolean): Markup {

@@ -22,7 +22,7 @@ const SHORT_LIFE = { charge: 0.3, rates: { drainPerHour: 14, chargePerHour: 100 
 const CAMERA_WIDTH = 480;
 const DIAL_BAR = 10;
 /** The green part of each dial. */
-const SCALE = { unit: 'bar', low: 3, high: 7 };
+const SCALE = { unit: 'bar', low: 3, high: 7, expected: '', choices: [] };
 
 /** Where the robot stopped, and what each gauge read. The boiler drifts on to today's 7.8. */
 const NIGHTS = [

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Observation, scaleOf } from '@/lib/readings/observations';
+import { isInUnit, isNumeric } from '@/lib/model/reading';
+import type { Observation } from '@/lib/readings/observations';
 import { type ProfileAlbum, useAlbumFacts } from '@/store/gallery';
 import { useReadings } from '@/store/readings';
 import { space } from '@/theme';
@@ -17,9 +18,10 @@ interface Props {
 }
 
 function Trend({ stepId, first, onOpen }: Omit<Props, 'album'> & { stepId: string }): ReactNode {
-  const readings = useReadings(stepId).data ?? [];
-  const capture = first?.capture ?? null;
-  const scale = scaleOf(capture, capture?.unit || (readings.at(-1)?.unit ?? ''));
+  const readings = useReadings(stepId).data?.filter(isNumeric) ?? [];
+  const [latest, capture] = [readings.at(-1), first?.capture];
+  if (!latest) return null;
+  const scale = capture?.unit && isInUnit(latest, capture) ? capture : latest;
   return <TrendChart readings={readings} scale={scale} onOpen={onOpen} />;
 }
 

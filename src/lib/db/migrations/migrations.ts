@@ -13,6 +13,7 @@ import {
   READING_TABLES,
   RUN_RECORD_TABLES,
 } from './v2/tables';
+import { FINDING_TABLES, READING_TABLES_V3 } from './v3/readings';
 
 /** A script, or code. Code must not use the app's own queries or rules, which go on changing. */
 export type MigrationPart = string | ((sql: SqlConnection) => Promise<void>);
@@ -33,5 +34,5 @@ export const MIGRATIONS: readonly Migration[] = [
     HOME_TABLES,
     PLACE_TABLES,
   ],
-  [],
+  [READING_TABLES_V3, FINDING_TABLES],
 ];

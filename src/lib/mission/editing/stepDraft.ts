@@ -5,6 +5,7 @@ import type { Pose2D } from '../../base/geometry/pose';
 import type { Bookmark } from '../../model/bookmark';
 import { type MissionStep, STEP_DEFAULTS, stepSchema, type StepType } from '../../model/mission';
 import { roundingFault } from '../../model/payload';
+import { NO_SCALE } from '../../model/scale';
 
 type Typed = z.input<typeof stepSchema>;
 
@@ -48,7 +49,7 @@ export function newStep(type: StepType, id: string): StepDraft {
         value: '',
       };
     case 'capture':
-      return { ...base, type, target: '', settleSec, unit: '', low: null, high: null };
+      return { ...base, type, target: '', settleSec, ...NO_SCALE, choices: [] };
     default:
       return { ...base, type, target: '', msgType: '', payload: '' };
   }
