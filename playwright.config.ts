@@ -7,6 +7,7 @@ import { chromiumLaunchOptions } from './e2e/support/chromium';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: process.env.BRIDGE_PORT ? 'anyBridge.spec.ts' : '*.spec.ts',
+  grepInvert: process.env.LONG ? [] : /@long/,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,

@@ -5,7 +5,7 @@ import { BaseSequencer, type TestSpecification } from 'vitest/node';
 const folder = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
 const isLong = ({ moduleId }: TestSpecification): number =>
-  Number(/scenes\/(soak|unattendedWeek|randomRuns|gentleClient)\./.test(moduleId));
+  Number(/scenes\/(soak|unattendedWeek|randomRuns|interleavings)\./.test(moduleId));
 
 /** A fresh clone starts the largest files first, and would end with one core on a long scene. */
 class LongestFirst extends BaseSequencer {
@@ -24,6 +24,8 @@ export default defineConfig({
     hookTimeout: 600_000,
     // The scenes make much short-lived garbage, which a larger nursery collects less often.
     execArgv: ['--max-semi-space-size=64'],
+    // Loading the modules anew for each file takes longer than most files' tests.
+    isolate: false,
     sequence: { sequencer: LongestFirst },
     setupFiles: ['test/support/setup.ts'],
   },

@@ -8,6 +8,7 @@ import { aPose, aProfile } from '@test/support/builders';
 import { ManualClock } from '@test/support/manualClock';
 import { watchApp } from '@test/support/robotRig';
 import { testSimulator } from '@test/support/simulator';
+import { sized } from '@test/support/sizes';
 
 const ODD_VALUES = [null, -1, 0, 0.5, 1e308, 2 ** 32, '', '__proto__', true, [], [null], {}];
 const RANDOM_JSON = fc.sample(fc.json(), { seed: 1, numRuns: 200 });
@@ -49,7 +50,7 @@ test.each(['jazzy', 'jazzy-old', 'minimal'] as const)(
   async (bridge) => {
     const errors = vi.spyOn(console, 'error');
     onTestFinished(() => errors.mockRestore());
-    for (let seed = 1; seed <= 40; seed++) {
+    for (let seed = 1; seed <= sized(8, 40); seed++) {
       const random = seededRandom(seed);
       const clock = new ManualClock();
       const simulator = testSimulator(clock, { bridge, mode: seed % 2 ? 'slam' : 'localization' });

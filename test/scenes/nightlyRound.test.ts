@@ -14,6 +14,7 @@ import { missionRig } from '@test/support/missionRig';
 import { hasSamples, sampleMapYaml } from '@test/support/samples';
 import { SUCCEEDED } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
+import { sized } from '@test/support/sizes';
 import { SQL } from '@test/support/storage';
 
 import { loadMap } from '../../cli/loadMap';
@@ -88,7 +89,7 @@ describe.skipIf(!hasSamples)('a round of 40 waypoints on willow_garage', () => {
     expect(rig.tally()).toBe('40 of 40 waypoints reached');
 
     const errors: number[] = [];
-    for (let seed = 1; seed <= 20; seed++) {
+    for (let seed = 1; seed <= sized(5, 20); seed++) {
       const random = seededRandom(seed);
       const scene = await ScriptedRun.create(new SQL.Database(afterFirstRun));
       await scene.clock.advance(24 * HOUR_MS);

@@ -7,12 +7,14 @@ import { liveHeapBytes } from '@test/support/heap';
 import { testImaging } from '@test/support/imaging';
 import { endlessPatrol, grownRoom } from '@test/support/patrol';
 import { connectedRig } from '@test/support/robotRig';
+import { sized } from '@test/support/sizes';
 import { testStorage } from '@test/support/storage';
 
 const MINUTE_MS = 60_000;
-const HOURS = 8;
+const PARTS = 8;
+const PART_MINUTES = sized(3, 60);
 
-test('eight hours of a looping mission with the camera, a growing map and outages stay flat', async () => {
+test('hours of a looping mission with the camera, a growing map and outages stay flat', async () => {
   const rig = await connectedRig({
     scanBeams: 36,
     cameraWidth: 32,
@@ -46,30 +48,32 @@ test('eight hours of a looping mission with the camera, a growing map and outage
     simulator.resume();
   }
 
-  const hours = [];
-  for (let hour = 1; hour <= HOURS; hour++) {
+  const parts = [];
+  for (let part = 1; part <= PARTS; part++) {
     const peak = { sockets: 0, timers: 0 };
-    while (clock.uptimeMs() < hour * 60 * MINUTE_MS) {
+    while (clock.uptimeMs() < part * PART_MINUTES * MINUTE_MS) {
       if (random() < 0.2) await outage();
-      simulator.replaceWorld(grownRoom(Math.floor(clock.uptimeMs() / (5 * MINUTE_MS))));
+      simulator.replaceWorld(
+        grownRoom(Math.floor(clock.uptimeMs() / ((PART_MINUTES / 12) * MINUTE_MS))),
+      );
       await clock.advance(MINUTE_MS);
       peak.sockets = Math.max(peak.sockets, rig.sockets.size);
       peak.timers = Math.max(peak.timers, clock.pendingTimers);
     }
     for (const entries of Object.values(simulator.log)) entries.length = 0;
-    hours.push({ ...peak, lap: state().lap, status: state().status, heapBytes: liveHeapBytes() });
+    parts.push({ ...peak, lap: state().lap, status: state().status, heapBytes: liveHeapBytes() });
   }
 
-  expect(mapSizes.size).toBeGreaterThan(90);
-  expect(fileCount).toBeGreaterThan(1000);
-  const [, second] = hours;
-  hours.forEach((hour, index) => {
-    expect(hour.status).toBe('running');
-    expect(hour.lap).toBeGreaterThan((hours[index - 1]?.lap ?? 0) + 20);
-    expect(hour.sockets).toBeLessThanOrEqual(10);
-    expect(hour.timers).toBeLessThanOrEqual(40);
+  expect(mapSizes.size).toBeGreaterThan(sized(12, 90));
+  expect(fileCount).toBeGreaterThan(sized(50, 1000));
+  const [, second] = parts;
+  parts.forEach((part, index) => {
+    expect(part.status).toBe('running');
+    expect(part.lap).toBeGreaterThan((parts[index - 1]?.lap ?? 0) + sized(0, 20));
+    expect(part.sockets).toBeLessThanOrEqual(10);
+    expect(part.timers).toBeLessThanOrEqual(40);
   });
-  expect(hours.at(-1)!.heapBytes - second!.heapBytes).toBeLessThan(1_500_000);
+  expect(parts.at(-1)!.heapBytes - second!.heapBytes).toBeLessThan(1_500_000);
 
   stopWatching();
   await clock.advanceThrough(runner.close());
