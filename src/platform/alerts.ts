@@ -14,13 +14,13 @@ const ALERTS = {
 const players: Partial<Record<Attention, AudioPlayer>> = {};
 
 async function play(attention: Attention): Promise<void> {
-  await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
   const player = (players[attention] ??= createAudioPlayer(ALERTS[attention].sound));
   await player.seekTo(0);
   player.play();
 }
 
-/** A sound and a buzz. The screen says the same, so a device that can do neither loses nothing. */
+/** A sound and a buzz, on a silenced phone too: it may warn that the robot is about to move. */
 export async function alertOperator(attention: Attention): Promise<void> {
   await Promise.all([play(attention), notificationAsync(ALERTS[attention].buzz)]).catch(
     (error: unknown) => logError('app', 'sound an alert', error),

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { NEW_SCHEDULE, scheduleSchema, startOnceArmed, startWords } from '@/lib/model/schedule';
+import { NEW_SCHEDULE, scheduleSchema, startWords } from '@/lib/model/schedule';
 import { COUNTDOWN_MS } from '@/lib/session/countdown';
 import { checkArm } from '@/lib/session/scheduler';
 import { useMission } from '@/store/missions';
@@ -33,11 +33,13 @@ const UNITS = [
 
 function FirstStart({ typed }: { typed: unknown }): ReactNode {
   const now = useNow(1000);
+  const { scheduler } = useSession();
   const { data: schedule } = scheduleSchema.safeParse(typed);
+  const [firstAt] = schedule ? scheduler.startsOf({ schedule, timetable: null }) : [];
   return (
     <Text tone="second">
-      {schedule && (
-        <Text variant="strong">{`First start: ${startWords(startOnceArmed(schedule, now), now)}. `}</Text>
+      {firstAt !== undefined && (
+        <Text variant="strong">{`First start: ${startWords(firstAt, now)}. `}</Text>
       )}
       The robot sets off by itself, after a {COUNTDOWN_MS / 1000} s countdown. The app must stay
       open. Stop switches the schedule off.

@@ -1,21 +1,17 @@
 import dayjs from 'dayjs';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
-import {
-  NEW_SCHEDULE,
-  type Schedule,
-  scheduleSchema,
-  startAfter,
-  startOnceArmed,
-} from './schedule';
+import { NEW_SCHEDULE, type Schedule, scheduleSchema } from './schedule';
+import { openTimetable, startsOf } from './timetable';
+import { deviceZone, namedZone } from '../base/time/timeZone';
 
 beforeAll(() => void vi.stubEnv('TZ', 'Europe/Berlin'));
 afterAll(() => void vi.unstubAllEnvs());
 
-function starts(changes: Partial<Schedule>, armedAt: string, count: number) {
-  const schedule = { ...NEW_SCHEDULE, ...changes };
-  const times = [startOnceArmed(schedule, dayjs(armedAt).valueOf())];
-  while (times.length < count) times.push(startAfter(schedule, times.at(-1)!));
+function starts(changes: Partial<Schedule>, armedAt: string, count: number, zone = deviceZone) {
+  const zoned = { schedule: { ...NEW_SCHEDULE, ...changes }, zone };
+  const upcoming = startsOf(zoned, openTimetable(zoned, dayjs(armedAt).valueOf()));
+  const times = Array.from({ length: count }, () => upcoming.next().value);
   return times.map((at) => dayjs(at).format('ddd HH:mm Z').replace(/:00$/, ''));
 }
 
@@ -52,7 +48,7 @@ test('a time that daylight saving skips or repeats starts once', () => {
   ]);
 });
 
-test('hourly repeats stay an hour apart through daylight saving', () => {
+test('repeats keep to the clock on the wall through daylight saving, each once', () => {
   const hourly = { startTime: '01:00', every: 1, endTime: '03:00' };
   expect(starts(hourly, '2027-03-27 12:00', 3)).toEqual([
     'Sun 01:00 +01',
@@ -62,9 +58,30 @@ test('hourly repeats stay an hour apart through daylight saving', () => {
   expect(starts(hourly, '2027-10-30 12:00', 4)).toEqual([
     'Sun 01:00 +02',
     'Sun 02:00 +02',
-    'Sun 02:00 +01',
     'Sun 03:00 +01',
+    'Mon 01:00 +01',
   ]);
+  const night = { every: 2, endTime: '06:00' };
+  expect(starts(night, '2027-03-27 12:00', 5)).toEqual([
+    'Sat 22:00 +01',
+    'Sun 00:00 +01',
+    'Sun 03:00 +02',
+    'Sun 04:00 +02',
+    'Sun 06:00 +02',
+  ]);
+  expect(starts(night, '2027-10-30 12:00', 5).slice(2)).toEqual([
+    'Sun 02:00 +02',
+    'Sun 04:00 +01',
+    'Sun 06:00 +01',
+  ]);
+});
+
+test.each([
+  ['America/New_York', '2027-03-13 12:00', ['Sun 04:00 +01', 'Mon 03:00 +01']],
+  ['Australia/Lord_Howe', '2027-04-03 06:00', ['Sat 13:00 +02', 'Sun 13:30 +02']],
+  ['Europe/Dublin', '2027-10-30 12:00', ['Sat 23:00 +02', 'Sun 23:00 +01']],
+])('22:00 is kept in %s, whatever this computer’s zone', (name, armedAt, times) => {
+  expect(starts({}, armedAt, 2, namedZone(name))).toEqual(times);
 });
 
 test.each([

@@ -1,10 +1,10 @@
-/* When a mission starts by itself, in the phone's own time zone. */
+/* When a mission starts by itself, by the clock on the wall. */
 import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { optionalNumberField } from './fields';
+import { DAY_MS, MINUTE_MS, type WallTime } from '../base/time/timeZone';
 
-const MINUTE_MS = 60_000;
 const TIME = /^(\d{1,2})(?:[:.h ]?(\d{2}))? ?([ap])?(?:\.?m\.?)?$/;
 
 /** Takes "2:30", "0230", "2.30 pm" or "22", and gives "HH:MM". */
@@ -36,6 +36,8 @@ export const scheduleSchema = z
     everyUnit: z.enum(['minutes', 'hours']),
     /** The latest repeat. Empty means round the clock. */
     endTime: timeField(true),
+    /** The IANA zone in which it was set. A phone goes by its own, and a robot's computer by this. */
+    timeZone: z.string().default(''),
   })
   .refine(({ every, everyUnit }) => everyUnit === 'minutes' || (every ?? 0) < 24, {
     path: ['every'],
@@ -50,42 +52,35 @@ export const NEW_SCHEDULE: Schedule = {
   every: null,
   everyUnit: 'hours',
   endTime: '',
+  timeZone: '',
 };
 
-/** A time that summer time skips comes an hour later, and one that it repeats comes once. */
-function timeOn(day: Date, daysLater: number, time: string): number {
-  const [hours, minutes] = time.split(':').map(Number);
-  return new Date(
-    day.getFullYear(),
-    day.getMonth(),
-    day.getDate() + daysLater,
-    hours,
-    minutes,
-  ).getTime();
+function timeOn(midnight: WallTime, time: string): WallTime {
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return midnight + (hours * 60 + minutes) * MINUTE_MS;
 }
 
-function firstStart(schedule: Schedule, after: number, firstDay: number): number {
+function firstStart(schedule: Schedule, after: WallTime, firstDay: number): WallTime {
   const { startTime, weekdays, every, everyUnit, endTime } = schedule;
-  const today = new Date(after);
-  for (let day = firstDay; ; day++) {
-    if (!weekdays.includes((today.getDay() + day + 7) % 7)) continue;
-    const opensAt = timeOn(today, day, startTime);
-    if (opensAt > after) return opensAt;
+  for (let day = (Math.floor(after / DAY_MS) + firstDay) * DAY_MS; ; day += DAY_MS) {
+    if (!weekdays.includes(new Date(day).getUTCDay())) continue;
+    const opens = timeOn(day, startTime);
+    if (opens > after) return opens;
     if (every === null) continue;
     const periodMs = every * MINUTE_MS * (everyUnit === 'hours' ? 60 : 1);
-    const repeatAt = opensAt + periodMs * (Math.floor((after - opensAt) / periodMs) + 1);
-    const closesAt =
-      endTime === '' ? Infinity : timeOn(today, day + Number(endTime <= startTime), endTime);
-    if (repeatAt <= closesAt && repeatAt < timeOn(today, day + 1, startTime)) return repeatAt;
+    const repeat = opens + periodMs * (Math.floor((after - opens) / periodMs) + 1);
+    const closes =
+      endTime === '' ? Infinity : timeOn(endTime <= startTime ? day + DAY_MS : day, endTime);
+    if (repeat <= closes && repeat < opens + DAY_MS) return repeat;
   }
 }
 
-export function startAfter(schedule: Schedule, at: number): number {
-  return firstStart(schedule, at, -1);
+export function startAfter(schedule: Schedule, after: WallTime): WallTime {
+  return firstStart(schedule, after, -1);
 }
 
 /** "From 22:00, every hour" that is set in the morning first starts at 22:00. */
-export function startOnceArmed(schedule: Schedule, now: number): number {
+export function startOnceArmed(schedule: Schedule, now: WallTime): WallTime {
   return firstStart(schedule, now, schedule.endTime === '' ? 0 : -1);
 }
 

@@ -1,16 +1,23 @@
-/* Schedules belong to this device. They are no records, so no backup, import or copy holds one. */
+/* A schedule is a record. That it is armed, and what was agreed to then, is this device's own. */
 import { z } from 'zod';
 
 import type { KeyValues } from './session';
 import { logError } from '../base/diagnostics';
 import { createSerialQueue } from '../base/time/serialQueue';
+import { deviceZone, deviceZoneName } from '../base/time/timeZone';
+import type { Database } from '../db/database';
+import { listProfiles } from '../db/profiles';
+import { saveSchedule } from '../db/schedules';
 import { scheduleSchema } from '../model/schedule';
+import { timetableSchema } from '../model/timetable';
 
 const entrySchema = z.object({
   missionId: z.string(),
+  /** As it was armed. Where the record comes to differ, it is disarmed. */
   schedule: scheduleSchema,
   /** Null while it is not armed. */
   nextAt: z.number().nullable(),
+  timetable: timetableSchema.nullable().default(null),
   /** A start that has been begun on, and has neither a run nor a record yet. */
   owedAt: z.number().nullable(),
   /** The preflight's warnings that were read when it was armed. */
@@ -46,9 +53,10 @@ export function scheduleWriter(
   const log = (error: unknown): void => logError('storage', 'keep the schedules', error);
   return (entries) =>
     enqueue(async () => {
+      const open = entries.filter(({ nextAt, owedAt }) => nextAt !== null || owedAt !== null);
       try {
-        await (entries.length > 0
-          ? keyValues.setItem(key, JSON.stringify(entries))
+        await (open.length > 0
+          ? keyValues.setItem(key, JSON.stringify(open))
           : keyValues.removeItem(key));
         return true;
       } catch (error) {
@@ -58,4 +66,22 @@ export function scheduleWriter(
         return false;
       }
     });
+}
+
+function upgraded(entry: ScheduleEntry): ScheduleEntry {
+  const { nextAt, schedule } = entry;
+  const timetable =
+    nextAt === null ? null : { next: deviceZone(nextAt), armedAt: 0, settledAt: 0, tried: [] };
+  return { ...entry, schedule: { ...schedule, timeZone: deviceZoneName() }, timetable };
+}
+
+/** Release 0.2 kept whole schedules here, with no time zone. Those of every robot become records. */
+export async function moveSchedulesToRecords(db: Database, keyValues: KeyValues): Promise<void> {
+  for (const { id } of await listProfiles(db)) {
+    const stored = await readSchedules(keyValues, id);
+    if (stored.every(({ schedule }) => schedule.timeZone !== '')) continue;
+    const entries = stored.map(upgraded);
+    for (const { missionId, schedule } of entries) await saveSchedule(db, missionId, schedule);
+    await scheduleWriter(keyValues, id)(entries);
+  }
 }

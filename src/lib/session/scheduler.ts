@@ -3,35 +3,49 @@ import { type Checked, ready, refused } from './checked';
 import { COUNTDOWN_MS } from './countdown';
 import { homeFor } from './home';
 import { wholeRun } from './missions';
+import { clashesOf } from './scheduleClashes';
 import {
   type ArmedEntry,
+  moveSchedulesToRecords,
   readSchedules,
   type ScheduleEntry,
   scheduleWriter,
 } from './scheduleStore';
 import { recordMissedStart, tryScheduledStart } from './scheduledStart';
-import type { KeyValues, Session } from './session';
+import type { Device, Session } from './session';
 import { logError, logEvent } from '../base/diagnostics';
 import { createLive, type Live } from '../base/live';
 import { errorWords, formatDateTime } from '../base/text';
 import type { Unsubscribe } from '../base/time/clock';
-import { listMissionSummaries } from '../db/missions';
+import { createSerialQueue } from '../base/time/serialQueue';
+import { deviceZone, deviceZoneName, instantOf, namedZone } from '../base/time/timeZone';
+import { forgetMissedStarts, listSchedules, saveSchedule } from '../db/schedules';
 import type { PreflightNotice } from '../mission/preflight/checks';
 import { runPreflight } from '../mission/preflight/preflight';
-import { withCallOffs } from '../mission/runner/callOff';
-import { type Schedule, startAfter, startOnceArmed } from '../model/schedule';
+import { type CallOff, withCallOffs } from '../mission/runner/callOff';
+import { type Schedule, scheduleSchema } from '../model/schedule';
+import {
+  afterMissing,
+  afterSetback,
+  afterTry,
+  openTimetable,
+  startsOf,
+  type Timetable,
+  type ZonedSchedule,
+} from '../model/timetable';
 
 const TICK_MS = 1000;
 /** Later than this, a start is missed. */
 const LATEST_MS = 30_000;
 /** A clock that was years off must not be counted through. */
 const MOST_COUNTED = 1000;
-/** A clock that goes back by less repeats no start. One that goes back by more was wrong before. */
-const LONGEST_SETBACK_MS = 26 * 3_600_000;
 const ASLEEP = 'The app was closed or asleep, or its clock jumped.';
 
 export interface Scheduler {
+  /** One for each mission that has a schedule, armed or not. */
   entries: Live<readonly ScheduleEntry[]>;
+  /** Endless. Without a timetable, as if it were armed now. */
+  startsOf(entry: Pick<ScheduleEntry, 'schedule' | 'timetable'>): Iterable<number>;
   arm(missionId: string, schedule: Schedule, accepted: string[]): Promise<void>;
   disarm(missionId: string): Promise<unknown>;
   /** Disarms all, since the next robot at this profile may be another. */
@@ -46,12 +60,19 @@ export function nextScheduled(entries: readonly ScheduleEntry[]): ArmedEntry | n
   return armed.sort((a, b) => a.nextAt - b.nextAt)[0] ?? null;
 }
 
-function missedWords(schedule: Schedule, firstAt: number, until: number): string {
-  let [count, lastAt] = [0, firstAt];
-  for (let at = startAfter(schedule, firstAt); at <= until && count < MOST_COUNTED; count++) {
-    [lastAt, at] = [at, startAfter(schedule, at)];
+const log = (error: unknown): void => logError('storage', 'check the schedules', error);
+
+const DISARMED = { nextAt: null, timetable: null };
+
+const isSame = (a: Schedule, b: Schedule): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+function missedWords(starts: Iterable<number>, until: number): string {
+  let [count, lastAt] = [-1, 0];
+  for (const at of starts) {
+    if (at > until || count === MOST_COUNTED) break;
+    [count, lastAt] = [count + 1, at];
   }
-  if (count === 0) return ASLEEP;
+  if (count <= 0) return ASLEEP;
   const extent =
     count < MOST_COUNTED ? `${count} more, up to ${formatDateTime(lastAt)}` : `over ${count} more`;
   return `${ASLEEP} It missed ${extent}.`;
@@ -60,7 +81,7 @@ function missedWords(schedule: Schedule, firstAt: number, until: number): string
 /** `session` is read only once it has been put together. */
 export function createScheduler(
   { robot, storage, profile }: Pick<Session, 'robot' | 'storage' | 'profile'>,
-  keyValues: KeyValues,
+  { keyValues, usesScheduleZones }: Pick<Device, 'keyValues' | 'usesScheduleZones'>,
   session: () => Session,
 ): Scheduler {
   const { clock, db } = storage;
@@ -68,8 +89,23 @@ export function createScheduler(
   const write = scheduleWriter(keyValues, profile.id);
   let starting: { missionId: string; controller: AbortController } | null = null;
   let whileArmed: Unsubscribe[] = [];
-  let wasStopped = false;
+  /** Of the latest Stop. Infinity for one that has just been pressed, whatever the clock says. */
+  let stoppedAt = -Infinity;
   let isClosed = false;
+
+  const zoned = (schedule: Schedule): ZonedSchedule => ({
+    schedule,
+    zone: usesScheduleZones ? namedZone(schedule.timeZone) : deviceZone,
+  });
+  const standingAt = (
+    schedule: Schedule,
+    timetable: Timetable,
+  ): Pick<ArmedEntry, 'nextAt' | 'timetable'> => ({
+    timetable,
+    nextAt: instantOf(zoned(schedule).zone, timetable.next),
+  });
+  const startsAhead: Scheduler['startsOf'] = ({ schedule, timetable }) =>
+    startsOf(zoned(schedule), timetable ?? openTimetable(zoned(schedule), clock.now()));
 
   function keep(next: readonly ScheduleEntry[]): Promise<boolean> {
     entries.set(next);
@@ -88,12 +124,21 @@ export function createScheduler(
 
   function disarm(missionId: string): Promise<boolean> {
     if (starting?.missionId === missionId) starting.controller.abort();
-    return change(missionId, { nextAt: null });
+    return change(missionId, DISARMED);
   }
 
-  function disarmAll(): Promise<unknown> {
-    wasStopped = true;
-    return Promise.all(entries.getState().map(({ missionId }) => disarm(missionId)));
+  const isStopped = ({ timetable }: ScheduleEntry): boolean =>
+    timetable !== null && timetable.armedAt <= stoppedAt;
+
+  /** A Stop that is heard late spares what has been armed since. */
+  function disarmAll(ageMs = 0): Promise<unknown> {
+    stoppedAt = ageMs > 0 ? Math.max(stoppedAt, clock.now() - ageMs) : Infinity;
+    return Promise.all(
+      entries
+        .getState()
+        .filter(isStopped)
+        .map(({ missionId }) => disarm(missionId)),
+    );
   }
 
   async function settle(missionId: string, at: number, why: string | null): Promise<void> {
@@ -106,73 +151,110 @@ export function createScheduler(
   }
 
   /** The next time is stored first, so that no kill can make this start happen twice. */
-  async function attend(entry: ArmedEntry, signal: AbortSignal): Promise<void> {
+  async function attend(
+    entry: ArmedEntry,
+    timetable: Timetable,
+    signal: AbortSignal,
+  ): Promise<void> {
     const { missionId, schedule, nextAt: dueAt } = entry;
     const missedUntil = clock.now() - LATEST_MS;
-    await change(missionId, {
-      nextAt: startAfter(schedule, Math.max(dueAt, missedUntil)),
-      owedAt: dueAt,
-    });
-    const why =
-      dueAt <= missedUntil
-        ? missedWords(schedule, dueAt, missedUntil)
-        : await tryScheduledStart(session(), entry, signal).catch(errorWords);
+    const isMissed = dueAt <= missedUntil;
+    const rest = isMissed
+      ? afterMissing(zoned(schedule), timetable, missedUntil)
+      : afterTry(zoned(schedule), timetable);
+    await change(missionId, { ...standingAt(schedule, rest), owedAt: dueAt });
+    const why = isMissed
+      ? missedWords(startsAhead(entry), missedUntil)
+      : await tryScheduledStart(session(), entry, signal).catch(errorWords);
     await settle(missionId, dueAt, why);
   }
 
-  function followSetback({ missionId, schedule, nextAt }: ScheduleEntry): void {
-    if (nextAt === null || nextAt <= startOnceArmed(schedule, clock.now() + LONGEST_SETBACK_MS))
-      return;
-    void change(missionId, { nextAt: startOnceArmed(schedule, clock.now()) });
+  /** The zone can change, and Hermes gets some zones' other season wrong until it has come. */
+  function followClock({ missionId, schedule, timetable, nextAt }: ScheduleEntry): void {
+    if (!timetable) return;
+    const setBack = afterSetback(zoned(schedule), timetable, clock.now());
+    const standing = standingAt(schedule, setBack ?? timetable);
+    if (setBack) forgetMissedStarts(db, missionId, clock.now()).catch(log);
+    if (setBack || standing.nextAt !== nextAt) void change(missionId, standing);
   }
 
   function tick(): void {
-    entries.getState().forEach(followSetback);
+    entries.getState().forEach(followClock);
     const entry = nextScheduled(entries.getState());
-    if (starting || !entry || clock.now() < entry.nextAt - COUNTDOWN_MS) return;
+    if (starting || !entry?.timetable || clock.now() < entry.nextAt - COUNTDOWN_MS) return;
     starting = { missionId: entry.missionId, controller: new AbortController() };
-    void attend(entry, starting.controller.signal).then(() => (starting = null));
+    void attend(entry, entry.timetable, starting.controller.signal).then(() => (starting = null));
   }
 
-  async function dropDeleted(): Promise<void> {
-    if (entries.getState().length === 0) return;
-    const ids = (await listMissionSummaries(db, profile.id)).map(({ id }) => id);
-    if (starting && !ids.includes(starting.missionId)) starting.controller.abort();
-    const left = entries.getState().filter(({ missionId }) => ids.includes(missionId));
-    if (left.length < entries.getState().length) await keep(left);
+  /** A schedule that was deleted or replaced is not the one that was armed. */
+  async function followRecords(): Promise<void> {
+    const records = await listSchedules(db, profile.id);
+    const known = entries.getState();
+    const next = [...records].map(
+      ([missionId, schedule]): ScheduleEntry =>
+        known.find(
+          (entry) => entry.missionId === missionId && isSame(entry.schedule, schedule),
+        ) ?? {
+          missionId,
+          schedule,
+          ...DISARMED,
+          owedAt: null,
+          accepted: [],
+        },
+    );
+    const gone = known.filter((entry) => !next.includes(entry));
+    if (gone.some(({ missionId }) => missionId === starting?.missionId))
+      starting?.controller.abort();
+    if (gone.length > 0 || next.length > known.length) await keep(next);
   }
 
   async function restore(): Promise<void> {
+    await moveSchedulesToRecords(db, keyValues);
     const stored = await readSchedules(keyValues, profile.id);
-    if (stored.length === 0) return;
-    await keep(wasStopped ? stored.map((entry) => ({ ...entry, nextAt: null })) : stored);
+    if (stored.length > 0)
+      await keep(stored.map((entry) => (isStopped(entry) ? { ...entry, ...DISARMED } : entry)));
+    await followRecords();
     for (const { missionId, owedAt } of stored)
       if (owedAt !== null) await settle(missionId, owedAt, ASLEEP);
-    await dropDeleted();
   }
 
-  const log = (error: unknown): void => logError('storage', 'check the schedules', error);
-  const restored = restore().catch(log);
+  async function arm(
+    missionId: string,
+    wanted: Schedule,
+    accepted: string[],
+    callOffs: readonly CallOff[],
+  ): Promise<void> {
+    const timeZone = (usesScheduleZones && wanted.timeZone) || deviceZoneName();
+    const schedule = scheduleSchema.parse({ ...wanted, timeZone });
+    const standing = standingAt(schedule, openTimetable(zoned(schedule), clock.now()));
+    await saveSchedule(db, missionId, schedule);
+    if (isClosed) throw new Error('The robot was left meanwhile.');
+    if (callOffs.includes('stop')) throw new Error('Stop was pressed.');
+    if (starting?.missionId === missionId) starting.controller.abort();
+    stoppedAt = -Infinity;
+    const others = entries.getState().filter((entry) => entry.missionId !== missionId);
+    if (!(await keep([...others, { missionId, schedule, accepted, ...standing, owedAt: null }]))) {
+      await disarm(missionId);
+      throw new Error('It could not be stored on this device.');
+    }
+    logEvent('run', `A schedule was armed for ${formatDateTime(standing.nextAt)}`);
+  }
+
+  const inTurn = createSerialQueue();
+  const restored = inTurn(restore).catch(log);
   const subscriptions = [
-    robot.motion.onTakeover((takeover) => void (takeover === 'stop' && disarmAll())),
-    db.onChange((kinds) => void (kinds.includes('missions') && dropDeleted().catch(log))),
+    robot.motion.onTakeover(
+      (takeover, _by, ageMs) => void (takeover === 'stop' && disarmAll(ageMs)),
+    ),
+    db.onChange((kinds) => void (kinds.includes('missions') && inTurn(followRecords).catch(log))),
   ];
 
   return {
     entries,
     disarm,
-    async arm(missionId, schedule, accepted) {
-      await restored;
-      if (isClosed) throw new Error('The robot was left meanwhile.');
-      if (starting?.missionId === missionId) starting.controller.abort();
-      const nextAt = startOnceArmed(schedule, clock.now());
-      const others = entries.getState().filter((entry) => entry.missionId !== missionId);
-      if (!(await keep([...others, { missionId, schedule, accepted, nextAt, owedAt: null }]))) {
-        await disarm(missionId);
-        throw new Error('It could not be stored on this device.');
-      }
-      logEvent('run', `A schedule was armed for ${formatDateTime(nextAt)}`);
-    },
+    startsOf: startsAhead,
+    arm: (missionId, schedule, accepted) =>
+      withCallOffs(robot, (callOffs) => inTurn(() => arm(missionId, schedule, accepted, callOffs))),
     close() {
       isClosed = true;
       for (const unsubscribe of subscriptions) unsubscribe();
@@ -197,6 +279,7 @@ export function checkArm(
 ): Promise<Checked> {
   return withCallOffs(session.robot, async (callOffs) => {
     const warnings = await warningsOf(session, missionId);
+    const clashes = await clashesOf(session, missionId, schedule);
     if (callOffs.includes('stop')) return refused('Stop was pressed, so the schedule was not set.');
     const questions = warnings.map(({ title, hint }) => ({
       title,
@@ -204,6 +287,8 @@ export function checkArm(
       confirmLabel: 'Schedule anyway',
     }));
     const accepted = warnings.map(({ title }) => title);
-    return ready(questions, () => session.scheduler.arm(missionId, schedule, accepted));
+    return ready([...questions, ...clashes], () =>
+      session.scheduler.arm(missionId, schedule, accepted),
+    );
   });
 }

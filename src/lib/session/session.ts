@@ -41,6 +41,8 @@ export interface Device {
   imaging: Imaging;
   /** The same for every start of this install. */
   installId: string;
+  /** A robot's computer often keeps UTC, so there each schedule goes by the zone in which it was set. */
+  usesScheduleZones?: boolean;
 }
 
 /** The robot in use, connected or not, and what works with it. */
@@ -123,7 +125,7 @@ export function createSession(
     );
   busy.subscribe(followUse);
   runner.run.subscribe(followUse);
-  const scheduler = createScheduler({ robot, storage, profile }, device.keyValues, () => session);
+  const scheduler = createScheduler({ robot, storage, profile }, device, () => session);
   const session: Session = {
     profile,
     storage,

@@ -14,6 +14,7 @@ import {
   RUN_RECORD_TABLES,
 } from './v2/tables';
 import { FINDING_TABLES, READING_TABLES_V3 } from './v3/readings';
+import { SCHEDULE_COLUMN } from './v3/schedules';
 
 /** A script, or code. Code must not use the app's own queries or rules, which go on changing. */
 export type MigrationPart = string | ((sql: SqlConnection) => Promise<void>);
@@ -34,5 +35,5 @@ export const MIGRATIONS: readonly Migration[] = [
     HOME_TABLES,
     PLACE_TABLES,
   ],
-  [READING_TABLES_V3, FINDING_TABLES],
+  [READING_TABLES_V3, FINDING_TABLES, SCHEDULE_COLUMN],
 ];
