@@ -3,8 +3,9 @@ import { describe, test } from 'vitest';
 
 import { type Interleaving, interleaving, playInterleaving } from '@test/support/interleavings';
 import { ALL_BRIDGES } from '@test/support/robotRig';
+import { seedOr, sized } from '@test/support/sizes';
 
-const RUNS = Number(process.env.RUNS ?? 150);
+const RUNS = Number(process.env.RUNS ?? sized(40, 400));
 
 test.each(ALL_BRIDGES)(
   'interleavings on %s move nothing unasked, and Stop ends them',
@@ -12,7 +13,7 @@ test.each(ALL_BRIDGES)(
     const property = fc.asyncProperty(interleaving, (scenario) =>
       playInterleaving(bridge, scenario),
     );
-    await fc.assert(property, { seed: Number(process.env.SEED ?? 1), numRuns: RUNS });
+    await fc.assert(property, { seed: seedOr(1), numRuns: RUNS });
   },
 );
 

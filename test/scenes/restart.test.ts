@@ -31,13 +31,21 @@ async function linkReturns(rig: Rig) {
   await rig.untilConnected();
 }
 
+/** Until then a Stop is kept, to be repeated to other consoles. */
+async function keptHalfAnHourLater(rig: Rig) {
+  rig.clock.jump(30 * MINUTE_MS);
+  await rig.clock.advance(1100);
+  return [...rig.values];
+}
+
 test('a Stop with no link is delivered, and then forgotten', async () => {
   const rig = await stopWithNoLink();
   await rig.restart(MINUTE_MS);
   expect(rig.motion().stopState.getState()).toBe('pending');
   await linkReturns(rig);
   await rig.clock.advance(2000);
-  expect([rig.simulator.liveGoals(), [...rig.values]]).toEqual([[], []]);
+  expect(rig.simulator.liveGoals()).toEqual([]);
+  expect(await keptHalfAnHourLater(rig)).toEqual([]);
 });
 
 test.each([
@@ -53,7 +61,7 @@ test.each([
   rig.motion()[answer]();
   await rig.clock.advance(4000);
   expect(rig.simulator.liveGoals()).toHaveLength(goalsLeft);
-  expect([...rig.values]).toEqual([]);
+  expect(await keptHalfAnHourLater(rig)).toEqual([]);
 });
 
 test('it belongs to the address, and goes with its profile', async () => {

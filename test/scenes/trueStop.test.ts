@@ -88,10 +88,15 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     await rig.clock.advance(1000);
     expect(await rig.clock.advanceThrough(startGoal(rig, -2).ended)).toMatchObject({
       code: 'aborted',
+      message: expect.stringContaining('busy'),
     });
     await rig.clock.advance(2000);
     expect(rig.simulator.log.cancels).toEqual([]);
-    expect(chip(rig)).toMatchObject({ owner: 'external', state: 'navigating' });
+    expect(chip(rig)).toMatchObject({
+      owner: 'external',
+      state: 'navigating',
+      message: expect.stringMatching(/^Yours was refused/),
+    });
   });
 
   test.each(Object.entries(OTHERS_GOALS))(
@@ -212,7 +217,7 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     expect(stopState(rig)).toBe('pending');
     rig.simulator.refuseDials(false);
     await expectTrueStop(rig, 4000);
-    expect(rig.robot.motion.pending.getState()).toBeNull();
+    expect(rig.robot.motion.pending.getState()?.stopPressedAt ?? null).toBeNull();
   });
 
   test.each(['stop', 'dropStop'] as const)(
@@ -230,7 +235,7 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
       rig.robot.motion[answer]();
       await rig.clock.advance(2000);
       expect(rig.simulator.liveGoals()).toHaveLength(answer === 'stop' ? 0 : 1);
-      expect(rig.robot.motion.pending.getState()).toBeNull();
+      expect(rig.robot.motion.pending.getState()?.stopPressedAt ?? null).toBeNull();
     },
   );
 
@@ -294,6 +299,7 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     await rig.clock.advance(3000);
     expect(heard).toEqual([
       ['first', 'stick', 'us', 0],
+      ['second', 'stick', 'anotherConsole', 0],
       ['second', 'stop', 'us', 0],
       ['first', 'stop', 'anotherConsole', 0],
     ]);
@@ -354,7 +360,7 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     expect(rig.simulator.pose().x).toBeGreaterThan(4.5);
   });
 
-  test('our cancel spares the goal that has replaced ours, though our result is late', async () => {
+  test('a cancel ahead of our late result errs toward standing still', async () => {
     const rig = await connectedRig({ bridge });
     const { clock, simulator, profile } = rig;
     const dial: Dial = (url, handlers) =>
@@ -374,8 +380,8 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     await clock.advance(100);
     goal.abort();
     await clock.advance(2000);
-    expect(simulator.liveGoals()).toHaveLength(1);
-    expect(chip(rig)).toMatchObject({ owner: 'external', state: 'navigating' });
+    expect(standing(rig)).toEqual([[], STILL]);
+    expect(goal.outcome).toEqual({ kind: 'replaced', by: 'anotherClient' });
   });
 
   test("recoveries are counted on our goal, and are not taken for another client's", async () => {
@@ -524,6 +530,8 @@ test('goals, actions and Stop destroy no subscription, and are logged', async ()
   await rig.clock.advance(1000);
   rig.robot.motion.stop();
   await expectTrueStop(rig);
+  // The battery is asked for once more in the first seconds.
+  await rig.clock.advance(5000);
   const { subscribes } = rig.simulator.traffic();
   await rig.clock.advance(120_000);
   expect(rig.simulator.traffic()).toMatchObject({ subscribes, destroyed: 0 });

@@ -1,7 +1,7 @@
 import type { Dial } from '@/lib/base/socket';
 import type { Clock } from '@/lib/base/time/clock';
 import { createRobot } from '@/lib/robot/createRobot';
-import type { PendingMotion } from '@/lib/robot/motion/motion';
+import type { PendingMotion } from '@/lib/robot/motion/pendingMotion';
 
 import { mortalClock } from './mortal';
 import { connectedRig, type RigOptions } from './robotRig';

@@ -5,7 +5,7 @@ import { listenTo } from './listening';
 import { createLocalization } from './localization/localization';
 import { createMapFeed } from './map/createMapFeed';
 import { createMotion } from './motion/createMotion';
-import type { PendingMotion } from './motion/motion';
+import type { PendingMotion } from './motion/pendingMotion';
 import { createPlanner } from './planner';
 import { createPower } from './power/power';
 import type { PartContext, Robot } from './robot';

@@ -21,6 +21,7 @@ export type FailureCode =
   'rejected' | 'aborted' | 'refused' | 'timeout' | 'wrongType' | 'noImage' | 'storage';
 
 export const CANCELED: Outcome = { kind: 'canceled' };
+export const REPLACED_BY_US: Outcome = { kind: 'replaced', by: 'us' };
 export const NOT_CONNECTED: Outcome = { kind: 'notSent', message: 'The robot is not connected' };
 
 const REFUSAL_WORDS = new Map([

@@ -1,10 +1,10 @@
-/* An undelivered Stop and our goals' ids belong to an address, whichever profile dials it next. */
+/* Our goals and the recent Stops belong to an address, whichever profile dials it next. */
 import type { KeyValues } from './session';
 import { logError } from '../base/diagnostics';
 import { createSerialQueue } from '../base/time/serialQueue';
 import { bridgeUrl } from '../model/address';
 import type { RobotProfile } from '../model/profile';
-import { type PendingMotion, pendingMotionSchema } from '../robot/motion/motion';
+import { type PendingMotion, pendingMotionSchema } from '../robot/motion/pendingMotion';
 
 const keyOf = (profile: RobotProfile): string =>
   `pending ${bridgeUrl(profile)} ${profile.namespace}`;

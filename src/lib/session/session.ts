@@ -22,7 +22,7 @@ import type { RunSource } from '../mission/view/runSource';
 import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
 import { type HealthWatch, watchHealth } from '../robot/health/watchHealth';
-import type { PendingMotion } from '../robot/motion/motion';
+import type { PendingMotion } from '../robot/motion/pendingMotion';
 import type { Robot } from '../robot/robot';
 import { createDemoRobot } from '../sim/demo';
 

@@ -1,6 +1,7 @@
 /* A mission's service calls, publishes and action goals, and what counts as their success. */
-import type { TrackedGoal } from './actionClient';
 import type { Command } from './motion';
+import type { Slot } from './slot';
+import type { TrackedGoal } from './trackedGoal';
 import { formatDuration } from '../../base/text';
 import { firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
@@ -43,13 +44,13 @@ export async function publish(
   { profile, link }: PartContext,
   discovery: Pick<Discovery, 'topicType' | 'catalog'>,
   command: Command,
-  isOvertaken: () => boolean,
+  isInterrupted: () => boolean,
 ): Promise<Outcome> {
   const topic = inNamespace(profile, command.target);
   const { topics } = discovery.catalog.getState();
   const isKnownGood = topics === null || topics.get(topic) === command.type;
   const actual = isKnownGood ? null : await discovery.topicType(command.target);
-  if (command.signal?.aborted || isOvertaken()) return CANCELED;
+  if (command.signal?.aborted || isInterrupted()) return CANCELED;
   if (actual !== null && actual !== command.type) return wrongType(topic, actual, command);
   if (!link.health.isResponsive) return NOT_CONNECTED;
   if (await link.publish(topic, command.type, command.payload, command.signal)) return SENT;
@@ -59,18 +60,19 @@ export async function publish(
 /** The goal is followed beyond this outcome, so that Stop can still reach it. */
 export async function awaitAction(
   { link, clock }: PartContext,
+  slot: Slot,
   goal: TrackedGoal,
   command: Command,
 ): Promise<Outcome> {
   const limits = { timeoutMs: command.timeoutSec * 1000 };
   const outcome = await firstValue<Outcome>(clock, limits, (report) => {
-    const message = `The link dropped while ${goal.client.fullName} was running`;
+    const message = `The link dropped while ${slot.client.fullName} was running`;
     const onStatus = (): void => void (goal.sent?.hasLeft && report({ kind: 'unknown', message }));
     void goal.outcome.then(report);
     if (!command.outlastsOutage) link.on('status', onStatus);
     return () => link.off('status', onStatus);
   });
   if (outcome) return outcome;
-  goal.client.cancel(goal);
-  return timedOut(`result from ${goal.client.fullName}`, command);
+  slot.cancel(goal, 'caller');
+  return timedOut(`result from ${slot.client.fullName}`, command);
 }

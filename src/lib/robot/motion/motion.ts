@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
+import type { PendingMotion } from './pendingMotion';
 import type { Pose2D } from '../../base/geometry/pose';
 import type { Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
-import { poseSchema } from '../../model/fields';
 import type { Payload } from '../../model/payload';
 import type { navigationFeedbackSchema } from '../../ros/navigation';
 import type { Velocity, VelocityKind } from '../../ros/velocity';
@@ -81,27 +81,6 @@ export type StopState =
 /** Why a Stop is `unconfirmed`. */
 export type StopDoubt = 'noAnswer' | 'goalRunning' | 'stillMoving';
 
-/** What a later connection to the same address must still deliver, or know as its own. */
-export const pendingMotionSchema = z.object({
-  /** Wall time of a Stop that the robot has not been seen to obey. */
-  stopPressedAt: z.number().nullable(),
-  hasZeros: z.boolean(),
-  goals: z.array(
-    z.object({
-      action: z.string(),
-      type: z.string(),
-      id: z.string(),
-      owner: z.enum(['operator', 'mission']),
-      pose: poseSchema.nullable(),
-      label: z.string(),
-      isCanceling: z.boolean(),
-      identifiedAt: z.number().optional(),
-    }),
-  ),
-});
-
-export type PendingMotion = z.output<typeof pendingMotionSchema>;
-
 /** What takes the robot away from a run. */
 export type Takeover = 'stop' | 'stick' | 'goal';
 
@@ -158,7 +137,7 @@ export interface Motion {
   reclaimAction(command: Pick<Command, 'target' | 'type' | 'signal'>): void;
   /** Also sends an `expired` Stop. */
   stop(): void;
-  /** Gives up a Stop that is `pending` or `expired`. */
+  /** Gives up a Stop that is `pending` or `expired`, and the cancels that waited with it. */
   dropStop(): void;
   /** Runs at once: after the zeros and cancels have gone out, and before any outcome settles. */
   onTakeover(listener: TakeoverListener): Unsubscribe;

@@ -1,12 +1,11 @@
-import type { ActionClients } from './actionClients';
 import type { StopDoubt, StopState } from './motion';
+import type { OtherConsoles } from './otherConsoles';
+import type { Slots } from './slots';
 import { BRAKING_MS, type Teleop } from './teleop';
+import { isOwn } from './trackedGoal';
 import { logEvent } from '../../base/diagnostics';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
-import { isRecord } from '../../model/payload';
-import { inNamespace } from '../../model/profile';
-import { listenTo } from '../listening';
 import type { Odometry } from '../localization/odometry';
 import type { PartContext } from '../robot';
 
@@ -14,16 +13,13 @@ const REVIEW_MS = 100;
 const CONFIRM_MS = 2000;
 const SHOW_DONE_MS = 2500;
 const EXPIRY_MS = 600_000;
-/** Where consoles tell each other of a Stop. */
-const STOP_TOPIC = '/robot_nav_control/stop';
-const STOP_TYPE = 'std_msgs/msg/String';
 
 /** One try at delivering a Stop. It is lost with the link. */
 interface Attempt {
   sentAtMs: number;
-  cancelExternal(): boolean;
+  cancelOthersGoals(): boolean;
   /** `done` once the other consoles are told, and all that the bridge had queued has arrived. */
-  flush?: 'open' | 'done';
+  telling?: 'open' | 'done';
   /** All that was running has been reached. Goals that others send from here on are theirs. */
   isDelivered?: boolean;
   isMoving?: boolean;
@@ -34,29 +30,31 @@ interface Attempt {
   hasCanceledUnlisted?: boolean;
 }
 
-/** A pressed Stop. Its state is derived from the action clients and from odometry. */
+/** A pressed Stop. Its state is derived from the goals and from odometry. */
 export interface Stop {
   state: Live<StopState>;
   doubt: Live<StopDoubt | null>;
   /** Wall time. Null once nothing is left to deliver. */
   pendingSince: Live<number | null>;
   press(pressedAt: number): void;
-  /** The operator drives on, or has given it up. */
-  drop(): void;
+  /** The operator drives on, so there is no standstill left to confirm. */
+  supersede(): void;
+  /** The user chooses not to send it, so the goals that it has not reached run on. */
+  takeBack(): void;
 }
 
-export function createStop(
-  context: PartContext,
-  parts: { clients: ActionClients; teleop: Teleop; odometry: Live<Odometry> },
-  onRemoteStop: () => void,
-): Stop {
-  const { profile, link, clock, closed } = context;
-  const { clients, teleop, odometry } = parts;
+interface StopParts {
+  slots: Slots;
+  teleop: Teleop;
+  consoles: OtherConsoles;
+  odometry: Live<Odometry>;
+}
+
+export function createStop({ link, clock, closed }: PartContext, parts: StopParts): Stop {
+  const { slots, teleop, consoles, odometry } = parts;
   const state = createLive<StopState>('idle');
   const doubt = createLive<StopDoubt | null>(null);
   const pendingSince = createLive<number | null>(null);
-  const topic = inNamespace(profile, STOP_TOPIC);
-  const sender = Math.random().toString(36).slice(2);
   const isExpired = (): boolean => clock.now() - pendingSince.getState()! >= EXPIRY_MS;
   let attempt: Attempt | null = null;
   let cleanUps: Unsubscribe[] = [];
@@ -70,10 +68,10 @@ export function createStop(
     if (isExpired()) return show('expired');
     if (teleop.source() === null) teleop.sendZeros();
     teleop.letGo();
-    clients.cancelOwn();
+    slots.cancelOwn('stop');
     link.retry();
     // An unresponsive bridge may still pass a cancel on.
-    if (link.status !== 'connected') clients.navigator.cancelAll();
+    if (link.status !== 'connected') slots.navigator.cancelBlind();
     cleanUps = [link.keepTrying(), clock.every(REVIEW_MS, review)];
     review();
   }
@@ -82,58 +80,81 @@ export function createStop(
     if (cleanUps.length === 0) return;
     if (!attempt && pendingSince.getState() === null) {
       // "Stopped" stays on screen for a moment, in which it can cease to be true.
-      return void ((clients.running[0] || odometry.getState().kind === 'moving') && end('idle'));
+      if (slots.running[0] || odometry.getState().kind === 'moving') end('idle');
+      return;
     }
     const isConnected = link.status === 'connected';
     if (!isConnected && !attempt?.isDelivered) [attempt, firstSentAtMs] = [null, undefined];
-    if (!attempt && isExpired()) return end('expired');
+    if (!attempt && isExpired()) return holdBack('expired');
     if (!attempt && !isConnected) return show('pending');
+    pursue((attempt ??= newAttempt()));
+  }
+
+  function newAttempt(): Attempt {
     const sentAtMs = clock.uptimeMs();
-    attempt ??= { sentAtMs, cancelExternal: clients.cancelInTurn((firstSentAtMs ??= sentAtMs)) };
-    pursue(attempt);
+    return { sentAtMs, cancelOthersGoals: slots.cancelInTurn((firstSentAtMs ??= sentAtMs), true) };
   }
 
   function pursue(current: Attempt): void {
-    const ageMs = clock.uptimeMs() - current.sentAtMs;
-    const hasCanceledAll = current.isDelivered || current.cancelExternal();
-    if (!current.flush) void flush(current);
-    const wheels = odometry.getState();
-    const { running } = clients;
-    if (wheels.kind !== 'unheard') current.isMoving = wheels.kind === 'moving';
-    current.hasSeenMotion ||= current.isMoving || running.length > 0;
-    current.needsLastZeros ||= running.length > 0;
-    const drivesOn = current.isMoving && ageMs >= BRAKING_MS && !current.hasCanceledUnlisted;
+    const hasCanceledAll = current.isDelivered || current.cancelOthersGoals();
+    if (!current.telling) void tellOthers(current);
+    brake(current);
+    // What was just sent can have ended this attempt, through the listeners of the link and goals.
+    if (attempt !== current) return;
+    const { isResponsive, hasPendingZeros } = link.health;
+    const isHeard = isResponsive && !hasPendingZeros && current.telling === 'done';
+    judge(current, isHeard && slots.isSettled && hasCanceledAll && !slots.isCancelingAll);
+  }
+
+  /** Sends zeros again behind the last goal, and once more for a robot that drives on. */
+  function brake(current: Attempt): void {
+    const { kind } = odometry.getState();
+    const hasGoal = slots.running.length > 0;
+    if (kind !== 'unheard') current.isMoving = kind === 'moving';
+    current.hasSeenMotion ||= current.isMoving || hasGoal;
+    current.needsLastZeros ||= hasGoal;
+    const hasHadTime = clock.uptimeMs() - current.sentAtMs >= BRAKING_MS;
+    const drivesOn = current.isMoving && hasHadTime && !current.hasCanceledUnlisted;
     current.hasCanceledUnlisted ||= drivesOn;
-    if (drivesOn) clients.cancelUnlisted();
-    if (drivesOn || (current.needsLastZeros && running.length === 0)) {
+    if (drivesOn) slots.cancelUnlisted();
+    if (drivesOn || (current.needsLastZeros && !hasGoal)) {
       current.needsLastZeros = false;
       teleop.sendZeros();
     }
-    if (attempt !== current) return;
-
-    const { isResponsive, hasPendingZeros, roundTripMs } = link.health;
-    const isHeard =
-      isResponsive && !hasPendingZeros && current.flush === 'done' && clients.isSettled;
-    const isAnswered = isHeard && hasCanceledAll && !clients.isCancelingAll;
-    const isStill = !current.isMoving && !(wheels.kind === 'unheard' && wheels.isLate);
-    if (current.isDelivered && running.some((goal) => goal.state.isExternal)) return end('idle');
-    if (isAnswered && isStill && running.length === 0) {
-      return end(roundTripMs !== null || current.hasSeenMotion ? 'stopped' : 'sent');
-    }
-    if (ageMs < CONFIRM_MS) return show('stopping');
-    const isOutOfReach = running.every((goal) => goal.state.outcome && !goal.state.isExternal);
-    current.isDelivered ||= isAnswered && isOutOfReach;
-    if (current.isDelivered) pendingSince.set(null);
-    if (isResponsive && running.length > 0) return show('unconfirmed', 'goalRunning');
-    show('unconfirmed', isResponsive && current.isMoving ? 'stillMoving' : 'noAnswer');
   }
 
-  async function flush(current: Attempt): Promise<void> {
-    current.flush = 'open';
-    const isTold = await link.publish(topic, STOP_TYPE, { data: sender }, closed);
-    const isDrained = (await link.drainTelemetry(closed)) || link.health.roundTripMs === null;
-    current.flush = isTold && isDrained ? 'done' : undefined;
-    if (current.flush) review();
+  /** `isAnswered`: the bridge has read the zeros and every cancel, and the goal lists are known. */
+  function judge(current: Attempt, isAnswered: boolean): void {
+    const { running } = slots;
+    const wheels = odometry.getState();
+    const isStill = !current.isMoving && !(wheels.kind === 'unheard' && wheels.isLate);
+    if (current.isDelivered && !running.every(isOwn)) return end('idle');
+    if (isAnswered && isStill && running.length === 0) {
+      return end(link.health.roundTripMs !== null || current.hasSeenMotion ? 'stopped' : 'sent');
+    }
+    if (clock.uptimeMs() - current.sentAtMs < CONFIRM_MS) return show('stopping');
+    current.isDelivered ||=
+      isAnswered && running.every((goal) => isOwn(goal) && goal.state.outcome);
+    if (current.isDelivered) pendingSince.set(null);
+    show('unconfirmed', doubtAbout(current));
+  }
+
+  function doubtAbout({ isMoving }: Attempt): StopDoubt {
+    if (!link.health.isResponsive) return 'noAnswer';
+    if (slots.running.length > 0) return 'goalRunning';
+    return isMoving ? 'stillMoving' : 'noAnswer';
+  }
+
+  async function tellOthers(current: Attempt): Promise<void> {
+    current.telling = 'open';
+    const isTold = await consoles.tellStop(pendingSince.getState()!);
+    current.telling = isTold ? 'done' : undefined;
+    if (isTold) review();
+  }
+
+  function holdBack(next: 'idle' | 'expired'): void {
+    end(next);
+    slots.takeBackStop();
   }
 
   function end(next: 'idle' | 'expired' | 'stopped' | 'sent'): void {
@@ -156,14 +177,19 @@ export function createStop(
     attempt = null;
   }
 
-  listenTo(context, { topic, type: STOP_TYPE, delivery: 'stream' }, (message) => {
-    if (!isRecord(message) || message.data === sender) return;
-    logEvent('stop', 'Pressed on another console');
-    onRemoteStop();
-  });
   link.on('health', review);
-  clients.on('change', review).on('sending', () => end('idle'));
+  slots.on('change', review).on('sending', () => end('idle'));
   odometry.subscribe(review);
   closed.addEventListener('abort', clear);
-  return { state, doubt, pendingSince, press, drop: () => end('idle') };
+  return {
+    state,
+    doubt,
+    pendingSince,
+    press,
+    supersede: () => end('idle'),
+    takeBack() {
+      // A tap can land just after the link has returned, and the Stop has gone out.
+      if (!attempt) holdBack('idle');
+    },
+  };
 }

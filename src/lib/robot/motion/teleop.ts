@@ -38,6 +38,8 @@ export interface Teleop {
   fault: Live<StickFault | null>;
   source(): 'stick' | 'step' | null;
   isBraking(): boolean;
+  /** Since the latest touch, or the latest message of a step. */
+  ageMs(): number;
   grab(): StickTouch;
   /** One message on the velocity topic itself, and zeros 500 ms later. */
   sendOnce(velocity: Velocity): boolean;
@@ -56,6 +58,7 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
   let wanted = STILL;
   let cancelTicks: Unsubscribe | undefined;
   let cancelDeadMan: Unsubscribe | undefined;
+  let beganAtMs = -Infinity;
   let droveAtMs = -Infinity;
   /** When the wheels last did as they were told, or had a reason to turn. */
   let explainedAtMs = -Infinity;
@@ -66,6 +69,7 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
 
   function grab(): StickTouch {
     if (source === 'stick') sendZeros();
+    beganAtMs = clock.uptimeMs();
     void output.askSmoother();
     let isDown = true;
     const touch: StickTouch = {
@@ -101,6 +105,7 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
   function sendOnce(velocity: Velocity): boolean {
     if (!isAllowed() || source === 'stick' || !output.isAsked.getState()) return false;
     source = 'step';
+    beganAtMs = clock.uptimeMs();
     explainedAtMs = clock.uptimeMs();
     armDeadMan();
     return send(velocity);
@@ -157,5 +162,6 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
   link.on('health', () => isAllowed() || letGo());
 
   const isBraking = (): boolean => ageOf(droveAtMs) < BRAKING_MS;
-  return { fault, source: () => source, isBraking, grab, sendOnce, letGo, sendZeros };
+  const ageMs = (): number => ageOf(beganAtMs);
+  return { fault, source: () => source, isBraking, ageMs, grab, sendOnce, letGo, sendZeros };
 }

@@ -1,0 +1,337 @@
+import { type ActionClient, type CancelAnswer, CANCEL_REPEAT_MS } from './actionClient';
+import { ACCEPT_MS, advance, deadlineMs, mayLeavePathRunning, QUEUED } from './goalMachine';
+import type { CancelCause, Evidence, Goal, GoalEvent } from './goalMachine';
+import { type GoalFacts, isOwn, type TrackedGoal } from './trackedGoal';
+import { logEvent } from '../../base/diagnostics';
+import type { Pose2D } from '../../base/geometry/pose';
+import type { Unsubscribe } from '../../base/time/clock';
+import type { Payload } from '../../model/payload';
+import { GOAL_STATUS, type GoalList, liveIdsOf } from '../../ros/actions';
+import { navigationFeedbackSchema } from '../../ros/navigation';
+import { whileConnected } from '../listening';
+import { CANCELED, NOT_CONNECTED, type Outcome, REPLACED_BY_US } from '../outcome';
+import type { PartContext } from '../robot';
+
+const TICK_MS = 250;
+/** Enough to outlast `ACCEPT_MS`. With nothing to show whether a goal runs, more prove nothing. */
+const MOST_BLIND_CANCELS = 8;
+/** A server that has restarted never answers a call that was made to the one before. */
+const CALL_AGAIN_MS = 5000;
+/** With no cancel service, a goal gets this long to report, or to obey the cancel on its socket. */
+const OWN_ANSWER_MS = 1250;
+const LEFT = 'The app left this robot before the goal was seen to end';
+
+/** What a slot needs to know of the rest of the robot, and tells it. */
+export interface Surroundings {
+  /** Every status list has had its chance on this connection. */
+  readonly isSettled: boolean;
+  isAt(pose: Pose2D): boolean;
+  /** Whether a later goal of ours may be the sender of what now runs on this goal's action. */
+  isOvertaken(goal: TrackedGoal): boolean;
+  isNav2Busy(goal: TrackedGoal): boolean;
+  cancelLeftovers(goal: TrackedGoal): void;
+  noteChange(): void;
+}
+
+/**
+ * The goals on one action. A bridge never says which id it gave a goal, so while ours is open,
+ * every goal that is new to the list counts as ours, and a cancel ends them all.
+ */
+export class Slot {
+  /** The oldest first. Of ours, only the last can still be wanted. */
+  goals: TrackedGoal[] = [];
+  private isDraining = false;
+  private stopTimer: Unsubscribe | undefined;
+
+  constructor(
+    private readonly context: PartContext,
+    private readonly around: Surroundings,
+    readonly client: ActionClient,
+  ) {
+    context.closed.addEventListener('abort', () => {
+      this.stopTimer?.();
+      for (const goal of this.goals) goal.tellOutcome({ kind: 'unknown', message: LEFT });
+    });
+    whileConnected(context, () => {
+      for (const goal of this.goals) goal.cancels = undefined;
+      this.tell(this.goals, { kind: 'linkUp' });
+      return () => {
+        for (const goal of this.goals) this.withdrawIfUnsent(goal, NOT_CONNECTED);
+        this.tell(this.goals, { kind: 'linkDown' });
+      };
+    });
+    client.on('list', () => {
+      for (const goal of this.goals) this.apply(goal, { kind: 'look' });
+      this.review();
+    });
+    client.on('feedback', (id, values) => {
+      const senders = this.goals.filter((goal) => this.liveIds(goal).includes(id));
+      for (const goal of senders) this.noteFeedback(goal, { values, via: 'topic' });
+    });
+    client.on('cancelAnswer', (answer) => {
+      if (answer) this.noteAbsence(answer);
+      this.review();
+    });
+  }
+
+  get isCancelingAll(): boolean {
+    return this.client.isCancelingAll(this.goals.some(({ state }) => state.phase !== 'queued'));
+  }
+
+  liveIds(goal: TrackedGoal): string[] {
+    return liveIdsOf(this.listed(goal));
+  }
+
+  isListedAsCanceling(goal: TrackedGoal): boolean {
+    return this.liveIds(goal).some((id) => this.client.list?.get(id) === GOAL_STATUS.canceling);
+  }
+
+  /** Takes in a goal that waits to be sent, or one in `state` that is on the robot already. */
+  add(facts: GoalFacts, state: Goal, askedAt = this.context.clock.now()): TrackedGoal {
+    let tellOutcome!: TrackedGoal['tellOutcome'];
+    const outcome = new Promise<Outcome>((resolve) => (tellOutcome = resolve));
+    const { action } = this.client;
+    const cleanUps = [this.context.link.keepTrying()];
+    const covers = (): boolean => state.phase !== 'queued';
+    const goal = { action, outcome, tellOutcome, cleanUps, askedAt, facts, state, covers };
+    if (!this.goals[0]) this.stopTimer = this.context.clock.every(TICK_MS, () => this.tick());
+    this.goals = [...this.goals, goal];
+    this.entrust(goal, facts);
+    return goal;
+  }
+
+  /** Takes charge of our goal from before a restart, whether or not it was stored. */
+  rejoin(facts: GoalFacts): TrackedGoal {
+    const stored = this.goals.findLast(isOwn);
+    if (stored) this.entrust(stored, facts);
+    const goal = stored ?? this.add(facts, this.found());
+    const mistaken = this.goals.filter((other) => !isOwn(other));
+    for (const other of mistaken) this.apply(other, { kind: 'withdrawn', outcome: REPLACED_BY_US });
+    this.tell([goal], { kind: 'look' });
+    if (facts.signal?.aborted) this.cancel(goal, 'caller');
+    return goal;
+  }
+
+  send(goal: TrackedGoal, type: string, args: Payload): void {
+    const { fullName: action, list: earlier } = this.client;
+    goal.covers = (id) => !earlier?.has(id);
+    goal.sent = this.context.link.sendGoal(
+      { action, type, args, wantsFeedback: !this.client.relyOnFeedbackTopic() },
+      {
+        onFeedback: (values) => this.noteFeedback(goal, { values, via: 'socket' }),
+        onEnd: (end) => this.tell([goal], { kind: 'replied', end }),
+      },
+    );
+    this.tell([goal], { kind: 'sent' });
+  }
+
+  withdrawIfUnsent(goal: TrackedGoal, outcome: Outcome): void {
+    const isUnsent = goal.state.phase === 'queued' || goal.sent?.hasLeft === false;
+    if (isUnsent) this.tell([goal], { kind: 'withdrawn', outcome });
+  }
+
+  cancel(goal: TrackedGoal, cause: CancelCause): void {
+    if (goal.state.phase === 'ending') return;
+    this.withdrawIfUnsent(goal, cause === 'replacement' ? REPLACED_BY_US : CANCELED);
+    goal.cancels = undefined;
+    this.tell([goal], { kind: 'cancel', cause });
+  }
+
+  /** Reaches goals that no list shows. It does not rely on an old call, whose socket may stall. */
+  cancelBlind(): void {
+    void this.client.cancel(null, CANCEL_REPEAT_MS);
+  }
+
+  takeBackStop(): void {
+    this.client.dropCancels();
+    this.tell(this.goals, { kind: 'stopTakenBack' });
+  }
+
+  private get nowMs(): number {
+    return this.context.clock.uptimeMs();
+  }
+
+  /** The state of a goal that is first met on the robot, with no socket of ours. */
+  private found(): Goal {
+    return { ...QUEUED, phase: 'orphaned', start: 'certain', sinceMs: this.nowMs };
+  }
+
+  /** The signal holds beyond the outcome, for as long as the goal is followed. */
+  private entrust(goal: TrackedGoal, facts: GoalFacts): void {
+    const cancel = (): void => this.cancel(goal, 'caller');
+    goal.facts = facts;
+    facts.signal?.addEventListener('abort', cancel);
+    goal.cleanUps.push(() => facts.signal?.removeEventListener('abort', cancel));
+  }
+
+  private listed(goal: TrackedGoal): GoalList | null {
+    const { list } = this.client;
+    const isOvertaken = this.around.isOvertaken(goal);
+    return list && new Map([...list].filter(([id]) => !isOvertaken && goal.covers(id)));
+  }
+
+  private evidence(goal: TrackedGoal): Evidence {
+    const { hasEverListed, hasEcho, action } = this.client;
+    const { pose } = goal.facts;
+    const unheard = hasEcho ? 'expected' : 'none';
+    return {
+      nowMs: this.nowMs,
+      type: action.type,
+      isExternal: !isOwn(goal),
+      listed: this.listed(goal),
+      statusTopic: hasEverListed ? 'heard' : unheard,
+      isAtGoal: pose && this.around.isAt(pose),
+      isNav2Busy: this.around.isNav2Busy(goal),
+    };
+  }
+
+  private tell(goals: TrackedGoal[], event: GoalEvent): void {
+    if (goals.length === 0 || this.context.closed.aborted) return;
+    for (const goal of goals) this.apply(goal, event);
+    this.review();
+  }
+
+  /** Moves one goal's machine, and acts on what has changed. */
+  private apply(goal: TrackedGoal, event: GoalEvent): void {
+    const before = goal.state;
+    if (before.phase === 'ended') return;
+    const state = (goal.state = advance(before, event, this.evidence(goal)));
+    if (state.phase !== before.phase && !goal.parent) this.log(goal, event);
+    if (state.start === 'certain' && before.start !== 'certain') {
+      // A server runs one goal at a time, so it no longer has those that we sent before this one.
+      for (const earlier of this.goals.slice(0, this.goals.indexOf(goal)).filter(isOwn))
+        this.apply(earlier, { kind: 'absent' });
+    }
+    if (state.outcome && state.outcome !== before.outcome) {
+      if (isOwn(goal) && mayLeavePathRunning(state)) this.around.cancelLeftovers(goal);
+      goal.tellOutcome(state.outcome);
+    }
+    if (state.phase === 'ended') this.release(goal);
+  }
+
+  private release(goal: TrackedGoal): void {
+    this.goals = this.goals.filter((other) => other !== goal);
+    for (const cleanUp of goal.cleanUps) cleanUp();
+    goal.sent?.forget();
+    if (!this.goals[0]) this.stopTimer?.();
+  }
+
+  private log({ facts, state }: TrackedGoal, event: GoalEvent): void {
+    const change = `${this.client.fullName} (${facts.owner}) ${state.phase} on ${event.kind}`;
+    logEvent('goal', `${change} ${JSON.stringify({ ...state.outcome, reply: undefined })}`);
+  }
+
+  private review(): void {
+    const { list, action, fullName: label } = this.client;
+    const counted = this.goals.flatMap((goal) => this.liveIds(goal));
+    const theirs = action.depth === undefined ? [] : liveIdsOf(list);
+    for (const id of theirs.filter((each) => !counted.includes(each))) {
+      const state = { ...this.found(), lastLiveId: id };
+      this.add({ owner: 'external', pose: null, label }, state).covers = (each) => each === id;
+    }
+    for (const goal of this.goals) this.repeatCancel(goal);
+    if (this.silentAt(this.nowMs)[0] && !this.isDraining) void this.confirmSilence();
+    this.around.noteChange();
+  }
+
+  private noteFeedback(
+    goal: TrackedGoal,
+    feedback: NonNullable<TrackedGoal['unreadFeedback']>,
+  ): void {
+    const isFirst = !goal.unreadFeedback && goal.state.reportedAtMs === null;
+    goal.unreadFeedback = feedback;
+    if (isFirst) this.tell([goal], { kind: 'feedback', via: feedback.via });
+  }
+
+  private tick(): void {
+    for (const goal of this.goals.filter(({ unreadFeedback }) => unreadFeedback)) {
+      const { values, via } = goal.unreadFeedback!;
+      goal.progress = navigationFeedbackSchema.safeParse(values).data;
+      goal.unreadFeedback = undefined;
+      this.apply(goal, { kind: 'feedback', via });
+      if (goal.progress) goal.facts.onProgress?.(goal.progress);
+    }
+    if (this.context.link.health.isResponsive) this.tell(this.goals, { kind: 'look' });
+    else this.review();
+  }
+
+  private silentAt(atMs: number): TrackedGoal[] {
+    if (!this.context.link.health.isResponsive) return [];
+    const isDue = (goal: TrackedGoal): boolean =>
+      atMs >= deadlineMs(goal.state, this.evidence(goal));
+    return this.goals.filter((goal) => !goal.unreadFeedback && isDue(goal));
+  }
+
+  /** Silence counts only once all that the bridge had queued by the deadline has arrived. */
+  private async confirmSilence(): Promise<void> {
+    const { link, closed } = this.context;
+    const askedAtMs = this.nowMs;
+    this.isDraining = true;
+    const isCurrent = (await link.drainTelemetry(closed)) || !this.client.hasEcho;
+    this.isDraining = false;
+    const silent = isCurrent ? this.silentAt(askedAtMs) : [];
+    // Another client's goal that has stopped reporting is taken for dead, and is not canceled.
+    for (const goal of silent.filter((each) => !isOwn(each) && !each.state.cancel))
+      this.liveIds(goal).forEach((id) => this.client.markDead(id));
+    this.tell(silent, { kind: 'silence' });
+  }
+
+  /** Ends the canceled goals that the server has shown it does not have. */
+  private noteAbsence({ kind, id, askedAtMs }: CancelAnswer): void {
+    const isAbout = (goal: TrackedGoal): boolean =>
+      id === null
+        ? this.around.isSettled && goal.state.sentAtMs <= askedAtMs - ACCEPT_MS
+        : this.liveIds(goal).includes(id);
+    const canceled = this.goals.filter((goal) => goal.state.cancel && isAbout(goal));
+    for (const goal of canceled.filter((each) => kind === 'absent' || this.isServerGone(each))) {
+      if (id !== null) this.client.markDead(id);
+      if (!this.liveIds(goal)[0]) this.apply(goal, { kind: 'absent' });
+    }
+  }
+
+  /** Whether a missing cancel service means that. A bridge may run goals and not offer it. */
+  private isServerGone({ state, progress }: TrackedGoal): boolean {
+    const newsAtMs = Math.max(state.cancel!.sinceMs, state.reportedAtMs ?? 0);
+    const wouldServe = this.client.hasEverListed || (this.client.hasEcho && !progress);
+    return wouldServe && this.nowMs - newsAtMs >= OWN_ANSWER_MS;
+  }
+
+  /** A cancel right behind its goal can miss, so it is repeated until the goal has ended. */
+  private repeatCancel(goal: TrackedGoal): void {
+    const { cancel, phase, socket } = goal.state;
+    if (!cancel || phase === 'ending') return;
+    // A socket that is still open means a radio hole, whose end a cancel must not wait to notice.
+    if (this.context.link.status !== 'connected' && socket === 'gone') return;
+    const aim = this.liveIds(goal).at(-1);
+    if (!goal.cancels || (aim && aim !== goal.cancels.aim))
+      goal.cancels = { count: 0, nextAtMs: 0, aim };
+    const { cancels } = goal;
+    if (this.nowMs < cancels.nextAtMs) return;
+    cancels.nextAtMs = this.nowMs + (cancels.count < 2 ? TICK_MS : CANCEL_REPEAT_MS);
+    this.sendCancel(goal, cancels.count++);
+  }
+
+  /** On the goal's own socket, and by the service too, since Humble reads only that. */
+  private sendCancel(goal: TrackedGoal, round: number): void {
+    const hasSocket = goal.state.socket !== 'gone';
+    const live = this.liveIds(goal);
+    // A cancel that meets the goal's end makes Jazzy's bridge use an action client that is gone.
+    if (this.listed(goal)?.size && !live[0]) return;
+    if (hasSocket || round < MOST_BLIND_CANCELS) goal.sent?.cancel();
+    // The socket reaches our goal alone, so it gets its chance where the service could hit others.
+    const mayHitOthers = !live[0] || this.client.action.depth === undefined;
+    if (hasSocket && mayHitOthers && (round === 0 || this.isListedAsCanceling(goal))) return;
+    for (const id of live) void this.client.cancel(id, CALL_AGAIN_MS);
+    if (this.needsBlindCancel(goal, round)) void this.client.cancel(null, CALL_AGAIN_MS);
+  }
+
+  /** Where no list shows our goal, every goal is canceled, unless one is known to be another's. */
+  private needsBlindCancel(goal: TrackedGoal, round: number): boolean {
+    const { phase, start, reportedAtMs } = goal.state;
+    const { list } = this.client;
+    if (!isOwn(goal) || phase === 'abandoned' || this.around.isOvertaken(goal)) return false;
+    const isOffline = this.context.link.status !== 'connected';
+    const isWorthIt = round < MOST_BLIND_CANCELS || reportedAtMs !== null || isOffline;
+    return isWorthIt && (!list || (start === 'unseen' && !liveIdsOf(list)[0]));
+  }
+}
