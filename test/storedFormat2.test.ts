@@ -5,12 +5,15 @@ import { expect, test } from 'vitest';
 
 import { readBackup } from '@/lib/backup/backupFormat';
 import { carryOutImport, planImport } from '@/lib/backup/importArchive';
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import { listBookmarks } from '@/lib/db/bookmarks';
 import type { Database } from '@/lib/db/database';
+import { listKnownMaps } from '@/lib/db/knownMaps';
 import { listMaps } from '@/lib/db/maps';
 import { listMissions } from '@/lib/db/missions';
 import { openDatabase } from '@/lib/db/openDatabase';
 import { listRunPhotos } from '@/lib/db/photos';
+import { listPlaces } from '@/lib/db/places';
 import { readRun, readTrail } from '@/lib/db/runRecords';
 import { findUnfinishedRun, listRuns } from '@/lib/db/runs';
 import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
@@ -80,4 +83,25 @@ test('an export of version 2 reads whole', () => {
     bookmarks: BOOKMARKS,
     missions: MISSIONS,
   });
+});
+
+test('places of version 2 get the maps that they were listed under', async () => {
+  const sqlite = new SQL.Database(fixture('records-v2.db'));
+  const [[dock]] = sqlite.exec('SELECT pose FROM bookmarks')[0]!.values as [[string]];
+  const [[steps]] = sqlite.exec('SELECT steps FROM missions')[0]!.values as [[string]];
+  const keyOf = ({ x, y, theta, frame }: Pose2D) =>
+    [...[x, y, theta].map((figure) => Math.round(figure * 1000)), frame].join();
+  const maps = [JSON.parse(dock), JSON.parse(steps)[0].pose].map((pose, floor) => ({
+    walls: [{ x: floor, y: 2 }],
+    poseKeys: [keyOf(pose)],
+  }));
+  sqlite.run('UPDATE profiles SET place_maps = ?', [JSON.stringify(maps)]);
+
+  const db = await openDatabase(sqlJsDriver(sqlite));
+  const known = await listKnownMaps(db, 'profile');
+  const [first, second] = [0, 1].map((x) => known.find(({ walls }) => walls[0]![0] === x)!.id);
+  const places = await listPlaces(db, 'profile');
+  expect(places.map(({ pose }) => pose.mapId)).toEqual([first, second]);
+  const { plan } = (await readRun(db, (await findUnfinishedRun(db, 'profile'))!.id))!;
+  expect(plan.mission.steps[0]).toMatchObject({ pose: { mapId: second } });
 });

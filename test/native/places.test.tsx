@@ -1,10 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { listPlaces, putPlaceMaps } from '@/lib/db/places';
-import { withPosesOn } from '@/lib/map/placesOnMaps';
+import { movePlaces, PLACE_KINDS } from '@/lib/db/places';
 import { currentSession } from '@/store/session';
-import { hallGrid } from '@test/support/grids';
 
 import { find, openDemo, pass, press, until } from './support/app';
 
@@ -18,10 +16,9 @@ test('places from another map lose their pins, and are confirmed, and taken back
   await pass(2000);
   const { profile, storage } = currentSession()!;
   await act(() =>
-    storage.db.write(['bookmarks'], async (sql) => {
-      const poses = (await listPlaces(sql, profile.id)).map(({ pose }) => pose);
-      await putPlaceMaps(sql, profile.id, withPosesOn(hallGrid(), [], poses));
-    }),
+    storage.db.write(PLACE_KINDS, (sql) =>
+      movePlaces(sql, profile.id, (pose) => ({ ...pose, mapId: 'another' })),
+    ),
   );
   await until(() => screen.getAllByText('from another map'));
   expect(pins()).toEqual([]);

@@ -11,6 +11,7 @@ import { selectPhotos } from '@/lib/db/photos';
 import { createRunner } from '@/lib/mission/runner/runner';
 import { aMission, aPose, aStep } from '@test/support/builders';
 import { TOPIC } from '@test/support/cameraRig';
+import { noMaps } from '@test/support/grids';
 import { testImaging } from '@test/support/imaging';
 import { ALL_BRIDGES, connectedRig, type RigOptions } from '@test/support/robotRig';
 import { hasSamples, sampleFramesFolder } from '@test/support/samples';
@@ -31,7 +32,7 @@ async function visitGauge(options: RigOptions) {
   const { clock, robot, simulator } = rig;
   const storage = await testStorage(clock);
   const photographer = createPhotographer({ robot, storage, imaging: testImaging(storage) });
-  const runner = createRunner({ robot, storage, photographer });
+  const runner = createRunner({ robot, storage, photographer, maps: noMaps });
   const steps = [aStep('waypoint', { pose: GAUGE, label: 'Gauge' }), aStep('capture')];
   await clock.advanceThrough(
     runner.start({ missionId: null, mission: aMission(steps), scope: { kind: 'whole' } }),

@@ -7,21 +7,26 @@ import { listMaps } from '@/lib/db/maps';
 import { findMission, listMissions, writeDraft } from '@/lib/db/missions';
 import { damagedRecords } from '@/lib/db/parseStored';
 import { findPhoto, putPhoto } from '@/lib/db/photos';
+import { listPlaces } from '@/lib/db/places';
 import { listProfiles, saveProfile } from '@/lib/db/profiles';
 import type { Grid } from '@/lib/map/grid';
 import { matchLandmarks } from '@/lib/map/landmarks';
 import { listDrafts } from '@/lib/mission/editing/draftKeeper';
 import { copyMission } from '@/lib/mission/editing/missionStore';
+import { figuresOf, withFigures } from '@/lib/model/bookmarkForm';
+import { groupPlaces } from '@/lib/model/place';
 import { backupOf, checkImport } from '@/lib/session/backups';
 import { checkRoute } from '@/lib/session/checkRoute';
 import { checkDeleteDamaged } from '@/lib/session/damaged';
 import { deleteProfile } from '@/lib/session/deleteProfile';
 import { wholeRun } from '@/lib/session/missions';
-import { checkBringPlaces, findOldGrid } from '@/lib/session/movePlaces';
-import { checkGoal } from '@/lib/session/poses';
-import { saveMap } from '@/lib/session/savedMaps';
+import { checkBringPlaces } from '@/lib/session/movePlaces';
+import { checkGoal, onRobotsMap, onShownMap } from '@/lib/session/poses';
+import { findKnownGrid, saveMap } from '@/lib/session/savedMaps';
+import type { Session } from '@/lib/session/session';
 import { checkRun } from '@/lib/session/startRun';
 import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { slid } from '@test/support/changedMaps';
 import { bytesOf, picked } from '@test/support/exports';
 import { hallGrid, haveSameCells, REMAP } from '@test/support/grids';
 import { aPhoto } from '@test/support/photos';
@@ -31,7 +36,12 @@ import { saveMission } from '@test/support/storage';
 const [DOCK, PUMP, DRAFTED] = [aPose(-2, -1, 1), aPose(2, 1, -0.5), aPose(0, 1.5)];
 const PHOTO_POSE = aPose(2.1, 1, -0.4);
 const [HALL, REMAPPED] = [hallGrid(), hallGrid(REMAP)];
-const near = ({ x, y, theta }: Pose2D) => aPose(...[x, y, theta].map((n) => expect.closeTo(n, 6)));
+const near = ({ x, y, theta }: Pose2D) =>
+  expect.objectContaining(aPose(...[x, y, theta].map((n) => expect.closeTo(n, 6))));
+
+async function groupsOf({ storage, profile, maps }: Session) {
+  return groupPlaces(maps.identity.getState(), await listPlaces(storage.db, profile.id));
+}
 
 async function placesRig(grid = HALL) {
   const rig = await sessionRig({ world: { grid, start: aPose() } });
@@ -52,11 +62,12 @@ async function placesRig(grid = HALL) {
 
   const checkMission = () =>
     rig.clock.advanceThrough(checkRun(rig.session(), () => wholeRun(rig.session(), mission.id)));
-  const strays = () => rig.session().strayPlaces.getState();
+  const strays = async () => (await groupsOf(rig.session())).filter(({ kind }) => kind === 'stray');
   return Object.assign(rig, {
     checkMission,
     strays,
-    strayLabels: () => strays().flatMap(({ places }) => places.map(({ label }) => label)),
+    strayLabels: async () =>
+      (await strays()).flatMap(({ places }) => places.map(({ label }) => label)),
     async showMap(next: Grid) {
       rig.simulator.replaceWorld({ grid: next, start: aPose() });
       await rig.clock.advance(6000);
@@ -90,19 +101,23 @@ test('the warning lasts through runs and restarts, until the places are confirme
   await rig.clock.advanceThrough(agree(await rig.checkMission()));
   await rig.clock.advance(1000);
   expect(rig.session().runner.run.getState()?.state.status).toBe('running');
-  expect(checkBringPlaces(rig.session(), rig.strays()[0]!, REMAP).kind).toBe('refused');
+  expect(checkBringPlaces(rig.session(), (await rig.strays())[0]!, REMAP).kind).toBe('refused');
   rig.session().runner.abort();
   await rig.clock.advance(5000);
   await rig.restart(1000);
   await rig.untilConnected();
   expect(await rig.mapWarnings()).toEqual(['Made on another map: Dock, Pump']);
-  expect(checkGoal(rig.session(), DOCK, 'Dock')).toMatchObject({
+  expect(checkGoal(rig.session(), (await rig.poses())[0]!, 'Dock')).toMatchObject({
     questions: [{ title: 'This place is from another map' }],
   });
 
   const before = await rig.poses();
-  const checkUndo = await agree(checkBringPlaces(rig.session(), rig.strays()[0]!, null));
-  expect([await rig.mapWarnings(), rig.strayLabels(), await rig.poses()]).toEqual([[], [], before]);
+  const checkUndo = await agree(checkBringPlaces(rig.session(), (await rig.strays())[0]!, null));
+  expect([await rig.mapWarnings(), await rig.strayLabels(), await rig.poses()]).toEqual([
+    [],
+    [],
+    before.map(near),
+  ]);
   await agree(checkUndo());
   expect(await rig.mapWarnings()).toHaveLength(1);
 });
@@ -148,18 +163,21 @@ test.each(['a duplicate', 'a robot that got a copy of the mission'])(
     await rig.clock.advanceThrough(rig.sessions.switchTo(other));
     await rig.untilConnected();
     await rig.clock.advance(3000);
-    expect([rig.session().profile.id, rig.strayLabels()]).toEqual([other.id, ['Dock', 'Pump']]);
+    expect([rig.session().profile.id, await rig.strayLabels()]).toEqual([
+      other.id,
+      ['Dock', 'Pump'],
+    ]);
   },
 );
 
 test('a map that grows is the same map, and so is one that comes back', async () => {
   const rig = await placesRig(hallGrid(undefined, 2.5));
   await rig.showMap(HALL);
-  expect(rig.strayLabels()).toEqual([]);
+  expect(await rig.strayLabels()).toEqual([]);
   await rig.showMap(REMAPPED);
-  expect(rig.strayLabels()).toEqual(['Dock', 'Pump', 'Valve']);
+  expect(await rig.strayLabels()).toEqual(['Dock', 'Pump', 'Valve']);
   await rig.showMap(HALL);
-  expect(rig.strayLabels()).toEqual([]);
+  expect(await rig.strayLabels()).toEqual([]);
 });
 
 test('a route is not checked by places from another map or frame', async () => {
@@ -169,10 +187,11 @@ test('a route is not checked by places from another map or frame', async () => {
     return rig.clock.advanceThrough(checkRoute(rig.session(), draft, async () => undefined));
   };
   const refusal = { isSound: false, words: 'Not placed on this map: Pump' };
-  expect(await check(PUMP)).toMatchObject({ isSound: true });
+  const pump = onShownMap(rig.session(), PUMP);
+  expect(await check(pump)).toMatchObject({ isSound: true });
   expect(await check({ ...PUMP, frame: 'odom' })).toEqual(refusal);
   await rig.showMap(REMAPPED);
-  expect(await check(PUMP)).toEqual(refusal);
+  expect(await check(pump)).toEqual(refusal);
 });
 
 test('two landmarks move every old place and its photos, and no newer one; Undo is exact', async () => {
@@ -182,11 +201,13 @@ test('two landmarks move every old place and its photos, and no newer one; Undo 
   await rig.showMap(REMAPPED);
   const newer = await saveBookmark(
     db,
-    aBookmark({ id: 'newer', label: 'Door', pose: aPose(1, 1) }),
+    aBookmark({ id: 'newer', label: 'Door', pose: onShownMap(rig.session(), aPose(1, 1)) }),
   );
   await rig.clock.advance(100);
-  const [strays] = rig.strays();
-  const old = await rig.clock.advanceThrough(findOldGrid(rig.session(), strays!.madeOn));
+  const [strays] = await rig.strays();
+  const old = await rig.clock.advanceThrough(
+    findKnownGrid(rig.sessions.storage, aProfile().id, strays!.madeOn!),
+  );
   expect(haveSameCells(old!.cells, HALL.cells)).toBe(true);
 
   const [first, second] = [aPose(-4, -2.5), aPose(4, 2.5)];
@@ -201,14 +222,67 @@ test('two landmarks move every old place and its photos, and no newer one; Undo 
   );
   expect(after).toEqual(before.map((pose) => near(shifted(pose, REMAP))));
   expect((await listBookmarks(db, aProfile().id))[1]).toEqual(newer);
-  expect([await rig.mapWarnings(), rig.strayLabels()]).toEqual([[], []]);
+  expect([await rig.mapWarnings(), await rig.strayLabels()]).toEqual([[], []]);
 
   await agree(checkBringPlaces(rig.session(), strays!, match.shift));
   expect(await rig.poses()).toEqual(after);
   await agree(checkUndo());
   await rig.clock.advance(100);
-  expect(await rig.poses()).toEqual([...before.slice(0, -1), near(PHOTO_POSE)]);
-  expect([rig.strayLabels(), rig.simulator.log.goals]).toEqual([['Dock', 'Pump', 'Valve'], []]);
+  expect(await rig.poses()).toEqual([...before.slice(0, -2), near(PUMP), near(PHOTO_POSE)]);
+  expect([await rig.strayLabels(), rig.simulator.log.goals]).toEqual([
+    ['Dock', 'Pump', 'Valve'],
+    [],
+  ]);
+});
+
+test('a wrong confirmation is mended by a move, which leaves newer places alone', async () => {
+  const rig = await placesRig();
+  const before = await rig.poses();
+  await rig.showMap(REMAPPED);
+  await agree(checkBringPlaces(rig.session(), (await rig.strays())[0]!, null));
+  const door = aBookmark({ id: 'door', label: 'Door', pose: onShownMap(rig.session(), PUMP) });
+  await saveBookmark(rig.sessions.storage.db, door);
+  await rig.restart(1000);
+  await rig.untilConnected();
+
+  const [confirmed, own] = await groupsOf(rig.session());
+  expect([confirmed!.kind, confirmed!.madeOn]).toEqual(['confirmed', before[0]!.mapId]);
+  await agree(checkBringPlaces(rig.session(), confirmed!, REMAP));
+  expect(await rig.poses()).toEqual(before.map((pose) => near(shifted(pose, REMAP))));
+  expect(own!.places).toEqual([{ label: 'Door', pose: door.pose }]);
+  expect((await listBookmarks(rig.sessions.storage.db, aProfile().id))[1]).toEqual(door);
+});
+
+test('a map that has slid by 0.3 m is another map', async () => {
+  const rig = await placesRig();
+  await rig.showMap(slid(HALL, 0.3, 90));
+  expect(await rig.strayLabels()).toEqual(['Dock', 'Pump', 'Valve']);
+});
+
+test('a place from another map stays so when only its heading is changed', async () => {
+  const rig = await placesRig();
+  const { db } = rig.sessions.storage;
+  await rig.showMap(REMAPPED);
+  const [dock] = await listBookmarks(db, aProfile().id);
+  const pose = withFigures(dock!.pose, { ...figuresOf(dock!.pose), heading: 10 });
+  await saveBookmark(db, { ...dock!, pose });
+  await rig.clock.advance(1000);
+  expect(await rig.mapWarnings()).toEqual(['Made on another map: Dock, Pump']);
+});
+
+test('Here, before the new map has come, is a place on the new map', async () => {
+  const rig = await placesRig();
+  rig.simulator.replaceWorld({ grid: REMAPPED, start: aPose() });
+  await rig.restart(0);
+  await rig.session().maps.settled();
+  expect(rig.session().map.getState().isLive).toBe(false);
+  const pose = onRobotsMap(rig.session(), aPose(1, 1));
+  await saveBookmark(rig.sessions.storage.db, aBookmark({ id: 'here', label: 'Here', pose }));
+  await rig.untilConnected();
+  await rig.clock.advance(3000);
+  expect(await rig.strayLabels()).toEqual(['Dock', 'Pump', 'Valve']);
+  await rig.showMap(HALL);
+  expect(await rig.strayLabels()).toEqual(['Here']);
 });
 
 test.each([
@@ -233,8 +307,9 @@ test.each(['new', 'known'])(
     await other.clock.advanceThrough(proceed('keep'));
     await other.clock.advanceThrough(other.sessions.switchTo(aProfile()));
     await other.untilConnected();
-    expect(other.session().strayPlaces.getState()).toMatchObject([
-      { places: [{ label: 'Dock' }, { label: 'Pump' }] },
+    await other.clock.advance(1000);
+    expect(await groupsOf(other.session())).toMatchObject([
+      { kind: 'stray', places: [{ label: 'Dock' }, { label: 'Pump' }] },
     ]);
   },
 );

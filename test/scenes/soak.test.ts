@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { createPhotographer } from '@/lib/capture/createPhotographer';
 import { createRunner } from '@/lib/mission/runner/runner';
 import { seededRandom } from '@/lib/sim/random';
+import { noMaps } from '@test/support/grids';
 import { liveHeapBytes } from '@test/support/heap';
 import { testImaging } from '@test/support/imaging';
 import { endlessPatrol, grownRoom } from '@test/support/patrol';
@@ -26,7 +27,7 @@ test('hours of a looping mission with the camera, a growing map and outages stay
   // What a phone keeps on disk must not count as the app's memory.
   storage.files.write = async () => void fileCount++;
   const photographer = createPhotographer({ robot, storage, imaging: testImaging(storage) });
-  const runner = createRunner({ robot, storage, photographer });
+  const runner = createRunner({ robot, storage, photographer, maps: noMaps });
   const stopWatching = robot.camera.watch(robot.profile.imageTopic);
   const mapSizes = new Set<number>();
   robot.map.grid.subscribe((grid) => mapSizes.add(grid!.cells.length));

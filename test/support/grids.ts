@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { PNG } from 'pngjs';
 
 import { type Shift, shifted } from '@/lib/base/geometry/pose';
+import { createLive } from '@/lib/base/live';
 import type { Grid } from '@/lib/map/grid';
+import { NO_MAP } from '@/lib/model/knownMap';
 
 import { aPose } from './builders';
 
@@ -99,3 +101,6 @@ export function hallGrid(shift?: Shift, mappedUpToM = Infinity): Grid {
 }
 
 export const REMAP: Shift = { from: aPose(), to: aPose(1, -0.5, 0.6) };
+
+/** For a runner with no session around it: no place is from another map. */
+export const noMaps = { identity: createLive(NO_MAP), settled: async () => NO_MAP };

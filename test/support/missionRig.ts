@@ -9,6 +9,7 @@ import { createRobot } from '@/lib/robot/createRobot';
 import { readRedo } from '@/lib/session/runAgain';
 
 import { aMission, aProfile } from './builders';
+import { noMaps } from './grids';
 import { testImaging } from './imaging';
 import { ManualClock } from './manualClock';
 import { mortalApp } from './mortal';
@@ -35,7 +36,7 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
       storage,
       imaging: testImaging(storage),
     });
-    const runner = createRunner({ robot, storage, photographer });
+    const runner = createRunner({ robot, storage, photographer, maps: noMaps });
     return {
       robot,
       runner,

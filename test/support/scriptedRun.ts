@@ -11,6 +11,7 @@ import type { RunScope } from '@/lib/model/run';
 import type { Outcome } from '@/lib/robot/outcome';
 
 import { aMission } from './builders';
+import { noMaps } from './grids';
 import { mortal, type TestStorage } from './mortal';
 import { ScriptedRobot } from './scriptedRobot';
 import { testStorage } from './storage';
@@ -69,7 +70,7 @@ export class ScriptedRun {
     this.kill = life.kill;
     this.script = new ScriptedRobot();
     const { robot, photographer } = this.script;
-    this.runner = createRunner({ robot, photographer, storage: life.storage });
+    this.runner = createRunner({ robot, photographer, storage: life.storage, maps: noMaps });
   }
 
   async start(mission: Mission, scope: RunScope = { kind: 'whole' }) {

@@ -10,7 +10,7 @@ import type { Bookmark } from '@/lib/model/bookmark';
 import { newBookmark } from '@/lib/session/bookmarks';
 import { useBookmarks } from '@/store/bookmarks';
 import { useHasMap } from '@/store/map';
-import { useStrayPlaces } from '@/store/places';
+import { usePlaceGroups } from '@/store/places';
 import { useIsConnected, useIsLocalized, useSession } from '@/store/session';
 import { space } from '@/theme';
 
@@ -49,9 +49,8 @@ interface ListProps {
 
 function BookmarkList({ view, revealAdded, onEdit }: ListProps): ReactNode {
   const session = useSession();
-  const { robot } = session;
   const hindrance = useHindrance();
-  const hasStrays = useStrayPlaces().length > 0;
+  const [group] = usePlaceGroups() ?? [];
   const hasMap = useHasMap();
   const [isPicking, setIsPicking] = useState(false);
   const edit = (bookmark: Bookmark): void => onEdit({ bookmark, isNew: false });
@@ -70,16 +69,14 @@ function BookmarkList({ view, revealAdded, onEdit }: ListProps): ReactNode {
             variant="primary"
             testID="bookmark-here"
             disabled={hindrance !== null}
-            onPress={() => add(takeRobotPose(robot))}
+            onPress={() => add(takeRobotPose(session))}
           />
           <Button
             label={hasMap ? 'On map' : 'Type a pose'}
             icon={MapPin}
             hidesLabel="whenNarrow"
             testID="bookmark-on-map"
-            onPress={async () =>
-              hasMap ? setIsPicking(true) : add(await askPose(null, session.profile.mapFrame))
-            }
+            onPress={async () => (hasMap ? setIsPicking(true) : add(await askPose(session, null)))}
           />
         </>
       }
@@ -105,9 +102,10 @@ function BookmarkList({ view, revealAdded, onEdit }: ListProps): ReactNode {
               )
             }
           </Loaded>
-          {hasStrays && (
+          {group && hasMap && (
             <Button
-              label="Move or confirm old places"
+              label={group.kind === 'stray' ? 'Move or confirm old places' : 'Move places'}
+              variant={group.kind === 'stray' ? undefined : 'bare'}
               testID="places-review"
               style={styles.review}
               onPress={() => router.push('/places')}

@@ -1,3 +1,4 @@
+import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { type ReactNode, useState } from 'react';
@@ -7,11 +8,10 @@ import { nearestTo, type Point, type Pose2D, type Shift, shifted } from '@/lib/b
 import { countOf } from '@/lib/base/text';
 import type { Grid } from '@/lib/map/grid';
 import { type LandmarkMatch, matchLandmarks, withLandmark } from '@/lib/map/landmarks';
-import type { Strays } from '@/lib/map/placesOnMaps';
-import type { Place } from '@/lib/model/placeMaps';
+import type { Place, PlaceGroup } from '@/lib/model/place';
 import { checkBringPlaces, type CheckUndo } from '@/lib/session/movePlaces';
 import { useShownMap } from '@/store/map';
-import { useOldGrid, useStrayPlaces } from '@/store/places';
+import { useKnownGrid, usePlaceGroups } from '@/store/places';
 import { useSession } from '@/store/session';
 import { useBusy } from '@/store/useBusy';
 import { space } from '@/theme';
@@ -25,6 +25,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
 import { Card, Columns } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
+import { MenuButton } from '../ui/overlays/Menu';
 import { ask, carryOut } from '../ui/overlays/confirm';
 
 const TITLE = 'Move places';
@@ -71,6 +72,20 @@ function Side({ title, grid, places, snapsTo = [], landmarks, onLandmarks }: Sid
   );
 }
 
+const GROUP_WORDS: Record<PlaceGroup['kind'], string> = {
+  stray: 'from another map',
+  confirmed: 'confirmed earlier',
+  own: 'made on this map',
+};
+
+const groupWords = ({ kind, places }: PlaceGroup): string =>
+  `${countOf(places.length, 'place')} ${GROUP_WORDS[kind]}`;
+
+function titleFor(group: PlaceGroup, hasOldGrid: boolean): string {
+  if (group.kind === 'own') return groupWords(group);
+  return hasOldGrid ? 'Old map' : 'Old places (their map is not saved)';
+}
+
 function adviceFor(match: LandmarkMatch | null, hasOldGrid: boolean): string {
   if (match?.kind === 'refused') return match.message;
   if (match) return 'Check the pins on this map. Tap again to correct a landmark.';
@@ -79,18 +94,20 @@ function adviceFor(match: LandmarkMatch | null, hasOldGrid: boolean): string {
 }
 
 interface MatcherProps {
-  strays: Strays<Place>;
+  group: PlaceGroup;
+  /** The choice among groups, where there is more than one. */
+  chooser: ReactNode;
   onBrought(words: string, checkUndo: CheckUndo): void;
 }
 
-function Matcher({ strays, onBrought }: MatcherProps): ReactNode {
+function Matcher({ group, chooser, onBrought }: MatcherProps): ReactNode {
   const session = useSession();
   const { grid } = useShownMap();
-  const oldGrid = useOldGrid(strays.madeOn);
+  const oldGrid = useKnownGrid(group.madeOn);
   const [before, setBefore] = useState<Point[]>([]);
   const [now, setNow] = useState<Point[]>([]);
   const [busyWith, perform] = useBusy();
-  const { places } = strays;
+  const { places, kind } = group;
   const match =
     before[0] && before[1] && now[0] && now[1]
       ? matchLandmarks([before[0], before[1]], [now[0], now[1]])
@@ -98,10 +115,11 @@ function Matcher({ strays, onBrought }: MatcherProps): ReactNode {
   const shift = match?.kind === 'matched' ? match.shift : null;
   const bring = (by: Shift | null): Promise<boolean> =>
     perform('move the places', async () => {
-      const proceed = await ask(checkBringPlaces(session, strays, by));
+      const proceed = await ask(checkBringPlaces(session, group, by));
       const words = `${countOf(places.length, 'place')} ${by ? 'moved' : 'confirmed'}`;
       if (proceed) onBrought(words, await proceed());
     });
+  const isMarking = before.length + now.length > 0;
   const startOver = (): void => {
     setBefore([]);
     setNow([]);
@@ -112,9 +130,8 @@ function Matcher({ strays, onBrought }: MatcherProps): ReactNode {
       parent="bookmarks"
       actions={
         <>
-          {before.length + now.length > 0 ? (
-            <Button label="Clear" testID="places-clear" onPress={startOver} />
-          ) : (
+          {isMarking ? <Button label="Clear" testID="places-clear" onPress={startOver} /> : chooser}
+          {!isMarking && kind === 'stray' && (
             <Button
               label="They fit"
               testID="places-confirm"
@@ -137,8 +154,8 @@ function Matcher({ strays, onBrought }: MatcherProps): ReactNode {
           <>
             <Columns>
               <Side
-                title={old ? 'Old map' : 'Old places (their map is not saved)'}
-                grid={old}
+                title={titleFor(group, old !== null)}
+                grid={kind === 'own' ? grid : old}
                 places={places}
                 snapsTo={places.map(({ pose }) => pose)}
                 landmarks={before}
@@ -175,13 +192,39 @@ function Matcher({ strays, onBrought }: MatcherProps): ReactNode {
 
 /** It takes the places of one map at a time. */
 export function MovePlacesScreen(): ReactNode {
-  const [strays] = useStrayPlaces();
+  const groups = usePlaceGroups();
+  const [chosenKey, setChosenKey] = useState<string | null>(null);
+  const group = groups?.find(({ key }) => key === chosenKey) ?? groups?.[0];
   const [brought, setBrought] = useState<{ words: string; checkUndo: CheckUndo } | null>(null);
-  if (strays && !brought) {
+  if (!groups)
+    return (
+      <Screen title={TITLE} parent="bookmarks">
+        {null}
+      </Screen>
+    );
+  if (group && !brought) {
+    const items = groups.map((one) => ({
+      label: groupWords(one),
+      icon: MapPin,
+      testID: 'places-group',
+      isSelected: one === group,
+      onPress: () => setChosenKey(one.key),
+    }));
     return (
       <Matcher
-        key={JSON.stringify(strays.madeOn.walls)}
-        strays={strays}
+        key={group.key}
+        group={group}
+        chooser={
+          groups.length > 1 && (
+            <MenuButton
+              label="Which places"
+              icon={Layers}
+              hidesLabel="whenNarrow"
+              testID="places-choose"
+              items={items}
+            />
+          )
+        }
         onBrought={(words, checkUndo) => setBrought({ words, checkUndo })}
       />
     );
@@ -209,7 +252,7 @@ export function MovePlacesScreen(): ReactNode {
         <EmptyState
           icon={MapPinCheck}
           title={brought?.words ?? 'Nothing to move'}
-          hint={brought ? 'Undo is here until you leave.' : 'No place is from another map.'}
+          hint={brought ? 'Undo is here until you leave.' : 'There is no bookmark or waypoint yet.'}
         />
       </Card>
     </Screen>

@@ -19,10 +19,10 @@ interface Props {
 
 /** The two ways to give a bookmark or a waypoint its pose. */
 export function PlaceButtons({ onPickOnMap, onPose, style }: Props): ReactNode {
-  const { robot } = useSession();
+  const session = useSession();
   const hasMap = useHasMap();
   const placeAtRobot = (): void => {
-    const pose = takeRobotPose(robot);
+    const pose = takeRobotPose(session);
     if (pose) onPose(pose);
   };
   return (

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { nearestTo, type Point, type Pose2D } from '@/lib/base/geometry/pose';
 import type { MapView } from '@/lib/map/view/mapView';
+import { onShownMap } from '@/lib/session/poses';
+import { useSession } from '@/store/session';
 import { size, space, themedStyles } from '@/theme';
 
 import { RobotMap } from '../map/RobotMap';
@@ -33,13 +35,19 @@ interface Props {
 /** The robot's map with pins that can be tapped, and on which a pose can be picked. */
 export function PlacesMap({ pins, picking, onPin, fitPoints, view, children }: Props): ReactNode {
   const styles = useStyles();
+  const session = useSession();
   const choosePin = (tapped: Point, reachM: number): void => {
     const pin = nearestTo(tapped, pins, ({ at }) => at, reachM);
     if (pin) onPin?.(pin.id);
   };
   return (
     <View style={styles.fill}>
-      <RobotMap view={view} fitPoints={fitPoints} onPose={picking?.onPose} onPress={choosePin}>
+      <RobotMap
+        view={view}
+        fitPoints={fitPoints}
+        onPose={picking ? (pose) => picking.onPose(onShownMap(session, pose)) : undefined}
+        onPress={choosePin}
+      >
         {children}
         <RobotLayer />
         <PinLayer pins={pins} />

@@ -5,7 +5,9 @@ import type { z } from 'zod';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import { figuresOf, figuresSchema, withFigures } from '@/lib/model/bookmarkForm';
+import { onShownMap } from '@/lib/session/poses';
 import { showOverlay } from '@/store/overlays';
+import type { Session } from '@/store/session';
 
 import { Button } from '../ui/Button';
 import { FieldRow } from '../ui/form/FormLayout';
@@ -55,6 +57,11 @@ function PoseDialog({ pose, frame, close }: Props): ReactNode {
   );
 }
 
-export function askPose(pose: Pose2D | null, frame: string): Promise<Pose2D | undefined> {
-  return showOverlay<Pose2D>((close) => <PoseDialog pose={pose} frame={frame} close={close} />);
+/** A pose that is only adjusted stays on the map that it was made on. */
+export async function askPose(session: Session, pose: Pose2D | null): Promise<Pose2D | undefined> {
+  const { mapFrame } = session.profile;
+  const typed = await showOverlay<Pose2D>((close) => (
+    <PoseDialog pose={pose} frame={mapFrame} close={close} />
+  ));
+  return typed && pose?.frame !== mapFrame ? onShownMap(session, typed) : typed;
 }

@@ -58,7 +58,7 @@ function BookmarkDialog({ bookmark, close }: { bookmark: Bookmark; close(): void
 
 /** The pose is taken at the tap, since the robot can move on while the label is typed. */
 export async function bookmarkHere(session: Session): Promise<void> {
-  const pose = takeRobotPose(session.robot);
+  const pose = takeRobotPose(session);
   if (!pose) return;
   const bookmark = newBookmark(session, pose);
   await showOverlay((close) => <BookmarkDialog bookmark={bookmark} close={close} />);

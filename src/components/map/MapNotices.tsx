@@ -7,7 +7,7 @@ import type { GridInfo } from '@/lib/map/grid';
 import { inNamespace } from '@/lib/model/profile';
 import { useHealth } from '@/store/health';
 import { useShownMap } from '@/store/map';
-import { useStrayPlaces } from '@/store/places';
+import { useStrayCount } from '@/store/places';
 import { usePreferences } from '@/store/preferences';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 
@@ -34,7 +34,7 @@ export function OriginYawNotice({ grid }: { grid: GridInfo }): ReactNode {
 }
 
 function StrayPlacesNotice({ isBrief }: { isBrief: boolean }): ReactNode {
-  const count = useStrayPlaces().reduce((sum, { places }) => sum + places.length, 0);
+  const count = useStrayCount();
   if (count === 0) return null;
   return (
     <Notice
@@ -44,7 +44,7 @@ function StrayPlacesNotice({ isBrief }: { isBrief: boolean }): ReactNode {
     >
       {!isBrief && (
         <Button
-          label="Review"
+          label="Move"
           variant="bare"
           testID="places-review"
           onPress={() => router.push('/places')}

@@ -6,8 +6,8 @@ import { crc32 } from '../base/bytes/crc32';
 import { type IncomingFile, type OutgoingFile, safeFileName, wholeFile } from '../base/files';
 import { listBookmarks, putBookmark, putHome, relinkWaypoints } from '../db/bookmarks';
 import { IN_LIST, type SqlReader, type SqlWriter } from '../db/database';
+import { copyKnownMaps } from '../db/knownMaps';
 import { listMissions, putMission } from '../db/missions';
-import { copyPlaceMaps } from '../db/places';
 import { listProfiles, putProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import { copyName } from '../model/freeName';
@@ -134,7 +134,7 @@ export function addProfileFrom(
     const names = (await listProfiles(sql)).map((other) => other.name);
     const profile = { ...backup.profile, name: copyName(backup.profile.name, names) };
     const stored = await putBackup(sql, { ...added, profile }, clock.now());
-    await copyPlaceMaps(sql, own.profileId, stored.id);
+    await copyKnownMaps(sql, own.profileId, stored.id);
     return stored;
   });
 }

@@ -7,7 +7,6 @@ import {
   type SqlWriter,
   type StoredRow,
 } from './database';
-import { joinPlaceMaps, putPlaceMaps, readPlaceMaps } from './places';
 import {
   isRecordTable,
   ownerColumn,
@@ -26,6 +25,7 @@ const UNCOMPARED_COLUMNS = [
   'thumbnail_path',
   'is_searched',
   'place_maps',
+  'walls',
 ];
 const NAMES: Partial<Record<RecordTable, string>> = {
   profiles: `iif(json_valid(settings), settings ->> 'name', '')`,
@@ -164,11 +164,7 @@ export function startMerge(sql: SqlWriter, profileId: string, replaces: boolean)
       const { added, differing } = await sortRows(sql, table, rows);
       const replaced = replaces ? differing : [];
       if (table === 'runs') await takeRuns([...added, ...replaced], replaced);
-      const placeMaps =
-        table === 'profiles' &&
-        joinPlaceMaps(await readPlaceMaps(sql, profileId), rows[0]?.place_maps);
       await putRows(sql, { table, rows: [...added, ...replaced] });
-      if (placeMaps) await putPlaceMaps(sql, profileId, placeMaps);
     },
     async end() {
       await endRuns(sql, unfinishedRunIds);

@@ -1,16 +1,24 @@
 /* Bookmarks and waypoints together, wherever they are stored. */
 import { z } from 'zod';
 
-import { listBookmarks, putBookmark } from './bookmarks';
-import type { SqlReader, SqlWriter } from './database';
+import { countRows, IN_LIST, type RecordKind, type SqlReader, type SqlWriter } from './database';
 import { jsonColumn } from './parseStored';
-import { type Pose2D, shifted } from '../base/geometry/pose';
+import { distanceM, type Pose2D, shifted } from '../base/geometry/pose';
 import { measuredPoseSchema } from '../model/fields';
-import { type Place, type PlaceMap, placeMapsSchema, poseKey } from '../model/placeMaps';
+import type { Place } from '../model/place';
 
-const mapsColumn = jsonColumn<PlaceMap[]>(placeMapsSchema).catch([]);
-const placeSchema = z.object({ label: z.string(), pose: jsonColumn(measuredPoseSchema) });
-const waypointSchema = z.looseObject({ type: z.literal('waypoint'), pose: measuredPoseSchema });
+export const PLACE_KINDS: readonly RecordKind[] = ['bookmarks', 'missions', 'drafts'];
+
+/** A photo from further off is of where its waypoint used to be. */
+const SAME_PLACE_M = 0.5;
+
+const poseColumn = jsonColumn(measuredPoseSchema);
+const placeSchema = z.object({ label: z.string(), pose: poseColumn });
+const waypointSchema = z.object({
+  type: z.literal('waypoint'),
+  id: z.string(),
+  pose: measuredPoseSchema,
+});
 const photoPlaceColumn = jsonColumn(
   z.looseObject({ pose: measuredPoseSchema.nullable(), taughtPose: measuredPoseSchema }),
 );
@@ -21,103 +29,102 @@ const STEP_COLUMNS = [
   { table: 'mission_drafts', column: 'draft', path: '$.draft.steps' },
 ];
 
-export async function readPlaceMaps(sql: SqlReader, profileId: string): Promise<PlaceMap[]> {
-  const query = 'SELECT place_maps AS maps FROM profiles WHERE id = ?';
-  const [row] = await sql.all<{ maps: string }>(query, [profileId]);
-  return mapsColumn.parse(row?.maps);
-}
-
-export function putPlaceMaps(
-  sql: SqlWriter,
-  profileId: string,
-  maps: readonly PlaceMap[],
-): Promise<void> {
-  return sql.run('UPDATE profiles SET place_maps = ? WHERE id = ?', [
-    JSON.stringify(maps),
-    profileId,
-  ]);
-}
-
-/** Those of a backup and those that are here, since places may be kept from both. */
-export function joinPlaceMaps(here: PlaceMap[], incomingColumn: unknown): PlaceMap[] {
-  const byWalls = new Map(here.map((map) => [JSON.stringify(map.walls), map]));
-  for (const { walls, poseKeys } of mapsColumn.parse(incomingColumn)) {
-    const key = JSON.stringify(walls);
-    const known = byWalls.get(key)?.poseKeys ?? [];
-    byWalls.set(key, { walls, poseKeys: [...new Set([...known, ...poseKeys])] });
-  }
-  return [...byWalls.values()];
-}
-
-/** Places that were copied to another robot stay those of the map that they were made on. */
-export async function copyPlaceMaps(sql: SqlWriter, fromId: string, toId: string): Promise<void> {
-  const held = new Set((await listPlaces(sql, toId)).map(({ pose }) => poseKey(pose)));
-  const copied = (await readPlaceMaps(sql, fromId))
-    .map(({ walls, poseKeys }) => ({ walls, poseKeys: poseKeys.filter((key) => held.has(key)) }))
-    .filter(({ poseKeys }) => poseKeys.length > 0);
-  await putPlaceMaps(
-    sql,
-    toId,
-    joinPlaceMaps(await readPlaceMaps(sql, toId), JSON.stringify(copied)),
-  );
-}
-
-/** Bookmarks come first. Read without the rest of the steps, since every edit of a draft asks. */
-export async function listPlaces(sql: SqlReader, profileId: string): Promise<Place[]> {
-  const waypoints = STEP_COLUMNS.map(
+const PLACE_QUERIES = [
+  'SELECT label, pose FROM bookmarks WHERE profile_id = ? AND json_valid(pose)',
+  ...STEP_COLUMNS.map(
     ({ table, column, path }) => `SELECT value ->> 'label', value -> 'pose'
       FROM ${table}, json_each(iif(json_valid(${column}), ${column}, '[]'), '${path}')
       WHERE profile_id = ? AND iif(type = 'object', value ->> 'type', '') = 'waypoint'`,
+  ),
+];
+const ALL_PLACES = `(${PLACE_QUERIES.join(' UNION ALL ')})`;
+
+/** Each pose once, and bookmarks first. */
+export async function listPlaces(sql: SqlReader, profileId: string): Promise<Place[]> {
+  const params = PLACE_QUERIES.map(() => profileId);
+  const byPose = new Map<string, Place>();
+  for (const row of await sql.all(`SELECT * FROM ${ALL_PLACES}`, params)) {
+    const place = placeSchema.safeParse(row).data;
+    const key = JSON.stringify(place?.pose);
+    if (place && !byPose.has(key)) byPose.set(key, place);
+  }
+  return [...byPose.values()];
+}
+
+export async function hasPlacesWithoutMap(sql: SqlReader, profileId: string): Promise<boolean> {
+  const source = `${ALL_PLACES} WHERE pose ->> 'x' IS NOT NULL AND pose ->> 'mapId' IS NULL`;
+  const params = PLACE_QUERIES.map(() => profileId);
+  return (await countRows(sql, source, params)) > 0;
+}
+
+interface Rewrite {
+  table: string;
+  column: string;
+  where: [condition: string, value: string];
+  change(text: string, waypointId: string): string;
+}
+
+async function rewrite(sql: SqlWriter, { table, column, where, change }: Rewrite): Promise<void> {
+  const [condition, value] = where;
+  const rows = await sql.all<{ rowNumber: number; text: string; waypointId: string }>(
+    `SELECT rowid AS rowNumber, ${column} AS text, ${table === 'photos' ? 'waypoint_id' : "''"} AS waypointId
+     FROM ${table} WHERE ${condition} AND json_valid(${column})`,
+    [value],
   );
-  const query = ['SELECT label, pose FROM bookmarks WHERE profile_id = ?', ...waypoints];
-  const rows = await sql.all(
-    query.join(' UNION ALL '),
-    query.map(() => profileId),
-  );
-  return rows.flatMap((row) => placeSchema.safeParse(row).data ?? []);
+  for (const { rowNumber, text, waypointId } of rows) {
+    const changed = change(text, waypointId);
+    if (changed !== text)
+      await sql.run(`UPDATE ${table} SET ${column} = ? WHERE rowid = ?`, [changed, rowNumber]);
+  }
+}
+
+type Move = Record<'from' | 'to', Pose2D>;
+
+function movedPhotoPlace(text: string, moves: readonly Move[]): string {
+  const place = photoPlaceColumn.safeParse(text).data;
+  const move = place && moves.find(({ from }) => distanceM(from, place.taughtPose) <= SAME_PLACE_M);
+  if (!move) return text;
+  const { frame, mapId } = move.to;
+  const taughtPose = { ...shifted(place.taughtPose, move), frame, mapId };
+  return JSON.stringify({ ...place, pose: place.pose && shifted(place.pose, move), taughtPose });
 }
 
 /**
- * A photo goes along with the pose that it was taught at, so that it stays that waypoint's own.
- * Runs keep their plans and trails as they were. `move` gives null for a pose that stays.
+ * A waypoint's photos go along with it, so that they stay its own. Runs keep their plans and trails
+ * as they were. `move` gives null for a pose that stays.
  */
 export async function movePlaces(
   sql: SqlWriter,
   profileId: string,
   move: (pose: Pose2D) => Pose2D | null,
 ): Promise<void> {
-  for (const bookmark of await listBookmarks(sql, profileId)) {
-    const pose = move(bookmark.pose);
-    if (pose) await putBookmark(sql, { ...bookmark, pose });
-  }
-
-  async function rewrite(
-    table: string,
-    column: string,
-    change: (text: string) => string,
-  ): Promise<void> {
-    const query = `SELECT rowid AS rowNumber, ${column} AS text FROM ${table}
-      WHERE profile_id = ? AND json_valid(${column})`;
-    for (const row of await sql.all<{ rowNumber: number; text: string }>(query, [profileId])) {
-      const text = change(row.text);
-      if (text !== row.text)
-        await sql.run(`UPDATE ${table} SET ${column} = ? WHERE rowid = ?`, [text, row.rowNumber]);
-    }
-  }
-
-  const moveWaypoint = (_key: string, value: unknown): unknown => {
-    const old = waypointSchema.safeParse(value).data?.pose;
-    const pose = old && move(old);
-    return pose ? { ...(value as object), pose } : value;
+  const where: Rewrite['where'] = ['profile_id = ?', profileId];
+  const moveBookmark = (text: string): string => {
+    const from = poseColumn.safeParse(text).data;
+    const to = from && move(from);
+    return to ? JSON.stringify(to) : text;
   };
-  for (const { table, column } of STEP_COLUMNS)
-    await rewrite(table, column, (text) => JSON.stringify(JSON.parse(text), moveWaypoint));
+  await rewrite(sql, { table: 'bookmarks', column: 'pose', where, change: moveBookmark });
 
-  await rewrite('photos', 'place', (text) => {
-    const place = photoPlaceColumn.safeParse(text).data;
-    const taughtPose = place && move(place.taughtPose);
-    if (!taughtPose) return text;
-    const pose = place.pose && shifted(place.pose, { from: place.taughtPose, to: taughtPose });
-    return JSON.stringify({ ...place, pose, taughtPose });
+  const movesById = new Map<string, Move[]>();
+  const moveWaypoint = (_key: string, value: { type?: unknown } | null): unknown => {
+    const waypoint = value?.type === 'waypoint' && waypointSchema.safeParse(value).data;
+    const to = waypoint && move(waypoint.pose);
+    if (!to) return value;
+    const { id, pose: from } = waypoint;
+    if (distanceM(from, to) > 0 || from.theta !== to.theta)
+      movesById.set(id, [...(movesById.get(id) ?? []), { from, to }]);
+    return { ...value, pose: to };
+  };
+  const change = (text: string): string => JSON.stringify(JSON.parse(text), moveWaypoint);
+  for (const { table, column } of STEP_COLUMNS)
+    await rewrite(sql, { table, column, where, change });
+
+  if (movesById.size === 0) return;
+  await rewrite(sql, {
+    table: 'photos',
+    column: 'place',
+    where: [`waypoint_id ${IN_LIST}`, JSON.stringify([...movesById.keys()])],
+    change: (text, waypointId) => movedPhotoPlace(text, movesById.get(waypointId) ?? []),
   });
 }

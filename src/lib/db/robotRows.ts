@@ -10,7 +10,15 @@ export interface Rows {
 }
 
 /** Each row has an id of its own. Those that others refer to come first. */
-const RECORD_TABLES = ['profiles', 'bookmarks', 'missions', 'maps', 'runs', 'photos'] as const;
+const RECORD_TABLES = [
+  'profiles',
+  'bookmarks',
+  'missions',
+  'maps',
+  'known_maps',
+  'runs',
+  'photos',
+] as const;
 export type RecordTable = (typeof RECORD_TABLES)[number];
 
 /** Their rows go with the run of their `run_id`. Without its checkpoint, no run can be resumed. */

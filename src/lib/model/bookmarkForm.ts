@@ -31,9 +31,9 @@ export function valuesOf({ label, icon, pose }: Bookmark): BookmarkValues {
 export function withFigures(pose: Pose2D, { x, y, heading }: Figures): Pose2D {
   const shown = figuresOf(pose);
   return {
+    ...pose,
     x: x === shown.x ? pose.x : x,
     y: y === shown.y ? pose.y : y,
     theta: heading === shown.heading ? pose.theta : wrapAngle((heading * Math.PI) / 180),
-    frame: pose.frame,
   };
 }

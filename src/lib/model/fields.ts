@@ -106,16 +106,23 @@ export function rosTypeField(kind: keyof typeof TYPE_EXAMPLES): z.ZodType<string
 
 const coordinateField = numberField({ min: -10_000_000, max: 10_000_000, unit: 'm' });
 
+const mapIds = { mapId: idField.optional(), madeOn: idField.optional() };
+
 export const poseSchema = z.object({
   x: coordinateField,
   y: coordinateField,
   theta: z.number(),
   frame: frameField,
+  ...mapIds,
 });
 
 export const pointSchema = z.object({ x: z.number(), y: z.number() });
 
 /** As a robot gave it, in whatever frame it named. */
-export const measuredPoseSchema = pointSchema.extend({ theta: z.number(), frame: z.string() });
+export const measuredPoseSchema = pointSchema.extend({
+  theta: z.number(),
+  frame: z.string(),
+  ...mapIds,
+});
 
 export const offsetSchema = z.object({ distanceM: z.number(), turnRad: z.number() });

@@ -37,7 +37,9 @@ export function backupOf(
 function listWords({ profiles, ...counts }: RecordCounts): string {
   const parts = [
     ...(profiles ? ['its settings'] : []),
-    ...Object.entries(counts).map(([plural, count]) => countOf(count, plural.slice(0, -1))),
+    ...Object.entries(counts)
+      .filter(([table]) => table !== 'known_maps')
+      .map(([plural, count]) => countOf(count, plural.slice(0, -1))),
   ];
   return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
 }

@@ -1,11 +1,11 @@
 import type { Session } from './session';
 import { unfinishedRun } from './startRun';
-import { offMapOf } from './watchPlaces';
 import { countOf, firstFew, formatDistance, formatDuration } from '../base/text';
 import type { MissionDraft } from '../mission/editing/missionDraft';
 import { placedWaypoints } from '../mission/editing/stepList';
 import { isUnreachable } from '../mission/preflight/routeCheck';
 import { legGuess } from '../mission/progress/travel';
+import { offMapOf } from '../model/place';
 
 export interface RouteVerdict {
   isSound: boolean;
@@ -24,7 +24,7 @@ export async function checkRoute(
   const placed = placedWaypoints(steps);
   const poses = placed.map(({ pose }) => pose);
   const names = placed.map(({ label, number }) => label.trim() || `waypoint ${number}`);
-  const offMap = offMapOf(session.strayPlaces.getState(), session.profile.mapFrame);
+  const offMap = offMapOf(session.maps.identity.getState(), session.profile.mapFrame);
   const elsewhere = names.filter((_, index) => offMap(poses[index]!));
   if (elsewhere.length > 0) {
     return { isSound: false, words: `Not placed on this map: ${firstFew(elsewhere)}` };

@@ -11,9 +11,10 @@ import { runSliced } from '../base/time/slices';
 import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
 import { isSameGrid } from '../map/cells';
-import { fingerprintOf, isSameMap } from '../map/fingerprint';
+import { fingerprintOf } from '../map/fingerprint';
 import type { Grid } from '../map/grid';
 import { packGrid, unpackGrid } from '../map/mapFile';
+import { isSameMap, keepsWalls } from '../map/sameMap';
 
 /** A new map is drawn before it is stored, and one that grows under SLAM is stored now and then. */
 const FIRST_WRITE_DELAY_MS = 300;
@@ -43,6 +44,8 @@ export interface LastSeenMap {
 const FILE_NAME = 'last-seen.grid';
 const lastSeenPath = (profileId: string): string => `${profileFolder(profileId)}/${FILE_NAME}`;
 
+const logFailure = (error: unknown): void => logError('storage', 'keep the last map', error);
+
 export function openLastSeenMap(
   storage: Storage,
   profileId: string,
@@ -58,6 +61,11 @@ export function openLastSeenMap(
   let cancelWrite: Unsubscribe | null = null;
   let nextWriteAtMs = 0;
 
+  async function isReplacedBy(grid: Grid, before: Grid, wasLive: boolean): Promise<boolean> {
+    const walls = await runSliced(clock, fingerprintOf(before));
+    return !(wasLive ? keepsWalls(walls, grid, LOOP_CLOSURE_M) : isSameMap(walls, grid));
+  }
+
   const read = async (): Promise<Grid> =>
     runSliced(clock, unpackGrid(await files.read(lastSeenPath(profileId))));
   let turn = files
@@ -67,15 +75,14 @@ export function openLastSeenMap(
       logError('storage', 'read the last map', error);
       return null;
     })
-    .then((grid) => {
+    .then(async (grid) => {
       stored = grid;
       const live = shown.getState().grid;
       if (!live) shown.set({ grid, isLive: false, isLoading: false });
-      else if (grid && !isSameMap(fingerprintOf(grid), live)) replaced.unshift(grid);
+      else if (grid && (await isReplacedBy(live, grid, false))) replaced.push(grid);
     });
 
-  const writeShown = async (): Promise<void> => {
-    const { grid } = shown.getState();
+  const writeShown = async (grid: Grid | null): Promise<void> => {
     while (replaced[0]) {
       const kept = await keepReplacedMap(storage, profileId, replaced[0]);
       replaced.shift();
@@ -91,9 +98,8 @@ export function openLastSeenMap(
     cancelWrite?.();
     cancelWrite = null;
     nextWriteAtMs = clock.uptimeMs() + WRITE_GAP_MS;
-    turn = turn
-      .then(writeShown)
-      .catch((error: unknown) => logError('storage', 'keep the last map', error));
+    const { grid } = shown.getState();
+    turn = turn.then(() => writeShown(grid)).catch(logFailure);
   };
 
   const flush = (): void => {
@@ -106,12 +112,14 @@ export function openLastSeenMap(
     const before = shown.getState();
     const isLive = feed.isConfirmed.getState();
     shown.set({ grid, isLive, isLoading: false });
-    const withinM = before.isLive ? LOOP_CLOSURE_M : undefined;
-    const isReplaced =
-      before.grid && before.grid !== grid && !isSameMap(fingerprintOf(before.grid), grid, withinM);
-    if (before.grid && isReplaced && keptCount++ < MOST_KEPT_PER_SESSION) {
-      replaced.push(before.grid);
-      return write();
+    const old = before.grid;
+    if (old && old !== grid) {
+      turn = turn.then(async () => {
+        const isReplaced = await isReplacedBy(grid, old, before.isLive);
+        if (!isReplaced || keptCount++ >= MOST_KEPT_PER_SESSION) return;
+        replaced.push(old);
+        await writeShown(grid).catch(logFailure);
+      });
     }
     if (before.isLive && !isLive) return flush();
     const delayMs = Math.max(FIRST_WRITE_DELAY_MS, nextWriteAtMs - clock.uptimeMs());

@@ -1,9 +1,9 @@
 /* The two poses that an operator can give a robot: where to go, and where it stands. */
 import { type Checked, type Question, ready, refused } from './checked';
 import type { Session } from './session';
-import { isStray } from './watchPlaces';
 import type { Pose2D } from '../base/geometry/pose';
 import { cellAt } from '../map/cells';
+import { placedOn } from '../model/place';
 import type { Localization } from '../robot/localization/localization';
 import { goalPoseFault, type Outcome } from '../robot/outcome';
 
@@ -69,7 +69,7 @@ export function checkGoal(session: Session, pose: Pose2D, label: string): Checke
   const fault = goalPoseFault(pose, profile.mapFrame);
   if (fault) return refused(fault);
   const questions = [
-    isStray(session.strayPlaces.getState(), pose) && {
+    session.maps.identity.getState().isOther(pose.mapId) && {
       title: 'This place is from another map',
       message: 'It may now point somewhere else. Move or confirm it under Bookmarks.',
       confirmLabel: 'Send anyway',
@@ -91,4 +91,14 @@ export function checkInitialPose(session: Session, pose: Pose2D): Checked<PoseAn
   return ready([placeQuestion(session, pose, POSE_DOUBTS, 'Set anyway')], async () =>
     busy.getState() ? 'busy' : robot.localization.setInitialPose(pose),
   );
+}
+
+/** A place that was chosen on the map that is shown, or typed for it. */
+export function onShownMap({ maps }: Session, pose: Pose2D): Pose2D {
+  return placedOn(maps.identity.getState().id, pose);
+}
+
+/** A place where the robot stands. Until it has sent its map, that need not be the one last seen. */
+export function onRobotsMap(session: Session, pose: Pose2D): Pose2D {
+  return session.map.getState().isLive ? onShownMap(session, pose) : placedOn(null, pose);
 }

@@ -2,6 +2,7 @@ import { logError } from '../base/diagnostics';
 import { profileFolder } from '../base/files';
 import { runSliced } from '../base/time/slices';
 import { deleteEvenIfFull } from '../db/fullDisk';
+import { listKnownMaps } from '../db/knownMaps';
 import {
   deleteMapRecord,
   insertMap,
@@ -14,6 +15,7 @@ import type { Storage } from '../db/storage';
 import { isSameGrid } from '../map/cells';
 import type { Grid } from '../map/grid';
 import { packGrid, unpackGrid } from '../map/mapFile';
+import { isSameMap } from '../map/sameMap';
 import { freeNameAmong } from '../model/freeName';
 
 const mapsFolder = (profileId: string): string => `${profileFolder(profileId)}/maps`;
@@ -56,7 +58,7 @@ export async function readSavedGrid({ files, clock }: Storage, map: SavedMap): P
 }
 
 /** The newest whose cells pass the test. One that cannot be read is passed over. */
-export async function findSavedGrid(
+async function findSavedGrid(
   storage: Storage,
   maps: readonly SavedMap[],
   isWanted: (grid: Grid) => boolean,
@@ -68,6 +70,18 @@ export async function findSavedGrid(
     if (grid && isWanted(grid)) return grid;
   }
   return null;
+}
+
+/** Null where no copy of that map is saved. */
+export async function findKnownGrid(
+  storage: Storage,
+  profileId: string,
+  mapId: string,
+): Promise<Grid | null> {
+  const map = (await listKnownMaps(storage.db, profileId)).find(({ id }) => id === mapId);
+  if (!map) return null;
+  const saved = await listMaps(storage.db, profileId);
+  return findSavedGrid(storage, saved, (grid) => isSameMap(map.walls, grid));
 }
 
 /** Null where just this map has been saved already. */

@@ -7,7 +7,7 @@ import { removeStrayMapFiles } from './savedMaps';
 import { createScheduler, type Scheduler } from './scheduler';
 import { attendPauses } from './unattended';
 import { keepVelocityKind } from './velocityKind';
-import { type StrayPlaces, watchPlaces } from './watchPlaces';
+import { watchMaps } from './watchMaps';
 import { logError } from '../base/diagnostics';
 import type { Live } from '../base/live';
 import type { Dial } from '../base/socket';
@@ -19,6 +19,7 @@ import { createRouteChecker, type RouteChecker } from '../mission/preflight/rout
 import { createRunner, type Runner } from '../mission/runner/runner';
 import { createLocalSource } from '../mission/view/localSource';
 import type { RunSource } from '../mission/view/runSource';
+import type { MapWatch } from '../model/knownMap';
 import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
 import { type HealthWatch, watchHealth } from '../robot/health/watchHealth';
@@ -59,8 +60,8 @@ export interface Session {
   map: Live<ShownMap>;
   /** The name under which the latest map that a different one replaced was saved. */
   keptMapName: Live<string | null>;
-  /** The bookmarks and waypoints that were made on another map than `map`. */
-  strayPlaces: Live<StrayPlaces>;
+  /** Which map `map` is, and so which places hold on it. */
+  maps: MapWatch;
   busy: Live<Busy | null>;
   health: HealthWatch;
   countdown: Countdown;
@@ -90,21 +91,21 @@ export function createSession(
   void keepPending(robot.motion.pending.getState());
   keepVelocityKind(device.keyValues, robot);
   const photographer = createPhotographer({ robot, storage, imaging });
-  const runner = createRunner({ robot, storage, photographer });
+  const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
+  const maps = watchMaps(storage, profile.id, lastSeenMap.shown);
+  const runner = createRunner({ robot, storage, photographer, maps });
   const routes = createRouteChecker(robot);
   const runs = createLocalSource({ runner, travel: routes.travel, goal: robot.motion.goal, clock });
   const health = watchHealth(robot, clock);
-  const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
   // A phone may end the app at any moment once it has left the screen.
   robot.isInForeground.subscribe(lastSeenMap.flush);
-  const places = watchPlaces(storage, profile.id, lastSeenMap.shown);
   removeStrayMapFiles(storage, profile.id).catch((error: unknown) =>
     logError('storage', 'tidy the saved maps', error),
   );
 
   async function close(): Promise<PendingMotion | null> {
     lastSeenMap.close();
-    places.close();
+    maps.close();
     photographer.subjects.close();
     health.close();
     stopAttending();
@@ -136,7 +137,7 @@ export function createSession(
     routes,
     map: lastSeenMap.shown,
     keptMapName: lastSeenMap.keptAs,
-    strayPlaces: places.strays,
+    maps,
     busy,
     health,
     countdown: createCountdown(robot, clock),

@@ -1,4 +1,5 @@
 import { markTaughtPose, offerName, type Taught, teachWaypoint } from '@/lib/capture/teach';
+import { onRobotsMap } from '@/lib/session/poses';
 import { useCameraChoices } from '@/store/camera';
 import type { Session } from '@/store/session';
 import { showToast } from '@/store/toasts';
@@ -28,7 +29,8 @@ export async function addWaypointHere(
   endTeachSession: () => unknown,
 ): Promise<void> {
   const begun = useCameraChoices.getState().teachSession;
-  const spot = markTaughtPose(session, topic, begun?.captures);
+  const marked = markTaughtPose(session, topic, begun?.captures);
+  const spot = marked && { ...marked, pose: onRobotsMap(session, marked.pose) };
   if (!spot) {
     const text = 'Not localized, so there is no pose to teach. Set the pose in Mapping.';
     return showToast({ text, tone: 'warning' });

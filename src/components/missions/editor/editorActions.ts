@@ -4,6 +4,7 @@ import { hasChanges } from '@/lib/mission/editing/missionDraft';
 import { type StepDraft, waypointAt } from '@/lib/mission/editing/stepDraft';
 import { readWaypointFile } from '@/lib/mission/editing/waypointFile';
 import { checkRoute } from '@/lib/session/checkRoute';
+import { onShownMap } from '@/lib/session/poses';
 import type { Session } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
 
@@ -79,15 +80,17 @@ export async function teach(editor: Editor, waypointId?: string): Promise<void> 
 }
 
 /** A refusal names a place in the file, so it stays on screen until it has been read. */
-export async function importWaypoints(
-  { profile, storage }: Session,
-  editor: Editor,
-): Promise<void> {
+export async function importWaypoints(session: Session, editor: Editor): Promise<void> {
+  const { profile, storage } = session;
   try {
     const file = await pickFile();
     if (!file) return;
     const steps = (await readWaypointFile(file)).map(({ label, ...place }) =>
-      waypointAt(storage.newId(), { ...place, frame: profile.mapFrame }, label),
+      waypointAt(
+        storage.newId(),
+        onShownMap(session, { ...place, frame: profile.mapFrame }),
+        label,
+      ),
     );
     editor.add(steps);
     showToast({ text: `Added ${countOf(steps.length, 'waypoint')}` });

@@ -35,7 +35,8 @@ function placeWords({ pose }: WaypointDraft, bookmark: Bookmark | undefined): st
 /** Until the waypoint has a place, each bookmark is one tap away. After that they fold into a menu. */
 export function WaypointPlace({ waypoint, error, onPickOnMap }: Props): ReactNode {
   const editor = useEditor();
-  const { profile } = useSession();
+  const session = useSession();
+  const { profile } = session;
   const bookmarks = useBookmarks().data ?? [];
   const offMap = useOffMap();
   const { pose, bookmarkId } = waypoint;
@@ -47,7 +48,7 @@ export function WaypointPlace({ waypoint, error, onPickOnMap }: Props): ReactNod
   const place = (at: Bookmark | Pose2D): void =>
     editor.replace(placeWaypoint(waypoint, at, bookmarks));
   const typePose = async (): Promise<void> => {
-    const typed = await askPose(pose, profile.mapFrame);
+    const typed = await askPose(session, pose);
     if (typed) place(typed);
   };
   const options = bookmarks.map((bookmark) => ({

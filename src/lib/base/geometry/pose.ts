@@ -7,6 +7,10 @@ export interface Point {
 export interface Pose2D extends Point {
   theta: number;
   frame: string;
+  /** Of a bookmark or a waypoint: the known map on which it holds. */
+  mapId?: string;
+  /** The map that it was made on, once it has been confirmed on another. */
+  madeOn?: string;
 }
 
 export function distanceM(from: Point, to: Point): number {
@@ -43,7 +47,7 @@ export function offsetBetween(from: Pose2D, to: Pose2D): PoseOffset {
 }
 
 /** The move and turn that take one pose to another. */
-export type Shift = Record<'from' | 'to', Omit<Pose2D, 'frame'>>;
+export type Shift = Record<'from' | 'to', Pick<Pose2D, 'x' | 'y' | 'theta'>>;
 
 export function shifted(pose: Pose2D, { from, to }: Shift): Pose2D {
   const turnRad = to.theta - from.theta;

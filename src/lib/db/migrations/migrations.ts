@@ -13,6 +13,7 @@ import {
   READING_TABLES,
   RUN_RECORD_TABLES,
 } from './v2/tables';
+import { givePlacesTheirMaps } from './v3/places';
 import { FINDING_TABLES, READING_TABLES_V3 } from './v3/readings';
 import { SCHEDULE_COLUMN } from './v3/schedules';
 
@@ -35,5 +36,5 @@ export const MIGRATIONS: readonly Migration[] = [
     HOME_TABLES,
     PLACE_TABLES,
   ],
-  [READING_TABLES_V3, FINDING_TABLES, SCHEDULE_COLUMN],
+  [READING_TABLES_V3, FINDING_TABLES, givePlacesTheirMaps, SCHEDULE_COLUMN],
 ];

@@ -12,7 +12,6 @@ import {
   type Viewport,
 } from '../../base/geometry/viewport';
 import { createLive, type Live } from '../../base/live';
-import { fingerprintOf, isSameMap } from '../fingerprint';
 import type { Grid } from '../grid';
 import { knownBounds } from '../knownBounds';
 
@@ -52,6 +51,7 @@ const ROBOT_MARGIN = 16;
 /** Following from further out than this shows nothing of what the robot drives among. */
 const LEAST_FOLLOWING_POINTS_PER_M = 20;
 const BARE_REACH_M = 4;
+const MOST_LOST_BY_SLAM_M = 1;
 /** Zooming out ends where the whole scene is this share of the screen. */
 const LEAST_SHARE_OF_FIT = 0.4;
 const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -69,13 +69,24 @@ function openingView(size: Size, { insets, grid, fitPoints, robot }: Scene): Vie
   return fitTo(size, widen(insets, MAP_MARGIN), grid ? [...knownBounds(grid), ...robots] : around);
 }
 
+function hasOnlyGrown(before: Grid, now: Grid): boolean {
+  const [[oldLow, oldHigh], [low, high]] = [knownBounds(before), knownBounds(now)];
+  const lostM = Math.max(
+    low.x - oldLow.x,
+    low.y - oldLow.y,
+    oldHigh.x - high.x,
+    oldHigh.y - high.y,
+  );
+  return lostM <= MOST_LOST_BY_SLAM_M;
+}
+
 function hasNewSubject(before: Scene, now: Scene): boolean {
   const hasMoved = (point: Point, index: number): boolean =>
     distanceM(point, before.fitPoints[index]!) > 0;
   if (now.fitPoints.length !== before.fitPoints.length || now.fitPoints.some(hasMoved)) return true;
   if (!now.grid && now.robot && !before.robot) return true;
   if (now.grid === before.grid || now.fitPoints.length > 0) return false;
-  return !before.grid || !now.grid || !isSameMap(fingerprintOf(before.grid), now.grid);
+  return !before.grid || !now.grid || !hasOnlyGrown(before.grid, now.grid);
 }
 
 export function createMapView(): MapView {

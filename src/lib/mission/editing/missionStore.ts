@@ -1,8 +1,8 @@
 import { type Edits, isEqual, mergeStored } from './missionDraft';
 import { copiesOf } from './stepList';
 import { listBookmarks, putBookmark } from '../../db/bookmarks';
+import { copyKnownMaps } from '../../db/knownMaps';
 import { findMission, listMissionSummaries, type MissionKey, putMission } from '../../db/missions';
-import { copyPlaceMaps } from '../../db/places';
 import type { Storage } from '../../db/storage';
 import { followBookmarks } from '../../model/bookmark';
 import { copyName, freeName, freeNameAmong } from '../../model/freeName';
@@ -72,7 +72,7 @@ export function copyMission(storage: Storage, id: string, profileId: string): Pr
       updatedAt: clock.now(),
     };
     await putMission(sql, copy);
-    await copyPlaceMaps(sql, mission.profileId, profileId);
+    await copyKnownMaps(sql, mission.profileId, profileId);
     return copy;
   });
 }

@@ -4,7 +4,7 @@ import { aPose, aProfile, aStep } from '@test/support/builders';
 import { aGrid } from '@test/support/grids';
 
 import { type PreflightFacts, preflightNotices } from './checks';
-import { withPosesOn } from '../../map/placesOnMaps';
+import { NO_MAP } from '../../model/knownMap';
 
 const wallAt = (wallColumn: number) =>
   aGrid(100, 100, (column) => (column === wallColumn ? 100 : 0));
@@ -19,7 +19,7 @@ const titles = (changes: Partial<PreflightFacts>) =>
     isNavigationActive: null,
     catalog: { topics: null, services: null, actions: null },
     grid: null,
-    placeMaps: [],
+    map: NO_MAP,
     home: null,
     chargePercent: null,
     usedPercents: [],
@@ -52,7 +52,6 @@ test('a robot with all that the mission needs gives nothing to say', () => {
       catalog,
       profile,
       grid,
-      placeMaps: withPosesOn(grid, [], [aPose(1, 0)]),
       ...supplies,
     }),
   ).toEqual([]);
@@ -66,7 +65,7 @@ test.each<[Partial<PreflightFacts>, ...string[]]>([
   [{ grid: aGrid(100, 100, () => -1) }, 'Not on mapped floor: Point 1.0, 0.0'],
   [{ isNavigationActive: false }, 'Nav2 is not active'],
   [
-    { grid: wallAt(50), placeMaps: withPosesOn(wallAt(80), [], [aPose(1, 0)]) },
+    { grid: wallAt(50), map: { id: 'new', isOther: () => true } },
     'Made on another map: Point 1.0, 0.0',
   ],
   [{ chargePercent: 8 }, 'The robot’s battery is at 8%'],

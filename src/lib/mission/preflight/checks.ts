@@ -2,7 +2,6 @@
 import { type HomeFacts, homeFindings } from './homeChecks';
 import { firstFew, formatBytes } from '../../base/text';
 import { cellAt } from '../../map/cells';
-import { straysOn } from '../../map/placesOnMaps';
 import type { MissionStep, StepOf, StepType } from '../../model/mission';
 import { inNamespace } from '../../model/profile';
 import { stepTitle } from '../../model/stepTitle';
@@ -43,12 +42,12 @@ function stepsOf<Type extends StepType>({ steps }: PreflightFacts, type: Type): 
 }
 
 function navigationFindings(facts: PreflightFacts): Finding[] {
-  const { estimate, isNavigationActive, grid, placeMaps } = facts;
+  const { estimate, isNavigationActive, grid, map } = facts;
   const waypoints = stepsOf(facts, 'waypoint');
   if (waypoints.length === 0) return [];
   const lying = (where: ReturnType<typeof cellAt>): string =>
     firstFew(waypoints.filter(({ pose }) => grid && cellAt(grid, pose) === where).map(stepTitle));
-  const strays = grid ? straysOn(grid, placeMaps, waypoints) : [];
+  const strays = waypoints.filter(({ pose }) => map.isOther(pose.mapId));
   const [inWall, unmapped, offMap] = [lying('occupied'), lying('unknown'), lying('outside')];
   return [
     estimate.kind !== 'localized' && {
@@ -60,7 +59,7 @@ function navigationFindings(facts: PreflightFacts): Finding[] {
       hint: 'It will reject every goal. Set the initial pose, or restart Nav2.',
     },
     strays.length > 0 && {
-      title: `Made on another map: ${firstFew(strays.flatMap(({ places }) => places).map(stepTitle))}`,
+      title: `Made on another map: ${firstFew(strays.map(stepTitle))}`,
       hint: 'They may now point at other places. Move or confirm them under Bookmarks.',
     },
     inWall !== '' && {

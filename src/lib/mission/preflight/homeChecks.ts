@@ -1,9 +1,8 @@
 /* What the preflight says of Home, and of whether the charge will last. */
 import type { Finding } from './checks';
 import type { Grid } from '../../map/grid';
-import { straysOn } from '../../map/placesOnMaps';
 import type { Home } from '../../model/home';
-import type { PlaceMap } from '../../model/placeMaps';
+import type { MapIdentity } from '../../model/knownMap';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import type { Catalog } from '../../robot/discovery/discovery';
 import { dockActionsOf } from '../../robot/docking';
@@ -15,7 +14,7 @@ export interface HomeFacts {
   profile: RobotProfile;
   catalog: Catalog;
   grid: Grid | null;
-  placeMaps: readonly PlaceMap[];
+  map: MapIdentity;
   chargePercent: number | null;
   /** What the mission's latest whole rounds took. Empty for a part of it. */
   usedPercents: readonly number[];
@@ -47,8 +46,8 @@ function dockFinding({ home, profile, catalog: { actions } }: HomeFacts): Findin
   return absent ? { title: `The robot has no action ${absent}`, hint } : null;
 }
 
-function mapFinding({ home, grid, placeMaps }: HomeFacts): Finding {
-  if (!home || !grid || straysOn(grid, placeMaps, [home]).length === 0) return null;
+function mapFinding({ home, map }: HomeFacts): Finding {
+  if (!home || !map.isOther(home.pose.mapId)) return null;
   const hint = 'It may now point at another place. Move or confirm it under Bookmarks.';
   return { title: `Home was made on another map: ${home.label}`, hint };
 }

@@ -1,10 +1,10 @@
 import { type PreflightNotice, preflightNotices } from './checks';
 import { isUnreachable, type RouteChecker } from './routeCheck';
 import { withDeadline } from '../../base/time/waiting';
-import { readPlaceMaps } from '../../db/places';
 import { readUsedPercents } from '../../db/runRecords';
 import { listRuns } from '../../db/runs';
 import type { Storage } from '../../db/storage';
+import type { MapWatch } from '../../model/knownMap';
 import type { StepOf } from '../../model/mission';
 import type { Robot } from '../../robot/robot';
 import { wayHome } from '../homeLegs';
@@ -19,6 +19,7 @@ interface PreflightParts {
   storage: Storage;
   routes: RouteChecker;
   runner: Runner;
+  maps: MapWatch;
 }
 
 async function unreachableOf(
@@ -47,12 +48,11 @@ export async function runPreflight(
   const { profile, discovery } = robot;
   const steps = stepsAhead(request);
   const navigates = steps.some(({ type }) => type === 'waypoint');
-  const [catalog, navigatorState, freeBytes, earlierRuns, placeMaps] = await Promise.all([
+  const [catalog, navigatorState, freeBytes, earlierRuns] = await Promise.all([
     discovery.refresh(),
     navigates ? discovery.navigatorState() : 'unknown',
     storage.files.freeBytes(),
     listRuns(storage.db, { profileId: profile.id }, 1),
-    readPlaceMaps(storage.db, profile.id),
   ]);
   const unreachable = navigates ? await unreachableOf(parts, request) : [];
   const isWhole = request.scope.kind === 'whole' && !request.redo;
@@ -66,7 +66,7 @@ export async function runPreflight(
     isNavigationActive: navigatorState === 'unknown' ? null : navigatorState === 'active',
     freeBytes,
     isFirstRun: earlierRuns.every(({ scope }) => scope === 'sample'),
-    placeMaps,
+    map: parts.maps.identity.getState(),
     mover: robot.motion.mover.getState(),
     deleted: request.redo?.deleted ?? [],
     estimate: robot.localization.estimate.getState(),

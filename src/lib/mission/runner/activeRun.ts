@@ -10,7 +10,7 @@ import type { Unsubscribe } from '../../base/time/clock';
 import type { Photographer } from '../../capture/photographer';
 import type { LastSeen } from '../../db/runRecords';
 import type { Storage } from '../../db/storage';
-import type { PlaceMap } from '../../model/placeMaps';
+import type { MapWatch } from '../../model/knownMap';
 import type { Robot } from '../../robot/robot';
 import type { RunFact } from '../events';
 import type { StepActivity } from '../progress/activity';
@@ -25,13 +25,13 @@ export interface RunnerParts {
   robot: Robot;
   storage: Storage;
   photographer: Photographer;
+  maps: MapWatch;
 }
 
 interface ActiveRunParts extends RunnerParts {
   clock: RunClock;
   activity: LiveSource<StepActivity | null>;
   trail: LiveSource<readonly Point[]>;
-  placeMaps: readonly PlaceMap[];
   onChange(run: LiveRun): void;
 }
 

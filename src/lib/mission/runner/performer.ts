@@ -3,8 +3,7 @@ import type { LiveSource } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 import { sleep } from '../../base/time/waiting';
 import type { Photographer } from '../../capture/photographer';
-import { straysOn } from '../../map/placesOnMaps';
-import type { PlaceMap } from '../../model/placeMaps';
+import type { MapWatch } from '../../model/knownMap';
 import { poseOf } from '../../robot/localization/localization';
 import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome, RunFact } from '../events';
@@ -30,7 +29,7 @@ interface PerformerParts {
   photographer: Photographer;
   clock: Clock;
   activity: LiveSource<StepActivity | null>;
-  placeMaps: readonly PlaceMap[];
+  maps: MapWatch;
   currentRun(): Run;
   dispatch(fact: RunFact): void;
 }
@@ -43,7 +42,7 @@ export interface Performer {
 }
 
 export function createPerformer(parts: PerformerParts): Performer {
-  const { robot, photographer, clock, activity, placeMaps, currentRun, dispatch } = parts;
+  const { robot, photographer, clock, activity, maps, currentRun, dispatch } = parts;
   const closed = new AbortController();
   let latest = new AbortController();
   let paused = new AbortController();
@@ -61,13 +60,12 @@ export function createPerformer(parts: PerformerParts): Performer {
   /** Asked before each leg and at each new map, which can come after the leg has gone out. */
   function pauseOnOtherMap(): void {
     const { plan, state } = currentRun();
-    const grid = robot.map.grid.getState();
-    if (!grid || !state.attempt || state.isOtherMapAccepted) return;
+    if (!state.attempt || state.isOtherMapAccepted) return;
     const step = stepAt(plan, state.attempt.index);
-    if (step.type === 'waypoint' && straysOn(grid, placeMaps, [step]).length > 0)
+    if (step.type === 'waypoint' && maps.identity.getState().isOther(step.pose.mapId))
       dispatch({ type: 'paused', reason: 'otherMap' });
   }
-  closed.signal.addEventListener('abort', robot.map.grid.subscribe(pauseOnOtherMap));
+  closed.signal.addEventListener('abort', maps.identity.subscribe(pauseOnOtherMap));
 
   /** A leg that is sent again takes its bar up from where it stood. */
   function contextFor(attempt: Attempt, signal: AbortSignal): StepContext {

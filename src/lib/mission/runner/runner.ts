@@ -8,11 +8,8 @@ import type { Point, Pose2D } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import { errorWords } from '../../base/text';
 import type { Unsubscribe } from '../../base/time/clock';
-import { readPlaceMaps } from '../../db/places';
 import { readEarlierTimes } from '../../db/runRecords';
-import { straysOn } from '../../map/placesOnMaps';
 import { missionContentSchema } from '../../model/mission';
-import type { PlaceMap } from '../../model/placeMaps';
 import { poseOf } from '../../robot/localization/localization';
 import { percentOf } from '../../robot/power/powerState';
 import type { AbortCause, DoubtChoice, ResumeChoice, RunFact } from '../events';
@@ -73,7 +70,6 @@ const CALL_OFF_WORDS: Record<CallOff, string> = {
 
 interface Prepared {
   earlierTimes: StepTimes;
-  placeMaps: readonly PlaceMap[];
 }
 
 const refusal = (message: string): StartResult => ({ kind: 'refused', message });
@@ -126,17 +122,16 @@ export function createRunner(parts: RunnerParts): Runner {
 
   async function prepare({ plan }: Opening): Promise<Prepared> {
     const earlierTimes = withTimes(new Map(), await readEarlierTimes(storage.db, plan));
-    const placeMaps = await readPlaceMaps(storage.db, plan.profileId);
     await active?.close();
-    return { earlierTimes, placeMaps };
+    return { earlierTimes };
   }
 
-  function begin(opening: Opening, { earlierTimes, placeMaps }: Prepared, first: RunFact): void {
+  function begin(opening: Opening, { earlierTimes }: Prepared, first: RunFact): void {
     const { plan, state, since } = opening;
     const clock = createRunClock(storage.clock, since);
     const next = { plan, state, earlierTimes, times: earlierTimes };
     trail.set(opening.trail);
-    active = activate({ ...parts, clock, activity, trail, placeMaps, onChange: show }, next);
+    active = activate({ ...parts, clock, activity, trail, onChange: show }, next);
     dispatch(first);
     reportLink();
     reportScreen();
@@ -170,13 +165,14 @@ export function createRunner(parts: RunnerParts): Runner {
     if (callOffs[0]) return refusal(CALL_OFF_WORDS[callOffs[0]]);
     const deleted = request.redo?.deleted ?? [];
     const dock = dockSign(opening.plan);
-    const grid = robot.map.grid.getState();
     const places = [
       ...stepsAhead(request).filter((step) => step.type === 'waypoint'),
       ...(request.home ? [request.home] : []),
     ];
     // The preflight has warned of them.
-    const isOtherMapAccepted = !!grid && straysOn(grid, prepared.placeMaps, places).length > 0;
+    const isOtherMapAccepted = places.some(({ pose }) =>
+      parts.maps.identity.getState().isOther(pose.mapId),
+    );
     const state = { ...opening.state, chargePercent: chargePercent.getState(), isOtherMapAccepted };
     begin({ ...opening, state }, prepared, {
       type: 'started',
