@@ -1,8 +1,10 @@
 import { formatDuration, formatTimeOfDay } from '@/lib/base/text';
+import { findingWords } from '@/lib/mission/findings/findingWords';
 import { endWords } from '@/lib/mission/history/stepWords';
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
 import { pauseWords } from '@/lib/mission/progress/pauseWords';
 import { lineWords, outlookWords, placeInRun } from '@/lib/mission/progress/runLine';
+import type { Finding } from '@/lib/model/finding';
 import { type RunSummary, statusWords, tallyWords } from '@/lib/model/runSummary';
 import type { Session } from '@/lib/session/session';
 import { unfinishedRun } from '@/lib/session/startRun';
@@ -14,6 +16,7 @@ export interface Printer {
   follow(session: Session): void;
   results(
     summary: RunSummary,
+    findings: readonly Finding[],
     isLeftOver: boolean,
     paths: { archive: string; report: string },
   ): void;
@@ -73,7 +76,8 @@ export function createPrinter(isJson: boolean): Printer {
 
   return {
     follow,
-    results(summary, isLeftOver, paths) {
+    results(summary, findings, isLeftOver, paths) {
+      for (const finding of findings) print('finding', findingWords(finding), { finding });
       const heading = `${isLeftOver ? 'Earlier run of ' : ''}${summary.missionName}: ${statusWords(summary)}`;
       const parts = [
         heading,

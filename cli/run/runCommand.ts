@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { Command } from 'commander';
 
 import { errorWords } from '@/lib/base/text';
-import { hasGaps } from '@/lib/model/runSummary';
+import { failsRound } from '@/lib/mission/findings/findingsOf';
+import { readFindings } from '@/lib/mission/findings/needsAttention';
 import { type FileRunResult, runFromFile } from '@/lib/session/runFromFile';
 import { openSessions } from '@/lib/session/sessions';
 
@@ -55,7 +56,8 @@ async function run(path: string, options: RunOptions, printer: Printer): Promise
         archive: await saveOutgoing(out, archive),
         report: await saveOutgoing(out, await makeReport()),
       };
-      printer.results(summary, isLeftOver, paths);
+      const findings = await readFindings(sessions.storage.db, summary.id);
+      printer.results(summary, findings, isLeftOver, paths);
     },
   });
   // The journal of a long history is folded here, since the robot was busy until now.
@@ -68,8 +70,9 @@ async function run(path: string, options: RunOptions, printer: Printer): Promise
 
 function exitCodeOf(result: FileRunResult): number {
   if (result.kind === 'notStarted') return EXIT_CODES.notStarted;
-  const { summary, faults } = result;
-  const isAllDone = summary.status === 'succeeded' && !hasGaps(summary) && faults.length === 0;
+  const { summary, findings, faults } = result;
+  const isAllDone =
+    summary.status === 'succeeded' && !findings.some(failsRound) && faults.length === 0;
   return isAllDone ? EXIT_CODES.allDone : EXIT_CODES.withMisses;
 }
 
@@ -92,7 +95,7 @@ export function runCommand(): Command {
     .option('--json', 'print one JSON object a line')
     .addHelpText(
       'after',
-      '\nExit code: 0 when all was done, 1 with misses, 2 when it could not start.',
+      '\nExit code: 0 when all was done, 1 with misses or a finding of a taught instrument, 2 when it could not start.',
     )
     .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : EXIT_CODES.notStarted))
     .action(async (path: string, options: RunOptions) => {

@@ -22,8 +22,8 @@ test('a missed waypoint keeps its own warnings, each once, for the timeline and 
   const { laps, timeline } = await rig.history();
   expect(laps[0]?.map((result) => result?.warnings)).toEqual([[NO_PLAN], [], []]);
   expect(timeline.find(({ kind }) => kind === 'attempt')).toMatchObject({ warnings: [NO_PLAN] });
-  const { entries } = await readRunReport(rig.storage.db, rig.run().plan.id);
-  expect(entries[0]?.problems[1]).toMatch(/^Logged by planner_server/);
+  const { entries } = await readRunReport(rig.storage, rig.run().plan.id);
+  expect(entries[0]?.logged[0]).toMatch(/^Logged by planner_server/);
   expect(rig.simulator.traffic('/rosout')).toMatchObject({ subscribes: 1, destroyed: 0 });
 });
 

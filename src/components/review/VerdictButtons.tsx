@@ -4,8 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CapturedImage, PhotoReview } from '@/lib/model/photo';
-import { isCounting } from '@/lib/readings/lapReview';
+import { type CapturedImage, isCounting, type PhotoReview } from '@/lib/model/photo';
 
 import { ToolButton } from '../ui/ToolButton';
 

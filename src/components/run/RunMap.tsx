@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import type { Point } from '@/lib/base/geometry/pose';
-import { endedOffTarget } from '@/lib/mission/history/stepWords';
+import { endedOffTarget } from '@/lib/mission/findings/findingsOf';
 import { type Visit, visitsOfLap, type WaypointVerdict } from '@/lib/mission/history/visits';
 import { foundRoutes, legsOf } from '@/lib/mission/preflight/routeCheck';
 import { trailLines } from '@/lib/mission/runner/trail';

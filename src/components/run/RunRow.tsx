@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { formatDateTime, formatDuration } from '@/lib/base/text';
+import { findingTally } from '@/lib/mission/findings/findingWords';
 import { extentWords, type RunSummary, statusWords, tallyWords } from '@/lib/model/runSummary';
+import { useFindings } from '@/store/findings';
 import { attempt } from '@/store/toasts';
 
 import { RunStatusTag } from './RunStatusTag';
@@ -11,12 +13,19 @@ import { ListRow } from '../ui/ListRow';
 import { DELETE, RowMenu } from '../ui/overlays/Menu';
 
 export function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean }): ReactNode {
+  const findings = useFindings(run.id).data;
+  // The tally of waypoints has the misses.
+  const others = findings?.filter((finding) => finding.place && !('result' in finding)) ?? [];
   const extent = extentWords(run).filter((words) => words !== statusWords(run));
   const title = [showsName && run.missionName, formatDateTime(run.startedAt), ...extent];
   const detail =
     run.endCode === 'notStarted'
       ? [run.endMessage]
-      : [tallyWords(run), run.endedAt !== null && formatDuration(run.durationMs)];
+      : [
+          findingTally(others),
+          tallyWords(run),
+          run.endedAt !== null && formatDuration(run.durationMs),
+        ];
   const deletion = {
     ...DELETE,
     disabled: run.endedAt === null,
@@ -29,7 +38,7 @@ export function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean
       detail={detail.filter(Boolean).join(' · ')}
       onPress={() => openRun(run.id)}
     >
-      <RunStatusTag summary={run} />
+      <RunStatusTag summary={run} findings={findings} />
       <RowMenu subject={`the run of ${formatDateTime(run.startedAt)}`} items={[deletion]} />
     </ListRow>
   );

@@ -7,7 +7,8 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { hasGaps, type RunStatus, type RunSummary, statusWords } from '@/lib/model/runSummary';
+import type { Finding } from '@/lib/model/finding';
+import { type RunStatus, type RunSummary, statusWords } from '@/lib/model/runSummary';
 import type { Tone } from '@/theme';
 
 import type { Glyph } from '../ui/Icon';
@@ -23,20 +24,22 @@ const LOOKS: Record<RunStatus, Look> = {
   aborted: { icon: CircleSlash, tone: 'second' },
 };
 
-/** Only a whole round with nothing missing gets the green tick. */
-function lookOf(summary: RunSummary): Look {
-  if (summary.endCode === 'notStarted') return { ...LOOKS.aborted, tone: 'warning' };
-  if (summary.status !== 'succeeded') return LOOKS[summary.status];
-  if (hasGaps(summary)) return { icon: TriangleAlert, tone: 'warning' };
-  return summary.scope === 'whole' ? LOOKS.succeeded : { icon: CircleDashed, tone: 'second' };
+interface Props {
+  summary: RunSummary;
+  /** Of a run that has ended, once they are read. */
+  findings?: readonly Finding[];
+  testID?: string;
 }
 
-export function RunStatusTag({
-  summary,
-  testID,
-}: {
-  summary: RunSummary;
-  testID?: string;
-}): ReactNode {
-  return <Tag label={statusWords(summary)} testID={testID} {...lookOf(summary)} />;
+/** Only a whole round that needs no person gets the green tick. */
+function lookOf({ summary, findings }: Props): Look {
+  if (summary.endCode === 'notStarted') return { ...LOOKS.aborted, tone: 'warning' };
+  if (summary.status !== 'succeeded') return LOOKS[summary.status];
+  if (findings?.length) return { icon: TriangleAlert, tone: 'warning' };
+  const isKnownWhole = findings && summary.scope === 'whole';
+  return isKnownWhole ? LOOKS.succeeded : { icon: CircleDashed, tone: 'second' };
+}
+
+export function RunStatusTag(props: Props): ReactNode {
+  return <Tag label={statusWords(props.summary)} testID={props.testID} {...lookOf(props)} />;
 }

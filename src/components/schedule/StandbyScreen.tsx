@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { formatDateTime } from '@/lib/base/text';
+import { findingTally } from '@/lib/mission/findings/findingWords';
 import { endWords } from '@/lib/mission/history/stepWords';
 import { statusWords, tallyWords } from '@/lib/model/runSummary';
 import { startWords } from '@/lib/model/schedule';
+import { useFindings } from '@/store/findings';
 import { useRunList } from '@/store/runRecords';
 import { type NextStart, useNextStart } from '@/store/schedules';
 import { useSession } from '@/store/session';
@@ -13,6 +15,7 @@ import { useNow } from '@/store/useNow';
 import { SchemeContext, space } from '@/theme';
 
 import { BatteryReading } from '../control/BatteryReading';
+import { AttentionButton } from '../findings/AttentionButton';
 import { openRun } from '../run/openRun';
 import { Screen } from '../shell/Screen';
 import { openSection } from '../shell/navigation';
@@ -40,10 +43,12 @@ export function StandbyScreen(): ReactNode {
   const last = useRunList().query.data?.find(
     ({ endedAt, scope }) => endedAt !== null && scope !== 'sample',
   );
+  const findings = useFindings(last?.id).data ?? [];
   const result = last && [
     last.missionName,
     formatDateTime(last.startedAt),
     statusWords(last),
+    findingTally(findings.filter((finding) => 'flags' in finding)),
     tallyWords(last),
     endWords(last),
   ];
@@ -51,6 +56,7 @@ export function StandbyScreen(): ReactNode {
     <SchemeContext value="dark">
       <Screen parent="missions" actions={<BatteryReading />}>
         <ScrollView contentContainerStyle={styles.middle}>
+          <AttentionButton />
           {next ? (
             <Next {...next} />
           ) : (

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { useLocalSearchParams, usePathname } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MenuIcon from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
@@ -45,10 +45,11 @@ function MainMenu(): ReactNode {
 function WayBack({ parent }: Pick<TitleBarProps, 'parent'>): ReactNode {
   const pathname = usePathname();
   const session = useOptionalSession();
-  if (parent) {
-    return (
-      <IconButton label="Back" icon={ChevronLeft} testID="back" onPress={() => goBack(parent)} />
-    );
+  // The menu opens a section bare. Another screen opens it with what it should show.
+  const isOpenedByAnother = Object.keys(useLocalSearchParams()).length > 0;
+  if (parent ?? isOpenedByAnother) {
+    const back = (): void => goBack(parent ?? 'control');
+    return <IconButton label="Back" icon={ChevronLeft} testID="back" onPress={back} />;
   }
   const { label, icon, path } = SECTIONS.control;
   if (!session || pathname === path || pathname === SECTIONS.profiles.path) return null;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { STEP_STATE_WORDS } from '@/lib/mission/history/stepWords';
+import type { Finding } from '@/lib/model/finding';
 import type { StepType } from '@/lib/model/mission';
 import type { CapturedImage } from '@/lib/model/photo';
 import type { StepResult } from '@/lib/model/run';
@@ -22,14 +23,16 @@ export interface StepMarkProps {
   photo?: CapturedImage | null;
   /** Left out in the editor. */
   result?: StepResult;
+  finding?: Finding;
   isFaulty?: boolean;
 }
 
 /** A step at its smallest: what it is, and by a sign on its corner how it ended. */
-export function StepMark({ type, number, photo, result, isFaulty }: StepMarkProps): ReactNode {
+export function StepMark(props: StepMarkProps): ReactNode {
+  const { type, number, photo, result, finding, isFaulty } = props;
   const styles = useStyles();
   const colors = useColors();
-  const look = result && lookOf(result);
+  const look = result && lookOf(result, finding);
   const tone = isFaulty ? 'danger' : (look?.tone ?? (number ? 'primary' : 'second'));
   const isFilled = result?.state === 'active' || (Boolean(number) && result?.state !== 'pending');
   const fill = isFilled && tone in MAP_TONES ? MAP_TONES[tone as keyof typeof MAP_TONES] : null;

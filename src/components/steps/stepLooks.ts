@@ -5,7 +5,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { endedOffTarget } from '@/lib/mission/history/stepWords';
+import type { Finding } from '@/lib/model/finding';
 import type { StepResult, StepState } from '@/lib/model/run';
 import type { Tone } from '@/theme';
 
@@ -24,8 +24,8 @@ export const STEP_LOOKS: Record<StepState, Look> = {
   skipped: { glyph: CircleMinus, tone: 'warning' },
 };
 
-export function lookOf(result: StepResult): Look {
-  return endedOffTarget(result) || (result.isAway && result.state === 'succeeded')
-    ? { glyph: TriangleAlert, tone: 'warning' }
-    : STEP_LOOKS[result.state];
+/** Green only where nothing needs a look. */
+export function lookOf(result: StepResult, finding?: Finding): Look {
+  const isInDoubt = result.state === 'succeeded' && (finding !== undefined || result.isAway);
+  return isInDoubt ? { glyph: TriangleAlert, tone: 'warning' } : STEP_LOOKS[result.state];
 }

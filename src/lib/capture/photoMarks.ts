@@ -48,17 +48,26 @@ function movedMark(own: PhotoSubject, shownAs: PhotoSubject): PhotoMark | null {
     : { words: `Another place: ${own.label}`, isWarning: true };
 }
 
+export const isDoubt = (flag: PhotoFlag): boolean =>
+  flag === 'offPose' || FLAG_MARKS[flag].isWarning;
+
+export function flagMarks({ flags, offset }: Pick<CapturedImage, 'flags' | 'offset'>): PhotoMark[] {
+  return [
+    flags.includes('offPose') && offset && { words: offPoseWords(offset), isWarning: true },
+    ...Object.entries(FLAG_MARKS).map(([flag, mark]) => flags.some((own) => own === flag) && mark),
+  ].filter((mark) => !!mark);
+}
+
 /** A photo's kind and flags in words, the gravest first. */
 export function photoMarks(
   photo: Pick<CapturedImage, 'kind' | 'flags' | 'offset' | 'waypoint' | 'isReplaced'>,
   shownAs?: PhotoSubject | null,
 ): PhotoMark[] {
-  const { kind, flags, offset, waypoint } = photo;
+  const { kind, waypoint } = photo;
   return [
     waypoint && shownAs && movedMark(waypoint, shownAs),
     KIND_MARKS[kind],
     photo.isReplaced && { words: 'Retaken since', isWarning: false },
-    flags.includes('offPose') && offset && { words: offPoseWords(offset), isWarning: true },
-    ...Object.entries(FLAG_MARKS).map(([flag, mark]) => flags.some((own) => own === flag) && mark),
+    ...flagMarks(photo),
   ].filter((mark) => !!mark);
 }

@@ -1,4 +1,4 @@
-import type { SqlReader } from './database';
+import { listValues, type SqlReader } from './database';
 import { findMission } from './missions';
 import { findRunPlan } from './runRecords';
 import { type Capture, capturesOf } from '../model/capture';
@@ -32,5 +32,18 @@ export function createCaptureFinder(sql: SqlReader): (photo: Filed) => Promise<C
     await learn(missionId, (id) => findMission(sql, id).catch(() => null));
     if (!known.has(stepId)) await learn(runId, async (id) => (await findRunPlan(sql, id))?.mission);
     return known.get(stepId) ?? null;
+  };
+}
+
+/** Gives a run's captures. Most runs have the steps of the one before, which are not parsed again. */
+export function createRunCaptureReader(sql: SqlReader): (runId: string) => Promise<Capture[]> {
+  const query = `SELECT plan -> '$.mission.steps' FROM run_plans WHERE run_id = ? AND json_valid(plan)`;
+  let last: { steps: string | undefined; captures: Capture[] } = { steps: undefined, captures: [] };
+  return async (runId) => {
+    const [steps] = await listValues(sql, query, [runId]);
+    if (steps === last.steps) return last.captures;
+    const plan = await findRunPlan(sql, runId);
+    last = { steps, captures: plan ? capturesOf(plan.mission) : [] };
+    return last.captures;
   };
 }

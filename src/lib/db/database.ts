@@ -78,6 +78,7 @@ export const RECORD_KINDS = [
   'drafts',
   'runs',
   'photos',
+  'findings',
 ] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 

@@ -18,8 +18,8 @@ test('a mission is read back whole, and keeps its place in the list when saved a
   await saveMission(db, edited);
   expect(await findMission(db, edited.id)).toEqual(edited);
   expect(await listMissionSummaries(db, 'profile')).toEqual([
-    { id: 'mission', name: 'Patrol', loop: true, stepCount: 2 },
-    { id: 'later', name: 'Later', loop: false, stepCount: 1 },
+    { id: 'mission', name: 'Patrol', loop: true, stepCount: 2, waypointCount: 1 },
+    { id: 'later', name: 'Later', loop: false, stepCount: 1, waypointCount: 0 },
   ]);
 });
 

@@ -24,6 +24,7 @@ export interface MissionSummary {
   name: string;
   loop: boolean;
   stepCount: number;
+  waypointCount: number;
 }
 
 export async function listMissionSummaries(
@@ -31,7 +32,10 @@ export async function listMissionSummaries(
   profileId: string,
 ): Promise<MissionSummary[]> {
   const rows = await sql.all<Omit<MissionSummary, 'loop'> & { loop: number }>(
-    'SELECT id, name, loop, step_count AS stepCount FROM missions WHERE profile_id = ? ORDER BY rowid',
+    `SELECT id, name, loop, step_count AS stepCount, (
+       SELECT count(*) FROM json_each(iif(json_valid(steps), steps, '[]'))
+       WHERE value ->> 'type' = 'waypoint'
+     ) AS waypointCount FROM missions WHERE profile_id = ? ORDER BY rowid`,
     [profileId],
   );
   return rows.map((row) => ({ ...row, loop: row.loop === 1 }));

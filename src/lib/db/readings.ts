@@ -71,7 +71,7 @@ const { flags, offset, waypoint } = photoSchema.shape;
 
 /** What a table of readings shows of a photo. Whole photos take twice as long to read. */
 const tabledSchema = photoSchema
-  .pick({ id: true, runId: true, lap: true, stepId: true, stepLabel: true, takenAt: true })
+  .pick({ id: true, lap: true, stepId: true, stepLabel: true, takenAt: true })
   .extend({
     ...photoSchema.pick({
       reading: true,
@@ -91,30 +91,29 @@ const tabledRowSchema = readingRowSchema
 
 export type TabledPhoto = z.output<typeof tabledSchema>;
 
-/** Gives `take` the counting photos of all a mission's runs, a page at a time, oldest first. */
-export async function readMissionPhotos(
+/** Gives `take` a run's counting photos, a page at a time, oldest first. The last may be empty. */
+export async function readRunPhotos(
   sql: SqlReader,
-  { profileId, missionId }: { profileId: string; missionId: string },
-  take: (photos: TabledPhoto[]) => Promise<void>,
+  runId: string,
+  take: (photos: TabledPhoto[], isLast: boolean) => Promise<void>,
 ): Promise<void> {
-  const query = `SELECT id, run_id AS runId, lap, step_id AS stepId, step_label AS stepLabel,
+  const query = `SELECT id, lap, step_id AS stepId, step_label AS stepLabel,
       taken_at AS takenAt, ${READING_COLUMNS}, flags,
       iif(json_valid(place), place -> 'offset', '') AS offset,
       iif(json_valid(place) AND waypoint_id NOT NULL, json_object(
         'id', waypoint_id, 'number', waypoint_number, 'label', waypoint_label,
         'taughtPose', place -> 'taughtPose'
       ), 'null') AS waypoint
-    FROM photos INDEXED BY photos_by_profile
-    WHERE profile_id = ? AND mission_id = ? AND (taken_at, id) > (?, ?) AND ${COUNTS}
+    FROM photos INDEXED BY photos_by_run
+    WHERE run_id = ? AND (taken_at, id) > (?, ?) AND ${COUNTS}
     ORDER BY taken_at, id LIMIT ${PAGE_ROWS}`;
   for (let last: { takenAt: number; id: string } | undefined = { takenAt: -1, id: '' }; last;) {
     const rows: { takenAt: number; id: string }[] = await sql.all(query, [
-      profileId,
-      missionId,
+      runId,
       last.takenAt,
       last.id,
     ]);
-    await take(parseRows('photo', tabledRowSchema, rows));
     last = rows[PAGE_ROWS - 1];
+    await take(parseRows('photo', tabledRowSchema, rows), last === undefined);
   }
 }

@@ -39,7 +39,13 @@ async function firstPass(mission: Mission, ...failing: string[]) {
 
 async function plan(scene: ScriptedRun, source: Partial<RedoSource> = {}, repeats = false) {
   const record = await scene.history();
-  return planRedo({ record, lap: 1, photos: [], saved: null, ...source }, repeats);
+  const { lap = 1 } = source;
+  const photos = record.plan.mission.steps.flatMap(({ id: stepId }, index) => {
+    const id = record.laps[lap - 1]?.[index]?.photoId;
+    const own = source.photos?.find((photo) => photo.id === id);
+    return id ? aPhoto({ ...own, id, kind: 'step', stepId }) : [];
+  });
+  return planRedo({ record, saved: null, ...source, lap, photos }, repeats);
 }
 
 async function redo(scene: ScriptedRun, source: Partial<RedoSource> = {}, repeats = false) {

@@ -1,10 +1,11 @@
 /* What a lap is missing, and the pass that makes up for it. */
+import { callsForRedo, lapFindings } from './findings/findingsOf';
 import type { RunRequest } from './plan';
 import { kindOf } from './steps/kinds';
 import type { RunRecord } from '../db/runRecords';
 import type { MissionContent, MissionStep } from '../model/mission';
 import type { CapturedImage } from '../model/photo';
-import { hasVerdict, PENDING, reason, type StepResult } from '../model/run';
+import { PENDING, reason, standingOf, type StepResult } from '../model/run';
 import { groupSteps } from '../model/stepGroups';
 import { stepTitle } from '../model/stepTitle';
 
@@ -43,7 +44,14 @@ export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan
   const current = saved ?? mission;
   const savedSteps = new Map(placesOf(current).map((place, at) => [place, current.steps[at]]));
   const stepsNow = placesOf(mission).map((place) => savedSteps.get(place));
-  const retakes = new Set(photos.filter(({ verdict }) => verdict === 'retake').map(({ id }) => id));
+  const findings = lapFindings({
+    plan: record.plan,
+    lap,
+    results: earlier,
+    photos,
+    hasAllPhotos: true,
+  });
+  const owedIndexes = new Set(findings.filter(callsForRedo).map(({ place }) => place?.index));
 
   // A step's result is its best pass's, and may say nothing of a later one that was cut short.
   const sentIndexes = new Set(
@@ -52,10 +60,10 @@ export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan
     ),
   );
 
-  function isMissing(result: StepResult): boolean {
+  function isToDo(result: StepResult, index: number): boolean {
+    const standing = standingOf(result);
     // A loop always ends part-way through a lap, and the rest of that lap was never owed.
-    if (!hasVerdict(result)) return lap === 1;
-    return result.state !== 'succeeded' || result.isAway || retakes.has(result.photoId ?? '');
+    return standing === 'open' ? lap === 1 : standing !== 'done' || owedIndexes.has(index);
   }
 
   const steps = [...mission.steps];
@@ -68,7 +76,7 @@ export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan
       const index = start + offset;
       const [result, step] = [earlier[index], stepsNow[index]];
       if (!result && asItWas.type !== 'waypoint') return;
-      const isOwed = !!result && isMissing(result);
+      const isOwed = !!result && isToDo(result, index);
       const wasSent = result?.startedAt !== null || sentIndexes.has(index);
       const isRepeat = wasSent && !kindOf(asItWas).isRepeatable;
       if (step && (repeatsCommands || !isRepeat)) {

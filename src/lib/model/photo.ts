@@ -65,6 +65,8 @@ export const NO_REVIEW: PhotoReview = {
   note: '',
 };
 
+export const VERDICT_WORDS = { ok: 'OK', flagged: 'Flagged', retake: 'To retake' } as const;
+
 const flagSchema = z.enum([
   'offPose',
   'frozen',
@@ -111,3 +113,7 @@ export const photoSchema = z.object({
 });
 
 export type CapturedImage = z.output<typeof photoSchema>;
+
+/** Taken at its waypoint, and not retaken since. */
+export const isCounting = ({ kind, isReplaced }: CapturedImage): boolean =>
+  kind === 'step' && !isReplaced;

@@ -26,6 +26,13 @@ export function readingOf(photo: ReadPhoto): Reading | null {
   return { photoId, takenAt, value: answer.outcome.value, reader: 'app', ...answer.scale };
 }
 
+/** Who read it. Empty without a reading. */
+export function readerWords(photo: ReadPhoto): string {
+  const reader = readingOf(photo)?.reader;
+  if (reader === 'app') return photo.verdict === 'ok' ? 'App, accepted by a person' : 'App';
+  return reader ? 'Person' : '';
+}
+
 export const isNumeric = (reading: Reading): reading is Reading<number> =>
   typeof reading.value === 'number';
 
@@ -94,7 +101,10 @@ export function isInUnit({ unit }: Scale, scale: Scale): boolean {
   return unit === '' || scale.unit === '' || unit.toLowerCase() === scale.unit.toLowerCase();
 }
 
-export function limitAlert(value: ReadingValue, scale: Scale): Alert | null {
+export function limitAlert(
+  value: ReadingValue,
+  scale: Scale,
+): (Alert & { kind: 'high' | 'low' | 'unexpected' }) | null {
   const { low, high, unit, expected } = scale;
   if (typeof value === 'string') {
     const isUnexpected = expected !== '' && value !== expected;

@@ -130,19 +130,23 @@ export function hasVerdict({ state, isCutShort }: StepResult): boolean {
   return state !== 'pending' && state !== 'active' && !isCutShort;
 }
 
-function merit(result: StepResult | null): number {
-  if (!result) return -1;
-  if (!hasVerdict(result)) return 0;
-  if (result.state === 'succeeded') return result.isAway ? 3 : 4;
-  return result.startedAt === null ? 1 : 2;
+/** From the least to the most that a step can come to. */
+const STANDINGS = ['open', 'notRun', 'notDone', 'away', 'done'] as const;
+
+export function standingOf(result: StepResult): (typeof STANDINGS)[number] {
+  if (!hasVerdict(result)) return 'open';
+  if (result.state === 'succeeded') return result.isAway ? 'away' : 'done';
+  return result.startedAt === null ? 'notRun' : 'notDone';
 }
 
 /** A lap after a redo: each step by its later pass, unless that got less far than the earlier. */
 export function joinPasses(earlier: LapResults | null, later: LapResults): LapResults {
   if (!earlier) return later;
+  const rank = (result: StepResult | null): number =>
+    result ? STANDINGS.indexOf(standingOf(result)) : -1;
   return earlier.map((first, index) => {
     const second = later[index] ?? null;
-    return merit(second) >= merit(first) ? second : first;
+    return rank(second) >= rank(first) ? second : first;
   });
 }
 

@@ -5,7 +5,7 @@ import { listLapPhotos } from '../db/photos';
 import { findRunPlan, readLaps, type RunRecord } from '../db/runRecords';
 import { findRunSummary } from '../db/runs';
 import { capturesOf } from '../model/capture';
-import type { CapturedImage, PhotoReview } from '../model/photo';
+import { isCounting, type PhotoReview } from '../model/photo';
 import { hasVerdict } from '../model/run';
 
 export interface Review {
@@ -13,10 +13,6 @@ export interface Review {
   observations: Observation[];
   missingCount: number;
 }
-
-/** Taken at its waypoint, and not retaken since. */
-export const isCounting = ({ kind, isReplaced }: CapturedImage): boolean =>
-  kind === 'step' && !isReplaced;
 
 export const isReviewed = ({ verdict, reading }: PhotoReview): boolean =>
   verdict !== null || reading !== null;

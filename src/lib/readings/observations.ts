@@ -1,10 +1,11 @@
 /* A photo with all that is needed to judge it. Every screen and export reads photos as these. */
 import { type PhotoMark, photoMarks, type PhotoSubject } from '../capture/photoMarks';
+import { photoProblem } from '../capture/photoProblem';
 import { createCaptureFinder } from '../db/captures';
 import type { SqlReader } from '../db/database';
 import { listEarlierReadings } from '../db/readings';
 import type { Capture } from '../model/capture';
-import type { CapturedImage } from '../model/photo';
+import { type CapturedImage, VERDICT_WORDS } from '../model/photo';
 import {
   type Alert,
   ALERT_LABELS,
@@ -21,8 +22,6 @@ import { NO_SCALE, type Scale, scaleOf } from '../model/scale';
 
 /** Enough for a sparkline. */
 export const EARLIER_COUNT = 11;
-
-export const VERDICT_WORDS = { ok: 'OK', flagged: 'Flagged', retake: 'To retake' } as const;
 
 export interface Observation<Photo extends ReadPhoto = CapturedImage> {
   photo: Photo;
@@ -95,7 +94,4 @@ export function marksOf(observation: Observation, shownAs?: PhotoSubject | null)
   ];
 }
 
-/** By its reviewer, by its reading, or by any doubt about the photo. */
-export function isFlagged(observation: Observation): boolean {
-  return marksOf(observation).some(({ isWarning }) => isWarning);
-}
+export const isFlagged = ({ photo }: Observation): boolean => photoProblem(photo) !== null;

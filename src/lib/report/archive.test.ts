@@ -60,7 +60,13 @@ describe.skipIf(!hasPython)('an archive, as Python reads it', () => {
       }),
     );
     expect(rows.map((row) => row.Waypoint)).toEqual(labels.with(2, "'=1+1"));
-    expect(rows.map((row) => row.Note)).toEqual(['-3.5', '-0,5', "'-2+3", "'@SUM(A1)", "' =1\n+2"]);
+    expect(rows.map((row) => row.Note)).toEqual([
+      '-3.5',
+      '-0,5',
+      "'-2+3",
+      "'@SUM(A1)",
+      "' =1\n'+2",
+    ]);
     expect(names.map(withoutTime)).toEqual([
       '01 Pompe n°3 _ 泵.jpg',
       '02 _b_x_b_.jpg',

@@ -70,7 +70,7 @@ function archive(
 }
 
 export async function runArchive(storage: Storage, runId: string): Promise<OutgoingFile> {
-  const report = await readRunReport(storage.db, runId);
+  const report = await readRunReport(storage, runId);
   const rows = report.entries.flatMap((entry): TableRow[] => {
     const photos = [...entry.photos, ...entry.strays];
     return photos.length > 0 ? photos.map((observation) => ({ entry, observation })) : [{ entry }];

@@ -2,14 +2,23 @@
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
 
-import type { PhotoReview } from '../model/photo';
-import type { ReadPhoto } from '../model/reading';
-import { assess, type Observation, VERDICT_WORDS } from '../readings/observations';
+import { problemWords } from '../mission/findings/findingWords';
+import type { Problem } from '../model/finding';
+import { type PhotoReview, VERDICT_WORDS } from '../model/photo';
+import { readerWords, type ReadPhoto } from '../model/reading';
+import { assess, type Observation } from '../readings/observations';
 
 export type Cells = Record<string, string | number | null | undefined>;
 
 /** What a spreadsheet would work out. `-3.5` is a number, and `-18 °C` has nothing to work out. */
-const FORMULA = /^(?!-\d*[.,]?\d+( *[\p{L}°%][^=+\-@*&^|!(\t\r]*)?$)(\s*[=+\-@]|[\t\r])/u;
+const FORMULA = /^(?!-\d*[.,]?\d+( *[\p{L}°%][^=+\-@*&^|!(\t\r]*)?$)[\s"]*[=+\-@]/u;
+
+/** A spreadsheet that splits at `;` ignores the quotes, so it starts a cell there and at each line. */
+function asText(cell: Cells[string]): Cells[string] {
+  if (typeof cell !== 'string') return cell;
+  if (/^[\t\r]/.test(cell)) return asText(`'${cell}`);
+  return cell.replace(/[^;\t\r\n]+/g, (piece) => (FORMULA.test(piece) ? `'${piece}` : piece));
+}
 
 /** Excel reads a CSV as UTF-8 only where it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -17,7 +26,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Whole lines. Rows have the keys of the heading's, in its order. */
 export function csvRows(rows: readonly Cells[]): string {
   if (rows.length === 0) return '';
-  return Papa.unparse(rows.map(Object.values), { escapeFormulae: FORMULA }) + '\r\n';
+  return Papa.unparse(rows.map((row) => Object.values(row).map(asText))) + '\r\n';
 }
 
 export function csvHeading(anyRow: Cells): string {
@@ -42,4 +51,14 @@ export function readingCells(observation: Observation<ReadPhoto> | undefined): C
 
 export function reviewCells(photo: PhotoReview | undefined): Cells {
   return { Review: photo?.verdict && VERDICT_WORDS[photo.verdict], Note: photo?.note };
+}
+
+/** These came later than the others, so they go last. */
+export function findingCells(photo: ReadPhoto | undefined, problem?: Problem | null): Cells {
+  const outcome = photo?.answer?.outcome;
+  return {
+    'Read by': photo && readerWords(photo),
+    'App read': outcome?.kind === 'read' ? outcome.value : null,
+    Finding: problem && problemWords(problem),
+  };
 }

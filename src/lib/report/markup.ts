@@ -12,6 +12,9 @@ export interface PhotoPart {
 /** A page in parts: finished HTML, and the photos that are read in as it is written. */
 export type Markup = readonly ({ html: string } | PhotoPart)[];
 
+/** A page is made a row or a card at a time, so that a long one never holds the thread. */
+export type Pieces = Generator<Markup, void, void>;
+
 type Value = string | number | false | null | Markup | readonly Markup[];
 
 function toMarkup(value: Value | undefined): Markup {

@@ -46,7 +46,7 @@ describe('the report page', () => {
       }),
     );
     expect(page.texts('.tally')).toEqual(['39 of 40 waypoints reached, 1 missed · 39 photos']);
-    expect(page.texts('h2')).toEqual(['Misses and flags', 'Waypoints', 'Taken elsewhere']);
+    expect(page.texts('h2')).toEqual(['Needs attention', 'Waypoints', 'Taken elsewhere']);
     expect(page.texts('#attention th')).toEqual(['17 Gauge 17', '3 Gauge 3']);
     expect(page.texts('#attention tr')[0]).toContain('No route');
     expect(page.texts('#attention tr')[1]).toContain('Flagged: 9 bar');
@@ -89,7 +89,7 @@ describe('the report page', () => {
   it('keeps laps apart, and does not count the rest of a loop’s last lap as owed', async () => {
     const mission = { loop: true };
     const page = await pageOf(await finishedRound({ labels: ['A', 'B'], mission, legCount: 3 }));
-    expect(page.texts('h2')).toEqual(['Misses and flags', 'Lap 1', 'Lap 2']);
+    expect(page.texts('h2')).toEqual(['Needs attention', 'Lap 1', 'Lap 2']);
     expect(page.pictures().map(endingOf)).toEqual(['step 1 1', 'step 1 2', 'step 2 1']);
     expect(page.all('#attention tr')).toEqual([]);
   });
@@ -127,7 +127,7 @@ describe('the report page', () => {
     await saveThumbnailPath(round.storage.db, photo!.id, 'small.jpg');
     const page = await pageOf(round);
     expect(page.pictures().map(String)).toEqual(['small']);
-    expect(page.document.body.textContent).toContain('archive has the originals');
+    expect(page.document.body.textContent).toContain('ZIP has the originals');
   });
 
   it('refuses a run that has been deleted', async () => {

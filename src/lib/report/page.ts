@@ -6,8 +6,9 @@ import { layOutPage } from './pageLayout';
 import { CROP_WIDTH_PX } from './pageStyle';
 import { isStray } from './photoWords';
 import { piecesOf, readPhotoFile } from './pieces';
-import { readRunReport, reportFileName } from './runReport';
+import { readRunReport, reportFileName, type RunReport } from './runReport';
 import type { FileStore, OutgoingFile } from '../base/files';
+import { createPacer, runSliced, type Sliced } from '../base/time/slices';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
 import { THUMBNAIL_SIDE_PX } from '../capture/thumbnails';
 import type { Storage } from '../db/storage';
@@ -50,13 +51,21 @@ async function writeImage(
   await write(after);
 }
 
+function* originalByteCount(report: RunReport): Sliced<number> {
+  let byteCount = 0;
+  for (const piece of layOutPage(report, false)) {
+    for (const part of piece)
+      if ('photo' in part && needsOriginal(part)) byteCount += part.photo.byteCount;
+    yield;
+  }
+  return byteCount;
+}
+
 /** One self-contained HTML page. It holds one photo in memory at a time. */
-export async function runPage({ db, files }: Storage, runId: string): Promise<OutgoingFile> {
-  const report = await readRunReport(db, runId);
-  const whole = layOutPage(report, false);
-  const originals = whole.filter((part) => 'photo' in part).filter(needsOriginal);
-  const byteCount = originals.reduce((sum, { photo }) => sum + photo.byteCount, 0);
-  const isReduced = byteCount > MOST_ORIGINAL_BYTES;
+export async function runPage(storage: Storage, runId: string): Promise<OutgoingFile> {
+  const { files, clock } = storage;
+  const report = await readRunReport(storage, runId);
+  const isReduced = (await runSliced(clock, originalByteCount(report))) > MOST_ORIGINAL_BYTES;
   return {
     name: reportFileName(report, 'html'),
     mimeType: 'text/html',
@@ -68,9 +77,14 @@ export async function runPage({ db, files }: Storage, runId: string): Promise<Ou
         await append(strToU8(pending));
         pending = '';
       };
-      for (const part of isReduced ? layOutPage(report, true) : whole) {
-        if ('html' in part) await write(part.html);
-        else await writeImage(files, part, isReduced, write);
+      const pace = createPacer(clock);
+      for (const piece of layOutPage(report, isReduced)) {
+        for (const part of piece) {
+          if ('html' in part) pending += part.html;
+          else await writeImage(files, part, isReduced, write);
+        }
+        await write('');
+        await pace();
       }
       await append(strToU8(pending));
     },

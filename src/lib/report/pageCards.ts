@@ -2,9 +2,11 @@
 import dayjs from 'dayjs';
 
 import { markup, type Markup } from './markup';
-import { findingsOf, OUTCOME_WORDS, type ReportEntry } from './runReport';
+import { OUTCOME_WORDS, type ReportEntry, stepProblemsOf } from './runReport';
 import { formatDistance } from '../base/text';
-import { assess, marksOf, type Observation, VERDICT_WORDS } from '../readings/observations';
+import { VERDICT_WORDS } from '../model/photo';
+import { readerWords } from '../model/reading';
+import { assess, marksOf, type Observation } from '../readings/observations';
 
 type TagTone = 'good' | 'doubt' | 'bad' | 'plain';
 
@@ -24,7 +26,7 @@ export const anchorOf = ({ lap, number }: ReportEntry): string => `lap-${lap}-${
 
 /** Having been reached does not make a waypoint's photo right. */
 export function toneOf(entry: ReportEntry): TagTone {
-  const isInDoubt = entry.outcome === 'reached' && findingsOf(entry).length > 0;
+  const isInDoubt = entry.outcome === 'reached' && entry.findings.length > 0;
   return isInDoubt ? 'doubt' : OUTCOME_TONES[entry.outcome];
 }
 
@@ -53,7 +55,7 @@ function figure(observation: Observation): Markup {
   const offset = flags.includes('offPose') ? null : photo.offset;
   return markup`<figure>${[{ photo }]}<figcaption>
     ${stepLabel !== '' && markup`<strong dir="auto">${stepLabel}</strong>`}
-    ${reading !== '' && markup`<strong>${reading}</strong>`}
+    ${reading !== '' && markup`<strong>${reading}</strong> <span class="quiet">(${readerWords(photo)})</span>`}
     ${timeOf(takenAt)}
     ${offset && markup`<span class="quiet">· offset ${formatDistance(offset.distanceM)}</span>`}
     ${verdict === 'ok' && tag(VERDICT_WORDS.ok, 'good')}
@@ -63,7 +65,7 @@ function figure(observation: Observation): Markup {
 }
 
 export function waypointCard(entry: ReportEntry, isPhotoRun: boolean): Markup {
-  const { photos, problems, endedAt } = entry;
+  const { photos, endedAt } = entry;
   const hasNoPhoto = photos.length === 0;
   return markup`<article id="${anchorOf(entry)}">
     <header>
@@ -72,7 +74,7 @@ export function waypointCard(entry: ReportEntry, isPhotoRun: boolean): Markup {
     </header>
     ${hasNoPhoto && isPhotoRun && markup`<p class="absent">No photo</p>`}
     ${photos.map(figure)}
-    ${problems.map((problem) => markup`<p class="problem">${problem}</p>`)}
+    ${stepProblemsOf(entry).map((problem) => markup`<p class="problem">${problem}</p>`)}
   </article>`;
 }
 

@@ -1,12 +1,14 @@
 /* The table that opens the report: each reading beside its crop, the flagged ones first. */
-import { markup, type Markup } from './markup';
+import { markup, type Markup, type Pieces } from './markup';
 import { anchorOf, markTags, tag } from './pageCards';
 import type { ReportEntry } from './runReport';
 import { cropOf } from '../capture/crop';
+import { photoProblem } from '../capture/photoProblem';
+import { urgencyOf } from '../mission/findings/findingsOf';
+import { isCounting } from '../model/photo';
 import { photoTitle } from '../model/photoTitle';
-import { changeWords, limitWords } from '../model/reading';
-import { isCounting } from '../readings/lapReview';
-import { assess, type Assessment, isFlagged, type Observation } from '../readings/observations';
+import { changeWords, limitWords, readerWords } from '../model/reading';
+import { assess, type Assessment, type Observation } from '../readings/observations';
 import { plotReadings } from '../readings/plot';
 
 const TREND = { width: 132, height: 44, inset: 5 };
@@ -50,32 +52,35 @@ function row(entry: ReportEntry, observation: Observation, showsLap: boolean): M
     <td class="unit">${scale.unit}</td>
     <td class="change">${change !== null && changeWords(change)}</td>
     <td>${trend(assessment)}<p class="quiet">${limits && `Limits ${limits}`}</p></td>
+    <td class="quiet">${readerWords(photo)}</td>
   </tr>`;
 }
 
-function urgencyOf(observation: Observation): number {
-  const { alert } = assess(observation);
-  if (alert) return alert.kind === 'jump' ? 2 : 3;
-  return Number(isFlagged(observation));
-}
-
 /** It has been read, or is set up to be. */
-function isGauge(observation: Observation): boolean {
-  const { reading, last, scale } = assess(observation);
-  const isSetUp = scale.unit + limitWords(scale) !== '' || observation.photo.subjectBox !== null;
-  return isCounting(observation.photo) && (isSetUp || !!(reading ?? last));
+function isGauge({ photo, capture, earlier }: Observation): boolean {
+  const isSetUp = !!capture && capture.unit + limitWords(capture) + capture.choices.join() !== '';
+  const isRead = photo.reading !== null || !!photo.answer || earlier.length > 0;
+  return isCounting(photo) && (isSetUp || isRead || photo.subjectBox !== null);
 }
 
-export function readingsTable(entries: readonly ReportEntry[], showsLap: boolean): Markup {
-  const rows = entries
-    .flatMap((entry) =>
-      entry.photos.filter(isGauge).map((each) => ({ entry, each, urgency: urgencyOf(each) })),
-    )
-    .sort((a, b) => b.urgency - a.urgency)
-    .map(({ entry, each }) => row(entry, each, showsLap));
-  if (rows.length === 0) return [];
-  return markup`<section id="readings"><h2>Readings</h2><table>
-    <thead><tr><td></td><th>Capture</th><th class="value">Value</th><th>Unit</th><th>Change</th><th>Trend</th></tr></thead>
-    <tbody>${rows}</tbody>
-  </table></section>`;
+export function* readingsTable(entries: readonly ReportEntry[], showsLap: boolean): Pieces {
+  const rows: { entry: ReportEntry; each: Observation; urgency: number }[] = [];
+  for (const entry of entries) {
+    for (const each of entry.photos.filter(isGauge)) {
+      const isUnusual = assess(each).alert !== null;
+      rows.push({
+        entry,
+        each,
+        urgency: urgencyOf(photoProblem(each.photo)) + (isUnusual ? 0.5 : 0),
+      });
+    }
+    yield [];
+  }
+  if (rows.length === 0) return;
+  yield markup`<section id="readings"><h2>Readings</h2><table>
+    <thead><tr><td></td><th>Capture</th><th class="value">Value</th><th>Unit</th><th>Change</th><th>Trend</th><th>Read by</th></tr></thead>
+    <tbody>`;
+  for (const { entry, each } of rows.sort((a, b) => b.urgency - a.urgency))
+    yield row(entry, each, showsLap);
+  yield markup`</tbody></table></section>`;
 }

@@ -12,6 +12,8 @@ export const PAGE_STYLE = `
   h3 { flex: 1; font-size: 15px; }
   a { color: inherit; text-decoration: none; }
   .quiet, time { color: #52525b; font-variant-numeric: tabular-nums; }
+  .findings { margin-top: 16px; font-size: 20px; font-weight: 700; }
+  .findings a { color: #b42318; }
   .tally { margin-top: 16px; font-size: 18px; font-weight: 700; }
   .review { margin-bottom: 10px; font-weight: 600; }
   .strip { display: flex; flex-wrap: wrap; gap: 4px; }

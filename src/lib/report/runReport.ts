@@ -1,24 +1,23 @@
 /* A run as its reader wants it: one entry for each visit to a waypoint, with its photos. */
 import { fileStamp, isStray } from './photoWords';
 import { safeFileName } from '../base/files';
-import type { SqlReader } from '../db/database';
-import { listRunPhotos } from '../db/photos';
+import { groupBy } from '../base/groupBy';
+import { createPacer } from '../base/time/slices';
+import { listLapPhotos } from '../db/photos';
 import { findProfile } from '../db/profiles';
 import { readRun, type RunRecord } from '../db/runRecords';
+import type { Storage } from '../db/storage';
+import { wordsAtWaypoint } from '../mission/findings/findingWords';
+import { findingsOf } from '../mission/findings/findingsOf';
 import { storedHomeSteps } from '../mission/history/homeSteps';
-import {
-  endedOffTarget,
-  endWords,
-  resultWords,
-  STEP_STATE_WORDS,
-} from '../mission/history/stepWords';
+import { endWords, resultWords, STEP_STATE_WORDS } from '../mission/history/stepWords';
 import { type StepInLap, type Visit, visitsOfLap } from '../mission/history/visits';
-import type { CapturedImage } from '../model/photo';
-import { ALERT_LABELS } from '../model/reading';
+import type { Finding } from '../model/finding';
+import type { LapResults } from '../model/run';
 import type { RunSummary } from '../model/runSummary';
 import { stepTitle } from '../model/stepTitle';
 import { type Review, reviewOf } from '../readings/lapReview';
-import { assess, isFlagged, marksOf, type Observation, observe } from '../readings/observations';
+import { type Observation, observe } from '../readings/observations';
 
 export const OUTCOME_WORDS = {
   reached: 'Reached',
@@ -38,8 +37,10 @@ export interface ReportEntry {
   title: string;
   outcome: keyof typeof OUTCOME_WORDS;
   endedAt: number | null;
-  /** What went wrong with the waypoint and its steps, in words. */
-  problems: string[];
+  /** Of the waypoint and its steps. */
+  findings: Finding[];
+  /** What the robot logged on its way to a waypoint that it missed. */
+  logged: string[];
   /** Only those taken at the waypoint. */
   photos: Observation[];
   strays: Observation[];
@@ -59,84 +60,60 @@ export interface RunReport {
   robotName: string;
   /** Why the run failed or was aborted. */
   endMessage: string;
+  findings: Finding[];
   entries: ReportEntry[];
   homeLegs: ReportHomeLeg[];
   /** Of all its laps. */
   review: Review;
 }
 
-function stepProblem(
-  { step, result }: StepInLap,
-  visit: Visit,
-  photos: readonly CapturedImage[],
-  isOver: boolean,
-): string | null {
-  const words = resultWords(step, result);
-  if (step.type === 'waypoint') {
-    const isToldByPhoto = photos.some(({ flags }) => flags.includes('offPose'));
-    if (endedOffTarget(result) && !isToldByPhoto) return `Ended ${words}`;
-    return visit.verdict === 'missed' ? words || STEP_STATE_WORDS[result.state] : null;
-  }
-  const isSkippedWithWaypoint = visit.verdict === 'missed' && result.startedAt === null;
-  if (result.state === 'failed' || (result.state === 'skipped' && !isSkippedWithWaypoint)) {
-    const title = `${stepTitle(step)} ${STEP_STATE_WORDS[result.state].toLowerCase()}`;
-    return words ? `${title}: ${words}` : title;
-  }
-  if (step.type !== 'capture') {
-    return result.isAway ? `${stepTitle(step)} was not done at the waypoint` : null;
-  }
-  if (result.photoId === null) {
-    return isOver && visit.verdict === 'reached' ? 'No photo was taken' : null;
-  }
-  return photos.some(({ id }) => id === result.photoId) ? null : 'Its photo has been deleted';
-}
-
 const loggedWords = ({ warnings }: StepInLap['result']): string[] =>
   warnings.map((warning) => `Logged by ${warning}`);
 
-function entryOf(visit: Visit, observations: readonly Observation[], isOver: boolean): ReportEntry {
-  const photos = observations.map(({ photo }) => photo);
-  const { lap, waypoint, number, result, verdict, steps } = visit;
+function entryOf(
+  { lap, waypoint, number, result, verdict, steps }: Visit,
+  observations: readonly Observation[],
+  findings: Finding[],
+  isOver: boolean,
+): ReportEntry {
   return {
     lap,
     number: waypoint && number,
     title: waypoint ? stepTitle(waypoint) : 'At the start',
     outcome: !result ? 'none' : verdict === 'notTried' && !isOver ? 'ahead' : verdict,
     endedAt: result?.endedAt ?? null,
-    problems: steps.flatMap((step) =>
-      [stepProblem(step, visit, photos, isOver) ?? [], loggedWords(step.result)].flat(),
-    ),
+    findings,
+    logged: steps.flatMap((step) => loggedWords(step.result)),
     photos: observations.filter(({ photo }) => !isStray(photo)),
     strays: observations.filter(({ photo }) => isStray(photo)),
   };
 }
 
+/** The rest of a loop's last lap was never owed. */
+function isWorthListing({ outcome, lap, photos, strays, findings }: ReportEntry): boolean {
+  const isOwed = outcome !== 'none' && (outcome !== 'notTried' || lap === 1);
+  return isOwed || photos.length + strays.length + findings.length > 0;
+}
+
 function entriesOf(
-  { plan, laps, summary }: RunRecord,
+  { plan, summary }: RunRecord,
+  lap: number,
+  results: LapResults,
   observations: readonly Observation[],
+  findings: readonly Finding[],
 ): ReportEntry[] {
-  const keyOf = (lap: number | null, waypoint: { id: string } | null): string =>
-    `${lap}/${waypoint?.id ?? ''}`;
-  const photosByVisit = new Map<string, Observation[]>();
-  for (const observation of observations) {
-    const key = keyOf(observation.photo.lap, observation.photo.waypoint);
-    photosByVisit.set(key, [...(photosByVisit.get(key) ?? []), observation]);
-  }
-  return laps
-    .flatMap((results, index) => visitsOfLap(plan, results, index + 1))
+  const photosAt = groupBy(observations, ({ photo }) => photo.waypoint?.id);
+  const findingsAt = groupBy(findings, ({ place }) => place?.waypoint?.number ?? 0);
+  return visitsOfLap(plan, results, lap)
     .map((visit) =>
       entryOf(
         visit,
-        photosByVisit.get(keyOf(visit.lap, visit.waypoint)) ?? [],
+        photosAt.get(visit.waypoint?.id) ?? [],
+        findingsAt.get(visit.number) ?? [],
         summary.endedAt !== null,
       ),
     )
-    .filter((entry) => {
-      // A loop always ends part-way through a lap, and the rest of that lap was never owed.
-      const isOwed = entry.outcome !== 'none' && (entry.outcome !== 'notTried' || entry.lap === 1);
-      const hasPhotos = entry.photos.length + entry.strays.length > 0;
-      return isOwed || hasPhotos || (entry.outcome === 'none' && entry.problems.length > 0);
-    });
+    .filter(isWorthListing);
 }
 
 function homeLegsOf(record: RunRecord): ReportHomeLeg[] {
@@ -156,45 +133,47 @@ function homeLegsOf(record: RunRecord): ReportHomeLeg[] {
   );
 }
 
-export async function readRunReport(sql: SqlReader, runId: string): Promise<RunReport> {
-  const record = await readRun(sql, runId);
+/** A long run is read in pieces, with pauses between them. */
+export async function readRunReport({ db, clock }: Storage, runId: string): Promise<RunReport> {
+  const record = await readRun(db, runId);
   if (!record) throw new Error('This run has been deleted, or is damaged.');
-  const profile = await findProfile(sql, record.plan.profileId);
-  const observations = await observe(sql, await listRunPhotos(sql, runId));
+  const profile = await findProfile(db, record.plan.profileId);
+  const pace = createPacer(clock);
+  const observations: Observation[] = [];
+  for (let lap = 1; lap <= record.laps.length; lap++) {
+    await pace();
+    const photos = await listLapPhotos(db, runId, lap);
+    await pace();
+    observations.push(...(await observe(db, photos)));
+  }
+  const findings = findingsOf(
+    record,
+    observations.map(({ photo }) => photo),
+  );
+  const photosIn = groupBy(observations, ({ photo }) => photo.lap);
+  const findingsIn = groupBy(findings, ({ place }) => place?.lap);
+  const entries: ReportEntry[] = [];
+  for (const [index, results] of record.laps.entries()) {
+    await pace();
+    const lap = index + 1;
+    entries.push(
+      ...entriesOf(record, lap, results, photosIn.get(lap) ?? [], findingsIn.get(lap) ?? []),
+    );
+  }
   return {
     heading: record.summary,
     robotName: profile?.name ?? '',
     endMessage: endWords(record.summary),
-    entries: entriesOf(record, observations),
+    findings,
+    entries,
     homeLegs: homeLegsOf(record),
     review: reviewOf(record, observations),
   };
 }
 
-/** "Rear dial: Flagged · Above its limit of 6 bar: leaking". Null where nothing speaks against it. */
-function doubtOf(observation: Observation): string | null {
-  const { stepLabel, verdict, note, isReplaced } = observation.photo;
-  if (isReplaced || !isFlagged(observation)) return null;
-  const { words: reading, alert } = assess(observation);
-  const warnings = marksOf(observation)
-    .filter(({ isWarning }) => isWarning)
-    .map(({ words }) =>
-      alert && words === ALERT_LABELS[alert.kind] ? `${reading}. ${alert.words}` : words,
-    );
-  return [stepLabel, warnings.join(' · '), verdict !== 'ok' && verdict && note]
-    .filter(Boolean)
-    .join(': ');
-}
-
-/** All that the reader should know of an entry before trusting it. Empty where all is well. */
-export function findingsOf({ outcome, problems, photos, strays }: ReportEntry): string[] {
-  const isElsewhere = strays.some(({ photo }) => photo.kind === 'notAtWaypoint');
-  return [
-    ...(outcome === 'notTried' ? ['The run ended before it got here'] : []),
-    ...problems,
-    ...photos.flatMap((observation) => doubtOf(observation) ?? []),
-    ...(isElsewhere && photos.length === 0 ? ['Photo taken elsewhere'] : []),
-  ];
+/** What went wrong with the waypoint and its steps. A photo's own problem stands beside that photo. */
+export function stepProblemsOf({ findings, logged }: ReportEntry): string[] {
+  return [...findings.filter((finding) => !('flags' in finding)).map(wordsAtWaypoint), ...logged];
 }
 
 export function reportFileName({ heading }: RunReport, extension: string): string {

@@ -1,9 +1,19 @@
 /* The archive's CSV: a row for each photo, and one for each waypoint that has none. */
-import { type Cells, csvHeading, csvRows, readingCells, reviewCells, timeCell } from './csv';
+import {
+  type Cells,
+  csvHeading,
+  csvRows,
+  findingCells,
+  readingCells,
+  reviewCells,
+  timeCell,
+} from './csv';
 import { isStray } from './photoWords';
-import { OUTCOME_WORDS, type ReportEntry } from './runReport';
+import { OUTCOME_WORDS, type ReportEntry, stepProblemsOf } from './runReport';
 import { toDegrees } from '../base/text';
 import { photoMarks } from '../capture/photoMarks';
+import { photoProblem } from '../capture/photoProblem';
+import { isCounting } from '../model/photo';
 import type { Observation } from '../readings/observations';
 
 export interface TableRow {
@@ -25,7 +35,7 @@ function cellsOf({ entry, observation }: TableRow, paths: ReadonlyMap<string, st
     Number: entry?.number ?? photo?.waypoint?.number,
     Waypoint: entry?.title ?? photo?.waypoint?.label,
     Result: entry && OUTCOME_WORDS[entry.outcome],
-    Problem: entry?.problems.join('; '),
+    Problem: entry && stepProblemsOf(entry).join('; '),
     Time: timeCell(photo?.takenAt ?? entry?.endedAt),
     Photo: isElsewhere ? null : path,
     ...reviewCells(photo),
@@ -39,6 +49,7 @@ function cellsOf({ entry, observation }: TableRow, paths: ReadonlyMap<string, st
     Topic: photo?.topic,
     Capture: photo?.stepLabel,
     ...readingCells(observation),
+    ...findingCells(photo, photo && isCounting(photo) ? photoProblem(photo) : entry?.findings[0]),
   };
 }
 

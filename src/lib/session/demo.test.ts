@@ -106,7 +106,7 @@ describe('the drift', () => {
     expect(page.texts('.review')).toEqual(['3 reviewed, 1 flagged']);
     const [row] = page.all('#readings tbody tr');
     expect(page.texts('th, td', row).join('|')).toBe(
-      '|3 Boiler Above limit Sample|7.3|bar|+0.5|Limits 3 to 7 bar',
+      '|3 Boiler Above limit Sample|7.3|bar|+0.5|Limits 3 to 7 bar|Person',
     );
     expect(page.all('.trend', row)[0]!.getAttribute('aria-label')).toBe('6, 6.4, 6.8, 7.3');
     expect(page.all('.crop image', row)[0]!.getAttribute('href')).toMatch(/^data:image\/png/);

@@ -16,10 +16,12 @@ import { putHome } from '../db/bookmarks';
 import { listMissionSummaries } from '../db/missions';
 import { findRunSummary } from '../db/runs';
 import type { Storage } from '../db/storage';
+import { readFindings } from '../mission/findings/needsAttention';
 import { summaryOf } from '../mission/history/totals';
 import { strandsProgram } from '../mission/rules/alone';
 import { withCallOffs } from '../mission/runner/callOff';
 import { type Address, hostAndPort } from '../model/address';
+import type { Finding } from '../model/finding';
 import { profileSettingsSchema, type RobotProfile } from '../model/profile';
 import type { RunSummary } from '../model/runSummary';
 import { runPage } from '../report/page';
@@ -60,7 +62,7 @@ export interface RunResults {
 export type FileRunResult =
   | { kind: 'notStarted'; message: string }
   /** `faults` are what went wrong apart from the mission's own steps. */
-  | { kind: 'ended'; summary: RunSummary; faults: string[] };
+  | { kind: 'ended'; summary: RunSummary; findings: Finding[]; faults: string[] };
 
 async function adopt(
   storage: Storage,
@@ -251,6 +253,7 @@ export async function runFromFile(sessions: Sessions, run: FileRun): Promise<Fil
   return {
     kind: 'ended',
     summary,
+    findings: await readFindings(sessions.storage.db, plan.id).catch(() => []),
     faults: [doubt, ...earlierLosses, loss].filter((fault) => fault !== null),
   };
 }

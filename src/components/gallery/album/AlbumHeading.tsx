@@ -9,8 +9,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { countOf } from '@/lib/base/text';
 import { photoTitle } from '@/lib/model/photoTitle';
-import { hasGaps, type RunSummary, statusWords } from '@/lib/model/runSummary';
+import { type RunSummary, statusWords } from '@/lib/model/runSummary';
 import type { Observation } from '@/lib/readings/observations';
+import { useFindings } from '@/store/findings';
 import { LOOSE_ALBUM_TITLES, type ProfileAlbum, useAlbumFacts } from '@/store/gallery';
 
 import { shareReadings } from '../../readings/shareReadings';
@@ -59,6 +60,7 @@ export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
   const { data } = useAlbumFacts(album);
   const photos = data ? countOf(data.photoCount, 'photo') : '';
   const run = data?.run;
+  const findings = useFindings(run?.id).data;
   const missionId = album.kind === 'capture' ? first?.photo.missionId : null;
   const captureTitle = first && photoTitle(first.capture ?? first.photo);
   const title = 'id' in album ? (run?.missionName ?? captureTitle) : LOOSE_ALBUM_TITLES[album.kind];
@@ -70,7 +72,7 @@ export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
         </Text>
         <Text
           variant="secondary"
-          tone={run && hasGaps(run) ? 'warning' : 'second'}
+          tone={findings?.length ? 'warning' : 'second'}
           numberOfLines={1}
           testID="album-count"
         >

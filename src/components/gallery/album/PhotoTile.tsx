@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { formatDateTime, formatTimeOfDay } from '@/lib/base/text';
 import type { CapturedImage } from '@/lib/model/photo';
+import { VERDICT_WORDS } from '@/lib/model/photo';
 import { numberedTitle } from '@/lib/model/photoTitle';
-import { assess, marksOf, type Observation, VERDICT_WORDS } from '@/lib/readings/observations';
+import { assess, marksOf, type Observation } from '@/lib/readings/observations';
 import { radius, size, space, themedStyles, useColors } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 

@@ -7,8 +7,9 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import type { PhotoZoom } from '@/components/gallery/viewer/photoZoom';
 import { formatDateTime } from '@/lib/base/text';
 import type { CapturedImage } from '@/lib/model/photo';
+import { VERDICT_WORDS } from '@/lib/model/photo';
 import { photoTitle } from '@/lib/model/photoTitle';
-import { assess, marksOf, type Observation, VERDICT_WORDS } from '@/lib/readings/observations';
+import { assess, marksOf, type Observation } from '@/lib/readings/observations';
 import { radius, SchemeContext, size, space, themedStyles, useBreakpoints } from '@/theme';
 
 import { PhotoView } from '../../photos/PhotoView';

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isCounting } from '@/lib/readings/lapReview';
+import { isCounting } from '@/lib/model/photo';
 import { assess, type Observation } from '@/lib/readings/observations';
 import { isStray } from '@/lib/report/photoWords';
 import { changeReview } from '@/store/photoReviews';

@@ -72,12 +72,18 @@ interface Props {
 }
 
 export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode {
-  const { id, name, loop, stepCount } = mission;
+  const { id, name, loop, stepCount, waypointCount } = mission;
   const session = useSession();
   const isConnected = useIsConnected();
   const others = useProfiles().data?.filter((robot) => robot.id !== session.profile.id) ?? [];
   const entry = useScheduleOf(id);
   const scheduled = entry && (entry.nextAt === null ? 'schedule off' : 'scheduled');
+  const facts = [
+    waypointCount > 0 && countOf(waypointCount, 'waypoint'),
+    countOf(stepCount, 'step'),
+    loop && 'loops',
+    scheduled,
+  ];
   const edit = (): void => editMission(id);
   const copyTo = (robot: RobotProfile): Promise<boolean> =>
     attempt('copy the mission', async () => {
@@ -128,7 +134,7 @@ export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode 
     <ListRow
       testID="mission-row"
       title={name}
-      detail={[countOf(stepCount, 'step'), loop && 'loops', scheduled].filter(Boolean).join(' · ')}
+      detail={facts.filter(Boolean).join(' · ')}
       leading={<Icon glyph={loop ? Repeat : Route} tone="second" />}
       isSelected={isSelected}
       onPress={onSelect ?? edit}

@@ -9,6 +9,7 @@ import { useBreakpoints } from '@/theme';
 import { DraftRow } from './DraftRow';
 import { MissionOverview } from './MissionOverview';
 import { editMission, MissionRow } from './MissionRow';
+import { AttentionButton } from '../../findings/AttentionButton';
 import { Screen } from '../../shell/Screen';
 import { SECTIONS } from '../../shell/navigation';
 import { Button } from '../../ui/Button';
@@ -45,6 +46,7 @@ export function MissionsScreen(): ReactNode {
   );
   return (
     <Screen title="Missions" actions={hasMissions && newMission}>
+      <AttentionButton />
       <Columns>
         <Card>
           <Loaded query={query}>

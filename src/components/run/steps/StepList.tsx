@@ -3,16 +3,17 @@ import { FlatList, useWindowDimensions } from 'react-native';
 
 import { clamp } from '@/lib/base/geometry/pose';
 import { systemClock } from '@/lib/base/time/clock';
+import { lapFindings } from '@/lib/mission/findings/findingsOf';
 import type { HomeStep } from '@/lib/mission/history/homeSteps';
 import {
   activeStepOf,
   photoFinder,
+  rowFinding,
   rowWords,
   type StepRow as Row,
   stepRows,
   withHomeRows,
 } from '@/lib/mission/history/stepRows';
-import { needsALook } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import type { UsualTimes } from '@/lib/mission/progress/stepTimes';
 import type { LapResults, RunPlan } from '@/lib/model/run';
@@ -30,6 +31,8 @@ interface Props {
   usualTimes: UsualTimes;
   /** The step to keep in view. */
   focusIndex: number;
+  /** The summary has a pane of photos beside the steps. */
+  isSummary?: boolean;
   onOpen(entry: StepInLap): void;
 }
 
@@ -62,7 +65,7 @@ function layOut(rows: readonly Row[], width: number, scale: number): PlacedRow[]
     const neededLines = Math.ceil(
       (rowWords(row, null).length * CHARACTER_WIDTH * scale) / wordsWidth,
     );
-    const hasReason = !isActive && needsALook(row.lead.result);
+    const hasReason = !isActive && (row.lead.result.state !== 'succeeded' || rowFinding(row));
     const detailLines = hasReason ? clamp(neededLines, 1, MOST_DETAIL_LINES) : 1;
     const wordsHeight =
       ((strong.lineHeight ?? 0) + detailLines * (secondary.lineHeight ?? 0)) * scale;
@@ -80,18 +83,27 @@ export function StepList({
   homeSteps,
   usualTimes,
   focusIndex,
+  isSummary = false,
   onOpen,
 }: Props): ReactNode {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [{ width }, onLayout] = useSize();
   const { isNarrow, isShort } = useBreakpoints();
   const mostMarks = isNarrow ? MOST_MARKS.narrow : isShort ? MOST_MARKS.phone : MOST_MARKS.tablet;
+  const { data: photos = [], isSuccess } = useLapPhotos(plan.id, lap);
+  const findings = lapFindings({
+    plan,
+    lap,
+    results,
+    photos,
+    hasAllPhotos: isSummary && isSuccess,
+  });
   const rows = layOut(
-    withHomeRows(stepRows(plan, results, mostMarks), homeSteps),
+    withHomeRows(stepRows(plan, results, mostMarks, findings), homeSteps),
     width || size.dialog,
     scale,
   );
-  const photoOf = photoFinder(useLapPhotos(plan.id, lap).data ?? []);
+  const photoOf = photoFinder(photos);
 
   const list = useRef<FlatList<PlacedRow>>(null);
   const touchedAtMs = useRef(-Infinity);
@@ -129,6 +141,7 @@ export function StepList({
           detailLines={detailLines}
           usualMs={usualTimes[row.lead.step.id] ?? null}
           photoOf={photoOf}
+          showsPhotos={!isSummary}
           onOpen={onOpen}
         />
       )}

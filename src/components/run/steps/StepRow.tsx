@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { activeStepOf, rowWords, type StepRow as Row } from '@/lib/mission/history/stepRows';
+import {
+  activeStepOf,
+  rowFinding,
+  rowWords,
+  type StepRow as Row,
+} from '@/lib/mission/history/stepRows';
 import { STEP_STATE_WORDS } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import type { CapturedImage } from '@/lib/model/photo';
@@ -23,16 +28,20 @@ interface Props {
   usualMs: number | null;
   /** A capture's photo, or what the camera saw where a waypoint was missed. */
   photoOf(entry: StepInLap): CapturedImage | undefined;
+  showsPhotos: boolean;
   onOpen(entry: StepInLap): void;
 }
 
-export function StepRow({ row, height, detailLines, usualMs, photoOf, onOpen }: Props): ReactNode {
+export function StepRow(props: Props): ReactNode {
+  const { row, height, detailLines, usualMs, photoOf, showsPhotos, onOpen } = props;
   const styles = useStyles();
   const { lead, waypointNumber, isNested, folded } = row;
   const active = activeStepOf(row);
-  const words = rowWords(row, usualMs);
-  const { tone } = lookOf(lead.result);
-  const photo = photoOf(lead);
+  const words = rowWords(row, usualMs, photoOf);
+  const finding = rowFinding(row);
+  const { tone } = lookOf(lead.result, finding);
+  const pictureOf = showsPhotos ? photoOf : undefined;
+  const photo = pictureOf?.(lead);
   return (
     <View style={[{ height }, !isNested && styles.ruled, active && styles.active]}>
       <View style={styles.row}>
@@ -41,6 +50,7 @@ export function StepRow({ row, height, detailLines, usualMs, photoOf, onOpen }: 
             type={lead.step.type}
             number={waypointNumber}
             result={lead.result}
+            finding={finding}
             title={stepTitle(lead.step)}
             isNested={isNested}
           >
@@ -73,7 +83,12 @@ export function StepRow({ row, height, detailLines, usualMs, photoOf, onOpen }: 
             style={styles.mark}
             onPress={() => onOpen(entry)}
           >
-            <StepMark type={entry.step.type} result={entry.result} photo={photoOf(entry)} />
+            <StepMark
+              type={entry.step.type}
+              result={entry.result}
+              finding={entry.finding}
+              photo={pictureOf?.(entry)}
+            />
           </Touchable>
         ))}
       </View>

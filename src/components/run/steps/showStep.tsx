@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDateTime, formatDuration } from '@/lib/base/text';
+import { problemWords } from '@/lib/mission/findings/findingWords';
 import { resultWords, STEP_STATE_WORDS } from '@/lib/mission/history/stepWords';
+import type { Finding } from '@/lib/model/finding';
 import type { MissionStep } from '@/lib/model/mission';
 import type { StepResult } from '@/lib/model/run';
 import { STEP_TYPE_NAMES, stepTitle } from '@/lib/model/stepTitle';
@@ -22,6 +24,7 @@ import { Dialog } from '../../ui/overlays/Dialog';
 interface Props {
   step: MissionStep;
   result: StepResult;
+  finding?: Finding;
   /** Offered once the run is over. */
   onRunFromHere?(): unknown;
   onRedo?(): unknown;
@@ -30,6 +33,7 @@ interface Props {
 function StepDialog({
   step,
   result,
+  finding,
   onRunFromHere,
   onRedo,
   close,
@@ -37,7 +41,7 @@ function StepDialog({
   const styles = useStyles();
   const isConnected = useIsConnected();
   const { state, startedAt, durationMs, reply, photoId } = result;
-  const { glyph, tone } = lookOf(result);
+  const { glyph, tone } = lookOf(result, finding);
   const words = resultWords(step, result);
   const isMissed = step.type === 'waypoint' && ['aborted', 'timeout'].includes(result.code ?? '');
   const facts = [
@@ -88,6 +92,7 @@ function StepDialog({
         </Text>
       </Row>
       {words !== '' && <Text selectable>{words}</Text>}
+      {finding && !('result' in finding) && <Text tone="warning">{problemWords(finding)}</Text>}
       {result.warnings.length > 0 && <Warnings warnings={result.warnings} />}
       {reply !== null && (
         <View style={styles.reply}>

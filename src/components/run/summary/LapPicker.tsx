@@ -5,8 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { needsALook } from '@/lib/mission/history/stepWords';
-import type { LapResults } from '@/lib/model/run';
+import type { Finding } from '@/lib/model/finding';
 import { size, themedStyles } from '@/theme';
 
 import { IconButton } from '../../ui/Button';
@@ -15,15 +14,16 @@ import { MenuButton } from '../../ui/overlays/Menu';
 
 interface Props {
   lap: number;
-  laps: readonly LapResults[];
+  lapCount: number;
+  findings: readonly Finding[];
   onPick(lap: number): void;
 }
 
-export function LapPicker({ lap, laps, onPick }: Props): ReactNode {
-  const lapCount = laps.length;
-  const items = laps.map((results, index) => ({
+export function LapPicker({ lap, lapCount, findings, onPick }: Props): ReactNode {
+  const lapsInDoubt = new Set(findings.map(({ place }) => place?.lap));
+  const items = Array.from({ length: lapCount }, (_, index) => ({
     label: `Lap ${index + 1}`,
-    icon: results.some(needsALook) ? TriangleAlert : Check,
+    icon: lapsInDoubt.has(index + 1) ? TriangleAlert : Check,
     testID: `lap-${index + 1}`,
     isSelected: index + 1 === lap,
     onPress: () => onPick(index + 1),

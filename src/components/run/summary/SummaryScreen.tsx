@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { storedHomeSteps } from '@/lib/mission/history/homeSteps';
-import { needsALook } from '@/lib/mission/history/stepWords';
 import type { StepInLap } from '@/lib/mission/history/visits';
 import { isHomeLeg } from '@/lib/mission/homeLegs';
 import { OUTAGE_POINTS_KEPT } from '@/lib/mission/rules/advance';
 import { readRunAgain } from '@/lib/session/runAgain';
+import { useFindings } from '@/store/findings';
 import type { PastRun, RunRecord } from '@/store/runRecords';
 import { useSession } from '@/store/session';
 
@@ -48,18 +48,20 @@ export function SummaryScreen({ record, usualTimes }: PastRun): ReactNode {
   const session = useSession();
   const [pane, setPane] = useState(firstPane(record));
   const [lap, setLap] = useState(laps.length);
+  const findings = useFindings(plan.id).data;
+  const firstFinding = findings?.find(({ place }) => place?.lap === lap);
   const onRedo = useRedo(plan, lap);
   const results = laps[lap - 1] ?? [];
   const outagePoints = timeline
     .flatMap((entry) => (entry.kind === 'outage' && entry.place) || [])
     .slice(-OUTAGE_POINTS_KEPT);
-  const openStep = ({ step, result, index }: StepInLap): void => {
+  const openStep = ({ step, result, index, finding }: StepInLap): void => {
     const onRunFromHere = (): Promise<void> =>
       startRun(session, () =>
         readRunAgain(session.storage, plan, { kind: 'fromStep', stepId: step.id }),
       );
     const canRunFromHere = plan.scope.kind !== 'oneStep' && !isHomeLeg(index);
-    showStep({ step, result, onRedo, ...(canRunFromHere && { onRunFromHere }) });
+    showStep({ step, result, finding, onRedo, ...(canRunFromHere && { onRunFromHere }) });
   };
   return (
     <Screen
@@ -68,21 +70,30 @@ export function SummaryScreen({ record, usualTimes }: PastRun): ReactNode {
     >
       <RunLayout
         headline={
-          <Row>
-            <SummaryHeadline record={record} />
-            <AgainButtons plan={plan} onRedo={onRedo} />
-          </Row>
+          <SummaryHeadline
+            record={record}
+            findings={findings}
+            actions={<AgainButtons plan={plan} onRedo={onRedo} />}
+          />
         }
         left={
           <Card>
-            {laps.length > 1 && <LapPicker lap={lap} laps={laps} onPick={setLap} />}
+            {laps.length > 1 && (
+              <LapPicker
+                lap={lap}
+                lapCount={laps.length}
+                findings={findings ?? []}
+                onPick={setLap}
+              />
+            )}
             <StepList
               plan={plan}
               lap={lap}
               results={results}
               homeSteps={storedHomeSteps(record, lap)}
               usualTimes={usualTimes}
-              focusIndex={results.findIndex(needsALook)}
+              focusIndex={firstFinding?.place?.index ?? -1}
+              isSummary
               onOpen={openStep}
             />
           </Card>

@@ -32,6 +32,16 @@ export async function runSliced<T>(
   return null;
 }
 
+/** For long work that awaits storage: await it between pieces, and it pauses once a slice is used up. */
+export function createPacer(clock: SliceClock): () => Promise<void> {
+  let sliceStartMs = clock.uptimeMs();
+  return async () => {
+    if (clock.uptimeMs() - sliceStartMs < SLICE_MS) return;
+    await sleep(clock, 0);
+    sliceStartMs = clock.uptimeMs();
+  };
+}
+
 export function runWhole<T>(work: Sliced<T>): T {
   let step = work.next();
   while (!step.done) step = work.next();

@@ -5,12 +5,13 @@ import { NO_ROUTE, SUCCEEDED } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 import { saveMission } from '@test/support/storage';
 
-import { endedOffTarget, resultWords, timelineTitle } from './stepWords';
+import { resultWords, timelineTitle } from './stepWords';
 import { deleteMission } from '../../db/missions';
 import { readRun, readTrail } from '../../db/runRecords';
 import { listRuns } from '../../db/runs';
 import { PENDING } from '../../model/run';
 import { statusWords, tallyWords } from '../../model/runSummary';
+import { endedOffTarget } from '../findings/findingsOf';
 import { requestAgain } from '../plan';
 
 const waypoint = (id: string, changes = {}) =>

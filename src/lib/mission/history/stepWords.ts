@@ -1,7 +1,6 @@
 /* How a step's result and a timeline's entries read. */
 import type { PoseOffset } from '../../base/geometry/pose';
 import { firstFew, formatDistance, formatDuration } from '../../base/text';
-import { isOffPose } from '../../capture/photoMarks';
 import type { MissionStep } from '../../model/mission';
 import type {
   Reason,
@@ -71,24 +70,6 @@ export const STEP_STATE_WORDS: Record<StepState, string> = {
   skipped: 'Skipped',
 };
 
-/**
- * Nav2 reports success as much as a metre from a blocked goal. The heading is left to the photos:
- * a goal ends with a turn on the spot, and the pose at hand then is a moment old.
- */
-export function endedOffTarget({ state, offset }: StepResult): boolean {
-  return state === 'succeeded' && offset !== null && isOffPose({ ...offset, turnRad: 0 });
-}
-
-export function needsALook(result: StepResult | null): boolean {
-  if (!result) return false;
-  return (
-    result.state === 'failed' ||
-    result.state === 'skipped' ||
-    result.isAway ||
-    endedOffTarget(result)
-  );
-}
-
 const AWAY_WORDS = 'Not at waypoint';
 const ON_TARGET_M = 0.05;
 
@@ -98,13 +79,16 @@ function offsetWords({ distanceM }: PoseOffset, isReached: boolean): string {
   return isReached ? 'On target' : '';
 }
 
-export function attemptWords(step: MissionStep, { attemptNumber }: StepResult): string {
+export function attemptWords(
+  step: Pick<MissionStep, 'retries'>,
+  { attemptNumber }: StepResult,
+): string {
   if (attemptNumber === 1) return '';
   return `attempt ${attemptNumber} of ${Math.max(attemptNumber, step.retries + 1)}`;
 }
 
 /** "No route · 6 m from target · attempt 2 of 2". */
-export function resultWords(step: MissionStep, result: StepResult): string {
+export function resultWords(step: Pick<MissionStep, 'retries'>, result: StepResult): string {
   const { state, offset, isAway } = result;
   const why = reasonWords(result);
   return [

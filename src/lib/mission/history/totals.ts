@@ -1,6 +1,7 @@
 /* What a run's results add up to. */
 import type { RunRecord } from '../../db/runRecords';
 import type { RunChange } from '../../db/runUpdates';
+import type { Finding } from '../../model/finding';
 import {
   hasVerdict,
   joinPasses,
@@ -9,28 +10,26 @@ import {
   type StepResult,
 } from '../../model/run';
 import type { RunSummary } from '../../model/runSummary';
+import { lapFindings } from '../findings/findingsOf';
 import { initialState, type Run, type RunState } from '../state';
 
 type Laps = RunState['otherLaps'];
 
-export function addLap(laps: Laps, { mission }: RunPlan, results: LapResults): Laps {
-  const sum = { ...laps, count: laps.count + 1 };
-  let waypoint: 'reached' | 'missed' | null = null;
-  mission.steps.forEach(({ type }, index) => {
-    const result = results[index];
-    if (type === 'waypoint') waypoint = null;
-    if (!result || !hasVerdict(result)) return;
-    const isDone = result.state === 'succeeded';
-    if (type === 'waypoint') {
-      waypoint = isDone ? 'reached' : 'missed';
-      sum[isDone ? 'waypointsReached' : 'waypointsMissed'] += 1;
-    } else if (isDone) sum.stepsAway += Number(result.isAway && waypoint === 'reached');
-    else {
-      const wentWithIt = result.code === 'skippedWithWaypoint' || result.code === 'deleted';
-      sum.stepsNotDone += Number(!(wentWithIt && waypoint === 'missed'));
-    }
-  });
-  return sum;
+/** The steps' own totals, which need no photo. */
+export function addLap(laps: Laps, plan: RunPlan, results: LapResults): Laps {
+  const findings = lapFindings({ plan, lap: 1, results, photos: [], hasAllPhotos: false });
+  const count = (code: Finding['code']): number =>
+    findings.filter((finding) => finding.code === code).length;
+  const reached = plan.mission.steps.filter(
+    ({ type }, index) => type === 'waypoint' && results[index]?.state === 'succeeded',
+  );
+  return {
+    count: laps.count + 1,
+    waypointsReached: laps.waypointsReached + reached.length,
+    waypointsMissed: laps.waypointsMissed + count('missed'),
+    stepsNotDone: laps.stepsNotDone + count('notDone'),
+    stepsAway: laps.stepsAway + count('notAtWaypoint'),
+  };
 }
 
 export function summaryOf({ plan, state }: Run): RunSummary {

@@ -1,5 +1,12 @@
+import type { Finding } from '../../model/finding';
 import type { MissionStep, StepOf } from '../../model/mission';
-import { type LapResults, PENDING, type RunPlan, type StepResult } from '../../model/run';
+import {
+  type LapResults,
+  PENDING,
+  type RunPlan,
+  standingOf,
+  type StepResult,
+} from '../../model/run';
 import { groupSteps } from '../../model/stepGroups';
 import type { RunState } from '../state';
 
@@ -8,6 +15,7 @@ export interface StepInLap {
   index: number;
   step: MissionStep;
   result: StepResult;
+  finding?: Finding;
 }
 
 /** `notTried` covers a waypoint that the run ended before, or was aborted on the way to. */
@@ -27,11 +35,13 @@ export interface Visit {
   steps: StepInLap[];
 }
 
-function verdictOf(result: StepResult | null): WaypointVerdict {
-  if (!result || result.state === 'pending' || result.isCutShort) return 'notTried';
-  if (result.state === 'active') return 'active';
-  return result.state === 'succeeded' ? 'reached' : 'missed';
-}
+const VERDICTS = {
+  open: 'notTried',
+  notRun: 'missed',
+  notDone: 'missed',
+  away: 'reached',
+  done: 'reached',
+} as const;
 
 export function visitsOfLap({ mission }: RunPlan, results: LapResults, lap: number): Visit[] {
   return groupSteps(mission.steps).flatMap(({ waypoint, waypointNumber, start, end }) => {
@@ -41,15 +51,9 @@ export function visitsOfLap({ mission }: RunPlan, results: LapResults, lap: numb
     });
     if (steps.length === 0) return [];
     const result = (waypoint && results[start]) ?? null;
-    return [{ lap, waypoint, number: waypointNumber, result, verdict: verdictOf(result), steps }];
+    const verdict = result?.state === 'active' ? 'active' : VERDICTS[standingOf(result ?? PENDING)];
+    return [{ lap, waypoint, number: waypointNumber, result, verdict, steps }];
   });
-}
-
-/** Once for each lap that missed it. */
-export function missedWaypoints(plan: RunPlan, laps: readonly LapResults[]): StepOf<'waypoint'>[] {
-  return laps
-    .flatMap((results, index) => visitsOfLap(plan, results, index + 1))
-    .flatMap(({ waypoint, verdict }) => (waypoint && verdict === 'missed' ? waypoint : []));
 }
 
 /** The results as a live screen shows them: a waypoint that is being driven back to is active. */

@@ -1,0 +1,1 @@
+export { AttentionScreen as default } from '@/components/findings/AttentionScreen';
