@@ -1,7 +1,7 @@
 /* The way to and from Home. Its legs are no part of the mission, so their indexes are negative. */
 import type { Home } from '../model/home';
 import { type MissionStep, STEP_DEFAULTS } from '../model/mission';
-import { DOCK_ACTIONS, dockGoal } from '../robot/docking';
+import { DOCK_ACTIONS, dockGoal } from '../robot/docking/dockActions';
 
 export const HOME_LEGS = { undock: -1, drive: -2, dock: -3 } as const;
 
@@ -20,8 +20,7 @@ export function isHomeLeg(index: number): boolean {
 }
 
 export function legsHome({ dock }: Home): number[] {
-  if (dock === 'none') return [HOME_LEGS.drive];
-  return dock === 'nav2' ? [HOME_LEGS.dock] : [HOME_LEGS.drive, HOME_LEGS.dock];
+  return [dock === 'none' ? HOME_LEGS.drive : HOME_LEGS.dock];
 }
 
 /** For lengths and times: the drive is a leg of its own, also where Nav2's docking does it. */
@@ -52,6 +51,7 @@ export function homeLegAt(home: Home, index: number): HomeLeg {
     ...shared,
     ...DOCK_ACTIONS[dock][homeLeg],
     homeLeg,
+    retries: 0,
     type: 'action',
     label: homeLeg === 'dock' ? 'Go home and dock' : 'Leave the dock',
     payload: JSON.stringify(homeLeg === 'dock' ? dockGoal(home) : {}),

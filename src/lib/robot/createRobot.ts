@@ -1,6 +1,7 @@
 import { createCamera } from './camera/camera';
 import { createConnection } from './connection';
 import { createDiscovery } from './discovery/discovery';
+import { createDocking } from './docking/docking';
 import { listenTo } from './listening';
 import { createLocalization } from './localization/localization';
 import { createMapFeed } from './map/createMapFeed';
@@ -61,6 +62,7 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
     localization,
     sensors: createSensors(context, { localization, goal: motion.goal, planner }),
     power,
+    docking: createDocking(context, { discovery, motion, power, localization }),
     map,
     camera: createCamera(context, { discovery, localization }),
     planner,

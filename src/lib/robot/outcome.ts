@@ -24,8 +24,11 @@ export const CANCELED: Outcome = { kind: 'canceled' };
 export const REPLACED_BY_US: Outcome = { kind: 'replaced', by: 'us' };
 export const NOT_CONNECTED: Outcome = { kind: 'notSent', message: 'The robot is not connected' };
 
+/** The bridge's reply where a server has rejected the goal. */
+export const GOAL_REJECTED = 'Action goal was rejected';
+
 const REFUSAL_WORDS = new Map([
-  ['Action goal was rejected', 'The robot rejected the goal. Check that Nav2 is active'],
+  [GOAL_REJECTED, 'The robot rejected the goal. Check that Nav2 is active'],
   ['No action server available', 'No action server available. Check that it is running'],
 ]);
 

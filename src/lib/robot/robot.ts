@@ -5,6 +5,7 @@ import type { RobotLink } from '../link/robotLink';
 import type { RobotProfile } from '../model/profile';
 import type { Camera } from './camera/camera';
 import type { Discovery } from './discovery/discovery';
+import type { Docking } from './docking/docking';
 import type { Localization } from './localization/localization';
 import type { MapFeed } from './map/mapFeed';
 import type { Motion } from './motion/motion';
@@ -22,6 +23,7 @@ export interface Robot {
   localization: Localization;
   sensors: Sensors;
   power: Power;
+  docking: Docking;
   discovery: Discovery;
   map: MapFeed;
   camera: Camera;

@@ -112,7 +112,7 @@ interface Failure {
 function codeWords(actionType: string, code: number): string {
   const own = actionType.endsWith('/FollowObject') ? FOLLOW_OBJECT_WORDS : [];
   // Other packages number their errors in their own way.
-  const known = actionType.startsWith('nav2_msgs/') ? [...own, ...ERROR_WORDS] : [];
+  const known = /^(nav2|opennav_docking)_msgs\//.test(actionType) ? [...own, ...ERROR_WORDS] : [];
   const words = known.find((row) => row.includes(code))?.[0] ?? 'The robot reported an error';
   return `${words} (code ${code})`;
 }

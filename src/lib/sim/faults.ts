@@ -35,7 +35,15 @@ const CONDITIONS = {
   'slow-accept': 'Action servers take 2 s to accept a goal',
   'silent-lidar': 'No scans: AMCL stops, goals abort, and the collision monitor holds the robot',
   'turtlebot4-dock': "The dock's actions are /dock and /undock, as on a TurtleBot 4",
-  'dead-dock': 'The dock gives no power, so docking fails',
+  'dead-dock': 'The dock gives no power, and docking succeeds all the same',
+  'dock-checks-charge': "Nav2's use_battery_status is on, so docking without power ends with 906",
+  'loose-dock': 'The contacts part 10 s after each docking',
+  'hidden-dock': "The dock's marker is hidden: Nav2 ends with 904, and a TurtleBot 4 rejects",
+  'stuck-on-dock': 'Undocking aborts, with the robot still on the dock',
+  'idle-undock-succeeds':
+    'Undocking succeeds without moving where Nav2 knows of no dock, as in its newest release',
+  'backs-onto-dock': 'The dock is behind the robot, which backs in',
+  'lidar-off-on-dock': 'The lidar stops on the dock, and is back 8 s after the robot has left',
   'abort-goals': 'Goals abort with code 208',
   'reject-goals': 'Nav2 is inactive and rejects goals',
   'ignore-goals': 'Goals are rejected without a reply',
@@ -43,6 +51,11 @@ const CONDITIONS = {
   'stop-short': 'Goals succeed 0.8 m short',
   'false-arrival': 'Goals succeed 3 m short',
   'wild-battery': "The battery's percentage is 24.3",
+  'battery-without-status': "The battery's status is UNKNOWN, and its current NaN",
+  'battery-always-full': "The battery's status is FULL, also while it drains",
+  'battery-nan': "The battery's percentage is NaN",
+  'silent-battery': "Nothing comes on the battery's topic",
+  'two-packs': 'A second pack, at 90%, follows each message on the same topic',
   'low-battery': 'The battery is at 8%',
 } as const;
 

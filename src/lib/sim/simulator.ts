@@ -64,8 +64,11 @@ export interface Simulator extends Pick<
   /** Puts a cart there, and returns a way to take it off. The usual size leaves no route to it. */
   block(spot: Point, radiusM?: number): Unsubscribe;
   teleport(pose: Pose2D): void;
-  /** The dock is where the robot started. It charges there until it drives off. */
-  putOnDock(): void;
+  /**
+   * The dock is where the robot started. It charges there until it drives off. Nav2 knows
+   * nothing of a robot that is put there `isByHand`, just as after its own restart.
+   */
+  putOnDock(how?: { isByHand?: boolean }): void;
   isDocked(): boolean;
   replaceWorld(world: World): void;
   /** Leaves no timer, and tells no client. */
@@ -156,7 +159,8 @@ export function createSimulator(options: SimulatorOptions): Simulator {
     setUnresponsive: (isUnresponsive = true) => void (bridge.isUnresponsive = isUnresponsive),
     block,
     teleport,
-    putOnDock() {
+    putOnDock({ isByHand = false } = {}) {
+      nav2.dockingServer.hasSeenDock = !isByHand;
       teleport(nav2.dock.pose);
       nav2.dock.setOccupied(true);
     },

@@ -5,7 +5,7 @@ import type { Home } from '../../model/home';
 import type { MapIdentity } from '../../model/knownMap';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import type { Catalog } from '../../robot/discovery/discovery';
-import { dockActionsOf } from '../../robot/docking';
+import { dockActionsOf } from '../../robot/docking/dockActions';
 
 const LOW_WITHOUT_HOME_PERCENT = 20;
 

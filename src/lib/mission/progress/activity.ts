@@ -1,6 +1,7 @@
 import { clamp } from '../../base/geometry/pose';
 import { formatDuration } from '../../base/text';
 import type { CapturePhase } from '../../capture/photographer';
+import type { DockingPhase } from '../../robot/docking/dockingJob';
 import type { Run } from '../state';
 
 export interface LegActivity {
@@ -22,7 +23,7 @@ export type StepActivity =
   /** Only the runner's own has `confirm`. Screens send a command. */
   | { phase: 'waitingForPerson'; prompt: string; confirm?(): void }
   | { phase: 'waitingForTopic'; heard: string | null }
-  | { phase: CapturePhase | 'sending' | 'waitingForReply' | 'docking' | 'undocking' };
+  | { phase: CapturePhase | 'sending' | 'waitingForReply' | DockingPhase };
 
 export function isLeg(activity: StepActivity | null): activity is LegActivity {
   return activity !== null && 'fraction' in activity;
@@ -68,6 +69,7 @@ const PHASE_WORDS = {
   saving: 'Saving',
   sending: 'Sending',
   docking: 'On the way to the dock',
+  checkingCharge: 'Checking that it charges',
   undocking: 'Backing off the dock',
   waitingForPerson: 'Waiting for a person',
   waitingForReply: 'Waiting for a reply',

@@ -1,6 +1,6 @@
 /* Turns the messages of one battery topic into one steady reading. */
 import { createChargeScale } from './chargeScale';
-import type { Supply } from './powerState';
+import { isPluggedIn, type Supply } from './powerState';
 import type { BatteryReport } from '../../ros/sensorMessages';
 
 export const SILENT_AFTER_MS = 60_000;
@@ -41,6 +41,8 @@ export interface BatteryGauge {
   hasSeveralPacks(): boolean;
   /** The charger has just changed, so the earlier fall says nothing of it. */
   restartTrend(): void;
+  /** The robot has driven off, so a battery that still says it is plugged in is late, or wrong. */
+  doubtPlug(): void;
 }
 
 /** The second lowest passes over one wild reading, and stays with the emptiest of several packs. */
@@ -78,6 +80,7 @@ export function createBatteryGauge(): BatteryGauge {
   /** Some drivers give the current without its sign, or with the opposite one. */
   let isCurrentSigned = true;
   let lastClaim: Supply = 'unknown';
+  let isPlugDoubted = false;
 
   function remember(report: BatteryReport, atMs: number): void {
     for (const [name, { heardAtMs }] of packs) {
@@ -109,9 +112,15 @@ export function createBatteryGauge(): BatteryGauge {
       trend = percent === null ? null : followTrend(claim === lastClaim ? trend : null, percent);
       lastClaim = claim;
       const isFalling = trend !== null && trend.peak - trend.low >= TREND_PERCENT.fall;
-      return { percent, supply: supply(isFalling), volts: report.volts };
+      isPlugDoubted &&= isPluggedIn(claim);
+      return {
+        percent,
+        supply: isPlugDoubted ? 'unknown' : supply(isFalling),
+        volts: report.volts,
+      };
     },
     hasSeveralPacks: () => packs.size > 1 || [...packs.values()].some(takesTurns),
+    doubtPlug: () => void (isPlugDoubted = isPluggedIn(lastClaim)),
     restartTrend: () => void (trend = null),
   };
 }

@@ -4,6 +4,7 @@ import {
   type Contact,
   contactOf,
   type DockPlace,
+  isPluggedIn,
   type PowerState,
   UNKNOWN_POWER,
 } from './powerState';
@@ -38,6 +39,7 @@ export interface Power {
 
 export interface DockingPower extends Power {
   setDockedByUs(isDockedByUs: boolean): void;
+  noteUndocked(): void;
   /** For a base that is known to have the topic, where the bridge lists none. */
   followDockStatus(): void;
 }
@@ -157,6 +159,11 @@ export function createPower(
     state,
     contact: (home) => contactOf(state.getState(), pose(), home),
     setDockedByUs,
+    noteUndocked() {
+      gauge.doubtPlug();
+      setDockedByUs(false);
+      if (isPluggedIn(state.getState().supply)) update({ supply: 'unknown' });
+    },
     followDockStatus,
   };
 }

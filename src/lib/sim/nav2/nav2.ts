@@ -5,7 +5,8 @@ import { seededRandom } from '../random';
 import { serveBehaviors } from './behaviors';
 import { serveController, serveControllerParameters, servePlanner } from './controller';
 import { serveLocalCostmap } from './costmap';
-import { Dock, serveNav2Docking, serveTurtleBotDocking } from './docking';
+import { Dock } from './dock';
+import { DockingServer, serveTurtleBotDocking } from './dockingServers';
 import { Lifecycle } from './lifecycle';
 import { serveNavigators, serveWaypointFollower } from './navigators';
 import type { Nav2Parts } from './parts';
@@ -35,6 +36,7 @@ export interface Nav2Controls {
 export interface Nav2 {
   controls: Nav2Controls;
   dock: Dock;
+  dockingServer: Pick<DockingServer, 'hasSeenDock'>;
   /** Outermost goals alone: the controller's shows only once no navigator waits for it. */
   liveGoals(): { action: string; pose: Pose2D | null }[];
   /** Sends a goal to an action, by its plain name, as another client would. Returns its cancel. */
@@ -72,9 +74,10 @@ export function serveNav2(
   const navigators = serveNavigators({ ...parts, controller, behaviors }, random);
   const [navigator] = navigators;
   const dock = new Dock(parts, robot.battery);
+  const dockingServer = new DockingServer(parts, dock, navigator);
   // Outermost first, so that none starts anything new as they are ended.
   const managed: ActionServer<unknown>[] = [
-    ...serveNav2Docking(parts, dock, navigator),
+    ...dockingServer.actions,
     serveWaypointFollower(parts, navigator),
     ...navigators,
     ...Object.values(behaviors),
@@ -105,11 +108,13 @@ export function serveNav2(
       activate: () => lifecycle.bringUp(),
     },
     dock,
+    dockingServer,
     liveGoals: () => servers.flatMap((server) => server.outermostGoals),
     send,
     sendGoal: (pose) => void send('/navigate_to_pose', { pose: stampedPose(stampOf(0), pose) }),
     notice() {
       lifecycle.noticePose();
+      dock.notice();
       smoother.write();
     },
     freeze: () => servers.forEach((server) => server.freeze()),

@@ -8,6 +8,8 @@ export interface Pilot {
   /** What is left to do from where the robot now is. Asked again after any disturbance. */
   moves(): Move[];
   onDone(): void;
+  /** It writes to the base itself, so the collision monitor cannot hold it. */
+  isDirect?: boolean;
 }
 
 /** Nav2 writes at 20 Hz, so another's velocity lasts for half that period on average. */
@@ -94,8 +96,8 @@ export class Smoother {
     const { timers, faults } = this.context;
     this.cancelNext?.();
     if (!this.isWriting) return;
-    if (this.isBlind) return this.base.make([]);
     const pilot = this.pilots.at(-1);
+    if (this.isBlind && !pilot?.isDirect) return this.base.make([]);
     const moves = pilot?.moves() ?? [this.heldMove()];
     this.base.make(moves);
     const durationMs = moves.reduce((total, move) => total + move.durationMs, 0);

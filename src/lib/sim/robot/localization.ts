@@ -51,7 +51,8 @@ export function servePose(
     },
     stream: (publish) =>
       timers.atRate(settings.rates.poseHz, () => {
-        if (!faults.has('unlocalized') && hasMoved()) publish(report());
+        const isRunning = !faults.has('unlocalized') && !faults.has('silent-lidar');
+        if (isRunning && hasMoved()) publish(report());
       }),
   });
 
