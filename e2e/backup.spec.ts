@@ -64,7 +64,8 @@ test("the run command's results join their robot, and a backup brings them back 
   await app.fill({ name: 'Renamed' });
   await app.tap('save');
   await importFile(app, await download.path());
-  await expect(page.getByRole('dialog')).toContainText('differs from the backup in its settings');
+  await expect(page.getByText('nothing new. Newer here: its settings')).toBeVisible();
+  await app.tap('toast-link');
   await app.tap('import-replace');
   await expect(row).toContainText('Lab bot');
 

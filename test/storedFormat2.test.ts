@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { readBackup } from '@/lib/backup/backupFormat';
-import { carryOutImport, planImport } from '@/lib/backup/importArchive';
+import { importFile } from '@/lib/backup/importFile';
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import { listBookmarks } from '@/lib/db/bookmarks';
 import type { Database } from '@/lib/db/database';
@@ -68,11 +68,7 @@ test('a database of version 2 opens whole, with its paused run', async () => {
 test('a backup of version 2 imports whole', async () => {
   const storage = await testStorage();
   storage.sqlite.run('DELETE FROM profiles');
-  await carryOutImport(
-    storage,
-    await planImport(storage, picked(fixture('backup-v2.zip'))),
-    'keep',
-  );
+  await importFile(storage, picked(fixture('backup-v2.zip')));
   const photo = await expectWhole(storage.db);
   expect(await storage.files.read(photo.filePath)).toHaveLength(photo.byteCount);
 });

@@ -10,6 +10,7 @@ import { createSerialQueue } from '@/lib/base/time/serialQueue';
 import { webSocketDial } from '@/lib/base/webSocketDial';
 import { type JournalStore, openJournaledDriver } from '@/lib/db/journaledDriver';
 import { openDatabase } from '@/lib/db/openDatabase';
+import { withMemoryDatabase } from '@/lib/db/sqlJsDriver';
 import type { Device, KeyValues } from '@/lib/session/session';
 
 import { folderFiles } from './folderFiles';
@@ -71,7 +72,13 @@ export async function openFolderDevice(folder: string): Promise<Device> {
   const installId = (await keyValues.getItem('install')) ?? randomUUID();
   await keyValues.setItem('install', installId);
   return {
-    storage: { db, files, clock: systemClock, newId: randomUUID },
+    storage: {
+      db,
+      files,
+      clock: systemClock,
+      newId: randomUUID,
+      withScratch: async (work) => withMemoryDatabase(await initSqlJs(), work),
+    },
     keyValues,
     dial: webSocketDial(WebSocket as unknown as typeof globalThis.WebSocket),
     imaging: nodeImaging(files),

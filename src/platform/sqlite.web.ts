@@ -1,13 +1,16 @@
 /* expo-sqlite cannot open on plain http, which is how a robot's network serves this page. */
 import { createStore, entries, promisifyRequest, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
+import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { logError, logEvent } from '@/lib/base/diagnostics';
 import type { SqlDriver } from '@/lib/db/database';
 import { type JournalStore, openJournaledDriver } from '@/lib/db/journaledDriver';
+import { withMemoryDatabase } from '@/lib/db/sqlJsDriver';
 
 const FILE_KEY = 'records.db';
+
+const loadSqlite = (): Promise<SqlJsStatic> => initSqlJs({ locateFile: () => wasmUrl });
 
 /** The journal's entries lie beside the file, under rising numbers. */
 function indexedDbStore(): JournalStore {
@@ -38,5 +41,9 @@ export function openSqlDriver(): Promise<SqlDriver> {
     (isGranted) => logEvent('storage', `Persistent storage is ${isGranted ? 'granted' : 'denied'}`),
     (error: unknown) => logError('storage', 'ask for persistent storage', error),
   );
-  return openJournaledDriver(initSqlJs({ locateFile: () => wasmUrl }), indexedDbStore());
+  return openJournaledDriver(loadSqlite(), indexedDbStore());
+}
+
+export async function withScratch<T>(work: (driver: SqlDriver) => Promise<T>): Promise<T> {
+  return withMemoryDatabase(await loadSqlite(), work);
 }

@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { RECORD_KINDS } from '@/lib/db/database';
 import { findProfile, listProfiles } from '@/lib/db/profiles';
+import { type Conflict, listConflicts } from '@/lib/merge/conflicts';
 import type { RobotProfile } from '@/lib/model/profile';
 
 import { useStored } from './stored';
@@ -11,4 +13,9 @@ export function useProfiles(): UseQueryResult<RobotProfile[]> {
 
 export function useProfileToEdit(id: string | undefined): UseQueryResult<RobotProfile | null> {
   return useStored(['profiles'], ['profile', id], async (db) => (id ? findProfile(db, id) : null));
+}
+
+/** Of every robot. Undefined until they have been read. */
+export function useConflicts(): Conflict[] | undefined {
+  return useStored(RECORD_KINDS, ['conflicts'], listConflicts).data;
 }

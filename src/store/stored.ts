@@ -11,7 +11,7 @@ import { openDatabase } from '@/lib/db/openDatabase';
 import type { Storage } from '@/lib/db/storage';
 import { files } from '@/platform/files';
 import { newId } from '@/platform/ids';
-import { openSqlDriver } from '@/platform/sqlite';
+import { openSqlDriver, withScratch } from '@/platform/sqlite';
 
 /** Nothing is cached past its screen, so an editor never starts from an old copy. */
 export const queryClient = new QueryClient({
@@ -31,7 +31,7 @@ export async function openStorage(): Promise<Storage> {
         changes.some((kind) => (kinds as RecordKind[]).includes(kind)),
     });
   });
-  opened = { db, files, clock: systemClock, newId };
+  opened = { db, files, clock: systemClock, newId, withScratch };
   return opened;
 }
 

@@ -15,7 +15,7 @@ import { listDrafts } from '@/lib/mission/editing/draftKeeper';
 import { copyMission } from '@/lib/mission/editing/missionStore';
 import { figuresOf, withFigures } from '@/lib/model/bookmarkForm';
 import { groupPlaces } from '@/lib/model/place';
-import { backupOf, checkImport } from '@/lib/session/backups';
+import { backupOf, importRobotFile } from '@/lib/session/backups';
 import { checkRoute } from '@/lib/session/checkRoute';
 import { checkDeleteDamaged } from '@/lib/session/damaged';
 import { deleteProfile } from '@/lib/session/deleteProfile';
@@ -303,8 +303,7 @@ test.each(['new', 'known'])(
     const other = await sessionRig({ world: { grid: REMAPPED, start: aPose() } });
     await other.clock.advanceThrough(other.sessions.switchTo(null));
     if (robot === 'new') await deleteProfile(other.sessions.storage, aProfile().id);
-    const { proceed } = await checkImport(other.sessions, picked(zip));
-    await other.clock.advanceThrough(proceed('keep'));
+    await other.clock.advanceThrough(importRobotFile(other.sessions, picked(zip)));
     await other.clock.advanceThrough(other.sessions.switchTo(aProfile()));
     await other.untilConnected();
     await other.clock.advance(1000);

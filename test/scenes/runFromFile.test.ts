@@ -1,13 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { exportProfile } from '@/lib/backup/backupStore';
 import { listMissions } from '@/lib/db/missions';
 import { listRunPhotos } from '@/lib/db/photos';
 import { listProfiles } from '@/lib/db/profiles';
 import { findLastRun } from '@/lib/db/runs';
 import type { MissionStep } from '@/lib/model/mission';
 import { createRobot } from '@/lib/robot/createRobot';
-import { backupOf, checkImport } from '@/lib/session/backups';
+import { backupOf, importRobotFile } from '@/lib/session/backups';
 import { keepBookmark } from '@/lib/session/bookmarks';
 import { deleteProfile } from '@/lib/session/deleteProfile';
 import { setHome } from '@/lib/session/home';
@@ -31,7 +30,7 @@ async function scene(options: Parameters<typeof sessionRig>[0] = {}, ...more: Mi
   await saveMission(phone.sessions.storage.db, mission);
   await computer.clock.advanceThrough(computer.sessions.switchTo(null));
   await deleteProfile(computer.sessions.storage, aProfile().id);
-  const file = picked(await bytesOf(await exportProfile(phone.sessions.storage, aProfile())));
+  const file = picked(await bytesOf(backupOf(phone.sessions, aProfile(), 'setup')));
   const archives: Buffer[] = [];
   const begin = (changes: Partial<FileRun> = {}) =>
     runFromFile(computer.sessions, {
@@ -64,8 +63,8 @@ test.each(['jazzy', 'minimal'] as const)(
       faults: [],
     });
 
-    const { question, proceed } = await checkImport(phone.sessions, picked(archives[0]!));
-    expect([question, await proceed('keep')]).toEqual([null, 'Lab bot: added 1 run and 1 photo']);
+    const { text } = await importRobotFile(phone.sessions, picked(archives[0]!));
+    expect(text).toBe('Lab bot: added 1 run and 1 photo');
     expect(await listProfiles(db)).toEqual([aProfile()]);
     expect(await listMissions(db, aProfile().id)).toMatchObject([{ name: 'Renamed' }]);
     expect(await listRunPhotos(db, (await findLastRun(db, mission.id))!.id)).toHaveLength(1);

@@ -9,7 +9,7 @@ import { pauseWords } from '@/lib/mission/progress/pauseWords';
 import { statusWords } from '@/lib/model/runSummary';
 import { NEW_SCHEDULE } from '@/lib/model/schedule';
 import { createRobot } from '@/lib/robot/createRobot';
-import { backupOf, checkImport } from '@/lib/session/backups';
+import { backupOf, importRobotFile } from '@/lib/session/backups';
 import { addDemo } from '@/lib/session/demo';
 import { setHome } from '@/lib/session/home';
 import { checkArm } from '@/lib/session/scheduler';
@@ -199,19 +199,23 @@ describe('a schedule', () => {
   });
 
   test.each([
-    ['keep', [3, -2]],
-    ['replace', []],
-  ] as const)('where a backup has another route, %s sends %j', async (choice, sent) => {
-    const rig = await homeRig([aWaypoint('Old', 5)]);
-    const file = picked(await bytesOf(backupOf(rig.sessions, aProfile())));
-    await saveMission(rig.session().storage.db, { ...rig.mission, steps: round() });
-    await rig.arm();
-    const { question, proceed } = await rig.clock.advanceThrough(checkImport(rig.sessions, file));
-    await rig.clock.advanceThrough(proceed(choice));
-    await rig.clock.advance(2 * MINUTE_MS);
-    expect(rig.sent()).toEqual(sent);
-    expect(question).toContain('switches its schedule off');
-  });
+    [[], [3, -2]],
+    [['newerHere'], []],
+  ] as const)(
+    'where a backup has an older route, restoring %j sends %j',
+    async (restores, sent) => {
+      const rig = await homeRig([aWaypoint('Old', 5)]);
+      const file = picked(await bytesOf(backupOf(rig.sessions, aProfile())));
+      await saveMission(rig.session().storage.db, { ...rig.mission, steps: round() });
+      await rig.arm();
+      const { text } = await rig.clock.advanceThrough(
+        importRobotFile(rig.sessions, file, { restores }),
+      );
+      await rig.clock.advance(2 * MINUTE_MS);
+      expect(rig.sent()).toEqual(sent);
+      expect(text.includes('Its schedule is now off')).toBe(sent.length === 0);
+    },
+  );
 
   test('a copy of the mission or of the robot is not armed', async () => {
     const rig = await homeRig(round());

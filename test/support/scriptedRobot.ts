@@ -83,6 +83,7 @@ export class ScriptedRobot {
       };
     },
     keep: () => Promise.reject(new Error('A runner keeps no frame of its own')),
+    catchUp() {},
     subjects: {} as Photographer['subjects'],
   };
 

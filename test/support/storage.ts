@@ -4,7 +4,8 @@ import type { Database } from '@/lib/db/database';
 import { putMission } from '@/lib/db/missions';
 import { openDatabase } from '@/lib/db/openDatabase';
 import { saveProfile } from '@/lib/db/profiles';
-import { sqlJsDriver } from '@/lib/db/sqlJsDriver';
+import { sqlJsDriver, withMemoryDatabase } from '@/lib/db/sqlJsDriver';
+import type { Storage } from '@/lib/db/storage';
 import type { Mission } from '@/lib/model/mission';
 
 import { aProfile } from './builders';
@@ -18,6 +19,8 @@ await openDatabase(sqlJsDriver(empty));
 /** Migrated once, since some tests open thousands. */
 const EMPTY_FILE = empty.export();
 
+export const withScratch: Storage['withScratch'] = (work) => withMemoryDatabase(SQL, work);
+
 /** Real SQLite and files in memory, holding the profile of `aProfile()`. */
 export async function testStorage(clock = new ManualClock()) {
   const sqlite = new SQL.Database(EMPTY_FILE);
@@ -26,7 +29,14 @@ export async function testStorage(clock = new ManualClock()) {
   const db = await openDatabase(sqlJsDriver(sqlite));
   await saveProfile(db, aProfile());
   let idCount = 0;
-  return { db, sqlite, files: new MemoryFiles(), clock, newId: () => `id-${++idCount}` };
+  return {
+    db,
+    sqlite,
+    files: new MemoryFiles(),
+    clock,
+    newId: () => `id-${++idCount}`,
+    withScratch,
+  };
 }
 
 export const saveMission = (db: Database, mission: Mission) =>

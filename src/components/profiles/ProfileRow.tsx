@@ -10,7 +10,7 @@ import { checkDeleteProfile } from '@/lib/session/profiles';
 import { sessions, useOptionalSession, useRobotValue } from '@/store/session';
 import { useNow } from '@/store/useNow';
 
-import { backUpRobot, duplicateRobot, exportRobot } from './backupActions';
+import { backUpRobot, duplicateRobot } from './backupActions';
 import { openRobot } from './openRobot';
 import { StatusDot } from '../shell/StatusDot';
 import { ListRow } from '../ui/ListRow';
@@ -32,12 +32,17 @@ export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
   const actions: MenuItem[] = [
     { ...EDIT, onPress: () => router.push({ pathname: '/profile', params: { id } }) },
     { ...DUPLICATE, onPress: () => duplicateRobot(profile) },
-    { label: 'Export', icon: Share, testID: 'action-export', onPress: () => exportRobot(profile) },
+    {
+      label: 'Export',
+      icon: Share,
+      testID: 'action-export',
+      onPress: () => backUpRobot(profile, 'setup'),
+    },
     {
       label: 'Back up',
       icon: Archive,
       testID: 'action-backup',
-      onPress: () => backUpRobot(profile),
+      onPress: () => backUpRobot(profile, 'everything'),
     },
     {
       ...DELETE,

@@ -9,6 +9,7 @@ import { useProfiles } from '@/store/profiles';
 import { HomeTiles } from './HomeTiles';
 import { ProfileList } from './ProfileList';
 import { importRobot } from './backupActions';
+import { ConflictsNotice } from './showConflicts';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
@@ -49,6 +50,7 @@ export function ProfilesScreen(): ReactNode {
         </>
       }
     >
+      <ConflictsNotice />
       <Loaded query={query}>
         {(profiles) => (
           <Columns>

@@ -1,25 +1,25 @@
-import { duplicateProfile, exportProfile } from '@/lib/backup/backupStore';
+import { duplicateProfile } from '@/lib/backup/backupStore';
+import type { ImportOptions, ImportReport } from '@/lib/backup/importFile';
 import { logError } from '@/lib/base/diagnostics';
-import { countOf, errorWords } from '@/lib/base/text';
+import type { IncomingFile } from '@/lib/base/files';
+import { errorWords, firstFew } from '@/lib/base/text';
 import type { RobotProfile } from '@/lib/model/profile';
-import { addedWords, backupOf, checkImport } from '@/lib/session/backups';
+import { backupOf, importRobotFile, listWords } from '@/lib/session/backups';
 import { forgetSavedReviews } from '@/store/photoReviews';
 import { sessions } from '@/store/session';
 import { storage } from '@/store/stored';
 import { attempt, showToast } from '@/store/toasts';
 
+import { showConflicts } from './showConflicts';
 import { pickFile, share } from '../shell/systemSheets';
 import { CANCEL, choose, MAIN, tell } from '../ui/overlays/confirm';
 import { CanceledError, withProgress } from '../ui/overlays/withProgress';
 
 export function duplicateRobot(profile: RobotProfile): Promise<boolean> {
-  return attempt('duplicate the robot', async () =>
-    showToast({ text: addedWords(await duplicateProfile(storage(), profile)), tone: 'success' }),
-  );
-}
-
-export function exportRobot(profile: RobotProfile): Promise<boolean> {
-  return attempt('export the robot', async () => share(await exportProfile(storage(), profile)));
+  return attempt('duplicate the robot', async () => {
+    const { name } = await duplicateProfile(storage(), profile);
+    showToast({ text: `Added ${name}, with its bookmarks and missions`, tone: 'success' });
+  });
 }
 
 /** The work is long, and a refusal names a place in a file, so a failure stays until it has been read. */
@@ -33,51 +33,79 @@ async function tellIfItFails(title: string, work: () => Promise<void>): Promise<
   }
 }
 
-export function backUpRobot(profile: RobotProfile): Promise<void> {
-  return tellIfItFails('No backup was made', async () => {
-    let unreadCount = 0;
-    const file = backupOf(sessions(), profile, (count) => (unreadCount = count));
+const WAYS_OUT = {
+  everything: { noun: 'backup', doing: 'Backing up' },
+  setup: { noun: 'export', doing: 'Exporting' },
+};
+
+export function backUpRobot(profile: RobotProfile, extent: keyof typeof WAYS_OUT): Promise<void> {
+  const { noun, doing } = WAYS_OUT[extent];
+  return tellIfItFails(`No ${noun} was made`, async () => {
+    let unread: string[] = [];
+    const file = backupOf(sessions(), profile, extent, (titles) => (unread = titles));
     await share({
       ...file,
       writeTo: (append) =>
-        withProgress(`Backing up ${profile.name}`, (onProgress) =>
-          file.writeTo(append, onProgress),
-        ),
+        withProgress(`${doing} ${profile.name}`, (onProgress) => file.writeTo(append, onProgress)),
     });
-    if (unreadCount === 0) return;
-    const files = countOf(unreadCount, 'photo or map file');
+    if (unread.length === 0) return;
     await tell(
-      'The backup is not whole',
-      `${files} on this device could not be read. All else is in it.`,
+      `The ${noun} is not whole`,
+      `This device has no readable file for ${quoted(unread)}. All else is in it.`,
     );
   });
 }
 
-function askWhichToKeep(message: string): Promise<'keep' | 'replace' | undefined> {
-  return choose({
-    title: 'Which should stay?',
-    message,
-    answers: [
-      CANCEL,
-      { label: 'Use the backup', variant: 'danger', testID: 'import-replace', value: 'replace' },
-      { ...MAIN, label: 'Keep mine', value: 'keep' },
-    ],
+const quoted = (titles: readonly string[]): string => firstFew(titles.map((title) => `“${title}”`));
+
+async function askToRestore(file: IncomingFile, report: ImportReport): Promise<void> {
+  const [deleted, newer] = [listWords(report.deletedHere), listWords(report.newerHere)];
+  const bringBack = { ...MAIN, label: 'Bring back', value: ['deletedHere'] } as const;
+  const undo = {
+    label: deleted ? 'Bring back and undo' : 'Undo the changes',
+    variant: 'danger',
+    testID: 'import-replace',
+    value: ['deletedHere', 'newerHere'],
+  } as const;
+  const restores = await choose<ImportOptions['restores']>({
+    title: 'Restore from this file?',
+    message: [
+      deleted && `It holds ${deleted} that you have deleted since.`,
+      newer && `It can undo what has been changed since in ${newer}.`,
+      'Readings and notes stay as they are.',
+    ]
+      .filter(Boolean)
+      .join(' '),
+    answers: [CANCEL, ...(newer ? [undo] : []), ...(deleted ? [bringBack] : [])],
   });
+  if (restores) await tellIfItFails('Nothing was restored', () => take(file, restores));
+}
+
+function leftOutWords({ deletedHere, newerHere }: ImportReport): string {
+  if (listWords(deletedHere)) return `. Left out, as deleted since: ${listWords(deletedHere)}`;
+  return listWords(newerHere) && `. Newer here: ${listWords(newerHere)}`;
+}
+
+async function take(file: IncomingFile, restores?: ImportOptions['restores']): Promise<void> {
+  const report = await withProgress('Importing', (onProgress) =>
+    importRobotFile(sessions(), file, { restores, onProgress }),
+  );
+  forgetSavedReviews();
+  if (report.missing.length > 0) {
+    await tell(
+      'The archive is not whole',
+      `It has no file for ${quoted(report.missing)}. All else was imported.`,
+    );
+  }
+  if (report.conflictCount > 0) await showConflicts();
+  const leftOut = restores ? '' : leftOutWords(report);
+  const link = { label: 'Restore', onPress: () => void askToRestore(file, report) };
+  showToast({ text: report.text + leftOut, tone: 'success', ...(leftOut && { link }) });
 }
 
 export function importRobot(): Promise<void> {
   return tellIfItFails('Nothing was imported', async () => {
     const file = await pickFile();
-    if (!file) return;
-    const { question, proceed } = await withProgress('Checking the backup', (onProgress) =>
-      checkImport(sessions(), file, onProgress),
-    );
-    const differences = question === null ? 'keep' : await askWhichToKeep(question);
-    if (!differences) return;
-    const text = await withProgress('Importing the backup', (onProgress) =>
-      proceed(differences, onProgress),
-    );
-    forgetSavedReviews();
-    showToast({ text, tone: 'success' });
+    if (file) await take(file);
   });
 }

@@ -20,7 +20,7 @@ import { Touchable } from '../ui/Touchable';
 import { useRoom } from '../ui/useRoom';
 
 const SHOWN_MS = 3200;
-const FAULT_SHOWN_MS = 8000;
+const LONG_SHOWN_MS = 8000;
 
 /** Touches pass through a toast, but for its link. It moves into the bar for a menu or a dialog. */
 export function ToastHost(): ReactNode {
@@ -33,7 +33,7 @@ export function ToastHost(): ReactNode {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const shownMs = toast.tone === 'danger' ? FAULT_SHOWN_MS : SHOWN_MS;
+    const shownMs = toast.tone === 'danger' || toast.link ? LONG_SHOWN_MS : SHOWN_MS;
     return systemClock.after(shownMs, () => useToast.setState({ toast: null }));
   }, [toast]);
   const pathname = usePathname();

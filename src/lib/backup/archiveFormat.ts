@@ -15,39 +15,40 @@ import {
   type ZipEntry,
 } from '../base/zip/readZip';
 import { MOST_ZIP_GROWTH } from '../base/zip/writeZip';
-import type { SqlReader, StoredRow } from '../db/database';
 import { MIGRATIONS } from '../db/migrations/migrations';
 import { jsonColumn } from '../db/parseStored';
-import {
-  CARRIED_TABLES,
-  filesOf,
-  isRecordTable,
-  listColumns,
-  ownerColumn,
-  type Rows,
-} from '../db/robotRows';
+import { SAFE_ID } from '../merge/parseChanges';
+import { RECORD_TABLES, RUN_PART_TABLES } from '../merge/recordTables';
 import { LIMITS } from '../model/limits';
-import { profileSettingsSchema } from '../model/profile';
 
 export const MANIFEST_PATH = 'backup.json';
 export const ARCHIVE_FORMAT = 'robot-navigation-control backup';
 /** The rows are the database's own, so they share its version. */
 export const ARCHIVE_VERSION = MIGRATIONS.length;
 
-/** Ids name files and folders. */
-const SAFE_ID = /^[\w-]{1,64}$/;
+const FIRST_VERSION = 2;
+
+/** No row comes before one that it refers to. */
+export const CARRIED_TABLES = [
+  ...RECORD_TABLES,
+  ...RUN_PART_TABLES,
+  'record_versions',
+  'spare_versions',
+] as const;
+export type CarriedTable = (typeof CARRIED_TABLES)[number];
+
 const SAFE_PATH = /^([\w-]+\/)?[\w-]+\.\w+$/;
 const LEAVES_FOLDER = /^\/|^\w:|(^|\/)\.\.(\/|$)/;
-const NOT_A_BACKUP = 'This archive is not a robot backup. Choose one made with Back up.';
+const NOT_A_BACKUP = 'This archive is not a robot backup. Choose one made with Export or Back up.';
 
 const versionSchema = z.looseObject({ format: z.literal(ARCHIVE_FORMAT), version: z.number() });
 
 const manifestSchema = versionSchema.extend({
+  version: z.number().int().min(FIRST_VERSION),
   profileId: z.string().regex(SAFE_ID),
-  /** Some runs only. Its settings and missions are there to explain them, and replace nothing. */
+  /** One run. Its settings and missions are for a device that lacks the robot. */
   isPartial: z.boolean(),
   pieceCount: z.number().int().positive(),
-  fileCount: z.number().int(),
 });
 
 export type Manifest = z.output<typeof manifestSchema>;
@@ -55,7 +56,7 @@ export type Manifest = z.output<typeof manifestSchema>;
 const pieceSchema = z.object({
   table: z.enum(CARRIED_TABLES),
   columns: z.array(z.string()),
-  rows: z.custom<unknown[]>(Array.isArray),
+  rows: z.custom<unknown[][]>((rows) => Array.isArray(rows) && rows.every(Array.isArray)),
 });
 
 export const piecePath = (index: number): string => `records/${index + 1}.json`;
@@ -104,36 +105,19 @@ function readManifest(bytes: Uint8Array): Manifest {
   return manifest;
 }
 
-/** Checks what a row's place in the table and on the disk rests on. Its content is parsed as it is read. */
-async function readRows(sql: SqlReader, profileId: string, text: string): Promise<Rows | null> {
+export interface Piece {
+  table: CarriedTable;
+  /** Their columns and values are still to be checked. */
+  rows: Record<string, unknown>[];
+}
+
+function readRows(text: string): Piece | null {
   const piece = jsonColumn(pieceSchema).safeParse(text).data;
   if (!piece) return null;
-  const { table } = piece;
-  const known = await listColumns(sql, table);
-  const columns = piece.columns.flatMap(
-    (wanted) => known.find(({ name }) => name === wanted) ?? [],
+  const rows = piece.rows.map((values) =>
+    Object.fromEntries(piece.columns.map((column, index) => [column, values[index]])),
   );
-  if (columns.length < piece.columns.length) return null;
-
-  const rows: StoredRow[] = [];
-  for (const values of piece.rows) {
-    if (!Array.isArray(values)) return null;
-    const row: StoredRow = {};
-    for (const [index, { name, isText, isRequired }] of columns.entries()) {
-      const value: unknown = values[index];
-      if (value === null ? isRequired : typeof value !== (isText ? 'string' : 'number'))
-        return null;
-      row[name] = value as StoredRow[string];
-    }
-    rows.push(row);
-  }
-  if (!isRecordTable(table)) return { table, rows };
-  const isSound = (row: StoredRow): boolean =>
-    row[ownerColumn(table)] === profileId &&
-    SAFE_ID.test(String(row.id ?? '')) &&
-    filesOf(row).every((path) => archivePath(profileId, path)) &&
-    (table !== 'profiles' || jsonColumn(profileSettingsSchema).safeParse(row.settings).success);
-  return rows.every(isSound) ? { table, rows } : null;
+  return { table: piece.table, rows };
 }
 
 export interface Archive {
@@ -142,7 +126,7 @@ export interface Archive {
   files: ReadonlyMap<string, ZipEntry>;
   /** Quickest in the order of their offsets. */
   readFile(entry: ZipEntry): Promise<Uint8Array>;
-  readPiece(sql: SqlReader, index: number): Promise<Rows>;
+  readPiece(index: number): Promise<Piece>;
 }
 
 /** One that was unpacked and packed again has a folder around it, and strays such as `__MACOSX`. */
@@ -168,18 +152,16 @@ export async function openArchive(
     if (archivePath(manifest.profileId, storedPath)) files.set(storedPath, entry);
     else pieces.set(entry.path, entry);
   }
-  if (entries.length - pieces.size < manifest.fileCount)
-    throw damagedZipError('some of its files are missing');
 
   const ahead = readingAhead(file);
   return {
     manifest,
     files,
     readFile: (entry) => readZipEntry(ahead, entry),
-    async readPiece(sql, index) {
+    async readPiece(index) {
       const entry = pieces.get(root + piecePath(index));
       const text = entry && withOwnIds(strFromU8(await readZipEntry(file, entry)));
-      const rows = text && (await readRows(sql, manifest.profileId, text));
+      const rows = text && readRows(text);
       if (!rows)
         throw damagedZipError(`${piecePath(index)} ${entry ? 'cannot be read' : 'is missing'}`);
       return rows;

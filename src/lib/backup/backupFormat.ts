@@ -1,5 +1,4 @@
-/* A profile with its bookmarks and missions as one JSON file. */
-import { strToU8 } from 'fflate';
+/* The JSON export of releases 0.1 and 0.2: a profile with its bookmarks and missions. */
 import { z } from 'zod';
 
 import { readText } from '../base/files';
@@ -132,14 +131,4 @@ export function readBackup(bytes: Uint8Array): Backup {
     bookmarks: readBookmarks(bookmarks),
     missions: missions.map(readMission),
   };
-}
-
-/** Indented where there is room for that. Null where the file would be too large to import. */
-export function writeBackup(backup: Backup): Uint8Array | null {
-  const content = { format: FORMAT, version: VERSION, ...backup };
-  for (const indent of [2, 0]) {
-    const bytes = strToU8(`${JSON.stringify(content, null, indent)}\n`);
-    if (bytes.length <= LIMITS.importBytes) return bytes;
-  }
-  return null;
 }

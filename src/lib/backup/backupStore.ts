@@ -1,22 +1,16 @@
-import { strToU8 } from 'fflate';
-
-import { type Backup, readBackup, refuseOversizedBackup, writeBackup } from './backupFormat';
-import { archiveFile } from './writeArchive';
-import { crc32 } from '../base/bytes/crc32';
-import { type IncomingFile, type OutgoingFile, safeFileName, wholeFile } from '../base/files';
+import type { Backup } from './backupFormat';
 import { listBookmarks, putBookmark, putHome, relinkWaypoints } from '../db/bookmarks';
 import { IN_LIST, type SqlReader, type SqlWriter } from '../db/database';
 import { copyKnownMaps } from '../db/knownMaps';
 import { listMissions, putMission } from '../db/missions';
 import { listProfiles, putProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
+import { checksum } from '../merge/versions';
 import { copyName } from '../model/freeName';
 import type { MissionStep } from '../model/mission';
 import type { ProfileSettings, RobotProfile } from '../model/profile';
 
 const CHANGES = ['profiles', 'bookmarks', 'missions'] as const;
-
-const digest = (text: string): string => crc32(strToU8(text)).toString(36);
 
 interface Identified extends Backup {
   profileId: string;
@@ -53,25 +47,25 @@ function withIds(backup: Backup, profileId: string, idFor: (old: string) => stri
     })),
     missions: backup.missions.map((mission) => ({
       ...mission,
-      id: idFor(mission.id ?? `mission-${digest(mission.name)}`),
+      id: idFor(mission.id ?? `mission-${checksum(mission.name)}`),
       steps: mission.steps.map(renamed),
     })),
   };
 }
 
 const madeProfileId = ({ name, host, port, namespace }: ProfileSettings): string =>
-  `robot-${digest(JSON.stringify([name, host, port, namespace]))}`;
+  `robot-${checksum(JSON.stringify([name, host, port, namespace]))}`;
 
 /**
  * Ids that are missing or repeated are made from the file's content. So they are the same wherever
  * it is read, and the runs made from it elsewhere find their robot.
  */
-function identify(backup: Backup): Identified {
+export function identify(backup: Backup): Identified {
   const profileId = backup.profileId ?? madeProfileId(backup.profile);
   const uses = new Map<string, number>();
   return withIds(backup, profileId, (old) => {
     const isKept = backup.profileId !== undefined && !uses.has(old);
-    const key = isKept ? old : `${digest(profileId)}-${digest(old)}`;
+    const key = isKept ? old : `${checksum(profileId)}-${checksum(old)}`;
     const count = (uses.get(key) ?? 0) + 1;
     uses.set(key, count);
     return isKept ? old : `${key}-${count}`;
@@ -110,7 +104,11 @@ async function hasTakenId(
   return taken.length > 0;
 }
 
-async function putBackup(sql: SqlWriter, backup: Identified, now: number): Promise<RobotProfile> {
+export async function putBackup(
+  sql: SqlWriter,
+  backup: Identified,
+  now: number,
+): Promise<RobotProfile> {
   const { profileId, isDemo, bookmarks, missions } = backup;
   const profile = { ...backup.profile, id: profileId, isDemo, lastUsedAt: null };
   await putProfile(sql, profile);
@@ -123,52 +121,27 @@ async function putBackup(sql: SqlWriter, backup: Identified, now: number): Promi
   return profile;
 }
 
-/** All or nothing, and nothing stored is overwritten: a robot that is here already is copied. */
-export function addProfileFrom(
-  { db, clock, newId }: Storage,
+/** The ids and the name under which it can stand beside all that is here. */
+export async function asNewRobot(
+  sql: SqlReader,
   backup: Backup,
-): Promise<RobotProfile> {
-  return db.write(CHANGES, async (sql) => {
-    const own = identify(backup);
-    const added = (await hasTakenId(sql, own)) ? withIds(own, newId(), newId) : own;
-    const names = (await listProfiles(sql)).map((other) => other.name);
-    const profile = { ...backup.profile, name: copyName(backup.profile.name, names) };
-    const stored = await putBackup(sql, { ...added, profile }, clock.now());
-    await copyKnownMaps(sql, own.profileId, stored.id);
-    return stored;
-  });
-}
-
-/** For a store that follows a file: what the file says replaces what it said before. */
-export async function updateProfileFrom(
-  { db, clock }: Storage,
-  backup: Backup,
-): Promise<{ profile: RobotProfile; missionIds: string[] }> {
+  newId: () => string,
+): Promise<Identified> {
   const own = identify(backup);
-  const profile = await db.write(CHANGES, (sql) => putBackup(sql, own, clock.now()));
-  return { profile, missionIds: own.missions.map(({ id }) => id) };
+  const added = (await hasTakenId(sql, own)) ? withIds(own, newId(), newId) : own;
+  const names = (await listProfiles(sql)).map((other) => other.name);
+  return { ...added, profile: { ...backup.profile, name: copyName(backup.profile.name, names) } };
 }
 
 /** Copies its bookmarks and missions too, and not its maps, runs or photos. */
-export async function duplicateProfile(
-  storage: Storage,
+export function duplicateProfile(
+  { db, clock, newId }: Storage,
   profile: RobotProfile,
 ): Promise<RobotProfile> {
-  return addProfileFrom(storage, await gatherBackup(storage.db, profile));
-}
-
-/** One that is too large for JSON goes as an archive without runs, which Import takes as well. */
-export async function exportProfile(
-  storage: Storage,
-  profile: RobotProfile,
-): Promise<OutgoingFile> {
-  const bytes = writeBackup(await gatherBackup(storage.db, profile));
-  const name = `${safeFileName(profile.name)}.robot`;
-  if (bytes) return wholeFile(`${name}.json`, 'application/json', bytes);
-  return archiveFile(storage, name, { profileId: profile.id, runIds: [] });
-}
-
-export async function readExport(file: IncomingFile): Promise<Backup> {
-  refuseOversizedBackup(file.byteCount);
-  return readBackup(await file.read());
+  return db.write(CHANGES, async (sql) => {
+    const copy = await asNewRobot(sql, await gatherBackup(sql, profile), newId);
+    const stored = await putBackup(sql, copy, clock.now());
+    await copyKnownMaps(sql, profile.id, stored.id);
+    return stored;
+  });
 }

@@ -22,6 +22,8 @@ export function profileFolder(profileId: string): string {
   return `profiles/${profileId}`;
 }
 
+export const folderOf = (path: string): string => path.slice(0, path.lastIndexOf('/'));
+
 /** A file that the user picked. Its size comes first, so that a huge one is never read. */
 export interface IncomingFile {
   byteCount: number;

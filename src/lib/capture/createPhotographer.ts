@@ -112,6 +112,10 @@ export function createPhotographer({ robot, storage, imaging }: PhotographerPart
   addMissingThumbnails();
   return {
     subjects,
+    catchUp() {
+      addMissingThumbnails();
+      subjects.catchUp();
+    },
     keep: async (sighting) => keep(await examine(sighting)),
     async capture(request) {
       const { filing, passStartedAt = 0, settleSec, timeoutSec, signal, onPhase } = request;

@@ -48,4 +48,6 @@ export interface Photographer {
   capture(request: CaptureRequest): Promise<CaptureResult>;
   keep(sighting: Sighting): Promise<CaptureResult>;
   subjects: Subjects;
+  /** For photos and references that came from another device. */
+  catchUp(): void;
 }

@@ -41,6 +41,7 @@ export interface Subjects {
   /** A photo that is not a reference becomes its capture's, as a copy. */
   mark(photo: CapturedImage, box: Box): Promise<Distinctness>;
   unmark(reference: CapturedImage): Promise<void>;
+  catchUp(): void;
   close(): void;
 }
 
@@ -158,6 +159,7 @@ export function createSubjects(storage: Storage, profileId: string, imaging: Ima
       return subject.lookAlikes.length > 0 ? 'hasLookAlike' : 'distinct';
     },
     unmark: (reference) => db.write(['photos'], (sql) => saveSubject(sql, reference, null)),
+    catchUp: () => earlierPhotos.offer(),
     close() {
       isClosed = true;
     },

@@ -57,6 +57,30 @@ export function putRow(
   );
 }
 
+/** A phone's SQLite takes 32,766. */
+const MOST_PARAMETERS = 20_000;
+
+/** A row whose key is there already gets the columns that are given. Their names are trusted. */
+export async function putRows(
+  sql: SqlWriter,
+  table: string,
+  rows: readonly StoredRow[],
+): Promise<void> {
+  for (let start = 0; start < rows.length;) {
+    const columns = Object.keys(rows[start]!);
+    const most = rows.slice(start, start + Math.floor(MOST_PARAMETERS / columns.length));
+    const unlike = most.findIndex((row) => Object.keys(row).length !== columns.length);
+    const batch = unlike < 0 ? most : most.slice(0, unlike);
+    const blanks = `(${columns.map(() => '?').join()})`;
+    await sql.run(
+      `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => blanks).join()}
+       ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+      batch.flatMap((row) => columns.map((column) => row[column] ?? null)),
+    );
+    start += batch.length;
+  }
+}
+
 /** What a SQLite library has to supply. */
 export interface SqlConnection extends SqlWriter {
   /** Several statements, without parameters. */

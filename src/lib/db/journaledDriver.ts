@@ -99,11 +99,13 @@ export async function openJournaledDriver(
       // Saved before the commit, so that a failed save is rolled back like any other failure.
       const result = await inTransaction(memory, async () => {
         const outcome = await work(recording(memory, statements));
+        if (statements.length === 0) return outcome;
         const entry = strToU8(JSON.stringify(statements));
         await store.append(entry);
         noteEntry(entry, statements);
         return outcome;
       });
+      if (statements.length === 0) return result;
       const deletes = statements.some(isDeletion);
       if (bytesIn(database, 'page_count') <= (deletes ? ERASABLE_FILE_BYTES : SMALL_FILE_BYTES)) {
         // Where this fails, the journal still has the commit.

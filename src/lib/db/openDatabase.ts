@@ -19,7 +19,23 @@ async function storedVersion(driver: SqlDriver): Promise<number> {
   }
 }
 
-/** Brings the schema up to date, each version in a transaction of its own. */
+/** Each version in a transaction of its own. */
+export async function migrate(
+  driver: SqlDriver,
+  fromVersion: number,
+  migrations: readonly Migration[],
+): Promise<void> {
+  await driver.exec(CONNECTION_PRAGMAS);
+  for (const [index, parts] of migrations.entries()) {
+    if (index < fromVersion) continue;
+    await inTransaction(driver, async (sql) => {
+      for (const part of parts) await (typeof part === 'string' ? sql.exec(part) : part(sql));
+      await sql.exec(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}
+
+/** Brings the schema up to date. */
 export async function openDatabase(
   driver: SqlDriver,
   migrations: readonly Migration[] = MIGRATIONS,
@@ -30,14 +46,8 @@ export async function openDatabase(
       'The data on this device was saved by a newer version of the app. It has been left untouched. Update the app to open it.',
     );
   }
-  await driver.exec(CONNECTION_PRAGMAS);
-  for (const [index, parts] of migrations.entries()) {
-    if (index < version) continue;
-    await inTransaction(driver, async (sql) => {
-      for (const part of parts) await (typeof part === 'string' ? sql.exec(part) : part(sql));
-      await sql.exec(`PRAGMA user_version = ${index + 1}`);
-    });
-    logEvent('storage', `The database is now version ${index + 1}`);
-  }
+  await migrate(driver, version, migrations);
+  if (version < migrations.length)
+    logEvent('storage', `The database is now version ${migrations.length}`);
   return createDatabase(driver);
 }

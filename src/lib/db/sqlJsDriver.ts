@@ -1,4 +1,4 @@
-import type { Database as SqlJsDatabase } from 'sql.js';
+import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
 
 import type { SqlDriver, SqlValue } from './database';
 
@@ -28,4 +28,17 @@ export function sqlJsDriver(database: SqlJsDatabase): SqlDriver {
       return rows;
     },
   };
+}
+
+export async function withMemoryDatabase<T>(
+  SQL: SqlJsStatic,
+  work: (driver: SqlDriver) => Promise<T>,
+): Promise<T> {
+  const database = new SQL.Database();
+  try {
+    database.exec('PRAGMA journal_mode = MEMORY');
+    return await work(sqlJsDriver(database));
+  } finally {
+    database.close();
+  }
 }

@@ -1,4 +1,4 @@
-import type { Database } from './database';
+import type { Database, SqlDriver } from './database';
 import type { FileStore } from '../base/files';
 import type { Clock } from '../base/time/clock';
 
@@ -8,4 +8,6 @@ export interface Storage {
   files: FileStore;
   clock: Clock;
   newId(): string;
+  /** Lends an empty database, which is gone afterwards. One at a time. */
+  withScratch<T>(work: (driver: SqlDriver) => Promise<T>): Promise<T>;
 }

@@ -10,6 +10,9 @@ import { runSliced, type Sliced } from '../base/time/slices';
 
 const GREYS: Record<CellKind, number> = { free: 254, occupied: 0, unknown: 205 };
 
+/** `unzip` garbles the UTF-8 name of an entry that says it was made on DOS. */
+const MADE_ON_UNIX = { os: 3, attrs: 0o100644 * 2 ** 16 };
+
 /** Grey 205 reads as 0.19608, so a `free_thresh` of 0.25 would load unknown cells as free. */
 function mapYaml({ resolution, origin }: Grid, imageName: string): string {
   return `image: ${JSON.stringify(imageName)}
@@ -41,6 +44,7 @@ function* zipMap(grid: Grid, baseName: string): Sliced<Uint8Array> {
   });
   const addFile = (name: string): ZipDeflate => {
     const file = new ZipDeflate(name, { level: 1 });
+    Object.assign(file, MADE_ON_UNIX);
     zip.add(file);
     return file;
   };

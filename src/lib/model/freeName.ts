@@ -1,6 +1,7 @@
 import { MAX_LABEL_LENGTH } from './fields';
 
-const asItReads = (name: string): string => name.normalize().replace(/\s+/g, ' ').toLowerCase();
+export const asItReads = (name: string): string =>
+  name.normalize().replace(/\s+/g, ' ').toLowerCase();
 
 function firstFree(
   wanted: string,

@@ -1,14 +1,17 @@
 /* A robot on its way out to a file, and back in. The long work ends as soon as a robot moves. */
 import { requireRest } from './atRest';
 import type { Sessions } from './sessions';
-import { addProfileFrom, readExport } from '../backup/backupStore';
-import { carryOutImport, planImport, type RecordCounts } from '../backup/importArchive';
+import { importFile, type ImportOptions, type ImportReport } from '../backup/importFile';
 import { archiveFile } from '../backup/writeArchive';
+import { logError } from '../base/diagnostics';
 import { type IncomingFile, type OutgoingFile, safeFileName } from '../base/files';
 import { countOf } from '../base/text';
 import type { OnProgress } from '../base/time/progress';
-import { isZip } from '../base/zip/readZip';
+import { removeDiscardedPhotoFiles } from '../capture/photoStore';
 import { findProfile } from '../db/profiles';
+import { type Decision, decideConflicts } from '../merge/conflicts';
+import type { RecordCounts } from '../merge/mergeChanges';
+import { RECORD_TABLES, type RecordTable, RULES } from '../merge/recordTables';
 import type { RobotProfile } from '../model/profile';
 import { fileStamp } from '../report/photoWords';
 
@@ -19,14 +22,17 @@ function whileAtRest({ current }: Sessions, onProgress?: OnProgress): OnProgress
   };
 }
 
+/** `setup` is an export. `onUnread` is told the photos and maps that went without their files. */
 export function backupOf(
   sessions: Sessions,
   profile: RobotProfile,
-  onUnread?: (count: number) => void,
+  extent: 'everything' | 'setup' = 'everything',
+  onUnread?: (titles: string[]) => void,
 ): OutgoingFile {
   const { storage } = sessions;
-  const name = `${safeFileName(profile.name)} backup ${fileStamp(storage.clock.now())}`;
-  const file = archiveFile(storage, name, { profileId: profile.id, runIds: null }, onUnread);
+  const ending = extent === 'setup' ? '.robot' : ` backup ${fileStamp(storage.clock.now())}`;
+  const name = safeFileName(profile.name) + ending;
+  const file = archiveFile(storage, name, { profileId: profile.id, extent }, onUnread);
   return {
     ...file,
     writeTo: (append, onProgress) => file.writeTo(append, whileAtRest(sessions, onProgress)),
@@ -34,79 +40,75 @@ export function backupOf(
 }
 
 /** "its settings, 2 missions and 40 photos". */
-function listWords({ profiles, ...counts }: RecordCounts): string {
-  const parts = [
-    ...(profiles ? ['its settings'] : []),
-    ...Object.entries(counts)
-      .filter(([table]) => table !== 'known_maps')
-      .map(([plural, count]) => countOf(count, plural.slice(0, -1))),
-  ];
+export function listWords(counts: RecordCounts): string {
+  const parts = RECORD_TABLES.filter((table) => counts[table]).map((table) =>
+    table === 'profiles' ? 'its settings' : countOf(counts[table]!, RULES[table].noun!),
+  );
   return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
 }
 
-export function addedWords({ name }: RobotProfile): string {
-  return `Added ${name}, with its bookmarks and missions`;
+/** The robot in use takes up what a merge changed. Gives whether that disarmed a schedule. */
+async function takeUp(
+  sessions: Sessions,
+  profileId: string,
+  tables: readonly RecordTable[],
+): Promise<boolean> {
+  const { storage, current } = sessions;
+  await removeDiscardedPhotoFiles(storage).catch((error: unknown) =>
+    logError('storage', 'remove the deleted photos', error),
+  );
+  const session = current.getState();
+  if (session?.profile.id !== profileId) return false;
+  session.photographer.catchUp();
+  // A schedule was armed for the routes and the Home that this device had.
+  if (!tables.some((table) => ['profiles', 'bookmarks', 'missions'].includes(table))) return false;
+  const armed = session.scheduler.entries.getState().filter(({ nextAt }) => nextAt);
+  for (const { missionId } of armed) await session.scheduler.disarm(missionId);
+  if (tables.includes('profiles'))
+    await sessions.switchTo(await findProfile(storage.db, profileId));
+  return armed.length > 0;
 }
 
-export interface CheckedImport {
-  /** Where the file and this device disagree, the user says which to keep. */
-  question: string | null;
-  /** Gives what came of it, in words. */
-  proceed(differences: 'keep' | 'replace', onProgress?: OnProgress): Promise<string>;
+function reportWords({ profile, added, changed, removed, newFileCount }: ImportReport): string {
+  const { profiles: isNew, ...others } = added;
+  const addedWords = listWords(others);
+  if (isNew) return `Added ${profile.name}${addedWords && `, with ${addedWords}`}`;
+  const effects = Object.entries({ added, updated: changed, removed })
+    .filter(([, counts]) => listWords(counts))
+    .map(([verb, counts]) => `${verb} ${listWords(counts)}`);
+  const otherwise = newFileCount > 0 ? `restored ${countOf(newFileCount, 'file')}` : 'nothing new';
+  return `${profile.name}: ${effects.join('; ') || otherwise}`;
 }
 
-/** An export or an archive. Rejects with the reason where it cannot be imported. */
-export async function checkImport(
+/** An export, a backup or a run's ZIP. Rejects with the reason where it cannot be imported. */
+export async function importRobotFile(
   sessions: Sessions,
   file: IncomingFile,
-  onProgress?: OnProgress,
-): Promise<CheckedImport> {
-  const { storage } = sessions;
-  if (!(await isZip(file))) {
-    const backup = await readExport(file);
-    return {
-      question: null,
-      proceed: async () => addedWords(await addProfileFrom(storage, backup)),
-    };
-  }
-  const plan = await planImport(storage, file, whileAtRest(sessions, onProgress));
-  const { profileId, isPartial } = plan.archive.manifest;
-  const differing = isPartial ? '' : listWords(plan.differing);
-  const here = await findProfile(storage.db, profileId);
-  // A schedule was armed for the routes and the Home that this device had.
-  const armed = (): readonly { missionId: string }[] => {
-    const session = sessions.current.getState();
-    const { profiles, missions, bookmarks } = plan.differing;
-    const isTouched = session?.profile.id === profileId && (profiles || missions || bookmarks);
-    return isTouched ? session.scheduler.entries.getState().filter(({ nextAt }) => nextAt) : [];
-  };
-  const scheduleWords = armed().length > 0 ? ' Using the backup switches its schedule off.' : '';
-  return {
-    question: differing
-      ? `${here?.name ?? 'This robot'} is here already, and differs from the backup in ${differing}. Whatever is missing here is added either way.${scheduleWords}`
-      : null,
-    async proceed(differences, onImportProgress) {
-      const profile = await carryOutImport(
-        storage,
-        plan,
-        differences,
-        whileAtRest(sessions, onImportProgress),
-      );
-      const replaces = differences === 'replace';
-      for (const { missionId } of replaces ? armed() : [])
-        await sessions.current.getState()?.scheduler.disarm(missionId);
-      const isInUse = sessions.current.getState()?.profile.id === profileId;
-      if (isInUse && replaces && plan.differing.profiles) await sessions.switchTo(profile);
+  { restores, onProgress }: Omit<ImportOptions, 'follows'> = {},
+): Promise<ImportReport & { text: string }> {
+  const options = { restores, onProgress: whileAtRest(sessions, onProgress) };
+  const report = await importFile(sessions.storage, file, options);
+  const { added, changed, removed, profile } = report;
+  const tables = RECORD_TABLES.filter(
+    // A new bookmark may be a new Home.
+    (table) => changed[table] || removed[table] || (table === 'bookmarks' && added[table]),
+  );
+  const isDisarmed = await takeUp(sessions, profile.id, tables);
+  const text = reportWords(report) + (isDisarmed ? '. Its schedule is now off' : '');
+  return { ...report, text };
+}
 
-      const { profiles: isNew, ...counts } = plan.added;
-      const added = listWords(counts);
-      if (isNew) return `Added ${profile.name}${added && `, with ${added}`}`;
-      const changes = [added && `added ${added}`, replaces && differing && `replaced ${differing}`];
-      const otherwise =
-        plan.newFiles.length > 0
-          ? `restored ${countOf(plan.newFiles.length, 'file')}`
-          : 'nothing new';
-      return `${profile.name}: ${changes.filter(Boolean).join('; ') || otherwise}`;
-    },
-  };
+/** Gives whether that disarmed a schedule. */
+export async function keepVersions(
+  sessions: Sessions,
+  decisions: readonly Decision[],
+): Promise<boolean> {
+  await requireRest(sessions.current.getState());
+  await decideConflicts(sessions.storage.db, decisions);
+  const profileId = sessions.current.getState()?.profile.id ?? '';
+  const tables = decisions
+    .filter(({ conflict }) => conflict.profileId === profileId)
+    .filter(({ conflict, digest }) => digest !== conflict.choices[0]?.digest)
+    .map(({ conflict }) => conflict.table);
+  return takeUp(sessions, profileId, tables);
 }

@@ -4,18 +4,14 @@ import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
 import { NOT_AT_REST, startUnattended } from './unattended';
-import { readExport, updateProfileFrom } from '../backup/backupStore';
-import { carryOutImport, planImport } from '../backup/importArchive';
+import { importFile } from '../backup/importFile';
 import { archiveFile } from '../backup/writeArchive';
 import { logError } from '../base/diagnostics';
 import { type IncomingFile, type OutgoingFile, safeFileName } from '../base/files';
 import { errorWords } from '../base/text';
 import { sleep, waitUntil } from '../base/time/waiting';
-import { isZip } from '../base/zip/readZip';
-import { putHome } from '../db/bookmarks';
 import { listMissionSummaries } from '../db/missions';
 import { findRunSummary } from '../db/runs';
-import type { Storage } from '../db/storage';
 import { readFindings } from '../mission/findings/needsAttention';
 import { summaryOf } from '../mission/history/totals';
 import { strandsProgram } from '../mission/rules/alone';
@@ -63,18 +59,6 @@ export type FileRunResult =
   | { kind: 'notStarted'; message: string }
   /** `faults` are what went wrong apart from the mission's own steps. */
   | { kind: 'ended'; summary: RunSummary; findings: Finding[]; faults: string[] };
-
-async function adopt(
-  storage: Storage,
-  file: IncomingFile,
-): Promise<{ profile: RobotProfile; missionIds: string[] }> {
-  if (!(await isZip(file))) return updateProfileFrom(storage, await readExport(file));
-  const plan = await planImport(storage, file);
-  // The file's Home may be another bookmark by now, or none.
-  const { profileId, isPartial } = plan.archive.manifest;
-  if (!isPartial) await storage.db.write(['bookmarks'], (sql) => putHome(sql, profileId, null));
-  return { profile: await carryOutImport(storage, plan, 'replace'), missionIds: plan.missionIds };
-}
 
 function pickMission(missions: readonly { id: string; name: string }[], typed: string): string {
   const alike = missions.filter(
@@ -163,7 +147,7 @@ async function deliverResults(
   const name = `${safeFileName(summary.missionName)} ${fileStamp(summary.startedAt)}`;
   const archive = archiveFile(storage, name, {
     profileId: summary.profileId,
-    runIds: [summary.id],
+    extent: { runId: summary.id },
   });
   try {
     await deliver({ summary, isLeftOver, archive, makeReport: () => runPage(storage, summary.id) });
@@ -199,12 +183,9 @@ async function start(
 ): Promise<{ session: Session; earlierLosses: (string | null)[] }> {
   const { storage } = sessions;
   const { accepted, signal } = run;
-  const { profile, missionIds } = await adopt(storage, run.file);
+  const { profile } = await importFile(storage, run.file, { follows: true });
   const missions = await listMissionSummaries(storage.db, profile.id);
-  const missionId = pickMission(
-    missions.filter(({ id }) => missionIds.includes(id)),
-    run.missionName,
-  );
+  const missionId = pickMission(missions, run.missionName);
   await sessions.switchTo(atAddress(profile, run.address));
   const session = sessions.current.getState()!;
   return withCallOffs(session.robot, async (callOffs) => {

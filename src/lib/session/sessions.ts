@@ -1,13 +1,15 @@
 import { removeOrphanedProfileFiles } from './deleteProfile';
 import { isSameRobot, readPendingMotion } from './pendingMotion';
 import { createSession, type Device, type KeyValues, type Session } from './session';
-import { undoUnfinishedImport } from '../backup/importArchive';
+import { undoUnfinishedImport } from '../backup/incomingFiles';
 import { logError } from '../base/diagnostics';
 import { createLive, type Live } from '../base/live';
 import { createSerialQueue } from '../base/time/serialQueue';
+import { sleep } from '../base/time/waiting';
 import { reconcilePhotos } from '../capture/reconcile';
 import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
+import { stampChanges } from '../merge/stampChanges';
 import type { RobotProfile } from '../model/profile';
 
 /** One session at a time, over the life of the app. */
@@ -51,6 +53,10 @@ export async function openSessions(
     });
 
   await finishInterruptedWrites(storage);
+  // What an older release stored gets its first version before anybody edits it.
+  stampChanges(db, () => sleep(clock, 0)).catch((error: unknown) =>
+    logError('storage', 'note the changes', error),
+  );
   await switchTo(lastProfileId === null ? null : await findProfile(db, lastProfileId));
   // Upkeep shares its thread with velocity and Stop, so it waits until the robot is at rest.
   clock.every(UPKEEP_PERIOD_MS, () => {

@@ -10,6 +10,14 @@ export async function loadSqlite() {
 
 /** expo-sqlite's calls, on real SQLite in memory. */
 export async function openDatabaseAsync() {
-  const driver = sqlJsDriver(new SQL.Database());
-  return { execAsync: driver.exec, runAsync: driver.run, getAllAsync: driver.all };
+  const database = new SQL.Database();
+  const driver = sqlJsDriver(database);
+  return {
+    execAsync: driver.exec,
+    runAsync: driver.run,
+    getAllAsync: driver.all,
+    closeAsync: async () => database.close(),
+  };
 }
+
+export async function deleteDatabaseAsync() {}

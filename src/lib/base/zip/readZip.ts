@@ -6,7 +6,8 @@ import type { IncomingFile } from '../files';
 
 /** The end record, its longest comment, and the ZIP64 records before it. */
 const TAIL_BYTES = 22 + 0xffff + 76;
-const MOST_LIST_BYTES = 64 * 1024 ** 2;
+/** Of an entry in the list, before its name. */
+const ENTRY_BYTES = 46;
 const MOST_DEFLATE_GROWTH = 1032;
 /** So that a false size is noticed within a few megabytes. */
 const INFLATE_STEP_BYTES = 4096;
@@ -58,15 +59,14 @@ export async function isZip(file: IncomingFile): Promise<boolean> {
   return first === 0x50 && second === 0x4b;
 }
 
-async function readList(file: IncomingFile): Promise<Uint8Array> {
+async function findList(file: IncomingFile): Promise<{ start: number; end: number }> {
   const tail = await file.read(Math.max(0, file.byteCount - TAIL_BYTES), file.byteCount);
   let end = tail.length - 22;
   while (numberAt(tail, end, 4) !== SIGNATURES.end) end--;
   const isZip64 = end >= 76 && numberAt(tail, end - 20, 4) === SIGNATURES.locator64;
   const size = isZip64 ? numberAt(tail, end - 36, 8) : numberAt(tail, end + 12, 4);
   const start = isZip64 ? numberAt(tail, end - 28, 8) : numberAt(tail, end + 16, 4);
-  if (size > MOST_LIST_BYTES) throw new Error("An archive's list of files can be 64 MB at most.");
-  return readPart(file, start, size);
+  return { start, end: start + size };
 }
 
 /** Gives each of an entry's three large numbers in turn, from its ZIP64 field where it is there. */
@@ -84,25 +84,27 @@ function widener(extra: Uint8Array): (short: number) => number {
 
 /** Reads the end of the archive alone. Sizes are as it claims them, and `readZipEntry` holds it to them. */
 export async function listZip(file: IncomingFile): Promise<ZipEntry[]> {
-  const list = await readList(file);
+  const list = await findList(file);
+  const ahead = readingAhead(file);
   const entries: ZipEntry[] = [];
-  for (let start = 0; start < list.length;) {
-    const field = (at: number, byteCount: 2 | 4): number => numberAt(list, start + at, byteCount);
+  for (let start = list.start; start < list.end;) {
+    const fixed = await readPart(ahead, start, ENTRY_BYTES);
+    const field = (at: number, byteCount: 2 | 4): number => numberAt(fixed, at, byteCount);
     if (field(0, 4) !== SIGNATURES.entry) throw damagedZipError('its list of files is unreadable');
     if (field(8, 2) & ENCRYPTED_FLAG) throw new Error('An archive with a password cannot be read.');
-    const nameEnd = start + 46 + field(28, 2);
-    const extraEnd = nameEnd + field(30, 2);
-    const widen = widener(list.subarray(nameEnd, extraEnd));
+    const nameLength = field(28, 2);
+    const rest = await readPart(ahead, start + ENTRY_BYTES, nameLength + field(30, 2));
+    const widen = widener(rest.subarray(nameLength));
     entries.push({
       // Some Windows tools write their own separator.
-      path: strFromU8(list.subarray(start + 46, nameEnd)).replace(/\\/g, '/'),
+      path: strFromU8(rest.subarray(0, nameLength)).replace(/\\/g, '/'),
       byteCount: widen(field(24, 4)),
       packedByteCount: widen(field(20, 4)),
       offset: widen(field(42, 4)),
       method: field(10, 2),
       checksum: field(16, 4),
     });
-    start = extraEnd + field(32, 2);
+    start += ENTRY_BYTES + rest.length + field(32, 2);
   }
   return entries;
 }

@@ -16,6 +16,7 @@ import {
 import { givePlacesTheirMaps } from './v3/places';
 import { FINDING_TABLES, READING_TABLES_V3 } from './v3/readings';
 import { SCHEDULE_COLUMN } from './v3/schedules';
+import { VERSION_TABLES } from './v3/versionTables';
 
 /** A script, or code. Code must not use the app's own queries or rules, which go on changing. */
 export type MigrationPart = string | ((sql: SqlConnection) => Promise<void>);
@@ -36,5 +37,5 @@ export const MIGRATIONS: readonly Migration[] = [
     HOME_TABLES,
     PLACE_TABLES,
   ],
-  [READING_TABLES_V3, FINDING_TABLES, givePlacesTheirMaps, SCHEDULE_COLUMN],
+  [READING_TABLES_V3, FINDING_TABLES, givePlacesTheirMaps, SCHEDULE_COLUMN, VERSION_TABLES],
 ];

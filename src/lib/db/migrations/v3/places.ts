@@ -97,4 +97,5 @@ export async function givePlacesTheirMaps(sql: SqlConnection): Promise<void> {
     const idsByPose = await storeMaps(sql, id, maps);
     if (idsByPose.size > 0) await markPoses(sql, id, idsByPose);
   }
+  await sql.exec('ALTER TABLE profiles DROP COLUMN place_maps');
 }

@@ -1,0 +1,95 @@
+/* How a record, and what two versions of it differ in, reads to the user. */
+import { z } from 'zod';
+
+import { type RecordTable, RULES } from './recordTables';
+import { formatDateTime, formatPose } from '../base/text';
+import type { StoredRow } from '../db/database';
+import { jsonColumn } from '../db/parseStored';
+import { measuredPoseSchema } from '../model/fields';
+import { stepSchema } from '../model/mission';
+import { isRecord } from '../model/payload';
+import { stepTitle } from '../model/stepTitle';
+
+const anyJson = jsonColumn(z.union([z.looseObject({}), z.array(z.unknown())]));
+
+export function recordTitle(table: RecordTable, row: StoredRow): string {
+  if (table === 'runs') return `${row.mission_name}, ${formatDateTime(Number(row.started_at))}`;
+  if (table === 'photos') {
+    const names = [...new Set([row.waypoint_label, row.step_label])].filter(Boolean);
+    return `${names.join(' · ') || 'Photo'}, ${formatDateTime(Number(row.taken_at))}`;
+  }
+  const settings = anyJson.safeParse(row.settings).data;
+  return String(isRecord(settings) ? settings.name : (row.name ?? row.label));
+}
+
+/** "timeoutSec" and "step_label" read "timeout sec" and "step label". */
+const spaced = (name: string): string => name.replace(/_|(?=[A-Z])/g, ' ').toLowerCase();
+
+const MOST_VALUE_CHARACTERS = 200;
+const UNSAID = ['id', 'step_count', 'bookmarkId'];
+
+type Facts = Map<string, string>;
+
+function valueWords(name: string, value: unknown): string {
+  if (value === null || value === '') return 'none';
+  if (typeof value === 'boolean') return value ? 'on' : 'off';
+  if (name.endsWith(' at')) return formatDateTime(Number(value));
+  return String(value).slice(0, MOST_VALUE_CHARACTERS);
+}
+
+function addFacts(facts: Facts, name: string, stored: unknown): void {
+  const value = anyJson.safeParse(stored).data ?? stored;
+  const pose = measuredPoseSchema.safeParse(value).data;
+  if (pose) facts.set(name, formatPose(pose)).set(`${name} is on map`, pose.mapId ?? 'unknown');
+  else if (Array.isArray(value)) facts.set(name, valueWords(name, JSON.stringify(value)));
+  else if (!isRecord(value)) facts.set(name, valueWords(name, value));
+  else {
+    for (const [key, inner] of Object.entries(value))
+      if (!UNSAID.includes(key)) addFacts(facts, `${name} ${spaced(key)}`.trim(), inner);
+  }
+}
+
+const stepsColumn = jsonColumn(z.array(stepSchema));
+
+/** By step id, so that a step which only moved does not differ in every field. */
+function stepFacts(row: StoredRow, titles: Map<string, string>): Facts {
+  const facts: Facts = new Map();
+  const steps = stepsColumn.safeParse(row.steps).data ?? [];
+  if (steps.length > 0) facts.set('steps', steps.map(stepTitle).join(', '));
+  for (const step of steps) {
+    if (!titles.has(step.id)) titles.set(step.id, `step ${titles.size + 1} “${stepTitle(step)}”`);
+    addFacts(facts, titles.get(step.id)!, step);
+  }
+  return facts;
+}
+
+/** For each version, "name: value" of all that is not the same in the others. */
+export function differenceWords(
+  table: RecordTable,
+  rows: readonly (StoredRow | null)[],
+): string[][] {
+  const titles = new Map<string, string>();
+  const alive = rows.filter((row) => row !== null);
+  const all = alive.map((row) => {
+    const {
+      settings = {},
+      steps: _steps,
+      ...rest
+    } = (RULES[table].authored(row) ?? {}) as StoredRow;
+    const facts = stepFacts(row, titles);
+    for (const part of [settings, rest]) addFacts(facts, '', part);
+    return facts;
+  });
+  const differs = ([name, value]: [string, string]): boolean =>
+    all.some((facts) => (facts.get(name) ?? (name.startsWith('step ') ? value : '')) !== value);
+  const isTyped = ([, value]: [string, string]): boolean => value !== 'none';
+  return rows.map((row) => {
+    if (!row) return ['Deleted'];
+    const facts = [...all[alive.indexOf(row)]!];
+    const isReview = alive.length === 1 && table === 'photos' && row.kind !== 'reference';
+    const lines = facts
+      .filter(isReview ? isTyped : differs)
+      .map(([name, value]) => `${name[0]?.toUpperCase()}${name.slice(1)}: ${value}`);
+    return lines.length > 0 ? lines : [alive.length > 1 ? 'Differs in a detail' : 'Kept'];
+  });
+}
