@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { errorWords } from '@/lib/base/text';
 import { createReviewKeeper, type ReviewDraft } from '@/lib/capture/reviewKeeper';
+import { acceptAnswers } from '@/lib/db/answers';
 import { savePhotoReview } from '@/lib/db/photos';
 import type { CapturedImage } from '@/lib/model/photo';
 import type { Observation } from '@/lib/readings/observations';
@@ -16,6 +17,11 @@ const keeper = createReviewKeeper(
 
 export const changeReview = keeper.change;
 export const forgetSavedReviews = keeper.forgetSaved;
+
+export async function acceptReadings(photoIds: readonly string[]): Promise<void> {
+  await acceptAnswers(storage().db, photoIds);
+  keeper.forgetSaved();
+}
 
 type Drafts = Readonly<Record<string, ReviewDraft>>;
 

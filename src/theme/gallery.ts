@@ -7,6 +7,7 @@ export const gallerySize = {
   /** The least width of a photo in the grid. */
   tile: 150,
   tabletTile: 190,
+  sheetTile: 104,
   check: 24,
   placeMap: 150,
   tabletPlaceMap: 240,

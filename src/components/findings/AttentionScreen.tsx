@@ -16,7 +16,7 @@ import { type Session, useSession } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
 
 import { FindingRow } from './FindingRow';
-import { openReview } from '../review/openReview';
+import { reviewPhoto } from '../review/openReview';
 import { openRun } from '../run/openRun';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
@@ -47,7 +47,7 @@ function AttentionRow({ finding, missionName }: OpenFinding): ReactNode {
       origin={[formatDateTime(at), missionName, lap].filter(Boolean).join(' · ')}
       testID="attention-row"
       onPress={() =>
-        place?.photoId ? openReview(runId, place.lap, place.photoId) : openRun(runId)
+        place?.photoId ? reviewPhoto(place.photoId) : openRun(runId)
       }
     >
       <Button

@@ -4,7 +4,7 @@ import type { Finding } from '@/lib/model/finding';
 import { showOverlay } from '@/store/overlays';
 
 import { FindingRow } from './FindingRow';
-import { openReview } from '../review/openReview';
+import { reviewPhoto } from '../review/openReview';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { Dialog } from '../ui/overlays/Dialog';
@@ -26,7 +26,7 @@ export function showFindings(findings: readonly Finding[]): void {
           const { lap, photoId } = finding.place ?? {};
           const review = (): void => {
             close();
-            openReview(finding.runId, lap ?? 1, photoId ?? undefined);
+            if (photoId) reviewPhoto(photoId);
           };
           return (
             <FindingRow

@@ -12,8 +12,8 @@ import { share } from '../shell/systemSheets';
 import { Button, type ButtonProps } from '../ui/Button';
 
 const EXPORTS = [
-  { label: 'Report', icon: FileText, testID: 'export-report', make: runPage },
-  { label: 'Archive', icon: FileArchive, testID: 'export-archive', make: runArchive },
+  { label: 'Report', name: 'report', icon: FileText, testID: 'export-report', make: runPage },
+  { label: 'ZIP', name: 'ZIP of the photos', icon: FileArchive, testID: 'export-archive', make: runArchive },
 ];
 
 interface Props extends Pick<ButtonProps, 'variant' | 'hidesLabel' | 'style'> {
@@ -23,13 +23,14 @@ interface Props extends Pick<ButtonProps, 'variant' | 'hidesLabel' | 'style'> {
 /** Two buttons, for the caller's own row. */
 export function RunExportButtons({ runId, ...look }: Props): ReactNode {
   const [busyWith, perform] = useBusy();
-  return EXPORTS.map(({ label, icon, testID, make }) => {
-    const what = `make the ${label.toLowerCase()}`;
+  return EXPORTS.map(({ label, name, icon, testID, make }) => {
+    const what = `make the ${name}`;
     return (
       <Button
         key={label}
         {...look}
         label={busyWith === what ? 'Preparing…' : label}
+        aria-label={`Export the ${name}`}
         icon={busyWith === what ? Hourglass : icon}
         testID={testID}
         disabled={busyWith !== null}

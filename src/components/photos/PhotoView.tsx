@@ -10,6 +10,7 @@ import type { CapturedImage } from '@/lib/model/photo';
 import { useFileUri } from '@/store/useFileUri';
 import { SchemeContext, size, space } from '@/theme';
 
+import { NeedleLine } from './NeedleLine';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useSize } from '../ui/useSize';
@@ -20,6 +21,8 @@ interface Props {
   isWhole?: boolean;
   /** In a list: it comes from the thumbnail where that is sharp enough, and fills the frame. */
   isSmall?: boolean;
+  /** Draws the needle that the app read. */
+  showsNeedle?: boolean;
   /** For a screen reader. Leave it out where the parent has one. */
   label?: string;
   /** Goes on the image. */
@@ -41,23 +44,32 @@ function Missing({ frame }: { frame: Size }): ReactNode {
   );
 }
 
+const scaleOf = (crop: Crop, frame: Size): number =>
+  Math.min(frame.width / crop.width, frame.height / crop.height);
+
+/** Where the whole photo lies, with this crop in the middle of the frame. */
+function placeOf(photo: Size, crop: Crop, frame: Size): Size & { left: number; top: number } {
+  const scale = scaleOf(crop, frame);
+  return {
+    left: (frame.width - crop.width * scale) / 2 - crop.x * scale,
+    top: (frame.height - crop.height * scale) / 2 - crop.y * scale,
+    width: photo.width * scale,
+    height: photo.height * scale,
+  };
+}
+
 function Placed(props: Props & { frame: Size; crop: Crop | null }): ReactNode {
   const { photo, isSmall, label = '', testID, frame, crop } = props;
   // A new photo has no thumbnail for a moment. Changing over when it comes would flicker.
   const [thumbnailPath] = useState(photo.thumbnailPath);
-  const scale = crop ? Math.min(frame.width / crop.width, frame.height / crop.height) : 0;
+  const scale = crop ? scaleOf(crop, frame) : 0;
   const isThumbnailEnough = Math.max(photo.width, photo.height) * scale <= THUMBNAIL_SIDE_PX;
   const path = (isSmall && isThumbnailEnough && thumbnailPath) || photo.filePath;
   const [failedPath, setFailedPath] = useState<string>();
   const uri = useFileUri(path, setFailedPath);
   if (failedPath === path) return <Missing frame={frame} />;
   if (uri === null) return null;
-  const place = crop && {
-    left: (frame.width - crop.width * scale) / 2 - crop.x * scale,
-    top: (frame.height - crop.height * scale) / 2 - crop.y * scale,
-    width: photo.width * scale,
-    height: photo.height * scale,
-  };
+  const place = crop && placeOf(photo, crop, frame);
   return (
     <Image
       testID={testID}
@@ -76,14 +88,18 @@ function Placed(props: Props & { frame: Size; crop: Crop | null }): ReactNode {
 
 /** Fills its parent with a photo's steady crop, or with the whole photo where it has none. */
 export function PhotoView(props: Props): ReactNode {
-  const { photo, isWhole } = props;
+  const { photo, isWhole, isSmall, showsNeedle } = props;
   const [frame, onLayout] = useSize();
   const isCropped = !isWhole && photo.subjectBox !== null;
   const isMeasured = frame.width > 0 && frame.height > 0;
   const crop = isCropped && isMeasured ? cropOf(photo, frame.width / frame.height) : null;
+  const needle = showsNeedle && isMeasured && photo.answer?.needle;
+  // A small photo without a crop is cut to fill its frame, so nothing is drawn on it.
+  const shown = crop ?? (!isSmall && { x: 0, y: 0, width: photo.width, height: photo.height });
   return (
     <View style={styles.frame} onLayout={onLayout}>
       {(!isCropped || isMeasured) && <Placed key={photo.id} {...props} frame={frame} crop={crop} />}
+      {needle && shown && <NeedleLine needle={needle} frame={frame} place={placeOf(photo, shown, frame)} />}
     </View>
   );
 }

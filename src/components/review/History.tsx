@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -40,10 +39,11 @@ interface Props {
   observation: Observation;
   /** Beside the photo, and not under it. */
   isBeside: boolean;
+  onOpenTrend(): void;
 }
 
 /** What the photo should show, and what was read before. */
-export function History({ observation, isBeside }: Props): ReactNode {
+export function History({ observation, isBeside, onOpenTrend }: Props): ReactNode {
   const styles = useStyles();
   const { isNarrow } = useBreakpoints();
   const { photo } = observation;
@@ -54,7 +54,7 @@ export function History({ observation, isBeside }: Props): ReactNode {
       <Reference photo={photo} />
       <Touchable
         testID="review-trend"
-        onPress={() => router.push({ pathname: '/gallery', params: { stepId: photo.stepId } })}
+        onPress={onOpenTrend}
         style={[styles.part, styles.trend, !isBeside && styles.wideTrend]}
       >
         <Text variant="secondary" tone="second" numberOfLines={1}>

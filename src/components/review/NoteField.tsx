@@ -14,8 +14,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 
 const MOST_CHARACTERS = 2000;
 
-export function NoteField(props: { photo: CapturedImage; autoFocus?: boolean }): ReactNode {
-  const { photo, autoFocus } = props;
+function NoteField({ photo }: { photo: CapturedImage }): ReactNode {
   const review = useReview(photo);
   const { note, isUnsaved } = review;
   return (
@@ -23,7 +22,7 @@ export function NoteField(props: { photo: CapturedImage; autoFocus?: boolean }):
       <Input
         multiline
         returnKeyType="default"
-        autoFocus={autoFocus}
+        autoFocus
         testID="field-note"
         aria-label="Note"
         placeholder="Saved as you type"
@@ -44,7 +43,7 @@ export function editNote(photo: CapturedImage, title: string): Promise<void> {
       isWide
       actions={<Button label="Done" variant="primary" testID="dialog-confirm" onPress={close} />}
     >
-      <NoteField photo={photo} autoFocus />
+      <NoteField photo={photo} />
     </Dialog>
   ));
 }

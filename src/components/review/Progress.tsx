@@ -24,8 +24,8 @@ const MOST_WITH_GAPS = 60;
 const ROW_HEIGHT = size.row + size.border;
 
 function lookOf(observation: Observation): (typeof LOOKS)[keyof typeof LOOKS] {
-  if (!isReviewed(observation.photo)) return LOOKS.waiting;
-  return isFlagged(observation) ? LOOKS.flagged : LOOKS.reviewed;
+  if (isFlagged(observation)) return LOOKS.flagged;
+  return isReviewed(observation.photo) ? LOOKS.reviewed : LOOKS.waiting;
 }
 
 interface Props {

@@ -1,39 +1,35 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { type TextInputInstance, View } from 'react-native';
 
-import { changeWords, limitWords, quantityWords } from '@/lib/model/reading';
-import { pressKey } from '@/lib/readings/keys';
-import { type Assessment, assess } from '@/lib/readings/observations';
-import { radius, size, space, TEXT_STYLES, themedStyles } from '@/theme';
+import { pressKey, typingOn } from '@/lib/readings/keys';
+import { assess } from '@/lib/readings/observations';
+import { radius, space, TEXT_STYLES, themedStyles } from '@/theme';
 
+import { EntryHint } from './EntryHint';
 import { Keypad } from './Keypad';
 import type { Reviewing } from './useReviewing';
-import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { Input } from '../ui/form/Input';
 
 const MOST_CHARACTERS = 40;
 
-function hintOf({ change, scale }: Assessment): string {
-  if (change === 0) return 'Same as last time';
-  if (change !== null) return `${quantityWords(changeWords(change), scale.unit)} since last time`;
-  return limitWords(scale) && `Limits: ${limitWords(scale)}`;
+function enterWord({ typing, isUntouched, isLast }: Reviewing): string {
+  if (isLast) return 'Done';
+  return isUntouched && typing.text === '' ? 'Skip' : 'Save';
 }
 
-/** The field says what it makes of a number as it is typed, so a slip shows before it is saved. */
 export function ReadingEntry({ reviewing }: { reviewing: Reviewing }): ReactNode {
-  const { shown, text, isUntouched, error, isLast, type, goOn } = reviewing;
+  const { shown, typing, isUntouched, error, isLast, type, goOn } = reviewing;
+  const { text } = typing;
   const styles = useStyles();
-  const assessment = assess(shown);
-  const { alert, scale } = assessment;
+  const { reading, alert, scale } = assess(shown);
   const field = useRef<TextInputInstance>(null);
   // A tap on a key takes a browser's focus, and a real keyboard must go on working.
   useEffect(() => field.current?.focus(), [shown.photo.id, text]);
-  const isEmpty = isUntouched && text === '';
-  const problem = error ?? alert?.words;
-  const tone = error ? 'danger' : alert ? 'warning' : 'second';
+  // A person who has checked the app's number against the photo makes it their own.
+  const isConfirming = isUntouched && reading?.reader === 'app';
+  const enter = (): void => goOn(isConfirming ? { reading: reading.value } : undefined);
   return (
     <View style={styles.entry}>
       <Row style={[styles.display, alert && styles.flagged, error !== null && styles.faulty]}>
@@ -48,31 +44,21 @@ export function ReadingEntry({ reviewing }: { reviewing: Reviewing }): ReactNode
           maxLength={MOST_CHARACTERS}
           selection={isUntouched ? { start: 0, end: text.length } : undefined}
           blurOnSubmit={false}
-          onChangeText={type}
-          onSubmitEditing={() => goOn()}
+          onChangeText={(typed) => type(typingOn(typed))}
+          onSubmitEditing={enter}
           style={styles.field}
         />
         <Text variant="section" tone="second" numberOfLines={1} style={styles.unit}>
           {scale.unit}
         </Text>
       </Row>
-      <Row aria-live="polite" style={styles.hint}>
-        {problem !== undefined && <Icon glyph={TriangleAlert} tone={tone} size={size.iconSmall} />}
-        <Text
-          variant="secondary"
-          tone={tone}
-          testID={error ? 'error-reading' : 'reading-hint'}
-          style={styles.hintWords}
-        >
-          {problem ?? hintOf(assessment)}
-        </Text>
-      </Row>
+      <EntryHint observation={shown} error={error} />
       <Keypad
-        onKey={(key) => type(pressKey(text, key, isUntouched))}
-        onErased={() => type('')}
-        enterLabel={isLast ? 'Done' : isEmpty ? 'Skip' : 'Save'}
+        onKey={(key) => type(pressKey(typing, key))}
+        onErased={() => type(typingOn(''))}
+        enterLabel={isConfirming ? 'Agree' : enterWord(reviewing)}
         isLast={isLast}
-        onEnter={() => goOn()}
+        onEnter={enter}
       />
     </View>
   );
@@ -99,6 +85,4 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.clear,
   },
   unit: { maxWidth: '40%' },
-  hint: { minHeight: size.icon, gap: space.xs, paddingHorizontal: space.xs },
-  hintWords: { flex: 1 },
 }));

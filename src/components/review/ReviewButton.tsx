@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 
@@ -6,6 +5,7 @@ import { isReviewed, reviewWords } from '@/lib/readings/lapReview';
 import { isFlagged } from '@/lib/readings/observations';
 import { useLapReview } from '@/store/readings';
 
+import { reviewLap } from './openReview';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -26,7 +26,7 @@ export function ReviewButton(props: Lap & Pick<ButtonProps, 'hidesLabel' | 'styl
       icon={ClipboardCheck}
       variant={observations.every(({ photo }) => isReviewed(photo)) ? 'secondary' : 'primary'}
       testID="review-start"
-      onPress={() => router.push({ pathname: '/review', params: { runId, lap } })}
+      onPress={() => reviewLap(runId, lap)}
     />
   );
 }

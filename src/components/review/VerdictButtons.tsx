@@ -22,8 +22,7 @@ const VERDICTS = [
 
 interface Props {
   photo: CapturedImage;
-  /** Null where the one that was on is tapped. */
-  onChoose(verdict: PhotoReview['verdict']): void;
+  onChoose(verdict: NonNullable<PhotoReview['verdict']>): void;
 }
 
 /** For the caller's own row. Only a capture's photo can be retaken. */
@@ -42,7 +41,7 @@ export function VerdictButtons({ photo, onChoose }: Props): ReactNode {
         aria-checked={undefined}
         aria-label={photo.verdict === value ? `${label}, chosen` : label}
         style={styles.verdict}
-        onPress={() => onChoose(photo.verdict === value ? null : value)}
+        onPress={() => onChoose(value)}
       />
     ),
   );

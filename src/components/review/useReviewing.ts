@@ -1,72 +1,70 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import type { PhotoReview } from '@/lib/model/photo';
 import { parseReading } from '@/lib/model/reading';
-import { firstToReview, nextToReview } from '@/lib/readings/lapReview';
+import { type Typing, typingOver } from '@/lib/readings/keys';
 import { type Observation, scaleFor } from '@/lib/readings/observations';
 import { changeReview } from '@/store/photoReviews';
 
+import { leaveReview } from './openReview';
+import { suggestTeaching } from './suggestTeaching';
+import type { ReviewPage, ReviewRoute } from './useReviewRoute';
 import { useUnsavedGuard } from '../ui/form/useUnsavedGuard';
 
 export interface Reviewing {
-  index: number;
-  stored: Observation;
   /** With the reading as it is typed. */
   shown: Observation;
-  text: string;
+  typing: Typing;
   /** The stored reading is on show, and the first key replaces it. */
   isUntouched: boolean;
   error: string | null;
   isLast: boolean;
-  type(text: string): void;
-  /** These two save what is typed. They stay where that is no number. */
-  goTo(index: number, changes?: Partial<PhotoReview>): void;
+  type(typing: Typing): void;
+  /** These three save what is typed. Where that is no number they stay, and `save` gives false. */
+  save(changes?: Partial<PhotoReview>): boolean;
+  goTo(page: ReviewPage): void;
   goOn(changes?: Partial<PhotoReview>): void;
 }
 
-/** With `onlyPhotoId`, going on from that photo leaves. */
-export function useReviewing(
-  observations: readonly [Observation, ...Observation[]],
-  onlyPhotoId: string | undefined,
-): Reviewing {
-  const photos = observations.map(({ photo }) => photo);
-  // By its id, since a run that is under way adds photos.
-  const [photoId, setPhotoId] = useState(onlyPhotoId ?? photos[firstToReview(photos)]?.id);
-  const [typed, setTyped] = useState<string | null>(null);
+export function useReviewing(stored: Observation, { next, show }: ReviewRoute): Reviewing {
+  const [typed, setTyped] = useState<Typing | null>(null);
   const [error, setError] = useState<string | null>(null);
-  const leave = useUnsavedGuard(typed !== null && typed !== '');
+  const leave = useUnsavedGuard(typed !== null && typed.text !== '');
 
-  const stored = observations.find(({ photo }) => photo.id === photoId) ?? observations[0];
-  const index = observations.indexOf(stored);
+  const { reading, answer } = stored.photo;
+  const proposed = answer?.outcome.kind === 'read' ? answer.outcome.value : '';
   const readingScale = scaleFor(stored);
-  const parsed = typed === null ? null : parseReading(typed, readingScale.unit);
-  const entry = parsed && { reading: 'value' in parsed ? parsed.value : null, readingScale };
-  const shown = { ...stored, photo: { ...stored.photo, ...entry } };
-  const next = photoId === onlyPhotoId ? null : nextToReview(photos, index);
+  const parsed = typed && parseReading(typed.text, readingScale.unit);
+  const entry = parsed && { reading: 'value' in parsed ? parsed.value : null };
+  const shown = { ...stored, photo: { ...stored.photo, readingScale, ...entry } };
 
-  function saveAndShow(to: number | null, changes?: Partial<PhotoReview>): void {
-    if (parsed && 'error' in parsed) return setError(parsed.error);
+  function save(changes?: Partial<PhotoReview>): boolean {
+    if (parsed && 'error' in parsed) {
+      setError(parsed.error);
+      return false;
+    }
     if (entry || changes) changeReview(shown.photo.id, { ...shown.photo, ...changes });
+    if (entry) void suggestTeaching(shown.photo);
     setTyped(null);
-    if (to !== null) return setPhotoId(photos[to]?.id);
-    const summary = { pathname: '/run', params: { id: shown.photo.runId } } as const;
-    leave(() => (router.canDismiss() ? router.back() : router.replace(summary)));
+    return true;
   }
 
   return {
-    index,
-    stored,
     shown,
-    text: typed ?? String(stored.photo.reading ?? ''),
+    typing: typed ?? typingOver(String(reading ?? proposed)),
     isUntouched: typed === null,
     error,
     isLast: next === null,
-    type(text) {
-      setTyped(text);
+    type(typing) {
+      setTyped(typing);
       setError(null);
     },
-    goTo: saveAndShow,
-    goOn: (changes) => saveAndShow(next, changes),
+    save,
+    goTo: (page) => save() && show(page),
+    goOn(changes) {
+      if (!save(changes)) return;
+      if (next) show(next);
+      else leave(() => leaveReview(stored.photo));
+    },
   };
 }

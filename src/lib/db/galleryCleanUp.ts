@@ -10,7 +10,7 @@ export interface PhotoUsage {
 }
 
 const USAGE = `SELECT count(*) AS photoCount, total(byte_count) AS byteCount,
-  count(reading) AS readingCount, count(*) FILTER (WHERE verdict = 'flagged') AS flaggedCount
+  count(coalesce(reading, reading_state)) AS readingCount, count(*) FILTER (WHERE verdict = 'flagged') AS flaggedCount
   FROM photos`;
 const NO_USAGE: PhotoUsage = { photoCount: 0, byteCount: 0, readingCount: 0, flaggedCount: 0 };
 

@@ -8,11 +8,21 @@ export const KEY_ROWS = [
 
 export type Key = (typeof KEY_ROWS)[number][number] | 'erase';
 
-/** Any key but Erase replaces a stored reading that is on show. */
-export function pressKey(text: string, key: Key, isStored: boolean): string {
-  if (key === 'erase') return text.slice(0, -1);
-  const before = isStored ? '' : text;
-  if (key === 'sign') return before.startsWith('-') ? before.slice(1) : `-${before}`;
-  if (key !== 'point') return before + key;
-  return /[.,]/.test(before) ? before : `${before}.`;
+export interface Typing {
+  text: string;
+  /** What the next digit is added to. A stored reading gives way to it. */
+  stem: string;
+}
+
+export const typingOver = (stored: string): Typing => ({ text: stored, stem: '' });
+export const typingOn = (text: string): Typing => ({ text, stem: text });
+
+const negated = (text: string): string => (text.startsWith('-') ? text.slice(1) : `-${text}`);
+
+/** Minus turns a stored 18 into -18, and also starts a new negative number over it. */
+export function pressKey({ text, stem }: Typing, key: Key): Typing {
+  if (key === 'erase') return typingOn(text.slice(0, -1));
+  if (key === 'sign') return { text: negated(text), stem: negated(stem) };
+  if (key !== 'point') return typingOn(stem + key);
+  return typingOn(/[.,]/.test(stem) ? stem : `${stem}.`);
 }

@@ -1,7 +1,7 @@
 /* Going through a run's photos, and how far that has got. */
 import { isFlagged, type Observation, observe } from './observations';
 import type { SqlReader } from '../db/database';
-import { listLapPhotos } from '../db/photos';
+import { findPhoto, listLapPhotos } from '../db/photos';
 import { findRunPlan, readLaps, type RunRecord } from '../db/runRecords';
 import { findRunSummary } from '../db/runs';
 import { capturesOf } from '../model/capture';
@@ -54,6 +54,15 @@ export async function readLapReview(
   return reviewOf({ plan, summary, laps }, observations, lap);
 }
 
+export type ToReview = { runId: string; lap: number } | { photoId: string };
+
+/** Empty where it has been deleted. */
+export async function listToReview(sql: SqlReader, of: ToReview): Promise<Observation[]> {
+  if ('runId' in of) return (await readLapReview(sql, of.runId, of.lap))?.observations ?? [];
+  const photo = await findPhoto(sql, of.photoId);
+  return photo ? observe(sql, [photo]) : [];
+}
+
 /** "38 reviewed, 1 flagged, 1 missing". A flagged photo is also among those reviewed, or those to review. */
 export function reviewWords({ observations, missingCount }: Review): string {
   const kept = observations.filter(({ photo }) => photo.verdict !== 'retake');
@@ -68,23 +77,4 @@ export function reviewWords({ observations, missingCount }: Review): string {
   return Object.entries(counts)
     .flatMap(([words, count]) => (count > 0 ? `${count} ${words}` : []))
     .join(', ');
-}
-
-export function firstToReview(reviews: readonly PhotoReview[]): number {
-  return Math.max(
-    0,
-    reviews.findIndex((review) => !isReviewed(review)),
-  );
-}
-
-/**
- * Where to go on to, or null at the end. First reviews pass over what is done, and going through
- * again visits each. `reviews` are as they were before this one was saved.
- */
-export function nextToReview(reviews: readonly PhotoReview[], from: number): number | null {
-  const isAgain = reviews.some((review, index) => index === from && isReviewed(review));
-  const next = reviews.findIndex(
-    (review, index) => index > from && (isAgain || !isReviewed(review)),
-  );
-  return next < 0 ? null : next;
 }

@@ -21,7 +21,7 @@ function refuseOversize(photos: readonly CapturedImage[]): void {
   const byteCount = photos.reduce((sum, photo) => sum + photo.byteCount, 0);
   if (photos.length <= MOST_PHOTOS && byteCount <= MOST_BYTES) return;
   throw new Error(
-    `An archive holds 65,000 photos and 3.9 GB at most, and this is ${photos.length} and ` +
+    `A ZIP holds 65,000 photos and 3.9 GB at most, and this is ${photos.length} and ` +
       `${formatBytes(byteCount)}. Select fewer in the Gallery, and share those.`,
   );
 }

@@ -18,8 +18,9 @@ import type { MissionStep } from '../model/mission';
 import { type CapturedImage, NO_REVIEW } from '../model/photo';
 import { statusWords } from '../model/runSummary';
 import { listCaptureAlbums } from '../readings/captureAlbums';
-import { firstToReview, nextToReview, readLapReview, reviewWords } from '../readings/lapReview';
+import { readLapReview, reviewWords } from '../readings/lapReview';
 import { assess } from '../readings/observations';
+import { nextToReview } from '../readings/reviewOrder';
 import { missionTable } from '../report/missionTable';
 import { runPage } from '../report/page';
 
@@ -78,7 +79,7 @@ describe('a review', () => {
   it('starts at the first that is not reviewed, and passes over the rest once', () => {
     const [done, open] = [{ ...NO_REVIEW, reading: 0 }, NO_REVIEW];
     const reviews = [done, open, done, open, done];
-    expect([firstToReview(reviews), firstToReview([done, done])]).toEqual([1, 0]);
+    expect([nextToReview(reviews, -1), nextToReview([done, done], -1)]).toEqual([1, null]);
     expect(reviews.map((_, at) => nextToReview(reviews, at))).toEqual([1, 3, 3, null, null]);
   });
 

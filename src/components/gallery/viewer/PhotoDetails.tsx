@@ -8,13 +8,13 @@ import { space, useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 
 import { PhotoPlace } from './PhotoPlace';
-import { ReviewFields } from './ReviewFields';
+import { ReviewFacts } from './ReviewFacts';
 import { Segments } from '../../ui/Segments';
 import { Text } from '../../ui/Text';
 import { FormScroll } from '../../ui/form/FormScroll';
 
 const TABS = [
-  { value: 'review', label: 'Review' },
+  { value: 'review', label: 'Notes' },
   { value: 'place', label: 'Details' },
 ] as const;
 
@@ -55,7 +55,7 @@ export function PhotoDetails({ viewing }: { viewing: Viewing }): ReactNode {
   return (
     <FormScroll style={styles.details}>
       {isShort && <Segments segments={TABS} selected={tab} onSelect={setTab} />}
-      {(!isShort || tab === 'review') && <ReviewFields observation={viewing.shown} />}
+      {(!isShort || tab === 'review') && <ReviewFacts observation={viewing.shown} />}
       {(!isShort || tab === 'place') && (
         <>
           <PhotoPlace photo={viewing.shown.photo} />

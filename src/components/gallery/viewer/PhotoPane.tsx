@@ -21,11 +21,13 @@ interface Props {
   /** Beside another, it also shows when it was taken, and its review. */
   beside?: CapturedImage;
   isWhole: boolean;
+  showsNeedle?: boolean;
   zoom: SharedValue<PhotoZoom>;
   testID: string;
 }
 
-export function PhotoPane({ observation, beside, isWhole, zoom, testID }: Props): ReactNode {
+export function PhotoPane(props: Props): ReactNode {
+  const { observation, beside, isWhole, showsNeedle, zoom, testID } = props;
   const styles = useStyles();
   const noteLines = useBreakpoints().isShort ? 2 : 6;
   const { photo, capture } = observation;
@@ -47,6 +49,7 @@ export function PhotoPane({ observation, beside, isWhole, zoom, testID }: Props)
         <PhotoView
           photo={photo}
           isWhole={isWhole}
+          showsNeedle={showsNeedle}
           label={`${photoTitle(photo)}, ${when}`}
           testID={testID}
         />

@@ -23,13 +23,15 @@ interface Props {
   other?: Observation | null;
   /** Until the user chooses. A photo whose subject was not found is always whole. */
   prefersCrop: boolean;
+  showsNeedle?: boolean;
   onSwipe(direction: 'previous' | 'next'): void;
   ref?: Ref<Zoomable>;
   style?: StyleProp<ViewStyle>;
 }
 
 /** One photo or two, which zoom together, as their steady crops or whole. */
-export function PhotoPanes({ shown, other, prefersCrop, onSwipe, ref, style }: Props): ReactNode {
+export function PhotoPanes(props: Props): ReactNode {
+  const { shown, other, prefersCrop, showsNeedle, onSwipe, ref, style } = props;
   const { photo } = shown;
   const [area, onLayout] = useSize();
   const surface = useDragSurface();
@@ -47,7 +49,7 @@ export function PhotoPanes({ shown, other, prefersCrop, onSwipe, ref, style }: P
   });
   useImperativeHandle(ref, () => ({ zoomBy }));
 
-  const look = { isWhole, zoom };
+  const look = { isWhole, zoom, showsNeedle };
   return (
     <View style={[styles.fill, style]}>
       <GestureDetector gesture={gesture}>

@@ -1,13 +1,57 @@
 import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 
+import type { StepDraft } from '@/lib/mission/editing/stepDraft';
+import { splitChoices } from '@/lib/model/mission';
 import { offersFor } from '@/lib/robot/discovery/offers';
 import { useRobotValue, useSession } from '@/store/session';
 
-import { StepField } from './StepField';
+import { ShownOnFault, StepField } from './StepField';
 import { FailureFields, LabelField } from './commonFields';
 import { CaptureSubject } from '../../photos/CaptureSubject';
+import { ChoiceField } from '../../ui/form/ChoiceField';
 import { FieldRow } from '../../ui/form/FormLayout';
 import { useEditorState } from '../editor/editorContext';
+
+/** A reading is a number with limits, or one of a few states. */
+function ReadingFields(): ReactNode {
+  const { control } = useFormContext<StepDraft>();
+  const states = splitChoices(useWatch({ control, name: 'choices' }) ?? '');
+  const expected = useWatch({ control, name: 'expected' }) ?? '';
+  return (
+    <>
+      {states.length === 0 && (
+        <FieldRow>
+          <StepField
+            name="unit"
+            label="Unit"
+            placeholder="None"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <StepField name="low" label="Low limit" placeholder="None" kind="signed" />
+          <StepField name="high" label="High limit" placeholder="None" kind="signed" />
+        </FieldRow>
+      )}
+      <StepField
+        name="choices"
+        label="States"
+        placeholder="None"
+        hint="For a lamp or a lever, in place of a number: Open, Closed"
+      />
+      {(states.length > 0 || expected !== '') && (
+        <ShownOnFault name="expected">
+          <ChoiceField
+            control={control}
+            name="expected"
+            label="It should be"
+            choices={['', ...states].map((value) => ({ value, label: value || 'Any' }))}
+          />
+        </ShownOnFault>
+      )}
+    </>
+  );
+}
 
 export function CaptureFields(): ReactNode {
   const { imageTopic, namespace } = useSession().profile;
@@ -17,17 +61,7 @@ export function CaptureFields(): ReactNode {
     <>
       <LabelField />
       {stepId !== null && <CaptureSubject stepId={stepId} />}
-      <FieldRow>
-        <StepField
-          name="unit"
-          label="Unit"
-          placeholder="None"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <StepField name="low" label="Low limit" placeholder="None" kind="signed" />
-        <StepField name="high" label="High limit" placeholder="None" kind="signed" />
-      </FieldRow>
+      <ReadingFields />
       <StepField
         name="target"
         label="Image topic"

@@ -34,7 +34,7 @@ const DECLINE_WORDS: Record<DeclineReason, string> = {
   failed: 'the photo could not be opened',
 };
 
-function instrumentWords(problem: InstrumentProblem): string {
+export function instrumentWords(problem: InstrumentProblem): string {
   if (problem.code === 'notRead') return `Not read: ${DECLINE_WORDS[problem.why]}`;
   if (problem.code !== 'possiblyOut') {
     const { reading } = problem;
