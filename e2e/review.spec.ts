@@ -16,6 +16,10 @@ test('readings are entered, flagged by themselves, charted and exported', async 
     await expect(app.get('review-last')).toHaveText('4.1 bar');
     for (const key of ['6', 'point', '9']) await app.tap(`key-${key}`);
     await expect(app.get('reading-hint')).toHaveText('Far from its usual 4.2 bar');
+    await app.tap('review-trend');
+    await app.get('trend-chart').waitFor();
+    await app.tap('back');
+    await expect(field).toHaveValue('6.9');
     await app.tap('review-save');
     await expect(position).toHaveText('2 of 3');
   });

@@ -85,7 +85,7 @@ test('what the first release stored opens whole, and its paused run goes on', as
     ]);
     await app.tap(app.get('gallery-photo').first());
     await loadedPicture(app.get('photo-picture'));
-    await expect(app.get('field-note')).toHaveValue('4,2 bar');
+    await expect(app.get('photo-note')).toHaveText('4,2 bar');
     expect(await storedFiles(app.page, 'photos')).toHaveLength(5);
     await app.open('bookmarks');
     await expect(app.get('bookmark-row')).toHaveText([/Pompe/, /Blocked/, /Tank/]);

@@ -56,7 +56,10 @@ test('photos leave by the share sheet, and reach the phone’s photos only with 
   expect(await find('toast')).toHaveTextContent(/0 of 2 saved\. No room/);
 
   await act(() => router.push('/photo?id=first'));
+  await press('photo-review');
+  await press('review-note');
   await type('note', '4.2 bar');
+  await press('dialog-confirm');
   await press('review-flagged');
   const one = await shareBy('photos-share');
   expect([one.mimeType, strFromU8(one.bytes)]).toEqual(['image/jpeg', 'picture first']);

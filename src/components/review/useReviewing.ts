@@ -35,15 +35,16 @@ export function useReviewing(stored: Observation, { next, show }: ReviewRoute): 
   const proposed = answer?.outcome.kind === 'read' ? answer.outcome.value : '';
   const readingScale = scaleFor(stored);
   const parsed = typed && parseReading(typed.text, readingScale.unit);
-  const entry = parsed && { reading: 'value' in parsed ? parsed.value : null };
-  const shown = { ...stored, photo: { ...stored.photo, readingScale, ...entry } };
+  const entry = parsed && { reading: 'value' in parsed ? parsed.value : null, readingScale };
+  const shown = { ...stored, photo: { ...stored.photo, ...entry } };
 
   function save(changes?: Partial<PhotoReview>): boolean {
     if (parsed && 'error' in parsed) {
       setError(parsed.error);
       return false;
     }
-    if (entry || changes) changeReview(shown.photo.id, { ...shown.photo, ...changes });
+    const scale = changes?.reading === undefined ? null : { readingScale };
+    if (entry || changes) changeReview(shown.photo.id, { ...shown.photo, ...changes, ...scale });
     if (entry) void suggestTeaching(shown.photo);
     setTyped(null);
     return true;

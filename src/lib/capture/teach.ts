@@ -1,5 +1,7 @@
 /* Building a mission by driving: each waypoint is where the robot stands, with what it sees there. */
-import { type CaptureResult, MANUAL_FILING, type Photographer } from './photographer';
+import { deletePhotos } from './photoStore';
+import { type CaptureResult, MANUAL_FILING, type Photographer, type Sighting } from './photographer';
+import { logError } from '../base/diagnostics';
 import type { Pose2D } from '../base/geometry/pose';
 import { withDeadline } from '../base/time/waiting';
 import { findMission, listMissionSummaries, type MissionSummary, putMission } from '../db/missions';
@@ -12,7 +14,7 @@ import {
   STEP_DEFAULTS,
   type StepOf,
 } from '../model/mission';
-import type { CapturedImage, PhotoWaypoint } from '../model/photo';
+import type { CapturedImage, PhotoFlag, PhotoWaypoint } from '../model/photo';
 import { inNamespace, type RobotProfile } from '../model/profile';
 import { NO_SCALE } from '../model/scale';
 import { captureStepsAt, groupSteps } from '../model/stepGroups';
@@ -171,20 +173,40 @@ function emptyMission(profileId: string, { id, name }: TeachSession['mission']):
   };
 }
 
+const UNFIT_WORDS: Partial<Record<PhotoFlag, string>> = {
+  frozen: 'The camera is frozen: it sent the same picture from somewhere else',
+  dark: 'The picture is too dark',
+};
+
+/** Every later photo is judged by its reference, so none is better than a wrong one. */
+async function keepIfFit(
+  { storage, photographer }: TeachingParts,
+  sighting: Sighting,
+): Promise<CaptureResult> {
+  const result = await photographer.keep(sighting);
+  if (result.kind !== 'saved') return result;
+  const message = result.photo.flags.map((flag) => UNFIT_WORDS[flag]).find(Boolean);
+  if (!message) return result;
+  await deletePhotos(storage, [result.photo.id]).catch((error: unknown) =>
+    logError('storage', 'drop an unfit reference', error),
+  );
+  return { kind: 'failed', code: 'noImage', message };
+}
+
 /** A later capture on the same camera may follow a step that turns it, so a frame serves the first. */
 async function keepReferences(
-  { robot, photographer }: TeachingParts,
+  parts: TeachingParts,
   { frames }: TaughtPose,
   place: { missionId: string; waypoint: PhotoWaypoint },
   captures: readonly StepOf<'capture'>[],
 ): Taught['references'] {
   const results: (CaptureResult | { kind: 'none'; message: string })[] = [];
   for (const [camera, coming] of frames) {
-    const capture = captures.find(({ target }) => cameraOf(robot.profile, target) === camera);
+    const capture = captures.find(({ target }) => cameraOf(parts.robot.profile, target) === camera);
     const step = capture && { stepId: capture.id, stepLabel: capture.label };
     const filing = { ...MANUAL_FILING, ...place, ...step, kind: 'reference' } as const;
     const fresh = await coming;
-    results.push(fresh.kind === 'frame' ? await photographer.keep({ ...fresh, filing }) : fresh);
+    results.push(fresh.kind === 'frame' ? await keepIfFit(parts, { ...fresh, filing }) : fresh);
   }
   return {
     photos: results.flatMap((result) => (result.kind === 'saved' ? result.photo : [])),

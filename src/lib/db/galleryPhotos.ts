@@ -56,6 +56,18 @@ export function listPhotosById(sql: SqlReader, ids: readonly string[]): Promise<
   return selectPhotos(sql, `WHERE id ${IN_LIST} ${OLDEST_FIRST}`, [JSON.stringify(ids)]);
 }
 
+/** Those among these photos that are the newest reference of their capture. */
+export function listReferencesInUse(
+  sql: SqlReader,
+  ids: readonly string[],
+): Promise<CapturedImage[]> {
+  const clauses = `WHERE id ${IN_LIST} AND kind = 'reference' AND id = (
+    SELECT id FROM photos AS other WHERE other.profile_id = photos.profile_id
+      AND other.step_id = photos.step_id AND other.kind = 'reference' ${NEWEST_FIRST} LIMIT 1
+  )`;
+  return selectPhotos(sql, clauses, [JSON.stringify(ids)]);
+}
+
 export function findNewestPhoto(sql: SqlReader, profileId: string): Promise<CapturedImage | null> {
   return newestPhoto(sql, 'profile_id = ?', [profileId]);
 }

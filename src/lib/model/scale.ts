@@ -13,6 +13,10 @@ export type Scale = z.output<typeof scaleSchema>;
 
 export const NO_SCALE: Scale = { unit: '', low: null, high: null, expected: '' };
 
+export function hasScale({ unit, low, high, expected }: Scale): boolean {
+  return unit !== '' || low !== null || high !== null || expected !== '';
+}
+
 /** A copy for a reading to keep, of a capture or a capture step. */
 export function scaleOf({ unit, low, high, expected }: Scale): Scale {
   return { unit, low, high, expected };

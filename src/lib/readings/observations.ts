@@ -18,7 +18,7 @@ import {
   readingWords,
   type ReadPhoto,
 } from '../model/reading';
-import { NO_SCALE, type Scale, scaleOf } from '../model/scale';
+import { hasScale, NO_SCALE, type Scale, scaleOf } from '../model/scale';
 
 /** Enough for a sparkline. */
 export const EARLIER_COUNT = 11;
@@ -46,10 +46,10 @@ export async function observe(
   return observations;
 }
 
-/** A correction keeps the unit and limits of what it corrects. */
+/** For a reading that is entered now. A correction keeps the unit and limits that it had, if any. */
 export function scaleFor({ photo, capture }: Observation<ReadPhoto>): Scale {
-  if (photo.reading !== null) return photo.readingScale;
-  return scaleOf(photo.answer?.scale ?? capture ?? NO_SCALE);
+  const own = photo.reading === null ? photo.answer?.scale : photo.readingScale;
+  return own && hasScale(own) ? own : scaleOf(capture ?? NO_SCALE);
 }
 
 export interface Assessment {
@@ -67,7 +67,7 @@ export interface Assessment {
 
 export function assess(observation: Observation<ReadPhoto>): Assessment {
   const reading = readingOf(observation.photo);
-  const scale = scaleFor(observation);
+  const scale = reading ? scaleOf(reading) : scaleFor(observation);
   const before = observation.earlier.filter((each) => isInUnit(each, scale));
   const last = before.at(-1) ?? null;
   const trend = before.filter(isNumeric);

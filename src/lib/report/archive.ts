@@ -2,13 +2,14 @@
 import { strToU8 } from 'fflate';
 
 import { fileStamp, isStray, photoFileName } from './photoWords';
-import { piecesOf, readPhotoFile } from './pieces';
+import { piecesOf } from './pieces';
 import { readRunReport, reportFileName } from './runReport';
 import { type TableRow, writeTable } from './table';
 import { type OutgoingFile, wholeFile } from '../base/files';
 import { formatBytes } from '../base/text';
 import { writeZip } from '../base/zip/writeZip';
 import { PHOTO_FORMATS } from '../capture/photoPaths';
+import { readPhotoFile } from '../capture/readPhotoFile';
 import type { Storage } from '../db/storage';
 import type { CapturedImage } from '../model/photo';
 import { observe } from '../readings/observations';

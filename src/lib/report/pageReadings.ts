@@ -8,6 +8,7 @@ import { urgencyOf } from '../mission/findings/findingsOf';
 import { isCounting } from '../model/photo';
 import { photoTitle } from '../model/photoTitle';
 import { changeWords, limitWords, readerWords } from '../model/reading';
+import { hasScale } from '../model/scale';
 import { assess, type Assessment, type Observation } from '../readings/observations';
 import { plotReadings } from '../readings/plot';
 
@@ -58,7 +59,7 @@ function row(entry: ReportEntry, observation: Observation, showsLap: boolean): M
 
 /** It has been read, or is set up to be. */
 function isGauge({ photo, capture, earlier }: Observation): boolean {
-  const isSetUp = !!capture && capture.unit + limitWords(capture) + capture.choices.join() !== '';
+  const isSetUp = !!capture && (hasScale(capture) || capture.choices.length > 0);
   const isRead = photo.reading !== null || !!photo.answer || earlier.length > 0;
   return isCounting(photo) && (isSetUp || isRead || photo.subjectBox !== null);
 }

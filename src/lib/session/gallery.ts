@@ -2,12 +2,13 @@ import { requireRest } from './atRest';
 import { type Checked, ready } from './checked';
 import type { Session } from './session';
 import type { OutgoingFile } from '../base/files';
-import { countOf, formatBytes, formatDateTime } from '../base/text';
+import { countOf, firstFew, formatBytes, formatDateTime } from '../base/text';
 import { deletePhotos, deleteRuns } from '../capture/photoStore';
 import { type PhotoUsage, readRunUsage } from '../db/galleryCleanUp';
-import { listPhotosById } from '../db/galleryPhotos';
+import { listPhotosById, listReferencesInUse } from '../db/galleryPhotos';
 import { listCountingPhotos } from '../db/readings';
 import { findRunSummary } from '../db/runs';
+import { photoTitle } from '../model/photoTitle';
 import { assess, observe } from '../readings/observations';
 import { photosFile } from '../report/archive';
 
@@ -29,9 +30,17 @@ export async function pathsOfPhotos(
   return (await listPhotosById(storage.db, ids)).map(({ filePath }) => filePath);
 }
 
-export function checkDeletePhotos(session: Session, ids: readonly string[]): Checked {
+export async function checkDeletePhotos(session: Session, ids: readonly string[]): Promise<Checked> {
   const title = `Delete ${countOf(ids.length, 'photo')}?`;
-  const message = 'Their readings and notes are deleted too. This cannot be undone.';
+  const references = await listReferencesInUse(session.storage.db, ids);
+  const uses = references.some(({ dial }) => dial) ? 'cropped, checked or read' : 'cropped or checked';
+  const message = [
+    references.length > 0 &&
+      `This takes the reference of ${firstFew(references.map(photoTitle))}, whose new photos will no longer be ${uses} by it.`,
+    'Their readings and notes are deleted too. This cannot be undone.',
+  ]
+    .filter(Boolean)
+    .join(' ');
   return ready([{ ...DELETE, title, message }], async () => {
     if (ids.length > FEW_PHOTOS) await requireRest(session);
     await deletePhotos(session.storage, ids);

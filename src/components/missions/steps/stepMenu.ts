@@ -2,10 +2,12 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Play from 'lucide-react-native/icons/play';
 
+import { copyReferences } from '@/lib/capture/copyReferences';
 import type { Editor } from '@/lib/mission/editing/editor';
 import { hasChanges } from '@/lib/mission/editing/missionDraft';
 import { blockAt, copiesOf, type Direction, shiftedStart } from '@/lib/mission/editing/stepList';
 import type { Session } from '@/store/session';
+import { attempt } from '@/store/toasts';
 
 import { startRun } from '../../run/startRun';
 import { DELETE, DUPLICATE, EDIT, type MenuItem } from '../../ui/overlays/Menu';
@@ -54,8 +56,13 @@ export function stepMenu(
       onPress: () => to !== null && editor.move(block, to),
     };
   };
-  const duplicate = (): boolean =>
-    addSteps(editor, copiesOf(steps.slice(block.start, block.end), session.storage.newId), index);
+  const duplicate = (): void => {
+    const { storage } = session;
+    const original = { ...editor.key, steps: steps.slice(block.start, block.end) };
+    const copy = { ...editor.key, steps: copiesOf(original.steps, storage.newId) };
+    if (addSteps(editor, copy.steps, index))
+      void attempt('copy the reference photo', () => copyReferences(storage, original, copy));
+  };
   const withItsSteps = {
     ...DELETE,
     label: `Delete${withOwn}`,

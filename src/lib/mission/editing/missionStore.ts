@@ -1,5 +1,6 @@
 import { type Edits, isEqual, mergeStored } from './missionDraft';
 import { copiesOf } from './stepList';
+import { copyReferences } from '../../capture/copyReferences';
 import { listBookmarks, putBookmark } from '../../db/bookmarks';
 import { copyKnownMaps } from '../../db/knownMaps';
 import { findMission, listMissionSummaries, type MissionKey, putMission } from '../../db/missions';
@@ -25,9 +26,9 @@ export function saveEdits({ db, clock }: Storage, key: MissionKey, edits: Edits)
 }
 
 /** For the same robot or another, which gets those of its bookmarks that it lacks. */
-export function copyMission(storage: Storage, id: string, profileId: string): Promise<Mission> {
+export async function copyMission(storage: Storage, id: string, profileId: string): Promise<Mission> {
   const { db, clock, newId } = storage;
-  return db.write(['missions', 'bookmarks'], async (sql) => {
+  const [original, copied] = await db.write(['missions', 'bookmarks'], async (sql) => {
     const mission = await findMission(sql, id);
     if (!mission) throw new Error('It has been deleted');
     const usedIds = new Set(
@@ -73,6 +74,8 @@ export function copyMission(storage: Storage, id: string, profileId: string): Pr
     };
     await putMission(sql, copy);
     await copyKnownMaps(sql, mission.profileId, profileId);
-    return copy;
+    return [mission, copy] as const;
   });
+  await copyReferences(storage, original, copied);
+  return copied;
 }
