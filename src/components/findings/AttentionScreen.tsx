@@ -46,9 +46,7 @@ function AttentionRow({ finding, missionName }: OpenFinding): ReactNode {
       finding={finding}
       origin={[formatDateTime(at), missionName, lap].filter(Boolean).join(' · ')}
       testID="attention-row"
-      onPress={() =>
-        place?.photoId ? reviewPhoto(place.photoId) : openRun(runId)
-      }
+      onPress={() => (place?.photoId ? reviewPhoto(place.photoId) : openRun(runId))}
     >
       <Button
         label="Dealt with"

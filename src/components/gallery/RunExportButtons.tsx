@@ -13,7 +13,13 @@ import { Button, type ButtonProps } from '../ui/Button';
 
 const EXPORTS = [
   { label: 'Report', name: 'report', icon: FileText, testID: 'export-report', make: runPage },
-  { label: 'ZIP', name: 'ZIP of the photos', icon: FileArchive, testID: 'export-archive', make: runArchive },
+  {
+    label: 'ZIP',
+    name: 'ZIP of the photos',
+    icon: FileArchive,
+    testID: 'export-archive',
+    make: runArchive,
+  },
 ];
 
 interface Props extends Pick<ButtonProps, 'variant' | 'hidesLabel' | 'style'> {

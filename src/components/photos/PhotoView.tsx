@@ -99,7 +99,9 @@ export function PhotoView(props: Props): ReactNode {
   return (
     <View style={styles.frame} onLayout={onLayout}>
       {(!isCropped || isMeasured) && <Placed key={photo.id} {...props} frame={frame} crop={crop} />}
-      {needle && shown && <NeedleLine needle={needle} frame={frame} place={placeOf(photo, shown, frame)} />}
+      {needle && shown && (
+        <NeedleLine needle={needle} frame={frame} place={placeOf(photo, shown, frame)} />
+      )}
     </View>
   );
 }

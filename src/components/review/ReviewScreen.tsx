@@ -106,12 +106,15 @@ function Desk({ route, stored }: { route: ReviewRoute; stored: Observation }): R
   const { ordered } = route;
   const { photo } = stored;
   const index = ordered.indexOf(stored);
-  const pick = (at: number): void => ordered[at] && reviewing.goTo({ photoId: ordered[at].photo.id });
+  const pick = (at: number): void =>
+    ordered[at] && reviewing.goTo({ photoId: ordered[at].photo.id });
   const openTrend = (): unknown =>
     reviewing.save() && router.push({ pathname: '/gallery', params: { stepId: photo.stepId } });
   const phoneWidth = gallerySize[isNarrow ? 'narrowKeypad' : 'keypad'];
   const isMany = ordered.length > 1;
-  const stepper = <Stepper index={index} count={ordered.length} onStep={(by) => pick(index + by)} />;
+  const stepper = (
+    <Stepper index={index} count={ordered.length} onStep={(by) => pick(index + by)} />
+  );
   return (
     <Screen title={numberedTitle(photo)} parent="missions" actions={isMany && stepper}>
       <Columns>

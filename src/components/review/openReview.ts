@@ -14,5 +14,6 @@ export function reviewPhoto(photoId: string): void {
 /** After a reload there is no screen behind. */
 export function leaveReview({ id, runId }: CapturedImage): void {
   if (router.canDismiss()) router.back();
-  else router.replace({ pathname: runId === null ? '/photo' : '/run', params: { id: runId ?? id } });
+  else
+    router.replace({ pathname: runId === null ? '/photo' : '/run', params: { id: runId ?? id } });
 }

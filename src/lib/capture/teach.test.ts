@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { findMission } from '@/lib/db/missions';
 import { findCaptureReference, findWaypointReference } from '@/lib/db/photos';
 import { aMission, aPose, aStep } from '@test/support/builders';
-import { madeAtOf } from '@test/support/cameraBridge';
+import { GREY_JPEG, madeAtOf } from '@test/support/cameraBridge';
 import { TOPIC } from '@test/support/cameraRig';
 import { photoRig } from '@test/support/photoRig';
 import { saveMission } from '@test/support/storage';
@@ -174,4 +174,29 @@ it.each([
   [['泵 99'], '泵 100'],
 ])('after %j it offers %s', (names, name) => {
   expect(nextName(names)).toBe(name);
+});
+
+it('keeps no reference from a frozen camera, and says why', async () => {
+  const { bridge, clock, teach, standAt, reference } = await teachingRig();
+  bridge.pictureOf = () => GREY_JPEG;
+  await clock.advance(1000);
+  await teach('Pump');
+  standAt(aPose(3, 0));
+  await clock.advance(1000);
+  const { waypoint, photoProblem } = await teach('Tank');
+  expect([await reference(waypoint.id), photoProblem]).toEqual([
+    null,
+    expect.stringMatching(/frozen/),
+  ]);
+});
+
+it('keeps no reference from a dark camera, and says why', async () => {
+  const rig = await teachingRig();
+  const assessment = { flags: ['dark'], subjectBox: null, isSearched: false };
+  rig.photographer.subjects.assess = async () => assessment;
+  const { waypoint, photoProblem } = await rig.teach('Pump');
+  expect([await rig.reference(waypoint.id), photoProblem]).toEqual([
+    null,
+    'The picture is too dark',
+  ]);
 });

@@ -1,6 +1,11 @@
 /* Building a mission by driving: each waypoint is where the robot stands, with what it sees there. */
 import { deletePhotos } from './photoStore';
-import { type CaptureResult, MANUAL_FILING, type Photographer, type Sighting } from './photographer';
+import {
+  type CaptureResult,
+  MANUAL_FILING,
+  type Photographer,
+  type Sighting,
+} from './photographer';
 import { logError } from '../base/diagnostics';
 import type { Pose2D } from '../base/geometry/pose';
 import { withDeadline } from '../base/time/waiting';

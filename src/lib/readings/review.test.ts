@@ -22,9 +22,20 @@ import { checkDeletePhotos } from '../session/gallery';
 const BAR = { unit: 'bar', low: 3, high: 7, expected: '' };
 const PSI = { unit: 'psi', low: 40, high: 110, expected: '' };
 const subjectBox = { left: 0.1, top: 0.1, right: 0.4, bottom: 0.4 };
-const dial = { hub: { x: 0, y: 0 }, value: 5, marks: [0, 5, 10].map((value) => ({ x: 0, y: 0, value })) };
+const dial = {
+  hub: { x: 0, y: 0 },
+  value: 5,
+  marks: [0, 5, 10].map((value) => ({ x: 0, y: 0, value })),
+};
 const read = (value, changes = {}) => ({
-  answer: { outcome: { kind: 'read', value }, scale: BAR, needle: null, firstTake: null, isLate: false, ...changes },
+  answer: {
+    outcome: { kind: 'read', value },
+    scale: BAR,
+    needle: null,
+    firstTake: null,
+    isLate: false,
+    ...changes,
+  },
 });
 const taken = (id, changes = {}) => aPhoto({ id, kind: 'step', stepId: 'gauge', ...changes });
 const reference = (changes = {}) =>
@@ -78,7 +89,11 @@ it('keeps an old reading’s unit and flag after its capture goes from bar to ps
     PSI,
     PSI,
   ]);
-  expect(assess(observed({ reading: 1 }))).toMatchObject({ words: '1', scale: NO_SCALE, alert: null });
+  expect(assess(observed({ reading: 1 }))).toMatchObject({
+    words: '1',
+    scale: NO_SCALE,
+    alert: null,
+  });
 });
 
 it('gives the last release’s readings the limits that they were shown against', () => {
@@ -105,9 +120,15 @@ it('gives the last release’s readings the limits that they were shown against'
 it('lists a capture’s latest reading and alarm after a subject is marked on that photo', async () => {
   const storage = await testStorage();
   await recordRun(storage.db, 'run');
-  const of = (lap, reading, more) => taken(`${lap}`, { runId: 'run', lap, takenAt: lap, reading, readingScale: BAR, ...more });
+  const of = (lap, reading, more) =>
+    taken(`${lap}`, { runId: 'run', lap, takenAt: lap, reading, readingScale: BAR, ...more });
   await storage.db.write([], async (sql) => {
-    for (const photo of [of(1, 6), of(2, 7.3), reference({ takenAt: 2 }), of(3, 4, { verdict: 'retake' })])
+    for (const photo of [
+      of(1, 6),
+      of(2, 7.3),
+      reference({ takenAt: 2 }),
+      of(3, 4, { verdict: 'retake' }),
+    ])
       await putPhoto(sql, photo);
   });
   expect(await listCaptureAlbums(storage.db, 'profile', 9)).toMatchObject([
@@ -126,7 +147,8 @@ it('suggests teaching a dial again at its third correction, not counting small o
 
 it('says what goes with a reference before it is deleted', async () => {
   const storage = await stored(reference({ stepLabel: 'Boiler' }), taken('a'));
-  const messageFor = async (id) => (await checkDeletePhotos({ storage }, [id])).questions[0].message;
+  const messageFor = async (id) =>
+    (await checkDeletePhotos({ storage }, [id])).questions[0].message;
   expect(await messageFor('reference')).toMatch(/Boiler.*no longer .*cropped.*read/);
   expect(await messageFor('a')).not.toMatch(/cropped/);
 });
@@ -140,7 +162,12 @@ it('gives a copied mission’s captures their references, subjects and dials', a
   await storePhoto(storage, reference({ waypoint }), Buffer.from('picture'));
   const copy = await copyMission(storage, mission.id, 'profile');
   const copied = await findCaptureReference(storage.db, 'profile', copy.steps[1].id);
-  expect(copied).toMatchObject({ subjectBox, dial, missionId: copy.id, waypoint: { id: copy.steps[0].id } });
+  expect(copied).toMatchObject({
+    subjectBox,
+    dial,
+    missionId: copy.id,
+    waypoint: { id: copy.steps[0].id },
+  });
   expect(copied.filePath).not.toBe(reference().filePath);
   expect(String(Buffer.from(await storage.files.read(copied.filePath)))).toBe('picture');
 });

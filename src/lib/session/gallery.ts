@@ -30,10 +30,15 @@ export async function pathsOfPhotos(
   return (await listPhotosById(storage.db, ids)).map(({ filePath }) => filePath);
 }
 
-export async function checkDeletePhotos(session: Session, ids: readonly string[]): Promise<Checked> {
+export async function checkDeletePhotos(
+  session: Session,
+  ids: readonly string[],
+): Promise<Checked> {
   const title = `Delete ${countOf(ids.length, 'photo')}?`;
   const references = await listReferencesInUse(session.storage.db, ids);
-  const uses = references.some(({ dial }) => dial) ? 'cropped, checked or read' : 'cropped or checked';
+  const uses = references.some(({ dial }) => dial)
+    ? 'cropped, checked or read'
+    : 'cropped or checked';
   const message = [
     references.length > 0 &&
       `This takes the reference of ${firstFew(references.map(photoTitle))}, whose new photos will no longer be ${uses} by it.`,

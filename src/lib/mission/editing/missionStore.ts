@@ -26,7 +26,11 @@ export function saveEdits({ db, clock }: Storage, key: MissionKey, edits: Edits)
 }
 
 /** For the same robot or another, which gets those of its bookmarks that it lacks. */
-export async function copyMission(storage: Storage, id: string, profileId: string): Promise<Mission> {
+export async function copyMission(
+  storage: Storage,
+  id: string,
+  profileId: string,
+): Promise<Mission> {
   const { db, clock, newId } = storage;
   const [original, copied] = await db.write(['missions', 'bookmarks'], async (sql) => {
     const mission = await findMission(sql, id);
