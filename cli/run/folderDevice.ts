@@ -69,8 +69,6 @@ export async function openFolderDevice(folder: string): Promise<Device> {
   const files = folderFiles(folder);
   const db = await openDatabase(await openJournaledDriver(initSqlJs(), journalStore(files)));
   const keyValues = await keyValuesIn(files);
-  const installId = (await keyValues.getItem('install')) ?? randomUUID();
-  await keyValues.setItem('install', installId);
   return {
     storage: {
       db,
@@ -82,6 +80,5 @@ export async function openFolderDevice(folder: string): Promise<Device> {
     keyValues,
     dial: webSocketDial(WebSocket as unknown as typeof globalThis.WebSocket),
     imaging: nodeImaging(files),
-    installId,
   };
 }

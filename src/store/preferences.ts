@@ -2,7 +2,6 @@ import { create } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 import { logError } from '@/lib/base/diagnostics';
-import { newId } from '@/platform/ids';
 import { keyValues } from '@/platform/keyValues';
 import type { Scheme } from '@/theme';
 
@@ -12,8 +11,6 @@ interface Preferences {
   isDrivingSlowly: boolean;
   /** The origin yaw whose notice has been read. */
   dismissedYawDegrees: number | null;
-  /** Names this install's heartbeat topic. */
-  installId: string;
 }
 
 /** Nothing awaits these writes, so on a full disk one would count as an uncaught error. */
@@ -33,7 +30,6 @@ export const usePreferences = create<Preferences>()(
       lastProfileId: null,
       isDrivingSlowly: false,
       dismissedYawDegrees: null,
-      installId: newId(),
     }),
     { name: 'preferences', storage: createJSONStorage(() => bestEffort), skipHydration: true },
   ),

@@ -17,8 +17,8 @@ export async function startUp(): Promise<void> {
   watchUncaught(reportUncaught);
   const [storage] = await Promise.all([openStorage(), usePreferences.persist.rehydrate()]);
   await attempt('remove the shared files', async () => forgetSharedFiles());
-  const { installId, lastProfileId } = usePreferences.getState();
-  const device = { storage, keyValues, dial, imaging, installId };
+  const { lastProfileId } = usePreferences.getState();
+  const device = { storage, keyValues, dial, imaging };
   const sessions = await openSessions(device, lastProfileId);
   const remember = (): void =>
     void usePreferences.setState({ lastProfileId: currentSession()?.profile.id ?? null });

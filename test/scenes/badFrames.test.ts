@@ -64,7 +64,7 @@ test.each(['jazzy', 'jazzy-old', 'minimal'] as const)(
           },
         });
       const app = watchApp(clock, dial);
-      const robot = createRobot({ ...app, profile: aProfile(), installId: 'test' });
+      const robot = createRobot({ ...app, profile: aProfile() });
       const stopWatching = robot.camera.watch(robot.profile.imageTopic);
       const go = (x: number) =>
         clock.advanceThrough(

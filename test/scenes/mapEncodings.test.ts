@@ -27,13 +27,13 @@ async function mapping(settings: Partial<SimulatorOptions>, firstSide = 500) {
     simulator.dial(url, {
       ...handlers,
       onText(text) {
-        if (handlers.onBytes && text.length > 600)
+        if (handlers.onBytes && text.length > 600 && !text.includes('echo'))
           arrivals.push(text.includes('png') ? 'png' : 'json');
         handlers.onText(text);
       },
       onBytes: (bytes) => (arrivals.push('cbor'), handlers.onBytes?.(bytes)),
     });
-  const { map } = createRobot({ profile: aProfile(), dial, clock, installId: 'test-install' });
+  const { map } = createRobot({ profile: aProfile(), dial, clock });
   await clock.advance(SLAM_GAP_MS);
   let count = 0;
   async function update(side = firstSide) {

@@ -30,7 +30,7 @@ async function behind(asRead: (frame: Frame) => Frame | null, options: RigOption
       },
     };
   };
-  const robot = createRobot({ profile: aProfile(), dial, clock, installId: 'test-install' });
+  const robot = createRobot({ profile: aProfile(), dial, clock });
   await clock.advance(3000);
   const go = (x: number) =>
     robot.motion.navigate({ owner: 'operator', pose: aPose(x, 0), label: '' });

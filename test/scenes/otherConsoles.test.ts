@@ -28,7 +28,7 @@ async function twoConsoles(bridge: BridgeKind = 'jazzy') {
   let kill = () => {};
   const start = (pending: PendingMotion | null) => {
     const process = killable(phone);
-    const robot = createRobot({ ...process, profile, installId: 'second', pending });
+    const robot = createRobot({ ...process, profile, pending });
     kill = process.kill;
     robot.connection.keepTrying();
     robot.motion.onTakeover((takeover, by, ageMs) => {

@@ -309,7 +309,7 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
   test("another console's Stop during a Wait step ends the run", async () => {
     const rig = await missionRig({ bridge });
     const { clock, simulator } = rig;
-    const other = createRobot({ profile: aProfile(), dial: simulator.dial, clock, installId: 'b' });
+    const other = createRobot({ profile: aProfile(), dial: simulator.dial, clock });
     await rig.start([aStep('wait', { durationSec: 5 }), aStep('waypoint', { pose: aPose(3, 0) })]);
     await clock.advance(2000);
     other.motion.stop();
@@ -372,7 +372,7 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
         },
       });
     await rig.close();
-    rig.robot = createRobot({ profile, dial, clock, installId: 'late' });
+    rig.robot = createRobot({ profile, dial, clock });
     await clock.advance(2000);
     const goal = startGoal(rig, 5);
     await clock.advance(2000);

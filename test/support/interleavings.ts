@@ -123,7 +123,7 @@ export async function playInterleaving(bridge: BridgeKind, scenario: Interleavin
   function startApp(pending: PendingMotion | null) {
     const process = killable(phone);
     const closer = new AbortController();
-    const link = new BridgeLink({ ...process, url: 'ws://127.0.0.1', installId: 'test' });
+    const link = new BridgeLink({ ...process, url: 'ws://127.0.0.1' });
     const context = { profile, link, clock: process.clock, closed: closer.signal };
     const isInForeground = createLive(true);
     const discovery = createDiscovery(context);

@@ -24,7 +24,7 @@ export async function restartableRig(options: RigOptions) {
   const start = (pending: PendingMotion | null) => {
     const process = killable({ clock: rig.clock, dial: rig.simulator.dial });
     kill = process.kill;
-    rig.robot = createRobot({ ...process, profile: rig.profile, installId: 'test', pending });
+    rig.robot = createRobot({ ...process, profile: rig.profile, pending });
   };
   start(null);
   await rig.clock.advance(1200);

@@ -29,7 +29,6 @@ export async function missionRig(options: Omit<RigOptions, 'profile' | 'clock'> 
       profile: aProfile(),
       dial,
       clock: storage.clock,
-      installId: 'test',
     });
     const photographer = createPhotographer({
       robot,

@@ -81,7 +81,7 @@ export function robotRig(options: RigOptions = {}) {
   });
   const { dial, dialledAtMs, sockets, timers } = app;
   const newRobot = (pending?: PendingMotion | null) =>
-    createRobot({ profile, dial, clock: app.clock, installId: 'test-install', pending });
+    createRobot({ profile, dial, clock: app.clock, pending });
 
   const rig = {
     clock,

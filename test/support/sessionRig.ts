@@ -24,7 +24,7 @@ export async function sessionRig(options: Partial<Omit<SimulatorOptions, 'clock'
       setItem: async (key, value) => void (isDead() || values.set(key, value)),
       removeItem: async (key) => void (isDead() || values.delete(key)),
     };
-    const device = { storage, keyValues, dial, imaging: testImaging(storage), installId: 'test' };
+    const device = { storage, keyValues, dial, imaging: testImaging(storage) };
     const sessions = await clock.advanceThrough(openSessions(device, aProfile().id));
     return { sessions, kill };
   }

@@ -9,7 +9,7 @@ import { useSession } from '@/store/session';
 import { showToast } from '@/store/toasts';
 
 import { Button, type ButtonProps } from '../ui/Button';
-import { ask } from '../ui/overlays/confirm';
+import { ask, confirm } from '../ui/overlays/confirm';
 
 function openPoseTool(): void {
   dismissOverlay();
@@ -27,7 +27,24 @@ async function restartNav2(session: Session): Promise<void> {
   showToast({ text: `Nav2 did not start. ${why}`, tone: 'danger' });
 }
 
+async function noteBridgeChanged({ robot }: Session): Promise<void> {
+  const isSure = await confirm({
+    title: 'Is this another bridge?',
+    message:
+      'Only a restricted bridge, or one that is not rosbridge, never answers the heartbeat. If this one has hung, the app will read Connected and hear nothing.',
+    confirmLabel: 'Connect anyway',
+  });
+  if (isSure) robot.connection.noteBridgeChanged();
+}
+
 const REMEDIES = {
+  bridgeChanged: {
+    label: 'The bridge has changed',
+    testID: 'remedy-bridge-changed',
+    // It is rarely the way out.
+    variant: 'secondary' as const,
+    run: noteBridgeChanged,
+  },
   setPose: { label: 'Set pose', testID: 'remedy-set-pose', run: openPoseTool },
   restartNav2: { label: 'Restart Nav2', testID: 'remedy-restart-nav2', run: restartNav2 },
 };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { StickFault, StopDoubt, StopState } from '@/lib/robot/motion/motion';
+import { useHealth } from '@/store/health';
 import { useRobotValue, useSession } from '@/store/session';
 
 import { Button } from '../ui/Button';
@@ -38,6 +39,8 @@ const STICK_NOTICES: Record<StickFault, string> = {
   stillMoving: 'The robot moves though the stick is released. Zero speed was sent again',
   notMoving: 'The robot is not moving. Check its emergency stop, its motors and the velocity topic',
 };
+const WRONG_TYPE =
+  'The robot is not moving. It may take another velocity message: tap Connected to try it';
 const HELD_BY_MONITOR =
   "The robot is not moving. Nav2's collision monitor may be holding it: try driving directly";
 
@@ -71,7 +74,8 @@ export function SafetyNotice(): ReactNode {
   const isCancelUnconfirmed = useRobotValue((robot) => robot.motion.isCancelUnconfirmed);
   const stickFault = useRobotValue((robot) => robot.motion.stickFault);
   const stickRoute = useRobotValue((robot) => robot.motion.stickRoute);
-  const isMonitored = stickFault === 'notMoving' && stickRoute === 'smoother';
+  const isGuessed = useHealth((report) => report.isVelocityGuessed);
+  const likelyCause = isGuessed ? WRONG_TYPE : stickRoute === 'smoother' && HELD_BY_MONITOR;
   // As two notices, these would reach into the map.
   if (mayStillBeMoving && stopState === 'pending')
     return <StopNotice words={UNSENT_WHILE_MOVING} />;
@@ -86,7 +90,7 @@ export function SafetyNotice(): ReactNode {
         <Notice
           testID="stick-notice"
           tone="warning"
-          text={isMonitored ? HELD_BY_MONITOR : STICK_NOTICES[stickFault]}
+          text={(stickFault === 'notMoving' && likelyCause) || STICK_NOTICES[stickFault]}
         />
       )}
     </>

@@ -23,7 +23,7 @@ async function linkToQuietPeer() {
       close: () => (cancelOpen(), void open.delete(handlers)),
     };
   };
-  const link = new BridgeLink({ url: '', dial, clock, installId: '1a-2b' });
+  const link = new BridgeLink({ url: '', dial, clock });
   await clock.advance(10);
   const withOp = (op: string) => sent.filter(({ frame }) => frame.op === op);
   const about = (name: string) => sent.filter(({ frame }) => String(frame.topic).endsWith(name));
@@ -111,8 +111,15 @@ test('calls never take the last open socket, so a cancel leaves at once', async 
   expect(open.size).toBe(socketCount);
 });
 
-test('the echo topic has one valid name for each install', async () => {
-  const { withOp } = await linkToQuietPeer();
-  const names = new Set(withOp('advertise').map(({ frame }) => frame.topic));
-  expect([...names]).toEqual(['/robot_nav_control/echo_1a2b']);
+test('all consoles share one echo topic, and only a console’s own beats answer it', async () => {
+  const [one, other] = [await linkToQuietPeer(), await linkToQuietPeer()];
+  const names = [one, other].flatMap(({ withOp }) => withOp('advertise'));
+  expect(new Set(names.map(({ frame }) => frame.topic))).toEqual(
+    new Set(['/robot_nav_control/echo']),
+  );
+  const [beat] = one.withOp('publish');
+  beat!.reply(other.withOp('publish')[0]!.frame);
+  expect(one.link.health.roundTripMs).toBeNull();
+  beat!.reply(beat!.frame);
+  expect(one.link.health.roundTripMs).not.toBeNull();
 });

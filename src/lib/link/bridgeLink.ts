@@ -26,6 +26,7 @@ import { SideSocket, type SideSocketOptions } from './sideSocket';
 import { Telemetry } from './telemetry';
 import type { Bridge } from './wire';
 import { catchAndLog, logEvent } from '../base/diagnostics';
+import type { LiveSource } from '../base/live';
 import type { Dial } from '../base/socket';
 import type { Unsubscribe, Clock } from '../base/time/clock';
 import { waitUntil } from '../base/time/waiting';
@@ -39,12 +40,14 @@ export interface LinkOptions {
   url: string;
   dial: Dial;
   clock: Clock;
-  installId: string;
+  /** Whether this address has echoed before. The link keeps it up to date. */
+  hasAnswered?: LiveSource<boolean>;
 }
 
 /** The `RobotLink` to a real rosbridge. It starts dialling when it is made. */
 export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   status: LinkStatus = 'connecting';
+  private isLineUp = false;
   private readonly bridge: Bridge;
   private readonly line: DriveLine;
   private readonly telemetry: Telemetry;
@@ -56,11 +59,11 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
 
   constructor(options: LinkOptions) {
     super();
-    const { url, dial, clock, installId } = options;
-    const echoTopic = new EchoTopic(installId, clock);
-    const idPrefix = `${installId}:${clock.now().toString(36)}`;
+    const { url, dial, clock, hasAnswered } = options;
+    const sender = Math.random().toString(36).slice(2, 10).padEnd(8, '0');
+    const echoTopic = new EchoTopic(sender, clock, hasAnswered);
     let idCount = 0;
-    this.bridge = { url, dial, clock, echoTopic, nextId: () => `${idPrefix}:${++idCount}` };
+    this.bridge = { url, dial, clock, echoTopic, nextId: () => `${sender}:${++idCount}` };
     this.telemetry = new Telemetry(
       this.bridge,
       (handlers) => this.openSideSocket(handlers, { overlaps: true }),
@@ -83,7 +86,9 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   }
 
   get health(): LinkHealth {
-    return this.line.health;
+    const { health } = this.line;
+    if (this.status !== 'disconnected') return health;
+    return { ...health, fault: null, isResponsive: false };
   }
 
   get telemetryLagMs(): number {
@@ -162,11 +167,11 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   }
 
   drive(topic: string, message: Payload): boolean {
-    return this.line.drive(topic, message);
+    return this.status === 'connected' && this.line.drive(topic, message);
   }
 
   halt(): void {
-    this.line.halt();
+    if (this.status !== 'disconnected') this.line.halt();
   }
 
   retry(): void {
@@ -177,41 +182,73 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     return this.line.keepTrying();
   }
 
-  /** A bridge drops what it has not yet read when a socket closes, hence the waits. */
+  forgetEcho(): void {
+    this.line.forgetEcho();
+  }
+
+  /** To its listeners the link is closed, but the bridge keeps all that it holds for us. */
+  async detach(): Promise<void> {
+    await this.flush();
+    this.showStatus('disconnected');
+    this.announce('health', this.health);
+    for (const end of [...this.deliveries]) end();
+    this.requests.sockets.close();
+    this.removeAllListeners();
+    this.line.forgetUser();
+  }
+
+  /** After `detach`, for the next user of the same address. */
+  attach(): void {
+    this.showStatus(this.line.status);
+    this.requests.sockets.setLinkUp(this.status === 'connected');
+    this.retry();
+  }
+
   async close(): Promise<void> {
+    await this.detach();
+    this.line.close();
+    this.cameras.close();
+    for (const socket of [...this.sideSockets]) socket.close();
+  }
+
+  /** A bridge drops what it has not yet read when a socket closes. */
+  private async flush(): Promise<void> {
+    if (this.status === 'disconnected') return;
     const { line, telemetry, bridge } = this;
     const limits = { timeoutMs: PARTING_MS };
     await Promise.all([
       telemetry.hasPublished && telemetry.roundTrip(limits),
       waitUntil(bridge.clock, limits, () => !line.hasZerosUnderWay),
     ]);
-    line.close();
-    for (const end of [...this.deliveries]) end();
-    this.cameras.close();
-    for (const socket of [...this.sideSockets]) socket.close();
-    this.requests.sockets.close();
   }
 
   private openSideSocket(handlers: ChannelHandlers, options: SideSocketOptions): SideSocket {
     const onClosedForGood = (): void => void this.sideSockets.delete(socket);
     const socket = new SideSocket(this.bridge, handlers, { ...options, onClosedForGood });
     this.sideSockets.add(socket);
-    socket.setLinkUp(this.status === 'connected');
+    socket.setLinkUp(this.isLineUp);
     return socket;
   }
 
   private followLine(): void {
     const { status } = this.line;
-    if (status !== this.status) {
-      const isUp = status === 'connected';
-      this.status = status;
-      logEvent('link', `${status}${this.health.fault ? ` (${this.health.fault})` : ''}`);
-      this.requests.sockets.setLinkUp(isUp);
+    const isUp = status === 'connected';
+    const hasChanged = this.status !== 'disconnected' && status !== this.status;
+    if (hasChanged) this.requests.sockets.setLinkUp(isUp);
+    if (isUp !== this.isLineUp) {
+      this.isLineUp = isUp;
       for (const socket of [...this.sideSockets]) socket.setLinkUp(isUp);
       if (!isUp) this.telemetry.noteLinkDown();
-      this.announce('status', status);
     }
+    if (hasChanged) this.showStatus(status);
     this.announce('health', this.health);
+  }
+
+  private showStatus(status: LinkStatus): void {
+    if (status === this.status) return;
+    this.status = status;
+    logEvent('link', `${status}${this.health.fault ? ` (${this.health.fault})` : ''}`);
+    this.announce('status', status);
   }
 
   private announce<Name extends keyof LinkEvents>(name: Name, ...args: LinkEvents[Name]): void {

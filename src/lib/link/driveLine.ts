@@ -85,6 +85,20 @@ export class DriveLine {
     return () => void this.holds.delete(hold);
   }
 
+  /** The next user may drive another robot, and asks for the zeros that its own is owed. */
+  forgetUser(): void {
+    this.holds.clear();
+    this.topics = [];
+    this.hasPendingZeros = false;
+  }
+
+  forgetEcho(): void {
+    if (this.status === 'connected' || this.status === 'disconnected') return;
+    this.bridge.echoTopic.forgetAnswers();
+    this.dial();
+    this.retry();
+  }
+
   close(): void {
     this.backoff.cancel();
     this.zeroSenders.close();

@@ -1,27 +1,36 @@
+import { createLive, type LiveSource } from '../base/live';
 import type { Clock } from '../base/time/clock';
 import { isRecord } from '../model/payload';
 import type { IncomingFrame, OutgoingFrame } from '../ros/frames';
 
-const BEAT_TYPE = 'std_msgs/msg/Int32';
-const BEAT_RANGE = 1_000_000_000;
+/** Where the topics lie that consoles have among themselves. */
+export const CONSOLE_TOPICS = '/robot_nav_control/';
+const BEAT_TYPE = 'std_msgs/msg/String';
 const MOST_REMEMBERED = 256;
 
-/** The topic through which this install hears itself. Its name never changes. */
+/**
+ * The topic through which a console hears itself. All consoles share it, because a bridge destroys
+ * what a leaving client held alone, and some releases hang on that. A beat reads "sender number".
+ */
 export class EchoTopic {
-  readonly name: string;
-  /** A bridge need not echo at all, so silence means something only after a first answer. */
-  hasAnswered = false;
+  readonly name = `${CONSOLE_TOPICS}echo`;
   private roundTripsMs: number[] = [];
-  private lastBeat: number;
+  private lastBeat = 0;
   private readonly sentAtMs = new Map<number, number>();
 
   constructor(
-    installId: string,
+    private readonly sender: string,
     private readonly clock: Clock,
-  ) {
-    this.name = `/robot_nav_control/echo_${installId.replace(/[^A-Za-z0-9]/g, '').slice(0, 32)}`;
-    // The bridge replays the last second, so a new start must not reuse an earlier one's beats.
-    this.lastBeat = Math.abs(Math.round(clock.now())) % BEAT_RANGE;
+    private readonly answered: LiveSource<boolean> = createLive(false),
+  ) {}
+
+  /** A bridge need not echo at all, so silence means something only after a first answer. */
+  get hasAnswered(): boolean {
+    return this.answered.getState();
+  }
+
+  forgetAnswers(): void {
+    this.answered.set(false);
   }
 
   /** Of the recent ones: what the link takes with nothing queued. */
@@ -30,7 +39,7 @@ export class EchoTopic {
   }
 
   noteRoundTrip(roundTripMs: number): void {
-    this.hasAnswered = true;
+    this.answered.set(true);
     this.roundTripsMs = [...this.roundTripsMs.slice(-20), roundTripMs];
   }
 
@@ -40,10 +49,21 @@ export class EchoTopic {
     return this.lastBeat;
   }
 
+  textOf(beat: number): string {
+    return `${this.sender} ${beat}`;
+  }
+
+  /** Null for another console's beat, and for all that is no beat. */
+  beatIn(frame: IncomingFrame | null): number | null {
+    if (frame?.op !== 'publish' || frame.topic !== this.name || !isRecord(frame.msg)) return null;
+    const [sender, beat] = String(frame.msg.data).split(' ', 2);
+    return sender === this.sender ? Number(beat) : null;
+  }
+
   /** When a recent beat left, on whichever socket. Every socket that listens hears them all. */
   departureOf(frame: IncomingFrame | null): number | undefined {
-    if (frame?.op !== 'publish' || frame.topic !== this.name) return undefined;
-    return isRecord(frame.msg) ? this.sentAtMs.get(Number(frame.msg.data)) : undefined;
+    const beat = this.beatIn(frame);
+    return beat === null ? undefined : this.sentAtMs.get(beat);
   }
 }
 
@@ -82,7 +102,7 @@ export class Echo {
     this.send({ op: 'unsubscribe', topic: this.topic.name });
   }
 
-  /** Padding, which a bridge ignores, makes the round trip show the link's rate. */
+  /** Padding travels both ways, and makes the round trip show the link's rate. */
   ping(paddingBytes = 0): number {
     const topic = this.topic.name;
     this.listen();
@@ -90,16 +110,15 @@ export class Echo {
     const [oldest] = this.sentAtMs.keys();
     if (oldest !== undefined && this.sentAtMs.size >= MOST_REMEMBERED) this.sentAtMs.delete(oldest);
     this.sentAtMs.set(beat, this.clock.uptimeMs());
-    const padding = paddingBytes > 0 && { padding: ' '.repeat(paddingBytes) };
-    this.send({ op: 'publish', topic, msg: { data: beat }, ...padding });
+    const data = this.topic.textOf(beat) + ' '.repeat(paddingBytes);
+    this.send({ op: 'publish', topic, msg: { data } });
     return beat;
   }
 
   /** Null unless the frame answers a beat of this socket. */
   hear(frame: IncomingFrame | null): EchoAnswer | null {
-    if (frame?.op !== 'publish' || frame.topic !== this.topic.name) return null;
-    const beat = isRecord(frame.msg) ? frame.msg.data : null;
-    if (typeof beat !== 'number') return null;
+    const beat = this.topic.beatIn(frame);
+    if (beat === null) return null;
     const sentAtMs = this.sentAtMs.get(beat);
     if (sentAtMs === undefined) return null;
     for (const earlier of this.sentAtMs.keys()) if (earlier <= beat) this.sentAtMs.delete(earlier);

@@ -9,8 +9,8 @@ import { EchoTopic } from './echo';
 import { deliverGrid } from './gridDelivery';
 import { Paces } from './paces';
 
-const ECHO = '/robot_nav_control/echo_install';
-const BEAT = JSON.stringify({ op: 'publish', topic: ECHO, msg: { data: 1 } });
+const ECHO = '/robot_nav_control/echo';
+const BEAT = JSON.stringify({ op: 'publish', topic: ECHO, msg: { data: 'install 1' } });
 const filledWith = (value: number) => gridFrameText(aGrid(300, 300, () => value));
 
 /** With `msPerStep`, each step of reading takes that long, as it does on a phone. */

@@ -137,6 +137,8 @@ export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> 
   retry(): void;
   /** Keeps dialling past Error until the returned function is called. */
   keepTrying(): Unsubscribe;
+  /** For an address whose bridge was replaced by one that does not echo. It dials again. */
+  forgetEcho(): void;
   /** Waits briefly for what was just sent to arrive, then closes every socket. */
   close(): Promise<void>;
 }

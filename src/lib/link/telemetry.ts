@@ -1,7 +1,7 @@
 import { EventEmitter } from 'eventemitter3';
 
 import type { ChannelHandlers } from './delivery';
-import { Echo } from './echo';
+import { CONSOLE_TOPICS, Echo } from './echo';
 import type { Subscription } from './robotLink';
 import type { SideSocket } from './sideSocket';
 import { TopicFeed } from './topicFeed';
@@ -76,7 +76,9 @@ export class Telemetry {
   }
 
   subscribe(subscription: Subscription): Unsubscribe {
-    const leave = this.feedFor(subscription.topic, subscription.type).want(subscription);
+    const feed = this.feedFor(subscription.topic, subscription.type);
+    const leave = feed.want(subscription);
+    this.replay(feed);
     if (subscription.delivery === 'latched') this.latchedSearch = this.fallBackWhereUnheard();
     return leave;
   }
@@ -150,6 +152,10 @@ export class Telemetry {
     return feed;
   }
 
+  private replay({ topic, latched }: TopicFeed): void {
+    for (const message of latched.values()) this.outlet.emitMessage(topic, message);
+  }
+
   private opening(signal?: AbortSignal): Promise<unknown> {
     return firstValue<void>(this.bridge.clock, { timeoutMs: OPEN_WAIT_MS, signal }, (report) => {
       this.events.on('open', report).on('close', report);
@@ -167,6 +173,7 @@ export class Telemetry {
     // The holds first: a bridge takes its time over each subscribe, and their sockets do not wait.
     for (const feed of this.feeds) if (feed.isOnlyHeld) feed.request();
     for (const feed of this.feeds) if (!feed.isOnlyHeld) feed.request();
+    for (const feed of this.feeds) this.replay(feed);
     this.latchedSearch = this.fallBackWhereUnheard();
     this.cancelWatch = clock.every(WATCH_MS, () => {
       if (!echoTopic.hasAnswered) return;
@@ -225,9 +232,13 @@ export class Telemetry {
     if (answer) this.events.emit('answer', answer.beat);
     if (frame.op !== 'publish') return;
     const topic = withSlash(frame.topic);
-    const takers = this.feedsOf(topic).filter((feed) => feed.accepts(frame.topic, text.length));
+    const feeds = this.feedsOf(topic);
+    // A publisher that two consoles share is not destroyed when one of them leaves.
+    if (topic.startsWith(CONSOLE_TOPICS) && feeds[0]?.type)
+      this.socket.wire?.advertise(topic, feeds[0].type);
+    const takers = feeds.filter((feed) => feed.accepts(frame, text.length));
     if (takers.length > 0) return this.outlet.emitMessage(topic, frame.msg);
-    if (!this.feedsOf(topic).some((feed) => feed.isFlooding)) return;
+    if (!feeds.some((feed) => feed.isFlooding)) return;
     this.floodingTopics.add(topic);
     this.release(topic);
   }

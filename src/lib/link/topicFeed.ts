@@ -36,6 +36,8 @@ export class TopicFeed {
   private cancelMute: Unsubscribe | undefined;
   /** Never wanted on this socket, so whatever arrives has come through the throttle. */
   isOnlyHeld = true;
+  /** What several publishers have latched, oldest first, for a later wish. */
+  readonly latched = new Map<string, unknown>();
 
   constructor(
     readonly topic: string,
@@ -65,7 +67,7 @@ export class TopicFeed {
   /** Where it is not needed, the fallback is left for another phone. */
   get needsFallback(): boolean {
     const hasAll = this.hasManyPublishers ? this.heardCount > 1 : this.heardName !== null;
-    return !hasAll && [...this.wishes].some(({ delivery }) => delivery === 'latched');
+    return !hasAll && this.isLatched;
   }
 
   fallBack(): void {
@@ -75,7 +77,8 @@ export class TopicFeed {
   }
 
   /** Whether to pass on a message. Two names would deliver each twice, and out of order. */
-  accepts(name: string, characters: number): boolean {
+  accepts({ topic: name, msg }: { topic: string; msg?: unknown }, characters: number): boolean {
+    if (this.hasManyPublishers && this.isLatched) this.keep(msg);
     if (characters > HEAVY_CHARACTERS) this.heavyCount++;
     this.heardName ??= name;
     this.heardCount++;
@@ -98,6 +101,18 @@ export class TopicFeed {
     for (const topic of this.hasFallback ? [this.topic, this.bareName] : [this.topic]) {
       this.send({ op: 'unsubscribe', id: this.idOf(topic), topic });
     }
+  }
+
+  private keep(message: unknown): void {
+    const key = JSON.stringify(message);
+    this.latched.delete(key);
+    this.latched.set(key, message);
+    const [oldest] = this.latched.keys();
+    if (this.latched.size > LATCHED_QOS.depth) this.latched.delete(oldest!);
+  }
+
+  private get isLatched(): boolean {
+    return [...this.wishes].some(({ delivery }) => delivery === 'latched');
   }
 
   private get bareName(): string {

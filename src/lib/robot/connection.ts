@@ -14,6 +14,8 @@ export interface Connection {
   retry(): void;
   /** Keeps dialling past Error until the returned function is called. */
   keepTrying(): Unsubscribe;
+  /** The user's word that this address now has another bridge, which need not answer the heartbeat. */
+  noteBridgeChanged(): void;
   /** While the robot is in use, the bridge is spared the risk of releasing a camera. */
   setInUse(isInUse: boolean): void;
 }
@@ -33,6 +35,7 @@ export function createConnection(link: RobotLink): Connection {
     roundTripMs,
     retry: () => link.retry(),
     keepTrying: () => link.keepTrying(),
+    noteBridgeChanged: () => link.forgetEcho(),
     setInUse: (isInUse) => link.setInUse(isInUse),
   };
 }

@@ -25,14 +25,14 @@ export interface RobotOptions {
   profile: RobotProfile;
   dial: Dial;
   clock: Clock;
-  /** The same for every start of this install. */
-  installId: string;
+  /** A link that outlives this robot, and that its owner closes. Without one, the robot dials its own. */
+  sharedLink?: BridgeLink | null;
   /** From the last connection to this address. */
   pending?: PendingMotion | null;
 }
 
-export function createRobot({ profile, dial, clock, installId, pending }: RobotOptions): Robot {
-  const link = new BridgeLink({ url: bridgeUrl(profile), dial, clock, installId });
+export function createRobot({ profile, dial, clock, sharedLink, pending }: RobotOptions): Robot {
+  const link = sharedLink ?? new BridgeLink({ url: bridgeUrl(profile), dial, clock });
   const closer = new AbortController();
   const context: PartContext = { profile, link, clock, closed: closer.signal };
   const isInForeground = createLive(true);
@@ -50,7 +50,7 @@ export function createRobot({ profile, dial, clock, installId, pending }: RobotO
   async function close(): Promise<PendingMotion | null> {
     await motion.windDown();
     closer.abort();
-    await link.close();
+    await (sharedLink ? link.detach() : link.close());
     return motion.pending.getState();
   }
 

@@ -1,8 +1,11 @@
-/* What a user can ask for from the connection check. */
+/* What a user can ask for from the connection check, and a command from the link. */
 import { type Checked, ready, refused } from './checked';
 import type { Session } from './session';
 import { logEvent, readLog } from '../base/diagnostics';
 import { type OutgoingFile, wholeFile } from '../base/files';
+import { waitUntil } from '../base/time/waiting';
+import { hostAndPort } from '../model/address';
+import { SAFE_RELEASES } from '../robot/health/bridgeCheck';
 import type { HealthReport } from '../robot/health/health';
 import type { Outcome } from '../robot/outcome';
 
@@ -39,6 +42,25 @@ export function checkRestartNav2({
     logEvent('link', `Restarting Nav2: reset ${reset.kind}, start ${outcome.kind}`);
     return outcome;
   });
+}
+
+/** What a command's user accepts, in place of the check's button. */
+export const BRIDGE_HAS_CHANGED = 'The bridge has changed';
+
+/** Waits for the link, and rejects with what to do once it has failed. */
+export async function requireLink(session: Session, signal: AbortSignal): Promise<void> {
+  const { robot, profile, storage } = session;
+  const { status, fault } = robot.connection;
+  const hasSettled = (): boolean => ['connected', 'error'].includes(status.getState());
+  await waitUntil(storage.clock, { signal }, hasSettled);
+  if (status.getState() !== 'error') return;
+  const address = hostAndPort(profile);
+  const cause =
+    fault.getState() === 'unresponsive'
+      ? `${address} takes connections but has stopped answering. Restart rosbridge. ${SAFE_RELEASES} If another bridge has taken its place, add --accept "${BRIDGE_HAS_CHANGED}" once.`
+      : `No rosbridge answers at ${address}.`;
+  const doubt = robot.motion.mayStillBeMoving.getState() ? ' The robot may still be moving.' : '';
+  throw new Error(cause + doubt);
 }
 
 /** The check as it stands and the recent events, as text to send with a bug report. */

@@ -2,6 +2,7 @@
 import { isOurDoing } from './busy';
 import { type Checked, type Question, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
+import { echoKey, isSameBridge } from './openLink';
 import { isSameRobot, pendingMotionWriter } from './pendingMotion';
 import { scheduleKey } from './scheduleStore';
 import { nextScheduled } from './scheduler';
@@ -58,7 +59,7 @@ export function checkConnect(sessions: Sessions, profile: RobotProfile): Checked
   });
 }
 
-/** The robot in use reconnects with its new settings. */
+/** The robot in use starts afresh with its new settings, on the same link unless its address changed. */
 export function checkSaveProfile(sessions: Sessions, profile: RobotProfile): Checked {
   const inUse = sessionOf(sessions, profile);
   // A pending Stop has ended all else, and is handed on, so mending a setting gives nothing up.
@@ -89,6 +90,8 @@ export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): C
     await sessions.keyValues.removeItem(scheduleKey(profile.id));
     await sessions.keyValues.removeItem(stampedKey(profile.id));
     const other = sessions.current.getState()?.profile;
+    if (!other || !isSameBridge(other, profile))
+      await sessions.keyValues.removeItem(echoKey(profile));
     if (other && isSameRobot(other, profile)) return;
     await pendingMotionWriter(sessions.keyValues, profile)(null);
   });

@@ -1,5 +1,6 @@
 /* One mission from an export or a backup, from its start to its results, with no screen. */
 import { isOurDoing } from './busy';
+import { BRIDGE_HAS_CHANGED, requireLink } from './connection';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
@@ -16,7 +17,7 @@ import { readFindings } from '../mission/findings/needsAttention';
 import { summaryOf } from '../mission/history/totals';
 import { strandsProgram } from '../mission/rules/alone';
 import { withCallOffs } from '../mission/runner/callOff';
-import { type Address, hostAndPort } from '../model/address';
+import type { Address } from '../model/address';
 import type { Finding } from '../model/finding';
 import { profileSettingsSchema, type RobotProfile } from '../model/profile';
 import type { RunSummary } from '../model/runSummary';
@@ -86,14 +87,12 @@ function atAddress(profile: RobotProfile, { host, port }: FileRun['address']): R
 }
 
 async function getReady(session: Session, signal: AbortSignal): Promise<void> {
-  const { robot, storage, profile, busy } = session;
+  const { robot, storage, busy } = session;
   const { clock } = storage;
-  const { connection, localization, motion, power } = robot;
+  const { localization, motion, power } = robot;
   // Nobody can say whether an old Stop is still meant, and it would end another client's goal.
   if (motion.stopState.getState() === 'expired') motion.dropStop();
-  const status = connection.status.getState;
-  await waitUntil(clock, { signal }, () => status() === 'connected' || status() === 'error');
-  if (status() === 'error') throw new Error(`No rosbridge answers at ${hostAndPort(profile)}.`);
+  await requireLink(session, signal);
   await Promise.all([
     sleep(clock, LISTEN_MS, signal),
     waitUntil(
@@ -190,6 +189,7 @@ async function start(
   const session = sessions.current.getState()!;
   return withCallOffs(session.robot, async (callOffs) => {
     const earlierLosses = await closeEarlierRuns(sessions, session, run);
+    if (accepted.includes(BRIDGE_HAS_CHANGED)) session.robot.connection.noteBridgeChanged();
     await getReady(session, signal);
     if (signal.aborted || callOffs[0]) throw new Error('It was called off before it began.');
     const result = await startUnattended(session, { missionId, accepted, signal });

@@ -15,6 +15,7 @@ import { createPhotographer } from '../capture/createPhotographer';
 import type { Imaging } from '../capture/imaging';
 import type { Photographer } from '../capture/photographer';
 import type { Storage } from '../db/storage';
+import type { BridgeLink } from '../link/bridgeLink';
 import { createRouteChecker, type RouteChecker } from '../mission/preflight/routeCheck';
 import { createRunner, type Runner } from '../mission/runner/runner';
 import { createLocalSource } from '../mission/view/localSource';
@@ -40,8 +41,6 @@ export interface Device {
   keyValues: KeyValues;
   dial: Dial;
   imaging: Imaging;
-  /** The same for every start of this install. */
-  installId: string;
   /** A robot's computer often keeps UTC, so there each schedule goes by the zone in which it was set. */
   usesScheduleZones?: boolean;
 }
@@ -75,15 +74,16 @@ export function createSession(
   device: Device,
   profile: RobotProfile,
   pending: PendingMotion | null,
+  sharedLink: BridgeLink | null,
 ): Session {
-  const { storage, installId, imaging } = device;
+  const { storage, imaging } = device;
   const { clock } = storage;
   const demo = profile.isDemo ? createDemoRobot(clock) : null;
   const robot = createRobot({
     profile,
     dial: demo?.dial ?? device.dial,
     clock,
-    installId,
+    sharedLink,
     pending,
   });
   const keepPending = pendingMotionWriter(device.keyValues, profile);

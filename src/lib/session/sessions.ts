@@ -1,4 +1,5 @@
 import { removeOrphanedProfileFiles } from './deleteProfile';
+import { isSameBridge, prepareLink } from './openLink';
 import { isSameRobot, readPendingMotion } from './pendingMotion';
 import { createSession, type Device, type KeyValues, type Session } from './session';
 import { undoUnfinishedImport } from '../backup/incomingFiles';
@@ -9,6 +10,7 @@ import { sleep } from '../base/time/waiting';
 import { reconcilePhotos } from '../capture/reconcile';
 import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
+import type { BridgeLink } from '../link/bridgeLink';
 import { stampChanges } from '../merge/stampChanges';
 import type { RobotProfile } from '../model/profile';
 
@@ -42,15 +44,33 @@ export async function openSessions(
   const { db, clock } = storage;
   const current = createLive<Session | null>(null);
   const enqueue = createSerialQueue();
+  /** It outlives a session where the next has the same address, since leaving can hang a bridge. */
+  let link: BridgeLink | null = null;
+
+  async function leave(): Promise<void> {
+    await current.getState()?.close();
+    await link?.close();
+    link = null;
+    current.set(null);
+  }
+
+  async function open(profile: RobotProfile): Promise<void> {
+    const left = current.getState();
+    // Read first, so that there is no wait between two sessions in which Stop would reach neither.
+    const stored = await readPendingMotion(device.keyValues, profile);
+    const dialLink = profile.isDemo ? null : await prepareLink({ ...device, clock }, profile);
+    const leftPending = (await left?.close()) ?? null;
+    if (left && isSameBridge(left.profile, profile)) link?.attach();
+    else {
+      await link?.close();
+      link = dialLink?.() ?? null;
+    }
+    const pending = left && isSameRobot(left.profile, profile) ? leftPending : stored;
+    current.set(createSession(device, profile, pending, link));
+  }
+
   const switchTo = (profile: RobotProfile | null): Promise<void> =>
-    enqueue(async () => {
-      const left = current.getState();
-      // Read first, so that there is no wait between two sessions in which Stop would reach neither.
-      const stored = profile && (await readPendingMotion(device.keyValues, profile));
-      const leftPending = (await left?.close()) ?? null;
-      const isSame = left && profile && isSameRobot(left.profile, profile);
-      current.set(profile && createSession(device, profile, isSame ? leftPending : stored));
-    });
+    enqueue(() => (profile ? open(profile) : leave()));
 
   await finishInterruptedWrites(storage);
   // What an older release stored gets its first version before anybody edits it.

@@ -13,10 +13,10 @@ import type { Subscription } from '../robotLink';
 
 const ID = 'cbor';
 
-/** The small beat keeps the large one off a link where it would hold up a velocity command. */
-const SMALL_BEAT = { bytes: 4000, mostMs: 30, tries: 3, busyBridgeMs: 80 };
-/** About 16 Mbit/s, and more where TCP's slow start takes a round trip of that time. */
-const LARGE_BEAT = { bytes: 44_000, mostExtraMs: 20 };
+/** Every console hears both. The small one keeps the large one off a link that it would hold up. */
+const SMALL_BEAT = { bytes: 2000, mostMs: 30, tries: 3, busyBridgeMs: 80 };
+/** It goes out once and comes back on three sockets, so about 20 Mbit/s passes. */
+const LARGE_BEAT = { bytes: 16_000, mostExtraMs: 20 };
 const FIRST_PROBE_GAP_MS = 10_000;
 
 /** A smaller map is cheap in any encoding. */
@@ -58,6 +58,8 @@ export class CborOverlay {
       const waitMs = this.context.beats.hasAnswered ? SMALL_BEAT.busyBridgeMs : SMALL_BEAT.mostMs;
       const smallMs = await this.roundTripMs(SMALL_BEAT.bytes, waitMs);
       if (smallMs > SMALL_BEAT.mostMs) continue;
+      // As a PNG the padding would come back weighing nothing.
+      this.context.echo.listen('none');
       const mostMs = smallMs + LARGE_BEAT.mostExtraMs;
       return (await this.roundTripMs(LARGE_BEAT.bytes, mostMs)) <= mostMs;
     }

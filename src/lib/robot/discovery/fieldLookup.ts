@@ -55,20 +55,22 @@ function detailsOf(type: string): Question<MessageField[]> {
 
 /**
  * A question about a type that the robot lacks can end its rosapi process, so only installed types
- * are asked about. An answer is kept until the catalog is next read.
+ * are asked about. An answer is kept until the link is lost.
  */
 export function createFieldLookup(
   { ask }: Questions,
   catalog: Live<Catalog>,
 ): (type: string) => Promise<MessageField[] | null> {
   const answers = new Map<string, Promise<unknown>>();
-  catalog.subscribe(() => answers.clear());
+  catalog.subscribe(({ services }) => services ?? answers.clear());
 
   async function askOnce<Answer>(question: Question<Answer>): Promise<Answer | null> {
     if (!catalog.getState().services?.includes(question.service)) return null;
     const key = JSON.stringify([question.service, question.args]);
     if (!answers.has(key)) answers.set(key, ask(question));
-    return answers.get(key) as Promise<Answer | null>;
+    const answer = (await answers.get(key)) as Answer | null;
+    if (answer === null) answers.delete(key);
+    return answer;
   }
 
   return async (type) =>

@@ -63,11 +63,12 @@ export function followVelocityInput(context: PartContext, discovery: Discovery):
   whileConnected(context, () => {
     void askKind();
     // A base may start later, and Nav2 is inactive until the robot is localized.
+    // Once both are there, only a touch of the stick or a new catalog asks again.
     return clock.every(ASK_AGAIN_MS, () => {
       const { topics, services } = discovery.catalog.getState();
       if (topics && !isNamed.getState()) void askKind();
-      if (services?.includes(inNamespace(profile, `${SMOOTHER.node}/get_state`)))
-        void askSmoother();
+      const hasSmoother = services?.includes(inNamespace(profile, `${SMOOTHER.node}/get_state`));
+      if (hasSmoother && smoother.getState() !== 'active') void askSmoother();
     });
   });
 

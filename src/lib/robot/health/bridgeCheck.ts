@@ -3,6 +3,8 @@ import { bridgeUrl } from '../../model/address';
 
 const LAUNCH_BRIDGE = 'ros2 launch rosbridge_server rosbridge_websocket_launch.xml';
 const DEFAULT_PORT = 9090;
+export const SAFE_RELEASES =
+  'Releases before 2.8.0 (Jazzy) or 2.0.9 (Humble) can hang when a console leaves.';
 
 function whileDown({ profile, status, linkFault }: HealthFacts): Verdict {
   const url = bridgeUrl(profile);
@@ -12,8 +14,9 @@ function whileDown({ profile, status, linkFault }: HealthFacts): Verdict {
       return {
         state: 'fault',
         finding: `${url} takes connections but has stopped answering.`,
-        advice: 'Restart rosbridge on the robot.',
+        advice: `Restart rosbridge on the robot. ${SAFE_RELEASES}`,
         command,
+        remedy: 'bridgeChanged',
       };
     case 'lost':
       return {
@@ -49,12 +52,14 @@ export function checkBridge(facts: HealthFacts): Verdict {
   const { profile, status, roundTripMs, catalog } = facts;
   if (status !== 'connected') return whileDown(facts);
   const place = profile.isDemo ? 'The demo robot, inside this app' : bridgeUrl(profile);
+  const notes = [
+    catalog.topics === null && 'rosapi does not answer, so the robot’s topics cannot be listed.',
+    !profile.isDemo && `Keep rosbridge up to date. ${SAFE_RELEASES}`,
+  ];
   return {
     state: 'fine',
     finding: roundTripMs === null ? place : `${place} · ${Math.round(roundTripMs)} ms`,
-    ...(catalog.topics === null && {
-      advice: 'rosapi does not answer, so the robot’s topics cannot be listed.',
-    }),
+    advice: notes.filter(Boolean).join(' ') || undefined,
   };
 }
 

@@ -1,7 +1,7 @@
 import { checkBridge, timeoutWarning } from './bridgeCheck';
 import type { HealthFacts, HealthItem, HealthLine, HealthReport, Verdict } from './health';
 import { namespaceFixes } from './lookElsewhere';
-import { checkNavigation, checkVelocity } from './motionChecks';
+import { checkNavigation, checkVelocity, isVelocityGuessed } from './motionChecks';
 import {
   checkBattery,
   checkCamera,
@@ -35,6 +35,7 @@ export function checkHealth(facts: HealthFacts): HealthReport {
       return { item, title, ...(isSettling && verdict.state === 'fault' ? WAITING : verdict) };
     }),
     namespaceFixes: isConnected && !isSettling ? namespaceFixes(facts) : [],
+    isVelocityGuessed: isVelocityGuessed(facts),
     timeoutWarning: isConnected ? timeoutWarning(facts) : null,
   };
 }

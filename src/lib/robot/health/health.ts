@@ -23,6 +23,7 @@ export interface HealthFacts {
   estimate: PoseEstimate;
   baseFrameOffers: readonly string[];
   isLaserHeard: boolean;
+  isOdometryHeard: boolean;
   unplacedLaserFrame: string | null;
   camera: CameraState;
   power: PowerState;
@@ -46,8 +47,8 @@ export interface Verdict {
   /** To run on the robot. */
   command?: string;
   fixes?: ProfileFix[];
-  /** What the app can do about it on the robot. */
-  remedy?: 'setPose' | 'restartNav2';
+  /** What the app can do about it. */
+  remedy?: 'setPose' | 'restartNav2' | 'bridgeChanged';
 }
 
 export type HealthItem =
@@ -63,6 +64,8 @@ export interface HealthReport {
   lines: HealthLine[];
   /** Where nothing is heard under the profile's namespace, and the robot's names are under another. */
   namespaceFixes: ProfileFix[];
+  /** Neither the robot nor its profile has named the velocity type, and a wrong one moves nothing. */
+  isVelocityGuessed: boolean;
   /** Null where the robot is seen to have a controller that stops by itself. */
   timeoutWarning: string | null;
 }

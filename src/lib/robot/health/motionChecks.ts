@@ -36,6 +36,23 @@ export function checkNavigation(facts: HealthFacts): Verdict {
   return { state: 'unknown', finding: `Send a goal to try ${action}.` };
 }
 
+export function isVelocityGuessed({ profile, catalog }: HealthFacts): boolean {
+  const topic = inNamespace(profile, profile.cmdVelTopic);
+  return profile.velocityType === 'auto' && !catalog.topics?.has(topic);
+}
+
+function otherTypeOffer(facts: HealthFacts): Pick<Verdict, 'advice' | 'fixes'> {
+  const velocityType = facts.velocityKind === 'twist' ? 'twistStamped' : 'twist';
+  const sent = shortType(VELOCITY_TYPES[facts.velocityKind]);
+  const basis = isVelocityGuessed(facts) ? 'a guess' : 'as set';
+  return {
+    advice: `The robot has not named its type, so ${sent} is ${basis}. If it stays still, try the other.`,
+    fixes: [
+      { label: `Send ${shortType(VELOCITY_TYPES[velocityType])}`, changes: { velocityType } },
+    ],
+  };
+}
+
 export function checkVelocity(facts: HealthFacts): Verdict {
   const { profile, catalog, isVelocityHeard, stickRoute } = facts;
   const topic = inNamespace(profile, profile.cmdVelTopic);
@@ -62,12 +79,6 @@ export function checkVelocity(facts: HealthFacts): Verdict {
     const finding = [topic, type && shortType(type), route].filter(Boolean).join(' · ');
     return { state: 'fine', finding };
   }
-  const sent = shortType(VELOCITY_TYPES[facts.velocityKind]);
-  return {
-    state: 'unknown',
-    finding: `Drive to try ${topic}.`,
-    advice: type
-      ? undefined
-      : `The robot has not named its type, so ${sent} is ${profile.velocityType === 'auto' ? 'a guess' : 'as set'}. If it stays still, change the velocity message under Edit, Limits.`,
-  };
+  const untried = { state: 'unknown', finding: `Drive to try ${topic}.` } as const;
+  return type ? untried : { ...untried, ...otherTypeOffer(facts) };
 }

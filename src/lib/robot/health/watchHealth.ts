@@ -9,7 +9,9 @@ import type { Robot } from '../robot';
 const REPORT_PERIOD_MS = 500;
 /** By then a robot has sent what it has, and answered what it can. */
 const SETTLING_MS = 2500;
-const ASK_PERIOD_MS = { inView: 3000, whileFaulty: 10_000, otherwise: 60_000 };
+const ASK_IN_VIEW_MS = 3000;
+/** Nav2 comes up this long after what it was waiting for. */
+const START_UP_MS = 10_000;
 
 type Answers = Pick<HealthFacts, 'navigatorState' | 'isVelocityHeard' | 'isCameraPublished'>;
 
@@ -44,6 +46,7 @@ function readHealth(robot: Robot, answers: Answers, isSettling: boolean): Health
     mapFault: map.fault.getState(),
     baseFrameOffers: estimate.kind === 'notLocalized' ? localization.baseFrameOffers() : [],
     isLaserHeard: sensors.isLaserHeard.getState(),
+    isOdometryHeard: localization.odometry.getState().kind !== 'unheard',
     unplacedLaserFrame: sensors.unplacedLaserFrame.getState(),
     camera: camera.view.getState(),
     power: robot.power.state.getState(),
@@ -52,14 +55,17 @@ function readHealth(robot: Robot, answers: Answers, isSettling: boolean): Health
   });
 }
 
-/** The connection check, kept up to date for the badge and the notices. It asks little unless it is in view. */
+/**
+ * The connection check, kept up to date for the badge and the notices. A question can end an old
+ * rosapi or bridge, so out of view it asks only after an event that may have changed the answers.
+ */
 export function watchHealth(robot: Robot, clock: Clock): HealthWatch {
   const { connection, discovery, localization, motion, profile } = robot;
   let answers = UNANSWERED;
   let connectedAtMs = clock.uptimeMs();
   let askedAtMs = -Infinity;
   /** Set by an event that may have changed the answers. */
-  let askByMs = Infinity;
+  let askByMs = connectedAtMs;
   let isAsking = false;
   let viewerCount = 0;
   const report = createLive(readHealth(robot, answers, true));
@@ -87,9 +93,15 @@ export function watchHealth(robot: Robot, clock: Clock): HealthWatch {
     for (const { item, finding } of faults) {
       if (!earlier.some((line) => line.item === item)) logEvent('link', `Check: ${finding}`);
     }
-    const { inView, whileFaulty, otherwise } = ASK_PERIOD_MS;
-    const periodMs = viewerCount > 0 ? inView : faults.length > 0 ? whileFaulty : otherwise;
-    if (isConnected() && !isAsking && nowMs >= Math.min(askedAtMs + periodMs, askByMs)) void ask();
+    // More of the robot may have started along with what was mended.
+    const isMended = faults.length > 0 && faults.length < earlier.length;
+    if (isMended) askWithin(START_UP_MS);
+    if (viewerCount > 0) askWithin(askedAtMs + ASK_IN_VIEW_MS - nowMs);
+    if (isConnected() && !isAsking && nowMs >= askByMs) void ask();
+  }
+
+  function askWithin(delayMs: number): void {
+    askByMs = Math.min(askByMs, clock.uptimeMs() + delayMs);
   }
 
   const cancels = [
@@ -105,15 +117,16 @@ export function watchHealth(robot: Robot, clock: Clock): HealthWatch {
       // Nav2 starts up once it has a pose, so what it said before no longer holds.
       if (answers.navigatorState !== 'inactive') return;
       answers = { ...answers, navigatorState: 'unknown' };
-      askByMs = clock.uptimeMs() + ASK_PERIOD_MS.whileFaulty;
+      askByMs = clock.uptimeMs() + START_UP_MS;
     }),
     // A slow rosapi answers after the first questions have been given up.
     discovery.catalog.subscribe((next, before) => {
-      if (next.topics && !before.topics) askByMs = clock.uptimeMs();
+      if (next.topics && !before.topics) askWithin(0);
     }),
     motion.goal.subscribe((goal, before) => {
       const hasFailed = goal?.state === 'rejected' || goal?.state === 'aborted';
-      if (hasFailed && goal.state !== before?.state) askByMs = clock.uptimeMs();
+      const isNews = hasFailed || faultsOf(report.getState()).length > 0;
+      if (isNews && goal?.state !== before?.state) askWithin(0);
     }),
   ];
   update();
@@ -125,7 +138,7 @@ export function watchHealth(robot: Robot, clock: Clock): HealthWatch {
       update();
       return () => void viewerCount--;
     },
-    askAgain: () => void (askByMs = clock.uptimeMs()),
+    askAgain: () => askWithin(0),
     close: () => cancels.forEach((cancel) => cancel()),
   };
 }

@@ -38,7 +38,7 @@ export function createVelocityOutput(
   const direct = inNamespace(profile, profile.cmdVelTopic);
   const smoothed = inNamespace(profile, SMOOTHER.input);
   const wanted = createLive<StickRoute>(profile.velocityRoute === 'direct' ? 'direct' : 'smoother');
-  let connectedAtMs = 0;
+  let connectedAtMs = clock.uptimeMs();
   let isGuessAdvertised = false;
   /** Of zeros that no motion has followed. Empty ones count as new until the robot is asked. */
   let haltedAtMs = -Infinity;
