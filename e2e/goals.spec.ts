@@ -148,3 +148,17 @@ test('with no link, Cancel and Stop say that they have not been sent', async ({
   await app.tap('stop-drop');
   await expect(app.get('stop-notice')).toBeHidden();
 });
+
+test('a placed goal is kept where the stick is held as it is sent', async ({ app, startRobot }) => {
+  const { port, simulator } = await startRobot({ world: ROOM });
+  await app.connect(port);
+  await placeGoal(app, { x: 60, y: 0 });
+  await app.page.keyboard.down('ArrowLeft');
+  await expect.poll(() => simulator.velocity().angular).not.toBe(0);
+  await app.tap('goal-send');
+  await expect(app.page.getByText('The joystick is being held')).toBeVisible();
+  await app.page.keyboard.up('ArrowLeft');
+  expect(simulator.log.goals).toEqual([]);
+  await app.tap('goal-send');
+  await expect.poll(() => simulator.log.goals.length).toBe(1);
+});

@@ -107,6 +107,17 @@ test.each([0, 6000])(
   },
 );
 
+test("after a restart, a goal's recoveries still bring its warnings", async () => {
+  const rig = await restartableRig({ faults: ['blocked-goal'] });
+  startGoal(rig, 4);
+  await rig.clock.advance(5000);
+  rig.restart();
+  await rig.clock.advanceUntil(() => chip(rig)?.state === 'aborted');
+  expect(rig.robot.trouble.warnings.getState()).toContainEqual(
+    expect.stringMatching(/^planner_server/),
+  );
+});
+
 test("after a restart, another client's success elsewhere is not taken for ours", async () => {
   const rig = await restartableRig({});
   startGoal(rig, 5);

@@ -6,6 +6,7 @@ import type { MissionStep } from '@/lib/model/mission';
 import { checkRun } from '@/lib/session/startRun';
 import { findRound, findStart } from '@/lib/sim/world/places';
 import { aMission, aPose, aStep } from '@test/support/builders';
+import { connectedRig } from '@test/support/robotRig';
 import { hasSamples, sampleMapNames, sampleMapYaml } from '@test/support/samples';
 import { agree, sessionRig } from '@test/support/sessionRig';
 
@@ -61,6 +62,27 @@ test('the preflight names what is cut off, and asks again for that leg alone', a
   expect(rig.simulator.log.questions).toHaveLength(4);
   removeCart();
   expect(await routeNotices(rig, steps)).toEqual([]);
+});
+
+test.each(['jazzy', 'humble'] as const)(
+  'N16: on %s, a planner with two plugins is checked like any other',
+  async (bridge) => {
+    const rig = await sessionRig({ bridge, plannerPlugins: ['Lattice', 'GridBased'] });
+    rig.simulator.block(aPose(4, -1));
+    const legs = await rig.clock.advanceThrough(check(rig, aPose(-2, -1), aPose(4, -1)));
+    expect(legs.map(({ answer }) => answer?.kind)).toEqual(['found', 'unreachable']);
+    expect(rig.simulator.log.questions[0]).toMatchObject({ args: { planner_id: 'GridBased' } });
+  },
+);
+
+test.each([
+  [0.2, { kind: 'unreachable', message: expect.stringMatching(/ends 0\.[34]\d* m short/) }],
+  [1, { kind: 'found' }],
+])('N16: a route that ends short, with %f m allowed', async (arrivalToleranceM, answer) => {
+  const rig = await connectedRig({ profile: { arrivalToleranceM } });
+  rig.simulator.block(aPose(4, -1), 0.1);
+  const asking = rig.robot.planner.findRoute(aPose(0, 0), aPose(4, -1));
+  expect(await rig.clock.advanceThrough(asking)).toMatchObject(answer);
 });
 
 test('the planner is not asked during a goal, nor once one has begun', async () => {

@@ -63,7 +63,13 @@ export function ControlScreen(): ReactNode {
           {goalTool === 'armed' && (
             <Notice text="Press where the robot should go, and drag the way it should face" />
           )}
-          {draft && <GoalQuestion draft={draft} onDone={() => setGoalTool('off')} />}
+          {draft && (
+            <GoalQuestion
+              draft={draft}
+              onDone={() => setGoalTool('off')}
+              onNotSent={() => setGoalTool((tool) => (tool === 'off' ? draft : tool))}
+            />
+          )}
           {goalTool === 'off' && <TeachSessionChip />}
           {goalTool === 'off' && <NavigationNotice />}
           <NoMapNotice />

@@ -12,7 +12,6 @@ import type { GoalState, NavGoal } from '@/lib/robot/motion/motion';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 import type { Tone } from '@/theme';
 
-import { sendGoal } from './sendGoal';
 import { showStuck } from '../stuck/showStuck';
 import { Button, IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -62,16 +61,14 @@ function detailOf(goal: NavGoal, toleranceM: number, isConnected: boolean): stri
 
 /** The state of a goal that is not a mission's, which the run banner covers. */
 export function GoalChip(): ReactNode {
-  const session = useSession();
-  const { motion, profile } = session.robot;
+  const { motion, profile } = useSession().robot;
   const goal = useRobotValue((robot) => robot.motion.goal);
   const isConnected = useIsConnected();
   if (!goal || goal.owner === 'mission') return null;
   const { word, icon, tone } = looksOf(goal, profile.arrivalToleranceM, isConnected);
-  const { state, pose, label, recoveries } = goal;
+  const { state, recoveries } = goal;
   const isStuck = state === 'aborted' || (state === 'navigating' && recoveries > 0);
   const canCancel = isUnderWay(goal) || state === 'unknown';
-  const retry = state === 'aborted' && pose ? () => sendGoal(session, pose, label) : undefined;
   return (
     <Chip
       icon={icon}
@@ -92,7 +89,7 @@ export function GoalChip(): ReactNode {
           aria-label="Why is it stuck?"
           variant="bare"
           testID="why-stuck"
-          onPress={() => showStuck({ retry })}
+          onPress={() => showStuck()}
         />
       )}
       {!isUnderWay(goal) && (

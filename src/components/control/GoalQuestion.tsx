@@ -16,13 +16,19 @@ export interface DraftGoal {
   label: string;
 }
 
+interface Props {
+  draft: DraftGoal;
+  onDone(): void;
+  /** After `onDone`, where the goal did not leave the phone after all. */
+  onNotSent(): void;
+}
+
 /** Asks before a placed goal is sent, and again where the map gives reason to. */
-export function GoalQuestion({ draft, onDone }: { draft: DraftGoal; onDone(): void }): ReactNode {
+export function GoalQuestion({ draft, onDone, onNotSent }: Props): ReactNode {
   const session = useSession();
   const { pose, label } = draft;
-  const send = async (): Promise<void> => {
-    if (await sendGoal(session, pose, label)) onDone();
-  };
+  const send = (): Promise<unknown> =>
+    sendGoal(session, pose, label, { onSend: onDone, onNotSent });
   return (
     <Chip icon={Flag} title="Go here?" detail={label || formatPose(pose)}>
       <IconButton label="Discard" icon={X} testID="goal-discard" onPress={onDone} />

@@ -5,11 +5,19 @@ import { showToast } from '@/store/toasts';
 
 import { ask } from '../ui/overlays/confirm';
 
-/** True once it is on its way, and the goal chip follows it. One that never leaves says why. */
-export async function sendGoal(session: Session, pose: Pose2D, label: string): Promise<boolean> {
+/** True once it is handed over, and the goal chip follows it. One that never leaves says why. */
+export async function sendGoal(
+  session: Session,
+  pose: Pose2D,
+  label: string,
+  { onSend, onNotSent }: { onSend?(): void; onNotSent?(): void } = {},
+): Promise<boolean> {
   const proceed = await ask(checkGoal(session, pose, label));
+  if (proceed) onSend?.();
   void proceed?.().then((outcome) => {
-    if (outcome.kind === 'notSent') showToast({ text: outcome.message, tone: 'warning' });
+    if (outcome.kind !== 'notSent') return;
+    showToast({ text: outcome.message, tone: 'warning' });
+    onNotSent?.();
   });
   return proceed !== null;
 }

@@ -12,6 +12,7 @@ import { queryClient } from '@/store/stored';
 import { SchemeContext, themedStyles } from '@/theme';
 
 import { OverlayHost } from './OverlayHost';
+import { PlainStop } from './PlainStop';
 import { SafetyLayer } from './SafetyLayer';
 import { StartUpGate } from './StartUpGate';
 import { StopLayer } from './StopLayer';
@@ -52,9 +53,13 @@ function Layers({ children }: { children: ReactNode }): ReactNode {
         <Contained>
           <ToastHost />
         </Contained>
-        <SafetyLayer />
+        <Contained>
+          <SafetyLayer />
+        </Contained>
         <SecondTapCover />
-        <StopLayer />
+        <Contained fallback={<PlainStop />}>
+          <StopLayer />
+        </Contained>
         {session && (
           <Contained>
             <AwakeWhileInUse />
@@ -75,7 +80,9 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   return (
     <SchemeContext value={scheme}>
       <QueryClientProvider client={queryClient}>
-        <Layers>{children}</Layers>
+        <Contained fallback={<PlainStop />}>
+          <Layers>{children}</Layers>
+        </Contained>
       </QueryClientProvider>
     </SchemeContext>
   );

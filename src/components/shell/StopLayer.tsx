@@ -7,9 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { watchStopKey } from '@/platform/driveKeys';
-import { currentSession, useIsConnected, useOptionalSession } from '@/store/session';
+import { useIsConnected, useOptionalSession } from '@/store/session';
 import { radius, size, space, useColors } from '@/theme';
 
+import { stopRobot } from './PlainStop';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { ToolButton } from '../ui/ToolButton';
@@ -19,10 +20,6 @@ export const TOOLS_TOP = size.bar + space.xxs;
 
 /** How far down the tool strip its Stop lies. Null while no screen has one. */
 const useToolStop = create<{ y: number | null }>(() => ({ y: null }));
-
-function stopRobot(): void {
-  currentSession()?.robot.motion.stop();
-}
 
 /**
  * Stops the robot on touch-down, which a Pressable never reports while another finger holds the

@@ -52,7 +52,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { fault: s
 }
 
 /** For what is drawn outside the screens. React ends a release build where no boundary catches. */
-export class Contained extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+export class Contained extends Component<
+  { children: ReactNode; fallback?: ReactNode },
+  { hasFailed: boolean }
+> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError(): { hasFailed: boolean } {
@@ -64,7 +67,7 @@ export class Contained extends Component<{ children: ReactNode }, { hasFailed: b
   }
 
   override render(): ReactNode {
-    return this.state.hasFailed ? null : this.props.children;
+    return this.state.hasFailed ? this.props.fallback : this.props.children;
   }
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Pose2D } from '@/lib/base/geometry/pose';
 import { clearCostmaps } from '@/lib/session/clearCostmaps';
 import { showOverlay, useOverlay } from '@/store/overlays';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
@@ -9,15 +10,17 @@ import { useBusy } from '@/store/useBusy';
 import { space } from '@/theme';
 
 import { StuckMap } from './StuckMap';
+import { sendGoal } from '../control/sendGoal';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
 import { Dialog } from '../ui/overlays/Dialog';
 
-interface Props {
-  /** Those kept with a failure. Without them, the robot's latest are shown as they come. */
-  warnings?: readonly string[];
-  /** Left out while Nav2 is still trying by itself. */
+interface Failure {
+  goal: Pose2D | null;
+  /** Empty while Nav2 is still trying by itself. */
+  reason: string;
+  warnings: readonly string[];
   retry?(): unknown;
 }
 
@@ -36,10 +39,22 @@ export function Warnings({ warnings }: { warnings: readonly string[] }): ReactNo
   );
 }
 
-function StuckDialog({ warnings, retry, close }: Props & { close(): void }): ReactNode {
+/** The robot's latest goal, which may be given up on while the dialog is open. */
+function useLatestFailure(): Failure {
+  const session = useSession();
+  const latest = useRobotValue((robot) => robot.motion.goal);
+  const warnings = useRobotValue((robot) => robot.trouble.warnings);
+  if (latest?.state !== 'aborted') return { goal: latest?.pose ?? null, reason: '', warnings };
+  const { owner, pose, label, message } = latest;
+  const retry = owner === 'operator' && pose ? () => sendGoal(session, pose, label) : undefined;
+  return { goal: pose, reason: message, warnings, retry };
+}
+
+function StuckDialog({ failure, close }: { failure?: Failure; close(): void }): ReactNode {
   const session = useSession();
   const isConnected = useIsConnected();
-  const latest = useRobotValue((robot) => robot.trouble.warnings);
+  const latest = useLatestFailure();
+  const { goal, reason, warnings, retry } = failure ?? latest;
   const [busyWith, perform] = useBusy();
   async function clear(): Promise<void> {
     const { overlay } = useOverlay.getState();
@@ -68,21 +83,27 @@ function StuckDialog({ warnings, retry, close }: Props & { close(): void }): Rea
       }
     >
       <Row style={styles.columns}>
-        <StuckMap />
+        <StuckMap goal={goal} />
         <View style={styles.column}>
-          <Warnings warnings={warnings ?? latest} />
+          {reason !== '' && (
+            <Text tone="danger" testID="stuck-reason">
+              {reason}
+            </Text>
+          )}
+          <Warnings warnings={warnings} />
         </View>
       </Row>
     </Dialog>
   );
 }
 
-export function showStuck(props: Props = {}): void {
-  void showOverlay((close) => <StuckDialog {...props} close={() => close()} />);
+/** For a failure that a run has kept, or else for the latest goal, as it goes on. */
+export function showStuck(failure?: Failure): void {
+  void showOverlay((close) => <StuckDialog failure={failure} close={() => close()} />);
 }
 
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start', gap: space.md },
-  column: { flex: 1 },
+  column: { flex: 1, gap: space.sm },
   warnings: { gap: space.xs },
 });

@@ -2,9 +2,11 @@
 import { z } from 'zod';
 
 import type { Discovery } from './discovery/discovery';
+import { createQuestions } from './discovery/questions';
 import type { Motion } from './motion/motion';
 import type { PartContext } from './robot';
 import { distanceM, type Point, type Pose2D } from '../base/geometry/pose';
+import { formatDistance } from '../base/text';
 import { firstValue } from '../base/time/waiting';
 import type { GoalEnd } from '../link/robotLink';
 import { inNamespace } from '../model/profile';
@@ -14,6 +16,9 @@ import { pathPoints, pathSchema } from '../ros/sensorMessages';
 
 const ACTION = '/compute_path_to_pose';
 const TYPE = 'nav2_msgs/action/ComputePathToPose';
+const PARAMETERS = '/planner_server/get_parameters';
+/** The plugin that Nav2's default behavior trees ask for. */
+const USUAL_PLUGIN = 'GridBased';
 const ANSWER_WITHIN_MS = 10_000;
 /** Goal outside the map, goal in an obstacle, no route. Any other code says nothing of the goal. */
 const UNREACHABLE_CODES = [204, 206, 208];
@@ -39,6 +44,9 @@ const UNKNOWN: RouteAnswer = { kind: 'unknown' };
 const foundSchema = z.object({ path: pathSchema });
 /** Humble's result has no code. */
 const abortedSchema = z.object({ error_code: z.number().optional() });
+const pluginsSchema = z
+  .object({ values: z.array(z.object({ string_array_value: z.array(z.string()) })) })
+  .transform(({ values }) => values.flatMap((value) => value.string_array_value));
 
 function thinned(points: readonly Point[]): Point[] {
   const kept: Point[] = [];
@@ -50,11 +58,19 @@ function thinned(points: readonly Point[]): Point[] {
   return kept;
 }
 
-function answerOf(end: GoalEnd | null): RouteAnswer {
+/** A planner counts a path as found that ends anywhere within its own tolerance of the goal. */
+function routeAnswer(points: Point[], to: Point, toleranceM: number): RouteAnswer {
+  const last = points.at(-1);
+  if (!last) return UNKNOWN;
+  const shortM = distanceM(last, to);
+  if (shortM <= toleranceM) return { kind: 'found', points };
+  return { kind: 'unreachable', message: `The route ends ${formatDistance(shortM)} short` };
+}
+
+function answerOf(end: GoalEnd | null, to: Point, toleranceM: number): RouteAnswer {
   if (end?.kind === 'succeeded') {
     const poses = foundSchema.safeParse(end.values).data?.path.poses ?? [];
-    const points = thinned(pathPoints(poses, (x, y) => ({ x, y })));
-    return points.length > 0 ? { kind: 'found', points } : UNKNOWN;
+    return routeAnswer(thinned(pathPoints(poses, (x, y) => ({ x, y }))), to, toleranceM);
   }
   if (end?.kind !== 'aborted') return UNKNOWN;
   const code = abortedSchema.safeParse(end.values).data?.error_code;
@@ -63,11 +79,25 @@ function answerOf(end: GoalEnd | null): RouteAnswer {
 }
 
 export function createPlanner(
-  { profile, link, clock }: PartContext,
+  context: PartContext,
   { discovery, motion }: { discovery: Discovery; motion: Motion },
 ): Planner {
+  const { profile, link, clock } = context;
+  const questions = createQuestions(context);
   const action = inNamespace(profile, ACTION);
   let askedUntilMs = -Infinity;
+  let plugins: string[] | null = null;
+  link.on('status', () => (plugins = null));
+
+  /** A planner with several plugins refuses a request that names none. */
+  async function choosePlugin(): Promise<string> {
+    const service = inNamespace(profile, PARAMETERS);
+    if (!discovery.catalog.getState().services?.includes(service)) return '';
+    const type = 'rcl_interfaces/srv/GetParameters';
+    const args = { names: ['planner_plugins'] };
+    plugins ??= await questions.askBriefly({ service, type, args, answer: pluginsSchema });
+    return plugins?.find((name) => name === USUAL_PLUGIN) ?? plugins?.[0] ?? '';
+  }
 
   function refusal(): string | null {
     if (link.status !== 'connected') return 'The robot is not connected.';
@@ -81,8 +111,9 @@ export function createPlanner(
     refusal,
     wasJustAsked: () => clock.uptimeMs() < askedUntilMs,
     async findRoute(from, to, signal) {
+      const planner_id = await choosePlugin();
       if (refusal()) return UNKNOWN;
-      const args = { start: stampedPose(from), goal: stampedPose(to), use_start: true };
+      const args = { start: stampedPose(from), goal: stampedPose(to), use_start: true, planner_id };
       const end = await firstValue<GoalEnd | null>(
         clock,
         { timeoutMs: ANSWER_WITHIN_MS, signal },
@@ -102,7 +133,7 @@ export function createPlanner(
           };
         },
       );
-      return answerOf(end);
+      return answerOf(end, to, profile.arrivalToleranceM);
     },
   };
 }

@@ -6,21 +6,29 @@ import { ManualClock } from '@test/support/manualClock';
 import type { FramedLocalization } from './localization/localization';
 import type { Motion, NavGoal } from './motion/motion';
 import { createTrouble } from './trouble';
+import { IDENTITY } from '../base/geometry/transform';
 import { createLive } from '../base/live';
 import { FakeRobotLink } from '../link/fakeRobotLink';
+
+const ROBOT_NOW_SEC = 5000;
 
 function duringGoal(namespace = '') {
   const clock = new ManualClock();
   const link = new FakeRobotLink(clock);
   const goal = createLive<NavGoal | null>(null);
-  const { warnings } = createTrouble(
+  const frames = { onMap: () => IDENTITY };
+  const localization = { latestStampMs: () => ROBOT_NOW_SEC * 1000, frames };
+  const trouble = createTrouble(
     { profile: aProfile({ namespace }), link, clock, closed: new AbortController().signal },
-    { localization: {} as FramedLocalization, motion: { goal } as unknown as Motion },
+    {
+      localization: localization as unknown as FramedLocalization,
+      motion: { goal } as unknown as Motion,
+    },
   );
   goal.set({ state: 'sending' } as NavGoal);
-  const log = (level: number, name: string, msg: string) =>
-    link.emitMessage('/rosout', { level, name, msg });
-  return { clock, link, log, warnings: warnings.getState };
+  const log = (level: number, name: string, msg: string, sec = ROBOT_NOW_SEC) =>
+    link.emitMessage('/rosout', { stamp: { sec }, level, name, msg });
+  return { clock, link, goal, log, trouble, warnings: trouble.warnings.getState };
 }
 
 test('only a log that floods is throttled, and its warnings are still heard', async () => {
@@ -43,4 +51,29 @@ test('the warnings of another robot in the same domain are left out', () => {
   for (const robot of ['r1', 'r10', 'r2'])
     log(40, `${robot}.planner_server`, `No plan for ${robot}`);
   expect(warnings()).toEqual(['planner_server: No plan for r1']);
+});
+
+test('warnings from before a goal, and from well after it, are not its own', async () => {
+  const { clock, goal, log, warnings } = duringGoal();
+  log(30, 'amcl', 'Earlier', ROBOT_NOW_SEC - 3);
+  goal.set({ state: 'aborted' } as NavGoal);
+  log(30, 'planner_server', 'No plan');
+  await clock.advance(3000);
+  log(30, 'camera', 'Later', ROBOT_NOW_SEC + 3);
+  expect(warnings()).toEqual(['planner_server: No plan']);
+});
+
+test.each([
+  [ROBOT_NOW_SEC - 600, 600_000],
+  [ROBOT_NOW_SEC + 1, 0],
+  [0, null],
+])('N15: a costmap stamped %i is dated', (sec, ageMs) => {
+  const { clock, link, trouble } = duringGoal();
+  trouble.watchCostmap();
+  link.emitMessage('/local_costmap/costmap', {
+    header: { stamp: { sec }, frame_id: 'odom' },
+    info: { resolution: 0.05, width: 1, origin: { position: {}, orientation: {} } },
+    data: [100],
+  });
+  expect(trouble.costmap.getState()?.drawnAt).toBe(ageMs === null ? null : clock.now() - ageMs);
 });

@@ -1,10 +1,10 @@
 /* What explains a robot that is stuck: its own warnings, and the obstacles that it believes in. */
 import { z } from 'zod';
 
-import { hasBegun } from './isUnderWay';
+import { hasBegun, isUnderWay } from './isUnderWay';
 import { listenTo } from './listening';
 import type { FramedLocalization } from './localization/localization';
-import type { Motion } from './motion/motion';
+import type { Motion, NavGoal } from './motion/motion';
 import type { PartContext } from './robot';
 import { createExpiring } from './sensors/expiring';
 import type { Point } from '../base/geometry/pose';
@@ -12,7 +12,7 @@ import { floorProjection } from '../base/geometry/transform';
 import { createLive, type Live } from '../base/live';
 import type { Unsubscribe } from '../base/time/clock';
 import { inNamespace } from '../model/profile';
-import { headerSchema, rosPoseSchema } from '../ros/geometry';
+import { headerSchema, rosPoseSchema, stampSchema, stampToMs } from '../ros/geometry';
 
 /** The cells of the local costmap, in the map frame. */
 export interface Costmap {
@@ -20,14 +20,24 @@ export interface Costmap {
   obstacles: readonly Point[];
   /** With its centre here, the robot would touch an obstacle. */
   tooNear: readonly Point[];
+  /**
+   * When Nav2 drew it, by this device's clock. Null where the robot's stamps do not tell. It can be
+   * long ago: Nav2 keeps the last whole costmap that it sent, and may send only changes after it.
+   */
+  drawnAt: number | null;
 }
 
 export interface Trouble {
-  /** The robot's last warnings and errors since its latest goal began, each once, the oldest first. */
+  /** The robot's last warnings and errors during its latest goal, each once, the oldest first. */
   warnings: Live<readonly string[]>;
   /** Null unless it is being watched and heard. */
   costmap: Live<Costmap | null>;
   watchCostmap(): Unsubscribe;
+}
+
+interface TroubleParts {
+  localization: FramedLocalization;
+  motion: Motion;
 }
 
 const LOG = { topic: '/rosout', type: 'rcl_interfaces/msg/Log', delivery: 'stream' } as const;
@@ -38,13 +48,19 @@ const LONGEST_WARNING = 300;
 const BESIDE_THE_POINT = /^(rosbridge|rosapi)|Aborting handle|: Goal failed$/;
 /** A throttle loses lines, so only a robot that logs more than this in a second gets one. */
 const FLOOD = { lines: 50, throttleMs: 200 };
+/** The lines that explain a goal's end come on another socket than its result. */
+const LAST_WORDS_MS = 2000;
 
 const COSTMAP_TOPIC = '/local_costmap/costmap';
 const COSTMAP_PACE = { throttleMs: 900, mostBytesPerSec: 10_000 };
-const COSTMAP_LIFETIME_MS = 15_000;
 const COST = { lethal: 100, inscribed: 99 };
 
-const logSchema = z.object({ level: z.number(), name: z.string(), msg: z.string() });
+const logSchema = z.object({
+  stamp: stampSchema.prefault({}).transform(stampToMs),
+  level: z.number(),
+  name: z.string(),
+  msg: z.string(),
+});
 
 const costmapSchema = z.object({
   header: headerSchema,
@@ -56,22 +72,32 @@ const costmapSchema = z.object({
   data: z.custom<unknown[]>(Array.isArray),
 });
 
-function followWarnings(context: PartContext, { goal }: Motion): Live<readonly string[]> {
+function followWarnings(
+  context: PartContext,
+  { localization, motion: { goal } }: TroubleParts,
+): Live<readonly string[]> {
   const { profile, clock, closed } = context;
   const warnings = createLive<readonly string[]>([]);
   // Robots in one ROS domain share the topic, and a logger's name begins with its namespace.
   const prefix = profile.namespace && `${profile.namespace.slice(1).replaceAll('/', '.')}.`;
   let stopListening: Unsubscribe | undefined;
   let second = { atMs: 0, lines: 0 };
+  /** On the robot's clock. A new subscriber is sent the lines of the last ten seconds too. */
+  let goalBeganAtStampMs = 0;
+  let listenUntilMs = Infinity;
+
+  function throttleIfFlooded(): void {
+    if (clock.uptimeMs() - second.atMs > 1000) second = { atMs: clock.uptimeMs(), lines: 0 };
+    if (++second.lines !== FLOOD.lines) return;
+    stopListening?.();
+    stopListening = listenTo(context, { ...LOG, throttleMs: FLOOD.throttleMs }, hear);
+  }
 
   function hear(message: unknown): void {
-    if (clock.uptimeMs() - second.atMs > 1000) second = { atMs: clock.uptimeMs(), lines: 0 };
-    if (++second.lines === FLOOD.lines) {
-      stopListening?.();
-      stopListening = listenTo(context, { ...LOG, throttleMs: FLOOD.throttleMs }, hear);
-    }
+    throttleIfFlooded();
     const { data: line } = logSchema.safeParse(message);
     if (!line || line.level < WARN_LEVEL || !line.name.startsWith(prefix)) return;
+    if ((line.stamp ?? Infinity) < goalBeganAtStampMs || clock.uptimeMs() > listenUntilMs) return;
     const text = `${line.name.slice(prefix.length)}: ${line.msg.trim()}`.slice(0, LONGEST_WARNING);
     if (BESIDE_THE_POINT.test(text)) return;
     // A warning that recurs with other figures would push out all the rest.
@@ -80,20 +106,30 @@ function followWarnings(context: PartContext, { goal }: Motion): Live<readonly s
     warnings.set([...others, text].slice(-WARNINGS_KEPT));
   }
 
-  const stopFollowing = goal.subscribe((next, before) => {
+  function follow(next: NavGoal | null, before: NavGoal | null): void {
+    if (isUnderWay(before) && !isUnderWay(next)) listenUntilMs = clock.uptimeMs() + LAST_WORDS_MS;
     if (!hasBegun(next, before)) return;
     warnings.set([]);
+    goalBeganAtStampMs = localization.latestStampMs() ?? 0;
+    listenUntilMs = Infinity;
     stopListening ??= listenTo(context, LOG, hear);
-  });
-  closed.addEventListener('abort', stopFollowing);
+  }
+
+  // After a restart, a goal is under way from the start.
+  follow(goal.getState(), null);
+  closed.addEventListener('abort', goal.subscribe(follow));
   return warnings;
 }
 
-export function createTrouble(
-  context: PartContext,
-  { localization, motion }: { localization: FramedLocalization; motion: Motion },
-): Trouble {
+export function createTrouble(context: PartContext, parts: TroubleParts): Trouble {
+  const { localization } = parts;
   const costmap = createExpiring<Costmap | null>(context, null);
+
+  function onDeviceClock(stampMs: number | null): number | null {
+    const robotNowMs = localization.latestStampMs();
+    if (stampMs === null || robotNowMs === null) return null;
+    return context.clock.now() - Math.max(0, robotNowMs - stampMs);
+  }
 
   function hearCostmap(message: unknown): void {
     const { data: grid } = costmapSchema.safeParse(message);
@@ -110,14 +146,16 @@ export function createTrouble(
             )
           : [],
       );
-    costmap.set(
-      { cellM, obstacles: cellsOf(COST.lethal), tooNear: cellsOf(COST.inscribed) },
-      COSTMAP_LIFETIME_MS,
-    );
+    costmap.set({
+      cellM,
+      obstacles: cellsOf(COST.lethal),
+      tooNear: cellsOf(COST.inscribed),
+      drawnAt: onDeviceClock(stampToMs(grid.header.stamp)),
+    });
   }
 
   return {
-    warnings: followWarnings(context, motion),
+    warnings: followWarnings(context, parts),
     costmap: costmap.value,
     watchCostmap() {
       const topic = inNamespace(context.profile, COSTMAP_TOPIC);

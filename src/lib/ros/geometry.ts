@@ -6,7 +6,7 @@ import { type Quaternion, quaternionOfYaw, yawOf } from '../base/geometry/transf
 
 const zeroByDefault = z.number().default(0);
 
-const stampSchema = z.object({ sec: zeroByDefault, nanosec: zeroByDefault });
+export const stampSchema = z.object({ sec: zeroByDefault, nanosec: zeroByDefault });
 
 export type Stamp = z.output<typeof stampSchema>;
 

@@ -55,18 +55,18 @@ export const navigationFeedbackSchema = z
 /** The `error_code` values of nav2_msgs' actions, from Jazzy on. */
 const ERROR_WORDS: readonly (readonly [words: string, ...codes: number[]])[] = [
   ['A Nav2 server refused or missed the request', 1, 2],
-  ['Nav2 failed without saying why', 100, 200, 300, 400, 500, 600, 999, 9000, 9100],
+  ['Nav2 failed without saying why', 100, 200, 300, 400, 500, 600, 899, 999, 9000, 9100],
   ['The behavior failed without saying why', 700, 710, 720, 730, 740],
   ['The controller is not set up', 101],
   ['The planner is not set up', 201, 301],
   ['The path smoother is not set up', 501],
   ['The route graph is not set up', 402, 407],
   ['The behavior tree is not set up', 9001, 9101],
-  ["The robot's position is unavailable", 102, 202, 302, 401, 702, 712, 722, 732, 9002, 9102],
+  ["The robot's position is unavailable", 102, 202, 302, 401, 702, 712, 722, 732, 801, 9002, 9102],
   ['The route is unusable', 103, 505],
   ['No safe way to move', 104, 106],
   ['The robot is stuck', 105],
-  ['Nav2 timed out', 107, 108, 207, 307, 404, 502, 907, 9003, 9103],
+  ['Nav2 timed out', 107, 108, 207, 307, 404, 502, 804, 907, 9003, 9103],
   ['The behavior ran out of time', 701, 711, 721, 731, 741],
   ['The robot is outside the map', 203, 303],
   ['The goal is outside the map', 204, 304],
@@ -82,6 +82,9 @@ const ERROR_WORDS: readonly (readonly [words: string, ...codes: number[]])[] = [
   ['A waypoint was missed', 603],
   ['An obstacle is in the way', 703, 714, 723],
   ['The distance or the speed is invalid', 713, 724],
+  ['No command came for assisted driving in time', 733],
+  ['Could not see the object', 802],
+  ['Could not follow the object', 803],
   ['The dock is unknown', 901],
   ['The dock is invalid', 902],
   ['Could not reach the dock', 903],
@@ -90,7 +93,7 @@ const ERROR_WORDS: readonly (readonly [words: string, ...codes: number[]])[] = [
   ['Could not charge at the dock', 906],
 ];
 
-/** FollowObject uses the dock's numbers for errors of its own. */
+/** The first releases of FollowObject use the dock's numbers for errors of their own. */
 const FOLLOW_OBJECT_WORDS: typeof ERROR_WORDS = [
   ["The robot's position is unavailable", 901],
   ['Could not see the object', 902],

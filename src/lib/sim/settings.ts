@@ -25,6 +25,8 @@ export interface Settings {
   /** Nav2's cruising speed. */
   speedMps: number;
   turnRadps: number;
+  /** With more than one, a request to the planner must name its own. */
+  plannerPlugins: string[];
   /** Each leg takes longer or shorter by up to this share. */
   legVariation: number;
   /** Goals end on the spot, and not up to 0.25 m and 14° from it. */
@@ -72,6 +74,7 @@ const DEFAULTS: Settings = {
   maxMessageBytes: 10_000_000,
   speedMps: 0.5,
   turnRadps: 1.5,
+  plannerPlugins: ['GridBased'],
   legVariation: 0,
   stopsExactly: false,
   spinOvershootRad: 0,

@@ -70,7 +70,14 @@ function StepDialog({
               label="Why?"
               aria-label="Why is it stuck?"
               testID="why-stuck"
-              onPress={() => showStuck({ warnings: result.warnings, retry: onRedo })}
+              onPress={() =>
+                showStuck({
+                  goal: step.pose,
+                  reason: words,
+                  warnings: result.warnings,
+                  retry: onRedo,
+                })
+              }
             />
           )}
           {onRunFromHere && (

@@ -13,7 +13,14 @@ import { type Plan, planRoute } from '../world/planner';
 
 export const PLANNING_MS = 100;
 
-const CODES = { noTransform: 102, invalidPath: 103, noWay: 104, noProgress: 105, noPosition: 202 };
+const CODES = {
+  noTransform: 102,
+  invalidPath: 103,
+  noWay: 104,
+  noProgress: 105,
+  noPlugin: 201,
+  noPosition: 202,
+};
 const MEMORY_MS = 10_000;
 const WATCH_HZ = 5;
 const PATIENCE_MS = 10_000;
@@ -47,6 +54,9 @@ export function serveControllerParameters({ context: { graph, settings } }: Nav2
 export function servePlanner(parts: Nav2Parts): ActionServer<unknown> {
   const { context, base, planTopic } = parts;
   const goal = fields({ goal: poseStamped, start: poseStamped, planner_id: text, use_start: flag });
+  const { plannerPlugins: plugins } = context.settings;
+  const readParameters = getParameters(() => ({ planner_plugins: plugins }));
+  context.graph.services.add('/planner_server/get_parameters', readParameters);
   return new ActionServer(context, {
     ...nav2Action(parts, '/compute_path_to_pose', 'ComputePathToPose'),
     isQuestion: true,
@@ -59,6 +69,8 @@ export function servePlanner(parts: Nav2Parts): ActionServer<unknown> {
     execute(args, finish) {
       let result = {};
       const stop = context.timers.after(PLANNING_MS, () => {
+        const isKnown = args.planner_id ? plugins.includes(args.planner_id) : plugins.length === 1;
+        if (!isKnown) return finish(CODES.noPlugin);
         const target = targetOf(args.goal);
         const found = plan(parts, args.use_start ? targetOf(args.start) : base.poseAt(), target);
         if (found.errorCode !== undefined) return finish(found.errorCode);
