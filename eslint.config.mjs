@@ -63,6 +63,16 @@ const NOT_ON_A_PHONE = [
   'Buffer',
 ];
 const NO_TO_SORTED = { property: 'toSorted', message: 'Hermes lacks it.' };
+const SENDS = '/^(navigate|sendAction|publish|callService)$/';
+/** Sending by the robot's own motion, or taking that out to send by. `context.motion` is the sender. */
+const ONE_SENDER = [
+  `MemberExpression[object.property.name='motion'][object.object.name!='context']:matches([computed=true], [property.name=${SENDS}])`,
+  "VariableDeclarator[init.name='robot'] > ObjectPattern > Property[key.name='motion']",
+  "Property[value.property.name='motion']",
+].map((selector) => ({
+  selector,
+  message: 'A run sends through the context’s motion, which asks the interlock first.',
+}));
 const NO_RECORDS = 'Read records through a hook in store/, and change them through lib/session.';
 const DEVICE_STORAGE = [
   'expo-sqlite',
@@ -157,6 +167,11 @@ export default defineConfig(
     files: ['src/lib/**'],
     ignores: TESTS,
     rules: restrictImports(...DEVICE_STORAGE, 'react', 'react-*', 'expo', 'expo-*'),
+  },
+  {
+    files: ['src/lib/mission/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...ONE_SENDER] },
   },
   {
     files: ['test/native/**'],

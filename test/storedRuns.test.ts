@@ -87,7 +87,8 @@ test.each(OLD_RUNS.filter(({ shown }) => shown.status === 'paused'))(
     const scene = await ScriptedRun.create(sqlite);
     await scene.tick();
     const { index, doubt, tally } = run.shown;
-    expect(scene.state).toMatchObject({ status: 'paused', index, isInDoubt: doubt });
+    expect(scene.state).toMatchObject({ status: 'paused', index });
+    expect(scene.state.doubt === 'mayHaveRun').toBe(doubt);
     expect(tallyWords(scene.summary)).toBe(tally);
     scene.script.onAsk = (ask) => ask.answer(SUCCEEDED);
     scene.script.asks[0]?.answer(SUCCEEDED);

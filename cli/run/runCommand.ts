@@ -2,11 +2,13 @@ import { setMaxListeners } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 
 import { errorWords } from '@/lib/base/text';
 import { failsRound } from '@/lib/mission/findings/findingsOf';
 import { readFindings } from '@/lib/mission/findings/needsAttention';
+import { ONLY_BY_TAP } from '@/lib/mission/interlock';
+import { type WarningCode, warningCodeSchema } from '@/lib/model/consent';
 import { type FileRunResult, runFromFile } from '@/lib/session/runFromFile';
 import { openSessions } from '@/lib/session/sessions';
 
@@ -24,7 +26,7 @@ interface RunOptions {
   out: string;
   host?: string;
   port?: number;
-  accept?: string[];
+  accept?: WarningCode[];
   json?: boolean;
 }
 
@@ -88,9 +90,11 @@ export function runCommand(): Command {
       'its port (default: as in the file)',
       numberIn({ min: 1, max: 65_535, isWhole: true }),
     )
-    .option(
-      '--accept <warning...>',
-      'start in spite of these preflight warnings, each as it is quoted',
+    .addOption(
+      new Option(
+        '--accept <code...>',
+        'start in spite of these warnings; a refusal names them',
+      ).choices(warningCodeSchema.options.filter((code) => !ONLY_BY_TAP.includes(code))),
     )
     .option('--json', 'print one JSON object a line')
     .addHelpText(

@@ -1,7 +1,8 @@
 /* A waypoint's steps happen at the waypoint, whatever Nav2 says and whoever else drives. */
 import { describe, expect, test } from 'vitest';
 
-import { endedOffTarget, resultWords } from '@/lib/mission/history/stepWords';
+import { endedOffTarget } from '@/lib/mission/findings/findingsOf';
+import { resultWords } from '@/lib/mission/history/stepWords';
 import { aPose, aStep, aWaypoint } from '@test/support/builders';
 import { missionRig } from '@test/support/missionRig';
 import { FULL_BRIDGES } from '@test/support/robotRig';
@@ -63,11 +64,11 @@ describe.each(FULL_BRIDGES)('on the %s bridge', (bridge) => {
     rig.clock.after(500, () => rig.simulator.sendGoal(aPose(5, 0)));
     await rig.outage(6000);
     await rig.clock.advance(8000);
-    expect([rig.state().pause?.reason, rig.runner.resumeQuestion()]).toEqual([
+    expect([rig.state().pause?.reason, rig.runner.resumeQuestion()?.warnings]).toEqual([
       'otherDriver',
-      { kind: 'otherDriver' },
+      [{ code: 'otherDriver' }],
     ]);
-    rig.runner.resume('takeOver');
+    rig.runner.resume(null, rig.runner.resumeQuestion()!.consent);
     await rig.untilHeld();
     expect(rig.tally()).toBe('2 of 2 waypoints reached');
   });

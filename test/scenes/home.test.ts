@@ -117,9 +117,7 @@ describe('Home', () => {
     await rig.untilEnd();
     expect(rig.sent()).toEqual([UNDOCK, 3, -2, DOCK]);
     expect(rig.state().status).toBe('failed');
-    expect(endWords(rig.state())).toBe(
-      'It did not get home. Could not charge at the dock (code 906)',
-    );
+    expect(endWords(rig.state())).toBe('Not home. Could not charge at the dock (code 906)');
   });
 
   test.each(

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { endedOffTarget, resultWords } from '@/lib/mission/history/stepWords';
+import { endedOffTarget } from '@/lib/mission/findings/findingsOf';
+import { resultWords } from '@/lib/mission/history/stepWords';
 import { isLeg, type LegActivity } from '@/lib/mission/progress/activity';
 import { aPose, aStep } from '@test/support/builders';
 import { missionRig } from '@test/support/missionRig';
@@ -114,7 +115,7 @@ describe.each(ALL_BRIDGES)('on the %s bridge', (bridge) => {
     await rig.clock.advance(1000);
     await rig.outage(3000);
     await rig.clock.advance(60_000);
-    expect([rig.state().isInDoubt, rig.simulator.log.calls.length]).toEqual([true, 1]);
+    expect([rig.state().doubt, rig.simulator.log.calls.length]).toEqual(['mayHaveRun', 1]);
   });
 
   test('after a kill mid-leg the run is back, paused, and Resume finishes it', async () => {
@@ -180,7 +181,7 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
     await rig.start([aStep('action', { payload: '{"target_yaw":100}', timeoutSec: 300 })]);
     await rig.clock.advance(1000);
     await rig.outage(2000);
-    expect(rig.state().isInDoubt).toBe(true);
+    expect(rig.state().doubt).toBe('mayHaveRun');
     expect(rig.simulator.velocity().angular).not.toBe(0);
     rig.runner.abort();
     await rig.clock.advance(4000);
@@ -195,7 +196,7 @@ describe.each(FULL_BRIDGES)('with goal status, on the %s bridge', (bridge) => {
       await rig.clock.advance(1000);
       await rig.restart(2000);
       await rig.clock.advance(3000);
-      expect([rig.state().isInDoubt, rig.simulator.liveGoals().length]).toEqual([true, 1]);
+      expect([rig.state().doubt, rig.simulator.liveGoals().length]).toEqual(['mayHaveRun', 1]);
       if (means === 'Stop') rig.robot.motion.stop();
       else if (means === 'Abort') rig.runner.abort();
       else rig.robot.motion.grabStick().report(1, 0);

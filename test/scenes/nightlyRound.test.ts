@@ -49,7 +49,7 @@ describe.skipIf(!hasSamples)('a round of 40 waypoints on willow_garage', () => {
     rig.runner.resume();
     await untilDrivingTo(33);
     await rig.outage(40_000);
-    await rig.untilHeld(HOUR_MS);
+    await rig.clock.advanceUntil(() => rig.state().endedAt, HOUR_MS);
     removeCart();
   });
 

@@ -122,6 +122,17 @@ test('the warning lasts through runs and restarts, until the places are confirme
   expect(await rig.mapWarnings()).toHaveLength(1);
 });
 
+test('a map that changes while the preflight is open is asked about again', async () => {
+  const rig = await placesRig();
+  const checked = await rig.checkMission();
+  await rig.showMap(REMAPPED);
+  expect(await rig.clock.advanceThrough(agree(checked))).toMatchObject({
+    kind: 'refused',
+    objections: [{ code: 'otherMap' }],
+  });
+  expect(rig.simulator.log.goals).toEqual([]);
+});
+
 test.each(['as it drives', 'while it is paused', 'while the app is closed'])(
   'a run holds where the map is replaced %s, until it is sent on',
   async (when) => {
@@ -142,7 +153,9 @@ test.each(['as it drives', 'while it is paused', 'while the app is closed'])(
     expect(state()).toMatchObject({ pause: { reason: 'otherMap' }, attempt: null, index: 0 });
     expect(rig.simulator.pose()).toEqual(before);
 
-    await resume();
+    const { runner } = rig.session();
+    runner.resume(null, runner.resumeQuestion()!.consent);
+    await rig.clock.advance(3000);
     expect(state().status).toBe('running');
     expect(rig.simulator.pose()).not.toEqual(before);
   },

@@ -1,9 +1,11 @@
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import { createLive } from '@/lib/base/live';
 import type { CaptureRequest, CaptureResult, Photographer } from '@/lib/capture/photographer';
+import { NO_MAP } from '@/lib/model/knownMap';
 import type { CapturedImage } from '@/lib/model/photo';
 import type { ConnectionStatus } from '@/lib/robot/connection';
 import type { LifecycleState } from '@/lib/robot/discovery/discovery';
+import type { DockingRequest } from '@/lib/robot/docking/dockingJob';
 import type { PoseEstimate } from '@/lib/robot/localization/localization';
 import type {
   Command,
@@ -47,6 +49,11 @@ export class ScriptedRobot {
   readonly estimate = createLive<PoseEstimate>({ kind: 'localized', pose: aPose(), source: 'tf' });
   readonly mover = createLive<Mover>('nobody');
   readonly power = createLive(UNKNOWN_POWER);
+  readonly isLost = createLive(false);
+  readonly maps = {
+    identity: createLive(NO_MAP),
+    settled: async () => this.maps.identity.getState(),
+  };
   navigatorState: LifecycleState = 'unknown';
   /** Where set, a goal that succeeds leaves the robot this far short of it. */
   shortByM = 0;
@@ -62,6 +69,12 @@ export class ScriptedRobot {
 
   moveTo(pose: Pose2D) {
     this.estimate.set({ kind: 'localized', pose, source: 'tf' });
+  }
+
+  showMap(id: string) {
+    const { identity } = this.maps;
+    if (identity.getState().id !== id)
+      identity.set({ id, isOther: (other) => !!other && other !== id });
   }
 
   takeOver(takeover: Takeover, by: TakenBy = 'us', ageMs = 0) {
@@ -95,11 +108,19 @@ export class ScriptedRobot {
       contact: (home: DockPlace | null) =>
         contactOf(this.power.getState(), lastKnownPose(this.estimate.getState()), home),
     },
+    docking: {
+      dock: (_: unknown, request: DockingRequest) =>
+        this.power.getState().isDocked ? SUCCEEDED : this.docking('/dock_robot', request),
+      undock: (_: unknown, request: DockingRequest) => this.docking('/undock_robot', request),
+      rejoin: (_: unknown, name: string, signal: AbortSignal) =>
+        this.ask({ kind: 'rejoin', name, signal }),
+    },
     trouble: { warnings: createLive([]) },
     camera: { glance() {} },
     map: { grid: createLive(null) },
     localization: {
       estimate: this.estimate,
+      isLost: this.isLost,
       odometry: createLive({ kind: 'unheard', isLate: false }),
     },
     discovery: { navigatorState: async () => this.navigatorState },
@@ -113,6 +134,9 @@ export class ScriptedRobot {
     motion: {
       goal: this.goal,
       mover: this.mover,
+      stopState: createLive('idle'),
+      mayStillBeMoving: createLive(false),
+      isCancelUnconfirmed: createLive(false),
       navigate: (goal: GoalRequest) =>
         this.ask({ kind: 'navigate', name: goal.label, signal: goal.signal, goal }),
       rejoinGoal: (goal: GoalRequest) =>
@@ -127,6 +151,10 @@ export class ScriptedRobot {
       },
     },
   } as unknown as Robot;
+
+  private docking(target: string, { motion, signal }: DockingRequest) {
+    return motion.sendAction({ target, type: '', payload: {}, timeoutSec: 900, signal });
+  }
 
   private command(kind: Ask['kind'], { target, signal }: Command) {
     return this.ask({ kind, name: target, signal });

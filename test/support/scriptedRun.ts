@@ -11,7 +11,6 @@ import type { RunScope } from '@/lib/model/run';
 import type { Outcome } from '@/lib/robot/outcome';
 
 import { aMission } from './builders';
-import { noMaps } from './grids';
 import { mortal, type TestStorage } from './mortal';
 import { ScriptedRobot } from './scriptedRobot';
 import { testStorage } from './storage';
@@ -69,8 +68,8 @@ export class ScriptedRun {
     });
     this.kill = life.kill;
     this.script = new ScriptedRobot();
-    const { robot, photographer } = this.script;
-    this.runner = createRunner({ robot, photographer, storage: life.storage, maps: noMaps });
+    const { robot, photographer, maps } = this.script;
+    this.runner = createRunner({ robot, photographer, storage: life.storage, maps });
   }
 
   async start(mission: Mission, scope: RunScope = { kind: 'whole' }) {
@@ -109,6 +108,11 @@ export class ScriptedRun {
   /** After an outage a run listens for a second before it sends anything. */
   listen() {
     return this.clock.advance(1000);
+  }
+
+  /** Long enough for a run that carries on to listen, count down and send. */
+  carryOn() {
+    return this.clock.advance(12_100);
   }
 
   /** What is stored says the same as the runner. */

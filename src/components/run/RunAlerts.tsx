@@ -16,10 +16,11 @@ export function RunAlerts(): null {
     () =>
       runs.view.subscribe((view, before) => {
         if (!view?.alert || view.alert.serial === before?.alert?.serial) return;
-        const { attention } = view.alert;
+        const { kind, attention, words: text } = view.alert;
         const { summary } = view.outline;
         void alertOperator(attention);
-        if (isOnRunScreen || summary.endedAt === null) return;
+        if (text) showToast({ text, tone: 'warning' });
+        if (isOnRunScreen || kind !== 'ended') return;
         const words = [summary.missionName, tallyWords(summary), statusWords(summary)];
         showToast({
           text: words.filter(Boolean).join(' · '),

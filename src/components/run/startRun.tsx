@@ -3,8 +3,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { systemClock } from '@/lib/base/time/clock';
-import type { PreflightNotice } from '@/lib/mission/preflight/checks';
-import { checkRun, type ReadRequest, unfinishedRun } from '@/lib/session/startRun';
+import { isAcceptable } from '@/lib/mission/preflight/warnings';
+import {
+  checkRun,
+  type PreflightNotice,
+  type ReadRequest,
+  unfinishedRun,
+} from '@/lib/session/startRun';
 import type { Session } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
 
@@ -57,8 +62,10 @@ async function checkAndStart(session: Session, read: ReadRequest): Promise<void>
   }
   if (checked.questions.length > 0 && !(await askToRun(missionName, checked.questions))) return;
   const result = await checked.proceed();
-  if (result.kind === 'started') openRun(result.runId);
-  else showToast({ text: result.message, tone: 'warning' });
+  if (result.kind === 'started') return openRun(result.runId);
+  // Something has changed while the question was open.
+  if (result.objections?.every(isAcceptable)) return checkAndStart(session, read);
+  showToast({ text: result.message, tone: 'warning' });
 }
 
 /** The preflight takes a moment, in which a second tap must not queue a second run. */

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { systemClock } from '@/lib/base/time/clock';
-import type { Counting } from '@/lib/session/countdown';
+import type { Counting } from '@/lib/mission/runner/countdown';
 import { alertOperator } from '@/platform/alerts';
 import { useSession } from '@/store/session';
 import { useNow } from '@/store/useNow';

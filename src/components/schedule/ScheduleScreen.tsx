@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { COUNTDOWN_MS } from '@/lib/mission/runner/countdown';
 import { NEW_SCHEDULE, scheduleSchema, startWords } from '@/lib/model/schedule';
-import { COUNTDOWN_MS } from '@/lib/session/countdown';
 import { checkArm } from '@/lib/session/scheduler';
 import { useMission } from '@/store/missions';
 import { useScheduleOf } from '@/store/schedules';

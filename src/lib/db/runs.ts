@@ -1,6 +1,6 @@
 /* Runs as lists show them. The rest of each is in runRecords.ts. */
 import { putRow, type SqlReader, type SqlValue, type SqlWriter } from './database';
-import { parseRows } from './parseStored';
+import { jsonColumn, parseRows } from './parseStored';
 import { type RunSummary, runSummarySchema } from '../model/runSummary';
 
 const COLUMNS: Record<Exclude<keyof RunSummary, 'id'>, string> = {
@@ -14,6 +14,7 @@ const COLUMNS: Record<Exclude<keyof RunSummary, 'id'>, string> = {
   durationMs: 'duration_ms',
   endCode: 'end_code',
   endMessage: 'end_message',
+  notHome: 'not_home',
   lap: 'lap',
   passes: 'passes',
   currentStep: 'current_step',
@@ -27,8 +28,13 @@ const FIELDS = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
 
 const SELECT = `SELECT id, ${FIELDS.map((field) => `${COLUMNS[field]} AS ${field}`).join(', ')} FROM runs`;
 
+const rowSchema = runSummarySchema.extend({
+  notHome: jsonColumn(runSummarySchema.shape.notHome),
+});
+
 export function putRunSummary(sql: SqlWriter, summary: RunSummary): Promise<void> {
-  const values = Object.fromEntries(FIELDS.map((field) => [COLUMNS[field], summary[field]]));
+  const row = { ...summary, notHome: summary.notHome && JSON.stringify(summary.notHome) };
+  const values = Object.fromEntries(FIELDS.map((field) => [COLUMNS[field], row[field]]));
   return putRow(sql, 'runs', { id: summary.id }, values);
 }
 
@@ -39,7 +45,7 @@ async function selectRuns(
   limit: number,
 ): Promise<RunSummary[]> {
   const query = `${SELECT} WHERE ${condition} ORDER BY started_at DESC, rowid DESC LIMIT ?`;
-  return parseRows('run', runSummarySchema, await sql.all(query, [value, limit]));
+  return parseRows('run', rowSchema, await sql.all(query, [value, limit]));
 }
 
 async function newestWhere(

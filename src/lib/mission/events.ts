@@ -1,14 +1,14 @@
 /* What happens to a run. */
-import type { DockSign } from './homeLegs';
-import type { Pose2D } from '../base/geometry/pose';
+import type { Observation } from './observation';
+import type { Point } from '../base/geometry/pose';
+import type { Consent } from '../model/consent';
 import type { PauseReason, ReasonCode } from '../model/run';
 
 /** How one try at a step ended. `reply` is the robot's own answer, as JSON text. */
 export type AttemptOutcome =
-  /** `wasSpared`: there was nothing to do. */
-  | { kind: 'succeeded'; message: string; reply?: string; photoId?: string; wasSpared?: true }
+  | { kind: 'succeeded'; message: string; reply?: string; photoId?: string }
   | { kind: 'failed'; code: ReasonCode; message: string; errorCode?: number; reply?: string }
-  /** Through no fault of the step, so the run waits and the step stays to be done. */
+  /** Through no fault of the step, so the run pauses and the step stays to be done. */
   | { kind: 'held'; reason: PauseReason; message: string }
   /** By someone other than this run. */
   | { kind: 'canceled' }
@@ -16,11 +16,8 @@ export type AttemptOutcome =
   | { kind: 'notSent'; message: string }
   | { kind: 'unknown'; message: string; sawOtherGoal?: true };
 
-/** Why a pause was asked for. `stick` and `goal` mean that the operator took the robot over. */
-export type PauseRequest = 'operator' | 'stick' | 'goal' | 'storage' | 'robotClosed' | 'otherMap';
-
-/** The answer to what Resume asks: drive back to the waypoint, or go on as things stand. */
-export type ResumeChoice = 'return' | 'stay' | 'takeOver';
+/** For a robot that has left its waypoint: drive back there, or go on from where it stands. */
+export type ResumeChoice = 'return' | 'stay';
 
 /** What to do about a command whose outcome is unknown. Skipping it is the third way. */
 export type DoubtChoice = 'retry' | 'markDone';
@@ -28,28 +25,39 @@ export type DoubtChoice = 'retry' | 'markDone';
 export type AbortCause =
   'abortedByOperator' | 'stop' | 'remoteStop' | 'nobodyToAsk' | 'killed' | 'endLost';
 
+/** What a paused run does by itself. `giveUp` fails where it stands, and `expire` aborts there. */
+export type OwnMove = 'resume' | 'goHome' | 'giveUp' | 'expire';
+
 export type RunFact =
   /** `deleted` names what a redo leaves out. */
-  | { type: 'started'; pose: Pose2D | null; dock: DockSign; deleted: readonly string[] }
-  | { type: 'attemptEnded'; serial: number; outcome: AttemptOutcome; pose: Pose2D | null }
-  | { type: 'timedOut'; serial: number; pose: Pose2D | null }
-  | { type: 'paused'; reason: PauseRequest }
-  | { type: 'resumed'; choice: ResumeChoice | null; dock: DockSign }
-  /** Nobody has resumed it, so it does what `aloneStep` says. */
-  | { type: 'leftAlone'; hasLeftWaypoint: boolean; dock: DockSign }
-  | { type: 'chargeRead'; percent: number }
+  | { type: 'started'; deleted: readonly string[] }
+  | { type: 'attemptEnded'; serial: number; outcome: AttemptOutcome }
+  | { type: 'timedOut'; serial: number }
+  /** For `stick` and `goal`, a person has taken the robot over. */
+  | { type: 'paused'; reason: PauseReason }
+  | { type: 'resumed'; choice: ResumeChoice | null; consent: Consent | null }
+  | { type: 'movedByItself'; move: OwnMove }
+  /** Its schedule has been switched off. */
+  | { type: 'consentWithdrawn' }
+  | { type: 'powerChanged' }
   /** Another client's goal has begun. */
   | { type: 'otherDriverSeen' }
   | { type: 'skipped' }
   | { type: 'doubtSettled'; choice: DoubtChoice }
   | { type: 'carryOnSet'; isOn: boolean }
-  | { type: 'linkLost'; pose: Pose2D | null }
+  | { type: 'linkLost'; place: Point | null }
   | { type: 'linkRestored' }
   | { type: 'leftScreen' }
   | { type: 'returnedToScreen' }
   /** The app found this run unfinished when it opened. */
   | { type: 'restarted'; closedAt: number }
-  | { type: 'aborted'; cause: AbortCause };
+  /** `endedAt` is given where it really ended earlier, with the app. */
+  | { type: 'aborted'; cause: AbortCause; endedAt?: number };
 
 /** `at` is by the run's own clock, which never jumps. */
-export type RunEvent = RunFact & { at: number; robotWarnings?: readonly string[] };
+export interface Moment {
+  at: number;
+  seen: Observation;
+}
+
+export type RunEvent = RunFact & Moment;

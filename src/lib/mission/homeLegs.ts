@@ -1,60 +1,52 @@
-/* The way to and from Home. Its legs are no part of the mission, so their indexes are negative. */
+/* The steps that a run adds by itself, to leave Home and to get back there. */
 import type { Home } from '../model/home';
-import { type MissionStep, STEP_DEFAULTS } from '../model/mission';
-import { DOCK_ACTIONS, dockGoal } from '../robot/docking/dockActions';
+import { type MissionStep, STEP_DEFAULTS, type StepOf } from '../model/mission';
+import type { HomeLegName } from '../model/run';
+import { DOCK_ACTIONS } from '../robot/docking/dockActions';
 
-export const HOME_LEGS = { undock: -1, drive: -2, dock: -3 } as const;
+/** `homePose` is set on those that navigate. */
+export type HomeLeg = MissionStep &
+  ({ homeLeg: 'undock' } | { homeLeg: 'drive' | 'dock'; homePose: Home['pose'] });
 
-export type HomeLeg = MissionStep & { homeLeg: keyof typeof HOME_LEGS };
+const TIMEOUTS_SEC = { undock: 60, dock: 900, drive: STEP_DEFAULTS.waypointTimeoutSec * 3 };
+const DRIVE_RETRIES = 2;
 
-/** `maybe`: by its dock or nowhere known, and not heard to be plugged in. */
-export type DockSign = 'on' | 'maybe' | 'off';
+export const legHome = ({ dock }: Home): HomeLegName => (dock === 'none' ? 'drive' : 'dock');
 
-/** A TurtleBot 4 docks only from within sight. Nav2's docking drives there by itself. */
-const STAGING_M = 0.6;
-const TIMEOUTS_SEC = { undock: 60, dock: 900 };
-const RETRIES = 2;
-
-export function isHomeLeg(index: number): boolean {
-  return index < 0;
-}
-
-export function legsHome({ dock }: Home): number[] {
-  return [dock === 'none' ? HOME_LEGS.drive : HOME_LEGS.dock];
-}
-
-/** For lengths and times: the drive is a leg of its own, also where Nav2's docking does it. */
-export function wayHome(home: Home): HomeLeg[] {
-  const legs = home.dock === 'none' ? [HOME_LEGS.drive] : [HOME_LEGS.drive, HOME_LEGS.dock];
-  return legs.map((leg) => homeLegAt(home, leg));
-}
-
-export function homeLegAt(home: Home, index: number): HomeLeg {
-  const { dock, label, pose } = home;
-  const shared = { id: `home${index}`, retries: RETRIES, onFailure: 'stop' } as const;
-  if (dock === 'none' || index === HOME_LEGS.drive) {
-    const backM = dock === 'none' ? 0 : STAGING_M;
-    const [x, y] = [pose.x - backM * Math.cos(pose.theta), pose.y - backM * Math.sin(pose.theta)];
-    return {
-      ...shared,
-      homeLeg: 'drive',
-      type: 'waypoint',
-      label: `Go home to ${label}`,
-      pose: { ...pose, x, y },
-      bookmarkId: null,
-      facesSubject: false,
-      timeoutSec: STEP_DEFAULTS.waypointTimeoutSec * 3,
-    };
-  }
-  const homeLeg = index === HOME_LEGS.dock ? 'dock' : 'undock';
+function driveHome({ label, pose }: Home): HomeLeg & StepOf<'waypoint'> {
   return {
-    ...shared,
-    ...DOCK_ACTIONS[dock][homeLeg],
-    homeLeg,
-    retries: 0,
-    type: 'action',
-    label: homeLeg === 'dock' ? 'Go home and dock' : 'Leave the dock',
-    payload: JSON.stringify(homeLeg === 'dock' ? dockGoal(home) : {}),
-    timeoutSec: TIMEOUTS_SEC[homeLeg],
+    id: 'home drive',
+    homeLeg: 'drive',
+    homePose: pose,
+    type: 'waypoint',
+    label: `Go home to ${label}`,
+    pose,
+    bookmarkId: null,
+    facesSubject: false,
+    timeoutSec: TIMEOUTS_SEC.drive,
+    retries: DRIVE_RETRIES,
+    onFailure: 'stop',
   };
+}
+
+/** Docking and undocking make their own tries. */
+export function homeLegStep(home: Home, leg: HomeLegName): HomeLeg {
+  if (home.dock === 'none' || leg === 'drive') return driveHome(home);
+  const action = {
+    ...DOCK_ACTIONS[home.dock][leg],
+    id: `home ${leg}`,
+    type: 'action',
+    payload: '{}',
+    timeoutSec: TIMEOUTS_SEC[leg],
+    retries: 0,
+    onFailure: 'stop',
+  } as const;
+  return leg === 'undock'
+    ? { ...action, homeLeg: leg, label: 'Leave the dock' }
+    : { ...action, homeLeg: leg, homePose: home.pose, label: 'Go home and dock' };
+}
+
+/** For lengths and times: the drive counts as a leg of its own, also where docking includes it. */
+export function wayHome(home: Home): HomeLeg[] {
+  return home.dock === 'none' ? [driveHome(home)] : [driveHome(home), homeLegStep(home, 'dock')];
 }

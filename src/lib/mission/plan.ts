@@ -1,4 +1,4 @@
-import { homeLegAt, isHomeLeg } from './homeLegs';
+import type { Consent } from '../model/consent';
 import type { Home } from '../model/home';
 import type { MissionContent, MissionStep } from '../model/mission';
 import type { PhotoWaypoint } from '../model/photo';
@@ -20,6 +20,8 @@ export interface RunRequest extends Pick<RunPlan, 'missionId' | 'mission' | 'sco
   redo?: Redo;
   home?: Home | null;
   isUnattended?: boolean;
+  /** To the preflight's warnings. */
+  consent?: Consent;
 }
 
 /** A run from a step drives to that step's waypoint first. A test does not. */
@@ -49,8 +51,7 @@ export function homeInUse({ mission, home }: RunPlan): Home | null {
   return mission.usesHome ? home : null;
 }
 
-export function stepAt({ mission, home }: RunRequest, index: number): MissionStep {
-  if (home && isHomeLeg(index)) return homeLegAt(home, index);
+export function stepAt({ mission }: RunRequest, index: number): MissionStep {
   const step = mission.steps[index];
   if (!step) throw new RangeError(`The mission has no step ${index + 1}`);
   return step;

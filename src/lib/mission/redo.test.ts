@@ -182,7 +182,7 @@ test('a command that a redo was aborted in is not sent unasked by the next', asy
   const scene = await firstPass(aMission(stop('A', 2, aStep('service', { target: '/horn' }))), 'A');
   scene.script.onAsk = (ask) => (ask.goal ? ask.answer(SUCCEEDED) : scene.runner.abort());
   await redo(scene);
-  expect([scene.script.names.at(-1), scene.state.status]).toEqual(['service /horn', 'aborted']);
+  expect([scene.script.names.at(-1), scene.state.status]).toEqual(['service /horn', 'succeeded']);
   expect((await plan(scene, {}, true)).repeats).toEqual(['/horn']);
   expect((await plan(scene)).request).toBeNull();
 });

@@ -1,24 +1,28 @@
 /* A run in progress. All but its results is stored as its checkpoint, so a new field needs a default. */
 import { z } from 'zod';
 
-import { isLooping } from './plan';
+import { type HomeLeg, homeLegStep, legHome } from './homeLegs';
+import { homeInUse, isLooping, stepAt, waypointIndexOf } from './plan';
+import { consentSchema, NO_CONSENT } from '../model/consent';
 import { measuredPoseSchema, pointSchema } from '../model/fields';
+import type { MissionStep } from '../model/mission';
 import {
+  type HomeLegName,
   type LapResults,
   pauseReasonSchema,
   reasonCodeSchema,
   type RunPlan,
+  stepResultSchema,
   timelineEntrySchema,
 } from '../model/run';
 import { type RunStatus, runSummarySchema, runTotalsSchema } from '../model/runSummary';
 
-/** One try at a step, from the moment that it may be sent. */
+/** One try at the present step, from the moment that it may be sent. */
 const attemptSchema = z.object({
   /** Unique in its pass, so that a late answer to an earlier attempt is told apart. */
   serial: z.number(),
+  /** The mission's step. For a leg to or from Home, the one that comes after it. */
   index: z.number(),
-  /** A drive back to a waypoint that had been reached. It leaves that step's result alone. */
-  isReturn: z.boolean(),
   startedAt: z.number(),
   from: pointSchema.nullable(),
   /** Nobody was watching for a part of it, so its end may have been seen late. */
@@ -28,61 +32,72 @@ const attemptSchema = z.object({
 export type Attempt = z.output<typeof attemptSchema>;
 
 const endingSchema = z.object({
-  status: z.enum(['succeeded', 'failed']),
+  status: z.enum(['succeeded', 'failed', 'aborted']),
   code: reasonCodeSchema.nullable(),
   message: z.string(),
 });
 
 export type Ending = z.output<typeof endingSchema>;
 
-/** Off the dock, or Home: to charge, or to end there. The mission's steps wait meanwhile. */
-const tripSchema = z.object({
-  purpose: z.enum(['leave', 'charge', 'end']),
-  /** Those still to come. */
-  legs: z.array(z.number()),
-  attemptNumber: z.number(),
-  /** How the run ends, once it is Home. */
-  ending: endingSchema.nullable(),
-  isDockedByRun: z.boolean(),
-  /** Home, and paused until it has charged. */
-  isWaiting: z.boolean(),
-});
+const ownStep = { result: stepResultSchema };
 
-export type Trip = z.output<typeof tripSchema>;
+/**
+ * Where the run is. A phase with a `result` is one step that the run has added by itself, and the
+ * mission's steps wait meanwhile. A run can be paused in any phase.
+ */
+const phaseSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('steps') }),
+  z.object({ kind: z.literal('undocking'), ...ownStep, next: z.enum(['steps', 'returning']) }),
+  /** Back to a waypoint that it had reached, for the rest of that waypoint's steps. */
+  z.object({ kind: z.literal('returning'), ...ownStep }),
+  z.object({ kind: z.literal('toCharge'), ...ownStep }),
+  /** Paused there until it has charged. */
+  z.object({ kind: z.literal('atHome') }),
+  /** `ending` is how the run ends, once it is Home. */
+  z.object({ kind: z.literal('toEnd'), ...ownStep, ending: endingSchema }),
+  z.object({ kind: z.literal('ended') }),
+]);
+
+export type Phase = z.output<typeof phaseSchema>;
 
 export const checkpointSchema = z.object({
   status: runSummarySchema.shape.status,
+  phase: phaseSchema,
   pause: z.object({ reason: pauseReasonSchema, at: z.number(), detail: z.string() }).nullable(),
   endedAt: z.number().nullable(),
   endCode: reasonCodeSchema.nullable(),
   endMessage: z.string(),
+  notHome: runSummarySchema.shape.notHome,
   lastEventAt: z.number(),
   pass: z.number(),
   passStartedAt: z.number(),
   earlierPassesMs: z.number(),
+  /** In a redo, how the pass before it ended. That stands if the redo is aborted. */
+  earlierEnding: endingSchema.nullable().default(null),
   lap: z.number(),
   lapStartedAt: z.number(),
   /** What all laps but the present one add up to. */
   otherLaps: runTotalsSchema.extend({ count: z.number() }),
-  /** The step that runs now or next. It is the step count once all are done. */
+  /** The mission's step that runs now or next. It is the step count once all are done. */
   index: z.number(),
   attempt: attemptSchema.nullable(),
   attemptCount: z.number(),
   /** What the present try has used of its timeout. Paused time is left out. */
   spentMs: z.number(),
-  /** The present step may or may not have been carried out, and the operator must choose. */
-  isInDoubt: z.boolean(),
-  /** The last attempt was sent, and nothing shows that it has ended. */
-  isUnaccountedFor: z.boolean(),
-  /** Whether a step sent now counts as the waypoint's. `returning`: it must drive back first. */
-  place: z.enum(['atWaypoint', 'away', 'returning']),
+  /** Nothing shows how the last attempt ended. For `mayHaveRun`, the operator must choose. */
+  doubt: stepResultSchema.shape.doubt,
+  /** Whether a step sent now counts as the waypoint's. */
+  place: z.enum(['atWaypoint', 'away']),
   /** Where the run itself last left the robot. */
   restPose: measuredPoseSchema.nullable(),
   wasTakenOver: z.boolean(),
-  /** The operator has agreed that the next step goes out over whoever else is driving. */
-  mayOverrule: z.boolean(),
+  consent: consentSchema,
+  /** Null while its schedule is armed, or its program runs. */
+  consentEndsAt: z.number().nullable(),
   rejectedGoalsInARow: z.number(),
   missedWaypointsInARow: z.number(),
+  /** How often it has resumed by itself since the last waypoint that it reached. */
+  triesAlone: z.number().default(0),
   carriesOn: z.boolean(),
   isLinkUp: z.boolean(),
   isOnScreen: z.boolean(),
@@ -93,19 +108,13 @@ export const checkpointSchema = z.object({
   /** The timeline's entries that have not ended, and how many it has in all. */
   openEntries: z.array(timelineEntrySchema),
   entryCount: z.number(),
-  trip: tripSchema.nullable().default(null),
   /** This lap's latest attempts at legs to and from Home. */
   homeAttempts: z.array(timelineEntrySchema).default([]),
+  /** The last that was known. */
   chargePercent: z.number().nullable().default(null),
   usedPercent: z.number().default(0),
   /** The operator has sent it on with a low battery. */
   isLowAccepted: z.boolean().default(false),
-  /** It was started, or sent on, by someone who had been told that its places are of another map. */
-  isOtherMapAccepted: z.boolean().default(false),
-  /** Someone has halted the robot, or has to unplug it. Whatever comes after, it waits for Resume. */
-  isHeldByPerson: z.boolean().default(false),
-  /** Since the last waypoint that was reached. */
-  triesAlone: z.number().default(0),
 });
 
 /** It holds one lap, so its size does not grow with a loop. */
@@ -130,18 +139,47 @@ export function goesRound({ plan, state }: Run): boolean {
   return state.pass === 1 && isLooping(plan);
 }
 
+/** A test of one step stays where it ends. */
+export function goesHome({ plan }: Run): boolean {
+  return homeInUse(plan) !== null && plan.scope.kind !== 'oneStep';
+}
+
+export function isHomeward({ phase }: RunState): boolean {
+  return phase.kind === 'toCharge' || phase.kind === 'toEnd';
+}
+
+export function presentHomeLeg({ plan, state }: Run): HomeLegName | null {
+  if (state.phase.kind === 'undocking') return 'undock';
+  return plan.home && isHomeward(state) ? legHome(plan.home) : null;
+}
+
+/** The index of the mission's step that the present one is, or comes before. */
+export function presentIndex({ plan, state: { phase, index, results } }: Run): number {
+  if (phase.kind === 'returning') return waypointIndexOf(plan, index)!;
+  return phase.kind === 'toEnd' ? results.length : index;
+}
+
+/** What the attempt is at, or the next one will be. It throws where no step is left. */
+export function presentStep(run: Run): MissionStep | HomeLeg {
+  const leg = presentHomeLeg(run);
+  return leg ? homeLegStep(run.plan.home!, leg) : stepAt(run.plan, presentIndex(run));
+}
+
 /** The state before the first event. */
 export function initialState(plan: RunPlan, results: LapResults, at: number): RunState {
   return {
     status: 'running',
+    phase: { kind: 'steps' },
     pause: null,
     endedAt: null,
     endCode: null,
     endMessage: '',
+    notHome: null,
     lastEventAt: at,
     pass: 1,
     passStartedAt: at,
     earlierPassesMs: 0,
+    earlierEnding: null,
     lap: 1,
     lapStartedAt: at,
     otherLaps: { count: 0, waypointsReached: 0, waypointsMissed: 0, stepsNotDone: 0, stepsAway: 0 },
@@ -151,14 +189,15 @@ export function initialState(plan: RunPlan, results: LapResults, at: number): Ru
     attempt: null,
     attemptCount: 0,
     spentMs: 0,
-    isInDoubt: false,
-    isUnaccountedFor: false,
+    doubt: null,
     place: 'away',
     restPose: null,
     wasTakenOver: false,
-    mayOverrule: !plan.isUnattended,
+    consent: NO_CONSENT,
+    consentEndsAt: null,
     rejectedGoalsInARow: 0,
     missedWaypointsInARow: 0,
+    triesAlone: 0,
     carriesOn: plan.mission.carryOnAfterLinkLoss || plan.isUnattended,
     isLinkUp: true,
     isOnScreen: true,
@@ -166,13 +205,9 @@ export function initialState(plan: RunPlan, results: LapResults, at: number): Ru
     outagePoints: [],
     openEntries: [],
     entryCount: 0,
-    trip: null,
     homeAttempts: [],
     chargePercent: null,
     usedPercent: 0,
     isLowAccepted: false,
-    isOtherMapAccepted: false,
-    isHeldByPerson: false,
-    triesAlone: 0,
   };
 }

@@ -175,9 +175,17 @@ export const pauseReasonSchema = z.enum([
   'batteryLow',
   'homeFailed',
   'otherMap',
+  'homeOnOtherMap',
+  'lostLocalizer',
+  'cable',
+  'notCharging',
 ]);
 
 export type PauseReason = z.output<typeof pauseReasonSchema>;
+
+const homeLegNameSchema = z.enum(['undock', 'drive', 'dock']);
+
+export type HomeLegName = z.output<typeof homeLegNameSchema>;
 
 const spanSchema = z.object({
   /** Unique in its run. */
@@ -195,8 +203,8 @@ export const timelineEntrySchema = z.discriminatedUnion('kind', [
     index: z.number(),
     attemptNumber: z.number(),
     isReturn: z.boolean().default(false),
-    /** For a leg to or from Home: the step that was to come next. */
-    beforeIndex: z.number().optional(),
+    /** For a leg to or from Home. `index` is then the step that was to come next. */
+    homeLeg: homeLegNameSchema.optional(),
     ending: z.enum(['succeeded', 'failed', 'interrupted']),
   }),
   spanSchema.extend({ kind: z.literal('battery'), usedPercent: z.number() }),

@@ -31,6 +31,8 @@ export const runSummarySchema = runTotalsSchema.extend({
   /** Why it failed or was aborted. */
   endCode: reasonCodeSchema.nullable(),
   endMessage: z.string(),
+  /** Why it left the robot away from Home, where it was on its way there or ran unattended. */
+  notHome: z.object({ code: reasonCodeSchema, message: z.string() }).nullable().default(null),
   /** How many laps have anything to show. */
   lap: z.number(),
   /** One, and one more for each redo. */
@@ -77,6 +79,7 @@ export function statusWords(summary: RunSummary): string {
     reachedNone ? `Finished, 0 of ${waypointCount}` : RUN_STATUS_WORDS[status],
     !reachedNone && skipped > 0 && `${skipped} skipped`,
     stepsAway > 0 && `${stepsAway} elsewhere`,
+    summary.notHome && 'not home',
     scope !== 'whole' && (scope === 'oneStep' ? 'test only' : 'part only'),
   ]
     .filter(Boolean)

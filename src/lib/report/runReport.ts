@@ -118,7 +118,7 @@ function entriesOf(
 
 function homeLegsOf(record: RunRecord): ReportHomeLeg[] {
   const laps = record.timeline.flatMap((entry) =>
-    entry.kind === 'attempt' && entry.beforeIndex !== undefined ? entry.lap : [],
+    entry.kind === 'attempt' && entry.homeLeg ? entry.lap : [],
   );
   return [...new Set(laps)].flatMap((lap) =>
     storedHomeSteps(record, lap).map(({ step, result }) => ({

@@ -46,11 +46,27 @@ export function outcomeOfRefusal(reply: string): Outcome {
 }
 
 /** An answer that carries `success: false` is a failure, whatever the bridge made of it. */
-export function outcomeOfReply(reply: unknown, successWords: string): Outcome {
+function outcomeOfReply(reply: unknown, successWords: string): Outcome {
   if (!isRecord(reply) || reply.success !== false) {
     return { kind: 'succeeded', message: replyText(reply) || successWords, reply };
   }
   const message = replyText(reply) || 'The robot replied with success: false';
+  return { kind: 'failed', code: 'refused', message, reply };
+}
+
+/** These say no in a field `result`, and not by `success: false`. */
+const GOOD_RESULTS = new Map<string, unknown>([
+  ['nav2_msgs/srv/LoadMap', 0],
+  ['nav2_msgs/srv/SaveMap', true],
+  ['slam_toolbox/srv/SaveMap', 0],
+  ['slam_toolbox/srv/SerializePoseGraph', 0],
+]);
+
+export function outcomeOfServiceReply(serviceType: string, reply: unknown): Outcome {
+  const good = GOOD_RESULTS.get(serviceType);
+  const result = isRecord(reply) ? (reply.result ?? good) : good;
+  if (good === undefined || result === good) return outcomeOfReply(reply, 'Answered');
+  const message = `The robot replied with result: ${JSON.stringify(result)}`;
   return { kind: 'failed', code: 'refused', message, reply };
 }
 

@@ -1,4 +1,5 @@
 import { createLive, type Live } from '../base/live';
+import { isNotSeenToStop } from '../mission/runner/observe';
 import type { Runner } from '../mission/runner/runner';
 import type { Motion, Mover } from '../robot/motion/motion';
 
@@ -11,9 +12,7 @@ export function isOurDoing(busy: Busy | null): boolean {
 }
 
 function whyBusy(motion: Motion, runner: Runner): Busy | null {
-  const stop = motion.stopState.getState();
-  const isInDoubt = motion.mayStillBeMoving.getState() || motion.isCancelUnconfirmed.getState();
-  if (isInDoubt || ['pending', 'expired', 'unconfirmed'].includes(stop)) return 'notSeenToStop';
+  if (isNotSeenToStop(motion)) return 'notSeenToStop';
   const run = runner.run.getState()?.state;
   if (run?.status === 'running' || (run?.status === 'paused' && run.attempt !== null)) return 'run';
   const mover = motion.mover.getState();

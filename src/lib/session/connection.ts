@@ -45,7 +45,7 @@ export function checkRestartNav2({
 }
 
 /** What a command's user accepts, in place of the check's button. */
-export const BRIDGE_HAS_CHANGED = 'The bridge has changed';
+export const BRIDGE_HAS_CHANGED = 'bridgeChanged';
 
 /** Waits for the link, and rejects with what to do once it has failed. */
 export async function requireLink(session: Session, signal: AbortSignal): Promise<void> {
@@ -57,7 +57,7 @@ export async function requireLink(session: Session, signal: AbortSignal): Promis
   const address = hostAndPort(profile);
   const cause =
     fault.getState() === 'unresponsive'
-      ? `${address} takes connections but has stopped answering. Restart rosbridge. ${SAFE_RELEASES} If another bridge has taken its place, add --accept "${BRIDGE_HAS_CHANGED}" once.`
+      ? `${address} takes connections but has stopped answering. Restart rosbridge. ${SAFE_RELEASES} If another bridge has taken its place, add --accept ${BRIDGE_HAS_CHANGED} once.`
       : `No rosbridge answers at ${address}.`;
   const doubt = robot.motion.mayStillBeMoving.getState() ? ' The robot may still be moving.' : '';
   throw new Error(cause + doubt);

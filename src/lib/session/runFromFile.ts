@@ -4,7 +4,7 @@ import { BRIDGE_HAS_CHANGED, requireLink } from './connection';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
-import { NOT_AT_REST, startUnattended } from './unattended';
+import { startUnattended } from './unattended';
 import { importFile } from '../backup/importFile';
 import { archiveFile } from '../backup/writeArchive';
 import { logError } from '../base/diagnostics';
@@ -15,9 +15,11 @@ import { listMissionSummaries } from '../db/missions';
 import { findRunSummary } from '../db/runs';
 import { readFindings } from '../mission/findings/needsAttention';
 import { summaryOf } from '../mission/history/totals';
-import { strandsProgram } from '../mission/rules/alone';
+import { refusalWords } from '../mission/preflight/noticeWords';
+import { isStrandedWithoutScreen } from '../mission/rules/ownMoves';
 import { withCallOffs } from '../mission/runner/callOff';
 import type { Address } from '../model/address';
+import type { WarningCode } from '../model/consent';
 import type { Finding } from '../model/finding';
 import { profileSettingsSchema, type RobotProfile } from '../model/profile';
 import type { RunSummary } from '../model/runSummary';
@@ -40,7 +42,7 @@ export interface FileRun {
   missionName: string;
   /** In place of the file's, for this run alone. */
   address: Partial<Pick<Address, 'host' | 'port'>>;
-  accepted: readonly string[];
+  accepted: readonly WarningCode[];
   /** Presses Stop, or calls off a run that has not begun. */
   signal: AbortSignal;
   onStart(session: Session): void;
@@ -113,7 +115,8 @@ async function getReady(session: Session, signal: AbortSignal): Promise<void> {
   };
   await waitUntil(clock, { timeoutMs: PATIENCE_MS + REST_MS, signal }, hasRested);
   // Where it is busy now, the start's own checks say with what.
-  if (!signal.aborted && !hasRested() && busy.getState() === null) throw new Error(NOT_AT_REST);
+  if (!signal.aborted && !hasRested() && busy.getState() === null)
+    throw new Error(refusalWords([{ code: 'notAtRest' }]));
 }
 
 async function readUndelivered({ keyValues }: Sessions): Promise<string[]> {
@@ -192,9 +195,13 @@ async function start(
     if (accepted.includes(BRIDGE_HAS_CHANGED)) session.robot.connection.noteBridgeChanged();
     await getReady(session, signal);
     if (signal.aborted || callOffs[0]) throw new Error('It was called off before it began.');
-    const result = await startUnattended(session, { missionId, accepted, signal });
-    if (result.kind === 'refused') throw new Error(result.message);
-    return { session, earlierLosses };
+    const consent = { codes: accepted, mapId: null };
+    const result = await startUnattended(session, { missionId, consent, signal });
+    if (result.kind === 'started') return { session, earlierLosses };
+    const codes = result.unaccepted?.join(' ');
+    throw new Error(
+      codes ? `${result.message} To start all the same, add --accept ${codes}` : result.message,
+    );
   });
 }
 
@@ -204,7 +211,7 @@ async function seeThrough(session: Session, signal: AbortSignal): Promise<string
   const { clock } = storage;
   await waitUntil(clock, { signal }, () => {
     const run = unfinishedRun(session);
-    return !run || strandsProgram(run, runner.now());
+    return !run || isStrandedWithoutScreen(run, runner.now());
   });
   if (signal.aborted && unfinishedRun(session)) robot.motion.stop();
   else runner.abort('nobodyToAsk');

@@ -8,6 +8,7 @@ import { deviceZone, deviceZoneName } from '../base/time/timeZone';
 import type { Database } from '../db/database';
 import { listProfiles } from '../db/profiles';
 import { saveSchedule } from '../db/schedules';
+import { consentSchema, type WarningCode } from '../model/consent';
 import { scheduleSchema } from '../model/schedule';
 import { timetableSchema } from '../model/timetable';
 
@@ -20,9 +21,36 @@ const entrySchema = z.object({
   timetable: timetableSchema.nullable().default(null),
   /** A start that has been begun on, and has neither a run nor a record yet. */
   owedAt: z.number().nullable(),
-  /** The preflight's warnings that were read when it was armed. */
-  accepted: z.array(z.string()),
+  /** To the preflight's warnings that were read when it was armed. */
+  consent: consentSchema,
 });
+
+/** Release 0.2 stored the titles of those warnings, which began like this. */
+const OLD_TITLES: [RegExp, WarningCode][] = [
+  [/^Not localized/, 'notLocalized'],
+  [/^Nav2 is not active/, 'navigatorInactive'],
+  [/^Made on another map/, 'otherMap'],
+  [/^Home was made on another map/, 'noWayHome'],
+  [/^In a wall/, 'inWall'],
+  [/^Not on mapped floor/, 'unmapped'],
+  [/^Off the map/, 'offMap'],
+  [/^No route to/, 'noRoute'],
+  [/^The robot has no service/, 'noService'],
+  [/^The robot has no action/, 'noAction'],
+  [/^The robot has no action .*dock(_robot)?$/, 'noDock'],
+  [/^The robot has no camera/, 'noCamera'],
+  [/^No photo can be taken/, 'wrongCamera'],
+  [/^Only .* is free/, 'lowStorage'],
+  [/^The (robot’s battery|charge will not last)/, 'lowBattery'],
+];
+
+const oldEntrySchema = entrySchema
+  .omit({ consent: true })
+  .extend({ accepted: z.array(z.string()) })
+  .transform(({ accepted, ...entry }) => {
+    const matching = OLD_TITLES.filter(([start]) => accepted.some((title) => start.test(title)));
+    return { ...entry, consent: { codes: matching.map(([, code]) => code), mapId: null } };
+  });
 
 export type ScheduleEntry = z.output<typeof entrySchema>;
 
@@ -36,7 +64,7 @@ export async function readSchedules(
 ): Promise<ScheduleEntry[]> {
   try {
     const text = await keyValues.getItem(scheduleKey(profileId));
-    return z.array(entrySchema).parse(JSON.parse(text ?? '[]'));
+    return z.array(entrySchema.or(oldEntrySchema)).parse(JSON.parse(text ?? '[]'));
   } catch (error) {
     logError('storage', 'read the schedules', error);
     return [];

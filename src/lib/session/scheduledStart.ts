@@ -1,16 +1,16 @@
 /* One start that has fallen due: it becomes a run, or a record of why it could not. */
-import { COUNTDOWN_MS, type CountdownEnd } from './countdown';
-import { homeFor } from './home';
 import type { ArmedEntry } from './scheduleStore';
 import type { Session } from './session';
 import { unfinishedRun } from './startRun';
-import { NOT_AT_REST, obstacleTo, startUnattended } from './unattended';
+import { startUnattended, unattendedRequest } from './unattended';
 import { logEvent } from '../base/diagnostics';
 import { clamp } from '../base/geometry/pose';
 import { waitUntil } from '../base/time/waiting';
 import { findMission } from '../db/missions';
 import { updateRun } from '../db/runUpdates';
 import { endedRun } from '../mission/history/totals';
+import { refusalWords } from '../mission/preflight/noticeWords';
+import { COUNTDOWN_MS, type CountdownEnd } from '../mission/runner/countdown';
 import type { RunPlan } from '../model/run';
 
 /** For a start that was begun late, its countdown and a slow preflight. */
@@ -19,7 +19,7 @@ const STARTS_WITHIN_MS = 90_000;
 const CALLED_OFF: Record<Exclude<CountdownEnd, 'passed'>, string> = {
   canceled: 'It was canceled during the countdown.',
   withdrawn: 'The schedule was changed or switched off.',
-  otherDriver: NOT_AT_REST,
+  otherDriver: refusalWords([{ code: 'notAtRest' }]),
   stop: 'Stop was pressed.',
   stick: 'Someone took the stick.',
   goal: 'Someone sent a goal.',
@@ -29,27 +29,27 @@ const CALLED_OFF: Record<Exclude<CountdownEnd, 'passed'>, string> = {
 /** Gives the reason where it did not start. */
 export async function tryScheduledStart(
   session: Session,
-  { missionId, accepted, nextAt }: ArmedEntry,
+  { missionId, consent, nextAt }: ArmedEntry,
   signal: AbortSignal,
 ): Promise<string | null> {
-  const { db, clock } = session.storage;
-  const mission = await findMission(db, missionId);
-  if (!mission) return 'The mission has been deleted.';
-  const home = await homeFor(session, mission);
-  const obstacle = (): string | null => {
+  const { clock } = session.storage;
+  const request = await unattendedRequest(session, missionId, consent);
+  if (!request) return 'The mission has been deleted.';
+  const obstacle = (): string => {
     const other = unfinishedRun(session);
-    return other ? `${other.plan.mission.name} was not finished.` : obstacleTo(session, home);
+    if (other) return `${other.plan.mission.name} was not finished.`;
+    return refusalWords(session.runner.objectionsTo(request));
   };
   // What clears before the start's own time only puts its countdown off.
   const timeoutMs = clamp(nextAt - clock.now(), 0, COUNTDOWN_MS);
-  await waitUntil(clock, { timeoutMs, signal }, () => obstacle() === null);
+  await waitUntil(clock, { timeoutMs, signal }, () => obstacle() === '');
   const why = obstacle();
   if (why) return why;
-  const end = await session.countdown.run(`${mission.name} starts`, signal);
+  const end = await session.countdown.run(`${request.mission.name} starts`, signal);
   if (end !== 'passed') return CALLED_OFF[end];
   const result = await startUnattended(session, {
     missionId,
-    accepted,
+    consent,
     signal,
     latestAt: nextAt + STARTS_WITHIN_MS,
   });

@@ -1,8 +1,5 @@
 /* Starts a robot's missions at their times, for as long as its session is open. */
 import { type Checked, ready, refused } from './checked';
-import { COUNTDOWN_MS } from './countdown';
-import { homeFor } from './home';
-import { wholeRun } from './missions';
 import { clashesOf } from './scheduleClashes';
 import {
   type ArmedEntry,
@@ -13,6 +10,7 @@ import {
 } from './scheduleStore';
 import { recordMissedStart, tryScheduledStart } from './scheduledStart';
 import type { Device, Session } from './session';
+import { warningsForSchedule } from './unattended';
 import { logError, logEvent } from '../base/diagnostics';
 import { createLive, type Live } from '../base/live';
 import { errorWords, formatDateTime } from '../base/text';
@@ -20,9 +18,10 @@ import type { Unsubscribe } from '../base/time/clock';
 import { createSerialQueue } from '../base/time/serialQueue';
 import { deviceZone, deviceZoneName, instantOf, namedZone } from '../base/time/timeZone';
 import { forgetMissedStarts, listSchedules, saveSchedule } from '../db/schedules';
-import type { PreflightNotice } from '../mission/preflight/checks';
-import { runPreflight } from '../mission/preflight/preflight';
+import { noticeWords } from '../mission/preflight/noticeWords';
 import { type CallOff, withCallOffs } from '../mission/runner/callOff';
+import { COUNTDOWN_MS } from '../mission/runner/countdown';
+import { type Consent, NO_CONSENT } from '../model/consent';
 import { type Schedule, scheduleSchema } from '../model/schedule';
 import {
   afterMissing,
@@ -46,7 +45,7 @@ export interface Scheduler {
   entries: Live<readonly ScheduleEntry[]>;
   /** Endless. Without a timetable, as if it were armed now. */
   startsOf(entry: Pick<ScheduleEntry, 'schedule' | 'timetable'>): Iterable<number>;
-  arm(missionId: string, schedule: Schedule, accepted: string[]): Promise<void>;
+  arm(missionId: string, schedule: Schedule, consent: Consent): Promise<void>;
   disarm(missionId: string): Promise<unknown>;
   /** Disarms all, since the next robot at this profile may be another. */
   close(): Promise<unknown>;
@@ -199,7 +198,7 @@ export function createScheduler(
           schedule,
           ...DISARMED,
           owedAt: null,
-          accepted: [],
+          consent: NO_CONSENT,
         },
     );
     const gone = known.filter((entry) => !next.includes(entry));
@@ -221,7 +220,7 @@ export function createScheduler(
   async function arm(
     missionId: string,
     wanted: Schedule,
-    accepted: string[],
+    consent: Consent,
     callOffs: readonly CallOff[],
   ): Promise<void> {
     const timeZone = (usesScheduleZones && wanted.timeZone) || deviceZoneName();
@@ -233,7 +232,7 @@ export function createScheduler(
     if (starting?.missionId === missionId) starting.controller.abort();
     stoppedAt = -Infinity;
     const others = entries.getState().filter((entry) => entry.missionId !== missionId);
-    if (!(await keep([...others, { missionId, schedule, accepted, ...standing, owedAt: null }]))) {
+    if (!(await keep([...others, { missionId, schedule, consent, ...standing, owedAt: null }]))) {
       await disarm(missionId);
       throw new Error('It could not be stored on this device.');
     }
@@ -253,22 +252,14 @@ export function createScheduler(
     entries,
     disarm,
     startsOf: startsAhead,
-    arm: (missionId, schedule, accepted) =>
-      withCallOffs(robot, (callOffs) => inTurn(() => arm(missionId, schedule, accepted, callOffs))),
+    arm: (missionId, schedule, consent) =>
+      withCallOffs(robot, (callOffs) => inTurn(() => arm(missionId, schedule, consent, callOffs))),
     close() {
       isClosed = true;
       for (const unsubscribe of subscriptions) unsubscribe();
       return Promise.all([disarmAll(), restored]);
     },
   };
-}
-
-async function warningsOf(session: Session, missionId: string): Promise<PreflightNotice[]> {
-  const request = await wholeRun(session, missionId);
-  if (!request || session.robot.connection.status.getState() !== 'connected') return [];
-  const home = await homeFor(session, request.mission);
-  const notices = await runPreflight(session, { ...request, home });
-  return notices.filter(({ kind }) => kind === 'warning');
 }
 
 /** Its questions are the preflight's warnings. Once agreed to, they hold up no start. */
@@ -278,17 +269,16 @@ export function checkArm(
   schedule: Schedule,
 ): Promise<Checked> {
   return withCallOffs(session.robot, async (callOffs) => {
-    const warnings = await warningsOf(session, missionId);
+    const { warnings, consent } = await warningsForSchedule(session, missionId);
     const clashes = await clashesOf(session, missionId, schedule);
     if (callOffs.includes('stop')) return refused('Stop was pressed, so the schedule was not set.');
-    const questions = warnings.map(({ title, hint }) => ({
+    const questions = warnings.map(noticeWords).map(({ title, hint }) => ({
       title,
       message: `${hint} The schedule will start in spite of this.`,
       confirmLabel: 'Schedule anyway',
     }));
-    const accepted = warnings.map(({ title }) => title);
     return ready([...questions, ...clashes], () =>
-      session.scheduler.arm(missionId, schedule, accepted),
+      session.scheduler.arm(missionId, schedule, consent),
     );
   });
 }

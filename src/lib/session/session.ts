@@ -1,11 +1,10 @@
 /* The one place where a robot, a runner and storage are wired together. */
 import { type Busy, watchBusy } from './busy';
-import { type Countdown, createCountdown } from './countdown';
 import { openLastSeenMap, type ShownMap } from './lastSeenMap';
 import { pendingMotionWriter } from './pendingMotion';
 import { removeStrayMapFiles } from './savedMaps';
 import { createScheduler, type Scheduler } from './scheduler';
-import { attendPauses } from './unattended';
+import { withdrawConsentOnDisarm } from './unattended';
 import { keepVelocityKind } from './velocityKind';
 import { watchMaps } from './watchMaps';
 import { logError } from '../base/diagnostics';
@@ -17,6 +16,7 @@ import type { Photographer } from '../capture/photographer';
 import type { Storage } from '../db/storage';
 import type { BridgeLink } from '../link/bridgeLink';
 import { createRouteChecker, type RouteChecker } from '../mission/preflight/routeCheck';
+import type { Countdown } from '../mission/runner/countdown';
 import { createRunner, type Runner } from '../mission/runner/runner';
 import { createLocalSource } from '../mission/view/localSource';
 import type { RunSource } from '../mission/view/runSource';
@@ -108,7 +108,6 @@ export function createSession(
     maps.close();
     photographer.subjects.close();
     health.close();
-    stopAttending();
     const disarmed = scheduler.close();
     // Side by side, so that stopping the robot does not wait for storage.
     const [, left] = await Promise.all([runner.close(), robot.close(), disarmed]);
@@ -140,10 +139,10 @@ export function createSession(
     maps,
     busy,
     health,
-    countdown: createCountdown(robot, clock),
+    countdown: runner.countdown,
     scheduler,
     close,
   };
-  const stopAttending = attendPauses(session);
+  withdrawConsentOnDisarm(session);
   return session;
 }

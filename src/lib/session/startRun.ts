@@ -2,20 +2,35 @@ import { type Checked, ready, refused } from './checked';
 import { homeFor } from './home';
 import type { Session } from './session';
 import type { RunRequest } from '../mission/plan';
-import type { PreflightNotice } from '../mission/preflight/checks';
+import { noticeWords, refusalWords } from '../mission/preflight/noticeWords';
 import { runPreflight } from '../mission/preflight/preflight';
+import { isAcceptable, type Notice } from '../mission/preflight/warnings';
 import { withCallOffs } from '../mission/runner/callOff';
-import type { LiveRun, StartResult } from '../mission/runner/runner';
+import type { LiveRun } from '../mission/runner/liveRun';
+import type { StartResult } from '../mission/runner/runner';
 import { isUnfinished } from '../mission/state';
 
 /** Reading a mission takes a moment too, so it is handed over as work to do. Null where it is gone. */
 export type ReadRequest = () => Promise<RunRequest | null>;
+
+export interface PreflightNotice {
+  code: Notice['code'];
+  /** A warning can be overruled, and a note only needs reading. */
+  kind: 'warning' | 'note';
+  title: string;
+  hint: string;
+}
 
 export type CheckedRun = Checked<StartResult, PreflightNotice>;
 
 export function unfinishedRun({ runner }: Session): LiveRun | null {
   const run = runner.run.getState();
   return run && isUnfinished(run.state.status) ? run : null;
+}
+
+function worded(notice: Notice): PreflightNotice {
+  const kind = isAcceptable(notice) ? 'warning' : 'note';
+  return { code: notice.code, kind, ...noticeWords(notice) };
 }
 
 /** Its questions are the preflight's notices, which are asked together. */
@@ -27,8 +42,9 @@ export async function checkRun(session: Session, read: ReadRequest): Promise<Che
     const asked = await read();
     if (!asked) return refused('This mission has been deleted.');
     const request = { ...asked, home: await homeFor(session, asked.mission) };
-    const notices = await runPreflight(session, request);
+    const { notices, refusals, consent } = await runPreflight(session, request);
     if (callOffs[0]) return refused('The run was called off before it began.');
-    return ready(notices, () => runner.start(request));
+    if (refusals.length > 0) return refused(refusalWords(refusals));
+    return ready(notices.map(worded), () => runner.start({ ...request, consent }));
   });
 }

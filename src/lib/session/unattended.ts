@@ -1,101 +1,82 @@
-/* A run with nobody to ask: when it may start, and when a paused one goes on by itself. */
+/* Starting a run with nobody to ask, on consent that was given beforehand. */
 import { refused } from './checked';
 import { homeFor } from './home';
 import { wholeRun } from './missions';
+import type { ScheduleEntry } from './scheduleStore';
 import type { Session } from './session';
-import { checkRun, unfinishedRun } from './startRun';
-import type { Unsubscribe } from '../base/time/clock';
-import { sleep } from '../base/time/waiting';
-import { aloneStep, hasWaitedTooLong } from '../mission/rules/alone';
+import { ONLY_BY_TAP } from '../mission/interlock';
+import type { RunRequest } from '../mission/plan';
+import { refusalWords } from '../mission/preflight/noticeWords';
+import { runPreflight } from '../mission/preflight/preflight';
+import { consentTo, isAcceptable, type Notice } from '../mission/preflight/warnings';
+import { withCallOffs } from '../mission/runner/callOff';
 import type { StartResult } from '../mission/runner/runner';
-import type { Run } from '../mission/state';
-import { seeDock } from '../mission/steps/homeLeg';
-import type { Home } from '../model/home';
-
-const LOOK_MS = 1000;
-const WAIT_MS = 60_000;
-
-export const NOT_AT_REST = 'The robot is not at rest. Someone else may be driving.';
-
-/** Why the robot must not set off by itself now. */
-export function obstacleTo({ robot, busy }: Session, home: Home | null): string | null {
-  if (!robot.isInForeground.getState()) return 'The app was not on the screen.';
-  if (robot.connection.status.getState() !== 'connected') return 'The robot was not connected.';
-  // That is a step of the run itself, which the pause has left to finish.
-  if (busy.getState() !== null && busy.getState() !== 'run') return NOT_AT_REST;
-  if (robot.power.contact(home) === 'cable') {
-    return 'The robot is charging, and not on the dock of its Home. It may be on a cable.';
-  }
-  return null;
-}
-
-function isDue({ robot, runner }: Session, { plan: { home }, state: { pause } }: Run): boolean {
-  if (pause?.reason !== 'charging') return pause !== null && runner.now() - pause.at >= WAIT_MS;
-  const isCharged = (runner.chargePercent.getState() ?? 0) >= (home?.chargedPercent ?? Infinity);
-  return isCharged && seeDock(robot, home) !== 'off';
-}
-
-async function attendPause(session: Session, signal: AbortSignal): Promise<void> {
-  const { runner, countdown, storage } = session;
-  while (await sleep(storage.clock, LOOK_MS, signal)) {
-    const run = unfinishedRun(session);
-    const step = run && aloneStep(run);
-    if (!run || !step) return;
-    if (hasWaitedTooLong(run, runner.now())) return runner.abort('nobodyToAsk');
-    if (!isDue(session, run)) continue;
-    if (step === 'end') runner.goOnAlone();
-    if (step === 'end' || obstacleTo(session, run.plan.home)) continue;
-    const what = `${run.plan.mission.name} ${step === 'resume' ? 'goes on' : 'goes home'}`;
-    const end = await countdown.run(what, signal);
-    if (end === 'canceled') return runner.pause();
-    const isStillDue = isDue(session, run) && !obstacleTo(session, run.plan.home);
-    if (end === 'passed' && isStillDue && !signal.aborted) runner.goOnAlone();
-  }
-}
-
-/** Sees to each pause of each run, for as long as the session lasts. */
-export function attendPauses(session: Session): Unsubscribe {
-  let attending = new AbortController();
-  const unsubscribe = session.runner.run.subscribe((run, before) => {
-    if (run?.state.pause === before?.state.pause) return;
-    attending.abort();
-    attending = new AbortController();
-    if (run?.state.pause) void attendPause(session, attending.signal);
-  });
-  return () => {
-    unsubscribe();
-    attending.abort();
-  };
-}
+import { type Consent, NO_CONSENT, type WarningCode } from '../model/consent';
 
 interface UnattendedStart {
   missionId: string;
-  /** The titles of the preflight's warnings that someone has read and agreed to. */
-  accepted: readonly string[];
+  consent: Consent;
   /** A device that slept on the way to the start must not make it on waking. */
   latestAt?: number;
   signal: AbortSignal;
 }
 
-export async function startUnattended(
+/** `unaccepted` are the warnings that held the start up, and that could be agreed to beforehand. */
+export type UnattendedResult = StartResult & { unaccepted?: readonly WarningCode[] };
+
+const isAcceptableAhead = (notice: Notice): boolean =>
+  isAcceptable(notice) && !ONLY_BY_TAP.includes(notice.code);
+
+/** Null where the mission has been deleted. */
+export async function unattendedRequest(
   session: Session,
-  { missionId, accepted, latestAt = Infinity, signal }: UnattendedStart,
-): Promise<StartResult> {
-  let home: Home | null = null;
-  const checked = await checkRun(session, async () => {
-    const request = await wholeRun(session, missionId);
-    home = request && (await homeFor(session, request.mission));
-    return request && { ...request, isUnattended: true };
+  missionId: string,
+  consent: Consent,
+): Promise<RunRequest | null> {
+  const request = await wholeRun(session, missionId);
+  const home = request && (await homeFor(session, request.mission));
+  return request && { ...request, home, consent, isUnattended: true };
+}
+
+/** What has to be agreed to as a schedule is armed. With no link, nothing can be checked. */
+export async function warningsForSchedule(
+  session: Session,
+  missionId: string,
+): Promise<{ warnings: Notice[]; consent: Consent }> {
+  const request = await unattendedRequest(session, missionId, NO_CONSENT);
+  if (!request || session.robot.connection.status.getState() !== 'connected')
+    return { warnings: [], consent: NO_CONSENT };
+  const { notices, consent } = await runPreflight(session, { ...request, isUnattended: false });
+  const warnings = notices.filter(isAcceptableAhead);
+  return { warnings, consent: consentTo(warnings, consent.mapId) };
+}
+
+export function startUnattended(
+  session: Session,
+  { missionId, consent, latestAt = Infinity, signal }: UnattendedStart,
+): Promise<UnattendedResult> {
+  return withCallOffs(session.robot, async (callOffs) => {
+    const request = await unattendedRequest(session, missionId, consent);
+    if (!request) return refused('The mission has been deleted.');
+    const { notices, refusals } = await runPreflight(session, request);
+    if (signal.aborted || callOffs[0]) return refused('It was called off before it began.');
+    if (session.storage.clock.now() > latestAt)
+      return refused('The app was asleep, or its clock jumped.');
+    const against = [...refusals, ...notices.filter(isAcceptable)];
+    if (against.length === 0) return session.runner.start(request);
+    const { codes: unaccepted } = consentTo(against.filter(isAcceptableAhead), null);
+    return { ...refused(refusalWords(against)), unaccepted };
   });
-  if (checked.kind === 'refused') return checked;
-  const news = checked.questions.filter(
-    ({ kind, title }) => kind === 'warning' && !accepted.includes(title),
-  );
-  const reasons = [
-    signal.aborted && 'It was called off before it began.',
-    session.storage.clock.now() > latestAt && 'The app was asleep, or its clock jumped.',
-    obstacleTo(session, home),
-    ...news.map(({ title, hint }) => `“${title}”. ${hint}`),
-  ].filter(Boolean);
-  return reasons.length > 0 ? refused(reasons.join(' ')) : checked.proceed();
+}
+
+/** A schedule's consent lasts while it is armed. */
+export function withdrawConsentOnDisarm({ scheduler, runner }: Session): void {
+  const isArmed = (entries: readonly ScheduleEntry[]): boolean =>
+    entries.some(
+      ({ missionId, nextAt }) =>
+        nextAt !== null && missionId === runner.run.getState()?.plan.missionId,
+    );
+  scheduler.entries.subscribe((now, before) => {
+    if (isArmed(before) && !isArmed(now)) runner.withdrawConsent();
+  });
 }

@@ -18,6 +18,7 @@ const CONDITIONS = {
   'ws-path': 'The bridge answers only at the path /ws',
   'no-action-ops': 'The bridge drops send_action_goal, as rosbridge 1.3.2 does',
   'wheels-held': 'The wheels do not turn, whatever is commanded',
+  'lost-localizer': 'The pose has a variance of 9999 m²',
   'nan-covariance': 'Every second pose holds a bare NaN, starting with the first',
   'raw-image': 'The camera topic is a raw Image',
   'depth-image': 'The camera topic carries compressedDepth',

@@ -12,7 +12,7 @@ export function useOrders({ plan, turn }: RunOutline): (order: RunOrder) => Prom
     const reply = await runs.send({ ...order, runId: plan.id, turn });
     if (reply.kind === 'refused') showToast({ text: reply.message, tone: 'warning' });
     if (reply.kind !== 'asked') return reply.kind === 'done';
-    const choice = await askHowToResume(runs, reply.question);
-    return choice !== undefined && send({ type: 'resume', choice });
+    const answer = await askHowToResume(runs, reply.question);
+    return answer !== undefined && send({ type: 'resume', ...answer });
   };
 }

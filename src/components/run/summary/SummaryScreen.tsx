@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { storedHomeSteps } from '@/lib/mission/history/homeSteps';
 import type { StepInLap } from '@/lib/mission/history/visits';
-import { isHomeLeg } from '@/lib/mission/homeLegs';
 import { OUTAGE_POINTS_KEPT } from '@/lib/mission/rules/advance';
 import { readRunAgain } from '@/lib/session/runAgain';
 import { useFindings } from '@/store/findings';
@@ -55,12 +54,12 @@ export function SummaryScreen({ record, usualTimes }: PastRun): ReactNode {
   const outagePoints = timeline
     .flatMap((entry) => (entry.kind === 'outage' && entry.place) || [])
     .slice(-OUTAGE_POINTS_KEPT);
-  const openStep = ({ step, result, index, finding }: StepInLap): void => {
+  const openStep = ({ step, result, finding }: StepInLap): void => {
     const onRunFromHere = (): Promise<void> =>
       startRun(session, () =>
         readRunAgain(session.storage, plan, { kind: 'fromStep', stepId: step.id }),
       );
-    const canRunFromHere = plan.scope.kind !== 'oneStep' && !isHomeLeg(index);
+    const canRunFromHere = plan.scope.kind !== 'oneStep' && !('homeLeg' in step);
     showStep({ step, result, finding, onRedo, ...(canRunFromHere && { onRunFromHere }) });
   };
   return (

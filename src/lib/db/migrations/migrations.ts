@@ -15,6 +15,7 @@ import {
 } from './v2/tables';
 import { givePlacesTheirMaps } from './v3/places';
 import { FINDING_TABLES, READING_TABLES_V3 } from './v3/readings';
+import { convertCheckpoints, RUN_TABLES_V3 } from './v3/runPhases';
 import { SCHEDULE_COLUMN } from './v3/schedules';
 import { VERSION_TABLES } from './v3/versionTables';
 
@@ -37,5 +38,13 @@ export const MIGRATIONS: readonly Migration[] = [
     HOME_TABLES,
     PLACE_TABLES,
   ],
-  [READING_TABLES_V3, FINDING_TABLES, givePlacesTheirMaps, SCHEDULE_COLUMN, VERSION_TABLES],
+  [
+    READING_TABLES_V3,
+    FINDING_TABLES,
+    RUN_TABLES_V3,
+    convertCheckpoints,
+    givePlacesTheirMaps,
+    SCHEDULE_COLUMN,
+    VERSION_TABLES,
+  ],
 ];

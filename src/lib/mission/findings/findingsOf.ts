@@ -22,6 +22,7 @@ import {
 } from '../../model/run';
 import { groupSteps, type StepGroup } from '../../model/stepGroups';
 import { stepTitle } from '../../model/stepTitle';
+import { reasonWords } from '../history/stepWords';
 
 /**
  * Nav2 reports success as much as a metre from a blocked goal. The heading is left to the photos:
@@ -120,7 +121,7 @@ const ENDS_ACCOUNTED_FOR: readonly (ReasonCode | null)[] = [
 ];
 
 function runProblems({ plan, summary, laps }: JudgedRun): RunProblem[] {
-  const { endedAt, endCode: code, endMessage: message } = summary;
+  const { endedAt, endCode: code, endMessage: message, notHome } = summary;
   if (endedAt === null) return [];
   if (code === 'notStarted') return [{ code, message }];
   // A loop always ends part-way through a lap, so only the first is owed.
@@ -132,7 +133,8 @@ function runProblems({ plan, summary, laps }: JudgedRun): RunProblem[] {
   const problems: RunProblem[] = [];
   if (left.length > 0 || !ENDS_ACCOUNTED_FOR.includes(code))
     problems.push({ code: 'unfinished', waypointsLeft, reason: { code, message } });
-  if (code === 'homeNotReached') problems.push({ code: 'notHome', message });
+  if (notHome)
+    problems.push({ code: 'notHome', message: reasonWords({ ...notHome, doubt: null }) });
   return problems;
 }
 

@@ -1,18 +1,19 @@
 /* The legs to and from Home, as steps among the mission's own. */
 import type { StepInLap } from './visits';
 import {
+  type HomeLegName,
   PENDING,
   reason,
   type RunPlan,
   type StepResult,
   type TimelineEntry,
 } from '../../model/run';
-import { legsHome } from '../homeLegs';
-import { stepAt } from '../plan';
-import { goesHome, tripPlace } from '../rules/trips';
-import { goesRound, type Run } from '../state';
+import { homeLegStep, legHome } from '../homeLegs';
+import { presentResult } from '../rules/draft';
+import { goesHome, goesRound, presentHomeLeg, presentIndex, type Run } from '../state';
 
 export interface HomeStep extends StepInLap {
+  leg: HomeLegName;
   /** The mission's step that it goes before. Past the last, it goes at the end. */
   beforeIndex: number;
 }
@@ -22,24 +23,15 @@ const STATES = { succeeded: 'succeeded', failed: 'failed', interrupted: 'skipped
 /** A further try at a leg takes the place of the one before. */
 function add(
   steps: HomeStep[],
-  plan: RunPlan,
+  { home }: RunPlan,
+  leg: HomeLegName,
   index: number,
-  beforeIndex: number,
   result: StepResult,
 ): void {
   const last = steps.at(-1);
-  if (
-    last?.index === index &&
-    last.beforeIndex === beforeIndex &&
-    last.result.state !== 'succeeded'
-  )
-    steps.pop();
-  steps.push({
-    index,
-    beforeIndex,
-    step: { ...stepAt(plan, index), id: `home ${steps.length}` },
-    result,
-  });
+  if (last?.leg === leg && last.index === index && last.result.state !== 'succeeded') steps.pop();
+  const step = { ...homeLegStep(home!, leg), id: `home ${steps.length}` };
+  steps.push({ leg, index, beforeIndex: index, step, result });
 }
 
 export function storedHomeSteps(
@@ -48,9 +40,9 @@ export function storedHomeSteps(
 ): HomeStep[] {
   const steps: HomeStep[] = [];
   for (const entry of timeline) {
-    if (entry.kind !== 'attempt' || entry.lap !== lap || entry.beforeIndex === undefined) continue;
+    if (entry.kind !== 'attempt' || entry.lap !== lap || !entry.homeLeg) continue;
     const { code, message, errorCode, warnings, attemptNumber, startedAt, endedAt } = entry;
-    add(steps, plan, entry.index, entry.beforeIndex, {
+    add(steps, plan, entry.homeLeg, entry.index, {
       ...PENDING,
       ...reason(code, { message, errorCode, warnings }),
       state: STATES[entry.ending],
@@ -65,18 +57,10 @@ export function storedHomeSteps(
 
 export function liveHomeSteps(run: Run): HomeStep[] {
   const { plan, state } = run;
-  const { trip, lap, homeAttempts, results } = state;
-  const steps = storedHomeSteps({ plan, timeline: homeAttempts }, lap);
-  const active: StepResult = {
-    ...PENDING,
-    state: 'active',
-    attemptNumber: trip?.attemptNumber ?? 1,
-  };
-  trip?.legs.forEach((leg, turn) =>
-    add(steps, plan, leg, tripPlace(run), turn === 0 ? active : PENDING),
-  );
-  if (plan.home && goesHome(run) && !goesRound(run) && !trip?.ending) {
-    for (const leg of legsHome(plan.home)) add(steps, plan, leg, results.length, PENDING);
-  }
+  const steps = storedHomeSteps({ plan, timeline: state.homeAttempts }, state.lap);
+  const leg = presentHomeLeg(run);
+  if (leg) add(steps, plan, leg, presentIndex(run), { ...presentResult(state), state: 'active' });
+  if (goesHome(run) && !goesRound(run) && !['toEnd', 'ended'].includes(state.phase.kind))
+    add(steps, plan, legHome(plan.home!), state.results.length, PENDING);
   return steps;
 }

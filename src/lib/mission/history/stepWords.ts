@@ -12,6 +12,7 @@ import type {
 } from '../../model/run';
 import type { RunSummary } from '../../model/runSummary';
 import { stepTitle } from '../../model/stepTitle';
+import { homeLegStep } from '../homeLegs';
 import { stepAt } from '../plan';
 import { PAUSE_TITLES } from '../progress/pauseWords';
 
@@ -32,8 +33,8 @@ const REASON_WORDS: Partial<Record<ReasonCode, string>> = {
   stop: 'Stop was pressed',
   remoteStop: 'Stop was pressed on another console',
   nobodyToAsk: 'It was paused, with nobody to resume it',
-  homeNotReached: 'It did not get home',
-  killed: 'The program that ran it ended without warning',
+  homeNotReached: 'Not home',
+  killed: 'The app or program that ran it ended without warning',
   endLost: 'It ended while this device’s storage was full, so its last moments are not recorded',
   imported: 'It was unfinished when the backup was made',
   damaged: 'Its record was damaged, so it could not go on',
@@ -54,12 +55,14 @@ export function reasonWords({
     .join('. ');
 }
 
-/** Why a run failed or was aborted. Empty for any other. */
-export function endWords({
-  endCode,
-  endMessage,
-}: Pick<RunSummary, 'endCode' | 'endMessage'>): string {
-  return reasonWords({ code: endCode, message: endMessage, doubt: null });
+/** Why a run failed, was aborted or did not get home. Empty for any other. */
+export function endWords(summary: Pick<RunSummary, 'endCode' | 'endMessage' | 'notHome'>): string {
+  const { endCode, endMessage, notHome } = summary;
+  const ending = reasonWords({ code: endCode, message: endMessage, doubt: null });
+  if (!notHome) return ending;
+  const why = reasonWords({ ...notHome, doubt: null });
+  const isSaid = endCode === 'homeNotReached' || why === ending;
+  return [!isSaid && ending, REASON_WORDS.homeNotReached, why].filter(Boolean).join('. ');
 }
 
 export const STEP_STATE_WORDS: Record<StepState, string> = {
@@ -109,7 +112,8 @@ export function usualWords(usualMs: number | null): string {
 export function timelineTitle(plan: RunPlan, entry: TimelineEntry): string {
   switch (entry.kind) {
     case 'attempt': {
-      const title = stepTitle(stepAt(plan, entry.index));
+      const { homeLeg, index } = entry;
+      const title = stepTitle(homeLeg ? homeLegStep(plan.home!, homeLeg) : stepAt(plan, index));
       if (entry.isReturn) return `Back to ${title}`;
       return entry.attemptNumber > 1 ? `${title}, attempt ${entry.attemptNumber}` : title;
     }

@@ -33,7 +33,7 @@ export function addLap(laps: Laps, plan: RunPlan, results: LapResults): Laps {
 }
 
 export function summaryOf({ plan, state }: Run): RunSummary {
-  const { status, endedAt, endCode, endMessage, otherLaps } = state;
+  const { status, endedAt, endCode, endMessage, notHome, otherLaps } = state;
   const results = joinPasses(state.earlierResults, state.results);
   const { count, ...totals } = addLap(otherLaps, plan, results);
   const isLapEmpty = endedAt !== null && !results.some((result) => result && hasVerdict(result));
@@ -51,6 +51,7 @@ export function summaryOf({ plan, state }: Run): RunSummary {
     durationMs: state.earlierPassesMs + state.lastEventAt - state.passStartedAt,
     endCode,
     endMessage,
+    notHome,
     lap: isLapEmpty ? Math.max(1, otherLaps.count) : count,
     passes: state.pass,
     currentStep: state.index,

@@ -8,7 +8,7 @@ import {
   type StepResult,
 } from '../../model/run';
 import { groupSteps } from '../../model/stepGroups';
-import type { RunState } from '../state';
+import { presentIndex, type Run } from '../state';
 
 export interface StepInLap {
   /** Into the mission's steps. */
@@ -57,11 +57,12 @@ export function visitsOfLap({ mission }: RunPlan, results: LapResults, lap: numb
 }
 
 /** The results as a live screen shows them: a waypoint that is being driven back to is active. */
-export function shownResults({ results, attempt, trip }: RunState): LapResults {
-  if (!attempt?.isReturn && !trip) return results;
+export function shownResults(run: Run): LapResults {
+  const { results, phase } = run.state;
+  if (phase.kind === 'steps' || phase.kind === 'ended') return results;
+  const returningTo = phase.kind === 'returning' && presentIndex(run);
   return results.map((result, index) => {
-    if (!result) return result;
-    if (index === attempt?.index) return { ...PENDING, state: 'active' };
-    return result.state === 'active' ? PENDING : result;
+    if (result && index === returningTo) return { ...PENDING, state: 'active' };
+    return result?.state === 'active' ? PENDING : result;
   });
 }

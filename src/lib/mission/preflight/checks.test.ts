@@ -4,11 +4,21 @@ import { aPose, aProfile, aStep } from '@test/support/builders';
 import { aGrid } from '@test/support/grids';
 
 import { type PreflightFacts, preflightNotices } from './checks';
+import { noticeWords } from './noticeWords';
 import { NO_MAP } from '../../model/knownMap';
 
 const wallAt = (wallColumn: number) =>
   aGrid(100, 100, (column) => (column === wallColumn ? 100 : 0));
 const CAMERA = '/camera/image_raw/compressed';
+
+const HOME = {
+  dock: 'nav2',
+  dockId: '',
+  label: 'Dock',
+  pose: aPose(),
+  lowPercent: 25,
+  chargedPercent: 80,
+} as const;
 
 const titles = (changes: Partial<PreflightFacts>) =>
   preflightNotices({
@@ -24,11 +34,12 @@ const titles = (changes: Partial<PreflightFacts>) =>
     chargePercent: null,
     usedPercents: [],
     freeBytes: null,
-    mover: 'nobody',
+    isBatteryMute: false,
+    undocksForTest: false,
     deleted: [],
     unreachable: [],
     ...changes,
-  }).map(({ title }) => title);
+  }).map((notice) => noticeWords(notice).title);
 
 test('what cannot be asked is not reported as missing', () => {
   expect(titles({})).toEqual([]);
@@ -60,14 +71,11 @@ test('a robot with all that the mission needs gives nothing to say', () => {
 test.each<[Partial<PreflightFacts>, ...string[]]>([
   [{ isFirstRun: true }, 'This device runs the mission'],
   [{ estimate: { kind: 'notLocalized', reason: '', lastPose: null } }, 'Not localized'],
-  [{ mover: 'externalGoal' }, 'Someone else is driving'],
+  [{ home: HOME, isBatteryMute: true }, 'The battery rule cannot work'],
   [{ deleted: ['Pump'] }, 'Left out: Pump'],
   [{ grid: aGrid(100, 100, () => -1) }, 'Not on mapped floor: Point 1.0, 0.0'],
   [{ isNavigationActive: false }, 'Nav2 is not active'],
-  [
-    { grid: wallAt(50), map: { id: 'new', isOther: () => true } },
-    'Made on another map: Point 1.0, 0.0',
-  ],
+  [{ home: HOME, map: { id: 'new', isOther: () => true } }, 'Home was made on another map: Dock'],
   [{ chargePercent: 8 }, 'The robot’s battery is at 8%'],
   [{ freeBytes: 2 ** 20 }, 'Only 1.0 MB is free on this device'],
   [

@@ -1,13 +1,17 @@
-import { type PreflightNotice, preflightNotices } from './checks';
+import { type PreflightFacts, preflightNotices } from './checks';
 import { isUnreachable, type RouteChecker } from './routeCheck';
+import { consentTo, isAcceptable, type Notice } from './warnings';
 import { withDeadline } from '../../base/time/waiting';
 import { readUsedPercents } from '../../db/runRecords';
 import { listRuns } from '../../db/runs';
 import type { Storage } from '../../db/storage';
+import { type Consent, NO_CONSENT } from '../../model/consent';
 import type { MapWatch } from '../../model/knownMap';
 import type { StepOf } from '../../model/mission';
+import { isOnDock, percentOf } from '../../robot/power/powerState';
 import type { Robot } from '../../robot/robot';
 import { wayHome } from '../homeLegs';
+import { acceptedCodes, movesBase, type Objection } from '../interlock';
 import { isLooping, type RunRequest, stepsAhead } from '../plan';
 import type { Runner } from '../runner/runner';
 
@@ -20,6 +24,15 @@ interface PreflightParts {
   routes: RouteChecker;
   runner: Runner;
   maps: MapWatch;
+}
+
+export interface Preflight {
+  /** What nobody can overrule. */
+  refusals: Objection[];
+  /** The notes, and the warnings that the request has no consent to. */
+  notices: Notice[];
+  /** To those warnings, on the map that they were found on. */
+  consent: Consent;
 }
 
 async function unreachableOf(
@@ -36,43 +49,57 @@ async function unreachableOf(
     { timeoutMs: ROUTE_CHECK_MS, signals: [] },
     (signal) => routes.check(route, { signal }),
   );
-  return waypoints.filter((_, index) => isUnreachable(legs, index));
+  // A cart may be gone by the time the robot is there, and must not cost the whole night.
+  return request.isUnattended ? [] : waypoints.filter((_, index) => isUnreachable(legs, index));
 }
 
-/** Takes a few seconds at most. With nothing to say, the run can start without a question. */
-export async function runPreflight(
-  parts: PreflightParts,
-  request: RunRequest,
-): Promise<PreflightNotice[]> {
-  const { robot, storage, runner } = parts;
-  const { profile, discovery } = robot;
+async function gatherFacts(parts: PreflightParts, request: RunRequest): Promise<PreflightFacts> {
+  const { robot, storage, maps } = parts;
+  const { profile, discovery, power } = robot;
+  const { home = null, scope, redo } = request;
   const steps = stepsAhead(request);
   const navigates = steps.some(({ type }) => type === 'waypoint');
-  const [catalog, navigatorState, freeBytes, earlierRuns] = await Promise.all([
+  const isWhole = scope.kind === 'whole' && !redo;
+  const isTest = scope.kind === 'oneStep';
+  const [catalog, navigatorState, freeBytes, earlierRuns, usedPercents] = await Promise.all([
     discovery.refresh(),
     navigates ? discovery.navigatorState() : 'unknown',
     storage.files.freeBytes(),
     listRuns(storage.db, { profileId: profile.id }, 1),
+    isWhole ? readUsedPercents(storage.db, request.missionId) : [],
   ]);
   const unreachable = navigates ? await unreachableOf(parts, request) : [];
-  const isWhole = request.scope.kind === 'whole' && !request.redo;
-  const usedPercents = isWhole ? await readUsedPercents(storage.db, request.missionId) : [];
-  return preflightNotices({
+  const map = await maps.settled();
+  const { charge, supply, volts } = power.state.getState();
+  return {
     steps,
-    // A cart may be gone by the time the robot is there, and must not cost the whole night.
-    unreachable: request.isUnattended ? [] : unreachable,
+    unreachable,
+    deleted: redo?.deleted ?? [],
+    home: isTest ? null : home,
     profile,
     catalog,
+    grid: robot.map.grid.getState(),
+    map,
+    estimate: robot.localization.estimate.getState(),
     isNavigationActive: navigatorState === 'unknown' ? null : navigatorState === 'active',
     freeBytes,
-    isFirstRun: earlierRuns.every(({ scope }) => scope === 'sample'),
-    map: parts.maps.identity.getState(),
-    mover: robot.motion.mover.getState(),
-    deleted: request.redo?.deleted ?? [],
-    estimate: robot.localization.estimate.getState(),
-    grid: robot.map.grid.getState(),
-    home: request.home ?? null,
-    chargePercent: runner.chargePercent.getState(),
+    chargePercent: percentOf(charge),
+    isBatteryMute: charge.kind === 'lost' || supply !== 'unknown' || volts !== null,
     usedPercents,
-  });
+    undocksForTest: isTest && !navigates && steps.some(movesBase) && isOnDock(power.contact(home)),
+    isFirstRun: earlierRuns.every((run) => run.scope === 'sample'),
+  };
+}
+
+/** Takes a few seconds at most. With nothing to say, the run can start without a question. */
+export async function runPreflight(parts: PreflightParts, request: RunRequest): Promise<Preflight> {
+  const facts = await gatherFacts(parts, request);
+  const objections = parts.runner.objectionsTo(request);
+  const accepted: readonly string[] = acceptedCodes(request.consent ?? NO_CONSENT, facts);
+  const notices = [
+    ...objections.filter(isAcceptable),
+    ...preflightNotices(facts).filter(({ code }) => !accepted.includes(code)),
+  ];
+  const refusals = objections.filter((objection) => !isAcceptable(objection));
+  return { refusals, notices, consent: consentTo(notices, facts.map.id) };
 }

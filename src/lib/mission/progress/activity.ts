@@ -38,7 +38,7 @@ export function activityOfStep(
   { plan, state }: Run,
   activity: StepActivity | null,
 ): StepActivity | null {
-  if (state.trip) return null;
+  if (state.phase.kind !== 'steps') return null;
   const isWaypoint = plan.mission.steps[state.index]?.type === 'waypoint';
   const isActive = state.results[state.index]?.state === 'active';
   return isActive && isLeg(activity) === isWaypoint ? activity : null;

@@ -1,30 +1,18 @@
-import type { PauseReason } from '../../model/run';
 import { hasGaps } from '../../model/runSummary';
 import { summaryOf } from '../history/totals';
-import type { Run } from '../state';
+import { RESUME_POLICIES, resumerOf } from '../resumePolicy';
+import { presentStep, type Run } from '../state';
 
 /** `done` is a run with nothing missed. `trouble` is any other end, or a run that needs help. */
 export type Attention = 'done' | 'trouble';
 
-/** The operator has caused these, has only just opened the app, or is not needed. */
-const ALREADY_NOTICED: readonly PauseReason[] = [
-  'operator',
-  'stick',
-  'goal',
-  'robotClosed',
-  'restarted',
-  'leftScreen',
-  'charging',
-];
-
-function needsOperator({ state }: Run): boolean {
-  const { pause, carriesOn, isInDoubt } = state;
-  if (!pause || ALREADY_NOTICED.includes(pause.reason)) return false;
-  return isInDoubt || !(pause.reason === 'linkLost' && carriesOn);
+function needsOperator(run: Run): boolean {
+  const { pause } = run.state;
+  return pause !== null && RESUME_POLICIES[pause.reason].alerts && resumerOf(run) !== 'link';
 }
 
-function awaitsPerson({ plan, state: { attempt } }: Run): boolean {
-  const step = attempt && plan.mission.steps[attempt.index];
+function awaitsPerson(run: Run): boolean {
+  const step = run.state.attempt && presentStep(run);
   return step?.type === 'wait' && step.until === 'person';
 }
 
@@ -36,6 +24,12 @@ export function attentionFor(before: Run | null, after: Run | null): Attention |
   if (awaitsPerson(after) && after.state.attempt?.serial !== earlier?.state.attempt?.serial)
     return 'trouble';
   if (earlier?.state.status === after.state.status) return null;
-  if (after.state.status === 'succeeded') return hasGaps(summaryOf(after)) ? 'trouble' : 'done';
-  return after.state.status === 'failed' ? 'trouble' : null;
+  return attentionAtEnd(after);
+}
+
+/** An abort is a person's own doing, unless the run was given up with nobody there. */
+function attentionAtEnd(run: Run): Attention | null {
+  const { status, endCode, notHome } = run.state;
+  if (status === 'succeeded') return hasGaps(summaryOf(run)) || notHome ? 'trouble' : 'done';
+  return status === 'failed' || endCode === 'nobodyToAsk' ? 'trouble' : null;
 }

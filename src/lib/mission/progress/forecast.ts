@@ -5,10 +5,8 @@ import { checkedLeg, legGuess, type Travel } from './travel';
 import type { Point } from '../../base/geometry/pose';
 import type { MissionStep } from '../../model/mission';
 import { wayHome } from '../homeLegs';
-import { stepAt } from '../plan';
-import { goesHome } from '../rules/trips';
-import type { LiveRun } from '../runner/runner';
-import { goesRound } from '../state';
+import type { LiveRun } from '../runner/liveRun';
+import { goesHome, goesRound, presentStep } from '../state';
 import { kindOf } from '../steps/kinds';
 
 /** The speed that is assumed counts as this many metres, against those that have been timed. */
@@ -99,24 +97,24 @@ function paceOf(
 export function outlookOf(run: LiveRun, travel: Travel): Outlook {
   const { plan, state } = run;
   const steps = plan.mission.steps.map((step, index) => (state.results[index] ? step : null));
-  const leaving = state.trip?.purpose === 'leave' ? state.trip.legs : [];
-  const homeward = plan.home && goesHome(run) && !goesRound(run) ? wayHome(plan.home) : [];
-  const [current = NO_WORK, ...later] = workOf(
-    [...leaving.map((leg) => stepAt(plan, leg)), ...steps.slice(state.index), ...homeward],
-    run.times,
-    travel,
-    state.restPose,
-  );
-  const weights = workOf(steps, run.earlierTimes, travel, null);
-  const weigh = (start: number, end: number): number =>
+  const isEnding = state.phase.kind === 'toEnd';
+  const leaving = state.phase.kind === 'undocking' ? [presentStep(run)] : [];
+  const homeward = isEnding || (goesHome(run) && !goesRound(run)) ? wayHome(plan.home!) : [];
+  const index = isEnding ? steps.length : state.index;
+  const ahead = [...leaving, ...steps.slice(index), ...homeward];
+  const works = workOf(ahead, run.times, travel, state.restPose);
+  // The way home is one step of the run, also where it is a drive and a docking.
+  const [current = NO_WORK, ...later] = isEnding ? [total(works)] : works;
+  const weights = workOf([...steps, ...homeward], run.earlierTimes, travel, null);
+  const weightOf = (start: number, end: number): number =>
     timeOf(total(weights.slice(start, end)), 1000 / travel.speedMps);
-  const lapWeight = Math.max(1, weigh(0, steps.length));
+  const lapWeight = Math.max(1, weightOf(0, weights.length));
   return {
     current,
     later: total(later),
     ...paceOf(run, travel),
-    doneShare: weigh(0, state.index) / lapWeight,
-    currentShare: weigh(state.index, state.index + 1) / lapWeight,
+    doneShare: weightOf(0, index) / lapWeight,
+    currentShare: weightOf(index, isEnding ? weights.length : index + 1) / lapWeight,
   };
 }
 
@@ -132,14 +130,15 @@ export function forecast(
   liveActivity: StepActivity | null,
   now: number,
 ): Forecast {
-  const { attempt } = run.state;
-  const activity = activityOfStep(run, liveActivity);
+  const { attempt, phase } = run.state;
+  const activity = phase.kind === 'toEnd' ? liveActivity : activityOfStep(run, liveActivity);
   const leg = isLeg(activity) ? activity : null;
   const paceMsPerM =
     outlook.isPaceBlind && leg?.speedMps ? 1000 / leg.speedMps : outlook.paceMsPerM;
   const stepFraction = fractionOf(activity, now) ?? 0;
   const expectedMs = timeOf(outlook.current, paceMsPerM);
-  const elapsedMs = attempt && !attempt.isReturn ? Math.max(0, now - attempt.startedAt) : 0;
+  const isForecast = phase.kind !== 'returning' && phase.kind !== 'toCharge';
+  const elapsedMs = attempt && isForecast ? Math.max(0, now - attempt.startedAt) : 0;
 
   function currentLeftMs(): number {
     if (outlook.current.isCutOff) {

@@ -1,7 +1,8 @@
 import type { PauseReason } from '../../model/run';
 import { stepTitle } from '../../model/stepTitle';
 import { stepAt } from '../plan';
-import type { Run } from '../state';
+import { resumerOf } from '../resumePolicy';
+import { presentStep, type Run } from '../state';
 
 export const PAUSE_TITLES: Record<PauseReason, string> = {
   operator: 'Paused by you',
@@ -28,6 +29,10 @@ export const PAUSE_TITLES: Record<PauseReason, string> = {
   batteryLow: 'Home, with a low battery',
   homeFailed: 'Could not get to or from Home',
   otherMap: 'The robot has another map now',
+  homeOnOtherMap: 'Home is on another map',
+  lostLocalizer: 'The robot is lost',
+  cable: 'The robot may be on a cable',
+  notCharging: 'Not charging on the dock',
 };
 
 const HINTS: Partial<Record<PauseReason, string>> = {
@@ -38,47 +43,66 @@ const HINTS: Partial<Record<PauseReason, string>> = {
   navigatorInactive: 'Set the initial pose or restart Nav2, then resume.',
   waypointsMissed: 'The robot may be stuck or lost. Check it, then resume.',
   batteryLow: 'Charge the robot, take any cable off, then resume.',
-  otherMap: 'Its waypoints may now point at other places. Resume drives there all the same.',
+  otherMap: 'Its waypoints may now point at other places. Load their map, then resume.',
+  homeOnOtherMap:
+    'It may now point at another place. Load its map and resume, or skip the way home.',
+  lostLocalizer: 'Set the initial pose in Mapping, then resume.',
+  cable: 'It is charging, and not on its dock. Take the cable off, then resume.',
+  notCharging:
+    'Check the dock’s power, and that the robot is on it. The run goes on once it has charged.',
   emptyLap: 'The robot may be stuck or lost. Resume starts another lap.',
 };
 
-const MAY_BE_DRIVING = 'The robot may be driving on to this waypoint.';
+/** Empty unless a goal of the run may be driving on through the pause. */
+function drivingHint(run: Run): string {
+  const step = run.state.attempt && presentStep(run);
+  if (step && 'homeLeg' in step) return 'The robot may be driving on.';
+  return step?.type === 'waypoint' ? 'The robot may be driving on to this waypoint.' : '';
+}
 
-function hintFor({ plan, state }: Run, reason: PauseReason, detail: string): string {
-  const busyWith = state.attempt && stepAt(plan, state.attempt.index);
-  if (!state.isLinkUp) {
-    const goesOn = reason === 'linkLost' && state.carriesOn && !state.isInDoubt;
-    return [
-      busyWith?.type === 'waypoint' && MAY_BE_DRIVING,
-      state.isInDoubt && 'This step may have run, or may still be running.',
-      goesOn ? 'The run goes on when the link is back.' : 'Waiting for the link.',
-    ]
-      .filter(Boolean)
-      .join(' ');
-  }
-  if (plan.isUnattended && !state.isHeldByPerson && reason !== 'charging') {
-    return `${state.isInDoubt ? 'It is not sent again. ' : ''}Left alone, the robot may set off again in a minute, after a countdown.`;
-  }
-  if (state.isInDoubt) return 'It may or may not have run. It is sent again only if you retry.';
-  if (busyWith?.type === 'waypoint') return MAY_BE_DRIVING;
-  if (busyWith) return 'This step finishes, and the next one waits for Resume.';
-  if (reason === 'charging') return `The run goes on by itself at ${plan.home?.chargedPercent}%.`;
-  const leg = state.trip?.legs[0];
-  const next = leg === undefined ? plan.mission.steps[state.index] : stepAt(plan, leg);
-  return (
-    HINTS[reason] ??
-    (detail || (next ? `Resume goes on with ${stepTitle(next)}.` : 'Resume to go on.'))
-  );
+function offlineHint(run: Run): string {
+  return [
+    drivingHint(run),
+    run.state.doubt === 'mayHaveRun' && 'This step may have run, or may still be running.',
+    resumerOf(run) === 'link' ? 'The run goes on when the link is back.' : 'Waiting for the link.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Empty where it waits for a person. */
+function byItselfHint(run: Run, reason: PauseReason): string {
+  const inDoubt = run.state.doubt === 'mayHaveRun' ? 'It is not sent again. ' : '';
+  const charged = `The run goes on by itself at ${run.plan.home?.chargedPercent}%.`;
+  return {
+    person: '',
+    link: 'The run goes on by itself, after a countdown if the robot stands.',
+    retry: `${inDoubt}Left alone, the robot may set off again in a minute, after a countdown.`,
+    charge: HINTS[reason] ?? charged,
+  }[resumerOf(run)];
+}
+
+function forPersonHint(run: Run, reason: PauseReason, detail: string): string {
+  const { doubt, attempt, phase, index, results } = run.state;
+  if (doubt === 'mayHaveRun')
+    return 'It may or may not have run. It is sent again only if you retry.';
+  if (attempt) return drivingHint(run) || 'This step finishes, and the next one waits for Resume.';
+  if (phase.kind === 'atHome') return HINTS[reason] ?? 'Resume goes on once the robot has charged.';
+  const hasNext = phase.kind !== 'steps' || index < results.length;
+  const next = hasNext ? `Resume goes on with ${stepTitle(presentStep(run))}.` : 'Resume to go on.';
+  return HINTS[reason] ?? (detail || next);
 }
 
 /** Why a run waits, and what the operator can do about it. Null where it is not paused. */
 export function pauseWords(run: Run): { title: string; hint: string } | null {
-  const { pause, isInDoubt, isLinkUp, index } = run.state;
+  const { pause, doubt, isLinkUp, index } = run.state;
   if (!pause) return null;
-  const hint = hintFor(run, pause.reason, pause.detail);
+  const hint = isLinkUp
+    ? byItselfHint(run, pause.reason) || forPersonHint(run, pause.reason, pause.detail)
+    : offlineHint(run);
   const cause =
     pause.reason === 'linkLost' && isLinkUp ? 'The link is back' : PAUSE_TITLES[pause.reason];
-  const isCauseEnough = !isInDoubt || pause.reason === 'restarted' || !isLinkUp;
+  const isCauseEnough = doubt !== 'mayHaveRun' || pause.reason === 'restarted' || !isLinkUp;
   const title = isCauseEnough ? cause : `Did ${stepTitle(stepAt(run.plan, index))} run?`;
   return { title, hint };
 }

@@ -95,6 +95,7 @@ test('a sound is due when a run ends or needs the operator, and once only', asyn
   await scene.setLink(false);
   await scene.setLink(true);
   await scene.answer(SUCCEEDED);
+  await scene.carryOn();
   expect(heard.splice(0)).toEqual(['done']);
 
   await scene.start(aMission([waypoint('A', 1)]));

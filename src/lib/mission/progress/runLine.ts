@@ -2,7 +2,8 @@ import { isLeg, type StepActivity } from './activity';
 import { formatDistance, formatDuration, formatTimeOfDay } from '../../base/text';
 import { stepTitle } from '../../model/stepTitle';
 import { stepAt, waypointOf } from '../plan';
-import { goesRound, type Run } from '../state';
+import type { LiveRun } from '../runner/liveRun';
+import { goesHome, goesRound, type Phase, type Run } from '../state';
 
 /** "Waypoint 17 of 40 · Pump 3 · 6 m to go · ends about 02:48", in parts. Any but the first may be empty. */
 export interface RunLine {
@@ -12,15 +13,18 @@ export interface RunLine {
   finish: string;
 }
 
-const TRIP_WORDS = { leave: 'Leaving the dock', charge: 'Going home to charge', end: 'Going home' };
+const HOME_WORDS: Partial<Record<Phase['kind'], string>> = {
+  toCharge: 'Going home to charge',
+  atHome: 'At home',
+  toEnd: 'Going home',
+};
 
 export function placeInRun({ plan, state }: Run): Pick<RunLine, 'position' | 'name'> {
   const { steps } = plan.mission;
-  const { trip } = state;
-  if (trip) {
-    const position = trip.isWaiting ? 'At home' : TRIP_WORDS[trip.purpose];
-    return { position, name: trip.purpose === 'leave' ? '' : (plan.home?.label ?? '') };
-  }
+  const { kind } = state.phase;
+  if (kind === 'undocking') return { position: 'Leaving the dock', name: '' };
+  const homeWords = HOME_WORDS[kind];
+  if (homeWords) return { position: homeWords, name: plan.home!.label };
   if (state.index >= steps.length) {
     return {
       position: goesRound({ plan, state }) ? `End of lap ${state.lap}` : 'No steps left',
@@ -38,7 +42,7 @@ export function placeInRun({ plan, state }: Run): Pick<RunLine, 'position' | 'na
     const position = `Step ${inScope.indexOf(step) + 1} of ${inScope.length}`;
     return { position, name: stepTitle(step) };
   }
-  const name = state.attempt?.isReturn ? `Returning to ${waypoint.label}` : waypoint.label;
+  const name = kind === 'returning' ? `Returning to ${waypoint.label}` : waypoint.label;
   if (state.pass > 1 || plan.scope.kind === 'waypoints') {
     const turn = waypoints.findIndex(({ id }) => id === waypoint.id) + 1;
     const position = `Waypoint ${waypoint.number} (${turn} of ${waypoints.length})`;
@@ -48,9 +52,19 @@ export function placeInRun({ plan, state }: Run): Pick<RunLine, 'position' | 'na
   return { position: `Waypoint ${waypoint.number} of ${count}`, name };
 }
 
+/** By what earlier rounds took. The battery rule acts only ahead of a waypoint. */
+function expectsChargeStop(run: LiveRun): boolean {
+  const { plan, state, usualUsedPercent } = run;
+  const { phase, index, results, chargePercent } = state;
+  if (phase.kind === 'toCharge' || phase.kind === 'atHome') return true;
+  if (!goesHome(run) || chargePercent === null || phase.kind === 'toEnd') return false;
+  const lastIndex = plan.mission.steps.map(({ type }) => type).lastIndexOf('waypoint');
+  const usedByThen = (usualUsedPercent * (lastIndex - index)) / results.length;
+  return lastIndex > index && chargePercent - usedByThen < plan.home!.lowPercent;
+}
+
 /** A paused run has no finish time, since nobody knows when it will go on. */
-function finishWords(run: Run, leftMs: number, now: number): string {
-  if (run.state.trip && run.state.trip.purpose !== 'leave') return '';
+function timeWords(run: Run, leftMs: number, now: number): string {
   if (run.state.status === 'running') {
     return `${goesRound(run) ? 'lap ends' : 'ends'} about ${formatTimeOfDay(now + leftMs)}`;
   }
@@ -61,7 +75,7 @@ function finishWords(run: Run, leftMs: number, now: number): string {
 }
 
 export function outlookWords(
-  run: Run,
+  run: LiveRun,
   activity: StepActivity | null,
   leftMs: number,
   now: number,
@@ -69,7 +83,7 @@ export function outlookWords(
   const distanceM = run.state.attempt && isLeg(activity) ? activity.distanceM : null;
   return {
     distance: distanceM === null ? '' : `${formatDistance(Math.round(distanceM * 10) / 10)} to go`,
-    finish: finishWords(run, leftMs, now),
+    finish: `${timeWords(run, leftMs, now)}${expectsChargeStop(run) ? ', plus charging' : ''}`,
   };
 }
 

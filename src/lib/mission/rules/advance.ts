@@ -1,124 +1,122 @@
-import { aloneStep, endIfLongAway, goOnAlone } from './alone';
 import { endAttempt } from './attempts';
-import { abort, canSkip, settleDoubt, skip } from './choices';
+import { abort, canSkip, resumeByHand, settleDoubt, skip } from './choices';
 import { proceed } from './cursor';
 import { addEntry, type Draft, logAllResults } from './draft';
-import {
-  canResume,
-  carryOnIfAllowed,
-  leaveScreen,
-  loseLink,
-  openSince,
-  pause,
-  restart,
-  resume,
-  yieldToOther,
-} from './holds';
+import { isPowerNews, leaveDock, notePower } from './home';
+import { endIfLongAway, moveByItself, movesDue } from './ownMoves';
+import { canResume, openSince, pause, pauseForOutage, restart, yieldToOtherDriver } from './pauses';
 import { isAtPose } from './place';
-import { leaveDockAtStart, noteCharge } from './trips';
 import type { RunPlan, TimelineEntry } from '../../model/run';
 import type { RunEvent } from '../events';
-import { stepAt, waypointOf } from '../plan';
-import { isUnfinished, type RunState } from '../state';
+import { waypointOf } from '../plan';
+import { POLICY_LIMITS } from '../resumePolicy';
+import { isHomeward, isUnfinished, presentStep, type Run, type RunState } from '../state';
 
 export const OUTAGE_POINTS_KEPT = 20;
 
 export type Transition = Pick<Draft, 'state' | 'effects' | 'log'>;
 
-function isRelevant(plan: RunPlan, state: RunState, event: RunEvent): boolean {
-  switch (event.type) {
-    case 'attemptEnded':
-      return event.serial === state.attempt?.serial;
-    case 'timedOut':
-      return event.serial === state.attempt?.serial && state.status === 'running';
-    case 'paused':
-      return event.reason !== state.pause?.reason;
-    case 'resumed':
-      return canResume(state);
-    case 'leftAlone':
-      return aloneStep({ plan, state }) !== null && canResume({ ...state, isInDoubt: false });
-    case 'chargeRead':
-      return event.percent !== state.chargePercent;
-    case 'skipped':
-      return canSkip(state);
-    case 'doubtSettled':
-      return state.isInDoubt;
-    case 'carryOnSet':
-      return event.isOn !== state.carriesOn;
-    case 'linkLost':
-    case 'linkRestored':
-      return state.isLinkUp === (event.type === 'linkLost');
-    case 'leftScreen':
-    case 'returnedToScreen':
-      return state.isOnScreen === (event.type === 'leftScreen');
-    case 'otherDriverSeen':
-    case 'started':
-    case 'restarted':
-    case 'aborted':
-      return true;
-  }
+interface Rule<Event> {
+  /** False where the event changes nothing, as when it comes late or twice. */
+  applies?(run: Run, event: Event): boolean;
+  apply(draft: Draft, event: Event): void;
 }
 
-function apply(draft: Draft, event: RunEvent): void {
-  const { plan, state } = draft;
-  const { attempt } = state;
-  switch (event.type) {
-    case 'started': {
-      const waypoint = waypointOf(plan, state.index);
-      if (waypoint && isAtPose(event.pose, waypoint.taughtPose)) state.place = 'atWaypoint';
-      state.restPose = event.pose;
-      logAllResults(draft);
-      const span = { startedAt: event.at, endedAt: null };
-      if (state.pass > 1) addEntry(draft, { ...span, kind: 'redo', deleted: [...event.deleted] });
-      leaveDockAtStart(draft, event.dock);
-      return proceed(draft);
-    }
-    case 'attemptEnded':
-      if (attempt) endAttempt(draft, attempt, event.outcome, event);
-      return;
-    case 'timedOut': {
-      if (!attempt) return;
-      const message = `Timed out after ${stepAt(plan, attempt.index).timeoutSec} s`;
-      draft.effects.push({ type: 'cancel' });
-      return endAttempt(draft, attempt, { kind: 'failed', code: 'timeout', message }, event);
-    }
-    case 'paused':
-      return pause(draft, event.reason);
-    case 'resumed':
-      if (state.pause?.reason === 'otherMap') state.isOtherMapAccepted = true;
-      return resume(draft, event.choice, event.dock);
-    case 'leftAlone':
-      return goOnAlone(draft, event.hasLeftWaypoint, event.dock);
-    case 'chargeRead':
-      return noteCharge(draft, event.percent);
-    case 'otherDriverSeen':
-      return yieldToOther(draft);
-    case 'skipped':
-      return skip(draft);
-    case 'doubtSettled':
-      return settleDoubt(draft, event.choice);
-    case 'carryOnSet':
-      state.carriesOn = event.isOn;
-      return carryOnIfAllowed(draft);
-    case 'linkLost':
-      return loseLink(draft);
-    case 'linkRestored':
-      state.isLinkUp = true;
-      state.watchedSince = event.at;
-      return carryOnIfAllowed(draft);
-    case 'leftScreen':
-      return leaveScreen(draft);
-    case 'returnedToScreen':
-      state.isOnScreen = true;
-      state.watchedSince = event.at;
-      return endIfLongAway(draft, openSince(state, 'offScreen', event.at));
-    case 'restarted':
-      restart(draft, event.closedAt);
-      return endIfLongAway(draft, openSince(state, 'offScreen', event.closedAt));
-    case 'aborted':
-      return abort(draft, event.cause);
-  }
+function start(draft: Draft, deleted: readonly string[]): void {
+  const { plan, state, at, seen } = draft;
+  const pose = seen.estimate?.pose ?? null;
+  const waypoint = waypointOf(plan, state.index);
+  if (waypoint && isAtPose(pose, waypoint.taughtPose)) state.place = 'atWaypoint';
+  state.restPose = pose;
+  state.consentEndsAt = plan.isUnattended ? null : at + POLICY_LIMITS.consentByHandMs;
+  logAllResults(draft);
+  if (state.pass > 1)
+    addEntry(draft, { kind: 'redo', deleted: [...deleted], startedAt: at, endedAt: null });
+  notePower(draft);
+  leaveDock(draft, true);
+  proceed(draft);
 }
+
+function timeOut(draft: Draft): void {
+  const message = `Timed out after ${presentStep(draft).timeoutSec} s`;
+  draft.effects.push({ type: 'cancel' });
+  endAttempt(draft, draft.state.attempt!, { kind: 'failed', code: 'timeout', message });
+}
+
+const RULES: { [Type in RunEvent['type']]: Rule<Extract<RunEvent, { type: Type }>> } = {
+  started: { apply: (draft, { deleted }) => start(draft, deleted) },
+  attemptEnded: {
+    applies: ({ state }, { serial }) => serial === state.attempt?.serial,
+    apply: (draft, { outcome }) => endAttempt(draft, draft.state.attempt!, outcome),
+  },
+  timedOut: {
+    applies: ({ state }, { serial }) => serial === state.attempt?.serial && !state.pause,
+    apply: timeOut,
+  },
+  paused: {
+    // A full disk must not keep the robot from getting home.
+    applies: ({ state }, { reason }) =>
+      reason !== state.pause?.reason && !(reason === 'storage' && isHomeward(state)),
+    apply: (draft, { reason }) => pause(draft, reason),
+  },
+  resumed: {
+    applies: ({ state }) => canResume(state),
+    apply: (draft, { choice, consent }) => resumeByHand(draft, choice, consent),
+  },
+  movedByItself: {
+    applies: (run, event) => movesDue(run, event).includes(event.move),
+    apply: (draft, { move }) => moveByItself(draft, move),
+  },
+  consentWithdrawn: {
+    applies: ({ state }) => state.consentEndsAt === null,
+    apply: ({ state, at }) => (state.consentEndsAt = at),
+  },
+  powerChanged: { applies: (run, { seen }) => isPowerNews({ ...run, seen }), apply: notePower },
+  otherDriverSeen: { apply: yieldToOtherDriver },
+  skipped: { applies: ({ state }) => canSkip(state), apply: skip },
+  doubtSettled: {
+    applies: ({ state }) => state.doubt === 'mayHaveRun',
+    apply: (draft, { choice }) => settleDoubt(draft, choice),
+  },
+  carryOnSet: {
+    applies: ({ state }, { isOn }) => isOn !== state.carriesOn,
+    apply: ({ state }, { isOn }) => (state.carriesOn = isOn),
+  },
+  linkLost: {
+    applies: ({ state }) => state.isLinkUp,
+    apply(draft) {
+      draft.state.isLinkUp = false;
+      pauseForOutage(draft, 'linkLost');
+    },
+  },
+  linkRestored: {
+    applies: ({ state }) => !state.isLinkUp,
+    apply: ({ state, at }) => Object.assign(state, { isLinkUp: true, watchedSince: at }),
+  },
+  leftScreen: {
+    applies: ({ state }) => state.isOnScreen,
+    apply(draft) {
+      draft.state.isOnScreen = false;
+      pauseForOutage(draft, 'leftScreen');
+    },
+  },
+  returnedToScreen: {
+    applies: ({ state }) => !state.isOnScreen,
+    apply(draft, { at }) {
+      Object.assign(draft.state, { isOnScreen: true, watchedSince: at });
+      endIfLongAway(draft, openSince(draft.state, 'offScreen', at), 'nobodyToAsk');
+    },
+  },
+  restarted: {
+    apply(draft, { closedAt }) {
+      restart(draft, closedAt);
+      endIfLongAway(draft, openSince(draft.state, 'offScreen', closedAt), 'killed');
+    },
+  },
+  aborted: {
+    apply: (draft, { cause, at, endedAt = at }) => abort({ ...draft, at: endedAt }, cause),
+  },
+};
 
 /** Opens and closes the timeline's pauses, outages and spells off the screen. */
 function trackGaps(draft: Draft, event: RunEvent): void {
@@ -135,7 +133,7 @@ function trackGaps(draft: Draft, event: RunEvent): void {
   const open = state.openEntries.filter(({ kind }) => lasts[kind]);
   const span = { startedAt: at, endedAt: null };
   if (event.type === 'linkLost') {
-    const place = event.pose && { x: event.pose.x, y: event.pose.y };
+    const { place } = event;
     open.push(addEntry(draft, { ...span, kind: 'outage', place }));
     if (place) state.outagePoints = [...state.outagePoints, place].slice(-OUTAGE_POINTS_KEPT);
   }
@@ -146,18 +144,29 @@ function trackGaps(draft: Draft, event: RunEvent): void {
   state.openEntries = open;
 }
 
+/** What time alone does: the attempt uses up its timeout, and consent lapses. */
+function passTime({ state, seen }: Draft, event: RunEvent): void {
+  if (state.attempt && !state.pause) {
+    const since = Math.max(state.lastEventAt, state.attempt.startedAt);
+    const until = event.type === 'restarted' ? event.closedAt : event.at;
+    state.spentMs += Math.max(0, until - since);
+  }
+  const { codes, mapId } = state.consent;
+  const hasLapsed = event.at >= (state.consentEndsAt ?? Infinity);
+  state.consent = { codes: hasLapsed ? [] : codes, mapId: mapId ?? seen.map.id };
+}
+
 /** All the rules of a run. Null for an event that changes nothing. */
 export function advance(plan: RunPlan, before: RunState, event: RunEvent): Transition | null {
-  if (!isUnfinished(before.status) || !isRelevant(plan, before, event)) return null;
+  const rule: Rule<RunEvent> = RULES[event.type];
+  if (!isUnfinished(before.status) || rule.applies?.({ plan, state: before }, event) === false)
+    return null;
+  const { at, seen } = event;
   const log = { results: [], timeline: [], times: [] };
-  const draft: Draft = { plan, at: event.at, state: { ...before }, effects: [], log };
-  if (before.status === 'running' && before.attempt) {
-    const since = Math.max(before.lastEventAt, before.attempt.startedAt);
-    const until = event.type === 'restarted' ? event.closedAt : event.at;
-    draft.state.spentMs += Math.max(0, until - since);
-  }
-  apply(draft, event);
+  const draft: Draft = { plan, at, seen, state: { ...before }, effects: [], log };
+  passTime(draft, event);
+  rule.apply(draft, event);
   trackGaps(draft, event);
-  draft.state.lastEventAt = event.at;
+  draft.state.lastEventAt = draft.state.endedAt ?? at;
   return draft;
 }

@@ -1,73 +1,102 @@
 /* The operator's verdicts on the present step and on the run. */
 import { closeStep, proceed, skipToNextWaypoint } from './cursor';
-import { changeResult, type Draft, endRun, pauseFor } from './draft';
-import { cancelAttempt } from './holds';
-import { dropTrip } from './trips';
+import { changeResult, type Draft, pauseFor, presentResult } from './draft';
+import { endWhereItStands, enter, leaveDock, skipOwnStep } from './home';
+import { cancelAttempt, resume } from './pauses';
+import type { Consent } from '../../model/consent';
 import { reason, type ReasonCode } from '../../model/run';
-import type { AbortCause, DoubtChoice } from '../events';
-import { stepAt } from '../plan';
-import type { RunState } from '../state';
+import type { AbortCause, DoubtChoice, ResumeChoice } from '../events';
+import { acceptedCodes } from '../interlock';
+import { PAUSE_TITLES } from '../progress/pauseWords';
+import { POLICY_LIMITS } from '../resumePolicy';
+import { type Ending, presentStep, type RunState } from '../state';
 
-/** With the link back, only the doubt kept this run from carrying on, so a later outage must not. */
-function holdForResume(draft: Draft): void {
-  const { isInDoubt, isLinkUp, carriesOn, pause } = draft.state;
-  if (isInDoubt && isLinkUp && carriesOn && pause?.reason === 'linkLost')
+/** A tap renews the run's consent, and adds to it what the question before the tap named. */
+export function resumeByHand(
+  draft: Draft,
+  choice: ResumeChoice | null,
+  given: Consent | null,
+): void {
+  const { state, seen, at } = draft;
+  const codes = acceptedCodes(state.consent, seen);
+  state.consentEndsAt &&= at + POLICY_LIMITS.consentByHandMs;
+  resume(draft, choice);
+  if (given && state.status === 'running')
+    state.consent = { codes: [...new Set([...codes, ...given.codes])], mapId: given.mapId };
+}
+
+/**
+ * A run that would have carried on is still paused, with the link back, because of its doubt. Settling
+ * the doubt must not start the robot, so the pause becomes the operator's.
+ */
+function keepPausedOnceSettled(draft: Draft): void {
+  const { doubt, isLinkUp, carriesOn, pause } = draft.state;
+  if (doubt === 'mayHaveRun' && isLinkUp && carriesOn && pause?.reason === 'linkLost')
     pauseFor(draft, 'operator');
 }
 
-export function canSkip({ trip, index, results }: RunState): boolean {
-  return trip ? trip.legs.length > 0 : index < results.length;
+export function canSkip({ phase, index, results }: RunState): boolean {
+  return phase.kind !== 'steps' || index < results.length;
 }
 
 /**
  * A waypoint's steps are meant for that place, so they go with it unless its own rule is to skip
- * it alone. During a return or a trip, only that drive is skipped. A paused run stays paused.
+ * it alone. A paused run stays paused.
  */
 export function skip(draft: Draft): void {
-  const { plan, state } = draft;
-  const isReturning = state.attempt?.isReturn;
-  holdForResume(draft);
+  const { state } = draft;
+  const { kind } = state.phase;
+  keepPausedOnceSettled(draft);
   cancelAttempt(draft, 'skippedByOperator');
-  if (state.trip) dropTrip(draft);
-  else if (isReturning) state.place = 'away';
-  else {
-    const step = stepAt(plan, state.index);
-    const doubt = state.isInDoubt ? 'mayHaveRun' : null;
+  if (kind === 'steps') {
+    const step = presentStep(draft);
+    const doubt = state.doubt === 'mayHaveRun' ? state.doubt : null;
     closeStep(draft, { ...reason('skippedByOperator', { doubt }), state: 'skipped' });
     if (step.type === 'waypoint' && step.onFailure !== 'skip') skipToNextWaypoint(draft);
-  }
+  } else skipOwnStep(draft);
+  if (kind === 'toCharge') leaveDock(draft, false);
   proceed(draft);
 }
 
 export function settleDoubt(draft: Draft, choice: DoubtChoice): void {
   const { state } = draft;
-  holdForResume(draft);
-  if (choice === 'markDone') {
-    closeStep(draft, { ...reason('markedDone'), state: 'succeeded' });
-    return;
-  }
-  const attemptNumber = (state.results[state.index]?.attemptNumber ?? 1) + 1;
-  changeResult(draft, state.index, { ...reason(null), attemptNumber });
-  state.isInDoubt = false;
+  keepPausedOnceSettled(draft);
+  if (choice === 'markDone')
+    return closeStep(draft, { ...reason('markedDone'), state: 'succeeded' });
+  changeResult(draft, { ...reason(null), attemptNumber: presentResult(state).attemptNumber + 1 });
+  state.doubt = null;
   draft.effects.push({ type: 'cancel' });
 }
 
-/** Ends the present step without a verdict. */
+/** Ends the present step without a verdict, and with it any step of the mission that waits. */
 export function cutShort(draft: Draft, cause: ReasonCode): void {
-  const { plan, state, at } = draft;
-  const isGoalOutOfSight =
-    plan.mission.steps[state.index]?.type === 'waypoint' &&
-    (state.attempt ? !state.isLinkUp : state.isUnaccountedFor);
+  const { state, at } = draft;
+  const isOutOfSight = state.attempt && !state.isLinkUp && presentStep(draft).type === 'waypoint';
   cancelAttempt(draft, cause);
-  if (state.results[state.index]?.state === 'active') {
-    const doubt = state.isInDoubt ? 'mayHaveRun' : isGoalOutOfSight ? 'mayHaveDrivenOn' : null;
-    const ending = { state: 'skipped', endedAt: at, isCutShort: true } as const;
-    changeResult(draft, state.index, { ...reason(cause, { doubt }), ...ending });
-  }
-  state.isInDoubt = false;
+  const { phase } = state;
+  const doubt = isOutOfSight ? 'mayHaveDrivenOn' : state.doubt;
+  enter(draft, 'steps');
+  if (state.results[state.index]?.state === 'active')
+    changeResult(draft, {
+      ...reason(cause, { doubt }),
+      state: 'skipped',
+      endedAt: at,
+      isCutShort: true,
+    });
+  state.phase = phase;
+  state.doubt = null;
+}
+
+/** A result that was there before stands: a failure that is on its way home, or the pass before a redo. */
+function standingEnding({ phase, earlierEnding }: RunState): Ending | null {
+  const stands = phase.kind === 'toEnd' && (phase.ending.code || earlierEnding);
+  return stands ? phase.ending : earlierEnding;
 }
 
 export function abort(draft: Draft, cause: AbortCause): void {
+  const { pause } = draft.state;
+  const message = pause && cause === 'nobodyToAsk' ? PAUSE_TITLES[pause.reason] : '';
   cutShort(draft, cause);
-  endRun(draft, 'aborted', cause);
+  const why = { code: cause, message };
+  endWhereItStands(draft, standingEnding(draft.state) ?? { status: 'aborted', ...why }, why);
 }

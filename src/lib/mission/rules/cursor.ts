@@ -1,10 +1,17 @@
 /* Moving through the steps: what starts next, and what closing a step does. */
-import { addEntry, changeResult, type Draft, logAllResults, pauseFor } from './draft';
-import { endTrip, finish, goHomeIfLow, isSettingOut } from './trips';
+import {
+  addEntry,
+  changeResult,
+  type Draft,
+  logAllResults,
+  pauseFor,
+  presentResult,
+} from './draft';
+import { finish, goHomeIfLow, isSettingOut } from './home';
 import { type PauseReason, PENDING, reason, type StepResult } from '../../model/run';
 import { addLap } from '../history/totals';
 import { stepAt, waypointIndexOf } from '../plan';
-import { type Attempt, goesRound } from '../state';
+import { goesRound, presentIndex, presentStep } from '../state';
 import { kindOf } from '../steps/kinds';
 
 /** A loop of instant steps would otherwise flood the robot. */
@@ -13,43 +20,37 @@ const SHORTEST_LAP_MS = 1000;
 /** After an outage, what the robot is doing has to be heard before anything is sent to it. */
 const LISTEN_FIRST_MS = 1000;
 
-const MISSES_THAT_HOLD_A_RUN = 3;
+const MISSES_THAT_PAUSE_A_RUN = 3;
 
-export function armTimeout({ plan, state, at, effects }: Draft): void {
+export function armTimeout(draft: Draft): void {
+  const { state, at, effects } = draft;
   if (!state.attempt) return;
-  const step = stepAt(plan, state.attempt.index);
+  const step = presentStep(draft);
   if (!kindOf(step).isTimedByRun) return;
   const delayMs =
     Math.max(0, state.attempt.startedAt - at) + step.timeoutSec * 1000 - state.spentMs;
   effects.push({ type: 'timeOutAfter', serial: state.attempt.serial, delayMs });
 }
 
-function beginAttempt(draft: Draft, index: number, delayMs: number): void {
+function beginAttempt(draft: Draft, delayMs: number): void {
   const { plan, state, at } = draft;
-  const step = stepAt(plan, index);
-  const waypointIndex = waypointIndexOf(plan, index);
-  const isOfWaypoint = waypointIndex !== null && step.type !== 'waypoint';
-  const isReturn = isOfWaypoint && state.place === 'returning';
+  const { type } = presentStep(draft);
+  const index = presentIndex(draft);
+  const startedAt = Math.max(at + delayMs, state.watchedSince + LISTEN_FIRST_MS);
+  const from = state.wasTakenOver ? null : state.restPose;
   state.attemptCount += 1;
-  const attempt: Attempt = {
-    serial: state.attemptCount,
-    index: isReturn ? waypointIndex : index,
-    isReturn,
-    startedAt: Math.max(at + delayMs, state.watchedSince + LISTEN_FIRST_MS),
-    from: state.wasTakenOver ? null : state.restPose,
-    sawOutage: false,
-  };
-  state.attempt = attempt;
-  if (isReturn || state.trip) state.spentMs = 0;
-  else {
-    if (step.type === 'waypoint') state.place = 'away';
-    changeResult(draft, state.index, {
-      state: 'active',
-      startedAt: state.results[state.index]?.startedAt ?? attempt.startedAt,
-      isAway: isOfWaypoint && step.type !== 'wait' && state.place === 'away',
-    });
-  }
-  draft.effects.push({ type: 'perform', attempt });
+  state.attempt = { serial: state.attemptCount, index, startedAt, from, sawOutage: false };
+  state.doubt = null;
+  if (state.phase.kind !== 'steps') state.spentMs = 0;
+  else if (type === 'waypoint') state.place = 'away';
+  const needsPlace =
+    waypointIndexOf(plan, index) !== null && type !== 'waypoint' && type !== 'wait';
+  changeResult(draft, {
+    state: 'active',
+    startedAt: presentResult(state).startedAt ?? startedAt,
+    isAway: needsPlace && state.place === 'away',
+  });
+  draft.effects.push({ type: 'perform', attempt: state.attempt });
   armTimeout(draft);
 }
 
@@ -64,20 +65,18 @@ function beginLap(draft: Draft): void {
   state.homeAttempts = [];
   logAllResults(draft);
   addEntry(draft, { kind: 'lap', lap: state.lap, startedAt, endedAt: null });
-  beginAttempt(draft, 0, startedAt - at);
+  beginAttempt(draft, startedAt - at);
 }
 
 /** Starts whatever comes next. The run is going, and has no attempt. */
 export function goOn(draft: Draft, delayMs = 0): void {
   const { state } = draft;
-  if (!state.trip) goHomeIfLow(draft);
-  const { trip } = state;
-  if (trip?.legs[0] !== undefined) return beginAttempt(draft, trip.legs[0], delayMs);
-  if (trip) endTrip(draft, trip);
-  else if (state.index < state.results.length) return beginAttempt(draft, state.index, delayMs);
-  else if (goesRound(draft)) return beginLap(draft);
-  else finish(draft, { status: 'succeeded', code: null, message: '' });
-  if (state.status === 'running') goOn(draft);
+  goHomeIfLow(draft);
+  if ('result' in state.phase || state.index < state.results.length)
+    return beginAttempt(draft, delayMs);
+  if (goesRound(draft)) return beginLap(draft);
+  finish(draft, { status: 'succeeded', code: null, message: '' });
+  if (state.status === 'running') beginAttempt(draft, 0);
 }
 
 /** Signs of a broken robot, on which going on would only use up the round. */
@@ -91,15 +90,15 @@ function troubleOf(draft: Draft): PauseReason | null {
     if (!results.some((result, at) => result?.state === 'succeeded' && counts(at)))
       return 'emptyLap';
   }
-  return isSettingOut(draft) && missedWaypointsInARow >= MISSES_THAT_HOLD_A_RUN
+  return isSettingOut(draft) && missedWaypointsInARow >= MISSES_THAT_PAUSE_A_RUN
     ? 'waypointsMissed'
     : null;
 }
 
-/** Goes on by itself, unless the run is held or busy, or should be held. */
+/** Goes on by itself, unless the run is paused or busy, or shows signs of trouble. */
 export function proceed(draft: Draft, delayMs = 0): void {
   if (draft.state.status !== 'running' || draft.state.attempt) return;
-  const trouble = !draft.state.trip && troubleOf(draft);
+  const trouble = draft.state.phase.kind === 'steps' && troubleOf(draft);
   if (trouble) pauseFor(draft, trouble);
   else goOn(draft, delayMs);
 }
@@ -111,14 +110,14 @@ export function closeStep(draft: Draft, closing: Closing): void {
   const { plan, state, at } = draft;
   const step = stepAt(plan, state.index);
   const place = step.type === 'waypoint' && { target: step.pose };
-  changeResult(draft, state.index, { ...closing, ...place, endedAt: at });
+  changeResult(draft, { ...closing, ...place, endedAt: at });
   if (place) {
     const isReached = closing.state === 'succeeded';
     state.place = isReached ? 'atWaypoint' : 'away';
     if (isReached) [state.missedWaypointsInARow, state.triesAlone] = [0, 0];
   }
   state.spentMs = 0;
-  state.isInDoubt = false;
+  state.doubt = null;
   if (closing.state !== 'failed') moveToNextPending(draft);
 }
 

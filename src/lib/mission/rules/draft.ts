@@ -1,13 +1,9 @@
-import type {
-  PauseReason,
-  ReasonCode,
-  RunLog,
-  RunPlan,
-  StepResult,
-  TimelineEntry,
-} from '../../model/run';
-import type { RunStatus } from '../../model/runSummary';
-import type { Attempt, RunState } from '../state';
+import type { WarningCode } from '../../model/consent';
+import type { PauseReason, RunLog, StepResult, TimelineEntry } from '../../model/run';
+import type { Moment } from '../events';
+import { ONLY_BY_TAP } from '../interlock';
+import { isPersonsPause } from '../resumePolicy';
+import type { Attempt, Ending, Run, RunState } from '../state';
 
 export type RunEffect =
   /** Ends whatever the run has going on the robot. It never waits for storage. */
@@ -24,21 +20,24 @@ export type RunEffect =
   | { type: 'photographFailure'; index: number; lap: number };
 
 /** One transition under way. `state` is a shallow copy: rules assign to it, never into it. */
-export interface Draft {
-  plan: RunPlan;
-  at: number;
-  state: RunState;
+export interface Draft extends Run, Moment {
   effects: RunEffect[];
   log: RunLog;
 }
 
-export function changeResult(draft: Draft, index: number, changes: Partial<StepResult>): void {
-  const { lap, pass, results } = draft.state;
-  const before = results[index];
-  if (!before) return;
-  const result = { ...before, ...changes };
-  draft.state.results = results.map((other, at) => (at === index ? result : other));
-  draft.log.results.push({ lap, pass, index, result });
+export function presentResult({ phase, results, index }: RunState): StepResult {
+  return 'result' in phase ? phase.result : results[index]!;
+}
+
+/** Of the present step, be it the mission's or the run's own. */
+export function changeResult({ state, log }: Draft, changes: Partial<StepResult>): void {
+  const { lap, pass, index, phase, results } = state;
+  const result = { ...presentResult(state), ...changes };
+  if ('result' in phase) state.phase = { ...phase, result };
+  else {
+    state.results = results.map((other, at) => (at === index ? result : other));
+    log.results.push({ lap, pass, index, result });
+  }
 }
 
 /** At the start of a lap or a pass, so that its record says which steps it takes in. */
@@ -55,37 +54,32 @@ export function addEntry({ state, log }: Draft, entry: Unnumbered<TimelineEntry>
   return numbered;
 }
 
-const PERSONS_PAUSES: readonly PauseReason[] = [
-  'operator',
-  'stick',
-  'goal',
-  'robotClosed',
-  'goalCanceled',
-  'batteryLow',
-];
+export function dropConsent({ state }: Draft, dropped: readonly WarningCode[]): void {
+  const codes = state.consent.codes.filter((code) => !dropped.includes(code));
+  state.consent = { ...state.consent, codes };
+}
 
-export function pauseFor({ state, at, effects }: Draft, reason: PauseReason, detail = ''): void {
+/** A person's pause stays one, whatever else happens during it. */
+export function pauseFor(draft: Draft, reason: PauseReason, detail = ''): void {
+  const { state, at, effects } = draft;
+  const pause = { reason, at, detail };
+  if (isPersonsPause(pause) || !isPersonsPause(state.pause)) state.pause = pause;
   state.status = 'paused';
-  state.pause = { reason, at, detail };
-  state.isHeldByPerson ||= PERSONS_PAUSES.includes(reason);
+  dropConsent(draft, ONLY_BY_TAP);
   effects.push({ type: 'announcePause' });
 }
 
-export function endRun(
-  draft: Draft,
-  status: RunStatus,
-  code: ReasonCode | null = null,
-  message = '',
-): void {
+export function endRun(draft: Draft, ending: Ending, notHome: RunState['notHome'] = null): void {
   const { state, at } = draft;
   const { usedPercent } = state;
   if (usedPercent > 1)
     addEntry(draft, { kind: 'battery', usedPercent, startedAt: at, endedAt: null });
-  state.trip = null;
-  state.status = status;
+  state.phase = { kind: 'ended' };
+  state.status = ending.status;
   state.pause = null;
   state.endedAt = at;
-  state.endCode = code;
-  state.endMessage = message;
-  state.isInDoubt = false;
+  state.endCode = ending.code;
+  state.endMessage = ending.message;
+  state.notHome = notHome;
+  state.doubt = null;
 }

@@ -1,18 +1,19 @@
+import { createAttendant } from './attendant';
+import type { Countdown } from './countdown';
+import { createExecutor } from './executor';
 import { createJournal } from './journal';
-import { createPerformer } from './performer';
+import type { LiveRun, RunnerParts } from './liveRun';
+import { observe } from './observe';
 import type { RunClock } from './runClock';
-import type { LiveRun } from './runner';
 import { extendTrail } from './trail';
 import { logEvent } from '../../base/diagnostics';
 import type { Point } from '../../base/geometry/pose';
 import type { LiveSource } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
-import type { Photographer } from '../../capture/photographer';
 import type { LastSeen } from '../../db/runRecords';
-import type { Storage } from '../../db/storage';
-import type { MapWatch } from '../../model/knownMap';
-import type { Robot } from '../../robot/robot';
-import type { RunFact } from '../events';
+import type { Moment, RunFact } from '../events';
+import type { Observation } from '../observation';
+import { homeInUse } from '../plan';
 import type { StepActivity } from '../progress/activity';
 import { withTimes } from '../progress/stepTimes';
 import { advance } from '../rules/advance';
@@ -21,23 +22,18 @@ import { isUnfinished } from '../state';
 /** With no event to store, the trail and the time still are: a killed app is dated by them. */
 const WRITE_EVERY_MS = { busy: 3000, idle: 30_000 };
 
-export interface RunnerParts {
-  robot: Robot;
-  storage: Storage;
-  photographer: Photographer;
-  maps: MapWatch;
-}
-
 interface ActiveRunParts extends RunnerParts {
   clock: RunClock;
   activity: LiveSource<StepActivity | null>;
   trail: LiveSource<readonly Point[]>;
+  countdown: Countdown;
   onChange(run: LiveRun): void;
 }
 
 /** One run in progress: each fact goes through the rules, into the record and on to the robot. */
 export interface ActiveRun {
   now(): number;
+  moment(): Moment;
   dispatch(fact: RunFact): void;
   seeRobotAt(point: Point): void;
   /** Resolves with null once all that has happened is stored, or else with the reason. */
@@ -46,10 +42,13 @@ export interface ActiveRun {
 }
 
 export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
-  const { robot, storage, clock, trail, onChange } = parts;
+  const { storage, clock, trail, onChange } = parts;
   const journal = createJournal(storage, clock, initial);
   const currentRun = (): LiveRun => run;
-  const performer = createPerformer({ ...parts, currentRun, dispatch });
+  const look = (): Observation => observe(parts, homeInUse(initial.plan));
+  const moment = (): Moment => ({ at: clock.now(), seen: look() });
+  const executor = createExecutor({ ...parts, currentRun, look, dispatch });
+  const attendant = createAttendant({ ...parts, currentRun, moment, dispatch });
   /** An effect or a listener can cause the next fact before this one has been dealt with. */
   const facts: RunFact[] = [];
   let run = initial;
@@ -59,25 +58,19 @@ export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
 
   async function store(): Promise<string | null> {
     const fault = await journal.flush();
-    const { status, attempt, pause } = run.state;
+    const { status, attempt } = run.state;
     cancelNextWrite?.();
     if (isClosed || (fault === null && !isUnfinished(status))) return fault;
     const delayMs = WRITE_EVERY_MS[attempt || fault !== null ? 'busy' : 'idle'];
     cancelNextWrite = clock.after(delayMs, () => void store());
-    if (fault !== null && (status === 'running' || pause?.reason === 'linkLost')) {
-      dispatch({ type: 'paused', reason: 'storage' });
-    }
+    if (fault !== null && status === 'running') dispatch({ type: 'paused', reason: 'storage' });
     return fault;
   }
 
   function handle(fact: RunFact): void {
     if (leftScreen) clock.catchUp(leftScreen);
     const before = run.state;
-    const transition = advance(run.plan, before, {
-      ...fact,
-      at: clock.now(),
-      robotWarnings: robot.trouble.warnings.getState(),
-    });
+    const transition = advance(run.plan, before, { ...fact, ...moment() });
     if (!transition) return;
     const { state, effects, log } = transition;
     leftScreen = state.isOnScreen ? null : clock.seen();
@@ -89,7 +82,8 @@ export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
     run = { ...run, state, times: log.times[0] ? withTimes(run.times, log.times) : run.times };
     journal.add(run, log);
     const stored = store();
-    for (const effect of effects) performer.carryOut(effect, stored);
+    for (const effect of effects) executor.carryOut(effect, stored);
+    attendant.follow();
     onChange(run);
   }
 
@@ -104,6 +98,7 @@ export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
 
   return {
     now: clock.now,
+    moment,
     dispatch,
     seeRobotAt(point) {
       const longer = extendTrail(trail.getState(), point);
@@ -116,7 +111,8 @@ export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
       dispatch({ type: 'paused', reason: 'robotClosed' });
       isClosed = true;
       cancelNextWrite?.();
-      await Promise.all([performer.close(), journal.flush()]);
+      attendant.close();
+      await Promise.all([executor.close(), journal.flush()]);
     },
   };
 }

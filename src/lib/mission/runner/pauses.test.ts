@@ -37,7 +37,7 @@ describe('Pause', () => {
     const scene = await ScriptedRun.started([aStep('service'), aStep('publish')]);
     scene.beforeWrite = () => scene.runner.pause();
     await scene.answer(SUCCEEDED);
-    expect([scene.script.asks.length, scene.state.isInDoubt]).toEqual([1, false]);
+    expect([scene.script.asks.length, scene.state.doubt]).toEqual([1, null]);
   });
 
   test('a leg’s bar goes on from where it stood', async () => {
@@ -85,7 +85,7 @@ describe('a robot driven off its waypoint', () => {
     const scene = await drivenOff();
     await scene.act((runner) => runner.resume('return'));
     expect(placeInRun(scene.run).name).toBe('Returning to A');
-    expect(shownResults(scene.state).map((result) => result?.state)).toEqual(['active', 'pending']);
+    expect(shownResults(scene.run).map((result) => result?.state)).toEqual(['active', 'pending']);
     await scene.act((runner) => runner.skip());
     expect(scene.script.names).toEqual(['navigate A', 'capture notAtWaypoint']);
   });
@@ -114,7 +114,7 @@ describe('link loss', () => {
     await scene.answer(SUCCEEDED);
     expect([scene.state.status, scene.stepStates]).toEqual(['paused', ['succeeded', 'pending']]);
     await scene.act((runner) => runner.setCarryOn(true));
-    await scene.listen();
+    await scene.carryOn();
     expect(scene.script.last.name).toBe('B');
   });
 
@@ -123,8 +123,21 @@ describe('link loss', () => {
     await scene.setLink(false);
     await scene.setLink(true);
     await scene.answer(UNKNOWN);
-    await scene.listen();
+    await scene.carryOn();
     expect(scene.script.names).toEqual(['navigate A', 'navigate A']);
+  });
+
+  test.each([
+    ['ownGoal', 'running'],
+    ['nobody', 'paused'],
+  ] as const)('carry on needs a countdown unless the leg drives on (%s)', async (mover, status) => {
+    const scene = await ScriptedRun.started([aWaypoint('A', 1)], { carryOnAfterLinkLoss: true });
+    scene.script.mover.set(mover);
+    await scene.setLink(false);
+    await scene.setLink(true);
+    await scene.clock.advance(2000);
+    const isCounting = scene.runner.countdown.shown.getState() !== null;
+    expect([scene.state.status, isCounting]).toEqual([status, status === 'paused']);
   });
 
   test.each([
@@ -139,6 +152,7 @@ describe('link loss', () => {
     await scene.setLink(false);
     interfere(scene);
     await scene.setLink(true);
+    await scene.carryOn();
     expect(scene.state.status).toBe('paused');
   });
 
@@ -250,7 +264,7 @@ describe('after a kill', () => {
   test('a command that was under way is in doubt', async () => {
     const scene = await ScriptedRun.started([aStep('action')]);
     await scene.restart();
-    expect([scene.state.isInDoubt, scene.script.asks]).toEqual([true, []]);
+    expect([scene.state.doubt, scene.script.asks]).toEqual(['mayHaveRun', []]);
   });
 
   test('a Wait counts the time that the app was closed', async () => {

@@ -1,34 +1,31 @@
-import { activate, type ActiveRun, type RunnerParts } from './activeRun';
+import { activate, type ActiveRun } from './activeRun';
+import { alertForChange, createPowerWatch, type RunAlert } from './alerts';
 import { type CallOff, withCallOffs } from './callOff';
-import { type Opening, openNewRun, openRedo, openUnfinishedRun } from './openings';
+import { type Countdown, createCountdown } from './countdown';
+import type { LiveRun, RunnerParts } from './liveRun';
+import { observe } from './observe';
 import { createRunClock } from './runClock';
-import { sight } from './sighting';
+import { createRedo, createRun, type LoadedRun, restoreRun } from './startOrRestore';
 import { logError } from '../../base/diagnostics';
-import type { Point, Pose2D } from '../../base/geometry/pose';
+import type { Point } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import { errorWords } from '../../base/text';
 import type { Unsubscribe } from '../../base/time/clock';
-import { readEarlierTimes } from '../../db/runRecords';
+import { type Consent, NO_CONSENT } from '../../model/consent';
 import { missionContentSchema } from '../../model/mission';
-import { poseOf } from '../../robot/localization/localization';
-import { percentOf } from '../../robot/power/powerState';
-import type { AbortCause, DoubtChoice, ResumeChoice, RunFact } from '../events';
-import type { DockSign } from '../homeLegs';
+import type { TakenBy, Takeover } from '../../robot/motion/motion';
+import type { DoubtChoice, ResumeChoice, RunFact } from '../events';
+import { interlock, type Objection, ONLY_BY_TAP } from '../interlock';
 import { homeInUse, type RunRequest, stepsAhead } from '../plan';
+import { refusalWords } from '../preflight/noticeWords';
 import type { StepActivity } from '../progress/activity';
-import { type StepTimes, withTimes } from '../progress/stepTimes';
-import { type ResumeQuestion, resumeQuestion } from '../rules/place';
-import { isUnfinished, type Run } from '../state';
-import { seeDock } from '../steps/homeLeg';
+import { type ResumeQuestion, resumeQuestion } from '../rules/departures';
+import { isUnfinished } from '../state';
 
-export interface LiveRun extends Run {
-  /** From earlier runs of the mission. */
-  earlierTimes: StepTimes;
-  /** The same, with what this run has measured so far. */
-  times: StepTimes;
-}
-
-export type StartResult = { kind: 'started'; runId: string } | { kind: 'refused'; message: string };
+export type StartResult =
+  | { kind: 'started'; runId: string }
+  /** `objections` are the interlock's, where that refused. */
+  | { kind: 'refused'; message: string; objections?: readonly Objection[] };
 
 /** Runs one robot's missions, one at a time. When created, it picks up an unfinished run, paused. */
 export interface Runner {
@@ -37,24 +34,26 @@ export interface Runner {
   activity: Live<StepActivity | null>;
   /** Where the robot has been seen to drive in this lap. */
   trail: Live<readonly Point[]>;
-  /** The battery's level as the rules take it. */
-  chargePercent: Live<number | null>;
+  /** The latest call for a person. Each is a new object, so a subscriber hears them all. */
+  alert: Live<RunAlert | null>;
+  countdown: Countdown;
   /** The time by the run's own clock, to compare with the times in its state. */
   now(): number;
+  /** What the interlock would have against this start now. */
+  objectionsTo(request: RunRequest): Objection[];
   start(request: RunRequest): Promise<StartResult>;
   pause(): void;
-  /** What has to be settled before the run can go on. */
   resumeQuestion(): ResumeQuestion | null;
-  /** While there is a question, it takes one of that question's answers to resume. */
-  resume(choice?: ResumeChoice): void;
-  /** Takes the step that `aloneStep` gives. */
-  goOnAlone(): void;
+  /** A robot that has left its waypoint needs a choice. A warning without consent pauses it again. */
+  resume(choice?: ResumeChoice | null, consent?: Consent | null): void;
+  /** The run finishes what it can, but no longer resumes by itself. */
+  withdrawConsent(): void;
   /** These two leave a paused run paused. */
   skip(): void;
   settleDoubt(choice: DoubtChoice): void;
   setCarryOn(isOn: boolean): void;
-  /** By the operator, unless another cause is given. */
-  abort(cause?: AbortCause): void;
+  /** By the operator, unless another cause is given. `killed` is for a run found unfinished. */
+  abort(cause?: 'nobodyToAsk' | 'killed'): void;
   /** Resolves once an unfinished run has been read back, and what has happened has been written. */
   stored(): Promise<unknown>;
   /** Cancels what the run has going and leaves it paused. Call it before closing the robot. */
@@ -63,36 +62,40 @@ export interface Runner {
 
 const CALL_OFF_WORDS: Record<CallOff, string> = {
   stop: 'Stop was pressed.',
-  stick: 'You took the stick before the run began.',
-  goal: 'You sent a goal before the run began.',
+  stick: 'Someone took the stick before the run began.',
+  goal: 'Someone sent a goal before the run began.',
   leftScreen: 'The app left the screen before the run began.',
 };
 
-interface Prepared {
-  earlierTimes: StepTimes;
-}
-
 const refusal = (message: string): StartResult => ({ kind: 'refused', message });
+
+/** A tap on Run overrules wheels that still turn. With nobody there, nothing of that kind is overruled. */
+function consentAtStart({ consent = NO_CONSENT, isUnattended }: RunRequest): Consent {
+  const { codes } = consent;
+  if (isUnattended)
+    return { ...consent, codes: codes.filter((code) => !ONLY_BY_TAP.includes(code)) };
+  return { ...consent, codes: [...codes, 'notAtRest'] };
+}
 
 export function createRunner(parts: RunnerParts): Runner {
   const { robot, storage } = parts;
   const run = createLive<LiveRun | null>(null);
   const activity = createLive<StepActivity | null>(null);
   const trail = createLive<readonly Point[]>([]);
-  const chargePercent = createLive(percentOf(robot.power.state.getState().charge));
+  const alert = createLive<RunAlert | null>(null);
+  const countdown = createCountdown(robot, storage.clock);
+  const powerAlert = createPowerWatch(robot.profile.lowBatteryPercent);
   let active: ActiveRun | null = null;
   let stopKeepingLink: Unsubscribe | null = null;
-  let lastPose: Pose2D | null = null;
+  let lastPlace: Point | null = null;
+  let closedAt: number | undefined;
   let isClosed = false;
-  /** So that one which comes while an unfinished run is being read back is not lost. */
-  const takeovers = new Map<CallOff, RunFact>();
+  /** Those that come while an unfinished run is being read back are applied once it has been. */
+  const takeovers = new Map<Takeover, () => void>();
 
   const dispatch = (fact: RunFact): void => active?.dispatch(fact);
-  const currentPose = (): Pose2D | null => poseOf(robot.localization.estimate.getState());
-  const dockSign = (plan = run.getState()?.plan): DockSign =>
-    seeDock(robot, plan ? homeInUse(plan) : null);
-  const isConnected = (): boolean => robot.connection.status.getState() === 'connected';
   const isBusy = (): boolean => isUnfinished(run.getState()?.state.status ?? 'succeeded');
+  const raise = (next: RunAlert | null): void => alert.set(next ?? alert.getState());
 
   function keepLinkWhile(isNeeded: boolean): void {
     if (isNeeded) stopKeepingLink ??= robot.connection.keepTrying();
@@ -103,47 +106,58 @@ export function createRunner(parts: RunnerParts): Runner {
   }
 
   function show(next: LiveRun): void {
+    const before = run.getState();
     run.set(next);
     keepLinkWhile(isBusy() && !isClosed);
     if (!isBusy()) activity.set(null);
+    raise(alertForChange(before, next));
   }
 
   function reportLink(): void {
-    dispatch(isConnected() ? { type: 'linkRestored' } : { type: 'linkLost', pose: lastPose });
-  }
-
-  function reportCharge(percent: number | null): void {
-    if (percent !== null) dispatch({ type: 'chargeRead', percent });
+    const isConnected = robot.connection.status.getState() === 'connected';
+    dispatch(isConnected ? { type: 'linkRestored' } : { type: 'linkLost', place: lastPlace });
   }
 
   function reportScreen(): void {
     dispatch({ type: robot.isInForeground.getState() ? 'returnedToScreen' : 'leftScreen' });
   }
 
-  async function prepare({ plan }: Opening): Promise<Prepared> {
-    const earlierTimes = withTimes(new Map(), await readEarlierTimes(storage.db, plan));
-    await active?.close();
-    return { earlierTimes };
+  function reportPower(): void {
+    dispatch({ type: 'powerChanged' });
+    const latest = run.getState();
+    if (latest) raise(powerAlert(latest, observe(parts, homeInUse(latest.plan))));
   }
 
-  function begin(opening: Opening, { earlierTimes }: Prepared, first: RunFact): void {
-    const { plan, state, since } = opening;
+  /** A Stop that is heard late bears only on a run that was begun before it was pressed. */
+  function reportTakeover(takeover: Takeover, by: TakenBy, ageMs: number): void {
+    if (takeover !== 'stop') return dispatch({ type: 'paused', reason: takeover });
+    const begunAt = run.getState()?.state.passStartedAt ?? 0;
+    if (active && begunAt <= active.now() - ageMs)
+      dispatch({ type: 'aborted', cause: by === 'anotherConsole' ? 'remoteStop' : 'stop' });
+  }
+
+  function begin({ since, trail: points, run: initial }: LoadedRun, first: RunFact): void {
     const clock = createRunClock(storage.clock, since);
-    const next = { plan, state, earlierTimes, times: earlierTimes };
-    trail.set(opening.trail);
-    active = activate({ ...parts, clock, activity, trail, onChange: show }, next);
+    trail.set(points);
+    active = activate({ ...parts, clock, countdown, activity, trail, onChange: show }, initial);
     dispatch(first);
     reportLink();
     reportScreen();
   }
 
   async function restore(): Promise<void> {
-    const opening = await openUnfinishedRun(storage, robot.profile.id);
-    const prepared = opening && (await prepare(opening));
-    if (!opening || !prepared || isClosed) return;
-    begin(opening, prepared, { type: 'restarted', closedAt: opening.since.at });
-    if (opening.hasEnded) dispatch({ type: 'aborted', cause: 'endLost' });
-    for (const fact of takeovers.values()) dispatch(fact);
+    const loaded = await restoreRun(storage, robot.profile.id);
+    if (!loaded || isClosed) return;
+    closedAt = loaded.since.at;
+    begin(loaded, { type: 'restarted', closedAt });
+    if (loaded.hasEnded) dispatch({ type: 'aborted', cause: 'endLost', endedAt: closedAt });
+    for (const report of takeovers.values()) report();
+  }
+
+  function objectionsTo(request: RunRequest): Objection[] {
+    const { home = null, isUnattended: isByItself = false } = request;
+    const departure = { steps: stepsAhead(request), isByItself, consent: consentAtStart(request) };
+    return interlock(departure, observe(parts, home));
   }
 
   async function start(asked: RunRequest, callOffs: readonly CallOff[]): Promise<StartResult> {
@@ -151,70 +165,44 @@ export function createRunner(parts: RunnerParts): Runner {
     if (stepsAhead(asked).length === 0) return refusal('There is no step to run.');
     const mission = missionContentSchema.safeParse(asked.mission);
     if (!mission.success)
-      return refusal(`This mission cannot run: ${mission.error.issues[0]?.message}`);
+      return refusal(`This mission cannot run: ${mission.error.issues[0]!.message}`);
     // Closed with its end unsaved, the last run would come back as paused at the next start.
     const fault = await active?.store();
     if (fault) return refusal(`The last run could not be saved yet: ${fault}`);
-    const request = { ...asked, mission: mission.data };
-    const opening = request.redo
-      ? await openRedo(storage, request, request.redo)
-      : openNewRun(storage, robot.profile.id, request);
-    if (!opening) return refusal('This run has been deleted.');
-    const prepared = await prepare(opening);
-    if (isClosed || !isConnected()) return refusal('Connect to the robot first.');
+    const request = { ...asked, mission: mission.data, consent: consentAtStart(asked) };
+    const loaded = await (request.redo
+      ? createRedo(storage, request, request.redo)
+      : createRun(storage, robot.profile.id, request));
+    if (!loaded) return refusal('This run has been deleted.');
+    await active?.close();
+    if (isClosed) return refusal('The robot was left meanwhile.');
     if (callOffs[0]) return refusal(CALL_OFF_WORDS[callOffs[0]]);
-    const deleted = request.redo?.deleted ?? [];
-    const dock = dockSign(opening.plan);
-    const places = [
-      ...stepsAhead(request).filter((step) => step.type === 'waypoint'),
-      ...(request.home ? [request.home] : []),
-    ];
-    // The preflight has warned of them.
-    const isOtherMapAccepted = places.some(({ pose }) =>
-      parts.maps.identity.getState().isOther(pose.mapId),
-    );
-    const state = { ...opening.state, chargePercent: chargePercent.getState(), isOtherMapAccepted };
-    begin({ ...opening, state }, prepared, {
-      type: 'started',
-      pose: currentPose(),
-      dock,
-      deleted,
-    });
-    return { kind: 'started', runId: opening.plan.id };
+    const objections = objectionsTo(asked);
+    if (objections[0]) return { kind: 'refused', message: refusalWords(objections), objections };
+    begin(loaded, { type: 'started', deleted: request.redo?.deleted ?? [] });
+    return { kind: 'started', runId: loaded.run.plan.id };
   }
 
   function question(): ResumeQuestion | null {
     const current = run.getState();
-    return current && resumeQuestion(current, sight(robot));
-  }
-
-  function resume(choice?: ResumeChoice): void {
-    const asked = question();
-    if (!asked) return dispatch({ type: 'resumed', choice: null, dock: dockSign() });
-    const isAnswer = (choice === 'takeOver') === (asked.kind === 'otherDriver');
-    if (choice && isAnswer) dispatch({ type: 'resumed', choice, dock: dockSign() });
+    return current && active && resumeQuestion(current, active.moment());
   }
 
   const subscriptions = [
     robot.connection.status.subscribe(reportLink),
     robot.isInForeground.subscribe(reportScreen),
-    robot.power.state.subscribe(({ charge }) => chargePercent.set(percentOf(charge))),
-    chargePercent.subscribe(reportCharge),
-    robot.motion.onTakeover((takeover, by) => {
-      const fact: RunFact =
-        takeover === 'stop'
-          ? { type: 'aborted', cause: by === 'anotherConsole' ? 'remoteStop' : 'stop' }
-          : { type: 'paused', reason: takeover };
-      takeovers.set(takeover, fact);
-      dispatch(fact);
+    robot.power.state.subscribe(reportPower),
+    robot.motion.onTakeover((...heard) => {
+      takeovers.set(heard[0], () => reportTakeover(...heard));
+      reportTakeover(...heard);
     }),
     robot.motion.mover.subscribe((mover) => {
       if (mover === 'externalGoal') dispatch({ type: 'otherDriverSeen' });
     }),
     robot.localization.estimate.subscribe((estimate) => {
       if (estimate.kind !== 'localized') return;
-      lastPose = estimate.pose;
-      active?.seeRobotAt(estimate.pose);
+      lastPlace = { x: estimate.pose.x, y: estimate.pose.y };
+      active?.seeRobotAt(lastPlace);
     }),
   ];
 
@@ -227,8 +215,10 @@ export function createRunner(parts: RunnerParts): Runner {
     run,
     activity,
     trail,
-    chargePercent,
+    alert,
+    countdown,
     now: () => active?.now() ?? storage.clock.now(),
+    objectionsTo,
     start(request) {
       const turn = withCallOffs(robot, (callOffs) =>
         lastTurn.then(() => start(request, callOffs)),
@@ -238,15 +228,19 @@ export function createRunner(parts: RunnerParts): Runner {
     },
     pause: () => dispatch({ type: 'paused', reason: 'operator' }),
     resumeQuestion: question,
-    resume,
-    goOnAlone() {
-      const hasLeftWaypoint = question()?.kind === 'leftWaypoint';
-      dispatch({ type: 'leftAlone', hasLeftWaypoint, dock: dockSign() });
+    resume(choice = null, consent = null) {
+      const hasLeft = Boolean(question()?.waypoint);
+      if (choice || !hasLeft)
+        dispatch({ type: 'resumed', choice: hasLeft ? choice : null, consent });
     },
+    withdrawConsent: () => dispatch({ type: 'consentWithdrawn' }),
     skip: () => dispatch({ type: 'skipped' }),
     settleDoubt: (choice) => dispatch({ type: 'doubtSettled', choice }),
     setCarryOn: (isOn) => dispatch({ type: 'carryOnSet', isOn }),
-    abort: (cause = 'abortedByOperator') => dispatch({ type: 'aborted', cause }),
+    abort(cause) {
+      const endedAt = cause === 'killed' ? closedAt : undefined;
+      dispatch({ type: 'aborted', cause: cause ?? 'abortedByOperator', endedAt });
+    },
     stored: () => lastTurn.then(() => active?.store()),
     async close() {
       isClosed = true;

@@ -12,6 +12,7 @@ const waypoint = (changes = {}) => aStep('waypoint', { label: 'A', pose: aPose(1
 async function outage(scene: ScriptedRun) {
   await scene.setLink(false);
   await scene.setLink(true);
+  await scene.carryOn();
 }
 
 test.each(['stop', 'stick', 'goal', 'screen'] as const)(
@@ -51,7 +52,7 @@ test.each(['service', 'action'] as const)(
     [false, true].forEach(scene.script.isInForeground.set);
     await scene.answer({ kind: 'failed', code: 'timeout', message: 'Timed out' });
     await scene.act((runner) => runner.resume());
-    expect([scene.state.isInDoubt, scene.script.asks.length]).toEqual([true, 1]);
+    expect([scene.state.doubt, scene.script.asks.length]).toEqual(['mayHaveRun', 1]);
   },
 );
 
@@ -107,7 +108,9 @@ test.each([HOUR_MS, -HOUR_MS])(
   async (jumpMs) => {
     const scene = await ScriptedRun.started([waypoint({ timeoutSec: 60 })], CARRY_ON);
     scene.clock.jump(jumpMs);
-    await outage(scene);
+    await scene.setLink(false);
+    scene.script.status.set('connected');
+    await scene.act((runner) => runner.resume());
     await scene.clock.advance(50_000);
     expect(scene.state.status).toBe('running');
     await scene.clock.advance(12_000);

@@ -13,12 +13,12 @@ function commandKind(
     isTimedByRun: false,
     canMoveRobot: true,
     guessMs: () => guessMs,
-    async perform({ target, msgType, payload, timeoutSec }, { robot, signal, report }) {
+    async perform({ target, msgType, payload, timeoutSec }, { motion, signal, report }) {
       const message = roundingFault(payload);
       if (message) return { kind: 'failed', code: 'refused', message };
       report({ phase: method === 'publish' ? 'sending' : 'waitingForReply' });
       const command = { target, type: msgType, payload: readPayload(payload), timeoutSec, signal };
-      return toAttemptOutcome(await robot.motion[method](command));
+      return toAttemptOutcome(await motion[method](command));
     },
   };
 }

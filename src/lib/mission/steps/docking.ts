@@ -4,7 +4,7 @@ import { isDock } from '../../robot/docking/dockActions';
 import type { AttemptOutcome } from '../events';
 
 const GUESSES_MS = { dock: 20_000, undock: 5000 };
-const NO_DOCK: AttemptOutcome = { kind: 'succeeded', message: 'Home is no dock', wasSpared: true };
+const NO_DOCK: AttemptOutcome = { kind: 'succeeded', message: 'Home is no dock' };
 
 /** Doing either twice does no more than once, since each first looks where the robot is. */
 function dockingKind(what: 'dock' | 'undock'): StepKind {
@@ -14,11 +14,11 @@ function dockingKind(what: 'dock' | 'undock'): StepKind {
     isTimedByRun: false,
     canMoveRobot: true,
     guessMs: () => GUESSES_MS[what],
-    async perform(_step, { robot, run: { plan }, signal, report }) {
+    async perform(_step, { robot, motion, run: { plan }, signal, report }) {
       if (!isDock(plan.home)) return NO_DOCK;
       return toAttemptOutcome(
         await robot.docking[what](plan.home, {
-          motion: robot.motion,
+          motion,
           signal,
           onPhase: (phase) => report({ phase }),
         }),

@@ -56,7 +56,7 @@ async function standingHeading({ robot, clock, signal }: StepContext): Promise<n
 
 /** One turn toward the taught heading. However that ends, the photo is taken. */
 export async function faceSubject(context: StepContext): Promise<void> {
-  const { robot, clock, run, attempt, paused, report } = context;
+  const { robot, motion, clock, run, attempt, paused, report } = context;
   const waypoint = run.plan.mission.steps[waypointIndexOf(run.plan, attempt.index) ?? -1];
   if (waypoint?.type !== 'waypoint' || !waypoint.facesSubject || !isTurnDue(context)) return;
   report({ phase: 'settling' });
@@ -71,7 +71,7 @@ export async function faceSubject(context: StepContext): Promise<void> {
   const askedRad = Math.max(DEGREE_RAD, Math.min(Math.abs(offRad), MOST_TURN_RAD) - overshootRad);
   const payload = { target_yaw: direction * askedRad, time_allowance: { sec: ALLOWANCE_SEC } };
   const { kind } = await withDeadline(clock, { signals: [context.signal, paused] }, (signal) =>
-    robot.motion.sendAction({ ...SPIN, payload, timeoutSec: ALLOWANCE_SEC + 1, signal }),
+    motion.sendAction({ ...SPIN, payload, timeoutSec: ALLOWANCE_SEC + 1, signal }),
   );
   const afterRad = await standingHeading(context);
   logEvent('goal', `A turn of ${toDegrees(askedRad)}° before a photo ended: ${kind}`);

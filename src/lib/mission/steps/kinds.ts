@@ -1,6 +1,7 @@
 import { captureKind } from './capture';
 import { actionKind, publishKind, serviceKind } from './commands';
-import { HOME_LEG_KINDS } from './homeLeg';
+import { dockKind, undockKind } from './docking';
+import { driveHomeKind } from './driveHome';
 import type { StepKind } from './stepKind';
 import { waitKind } from './wait';
 import { waitUntilKind } from './waitUntil';
@@ -15,6 +16,12 @@ const KINDS: { [Type in StepType]: StepKind<StepOf<Type>> } = {
   action: actionKind,
   wait: waitKind,
   capture: captureKind,
+};
+
+const HOME_LEG_KINDS: Record<HomeLeg['homeLeg'], StepKind> = {
+  undock: undockKind,
+  drive: driveHomeKind,
+  dock: dockKind,
 };
 
 export function kindOf(step: MissionStep | HomeLeg): StepKind {

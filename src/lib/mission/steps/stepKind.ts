@@ -1,6 +1,7 @@
 import type { Clock } from '../../base/time/clock';
 import type { Photographer } from '../../capture/photographer';
 import type { MissionStep } from '../../model/mission';
+import type { Motion } from '../../robot/motion/motion';
 import type { Outcome } from '../../robot/outcome';
 import type { Robot } from '../../robot/robot';
 import type { AttemptOutcome } from '../events';
@@ -10,8 +11,12 @@ import type { Attempt, Run } from '../state';
 /** `takeover` is the stick or a goal sent by hand. `outage` is link loss or leaving the screen. */
 export type Interruption = 'pause' | 'takeover' | 'outage';
 
+export type Sender = Pick<Motion, 'navigate' | 'sendAction' | 'publish' | 'callService'>;
+
 export interface StepContext {
   robot: Robot;
+  /** Whatever a step sends goes through this, which asks the interlock first. */
+  motion: Sender;
   photographer: Photographer;
   /** The run's own. */
   clock: Clock;
@@ -22,7 +27,7 @@ export interface StepContext {
   signal: AbortSignal;
   /** Aborts when the run is paused, for a step that is left to finish but must not move the robot. */
   paused: AbortSignal;
-  /** What holds the run, where the robot is now shown to have left the step's waypoint. */
+  /** What pauses the run, where the robot is now shown to have left the step's waypoint. */
   strayed(): AttemptOutcome | null;
   report(activity: StepActivity): void;
 }

@@ -98,8 +98,7 @@ export const waypointKind: StepKind<StepOf<'waypoint'>> = {
   isTimedByRun: true,
   canMoveRobot: true,
   guessMs: () => GIVING_UP_MS,
-  perform: (step, context) =>
-    travel(step, context, (request) => context.robot.motion.navigate(request)),
+  perform: (step, context) => travel(step, context, (request) => context.motion.navigate(request)),
   rejoin: (step, context) =>
     travel(step, context, (request) => context.robot.motion.rejoinGoal(request)),
 };

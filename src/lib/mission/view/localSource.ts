@@ -6,10 +6,11 @@ import { createLive, type Live } from '../../base/live';
 import type { Clock, Unsubscribe } from '../../base/time/clock';
 import { isUnderWay } from '../../robot/isUnderWay';
 import type { NavGoal } from '../../robot/motion/motion';
-import { attentionFor } from '../progress/attention';
 import { outlookOf } from '../progress/forecast';
 import type { Travel } from '../progress/travel';
-import type { LiveRun, Runner } from '../runner/runner';
+import { alertWords } from '../runner/alerts';
+import type { LiveRun } from '../runner/liveRun';
+import type { Runner } from '../runner/runner';
 
 interface Parts {
   runner: Runner;
@@ -75,9 +76,10 @@ export function createLocalSource(parts: Parts): RunSource & { close(): void } {
   }
 
   const subscriptions = [
-    runner.run.subscribe((run, before) => {
-      const attention = attentionFor(before, run);
-      if (attention) alert = { serial: (alert?.serial ?? 0) + 1, attention };
+    runner.run.subscribe(onChange),
+    runner.alert.subscribe((raised) => {
+      const { kind, attention } = raised!;
+      alert = { serial: (alert?.serial ?? 0) + 1, kind, attention, words: alertWords(raised!) };
       onChange();
     }),
     runner.activity.subscribe(onChange),

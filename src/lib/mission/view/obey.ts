@@ -14,7 +14,7 @@ export function obey(runner: Runner, command: RunCommand): CommandReply {
     return { kind: 'refused', message: 'That run has ended.' };
   if (FOR_ONE_TURN.includes(command.type) && command.turn !== turnOf(run))
     return { kind: 'refused', message: 'The run has gone on to another step.' };
-  const question = command.type === 'resume' && !command.choice && runner.resumeQuestion();
+  const question = command.type === 'resume' && !command.consent && runner.resumeQuestion();
   if (question) return { kind: 'asked', question };
   carryOut(runner, command);
   return DONE;
@@ -23,7 +23,7 @@ export function obey(runner: Runner, command: RunCommand): CommandReply {
 function carryOut(runner: Runner, command: RunCommand): void {
   switch (command.type) {
     case 'resume':
-      return runner.resume(command.choice ?? undefined);
+      return runner.resume(command.choice, command.consent);
     case 'settleDoubt':
       return runner.settleDoubt(command.choice);
     case 'setCarryOn':

@@ -1,13 +1,15 @@
 import type { RunView } from './runView';
 import type { Point } from '../../base/geometry/pose';
 import type { Live } from '../../base/live';
+import type { Consent } from '../../model/consent';
 import type { DoubtChoice, ResumeChoice } from '../events';
-import type { ResumeQuestion } from '../rules/place';
+import type { ResumeQuestion } from '../rules/departures';
 
 /** Each sets a state and never toggles, so that a repeat changes nothing. */
 export type RunOrder =
   | { type: 'pause' | 'abort' | 'skip' | 'confirmPrompt' }
-  | { type: 'resume'; choice: ResumeChoice | null }
+  /** Both are empty at first, and then answer the question that came back. */
+  | { type: 'resume'; choice: ResumeChoice | null; consent?: Consent }
   | { type: 'settleDoubt'; choice: DoubtChoice }
   | { type: 'setCarryOn'; isOn: boolean };
 

@@ -4,9 +4,9 @@ import type { LapResults, RunPlan } from '../../model/run';
 import type { RunSummary } from '../../model/runSummary';
 import type { HomeStep } from '../history/homeSteps';
 import type { StepActivity } from '../progress/activity';
-import type { Attention } from '../progress/attention';
 import type { RunLine } from '../progress/runLine';
 import type { UsualTimes } from '../progress/stepTimes';
+import type { RunAlert } from '../runner/alerts';
 
 export interface PauseView {
   title: string;
@@ -48,6 +48,6 @@ export interface RunProgress {
 export interface RunView {
   outline: RunOutline;
   progress: RunProgress;
-  /** The latest call for the operator. A new one has a new serial. */
-  alert: { serial: number; attention: Attention } | null;
+  /** The latest call for the operator. A new one has a new serial. `words` say what the run's screen does not. */
+  alert: (Pick<RunAlert, 'kind' | 'attention'> & { serial: number; words: string }) | null;
 }

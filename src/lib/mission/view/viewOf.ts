@@ -8,16 +8,16 @@ import { pauseWords } from '../progress/pauseWords';
 import { outlookWords, placeInRun } from '../progress/runLine';
 import { usualTimes } from '../progress/stepTimes';
 import { canSkip } from '../rules/choices';
-import { canResume } from '../rules/holds';
-import type { LiveRun } from '../runner/runner';
+import { canResume } from '../rules/pauses';
+import type { LiveRun } from '../runner/liveRun';
 import { goesRound, type Run } from '../state';
 
-export function turnOf({ state: { pass, lap, index, trip } }: Run): string {
-  return [pass, lap, index, trip?.legs[0]].join(' ');
+export function turnOf({ state: { pass, lap, index, phase } }: Run): string {
+  return [pass, lap, index, phase.kind].join(' ');
 }
 
 function choiceOf({ plan, state }: Run): PauseView['choice'] {
-  if (state.isInDoubt) return { kind: 'doubt', canRetry: state.isLinkUp };
+  if (state.doubt === 'mayHaveRun') return { kind: 'doubt', canRetry: state.isLinkUp };
   const mayChoose = state.pause?.reason === 'linkLost' && !plan.isUnattended;
   return mayChoose ? { kind: 'carryOn', isOn: state.carriesOn } : null;
 }
@@ -33,11 +33,14 @@ export function outlineOf(run: LiveRun): RunOutline {
     lap,
     isLooping: goesRound(run),
     passStartedAt,
-    results: shownResults(state),
+    results: shownResults(run),
     homeSteps: liveHomeSteps(run),
     usualTimes: usualTimes(run.earlierTimes, plan),
     outagePoints,
-    attempt: attempt && { startedAt: attempt.startedAt, isReturn: attempt.isReturn },
+    attempt: attempt && {
+      startedAt: attempt.startedAt,
+      isReturn: state.phase.kind === 'returning',
+    },
     pause: words && { ...words, choice: choiceOf(run), canResume: canResume(state) },
     canSkip: canSkip(state),
   };
@@ -53,12 +56,12 @@ export interface Moment {
 
 /** What the step under way is doing, be it one of the mission's own, a return or a leg to Home. */
 function activityOfAttempt(run: Run, activity: StepActivity | null): StepActivity | null {
-  const { attempt, trip } = run.state;
+  const { attempt, phase } = run.state;
   if (!attempt) return null;
   if (activity?.phase === 'waitingForPerson') {
     return activityOfStep(run, { phase: activity.phase, prompt: activity.prompt });
   }
-  return attempt.isReturn || trip ? activity : activityOfStep(run, activity);
+  return phase.kind === 'steps' ? activityOfStep(run, activity) : activity;
 }
 
 /** The place in the run goes through every step, so it is worked out once for all moments. */

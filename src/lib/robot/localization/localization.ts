@@ -1,3 +1,4 @@
+import { watchForLost } from './lostLocalizer';
 import { followOdometry, isTelemetryLate, type Odometry } from './odometry';
 import { type Finding, findPose, isOnMap, uncertaintyOf } from './poseSources';
 import { followPoseTopic } from './poseTopic';
@@ -46,6 +47,8 @@ export interface Localization {
   /** In the map frame. Changes 10 times a second at most, and not while the robot stands still. */
   estimate: Live<PoseEstimate>;
   uncertainty: Live<Uncertainty | null>;
+  /** The localizer itself keeps saying that it does not know where the robot is. */
+  isLost: Live<boolean>;
   /** Changes 10 times a second at most, and not while the robot stands still. */
   odometry: Live<Odometry>;
   /** A time on the robot's clock, in ms, no earlier than this call. Null where it is not known. */
@@ -104,6 +107,7 @@ export function createLocalization(
   });
   const uncertainty = createLive<Uncertainty | null>(null);
   const reported = createLive<Pose2D | null>(null);
+  const lost = watchForLost(clock);
   const time = createRobotTime(context);
   const frames = followFrames(context, time);
   const odometry = followOdometry(context, frames);
@@ -140,6 +144,7 @@ export function createLocalization(
     const robotOnMap = frames.robotOnMap();
     // TF is newer than the topic's last message, which must not come back when TF stops.
     if (robotOnMap?.kind === 'found') reported.set(null);
+    lost.age(movedSinceReportM());
     const movedM = reported.getState() ? movedSinceReportM() : 0;
     const finding = findPose(profile, { robotOnMap, movedM, reported: reported.getState() });
     if (isTelemetryLate(context)) showLate(finding);
@@ -163,6 +168,7 @@ export function createLocalization(
     onReport(report) {
       time.note('pose', report.stampMs);
       reportedUncertainty = isOnMap(profile, report.pose) ? uncertaintyOf(report) : null;
+      lost.hear(reportedUncertainty?.majorM ?? null);
       travelAtReport = frames.robotTravel()?.pose ?? null;
       reported.set(report.pose);
     },
@@ -201,6 +207,7 @@ export function createLocalization(
   return {
     estimate,
     uncertainty,
+    isLost: lost.isLost,
     odometry,
     readRobotClock,
     latestStampMs,

@@ -6,7 +6,7 @@ import { formatDuration } from '../../base/text';
 import { firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
 import type { Discovery } from '../discovery/discovery';
-import { CANCELED, NOT_CONNECTED, type Outcome, outcomeOfReply } from '../outcome';
+import { CANCELED, NOT_CONNECTED, type Outcome, outcomeOfServiceReply } from '../outcome';
 import type { PartContext } from '../robot';
 
 export const SENT: Outcome = { kind: 'succeeded', message: 'Sent' };
@@ -26,7 +26,7 @@ export async function callService(context: PartContext, command: Command): Promi
   const reply = await context.link.callService({ service, type, args, timeoutSec }, signal);
   switch (reply.kind) {
     case 'answered':
-      return outcomeOfReply(reply.values, 'Answered');
+      return outcomeOfServiceReply(type, reply.values);
     case 'refused':
       return { kind: 'failed', code: 'refused', message: reply.message, reply: reply.message };
     case 'notSent':

@@ -11,6 +11,7 @@ const AMCL_STEP = { distanceM: 0.25, turnRad: 0.2 };
 const ANY_STEP = { distanceM: 1e-6, turnRad: 1e-6 };
 const VARIANCES: Record<number, number> = { 0: 0.012, 7: 0.008, 35: 0.006 };
 const COVARIANCE = Array.from({ length: 36 }, (_, index) => VARIANCES[index] ?? 0);
+const LOST_COVARIANCE = COVARIANCE.map((variance) => variance && 9999);
 
 /**
  * The pose topic, and /initialpose, which puts the robot there. AMCL reports only every 0.25 m or
@@ -30,7 +31,10 @@ export function servePose(
     const pose = (reported = base.poseAt());
     const message = {
       header: header(stamp(), 'map'),
-      pose: { pose: poseMessage(pose), covariance: COVARIANCE },
+      pose: {
+        pose: poseMessage(pose),
+        covariance: faults.has('lost-localizer') ? LOST_COVARIANCE : COVARIANCE,
+      },
     };
     const hasNan = faults.has('nan-covariance') && reportCount++ % 2 === 0;
     return once(() => JSON.stringify(message).replace(/\[[\d.]+/, hasNan ? '[NaN' : '$&'));

@@ -1,17 +1,22 @@
-import { lookAtRobot, sight } from './sighting';
+import {
+  awaitClearance,
+  holdInStep,
+  holdOnTheWay,
+  needsClearance,
+  withoutWheels,
+} from './clearance';
+import type { RunnerParts } from './liveRun';
+import { createSender } from './sender';
 import type { LiveSource } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
-import { sleep } from '../../base/time/waiting';
-import type { Photographer } from '../../capture/photographer';
-import type { MapWatch } from '../../model/knownMap';
-import { poseOf } from '../../robot/localization/localization';
-import type { Robot } from '../../robot/robot';
+import { firstValue, sleep } from '../../base/time/waiting';
 import type { AttemptOutcome, RunFact } from '../events';
+import type { Observation } from '../observation';
 import { stepAt } from '../plan';
 import { isLeg, type StepActivity } from '../progress/activity';
 import type { RunEffect } from '../rules/draft';
-import { needsSighting, objectionTo } from '../rules/place';
-import type { Attempt, Run } from '../state';
+import { holdIfElsewhere } from '../rules/place';
+import { type Attempt, isHomeward, presentStep, type Run } from '../state';
 import { filingFor } from '../steps/capture';
 import { kindOf } from '../steps/kinds';
 import type { StepContext } from '../steps/stepKind';
@@ -22,27 +27,28 @@ const SHORTEST_STEP_MS = 20;
 /** The next step waits for the photo of a failure, so a robot without a camera loses this long. */
 const FAILURE_FRAME_TIMEOUT_SEC = 2;
 
-const JUST_BACK_MS = 5000;
+/** The way home waits no longer than this for storage, and goes whether or not that worked. */
+const HOMEWARD_STORE_MS = 4000;
 
-interface PerformerParts {
-  robot: Robot;
-  photographer: Photographer;
+const NOT_SENT: AttemptOutcome = { kind: 'notSent', message: 'Held before it was sent' };
+
+interface ExecutorParts extends RunnerParts {
   clock: Clock;
   activity: LiveSource<StepActivity | null>;
-  maps: MapWatch;
   currentRun(): Run;
+  look(): Observation;
   dispatch(fact: RunFact): void;
 }
 
 /** Carries out one run's effects on the robot, and reports back what came of them. */
-export interface Performer {
+export interface Executor {
   /** `stored` resolves with null once the event behind the effect is safe on disk. */
   carryOut(effect: RunEffect, stored: Promise<string | null>): void;
   close(): Promise<unknown>;
 }
 
-export function createPerformer(parts: PerformerParts): Performer {
-  const { robot, photographer, clock, activity, maps, currentRun, dispatch } = parts;
+export function createExecutor(parts: ExecutorParts): Executor {
+  const { robot, photographer, maps, clock, activity, currentRun, look, dispatch } = parts;
   const closed = new AbortController();
   let latest = new AbortController();
   let paused = new AbortController();
@@ -54,35 +60,44 @@ export function createPerformer(parts: PerformerParts): Performer {
   let wasLastSentALeg = false;
   let shownStep = '';
 
-  const currentPose = (): ReturnType<typeof poseOf> =>
-    poseOf(robot.localization.estimate.getState());
-
-  /** Asked before each leg and at each new map, which can come after the leg has gone out. */
-  function pauseOnOtherMap(): void {
-    const { plan, state } = currentRun();
-    if (!state.attempt || state.isOtherMapAccepted) return;
-    const step = stepAt(plan, state.attempt.index);
-    if (step.type === 'waypoint' && maps.identity.getState().isOther(step.pose.mapId))
-      dispatch({ type: 'paused', reason: 'otherMap' });
+  function endAttempt(outcome: AttemptOutcome | null): void {
+    const { attempt } = currentRun().state;
+    if (!attempt || !outcome) return;
+    cancelTimeout?.();
+    latest.abort();
+    dispatch({ type: 'attemptEnded', serial: attempt.serial, outcome });
   }
-  closed.signal.addEventListener('abort', maps.identity.subscribe(pauseOnOtherMap));
+
+  /** A step that is left to finish through a pause may follow its goal, and send no other. */
+  function maySend(): boolean {
+    const run = currentRun();
+    const refusal = run.state.pause ? NOT_SENT : holdInStep(run, look());
+    endAttempt(refusal);
+    return refusal === null;
+  }
+
+  const watchDrive = (): void => endAttempt(holdOnTheWay(currentRun(), look()));
+  for (const source of [maps.identity, robot.localization.isLost])
+    closed.signal.addEventListener('abort', source.subscribe(watchDrive));
 
   /** A leg that is sent again takes its bar up from where it stood. */
   function contextFor(attempt: Attempt, signal: AbortSignal): StepContext {
     const { plan, state } = currentRun();
-    const shown = activity.getState();
-    const stepKey = `${state.lap}/${attempt.index}`;
-    const floor = stepKey === shownStep && isLeg(shown) ? shown.fraction : 0;
+    const stepKey = `${state.lap}/${state.phase.kind}/${attempt.index}`;
+    if (stepKey !== shownStep) activity.set(null);
     shownStep = stepKey;
+    const shown = activity.getState();
+    const floor = isLeg(shown) ? shown.fraction : 0;
     return {
       robot,
+      motion: createSender(robot.motion, () => !signal.aborted && maySend()),
       photographer,
       clock,
       run: { plan, state },
       attempt,
       signal,
       paused: paused.signal,
-      strayed: () => objectionTo(currentRun(), attempt, { ...sight(robot), driver: null }),
+      strayed: () => holdIfElsewhere(currentRun(), look()),
       report(next) {
         if (signal.aborted) return;
         activity.set(
@@ -92,28 +107,33 @@ export function createPerformer(parts: PerformerParts): Performer {
     };
   }
 
+  async function isSafeOnDisk(
+    { run, signal }: StepContext,
+    stored: Promise<unknown>,
+  ): Promise<boolean> {
+    const written = failureFrame.then(() => stored);
+    if (!isHomeward(run.state)) return (await written) === null;
+    await firstValue(clock, { timeoutMs: HOMEWARD_STORE_MS, signal }, (report) => {
+      void written.then(report);
+      return () => undefined;
+    });
+    return true;
+  }
+
   async function send(context: StepContext, stored: Promise<unknown>): Promise<AttemptOutcome> {
-    const { attempt, signal } = context;
-    const fault = await stored;
-    await failureFrame;
+    const { run, attempt, signal } = context;
+    const step = presentStep(run);
+    const isStored = await isSafeOnDisk(context, stored);
     const delayMs = Math.max(
       attempt.startedAt - clock.now(),
       lastSentMs + SHORTEST_STEP_MS - clock.uptimeMs(),
     );
     if (delayMs > 0) await sleep(clock, delayMs, signal);
-    const isAfterOutage = clock.now() - currentRun().state.watchedSince < JUST_BACK_MS;
-    const step = stepAt(currentRun().plan, attempt.index);
-    const followsOwnDrive = wasLastSentALeg && step.type === 'waypoint';
-    const sighting =
-      needsSighting(currentRun(), attempt) &&
-      (await lookAtRobot(robot, clock, { isAfterOutage, followsOwnDrive, signal }));
-    pauseOnOtherMap();
-    const { plan, state } = currentRun();
-    if (fault !== null || signal.aborted || state.status !== 'running') {
-      return { kind: 'notSent', message: 'Held before it was sent' };
-    }
-    const objection = sighting && objectionTo({ plan, state }, attempt, sighting);
-    if (objection) return objection;
+    const followsOwnLeg = wasLastSentALeg && (step.type === 'waypoint' || isHomeward(run.state));
+    const lookFor = followsOwnLeg ? () => withoutWheels(look()) : look;
+    const hold = needsClearance(run) && (await awaitClearance(run, { ...context, look: lookFor }));
+    if (!isStored || signal.aborted || currentRun().state.status !== 'running') return NOT_SENT;
+    if (hold) return hold;
     lastSentMs = clock.uptimeMs();
     wasLastSentALeg = step.type === 'waypoint';
     paused = new AbortController();
@@ -122,19 +142,21 @@ export function createPerformer(parts: PerformerParts): Performer {
 
   async function follow(
     attempt: Attempt,
-    work: (context: StepContext) => Promise<AttemptOutcome> | undefined,
+    work: (context: StepContext) => Promise<AttemptOutcome>,
   ): Promise<void> {
     const controller = (latest = new AbortController());
-    const { signal } = controller;
-    const previousStep = shownStep;
-    const context = contextFor(attempt, signal);
-    if (shownStep !== previousStep) activity.set(null);
+    const context = contextFor(attempt, controller.signal);
     const outcome = await work(context);
-    if (!outcome || signal.aborted) return;
+    if (controller.signal.aborted) return;
     cancelTimeout?.();
-    const { isRepeatable } = kindOf(stepAt(currentRun().plan, attempt.index));
+    const { isRepeatable } = kindOf(presentStep(context.run));
     if (outcome.kind === 'unknown' && !isRepeatable) unaccountedFor.push(controller);
-    dispatch({ type: 'attemptEnded', serial: attempt.serial, outcome, pose: currentPose() });
+    dispatch({ type: 'attemptEnded', serial: attempt.serial, outcome });
+  }
+
+  function rejoin(context: StepContext): Promise<AttemptOutcome> {
+    const step = presentStep(context.run);
+    return kindOf(step).rejoin!(step, context);
   }
 
   function cancel(): void {
@@ -152,10 +174,8 @@ export function createPerformer(parts: PerformerParts): Performer {
           return paused.abort();
         case 'perform':
           return void follow(effect.attempt, (context) => send(context, stored));
-        case 'rejoin': {
-          const step = stepAt(plan, effect.attempt.index);
-          return void follow(effect.attempt, (context) => kindOf(step).rejoin?.(step, context));
-        }
+        case 'rejoin':
+          return void follow(effect.attempt, rejoin);
         case 'reclaim': {
           const step = stepAt(plan, effect.index);
           const controller = new AbortController();
@@ -165,7 +185,7 @@ export function createPerformer(parts: PerformerParts): Performer {
         case 'timeOutAfter':
           cancelTimeout?.();
           cancelTimeout = clock.after(effect.delayMs, () =>
-            dispatch({ type: 'timedOut', serial: effect.serial, pose: currentPose() }),
+            dispatch({ type: 'timedOut', serial: effect.serial }),
           );
           return;
         case 'photographFailure':

@@ -2,23 +2,29 @@
 import { z } from 'zod';
 
 import { hasReserve } from './journal';
+import type { LiveRun } from './liveRun';
 import type { Point } from '../../base/geometry/pose';
 import {
   findCheckpoint,
   findRunPlan,
   type LastSeen,
+  readEarlierTimes,
   readPasses,
   readRun,
   readTrail,
+  readUsedPercents,
 } from '../../db/runRecords';
 import { findUnfinishedRun, putRunSummary } from '../../db/runs';
 import type { Storage } from '../../db/storage';
+import { NO_CONSENT } from '../../model/consent';
 import { joinPasses, type LapResults, type RunPlan } from '../../model/run';
 import { addLap } from '../history/totals';
 import { firstResults, type Redo, type RunRequest } from '../plan';
-import { checkpointSchema, initialState, type Run } from '../state';
+import { withTimes } from '../progress/stepTimes';
+import { checkpointSchema, type Ending, initialState, type Run } from '../state';
 
-export interface Opening extends Run {
+export interface LoadedRun {
+  run: LiveRun;
   /** The run's clock goes on from here. */
   since: LastSeen;
   trail: readonly Point[];
@@ -26,8 +32,18 @@ export interface Opening extends Run {
   hasEnded?: boolean;
 }
 
-export function openNewRun(storage: Storage, profileId: string, request: RunRequest): Opening {
-  const { missionId, mission, home = null, isUnattended = false } = request;
+async function withHistory({ db }: Storage, { plan, state }: Run): Promise<LiveRun> {
+  const earlierTimes = withTimes(new Map(), await readEarlierTimes(db, plan));
+  const usualUsedPercent = Math.max(0, ...(await readUsedPercents(db, plan.missionId)));
+  return { plan, state, earlierTimes, times: earlierTimes, usualUsedPercent };
+}
+
+export async function createRun(
+  storage: Storage,
+  profileId: string,
+  request: RunRequest,
+): Promise<LoadedRun> {
+  const { missionId, mission, home = null, isUnattended = false, consent = NO_CONSENT } = request;
   const results = firstResults(request);
   const isWhole = request.scope.kind === 'fromStep' && !results.includes(null);
   const at = storage.clock.now();
@@ -41,15 +57,17 @@ export function openNewRun(storage: Storage, profileId: string, request: RunRequ
     home,
     isUnattended,
   };
-  return { plan, state: initialState(plan, results, at), since: { at, wallAt: at }, trail: [] };
+  const state = { ...initialState(plan, results, at), consent };
+  return { run: await withHistory(storage, { plan, state }), since: { at, wallAt: at }, trail: [] };
 }
 
 /** Null where the run has been deleted. */
-export async function openRedo(
-  { db, clock }: Storage,
-  { mission, home = null }: RunRequest,
+export async function createRedo(
+  storage: Storage,
+  { mission, home = null, consent = NO_CONSENT }: RunRequest,
   { runId, lap, results }: Redo,
-): Promise<Opening | null> {
+): Promise<LoadedRun | null> {
+  const { db, clock } = storage;
   const record = await readRun(db, runId);
   if (!record) return null;
   const { summary, laps, timeline } = record;
@@ -64,6 +82,12 @@ export async function openRedo(
   const fresh = initialState(plan, results, at);
   const state = {
     ...fresh,
+    consent,
+    earlierEnding: {
+      status: summary.status,
+      code: summary.endCode,
+      message: summary.endMessage,
+    } as Ending,
     pass: summary.passes + 1,
     earlierPassesMs: summary.durationMs,
     lap,
@@ -73,16 +97,14 @@ export async function openRedo(
       .reduce((sum, other) => addLap(sum, plan, other), fresh.otherLaps),
     entryCount: timeline.reduce((count, { position }) => Math.max(count, position + 1), 0),
   };
-  return { plan, state, since: { at, wallAt }, trail: await readTrail(db, runId, lap) };
+  const run = await withHistory(storage, { plan, state });
+  return { run, since: { at, wallAt }, trail: await readTrail(db, runId, lap) };
 }
 
 const storedCheckpointSchema = checkpointSchema.extend({ heldReserve: z.boolean().default(false) });
 
 /** One that is too damaged to go on is ended, so that it can be looked at and deleted. */
-export async function openUnfinishedRun(
-  storage: Storage,
-  profileId: string,
-): Promise<Opening | null> {
+export async function restoreRun(storage: Storage, profileId: string): Promise<LoadedRun | null> {
   const { db } = storage;
   const summary = await findUnfinishedRun(db, profileId);
   if (!summary) return null;
@@ -102,5 +124,6 @@ export async function openUnfinishedRun(
   const hasEnded = heldReserve && !(await hasReserve(storage, profileId));
   const earlierResults = passes.reduce<LapResults | null>(joinPasses, null);
   const trail = await readTrail(db, plan.id, lap);
-  return { plan, state: { ...state, results, earlierResults }, since, trail, hasEnded };
+  const run = await withHistory(storage, { plan, state: { ...state, results, earlierResults } });
+  return { run, since, trail, hasEnded };
 }

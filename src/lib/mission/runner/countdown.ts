@@ -1,9 +1,9 @@
 /* The warning before the robot sets off by itself. */
-import { createLive, type Live } from '../base/live';
-import type { Clock } from '../base/time/clock';
-import { firstValue } from '../base/time/waiting';
-import { type CallOff, onCallOff } from '../mission/runner/callOff';
-import type { Robot } from '../robot/robot';
+import { type CallOff, onCallOff } from './callOff';
+import { createLive, type Live } from '../../base/live';
+import type { Clock } from '../../base/time/clock';
+import { firstValue } from '../../base/time/waiting';
+import type { Robot } from '../../robot/robot';
 
 export const COUNTDOWN_MS = 10_000;
 
