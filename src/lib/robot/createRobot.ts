@@ -11,6 +11,7 @@ import { createPlanner } from './planner';
 import { createPower } from './power/power';
 import type { PartContext, Robot } from './robot';
 import { createSensors } from './sensors/sensors';
+import type { SharedLink } from './sharedLink';
 import { createTrouble } from './trouble';
 import { createLive } from '../base/live';
 import type { Dial } from '../base/socket';
@@ -25,8 +26,8 @@ export interface RobotOptions {
   profile: RobotProfile;
   dial: Dial;
   clock: Clock;
-  /** A link that outlives this robot, and that its owner closes. Without one, the robot dials its own. */
-  sharedLink?: BridgeLink | null;
+  /** Without one, the robot dials a link of its own. */
+  sharedLink?: SharedLink | null;
   /** From the last connection to this address. */
   pending?: PendingMotion | null;
 }

@@ -2,7 +2,7 @@
 import { isOurDoing } from './busy';
 import { type Checked, type Question, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
-import { echoKey, isSameBridge } from './openLink';
+import { echoKey, isSameBridge } from './prepareLink';
 import { isSameRobot, pendingMotionWriter } from './pendingMotion';
 import { scheduleKey } from './scheduleStore';
 import { nextScheduled } from './scheduler';

@@ -14,7 +14,6 @@ import { createPhotographer } from '../capture/createPhotographer';
 import type { Imaging } from '../capture/imaging';
 import type { Photographer } from '../capture/photographer';
 import type { Storage } from '../db/storage';
-import type { BridgeLink } from '../link/bridgeLink';
 import { createRouteChecker, type RouteChecker } from '../mission/preflight/routeCheck';
 import type { Countdown } from '../mission/runner/countdown';
 import { createRunner, type Runner } from '../mission/runner/runner';
@@ -26,6 +25,7 @@ import { createRobot } from '../robot/createRobot';
 import { type HealthWatch, watchHealth } from '../robot/health/watchHealth';
 import type { PendingMotion } from '../robot/motion/pendingMotion';
 import type { Robot } from '../robot/robot';
+import type { SharedLink } from '../robot/sharedLink';
 import { createDemoRobot } from '../sim/demo';
 
 export interface KeyValues {
@@ -74,7 +74,7 @@ export function createSession(
   device: Device,
   profile: RobotProfile,
   pending: PendingMotion | null,
-  sharedLink: BridgeLink | null,
+  sharedLink: SharedLink | null,
 ): Session {
   const { storage, imaging } = device;
   const { clock } = storage;

@@ -1,5 +1,5 @@
 import { removeOrphanedProfileFiles } from './deleteProfile';
-import { isSameBridge, prepareLink } from './openLink';
+import { isSameBridge, prepareLink } from './prepareLink';
 import { isSameRobot, readPendingMotion } from './pendingMotion';
 import { createSession, type Device, type KeyValues, type Session } from './session';
 import { undoUnfinishedImport } from '../backup/incomingFiles';
@@ -10,9 +10,9 @@ import { sleep } from '../base/time/waiting';
 import { reconcilePhotos } from '../capture/reconcile';
 import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
-import type { BridgeLink } from '../link/bridgeLink';
 import { stampChanges } from '../merge/stampChanges';
 import type { RobotProfile } from '../model/profile';
+import type { SharedLink } from '../robot/sharedLink';
 
 /** One session at a time, over the life of the app. */
 export interface Sessions {
@@ -45,7 +45,7 @@ export async function openSessions(
   const current = createLive<Session | null>(null);
   const enqueue = createSerialQueue();
   /** It outlives a session where the next has the same address, since leaving can hang a bridge. */
-  let link: BridgeLink | null = null;
+  let link: SharedLink | null = null;
 
   async function leave(): Promise<void> {
     await current.getState()?.close();

@@ -4,9 +4,9 @@ import { logError } from '../base/diagnostics';
 import { createLive } from '../base/live';
 import type { Dial } from '../base/socket';
 import type { Clock } from '../base/time/clock';
-import { BridgeLink } from '../link/bridgeLink';
 import { bridgeUrl } from '../model/address';
 import type { RobotProfile } from '../model/profile';
+import { openSharedLink, type SharedLink } from '../robot/sharedLink';
 
 export const echoKey = (profile: RobotProfile): string => `echoes ${bridgeUrl(profile)}`;
 
@@ -21,11 +21,11 @@ export function isSameBridge(one: RobotProfile, other: RobotProfile): boolean {
 export async function prepareLink(
   { keyValues, dial, clock }: { keyValues: KeyValues; dial: Dial; clock: Clock },
   profile: RobotProfile,
-): Promise<() => BridgeLink> {
+): Promise<() => SharedLink> {
   const key = echoKey(profile);
   const hasAnswered = createLive(Boolean(await keyValues.getItem(key).catch(logFailure)));
   hasAnswered.subscribe((has) => {
     (has ? keyValues.setItem(key, 'yes') : keyValues.removeItem(key)).catch(logFailure);
   });
-  return () => new BridgeLink({ url: bridgeUrl(profile), dial, clock, hasAnswered });
+  return () => openSharedLink({ url: bridgeUrl(profile), dial, clock, hasAnswered });
 }
