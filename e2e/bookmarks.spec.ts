@@ -113,10 +113,13 @@ test('offline, places are picked on the last map seen, and nothing can be sent',
   const { x, y } = await centreOf(app.get('map'));
   await app.fingers.drag({ x: x - 60, y }, { x: x - 60, y: y + 40 });
   await app.fingers.drag({ x: x + 60, y }, { x: x + 100, y });
-  await expect(app.get('step-row')).toHaveText([/Facing -90°/, /Facing 0°/]);
+  await expect(app.get('step-row')).toHaveText([/Waypoint 1/, /Waypoint 2/]);
   const pin = (number: string) => centreOf(app.get('map-pin').filter({ hasText: number }));
   expect(await pin('1')).toEqual({ x: expect.closeTo(x - 60, -1), y: expect.closeTo(y, -1) });
   expect(await pin('2')).toEqual({ x: expect.closeTo(x + 60, -1), y: expect.closeTo(y, -1) });
+  await app.tap('pick-end');
+  await app.tap(app.get('step-row').first());
+  await expect(app.page.getByText(/^Place: .* -90°$/)).toBeVisible();
   await app.tap('save');
   await expect(app.get('mission-run')).toBeDisabled();
   await expect(app.get('offline-reason')).toContainText('Not connected');

@@ -52,7 +52,7 @@ test('every kind of step is kept as it was entered', async ({ app, startRobot })
   await expect(missionRow(app, '<b>x</b>')).toContainText('6 steps · loops');
   await app.rowAction(missionRow(app, '<b>x</b>'), 'edit');
   await expect(app.get('step-row')).toHaveText([
-    /^1Pompe n°3 \/ 泵.*3 tries, then skip with its steps/,
+    /^1Pompe n°3 \/ 泵.*Skipped if missed/,
     'Wait 0.5 s',
     'Capture image',
     /\/trigger_okIf it fails, skip/,
@@ -62,6 +62,7 @@ test('every kind of step is kept as it was entered', async ({ app, startRobot })
   await expect(app.get('field-carryOnAfterLinkLoss')).toBeChecked();
   await app.tap(app.get('step-row').nth(3));
   await expect(app.get('field-msgType')).toHaveValue('std_srvs/srv/Trigger');
+  await app.tap('tab-more');
   await expect(app.get('field-timeoutSec')).toHaveValue('12');
   await expect(app.get('field-payload')).toHaveValue('{}');
 });

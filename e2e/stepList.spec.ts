@@ -82,7 +82,8 @@ test('a waypoint is moved, deleted and brought back with its steps', async ({
 
   await app.tap(row(app, 'Pump'));
   await app.tap('field-onFailure-skipWithSteps');
+  await app.tap('tab-more');
   await app.tap('share-rules');
   await app.tap('dialog-confirm');
-  await expect(row(app, 'Tank')).toContainText('If missed, skip with its steps');
+  await expect(row(app, 'Tank')).toContainText('Skipped if missed');
 });

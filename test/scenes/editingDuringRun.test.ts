@@ -19,18 +19,18 @@ test('deleting a run’s mission or robot, or moving its bookmark, says what bec
   const dock = await keepBookmark(session, aBookmark({ pose: aPose(5, 0) }));
   const mission = aMission([aStep('waypoint', { bookmarkId: dock.id, pose: dock.pose })]);
   await saveMission(session.storage.db, mission);
-  const questions = () =>
+  const questions = async () =>
     [
-      checkDeleteMission(session, { ...mission, stepCount: 1 }),
+      await checkDeleteMission(session, { ...mission, stepCount: 1 }),
       checkDeleteProfile(rig.sessions, aProfile()),
       checkSaveBookmark(session, { ...dock, pose: aPose(1, 1) }),
     ].map(asked);
-  expect(questions().join()).not.toMatch(/running|paused|old place/);
+  expect((await questions()).join()).not.toMatch(/running|paused|old place/);
 
   const checking = checkRun(session, () => wholeRun(session, mission.id));
   await rig.clock.advanceThrough(checking.then(agree));
   await rig.clock.advance(500);
-  expect(questions()).toEqual([
+  expect(await questions()).toEqual([
     expect.stringContaining('It is running now'),
     expect.stringContaining('Patrol is running on it now'),
     expect.stringContaining('keeps the old place of Dock'),
@@ -39,7 +39,7 @@ test('deleting a run’s mission or robot, or moving its bookmark, says what bec
 
   session.runner.pause();
   await rig.clock.advance(3000);
-  expect(questions()[1]).toContain('Patrol is paused on it now');
+  expect(await questions()[1]).toContain('Patrol is paused on it now');
 });
 
 test.each([

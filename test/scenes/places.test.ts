@@ -13,13 +13,17 @@ import type { Grid } from '@/lib/map/grid';
 import { matchLandmarks } from '@/lib/map/landmarks';
 import { listDrafts } from '@/lib/mission/editing/draftKeeper';
 import { copyMission } from '@/lib/mission/editing/missionStore';
-import { figuresOf, withFigures } from '@/lib/model/bookmarkForm';
+import { figuresOf } from '@/lib/base/text';
+import { withFigures } from '@/lib/model/bookmarkForm';
+import { scheduleSchema } from '@/lib/model/schedule';
 import { groupPlaces } from '@/lib/model/place';
 import { backupOf, importRobotFile } from '@/lib/session/backups';
 import { checkRoute } from '@/lib/session/checkRoute';
 import { checkDeleteDamaged } from '@/lib/session/damaged';
 import { deleteProfile } from '@/lib/session/deleteProfile';
-import { wholeRun } from '@/lib/session/missions';
+import { checkDeleteBookmark } from '@/lib/session/bookmarks';
+import { saveSchedule } from '@/lib/db/schedules';
+import { checkDeleteMission, wholeRun } from '@/lib/session/missions';
 import { checkBringPlaces } from '@/lib/session/movePlaces';
 import { checkGoal, onRobotsMap, onShownMap } from '@/lib/session/poses';
 import { findKnownGrid, saveMap } from '@/lib/session/savedMaps';
@@ -54,7 +58,7 @@ async function placesRig(grid = HALL) {
   ]);
   await saveMission(db, mission);
   const draft = { ...mission, steps: [pump, aStep('waypoint', { label: 'Valve', pose: DRAFTED })] };
-  await writeDraft(db, mission, { draft, base: mission });
+  await writeDraft(db, mission, JSON.stringify({ draft, base: mission }));
   const waypoint = { id: pump.id, number: 2, label: 'Pump', taughtPose: PUMP };
   const photo = aPhoto({ kind: 'reference', runId: null, pose: PHOTO_POSE, waypoint });
   await db.write(['photos'], (sql) => putPhoto(sql, photo));
@@ -193,9 +197,9 @@ test('a map that grows is the same map, and so is one that comes back', async ()
   expect(await rig.strayLabels()).toEqual([]);
 });
 
-test('a route is not checked by places from another map or frame', async () => {
+test('a route is not sound with a waypoint in a pillar, with no place, or from another map', async () => {
   const rig = await placesRig();
-  const check = (pose: Pose2D) => {
+  const check = (pose: Pose2D | null) => {
     const draft = { steps: [aStep('waypoint', { label: 'Pump', pose })], loop: false };
     return rig.clock.advanceThrough(checkRoute(rig.session(), draft, async () => undefined));
   };
@@ -203,6 +207,8 @@ test('a route is not checked by places from another map or frame', async () => {
   const pump = onShownMap(rig.session(), PUMP);
   expect(await check(pump)).toMatchObject({ isSound: true });
   expect(await check({ ...PUMP, frame: 'odom' })).toEqual(refusal);
+  expect(await check(aPose(-3.5, 2))).toEqual({ isSound: false, words: 'In a wall: Pump' });
+  expect(await check(null)).toEqual({ isSound: false, words: 'No place yet: Pump' });
   await rig.showMap(REMAPPED);
   expect(await check(pump)).toEqual(refusal);
 });
@@ -325,6 +331,22 @@ test.each(['new', 'known'])(
     ]);
   },
 );
+
+test('the question before a deletion names the drafts and the schedule that it bears on', async () => {
+  const rig = await placesRig();
+  const { db } = rig.sessions.storage;
+  const [mission] = await listMissions(db, aProfile().id);
+  const [dock] = await listBookmarks(db, aProfile().id);
+  const draft = JSON.stringify({ draft: { ...mission, name: 'Night' }, base: { ...mission, steps: [] } });
+  await writeDraft(db, { ...mission!, id: 'unsaved' }, draft);
+  await saveSchedule(db, mission!.id, scheduleSchema.parse({ startTime: '22:00', weekdays: [1], everyUnit: 'hours', endTime: '' }));
+  expect(await checkDeleteBookmark(rig.session(), dock!)).toMatchObject({
+    questions: [{ message: expect.stringContaining('“Patrol”, the draft of “Night”') }],
+  });
+  expect(await checkDeleteMission(rig.session(), mission!)).toMatchObject({
+    questions: [{ message: expect.stringMatching(/unsaved draft.*schedule is deleted/) }],
+  });
+});
 
 test('a damaged robot, bookmark and map can be deleted, and nothing else goes', async () => {
   const rig = await placesRig();

@@ -4,11 +4,11 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
+import { figuresOf } from '@/lib/base/text';
 import type { MapView } from '@/lib/map/view/mapView';
 import type { Bookmark } from '@/lib/model/bookmark';
 import {
   bookmarkFormSchema,
-  figuresOf,
   figuresSchema,
   valuesOf,
   withFigures,
@@ -19,10 +19,10 @@ import { space } from '@/theme';
 
 import { BookmarkMap } from './BookmarkMap';
 import { IconField } from './IconField';
+import { OffMapNotice } from './OffMapNotice';
 import { PlaceButtons } from './PlaceButtons';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { Card, Columns, Row } from '../ui/Surfaces';
 import { FieldRow } from '../ui/form/FormLayout';
 import { FormScroll } from '../ui/form/FormScroll';
@@ -41,7 +41,6 @@ interface Props {
 
 export function BookmarkEditor({ bookmark, isNew, view, onClose }: Props): ReactNode {
   const session = useSession();
-  const { mapFrame } = session.profile;
   const { isCramped } = useRoom();
   const [placed, setPlaced] = useState(bookmark.pose);
   const [isPicking, setIsPicking] = useState(false);
@@ -82,16 +81,7 @@ export function BookmarkEditor({ bookmark, isNew, view, onClose }: Props): React
       <Columns>
         <Card>
           <FormScroll>
-            {placed.frame !== mapFrame && (
-              <Notice tone="warning" text={`In frame ${placed.frame}`}>
-                <Button
-                  label={`Bring to ${mapFrame}`}
-                  variant="bare"
-                  testID="bring-to-frame"
-                  onPress={() => place({ ...shownPose, frame: mapFrame })}
-                />
-              </Notice>
-            )}
+            <OffMapNotice place={{ label: bookmark.label, pose: shownPose }} onConfirmed={place} />
             <TextField
               control={control}
               name="label"

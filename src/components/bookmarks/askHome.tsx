@@ -17,7 +17,7 @@ import { TextField } from '../ui/form/TextField';
 import { Dialog } from '../ui/overlays/Dialog';
 
 const DOCKS = [
-  { value: 'none', label: 'A place' },
+  { value: 'none', label: 'No dock' },
   { value: 'nav2', label: 'Nav2 dock' },
   { value: 'turtlebot4', label: 'TurtleBot 4' },
 ];
@@ -56,7 +56,7 @@ function HomeDialog({ bookmark, close }: { bookmark: Bookmark; close: Close }): 
       }
     >
       <Text tone="second">{`Runs end here. Below ${lowBatteryPercent}% they come here to charge, ${then}`}</Text>
-      <ChoiceField control={control} name="dock" label="It is" choices={DOCKS} />
+      <ChoiceField control={control} name="dock" label="Charging dock here" choices={DOCKS} />
       {dock === 'nav2' && (
         <TextField
           control={control}

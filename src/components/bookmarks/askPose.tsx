@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
-import { figuresOf, figuresSchema, withFigures } from '@/lib/model/bookmarkForm';
+import { figuresOf } from '@/lib/base/text';
+import { figuresSchema, withFigures } from '@/lib/model/bookmarkForm';
 import { onShownMap } from '@/lib/session/poses';
 import { showOverlay } from '@/store/overlays';
 import type { Session } from '@/store/session';

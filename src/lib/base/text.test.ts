@@ -23,5 +23,5 @@ test('distances and sizes keep the digits that matter', () => {
 });
 
 test('a pose shows no minus zero, and its heading within a half turn', () => {
-  expect(formatPose(aPose(-0.001, 2.345, 1.5 * Math.PI))).toBe('0.00, 2.35 m · -90°');
+  expect(formatPose(aPose(-0.00123, 2.34567, 1.5 * Math.PI))).toBe('0.00, 2.35 m · -90°');
 });

@@ -36,9 +36,24 @@ export function toDegrees(radians: number): number {
   return Math.round((wrapAngle(radians) * 180) / Math.PI) + 0;
 }
 
-export function formatPose({ x, y, theta }: Pose2D): string {
-  const metres = (value: number): string => (Math.round(value * 100) / 100 + 0).toFixed(2);
-  return `${metres(x)}, ${metres(y)} m · ${toDegrees(theta)}°`;
+const MOST_TYPED_DECIMALS = 4;
+
+/** A figure with few decimals was typed, and stays as it is. A measured one is rounded. */
+function shortened(value: number, decimals: number): number {
+  const typed = Number(value.toFixed(MOST_TYPED_DECIMALS));
+  return (Math.abs(typed - value) < 1e-9 ? typed : Number(value.toFixed(decimals))) + 0;
+}
+
+/** In metres and degrees, as people read and type them. */
+export function figuresOf({ x, y, theta }: Pose2D): { x: number; y: number; heading: number } {
+  const heading = shortened((wrapAngle(theta) * 180) / Math.PI, 0);
+  return { x: shortened(x, 2), y: shortened(y, 2), heading };
+}
+
+export function formatPose(pose: Pose2D): string {
+  const { x, y, heading } = figuresOf(pose);
+  const metres = (value: number): string => value.toFixed(MOST_TYPED_DECIMALS).replace(/00?$/, '');
+  return `${metres(x)}, ${metres(y)} m · ${heading}°`;
 }
 
 export function formatBytes(byteCount: number): string {

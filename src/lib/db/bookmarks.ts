@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { type Database, putRow, type SqlReader, type SqlWriter } from './database';
 import { listMissions, putMission } from './missions';
 import { jsonColumn, parseRows } from './parseStored';
+import { changeWaypoints, PLACE_KINDS } from './places';
 import { type Bookmark, bookmarkContentSchema, followBookmarks } from '../model/bookmark';
 import { measuredPoseSchema } from '../model/fields';
 import { freeName } from '../model/freeName';
 import { type HomeRole, homeRoleSchema } from '../model/home';
-import type { Mission, MissionStep, StepOf } from '../model/mission';
 
 const rowSchema = bookmarkContentSchema.extend({
   id: z.string(),
@@ -46,18 +46,6 @@ export function putBookmark(sql: SqlWriter, bookmark: Bookmark): Promise<void> {
   return putRow(sql, 'bookmarks', fixed, { label, icon, pose: JSON.stringify(pose) });
 }
 
-function goesTo(step: MissionStep, bookmark: Bookmark): step is StepOf<'waypoint'> {
-  return step.type === 'waypoint' && step.bookmarkId === bookmark.id;
-}
-
-export async function missionsUsingBookmark(
-  sql: SqlReader,
-  bookmark: Bookmark,
-): Promise<Mission[]> {
-  const missions = await listMissions(sql, bookmark.profileId);
-  return missions.filter(({ steps }) => steps.some((step) => goesTo(step, bookmark)));
-}
-
 /** For missions and bookmarks that were stored apart. */
 export async function relinkWaypoints(sql: SqlWriter, profileId: string): Promise<void> {
   const bookmarks = await listBookmarks(sql, profileId);
@@ -70,21 +58,18 @@ export async function relinkWaypoints(sql: SqlWriter, profileId: string): Promis
 
 /** Its waypoints move with it, and those that bore its label take the new one, which is made unique. */
 export function saveBookmark(db: Database, wanted: Bookmark): Promise<Bookmark> {
-  return db.write(['bookmarks', 'missions'], async (sql) => {
+  return db.write(PLACE_KINDS, async (sql) => {
     const all = await listBookmarks(sql, wanted.profileId);
     const before = all.find(({ id }) => id === wanted.id);
     const taken = all.filter((other) => other !== before).map(({ label }) => label);
     const bookmark = { ...wanted, label: freeName(wanted.label, taken) };
     await putBookmark(sql, bookmark);
     if (!before) return bookmark;
-    for (const mission of await missionsUsingBookmark(sql, bookmark)) {
-      const steps = mission.steps.map((step) => {
-        if (!goesTo(step, bookmark)) return step;
-        const label = step.label === before.label ? bookmark.label : step.label;
-        return { ...step, pose: bookmark.pose, label };
-      });
-      await putMission(sql, { ...mission, steps });
-    }
+    await changeWaypoints(sql, bookmark.profileId, ({ bookmarkId, label }) =>
+      bookmarkId === bookmark.id
+        ? { pose: bookmark.pose, label: label === before.label ? bookmark.label : label }
+        : null,
+    );
     return bookmark;
   });
 }

@@ -77,20 +77,20 @@ export function deleteMission(db: Database, id: string): Promise<void> {
 
 export type MissionKey = Pick<Mission, 'id' | 'profileId'>;
 
-export function listDraftRows(sql: SqlReader, profileId: string): Promise<{ id: string }[]> {
+export function listDraftRows(sql: SqlReader, profileId: string): Promise<{ id: string; draft: string }[]> {
   const query =
     'SELECT mission_id AS id, draft FROM mission_drafts WHERE profile_id = ? ORDER BY rowid';
   return sql.all(query, [profileId]);
 }
 
-/** Null removes it. */
-export function writeDraft(db: Database, key: MissionKey, draft: object | null): Promise<void> {
+/** `draft` is JSON. Null removes it. */
+export function writeDraft(db: Database, key: MissionKey, draft: string | null): Promise<void> {
   return db.write(['drafts'], (sql) =>
     draft
       ? sql.run(
           `INSERT INTO mission_drafts (mission_id, profile_id, draft) VALUES (?, ?, ?)
            ON CONFLICT (mission_id) DO UPDATE SET draft = excluded.draft`,
-          [key.id, key.profileId, JSON.stringify(draft)],
+          [key.id, key.profileId, draft],
         )
       : sql.run('DELETE FROM mission_drafts WHERE mission_id = ?', [key.id]),
   );

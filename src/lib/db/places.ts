@@ -17,6 +17,8 @@ const placeSchema = z.object({ label: z.string(), pose: poseColumn });
 const waypointSchema = z.object({
   type: z.literal('waypoint'),
   id: z.string(),
+  label: z.string(),
+  bookmarkId: z.string().nullish(),
   pose: measuredPoseSchema,
 });
 const photoPlaceColumn = jsonColumn(
@@ -57,6 +59,8 @@ export async function hasPlacesWithoutMap(sql: SqlReader, profileId: string): Pr
   return (await countRows(sql, source, params)) > 0;
 }
 
+const OF_ROBOT = 'profile_id = ?';
+
 interface Rewrite {
   table: string;
   column: string;
@@ -75,6 +79,28 @@ async function rewrite(sql: SqlWriter, { table, column, where, change }: Rewrite
     const changed = change(text, waypointId);
     if (changed !== text)
       await sql.run(`UPDATE ${table} SET ${column} = ? WHERE rowid = ?`, [changed, rowNumber]);
+  }
+}
+
+type StoredWaypoint = z.output<typeof waypointSchema>;
+
+/** In missions and drafts alike. `change` gives null for one that stays as it is. */
+export async function changeWaypoints(
+  sql: SqlWriter,
+  profileId: string,
+  change: (waypoint: StoredWaypoint) => Partial<StoredWaypoint> | null,
+): Promise<void> {
+  const replace = (_key: string, value: { type?: unknown } | null): unknown => {
+    const waypoint = value?.type === 'waypoint' && waypointSchema.safeParse(value).data;
+    return waypoint ? { ...value, ...change(waypoint) } : value;
+  };
+  for (const { table, column } of STEP_COLUMNS) {
+    await rewrite(sql, {
+      table,
+      column,
+      where: [OF_ROBOT, profileId],
+      change: (text) => JSON.stringify(JSON.parse(text), replace),
+    });
   }
 }
 
@@ -98,7 +124,7 @@ export async function movePlaces(
   profileId: string,
   move: (pose: Pose2D) => Pose2D | null,
 ): Promise<void> {
-  const where: Rewrite['where'] = ['profile_id = ?', profileId];
+  const where: Rewrite['where'] = [OF_ROBOT, profileId];
   const moveBookmark = (text: string): string => {
     const from = poseColumn.safeParse(text).data;
     const to = from && move(from);
@@ -107,18 +133,12 @@ export async function movePlaces(
   await rewrite(sql, { table: 'bookmarks', column: 'pose', where, change: moveBookmark });
 
   const movesById = new Map<string, Move[]>();
-  const moveWaypoint = (_key: string, value: { type?: unknown } | null): unknown => {
-    const waypoint = value?.type === 'waypoint' && waypointSchema.safeParse(value).data;
-    const to = waypoint && move(waypoint.pose);
-    if (!to) return value;
-    const { id, pose: from } = waypoint;
-    if (distanceM(from, to) > 0 || from.theta !== to.theta)
+  await changeWaypoints(sql, profileId, ({ id, pose: from }) => {
+    const to = move(from);
+    if (to && (distanceM(from, to) > 0 || from.theta !== to.theta))
       movesById.set(id, [...(movesById.get(id) ?? []), { from, to }]);
-    return { ...value, pose: to };
-  };
-  const change = (text: string): string => JSON.stringify(JSON.parse(text), moveWaypoint);
-  for (const { table, column } of STEP_COLUMNS)
-    await rewrite(sql, { table, column, where, change });
+    return to && { pose: to };
+  });
 
   if (movesById.size === 0) return;
   await rewrite(sql, {

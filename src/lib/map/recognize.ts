@@ -11,6 +11,15 @@ import { firstIdOf, type KnownMap, type MapIdentity, type Wall } from '../model/
 /** Once a map's walls span this many times the area, those that were noted say too little of it. */
 const MOST_GROWTH = 1.25;
 
+/** Fewer would fit any map, as after SLAM's first few scans. */
+const LEAST_WALLS = 12;
+const ENOUGH_WALLS = 100;
+
+/** Such a note is replaced when its map is next seen, or its places would pass on too many maps. */
+function isOutdoneBy(noted: readonly Wall[], walls: readonly Wall[]): boolean {
+  return !hasFacings(noted) || noted.length < Math.min(ENOUGH_WALLS, walls.length);
+}
+
 function spanM2(walls: readonly Wall[]): number {
   const extent = (values: number[]): number => Math.max(...values) - Math.min(...values);
   return extent(walls.map(([x]) => x)) * extent(walls.map(([, y]) => y));
@@ -30,9 +39,9 @@ export function otherMapTest(grid: Grid, known: readonly KnownMap[]): MapIdentit
 }
 
 export interface Recognition {
-  /** Null for a grid without walls. */
+  /** Null for a grid with hardly a wall. */
   id: string | null;
-  /** To be stored: this map where it is new or has grown, and those noted without facings. */
+  /** To be stored: this map where it is new or has grown, and poorer notes of it. */
   learned: KnownMap[];
 }
 
@@ -43,13 +52,13 @@ export function* recognize(
   isOther: MapIdentity['isOther'],
 ): Sliced<Recognition> {
   const walls = yield* fingerprintOf(grid);
-  if (walls.length === 0) return { id: null, learned: [] };
+  if (walls.length < LEAST_WALLS) return { id: null, learned: [] };
   const same: KnownMap[] = [];
   for (const map of known) {
     if (!isOther(map.id)) same.push(map);
     yield;
   }
-  const learned = same.filter((map) => !hasFacings(map.walls)).map(({ id }) => ({ id, walls }));
+  const learned = same.filter((map) => isOutdoneBy(map.walls, walls)).map(({ id }) => ({ id, walls }));
   const [fullest] = [...learned, ...same].sort((a, b) => spanM2(b.walls) - spanM2(a.walls));
   if (fullest && spanM2(walls) <= spanM2(fullest.walls) * MOST_GROWTH)
     return { id: fullest.id, learned };

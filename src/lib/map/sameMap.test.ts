@@ -72,6 +72,15 @@ describe('the id of a map', () => {
     expect([first.id, undefined, 'never seen'].map(isOther)).toEqual([false, false, true]);
   });
 
+  test('is not given on SLAM’s first few hits, and an early note gains the later walls', () => {
+    expect(meet(aGrid(200, 200, (x, y) => (x === 50 && y === 50 ? 100 : 0))).id).toBeNull();
+    const early = meet(aGrid(200, 200, (x, y) => (y === 61 && x < 20 ? 100 : 0)));
+    const later = meet(small, early.learned);
+    const aside = slid(small, 1, 180);
+    const isOtherBy = ({ learned }: typeof early) => otherMapTest(aside, learned)(early.id);
+    expect([isOtherBy(early), isOtherBy(later)]).toEqual([false, true]);
+  });
+
   test('stays where release 0.2 noted it, whose walls are then noted in full', () => {
     const noted = runWhole(fingerprintOf(aisles)).filter(([, , facing]) => facing! % 180 === 0);
     const old = { id: 'old', walls: noted.map(([x, y]): [number, number] => [x, y]) };

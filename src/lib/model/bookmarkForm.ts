@@ -1,10 +1,10 @@
-/* A bookmark as its form shows it: to the centimetre, with the heading in degrees. */
+/* A bookmark as its form shows it, with the heading in degrees. */
 import { z } from 'zod';
 
 import { type Bookmark, bookmarkContentSchema } from './bookmark';
 import { numberField, poseSchema } from './fields';
 import { type Pose2D, wrapAngle } from '../base/geometry/pose';
-import { toDegrees } from '../base/text';
+import { figuresOf } from '../base/text';
 
 export const bookmarkFormSchema = z.object({
   ...bookmarkContentSchema.pick({ label: true, icon: true }).shape,
@@ -16,12 +16,6 @@ export type BookmarkValues = z.input<typeof bookmarkFormSchema>;
 type Figures = Pick<z.output<typeof bookmarkFormSchema>, 'x' | 'y' | 'heading'>;
 
 export const figuresSchema = bookmarkFormSchema.pick({ x: true, y: true, heading: true });
-
-const toCentimetre = (metres: number): number => Math.round(metres * 100) / 100 + 0;
-
-export function figuresOf({ x, y, theta }: Pose2D): Figures {
-  return { x: toCentimetre(x), y: toCentimetre(y), heading: toDegrees(theta) };
-}
 
 export function valuesOf({ label, icon, pose }: Bookmark): BookmarkValues {
   return { label, icon, ...figuresOf(pose) };

@@ -51,6 +51,16 @@ export function blankPayload(fields: readonly MessageField[]): Payload {
   return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
 }
 
+const FLOAT32_MAX = 3.4e38;
+
+function rangeOf(type: string): [number, number] | null {
+  if (type === 'float' || type === 'float32') return [-FLOAT32_MAX, FLOAT32_MAX];
+  const [, unsigned, bits] = /^(u?)int(\d+)$/.exec(type) ?? [];
+  if (!bits) return null;
+  const count = 2 ** Number(bits);
+  return unsigned ? [0, count - 1] : [-count / 2, count / 2 - 1];
+}
+
 function valueMismatch(value: unknown, field: MessageField, path: string): string | null {
   // The bridge takes a time in several spellings.
   if (field.type.startsWith('builtin_interfaces/')) return null;
@@ -59,7 +69,10 @@ function valueMismatch(value: unknown, field: MessageField, path: string): strin
     return `${path} must be an object in { }`;
   }
   const kind = kindOf(field);
-  return !kind || kind.fits(value) ? null : `${path} must be ${kind.words}`;
+  if (kind && !kind.fits(value)) return `${path} must be ${kind.words}`;
+  const range = rangeOf(field.type);
+  const isInRange = !range || (Number(value) >= range[0] && Number(value) <= range[1]);
+  return isInRange ? null : `${path} must be from ${range[0]} to ${range[1]}`;
 }
 
 function fieldMismatch(value: unknown, field: MessageField, path: string): string | null {

@@ -24,7 +24,7 @@ export function placedOn(mapId: string | null, { x, y, theta, frame }: Pose2D): 
 }
 
 /** It remembers where it came from, so that a wrong confirmation can be mended by a move. */
-export function confirmedOn(mapId: string, pose: Pose2D): Pose2D {
+export function confirmedOn(mapId: string | null, pose: Pose2D): Pose2D {
   const madeOn = pose.madeOn ?? pose.mapId;
   return { ...placedOn(mapId, pose), ...(madeOn !== undefined && { madeOn }) };
 }

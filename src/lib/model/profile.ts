@@ -23,10 +23,12 @@ const pathField = z.string().transform((typed, context) => {
   return path ?? z.NEVER;
 });
 
-const optionalFrameField = z.union(
-  [z.string().trim().length(0), frameField],
-  'Enter a frame name, such as base_link, or leave it empty',
-);
+const optionalFrameField = z.string().transform((typed, context) => {
+  const frame = typed.trim() && frameField.safeParse(typed).data;
+  if (frame === undefined)
+    context.addIssue('Enter a frame name without spaces, such as base_link, or leave it empty');
+  return frame ?? z.NEVER;
+});
 
 /** What the user sets for a robot. A scheme, port or path typed in the host wins over its own field. */
 export const profileSettingsSchema = z

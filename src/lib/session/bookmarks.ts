@@ -3,8 +3,10 @@ import type { Session } from './session';
 import { unfinishedRun } from './startRun';
 import type { Pose2D } from '../base/geometry/pose';
 import { countOf } from '../base/text';
-import { deleteBookmark, missionsUsingBookmark, saveBookmark } from '../db/bookmarks';
-import { isEqual } from '../mission/editing/missionDraft';
+import { deleteBookmark, saveBookmark } from '../db/bookmarks';
+import { listMissions } from '../db/missions';
+import { listDrafts } from '../mission/editing/draftKeeper';
+import { isEqual, type MissionDraft } from '../mission/editing/missionDraft';
 import { homeInUse } from '../mission/plan';
 import type { Bookmark } from '../model/bookmark';
 import type { RunPlan } from '../model/run';
@@ -49,7 +51,16 @@ export function checkSaveBookmark(session: Session, bookmark: Bookmark): Checked
 
 export async function checkDeleteBookmark(session: Session, bookmark: Bookmark): Promise<Checked> {
   const { db } = session.storage;
-  const names = (await missionsUsingBookmark(db, bookmark)).map(({ name }) => `“${name}”`);
+  const usesIt = ({ steps }: MissionDraft): boolean =>
+    steps.some((step) => step.type === 'waypoint' && step.bookmarkId === bookmark.id);
+  const missions = (await listMissions(db, bookmark.profileId)).filter(usesIt);
+  const drafts = (await listDrafts(db, bookmark.profileId)).filter(
+    ({ id, draft }) => usesIt(draft) && !missions.some((mission) => mission.id === id),
+  );
+  const names = [
+    ...missions.map(({ name }) => `“${name}”`),
+    ...drafts.map(({ draft }) => (draft.name ? `the draft of “${draft.name}”` : 'an unnamed draft')),
+  ];
   const uses =
     names.length === 0
       ? 'No mission uses it.'

@@ -1,7 +1,8 @@
 import { type Checked, ready } from './checked';
 import type { Session } from './session';
 import { unfinishedRun } from './startRun';
-import { deleteMission, findMission, type MissionSummary, writeDraft } from '../db/missions';
+import { deleteMission, findMission, listDraftRows, type MissionSummary, writeDraft } from '../db/missions';
+import { listSchedules } from '../db/schedules';
 import type { KeptDraft } from '../mission/editing/draftKeeper';
 import type { RunRequest } from '../mission/plan';
 
@@ -14,13 +15,23 @@ export async function wholeRun(
   return mission && { missionId, mission, scope: { kind: 'whole' } };
 }
 
-export function checkDeleteMission(session: Session, { id, name }: MissionSummary): Checked {
+export async function checkDeleteMission(
+  session: Session,
+  { id, name }: Pick<MissionSummary, 'id' | 'name'>,
+): Promise<Checked> {
+  const { db } = session.storage;
+  const hasDraft = (await listDraftRows(db, session.profile.id)).some((row) => row.id === id);
+  const hasSchedule = (await listSchedules(db, session.profile.id)).has(id);
   const run = unfinishedRun(session);
-  const kept = 'Its past runs and their photos are kept in the Gallery.';
-  const message =
-    run?.plan.missionId === id
-      ? `It is ${run.state.status} now. Deleting it does not stop the robot or end that run. ${kept}`
-      : kept;
+  const message = [
+    run?.plan.missionId === id &&
+      `It is ${run.state.status} now. Deleting it does not stop the robot or end that run.`,
+    hasDraft && 'Its unsaved draft is deleted too.',
+    hasSchedule && 'Its schedule is deleted too, so it will not start again.',
+    'Its past runs and their photos are kept in the Gallery.',
+  ]
+    .filter(Boolean)
+    .join(' ');
   const question = {
     title: `Delete ${name}?`,
     message,

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { useMission, useOpenedEditor } from '@/store/missions';
 import { storage } from '@/store/stored';
+import { attempt } from '@/store/toasts';
 import { useBusy } from '@/store/useBusy';
 import { useBreakpoints } from '@/theme';
 
@@ -49,11 +50,12 @@ function EditorScreen(): ReactNode {
   const { isNarrow } = useBreakpoints();
   const title = stored === null ? 'New mission' : 'Edit mission';
   const hasChanges = useHasChanges();
+  const isFocused = useIsFocused();
   // An editor that closes under another screen just keeps its draft.
-  const leave = useUnsavedGuard(useIsFocused() && hasChanges, () => askToSave(editor));
+  const leave = useUnsavedGuard(isFocused && hasChanges, () => askToSave(editor));
   useEffect(() => {
-    if (stored) editor.absorb(stored);
-  }, [editor, stored]);
+    if (isFocused) void attempt('read the mission', editor.catchUp);
+  }, [editor, isFocused, stored]);
 
   const save = (): Promise<boolean> =>
     perform('save', async () => {

@@ -13,7 +13,7 @@ import { size, space, useBreakpoints } from '@/theme';
 
 import { RouteMap } from './RouteMap';
 import { checkEditedRoute, importWaypoints, teach } from './editorActions';
-import { useEditor, useEditorState, useHasChanges } from './editorContext';
+import { useEditor, useEditorState } from './editorContext';
 import { usePicking } from './usePicking';
 import { Card } from '../../ui/Surfaces';
 import { ToolButton } from '../../ui/ToolButton';
@@ -24,12 +24,10 @@ function RouteTools({ onPlace }: { onPlace(): void }): ReactNode {
   const editor = useEditor();
   const session = useSession();
   const hasMap = useHasMap();
-  const hasChanges = useHasChanges();
   const [busyWith, perform] = useBusy();
   const hasWaypoint = useEditorState(({ draft }) =>
     draft.steps.some((step) => step.type === 'waypoint' && step.pose),
   );
-  const savesFirst = useEditorState(({ draft }) => draft.steps.length > 0) && hasChanges;
   return (
     <View style={styles.tools}>
       <ToolButton
@@ -41,7 +39,8 @@ function RouteTools({ onPlace }: { onPlace(): void }): ReactNode {
         onPress={onPlace}
       />
       <ToolButton
-        label={savesFirst ? 'Save, teach' : 'Teach'}
+        label="Drive to add"
+        aria-label="Save, then add waypoints by driving the robot to them"
         icon={Footprints}
         testID="teach"
         onPress={() => teach(editor)}

@@ -2,7 +2,8 @@ import { errorWords, countOf } from '@/lib/base/text';
 import type { Editor } from '@/lib/mission/editing/editor';
 import { hasChanges } from '@/lib/mission/editing/missionDraft';
 import { type StepDraft, waypointAt } from '@/lib/mission/editing/stepDraft';
-import { readWaypointFile } from '@/lib/mission/editing/waypointFile';
+import { nextNames } from '@/lib/mission/editing/stepList';
+import { readWaypointFile } from '@/lib/mission/editing/waypointFile/readWaypointFile';
 import { checkRoute } from '@/lib/session/checkRoute';
 import { onShownMap } from '@/lib/session/poses';
 import type { Session } from '@/store/session';
@@ -85,11 +86,13 @@ export async function importWaypoints(session: Session, editor: Editor): Promise
   try {
     const file = await pickFile();
     if (!file) return;
-    const steps = (await readWaypointFile(file)).map(({ label, ...place }) =>
+    const waypoints = await readWaypointFile(storage.clock, file, profile.mapFrame);
+    const names = nextNames(editor.state.getState().draft.steps);
+    const steps = waypoints.map(({ label, ...place }) =>
       waypointAt(
         storage.newId(),
         onShownMap(session, { ...place, frame: profile.mapFrame }),
-        label,
+        label || names.next().value,
       ),
     );
     editor.add(steps);

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
 import { openStep } from '@/lib/mission/editing/editor';
-import { placeWaypoint, waypointAt } from '@/lib/mission/editing/stepDraft';
-import { waypointNumbers } from '@/lib/mission/editing/stepList';
+import { placeWaypoint } from '@/lib/mission/editing/stepDraft';
+import { nextWaypoint, waypointNumbers } from '@/lib/mission/editing/stepList';
 import { useBookmarks } from '@/store/bookmarks';
 import { storage } from '@/store/stored';
 
@@ -31,7 +31,7 @@ export function usePicking(): { picking: Picking | null; startPicking(): void } 
     onEnd();
   };
   const addAt = (pose: Pose2D): void =>
-    void addSteps(editor, [waypointAt(storage().newId(), pose)]);
+    void addSteps(editor, nextWaypoint(editor.state.getState().draft.steps, pose, storage().newId));
   const picking: Picking =
     openId === null
       ? { subject: `waypoint ${count + 1}`, endLabel: 'Done', onPose: addAt, onEnd }

@@ -30,9 +30,9 @@ export function CommandFields({ type }: { type: CommandType }): ReactNode {
   const target = useWatch<StepDraft, 'target'>({ name: 'target' });
   const words = WORDS[type];
 
-  const fillIn = (fill: typeof retarget): void => {
+  const fillIn = (field: 'target' | 'msgType', fill: typeof retarget): void => {
     const step = openStep(editor.state.getState());
-    if (step?.type === type) void editor.complete(step, (typed) => fill(typed, robot.discovery));
+    if (step?.type === type) void editor.complete(step, field, (picked) => fill(picked, robot.discovery, target));
   };
 
   return (
@@ -43,7 +43,7 @@ export function CommandFields({ type }: { type: CommandType }): ReactNode {
         kind="code"
         placeholder={words.example}
         suggestions={targetsFor(type, catalog, profile.namespace, target)}
-        onSuggestion={() => fillIn(retarget)}
+        onSuggestion={() => fillIn('target', retarget)}
       />
       <StepField
         name="msgType"
@@ -51,7 +51,7 @@ export function CommandFields({ type }: { type: CommandType }): ReactNode {
         kind="code"
         placeholder={USUAL_TYPES[type][0]}
         suggestions={USUAL_TYPES[type]}
-        onSuggestion={() => fillIn(withPayload)}
+        onSuggestion={() => fillIn('msgType', withPayload)}
       />
       <StepField name="payload" label={`${words.payload} (JSON)`} kind="json" placeholder="{}" />
       <LabelField />

@@ -43,6 +43,7 @@ export function WaitFields(): ReactNode {
   const until = useWatch({ control, name: 'until' });
   const { errors } = useFormState({ control });
   const hasError = (...names: string[]): boolean => names.some((name) => name in errors);
+  const canFail = until !== 'time' || hasError('timeoutSec', 'retries');
   return (
     <>
       <ChoiceField control={control} name="until" label="Wait for" choices={CHOICES} />
@@ -64,8 +65,16 @@ export function WaitFields(): ReactNode {
         />
       )}
       {(until === 'topic' || hasError('topic', 'field', 'value')) && <TopicFields />}
+      {canFail && (
+        <StepField
+          name="timeoutSec"
+          label="Wait at most (s)"
+          hint="Then the step fails. 900 s are 15 minutes."
+          kind="decimal"
+        />
+      )}
       <LabelField />
-      {(until !== 'time' || hasError('timeoutSec', 'retries')) && <FailureFields />}
+      {canFail && <FailureFields />}
     </>
   );
 }

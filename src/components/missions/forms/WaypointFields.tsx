@@ -33,18 +33,17 @@ export function WaypointFields({ onPickOnMap }: { onPickOnMap(): void }): ReactN
         />
       </ShownOnFault>
       <LabelField />
-      <FailureFields />
       <ToggleField
         control={control}
         name="facesSubject"
-        label="Face the subject"
-        hint="Before a photo here, the robot turns up to 20° to this heading."
+        label="Aim before photos"
+        hint="The robot corrects its heading by up to 20° before a photo here."
       />
       {waypoint.pose && (
         <Row>
           <ReferencePhoto waypoint={waypoint} style={styles.photo} />
           <Button
-            label="Save and re-teach"
+            label="Set again by driving"
             icon={Footprints}
             testID="reteach"
             style={styles.teach}
@@ -52,6 +51,7 @@ export function WaypointFields({ onPickOnMap }: { onPickOnMap(): void }): ReactN
           />
         </Row>
       )}
+      <FailureFields />
     </>
   );
 }

@@ -7,11 +7,13 @@ import type { Pose2D } from '@/lib/base/geometry/pose';
 import { formatPose } from '@/lib/base/text';
 import { placeWaypoint, type WaypointDraft } from '@/lib/mission/editing/stepDraft';
 import type { Bookmark } from '@/lib/model/bookmark';
+import { keepBookmark } from '@/lib/session/bookmarks';
 import { useBookmarks } from '@/store/bookmarks';
-import { useOffMap } from '@/store/places';
 import { useSession } from '@/store/session';
+import { attempt } from '@/store/toasts';
 import { space } from '@/theme';
 
+import { OffMapNotice } from '../../bookmarks/OffMapNotice';
 import { PlaceButtons } from '../../bookmarks/PlaceButtons';
 import { askPose } from '../../bookmarks/askPose';
 import { BOOKMARK_GLYPHS } from '../../bookmarks/bookmarkIcons';
@@ -36,38 +38,35 @@ function placeWords({ pose }: WaypointDraft, bookmark: Bookmark | undefined): st
 export function WaypointPlace({ waypoint, error, onPickOnMap }: Props): ReactNode {
   const editor = useEditor();
   const session = useSession();
-  const { profile } = session;
   const bookmarks = useBookmarks().data ?? [];
-  const offMap = useOffMap();
   const { pose, bookmarkId } = waypoint;
-  const elsewhere = pose && offMap(pose);
-  const advice =
-    pose?.frame === profile.mapFrame
-      ? 'Place it again, or move old places under Bookmarks.'
-      : 'Place it again.';
   const place = (at: Bookmark | Pose2D): void =>
     editor.replace(placeWaypoint(waypoint, at, bookmarks));
+  const bookmark = bookmarks.find(({ id }) => id === bookmarkId);
+  /** A waypoint at a bookmark has no pose of its own, so the bookmark is what is confirmed. */
+  const confirm = (confirmed: Pose2D): void =>
+    void attempt('confirm the bookmark', async () =>
+      place(bookmark ? await keepBookmark(session, { ...bookmark, pose: confirmed }) : confirmed),
+    );
   const typePose = async (): Promise<void> => {
     const typed = await askPose(session, pose);
     if (typed) place(typed);
   };
-  const options = bookmarks.map((bookmark) => ({
-    label: bookmark.label,
-    icon: BOOKMARK_GLYPHS[bookmark.icon],
+  const options = bookmarks.map((option) => ({
+    label: option.label,
+    icon: BOOKMARK_GLYPHS[option.icon],
     testID: 'bookmark-option',
-    isSelected: bookmark.id === bookmarkId,
-    onPress: () => place(bookmark),
+    isSelected: option === bookmark,
+    onPress: () => place(option),
   }));
 
   return (
     <Field
       name="pose"
-      label={placeWords(
-        waypoint,
-        bookmarks.find(({ id }) => id === bookmarkId),
-      )}
-      error={error ?? (elsewhere ? `It is ${elsewhere}. ${advice}` : undefined)}
+      label={placeWords(waypoint, bookmark)}
+      error={error}
     >
+      {pose && <OffMapNotice place={{ label: waypoint.label, pose }} onConfirmed={confirm} />}
       <Row style={styles.wrapping}>
         <PlaceButtons onPickOnMap={onPickOnMap} onPose={place} style={styles.source} />
         <Button

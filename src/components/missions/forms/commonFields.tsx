@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import { openStep } from '@/lib/mission/editing/editor';
 import type { StepDraft } from '@/lib/mission/editing/stepDraft';
@@ -54,16 +55,51 @@ function ShareRulesButton({ type }: { type: StepType }): ReactNode {
   );
 }
 
+const MORE_FIELDS = ['timeoutSec', 'retries', 'settleSec'];
+
+/** Few change these, so they wait behind a button, unless one of them has an error. */
+function MoreFields({ type, hasTimeout }: { type: StepType; hasTimeout: boolean }): ReactNode {
+  const { errors } = useFormState();
+  const [isShown, setIsShown] = useState(false);
+  if (!isShown && MORE_FIELDS.some((name) => name in errors)) setIsShown(true);
+  if (!isShown) {
+    const names = [hasTimeout && 'timeout', 'retries', type === 'capture' && 'settle time'];
+    return (
+      <Button
+        label={`More: ${names.filter(Boolean).join(', ')}`}
+        icon={ChevronDown}
+        variant="bare"
+        testID="tab-more"
+        onPress={() => setIsShown(true)}
+      />
+    );
+  }
+  return (
+    <>
+      <FieldRow>
+        {hasTimeout && <StepField name="timeoutSec" label="Timeout (s)" kind="decimal" />}
+        <StepField name="retries" label="Retries" kind="whole" />
+      </FieldRow>
+      {type === 'capture' && (
+        <StepField
+          name="settleSec"
+          label="Settle time (s)"
+          kind="decimal"
+          hint="How long the robot must stand still before the photo is taken."
+        />
+      )}
+      <ShareRulesButton type={type} />
+    </>
+  );
+}
+
+/** A wait shows its timeout itself. */
 export function FailureFields(): ReactNode {
   const { control } = useFormContext<StepDraft>();
   const [type, onFailure] = useWatch({ control, name: ['type', 'onFailure'] });
   const isWaypoint = type === 'waypoint';
   return (
     <>
-      <FieldRow>
-        <StepField name="timeoutSec" label="Timeout (s)" kind="decimal" />
-        <StepField name="retries" label="Retries" kind="whole" />
-      </FieldRow>
       <ChoiceField
         control={control}
         name="onFailure"
@@ -71,7 +107,7 @@ export function FailureFields(): ReactNode {
         choices={isWaypoint ? WAYPOINT_CHOICES : CHOICES}
         hint={isWaypoint ? WAYPOINT_HINTS[onFailure] : undefined}
       />
-      <ShareRulesButton type={type} />
+      <MoreFields type={type} hasTimeout={type !== 'wait'} />
     </>
   );
 }

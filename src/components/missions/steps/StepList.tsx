@@ -117,7 +117,7 @@ export function StepList(): ReactNode {
     <EmptyState
       icon={ListPlus}
       title="No steps yet"
-      hint="Use Add step, or place, teach or import waypoints."
+      hint="Use Add step. Or place waypoints on the map, drive to them, or import them."
     >
       {wasBlocked && (
         <Text variant="strong" tone="danger" role="alert" testID="error-steps">

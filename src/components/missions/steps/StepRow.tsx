@@ -31,11 +31,17 @@ interface Props {
   drag: RowDrag;
 }
 
-function StepDetail({ step, isOpen }: { step: StepDraft; isOpen: boolean }): ReactNode {
+interface DetailProps {
+  step: StepDraft;
+  folded: readonly StepDraft[];
+  isOpen: boolean;
+}
+
+function StepDetail({ step, folded, isOpen }: DetailProps): ReactNode {
   const check = checkStep(step);
   const offMap = useOffMap();
   const elsewhere = check.step?.type === 'waypoint' ? offMap(check.step.pose) : null;
-  const detail = check.step ? (elsewhere ?? stepDetail(check.step)) : 'Not finished';
+  const detail = check.step ? (elsewhere ?? stepDetail(check.step, folded)) : 'Not finished';
   if (detail === '') return null;
   return (
     <Text
@@ -90,7 +96,7 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
           title={title}
           isNested={!isWaypoint && waypointNumber > 0}
         >
-          <StepDetail step={step} isOpen={isOpen} />
+          <StepDetail step={step} folded={folded} isOpen={isOpen} />
         </StepFace>
         <FoldedSteps steps={folded} />
       </Touchable>

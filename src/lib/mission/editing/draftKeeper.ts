@@ -14,8 +14,9 @@ import type { Storage } from '../../db/storage';
 import { measuredPoseSchema } from '../../model/fields';
 import { stepSchema } from '../../model/mission';
 
-/** Long enough that a word typed is one write. */
-const WRITE_DELAY_MS = 200;
+/** A draft is written whole, so it waits for a pause in the typing, but not for ever. */
+const PAUSE_MS = 500;
+const MOST_DELAY_MS = 10_000;
 
 /** Its other fields are as they were typed, and are checked as in the form. */
 const stepDraftSchema = z
@@ -61,25 +62,31 @@ export interface DraftKeeper {
   keepSoon(): void;
   /** Never rejects. */
   keepNow(): Promise<void>;
+  /**
+   * What is kept, where that is not what this keeper last wrote or read. Null where nothing is.
+   * Edits that still wait to be written are newer.
+   */
+  readNews(): Promise<Edits | null | 'unchanged'>;
 }
 
 export function createDraftKeeper(
   { db, clock }: Storage,
   key: MissionKey,
   read: () => Edits,
-  wasKept: boolean,
 ): DraftKeeper {
   const isFailing = createLive(false);
   const enqueue = createSerialQueue();
-  let isKept = wasKept;
+  /** As it lies in storage. Null where there is none. */
+  let keptText: string | null = null;
+  let dueByMs = 0;
   let cancelDelay: Unsubscribe | null = null;
 
   async function write(): Promise<void> {
     const { draft, base } = read();
-    const isChanged = hasChanges(draft, base);
+    const text = hasChanges(draft, base) ? JSON.stringify({ draft, base }) : null;
     try {
-      if (isChanged || isKept) await writeDraft(db, key, isChanged ? { draft, base } : null);
-      isKept = isChanged;
+      if (text !== keptText) await writeDraft(db, key, text);
+      keptText = text;
       isFailing.set(false);
     } catch (error) {
       logError('storage', 'keep a mission’s draft', error);
@@ -97,7 +104,18 @@ export function createDraftKeeper(
     isFailing,
     keepNow,
     keepSoon() {
-      cancelDelay ??= clock.after(WRITE_DELAY_MS, () => void keepNow());
+      if (!cancelDelay) dueByMs = clock.uptimeMs() + MOST_DELAY_MS;
+      cancelDelay?.();
+      const delayMs = Math.min(PAUSE_MS, Math.max(0, dueByMs - clock.uptimeMs()));
+      cancelDelay = clock.after(delayMs, () => void keepNow());
     },
+    readNews: () =>
+      enqueue(async () => {
+        const rows = (await listDraftRows(db, key.profileId)).filter(({ id }) => id === key.id);
+        const text = rows[0]?.draft ?? null;
+        if (text === keptText || cancelDelay) return 'unchanged';
+        keptText = text;
+        return parseRows('draft', rowSchema, rows)[0] ?? null;
+      }),
   };
 }

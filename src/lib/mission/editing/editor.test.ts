@@ -8,10 +8,12 @@ import { openEditor, openStep } from './editor';
 import { hasChanges } from './missionDraft';
 import { copyMission } from './missionStore';
 import { newStep, type StepDraft } from './stepDraft';
+import { nextWaypoint } from './stepList';
+import { stepDetail } from './stepWords';
 import { deleteBookmark, listBookmarks, saveBookmark } from '../../db/bookmarks';
-import { deleteMission, findMission, listMissions } from '../../db/missions';
+import { deleteMission, findMission, listMissions, writeDraft } from '../../db/missions';
 import { saveProfile } from '../../db/profiles';
-import type { MissionStep } from '../../model/mission';
+import type { Mission, MissionStep } from '../../model/mission';
 
 const unknown = async () => null;
 const SILENT_ROBOT = { serviceType: unknown, topicType: unknown, messageFields: unknown };
@@ -29,6 +31,10 @@ async function editing(steps: MissionStep[] | null) {
     editor,
     now,
     reopen,
+    async store(next: Mission) {
+      await saveMission(storage.db, next);
+      await editor.catchUp();
+    },
     drafts: () => listDrafts(storage.db, 'profile'),
     read: async () => (await findMission(storage.db, 'mission'))!,
     isChanged: () => hasChanges(now().draft, now().base),
@@ -94,7 +100,7 @@ describe('a mission that changes in storage while it is edited', () => {
     editor.remove({ start: 1, end: 2 });
     editor.move({ start: 1, end: 2 }, 0);
     await saveMission(storage.db, aMission([retaught, wait, call, taught]));
-    if (seen === 'seen') editor.absorb(await read());
+    if (seen === 'seen') await editor.catchUp();
     await editor.save();
     expect(await read()).toMatchObject({
       name: 'Night',
@@ -104,12 +110,12 @@ describe('a mission that changes in storage while it is edited', () => {
   });
 
   test('is taken whole where nothing was edited, and the open form starts afresh', async () => {
-    const { editor, now, isChanged } = await editing([pump, wait, call]);
+    const { store, editor, now, isChanged } = await editing([pump, wait, call]);
     editor.open(pump.id);
-    editor.absorb(aMission([call, retaught]));
+    await store(aMission([call, retaught]));
     expect(now()).toMatchObject({ draft: { steps: [call, retaught] }, revision: 1 });
     expect(isChanged()).toBe(false);
-    editor.absorb(aMission([call]));
+    await store(aMission([call]));
     expect(now().openId).toBeNull();
   });
 });
@@ -148,12 +154,12 @@ describe('Undo', () => {
 
   test('puts a step back under its own waypoint, also after a save and teaching', async () => {
     const [tank, taught] = [aStep('waypoint'), aStep('waypoint')];
-    const { editor, now, read } = await editing([pump, wait, tank, call]);
+    const { store, editor, now, read } = await editing([pump, wait, tank, call]);
     editor.open(wait.id);
     editor.remove({ start: 1, end: 2 });
     expect(openStep(now())).toBeNull();
     await editor.save();
-    editor.absorb({ ...(await read()), steps: [pump, tank, call, taught] });
+    await store({ ...(await read()), steps: [pump, tank, call, taught] });
     editor.undo();
     expect(now().draft.steps).toEqual([pump, wait, tank, call, taught]);
   });
@@ -164,7 +170,7 @@ describe('the draft', () => {
     const { editor, storage, reopen, read, now } = await editing([pump, call]);
     editor.type(typed(call, { payload: '{oops', retries: '' }));
     editor.add([newStep('waypoint', 'unplaced')]);
-    await storage.clock.advance(200);
+    await storage.clock.advance(500);
     expect((await reopen()).state.getState().draft.steps).toEqual(now().draft.steps);
     expect((await read()).steps).toEqual([pump, call]);
   });
@@ -180,11 +186,48 @@ describe('the draft', () => {
   test.each(['save', 'discard', 'undo', 'delete'] as const)('is gone after %s', async (end) => {
     const { editor, storage, drafts } = await editing([pump]);
     editor.add([wait]);
-    await storage.clock.advance(200);
+    await storage.clock.advance(500);
     expect(await drafts()).toHaveLength(1);
     await (end === 'delete' ? deleteMission(storage.db, 'mission') : editor[end]());
-    await storage.clock.advance(200);
+    await storage.clock.advance(500);
     expect(await drafts()).toEqual([]);
+  });
+
+  test('that is discarded elsewhere is gone from an editor that lay under that screen', async () => {
+    const { editor, storage, read } = await editing([pump, call]);
+    editor.remove({ start: 0, end: 1 });
+    await storage.clock.advance(500);
+    await writeDraft(storage.db, editor.key, null);
+    await editor.catchUp();
+    editor.undo();
+    editor.change({ name: 'Renamed' });
+    await editor.save();
+    expect(await read()).toMatchObject({ name: 'Renamed', steps: [pump, call] });
+  });
+
+  test('follows a bookmark that is moved, and so does a test of it', async () => {
+    const { editor, storage, now, drafts } = await editing([wait]);
+    const dock = await saveBookmark(storage.db, aBookmark());
+    const step = aStep('waypoint', { bookmarkId: dock.id, pose: dock.pose });
+    editor.add([step]);
+    editor.open(step.id);
+    await storage.clock.advance(500);
+    await saveBookmark(storage.db, { ...dock, pose: aPose(7, 7) });
+    const moved = [wait, { ...step, pose: aPose(7, 7) }];
+    expect((await editor.testRequest())?.mission.steps).toEqual(moved);
+    await editor.catchUp();
+    expect([now().draft.steps, (await drafts())[0]!.draft.steps]).toEqual([moved, moved]);
+  });
+
+  test('is written at a pause in the typing, or after ten seconds of it', async () => {
+    const { editor, storage, drafts } = await editing([pump]);
+    const counts = [];
+    for (let key = 1; key <= 30; key++) {
+      editor.change({ name: `Round ${key}` });
+      await storage.clock.advance(400);
+      counts.push((await drafts()).length);
+    }
+    expect(counts.indexOf(1)).toBe(24);
   });
 
   test('says when it cannot be kept', async () => {
@@ -272,4 +315,35 @@ test('each copy of a mission has a name of its own, cut between characters', asy
   await copyMission(storage, 'mission', 'profile');
   const [, ...copies] = await listMissions(storage.db, 'profile');
   expect(copies.map(({ name }) => name)).toEqual([`${start} copy`, `${start.slice(1)} copy 2`]);
+});
+
+test('a wait for a person gets 15 minutes, unless a timeout was typed', async () => {
+  const { editor, now } = await editing([wait]);
+  const choose = (fields: object) => {
+    editor.type({ ...now().draft.steps[0]!, ...fields });
+    return now().draft.steps[0]!.timeoutSec;
+  };
+  const fields = [{ until: 'person' }, { until: 'topic' }, { timeoutSec: '45' }, { until: 'person' }];
+  expect(fields.map(choose)).toEqual([900, 30, '45', '45']);
+});
+
+test('what a pick fills in can be undone, also where the pick itself changed nothing', async () => {
+  const { editor, now } = await editing([call]);
+  const [step] = now().draft.steps;
+  await editor.complete(step!, 'target', async (picked) => ({ ...picked, label: 'Filled' }));
+  editor.undo();
+  expect(now().draft.steps).toEqual([call]);
+});
+
+test('a waypoint placed on the map takes the rules and the capture of the one before it', () => {
+  const rules = { retries: 1, onFailure: 'skipWithSteps', facesSubject: true } as const;
+  const scale = { unit: 'bar', low: 3, high: 7 };
+  const last = aStep('waypoint', { ...rules, label: 'Waypoint 3', bookmarkId: 'dock' });
+  const steps = [pump, last, wait, aStep('capture', { ...scale, label: 'Front' })];
+  const [waypoint, ...rest] = nextWaypoint(steps, aPose(4, 4), () => 'new');
+  expect([waypoint, ...rest]).toMatchObject([
+    { ...rules, id: 'new', label: 'Waypoint 4', bookmarkId: null, pose: aPose(4, 4) },
+    { ...scale, id: 'new', label: '' },
+  ]);
+  expect([rest, []].map((folded) => stepDetail(last, folded))).toEqual(['3 to 7 bar', 'Skipped if missed']);
 });

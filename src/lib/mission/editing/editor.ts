@@ -1,5 +1,8 @@
-/* One mission being edited. It outlives the views, which go while another screen covers them. */
-import { createDraftKeeper, type DraftKeeper, listDrafts } from './draftKeeper';
+/*
+ * One mission being edited. It outlives the views, which go while another screen covers them.
+ * Meanwhile its draft may be discarded or moved, so what is stored counts when it comes back.
+ */
+import { createDraftKeeper, type DraftKeeper } from './draftKeeper';
 import {
   type Edits,
   EMPTY_MISSION,
@@ -9,12 +12,14 @@ import {
   nameFault,
 } from './missionDraft';
 import { saveEdits } from './missionStore';
-import { checkStep, type StepDraft } from './stepDraft';
+import { checkStep, type StepDraft, withFittingTimeout } from './stepDraft';
 import { insertAfter, moveSpan, type Span, waypointNumbers, without } from './stepList';
 import { faultsOn, type TypeLookup } from './targets';
 import { createLive, type Live } from '../../base/live';
+import { listBookmarks } from '../../db/bookmarks';
 import { findMission, type MissionKey } from '../../db/missions';
 import type { Storage } from '../../db/storage';
+import { followBookmarks } from '../../model/bookmark';
 import { LIMITS } from '../../model/limits';
 import { type MissionContent, TOO_MANY_STEPS } from '../../model/mission';
 import type { RunRequest } from '../plan';
@@ -54,9 +59,10 @@ export interface Editor {
   /** From the open step's form. */
   type(step: StepDraft): void;
   replace(step: StepDraft): void;
-  /** Fills in a step as part of the last edit, unless it is edited meanwhile. */
+  /** Fills in a step after a pick in that field, and is undone with it. A later edit wins. */
   complete<Step extends StepDraft>(
     step: Step,
+    field: string,
     fillIn: (step: Step) => Promise<Step>,
   ): Promise<void>;
   /** After the step at that index, else after the open step, else last. Throws past the limit. */
@@ -66,8 +72,8 @@ export interface Editor {
   /** Gives this step's timeout, retries and failure rule to every step of its kind. */
   shareRules(source: StepDraft): void;
   undo(): void;
-  /** Takes in the mission as it is stored now. */
-  absorb(stored: MissionContent): void;
+  /** Takes in the mission and its draft as they are stored now. */
+  catchUp(): Promise<void>;
   /** These give false or null where something is faulty, and show what. */
   checkName(): boolean;
   checkOpenStep(): Promise<boolean>;
@@ -94,13 +100,9 @@ export async function openEditor(
   key: MissionKey,
   robot: () => TypeLookup,
 ): Promise<Editor> {
-  const stored = await findMission(storage.db, key.id);
-  if (stored && stored.profileId !== key.profileId) throw new Error('It belongs to another robot.');
-  const kept = (await listDrafts(storage.db, key.profileId)).find(({ id }) => id === key.id);
-  const base = stored ?? EMPTY_MISSION;
   const state = createLive<EditorState>({
-    draft: kept ? mergeStored(kept, stored ?? kept.base) : base,
-    base,
+    draft: EMPTY_MISSION,
+    base: EMPTY_MISSION,
     past: [],
     openId: null,
     spotlight: null,
@@ -110,8 +112,7 @@ export async function openEditor(
   });
   const now = state.getState;
   const steps = (): readonly StepDraft[] => now().draft.steps;
-  const keeper = createDraftKeeper(storage, key, now, kept !== undefined);
-  state.subscribe((after, before) => after.draft !== before.draft && keeper.keepSoon());
+  const keeper = createDraftKeeper(storage, key, now);
 
   const update = (changes: Partial<EditorState>): void => state.set({ ...now(), ...changes });
   const spotlightOn = (stepId?: string | null): Partial<EditorState> =>
@@ -156,7 +157,24 @@ export async function openEditor(
     return nameFault(now().draft.name) === undefined;
   }
 
+  async function catchUp(): Promise<void> {
+    const news = await keeper.readNews();
+    const stored = await findMission(storage.db, key.id);
+    if (stored && stored.profileId !== key.profileId) throw new Error('It belongs to another robot.');
+    const base = stored ?? EMPTY_MISSION;
+    if (news === 'unchanged' && isEqual(base, now().base)) return;
+    const edits = news === 'unchanged' ? now() : news;
+    const draft = edits ? mergeStored(edits, stored ?? edits.base) : base;
+    const hasGrown = steps().length > 0 && draft.steps.length > steps().length;
+    const past = news === 'unchanged' ? now().past : [];
+    show(draft, { base, past, ...spotlightOn(hasGrown ? draft.steps.at(-1)?.id : null) });
+  }
+
+  await catchUp();
+  state.subscribe((after, before) => after.draft !== before.draft && keeper.keepSoon());
+
   return {
+    catchUp,
     key,
     state,
     keeper,
@@ -168,15 +186,21 @@ export async function openEditor(
       update({ draft: { ...now().draft, ...settings }, past: pastWith({ field }) });
     },
     type(step) {
-      const before: Record<string, unknown> = { ...steps().find(({ id }) => id === step.id) };
+      const old = steps().find(({ id }) => id === step.id);
+      const before: Record<string, unknown> = { ...old };
       const [field] =
         Object.entries(step).find(([name, value]) => !isEqual(value, before[name])) ?? [];
-      if (field) update({ draft: withStep(step), past: pastWith({ field, stepId: step.id }) });
+      if (!old || !field) return;
+      const past = pastWith({ field, stepId: step.id });
+      const fitted = withFittingTimeout(old, step);
+      if (fitted === step) update({ draft: withStep(step), past });
+      else show(withStep(fitted), { past });
     },
     replace: (step) => editSteps(withStep(step).steps, step.id),
-    async complete(step, fillIn) {
+    async complete(step, field, fillIn) {
       const filled = await fillIn(step);
-      if (steps().includes(step)) show(withStep(filled), {});
+      if (steps().includes(step) && !isEqual(filled, step))
+        show(withStep(filled), { past: pastWith({ field, stepId: step.id }) });
     },
     move: (span, to) => editSteps(moveSpan(steps(), span, to), steps()[span.start]?.id),
     remove: (span) => editSteps(without(steps(), span), steps()[span.start]?.id),
@@ -200,18 +224,15 @@ export async function openEditor(
       if (last)
         show(mergeStored(last, base), { past: past.slice(0, -1), ...spotlightOn(last.stepId) });
     },
-    absorb(latest) {
-      if (isEqual(latest, now().base)) return;
-      const draft = mergeStored(now(), latest);
-      const hasGrown = draft.steps.length > steps().length;
-      show(draft, { base: latest, ...spotlightOn(hasGrown ? draft.steps.at(-1)?.id : null) });
-    },
     async testRequest() {
       const { draft, base, openId } = now();
       const { carryOnAfterLinkLoss, usesHome } = draft;
       if (openId === null || !(await checkOpenStep())) return null;
       const name = nameFault(draft.name) === undefined ? draft.name.trim() : 'New mission';
-      const finished = draft.steps.flatMap((step) => checkStep(step).step ?? []);
+      const finished = followBookmarks(
+        draft.steps.flatMap((step) => checkStep(step).step ?? []),
+        await listBookmarks(storage.db, key.profileId),
+      );
       return {
         missionId: base === EMPTY_MISSION ? null : key.id,
         mission: { name, loop: false, carryOnAfterLinkLoss, usesHome, steps: finished },

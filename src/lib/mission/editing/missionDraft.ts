@@ -27,8 +27,15 @@ export function nameFault(name: string): string | undefined {
 export const isEqual = (one: unknown, other: unknown): boolean =>
   one === other || JSON.stringify(one) === JSON.stringify(other);
 
+/** Asked of every step at every key, so a match is remembered. */
+const twins = new WeakMap<StepDraft, MissionStep>();
+
 function meansTheSame(step: StepDraft, stored: MissionStep | undefined): boolean {
-  return step === stored || (!!stored && isEqual(checkStep(step), checkStep(stored)));
+  if (!stored) return false;
+  const isSame =
+    step === stored || twins.get(step) === stored || isEqual(checkStep(step), checkStep(stored));
+  if (isSame) twins.set(step, stored);
+  return isSame;
 }
 
 export function hasChanges(draft: MissionDraft, base: MissionContent): boolean {

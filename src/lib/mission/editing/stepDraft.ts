@@ -23,6 +23,8 @@ export type FieldFaults = Readonly<Record<string, string>>;
 export type StepCheck = { step: MissionStep; faults: null } | { step: null; faults: FieldFaults };
 
 const USUAL_WAIT_SEC = 5;
+/** Someone has to notice, and walk over. */
+const PERSON_TIMEOUT_SEC = 900;
 
 export function newStep(type: StepType, id: string): StepDraft {
   const { waypointTimeoutSec, timeoutSec, retries, onFailure, settleSec } = STEP_DEFAULTS;
@@ -55,6 +57,14 @@ export function newStep(type: StepType, id: string): StepDraft {
   }
 }
 
+/** A wait that is turned to or from a person takes the usual timeout for that, unless one was typed. */
+export function withFittingTimeout(before: StepDraft, now: StepDraft): StepDraft {
+  const usualSec = (step: StepDraft): number =>
+    step.type === 'wait' && step.until === 'person' ? PERSON_TIMEOUT_SEC : STEP_DEFAULTS.timeoutSec;
+  const isDue = usualSec(before) !== usualSec(now) && now.timeoutSec === usualSec(before);
+  return isDue ? { ...now, timeoutSec: usualSec(now) } : now;
+}
+
 function parse(draft: StepDraft): StepCheck {
   const { data: step, error } = stepSchema.safeParse(draft);
   const faults: Record<string, string> = {};
@@ -74,6 +84,14 @@ export function checkStep(draft: StepDraft): StepCheck {
   return check;
 }
 
+const STAND_IN_NAME = /^Waypoint \d+$/;
+
+/** Names for waypoints that are given none, counting on from `number`, and none of them taken. */
+export function* standInNames(steps: readonly StepDraft[], number: number): Generator<string, never> {
+  const taken = new Set(steps.map(({ label }) => label));
+  for (let next = number; ; next++) if (!taken.has(`Waypoint ${next}`)) yield `Waypoint ${next}`;
+}
+
 /** A label that the user typed stays. One that came from a bookmark goes with that bookmark. */
 export function placeWaypoint(
   waypoint: WaypointDraft,
@@ -83,10 +101,10 @@ export function placeWaypoint(
   const left = bookmarks.find(({ id }) => id === waypoint.bookmarkId);
   const ownLabel = waypoint.label === left?.label ? '' : waypoint.label;
   if (!('pose' in place)) return { ...waypoint, label: ownLabel, bookmarkId: null, pose: place };
-  const label = ownLabel.trim() === '' ? place.label : ownLabel;
+  const label = ownLabel.trim() === '' || STAND_IN_NAME.test(ownLabel) ? place.label : ownLabel;
   return { ...waypoint, label, bookmarkId: place.id, pose: place.pose };
 }
 
-export function waypointAt(id: string, pose: Pose2D, label = ''): StepDraft {
+export function waypointAt(id: string, pose: Pose2D, label: string): WaypointDraft {
   return { ...newStep('waypoint', id), pose, label } as WaypointDraft;
 }

@@ -1,5 +1,5 @@
 /* Changes to the order of a mission's flat list of steps. None changes the list it is given. */
-import type { StepDraft, WaypointDraft } from './stepDraft';
+import { standInNames, type StepDraft, waypointAt, type WaypointDraft } from './stepDraft';
 import type { Pose2D } from '../../base/geometry/pose';
 
 type Steps = readonly StepDraft[];
@@ -69,6 +69,21 @@ export function copiesOf<Step extends StepDraft>(
 export function waypointNumbers(steps: Steps): number[] {
   let count = 0;
   return steps.map(({ type }) => (type === 'waypoint' ? ++count : count));
+}
+
+/** For the waypoints that are added at the end, in their order. */
+export function nextNames(steps: Steps): Generator<string, never> {
+  return standInNames(steps, (waypointNumbers(steps).at(-1) ?? 0) + 1);
+}
+
+/** One more waypoint for the end, with the rules and the first capture of the one before it. */
+export function nextWaypoint(steps: Steps, pose: Pose2D, newId: () => string): StepDraft[] {
+  const label = nextNames(steps).next().value;
+  const last = steps.filter((step) => step.type === 'waypoint').at(-1);
+  if (!last) return [waypointAt(newId(), pose, label)];
+  const waypoint = { ...last, id: newId(), label, pose, bookmarkId: null };
+  const capture = steps.slice(steps.indexOf(last)).find(({ type }) => type === 'capture');
+  return capture ? [waypoint, { ...capture, id: newId(), label: '' }] : [waypoint];
 }
 
 /** The waypoints that have a place, each with its number. */

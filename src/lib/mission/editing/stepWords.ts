@@ -1,7 +1,8 @@
 /* How a step reads in the editor's list. */
 import { checkStep, type StepDraft } from './stepDraft';
-import { formatPose, toDegrees } from '../../base/text';
-import type { MissionStep } from '../../model/mission';
+import { formatDuration } from '../../base/text';
+import type { MissionStep, StepOf } from '../../model/mission';
+import { limitWords } from '../../model/reading';
 import { STEP_TYPE_NAMES, stepTitle, waitWords } from '../../model/stepTitle';
 
 export function draftTitle(draft: StepDraft): string {
@@ -9,41 +10,36 @@ export function draftTitle(draft: StepDraft): string {
   return step ? stepTitle(step) : draft.label.trim() || STEP_TYPE_NAMES[draft.type];
 }
 
-const SKIP_WORDS = { skip: 'skip', skipWithSteps: 'skip with its steps' };
+function scaleWords(capture: StepOf<'capture'>): string {
+  const { choices, expected, unit } = capture;
+  if (choices.length > 0) return expected ? `Should be ${expected}` : choices.join(' or ');
+  return limitWords(capture) || (unit && `In ${unit}`);
+}
 
-/** Empty for the usual rule: one try, and a failure ends the run. */
+/** Empty for the usual rule, by which a failure ends the run. */
 function ruleWords(step: MissionStep): string {
-  const { type, retries, onFailure } = step;
-  if (step.type === 'wait' && step.until === 'time') return '';
-  const tries = retries > 0 ? `${retries + 1} tries` : '';
-  if (onFailure === 'stop') return tries;
-  const when = tries ? `${tries}, then` : type === 'waypoint' ? 'If missed,' : 'If it fails,';
-  return `${when} ${SKIP_WORDS[onFailure]}`;
+  if (step.onFailure === 'stop' || (step.type === 'wait' && step.until === 'time')) return '';
+  return step.type === 'waypoint' ? 'Skipped if missed' : 'Skipped if it fails';
+}
+
+function waitDetail(step: StepOf<'wait'>): string {
+  const { label, until, field, value, timeoutSec } = step;
+  if (until === 'topic') return `Until ${field} is ${value}`;
+  if (until === 'time') return label && waitWords(step);
+  return `A person, within ${formatDuration(timeoutSec * 1000).replace(/ 0 \w+$/, '')}`;
 }
 
 /** What the title does not say already. */
-function subjectOf(step: MissionStep): string {
-  const isLabelled = step.label !== '';
-  switch (step.type) {
-    case 'waypoint':
-      return isLabelled ? formatPose(step.pose) : `Facing ${toDegrees(step.pose.theta)}°`;
-    case 'wait':
-      if (isLabelled) return waitWords(step);
-      return {
-        time: '',
-        person: 'Wait for a person',
-        topic: `Until ${step.field} is ${step.value}`,
-      }[step.until];
-    case 'capture':
-      return step.target || (isLabelled ? STEP_TYPE_NAMES.capture : '');
-    default:
-      return isLabelled ? step.target : STEP_TYPE_NAMES[step.type];
-  }
+function subjectOf(step: Exclude<MissionStep, { type: 'waypoint' }>): string {
+  if (step.type === 'wait') return waitDetail(step);
+  return step.type === 'capture' ? step.label && STEP_TYPE_NAMES.capture : STEP_TYPE_NAMES[step.type];
 }
 
-/** A row has no room for a waypoint's rule and its pose, which the map shows anyway. */
-export function stepDetail(step: MissionStep): string {
-  const rule = ruleWords(step);
-  if (step.type === 'waypoint') return rule || subjectOf(step);
-  return [rule, subjectOf(step)].filter(Boolean).join(' · ');
+/** A row says what is read there, by the step itself or by those folded into it, and else its rule. */
+export function stepDetail(step: MissionStep, folded: readonly StepDraft[]): string {
+  const scales = [step, ...folded.map((draft) => checkStep(draft).step)]
+    .map((one) => one?.type === 'capture' && scaleWords(one))
+    .filter(Boolean);
+  const others = [step.type !== 'waypoint' && subjectOf(step), ruleWords(step)].filter(Boolean);
+  return (scales.length > 0 ? scales : others).join(' · ');
 }

@@ -2,6 +2,7 @@
 import { checkStep, type CommandDraft, type FieldFaults, type StepDraft } from './stepDraft';
 import { stockCommand } from './templates';
 import { blankPayload, payloadMismatch } from '../../model/messageFields';
+import type { MissionStep } from '../../model/mission';
 import { readPayload } from '../../model/payload';
 import { inNamespace } from '../../model/profile';
 import type { Catalog, Discovery } from '../../robot/discovery/discovery';
@@ -55,19 +56,27 @@ export async function withPayload(step: CommandDraft, robot: TypeLookup): Promis
   return { ...step, payload: line.length <= ONE_LINE_CHARACTERS ? line : text };
 }
 
-/** The step aimed at a target that was picked. Nothing stays that was meant for another type. */
-export async function retarget(step: CommandDraft, robot: TypeLookup): Promise<CommandDraft> {
-  const { type, target } = step;
-  const stock = stockCommand((preset) => preset.target === target);
-  const askType = {
-    service: robot.serviceType,
-    publish: robot.topicType,
-    action: async () => null,
-  };
-  const msgType = (await askType[type](target)) ?? stock?.msgType ?? '';
+async function typeOf({ type, target }: CommandDraft, robot: TypeLookup): Promise<string | null> {
+  if (type === 'action') return null;
+  return type === 'service' ? robot.serviceType(target) : robot.topicType(target);
+}
+
+/**
+ * The step aimed at a target that was picked in place of `before`. Nothing stays that was meant for
+ * another type, and nothing goes that may be meant for this one.
+ */
+export async function retarget(
+  step: CommandDraft,
+  robot: TypeLookup,
+  before: string,
+): Promise<CommandDraft> {
+  const stock = stockCommand((preset) => preset.target === step.target);
+  // What was typed before may be the start of the same name.
+  const isSameTarget = step.target.includes(before.trim());
+  const msgType = (await typeOf(step, robot)) ?? stock?.msgType ?? (isSameTarget ? step.msgType : '');
   const isStockLabel = stockCommand((preset) => preset.label === step.label) !== undefined;
   const aimed = { ...step, msgType, label: isStockLabel ? (stock?.label ?? '') : step.label };
-  const isPayloadMeant = step.msgType === '' || step.msgType === msgType;
+  const isPayloadMeant = ['', msgType, msgType.replace(/\/\w+\//, '/')].includes(step.msgType.trim());
   if (isPayloadMeant && step.payload.trim() !== '') return aimed;
   if (stock?.msgType !== msgType) return withPayload({ ...aimed, payload: '' }, robot);
   return { ...aimed, payload: stock.payload, timeoutSec: stock.timeoutSec ?? step.timeoutSec };
@@ -80,4 +89,12 @@ export async function faultsOn(robot: TypeLookup, draft: StepDraft): Promise<Fie
   const fields = await robot.messageFields(step.msgType);
   const payload = fields && payloadMismatch(readPayload(step.payload), fields);
   return payload ? { payload } : null;
+}
+
+/** Why the robot would drop or refuse what this step sends, where it can be asked. */
+export async function commandFault(robot: TypeLookup, step: MissionStep): Promise<string | null> {
+  if (!('payload' in step)) return null;
+  const actual = await typeOf(step, robot);
+  if (actual !== null && actual !== step.msgType) return `Its type is ${actual}, not ${step.msgType}`;
+  return (await faultsOn(robot, step))?.payload ?? null;
 }
