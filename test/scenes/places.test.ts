@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { duplicateProfile } from '@/lib/backup/backupStore';
 import { type Pose2D, shifted } from '@/lib/base/geometry/pose';
+import { figuresOf } from '@/lib/base/text';
 import { listBookmarks, saveBookmark } from '@/lib/db/bookmarks';
 import { listMaps } from '@/lib/db/maps';
 import { findMission, listMissions, writeDraft } from '@/lib/db/missions';
@@ -9,20 +10,19 @@ import { damagedRecords } from '@/lib/db/parseStored';
 import { findPhoto, putPhoto } from '@/lib/db/photos';
 import { listPlaces } from '@/lib/db/places';
 import { listProfiles, saveProfile } from '@/lib/db/profiles';
+import { saveSchedule } from '@/lib/db/schedules';
 import type { Grid } from '@/lib/map/grid';
 import { matchLandmarks } from '@/lib/map/landmarks';
 import { listDrafts } from '@/lib/mission/editing/draftKeeper';
 import { copyMission } from '@/lib/mission/editing/missionStore';
-import { figuresOf } from '@/lib/base/text';
 import { withFigures } from '@/lib/model/bookmarkForm';
-import { scheduleSchema } from '@/lib/model/schedule';
 import { groupPlaces } from '@/lib/model/place';
+import { scheduleSchema } from '@/lib/model/schedule';
 import { backupOf, importRobotFile } from '@/lib/session/backups';
+import { checkDeleteBookmark } from '@/lib/session/bookmarks';
 import { checkRoute } from '@/lib/session/checkRoute';
 import { checkDeleteDamaged } from '@/lib/session/damaged';
 import { deleteProfile } from '@/lib/session/deleteProfile';
-import { checkDeleteBookmark } from '@/lib/session/bookmarks';
-import { saveSchedule } from '@/lib/db/schedules';
 import { checkDeleteMission, wholeRun } from '@/lib/session/missions';
 import { checkBringPlaces } from '@/lib/session/movePlaces';
 import { checkGoal, onRobotsMap, onShownMap } from '@/lib/session/poses';
@@ -337,9 +337,16 @@ test('the question before a deletion names the drafts and the schedule that it b
   const { db } = rig.sessions.storage;
   const [mission] = await listMissions(db, aProfile().id);
   const [dock] = await listBookmarks(db, aProfile().id);
-  const draft = JSON.stringify({ draft: { ...mission, name: 'Night' }, base: { ...mission, steps: [] } });
+  const draft = JSON.stringify({
+    draft: { ...mission, name: 'Night' },
+    base: { ...mission, steps: [] },
+  });
   await writeDraft(db, { ...mission!, id: 'unsaved' }, draft);
-  await saveSchedule(db, mission!.id, scheduleSchema.parse({ startTime: '22:00', weekdays: [1], everyUnit: 'hours', endTime: '' }));
+  await saveSchedule(
+    db,
+    mission!.id,
+    scheduleSchema.parse({ startTime: '22:00', weekdays: [1], everyUnit: 'hours', endTime: '' }),
+  );
   expect(await checkDeleteBookmark(rig.session(), dock!)).toMatchObject({
     questions: [{ message: expect.stringContaining('“Patrol”, the draft of “Night”') }],
   });

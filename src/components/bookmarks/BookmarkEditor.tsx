@@ -7,12 +7,7 @@ import type { Pose2D } from '@/lib/base/geometry/pose';
 import { figuresOf } from '@/lib/base/text';
 import type { MapView } from '@/lib/map/view/mapView';
 import type { Bookmark } from '@/lib/model/bookmark';
-import {
-  bookmarkFormSchema,
-  figuresSchema,
-  valuesOf,
-  withFigures,
-} from '@/lib/model/bookmarkForm';
+import { bookmarkFormSchema, figuresSchema, valuesOf, withFigures } from '@/lib/model/bookmarkForm';
 import { checkSaveBookmark } from '@/lib/session/bookmarks';
 import { useSession } from '@/store/session';
 import { space } from '@/theme';

@@ -20,7 +20,10 @@ const SURROUNDINGS_M = 3;
 
 function FitDialog({ place, close }: { place: Place; close(fits?: true): void }): ReactNode {
   const { label, pose } = place;
-  const corners = [-SURROUNDINGS_M, SURROUNDINGS_M].map((by) => ({ x: pose.x + by, y: pose.y + by }));
+  const corners = [-SURROUNDINGS_M, SURROUNDINGS_M].map((by) => ({
+    x: pose.x + by,
+    y: pose.y + by,
+  }));
   return (
     <Dialog
       title="Is this the right spot on this map?"
@@ -28,14 +31,21 @@ function FitDialog({ place, close }: { place: Place; close(fits?: true): void })
       actions={
         <>
           <Button label="No" testID="dialog-cancel" onPress={() => close()} />
-          <Button label="It fits" variant="primary" testID="dialog-confirm" onPress={() => close(true)} />
+          <Button
+            label="It fits"
+            variant="primary"
+            testID="dialog-confirm"
+            onPress={() => close(true)}
+          />
         </>
       }
     >
       <View style={styles.map}>
         <MapCanvas grid={useShownMap().grid} fitPoints={corners} hidesButtons>
           <PinLayer
-            pins={[{ id: 'place', at: pose, icon: MapPin, label, tone: 'primary', isHighlighted: true }]}
+            pins={[
+              { id: 'place', at: pose, icon: MapPin, label, tone: 'primary', isHighlighted: true },
+            ]}
           />
         </MapCanvas>
       </View>

@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import type { Point } from '@/lib/base/geometry/pose';
+import type { Point, Pose2D } from '@/lib/base/geometry/pose';
 import { endedOffTarget } from '@/lib/mission/findings/findingsOf';
 import { type Visit, visitsOfLap, type WaypointVerdict } from '@/lib/mission/history/visits';
 import { foundRoutes, legsOf } from '@/lib/mission/preflight/routeCheck';
@@ -11,6 +11,7 @@ import { useRunTrail, useTravel } from '@/store/run';
 import { useStoredTrail } from '@/store/runRecords';
 import type { MapTone } from '@/theme/map';
 
+import { PastMap } from '../map/PastMap';
 import { RobotMap } from '../map/RobotMap';
 import { type Pin, PinLayer } from '../map/layers/PinLayer';
 import { PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
@@ -45,7 +46,7 @@ function pinOf({ waypoint, number, verdict, result }: Visit): Pin[] {
   return [{ ...pin, isHighlighted: verdict === 'active' }];
 }
 
-function routeOf({ mission }: RunPlan): Point[] {
+function routeOf({ mission }: RunPlan): Pose2D[] {
   return mission.steps.flatMap((step) => (step.type === 'waypoint' ? [step.pose] : []));
 }
 
@@ -80,13 +81,22 @@ export function RunMap({ plan, lap, results, outagePoints, isLive = false }: Pro
     icon: WifiOff,
     tone: 'warning',
   }));
+  const pins = <PinLayer pins={[...visitsOfLap(plan, results, 1).flatMap(pinOf), ...outages]} />;
+  if (!isLive) {
+    return (
+      <PastMap mapId={route.find(({ mapId }) => mapId)?.mapId} fitPoints={route}>
+        <StoredTrail runId={plan.id} lap={lap} />
+        {pins}
+      </PastMap>
+    );
+  }
   return (
-    <RobotMap fitPoints={route} ignoresRobot={!isLive} hidesButtons>
-      {isLive && <RouteAhead plan={plan} results={results} />}
-      {isLive ? <LiveTrail /> : <StoredTrail runId={plan.id} lap={lap} />}
-      {isLive && <PlanLayer />}
-      <PinLayer pins={[...visitsOfLap(plan, results, 1).flatMap(pinOf), ...outages]} />
-      {isLive && <RobotLayer />}
+    <RobotMap fitPoints={route} hidesButtons>
+      <RouteAhead plan={plan} results={results} />
+      <LiveTrail />
+      <PlanLayer />
+      {pins}
+      <RobotLayer />
     </RobotMap>
   );
 }

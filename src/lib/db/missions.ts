@@ -77,7 +77,10 @@ export function deleteMission(db: Database, id: string): Promise<void> {
 
 export type MissionKey = Pick<Mission, 'id' | 'profileId'>;
 
-export function listDraftRows(sql: SqlReader, profileId: string): Promise<{ id: string; draft: string }[]> {
+export function listDraftRows(
+  sql: SqlReader,
+  profileId: string,
+): Promise<{ id: string; draft: string }[]> {
   const query =
     'SELECT mission_id AS id, draft FROM mission_drafts WHERE profile_id = ? ORDER BY rowid';
   return sql.all(query, [profileId]);

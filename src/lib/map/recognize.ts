@@ -58,7 +58,9 @@ export function* recognize(
     if (!isOther(map.id)) same.push(map);
     yield;
   }
-  const learned = same.filter((map) => isOutdoneBy(map.walls, walls)).map(({ id }) => ({ id, walls }));
+  const learned = same
+    .filter((map) => isOutdoneBy(map.walls, walls))
+    .map(({ id }) => ({ id, walls }));
   const [fullest] = [...learned, ...same].sort((a, b) => spanM2(b.walls) - spanM2(a.walls));
   if (fullest && spanM2(walls) <= spanM2(fullest.walls) * MOST_GROWTH)
     return { id: fullest.id, learned };

@@ -97,5 +97,8 @@ test.each(ROBOT_PRESETS)('the $name preset is valid as it stands', ({ settings }
 
 test('a base frame with a space is refused in words, and an empty one is taken', () => {
   expect(parse({ baseFrame: 'base link' }).error?.issues[0]?.message).toContain('without spaces');
-  expect([' ', ' /base_link'].map((baseFrame) => parse({ baseFrame }).data?.baseFrame)).toEqual(['', 'base_link']);
+  expect([' ', ' /base_link'].map((baseFrame) => parse({ baseFrame }).data?.baseFrame)).toEqual([
+    '',
+    'base_link',
+  ]);
 });

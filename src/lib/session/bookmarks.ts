@@ -9,6 +9,7 @@ import { listDrafts } from '../mission/editing/draftKeeper';
 import { isEqual, type MissionDraft } from '../mission/editing/missionDraft';
 import { homeInUse } from '../mission/plan';
 import type { Bookmark } from '../model/bookmark';
+import { placedOn } from '../model/place';
 import type { RunPlan } from '../model/run';
 
 /** Not stored yet, and without a label. */
@@ -39,7 +40,7 @@ export function checkSaveBookmark(session: Session, bookmark: Bookmark): Checked
         step.type === 'waypoint' && step.bookmarkId === bookmark.id ? [step] : [],
       ),
       bookmark.home && homeInUse(plan),
-    ].some((place) => place && !isEqual(place.pose, bookmark.pose));
+    ].some((place) => place && !isEqual(placedOn(null, place.pose), placedOn(null, bookmark.pose)));
   const question = run &&
     movesItsPlace(run.plan) && {
       title: `${run.plan.mission.name} is ${run.state.status}`,
@@ -59,7 +60,9 @@ export async function checkDeleteBookmark(session: Session, bookmark: Bookmark):
   );
   const names = [
     ...missions.map(({ name }) => `“${name}”`),
-    ...drafts.map(({ draft }) => (draft.name ? `the draft of “${draft.name}”` : 'an unnamed draft')),
+    ...drafts.map(({ draft }) =>
+      draft.name ? `the draft of “${draft.name}”` : 'an unnamed draft',
+    ),
   ];
   const uses =
     names.length === 0

@@ -1,7 +1,13 @@
 import { type Checked, ready } from './checked';
 import type { Session } from './session';
 import { unfinishedRun } from './startRun';
-import { deleteMission, findMission, listDraftRows, type MissionSummary, writeDraft } from '../db/missions';
+import {
+  deleteMission,
+  findMission,
+  listDraftRows,
+  type MissionSummary,
+  writeDraft,
+} from '../db/missions';
 import { listSchedules } from '../db/schedules';
 import type { KeptDraft } from '../mission/editing/draftKeeper';
 import type { RunRequest } from '../mission/plan';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CapturedImage } from '@/lib/model/photo';
-import { useShownMap } from '@/store/map';
+import { useOwnGrid } from '@/store/places';
 import { radius, useBreakpoints } from '@/theme';
 import { gallerySize } from '@/theme/gallery';
 
@@ -15,7 +15,7 @@ const SURROUNDINGS_M = 3;
 
 /** Where the robot stood and faced. Its waypoint is shown too, where that is somewhere else. */
 export function PhotoPlace({ photo }: { photo: CapturedImage }): ReactNode {
-  const { grid } = useShownMap();
+  const grid = useOwnGrid(photo.waypoint?.taughtPose.mapId);
   const height = useBreakpoints().isShort ? gallerySize.placeMap : gallerySize.tabletPlaceMap;
   const { pose, waypoint, flags } = photo;
   if (!grid || !pose) return null;

@@ -32,7 +32,8 @@ export function CommandFields({ type }: { type: CommandType }): ReactNode {
 
   const fillIn = (field: 'target' | 'msgType', fill: typeof retarget): void => {
     const step = openStep(editor.state.getState());
-    if (step?.type === type) void editor.complete(step, field, (picked) => fill(picked, robot.discovery, target));
+    if (step?.type === type)
+      void editor.complete(step, field, (picked) => fill(picked, robot.discovery, target));
   };
 
   return (

@@ -61,11 +61,7 @@ export function WaypointPlace({ waypoint, error, onPickOnMap }: Props): ReactNod
   }));
 
   return (
-    <Field
-      name="pose"
-      label={placeWords(waypoint, bookmark)}
-      error={error}
-    >
+    <Field name="pose" label={placeWords(waypoint, bookmark)} error={error}>
       {pose && <OffMapNotice place={{ label: waypoint.label, pose }} onConfirmed={confirm} />}
       <Row style={styles.wrapping}>
         <PlaceButtons onPickOnMap={onPickOnMap} onPose={place} style={styles.source} />

@@ -323,7 +323,12 @@ test('a wait for a person gets 15 minutes, unless a timeout was typed', async ()
     editor.type({ ...now().draft.steps[0]!, ...fields });
     return now().draft.steps[0]!.timeoutSec;
   };
-  const fields = [{ until: 'person' }, { until: 'topic' }, { timeoutSec: '45' }, { until: 'person' }];
+  const fields = [
+    { until: 'person' },
+    { until: 'topic' },
+    { timeoutSec: '45' },
+    { until: 'person' },
+  ];
   expect(fields.map(choose)).toEqual([900, 30, '45', '45']);
 });
 
@@ -345,5 +350,8 @@ test('a waypoint placed on the map takes the rules and the capture of the one be
     { ...rules, id: 'new', label: 'Waypoint 4', bookmarkId: null, pose: aPose(4, 4) },
     { ...scale, id: 'new', label: '' },
   ]);
-  expect([rest, []].map((folded) => stepDetail(last, folded))).toEqual(['3 to 7 bar', 'Skipped if missed']);
+  expect([rest, []].map((folded) => stepDetail(last, folded))).toEqual([
+    '3 to 7 bar',
+    'Skipped if missed',
+  ]);
 });

@@ -160,7 +160,8 @@ export async function openEditor(
   async function catchUp(): Promise<void> {
     const news = await keeper.readNews();
     const stored = await findMission(storage.db, key.id);
-    if (stored && stored.profileId !== key.profileId) throw new Error('It belongs to another robot.');
+    if (stored && stored.profileId !== key.profileId)
+      throw new Error('It belongs to another robot.');
     const base = stored ?? EMPTY_MISSION;
     if (news === 'unchanged' && isEqual(base, now().base)) return;
     const edits = news === 'unchanged' ? now() : news;

@@ -87,7 +87,10 @@ export function checkStep(draft: StepDraft): StepCheck {
 const STAND_IN_NAME = /^Waypoint \d+$/;
 
 /** Names for waypoints that are given none, counting on from `number`, and none of them taken. */
-export function* standInNames(steps: readonly StepDraft[], number: number): Generator<string, never> {
+export function* standInNames(
+  steps: readonly StepDraft[],
+  number: number,
+): Generator<string, never> {
   const taken = new Set(steps.map(({ label }) => label));
   for (let next = number; ; next++) if (!taken.has(`Waypoint ${next}`)) yield `Waypoint ${next}`;
 }

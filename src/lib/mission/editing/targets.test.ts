@@ -69,10 +69,17 @@ test('a payload is held against its type where the robot gives the fields', asyn
   expect((await faultsOn(robot, huge))?.payload).toContain('too many digits');
 });
 
-test.each(['/mow', 'mo', ''])('an action picked after %j was typed keeps its type and goal', async (before) => {
-  const mow = aStep('action', { target: '/mow', msgType: 'farm/action/Mow', payload: '{"rows": 2}' });
-  expect(await retarget(mow, robot, before)).toEqual(mow);
-});
+test.each(['/mow', 'mo', ''])(
+  'an action picked after %j was typed keeps its type and goal',
+  async (before) => {
+    const mow = aStep('action', {
+      target: '/mow',
+      msgType: 'farm/action/Mow',
+      payload: '{"rows": 2}',
+    });
+    expect(await retarget(mow, robot, before)).toEqual(mow);
+  },
+);
 
 test('what the robot would drop is told: another type, a wrong field, a number out of range', async () => {
   const beacon = {

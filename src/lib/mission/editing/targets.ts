@@ -73,10 +73,13 @@ export async function retarget(
   const stock = stockCommand((preset) => preset.target === step.target);
   // What was typed before may be the start of the same name.
   const isSameTarget = step.target.includes(before.trim());
-  const msgType = (await typeOf(step, robot)) ?? stock?.msgType ?? (isSameTarget ? step.msgType : '');
+  const msgType =
+    (await typeOf(step, robot)) ?? stock?.msgType ?? (isSameTarget ? step.msgType : '');
   const isStockLabel = stockCommand((preset) => preset.label === step.label) !== undefined;
   const aimed = { ...step, msgType, label: isStockLabel ? (stock?.label ?? '') : step.label };
-  const isPayloadMeant = ['', msgType, msgType.replace(/\/\w+\//, '/')].includes(step.msgType.trim());
+  const isPayloadMeant = ['', msgType, msgType.replace(/\/\w+\//, '/')].includes(
+    step.msgType.trim(),
+  );
   if (isPayloadMeant && step.payload.trim() !== '') return aimed;
   if (stock?.msgType !== msgType) return withPayload({ ...aimed, payload: '' }, robot);
   return { ...aimed, payload: stock.payload, timeoutSec: stock.timeoutSec ?? step.timeoutSec };
@@ -95,6 +98,7 @@ export async function faultsOn(robot: TypeLookup, draft: StepDraft): Promise<Fie
 export async function commandFault(robot: TypeLookup, step: MissionStep): Promise<string | null> {
   if (!('payload' in step)) return null;
   const actual = await typeOf(step, robot);
-  if (actual !== null && actual !== step.msgType) return `Its type is ${actual}, not ${step.msgType}`;
+  if (actual !== null && actual !== step.msgType)
+    return `Its type is ${actual}, not ${step.msgType}`;
   return (await faultsOn(robot, step))?.payload ?? null;
 }

@@ -21,11 +21,13 @@ export function csvDelimiterOf(text: string): string | undefined {
 
 function* rowsOf(text: string, delimiter: string): Sliced<string[][]> {
   const rows: string[][] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     const options = { delimiter, newline: '\n', preview: ROWS_PER_SLICE, fastMode: false } as const;
     const { data, errors, meta } = Papa.parse<string[]>(text.slice(start), options);
     if (errors[0])
-      throw new Error(`Row ${rows.length + (errors[0].row ?? 0) + 1}: A quote (") is out of place.`);
+      throw new Error(
+        `Row ${rows.length + (errors[0].row ?? 0) + 1}: A quote (") is out of place.`,
+      );
     rows.push(...data);
     start += meta.cursor;
     yield;
@@ -36,8 +38,11 @@ function* rowsOf(text: string, delimiter: string): Sliced<string[][]> {
 /** Where no title says which column holds the names, it is the first that holds words. */
 function withNameTitle(titles: string[], firstRow: readonly string[] = []): string[] {
   if (titles.some((title) => NAME_TITLES.some((form) => form.test(title)))) return titles;
-  const isKnown = (title: string): boolean => Object.values(TITLES).some((form) => form.test(title));
-  const index = titles.findIndex((title, at) => !isKnown(title) && /\p{L}/u.test(firstRow[at] ?? ''));
+  const isKnown = (title: string): boolean =>
+    Object.values(TITLES).some((form) => form.test(title));
+  const index = titles.findIndex(
+    (title, at) => !isKnown(title) && /\p{L}/u.test(firstRow[at] ?? ''),
+  );
   return titles.map((title, at) => (at === index ? 'name' : title));
 }
 
@@ -56,7 +61,8 @@ export function* readCsvTable(text: string, delimiter: string): Sliced<WaypointT
     yield;
     if (index <= headerIndex || isBlank(row) || isHeader(row)) continue;
     const where = `Row ${index + 1}`;
-    if (!isBlank(row.slice(titles.length))) throw new Error(`${where} has more cells than the header.`);
+    if (!isBlank(row.slice(titles.length)))
+      throw new Error(`${where} has more cells than the header.`);
     if (row.some((cell) => /^\s*(total|sum)\s*$/i.test(cell)))
       throw new Error(`${where} looks like a total, not a place. Remove or rename it.`);
     // A spreadsheet parts cells with semicolons where the comma is its decimal mark.

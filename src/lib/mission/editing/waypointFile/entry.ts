@@ -24,8 +24,7 @@ export function plainTitle(title: string): string {
 
 const axis = (name: string): RegExp =>
   new RegExp(`^((pose |pos |position )*|p)${name}( m| metres| meters)?$`);
-const part = (name: string): RegExp =>
-  new RegExp(`^(q ?|quat |(pose )?orientation |ori )${name}$`);
+const part = (name: string): RegExp => new RegExp(`^(q ?|quat |(pose )?orientation |ori )${name}$`);
 
 export const TITLES = {
   x: axis('x'),
@@ -53,7 +52,9 @@ export function titleOf({ fields }: Entry, form: RegExp): string | undefined {
 export function numberAt(entry: Entry, title: string, field: z.ZodType<number>): number {
   const text = entry.fields.get(title)?.trim() ?? '';
   const typed = text.replace(/°$/, '');
-  const { data, error } = field.safeParse(/^-?[\d.]+e[+-]?\d+$/i.test(typed) ? Number(typed) : typed);
+  const { data, error } = field.safeParse(
+    /^-?[\d.]+e[+-]?\d+$/i.test(typed) ? Number(typed) : typed,
+  );
   if (!error) return data;
   throw new Error(`${entry.where}, ${title} “${text}”: ${error.issues[0]?.message}.`);
 }

@@ -21,8 +21,11 @@ interface Turn {
 }
 
 function namedQuaternion(entry: Entry): Quaternion | null {
-  const read = (title: string | undefined): number => (title ? numberAt(entry, title, partField) : 0);
-  const [x, y, z, w] = [TITLES.qx, TITLES.qy, TITLES.qz, TITLES.qw].map((form) => titleOf(entry, form));
+  const read = (title: string | undefined): number =>
+    title ? numberAt(entry, title, partField) : 0;
+  const [x, y, z, w] = [TITLES.qx, TITLES.qy, TITLES.qz, TITLES.qw].map((form) =>
+    titleOf(entry, form),
+  );
   if (z ?? w) return { x: read(x), y: read(y), z: read(z), w: read(w) };
   // People often write x, y, z and w side by side, of which the last two are the quaternion's.
   if (!entry.fields.has('w') || !entry.fields.has('z')) return null;
@@ -38,7 +41,9 @@ function turnOf(entry: Entry): Turn {
     const named = namedQuaternion(entry);
     return { where, angle, wLast: named, wFirst: named };
   }
-  const [a = 0, b = 0, c = 0, d = 0] = [0, 1, 2, 3].map((at) => numberAt(entry, `q${at}`, partField));
+  const [a = 0, b = 0, c = 0, d = 0] = [0, 1, 2, 3].map((at) =>
+    numberAt(entry, `q${at}`, partField),
+  );
   return { where, angle, wLast: { x: a, y: b, z: c, w: d }, wFirst: { w: a, x: b, y: c, z: d } };
 }
 
@@ -76,7 +81,9 @@ function headingOf({ where, angle }: Turn, rotation: Quaternion | null, perUnit:
   }
   const yaw = uprightYaw(rotation);
   if (yaw === null)
-    throw new Error(`${where}: Its orientation is not that of an upright robot. Check its four numbers and their order.`);
+    throw new Error(
+      `${where}: Its orientation is not that of an upright robot. Check its four numbers and their order.`,
+    );
   if (typed !== null && Math.abs(wrapAngle(typed - yaw)) > MOST_DISAGREEMENT_RAD)
     throw new Error(`${where}: Its ${angle?.title} and its orientation disagree. Remove one.`);
   return yaw;

@@ -6,7 +6,11 @@ import { readWaypointFile } from './readWaypointFile';
 
 const read = (text: string, encoding: BufferEncoding = 'utf8') => {
   const bytes = Buffer.from(text, encoding);
-  return readWaypointFile(new ManualClock(), { byteCount: bytes.length, read: async () => bytes }, 'map');
+  return readWaypointFile(
+    new ManualClock(),
+    { byteCount: bytes.length, read: async () => bytes },
+    'map',
+  );
 };
 
 const QUARTER = expect.closeTo(Math.PI / 2, 2);
@@ -71,8 +75,14 @@ const line = (count: number) => Array.from({ length: count }, (_, x) => ({ x, y:
 
 test.each([
   JSON.stringify({ waypoints: line(65) }),
-  line(65).reduce((text, { x }) => `${text}- {x: ${x}, y: 1, orientation: *turn}\n`, 'turn: &turn {w: 1}\nposes:\n'),
-  line(65).reduce((text, { x }) => `${text}pose: {position: {x: ${x}, y: 1}, orientation: {w: 1}}\n---\n`, ''),
+  line(65).reduce(
+    (text, { x }) => `${text}- {x: ${x}, y: 1, orientation: *turn}\n`,
+    'turn: &turn {w: 1}\nposes:\n',
+  ),
+  line(65).reduce(
+    (text, { x }) => `${text}pose: {position: {x: ${x}, y: 1}, orientation: {w: 1}}\n---\n`,
+    '',
+  ),
   line(65).reduce((text, { x }) => `${text}\n${x},1,0`, 'x,y,heading'),
 ])('a long file is read whole, and in its order (%#)', async (text) => {
   expect(await read(text)).toEqual(line(65).map(({ x }) => ({ label: '', x, y: 1, theta: 0 })));

@@ -31,7 +31,9 @@ function labelOf({ where, fields }: Entry): string {
 function checkFrame(entry: Entry, mapFrame: string): void {
   const frame = frameField.safeParse(entry.fields.get(titleOf(entry, TITLES.frame) ?? '')).data;
   if (frame === undefined || frame === mapFrame || frame === 'map') return;
-  throw new Error(`${entry.where} is in the frame “${frame}”, but this robot’s map is “${mapFrame}”.`);
+  throw new Error(
+    `${entry.where} is in the frame “${frame}”, but this robot’s map is “${mapFrame}”.`,
+  );
 }
 
 function placeOf(entry: Entry): Point {

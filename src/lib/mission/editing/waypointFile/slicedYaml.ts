@@ -1,5 +1,14 @@
 /* The yaml library's own stages, run a little at a time: in one go a large file takes seconds on a phone. */
-import { Composer, CST, type Document, isCollection, Lexer, LineCounter, Parser, visit } from 'yaml';
+import {
+  Composer,
+  CST,
+  type Document,
+  isCollection,
+  Lexer,
+  LineCounter,
+  Parser,
+  visit,
+} from 'yaml';
 
 import type { Sliced } from '../../../base/time/slices';
 

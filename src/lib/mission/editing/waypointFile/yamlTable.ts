@@ -1,5 +1,15 @@
 /* Waypoints in YAML: as Nav2's RViz panel saves them, as ROS prints poses, or as people write them. */
-import { type Document, isMap, isNode, isPair, isScalar, isSeq, type Pair, type YAMLMap, type YAMLSeq } from 'yaml';
+import {
+  type Document,
+  isMap,
+  isNode,
+  isPair,
+  isScalar,
+  isSeq,
+  type Pair,
+  type YAMLMap,
+  type YAMLSeq,
+} from 'yaml';
 
 import { type Entry, plainTitle, TITLES, type WaypointTable } from './entry';
 import { parseYamlDocuments } from './slicedYaml';
@@ -29,11 +39,16 @@ function namedIn(item: unknown): Pair | undefined {
 
 /** Each list or map of waypoints, under the name that it has. */
 function listsIn(node: unknown, name = ''): { name: string; list: YAMLMap | YAMLSeq }[] {
-  if (isSeq(node)) return node.items.some((item) => isWaypoint(namedIn(item)?.value ?? item)) ? [{ name, list: node }] : [];
+  if (isSeq(node))
+    return node.items.some((item) => isWaypoint(namedIn(item)?.value ?? item))
+      ? [{ name, list: node }]
+      : [];
   if (!isMap(node)) return [];
   const inner = node.items.filter((pair) => LIST_KEYS.test(keyOf(pair)));
   if (inner.length === 0 && valuesOf(node).some(isWaypoint)) return [{ name, list: node }];
-  return (inner.length > 0 ? inner : node.items).flatMap((pair) => listsIn(pair.value, keyOf(pair)));
+  return (inner.length > 0 ? inner : node.items).flatMap((pair) =>
+    listsIn(pair.value, keyOf(pair)),
+  );
 }
 
 /** A third number is a heading, unless the list is a position or a heading is given beside it. */
@@ -76,10 +91,13 @@ function entryOf(item: unknown, index: number, document: Document): Entry {
 }
 
 function itemsOf({ contents }: Document): unknown[] {
-  if (isMap(contents) && ['x', 'pose', 'position'].some((key) => contents.has(key))) return [contents];
+  if (isMap(contents) && ['x', 'pose', 'position'].some((key) => contents.has(key)))
+    return [contents];
   const [first, second] = listsIn(contents);
   if (first && second)
-    throw new Error(`This file has several lists, such as “${first.name}” and “${second.name}”. Keep one.`);
+    throw new Error(
+      `This file has several lists, such as “${first.name}” and “${second.name}”. Keep one.`,
+    );
   return first?.list.items ?? [];
 }
 
@@ -90,7 +108,8 @@ export function* readYamlTable(text: string): Sliced<WaypointTable> {
     const frame = document.get('frame_id') ?? document.getIn(['header', 'frame_id']);
     for (const item of itemsOf(document)) {
       const entry = entryOf(item, entries.length, document);
-      if (typeof frame === 'string' && !entry.fields.has('frame id')) entry.fields.set('frame id', frame);
+      if (typeof frame === 'string' && !entry.fields.has('frame id'))
+        entry.fields.set('frame id', frame);
       entries.push(entry);
       yield;
     }
