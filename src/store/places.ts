@@ -13,7 +13,7 @@ import { useSession } from './session';
 import { useStored } from './stored';
 
 export function useMapIdentity(): MapIdentity {
-  return useStore(useSession().maps.identity);
+  return useStore(useSession().maps.compared);
 }
 
 /** Those from other maps come first. Undefined while they are read. */

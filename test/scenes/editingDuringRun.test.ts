@@ -39,7 +39,7 @@ test('deleting a run’s mission or robot, or moving its bookmark, says what bec
 
   session.runner.pause();
   await rig.clock.advance(3000);
-  expect(await questions()[1]).toContain('Patrol is paused on it now');
+  expect((await questions())[1]).toContain('Patrol is paused on it now');
 });
 
 test.each([

@@ -14,10 +14,12 @@ import { MapNotices, NoMapNotice } from './MapNotices';
 interface Props extends Omit<MapCanvasProps, 'grid' | 'estimate' | 'onPose'> {
   /** Arms the map. A press without a drag faces away from the robot, as it would on arriving. */
   onPose?(pose: Pose2D): void;
+  /** For a view of something past, which neither opens on the robot nor follows it. */
+  ignoresRobot?: boolean;
 }
 
 /** The live map of the robot in use, else the last one seen. Layers are its children. */
-export function RobotMap({ onPose, ...canvas }: Props): ReactNode {
+export function RobotMap({ onPose, ignoresRobot, ...canvas }: Props): ReactNode {
   const { profile, robot } = useSession();
   const { grid } = useShownMap();
   const { estimate } = robot.localization;
@@ -28,7 +30,12 @@ export function RobotMap({ onPose, ...canvas }: Props): ReactNode {
   };
   return (
     <View style={styles.fill}>
-      <MapCanvas {...canvas} grid={grid} estimate={estimate} onPose={onPose && place} />
+      <MapCanvas
+        {...canvas}
+        grid={grid}
+        estimate={ignoresRobot ? undefined : estimate}
+        onPose={onPose && place}
+      />
       {!canvas.isFullScreen && (
         <View style={styles.notices}>
           <NoMapNotice isBrief />

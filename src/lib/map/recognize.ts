@@ -52,12 +52,12 @@ export function* recognize(
   isOther: MapIdentity['isOther'],
 ): Sliced<Recognition> {
   const walls = yield* fingerprintOf(grid);
-  if (walls.length < LEAST_WALLS) return { id: null, learned: [] };
   const same: KnownMap[] = [];
   for (const map of known) {
     if (!isOther(map.id)) same.push(map);
     yield;
   }
+  if (walls.length < LEAST_WALLS) return { id: null, learned: [] };
   const learned = same
     .filter((map) => isOutdoneBy(map.walls, walls))
     .map(({ id }) => ({ id, walls }));

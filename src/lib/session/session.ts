@@ -6,7 +6,7 @@ import { removeStrayMapFiles } from './savedMaps';
 import { createScheduler, type Scheduler } from './scheduler';
 import { withdrawConsentOnDisarm } from './unattended';
 import { keepVelocityKind } from './velocityKind';
-import { watchMaps } from './watchMaps';
+import { type SessionMaps, watchMaps } from './watchMaps';
 import { logError } from '../base/diagnostics';
 import type { Live } from '../base/live';
 import type { Dial } from '../base/socket';
@@ -19,7 +19,6 @@ import type { Countdown } from '../mission/runner/countdown';
 import { createRunner, type Runner } from '../mission/runner/runner';
 import { createLocalSource } from '../mission/view/localSource';
 import type { RunSource } from '../mission/view/runSource';
-import type { MapWatch } from '../model/knownMap';
 import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
 import { type HealthWatch, watchHealth } from '../robot/health/watchHealth';
@@ -60,7 +59,7 @@ export interface Session {
   /** The name under which the latest map that a different one replaced was saved. */
   keptMapName: Live<string | null>;
   /** Which map `map` is, and so which places hold on it. */
-  maps: MapWatch;
+  maps: SessionMaps;
   busy: Live<Busy | null>;
   health: HealthWatch;
   countdown: Countdown;

@@ -9,15 +9,22 @@ import { hasPlacesWithoutMap, movePlaces, PLACE_KINDS } from '../db/places';
 import type { Storage } from '../db/storage';
 import type { Grid } from '../map/grid';
 import { otherMapTest, recognize } from '../map/recognize';
-import { type KnownMap, type MapWatch, NO_MAP } from '../model/knownMap';
+import { type KnownMap, type MapIdentity, type MapWatch, NO_MAP } from '../model/knownMap';
 import { placedOn } from '../model/place';
+
+export interface SessionMaps extends MapWatch {
+  /** For screens, which ask about many maps: `identity`, once every answer is at hand. */
+  compared: Live<MapIdentity>;
+  close(): void;
+}
 
 export function watchMaps(
   { db, clock }: Storage,
   profileId: string,
   shown: Live<ShownMap>,
-): MapWatch & { close(): void } {
+): SessionMaps {
   const identity = createLive(NO_MAP);
+  const compared = createLive(NO_MAP);
   const enqueue = createSerialQueue();
   const closed = new AbortController();
   let known: readonly KnownMap[] = [];
@@ -58,7 +65,11 @@ export function watchMaps(
     if (!found) return;
     recognized = grid;
     unstored = [...found.learned, ...unstored];
-    if (found.id !== before.id || found.learned.length > 0) compare(found.id);
+    const { id } = found;
+    if (shown.getState().grid === grid) {
+      identity.set({ id, isOther: (mapId) => mapId !== id && before.isOther(mapId) });
+      compared.set(identity.getState());
+    } else compare(id);
     if (unstored.length > 0) await store();
     // Places from before maps were told apart belong to the one that was last seen.
     if (all.length === 0) await adoptPlaces();
@@ -98,6 +109,7 @@ export function watchMaps(
 
   return {
     identity,
+    compared,
     settled: () => enqueue(async () => identity.getState()),
     close() {
       closed.abort();

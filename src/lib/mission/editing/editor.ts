@@ -21,7 +21,7 @@ import { findMission, type MissionKey } from '../../db/missions';
 import type { Storage } from '../../db/storage';
 import { followBookmarks } from '../../model/bookmark';
 import { LIMITS } from '../../model/limits';
-import { type MissionContent, TOO_MANY_STEPS } from '../../model/mission';
+import { TOO_MANY_STEPS } from '../../model/mission';
 import type { RunRequest } from '../plan';
 
 const MOST_UNDOS = 100;
