@@ -8,7 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { listMaps } from '@/lib/db/maps';
 import type { Grid } from '@/lib/map/grid';
 import { nav2Export } from '@/lib/map/nav2Export';
-import { UNKNOWN_CATALOG } from '@/lib/robot/discovery/discovery';
+import { UNKNOWN_CATALOG } from '@/lib/robot/discovery/catalog';
 import { mapSaverOf } from '@/lib/robot/map/mapSaver';
 import { canSaveOnRobot, saveMapOnRobot } from '@/lib/session/mapOnRobot';
 import { readSavedGrid, saveMap } from '@/lib/session/savedMaps';

@@ -2,7 +2,8 @@ import { createLive } from '@/lib/base/live';
 import { withDeadline } from '@/lib/base/time/waiting';
 import { inNamespace, type RobotProfile } from '@/lib/model/profile';
 import { createCamera } from '@/lib/robot/camera/camera';
-import type { Catalog, Discovery } from '@/lib/robot/discovery/discovery';
+import type { Catalog } from '@/lib/robot/discovery/catalog';
+import type { Discovery } from '@/lib/robot/discovery/discovery';
 import type { PoseEstimate, Localization } from '@/lib/robot/localization/localization';
 import type { Odometry } from '@/lib/robot/localization/odometry';
 

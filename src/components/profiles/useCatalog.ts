@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { createLive } from '@/lib/base/live';
-import { type Catalog, UNKNOWN_CATALOG } from '@/lib/robot/discovery/discovery';
+import { type Catalog, UNKNOWN_CATALOG } from '@/lib/robot/discovery/catalog';
 import { useOptionalSession } from '@/store/session';
 
 const NOT_IN_USE = createLive(UNKNOWN_CATALOG);

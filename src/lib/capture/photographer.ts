@@ -1,7 +1,7 @@
 import type { Subjects } from './subjects';
 import type { Pose2D } from '../base/geometry/pose';
 import type { CapturedImage, PhotoFiling } from '../model/photo';
-import type { TakenFrame } from '../robot/camera/camera';
+import type { TakenFrame } from '../robot/camera/cameraFrame';
 
 export const MANUAL_FILING: PhotoFiling = {
   kind: 'manual',

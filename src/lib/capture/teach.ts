@@ -23,7 +23,7 @@ import type { CapturedImage, PhotoFlag, PhotoWaypoint } from '../model/photo';
 import { inNamespace, type RobotProfile } from '../model/profile';
 import { NO_SCALE } from '../model/scale';
 import { captureStepsAt, groupSteps } from '../model/stepGroups';
-import type { FreshFrame } from '../robot/camera/camera';
+import type { FreshFrame } from '../robot/camera/cameraFrame';
 import { poseOf } from '../robot/localization/localization';
 import type { Robot } from '../robot/robot';
 

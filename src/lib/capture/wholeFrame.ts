@@ -4,7 +4,7 @@ import { imageDimensionsFromData } from 'image-dimensions';
 import { wholeJpeg } from './wholeJpeg';
 import { joinBytes } from '../base/bytes/words';
 import type { Sliced } from '../base/time/slices';
-import type { CameraFrame } from '../robot/camera/camera';
+import type { CameraFrame } from '../robot/camera/cameraFrame';
 
 /** A multiple of 4. */
 const BASE64_PER_SLICE = 65_536;

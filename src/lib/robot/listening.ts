@@ -1,4 +1,4 @@
-import type { PartContext } from './robot';
+import type { PartContext } from './partContext';
 import type { Unsubscribe } from '../base/time/clock';
 import type { Subscription } from '../link/robotLink';
 

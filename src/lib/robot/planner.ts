@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Discovery } from './discovery/discovery';
 import { createQuestions } from './discovery/questions';
 import type { Motion } from './motion/motion';
-import type { PartContext } from './robot';
+import type { PartContext } from './partContext';
 import { distanceM, type Point, type Pose2D } from '../base/geometry/pose';
 import { formatDistance } from '../base/text';
 import { firstValue } from '../base/time/waiting';

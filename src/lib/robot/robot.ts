@@ -1,7 +1,6 @@
 import type { Connection } from './connection';
 import type { Live } from '../base/live';
-import type { Clock, Unsubscribe } from '../base/time/clock';
-import type { RobotLink } from '../link/robotLink';
+import type { Unsubscribe } from '../base/time/clock';
 import type { RobotProfile } from '../model/profile';
 import type { Camera } from './camera/camera';
 import type { Discovery } from './discovery/discovery';
@@ -36,13 +35,4 @@ export interface Robot {
   setInForeground(isInForeground: boolean): void;
   /** Stops what this app started, then closes every socket and timer. */
   close(): Promise<PendingMotion | null>;
-}
-
-/** What each part of a robot is built from. */
-export interface PartContext {
-  profile: RobotProfile;
-  link: RobotLink;
-  clock: Clock;
-  /** Aborts when the robot closes. Each part then ends its timers and subscriptions. */
-  closed: AbortSignal;
 }

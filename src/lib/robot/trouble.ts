@@ -5,7 +5,7 @@ import { hasBegun, isUnderWay } from './isUnderWay';
 import { listenTo } from './listening';
 import type { FramedLocalization } from './localization/localization';
 import type { Motion, NavGoal } from './motion/motion';
-import type { PartContext } from './robot';
+import type { PartContext } from './partContext';
 import { createExpiring } from './sensors/expiring';
 import type { Point } from '../base/geometry/pose';
 import { floorProjection } from '../base/geometry/transform';

@@ -5,7 +5,8 @@ import { blankPayload, payloadMismatch } from '../../model/messageFields';
 import type { MissionStep } from '../../model/mission';
 import { readPayload } from '../../model/payload';
 import { inNamespace } from '../../model/profile';
-import type { Catalog, Discovery } from '../../robot/discovery/discovery';
+import type { Catalog } from '../../robot/discovery/catalog';
+import type { Discovery } from '../../robot/discovery/discovery';
 
 export type CommandType = CommandDraft['type'];
 

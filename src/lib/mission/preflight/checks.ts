@@ -8,7 +8,7 @@ import type { MissionStep, StepOf, StepType } from '../../model/mission';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import { stepTitle } from '../../model/stepTitle';
 import { topicRefusal } from '../../robot/camera/cameraMessages';
-import type { Catalog } from '../../robot/discovery/discovery';
+import type { Catalog } from '../../robot/discovery/catalog';
 import { dockActionsOf } from '../../robot/docking/dockActions';
 import type { PoseEstimate } from '../../robot/localization/localization';
 

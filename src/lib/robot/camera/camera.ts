@@ -1,3 +1,4 @@
+import type { CameraState, FreshFrame } from './cameraFrame';
 import { createFrameMemory } from './frameMemory';
 import { createFrameSource, type FrameSource } from './frameSource';
 import { takeFreshFrame } from './freshFrame';
@@ -8,36 +9,10 @@ import { withDeadline, firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
 import type { Discovery } from '../discovery/discovery';
 import type { Localization } from '../localization/localization';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 /** A robot that is stuck short of its goal does not keep the camera streaming. */
 const LONGEST_GLANCE_MS = 15_000;
-
-export interface CameraFrame {
-  topic: string;
-  /** By its signature, whatever the message says. */
-  format: 'jpeg' | 'png';
-  /** The camera's own bytes, as the bridge sent them. */
-  base64: string;
-  /** On the robot's clock. Null where the stamp is zero. */
-  stampMs: number | null;
-}
-
-export interface CameraState {
-  frame: CameraFrame | null;
-  framesPerSec: number;
-  /** Why there is no frame, or why this one is old. */
-  notice: string | null;
-}
-
-export interface TakenFrame {
-  frame: CameraFrame;
-  isVerifiedFresh: boolean;
-  /** The camera sent the very same one while the robot was elsewhere. */
-  isFrozen: boolean;
-}
-
-export type FreshFrame = ({ kind: 'frame' } & TakenFrame) | { kind: 'none'; message: string };
 
 /** Topics are given as in the profile; its namespace is applied. */
 export interface Camera {

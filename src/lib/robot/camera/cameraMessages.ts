@@ -1,8 +1,8 @@
-import type { CameraFrame } from './camera';
+import type { CameraFrame } from './cameraFrame';
 import { LIMITS } from '../../model/limits';
 import { stampToMs } from '../../ros/geometry';
 import { COMPRESSED_IMAGE_TYPE, imageSchema, RAW_IMAGE_TYPE } from '../../ros/sensorMessages';
-import type { Catalog } from '../discovery/discovery';
+import type { Catalog } from '../discovery/catalog';
 
 export type Arrival =
   /** The first frame of a subscription may be a latched one, of any age. */

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { createLive } from '@/lib/base/live';
 import { ManualClock } from '@test/support/manualClock';
 
-import type { CameraState } from './camera';
+import type { CameraState } from './cameraFrame';
 import { createFrameGate } from './frameGate';
 
 function openGate() {

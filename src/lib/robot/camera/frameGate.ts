@@ -1,4 +1,4 @@
-import type { CameraState } from './camera';
+import type { CameraState } from './cameraFrame';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe, Clock } from '../../base/time/clock';
 

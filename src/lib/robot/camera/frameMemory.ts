@@ -1,4 +1,4 @@
-import type { CameraFrame } from './camera';
+import type { CameraFrame } from './cameraFrame';
 import type { Pose2D } from '../../base/geometry/pose';
 import { hasMoved, type Localization, poseOf } from '../localization/localization';
 

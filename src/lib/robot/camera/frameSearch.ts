@@ -1,4 +1,4 @@
-import type { CameraFrame, FreshFrame } from './camera';
+import type { CameraFrame, FreshFrame } from './cameraFrame';
 import { isRepublished } from './cameraMessages';
 import type { FrameMemory } from './frameMemory';
 import type { FrameSource } from './frameSource';

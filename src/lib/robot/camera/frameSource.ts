@@ -2,7 +2,7 @@ import { type Arrival, readArrival, topicRefusal } from './cameraMessages';
 import type { Unsubscribe } from '../../base/time/clock';
 import { COMPRESSED_IMAGE_TYPE } from '../../ros/sensorMessages';
 import type { Discovery } from '../discovery/discovery';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 export interface FrameRequest {
   /** In full. */

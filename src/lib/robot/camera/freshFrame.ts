@@ -1,5 +1,5 @@
 /* Which frame was made after a capture began. */
-import type { CameraFrame, FreshFrame } from './camera';
+import type { CameraFrame, FreshFrame } from './cameraFrame';
 import { isSameExposure, lagBehind } from './cameraMessages';
 import { type FrameSearch, type SearchParts, startFrameSearch } from './frameSearch';
 import type { Clock } from '../../base/time/clock';

@@ -1,4 +1,4 @@
-import type { CameraFrame, CameraState } from './camera';
+import type { CameraFrame, CameraState } from './cameraFrame';
 import { isRepublished, isSameExposure, lagBehind, type Arrival } from './cameraMessages';
 import type { FrameMemory } from './frameMemory';
 import { createLive, type Live } from '../../base/live';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { type Catalog, UNKNOWN_CATALOG } from './catalog';
 import { readCruisingSpeed } from './cruisingSpeed';
 import { createFieldLookup } from './fieldLookup';
 import { briefly, createQuestions } from './questions';
@@ -16,7 +17,7 @@ import { createLive, type Live } from '../../base/live';
 import type { MessageField } from '../../model/messageFields';
 import { inNamespace, type RobotProfile } from '../../model/profile';
 import { whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const MODE_SERVICE = '/slam_toolbox/set_localization_mode';
 const MODE_TIMEOUT_SEC = 8;
@@ -33,16 +34,6 @@ const LIFECYCLE_ACTIVE = 3;
 const isActiveSchema = z
   .object({ current_state: z.object({ id: z.number() }) })
   .transform(({ current_state: { id } }) => id === LIFECYCLE_ACTIVE);
-
-/** What the robot offers, by full name. Null means that it cannot be asked, never "has none". */
-export interface Catalog {
-  /** Name to type. It also lists topics that only this app subscribes to or advertises. */
-  topics: ReadonlyMap<string, string> | null;
-  services: readonly string[] | null;
-  actions: readonly string[] | null;
-}
-
-export const UNKNOWN_CATALOG: Catalog = { topics: null, services: null, actions: null };
 
 export type MappingMode = 'mapping' | 'localization';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Catalog } from './discovery';
+import type { Catalog } from './catalog';
 import type { Question, Questions } from './questions';
 import type { Live } from '../../base/live';
 import type { MessageField } from '../../model/messageFields';

@@ -1,5 +1,5 @@
 /* Which of a robot's topics and actions could fill each name of a profile. */
-import type { Catalog } from './discovery';
+import type { Catalog } from './catalog';
 import { inNamespace, type ProfileSettings } from '../../model/profile';
 import { POSE_TYPES, POSE_WITH_COVARIANCE_TYPE } from '../../ros/poseMessages';
 import { BATTERY_TYPE, PATH_TYPE, SCAN_TYPE } from '../../ros/sensorMessages';

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { firstValue } from '../../base/time/waiting';
 import type { Payload } from '../../model/payload';
 import { whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const PATIENCE_MS = 1000;
 /** Longer than our patience: on Humble, a call that expires freezes every socket for a second. */

@@ -3,7 +3,7 @@ import { createLive, type Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
 import { SMOOTHER, type VelocityKind, velocityKindOf } from '../../ros/velocity';
 import { whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const ASK_AGAIN_MS = 5000;
 

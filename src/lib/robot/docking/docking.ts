@@ -7,7 +7,7 @@ import { sleep, waitUntil } from '../../base/time/waiting';
 import type { Discovery } from '../discovery/discovery';
 import type { Motion } from '../motion/motion';
 import { CANCELED } from '../outcome';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 /** For the status lists and the battery to be heard on a new connection. */
 const HEARING_MS = 3000;

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import type { Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
-import type { Catalog } from '../discovery/discovery';
+import type { Catalog } from '../discovery/catalog';
 import { createQuestions, type Question } from '../discovery/questions';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 /** The server's own flag up to Jazzy, and from Kilted on a parameter of each dock plugin. */
 const DIRECTION = /^dock_backwards$|\.dock_direction$/;

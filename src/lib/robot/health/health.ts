@@ -1,9 +1,10 @@
 import type { GridInfo } from '../../map/grid';
 import type { ProfileSettings, RobotProfile } from '../../model/profile';
 import type { VelocityKind } from '../../ros/velocity';
-import type { CameraState } from '../camera/camera';
+import type { CameraState } from '../camera/cameraFrame';
 import type { Connection, ConnectionStatus } from '../connection';
-import type { Catalog, LifecycleState, MappingMode } from '../discovery/discovery';
+import type { Catalog } from '../discovery/catalog';
+import type { LifecycleState, MappingMode } from '../discovery/discovery';
 import type { PoseEstimate } from '../localization/localization';
 import type { StickRoute } from '../motion/motion';
 import type { PowerState } from '../power/powerState';

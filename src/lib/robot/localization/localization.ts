@@ -1,6 +1,6 @@
 import { watchForLost } from './lostLocalizer';
 import { followOdometry, isTelemetryLate, type Odometry } from './odometry';
-import { type Finding, findPose, isOnMap, uncertaintyOf } from './poseSources';
+import { type Finding, findPose, isOnMap, type Uncertainty, uncertaintyOf } from './poseSources';
 import { followPoseTopic } from './poseTopic';
 import { followFrames, type RobotFrames } from './robotFrames';
 import { createRobotTime, type RobotTime } from './robotTime';
@@ -11,7 +11,7 @@ import { inNamespace } from '../../model/profile';
 import { initialPoseMessage, POSE_WITH_COVARIANCE_TYPE } from '../../ros/poseMessages';
 import type { Discovery } from '../discovery/discovery';
 import { whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const UPDATE_PERIOD_MS = 100;
 /** Odometry trembles by less than this on a parked robot. */
@@ -21,13 +21,6 @@ const NEAR_INITIAL_POSE: PoseOffset = { distanceM: 0.5, turnRad: 0.5 };
 const ALREADY_THERE = 0.1;
 const CONFIRM_WITHIN_MS = 3000;
 const NOT_CONNECTED = 'Not connected';
-
-/** One standard deviation of the position, as an ellipse. */
-export interface Uncertainty {
-  majorM: number;
-  minorM: number;
-  angleRad: number;
-}
 
 export interface LivePose {
   kind: 'localized';

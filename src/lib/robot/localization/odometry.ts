@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../../base/time/clock';
 import { inNamespace } from '../../model/profile';
 import { ODOMETRY_TYPE, readPoseReport } from '../../ros/poseMessages';
 import { listenTo, whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const UPDATE_PERIOD_MS = 100;
 /** Speeds are measured over this long, which averages out a wheel encoder's ticks. */

@@ -1,4 +1,3 @@
-import type { Uncertainty } from './localization';
 import type { Lookup } from '../../base/geometry/frameTree';
 import type { Pose2D } from '../../base/geometry/pose';
 import { poseOfTransform } from '../../base/geometry/transform';
@@ -7,6 +6,13 @@ import type { PoseReport } from '../../ros/poseMessages';
 
 /** AMCL reports every 0.25 m and slam_toolbox every 0.5 m, so past this the topic has stopped. */
 const MAX_UNREPORTED_TRAVEL_M = 2;
+
+/** One standard deviation of the position, as an ellipse. */
+export interface Uncertainty {
+  majorM: number;
+  minorM: number;
+  angleRad: number;
+}
 
 export interface Evidence {
   robotOnMap: Lookup | null;

@@ -9,7 +9,7 @@ import {
 } from '../../ros/poseMessages';
 import type { Discovery } from '../discovery/discovery';
 import { whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const THROTTLE_MS = 100;
 const FIRST_WAIT_MS = 1500;

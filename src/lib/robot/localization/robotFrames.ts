@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../../base/time/clock';
 import { inNamespace } from '../../model/profile';
 import { readFrameLinks, TF_TYPE } from '../../ros/tf';
 import { listenTo, whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 /** REP 105 and REP 120. Any other is named in the profile. */
 const USUAL_BASE_FRAMES = ['base_footprint', 'base_link'];

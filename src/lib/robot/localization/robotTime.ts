@@ -2,7 +2,7 @@ import { EventEmitter } from 'eventemitter3';
 
 import { firstValue } from '../../base/time/waiting';
 import { whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 /**
  * How far each stream's stamp may lie behind the robot's clock as it leaves the bridge. Scans come

@@ -10,7 +10,7 @@ import { inNamespace } from '../../model/profile';
 import { headerSchema, poseFromRos, rosPoseSchema } from '../../ros/geometry';
 import { type Discovery, hasPublisher } from '../discovery/discovery';
 import { listenTo, whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const REDRAW_GAP_MS = 500;
 

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import type { Payload } from '../../model/payload';
 import { inNamespace, type RobotProfile } from '../../model/profile';
-import type { Catalog } from '../discovery/discovery';
+import type { Catalog } from '../discovery/catalog';
 import { NOT_CONNECTED, type Outcome } from '../outcome';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const SAVE_TIMEOUT_SEC = 20;
 

@@ -4,9 +4,9 @@ import type { Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
 import * as ros from '../../ros/actions';
 import { CONTROLLER, NAVIGATOR } from '../../ros/navigation';
-import type { Catalog } from '../discovery/discovery';
+import type { Catalog } from '../discovery/catalog';
 import { listenTo, whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 export const CANCEL_REPEAT_MS = 1000;
 const FEEDBACK_PERIOD_MS = 200;

@@ -7,7 +7,7 @@ import { firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
 import type { Discovery } from '../discovery/discovery';
 import { CANCELED, NOT_CONNECTED, type Outcome, outcomeOfServiceReply } from '../outcome';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 export const SENT: Outcome = { kind: 'succeeded', message: 'Sent' };
 

@@ -19,7 +19,7 @@ import { readVelocity, velocityKindOf } from '../../ros/velocity';
 import type { Discovery } from '../discovery/discovery';
 import type { Localization } from '../localization/localization';
 import { CANCELED, goalPoseFault, NOT_CONNECTED, type Outcome } from '../outcome';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const TYPE_WAIT = { timeoutMs: 1500 };
 const PARTING = { timeoutMs: 1500 };

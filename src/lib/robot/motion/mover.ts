@@ -7,7 +7,7 @@ import type { VelocityOutput } from './velocityOutput';
 import { createLive, type Live } from '../../base/live';
 import { sleep } from '../../base/time/waiting';
 import { type Odometry, odometryLagMs } from '../localization/odometry';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const CANCEL_DUE_MS = 2000;
 

@@ -7,7 +7,7 @@ import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
 import { inNamespace } from '../../model/profile';
 import { listenTo } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const TAKEOVER_TOPIC = '/robot_nav_control/takeover';
 /** Release 0.2 takes any message here for a new Stop, so each Stop is told here only once. */

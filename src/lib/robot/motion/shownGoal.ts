@@ -9,7 +9,7 @@ import { createLive, type Live } from '../../base/live';
 import type { Localization } from '../localization/localization';
 import { untilSettled } from '../localization/settling';
 import type { Outcome } from '../outcome';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const UNANSWERED_MS = 10_000;
 const UNANSWERED =

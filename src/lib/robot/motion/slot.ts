@@ -10,7 +10,7 @@ import { GOAL_STATUS, type GoalList, liveIdsOf } from '../../ros/actions';
 import { navigationFeedbackSchema } from '../../ros/navigation';
 import { whileConnected } from '../listening';
 import { CANCELED, NOT_CONNECTED, type Outcome, REPLACED_BY_US } from '../outcome';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const TICK_MS = 250;
 /** Enough to outlast `ACCEPT_MS`. With nothing to show whether a goal runs, more prove nothing. */

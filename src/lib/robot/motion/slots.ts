@@ -14,7 +14,7 @@ import type { Discovery } from '../discovery/discovery';
 import { whileConnected } from '../listening';
 import { hasMoved, type Localization, poseOf } from '../localization/localization';
 import { NOT_CONNECTED } from '../outcome';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 /** Long enough for the link to have tried its fallback for a latched topic. */
 const FIRST_LIST_WAIT_MS = 600;

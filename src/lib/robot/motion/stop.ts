@@ -7,7 +7,7 @@ import { logEvent } from '../../base/diagnostics';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
 import type { Odometry } from '../localization/odometry';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const REVIEW_MS = 100;
 const CONFIRM_MS = 2000;

@@ -6,7 +6,7 @@ import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
 import type { Velocity } from '../../ros/velocity';
 import type { Odometry } from '../localization/odometry';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const PERIOD_MS = 100;
 const DEAD_MAN_MS = 500;

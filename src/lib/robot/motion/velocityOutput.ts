@@ -9,7 +9,7 @@ import { SMOOTHER, type Velocity, VELOCITY_TYPES, velocityMessage } from '../../
 import type { Discovery } from '../discovery/discovery';
 import { followVelocityInput, type VelocityInput } from '../discovery/velocityInput';
 import type { Localization } from '../localization/localization';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 export const STILL: Velocity = { linear: 0, angular: 0 };
 /** By then, a robot that can be asked for its type has answered. */

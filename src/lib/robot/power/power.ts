@@ -21,7 +21,7 @@ import {
 import type { Discovery } from '../discovery/discovery';
 import { listenTo, whileConnected } from '../listening';
 import type { Localization, PoseEstimate } from '../localization/localization';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const THROTTLE_MS = { battery: 2000, dockStatus: 1000 };
 /** A throttle can pick the same one of two packs every time, so the first messages all come. */

@@ -1,7 +1,7 @@
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
 import { whileConnected } from '../listening';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 export interface Expiring<T> {
   value: Live<T>;

@@ -1,23 +1,31 @@
-import type { Sensors } from './sensors';
 import type { Point } from '../../base/geometry/pose';
 import { compose, floorProjection, IDENTITY, transformOfPose } from '../../base/geometry/transform';
-import { createLive } from '../../base/live';
+import { createLive, type Live } from '../../base/live';
 import { inNamespace } from '../../model/profile';
 import { stampToMs } from '../../ros/geometry';
 import { type Scan, SCAN_TYPE, scanPoints, scanSchema } from '../../ros/sensorMessages';
 import { listenTo, whileConnected } from '../listening';
 import { type FramedLocalization, poseOf } from '../localization/localization';
-import type { PartContext } from '../robot';
+import type { PartContext } from '../partContext';
 
 const UPDATE_PERIOD_MS = 100;
 const STALE_AFTER_MS = 3000;
 const MOST_BYTES_PER_SEC = 24_000;
 const NO_POINTS: readonly Point[] = [];
 
+export interface Laser {
+  /** Changes 10 times a second at most. */
+  laser: Live<readonly Point[]>;
+  /** Scans are arriving, whether or not they can be placed on the map. */
+  isLaserHeard: Live<boolean>;
+  /** The scan's frame where TF does not place it, so that it is drawn from the robot's centre. */
+  unplacedLaserFrame: Live<string | null>;
+}
+
 export function followLaser(
   context: PartContext,
   { estimate, odometry, frames, time }: FramedLocalization,
-): Pick<Sensors, 'laser' | 'isLaserHeard' | 'unplacedLaserFrame'> {
+): Laser {
   const { profile, clock } = context;
   const laser = createLive(NO_POINTS);
   const isLaserHeard = createLive(false);

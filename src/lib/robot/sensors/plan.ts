@@ -8,8 +8,8 @@ import { hasBegun, isUnderWay } from '../isUnderWay';
 import { listenTo } from '../listening';
 import { type FramedLocalization, poseOf } from '../localization/localization';
 import type { NavGoal } from '../motion/motion';
+import type { PartContext } from '../partContext';
 import type { Planner } from '../planner';
-import type { PartContext } from '../robot';
 
 const THROTTLE_MS = 1900;
 /** A plan weighs 8 kB for each metre, so a long one comes rarely. */
