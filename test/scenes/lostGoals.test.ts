@@ -5,7 +5,13 @@ import { pendingMotionSchema } from '@/lib/robot/motion/pendingMotion';
 import { stampedPose } from '@/lib/ros/geometry';
 import { aPose } from '@test/support/builders';
 import { restartableRig } from '@test/support/killableApp';
-import { connectedRig, FULL_BRIDGES, type RobotRig, startGoal } from '@test/support/robotRig';
+import {
+  connectedRig,
+  FULL_BRIDGES,
+  holdStick,
+  type RobotRig,
+  startGoal,
+} from '@test/support/robotRig';
 
 const chip = ({ robot }: RobotRig) => robot.motion.goal.getState();
 
@@ -126,6 +132,19 @@ test("after a restart, another client's success elsewhere is not taken for ours"
   rig.simulator.sendGoal(aPose(-1, 0));
   const rejoined = rig.robot.motion.rejoinGoal({ owner: 'mission', pose: aPose(5), label: '' });
   expect((await rig.clock.advanceThrough(rejoined)).kind).toBe('unknown');
+});
+
+test('a cancel that outlasts its Stop is kept through a restart', async () => {
+  const rig = await restartableRig({ speedMps: 0.1 });
+  startGoal(rig, 5);
+  await rig.clock.advance(1000);
+  rig.simulator.freeze();
+  rig.robot.motion.stop();
+  holdStick(rig).release();
+  expect(rig.robot.motion.pending.getState()).toMatchObject({
+    stopPressedAt: null,
+    goals: [{ isCanceling: true }],
+  });
 });
 
 test("a goal that runs an hour after ours was sent is another client's", async () => {

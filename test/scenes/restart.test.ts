@@ -35,7 +35,7 @@ async function linkReturns(rig: Rig) {
 async function keptHalfAnHourLater(rig: Rig) {
   rig.clock.jump(30 * MINUTE_MS);
   await rig.clock.advance(1100);
-  return [...rig.values];
+  return [...rig.values.keys()].filter((key) => key.startsWith('pending'));
 }
 
 test('a Stop with no link is delivered, and then forgotten', async () => {
@@ -62,6 +62,25 @@ test.each([
   await rig.clock.advance(4000);
   expect(rig.simulator.liveGoals()).toHaveLength(goalsLeft);
   expect(await keptHalfAnHourLater(rig)).toEqual([]);
+});
+
+test("a Stop at a hung bridge, against another's goal, is kept until it is delivered", async () => {
+  const rig = await sessionRig(CRAWLING);
+  rig.simulator.send('/spin', { target_yaw: 9000, time_allowance: { sec: 9000, nanosec: 0 } });
+  await rig.clock.advance(2000);
+  rig.simulator.setUnresponsive();
+  await rig.clock.advance(5000);
+  rig.motion().stop();
+  await rig.clock.advance(100);
+  await rig.restart(1000);
+  await rig.clock.advance(20_000);
+  expect([rig.motion().stopState.getState(), rig.simulator.liveGoals().length]).toEqual([
+    'pending',
+    1,
+  ]);
+  rig.simulator.setUnresponsive(false);
+  await rig.clock.advanceUntil(() => rig.motion().stopState.getState() === 'stopped', 20_000);
+  expect(rig.simulator.liveGoals()).toEqual([]);
 });
 
 test('it belongs to the address, and goes with its profile', async () => {

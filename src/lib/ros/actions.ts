@@ -42,6 +42,10 @@ export function liveIdsOf(list: GoalList | null): string[] {
   return [...(list ?? [])].filter(([, status]) => goalEnding(status) === null).map(([id]) => id);
 }
 
+export function hasCancelingGoal(list: GoalList | null): boolean {
+  return [...(list?.values() ?? [])].includes(GOAL_STATUS.canceling);
+}
+
 export const feedbackMessageSchema = z.object({ goal_id: goalIdSchema, feedback: z.unknown() });
 
 const EVERY_GOAL = 'AAAAAAAAAAAAAAAAAAAAAA==';

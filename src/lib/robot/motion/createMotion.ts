@@ -93,10 +93,11 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   }
 
   function updatePending(): void {
+    const stopPressedAt = stop.pendingSince.getState();
     const next: PendingMotion = {
-      stopPressedAt: stop.pendingSince.getState(),
+      stopPressedAt,
       hasZeros: link.health.hasPendingZeros,
-      goals: goalsToStore(slots),
+      goals: goalsToStore(slots, stopPressedAt !== null),
       recentStops: consoles.recentStops.getState(),
     };
     const text = JSON.stringify(next);

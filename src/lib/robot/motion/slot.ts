@@ -1,24 +1,19 @@
-import { type ActionClient, type CancelAnswer, CANCEL_REPEAT_MS } from './actionClient';
-import { ACCEPT_MS, advance, deadlineMs, mayLeavePathRunning, QUEUED } from './goalMachine';
+import { type ActionClient, CANCEL_REPEAT_MS } from './actionClient';
+import { Canceler } from './canceler';
+import { advance, deadlineMs, mayLeavePathRunning, QUEUED } from './goalMachine';
 import type { CancelCause, Evidence, Goal, GoalEvent } from './goalMachine';
 import { type GoalFacts, isOwn, type TrackedGoal } from './trackedGoal';
 import { logEvent } from '../../base/diagnostics';
 import type { Pose2D } from '../../base/geometry/pose';
 import type { Unsubscribe } from '../../base/time/clock';
 import type { Payload } from '../../model/payload';
-import { GOAL_STATUS, type GoalList, liveIdsOf } from '../../ros/actions';
+import { type GoalList, hasCancelingGoal, liveIdsOf } from '../../ros/actions';
 import { navigationFeedbackSchema } from '../../ros/navigation';
 import { whileConnected } from '../listening';
 import { CANCELED, NOT_CONNECTED, type Outcome, REPLACED_BY_US } from '../outcome';
 import type { PartContext } from '../partContext';
 
 const TICK_MS = 250;
-/** Enough to outlast `ACCEPT_MS`. With nothing to show whether a goal runs, more prove nothing. */
-const MOST_BLIND_CANCELS = 8;
-/** A server that has restarted never answers a call that was made to the one before. */
-const CALL_AGAIN_MS = 5000;
-/** With no cancel service, a goal gets this long to report, or to obey the cancel on its socket. */
-const OWN_ANSWER_MS = 1250;
 const LEFT = 'The app left this robot before the goal was seen to end';
 
 /** What a slot needs to know of the rest of the robot, and tells it. */
@@ -40,6 +35,7 @@ export interface Surroundings {
 export class Slot {
   /** The oldest first. Of ours, only the last can still be wanted. */
   goals: TrackedGoal[] = [];
+  private readonly canceler: Canceler;
   private isDraining = false;
   private stopTimer: Unsubscribe | undefined;
 
@@ -48,6 +44,7 @@ export class Slot {
     private readonly around: Surroundings,
     readonly client: ActionClient,
   ) {
+    this.canceler = new Canceler(context, client, around, (goal) => this.listed(goal));
     context.closed.addEventListener('abort', () => {
       this.stopTimer?.();
       for (const goal of this.goals) goal.tellOutcome({ kind: 'unknown', message: LEFT });
@@ -69,7 +66,9 @@ export class Slot {
       for (const goal of senders) this.noteFeedback(goal, { values, via: 'topic' });
     });
     client.on('cancelAnswer', (answer) => {
-      if (answer) this.noteAbsence(answer);
+      const absent = this.goals.filter((goal) => answer && this.canceler.isAbsent(goal, answer));
+      if (answer?.id && absent[0]) client.markDead(answer.id);
+      for (const goal of absent) if (!this.liveIds(goal)[0]) this.apply(goal, { kind: 'absent' });
       this.review();
     });
   }
@@ -83,7 +82,7 @@ export class Slot {
   }
 
   isListedAsCanceling(goal: TrackedGoal): boolean {
-    return this.liveIds(goal).some((id) => this.client.list?.get(id) === GOAL_STATUS.canceling);
+    return hasCancelingGoal(this.listed(goal));
   }
 
   /** Takes in a goal that waits to be sent, or one in `state` that is on the robot already. */
@@ -229,7 +228,7 @@ export class Slot {
       const state = { ...this.found(), lastLiveId: id };
       this.add({ owner: 'external', pose: null, label }, state).covers = (each) => each === id;
     }
-    for (const goal of this.goals) this.repeatCancel(goal);
+    for (const goal of this.goals) this.canceler.repeat(goal);
     if (this.silentAt(this.nowMs)[0] && !this.isDraining) void this.confirmSilence();
     this.around.noteChange();
   }
@@ -274,64 +273,5 @@ export class Slot {
     for (const goal of silent.filter((each) => !isOwn(each) && !each.state.cancel))
       this.liveIds(goal).forEach((id) => this.client.markDead(id));
     this.tell(silent, { kind: 'silence' });
-  }
-
-  /** Ends the canceled goals that the server has shown it does not have. */
-  private noteAbsence({ kind, id, askedAtMs }: CancelAnswer): void {
-    const isAbout = (goal: TrackedGoal): boolean =>
-      id === null
-        ? this.around.isSettled && goal.state.sentAtMs <= askedAtMs - ACCEPT_MS
-        : this.liveIds(goal).includes(id);
-    const canceled = this.goals.filter((goal) => goal.state.cancel && isAbout(goal));
-    for (const goal of canceled.filter((each) => kind === 'absent' || this.isServerGone(each))) {
-      if (id !== null) this.client.markDead(id);
-      if (!this.liveIds(goal)[0]) this.apply(goal, { kind: 'absent' });
-    }
-  }
-
-  /** Whether a missing cancel service means that. A bridge may run goals and not offer it. */
-  private isServerGone({ state, progress }: TrackedGoal): boolean {
-    const newsAtMs = Math.max(state.cancel!.sinceMs, state.reportedAtMs ?? 0);
-    const wouldServe = this.client.hasEverListed || (this.client.hasEcho && !progress);
-    return wouldServe && this.nowMs - newsAtMs >= OWN_ANSWER_MS;
-  }
-
-  /** A cancel right behind its goal can miss, so it is repeated until the goal has ended. */
-  private repeatCancel(goal: TrackedGoal): void {
-    const { cancel, phase, socket } = goal.state;
-    if (!cancel || phase === 'ending') return;
-    // A socket that is still open means a radio hole, whose end a cancel must not wait to notice.
-    if (this.context.link.status !== 'connected' && socket === 'gone') return;
-    const aim = this.liveIds(goal).at(-1);
-    if (!goal.cancels || (aim && aim !== goal.cancels.aim))
-      goal.cancels = { count: 0, nextAtMs: 0, aim };
-    const { cancels } = goal;
-    if (this.nowMs < cancels.nextAtMs) return;
-    cancels.nextAtMs = this.nowMs + (cancels.count < 2 ? TICK_MS : CANCEL_REPEAT_MS);
-    this.sendCancel(goal, cancels.count++);
-  }
-
-  /** On the goal's own socket, and by the service too, since Humble reads only that. */
-  private sendCancel(goal: TrackedGoal, round: number): void {
-    const hasSocket = goal.state.socket !== 'gone';
-    const live = this.liveIds(goal);
-    // A cancel that meets the goal's end makes Jazzy's bridge use an action client that is gone.
-    if (this.listed(goal)?.size && !live[0]) return;
-    if (hasSocket || round < MOST_BLIND_CANCELS) goal.sent?.cancel();
-    // The socket reaches our goal alone, so it gets its chance where the service could hit others.
-    const mayHitOthers = !live[0] || this.client.action.depth === undefined;
-    if (hasSocket && mayHitOthers && (round === 0 || this.isListedAsCanceling(goal))) return;
-    for (const id of live) void this.client.cancel(id, CALL_AGAIN_MS);
-    if (this.needsBlindCancel(goal, round)) void this.client.cancel(null, CALL_AGAIN_MS);
-  }
-
-  /** Where no list shows our goal, every goal is canceled, unless one is known to be another's. */
-  private needsBlindCancel(goal: TrackedGoal, round: number): boolean {
-    const { phase, start, reportedAtMs } = goal.state;
-    const { list } = this.client;
-    if (!isOwn(goal) || phase === 'abandoned' || this.around.isOvertaken(goal)) return false;
-    const isOffline = this.context.link.status !== 'connected';
-    const isWorthIt = round < MOST_BLIND_CANCELS || reportedAtMs !== null || isOffline;
-    return isWorthIt && (!list || (start === 'unseen' && !liveIdsOf(list)[0]));
   }
 }

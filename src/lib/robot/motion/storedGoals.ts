@@ -8,13 +8,13 @@ import type { Clock } from '../../base/time/clock';
 const CLAIM_MS = 3_600_000;
 
 /** A bridge that sends nothing but results offers no way to find a goal again, so none is kept. */
-export function goalsToStore(slots: Slots): StoredGoal[] {
+export function goalsToStore(slots: Slots, hasPendingStop: boolean): StoredGoal[] {
   return slots.goals.flatMap(({ action: { name, type }, facts, state, askedAt }) => {
     const { owner, pose, label } = facts;
     const { hasEverListed } = slots.slotOf({ name, type }).client;
     if (owner === 'external' || !hasEverListed || !isUnderWay(state)) return [];
-    // A cancel that is for Stop alone is stored as that Stop, which the user may yet drop.
-    const isCanceling = state.cancel !== null && state.cancel.cause !== 'stop';
+    // A cancel that is for a pending Stop is stored as that Stop, which the user may yet drop.
+    const isCanceling = state.cancel !== null && !(hasPendingStop && state.cancel.cause === 'stop');
     const hasStarted = state.start !== 'unseen';
     return { action: name, type, owner, pose, label, isCanceling, hasStarted, askedAt };
   });
