@@ -1,4 +1,4 @@
-// Builds what the published package holds: the browser console, and the command in one file.
+// Builds what the published package holds: the browser console, and the command with its threads.
 import { execSync } from 'node:child_process';
 import { copyFileSync, realpathSync } from 'node:fs';
 
@@ -14,15 +14,19 @@ if (!isCheckoutInstall) {
   execSync('npm run export:web', { stdio: ['ignore', process.stderr, process.stderr] });
   const { build } = await import('esbuild');
   await build({
-    entryPoints: ['cli/main.ts'],
-    outfile: 'dist/cli.js',
+    entryPoints: {
+      cli: 'cli/main.ts',
+      sqliteThread: 'cli/threads/sqliteThread.ts',
+    },
+    outdir: 'dist',
     bundle: true,
     platform: 'node',
     target: 'node20',
     banner: { js: '#!/usr/bin/env node' },
   });
-  // sql.js looks for this beside the script that it is part of.
-  copyFileSync('node_modules/sql.js/dist/sql-wasm.wasm', 'dist/sql-wasm.wasm');
+  // The library looks for this beside the script that it is part of.
+  const wasm = 'node-sqlite3-wasm.wasm';
+  copyFileSync(`node_modules/node-sqlite3-wasm/dist/${wasm}`, `dist/${wasm}`);
 }
 
 // All that the command needs is now in dist, so the archive asks for no library.

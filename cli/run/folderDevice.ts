@@ -1,56 +1,19 @@
 /* What a phone gives the app, kept in a folder. */
 import { randomUUID } from 'node:crypto';
 
-import initSqlJs from 'sql.js';
 import { WebSocket } from 'ws';
 
 import type { FileStore } from '@/lib/base/files';
 import { systemClock } from '@/lib/base/time/clock';
 import { createSerialQueue } from '@/lib/base/time/serialQueue';
 import { webSocketDial } from '@/lib/base/webSocketDial';
-import { type JournalStore, openJournaledDriver } from '@/lib/db/journaledDriver';
-import { openDatabase } from '@/lib/db/openDatabase';
-import { withMemoryDatabase } from '@/lib/db/sqlJsDriver';
 import type { Device, KeyValues } from '@/lib/session/session';
 
+import { openFolderDatabase, withScratchIn } from './folderDatabase';
 import { folderFiles } from './folderFiles';
 import { nodeImaging } from '../imaging';
 
-const RECORDS = 'records';
 const VALUES = 'values.json';
-
-/** Files under rising numbers. The newest database stands for all before it, so writing it is the commit. */
-function journalStore(files: FileStore): JournalStore {
-  const enqueue = createSerialQueue();
-  const paths: string[] = [];
-  let lastNumber = 0;
-
-  async function add(extension: string, bytes: Uint8Array): Promise<void> {
-    const path = `${RECORDS}/${String(++lastNumber).padStart(12, '0')}.${extension}`;
-    await files.write(path, bytes);
-    paths.push(path);
-  }
-
-  return {
-    async read() {
-      const names = (await files.list(RECORDS))
-        .filter((name) => /^\d+\.(db|json)$/.test(name))
-        .sort();
-      lastNumber = parseInt(names.at(-1) ?? '0', 10);
-      paths.push(...names.map((name) => `${RECORDS}/${name}`));
-      const newest = paths.findLastIndex((path) => path.endsWith('.db'));
-      const journal: Uint8Array[] = [];
-      for (const path of paths.slice(newest + 1)) journal.push(await files.read(path));
-      return { file: newest < 0 ? undefined : await files.read(paths[newest]!), journal };
-    },
-    append: (entry) => enqueue(() => add('json', entry)),
-    replaceFile: (file) =>
-      enqueue(async () => {
-        await add('db', file);
-        await files.remove(...paths.splice(0, paths.length - 1));
-      }),
-  };
-}
 
 async function keyValuesIn(files: FileStore): Promise<KeyValues> {
   const text = (await files.list('.')).includes(VALUES)
@@ -65,9 +28,12 @@ async function keyValuesIn(files: FileStore): Promise<KeyValues> {
   return { getItem: async (key) => values[key] ?? null, setItem: set, removeItem: set };
 }
 
-export async function openFolderDevice(folder: string): Promise<Device> {
+/** The caller holds the folder's lock. A kill in place of `close` loses nothing. */
+export async function openFolderDevice(
+  folder: string,
+): Promise<Device & { close(): Promise<void> }> {
   const files = folderFiles(folder);
-  const db = await openDatabase(await openJournaledDriver(initSqlJs(), journalStore(files)));
+  const { db, close } = await openFolderDatabase(folder);
   const keyValues = await keyValuesIn(files);
   return {
     storage: {
@@ -75,9 +41,10 @@ export async function openFolderDevice(folder: string): Promise<Device> {
       files,
       clock: systemClock,
       newId: randomUUID,
-      withScratch: async (work) => withMemoryDatabase(await initSqlJs(), work),
+      withScratch: (work) => withScratchIn(folder, work),
     },
     keyValues,
+    close,
     dial: webSocketDial(WebSocket as unknown as typeof globalThis.WebSocket),
     imaging: nodeImaging(files),
   };

@@ -12,15 +12,20 @@ import { unfinishedRun } from '@/lib/session/startRun';
 /** The line is printed as the run moves on, and this often in between. */
 const REPEAT_MS = 10_000;
 
+export interface ResultPaths {
+  archive: string;
+  report: string;
+}
+
 export interface Printer {
   follow(session: Session): void;
   results(
     summary: RunSummary,
     findings: readonly Finding[],
     isLeftOver: boolean,
-    paths: { archive: string; report: string },
+    paths: ResultPaths,
   ): void;
-  notStarted(message: string): void;
+  notStarted(message: string, paths?: ResultPaths): void;
   fault(message: string): void;
 }
 
@@ -93,7 +98,8 @@ export function createPrinter(isJson: boolean): Printer {
       print('file', `Report: ${paths.report}`);
       print('file', `To import in the app: ${paths.archive}`);
     },
-    notStarted: (message) => print('notStarted', `Not started. ${message}`, {}, process.stderr),
+    notStarted: (message, paths) =>
+      print('notStarted', `Not started. ${message}`, paths, process.stderr),
     fault: (message) => print('fault', message, {}, process.stderr),
   };
 }

@@ -82,10 +82,14 @@ test('a second copy is refused, and SIGTERM stops the robot', async () => {
   const second = run('--mission', 'Short');
   expect(await second.exitCode).toBe(2);
   expect(second.events).toMatchObject([{ text: 'Not started. Another run is using this folder.' }]);
+  expect(readFileSync(join(folder, 'out/not-started.txt'), 'utf8')).toContain('Another run');
 
   first.child.kill('SIGTERM');
   expect(await first.exitCode).toBe(1);
-  expect(first.events.at(-1)).toMatchObject({ event: 'ended', summary: { endCode: 'stop' } });
+  expect(first.events.at(-1)).toMatchObject({
+    event: 'ended',
+    summary: { endCode: 'signal', endMessage: 'It got SIGTERM' },
+  });
   expect(served.simulator.liveGoals()).toEqual([]);
   expect(existsSync(join(folder, 'out/history/lock'))).toBe(false);
 });
@@ -99,8 +103,9 @@ test('a killed run is closed by the next, which brings back its photo', async ()
 
   const { events, exitCode } = run('--mission', 'short');
   expect(await exitCode, JSON.stringify(events)).toBe(0);
-  expect(events[0]).toMatchObject({ event: 'earlierRun', summary: { endCode: 'killed' } });
-  expect(events[1]?.text).toContain('Waypoint 1 of 1 · Pump');
+  const [earlier, progress] = events.filter(({ event }) => event !== 'finding');
+  expect(earlier).toMatchObject({ event: 'earlierRun', summary: { endCode: 'killed' } });
+  expect(progress?.text).toContain('Waypoint 1 of 1 · Pump');
   expect(readPage(readFileSync(events.at(-1)!.report!)).pictures().length).toBeGreaterThan(0);
 });
 

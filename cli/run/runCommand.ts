@@ -1,21 +1,23 @@
 import { setMaxListeners } from 'node:events';
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Command, Option } from 'commander';
 
+import { logError } from '@/lib/base/diagnostics';
 import { errorWords } from '@/lib/base/text';
 import { failsRound } from '@/lib/mission/findings/findingsOf';
 import { readFindings } from '@/lib/mission/findings/needsAttention';
 import { ONLY_BY_TAP } from '@/lib/mission/interlock';
 import { type WarningCode, warningCodeSchema } from '@/lib/model/consent';
+import { fileStamp } from '@/lib/report/photoWords';
 import { type FileRunResult, runFromFile } from '@/lib/session/runFromFile';
 import { openSessions } from '@/lib/session/sessions';
 
 import { openFolderDevice } from './folderDevice';
 import { openIncoming, saveOutgoing } from './folderFiles';
 import { lockFolder } from './lockFolder';
-import { createPrinter, type Printer } from './printer';
+import { createPrinter, type Printer, type ResultPaths } from './printer';
 import { numberIn } from '../options';
 import { readInput } from '../readInput';
 
@@ -27,47 +29,65 @@ interface RunOptions {
   host?: string;
   port?: number;
   accept?: WarningCode[];
+  keepPhotos?: number;
   json?: boolean;
 }
 
-async function run(path: string, options: RunOptions, printer: Printer): Promise<FileRunResult> {
-  const { out, host, port } = options;
+/** `refusal` is the record of a run that could not start. */
+type Outcome = FileRunResult & { refusal?: ResultPaths };
+
+async function run(path: string, options: RunOptions, printer: Printer): Promise<Outcome> {
+  const { out, host, port, keepPhotos } = options;
   const file = readInput(path, openIncoming);
   const history = join(out, 'history');
   readInput(out, () => mkdirSync(history, { recursive: true }));
   const stopper = new AbortController();
   const stopFor = (error: unknown): void => {
     printer.fault(errorWords(error));
-    stopper.abort();
+    stopper.abort(error);
   };
   // Whatever would end the program stops the robot first.
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopper.abort());
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+    process.on(signal, () => stopper.abort(`It got ${signal}`));
   process.on('uncaughtException', stopFor);
   const unlock = await lockFolder(history, stopFor);
 
-  const sessions = await openSessions(await openFolderDevice(history), null);
+  const device = await openFolderDevice(history);
+  const sessions = await openSessions(device, null);
+  let refusal: ResultPaths | undefined;
   const result = await runFromFile(sessions, {
     file,
     missionName: options.mission,
     address: { host, port },
     accepted: options.accept ?? [],
     signal: stopper.signal,
+    mostPhotoBytes: keepPhotos && keepPhotos * 1024 ** 3,
     onStart: printer.follow,
     async deliver({ summary, isLeftOver, archive, makeReport }) {
       const paths = {
         archive: await saveOutgoing(out, archive),
         report: await saveOutgoing(out, await makeReport()),
       };
+      if (summary.endCode === 'notStarted' && !isLeftOver) return void (refusal = paths);
       const findings = await readFindings(sessions.storage.db, summary.id);
       printer.results(summary, findings, isLeftOver, paths);
     },
   });
-  // The journal of a long history is folded here, since the robot was busy until now.
-  await sessions.storage.db
-    .tidy()
+  await device
+    .close()
     .then(() => unlock())
     .catch(stopFor);
-  return result;
+  return { ...result, refusal };
+}
+
+/** For a refusal that has no mission to be filed under, or no history to be filed in. */
+function noteRefusal(out: string, message: string): void {
+  try {
+    mkdirSync(out, { recursive: true });
+    appendFileSync(join(out, 'not-started.txt'), `${fileStamp(Date.now())} ${message}\n`);
+  } catch (error) {
+    logError('storage', 'note the refusal', error);
+  }
 }
 
 function exitCodeOf(result: FileRunResult): number {
@@ -96,6 +116,11 @@ export function runCommand(): Command {
         'start in spite of these warnings; a refusal names them',
       ).choices(warningCodeSchema.options.filter((code) => !ONLY_BY_TAP.includes(code))),
     )
+    .option(
+      '--keep-photos <GB>',
+      'past this size, remove the oldest photos from the history; their ZIPs stay (default: keep all)',
+      numberIn({ min: 0.001, max: 100_000 }),
+    )
     .option('--json', 'print one JSON object a line')
     .addHelpText(
       'after',
@@ -106,12 +131,14 @@ export function runCommand(): Command {
       // Every part of a robot listens for its closing, which Node takes for a leak.
       setMaxListeners(100);
       const printer = createPrinter(options.json === true);
-      const result = await run(path, options, printer).catch((error: unknown): FileRunResult => ({
+      const result = await run(path, options, printer).catch((error: unknown): Outcome => ({
         kind: 'notStarted',
         message: errorWords(error),
       }));
-      if (result.kind === 'notStarted') printer.notStarted(result.message);
-      else result.faults.forEach(printer.fault);
+      if (result.kind === 'notStarted') {
+        if (!result.refusal) noteRefusal(options.out, result.message);
+        printer.notStarted(result.message, result.refusal);
+      } else result.faults.forEach(printer.fault);
       // The app's upkeep timer never ends by itself.
       process.stdout.write('', () => process.exit(exitCodeOf(result)));
     });

@@ -51,6 +51,12 @@ function recording(connection: SqlConnection, statements: Statement[]): SqlConne
   };
 }
 
+export async function replayEntry(sql: SqlConnection, entry: Uint8Array): Promise<Statement[]> {
+  const statements = JSON.parse(strFromU8(entry)) as Statement[];
+  for (const [text, params] of statements) await (params ? sql.run(text, params) : sql.exec(text));
+  return statements;
+}
+
 function bytesIn(database: SqlJsDatabase, pages: 'page_count' | 'freelist_count'): number {
   const pragma = (name: string): number =>
     Number(database.exec(`PRAGMA ${name}`)[0]?.values[0]?.[0]);
@@ -83,9 +89,7 @@ export async function openJournaledDriver(
   try {
     database.exec(`${CONNECTION_PRAGMAS} BEGIN`);
     for (const entry of journal) {
-      const statements = JSON.parse(strFromU8(entry)) as Statement[];
-      for (const [sql, params] of statements) database.run(sql, params);
-      noteEntry(entry, statements);
+      noteEntry(entry, await replayEntry(memory, entry));
     }
     database.exec('COMMIT');
   } catch (cause) {

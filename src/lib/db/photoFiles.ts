@@ -32,3 +32,16 @@ export function forgetDiscardedPhotos(db: Database, ids: readonly string[]): Pro
 export async function isRunRecorded(sql: SqlReader, runId: string): Promise<boolean> {
   return (await sql.all('SELECT 1 FROM runs WHERE id = ?', [runId])).length > 0;
 }
+
+export type PhotoSize = PhotoFile &
+  Pick<CapturedImage, 'runId' | 'byteCount'> & { isTaught: number };
+
+/** The oldest first. */
+export function listPhotoSizes(sql: SqlReader, ids: readonly string[]): Promise<PhotoSize[]> {
+  return sql.all(
+    `SELECT ${FILE_COLUMNS}, run_id AS runId, byte_count AS byteCount,
+       kind = 'reference' OR reading_state IS NOT NULL AS isTaught
+     FROM photos WHERE id ${IN_LIST} ORDER BY taken_at`,
+    [JSON.stringify(ids)],
+  );
+}

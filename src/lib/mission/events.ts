@@ -23,7 +23,7 @@ export type ResumeChoice = 'return' | 'stay';
 export type DoubtChoice = 'retry' | 'markDone';
 
 export type AbortCause =
-  'abortedByOperator' | 'stop' | 'remoteStop' | 'nobodyToAsk' | 'killed' | 'endLost';
+  'abortedByOperator' | 'stop' | 'remoteStop' | 'nobodyToAsk' | 'killed' | 'signal' | 'endLost';
 
 /** What a paused run does by itself. `giveUp` fails where it stands, and `expire` aborts there. */
 export type OwnMove = 'resume' | 'goHome' | 'giveUp' | 'expire';
@@ -52,7 +52,7 @@ export type RunFact =
   /** The app found this run unfinished when it opened. */
   | { type: 'restarted'; closedAt: number }
   /** `endedAt` is given where it really ended earlier, with the app. */
-  | { type: 'aborted'; cause: AbortCause; endedAt?: number };
+  | { type: 'aborted'; cause: AbortCause; endedAt?: number; detail?: string };
 
 /** `at` is by the run's own clock, which never jumps. */
 export interface Moment {

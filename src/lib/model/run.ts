@@ -66,6 +66,7 @@ export const reasonCodeSchema = z.enum([
   'nobodyToAsk',
   'notStarted',
   'killed',
+  'signal',
   'endLost',
   'damaged',
   'imported',

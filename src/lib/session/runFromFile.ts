@@ -1,6 +1,8 @@
 /* One mission from an export or a backup, from its start to its results, with no screen. */
 import { isOurDoing } from './busy';
 import { BRIDGE_HAS_CHANGED, requireLink } from './connection';
+import { prunePhotoFiles } from './prunePhotos';
+import { recordMissedStart } from './scheduledStart';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
@@ -9,10 +11,11 @@ import { importFile } from '../backup/importFile';
 import { archiveFile } from '../backup/writeArchive';
 import { logError } from '../base/diagnostics';
 import { type IncomingFile, type OutgoingFile, safeFileName } from '../base/files';
-import { errorWords } from '../base/text';
+import { errorWords, formatBytes } from '../base/text';
 import { sleep, waitUntil } from '../base/time/waiting';
 import { listMissionSummaries } from '../db/missions';
 import { findRunSummary } from '../db/runs';
+import { checksum } from '../merge/versions';
 import { readFindings } from '../mission/findings/needsAttention';
 import { summaryOf } from '../mission/history/totals';
 import { refusalWords } from '../mission/preflight/noticeWords';
@@ -36,6 +39,7 @@ const PATIENCE_MS = 8000;
 const REST_MS = 1000;
 /** The ids of the runs whose results have not been handed over yet, parted by spaces. */
 const UNDELIVERED_KEY = 'undelivered run';
+const CALLED_OFF = 'It was called off before it began.';
 
 export interface FileRun {
   file: IncomingFile;
@@ -43,8 +47,10 @@ export interface FileRun {
   /** In place of the file's, for this run alone. */
   address: Partial<Pick<Address, 'host' | 'port'>>;
   accepted: readonly WarningCode[];
-  /** Presses Stop, or calls off a run that has not begun. */
+  /** Presses Stop, or calls off a run that has not begun. Its reason is stored as the cause. */
   signal: AbortSignal;
+  /** Without it, no photo is ever removed. */
+  mostPhotoBytes?: number;
   onStart(session: Session): void;
   deliver(results: RunResults): Promise<void>;
 }
@@ -146,13 +152,19 @@ async function deliverResults(
   isLeftOver: boolean,
 ): Promise<string | null> {
   const { storage } = sessions;
-  const name = `${safeFileName(summary.missionName)} ${fileStamp(summary.startedAt)}`;
+  // A clock can be set back, and an hour comes twice when summer time ends.
+  const { missionName, startedAt, id } = summary;
+  const name = `${safeFileName(missionName)} ${fileStamp(startedAt)} ${checksum(id)}`;
+  const makeReport = async (): Promise<OutgoingFile> => ({
+    ...(await runPage(storage, id)),
+    name: `${name}.html`,
+  });
   const archive = archiveFile(storage, name, {
     profileId: summary.profileId,
     extent: { runId: summary.id },
   });
   try {
-    await deliver({ summary, isLeftOver, archive, makeReport: () => runPage(storage, summary.id) });
+    await deliver({ summary, isLeftOver, archive, makeReport });
     await noteDelivery(sessions, summary.id, 'done');
     return null;
   } catch (error) {
@@ -179,22 +191,31 @@ async function closeEarlierRuns(
   return losses;
 }
 
+interface Chosen {
+  profile: RobotProfile;
+  missionId: string;
+}
+
+async function choose({ storage }: Sessions, run: FileRun): Promise<Chosen> {
+  const { profile } = await importFile(storage, run.file, { follows: true });
+  const missions = await listMissionSummaries(storage.db, profile.id);
+  return { profile, missionId: pickMission(missions, run.missionName) };
+}
+
 async function start(
   sessions: Sessions,
   run: FileRun,
+  { profile, missionId }: Chosen,
 ): Promise<{ session: Session; earlierLosses: (string | null)[] }> {
-  const { storage } = sessions;
   const { accepted, signal } = run;
-  const { profile } = await importFile(storage, run.file, { follows: true });
-  const missions = await listMissionSummaries(storage.db, profile.id);
-  const missionId = pickMission(missions, run.missionName);
   await sessions.switchTo(atAddress(profile, run.address));
   const session = sessions.current.getState()!;
   return withCallOffs(session.robot, async (callOffs) => {
     const earlierLosses = await closeEarlierRuns(sessions, session, run);
     if (accepted.includes(BRIDGE_HAS_CHANGED)) session.robot.connection.noteBridgeChanged();
     await getReady(session, signal);
-    if (signal.aborted || callOffs[0]) throw new Error('It was called off before it began.');
+    if (signal.aborted) throw new Error(`${CALLED_OFF} ${errorWords(signal.reason)}`);
+    if (callOffs[0]) throw new Error(CALLED_OFF);
     const consent = { codes: accepted, mapId: null };
     const result = await startUnattended(session, { missionId, consent, signal });
     if (result.kind === 'started') return { session, earlierLosses };
@@ -213,8 +234,10 @@ async function seeThrough(session: Session, signal: AbortSignal): Promise<string
     const run = unfinishedRun(session);
     return !run || isStrandedWithoutScreen(run, runner.now());
   });
-  if (signal.aborted && unfinishedRun(session)) robot.motion.stop();
-  else runner.abort('nobodyToAsk');
+  if (signal.aborted && unfinishedRun(session)) {
+    runner.abort('signal', errorWords(signal.reason));
+    robot.motion.stop();
+  } else runner.abort('nobodyToAsk');
   const patiently = { timeoutMs: PATIENCE_MS };
   await waitUntil(clock, patiently, () => robot.motion.stopState.getState() !== 'stopping');
   await waitUntil(clock, patiently, () => !isOurDoing(busy.getState()));
@@ -223,11 +246,51 @@ async function seeThrough(session: Session, signal: AbortSignal): Promise<string
     : null;
 }
 
+/** It goes to the phone like any other night. */
+async function recordRefusal(
+  sessions: Sessions,
+  run: FileRun,
+  { profile, missionId }: Chosen,
+  why: string,
+): Promise<void> {
+  const { storage } = sessions;
+  const summary = await recordMissedStart(
+    { storage, profile },
+    missionId,
+    storage.clock.now(),
+    why,
+  );
+  if (!summary) return;
+  await noteDelivery(sessions, summary.id, 'owed');
+  await deliverResults(sessions, run, summary, false);
+}
+
+/** A photo has its copy in the ZIP of its run. Gives the reason where the limit is not met. */
+async function makeRoom(
+  sessions: Sessions,
+  profileId: string,
+  mostBytes: number,
+): Promise<string | null> {
+  const owed = await readUndelivered(sessions);
+  const fits = await prunePhotoFiles(
+    sessions.storage,
+    profileId,
+    mostBytes,
+    ({ runId }) => runId !== null && !owed.includes(runId),
+  );
+  return fits ? null : `The photos that have to be kept take more than ${formatBytes(mostBytes)}.`;
+}
+
 /** Never rejects, and leaves no session open. */
 export async function runFromFile(sessions: Sessions, run: FileRun): Promise<FileRunResult> {
-  const started = await start(sessions, run).catch(errorWords);
+  const chosen = await choose(sessions, run).catch(errorWords);
+  if (typeof chosen === 'string') return { kind: 'notStarted', message: chosen };
+  const started = await start(sessions, run, chosen).catch(errorWords);
   if (typeof started === 'string') {
     await sessions.switchTo(null);
+    await recordRefusal(sessions, run, chosen, started).catch((error: unknown) =>
+      logError('storage', 'record the refusal', error),
+    );
     return { kind: 'notStarted', message: started };
   }
   const { session, earlierLosses } = started;
@@ -238,10 +301,14 @@ export async function runFromFile(sessions: Sessions, run: FileRun): Promise<Fil
   const summary = summaryOf(session.runner.run.getState()!);
   await Promise.all([sessions.switchTo(null), noted]);
   const loss = await deliverResults(sessions, run, summary, false);
+  const excess =
+    run.mostPhotoBytes === undefined
+      ? null
+      : await makeRoom(sessions, plan.profileId, run.mostPhotoBytes).catch(errorWords);
   return {
     kind: 'ended',
     summary,
     findings: await readFindings(sessions.storage.db, plan.id).catch(() => []),
-    faults: [doubt, ...earlierLosses, loss].filter((fault) => fault !== null),
+    faults: [doubt, ...earlierLosses, loss, excess].filter((fault) => fault !== null),
   };
 }

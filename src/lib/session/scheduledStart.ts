@@ -12,6 +12,7 @@ import { endedRun } from '../mission/history/totals';
 import { refusalWords } from '../mission/preflight/noticeWords';
 import { COUNTDOWN_MS, type CountdownEnd } from '../mission/runner/countdown';
 import type { RunPlan } from '../model/run';
+import type { RunSummary } from '../model/runSummary';
 
 /** For a start that was begun late, its countdown and a slow preflight. */
 const STARTS_WITHIN_MS = 90_000;
@@ -58,14 +59,14 @@ export async function tryScheduledStart(
 
 /** It is kept as a run that did nothing, so that it shows among the mission's results. */
 export async function recordMissedStart(
-  { storage: { db, newId }, profile }: Session,
+  { storage: { db, newId }, profile }: Pick<Session, 'storage' | 'profile'>,
   missionId: string,
   at: number,
   why: string,
-): Promise<void> {
-  logEvent('run', `A scheduled start was missed: ${why}`);
+): Promise<RunSummary | null> {
+  logEvent('run', `A start was missed: ${why}`);
   const mission = await findMission(db, missionId);
-  if (!mission) return;
+  if (!mission) return null;
   const plan: RunPlan = {
     id: newId(),
     profileId: profile.id,
@@ -78,4 +79,5 @@ export async function recordMissedStart(
   };
   const change = endedRun(plan, [], { status: 'aborted', endCode: 'notStarted', endMessage: why });
   await updateRun(db, { runId: plan.id, seen: { at, wallAt: at }, trail: [], change });
+  return change.summary;
 }

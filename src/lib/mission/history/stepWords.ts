@@ -35,6 +35,7 @@ const REASON_WORDS: Partial<Record<ReasonCode, string>> = {
   nobodyToAsk: 'It was paused, with nobody to resume it',
   homeNotReached: 'Not home',
   killed: 'The app or program that ran it ended without warning',
+  signal: 'The program that ran it had to end',
   endLost: 'It ended while this device’s storage was full, so its last moments are not recorded',
   imported: 'It was unfinished when the backup was made',
   damaged: 'Its record was damaged, so it could not go on',

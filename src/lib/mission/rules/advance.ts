@@ -114,7 +114,8 @@ const RULES: { [Type in RunEvent['type']]: Rule<Extract<RunEvent, { type: Type }
     },
   },
   aborted: {
-    apply: (draft, { cause, at, endedAt = at }) => abort({ ...draft, at: endedAt }, cause),
+    apply: (draft, { cause, at, endedAt = at, detail }) =>
+      abort({ ...draft, at: endedAt }, cause, detail),
   },
 };
 

@@ -93,9 +93,9 @@ function standingEnding({ phase, earlierEnding }: RunState): Ending | null {
   return stands ? phase.ending : earlierEnding;
 }
 
-export function abort(draft: Draft, cause: AbortCause): void {
+export function abort(draft: Draft, cause: AbortCause, detail = ''): void {
   const { pause } = draft.state;
-  const message = pause && cause === 'nobodyToAsk' ? PAUSE_TITLES[pause.reason] : '';
+  const message = pause && cause === 'nobodyToAsk' ? PAUSE_TITLES[pause.reason] : detail;
   cutShort(draft, cause);
   const why = { code: cause, message };
   endWhereItStands(draft, standingEnding(draft.state) ?? { status: 'aborted', ...why }, why);

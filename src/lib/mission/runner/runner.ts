@@ -53,7 +53,7 @@ export interface Runner {
   settleDoubt(choice: DoubtChoice): void;
   setCarryOn(isOn: boolean): void;
   /** By the operator, unless another cause is given. `killed` is for a run found unfinished. */
-  abort(cause?: 'nobodyToAsk' | 'killed'): void;
+  abort(cause?: 'nobodyToAsk' | 'killed' | 'signal', detail?: string): void;
   /** Resolves once an unfinished run has been read back, and what has happened has been written. */
   stored(): Promise<unknown>;
   /** Cancels what the run has going and leaves it paused. Call it before closing the robot. */
@@ -237,9 +237,9 @@ export function createRunner(parts: RunnerParts): Runner {
     skip: () => dispatch({ type: 'skipped' }),
     settleDoubt: (choice) => dispatch({ type: 'doubtSettled', choice }),
     setCarryOn: (isOn) => dispatch({ type: 'carryOnSet', isOn }),
-    abort(cause) {
+    abort(cause, detail) {
       const endedAt = cause === 'killed' ? closedAt : undefined;
-      dispatch({ type: 'aborted', cause: cause ?? 'abortedByOperator', endedAt });
+      dispatch({ type: 'aborted', cause: cause ?? 'abortedByOperator', endedAt, detail });
     },
     stored: () => lastTurn.then(() => active?.store()),
     async close() {

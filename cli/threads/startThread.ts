@@ -1,0 +1,70 @@
+import { createRequire } from 'node:module';
+import { extname, join } from 'node:path';
+import { parentPort, Worker } from 'node:worker_threads';
+
+type Methods = Record<string, (...args: never[]) => unknown>;
+
+/** A thread's methods, as they are called from outside it. */
+export type Remote<Own extends Methods> = {
+  [Name in keyof Own]: (...args: Parameters<Own[Name]>) => Promise<Awaited<ReturnType<Own[Name]>>>;
+};
+
+type Reply = { id: number } & ({ value: unknown } | { error: unknown });
+
+/** The garbage of a decoded photo would otherwise pile up to hundreds of megabytes. */
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 8 };
+
+/** For a thread's own file. */
+export function serveMethods(methods: Methods): void {
+  parentPort!.on('message', ({ id, name, args }: { id: number; name: string; args: never[] }) => {
+    try {
+      parentPort!.postMessage({ id, value: methods[name]!(...args) } satisfies Reply);
+    } catch (error) {
+      parentPort!.postMessage({ id, error } satisfies Reply);
+    }
+  });
+}
+
+/**
+ * `name` is a file beside this one, in a checkout as in the package. The thread starts at the
+ * first call, and again after a crash. It keeps the program alive only while a call is open.
+ */
+export function startThread<Own extends Methods>(name: string): Remote<Own> {
+  const extension = extname(__filename);
+  const loader = extension === '.ts' ? createRequire(__filename).resolve('tsx/cjs') : null;
+  const waiting = new Map<number, (reply: Reply) => void>();
+  let worker: Worker | null = null;
+  let lastId = 0;
+
+  function settle(reply: Reply): void {
+    waiting.get(reply.id)?.(reply);
+    waiting.delete(reply.id);
+    if (waiting.size === 0) worker?.unref();
+  }
+
+  function start(): Worker {
+    const options = { execArgv: loader ? ['--require', loader] : [], resourceLimits: HEAP_LIMITS };
+    return new Worker(join(__dirname, name + extension), options)
+      .on('message', settle)
+      .on('error', (error) => {
+        worker = null;
+        for (const id of waiting.keys()) settle({ id, error });
+      });
+  }
+
+  const call = (method: string | symbol, args: unknown[]): Promise<unknown> =>
+    new Promise((resolve, reject) => {
+      waiting.set(++lastId, (reply) =>
+        'error' in reply ? reject(reply.error as Error) : resolve(reply.value),
+      );
+      worker ??= start();
+      worker.ref();
+      worker.postMessage({ id: lastId, name: method, args });
+    });
+  return new Proxy({} as Remote<Own>, {
+    get:
+      (_target, method) =>
+      (...args: unknown[]) =>
+        call(method, args),
+  });
+}
