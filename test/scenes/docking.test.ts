@@ -2,9 +2,11 @@ import { describe, expect, test } from 'vitest';
 
 import { endWords } from '@/lib/mission/history/stepWords';
 import { pauseWords } from '@/lib/mission/progress/pauseWords';
+import { checkDocking } from '@/lib/session/dockByHand';
 import type { Fault } from '@/lib/sim/faults';
-import { aPose, aWaypoint } from '@test/support/builders';
+import { aPose, aStep, aWaypoint } from '@test/support/builders';
 import { homeRig, MINUTE_MS } from '@test/support/homeRig';
+import { agree } from '@test/support/sessionRig';
 
 type Setup = NonNullable<Parameters<typeof homeRig>[1]>;
 type Rig = Awaited<ReturnType<typeof homeRig>>;
@@ -157,4 +159,68 @@ test('N10: two packs that follow each other read as the emptier, also after a wh
   rig.session().robot.power.state.subscribe(({ charge }) => seen.add(charge.percent));
   await rig.clock.advance(MINUTE_MS);
   expect([...seen]).toEqual([15]);
+});
+
+describe('by hand', () => {
+  const HOME = { dock: 'nav2', dockId: '', label: 'Dock', pose: aPose() } as const;
+  const check = (rig: Rig, maneuver: 'dock' | 'undock') =>
+    checkDocking(rig.session(), maneuver, HOME);
+  const carryOut = (rig: Rig, maneuver: 'dock' | 'undock') =>
+    rig.clock.advanceThrough(agree(check(rig, maneuver)), 5 * MINUTE_MS);
+
+  test('it undocks and docks, and does neither twice', async () => {
+    const rig = await homeRig([], { dock: 'nav2' });
+    expect(await carryOut(rig, 'dock')).toMatchObject({ message: 'Already there' });
+    expect(await carryOut(rig, 'undock')).toMatchObject({ kind: 'succeeded' });
+    expect(check(rig, 'undock')).toMatchObject({ message: 'The robot is not on its dock.' });
+    expect(await carryOut(rig, 'dock')).toMatchObject({ message: 'It is charging' });
+    expect(rig.sent()).toEqual([UNDOCK, DOCK]);
+  });
+
+  test('it asks about a cable and a run, and pauses that', async () => {
+    const rig = await homeRig(
+      [aWaypoint('A', OUT), aStep('wait', { durationSec: 60 }), aWaypoint('B', 3)],
+      { dock: 'nav2' },
+    );
+    await rig.start();
+    await rig.clock.advanceUntil(() => rig.state().index === 1, MINUTE_MS);
+    rig.simulator.setBattery({ isCharging: true });
+    await rig.clock.advance(5000);
+    expect(check(rig, 'dock').questions.map(({ title }) => title)).toEqual([
+      'Patrol is running',
+      'The robot may be on a cable',
+    ]);
+    rig.simulator.setBattery({ isCharging: false });
+    await carryOut(rig, 'dock');
+    await rig.clock.advance(3 * MINUTE_MS);
+    expect([rig.sent(), rig.state().status]).toEqual([[UNDOCK, OUT, DOCK], 'paused']);
+  });
+
+  test.each<[string, (rig: Rig) => unknown, unknown[]]>([
+    ['Stop', (rig) => rig.motion().stop(), []],
+    ['Cancel', (rig) => rig.session().robot.docking.byHand.cancel(), []],
+    ['an outage', (rig) => rig.simulator.dropSockets(), []],
+    [
+      'leaving the screen',
+      ({ session }) => [false, true].map((isOn) => session().robot.setInForeground(isOn)),
+      [],
+    ],
+    [
+      'a goal',
+      (rig) => void rig.motion().navigate({ owner: 'operator', pose: aPose(0, 0, 1), label: '' }),
+      [0],
+    ],
+  ])('after %s it does not dock again', async (_, act, sent) => {
+    const rig = await homeRig([], { dock: 'nav2', faults: ['dead-dock'] });
+    rig.simulator.teleport(aPose(OUT));
+    await rig.clock.advance(2000);
+    void agree(check(rig, 'dock'));
+    await rig.clock.advanceUntil(
+      () => rig.session().robot.docking.byHand.shown.getState()?.phase === 'checkingCharge',
+      MINUTE_MS,
+    );
+    act(rig);
+    await rig.clock.advance(2 * MINUTE_MS);
+    expect(rig.sent()).toEqual([DOCK, ...sent]);
+  });
 });

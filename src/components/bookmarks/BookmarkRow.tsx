@@ -5,12 +5,14 @@ import type { ReactNode } from 'react';
 import { formatPose } from '@/lib/base/text';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { checkDeleteBookmark } from '@/lib/session/bookmarks';
+import { dockOf } from '@/store/dock';
 import { useOffMap } from '@/store/places';
 import { useIsConnected, useSession } from '@/store/session';
 
 import { askHome } from './askHome';
 import { BOOKMARK_GLYPHS } from './bookmarkIcons';
 import { sendGoal } from '../control/sendGoal';
+import { MANEUVERS, sendToDock } from '../dock/sendToDock';
 import { openSection } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -30,9 +32,12 @@ export function BookmarkRow({
   const isConnected = useIsConnected();
   const { label, icon, pose } = bookmark;
   const offMap = useOffMap();
-  const go = async (): Promise<void> => {
-    if (await sendGoal(session, pose, label)) openSection('control');
+  const dock = dockOf(bookmark);
+  const watch = async (sending: Promise<boolean>): Promise<void> => {
+    if (await sending) openSection('control');
   };
+  const go = (): Promise<void> =>
+    watch(dock ? sendToDock(session, 'dock', dock) : sendGoal(session, pose, label));
   const actions: MenuItem[] = [
     { ...EDIT, onPress: onEdit },
     {
@@ -53,6 +58,17 @@ export function BookmarkRow({
       detail={offMap(pose) ?? formatPose(pose)}
       leading={<Icon glyph={BOOKMARK_GLYPHS[icon]} tone="primary" />}
       onPress={onEdit}
+      below={
+        dock &&
+        MANEUVERS.map(({ maneuver, ...button }) => (
+          <Button
+            key={maneuver}
+            {...button}
+            disabled={!isConnected}
+            onPress={() => watch(sendToDock(session, maneuver, dock))}
+          />
+        ))
+      }
     >
       {bookmark.home && <Tag label="Home" tone="primary" testID="bookmark-home" />}
       <Button

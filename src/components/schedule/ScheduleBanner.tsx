@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { startWords } from '@/lib/model/schedule';
+import { useIsOffCharger } from '@/platform/charger';
 import { useUnfinishedRunId } from '@/store/run';
 import { useIsArmed, useNextStart } from '@/store/schedules';
 import { useSession } from '@/store/session';
@@ -16,12 +17,14 @@ import { Chip } from '../ui/Chip';
 function Banner(): ReactNode {
   const next = useNextStart();
   const now = useNow(10_000);
+  const isOffCharger = useIsOffCharger();
   if (!next) return null;
   return (
     <Chip
       icon={AlarmClock}
       title={`Next start: ${startWords(next.at, now)}`}
-      detail={next.missionName}
+      detail={isOffCharger ? 'This device is off its charger' : next.missionName}
+      tone={isOffCharger ? 'warning' : undefined}
       testID="next-run"
     >
       <Button

@@ -5,15 +5,18 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { formatDateTime } from '@/lib/base/text';
 import { findingTally } from '@/lib/mission/findings/findingWords';
 import { endWords } from '@/lib/mission/history/stepWords';
-import { statusWords, tallyWords } from '@/lib/model/runSummary';
+import { type RunSummary, statusWords, tallyWords } from '@/lib/model/runSummary';
 import { startWords } from '@/lib/model/schedule';
+import { useIsOffCharger } from '@/platform/charger';
 import { useFindings } from '@/store/findings';
 import { useRunList } from '@/store/runRecords';
 import { type NextStart, useNextStart } from '@/store/schedules';
 import { useSession } from '@/store/session';
+import { useDimDrift } from '@/store/standby';
 import { useNow } from '@/store/useNow';
 import { SchemeContext, space } from '@/theme';
 
+import { useDimming } from './useDimming';
 import { BatteryReading } from '../control/BatteryReading';
 import { AttentionButton } from '../findings/AttentionButton';
 import { openRun } from '../run/openRun';
@@ -25,37 +28,59 @@ import { Text } from '../ui/Text';
 
 function Next({ missionName, at }: NextStart): ReactNode {
   const now = useNow(10_000);
+  const isOffCharger = useIsOffCharger();
   return (
     <>
       <Text variant="title" tone="second" testID="next-run" style={styles.words}>
         {`Next start: ${startWords(at, now)} · ${missionName}`}
       </Text>
-      <Text tone="faint" style={styles.words}>
-        The app must stay open and on the screen, with this device on its charger.
-      </Text>
+      {isOffCharger ? (
+        <Text variant="strong" tone="warning" testID="off-charger" style={styles.words}>
+          This device is off its charger. Plug it in, or it may not last until then.
+        </Text>
+      ) : (
+        <Text tone="faint" style={styles.words}>
+          The app must stay open and on the screen, with this device on its charger.
+        </Text>
+      )}
     </>
   );
+}
+
+function resultWords(run: RunSummary, findingWords = ''): string {
+  const parts = [
+    run.missionName,
+    formatDateTime(run.startedAt),
+    statusWords(run),
+    findingWords,
+    tallyWords(run),
+    endWords(run),
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
 
 export function StandbyScreen(): ReactNode {
   const { scheduler } = useSession();
   const next = useNextStart();
-  const last = useRunList().query.data?.find(
+  const drift = useDimDrift();
+  useDimming();
+  const ended = (useRunList().query.data ?? []).filter(
     ({ endedAt, scope }) => endedAt !== null && scope !== 'sample',
   );
+  // A start that was left out must not hide the round that was done.
+  const last = ended.find(({ endCode }) => endCode !== 'notStarted');
   const findings = useFindings(last?.id).data ?? [];
-  const result = last && [
-    last.missionName,
-    formatDateTime(last.startedAt),
-    statusWords(last),
-    findingTally(findings.filter((finding) => 'flags' in finding)),
-    tallyWords(last),
-    endWords(last),
+  const results = [
+    last &&
+      `Last: ${resultWords(last, findingTally(findings.filter((finding) => 'flags' in finding)))}`,
+    ended[0] !== last && ended[0] && resultWords(ended[0]),
   ];
   return (
     <SchemeContext value="dark">
       <Screen parent="missions" actions={<BatteryReading />}>
-        <ScrollView contentContainerStyle={styles.middle}>
+        <ScrollView
+          contentContainerStyle={[styles.middle, drift && { left: drift.x, top: drift.y }]}
+        >
           <AttentionButton />
           {next ? (
             <Next {...next} />
@@ -65,7 +90,7 @@ export function StandbyScreen(): ReactNode {
             </Text>
           )}
           <Text tone="second" testID="last-result" style={styles.words}>
-            {result ? `Last: ${result.filter(Boolean).join(' · ')}` : 'No run yet'}
+            {results.filter(Boolean).join('\n') || 'No run yet'}
           </Text>
           <Row>
             {last && <Button label="Summary" onPress={() => openRun(last.id)} />}

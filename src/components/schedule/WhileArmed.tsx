@@ -4,33 +4,28 @@ import { useEffect } from 'react';
 import { systemClock } from '@/lib/base/time/clock';
 import { nextScheduled } from '@/lib/session/scheduler';
 import { useOverlay } from '@/store/overlays';
+import { useUnfinishedRunId } from '@/store/run';
 import { useSession } from '@/store/session';
+import { idleMs, noteUse } from '@/store/standby';
 import { showToast } from '@/store/toasts';
 
-const DIM_AFTER_MS = 3 * 60_000;
+const STANDBY_AFTER_MS = 3 * 60_000;
 const LOOK_MS = 5000;
 
-let usedAtMs = 0;
-
-/** For the root view. It sees each touch begin, and takes none. */
-export function noteTouch(): boolean {
-  usedAtMs = systemClock.uptimeMs();
-  return false;
-}
-
-/** Dims an app that is left alone, and says when the last schedule goes off. */
+/** Puts an app that is left alone on standby, and says when the last schedule goes off. */
 export function WhileArmed(): null {
   const { busy, scheduler } = useSession();
-  const isDim = usePathname() === '/standby';
+  const isOnStandby = usePathname() === '/standby';
+  // Watching a run takes no touch.
+  const hasRun = useUnfinishedRunId() !== null;
   useEffect(() => {
-    if (isDim) return;
-    noteTouch();
+    if (isOnStandby || hasRun) return;
+    noteUse();
     return systemClock.every(LOOK_MS, () => {
-      const isInUse = useOverlay.getState().overlay || ![null, 'run'].includes(busy.getState());
-      if (isInUse) noteTouch();
-      else if (systemClock.uptimeMs() - usedAtMs > DIM_AFTER_MS) router.push('/standby');
+      if (useOverlay.getState().overlay || busy.getState() !== null) noteUse();
+      else if (idleMs() > STANDBY_AFTER_MS) router.push('/standby');
     });
-  }, [busy, isDim]);
+  }, [busy, isOnStandby, hasRun]);
   useEffect(
     () =>
       scheduler.entries.subscribe((entries) => {

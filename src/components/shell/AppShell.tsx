@@ -8,6 +8,7 @@ import { usePreferences } from '@/store/preferences';
 import { useUnfinishedRunId } from '@/store/run';
 import { useIsArmed } from '@/store/schedules';
 import { useIsConnected, useOptionalSession } from '@/store/session';
+import { noteUse } from '@/store/standby';
 import { queryClient } from '@/store/stored';
 import { SchemeContext, themedStyles } from '@/theme';
 
@@ -19,7 +20,7 @@ import { StopLayer } from './StopLayer';
 import { ToastHost } from './ToastHost';
 import { Contained, CrashBoundary } from './Trouble';
 import { RunAlerts } from '../run/RunAlerts';
-import { noteTouch, WhileArmed } from '../schedule/WhileArmed';
+import { WhileArmed } from '../schedule/WhileArmed';
 import { SecondTapCover } from '../ui/secondTap';
 
 function KeepAwake(): ReactNode {
@@ -44,7 +45,7 @@ function AwakeWhileInUse(): ReactNode {
 function Layers({ children }: { children: ReactNode }): ReactNode {
   const session = useOptionalSession();
   return (
-    <GestureHandlerRootView style={useStyles().page} onStartShouldSetResponderCapture={noteTouch}>
+    <GestureHandlerRootView style={useStyles().page} onStartShouldSetResponderCapture={noteUse}>
       <StatusBar hidden />
       <StartUpGate>
         <CrashBoundary>

@@ -7,6 +7,7 @@ import { size, space } from '@/theme';
 
 import { DamagedNotice } from './DamagedNotice';
 import { GoalChip } from '../control/GoalChip';
+import { DockChip } from '../dock/DockChip';
 import { RunBanner } from '../run/RunBanner';
 import { ScheduleBanner } from '../schedule/ScheduleBanner';
 import { useRoom } from '../ui/useRoom';
@@ -19,6 +20,7 @@ export function Banners(): ReactNode {
   return (
     <>
       {hasRobot && box && <View style={{ height: box.height }} />}
+      {hasRobot && !isCramped && <DockChip />}
       {hasRobot && !isCramped && <RunBanner />}
       {hasRobot && !isCramped && <ScheduleBanner />}
       {!isCramped && <DamagedNotice />}
@@ -41,6 +43,7 @@ export function FloatingBanners({ children }: { children: ReactNode }): ReactNod
       )}
       <View style={styles.chips}>
         <GoalChip />
+        <DockChip />
         <RunBanner />
         <ScheduleBanner />
         {children}

@@ -8,7 +8,8 @@ import { create } from 'zustand';
 
 import { watchStopKey } from '@/platform/driveKeys';
 import { useIsConnected, useOptionalSession } from '@/store/session';
-import { radius, size, space, useColors } from '@/theme';
+import { useDimDrift } from '@/store/standby';
+import { radius, SchemeContext, size, space, useColors } from '@/theme';
 
 import { stopRobot } from './PlainStop';
 import { Icon } from '../ui/Icon';
@@ -51,8 +52,18 @@ function StopFace({ isLive }: { isLive: boolean }): ReactNode {
   );
 }
 
+/** On a dim standby it is an outline that drifts, which burns into no screen. Its target stays. */
 function RobotStopFace(): ReactNode {
-  return <StopFace isLive={useIsConnected()} />;
+  const isConnected = useIsConnected();
+  const drift = useDimDrift();
+  if (!drift) return <StopFace isLive={isConnected} />;
+  return (
+    <SchemeContext value="dark">
+      <View style={{ left: drift.x, top: drift.y }}>
+        <StopFace isLive={false} />
+      </View>
+    </SchemeContext>
+  );
 }
 
 /** Keeps a place in a screen's tool strip, over which `StopLayer` draws a second Stop. */

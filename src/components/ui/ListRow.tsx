@@ -14,6 +14,8 @@ interface Props {
   leading?: ReactNode;
   /** Tags and buttons, at the right. */
   children?: ReactNode;
+  /** Buttons on a line of their own. */
+  below?: ReactNode;
   isSelected?: boolean;
   onPress?(): void;
   testID?: string;
@@ -40,11 +42,14 @@ function Title({ name }: { name: string }): ReactNode {
 }
 
 export function ListRow(props: Props): ReactNode {
-  const { title, detail, leading, children, isSelected, onPress, testID } = props;
+  const { title, detail, leading, children, below, isSelected, onPress, testID } = props;
   const styles = useStyles();
   const Main = onPress ? Touchable : View;
   return (
-    <View testID={testID} style={[styles.row, isSelected && styles.selected]}>
+    <View
+      testID={testID}
+      style={[styles.row, Boolean(below) && styles.wrapped, isSelected && styles.selected]}
+    >
       <Main style={styles.main} {...(onPress && { onPress })}>
         {leading}
         <View style={styles.words}>
@@ -57,6 +62,7 @@ export function ListRow(props: Props): ReactNode {
         </View>
       </Main>
       {children}
+      {below && <View style={styles.below}>{below}</View>}
     </View>
   );
 }
@@ -69,6 +75,14 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: space.xs,
     borderBottomWidth: size.border,
     borderBottomColor: colors.divider,
+  },
+  wrapped: { flexWrap: 'wrap' },
+  below: {
+    width: '100%',
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingBottom: space.sm,
   },
   selected: { backgroundColor: colors.selectedFill },
   main: {

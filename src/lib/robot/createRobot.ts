@@ -64,7 +64,7 @@ export function createRobot({ profile, dial, clock, sharedLink, pending }: Robot
     localization,
     sensors: createSensors(context, { localization, goal: motion.goal, planner }),
     power,
-    docking: createDocking(context, { discovery, motion, power, localization }),
+    docking: createDocking(context, { discovery, motion, power, localization, isInForeground }),
     map,
     camera: createCamera(context, { discovery, localization }),
     planner,

@@ -50,7 +50,7 @@ function placeQuestion(
   return { title, message, confirmLabel };
 }
 
-function runQuestion({ runner }: Session): Question | null {
+export function runQuestion({ runner }: Session): Question | null {
   const run = runner.run.getState();
   if (run?.state.status !== 'running') return null;
   return {

@@ -28,6 +28,15 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),
 }));
+jest.mock('expo-brightness', () => ({
+  getBrightnessAsync: jest.fn(async () => 0.8),
+  setBrightnessAsync: jest.fn(async () => undefined),
+  restoreSystemBrightnessAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-battery', () => ({
+  ...jest.requireActual('expo-battery'),
+  useBatteryState: jest.fn(() => 0),
+}));
 jest.mock('expo-image-manipulator', () => require('./expoImageManipulator'));
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 

@@ -34,7 +34,7 @@ export const DELETE = {
   isDestructive: true,
 };
 
-function MenuRow({ item }: { item: MenuItem }): ReactNode {
+export function MenuRow({ item }: { item: MenuItem }): ReactNode {
   const styles = useStyles();
   const tone = item.isDestructive ? 'danger' : item.isSelected ? 'primary' : 'plain';
   const choose = (): void => {

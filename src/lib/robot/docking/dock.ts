@@ -1,10 +1,9 @@
 import { stagingPose } from './dockActions';
-import { comesTrue, type DockingJob, type DockingOutcome, failure, sendDock } from './dockingJob';
+import { comesTrue, type DockingJob, failure, sendDock } from './dockingJob';
 import { undock } from './undock';
 import { sleep } from '../../base/time/waiting';
 import { dockStatusSchema } from '../../ros/sensorMessages';
 import { CANCELED, GOAL_REJECTED, type Outcome } from '../outcome';
-import { isPluggedIn } from '../power/powerState';
 
 const TRIES = 3;
 const RETRY_AFTER_MS = 1000;
@@ -12,16 +11,15 @@ const RETRY_AFTER_MS = 1000;
 const NO_CHARGE_CODE = 906;
 /** A charger takes some seconds to start, and a poor contact shows within some more. */
 const CHARGE = { startsWithinMs: 20_000, holdsForMs: 15_000 };
-const ALREADY_THERE: DockingOutcome = {
+const ALREADY_THERE: Outcome = {
   kind: 'succeeded',
   message: 'Already there',
-  wasSpared: true,
 };
 const NOT_CHARGING = failure('The robot docked, but it is not charging');
 
 const DOCKED: Record<'charging' | 'unknown', Outcome> = {
-  charging: { kind: 'succeeded', message: 'Docked, and charging' },
-  unknown: { kind: 'succeeded', message: 'Docked. Nothing shows whether it charges' },
+  charging: { kind: 'succeeded', message: 'It is charging' },
+  unknown: { kind: 'succeeded', message: 'Nothing shows whether it charges' },
 };
 
 /** A TurtleBot 4 may end its goal well either way, and rejects it where it is docked or sees no dock. */
@@ -77,16 +75,18 @@ async function dockOnce(job: DockingJob): Promise<Outcome> {
   const left = await undock(job);
   if (left.kind !== 'succeeded') return left;
   const outcome = await approach(job);
-  if (isNoCharge(outcome)) {
-    const hasBegun = (): boolean => isPluggedIn(job.power.state.getState().supply);
-    if (!(await comesTrue(job, CHARGE.startsWithinMs, hasBegun))) return outcome;
-  } else if (outcome.kind !== 'succeeded') return outcome;
+  if (outcome.kind !== 'succeeded' && !isNoCharge(outcome)) return outcome;
   job.power.setDockedByUs(true);
   const verdict = await checkCharge(job);
+  if (isNoCharge(outcome) && verdict !== 'charging') {
+    // Without evidence of discharge, our docking would pass for a good one from now on.
+    job.power.setDockedByUs(verdict === 'notCharging');
+    return outcome;
+  }
   return verdict === 'notCharging' ? NOT_CHARGING : DOCKED[verdict];
 }
 
-export async function dock(job: DockingJob): Promise<DockingOutcome> {
+export async function dock(job: DockingJob): Promise<Outcome> {
   const { isDocked, isDockedByUs } = job.power.state.getState();
   const contact = job.power.contact(job.dock);
   if (contact === 'charging' || (contact === 'docked' && (isDocked || isDockedByUs)))

@@ -1,31 +1,33 @@
+import { type ByHandParts, createDockingByHand, type DockingByHand, type Maneuver } from './byHand';
 import { dock } from './dock';
 import { type Dock, DOCK_ACTIONS, stagingPose } from './dockActions';
-import type { DockingJob, DockingOutcome, DockingRequest } from './dockingJob';
+import type { DockingJob, DockingRequest } from './dockingJob';
 import { createDockingServer } from './dockingServer';
 import { undock } from './undock';
 import { sleep, waitUntil } from '../../base/time/waiting';
 import type { Discovery } from '../discovery/discovery';
 import type { Motion } from '../motion/motion';
-import { CANCELED } from '../outcome';
+import { CANCELED, type Outcome } from '../outcome';
 import type { PartContext } from '../partContext';
 
 /** For the status lists and the battery to be heard on a new connection. */
 const HEARING_MS = 3000;
-const UNSEEN: DockingOutcome = { kind: 'unknown', message: 'The app closed meanwhile' };
+const UNSEEN: Outcome = { kind: 'unknown', message: 'The app closed meanwhile' };
 
 /** How the robot gets onto its dock and off it. Neither moves a robot that is already there. */
 export interface Docking {
   /** From anywhere. It succeeds once the charge holds, or where nothing can show that. */
-  dock(dock: Dock, request: DockingRequest): Promise<DockingOutcome>;
+  dock(dock: Dock, request: DockingRequest): Promise<Outcome>;
   /** It succeeds once the robot is off the dock, and knows where it is. */
-  undock(dock: Dock, request: DockingRequest): Promise<DockingOutcome>;
+  undock(dock: Dock, request: DockingRequest): Promise<Outcome>;
   /** Follows either from before a restart until the robot stands, and sends no goal. */
-  rejoin(dock: Dock, what: 'dock' | 'undock', signal: AbortSignal): Promise<DockingOutcome>;
+  rejoin(dock: Dock, what: Maneuver, signal: AbortSignal): Promise<Outcome>;
+  byHand: DockingByHand;
 }
 
-interface DockingParts extends Pick<DockingJob, 'power' | 'localization'> {
+interface DockingParts extends Pick<DockingJob, 'power' | 'localization'>, ByHandParts {
   discovery: Pick<Discovery, 'catalog'>;
-  motion: Pick<Motion, 'mover' | 'reclaimAction' | 'rejoinGoal'>;
+  motion: Pick<Motion, 'mover' | 'reclaimAction' | 'rejoinGoal'> & ByHandParts['motion'];
 }
 
 export function createDocking(context: PartContext, parts: DockingParts): Docking {
@@ -38,9 +40,14 @@ export function createDocking(context: PartContext, parts: DockingParts): Dockin
     return { ...request, dock: place, clock, power, localization, server };
   }
 
-  return {
+  const maneuvers: Pick<Docking, Maneuver> = {
     dock: (place, request) => dock(jobFor(place, request)),
     undock: (place, request) => undock(jobFor(place, request)),
+  };
+
+  return {
+    ...maneuvers,
+    byHand: createDockingByHand(context, parts, maneuvers),
     async rejoin(place, what, signal) {
       for (const { target, msgType: type } of Object.values(DOCK_ACTIONS[place.dock])) {
         motion.reclaimAction({ target, type, signal });

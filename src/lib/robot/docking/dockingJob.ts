@@ -13,9 +13,6 @@ const TIMEOUTS_SEC = { undock: 60, dock: 900 };
 
 export type DockingPhase = 'docking' | 'undocking' | 'checkingCharge';
 
-/** `wasSpared`: the robot was already where it should be. */
-export type DockingOutcome = Outcome | { kind: 'succeeded'; message: string; wasSpared: true };
-
 export interface DockingRequest {
   /** Every goal goes through this, so that the caller's interlock sees each one. */
   motion: Pick<Motion, 'navigate' | 'sendAction'>;

@@ -1,11 +1,4 @@
-import {
-  comesTrue,
-  type DockingJob,
-  type DockingOutcome,
-  failure,
-  sendDock,
-  sendUndock,
-} from './dockingJob';
+import { comesTrue, type DockingJob, failure, sendDock, sendUndock } from './dockingJob';
 import { distanceM, type Pose2D } from '../../base/geometry/pose';
 import { dockStatusSchema } from '../../ros/sensorMessages';
 import { poseOf } from '../localization/localization';
@@ -17,10 +10,9 @@ import { isOnDock, isPluggedIn, ON_CONTACTS_M } from '../power/powerState';
 const REPORT_MS = 6000;
 /** For a lidar that was off on the dock to spin up, and the localizer to follow. */
 const POSE_MS = 30_000;
-const NOT_ON_DOCK: DockingOutcome = {
+const NOT_ON_DOCK: Outcome = {
   kind: 'succeeded',
   message: 'It was not on the dock',
-  wasSpared: true,
 };
 const UNDOCKED: Outcome = { kind: 'succeeded', message: 'Succeeded' };
 const STILL_DOCKED = failure('The robot is still on the dock');
@@ -93,7 +85,7 @@ async function awaitLivePose(job: DockingJob, onDock: Pose2D | null): Promise<Ou
   return isLost ? failure('The robot left the dock, but its position did not come back') : UNDOCKED;
 }
 
-export async function undock(job: DockingJob): Promise<DockingOutcome> {
+export async function undock(job: DockingJob): Promise<Outcome> {
   const { dock, power, localization } = job;
   if (['away', 'cable'].includes(power.contact(dock))) return NOT_ON_DOCK;
   job.onPhase?.('undocking');

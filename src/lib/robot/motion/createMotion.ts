@@ -196,6 +196,11 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     setStickRoute: output.setRoute,
     navigate,
     sendAction,
+    takeOverByHand() {
+      shown.dismissGoal();
+      slots.cancelOwn();
+      announce('goal');
+    },
     rejoinGoal: async (request) =>
       isWindingDown ? NOT_FOLLOWED : slots.navigator.rejoin(request).outcome,
     reclaimAction({ target: name, type, signal }) {

@@ -125,6 +125,8 @@ export interface Motion {
   navigate(request: GoalRequest): Promise<Outcome>;
   /** Picks up a goal sent before the app restarted, and sends nothing. Waits for the link. */
   rejoinGoal(request: GoalRequest): Promise<Outcome>;
+  /** For what the operator sends as actions: it takes the robot over, as a goal by hand does. */
+  takeOverByHand(): void;
   /** Cancels the goal in `goal`, an external one too. */
   cancelGoal(): void;
   /** Forgets an ended goal. */
