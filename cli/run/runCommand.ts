@@ -50,7 +50,7 @@ async function run(path: string, options: RunOptions, printer: Printer): Promise
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
     process.on(signal, () => stopper.abort(`It got ${signal}`));
   process.on('uncaughtException', stopFor);
-  const unlock = await lockFolder(history, stopFor);
+  const unlock = await lockFolder(history, stopper.signal, stopFor);
 
   const device = await openFolderDevice(history);
   const sessions = await openSessions(device, null);
