@@ -5,50 +5,60 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { findingWords } from '@/lib/mission/findings/findingWords';
+import { groupBy } from '@/lib/base/groupBy';
+import type { NeedsAttention, OpenFinding } from '@/lib/mission/findings/needsAttention';
+import type { Finding } from '@/lib/model/finding';
 import { useNeedsAttention } from '@/store/findings';
 import { useRunList } from '@/store/runRecords';
 import { radius, size, space, themedStyles } from '@/theme';
 
+import { FindingLine } from './FindingLine';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** Enough to see a drifting gauge, a covered one and a blocked waypoint at once. */
-const LOOKED_AT = 30;
+/** Enough that a gauge which is out every hour does not hide a miss from the night before. */
+const LOOKED_AT = 100;
 const MOST_NAMED = 3;
+
+/** A gauge that is out night after night is named once. */
+function latestOfEachKind(listed: readonly OpenFinding[]): Finding[] {
+  const kinds = groupBy(listed, ({ finding, missionName }) =>
+    [missionName, finding.place?.index, finding.code].join('/'),
+  );
+  return [...kinds.values()].flatMap(([latest]) => latest?.finding ?? []);
+}
+
+function titleOf(attention: NeedsAttention | undefined): string {
+  if (!attention) return 'What needs attention could not be read';
+  const { count, isComplete } = attention;
+  if (count > 0) return `Needs attention: ${count}${isComplete ? '' : '+'}`;
+  return isComplete ? 'Nothing needs attention' : 'Looking through past runs…';
+}
 
 /** How much needs a person and the latest of it. A tap opens the whole list. */
 export function AttentionButton(): ReactNode {
   const styles = useStyles();
-  const { data } = useNeedsAttention(LOOKED_AT);
+  const query = useNeedsAttention(LOOKED_AT);
   const hasRun = !!useRunList().query.data?.length;
-  if (!data || !hasRun) return null;
-  const { listed, count, isComplete } = data;
-  const latestOfEach = new Map<string, string>();
-  for (const { finding, missionName } of listed) {
-    const kind = [missionName, finding.place?.index, finding.code].join('/');
-    if (!latestOfEach.has(kind)) latestOfEach.set(kind, findingWords(finding));
-  }
-  const allWell = isComplete ? 'Nothing needs attention' : 'Looking through past runs…';
+  if (query.isPending || !hasRun) return null;
+  const attention = query.isError ? undefined : query.data;
+  const isAllWell = attention?.count === 0;
+  const tone = isAllWell ? 'second' : 'warning';
+  const named = latestOfEachKind(attention?.listed ?? []).slice(0, MOST_NAMED);
   return (
     <Touchable
       testID="attention"
       onPress={() => router.push('/attention')}
-      style={[styles.banner, count > 0 && styles.warning]}
+      style={[styles.banner, !isAllWell && styles.warning]}
     >
-      <Icon
-        glyph={count > 0 ? TriangleAlert : CircleCheck}
-        tone={count > 0 ? 'warning' : 'faint'}
-      />
-      <Text variant="strong" tone={count > 0 ? 'warning' : 'second'}>
-        {count > 0 ? `Needs attention: ${count}${isComplete ? '' : '+'}` : allWell}
+      <Icon glyph={isAllWell ? CircleCheck : TriangleAlert} tone={tone} />
+      <Text variant="strong" tone={tone}>
+        {titleOf(attention)}
       </Text>
       <View style={styles.latest}>
-        {[...latestOfEach].slice(0, MOST_NAMED).map(([kind, words]) => (
-          <Text key={kind} variant="secondary" numberOfLines={1}>
-            {words}
-          </Text>
+        {named.map((finding) => (
+          <FindingLine key={finding.id} finding={finding} variant="secondary" />
         ))}
       </View>
       <Icon glyph={ChevronRight} tone="second" />

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
@@ -70,9 +69,7 @@ export function AttentionScreen(): ReactNode {
   };
   const allDone = count > 1 && (
     <Button
-      label={`All ${count} dealt with`}
-      icon={CheckCheck}
-      hidesLabel="whenNarrow"
+      label="All dealt with"
       variant="floating"
       testID="attention-all-done"
       disabled={!isComplete}

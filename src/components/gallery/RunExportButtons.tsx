@@ -14,7 +14,7 @@ import { Button, type ButtonProps } from '../ui/Button';
 const EXPORTS = [
   { label: 'Report', name: 'report', icon: FileText, testID: 'export-report', make: runPage },
   {
-    label: 'ZIP',
+    label: 'Photos ZIP',
     name: 'ZIP of the photos',
     icon: FileArchive,
     testID: 'export-archive',
@@ -36,8 +36,7 @@ export function RunExportButtons({ runId, ...look }: Props): ReactNode {
         key={label}
         {...look}
         label={busyWith === what ? 'Preparing…' : label}
-        aria-label={`Export the ${name}`}
-        icon={busyWith === what ? Hourglass : icon}
+                icon={busyWith === what ? Hourglass : icon}
         testID={testID}
         disabled={busyWith !== null}
         onPress={() => perform(what, async () => share(await make(storage(), runId)))}

@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { numberedTitle } from '@/lib/model/photoTitle';
-import { isReviewed } from '@/lib/readings/lapReview';
+import { isReviewed } from '@/lib/model/photo';
 import { assess, isFlagged, type Observation } from '@/lib/readings/observations';
 import { radius, size, space, useColors } from '@/theme';
 

@@ -1,7 +1,8 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 
-import { isReviewed, reviewWords } from '@/lib/readings/lapReview';
+import { isReviewed } from '@/lib/model/photo';
+import { reviewWords } from '@/lib/readings/lapReview';
 import { isFlagged } from '@/lib/readings/observations';
 import { useLapReview } from '@/store/readings';
 

@@ -78,7 +78,7 @@ test('every table goes into a backup, or is known to belong to its device', asyn
     'incoming_files',
     'mission_drafts',
     'run_checkpoints',
-    'open_findings',
+    'run_findings',
   ];
   expect(tables.map(({ name }) => name).sort()).toEqual([...CARRIED_TABLES, ...local].sort());
 });

@@ -1,10 +1,11 @@
-/* What has been dealt with, and this device's cache of what each ended run has left. */
-import { type Database, IN_LIST, listValues, type SqlReader, type SqlWriter } from './database';
-import { groupBy } from '../base/groupBy';
+/* What has been dealt with, and this device's cache of each run's findings. */
+import { IN_LIST, listValues, type SqlReader, type SqlWriter } from './database';
 import type { Finding } from '../model/finding';
 
 /** A sample was never driven, and a test of one step was watched. */
 const COUNTED_RUNS = `profile_id = ? AND ended_at IS NOT NULL AND scope NOT IN ('sample', 'oneStep')`;
+const WITH_OPEN = `run_findings INDEXED BY runs_with_open_findings CROSS JOIN runs ON id = run_id
+  WHERE open_count > 0 AND ${COUNTED_RUNS}`;
 
 /** The newest first. */
 export function listUnjudgedRunIds(
@@ -13,77 +14,70 @@ export function listUnjudgedRunIds(
   limit: number,
 ): Promise<string[]> {
   const query = `SELECT id FROM runs WHERE ${COUNTED_RUNS}
-    AND id NOT IN (SELECT run_id FROM open_findings) ORDER BY started_at DESC LIMIT ?`;
+    AND id NOT IN (SELECT run_id FROM run_findings) ORDER BY started_at DESC LIMIT ?`;
   return listValues(sql, query, [profileId, limit]);
 }
 
-export async function listDealtIds(sql: SqlReader, runId: string): Promise<Set<string>> {
-  return new Set(await listValues(sql, 'SELECT id FROM dealt_findings WHERE run_id = ?', [runId]));
+/** Null where the run has changed since it was last judged. */
+export async function findCachedFindings(sql: SqlReader, runId: string): Promise<Finding[] | null> {
+  const query = 'SELECT findings FROM run_findings WHERE run_id = ?';
+  const [json = 'null'] = await listValues(sql, query, [runId]);
+  return JSON.parse(json) as Finding[] | null;
 }
 
-export function putOpenFindings(
+/** Of a run's findings, those that nobody has dealt with. */
+export async function openAmong(
+  sql: SqlReader,
+  runId: string,
+  findings: readonly Finding[],
+): Promise<Finding[]> {
+  const query = 'SELECT id FROM dealt_findings WHERE run_id = ?';
+  const dealtIds = new Set(await listValues(sql, query, [runId]));
+  return findings.filter(({ id }) => !dealtIds.has(id));
+}
+
+export async function cacheFindings(
   sql: SqlWriter,
   runId: string,
   findings: readonly Finding[],
 ): Promise<void> {
-  return sql.run('INSERT OR REPLACE INTO open_findings SELECT id, ?, ? FROM runs WHERE id = ?', [
-    findings.length,
+  await sql.run('INSERT OR REPLACE INTO run_findings SELECT id, ?, ? FROM runs WHERE id = ?', [
+    (await openAmong(sql, runId, findings)).length,
     JSON.stringify(findings),
     runId,
   ]);
 }
 
-export interface RunWithFindings {
-  runId: string;
-  missionName: string;
-}
-
 /** The newest first. */
-export function listRunsWithFindings(
+export function listRunsWithOpenFindings(
   sql: SqlReader,
   profileId: string,
   limit: number,
-): Promise<RunWithFindings[]> {
-  const query = `SELECT id AS runId, mission_name AS missionName
-    FROM runs JOIN open_findings ON run_id = id
-    WHERE profile_id = ? AND count > 0 ORDER BY started_at DESC LIMIT ?`;
+): Promise<{ runId: string; missionName: string }[]> {
+  const query = `SELECT id AS runId, mission_name AS missionName FROM ${WITH_OPEN}
+    ORDER BY started_at DESC LIMIT ?`;
   return sql.all(query, [profileId, limit]);
 }
 
 export async function countOpenFindings(sql: SqlReader, profileId: string): Promise<number> {
-  const query = `SELECT total(count) FROM open_findings JOIN runs ON run_id = id
-    WHERE profile_id = ? AND count > 0`;
+  const query = `SELECT total(open_count) FROM ${WITH_OPEN}`;
   return (await listValues<number>(sql, query, [profileId]))[0] ?? 0;
 }
 
-export async function readOpenFindings(sql: SqlReader, runId: string): Promise<Finding[]> {
-  const query = 'SELECT findings FROM open_findings WHERE run_id = ?';
-  const [json = '[]'] = await listValues(sql, query, [runId]);
-  return JSON.parse(json) as Finding[];
-}
-
-/** What is left of each run is known, so a year of them need not be judged again. */
-export function markDealtWith(
-  db: Database,
-  findings: readonly Pick<Finding, 'id' | 'runId'>[],
+/** The run's findings stay cached, so that dealing with a year of them judges no run again. */
+export async function setDealtWith(
+  sql: SqlWriter,
+  runId: string,
+  findingIds: readonly string[],
+  isDealtWith: boolean,
 ): Promise<void> {
-  return db.write(['findings'], async (sql) => {
-    for (const [runId, dealt] of groupBy(findings, (finding) => finding.runId)) {
-      const ids = new Set(dealt.map(({ id }) => id));
-      const open = await readOpenFindings(sql, runId);
-      await sql.run(
-        `INSERT OR IGNORE INTO dealt_findings (id, profile_id, run_id)
-         SELECT value, profile_id, runs.id FROM runs, json_each(?) WHERE runs.id = ?`,
-        [JSON.stringify([...ids]), runId],
-      );
-      const left = open.filter(({ id }) => !ids.has(id));
-      if (open.length > 0) await putOpenFindings(sql, runId, left);
-    }
-  });
-}
-
-export function reopenFindings(db: Database, ids: readonly string[]): Promise<void> {
-  return db.write(['findings'], (sql) =>
-    sql.run(`DELETE FROM dealt_findings WHERE id ${IN_LIST}`, [JSON.stringify(ids)]),
+  const cached = await findCachedFindings(sql, runId);
+  await sql.run(
+    isDealtWith
+      ? `INSERT OR IGNORE INTO dealt_findings (id, profile_id, run_id)
+         SELECT value, profile_id, runs.id FROM runs, json_each(?) WHERE runs.id = ?`
+      : `DELETE FROM dealt_findings WHERE id ${IN_LIST} AND run_id = ?`,
+    [JSON.stringify(findingIds), runId],
   );
+  if (cached) await cacheFindings(sql, runId, cached);
 }

@@ -65,6 +65,9 @@ export const NO_REVIEW: PhotoReview = {
   note: '',
 };
 
+export const isReviewed = ({ verdict, reading }: PhotoReview): boolean =>
+  verdict !== null || reading !== null;
+
 export const VERDICT_WORDS = { ok: 'OK', flagged: 'Flagged', retake: 'To retake' } as const;
 
 const flagSchema = z.enum([

@@ -1,11 +1,12 @@
 /* Going through a run's photos, and how far that has got. */
 import { isFlagged, type Observation, observe } from './observations';
+import { isSure } from './reviewOrder';
 import type { SqlReader } from '../db/database';
 import { findPhoto, listLapPhotos } from '../db/photos';
 import { findRunPlan, readLaps, type RunRecord } from '../db/runRecords';
 import { findRunSummary } from '../db/runs';
 import { capturesOf } from '../model/capture';
-import { isCounting, type PhotoReview } from '../model/photo';
+import { isCounting, isReviewed } from '../model/photo';
 import { hasVerdict } from '../model/run';
 
 export interface Review {
@@ -13,9 +14,6 @@ export interface Review {
   observations: Observation[];
   missingCount: number;
 }
-
-export const isReviewed = ({ verdict, reading }: PhotoReview): boolean =>
-  verdict !== null || reading !== null;
 
 /** `laps` holds those that are asked about, from `firstLap` on. */
 export function reviewOf(
@@ -67,9 +65,11 @@ export async function listToReview(sql: SqlReader, of: ToReview): Promise<Observ
 export function reviewWords({ observations, missingCount }: Review): string {
   const kept = observations.filter(({ photo }) => photo.verdict !== 'retake');
   const reviewedCount = kept.filter(({ photo }) => isReviewed(photo)).length;
+  const sureCount = kept.filter(({ photo }) => isSure(photo)).length;
   const counts = {
     reviewed: reviewedCount,
-    'to review': kept.length - reviewedCount,
+    'to review': kept.length - reviewedCount - sureCount,
+    'read by the app': sureCount,
     flagged: kept.filter(isFlagged).length,
     'to retake': observations.length - kept.length,
     missing: missingCount,

@@ -1,7 +1,6 @@
 /* The order of a review: findings first, and the app's sure readings together at the end. */
-import { isReviewed } from './lapReview';
 import { photoProblem } from '../capture/photoProblem';
-import type { CapturedImage, PhotoReview } from '../model/photo';
+import { type CapturedImage, isReviewed, type PhotoReview } from '../model/photo';
 import { limitAlert, readingOf } from '../model/reading';
 
 /** The app has read it within its limits, nothing speaks against it, and no person has looked yet. */

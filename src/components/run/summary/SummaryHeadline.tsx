@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countOf, formatDateTime, formatDuration } from '@/lib/base/text';
-import { findingTally, findingWords } from '@/lib/mission/findings/findingWords';
+import { findingTally } from '@/lib/mission/findings/findingWords';
 import { mostUrgentFirst } from '@/lib/mission/findings/findingsOf';
 import { endWords } from '@/lib/mission/history/stepWords';
 import type { Finding } from '@/lib/model/finding';
@@ -12,6 +12,7 @@ import { extentWords, tallyWords } from '@/lib/model/runSummary';
 import type { RunRecord } from '@/store/runRecords';
 import { size, space, useBreakpoints } from '@/theme';
 
+import { FindingLine } from '../../findings/FindingLine';
 import { showFindings } from '../../findings/showFindings';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Surfaces';
@@ -42,9 +43,7 @@ function Findings({ findings }: { findings: readonly Finding[] }): ReactNode {
     <Touchable testID="run-findings" onPress={() => showFindings(findings)} style={styles.findings}>
       <Icon glyph={TriangleAlert} tone="warning" />
       <View style={styles.words}>
-        <Text variant="section" role="heading" numberOfLines={1}>
-          {findingWords(gravest)}
-        </Text>
+        <FindingLine finding={gravest} variant="section" />
         {others.length > 0 && (
           <Text variant="secondary" tone="warning" numberOfLines={1}>
             {`Also: ${findingTally(others)}`}

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { formatTimeOfDay } from '@/lib/base/text';
-import type { CapturedImage } from '@/lib/model/photo';
+import { type CapturedImage, isReviewed } from '@/lib/model/photo';
 import { numberedTitle } from '@/lib/model/photoTitle';
 import { readingOf } from '@/lib/model/reading';
-import { isReviewed } from '@/lib/readings/lapReview';
 import type { Observation } from '@/lib/readings/observations';
 import { useLapReview } from '@/store/readings';
 import { useLapPhotos } from '@/store/runRecords';

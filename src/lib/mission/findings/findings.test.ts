@@ -4,6 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { bytesOf } from '@test/support/exports';
 import { aPhoto } from '@test/support/photos';
 import { finishedRound } from '@test/support/rounds';
+import { testStorage } from '@test/support/storage';
+import { takeZip, zipOf } from '@test/support/swapping';
 
 import { findingTally, findingWords, problemWords } from './findingWords';
 import { failsRound } from './findingsOf';
@@ -144,6 +146,18 @@ it('a trend has just the reading that its photo has', async () => {
 });
 
 describe('what needs attention', () => {
+  it('is dealt with on both devices once two people have swapped backups', async () => {
+    const { storage, attention, open } = await night();
+    const other = await testStorage();
+    await takeZip(other, await zipOf(storage));
+    const [first, second] = (await attention()).listed.map(({ finding }) => finding);
+    expect((await readNeedsAttention(other, 'profile', 9)).count).toBe(3);
+    await dealWith(storage, [first]);
+    await dealWith(other, [first, second]);
+    await takeZip(storage, await zipOf(other));
+    expect(await open()).toEqual(['notRead']);
+  });
+
   it('stays through later runs until it is dealt with, which can be undone', async () => {
     const { storage, attention, open, missStarts } = await night();
     await missStarts(1);

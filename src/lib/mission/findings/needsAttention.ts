@@ -1,16 +1,16 @@
 /* Every finding that nobody has dealt with, across a robot's runs. */
 import { findingsOf, mostUrgentFirst } from './findingsOf';
+import { groupBy } from '../../base/groupBy';
 import { createPacer } from '../../base/time/slices';
-import type { SqlReader } from '../../db/database';
+import type { SqlReader, SqlWriter } from '../../db/database';
 import {
+  cacheFindings,
   countOpenFindings,
-  listDealtIds,
-  listRunsWithFindings,
+  findCachedFindings,
+  listRunsWithOpenFindings,
   listUnjudgedRunIds,
-  markDealtWith,
-  putOpenFindings,
-  readOpenFindings,
-  reopenFindings,
+  openAmong,
+  setDealtWith,
 } from '../../db/findings';
 import { listRunPhotos } from '../../db/photos';
 import { findRunPlan, readLaps } from '../../db/runRecords';
@@ -22,27 +22,29 @@ import type { Finding } from '../../model/finding';
 const RUNS_PER_LOOK = 100;
 const MOST_MS_PER_WRITE = 20;
 
-/** None where the run has been deleted, or its plan is damaged. */
+/** Whether dealt with or not. None where the run has been deleted, or its plan is damaged. */
 export async function readFindings(sql: SqlReader, runId: string): Promise<Finding[]> {
+  const cached = await findCachedFindings(sql, runId);
+  if (cached) return cached;
   const [summary, plan] = [await findRunSummary(sql, runId), await findRunPlan(sql, runId)];
   if (!summary || !plan) return [];
   const laps = await readLaps(sql, plan, { first: 1, last: summary.lap });
   return findingsOf({ plan, summary, laps }, await listRunPhotos(sql, runId));
 }
 
-/** Each run is read and noted in one transaction, so no change can come between. */
-async function judgeRuns({ db, clock }: Storage, runIds: readonly string[]): Promise<void> {
+/** Each run's work is within one transaction, so no change can come between a read and its write. */
+async function forEachRun(
+  { db, clock }: Storage,
+  runIds: readonly string[],
+  work: (sql: SqlWriter, runId: string) => Promise<void>,
+): Promise<void> {
   const pace = createPacer(clock);
-  const left = [...runIds];
+  const left = [...runIds].reverse();
   while (left.length > 0) {
     await db.write([], async (sql) => {
       const startMs = clock.uptimeMs();
-      do {
-        const runId = left.shift()!;
-        const dealtIds = await listDealtIds(sql, runId);
-        const open = (await readFindings(sql, runId)).filter(({ id }) => !dealtIds.has(id));
-        await putOpenFindings(sql, runId, mostUrgentFirst(open));
-      } while (left.length > 0 && clock.uptimeMs() - startMs < MOST_MS_PER_WRITE);
+      do await work(sql, left.pop()!);
+      while (left.length > 0 && clock.uptimeMs() - startMs < MOST_MS_PER_WRITE);
     });
     await pace();
   }
@@ -68,11 +70,14 @@ export async function readNeedsAttention(
 ): Promise<NeedsAttention> {
   const { db, clock } = storage;
   const unjudged = await listUnjudgedRunIds(db, profileId, RUNS_PER_LOOK + 1);
-  await judgeRuns(storage, unjudged.slice(0, RUNS_PER_LOOK));
+  await forEachRun(storage, unjudged.slice(0, RUNS_PER_LOOK), async (sql, runId) =>
+    cacheFindings(sql, runId, await readFindings(sql, runId)),
+  );
   const pace = createPacer(clock);
   const listed: OpenFinding[] = [];
-  for (const { runId, missionName } of await listRunsWithFindings(db, profileId, limit)) {
-    for (const finding of await readOpenFindings(db, runId)) listed.push({ finding, missionName });
+  for (const { runId, missionName } of await listRunsWithOpenFindings(db, profileId, limit)) {
+    const open = await openAmong(db, runId, await readFindings(db, runId));
+    for (const finding of mostUrgentFirst(open)) listed.push({ finding, missionName });
     if (listed.length >= limit) break;
     await pace();
   }
@@ -85,10 +90,18 @@ export async function readNeedsAttention(
 
 /** Gives the way to undo it. */
 export async function dealWith(
-  { db }: Storage,
+  storage: Storage,
   findings: readonly Finding[],
 ): Promise<() => Promise<void>> {
-  const ids = findings.map(({ id }) => id);
-  await markDealtWith(db, findings);
-  return () => reopenFindings(db, ids);
+  const byRun = groupBy(findings, ({ runId }) => runId);
+  const idsIn = (runId: string): string[] => byRun.get(runId)?.map(({ id }) => id) ?? [];
+  async function set(isDealtWith: boolean): Promise<void> {
+    await forEachRun(storage, [...byRun.keys()], (sql, runId) =>
+      setDealtWith(sql, runId, idsIn(runId), isDealtWith),
+    );
+    // Screens read again once, and not after each part.
+    await storage.db.write(['findings'], async () => undefined);
+  }
+  await set(true);
+  return () => set(false);
 }

@@ -42,11 +42,11 @@ export const READING_TABLES_V3 = `
 `;
 
 const forgetFindings = (name: string, event: string, runId: string): string =>
-  `CREATE TRIGGER ${name} AFTER ${event} BEGIN DELETE FROM open_findings WHERE run_id = ${runId}; END;`;
+  `CREATE TRIGGER ${name} AFTER ${event} BEGIN DELETE FROM run_findings WHERE run_id = ${runId}; END;`;
 
 /*
  * A finding that was dealt with has the same id on every device, so two people never conflict.
- * `open_findings` is this device's cache of what each ended run has left, as a JSON list. Any
+ * `run_findings` is this device's cache of each run's findings, as a JSON list. Any
  * change to the run, its photos or what was dealt with drops its row, which is then worked out again.
  */
 export const FINDING_TABLES = `
@@ -57,11 +57,12 @@ export const FINDING_TABLES = `
   );
   CREATE INDEX dealt_findings_by_run ON dealt_findings (run_id);
 
-  CREATE TABLE open_findings (
+  CREATE TABLE run_findings (
     run_id TEXT PRIMARY KEY REFERENCES runs ON DELETE CASCADE,
-    count INTEGER NOT NULL,
+    open_count INTEGER NOT NULL,
     findings TEXT NOT NULL
   );
+  CREATE INDEX runs_with_open_findings ON run_findings (run_id, open_count) WHERE open_count > 0;
   ${forgetFindings('findings_after_run', 'UPDATE ON runs', 'new.id')}
   ${forgetFindings('findings_after_new_photo', 'INSERT ON photos', 'new.run_id')}
   ${forgetFindings('findings_after_photo', 'UPDATE ON photos', 'new.run_id')}
