@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   type Database,
+  listValues,
   putRow,
   type SqlReader,
   type SqlValue,
@@ -18,7 +19,7 @@ import {
 
 /** By the time first, since a backup can bring an earlier photo back after its retake. */
 export const IS_REPLACED = `(photos.kind = 'step' AND EXISTS (
-  SELECT 1 FROM photos AS later
+  SELECT 1 FROM photos AS later INDEXED BY photos_by_lap
   WHERE later.run_id = photos.run_id AND later.lap = photos.lap AND later.step_id = photos.step_id
     AND later.kind = 'step' AND (later.taken_at, later.rowid) > (photos.taken_at, photos.rowid)
 ))`;
@@ -92,6 +93,10 @@ export function findPhoto(sql: SqlReader, id: string): Promise<CapturedImage | n
 
 export function listRunPhotos(sql: SqlReader, runId: string): Promise<CapturedImage[]> {
   return selectPhotos(sql, `WHERE run_id = ? ${OLDEST_FIRST}`, [runId]);
+}
+
+export function listRunPhotoIds(sql: SqlReader, runId: string): Promise<string[]> {
+  return listValues(sql, `SELECT id FROM photos WHERE run_id = ? ${OLDEST_FIRST}`, [runId]);
 }
 
 export function listLapPhotos(

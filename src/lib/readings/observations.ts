@@ -31,17 +31,25 @@ export interface Observation<Photo extends ReadPhoto = CapturedImage> {
   earlier: readonly Reading[];
 }
 
+const PHOTOS_PER_QUERY = 20;
+
+/** With `pace`, many photos are read with pauses between them. */
 export async function observe(
   sql: SqlReader,
   photos: readonly CapturedImage[],
+  pace?: () => Promise<void>,
 ): Promise<Observation[]> {
   const findCapture = createCaptureFinder(sql);
-  const ids = photos.map(({ id }) => id);
-  const earlier = await listEarlierReadings(sql, ids, EARLIER_COUNT);
   const observations: Observation[] = [];
-  for (const photo of photos) {
-    const capture = await findCapture(photo);
-    observations.push({ photo, capture, earlier: earlier.get(photo.id) ?? [] });
+  for (let start = 0; start < photos.length; start += PHOTOS_PER_QUERY) {
+    await pace?.();
+    const some = photos.slice(start, start + PHOTOS_PER_QUERY);
+    const ids = some.map(({ id }) => id);
+    const earlier = await listEarlierReadings(sql, ids, EARLIER_COUNT);
+    for (const photo of some) {
+      const capture = await findCapture(photo);
+      observations.push({ photo, capture, earlier: earlier.get(photo.id) ?? [] });
+    }
   }
   return observations;
 }

@@ -42,12 +42,14 @@ interface Row {
   finding?: Finding;
 }
 
-function cellsOf(run: RunSummary | undefined, { lap, capture, observation, finding }: Row): Cells {
+type TabledRun = Pick<RunSummary, 'scope'> & { time: string | null };
+
+function cellsOf(run: TabledRun | undefined, { lap, capture, observation, finding }: Row): Cells {
   const photo = observation?.photo;
   const { waypoint, stepLabel } = capture ?? photo ?? {};
   const marks = photo ? photoMarks({ ...photo, kind: 'step' }, capture?.waypoint) : [];
   return {
-    Run: timeCell(run?.startedAt),
+    Run: run?.time,
     Lap: lap,
     Number: waypoint?.number,
     Waypoint: waypoint?.label,
@@ -127,6 +129,7 @@ export async function missionTable(
         await onProgress?.(at / runs.length);
         const captures = planned[at] ?? [];
         const taken = new Set<string>();
+        const tabled = { scope: run.scope, time: timeCell(run.startedAt) };
         await readRunPhotos(db, run.id, async (photos, isLast) => {
           for (const { lap, stepId } of photos) taken.add(keyOf(lap, stepId));
           const rows = photos.map(rowOf);
@@ -134,7 +137,7 @@ export async function missionTable(
             for (const unread of await readUnread(db, run.id, captures, taken))
               rows.push({ ...unread, capture: latest.get(unread.capture.stepId) ?? null });
           }
-          await append(strToU8(csvRows(rows.map((row) => cellsOf(run, row)))));
+          await append(strToU8(csvRows(rows.map((row) => cellsOf(tabled, row)))));
           await pace();
         });
       }

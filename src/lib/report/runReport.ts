@@ -3,7 +3,8 @@ import { fileStamp, isStray } from './photoWords';
 import { safeFileName } from '../base/files';
 import { groupBy } from '../base/groupBy';
 import { createPacer } from '../base/time/slices';
-import { listLapPhotos } from '../db/photos';
+import { listPhotosById } from '../db/galleryPhotos';
+import { listRunPhotoIds } from '../db/photos';
 import { findProfile } from '../db/profiles';
 import { readRun, type RunRecord } from '../db/runRecords';
 import type { Storage } from '../db/storage';
@@ -13,11 +14,14 @@ import { storedHomeSteps } from '../mission/history/homeSteps';
 import { endWords, resultWords, STEP_STATE_WORDS } from '../mission/history/stepWords';
 import { type StepInLap, type Visit, visitsOfLap } from '../mission/history/visits';
 import type { Finding } from '../model/finding';
+import type { CapturedImage } from '../model/photo';
 import type { LapResults } from '../model/run';
 import type { RunSummary } from '../model/runSummary';
 import { stepTitle } from '../model/stepTitle';
 import { type Review, reviewOf } from '../readings/lapReview';
 import { type Observation, observe } from '../readings/observations';
+
+const PHOTOS_PER_READ = 40;
 
 export const OUTCOME_WORDS = {
   reached: 'Reached',
@@ -139,17 +143,14 @@ export async function readRunReport({ db, clock }: Storage, runId: string): Prom
   if (!record) throw new Error('This run has been deleted, or is damaged.');
   const profile = await findProfile(db, record.plan.profileId);
   const pace = createPacer(clock);
-  const observations: Observation[] = [];
-  for (let lap = 1; lap <= record.laps.length; lap++) {
+  const ids = await listRunPhotoIds(db, runId);
+  const photos: CapturedImage[] = [];
+  for (let start = 0; start < ids.length; start += PHOTOS_PER_READ) {
     await pace();
-    const photos = await listLapPhotos(db, runId, lap);
-    await pace();
-    observations.push(...(await observe(db, photos)));
+    photos.push(...(await listPhotosById(db, ids.slice(start, start + PHOTOS_PER_READ))));
   }
-  const findings = findingsOf(
-    record,
-    observations.map(({ photo }) => photo),
-  );
+  const observations = await observe(db, photos, pace);
+  const findings = findingsOf(record, photos);
   const photosIn = groupBy(observations, ({ photo }) => photo.lap);
   const findingsIn = groupBy(findings, ({ place }) => place?.lap);
   const entries: ReportEntry[] = [];
