@@ -36,7 +36,7 @@ export function RunExportButtons({ runId, ...look }: Props): ReactNode {
         key={label}
         {...look}
         label={busyWith === what ? 'Preparing…' : label}
-                icon={busyWith === what ? Hourglass : icon}
+        icon={busyWith === what ? Hourglass : icon}
         testID={testID}
         disabled={busyWith !== null}
         onPress={() => perform(what, async () => share(await make(storage(), runId)))}

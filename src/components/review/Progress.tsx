@@ -4,8 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { numberedTitle } from '@/lib/model/photoTitle';
 import { isReviewed } from '@/lib/model/photo';
+import { numberedTitle } from '@/lib/model/photoTitle';
 import { assess, isFlagged, type Observation } from '@/lib/readings/observations';
 import { radius, size, space, useColors } from '@/theme';
 
