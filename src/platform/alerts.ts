@@ -2,7 +2,7 @@ import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-aud
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { logError } from '@/lib/base/diagnostics';
-import type { Attention } from '@/lib/mission/progress/attention';
+import type { Attention } from '@/lib/mission/runner/alerts';
 import doneSound from '@assets/sounds/done.wav';
 import troubleSound from '@assets/sounds/trouble.wav';
 

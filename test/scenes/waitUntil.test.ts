@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 
-import { attentionFor } from '@/lib/mission/progress/attention';
 import { fieldOf, hasValue } from '@/lib/model/fieldValue';
 import { type StepOf, stepSchema } from '@/lib/model/mission';
 import { aStep } from '@test/support/builders';
@@ -42,7 +41,7 @@ test('a Wait of the first release is a wait for a time', () => {
 test('a person is called, and a second tap does not answer the next message', async () => {
   const rig = await missionRig();
   const calls: unknown[] = [];
-  rig.runner.run.subscribe((after, before) => calls.push(attentionFor(before, after)));
+  rig.runner.alert.subscribe((alert) => calls.push(alert!.attention));
   await rig.start([person(), person({ prompt: 'Close the lid' })]);
   await rig.clock.advance(40_000);
   const first = promptOf(rig);

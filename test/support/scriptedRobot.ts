@@ -128,7 +128,8 @@ export class ScriptedRobot {
       status: this.status,
       keepTrying: () => {
         this.linkKeepers += 1;
-        return () => (this.linkKeepers -= 1);
+        let isKept = true;
+        return () => ((this.linkKeepers -= Number(isKept)), (isKept = false));
       },
     },
     motion: {

@@ -45,14 +45,12 @@ export type RunFact =
   | { type: 'skipped' }
   | { type: 'doubtSettled'; choice: DoubtChoice }
   | { type: 'carryOnSet'; isOn: boolean }
-  | { type: 'linkLost'; place: Point | null }
-  | { type: 'linkRestored' }
-  | { type: 'leftScreen' }
-  | { type: 'returnedToScreen' }
+  /** The link or the screen may have gone or come back. `place` is where the robot was last seen. */
+  | { type: 'watchChanged'; place: Point | null }
   /** The app found this run unfinished when it opened. */
   | { type: 'restarted'; closedAt: number }
-  /** `endedAt` is given where it really ended earlier, with the app. */
-  | { type: 'aborted'; cause: AbortCause; endedAt?: number; detail?: string };
+  /** `endedAt` is given where it really ended earlier, with the app. `ageMs` is for a Stop heard late. */
+  | { type: 'aborted'; cause: AbortCause; endedAt?: number; ageMs?: number; detail?: string };
 
 /** `at` is by the run's own clock, which never jumps. */
 export interface Moment {

@@ -25,6 +25,16 @@ export interface RedoPlan {
   repeats: string[];
 }
 
+/** One step of the lap. `step` is that step in the mission as it is now. */
+interface Candidate {
+  index: number;
+  asItWas: MissionStep;
+  step: MissionStep | undefined;
+  isOwed: boolean;
+  isRepeat: boolean;
+  mayRun: boolean;
+}
+
 /** Each step by its waypoint's id and its own, so that one moved to another waypoint is not found. */
 function placesOf({ steps }: MissionContent): string[] {
   return groupSteps(steps).flatMap(({ waypoint, start, end }) =>
@@ -56,7 +66,7 @@ export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan
   // A step's result is its best pass's, and may say nothing of a later one that was cut short.
   const sentIndexes = new Set(
     record.timeline.flatMap((entry) =>
-      entry.kind === 'attempt' && entry.lap === lap ? entry.index : [],
+      entry.kind === 'attempt' && entry.lap === lap && !entry.homeLeg ? entry.index : [],
     ),
   );
 
@@ -66,36 +76,40 @@ export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan
     return standing === 'open' ? lap === 1 : standing !== 'done' || owedIndexes.has(index);
   }
 
+  function candidateAt(asItWas: MissionStep, index: number): Candidate {
+    const [result, step] = [earlier![index], stepsNow[index]];
+    const wasSent = result?.startedAt !== null || sentIndexes.has(index);
+    const isRepeat = wasSent && !kindOf(asItWas).isRepeatable;
+    const mayRun = step !== undefined && (repeatsCommands || !isRepeat);
+    return { index, asItWas, step, isRepeat, mayRun, isOwed: !!result && isToDo(result, index) };
+  }
+
   const steps = [...mission.steps];
   const results = steps.map((): StepResult | null => null);
   const deleted: string[] = [];
   const repeats: string[] = [];
+
+  function leaveOut({ index, asItWas, step }: Candidate, start: number): void {
+    results[index] = { ...PENDING, ...reason(step ? 'notRepeated' : 'deleted'), state: 'skipped' };
+    // A deleted waypoint is named for its steps too.
+    if (!step && (index === start || stepsNow[start])) deleted.push(stepTitle(asItWas));
+  }
+
+  function takeIn({ index, step, isRepeat }: Candidate): void {
+    steps[index] = step!;
+    results[index] = PENDING;
+    if (isRepeat) repeats.push(stepTitle(step!));
+  }
+
   for (const { start, end } of groupSteps(mission.steps)) {
-    const wanted: { index: number; step: MissionStep; isRepeat: boolean; isOwed: boolean }[] = [];
-    mission.steps.slice(start, end).forEach((asItWas, offset) => {
-      const index = start + offset;
-      const [result, step] = [earlier[index], stepsNow[index]];
-      if (!result && asItWas.type !== 'waypoint') return;
-      const isOwed = !!result && isToDo(result, index);
-      const wasSent = result?.startedAt !== null || sentIndexes.has(index);
-      const isRepeat = wasSent && !kindOf(asItWas).isRepeatable;
-      if (step && (repeatsCommands || !isRepeat)) {
-        if (isOwed || step.type !== 'capture') wanted.push({ index, step, isRepeat, isOwed });
-      } else if (isOwed) {
-        results[index] = {
-          ...PENDING,
-          ...reason(step ? 'notRepeated' : 'deleted'),
-          state: 'skipped',
-        };
-        if (!step && (offset === 0 || stepsNow[start])) deleted.push(stepTitle(asItWas));
-      }
-    });
-    if (!wanted.some(({ isOwed }) => isOwed)) continue;
-    for (const { index, step, isRepeat } of wanted) {
-      steps[index] = step;
-      results[index] = PENDING;
-      if (isRepeat) repeats.push(stepTitle(step));
-    }
+    const group = mission.steps
+      .slice(start, end)
+      .map((step, offset) => candidateAt(step, start + offset))
+      .filter(({ index, asItWas }) => earlier[index] || asItWas.type === 'waypoint');
+    const owed = group.filter(({ isOwed }) => isOwed);
+    owed.filter(({ mayRun }) => !mayRun).forEach((candidate) => leaveOut(candidate, start));
+    if (!owed.some(({ mayRun }) => mayRun)) continue;
+    group.filter(({ mayRun, isOwed, asItWas }) => mayRun && (isOwed || asItWas.type !== 'capture')).forEach(takeIn);
   }
   const redo = { runId, lap, results, deleted };
   const { usesHome } = current;

@@ -2,6 +2,7 @@
 import { type Point, type Pose2D } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import { poseOf } from '../../robot/localization/localization';
+import type { RouteAnswer } from '../../robot/planner';
 import type { Robot } from '../../robot/robot';
 import {
   type CheckedLeg,
@@ -72,16 +73,28 @@ export function createRouteChecker(robot: Robot): RouteChecker {
   const travel = createLive(uncheckedTravel(profile.maxLinear));
   let plannedOn = map.grid.getState();
 
-  async function check(
-    route: Route,
-    { signal, isFresh, onProgress }: CheckOptions,
-  ): Promise<RouteLeg[]> {
+  async function refreshTravel(isFresh = false): Promise<void> {
     const speedMps = await discovery.cruisingSpeedMps();
     if (speedMps) travel.set({ ...travel.getState(), speedMps, isSpeedKnown: true });
     const grid = map.grid.getState();
     if (isFresh || grid !== plannedOn) travel.set({ ...travel.getState(), legs: new Map() });
     plannedOn = grid;
+  }
 
+  /** A route that was found before is not asked for again. */
+  async function planLeg(from: Pose2D, restsAt: Point | undefined, to: Pose2D, signal?: AbortSignal): Promise<RouteAnswer> {
+    const known = checkedLeg(travel.getState(), from, to);
+    if (known?.kind === 'found') return known;
+    const answer = await planner.findRoute({ ...from, ...restsAt }, to, signal);
+    if (answer.kind !== 'unknown') travel.set(withLeg(travel.getState(), to, { from, answer }));
+    return answer;
+  }
+
+  async function check(
+    route: Route,
+    { signal, isFresh, onProgress }: CheckOptions,
+  ): Promise<RouteLeg[]> {
+    await refreshTravel(isFresh);
     const start = poseOf(localization.estimate.getState());
     const order = orderOf(route);
     let from = start;
@@ -91,14 +104,7 @@ export function createRouteChecker(robot: Robot): RouteChecker {
     for (const [done, [, to]] of order.entries()) {
       if (signal?.aborted || planner.refusal() || unknownsInARow >= MOST_UNKNOWNS_IN_A_ROW) break;
       await onProgress?.(done / order.length);
-      const known = from && checkedLeg(travel.getState(), from, to);
-      const answer =
-        from && known?.kind !== 'found'
-          ? await planner.findRoute({ ...from, ...restsAt }, to, signal)
-          : known;
-      if (from && answer && answer.kind !== 'unknown' && answer !== known) {
-        travel.set(withLeg(travel.getState(), to, { from, answer }));
-      }
+      const answer: RouteAnswer | null = from && (await planLeg(from, restsAt, to, signal));
       unknownsInARow = answer?.kind === 'unknown' ? unknownsInARow + 1 : 0;
       if (answer?.kind === 'unreachable') continue;
       from = to;

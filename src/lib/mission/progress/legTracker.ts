@@ -57,10 +57,11 @@ export function createLegTracker(target: Point): (sample: LegSample) => LegActiv
   function timeSinceChangeMs({ atMs, pose, feedback }: LegSample, leftM: number | null): number {
     const movedM = pose && lastChange?.pose ? distanceM(pose, lastChange.pose) : 0;
     const gainedM = Math.abs((lastChange?.leftM ?? Infinity) - (leftM ?? 0));
-    const isNewRecovery = (feedback?.recoveries ?? 0) > recoveries;
+    const reported = feedback?.recoveries ?? 0;
+    const isNewRecovery = reported > recoveries;
     hasMoved ||= movedM > PROGRESS_M / 2;
     if (isNewRecovery) {
-      recoveries = feedback?.recoveries ?? 0;
+      recoveries = reported;
       recoveringFromM = coveredM;
     }
     if (!lastChange || isNewRecovery || Math.max(movedM, gainedM) > PROGRESS_M) {

@@ -4,7 +4,6 @@ import { aMission, aPose, aStep } from '@test/support/builders';
 import { NO_ROUTE, SUCCEEDED, UNKNOWN } from '@test/support/scriptedRobot';
 import { ScriptedRun } from '@test/support/scriptedRun';
 
-import { attentionFor } from './attention';
 import { forecast, outlookOf } from './forecast';
 import { lineWords, outlookWords, placeInRun } from './runLine';
 import { uncheckedTravel } from './travel';
@@ -85,10 +84,7 @@ test('the overall bar never runs backwards through a pause, a miss and a wait', 
 test('a sound is due when a run ends or needs the operator, and once only', async () => {
   const scene = await ScriptedRun.create();
   const heard: string[] = [];
-  scene.runner.run.subscribe((after, before) => {
-    const attention = attentionFor(before, after);
-    if (attention) heard.push(attention);
-  });
+  scene.runner.alert.subscribe((alert) => heard.push(alert!.attention));
   await scene.start(aMission([waypoint('A', 1)], { carryOnAfterLinkLoss: true }));
   await scene.act((runner) => runner.pause());
   await scene.act((runner) => runner.resume());

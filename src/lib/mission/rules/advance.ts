@@ -1,12 +1,13 @@
 import { endAttempt } from './attempts';
-import { abort, canSkip, resumeByHand, settleDoubt, skip } from './choices';
+import { abort, canSkip, resumeByHand, setCarryOn, settleDoubt, skip } from './choices';
 import { proceed } from './cursor';
 import { addEntry, type Draft, logAllResults } from './draft';
-import { isPowerNews, leaveDock, notePower } from './home';
+import { leaveDock, notePower } from './home';
 import { endIfLongAway, moveByItself, movesDue } from './ownMoves';
 import { canResume, openSince, pause, pauseForOutage, restart, yieldToOtherDriver } from './pauses';
-import { isAtPose } from './place';
-import type { RunPlan, TimelineEntry } from '../../model/run';
+import { isAtPose, waypointLeft } from './place';
+import type { Point } from '../../base/geometry/pose';
+import type { PauseReason, RunPlan, TimelineEntry } from '../../model/run';
 import type { RunEvent } from '../events';
 import { waypointOf } from '../plan';
 import { POLICY_LIMITS } from '../resumePolicy';
@@ -15,6 +16,11 @@ import { isHomeward, isUnfinished, presentStep, type Run, type RunState } from '
 export const OUTAGE_POINTS_KEPT = 20;
 
 export type Transition = Pick<Draft, 'state' | 'effects' | 'log'>;
+
+type Gap =
+  | { kind: 'outage'; place: Point | null }
+  | { kind: 'offScreen' }
+  | { kind: 'pause'; reason: PauseReason };
 
 interface Rule<Event> {
   /** False where the event changes nothing, as when it comes late or twice. */
@@ -43,6 +49,29 @@ function timeOut(draft: Draft): void {
   endAttempt(draft, draft.state.attempt!, { kind: 'failed', code: 'timeout', message });
 }
 
+function openGap(draft: Draft, gap: Gap): void {
+  const entry = addEntry(draft, { ...gap, startedAt: draft.at, endedAt: null });
+  draft.state.openEntries = [...draft.state.openEntries, entry];
+}
+
+function changeWatch(draft: Draft, place: Point | null): void {
+  const { state, seen, at } = draft;
+  const { isLinkUp, isOnScreen } = state;
+  state.isLinkUp = seen.isConnected;
+  state.isOnScreen = seen.isOnScreen;
+  state.watchedSince = at;
+  if (isLinkUp && !seen.isConnected) {
+    openGap(draft, { kind: 'outage', place });
+    if (place) state.outagePoints = [...state.outagePoints, place].slice(-OUTAGE_POINTS_KEPT);
+    pauseForOutage(draft, 'linkLost');
+  }
+  if (isOnScreen && !seen.isOnScreen) {
+    openGap(draft, { kind: 'offScreen' });
+    pauseForOutage(draft, 'leftScreen');
+  }
+  endIfLongAway(draft, openSince(state, 'offScreen', at), 'nobodyToAsk');
+}
+
 const RULES: { [Type in RunEvent['type']]: Rule<Extract<RunEvent, { type: Type }>> } = {
   started: { apply: (draft, { deleted }) => start(draft, deleted) },
   attemptEnded: {
@@ -60,7 +89,7 @@ const RULES: { [Type in RunEvent['type']]: Rule<Extract<RunEvent, { type: Type }
     apply: (draft, { reason }) => pause(draft, reason),
   },
   resumed: {
-    applies: ({ state }) => canResume(state),
+    applies: (run, { choice, seen }) => canResume(run.state) && (choice !== null || !waypointLeft(run, seen)),
     apply: (draft, { choice, consent }) => resumeByHand(draft, choice, consent),
   },
   movedByItself: {
@@ -71,7 +100,7 @@ const RULES: { [Type in RunEvent['type']]: Rule<Extract<RunEvent, { type: Type }
     applies: ({ state }) => state.consentEndsAt === null,
     apply: ({ state, at }) => (state.consentEndsAt = at),
   },
-  powerChanged: { applies: (run, { seen }) => isPowerNews({ ...run, seen }), apply: notePower },
+  powerChanged: { apply: notePower },
   otherDriverSeen: { apply: yieldToOtherDriver },
   skipped: { applies: ({ state }) => canSkip(state), apply: skip },
   doubtSettled: {
@@ -80,32 +109,12 @@ const RULES: { [Type in RunEvent['type']]: Rule<Extract<RunEvent, { type: Type }
   },
   carryOnSet: {
     applies: ({ state }, { isOn }) => isOn !== state.carriesOn,
-    apply: ({ state }, { isOn }) => (state.carriesOn = isOn),
+    apply: (draft, { isOn }) => setCarryOn(draft, isOn),
   },
-  linkLost: {
-    applies: ({ state }) => state.isLinkUp,
-    apply(draft) {
-      draft.state.isLinkUp = false;
-      pauseForOutage(draft, 'linkLost');
-    },
-  },
-  linkRestored: {
-    applies: ({ state }) => !state.isLinkUp,
-    apply: ({ state, at }) => Object.assign(state, { isLinkUp: true, watchedSince: at }),
-  },
-  leftScreen: {
-    applies: ({ state }) => state.isOnScreen,
-    apply(draft) {
-      draft.state.isOnScreen = false;
-      pauseForOutage(draft, 'leftScreen');
-    },
-  },
-  returnedToScreen: {
-    applies: ({ state }) => !state.isOnScreen,
-    apply(draft, { at }) {
-      Object.assign(draft.state, { isOnScreen: true, watchedSince: at });
-      endIfLongAway(draft, openSince(draft.state, 'offScreen', at), 'nobodyToAsk');
-    },
+  watchChanged: {
+    applies: ({ state }, { seen }) =>
+      state.isLinkUp !== seen.isConnected || state.isOnScreen !== seen.isOnScreen,
+    apply: (draft, { place }) => changeWatch(draft, place),
   },
   restarted: {
     apply(draft, { closedAt }) {
@@ -114,13 +123,15 @@ const RULES: { [Type in RunEvent['type']]: Rule<Extract<RunEvent, { type: Type }
     },
   },
   aborted: {
+    // A Stop that is heard late bears only on a run that was begun before it was pressed.
+    applies: ({ state }, { at, ageMs = 0 }) => state.passStartedAt <= at - ageMs,
     apply: (draft, { cause, at, endedAt = at, detail }) =>
       abort({ ...draft, at: endedAt }, cause, detail),
   },
 };
 
-/** Opens and closes the timeline's pauses, outages and spells off the screen. */
-function trackGaps(draft: Draft, event: RunEvent): void {
+/** Closes the timeline's pauses, outages and spells off the screen that are over, and opens a pause. */
+function trackGaps(draft: Draft): void {
   const { state, at, log } = draft;
   const isGoing = isUnfinished(state.status);
   const lasts: Partial<Record<TimelineEntry['kind'], boolean>> = {
@@ -131,18 +142,9 @@ function trackGaps(draft: Draft, event: RunEvent): void {
   for (const entry of state.openEntries) {
     if (!lasts[entry.kind]) log.timeline.push({ ...entry, endedAt: at });
   }
-  const open = state.openEntries.filter(({ kind }) => lasts[kind]);
-  const span = { startedAt: at, endedAt: null };
-  if (event.type === 'linkLost') {
-    const { place } = event;
-    open.push(addEntry(draft, { ...span, kind: 'outage', place }));
-    if (place) state.outagePoints = [...state.outagePoints, place].slice(-OUTAGE_POINTS_KEPT);
-  }
-  if (event.type === 'leftScreen') open.push(addEntry(draft, { ...span, kind: 'offScreen' }));
-  if (state.pause && !open.some(({ kind }) => kind === 'pause')) {
-    open.push(addEntry(draft, { ...span, kind: 'pause', reason: state.pause.reason }));
-  }
-  state.openEntries = open;
+  state.openEntries = state.openEntries.filter(({ kind }) => lasts[kind]);
+  if (state.pause && !state.openEntries.some(({ kind }) => kind === 'pause'))
+    openGap(draft, { kind: 'pause', reason: state.pause.reason });
 }
 
 /** What time alone does: the attempt uses up its timeout, and consent lapses. */
@@ -167,7 +169,7 @@ export function advance(plan: RunPlan, before: RunState, event: RunEvent): Trans
   const draft: Draft = { plan, at, seen, state: { ...before }, effects: [], log };
   passTime(draft, event);
   rule.apply(draft, event);
-  trackGaps(draft, event);
+  trackGaps(draft);
   draft.state.lastEventAt = draft.state.endedAt ?? at;
   return draft;
 }

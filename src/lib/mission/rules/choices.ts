@@ -2,13 +2,14 @@
 import { closeStep, proceed, skipToNextWaypoint } from './cursor';
 import { changeResult, type Draft, pauseFor, presentResult } from './draft';
 import { endWhereItStands, enter, leaveDock, skipOwnStep } from './home';
-import { cancelAttempt, resume } from './pauses';
+import { cancelAttempt, canResume, resume } from './pauses';
+import { waypointLeft } from './place';
 import type { Consent } from '../../model/consent';
 import { reason, type ReasonCode } from '../../model/run';
 import type { AbortCause, DoubtChoice, ResumeChoice } from '../events';
 import { acceptedCodes } from '../interlock';
 import { PAUSE_TITLES } from '../progress/pauseWords';
-import { POLICY_LIMITS } from '../resumePolicy';
+import { POLICY_LIMITS, resumerOf } from '../resumePolicy';
 import { type Ending, presentStep, type RunState } from '../state';
 
 /** A tap renews the run's consent, and adds to it what the question before the tap named. */
@@ -20,9 +21,15 @@ export function resumeByHand(
   const { state, seen, at } = draft;
   const codes = acceptedCodes(state.consent, seen);
   state.consentEndsAt &&= at + POLICY_LIMITS.consentByHandMs;
-  resume(draft, choice);
+  resume(draft, waypointLeft(draft, seen) && choice);
   if (given && state.status === 'running')
     state.consent = { codes: [...new Set([...codes, ...given.codes])], mapId: given.mapId };
+}
+
+/** With the link back, switching it on is as good as a tap on Resume. */
+export function setCarryOn(draft: Draft, isOn: boolean): void {
+  draft.state.carriesOn = isOn;
+  if (resumerOf(draft) === 'link' && canResume(draft.state)) resumeByHand(draft, null, null);
 }
 
 /**

@@ -2,9 +2,8 @@
 import { type Draft, endRun, pauseFor } from './draft';
 import { type PauseReason, PENDING } from '../../model/run';
 import { type Contact, isLow, isOnDock, percentOf } from '../../robot/power/powerState';
-import type { Moment } from '../events';
 import { movesBase } from '../interlock';
-import { homeInUse } from '../plan';
+import { resumerOf } from '../resumePolicy';
 import {
   type Ending,
   goesHome,
@@ -15,7 +14,6 @@ import {
   type RunState,
 } from '../state';
 
-type Seen = Run & Pick<Moment, 'seen'>;
 type WhyNotHome = NonNullable<RunState['notHome']>;
 
 /** The run's pause on its dock. Null where the contact says nothing new, as during an outage. */
@@ -39,10 +37,9 @@ export function isSettingOut(run: Run): boolean {
 }
 
 /** Just after an outage or a restart, the last known charge stands in. */
-function hasLowBattery({ plan: { home }, state: { chargePercent }, seen }: Seen): boolean {
-  if (!home) return false;
-  if (seen.charge.kind !== 'unknown') return isLow(seen.charge, home.lowPercent);
-  return chargePercent !== null && chargePercent < home.lowPercent;
+function hasLowBattery({ plan: { home }, state: { chargePercent }, seen }: Draft): boolean {
+  const lowPercent = home?.lowPercent ?? 0;
+  return isLow(seen.charge, lowPercent) || (chargePercent ?? Infinity) < lowPercent;
 }
 
 function needsCharge(draft: Draft): boolean {
@@ -53,18 +50,6 @@ export function isCharged({ plan, state }: Run): boolean {
   return (state.chargePercent ?? 0) >= plan.home!.chargedPercent;
 }
 
-function isChargePause({ pause }: RunState): boolean {
-  return pause?.reason === 'charging' || pause?.reason === 'notCharging';
-}
-
-export function isPowerNews({ state, seen }: Seen): boolean {
-  const reason = PAUSES_ON_DOCK[seen.contact] ?? state.pause?.reason;
-  const percent = percentOf(seen.charge) ?? state.chargePercent;
-  return (
-    percent !== state.chargePercent || (isChargePause(state) && reason !== state.pause?.reason)
-  );
-}
-
 export function notePower(draft: Draft): void {
   const { state, seen } = draft;
   const percent = percentOf(seen.charge) ?? state.chargePercent;
@@ -73,8 +58,8 @@ export function notePower(draft: Draft): void {
   }
   state.chargePercent = percent;
   state.isLowAccepted &&= hasLowBattery(draft);
-  const reason = PAUSES_ON_DOCK[seen.contact];
-  if (isChargePause(state) && reason && reason !== state.pause?.reason) pauseFor(draft, reason);
+  const reason = resumerOf(draft) === 'charge' && PAUSES_ON_DOCK[seen.contact];
+  if (reason && reason !== state.pause?.reason) pauseFor(draft, reason);
 }
 
 function setOutHome({ state }: Draft, phase: Phase): void {
@@ -105,10 +90,10 @@ function waitAtHome(draft: Draft): void {
  * low stays there. `mayBeDocked` lets it undock with no evidence of the dock, which does no harm.
  */
 export function leaveDock(draft: Draft, mayBeDocked: boolean): void {
-  const { plan, state, seen } = draft;
+  const { state, seen } = draft;
   const { kind } = state.phase;
   const isDocked = isOnDock(seen.contact) || (mayBeDocked && seen.contact === 'unknown');
-  if (!isDocked || !homeInUse(plan) || (kind !== 'steps' && kind !== 'returning')) return;
+  if (!isDocked || (kind !== 'steps' && kind !== 'returning')) return;
   if (state.index >= state.results.length && !goesRound(draft)) return;
   if (needsCharge(draft)) state.phase = { kind: 'toCharge', result: PENDING };
   else if (goesHome(draft) || movesBase(presentStep(draft)))

@@ -66,10 +66,7 @@ function resumeAlone(draft: Draft): void {
     closeStep(draft, { ...reason('notRepeated', { doubt: 'mayHaveRun' }), state: 'skipped' });
   }
   const mayReturn = plan.isUnattended || state.phase.kind === 'atHome';
-  const { missedWaypointsInARow, pause } = state;
   resume(draft, mayReturn && waypointLeft(draft, seen) ? 'return' : null);
-  // An outage is no reason to give a robot that misses its waypoints three more.
-  if (pause?.reason === 'linkLost') state.missedWaypointsInARow = missedWaypointsInARow;
 }
 
 export function moveByItself(draft: Draft, move: OwnMove): void {

@@ -71,7 +71,7 @@ export function resume(draft: Draft, choice: ResumeChoice | null): void {
   state.status = 'running';
   state.pause = null;
   state.missedWaypointsInARow = 0;
-  if (ended && phase.kind === 'atHome') resumeAtHome(draft, ended.reason);
+  if (phase.kind === 'atHome') resumeAtHome(draft, ended!.reason);
   if (state.pause) return;
   if (choice) applyChoice(draft, choice);
   if (state.attempt) return armTimeout(draft);

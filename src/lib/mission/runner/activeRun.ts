@@ -17,7 +17,7 @@ import { homeInUse } from '../plan';
 import type { StepActivity } from '../progress/activity';
 import { withTimes } from '../progress/stepTimes';
 import { advance } from '../rules/advance';
-import { isUnfinished } from '../state';
+import { isUnfinished, type RunState } from '../state';
 
 /** With no event to store, the trail and the time still are: a killed app is dated by them. */
 const WRITE_EVERY_MS = { busy: 3000, idle: 30_000 };
@@ -41,8 +41,11 @@ export interface ActiveRun {
   close(): Promise<void>;
 }
 
+const standingOf = ({ status, pause, endCode }: RunState): string =>
+  [status, pause?.reason, endCode].filter(Boolean).join(', ');
+
 export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
-  const { storage, clock, trail, onChange } = parts;
+  const { robot, storage, clock, trail, onChange } = parts;
   const journal = createJournal(storage, clock, initial);
   const currentRun = (): LiveRun => run;
   const look = (): Observation => observe(parts, homeInUse(initial.plan));
@@ -51,6 +54,7 @@ export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
   const attendant = createAttendant({ ...parts, currentRun, moment, dispatch });
   /** An effect or a listener can cause the next fact before this one has been dealt with. */
   const facts: RunFact[] = [];
+  const releaseLink = robot.connection.keepTrying();
   let run = initial;
   let isClosed = false;
   let leftScreen: LastSeen | null = null;
@@ -74,16 +78,15 @@ export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
     if (!transition) return;
     const { state, effects, log } = transition;
     leftScreen = state.isOnScreen ? null : clock.seen();
-    if (state.status !== before.status || state.pause?.reason !== before.pause?.reason) {
-      const why = state.pause?.reason ?? state.endCode ?? fact.type;
-      logEvent('run', `${state.status} (${why}) at lap ${state.lap}, step ${state.index + 1}`);
-    }
+    if (standingOf(state) !== standingOf(before))
+      logEvent('run', `${standingOf(state)} (${fact.type}) at lap ${state.lap}, step ${state.index + 1}`);
     if (state.lap !== before.lap) trail.set([]);
     run = { ...run, state, times: log.times[0] ? withTimes(run.times, log.times) : run.times };
     journal.add(run, log);
     const stored = store();
     for (const effect of effects) executor.carryOut(effect, stored);
     attendant.follow();
+    if (!isUnfinished(state.status)) releaseLink();
     onChange(run);
   }
 
@@ -109,6 +112,7 @@ export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
     store,
     async close() {
       dispatch({ type: 'paused', reason: 'robotClosed' });
+      releaseLink();
       isClosed = true;
       cancelNextWrite?.();
       attendant.close();

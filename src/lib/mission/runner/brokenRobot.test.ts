@@ -8,7 +8,6 @@ import { ScriptedRun } from '@test/support/scriptedRun';
 import { findRunSummary } from '../../db/runs';
 import type { MissionStep } from '../../model/mission';
 import type { Outcome } from '../../robot/outcome';
-import { attentionFor } from '../progress/attention';
 import { pauseWords } from '../progress/pauseWords';
 import { placeInRun } from '../progress/runLine';
 
@@ -25,7 +24,7 @@ async function heldRun(steps: MissionStep[], answer: (ask: Ask) => Outcome, loop
   scene.script.onAsk = (ask) => ask.answer(answer(ask));
   await scene.start(aMission(steps, { loop }));
   await scene.clock.advance(60_000);
-  expect(attentionFor(null, scene.run)).toBe('trouble');
+  expect(scene.runner.alert.getState()?.attention).toBe('trouble');
   const goals = () => scene.script.asks.flatMap(({ goal }) => goal?.label ?? []);
   return { scene, goals, title: pauseWords(scene.run)?.title };
 }

@@ -114,7 +114,7 @@ describe('link loss', () => {
     await scene.answer(SUCCEEDED);
     expect([scene.state.status, scene.stepStates]).toEqual(['paused', ['succeeded', 'pending']]);
     await scene.act((runner) => runner.setCarryOn(true));
-    await scene.carryOn();
+    await scene.listen();
     expect(scene.script.last.name).toBe('B');
   });
 

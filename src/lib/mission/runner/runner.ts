@@ -1,5 +1,5 @@
 import { activate, type ActiveRun } from './activeRun';
-import { alertForChange, createPowerWatch, type RunAlert } from './alerts';
+import { createAlertWatch, type RunAlert } from './alerts';
 import { type CallOff, withCallOffs } from './callOff';
 import { type Countdown, createCountdown } from './countdown';
 import type { LiveRun, RunnerParts } from './liveRun';
@@ -10,11 +10,11 @@ import { logError } from '../../base/diagnostics';
 import type { Point } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import { errorWords } from '../../base/text';
-import type { Unsubscribe } from '../../base/time/clock';
 import { type Consent, NO_CONSENT } from '../../model/consent';
 import { missionContentSchema } from '../../model/mission';
 import type { TakenBy, Takeover } from '../../robot/motion/motion';
-import type { DoubtChoice, ResumeChoice, RunFact } from '../events';
+import { percentOf } from '../../robot/power/powerState';
+import type { AbortCause, DoubtChoice, ResumeChoice, RunFact } from '../events';
 import { interlock, type Objection, ONLY_BY_TAP } from '../interlock';
 import { homeInUse, type RunRequest, stepsAhead } from '../plan';
 import { refusalWords } from '../preflight/noticeWords';
@@ -53,7 +53,7 @@ export interface Runner {
   settleDoubt(choice: DoubtChoice): void;
   setCarryOn(isOn: boolean): void;
   /** By the operator, unless another cause is given. `killed` is for a run found unfinished. */
-  abort(cause?: 'nobodyToAsk' | 'killed' | 'signal', detail?: string): void;
+  abort(cause?: AbortCause, detail?: string): void;
   /** Resolves once an unfinished run has been read back, and what has happened has been written. */
   stored(): Promise<unknown>;
   /** Cancels what the run has going and leaves it paused. Call it before closing the robot. */
@@ -84,11 +84,11 @@ export function createRunner(parts: RunnerParts): Runner {
   const trail = createLive<readonly Point[]>([]);
   const alert = createLive<RunAlert | null>(null);
   const countdown = createCountdown(robot, storage.clock);
-  const powerAlert = createPowerWatch(robot.profile.lowBatteryPercent);
+  const alerts = createAlertWatch(robot.profile.lowBatteryPercent);
   let active: ActiveRun | null = null;
-  let stopKeepingLink: Unsubscribe | null = null;
   let lastPlace: Point | null = null;
   let closedAt: number | undefined;
+  let reportedPower = '';
   let isClosed = false;
   /** Those that come while an unfinished run is being read back are applied once it has been. */
   const takeovers = new Map<Takeover, () => void>();
@@ -97,43 +97,29 @@ export function createRunner(parts: RunnerParts): Runner {
   const isBusy = (): boolean => isUnfinished(run.getState()?.state.status ?? 'succeeded');
   const raise = (next: RunAlert | null): void => alert.set(next ?? alert.getState());
 
-  function keepLinkWhile(isNeeded: boolean): void {
-    if (isNeeded) stopKeepingLink ??= robot.connection.keepTrying();
-    else {
-      stopKeepingLink?.();
-      stopKeepingLink = null;
-    }
-  }
-
   function show(next: LiveRun): void {
-    const before = run.getState();
     run.set(next);
-    keepLinkWhile(isBusy() && !isClosed);
     if (!isBusy()) activity.set(null);
-    raise(alertForChange(before, next));
+    raise(alerts.ofRun(next));
   }
 
-  function reportLink(): void {
-    const isConnected = robot.connection.status.getState() === 'connected';
-    dispatch(isConnected ? { type: 'linkRestored' } : { type: 'linkLost', place: lastPlace });
-  }
-
-  function reportScreen(): void {
-    dispatch({ type: robot.isInForeground.getState() ? 'returnedToScreen' : 'leftScreen' });
-  }
+  const reportWatch = (): void => dispatch({ type: 'watchChanged', place: lastPlace });
 
   function reportPower(): void {
-    dispatch({ type: 'powerChanged' });
     const latest = run.getState();
-    if (latest) raise(powerAlert(latest, observe(parts, homeInUse(latest.plan))));
+    if (!latest) return;
+    const seen = observe(parts, homeInUse(latest.plan));
+    const before = reportedPower;
+    reportedPower = `${percentOf(seen.charge)} ${seen.contact}`;
+    // Each fact is a write, and the voltage changes all the time.
+    if (reportedPower !== before) dispatch({ type: 'powerChanged' });
+    raise(alerts.ofPower(run.getState()!, seen));
   }
 
-  /** A Stop that is heard late bears only on a run that was begun before it was pressed. */
   function reportTakeover(takeover: Takeover, by: TakenBy, ageMs: number): void {
     if (takeover !== 'stop') return dispatch({ type: 'paused', reason: takeover });
-    const begunAt = run.getState()?.state.passStartedAt ?? 0;
-    if (active && begunAt <= active.now() - ageMs)
-      dispatch({ type: 'aborted', cause: by === 'anotherConsole' ? 'remoteStop' : 'stop' });
+    const cause = by === 'anotherConsole' ? 'remoteStop' : 'stop';
+    dispatch({ type: 'aborted', cause, ageMs });
   }
 
   function begin({ since, trail: points, run: initial }: LoadedRun, first: RunFact): void {
@@ -141,8 +127,7 @@ export function createRunner(parts: RunnerParts): Runner {
     trail.set(points);
     active = activate({ ...parts, clock, countdown, activity, trail, onChange: show }, initial);
     dispatch(first);
-    reportLink();
-    reportScreen();
+    reportWatch();
   }
 
   async function restore(): Promise<void> {
@@ -183,14 +168,9 @@ export function createRunner(parts: RunnerParts): Runner {
     return { kind: 'started', runId: loaded.run.plan.id };
   }
 
-  function question(): ResumeQuestion | null {
-    const current = run.getState();
-    return current && active && resumeQuestion(current, active.moment());
-  }
-
   const subscriptions = [
-    robot.connection.status.subscribe(reportLink),
-    robot.isInForeground.subscribe(reportScreen),
+    robot.connection.status.subscribe(reportWatch),
+    robot.isInForeground.subscribe(reportWatch),
     robot.power.state.subscribe(reportPower),
     robot.motion.onTakeover((...heard) => {
       takeovers.set(heard[0], () => reportTakeover(...heard));
@@ -227,25 +207,20 @@ export function createRunner(parts: RunnerParts): Runner {
       return turn;
     },
     pause: () => dispatch({ type: 'paused', reason: 'operator' }),
-    resumeQuestion: question,
-    resume(choice = null, consent = null) {
-      const hasLeft = Boolean(question()?.waypoint);
-      if (choice || !hasLeft)
-        dispatch({ type: 'resumed', choice: hasLeft ? choice : null, consent });
-    },
+    resumeQuestion: () => active && resumeQuestion(run.getState()!, active.moment()),
+    resume: (choice = null, consent = null) => dispatch({ type: 'resumed', choice, consent }),
     withdrawConsent: () => dispatch({ type: 'consentWithdrawn' }),
     skip: () => dispatch({ type: 'skipped' }),
     settleDoubt: (choice) => dispatch({ type: 'doubtSettled', choice }),
     setCarryOn: (isOn) => dispatch({ type: 'carryOnSet', isOn }),
-    abort(cause, detail) {
+    abort(cause = 'abortedByOperator', detail) {
       const endedAt = cause === 'killed' ? closedAt : undefined;
-      dispatch({ type: 'aborted', cause: cause ?? 'abortedByOperator', endedAt, detail });
+      dispatch({ type: 'aborted', cause, endedAt, detail });
     },
     stored: () => lastTurn.then(() => active?.store()),
     async close() {
       isClosed = true;
       for (const unsubscribe of subscriptions) unsubscribe();
-      keepLinkWhile(false);
       await Promise.all([active?.close(), lastTurn]);
     },
   };

@@ -8,7 +8,7 @@ import { isUnderWay } from '../../robot/isUnderWay';
 import type { NavGoal } from '../../robot/motion/motion';
 import { outlookOf } from '../progress/forecast';
 import type { Travel } from '../progress/travel';
-import { alertWords } from '../runner/alerts';
+import { ALERT_WORDS } from '../runner/alerts';
 import type { LiveRun } from '../runner/liveRun';
 import type { Runner } from '../runner/runner';
 
@@ -79,7 +79,7 @@ export function createLocalSource(parts: Parts): RunSource & { close(): void } {
     runner.run.subscribe(onChange),
     runner.alert.subscribe((raised) => {
       const { kind, attention } = raised!;
-      alert = { serial: (alert?.serial ?? 0) + 1, kind, attention, words: alertWords(raised!) };
+      alert = { serial: (alert?.serial ?? 0) + 1, kind, attention, words: ALERT_WORDS[kind] };
       onChange();
     }),
     runner.activity.subscribe(onChange),
