@@ -11,8 +11,8 @@ import { readFindings } from '@/lib/mission/findings/needsAttention';
 import { ONLY_BY_TAP } from '@/lib/mission/interlock';
 import { type WarningCode, warningCodeSchema } from '@/lib/model/consent';
 import { fileStamp } from '@/lib/report/photoWords';
-import { type FileRunResult, runFromFile } from '@/lib/session/runFromFile';
 import { openSessions } from '@/lib/session/sessions';
+import { type FileRunResult, runFromFile } from '@/lib/session/unattended/runFromFile';
 
 import { openFolderDevice } from './folderDevice';
 import { openIncoming, saveOutgoing } from './folderFiles';

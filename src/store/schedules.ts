@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import type { ScheduleEntry } from '@/lib/session/scheduleStore';
-import { nextScheduled } from '@/lib/session/scheduler';
+import type { ScheduleEntry } from '@/lib/session/unattended/scheduleStore';
+import { nextScheduled } from '@/lib/session/unattended/scheduler';
 
 import { useMissionSummaries } from './missions';
 import { useSession } from './session';

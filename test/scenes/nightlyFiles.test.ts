@@ -14,7 +14,7 @@ import { backupOf, importRobotFile } from '@/lib/session/backups';
 import { keepBookmark } from '@/lib/session/bookmarks';
 import { deleteProfile } from '@/lib/session/deleteProfile';
 import { setHome } from '@/lib/session/home';
-import { type FileRun, runFromFile } from '@/lib/session/runFromFile';
+import { type FileRun, runFromFile } from '@/lib/session/unattended/runFromFile';
 import { createWarehouse, WAREHOUSE_PLACES } from '@/lib/sim/world/warehouse';
 import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/builders';
 import { bytesOf, picked } from '@test/support/exports';

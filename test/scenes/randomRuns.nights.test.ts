@@ -352,6 +352,19 @@ test('random nights make no forbidden departure, and leave no battery to run fla
       expect(night.toldLowAt, 'a falling battery is told').toBeLessThan(LOW);
   });
   await fc.assert(property, { numRuns: sized(60, 1500), seed: seedOr(4) });
-  const rarer = ['otherMap', 'homeOnOtherMap', 'lostLocalizer', 'cable', 'notCharging', 'remoteStop', 'killed', 'nobodyToAsk', 'alert batteryLow', 'home on a full disk', 'by itself after charging', 'by itself after linkLost'];
+  const rarer = [
+    'otherMap',
+    'homeOnOtherMap',
+    'lostLocalizer',
+    'cable',
+    'notCharging',
+    'remoteStop',
+    'killed',
+    'nobodyToAsk',
+    'alert batteryLow',
+    'home on a full disk',
+    'by itself after charging',
+    'by itself after linkLost',
+  ];
   expect([...seenInAll]).toEqual(expect.arrayContaining(['succeeded', ...sized([], rarer)]));
 }, 0);

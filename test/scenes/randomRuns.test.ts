@@ -330,15 +330,20 @@ test('random missions with faults, kills, other clients and redos lose, repeat a
   await fc.assert(property, { numRuns: sized(300, 2000), seed: seedOr(4) });
   expect([...seen]).toEqual(expect.arrayContaining(['succeeded', 'failed', 'aborted']));
   expect([...seen]).toEqual(
-    expect.arrayContaining(sized([], [
-      'restarted',
-      'storage',
-      'linkLost',
-      'otherDriver',
-      'leftWaypoint',
-      'navigatorInactive',
-      'notArrived',
-      'pass 2',
-    ])),
+    expect.arrayContaining(
+      sized(
+        [],
+        [
+          'restarted',
+          'storage',
+          'linkLost',
+          'otherDriver',
+          'leftWaypoint',
+          'navigatorInactive',
+          'notArrived',
+          'pass 2',
+        ],
+      ),
+    ),
   );
 });

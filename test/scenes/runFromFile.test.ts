@@ -11,7 +11,7 @@ import { backupOf, importRobotFile } from '@/lib/session/backups';
 import { keepBookmark } from '@/lib/session/bookmarks';
 import { deleteProfile } from '@/lib/session/deleteProfile';
 import { setHome } from '@/lib/session/home';
-import { type FileRun, runFromFile } from '@/lib/session/runFromFile';
+import { type FileRun, runFromFile } from '@/lib/session/unattended/runFromFile';
 import { aBookmark, aMission, aPose, aProfile, aStep, aWaypoint } from '@test/support/builders';
 import { bytesOf, picked } from '@test/support/exports';
 import { sessionRig } from '@test/support/sessionRig';

@@ -12,7 +12,7 @@ import { createRobot } from '@/lib/robot/createRobot';
 import { backupOf, importRobotFile } from '@/lib/session/backups';
 import { addDemo } from '@/lib/session/demo';
 import { setHome } from '@/lib/session/home';
-import { checkArm } from '@/lib/session/scheduler';
+import { checkArm } from '@/lib/session/unattended/scheduler';
 import { aPose, aProfile, aStep, aWaypoint } from '@test/support/builders';
 import { bytesOf, picked } from '@test/support/exports';
 import { homeRig, MINUTE_MS } from '@test/support/homeRig';

@@ -6,8 +6,8 @@ import type { Mission, MissionStep } from '@/lib/model/mission';
 import type { RunScope } from '@/lib/model/run';
 import { NEW_SCHEDULE, type Schedule } from '@/lib/model/schedule';
 import { setHome } from '@/lib/session/home';
-import { checkArm, nextScheduled } from '@/lib/session/scheduler';
 import { checkRun } from '@/lib/session/startRun';
+import { checkArm, nextScheduled } from '@/lib/session/unattended/scheduler';
 
 import { aBookmark, aMission, aPose } from './builders';
 import { agree, sessionRig } from './sessionRig';

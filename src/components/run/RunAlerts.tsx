@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { findingTally } from '@/lib/mission/findings/findingWords';
-import type { Attention } from '@/lib/mission/progress/attention';
+import type { Attention } from '@/lib/mission/runner/alerts';
 import type { RunOutline } from '@/lib/mission/view/runView';
 import { statusWords, tallyWords } from '@/lib/model/runSummary';
 import { alertOperator } from '@/platform/alerts';

@@ -6,7 +6,7 @@ import type { z } from 'zod';
 
 import { COUNTDOWN_MS } from '@/lib/mission/runner/countdown';
 import { NEW_SCHEDULE, scheduleSchema, startWords } from '@/lib/model/schedule';
-import { checkArm } from '@/lib/session/scheduler';
+import { checkArm } from '@/lib/session/unattended/scheduler';
 import { useMission } from '@/store/missions';
 import { useScheduleOf } from '@/store/schedules';
 import { useSession } from '@/store/session';

@@ -2,7 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { systemClock } from '@/lib/base/time/clock';
-import { nextScheduled } from '@/lib/session/scheduler';
+import { nextScheduled } from '@/lib/session/unattended/scheduler';
 import { useOverlay } from '@/store/overlays';
 import { useUnfinishedRunId } from '@/store/run';
 import { useSession } from '@/store/session';

@@ -109,7 +109,9 @@ export function planRedo(source: RedoSource, repeatsCommands: boolean): RedoPlan
     const owed = group.filter(({ isOwed }) => isOwed);
     owed.filter(({ mayRun }) => !mayRun).forEach((candidate) => leaveOut(candidate, start));
     if (!owed.some(({ mayRun }) => mayRun)) continue;
-    group.filter(({ mayRun, isOwed, asItWas }) => mayRun && (isOwed || asItWas.type !== 'capture')).forEach(takeIn);
+    group
+      .filter(({ mayRun, isOwed, asItWas }) => mayRun && (isOwed || asItWas.type !== 'capture'))
+      .forEach(takeIn);
   }
   const redo = { runId, lap, results, deleted };
   const { usesHome } = current;

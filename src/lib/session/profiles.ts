@@ -2,13 +2,13 @@
 import { isOurDoing } from './busy';
 import { type Checked, type Question, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
-import { echoKey, isSameBridge } from './prepareLink';
 import { isSameRobot, pendingMotionWriter } from './pendingMotion';
-import { scheduleKey } from './scheduleStore';
-import { nextScheduled } from './scheduler';
+import { echoKey, isSameBridge } from './prepareLink';
 import type { Session } from './session';
 import type { Sessions } from './sessions';
 import { unfinishedRun } from './startRun';
+import { scheduleKey } from './unattended/scheduleStore';
+import { nextScheduled } from './unattended/scheduler';
 import { stampedKey } from './velocityKind';
 import { logError } from '../base/diagnostics';
 import { markProfileUsed, saveProfile } from '../db/profiles';

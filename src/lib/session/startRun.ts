@@ -5,8 +5,8 @@ import type { RunRequest } from '../mission/plan';
 import { noticeWords, refusalWords } from '../mission/preflight/noticeWords';
 import { runPreflight } from '../mission/preflight/preflight';
 import { isAcceptable, type Notice } from '../mission/preflight/warnings';
-import { withCallOffs } from '../mission/runner/callOff';
 import type { LiveRun } from '../mission/runner/liveRun';
+import { withPreemptions } from '../mission/runner/preemption';
 import type { StartResult } from '../mission/runner/runner';
 import { isUnfinished } from '../mission/state';
 
@@ -38,12 +38,12 @@ export async function checkRun(session: Session, read: ReadRequest): Promise<Che
   const { robot, runner } = session;
   const other = unfinishedRun(session);
   if (other) return refused(`${other.plan.mission.name} is not finished. One run goes at a time.`);
-  return withCallOffs(robot, async (callOffs) => {
+  return withPreemptions(robot, async (preemptions) => {
     const asked = await read();
     if (!asked) return refused('This mission has been deleted.');
     const request = { ...asked, home: await homeFor(session, asked.mission) };
     const { notices, refusals, consent } = await runPreflight(session, request);
-    if (callOffs[0]) return refused('The run was called off before it began.');
+    if (preemptions[0]) return refused('The run was called off before it began.');
     if (refusals.length > 0) return refused(refusalWords(refusals));
     return ready(notices.map(worded), () => runner.start({ ...request, consent }));
   });

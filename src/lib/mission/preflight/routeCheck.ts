@@ -82,7 +82,12 @@ export function createRouteChecker(robot: Robot): RouteChecker {
   }
 
   /** A route that was found before is not asked for again. */
-  async function planLeg(from: Pose2D, restsAt: Point | undefined, to: Pose2D, signal?: AbortSignal): Promise<RouteAnswer> {
+  async function planLeg(
+    from: Pose2D,
+    restsAt: Point | undefined,
+    to: Pose2D,
+    signal?: AbortSignal,
+  ): Promise<RouteAnswer> {
     const known = checkedLeg(travel.getState(), from, to);
     if (known?.kind === 'found') return known;
     const answer = await planner.findRoute({ ...from, ...restsAt }, to, signal);

@@ -89,7 +89,8 @@ const RULES: { [Type in RunEvent['type']]: Rule<Extract<RunEvent, { type: Type }
     apply: (draft, { reason }) => pause(draft, reason),
   },
   resumed: {
-    applies: (run, { choice, seen }) => canResume(run.state) && (choice !== null || !waypointLeft(run, seen)),
+    applies: (run, { choice, seen }) =>
+      canResume(run.state) && (choice !== null || !waypointLeft(run, seen)),
     apply: (draft, { choice, consent }) => resumeByHand(draft, choice, consent),
   },
   movedByItself: {

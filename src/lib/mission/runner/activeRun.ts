@@ -79,7 +79,10 @@ export function activate(parts: ActiveRunParts, initial: LiveRun): ActiveRun {
     const { state, effects, log } = transition;
     leftScreen = state.isOnScreen ? null : clock.seen();
     if (standingOf(state) !== standingOf(before))
-      logEvent('run', `${standingOf(state)} (${fact.type}) at lap ${state.lap}, step ${state.index + 1}`);
+      logEvent(
+        'run',
+        `${standingOf(state)} (${fact.type}) at lap ${state.lap}, step ${state.index + 1}`,
+      );
     if (state.lap !== before.lap) trail.set([]);
     run = { ...run, state, times: log.times[0] ? withTimes(run.times, log.times) : run.times };
     journal.add(run, log);

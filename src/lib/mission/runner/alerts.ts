@@ -12,7 +12,8 @@ const REPEAT_EVERY_PERCENT = 5;
 /** `done` is a run with nothing missed. `trouble` is any other end, or a run that needs help. */
 export type Attention = 'done' | 'trouble';
 
-type AlertKind = 'ended' | 'paused' | 'awaitsPerson' | 'batteryLow' | 'batteryUnknown' | 'notCharging';
+type AlertKind =
+  'ended' | 'paused' | 'awaitsPerson' | 'batteryLow' | 'batteryUnknown' | 'notCharging';
 
 export interface RunAlert {
   kind: AlertKind;
@@ -40,14 +41,19 @@ export const ALERT_WORDS: Record<AlertKind, string> = {
 /** An abort is a person's own doing, unless the run was given up with nobody there. */
 function runCall(run: Run): AlertKind | null {
   const { status, phase, endCode, pause, attempt } = run.state;
-  if (phase.kind === 'ended') return status === 'aborted' && endCode !== 'nobodyToAsk' ? null : 'ended';
+  if (phase.kind === 'ended')
+    return status === 'aborted' && endCode !== 'nobodyToAsk' ? null : 'ended';
   if (pause?.reason === 'notCharging') return pause.reason;
   if (pause && RESUME_POLICIES[pause.reason].alerts && resumerOf(run) !== 'link') return 'paused';
   const step = attempt && presentStep(run);
   return step?.type === 'wait' && step.until === 'person' ? 'awaitsPerson' : null;
 }
 
-function powerCall(run: Run, { charge, contact }: Observation, lowPercent: number): AlertKind | null {
+function powerCall(
+  run: Run,
+  { charge, contact }: Observation,
+  lowPercent: number,
+): AlertKind | null {
   const { status, phase } = run.state;
   const isLeftAlone = status !== 'running' && resumerOf(run) === 'person';
   const isUnplugged = contact !== 'charging' && contact !== 'cable';

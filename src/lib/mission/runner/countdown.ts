@@ -1,5 +1,5 @@
 /* The warning before the robot sets off by itself. */
-import { type CallOff, onCallOff } from './callOff';
+import { type Preemption, onPreemption } from './preemption';
 import { createLive, type Live } from '../../base/live';
 import type { Clock } from '../../base/time/clock';
 import { firstValue } from '../../base/time/waiting';
@@ -7,7 +7,7 @@ import type { Robot } from '../../robot/robot';
 
 export const COUNTDOWN_MS = 10_000;
 
-export type CountdownEnd = 'passed' | 'canceled' | 'withdrawn' | 'otherDriver' | CallOff;
+export type CountdownEnd = 'passed' | 'canceled' | 'withdrawn' | 'otherDriver' | Preemption;
 
 export interface Counting {
   /** Such as "Gauge round starts". */
@@ -27,12 +27,12 @@ export function createCountdown(robot: Robot, clock: Clock): Countdown {
     shown,
     async run(what, signal) {
       // Stop also withdraws the start, and is the better reason to give.
-      let callOff: CallOff | undefined;
+      let preemption: Preemption | undefined;
       const end = await firstValue<CountdownEnd>(clock, { signal }, (report) => {
         const endsAtUptimeMs = clock.uptimeMs() + COUNTDOWN_MS;
         const counting = { what, endsAtUptimeMs, cancel: () => report('canceled') };
         const stops = [
-          onCallOff(robot, (cause) => report((callOff = cause))),
+          onPreemption(robot, (cause) => report((preemption = cause))),
           // The checks before and after could both fall between another client's goals.
           robot.motion.mover.subscribe((now) => now === 'externalGoal' && report('otherDriver')),
           clock.after(COUNTDOWN_MS, () => report('passed')),
@@ -43,7 +43,7 @@ export function createCountdown(robot: Robot, clock: Clock): Countdown {
           if (shown.getState() === counting) shown.set(null);
         };
       });
-      return end ?? callOff ?? 'withdrawn';
+      return end ?? preemption ?? 'withdrawn';
     },
   };
 }

@@ -1,9 +1,9 @@
 import { activate, type ActiveRun } from './activeRun';
 import { createAlertWatch, type RunAlert } from './alerts';
-import { type CallOff, withCallOffs } from './callOff';
 import { type Countdown, createCountdown } from './countdown';
 import type { LiveRun, RunnerParts } from './liveRun';
 import { observe } from './observe';
+import { type Preemption, withPreemptions } from './preemption';
 import { createRunClock } from './runClock';
 import { createRedo, createRun, type LoadedRun, restoreRun } from './startOrRestore';
 import { logError } from '../../base/diagnostics';
@@ -60,7 +60,7 @@ export interface Runner {
   close(): Promise<void>;
 }
 
-const CALL_OFF_WORDS: Record<CallOff, string> = {
+const PREEMPTION_WORDS: Record<Preemption, string> = {
   stop: 'Stop was pressed.',
   stick: 'Someone took the stick before the run began.',
   goal: 'Someone sent a goal before the run began.',
@@ -145,7 +145,10 @@ export function createRunner(parts: RunnerParts): Runner {
     return interlock(departure, observe(parts, home));
   }
 
-  async function start(asked: RunRequest, callOffs: readonly CallOff[]): Promise<StartResult> {
+  async function start(
+    asked: RunRequest,
+    preemptions: readonly Preemption[],
+  ): Promise<StartResult> {
     if (isBusy()) return refusal('Another run is in progress. Finish or abort it first.');
     if (stepsAhead(asked).length === 0) return refusal('There is no step to run.');
     const mission = missionContentSchema.safeParse(asked.mission);
@@ -161,7 +164,7 @@ export function createRunner(parts: RunnerParts): Runner {
     if (!loaded) return refusal('This run has been deleted.');
     await active?.close();
     if (isClosed) return refusal('The robot was left meanwhile.');
-    if (callOffs[0]) return refusal(CALL_OFF_WORDS[callOffs[0]]);
+    if (preemptions[0]) return refusal(PREEMPTION_WORDS[preemptions[0]]);
     const objections = objectionsTo(asked);
     if (objections[0]) return { kind: 'refused', message: refusalWords(objections), objections };
     begin(loaded, { type: 'started', deleted: request.redo?.deleted ?? [] });
@@ -200,8 +203,8 @@ export function createRunner(parts: RunnerParts): Runner {
     now: () => active?.now() ?? storage.clock.now(),
     objectionsTo,
     start(request) {
-      const turn = withCallOffs(robot, (callOffs) =>
-        lastTurn.then(() => start(request, callOffs)),
+      const turn = withPreemptions(robot, (preemptions) =>
+        lastTurn.then(() => start(request, preemptions)),
       ).catch((error: unknown) => refusal(`The run could not start: ${errorWords(error)}`));
       lastTurn = turn;
       return turn;

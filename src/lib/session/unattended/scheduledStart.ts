@@ -1,18 +1,18 @@
 /* One start that has fallen due: it becomes a run, or a record of why it could not. */
 import type { ArmedEntry } from './scheduleStore';
-import type { Session } from './session';
-import { unfinishedRun } from './startRun';
-import { startUnattended, unattendedRequest } from './unattended';
-import { logEvent } from '../base/diagnostics';
-import { clamp } from '../base/geometry/pose';
-import { waitUntil } from '../base/time/waiting';
-import { findMission } from '../db/missions';
-import { updateRun } from '../db/runUpdates';
-import { endedRun } from '../mission/history/totals';
-import { refusalWords } from '../mission/preflight/noticeWords';
-import { COUNTDOWN_MS, type CountdownEnd } from '../mission/runner/countdown';
-import type { RunPlan } from '../model/run';
-import type { RunSummary } from '../model/runSummary';
+import type { Session } from '../session';
+import { unfinishedRun } from '../startRun';
+import { startUnattended, unattendedRequest } from './startUnattended';
+import { logEvent } from '../../base/diagnostics';
+import { clamp } from '../../base/geometry/pose';
+import { waitUntil } from '../../base/time/waiting';
+import { findMission } from '../../db/missions';
+import { updateRun } from '../../db/runUpdates';
+import { endedRun } from '../../mission/history/totals';
+import { refusalWords } from '../../mission/preflight/noticeWords';
+import { COUNTDOWN_MS, type CountdownEnd } from '../../mission/runner/countdown';
+import type { RunPlan } from '../../model/run';
+import type { RunSummary } from '../../model/runSummary';
 
 /** For a start that was begun late, its countdown and a slow preflight. */
 const STARTS_WITHIN_MS = 90_000;

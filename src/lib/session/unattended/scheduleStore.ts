@@ -1,16 +1,16 @@
 /* A schedule is a record. That it is armed, and what was agreed to then, is this device's own. */
 import { z } from 'zod';
 
-import type { KeyValues } from './session';
-import { logError } from '../base/diagnostics';
-import { createSerialQueue } from '../base/time/serialQueue';
-import { deviceZone, deviceZoneName } from '../base/time/timeZone';
-import type { Database } from '../db/database';
-import { listProfiles } from '../db/profiles';
-import { saveSchedule } from '../db/schedules';
-import { consentSchema, type WarningCode } from '../model/consent';
-import { scheduleSchema } from '../model/schedule';
-import { timetableSchema } from '../model/timetable';
+import { logError } from '../../base/diagnostics';
+import { createSerialQueue } from '../../base/time/serialQueue';
+import { deviceZone, deviceZoneName } from '../../base/time/timeZone';
+import type { Database } from '../../db/database';
+import { listProfiles } from '../../db/profiles';
+import { saveSchedule } from '../../db/schedules';
+import { consentSchema, type WarningCode } from '../../model/consent';
+import { scheduleSchema } from '../../model/schedule';
+import { timetableSchema } from '../../model/timetable';
+import type { KeyValues } from '../session';
 
 const entrySchema = z.object({
   missionId: z.string(),

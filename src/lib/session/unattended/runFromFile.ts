@@ -1,33 +1,33 @@
 /* One mission from an export or a backup, from its start to its results, with no screen. */
-import { isOurDoing } from './busy';
-import { BRIDGE_HAS_CHANGED, requireLink } from './connection';
-import { prunePhotoFiles } from './prunePhotos';
+import { isOurDoing } from '../busy';
+import { BRIDGE_HAS_CHANGED, requireLink } from '../connection';
+import { prunePhotoFiles } from '../prunePhotos';
 import { recordMissedStart } from './scheduledStart';
-import type { Session } from './session';
-import type { Sessions } from './sessions';
-import { unfinishedRun } from './startRun';
-import { startUnattended } from './unattended';
-import { importFile } from '../backup/importFile';
-import { archiveFile } from '../backup/writeArchive';
-import { logError } from '../base/diagnostics';
-import { type IncomingFile, type OutgoingFile, safeFileName } from '../base/files';
-import { errorWords, formatBytes } from '../base/text';
-import { sleep, waitUntil } from '../base/time/waiting';
-import { listMissionSummaries } from '../db/missions';
-import { findRunSummary } from '../db/runs';
-import { checksum } from '../merge/versions';
-import { readFindings } from '../mission/findings/needsAttention';
-import { summaryOf } from '../mission/history/totals';
-import { refusalWords } from '../mission/preflight/noticeWords';
-import { isStrandedWithoutScreen } from '../mission/rules/ownMoves';
-import { withCallOffs } from '../mission/runner/callOff';
-import type { Address } from '../model/address';
-import type { WarningCode } from '../model/consent';
-import type { Finding } from '../model/finding';
-import { profileSettingsSchema, type RobotProfile } from '../model/profile';
-import type { RunSummary } from '../model/runSummary';
-import { runPage } from '../report/page';
-import { fileStamp } from '../report/photoWords';
+import type { Session } from '../session';
+import type { Sessions } from '../sessions';
+import { unfinishedRun } from '../startRun';
+import { startUnattended } from './startUnattended';
+import { importFile } from '../../backup/importFile';
+import { archiveFile } from '../../backup/writeArchive';
+import { logError } from '../../base/diagnostics';
+import { type IncomingFile, type OutgoingFile, safeFileName } from '../../base/files';
+import { errorWords, formatBytes } from '../../base/text';
+import { sleep, waitUntil } from '../../base/time/waiting';
+import { listMissionSummaries } from '../../db/missions';
+import { findRunSummary } from '../../db/runs';
+import { checksum } from '../../merge/versions';
+import { readFindings } from '../../mission/findings/needsAttention';
+import { summaryOf } from '../../mission/history/totals';
+import { refusalWords } from '../../mission/preflight/noticeWords';
+import { isStrandedWithoutScreen } from '../../mission/rules/ownMoves';
+import { withPreemptions } from '../../mission/runner/preemption';
+import type { Address } from '../../model/address';
+import type { WarningCode } from '../../model/consent';
+import type { Finding } from '../../model/finding';
+import { profileSettingsSchema, type RobotProfile } from '../../model/profile';
+import type { RunSummary } from '../../model/runSummary';
+import { runPage } from '../../report/page';
+import { fileStamp } from '../../report/photoWords';
 
 /** For the map and other clients' goals, which the preflight needs to have heard. */
 const LISTEN_MS = 2000;
@@ -210,12 +210,12 @@ async function start(
   const { accepted, signal } = run;
   await sessions.switchTo(atAddress(profile, run.address));
   const session = sessions.current.getState()!;
-  return withCallOffs(session.robot, async (callOffs) => {
+  return withPreemptions(session.robot, async (preemptions) => {
     const earlierLosses = await closeEarlierRuns(sessions, session, run);
     if (accepted.includes(BRIDGE_HAS_CHANGED)) session.robot.connection.noteBridgeChanged();
     await getReady(session, signal);
     if (signal.aborted) throw new Error(`${CALLED_OFF} ${errorWords(signal.reason)}`);
-    if (callOffs[0]) throw new Error(CALLED_OFF);
+    if (preemptions[0]) throw new Error(CALLED_OFF);
     const consent = { codes: accepted, mapId: null };
     const result = await startUnattended(session, { missionId, consent, signal });
     if (result.kind === 'started') return { session, earlierLosses };

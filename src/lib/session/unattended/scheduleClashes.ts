@@ -1,11 +1,11 @@
 /* What arming says of starts that an unfinished round will cost. */
-import type { Question } from './checked';
-import type { Session } from './session';
-import { formatDuration } from '../base/text';
-import { DAY_MS } from '../base/time/timeZone';
-import { findMission } from '../db/missions';
-import { listRuns } from '../db/runs';
-import { type Schedule, startWords } from '../model/schedule';
+import { formatDuration } from '../../base/text';
+import { DAY_MS } from '../../base/time/timeZone';
+import { findMission } from '../../db/missions';
+import { listRuns } from '../../db/runs';
+import { type Schedule, startWords } from '../../model/schedule';
+import type { Question } from '../checked';
+import type { Session } from '../session';
 
 /** Every weekday comes once. */
 const HORIZON_MS = 8 * DAY_MS;

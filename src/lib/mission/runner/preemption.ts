@@ -2,10 +2,10 @@ import type { Unsubscribe } from '../../base/time/clock';
 import type { Takeover } from '../../robot/motion/motion';
 import type { Robot } from '../../robot/robot';
 
-export type CallOff = Takeover | 'leftScreen';
+export type Preemption = Takeover | 'leftScreen';
 
 /** After any of these, a run that was asked for and has not begun is no longer wanted. */
-export function onCallOff(robot: Robot, listener: (cause: CallOff) => void): Unsubscribe {
+export function onPreemption(robot: Robot, listener: (cause: Preemption) => void): Unsubscribe {
   const stops = [
     robot.motion.onTakeover(listener),
     robot.isInForeground.subscribe((isOnScreen) => void (isOnScreen || listener('leftScreen'))),
@@ -14,11 +14,11 @@ export function onCallOff(robot: Robot, listener: (cause: CallOff) => void): Uns
 }
 
 /** The list that `work` is given grows with each that comes meanwhile. */
-export function withCallOffs<Result>(
+export function withPreemptions<Result>(
   robot: Robot,
-  work: (callOffs: readonly CallOff[]) => Promise<Result>,
+  work: (preemptions: readonly Preemption[]) => Promise<Result>,
 ): Promise<Result> {
-  const callOffs: CallOff[] = [];
-  const stopListening = onCallOff(robot, (cause) => callOffs.push(cause));
-  return work(callOffs).finally(stopListening);
+  const preemptions: Preemption[] = [];
+  const stopListening = onPreemption(robot, (cause) => preemptions.push(cause));
+  return work(preemptions).finally(stopListening);
 }

@@ -1,5 +1,5 @@
 /* Starts a robot's missions at their times, for as long as its session is open. */
-import { type Checked, ready, refused } from './checked';
+import { type Checked, ready, refused } from '../checked';
 import { clashesOf } from './scheduleClashes';
 import {
   type ArmedEntry,
@@ -9,20 +9,20 @@ import {
   scheduleWriter,
 } from './scheduleStore';
 import { recordMissedStart, tryScheduledStart } from './scheduledStart';
-import type { Device, Session } from './session';
-import { warningsForSchedule } from './unattended';
-import { logError, logEvent } from '../base/diagnostics';
-import { createLive, type Live } from '../base/live';
-import { errorWords, formatDateTime } from '../base/text';
-import type { Unsubscribe } from '../base/time/clock';
-import { createSerialQueue } from '../base/time/serialQueue';
-import { deviceZone, deviceZoneName, instantOf, namedZone } from '../base/time/timeZone';
-import { forgetMissedStarts, listSchedules, saveSchedule } from '../db/schedules';
-import { noticeWords } from '../mission/preflight/noticeWords';
-import { type CallOff, withCallOffs } from '../mission/runner/callOff';
-import { COUNTDOWN_MS } from '../mission/runner/countdown';
-import { type Consent, NO_CONSENT } from '../model/consent';
-import { type Schedule, scheduleSchema } from '../model/schedule';
+import type { Device, Session } from '../session';
+import { warningsForSchedule } from './startUnattended';
+import { logError, logEvent } from '../../base/diagnostics';
+import { createLive, type Live } from '../../base/live';
+import { errorWords, formatDateTime } from '../../base/text';
+import type { Unsubscribe } from '../../base/time/clock';
+import { createSerialQueue } from '../../base/time/serialQueue';
+import { deviceZone, deviceZoneName, instantOf, namedZone } from '../../base/time/timeZone';
+import { forgetMissedStarts, listSchedules, saveSchedule } from '../../db/schedules';
+import { noticeWords } from '../../mission/preflight/noticeWords';
+import { COUNTDOWN_MS } from '../../mission/runner/countdown';
+import { type Preemption, withPreemptions } from '../../mission/runner/preemption';
+import { type Consent, NO_CONSENT } from '../../model/consent';
+import { type Schedule, scheduleSchema } from '../../model/schedule';
 import {
   afterMissing,
   afterSetback,
@@ -31,7 +31,7 @@ import {
   startsOf,
   type Timetable,
   type ZonedSchedule,
-} from '../model/timetable';
+} from '../../model/timetable';
 
 const TICK_MS = 1000;
 /** Later than this, a start is missed. */
@@ -221,14 +221,14 @@ export function createScheduler(
     missionId: string,
     wanted: Schedule,
     consent: Consent,
-    callOffs: readonly CallOff[],
+    preemptions: readonly Preemption[],
   ): Promise<void> {
     const timeZone = (usesScheduleZones && wanted.timeZone) || deviceZoneName();
     const schedule = scheduleSchema.parse({ ...wanted, timeZone });
     const standing = standingAt(schedule, openTimetable(zoned(schedule), clock.now()));
     await saveSchedule(db, missionId, schedule);
     if (isClosed) throw new Error('The robot was left meanwhile.');
-    if (callOffs.includes('stop')) throw new Error('Stop was pressed.');
+    if (preemptions.includes('stop')) throw new Error('Stop was pressed.');
     if (starting?.missionId === missionId) starting.controller.abort();
     stoppedAt = -Infinity;
     const others = entries.getState().filter((entry) => entry.missionId !== missionId);
@@ -253,7 +253,9 @@ export function createScheduler(
     disarm,
     startsOf: startsAhead,
     arm: (missionId, schedule, consent) =>
-      withCallOffs(robot, (callOffs) => inTurn(() => arm(missionId, schedule, consent, callOffs))),
+      withPreemptions(robot, (preemptions) =>
+        inTurn(() => arm(missionId, schedule, consent, preemptions)),
+      ),
     close() {
       isClosed = true;
       for (const unsubscribe of subscriptions) unsubscribe();
@@ -268,10 +270,11 @@ export function checkArm(
   missionId: string,
   schedule: Schedule,
 ): Promise<Checked> {
-  return withCallOffs(session.robot, async (callOffs) => {
+  return withPreemptions(session.robot, async (preemptions) => {
     const { warnings, consent } = await warningsForSchedule(session, missionId);
     const clashes = await clashesOf(session, missionId, schedule);
-    if (callOffs.includes('stop')) return refused('Stop was pressed, so the schedule was not set.');
+    if (preemptions.includes('stop'))
+      return refused('Stop was pressed, so the schedule was not set.');
     const questions = warnings.map(noticeWords).map(({ title, hint }) => ({
       title,
       message: `${hint} The schedule will start in spite of this.`,

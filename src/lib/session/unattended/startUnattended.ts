@@ -1,17 +1,17 @@
 /* Starting a run with nobody to ask, on consent that was given beforehand. */
-import { refused } from './checked';
-import { homeFor } from './home';
-import { wholeRun } from './missions';
+import { homeFor } from '../home';
+import { wholeRun } from '../missions';
 import type { ScheduleEntry } from './scheduleStore';
-import type { Session } from './session';
-import { ONLY_BY_TAP } from '../mission/interlock';
-import type { RunRequest } from '../mission/plan';
-import { refusalWords } from '../mission/preflight/noticeWords';
-import { runPreflight } from '../mission/preflight/preflight';
-import { consentTo, isAcceptable, type Notice } from '../mission/preflight/warnings';
-import { withCallOffs } from '../mission/runner/callOff';
-import type { StartResult } from '../mission/runner/runner';
-import { type Consent, NO_CONSENT, type WarningCode } from '../model/consent';
+import { ONLY_BY_TAP } from '../../mission/interlock';
+import type { RunRequest } from '../../mission/plan';
+import { refusalWords } from '../../mission/preflight/noticeWords';
+import { runPreflight } from '../../mission/preflight/preflight';
+import { consentTo, isAcceptable, type Notice } from '../../mission/preflight/warnings';
+import { withPreemptions } from '../../mission/runner/preemption';
+import type { StartResult } from '../../mission/runner/runner';
+import { type Consent, NO_CONSENT, type WarningCode } from '../../model/consent';
+import { refused } from '../checked';
+import type { Session } from '../session';
 
 interface UnattendedStart {
   missionId: string;
@@ -55,11 +55,11 @@ export function startUnattended(
   session: Session,
   { missionId, consent, latestAt = Infinity, signal }: UnattendedStart,
 ): Promise<UnattendedResult> {
-  return withCallOffs(session.robot, async (callOffs) => {
+  return withPreemptions(session.robot, async (preemptions) => {
     const request = await unattendedRequest(session, missionId, consent);
     if (!request) return refused('The mission has been deleted.');
     const { notices, refusals } = await runPreflight(session, request);
-    if (signal.aborted || callOffs[0]) return refused('It was called off before it began.');
+    if (signal.aborted || preemptions[0]) return refused('It was called off before it began.');
     if (session.storage.clock.now() > latestAt)
       return refused('The app was asleep, or its clock jumped.');
     const against = [...refusals, ...notices.filter(isAcceptable)];
