@@ -4,45 +4,51 @@ import { PNG } from 'pngjs';
 
 import type { FileStore } from '@/lib/base/files';
 import { runWhole } from '@/lib/base/time/slices';
-import type { Imaging } from '@/lib/capture/imaging';
+import type { Crop } from '@/lib/capture/crop';
+import type { Imaging, PhotoSource } from '@/lib/capture/imaging';
+import { greyOf, type Pixels } from '@/lib/capture/pixels';
 import { type Grey, resize } from '@/lib/capture/subject/grey';
-import { lumaOf } from '@/lib/capture/subject/greyOfPng';
 
 const THUMBNAIL_QUALITY = 75;
 
-function decodeRgba(bytes: Uint8Array): { width: number; height: number; data: Uint8Array } {
+export function decodePixels(bytes: Uint8Array): Pixels {
   const isJpeg = bytes[0] === 0xff;
   return isJpeg ? decode(bytes, { useTArray: true }) : PNG.sync.read(Buffer.from(bytes));
 }
 
-export function decodeGrey(bytes: Uint8Array): Grey {
-  const { width, height, data } = decodeRgba(bytes);
-  const values = new Uint8Array(width * height);
-  for (let to = 0, at = 0; to < values.length; to++, at += 4) {
-    values[to] = lumaOf(data[at]!, data[at + 1]!, data[at + 2]!);
-  }
-  return { width, height, values };
+export const decodeGrey = (bytes: Uint8Array): Grey => runWhole(greyOf(decodePixels(bytes)));
+
+export function cropPixels(photo: Pixels, { x, y, width, height }: Crop, widthPx: number): Pixels {
+  const channels = [0, 1, 2].map((channel) => {
+    const values = new Uint8Array(width * height);
+    for (let row = 0, to = 0; row < height; row++) {
+      let at = 4 * ((y + row) * photo.width + x) + channel;
+      for (let column = 0; column < width; column++, at += 4) values[to++] = photo.data[at]!;
+    }
+    return runWhole(resize({ width, height, values }, widthPx));
+  });
+  const data = new Uint8Array(4 * channels[0]!.values.length).fill(255);
+  channels.forEach(({ values }, channel) => {
+    for (let at = 0; at < values.length; at++) data[4 * at + channel] = values[at]!;
+  });
+  return { width: widthPx, height: channels[0]!.height, data };
 }
 
 function thumbnailOf(bytes: Uint8Array, longerSidePx: number): Uint8Array {
-  const { width, height, data } = decodeRgba(bytes);
-  const smallWidth = Math.ceil(width * Math.min(1, longerSidePx / Math.max(width, height)));
-  const channels = [0, 1, 2].map((channel) => {
-    const values = new Uint8Array(width * height).map((_, at) => data[4 * at + channel]!);
-    return runWhole(resize({ width, height, values }, smallWidth)).values;
-  });
-  const rgba = new Uint8Array(4 * channels[0]!.length).map(
-    (_, at) => channels[at % 4]?.[at >> 2] ?? 255,
-  );
-  const small = { width: smallWidth, height: rgba.length / 4 / smallWidth, data: rgba };
-  return encode(small, THUMBNAIL_QUALITY).data;
+  const photo = decodePixels(bytes);
+  const { width, height } = photo;
+  const widthPx = Math.ceil(width * Math.min(1, longerSidePx / Math.max(width, height)));
+  return encode(cropPixels(photo, { x: 0, y: 0, width, height }, widthPx), THUMBNAIL_QUALITY).data;
 }
 
-export function nodeImaging(files: FileStore): Imaging {
+export function nodeImaging(files: Pick<FileStore, 'read'>): Imaging {
+  const bytesOf = async (source: PhotoSource): Promise<Uint8Array> =>
+    'filePath' in source ? files.read(source.filePath) : source.bytes;
   return {
     makeThumbnail: async (filePath, longerSidePx) =>
       thumbnailOf(await files.read(filePath), longerSidePx),
-    readGrey: async (source) =>
-      decodeGrey('filePath' in source ? await files.read(source.filePath) : source.bytes),
+    readGrey: async (source) => decodeGrey(await bytesOf(source)),
+    readCrop: async (source, crop, widthPx) =>
+      cropPixels(decodePixels(await bytesOf(source)), crop, widthPx),
   };
 }

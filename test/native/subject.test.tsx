@@ -16,6 +16,14 @@ test('a frame’s pixels are read through the cache, and nothing stays there', a
   expect([[...values], cached()]).toEqual([[255, 77], before]);
 });
 
+test('a crop is cut by the phone’s image tools, in colour', async () => {
+  const png = new PNG({ width: 3, height: 1 });
+  png.data = Buffer.of(255, 255, 255, 255, 255, 0, 0, 255, 0, 0, 255, 255);
+  const source = { format: 'png', bytes: new Uint8Array(PNG.sync.write(png)) } as const;
+  const { data } = await imaging.readCrop(source, { x: 1, y: 0, width: 2, height: 1 }, 2);
+  expect([...data]).toEqual([255, 0, 0, 0, 0, 0, 255, 0]);
+});
+
 test('teaching offers the subject, which can be left unmarked, and then the next name', async () => {
   await openDemo();
   await open('camera');

@@ -13,6 +13,8 @@ export const sampleFramesFolder = join(SAMPLES, 'frames');
 
 export const samplePairsFolder = join(SAMPLES, 'pairs');
 
+export const sampleGaugesFolder = join(SAMPLES, 'gauges');
+
 export const sampleMapNames = () =>
   hasSamples ? readdirSync(join(SAMPLES, 'maps')).filter((name) => !name.includes('.')) : [];
 

@@ -1,4 +1,5 @@
 import type { Imaging } from './imaging';
+import type { ReadingRules } from './instruments';
 import { keepFrame, type Shot } from './keepFrame';
 import type { CaptureRequest, CaptureResult, Photographer, Sighting } from './photographer';
 import { ASSESSED_FLAGS } from './subject/assess';
@@ -10,6 +11,8 @@ import { runSliced } from '../base/time/slices';
 import { sleep, withDeadline } from '../base/time/waiting';
 import { findFiledPhoto } from '../db/photos';
 import type { Storage } from '../db/storage';
+import type { Answer } from '../model/answer';
+import { limitAlert } from '../model/reading';
 import { poseOf } from '../robot/localization/localization';
 import { untilSettled } from '../robot/localization/settling';
 import type { Robot } from '../robot/robot';
@@ -43,16 +46,23 @@ function isWorthRetaking({ filing, assessment: { flags } }: Shot): boolean {
   return filing.kind === 'step' && (flags.includes('dark') || flags.includes('subjectUnconfirmed'));
 }
 
+const isSettled = ({ outcome, scale }: Answer): boolean =>
+  outcome.kind === 'read' && !limitAlert(outcome.value, scale);
+
 export function createPhotographer({ robot, storage, imaging }: PhotographerParts): Photographer {
   const { profile, camera, localization } = robot;
   const { clock, db } = storage;
   const addMissingThumbnails = createThumbnailer(storage, profile.id, imaging);
   const subjects = createSubjects(storage, profile.id, imaging);
 
-  async function examine(sighting: Sighting): Promise<Shot | Failure> {
+  async function examine(sighting: Sighting, rules?: ReadingRules): Promise<Shot | Failure> {
     const frame = await runSliced(clock, wholeFrame(sighting.frame));
     if (frame)
-      return { ...sighting, frame, assessment: await subjects.assess(frame, sighting.filing) };
+      return {
+        ...sighting,
+        frame,
+        assessment: await subjects.assess(frame, sighting.filing, rules),
+      };
     const message = `The image on ${sighting.frame.topic} is damaged or cut short`;
     return { kind: 'failed', code: 'noImage', message };
   }
@@ -92,21 +102,39 @@ export function createPhotographer({ robot, storage, imaging }: PhotographerPart
         return damaged ?? { kind: 'failed', code: 'noImage', message: fresh.message };
       onPhase?.('checking');
       const pose = poseOf(localization.estimate.getState());
-      const shot = await examine({ ...fresh, filing, pose });
+      const shot = await examine({ ...fresh, filing, pose }, request.rules);
       if (!('code' in shot)) return shot;
       damaged = shot;
       await sleep(clock, restMs, signal);
     }
   }
 
-  /** Whatever becomes of the second, the first is in hand. */
-  async function betterOfTwo(first: Shot, request: CaptureRequest): Promise<Shot> {
+  function shootAgain(request: CaptureRequest): Promise<Shot | Failure> {
     request.onPhase?.('retaking');
     const limits = { timeoutMs: RETAKE_TIMEOUT_MS, signals: [request.signal] };
-    const second = await withDeadline(clock, limits, (signal) =>
+    return withDeadline(clock, limits, (signal) =>
       shoot({ ...request, onPhase: undefined }, BEFORE_RETAKE_MS / 1000, signal),
     );
-    return 'code' in second || qualityOf(second) < qualityOf(first) ? first : second;
+  }
+
+  /** Whatever becomes of the second, the first is in hand. */
+  async function keepBetter(first: Shot, request: CaptureRequest): Promise<CaptureResult> {
+    const second = isWorthRetaking(first) ? await shootAgain(request) : first;
+    request.onPhase?.('saving');
+    return keep('code' in second || qualityOf(second) < qualityOf(first) ? first : second);
+  }
+
+  /** An instrument that was not read, or is out of its limits, is taken again. Both are evidence. */
+  async function keepBoth(first: Shot, request: CaptureRequest): Promise<CaptureResult> {
+    request.onPhase?.('saving');
+    const kept = await keep(first);
+    const firstAnswer = kept.kind === 'saved' && kept.photo.answer;
+    if (!firstAnswer || isSettled(firstAnswer)) return kept;
+    const second = await shootAgain(request);
+    if ('code' in second || !second.assessment.answer) return kept;
+    const answer = { ...second.assessment.answer, firstTake: firstAnswer.outcome };
+    const keptAgain = await keep({ ...second, assessment: { ...second.assessment, answer } });
+    return keptAgain.kind === 'saved' ? keptAgain : kept;
   }
 
   addMissingThumbnails();
@@ -118,7 +146,7 @@ export function createPhotographer({ robot, storage, imaging }: PhotographerPart
     },
     keep: async (sighting) => keep(await examine(sighting)),
     async capture(request) {
-      const { filing, passStartedAt = 0, settleSec, timeoutSec, signal, onPhase } = request;
+      const { filing, passStartedAt = 0, settleSec, timeoutSec, signal } = request;
       // The app can be killed between a photo and the record of its step, which is then done again.
       const filed = await findFiledPhoto(db, filing).catch((error: unknown) =>
         logError('storage', 'look for a step’s photo', error),
@@ -128,9 +156,7 @@ export function createPhotographer({ robot, storage, imaging }: PhotographerPart
       const limits = { timeoutMs: (settleSec + timeoutSec) * 1000, signals: [signal] };
       const first = await withDeadline(clock, limits, (ended) => shoot(request, settleSec, ended));
       if ('code' in first) return signal?.aborted ? { kind: 'canceled' } : first;
-      const shot = isWorthRetaking(first) ? await betterOfTwo(first, request) : first;
-      onPhase?.('saving');
-      return keep(shot);
+      return first.assessment.answer ? keepBoth(first, request) : keepBetter(first, request);
     },
   };
 }

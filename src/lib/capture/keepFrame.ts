@@ -2,7 +2,7 @@ import { isOffPose } from './photoMarks';
 import { photoPath } from './photoPaths';
 import { storePhoto } from './photoStore';
 import type { CaptureResult, Sighting } from './photographer';
-import type { Assessment } from './subject/assess';
+import type { Examination } from './subjects';
 import type { WholeFrame } from './wholeFrame';
 import { haveSameBytes } from '../base/bytes/words';
 import { logError } from '../base/diagnostics';
@@ -19,7 +19,7 @@ const WORKING_ROOM_BYTES = 1024 * 1024;
 /** A whole frame that has been looked at. */
 export interface Shot extends Omit<Sighting, 'frame'> {
   frame: WholeFrame;
-  assessment: Assessment;
+  assessment: Examination;
 }
 
 /** The stored photo also speaks for what the camera sent before the app was started. */
@@ -38,6 +38,11 @@ async function repeatFlags(
   if (!before || !haveSameBytes(before, bytes)) return [];
   const hasMoved = previous.pose && shot.pose && isOffPose(offsetBetween(previous.pose, shot.pose));
   return [hasMoved ? 'frozen' : 'sameAsPrevious'];
+}
+
+/** A frozen camera shows the instrument as it was at some other time. */
+function withoutValue(answer: CapturedImage['answer']): CapturedImage['answer'] {
+  return answer && { ...answer, outcome: { kind: 'declined', why: 'unsure' }, needle: null };
 }
 
 async function storageFailure(
@@ -90,6 +95,8 @@ export async function keepFrame(
       flags,
       subjectBox: assessment.subjectBox,
       isSearched: assessment.isSearched,
+      answer: flags.includes('frozen') ? withoutValue(assessment.answer) : assessment.answer,
+      dial: assessment.dial,
       ...NO_REVIEW,
       takenAt,
     };

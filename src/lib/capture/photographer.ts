@@ -1,3 +1,4 @@
+import type { ReadingRules } from './instruments';
 import type { Subjects } from './subjects';
 import type { Pose2D } from '../base/geometry/pose';
 import type { CapturedImage, PhotoFiling } from '../model/photo';
@@ -20,6 +21,8 @@ export interface CaptureRequest {
   filing: PhotoFiling;
   /** For a run's step. A photo from before this time was an earlier pass's, and does not serve. */
   passStartedAt?: number;
+  /** For a step's photo, which is read where its instrument has been taught. */
+  rules?: ReadingRules;
   /** Empty means the profile's. */
   topic: string;
   /** How long the robot must have stood still. At 0 nothing is waited for. */

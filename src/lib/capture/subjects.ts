@@ -1,8 +1,11 @@
 /* Each capture's subject: marking it, and looking for it in new photos and in earlier ones. */
-import type { GreySource, Imaging } from './imaging';
+import { findCaptureOf, type Limits, saveLimits } from './captureLimits';
+import type { Imaging, PhotoSource } from './imaging';
+import { createInstruments, type ReadingRules } from './instruments';
 import { isOffPose } from './photoMarks';
 import { photoPath } from './photoPaths';
 import { storePhoto } from './photoStore';
+import { type Trial, tryDial } from './reader/instrument';
 import {
   assess,
   ASSESSED_FLAGS,
@@ -25,10 +28,14 @@ import {
 } from '../db/photoSubjects';
 import { findCaptureReference } from '../db/photos';
 import type { Storage } from '../db/storage';
+import type { Dial } from '../model/dial';
 import { type Box, type CapturedImage, NO_REVIEW, type PhotoFiling } from '../model/photo';
 
 /** Screens read their photos again after each write. */
 const SEARCHES_PER_WRITE = 8;
+
+/** With what the app read in a step's photo, or the dial that a new reference takes over. */
+export type Examination = Assessment & Pick<CapturedImage, 'answer' | 'dial'>;
 
 const NOT_ASSESSED: Assessment = { flags: [], subjectBox: null, isSearched: false };
 
@@ -37,9 +44,14 @@ export type Distinctness = 'distinct' | 'hasLookAlike' | 'indistinct';
 
 export interface Subjects {
   /** It never rejects: a frame that cannot be looked at gets no flag, and is searched later. */
-  assess(frame: WholeFrame, filing: PhotoFiling): Promise<Assessment>;
-  /** A photo that is not a reference becomes its capture's, as a copy. */
-  mark(photo: CapturedImage, box: Box): Promise<Distinctness>;
+  assess(frame: WholeFrame, filing: PhotoFiling, rules?: ReadingRules): Promise<Examination>;
+  /** A photo that is not a reference becomes its capture's, as a copy. The limits go to the step. */
+  mark(
+    photo: CapturedImage,
+    box: Box,
+    taught?: { dial: Dial; limits: Limits },
+  ): Promise<Distinctness>;
+  tryDial(photo: CapturedImage, box: Box, dial: Parameters<typeof tryDial>[2]): Promise<Trial>;
   unmark(reference: CapturedImage): Promise<void>;
   catchUp(): void;
   close(): void;
@@ -60,6 +72,7 @@ async function copyAsReference(storage: Storage, photo: CapturedImage): Promise<
     ...key,
     ...NO_REVIEW,
     ...NOT_ASSESSED,
+    answer: undefined,
     kind: 'reference',
     runId: null,
     lap: null,
@@ -86,26 +99,46 @@ export function createSubjects(storage: Storage, profileId: string, imaging: Ima
   }
 
   async function assessAgainst(
-    source: GreySource,
+    source: PhotoSource,
     reference: Reference | null,
   ): Promise<Assessment> {
     return runSliced(clock, assess(await imaging.readGrey(source, SEARCH_WIDTH_PX), reference));
   }
 
+  const instruments = createInstruments(storage, imaging, async (photo, marked) =>
+    assessAgainst(photo, await study(marked)),
+  );
+
   /** A photo from before its capture was moved is not to blame for lacking the new subject. */
-  async function searched(
-    photo: CapturedImage,
-    marked: CapturedImage,
-    reference: Reference,
-  ): Promise<CapturedImage> {
+  async function searched(photo: CapturedImage, marked: CapturedImage): Promise<CapturedImage> {
     try {
-      const { flags, subjectBox } = await assessAgainst(photo, reference);
-      if (!subjectBox && !showsSameView(photo, marked)) return photo;
+      const found = await assessAgainst(photo, await study(marked));
+      if (!found.subjectBox && !showsSameView(photo, marked)) return photo;
+      // What was read on the spot stands, with the alarm that it raised.
+      const isUnread = marked.dial && (photo.answer?.isLate ?? true);
+      const rules = isUnread ? await findCaptureOf(db, marked) : null;
+      const { flags, subjectBox, answer } = rules
+        ? await instruments.read({ ...photo, ...found }, marked, rules)
+        : { ...found, answer: undefined };
       const others = photo.flags.filter((flag) => !ASSESSED_FLAGS.includes(flag));
-      return { ...photo, subjectBox, flags: [...others, ...flags] };
+      return {
+        ...photo,
+        subjectBox,
+        flags: [...others, ...flags],
+        answer: answer ? { ...answer, isLate: true } : photo.answer,
+      };
     } catch (error) {
       logError('storage', `search the photo ${photo.id}`, error);
       return photo;
+    }
+  }
+
+  async function assessNew(frame: WholeFrame, marked: CapturedImage | null): Promise<Assessment> {
+    try {
+      return await assessAgainst(frame, marked?.topic === frame.topic ? await study(marked) : null);
+    } catch (error) {
+      logError('storage', 'look at a new photo', error);
+      return NOT_ASSESSED;
     }
   }
 
@@ -117,7 +150,7 @@ export function createSubjects(storage: Storage, profileId: string, imaging: Ima
     for (const photo of await listUnsearchedPhotos(db, marked, SEARCHES_PER_WRITE)) {
       await sleep(clock, 0);
       if (isClosed) return false;
-      done.push(await searched(photo, marked, await study(marked)));
+      done.push(await searched(photo, marked));
     }
     if (done.length > 0 && !isClosed) await saveSearches(db, marked, done);
     return done.length > 0;
@@ -136,24 +169,28 @@ export function createSubjects(storage: Storage, profileId: string, imaging: Ima
   earlierPhotos.offer();
 
   return {
-    async assess(frame, { kind, stepId }) {
-      try {
-        const isCompared = stepId !== null && (kind === 'step' || kind === 'reference');
-        const marked = isCompared ? await findCaptureReference(db, profileId, stepId) : null;
-        return await assessAgainst(
-          frame,
-          marked?.topic === frame.topic ? await study(marked) : null,
-        );
-      } catch (error) {
-        logError('storage', 'look at a new photo', error);
-        return NOT_ASSESSED;
-      }
+    async assess(frame, { kind, stepId }, rules) {
+      const isCompared = stepId !== null && (kind === 'step' || kind === 'reference');
+      const marked = isCompared
+        ? await findCaptureReference(db, profileId, stepId).catch((error: unknown) =>
+            logError('storage', 'look for a reference', error),
+          )
+        : null;
+      const found = await assessNew(frame, marked ?? null);
+      if (!marked) return found;
+      if (kind === 'reference') return instruments.carry({ ...frame, ...found }, marked);
+      return rules ? instruments.read({ ...frame, ...found }, marked, rules) : found;
     },
-    async mark(photo, box) {
+    tryDial: (photo, subjectBox, dial) =>
+      tryDial({ imaging, clock }, { ...photo, subjectBox }, dial),
+    async mark(photo, box, taught) {
       const subject = (await study({ ...photo, subjectBox: box })).subject!;
       const finding = await runSliced(clock, findSubject(subject, subject.reference));
       const reference = photo.kind === 'reference' ? photo : await copyAsReference(storage, photo);
-      await db.write(['photos'], (sql) => saveSubject(sql, reference, box));
+      await db.write(['photos', 'missions'], async (sql) => {
+        await saveSubject(sql, reference, box, taught?.dial);
+        if (taught) await saveLimits(sql, reference, taught.limits, clock.now());
+      });
       earlierPhotos.offer();
       if (finding.kind !== 'found') return 'indistinct';
       return subject.lookAlikes.length > 0 ? 'hasLookAlike' : 'distinct';

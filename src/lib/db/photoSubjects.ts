@@ -1,6 +1,7 @@
 /* A capture's marked subject, and the photos that have yet to be searched for it. */
 import { type Database, listValues, type SqlReader, type SqlWriter } from './database';
 import { NEWEST_FIRST, selectPhotos } from './photos';
+import type { Dial } from '../model/dial';
 import type { Box, CapturedImage } from '../model/photo';
 
 type CaptureKey = Pick<CapturedImage, 'profileId' | 'stepId'>;
@@ -12,10 +13,12 @@ export async function saveSubject(
   sql: SqlWriter,
   reference: CapturedImage,
   box: Box | null,
+  dial: Dial | null = null,
 ): Promise<void> {
   const capture = [reference.profileId, reference.stepId];
-  await sql.run('UPDATE photos SET subject_box = ? WHERE id = ?', [
+  await sql.run('UPDATE photos SET subject_box = ?, dial = ? WHERE id = ?', [
     box && JSON.stringify(box),
+    dial && JSON.stringify(dial),
     reference.id,
   ]);
   const forgetting = `, subject_box = NULL, flags = (SELECT json_group_array(value) FROM json_each(flags)
@@ -31,6 +34,16 @@ export function listMarkedCaptureIds(sql: SqlReader, profileId: string): Promise
   const query = `SELECT DISTINCT step_id FROM photos INDEXED BY photos_marked
     WHERE profile_id = ? AND kind = 'reference' AND subject_box IS NOT NULL AND step_id IS NOT NULL`;
   return listValues(sql, query, [profileId]);
+}
+
+/** The robot's newest reference that has a dial. */
+export async function findLastDial(
+  sql: SqlReader,
+  profileId: string,
+): Promise<CapturedImage | null> {
+  const clauses = `INDEXED BY photos_marked WHERE profile_id = ? AND kind = 'reference'
+    AND subject_box IS NOT NULL AND dial IS NOT NULL ${NEWEST_FIRST} LIMIT 1`;
+  return (await selectPhotos(sql, clauses, [profileId]))[0] ?? null;
 }
 
 export function listUnsearchedPhotos(
@@ -49,16 +62,18 @@ export function saveSearches(
   photos: readonly CapturedImage[],
 ): Promise<void> {
   return db.write(['photos'], async (sql) => {
-    for (const { id, flags, subjectBox } of photos) {
+    for (const { id, flags, subjectBox, answer } of photos) {
       await sql.run(
-        `UPDATE photos SET flags = ?, subject_box = ?, is_searched = 1 WHERE id = ?
-         AND (SELECT json(subject_box) FROM photos WHERE id = ?) = json(?)`,
+        `UPDATE photos SET flags = ?, subject_box = ?, answer = ?, is_searched = 1 WHERE id = ?
+         AND (SELECT json(subject_box) = json(?) AND json(dial) IS json(?) FROM photos WHERE id = ?)`,
         [
           JSON.stringify(flags),
           subjectBox && JSON.stringify(subjectBox),
+          answer ? JSON.stringify(answer) : null,
           id,
-          reference.id,
           JSON.stringify(reference.subjectBox),
+          reference.dial ? JSON.stringify(reference.dial) : null,
+          reference.id,
         ],
       );
     }

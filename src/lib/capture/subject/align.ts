@@ -1,5 +1,6 @@
 /* Fits a box to what it shows in a photo: affine Lucas-Kanade, in its inverse compositional form. */
 import { type Placement, type Pyramid, sample, scaled } from './grey';
+import { dot, invert, times } from './numbers';
 import { clamp } from '../../base/geometry/pose';
 import type { Sliced } from '../../base/time/slices';
 
@@ -31,24 +32,6 @@ export interface Pattern {
   grids: Grid[];
   /** The part of the box that a fit is scored on, as a share of its size, and what that shows. */
   core: { share: number; side: number; values: Float32Array };
-}
-
-function dot(one: Float32Array, other: Float32Array): number {
-  let sum = 0;
-  for (let at = 0; at < one.length; at++) sum += one[at]! * other[at]!;
-  return sum;
-}
-
-/** Gauss-Jordan, without pivoting, since the matrix is positive definite. */
-function invert(matrix: number[][]): number[][] {
-  const rows = matrix.map((row, index) => [...row, ...row.map((_, at) => Number(at === index))]);
-  rows.forEach((_, index) => {
-    const pivot = rows[index]!.map((value) => value / rows[index]![index]!);
-    rows.forEach((row, at) => {
-      rows[at] = at === index ? pivot : row.map((value, to) => value - row[index]! * pivot[to]!);
-    });
-  });
-  return rows.map((row) => row.slice(matrix.length));
 }
 
 function* gridOf(reference: Pyramid, box: Placement, side: number): Sliced<Grid> {
@@ -147,7 +130,7 @@ function nextStep(grid: Grid, seen: Float32Array, { gain, bias }: Comparison): n
   for (let at = 0; at < seen.length; at++)
     errors[at] = seen[at]! * gain + bias - grid.values[at]! || 0;
   const pulls = grid.slopes.map((slope) => dot(slope, errors));
-  return grid.inverseHessian.map((row) => row.reduce((sum, by, at) => sum + by * pulls[at]!, 0));
+  return times(grid.inverseHessian, pulls);
 }
 
 /** Applies the inverse of the step, to first order. */

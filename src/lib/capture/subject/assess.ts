@@ -26,7 +26,10 @@ export const ASSESSED_FLAGS: readonly PhotoFlag[] = [
   'blurred',
 ];
 
-export type Assessment = Pick<CapturedImage, 'flags' | 'subjectBox' | 'isSearched'>;
+export interface Assessment extends Pick<CapturedImage, 'flags' | 'subjectBox' | 'isSearched'> {
+  /** Where the surroundings put a subject that was not confirmed, such as a lever that has moved. */
+  expectedBox?: Box | null;
+}
 
 export function* assess(grey: Grey, reference: Reference | null): Sliced<Assessment> {
   const photo = yield* pyramidOf(grey);
@@ -39,6 +42,7 @@ export function* assess(grey: Grey, reference: Reference | null): Sliced<Assessm
   if (!reference?.subject) return flagged();
   const finding = yield* findSubject(reference.subject, photo);
   if (finding.kind === 'cutOff') return flagged('subjectCutOff');
-  if (finding.kind === 'unconfirmed') return flagged('subjectUnconfirmed');
+  if (finding.kind === 'unconfirmed')
+    return { ...flagged('subjectUnconfirmed'), expectedBox: finding.expectedBox };
   return { flags: finding.isBlurred ? ['blurred'] : [], subjectBox: finding.box, isSearched };
 }

@@ -4,6 +4,8 @@
  */
 import { align, type Fit, type Pattern, patternOf } from './align';
 import { findPeaks, searchable, spacedOut, templateOf } from './correlate';
+import { type Face, studyFace } from './face';
+import { findByFace } from './findByFace';
 import {
   type Grey,
   type Placement,
@@ -14,6 +16,7 @@ import {
   SEARCH_WIDTH_PX,
 } from './grey';
 import { chooseLandmarks, type Landmark, type Prediction, predictPlaces } from './landmarks';
+import { boxWarp } from './warp';
 import { clamp, type Point } from '../../base/geometry/pose';
 import type { Sliced } from '../../base/time/slices';
 import type { Box } from '../../model/photo';
@@ -49,6 +52,7 @@ const CLEAR_EDGE_LEAD = 0.15;
 /** Where the best fit was declined, one this much worse is no safer. */
 const MOST_EDGE_LAG = 0.2;
 const LEAST_SHARE_IN_VIEW = 0.87;
+const LEAST_FACE_PX = 40;
 const LEAST_SHARPNESS = 0.6;
 
 /** All that is worked out once from a reference. */
@@ -56,6 +60,8 @@ export interface Subject {
   reference: Pyramid;
   box: Placement;
   pattern: Pattern;
+  /** Null where the subject is too small for its print to show. */
+  face: Face | null;
   landmarks: Landmark[];
   /** What else in the reference could be taken for it, the most alike first. */
   lookAlikes: Fit[];
@@ -64,7 +70,10 @@ export interface Subject {
 }
 
 export type Finding =
-  { kind: 'found'; box: Box; isBlurred: boolean } | { kind: 'cutOff' } | { kind: 'unconfirmed' };
+  | { kind: 'found'; box: Box; isBlurred: boolean }
+  | { kind: 'cutOff' }
+  /** `expectedBox` is where the surroundings, or a faint match of its print, put it. */
+  | { kind: 'unconfirmed'; expectedBox: Box | null };
 
 const gapPx = (one: Point, other: Point): number => Math.hypot(one.x - other.x, one.y - other.y);
 
@@ -140,7 +149,11 @@ export function* studySubject(reference: Pyramid, marked: Box): Sliced<Subject> 
   };
   const pattern = yield* patternOf(reference, box, 1 / PADDED);
   const landmarks = yield* chooseLandmarks(reference, box);
-  const alone: Subject = { reference, box, pattern, landmarks, lookAlikes: [], twin: null };
+  const face =
+    sidePx(box) < LEAST_FACE_PX
+      ? null
+      : yield* studyFace(reference, boxWarp(box, box.acrossX / PADDED, box.downY / PADDED));
+  const alone: Subject = { reference, box, pattern, face, landmarks, lookAlikes: [], twin: null };
   const lookAlikes = (yield* fitCandidates(alone, reference, 1, IN_REFERENCE)).filter(
     (fit) => reaches(fit, SCORES.lookAlike) && gapPx(fit, box) > sidePx(box) / 3,
   );
@@ -248,20 +261,46 @@ function sharpness(
   return Math.sqrt(fine / coarse);
 }
 
-function findingOf(subject: Subject, photo: Pyramid, fit: Fit): Finding {
-  const marked = scaled(fit, 1 / PADDED);
-  if (shareInView(marked, photo[0]) < LEAST_SHARE_IN_VIEW) return { kind: 'cutOff' };
-  const { width, height } = photo[0];
+/** Null where too little of it is in the photo. */
+function markedBoxAt(place: Placement, photo: Grey): Box | null {
+  const marked = scaled(place, 1 / PADDED);
+  if (shareInView(marked, photo) < LEAST_SHARE_IN_VIEW) return null;
   const { x, y, acrossX, downY } = marked;
-  const box = {
-    left: (x - acrossX) / width,
-    top: (y - downY) / height,
-    right: (x + acrossX) / width,
-    bottom: (y + downY) / height,
+  return {
+    left: (x - acrossX) / photo.width,
+    top: (y - downY) / photo.height,
+    right: (x + acrossX) / photo.width,
+    bottom: (y + downY) / photo.height,
   };
+}
+
+function findingOf(subject: Subject, photo: Pyramid, place: Placement): Finding {
+  const box = markedBoxAt(place, photo[0]);
+  if (!box) return { kind: 'cutOff' };
   const isBlurred =
-    sharpness(photo, fit) < LEAST_SHARPNESS * sharpness(subject.reference, subject.box);
+    sharpness(photo, place) < LEAST_SHARPNESS * sharpness(subject.reference, subject.box);
   return { kind: 'found', box, isBlurred };
+}
+
+/** Light changes a subject's greys, and not its print. A look-alike has the same print, though. */
+function* findingByFace(
+  subject: Subject,
+  photo: Pyramid,
+  sure: Placement | undefined,
+): Sliced<Finding | null> {
+  const { face, box, lookAlikes } = subject;
+  if (!face || lookAlikes.length > 0) return null;
+  const reach = sure && { x: MISS.mostPx, y: MISS.mostPx };
+  const place = yield* findByFace(face, photo, scaled(sure ?? box, 1 / PADDED), reach);
+  if (!place) return null;
+  const padded = scaled(place, PADDED);
+  if (place.isSure) return findingOf(subject, photo, padded);
+  return { kind: 'unconfirmed', expectedBox: markedBoxAt(padded, photo[0]) };
+}
+
+function missing(photo: Grey, expected?: Placement, sure?: Placement): Finding {
+  if (expected && !markedBoxAt(expected, photo)) return { kind: 'cutOff' };
+  return { kind: 'unconfirmed', expectedBox: sure ? markedBoxAt(sure, photo) : null };
 }
 
 export function* findSubject(subject: Subject, photo: Pyramid): Sliced<Finding> {
@@ -278,7 +317,6 @@ export function* findSubject(subject: Subject, photo: Pyramid): Sliced<Finding> 
     if (yield* isTheSubject(subject, photo, fit, best ? predictions : []))
       return findingOf(subject, photo, fit);
   }
-  const isCutOff =
-    !!expected && shareInView(scaled(expected, 1 / PADDED), photo[0]) < LEAST_SHARE_IN_VIEW;
-  return { kind: isCutOff ? 'cutOff' : 'unconfirmed' };
+  const sure = best && best.votes >= SURE_VOTES ? expected : undefined;
+  return (yield* findingByFace(subject, photo, sure)) ?? missing(photo[0], expected, sure);
 }

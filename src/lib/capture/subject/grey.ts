@@ -51,13 +51,17 @@ function halve({ width: fromWidth, height: fromHeight, values: from }: Grey): Gr
   return { width, height, values };
 }
 
-/** A photo at the search's width, and at a half, a quarter and an eighth of it. */
+/** A picture, and the same at a half, a quarter and an eighth of its width. */
 export type Pyramid = readonly [Grey, Grey, Grey, Grey];
 
+/** From the search's width down. */
 export function* pyramidOf(photo: Grey): Sliced<Pyramid> {
   if (photo.height > MOST_HEIGHT_OVER_WIDTH * photo.width)
     throw new Error('The photo is too narrow');
-  const full = yield* resize(photo, SEARCH_WIDTH_PX);
+  return yield* levelsOf(yield* resize(photo, SEARCH_WIDTH_PX));
+}
+
+export function* levelsOf(full: Grey): Sliced<Pyramid> {
   const half = halve(full);
   yield;
   const quarter = halve(half);

@@ -30,7 +30,8 @@ export const captureKind: StepKind<StepOf<'capture'>> = {
   isTimedByRun: false,
   canMoveRobot: false,
   guessMs: ({ settleSec }) => settleSec * 1000 + FRAME_GUESS_MS,
-  async perform({ target, settleSec, timeoutSec }, context) {
+  async perform(step, context) {
+    const { target, settleSec, timeoutSec } = step;
     const { robot, photographer, clock, run, attempt, report } = context;
     const { plan, state } = run;
     const kind = state.place === 'atWaypoint' ? 'step' : 'notAtWaypoint';
@@ -44,6 +45,7 @@ export const captureKind: StepKind<StepOf<'capture'>> = {
       photographer.capture({
         filing: filingFor(plan, state.lap, attempt.index, kind),
         passStartedAt: state.passStartedAt,
+        rules: step,
         topic: target,
         settleSec,
         timeoutSec,
