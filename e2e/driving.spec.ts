@@ -159,3 +159,18 @@ test.describe('while driving', () => {
     await expectZeroed(simulator);
   });
 });
+
+test('a robot marked as holonomic gets Strafe', async ({ app, startRobot }) => {
+  const { port } = await startRobot({ world: ROOM });
+  await app.tap('add-profile');
+  await app.fill({ name: 'Omni', host: '127.0.0.1', port, maxLinear: 0.3 });
+  await app.tap('field-isHolonomic');
+  await app.tap('save');
+  await app.tap('profile-row');
+  await app.expectLink('Connected');
+  await app.tap('drive-strafe');
+  await app.pushStick(0, 1);
+  await expect(app.get('speed')).toHaveText('0.00 m/s · 0.30 m/s right');
+  await app.fingers.up();
+  await expect(app.get('speed')).toBeHidden();
+});

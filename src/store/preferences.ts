@@ -9,6 +9,8 @@ interface Preferences {
   scheme: Scheme;
   lastProfileId: string | null;
   isDrivingSlowly: boolean;
+  /** It bears on holonomic robots alone. */
+  isStrafing: boolean;
   /** The origin yaw whose notice has been read. */
   dismissedYawDegrees: number | null;
 }
@@ -29,6 +31,7 @@ export const usePreferences = create<Preferences>()(
       scheme: 'light',
       lastProfileId: null,
       isDrivingSlowly: false,
+      isStrafing: false,
       dismissedYawDegrees: null,
     }),
     { name: 'preferences', storage: createJSONStorage(() => bestEffort), skipHydration: true },

@@ -181,3 +181,27 @@ test("stamps are zero where the robot's time is unknown", async () => {
   holdStick(rig);
   expect(rig.sent.at(-1)!.frame.msg.header.stamp).toEqual({ sec: 0, nanosec: 0 });
 });
+
+describe('strafing', () => {
+  async function strafe(isHolonomic: boolean, forward: number, slide: number) {
+    const profile = { isHolonomic, velocityRoute: 'direct' } as const;
+    const rig = await connectedRig({ profile, isRecording: true });
+    rig.robot.motion.grabStick().report(forward, 0, slide);
+    await rig.clock.advance(1000);
+    return rig.sent
+      .filter(({ frame }) => frame.op === 'publish' && frame.topic === '/cmd_vel')
+      .map(({ frame }) => frame.msg!.linear as { x: number; y: number });
+  }
+
+  test('is held to the top speed over the ground, and ends in zeros without a report', async () => {
+    const sent = await strafe(true, 1, -9);
+    const part = expect.closeTo(0.2 / Math.SQRT2);
+    expect([sent[0]!.x, -sent[0]!.y]).toEqual([part, part]);
+    expect(sent.slice(-3)).toMatchObject(Array(3).fill({ x: 0, y: 0 }));
+  });
+
+  test('is sent to no robot that is not marked as holonomic', async () => {
+    expect(await strafe(false, 0, 1)).toEqual([]);
+    expect((await strafe(false, 1, 1))[0]).toMatchObject({ x: 0.2, y: 0 });
+  });
+});

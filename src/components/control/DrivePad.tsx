@@ -1,9 +1,11 @@
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Snail from 'lucide-react-native/icons/snail';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isStill } from '@/lib/ros/velocity';
 import { watchDriveKeys } from '@/platform/driveKeys';
 import { useOverlay } from '@/store/overlays';
 import { usePreferences } from '@/store/preferences';
@@ -28,12 +30,16 @@ function useKeyboardDriving(isEnabled: boolean): void {
 
 /** What the stick commands, shown only while it does: the robot's real speed is not known. */
 function CommandedSpeed(): ReactNode {
-  const { linear, angular } = useRobotValue((robot) => robot.motion.velocity);
-  if (linear === 0 && angular === 0) return null;
+  const velocity = useRobotValue((robot) => robot.motion.velocity);
+  if (isStill(velocity)) return null;
+  const { linear, angular, lateral } = velocity;
+  const across = lateral
+    ? `${Math.abs(lateral).toFixed(2)} m/s ${lateral > 0 ? 'left' : 'right'}`
+    : `${angular.toFixed(2)} rad/s`;
   return (
     <Island style={styles.reading}>
       <Text variant="mono" testID="speed">
-        {linear.toFixed(2)} m/s · {angular.toFixed(2)} rad/s
+        {linear.toFixed(2)} m/s · {across}
       </Text>
     </Island>
   );
@@ -53,6 +59,22 @@ function RouteSwitch(): ReactNode {
       isOn={isDirect}
       testID="drive-direct"
       onPress={() => motion.setStickRoute(isDirect ? 'smoother' : 'direct')}
+    />
+  );
+}
+
+function StrafeSwitch(): ReactNode {
+  const { isHolonomic } = useSession().robot.profile;
+  const isStrafing = usePreferences((preferences) => preferences.isStrafing);
+  if (!isHolonomic) return null;
+  return (
+    <ToolButton
+      label="Strafe"
+      aria-label="Slide sideways instead of turning"
+      icon={MoveHorizontal}
+      isOn={isStrafing}
+      testID="drive-strafe"
+      onPress={() => usePreferences.setState({ isStrafing: !isStrafing })}
     />
   );
 }
@@ -83,6 +105,7 @@ export function DrivePad({ onStickTouch, children }: Props): ReactNode {
         <Joystick isEnabled={canDrive} onTouch={onStickTouch} />
       </View>
       <View style={styles.switches}>
+        <StrafeSwitch />
         <RouteSwitch />
         <ToolButton
           label="Slow"

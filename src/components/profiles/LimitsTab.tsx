@@ -4,6 +4,7 @@ import type { TabProps } from './profileForm';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { FieldRow } from '../ui/form/FormLayout';
 import { TextField } from '../ui/form/TextField';
+import { ToggleField } from '../ui/form/Toggle';
 
 const VELOCITY_TYPES = [
   { value: 'auto', label: 'Detect' },
@@ -81,6 +82,12 @@ export function LimitsTab({ form: { control } }: TabProps): ReactNode {
           hint="Without rosapi, Detect sends Twist."
         />
       </FieldRow>
+      <ToggleField
+        control={control}
+        name="isHolonomic"
+        label="Holonomic"
+        hint="It can drive sideways, on omni or mecanum wheels or on legs. The stick gets Strafe."
+      />
     </>
   );
 }

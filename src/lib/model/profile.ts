@@ -56,6 +56,8 @@ export const profileSettingsSchema = z
     baseFrame: optionalFrameField.default(''),
     maxLinear: numberField({ min: 0.01, max: 5, unit: 'm/s' }),
     maxAngular: numberField({ min: 0.01, max: 10, unit: 'rad/s' }),
+    /** The base can drive sideways, so the stick offers to strafe. */
+    isHolonomic: z.boolean().default(false),
     footprintRadius: numberField({ min: 0.01, max: 5, unit: 'm' }),
     /** How far from a goal the robot may stand, and still have reached it. */
     arrivalToleranceM: numberField({ min: 0.05, max: 100, unit: 'm' }).default(1),
@@ -100,6 +102,7 @@ export const STOCK_NAV2_SETTINGS: ProfileSettings = {
   baseFrame: '',
   maxLinear: 0.2,
   maxAngular: 0.8,
+  isHolonomic: false,
   footprintRadius: 0.22,
   arrivalToleranceM: 1,
   lowBatteryPercent: 25,

@@ -4,14 +4,14 @@ import { ManualClock } from '@test/support/manualClock';
 
 import { createStickHold } from './stickHold';
 
-function heldStick(speedShare = 1) {
+function heldStick(speedShare = 1, isStrafing = false) {
   const clock = new ManualClock();
   const reports: (number[] | 'released')[] = [];
   const grabStick = () => ({
-    report: (forward: number, turn: number) => void reports.push([forward, turn]),
+    report: (...parts: number[]) => void reports.push(parts),
     release: () => void reports.push('released'),
   });
-  const hold = createStickHold({ grabStick }, clock, () => speedShare);
+  const hold = createStickHold({ grabStick }, clock, () => ({ speedShare, isStrafing }));
   hold.begin();
   return { clock, reports, hold };
 }
@@ -42,4 +42,10 @@ test('a resting thumb goes on reporting, and a move after release is ignored', a
   hold.move(0, -1);
   expect(reports).toEqual([...Array(11).fill([1, 0]), 'released']);
   expect(clock.pendingTimers).toBe(0);
+});
+
+test('while strafing, right slides to the right, and turns nothing', () => {
+  const { hold, reports } = heldStick(0.4, true);
+  hold.move(1, 0);
+  expect(reports).toEqual([[0, 0, -0.4]]);
 });

@@ -13,7 +13,15 @@ export type VelocityKind = keyof typeof VELOCITY_TYPES;
 export interface Velocity {
   linear: number;
   angular: number;
+  /** Metres a second to the left. It is there only while a holonomic base strafes. */
+  lateral?: number;
 }
+
+export const groundSpeedMps = ({ linear, lateral = 0 }: Velocity): number =>
+  Math.hypot(linear, lateral);
+
+export const isStill = (velocity: Velocity): boolean =>
+  groundSpeedMps(velocity) === 0 && velocity.angular === 0;
 
 export function velocityKindOf(type: string | null): VelocityKind | null {
   const fullType = type?.replace(/^geometry_msgs\/(?!msg\/)/, 'geometry_msgs/msg/');
@@ -32,13 +40,13 @@ export const SMOOTHER = {
 /** `stampMs` is on the robot's clock. Null gives a zero stamp, which a controller reads as now. */
 export function velocityMessage(
   kind: VelocityKind,
-  { linear, angular }: Velocity,
+  { linear, angular, lateral = 0 }: Velocity,
   { frame, stampMs }: { frame: string; stampMs: number | null },
 ): Payload {
   // Rounded down, as it must never be ahead, and whole, as a fraction kills the bridge.
   const wholeMs = Math.floor(stampMs ?? 0);
   const stamp = { sec: Math.floor(wholeMs / 1000), nanosec: (wholeMs % 1000) * 1e6 };
-  const twist = { linear: { x: linear, y: 0, z: 0 }, angular: { x: 0, y: 0, z: angular } };
+  const twist = { linear: { x: linear, y: lateral, z: 0 }, angular: { x: 0, y: 0, z: angular } };
   return kind === 'twist' ? twist : { header: { stamp, frame_id: frame }, twist };
 }
 

@@ -12,10 +12,11 @@ import type { Outcome } from '../outcome';
 /** One touch of the stick. It is dead after release, Stop, link loss or leaving the foreground. */
 export interface StickTouch {
   /**
-   * Deflection from -1 to 1, with the dead zone already taken out: forward, and turning left.
+   * Deflection from -1 to 1, with the dead zone already taken out: forward, turning left, and
+   * sliding left, which only a holonomic robot is sent.
    * Call it on each move and every 100 ms while held; 500 ms without a report zeroes the robot.
    */
-  report(forward: number, turn: number): void;
+  report(forward: number, turn: number, slide?: number): void;
   release(): void;
 }
 

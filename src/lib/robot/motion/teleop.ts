@@ -4,7 +4,7 @@ import { logEvent } from '../../base/diagnostics';
 import { clamp } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
-import type { Velocity } from '../../ros/velocity';
+import { groundSpeedMps, isStill, type Velocity } from '../../ros/velocity';
 import type { Odometry } from '../localization/odometry';
 import type { PartContext } from '../partContext';
 
@@ -73,9 +73,14 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
     void output.askSmoother();
     let isDown = true;
     const touch: StickTouch = {
-      report(forward, turn) {
-        if (liveTouch === touch) steer(deflection(forward), deflection(turn));
-        else if (isDown && !liveTouch && (forward || turn)) fault.set('interrupted');
+      report(forward, turn, slide = 0) {
+        const asked = {
+          linear: deflection(forward) * profile.maxLinear,
+          angular: deflection(turn) * profile.maxAngular,
+          lateral: profile.isHolonomic ? deflection(slide) * profile.maxLinear : 0,
+        };
+        if (liveTouch === touch) steer(asked);
+        else if (isDown && !liveTouch && !isStill(asked)) fault.set('interrupted');
       },
       release() {
         isDown = false;
@@ -90,9 +95,9 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
     return touch;
   }
 
-  function steer(forward: number, turn: number): void {
-    if (forward === 0 && turn === 0) return void (source === 'stick' && sendZeros());
-    wanted = { linear: forward * profile.maxLinear, angular: turn * profile.maxAngular };
+  function steer(asked: Velocity): void {
+    if (isStill(asked)) return void (source === 'stick' && sendZeros());
+    wanted = asked;
     armDeadMan();
     if (source === 'stick') return;
     source = 'stick';
@@ -111,11 +116,12 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
     return send(velocity);
   }
 
-  function send({ linear, angular }: Velocity): boolean {
-    if (source === null || !output.send({ linear, angular }, source === 'step')) return false;
+  function send(velocity: Velocity): boolean {
+    if (source === null || !output.send(velocity, source === 'step')) return false;
     droveAtMs = clock.uptimeMs();
     extraZerosLeft = MOST_EXTRA_ZEROS;
-    const isCreeping = Math.abs(linear) < CREEP.linear && Math.abs(angular) < CREEP.angular;
+    const isCreeping =
+      groundSpeedMps(velocity) < CREEP.linear && Math.abs(velocity.angular) < CREEP.angular;
     if (isCreeping || odometry.getState().kind !== 'still') explainedAtMs = droveAtMs;
     fault.set(ageOf(explainedAtMs) >= NOT_MOVING_MS ? 'notMoving' : null);
     return true;

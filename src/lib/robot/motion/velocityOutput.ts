@@ -5,7 +5,13 @@ import { clamp } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import type { Payload } from '../../model/payload';
 import { inNamespace } from '../../model/profile';
-import { SMOOTHER, type Velocity, VELOCITY_TYPES, velocityMessage } from '../../ros/velocity';
+import {
+  groundSpeedMps,
+  SMOOTHER,
+  type Velocity,
+  VELOCITY_TYPES,
+  velocityMessage,
+} from '../../ros/velocity';
 import type { Discovery } from '../discovery/discovery';
 import { followVelocityInput, type VelocityInput } from '../discovery/velocityInput';
 import type { Localization } from '../localization/localization';
@@ -76,11 +82,19 @@ export function createVelocityOutput(
     velocity.set(STILL);
   }
 
-  function send({ linear, angular }: Velocity, isDirect: boolean): boolean {
-    const limited = {
-      linear: clamp(linear, -profile.maxLinear, profile.maxLinear),
-      angular: clamp(angular, -profile.maxAngular, profile.maxAngular),
-    };
+  /** The top speed holds over the ground, so a diagonal is no faster than straight ahead. */
+  function withinLimits(asked: Velocity): Velocity {
+    const { maxLinear, maxAngular } = profile;
+    const speedMps = groundSpeedMps(asked);
+    const limit = (part: number): number =>
+      speedMps > maxLinear ? (part / speedMps) * maxLinear : part;
+    const angular = clamp(asked.angular, -maxAngular, maxAngular);
+    const limited = { linear: limit(asked.linear), angular };
+    return asked.lateral ? { ...limited, lateral: limit(asked.lateral) } : limited;
+  }
+
+  function send(asked: Velocity, isDirect: boolean): boolean {
+    const limited = withinLimits(asked);
     const topic = isDirect || route.getState() !== 'smoother' ? direct : smoothed;
     advertiseGuess();
     if (!isAsked.getState() || !link.drive(topic, message(limited))) return false;
