@@ -5,7 +5,6 @@ import Snail from 'lucide-react-native/icons/snail';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isStill } from '@/lib/ros/velocity';
 import { watchDriveKeys } from '@/platform/driveKeys';
 import { useOverlay } from '@/store/overlays';
 import { usePreferences } from '@/store/preferences';
@@ -30,9 +29,8 @@ function useKeyboardDriving(isEnabled: boolean): void {
 
 /** What the stick commands, shown only while it does: the robot's real speed is not known. */
 function CommandedSpeed(): ReactNode {
-  const velocity = useRobotValue((robot) => robot.motion.velocity);
-  if (isStill(velocity)) return null;
-  const { linear, angular, lateral } = velocity;
+  const { linear, angular, lateral } = useRobotValue((robot) => robot.motion.velocity);
+  if (!linear && !angular && !lateral) return null;
   const across = lateral
     ? `${Math.abs(lateral).toFixed(2)} m/s ${lateral > 0 ? 'left' : 'right'}`
     : `${angular.toFixed(2)} rad/s`;

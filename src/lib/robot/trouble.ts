@@ -44,7 +44,7 @@ const LOG = { topic: '/rosout', type: 'rcl_interfaces/msg/Log', delivery: 'strea
 const WARN_LEVEL = 30;
 const WARNINGS_KEPT = 5;
 const LONGEST_WARNING = 300;
-/** The bridge's own, and what Nav2 says of every failure whatever its cause. */
+/** Warnings of the bridge itself, and what Nav2 logs for every failure whatever its cause. */
 const BESIDE_THE_POINT = /^(rosbridge|rosapi)|Aborting handle|: Goal failed$/;
 /** A throttle loses lines, so only a robot that logs more than this in a second gets one. */
 const FLOOD = { lines: 50, throttleMs: 200 };

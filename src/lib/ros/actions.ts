@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Payload } from '../model/payload';
 
 /** `action_msgs/msg/GoalStatus`, which an `action_result` frame carries too. */
-export const GOAL_STATUS = {
+const GOAL_STATUS = {
   accepted: 1,
   executing: 2,
   canceling: 3,

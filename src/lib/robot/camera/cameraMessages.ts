@@ -7,9 +7,9 @@ import type { Catalog } from '../discovery/catalog';
 export type Arrival =
   /** The first frame of a subscription may be a latched one, of any age. */
   | { kind: 'frame'; frame: CameraFrame; isFirst?: boolean }
-  /** The next message may be fine. */
+  /** This message is unusable, and the next may be fine. */
   | { kind: 'damaged'; message: string }
-  /** Nothing on this topic will be. */
+  /** No message on this topic will be usable. */
   | { kind: 'refused'; message: string };
 
 /** The base64 of FF D8 FF, and of PNG's first seven bytes. */

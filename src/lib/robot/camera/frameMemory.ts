@@ -10,7 +10,7 @@ export interface FrameMemory {
   note(frame: CameraFrame, isFirstOfSubscription: boolean): void;
   /** The topic's last frame is, byte for byte, one that came while the robot was elsewhere. */
   isFrozen(topic: string): boolean;
-  /** It was watched, and sent nothing more. */
+  /** The camera was watched after its last frame, and sent no other. */
   noteSilence(topic: string): void;
   /** Whether it has been seen to run or to stop, and so does not just answer each subscriber once. */
   isStream(topic: string): boolean;

@@ -8,7 +8,7 @@ import type { Clock } from '../../base/time/clock';
 const MOST_LEAD_MS = 1000;
 /** The bridge drops a latched publisher's older frames under this throttle. */
 const THROTTLE_MS = 500;
-/** The same, for a bridge that ignores the throttle. It allows for uneven arrival. */
+/** The gap that sets those older frames apart where the bridge ignores the throttle. */
 const LEAST_SECOND_FRAME_GAP_MS = 250;
 const SECOND_FRAME_WAIT_MS = 2000;
 const REDELIVERY_WAIT_MS = 1000;
@@ -84,7 +84,7 @@ export async function takeFreshFrame(
   const sinceMs = await localization.readRobotClock(signal);
 
   if (sinceMs === null) {
-    // A time that the robot's clock has passed proves nothing fresh, but rules out what is older.
+    // The robot's newest stamp cannot prove a frame fresh, but it rules out frames stamped before it.
     const passedMs = localization.latestStampMs();
     if (passedMs !== null) await firstNotBefore(search, clock, passedMs);
     return search.end(await likelyFreshFrame(search, clock), false);

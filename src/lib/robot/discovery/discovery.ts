@@ -64,7 +64,7 @@ export interface Discovery {
   requestMappingMode(mode: MappingMode): Promise<'switched' | 'noService' | 'failed'>;
 }
 
-/** Being listed shows nothing: the bridge's own subscription is enough for that. */
+/** A topic in rosapi's list may have no publisher: the bridge's own subscription puts it there. */
 export async function hasPublisher(
   discovery: Pick<Discovery, 'publishersOf'>,
   topic: string,
@@ -97,7 +97,7 @@ export function createDiscovery(context: PartContext): Discovery {
     mappingMode.set(modeOf(profile, next.services));
   }
 
-  /** One at a time, so that one socket serves all three. A slow answer is shown when it comes. */
+  /** The three lists are asked for in turn, to share a socket. A slow answer is shown when it comes. */
   async function readCatalog(): Promise<void> {
     const topics = await ask(TOPICS);
     if (!topics) return;
@@ -117,7 +117,7 @@ export function createDiscovery(context: PartContext): Discovery {
     return stateOf(await askBriefly({ service, type, answer: isActiveSchema }));
   }
 
-  /** The navigator first: its manager does not answer while it waits for the robot's pose. */
+  /** The navigator is asked first: its lifecycle manager is silent until the robot is localized. */
   async function navigatorState(): Promise<LifecycleState> {
     const state = await lifecycleState('/bt_navigator');
     if (state !== 'unknown') return state;

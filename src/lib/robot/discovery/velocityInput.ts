@@ -63,7 +63,8 @@ export function followVelocityInput(context: PartContext, discovery: Discovery):
   whileConnected(context, () => {
     void askKind();
     // A base may start later, and Nav2 is inactive until the robot is localized.
-    // Once both are there, only a touch of the stick or a new catalog asks again.
+    // Once the type is named and the smoother is active, they are asked for again only at a touch of
+    // the stick, or with a new catalog.
     return clock.every(ASK_AGAIN_MS, () => {
       const { topics, services } = discovery.catalog.getState();
       if (topics && !isNamed.getState()) void askKind();

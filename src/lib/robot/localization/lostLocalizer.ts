@@ -3,7 +3,7 @@ import type { Clock } from '../../base/time/clock';
 
 /** One standard deviation, so a variance of 4 m². */
 const LOST_BEYOND_M = 2;
-/** One wild report proves nothing, and nor does a latched one. */
+/** A single unsure report may be an outlier, or an old latched one, so they must span this long. */
 const LOST_FOR_MS = 1000;
 /** AMCL is silent while the robot stands, so a report grows old mostly by the robot's driving on. */
 const OLD_AFTER = { ms: 5 * 60_000, m: 1 };

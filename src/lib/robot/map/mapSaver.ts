@@ -17,7 +17,7 @@ export interface MapSaver {
   saved: true | 0;
 }
 
-/** Nav2's comes first: only it takes a threshold, and under Humble's own, unknown cells load as free. */
+/** Nav2's saver is tried first. Only it takes a threshold, and Humble's default frees unknown cells. */
 const SAVERS: readonly MapSaver[] = [
   {
     service: '/map_saver/save_map',

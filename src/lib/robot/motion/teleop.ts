@@ -14,10 +14,10 @@ export const BRAKING_MS = 1500;
 const NOT_MOVING_MS = 3000;
 /** Slower than this, a base may rightly not turn its wheels. */
 const CREEP: Velocity = { linear: 0.04, angular: 0.15 };
-/** What was written this lately on a socket that was lost may be delivered minutes later. */
+/** Velocity written this shortly before its socket was lost may be delivered minutes later. */
 const HELD_UP_MS = 5000;
 const LATE_MOTION_MS = 300_000;
-/** After this many, it is someone else who drives. */
+/** A robot that still moves after this many more zeros is being driven by someone else. */
 const MOST_EXTRA_ZEROS = 3;
 
 const deflection = (value: number): number => (Number.isFinite(value) ? clamp(value, -1, 1) : 0);
@@ -60,11 +60,11 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
   let cancelDeadMan: Unsubscribe | undefined;
   let beganAtMs = -Infinity;
   let droveAtMs = -Infinity;
-  /** When the wheels last did as they were told, or had a reason to turn. */
+  /** When the wheels last agreed with what was commanded, by the stick or by a goal. */
   let explainedAtMs = -Infinity;
   let hasStood = true;
   let extraZerosLeft = MOST_EXTRA_ZEROS;
-  /** Counted from the return of the link, and Infinity until then. */
+  /** When held-up velocity could first arrive: as the link returns, and Infinity until it has. */
   let lateMotionFromMs = parts.wasLeftDriving ? Infinity : -Infinity;
 
   function grab(): StickTouch {

@@ -46,10 +46,10 @@ export function createVelocityOutput(
   const wanted = createLive<StickRoute>(profile.velocityRoute === 'direct' ? 'direct' : 'smoother');
   let connectedAtMs = clock.uptimeMs();
   let isGuessAdvertised = false;
-  /** Of zeros that no motion has followed. Empty ones count as new until the robot is asked. */
+  /** When the last zeros went out, unless motion followed. Infinity while their type is unknown. */
   let haltedAtMs = -Infinity;
 
-  /** A controller drops a message whose stamp is old, so only live odometry's will do. */
+  /** A controller drops a message with an old stamp, so it is stamped only while odometry is live. */
   function message(speeds: Velocity): Payload {
     const isLive = localization.odometry.getState().kind !== 'unheard';
     const stampMs = isLive ? localization.latestStampMs() : null;

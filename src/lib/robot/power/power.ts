@@ -123,12 +123,12 @@ export function createPower(
   }
 
   function followDockStatus(): void {
-    const wish = {
+    const subscription = {
       topic: dockStatusTopic,
       type: DOCK_STATUS_TYPE,
       throttleMs: THROTTLE_MS.dockStatus,
     };
-    stopDockStatus ??= listenTo(context, { ...wish, delivery: 'stream' }, hearDockStatus);
+    stopDockStatus ??= listenTo(context, { ...subscription, delivery: 'stream' }, hearDockStatus);
   }
 
   function setDockedByUs(isDockedByUs: boolean): void {
