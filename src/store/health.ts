@@ -12,7 +12,8 @@ export function useHealth<Picked>(pick: (report: HealthReport) => Picked): Picke
 
 /** The whole report. The robot is asked often for as long as the caller is shown. */
 export function useHealthInView(): HealthReport {
-  const { health } = useSession();
+  const { health, robot } = useSession();
   useEffect(() => health.lookClosely(), [health]);
+  useEffect(() => robot.doze.keepAwake(), [robot]);
   return useStore(health.report);
 }

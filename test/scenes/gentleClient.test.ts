@@ -131,6 +131,20 @@ test('190 KB frames stay fresh at 5 Mbit/s and around a dip to 1.5, for few subs
   expect(simulator.traffic().subscribes - before).toBeLessThanOrEqual(15);
 });
 
+test.each([
+  ['small', 5],
+  ['full', 15],
+] as const)('a %s view of a 30 fps camera takes %i, and only the heartbeat', async (size, fps) => {
+  const options = { picture: () => GREY_JPEG, rates: { cameraHz: 30 }, isRecording: true };
+  const { clock, robot, sent } = await connectedRig(options);
+  robot.camera.watch(CAMERA, size);
+  await clock.advance(3000);
+  sent.length = 0;
+  await clock.advance(5000);
+  expect(robot.camera.view.getState().framesPerSec).toBeCloseTo(fps, 0);
+  expect(sent.filter(({ frame }) => frame.topic?.endsWith('/echo'))).toHaveLength(5 * 4);
+});
+
 test('the camera’s pace returns after a dip, though captures use up the subscribes', async () => {
   const { clock, robot, simulator } = await connectedRig({
     bandwidthMbit: 5,
@@ -180,7 +194,8 @@ describe('on a 24 m goal, with messages as heavy as real Nav2’s', () => {
     await clock.advance(5000);
     const [startMs, startBytes] = [clock.uptimeMs(), simulator.traffic().bytes];
     const goal = startGoal(rig, 24);
-    let oldestPoseMs = 0;
+    let [oldestPoseMs, planCount] = [0, 0];
+    robot.sensors.plan.subscribe(() => planCount++);
     clock.every(50, () => {
       const behindM =
         simulator.pose().x - (poseOf(robot.localization.estimate.getState())?.x ?? -Infinity);
@@ -189,10 +204,17 @@ describe('on a 24 m goal, with messages as heavy as real Nav2’s', () => {
     await clock.advanceUntil(() => robot.sensors.plan.getState().length > 0, 30_000);
     const planAfterMs = clock.uptimeMs() - startMs;
     await clock.advanceThrough(goal.ended, 2 * MINUTE_MS);
-    const bytesPerSec =
-      (1000 * (simulator.traffic().bytes - startBytes)) / (clock.uptimeMs() - startMs);
+    const perSec = (count: number) => (1000 * count) / (clock.uptimeMs() - startMs);
+    const bytesPerSec = perSec(simulator.traffic().bytes - startBytes);
+    const planBytesPerSec = perSec(simulator.traffic('/plan').bytes);
     expect(goal.outcome?.kind).toBe('succeeded');
-    return { oldestPoseMs, bytesPerSec, planAfterMs };
+    return {
+      oldestPoseMs,
+      bytesPerSec,
+      planAfterMs,
+      planBytesPerSec,
+      plansPerSec: perSec(planCount),
+    };
   }
 
   test('at 1 Mbit/s the pose is under 0.5 s old, for a quarter of the traffic', async () => {
@@ -202,8 +224,10 @@ describe('on a 24 m goal, with messages as heavy as real Nav2’s', () => {
     expect(planAfterMs).toBeLessThan(5000);
   });
 
-  test('a fast link carries a quarter of what the first release took', async () => {
-    expect((await drive({})).bytesPerSec).toBeLessThan(FIRST_RELEASE_BYTES_PER_SEC / 4);
+  test('a fast link carries the plan each second, and for the rest a quarter of the traffic', async () => {
+    const { bytesPerSec, planBytesPerSec, plansPerSec } = await drive({ bandwidthMbit: 50 });
+    expect(plansPerSec).toBeGreaterThan(0.9);
+    expect(bytesPerSec - planBytesPerSec).toBeLessThan(FIRST_RELEASE_BYTES_PER_SEC / 4);
   });
 
   test('the next goal’s plan does not wait for the pace of a long one', async () => {

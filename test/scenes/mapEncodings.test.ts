@@ -73,6 +73,10 @@ test('a bridge with no PNG sends updates as CBOR on a fast link', async () => {
   expect([arrivals[0], arrivals.at(-1), isCurrent()]).toEqual(['json', 'cbor', true]);
 });
 
+test('where only the robot’s sending is slow, the map comes as a PNG', async () => {
+  expect((await mapping({ ...SLOW, hasFastUplink: true })).arrivals).toEqual(['png']);
+});
+
 test('a first map too large for CBOR comes as a PNG', async () => {
   const { arrivals, isCurrent } = await mapping({ ...FAST, maxMessageBytes: 200_000 });
   expect([arrivals, isCurrent()]).toEqual([['png'], true]);

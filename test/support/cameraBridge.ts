@@ -28,6 +28,7 @@ interface Peer {
   handlers: ChannelHandlers;
   pictures: { topic: string; throttleMs: number; sentAtMs: number } | null;
   busyUntilMs: number;
+  stopBeats?: () => void;
 }
 
 /**
@@ -89,6 +90,13 @@ export class CameraBridge extends FakeRobotLink {
     }
   }
 
+  /** The drive socket's heartbeat, which every listening socket hears. */
+  private beat(peer: Peer) {
+    const { name } = this.echoTopic;
+    const msg = { data: this.echoTopic.textOf(this.echoTopic.nextBeat()) };
+    this.write(peer, name, msg, 60);
+  }
+
   private expose() {
     if (!this.isRunning) return;
     const madeAtMs = this.time.uptimeMs();
@@ -125,6 +133,8 @@ export class CameraBridge extends FakeRobotLink {
   private handle(peer: Peer, frame: Record<string, unknown>) {
     const topic = String(frame.topic);
     if (topic === this.echoTopic.name) {
+      if (frame.op === 'advertise' && this.echoes)
+        peer.stopBeats = this.time.every(250, () => this.beat(peer));
       if (frame.op === 'publish' && this.echoes) this.write(peer, topic, frame.msg, 60);
     } else if (frame.op === 'subscribe') {
       peer.pictures = {
@@ -147,6 +157,7 @@ export class CameraBridge extends FakeRobotLink {
   private reopen(peer: Peer, afterMs: number) {
     const socket = { isOpen: false };
     this.sockets.set(peer, socket);
+    peer.stopBeats?.();
     Object.assign(peer, { pictures: null, busyUntilMs: 0 });
     this.onSocket(peer, afterMs + 4 * ONE_WAY_MS, () => {
       socket.isOpen = true;
@@ -166,6 +177,7 @@ export class CameraBridge extends FakeRobotLink {
       },
       redial: () => this.reopen(peer, 0),
       close: () => {
+        peer.stopBeats?.();
         this.peers.delete(peer);
         this.sockets.delete(peer);
       },

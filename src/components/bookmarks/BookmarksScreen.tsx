@@ -9,6 +9,7 @@ import { createMapView, type MapView } from '@/lib/map/view/mapView';
 import type { Bookmark } from '@/lib/model/bookmark';
 import { newBookmark } from '@/lib/session/bookmarks';
 import { useBookmarks } from '@/store/bookmarks';
+import { useLivePose } from '@/store/livePose';
 import { useHasMap } from '@/store/map';
 import { usePlaceGroups } from '@/store/places';
 import { useIsConnected, useIsLocalized, useSession } from '@/store/session';
@@ -36,6 +37,7 @@ interface Editing {
 /** Why Here, or Go as well, cannot be used. */
 function useHindrance(): string | null {
   const isConnected = useIsConnected();
+  useLivePose();
   const isLocalized = useIsLocalized();
   if (!isConnected) return 'Not connected. Here and Go need the robot.';
   return isLocalized ? null : 'Not localized. Here needs the robot’s pose.';

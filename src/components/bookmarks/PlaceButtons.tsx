@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Pose2D } from '@/lib/base/geometry/pose';
+import { useLivePose } from '@/store/livePose';
 import { useHasMap } from '@/store/map';
 import { useSession } from '@/store/session';
 
@@ -21,6 +22,7 @@ interface Props {
 export function PlaceButtons({ onPickOnMap, onPose, style }: Props): ReactNode {
   const session = useSession();
   const hasMap = useHasMap();
+  useLivePose();
   const placeAtRobot = (): void => {
     const pose = takeRobotPose(session);
     if (pose) onPose(pose);

@@ -8,6 +8,7 @@ import { systemClock } from '@/lib/base/time/clock';
 import type { Camera } from '@/lib/robot/camera/camera';
 import { createFrameGate } from '@/lib/robot/camera/frameGate';
 import { useCameraTopic } from '@/store/camera';
+import { useLivePose } from '@/store/livePose';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 import {
   DISABLED_OPACITY,
@@ -52,9 +53,10 @@ export function CameraFeed({ isSmall = false }: { isSmall?: boolean }): ReactNod
   const topic = useCameraTopic();
   const isInForeground = useRobotValue((robot) => robot.isInForeground);
   useEffect(
-    () => (isInForeground ? camera.watch(topic) : undefined),
-    [camera, topic, isInForeground],
+    () => (isInForeground ? camera.watch(topic, isSmall ? 'small' : 'full') : undefined),
+    [camera, topic, isSmall, isInForeground],
   );
+  useLivePose();
 
   const isConnected = useIsConnected();
   const hasFrame = useStore(camera.view, ({ frame }) => frame !== null);

@@ -11,6 +11,8 @@ const MARKERS = { huffmanTables: 0xc4, restartInterval: 0xdd, scan: 0xda, end: 0
 const SEQUENTIAL_FRAMES = [0xc0, 0xc1];
 const END = Uint8Array.of(0xff, MARKERS.end);
 const BLOCKS_PER_SLICE = 200;
+/** Padding can be megabytes long. */
+const BYTES_PER_SLICE = 32_768;
 
 /** The segment with the tables of T.81's annex K, which Motion JPEG takes for granted. */
 const USUAL_TABLES = toByteArray(
@@ -76,11 +78,15 @@ function layOut(
 }
 
 /** Where the next marker starts, or else the end of the bytes. */
-function nextMarker(bytes: Uint8Array, from: number): number {
-  let at = bytes.indexOf(0xff, from);
-  while (at >= 0 && (bytes[at + 1] === 0 || bytes[at + 1] === 0xff))
-    at = bytes.indexOf(0xff, at + 1);
-  return at < 0 ? bytes.length : at;
+function* nextMarker(bytes: Uint8Array, from: number): Sliced<number> {
+  for (let start = from; start < bytes.length; start += BYTES_PER_SLICE) {
+    const upToEnd = bytes.subarray(0, start + BYTES_PER_SLICE);
+    for (let at = upToEnd.indexOf(0xff, start); at >= 0; at = upToEnd.indexOf(0xff, at + 1)) {
+      if (bytes[at + 1] !== 0 && bytes[at + 1] !== 0xff) return at;
+    }
+    yield;
+  }
+  return bytes.length;
 }
 
 /** How many of the bytes these units take. Null where they run out first. */
@@ -112,9 +118,11 @@ function* walkUnits(
   return at <= coded.length ? at : null;
 }
 
-function withoutZerosAtEnd(bytes: Uint8Array): Uint8Array {
+function* withoutZerosAtEnd(bytes: Uint8Array): Sliced<Uint8Array> {
   let end = bytes.length;
-  while (bytes[end - 1] === 0 && bytes[end - 2] !== 0xff) end--;
+  while (bytes[end - 1] === 0 && bytes[end - 2] !== 0xff) {
+    if (--end % BYTES_PER_SLICE === 0) yield;
+  }
   return bytes.subarray(0, end);
 }
 
@@ -127,12 +135,13 @@ function* walkScan(
 ): Sliced<Uint8Array[] | null> {
   const pieces: Uint8Array[] = [];
   for (let at = 0, done = 0; done < unitCount; done += interval) {
-    const end = nextMarker(rest, at);
+    const end = yield* nextMarker(rest, at);
     const coded = rest.subarray(at, end);
     const used = yield* walkUnits(coded, blocks, Math.min(interval, unitCount - done));
     // Zeros are valid codes, so those that pad a cut frame would pass for its second half.
     const isPadded = used !== coded.length || end === rest.length;
-    if (used === null || (isPadded && used > withoutZerosAtEnd(coded).length + 1)) return null;
+    if (used === null || (isPadded && used > (yield* withoutZerosAtEnd(coded)).length + 1))
+      return null;
     // Some encoders fill a whole last byte with ones, which every decoder takes.
     const isFilled = coded.length === used + 2 && wordAt(coded, used) === 0xff00;
     pieces.push(isFilled ? coded : coded.subarray(0, used));
@@ -153,7 +162,7 @@ export function* wholeJpeg(bytes: Uint8Array): Sliced<Uint8Array | null> {
   let [at, marker, interval] = [2, 0, 0];
   let frame: Uint8Array | undefined;
   while (marker !== MARKERS.scan) {
-    const start = nextMarker(bytes, at);
+    const start = yield* nextMarker(bytes, at);
     at = start + 2 + wordAt(bytes, start + 2);
     if (at > bytes.length) return null;
     const segment = bytes.subarray(start, at);
@@ -173,7 +182,7 @@ export function* wholeJpeg(bytes: Uint8Array): Sliced<Uint8Array | null> {
   const layout = frame && layOut(frame, head.at(-1)!, tables);
   if (!layout) {
     // No camera sends several scans, so for those the end marker has to do.
-    const trimmed = withoutZerosAtEnd(rest);
+    const trimmed = yield* withoutZerosAtEnd(rest);
     return wordAt(trimmed, trimmed.length - 2) === wordAt(END, 0)
       ? joinBytes([...head, trimmed])
       : null;
@@ -185,6 +194,6 @@ export function* wholeJpeg(bytes: Uint8Array): Sliced<Uint8Array | null> {
   const tail = rest.subarray(last.byteOffset - rest.byteOffset + last.length);
   // What follows a proper end, such as a preview, is the camera's own, unless it is only padding.
   const hasTrailer =
-    wordAt(tail, 0) === wordAt(END, 0) && withoutZerosAtEnd(tail).length > END.length;
+    wordAt(tail, 0) === wordAt(END, 0) && (yield* withoutZerosAtEnd(tail)).length > END.length;
   return joinBytes([...head, ...scan, hasTrailer ? tail : END]);
 }

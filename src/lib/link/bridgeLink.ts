@@ -26,7 +26,7 @@ import { SideSocket, type SideSocketOptions } from './sideSocket';
 import { Telemetry } from './telemetry';
 import type { Bridge } from './wire';
 import { catchAndLog, logEvent } from '../base/diagnostics';
-import type { LiveSource } from '../base/live';
+import { createLive, type LiveSource } from '../base/live';
 import type { Dial } from '../base/socket';
 import type { Unsubscribe, Clock } from '../base/time/clock';
 import { waitUntil } from '../base/time/waiting';
@@ -47,6 +47,7 @@ export interface LinkOptions {
 /** The `RobotLink` to a real rosbridge. It starts dialling when it is made. */
 export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
   status: LinkStatus = 'connecting';
+  readonly isQuiet = createLive(false);
   private isLineUp = false;
   private readonly bridge: Bridge;
   private readonly line: DriveLine;
@@ -63,7 +64,8 @@ export class BridgeLink extends EventEmitter<LinkEvents> implements RobotLink {
     const sender = Math.random().toString(36).slice(2, 10).padEnd(8, '0');
     const echoTopic = new EchoTopic(sender, clock, hasAnswered);
     let idCount = 0;
-    this.bridge = { url, dial, clock, echoTopic, nextId: () => `${sender}:${++idCount}` };
+    const nextId = (): string => `${sender}:${++idCount}`;
+    this.bridge = { url, dial, clock, echoTopic, nextId, isQuiet: this.isQuiet };
     this.telemetry = new Telemetry(
       this.bridge,
       (handlers) => this.openSideSocket(handlers, { overlaps: true }),

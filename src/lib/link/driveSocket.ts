@@ -6,6 +6,7 @@ import type { Payload } from '../model/payload';
 import { parseFrame } from '../ros/frames';
 
 const BEAT_MS = 250;
+const QUIET_BEAT_MS = 1000;
 /** Noticed within 1.5 s of the last answer, and longer than the 1 s that a big map stalls a bridge. */
 const OVERDUE_MS = 1200;
 const DEAD_MS = 2500;
@@ -36,7 +37,9 @@ export class DriveSocket {
   private beatBehindZeros: number | null = null;
   private unsentZeros = 0;
   private zeroTimers: Unsubscribe[] = [];
+  private beatMs = BEAT_MS;
   private cancelBeats: Unsubscribe | undefined;
+  private stopFollowingQuiet: Unsubscribe | undefined;
 
   constructor(
     private readonly bridge: Bridge,
@@ -96,25 +99,38 @@ export class DriveSocket {
   close(): void {
     this.dropZeros();
     this.cancelBeats?.();
+    this.stopFollowingQuiet?.();
     this.wire.close();
   }
 
   private startBeating(): void {
-    this.lastTickMs = this.bridge.clock.uptimeMs();
-    this.cancelBeats = this.bridge.clock.every(BEAT_MS, () => this.tick());
+    this.setPace();
+    this.stopFollowingQuiet = this.bridge.isQuiet.subscribe(() => {
+      this.setPace();
+      this.echo.ping();
+    });
     this.handlers.onOpen?.();
     if (this.isOpen) this.echo.ping();
+  }
+
+  private setPace(): void {
+    const { clock, isQuiet } = this.bridge;
+    this.beatMs = isQuiet.getState() ? QUIET_BEAT_MS : BEAT_MS;
+    this.silenceMs = Math.min(this.silenceMs, this.echo.overdueMs);
+    this.lastTickMs = clock.uptimeMs();
+    this.cancelBeats?.();
+    this.cancelBeats = clock.every(this.beatMs, () => this.tick());
   }
 
   private tick(): void {
     const nowMs = this.bridge.clock.uptimeMs();
     // While this thread was busy, answers could not be read, so that time is not the link's fault.
-    this.silenceMs += Math.min(nowMs - this.lastTickMs, 2 * BEAT_MS);
+    this.silenceMs += Math.min(nowMs - this.lastTickMs, 2 * this.beatMs);
     this.lastTickMs = nowMs;
     this.echo.ping();
     if (!this.bridge.echoTopic.hasAnswered) return;
     this.updateOverdue();
-    if (this.silenceMs >= DEAD_MS) this.handlers.onSilent?.();
+    if (this.silenceMs >= DEAD_MS + this.beatMs - BEAT_MS) this.handlers.onSilent?.();
   }
 
   private hear(text: string): void {

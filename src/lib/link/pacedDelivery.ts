@@ -6,6 +6,7 @@
  */
 import type { Delivery } from './delivery';
 import { Echo } from './echo';
+import type { Subscription } from './robotLink';
 import { logEvent } from '../base/diagnostics';
 import type { Unsubscribe } from '../base/time/clock';
 import { parseFrame } from '../ros/frames';
@@ -17,6 +18,11 @@ const KINDS = {
 };
 const FIRST_FRAME_GAP_MS = 500;
 const LEAST_GAP_MS = 30;
+/** A throttle is a least gap, and one of a whole period would skip a frame that comes a little early. */
+const EARLY_SHARE = 0.95;
+/** A heartbeat's gap, and 150 ms for the message. */
+const ROOMY_SILENCE_MS = 400;
+const HEARTBEAT_GAP_MS = 250;
 const LONGEST_TRANSIT_MS = 10_000;
 /** Out of step with the usual camera rates, so that some beat comes just ahead of a frame. */
 const PING_GAP_MS = 90;
@@ -38,14 +44,25 @@ interface OpenSocket {
   stopPinging?: Unsubscribe;
 }
 
+function firstGapMs(
+  { delivery, throttleMs }: Subscription,
+  foundMs: number | undefined,
+  fullPaceMs: number,
+): number {
+  if (delivery === 'camera' && throttleMs !== undefined) return throttleMs;
+  return Math.max(fullPaceMs, foundMs ?? throttleMs ?? FIRST_FRAME_GAP_MS);
+}
+
 /** A latched message answers every subscribe and is passed on once. */
 export const deliverPaced: Delivery = (subscription, context) => {
   const { topic, type, throttleMs, mostBytesPerSec = Infinity } = subscription;
+  const { mostPerSec = Infinity, roomyGapMs } = subscription;
   const { clock, beats, paces } = context;
   const isCamera = subscription.delivery === 'camera';
   const { busyShare, speedUpFactor, lagSlackMs } = isCamera ? KINDS.camera : KINDS.bulk;
   const isFixed = isCamera && throttleMs !== undefined;
-  let gapMs = (isFixed ? undefined : paces.gapsMs.get(topic)) ?? throttleMs ?? FIRST_FRAME_GAP_MS;
+  const fullPaceMs = throttleMs ?? Math.max(LEAST_GAP_MS, (EARLY_SHARE * 1000) / mostPerSec);
+  let gapMs = firstGapMs(subscription, paces.gapsMs.get(topic), fullPaceMs);
   let transitsMs: number[] = [];
   let lastText = '';
   let isFirstOfSubscribe = false;
@@ -71,15 +88,20 @@ export const deliverPaced: Delivery = (subscription, context) => {
     socket.currentAsOfMs = clock.uptimeMs();
     paces.noteSubscribe();
     echo.ping();
-    // The heartbeat alone is too coarse to time a frame by.
+    // The heartbeat alone is too coarse to time a frame by, which only a quicker pace needs.
     if (!isCamera) return;
     socket.stopPinging = clock.every(PING_GAP_MS, () => {
-      if (clock.uptimeMs() - lastMessageAtMs < gapMs + LONGEST_TRANSIT_MS) echo.ping();
+      const isStreaming = clock.uptimeMs() - lastMessageAtMs < gapMs + LONGEST_TRANSIT_MS;
+      if (isStreaming && !isAtFullPace()) echo.ping();
     });
   }
 
+  function isAtFullPace(): boolean {
+    return isCamera && gapMs <= fullPaceMs * speedUpFactor;
+  }
+
   function leastGapMs(bytes: number): number {
-    return Math.max(throttleMs ?? LEAST_GAP_MS, (1000 * bytes) / mostBytesPerSec);
+    return Math.max(fullPaceMs, (1000 * bytes) / mostBytesPerSec);
   }
 
   function gapFor(transitMs: number, bytes: number): number {
@@ -93,15 +115,18 @@ export const deliverPaced: Delivery = (subscription, context) => {
 
   function adaptByBeats({ currentAsOfMs }: OpenSocket, silenceMs: number, bytes: number): void {
     const lagMs = clock.uptimeMs() - (currentAsOfMs ?? Infinity) - beats.quickestRoundTripMs;
-    if (lagMs > gapMs * BACKLOG_GAPS + lagSlackMs) {
+    const beatSlackMs = isAtFullPace() ? HEARTBEAT_GAP_MS - PING_GAP_MS : 0;
+    if (lagMs > gapMs * BACKLOG_GAPS + lagSlackMs + beatSlackMs) {
       logEvent('link', `${topic} fell ${Math.round(lagMs)} ms behind, and goes on more slowly`);
       transitsMs = [];
       setGap(Math.max(gapMs, gapFor(silenceMs, bytes)));
       return channel.redial();
     }
     transitsMs = [...transitsMs, silenceMs].slice(-TRANSITS_KEPT);
-    const wantedMs = gapFor(Math.min(...transitsMs), bytes);
-    if (leastGapMs(bytes) > gapMs * OVER_BUDGET_FACTOR) changeGap(leastGapMs(bytes));
+    const roomyMs = silenceMs <= ROOMY_SILENCE_MS ? roomyGapMs : undefined;
+    const wantedMs = roomyMs ?? gapFor(Math.min(...transitsMs), bytes);
+    const leastMs = roomyMs ?? leastGapMs(bytes);
+    if (leastMs > gapMs * OVER_BUDGET_FACTOR) changeGap(leastMs);
     else if (gapMs > wantedMs * speedUpFactor) {
       if (paces.claimSpeedUp(topic)) changeGap(wantedMs);
       // The next subscription can start at it for nothing.
@@ -157,6 +182,8 @@ export const deliverPaced: Delivery = (subscription, context) => {
   });
 
   const stopHurrying = subscription.hurries?.subscribe(() => {
+    // So that the message which is about to come can be timed.
+    if (beats.hasAnswered) listenToBeats();
     if (lastMessageAtMs + gapMs - clock.uptimeMs() > HURRY_BEYOND_MS) changeGap(leastGapMs(0));
   });
 

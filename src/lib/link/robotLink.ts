@@ -1,6 +1,6 @@
 import type { EventEmitter } from 'eventemitter3';
 
-import type { Live } from '../base/live';
+import type { Live, LiveSource } from '../base/live';
 import type { Unsubscribe } from '../base/time/clock';
 import type { Payload } from '../model/payload';
 
@@ -42,12 +42,18 @@ export interface Subscription {
   delivery: 'stream' | 'latched' | 'grid' | 'camera' | 'bulk';
   /** The least gap between messages. For `camera` it is the pace, whatever the link carries. */
   throttleMs?: number;
+  /** For `camera`, which otherwise comes as fast as the link allows. */
+  mostPerSec?: number;
   /** For `bulk`: larger messages come more rarely, so as to cost no more than this. */
   mostBytesPerSec?: number;
+  /** For `bulk`: the gap, whatever the size, where a message has been seen to come quickly. */
+  roomyGapMs?: number;
   /** For `bulk`: each change asks for the next message without waiting out the pace. */
   hurries?: Live<unknown>;
   /** For `grid`: whether the topic has a publisher yet. Null where the robot cannot say. */
   isPublished?(): Promise<boolean | null>;
+  /** For `grid`: the request has left. */
+  onAsked?(): void;
 }
 
 export interface ServiceCall {
@@ -110,6 +116,8 @@ export interface RobotLink extends Pick<EventEmitter<LinkEvents>, 'on' | 'off'> 
   readonly health: LinkHealth;
   /** How far `stream` messages lag behind the robot. Zero on a bridge that cannot show it. */
   readonly telemetryLagMs: number;
+  /** Set it while nothing needs a quick heartbeat. */
+  readonly isQuiet: LiveSource<boolean>;
   /**
    * Holds across reconnects. Messages arrive as `message:<topic>` events. Unsubscribing ends those,
    * and the bridge stays subscribed: only a camera is released, after minutes unused.

@@ -2,6 +2,7 @@ import type { ChannelHandlers } from './delivery';
 import type { EchoTopic } from './echo';
 import { FragmentJoiner } from './fragments';
 import { catchAndLog } from '../base/diagnostics';
+import type { Live } from '../base/live';
 import type { Dial, Socket } from '../base/socket';
 import type { Unsubscribe, Clock } from '../base/time/clock';
 import type { OutgoingFrame } from '../ros/frames';
@@ -15,6 +16,7 @@ export interface Bridge {
   dial: Dial;
   clock: Clock;
   echoTopic: EchoTopic;
+  isQuiet: Live<boolean>;
   /** Unique across clients too, since old releases share goal ids between sockets. */
   nextId(): string;
 }

@@ -2,6 +2,7 @@ import { createCamera } from './camera/camera';
 import { createConnection } from './connection';
 import { createDiscovery } from './discovery/discovery';
 import { createDocking } from './docking/docking';
+import { createDoze } from './doze';
 import { listenTo } from './listening';
 import { createLocalization } from './localization/localization';
 import { createMapFeed } from './map/createMapFeed';
@@ -69,6 +70,7 @@ export function createRobot({ profile, dial, clock, sharedLink, pending }: Robot
     camera: createCamera(context, { discovery, localization }),
     planner,
     trouble: createTrouble(context, { localization, motion }),
+    doze: createDoze(context, { localization, news: [map.grid] }),
     listen: (topic, type, onMessage) =>
       listenTo(
         context,

@@ -49,3 +49,20 @@ export function listenTo(
   closed.addEventListener('abort', cancel);
   return cancel;
 }
+
+/** Runs `start` now and after each doze. What it returned is run as a doze begins, and at the end. */
+export function whileAwake(
+  { link, closed }: PartContext,
+  start: (hasDozed: boolean) => Unsubscribe,
+): Unsubscribe {
+  let end = link.isQuiet.getState() ? null : start(false);
+  const stopFollowing = link.isQuiet.subscribe(() => {
+    if (!link.isQuiet.getState() && !closed.aborted) return void (end ??= start(true));
+    end?.();
+    end = null;
+  });
+  return () => {
+    stopFollowing();
+    end?.();
+  };
+}

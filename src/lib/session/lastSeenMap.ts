@@ -15,6 +15,7 @@ import { fingerprintOf } from '../map/fingerprint';
 import type { Grid } from '../map/grid';
 import { packGrid, unpackGrid } from '../map/mapFile';
 import { isSameMap, keepsWalls } from '../map/sameMap';
+import type { Velocity } from '../ros/velocity';
 
 /** A new map is drawn before it is stored, and one that grows under SLAM is stored now and then. */
 const FIRST_WRITE_DELAY_MS = 300;
@@ -44,12 +45,15 @@ export interface LastSeenMap {
 const FILE_NAME = 'last-seen.grid';
 const lastSeenPath = (profileId: string): string => `${profileFolder(profileId)}/${FILE_NAME}`;
 
+const isDriven = ({ linear, angular }: Velocity): boolean => linear !== 0 || angular !== 0;
+
 const logFailure = (error: unknown): void => logError('storage', 'keep the last map', error);
 
 export function openLastSeenMap(
   storage: Storage,
   profileId: string,
   feed: { grid: Live<Grid | null>; isConfirmed: Live<boolean> },
+  commanded: Live<Velocity>,
 ): LastSeenMap {
   const { db, files, clock } = storage;
   const shown = createLive<ShownMap>({ grid: null, isLive: false, isLoading: true });
@@ -60,6 +64,7 @@ export function openLastSeenMap(
   let stored: Grid | null = null;
   let cancelWrite: Unsubscribe | null = null;
   let nextWriteAtMs = 0;
+  let isPutOff = false;
 
   async function isReplacedBy(grid: Grid, before: Grid, wasLive: boolean): Promise<boolean> {
     const walls = await runSliced(clock, fingerprintOf(before));
@@ -83,6 +88,9 @@ export function openLastSeenMap(
     });
 
   const writeShown = async (grid: Grid | null): Promise<void> => {
+    // Storing shares its thread with the stick, whose commands it would hold up.
+    isPutOff = isDriven(commanded.getState());
+    if (isPutOff) return;
     while (replaced[0]) {
       const kept = await keepReplacedMap(storage, profileId, replaced[0]);
       replaced.shift();
@@ -103,7 +111,7 @@ export function openLastSeenMap(
   };
 
   const flush = (): void => {
-    if (cancelWrite || replaced.length > 0) write();
+    if (cancelWrite || isPutOff || replaced.length > 0) write();
   };
 
   const show = (): void => {
@@ -125,7 +133,12 @@ export function openLastSeenMap(
     const delayMs = Math.max(FIRST_WRITE_DELAY_MS, nextWriteAtMs - clock.uptimeMs());
     cancelWrite ??= clock.after(delayMs, write);
   };
-  const unsubscribes = [feed.grid.subscribe(show), feed.isConfirmed.subscribe(show)];
+  const catchUp = (velocity: Velocity): void => void (isPutOff && !isDriven(velocity) && write());
+  const unsubscribes = [
+    feed.grid.subscribe(show),
+    feed.isConfirmed.subscribe(show),
+    commanded.subscribe(catchUp),
+  ];
   show();
 
   return {

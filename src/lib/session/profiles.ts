@@ -11,8 +11,11 @@ import { scheduleKey } from './unattended/scheduleStore';
 import { nextScheduled } from './unattended/scheduler';
 import { stampedKey } from './velocityKind';
 import { logError } from '../base/diagnostics';
+import { firstValue } from '../base/time/waiting';
 import { markProfileUsed, saveProfile } from '../db/profiles';
 import type { RobotProfile } from '../model/profile';
+
+const MAP_REQUEST_MS = 150;
 
 function sessionOf({ current }: Sessions, { id }: RobotProfile): Session | null {
   const session = current.getState();
@@ -57,6 +60,13 @@ export function checkConnect(sessions: Sessions, profile: RobotProfile): Checked
       logError('storage', 'note the time of use', error),
     );
   });
+}
+
+/** Drawing Control holds the thread, so the request for the map leaves first, where the link is quick. */
+export async function untilMapIsAsked({ current, storage }: Sessions): Promise<void> {
+  const isAsked = current.getState()?.robot.map.isAsked;
+  if (!isAsked || isAsked.getState()) return;
+  await firstValue(storage.clock, { timeoutMs: MAP_REQUEST_MS }, isAsked.subscribe);
 }
 
 /** The robot in use starts afresh with its new settings, on the same link unless its address changed. */

@@ -51,13 +51,15 @@ describe('saved maps', () => {
 
 describe('the last map seen', () => {
   const feedOf = (grid: Live<Grid | null>) => ({ grid, isConfirmed: createLive(true) });
+  const standing = () => createLive({ linear: 0, angular: 0 });
   type TestStorage = Awaited<ReturnType<typeof testStorage>>;
   async function connect(storage: TestStorage) {
     const live = createLive<Grid | null>(null);
     const feed = feedOf(live);
-    const { shown, close } = openLastSeenMap(storage, 'profile', feed);
+    const velocity = standing();
+    const { shown, close } = openLastSeenMap(storage, 'profile', feed, velocity);
     await storage.clock.advance(0);
-    return { live, close, isConfirmed: feed.isConfirmed, shown: shown.getState };
+    return { live, velocity, close, isConfirmed: feed.isConfirmed, shown: shown.getState };
   }
   async function receive(storage: TestStorage, ...grids: Grid[]) {
     const connection = await connect(storage);
@@ -85,9 +87,22 @@ describe('the last map seen', () => {
     expect(await savedGrids(storage)).toEqual([wallAt(10, 20)]);
     await receive(storage, wallAt(90));
     expect(await savedGrids(storage)).toEqual([wallAt(50), wallAt(10, 20)]);
-    openLastSeenMap(storage, 'profile', feedOf(createLive<Grid | null>(wallAt(30))));
+    openLastSeenMap(storage, 'profile', feedOf(createLive<Grid | null>(wallAt(30))), standing());
     await storage.clock.advance(1000);
     expect((await savedGrids(storage))[0]).toEqual(wallAt(90));
+  });
+
+  test('that is replaced while the stick is held is saved on its release', async () => {
+    const storage = await testStorage();
+    const { live, velocity } = await receive(storage, wallAt(5));
+    velocity.set({ linear: 0.2, angular: 0 });
+    live.set(wallAt(50));
+    await storage.clock.advance(30_000);
+    expect(await savedGrids(storage)).toEqual([]);
+    velocity.set({ linear: 0, angular: 0 });
+    await storage.clock.advance(0);
+    expect(await savedGrids(storage)).toEqual([wallAt(5)]);
+    expect((await connect(storage)).shown().grid).toEqual(wallAt(50));
   });
 
   test('of two floors is saved once each, however often they take turns', async () => {
@@ -129,6 +144,7 @@ describe('the last map seen', () => {
       storage,
       'profile',
       feedOf(createLive<Grid | null>(filledWith(2))),
+      standing(),
     );
     await storage.clock.advance(0);
     expect(shown.getState()).toMatchObject({ grid: filledWith(2), isLive: true });

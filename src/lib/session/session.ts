@@ -1,5 +1,6 @@
 /* The one place where a robot, a runner and storage are wired together. */
 import { type Busy, watchBusy } from './busy';
+import { followUse } from './inUse';
 import { openLastSeenMap, type ShownMap } from './lastSeenMap';
 import { pendingMotionWriter } from './pendingMotion';
 import { removeStrayMapFiles } from './savedMaps';
@@ -90,7 +91,7 @@ export function createSession(
   void keepPending(robot.motion.pending.getState());
   keepVelocityKind(device.keyValues, robot);
   const photographer = createPhotographer({ robot, storage, imaging });
-  const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map);
+  const lastSeenMap = openLastSeenMap(storage, profile.id, robot.map, robot.motion.velocity);
   const maps = watchMaps(storage, profile.id, lastSeenMap.shown);
   const runner = createRunner({ robot, storage, photographer, maps });
   const routes = createRouteChecker(robot);
@@ -118,12 +119,6 @@ export function createSession(
   }
 
   const busy = watchBusy(robot.motion, runner);
-  const followUse = (): void =>
-    robot.connection.setInUse(
-      busy.getState() !== null || runner.run.getState()?.state.status === 'paused',
-    );
-  busy.subscribe(followUse);
-  runner.run.subscribe(followUse);
   const scheduler = createScheduler({ robot, storage, profile }, device, () => session);
   const session: Session = {
     profile,
@@ -142,6 +137,7 @@ export function createSession(
     scheduler,
     close,
   };
+  followUse(session);
   withdrawConsentOnDisarm(session);
   return session;
 }

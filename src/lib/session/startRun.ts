@@ -39,7 +39,7 @@ export async function checkRun(session: Session, read: ReadRequest): Promise<Che
   const other = unfinishedRun(session);
   if (other) return refused(`${other.plan.mission.name} is not finished. One run goes at a time.`);
   return withPreemptions(robot, async (preemptions) => {
-    const asked = await read();
+    const [asked] = await Promise.all([read(), robot.doze.wake()]);
     if (!asked) return refused('This mission has been deleted.');
     const request = { ...asked, home: await homeFor(session, asked.mission) };
     const { notices, refusals, consent } = await runPreflight(session, request);

@@ -21,6 +21,8 @@ export interface Settings {
   latencyMs: number;
   /** Shared by all sockets. */
   bandwidthMbit: number;
+  /** That cap holds for what the robot sends, and clients send without one. It is read at the start. */
+  hasFastUplink: boolean;
   maxMessageBytes: number;
   /** Nav2's cruising speed. */
   speedMps: number;
@@ -71,6 +73,7 @@ const DEFAULTS: Settings = {
   namespace: '',
   latencyMs: 0,
   bandwidthMbit: Infinity,
+  hasFastUplink: false,
   maxMessageBytes: 10_000_000,
   speedMps: 0.5,
   turnRadps: 1.5,

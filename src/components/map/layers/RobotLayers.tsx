@@ -5,6 +5,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import { isUnderWay } from '@/lib/robot/isUnderWay';
+import { useLivePose } from '@/store/livePose';
 import { useRobotValue, useSession } from '@/store/session';
 import { useColors } from '@/theme';
 import { MAP_INK, MAP_TONES, mapOpacity, mapSize } from '@/theme/map';
@@ -59,6 +60,7 @@ function Area(props: { radius: number; flatness?: number; opacity: number }): Re
 
 /** Arrow, footprint and uncertainty. Where the robot was last known, it is grey and faint. */
 export function RobotLayer(): ReactNode {
+  useLivePose();
   const { footprintRadius } = useSession().profile;
   const estimate = useRobotValue((robot) => robot.localization.estimate);
   const uncertainty = useRobotValue((robot) => robot.localization.uncertainty);

@@ -122,6 +122,7 @@ export class GridSearch {
     const fields = { type, throttle_rate: throttleMs, queue_length: 1, qos };
     this.subscribed.set(topic, encoding);
     this.channel.send({ op: 'subscribe', topic, compression: encoding, ...fields });
+    this.subscription.onAsked?.();
   }
 
   private drop(topic: string): void {

@@ -1,6 +1,8 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { CameraState, FreshFrame } from './cameraFrame';
 import { createFrameMemory } from './frameMemory';
-import { createFrameSource, type FrameSource } from './frameSource';
+import { createFrameSource, type FrameRequest, type FrameSource } from './frameSource';
 import { takeFreshFrame } from './freshFrame';
 import { createLiveView } from './liveView';
 import type { Live } from '../../base/live';
@@ -14,11 +16,14 @@ import type { PartContext } from '../partContext';
 /** A robot that is stuck short of its goal does not keep the camera streaming. */
 const LONGEST_GLANCE_MS = 15_000;
 
+/** Every frame costs the phone its decoding, and the robot its Wi-Fi. */
+const FRAMES_PER_SEC = { small: 5, full: 15 };
+
 /** Topics are given as in the profile; its namespace is applied. */
 export interface Camera {
   view: Live<CameraState>;
-  /** Fills `view` from this topic until cancelled. The latest watcher picks the topic. */
-  watch(topic: string): Unsubscribe;
+  /** Fills `view` from this topic until cancelled. The latest watcher picks the topic and the pace. */
+  watch(topic: string, size?: keyof typeof FRAMES_PER_SEC): Unsubscribe;
   /** The first frame made after this call. It waits until the signal aborts. */
   takeFresh(topic: string, signal: AbortSignal): Promise<FreshFrame>;
   /** Looks at frames while the robot still moves, so that a capture can tell a frozen camera. */
@@ -39,21 +44,22 @@ export function createCamera(
       listener(arrival);
     });
   const live = createLiveView(clock, memory, localization.latestStampMs);
-  const watchers = new Set<{ topic: string }>();
-  let viewing: { topic: string; end: Unsubscribe } | null = null;
+  const watchers = new Set<FrameRequest>();
+  let viewing: { request: FrameRequest; end: Unsubscribe } | null = null;
   let captureCount = 0;
   let lastTurn: Promise<unknown> = Promise.resolve();
 
-  const watchedTopic = (): string | null =>
-    closed.aborted ? null : ([...watchers].at(-1)?.topic ?? null);
+  const watched = (): FrameRequest | undefined =>
+    closed.aborted ? undefined : [...watchers].at(-1);
+  const watchedTopic = (): string | null => watched()?.topic ?? null;
 
   function updateView(): void {
     live.turnTo(watchedTopic());
     live.setPaused(captureCount > 0);
-    const topic = captureCount > 0 ? null : watchedTopic();
-    if (topic === (viewing?.topic ?? null)) return;
+    const request = captureCount > 0 ? undefined : watched();
+    if (shallow(request, viewing?.request)) return;
     viewing?.end();
-    viewing = topic === null ? null : { topic, end: source({ topic }, live.show) };
+    viewing = request ? { request, end: source(request, live.show) } : null;
   }
 
   const sourceSharedWithView: FrameSource = (request, listener) =>
@@ -76,8 +82,8 @@ export function createCamera(
   closed.addEventListener('abort', updateView);
   return {
     view: live.view,
-    watch(topic) {
-      const watcher = { topic: inNamespace(profile, topic) };
+    watch(topic, size = 'full') {
+      const watcher = { topic: inNamespace(profile, topic), mostPerSec: FRAMES_PER_SEC[size] };
       watchers.add(watcher);
       updateView();
       return () => {
@@ -91,7 +97,10 @@ export function createCamera(
       void withDeadline(
         clock,
         { timeoutMs: LONGEST_GLANCE_MS, signals: [until, closed] },
-        (signal) => firstValue(clock, { signal }, () => source({ topic }, () => undefined)),
+        (signal) =>
+          firstValue(clock, { signal }, () =>
+            source({ topic, mostPerSec: FRAMES_PER_SEC.small }, () => undefined),
+          ),
       );
     },
     async takeFresh(topic, signal) {

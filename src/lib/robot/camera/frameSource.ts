@@ -9,6 +9,7 @@ export interface FrameRequest {
   topic: string;
   /** One steady subscription at this pace. Without it, frames come as fast as the link allows. */
   throttleMs?: number;
+  mostPerSec?: number;
 }
 
 /** Starts a fresh subscription. The listener never runs before it returns. */
@@ -25,7 +26,7 @@ export function createFrameSource({ link, clock }: PartContext, discovery: Disco
   const provenTopics = new Set<string>();
   const refusals = new Map<string, { message: string; untilMs: number }>();
 
-  return ({ topic, throttleMs }, listener) => {
+  return ({ topic, ...pace }, listener) => {
     let unsubscribe: Unsubscribe | null = null;
     let isEnded = false;
     let isFirst = true;
@@ -62,7 +63,7 @@ export function createFrameSource({ link, clock }: PartContext, discovery: Disco
       if (refusal !== null) return listener({ kind: 'refused', message: refusal });
       link.on(`message:${topic}`, onMessage);
       const delivery = 'camera';
-      unsubscribe = link.subscribe({ topic, type: COMPRESSED_IMAGE_TYPE, delivery, throttleMs });
+      unsubscribe = link.subscribe({ topic, type: COMPRESSED_IMAGE_TYPE, delivery, ...pace });
     }
 
     const onStatus = (): void => void subscribeOnceConnected();

@@ -10,7 +10,7 @@ import { firstValue } from '../../base/time/waiting';
 import { inNamespace } from '../../model/profile';
 import { initialPoseMessage, POSE_WITH_COVARIANCE_TYPE } from '../../ros/poseMessages';
 import type { Discovery } from '../discovery/discovery';
-import { whileConnected } from '../listening';
+import { whileAwake, whileConnected } from '../listening';
 import type { PartContext } from '../partContext';
 
 const UPDATE_PERIOD_MS = 100;
@@ -19,6 +19,9 @@ const STANDING_STILL: PoseOffset = { distanceM: 0.002, turnRad: 0.002 };
 const NEAR_INITIAL_POSE: PoseOffset = { distanceM: 0.5, turnRad: 0.5 };
 /** Of that nearness. Within it, a jump to the given pose cannot be told from drift. */
 const ALREADY_THERE = 0.1;
+/** After a doze, TF has this long to come back before the pose counts as lost. */
+const WAKING_MS = 1000;
+const RELOCATED: PoseOffset = { distanceM: 0.05, turnRad: 0.05 };
 const CONFIRM_WITHIN_MS = 3000;
 const NOT_CONNECTED = 'Not connected';
 
@@ -67,6 +70,8 @@ export function poseOf(estimate: PoseEstimate): Pose2D | null {
 export interface FramedLocalization extends Localization {
   frames: RobotFrames;
   time: RobotTime;
+  /** `estimate` is the one from before a doze, and TF has yet to bear it out. */
+  isPoseHeld(): boolean;
 }
 
 export function hasMoved(limit: PoseOffset, from: Pose2D, to: Pose2D): boolean {
@@ -106,6 +111,8 @@ export function createLocalization(
   const odometry = followOdometry(context, frames);
   let reportedUncertainty: Uncertainty | null = null;
   let travelAtReport: Pose2D | null = null;
+  let heldUntilMs = -Infinity;
+  const isPoseHeld = (): boolean => clock.uptimeMs() < heldUntilMs;
   let movedAtStampMs: number | null = null;
   estimate.subscribe(() => (movedAtStampMs = time.latestStampMs()));
 
@@ -140,15 +147,21 @@ export function createLocalization(
     lost.age(movedSinceReportM());
     const movedM = reported.getState() ? movedSinceReportM() : 0;
     const finding = findPose(profile, { robotOnMap, movedM, reported: reported.getState() });
+    if ('reason' in finding && isPoseHeld()) return;
+    heldUntilMs = -Infinity;
     if (isTelemetryLate(context)) showLate(finding);
     else show(finding);
   }
 
   whileConnected(context, () => {
-    const stopUpdating = clock.every(UPDATE_PERIOD_MS, update);
+    const stopUpdating = whileAwake(context, (hasDozed) => {
+      if (hasDozed) heldUntilMs = clock.uptimeMs() + WAKING_MS;
+      return clock.every(UPDATE_PERIOD_MS, update);
+    });
     update();
     return () => {
       stopUpdating();
+      heldUntilMs = -Infinity;
       reported.set(null);
       reportedUncertainty = null;
       show({ reason: NOT_CONNECTED });
@@ -164,6 +177,8 @@ export function createLocalization(
       lost.hear(reportedUncertainty?.majorM ?? null);
       travelAtReport = frames.robotTravel()?.pose ?? null;
       reported.set(report.pose);
+      const shown = poseOf(estimate.getState());
+      if (!shown || hasMoved(RELOCATED, shown, report.pose)) link.isQuiet.set(false);
     },
   });
 
@@ -209,5 +224,6 @@ export function createLocalization(
     setInitialPose,
     frames,
     time,
+    isPoseHeld,
   };
 }

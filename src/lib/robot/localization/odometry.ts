@@ -2,9 +2,10 @@ import type { RobotFrames, Travel } from './robotFrames';
 import { type Pose2D, wrapAngle } from '../../base/geometry/pose';
 import { createLive, type Live } from '../../base/live';
 import type { Unsubscribe } from '../../base/time/clock';
+import type { Subscription } from '../../link/robotLink';
 import { inNamespace } from '../../model/profile';
 import { ODOMETRY_TYPE, readPoseReport } from '../../ros/poseMessages';
-import { listenTo, whileConnected } from '../listening';
+import { listenTo, whileAwake, whileConnected } from '../listening';
 import type { PartContext } from '../partContext';
 
 const UPDATE_PERIOD_MS = 100;
@@ -12,7 +13,7 @@ const UPDATE_PERIOD_MS = 100;
 const SPAN_MS = 250;
 const UNHEARD_AFTER_MS = 1500;
 const TF_WAIT_MS = 1000;
-/** From a connect: long enough to have tried TF, and then measured by the topic. */
+/** From a connect or a waking: long enough to have tried TF, and then measured by the topic. */
 const FIRST_SPEED_MS = 1800;
 const TOPIC_THROTTLE_MS = 200;
 const STILL_BELOW = { linearMps: 0.01, angularRadps: 0.02 };
@@ -43,6 +44,10 @@ export function odometryLagMs(odometry: Odometry): number {
 export const isTelemetryLate = ({ link }: PartContext): boolean =>
   link.telemetryLagMs > LATE_AFTER_MS;
 
+export function odometryTopic({ profile }: PartContext): Subscription {
+  return { topic: inNamespace(profile, '/odom'), type: ODOMETRY_TYPE, delivery: 'stream' };
+}
+
 /** By the robot's stamps where it has them, since a link delivers in bursts. */
 function spanMs(from: Travel, to: Travel): number {
   const stampedMs = from.stampMs !== null && to.stampMs !== null ? to.stampMs - from.stampMs : 0;
@@ -63,21 +68,20 @@ function measure(from: Travel, to: Travel): Odometry {
 
 /** From TF. The odometry topic is heavier, and is subscribed only while TF has no odometry. */
 export function followOdometry(context: PartContext, frames: RobotFrames): Live<Odometry> {
-  const { profile, clock } = context;
+  const { clock } = context;
   const odometry = createLive(UNHEARD);
   const isRecent = (atMs: number): boolean => clock.uptimeMs() - atMs < UNHEARD_AFTER_MS;
 
-  whileConnected(context, () => {
+  function follow(): Unsubscribe {
     let samples: Travel[] = [];
     let reported: Travel | null = null;
     let stopListening: Unsubscribe | null = null;
-    const connectedAtMs = clock.uptimeMs();
-    const connectedMs = (): number => clock.uptimeMs() - connectedAtMs;
+    const beganAtMs = clock.uptimeMs();
+    const followedMs = (): number => clock.uptimeMs() - beganAtMs;
 
     function listenToTopic(): Unsubscribe {
-      const topic = inNamespace(profile, '/odom');
-      const wish = { topic, type: ODOMETRY_TYPE, throttleMs: TOPIC_THROTTLE_MS };
-      return listenTo(context, { ...wish, delivery: 'stream' }, (message) => {
+      const wish = { ...odometryTopic(context), throttleMs: TOPIC_THROTTLE_MS };
+      return listenTo(context, wish, (message) => {
         const report = readPoseReport(message);
         if (report) reported = { ...report, heardAtMs: clock.uptimeMs() };
       });
@@ -90,7 +94,7 @@ export function followOdometry(context: PartContext, frames: RobotFrames): Live<
         stopListening = null;
         return travel;
       }
-      if (connectedMs() >= TF_WAIT_MS) stopListening ??= listenToTopic();
+      if (followedMs() >= TF_WAIT_MS) stopListening ??= listenToTopic();
       return reported && isRecent(reported.heardAtMs) ? reported : null;
     }
 
@@ -98,7 +102,7 @@ export function followOdometry(context: PartContext, frames: RobotFrames): Live<
       if (isTelemetryLate(context)) return LATE;
       const newest = newestSample();
       if (newest?.pose.frame !== samples[0]?.pose.frame) samples = [];
-      const unheard = connectedMs() < FIRST_SPEED_MS ? LATE : UNHEARD;
+      const unheard = followedMs() < FIRST_SPEED_MS ? LATE : UNHEARD;
       if (!newest) return unheard;
       if (newest.heardAtMs !== samples.at(-1)?.heardAtMs) samples.push(newest);
       while (samples[1] && spanMs(samples[1], newest) >= SPAN_MS) samples.shift();
@@ -113,6 +117,13 @@ export function followOdometry(context: PartContext, frames: RobotFrames): Live<
     return () => {
       stopUpdating();
       stopListening?.();
+    };
+  }
+
+  whileConnected(context, () => {
+    const stopFollowing = whileAwake(context, follow);
+    return () => {
+      stopFollowing();
       odometry.set(UNHEARD);
     };
   });

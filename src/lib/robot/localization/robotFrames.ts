@@ -5,7 +5,7 @@ import { compose, poseOfTransform, type Transform } from '../../base/geometry/tr
 import type { Unsubscribe } from '../../base/time/clock';
 import { inNamespace } from '../../model/profile';
 import { readFrameLinks, TF_TYPE } from '../../ros/tf';
-import { listenTo, whileConnected } from '../listening';
+import { listenTo, whileAwake, whileConnected } from '../listening';
 import type { PartContext } from '../partContext';
 
 /** REP 105 and REP 120. Any other is named in the profile. */
@@ -42,7 +42,7 @@ interface TfSource {
 
 /** A namespaced robot has a TF of its own, or else shares the global one under prefixed frames. */
 export function followFrames(context: PartContext, time: RobotTime): RobotFrames {
-  const { profile, clock } = context;
+  const { profile, clock, closed } = context;
   const { mapFrame, namespace, baseFrame } = profile;
   const prefixed = namespace
     ? USUAL_BASE_FRAMES.map((name) => `${namespace.slice(1)}/${name}`)
@@ -59,7 +59,7 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
 
   /** Neither topic is throttled: several nodes publish on each, and a throttle starves the slowest. */
   function listen(topic: string, source: TfSource): Unsubscribe {
-    const cancels = [
+    const listenToMoving = (): Unsubscribe =>
       listenTo(context, { topic, type: TF_TYPE, delivery: 'stream' }, (message) => {
         for (const link of readFrameLinks(message)) {
           source.tree.add(link, 'moving');
@@ -69,7 +69,9 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
         if (!own.isHeard) return;
         stopSharing?.();
         stopSharing = null;
-      }),
+      });
+    const cancels = [
+      whileAwake(context, listenToMoving),
       listenTo(
         context,
         { topic: `${topic}_static`, type: TF_TYPE, delivery: 'latched' },
@@ -81,7 +83,11 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
     return () => cancels.forEach((cancel) => cancel());
   }
 
-  listen(inNamespace(profile, '/tf'), own);
+  const stopOwn = listen(inNamespace(profile, '/tf'), own);
+  closed.addEventListener('abort', () => {
+    stopOwn();
+    stopSharing?.();
+  });
   whileConnected(context, () => {
     const cancelWait = clock.after(OWN_TF_WAIT_MS, () => {
       if (namespace && !own.isHeard) stopSharing ??= listen('/tf', shared);

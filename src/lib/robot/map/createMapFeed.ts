@@ -50,6 +50,7 @@ export function createMapFeed(
   const grid = createLive<Grid | null>(null);
   const fault = createLive<string | null>(null);
   const isConfirmed = createLive(false);
+  const isAsked = createLive(false);
   let newest: Grid | null = null;
   let cancelGap: Unsubscribe | null = null;
 
@@ -75,9 +76,10 @@ export function createMapFeed(
 
   const type = 'nav_msgs/msg/OccupancyGrid';
   const isPublished = (): Promise<boolean | null> => hasPublisher(discovery, profile.mapTopic);
+  const onAsked = (): void => isAsked.set(true);
   listenTo(
     context,
-    { topic, type, delivery: 'grid', throttleMs: REDRAW_GAP_MS, isPublished },
+    { topic, type, delivery: 'grid', throttleMs: REDRAW_GAP_MS, isPublished, onAsked },
     onMessage,
   );
   link.on(`fault:${topic}`, fault.set);
@@ -92,6 +94,7 @@ export function createMapFeed(
   return {
     grid,
     isConfirmed,
+    isAsked,
     fault,
     saveOnRobot: (saver, fileName) => callMapSaver(context, saver, fileName),
   };

@@ -8,6 +8,8 @@ export interface MapFeed {
   grid: Live<Grid | null>;
   /** Whether the robot has sent `grid` since the link last came up. It may have restarted. */
   isConfirmed: Live<boolean>;
+  /** Whether the robot has been asked for its map yet. */
+  isAsked: Live<boolean>;
   /** Why the latest message could not be used. */
   fault: Live<string | null>;
   /** A shell may read `fileName`. */

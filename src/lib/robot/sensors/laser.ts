@@ -1,10 +1,11 @@
 import type { Point } from '../../base/geometry/pose';
 import { compose, floorProjection, IDENTITY, transformOfPose } from '../../base/geometry/transform';
 import { createLive, type Live } from '../../base/live';
+import type { Unsubscribe } from '../../base/time/clock';
 import { inNamespace } from '../../model/profile';
 import { stampToMs } from '../../ros/geometry';
 import { type Scan, SCAN_TYPE, scanPoints, scanSchema } from '../../ros/sensorMessages';
-import { listenTo, whileConnected } from '../listening';
+import { listenTo, whileAwake, whileConnected } from '../listening';
 import { type FramedLocalization, poseOf } from '../localization/localization';
 import type { PartContext } from '../partContext';
 
@@ -26,13 +27,14 @@ export function followLaser(
   context: PartContext,
   { estimate, odometry, frames, time }: FramedLocalization,
 ): Laser {
-  const { profile, clock } = context;
+  const { profile, clock, closed } = context;
   const laser = createLive(NO_POINTS);
   const isLaserHeard = createLive(false);
   const unplacedLaserFrame = createLive<string | null>(null);
   /** The newest first. A scan waits here for the transform of its own moment. */
   let recent: { scan: Scan; heardAtMs: number }[] = [];
   let drawn: Scan | null = null;
+  let wokeAtMs = -Infinity;
 
   function canPlace({ header }: Scan): boolean {
     const moment = frames.momentOf(stampToMs(header.stamp));
@@ -42,7 +44,8 @@ export function followLaser(
 
   function update(): void {
     recent = recent.filter(({ heardAtMs }) => clock.uptimeMs() - heardAtMs <= STALE_AFTER_MS);
-    isLaserHeard.set(recent.length > 0);
+    const isAwaited = isLaserHeard.getState() && clock.uptimeMs() - wokeAtMs <= STALE_AFTER_MS;
+    isLaserHeard.set(recent.length > 0 || isAwaited);
     const pose = poseOf(estimate.getState());
     const newest = recent.find(({ scan }) => scan === drawn || canPlace(scan));
     const scan = pose && newest ? newest.scan : null;
@@ -58,19 +61,27 @@ export function followLaser(
     laser.set(scanPoints(scan, floorProjection(onMap ?? compose(place, onRobot ?? IDENTITY))));
   }
 
-  const topic = inNamespace(profile, profile.scanTopic);
-  const pace = { throttleMs: UPDATE_PERIOD_MS, mostBytesPerSec: MOST_BYTES_PER_SEC };
-  listenTo(context, { topic, type: SCAN_TYPE, delivery: 'bulk', ...pace }, (message) => {
+  function hear(message: unknown): void {
     const { data: scan } = scanSchema.safeParse(message);
     if (!scan) return;
     recent.unshift({ scan, heardAtMs: clock.uptimeMs() });
     time.note('laser', stampToMs(scan.header.stamp));
-  });
+  }
+
+  const topic = inNamespace(profile, profile.scanTopic);
+  const pace = { throttleMs: UPDATE_PERIOD_MS, mostBytesPerSec: MOST_BYTES_PER_SEC };
+  const listen = (): Unsubscribe =>
+    listenTo(context, { topic, type: SCAN_TYPE, delivery: 'bulk', ...pace }, hear);
+  closed.addEventListener('abort', whileAwake(context, listen));
 
   whileConnected(context, () => {
-    const stopUpdating = clock.every(UPDATE_PERIOD_MS, update);
+    const stopUpdating = whileAwake(context, (hasDozed) => {
+      if (hasDozed) wokeAtMs = clock.uptimeMs();
+      return clock.every(UPDATE_PERIOD_MS, update);
+    });
     return () => {
       stopUpdating();
+      wokeAtMs = -Infinity;
       recent = [];
       update();
     };

@@ -12,7 +12,9 @@ import type { PartContext } from '../partContext';
 import type { Planner } from '../planner';
 
 const THROTTLE_MS = 1900;
-/** A plan weighs 8 kB for each metre, so a long one comes rarely. */
+/** Nav2 plans once a second. */
+const ROOMY_GAP_MS = 900;
+/** A plan weighs 8 kB for each metre, so on a slow link a long one comes rarely. */
 const MOST_BYTES_PER_SEC = 7000;
 /** A robot this far from the plan shown follows a newer one. */
 const OFF_PLAN_M = 0.75;
@@ -64,7 +66,12 @@ export function followPlan(
   closed.addEventListener('abort', stopFollowingGoal);
 
   const topic = inNamespace(profile, profile.pathTopic);
-  const pace = { throttleMs: THROTTLE_MS, mostBytesPerSec: MOST_BYTES_PER_SEC, hurries };
+  const pace = {
+    throttleMs: THROTTLE_MS,
+    mostBytesPerSec: MOST_BYTES_PER_SEC,
+    roomyGapMs: ROOMY_GAP_MS,
+    hurries,
+  };
   listenTo(context, { topic, type: PATH_TYPE, delivery: 'bulk', ...pace }, (message) => {
     const hasGoal = isUnderWay(goal.getState());
     const isLate = clock.uptimeMs() - goalEndedAtMs < LATE_PLAN_MS;

@@ -56,6 +56,7 @@ export function startUnattended(
   { missionId, consent, latestAt = Infinity, signal }: UnattendedStart,
 ): Promise<UnattendedResult> {
   return withPreemptions(session.robot, async (preemptions) => {
+    await session.robot.doze.wake();
     const request = await unattendedRequest(session, missionId, consent);
     if (!request) return refused('The mission has been deleted.');
     const { notices, refusals } = await runPreflight(session, request);

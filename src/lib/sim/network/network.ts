@@ -30,6 +30,7 @@ export class Network {
   path: string | null = null;
   private holds = 0;
   private readonly medium: Medium;
+  private readonly uplink: Medium;
   private readonly connections = new Set<Connection>();
 
   constructor(
@@ -38,6 +39,8 @@ export class Network {
     private readonly accept: (peer: Peer) => Listener,
   ) {
     this.medium = new Medium(timers, settings);
+    const uncapped = { ...settings, bandwidthMbit: Infinity };
+    this.uplink = settings.hasFastUplink ? new Medium(timers, uncapped) : this.medium;
   }
 
   get socketCount(): number {
@@ -45,7 +48,7 @@ export class Network {
   }
 
   readonly dial = (url: string, handlers: SocketHandlers): Socket => {
-    const { medium } = this;
+    const { medium, uplink } = this;
     const isHeld = (): boolean => this.holds + connection.holds > 0;
     const up: Lane = { waiting: [], isHeld };
     const down: Lane = { waiting: [], isHeld };
@@ -58,7 +61,7 @@ export class Network {
       isOpen = false;
       up.waiting = [];
       down.waiting = [];
-      medium.update();
+      this.updateMedia();
       bridge?.end();
       bridge = null;
     };
@@ -73,7 +76,7 @@ export class Network {
     };
 
     this.connections.add(connection);
-    medium.send(up, 0, () => {
+    uplink.send(up, 0, () => {
       if (!this.connections.has(connection)) return;
       const path = url.replace(/^\w+:\/\/[^/]*|\?.*$/g, '');
       if (this.isRefusing || path !== (this.path ?? path)) return connection.drop();
@@ -92,13 +95,13 @@ export class Network {
 
     return {
       send(text) {
-        if (isOpen) medium.send(up, text.length, () => bridge?.receive(text));
+        if (isOpen) uplink.send(up, text.length, () => bridge?.receive(text));
       },
       close() {
         if (client === null) return;
         client = null;
         // What an open socket has written still arrives, ahead of its close.
-        if (isOpen) medium.send(up, 0, end);
+        if (isOpen) uplink.send(up, 0, end);
         else end();
         isOpen = false;
       },
@@ -122,9 +125,13 @@ export class Network {
   private hold(count: (change: number) => void): Unsubscribe {
     const apply = (change: number): void => {
       count(change);
-      this.medium.update();
+      this.updateMedia();
     };
     apply(1);
     return () => apply(-1);
+  }
+
+  private updateMedia(): void {
+    for (const medium of new Set([this.medium, this.uplink])) medium.update();
   }
 }
