@@ -124,7 +124,6 @@ test("a phone's Stop calls it off, or ends it", async () => {
     profile: aProfile(),
     dial: simulator.dial,
     clock,
-    installId: 'phone',
   });
   await clock.advance(3000);
   clock.after(1500, () => other.motion.stop());
@@ -222,7 +221,6 @@ test("a phone's Stop is the reason, also where its cancel is heard first", async
     profile: aProfile(),
     dial: simulator.dial,
     clock,
-    installId: 'phone',
   });
   const cancelThenStop = () => (other.motion.cancelGoal(), clock.after(1000, other.motion.stop));
   expect(await run(midway(cancelThenStop))).toMatchObject({ summary: { endCode: 'remoteStop' } });

@@ -172,7 +172,6 @@ describe('a schedule', () => {
           profile: aProfile(),
           dial: simulator.dial,
           clock,
-          installId: 'other',
         });
         await clock.advance(3000);
         other.motion.stop();

@@ -69,7 +69,7 @@ describe('consent', () => {
     const rig = await homeRig(round(30));
     const { clock, simulator } = rig;
     const { dial } = simulator;
-    const phone = createRobot({ profile: aProfile(), dial, clock, installId: 'other' });
+    const phone = createRobot({ profile: aProfile(), dial, clock });
     await rig.arm();
     await until(rig, () => rig.run()?.state.index === 1);
     simulator.dial = (_, { onClose }) => ({ send() {}, close: clock.after(10, onClose) });

@@ -27,7 +27,7 @@ const MANY_PUBLISHERS_TYPE = 'tf2_msgs/msg/TFMessage';
  * of its own, which is the fallback here.
  */
 export class TopicFeed {
-  private readonly wishes = new Set<Subscription>();
+  private readonly subscriptions = new Set<Subscription>();
   /** The name under which messages first came on this socket. */
   private heardName: string | null = null;
   private heardCount = 0;
@@ -36,7 +36,7 @@ export class TopicFeed {
   private cancelMute: Unsubscribe | undefined;
   /** Never wanted on this socket, so whatever arrives has come through the throttle. */
   isOnlyHeld = true;
-  /** What several publishers have latched, oldest first, for a later wish. */
+  /** What several publishers have latched, oldest first, for a later subscriber. */
   readonly latched = new Map<string, unknown>();
 
   constructor(
@@ -47,12 +47,12 @@ export class TopicFeed {
   ) {}
 
   want(subscription: Subscription): Unsubscribe {
-    const wish = { ...subscription };
+    const entry = { ...subscription };
     this.isOnlyHeld = false;
-    this.wishes.add(wish);
+    this.subscriptions.add(entry);
     this.request();
     return () => {
-      if (!this.wishes.delete(wish) || this.wishes.size > 0) return;
+      if (!this.subscriptions.delete(entry) || this.subscriptions.size > 0) return;
       this.cancelMute = this.clock.after(MUTE_AFTER_MS, () => this.request());
     };
   }
@@ -82,7 +82,7 @@ export class TopicFeed {
     if (characters > HEAVY_CHARACTERS) this.heavyCount++;
     this.heardName ??= name;
     this.heardCount++;
-    return this.wishes.size > 0 && (name === this.heardName || this.hasManyPublishers);
+    return this.subscriptions.size > 0 && (name === this.heardName || this.hasManyPublishers);
   }
 
   /** The bridge ignores the throttle, so holding this topic puts heavy messages ahead of the pose. */
@@ -112,7 +112,7 @@ export class TopicFeed {
   }
 
   private get isLatched(): boolean {
-    return [...this.wishes].some(({ delivery }) => delivery === 'latched');
+    return [...this.subscriptions].some(({ delivery }) => delivery === 'latched');
   }
 
   private get bareName(): string {
@@ -124,7 +124,7 @@ export class TopicFeed {
   }
 
   private subscribeAs(topic: string, qos?: typeof LATCHED_QOS): boolean {
-    const gapsMs = [...this.wishes].map((wish) => wish.throttleMs ?? 0);
+    const gapsMs = [...this.subscriptions].map((each) => each.throttleMs ?? 0);
     // A fraction fails the subscribe, and without a queue a throttle drops the end of a burst.
     const gapMs = Math.round(Math.min(MUTED_MS, ...gapsMs));
     const throttle = gapMs > 0 && { throttle_rate: gapMs, queue_length: gapMs < MUTED_MS ? 1 : 0 };

@@ -15,7 +15,7 @@ import { fingerprintOf } from '../map/fingerprint';
 import type { Grid } from '../map/grid';
 import { packGrid, unpackGrid } from '../map/mapFile';
 import { isSameMap, keepsWalls } from '../map/sameMap';
-import type { Velocity } from '../ros/velocity';
+import type { Motion } from '../robot/motion/motion';
 
 /** A new map is drawn before it is stored, and one that grows under SLAM is stored now and then. */
 const FIRST_WRITE_DELAY_MS = 300;
@@ -45,15 +45,13 @@ export interface LastSeenMap {
 const FILE_NAME = 'last-seen.grid';
 const lastSeenPath = (profileId: string): string => `${profileFolder(profileId)}/${FILE_NAME}`;
 
-const isDriven = ({ linear, angular }: Velocity): boolean => linear !== 0 || angular !== 0;
-
 const logFailure = (error: unknown): void => logError('storage', 'keep the last map', error);
 
 export function openLastSeenMap(
   storage: Storage,
   profileId: string,
   feed: { grid: Live<Grid | null>; isConfirmed: Live<boolean> },
-  commanded: Live<Velocity>,
+  commanded: Motion['velocity'],
 ): LastSeenMap {
   const { db, files, clock } = storage;
   const shown = createLive<ShownMap>({ grid: null, isLive: false, isLoading: true });
@@ -69,6 +67,11 @@ export function openLastSeenMap(
   async function isReplacedBy(grid: Grid, before: Grid, wasLive: boolean): Promise<boolean> {
     const walls = await runSliced(clock, fingerprintOf(before));
     return !(wasLive ? keepsWalls(walls, grid, LOOP_CLOSURE_M) : isSameMap(walls, grid));
+  }
+
+  function isDriven(): boolean {
+    const { linear, angular } = commanded.getState();
+    return linear !== 0 || angular !== 0;
   }
 
   const read = async (): Promise<Grid> =>
@@ -89,7 +92,7 @@ export function openLastSeenMap(
 
   const writeShown = async (grid: Grid | null): Promise<void> => {
     // Storing shares its thread with the stick, whose commands it would hold up.
-    isPutOff = isDriven(commanded.getState());
+    isPutOff = isDriven();
     if (isPutOff) return;
     while (replaced[0]) {
       const kept = await keepReplacedMap(storage, profileId, replaced[0]);
@@ -133,7 +136,7 @@ export function openLastSeenMap(
     const delayMs = Math.max(FIRST_WRITE_DELAY_MS, nextWriteAtMs - clock.uptimeMs());
     cancelWrite ??= clock.after(delayMs, write);
   };
-  const catchUp = (velocity: Velocity): void => void (isPutOff && !isDriven(velocity) && write());
+  const catchUp = (): void => void (isPutOff && !isDriven() && write());
   const unsubscribes = [
     feed.grid.subscribe(show),
     feed.isConfirmed.subscribe(show),

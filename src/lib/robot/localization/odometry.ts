@@ -80,8 +80,8 @@ export function followOdometry(context: PartContext, frames: RobotFrames): Live<
     const followedMs = (): number => clock.uptimeMs() - beganAtMs;
 
     function listenToTopic(): Unsubscribe {
-      const wish = { ...odometryTopic(context), throttleMs: TOPIC_THROTTLE_MS };
-      return listenTo(context, wish, (message) => {
+      const subscription = { ...odometryTopic(context), throttleMs: TOPIC_THROTTLE_MS };
+      return listenTo(context, subscription, (message) => {
         const report = readPoseReport(message);
         if (report) reported = { ...report, heardAtMs: clock.uptimeMs() };
       });

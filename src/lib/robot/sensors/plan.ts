@@ -21,7 +21,7 @@ const OFF_PLAN_M = 0.75;
 /** The plan and the result come on different sockets, so a goal's last plan can follow its end. */
 const LATE_PLAN_MS = 1500;
 /** For the plan of a goal that this app cannot see, and whose end it will not hear of. */
-const STRAY_PLAN_LIFETIME_MS = 10_000;
+const GOALLESS_PLAN_LIFETIME_MS = 10_000;
 
 export function followPlan(
   context: PartContext,
@@ -80,7 +80,7 @@ export function followPlan(
     const frame = path && frames.onMap(path.header.frame_id || profile.mapFrame, null);
     if (!path || !frame) return;
     const points = pathPoints(path.poses, floorProjection(frame));
-    plan.set(points, hasGoal ? undefined : STRAY_PLAN_LIFETIME_MS);
+    plan.set(points, hasGoal ? undefined : GOALLESS_PLAN_LIFETIME_MS);
   });
 
   return plan.value;
