@@ -138,6 +138,26 @@ test('a draft outlasts other screens and a reload, and leaving offers Save', asy
   await expect(app.get('draft-row')).toBeHidden();
 });
 
+test('edits that were discarded in Missions stay discarded', async ({ app, startRobot }) => {
+  await app.connect((await startRobot({})).port);
+  const waits = [0.2, 0.3].map((durationSec) => ({ type: 'wait', durationSec }) as const);
+  await buildMission(app, 'Round', waits);
+  await app.rowAction(missionRow(app, 'Round'), 'edit');
+  await app.rowAction(app.get('step-row').first(), 'delete');
+  await app.tap(app.get('step-row'));
+  await app.tap('step-test');
+  await expectRunToSucceed(app);
+  await app.open('control');
+  await app.open('missions');
+  await app.tap('draft-discard');
+  await app.tap('dialog-confirm');
+  await app.rowAction(missionRow(app, 'Round'), 'edit');
+  await expect(app.get('step-row')).toHaveCount(2);
+  await app.fill({ name: 'Night' });
+  await app.tap('save');
+  await expect(missionRow(app, 'Night')).toContainText('2 steps');
+});
+
 test('with no map ever seen, waypoints are typed or imported, and not pressed', async ({
   app,
   startRobot,
