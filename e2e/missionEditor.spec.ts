@@ -147,9 +147,8 @@ test('edits that were discarded in Missions stay discarded', async ({ app, start
   await app.tap(app.get('step-row'));
   await app.tap('step-test');
   await expectRunToSucceed(app);
-  await app.open('control');
   await app.open('missions');
-  await app.tap('draft-discard');
+  await app.rowAction(app.get('draft-row'), 'delete');
   await app.tap('dialog-confirm');
   await app.rowAction(missionRow(app, 'Round'), 'edit');
   await expect(app.get('step-row')).toHaveCount(2);

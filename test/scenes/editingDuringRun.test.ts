@@ -51,3 +51,18 @@ test.each([
   const moved = aBookmark({ pose: aPose(1, 1), home: { dock: 'none', dockId: '' } });
   expect(asked(checkSaveBookmark(rig.session(), moved))).toEqual(words);
 });
+
+test('a Publish that was saved with a wrong field is named before it runs', async () => {
+  const rig = await sessionRig();
+  const session = rig.session();
+  const publish = (payload: string) =>
+    aStep('publish', { target: '/beacon', msgType: 'std_msgs/msg/Bool', payload });
+  const warningsFor = async (payload: string) => {
+    const mission = aMission([publish(payload)]);
+    await saveMission(session.storage.db, mission);
+    const checking = checkRun(session, () => wholeRun(session, mission.id));
+    return JSON.stringify(await rig.clock.advanceThrough(checking));
+  };
+  expect(await warningsFor('{"dat": true}')).toContain('There is no field dat. Use data');
+  expect(await warningsFor('{"data": true}')).not.toContain('badStep');
+});

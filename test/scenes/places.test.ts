@@ -10,6 +10,7 @@ import { damagedRecords } from '@/lib/db/parseStored';
 import { findPhoto, putPhoto } from '@/lib/db/photos';
 import { listPlaces } from '@/lib/db/places';
 import { listProfiles, saveProfile } from '@/lib/db/profiles';
+import { readRun } from '@/lib/db/runRecords';
 import { saveSchedule } from '@/lib/db/schedules';
 import type { Grid } from '@/lib/map/grid';
 import { matchLandmarks } from '@/lib/map/landmarks';
@@ -270,6 +271,19 @@ test('a wrong confirmation is mended by a move, which leaves newer places alone'
   expect(await rig.poses()).toEqual(before.map((pose) => near(shifted(pose, REMAP))));
   expect(own!.places).toEqual([{ label: 'Door', pose: door.pose }]);
   expect((await listBookmarks(rig.sessions.storage.db, aProfile().id))[1]).toEqual(door);
+});
+
+test('a run knows the map that it was driven on, which is kept when another comes', async () => {
+  const rig = await placesRig();
+  await rig.clock.advanceThrough(agree(await rig.checkMission()));
+  const { id } = rig.session().runner.run.getState()!.plan;
+  rig.session().runner.abort();
+  await rig.showMap(slid(HALL, 2, 90));
+  const { storage } = rig.sessions;
+  const { plan } = (await readRun(storage.db, id))!;
+  expect(rig.session().maps.identity.getState().isOther(plan.mapId)).toBe(true);
+  const own = await rig.clock.advanceThrough(findKnownGrid(storage, plan.profileId, plan.mapId!));
+  expect(own?.origin).toEqual(HALL.origin);
 });
 
 test('a map that has slid by 0.3 m is another map', async () => {

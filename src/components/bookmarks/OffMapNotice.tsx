@@ -16,7 +16,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Dialog } from '../ui/overlays/Dialog';
 
-const SURROUNDINGS_M = 3;
+const SURROUNDINGS_M = 1.5;
 
 function FitDialog({ place, close }: { place: Place; close(fits?: true): void }): ReactNode {
   const { label, pose } = place;

@@ -84,7 +84,7 @@ export function RunMap({ plan, lap, results, outagePoints, isLive = false }: Pro
   const pins = <PinLayer pins={[...visitsOfLap(plan, results, 1).flatMap(pinOf), ...outages]} />;
   if (!isLive) {
     return (
-      <PastMap mapId={route.find(({ mapId }) => mapId)?.mapId} fitPoints={route}>
+      <PastMap mapId={plan.mapId ?? route.find(({ mapId }) => mapId)?.mapId} fitPoints={route}>
         <StoredTrail runId={plan.id} lap={lap} />
         {pins}
       </PastMap>

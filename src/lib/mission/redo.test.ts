@@ -112,7 +112,7 @@ test.each([
     'a',
     'B',
   );
-  expect((await plan(scene, {}, true)).repeats).toEqual(['/lamp']);
+  expect((await plan(scene, {}, true)).repeats).toEqual(['Lamp']);
   failAt(scene);
   await redo(scene, {}, isAgreed);
   expect(scene.script.names).toEqual(names);
@@ -183,6 +183,6 @@ test('a command that a redo was aborted in is not sent unasked by the next', asy
   scene.script.onAsk = (ask) => (ask.goal ? ask.answer(SUCCEEDED) : scene.runner.abort());
   await redo(scene);
   expect([scene.script.names.at(-1), scene.state.status]).toEqual(['service /horn', 'succeeded']);
-  expect((await plan(scene, {}, true)).repeats).toEqual(['/horn']);
+  expect((await plan(scene, {}, true)).repeats).toEqual(['Horn']);
   expect((await plan(scene)).request).toBeNull();
 });

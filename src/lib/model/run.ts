@@ -29,6 +29,8 @@ export const runPlanSchema = z.object({
   home: homeSchema.nullable().default(null),
   /** Started by a schedule or a program, so there is nobody to ask. */
   isUnattended: z.boolean().default(false),
+  /** The map that the robot had at the start, where that was known. */
+  mapId: z.string().nullish(),
 });
 
 export type RunPlan = z.output<typeof runPlanSchema>;

@@ -9,8 +9,13 @@ export const STEP_TYPE_NAMES: Record<StepType, string> = {
   capture: 'Capture image',
 };
 
+/** "/lift/raise_arm" reads "lift raise arm". */
+const inWords = (rosName: string): string => rosName.replace(/[/_]+/g, ' ').trim();
+
 export function waitWords({ until, durationSec, prompt, topic }: StepOf<'wait'>): string {
-  return { time: `Wait ${durationSec} s`, person: prompt, topic: `Wait for ${topic}` }[until];
+  return { time: `Wait ${durationSec} s`, person: prompt, topic: `Wait for ${inWords(topic)}` }[
+    until
+  ];
 }
 
 /** The step's label, or what it does where it has none. */
@@ -24,6 +29,6 @@ export function stepTitle(step: MissionStep): string {
     case 'capture':
       return STEP_TYPE_NAMES.capture;
     default:
-      return step.target;
+      return inWords(step.target).replace(/^./, (first) => first.toUpperCase());
   }
 }

@@ -101,7 +101,7 @@ export function watchMaps(
     }),
     db.onChange((changes) => {
       if (changes.includes('maps')) later(load, look);
-      if (changes.some((kind) => PLACE_KINDS.includes(kind))) later(adoptIfLive);
+      if (changes.includes('bookmarks') || changes.includes('missions')) later(adoptIfLive);
     }),
   ];
   compare();

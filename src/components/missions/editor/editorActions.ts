@@ -2,7 +2,6 @@ import { errorWords, countOf } from '@/lib/base/text';
 import type { Editor } from '@/lib/mission/editing/editor';
 import { hasChanges } from '@/lib/mission/editing/missionDraft';
 import { type StepDraft, waypointAt } from '@/lib/mission/editing/stepDraft';
-import { nextNames } from '@/lib/mission/editing/stepList';
 import { readWaypointFile } from '@/lib/mission/editing/waypointFile/readWaypointFile';
 import { checkRoute } from '@/lib/session/checkRoute';
 import { onShownMap } from '@/lib/session/poses';
@@ -87,12 +86,11 @@ export async function importWaypoints(session: Session, editor: Editor): Promise
     const file = await pickFile();
     if (!file) return;
     const waypoints = await readWaypointFile(storage.clock, file, profile.mapFrame);
-    const names = nextNames(editor.state.getState().draft.steps);
     const steps = waypoints.map(({ label, ...place }) =>
       waypointAt(
         storage.newId(),
         onShownMap(session, { ...place, frame: profile.mapFrame }),
-        label || names.next().value,
+        label,
       ),
     );
     editor.add(steps);

@@ -70,12 +70,6 @@ export function CaptureFields(): ReactNode {
         hint="Leave it empty for the robot’s usual camera."
         suggestions={offersFor('imageTopic', catalog, namespace)}
       />
-      <StepField
-        name="settleSec"
-        label="Settle time (s)"
-        kind="decimal"
-        hint="How long the robot must stand still before the photo is taken."
-      />
       <FailureFields />
     </>
   );

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { type RowDrag, rowTop } from '@/lib/mission/editing/rowDrag';
-import { checkStep, type StepDraft } from '@/lib/mission/editing/stepDraft';
+import { checkStep, standInName, type StepDraft } from '@/lib/mission/editing/stepDraft';
 import { draftTitle, stepDetail } from '@/lib/mission/editing/stepWords';
 import { useOffMap } from '@/store/places';
 import { useSession } from '@/store/session';
@@ -69,7 +69,7 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
     drag.lifted,
     (lifted) => lifted !== null && rowIndex >= lifted.start && rowIndex < lifted.end,
   );
-  const title = draftTitle(step);
+  const title = isWaypoint ? step.label.trim() || standInName(waypointNumber) : draftTitle(step);
   const session = useSession();
   const open = (): void => {
     editor.open(step.id);

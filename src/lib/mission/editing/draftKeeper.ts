@@ -15,7 +15,7 @@ import { measuredPoseSchema } from '../../model/fields';
 import { stepSchema } from '../../model/mission';
 
 /** A draft is written whole, so it waits for a pause in the typing, but not for ever. */
-const PAUSE_MS = 500;
+const PAUSE_MS = 400;
 const MOST_DELAY_MS = 10_000;
 
 /** Its other fields are as they were typed, and are checked as in the form. */

@@ -13,7 +13,7 @@ import {
 } from './missionDraft';
 import { saveEdits } from './missionStore';
 import { checkStep, type StepDraft, withFittingTimeout } from './stepDraft';
-import { insertAfter, moveSpan, type Span, waypointNumbers, without } from './stepList';
+import { insertAfter, moveSpan, type Span, waypointNumbers, withNames, without } from './stepList';
 import { faultsOn, type TypeLookup } from './targets';
 import { createLive, type Live } from '../../base/live';
 import { listBookmarks } from '../../db/bookmarks';
@@ -231,7 +231,7 @@ export async function openEditor(
       if (openId === null || !(await checkOpenStep())) return null;
       const name = nameFault(draft.name) === undefined ? draft.name.trim() : 'New mission';
       const finished = followBookmarks(
-        draft.steps.flatMap((step) => checkStep(step).step ?? []),
+        withNames(draft.steps).flatMap((step) => checkStep(step).step ?? []),
         await listBookmarks(storage.db, key.profileId),
       );
       return {

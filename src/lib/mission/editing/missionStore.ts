@@ -1,9 +1,12 @@
 import { type Edits, isEqual, mergeStored } from './missionDraft';
-import { copiesOf } from './stepList';
+import { copiesOf, withNames } from './stepList';
+import type { Pose2D } from '../../base/geometry/pose';
 import { copyReferences } from '../../capture/copyReferences';
 import { listBookmarks, putBookmark } from '../../db/bookmarks';
+import type { SqlReader } from '../../db/database';
 import { copyKnownMaps } from '../../db/knownMaps';
 import { findMission, listMissionSummaries, type MissionKey, putMission } from '../../db/missions';
+import { findProfile } from '../../db/profiles';
 import type { Storage } from '../../db/storage';
 import { followBookmarks } from '../../model/bookmark';
 import { copyName, freeName, freeNameAmong } from '../../model/freeName';
@@ -18,11 +21,21 @@ export function saveEdits({ db, clock }: Storage, key: MissionKey, edits: Edits)
     );
     if (!data) throw new Error(error.issues[0]?.message);
     const name = freeNameAmong(await listMissionSummaries(sql, key.profileId), { ...key, ...data });
-    const steps = followBookmarks(data.steps, await listBookmarks(sql, key.profileId));
+    const steps = followBookmarks(withNames(data.steps), await listBookmarks(sql, key.profileId));
     const mission = { ...data, ...key, name, steps, updatedAt: clock.now() };
     await putMission(sql, mission);
     return mission;
   });
+}
+
+/** Robots on one map may each call its frame their own way. A pose's `mapId` tells if it is one map. */
+async function frameChange(
+  sql: SqlReader,
+  fromId: string,
+  toId: string,
+): Promise<(pose: Pose2D) => Pose2D> {
+  const [from, to] = [await findProfile(sql, fromId), await findProfile(sql, toId)];
+  return (pose) => (to && pose.frame === from?.mapFrame ? { ...pose, frame: to.mapFrame } : pose);
 }
 
 /** For the same robot or another, which gets those of its bookmarks that it lacks. */
@@ -41,7 +54,9 @@ export async function copyMission(
     const used = (await listBookmarks(sql, mission.profileId)).filter(({ id }) => usedIds.has(id));
     const theirs = await listBookmarks(sql, profileId);
     const twinIds = new Map<string | null, string>();
-    for (const { id, label, pose, icon } of used) {
+    const inTheirFrame = await frameChange(sql, mission.profileId, profileId);
+    for (const { id, label, pose: ownPose, icon } of used) {
+      const pose = inTheirFrame(ownPose);
       const atPose = theirs.filter((other) => isEqual(other.pose, pose));
       let twin = atPose.find((other) => other.label === label) ?? atPose[0];
       if (!twin) {
@@ -71,7 +86,11 @@ export async function copyMission(
       name: copyName(mission.name, names),
       steps: copiesOf(mission.steps, newId).map((step) =>
         step.type === 'waypoint'
-          ? { ...step, bookmarkId: twinIds.get(step.bookmarkId) ?? null }
+          ? {
+              ...step,
+              pose: inTheirFrame(step.pose),
+              bookmarkId: twinIds.get(step.bookmarkId) ?? null,
+            }
           : step,
       ),
       updatedAt: clock.now(),

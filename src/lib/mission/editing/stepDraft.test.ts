@@ -44,10 +44,11 @@ test('a waypoint is named after its bookmark, unless the user has named it', () 
 
 test('a row names a step, and its failure rule where that is not the usual one', () => {
   expect(draftTitle({ ...aStep('wait'), durationSec: '0,5' } as StepDraft)).toBe('Wait 0.5 s');
+  expect(draftTitle(aStep('service', { target: '/lift/raise_arm' }))).toBe('Lift raise arm');
   expect(draftTitle(newStep('service', 'id'))).toBe('Service call');
   expect(stepDetail(aStep('capture'), [])).toBe('');
   expect(stepDetail(aStep('service', { label: 'Lift', retries: 2, onFailure: 'skip' }), [])).toBe(
-    'Service call · Skipped if it fails',
+    '/trigger_ok · Skipped if it fails',
   );
 });
 

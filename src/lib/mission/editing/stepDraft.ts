@@ -86,14 +86,7 @@ export function checkStep(draft: StepDraft): StepCheck {
 
 const STAND_IN_NAME = /^Waypoint \d+$/;
 
-/** Names for waypoints that are given none, counting on from `number`, and none of them taken. */
-export function* standInNames(
-  steps: readonly StepDraft[],
-  number: number,
-): Generator<string, never> {
-  const taken = new Set(steps.map(({ label }) => label));
-  for (let next = number; ; next++) if (!taken.has(`Waypoint ${next}`)) yield `Waypoint ${next}`;
-}
+export const standInName = (number: number): string => `Waypoint ${number}`;
 
 /** A label that the user typed stays. One that came from a bookmark goes with that bookmark. */
 export function placeWaypoint(
@@ -108,6 +101,6 @@ export function placeWaypoint(
   return { ...waypoint, label, bookmarkId: place.id, pose: place.pose };
 }
 
-export function waypointAt(id: string, pose: Pose2D, label: string): WaypointDraft {
+export function waypointAt(id: string, pose: Pose2D, label = ''): WaypointDraft {
   return { ...newStep('waypoint', id), pose, label } as WaypointDraft;
 }

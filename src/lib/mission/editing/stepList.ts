@@ -1,5 +1,5 @@
 /* Changes to the order of a mission's flat list of steps. None changes the list it is given. */
-import { standInNames, type StepDraft, waypointAt, type WaypointDraft } from './stepDraft';
+import { standInName, type StepDraft, waypointAt, type WaypointDraft } from './stepDraft';
 import type { Pose2D } from '../../base/geometry/pose';
 
 type Steps = readonly StepDraft[];
@@ -71,17 +71,24 @@ export function waypointNumbers(steps: Steps): number[] {
   return steps.map(({ type }) => (type === 'waypoint' ? ++count : count));
 }
 
-/** For the waypoints that are added at the end, in their order. */
-export function nextNames(steps: Steps): Generator<string, never> {
-  return standInNames(steps, (waypointNumbers(steps).at(-1) ?? 0) + 1);
+/** A waypoint without a name gets one, since runs, photos and reports all go by it. */
+export function withNames<Step extends StepDraft>(steps: readonly Step[]): Step[] {
+  const taken = new Set(steps.map(({ label }) => label));
+  const numbers = waypointNumbers(steps);
+  return steps.map((step, index) => {
+    if (step.type !== 'waypoint' || step.label !== '') return step;
+    let number = numbers[index]!;
+    while (taken.has(standInName(number))) number++;
+    taken.add(standInName(number));
+    return { ...step, label: standInName(number) };
+  });
 }
 
 /** One more waypoint for the end, with the rules and the first capture of the one before it. */
 export function nextWaypoint(steps: Steps, pose: Pose2D, newId: () => string): StepDraft[] {
-  const label = nextNames(steps).next().value;
   const last = steps.filter((step) => step.type === 'waypoint').at(-1);
-  if (!last) return [waypointAt(newId(), pose, label)];
-  const waypoint = { ...last, id: newId(), label, pose, bookmarkId: null };
+  if (!last) return [waypointAt(newId(), pose)];
+  const waypoint = { ...last, id: newId(), label: '', pose, bookmarkId: null };
   const capture = steps.slice(steps.indexOf(last)).find(({ type }) => type === 'capture');
   return capture ? [waypoint, { ...capture, id: newId(), label: '' }] : [waypoint];
 }

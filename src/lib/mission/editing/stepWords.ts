@@ -32,9 +32,7 @@ function waitDetail(step: StepOf<'wait'>): string {
 /** What the title does not say already. */
 function subjectOf(step: Exclude<MissionStep, { type: 'waypoint' }>): string {
   if (step.type === 'wait') return waitDetail(step);
-  return step.type === 'capture'
-    ? step.label && STEP_TYPE_NAMES.capture
-    : STEP_TYPE_NAMES[step.type];
+  return step.type === 'capture' ? step.label && STEP_TYPE_NAMES.capture : step.target;
 }
 
 /** A row says what is read there, by the step itself or by those folded into it, and else its rule. */

@@ -38,6 +38,7 @@ const titles = (changes: Partial<PreflightFacts>) =>
     undocksForTest: false,
     deleted: [],
     unreachable: [],
+    badSteps: [],
     ...changes,
   }).map((notice) => noticeWords(notice).title);
 

@@ -18,6 +18,8 @@ export interface PreflightFacts {
   steps: readonly MissionStep[];
   /** Those to which Nav2's planner has found no route. */
   unreachable: readonly StepOf<'waypoint'>[];
+  /** Commands that the robot would drop or refuse. */
+  badSteps: readonly { name: string; fault: string }[];
   /** What a redo leaves out. */
   deleted: readonly string[];
   /** Where the run ends. A test of one step has none. */
@@ -126,6 +128,7 @@ export function preflightNotices(facts: PreflightFacts): Notice[] {
   const checks: Check[] = [
     ...navigationChecks(facts),
     ...nameChecks(facts),
+    ...facts.badSteps.map((bad): Check => ({ code: 'badStep', ...bad })),
     storageCheck(facts),
     chargeCheck(facts),
     home !== null && map.isOther(home.pose.mapId) && naming('noWayHome', [home.label]),

@@ -7,9 +7,11 @@ import { listRuns } from '../../db/runs';
 import type { Storage } from '../../db/storage';
 import { type Consent, NO_CONSENT } from '../../model/consent';
 import type { MapWatch } from '../../model/knownMap';
-import type { StepOf } from '../../model/mission';
+import type { MissionStep, StepOf } from '../../model/mission';
+import { stepTitle } from '../../model/stepTitle';
 import { isOnDock, percentOf } from '../../robot/power/powerState';
 import type { Robot } from '../../robot/robot';
+import { commandFault } from '../editing/targets';
 import { wayHome } from '../homeLegs';
 import { acceptedCodes, movesBase, type Objection } from '../interlock';
 import { isLooping, type RunRequest, stepsAhead } from '../plan';
@@ -17,6 +19,8 @@ import type { Runner } from '../runner/runner';
 
 /** Legs that the planner has not come to by then are guessed, and asked for before the next run. */
 const ROUTE_CHECK_MS = 5000;
+const COMMAND_CHECK_MS = 5000;
+const MOST_BAD_STEPS = 3;
 
 interface PreflightParts {
   robot: Robot;
@@ -53,6 +57,23 @@ async function unreachableOf(
   return request.isUnattended ? [] : waypoints.filter((_, index) => isUnreachable(legs, index));
 }
 
+/** One at a time and each command once, to spare the bridge. A few are enough to stop a start. */
+async function badStepsOf(
+  { robot: { discovery }, storage: { clock } }: PreflightParts,
+  steps: readonly MissionStep[],
+): Promise<PreflightFacts['badSteps']> {
+  const commands = steps.filter((step) => 'payload' in step);
+  const byContent = new Map(commands.map((one) => [one.target + one.msgType + one.payload, one]));
+  const endMs = clock.uptimeMs() + COMMAND_CHECK_MS;
+  const bad = [];
+  for (const step of byContent.values()) {
+    if (clock.uptimeMs() > endMs || bad.length === MOST_BAD_STEPS) break;
+    const fault = await commandFault(discovery, step);
+    if (fault) bad.push({ name: stepTitle(step), fault });
+  }
+  return bad;
+}
+
 async function gatherFacts(parts: PreflightParts, request: RunRequest): Promise<PreflightFacts> {
   const { robot, storage, maps } = parts;
   const { profile, discovery, power } = robot;
@@ -69,11 +90,13 @@ async function gatherFacts(parts: PreflightParts, request: RunRequest): Promise<
     isWhole ? readUsedPercents(storage.db, request.missionId) : [],
   ]);
   const unreachable = navigates ? await unreachableOf(parts, request) : [];
+  const badSteps = catalog.topics ? await badStepsOf(parts, steps) : [];
   const map = await maps.settled();
   const { charge, supply, volts } = power.state.getState();
   return {
     steps,
     unreachable,
+    badSteps,
     deleted: redo?.deleted ?? [],
     home: isTest ? null : home,
     profile,

@@ -160,7 +160,7 @@ export function createRunner(parts: RunnerParts): Runner {
     const request = { ...asked, mission: mission.data, consent: consentAtStart(asked) };
     const loaded = await (request.redo
       ? createRedo(storage, request, request.redo)
-      : createRun(storage, robot.profile.id, request));
+      : createRun(storage, robot.profile.id, request, parts.maps.identity.getState().id));
     if (!loaded) return refusal('This run has been deleted.');
     await active?.close();
     if (isClosed) return refusal('The robot was left meanwhile.');

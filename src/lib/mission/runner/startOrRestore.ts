@@ -42,6 +42,7 @@ export async function createRun(
   storage: Storage,
   profileId: string,
   request: RunRequest,
+  mapId: string | null,
 ): Promise<LoadedRun> {
   const { missionId, mission, home = null, isUnattended = false, consent = NO_CONSENT } = request;
   const results = firstResults(request);
@@ -56,6 +57,7 @@ export async function createRun(
     startedAt: at,
     home,
     isUnattended,
+    mapId,
   };
   const state = { ...initialState(plan, results, at), consent };
   return { run: await withHistory(storage, { plan, state }), since: { at, wallAt: at }, trail: [] };
