@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { countOf } from '@/lib/base/text';
@@ -20,15 +20,12 @@ import { Dialog } from '../ui/overlays/Dialog';
 const MOST_LISTED = 20;
 const MOST_LINES = 12;
 
-function keep(decisions: readonly Decision[]): Promise<boolean> {
-  return attempt('keep that version', async () => {
-    const isDisarmed = await keepVersions(sessions(), decisions);
-    forgetSavedReviews();
-    if (isDisarmed) showToast({ text: 'Its schedule is now off', tone: 'warning' });
-  });
+interface VersionsProps {
+  conflict: Conflict;
+  keep(decisions: readonly Decision[]): Promise<unknown>;
 }
 
-function Versions({ conflict }: { conflict: Conflict }): ReactNode {
+function Versions({ conflict, keep }: VersionsProps): ReactNode {
   const styles = useStyles();
   return (
     <View testID="conflict" style={styles.conflict}>
@@ -60,12 +57,14 @@ function Versions({ conflict }: { conflict: Conflict }): ReactNode {
 }
 
 function ConflictsDialog({ close }: { close(): void }): ReactNode {
-  const conflicts = useConflicts();
-  const isSettled = conflicts?.length === 0;
-  useEffect(() => {
-    if (isSettled) close();
-  }, [isSettled, close]);
-  if (!conflicts?.length) return null;
+  const conflicts = useConflicts() ?? [];
+  const keep = (decisions: readonly Decision[]): Promise<boolean> =>
+    attempt('keep that version', async () => {
+      const isDisarmed = await keepVersions(sessions(), decisions);
+      forgetSavedReviews();
+      if (decisions.length === conflicts.length) close();
+      if (isDisarmed) showToast({ text: 'Its schedule is now off', tone: 'warning' });
+    });
   const inUse = conflicts.map((conflict) => ({ conflict, digest: conflict.choices[0]!.digest }));
   return (
     <Dialog
@@ -87,7 +86,7 @@ function ConflictsDialog({ close }: { close(): void }): ReactNode {
     >
       <Text tone="second">Both versions are kept until you pick one.</Text>
       {conflicts.slice(0, MOST_LISTED).map((conflict) => (
-        <Versions key={`${conflict.table} ${conflict.id}`} conflict={conflict} />
+        <Versions key={`${conflict.table} ${conflict.id}`} conflict={conflict} keep={keep} />
       ))}
       {conflicts.length > MOST_LISTED && (
         <Text tone="second">{`${conflicts.length - MOST_LISTED} more follow these.`}</Text>

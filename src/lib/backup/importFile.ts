@@ -10,7 +10,7 @@ import { countRows, RECORD_KINDS, type SqlWriter } from '../db/database';
 import { listPlaces, movePlaces } from '../db/places';
 import { findProfile } from '../db/profiles';
 import type { Storage } from '../db/storage';
-import { listConflicts } from '../merge/conflicts';
+import { type Conflict, listConflicts } from '../merge/conflicts';
 import { lastChangeNumber, readHeld, versionsOf } from '../merge/heldRecords';
 import { type MergeOptions, type MergeTally, startMerge } from '../merge/mergeChanges';
 import { changeParser } from '../merge/parseChanges';
@@ -32,7 +32,7 @@ export interface ImportReport extends MergeTally {
   newFileCount: number;
   /** The titles of the photos and maps whose files are neither in the archive nor here. */
   missing: string[];
-  /** How many of the robot's records now have two versions. */
+  /** How many records it has given a further version to pick from. */
   conflictCount: number;
 }
 
@@ -127,6 +127,9 @@ function keepMapsOf(sql: SqlWriter, profileId: string, earlier: readonly Place[]
   );
 }
 
+const choicesKey = ({ id, choices }: Conflict): string =>
+  [id, ...choices.map(({ digest }) => digest).sort()].join();
+
 async function importSource(
   storage: Storage,
   source: Source,
@@ -150,6 +153,7 @@ async function importSource(
   if (archive) await copyFiles(storage, archive, paths, during('copy'));
 
   return withStamps(db, RECORD_KINDS, async (sql) => {
+    const known = new Set((await listConflicts(sql)).map(choicesKey));
     const earlierPlaces = follows ? await listPlaces(sql, profileId) : [];
     const merge = await startMerge(sql, profileId, { restores, follows, isUnversioned });
     await eachPage(merge.take, during('merge'));
@@ -162,7 +166,7 @@ async function importSource(
     const profile = await findProfile(sql, profileId);
     if (!profile)
       throw new Error('This robot is damaged on this device. Delete it, and import again.');
-    const conflicts = (await listConflicts(sql)).filter((one) => one.profileId === profileId);
+    const conflicts = (await listConflicts(sql)).filter((one) => !known.has(choicesKey(one)));
     const counts = { newFileCount: paths.length, conflictCount: conflicts.length };
     return { ...merge.tally, ...counts, profile, missing };
   });
