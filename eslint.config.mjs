@@ -14,7 +14,7 @@ const LIB_LAYERS = {
   robot: ['link', 'ros', 'map'],
   db: ['map/grid.ts'],
   merge: ['db', 'capture/photoPaths.ts'],
-  backup: ['db', 'merge'],
+  backup: ['db', 'merge', 'capture/copyReferences.ts'],
   capture: ['robot', 'db'],
   mission: ['robot', 'db', 'map', 'capture'],
   readings: ['db', 'capture'],

@@ -16,6 +16,7 @@ if (!isCheckoutInstall) {
   await build({
     entryPoints: {
       cli: 'cli/main.ts',
+      imagingThread: 'cli/threads/imagingThread.ts',
       sqliteThread: 'cli/threads/sqliteThread.ts',
     },
     outdir: 'dist',

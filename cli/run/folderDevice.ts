@@ -11,7 +11,8 @@ import type { Device, KeyValues } from '@/lib/session/session';
 
 import { openFolderDatabase, withScratchIn } from './folderDatabase';
 import { folderFiles } from './folderFiles';
-import { nodeImaging } from '../imaging';
+import { nodeImaging, type PixelWork } from '../imaging';
+import { startThread } from '../threads/startThread';
 
 const VALUES = 'values.json';
 
@@ -46,6 +47,6 @@ export async function openFolderDevice(
     keyValues,
     close,
     dial: webSocketDial(WebSocket as unknown as typeof globalThis.WebSocket),
-    imaging: nodeImaging(files),
+    imaging: nodeImaging(files, startThread<PixelWork>('imagingThread')),
   };
 }

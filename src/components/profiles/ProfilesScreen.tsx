@@ -50,11 +50,11 @@ export function ProfilesScreen(): ReactNode {
         </>
       }
     >
-      <ConflictsNotice />
       <Loaded query={query}>
         {(profiles) => (
           <Columns>
             <Card>
+              <ConflictsNotice />
               <ProfileList profiles={profiles} revealAdded={revealAdded} />
             </Card>
             {profiles.length > 0 && <HomeTiles />}

@@ -101,19 +101,23 @@ export function showConflicts(): Promise<void> {
 
 export function ConflictsNotice(): ReactNode {
   const count = useConflicts()?.length ?? 0;
+  const styles = useStyles();
   if (count === 0) return null;
   return (
-    <Notice
-      tone="warning"
-      testID="conflicts-notice"
-      text={`${countOf(count, 'record')} changed on two devices`}
-    >
-      <Button label="Compare" variant="bare" testID="conflicts-compare" onPress={showConflicts} />
-    </Notice>
+    <View style={styles.notice}>
+      <Notice
+        tone="warning"
+        testID="conflicts-notice"
+        text={`${countOf(count, 'record')} changed on two devices`}
+      >
+        <Button label="Compare" variant="bare" testID="conflicts-compare" onPress={showConflicts} />
+      </Notice>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  notice: { padding: space.sm },
   conflict: { gap: space.xs },
   versions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   version: {

@@ -15,7 +15,7 @@ import { archiveFile } from './writeArchive';
 import { storePhoto } from '../capture/photoStore';
 import { listBookmarks, saveBookmark } from '../db/bookmarks';
 import { listMissions } from '../db/missions';
-import { listRunPhotos } from '../db/photos';
+import { findCaptureReference, listRunPhotos } from '../db/photos';
 import { listProfiles } from '../db/profiles';
 import { listRuns } from '../db/runs';
 import { LIMITS } from '../model/limits';
@@ -182,4 +182,16 @@ test('the largest JSON export can be exported again', async () => {
   await importFile(otherPhone, picked(await bytesOf(file)));
   const query = 'SELECT steps FROM missions';
   expect(await otherPhone.db.all(query)).toEqual(await storage.db.all(query));
+});
+
+test('a duplicate keeps each reference with its subject', async () => {
+  const storage = await filledStorage();
+  const subjectBox = { left: 0.1, top: 0.1, right: 0.5, bottom: 0.5 };
+  const reference = aPhoto({ kind: 'reference', stepId: PATROL.steps[2]!.id, subjectBox });
+  await storePhoto(storage, reference, Buffer.from('photo'));
+  const { id } = await duplicateProfile(storage, aProfile());
+  const [copy] = await listMissions(storage.db, id);
+  expect(await findCaptureReference(storage.db, id, copy!.steps[2]!.id)).toMatchObject({
+    subjectBox,
+  });
 });

@@ -1,4 +1,5 @@
 import type { Backup } from './backupFormat';
+import { copyReferences } from '../capture/copyReferences';
 import { listBookmarks, putBookmark, putHome, relinkWaypoints } from '../db/bookmarks';
 import { IN_LIST, type SqlReader, type SqlWriter } from '../db/database';
 import { copyKnownMaps } from '../db/knownMaps';
@@ -133,15 +134,22 @@ export async function asNewRobot(
   return { ...added, profile: { ...backup.profile, name: copyName(backup.profile.name, names) } };
 }
 
-/** Copies its bookmarks and missions too, and not its maps, runs or photos. */
-export function duplicateProfile(
-  { db, clock, newId }: Storage,
+/** Copies its bookmarks, missions and references too, and not its saved maps or results. */
+export async function duplicateProfile(
+  storage: Storage,
   profile: RobotProfile,
 ): Promise<RobotProfile> {
-  return db.write(CHANGES, async (sql) => {
-    const copy = await asNewRobot(sql, await gatherBackup(sql, profile), newId);
-    const stored = await putBackup(sql, copy, clock.now());
-    await copyKnownMaps(sql, profile.id, stored.id);
-    return stored;
+  const { db, clock, newId } = storage;
+  const original = await gatherBackup(db, profile);
+  const copy = await asNewRobot(db, original, newId);
+  const stored = await db.write(CHANGES, async (sql) => {
+    const added = await putBackup(sql, copy, clock.now());
+    await copyKnownMaps(sql, profile.id, added.id);
+    return added;
   });
+  for (const [index, { steps }] of original.missions.entries()) {
+    const copied = { ...copy.missions[index]!, profileId: stored.id };
+    await copyReferences(storage, { profileId: profile.id, steps }, copied);
+  }
+  return stored;
 }

@@ -17,11 +17,11 @@ const rowSchema = bookmarkContentSchema.extend({
   createdAt: z.number(),
 });
 
-/** An import can bring a second Home. The one that was here first stays Home. */
+/** A merge can bring a second Home. The older bookmark is Home, on every device. */
 export async function listBookmarks(sql: SqlReader, profileId: string): Promise<Bookmark[]> {
   const query = `SELECT id, profile_id AS profileId, label, icon, pose, created_at AS createdAt,
-      iif(rowid = (SELECT min(rowid) FROM bookmarks WHERE profile_id = ? AND home IS NOT NULL),
-        home, NULL) AS home
+      iif(id = (SELECT id FROM bookmarks WHERE profile_id = ? AND home IS NOT NULL
+        ORDER BY created_at, id), home, NULL) AS home
     FROM bookmarks WHERE profile_id = ? ORDER BY created_at, rowid`;
   return parseRows('bookmark', rowSchema, await sql.all(query, [profileId, profileId]));
 }

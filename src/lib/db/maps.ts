@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type Database, listValues, type SqlReader, type SqlWriter } from './database';
 import { jsonColumn, parseRows } from './parseStored';
+import { profileFolder } from '../base/files';
 import { measuredPoseSchema } from '../model/fields';
 import { freeNameAmong } from '../model/freeName';
 
@@ -31,9 +32,14 @@ async function selectMaps(
   return parseRows('map', rowSchema, await sql.all(query, [id]));
 }
 
-/** Those of damaged records too. */
+export const mapsFolder = (profileId: string): string => `${profileFolder(profileId)}/maps`;
+
+/** Those of damaged records too, and of one that a merge has yet to settle. */
 export function listMapFiles(sql: SqlReader, profileId: string): Promise<string[]> {
-  return listValues(sql, 'SELECT cells_file FROM maps WHERE profile_id = ?', [profileId]);
+  const query = `SELECT cells_file FROM maps WHERE profile_id = ?1
+    UNION SELECT ?2 || '/' || id || '.grid' FROM spare_versions
+    WHERE table_name = 'maps' AND profile_id = ?1`;
+  return listValues(sql, query, [profileId, mapsFolder(profileId)]);
 }
 
 /** The newest first. */

@@ -94,7 +94,7 @@ test('what differs in a mission and in the settings is said', async () => {
   await saveProfile(bob.db, aProfile({ maxLinear: 0.3 }));
   expect((await swap()).map(linesOf)).toEqual([
     ['Max linear: 0.3', 'Max linear: 0.5'],
-    ['Steps: Dock, Wait 5 s; Name: Night', 'Steps: Dock; Name: Patrol'],
+    ['Steps: 1; Name: Patrol', 'Steps: 2, with Wait 5 s; Name: Night'],
   ]);
 });
 

@@ -1,9 +1,9 @@
 /* What the merge has to know of each table. Any column that is not named here travels as it is. */
 import { z } from 'zod';
 
-import { profileFolder } from '../base/files';
 import { photoPath, thumbnailPath } from '../capture/photoPaths';
 import type { SqlReader, StoredRow } from '../db/database';
+import { mapsFolder } from '../db/maps';
 import { jsonColumn } from '../db/parseStored';
 import { stepSchema } from '../model/mission';
 import { profileSettingsSchema } from '../model/profile';
@@ -105,7 +105,7 @@ export const RULES: Record<RecordTable, TableRules> = {
     authored: (row) => row,
     file: {
       column: 'cells_file',
-      pathOf: (row) => `${profileFolder(keyOf(row).profileId)}/maps/${row.id}.grid`,
+      pathOf: (row) => `${mapsFolder(keyOf(row).profileId)}/${row.id}.grid`,
     },
   },
   runs: {

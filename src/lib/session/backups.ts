@@ -47,11 +47,17 @@ export function listWords(counts: RecordCounts): string {
   return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
 }
 
+function armedMissionIds({ current }: Sessions): string[] {
+  const entries = current.getState()?.scheduler.entries.getState() ?? [];
+  return entries.filter(({ nextAt }) => nextAt).map(({ missionId }) => missionId);
+}
+
 /** The robot in use takes up what a merge changed. Gives whether that disarmed a schedule. */
 async function takeUp(
   sessions: Sessions,
   profileId: string,
   tables: readonly RecordTable[],
+  armed: readonly string[],
 ): Promise<boolean> {
   const { storage, current } = sessions;
   await removeDiscardedPhotoFiles(storage).catch((error: unknown) =>
@@ -62,8 +68,7 @@ async function takeUp(
   session.photographer.catchUp();
   // A schedule was armed for the routes and the Home that this device had.
   if (!tables.some((table) => ['profiles', 'bookmarks', 'missions'].includes(table))) return false;
-  const armed = session.scheduler.entries.getState().filter(({ nextAt }) => nextAt);
-  for (const { missionId } of armed) await session.scheduler.disarm(missionId);
+  for (const missionId of armed) await session.scheduler.disarm(missionId);
   if (tables.includes('profiles'))
     await sessions.switchTo(await findProfile(storage.db, profileId));
   return armed.length > 0;
@@ -87,13 +92,14 @@ export async function importRobotFile(
   { restores, onProgress }: Omit<ImportOptions, 'follows'> = {},
 ): Promise<ImportReport & { text: string }> {
   const options = { restores, onProgress: whileAtRest(sessions, onProgress) };
+  const armed = armedMissionIds(sessions);
   const report = await importFile(sessions.storage, file, options);
   const { added, changed, removed, profile } = report;
   const tables = RECORD_TABLES.filter(
     // A new bookmark may be a new Home.
     (table) => changed[table] || removed[table] || (table === 'bookmarks' && added[table]),
   );
-  const isDisarmed = await takeUp(sessions, profile.id, tables);
+  const isDisarmed = await takeUp(sessions, profile.id, tables, armed);
   const text = reportWords(report) + (isDisarmed ? '. Its schedule is now off' : '');
   return { ...report, text };
 }
@@ -104,11 +110,12 @@ export async function keepVersions(
   decisions: readonly Decision[],
 ): Promise<boolean> {
   await requireRest(sessions.current.getState());
+  const armed = armedMissionIds(sessions);
   await decideConflicts(sessions.storage.db, decisions);
   const profileId = sessions.current.getState()?.profile.id ?? '';
   const tables = decisions
     .filter(({ conflict }) => conflict.profileId === profileId)
     .filter(({ conflict, digest }) => digest !== conflict.choices[0]?.digest)
     .map(({ conflict }) => conflict.table);
-  return takeUp(sessions, profileId, tables);
+  return takeUp(sessions, profileId, tables, armed);
 }

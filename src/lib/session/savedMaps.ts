@@ -1,5 +1,4 @@
 import { logError } from '../base/diagnostics';
-import { profileFolder } from '../base/files';
 import { runSliced } from '../base/time/slices';
 import { deleteEvenIfFull } from '../db/fullDisk';
 import { listKnownMaps } from '../db/knownMaps';
@@ -9,6 +8,7 @@ import {
   renameMap,
   listMapFiles,
   listMaps,
+  mapsFolder,
   type SavedMap,
 } from '../db/maps';
 import type { Storage } from '../db/storage';
@@ -17,8 +17,6 @@ import type { Grid } from '../map/grid';
 import { packGrid, unpackGrid } from '../map/mapFile';
 import { isSameMap } from '../map/sameMap';
 import { freeNameAmong } from '../model/freeName';
-
-const mapsFolder = (profileId: string): string => `${profileFolder(profileId)}/maps`;
 
 export async function saveMap(
   storage: Storage,
