@@ -9,9 +9,10 @@ import { type RunChange, updateRun } from '../../db/runUpdates';
 import type { Storage } from '../../db/storage';
 import type { RunLog } from '../../model/run';
 import { summaryOf } from '../history/totals';
+import { isPersonsPause } from '../resumePolicy';
 import { isUnfinished, type Run } from '../state';
 
-/** Room held while a run goes, and given up for its end: else a full disk would forget a Stop. */
+/** Room held while a run goes, and given up to store a halt: else a full disk would forget a Stop. */
 const RESERVE_BYTES = 256 * 1024;
 
 const RESERVE_NAME = 'run-reserve';
@@ -19,6 +20,11 @@ const RESERVE_NAME = 'run-reserve';
 /** Removing a file needs no room, so a reserve that has gone tells of an end that found none. */
 export async function hasReserve({ files }: Storage, profileId: string): Promise<boolean> {
   return (await files.list(profileFolder(profileId))).includes(RESERVE_NAME);
+}
+
+/** Forgotten in a restart, this would let an unattended run go on by itself. */
+function isHaltedByPerson({ plan, state }: Run): boolean {
+  return plan.isUnattended && (isPersonsPause(state.pause) || state.consentEndsAt !== null);
 }
 
 /** Stores one pass of a run. What could not be stored goes out with the next write. */
@@ -40,10 +46,12 @@ export function createJournal({ db, files }: Storage, clock: RunClock, initial: 
 
   // Noise, since a browser compresses what it stores.
   const reserve = new Uint32Array(RESERVE_BYTES / 4).map(() => Math.random() * 2 ** 32);
-  let reserving: Promise<void> | null = files
-    .write(reservePath, new Uint8Array(reserve.buffer))
-    .then(() => void (heldReserve = true))
-    .catch((error: unknown) => logError('storage', 'hold room for the end of the run', error));
+  const holdReserve = (): Promise<void> =>
+    files
+      .write(reservePath, new Uint8Array(reserve.buffer))
+      .then(() => void (heldReserve = true))
+      .catch((error: unknown) => logError('storage', 'hold room for the end of the run', error));
+  let reserving: Promise<void> | null = holdReserve();
 
   function backlog(): RunChange {
     const { results: _results, earlierResults: _earlier, ...checkpoint } = run.state;
@@ -73,12 +81,19 @@ export function createJournal({ db, files }: Storage, clock: RunClock, initial: 
     return null;
   }
 
+  async function releaseReserve(): Promise<void> {
+    const released = reserving?.then(() => files.remove(reservePath));
+    reserving = null;
+    await released?.catch((error: unknown) => logError('storage', 'free the run’s reserve', error));
+    heldReserve = false;
+  }
+
   async function writeToTheEnd(): Promise<string | null> {
     const fault = await write();
-    if (!reserving || isUnfinished(run.state.status)) return fault;
-    const released = reserving.then(() => files.remove(reservePath));
-    reserving = null;
-    await released.catch((error: unknown) => logError('storage', 'free the run’s reserve', error));
+    const hasEnded = !isUnfinished(run.state.status);
+    if (!hasEnded && fault === null) reserving ??= holdReserve();
+    if (!hasEnded && (fault === null || !isHaltedByPerson(run))) return fault;
+    await releaseReserve();
     return fault === null ? null : write();
   }
 

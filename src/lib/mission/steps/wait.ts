@@ -1,5 +1,4 @@
 import type { StepContext, StepKind } from './stepKind';
-import { clamp } from '../../base/geometry/pose';
 import { sleep } from '../../base/time/waiting';
 import type { StepOf } from '../../model/mission';
 import type { AttemptOutcome } from '../events';
@@ -24,6 +23,6 @@ export const waitKind: StepKind<StepOf<'wait'>> = {
   rejoin({ durationSec }, context) {
     const durationMs = durationSec * 1000;
     const leftMs = context.attempt.startedAt + durationMs - context.clock.now();
-    return waitOut(durationMs, clamp(leftMs, 0, durationMs), context);
+    return waitOut(durationMs, Math.max(0, leftMs), context);
   },
 };
