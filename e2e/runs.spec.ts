@@ -107,7 +107,10 @@ test('a missed waypoint leads the summary, and its redo joins the same run', asy
   await expect(app.get('run-trail')).toBeAttached();
 });
 
-test('Run asks again about a cable that came meanwhile, and Resume asks too', async ({ app, startRobot }) => {
+test('Run asks again about a cable that came meanwhile, and Resume asks too', async ({
+  app,
+  startRobot,
+}) => {
   const { port, simulator } = await startRobot({ world: ROOM, speedMps: 0.05 });
   await app.connect(port);
   await plantMission(app, aMission([waypoint('Pump', 4)]));

@@ -235,6 +235,10 @@ describe('the way home', () => {
       position: 'Going home',
       finish: expect.stringMatching(/^ends about/),
     });
+    expect(view(rig).outline.homeSteps.at(-1)?.result).toMatchObject({
+      state: 'active',
+      isAway: false,
+    });
     expect(view(rig).progress.fraction).toBeLessThan(0.95);
   });
 

@@ -73,7 +73,8 @@ function offlineHint(run: Run): string {
 /** Empty where it waits for a person. */
 function byItselfHint(run: Run, reason: PauseReason): string {
   const inDoubt = run.state.doubt === 'mayHaveRun' ? 'It is not sent again. ' : '';
-  const charged = `The run goes on by itself at ${run.plan.home?.chargedPercent}%.`;
+  const { home } = run.plan;
+  const charged = `The run goes on by itself at ${home?.chargedPercent}%, or on Resume from ${home?.lowPercent}%.`;
   return {
     person: '',
     link: 'The run goes on by itself, after a countdown if the robot stands.',

@@ -41,14 +41,15 @@ function beginAttempt(draft: Draft, delayMs: number): void {
   state.attemptCount += 1;
   state.attempt = { serial: state.attemptCount, index, startedAt, from, sawOutage: false };
   state.doubt = null;
-  if (state.phase.kind !== 'steps') state.spentMs = 0;
+  const isMissionStep = state.phase.kind === 'steps';
+  if (!isMissionStep) state.spentMs = 0;
   else if (type === 'waypoint') state.place = 'away';
   const needsPlace =
     waypointIndexOf(plan, index) !== null && type !== 'waypoint' && type !== 'wait';
   changeResult(draft, {
     state: 'active',
     startedAt: presentResult(state).startedAt ?? startedAt,
-    isAway: needsPlace && state.place === 'away',
+    isAway: isMissionStep && needsPlace && state.place === 'away',
   });
   draft.effects.push({ type: 'perform', attempt: state.attempt });
   armTimeout(draft);
