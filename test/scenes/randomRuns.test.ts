@@ -279,6 +279,7 @@ test('random missions with faults, kills, other clients and redos lose, repeat a
     const { summary, laps } = record;
     scene.storage.sqlite.close();
     seen.add(run?.state.pause?.reason ?? summary.status).add(`pass ${Math.min(2, summary.passes)}`);
+    for (const entry of record.timeline) if (entry.kind === 'pause') seen.add(entry.reason);
 
     expect(faults).toEqual([]);
     expect(summary.status).not.toBe('running');
