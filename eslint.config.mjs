@@ -19,7 +19,9 @@ const LIB_LAYERS = {
   mission: ['robot', 'db', 'map', 'capture'],
   readings: ['db', 'capture'],
   report: ['db', 'mission', 'capture', 'readings'],
+  onboard: ['link', 'ros', 'mission'],
   session: [
+    'onboard',
     'robot',
     'db',
     'map',

@@ -7,11 +7,12 @@ import { useMissionSummaries } from './missions';
 import { useSession } from './session';
 
 export function useScheduleOf(missionId: string): ScheduleEntry | undefined {
-  return useStore(useSession().scheduler.entries, (entries) =>
+  return useStore(useSession().runs.schedules, (entries) =>
     entries.find((entry) => entry.missionId === missionId),
   );
 }
 
+/** On this device, which then has to stay awake. */
 export function useIsArmed(): boolean {
   return useStore(useSession().scheduler.entries, (entries) => nextScheduled(entries) !== null);
 }
@@ -23,7 +24,7 @@ export interface NextStart {
 }
 
 export function useNextStart(): NextStart | null {
-  const next = nextScheduled(useStore(useSession().scheduler.entries));
+  const next = nextScheduled(useStore(useSession().runs.schedules));
   const mission = useMissionSummaries().data?.find(({ id }) => id === next?.missionId);
   return (
     next && {

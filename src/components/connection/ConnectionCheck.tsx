@@ -13,6 +13,7 @@ import { space } from '@/theme';
 
 import { CheckLine } from './CheckLine';
 import { FixButtons } from './FixButtons';
+import { RunnerLine } from '../onboard/RunnerLine';
 import { share } from '../shell/systemSheets';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -69,6 +70,7 @@ export function ConnectionCheck(): ReactNode {
           />
         )}
       </Row>
+      <RunnerLine />
       {namespaceFixes.length > 0 && (
         <Row style={styles.offer}>
           <Text>Its topics are under another namespace.</Text>

@@ -7,8 +7,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatDistance } from '@/lib/base/text';
+import type { RunOutline } from '@/lib/mission/view/runView';
 import { isUnderWay } from '@/lib/robot/isUnderWay';
 import type { GoalState, NavGoal } from '@/lib/robot/motion/motion';
+import { useUnfinishedRun } from '@/store/run';
 import { useIsConnected, useRobotValue, useSession } from '@/store/session';
 import type { Tone } from '@/theme';
 
@@ -59,12 +61,19 @@ function detailOf(goal: NavGoal, toleranceM: number, isConnected: boolean): stri
   return parts.filter(Boolean).join(' · ');
 }
 
+/** The goals of a run on the robot reach this device as another client's. */
+function isOfRun(goal: NavGoal, run: RunOutline | null): boolean {
+  if (goal.owner !== 'external') return goal.owner === 'mission';
+  return run?.place.kind === 'robot' && (run.attempt !== null || !isUnderWay(goal));
+}
+
 /** The state of a goal that is not a mission's, which the run banner covers. */
 export function GoalChip(): ReactNode {
   const { motion, profile } = useSession().robot;
   const goal = useRobotValue((robot) => robot.motion.goal);
   const isConnected = useIsConnected();
-  if (!goal || goal.owner === 'mission') return null;
+  const run = useUnfinishedRun();
+  if (!goal || isOfRun(goal, run)) return null;
   const { word, icon, tone } = looksOf(goal, profile.arrivalToleranceM, isConnected);
   const { state, recoveries } = goal;
   const isStuck = state === 'aborted' || (state === 'navigating' && recoveries > 0);

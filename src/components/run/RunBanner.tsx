@@ -7,7 +7,7 @@ import { useRunProgress, useUnfinishedRun } from '@/store/run';
 import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
 
 import { LineText } from './LineText';
-import { RunStatusTag } from './RunStatusTag';
+import { LiveStatusTag } from './LiveStatusTag';
 import { openRun } from './openRun';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -27,7 +27,7 @@ function Banner({ run }: { run: RunOutline }): ReactNode {
       onPress={() => openRun(run.plan.id)}
       style={[styles.banner, need !== undefined && styles.paused]}
     >
-      <RunStatusTag summary={run.summary} />
+      <LiveStatusTag run={run} />
       <LineText
         line={need ? { ...line, name: need, distance: '', finish: '' } : going}
         variant="strong"

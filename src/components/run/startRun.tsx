@@ -4,12 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { systemClock } from '@/lib/base/time/clock';
 import { isAcceptable } from '@/lib/mission/preflight/warnings';
-import {
-  checkRun,
-  type PreflightNotice,
-  type ReadRequest,
-  unfinishedRun,
-} from '@/lib/session/startRun';
+import { type PreflightNotice, type ReadRequest } from '@/lib/session/startRun';
 import type { Session } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
 
@@ -50,14 +45,19 @@ function askToRun(name: string, notices: readonly PreflightNotice[]): Promise<tr
 async function checkAndStart(session: Session, read: ReadRequest): Promise<void> {
   let missionName = '';
   const cancelNote = systemClock.after(QUIET_MS, () => showToast({ text: 'Checking the route…' }));
-  const checked = await checkRun(session, async () => {
-    const request = await read();
-    missionName = request?.mission.name ?? '';
-    return request;
-  }).finally(cancelNote);
+  const checked = await session.runs
+    .checkRun(async () => {
+      const request = await read();
+      missionName = request?.mission.name ?? '';
+      return request;
+    })
+    .finally(cancelNote);
   if (checked.kind === 'refused') {
-    const other = unfinishedRun(session);
-    const link = other ? { label: 'Show', onPress: () => openRun(other.plan.id) } : undefined;
+    const other = session.runs.view.getState()?.outline;
+    const link =
+      other?.summary.endedAt === null
+        ? { label: 'Show', onPress: () => openRun(other.plan.id) }
+        : undefined;
     return showToast({ text: checked.message, tone: 'warning', link });
   }
   if (checked.questions.length > 0 && !(await askToRun(missionName, checked.questions))) return;

@@ -29,6 +29,6 @@ function Counter({ what, endsAtUptimeMs, cancel }: Counting): ReactNode {
 
 /** The robot is about to set off by itself. */
 export function CountdownNotice(): ReactNode {
-  const counting = useStore(useSession().countdown.shown);
+  const counting = useStore(useSession().runs.countdown);
   return counting && <Counter {...counting} />;
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { startWords } from '@/lib/model/schedule';
+import { nextScheduled } from '@/lib/session/unattended/scheduler';
 import { useIsOffCharger } from '@/platform/charger';
 import { useUnfinishedRunId } from '@/store/run';
 import { useIsArmed, useNextStart } from '@/store/schedules';
@@ -17,32 +18,39 @@ import { Chip } from '../ui/Chip';
 function Banner(): ReactNode {
   const next = useNextStart();
   const now = useNow(10_000);
-  const isOffCharger = useIsOffCharger();
+  const isArmedHere = useIsArmed();
+  const isOffCharger = useIsOffCharger() && isArmedHere;
   if (!next) return null;
   return (
     <Chip
       icon={AlarmClock}
       title={`Next start: ${startWords(next.at, now)}`}
-      detail={isOffCharger ? 'This device is off its charger' : next.missionName}
+      detail={
+        isOffCharger
+          ? 'This device is off its charger'
+          : `${next.missionName}${isArmedHere ? '' : ', on the robot'}`
+      }
       tone={isOffCharger ? 'warning' : undefined}
       testID="next-run"
     >
-      <Button
-        label="Dim"
-        variant="bare"
-        testID="to-standby"
-        style={styles.end}
-        onPress={() => router.push('/standby')}
-      />
+      {isArmedHere && (
+        <Button
+          label="Dim"
+          variant="bare"
+          testID="to-standby"
+          style={styles.end}
+          onPress={() => router.push('/standby')}
+        />
+      )}
     </Chip>
   );
 }
 
 /** Says on every screen that the robot will set off by itself. A run's own banner takes its place. */
 export function ScheduleBanner(): ReactNode {
-  const isArmed = useIsArmed();
+  const isArmed = useStore(useSession().runs.schedules, (all) => nextScheduled(all) !== null);
   const hasRun = useUnfinishedRunId() !== null;
-  const isCounting = useStore(useSession().countdown.shown) !== null;
+  const isCounting = useStore(useSession().runs.countdown) !== null;
   const isSaidThere = ['/standby', '/schedule'].includes(usePathname());
   return isArmed && !hasRun && !isCounting && !isSaidThere && <Banner />;
 }

@@ -6,10 +6,11 @@ import type { z } from 'zod';
 
 import { COUNTDOWN_MS } from '@/lib/mission/runner/countdown';
 import { NEW_SCHEDULE, scheduleSchema, startWords } from '@/lib/model/schedule';
-import { checkArm } from '@/lib/session/unattended/scheduler';
 import { useMission } from '@/store/missions';
+import { useHasJoinedRunner } from '@/store/runner';
 import { useScheduleOf } from '@/store/schedules';
 import { useSession } from '@/store/session';
+import { attempt } from '@/store/toasts';
 import { useNow } from '@/store/useNow';
 
 import { WeekdaysField } from './WeekdaysField';
@@ -34,6 +35,7 @@ const UNITS = [
 function FirstStart({ typed }: { typed: unknown }): ReactNode {
   const now = useNow(1000);
   const { scheduler } = useSession();
+  const isOnRobot = useHasJoinedRunner();
   const { data: schedule } = scheduleSchema.safeParse(typed);
   const [firstAt] = schedule ? scheduler.startsOf({ schedule, timetable: null }) : [];
   return (
@@ -41,8 +43,9 @@ function FirstStart({ typed }: { typed: unknown }): ReactNode {
       {firstAt !== undefined && (
         <Text variant="strong">{`First start: ${startWords(firstAt, now)}. `}</Text>
       )}
-      The robot sets off by itself, after a {COUNTDOWN_MS / 1000} s countdown. The app must stay
-      open. Stop switches the schedule off.
+      The robot sets off by itself, after a {COUNTDOWN_MS / 1000} s countdown.{' '}
+      {isOnRobot ? 'The app may be closed.' : 'The app must stay open.'} Stop switches the schedule
+      off.
     </Text>
   );
 }
@@ -51,6 +54,7 @@ export function ScheduleScreen({ missionId }: { missionId: string }): ReactNode 
   const session = useSession();
   const mission = useMission(missionId).data;
   const entry = useScheduleOf(missionId);
+  const isOnRobot = useHasJoinedRunner();
   const values: z.input<typeof scheduleSchema> = entry?.schedule ?? NEW_SCHEDULE;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(scheduleSchema),
@@ -59,11 +63,11 @@ export function ScheduleScreen({ missionId }: { missionId: string }): ReactNode 
   const typed = useWatch({ control });
   const leave = useUnsavedGuard(formState.isDirty);
   const save = handleSubmit(async (schedule) => {
-    if (await carryOut('set the schedule', checkArm(session, missionId, schedule)))
-      leave(() => router.replace('/standby'));
+    if (await carryOut('set the schedule', session.runs.checkArm(missionId, schedule)))
+      leave(() => (isOnRobot ? goBack('missions') : router.replace('/standby')));
   });
   const switchOff = (): void => {
-    void session.scheduler.disarm(missionId);
+    void attempt('switch the schedule off', () => session.runs.disarm(missionId));
     leave(() => goBack('missions'));
   };
   const time = { control, kind: 'signed', selectTextOnFocus: true } as const;

@@ -10,9 +10,10 @@ import { startWords } from '@/lib/model/schedule';
 import { useIsOffCharger } from '@/platform/charger';
 import { useFindings } from '@/store/findings';
 import { useRunList } from '@/store/runRecords';
-import { type NextStart, useNextStart } from '@/store/schedules';
+import { type NextStart, useIsArmed, useNextStart } from '@/store/schedules';
 import { useSession } from '@/store/session';
 import { useDimDrift } from '@/store/standby';
+import { attempt } from '@/store/toasts';
 import { useNow } from '@/store/useNow';
 import { SchemeContext, space } from '@/theme';
 
@@ -28,7 +29,8 @@ import { Text } from '../ui/Text';
 
 function Next({ missionName, at }: NextStart): ReactNode {
   const now = useNow(10_000);
-  const isOffCharger = useIsOffCharger();
+  const isArmedHere = useIsArmed();
+  const isOffCharger = useIsOffCharger() && isArmedHere;
   return (
     <>
       <Text variant="title" tone="second" testID="next-run" style={styles.words}>
@@ -40,7 +42,9 @@ function Next({ missionName, at }: NextStart): ReactNode {
         </Text>
       ) : (
         <Text tone="faint" style={styles.words}>
-          The app must stay open and on the screen, with this device on its charger.
+          {isArmedHere
+            ? 'The app must stay open and on the screen, with this device on its charger.'
+            : 'The robot keeps this schedule, so the app may be closed.'}
         </Text>
       )}
     </>
@@ -60,7 +64,7 @@ function resultWords(run: RunSummary, findingWords = ''): string {
 }
 
 export function StandbyScreen(): ReactNode {
-  const { scheduler } = useSession();
+  const { runs } = useSession();
   const next = useNextStart();
   const drift = useDimDrift();
   useDimming();
@@ -105,7 +109,9 @@ export function StandbyScreen(): ReactNode {
                 <Button
                   label="Switch off"
                   testID="schedule-off"
-                  onPress={() => scheduler.disarm(next.missionId)}
+                  onPress={() =>
+                    attempt('switch the schedule off', () => runs.disarm(next.missionId))
+                  }
                 />
               </>
             )}

@@ -22,9 +22,9 @@ function drift(): void {
 
 /** Dims a standby screen that is left alone, but never while the robot moves or is about to. */
 export function useDimming(): void {
-  const { busy, countdown } = useSession();
+  const { busy, runs } = useSession();
   const isAtRest = useStore(busy) === null;
-  const isCounting = useStore(countdown.shown) !== null;
+  const isCounting = useStore(runs.countdown) !== null;
   const isOnScreen = useRobotValue((robot) => robot.isInForeground);
   const hasOverlay = useOverlay(({ overlay }) => Boolean(overlay));
   const mayDim = useIsFocused() && isOnScreen && isAtRest && !isCounting && !hasOverlay;

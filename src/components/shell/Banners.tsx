@@ -8,6 +8,7 @@ import { size, space } from '@/theme';
 import { DamagedNotice } from './DamagedNotice';
 import { GoalChip } from '../control/GoalChip';
 import { DockChip } from '../dock/DockChip';
+import { RunnerNotice } from '../onboard/RunnerNotice';
 import { RunBanner } from '../run/RunBanner';
 import { ScheduleBanner } from '../schedule/ScheduleBanner';
 import { useRoom } from '../ui/useRoom';
@@ -23,6 +24,7 @@ export function Banners(): ReactNode {
       {hasRobot && !isCramped && <DockChip />}
       {hasRobot && !isCramped && <RunBanner />}
       {hasRobot && !isCramped && <ScheduleBanner />}
+      {hasRobot && !isCramped && <RunnerNotice />}
       {!isCramped && <DamagedNotice />}
     </>
   );
@@ -46,6 +48,7 @@ export function FloatingBanners({ children }: { children: ReactNode }): ReactNod
         <DockChip />
         <RunBanner />
         <ScheduleBanner />
+        <RunnerNotice />
         {children}
       </View>
     </View>

@@ -1,5 +1,5 @@
 import type { Channel, ChannelHandlers } from './delivery';
-import { type Bridge, Wire } from './wire';
+import { type BridgeAddress, Wire } from './wire';
 import { catchAndLog } from '../base/diagnostics';
 import type { Unsubscribe } from '../base/time/clock';
 import type { OutgoingFrame } from '../ros/frames';
@@ -23,7 +23,7 @@ export class SideSocket implements Channel {
   private cancelRedial: Unsubscribe | undefined;
 
   constructor(
-    private readonly bridge: Bridge,
+    private readonly bridge: BridgeAddress,
     private readonly handlers: ChannelHandlers,
     private readonly options: SideSocketOptions = {},
   ) {}

@@ -21,6 +21,8 @@ export interface Bridge {
   nextId(): string;
 }
 
+export type BridgeAddress = Pick<Bridge, 'url' | 'dial' | 'clock'>;
+
 /** One socket that carries whole frames. It is dialled once. */
 export class Wire {
   private state: 'dialling' | 'open' | 'closed' = 'dialling';
@@ -28,7 +30,7 @@ export class Wire {
   private readonly socket: Socket;
   private readonly cancelDeadline: Unsubscribe;
 
-  constructor({ url, dial, clock }: Bridge, handlers: ChannelHandlers) {
+  constructor({ url, dial, clock }: BridgeAddress, handlers: ChannelHandlers) {
     const joiner = new FragmentJoiner();
     const fail = (): void => {
       this.close();

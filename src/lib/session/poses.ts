@@ -50,9 +50,9 @@ function placeQuestion(
   return { title, message, confirmLabel };
 }
 
-export function runQuestion({ runner }: Session): Question | null {
-  const run = runner.run.getState();
-  if (run?.state.status !== 'running') return null;
+export function runQuestion({ runs }: Session): Question | null {
+  const run = runs.view.getState()?.outline;
+  if (run?.summary.status !== 'running') return null;
   return {
     title: `${run.plan.mission.name} is running`,
     message: 'This goal pauses the run, which you can resume afterwards.',

@@ -2,6 +2,7 @@
 import { isOurDoing } from './busy';
 import { type Checked, type Question, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
+import { runnerKey } from './onboard/runnerLink';
 import { isSameRobot, pendingMotionWriter } from './pendingMotion';
 import { echoKey, isSameBridge } from './prepareLink';
 import type { Session } from './session';
@@ -98,6 +99,7 @@ export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): C
     if (sessionOf(sessions, profile)) await sessions.switchTo(null);
     await deleteProfile(sessions.storage, profile.id);
     await sessions.keyValues.removeItem(scheduleKey(profile.id));
+    await sessions.keyValues.removeItem(runnerKey(profile.id));
     await sessions.keyValues.removeItem(stampedKey(profile.id));
     const other = sessions.current.getState()?.profile;
     if (!other || !isSameBridge(other, profile))

@@ -2,7 +2,10 @@
 import { type Busy, watchBusy } from './busy';
 import { followUse } from './inUse';
 import { openLastSeenMap, type ShownMap } from './lastSeenMap';
+import type { RunnerLink } from './onboard/runnerLink';
+import { wireRuns } from './onboard/wireRuns';
 import { pendingMotionWriter } from './pendingMotion';
+import type { RunHost } from './runHost';
 import { removeStrayMapFiles } from './savedMaps';
 import { createScheduler, type Scheduler } from './unattended/scheduler';
 import { withdrawConsentOnDisarm } from './unattended/startUnattended';
@@ -18,8 +21,6 @@ import type { Storage } from '../db/storage';
 import { createRouteChecker, type RouteChecker } from '../mission/preflight/routeCheck';
 import type { Countdown } from '../mission/runner/countdown';
 import { createRunner, type Runner } from '../mission/runner/runner';
-import { createLocalSource } from '../mission/view/localSource';
-import type { RunSource } from '../mission/view/runSource';
 import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
 import { type HealthWatch, watchHealth } from '../robot/health/watchHealth';
@@ -52,8 +53,9 @@ export interface Session {
   robot: Robot;
   photographer: Photographer;
   runner: Runner;
-  /** What screens see of a run, and how they command it. */
-  runs: RunSource;
+  /** What screens see of runs and schedules, and how they command them, wherever those are. */
+  runs: RunHost;
+  runnerLink: RunnerLink;
   routes: RouteChecker;
   /** The robot's live map, else the last one seen. */
   map: Live<ShownMap>;
@@ -95,7 +97,6 @@ export function createSession(
   const maps = watchMaps(storage, profile.id, lastSeenMap.shown);
   const runner = createRunner({ robot, storage, photographer, maps });
   const routes = createRouteChecker(robot);
-  const runs = createLocalSource({ runner, travel: routes.travel, goal: robot.motion.goal, clock });
   const health = watchHealth(robot, clock);
   // A phone may end the app at any moment once it has left the screen.
   robot.isInForeground.subscribe(lastSeenMap.flush);
@@ -111,7 +112,7 @@ export function createSession(
     const disarmed = scheduler.close();
     // Side by side, so that stopping the robot does not wait for storage.
     const [, left] = await Promise.all([runner.close(), robot.close(), disarmed]);
-    runs.close();
+    hosts.close();
     demo?.close();
     stopKeeping();
     await keepPending(left);
@@ -120,13 +121,15 @@ export function createSession(
 
   const busy = watchBusy(robot.motion, runner);
   const scheduler = createScheduler({ robot, storage, profile }, device, () => session);
+  const hosts = wireRuns(device, { robot, runner, routes, scheduler }, () => session);
   const session: Session = {
     profile,
     storage,
     robot,
     photographer,
     runner,
-    runs,
+    runs: hosts.runs,
+    runnerLink: hosts.runnerLink,
     routes,
     map: lastSeenMap.shown,
     keptMapName: lastSeenMap.keptAs,

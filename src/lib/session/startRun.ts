@@ -14,7 +14,7 @@ import { isUnfinished } from '../mission/state';
 export type ReadRequest = () => Promise<RunRequest | null>;
 
 export interface PreflightNotice {
-  code: Notice['code'];
+  code: Notice['code'] | 'runnerSilent';
   /** A warning can be overruled, and a note only needs reading. */
   kind: 'warning' | 'note';
   title: string;

@@ -14,9 +14,9 @@ import { StepPanel } from './StepPanel';
 import { Screen } from '../../shell/Screen';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Surfaces';
+import { LiveStatusTag } from '../LiveStatusTag';
 import { RunLayout } from '../RunLayout';
 import { RunMap } from '../RunMap';
-import { RunStatusTag } from '../RunStatusTag';
 import { StepList } from '../steps/StepList';
 import { showStep } from '../steps/showStep';
 
@@ -34,7 +34,7 @@ export function LiveRunScreen({ run }: { run: RunOutline }): ReactNode {
       parent="missions"
       actions={
         <>
-          <RunStatusTag summary={summary} testID="run-state" />
+          <LiveStatusTag run={run} testID="run-state" />
           <Button
             label={cameraHidesMap ? 'Map view' : 'Camera view'}
             icon={cameraHidesMap ? MapIcon : Video}

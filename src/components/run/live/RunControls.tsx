@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RunOutline } from '@/lib/mission/view/runView';
@@ -16,17 +16,22 @@ import { Row } from '../../ui/Surfaces';
 export function RunControls({ run }: { run: RunOutline }): ReactNode {
   const { pause, attempt, canSkip } = run;
   const send = useOrders(run);
+  const [isPausing, setIsPausing] = useState(false);
+  const askForPause = (): void => {
+    setIsPausing(true);
+    void send({ type: 'pause' }).then(() => setIsPausing(false));
+  };
   const { isNarrow } = useBreakpoints();
   return (
     <Row>
       {!pause ? (
         <Button
-          label="Pause"
+          label={isPausing ? 'Pausing' : 'Pause'}
           icon={Pause}
           variant="primary"
           testID="run-pause"
           style={styles.main}
-          onPress={() => send({ type: 'pause' })}
+          onPress={askForPause}
         />
       ) : (
         <Button

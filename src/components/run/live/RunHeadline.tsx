@@ -42,6 +42,7 @@ export function RunHeadline({ run }: { run: RunOutline }): ReactNode {
           >{`${summary.waypointsMissed} missed`}</Text>
         )}
         <Text variant="label" tone="second" isTabular testID="run-elapsed">
+          {run.place.kind !== 'here' && 'On the robot · '}
           {summary.passes > 1 && 'Redo · '}
           {isLooping && `Lap ${lap} · `}
           <Elapsed since={passStartedAt} />

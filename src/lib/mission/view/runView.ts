@@ -16,8 +16,12 @@ export interface PauseView {
   canResume: boolean;
 }
 
+/** `unheard` is the robot's, as it was last heard. That time is by this device's clock. */
+export type RunPlace = { kind: 'here' | 'robot' } | { kind: 'unheard'; lastHeardAt: number | null };
+
 /** The part that changes only with the run's events. Its times are by the run's own clock. */
 export interface RunOutline {
+  place: RunPlace;
   plan: RunPlan;
   summary: RunSummary;
   /** Names the present step in its lap, so that a command that comes late is told apart. */

@@ -27,6 +27,7 @@ export function outlineOf(run: LiveRun): RunOutline {
   const { lap, passStartedAt, outagePoints, attempt } = state;
   const words = pauseWords(run);
   return {
+    place: { kind: 'here' },
     plan,
     summary: summaryOf(run),
     turn: turnOf(run),

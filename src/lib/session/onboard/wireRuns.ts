@@ -1,0 +1,37 @@
+import { chooseHost } from './chooseHost';
+import { createRemoteHost } from './remoteHost';
+import { createRemoteSource } from './remoteSource';
+import { linkToRunner, type RunnerLink } from './runnerLink';
+import { createLocalSource } from '../../mission/view/localSource';
+import type { RunHost } from '../runHost';
+import type { Device, Session } from '../session';
+import { checkRun } from '../startRun';
+import { checkArm } from '../unattended/scheduler';
+
+type Parts = Pick<Session, 'robot' | 'runner' | 'routes' | 'scheduler'>;
+
+/** This device's runs and the robot's, behind one host. `session` is read only once it is whole. */
+export function wireRuns(
+  device: Device,
+  { robot, runner, routes, scheduler }: Parts,
+  session: () => Session,
+): { runs: RunHost; runnerLink: RunnerLink; close(): void } {
+  const { clock } = device.storage;
+  const own = createLocalSource({ runner, travel: routes.travel, goal: robot.motion.goal, clock });
+  const local: RunHost = {
+    ...own,
+    schedules: scheduler.entries,
+    countdown: runner.countdown.shown,
+    checkRun: (read) => checkRun(session(), read),
+    checkArm: (missionId, schedule) => checkArm(session(), missionId, schedule),
+    disarm: scheduler.disarm,
+  };
+  const link = linkToRunner(robot, device);
+  const source = createRemoteSource(link, robot, clock);
+  const remote = createRemoteHost({ link, source, clock, handOver: async () => undefined });
+  return {
+    runs: chooseHost({ local, remote, link, clock }),
+    runnerLink: link,
+    close: () => [own, source, link].forEach((part) => part.close()),
+  };
+}
