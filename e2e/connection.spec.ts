@@ -43,6 +43,25 @@ test('L16: an unresponsive bridge is not Connected, and the check says to restar
   await expect(app.get('check-state-fine')).toHaveCount(8);
 });
 
+test('a hung bridge is not Connected after a reload either, until it is said to have changed', async ({
+  app,
+  page,
+  startRobot,
+}) => {
+  const { port, simulator } = await startRobot({});
+  await app.connect(port);
+  await app.tap('link-badge');
+  await expect(app.get('check-bridge')).toContainText(/\d ms/);
+  simulator.setUnresponsive();
+  await page.reload();
+  await app.tap('link-badge');
+  await expect(app.get('check-bridge')).toContainText('Restart rosbridge');
+  await expect(app.get('link-badge')).not.toHaveText('Connected');
+  await app.tap('remedy-bridge-changed');
+  await app.tap('dialog-confirm');
+  await app.expectLink('Connected');
+});
+
 test('on the minimal bridge nothing is called missing, and the timeout warning shows', async ({
   app,
   startRobot,
