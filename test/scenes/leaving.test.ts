@@ -112,7 +112,7 @@ describe('a bridge that hangs during a goal', () => {
     await rig.untilConnected();
     await rig.restart(1000);
     await rig.clock.advance(15_000);
-    expect(statusOf(rig)).toBe('connected');
+    expect([statusOf(rig), lineOf(rig, 'bridge').state]).toEqual(['connected', 'unknown']);
   });
 });
 

@@ -1,4 +1,5 @@
 import type { HealthFacts, Verdict } from './health';
+import { isWhollyUnheard } from './lookElsewhere';
 import { bridgeUrl } from '../../model/address';
 
 const LAUNCH_BRIDGE = 'ros2 launch rosbridge_server rosbridge_websocket_launch.xml';
@@ -52,9 +53,13 @@ export function checkBridge(facts: HealthFacts): Verdict {
   const { profile, status, roundTripMs, catalog } = facts;
   if (status !== 'connected') return whileDown(facts);
   const place = profile.isDemo ? 'The demo robot, inside this app' : bridgeUrl(profile);
+  if (roundTripMs === null && isWhollyUnheard(facts)) {
+    const advice = `If the robot’s names are right, restart rosbridge. ${SAFE_RELEASES}`;
+    return { state: 'unknown', finding: `${place} has opened, and sent nothing yet.`, advice };
+  }
   const notes = [
     catalog.topics === null && 'rosapi does not answer, so the robot’s topics cannot be listed.',
-    !profile.isDemo && `Keep rosbridge up to date. ${SAFE_RELEASES}`,
+    !profile.isDemo && 'Use rosbridge 2.8.0 (Jazzy), 2.0.9 (Humble) or later.',
   ];
   return {
     state: 'fine',

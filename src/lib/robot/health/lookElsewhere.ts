@@ -22,21 +22,19 @@ export function namespaceFixes(facts: HealthFacts): ProfileFix[] {
 }
 
 /** With no rosapi to name the robot's topics, a robot that sends nothing at all has other names. */
-function isWhollyUnheard(facts: HealthFacts): boolean {
+export function isWhollyUnheard(facts: HealthFacts): boolean {
   const { catalog, estimate, isLaserHeard, isOdometryHeard } = facts;
   const isHeard = estimate.kind !== 'notLocalized' || isLaserHeard || isOdometryHeard;
   return catalog.topics === null && !isHeard && !facts.grid;
 }
 
-function namespaceHint(facts: HealthFacts, { state, finding }: Verdict): Verdict {
-  const { profile, roundTripMs } = facts;
-  const orHung = roundTripMs === null ? ' If that is right, restart rosbridge.' : '';
+function namespaceHint({ profile }: HealthFacts, { state, finding }: Verdict): Verdict {
   const which = profile.namespace ? `another namespace than ${profile.namespace}` : 'a namespace';
   const cause = `Nothing is heard from the robot, so its topics may be under ${which}.`;
   return {
     state,
     finding: state === 'fault' ? `Not localized. ${cause}` : finding,
-    advice: `See the robot’s topics with ros2 topic list, and set the namespace under Edit.${orHung}`,
+    advice: 'See the robot’s topics with ros2 topic list, and set the namespace under Edit.',
   };
 }
 
