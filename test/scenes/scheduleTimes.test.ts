@@ -3,9 +3,10 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { formatTimeOfDay } from '@/lib/base/text';
 import { listSchedules, saveSchedule } from '@/lib/db/schedules';
 import { NEW_SCHEDULE, type Schedule } from '@/lib/model/schedule';
+import { createRobot } from '@/lib/robot/createRobot';
 import { scheduleKey } from '@/lib/session/unattended/scheduleStore';
 import { checkArm, createScheduler } from '@/lib/session/unattended/scheduler';
-import { aMission, aStep, aWaypoint } from '@test/support/builders';
+import { aMission, aProfile, aStep, aWaypoint } from '@test/support/builders';
 import { homeRig, MINUTE_MS } from '@test/support/homeRig';
 import { saveMission } from '@test/support/storage';
 
@@ -74,6 +75,29 @@ describe('a start', () => {
     expect(rig.nextAt()).toBe(firstAt + HOUR_MS);
   });
 });
+
+test.each([
+  ['before', false],
+  ['after', true],
+])(
+  'another console’s Stop that is heard late, and a schedule armed %s it',
+  async (_, staysArmed) => {
+    const rig = await homeRig(round());
+    const { clock, simulator } = rig;
+    if (!staysArmed) await rig.arm({ startTime: formatTimeOfDay(clock.now() + HOUR_MS) });
+    const other = createRobot({ profile: aProfile(), dial: simulator.dial, clock });
+    await clock.advance(3000);
+    const restarted = rig.restart(20_000);
+    other.motion.stop();
+    await restarted;
+    if (staysArmed)
+      await clock.advanceThrough(
+        rig.session().scheduler.arm('mission', NEW_SCHEDULE, { codes: [], mapId: null }),
+      );
+    await clock.advance(MINUTE_MS);
+    expect(rig.nextAt() !== null).toBe(staysArmed);
+  },
+);
 
 describe('arming says', () => {
   async function titles(rig: Rig, missionId: string, changes: Partial<Schedule>) {

@@ -20,9 +20,13 @@ const STILL_DOCKED = failure('The robot is still on the dock');
 /** `declined`: the server holds that the robot is not docked. `idle`: it says yes, and nothing shows that. */
 type Try = 'left' | 'declined' | 'idle' | Outcome;
 
-function wheelPose({ localization }: DockingJob): Pose2D | null {
+/** By odometry and on the map, since either may be unheard at the start or at the end. */
+function posesOf({ localization }: DockingJob): (Pose2D | null)[] {
   const odometry = localization.odometry.getState();
-  return odometry.kind === 'unheard' ? poseOf(localization.estimate.getState()) : odometry.pose;
+  return [
+    odometry.kind === 'unheard' ? null : odometry.pose,
+    poseOf(localization.estimate.getState()),
+  ];
 }
 
 const hasMoved = (from: Pose2D | null, to: Pose2D | null): boolean =>
@@ -35,7 +39,7 @@ function isHeld({ power }: DockingJob): boolean {
 
 /** Off the dock, Jazzy's Nav2 aborts without a code, the newest succeeds, and a TurtleBot 4 rejects. */
 async function tryUndock(job: DockingJob): Promise<Try> {
-  const [from, wasHeld] = [wheelPose(job), isHeld(job)];
+  const [from, wasHeld] = [posesOf(job), isHeld(job)];
   const outcome = await sendUndock(job);
   if (outcome.kind !== 'succeeded' && outcome.kind !== 'failed') return outcome;
   const saysDocked = dockStatusSchema.safeParse(outcome.reply).data;
@@ -45,7 +49,9 @@ async function tryUndock(job: DockingJob): Promise<Try> {
       outcome.errorCode === undefined && ['aborted', 'rejected'].includes(outcome.code);
     return isDeclined ? 'declined' : outcome;
   }
-  const hasLeft = (): boolean => hasMoved(from, wheelPose(job)) || (wasHeld && !isHeld(job));
+  const hasLeft = (): boolean =>
+    posesOf(job).some((pose, index) => hasMoved(from[index] ?? null, pose)) ||
+    (wasHeld && !isHeld(job));
   return saysDocked === false || (await comesTrue(job, wasHeld ? REPORT_MS : 0, hasLeft))
     ? 'left'
     : 'idle';

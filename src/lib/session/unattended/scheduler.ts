@@ -94,7 +94,7 @@ export function createScheduler(
 
   const zoned = (schedule: Schedule): ZonedSchedule => ({
     schedule,
-    zone: usesScheduleZones ? namedZone(schedule.timeZone) : deviceZone,
+    zone: usesScheduleZones && schedule.timeZone ? namedZone(schedule.timeZone) : deviceZone,
   });
   const standingAt = (
     schedule: Schedule,
