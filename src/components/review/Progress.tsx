@@ -22,6 +22,7 @@ const LOOKS = {
 /** With more, the gaps would leave nothing of the strip. */
 const MOST_WITH_GAPS = 60;
 const ROW_HEIGHT = size.row + size.border;
+const ROWS_ABOVE = 2;
 
 function lookOf(observation: Observation): (typeof LOOKS)[keyof typeof LOOKS] {
   if (isFlagged(observation)) return LOOKS.flagged;
@@ -50,7 +51,8 @@ export function ProgressStrip({ observations, index }: Props): ReactNode {
 export function ProgressList(props: Props & { onPick(index: number): void }): ReactNode {
   const { observations, index, onPick } = props;
   const list = useRef<FlatList<Observation>>(null);
-  useEffect(() => list.current?.scrollToIndex({ index, viewPosition: 0.5 }), [index]);
+  const offset = Math.max(0, index - ROWS_ABOVE) * ROW_HEIGHT;
+  useEffect(() => list.current?.scrollToOffset({ offset }), [offset]);
   return (
     <FlatList
       ref={list}

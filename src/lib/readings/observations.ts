@@ -5,6 +5,7 @@ import { createCaptureFinder } from '../db/captures';
 import type { SqlReader } from '../db/database';
 import { listEarlierReadings } from '../db/readings';
 import type { Capture } from '../model/capture';
+import type { PhotoProblem } from '../model/finding';
 import { type CapturedImage, VERDICT_WORDS } from '../model/photo';
 import {
   type Alert,
@@ -88,6 +89,17 @@ export function assess(observation: Observation<ReadPhoto>): Assessment {
   return { ...facts, trend: [...trend, reading], change };
 }
 
+const UNSURE_LABELS: Partial<Record<PhotoProblem['code'], string>> = {
+  notRead: 'Not read',
+  possiblyOut: 'Possibly out of limits',
+};
+
+/** Where the app could not tell, and no person has yet. */
+export function unsureLabel({ photo }: Observation): string | undefined {
+  const problem = photoProblem(photo);
+  return problem ? UNSURE_LABELS[problem.code] : undefined;
+}
+
 /** What its reviewer and its reading say against it, then the photo's own marks. */
 export function marksOf(observation: Observation, shownAs?: PhotoSubject | null): PhotoMark[] {
   const { verdict } = observation.photo;
@@ -95,6 +107,7 @@ export function marksOf(observation: Observation, shownAs?: PhotoSubject | null)
   const warnings = [
     verdict !== null && verdict !== 'ok' && VERDICT_WORDS[verdict],
     alert && ALERT_LABELS[alert.kind],
+    unsureLabel(observation),
   ];
   return [
     ...warnings.flatMap((words) => (words ? { words, isWarning: true } : [])),
@@ -102,4 +115,8 @@ export function marksOf(observation: Observation, shownAs?: PhotoSubject | null)
   ];
 }
 
-export const isFlagged = ({ photo }: Observation): boolean => photoProblem(photo) !== null;
+/** It has a finding, or what a person typed is unusual and may be a slip. */
+export function isFlagged(observation: Observation): boolean {
+  const { reading, alert } = assess(observation);
+  return photoProblem(observation.photo) !== null || (reading?.reader === 'person' && alert !== null);
+}

@@ -6,7 +6,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { formatTimeOfDay } from '@/lib/base/text';
 import { type CapturedImage, isReviewed } from '@/lib/model/photo';
 import { numberedTitle } from '@/lib/model/photoTitle';
-import { readingOf } from '@/lib/model/reading';
 import type { Observation } from '@/lib/readings/observations';
 import { useLapReview } from '@/store/readings';
 import { useLapPhotos } from '@/store/runRecords';
@@ -35,7 +34,7 @@ function Tile({ photo, reviewed }: { photo: CapturedImage; reviewed?: Observatio
       <Text variant="label" tone="second" numberOfLines={1}>
         {waypoint || stepLabel ? numberedTitle(photo) : formatTimeOfDay(takenAt)}
       </Text>
-      {reviewed && (isReviewed(photo) || readingOf(photo)) && <ReviewLine observation={reviewed} />}
+      {reviewed && (isReviewed(photo) || photo.answer) && <ReviewLine observation={reviewed} />}
     </View>
   );
 }
