@@ -27,16 +27,37 @@ export interface StepMarkProps {
   isFaulty?: boolean;
 }
 
-/** A step at its smallest: what it is, and by a sign on its corner how it ended. */
-export function StepMark(props: StepMarkProps): ReactNode {
-  const { type, number, photo, result, finding, isFaulty } = props;
+function Shape({ type, number, result, finding, isFaulty }: StepMarkProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const look = result && lookOf(result, finding);
-  const tone = isFaulty ? 'danger' : (look?.tone ?? (number ? 'primary' : 'second'));
+  const plainTone = number ? 'primary' : 'second';
+  const tone = isFaulty ? 'danger' : result ? lookOf(result, finding).tone : plainTone;
   const isFilled = result?.state === 'active' || (Boolean(number) && result?.state !== 'pending');
   const fill = isFilled && tone in MAP_TONES ? MAP_TONES[tone as keyof typeof MAP_TONES] : null;
   const ink = fill ? colors.onPrimary : colors[TONE_ROLES[tone]];
+  return (
+    <View
+      style={[
+        styles.shape,
+        number ? styles.disc : null,
+        fill && { backgroundColor: fill, borderColor: fill },
+      ]}
+    >
+      {number ? (
+        <Text variant="label" isTabular maxFontSizeMultiplier={1} style={{ color: ink }}>
+          {number}
+        </Text>
+      ) : (
+        <Icon glyph={STEP_GLYPHS[type]} color={ink} size={size.iconSmall} />
+      )}
+    </View>
+  );
+}
+
+/** A step at its smallest: what it is, and by a sign on its corner how it ended. */
+export function StepMark(props: StepMarkProps): ReactNode {
+  const { photo, result, finding } = props;
+  const styles = useStyles();
   const hasEnded = result && result.state !== 'pending' && result.state !== 'active';
   return (
     <View
@@ -49,25 +70,11 @@ export function StepMark(props: StepMarkProps): ReactNode {
       {photo ? (
         <PhotoThumbnail photo={photo} isCompact style={styles.photo} testID="step-image" />
       ) : (
-        <View
-          style={[
-            styles.shape,
-            number ? styles.disc : null,
-            fill && { backgroundColor: fill, borderColor: fill },
-          ]}
-        >
-          {number ? (
-            <Text variant="label" isTabular maxFontSizeMultiplier={1} style={{ color: ink }}>
-              {number}
-            </Text>
-          ) : (
-            <Icon glyph={STEP_GLYPHS[type]} color={ink} size={size.iconSmall} />
-          )}
-        </View>
+        <Shape {...props} />
       )}
-      {hasEnded && look && (
+      {hasEnded && (
         <View style={styles.sign}>
-          <Icon {...look} size={size.stepSign} />
+          <Icon {...lookOf(result, finding)} size={size.stepSign} />
         </View>
       )}
     </View>

@@ -1,28 +1,7 @@
-/* Taught instruments, and what the app has read from their photos. */
-import { type Database, IN_LIST, type SqlReader, type SqlWriter } from './database';
+/* What the app has read from the photos of taught instruments, and what people made of it. */
+import { type Database, IN_LIST, type SqlReader } from './database';
 import { NEWEST_FIRST, selectPhotos } from './photos';
-import type { Answer } from '../model/answer';
-import type { Dial } from '../model/dial';
 import type { CapturedImage } from '../model/photo';
-
-/** Null forgets the dial. What was read with it stays. */
-export function saveDial(sql: SqlWriter, referenceId: string, dial: Dial | null): Promise<void> {
-  return sql.run('UPDATE photos SET dial = ? WHERE id = ?', [
-    dial && JSON.stringify(dial),
-    referenceId,
-  ]);
-}
-
-/** A person's reading is left as it is. */
-export function saveAnswers(
-  db: Database,
-  answers: readonly { photoId: string; answer: Answer }[],
-): Promise<void> {
-  return db.write(['photos'], async (sql) => {
-    for (const { photoId, answer } of answers)
-      await sql.run('UPDATE photos SET answer = ? WHERE id = ?', [JSON.stringify(answer), photoId]);
-  });
-}
 
 /** A choice's newest photos in that state, as a person chose it: never the app's own guesses. */
 export function listPhotosInState(

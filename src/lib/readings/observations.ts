@@ -118,5 +118,7 @@ export function marksOf(observation: Observation, shownAs?: PhotoSubject | null)
 /** It has a finding, or what a person typed is unusual and may be a slip. */
 export function isFlagged(observation: Observation): boolean {
   const { reading, alert } = assess(observation);
-  return photoProblem(observation.photo) !== null || (reading?.reader === 'person' && alert !== null);
+  return (
+    photoProblem(observation.photo) !== null || (reading?.reader === 'person' && alert !== null)
+  );
 }

@@ -64,17 +64,18 @@ function isGauge({ photo, capture, earlier }: Observation): boolean {
   return isCounting(photo) && (isSetUp || isRead || photo.subjectBox !== null);
 }
 
+/** A photo that is to be retaken has no reading to put first. */
+function rowUrgency(observation: Observation): number {
+  const problem = photoProblem(observation.photo);
+  const isUnusual = assess(observation).alert !== null;
+  return urgencyOf(problem?.code === 'retake' ? null : problem) + (isUnusual ? 0.5 : 0);
+}
+
 export function* readingsTable(entries: readonly ReportEntry[], showsLap: boolean): Pieces {
   const rows: { entry: ReportEntry; each: Observation; urgency: number }[] = [];
   for (const entry of entries) {
-    for (const each of entry.photos.filter(isGauge)) {
-      const isUnusual = assess(each).alert !== null;
-      rows.push({
-        entry,
-        each,
-        urgency: urgencyOf(photoProblem(each.photo)) + (isUnusual ? 0.5 : 0),
-      });
-    }
+    for (const each of entry.photos.filter(isGauge))
+      rows.push({ entry, each, urgency: rowUrgency(each) });
     yield [];
   }
   if (rows.length === 0) return;

@@ -13,7 +13,8 @@ import { OUTCOME_WORDS, type ReportEntry, stepProblemsOf } from './runReport';
 import { toDegrees } from '../base/text';
 import { photoMarks } from '../capture/photoMarks';
 import { photoProblem } from '../capture/photoProblem';
-import { isCounting } from '../model/photo';
+import type { Problem } from '../model/finding';
+import type { CapturedImage } from '../model/photo';
 import type { Observation } from '../readings/observations';
 
 export interface TableRow {
@@ -23,33 +24,63 @@ export interface TableRow {
 
 const centimetres = (metres: number): number => Math.round(metres * 100) / 100 + 0;
 
-/** Columns are only ever added at the end, since a spreadsheet may go by their place. */
-function cellsOf({ entry, observation }: TableRow, paths: ReadonlyMap<string, string>): Cells {
+function visitCells({ entry, observation }: TableRow): Cells {
   const photo = observation?.photo;
+  const { lap, number, title } = entry ?? {
+    ...photo?.waypoint,
+    lap: photo?.lap,
+    title: photo?.waypoint?.label,
+  };
+  return {
+    Lap: lap,
+    Number: number,
+    Waypoint: title,
+    Result: entry && OUTCOME_WORDS[entry.outcome],
+    Problem: entry && stepProblemsOf(entry).join('; '),
+    Time: timeCell(photo ? photo.takenAt : entry?.endedAt),
+  };
+}
+
+function fileCells(photo: CapturedImage | undefined, paths: ReadonlyMap<string, string>): Cells {
   const path = photo && paths.get(photo.id);
-  const { pose, offset } = photo ?? {};
   const marks = photo ? photoMarks(photo).map(({ words }) => words) : [];
   const isElsewhere = photo !== undefined && isStray(photo);
   return {
-    Lap: entry?.lap ?? photo?.lap,
-    Number: entry?.number ?? photo?.waypoint?.number,
-    Waypoint: entry?.title ?? photo?.waypoint?.label,
-    Result: entry && OUTCOME_WORDS[entry.outcome],
-    Problem: entry && stepProblemsOf(entry).join('; '),
-    Time: timeCell(photo?.takenAt ?? entry?.endedAt),
     Photo: isElsewhere ? null : path,
     ...reviewCells(photo),
     Marks: [...(photo && path === undefined ? ['File missing'] : []), ...marks].join('; '),
     'Taken elsewhere': isElsewhere ? path : null,
+  };
+}
+
+function poseCells({ pose, offset }: Partial<CapturedImage> = {}): Cells {
+  return {
     'X (m)': pose && centimetres(pose.x),
     'Y (m)': pose && centimetres(pose.y),
     'Heading (deg)': pose && toDegrees(pose.theta),
     'Offset (m)': offset && centimetres(offset.distanceM),
     'Offset (deg)': offset && toDegrees(offset.turnRad),
+  };
+}
+
+/** A photo that has been retaken since has no finding, and one taken elsewhere has its waypoint's. */
+function problemOf({ entry, observation }: TableRow): Problem | null | undefined {
+  const photo = observation?.photo;
+  if (!photo || isStray(photo)) return entry?.findings[0];
+  return photo.isReplaced ? null : photoProblem(photo);
+}
+
+/** Columns are only ever added at the end, since a spreadsheet may go by their place. */
+function cellsOf(row: TableRow, paths: ReadonlyMap<string, string>): Cells {
+  const photo = row.observation?.photo;
+  return {
+    ...visitCells(row),
+    ...fileCells(photo, paths),
+    ...poseCells(photo),
     Topic: photo?.topic,
     Capture: photo?.stepLabel,
-    ...readingCells(observation),
-    ...findingCells(photo, photo && isCounting(photo) ? photoProblem(photo) : entry?.findings[0]),
+    ...readingCells(row.observation),
+    ...findingCells(photo, problemOf(row)),
   };
 }
 

@@ -56,29 +56,36 @@ function RunMenu({ run }: { run: RunSummary }): ReactNode {
   );
 }
 
-export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
+function Words({ album, first }: Omit<Props, 'onSelect'>): ReactNode {
   const { data } = useAlbumFacts(album);
   const photos = data ? countOf(data.photoCount, 'photo') : '';
   const run = data?.run;
   const findings = useFindings(run?.id).data;
-  const missionId = album.kind === 'capture' ? first?.photo.missionId : null;
   const captureTitle = first && photoTitle(first.capture ?? first.photo);
   const title = 'id' in album ? (run?.missionName ?? captureTitle) : LOOSE_ALBUM_TITLES[album.kind];
   return (
+    <View style={styles.words}>
+      <Text variant="section" role="heading" numberOfLines={1} testID="album-title">
+        {data && title}
+      </Text>
+      <Text
+        variant="secondary"
+        tone={findings?.length ? 'warning' : 'second'}
+        numberOfLines={1}
+        testID="album-count"
+      >
+        {run ? `${photos} · ${statusWords(run)}` : photos}
+      </Text>
+    </View>
+  );
+}
+
+export function AlbumHeading({ album, first, onSelect }: Props): ReactNode {
+  const run = useAlbumFacts(album).data?.run;
+  const missionId = album.kind === 'capture' ? first?.photo.missionId : null;
+  return (
     <>
-      <View style={styles.words}>
-        <Text variant="section" role="heading" numberOfLines={1} testID="album-title">
-          {data && title}
-        </Text>
-        <Text
-          variant="secondary"
-          tone={findings?.length ? 'warning' : 'second'}
-          numberOfLines={1}
-          testID="album-count"
-        >
-          {run ? `${photos} · ${statusWords(run)}` : photos}
-        </Text>
-      </View>
+      <Words album={album} first={first} />
       {run && <RunExportButtons runId={run.id} hidesLabel="whenNarrow" />}
       {missionId && (
         <Button

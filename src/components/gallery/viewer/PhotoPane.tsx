@@ -26,18 +26,22 @@ interface Props {
   testID: string;
 }
 
+/** Where either of the two is past its first lap. */
+function lapWords({ lap }: CapturedImage, beside: CapturedImage): string {
+  return lap !== null && Math.max(lap, beside.lap ?? 1) > 1 ? ` · Lap ${lap}` : '';
+}
+
 export function PhotoPane(props: Props): ReactNode {
   const { observation, beside, isWhole, showsNeedle, zoom, testID } = props;
   const styles = useStyles();
   const noteLines = useBreakpoints().isShort ? 2 : 6;
   const { photo, capture } = observation;
-  const { takenAt, lap, topic, verdict, note } = photo;
+  const { takenAt, topic, verdict, note } = photo;
   const placed = useAnimatedStyle(() => {
     const { x, y, scale } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
   const when = formatDateTime(takenAt);
-  const showsLap = lap !== null && Math.max(lap, beside?.lap ?? 1) > 1;
   const marks = [
     ...(beside && beside.topic !== topic ? [{ words: `Camera ${topic}`, isWarning: true }] : []),
     ...marksOf(observation, capture?.waypoint),
@@ -56,7 +60,7 @@ export function PhotoPane(props: Props): ReactNode {
       </Animated.View>
       <SchemeContext value="dark">
         <View style={styles.tags}>
-          {beside && <Tag label={showsLap ? `${when} · Lap ${lap}` : when} tone="plain" />}
+          {beside && <Tag label={when + lapWords(photo, beside)} tone="plain" />}
           {beside && verdict === 'ok' && (
             <Tag label={VERDICT_WORDS.ok} tone="success" icon={CircleCheck} />
           )}

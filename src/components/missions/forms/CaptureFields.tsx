@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import type { StepDraft } from '@/lib/mission/editing/stepDraft';
 import { splitChoices } from '@/lib/model/mission';
@@ -18,9 +18,11 @@ function ReadingFields(): ReactNode {
   const { control } = useFormContext<StepDraft>();
   const states = splitChoices(useWatch({ control, name: 'choices' }) ?? '');
   const expected = useWatch({ control, name: 'expected' }) ?? '';
+  const { errors } = useFormState({ control });
+  const hasFaultyLimits = ['unit', 'low', 'high'].some((name) => name in errors);
   return (
     <>
-      {states.length === 0 && (
+      {(states.length === 0 || hasFaultyLimits) && (
         <FieldRow>
           <StepField
             name="unit"

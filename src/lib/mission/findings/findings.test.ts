@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 
-import { bytesOf } from '@test/support/exports';
+import { bytesOf, readPage } from '@test/support/exports';
 import { aPhoto } from '@test/support/photos';
 import { finishedRound } from '@test/support/rounds';
 import { testStorage } from '@test/support/storage';
@@ -12,6 +12,7 @@ import { failsRound } from './findingsOf';
 import { dealWith, readFindings, readNeedsAttention } from './needsAttention';
 import { photoProblem } from '../../capture/photoProblem';
 import { deletePhotos } from '../../capture/photoStore';
+import { deleteMission } from '../../db/missions';
 import { listRunPhotos, savePhotoReview } from '../../db/photos';
 import { listReadings } from '../../db/readings';
 import { findRunPlan } from '../../db/runRecords';
@@ -19,6 +20,7 @@ import { putRunChange } from '../../db/runUpdates';
 import { NO_REVIEW } from '../../model/photo';
 import { readingOf } from '../../model/reading';
 import { missionTable } from '../../report/missionTable';
+import { runPage } from '../../report/page';
 import { readRedo } from '../../session/runAgain';
 import { endedRun } from '../history/totals';
 
@@ -133,6 +135,26 @@ describe('a run’s findings', () => {
     ]);
     expect(rows).toHaveLength(8);
   });
+});
+
+it('a deleted mission’s CSV goes by the names of its latest run', async () => {
+  const { storage, db, plan, missStarts } = await night();
+  plan.mission.steps[0].label = 'Feed pump';
+  await missStarts(1);
+  await deleteMission(db, plan.missionId);
+  const text = String(await bytesOf(await missionTable(storage, plan.missionId)));
+  const [oldest] = Papa.parse(text, { header: true }).data;
+  expect(oldest).toMatchObject({ Waypoint: 'Feed pump', Reading: '5', High: '7' });
+});
+
+it('a reading that is to be retaken neither leads the report nor shows as its value', async () => {
+  const retaken = { ...typed(9.9), verdict: 'retake' };
+  const { storage, runId } = await finishedRound({
+    labels: ['A', 'B'],
+    changes: ({ waypoint }) => (waypoint.number === 2 ? retaken : typed(5)),
+  });
+  const page = readPage(await bytesOf(await runPage(storage, runId)));
+  expect(page.texts('td.value')).toEqual(['5', 'Not read']);
 });
 
 it('a trend has just the reading that its photo has', async () => {
