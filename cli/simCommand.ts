@@ -6,11 +6,15 @@ import { hostOption, numberIn, portOption, urlOf } from './options';
 import { serveSimulator } from './serveSimulator';
 import { type BridgeKind, BRIDGES } from '../src/lib/sim/bridge/kinds';
 import { type Fault, FAULTS } from '../src/lib/sim/faults';
+import { createGaugeHall } from '../src/lib/sim/world/gaugeHall';
 import { createWarehouse } from '../src/lib/sim/world/warehouse';
+import { withGaugeCovered, type World } from '../src/lib/sim/world/world';
 
 interface SimOptions {
   map?: string;
   frames?: string;
+  gauges?: number;
+  cover?: number;
   port: number;
   host: string;
   bridge: BridgeKind;
@@ -25,9 +29,17 @@ interface SimOptions {
 
 const FAULT_LIST = Object.entries(FAULTS).map(([name, scene]) => `  ${name.padEnd(20)}${scene}`);
 
+function worldOf({ map, gauges, cover }: SimOptions): World {
+  if (map !== undefined) return { grid: loadMap(map) };
+  return withGaugeCovered(
+    gauges === undefined ? createWarehouse() : createGaugeHall(gauges),
+    cover,
+  );
+}
+
 async function runSim(options: SimOptions): Promise<void> {
-  const { map, frames, host, bridge, fault: faults = [] } = options;
-  const world = map === undefined ? createWarehouse() : { grid: loadMap(map) };
+  const { frames, host, bridge, fault: faults = [] } = options;
+  const world = worldOf(options);
   const { port, simulator } = await serveSimulator({
     world: { ...world, isUnknownBlocked: options.unknownBlocked },
     picture: frames === undefined ? null : loadFrames(frames),
@@ -55,6 +67,16 @@ export function simCommand(): Command {
     .description('Serve a simulated Nav2 robot over rosbridge.')
     .option('--map <file.yaml>', "a Nav2 map, PGM or PNG (default: the demo's warehouse)")
     .option('--frames <folder>', 'JPEG or PNG files for the camera to show, chosen by place')
+    .addOption(
+      new Option('--gauges <count>', 'a hall of gauges, each 2.5 m from the last along y = 4')
+        .argParser(numberIn({ min: 1, max: 99, isWhole: true }))
+        .conflicts('map'),
+    )
+    .option(
+      '--cover <number>',
+      'hang a rag over that gauge',
+      numberIn({ min: 1, max: 99, isWhole: true }),
+    )
     .addOption(portOption(9090))
     .addOption(hostOption())
     .addOption(

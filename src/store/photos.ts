@@ -6,10 +6,13 @@ import type { CapturedImage } from '@/lib/model/photo';
 import { useSession } from './session';
 import { useStored } from './stored';
 
-export function useWaypointReference(waypointId: string): UseQueryResult<CapturedImage | null> {
+export function useWaypointReference(
+  waypointId: string,
+  topic?: string,
+): UseQueryResult<CapturedImage | null> {
   const { id } = useSession().profile;
-  return useStored(['photos'], ['waypointReference', id, waypointId], (db) =>
-    findWaypointReference(db, id, waypointId),
+  return useStored(['photos'], ['waypointReference', id, waypointId, topic], (db) =>
+    findWaypointReference(db, id, waypointId, topic),
   );
 }
 

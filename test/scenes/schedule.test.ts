@@ -232,7 +232,7 @@ test('the demo shows a schedule, Home and the battery rule within minutes', asyn
   const rig = await sessionRig();
   const { clock, sessions, session } = rig;
   const { db } = sessions.storage;
-  const profile = await clock.advanceThrough(addDemo(sessions.storage));
+  const { profile } = await clock.advanceThrough(addDemo(sessions.storage));
   await clock.advanceThrough(sessions.switchTo(profile));
   await rig.untilConnected();
   const dock = (await listBookmarks(db, profile.id)).find(({ label }) => label === 'Dock')!;

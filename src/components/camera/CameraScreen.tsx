@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useCameraChoices } from '@/store/camera';
+import { inNamespace } from '@/lib/model/profile';
+import { useCameraChoices, useCameraTopic } from '@/store/camera';
 import { useSession } from '@/store/session';
 import { size, space, themedStyles } from '@/theme';
 
@@ -37,10 +38,11 @@ function FrameRate(): ReactNode {
 function EarlierView(): ReactNode {
   const styles = useStyles();
   const waypoint = useCameraChoices(({ teachSession }) => teachSession?.waypoint);
+  const camera = inNamespace(useSession().profile, useCameraTopic());
   return (
     waypoint && (
       <View style={styles.earlierRow}>
-        <ReferencePhoto waypoint={waypoint} style={styles.earlier} />
+        <ReferencePhoto waypoint={waypoint} camera={camera} style={styles.earlier} />
       </View>
     )
   );
@@ -55,13 +57,10 @@ export function CameraScreen(): ReactNode {
   return (
     <DriveScreen
       canvas={<CameraFeed />}
+      isOverMap={false}
       actions={<TopicSwitcher />}
-      notices={
-        <>
-          <TeachSessionChip />
-          <EarlierView />
-        </>
-      }
+      notices={<EarlierView />}
+      notes={<TeachSessionChip />}
       tools={
         <>
           <CaptureTool />

@@ -84,12 +84,14 @@ function DirectNotice(): ReactNode {
 
 interface Props {
   onStickTouch(isTouched: boolean): void;
+  /** A map has its view buttons at the footer's end. */
+  isOverMap: boolean;
   /** Notices, which stack upwards beside the stick's reading. */
   children: ReactNode;
 }
 
 /** The stick, its switches and its reading, for a `CanvasScreen`'s footer. */
-export function DrivePad({ onStickTouch, children }: Props): ReactNode {
+export function DrivePad({ onStickTouch, isOverMap, children }: Props): ReactNode {
   const isConnected = useIsConnected();
   const isCovered = useOverlay((state) => state.overlay !== null);
   const isSlow = usePreferences((preferences) => preferences.isDrivingSlowly);
@@ -114,7 +116,10 @@ export function DrivePad({ onStickTouch, children }: Props): ReactNode {
         />
       </View>
       <View
-        style={[styles.notes, isUpright ? styles.aboveStick : { marginRight: viewButtonsWidth }]}
+        style={[
+          styles.notes,
+          isUpright ? styles.aboveStick : isOverMap && { marginRight: viewButtonsWidth },
+        ]}
       >
         {isConnected ? (
           <CommandedSpeed />

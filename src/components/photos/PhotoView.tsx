@@ -48,7 +48,11 @@ const scaleOf = (crop: Crop, frame: Size): number =>
   Math.min(frame.width / crop.width, frame.height / crop.height);
 
 /** Where the whole photo lies, with this crop in the middle of the frame. */
-function placeOf(photo: Size, crop: Crop, frame: Size): Size & { left: number; top: number } {
+export function placeOf(
+  photo: Size,
+  crop: Crop,
+  frame: Size,
+): Size & { left: number; top: number } {
   const scale = scaleOf(crop, frame);
   return {
     left: (frame.width - crop.width * scale) / 2 - crop.x * scale,

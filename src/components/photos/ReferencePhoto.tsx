@@ -9,17 +9,24 @@ import { PhotoThumbnail } from './PhotoThumbnail';
 
 interface Props {
   waypoint: WaypointDraft;
+  /** To line that camera up by: its own reference, and all of it. */
+  camera?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** What the robot saw when the waypoint was last taught. Nothing, where it has no such photo. */
-export function ReferencePhoto({ waypoint, style }: Props): ReactNode {
+export function ReferencePhoto({ waypoint, camera, style }: Props): ReactNode {
   const { id, pose } = waypoint;
-  const { data: photo } = useWaypointReference(id);
+  const { data: photo } = useWaypointReference(id, camera);
   const shownAs = pose && { label: draftTitle(waypoint), taughtPose: pose };
   return (
     photo && (
-      <PhotoThumbnail photo={photo} shownAs={shownAs} style={style} testID="reference-photo" />
+      <PhotoThumbnail
+        photo={camera ? { ...photo, subjectBox: null } : photo}
+        shownAs={shownAs}
+        style={style}
+        testID="reference-photo"
+      />
     )
   );
 }

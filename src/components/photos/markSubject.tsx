@@ -1,22 +1,24 @@
+import Gauge from 'lucide-react-native/icons/gauge';
 import Scan from 'lucide-react-native/icons/scan';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { errorWords } from '@/lib/base/text';
+import { offerDialDraft } from '@/lib/capture/captureLimits';
+import type { DialDraft } from '@/lib/capture/reader/dialDraft';
 import type { Distinctness } from '@/lib/capture/subjects';
 import type { CapturedImage } from '@/lib/model/photo';
-import { photoTitle } from '@/lib/model/photoTitle';
 import { showOverlay } from '@/store/overlays';
 import { usePhotoToMark } from '@/store/photos';
 import { useSession } from '@/store/session';
-import { dropOldGoodNews, showToast, type Toast } from '@/store/toasts';
-import { size, space, themedStyles, useBreakpoints } from '@/theme';
+import { storage } from '@/store/stored';
+import { attempt, dropOldGoodNews, showToast, type Toast } from '@/store/toasts';
 
 import { SubjectCanvas } from './SubjectCanvas';
+import { SubjectLayout } from './SubjectLayout';
+import { DialPane } from './dial/DialPane';
 import { Button, type ButtonProps } from '../ui/Button';
-import { cardFace } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
-import { useRoom } from '../ui/useRoom';
 
 const MARKED: Record<Distinctness, Toast> = {
   distinct: { text: 'Subject marked', tone: 'success' },
@@ -30,13 +32,27 @@ const MARKED: Record<Distinctness, Toast> = {
   },
 };
 
-function SubjectDialog({ photo, close }: { photo: CapturedImage; close(): void }): ReactNode {
-  const styles = useStyles();
-  const { insets } = useRoom();
-  const { isStacked } = useBreakpoints();
+const HINTS = {
+  untaught: 'Drag a box round what matters. This step’s photos are then shown cropped to it.',
+  taught: 'Drag the box round the dial. With Box only, the app stops reading it.',
+};
+
+const DIAL_TAUGHT: Toast = { text: 'Dial taught. Each photo of it is now read.', tone: 'success' };
+
+interface Props {
+  photo: CapturedImage;
+  /** Null where the capture cannot be read as a dial. */
+  offered: DialDraft | null;
+  close(): void;
+}
+
+function SubjectDialog({ photo, offered, close }: Props): ReactNode {
   const { subjects } = useSession().photographer;
   const markedBox = photo.kind === 'reference' ? photo.subjectBox : null;
   const [box, setBox] = useState(markedBox);
+  const [draft, setDraft] = useState(offered);
+  const isTaught = !!photo.dial && !!offered;
+  const [isOnDial, setOnDial] = useState(isTaught);
   const [isSaving, setSaving] = useState(false);
   const [problem, setProblem] = useState<string>();
 
@@ -53,53 +69,80 @@ function SubjectDialog({ photo, close }: { photo: CapturedImage; close(): void }
   const remove = (): Promise<void> =>
     save(() => subjects.unmark(photo).then(() => ({ text: 'Subject removed', tone: 'success' })));
 
+  if (isOnDial && box && draft) {
+    return (
+      <DialPane
+        {...{ photo, box, draft, problem, isSaving }}
+        onChange={setDraft}
+        onBack={() => setOnDial(false)}
+        onSave={(taught) =>
+          save(async () => {
+            const distinctness = await subjects.mark(photo, box, taught);
+            return distinctness === 'distinct' ? DIAL_TAUGHT : MARKED[distinctness];
+          })
+        }
+      />
+    );
+  }
   return (
-    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <View role="dialog" aria-label="Mark the subject" style={[styles.area, insets]}>
-        <View style={[styles.card, !isStacked && styles.beside]}>
-          <SubjectCanvas photo={photo} box={box} onChange={setBox} />
-          <View style={[styles.side, !isStacked && styles.narrow]}>
-            <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
-              <Text variant="section" role="heading" numberOfLines={2}>
-                {photoTitle(photo)}
-              </Text>
-              <Text variant="secondary" tone={problem ? 'danger' : 'second'} role="status">
-                {problem ??
-                  'Drag a box round what matters. This step’s photos are then shown cropped to it.'}
-              </Text>
-            </ScrollView>
-            {markedBox && (
-              <Button
-                label="Remove"
-                variant="danger"
-                testID="subject-remove"
-                disabled={isSaving}
-                onPress={remove}
-              />
-            )}
-            <View style={styles.actions}>
-              <Button label="Cancel" testID="dialog-cancel" style={styles.action} onPress={close} />
-              <Button
-                label="Save"
-                variant="primary"
-                testID="subject-save"
-                style={styles.action}
-                disabled={isSaving || !box}
-                onPress={() => box && save(async () => MARKED[await subjects.mark(photo, box)])}
-              />
-            </View>
-          </View>
-        </View>
-      </View>
-    </View>
+    <SubjectLayout
+      photo={photo}
+      canvas={<SubjectCanvas photo={photo} box={box} onChange={setBox} />}
+      actions={
+        <>
+          {draft && (
+            <Button
+              label="Read a dial"
+              icon={Gauge}
+              variant={isTaught ? 'primary' : 'secondary'}
+              testID="subject-dial"
+              style={styles.wholeRow}
+              disabled={!box}
+              onPress={() => setOnDial(true)}
+            />
+          )}
+          {markedBox && (
+            <Button
+              label="Remove"
+              variant="danger"
+              testID="subject-remove"
+              style={styles.wholeRow}
+              disabled={isSaving}
+              onPress={remove}
+            />
+          )}
+          <Button label="Cancel" testID="dialog-cancel" style={styles.action} onPress={close} />
+          <Button
+            label={isTaught ? 'Box only' : 'Save'}
+            variant={isTaught ? 'secondary' : 'primary'}
+            testID="subject-save"
+            style={styles.action}
+            disabled={isSaving || !box}
+            onPress={() => box && save(async () => MARKED[await subjects.mark(photo, box)])}
+          />
+        </>
+      }
+    >
+      <Text variant="secondary" tone={problem ? 'danger' : 'second'} role="status">
+        {problem ?? (isTaught ? HINTS.taught : HINTS.untaught)}
+      </Text>
+    </SubjectLayout>
   );
 }
 
 /** Lets the user drag a box on a capture's reference, or on a photo that then becomes it. */
-export function markSubject(photo: CapturedImage): Promise<void> {
+export async function markSubject(photo: CapturedImage): Promise<void> {
   // The toast that offers this would lie over the photo.
   dropOldGoodNews();
-  return showOverlay((close) => <SubjectDialog photo={photo} close={close} />);
+  await attempt('open the photo', async () => {
+    const offered = await offerDialDraft(storage().db, photo);
+    await showOverlay((close) => <SubjectDialog photo={photo} offered={offered} close={close} />);
+  });
+}
+
+function markWords({ kind, subjectBox, dial }: CapturedImage): string {
+  if (dial) return 'Change dial';
+  return kind === 'reference' && subjectBox ? 'Change subject' : 'Mark subject';
 }
 
 /** Nothing, where the capture step has no photo yet. */
@@ -111,7 +154,7 @@ export function MarkSubjectButton({
   return (
     photo && (
       <Button
-        label={photo.kind === 'reference' && photo.subjectBox ? 'Change subject' : 'Mark subject'}
+        label={markWords(photo)}
         icon={Scan}
         testID="mark-subject"
         onPress={() => void markSubject(photo)}
@@ -121,20 +164,4 @@ export function MarkSubjectButton({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  backdrop: { backgroundColor: colors.backdrop },
-  // The top bar stays clear for Stop.
-  area: { position: 'absolute', padding: space.sm, paddingTop: size.bar },
-  card: {
-    flex: 1,
-    gap: space.md,
-    padding: space.md,
-    ...cardFace(colors),
-  },
-  beside: { flexDirection: 'row' },
-  side: { gap: space.sm },
-  narrow: { width: 2 * size.toolWidth },
-  words: { gap: space.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1 },
-}));
+const styles = StyleSheet.create({ action: { flexGrow: 1 }, wholeRow: { width: '100%' } });

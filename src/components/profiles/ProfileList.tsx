@@ -23,11 +23,17 @@ interface Props {
   revealAdded: RevealAdded;
 }
 
+async function openNewDemo(): Promise<void> {
+  const { profile, addSamples } = await addDemo(storage());
+  await openRobot(profile);
+  void addSamples();
+}
+
 export function ProfileList({ profiles, revealAdded }: Props): ReactNode {
   const demo = profiles.find((profile) => profile.isDemo);
   const [busyWith, perform] = useBusy();
   const tryDemo = (): Promise<boolean> =>
-    perform('start the demo', async () => openRobot(demo ?? (await addDemo(storage()))));
+    perform('start the demo', () => (demo ? openRobot(demo) : openNewDemo()));
   const buttons = (
     <>
       <Button

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { systemClock } from '@/lib/base/time/clock';
+import { useCameraChoices } from '@/store/camera';
 import { useOverlay } from '@/store/overlays';
 import { dropOldGoodNews, useToast } from '@/store/toasts';
 import {
@@ -22,13 +23,14 @@ import { useRoom } from '../ui/useRoom';
 const SHOWN_MS = 3200;
 const LONG_SHOWN_MS = 8000;
 
-/** Touches pass through a toast, but for its link. It moves into the bar for a menu or a dialog. */
+/** Touches pass through a toast, but for its link. It moves into the bar for a dialog, and off what is being taught. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { insets } = useRoom();
   const { isStacked } = useBreakpoints();
-  const isInBar = useOverlay(({ overlay }) => overlay !== null);
+  const hasOverlay = useOverlay(({ overlay }) => overlay !== null);
+  const isTeaching = useCameraChoices(({ teachSession }) => teachSession !== null);
   const toast = useToast((state) => state.toast);
   useEffect(() => {
     if (!toast) return;
@@ -39,6 +41,7 @@ export function ToastHost(): ReactNode {
   const pathname = usePathname();
   useEffect(() => dropOldGoodNews(), [pathname]);
   if (!toast) return null;
+  const isInBar = hasOverlay || (isTeaching && pathname === '/camera');
   const { text, tone = 'success', link } = toast;
   const clearOfStick = isStacked ? styles.overStick : styles.besideStick;
   return (

@@ -1,11 +1,11 @@
 /* A capture's unit and limits, which its mission holds and teaching a dial sets. */
+import { type DialDraft, draftFor } from './reader/dialDraft';
 import type { SqlReader, SqlWriter } from '../db/database';
 import { findMission, putMission } from '../db/missions';
+import { findLastDial } from '../db/photoSubjects';
 import { type Capture, capturesOf } from '../model/capture';
 import type { CapturedImage } from '../model/photo';
-import type { Scale } from '../model/scale';
-
-export type Limits = Pick<Scale, 'unit' | 'low' | 'high'>;
+import type { Limits } from '../model/scale';
 
 type Filed = Pick<CapturedImage, 'missionId' | 'stepId'>;
 
@@ -16,6 +16,20 @@ export async function findCaptureOf(
 ): Promise<Capture | null> {
   const mission = missionId === null ? null : await findMission(sql, missionId);
   return (mission && capturesOf(mission).find((capture) => capture.stepId === stepId)) ?? null;
+}
+
+/** What teaching a dial starts from. Null where the capture cannot have one: it is a choice, or gone. */
+export async function offerDialDraft(
+  sql: SqlReader,
+  photo: CapturedImage,
+): Promise<DialDraft | null> {
+  const capture = await findCaptureOf(sql, photo);
+  if (!capture || capture.choices.length > 0) return null;
+  const before = await findLastDial(sql, photo.profileId);
+  const hasOwn =
+    !!photo.dial || capture.unit !== '' || capture.low !== null || capture.high !== null;
+  const offered = hasOwn || !before ? null : await findCaptureOf(sql, before);
+  return draftFor(photo.dial ?? null, before?.dial ?? null, offered ?? capture);
 }
 
 export async function saveLimits(

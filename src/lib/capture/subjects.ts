@@ -1,5 +1,5 @@
 /* Each capture's subject: marking it, and looking for it in new photos and in earlier ones. */
-import { findCaptureOf, type Limits, saveLimits } from './captureLimits';
+import { findCaptureOf, saveLimits } from './captureLimits';
 import type { Imaging, PhotoSource } from './imaging';
 import { createInstruments, type ReadingRules } from './instruments';
 import { isOffPose } from './photoMarks';
@@ -30,6 +30,7 @@ import { findCaptureReference } from '../db/photos';
 import type { Storage } from '../db/storage';
 import type { Dial } from '../model/dial';
 import { type Box, type CapturedImage, NO_REVIEW, type PhotoFiling } from '../model/photo';
+import type { Limits } from '../model/scale';
 
 /** Screens read their photos again after each write. */
 const SEARCHES_PER_WRITE = 8;

@@ -132,14 +132,15 @@ export async function findPhotoToMark(
   return last.topic !== reference.topic && last.takenAt > reference.takenAt ? last : reference;
 }
 
-/** The newest reference of any of its capture steps, to know the waypoint by. */
+/** The newest reference of any of its capture steps, or of one camera, to know the waypoint by. */
 export function findWaypointReference(
   sql: SqlReader,
   profileId: string,
   waypointId: string,
+  topic: string | null = null,
 ): Promise<CapturedImage | null> {
-  const condition = `profile_id = ? AND waypoint_id = ? AND kind = 'reference'`;
-  return newestPhoto(sql, condition, [profileId, waypointId]);
+  const condition = `profile_id = ? AND waypoint_id = ? AND kind = 'reference' AND topic = coalesce(?, topic)`;
+  return newestPhoto(sql, condition, [profileId, waypointId, topic]);
 }
 
 /** The photo that a run's step already has in this lap, unless it is to be taken again. */

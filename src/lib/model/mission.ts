@@ -27,7 +27,9 @@ const stepBase = {
 
 const commandBase = { ...stepBase, target: rosNameField, payload: payloadField };
 
-const readingLimitField = optionalNumberField({
+export const MAX_UNIT_LENGTH = 20;
+
+export const readingLimitField = optionalNumberField({
   min: -1e9,
   max: 1e9,
   hint: 'Enter a number of up to 9 digits, such as 4.2',
@@ -95,7 +97,11 @@ export const stepSchema = z.discriminatedUnion('type', [
       target: optionalRosNameField,
       settleSec: numberField({ min: 0, max: 60, unit: 's' }),
       /** Of the reading that is taken from its photos. Empty means none. */
-      unit: z.string().trim().max(20, 'Use 20 characters at most').default(''),
+      unit: z
+        .string()
+        .trim()
+        .max(MAX_UNIT_LENGTH, `Use ${MAX_UNIT_LENGTH} characters at most`)
+        .default(''),
       /** A reading outside these is flagged. */
       low: readingLimitField,
       high: readingLimitField,

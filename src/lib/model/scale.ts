@@ -11,6 +11,9 @@ export const scaleSchema = z.object({
 /** What a reading is given in, and held against. */
 export type Scale = z.output<typeof scaleSchema>;
 
+/** The part of it that a number has. */
+export type Limits = Pick<Scale, 'unit' | 'low' | 'high'>;
+
 export const NO_SCALE: Scale = { unit: '', low: null, high: null, expected: '' };
 
 export function hasScale({ unit, low, high, expected }: Scale): boolean {

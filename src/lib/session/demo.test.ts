@@ -27,9 +27,9 @@ import { runPage } from '../report/page';
 async function demo() {
   const storage = await testStorage();
   const { db, clock } = storage;
-  const adding = addDemo(storage);
-  await clock.advance(1000);
-  const profileId = (await adding).id;
+  const { profile, addSamples } = await clock.advanceThrough(addDemo(storage));
+  await clock.advanceThrough(addSamples());
+  const profileId = profile.id;
   const mission = (await listMissions(db, profileId))[0]!;
   const runs = await listRuns(db, { profileId }, 10);
   const runId = runs[0]!.id;

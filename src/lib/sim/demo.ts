@@ -1,5 +1,6 @@
 import type { Pose2D } from '../base/geometry/pose';
 import type { Clock } from '../base/time/clock';
+import type { Sliced } from '../base/time/slices';
 import type { Bookmark, BookmarkIcon } from '../model/bookmark';
 import { type Mission, type MissionStep, STEP_DEFAULTS } from '../model/mission';
 import { type RobotProfile, STOCK_NAV2_SETTINGS } from '../model/profile';
@@ -13,7 +14,7 @@ export interface DemoContent {
   bookmarks: Bookmark[];
   mission: Mission;
   /** One of the mission's gauges on an earlier night. Both count from 0. */
-  sample(gauge: number, night: number): GaugePhoto & { reading: number };
+  sample(gauge: number, night: number): Sliced<GaugePhoto & { reading: number }>;
 }
 
 /** From its first undocking on, so that the battery rule shows within one round. */
@@ -36,7 +37,7 @@ export const SAMPLE_NIGHTS = NIGHTS.length;
 function createSampler(poses: readonly Pose2D[]): DemoContent['sample'] {
   const world = createWarehouse();
   const photograph = createGaugeCamera(world, CAMERA_WIDTH);
-  return (index, night) => {
+  return function* sample(index, night) {
     const { offM, offRad, readings } = NIGHTS[night]!;
     const [taught, reading] = [poses[index]!, readings[index]!];
     const pose = {
@@ -46,7 +47,7 @@ function createSampler(poses: readonly Pose2D[]): DemoContent['sample'] {
       theta: taught.theta + offRad,
     };
     return {
-      ...photograph({ ...world.gauges![index]!, reading: reading / DIAL_BAR }, pose),
+      ...(yield* photograph({ ...world.gauges![index]!, reading: reading / DIAL_BAR }, pose)),
       reading,
     };
   };

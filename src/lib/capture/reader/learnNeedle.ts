@@ -31,11 +31,11 @@ import { greyOf, type Mix, type Pixels } from '../pixels';
 import { bestOf, meanOf, quantile, wholeNumbers } from '../subject/numbers';
 import { boxWarp, compose, type Warp, warped } from '../subject/warp';
 
-/** Dark, light, and red on a light face or a dark one. */
-const INKS: Mix[] = [
-  [-0.3, -0.5, -0.2],
-  [0.3, 0.5, 0.2],
-  [0.5, -0.25, -0.25],
+/** Dark, light and red. Red is preferred where it will do, since black print does not show in it. */
+const INKS: { mix: Mix; worth: number }[] = [
+  { mix: [-0.3, -0.5, -0.2], worth: 11 },
+  { mix: [0.3, 0.5, 0.2], worth: 11 },
+  { mix: [0.5, -0.25, -0.25], worth: 16 },
 ];
 const SEARCH_RINGS: Rings = { first: 0.3, step: 0.05, count: 12 };
 const SEARCH_CLEARANCE = 0.09;
@@ -47,6 +47,9 @@ const LAST_TIP_ROW = 36;
 const LEAST_TIP_ROW = 13;
 /** A line much fainter than another on the dial is print, and the reading was mistyped. */
 const LEAST_STANDING = 0.7;
+const LEAST_CLEARANCE = 4;
+/** The hub was tapped on this very needle, so its line passes there. */
+const HUB = { mostMiss: 0.03, rows: 6 };
 const LEAST_CONTRAST = 10;
 /** Of the needle's usual contrast. A row with less does not show it. */
 export const SHOWING = 0.3;
@@ -87,15 +90,16 @@ export function* strongestLine(
   const found = [];
   let topScore = 0;
   const clearances = radiiOf(SEARCH_RINGS).map(() => SEARCH_CLEARANCE);
-  for (const mix of INKS) {
+  for (const { mix, worth } of INKS) {
     const view = { ink: yield* greyOf(pixels, mix), plane };
     const ridges = ridgesOf(yield* unwrap(view, SEARCH_RINGS), SEARCH_RINGS, clearances);
     // By their roots, a faint line that runs all the way beats a bold letter.
-    const votes = ridges.map((ridge) => 15 * Math.sqrt(ridge));
+    const votes = ridges.map((ridge) => worth * Math.sqrt(ridge));
     const lines = yield* scoreLines(
       { votes, weights: new Uint8Array(votes.length) },
       SEARCH_RINGS,
       1,
+      HUB.mostMiss,
     );
     const line = bestOf(lines, ({ angleRad, score }) => (isWanted(angleRad) ? score : -1));
     topScore = Math.max(topScore, ...lines.map(({ score }) => score));
@@ -104,7 +108,7 @@ export function* strongestLine(
   const { line, view, mix } = bestOf(found, (each) => each.line.score);
   const body = wholeNumbers(BODY.first, LAST_CLEAR_ROW).map((row) => ({ row, clearance: 6 }));
   return {
-    line: { ...line, ...refine(view, refine(view, line, body), body) },
+    line: { ...line, ...refine(view, refine(view, line, body, HUB.rows), body, HUB.rows) },
     view,
     mix,
     standing: line.score / topScore,
@@ -140,7 +144,7 @@ function measure(strip: Strip): (row: number) => TaughtSection {
         near.map((each) => each[key]),
         0.5,
       );
-    const clearance = Math.min(MOST_CLEARANCE, usual('clearance') + 2);
+    const clearance = clamp(usual('clearance') + 2, LEAST_CLEARANCE, MOST_CLEARANCE);
     return { row, clearance, contrast: usual('contrast') };
   };
 }
@@ -252,7 +256,7 @@ export function* learnNeedle(
   yield;
   const first = endsAlong(view, rough);
   yield;
-  const line = refine(view, rough, [...first.tail, ...first.tip]);
+  const line = refine(view, rough, [...first.tail, ...first.tip], HUB.rows);
   const { usual, tip, tail } = endsAlong(view, line);
   const [firstRow, lastRow] = [
     tip[0]?.row ?? 0,
@@ -268,7 +272,7 @@ export function* learnNeedle(
 
   const clearanceAt = (row: number): number =>
     Math.max(
-      4,
+      LEAST_CLEARANCE,
       ...[...tip, ...tail]
         .filter((each) => Math.abs(each.row) === row)
         .map((each) => each.clearance),

@@ -82,11 +82,12 @@ export function* scoreLines(
   { votes, weights }: Record<'votes' | 'weights', Uint8Array>,
   rings: Rings,
   leastWeight: number,
+  mostMiss = Infinity,
 ): Sliced<ScoredLine[]> {
   const radii = radiiOf(rings);
   const [count, size, middle] = [rings.count, votes.length, radii[rings.count >> 1]!];
   const lines: ScoredLine[] = [];
-  for (const miss of MISSES) {
+  for (const miss of MISSES.filter((each) => Math.abs(each) <= mostMiss)) {
     const turn = Math.asin(miss / middle);
     const starts = radii.map(
       (radius, ring) =>

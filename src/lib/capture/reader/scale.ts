@@ -48,6 +48,7 @@ export function scaleOf(
   hub: Point,
   given: readonly (Point & { value: number })[],
 ): DialScale | null {
+  if (given.length < 3) return null;
   const sorted = [...given].sort((one, other) => one.value - other.value);
   const plane = planeOf(hub, sorted);
   const spots = sorted.map((mark) => project(inverseOf(plane), mark));

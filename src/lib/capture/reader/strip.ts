@@ -1,6 +1,6 @@
 /* A narrow picture along a line through the dial, in which a needle stands upright. */
 import type { Line, View } from './rays';
-import { meanOf } from '../subject/numbers';
+import { meanOf, quantile } from '../subject/numbers';
 import { boxWarp, compose, turnWarp, warped } from '../subject/warp';
 
 /** In radii of the scale. Rows count from the hub towards the tip, and columns from the line. */
@@ -57,15 +57,26 @@ function middleOf(strip: Strip, { row, clearance }: Section): { column: number; 
   return { column: moment / sum || 0, height: Math.max(0, height) };
 }
 
-/** The line through the needle's middle. Rows where print pulls that aside lose their say. */
-export function refine(view: View, line: Line, sections: readonly Section[]): Line {
+/**
+ * The line through the needle's middle. Rows where print pulls that aside lose their say.
+ * Where the needle is known to pass through the hub, that counts as `hubRows` rows.
+ */
+export function refine(view: View, line: Line, sections: readonly Section[], hubRows = 0): Line {
   const strip = stripAlong(view, line);
   const middles = sections.map((section) => ({ ...section, ...middleOf(strip, section) }));
+  const usual = quantile(
+    middles.map(({ height }) => height),
+    0.5,
+  );
+  // A row that is bolder than the needle has print in it.
+  const trustOf = (height: number): number => Math.min(height / usual, (usual / height) ** 4) || 0;
+  const hub = { row: 0, clearance: 0, column: -line.miss / COLUMN, height: usual };
+  middles.push(...Array.from({ length: hubRows }, () => hub));
   let [offset, slope] = [0, 0];
   for (const tolerance of [3, 1.5, 0.8, 0.6]) {
     const weights = middles.map(
       ({ row, column, height }) =>
-        height / (1 + ((column - offset - slope * row) / tolerance) ** 2) ** 2,
+        trustOf(height) / (1 + ((column - offset - slope * row) / tolerance) ** 2) ** 2,
     );
     const mean = (of: (middle: (typeof middles)[number]) => number): number =>
       meanOf(middles.map((middle, at) => weights[at]! * of(middle))) / meanOf(weights) || 0;

@@ -1,5 +1,8 @@
 /* A pressure gauge with a number plate under it. Lengths are in radii of its face. */
 import { PAINT } from './palette';
+import type { Dial } from '../../model/dial';
+import type { Box } from '../../model/photo';
+import type { Gauge } from '../world/world';
 
 export const DIAL = { radiusM: 0.25, centreM: 1.01, top: 1.12, bottom: -1.72 };
 
@@ -10,6 +13,7 @@ const DIGITS = [
 
 const SWEEP_RAD = 1.5 * Math.PI;
 const TICKS = 40;
+const MARK_RADIUS = 0.9;
 const RED_FROM = 0.8;
 
 const angleOf = (share: number): number => (share - 0.5) * SWEEP_RAD;
@@ -42,8 +46,28 @@ function scale(radius: number, share: number): number {
   return share > 0.3 && share < 0.7 ? PAINT.green : PAINT.white;
 }
 
+/** The taps that teach a dial which fills this box, for a scale from 0 to 10. */
+export function tapsOn({ left, top, right, bottom }: Box): Pick<Dial, 'hub' | 'marks'> {
+  const hub = { x: (left + right) / 2, y: (top + bottom) / 2 };
+  const reach = MARK_RADIUS / DIAL.top / 2;
+  const marks = [0, 2, 4, 8, 10].map((value) => ({
+    x: hub.x + reach * (right - left) * Math.sin(angleOf(value / 10)),
+    y: hub.y - reach * (bottom - top) * Math.cos(angleOf(value / 10)),
+    value,
+  }));
+  return { hub, marks };
+}
+
+const ragAt = (x: number, y: number): number =>
+  y < -1.2 ? -1 : PAINT.blue + Math.round(1.5 + 1.5 * Math.sin(9 * x + y));
+
 /** Gives the paint at a point, or -1 beside the gauge. */
-export function dialPainter(number: number, reading: number): (x: number, y: number) => number {
+export function dialPainter({
+  number,
+  reading,
+  isCovered,
+}: Gauge): (x: number, y: number) => number {
+  if (isCovered) return ragAt;
   const plate = String(number).padStart(2, '0');
   const [needleX, needleY] = [Math.sin(angleOf(reading)), Math.cos(angleOf(reading))];
   return (x, y) => {

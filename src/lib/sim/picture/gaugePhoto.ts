@@ -3,7 +3,7 @@ import { noisyPalette } from './palette';
 import { palettePng } from './png';
 import { Renderer } from './render';
 import type { Pose2D } from '../../base/geometry/pose';
-import { runWhole } from '../../base/time/slices';
+import type { Sliced } from '../../base/time/slices';
 import type { Box } from '../../model/photo';
 import { seededRandom } from '../random';
 import { Terrain } from '../world/terrain';
@@ -21,13 +21,13 @@ export interface GaugePhoto {
 export function createGaugeCamera(
   world: World,
   width: number,
-): (gauge: Gauge, pose: Pose2D) => GaugePhoto {
+): (gauge: Gauge, pose: Pose2D) => Sliced<GaugePhoto> {
   const renderer = new Renderer(new Terrain(world), width);
   const random = seededRandom(1);
-  return (gauge, pose) => {
-    const painted = { ...gauge, paintAt: dialPainter(gauge.number, gauge.reading) };
-    const rows = runWhole(renderer.render(pose, [painted]));
-    const bytes = runWhole(palettePng(width, rows))(noisyPalette(random));
+  return function* photograph(gauge, pose) {
+    const painted = { ...gauge, paintAt: dialPainter(gauge) };
+    const rows = yield* renderer.render(pose, [painted]);
+    const bytes = (yield* palettePng(width, rows))(noisyPalette(random));
     return { bytes, width, height: renderer.height, pose, subjectBox: renderer.boxOf(pose, gauge) };
   };
 }

@@ -34,11 +34,10 @@ export function createViewer(
   function* draw(renderer: Renderer, pose: Pose2D): Sliced<Painter> {
     const startedMs = timers.nowMs;
     const phase = (2 * Math.PI * stamp().sec) / WANDER_PERIOD_SEC;
-    const gauges = (terrain.world.gauges ?? []).map(({ x, y, number, reading }) => ({
-      x,
-      y,
-      paintAt: dialPainter(number, reading + settings.needleWander * Math.sin(phase + number)),
-    }));
+    const gauges = (terrain.world.gauges ?? []).map((gauge) => {
+      const reading = gauge.reading + settings.needleWander * Math.sin(phase + gauge.number);
+      return { ...gauge, paintAt: dialPainter({ ...gauge, reading }) };
+    });
     const paint = yield* palettePng(renderer.width, yield* renderer.render(pose, gauges));
     if (renderer === full) {
       quickestMs = Math.min(quickestMs, timers.nowMs - startedMs);

@@ -15,6 +15,8 @@ export interface Gauge extends Point {
   number: number;
   /** From 0 to 1. */
   reading: number;
+  /** A rag hangs over it. */
+  isCovered?: boolean;
 }
 
 export interface World {
@@ -33,6 +35,11 @@ export const ROBOT_RADIUS_M = 0.22;
 
 export function mapPose(x: number, y: number, theta = 0): Pose2D {
   return { x, y, theta, frame: 'map' };
+}
+
+export function withGaugeCovered(world: World, number?: number): World {
+  const gauges = world.gauges?.map((gauge) => ({ ...gauge, isCovered: gauge.number === number }));
+  return { ...world, gauges };
 }
 
 /** A walled floor as SLAM would map it: each solid is an outline around unknown cells. */
