@@ -113,8 +113,14 @@ function* walkUnits(
     if (at > coded.length + 4) return null;
     if (index % BLOCKS_PER_SLICE === 0) yield;
   }
-  for (; bitCount < 0; bitCount += 8) at += coded[at] === 0xff ? 2 : 1;
-  for (; bitCount >= 8; bitCount -= 8) at -= coded[at - 2] === 0xff ? 2 : 1;
+  return bytesUsed(coded, at, bitCount);
+}
+
+/** Settles the bits that were read ahead, or skipped without being read. */
+function bytesUsed(coded: Uint8Array, readTo: number, bitsLeft: number): number | null {
+  let at = readTo;
+  for (let bits = bitsLeft; bits < 0; bits += 8) at += coded[at] === 0xff ? 2 : 1;
+  for (let bits = bitsLeft; bits >= 8; bits -= 8) at -= coded[at - 2] === 0xff ? 2 : 1;
   return at <= coded.length ? at : null;
 }
 
@@ -150,6 +156,13 @@ function* walkScan(
     pieces.push(rest.subarray(end, (at = end + 2)));
   }
   return pieces;
+}
+
+/** What follows a proper end, such as a preview, is the camera's own, unless it is only padding. */
+function* endingOf(tail: Uint8Array): Sliced<Uint8Array> {
+  const hasTrailer =
+    wordAt(tail, 0) === wordAt(END, 0) && (yield* withoutZerosAtEnd(tail)).length > END.length;
+  return hasTrailer ? tail : END;
 }
 
 /**
@@ -192,8 +205,5 @@ export function* wholeJpeg(bytes: Uint8Array): Sliced<Uint8Array | null> {
   if (!scan) return null;
   const last = scan.at(-1)!;
   const tail = rest.subarray(last.byteOffset - rest.byteOffset + last.length);
-  // What follows a proper end, such as a preview, is the camera's own, unless it is only padding.
-  const hasTrailer =
-    wordAt(tail, 0) === wordAt(END, 0) && (yield* withoutZerosAtEnd(tail)).length > END.length;
-  return joinBytes([...head, ...scan, hasTrailer ? tail : END]);
+  return joinBytes([...head, ...scan, yield* endingOf(tail)]);
 }

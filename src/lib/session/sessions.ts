@@ -1,6 +1,6 @@
 import { removeOrphanedProfileFiles } from './deleteProfile';
-import { isSameBridge, prepareLink } from './prepareLink';
 import { isSameRobot, readPendingMotion } from './pendingMotion';
+import { isSameBridge, prepareLink } from './prepareLink';
 import { createSession, type Device, type KeyValues, type Session } from './session';
 import { undoUnfinishedImport } from '../backup/incomingFiles';
 import { logError } from '../base/diagnostics';

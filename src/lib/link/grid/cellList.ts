@@ -46,6 +46,13 @@ function readPiece(
   return { text, values: values.subarray(0, values.length + Math.min(0, missing)) };
 }
 
+/** It holds the new slice, since the old one would hold the whole of the old message. */
+function unchangedPiece(list: ListText, at: number, before: Piece): Piece | null {
+  const text = list.text.slice(at, Math.min(list.end, at + before.text.length));
+  const isWhole = text.endsWith(',') || at + text.length === list.end;
+  return isWhole && text === before.text ? { text, endCell: before.endCell } : null;
+}
+
 /** An unchanged list gives the same cells again. */
 export function* readCellList(
   list: ListText,
@@ -60,12 +67,9 @@ export function* readCellList(
   let cell = 0;
   for (let at = list.start; at < list.end;) {
     const before = earlier?.pieces[pieces.length];
-    const text = list.text.slice(at, Math.min(list.end, at + (before?.text.length ?? 0)));
-    const isWhole = text.endsWith(',') || at + text.length === list.end;
-    if (before && isWhole && text === before.text) {
-      // The new slice is kept, since the old one would hold the whole of the old message.
-      pieces.push({ text, endCell: before.endCell });
-    } else {
+    const unchanged = before && unchangedPiece(list, at, before);
+    if (unchanged) pieces.push(unchanged);
+    else {
       yield;
       const piece = readPiece(
         list,
