@@ -55,7 +55,7 @@ test('every kind of step is kept as it was entered', async ({ app, startRobot })
     /^1Pompe n°3 \/ 泵.*Skipped if missed/,
     'Wait 0.5 s',
     'Capture image',
-    /\/trigger_okIf it fails, skip/,
+    'Trigger ok/trigger_ok · Skipped if it fails',
     'Hello/chatter',
     /\/spin/,
   ]);
@@ -168,16 +168,18 @@ test('with no map ever seen, waypoints are typed or imported, and not pressed', 
   await app.tap('import-waypoints');
   const buffer = Buffer.from('name;x;y;heading\nPump;1,5;2;90');
   await (await choosing).setFiles({ name: 'round.csv', mimeType: 'text/csv', buffer });
-  await expect(app.get('step-row')).toHaveText('1Pump1.50, 2.00 m · 90°');
+  await expect(app.get('step-row')).toHaveText('1Pump');
 
   await app.tap('step-row');
+  const place = app.page.getByText(/^Place: /);
+  await expect(place).toHaveText('Place: 1.50, 2.00 m · 90°');
   await expect(app.get('pick-on-map')).toBeDisabled();
   await app.tap('type-pose');
   await app.fill({ x: '-3' });
   await app.tap('dialog-confirm');
-  await expect(app.get('step-row')).toHaveText('1Pump-3.00, 2.00 m · 90°');
+  await expect(place).toHaveText('Place: -3.00, 2.00 m · 90°');
   await app.tap('undo');
-  await expect(app.get('step-row')).toContainText('1.50');
+  await expect(place).toContainText('1.50');
 });
 
 test('a service picked from the robot brings its type, and can be tested unsaved', async ({
@@ -239,6 +241,7 @@ test('the templates run as they come, from the step that is chosen', async ({
 }) => {
   const { port, simulator } = await startRobot({});
   await app.connect(port);
+  simulator.putOnDock();
   await draftMission(app, 'Chores', [SERVICE]);
   for (const template of ['undock', 'clearCostmaps', 'spin', 'dock']) {
     await app.tap('add-step');

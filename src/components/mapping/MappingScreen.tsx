@@ -23,12 +23,14 @@ const MODES = [
   { value: 'localization', label: 'Localization' },
 ] as const;
 
-export function MappingScreen(): ReactNode {
-  const { mode, isSwitching, choose, show } = useMappingMode();
-  const canPlace = useIsMapLive();
-  const [isListOpen, setIsListOpen] = useState(false);
-  /** Null while the tool is off. */
-  const [placing, setPlacing] = useState<{ pose: Pose2D | null } | null>(null);
+/** Null while the pose tool is off. */
+type Placing = { pose: Pose2D | null } | null;
+
+function usePoseTool(
+  { mode, show }: ReturnType<typeof useMappingMode>,
+  canPlace: boolean,
+): [Placing, (placing: Placing) => void] {
+  const [placing, setPlacing] = useState<Placing>(null);
   if (placing && (!canPlace || mode !== 'localization')) setPlacing(null);
   // A notice elsewhere leads here with the tool in hand.
   const isPoseAsked = useLocalSearchParams().tool === 'pose' && canPlace;
@@ -39,6 +41,15 @@ export function MappingScreen(): ReactNode {
   useEffect(() => {
     if (isPoseAsked) router.setParams({ tool: undefined });
   }, [isPoseAsked]);
+  return [placing, setPlacing];
+}
+
+export function MappingScreen(): ReactNode {
+  const mapping = useMappingMode();
+  const { mode, isSwitching, choose } = mapping;
+  const canPlace = useIsMapLive();
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [placing, setPlacing] = usePoseTool(mapping, canPlace);
   const togglePoseTool = (): void => {
     setIsListOpen(false);
     setPlacing(placing ? null : { pose: null });
