@@ -14,7 +14,7 @@ const MOST_TURN_RAD = (0.35 * Math.PI) / 180;
 const MOST_BEND_M = 0.13;
 const REACH_M = 0.4;
 const LEAST_SHARE_KEPT = 0.7;
-const LEAST_SHARE_EXPLAINED = 0.6;
+const LEAST_SHARE_EXPLAINED = 0.75;
 /** Walls without a facing cannot be counted by direction, so nearly all must be there. */
 const LEAST_SHARE_UNFACED = 0.9;
 /** A wall is also sought this far to each side, since it may be as small as a table's leg. */
@@ -80,12 +80,8 @@ function shareKept(probes: readonly Probe[], [cos, sin]: Direction, withinM: num
 }
 
 /** A slide along aisles moves only the few walls that cross them, so each direction counts alone. */
-function areKept(
-  probes: readonly Probe[],
-  withinM: number,
-  leastShare = LEAST_SHARE_KEPT,
-): boolean {
-  return DIRECTIONS.every((direction) => shareKept(probes, direction, withinM) >= leastShare);
+function areKept(probes: readonly Probe[], withinM: number): boolean {
+  return DIRECTIONS.every((direction) => shareKept(probes, direction, withinM) >= LEAST_SHARE_KEPT);
 }
 
 /** A slide by one whole aisle puts each rack on its neighbour, and shows only in the outer walls. */
@@ -168,9 +164,7 @@ export function isSameMap(walls: readonly Wall[], grid: Grid): boolean {
   // Some probes have found another wall than their own, so the second fit leaves those out.
   const isOwnWall = (index: number): boolean => Math.abs(rough[index]!.movedM) <= MOST_BEND_M;
   const { shiftM, turnRad, unexplained } = motionOf(probes, isOwnWall);
-  return (
-    shiftM < MOST_SHIFT_M &&
-    turnRad < MOST_TURN_RAD &&
-    areKept(unexplained, MOST_BEND_M, LEAST_SHARE_EXPLAINED)
-  );
+  const explained = unexplained.filter(({ movedM }) => Math.abs(movedM) <= MOST_BEND_M);
+  const isOneMotion = explained.length >= probes.length * LEAST_SHARE_EXPLAINED;
+  return isOneMotion && shiftM < MOST_SHIFT_M && turnRad < MOST_TURN_RAD;
 }
