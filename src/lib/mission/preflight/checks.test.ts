@@ -34,7 +34,7 @@ const titles = (changes: Partial<PreflightFacts>) =>
     chargePercent: null,
     usedPercents: [],
     freeBytes: null,
-    isBatteryMute: false,
+    hasBattery: false,
     undocksForTest: false,
     deleted: [],
     unreachable: [],
@@ -72,7 +72,7 @@ test('a robot with all that the mission needs gives nothing to say', () => {
 test.each<[Partial<PreflightFacts>, ...string[]]>([
   [{ isFirstRun: true }, 'This device runs the mission'],
   [{ estimate: { kind: 'notLocalized', reason: '', lastPose: null } }, 'Not localized'],
-  [{ home: HOME, isBatteryMute: true }, 'The battery rule cannot work'],
+  [{ home: HOME, hasBattery: true }, 'The battery rule cannot work'],
   [{ deleted: ['Pump'] }, 'Left out: Pump'],
   [{ grid: aGrid(100, 100, () => -1) }, 'Not on mapped floor: Point 1.0, 0.0'],
   [{ isNavigationActive: false }, 'Nav2 is not active'],

@@ -32,8 +32,8 @@ export interface PreflightFacts {
   isNavigationActive: boolean | null;
   freeBytes: number | null;
   chargePercent: number | null;
-  /** The robot has a battery topic, and that gives no percentage. */
-  isBatteryMute: boolean;
+  /** Its battery has been heard, with or without a percentage. */
+  hasBattery: boolean;
   /** What the mission's latest whole rounds took. Empty for a part of it. */
   usedPercents: readonly number[];
   /** A test of a step that moves, on a robot that is on its dock. */
@@ -111,9 +111,9 @@ function chargeCheck({
   home,
   chargePercent: percent,
   usedPercents,
-  isBatteryMute,
+  hasBattery,
 }: PreflightFacts): Check {
-  if (percent === null) return home !== null && isBatteryMute && { code: 'batteryUnknown' };
+  if (percent === null) return home !== null && hasBattery && { code: 'batteryUnknown' };
   const usedPercent = Math.max(0, ...usedPercents);
   const short = { code: 'lowBattery', percent, usedPercent, hasHome: home !== null } as const;
   if (!home && percent <= LOW_WITHOUT_HOME_PERCENT) return { ...short, usedPercent: null };

@@ -9,7 +9,7 @@ import { type Consent, NO_CONSENT } from '../../model/consent';
 import type { MapWatch } from '../../model/knownMap';
 import type { MissionStep, StepOf } from '../../model/mission';
 import { stepTitle } from '../../model/stepTitle';
-import { isOnDock, percentOf } from '../../robot/power/powerState';
+import { isOnDock, percentOf, type PowerState } from '../../robot/power/powerState';
 import type { Robot } from '../../robot/robot';
 import { commandFault } from '../editing/targets';
 import { wayHome } from '../homeLegs';
@@ -74,6 +74,15 @@ async function badStepsOf(
   return bad;
 }
 
+function batteryFacts({
+  charge,
+  supply,
+  volts,
+}: PowerState): Pick<PreflightFacts, 'chargePercent' | 'hasBattery'> {
+  const hasBattery = charge.kind !== 'unknown' || supply !== 'unknown' || volts !== null;
+  return { chargePercent: percentOf(charge), hasBattery };
+}
+
 async function gatherFacts(parts: PreflightParts, request: RunRequest): Promise<PreflightFacts> {
   const { robot, storage, maps } = parts;
   const { profile, discovery, power } = robot;
@@ -92,7 +101,6 @@ async function gatherFacts(parts: PreflightParts, request: RunRequest): Promise<
   const unreachable = navigates ? await unreachableOf(parts, request) : [];
   const badSteps = catalog.topics ? await badStepsOf(parts, steps) : [];
   const map = await maps.settled();
-  const { charge, supply, volts } = power.state.getState();
   return {
     steps,
     unreachable,
@@ -106,8 +114,7 @@ async function gatherFacts(parts: PreflightParts, request: RunRequest): Promise<
     estimate: robot.localization.estimate.getState(),
     isNavigationActive: navigatorState === 'unknown' ? null : navigatorState === 'active',
     freeBytes,
-    chargePercent: percentOf(charge),
-    isBatteryMute: charge.kind === 'lost' || supply !== 'unknown' || volts !== null,
+    ...batteryFacts(power.state.getState()),
     usedPercents,
     undocksForTest: isTest && !navigates && steps.some(movesBase) && isOnDock(power.contact(home)),
     isFirstRun: earlierRuns.every((run) => run.scope === 'sample'),
