@@ -22,6 +22,14 @@ export function useUnfinishedRunId(): string | null {
   return useStore(useSession().runs.view, (view) => unfinished(view)?.plan.id ?? null);
 }
 
+/** Whether it is the latest of the robot's runner, and that is heard. */
+export function useIsRunOnRobot(id: string): boolean {
+  return useStore(
+    useSession().runs.view,
+    (view) => view?.outline.plan.id === id && view.outline.place.kind === 'robot',
+  );
+}
+
 /** Renders its component several times a second, so keep that small. */
 export function useRunProgress(): RunProgress | null {
   return useStore(useSession().runs.view, (view) => view?.progress ?? null);

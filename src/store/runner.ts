@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { systemClock } from '@/lib/base/time/clock';
 import { SILENT_AFTER_MS } from '@/lib/onboard/runnerState';
 import type { RunnerStanding } from '@/lib/session/onboard/runnerLink';
+import type { SyncStatus } from '@/lib/session/onboard/sync/sync';
 
 import { useIsConnected, useSession } from './session';
 
@@ -30,4 +31,12 @@ export function useIsRunnerMissed(): boolean {
     };
   }, [isConnected]);
   return useRunnerStanding().kind === 'silent' && hasListened;
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useStore(useSession().sync.status);
+}
+
+export function useIsUnsent(missionId: string): boolean {
+  return useStore(useSession().sync.unsentMissionIds, (ids) => ids.includes(missionId));
 }

@@ -183,9 +183,8 @@ test('a silent runner’s run is not called running, and the phone runs one only
 test('joining moves a schedule to the robot, whose countdown shows and whose Stop disarms', async () => {
   const { clock, runner, phone: open } = await onboardRig();
   const phone = await open('a');
-  const mission = aMission([waypoint(2)]);
-  for (const { stored } of [phone, runner])
-    await stored.db.write(['missions'], (sql) => putMission(sql, mission));
+  const mission = aMission([waypoint(2)], { profileId: phone.session().profile.id });
+  await phone.stored.db.write(['missions'], (sql) => putMission(sql, mission));
   const schedule = { ...NEW_SCHEDULE, startTime: formatTimeOfDay(clock.now() + 120_000) };
   const { runs, scheduler, robot } = phone.session();
   await clock.advanceThrough(runs.checkArm(mission.id, schedule).then(agree));

@@ -43,7 +43,7 @@ describe('a start', () => {
   test('keeps to its own zone on a computer that keeps UTC', async () => {
     vi.stubEnv('TZ', 'UTC');
     const rig = await homeRig(round());
-    const device = { keyValues: rig.sessions.keyValues, usesScheduleZones: true };
+    const device = { keyValues: rig.sessions.keyValues, isOnboard: true };
     const scheduler = createScheduler(rig.session(), device, rig.session);
     const arm = (timeZone: string) =>
       rig.clock.advanceThrough(scheduler.arm(rig.mission.id, { ...NEW_SCHEDULE, timeZone }, []));

@@ -1,7 +1,8 @@
 /* One simulated robot, the runner on its computer, and any number of phones. */
 import { saveProfile } from '@/lib/db/profiles';
+import { deleteProfile } from '@/lib/session/deleteProfile';
 import { joinRunner } from '@/lib/session/onboard/join';
-import { serveOnboard } from '@/lib/session/onboard/serve';
+import { openRunner } from '@/lib/session/onboard/openRunner';
 import type { Device } from '@/lib/session/session';
 import { openSessions } from '@/lib/session/sessions';
 import type { SimulatorOptions } from '@/lib/sim/simulator';
@@ -22,7 +23,9 @@ export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'
     const stored = await testStorage(clock);
     let idCount = 0;
     stored.newId = () => `${name}-${++idCount}`;
-    await saveProfile(stored.db, aProfile());
+    await deleteProfile(stored, aProfile().id);
+    let profileId = `robot-of-${name}`;
+    if (!isRunner) await saveProfile(stored.db, aProfile({ id: profileId, host: `${name}.local` }));
     const values = new Map<string, string>();
     const sent: string[] = [];
     let held: (() => void)[] | null = null;
@@ -34,7 +37,6 @@ export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'
       const device: Device = {
         storage,
         imaging: testImaging(storage),
-        usesScheduleZones: isRunner,
         keyValues: {
           getItem: async (key) => values.get(key) ?? null,
           setItem: async (key, value) => void (isDead() || values.set(key, value)),
@@ -52,9 +54,11 @@ export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'
           return { ...socket, send };
         },
       };
-      const sessions = await clock.advanceThrough(openSessions(device, aProfile().id));
-      if (isRunner) await serveOnboard(sessions, device);
-      return { sessions, kill };
+      const opened = isRunner ? await clock.advanceThrough(openRunner(device, aProfile())) : null;
+      const sessions =
+        opened?.sessions ?? (await clock.advanceThrough(openSessions(device, profileId)));
+      sessions.current.subscribe((session) => (profileId = session?.profile.id ?? profileId));
+      return { sessions, kill, prune: opened?.prune };
     }
 
     const self = {
@@ -65,6 +69,12 @@ export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'
       session: () => self.sessions.current.getState()!,
       view: () => self.session().runs.view.getState(),
       standing: () => self.session().runnerLink.standing.getState().kind,
+      async inStep() {
+        const isIdle = () =>
+          self.standing() === 'joined' && self.session().sync.status.getState().kind === 'idle';
+        await clock.advance(2500);
+        await clock.advanceUntil(isIdle, 300_000);
+      },
       reopen: async () => void Object.assign(self, await open()),
       /** As a stalled socket does. Gives the function that delivers them. */
       holdCalls() {
@@ -87,7 +97,8 @@ export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'
   async function joinedPhone(name: string) {
     const opened = await phone(name);
     await clock.advanceThrough(joinRunner(opened.session()));
-    await clock.advance(1000);
+    await clock.advance(3000);
+    await opened.inStep();
     return opened;
   }
 

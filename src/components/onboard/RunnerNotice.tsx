@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { countOf, formatTimeOfDay } from '@/lib/base/text';
 import { joinRunner } from '@/lib/session/onboard/join';
 import { useUnfinishedRunId } from '@/store/run';
-import { useIsRunnerMissed, useRunnerStanding } from '@/store/runner';
+import { useIsRunnerMissed, useRunnerStanding, useSyncStatus } from '@/store/runner';
 import { useSession } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
 
@@ -28,6 +28,27 @@ export function silentWords(lastHeardAt: number | null): string {
   return `The robot’s runner is silent${since}`;
 }
 
+/** A photo or two of a run that is being watched need no word. */
+const TOLD_FROM_FILES = 4;
+
+function SyncNotice(): ReactNode {
+  const status = useSyncStatus();
+  if (status.kind === 'failed')
+    return (
+      <Notice
+        tone="warning"
+        testID="sync-notice"
+        text={`Not in step with the robot. ${status.message}`}
+      />
+    );
+  if (status.kind === 'records')
+    return <Notice testID="sync-notice" text="Fetching the robot’s runs" />;
+  if (status.kind !== 'files' || status.count < TOLD_FROM_FILES) return null;
+  return (
+    <Notice testID="sync-notice" text={`Fetching photos: ${status.done} of ${status.count}`} />
+  );
+}
+
 /** Offers a runner that is heard, and says when the one that was joined is not. */
 export function RunnerNotice(): ReactNode {
   const { runnerLink } = useSession();
@@ -39,6 +60,7 @@ export function RunnerNotice(): ReactNode {
     return (
       <Notice tone="warning" testID="onboard-silent" text={silentWords(standing.lastHeardAt)} />
     );
+  if (standing.kind === 'joined') return <SyncNotice />;
   if (standing.kind !== 'offered') return null;
   return (
     <Notice text="This robot can run missions by itself, with the app closed">

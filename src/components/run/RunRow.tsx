@@ -28,7 +28,7 @@ export function RunRow({ run, showsName }: { run: RunSummary; showsName: boolean
         ];
   const deletion = {
     ...DELETE,
-    disabled: run.endedAt === null,
+    disabled: run.endedAt === null || run.endCode === 'underWay',
     onPress: () => attempt('delete the run', () => askToDeleteRuns([run.id])),
   };
   return (

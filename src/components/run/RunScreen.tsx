@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { formatDateTime } from '@/lib/base/text';
 import type { RunSummary } from '@/lib/model/runSummary';
-import { useUnfinishedRun } from '@/store/run';
+import { useIsRunOnRobot, useUnfinishedRun } from '@/store/run';
 import { usePastRun } from '@/store/runRecords';
 
 import { LiveRunScreen } from './live/LiveRunScreen';
@@ -30,14 +30,16 @@ function MissedStart({ missionName, startedAt, endMessage }: RunSummary): ReactN
 
 function EndedRunScreen({ id }: { id: string }): ReactNode {
   const { query, run } = usePastRun(id);
+  // The end of a run on the robot is seen a moment before its record comes.
+  const isAwaited = useIsRunOnRobot(id) && (!run || run.record.summary.endCode === 'underWay');
   if (run?.record.summary.endCode === 'notStarted') return <MissedStart {...run.record.summary} />;
-  if (run && run.record.summary.endedAt !== null) return <SummaryScreen {...run} />;
+  if (!isAwaited && run && run.record.summary.endedAt !== null) return <SummaryScreen {...run} />;
   return (
     <Screen title="Run" parent="missions">
       <Card>
         <Loaded query={query}>
           {() =>
-            run ? (
+            run || isAwaited ? (
               <Spinner />
             ) : (
               <EmptyState

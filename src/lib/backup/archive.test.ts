@@ -79,6 +79,7 @@ test('every table goes into a backup, or is known to belong to its device', asyn
     'mission_drafts',
     'run_checkpoints',
     'run_findings',
+    'copied_photos',
   ];
   expect(tables.map(({ name }) => name).sort()).toEqual([...CARRIED_TABLES, ...local].sort());
 });

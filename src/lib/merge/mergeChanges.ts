@@ -1,5 +1,11 @@
 /* The one way in for records from another device, whether a file brings them or a link. */
-import { type HeldRecord, type Holding, readHeld, versionsOf } from './heldRecords';
+import {
+  type HeldRecord,
+  type Holding,
+  lastChangeNumber,
+  readHeld,
+  versionsOf,
+} from './heldRecords';
 import { holdVersions, type Outcome } from './holdVersions';
 import type { ChangePage } from './readChanges';
 import { RECORD_TABLES, type RecordTable, RULES } from './recordTables';
@@ -191,19 +197,26 @@ export async function startMerge(
   };
 }
 
+export interface MergedPage {
+  tally: MergeTally;
+  /** This device's last change number, on either side of the merge. */
+  numbers: { before: number; after: number };
+}
+
 /** One page that `changeParser` has read, all or nothing. Taking it twice does no harm. */
 export function mergeChanges(
   db: Database,
   profileId: string,
   { changes, isLast }: Pick<ChangePage, 'changes' | 'isLast'>,
-): Promise<MergeTally> {
+): Promise<MergedPage> {
   return withStamps(db, RECORD_KINDS, async (sql) => {
+    const before = await lastChangeNumber(sql);
     const merge = await startMerge(sql, profileId);
     await merge.take(changes);
     if (isLast) {
       await followMergedBookmarks(sql, profileId);
       await numberTwins(sql, profileId);
     }
-    return merge.tally;
+    return { tally: merge.tally, numbers: { before, after: await lastChangeNumber(sql) } };
   });
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { type HeldRecord, isUnderWay, readHeld, withParts } from './heldRecords';
+import { type HeldRecord, isUnderWay, lastChangeNumber, readHeld, withParts } from './heldRecords';
 import { RECORD_TABLES, type RecordTable } from './recordTables';
 import { withStamps } from './stampChanges';
 import type { RecordChange, Version } from './versions';
-import type { Database, SqlReader, StoredRow } from '../db/database';
+import { type Database, listValues, type SqlReader, type StoredRow } from '../db/database';
 import { MIGRATIONS } from '../db/migrations/migrations';
 import { jsonColumn } from '../db/parseStored';
 
@@ -21,22 +21,35 @@ export interface ChangePage {
   isLast: boolean;
 }
 
+/** `results` came of using the robot, and `setup` is all else. */
+export type Share = 'setup' | 'results';
+
+interface ReadOptions {
+  /** Without one, all records. */
+  share?: Share;
+  /** Why the copy of an unfinished run has ended: it is in a file, or goes on at its runner. */
+  unfinishedAs?: 'imported' | 'underWay';
+}
+
 const activeResultColumn = jsonColumn(z.looseObject({ state: z.literal('active') }));
 
-function cutShort(row: StoredRow): StoredRow {
+function cutShort(row: StoredRow, code: string): StoredRow {
   const result = activeResultColumn.safeParse(row.result).data;
   if (!result) return row;
-  const ending = { state: 'skipped', isCutShort: true, code: 'imported', message: '' };
+  const ending = { state: 'skipped', isCutShort: true, code, message: '' };
   return { ...row, result: JSON.stringify({ ...result, ...ending }) };
 }
 
 /** It cannot be resumed elsewhere, and with no history it gives way to any finished copy. */
-function endedCopy({ row, parts }: Version): Version {
+function endedCopy({ row, parts }: Version, code: string): Version {
   const endedAt = Number(row?.started_at) + Number(row?.duration_ms);
   return {
     history: [],
-    row: { ...row, status: 'aborted', end_code: 'imported', ended_at: endedAt },
-    parts: { ...parts, run_results: parts?.run_results?.map(cutShort) ?? [] },
+    row: { ...row, status: 'aborted', end_code: code, ended_at: endedAt },
+    parts: {
+      ...parts,
+      run_results: parts?.run_results?.map((result) => cutShort(result, code)) ?? [],
+    },
   };
 }
 
@@ -51,10 +64,13 @@ async function readPage(
   profileId: string,
   since: number,
   mostCharacters: number,
+  { share, unfinishedAs = 'imported' }: ReadOptions,
 ): Promise<ChangePage> {
+  const ofShare = share ? `AND is_result = ${Number(share === 'results')}` : '';
   const listed = await sql.all<Listed>(
     `SELECT table_name AS "table", id, change_number AS changeNumber FROM record_versions
-     WHERE change_number > ? AND profile_id = ? ORDER BY change_number LIMIT ${MOST_RECORDS + 1}`,
+     WHERE change_number > ? AND profile_id = ? ${ofShare}
+     ORDER BY change_number LIMIT ${MOST_RECORDS + 1}`,
     [since, profileId],
   );
   const page: ChangePage = { version: MIGRATIONS.length, changes: [], until: since, isLast: false };
@@ -73,14 +89,14 @@ async function readPage(
     const record = held.get(`${table} ${id}`);
     held.delete(`${table} ${id}`);
     const shown = record?.shown && (await withParts(sql, table, record.shown));
-    const sent = shown ? [isUnderWay(table, shown) ? endedCopy(shown) : shown] : [];
+    const sent = shown ? [isUnderWay(table, shown) ? endedCopy(shown, unfinishedAs) : shown] : [];
     const change = { table, id, versions: [...sent, ...(record?.spares ?? [])] };
     characters += JSON.stringify(change).length;
     if (characters > mostCharacters && page.until > since) return page;
     if (change.versions.length > 0) page.changes.push(change);
     page.until = changeNumber;
   }
-  return { ...page, isLast: isLastList };
+  return isLastList ? { ...page, until: await lastChangeNumber(sql), isLast: true } : page;
 }
 
 /**
@@ -92,6 +108,23 @@ export function readChanges(
   profileId: string,
   since: number,
   mostCharacters = USUAL_CHARACTERS,
+  options: ReadOptions = {},
 ): Promise<ChangePage> {
-  return withStamps(db, [], (sql) => readPage(sql, profileId, since, mostCharacters));
+  return withStamps(db, [], (sql) => readPage(sql, profileId, since, mostCharacters, options));
+}
+
+/** Up to date, so that it can be compared with a page's `until`. */
+export function readChangeNumber(db: Database): Promise<number> {
+  return withStamps(db, [], lastChangeNumber);
+}
+
+export function listChangedIds(
+  db: Database,
+  profileId: string,
+  table: RecordTable,
+  since: number,
+): Promise<string[]> {
+  const query = `SELECT id FROM record_versions
+    WHERE change_number > ? AND profile_id = ? AND table_name = ? ORDER BY id`;
+  return withStamps(db, [], (sql) => listValues(sql, query, [since, profileId, table]));
 }

@@ -65,7 +65,24 @@ export async function listMissingFiles(
       ? 'SELECT id, profile_id FROM maps WHERE profile_id = ? ORDER BY created_at DESC LIMIT ?'
       : `SELECT id, profile_id, format FROM photos WHERE profile_id = ?
          ORDER BY kind = 'reference' DESC, taken_at DESC LIMIT ?`;
-  const rows = await db.all<StoredRow>(query, [profileId, limit]);
+  return withoutFile(files, kind, await db.all<StoredRow>(query, [profileId, limit]));
+}
+
+/** The references, and the photos whose state a person has confirmed. The reader needs both. */
+export async function listMissingTaughtPhotos(
+  { db, files }: Storage,
+  profileId: string,
+): Promise<string[]> {
+  const query = `SELECT id, profile_id, format FROM photos
+    WHERE profile_id = ? AND (kind = 'reference' OR reading_state IS NOT NULL)`;
+  return withoutFile(files, 'photo', await db.all<StoredRow>(query, [profileId]));
+}
+
+async function withoutFile(
+  files: Storage['files'],
+  kind: 'photo' | 'map',
+  rows: readonly StoredRow[],
+): Promise<string[]> {
   if (!rows[0]) return [];
   const folder = folderOf(pathOf(kind, rows[0]));
   const here = new Set((await files.list(folder)).map((name) => `${folder}/${name}`));

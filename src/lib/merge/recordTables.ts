@@ -111,7 +111,7 @@ export const RULES: Record<RecordTable, TableRules> = {
   runs: {
     noun: 'run',
     authored: ({ status, passes, ended_at, end_code }) =>
-      end_code === 'imported' ? null : { status, passes, ended_at },
+      end_code === 'imported' || end_code === 'underWay' ? null : { status, passes, ended_at },
     isResult: () => true,
   },
   photos: {

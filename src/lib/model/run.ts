@@ -72,6 +72,7 @@ export const reasonCodeSchema = z.enum([
   'endLost',
   'damaged',
   'imported',
+  'underWay',
 ]);
 
 export type ReasonCode = z.output<typeof reasonCodeSchema>;

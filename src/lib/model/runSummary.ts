@@ -72,6 +72,7 @@ export function statusWords(summary: RunSummary): string {
   const { status, scope, waypointCount, waypointsReached, stepsAway } = summary;
   if (scope === 'sample') return SCOPE_WORDS.sample;
   if (summary.endCode === 'notStarted') return 'Not started';
+  if (summary.endCode === 'underWay') return 'On the robot';
   if (status !== 'succeeded') return RUN_STATUS_WORDS[status];
   const skipped = summary.waypointsMissed + summary.stepsNotDone;
   const reachedNone = waypointCount > 0 && waypointsReached === 0;

@@ -27,8 +27,8 @@ export const runnerStateSchema = z.object({
   chargePercent: z.number().nullable(),
   /** What it is doing or is stuck on, in a line. Empty at rest. */
   doing: z.string(),
-  /** It grows whenever its records change, and starts afresh at each boot. */
-  changeCount: z.number(),
+  /** It grows whenever its records change. */
+  changeNumber: z.number(),
   armed: z.array(
     z.object({
       missionId: z.string(),

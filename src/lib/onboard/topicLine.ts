@@ -32,7 +32,7 @@ export interface TopicLine {
 export function openTopicLine(options: LineOptions): TopicLine {
   const { profile, dial, clock, advertises, holds, hears } = options;
   const named = (topic: string): string => inNamespace(profile, topic);
-  let isMuted = false;
+  let [isMuted, isLinkUp] = [false, false];
 
   // The same id again changes the throttle of the subscription that stands.
   const subscribe = (topic: string, throttleMs: number): boolean =>
@@ -70,7 +70,10 @@ export function openTopicLine(options: LineOptions): TopicLine {
       isMuted = isNow;
       listen();
     },
-    setLinkUp: (isLinkUp) => socket.setLinkUp(isLinkUp),
+    setLinkUp(isNow) {
+      if (isNow !== isLinkUp) socket.setLinkUp(isNow);
+      isLinkUp = isNow;
+    },
     close: () => socket.close(),
   };
 }

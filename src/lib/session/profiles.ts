@@ -3,6 +3,7 @@ import { isOurDoing } from './busy';
 import { type Checked, type Question, ready } from './checked';
 import { deleteProfile } from './deleteProfile';
 import { runnerKey } from './onboard/runnerLink';
+import { cursorsKey } from './onboard/sync/cursors';
 import { isSameRobot, pendingMotionWriter } from './pendingMotion';
 import { echoKey, isSameBridge } from './prepareLink';
 import type { Session } from './session';
@@ -98,9 +99,8 @@ export function checkDeleteProfile(sessions: Sessions, profile: RobotProfile): C
   return ready([question], async () => {
     if (sessionOf(sessions, profile)) await sessions.switchTo(null);
     await deleteProfile(sessions.storage, profile.id);
-    await sessions.keyValues.removeItem(scheduleKey(profile.id));
-    await sessions.keyValues.removeItem(runnerKey(profile.id));
-    await sessions.keyValues.removeItem(stampedKey(profile.id));
+    for (const keyOf of [scheduleKey, runnerKey, cursorsKey, stampedKey])
+      await sessions.keyValues.removeItem(keyOf(profile.id));
     const other = sessions.current.getState()?.profile;
     if (!other || !isSameBridge(other, profile))
       await sessions.keyValues.removeItem(echoKey(profile));

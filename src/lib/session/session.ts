@@ -3,6 +3,7 @@ import { type Busy, watchBusy } from './busy';
 import { followUse } from './inUse';
 import { openLastSeenMap, type ShownMap } from './lastSeenMap';
 import type { RunnerLink } from './onboard/runnerLink';
+import type { Reopen, Sync } from './onboard/sync/sync';
 import { wireRuns } from './onboard/wireRuns';
 import { pendingMotionWriter } from './pendingMotion';
 import type { RunHost } from './runHost';
@@ -42,8 +43,11 @@ export interface Device {
   keyValues: KeyValues;
   dial: Dial;
   imaging: Imaging;
-  /** A robot's computer often keeps UTC, so there each schedule goes by the zone in which it was set. */
-  usesScheduleZones?: boolean;
+  /**
+   * The robot's own computer. It often keeps UTC, so each schedule goes by the zone in which it was
+   * set. It is always at the same robot, so closing a session disarms none.
+   */
+  isOnboard?: boolean;
 }
 
 /** The robot in use, connected or not, and what works with it. */
@@ -56,6 +60,7 @@ export interface Session {
   /** What screens see of runs and schedules, and how they command them, wherever those are. */
   runs: RunHost;
   runnerLink: RunnerLink;
+  sync: Sync;
   routes: RouteChecker;
   /** The robot's live map, else the last one seen. */
   map: Live<ShownMap>;
@@ -77,6 +82,7 @@ export function createSession(
   profile: RobotProfile,
   pending: PendingMotion | null,
   sharedLink: SharedLink | null,
+  reopen: Reopen,
 ): Session {
   const { storage, imaging } = device;
   const { clock } = storage;
@@ -121,7 +127,7 @@ export function createSession(
 
   const busy = watchBusy(robot.motion, runner);
   const scheduler = createScheduler({ robot, storage, profile }, device, () => session);
-  const hosts = wireRuns(device, { robot, runner, routes, scheduler }, () => session);
+  const hosts = wireRuns(device, { robot, runner, routes, scheduler, busy, reopen }, () => session);
   const session: Session = {
     profile,
     storage,
@@ -130,6 +136,7 @@ export function createSession(
     runner,
     runs: hosts.runs,
     runnerLink: hosts.runnerLink,
+    sync: hosts.sync,
     routes,
     map: lastSeenMap.shown,
     keptMapName: lastSeenMap.keptAs,

@@ -1,4 +1,5 @@
 import { removeOrphanedProfileFiles } from './deleteProfile';
+import { reopenAs } from './onboard/adoptRobot';
 import { isSameRobot, readPendingMotion } from './pendingMotion';
 import { isSameBridge, prepareLink } from './prepareLink';
 import { createSession, type Device, type KeyValues, type Session } from './session';
@@ -66,11 +67,13 @@ export async function openSessions(
       link = dialLink?.() ?? null;
     }
     const pending = left && isSameRobot(left.profile, profile) ? leftPending : stored;
-    current.set(createSession(device, profile, pending, link));
+    current.set(createSession(device, profile, pending, link, (id) => reopenAs(sessions, id)));
   }
 
   const switchTo = (profile: RobotProfile | null): Promise<void> =>
     enqueue(() => (profile ? open(profile) : leave()));
+
+  const sessions = { storage, keyValues: device.keyValues, current, switchTo };
 
   await finishInterruptedWrites(storage);
   // What an older release stored gets its first version before anybody edits it.
@@ -83,5 +86,5 @@ export async function openSessions(
     if (current.getState()?.busy.getState()) return;
     db.tidy().catch((error: unknown) => logError('storage', 'tidy the stored data', error));
   });
-  return { storage, keyValues: device.keyValues, current, switchTo };
+  return sessions;
 }

@@ -17,6 +17,7 @@ import { forgetTeachSessionOf } from '@/store/camera';
 import type { MissionSummary } from '@/store/missions';
 import { showOverlay } from '@/store/overlays';
 import { useProfiles } from '@/store/profiles';
+import { useIsUnsent } from '@/store/runner';
 import { useScheduleOf } from '@/store/schedules';
 import { useIsConnected, useSession } from '@/store/session';
 import { attempt, showToast } from '@/store/toasts';
@@ -78,11 +79,13 @@ export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode 
   const others = useProfiles().data?.filter((robot) => robot.id !== session.profile.id) ?? [];
   const entry = useScheduleOf(id);
   const scheduled = entry && (entry.nextAt === null ? 'schedule off' : 'scheduled');
+  const isUnsent = useIsUnsent(id);
   const facts = [
     waypointCount > 0 && countOf(waypointCount, 'waypoint'),
     countOf(stepCount, 'step'),
     loop && 'loops',
     scheduled,
+    isUnsent && 'the robot has an older version',
   ];
   const edit = (): void => editMission(id);
   const copyTo = (robot: RobotProfile): Promise<boolean> =>

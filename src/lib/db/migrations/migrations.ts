@@ -13,6 +13,7 @@ import {
   READING_TABLES,
   RUN_RECORD_TABLES,
 } from './v2/tables';
+import { COPIED_PHOTO_TABLE } from './v3/copiedPhotos';
 import { givePlacesTheirMaps } from './v3/places';
 import { FINDING_TABLES, READING_TABLES_V3 } from './v3/readings';
 import { convertCheckpoints, RUN_TABLES_V3 } from './v3/runPhases';
@@ -45,6 +46,7 @@ export const MIGRATIONS: readonly Migration[] = [
     convertCheckpoints,
     givePlacesTheirMaps,
     SCHEDULE_COLUMN,
+    COPIED_PHOTO_TABLE,
     VERSION_TABLES,
   ],
 ];

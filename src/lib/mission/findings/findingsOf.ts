@@ -122,7 +122,7 @@ const ENDS_ACCOUNTED_FOR: readonly (ReasonCode | null)[] = [
 
 function runProblems({ plan, summary, laps }: JudgedRun): RunProblem[] {
   const { endedAt, endCode: code, endMessage: message, notHome } = summary;
-  if (endedAt === null) return [];
+  if (endedAt === null || code === 'underWay') return [];
   if (code === 'notStarted') return [{ code, message }];
   // A loop always ends part-way through a lap, so only the first is owed.
   const left = plan.mission.steps.filter((_, index) => {
@@ -143,7 +143,7 @@ export function findingsOf(run: JudgedRun, photos: readonly CapturedImage[]): Fi
   const { plan, summary, laps } = run;
   const { id: runId, endedAt } = summary;
   const byLap = groupBy(photos, ({ lap }) => lap);
-  const hasAllPhotos = endedAt !== null;
+  const hasAllPhotos = endedAt !== null && summary.endCode !== 'underWay';
   const at = endedAt ?? plan.startedAt;
   return [
     ...laps.flatMap((results, index) =>

@@ -37,6 +37,7 @@ const REASON_WORDS: Partial<Record<ReasonCode, string>> = {
   killed: 'The app or program that ran it ended without warning',
   signal: 'The program that ran it had to end',
   endLost: 'It ended while this device’s storage was full, so its last moments are not recorded',
+  underWay: 'It was going on at the robot when last heard of',
   imported: 'It was unfinished when the backup was made',
   damaged: 'Its record was damaged, so it could not go on',
 };

@@ -54,7 +54,6 @@ export function linkToRunner(robot: Robot, { storage, keyValues, dial }: Device)
   const heard = new Map<string, { state: RunnerState; cancelExpiry: Unsubscribe }>();
   let choice: Choice | null = null;
   let lastHeardAt: number | null = null;
-  let isLinkUp = false;
 
   const callee = (): RunnerState | null =>
     (choice?.isJoined && heard.get(choice.runner)?.state) || null;
@@ -71,8 +70,7 @@ export function linkToRunner(robot: Robot, { storage, keyValues, dial }: Device)
 
   function update(): void {
     const isUp = connection.status.getState() === 'connected' && choice?.isJoined === true;
-    if (isUp !== isLinkUp) [control, bulk].forEach((client) => client.setLinkUp(isUp));
-    isLinkUp = isUp;
+    for (const client of [control, bulk]) client.setLinkUp(isUp);
     const next = standingNow();
     state.set(choice?.isJoined ? (callee() ?? state.getState()) : null);
     if (JSON.stringify(next) !== JSON.stringify(standing.getState())) standing.set(next);

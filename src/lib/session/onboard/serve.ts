@@ -1,7 +1,9 @@
 /* Makes the session on the robot's computer the runner that phones can join. */
 import { controlMethods } from './controlMethods';
 import { stateOf } from './stateOf';
+import { logError } from '../../base/diagnostics';
 import type { Clock, Unsubscribe } from '../../base/time/clock';
+import { readChangeNumber } from '../../merge/readChanges';
 import { type Methods, serveCalls } from '../../onboard/callServer';
 import type { RunnerState } from '../../onboard/runnerState';
 import { openTopicLine, type TopicLine } from '../../onboard/topicLine';
@@ -39,7 +41,7 @@ function heartbeat(clock: Clock, action: () => void): { soon(): void; stop: Unsu
 export async function serveOnboard(
   sessions: Sessions,
   { dial }: Pick<Device, 'dial'>,
-  bulkMethods: Methods = {},
+  bulkMethods: Methods,
 ): Promise<{ close(): void }> {
   const { storage, keyValues } = sessions;
   const { clock } = storage;
@@ -48,7 +50,7 @@ export async function serveOnboard(
   const boot = storage.newId();
   const viewLog = createViewLog();
   let session = sessions.current.getState()!;
-  let [changeCount, takenOverMs] = [0, -Infinity];
+  let [changeNumber, takenOverMs] = [await readChangeNumber(storage.db), -Infinity];
 
   function openLane(lane: Lane, methods: Methods, outputs: string[]): TopicLine {
     const publish = (json: unknown): void => void line.publish(lane.down, json);
@@ -73,14 +75,17 @@ export async function serveOnboard(
   const lines = [control, openLane(LANES.bulk, bulkMethods, [LANES.bulk.down])];
   const beat = heartbeat(clock, () => {
     const view = viewLog.recent();
-    const state: RunnerState = { ...stateOf(session), runner, boot, changeCount, view };
+    const state: RunnerState = { ...stateOf(session), runner, boot, changeNumber, view };
     control.publish(STATE_TOPIC, state);
   });
 
   function follow({ robot, runs }: Session): Unsubscribe[] {
     const { status } = robot.connection;
-    const followLink = (): void =>
-      lines.forEach((line) => line.setLinkUp(status.getState() === 'connected'));
+    // A session that makes way for the next is `disconnected`, and no topic may be let go for that.
+    const followLink = (): void => {
+      if (status.getState() === 'disconnected') return;
+      for (const line of lines) line.setLinkUp(status.getState() === 'connected');
+    };
     const followView = (): void => {
       const view = runs.view.getState();
       if (view) viewLog.note(view);
@@ -101,9 +106,20 @@ export async function serveOnboard(
     ];
   }
 
+  /** A run's trail changes all the time, and is no news to a phone. */
+  function followRecords(): void {
+    readChangeNumber(storage.db).then(
+      (latest) => {
+        if (latest > changeNumber) beat.soon();
+        changeNumber = latest;
+      },
+      (error: unknown) => logError('storage', 'note the changes', error),
+    );
+  }
+
   let following = follow(session);
   const subscriptions = [
-    storage.db.onChange(() => void (changeCount += 1)),
+    storage.db.onChange((kinds) => void (kinds.length > 0 && followRecords())),
     sessions.current.subscribe((next) => {
       following.forEach((stop) => stop());
       session = next ?? session;

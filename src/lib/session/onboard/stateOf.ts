@@ -16,7 +16,7 @@ export function stateOf({
   runs,
   robot,
   storage,
-}: Session): Omit<RunnerState, 'runner' | 'boot' | 'changeCount' | 'view'> {
+}: Session): Omit<RunnerState, 'runner' | 'boot' | 'changeNumber' | 'view'> {
   const uptimeMs = storage.clock.uptimeMs();
   const counting = runs.countdown.getState();
   return {

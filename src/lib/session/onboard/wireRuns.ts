@@ -1,21 +1,24 @@
 import { chooseHost } from './chooseHost';
 import { createRemoteHost } from './remoteHost';
 import { createRemoteSource } from './remoteSource';
-import { linkToRunner, type RunnerLink } from './runnerLink';
+import { linkToRunner } from './runnerLink';
+import { type Reopen, startSync } from './sync/sync';
 import { createLocalSource } from '../../mission/view/localSource';
 import type { RunHost } from '../runHost';
 import type { Device, Session } from '../session';
 import { checkRun } from '../startRun';
 import { checkArm } from '../unattended/scheduler';
 
-type Parts = Pick<Session, 'robot' | 'runner' | 'routes' | 'scheduler'>;
+type Parts = Pick<Session, 'robot' | 'runner' | 'routes' | 'scheduler' | 'busy'> & {
+  reopen: Reopen;
+};
 
 /** This device's runs and the robot's, behind one host. `session` is read only once it is whole. */
 export function wireRuns(
   device: Device,
-  { robot, runner, routes, scheduler }: Parts,
+  { robot, runner, routes, scheduler, busy, reopen }: Parts,
   session: () => Session,
-): { runs: RunHost; runnerLink: RunnerLink; close(): void } {
+): Pick<Session, 'runs' | 'runnerLink' | 'sync'> & { close(): void } {
   const { clock } = device.storage;
   const own = createLocalSource({ runner, travel: routes.travel, goal: robot.motion.goal, clock });
   const local: RunHost = {
@@ -28,10 +31,12 @@ export function wireRuns(
   };
   const link = linkToRunner(robot, device);
   const source = createRemoteSource(link, robot, clock);
-  const remote = createRemoteHost({ link, source, clock, handOver: async () => undefined });
+  const sync = startSync({ device, profile: robot.profile, link, busy, reopen });
+  const remote = createRemoteHost({ link, source, clock, handOver: sync.handOver });
   return {
     runs: chooseHost({ local, remote, link, clock }),
     runnerLink: link,
-    close: () => [own, source, link].forEach((part) => part.close()),
+    sync,
+    close: () => [own, source, sync, link].forEach((part) => part.close()),
   };
 }

@@ -47,7 +47,7 @@ export interface Scheduler {
   startsOf(entry: Pick<ScheduleEntry, 'schedule' | 'timetable'>): Iterable<number>;
   arm(missionId: string, schedule: Schedule, consent: Consent): Promise<void>;
   disarm(missionId: string): Promise<unknown>;
-  /** Disarms all, since the next robot at this profile may be another. */
+  /** On a phone it disarms all, since the next robot at this profile may be another. */
   close(): Promise<unknown>;
 }
 
@@ -80,7 +80,7 @@ function missedWords(starts: Iterable<number>, until: number): string {
 /** `session` is read only once it has been put together. */
 export function createScheduler(
   { robot, storage, profile }: Pick<Session, 'robot' | 'storage' | 'profile'>,
-  { keyValues, usesScheduleZones }: Pick<Device, 'keyValues' | 'usesScheduleZones'>,
+  { keyValues, isOnboard }: Pick<Device, 'keyValues' | 'isOnboard'>,
   session: () => Session,
 ): Scheduler {
   const { clock, db } = storage;
@@ -94,7 +94,7 @@ export function createScheduler(
 
   const zoned = (schedule: Schedule): ZonedSchedule => ({
     schedule,
-    zone: usesScheduleZones && schedule.timeZone ? namedZone(schedule.timeZone) : deviceZone,
+    zone: isOnboard && schedule.timeZone ? namedZone(schedule.timeZone) : deviceZone,
   });
   const standingAt = (
     schedule: Schedule,
@@ -109,7 +109,7 @@ export function createScheduler(
   function keep(next: readonly ScheduleEntry[]): Promise<boolean> {
     entries.set(next);
     if (!nextScheduled(next)) whileArmed.splice(0).forEach((stop) => stop());
-    else if (whileArmed.length === 0)
+    else if (whileArmed.length === 0 && !isClosed)
       whileArmed = [clock.every(TICK_MS, tick), robot.connection.keepTrying()];
     return write(next);
   }
@@ -223,7 +223,7 @@ export function createScheduler(
     consent: Consent,
     preemptions: readonly Preemption[],
   ): Promise<void> {
-    const timeZone = (usesScheduleZones && wanted.timeZone) || deviceZoneName();
+    const timeZone = (isOnboard && wanted.timeZone) || deviceZoneName();
     const schedule = scheduleSchema.parse({ ...wanted, timeZone });
     const standing = standingAt(schedule, openTimetable(zoned(schedule), clock.now()));
     await saveSchedule(db, missionId, schedule);
@@ -259,7 +259,9 @@ export function createScheduler(
     close() {
       isClosed = true;
       for (const unsubscribe of subscriptions) unsubscribe();
-      return Promise.all([disarmAll(), restored]);
+      if (!isOnboard) return Promise.all([disarmAll(), restored]);
+      starting?.controller.abort();
+      return restored.then(() => whileArmed.splice(0).forEach((stop) => stop()));
     },
   };
 }

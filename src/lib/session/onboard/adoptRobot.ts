@@ -1,0 +1,27 @@
+/* A phone that added its robot by the address takes the records that the runner already holds. */
+import { runnerKey } from './runnerLink';
+import { countRows } from '../../db/database';
+import { findProfile } from '../../db/profiles';
+import { numberRobot } from '../../merge/settleRecords';
+import { withStamps } from '../../merge/stampChanges';
+import { deleteProfile } from '../deleteProfile';
+import type { Sessions } from '../sessions';
+
+const OWN_TABLES = ['bookmarks', 'missions', 'mission_drafts', 'maps', 'runs', 'photos'];
+
+/** The robot that was open stays in the list, no longer joined, unless it held nothing. */
+export async function reopenAs(sessions: Sessions, profileId: string): Promise<void> {
+  const { storage, keyValues, current } = sessions;
+  const { db } = storage;
+  const left = current.getState()!.profile;
+  if (left.id === profileId) return sessions.switchTo(await findProfile(db, profileId));
+
+  let ownCount = 0;
+  for (const table of OWN_TABLES)
+    ownCount += await countRows(db, `${table} WHERE profile_id = ?`, [left.id]);
+  if (ownCount > 0) await withStamps(db, ['profiles'], (sql) => numberRobot(sql, profileId));
+  await keyValues.setItem(runnerKey(profileId), (await keyValues.getItem(runnerKey(left.id)))!);
+  await keyValues.removeItem(runnerKey(left.id));
+  await sessions.switchTo(await findProfile(db, profileId));
+  if (ownCount === 0) await deleteProfile(storage, left.id);
+}
