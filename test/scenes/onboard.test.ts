@@ -131,6 +131,22 @@ test('from a console that has not joined, the stick or a goal pauses it and Stop
   expect([state()!.status, state()!.endCode]).toEqual(['aborted', 'remoteStop']);
 });
 
+test('a goal that a phone lost sight of is not taken for the runner’s, which leaving spares', async () => {
+  const { clock, phone, joinedPhone, check, state } = await joined();
+  const other = await joinedPhone('b');
+  void agree(checkGoal(phone.session(), aPose(1, 0), ''));
+  await clock.advance(1000);
+  phone.kill();
+  await clock.advance(15_000);
+  await clock.advanceThrough(agree(await check([waypoint(-4), waypoint(4)], other)));
+  await phone.reopen();
+  await clock.advance(3000);
+  expect(phone.session().robot.motion.mover.getState()).toBe('externalGoal');
+  await clock.advanceThrough(phone.sessions.switchTo(null));
+  await clock.advance(2000);
+  expect(state()!.status).toBe('running');
+});
+
 describe('a start that a stalled socket delivers', () => {
   test.each([
     ['late', 6000],

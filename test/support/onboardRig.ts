@@ -43,7 +43,7 @@ export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'
           removeItem: async (key) => void (isDead() || values.delete(key)),
         },
         dial(url, handlers) {
-          const socket = simulator.dial(url, handlers);
+          const socket = (isRunner ? simulator.dialOnRobot : simulator.dial)(url, handlers);
           sockets.push(socket);
           function send(text: string) {
             const isCall = text.includes('/v1/') && text.includes('"publish"');

@@ -7,7 +7,7 @@ import type { Size } from '@/lib/base/geometry/viewport';
 import { type Crop, cropOf } from '@/lib/capture/crop';
 import { THUMBNAIL_SIDE_PX } from '@/lib/capture/thumbnails';
 import type { CapturedImage } from '@/lib/model/photo';
-import { useFileUri } from '@/store/useFileUri';
+import { usePhotoUri } from '@/store/usePhotoUri';
 import { SchemeContext, size, space } from '@/theme';
 
 import { NeedleLine } from './NeedleLine';
@@ -69,9 +69,8 @@ function Placed(props: Props & { frame: Size; crop: Crop | null }): ReactNode {
   const scale = crop ? scaleOf(crop, frame) : 0;
   const isThumbnailEnough = Math.max(photo.width, photo.height) * scale <= THUMBNAIL_SIDE_PX;
   const path = (isSmall && isThumbnailEnough && thumbnailPath) || photo.filePath;
-  const [failedPath, setFailedPath] = useState<string>();
-  const uri = useFileUri(path, setFailedPath);
-  if (failedPath === path) return <Missing frame={frame} />;
+  const { uri, isMissing, onError } = usePhotoUri(photo.id, path);
+  if (isMissing) return <Missing frame={frame} />;
   if (uri === null) return null;
   const place = crop && placeOf(photo, crop, frame);
   return (
@@ -84,7 +83,7 @@ function Placed(props: Props & { frame: Size; crop: Crop | null }): ReactNode {
       loading="eager"
       // A large view can be scaled up after it is laid out, so it needs all its pixels.
       allowDownscaling={!!isSmall}
-      onError={() => setFailedPath(path)}
+      onError={onError}
       style={place ? [styles.placed, place] : StyleSheet.absoluteFill}
     />
   );

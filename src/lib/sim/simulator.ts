@@ -37,6 +37,7 @@ export interface Simulator extends Pick<
 > {
   /** Reaches this robot, whatever the host. */
   dial: Network['dial'];
+  dialOnRobot: Network['dial'];
   log: Log;
   nav2: Nav2Controls;
   /** Latency, bandwidth, speeds, lag and pictures can be changed while it runs. */
@@ -136,6 +137,7 @@ export function createSimulator(options: SimulatorOptions): Simulator {
 
   return {
     dial: network.dial,
+    dialOnRobot: network.dialOnRobot,
     log: context.recorder.log,
     settings: context.settings,
     pose: (atMs) => base.poseAt(atMs),

@@ -196,6 +196,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     setStickRoute: output.setRoute,
     navigate,
     sendAction,
+    disownOrphans: () => slots.navigator.disownOrphans(),
     takeOverByHand() {
       shown.dismissGoal();
       slots.cancelOwn();

@@ -130,6 +130,8 @@ export interface Motion {
   takeOverByHand(): void;
   /** Cancels the goal in `goal`, an external one too. */
   cancelGoal(): void;
+  /** For when the runner on the robot drives: no goal that we lost sight of can be what is live. */
+  disownOrphans(): void;
   /** Forgets an ended goal. */
   dismissGoal(): void;
   /** These three end `unknown` on link loss, and `failed` at their timeout. */

@@ -14,6 +14,7 @@ import { CANCELED, NOT_CONNECTED, type Outcome, REPLACED_BY_US } from '../outcom
 import type { PartContext } from '../partContext';
 
 const TICK_MS = 250;
+const DISOWNED = 'Its end was not seen, and the robot now runs a mission';
 const LEFT = 'The app left this robot before the goal was seen to end';
 
 /** What a slot needs to know of the rest of the robot, and tells it. */
@@ -139,6 +140,14 @@ export class Slot {
   /** Reaches goals that no list shows. It does not rely on an old call, whose socket may stall. */
   cancelBlind(): void {
     void this.client.cancel(null, CANCEL_REPEAT_MS);
+  }
+
+  /** What is live then shows as another client's. A goal that is being canceled is seen through. */
+  disownOrphans(): void {
+    const orphans = this.goals.filter(
+      (goal) => isOwn(goal) && goal.state.phase === 'orphaned' && !goal.state.cancel,
+    );
+    this.tell(orphans, { kind: 'withdrawn', outcome: { kind: 'unknown', message: DISOWNED } });
   }
 
   takeBackStop(): void {

@@ -3,6 +3,7 @@ import { createRemoteHost } from './remoteHost';
 import { createRemoteSource } from './remoteSource';
 import { linkToRunner } from './runnerLink';
 import { type Reopen, startSync } from './sync/sync';
+import { isLeg } from '../../mission/progress/activity';
 import { createLocalSource } from '../../mission/view/localSource';
 import type { RunHost } from '../runHost';
 import type { Device, Session } from '../session';
@@ -31,6 +32,9 @@ export function wireRuns(
   };
   const link = linkToRunner(robot, device);
   const source = createRemoteSource(link, robot, clock);
+  source.view.subscribe((view) => {
+    if (isLeg(view?.progress.activity ?? null)) robot.motion.disownOrphans();
+  });
   const sync = startSync({ device, profile: robot.profile, link, busy, reopen });
   const remote = createRemoteHost({ link, source, clock, handOver: sync.handOver });
   return {

@@ -1,4 +1,4 @@
-import type { Socket, SocketHandlers } from '../../base/socket';
+import type { Dial, Socket, SocketHandlers } from '../../base/socket';
 import type { Unsubscribe } from '../../base/time/clock';
 import type { Settings } from '../settings';
 import type { Timers } from '../timers';
@@ -31,6 +31,7 @@ export class Network {
   private holds = 0;
   private readonly medium: Medium;
   private readonly uplink: Medium;
+  private readonly loopback: Medium;
   private readonly connections = new Set<Connection>();
 
   constructor(
@@ -40,6 +41,7 @@ export class Network {
   ) {
     this.medium = new Medium(timers, settings);
     const uncapped = { ...settings, bandwidthMbit: Infinity };
+    this.loopback = new Medium(timers, { ...uncapped, latencyMs: 0 });
     this.uplink = settings.hasFastUplink ? new Medium(timers, uncapped) : this.medium;
   }
 
@@ -47,8 +49,13 @@ export class Network {
     return this.connections.size;
   }
 
-  readonly dial = (url: string, handlers: SocketHandlers): Socket => {
-    const { medium, uplink } = this;
+  readonly dial: Dial = (url, handlers) => this.connect(url, handlers, this.medium, this.uplink);
+
+  /** From the robot's own computer, with no radio between. */
+  readonly dialOnRobot: Dial = (url, handlers) =>
+    this.connect(url, handlers, this.loopback, this.loopback);
+
+  private connect(url: string, handlers: SocketHandlers, medium: Medium, uplink: Medium): Socket {
     const isHeld = (): boolean => this.holds + connection.holds > 0;
     const up: Lane = { waiting: [], isHeld };
     const down: Lane = { waiting: [], isHeld };
@@ -106,7 +113,7 @@ export class Network {
         isOpen = false;
       },
     };
-  };
+  }
 
   dropAll(): void {
     for (const connection of [...this.connections]) connection.drop();
@@ -132,6 +139,6 @@ export class Network {
   }
 
   private updateMedia(): void {
-    for (const medium of new Set([this.medium, this.uplink])) medium.update();
+    for (const medium of new Set([this.medium, this.uplink, this.loopback])) medium.update();
   }
 }

@@ -50,6 +50,9 @@ const FILES_PER_ROUND = 10;
 /** The link is left to whoever drives by hand, and to a Stop that is not confirmed. */
 const YIELDS_TO: readonly (Busy | null)[] = ['stick', 'notSeenToStop'];
 
+const logFailure = (error: unknown): void =>
+  logError('storage', 'keep in step with the robot', error);
+
 export function startSync({ device, profile, link, busy, reopen }: Parts): Sync {
   const { storage, keyValues } = device;
   const { db, clock } = storage;
@@ -152,9 +155,9 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
         await noteUnsent();
       } catch (error) {
         if (signal.aborted) return;
-        logError('storage', 'exchange records with the robot', error);
+        logFailure(error);
         status.set({ kind: 'failed', message: errorWords(error) });
-        await noteUnsent().catch(() => undefined);
+        await noteUnsent().catch(logFailure);
         due.round = await sleep(clock, RETRY_MS, signal);
       }
     }
@@ -180,9 +183,9 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
     unsentMissionIds,
     handOver: async () => void (await inTurn(exchangeSetup)),
     async fetchPhoto(id) {
-      const isStored = isHeard() && (await files.fetch({ kind: 'photo', id }));
+      const isStored = isHeard() && (await files.fetch({ kind: 'photo', id }).catch(logFailure));
       wake();
-      return isStored;
+      return isStored === true;
     },
     close() {
       closed.abort();
