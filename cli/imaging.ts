@@ -10,8 +10,6 @@ import type { Imaging, PhotoSource } from '@/lib/capture/imaging';
 import { greyOf, type Pixels } from '@/lib/capture/pixels';
 import { type Grey, resize } from '@/lib/capture/subject/grey';
 
-import type { Remote } from './threads/startThread';
-
 const THUMBNAIL_QUALITY = 75;
 const PHOTOS_HELD = 2;
 
@@ -74,34 +72,36 @@ function thumbnailOf(whole: Pixels, longerSidePx: number): Uint8Array {
 }
 
 export type PixelWork = {
-  thumbnail(bytes: Uint8Array, longerSidePx: number): Uint8Array;
-  grey(bytes: Uint8Array, widthPx: number): Grey;
-  crop(bytes: Uint8Array, crop: Crop, widthPx: number): Pixels;
+  thumbnail(bytes: Uint8Array, longerSidePx: number): Promise<Uint8Array>;
+  grey(bytes: Uint8Array, widthPx: number): Promise<Grey>;
+  crop(bytes: Uint8Array, crop: Crop, widthPx: number): Promise<Pixels>;
 };
 
 /** A photo is searched, read and shrunk in turn, with its reference in between, and decoded once. */
-export function pixelWork(): PixelWork {
-  const recent: { bytes: Uint8Array; pixels: Pixels }[] = [];
-  function decoded(bytes: Uint8Array): Pixels {
+export function pixelWork(
+  decodePhoto = async (bytes: Uint8Array): Promise<Pixels> => decodePixels(bytes),
+): PixelWork {
+  const recent: { bytes: Uint8Array; pixels: Promise<Pixels> }[] = [];
+  function decoded(bytes: Uint8Array): Promise<Pixels> {
     const at = recent.findIndex((photo) => Buffer.compare(photo.bytes, bytes) === 0);
     const [known] = at < 0 ? [] : recent.splice(at, 1);
     recent.splice(PHOTOS_HELD - 1);
-    recent.unshift(known ?? { bytes, pixels: decodePixels(bytes) });
+    recent.unshift(known ?? { bytes, pixels: decodePhoto(bytes) });
     return recent[0]!.pixels;
   }
   return {
-    thumbnail: (bytes, longerSidePx) => thumbnailOf(decoded(bytes), longerSidePx),
-    grey(bytes, widthPx) {
-      const grey = runWhole(greyOf(decoded(bytes)));
+    thumbnail: async (bytes, longerSidePx) => thumbnailOf(await decoded(bytes), longerSidePx),
+    async grey(bytes, widthPx) {
+      const grey = runWhole(greyOf(await decoded(bytes)));
       return grey.width > widthPx ? runWhole(resize(grey, widthPx)) : grey;
     },
-    crop: (bytes, crop, widthPx) => cropPixels(decoded(bytes), crop, widthPx),
+    crop: async (bytes, crop, widthPx) => cropPixels(await decoded(bytes), crop, widthPx),
   };
 }
 
 export function nodeImaging(
   files: Pick<FileStore, 'read'>,
-  work: PixelWork | Remote<PixelWork> = pixelWork(),
+  work: PixelWork = pixelWork(),
 ): Imaging {
   const bytesOf = async (source: PhotoSource): Promise<Uint8Array> =>
     'filePath' in source ? files.read(source.filePath) : source.bytes;

@@ -1,6 +1,6 @@
 // Builds what the published package holds: the browser console, and the command with its threads.
 import { execSync } from 'node:child_process';
-import { copyFileSync, realpathSync } from 'node:fs';
+import { copyFileSync, cpSync, realpathSync } from 'node:fs';
 
 // For a git URL npm runs `prepare` alone, so the build has to be here. It also runs it on every
 // install in a checkout, which needs none.
@@ -23,11 +23,14 @@ if (!isCheckoutInstall) {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    banner: { js: '#!/usr/bin/env node' },
+    banner: {
+      js: "#!/usr/bin/env node\n'use strict';\nconst scriptUrl = require('node:url').pathToFileURL(__filename).href;",
+    },
+    define: { 'import.meta.url': 'scriptUrl' },
   });
-  // The library looks for this beside the script that it is part of.
-  const wasm = 'node-sqlite3-wasm.wasm';
-  copyFileSync(`node_modules/node-sqlite3-wasm/dist/${wasm}`, `dist/${wasm}`);
+  // The libraries look for these beside the scripts that they are part of.
+  cpSync('node_modules/node-sqlite3-wasm/dist/node-sqlite3-wasm.wasm', 'dist/node-sqlite3-wasm.wasm');
+  cpSync('node_modules/@jsquash/jpeg/codec/dec/mozjpeg_dec.wasm', 'dist/codec/dec/mozjpeg_dec.wasm');
 }
 
 // All that the command needs is now in dist, so the archive asks for no library.

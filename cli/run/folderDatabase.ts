@@ -1,5 +1,5 @@
 /* The records of a folder, in a SQLite file. */
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { copyFile, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -16,6 +16,8 @@ import type { SqliteMethods } from '../threads/sqliteThread';
 import { startThread } from '../threads/startThread';
 
 const FILE_NAME = 'records.db';
+/** A year's records would hold up each start for many seconds. */
+const MOST_CHECKED_BYTES = 32 * 1024 ** 2;
 /** Where release 0.2 kept whole copies of the database, and a journal, under rising numbers. */
 const OLD_FOLDER = 'records';
 
@@ -92,7 +94,8 @@ export async function openFolderDatabase(
   const path = join(folder, FILE_NAME);
   if (!existsSync(path) && existsSync(join(folder, OLD_FOLDER))) await convertOldFolder(folder);
   const file = await openFile(path, DURABLE);
-  const db = await openDatabase(file);
+  const isTooLargeToCheck = statSync(path).size > MOST_CHECKED_BYTES;
+  const db = await openDatabase({ ...file, isTooLargeToCheck });
   // Behind whatever is still being written.
   return { db, close: () => db.all('SELECT 1').then(file.close) };
 }

@@ -9,20 +9,22 @@ export type Remote<Own extends Methods> = {
   [Name in keyof Own]: (...args: Parameters<Own[Name]>) => Promise<Awaited<ReturnType<Own[Name]>>>;
 };
 
+type Call = { id: number; name: string; args: never[] };
 type Reply = { id: number } & ({ value: unknown } | { error: unknown });
 
-/** The garbage of a decoded photo would otherwise pile up to hundreds of megabytes. */
-const HEAP_LIMITS = { maxYoungGenerationSizeMb: 8 };
+/** Each thread would otherwise keep room for as much garbage as a whole program. */
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 4 };
 
 /** For a thread's own file. */
 export function serveMethods(methods: Methods): void {
-  parentPort!.on('message', ({ id, name, args }: { id: number; name: string; args: never[] }) => {
+  async function answer({ id, name, args }: Call): Promise<void> {
     try {
-      parentPort!.postMessage({ id, value: methods[name]!(...args) } satisfies Reply);
+      parentPort!.postMessage({ id, value: await methods[name]!(...args) } satisfies Reply);
     } catch (error) {
       parentPort!.postMessage({ id, error } satisfies Reply);
     }
-  });
+  }
+  parentPort!.on('message', (call: Call) => void answer(call));
 }
 
 /**

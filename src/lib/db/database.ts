@@ -87,10 +87,12 @@ export interface SqlConnection extends SqlWriter {
   exec(script: string): Promise<void>;
 }
 
-/** These two are for a driver whose commit is not yet on disk. */
+/** `transact` and `tidy` are for a driver whose commit is not yet on disk. */
 export interface SqlDriver extends SqlConnection {
   transact?<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T>;
   tidy?(): Promise<void>;
+  /** Checking a file reads all of it. Without that, damage is reported where it is met. */
+  isTooLargeToCheck?: boolean;
 }
 
 /** The groups of records that a screen can watch. */

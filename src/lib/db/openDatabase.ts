@@ -1,4 +1,4 @@
-import { CONNECTION_PRAGMAS, createDatabase, inTransaction } from './database';
+import { CONNECTION_PRAGMAS, createDatabase, inTransaction, listValues } from './database';
 import type { Database, SqlDriver } from './database';
 import { type Migration, MIGRATIONS } from './migrations/migrations';
 import { logEvent } from '../base/diagnostics';
@@ -10,8 +10,8 @@ export function damagedDataError(cause: unknown): Error {
 
 async function storedVersion(driver: SqlDriver): Promise<number> {
   try {
-    const [check] = await driver.all<{ quick_check: string }>('PRAGMA quick_check(1)');
-    if (check?.quick_check !== 'ok') throw new Error(check?.quick_check);
+    const [fault] = driver.isTooLargeToCheck ? [] : await listValues(driver, 'PRAGMA quick_check(1)');
+    if (fault && fault !== 'ok') throw new Error(fault);
     const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version');
     return row?.user_version ?? 0;
   } catch (cause) {
