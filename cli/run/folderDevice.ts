@@ -15,6 +15,8 @@ import { nodeImaging, type PixelWork } from '../imaging';
 import { startThread } from '../threads/startThread';
 
 const VALUES = 'values.json';
+/** A small heap is swept often, so that decoded photos, which lie outside it, do not pile up. */
+const IMAGING_HEAP_MB = 48;
 
 async function keyValuesIn(files: FileStore): Promise<KeyValues> {
   const text = (await files.list('.')).includes(VALUES)
@@ -47,6 +49,6 @@ export async function openFolderDevice(
     keyValues,
     close,
     dial: webSocketDial(WebSocket as unknown as typeof globalThis.WebSocket),
-    imaging: nodeImaging(files, startThread<PixelWork>('imagingThread')),
+    imaging: nodeImaging(files, startThread<PixelWork>('imagingThread', IMAGING_HEAP_MB)),
   };
 }

@@ -11,7 +11,7 @@ const PHOTO = new Uint8Array(encode({ width: WIDTH, height: HEIGHT, data }, 90).
 const CROP = { x: 490, y: 0, width: 20, height: 10 };
 
 test('the thread reads a photo, and goes on after a damaged one', async () => {
-  const work = startThread<PixelWork>('imagingThread');
+  const work = startThread<PixelWork>('imagingThread', 48);
   await expect(work.grey(PHOTO.slice(0, 200), 320)).rejects.toThrow('cannot be decoded');
   const { width, values } = await work.grey(PHOTO, 320);
   expect([width, values[0], values[319]]).toEqual([320, 200, 40]);

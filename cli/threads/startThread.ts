@@ -13,7 +13,7 @@ type Call = { id: number; name: string; args: never[] };
 type Reply = { id: number } & ({ value: unknown } | { error: unknown });
 
 /** Each thread would otherwise keep room for as much garbage as a whole program. */
-const HEAP_LIMITS = { maxYoungGenerationSizeMb: 4 };
+const YOUNG_HEAP_MB = 4;
 
 /** For a thread's own file. */
 export function serveMethods(methods: Methods): void {
@@ -31,7 +31,7 @@ export function serveMethods(methods: Methods): void {
  * `name` is a file beside this one, in a checkout as in the package. The thread starts at the
  * first call, and again after a crash. It keeps the program alive only while a call is open.
  */
-export function startThread<Own extends Methods>(name: string): Remote<Own> {
+export function startThread<Own extends Methods>(name: string, mostHeapMb?: number): Remote<Own> {
   const extension = extname(__filename);
   const loader = extension === '.ts' ? createRequire(__filename).resolve('tsx/cjs') : null;
   const waiting = new Map<number, (reply: Reply) => void>();
@@ -45,7 +45,8 @@ export function startThread<Own extends Methods>(name: string): Remote<Own> {
   }
 
   function start(): Worker {
-    const options = { execArgv: loader ? ['--require', loader] : [], resourceLimits: HEAP_LIMITS };
+    const resourceLimits = { maxYoungGenerationSizeMb: YOUNG_HEAP_MB, maxOldGenerationSizeMb: mostHeapMb };
+    const options = { execArgv: loader ? ['--require', loader] : [], resourceLimits };
     return new Worker(join(__dirname, name + extension), options)
       .on('message', settle)
       .on('error', (error) => {

@@ -5,6 +5,7 @@ import { aBookmark, aMission, aPose, aProfile, aStep } from '@test/support/build
 import { bytesOf, picked } from '@test/support/exports';
 import { killedAfter, type TestStorage } from '@test/support/mortal';
 import { aPhoto, recordRun } from '@test/support/photos';
+import { sized } from '@test/support/sizes';
 import { saveMission, testStorage } from '@test/support/storage';
 
 import { CARRIED_TABLES } from './archiveFormat';
@@ -297,4 +298,20 @@ test("a record's own word for where its file lies is not taken", async () => {
   const [old, fresh] = [await filled(), await freshInstall()];
   await restore(fresh, edited('profile/photos/a', 'other/photos/a')(await backUp(old)));
   expect(allIn(fresh)).toEqual(allIn(old));
+});
+
+test('a backup of any number of photos can be read back', { timeout: 1_800_000 }, async () => {
+  const [old, fresh] = [await filled(), await freshInstall()];
+  const count = sized(700, 340_000);
+  old.sqlite.run(`CREATE TEMP TABLE copies AS WITH RECURSIVE numbers (number) AS (
+      SELECT 1 UNION ALL SELECT number + 1 FROM numbers WHERE number < ${count}
+    ) SELECT photos.* FROM numbers, photos WHERE id = 'a';
+    UPDATE copies SET id = format('%036d', rowid), run_id = NULL,
+      thumbnail_path = format('profiles/profile/thumbnails/%036d.jpg', rowid);
+    INSERT INTO photos SELECT * FROM copies; DROP TABLE copies`);
+  old.files.read = async () => Uint8Array.of(1);
+  expect(await restore(fresh, await backUp(old))).toMatchObject({
+    added: { photos: count + 2 },
+    newFileCount: 2 * count + 2,
+  });
 });

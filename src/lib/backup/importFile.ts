@@ -109,9 +109,10 @@ async function findNewFiles(
 async function claimFiles(sql: SqlWriter, profileId: string): Promise<void> {
   const [start, end] = thumbnailOf({ id: '*', profile_id: profileId }).split('*');
   await sql.run(
-    `UPDATE photos SET thumbnail_path = ?1 || id || ?2 WHERE profile_id = ?3
-     AND thumbnail_path IS NULL AND ?1 || id || ?2 IN (SELECT path FROM incoming_files)`,
-    [start!, end!, profileId],
+    `UPDATE photos SET thumbnail_path = ?1 || id || ?2 WHERE id IN (
+       SELECT replace(replace(path, ?1, ''), ?2, '') FROM incoming_files WHERE instr(path, ?1) = 1
+     )`,
+    [start!, end!],
   );
   await sql.run('DELETE FROM incoming_files');
   // A deletion that was cut short must not be finished on what has come back.

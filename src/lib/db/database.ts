@@ -72,9 +72,11 @@ export async function putRows(
     const unlike = most.findIndex((row) => Object.keys(row).length !== columns.length);
     const batch = unlike < 0 ? most : most.slice(0, unlike);
     const blanks = `(${columns.map(() => '?').join()})`;
+    // Setting an id, even to itself, makes SQLite look at every row that refers to it.
+    const update = columns.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
     await sql.run(
       `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => blanks).join()}
-       ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+       ON CONFLICT DO UPDATE SET ${update.join()}`,
       batch.flatMap((row) => columns.map((column) => row[column] ?? null)),
     );
     start += batch.length;
