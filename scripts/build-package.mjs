@@ -29,8 +29,14 @@ if (!isCheckoutInstall) {
     define: { 'import.meta.url': 'scriptUrl' },
   });
   // The libraries look for these beside the scripts that they are part of.
-  cpSync('node_modules/node-sqlite3-wasm/dist/node-sqlite3-wasm.wasm', 'dist/node-sqlite3-wasm.wasm');
-  cpSync('node_modules/@jsquash/jpeg/codec/dec/mozjpeg_dec.wasm', 'dist/codec/dec/mozjpeg_dec.wasm');
+  cpSync(
+    'node_modules/node-sqlite3-wasm/dist/node-sqlite3-wasm.wasm',
+    'dist/node-sqlite3-wasm.wasm',
+  );
+  cpSync(
+    'node_modules/@jsquash/jpeg/codec/dec/mozjpeg_dec.wasm',
+    'dist/codec/dec/mozjpeg_dec.wasm',
+  );
 }
 
 // All that the command needs is now in dist, so the archive asks for no library.

@@ -45,7 +45,10 @@ export function startThread<Own extends Methods>(name: string, mostHeapMb?: numb
   }
 
   function start(): Worker {
-    const resourceLimits = { maxYoungGenerationSizeMb: YOUNG_HEAP_MB, maxOldGenerationSizeMb: mostHeapMb };
+    const resourceLimits = {
+      maxYoungGenerationSizeMb: YOUNG_HEAP_MB,
+      maxOldGenerationSizeMb: mostHeapMb,
+    };
     const options = { execArgv: loader ? ['--require', loader] : [], resourceLimits };
     return new Worker(join(__dirname, name + extension), options)
       .on('message', settle)

@@ -73,7 +73,9 @@ export async function putRows(
     const batch = unlike < 0 ? most : most.slice(0, unlike);
     const blanks = `(${columns.map(() => '?').join()})`;
     // Setting an id, even to itself, makes SQLite look at every row that refers to it.
-    const update = columns.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
+    const update = columns
+      .filter((name) => name !== 'id')
+      .map((name) => `${name} = excluded.${name}`);
     await sql.run(
       `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => blanks).join()}
        ON CONFLICT DO UPDATE SET ${update.join()}`,

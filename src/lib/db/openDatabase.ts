@@ -10,7 +10,9 @@ export function damagedDataError(cause: unknown): Error {
 
 async function storedVersion(driver: SqlDriver): Promise<number> {
   try {
-    const [fault] = driver.isTooLargeToCheck ? [] : await listValues(driver, 'PRAGMA quick_check(1)');
+    const [fault] = driver.isTooLargeToCheck
+      ? []
+      : await listValues(driver, 'PRAGMA quick_check(1)');
     if (fault && fault !== 'ok') throw new Error(fault);
     const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version');
     return row?.user_version ?? 0;

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { hasPython, picked } from '@test/support/exports';
+import { sized } from '@test/support/sizes';
 
 import { listZip, readZipEntry } from './readZip';
 import { writeZip } from './writeZip';
@@ -79,4 +80,18 @@ test('a cut or changed archive is refused in plain words, or gives its files unc
     ),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test('a list of files over 64 MB, as of 340,000 photos and their thumbnails, is read back', async () => {
+  const count = sized(1200, 680_000);
+  const nameLength = Math.ceil((66 * 2 ** 20) / count) - 46;
+  const pieces: Uint8Array[] = [];
+  const zip = writeZip(async (bytes) => void pieces.push(bytes));
+  for (let index = 0; index < count; index++)
+    await zip.add(String(index).padStart(nameLength, '0'), Uint8Array.of(index), { at: 0 });
+  await zip.end();
+  const file = picked(Buffer.concat(pieces));
+  const entries = await listZip(file);
+  expect(entries).toHaveLength(count);
+  expect(await readZipEntry(file, entries.at(-1)!)).toEqual(Buffer.of(count - 1));
 });
