@@ -213,6 +213,19 @@ describe('the battery rule', () => {
     ]);
   });
 
+  test('a charge stop that is skipped leaves the battery to an alert', async () => {
+    const rig = await homeRig(round(60), { dock: 'nav2' });
+    await findOnDockAt(rig, 0.15);
+    const alerts = alertsOf(rig);
+    await rig.start();
+    await rig.untilPaused();
+    rig.session().runner.skip();
+    rig.session().runner.resume();
+    await until(rig, () => rig.state().index === 1);
+    await rig.clock.advance(10_000);
+    expect([legs(rig), alerts[0]]).toEqual([[UNDOCK, 3], 'batteryLow']);
+  });
+
   test('the finish time says where it leaves a charge stop out', async () => {
     const rig = await homeRig(round(), { dock: 'nav2', drainPerHour: 15 });
     await rig.start();
@@ -261,6 +274,20 @@ describe('the way home', () => {
     expect(view(rig).outline.pause?.hint).toBe('The robot may be driving on.');
     await rig.untilEnd();
     expect(rig.state()).toMatchObject({ status: 'succeeded', notHome: null });
+  });
+
+  test('is canceled where the app comes back too late to go on', async () => {
+    const rig = await homeRig([aWaypoint('A', 5)], { dock: 'nav2' });
+    await rig.arm();
+    await until(rig, () => rig.sent().includes(DOCK));
+    await rig.clock.advance(1000);
+    rig.simulator.settings.speedMps = 0.001;
+    rig.kill();
+    rig.clock.jump(6 * MINUTE_MS);
+    await rig.restart(1000);
+    await rig.clock.advance(8000);
+    expect(rig.state()).toMatchObject({ endCode: 'killed', notHome: { code: 'killed' } });
+    expect(rig.simulator.liveGoals()).toEqual([]);
   });
 
   test('that is skipped leaves the run not home', async () => {

@@ -1,4 +1,5 @@
 import type { WarningCode } from '../../model/consent';
+import type { MissionStep } from '../../model/mission';
 import type { PauseReason, RunLog, StepResult, TimelineEntry } from '../../model/run';
 import type { Moment } from '../events';
 import { ONLY_BY_TAP } from '../interlock';
@@ -11,8 +12,8 @@ export type RunEffect =
   /** Tells a step that is left to finish that the run has been paused. */
   | { type: 'announcePause' }
   | { type: 'perform'; attempt: Attempt }
-  /** Picks up an attempt from before a restart, and sends nothing. */
-  | { type: 'rejoin'; attempt: Attempt }
+  /** Picks up an attempt from before a restart, and sends nothing. The run may end in the same event. */
+  | { type: 'rejoin'; attempt: Attempt; step: MissionStep }
   /** Takes charge of a command that a restart left in doubt, so that it can be canceled. */
   | { type: 'reclaim'; index: number }
   /** Replaces any earlier timeout. */

@@ -103,7 +103,7 @@ export function restart(draft: Draft, closedAt: number): void {
   state.isOnScreen = true;
   if (state.attempt && kindOf(presentStep(draft)).rejoin) {
     state.attempt = { ...state.attempt, sawOutage: true };
-    draft.effects.push({ type: 'rejoin', attempt: state.attempt });
+    draft.effects.push({ type: 'rejoin', attempt: state.attempt, step: presentStep(draft) });
   } else if (state.attempt) {
     interrupt({ ...draft, at: closedAt }, state.attempt, reason('appClosed'));
   }

@@ -54,10 +54,10 @@ function powerCall(
   { charge, contact }: Observation,
   lowPercent: number,
 ): AlertKind | null {
-  const { status, phase } = run.state;
+  const { status, phase, isLowAccepted } = run.state;
   const isLeftAlone = status !== 'running' && resumerOf(run) === 'person';
   const isUnplugged = contact !== 'charging' && contact !== 'cable';
-  const isUncaredFor = isLeftAlone || !goesHome(run) || contact === 'notCharging';
+  const isUncaredFor = isLeftAlone || isLowAccepted || !goesHome(run) || contact === 'notCharging';
   if (isUncaredFor && isUnplugged && isLow(charge, lowPercent)) return 'batteryLow';
   if (phase.kind === 'ended') return contact === 'notCharging' ? contact : null;
   return charge.kind === 'lost' && goesHome(run) ? 'batteryUnknown' : null;

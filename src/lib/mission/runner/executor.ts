@@ -154,11 +154,6 @@ export function createExecutor(parts: ExecutorParts): Executor {
     dispatch({ type: 'attemptEnded', serial: attempt.serial, outcome });
   }
 
-  function rejoin(context: StepContext): Promise<AttemptOutcome> {
-    const step = presentStep(context.run);
-    return kindOf(step).rejoin!(step, context);
-  }
-
   function cancel(): void {
     cancelTimeout?.();
     for (const controller of [latest, ...unaccountedFor.splice(0)]) controller.abort();
@@ -174,8 +169,10 @@ export function createExecutor(parts: ExecutorParts): Executor {
           return paused.abort();
         case 'perform':
           return void follow(effect.attempt, (context) => send(context, stored));
-        case 'rejoin':
-          return void follow(effect.attempt, rejoin);
+        case 'rejoin': {
+          const { attempt, step } = effect;
+          return void follow(attempt, (context) => kindOf(step).rejoin!(step, context));
+        }
         case 'reclaim': {
           const step = stepAt(plan, effect.index);
           const controller = new AbortController();
