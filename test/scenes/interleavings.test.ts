@@ -88,3 +88,12 @@ describe.each(ALL_BRIDGES)('on %s, with a goal that is not yet accepted', (bridg
       steps: [step('othersGoal'), step('goal', 40), step('restart', 700), step('goal')],
     }));
 });
+
+test('velocity that a stalled socket delivers after two restarts still gets its zeros', () =>
+  playInterleaving('jazzy', {
+    latencyMs: 1,
+    velocityRoute: 'auto',
+    hasEarlierGoal: false,
+    isMendedBeforeStop: true,
+    steps: [step('push'), step('stallOpen', 120), step('restart', 300), step('restart')],
+  }));

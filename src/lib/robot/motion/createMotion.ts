@@ -30,7 +30,13 @@ const STICK_HELD: Outcome = { kind: 'notSent', message: 'The joystick is being h
 const NOT_FOLLOWED: Outcome = { kind: 'unknown', message: 'Not connected' };
 const OFF_SCREEN: Outcome = { kind: 'notSent', message: 'The app left the screen first' };
 const STEP = { owner: 'mission', pose: null } as const;
-const NOTHING: PendingMotion = { stopPressedAt: null, hasZeros: false, goals: [], recentStops: [] };
+const NOTHING: PendingMotion = {
+  stopPressedAt: null,
+  hasZeros: false,
+  lateMotionSince: null,
+  goals: [],
+  recentStops: [],
+};
 
 /** `windDown` stops what this app started, and waits briefly to see it end. Nothing starts after it. */
 type OwnedMotion = Motion & { windDown(): Promise<void> };
@@ -59,7 +65,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   const hasGoal = (): boolean => slots.running.length > 0;
   const wasLeftDriving = stored.hasZeros && stored.stopPressedAt === null;
   const teleopParts = { output, odometry, mayDrive, wasLeftDriving, hasGoal, onPush };
-  const teleop = createTeleop(context, teleopParts);
+  const teleop = createTeleop(context, { ...teleopParts, lateMotionSince: stored.lateMotionSince });
   const consoles = joinOtherConsoles(context, stored.recentStops, yieldToOtherConsole);
   const stop = createStop(context, { slots, teleop, consoles, odometry });
   const wasLeftMoving = stored.hasZeros || stored.goals.length > 0;
@@ -97,6 +103,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     const next: PendingMotion = {
       stopPressedAt,
       hasZeros: link.health.hasPendingZeros,
+      lateMotionSince: teleop.lateMotionSince(),
       goals: goalsToStore(slots, stopPressedAt !== null),
       recentStops: consoles.recentStops.getState(),
     };

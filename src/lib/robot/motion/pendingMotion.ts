@@ -23,6 +23,8 @@ export const pendingMotionSchema = z.object({
   /** Of a Stop that the robot has not been seen to obey. */
   stopPressedAt: z.number().nullable(),
   hasZeros: z.boolean(),
+  /** Velocity that a stalled socket holds can arrive after the zeros, and after a restart. */
+  lateMotionSince: z.number().nullable().default(null),
   goals: z.array(storedGoalSchema),
   /** The Stops of the last half hour, so that ours is repeated and none is obeyed twice. */
   recentStops: z

@@ -28,6 +28,8 @@ interface TeleopParts {
   mayDrive(): boolean;
   /** The app was killed, or left this robot, with motion sent and no zero behind it. */
   wasLeftDriving: boolean;
+  /** As the last connection stored it. */
+  lateMotionSince: number | null;
   hasGoal(): boolean;
   /** The stick has left its dead zone. What this returns is called while it stays out. */
   onPush(): () => void;
@@ -40,6 +42,8 @@ export interface Teleop {
   isBraking(): boolean;
   /** Since the latest touch, or the latest message of a step. */
   ageMs(): number;
+  /** The wall time since which held-up velocity is watched for, or null. Store it. */
+  lateMotionSince(): number | null;
   grab(): StickTouch;
   /** One message on the velocity topic itself, and zeros 500 ms later. */
   sendOnce(velocity: Velocity): boolean;
@@ -65,7 +69,8 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
   let hasStood = true;
   let extraZerosLeft = MOST_EXTRA_ZEROS;
   /** When held-up velocity could first arrive: as the link returns, and Infinity until it has. */
-  let lateMotionFromMs = parts.wasLeftDriving ? Infinity : -Infinity;
+  let lateMotionFrom = parts.wasLeftDriving ? Infinity : (parts.lateMotionSince ?? -Infinity);
+  const mayArriveLate = (): boolean => clock.now() - lateMotionFrom < LATE_MOTION_MS;
 
   function grab(): StickTouch {
     if (source === 'stick') sendZeros();
@@ -154,7 +159,7 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
       if (kind === 'moving') explainedAtMs = clock.uptimeMs();
       return void (fault.getState() === 'stillMoving' && fault.set(null));
     }
-    const mayBeOurs = !hasStood || ageOf(lateMotionFromMs) < LATE_MOTION_MS;
+    const mayBeOurs = !hasStood || mayArriveLate();
     if (!mayBeOurs || extraZerosLeft === 0 || ageOf(explainedAtMs) < BRAKING_MS) return;
     extraZerosLeft--;
     logEvent('stop', 'The robot moves though the stick is released, so zero is sent again');
@@ -162,12 +167,24 @@ export function createTeleop({ profile, link, clock }: PartContext, parts: Teleo
     sendZeros();
   });
   link.on('status', (status) => {
-    if (status === 'connected') lateMotionFromMs = Math.min(lateMotionFromMs, clock.uptimeMs());
-    else if (ageOf(droveAtMs) < HELD_UP_MS) lateMotionFromMs = Infinity;
+    if (status === 'connected') lateMotionFrom = Math.min(lateMotionFrom, clock.now());
+    else if (ageOf(droveAtMs) < HELD_UP_MS) lateMotionFrom = Infinity;
   });
   link.on('health', () => isAllowed() || letGo());
 
   const isBraking = (): boolean => ageOf(droveAtMs) < BRAKING_MS;
   const ageMs = (): number => ageOf(beganAtMs);
-  return { fault, source: () => source, isBraking, ageMs, grab, sendOnce, letGo, sendZeros };
+  const lateMotionSince = (): number | null =>
+    mayArriveLate() && lateMotionFrom !== Infinity ? lateMotionFrom : null;
+  return {
+    fault,
+    source: () => source,
+    isBraking,
+    ageMs,
+    lateMotionSince,
+    grab,
+    sendOnce,
+    letGo,
+    sendZeros,
+  };
 }
