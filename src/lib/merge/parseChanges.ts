@@ -74,6 +74,13 @@ async function listSentColumns(sql: SqlReader): Promise<ColumnsByTable> {
   return columns;
 }
 
+function isSoundRun(columns: ColumnsByTable, row: StoredRow, parts: Version['parts']): boolean {
+  if (!parts || isUnfinishedRun(row)) return false;
+  return Object.entries(parts).every(([part, rows]) =>
+    rows.every((partRow) => partRow.run_id === row.id && fits(partRow, columns.get(part)!)),
+  );
+}
+
 function isSound(
   columns: ColumnsByTable,
   profileId: string,
@@ -85,11 +92,7 @@ function isSound(
   if (row.id !== id || row[ownerColumn(table)] !== profileId || !fits(row, columns.get(table)!))
     return false;
   if (table === 'profiles' && !settingsColumn.safeParse(row.settings).success) return false;
-  if (table !== 'runs') return !parts;
-  const partsFit = Object.entries(parts ?? {}).every(([part, rows]) =>
-    rows.every((partRow) => partRow.run_id === id && fits(partRow, columns.get(part)!)),
-  );
-  return !!parts && partsFit && !isUnfinishedRun(row);
+  return table === 'runs' ? isSoundRun(columns, row, parts) : !parts;
 }
 
 /** Gives what reads the pages of one robot. That throws at a page's first fault. */
