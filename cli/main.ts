@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { program } from 'commander';
 
 import { version } from '../package.json';
+import { onboardCommand } from './onboard/onboardCommand';
 import { hostOption, portOption, urlOf } from './options';
 import { runCommand } from './run/runCommand';
 import { serveConsole } from './serveConsole';
@@ -24,5 +25,6 @@ program
   })
   .addCommand(simCommand())
   .addCommand(runCommand())
+  .addCommand(onboardCommand())
   .parseAsync()
   .catch((error: Error) => program.error(`error: ${error.message}`));

@@ -1,11 +1,11 @@
-import { formatDuration, formatTimeOfDay } from '@/lib/base/text';
+import { formatTimeOfDay } from '@/lib/base/text';
 import { findingWords } from '@/lib/mission/findings/findingWords';
-import { endWords } from '@/lib/mission/history/stepWords';
 import { forecast, outlookOf } from '@/lib/mission/progress/forecast';
 import { pauseWords } from '@/lib/mission/progress/pauseWords';
 import { lineWords, outlookWords, placeInRun } from '@/lib/mission/progress/runLine';
 import type { Finding } from '@/lib/model/finding';
-import { type RunSummary, statusWords, tallyWords } from '@/lib/model/runSummary';
+import type { RunSummary } from '@/lib/model/runSummary';
+import { endedWords } from '@/lib/session/onboard/events';
 import type { Session } from '@/lib/session/session';
 import { unfinishedRun } from '@/lib/session/startRun';
 
@@ -26,6 +26,7 @@ export interface Printer {
     paths: ResultPaths,
   ): void;
   notStarted(message: string, paths?: ResultPaths): void;
+  say(words: string): void;
   fault(message: string): void;
 }
 
@@ -83,14 +84,8 @@ export function createPrinter(isJson: boolean): Printer {
     follow,
     results(summary, findings, isLeftOver, paths) {
       for (const finding of findings) print('finding', findingWords(finding), { finding });
-      const heading = `${isLeftOver ? 'Earlier run of ' : ''}${summary.missionName}: ${statusWords(summary)}`;
-      const parts = [
-        heading,
-        tallyWords(summary),
-        endWords(summary),
-        formatDuration(summary.durationMs),
-      ];
-      print(isLeftOver ? 'earlierRun' : 'ended', parts.filter(Boolean).join(' · '), {
+      const text = `${isLeftOver ? 'Earlier run of ' : ''}${endedWords(summary)}`;
+      print(isLeftOver ? 'earlierRun' : 'ended', text, {
         summary,
         ...paths,
       });
@@ -100,6 +95,7 @@ export function createPrinter(isJson: boolean): Printer {
     },
     notStarted: (message, paths) =>
       print('notStarted', `Not started. ${message}`, paths, process.stderr),
+    say: (words) => print('note', words),
     fault: (message) => print('fault', message, {}, process.stderr),
   };
 }

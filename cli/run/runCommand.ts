@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { appendFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -6,11 +5,11 @@ import { Command, Option } from 'commander';
 
 import { logError } from '@/lib/base/diagnostics';
 import { errorWords } from '@/lib/base/text';
-import { failsRound } from '@/lib/mission/findings/findingsOf';
 import { readFindings } from '@/lib/mission/findings/needsAttention';
 import { ONLY_BY_TAP } from '@/lib/mission/interlock';
 import { type WarningCode, warningCodeSchema } from '@/lib/model/consent';
 import { fileStamp } from '@/lib/report/photoWords';
+import { isAllDone, notStartedEvent, type Tell, watchEvents } from '@/lib/session/onboard/events';
 import { openSessions } from '@/lib/session/sessions';
 import { type FileRunResult, runFromFile } from '@/lib/session/unattended/runFromFile';
 
@@ -18,8 +17,10 @@ import { openFolderDevice } from './folderDevice';
 import { openIncoming, saveOutgoing } from './folderFiles';
 import { lockFolder } from './lockFolder';
 import { createPrinter, type Printer, type ResultPaths } from './printer';
+import { eventOption, openEventCommand } from '../eventCommand';
 import { numberIn } from '../options';
 import { readInput } from '../readInput';
+import { stopSignal } from '../stopSignal';
 
 const EXIT_CODES = { allDone: 0, withMisses: 1, notStarted: 2 };
 
@@ -30,39 +31,34 @@ interface RunOptions {
   port?: number;
   accept?: WarningCode[];
   keepPhotos?: number;
+  onEvent?: string;
   json?: boolean;
 }
 
 /** `refusal` is the record of a run that could not start. */
 type Outcome = FileRunResult & { refusal?: ResultPaths };
 
-async function run(path: string, options: RunOptions, printer: Printer): Promise<Outcome> {
+async function run(path: string, options: RunOptions, printer: Printer, tell: Tell): Promise<Outcome> {
   const { out, host, port, keepPhotos } = options;
   const file = readInput(path, openIncoming);
   const history = join(out, 'history');
   readInput(out, () => mkdirSync(history, { recursive: true }));
-  const stopper = new AbortController();
-  const stopFor = (error: unknown): void => {
-    printer.fault(errorWords(error));
-    stopper.abort(error);
-  };
-  // Whatever would end the program stops the robot first.
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
-    process.on(signal, () => stopper.abort(`It got ${signal}`));
-  process.on('uncaughtException', stopFor);
-  const unlock = await lockFolder(history, stopper.signal, stopFor);
+  const { signal, stopFor } = stopSignal((error) => printer.fault(errorWords(error)));
+  const unlock = await lockFolder(history, signal, stopFor);
 
   const device = await openFolderDevice(history);
   const sessions = await openSessions(device, null);
+  const allTold = watchEvents(sessions, tell);
   let refusal: ResultPaths | undefined;
   const result = await runFromFile(sessions, {
     file,
     missionName: options.mission,
     address: { host, port },
     accepted: options.accept ?? [],
-    signal: stopper.signal,
+    signal,
     mostPhotoBytes: keepPhotos && keepPhotos * 1024 ** 3,
     onStart: printer.follow,
+    onStorageFull: (text) => tell({ event: 'storageFull', text }),
     async deliver({ summary, isLeftOver, archive, makeReport }) {
       const paths = {
         archive: await saveOutgoing(out, archive),
@@ -73,6 +69,7 @@ async function run(path: string, options: RunOptions, printer: Printer): Promise
       printer.results(summary, findings, isLeftOver, paths);
     },
   });
+  await allTold();
   await device
     .close()
     .then(() => unlock())
@@ -93,9 +90,7 @@ function noteRefusal(out: string, message: string): void {
 function exitCodeOf(result: FileRunResult): number {
   if (result.kind === 'notStarted') return EXIT_CODES.notStarted;
   const { summary, findings, faults } = result;
-  const isAllDone =
-    summary.status === 'succeeded' && !findings.some(failsRound) && faults.length === 0;
-  return isAllDone ? EXIT_CODES.allDone : EXIT_CODES.withMisses;
+  return isAllDone(summary, findings) && faults.length === 0 ? EXIT_CODES.allDone : EXIT_CODES.withMisses;
 }
 
 export function runCommand(): Command {
@@ -121,6 +116,7 @@ export function runCommand(): Command {
       'past this size, remove the oldest photos from the history; their ZIPs stay (default: keep all)',
       numberIn({ min: 0.001, max: 100_000 }),
     )
+    .addOption(eventOption())
     .option('--json', 'print one JSON object a line')
     .addHelpText(
       'after',
@@ -128,17 +124,18 @@ export function runCommand(): Command {
     )
     .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : EXIT_CODES.notStarted))
     .action(async (path: string, options: RunOptions) => {
-      // Every part of a robot listens for its closing, which Node takes for a leak.
-      setMaxListeners(100);
       const printer = createPrinter(options.json === true);
-      const result = await run(path, options, printer).catch((error: unknown): Outcome => ({
+      const command = openEventCommand(options.onEvent, printer.fault);
+      const result = await run(path, options, printer, command.tell).catch((error: unknown): Outcome => ({
         kind: 'notStarted',
         message: errorWords(error),
       }));
       if (result.kind === 'notStarted') {
         if (!result.refusal) noteRefusal(options.out, result.message);
         printer.notStarted(result.message, result.refusal);
+        command.tell(notStartedEvent(options.mission, result.message));
       } else result.faults.forEach(printer.fault);
+      await command.close();
       // The app's upkeep timer never ends by itself.
       process.stdout.write('', () => process.exit(exitCodeOf(result)));
     });

@@ -28,9 +28,11 @@ import { profileSettingsSchema, type RobotProfile } from '../../model/profile';
 import type { RunSummary } from '../../model/runSummary';
 import { runPage } from '../../report/page';
 import { fileStamp } from '../../report/photoWords';
+import { hasPublisher } from '../../robot/discovery/discovery';
 
-/** For the map and other clients' goals, which the preflight needs to have heard. */
-const LISTEN_MS = 2000;
+/** For other clients' goals, before the robot is taken to be at rest. */
+const GOALS_HEARD_MS = 600;
+const MAP_HEARD_MS = 3000;
 /** A TurtleBot 4 reports its battery every 5 s, and nothing else shows that it is on a cable. */
 const BATTERY_HEARD_MS = 7000;
 /** For a pose, for the robot to stand, or for a Stop to be confirmed. */
@@ -52,6 +54,8 @@ export interface FileRun {
   /** Without it, no photo is ever removed. */
   mostPhotoBytes?: number;
   onStart(session: Session): void;
+  /** Nothing is left that may be removed. */
+  onStorageFull?(words: string): void;
   deliver(results: RunResults): Promise<void>;
 }
 
@@ -94,32 +98,46 @@ function atAddress(profile: RobotProfile, { host, port }: FileRun['address']): R
   return { ...profile, ...settings.data, isDemo: false };
 }
 
+/** Waits for what the preflight has to have heard, unless the robot is known not to publish it. */
+function listen(session: Session, signal: AbortSignal): Promise<unknown> {
+  const { robot, storage, profile, map } = session;
+  const hear = async (topic: string, timeoutMs: number, isHeard: () => boolean): Promise<void> => {
+    let isPublished: boolean | null = null;
+    void hasPublisher(robot.discovery, topic).then((answer) => (isPublished = answer));
+    await waitUntil(storage.clock, { timeoutMs, signal }, () => isHeard() || isPublished === false);
+  };
+  return Promise.all([
+    hear(profile.mapTopic, MAP_HEARD_MS, () => map.getState().isLive),
+    hear(
+      profile.batteryTopic,
+      BATTERY_HEARD_MS,
+      () => robot.power.state.getState().charge.kind === 'known',
+    ),
+    waitUntil(
+      storage.clock,
+      { timeoutMs: PATIENCE_MS, signal },
+      () => robot.localization.estimate.getState().kind === 'localized',
+    ),
+  ]);
+}
+
 async function getReady(session: Session, signal: AbortSignal): Promise<void> {
   const { robot, storage, busy } = session;
   const { clock } = storage;
-  const { localization, motion, power } = robot;
+  const { motion } = robot;
   // Nobody can say whether an old Stop is still meant, and it would end another client's goal.
   if (motion.stopState.getState() === 'expired') motion.dropStop();
   await requireLink(session, signal);
-  await Promise.all([
-    sleep(clock, LISTEN_MS, signal),
-    waitUntil(
-      clock,
-      { timeoutMs: PATIENCE_MS, signal },
-      () => localization.estimate.getState().kind === 'localized',
-    ),
-    waitUntil(
-      clock,
-      { timeoutMs: BATTERY_HEARD_MS, signal },
-      () => power.state.getState().charge.kind === 'known',
-    ),
-  ]);
-  let busyAtMs = clock.uptimeMs();
+  const listening = listen(session, signal);
+  await sleep(clock, GOALS_HEARD_MS, signal);
+  let [busyAtMs, hasListened] = [clock.uptimeMs(), false];
+  void listening.then(() => (hasListened = true));
   const hasRested = (): boolean => {
     if (busy.getState() !== null) busyAtMs = clock.uptimeMs();
     return clock.uptimeMs() - busyAtMs >= REST_MS;
   };
-  await waitUntil(clock, { timeoutMs: PATIENCE_MS + REST_MS, signal }, hasRested);
+  const timeoutMs = PATIENCE_MS + REST_MS;
+  await waitUntil(clock, { timeoutMs, signal }, () => hasRested() && hasListened);
   // Where it is busy now, the start's own checks say with what.
   if (!signal.aborted && !hasRested() && busy.getState() === null)
     throw new Error(refusalWords([{ code: 'notAtRest' }]));
@@ -305,6 +323,7 @@ export async function runFromFile(sessions: Sessions, run: FileRun): Promise<Fil
     run.mostPhotoBytes === undefined
       ? null
       : await makeRoom(sessions, plan.profileId, run.mostPhotoBytes).catch(errorWords);
+  if (excess) run.onStorageFull?.(excess);
   return {
     kind: 'ended',
     summary,
