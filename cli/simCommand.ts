@@ -1,7 +1,13 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { Command, Help, Option } from 'commander';
 
+import { LOOPBACK } from './listen';
 import { loadFrames } from './loadFrames';
 import { loadMap } from './loadMap';
+import { runOnboard } from './onboard/onboardCommand';
 import { hostOption, numberIn, portOption, urlOf } from './options';
 import { serveSimulator } from './serveSimulator';
 import { type BridgeKind, BRIDGES } from '../src/lib/sim/bridge/kinds';
@@ -25,6 +31,7 @@ interface SimOptions {
   slam?: boolean;
   unknownBlocked?: boolean;
   rosapi: boolean;
+  onboard?: boolean;
 }
 
 const FAULT_LIST = Object.entries(FAULTS).map(([name, scene]) => `  ${name.padEnd(20)}${scene}`);
@@ -35,6 +42,15 @@ function worldOf({ map, gauges, cover }: SimOptions): World {
     gauges === undefined ? createWarehouse() : createGaugeHall(gauges),
     cover,
   );
+}
+
+const EVERY_ADDRESS = ['', '0.0.0.0', '::'];
+
+/** The simulated robot starts afresh each time, and so does its runner. */
+async function runRunnerBeside(host: string, port: number): Promise<void> {
+  const dir = mkdtempSync(join(tmpdir(), 'simulated-runner-'));
+  process.on('exit', () => rmSync(dir, { recursive: true, force: true }));
+  await runOnboard({ dir, port, host: EVERY_ADDRESS.includes(host) ? LOOPBACK : host });
 }
 
 async function runSim(options: SimOptions): Promise<void> {
@@ -59,6 +75,7 @@ async function runSim(options: SimOptions): Promise<void> {
   console.log(`Map: ${width} x ${height} cells of ${resolution} m`);
   console.log(`Start: x ${x.toFixed(2)}, y ${y.toFixed(2)}`);
   for (const fault of faults) console.log(`Fault: ${FAULTS[fault]}`);
+  if (options.onboard) await runRunnerBeside(host, port);
 }
 
 export function simCommand(): Command {
@@ -98,6 +115,7 @@ export function simCommand(): Command {
     )
     .option('--slam', 'build the map while driving')
     .option('--unknown-blocked', 'treat unknown cells as walls')
+    .option('--onboard', 'with a runner on the robot, whose data lasts until this ends')
     .option('--no-rosapi', 'leave out rosapi')
     .configureHelp({
       optionDescription(option) {

@@ -38,8 +38,8 @@ function addressIn({ host, port, namespace = '' }: OnboardOptions): OwnAddress {
   throw new Error(`--${String(path[0])}: ${message}.`);
 }
 
-/** Runs until a signal. Gives the exit code, which is 1 where a fault ended it. */
-export async function runOnboard(options: OnboardOptions): Promise<number> {
+/** Runs until a signal. The exit code is 1 where a fault ended it. */
+export async function runOnboard(options: OnboardOptions): Promise<void> {
   const { dir, keepPhotos = USUAL_PHOTO_GB } = options;
   const address = addressIn(options);
   readInput(dir, () => mkdirSync(dir, { recursive: true }));
@@ -47,7 +47,7 @@ export async function runOnboard(options: OnboardOptions): Promise<number> {
   const { signal, stopFor } = stopSignal((error) => fault(errorWords(error)));
   // Ahead of the lock, which goes stale when the clock jumps.
   await waitForClock(systemClock, signal, () => say('Waiting for the clock to be set'));
-  if (signal.aborted) return 0;
+  if (signal.aborted) return;
   const unlock = await lockFolder(dir, signal, stopFor);
   const device = await openFolderDevice(dir);
   const command = openEventCommand(options.onEvent, fault);
@@ -68,7 +68,8 @@ export async function runOnboard(options: OnboardOptions): Promise<number> {
   await device.close();
   await unlock();
   await command.close();
-  return signal.reason instanceof Error ? 1 : 0;
+  // The app's upkeep timer never ends by itself.
+  process.stdout.write('', () => process.exit(signal.reason instanceof Error ? 1 : 0));
 }
 
 export function onboardCommand(): Command {
@@ -85,9 +86,5 @@ export function onboardCommand(): Command {
       numberIn({ min: 0.001, max: 100_000 }),
       USUAL_PHOTO_GB,
     )
-    .action(async (options: OnboardOptions) => {
-      const exitCode = await runOnboard(options);
-      // The app's upkeep timer never ends by itself.
-      process.stdout.write('', () => process.exit(exitCode));
-    });
+    .action(runOnboard);
 }
