@@ -14,7 +14,7 @@ import { mortal } from './mortal';
 import { testSimulator } from './simulator';
 import { testStorage } from './storage';
 
-export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'>> = {}) {
+export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'>> = {}, startRunner = openRunner) {
   const clock = new ManualClock();
   const simulator = testSimulator(clock, options);
 
@@ -54,7 +54,7 @@ export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'
           return { ...socket, send };
         },
       };
-      const opened = isRunner ? await clock.advanceThrough(openRunner(device, aProfile())) : null;
+      const opened = isRunner ? await clock.advanceThrough(startRunner(device, aProfile())) : null;
       const sessions =
         opened?.sessions ?? (await clock.advanceThrough(openSessions(device, profileId)));
       sessions.current.subscribe((session) => (profileId = session?.profile.id ?? profileId));

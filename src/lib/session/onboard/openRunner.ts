@@ -28,11 +28,13 @@ export interface OpenRunner {
   close(): Promise<void>;
 }
 
-export async function openRunner(own: Device, address: OwnAddress): Promise<OpenRunner> {
+/** `watch` is called before the first session opens, and so misses nothing of it. */
+export async function openRunner(own: Device, address: OwnAddress, watch?: (sessions: Sessions) => void): Promise<OpenRunner> {
   const device = { ...own, isOnboard: true };
   const { storage, keyValues } = device;
   const { db, clock } = storage;
   const sessions = await openSessions(device, null);
+  watch?.(sessions);
   const session = (): Session => sessions.current.getState()!;
   const inTurn = createSerialQueue();
   let robotId = await keyValues.getItem(ROBOT_KEY);
