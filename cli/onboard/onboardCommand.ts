@@ -74,7 +74,9 @@ export async function runOnboard(options: OnboardOptions): Promise<void> {
 
 export function onboardCommand(): Command {
   return new Command('onboard')
-    .description("Stay running on the robot's computer, and run the missions that phones hand over.")
+    .description(
+      "Stay running on the robot's computer, and run the missions that phones hand over.",
+    )
     .requiredOption('--dir <folder>', "keeps the robot's missions, schedules and results")
     .option('--host <address>', "the robot's rosbridge", LOOPBACK)
     .option('--port <number>', 'its port', numberIn({ min: 1, max: 65_535, isWhole: true }), 9090)

@@ -38,7 +38,12 @@ interface RunOptions {
 /** `refusal` is the record of a run that could not start. */
 type Outcome = FileRunResult & { refusal?: ResultPaths };
 
-async function run(path: string, options: RunOptions, printer: Printer, tell: Tell): Promise<Outcome> {
+async function run(
+  path: string,
+  options: RunOptions,
+  printer: Printer,
+  tell: Tell,
+): Promise<Outcome> {
   const { out, host, port, keepPhotos } = options;
   const file = readInput(path, openIncoming);
   const history = join(out, 'history');
@@ -90,7 +95,9 @@ function noteRefusal(out: string, message: string): void {
 function exitCodeOf(result: FileRunResult): number {
   if (result.kind === 'notStarted') return EXIT_CODES.notStarted;
   const { summary, findings, faults } = result;
-  return isAllDone(summary, findings) && faults.length === 0 ? EXIT_CODES.allDone : EXIT_CODES.withMisses;
+  return isAllDone(summary, findings) && faults.length === 0
+    ? EXIT_CODES.allDone
+    : EXIT_CODES.withMisses;
 }
 
 export function runCommand(): Command {
@@ -126,10 +133,12 @@ export function runCommand(): Command {
     .action(async (path: string, options: RunOptions) => {
       const printer = createPrinter(options.json === true);
       const command = openEventCommand(options.onEvent, printer.fault);
-      const result = await run(path, options, printer, command.tell).catch((error: unknown): Outcome => ({
-        kind: 'notStarted',
-        message: errorWords(error),
-      }));
+      const result = await run(path, options, printer, command.tell).catch(
+        (error: unknown): Outcome => ({
+          kind: 'notStarted',
+          message: errorWords(error),
+        }),
+      );
       if (result.kind === 'notStarted') {
         if (!result.refusal) noteRefusal(options.out, result.message);
         printer.notStarted(result.message, result.refusal);

@@ -14,7 +14,10 @@ import { mortal } from './mortal';
 import { testSimulator } from './simulator';
 import { testStorage } from './storage';
 
-export async function onboardRig(options: Partial<Omit<SimulatorOptions, 'clock'>> = {}, startRunner = openRunner) {
+export async function onboardRig(
+  options: Partial<Omit<SimulatorOptions, 'clock'>> = {},
+  startRunner = openRunner,
+) {
   const clock = new ManualClock();
   const simulator = testSimulator(clock, options);
 

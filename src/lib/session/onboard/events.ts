@@ -5,8 +5,8 @@ import { createSerialQueue } from '../../base/time/serialQueue';
 import { listLapPhotos } from '../../db/photos';
 import { readLaps } from '../../db/runRecords';
 import { listRuns } from '../../db/runs';
-import { failsRound, lapFindings } from '../../mission/findings/findingsOf';
 import { findingTally, findingWords } from '../../mission/findings/findingWords';
+import { failsRound, lapFindings } from '../../mission/findings/findingsOf';
 import { readFindings } from '../../mission/findings/needsAttention';
 import { endWords } from '../../mission/history/stepWords';
 import { summaryOf } from '../../mission/history/totals';
@@ -136,7 +136,8 @@ function followSession(session: Session, inTurn: InTurn, tell: Tell): void {
   async function tellIfMissed(missionId: string, dueAt: number): Promise<void> {
     const runs = await listRuns(storage.db, { missionId }, RUNS_SEARCHED);
     const missed = runs.find((run) => run.endCode === 'notStarted' && run.startedAt === dueAt);
-    if (missed) tell({ ...notStartedEvent(missed.missionName, missed.endMessage), runId: missed.id });
+    if (missed)
+      tell({ ...notStartedEvent(missed.missionName, missed.endMessage), runId: missed.id });
   }
   scheduler.entries.subscribe((entries, before) => {
     for (const { missionId, owedAt } of before) {

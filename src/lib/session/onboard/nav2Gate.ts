@@ -105,7 +105,8 @@ export function openNav2Gate({ dial, clock, profile }: GateParts): Nav2Gate {
       const lack = await whatLacks(askUntil(signal), profile());
       if (lack && lack !== since?.lack) since = { lack, ms: askedMs };
       if (signal.aborted) return;
-      if (!lack || clock.uptimeMs() - since!.ms >= PATIENCE_MS[lack]) return waitingFor.set('nothing');
+      if (!lack || clock.uptimeMs() - since!.ms >= PATIENCE_MS[lack])
+        return waitingFor.set('nothing');
       waitingFor.set('nav2');
       await sleep(clock, ASK_EVERY_MS, signal);
     }

@@ -29,7 +29,11 @@ export interface OpenRunner {
 }
 
 /** `watch` is called before the first session opens, and so misses nothing of it. */
-export async function openRunner(own: Device, address: OwnAddress, watch?: (sessions: Sessions) => void): Promise<OpenRunner> {
+export async function openRunner(
+  own: Device,
+  address: OwnAddress,
+  watch?: (sessions: Sessions) => void,
+): Promise<OpenRunner> {
   const device = { ...own, isOnboard: true };
   const { storage, keyValues } = device;
   const { db, clock } = storage;

@@ -100,7 +100,8 @@ export async function startService(
       const { busy } = session();
       endUnlessHeld(session(), 'signal', cause);
       await waitUntil(clock, { timeoutMs: PARTING_MS }, () => !isOurDoing(busy.getState()));
-      if (isOurDoing(busy.getState())) say('The robot was not seen to stop. It may still be moving');
+      if (isOurDoing(busy.getState()))
+        say('The robot was not seen to stop. It may still be moving');
       gate.close();
       await runner.close();
       await allTold();
