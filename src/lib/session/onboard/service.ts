@@ -1,6 +1,5 @@
 /* The runner from the computer's boot to its shutdown. */
 import { type RobotEvent, watchEvents } from './events';
-import { openNav2Gate, type WaitingFor } from './nav2Gate';
 import { openRunner } from './openRunner';
 import type { OwnAddress } from './sync/ownAddress';
 import { logError } from '../../base/diagnostics';
@@ -10,6 +9,7 @@ import { waitUntil } from '../../base/time/waiting';
 import { isPersonsPause } from '../../mission/resumePolicy';
 import { bridgeUrl } from '../../model/address';
 import { STOCK_NAV2_SETTINGS } from '../../model/profile';
+import { openNav2Gate, type WaitingFor } from '../../onboard/nav2Gate';
 import { isOurDoing } from '../busy';
 import type { Device, Session } from '../session';
 import type { Sessions } from '../sessions';
