@@ -1,18 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Scan from 'lucide-react-native/icons/scan';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { errorWords } from '@/lib/base/text';
-import { offerDialDraft } from '@/lib/capture/captureLimits';
 import type { DialDraft } from '@/lib/capture/reader/dialDraft';
 import type { Distinctness } from '@/lib/capture/subjects';
 import type { CapturedImage } from '@/lib/model/photo';
 import { showOverlay } from '@/store/overlays';
 import { usePhotoToMark } from '@/store/photos';
 import { useSession } from '@/store/session';
-import { storage } from '@/store/stored';
-import { attempt, dropOldGoodNews, showToast, type Toast } from '@/store/toasts';
+import { dropOldGoodNews, showToast, type Toast } from '@/store/toasts';
 
 import { SubjectCanvas } from './SubjectCanvas';
 import { SubjectLayout } from './SubjectLayout';
@@ -130,14 +129,22 @@ function SubjectDialog({ photo, offered, close }: Props): ReactNode {
   );
 }
 
+/** The offer is read once, since the dialog's fields start from it. */
+function OfferedDialog({ photo, close }: Omit<Props, 'offered'>): ReactNode {
+  const { subjects } = useSession().photographer;
+  const { data: offered = null, isPending } = useQuery({
+    queryKey: [[], 'offerDial', photo.id],
+    queryFn: () => subjects.offerDial(photo),
+    gcTime: 0,
+  });
+  return !isPending && <SubjectDialog photo={photo} offered={offered} close={close} />;
+}
+
 /** Lets the user drag a box on a capture's reference, or on a photo that then becomes it. */
-export async function markSubject(photo: CapturedImage): Promise<void> {
+export function markSubject(photo: CapturedImage): Promise<void> {
   // The toast that offers this would lie over the photo.
   dropOldGoodNews();
-  await attempt('open the photo', async () => {
-    const offered = await offerDialDraft(storage().db, photo);
-    await showOverlay((close) => <SubjectDialog photo={photo} offered={offered} close={close} />);
-  });
+  return showOverlay((close) => <OfferedDialog photo={photo} close={close} />);
 }
 
 function markWords({ kind, subjectBox, dial }: CapturedImage): string {

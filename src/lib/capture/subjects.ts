@@ -1,10 +1,11 @@
 /* Each capture's subject: marking it, and looking for it in new photos and in earlier ones. */
-import { findCaptureOf, saveLimits } from './captureLimits';
+import { findCaptureOf, offerDialDraft, saveLimits } from './captureLimits';
 import type { Imaging, PhotoSource } from './imaging';
 import { createInstruments, type ReadingRules } from './instruments';
 import { isOffPose } from './photoMarks';
 import { photoPath } from './photoPaths';
 import { storePhoto } from './photoStore';
+import type { DialDraft } from './reader/dialDraft';
 import { type Trial, tryDial } from './reader/instrument';
 import {
   assess,
@@ -52,6 +53,7 @@ export interface Subjects {
     box: Box,
     taught?: { dial: Dial; limits: Limits },
   ): Promise<Distinctness>;
+  offerDial(photo: CapturedImage): Promise<DialDraft | null>;
   tryDial(photo: CapturedImage, box: Box, dial: Parameters<typeof tryDial>[2]): Promise<Trial>;
   unmark(reference: CapturedImage): Promise<void>;
   catchUp(): void;
@@ -182,6 +184,7 @@ export function createSubjects(storage: Storage, profileId: string, imaging: Ima
       if (kind === 'reference') return instruments.carry({ ...frame, ...found }, marked);
       return rules ? instruments.read({ ...frame, ...found }, marked, rules) : found;
     },
+    offerDial: (photo) => offerDialDraft(db, photo),
     tryDial: (photo, subjectBox, dial) =>
       tryDial({ imaging, clock }, { ...photo, subjectBox }, dial),
     async mark(photo, box, taught) {

@@ -2,9 +2,11 @@ import type { Pose2D } from '../base/geometry/pose';
 import type { Clock } from '../base/time/clock';
 import type { Sliced } from '../base/time/slices';
 import type { Bookmark, BookmarkIcon } from '../model/bookmark';
+import type { Dial } from '../model/dial';
 import { type Mission, type MissionStep, STEP_DEFAULTS } from '../model/mission';
 import { type RobotProfile, STOCK_NAV2_SETTINGS } from '../model/profile';
 import { BRIDGES } from './bridge/kinds';
+import { tapsOn } from './picture/dial';
 import { createGaugeCamera, type GaugePhoto } from './picture/gaugePhoto';
 import { createSimulator, type Simulator } from './simulator';
 import { createWarehouse, WAREHOUSE_PLACES } from './world/warehouse';
@@ -13,8 +15,8 @@ export interface DemoContent {
   profile: RobotProfile;
   bookmarks: Bookmark[];
   mission: Mission;
-  /** One of the mission's gauges on an earlier night. Both count from 0. */
-  sample(gauge: number, night: number): Sliced<GaugePhoto & { reading: number }>;
+  /** One of the mission's gauges on an earlier night, and how a person would teach it there. Both count from 0. */
+  sample(gauge: number, night: number): Sliced<GaugePhoto & { reading: number; dial: Dial }>;
 }
 
 /** From its first undocking on, so that the battery rule shows within one round. */
@@ -46,10 +48,11 @@ function createSampler(poses: readonly Pose2D[]): DemoContent['sample'] {
       y: taught.y + offM,
       theta: taught.theta + offRad,
     };
-    return {
-      ...(yield* photograph({ ...world.gauges![index]!, reading: reading / DIAL_BAR }, pose)),
-      reading,
-    };
+    const photo = yield* photograph(
+      { ...world.gauges![index]!, reading: reading / DIAL_BAR },
+      pose,
+    );
+    return { ...photo, reading, dial: { ...tapsOn(photo.subjectBox), value: reading } };
   };
 }
 
