@@ -86,7 +86,7 @@ export const checkpointSchema = z.object({
   spentMs: z.number(),
   /** Nothing shows how the last attempt ended. For `mayHaveRun`, the operator must choose. */
   doubt: stepResultSchema.shape.doubt,
-  /** Whether a step sent now counts as the waypoint's. */
+  /** Whether the robot stands at the waypoint that the present step belongs to. */
   place: z.enum(['atWaypoint', 'away']),
   /** Where the run itself last left the robot. */
   restPose: measuredPoseSchema.nullable(),
@@ -159,7 +159,7 @@ export function presentIndex({ plan, state: { phase, index, results } }: Run): n
   return phase.kind === 'toEnd' ? results.length : index;
 }
 
-/** What the attempt is at, or the next one will be. It throws where no step is left. */
+/** The step that runs now or next: the mission's, or a leg to or from Home. Throws where none is left. */
 export function presentStep(run: Run): MissionStep | HomeLeg {
   const leg = presentHomeLeg(run);
   return leg ? homeLegStep(run.plan.home!, leg) : stepAt(run.plan, presentIndex(run));

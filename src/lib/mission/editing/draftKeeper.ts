@@ -76,7 +76,7 @@ export function createDraftKeeper(
 ): DraftKeeper {
   const isFailing = createLive(false);
   const enqueue = createSerialQueue();
-  /** As it lies in storage. Null where there is none. */
+  /** The draft's JSON as it was last stored. Null where none is stored. */
   let keptText: string | null = null;
   let dueByMs = 0;
   let cancelDelay: Unsubscribe | null = null;

@@ -59,7 +59,10 @@ export interface Editor {
   /** From the open step's form. */
   type(step: StepDraft): void;
   replace(step: StepDraft): void;
-  /** Fills in a step after a pick in that field, and is undone with it. A later edit wins. */
+  /**
+   * Fills in more of a step once a value has been picked for `field`. One Undo takes back both. Where
+   * the step is edited before `fillIn` resolves, its answer is dropped.
+   */
   complete<Step extends StepDraft>(
     step: Step,
     field: string,

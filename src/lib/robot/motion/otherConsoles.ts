@@ -102,7 +102,7 @@ export function joinOtherConsoles(
       const isTold = await publish(STOP_TOPIC, { kind: 'stop', id: stop.id, ageMs: 0 });
       const isRead = isTold && (await link.drainTelemetry(closed));
       if (isRead) remember({ ...stop, isOurs: true });
-      // A bridge that does not echo passes nothing on either, and can confirm nothing.
+      // A bridge that never echoes cannot show that it has read the Stop, so sending it has to do.
       return isRead || (isTold && link.health.roundTripMs === null);
     },
   };
