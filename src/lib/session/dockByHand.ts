@@ -1,6 +1,7 @@
 import { type Checked, ready, refused } from './checked';
 import { checkGoal, runQuestion } from './poses';
 import type { Session } from './session';
+import { isRunning } from '../mission/view/runView';
 import type { Maneuver } from '../robot/docking/byHand';
 import type { Dock } from '../robot/docking/dockActions';
 import type { Outcome } from '../robot/outcome';
@@ -13,7 +14,7 @@ const ON_A_CABLE = {
 
 /** `proceed` resolves once it has ended. Undocking goes nowhere on the map, so the map raises no question. */
 export function checkDocking(session: Session, maneuver: Maneuver, dock: Dock): Checked<Outcome> {
-  const { robot, runner } = session;
+  const { robot, runs } = session;
   const asGoal = checkGoal(session, dock.pose, dock.label);
   if (asGoal.kind === 'refused') return asGoal;
   const contact = robot.power.contact(dock);
@@ -28,8 +29,8 @@ export function checkDocking(session: Session, maneuver: Maneuver, dock: Dock): 
     const { byHand } = robot.docking;
     const outcome = byHand.start(maneuver, dock);
     // The robot stands while its charge is checked, so a run may set off meanwhile.
-    const unsubscribe = runner.run.subscribe(
-      (run) => run?.state.status === 'running' && byHand.dismiss(),
+    const unsubscribe = runs.view.subscribe(
+      (view, before) => isRunning(view) && !isRunning(before) && byHand.dismiss(),
     );
     return outcome.finally(unsubscribe);
   });

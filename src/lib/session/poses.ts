@@ -3,6 +3,7 @@ import { type Checked, type Question, ready, refused } from './checked';
 import type { Session } from './session';
 import type { Pose2D } from '../base/geometry/pose';
 import { cellAt } from '../map/cells';
+import { isRunning } from '../mission/view/runView';
 import { placedOn } from '../model/place';
 import type { Localization } from '../robot/localization/localization';
 import { goalPoseFault, type Outcome } from '../robot/outcome';
@@ -86,10 +87,12 @@ export const POSE_WHILE_BUSY = 'The robot is under way. Stop it before setting i
 export type PoseAnswer = Awaited<ReturnType<Localization['setInitialPose']>> | 'busy';
 
 export function checkInitialPose(session: Session, pose: Pose2D): Checked<PoseAnswer> {
-  const { robot, busy } = session;
-  if (busy.getState()) return refused(POSE_WHILE_BUSY);
+  const { robot, busy, runs } = session;
+  // A run on the robot's computer makes this device busy only while it drives.
+  const isUnderWay = (): boolean => busy.getState() !== null || isRunning(runs.view.getState());
+  if (isUnderWay()) return refused(POSE_WHILE_BUSY);
   return ready([placeQuestion(session, pose, POSE_DOUBTS, 'Set anyway')], async () =>
-    busy.getState() ? 'busy' : robot.localization.setInitialPose(pose),
+    isUnderWay() ? 'busy' : robot.localization.setInitialPose(pose),
   );
 }
 

@@ -23,6 +23,8 @@ export interface PreflightNotice {
 
 export type CheckedRun = Checked<StartResult, PreflightNotice>;
 
+export const CALLED_OFF = refused('The run was called off before it began.');
+
 export function unfinishedRun({ runner }: Session): LiveRun | null {
   const run = runner.run.getState();
   return run && isUnfinished(run.state.status) ? run : null;
@@ -43,7 +45,7 @@ export async function checkRun(session: Session, read: ReadRequest): Promise<Che
     if (!asked) return refused('This mission has been deleted.');
     const request = { ...asked, home: await homeFor(session, asked.mission) };
     const { notices, refusals, consent } = await runPreflight(session, request);
-    if (preemptions[0]) return refused('The run was called off before it began.');
+    if (preemptions[0]) return CALLED_OFF;
     if (refusals.length > 0) return refused(refusalWords(refusals));
     return ready(notices.map(worded), () => runner.start({ ...request, consent }));
   });

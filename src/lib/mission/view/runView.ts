@@ -55,3 +55,8 @@ export interface RunView {
   /** The latest call for the operator. A new one has a new serial. `words` say what the run's screen does not. */
   alert: (Pick<RunAlert, 'kind' | 'attention'> & { serial: number; words: string }) | null;
 }
+
+/** False for a run whose runner is silent, which is shown as paused. */
+export function isRunning(view: RunView | null): boolean {
+  return view?.outline.summary.status === 'running' && view.outline.pause === null;
+}

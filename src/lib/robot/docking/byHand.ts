@@ -58,7 +58,7 @@ export function createDockingByHand(
   closed.addEventListener('abort', cancel);
 
   async function start(maneuver: Maneuver, dock: Dock): Promise<Outcome> {
-    motion.takeOverByHand();
+    const takenOver = motion.takeOverByHand();
     const own = {
       controller: new AbortController(),
       askedAtMs: clock.uptimeMs(),
@@ -69,6 +69,7 @@ export function createDockingByHand(
     const onPhase = (phase: DockingPhase): void =>
       show({ kind: 'underWay', maneuver, dock, phase });
     onPhase(`${maneuver}ing`);
+    await takenOver;
     const outcome = await perform[maneuver](dock, {
       signal: own.controller.signal,
       onPhase,

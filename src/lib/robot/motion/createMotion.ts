@@ -204,10 +204,15 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     navigate,
     sendAction,
     disownOrphans: () => slots.navigator.disownOrphans(),
-    takeOverByHand() {
+    async takeOverByHand() {
       shown.dismissGoal();
       slots.cancelOwn();
       announce('goal');
+      consoles.tell('goal');
+      if (mover.getState() !== 'externalGoal') return;
+      const hasYielded = (): boolean => mover.getState() !== 'externalGoal';
+      await waitUntil(clock, { ...PARTING, signal: closed }, hasYielded);
+      await sleep(clock, RESULT_DELIVERY_MS, closed);
     },
     rejoinGoal: async (request) =>
       isWindingDown ? NOT_FOLLOWED : slots.navigator.rejoin(request).outcome,

@@ -126,8 +126,11 @@ export interface Motion {
   navigate(request: GoalRequest): Promise<Outcome>;
   /** Picks up a goal sent before the app restarted, and sends nothing. Waits for the link. */
   rejoinGoal(request: GoalRequest): Promise<Outcome>;
-  /** For what the operator sends as actions: it takes the robot over, as a goal by hand does. */
-  takeOverByHand(): void;
+  /**
+   * For what the operator sends as actions: it takes the robot over, as a goal by hand does. Resolves
+   * once another console's run has had the time to cancel its goal, which could take ours with it.
+   */
+  takeOverByHand(): Promise<void>;
   /** Cancels the goal in `goal`, an external one too. */
   cancelGoal(): void;
   /** For when the runner on the robot drives: no goal that we lost sight of can be what is live. */

@@ -3,17 +3,22 @@ import type { RunnerLink } from './runnerLink';
 import { createLive, type Live } from '../../base/live';
 import type { Clock } from '../../base/time/clock';
 import { waitUntil } from '../../base/time/waiting';
+import { withPreemptions } from '../../mission/runner/preemption';
 import type { RunView } from '../../mission/view/runView';
+import type { Schedule } from '../../model/schedule';
 import { SILENT_AFTER_MS } from '../../onboard/runnerState';
-import { ready, refused } from '../checked';
+import type { Robot } from '../../robot/robot';
+import { type Checked, ready, refused } from '../checked';
 import type { RunHost } from '../runHost';
-import type { CheckedRun, PreflightNotice, ReadRequest } from '../startRun';
+import { CALLED_OFF, type CheckedRun, type PreflightNotice, type ReadRequest } from '../startRun';
 import type { ScheduleEntry } from '../unattended/scheduleStore';
+import { NOT_ARMED } from '../unattended/scheduler';
 
 interface Parts {
   local: RunHost;
   remote: RunHost;
   link: RunnerLink;
+  robot: Robot;
   clock: Clock;
 }
 
@@ -33,29 +38,35 @@ function derive<Value>(sources: readonly Live<unknown>[], valueOf: () => Value):
   return derived;
 }
 
-/** An alert that a source held as it came into view has been sounded, or is old. */
-function withNewAlerts(): (host: RunHost) => RunView | null {
-  let last: { host: RunHost; serial: number | undefined } | null = null;
+/**
+ * Numbers the alerts of both hosts as one series. Only the host in view is heard, since both watch
+ * the same battery. An alert that the runner already held when it was first heard is old.
+ */
+function withNewAlerts(hosts: readonly RunHost[]): (host: RunHost) => RunView | null {
+  let before = new Map<RunHost, RunView | null>();
   let alert: RunView['alert'] = null;
+  let serial = 0;
   return (host) => {
-    const view = host.view.getState();
-    const isWatched = last?.host === host || view?.outline.place.kind === 'here';
-    const isNew = isWatched && view?.alert && view.alert.serial !== last?.serial;
-    if (isNew) alert = { ...view.alert!, serial: (alert?.serial ?? 0) + 1 };
-    last = view && { host, serial: view.alert?.serial };
+    const [view, last] = [host.view.getState(), before.get(host)];
+    before = new Map(hosts.map((each) => [each, each.view.getState()]));
+    const isWatched = last || view?.outline.place.kind === 'here';
+    if (!view?.alert) alert = null;
+    else if (isWatched && view.alert.serial !== last?.alert?.serial)
+      alert = { ...view.alert, serial: ++serial };
     return view && { ...view, alert };
   };
 }
 
-export function chooseHost({ local, remote, link, clock }: Parts): RunHost {
+export function chooseHost({ local, remote, link, robot, clock }: Parts): RunHost {
   const standing = (): string => link.standing.getState().kind;
   const isJoined = (): boolean => ['joined', 'silent'].includes(standing());
   let shown = local;
 
-  /** A run that has ended stays in view until another begins. */
+  /** A run that has ended stays in view until another begins, or is heard of again. */
   function hostInView(): RunHost {
+    const isHeard = remote.view.getState()?.outline.place.kind === 'robot';
     if (isUnfinished(local) || !remote.view.getState()) shown = local;
-    else if (isUnfinished(remote) || !local.view.getState()) shown = remote;
+    else if ((isHeard && isUnfinished(remote)) || !local.view.getState()) shown = remote;
     return shown;
   }
 
@@ -75,6 +86,16 @@ export function chooseHost({ local, remote, link, clock }: Parts): RunHost {
     return ready([RUNS_HERE, ...checked.questions], checked.proceed);
   }
 
+  async function checkArm(missionId: string, schedule: Schedule): Promise<Checked> {
+    const now = await standingOnceKnown();
+    if (now === 'joined') return remote.checkArm(missionId, schedule);
+    if (now === 'silent')
+      return refused('The robot’s runner is silent, and it keeps the schedules.');
+    if (link.hasArmed(missionId))
+      return refused('The robot’s runner has this mission scheduled. Join it to change that.');
+    return local.checkArm(missionId, schedule);
+  }
+
   function schedules(): readonly ScheduleEntry[] {
     const [records, armed] = [local.schedules.getState(), remote.schedules.getState()];
     if (armed.length === 0) return records;
@@ -82,7 +103,7 @@ export function chooseHost({ local, remote, link, clock }: Parts): RunHost {
     return [...records.filter(({ missionId }) => !isArmed(missionId)), ...armed];
   }
 
-  const viewOf = withNewAlerts();
+  const viewOf = withNewAlerts([local, remote]);
   const view = derive([local.view, remote.view], () => viewOf(hostInView()));
   return {
     view,
@@ -94,13 +115,17 @@ export function chooseHost({ local, remote, link, clock }: Parts): RunHost {
       [local.countdown, remote.countdown],
       () => local.countdown.getState() ?? remote.countdown.getState(),
     ),
-    checkRun,
-    async checkArm(missionId, schedule) {
-      const now = await standingOnceKnown();
-      if (now === 'silent')
-        return refused('The robot’s runner is silent, and it keeps the schedules.');
-      return (now === 'joined' ? remote : local).checkArm(missionId, schedule);
-    },
+    // The runner knows only of what comes once it has been asked, and the hand-over is before that.
+    checkRun: (read) =>
+      withPreemptions(robot, async (preemptions) => {
+        const checked = await checkRun(read);
+        return preemptions[0] ? CALLED_OFF : checked;
+      }),
+    checkArm: (missionId, schedule) =>
+      withPreemptions(robot, async (preemptions) => {
+        const checked = await checkArm(missionId, schedule);
+        return preemptions.includes('stop') ? NOT_ARMED : checked;
+      }),
     disarm: (missionId) => (isJoined() ? remote : local).disarm(missionId),
   };
 }

@@ -22,6 +22,8 @@ export interface RunnerLink {
   standing: Live<RunnerStanding>;
   /** The joined runner's latest, which is kept while it is silent. */
   state: Live<RunnerState | null>;
+  /** Whether a runner that is heard, joined or not, has this mission’s schedule armed. */
+  hasArmed(missionId: string): boolean;
   control: Pick<CallClient, 'call'>;
   bulk: Pick<CallClient, 'call'>;
   /** Resolves once the stored choice has been read. */
@@ -111,6 +113,8 @@ export function linkToRunner(robot: Robot, { storage, keyValues, dial }: Device)
   return {
     standing,
     state,
+    hasArmed: (id) =>
+      [...heard.values()].some((one) => one.state.armed.some(({ missionId }) => missionId === id)),
     control,
     bulk,
     restored,

@@ -38,7 +38,7 @@ export function wireRuns(
   const sync = startSync({ device, profile: robot.profile, link, busy, reopen });
   const remote = createRemoteHost({ link, source, clock, handOver: sync.handOver });
   return {
-    runs: chooseHost({ local, remote, link, clock }),
+    runs: chooseHost({ local, remote, link, robot, clock }),
     runnerLink: link,
     sync,
     close: () => [own, source, sync, link].forEach((part) => part.close()),

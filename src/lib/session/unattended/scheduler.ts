@@ -40,6 +40,8 @@ const LATEST_MS = 30_000;
 const MOST_COUNTED = 1000;
 const ASLEEP = 'The app was closed or asleep, or its clock jumped.';
 
+export const NOT_ARMED = refused('Stop was pressed, so the schedule was not set.');
+
 export interface Scheduler {
   /** One for each mission that has a schedule, armed or not. */
   entries: Live<readonly ScheduleEntry[]>;
@@ -275,8 +277,7 @@ export function checkArm(
   return withPreemptions(session.robot, async (preemptions) => {
     const { warnings, consent } = await warningsForSchedule(session, missionId);
     const clashes = await clashesOf(session, missionId, schedule);
-    if (preemptions.includes('stop'))
-      return refused('Stop was pressed, so the schedule was not set.');
+    if (preemptions.includes('stop')) return NOT_ARMED;
     const questions = warnings.map(noticeWords).map(({ title, hint }) => ({
       title,
       message: `${hint} The schedule will start in spite of this.`,
