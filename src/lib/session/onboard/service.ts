@@ -9,7 +9,7 @@ import { waitUntil } from '../../base/time/waiting';
 import { isPersonsPause } from '../../mission/resumePolicy';
 import { bridgeUrl } from '../../model/address';
 import { STOCK_NAV2_SETTINGS } from '../../model/profile';
-import { openNav2Gate, type WaitingFor } from '../../onboard/nav2Gate';
+import { openNav2Gate, type WaitingFor } from '../../robot/discovery/nav2Gate';
 import { isOurDoing } from '../busy';
 import type { Device, Session } from '../session';
 import type { Sessions } from '../sessions';

@@ -4,16 +4,16 @@
  */
 import { z } from 'zod';
 
-import { createLive, type Live } from '../base/live';
-import type { Dial } from '../base/socket';
-import type { Clock } from '../base/time/clock';
-import { firstValue, sleep } from '../base/time/waiting';
-import { Wire } from '../link/wire';
-import { bridgeUrl } from '../model/address';
-import { inNamespace, type ProfileSettings } from '../model/profile';
-import type { Question } from '../robot/discovery/questions';
-import { ACTIONS, publishersOf } from '../robot/discovery/rosapi';
-import { parseFrame } from '../ros/frames';
+import type { Question } from './questions';
+import { ACTIONS, publishersOf } from './rosapi';
+import { createLive, type Live } from '../../base/live';
+import type { Dial } from '../../base/socket';
+import type { Clock } from '../../base/time/clock';
+import { firstValue, sleep } from '../../base/time/waiting';
+import { Wire } from '../../link/wire';
+import { bridgeUrl } from '../../model/address';
+import { inNamespace, type ProfileSettings } from '../../model/profile';
+import { parseFrame } from '../../ros/frames';
 
 const ASK_EVERY_MS = 1000;
 const ANSWER_MS = 3000;
