@@ -40,7 +40,7 @@ for (const [scheme, viewport] of [
 ] as const) {
   test.describe(`${scheme} at ${viewport.width}×${viewport.height}`, () => {
     test.use({ viewport });
-    test('every screen passes WCAG AA, with targets of 44 and Stop on top', async ({
+    test('every screen passes WCAG AA, with targets of 44 and Stop on top @long', async ({
       app,
       page,
       startRobot,

@@ -1,7 +1,7 @@
 import { addBookmark } from './support/missions';
 import { expect, test } from './support/test';
 
-test('the robot is docked and undocked from Home and from the battery chip', async ({
+test('the robot is docked and undocked from Home and from the battery chip @long', async ({
   app,
   startRobot,
 }) => {

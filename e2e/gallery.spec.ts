@@ -85,7 +85,7 @@ for (const bridge of BRIDGES) {
       expect(isTakenAt(contents.get(rows[2]!.Photo!)!, TANK)).toBe(true);
     });
 
-    test('photos are reviewed, compared across runs, shared and deleted', async ({
+    test('photos are reviewed, compared across runs, shared and deleted @long', async ({
       app,
       page,
       startRobot,

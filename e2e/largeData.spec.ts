@@ -15,7 +15,7 @@ const BULKY = aMission([
 const journalOf = async (page: Page) =>
   (await storedEntries(page)).filter(({ key }) => /^\d+$/.test(key));
 
-test('with much stored, a run is journaled, survives a reload, and is folded in only at rest', async ({
+test('with much stored, a run is journaled, survives a reload, and is folded in only at rest @long', async ({
   app,
   page,
   startRobot,

@@ -101,7 +101,7 @@ test('a saved map is renamed, exported and deleted', async ({ app, page, startRo
   await expect(page.getByText('No saved maps')).toBeVisible();
 });
 
-test('L7: a late map appears, and is shown as the last one seen until the next', async ({
+test('L7: a late map appears, and is shown as the last one seen until the next @long', async ({
   app,
   page,
   startRobot,

@@ -182,7 +182,7 @@ test('with no map ever seen, waypoints are typed or imported, and not pressed', 
   await expect(place).toContainText('1.50');
 });
 
-test('a service picked from the robot brings its type, and can be tested unsaved', async ({
+test('a service picked from the robot brings its type, and can be tested unsaved @long', async ({
   app,
   startRobot,
 }) => {
@@ -215,7 +215,10 @@ test('a picked service brings its fields, and a misspelt one blocks the save', a
   await expect(app.get('error-payload')).toHaveText('There is no field dta. Use data');
 });
 
-test('waypoints taught from the editor join what was typed there', async ({ app, startRobot }) => {
+test('waypoints taught from the editor join what was typed there @long', async ({
+  app,
+  startRobot,
+}) => {
   await app.connect((await startRobot({})).port);
   await draftMission(app, 'Gauges', []);
   await app.tap('field-loop');
@@ -235,7 +238,7 @@ test('waypoints taught from the editor join what was typed there', async ({ app,
   await expect(missionRow(app, 'Gauges')).toContainText('3 steps · loops');
 });
 
-test('the templates run as they come, from the step that is chosen', async ({
+test('the templates run as they come, from the step that is chosen @long', async ({
   app,
   startRobot,
 }) => {

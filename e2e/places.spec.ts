@@ -49,7 +49,7 @@ test('after remapping, two landmarks bring the places over, and Undo takes them 
   expect(simulator.log.goals).toEqual([]);
 });
 
-test('on a small phone, the zoom outlasts placing a bookmark, whose buttons are whole', async ({
+test('on a small phone, the zoom outlasts placing a bookmark, whose buttons are whole @long', async ({
   app,
   page,
   startRobot,

@@ -204,7 +204,7 @@ test('a preset fills the topics and limits, and leaves what was typed', async ({
   await expect(app.get('field-footprintRadius')).toHaveValue('0.33');
 });
 
-test('a topic field offers what the connected robot has', async ({ app, startRobot }) => {
+test('a topic field offers what the connected robot has @long', async ({ app, startRobot }) => {
   await app.connect((await startRobot({})).port, { scanTopic: 'lidar' });
   await app.tap('link-badge');
   await app.tap('check-edit');
@@ -216,7 +216,7 @@ test('a topic field offers what the connected robot has', async ({ app, startRob
   await expect(app.get('check-laser')).toHaveText(/\/scan.*Fine/);
 });
 
-test('switching robots leaves the first, and a restart returns to the last', async ({
+test('switching robots leaves the first, and a restart returns to the last @long', async ({
   app,
   page,
   startRobot,

@@ -15,7 +15,7 @@ const round = (...places: [label: string, x: number, y: number][]) =>
     { name: 'Round' },
   );
 
-test('five waypoints fit a phone, in the editor, the run and the summary', async ({
+test('five waypoints fit a phone, in the editor, the run and the summary @long', async ({
   app,
   startRobot,
 }) => {
@@ -46,7 +46,7 @@ test('five waypoints fit a phone, in the editor, the run and the summary', async
   await expect(app.get('run-step').nth(9)).toBeInViewport({ ratio: 1 });
 });
 
-test('a blocked waypoint is named beforehand, explained afterwards, and tried again', async ({
+test('a blocked waypoint is named beforehand, explained afterwards, and tried again @long', async ({
   app,
   startRobot,
 }) => {

@@ -53,7 +53,7 @@ for (const bridge of BRIDGES) {
     await expect(app.get('step-reply')).toContainText('"success":false');
   });
 
-  test(`a reload mid-run brings the run back paused, with its photo (${bridge})`, async ({
+  test(`a reload mid-run brings the run back paused, with its photo (${bridge}) @long`, async ({
     app,
     startRobot,
   }) => {
@@ -107,7 +107,7 @@ test('a missed waypoint leads the summary, and its redo joins the same run', asy
   await expect(app.get('run-trail')).toBeAttached();
 });
 
-test('Run asks again about a cable that came meanwhile, and Resume asks too', async ({
+test('Run asks again about a cable that came meanwhile, and Resume asks too @long', async ({
   app,
   startRobot,
 }) => {
@@ -134,7 +134,7 @@ test('Run asks again about a cable that came meanwhile, and Resume asks too', as
   await expectRun(app, 'Running');
 });
 
-test('link loss offers to carry on, and a command in doubt waits for a choice', async ({
+test('link loss offers to carry on, and a command in doubt waits for a choice @long', async ({
   app,
   startRobot,
 }) => {
@@ -163,7 +163,7 @@ test('link loss offers to carry on, and a command in doubt waits for a choice', 
   await expect(app.get('timeline-entry').filter({ hasText: 'No link' })).toHaveCount(2);
 });
 
-test('the stick pauses a run, Resume offers the way back, and Stop aborts', async ({
+test('the stick pauses a run, Resume offers the way back, and Stop aborts @long', async ({
   app,
   startRobot,
 }) => {
@@ -193,7 +193,7 @@ test('the stick pauses a run, Resume offers the way back, and Stop aborts', asyn
   await expect(app.get('resume-here')).toHaveCount(0);
 });
 
-test('a loop’s summary shows the photos of the lap picked', async ({ app, startRobot }) => {
+test('a loop’s summary shows the photos of the lap picked @long', async ({ app, startRobot }) => {
   await app.connect((await startRobot({ world: ROOM })).port);
   const steps = [aStep('wait', { durationSec: 2 }), aStep('capture', { settleSec: 0 })];
   await plantMission(app, aMission(steps, { loop: true }));
@@ -206,7 +206,7 @@ test('a loop’s summary shows the photos of the lap picked', async ({ app, star
   await expect(app.get('summary-image')).toHaveCount(1);
 });
 
-test('a run of 2,000 steps draws a screenful, and keeps the active step in view', async ({
+test('a run of 2,000 steps draws a screenful, and keeps the active step in view @long', async ({
   app,
   startRobot,
 }) => {

@@ -3,7 +3,7 @@ import { formatTimeOfDay } from '@/lib/base/text';
 import { addBookmark, buildMission, missionRow } from './support/missions';
 import { expect, test } from './support/test';
 
-test('a scheduled round counts down, shows its way home as steps, and Stop switches it off', async ({
+test('a scheduled round counts down, shows its way home as steps, and Stop switches it off @long', async ({
   app,
   startRobot,
 }) => {

@@ -14,7 +14,7 @@ async function expectWhole(text: Locator) {
   expect(await text.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
 }
 
-test('a new robot, mission or bookmark comes into view, under a name of its own', async ({
+test('a new robot, mission or bookmark comes into view, under a name of its own @long', async ({
   app,
   startRobot,
 }) => {
@@ -45,7 +45,7 @@ test('a new robot, mission or bookmark comes into view, under a name of its own'
   }
 });
 
-test('the run banner leaves the robot’s name, and a long waypoint name the summary’s date', async ({
+test('the run banner leaves the robot’s name, and a long waypoint name the summary’s date @long', async ({
   app,
   page,
   startRobot,
@@ -64,7 +64,7 @@ test('the run banner leaves the robot’s name, and a long waypoint name the sum
   await expectWhole(page.getByText(/\b20\d\d\b/));
 });
 
-test('a reconnect flashes no notice, and that of a missing map leaves the robot clear', async ({
+test('a reconnect flashes no notice, and that of a missing map leaves the robot clear @long', async ({
   app,
   page,
   startRobot,

@@ -33,7 +33,7 @@ for (const bridge of BRIDGES) {
   });
 }
 
-test('a step held at the edge scrolls the list, and a cancelled touch moves nothing', async ({
+test('a step held at the edge scrolls the list, and a cancelled touch moves nothing @long', async ({
   app,
   startRobot,
 }) => {
@@ -62,7 +62,7 @@ test('a step held at the edge scrolls the list, and a cancelled touch moves noth
   await expect(app.get('step-row').last()).toContainText('Mover');
 });
 
-test('a waypoint is moved, deleted and brought back with its steps', async ({
+test('a waypoint is moved, deleted and brought back with its steps @long', async ({
   app,
   startRobot,
 }) => {

@@ -31,7 +31,7 @@ test('the browser is asked to keep what is stored', async ({ app, page }) => {
   expect(await page.evaluate(() => sessionStorage.getItem('asked to persist'))).toBe('yes');
 });
 
-test('a second tab neither connects nor saves until the first has closed', async ({
+test('a second tab neither connects nor saves until the first has closed @long', async ({
   app,
   page,
   context,

@@ -6,7 +6,7 @@ import { missionRow } from './support/missions';
 import { leaveApp } from './support/storedData';
 import { expect, test } from './support/test';
 
-test('a gauge is marked while teaching, and the run shows it as a crop', async ({
+test('a gauge is marked while teaching, and the run shows it as a crop @long', async ({
   app,
   page,
   startRobot,

@@ -2,7 +2,7 @@ import { expect, test } from './support/test';
 
 test.use({ viewport: { width: 1180, height: 820 } });
 
-test('a tablet shows the selected mission beside the list, and Robots shows the map', async ({
+test('a tablet shows the selected mission beside the list, and Robots shows the map @long', async ({
   app,
   page,
 }) => {

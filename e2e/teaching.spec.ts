@@ -45,7 +45,7 @@ for (const bridge of BRIDGES) {
   });
 }
 
-test('a waypoint is taught again from the editor, and the run goes to the new spot', async ({
+test('a waypoint is taught again from the editor, and the run goes to the new spot @long', async ({
   app,
   page,
   startRobot,
