@@ -114,6 +114,8 @@ test('a fault shows on the badge, and Not localized leads to Set pose', async ({
   await expect(page.getByText('Press where the robot stands')).toBeVisible();
 
   await app.tap('link-badge');
+  await app.tap('check-log');
+  await expect(app.get('log')).toContainText(/connected[^]*Started/);
   const download = page.waitForEvent('download');
   await app.tap('check-share-log');
   const log = await readFile(await (await download).path(), 'utf8');

@@ -90,7 +90,7 @@ test('the stick’s route shows, and one switch drives directly', async ({ app, 
   const { port, simulator } = await startRobot({ world: ROOM });
   const drivenTopic = () => simulator.log.velocities.findLast(({ linear }) => linear > 0)?.topic;
   await app.connect(port);
-  await expect(app.get('drive-direct')).toHaveText('Nav2');
+  await expect(app.get('drive-direct')).toHaveText('Assist');
   await app.pushStick(1);
   await expect.poll(drivenTopic).toBe('/cmd_vel_nav');
   await app.fingers.up();

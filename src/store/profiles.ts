@@ -7,7 +7,7 @@ import type { RobotProfile } from '@/lib/model/profile';
 
 import { useStored } from './stored';
 
-export function useProfiles(): UseQueryResult<RobotProfile[]> {
+export function useStoredRobots(): UseQueryResult<RobotProfile[]> {
   return useStored(['profiles'], ['profiles'], listProfiles);
 }
 

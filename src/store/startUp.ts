@@ -1,3 +1,4 @@
+import { keepLog } from '@/lib/session/keepLog';
 import { openSessions } from '@/lib/session/sessions';
 import { dial } from '@/platform/dial';
 import { imaging } from '@/platform/imaging';
@@ -15,7 +16,11 @@ import { reportUncaught } from './uncaught';
 /** Gives `lib/session` this device, and the screens its sessions. */
 export async function startUp(): Promise<void> {
   watchUncaught(reportUncaught);
-  const [storage] = await Promise.all([openStorage(), usePreferences.persist.rehydrate()]);
+  const [storage] = await Promise.all([
+    openStorage(),
+    usePreferences.persist.rehydrate(),
+    keepLog(keyValues),
+  ]);
   await attempt('remove the shared files', async () => forgetSharedFiles());
   const { lastProfileId } = usePreferences.getState();
   const device = { storage, keyValues, dial, imaging };

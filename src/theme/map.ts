@@ -20,6 +20,13 @@ export const MAP_TONES = {
 
 export type MapTone = keyof typeof MAP_TONES;
 
+/** Grids that are laid over the map. */
+export const MAP_TINTS = {
+  walls: { rgb: [0, 0, 0], opacity: 1 },
+  globalCostmap: { rgb: [0, 146, 184], opacity: 0.45 },
+  keepOut: { rgb: [255, 105, 0], opacity: 0.5 },
+} as const;
+
 export const MAP_INK = { light: '#FFFFFF', dark: '#09090B' } as const;
 
 export const mapSize = {

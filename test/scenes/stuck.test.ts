@@ -29,15 +29,15 @@ test('a missed waypoint keeps its own warnings, each once, for the timeline and 
 
 test('the costmap lies on the map, and costs nothing unless it is watched', async () => {
   const rig = await sessionRig({ bridge: 'fragile' });
-  const { trouble } = rig.session().robot;
+  const { localCostmap } = rig.session().robot.layers;
   const traffic = () => rig.simulator.traffic('/local_costmap/costmap');
   rig.simulator.teleport(aPose(1.2, 2));
   await rig.clock.advance(3000);
   expect(traffic().subscribes).toBe(0);
 
-  const stopWatching = trouble.watchCostmap();
+  const stopWatching = localCostmap.watch();
   await rig.clock.advance(10_000);
-  const { obstacles } = trouble.costmap.getState()!;
+  const { obstacles } = localCostmap.value.getState()!;
   const nearestM = Math.min(...obstacles.map((cell) => distanceM(cell, aPose(1.2, 2))));
   expect(nearestM).toBeCloseTo(0.8, 0.5);
   expect(traffic().bytes).toBeLessThan(130_000);
@@ -47,7 +47,7 @@ test('the costmap lies on the map, and costs nothing unless it is watched', asyn
   const { bytes } = traffic();
   await rig.clock.advance(30_000);
   expect(traffic()).toMatchObject({ bytes, destroyed: 0 });
-  expect(trouble.costmap.getState()).toBeNull();
+  expect(localCostmap.value.getState()).toBeNull();
 });
 
 test('both costmaps are cleared, and a Stop meanwhile calls the retry off', async () => {

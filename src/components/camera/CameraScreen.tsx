@@ -66,7 +66,7 @@ export function CameraScreen(): ReactNode {
           <CaptureTool />
           <AddWaypointButton />
           <ToolButton
-            label="PiP"
+            label="With map"
             icon={PictureInPicture}
             testID="tool-pip"
             onPress={shrinkToControl}

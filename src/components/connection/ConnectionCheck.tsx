@@ -1,20 +1,18 @@
 import { router, usePathname } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Share from 'lucide-react-native/icons/share';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fileOfLog } from '@/lib/session/connection';
 import { useHealthInView } from '@/store/health';
 import { useIsConnected, useSession } from '@/store/session';
-import { attempt } from '@/store/toasts';
 import { space } from '@/theme';
 
 import { CheckLine } from './CheckLine';
 import { FixButtons } from './FixButtons';
+import { showLog } from './showLog';
 import { RunnerLine } from '../onboard/RunnerLine';
-import { share } from '../shell/systemSheets';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Surfaces';
@@ -45,11 +43,11 @@ export function ConnectionCheck(): ReactNode {
           )}
         </View>
         <Button
-          label="Share log"
-          icon={Share}
+          label="Log"
+          icon={ScrollText}
           variant="bare"
-          testID="check-share-log"
-          onPress={() => attempt('share the log', () => share(fileOfLog(session, report)))}
+          testID="check-log"
+          onPress={() => showLog(session, report)}
         />
         {!isEditing && (
           <Button

@@ -9,7 +9,7 @@ import { useIsLocalized, useSession } from '@/store/session';
 import { bookmarkHere } from '../bookmarks/bookmarkHere';
 import { AddWaypointButton } from '../camera/teaching/AddWaypointButton';
 import { ToolStopPlace } from '../shell/StopLayer';
-import { ToolButton } from '../ui/ToolButton';
+import { ToolButton, ToolGroup } from '../ui/ToolButton';
 
 interface Props {
   canPlaceGoal: boolean;
@@ -26,25 +26,28 @@ export function ControlTools({ canPlaceGoal, isPlacingGoal, onGoalTool }: Props)
       <ToolButton
         label="Goal"
         icon={Flag}
+        weight="primary"
         testID="tool-goal"
         isOn={isPlacingGoal}
         disabled={!canPlaceGoal}
         onPress={onGoalTool}
       />
-      <ToolButton
-        label="Bookmark"
-        icon={BookmarkPlus}
-        testID="bookmark-here"
-        disabled={!isLocalized}
-        onPress={() => bookmarkHere(session)}
-      />
-      <ToolButton
-        label="Camera"
-        icon={Video}
-        testID="tool-camera"
-        isOn={isPipShown}
-        onPress={togglePip}
-      />
+      <ToolGroup>
+        <ToolButton
+          label="Bookmark"
+          icon={BookmarkPlus}
+          testID="bookmark-here"
+          disabled={!isLocalized}
+          onPress={() => bookmarkHere(session)}
+        />
+        <ToolButton
+          label="Camera"
+          icon={Video}
+          testID="tool-camera"
+          isOn={isPipShown}
+          onPress={togglePip}
+        />
+      </ToolGroup>
       <ToolStopPlace />
       {isPipShown && <AddWaypointButton />}
     </>

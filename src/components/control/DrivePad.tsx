@@ -17,7 +17,7 @@ import { useViewButtonsWidthInFooter } from '../map/canvas/useCanvasFrame';
 import { Notice } from '../ui/Notice';
 import { Island } from '../ui/Surfaces';
 import { Text } from '../ui/Text';
-import { ToolButton } from '../ui/ToolButton';
+import { ToolButton, ToolGroup } from '../ui/ToolButton';
 
 function useKeyboardDriving(isEnabled: boolean): void {
   const hold = useStickHold(isEnabled);
@@ -51,7 +51,7 @@ function RouteSwitch(): ReactNode {
   const isDirect = route === 'direct';
   return (
     <ToolButton
-      label={isDirect ? 'Direct' : 'Nav2'}
+      label={isDirect ? 'Direct' : 'Assist'}
       aria-label="Drive directly, without Nav2's smoother and collision monitor"
       icon={isDirect ? ShieldOff : ShieldCheck}
       isOn={isDirect}
@@ -104,7 +104,7 @@ export function DrivePad({ onStickTouch, isOverMap, children }: Props): ReactNod
       <View style={styles.stick}>
         <Joystick isEnabled={canDrive} onTouch={onStickTouch} />
       </View>
-      <View style={styles.switches}>
+      <ToolGroup style={styles.switches}>
         <StrafeSwitch />
         <RouteSwitch />
         <ToolButton
@@ -114,7 +114,7 @@ export function DrivePad({ onStickTouch, isOverMap, children }: Props): ReactNod
           testID="drive-slow"
           onPress={() => usePreferences.setState({ isDrivingSlowly: !isSlow })}
         />
-      </View>
+      </ToolGroup>
       <View
         style={[
           styles.notes,
@@ -139,7 +139,7 @@ export function DrivePad({ onStickTouch, isOverMap, children }: Props): ReactNod
 
 const styles = StyleSheet.create({
   stick: { marginLeft: STICK_INSET },
-  switches: { width: size.toolHeight + space.xs, gap: space.xs + space.xxs },
+  switches: { width: size.toolHeight + space.xs },
   notes: {
     flex: 1,
     flexDirection: 'row',

@@ -8,8 +8,10 @@ import type { Grid } from '@/lib/map/grid';
 import { createMapTouches, type TouchListener } from '@/lib/map/view/mapTouches';
 import { createMapView, type MapView } from '@/lib/map/view/mapView';
 import { type PoseEstimate, poseOf } from '@/lib/robot/localization/localization';
+import { size, space } from '@/theme';
 import { useMapGreys } from '@/theme/map';
 
+import { ScaleBar } from './canvas/ScaleBar';
 import { Stage } from './canvas/Stage';
 import { TouchSurface } from './canvas/TouchSurface';
 import { ViewButtons } from './canvas/ViewButtons';
@@ -28,6 +30,7 @@ export interface MapCanvasProps extends TouchListener {
   /** As a `CanvasScreen`'s canvas, it keeps clear of the bar, the tools and the stick. */
   isFullScreen?: boolean;
   hidesButtons?: boolean;
+  hasScaleBar?: boolean;
   /** For a canvas that takes another's place, and goes on looking where that one did. */
   view?: MapView;
   /** Layers, from the bottom up. */
@@ -67,6 +70,12 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
           </Stage>
         )}
       </TouchSurface>
+      {props.hasScaleBar && (
+        <ScaleBar
+          view={view}
+          corner={{ right: insets.right, bottom: corner.bottom + size.target + space.xs }}
+        />
+      )}
       {!hidesButtons && <ViewButtons view={view} corner={corner} />}
     </View>
   );

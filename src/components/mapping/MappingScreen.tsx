@@ -10,13 +10,12 @@ import { InitialPoseChip } from './InitialPoseChip';
 import { ModeNotice, useMappingMode } from './MappingMode';
 import { SaveMapButton } from './SaveMapButton';
 import { SavedMapsPanel } from './SavedMapsPanel';
+import { DriveMap } from '../control/DriveMap';
 import { DriveScreen } from '../control/DriveScreen';
+import { LayersButton } from '../map/LayersButton';
 import { MapNotices, NoMapNotice } from '../map/MapNotices';
-import { RobotMap } from '../map/RobotMap';
-import { PoseLayer } from '../map/layers/PoseLayers';
-import { LaserLayer, PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
 import { Segments } from '../ui/Segments';
-import { ToolButton } from '../ui/ToolButton';
+import { ToolButton, ToolGroup } from '../ui/ToolButton';
 
 const MODES = [
   { value: 'mapping', label: 'Mapping' },
@@ -59,12 +58,10 @@ export function MappingScreen(): ReactNode {
     <DriveScreen
       actions={<Segments segments={MODES} selected={mode} onSelect={choose} />}
       canvas={
-        <RobotMap isFullScreen onPose={placing ? (pose) => setPlacing({ pose }) : undefined}>
-          <PlanLayer />
-          <LaserLayer />
-          <RobotLayer />
-          <PoseLayer pose={placing?.pose ?? null} kind="draft" />
-        </RobotMap>
+        <DriveMap
+          draft={placing?.pose ?? null}
+          onPose={placing ? (pose) => setPlacing({ pose }) : undefined}
+        />
       }
       notices={
         placing ? (
@@ -82,7 +79,7 @@ export function MappingScreen(): ReactNode {
         )
       }
       tools={
-        <>
+        <ToolGroup>
           <SaveMapButton />
           <ToolButton
             label="Maps"
@@ -91,6 +88,7 @@ export function MappingScreen(): ReactNode {
             isOn={isListOpen}
             onPress={() => setIsListOpen(!isListOpen)}
           />
+          <LayersButton isTool />
           {mode === 'localization' && (
             <ToolButton
               label="Set pose"
@@ -101,7 +99,7 @@ export function MappingScreen(): ReactNode {
               onPress={togglePoseTool}
             />
           )}
-        </>
+        </ToolGroup>
       }
     >
       {isListOpen && <SavedMapsPanel onClose={() => setIsListOpen(false)} />}

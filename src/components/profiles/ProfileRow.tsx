@@ -10,6 +10,7 @@ import { checkDeleteProfile } from '@/lib/session/profiles';
 import { sessions, useOptionalSession, useRobotValue } from '@/store/session';
 import { useNow } from '@/store/useNow';
 
+import { InUseGlance, OtherRobotGlance } from './RobotGlance';
 import { backUpRobot, duplicateRobot } from './backupActions';
 import { openRobot } from './openRobot';
 import { StatusDot } from '../shell/StatusDot';
@@ -54,6 +55,7 @@ export function ProfileRow({ profile }: { profile: RobotProfile }): ReactNode {
       testID="profile-row"
       title={name}
       detail={`${isDemo ? 'on this device' : hostAndPort(profile)} · ${lastUsed}`}
+      status={isInUse ? <InUseGlance /> : !isDemo && <OtherRobotGlance profile={profile} />}
       leading={isInUse ? <LiveDot /> : <StatusDot status="disconnected" />}
       isSelected={isInUse}
       onPress={() => openRobot(profile)}

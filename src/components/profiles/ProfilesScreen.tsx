@@ -4,9 +4,9 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 
 import { usePreferences } from '@/store/preferences';
-import { useProfiles } from '@/store/profiles';
+import { useStoredRobots } from '@/store/profiles';
 
-import { HomeTiles } from './HomeTiles';
+import { InUsePanel } from './InUsePanel';
 import { ProfileList } from './ProfileList';
 import { importRobot } from './backupActions';
 import { ConflictsNotice } from './showConflicts';
@@ -31,7 +31,7 @@ function SchemeButton(): ReactNode {
 }
 
 export function ProfilesScreen(): ReactNode {
-  const query = useProfiles();
+  const query = useStoredRobots();
   const revealAdded = useRevealAdded(query.data?.length);
   return (
     <Screen
@@ -57,7 +57,7 @@ export function ProfilesScreen(): ReactNode {
               <ConflictsNotice />
               <ProfileList profiles={profiles} revealAdded={revealAdded} />
             </Card>
-            {profiles.length > 0 && <HomeTiles />}
+            {profiles.length > 0 && <InUsePanel />}
           </Columns>
         )}
       </Loaded>

@@ -97,7 +97,13 @@ export function StopLayer(): ReactNode {
       {y !== null && (
         <View style={[styles.place, styles.tool, { top: insets.top + TOOLS_TOP + y, right }]}>
           <StopTarget testID="tool-stop">
-            <ToolButton {...button} label="Stop" icon={OctagonX} tone="danger" testID="tool-stop" />
+            <ToolButton
+              {...button}
+              label="Stop"
+              icon={OctagonX}
+              weight="danger"
+              testID="tool-stop"
+            />
           </StopTarget>
         </View>
       )}

@@ -1,19 +1,18 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Point, Pose2D } from '@/lib/base/geometry/pose';
 import { formatDuration } from '@/lib/base/text';
+import type { Costmap } from '@/lib/robot/layers';
 import { poseOf } from '@/lib/robot/localization/localization';
-import type { Costmap } from '@/lib/robot/trouble';
 import { useRobotValue, useSession } from '@/store/session';
 import { useNow } from '@/store/useNow';
-import { radius, size, space, themedStyles, useBreakpoints, useColors } from '@/theme';
+import { radius, size, space, themedStyles, useBreakpoints } from '@/theme';
 
 import { RobotMap } from '../map/RobotMap';
-import { useOverlayViewport } from '../map/canvas/Stage';
+import { LocalCostmapLayer } from '../map/layers/Nav2Layers';
 import { PoseLayer } from '../map/layers/PoseLayers';
 import { PlanLayer, RobotLayer } from '../map/layers/RobotLayers';
-import { DotLayer } from '../map/layers/Sheet';
 import { Text } from '../ui/Text';
 
 /** With the map's own margin, this shows about the 3 m of Nav2's stock local costmap. */
@@ -23,17 +22,6 @@ const CURRENT_MS = 5000;
 
 const around = ({ x, y }: Point): Point[] =>
   [-REACH_M, REACH_M].map((by) => ({ x: x + by, y: y + by }));
-
-function CostmapLayer({ costmap }: { costmap: Costmap }): ReactNode {
-  const { mapObstacle, mapTooNear } = useColors();
-  const dot = costmap.cellM * Math.SQRT2 * useOverlayViewport().pointsPerM;
-  return (
-    <>
-      <DotLayer points={costmap.tooNear} color={mapTooNear} size={dot} />
-      <DotLayer points={costmap.obstacles} color={mapObstacle} size={dot} testID="map-costmap" />
-    </>
-  );
-}
 
 function caption(costmap: Costmap | null, now: number): string {
   if (!costmap) return 'No local costmap has come.';
@@ -47,17 +35,16 @@ function caption(costmap: Costmap | null, now: number): string {
 export function StuckMap({ goal }: { goal: Pose2D | null }): ReactNode {
   const now = useNow(1000);
   const styles = useStyles();
-  const { trouble, localization } = useSession().robot;
+  const { localization } = useSession().robot;
   const { isShort } = useBreakpoints();
-  const costmap = useRobotValue((robot) => robot.trouble.costmap);
+  const costmap = useRobotValue((robot) => robot.layers.localCostmap.value);
   const [pose] = useState(() => poseOf(localization.estimate.getState()));
   const [fitPoints] = useState(pose ? [...around(pose), ...around(goal ?? pose)] : undefined);
-  useEffect(() => trouble.watchCostmap(), [trouble]);
   return (
     <View style={styles.column}>
       <View style={[styles.map, { height: isShort ? size.pip : size.tabletPip }]}>
         <RobotMap fitPoints={fitPoints} hidesButtons>
-          {costmap && <CostmapLayer costmap={costmap} />}
+          <LocalCostmapLayer />
           <PlanLayer />
           <PoseLayer pose={goal} kind="goal" />
           <RobotLayer />

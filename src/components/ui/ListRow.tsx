@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   detail?: string;
+  /** A line under the detail. */
+  status?: ReactNode;
   /** An icon or a dot. */
   leading?: ReactNode;
   /** Tags and buttons, at the right. */
@@ -42,7 +44,7 @@ function Title({ name }: { name: string }): ReactNode {
 }
 
 export function ListRow(props: Props): ReactNode {
-  const { title, detail, leading, children, below, isSelected, onPress, testID } = props;
+  const { title, detail, status, leading, children, below, isSelected, onPress, testID } = props;
   const styles = useStyles();
   const Main = onPress ? Touchable : View;
   return (
@@ -59,6 +61,7 @@ export function ListRow(props: Props): ReactNode {
               {detail}
             </Text>
           )}
+          {status}
         </View>
       </Main>
       {children}

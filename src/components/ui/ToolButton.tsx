@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
+import type { ViewProps } from 'react-native';
 
-import { radius, size, space, themedStyles, type Tone } from '@/theme';
+import { radius, size, space, themedStyles, type Tone, useColors } from '@/theme';
 
 import { type Glyph, Icon } from './Icon';
+import { Island } from './Surfaces';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -10,21 +12,55 @@ interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
   icon: Glyph;
   tone?: Tone;
+  /** For the tools that move and stop the robot, which stand out from the rest. */
+  weight?: 'primary' | 'danger';
   /** Set it for a tool that is on or off. */
   isOn?: boolean;
 }
 
-/** An icon over a label, for the tool strip and the home tiles. */
-export function ToolButton({ label, icon, tone, isOn, style, ...rest }: Props): ReactNode {
+const IsGrouped = createContext(false);
+
+/** Tools that share one panel. */
+export function ToolGroup({ style, ...rest }: ViewProps): ReactNode {
+  return (
+    <IsGrouped value>
+      <Island style={[useStyles().group, style]} {...rest} />
+    </IsGrouped>
+  );
+}
+
+/** An icon over a label, for the tool strip and for tiles. */
+export function ToolButton({ label, icon, tone, weight, isOn, style, ...rest }: Props): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
+  const isGrouped = useContext(IsGrouped);
+  const ink = weight && isOn ? colors.onPrimary : undefined;
   return (
     <Touchable
       {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
-      style={[styles.tool, isOn && styles.on, style]}
+      style={[
+        styles.tool,
+        !isGrouped && styles.alone,
+        isOn && styles.on,
+        weight && { borderWidth: space.xxs, borderColor: colors[weight] },
+        weight && isOn && { backgroundColor: colors[weight] },
+        style,
+      ]}
       {...rest}
     >
-      <Icon glyph={icon} tone={isOn ? 'primary' : tone} size={size.iconLarge} />
-      <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+      <Icon
+        glyph={icon}
+        tone={weight ?? (isOn ? 'primary' : tone)}
+        color={ink}
+        size={isGrouped ? size.icon : size.iconLarge}
+      />
+      <Text
+        variant="label"
+        tone={weight}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={ink !== undefined && { color: ink }}
+      >
         {label}
       </Text>
     </Touchable>
@@ -32,6 +68,7 @@ export function ToolButton({ label, icon, tone, isOn, style, ...rest }: Props): 
 }
 
 const useStyles = themedStyles((colors) => ({
+  group: { flexDirection: 'column', alignItems: 'stretch' },
   tool: {
     minHeight: size.toolHeight,
     alignItems: 'center',
@@ -40,8 +77,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.button,
     borderWidth: size.border,
-    borderColor: colors.border,
-    backgroundColor: colors.floating,
+    borderColor: colors.clear,
   },
+  alone: { borderColor: colors.border, backgroundColor: colors.floating },
   on: { backgroundColor: colors.selectedFill, borderColor: colors.activeIcon },
 }));

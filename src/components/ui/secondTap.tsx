@@ -13,6 +13,9 @@ const DOUBLE_TAP_MS = 350;
 /** How far a second tap strays from the first, and less than the way to a neighbour's middle. */
 const REACH = 24;
 
+/** On Android, gestures pass through a view that has no background. */
+const UNSEEN = 'rgba(0,0,0,0.004)';
+
 const useLastTap = create<{ at: Point | null }>(() => ({ at: null }));
 
 /** False for the second of a double tap, which can arrive before the cover has been drawn. */
@@ -39,7 +42,14 @@ export function SecondTapCover(): ReactNode {
       onStartShouldSetResponder={() => true}
       // It stays under a finger, or a browser would give the click to what lies beneath.
       onResponderGrant={() => useLastTap.setState({ at: { ...at } })}
-      style={{ position: 'absolute', left, top, width: side, height: side }}
+      style={{
+        position: 'absolute',
+        left,
+        top,
+        width: side,
+        height: side,
+        backgroundColor: UNSEEN,
+      }}
     />
   );
 }

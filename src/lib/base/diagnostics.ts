@@ -1,6 +1,8 @@
 import { errorWords } from './text';
+import type { Unsubscribe } from './time/clock';
 
-export type LogArea = 'link' | 'goal' | 'stop' | 'run' | 'storage' | 'app';
+export const LOG_AREAS = ['link', 'goal', 'stop', 'run', 'storage', 'app'] as const;
+export type LogArea = (typeof LOG_AREAS)[number];
 
 export interface LogEntry {
   at: number;
@@ -11,12 +13,28 @@ export interface LogEntry {
 const MAX_ENTRIES = 1000;
 const MAX_CHARACTERS = 1000;
 
-const entries: LogEntry[] = [];
+let entries: LogEntry[] = [];
+const watchers = new Set<() => void>();
 
 /** For what happens now and then. An entry for each message would push the rest out of the ring. */
 export function logEvent(area: LogArea, text: string): void {
-  if (entries.length === MAX_ENTRIES) entries.shift();
+  if (entries.length >= MAX_ENTRIES) entries.shift();
   entries.push({ at: Date.now(), area, text: text.slice(0, MAX_CHARACTERS) });
+  watchers.forEach((onEntry) => onEntry());
+}
+
+export function watchLog(onEntry: () => void): Unsubscribe {
+  watchers.add(onEntry);
+  return () => void watchers.delete(onEntry);
+}
+
+/** Puts entries of an earlier start ahead of this one's. */
+export function restoreLog(earlier: readonly LogEntry[]): void {
+  entries = [...earlier, ...entries];
+}
+
+export function forgetLog(): void {
+  entries = [];
 }
 
 /** For an error that is caught and not shown. */

@@ -12,6 +12,8 @@ export interface RobotPreset {
   settings: PresetSettings;
   /** What the maker allows, and what is left for the user to set. */
   note: string;
+  /** Its base is known to stop by itself once commands cease. */
+  hasCommandTimeout?: boolean;
 }
 
 const { scanTopic, imageTopic, batteryTopic, footprintRadius, maxLinear, maxAngular } =
@@ -53,6 +55,7 @@ export const ROBOT_PRESETS: readonly RobotPreset[] = [
       footprintRadius: 0.175,
     },
     note: 'Up to 0.306 m/s.',
+    hasCommandTimeout: true,
   },
   {
     id: 'jackal',
@@ -67,3 +70,13 @@ export const ROBOT_PRESETS: readonly RobotPreset[] = [
     note: 'Up to 1 m/s. Needs its namespace.',
   },
 ];
+
+/** A robot keeps no record of its preset, which is told by its camera topic and its size. */
+export function presetHasTimeout(robot: PresetSettings): boolean {
+  return ROBOT_PRESETS.some(
+    ({ settings, hasCommandTimeout }) =>
+      hasCommandTimeout &&
+      settings.imageTopic === robot.imageTopic &&
+      settings.footprintRadius === robot.footprintRadius,
+  );
+}

@@ -3,6 +3,7 @@ import { createConnection } from './connection';
 import { createDiscovery } from './discovery/discovery';
 import { createDocking } from './docking/docking';
 import { createDoze } from './doze';
+import { createLayers } from './layers';
 import { listenTo } from './listening';
 import { createLocalization } from './localization/localization';
 import { createMapFeed } from './map/createMapFeed';
@@ -70,6 +71,7 @@ export function createRobot({ profile, dial, clock, sharedLink, pending }: Robot
     camera: createCamera(context, { discovery, localization }),
     planner,
     trouble: createTrouble(context, { localization, motion }),
+    layers: createLayers(context, { localization, discovery }),
     doze: createDoze(context, { localization, news: [map.grid] }),
     listen: (topic, type, onMessage) =>
       listenTo(

@@ -6,6 +6,7 @@ import type { Camera } from './camera/camera';
 import type { Discovery } from './discovery/discovery';
 import type { Docking } from './docking/docking';
 import type { Doze } from './doze';
+import type { Layers } from './layers';
 import type { Localization } from './localization/localization';
 import type { MapFeed } from './map/mapFeed';
 import type { Motion } from './motion/motion';
@@ -29,6 +30,7 @@ export interface Robot {
   camera: Camera;
   planner: Planner;
   trouble: Trouble;
+  layers: Layers;
   doze: Doze;
   /** Any topic, by its name within the namespace. At most ten messages a second arrive. */
   listen(topic: string, type: string | null, onMessage: (message: unknown) => void): Unsubscribe;

@@ -1,4 +1,4 @@
-/* What explains a robot that is stuck: its own warnings, and the obstacles that it believes in. */
+/* What explains a robot that is stuck: its own warnings. */
 import { z } from 'zod';
 
 import { hasBegun, isUnderWay } from './isUnderWay';
@@ -6,33 +6,13 @@ import { listenTo } from './listening';
 import type { FramedLocalization } from './localization/localization';
 import type { Motion, NavGoal } from './motion/motion';
 import type { PartContext } from './partContext';
-import { createExpiring } from './sensors/expiring';
-import type { Point } from '../base/geometry/pose';
-import { floorProjection } from '../base/geometry/transform';
 import { createLive, type Live } from '../base/live';
 import type { Unsubscribe } from '../base/time/clock';
-import { inNamespace } from '../model/profile';
-import { headerSchema, rosPoseSchema, stampSchema, stampToMs } from '../ros/geometry';
-
-/** The cells of the local costmap, in the map frame. */
-export interface Costmap {
-  cellM: number;
-  obstacles: readonly Point[];
-  /** With its centre here, the robot would touch an obstacle. */
-  tooNear: readonly Point[];
-  /**
-   * When Nav2 drew it, by this device's clock. Null where the robot's stamps do not tell. It can be
-   * long ago: Nav2 keeps the last whole costmap that it sent, and may send only changes after it.
-   */
-  drawnAt: number | null;
-}
+import { stampSchema, stampToMs } from '../ros/geometry';
 
 export interface Trouble {
   /** The robot's last warnings and errors during its latest goal, each once, the oldest first. */
   warnings: Live<readonly string[]>;
-  /** Null unless it is being watched and heard. */
-  costmap: Live<Costmap | null>;
-  watchCostmap(): Unsubscribe;
 }
 
 interface TroubleParts {
@@ -51,10 +31,6 @@ const FLOOD = { lines: 50, throttleMs: 200 };
 /** The lines that explain a goal's end come on another socket than its result. */
 const LAST_WORDS_MS = 2000;
 
-const COSTMAP_TOPIC = '/local_costmap/costmap';
-const COSTMAP_PACE = { throttleMs: 900, mostBytesPerSec: 10_000 };
-const COST = { lethal: 100, inscribed: 99 };
-
 const logSchema = z.object({
   stamp: stampSchema.prefault({}).transform(stampToMs),
   level: z.number(),
@@ -62,20 +38,10 @@ const logSchema = z.object({
   msg: z.string(),
 });
 
-const costmapSchema = z.object({
-  header: headerSchema,
-  info: z.object({
-    resolution: z.number().positive(),
-    width: z.int().positive(),
-    origin: rosPoseSchema,
-  }),
-  data: z.custom<unknown[]>(Array.isArray),
-});
-
-function followWarnings(
+export function createTrouble(
   context: PartContext,
   { localization, motion: { goal } }: TroubleParts,
-): Live<readonly string[]> {
+): Trouble {
   const { profile, clock, closed } = context;
   const warnings = createLive<readonly string[]>([]);
   // Robots in one ROS domain share the topic, and a logger's name begins with its namespace.
@@ -118,57 +84,5 @@ function followWarnings(
   // After a restart, a goal is under way from the start.
   follow(goal.getState(), null);
   closed.addEventListener('abort', goal.subscribe(follow));
-  return warnings;
-}
-
-export function createTrouble(context: PartContext, parts: TroubleParts): Trouble {
-  const { localization } = parts;
-  const costmap = createExpiring<Costmap | null>(context, null);
-
-  function onDeviceClock(stampMs: number | null): number | null {
-    const robotNowMs = localization.latestStampMs();
-    if (stampMs === null || robotNowMs === null) return null;
-    return context.clock.now() - Math.max(0, robotNowMs - stampMs);
-  }
-
-  function hearCostmap(message: unknown): void {
-    const { data: grid } = costmapSchema.safeParse(message);
-    const frame = grid && localization.frames.onMap(grid.header.frame_id, null);
-    if (!grid || !frame) return;
-    const { resolution: cellM, width, origin } = grid.info;
-    const place = floorProjection(frame);
-    const cellsOf = (cost: number): Point[] =>
-      grid.data.flatMap((value, cell) =>
-        value === cost
-          ? place(
-              origin.position.x + ((cell % width) + 0.5) * cellM,
-              origin.position.y + (Math.floor(cell / width) + 0.5) * cellM,
-            )
-          : [],
-      );
-    costmap.set({
-      cellM,
-      obstacles: cellsOf(COST.lethal),
-      tooNear: cellsOf(COST.inscribed),
-      drawnAt: onDeviceClock(stampToMs(grid.header.stamp)),
-    });
-  }
-
-  return {
-    warnings: followWarnings(context, parts),
-    costmap: costmap.value,
-    watchCostmap() {
-      const topic = inNamespace(context.profile, COSTMAP_TOPIC);
-      const type = 'nav_msgs/msg/OccupancyGrid';
-      const stop = listenTo(
-        context,
-        { topic, type, delivery: 'bulk', ...COSTMAP_PACE },
-        hearCostmap,
-      );
-      return () => {
-        stop();
-        costmap.clear();
-      };
-    },
-  };
+  return { warnings };
 }

@@ -13,7 +13,9 @@ export async function requireRest(session: Session | null): Promise<void> {
   if (robot.connection.status.getState() === 'error') return;
   await waitUntil(storage.clock, { timeoutMs: BRAKING_MS }, () => busy.getState() === null);
   if (busy.getState())
-    throw new Error('It would put Stop out of reach. Try again once the robot stands.');
+    throw new Error(
+      'The robot is under way, and Stop could not be pressed meanwhile. Try again once the robot stands.',
+    );
 }
 
 /** The sheet opens once the file is whole, and the robot may have set off by then. */

@@ -1,4 +1,4 @@
-import { logEvent } from '../base/diagnostics';
+import { forgetLog, logEvent } from '../base/diagnostics';
 import { profileFolder } from '../base/files';
 import { deleteEvenIfFull } from '../db/fullDisk';
 import { deleteProfileRecords, forgetDeletedProfile, listDeletedProfiles } from '../db/profiles';
@@ -18,5 +18,7 @@ export async function deleteProfile(storage: Storage, id: string): Promise<void>
     () => storage.files.removeFolder(profileFolder(id)),
   );
   await removeOrphanedProfileFiles(storage);
+  // The log is stored, and can name the robot's places and missions.
+  forgetLog();
   logEvent('storage', 'Deleted a robot');
 }

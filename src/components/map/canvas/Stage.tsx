@@ -19,8 +19,9 @@ import { type Unsubscribe, systemClock } from '@/lib/base/time/clock';
 import type { Grid } from '@/lib/map/grid';
 import { needsRedraw, OVERSCAN, STAGE_POINTS_PER_M, withOverscan } from '@/lib/map/view/drawing';
 import type { MapView } from '@/lib/map/view/mapView';
+import { useMapGreys } from '@/theme/map';
 
-import { CloseUp, Tiles, useTileSet } from './Tiles';
+import { CloseUp, FarWalls, Tiles, useTileSet } from './Tiles';
 import { flatTransform } from './flatTransform';
 
 const REDRAW_GAP_MS = 100;
@@ -65,7 +66,7 @@ interface Props {
 }
 
 export function Stage({ view, opening, grid, children }: Props): ReactNode {
-  const tileSet = useTileSet(grid);
+  const tileSet = useTileSet(grid, useMapGreys());
   const drawn = useDrawnViewport(view, opening);
   const sheet = useMemo(() => withOverscan(drawn), [drawn]);
   const { width, height } = drawn;
@@ -84,7 +85,8 @@ export function Stage({ view, opening, grid, children }: Props): ReactNode {
     <Animated.View aria-hidden style={[styles.stage, { width, height }, placed]}>
       {tileSet && (
         <>
-          <Tiles tileSet={tileSet} layout={layout} />
+          <Tiles tileSet={tileSet} layout={layout} testID="map-tile" />
+          <FarWalls tileSet={tileSet} layout={layout} viewport={sheet} />
           <CloseUp tileSet={tileSet} layout={layout} viewport={sheet} />
         </>
       )}

@@ -16,7 +16,7 @@ import { checkDeleteMission, wholeRun } from '@/lib/session/missions';
 import { forgetTeachSessionOf } from '@/store/camera';
 import type { MissionSummary } from '@/store/missions';
 import { showOverlay } from '@/store/overlays';
-import { useProfiles } from '@/store/profiles';
+import { useStoredRobots } from '@/store/profiles';
 import { useIsUnsent } from '@/store/runner';
 import { useScheduleOf } from '@/store/schedules';
 import { useIsConnected, useSession } from '@/store/session';
@@ -76,7 +76,7 @@ export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode 
   const { id, name, loop, stepCount, waypointCount } = mission;
   const session = useSession();
   const isConnected = useIsConnected();
-  const others = useProfiles().data?.filter((robot) => robot.id !== session.profile.id) ?? [];
+  const others = useStoredRobots().data?.filter((robot) => robot.id !== session.profile.id) ?? [];
   const entry = useScheduleOf(id);
   const scheduled = entry && (entry.nextAt === null ? 'schedule off' : 'scheduled');
   const isUnsent = useIsUnsent(id);

@@ -1,9 +1,10 @@
-import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, type ReactNode, useRef } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { space } from '@/theme';
 
 import { Text } from '../Text';
+import { useRevealFault } from './FormScroll';
 
 /** Fields side by side, in equal widths. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
@@ -24,14 +25,22 @@ interface FieldProps {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ name, label, hint, error, children }: FieldProps): ReactNode {
+  const field = useRef<ViewInstance>(null);
+  const revealFault = useRevealFault();
   return (
-    <View style={styles.field}>
+    <View ref={field} collapsable={false} style={styles.field}>
       <Text variant="label" tone="second">
         {label}
       </Text>
       {children}
       {error !== undefined && (
-        <Text variant="secondary" tone="danger" role="alert" testID={`error-${name}`}>
+        <Text
+          variant="secondary"
+          tone="danger"
+          role="alert"
+          testID={`error-${name}`}
+          onLayout={() => field.current && revealFault(field.current)}
+        >
           {error}
         </Text>
       )}

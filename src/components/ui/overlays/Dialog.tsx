@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { systemClock } from '@/lib/base/time/clock';
 import { useSafetyBox } from '@/store/overlays';
 import { size, space, themedStyles, useBreakpoints } from '@/theme';
 
@@ -17,26 +18,35 @@ interface Props {
   isWide?: boolean;
 }
 
+/** As long as a slow tap takes. */
+const HOLD_STILL_MS = 500;
+
 /** Show it with `showOverlay`. It is a plain view, since a native modal would cover Stop. */
 export function Dialog({ title, children, actions, isWide }: Props): ReactNode {
   const styles = useStyles();
   const { insets, isCramped } = useRoom();
   const { isUpright } = useBreakpoints();
   const { box } = useSafetyBox();
+  const room: ViewStyle = { ...insets, top: insets.top + (box?.bottom ?? 0) };
+  // An error line, a notice or the keyboard's leaving would move a button from under the finger.
+  const [held, hold] = useState<{ room: ViewStyle; isCramped: boolean; height?: number }>();
+  const height = useRef<number>(undefined);
+  useEffect(() => held && systemClock.after(HOLD_STILL_MS, () => hold(undefined)), [held]);
+  const frame = held ?? { room, isCramped };
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <View
-        style={[
-          styles.area,
-          isUpright && styles.upright,
-          insets,
-          box && { top: insets.top + box.bottom },
-        ]}
-      >
+      <View style={[styles.area, isUpright && styles.upright, frame.room]}>
         <View
           role="dialog"
           aria-label={title}
-          style={[styles.dialog, (isWide || isCramped) && styles.wide, isCramped && styles.strip]}
+          onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
+          onTouchStart={() => hold({ ...frame, height: height.current })}
+          style={[
+            styles.dialog,
+            (isWide || frame.isCramped) && styles.wide,
+            frame.isCramped && styles.strip,
+            { height: held?.height },
+          ]}
         >
           <FormScroll style={styles.body}>
             <Text variant="section" role="heading">
@@ -44,7 +54,7 @@ export function Dialog({ title, children, actions, isWide }: Props): ReactNode {
             </Text>
             {children}
           </FormScroll>
-          <View style={[styles.actions, isCramped && styles.actionsBeside]}>{actions}</View>
+          <View style={[styles.actions, frame.isCramped && styles.actionsBeside]}>{actions}</View>
         </View>
       </View>
     </View>

@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, type RefObject, useLayoutEffect, useState } from 'react';
 import {
   Keyboard,
@@ -9,23 +10,28 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clamp } from '@/lib/base/geometry/pose';
 import { dismissOverlay, useSafetyBox } from '@/store/overlays';
 import { size, space, themedStyles } from '@/theme';
 
+import { Icon } from '../Icon';
 import { cardFace } from '../Surfaces';
 import { Touchable } from '../Touchable';
 import { useSize } from '../useSize';
+
+const SCROLL_GAP_MS = 100;
 
 interface Props {
   /** The button that it unfolds from. */
   anchor: RefObject<ViewInstance | null>;
   width?: number;
+  /** Keeps it beside the tool strip, whose Stop is drawn over it. */
+  clearsTools?: boolean;
   children: ReactNode;
 }
 
 /** Show it with `showOverlay`. It stays on screen and below the bar and any safety notice, and a tap outside closes it. */
-export function Popover({ anchor, width: wanted = size.popover, children }: Props): ReactNode {
+export function Popover(props: Props): ReactNode {
+  const { anchor, width: wanted = size.popover, clearsTools, children } = props;
   const styles = useStyles();
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -33,6 +39,8 @@ export function Popover({ anchor, width: wanted = size.popover, children }: Prop
   const { box } = useSafetyBox();
   const [corner, setCorner] = useState<{ x: number; y: number } | null>(null);
   const [{ height }, onLayout] = useSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [scrolledY, setScrolledY] = useState(0);
   useLayoutEffect(() => {
     Keyboard.dismiss();
     anchor.current?.measureInWindow((x, y, anchorWidth, anchorHeight) => {
@@ -45,7 +53,8 @@ export function Popover({ anchor, width: wanted = size.popover, children }: Prop
   }, [anchor, screen.width, width]);
 
   const right = screen.width - insets.right;
-  const left = clamp(corner?.x ?? 0, insets.left + space.sm, right - space.sm - width);
+  const margin = clearsTools ? size.toolStrip : space.sm;
+  const left = Math.max(insets.left + space.sm, Math.min(corner?.x ?? 0, right - margin - width));
   const isUnderNotices = box !== null && left + width > right - box.reach;
   const minTop = insets.top + (isUnderNotices ? box.bottom + space.xs : size.bar - space.xs);
   const bottom = screen.height - insets.bottom - space.xs;
@@ -60,7 +69,19 @@ export function Popover({ anchor, width: wanted = size.popover, children }: Prop
     <>
       <Touchable aria-label="Close" style={StyleSheet.absoluteFill} onPress={dismissOverlay} />
       <View style={[styles.popover, place]} onLayout={onLayout}>
-        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          onContentSizeChange={(_width, whole) => setContentHeight(whole)}
+          onScroll={({ nativeEvent }) => setScrolledY(nativeEvent.contentOffset.y)}
+          scrollEventThrottle={SCROLL_GAP_MS}
+        >
+          {children}
+        </ScrollView>
+        {contentHeight - scrolledY - height > space.xs && (
+          <View testID="more-below" style={styles.more}>
+            <Icon glyph={ChevronDown} tone="second" size={size.iconSmall} />
+          </View>
+        )}
       </View>
     </>
   );
@@ -73,4 +94,13 @@ const useStyles = themedStyles((colors) => ({
     ...cardFace(colors),
   },
   content: { padding: space.xs },
+  more: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    backgroundColor: colors.button,
+    pointerEvents: 'none',
+  },
 }));

@@ -15,11 +15,20 @@ export interface TileBox {
   height: number;
 }
 
-/** From 0 to 255. Occupied is always black. Sets of tiles are told apart by this object's identity. */
-export interface Greys {
+/** From 0 to 255. Occupied is always black. */
+interface Greys {
   free: number;
   unknown: number;
 }
+
+/** One colour to lay over the map: clear where a cell is free or unknown, strongest where occupied. */
+interface Tint {
+  rgb: readonly [number, number, number];
+  opacity: number;
+}
+
+/** Sets of tiles are told apart by this object's identity. */
+export type Palette = Greys | Tint;
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 /** 8 bits, palette, deflate, adaptive filters, not interlaced. */
@@ -40,22 +49,31 @@ function chunk(type: string, data: Uint8Array): Uint8Array {
 }
 
 const END_CHUNK = chunk('IEND', new Uint8Array());
-const paletteChunks = new Map<Greys, Uint8Array>();
+const paletteChunks = new Map<Palette, Uint8Array>();
 
 /** What lies between free and occupied is linear. The rest is unknown. */
-function paletteChunk(greys: Greys): Uint8Array {
+function greyChunk({ free, unknown }: Greys): Uint8Array {
   const greyOf = (cell: number): number =>
-    cell <= OCCUPIED_CELL
-      ? Math.round(greys.free - (greys.free * cell) / OCCUPIED_CELL)
-      : greys.unknown;
-  const palette =
-    paletteChunks.get(greys) ??
-    chunk(
-      'PLTE',
-      new Uint8Array(256 * 3).map((_, at) => greyOf(Math.floor(at / 3))),
-    );
-  paletteChunks.set(greys, palette);
-  return palette;
+    cell <= OCCUPIED_CELL ? Math.round(free - (free * cell) / OCCUPIED_CELL) : unknown;
+  return chunk(
+    'PLTE',
+    new Uint8Array(256 * 3).map((_, at) => greyOf(Math.floor(at / 3))),
+  );
+}
+
+function tintChunks({ rgb, opacity }: Tint): Uint8Array {
+  const colours = new Uint8Array(256 * 3).map((_, at) => rgb[at % 3]!);
+  const alphas = new Uint8Array(256).map((_, cell) =>
+    cell <= OCCUPIED_CELL ? (255 * opacity * cell) / OCCUPIED_CELL : 0,
+  );
+  return joinBytes([chunk('PLTE', colours), chunk('tRNS', alphas)]);
+}
+
+function paletteChunk(palette: Palette): Uint8Array {
+  const bytes =
+    paletteChunks.get(palette) ?? ('rgb' in palette ? tintChunks(palette) : greyChunk(palette));
+  paletteChunks.set(palette, bytes);
+  return bytes;
 }
 
 function headerChunk(width: number, height: number): Uint8Array {
@@ -105,12 +123,12 @@ function deflateRows(pixels: Uint8Array, width: number, scale: number): Uint8Arr
 export function tilePng(
   pixels: Uint8Array,
   { width, height }: Pick<TileBox, 'width' | 'height'>,
-  look: { greys: Greys; scale: number },
+  look: { palette: Palette; scale: number },
 ): string {
   const parts = [
     SIGNATURE,
     headerChunk(width * look.scale, height * look.scale),
-    paletteChunk(look.greys),
+    paletteChunk(look.palette),
     chunk('IDAT', deflateRows(pixels, width, look.scale)),
     END_CHUNK,
   ];

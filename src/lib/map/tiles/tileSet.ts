@@ -1,4 +1,4 @@
-import { cutPixels, type Greys, type TileBox, tilePng } from './tilePng';
+import { cutPixels, type Palette, type TileBox, tilePng } from './tilePng';
 import { haveSameBytes } from '../../base/bytes/words';
 import type { Sliced } from '../../base/time/slices';
 import type { Grid, GridInfo } from '../grid';
@@ -13,7 +13,7 @@ export interface Tile extends TileBox {
 
 export interface TileSet {
   grid: Grid;
-  greys: Greys;
+  palette: Palette;
   tiles: Tile[];
 }
 
@@ -38,18 +38,20 @@ function isUnchanged(tile: Tile, box: TileBox, pixels: Uint8Array): boolean {
 }
 
 /** The grid as pictures. A tile whose cells have not changed is the very same object as before. */
-export function* tileGrid(grid: Grid, greys: Greys, previous: TileSet | null): Sliced<TileSet> {
-  const earlier = previous?.greys === greys ? previous.tiles : [];
+export function* tileGrid(grid: Grid, palette: Palette, previous: TileSet | null): Sliced<TileSet> {
+  const earlier = previous?.palette === palette ? previous.tiles : [];
+  // Where tints overlapped, they would be twice as strong.
+  const shape = 'rgb' in palette ? { ...TILE, overlap: 0 } : TILE;
   const tiles: Tile[] = [];
   for (let top = 0; top < grid.height; top += TILE.side) {
     for (let left = 0; left < grid.width; left += TILE.side) {
-      const box = tileBox(grid, left, top, TILE);
+      const box = tileBox(grid, left, top, shape);
       const pixels = cutPixels(grid, box);
       const before = earlier[tiles.length];
       if (before && isUnchanged(before, box, pixels)) tiles.push(before);
-      else tiles.push({ ...box, pixels, uri: tilePng(pixels, box, { greys, scale: 1 }) });
+      else tiles.push({ ...box, pixels, uri: tilePng(pixels, box, { palette, scale: 1 }) });
       yield;
     }
   }
-  return { grid, greys, tiles };
+  return { grid, palette, tiles };
 }

@@ -91,7 +91,7 @@ test('close-up patches are sharp, few, and cover the cells on screen', () => {
           true,
         ]);
         const uri = tilePng(cutPixels(grid, patch), patch, {
-          greys: GREYS,
+          palette: GREYS,
           scale: patch.scale,
         });
         return showsItsCells(grid, patch, uri, patch.scale);

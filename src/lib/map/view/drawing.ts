@@ -38,6 +38,13 @@ export function needsRedraw(drawn: Viewport, now: Viewport): boolean {
   return isResized || drawn.pointsPerM !== now.pointsPerM || shift > OVERSCAN / 2;
 }
 
+/** The longest round length, 1, 2 or 5 times a power of ten, that is no longer than this. */
+export function scaleBarM(mostM: number): number {
+  const decade = 10 ** Math.floor(Math.log10(mostM));
+  const step = [5, 2].find((times) => times * decade <= mostM) ?? 1;
+  return Number((step * decade).toPrecision(1));
+}
+
 function isOnScreen({ width, height }: Viewport, { x, y }: Point): boolean {
   return x >= 0 && x <= width && y >= 0 && y <= height;
 }

@@ -13,7 +13,7 @@ import { isPersonsPause } from '../resumePolicy';
 import { isUnfinished, type Run } from '../state';
 
 /** Room held while a run goes, and given up to store a halt: else a full disk would forget a Stop. */
-const RESERVE_BYTES = 256 * 1024;
+const ROOM_TO_END_BYTES = 256 * 1024;
 
 const RESERVE_NAME = 'run-reserve';
 
@@ -45,7 +45,7 @@ export function createJournal({ db, files }: Storage, clock: RunClock, initial: 
   let heldReserve = false;
 
   // Noise, since a browser compresses what it stores.
-  const reserve = new Uint32Array(RESERVE_BYTES / 4).map(() => Math.random() * 2 ** 32);
+  const reserve = new Uint32Array(ROOM_TO_END_BYTES / 4).map(() => Math.random() * 2 ** 32);
   const holdReserve = (): Promise<void> =>
     files
       .write(reservePath, new Uint8Array(reserve.buffer))

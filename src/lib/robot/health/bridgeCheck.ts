@@ -1,6 +1,7 @@
 import type { HealthFacts, Verdict } from './health';
 import { isWhollyUnheard } from './lookElsewhere';
 import { bridgeUrl } from '../../model/address';
+import { presetHasTimeout } from '../../model/presets';
 
 const LAUNCH_BRIDGE = 'ros2 launch rosbridge_server rosbridge_websocket_launch.xml';
 const DEFAULT_PORT = 9090;
@@ -81,7 +82,6 @@ const TURTLEBOT_3 = /\/turtlebot3_(node|diff_drive)\//;
 export function timeoutWarning({ profile, catalog }: HealthFacts): string | null {
   const has = (mark: RegExp): boolean => catalog.services?.some((name) => mark.test(name)) ?? false;
   if (profile.isDemo || STOPS_BY_ITSELF.some((marks) => marks.every(has))) return null;
-  return has(TURTLEBOT_3)
-    ? 'A stock TurtleBot 3 has no command timeout'
-    : 'This robot may lack a command timeout';
+  if (has(TURTLEBOT_3)) return 'A stock TurtleBot 3 has no command timeout';
+  return presetHasTimeout(profile) ? null : 'This robot may lack a command timeout';
 }

@@ -4,6 +4,7 @@ import { aPose, aProfile } from '@test/support/builders';
 
 import { checkHealth } from './checkHealth';
 import type { HealthFacts, HealthItem } from './health';
+import { ROBOT_PRESETS } from '../../model/presets';
 import { UNKNOWN_POWER } from '../power/powerState';
 
 const STOCK_TOPICS = {
@@ -195,4 +196,11 @@ test.each([
   expect(String(check({ catalog: catalogOf(STOCK_TOPICS, services) }).timeoutWarning)).toMatch(
     words,
   );
+});
+
+test('only the TurtleBot 4’s preset is spared the command timeout warning', () => {
+  const spared = ROBOT_PRESETS.filter(
+    ({ settings }) => check({ profile: aProfile(settings) }).timeoutWarning === null,
+  );
+  expect(spared.map(({ id }) => id)).toEqual(['turtlebot4']);
 });

@@ -38,7 +38,10 @@ describe('from TF', () => {
 
   test.each([
     [[], 'Nothing on /tf'],
-    [[tfEdge('odom', 'base_link')], 'No transform from map to odom'],
+    [
+      [tfEdge('odom', 'base_link')],
+      'It has not been placed on the map (no transform from map to odom)',
+    ],
     [[tfEdge('map', 'odom')], 'No transform from odom to base_link'],
     [
       [tfEdge('map', 'odom'), tfEdge('base_footprint', 'base_link')],

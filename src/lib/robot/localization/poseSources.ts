@@ -27,7 +27,10 @@ export type Finding = { pose: Pose2D; source: 'tf' | 'poseTopic' } | { reason: s
 function tfFault(profile: RobotProfile, lookup: Lookup | null): string {
   if (!lookup || lookup.kind === 'found') return `Nothing on ${inNamespace(profile, '/tf')}`;
   const link = `transform from ${lookup.parent} to ${lookup.child}`;
-  return lookup.kind === 'stale' ? `The ${link} has stopped` : `No ${link}`;
+  if (lookup.kind === 'stale') return `The ${link} has stopped`;
+  return lookup.parent === profile.mapFrame
+    ? `It has not been placed on the map (no ${link})`
+    : `No ${link}`;
 }
 
 /** A message that names no frame is taken to be in the map's, as the profile says it is. */

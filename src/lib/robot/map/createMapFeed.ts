@@ -27,7 +27,7 @@ const occupancyGridSchema = z
   })
   .refine(({ info, data }) => data.length === info.width * info.height);
 
-function readGrid(message: unknown, mapFrame: string): Grid | null {
+export function readGrid(message: unknown, mapFrame: string): Grid | null {
   const parsed = occupancyGridSchema.safeParse(message).data;
   if (!parsed) return null;
   const { width, height, resolution, origin } = parsed.info;
