@@ -135,6 +135,12 @@ export default defineConfig(
     },
   },
   {
+    files: ['{src,cli,bench,scripts}/**'],
+    // A released migration never changes.
+    ignores: [...TESTS, 'src/lib/db/migrations/v2/**'],
+    rules: { complexity: ['error', 15] },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: {

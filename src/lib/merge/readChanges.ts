@@ -59,6 +59,20 @@ interface Listed {
   changeNumber: number;
 }
 
+/** By table and id. */
+async function readListed(
+  sql: SqlReader,
+  listed: readonly Listed[],
+): Promise<Map<string, HeldRecord>> {
+  const held = new Map<string, HeldRecord>();
+  for (const table of RECORD_TABLES) {
+    const ids = listed.filter((record) => record.table === table).map(({ id }) => id);
+    for (const record of ids.length > 0 ? await readHeld(sql, table, ids) : [])
+      held.set(`${table} ${record.id}`, record);
+  }
+  return held;
+}
+
 async function readPage(
   sql: SqlReader,
   profileId: string,
@@ -77,12 +91,7 @@ async function readPage(
   const isLastList = listed.splice(MOST_RECORDS).length === 0;
   // Nothing can be stored before its robot.
   if (since === 0) listed.unshift({ table: 'profiles', id: profileId, changeNumber: 0 });
-  const held = new Map<string, HeldRecord>();
-  for (const table of RECORD_TABLES) {
-    const ids = listed.filter((record) => record.table === table).map(({ id }) => id);
-    for (const record of ids.length > 0 ? await readHeld(sql, table, ids) : [])
-      held.set(`${table} ${record.id}`, record);
-  }
+  const held = await readListed(sql, listed);
 
   let characters = 0;
   for (const { table, id, changeNumber } of listed) {

@@ -19,15 +19,14 @@ function numberOf(value: unknown): number {
   return typeof value === 'number' ? value : NaN;
 }
 
-function readLink(entry: UncheckedTransform | null): FrameLink | null {
-  const parentId = entry?.header?.frame_id;
-  const childId = entry?.child_frame_id;
-  const { translation, rotation: turn } = entry?.transform ?? {};
-  if (typeof parentId !== 'string' || typeof childId !== 'string' || !translation || !turn) {
-    return null;
-  }
-  const parent = bareFrame(parentId);
-  const child = bareFrame(childId);
+/** Empty where it is not a name. */
+function readFrame(id: unknown): string {
+  return typeof id === 'string' ? bareFrame(id) : '';
+}
+
+function readTransform(unchecked: UncheckedTransform['transform']): FrameLink['transform'] | null {
+  const { translation, rotation: turn } = unchecked ?? {};
+  if (!translation || !turn) return null;
   const x = numberOf(translation.x);
   const y = numberOf(translation.y);
   const z = numberOf(translation.z);
@@ -37,14 +36,20 @@ function readLink(entry: UncheckedTransform | null): FrameLink | null {
     z: numberOf(turn.z),
     w: numberOf(turn.w),
   });
-  if (!parent || !child || parent === child || !rotation || !Number.isFinite(x + y + z))
-    return null;
-  const stamp = entry?.header?.stamp;
+  return rotation && Number.isFinite(x + y + z) ? { x, y, z, rotation } : null;
+}
+
+function readLink(entry: UncheckedTransform): FrameLink | null {
+  const parent = readFrame(entry.header?.frame_id);
+  const child = readFrame(entry.child_frame_id);
+  const transform = readTransform(entry.transform);
+  if (!parent || !child || parent === child || !transform) return null;
+  const stamp = entry.header?.stamp;
   const stampMs = stampToMs({
     sec: numberOf(stamp?.sec) || 0,
     nanosec: numberOf(stamp?.nanosec) || 0,
   });
-  return { parent, child, transform: { x, y, z, rotation }, stampMs };
+  return { parent, child, transform, stampMs };
 }
 
 /** The usable transforms of a TFMessage. */
@@ -53,7 +58,7 @@ export function readFrameLinks(message: unknown): FrameLink[] {
   const links: FrameLink[] = [];
   if (!Array.isArray(entries)) return links;
   for (const entry of entries) {
-    const link = readLink(entry as UncheckedTransform | null);
+    const link = entry ? readLink(entry as UncheckedTransform) : null;
     if (link) links.push(link);
   }
   return links;

@@ -22,27 +22,34 @@ interface WordsProps extends Pick<StepInLap, 'step' | 'result'> {
   usualMs: number | null;
 }
 
-export function ActiveStepWords({ step, result, isNamed, usualMs }: WordsProps): ReactNode {
+/** What the step is doing, or with no attempt, why it is not. */
+function usePhase(result: StepInLap['result'], now: number): { text: string; isWorrying: boolean } {
   const attempt = useUnfinishedRun()?.attempt;
   const activity = useAttemptActivity();
-  const now = useRunNow(TICK_MS);
   // Control's goal chip, which would say this, is hidden during a run.
   const goalNote = useRunProgress()?.goalNote ?? '';
   const phase = activity ? phaseWords(activity, now) : attempt ? 'Starting' : reasonWords(result);
+  const isWorrying = !attempt || goalNote !== '' || WORRYING_PHASES.includes(activity?.phase ?? '');
+  return { text: (attempt && goalNote) || phase, isWorrying };
+}
+
+export function ActiveStepWords({ step, result, isNamed, usualMs }: WordsProps): ReactNode {
+  const attempt = useUnfinishedRun()?.attempt;
+  const now = useRunNow(TICK_MS);
+  const phase = usePhase(result, now);
   const runningMs = attempt ? Math.max(0, now - attempt.startedAt) : 0;
   const words = [
     result.isAway && 'Not at waypoint',
     attempt?.isReturn && 'Returning',
     isNamed && stepTitle(step),
-    (attempt && goalNote) || phase,
+    phase.text,
     attemptWords(step, result),
     !isNamed && `${formatElapsed(result.durationMs + runningMs)}${usualWords(usualMs)}`,
   ];
-  const isWorrying = !attempt || goalNote !== '' || WORRYING_PHASES.includes(activity?.phase ?? '');
   return (
     <Text
       variant="secondary"
-      tone={isWorrying ? 'warning' : 'primary'}
+      tone={phase.isWorrying ? 'warning' : 'primary'}
       isTabular
       numberOfLines={1}
       testID="step-phase"

@@ -203,6 +203,19 @@ function isSingledOut(subject: Subject, fit: Fit, predictions: readonly Predicti
   });
 }
 
+/** Whether the fit is where the surroundings say that the subject is. */
+function isWhereExpected(fit: Fit, best: Prediction): boolean {
+  const trust = reaches(fit, SCORES.anywhere) ? 1 : (best.votes / MISS.fullVotes) ** 2;
+  return gapPx(fit, best) <= clamp(trust * MISS.mostPx, MISS.leastPx, MISS.mostPx);
+}
+
+/** Anywhere else it needs a better score, and surroundings that are not sure of another place. */
+function fitsElsewhere(subject: Subject, fit: Fit, best: Prediction | undefined): boolean {
+  const isBare = subject.landmarks.length < 2 * LEAST_VOTES;
+  const least = isBare ? SCORES.withoutLandmarks : SCORES.anywhere;
+  return reaches(fit, least) && (best?.votes ?? 0) < SURE_VOTES;
+}
+
 function* isTheSubject(
   subject: Subject,
   photo: Pyramid,
@@ -210,16 +223,9 @@ function* isTheSubject(
   predictions: readonly Prediction[],
 ): Sliced<boolean> {
   const [best] = predictions;
-  const trust = reaches(fit, SCORES.anywhere) ? 1 : ((best?.votes ?? 0) / MISS.fullVotes) ** 2;
-  const isExpected =
-    !!best && gapPx(fit, best) <= clamp(trust * MISS.mostPx, MISS.leastPx, MISS.mostPx);
-  const isBare = subject.landmarks.length < 2 * LEAST_VOTES;
-  const least = isExpected
-    ? SCORES.whereExpected
-    : isBare
-      ? SCORES.withoutLandmarks
-      : SCORES.anywhere;
-  if (!reaches(fit, least) || (!isExpected && (best?.votes ?? 0) >= SURE_VOTES)) return false;
+  const isExpected = !!best && isWhereExpected(fit, best);
+  const fits = isExpected ? reaches(fit, SCORES.whereExpected) : fitsElsewhere(subject, fit, best);
+  if (!fits) return false;
   const { twin } = subject;
   if (!twin) return isSingledOut(subject, fit, predictions);
   // Of a pair, the subject has its twin on one side and nothing like it on the other. That holds

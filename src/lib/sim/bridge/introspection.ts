@@ -1,7 +1,9 @@
 /* The services that tell a client about the robot (rosapi) and about the bridge itself. */
 import type { z } from 'zod';
 
-import type { Bridge } from './bridge';
+import type { BridgeTraits } from './kinds';
+import type { TopicHub } from './topicHub';
+import type { SimContext } from '../context';
 import { type Service, service } from '../graph/graph';
 import { type InterfaceKind, INTERFACES, typedefsOf } from '../graph/interfaces';
 import { getParameters } from '../graph/parameters';
@@ -10,6 +12,14 @@ import { MANAGED_NODES } from '../nav2/lifecycle';
 
 const ROBOT_NODE = '/simulator';
 const BRIDGE_NODE = '/rosbridge_websocket';
+
+interface Bridge {
+  context: SimContext;
+  topics: TopicHub;
+  isBlocking: boolean;
+  maxMessageBytes: number;
+  traits: BridgeTraits;
+}
 
 const isHidden = (name: string): boolean => name.includes('/_action/');
 

@@ -61,23 +61,27 @@ export class TopicHub {
 
   join(request: Subscribe, member: Member): string | undefined {
     const { topic: name } = request;
-    const topic = this.robotTopic(name);
     const knownType = this.feeds.get(name)?.type ?? this.typeOf(name);
     const type = request.type ?? knownType;
     if (type === undefined) return `Cannot infer the type of ${name}`;
     if (knownType && !isSameType(type, knownType)) return `${name} is ${knownType}, not ${type}`;
-    if (this.traits.isMinimal && !topic) return `${name} is not served`;
+    if (this.traits.isMinimal && !this.robotTopic(name)) return `${name} is not served`;
     if (!this.traits.servesFeedbackTopic && type.endsWith('_FeedbackMessage')) {
       return `Unable to import ${type}`;
     }
+    this.addMember(request, type, member);
+    return undefined;
+  }
 
+  private addMember(request: Subscribe, type: string, member: Member): void {
+    const { topic: name } = request;
+    const topic = this.robotTopic(name);
     const latched = topic?.exists ? (topic.spec.latched?.() ?? null) : null;
     const isFirst = !this.feeds.has(name);
     const feed = this.feeds.get(name) ?? this.openFeed(request, longType(type), latched !== null);
     feed.members.add(member);
     // A later subscriber gets one latched message, however many publishers there are.
     if (feed.isDurable) (isFirst ? latched : latched?.slice(0, 1))?.forEach(member);
-    return undefined;
   }
 
   leave(name: string, member: Member): void {

@@ -61,6 +61,18 @@ export function tapsOn({ left, top, right, bottom }: Box): Pick<Dial, 'hub' | 'm
 const ragAt = (x: number, y: number): number =>
   y < -1.2 ? -1 : PAINT.blue + Math.round(1.5 + 1.5 * Math.sin(9 * x + y));
 
+/** What is printed under the needle. */
+function faceAt(x: number, y: number, radius: number): number {
+  if (radius > 0.96) return PAINT.white + 2;
+  if (radius > 0.76) return scale(radius, Math.atan2(x, y) / SWEEP_RAD + 0.5);
+  if (radius < 0.45) return PAINT.white;
+  for (const label of LABELS) {
+    const isNear = Math.abs(x - label.x) < 0.13 && Math.abs(y - label.y) < 0.1;
+    if (isNear && isInk(label.text, x - label.x, y - label.y, 0.034)) return PAINT.black;
+  }
+  return PAINT.white;
+}
+
 /** Gives the paint at a point, or -1 beside the gauge. */
 export function dialPainter({
   number,
@@ -82,13 +94,6 @@ export function dialPainter({
     const along = x * needleX + y * needleY;
     const aside = Math.abs(x * needleY - y * needleX);
     if (along > -0.24 && aside < 0.05 * (0.92 - along)) return PAINT.red;
-    if (radius > 0.96) return PAINT.white + 2;
-    if (radius > 0.76) return scale(radius, Math.atan2(x, y) / SWEEP_RAD + 0.5);
-    if (radius < 0.45) return PAINT.white;
-    for (const label of LABELS) {
-      const isNear = Math.abs(x - label.x) < 0.13 && Math.abs(y - label.y) < 0.1;
-      if (isNear && isInk(label.text, x - label.x, y - label.y, 0.034)) return PAINT.black;
-    }
-    return PAINT.white;
+    return faceAt(x, y, radius);
   };
 }

@@ -85,6 +85,19 @@ export class Renderer {
     const angle = eye.theta + offAxis;
     const [dx, dy, depthShare] = [Math.cos(angle), Math.sin(angle), Math.cos(offAxis)];
     const pointAt = (rangeM: number): Point => ({ x: eye.x + dx * rangeM, y: eye.y + dy * rangeM });
+    const drawGauges = (
+      isAlongY: boolean,
+      alongM: number,
+      acrossM: number,
+      depthM: number,
+    ): void => {
+      const rightward = isAlongY ? -Math.sign(dx) : Math.sign(dy);
+      for (const gauge of gauges) {
+        if (Math.abs((isAlongY ? gauge.x : gauge.y) - acrossM) > 0.1) continue;
+        const asideM = rightward * (alongM - (isAlongY ? gauge.y : gauge.x));
+        this.drawGauge(column, gauge, asideM / DIAL.radiusM, depthM);
+      }
+    };
     let floorFrom = this.height / 2;
     let ceilingTo = this.height / 2;
 
@@ -106,14 +119,7 @@ export class Renderer {
         this.fill(column, top, ceilingTo, paint + shade);
         ceilingTo = top;
       }
-      if (isNearest) {
-        const rightward = isAlongY ? -Math.sign(dx) : Math.sign(dy);
-        for (const gauge of gauges) {
-          if (Math.abs((isAlongY ? gauge.x : gauge.y) - acrossM) > 0.1) continue;
-          const asideM = rightward * (alongM - (isAlongY ? gauge.y : gauge.x));
-          this.drawGauge(column, gauge, asideM / DIAL.radiusM, depthM);
-        }
-      }
+      if (isNearest) drawGauges(isAlongY, alongM, acrossM, depthM);
       if (look === 'wall' || ceilingTo === 0) break;
       rangeM += (fixture ? metresToLeave(fixture, point, dx, dy) : 0) + NEAREST_M;
     }

@@ -44,6 +44,7 @@ export class Terrain {
   }
 
   /** Walks the map cell by cell. `visit` gets the index of each cell passed, and of the one hit. */
+  // eslint-disable-next-line complexity -- The inner loop of every laser beam and picture column.
   castRay(from: Point, angle: number, mostM: number, visit?: (cell: number) => void): Hit | null {
     const { cells, width, height, resolution, origin } = this.world.grid;
     const isUnknownBlocked = this.world.isUnknownBlocked ?? false;
