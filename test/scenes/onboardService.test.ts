@@ -136,3 +136,11 @@ test('photos that no phone has stored are kept past the limit, which is told', a
   await until('storageFull');
   expect(events.at(-2)).toMatchObject({ event: 'ended', isAllDone: true });
 });
+
+test('every joined phone gets all the static frames, which the bridge replays to two', async () => {
+  const { runner, joinedPhone } = await booted();
+  const [, , last] = [await joinedPhone('a'), await joinedPhone('b'), await joinedPhone('c')];
+  const framesOf = (one) => one.session().robot.localization.staticFrames.messages();
+  expect(framesOf(runner).length).toBeGreaterThan(1);
+  expect(framesOf(last)).toEqual(expect.arrayContaining(framesOf(runner)));
+});

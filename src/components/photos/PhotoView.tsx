@@ -31,13 +31,13 @@ interface Props {
 
 const WORDS_FROM_WIDTH = 120;
 
-function Missing({ frame }: { frame: Size }): ReactNode {
+function Missing({ frame, mayBeOnRobot }: { frame: Size; mayBeOnRobot: boolean }): ReactNode {
   return (
     <SchemeContext value="dark">
       <Icon glyph={ImageOff} tone="warning" size={size.iconSmall} />
       {frame.width >= WORDS_FROM_WIDTH && (
         <Text variant="label" tone="warning" testID="photo-unreadable" style={styles.words}>
-          The photo’s file cannot be read
+          {mayBeOnRobot ? 'Not fetched from the robot' : 'The photo’s file cannot be read'}
         </Text>
       )}
     </SchemeContext>
@@ -69,8 +69,8 @@ function Placed(props: Props & { frame: Size; crop: Crop | null }): ReactNode {
   const scale = crop ? scaleOf(crop, frame) : 0;
   const isThumbnailEnough = Math.max(photo.width, photo.height) * scale <= THUMBNAIL_SIDE_PX;
   const path = (isSmall && isThumbnailEnough && thumbnailPath) || photo.filePath;
-  const { uri, isMissing, onError } = usePhotoUri(photo.id, path);
-  if (isMissing) return <Missing frame={frame} />;
+  const { uri, isMissing, mayBeOnRobot, onError } = usePhotoUri(photo.id, path);
+  if (isMissing) return <Missing frame={frame} mayBeOnRobot={mayBeOnRobot} />;
   if (uri === null) return null;
   const place = crop && placeOf(photo, crop, frame);
   return (
@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   placed: { position: 'absolute' },
-  words: { textAlign: 'center' },
+  words: { textAlign: 'center', paddingHorizontal: space.xs },
 });

@@ -40,6 +40,7 @@ export type PoseEstimate =
   | { kind: 'notLocalized' | 'late'; reason: string; lastPose: Pose2D | null };
 
 export interface Localization {
+  staticFrames: RobotFrames['statics'];
   /** In the map frame. Changes 10 times a second at most, and not while the robot stands still. */
   estimate: Live<PoseEstimate>;
   uncertainty: Live<Uncertainty | null>;
@@ -220,6 +221,7 @@ export function createLocalization(
     readRobotClock,
     latestStampMs,
     movedAtStampMs: () => movedAtStampMs,
+    staticFrames: frames.statics,
     baseFrameOffers: frames.baseFrameOffers,
     setInitialPose,
     frames,

@@ -20,7 +20,15 @@ export interface Travel {
   heardAtMs: number;
 }
 
+/** A bridge replays all of /tf_static to two clients at most, so one can pass it on to the others. */
+interface StaticFrames {
+  /** The latest message about each frame. */
+  messages(): unknown[];
+  add(message: unknown): void;
+}
+
 export interface RobotFrames {
+  statics: StaticFrames;
   /** The robot in the map frame, or the link that keeps it from there. Null without any TF. */
   robotOnMap(stampMs?: number | null): Lookup | null;
   robotTravel(): Travel | null;
@@ -38,6 +46,14 @@ interface TfSource {
   tree: FrameTree;
   baseFrames: readonly string[];
   isHeard: boolean;
+  staticMessages: Map<string, unknown>;
+}
+
+function addStatic(source: TfSource, message: unknown): void {
+  for (const link of readFrameLinks(message)) {
+    source.tree.add(link, 'fixed');
+    source.staticMessages.set(link.child, message);
+  }
 }
 
 /** A namespaced robot has a TF of its own, or else shares the global one under prefixed frames. */
@@ -51,6 +67,7 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
     tree: new FrameTree(() => clock.uptimeMs()),
     baseFrames: baseFrame ? [baseFrame] : usual,
     isHeard: false,
+    staticMessages: new Map(),
   });
   const own = sourceOf([...USUAL_BASE_FRAMES, ...prefixed]);
   const shared = sourceOf(prefixed);
@@ -75,9 +92,7 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
       listenTo(
         context,
         { topic: `${topic}_static`, type: TF_TYPE, delivery: 'latched' },
-        (message) => {
-          for (const link of readFrameLinks(message)) source.tree.add(link, 'fixed');
-        },
+        (message) => addStatic(source, message),
       ),
     ];
     return () => cancels.forEach((cancel) => cancel());
@@ -153,6 +168,10 @@ export function followFrames(context: PartContext, time: RobotTime): RobotFrames
   }
 
   return {
+    statics: {
+      messages: () => [...new Set(inUse().staticMessages.values())],
+      add: (message) => addStatic(inUse(), message),
+    },
     robotOnMap(stampMs = null) {
       const lookups = knownBases().map((base) => lookUpOnMap(base, stampMs));
       const best = lookups.find(({ kind }) => kind === 'found') ?? lookups[0];

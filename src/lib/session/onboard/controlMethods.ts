@@ -47,6 +47,7 @@ export function controlMethods({ session, viewLog, takenOverMs }: Parts): Method
   return {
     view: method(z.number(), (since) => viewLog.since(since)),
     trail: method(NO_ARGS, () => session().runs.trail.getState()),
+    staticFrames: method(NO_ARGS, () => session().robot.localization.staticFrames.messages()),
     command: method(runCommandSchema, (command, heardMs) => {
       if (!HALTING.includes(command.type)) requireFresh(heardMs);
       return session().runs.send(command);

@@ -2,6 +2,7 @@ import { chooseHost } from './chooseHost';
 import { createRemoteHost } from './remoteHost';
 import { createRemoteSource } from './remoteSource';
 import { linkToRunner } from './runnerLink';
+import { borrowStaticFrames } from './staticFrames';
 import { type Reopen, startSync } from './sync/sync';
 import { isLeg } from '../../mission/progress/activity';
 import { createLocalSource } from '../../mission/view/localSource';
@@ -31,6 +32,7 @@ export function wireRuns(
     disarm: scheduler.disarm,
   };
   const link = linkToRunner(robot, device);
+  borrowStaticFrames(link, robot);
   const source = createRemoteSource(link, robot, clock);
   source.view.subscribe((view) => {
     if (isLeg(view?.progress.activity ?? null)) robot.motion.disownOrphans();
