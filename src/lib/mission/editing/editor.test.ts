@@ -109,6 +109,15 @@ describe('a mission that changes in storage while it is edited', () => {
     expect(isChanged()).toBe(false);
   });
 
+  test('does not get back the steps that were deleted there, but for those edited here', async () => {
+    const first = aStep('waypoint', { label: 'First' });
+    const { editor, storage, read } = await editing([first, pump, wait, taught, call]);
+    editor.type(typed(call, { retries: '2' }));
+    await saveMission(storage.db, aMission([first]));
+    await editor.save();
+    expect((await read()).steps).toEqual([first, taught, { ...call, retries: 2 }]);
+  });
+
   test('is taken whole where nothing was edited, and the open form starts afresh', async () => {
     const { store, editor, now, isChanged } = await editing([pump, wait, call]);
     editor.open(pump.id);

@@ -57,8 +57,21 @@ function withChanges<Record extends object>(own: Record, before: Record, now: Re
   return changed.length > 0 ? { ...own, ...Object.fromEntries(changed) } : own;
 }
 
+/** A waypoint stays while any of its steps does, which would else be done at the one before it. */
+function withoutGone(
+  steps: readonly StepDraft[],
+  isGone: (step: StepDraft) => boolean,
+): StepDraft[] {
+  const kept: StepDraft[] = [];
+  for (const step of [...steps].reverse()) {
+    const hasSteps = step.type === 'waypoint' && (kept.at(-1) ?? step).type !== 'waypoint';
+    if (hasSteps || !isGone(step)) kept.push(step);
+  }
+  return kept.reverse();
+}
+
 /**
- * Teaching, or a moved bookmark, can change the stored mission while it is being edited.
+ * Teaching, a moved bookmark or another phone can change the stored mission while it is being edited.
  * This carries what changed from `base` to `stored` into the draft, and keeps the user's own edits.
  */
 export function mergeStored({ draft, base }: Edits, stored: MissionContent): MissionDraft {
@@ -67,7 +80,9 @@ export function mergeStored({ draft, base }: Edits, stored: MissionContent): Mis
   const before = new Map(base.steps.map((step) => [step.id, step]));
   const now = new Map(stored.steps.map((step) => [step.id, step]));
   const ownIds = new Set(draft.steps.map(({ id }) => id));
-  const kept = draft.steps.map((step) => {
+  const isGone = (step: StepDraft): boolean =>
+    !now.has(step.id) && meansTheSame(step, before.get(step.id));
+  const kept = withoutGone(draft.steps, isGone).map((step) => {
     const [old, fresh] = [before.get(step.id), now.get(step.id)];
     return old && fresh ? withChanges<StepDraft>(step, old, fresh) : (fresh ?? step);
   });
