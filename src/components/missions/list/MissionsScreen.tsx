@@ -10,6 +10,7 @@ import { DraftRow } from './DraftRow';
 import { MissionOverview } from './MissionOverview';
 import { editMission, MissionRow } from './MissionRow';
 import { AttentionButton } from '../../findings/AttentionButton';
+import { ConflictsNotice } from '../../profiles/showConflicts';
 import { Screen } from '../../shell/Screen';
 import { SECTIONS } from '../../shell/navigation';
 import { Button } from '../../ui/Button';
@@ -49,6 +50,7 @@ export function MissionsScreen(): ReactNode {
       <AttentionButton />
       <Columns>
         <Card>
+          <ConflictsNotice />
           <Loaded query={query}>
             {(missions) => (
               <FlatList
