@@ -7,6 +7,7 @@ import { savePhotoReview } from '@/lib/db/photos';
 import type { CapturedImage } from '@/lib/model/photo';
 import type { Observation } from '@/lib/readings/observations';
 
+import { currentSession, type Session, sessionStore } from './session';
 import { storage } from './stored';
 import { showToast } from './toasts';
 
@@ -17,6 +18,13 @@ const keeper = createReviewKeeper(
 
 export const changeReview = keeper.change;
 export const forgetSavedReviews = keeper.forgetSaved;
+
+/** What was typed here earlier would hide another phone's correction, and then be saved over it. */
+function followSync(session: Session | null): void {
+  session?.sync.photoChangeCount.subscribe(keeper.forgetSaved);
+}
+followSync(currentSession());
+sessionStore.subscribe(({ session }) => followSync(session));
 
 export async function acceptReadings(photoIds: readonly string[]): Promise<void> {
   await acceptAnswers(storage().db, photoIds);

@@ -81,6 +81,7 @@ test('every table goes into a backup, or is known to belong to its device', asyn
     'run_checkpoints',
     'run_findings',
     'copied_photos',
+    'last_change',
   ];
   expect(tables.map(({ name }) => name).sort()).toEqual([...CARRIED_TABLES, ...local].sort());
 });

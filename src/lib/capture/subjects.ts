@@ -150,7 +150,10 @@ export function createSubjects(storage: Storage, profileId: string, imaging: Ima
     const marked = await findCaptureReference(db, profileId, stepId);
     if (!marked?.subjectBox) return false;
     const done: CapturedImage[] = [];
-    for (const photo of await listUnsearchedPhotos(db, marked, SEARCHES_PER_WRITE)) {
+    const photos = await listUnsearchedPhotos(db, marked, SEARCHES_PER_WRITE);
+    // They keep their turn where the reference's file has yet to come.
+    if (photos.length > 0) await study(marked);
+    for (const photo of photos) {
       await sleep(clock, 0);
       if (isClosed) return false;
       done.push(await searched(photo, marked));

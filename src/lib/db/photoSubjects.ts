@@ -29,6 +29,18 @@ export async function saveSubject(
   );
 }
 
+/** A photo whose file has only now come may have had its turn without it. */
+export async function searchArrived(sql: SqlWriter, photoId: string): Promise<void> {
+  await sql.run(
+    `UPDATE photos SET is_searched = 0
+     WHERE id = ? AND kind = 'step' AND is_searched AND coalesce(answer ->> 'isLate', true)
+       AND EXISTS (SELECT 1 FROM photos AS marked WHERE marked.profile_id = photos.profile_id
+         AND marked.step_id = photos.step_id AND marked.kind = 'reference'
+         AND marked.subject_box IS NOT NULL AND (marked.dial IS NOT NULL OR photos.subject_box IS NULL))`,
+    [photoId],
+  );
+}
+
 /** Those that have a subject, or had one before they were taught again. */
 export function listMarkedCaptureIds(sql: SqlReader, profileId: string): Promise<string[]> {
   const query = `SELECT DISTINCT step_id FROM photos INDEXED BY photos_marked
@@ -64,8 +76,8 @@ export function saveSearches(
   return db.write(['photos'], async (sql) => {
     for (const { id, flags, subjectBox, answer } of photos) {
       await sql.run(
-        `UPDATE photos SET flags = ?, subject_box = ?, answer = ?, is_searched = 1 WHERE id = ?
-         AND (SELECT json(subject_box) = json(?) AND json(dial) IS json(?) FROM photos WHERE id = ?)`,
+        `UPDATE photos SET flags = ?, subject_box = ?, answer = coalesce(?, answer), is_searched = 1
+         WHERE id = ? AND (SELECT json(subject_box) = json(?) AND json(dial) IS json(?) FROM photos WHERE id = ?)`,
         [
           JSON.stringify(flags),
           subjectBox && JSON.stringify(subjectBox),

@@ -87,8 +87,7 @@ export async function withParts(
 }
 
 export async function lastChangeNumber(sql: SqlReader): Promise<number> {
-  const query = 'SELECT coalesce(max(change_number), 0) FROM record_versions';
-  return (await listValues<number>(sql, query))[0]!;
+  return (await listValues<number>(sql, 'SELECT number FROM last_change'))[0]!;
 }
 
 /** What a record is to hold from now on. */
@@ -124,6 +123,7 @@ export async function putVersions(
     };
   });
   await putRows(sql, 'record_versions', rows);
+  if (rows.length > 0) await sql.run('UPDATE last_change SET number = ?', [changeNumber]);
 
   const hadSpares = holdings.filter(({ before }) => before.spares.length > 0);
   if (hadSpares.length > 0) {

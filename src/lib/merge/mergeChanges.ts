@@ -152,11 +152,12 @@ export async function startMerge(
     return theirs && outcomeOf(table, before, incoming);
   }
 
-  /** The photos that were here were cropped for the subject that was here. */
+  /** The photos that were here were cropped and read by the subject and dial that were here. */
   async function searchAgainFor({ before, shown }: Holding): Promise<void> {
     const row = shown?.row ?? before.shown?.row;
-    if (row?.kind !== 'reference' || shown?.row?.subject_box === before.shown?.row?.subject_box)
-      return;
+    const isSame = (column: string): boolean =>
+      shown?.row?.[column] === before.shown?.row?.[column];
+    if (row?.kind !== 'reference' || ['subject_box', 'dial'].every(isSame)) return;
     await sql.run(
       `UPDATE photos SET is_searched = 0
        WHERE profile_id = ? AND step_id = ? AND kind = 'step' AND rowid <= ?`,

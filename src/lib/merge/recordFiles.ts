@@ -3,6 +3,7 @@ import { readHeld, versionsOf } from './heldRecords';
 import { RULES, thumbnailOf } from './recordTables';
 import { folderOf } from '../base/files';
 import type { StoredRow } from '../db/database';
+import { searchArrived } from '../db/photoSubjects';
 import { saveThumbnailPath } from '../db/photos';
 import type { Storage } from '../db/storage';
 
@@ -48,12 +49,13 @@ export async function storeRecordFile(
   const path = pathOf(key.kind, row);
   if (!(await files.read(path).catch(() => null))) await files.write(path, bytes);
   if (key.kind === 'thumbnail') await saveThumbnailPath(db, key.id, path);
+  else if (key.kind === 'photo') await db.write(['photos'], (sql) => searchArrived(sql, key.id));
   // For the screens that show it as missing.
-  else await db.write([key.kind === 'map' ? 'maps' : 'photos'], async () => undefined);
+  else await db.write(['maps'], async () => undefined);
   return true;
 }
 
-/** The ids of the newest `limit` photos or maps whose files are not here, references first. */
+/** Of the references, and then the newest `limit` photos or maps, those whose files are not here. */
 export async function listMissingFiles(
   { db, files }: Storage,
   profileId: string,
@@ -63,8 +65,10 @@ export async function listMissingFiles(
   const query =
     kind === 'map'
       ? 'SELECT id, profile_id FROM maps WHERE profile_id = ? ORDER BY created_at DESC LIMIT ?'
-      : `SELECT id, profile_id, format FROM photos WHERE profile_id = ?
-         ORDER BY kind = 'reference' DESC, taken_at DESC LIMIT ?`;
+      : `SELECT id, profile_id, format FROM photos INDEXED BY photos_taught
+         WHERE profile_id = ?1 AND kind = 'reference'
+         UNION ALL SELECT * FROM (SELECT id, profile_id, format FROM photos
+           WHERE profile_id = ?1 AND kind <> 'reference' ORDER BY taken_at DESC LIMIT ?2)`;
   return withoutFile(files, kind, await db.all<StoredRow>(query, [profileId, limit]));
 }
 
@@ -73,7 +77,7 @@ export async function listMissingTaughtPhotos(
   { db, files }: Storage,
   profileId: string,
 ): Promise<string[]> {
-  const query = `SELECT id, profile_id, format FROM photos
+  const query = `SELECT id, profile_id, format FROM photos INDEXED BY photos_taught
     WHERE profile_id = ? AND (kind = 'reference' OR reading_state IS NOT NULL)`;
   return withoutFile(files, 'photo', await db.all<StoredRow>(query, [profileId]));
 }

@@ -1,5 +1,5 @@
 import { requireRest } from './atRest';
-import { type Checked, ready } from './checked';
+import { type Checked, ready, refused } from './checked';
 import type { Session } from './session';
 import type { OutgoingFile } from '../base/files';
 import { countOf, firstFew, formatBytes, formatDateTime } from '../base/text';
@@ -71,6 +71,10 @@ export async function checkDeleteRuns(
   const { db } = session.storage;
   const [onlyId] = runIds.length === 1 ? runIds : [];
   const run = onlyId === undefined ? null : await findRunSummary(db, onlyId);
+  const hasRunner = (): boolean =>
+    ['joined', 'silent'].includes(session.runnerLink.standing.getState().kind);
+  if (run?.endCode === 'underWay' && hasRunner())
+    return refused('This run is going on at the robot. Delete it once it has ended.');
   const name = run && `${run.missionName} of ${formatDateTime(run.startedAt)}`;
   const observations = run ? await observe(db, await listCountingPhotos(db, run.id)) : [];
   const alertCount = observations.filter((each) => assess(each).alert).length;

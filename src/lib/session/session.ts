@@ -147,6 +147,7 @@ export function createSession(
     scheduler,
     close,
   };
+  hosts.sync.arrivalCount.subscribe(photographer.catchUp);
   followUse(session);
   withdrawConsentOnDisarm(session);
   return session;

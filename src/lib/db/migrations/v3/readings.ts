@@ -39,6 +39,8 @@ export const READING_TABLES_V3 = `
   DROP INDEX photos_with_reading;
   CREATE INDEX photos_with_reading ON photos (profile_id, step_id, taken_at)
     WHERE coalesce(reading, reading_state, answer) IS NOT NULL;
+  CREATE INDEX photos_taught ON photos (profile_id)
+    WHERE kind = 'reference' OR reading_state IS NOT NULL;
 `;
 
 const forgetFindings = (name: string, event: string, runId: string): string =>

@@ -29,7 +29,8 @@ function trackTable(table: string): string {
 /*
  * `record_versions` describes what a record's own table holds, and outlives the record. Its
  * `history` is null while all versions are spare. The triggers only note that a row was written:
- * lib/merge works out later whether anybody changed it.
+ * lib/merge works out later whether anybody changed it. `last_change` outlives a deleted robot's
+ * versions, since a number that came round again would pass for one that had been sent.
  */
 export const VERSION_TABLES = `
   CREATE TABLE record_versions (
@@ -45,6 +46,9 @@ export const VERSION_TABLES = `
   );
   CREATE INDEX record_versions_in_order ON record_versions (change_number);
   CREATE INDEX record_versions_touched ON record_versions (is_touched) WHERE is_touched;
+
+  CREATE TABLE last_change (number INTEGER NOT NULL);
+  INSERT INTO last_change VALUES (0);
 
   CREATE TABLE spare_versions (
     table_name TEXT NOT NULL,

@@ -7,6 +7,7 @@ import type { OwnAddress } from './ownAddress';
 import type { Storage } from '../../../db/storage';
 import type { MergeTally } from '../../../merge/mergeChanges';
 import type { Share } from '../../../merge/readChanges';
+import type { RecordChange } from '../../../merge/versions';
 import { numberedSchema } from '../../../onboard/bulkCalls';
 import type { KeyValues } from '../../session';
 import type { RunnerLink } from '../runnerLink';
@@ -22,11 +23,15 @@ interface Parts {
 /** Each moves one page, and tells whether more are left. A drop costs no more than that page. */
 export interface RecordSync {
   cursors(): Cursors;
-  push(share: Share): Promise<boolean>;
+  push(share: Share): Promise<{ hasMore: boolean; mayWantFiles: boolean }>;
   pull(share: Share): Promise<{ hasMore: boolean; tally: MergeTally | null }>;
 }
 
 const emptyPageSchema = z.object({ changes: z.tuple([]), until: z.number(), isLast: z.boolean() });
+
+/** The runner reads instruments by their references, and by the states that a person confirmed. */
+const mayWantFile = ({ table, versions }: RecordChange): boolean =>
+  table === 'maps' || versions.some(({ row }) => row?.kind === 'reference' || row?.reading_state);
 
 export function createRecordSync(parts: Parts, stored: Cursors): RecordSync {
   const { storage, keyValues, link, profileId, address } = parts;
@@ -47,7 +52,7 @@ export function createRecordSync(parts: Parts, stored: Cursors): RecordSync {
         page.changes.length > 0 && (await link.bulk.call('push', page, numberedSchema));
       const pulled = numbers ? skipEcho(cursors.pulled, numbers) : cursors.pulled;
       await keep({ pulled, pushed: { ...cursors.pushed, [share]: page.until } });
-      return !page.isLast;
+      return { hasMore: !page.isLast, mayWantFiles: page.changes.some(mayWantFile) };
     },
     async pull(share) {
       const since = cursors.pulled[share];

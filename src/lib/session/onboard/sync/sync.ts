@@ -7,7 +7,7 @@ import { createLive, type Live } from '../../../base/live';
 import { errorWords } from '../../../base/text';
 import { createSerialQueue } from '../../../base/time/serialQueue';
 import { sleep, waitUntil } from '../../../base/time/waiting';
-import { listChangedIds } from '../../../merge/readChanges';
+import { listChangedIds, type Share } from '../../../merge/readChanges';
 import type { FileKey } from '../../../merge/recordFiles';
 import type { RobotProfile } from '../../../model/profile';
 import { idSchema } from '../../../onboard/callFrames';
@@ -25,6 +25,10 @@ export interface Sync {
   status: Live<SyncStatus>;
   /** The missions that the robot has an older version of, or lacks, while they cannot be sent. */
   unsentMissionIds: Live<readonly string[]>;
+  /** Counts the pages that changed a photo here, as another phone's review does. */
+  photoChangeCount: Live<number>;
+  /** Counts the times that records or files have come, each once no more are awaited. */
+  arrivalCount: Live<number>;
   /** Resolves once the robot has all that a round needs. */
   handOver(): Promise<void>;
   /** For a photo that is opened and is not here. False where it cannot be had. */
@@ -58,6 +62,7 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
   const { db, clock } = storage;
   const status = createLive<SyncStatus>({ kind: 'idle' });
   const unsentMissionIds = createLive<readonly string[]>([]);
+  const [photoChangeCount, arrivalCount] = [createLive(0), createLive(0)];
   const files = createFileSync(storage, link, profile.id);
   const inTurn = createSerialQueue();
   const closed = new AbortController();
@@ -65,7 +70,7 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
   let records: RecordSync | null = null;
   let missing: FileKey[] = [];
   /** What has come about since it was last seen to. */
-  const due = { round: false, upload: true, listing: true, reopening: false };
+  const due = { round: false, upload: true, listing: true, reopening: false, telling: false };
   let [isWorking, fetchedCount] = [false, 0];
 
   const isHeard = (): boolean => link.standing.getState().kind === 'joined';
@@ -89,17 +94,32 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
     throw new Error('This device has just taken over the robot’s records. Try again.');
   }
 
+  /** Each moves one page, and tells whether more are left. */
+  async function push(sync: RecordSync, share: Share): Promise<boolean> {
+    const { hasMore, mayWantFiles } = await sync.push(share);
+    due.upload ||= mayWantFiles;
+    return hasMore;
+  }
+
+  async function pull(sync: RecordSync, share: Share): Promise<boolean> {
+    const { hasMore, tally } = await sync.pull(share);
+    if (!tally) return hasMore;
+    due.listing = due.telling = true;
+    due.reopening ||= Boolean(tally.changed.profiles);
+    if (tally.changed.photos) photoChangeCount.set(photoChangeCount.getState() + 1);
+    return hasMore;
+  }
+
+  async function fetchFile(key: FileKey): Promise<boolean> {
+    const isStored = await files.fetch(key);
+    due.telling ||= isStored;
+    return isStored;
+  }
+
   async function exchangeSetup(): Promise<RecordSync> {
     const sync = await greet();
-    const { pushed } = sync.cursors();
-    while (await sync.push('setup'));
-    for (let hasMore = true; hasMore;) {
-      const pulled = await sync.pull('setup');
-      due.listing ||= pulled.tally !== null;
-      due.reopening ||= Boolean(pulled.tally?.changed.profiles);
-      hasMore = pulled.hasMore;
-    }
-    due.upload ||= JSON.stringify(pushed) !== JSON.stringify(sync.cursors().pushed);
+    while (await push(sync, 'setup'));
+    while (await pull(sync, 'setup'));
     if (due.upload) await files.sendWanted();
     due.upload = false;
     return sync;
@@ -112,7 +132,7 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
       status.set({ kind: 'files', done: fetchedCount, count: fetchedCount + missing.length });
       await giveWay();
       const keys = missing.slice(0, PARTS.atOnce);
-      await Promise.all(keys.map(files.fetch));
+      await Promise.all(keys.map(fetchFile));
       missing = missing.slice(keys.length);
       fetchedCount += keys.length;
     }
@@ -123,13 +143,19 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
   async function round(): Promise<boolean> {
     await giveWay();
     const sync = await inTurn(exchangeSetup);
-    const hasMoreToPush = await inTurn(() => sync.push('results'));
-    const { hasMore, tally } = await inTurn(() => sync.pull('results'));
-    due.listing ||= tally !== null;
+    const hasMoreToPush = await inTurn(() => push(sync, 'results'));
+    const hasMore = await inTurn(() => pull(sync, 'results'));
     if (hasMore) status.set({ kind: 'records' });
     else await fetchSome();
     if (due.reopening && busy.getState() === null) await reopen(profile.id);
-    return hasMore || hasMoreToPush || missing.length > 0;
+    return hasMore || hasMoreToPush || due.upload || missing.length > 0;
+  }
+
+  function rest(): void {
+    fetchedCount = 0;
+    status.set({ kind: 'idle' });
+    if (due.telling) arrivalCount.set(arrivalCount.getState() + 1);
+    due.telling = false;
   }
 
   async function noteUnsent(): Promise<void> {
@@ -148,10 +174,7 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
       try {
         const hasMore = isHeard() && (await round());
         due.round ||= hasMore;
-        if (!hasMore) {
-          fetchedCount = 0;
-          status.set({ kind: 'idle' });
-        }
+        if (!hasMore) rest();
         await noteUnsent();
       } catch (error) {
         if (signal.aborted) return;
@@ -181,9 +204,11 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
   return {
     status,
     unsentMissionIds,
+    photoChangeCount,
+    arrivalCount,
     handOver: async () => void (await inTurn(exchangeSetup)),
     async fetchPhoto(id) {
-      const isStored = isHeard() && (await files.fetch({ kind: 'photo', id }).catch(logFailure));
+      const isStored = isHeard() && (await fetchFile({ kind: 'photo', id }).catch(logFailure));
       wake();
       return isStored === true;
     },
