@@ -110,7 +110,7 @@ test('a mutated file is refused in words, or reads as something that survives a 
       const again = JSON.stringify({ ...JSON.parse(FIRST_VERSION), ...backup });
       expect(JSON.stringify(read(again))).toBe(JSON.stringify(backup));
     }),
-    { seed: 4, numRuns: 3000 },
+    { seed: 4, numRuns: sized(400, 3000) },
   );
   expect(Math.min(counts.read, counts.refused)).toBeGreaterThan(50);
 });

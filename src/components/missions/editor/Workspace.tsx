@@ -40,7 +40,7 @@ function RouteTools({ onPlace }: { onPlace(): void }): ReactNode {
       />
       <ToolButton
         label="Drive to add"
-        aria-label="Save, then add waypoints by driving the robot to them"
+        aria-label="Drive to add waypoints. Saves the mission first"
         icon={Footprints}
         testID="teach"
         onPress={() => teach(editor)}
