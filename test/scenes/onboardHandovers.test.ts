@@ -4,10 +4,12 @@ import { describe, expect, test } from 'vitest';
 import { formatTimeOfDay } from '@/lib/base/text';
 import { putBookmark } from '@/lib/db/bookmarks';
 import { putMission } from '@/lib/db/missions';
+import { saveProfile } from '@/lib/db/profiles';
 import { NEW_SCHEDULE } from '@/lib/model/schedule';
 import { checkDocking } from '@/lib/session/dockByHand';
 import { setHome } from '@/lib/session/home';
 import { wholeRun } from '@/lib/session/missions';
+import { startService } from '@/lib/session/onboard/service';
 import { checkInitialPose } from '@/lib/session/poses';
 import { aBookmark, aMission, aPose, aStep } from '@test/support/builders';
 import { onboardRig } from '@test/support/onboardRig';
@@ -150,4 +152,29 @@ test('a phone that has left the runner does not arm what is armed on the robot',
   await phone.session().runnerLink.decline();
   await clock.advance(2000);
   expect(await clock.advanceThrough(checkArm())).toMatchObject({ kind: 'refused' });
+});
+
+test('settings that come during a countdown are taken up, though no run follows it', async () => {
+  const { clock, runner, phone, checkArm } = await joined();
+  const { runs, profile } = phone.session();
+  await clock.advanceThrough(checkArm().then(agree));
+  await clock.advanceUntil(() => runs.countdown.getState(), 120_000);
+  await saveProfile(phone.stored.db, { ...profile, lowBatteryPercent: 40 });
+  await clock.advance(3000);
+  runs.countdown.getState()!.cancel();
+  await clock.advance(5000);
+  expect(runner.session().profile.lowBatteryPercent).toBe(40);
+});
+
+test('a low battery is told though there has been no run since the boot', async () => {
+  const events = [];
+  const { clock, simulator } = await onboardRig({}, (device, address) => {
+    const tell = (event) => void events.push(event);
+    return startService(device, { address, mostPhotoBytes: Infinity, tell, say() {} });
+  });
+  await clock.advance(10_000);
+  expect(events).toEqual([]);
+  simulator.setBattery({ charge: 0.12 });
+  await clock.advance(60_000);
+  expect(events).toMatchObject([{ event: 'batteryLow' }]);
 });

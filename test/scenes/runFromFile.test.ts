@@ -118,6 +118,15 @@ test("a preflight's warning holds it back until it is accepted", async () => {
   expect(await run({ accepted: ['noService'] })).toMatchObject({ summary: { stepsNotDone: 1 } });
 });
 
+test("a phone's Stop from before it was started, which is still repeated, holds nothing up", async () => {
+  const { run, simulator, clock } = await scene();
+  const other = createRobot({ profile: aProfile(), dial: simulator.dial, clock });
+  await clock.advance(3000);
+  other.motion.stop();
+  await clock.advance(60_000);
+  expect(await run()).toMatchObject({ summary: { status: 'succeeded' } });
+});
+
 test("a phone's Stop calls it off, or ends it", async () => {
   const { run, midway, simulator, clock } = await scene();
   const other = createRobot({

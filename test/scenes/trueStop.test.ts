@@ -291,8 +291,8 @@ describe.each(FULL_BRIDGES)('on %s', (bridge) => {
     const other = rig.newRobot();
     await rig.clock.advance(1200);
     const heard: string[][] = [];
-    rig.robot.motion.onTakeover((...takeover) => heard.push(['first', ...takeover]));
-    other.motion.onTakeover((...takeover) => heard.push(['second', ...takeover]));
+    rig.robot.motion.onTakeover((...takeover) => heard.push(['first', ...takeover.slice(0, 3)]));
+    other.motion.onTakeover((...takeover) => heard.push(['second', ...takeover.slice(0, 3)]));
     holdStick(rig);
     await rig.clock.advance(500);
     other.motion.stop();

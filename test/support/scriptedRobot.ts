@@ -78,7 +78,7 @@ export class ScriptedRobot {
   }
 
   takeOver(takeover: Takeover, by: TakenBy = 'us', ageMs = 0) {
-    for (const listener of this.takeoverListeners) listener(takeover, by, ageMs);
+    for (const listener of this.takeoverListeners) listener(takeover, by, ageMs, false);
   }
 
   readonly photographer: Photographer = {

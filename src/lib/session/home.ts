@@ -6,7 +6,7 @@ import type { MissionContent } from '../model/mission';
 
 export async function homeFor(
   { storage, profile }: Pick<Session, 'storage' | 'profile'>,
-  { usesHome }: MissionContent,
+  { usesHome }: Pick<MissionContent, 'usesHome'>,
 ): Promise<Home | null> {
   const bookmarks = usesHome ? await listBookmarks(storage.db, profile.id) : [];
   const bookmark = bookmarks.find(({ home }) => home);

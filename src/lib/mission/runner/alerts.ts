@@ -49,18 +49,27 @@ function runCall(run: Run): AlertKind | null {
   return step?.type === 'wait' && step.until === 'person' ? 'awaitsPerson' : null;
 }
 
-function powerCall(
-  run: Run,
-  { charge, contact }: Observation,
-  lowPercent: number,
-): AlertKind | null {
+type PowerSeen = Pick<Observation, 'charge' | 'contact'>;
+type IdleCall = 'batteryLow' | 'notCharging';
+
+function isRunningDown({ charge, contact }: PowerSeen, lowPercent: number): boolean {
+  return contact !== 'charging' && contact !== 'cable' && isLow(charge, lowPercent);
+}
+
+/** For a robot that no run looks after. */
+function idleCall(seen: PowerSeen, lowPercent: number): IdleCall | null {
+  if (isRunningDown(seen, lowPercent)) return 'batteryLow';
+  return seen.contact === 'notCharging' ? seen.contact : null;
+}
+
+function powerCall(run: Run, seen: PowerSeen, lowPercent: number): AlertKind | null {
   const { status, phase, isLowAccepted } = run.state;
+  if (phase.kind === 'ended') return idleCall(seen, lowPercent);
   const isLeftAlone = status !== 'running' && resumerOf(run) === 'person';
-  const isUnplugged = contact !== 'charging' && contact !== 'cable';
-  const isUncaredFor = isLeftAlone || isLowAccepted || !goesHome(run) || contact === 'notCharging';
-  if (isUncaredFor && isUnplugged && isLow(charge, lowPercent)) return 'batteryLow';
-  if (phase.kind === 'ended') return contact === 'notCharging' ? contact : null;
-  return charge.kind === 'lost' && goesHome(run) ? 'batteryUnknown' : null;
+  const isUncaredFor =
+    isLeftAlone || isLowAccepted || !goesHome(run) || seen.contact === 'notCharging';
+  if (isUncaredFor && isRunningDown(seen, lowPercent)) return 'batteryLow';
+  return seen.charge.kind === 'lost' && goesHome(run) ? 'batteryUnknown' : null;
 }
 
 function attentionOf(kind: AlertKind, run: Run): Attention {
@@ -69,28 +78,49 @@ function attentionOf(kind: AlertKind, run: Run): Attention {
 }
 
 /** A call is told once, and again where its `turn` has changed. */
-function createTeller(): (run: Run, kind: AlertKind | null, turn: unknown) => RunAlert | null {
+function createTeller(): <Kind>(kind: Kind | null, turn: unknown[]) => Kind | null {
   let told = '';
-  return (run, kind, turn) => {
+  return (kind, turn) => {
     const before = told;
-    told = [run.plan.id, run.state.pass, kind, turn].join();
-    return kind && told !== before ? { kind, attention: attentionOf(kind, run), run } : null;
+    told = [kind, ...turn].join();
+    return told === before ? null : kind;
   };
 }
 
+function createPowerTeller(): <Kind>(
+  kind: Kind | null,
+  seen: PowerSeen,
+  of: string,
+) => Kind | null {
+  const tell = createTeller();
+  return (kind, { charge, contact }, of) => {
+    // An outage makes the power unknown, which is no news.
+    if (charge.kind === 'unknown' && contact !== 'notCharging') return null;
+    const band = Math.floor(Number(percentOf(charge)) / REPEAT_EVERY_PERCENT);
+    return tell(kind, [of, kind === 'batteryLow' && band]);
+  };
+}
+
+const passOf = ({ plan, state }: Run): string => `${plan.id} ${state.pass}`;
+
+const alertFor = (run: Run, kind: AlertKind | null): RunAlert | null =>
+  kind && { kind, attention: attentionOf(kind, run), run };
+
 export function createAlertWatch(lowPercent: number): AlertWatch {
-  const [tellOfRun, tellOfPower] = [createTeller(), createTeller()];
+  const [tellOfRun, tellOfPower] = [createTeller(), createPowerTeller()];
   return {
     ofRun(run) {
       const kind = runCall(run);
-      return tellOfRun(run, kind, kind === 'awaitsPerson' && run.state.attemptCount);
+      const turn = [passOf(run), kind === 'awaitsPerson' && run.state.attemptCount];
+      return alertFor(run, tellOfRun(kind, turn));
     },
-    ofPower(run, seen) {
-      // An outage makes the power unknown, which is no news.
-      if (seen.charge.kind === 'unknown' && seen.contact !== 'notCharging') return null;
-      const kind = powerCall(run, seen, lowPercent);
-      const band = Math.floor(Number(percentOf(seen.charge)) / REPEAT_EVERY_PERCENT);
-      return tellOfPower(run, kind, kind === 'batteryLow' && band);
-    },
+    ofPower: (run, seen) =>
+      alertFor(run, tellOfPower(powerCall(run, seen, lowPercent), seen, passOf(run))),
   };
+}
+
+/** Gives what has not been told yet of a robot that has had no run. */
+export function createIdleWatch(lowPercent: number): (seen: PowerSeen) => IdleCall | null {
+  const tell = createPowerTeller();
+  return (seen) => tell(idleCall(seen, lowPercent), seen, '');
 }

@@ -7,7 +7,7 @@ export type Preemption = Takeover | 'leftScreen';
 /** After any of these, a run that was asked for and has not begun is no longer wanted. */
 export function onPreemption(robot: Robot, listener: (cause: Preemption) => void): Unsubscribe {
   const stops = [
-    robot.motion.onTakeover(listener),
+    robot.motion.onTakeover((cause, _by, _ageMs, isEarlier) => void (isEarlier || listener(cause))),
     robot.isInForeground.subscribe((isOnScreen) => void (isOnScreen || listener('leftScreen'))),
   ];
   return () => stops.forEach((stop) => stop());

@@ -175,9 +175,10 @@ export function createRunner(parts: RunnerParts): Runner {
     robot.connection.status.subscribe(reportWatch),
     robot.isInForeground.subscribe(reportWatch),
     robot.power.state.subscribe(reportPower),
-    robot.motion.onTakeover((...heard) => {
-      takeovers.set(heard[0], () => reportTakeover(...heard));
-      reportTakeover(...heard);
+    robot.motion.onTakeover((takeover, by, ageMs) => {
+      const report = (): void => reportTakeover(takeover, by, ageMs);
+      takeovers.set(takeover, report);
+      report();
     }),
     robot.motion.mover.subscribe((mover) => {
       if (mover === 'externalGoal') dispatch({ type: 'otherDriverSeen' });

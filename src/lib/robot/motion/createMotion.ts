@@ -53,7 +53,8 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
   const { discovery, localization, isInForeground } = parts;
   const { odometry } = localization;
   const stored = parts.pending ?? NOTHING;
-  const listeners = new Set<TakeoverListener>();
+  /** With when each began to listen. */
+  const listeners = new Map<TakeoverListener, number>();
   const pending = createLive<PendingMotion | null>(stored);
   const velocityTopic = inNamespace(profile, profile.cmdVelTopic);
   let isWindingDown = false;
@@ -95,7 +96,8 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
 
   function announce(takeover: Takeover, by: TakenBy = 'us', ageMs = 0): void {
     if (ageMs === 0) interruptionCount++;
-    for (const listener of [...listeners]) catchAndLog(() => listener(takeover, by, ageMs));
+    for (const [listener, sinceMs] of [...listeners])
+      catchAndLog(() => listener(takeover, by, ageMs, ageMs > clock.uptimeMs() - sinceMs));
   }
 
   function updatePending(): void {
@@ -234,7 +236,7 @@ export function createMotion(context: PartContext, parts: MotionParts): OwnedMot
     },
     dropStop: stop.takeBack,
     onTakeover(listener) {
-      listeners.add(listener);
+      listeners.set(listener, clock.uptimeMs());
       return () => void listeners.delete(listener);
     },
     async windDown() {

@@ -89,9 +89,15 @@ export type TakenBy = 'us' | 'anotherConsole';
 
 /**
  * `ageMs` is how long ago it happened. It is 0 but for another console's Stop that is heard late,
- * which comes once, and bears only on what was begun or armed more than `ageMs` ago.
+ * which comes once, and bears only on what was begun or armed more than `ageMs` ago. `isEarlier`
+ * says that it was pressed before this listener began to listen.
  */
-export type TakeoverListener = (takeover: Takeover, by: TakenBy, ageMs: number) => void;
+export type TakeoverListener = (
+  takeover: Takeover,
+  by: TakenBy,
+  ageMs: number,
+  isEarlier: boolean,
+) => void;
 
 /** `unknown`: the wheels turn, or may just after a goal, and nothing in sight commands them. */
 export type Mover = 'nobody' | 'stick' | 'ownGoal' | 'externalGoal' | 'unknown';

@@ -13,12 +13,16 @@ import { prunePhotoFiles } from '../prunePhotos';
 import type { Device, Session } from '../session';
 import { openSessions, type Sessions } from '../sessions';
 import { unfinishedRun } from '../startRun';
+import type { ScheduleEntry } from '../unattended/scheduleStore';
 
 const ROBOT_KEY = 'robot id';
 /** Stands in for the robot until a phone has joined and sent its settings. */
 const UNJOINED_ID = 'unjoined';
 /** For the pose and the map to be heard again, before a preflight can be asked for. */
 const SETTLE_MS = 3000;
+
+/** From before a start's countdown until its run has begun, or it has been given up. */
+const isOwed = ({ owedAt }: ScheduleEntry): boolean => owedAt !== null;
 
 export interface OpenRunner {
   sessions: Sessions;
@@ -42,6 +46,7 @@ export async function openRunner(
   const session = (): Session => sessions.current.getState()!;
   const inTurn = createSerialQueue();
   let robotId = await keyValues.getItem(ROBOT_KEY);
+  let isClosed = false;
 
   async function storedProfile(): Promise<RobotProfile> {
     const blank = {
@@ -60,11 +65,15 @@ export async function openRunner(
   /** New settings wait for the run that is under way, or about to be. */
   async function followSettings(): Promise<void> {
     const [now, profile] = [sessions.current.getState(), await storedProfile()];
-    const isInUse = now && (unfinishedRun(now) ?? now.countdown.shown.getState());
-    if (isInUse || JSON.stringify(now?.profile) === JSON.stringify(profile)) return;
+    const isInUse =
+      now && (unfinishedRun(now) !== null || now.scheduler.entries.getState().some(isOwed));
+    if (isClosed || isInUse || JSON.stringify(now?.profile) === JSON.stringify(profile)) return;
     await sessions.switchTo(profile);
     session().runs.view.subscribe(
       (view) => view?.outline.summary.endedAt && void takeUp().catch(log),
+    );
+    session().scheduler.entries.subscribe(
+      (_entries, before) => before.some(isOwed) && void takeUp().catch(log),
     );
     if (profile.id !== UNJOINED_ID && (await findProfile(db, UNJOINED_ID)))
       await deleteProfile(storage, UNJOINED_ID);
@@ -97,6 +106,7 @@ export async function openRunner(
       return prunePhotoFiles(storage, session().profile.id, mostBytes, ({ id }) => copied.has(id));
     },
     async close() {
+      isClosed = true;
       served.close();
       await inTurn(() => sessions.switchTo(null));
     },

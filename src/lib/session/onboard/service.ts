@@ -1,5 +1,6 @@
 /* The runner from the computer's boot to its shutdown. */
 import { type RobotEvent, watchEvents } from './events';
+import { watchIdleBattery } from './idleBattery';
 import { openRunner } from './openRunner';
 import type { OwnAddress } from './sync/ownAddress';
 import { logError } from '../../base/diagnostics';
@@ -80,6 +81,7 @@ export async function startService(
       if (!opened) return;
       profile = opened.profile;
       logSession(opened, say);
+      watchIdleBattery(opened, tell);
     });
   });
   const runner = await opening;
