@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { sized } from '@test/support/sizes';
+
 import { readBackup } from './backupFormat';
 import { LIMITS } from '../model/limits';
 
