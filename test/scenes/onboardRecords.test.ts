@@ -1,6 +1,7 @@
 /* Where the sync meets what was taught on a phone: dials, choices and the photos that they need. */
 import { expect, test } from 'vitest';
 
+import { archiveFile } from '@/lib/backup/writeArchive';
 import { storePhoto } from '@/lib/capture/photoStore';
 import { findMission, putMission } from '@/lib/db/missions';
 import { findCaptureReference, findPhoto, listRunPhotos } from '@/lib/db/photos';
@@ -16,9 +17,11 @@ import { Renderer } from '@/lib/sim/picture/render';
 import { createGaugeHall, poseFacing } from '@/lib/sim/world/gaugeHall';
 import { Terrain } from '@/lib/sim/world/terrain';
 import { aMission, aPose, aProfile, aStep } from '@test/support/builders';
+import { bytesOf } from '@test/support/exports';
 import { onboardRig } from '@test/support/onboardRig';
 import { aPhoto } from '@test/support/photos';
 import { agree } from '@test/support/sessionRig';
+import { takeZip } from '@test/support/swapping';
 
 const ROBOT = 'robot-of-a';
 
@@ -78,6 +81,40 @@ test('a run that is under way on the robot cannot be deleted on a phone', async 
   await untilEnded();
   await ann.inStep();
   expect(await checkDeleteRuns(ann.session(), [runId])).toMatchObject({ kind: 'ready' });
+});
+
+test('deleting a run says that the robot and other phones lose it too', async () => {
+  const { ann, start, untilEnded } = await withMission([aStep('capture')]);
+  const runId = await start();
+  await untilEnded();
+  await ann.inStep();
+  const { questions } = await checkDeleteRuns(ann.session(), [runId]);
+  expect(questions[0].message).toContain('the robot and other phones');
+});
+
+test('a phone that had the robot at an old address keeps the one that it joined by', async () => {
+  const { clock, ann, phone } = await withMission([aStep('capture')]);
+  await ann.inStep();
+  const bob = await phone('b');
+  const file = archiveFile(ann.stored, 'robot', { profileId: ROBOT, extent: 'setup' });
+  await takeZip(bob.stored, await clock.advanceThrough(bytesOf(file)));
+  await clock.advanceThrough(joinRunner(bob.session()));
+  await clock.advanceUntil(() => bob.session()?.profile.id === ROBOT);
+  expect(bob.session().profile.host).toBe('b.local');
+});
+
+test('a reference that was still on its way to the robot is asked for again', async () => {
+  const { runner, ann, save, joinedPhone } = await withMission([aStep('capture')]);
+  const filePath = `profiles/${ROBOT}/photos/pump.jpg`;
+  const photo = aPhoto({ profileId: ROBOT, kind: 'reference', id: 'pump', filePath, byteCount: 4 });
+  await storePhoto(ann.stored, photo, Buffer.from('pump'));
+  await ann.inStep();
+  await runner.stored.files.remove(filePath);
+  const bob = await joinedPhone('b');
+  await runner.stored.files.write(filePath, Buffer.from('pump'));
+  await save({ name: 'Edited' });
+  for (const phone of [ann, bob]) await phone.inStep();
+  expect(await listMissingTaughtPhotos(bob.stored, ROBOT)).toEqual([]);
 });
 
 test('a dial that one phone teaches is read by the robot, and late by another phone', async () => {

@@ -8,6 +8,7 @@ import { listCaptureAlbums } from './captureAlbums';
 import { findMisreadDial } from './corrections';
 import { assess, scaleFor } from './observations';
 import { isSure, reviewOrder } from './reviewOrder';
+import { createLive } from '../base/live';
 import { storePhoto } from '../capture/photoStore';
 import { acceptAnswers } from '../db/answers';
 import { MIGRATIONS } from '../db/migrations/migrations';
@@ -148,7 +149,11 @@ it('suggests teaching a dial again at its third correction, not counting small o
 it('says what goes with a reference before it is deleted', async () => {
   const storage = await stored(reference({ stepLabel: 'Boiler' }), taken('a'));
   const messageFor = async (id) =>
-    (await checkDeletePhotos({ storage }, [id])).questions[0].message;
+    (
+      await checkDeletePhotos({ storage, runnerLink: { standing: createLive({ kind: 'none' }) } }, [
+        id,
+      ])
+    ).questions[0].message;
   expect(await messageFor('reference')).toMatch(/Boiler.*no longer .*cropped.*read/);
   expect(await messageFor('a')).not.toMatch(/cropped/);
 });

@@ -9,6 +9,7 @@ import { saveMission, testStorage } from '@test/support/storage';
 import { addDemo } from './demo';
 import { checkDeleteRuns } from './gallery';
 import type { Session } from './session';
+import { createLive } from '../base/live';
 import { deletePhotos } from '../capture/photoStore';
 import { deleteMission, listMissions } from '../db/missions';
 import { findCaptureReference, listRunPhotos, putPhoto, savePhotoReview } from '../db/photos';
@@ -165,7 +166,8 @@ describe('a capture that is edited', () => {
 it('names a run that is to be deleted, with its readings and flags', async () => {
   const { db, storage, runId, pump } = await demo();
   await savePhotoReview(db, pump.id, { ...pump, verdict: 'flagged' });
-  expect(await checkDeleteRuns({ storage } as unknown as Session, [runId])).toMatchObject({
+  const session = { storage, runnerLink: { standing: createLive({ kind: 'none' }) } };
+  expect(await checkDeleteRuns(session as unknown as Session, [runId])).toMatchObject({
     questions: [
       {
         title: expect.stringMatching(/^Delete Gauge round of \d+ \w+ \d+, 02:00\?$/),

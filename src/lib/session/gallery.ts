@@ -16,6 +16,13 @@ import { photosFile } from '../report/archive';
 const FEW_PHOTOS = 20;
 const DELETE = { confirmLabel: 'Delete', isDestructive: true };
 
+const hasJoined = ({ runnerLink }: Session): boolean =>
+  ['joined', 'silent'].includes(runnerLink.standing.getState().kind);
+
+/** Someone who makes room on one phone may not expect a deletion to spread. */
+const finalWords = (session: Session): string =>
+  `${hasJoined(session) ? 'They go from the robot and other phones too. ' : ''}This cannot be undone.`;
+
 export async function fileOfPhotos(
   { storage }: Session,
   ids: readonly string[],
@@ -42,7 +49,7 @@ export async function checkDeletePhotos(
   const message = [
     references.length > 0 &&
       `This takes the reference of ${firstFew(references.map(photoTitle))}, whose new photos will no longer be ${uses} by it.`,
-    'Their readings and notes are deleted too. This cannot be undone.',
+    `Their readings and notes are deleted too. ${finalWords(session)}`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -71,9 +78,7 @@ export async function checkDeleteRuns(
   const { db } = session.storage;
   const [onlyId] = runIds.length === 1 ? runIds : [];
   const run = onlyId === undefined ? null : await findRunSummary(db, onlyId);
-  const hasRunner = (): boolean =>
-    ['joined', 'silent'].includes(session.runnerLink.standing.getState().kind);
-  if (run?.endCode === 'underWay' && hasRunner())
+  if (run?.endCode === 'underWay' && hasJoined(session))
     return refused('This run is going on at the robot. Delete it once it has ended.');
   const name = run && `${run.missionName} of ${formatDateTime(run.startedAt)}`;
   const observations = run ? await observe(db, await listCountingPhotos(db, run.id)) : [];
@@ -81,7 +86,7 @@ export async function checkDeleteRuns(
   const alerts = alertCount > 0 ? `, ${alertCount} out of limits or unusual` : '';
   const contents = usageWords(await readRunUsage(db, runIds)) + alerts;
   const title = `Delete ${name ?? countOf(runIds.length, 'run')}?`;
-  const message = `This deletes the results and ${contents}. This cannot be undone.`;
+  const message = `This deletes the results and ${contents}. ${finalWords(session)}`;
   return ready([{ ...DELETE, title, message }], async () => {
     if (runIds.length > 1) await requireRest(session);
     await deleteRuns(session.storage, runIds);

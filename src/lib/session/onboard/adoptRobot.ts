@@ -1,7 +1,8 @@
 /* A phone that added its robot by the address takes the records that the runner already holds. */
 import { runnerKey } from './runnerLink';
+import { addressOf } from './sync/ownAddress';
 import { countRows } from '../../db/database';
-import { findProfile } from '../../db/profiles';
+import { findProfile, putProfile } from '../../db/profiles';
 import { numberRobot } from '../../merge/settleRecords';
 import { withStamps } from '../../merge/stampChanges';
 import { deleteProfile } from '../deleteProfile';
@@ -22,6 +23,9 @@ export async function reopenAs(sessions: Sessions, profileId: string): Promise<v
   if (ownCount > 0) await withStamps(db, ['profiles'], (sql) => numberRobot(sql, profileId));
   await keyValues.setItem(runnerKey(profileId), (await keyValues.getItem(runnerKey(left.id)))!);
   await keyValues.removeItem(runnerKey(left.id));
-  await sessions.switchTo(await findProfile(db, profileId));
+  // The records may have been here already, from a file, with an address that is out of date.
+  const adopted = { ...(await findProfile(db, profileId))!, ...addressOf(left) };
+  await db.write(['profiles'], (sql) => putProfile(sql, adopted));
+  await sessions.switchTo(adopted);
   if (ownCount === 0) await deleteProfile(storage, left.id);
 }

@@ -3,7 +3,11 @@ import { z } from 'zod';
 
 import { giveFile, takeFile } from './exchange';
 import type { Storage } from '../../../db/storage';
-import { type FileKey, listMissingFiles } from '../../../merge/recordFiles';
+import {
+  type FileKey,
+  listMissingFiles,
+  listMissingTaughtPhotos,
+} from '../../../merge/recordFiles';
 import { readNeedsAttention } from '../../../mission/findings/needsAttention';
 import { fileKeySchema, fileSchema, MOST_IDS } from '../../../onboard/bulkCalls';
 import type { RunnerLink } from '../runnerLink';
@@ -37,6 +41,9 @@ export function createFileSync(storage: Storage, link: RunnerLink, profileId: st
       }
     },
     async listMissing() {
+      // Another phone sends these a moment after their records.
+      if (absent.size > 0)
+        for (const id of await listMissingTaughtPhotos(storage, profileId)) absent.delete(id);
       const photos = await listMissingFiles(storage, profileId, 'photo', RECENT_PHOTOS);
       const maps = await listMissingFiles(storage, profileId, 'map', MOST_IDS);
       const open =
