@@ -1,7 +1,8 @@
 /* One mission from an export or a backup, from its start to its results, with no screen. */
 import { isOurDoing } from '../busy';
-import { BRIDGE_HAS_CHANGED, requireLink } from '../connection';
+import { BRIDGE_HAS_CHANGED } from '../connection';
 import { prunePhotoFiles } from '../prunePhotos';
+import { getReady } from './getReady';
 import { recordMissedStart } from './scheduledStart';
 import type { Session } from '../session';
 import type { Sessions } from '../sessions';
@@ -12,13 +13,12 @@ import { archiveFile } from '../../backup/writeArchive';
 import { logError } from '../../base/diagnostics';
 import { type IncomingFile, type OutgoingFile, safeFileName } from '../../base/files';
 import { errorWords, formatBytes } from '../../base/text';
-import { sleep, waitUntil } from '../../base/time/waiting';
+import { waitUntil } from '../../base/time/waiting';
 import { listMissionSummaries } from '../../db/missions';
 import { findRunSummary } from '../../db/runs';
 import { checksum } from '../../merge/versions';
 import { readFindings } from '../../mission/findings/needsAttention';
 import { summaryOf } from '../../mission/history/totals';
-import { refusalWords } from '../../mission/preflight/noticeWords';
 import { isStrandedWithoutScreen } from '../../mission/rules/ownMoves';
 import { withPreemptions } from '../../mission/runner/preemption';
 import type { Address } from '../../model/address';
@@ -28,17 +28,9 @@ import { profileSettingsSchema, type RobotProfile } from '../../model/profile';
 import type { RunSummary } from '../../model/runSummary';
 import { runPage } from '../../report/page';
 import { fileStamp } from '../../report/photoWords';
-import { hasPublisher } from '../../robot/discovery/discovery';
 
-/** For other clients' goals, before the robot is taken to be at rest. */
-const GOALS_HEARD_MS = 600;
-const MAP_HEARD_MS = 3000;
-/** A TurtleBot 4 reports its battery every 5 s, and nothing else shows that it is on a cable. */
-const BATTERY_HEARD_MS = 7000;
-/** For a pose, for the robot to stand, or for a Stop to be confirmed. */
+/** For the robot to stand, or for a Stop to be confirmed. */
 const PATIENCE_MS = 8000;
-/** No countdown comes before this start, and a robot also stands between another client's goals. */
-const REST_MS = 1000;
 /** The ids of the runs whose results have not been handed over yet, parted by spaces. */
 const UNDELIVERED_KEY = 'undelivered run';
 const CALLED_OFF = 'It was called off before it began.';
@@ -96,51 +88,6 @@ function atAddress(profile: RobotProfile, { host, port }: FileRun['address']): R
   });
   if (!settings.success) throw new Error(`${host}: ${settings.error.issues[0]?.message}.`);
   return { ...profile, ...settings.data, isDemo: false };
-}
-
-/** Waits for what the preflight has to have heard, unless the robot is known not to publish it. */
-function listen(session: Session, signal: AbortSignal): Promise<unknown> {
-  const { robot, storage, profile, map } = session;
-  const hear = async (topic: string, timeoutMs: number, isHeard: () => boolean): Promise<void> => {
-    let isPublished: boolean | null = null;
-    void hasPublisher(robot.discovery, topic).then((answer) => (isPublished = answer));
-    await waitUntil(storage.clock, { timeoutMs, signal }, () => isHeard() || isPublished === false);
-  };
-  return Promise.all([
-    hear(profile.mapTopic, MAP_HEARD_MS, () => map.getState().isLive),
-    hear(
-      profile.batteryTopic,
-      BATTERY_HEARD_MS,
-      () => robot.power.state.getState().charge.kind === 'known',
-    ),
-    waitUntil(
-      storage.clock,
-      { timeoutMs: PATIENCE_MS, signal },
-      () => robot.localization.estimate.getState().kind === 'localized',
-    ),
-  ]);
-}
-
-async function getReady(session: Session, signal: AbortSignal): Promise<void> {
-  const { robot, storage, busy } = session;
-  const { clock } = storage;
-  const { motion } = robot;
-  // Nobody can say whether an old Stop is still meant, and it would end another client's goal.
-  if (motion.stopState.getState() === 'expired') motion.dropStop();
-  await requireLink(session, signal);
-  const listening = listen(session, signal);
-  await sleep(clock, GOALS_HEARD_MS, signal);
-  let [busyAtMs, hasListened] = [clock.uptimeMs(), false];
-  void listening.then(() => (hasListened = true));
-  const hasRested = (): boolean => {
-    if (busy.getState() !== null) busyAtMs = clock.uptimeMs();
-    return clock.uptimeMs() - busyAtMs >= REST_MS;
-  };
-  const timeoutMs = PATIENCE_MS + REST_MS;
-  await waitUntil(clock, { timeoutMs, signal }, () => hasRested() && hasListened);
-  // Where it is busy now, the start's own checks say with what.
-  if (!signal.aborted && !hasRested() && busy.getState() === null)
-    throw new Error(refusalWords([{ code: 'notAtRest' }]));
 }
 
 async function readUndelivered({ keyValues }: Sessions): Promise<string[]> {
@@ -231,7 +178,7 @@ async function start(
   return withPreemptions(session.robot, async (preemptions) => {
     const earlierLosses = await closeEarlierRuns(sessions, session, run);
     if (accepted.includes(BRIDGE_HAS_CHANGED)) session.robot.connection.noteBridgeChanged();
-    await getReady(session, signal);
+    await getReady(session, sessions.keyValues, signal);
     if (signal.aborted) throw new Error(`${CALLED_OFF} ${errorWords(signal.reason)}`);
     if (preemptions[0]) throw new Error(CALLED_OFF);
     const consent = { codes: accepted, mapId: null };
