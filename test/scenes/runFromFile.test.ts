@@ -235,7 +235,7 @@ test("a phone's Stop is the reason, also where its cancel is heard first", async
   expect(await run(midway(cancelThenStop))).toMatchObject({ summary: { endCode: 'remoteStop' } });
 });
 
-test.each([1900, 2050])('it waits out a turn that begins after %i ms', async (afterMs) => {
+test.each([1400, 1550])('it waits out a turn that begins after %i ms', async (afterMs) => {
   const { run, simulator, clock } = await scene({ latencyMs: 2 });
   clock.after(afterMs, () => simulator.send('/spin', { target_yaw: 1 }));
   expect(await run()).toMatchObject({ summary: { status: 'succeeded' } });
@@ -252,4 +252,19 @@ test.each([600, 800, 1000])('it does not start in %i ms between others’ goals'
     kind: 'notStarted',
     message: expect.stringContaining('not at rest'),
   });
+});
+
+test.each(['jazzy', 'minimal'] as const)('on %s its first goal leaves in 2.5 s', async (bridge) => {
+  const { run, simulator, clock } = await scene({ bridge, latencyMs: 2 });
+  const sinceMs = clock.uptimeMs();
+  await run();
+  expect(simulator.log.goals[0].atMs - sinceMs).toBeLessThan(2500);
+});
+
+test('without rosapi it waits for a battery that it has heard before', async () => {
+  const { run, simulator } = await scene({ rosapi: false, rates: { batteryHz: 0.2 } });
+  await run();
+  simulator.setBattery({ charge: 0.9, isCharging: true });
+  for (let night = 0; night < 3; night++)
+    expect(await run()).toMatchObject({ message: expect.stringContaining('on a cable') });
 });

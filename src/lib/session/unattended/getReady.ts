@@ -73,6 +73,8 @@ export async function getReady(
   await requireLink(session, signal);
   let hasListened = false;
   void Promise.all([
+    // Asked now, so that the preflight does not wait for a service that stays silent.
+    robot.discovery.navigatorState(),
     hearBattery(session, keyValues, signal),
     hear(session, profile.mapTopic, { timeoutMs: MAP_HEARD_MS, signal }, () => map.getState().isLive),
     waitUntil(
