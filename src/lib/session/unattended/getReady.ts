@@ -76,7 +76,12 @@ export async function getReady(
     // Asked now, so that the preflight does not wait for a service that stays silent.
     robot.discovery.navigatorState(),
     hearBattery(session, keyValues, signal),
-    hear(session, profile.mapTopic, { timeoutMs: MAP_HEARD_MS, signal }, () => map.getState().isLive),
+    hear(
+      session,
+      profile.mapTopic,
+      { timeoutMs: MAP_HEARD_MS, signal },
+      () => map.getState().isLive,
+    ),
     waitUntil(
       clock,
       { timeoutMs: PATIENCE_MS, signal },
