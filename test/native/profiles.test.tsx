@@ -8,6 +8,14 @@ import { strFromU8, unzipSync } from 'fflate';
 import { showToast } from '@/store/toasts';
 
 import { find, open, openApp, openDemo, press, shareBy, type, until } from './support/app';
+import { routeSocketsTo } from './support/sockets';
+
+beforeEach(() =>
+  routeSocketsTo((_url, { onClose }) => {
+    const refusal = setTimeout(onClose, 0);
+    return { send() {}, close: () => clearTimeout(refusal) };
+  }),
+);
 
 test('a robot is added through the form, once its port is in range', async () => {
   await openApp();
@@ -22,6 +30,7 @@ test('a robot is added through the form, once its port is in range', async () =>
   await press('save');
   expect(await find('profile-row')).toHaveTextContent(/Lab bot/);
   expect(screen.queryByTestId('save')).toBeNull();
+  await until(() => expect(screen.getByTestId('robot-glance')).toHaveTextContent('No answer'));
 });
 
 test('a picked backup is imported, and its export reaches the share sheet', async () => {
