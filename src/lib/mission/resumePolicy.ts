@@ -73,9 +73,13 @@ export function isPersonsPause(pause: { reason: PauseReason } | null): boolean {
   return pause !== null && RESUME_POLICIES[pause.reason].resumer === 'person';
 }
 
+export function hasConsentLapsed({ consentEndsAt }: Run['state'], now: number): boolean {
+  return now >= (consentEndsAt ?? Infinity);
+}
+
 /** Who sends this run on. Without consent, that is always a person. */
 export function resumerOf({ plan, state }: Run, now = state.lastEventAt): Resumer {
-  if (!state.pause || now >= (state.consentEndsAt ?? Infinity)) return 'person';
+  if (!state.pause || hasConsentLapsed(state, now)) return 'person';
   const { resumer } = RESUME_POLICIES[state.pause.reason];
   if (resumer === 'person' || resumer === 'charge') return resumer;
   if (resumer === 'link' && state.carriesOn && state.doubt !== 'mayHaveRun') return 'link';

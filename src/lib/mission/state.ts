@@ -148,6 +148,16 @@ export function isHomeward({ phase }: RunState): boolean {
   return phase.kind === 'toCharge' || phase.kind === 'toEnd';
 }
 
+/** False once the mission's steps are all done, unless the run has added one of its own. */
+export function hasPresentStep({ phase, index, results }: RunState): boolean {
+  return phase.kind !== 'steps' || index < results.length;
+}
+
+/** The app hears the robot, and is on the screen. */
+export function isWatched({ isLinkUp, isOnScreen }: RunState): boolean {
+  return isLinkUp && isOnScreen;
+}
+
 export function presentHomeLeg({ plan, state }: Run): HomeLegName | null {
   if (state.phase.kind === 'undocking') return 'undock';
   return plan.home && isHomeward(state) ? legHome(plan.home) : null;
@@ -163,6 +173,11 @@ export function presentIndex({ plan, state: { phase, index, results } }: Run): n
 export function presentStep(run: Run): MissionStep | HomeLeg {
   const leg = presentHomeLeg(run);
   return leg ? homeLegStep(run.plan.home!, leg) : stepAt(run.plan, presentIndex(run));
+}
+
+/** The present step drives to a waypoint, or Home. */
+export function navigates(run: Run): boolean {
+  return isHomeward(run.state) || presentStep(run).type === 'waypoint';
 }
 
 /** The state before the first event. */

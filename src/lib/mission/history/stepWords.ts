@@ -111,6 +111,13 @@ export function usualWords(usualMs: number | null): string {
   return usualMs !== null && usualMs >= 1000 ? ` · usual ${formatDuration(usualMs)}` : '';
 }
 
+const ENTRY_TITLES = {
+  redo: 'Redo of what was missing',
+  outage: 'No link',
+  offScreen: 'App off the screen',
+  appClosed: 'App closed',
+};
+
 export function timelineTitle(plan: RunPlan, entry: TimelineEntry): string {
   switch (entry.kind) {
     case 'attempt': {
@@ -123,16 +130,10 @@ export function timelineTitle(plan: RunPlan, entry: TimelineEntry): string {
       return `Used ${entry.usedPercent}% of the battery`;
     case 'lap':
       return `Lap ${entry.lap}`;
-    case 'redo':
-      return 'Redo of what was missing';
     case 'pause':
       return entry.reason === 'operator' ? PAUSE_TITLES.operator : 'Paused';
-    case 'outage':
-      return 'No link';
-    case 'offScreen':
-      return 'App off the screen';
-    case 'appClosed':
-      return 'App closed';
+    default:
+      return ENTRY_TITLES[entry.kind];
   }
 }
 

@@ -116,8 +116,10 @@ function chargeCheck({
   if (percent === null) return home !== null && hasBattery && { code: 'batteryUnknown' };
   const usedPercent = Math.max(0, ...usedPercents);
   const short = { code: 'lowBattery', percent, usedPercent, hasHome: home !== null } as const;
-  if (!home && percent <= LOW_WITHOUT_HOME_PERCENT) return { ...short, usedPercent: null };
-  if (!home) return percent < usedPercent && short;
+  if (!home) {
+    if (percent <= LOW_WITHOUT_HOME_PERCENT) return { ...short, usedPercent: null };
+    return percent < usedPercent && short;
+  }
   if (percent < home.lowPercent) return { code: 'chargesFirst', percent };
   if (percent - usedPercent >= home.lowPercent) return false;
   return home.dock === 'none' ? short : { code: 'chargesOnTheWay', percent, usedPercent };

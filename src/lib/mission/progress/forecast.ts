@@ -141,9 +141,10 @@ export function forecast(
   const elapsedMs = attempt && isForecast ? Math.max(0, now - attempt.startedAt) : 0;
 
   function currentLeftMs(): number {
+    const byClockMs = Math.max(0, expectedMs - elapsedMs);
     if (outlook.current.isCutOff) {
       const leftM = leg?.phase === 'driving' ? leg.distanceM : null;
-      return leftM ? leftM * paceMsPerM : Math.max(0, expectedMs - elapsedMs);
+      return leftM ? leftM * paceMsPerM : byClockMs;
     }
     if (leg?.distanceM && outlook.current.untimedM > 0) {
       // Until Nav2 has a plan, the distance is the straight line.
@@ -152,7 +153,7 @@ export function forecast(
       return outlook.current.knownMs * (1 - stepFraction) + leftM * paceMsPerM;
     }
     const isMeasured = stepFraction > 0 || Boolean(leg?.distanceM);
-    return isMeasured ? expectedMs * (1 - stepFraction) : Math.max(0, expectedMs - elapsedMs);
+    return isMeasured ? expectedMs * (1 - stepFraction) : byClockMs;
   }
 
   return {

@@ -79,8 +79,11 @@ export function createLegTracker(target: Point): (sample: LegSample) => LegActiv
   }
 
   return (sample) => {
-    const leftM = sample.isHeard ? distanceLeftM(sample) : null;
-    if (sample.isHeard) measureTravel(sample.atMs, leftM);
+    let leftM: number | null = null;
+    if (sample.isHeard) {
+      leftM = distanceLeftM(sample);
+      measureTravel(sample.atMs, leftM);
+    }
     const stalledMs = timeSinceChangeMs(sample, leftM);
     return {
       phase: phaseOf(sample, stalledMs),

@@ -2,7 +2,7 @@ import type { PauseReason } from '../../model/run';
 import { stepTitle } from '../../model/stepTitle';
 import { stepAt } from '../plan';
 import { resumerOf } from '../resumePolicy';
-import { presentStep, type Run } from '../state';
+import { hasPresentStep, presentStep, type Run } from '../state';
 
 export const PAUSE_TITLES: Record<PauseReason, string> = {
   operator: 'Paused by you',
@@ -84,13 +84,14 @@ function byItselfHint(run: Run, reason: PauseReason): string {
 }
 
 function forPersonHint(run: Run, reason: PauseReason, detail: string): string {
-  const { doubt, attempt, phase, index, results } = run.state;
+  const { doubt, attempt, phase } = run.state;
   if (doubt === 'mayHaveRun')
     return 'It may or may not have run. It is sent again only if you retry.';
   if (attempt) return drivingHint(run) || 'This step finishes, and the next one waits for Resume.';
   if (phase.kind === 'atHome') return HINTS[reason] ?? 'Resume goes on once the robot has charged.';
-  const hasNext = phase.kind !== 'steps' || index < results.length;
-  const next = hasNext ? `Resume goes on with ${stepTitle(presentStep(run))}.` : 'Resume to go on.';
+  const next = hasPresentStep(run.state)
+    ? `Resume goes on with ${stepTitle(presentStep(run))}.`
+    : 'Resume to go on.';
   return HINTS[reason] ?? (detail || next);
 }
 

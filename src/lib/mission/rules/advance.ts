@@ -1,5 +1,5 @@
 import { endAttempt } from './attempts';
-import { abort, canSkip, resumeByHand, setCarryOn, settleDoubt, skip } from './choices';
+import { abort, resumeByHand, setCarryOn, settleDoubt, skip } from './choices';
 import { proceed } from './cursor';
 import { addEntry, type Draft, logAllResults } from './draft';
 import { leaveDock, notePower } from './home';
@@ -10,8 +10,15 @@ import type { Point } from '../../base/geometry/pose';
 import type { PauseReason, RunPlan, TimelineEntry } from '../../model/run';
 import type { RunEvent } from '../events';
 import { waypointOf } from '../plan';
-import { POLICY_LIMITS } from '../resumePolicy';
-import { isHomeward, isUnfinished, presentStep, type Run, type RunState } from '../state';
+import { hasConsentLapsed, POLICY_LIMITS } from '../resumePolicy';
+import {
+  hasPresentStep,
+  isHomeward,
+  isUnfinished,
+  presentStep,
+  type Run,
+  type RunState,
+} from '../state';
 
 export const OUTAGE_POINTS_KEPT = 20;
 
@@ -103,7 +110,7 @@ const RULES: { [Type in RunEvent['type']]: Rule<Extract<RunEvent, { type: Type }
   },
   powerChanged: { apply: notePower },
   otherDriverSeen: { apply: yieldToOtherDriver },
-  skipped: { applies: ({ state }) => canSkip(state), apply: skip },
+  skipped: { applies: ({ state }) => hasPresentStep(state), apply: skip },
   doubtSettled: {
     applies: ({ state }) => state.doubt === 'mayHaveRun',
     apply: (draft, { choice }) => settleDoubt(draft, choice),
@@ -156,7 +163,7 @@ function passTime({ state, seen }: Draft, event: RunEvent): void {
     state.spentMs += Math.max(0, until - since);
   }
   const { codes, mapId } = state.consent;
-  const hasLapsed = event.at >= (state.consentEndsAt ?? Infinity);
+  const hasLapsed = hasConsentLapsed(state, event.at);
   state.consent = { codes: hasLapsed ? [] : codes, mapId: mapId ?? seen.map.id };
 }
 

@@ -7,7 +7,7 @@ import { type PauseReason, type Reason, reason, type StepResult } from '../../mo
 import { stepTitle } from '../../model/stepTitle';
 import type { AttemptOutcome } from '../events';
 import { stepTimeOf } from '../progress/stepTimes';
-import { type Attempt, presentHomeLeg, presentStep } from '../state';
+import { type Attempt, isWatched, navigates, presentHomeLeg, presentStep } from '../state';
 import { kindOf } from '../steps/kinds';
 
 const RETRY_DELAY_MS = 1000;
@@ -56,8 +56,7 @@ function offsetFromTarget(draft: Draft): StepResult['offset'] {
 /** Only a step that went through at its first try, and was seen to end, sets its usual time. */
 function noteStepTime(draft: Draft, attempt: Attempt): void {
   const { plan, state, at } = draft;
-  const isCaughtUp =
-    state.isLinkUp && state.isOnScreen && at - state.watchedSince > CAUGHT_UP_AFTER_MS;
+  const isCaughtUp = isWatched(state) && at - state.watchedSince > CAUGHT_UP_AFTER_MS;
   if (presentResult(state).durationMs > 0 || (attempt.sawOutage && !isCaughtUp)) return;
   const time = stepTimeOf(plan, attempt, Math.max(at, attempt.startedAt));
   if (time) draft.log.times.push(time);
@@ -65,11 +64,15 @@ function noteStepTime(draft: Draft, attempt: Attempt): void {
 
 function succeed(draft: Draft, attempt: Attempt, outcome: OutcomeOf<'succeeded'>): void {
   const { message, reply = null, photoId = null } = outcome;
-  const isMissionStep = draft.state.phase.kind === 'steps';
-  if (isMissionStep) noteStepTime(draft, attempt);
-  retire(draft, attempt, 'succeeded', reason(null, { message }));
-  if (!isMissionStep) passOwnStep(draft);
-  else closeStep(draft, { state: 'succeeded', reply, photoId, offset: offsetFromTarget(draft) });
+  const why = reason(null, { message });
+  if (draft.state.phase.kind === 'steps') {
+    noteStepTime(draft, attempt);
+    retire(draft, attempt, 'succeeded', why);
+    closeStep(draft, { state: 'succeeded', reply, photoId, offset: offsetFromTarget(draft) });
+  } else {
+    retire(draft, attempt, 'succeeded', why);
+    passOwnStep(draft);
+  }
   proceed(draft);
 }
 
@@ -116,7 +119,7 @@ function repeatOrPause(draft: Draft, attempt: Attempt, cause: PauseReason, detai
 function noteWhereRobotIs(draft: Draft, attempt: Attempt): void {
   const { state, seen } = draft;
   const step = presentStep(draft);
-  const isDrive = step.type === 'waypoint' || 'homePose' in step;
+  const isDrive = navigates(draft);
   if (isDrive && state.status === 'running') state.wasTakenOver = false;
   // Nobody saw who moved the robot during an outage, so where it stands then proves nothing.
   const isOwnDoing = kindOf(step).canMoveRobot && !state.wasTakenOver && !attempt.sawOutage;

@@ -42,10 +42,6 @@ function keepPausedOnceSettled(draft: Draft): void {
     pauseFor(draft, 'operator');
 }
 
-export function canSkip({ phase, index, results }: RunState): boolean {
-  return phase.kind !== 'steps' || index < results.length;
-}
-
 /**
  * A waypoint's steps are meant for that place, so they go with it unless its own rule is to skip
  * it alone. A paused run stays paused.

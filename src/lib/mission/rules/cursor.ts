@@ -17,8 +17,8 @@ import { kindOf } from '../steps/kinds';
 /** A loop of instant steps would otherwise flood the robot. */
 const SHORTEST_LAP_MS = 1000;
 
-/** After an outage, what the robot is doing has to be heard before anything is sent to it. */
-const LISTEN_FIRST_MS = 1000;
+/** After an outage, other goals and a Stop that was missed have to be heard before anything is sent. */
+export const LISTEN_FIRST_MS = 1000;
 
 const MISSES_THAT_PAUSE_A_RUN = 3;
 

@@ -1,18 +1,15 @@
 /* What a paused run does when nobody resumes it, by its resume policy. */
 import { abort, cutShort } from './choices';
-import { closeStep } from './cursor';
+import { closeStep, LISTEN_FIRST_MS } from './cursor';
 import type { Draft } from './draft';
 import { endWhereItStands, failToGetHome, finish, isCharged } from './home';
-import { canResume, openSince, resume } from './pauses';
+import { openSince, resume } from './pauses';
 import { waypointLeft } from './place';
 import { reason } from '../../model/run';
 import type { Moment, OwnMove } from '../events';
 import { PAUSE_TITLES } from '../progress/pauseWords';
 import { POLICY_LIMITS, RESUME_POLICIES, type Resumer, resumerOf } from '../resumePolicy';
-import { goesHome, presentStep, type Run, type RunState } from '../state';
-
-/** After an outage, other goals and a Stop that was missed have to be heard first. */
-const LISTEN_FIRST_MS = 1000;
+import { goesHome, isWatched, presentStep, type Run, type RunState } from '../state';
 
 /** Another console's Stop cancels the goal a moment before it is heard as a Stop. */
 const STOP_HEARD_WITHIN_MS = 3000;
@@ -28,8 +25,7 @@ function hasExpired({ plan, state }: Run, pause: Pause, now: number): boolean {
 
 function isDue(run: Run, pause: Pause, resumer: Resumer, now: number): boolean {
   const { state } = run;
-  if (!canResume({ ...state, doubt: null }) || now - state.watchedSince < LISTEN_FIRST_MS)
-    return false;
+  if (!isWatched(state) || now - state.watchedSince < LISTEN_FIRST_MS) return false;
   if (resumer === 'charge') return pause.reason === 'charging' && isCharged(run);
   return resumer === 'link' || now - pause.at >= POLICY_LIMITS.retryAfterMs;
 }

@@ -5,7 +5,7 @@ import { addEntry, type Draft, pauseFor } from './draft';
 import { enter, leaveDock, resumeAtHome } from './home';
 import { type PauseReason, reason, type ReasonCode } from '../../model/run';
 import type { ResumeChoice } from '../events';
-import { presentStep, type RunState } from '../state';
+import { isWatched, presentStep, type RunState } from '../state';
 import { kindOf } from '../steps/kinds';
 import type { Interruption } from '../steps/stepKind';
 
@@ -51,8 +51,8 @@ export function yieldToOtherDriver(draft: Draft): void {
   pauseFor(draft, 'otherDriver');
 }
 
-export function canResume({ status, isLinkUp, isOnScreen, doubt }: RunState): boolean {
-  return status === 'paused' && isLinkUp && isOnScreen && doubt !== 'mayHaveRun';
+export function canResume(state: RunState): boolean {
+  return state.status === 'paused' && isWatched(state) && state.doubt !== 'mayHaveRun';
 }
 
 function applyChoice(draft: Draft, choice: ResumeChoice): void {

@@ -9,7 +9,7 @@ import { waypointIndexOf } from '../plan';
 import { noticeWords } from '../preflight/noticeWords';
 import { objectionsToStep, pauseReasonOf } from '../rules/departures';
 import { holdIfElsewhere } from '../rules/place';
-import { isHomeward, presentStep, type Run } from '../state';
+import { navigates, presentStep, type Run } from '../state';
 
 const POSE_BACK_WITHIN_MS = 5000;
 const JUST_BACK_MS = 5000;
@@ -44,8 +44,7 @@ export function holdInStep(run: Run, seen: Observation): AttemptOutcome | null {
 
 /** Another map, or a localizer that is lost, can come after a goal has gone out. */
 export function holdOnTheWay(run: Run, seen: Observation): AttemptOutcome | null {
-  const { state } = run;
-  const isDriving = state.attempt && (isHomeward(state) || presentStep(run).type === 'waypoint');
+  const isDriving = run.state.attempt && navigates(run);
   const underWay = { isConnected: true, isOnScreen: true, driver: null, contact: 'away' } as const;
   return isDriving ? holdByInterlock(run, { ...seen, ...underWay }) : null;
 }

@@ -16,7 +16,7 @@ import { stepAt } from '../plan';
 import { isLeg, type StepActivity } from '../progress/activity';
 import type { RunEffect } from '../rules/draft';
 import { holdIfElsewhere } from '../rules/place';
-import { type Attempt, isHomeward, presentStep, type Run } from '../state';
+import { type Attempt, isHomeward, navigates, presentStep, type Run } from '../state';
 import { filingFor } from '../steps/capture';
 import { kindOf } from '../steps/kinds';
 import type { StepContext } from '../steps/stepKind';
@@ -129,7 +129,7 @@ export function createExecutor(parts: ExecutorParts): Executor {
       lastSentMs + SHORTEST_STEP_MS - clock.uptimeMs(),
     );
     if (delayMs > 0) await sleep(clock, delayMs, signal);
-    const followsOwnLeg = wasLastSentALeg && (step.type === 'waypoint' || isHomeward(run.state));
+    const followsOwnLeg = wasLastSentALeg && navigates(run);
     const lookFor = followsOwnLeg ? () => withoutWheels(look()) : look;
     const hold = needsClearance(run) && (await awaitClearance(run, { ...context, look: lookFor }));
     if (!isStored || signal.aborted || currentRun().state.status !== 'running') return NOT_SENT;

@@ -7,10 +7,9 @@ import { forecast, type Outlook } from '../progress/forecast';
 import { pauseWords } from '../progress/pauseWords';
 import { outlookWords, placeInRun } from '../progress/runLine';
 import { usualTimes } from '../progress/stepTimes';
-import { canSkip } from '../rules/choices';
 import { canResume } from '../rules/pauses';
 import type { LiveRun } from '../runner/liveRun';
-import { goesRound, type Run } from '../state';
+import { hasPresentStep, goesRound, type Run } from '../state';
 
 export function turnOf({ state: { pass, lap, index, phase } }: Run): string {
   return [pass, lap, index, phase.kind].join(' ');
@@ -43,7 +42,7 @@ export function outlineOf(run: LiveRun): RunOutline {
       isReturn: state.phase.kind === 'returning',
     },
     pause: words && { ...words, choice: choiceOf(run), canResume: canResume(state) },
-    canSkip: canSkip(state),
+    canSkip: hasPresentStep(state),
   };
 }
 

@@ -123,8 +123,12 @@ export function createScheduler(
         .map((entry) => (entry.missionId === missionId ? { ...entry, ...changes } : entry)),
     );
 
-  function disarm(missionId: string): Promise<boolean> {
+  function callOffStart(missionId: string): void {
     if (starting?.missionId === missionId) starting.controller.abort();
+  }
+
+  function disarm(missionId: string): Promise<boolean> {
+    callOffStart(missionId);
     return change(missionId, DISARMED);
   }
 
@@ -204,8 +208,7 @@ export function createScheduler(
         },
     );
     const gone = known.filter((entry) => !next.includes(entry));
-    if (gone.some(({ missionId }) => missionId === starting?.missionId))
-      starting?.controller.abort();
+    for (const { missionId } of gone) callOffStart(missionId);
     if (gone.length > 0 || next.length > known.length) await keep(next);
   }
 
@@ -231,7 +234,7 @@ export function createScheduler(
     await saveSchedule(db, missionId, schedule);
     if (isClosed) throw new Error('The robot was left meanwhile.');
     if (preemptions.includes('stop')) throw new Error('Stop was pressed.');
-    if (starting?.missionId === missionId) starting.controller.abort();
+    callOffStart(missionId);
     stoppedAt = -Infinity;
     const others = entries.getState().filter((entry) => entry.missionId !== missionId);
     if (!(await keep([...others, { missionId, schedule, consent, ...standing, owedAt: null }]))) {
