@@ -7,7 +7,7 @@ import type { FileStore } from '@/lib/base/files';
 import { systemClock } from '@/lib/base/time/clock';
 import { createSerialQueue } from '@/lib/base/time/serialQueue';
 import { webSocketDial } from '@/lib/base/webSocketDial';
-import type { Device, KeyValues } from '@/lib/session/session';
+import type { Device, KeyValues } from '@/lib/session/device';
 
 import { openFolderDatabase, withScratchIn } from './folderDatabase';
 import { folderFiles } from './folderFiles';

@@ -44,7 +44,7 @@ describe('a start', () => {
     vi.stubEnv('TZ', 'UTC');
     const rig = await homeRig(round());
     const device = { keyValues: rig.sessions.keyValues, isOnboard: true };
-    const scheduler = createScheduler(rig.session(), device, rig.session);
+    const scheduler = createScheduler(rig.session(), device);
     const arm = (timeZone: string) =>
       rig.clock.advanceThrough(scheduler.arm(rig.mission.id, { ...NEW_SCHEDULE, timeZone }, []));
     await expect(arm('Mars/Olympus')).rejects.toThrow('Mars/Olympus');

@@ -1,9 +1,9 @@
 /* One simulated robot, the runner on its computer, and any number of phones. */
 import { saveProfile } from '@/lib/db/profiles';
 import { deleteProfile } from '@/lib/session/deleteProfile';
+import type { Device } from '@/lib/session/device';
 import { joinRunner } from '@/lib/session/onboard/join';
 import { openRunner } from '@/lib/session/onboard/openRunner';
-import type { Device } from '@/lib/session/session';
 import { openSessions } from '@/lib/session/sessions';
 import type { SimulatorOptions } from '@/lib/sim/simulator';
 

@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { aProfile } from '@test/support/builders';
 import { ManualClock } from '@test/support/manualClock';
 
+import type { KeyValues } from './device';
 import { type Glance, glanceAt } from './glance';
-import type { KeyValues } from './session';
 import type { Dial, SocketHandlers } from '../base/socket';
 import { STATE_TOPIC } from '../onboard/topics';
 

@@ -2,8 +2,8 @@
  * What can be said of a robot that is not in use. Leaving a topic can hang an old bridge, so nothing
  * is subscribed to but the state of a runner that has been joined.
  */
+import type { KeyValues } from './device';
 import { readRunnerChoice } from './onboard/runnerLink';
-import type { KeyValues } from './session';
 import { logError } from '../base/diagnostics';
 import type { Dial } from '../base/socket';
 import type { Clock, Unsubscribe } from '../base/time/clock';

@@ -1,11 +1,11 @@
-import type { Session } from './session';
+import type { LocalSession } from './localSession';
 import { listBookmarks, putHome } from '../db/bookmarks';
 import type { Bookmark } from '../model/bookmark';
 import type { Home, HomeRole } from '../model/home';
 import type { MissionContent } from '../model/mission';
 
 export async function homeFor(
-  { storage, profile }: Pick<Session, 'storage' | 'profile'>,
+  { storage, profile }: Pick<LocalSession, 'storage' | 'profile'>,
   { usesHome }: Pick<MissionContent, 'usesHome'>,
 ): Promise<Home | null> {
   const bookmarks = usesHome ? await listBookmarks(storage.db, profile.id) : [];
@@ -18,7 +18,7 @@ export async function homeFor(
 
 /** Null leaves the robot without a Home. A run keeps the one that it began with. */
 export function setHome(
-  { storage }: Session,
+  { storage }: LocalSession,
   bookmark: Bookmark,
   role: HomeRole | null,
 ): Promise<void> {

@@ -1,8 +1,8 @@
-import type { Session } from './session';
+import type { LocalSession } from './localSession';
 import { isUnfinished } from '../mission/state';
 
 /** While the robot is in use it does not doze, and no camera is released. */
-export function followUse({ robot, runner, busy, countdown }: Session): void {
+export function followUse({ robot, runner, busy, countdown }: LocalSession): void {
   const { stopState } = robot.motion;
   let wasInUse: boolean | undefined;
 

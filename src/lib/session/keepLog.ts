@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { KeyValues } from './session';
+import type { KeyValues } from './device';
 import { LOG_AREAS, logEvent, readLog, restoreLog, watchLog } from '../base/diagnostics';
 import type { Unsubscribe } from '../base/time/clock';
 import { newestOnly } from '../base/time/slices';

@@ -1,5 +1,5 @@
 import { type Checked, ready } from './checked';
-import type { Session } from './session';
+import type { LocalSession } from './localSession';
 import { unfinishedRun } from './startRun';
 import {
   deleteMission,
@@ -14,7 +14,7 @@ import type { RunRequest } from '../mission/plan';
 
 /** Null where it has been deleted. */
 export async function wholeRun(
-  { storage }: Session,
+  { storage }: LocalSession,
   missionId: string,
 ): Promise<RunRequest | null> {
   const mission = await findMission(storage.db, missionId);
@@ -22,7 +22,7 @@ export async function wholeRun(
 }
 
 export async function checkDeleteMission(
-  session: Session,
+  session: LocalSession,
   { id, name }: Pick<MissionSummary, 'id' | 'name'>,
 ): Promise<Checked> {
   const { db } = session.storage;
@@ -47,7 +47,10 @@ export async function checkDeleteMission(
   return ready([question], () => deleteMission(session.storage.db, id));
 }
 
-export function checkDiscardDraft({ storage, profile }: Session, { id, base }: KeptDraft): Checked {
+export function checkDiscardDraft(
+  { storage, profile }: LocalSession,
+  { id, base }: KeptDraft,
+): Checked {
   const question = {
     title: 'Discard this draft?',
     message: base.name ? `${base.name} stays as it was last saved.` : 'It has never been saved.',

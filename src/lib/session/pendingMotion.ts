@@ -1,5 +1,5 @@
 /* Our goals and the recent Stops belong to an address, whichever profile dials it next. */
-import type { KeyValues } from './session';
+import type { KeyValues } from './device';
 import { logError } from '../base/diagnostics';
 import { createSerialQueue } from '../base/time/serialQueue';
 import { bridgeUrl } from '../model/address';

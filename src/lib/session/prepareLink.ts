@@ -1,5 +1,5 @@
 /* A bridge that hangs still opens sockets, so an address that has once echoed is expected to. */
-import type { KeyValues } from './session';
+import type { KeyValues } from './device';
 import { logError } from '../base/diagnostics';
 import { createLive } from '../base/live';
 import type { Dial } from '../base/socket';

@@ -1,7 +1,9 @@
 /* The one place where a robot, a runner and storage are wired together. */
-import { type Busy, watchBusy } from './busy';
+import { watchBusy } from './busy';
+import type { Device } from './device';
 import { followUse } from './inUse';
-import { openLastSeenMap, type ShownMap } from './lastSeenMap';
+import { openLastSeenMap } from './lastSeenMap';
+import type { LocalSession } from './localSession';
 import type { RunnerLink } from './onboard/runnerLink';
 import type { Reopen, Sync } from './onboard/sync/sync';
 import { wireRuns } from './onboard/wireRuns';
@@ -11,66 +13,24 @@ import { removeStrayMapFiles } from './savedMaps';
 import { createScheduler, type Scheduler } from './unattended/scheduler';
 import { withdrawConsentOnDisarm } from './unattended/startUnattended';
 import { keepVelocityKind } from './velocityKind';
-import { type SessionMaps, watchMaps } from './watchMaps';
+import { watchMaps } from './watchMaps';
 import { logError } from '../base/diagnostics';
-import type { Live } from '../base/live';
-import type { Dial } from '../base/socket';
 import { createPhotographer } from '../capture/createPhotographer';
-import type { Imaging } from '../capture/imaging';
-import type { Photographer } from '../capture/photographer';
-import type { Storage } from '../db/storage';
-import { createRouteChecker, type RouteChecker } from '../mission/preflight/routeCheck';
-import type { Countdown } from '../mission/runner/countdown';
-import { createRunner, type Runner } from '../mission/runner/runner';
+import { createRouteChecker } from '../mission/preflight/routeCheck';
+import { createRunner } from '../mission/runner/runner';
 import type { RobotProfile } from '../model/profile';
 import { createRobot } from '../robot/createRobot';
-import { type HealthWatch, watchHealth } from '../robot/health/watchHealth';
+import { watchHealth } from '../robot/health/watchHealth';
 import type { PendingMotion } from '../robot/motion/pendingMotion';
-import type { Robot } from '../robot/robot';
 import type { SharedLink } from '../robot/sharedLink';
 import { createDemoRobot } from '../sim/demo';
 
-export interface KeyValues {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
-
-/** What a phone, a browser or a Node program supplies. The clock comes with `storage`. */
-export interface Device {
-  storage: Storage;
-  /** For what must be kept even where the database cannot be written. */
-  keyValues: KeyValues;
-  dial: Dial;
-  imaging: Imaging;
-  /**
-   * The robot's own computer. It often keeps UTC, so each schedule goes by the zone in which it was
-   * set. It is always at the same robot, so closing a session disarms none.
-   */
-  isOnboard?: boolean;
-}
-
 /** The robot in use, connected or not, and what works with it. */
-export interface Session {
-  profile: RobotProfile;
-  storage: Storage;
-  robot: Robot;
-  photographer: Photographer;
-  runner: Runner;
+export interface Session extends LocalSession {
   /** What screens see of runs and schedules, and how they command them, wherever those are. */
   runs: RunHost;
   runnerLink: RunnerLink;
   sync: Sync;
-  routes: RouteChecker;
-  /** The robot's live map, else the last one seen. */
-  map: Live<ShownMap>;
-  /** The name under which the latest map that a different one replaced was saved. */
-  keptMapName: Live<string | null>;
-  /** Which map `map` is, and so which places hold on it. */
-  maps: SessionMaps;
-  busy: Live<Busy | null>;
-  health: HealthWatch;
-  countdown: Countdown;
   scheduler: Scheduler;
   /** Stops what this app started, and closes every socket and timer. */
   close(): Promise<PendingMotion | null>;
@@ -126,17 +86,12 @@ export function createSession(
   }
 
   const busy = watchBusy(robot.motion, runner);
-  const scheduler = createScheduler({ robot, storage, profile }, device, () => session);
-  const hosts = wireRuns(device, { robot, runner, routes, scheduler, busy, reopen }, () => session);
-  const session: Session = {
+  const local: LocalSession = {
     profile,
     storage,
     robot,
     photographer,
     runner,
-    runs: hosts.runs,
-    runnerLink: hosts.runnerLink,
-    sync: hosts.sync,
     routes,
     map: lastSeenMap.shown,
     keptMapName: lastSeenMap.keptAs,
@@ -144,11 +99,19 @@ export function createSession(
     busy,
     health,
     countdown: runner.countdown,
+  };
+  const scheduler = createScheduler(local, device);
+  const hosts = wireRuns(device, { ...local, scheduler }, reopen);
+  const session: Session = {
+    ...local,
+    runs: hosts.runs,
+    runnerLink: hosts.runnerLink,
+    sync: hosts.sync,
     scheduler,
     close,
   };
   hosts.sync.arrivalCount.subscribe(photographer.catchUp);
   followUse(session);
-  withdrawConsentOnDisarm(session);
+  withdrawConsentOnDisarm(scheduler.entries, runner);
   return session;
 }

@@ -1,8 +1,9 @@
 import { removeOrphanedProfileFiles } from './deleteProfile';
+import type { Device, KeyValues } from './device';
 import { reopenAs } from './onboard/adoptRobot';
 import { isSameRobot, readPendingMotion } from './pendingMotion';
 import { isSameBridge, prepareLink } from './prepareLink';
-import { createSession, type Device, type KeyValues, type Session } from './session';
+import { createSession, type Session } from './session';
 import { undoUnfinishedImport } from '../backup/incomingFiles';
 import { logError } from '../base/diagnostics';
 import { createLive, type Live } from '../base/live';
@@ -67,11 +68,14 @@ export async function openSessions(
       link = dialLink?.() ?? null;
     }
     const pending = left && isSameRobot(left.profile, profile) ? leftPending : stored;
-    current.set(createSession(device, profile, pending, link, (id) => reopenAs(sessions, id)));
+    current.set(createSession(device, profile, pending, link, reopen));
   }
 
   const switchTo = (profile: RobotProfile | null): Promise<void> =>
     enqueue(() => (profile ? open(profile) : leave()));
+
+  const reopen = (profileId: string): Promise<void> =>
+    reopenAs(device, current.getState()!.profile, profileId, switchTo);
 
   const sessions = { storage, keyValues: device.keyValues, current, switchTo };
 

@@ -1,6 +1,6 @@
 import { type Checked, ready, refused } from './checked';
 import { homeFor } from './home';
-import type { Session } from './session';
+import type { LocalSession } from './localSession';
 import type { RunRequest } from '../mission/plan';
 import { noticeWords, refusalWords } from '../mission/preflight/noticeWords';
 import { runPreflight } from '../mission/preflight/preflight';
@@ -25,7 +25,7 @@ export type CheckedRun = Checked<StartResult, PreflightNotice>;
 
 export const CALLED_OFF = refused('The run was called off before it began.');
 
-export function unfinishedRun({ runner }: Session): LiveRun | null {
+export function unfinishedRun({ runner }: LocalSession): LiveRun | null {
   const run = runner.run.getState();
   return run && isUnfinished(run.state.status) ? run : null;
 }
@@ -36,7 +36,7 @@ function worded(notice: Notice): PreflightNotice {
 }
 
 /** Its questions are the preflight's notices, which are asked together. */
-export async function checkRun(session: Session, read: ReadRequest): Promise<CheckedRun> {
+export async function checkRun(session: LocalSession, read: ReadRequest): Promise<CheckedRun> {
   const { robot, runner } = session;
   const other = unfinishedRun(session);
   if (other) return refused(`${other.plan.mission.name} is not finished. One run goes at a time.`);

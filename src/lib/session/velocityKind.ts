@@ -1,5 +1,5 @@
 /* The velocity type that a robot last named is the guess for when it next does not answer. */
-import type { KeyValues } from './session';
+import type { KeyValues } from './device';
 import { logError } from '../base/diagnostics';
 import type { Robot } from '../robot/robot';
 

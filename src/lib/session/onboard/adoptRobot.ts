@@ -5,17 +5,21 @@ import { countRows } from '../../db/database';
 import { findProfile, putProfile } from '../../db/profiles';
 import { numberRobot } from '../../merge/settleRecords';
 import { withStamps } from '../../merge/stampChanges';
+import type { RobotProfile } from '../../model/profile';
 import { deleteProfile } from '../deleteProfile';
-import type { Sessions } from '../sessions';
+import type { Device } from '../device';
 
 const OWN_TABLES = ['bookmarks', 'missions', 'mission_drafts', 'maps', 'runs', 'photos'];
 
 /** The robot that was open stays in the list, no longer joined, unless it held nothing. */
-export async function reopenAs(sessions: Sessions, profileId: string): Promise<void> {
-  const { storage, keyValues, current } = sessions;
+export async function reopenAs(
+  { storage, keyValues }: Device,
+  left: RobotProfile,
+  profileId: string,
+  switchTo: (profile: RobotProfile | null) => Promise<void>,
+): Promise<void> {
   const { db } = storage;
-  const left = current.getState()!.profile;
-  if (left.id === profileId) return sessions.switchTo(await findProfile(db, profileId));
+  if (left.id === profileId) return switchTo(await findProfile(db, profileId));
 
   let ownCount = 0;
   for (const table of OWN_TABLES)
@@ -26,6 +30,6 @@ export async function reopenAs(sessions: Sessions, profileId: string): Promise<v
   // The records may have been here already, from a file, with an address that is out of date.
   const adopted = { ...(await findProfile(db, profileId))!, ...addressOf(left) };
   await db.write(['profiles'], (sql) => putProfile(sql, adopted));
-  await sessions.switchTo(adopted);
+  await switchTo(adopted);
   if (ownCount === 0) await deleteProfile(storage, left.id);
 }

@@ -8,7 +8,7 @@ import { type CallClient, openCallClient } from '../../onboard/callClient';
 import { hearStates, type RunnerState, SILENT_AFTER_MS } from '../../onboard/runnerState';
 import { jsonIn, LANES, parseJson, STATE_TOPIC, TEXT_TYPE } from '../../onboard/topics';
 import type { Robot } from '../../robot/robot';
-import type { Device, KeyValues } from '../session';
+import type { Device, KeyValues } from '../device';
 
 export type RunnerStanding =
   | { kind: 'none' }

@@ -9,7 +9,8 @@ import type { RunnerState } from '../../onboard/runnerState';
 import { openTopicLine, type TopicLine } from '../../onboard/topicLine';
 import { type Lane, LANES, STATE_TOPIC } from '../../onboard/topics';
 import { createViewLog } from '../../onboard/viewLog';
-import type { Device, Session } from '../session';
+import type { Device } from '../device';
+import type { Session } from '../session';
 import type { Sessions } from '../sessions';
 
 const ID_KEY = 'runner id';

@@ -12,7 +12,8 @@ import { bridgeUrl } from '../../model/address';
 import { STOCK_NAV2_SETTINGS } from '../../model/profile';
 import { openNav2Gate, type WaitingFor } from '../../robot/discovery/nav2Gate';
 import { isOurDoing } from '../busy';
-import type { Device, Session } from '../session';
+import type { Device } from '../device';
+import type { Session } from '../session';
 import type { Sessions } from '../sessions';
 import { unfinishedRun } from '../startRun';
 

@@ -1,34 +1,34 @@
 import { chooseHost } from './chooseHost';
 import { createRemoteHost } from './remoteHost';
 import { createRemoteSource } from './remoteSource';
-import { linkToRunner } from './runnerLink';
+import { linkToRunner, type RunnerLink } from './runnerLink';
 import { borrowStaticFrames } from './staticFrames';
-import { type Reopen, startSync } from './sync/sync';
+import type { Device } from '../device';
+import { checkRun } from '../startRun';
+import { type Reopen, startSync, type Sync } from './sync/sync';
 import { isLeg } from '../../mission/progress/activity';
 import { createLocalSource } from '../../mission/view/localSource';
 import type { RunHost } from '../runHost';
-import type { Device, Session } from '../session';
-import { checkRun } from '../startRun';
-import { checkArm } from '../unattended/scheduler';
+import { checkArm, type ScheduledSession } from '../unattended/scheduler';
 
-type Parts = Pick<Session, 'robot' | 'runner' | 'routes' | 'scheduler' | 'busy'> & {
-  reopen: Reopen;
-};
+interface Hosts {
+  runs: RunHost;
+  runnerLink: RunnerLink;
+  sync: Sync;
+  close(): void;
+}
 
-/** This device's runs and the robot's, behind one host. `session` is read only once it is whole. */
-export function wireRuns(
-  device: Device,
-  { robot, runner, routes, scheduler, busy, reopen }: Parts,
-  session: () => Session,
-): Pick<Session, 'runs' | 'runnerLink' | 'sync'> & { close(): void } {
+/** This device's runs and the robot's, behind one host. */
+export function wireRuns(device: Device, session: ScheduledSession, reopen: Reopen): Hosts {
+  const { robot, runner, routes, scheduler, busy } = session;
   const { clock } = device.storage;
   const own = createLocalSource({ runner, travel: routes.travel, goal: robot.motion.goal, clock });
   const local: RunHost = {
     ...own,
     schedules: scheduler.entries,
     countdown: runner.countdown.shown,
-    checkRun: (read) => checkRun(session(), read),
-    checkArm: (missionId, schedule) => checkArm(session(), missionId, schedule),
+    checkRun: (read) => checkRun(session, read),
+    checkArm: (missionId, schedule) => checkArm(session, missionId, schedule),
     disarm: scheduler.disarm,
   };
   const link = linkToRunner(robot, device);

@@ -3,15 +3,21 @@ import { formatDuration } from '../../base/text';
 import { DAY_MS } from '../../base/time/timeZone';
 import { findMission } from '../../db/missions';
 import { listRuns } from '../../db/runs';
-import { type Schedule, startWords } from '../../model/schedule';
+import { startWords } from '../../model/schedule';
 import type { Question } from '../checked';
-import type { Session } from '../session';
+import type { LocalSession } from '../localSession';
 
 /** Every weekday comes once. */
 const HORIZON_MS = 8 * DAY_MS;
 const MOST_STARTS = 500;
 const RUNS_READ = 20;
 const ROUNDS_WEIGHED = 3;
+
+interface Starts {
+  missionId: string;
+  /** Endless. */
+  upcoming: Iterable<number>;
+}
 
 interface Rounds {
   name: string;
@@ -21,9 +27,8 @@ interface Rounds {
 }
 
 async function roundsOf(
-  { storage: { db, clock } }: Session,
-  missionId: string,
-  upcoming: Iterable<number>,
+  { storage: { db, clock } }: LocalSession,
+  { missionId, upcoming }: Starts,
 ): Promise<Rounds> {
   const mission = await findMission(db, missionId);
   const measured = (await listRuns(db, { missionId }, RUNS_READ))
@@ -80,17 +85,12 @@ function overlap(own: Rounds, other: Rounds, now: number): Question | null {
 }
 
 export async function clashesOf(
-  session: Session,
-  missionId: string,
-  schedule: Schedule,
+  session: LocalSession,
+  wanted: Starts,
+  armed: readonly Starts[],
 ): Promise<(Question | null)[]> {
-  const { scheduler, storage } = session;
-  const own = await roundsOf(session, missionId, scheduler.startsOf({ schedule, timetable: null }));
-  const others = await Promise.all(
-    scheduler.entries
-      .getState()
-      .filter((entry) => entry.nextAt !== null && entry.missionId !== missionId)
-      .map((entry) => roundsOf(session, entry.missionId, scheduler.startsOf(entry))),
-  );
-  return [outlastsRepeat(own), ...others.map((other) => overlap(own, other, storage.clock.now()))];
+  const own = await roundsOf(session, wanted);
+  const others = await Promise.all(armed.map((starts) => roundsOf(session, starts)));
+  const now = session.storage.clock.now();
+  return [outlastsRepeat(own), ...others.map((other) => overlap(own, other, now))];
 }

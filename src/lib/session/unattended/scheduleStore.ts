@@ -10,7 +10,7 @@ import { saveSchedule } from '../../db/schedules';
 import { consentSchema, type WarningCode } from '../../model/consent';
 import { scheduleSchema } from '../../model/schedule';
 import { timetableSchema } from '../../model/timetable';
-import type { KeyValues } from '../session';
+import type { KeyValues } from '../device';
 
 const entrySchema = z.object({
   missionId: z.string(),

@@ -1,6 +1,6 @@
 /* One start that has fallen due: it becomes a run, or a record of why it could not. */
 import type { ArmedEntry } from './scheduleStore';
-import type { Session } from '../session';
+import type { LocalSession } from '../localSession';
 import { unfinishedRun } from '../startRun';
 import { startUnattended, unattendedRequest } from './startUnattended';
 import { logEvent } from '../../base/diagnostics';
@@ -29,7 +29,7 @@ const CALLED_OFF: Record<Exclude<CountdownEnd, 'passed'>, string> = {
 
 /** Gives the reason where it did not start. */
 export async function tryScheduledStart(
-  session: Session,
+  session: LocalSession,
   { missionId, consent, nextAt }: ArmedEntry,
   signal: AbortSignal,
 ): Promise<string | null> {
@@ -59,7 +59,7 @@ export async function tryScheduledStart(
 
 /** It is kept as a run that did nothing, so that it shows among the mission's results. */
 export async function recordMissedStart(
-  { storage: { db, newId }, profile }: Pick<Session, 'storage' | 'profile'>,
+  { storage: { db, newId }, profile }: Pick<LocalSession, 'storage' | 'profile'>,
   missionId: string,
   at: number,
   why: string,

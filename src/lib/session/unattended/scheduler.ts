@@ -9,7 +9,8 @@ import {
   scheduleWriter,
 } from './scheduleStore';
 import { recordMissedStart, tryScheduledStart } from './scheduledStart';
-import type { Device, Session } from '../session';
+import type { Device } from '../device';
+import type { LocalSession } from '../localSession';
 import { warningsForSchedule } from './startUnattended';
 import { logError, logEvent } from '../../base/diagnostics';
 import { createLive, type Live } from '../../base/live';
@@ -53,6 +54,8 @@ export interface Scheduler {
   close(): Promise<unknown>;
 }
 
+export type ScheduledSession = LocalSession & { scheduler: Scheduler };
+
 /** The armed one that starts first. */
 export function nextScheduled(entries: readonly ScheduleEntry[]): ArmedEntry | null {
   const armed = entries.flatMap(({ nextAt, ...entry }) =>
@@ -79,12 +82,11 @@ function missedWords(starts: Iterable<number>, until: number): string {
   return `${ASLEEP} It missed ${extent}.`;
 }
 
-/** `session` is read only once it has been put together. */
 export function createScheduler(
-  { robot, storage, profile }: Pick<Session, 'robot' | 'storage' | 'profile'>,
+  session: LocalSession,
   { keyValues, isOnboard }: Pick<Device, 'keyValues' | 'isOnboard'>,
-  session: () => Session,
 ): Scheduler {
+  const { robot, storage, profile } = session;
   const { clock, db } = storage;
   const entries = createLive<readonly ScheduleEntry[]>([]);
   const write = scheduleWriter(keyValues, profile.id);
@@ -148,7 +150,7 @@ export function createScheduler(
 
   async function settle(missionId: string, at: number, why: string | null): Promise<void> {
     if (why !== null) {
-      await recordMissedStart(session(), missionId, at, why).catch((error: unknown) =>
+      await recordMissedStart(session, missionId, at, why).catch((error: unknown) =>
         logError('storage', 'record a missed start', error),
       );
     }
@@ -170,7 +172,7 @@ export function createScheduler(
     await change(missionId, { ...standingAt(schedule, rest), owedAt: dueAt });
     const why = isMissed
       ? missedWords(startsAhead(entry), missedUntil)
-      : await tryScheduledStart(session(), entry, signal).catch(errorWords);
+      : await tryScheduledStart(session, entry, signal).catch(errorWords);
     await settle(missionId, dueAt, why);
   }
 
@@ -273,13 +275,19 @@ export function createScheduler(
 
 /** Its questions are the preflight's warnings. Once agreed to, they hold up no start. */
 export function checkArm(
-  session: Session,
+  session: ScheduledSession,
   missionId: string,
   schedule: Schedule,
 ): Promise<Checked> {
   return withPreemptions(session.robot, async (preemptions) => {
     const { warnings, consent } = await warningsForSchedule(session, missionId);
-    const clashes = await clashesOf(session, missionId, schedule);
+    const { entries, startsOf: startsAhead } = session.scheduler;
+    const wanted = { missionId, upcoming: startsAhead({ schedule, timetable: null }) };
+    const armed = entries
+      .getState()
+      .filter((entry) => entry.nextAt !== null && entry.missionId !== missionId)
+      .map((entry) => ({ missionId: entry.missionId, upcoming: startsAhead(entry) }));
+    const clashes = await clashesOf(session, wanted, armed);
     if (preemptions.includes('stop')) return NOT_ARMED;
     const questions = warnings.map(noticeWords).map(({ title, hint }) => ({
       title,

@@ -2,16 +2,17 @@
 import { homeFor } from '../home';
 import { wholeRun } from '../missions';
 import type { ScheduleEntry } from './scheduleStore';
+import type { Live } from '../../base/live';
 import { ONLY_BY_TAP } from '../../mission/interlock';
 import type { RunRequest } from '../../mission/plan';
 import { refusalWords } from '../../mission/preflight/noticeWords';
 import { runPreflight } from '../../mission/preflight/preflight';
 import { consentTo, isAcceptable, type Notice } from '../../mission/preflight/warnings';
 import { withPreemptions } from '../../mission/runner/preemption';
-import type { StartResult } from '../../mission/runner/runner';
+import type { Runner, StartResult } from '../../mission/runner/runner';
 import { type Consent, NO_CONSENT, type WarningCode } from '../../model/consent';
 import { refused } from '../checked';
-import type { Session } from '../session';
+import type { LocalSession } from '../localSession';
 
 interface UnattendedStart {
   missionId: string;
@@ -29,7 +30,7 @@ const isAcceptableAhead = (notice: Notice): boolean =>
 
 /** Null where the mission has been deleted. */
 export async function unattendedRequest(
-  session: Session,
+  session: LocalSession,
   missionId: string,
   consent: Consent,
 ): Promise<RunRequest | null> {
@@ -40,7 +41,7 @@ export async function unattendedRequest(
 
 /** What has to be agreed to as a schedule is armed. With no link, nothing can be checked. */
 export async function warningsForSchedule(
-  session: Session,
+  session: LocalSession,
   missionId: string,
 ): Promise<{ warnings: Notice[]; consent: Consent }> {
   const request = await unattendedRequest(session, missionId, NO_CONSENT);
@@ -52,7 +53,7 @@ export async function warningsForSchedule(
 }
 
 export function startUnattended(
-  session: Session,
+  session: LocalSession,
   { missionId, consent, latestAt = Infinity, signal }: UnattendedStart,
 ): Promise<UnattendedResult> {
   return withPreemptions(session.robot, async (preemptions) => {
@@ -71,13 +72,16 @@ export function startUnattended(
 }
 
 /** A schedule's consent lasts while it is armed. */
-export function withdrawConsentOnDisarm({ scheduler, runner }: Session): void {
+export function withdrawConsentOnDisarm(
+  schedules: Live<readonly ScheduleEntry[]>,
+  runner: Runner,
+): void {
   const isArmed = (entries: readonly ScheduleEntry[]): boolean =>
     entries.some(
       ({ missionId, nextAt }) =>
         nextAt !== null && missionId === runner.run.getState()?.plan.missionId,
     );
-  scheduler.entries.subscribe((now, before) => {
+  schedules.subscribe((now, before) => {
     if (isArmed(before) && !isArmed(now)) runner.withdrawConsent();
   });
 }

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { parseJson } from '../../../onboard/topics';
-import type { KeyValues } from '../../session';
+import type { KeyValues } from '../../device';
 
 const perShareSchema = z.object({ setup: z.number(), results: z.number() });
 

@@ -9,7 +9,7 @@ import type { MergeTally } from '../../../merge/mergeChanges';
 import type { Share } from '../../../merge/readChanges';
 import type { RecordChange } from '../../../merge/versions';
 import { numberedSchema } from '../../../onboard/bulkCalls';
-import type { KeyValues } from '../../session';
+import type { KeyValues } from '../../device';
 import type { RunnerLink } from '../runnerLink';
 
 interface Parts {

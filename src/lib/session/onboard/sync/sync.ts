@@ -13,7 +13,7 @@ import type { RobotProfile } from '../../../model/profile';
 import { idSchema } from '../../../onboard/callFrames';
 import { PARTS } from '../../../onboard/topics';
 import type { Busy } from '../../busy';
-import type { Device } from '../../session';
+import type { Device } from '../../device';
 import type { RunnerLink } from '../runnerLink';
 
 export type SyncStatus =
