@@ -42,7 +42,7 @@ export function slid(grid: Grid, byM: number, towardDegrees: number): Grid {
   return { ...grid, origin: { ...grid.origin, x, y } };
 }
 
-export function turned(grid: Grid, degrees: number, about = middleOf(grid)): Grid {
+function turned(grid: Grid, degrees: number, about = middleOf(grid)): Grid {
   const [cos, sin] = [Math.cos(radians(degrees)), Math.sin(radians(degrees))];
   return redrawn(grid, (x, y) => ({
     x: about.x + (x - about.x) * cos + (y - about.y) * sin,
@@ -51,7 +51,7 @@ export function turned(grid: Grid, degrees: number, about = middleOf(grid)): Gri
 }
 
 /** A loop closure: one side stays, and the other moves by `mostM`. */
-export function bent(grid: Grid, mostM: number, alongDegrees: number, towardDegrees: number): Grid {
+function bent(grid: Grid, mostM: number, alongDegrees: number, towardDegrees: number): Grid {
   const [low, high] = knownBounds(grid);
   const middle = middleOf(grid);
   const [right, up] = [Math.cos(radians(alongDegrees)), Math.sin(radians(alongDegrees))];
@@ -65,7 +65,7 @@ export function bent(grid: Grid, mostM: number, alongDegrees: number, towardDegr
 }
 
 /** As SLAM had it earlier: only this share of it mapped, and with gaps in its walls. */
-export function partOf(grid: Grid, share: number, side: 'x' | 'y'): Grid {
+function partOf(grid: Grid, share: number, side: 'x' | 'y'): Grid {
   const [low, high] = knownBounds(grid);
   const edge = low[side] + share * (high[side] - low[side]);
   const part = redrawn(grid, (x, y) => ({ x: { x, y }[side] < edge ? x : Infinity, y }));
@@ -73,7 +73,7 @@ export function partOf(grid: Grid, share: number, side: 'x' | 'y'): Grid {
 }
 
 /** Nav2 saves three kinds of cell and a rounded origin, and may read unknown cells back as free. */
-export function reloaded(grid: Grid): Grid {
+function reloaded(grid: Grid): Grid {
   const [x, y] = [grid.origin.x, grid.origin.y].map((metres) => Number(metres.toPrecision(3)));
   const cells = grid.cells.map((cell) => (kindOfCell(cell) === 'occupied' ? 100 : 0));
   return { ...grid, cells, origin: { ...grid.origin, x: x!, y: y!, theta: 0 } };

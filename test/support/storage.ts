@@ -19,7 +19,7 @@ await openDatabase(sqlJsDriver(empty));
 /** Migrated once, since some tests open thousands. */
 const EMPTY_FILE = empty.export();
 
-export const withScratch: Storage['withScratch'] = (work) => withMemoryDatabase(SQL, work);
+const withScratch: Storage['withScratch'] = (work) => withMemoryDatabase(SQL, work);
 
 /** Real SQLite and files in memory, holding the profile of `aProfile()`. */
 export async function testStorage(clock = new ManualClock()) {

@@ -22,8 +22,6 @@ const SLACK_RAD = { least: 0.157, most: 0.244 };
 const STOP_SHORT_M = 0.8;
 const ON_ROUTE_M = 0.01;
 
-export const EXACT: Manner = { pace: 1, shortM: 0, slackRad: 0 };
-
 export function drawManner({ context }: Nav2Parts, random: Random): Manner {
   const { settings, faults } = context;
   const within = ({ least, most }: typeof SHORT_M): number =>
