@@ -1,5 +1,5 @@
 import type { Checked } from '@/lib/session/checked';
-import type { KeyValues } from '@/lib/session/session';
+import type { KeyValues } from '@/lib/session/device';
 import { openSessions } from '@/lib/session/sessions';
 import type { SimulatorOptions } from '@/lib/sim/simulator';
 
