@@ -32,7 +32,7 @@ async function openControl() {
   routeSocketsTo(robot.dial);
   const profile = aProfile({ host: '127.0.0.1' });
   await act(() => saveProfile(storage().db, profile));
-  await act(() => openRobot(profile));
+  await act(() => Promise.all([openRobot(profile), jest.advanceTimersByTimeAsync(1000)]));
   await expectText('link-badge', 'Connected');
   await pass(2000);
   return app;
