@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { openRobot } from '@/components/profiles/openRobot';
+import { AppShell } from '@/components/shell/AppShell';
 import * as safetyNotice from '@/components/shell/SafetyNotice';
 import { systemClock } from '@/lib/base/time/clock';
 import { saveProfile } from '@/lib/db/profiles';
@@ -148,7 +149,8 @@ test.each([
         throw new Error('Out of ink');
       });
     await unmount();
-    await openApp();
+    // `openApp` would start a new clock, without the simulator's timers.
+    await render(<AppShell>{null}</AppShell>);
     await pass(1000);
     await expectStill();
     expect(await find('fault-notice')).toHaveTextContent(/pressed Stop. Out of ink/);
