@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { systemClock } from '@/lib/base/time/clock';
 import { SILENT_AFTER_MS } from '@/lib/onboard/runnerState';
-import type { RunnerStanding } from '@/lib/session/onboard/runnerLink';
+import { isJoined, type RunnerStanding } from '@/lib/session/onboard/runnerLink';
 import type { SyncStatus } from '@/lib/session/onboard/sync/sync';
 
 import { useIsConnected, useSession } from './session';
@@ -15,7 +15,7 @@ export function useRunnerStanding(): RunnerStanding {
 
 /** Whether the robot keeps this device's schedules, heard or not. */
 export function useHasJoinedRunner(): boolean {
-  return ['joined', 'silent'].includes(useRunnerStanding().kind);
+  return isJoined(useRunnerStanding());
 }
 
 /** Without a link the badge says enough, and with a new one a runner takes a moment to be heard. */

@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { isJoined } from '@/lib/session/onboard/runnerLink';
+
 import { currentSession, useOptionalSession } from './session';
 import { useFileUri } from './useFileUri';
 
@@ -23,8 +25,7 @@ export function usePhotoUri(
   }, [id, path, wasFetched]);
   const session = useOptionalSession();
   const mayBeOnRobot =
-    stage === 'missing' &&
-    ['joined', 'silent'].includes(session?.runnerLink.standing.getState().kind ?? 'none');
+    stage === 'missing' && !!session && isJoined(session.runnerLink.standing.getState());
   // It can still come: when the runner is heard again, or with the recent photos.
   useEffect(() => {
     if (!session || !mayBeOnRobot) return;

@@ -8,6 +8,7 @@ import { startWords } from '@/lib/model/schedule';
 import { nextScheduled } from '@/lib/session/unattended/scheduler';
 import { useIsOffCharger } from '@/platform/charger';
 import { useUnfinishedRunId } from '@/store/run';
+import { useRunnerStanding } from '@/store/runner';
 import { useIsArmed, useNextStart } from '@/store/schedules';
 import { useSession } from '@/store/session';
 import { useNow } from '@/store/useNow';
@@ -20,6 +21,7 @@ function Banner(): ReactNode {
   const now = useNow(10_000);
   const isArmedHere = useIsArmed();
   const isOffCharger = useIsOffCharger() && isArmedHere;
+  const robotWords = useRunnerStanding().kind === 'joined' ? ', on the robot' : ', when last heard';
   if (!next) return null;
   return (
     <Chip
@@ -28,7 +30,7 @@ function Banner(): ReactNode {
       detail={
         isOffCharger
           ? 'This device is off its charger'
-          : `${next.missionName}${isArmedHere ? '' : ', on the robot'}`
+          : `${next.missionName}${isArmedHere ? '' : robotWords}`
       }
       tone={isOffCharger ? 'warning' : undefined}
       testID="next-run"

@@ -2,8 +2,14 @@
  * Whether the robot may set off. It is asked before a run starts, before a paused run goes on, and
  * just before every goal of a run, Home's included. What the robot cannot tell us passes.
  *
- * Who may send a paused run on is in resumePolicy.ts. A start or a resume that no tap has just caused
- * also has a countdown.
+ * A run sets off for one of these causes, and only where this file then has no objection:
+ * - A tap on Run, Test, Redo or Resume, or the `run` command.
+ * - A start of an armed schedule, after a countdown.
+ * - The end of the step before, a low battery or the run's end, while the run is not paused.
+ * - A pause that resumePolicy.ts lets the run end by itself, after a countdown: the link is back, it
+ *   has charged, or a minute has passed with nobody attending. A person's pause is never one of those.
+ *
+ * Stop ends the run, and calls off any start or countdown that is under way.
  */
 import type { HomeLeg } from './homeLegs';
 import type { Observation } from './observation';

@@ -1,5 +1,6 @@
 import { requireRest } from './atRest';
 import { type Checked, ready, refused } from './checked';
+import { isJoined } from './onboard/runnerLink';
 import type { Session } from './session';
 import type { OutgoingFile } from '../base/files';
 import { countOf, firstFew, formatBytes, formatDateTime } from '../base/text';
@@ -16,8 +17,7 @@ import { photosFile } from '../report/archive';
 const FEW_PHOTOS = 20;
 const DELETE = { confirmLabel: 'Delete', isDestructive: true };
 
-const hasJoined = ({ runnerLink }: Session): boolean =>
-  ['joined', 'silent'].includes(runnerLink.standing.getState().kind);
+const hasJoined = ({ runnerLink }: Session): boolean => isJoined(runnerLink.standing.getState());
 
 /** Someone who makes room on one phone may not expect a deletion to spread. */
 const finalWords = (session: Session): string =>

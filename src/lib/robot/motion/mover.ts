@@ -5,7 +5,7 @@ import type { Teleop } from './teleop';
 import { isOwn, type TrackedGoal } from './trackedGoal';
 import type { VelocityOutput } from './velocityOutput';
 import { createLive, type Live } from '../../base/live';
-import { sleep } from '../../base/time/waiting';
+import type { Unsubscribe } from '../../base/time/clock';
 import { type Odometry, odometryLagMs } from '../localization/odometry';
 import type { PartContext } from '../partContext';
 
@@ -29,6 +29,7 @@ export function watchMover(
   const isCancelUnconfirmed = createLive(false);
   let wasConnected = false;
   let drivenUntilMs = -Infinity;
+  let cancelLook: Unsubscribe | undefined;
 
   function whoDrives(): Mover {
     if (teleop.source() !== null) return 'stick';
@@ -44,7 +45,8 @@ export function watchMover(
     if (driver !== 'nobody') return driver;
     const wheels = odometry.getState();
     const dueInMs = drivenUntilMs + odometryLagMs(wheels) - clock.uptimeMs();
-    if (dueInMs > 0) void sleep(clock, dueInMs, closed).then((isDue) => isDue && derive());
+    cancelLook?.();
+    if (dueInMs > 0) cancelLook = closed.aborted ? undefined : clock.after(dueInMs, derive);
     else if (wheels.kind !== 'moving') return 'nobody';
     return teleop.isBraking() ? 'stick' : 'unknown';
   }
@@ -65,6 +67,7 @@ export function watchMover(
     mover.set(whoMoves());
   }
 
+  closed.addEventListener('abort', () => cancelLook?.());
   link.on('health', derive);
   slots.on('change', derive);
   for (const source of [output.velocity, odometry]) source.subscribe(derive);

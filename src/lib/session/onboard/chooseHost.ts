@@ -1,5 +1,5 @@
 /* The one place that says whether a run or a schedule is this device's or the robot's. */
-import type { RunnerLink } from './runnerLink';
+import { isJoined, type RunnerLink } from './runnerLink';
 import { createLive, type Live } from '../../base/live';
 import type { Clock } from '../../base/time/clock';
 import { waitUntil } from '../../base/time/waiting';
@@ -59,7 +59,6 @@ function withNewAlerts(hosts: readonly RunHost[]): (host: RunHost) => RunView | 
 
 export function chooseHost({ local, remote, link, robot, clock }: Parts): RunHost {
   const standing = (): string => link.standing.getState().kind;
-  const isJoined = (): boolean => ['joined', 'silent'].includes(standing());
   let shown = local;
 
   /** A run that has ended stays in view until another begins, or is heard of again. */
@@ -126,6 +125,6 @@ export function chooseHost({ local, remote, link, robot, clock }: Parts): RunHos
         const checked = await checkArm(missionId, schedule);
         return preemptions.includes('stop') ? NOT_ARMED : checked;
       }),
-    disarm: (missionId) => (isJoined() ? remote : local).disarm(missionId),
+    disarm: (missionId) => (isJoined(link.standing.getState()) ? remote : local).disarm(missionId),
   };
 }

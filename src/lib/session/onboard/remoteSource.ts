@@ -17,8 +17,8 @@ import { areFleeting, parseSlots, type Slots, viewFrom } from '../../onboard/vie
 import type { Robot } from '../../robot/robot';
 
 const SILENT = {
-  title: 'The robot’s runner is silent',
-  hint: 'The run may be going on. Stop works without the runner.',
+  title: 'No word from the robot',
+  hint: 'The run may be going on. Stop needs only the link, not the runner.',
   choice: null,
   canResume: false,
 };

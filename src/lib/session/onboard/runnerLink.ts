@@ -18,6 +18,9 @@ export type RunnerStanding =
   /** Joined. `lastHeardAt` is null where it has not been heard since the robot was opened. */
   | { kind: 'silent'; lastHeardAt: number | null };
 
+export const isJoined = ({ kind }: RunnerStanding): boolean =>
+  kind === 'joined' || kind === 'silent';
+
 export interface RunnerLink {
   standing: Live<RunnerStanding>;
   /** The joined runner's latest, which is kept while it is silent. */
@@ -89,12 +92,12 @@ export function linkToRunner(robot: Robot, { storage, keyValues, dial }: Device)
     update();
   });
 
-  async function choose(isJoined: boolean): Promise<void> {
+  async function choose(joins: boolean): Promise<void> {
     const now = standing.getState();
     const runner = 'runner' in now ? now.runner : choice?.runner;
     if (runner === undefined) return;
-    await keyValues.setItem(runnerKey(profile.id), JSON.stringify({ runner, isJoined }));
-    choice = { runner, isJoined };
+    await keyValues.setItem(runnerKey(profile.id), JSON.stringify({ runner, isJoined: joins }));
+    choice = { runner, isJoined: joins };
     update();
   }
 

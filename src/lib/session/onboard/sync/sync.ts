@@ -14,7 +14,7 @@ import { idSchema } from '../../../onboard/callFrames';
 import { PARTS } from '../../../onboard/topics';
 import type { Busy } from '../../busy';
 import type { Device } from '../../device';
-import type { RunnerLink } from '../runnerLink';
+import { isJoined, type RunnerLink } from '../runnerLink';
 
 export type SyncStatus =
   | { kind: 'idle' | 'records' }
@@ -139,7 +139,7 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
     await files.confirm();
   }
 
-  /** A little of each, so that nothing waits long. True where more is left. */
+  /** The whole setup, a page of results each way, then a few files. True where more is left. */
   async function round(): Promise<boolean> {
     await giveWay();
     const sync = await inTurn(exchangeSetup);
@@ -187,7 +187,7 @@ export function startSync({ device, profile, link, busy, reopen }: Parts): Sync 
   }
 
   function wake(): void {
-    if (!['joined', 'silent'].includes(link.standing.getState().kind)) return;
+    if (!isJoined(link.standing.getState())) return;
     due.round = true;
     if (isWorking) return;
     isWorking = true;
