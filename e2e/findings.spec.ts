@@ -9,9 +9,13 @@ test('the morning shows what needs a person, and 40 gauges take a few taps', asy
   await plantNights(app, (await startRobot({})).port, gauges);
 
   await test.step('the first screen names all three, though the later nights succeeded', async () => {
-    await expect(app.get('attention')).toHaveText(
-      /Needs attention: 3.*PI-103: 7\.8 bar.*PI-105: Not read.*PI-107: Missed: No route/,
-    );
+    const allThree =
+      /Needs attention: 3.*PI-103: 7\.8 bar.*PI-105: Not read.*PI-107: Missed: No route/;
+    await app.open('profiles');
+    await app.reloadOn('/');
+    await expect(app.get('attention')).toHaveText(allThree);
+    await app.open('missions');
+    await expect(app.get('attention')).toHaveText(allThree);
     await expect(app.get('mission-row')).toContainText(/40 waypoints.*1 out of limits, 1 not read/);
   });
 

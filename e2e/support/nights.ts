@@ -1,6 +1,7 @@
 /* Three nights of a round whose gauges the app has read, put straight into the browser's storage. */
 import initSqlJs from 'sql.js';
 
+import { runWhole } from '@/lib/base/time/slices';
 import { putMission } from '@/lib/db/missions';
 import { openDatabase } from '@/lib/db/openDatabase';
 import { putPhoto } from '@/lib/db/photos';
@@ -26,9 +27,8 @@ const FILE = 'profiles/profile/photos/gauge.png';
 function drawGauge() {
   const world = createWarehouse();
   const gauge = { ...world.gauges![0]!, reading: 0.5 };
-  const { bytes, ...frame } = createGaugeCamera(world, 480)(
-    gauge,
-    aPose(gauge.x, gauge.y + 1.3, -Math.PI / 2),
+  const { bytes, ...frame } = runWhole(
+    createGaugeCamera(world, 480)(gauge, aPose(gauge.x, gauge.y + 1.3, -Math.PI / 2)),
   );
   const { left, top, right, bottom } = frame.subjectBox;
   const x = (left + right) / 2;

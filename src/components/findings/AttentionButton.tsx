@@ -36,14 +36,20 @@ function titleOf(attention: NeedsAttention | undefined): string {
   return isComplete ? 'Nothing needs attention' : 'Looking through past runs…';
 }
 
+interface Props {
+  /** For a screen that lists other robots too. There it shows only while something is open. */
+  robotName?: string;
+}
+
 /** How much needs a person and the latest of it. A tap opens the whole list. */
-export function AttentionButton(): ReactNode {
+export function AttentionButton({ robotName }: Props): ReactNode {
   const styles = useStyles();
   const query = useNeedsAttention(LOOKED_AT);
   const hasRun = !!useRunList().query.data?.length;
   if (query.isPending || !hasRun) return null;
   const attention = query.isError ? undefined : query.data;
   const isAllWell = attention?.count === 0;
+  if (isAllWell && robotName !== undefined) return null;
   const tone = isAllWell ? 'second' : 'warning';
   const named = latestOfEachKind(attention?.listed ?? []).slice(0, MOST_NAMED);
   return (
@@ -53,9 +59,16 @@ export function AttentionButton(): ReactNode {
       style={[styles.banner, !isAllWell && styles.warning]}
     >
       <Icon glyph={isAllWell ? CircleCheck : TriangleAlert} tone={tone} />
-      <Text variant="strong" tone={tone}>
-        {titleOf(attention)}
-      </Text>
+      <View style={robotName !== undefined && styles.titled}>
+        <Text variant="strong" tone={tone}>
+          {titleOf(attention)}
+        </Text>
+        {robotName !== undefined && (
+          <Text variant="secondary" tone="second" numberOfLines={1}>
+            {robotName}
+          </Text>
+        )}
+      </View>
       <View style={styles.latest}>
         {named.map((finding) => (
           <FindingLine key={finding.id} finding={finding} variant="secondary" />
@@ -81,5 +94,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   warning: { borderColor: colors.warning },
+  titled: { maxWidth: '28%' },
   latest: { flex: 1 },
 }));

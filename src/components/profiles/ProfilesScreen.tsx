@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 
 import { usePreferences } from '@/store/preferences';
 import { useStoredRobots } from '@/store/profiles';
+import { useOptionalSession } from '@/store/session';
 
 import { InUsePanel } from './InUsePanel';
 import { ProfileList } from './ProfileList';
 import { importRobot } from './backupActions';
 import { ConflictsNotice } from './showConflicts';
+import { AttentionButton } from '../findings/AttentionButton';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
@@ -33,6 +35,7 @@ function SchemeButton(): ReactNode {
 export function ProfilesScreen(): ReactNode {
   const query = useStoredRobots();
   const revealAdded = useRevealAdded(query.data?.length);
+  const inUse = useOptionalSession()?.profile;
   return (
     <Screen
       title="Robots"
@@ -50,6 +53,7 @@ export function ProfilesScreen(): ReactNode {
         </>
       }
     >
+      {inUse && <AttentionButton key={inUse.id} robotName={inUse.name} />}
       <Loaded query={query}>
         {(profiles) => (
           <Columns>
