@@ -31,7 +31,7 @@ export function InUsePanel(): ReactNode {
       <Text variant="label" tone="second">
         {session ? 'IN USE' : 'NO ROBOT IN USE'}
       </Text>
-      <Text variant="title" numberOfLines={1}>
+      <Text variant="title" numberOfLines={2}>
         {session?.profile.name ?? 'Tap a robot to connect'}
       </Text>
       {isRoomy && session && <Whereabouts key={session.profile.id} />}

@@ -61,7 +61,7 @@ export function History({ observation, isBeside, onOpenTrend }: Props): ReactNod
           {last ? `Last, ${dayjs(last.takenAt).format('D MMM')}` : 'No earlier reading'}
         </Text>
         {last && (
-          <Text variant="section" numberOfLines={1} testID="review-last">
+          <Text variant="section" numberOfLines={2} testID="review-last">
             {readingWords(last)}
           </Text>
         )}

@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { isReviewed } from '@/lib/model/photo';
 import { numberedTitle } from '@/lib/model/photoTitle';
-import { assess, isFlagged, type Observation } from '@/lib/readings/observations';
+import { assess, isFlagged, type Observation, unsureLabel } from '@/lib/readings/observations';
 import { radius, size, space, useColors } from '@/theme';
 
 import { Icon } from '../ui/Icon';
@@ -70,7 +70,7 @@ export function ProgressList(props: Props & { onPick(index: number): void }): Re
           onPress={() => onPick(at)}
         >
           <Text variant="strong" isTabular style={styles.reading}>
-            {assess(item).words}
+            {assess(item).words || unsureLabel(item)}
           </Text>
         </ListRow>
       )}

@@ -15,7 +15,7 @@ import { MAX_UNIT_LENGTH } from '@/lib/model/mission';
 import type { Box, CapturedImage } from '@/lib/model/photo';
 import type { Limits } from '@/lib/model/scale';
 import { useSession } from '@/store/session';
-import { space } from '@/theme';
+import { size, space, TEXT_STYLES } from '@/theme';
 
 import { DialCanvas } from './DialCanvas';
 import { dialStatus } from './dialWords';
@@ -26,6 +26,12 @@ import { Input, type InputProps } from '../../ui/form/Input';
 import { SubjectLayout } from '../SubjectLayout';
 
 const MARK_LABELS = ['Lowest', '2nd', '3rd', '4th', 'Highest'];
+const DIGIT_WIDTH = 0.62 * TEXT_STYLES.body.fontSize;
+
+/** A field grows with its number, since a cut one reads as a smaller one. */
+const roomFor = (text = ''): { minWidth: number } => ({
+  minWidth: Math.max(size.target, text.length * DIGIT_WIDTH + 2 * (space.xs + size.border)),
+});
 
 interface Props {
   photo: CapturedImage;
@@ -54,7 +60,7 @@ export function DialPane(props: Props): ReactNode {
   const status = dialStatus(draft.spots.length, checked, trial);
 
   const field = (name: DialField, label: string, input?: InputProps): ReactNode => (
-    <View key={name} style={styles.cell}>
+    <View key={name} style={[styles.cell, roomFor(draft.typed[name] || input?.placeholder)]}>
       <Field name={name} label={label}>
         <Input
           kind="signed"
@@ -139,7 +145,7 @@ export function DialPane(props: Props): ReactNode {
 const styles = StyleSheet.create({
   // Two lines, so that the fields stay put as the words change.
   status: { minHeight: 2 * (space.lg + space.xxs) },
-  row: { flexDirection: 'row', gap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   cell: { flex: 1 },
   input: { paddingHorizontal: space.xs, textAlign: 'center' },
 });
