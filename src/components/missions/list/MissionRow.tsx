@@ -80,12 +80,13 @@ export function MissionRow({ mission, isSelected, onSelect }: Props): ReactNode 
   const entry = useScheduleOf(id);
   const scheduled = entry && (entry.nextAt === null ? 'schedule off' : 'scheduled');
   const isUnsent = useIsUnsent(id);
+  // A narrow screen cuts the end of the line.
   const facts = [
+    scheduled,
+    isUnsent && 'the robot has an older version',
     waypointCount > 0 && countOf(waypointCount, 'waypoint'),
     countOf(stepCount, 'step'),
     loop && 'loops',
-    scheduled,
-    isUnsent && 'the robot has an older version',
   ];
   const edit = (): void => editMission(id);
   const copyTo = (robot: RobotProfile): Promise<boolean> =>
