@@ -26,7 +26,7 @@ import { Input, type InputProps } from '../../ui/form/Input';
 import { SubjectLayout } from '../SubjectLayout';
 
 const MARK_LABELS = ['Lowest', '2nd', '3rd', '4th', 'Highest'];
-const DIGIT_WIDTH = 0.62 * TEXT_STYLES.body.fontSize;
+const DIGIT_WIDTH = 0.62 * TEXT_STYLES.body.fontSize!;
 
 /** A field grows with its number, since a cut one reads as a smaller one. */
 const roomFor = (text = ''): { minWidth: number } => ({
