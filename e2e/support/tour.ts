@@ -77,8 +77,8 @@ export async function tourEveryScreen(
   await expectRun(app, 'Succeeded', 90_000);
   await see('summary', 'summary-image');
   await app.tap('review-start');
-  await app.tap('key-4');
   await see('review', 'review-last');
+  await app.tap('key-4');
   await app.tap('review-save');
   await app.tap('back');
   await app.tap('tab-timeline');
