@@ -4,8 +4,16 @@ import { seededRandom } from '@/lib/sim/random';
 
 type Colour = number[];
 
-export const SPOILS = ['cable', 'cableAndCover', 'tipHidden', 'noNeedle', 'glare'] as const;
+export const SPOILS = [
+  'cable',
+  'cableAndCover',
+  'tipHidden',
+  'noNeedle',
+  'glare',
+  'cableAndNoNeedle',
+] as const;
 type Spoil = (typeof SPOILS)[number];
+export const hasNoNeedle = (spoil?: Spoil) => spoil === 'noNeedle' || spoil === 'cableAndNoNeedle';
 
 const DIGITS = [
   0o75557, 0o26227, 0o71747, 0o71717, 0o55711, 0o74717, 0o74757, 0o71111, 0o75757, 0o75717,
@@ -117,7 +125,7 @@ export function drawnGauge(seed: number) {
     const glare = { x: off(0.7), y: off(0.7) };
     const cover = { from: between(0.1, 0.35), colour: oneOf([style.face, wall, BLACK]) };
     const isNeedle = (x: number, y: number) =>
-      spoil !== 'noNeedle' && Math.abs(y * cos - x * sin) < halfWidthAt(x * cos + y * sin);
+      !hasNoNeedle(spoil) && Math.abs(y * cos - x * sin) < halfWidthAt(x * cos + y * sin);
     const isCable = (x: number, y: number) =>
       spoil?.startsWith('cable') &&
       Math.abs(y * Math.cos(cable.turn) - x * Math.sin(cable.turn) - cable.miss) < cable.half;

@@ -2,6 +2,7 @@
 import type { Cutout, CutoutSize } from './cutout';
 import { findNeedle } from './findNeedle';
 import { isOnNeedle, learnNeedle, strongestLine, type TaughtNeedle } from './learnNeedle';
+import { hasTaughtLettering } from './lettering';
 import type { Line } from './rays';
 import { angleOf, type DialScale, pointingAt, scaleOf } from './scale';
 import type { Point } from '../../base/geometry/pose';
@@ -115,7 +116,12 @@ function* sight(taught: TaughtDial, { pixels, box }: Cutout): Sliced<Sighted | D
   const plane = compose(fit.warp, taught.planeOnFace);
   const ink = yield* greyOf(pixels, taught.needle.mix);
   const line = yield* findNeedle(taught.needle, { ink, plane }, fit);
-  return typeof line === 'string' ? line : { plane, line };
+  if (typeof line === 'string') return line;
+  yield;
+  const isNeedle = isOnNeedle({ ...taught.needle, line });
+  return hasTaughtLettering(taught.face, fit, inverseOf(taught.planeOnFace), isNeedle)
+    ? { plane, line }
+    : 'noFace';
 }
 
 export function* readDial(taught: TaughtDial, photo: Cutout): Sliced<DialAnswer> {

@@ -19,6 +19,7 @@ import {
   type Strip,
   stripAlong,
 } from './strip';
+import { clamp } from '../../base/geometry/pose';
 import type { Sliced } from '../../base/time/slices';
 import type { FaceFit } from '../subject/face';
 import { dot, meanOf, quantile, wholeNumbers } from '../subject/numbers';
@@ -36,6 +37,8 @@ const MOST_MISS = 0.11;
 const ON_PRINT = 0.15;
 const LEAST_SHOWN = { whole: 0.7, root: 0.5, point: 0.4, tail: 0.3 };
 const MOST_SHOWN_BEYOND = { tail: 0.55, point: 0.75 };
+/** Past the needle's two ends, out over the rim and the wall. A cable comes near 1, and print stays under half. */
+const RUN_ON = { most: 0.65, gapRows: 3, lastRow: 41, reach: 6, doubt: 20 };
 /** Above `sure`, no cable comes near. A lead is over the same line's other end, or over another line. */
 const LIKENESS = { least: 0.6, sure: 0.9, leadOverEnd: 0.05, leadOverRival: 0.15, withLead: 0.78 };
 /** The face's match and the needle's together: each may be doubtful, and not both. */
@@ -162,6 +165,34 @@ function shareBeyondPoint({ tip, atRings }: TaughtNeedle, { strip }: Sight): num
   return meanOf(rows.map((row) => Number(contrastAt(strip, { row, clearance }) > 0.35 * contrast)));
 }
 
+/**
+ * How far the line keeps its shade past both ends of the taught needle. A row counts by how well it
+ * would show there, so a dark wall hides no dark cable. The line is fitted to its tip alone, since
+ * print that passes for a tail pulls it off a cable.
+ */
+function shareRunningOn({ tip, tail, atRings }: TaughtNeedle, view: View, line: Line): number {
+  const strip = stripAlong(view, refine(view, refine(view, line, atRings), atRings));
+  const shadeAt = (row: number): number => Math.max(...rowOf(strip, row, 1));
+  const shade = quantile(
+    atRings.map(({ row }) => shadeAt(row)),
+    0.5,
+  );
+  const { gapRows, lastRow, reach } = RUN_ON;
+  let [shown, possible] = [0, RUN_ON.doubt];
+  for (const row of [
+    ...wholeNumbers(-lastRow, (tail.at(-1)?.row ?? -4) - gapRows),
+    ...wholeNumbers(tip.at(-1)!.row + gapRows, lastRow),
+  ]) {
+    const values = rowOf(strip, row, reach);
+    const [left, right] = [values.subarray(0, reach - 1), values.subarray(reach + 2)];
+    const ground = Math.max(Math.min(...left), Math.min(...right));
+    const room = Math.max(0, shade - ground);
+    shown += clamp(shadeAt(row) - ground, 0, room);
+    possible += room;
+  }
+  return shown / possible;
+}
+
 /** Whether the whole needle shows, from the hub to its point. */
 function isWhole(needle: TaughtNeedle, sight: Sight, gain: number): boolean {
   const { tail, atRings } = needle;
@@ -224,6 +255,8 @@ export function* findNeedle(
   if (!leadsTip(found) && otherEnd) found = yield* examine(needle, view, otherEnd);
   if (!leadsTip(found)) return 'unsure';
   if (!isNeedle(needle, found, face)) return 'noNeedle';
+  yield;
+  if (shareRunningOn(needle, view, found.line) > RUN_ON.most) return 'noNeedle';
   for (const rival of others.filter(
     (line) => !isOtherEnd(line) && line.score > best.score - LEAST_LEAD,
   )) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { runWhole } from '@/lib/base/time/slices';
-import { drawnGauge, SPOILS } from '@test/support/drawnGauges';
+import { drawnGauge, hasNoNeedle, SPOILS } from '@test/support/drawnGauges';
 import { sized } from '@test/support/sizes';
 
 import { carryDialTo, readDialIn, teachDial, tryDial } from './instrument';
@@ -63,12 +63,36 @@ describe('drawn gauges', () => {
       const { photograph, errorOf } = await taughtGauge(seed);
       for (const spoil of SPOILS) {
         const error = await errorOf(photograph(spoil));
-        if (spoil === 'noNeedle') expect(error, `${seed}`).toBeNull();
+        if (hasNoNeedle(spoil)) expect(error, `${seed}`).toBeNull();
         else expect(error ?? 0, `${seed} ${spoil}`).toBeLessThan(0.05);
       }
       expect(await errorOf(drawnGauge(seed + 1).photograph()), `${seed}`).toBeNull();
     }
   }, 600_000);
+
+  it('take no cable for the needle, where print beside the hub looks like its tail', async () => {
+    const { photograph, errorOf } = await taughtGauge(413);
+    const spoils = [
+      ...Array(4).fill(undefined),
+      ...Array(6).fill('cableAndCover'),
+      'cableAndNoNeedle',
+    ];
+    // The seed's twelfth photo is the one.
+    for (const spoil of spoils) photograph(spoil);
+    expect(await errorOf(photograph('cableAndNoNeedle'))).toBeNull();
+  });
+
+  it.each([
+    [510, 545],
+    [545, 510],
+    [535, 571],
+    [563, 588],
+    [566, 511],
+  ])('tell gauge %i from %i, which has like ticks and other lettering', async (seed, other) => {
+    const { photograph, errorOf } = await taughtGauge(seed);
+    expect(await errorOf(drawnGauge(other).photograph())).toBeNull();
+    expect(await errorOf(photograph())).toEqual(expect.closeTo(0, 1));
+  });
 
   it('say on which side a needle has left the scale', async () => {
     const { photograph, taught } = await taughtGauge(1);

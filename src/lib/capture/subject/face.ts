@@ -58,11 +58,13 @@ export interface FaceFit {
   printScore: number;
   /** The photo's contrast over the reference's. */
   gain: number;
+  /** The photo's face, as the finest stage saw it. */
+  detail: Uint8Array;
 }
 
 const widened = (warp: Warp, by: number): Warp => compose(warp, boxWarp(ORIGIN, by, by));
 
-const spotOf = (at: number, side: number): Point => ({
+export const spotOf = (at: number, side: number): Point => ({
   x: (2 * (at % side) + 1) / side - 1,
   y: (2 * Math.floor(at / side) + 1) / side - 1,
 });
@@ -273,5 +275,6 @@ export function* fitFace(
     warp,
     printScore: printScoreOf(fine, detail.values),
     gain: detail.contrast / fine.contrast,
+    detail: detail.values,
   };
 }
