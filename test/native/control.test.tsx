@@ -36,6 +36,7 @@ async function openControl() {
   await act(() => Promise.all([openRobot(profile), jest.advanceTimersByTimeAsync(1000)]));
   await expectText('link-badge', 'Connected');
   await pass(2000);
+  await until(() => screen.getAllByTestId('map-tile', { includeHiddenElements: true }));
   return app;
 }
 
