@@ -58,6 +58,7 @@ for (const bridge of BRIDGES) {
     await app.fill({ port });
     await app.tap('save');
     await app.tap('profile-row');
+    await app.get('joystick').waitFor();
     await app.expectLink('Connected');
     await app.open('profiles');
     await app.rowAction(app.get('profile-row'), 'edit');

@@ -103,6 +103,7 @@ export async function plantNights(
   await writeEntries(app.page, { 'records.db': sqlite.export(), [FILE]: bytes });
   await app.page.goto('/');
   await app.tap('profile-row');
+  await app.get('joystick').waitFor();
   await app.expectLink('Connected');
   await app.open('missions');
 }
