@@ -3,7 +3,7 @@ const ES_MODULES = ['uuid', 'image-dimensions', 'fflate', 'cbor2', '@cto.af'];
 
 /** Android shares most of its code with iOS, so only the long command runs it through every file. */
 const files = (platform) =>
-  platform === 'ios' || process.env.LONG ? '*' : '{control,routes,standby,binaryFrames}';
+  platform === 'ios' || process.env.LONG ? '*' : '{routes,standby,binaryFrames}';
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
