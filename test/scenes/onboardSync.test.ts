@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 
 import { formatTimeOfDay } from '@/lib/base/text';
-import { findMission, putMission } from '@/lib/db/missions';
+import { deleteMission, findMission, putMission } from '@/lib/db/missions';
 import { savePhotoReview } from '@/lib/db/photos';
 import { listProfiles, saveProfile } from '@/lib/db/profiles';
 import { listRuns } from '@/lib/db/runs';
 import { listMissingFiles } from '@/lib/merge/recordFiles';
+import { stampChanges } from '@/lib/merge/stampChanges';
 import { NO_REVIEW } from '@/lib/model/photo';
 import { statusWords } from '@/lib/model/runSummary';
 import { NEW_SCHEDULE } from '@/lib/model/schedule';
@@ -153,6 +154,27 @@ test('a schedule stays armed on the robot through new settings, and starts once'
   await untilEnded();
   await ann.inStep();
   expect(await runWords(ann)).toEqual(['Succeeded']);
+});
+
+test('an edit made without knowing of a schedule leaves it armed, and deleting the mission ends it', async () => {
+  const { clock, runner, ann, mission, save, joinedPhone } = await taught(stop(1));
+  await ann.inStep();
+  const bob = await joinedPhone('b');
+  bob.kill();
+  await clock.advanceThrough(ann.session().runs.checkArm(mission.id, NEW_SCHEDULE).then(agree));
+  const armed = () => runner.session().runs.schedules.getState();
+  const before = armed();
+  for (const name of ['Edited', 'Edited again']) {
+    await save(bob, { name });
+    await stampChanges(bob.stored.db);
+  }
+  await bob.reopen();
+  await bob.inStep();
+  expect((await findMission(runner.stored.db, mission.id))!.name).toBe('Edited again');
+  expect([armed(), before[0].nextAt]).toEqual([before, expect.any(Number)]);
+  await deleteMission(bob.stored.db, mission.id);
+  await bob.inStep();
+  expect(armed()).toEqual([]);
 });
 
 test('only photos that a phone has stored are pruned, and no phone loses them', async () => {

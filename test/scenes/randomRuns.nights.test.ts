@@ -80,7 +80,7 @@ async function play(given: Scene) {
     mayRunLow: false,
   };
   let [askCount, isTapping, countedDownAt, toldLowAt] = [0, false, -Infinity, Infinity];
-  let wasKeptFromHome = false;
+  let [wasKeptFromHome, isAppClosed] = [false, false];
 
   const state = () => scene.runner.run.getState()?.state;
   const isCharging = () => world.isOnCable || (world.isDocked && world.dockHasPower);
@@ -189,7 +189,8 @@ async function play(given: Scene) {
   function deliverStop() {
     const { script } = scene;
     clock.after(900, () => {
-      if (!people.isStopUnheard || !world.isLinkUp || script !== scene.script) return;
+      const isHeard = world.isLinkUp && !isAppClosed && script === scene.script;
+      if (!people.isStopUnheard || !isHeard) return;
       people.isStopUnheard = false;
       script.takeOver('stop', 'anotherConsole', clock.now() - people.stoppedAt!);
     });
@@ -197,10 +198,12 @@ async function play(given: Scene) {
 
   async function reopen(closedMs: number) {
     scene.kill();
+    isAppClosed = true;
     clock.jump(closedMs);
     await clock.advance(1000);
     wasKeptFromHome ||= closedMs > 0;
     scene.open();
+    isAppClosed = false;
     watch();
     deliverStop();
   }

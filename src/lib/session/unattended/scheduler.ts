@@ -18,6 +18,7 @@ import { errorWords, formatDateTime } from '../../base/text';
 import type { Unsubscribe } from '../../base/time/clock';
 import { createSerialQueue } from '../../base/time/serialQueue';
 import { deviceZone, deviceZoneName, instantOf, namedZone } from '../../base/time/timeZone';
+import { findMission } from '../../db/missions';
 import { forgetMissedStarts, listSchedules, saveSchedule } from '../../db/schedules';
 import { noticeWords } from '../../mission/preflight/noticeWords';
 import { COUNTDOWN_MS } from '../../mission/runner/countdown';
@@ -193,9 +194,24 @@ export function createScheduler(
     void attend(entry, entry.timetable, starting.controller.signal).then(() => (starting = null));
   }
 
+  /**
+   * The runner's schedules change only by being armed there. A phone's edit of the mission, made
+   * without knowing of one, can win the merge, and must not switch the nights off.
+   */
+  async function putArmedBack(records: Map<string, Schedule>): Promise<void> {
+    for (const { missionId, schedule, nextAt } of entries.getState()) {
+      const record = records.get(missionId);
+      const isLost = nextAt !== null && !(record && isSame(record, schedule));
+      if (!isLost || !(await findMission(db, missionId))) continue;
+      await saveSchedule(db, missionId, schedule);
+      records.set(missionId, schedule);
+    }
+  }
+
   /** A schedule that was deleted or replaced is not the one that was armed. */
   async function followRecords(): Promise<void> {
     const records = await listSchedules(db, profile.id);
+    if (isOnboard) await putArmedBack(records);
     const known = entries.getState();
     const next = [...records].map(
       ([missionId, schedule]): ScheduleEntry =>
